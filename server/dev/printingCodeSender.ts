@@ -1,0 +1,8 @@
+import type { CodeSender } from '../src/modules/auth/codeSender.js';
+
+export const printingCodeSender: CodeSender = {
+  channels: ['phone', 'whatsapp', 'email'],
+  async send({ destination, code }) {
+    console.log(`>>> SIGN-IN CODE for ${destination}: ${code}`);
+  },
+};

@@ -1,0 +1,8 @@
+import { patientRoutes } from '../modules/patients/patients.routes.js';
+import { visitRoutes } from '../modules/visits/visits.routes.js';
+import type { Area } from './area.js';
+
+export const recordsArea: Area = {
+  routes: [...patientRoutes, ...visitRoutes],
+  jobs: [],
+};

@@ -1,0 +1,56 @@
+import type { KeyObject } from 'node:crypto';
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import type { Config } from './config.js';
+import type { Database } from './db/query.js';
+import type { CodeSender } from './modules/auth/codeSender.js';
+import type {
+  OrganisationSettings,
+  Role,
+} from './modules/organisations/organisations.schemas.js';
+
+export interface Clock {
+  now(): Date;
+}
+
+/** What an entry point hands to the server. */
+export interface Dependencies {
+  config: Config;
+  pool: Pool;
+  clock: Clock;
+  logger: Logger;
+  /** TOKEN_SECRET as a key object, which jsonwebtoken would otherwise rebuild on each call. */
+  secretKey: KeyObject;
+  codeSender: CodeSender;
+}
+
+/** The first parameter of every service function. */
+export interface Context {
+  dependencies: Dependencies;
+  /** The pool, or the connection of the enclosing transaction. */
+  db: Database;
+  now: Date;
+  /** Defers `callback` until the enclosing transaction has committed. */
+  afterCommit(callback: () => Promise<void>): void;
+}
+
+export interface UserContext extends Context {
+  userId: string;
+  sessionId: string;
+}
+
+export interface MemberContext extends UserContext {
+  organisation: OrganisationSettings;
+  role: Role;
+}
+
+export function createContext(dependencies: Dependencies): Context {
+  return {
+    dependencies,
+    db: dependencies.pool,
+    now: dependencies.clock.now(),
+    afterCommit() {
+      throw new Error('afterCommit must be called inside runInTransaction');
+    },
+  };
+}

@@ -1,0 +1,37 @@
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+const STATEMENT_TIMEOUT_MS = 14_000;
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+/** Converts `2027-01-08 06:22:31.5+00` to `2027-01-08T06:22:31.500Z` without allocating a Date. */
+function parseTimestamp(value: string): string {
+  const milliseconds = value.slice(20, -3).padEnd(3, '0').slice(0, 3);
+  return `${value.slice(0, 10)}T${value.slice(11, 19)}.${milliseconds}Z`;
+}
+
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, parseTimestamp);
+// The default parser reads a date as midnight in the process's time zone.
+types.setTypeParser(pg.types.builtins.DATE, value => value);
+
+export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    // parseTimestamp relies on this time zone and date style.
+    options: '-c timezone=UTC -c datestyle=ISO -c jit=off',
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    types,
+  });
+  // Without these listeners, a dropped connection would end the process.
+  pool.on('connect', client => {
+    client.on('error', error =>
+      logger.warn(`database connection failed: ${error.message}`),
+    );
+  });
+  pool.on('error', () =>
+    logger.debug('removed a failed idle connection from the pool'),
+  );
+  return pool;
+}

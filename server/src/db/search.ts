@@ -1,0 +1,18 @@
+import { empty, join, sql, type Sql } from './query.js';
+
+/**
+ * Returns `AND` conditions that match when every word of `query` occurs in
+ * `searchColumn`, a column generated with `normalize_search_text`.
+ */
+export function buildSearchConditions(
+  searchColumn: Sql,
+  query: string | undefined,
+): Sql {
+  const words = query?.split(/\s+/).filter(Boolean) ?? [];
+  // The subquery normalises each word once instead of once per row.
+  const conditions = words.map(
+    word =>
+      sql`AND strpos(${searchColumn}, (SELECT normalize_search_text(${word}))) > 0`,
+  );
+  return conditions.length > 0 ? join(conditions, ' ') : empty;
+}

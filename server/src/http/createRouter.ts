@@ -1,0 +1,41 @@
+import { Router, type RequestHandler } from 'express';
+import { createContext, type Dependencies } from '../context.js';
+import { BinaryResponse } from './BinaryResponse.js';
+import { createUserRateLimiter } from './rateLimits.js';
+import { getSuccessStatus, type Route } from './route.js';
+
+export function createRouter(
+  routes: Route[],
+  dependencies: Dependencies,
+): Router {
+  const limitUserRate = createUserRateLimiter(
+    dependencies.config.RATE_LIMIT_PER_MINUTE,
+  );
+
+  function createHandler(route: Route): RequestHandler {
+    return async (request, response) => {
+      response.locals.operationId = route.operationId;
+      const result = await route.run(createContext(dependencies), {
+        request,
+        response,
+        limitUserRate,
+      });
+      if (result instanceof BinaryResponse) {
+        await result.send(response);
+      } else if (route.response) {
+        response.status(getSuccessStatus(route)).json(result);
+      } else {
+        response.status(getSuccessStatus(route)).end();
+      }
+    };
+  }
+
+  const router = Router();
+  for (const route of routes) {
+    router[route.method](
+      route.path.replace(/\{(\w+)\}/g, ':$1'),
+      createHandler(route),
+    );
+  }
+  return router;
+}

@@ -1,0 +1,111 @@
+import { z } from 'zod';
+
+const fieldErrorSchema = z
+  .object({ field: z.string(), code: z.string() })
+  .meta({ id: 'FieldError' });
+
+export const problemSchema = z
+  .object({
+    title: z.string(),
+    status: z.int(),
+    code: z.string(),
+    detail: z.string(),
+    errors: z.array(fieldErrorSchema).optional(),
+    params: z
+      .record(z.string(), z.union([z.string(), z.number()]))
+      .optional()
+      .meta({ description: 'Values that a client needs to word the error.' }),
+  })
+  .meta({ id: 'Problem' });
+
+export type Problem = z.output<typeof problemSchema>;
+
+export class HttpError extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    detail: string,
+    readonly extensions: Pick<Problem, 'errors' | 'params'> = {},
+  ) {
+    super(detail);
+  }
+}
+
+export class UnauthorizedError extends HttpError {
+  constructor() {
+    super(
+      401,
+      'unauthorized',
+      'the Authorization header must hold a valid bearer token',
+    );
+  }
+}
+
+export class ForbiddenError extends HttpError {
+  constructor(detail: string, code = 'forbidden') {
+    super(403, code, detail);
+  }
+}
+
+export class NotFoundError extends HttpError {
+  constructor(recordType: string) {
+    super(404, 'not_found', `${recordType} not found`);
+  }
+}
+
+export class ConflictError extends HttpError {
+  constructor(code: string, detail: string, params?: Problem['params']) {
+    super(409, code, detail, { params });
+  }
+}
+
+/** A 422 for one field. `field` is a dotted path such as `lines.0.qty`. */
+export class InvalidFieldError extends HttpError {
+  constructor(
+    field: string,
+    code: string,
+    detail: string,
+    params?: Problem['params'],
+  ) {
+    super(422, 'validation_failed', detail, {
+      errors: [{ field, code }],
+      params,
+    });
+  }
+}
+
+export class TooManyRequestsError extends HttpError {
+  readonly retryAfterSeconds: number;
+
+  constructor(code: string, retryAfterMs: number) {
+    const retryAfterSeconds = Math.max(1, Math.ceil(retryAfterMs / 1000));
+    super(429, code, `retry after ${retryAfterSeconds} seconds`, {
+      params: { retryAfterSeconds },
+    });
+    this.retryAfterSeconds = retryAfterSeconds;
+  }
+}
+
+export function requireFound<Value>(
+  value: Value | undefined,
+  recordType: string,
+): Value {
+  if (value === undefined) {
+    throw new NotFoundError(recordType);
+  }
+  return value;
+}
+
+/** Throws a 409 unless `transitions[from]` lists `to`. */
+export function assertTransition<Status extends string>(
+  transitions: Record<Status, readonly Status[]>,
+  from: Status,
+  to: Status,
+): void {
+  if (!transitions[from].includes(to)) {
+    throw new ConflictError(
+      'illegal_transition',
+      `status cannot change from ${from} to ${to}`,
+    );
+  }
+}

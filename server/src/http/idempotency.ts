@@ -1,0 +1,97 @@
+import { createHmac } from 'node:crypto';
+import type { Request } from 'express';
+import { z } from 'zod';
+import type { Context, UserContext } from '../context.js';
+import { executeStatement, queryRow, sql } from '../db/query.js';
+import { addTime } from '../shared/time.js';
+import { HttpError } from './errors.js';
+import { parseInput } from './parseInput.js';
+
+export const idempotencyHeaderSchema = z.object({
+  'Idempotency-Key': z.string().min(1).max(200).optional(),
+});
+
+function hashRequest({ dependencies }: Context, request: Request): string {
+  return createHmac('sha256', dependencies.secretKey)
+    .update(`${request.originalUrl}\n${JSON.stringify(request.body ?? {})}`)
+    .digest('base64');
+}
+
+/** Returns false when the key is in use. A concurrent request with the same key waits here for the first one. */
+async function insertKey(
+  { db, userId, now }: UserContext,
+  key: string,
+  requestHash: string,
+): Promise<boolean> {
+  const rowCount = await executeStatement(
+    db,
+    sql`
+      INSERT INTO idempotency_keys (user_id, key, request_hash, expires_at)
+      VALUES (${userId}, ${key}, ${requestHash}, ${addTime(now, { hours: 24 })})
+      ON CONFLICT (user_id, key) DO UPDATE
+        SET request_hash = excluded.request_hash, expires_at = excluded.expires_at
+        WHERE idempotency_keys.expires_at <= ${now}`,
+  );
+  return rowCount === 1;
+}
+
+async function getStoredResponse(
+  { db, userId }: UserContext,
+  key: string,
+  requestHash: string,
+): Promise<unknown> {
+  const stored = await queryRow<{ requestHash: string; responseBody: unknown }>(
+    db,
+    sql`SELECT request_hash, response_body FROM idempotency_keys WHERE user_id = ${userId} AND key = ${key}`,
+  );
+  if (stored.requestHash !== requestHash) {
+    throw new HttpError(
+      422,
+      'idempotency_key_reused',
+      'Idempotency-Key was already used for a different request',
+      {
+        errors: [{ field: 'Idempotency-Key', code: 'idempotency_key_reused' }],
+      },
+    );
+  }
+  return stored.responseBody;
+}
+
+/**
+ * Calls `write` at most once per Idempotency-Key. It must run inside the
+ * transaction of `write`, so that a failed write also discards its key.
+ */
+export async function runIdempotently(
+  context: UserContext,
+  request: Request,
+  write: () => Promise<unknown>,
+): Promise<unknown> {
+  const { 'Idempotency-Key': key } = parseInput(idempotencyHeaderSchema, {
+    'Idempotency-Key': request.get('Idempotency-Key'),
+  });
+  if (key === undefined || request.method !== 'POST') {
+    return write();
+  }
+  const requestHash = hashRequest(context, request);
+  if (!(await insertKey(context, key, requestHash))) {
+    return getStoredResponse(context, key, requestHash);
+  }
+  const responseBody = await write();
+  await executeStatement(
+    context.db,
+    sql`
+      UPDATE idempotency_keys SET response_body = ${JSON.stringify(responseBody ?? null)}
+      WHERE user_id = ${context.userId} AND key = ${key}`,
+  );
+  return responseBody;
+}
+
+export async function deleteExpiredIdempotencyKeys({
+  db,
+  now,
+}: Context): Promise<void> {
+  await executeStatement(
+    db,
+    sql`DELETE FROM idempotency_keys WHERE expires_at <= ${now}`,
+  );
+}

@@ -1,0 +1,74 @@
+import { createHmac } from 'node:crypto';
+import type { DurationLike } from 'luxon';
+import { RateLimiterMemory, RateLimiterRes } from 'rate-limiter-flexible';
+import type { Context } from '../context.js';
+import { executeStatement, queryRow, sql } from '../db/query.js';
+import { addTime } from '../shared/time.js';
+import { TooManyRequestsError } from './errors.js';
+
+export type UserRateLimiter = (userId: string) => Promise<void>;
+
+/** Limits the requests of each user on this instance. */
+export function createUserRateLimiter(
+  requestsPerMinute: number,
+): UserRateLimiter {
+  const limiter = new RateLimiterMemory({
+    points: requestsPerMinute,
+    duration: 60,
+  });
+  return async userId => {
+    try {
+      await limiter.consume(userId);
+    } catch (rejection) {
+      throw rejection instanceof RateLimiterRes
+        ? new TooManyRequestsError('rate_limited', rejection.msBeforeNext)
+        : rejection;
+    }
+  };
+}
+
+interface RateLimit {
+  key: string;
+  limit: number;
+  window: DurationLike;
+}
+
+/**
+ * Counts one request against a limit that all instances share, and throws a 429
+ * beyond it. Call it outside a transaction, because a rollback undoes the count.
+ */
+export async function consumeSharedRateLimit(
+  { db, now, dependencies }: Context,
+  { key, limit, window }: RateLimit,
+): Promise<void> {
+  // Keys hold phone numbers and IP addresses, so only their hash is stored.
+  const keyHash = createHmac('sha256', dependencies.secretKey)
+    .update(key)
+    .digest('base64');
+  const counter = await queryRow<{ requestCount: number; expiresAt: string }>(
+    db,
+    sql`
+      INSERT INTO rate_limit_counters AS counter (key, request_count, expires_at)
+      VALUES (${keyHash}, 1, ${addTime(now, window)})
+      ON CONFLICT (key) DO UPDATE SET
+        request_count = CASE WHEN counter.expires_at > ${now} THEN counter.request_count + 1 ELSE 1 END,
+        expires_at = CASE WHEN counter.expires_at > ${now} THEN counter.expires_at ELSE excluded.expires_at END
+      RETURNING request_count, expires_at`,
+  );
+  if (counter.requestCount > limit) {
+    throw new TooManyRequestsError(
+      'rate_limited',
+      Date.parse(counter.expiresAt) - now.getTime(),
+    );
+  }
+}
+
+export async function deleteExpiredRateLimitCounters({
+  db,
+  now,
+}: Context): Promise<void> {
+  await executeStatement(
+    db,
+    sql`DELETE FROM rate_limit_counters WHERE expires_at <= ${now}`,
+  );
+}

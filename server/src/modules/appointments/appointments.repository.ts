@@ -1,0 +1,130 @@
+import {
+  executeStatement,
+  queryOptionalRow,
+  queryRow,
+  sql,
+  type Database,
+} from '../../db/query.js';
+import { addTime } from '../../shared/time.js';
+import type {
+  AppointmentDetail,
+  NewAppointment,
+} from './appointments.schemas.js';
+
+/** The fields of `Appointment`, from `appointments` joined with APPOINTMENT_JOINS. */
+export const APPOINTMENT_COLUMNS = sql`
+  appointments.id, appointments.clinic_id, appointments.patient_id, patients.name AS patient_name,
+  appointments.dentist_user_id, dentists.display_name AS dentist_name,
+  appointments.starts_at AS start, appointments.duration_min, appointments.reason,
+  appointments.status, appointments.patient_confirmed, appointments.arrived_at`;
+
+export const APPOINTMENT_JOINS = sql`
+  JOIN patients ON patients.id = appointments.patient_id
+  LEFT JOIN users dentists ON dentists.id = appointments.dentist_user_id`;
+
+const DETAIL_COLUMNS = sql`
+  ${APPOINTMENT_COLUMNS}, appointments.prep_notes, patients.phone AS patient_phone,
+  (SELECT id FROM invoices WHERE appointment_id = appointments.id AND voided_at IS NULL) AS invoice_id`;
+
+export function findAppointment(
+  db: Database,
+  clinicId: string,
+  id: string,
+): Promise<AppointmentDetail | undefined> {
+  return queryOptionalRow(
+    db,
+    sql`
+      SELECT ${DETAIL_COLUMNS} FROM appointments ${APPOINTMENT_JOINS}
+      WHERE appointments.clinic_id = ${clinicId} AND appointments.id = ${id}`,
+  );
+}
+
+export async function lockAppointment(
+  db: Database,
+  clinicId: string,
+  id: string,
+): Promise<AppointmentDetail | undefined> {
+  // Read in a second statement, so that the joined rows are current after a wait for the lock.
+  await executeStatement(
+    db,
+    sql`SELECT 1 FROM appointments WHERE clinic_id = ${clinicId} AND id = ${id} FOR NO KEY UPDATE`,
+  );
+  return findAppointment(db, clinicId, id);
+}
+
+/** Returns undefined when `patientId` is not a patient of `clinicId`. */
+export function insertAppointment(
+  db: Database,
+  clinicId: string,
+  input: NewAppointment,
+): Promise<AppointmentDetail | undefined> {
+  const {
+    patientId,
+    dentistUserId,
+    start,
+    durationMin,
+    reason = '',
+    prepNotes = '',
+  } = input;
+  return queryOptionalRow(
+    db,
+    sql`
+      WITH inserted AS (
+        INSERT INTO appointments (
+          clinic_id, patient_id, dentist_user_id, starts_at, duration_min, ends_at, reason, prep_notes
+        )
+        SELECT clinic_id, id, ${dentistUserId}, ${start}, ${durationMin},
+          ${addTime(start, { minutes: durationMin })}, ${reason}, ${prepNotes}
+        FROM patients WHERE clinic_id = ${clinicId} AND id = ${patientId}
+        RETURNING *
+      )
+      SELECT ${DETAIL_COLUMNS} FROM inserted appointments ${APPOINTMENT_JOINS}`,
+  );
+}
+
+export function updateAppointment(
+  db: Database,
+  appointment: AppointmentDetail,
+): Promise<AppointmentDetail> {
+  const { start, durationMin } = appointment;
+  return queryRow(
+    db,
+    sql`
+      WITH updated AS (
+        UPDATE appointments SET
+          dentist_user_id = ${appointment.dentistUserId},
+          starts_at = ${start},
+          duration_min = ${durationMin},
+          ends_at = ${addTime(start, { minutes: durationMin })},
+          reason = ${appointment.reason},
+          prep_notes = ${appointment.prepNotes},
+          status = ${appointment.status},
+          patient_confirmed = ${appointment.patientConfirmed},
+          arrived_at = ${appointment.arrivedAt}
+        WHERE id = ${appointment.id}
+        RETURNING *
+      )
+      SELECT ${DETAIL_COLUMNS} FROM updated appointments ${APPOINTMENT_JOINS}`,
+  );
+}
+
+export async function deleteAppointment(
+  db: Database,
+  id: string,
+): Promise<void> {
+  await executeStatement(db, sql`DELETE FROM appointments WHERE id = ${id}`);
+}
+
+export async function clearFutureDentist(
+  db: Database,
+  clinicId: string,
+  dentistUserId: string,
+  now: Date,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`
+      UPDATE appointments SET dentist_user_id = NULL
+      WHERE clinic_id = ${clinicId} AND dentist_user_id = ${dentistUserId} AND starts_at > ${now}`,
+  );
+}

@@ -1,0 +1,63 @@
+import { defineMemberRoute } from '../../http/route.js';
+import { idParamsSchema } from '../../shared/schemas.js';
+import {
+  appointmentChangesSchema,
+  appointmentDetailSchema,
+  newAppointmentSchema,
+} from './appointments.schemas.js';
+import {
+  createAppointment,
+  deleteAppointment,
+  getAppointment,
+  updateAppointment,
+} from './appointments.service.js';
+
+export const appointmentRoutes = [
+  defineMemberRoute({
+    method: 'post',
+    path: '/appointments',
+    operationId: 'createAppointment',
+    summary:
+      'Book an appointment; an overlap gets a 409 with params.nextFreeStart',
+    permission: 'records.write',
+    organisationTypes: ['clinic'],
+    body: newAppointmentSchema,
+    response: appointmentDetailSchema,
+    status: 201,
+    handle: (context, { body }) => createAppointment(context, body),
+  }),
+  defineMemberRoute({
+    method: 'get',
+    path: '/appointments/{id}',
+    operationId: 'getAppointment',
+    summary: 'Get an appointment',
+    permission: 'records.read',
+    organisationTypes: ['clinic'],
+    params: idParamsSchema,
+    response: appointmentDetailSchema,
+    handle: (context, { params }) => getAppointment(context, params.id),
+  }),
+  defineMemberRoute({
+    method: 'patch',
+    path: '/appointments/{id}',
+    operationId: 'updateAppointment',
+    summary: 'Move or edit an appointment, or change its status',
+    permission: 'records.write',
+    organisationTypes: ['clinic'],
+    params: idParamsSchema,
+    body: appointmentChangesSchema,
+    response: appointmentDetailSchema,
+    handle: (context, { params, body }) =>
+      updateAppointment(context, params.id, body),
+  }),
+  defineMemberRoute({
+    method: 'delete',
+    path: '/appointments/{id}',
+    operationId: 'deleteAppointment',
+    summary: 'Delete an appointment; its invoice is kept',
+    permission: 'records.write',
+    organisationTypes: ['clinic'],
+    params: idParamsSchema,
+    handle: (context, { params }) => deleteAppointment(context, params.id),
+  }),
+];

@@ -1,0 +1,66 @@
+import { z } from 'zod';
+import {
+  createTextSchema,
+  idSchema,
+  instantSchema,
+} from '../../shared/schemas.js';
+
+export const MAX_DURATION_MIN = 480;
+
+export const appointmentStatusSchema = z
+  .enum(['confirmed', 'attended', 'no_show', 'cancelled'])
+  .meta({ id: 'AppointmentStatus' });
+
+export const appointmentSchema = z
+  .object({
+    id: idSchema,
+    clinicId: idSchema,
+    patientId: idSchema,
+    patientName: z.string(),
+    dentistUserId: idSchema.nullable(),
+    dentistName: z.string().nullable(),
+    start: instantSchema,
+    durationMin: z.int(),
+    reason: z.string(),
+    status: appointmentStatusSchema,
+    patientConfirmed: z.boolean(),
+    arrivedAt: instantSchema.nullable(),
+  })
+  .meta({ id: 'Appointment' });
+
+export const appointmentDetailSchema = appointmentSchema
+  .extend({
+    prepNotes: z.string(),
+    patientPhone: z.string().nullable(),
+    invoiceId: idSchema
+      .nullable()
+      .meta({ description: "The appointment's invoice, unless it is void." }),
+  })
+  .meta({ id: 'AppointmentDetail' });
+
+export const slotSchema = z.object({
+  dentistUserId: idSchema,
+  start: instantSchema,
+  durationMin: z.int().min(5).max(MAX_DURATION_MIN),
+});
+
+export const newAppointmentSchema = slotSchema.extend({
+  patientId: idSchema,
+  reason: createTextSchema(200).optional(),
+  prepNotes: createTextSchema(2000).optional(),
+});
+
+export const appointmentChangesSchema = newAppointmentSchema
+  .omit({ patientId: true })
+  .extend({
+    status: appointmentStatusSchema,
+    arrived: z.boolean().meta({ description: 'Sets or clears arrivedAt.' }),
+  })
+  .partial();
+
+export type AppointmentStatus = z.output<typeof appointmentStatusSchema>;
+export type Appointment = z.output<typeof appointmentSchema>;
+export type AppointmentDetail = z.output<typeof appointmentDetailSchema>;
+export type Slot = z.output<typeof slotSchema>;
+export type NewAppointment = z.output<typeof newAppointmentSchema>;
+export type AppointmentChanges = z.output<typeof appointmentChangesSchema>;

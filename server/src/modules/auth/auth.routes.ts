@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { definePublicRoute, defineUserRoute } from '../../http/route.js';
+import {
+  channelSchema,
+  codeRequestSchema,
+  signInRequestSchema,
+  signInResultSchema,
+} from './auth.schemas.js';
+import { signInUser } from './auth.service.js';
+import { sendCode } from './codes.service.js';
+import { deleteSession } from './sessions.repository.js';
+
+export const authRoutes = [
+  definePublicRoute({
+    method: 'get',
+    path: '/auth/channels',
+    operationId: 'listChannels',
+    summary: 'List the configured sign-in channels',
+    response: z.object({ channels: z.array(channelSchema) }),
+    handle: async ({ dependencies }) => ({
+      channels: dependencies.codeSender.channels,
+    }),
+  }),
+  definePublicRoute({
+    method: 'post',
+    path: '/auth/code',
+    operationId: 'sendCode',
+    summary: 'Send a sign-in code, and return the normalised destination',
+    body: codeRequestSchema,
+    response: z.object({ destination: z.string() }),
+    handle: (context, { body, request }) => sendCode(context, body, request.ip),
+  }),
+  definePublicRoute({
+    method: 'post',
+    path: '/auth/verify',
+    operationId: 'verifyCode',
+    summary: 'Exchange a sign-in code for a token',
+    body: signInRequestSchema,
+    response: signInResultSchema,
+    handle: (context, { body }) => signInUser(context, body),
+  }),
+  defineUserRoute({
+    method: 'post',
+    path: '/auth/sign-out',
+    operationId: 'signOut',
+    summary: 'Revoke the token of this request',
+    handle: ({ db, sessionId }) => deleteSession(db, sessionId),
+  }),
+];

@@ -1,0 +1,202 @@
+import { formatJsonInstant } from '../../db/json.js';
+import {
+  empty,
+  executeStatement,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+  sql,
+  type Database,
+} from '../../db/query.js';
+import {
+  buildPage,
+  decodeCursor,
+  type Page,
+  type PageRow,
+} from '../../http/pagination.js';
+import { instantSchema } from '../../shared/schemas.js';
+import type {
+  Invoice,
+  InvoiceDetail,
+  InvoiceLine,
+  InvoiceQuery,
+} from './invoices.schemas.js';
+
+const INVOICE_COLUMNS = sql`
+  invoices.id, invoices.clinic_id, patient_id, patients.name AS patient_name, number::text, status, currency,
+  subtotal, discount, total, paid_total, total - paid_total AS amount_due, invoices.created_at, issued_at`;
+
+export async function listInvoices(
+  db: Database,
+  clinicId: string,
+  { status, patientId, cursor, limit }: InvoiceQuery,
+): Promise<Page<Invoice>> {
+  const before = decodeCursor(cursor, instantSchema);
+  const rows = await queryRows<PageRow<Invoice>>(
+    db,
+    sql`
+      SELECT ${INVOICE_COLUMNS}, invoices.created_at AS sort_key
+      FROM invoices
+      LEFT JOIN patients ON patients.id = invoices.patient_id
+      WHERE invoices.clinic_id = ${clinicId}
+        ${status ? sql`AND status = ${status}` : empty}
+        ${patientId ? sql`AND patient_id = ${patientId}` : empty}
+        ${before ? sql`AND (invoices.created_at, invoices.id) < (${before.sortKey}, ${before.id})` : empty}
+      ORDER BY invoices.created_at DESC, invoices.id DESC
+      LIMIT ${limit + 1}`,
+  );
+  return buildPage(rows, limit);
+}
+
+export function findInvoice(
+  db: Database,
+  clinicId: string,
+  id: string,
+): Promise<InvoiceDetail | undefined> {
+  return queryOptionalRow(
+    db,
+    sql`
+      SELECT ${INVOICE_COLUMNS},
+        (
+          SELECT coalesce(json_agg(json_build_object(
+            'description', description, 'qty', qty, 'unitPrice', unit_price::text
+          ) ORDER BY line_index), '[]')
+          FROM invoice_lines WHERE invoice_id = invoices.id
+        ) AS lines,
+        (
+          SELECT coalesce(json_agg(json_build_object(
+            'id', id, 'invoiceId', invoice_id, 'amount', amount::text, 'method', method,
+            'paidAt', ${formatJsonInstant(sql`paid_at`)}
+          ) ORDER BY paid_at, id), '[]')
+          FROM payments WHERE invoice_id = invoices.id
+        ) AS payments
+      FROM invoices
+      LEFT JOIN patients ON patients.id = invoices.patient_id
+      WHERE invoices.clinic_id = ${clinicId} AND invoices.id = ${id}`,
+  );
+}
+
+export async function lockInvoice(
+  db: Database,
+  clinicId: string,
+  id: string,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`SELECT 1 FROM invoices WHERE clinic_id = ${clinicId} AND id = ${id} FOR NO KEY UPDATE`,
+  );
+}
+
+export interface InvoiceOrigin {
+  appointmentId?: string;
+  dentistUserId?: string | null;
+}
+
+type DraftValues = InvoiceOrigin &
+  Pick<
+    Invoice,
+    | 'clinicId'
+    | 'patientId'
+    | 'currency'
+    | 'subtotal'
+    | 'discount'
+    | 'paidTotal'
+    | 'createdAt'
+  >;
+
+export function insertDraft(
+  db: Database,
+  values: DraftValues,
+): Promise<{ id: string }> {
+  return queryRow(
+    db,
+    sql`
+      INSERT INTO invoices (
+        clinic_id, patient_id, appointment_id, dentist_user_id, currency, subtotal, discount, paid_total, created_at
+      ) VALUES (
+        ${values.clinicId}, ${values.patientId}, ${values.appointmentId}, ${values.dentistUserId},
+        ${values.currency}, ${values.subtotal}, ${values.discount}, ${values.paidTotal}, ${values.createdAt}
+      )
+      RETURNING id`,
+  );
+}
+
+export async function updateAmounts(
+  db: Database,
+  id: string,
+  subtotal: string,
+  discount: string,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`UPDATE invoices SET subtotal = ${subtotal}, discount = ${discount} WHERE id = ${id}`,
+  );
+}
+
+export async function replaceLines(
+  db: Database,
+  clinicId: string,
+  invoiceId: string,
+  lines: InvoiceLine[],
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`DELETE FROM invoice_lines WHERE invoice_id = ${invoiceId}`,
+  );
+  await executeStatement(
+    db,
+    sql`
+      INSERT INTO invoice_lines (clinic_id, invoice_id, description, qty, unit_price, line_index)
+      SELECT ${clinicId}, ${invoiceId}, lines.*
+      FROM unnest(
+        ${lines.map(line => line.description)}::text[],
+        ${lines.map(line => line.qty)}::int[],
+        ${lines.map(line => line.unitPrice)}::numeric[]
+      ) WITH ORDINALITY AS lines`,
+  );
+}
+
+/** The counter row stays locked until the commit and rolls back with it, so numbers have no gaps. */
+export async function markIssued(
+  db: Database,
+  clinicId: string,
+  id: string,
+  now: Date,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`
+      WITH counter AS (
+        INSERT INTO invoice_counters (clinic_id, last_number) VALUES (${clinicId}, 1)
+        ON CONFLICT (clinic_id) DO UPDATE SET last_number = invoice_counters.last_number + 1
+        RETURNING last_number
+      )
+      UPDATE invoices SET number = counter.last_number, issued_at = ${now} FROM counter WHERE id = ${id}`,
+  );
+}
+
+export async function markVoid(
+  db: Database,
+  id: string,
+  now: Date,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`UPDATE invoices SET voided_at = ${now} WHERE id = ${id}`,
+  );
+}
+
+export async function addToPaidTotal(
+  db: Database,
+  id: string,
+  amount: string,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`UPDATE invoices SET paid_total = paid_total + ${amount} WHERE id = ${id}`,
+  );
+}
+
+export async function deleteInvoice(db: Database, id: string): Promise<void> {
+  await executeStatement(db, sql`DELETE FROM invoices WHERE id = ${id}`);
+}

@@ -1,0 +1,102 @@
+import { createPageSchema } from '../../http/pagination.js';
+import { defineMemberRoute } from '../../http/route.js';
+import { idParamsSchema } from '../../shared/schemas.js';
+import { listInvoices } from './invoices.repository.js';
+import {
+  invoiceChangesSchema,
+  invoiceDetailSchema,
+  invoiceQuerySchema,
+  invoiceSchema,
+  newInvoiceSchema,
+} from './invoices.schemas.js';
+import {
+  createInvoice,
+  deleteInvoice,
+  getInvoice,
+  issueInvoice,
+  updateInvoice,
+  voidInvoice,
+} from './invoices.service.js';
+
+export const invoiceRoutes = [
+  defineMemberRoute({
+    method: 'get',
+    path: '/invoices',
+    operationId: 'listInvoices',
+    summary: 'List invoices, latest first',
+    permission: 'money.manage',
+    organisationTypes: ['clinic'],
+    query: invoiceQuerySchema,
+    response: createPageSchema(invoiceSchema),
+    handle: ({ db, organisation }, { query }) =>
+      listInvoices(db, organisation.id, query),
+  }),
+  defineMemberRoute({
+    method: 'post',
+    path: '/invoices',
+    operationId: 'createInvoice',
+    summary: 'Create a draft invoice',
+    permission: 'money.manage',
+    organisationTypes: ['clinic'],
+    body: newInvoiceSchema,
+    response: invoiceDetailSchema,
+    status: 201,
+    handle: (context, { body }) => createInvoice(context, body),
+  }),
+  defineMemberRoute({
+    method: 'get',
+    path: '/invoices/{id}',
+    operationId: 'getInvoice',
+    summary: 'Get an invoice with its lines and payments',
+    permission: 'money.manage',
+    organisationTypes: ['clinic'],
+    params: idParamsSchema,
+    response: invoiceDetailSchema,
+    handle: (context, { params }) => getInvoice(context, params.id),
+  }),
+  defineMemberRoute({
+    method: 'patch',
+    path: '/invoices/{id}',
+    operationId: 'updateInvoice',
+    summary: 'Replace the lines or the discount of a draft',
+    permission: 'money.manage',
+    organisationTypes: ['clinic'],
+    params: idParamsSchema,
+    body: invoiceChangesSchema,
+    response: invoiceDetailSchema,
+    handle: (context, { params, body }) =>
+      updateInvoice(context, params.id, body),
+  }),
+  defineMemberRoute({
+    method: 'delete',
+    path: '/invoices/{id}',
+    operationId: 'deleteInvoice',
+    summary: 'Delete a draft',
+    permission: 'money.manage',
+    organisationTypes: ['clinic'],
+    params: idParamsSchema,
+    handle: (context, { params }) => deleteInvoice(context, params.id),
+  }),
+  defineMemberRoute({
+    method: 'post',
+    path: '/invoices/{id}/issue',
+    operationId: 'issueInvoice',
+    summary: 'Issue a draft and give it the next number',
+    permission: 'money.manage',
+    organisationTypes: ['clinic'],
+    params: idParamsSchema,
+    response: invoiceDetailSchema,
+    handle: (context, { params }) => issueInvoice(context, params.id),
+  }),
+  defineMemberRoute({
+    method: 'post',
+    path: '/invoices/{id}/void',
+    operationId: 'voidInvoice',
+    summary: 'Void an issued invoice; its payments still count as income',
+    permission: 'money.manage',
+    organisationTypes: ['clinic'],
+    params: idParamsSchema,
+    response: invoiceDetailSchema,
+    handle: (context, { params }) => voidInvoice(context, params.id),
+  }),
+];

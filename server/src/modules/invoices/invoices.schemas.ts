@@ -1,0 +1,94 @@
+import { z } from 'zod';
+import { pageQuerySchema } from '../../http/pagination.js';
+import {
+  amountInputSchema,
+  amountSchema,
+  createTextSchema,
+  idSchema,
+  instantSchema,
+} from '../../shared/schemas.js';
+
+export const invoiceStatusSchema = z
+  .enum(['draft', 'issued', 'partly_paid', 'paid', 'void'])
+  .meta({ id: 'InvoiceStatus' });
+
+export const paymentMethodSchema = z
+  .enum(['cash', 'card', 'transfer'])
+  .meta({ id: 'PaymentMethod' });
+
+export const paymentSchema = z
+  .object({
+    id: idSchema,
+    invoiceId: idSchema,
+    amount: amountSchema,
+    method: paymentMethodSchema,
+    paidAt: instantSchema,
+  })
+  .meta({ id: 'Payment' });
+
+const invoiceLineSchema = z
+  .object({ description: z.string(), qty: z.int(), unitPrice: amountSchema })
+  .meta({ id: 'InvoiceLine' });
+
+export const invoiceSchema = z
+  .object({
+    id: idSchema,
+    clinicId: idSchema,
+    patientId: idSchema.nullable(),
+    patientName: z.string().nullable(),
+    number: z.string().nullable().meta({ description: 'Given on issue.' }),
+    status: invoiceStatusSchema,
+    currency: z.string(),
+    subtotal: amountSchema,
+    discount: amountSchema,
+    total: amountSchema,
+    paidTotal: amountSchema,
+    amountDue: amountSchema.meta({
+      description: 'Negative when the patient has paid more than the total.',
+    }),
+    createdAt: instantSchema,
+    issuedAt: instantSchema.nullable(),
+  })
+  .meta({ id: 'Invoice' });
+
+export const invoiceDetailSchema = invoiceSchema
+  .extend({
+    lines: z.array(invoiceLineSchema),
+    payments: z.array(paymentSchema),
+  })
+  .meta({ id: 'InvoiceDetail' });
+
+export const invoiceContentSchema = z.object({
+  lines: z
+    .array(
+      z.object({
+        description: createTextSchema(200).min(1),
+        qty: z.int().min(1).max(9999),
+        unitPrice: amountInputSchema,
+      }),
+    )
+    .min(1)
+    .max(100),
+  discount: amountInputSchema.optional(),
+});
+
+export const newInvoiceSchema = invoiceContentSchema.extend({
+  patientId: idSchema,
+});
+
+export const invoiceChangesSchema = invoiceContentSchema.partial();
+
+export const invoiceQuerySchema = pageQuerySchema.extend({
+  status: invoiceStatusSchema.optional(),
+  patientId: idSchema.optional(),
+});
+
+export type InvoiceStatus = z.output<typeof invoiceStatusSchema>;
+export type Payment = z.output<typeof paymentSchema>;
+export type InvoiceLine = z.output<typeof invoiceLineSchema>;
+export type Invoice = z.output<typeof invoiceSchema>;
+export type InvoiceDetail = z.output<typeof invoiceDetailSchema>;
+export type InvoiceContent = z.output<typeof invoiceContentSchema>;
+export type NewInvoice = z.output<typeof newInvoiceSchema>;
+export type InvoiceChanges = z.output<typeof invoiceChangesSchema>;
+export type InvoiceQuery = z.output<typeof invoiceQuerySchema>;

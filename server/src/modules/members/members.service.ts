@@ -1,0 +1,76 @@
+import type { MemberContext } from '../../context.js';
+import { ConflictError, requireFound } from '../../http/errors.js';
+import { unassignFutureAppointments } from '../appointments/appointments.service.js';
+import {
+  deleteMembership,
+  updateMembership,
+} from '../organisations/memberships.repository.js';
+import { lockOrganisation } from '../organisations/organisations.repository.js';
+import {
+  assertRoleExists,
+  resolveTreatsPatients,
+} from '../organisations/permissions.js';
+import { listMembers } from './members.repository.js';
+import type { Member, MemberChanges } from './members.schemas.js';
+
+/** Locks the organisation, so that two owners cannot both leave at once. */
+async function lockMember({ db, organisation }: MemberContext, userId: string) {
+  await lockOrganisation(db, organisation.id);
+  const members = await listMembers(db, organisation.id);
+  return {
+    member: requireFound(
+      members.find(member => member.userId === userId),
+      'member',
+    ),
+    otherMembers: members.filter(member => member.userId !== userId),
+  };
+}
+
+function assertOwnerRemains(members: Member[]): void {
+  if (!members.some(member => member.role === 'owner')) {
+    throw new ConflictError(
+      'last_owner',
+      'an organisation must keep at least one owner',
+    );
+  }
+}
+
+export async function updateMember(
+  context: MemberContext,
+  userId: string,
+  changes: MemberChanges,
+): Promise<Member> {
+  const { db, organisation } = context;
+  const { member, otherMembers } = await lockMember(context, userId);
+  const role = changes.role ?? member.role;
+  const treatsPatients = resolveTreatsPatients(
+    role,
+    organisation.type,
+    changes.treatsPatients ?? member.treatsPatients,
+  );
+  const updatedMember = { ...member, role, treatsPatients };
+  assertRoleExists(role, organisation.type);
+  assertOwnerRemains([updatedMember, ...otherMembers]);
+
+  await updateMembership(db, {
+    organisationId: organisation.id,
+    userId,
+    role,
+    treatsPatients,
+  });
+  if (member.treatsPatients && !treatsPatients) {
+    await unassignFutureAppointments(context, organisation.id, userId);
+  }
+  return updatedMember;
+}
+
+export async function removeMember(
+  context: MemberContext,
+  userId: string,
+): Promise<void> {
+  const { db, organisation } = context;
+  const { otherMembers } = await lockMember(context, userId);
+  assertOwnerRemains(otherMembers);
+  await deleteMembership(db, organisation.id, userId);
+  await unassignFutureAppointments(context, organisation.id, userId);
+}

@@ -1,0 +1,67 @@
+import {
+  executeStatement,
+  queryRows,
+  sql,
+  type Database,
+} from '../../db/query.js';
+import { ORGANISATION_COLUMNS } from './organisations.repository.js';
+import type { Organisation, Role } from './organisations.schemas.js';
+
+interface MembershipRow {
+  organisationId: string;
+  userId: string;
+  role: Role;
+  treatsPatients: boolean;
+}
+
+export function listUserMemberships(
+  db: Database,
+  userId: string,
+): Promise<(Organisation & Pick<MembershipRow, 'role' | 'treatsPatients'>)[]> {
+  return queryRows(
+    db,
+    sql`
+      SELECT ${ORGANISATION_COLUMNS}, role, treats_patients
+      FROM memberships
+      JOIN organisations ON organisations.id = memberships.organisation_id
+      WHERE memberships.user_id = ${userId}
+      ORDER BY memberships.created_at, organisations.id`,
+  );
+}
+
+/** Leaves an existing membership unchanged. */
+export async function insertMembership(
+  db: Database,
+  row: MembershipRow,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`
+      INSERT INTO memberships (organisation_id, user_id, role, treats_patients)
+      VALUES (${row.organisationId}, ${row.userId}, ${row.role}, ${row.treatsPatients})
+      ON CONFLICT DO NOTHING`,
+  );
+}
+
+export async function updateMembership(
+  db: Database,
+  row: MembershipRow,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`
+      UPDATE memberships SET role = ${row.role}, treats_patients = ${row.treatsPatients}
+      WHERE organisation_id = ${row.organisationId} AND user_id = ${row.userId}`,
+  );
+}
+
+export async function deleteMembership(
+  db: Database,
+  organisationId: string,
+  userId: string,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`DELETE FROM memberships WHERE organisation_id = ${organisationId} AND user_id = ${userId}`,
+  );
+}

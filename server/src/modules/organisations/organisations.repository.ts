@@ -1,0 +1,49 @@
+import {
+  executeStatement,
+  queryRow,
+  sql,
+  type Database,
+} from '../../db/query.js';
+import type { Organisation } from './organisations.schemas.js';
+
+export const ORGANISATION_COLUMNS = sql`
+  id, type, name, country, city, address, lat, lng, phone, time_zone, currency, fraction_digits, published`;
+
+export function getOrganisation(
+  db: Database,
+  organisationId: string,
+): Promise<Organisation> {
+  return queryRow(
+    db,
+    sql`SELECT ${ORGANISATION_COLUMNS} FROM organisations WHERE id = ${organisationId}`,
+  );
+}
+
+/** Serialises transactions that check a rule across several rows of one organisation. */
+export async function lockOrganisation(
+  db: Database,
+  organisationId: string,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`SELECT 1 FROM organisations WHERE id = ${organisationId} FOR NO KEY UPDATE`,
+  );
+}
+
+export function insertOrganisation(
+  db: Database,
+  values: Omit<Organisation, 'id'>,
+): Promise<Organisation> {
+  return queryRow(
+    db,
+    sql`
+      INSERT INTO organisations (
+        type, name, country, city, address, lat, lng, phone, time_zone, currency, fraction_digits, published
+      ) VALUES (
+        ${values.type}, ${values.name}, ${values.country}, ${values.city}, ${values.address},
+        ${values.lat}, ${values.lng}, ${values.phone}, ${values.timeZone},
+        ${values.currency}, ${values.fractionDigits}, ${values.published}
+      )
+      RETURNING ${ORGANISATION_COLUMNS}`,
+  );
+}

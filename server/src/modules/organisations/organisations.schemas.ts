@@ -1,0 +1,106 @@
+import { IANAZone } from 'luxon';
+import { z } from 'zod';
+import {
+  countrySchema,
+  createTextSchema,
+  idSchema,
+  nameSchema,
+  phoneInputSchema,
+} from '../../shared/schemas.js';
+
+const CURRENCIES = new Set(Intl.supportedValuesOf('currency'));
+
+export const organisationTypeSchema = z
+  .enum(['clinic', 'lab', 'imaging', 'store', 'academy'])
+  .meta({ id: 'OrganisationType' });
+
+export const roleSchema = z
+  .enum(['owner', 'frontdesk', 'dentist', 'staff'])
+  .meta({ id: 'Role' });
+
+export const permissionSchema = z
+  .enum([
+    'records.read',
+    'records.write',
+    'money.manage',
+    'operations.manage',
+    'organisation.administer',
+  ])
+  .meta({ id: 'Permission' });
+
+export const organisationSchema = z
+  .object({
+    id: idSchema,
+    type: organisationTypeSchema,
+    name: z.string(),
+    country: z.string(),
+    city: z.string(),
+    address: z.string(),
+    lat: z.number().nullable(),
+    lng: z.number().nullable(),
+    phone: z.string().nullable(),
+    timeZone: z.string(),
+    currency: z.string(),
+    fractionDigits: z.int(),
+    published: z.boolean(),
+  })
+  .meta({ id: 'Organisation' });
+
+export const newOrganisationSchema = z.object({
+  type: organisationTypeSchema,
+  name: nameSchema,
+  country: countrySchema,
+  city: nameSchema,
+  address: createTextSchema(300).min(1),
+  lat: z.number().min(-90).max(90).nullish(),
+  lng: z.number().min(-180).max(180).nullish(),
+  phone: phoneInputSchema.nullish(),
+  timeZone: z
+    .string()
+    .max(64)
+    .refine(
+      zone => /^[A-Z]/.test(zone) && IANAZone.isValidZone(zone),
+      'must be an IANA time zone name',
+    ),
+  currency: z
+    .string()
+    .length(3)
+    .toUpperCase()
+    .refine(currency => CURRENCIES.has(currency), 'must be an ISO 4217 code'),
+  published: z.boolean().optional(),
+  treatsPatients: z
+    .boolean()
+    .optional()
+    .meta({
+      description:
+        'Whether the owner of a clinic can be booked; true by default.',
+    }),
+});
+
+export const membershipSchema = z
+  .object({
+    orgId: idSchema,
+    organisation: organisationSchema,
+    role: roleSchema,
+    treatsPatients: z.boolean(),
+    permissions: z.array(permissionSchema),
+  })
+  .meta({ id: 'Membership' });
+
+export type OrganisationType = z.output<typeof organisationTypeSchema>;
+export type Role = z.output<typeof roleSchema>;
+export type Permission = z.output<typeof permissionSchema>;
+export type Organisation = z.output<typeof organisationSchema>;
+export type NewOrganisation = z.output<typeof newOrganisationSchema>;
+
+/** The fields that every member route receives in its context. */
+export type OrganisationSettings = Pick<
+  Organisation,
+  | 'id'
+  | 'type'
+  | 'name'
+  | 'country'
+  | 'timeZone'
+  | 'currency'
+  | 'fractionDigits'
+>;

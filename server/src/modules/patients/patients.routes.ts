@@ -1,0 +1,82 @@
+import { buildWholePage, createPageSchema } from '../../http/pagination.js';
+import { defineMemberRoute } from '../../http/route.js';
+import { idParamsSchema } from '../../shared/schemas.js';
+import { listPatients } from './patients.repository.js';
+import {
+  duplicateQuerySchema,
+  newPatientSchema,
+  patientChangesSchema,
+  patientQuerySchema,
+  patientSchema,
+} from './patients.schemas.js';
+import {
+  createPatient,
+  getPatient,
+  listLikelyDuplicates,
+  updatePatient,
+} from './patients.service.js';
+
+export const patientRoutes = [
+  defineMemberRoute({
+    method: 'get',
+    path: '/patients',
+    operationId: 'listPatients',
+    summary:
+      'List patients by name, or search names, phone numbers and file numbers',
+    permission: 'records.read',
+    organisationTypes: ['clinic'],
+    query: patientQuerySchema,
+    response: createPageSchema(patientSchema),
+    handle: ({ db, organisation }, { query }) =>
+      listPatients(db, organisation.id, query),
+  }),
+  defineMemberRoute({
+    method: 'post',
+    path: '/patients',
+    operationId: 'createPatient',
+    summary: 'Create a patient',
+    permission: 'records.write',
+    organisationTypes: ['clinic'],
+    body: newPatientSchema,
+    response: patientSchema,
+    status: 201,
+    handle: (context, { body }) => createPatient(context, body),
+  }),
+  defineMemberRoute({
+    method: 'get',
+    path: '/patient-duplicates',
+    operationId: 'listPatientDuplicates',
+    summary:
+      'List up to five patients who are likely to be the described person',
+    permission: 'records.read',
+    organisationTypes: ['clinic'],
+    query: duplicateQuerySchema,
+    response: createPageSchema(patientSchema),
+    handle: async (context, { query }) =>
+      buildWholePage(await listLikelyDuplicates(context, query)),
+  }),
+  defineMemberRoute({
+    method: 'get',
+    path: '/patients/{id}',
+    operationId: 'getPatient',
+    summary: 'Get a patient',
+    permission: 'records.read',
+    organisationTypes: ['clinic'],
+    params: idParamsSchema,
+    response: patientSchema,
+    handle: (context, { params }) => getPatient(context, params.id),
+  }),
+  defineMemberRoute({
+    method: 'patch',
+    path: '/patients/{id}',
+    operationId: 'updatePatient',
+    summary: 'Update a patient',
+    permission: 'records.write',
+    organisationTypes: ['clinic'],
+    params: idParamsSchema,
+    body: patientChangesSchema,
+    response: patientSchema,
+    handle: (context, { params, body }) =>
+      updatePatient(context, params.id, body),
+  }),
+];

@@ -1,0 +1,124 @@
+import { formatJsonInstant } from '../../db/json.js';
+import {
+  empty,
+  queryRow,
+  queryRows,
+  sql,
+  type Database,
+} from '../../db/query.js';
+import {
+  buildPage,
+  decodeCursor,
+  type Page,
+  type PageQuery,
+  type PageRow,
+} from '../../http/pagination.js';
+import { instantSchema } from '../../shared/schemas.js';
+import { addTime, type TimeRange } from '../../shared/time.js';
+import {
+  APPOINTMENT_COLUMNS,
+  APPOINTMENT_JOINS,
+} from '../appointments/appointments.repository.js';
+import {
+  MAX_DURATION_MIN,
+  type Appointment,
+} from '../appointments/appointments.schemas.js';
+import { buildBusyCondition } from '../availability/availability.repository.js';
+import type { Booking, DaySchedule } from './schedule.schemas.js';
+
+function buildUnassignedCondition(clinicId: string, now: Date) {
+  return sql`
+    appointments.clinic_id = ${clinicId} AND appointments.starts_at > ${now}
+    AND appointments.dentist_user_id IS NULL AND appointments.status = 'confirmed'`;
+}
+
+/** Lists the appointments that occupy part of `range`, including one that started before it. */
+export function listAppointmentsInRange(
+  db: Database,
+  clinicId: string,
+  range: TimeRange,
+  filter: Partial<Pick<Appointment, 'dentistUserId' | 'status'>>,
+): Promise<Appointment[]> {
+  return queryRows(
+    db,
+    sql`
+      SELECT ${APPOINTMENT_COLUMNS} FROM appointments ${APPOINTMENT_JOINS}
+      WHERE appointments.clinic_id = ${clinicId}
+        AND starts_at > ${addTime(range.start, { minutes: -MAX_DURATION_MIN })}
+        AND starts_at < ${range.end} AND ends_at > ${range.start}
+        ${filter.dentistUserId ? sql`AND dentist_user_id = ${filter.dentistUserId}` : empty}
+        ${filter.status ? sql`AND status = ${filter.status}` : empty}
+      ORDER BY starts_at, appointments.id`,
+  );
+}
+
+export function getDayStaffing(
+  db: Database,
+  clinicId: string,
+  range: TimeRange,
+  now: Date,
+): Promise<Pick<DaySchedule, 'dentists' | 'unassignedCount'>> {
+  const busyElsewhere = sql`
+    SELECT coalesce(json_agg(json_build_object(
+      'start', ${formatJsonInstant(sql`starts_at`)}, 'end', ${formatJsonInstant(sql`ends_at`)}
+    ) ORDER BY starts_at), '[]')
+    FROM appointments
+    WHERE dentist_user_id = users.id AND clinic_id <> ${clinicId} AND ${buildBusyCondition(range)}`;
+  return queryRow(
+    db,
+    sql`
+      SELECT
+        coalesce(json_agg(json_build_object(
+          'userId', users.id, 'displayName', display_name, 'busyElsewhere', (${busyElsewhere})
+        ) ORDER BY memberships.created_at, users.id), '[]') AS dentists,
+        (SELECT count(*)::int FROM appointments WHERE ${buildUnassignedCondition(clinicId, now)}) AS unassigned_count
+      FROM memberships
+      JOIN users ON users.id = memberships.user_id
+      WHERE organisation_id = ${clinicId} AND treats_patients`,
+  );
+}
+
+export async function listUnassignedAppointments(
+  db: Database,
+  clinicId: string,
+  now: Date,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Appointment>> {
+  const after = decodeCursor(cursor, instantSchema);
+  const rows = await queryRows<PageRow<Appointment>>(
+    db,
+    sql`
+      SELECT ${APPOINTMENT_COLUMNS}, starts_at AS sort_key FROM appointments ${APPOINTMENT_JOINS}
+      WHERE ${buildUnassignedCondition(clinicId, now)}
+        ${after ? sql`AND (starts_at, appointments.id) > (${after.sortKey}, ${after.id})` : empty}
+      ORDER BY starts_at, appointments.id
+      LIMIT ${limit + 1}`,
+  );
+  return buildPage(rows, limit);
+}
+
+/** Lists a dentist's appointments from the start of each clinic's current day. */
+export async function listDentistBookings(
+  db: Database,
+  userId: string,
+  now: Date,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Booking>> {
+  const after = decodeCursor(cursor, instantSchema);
+  const rows = await queryRows<PageRow<Booking>>(
+    db,
+    sql`
+      SELECT ${APPOINTMENT_COLUMNS}, clinics.name AS clinic_name, clinics.time_zone, starts_at AS sort_key
+      FROM appointments ${APPOINTMENT_JOINS}
+      JOIN organisations clinics ON clinics.id = appointments.clinic_id
+      JOIN memberships ON memberships.organisation_id = clinics.id AND memberships.user_id = dentist_user_id
+      WHERE dentist_user_id = ${userId} AND status <> 'cancelled'
+        -- The first bound uses the index, and the second is exact.
+        AND starts_at > ${addTime(now, { hours: -25 })}
+        AND starts_at >= date_trunc('day', ${now}::timestamptz, clinics.time_zone)
+        ${after ? sql`AND (starts_at, appointments.id) > (${after.sortKey}, ${after.id})` : empty}
+      ORDER BY starts_at, appointments.id
+      LIMIT ${limit + 1}`,
+  );
+  return buildPage(rows, limit);
+}

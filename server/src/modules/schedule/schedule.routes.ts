@@ -1,0 +1,50 @@
+import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
+import { defineMemberRoute, defineUserRoute } from '../../http/route.js';
+import { appointmentSchema } from '../appointments/appointments.schemas.js';
+import {
+  listDentistBookings,
+  listUnassignedAppointments,
+} from './schedule.repository.js';
+import {
+  bookingSchema,
+  dayScheduleSchema,
+  scheduleQuerySchema,
+} from './schedule.schemas.js';
+import { getDaySchedule } from './schedule.service.js';
+
+export const scheduleRoutes = [
+  defineMemberRoute({
+    method: 'get',
+    path: '/appointments',
+    operationId: 'getDaySchedule',
+    summary:
+      "Get one day's appointments and the dentists' time at other clinics",
+    permission: 'records.read',
+    organisationTypes: ['clinic'],
+    query: scheduleQuerySchema,
+    response: dayScheduleSchema,
+    handle: (context, { query }) => getDaySchedule(context, query),
+  }),
+  defineMemberRoute({
+    method: 'get',
+    path: '/unassigned-appointments',
+    operationId: 'listUnassignedAppointments',
+    summary: 'List the future appointments whose dentist has left',
+    permission: 'records.read',
+    organisationTypes: ['clinic'],
+    query: pageQuerySchema,
+    response: createPageSchema(appointmentSchema),
+    handle: ({ db, now, organisation }, { query }) =>
+      listUnassignedAppointments(db, organisation.id, now, query),
+  }),
+  defineUserRoute({
+    method: 'get',
+    path: '/me/bookings',
+    operationId: 'listMyBookings',
+    summary: "List the dentist's appointments at all their clinics, from today",
+    query: pageQuerySchema,
+    response: createPageSchema(bookingSchema),
+    handle: ({ db, now, userId }, { query }) =>
+      listDentistBookings(db, userId, now, query),
+  }),
+];

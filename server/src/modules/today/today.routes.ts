@@ -1,0 +1,16 @@
+import { defineMemberRoute } from '../../http/route.js';
+import { todaySchema } from './today.schemas.js';
+import { getToday } from './today.service.js';
+
+export const todayRoutes = [
+  defineMemberRoute({
+    method: 'get',
+    path: '/today',
+    operationId: 'getToday',
+    summary: "Get the rest of the clinic's day and its income",
+    permission: 'records.read',
+    organisationTypes: ['clinic'],
+    response: todaySchema,
+    handle: getToday,
+  }),
+];

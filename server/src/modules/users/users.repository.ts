@@ -1,0 +1,57 @@
+import {
+  executeStatement,
+  queryOptionalRow,
+  queryRow,
+  sql,
+  type Database,
+} from '../../db/query.js';
+import type { User, UserChanges } from './users.schemas.js';
+
+const USER_COLUMNS = sql`id, phone, email, display_name, locale, country, lock_enabled, deletion_requested_at`;
+
+export function getUser(db: Database, userId: string): Promise<User> {
+  return queryRow(
+    db,
+    sql`SELECT ${USER_COLUMNS} FROM users WHERE id = ${userId}`,
+  );
+}
+
+export function findUserByDestination(
+  db: Database,
+  destination: string,
+): Promise<User | undefined> {
+  return queryOptionalRow(
+    db,
+    sql`SELECT ${USER_COLUMNS} FROM users WHERE phone = ${destination} OR email = ${destination}`,
+  );
+}
+
+export function insertUser(
+  db: Database,
+  user: Pick<User, 'phone' | 'email' | 'locale' | 'country'>,
+): Promise<User> {
+  return queryRow(
+    db,
+    sql`
+      INSERT INTO users (phone, email, locale, country)
+      VALUES (${user.phone}, ${user.email}, ${user.locale}, ${user.country})
+      RETURNING ${USER_COLUMNS}`,
+  );
+}
+
+export async function updateUser(
+  db: Database,
+  userId: string,
+  changes: UserChanges,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`
+      UPDATE users SET
+        display_name = coalesce(${changes.displayName}, display_name),
+        locale = coalesce(${changes.locale}, locale),
+        country = coalesce(${changes.country}, country),
+        lock_enabled = coalesce(${changes.lockEnabled}, lock_enabled)
+      WHERE id = ${userId}`,
+  );
+}

@@ -1,0 +1,49 @@
+import {
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+  parsePhoneNumberWithError,
+} from 'libphonenumber-js';
+import { InvalidFieldError } from '../http/errors.js';
+import { normalizeDigits } from './digits.js';
+
+/** Returns the E.164 form of `text`, reading a national number in `country`. */
+export function normalizePhoneNumber(
+  text: string,
+  country?: string,
+): string | undefined {
+  const defaultCountry =
+    country && isSupportedCountry(country) ? country : undefined;
+  const phoneNumber = parsePhoneNumberFromString(
+    normalizeDigits(text).trim().replace(/^00/, '+'),
+    {
+      defaultCountry,
+      extract: false,
+    },
+  );
+  return phoneNumber?.isValid() ? phoneNumber.number : undefined;
+}
+
+/** Returns null for a blank field, and throws a 422 for a number that is not valid. */
+export function parseOptionalPhoneField(
+  field: string,
+  text: string | null | undefined,
+  country: string,
+): string | null {
+  if (!text) {
+    return null;
+  }
+  const phone = normalizePhoneNumber(text, country);
+  if (!phone) {
+    throw new InvalidFieldError(
+      field,
+      'invalid_phone',
+      `${field} is not a valid phone number for country ${country}`,
+    );
+  }
+  return phone;
+}
+
+/** Returns the digits of an E.164 number as dialled inside its country. */
+export function getNationalDigits(phone: string): string {
+  return parsePhoneNumberWithError(phone).formatNational().replace(/\D/g, '');
+}

@@ -1,0 +1,82 @@
+import { isSupportedCountry } from 'libphonenumber-js';
+import { z } from 'zod';
+import { normalizeDigits } from './digits.js';
+
+// PostgreSQL rejects NUL in text, and unpaired surrogates in json.
+const UNSTORABLE_CHARACTER = /[\0\p{Surrogate}]/u;
+
+export const idSchema = z.guid().toLowerCase();
+
+export const idParamsSchema = z.object({ id: idSchema });
+
+/** Trimmed text that may be empty. */
+export function createTextSchema(maxLength: number) {
+  return z
+    .string()
+    .trim()
+    .max(maxLength)
+    .refine(
+      text => !UNSTORABLE_CHARACTER.test(text),
+      'must not contain NUL or unpaired surrogates',
+    );
+}
+
+export const nameSchema = createTextSchema(120).min(1);
+
+export const phoneInputSchema = createTextSchema(40);
+
+export const searchQuerySchema = createTextSchema(100);
+
+/** The sort key of a cursor over a text column. */
+export const textSortKeySchema = z
+  .string()
+  .refine(text => !UNSTORABLE_CHARACTER.test(text));
+
+export const localeSchema = z.enum(['en', 'ar']).meta({ id: 'Locale' });
+
+export type Locale = z.output<typeof localeSchema>;
+
+export const countrySchema = z
+  .string()
+  .length(2)
+  .toUpperCase()
+  .refine(
+    (country): boolean => isSupportedCountry(country),
+    'must be an ISO 3166-1 alpha-2 code',
+  );
+
+function hasSupportedYear(value: string): boolean {
+  return value >= '1900' && value < '2200';
+}
+
+export const dateSchema = z.iso
+  .date()
+  .refine(hasSupportedYear, 'year must be between 1900 and 2199');
+
+/** Accepts any offset and yields the instant in UTC, so that instants compare as strings. */
+export const instantSchema = z.iso
+  .datetime({ offset: true, abort: true })
+  .refine(hasSupportedYear, 'year must be between 1900 and 2199')
+  .overwrite(value => new Date(value).toISOString());
+
+/** A decimal string that is not negative. Services scale it with `parseAmountField`. */
+export const amountInputSchema = z
+  .string()
+  .max(30)
+  .trim()
+  .overwrite(normalizeDigits)
+  .regex(
+    /^\d{1,12}(\.\d{1,6})?$/,
+    'must be a decimal string with at most 12 integer digits',
+  );
+
+export const positiveAmountInputSchema = amountInputSchema.refine(
+  amount => Number(amount) !== 0,
+  {
+    error: 'must be greater than 0',
+    params: { code: 'not_positive' },
+  },
+);
+
+/** A decimal string with the organisation's number of fraction digits. */
+export const amountSchema = z.string().regex(/^-?\d+(\.\d+)?$/);
