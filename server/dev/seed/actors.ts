@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import { DateTime } from 'luxon';
+import type { Context, MemberContext, UserContext } from '../../src/context.js';
+import {
+  acceptInvitation,
+  createInvitation,
+} from '../../src/modules/invitations/invitations.service.js';
+import type {
+  NewOrganisation,
+  Role,
+} from '../../src/modules/organisations/organisations.schemas.js';
+import { createOrganisation } from '../../src/modules/organisations/organisations.service.js';
+import {
+  getUser,
+  insertUser,
+  updateUser,
+} from '../../src/modules/users/users.repository.js';
+
+const DEMO_REGION = {
+  country: 'EG',
+  city: 'Cairo',
+  timeZone: 'Africa/Cairo',
+  currency: 'EGP',
+};
+
+/** Returns the instant of a Cairo time, `dayOffset` days from today. */
+export function getDemoInstant(dayOffset: number, time: string): Date {
+  return DateTime.fromISO(time, { zone: DEMO_REGION.timeZone })
+    .plus({ days: dayOffset })
+    .toJSDate();
+}
+
+export async function createDemoUser(
+  context: Context,
+  phone: string,
+  displayName: string,
+): Promise<UserContext> {
+  const user = await insertUser(context.db, {
+    phone,
+    email: null,
+    locale: 'en',
+    country: DEMO_REGION.country,
+  });
+  await updateUser(context.db, user.id, { displayName });
+  return { ...context, userId: user.id, sessionId: randomUUID() };
+}
+
+export async function createDemoOrganisation(
+  owner: UserContext,
+  fields: Pick<NewOrganisation, 'type' | 'name' | 'address'> &
+    Partial<NewOrganisation>,
+): Promise<MemberContext> {
+  const organisation = await createOrganisation(owner, {
+    ...DEMO_REGION,
+    published: true,
+    ...fields,
+  });
+  return { ...owner, organisation, role: 'owner' };
+}
+
+export async function addDemoMember(
+  owner: MemberContext,
+  user: UserContext,
+  role: Role,
+): Promise<MemberContext> {
+  const { phone } = await getUser(user.db, user.userId);
+  const invitation = await createInvitation(owner, {
+    destination: phone ?? '',
+    role,
+  });
+  await acceptInvitation(user, invitation.id);
+  return { ...user, organisation: owner.organisation, role };
+}
+
+/** Returns the item at `index`, wrapping around at the end of `items`. */
+export function pickItem<Item>(items: readonly Item[], index: number): Item {
+  const item = items[index % items.length];
+  if (item === undefined) {
+    throw new Error(`cannot pick index ${index} of ${items.length} items`);
+  }
+  return item;
+}

@@ -1,0 +1,92 @@
+import { beforeEach, expect, it } from 'vitest';
+import { addTestMember, createTestClinic } from '../support/accounts.js';
+import { readBody, sendConcurrently } from '../support/client.js';
+import { createIssuedInvoice } from '../support/clinicRecords.js';
+import { clock, queryDatabase, runJob } from '../support/server.js';
+
+const HEADERS = { 'Idempotency-Key': 'key-1' };
+
+let clinic;
+let invoice;
+
+beforeEach(async () => {
+  clinic = await createTestClinic();
+  invoice = await createIssuedInvoice(clinic);
+});
+
+function postPayment(amount, member = clinic) {
+  return member.post(
+    `/invoices/${invoice.id}/payments`,
+    { amount, method: 'cash' },
+    HEADERS,
+  );
+}
+
+async function getPaymentCount() {
+  const { payments } = await readBody(clinic.get(`/invoices/${invoice.id}`));
+  return payments.length;
+}
+
+it('returns the first response to a repeated request', async () => {
+  const first = await postPayment('100');
+
+  const second = await postPayment('100');
+
+  expect([second.status, second.body]).toEqual([201, first.body]);
+});
+
+it('records one payment for simultaneous requests with one key', async () => {
+  await sendConcurrently(10, () => readBody(postPayment('100')));
+
+  expect(await getPaymentCount()).toBe(1);
+});
+
+it('returns 422 for the same key with another body', async () => {
+  await postPayment('100');
+
+  const response = await postPayment('150');
+
+  expect(response.body).toMatchObject({
+    status: 422,
+    code: 'idempotency_key_reused',
+  });
+});
+
+it('does not store the key of a failed write', async () => {
+  await postPayment('0.001');
+
+  const response = await postPayment('100');
+
+  expect(response.status).toBe(201);
+});
+
+it('keeps the keys of two users apart', async () => {
+  const frontDesk = await addTestMember(clinic, 'frontdesk');
+  await postPayment('100');
+
+  await postPayment('100', frontDesk);
+
+  expect(await getPaymentCount()).toBe(2);
+});
+
+it('accepts a key again after 24 hours', async () => {
+  await postPayment('100');
+  clock.advanceTime({ hours: 24 });
+
+  await postPayment('100');
+
+  expect(await getPaymentCount()).toBe(2);
+});
+
+it('deletes stored responses once they expire', async () => {
+  await postPayment('100');
+  clock.advanceTime({ hours: 24 });
+
+  await runJob('deleteExpiredRecords');
+
+  expect(
+    await queryDatabase('SELECT 1 FROM idempotency_keys WHERE user_id = $1', [
+      clinic.user.id,
+    ]),
+  ).toEqual([]);
+});
