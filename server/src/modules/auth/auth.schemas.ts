@@ -20,11 +20,9 @@ export const codeSchema = z
   .regex(/^\d{6}$/);
 
 const deviceRegionShape = {
-  country: countrySchema
-    .optional()
-    .meta({
-      description: 'The country in which a national phone number is read.',
-    }),
+  country: countrySchema.optional().meta({
+    description: 'The country in which a national phone number is read.',
+  }),
   locale: localeSchema.optional(),
 };
 

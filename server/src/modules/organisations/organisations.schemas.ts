@@ -68,13 +68,10 @@ export const newOrganisationSchema = z.object({
     .toUpperCase()
     .refine(currency => CURRENCIES.has(currency), 'must be an ISO 4217 code'),
   published: z.boolean().optional(),
-  treatsPatients: z
-    .boolean()
-    .optional()
-    .meta({
-      description:
-        'Whether the owner of a clinic can be booked; true by default.',
-    }),
+  treatsPatients: z.boolean().optional().meta({
+    description:
+      'Whether the owner of a clinic can be booked; true by default.',
+  }),
 });
 
 export const membershipSchema = z

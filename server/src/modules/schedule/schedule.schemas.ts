@@ -25,11 +25,9 @@ const scheduleDentistSchema = z
 export const dayScheduleSchema = createPageSchema(appointmentSchema)
   .extend({
     dentists: z.array(scheduleDentistSchema),
-    unassignedCount: z
-      .int()
-      .meta({
-        description: 'Future appointments, on any day, that have no dentist.',
-      }),
+    unassignedCount: z.int().meta({
+      description: 'Future appointments, on any day, that have no dentist.',
+    }),
   })
   .meta({ id: 'DaySchedule' });
 

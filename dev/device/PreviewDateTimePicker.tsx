@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BottomSheet, Button } from '../../src/components/common';
+import type { DateTimePickerProps } from '../../src/services/device/dateTimePicker';
+import { colors, fonts, radii, spacing } from '../../src/styles';
+
+const inputStyle = {
+  padding: spacing.sm,
+  border: `1px solid ${colors.border}`,
+  borderRadius: radii.control,
+  fontFamily: fonts.regular,
+  fontSize: 16,
+};
+
+export function PreviewDateTimePicker({
+  mode,
+  title,
+  value,
+  minimumDate,
+  maximumDate,
+  onConfirm,
+  onCancel,
+}: DateTimePickerProps) {
+  const { t } = useTranslation();
+  const [pickedValue, setPickedValue] = useState(value);
+  return (
+    <BottomSheet
+      title={title}
+      footer={
+        <Button
+          label={t('common.done')}
+          isDisabled={pickedValue === ''}
+          onPress={() => onConfirm(pickedValue)}
+        />
+      }
+      onClose={onCancel}
+    >
+      <input
+        type={mode}
+        aria-label={title}
+        defaultValue={value}
+        min={minimumDate}
+        max={maximumDate}
+        style={inputStyle}
+        onChange={({ target }) =>
+          setPickedValue(target.validity.valid ? target.value : '')
+        }
+      />
+    </BottomSheet>
+  );
+}

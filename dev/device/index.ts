@@ -1,0 +1,27 @@
+import type { DeviceServices } from '../../src/services/device/DeviceServices';
+import { lifecycle } from './lifecycle';
+import { links } from './links';
+import { location } from './location';
+import { PreviewDateTimePicker } from './PreviewDateTimePicker';
+import { PreviewMapView } from './PreviewMapView';
+import { PreviewSpinner } from './PreviewSpinner';
+import { createSecretStorage, storage } from './storage';
+
+const browserLocale = new Intl.Locale(navigator.language).maximize();
+
+export const previewDevice: DeviceServices = {
+  apiUrl: '/api',
+  region: {
+    country: browserLocale.region ?? 'EG',
+    languageCode: browserLocale.language,
+    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+  },
+  storage,
+  tokenStorage: createSecretStorage('token'),
+  lifecycle,
+  links,
+  location,
+  DateTimePicker: PreviewDateTimePicker,
+  Spinner: PreviewSpinner,
+  MapView: PreviewMapView,
+};

@@ -1,0 +1,87 @@
+import { useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  Banner,
+  ChipField,
+  Columns,
+  DateTimeField,
+  IntegerField,
+  TextField,
+} from '../common';
+import {
+  COMMON_DURATIONS,
+  OTHER_DURATION,
+  type AppointmentFormValues,
+} from './appointmentForm';
+import { getDentistOptions, type Dentist } from './useDentists';
+
+interface AppointmentFieldsProps {
+  control: Control<AppointmentFormValues>;
+  dentists: Dentist[] | undefined;
+}
+
+export function AppointmentFields({
+  control,
+  dentists,
+}: AppointmentFieldsProps) {
+  const { t } = useTranslation();
+  const duration = useWatch({ control, name: 'duration' });
+  const durationOptions = [
+    ...COMMON_DURATIONS.map(value => ({ value, label: value })),
+    { value: OTHER_DURATION, label: t('common.other') },
+  ];
+  return (
+    <>
+      <ChipField
+        control={control}
+        name="dentistUserId"
+        label={t('schedule.dentist')}
+        options={getDentistOptions(dentists ?? [])}
+        isRequired
+      />
+      {dentists?.length === 0 && (
+        <Banner tone="warning" message={t('schedule.noDentists')} />
+      )}
+      <Columns>
+        <DateTimeField
+          control={control}
+          name="date"
+          mode="date"
+          label={t('common.date')}
+          isRequired
+        />
+        <DateTimeField
+          control={control}
+          name="time"
+          mode="time"
+          label={t('schedule.start')}
+          isRequired
+        />
+      </Columns>
+      <ChipField
+        control={control}
+        name="duration"
+        label={t('schedule.duration')}
+        options={durationOptions}
+      />
+      {duration === OTHER_DURATION && (
+        <IntegerField
+          control={control}
+          name="otherDuration"
+          label={t('schedule.minutes')}
+          min={5}
+          max={480}
+          isRequired
+        />
+      )}
+      <TextField control={control} name="reason" label={t('schedule.reason')} />
+      <TextField
+        control={control}
+        name="prepNotes"
+        label={t('schedule.prepNotes')}
+        placeholder={t('schedule.prepNotesExample')}
+        multiline
+      />
+    </>
+  );
+}

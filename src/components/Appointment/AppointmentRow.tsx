@@ -1,0 +1,28 @@
+import { useOrganisation } from '../../contexts/SessionContext';
+import type { Appointment } from '../../services/api/generated';
+import { formatInstantDate, formatTimeRange } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
+import { ListRow } from '../common';
+import { AppointmentBadge } from './AppointmentBadge';
+
+interface AppointmentRowProps {
+  appointment: Appointment;
+  onPress(): void;
+}
+
+export function AppointmentRow({ appointment, onPress }: AppointmentRowProps) {
+  const { timeZone } = useOrganisation();
+  return (
+    <ListRow
+      title={appointment.patientName}
+      subtitle={joinDetails(
+        formatInstantDate(appointment.start, timeZone, 'day'),
+        formatTimeRange(appointment, timeZone),
+        appointment.dentistName,
+        appointment.reason,
+      )}
+      trailing={<AppointmentBadge appointment={appointment} />}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useOrganisation } from '../../contexts/SessionContext';
+import type { Appointment } from '../../services/api/generated';
+import { layout } from '../../styles';
+import { formatTimeRange } from '../../utils/dates';
+import { AppText, Avatar, Divider, InfoRow, Row } from '../common';
+import { AppointmentBadge } from './AppointmentBadge';
+
+interface AppointmentSummaryProps {
+  appointment: Appointment;
+  /** The line above the patient's name. */
+  caption: string;
+}
+
+/** The heading and facts of an appointment card. */
+export function AppointmentSummary({
+  appointment,
+  caption,
+}: AppointmentSummaryProps) {
+  const { t } = useTranslation();
+  const { timeZone } = useOrganisation();
+  return (
+    <>
+      <Row>
+        <Avatar name={appointment.patientName} />
+        <View style={layout.fill}>
+          <AppText variant="caption" color="textSecondary">
+            {caption}
+          </AppText>
+          <AppText variant="heading">{appointment.patientName}</AppText>
+        </View>
+        <AppointmentBadge appointment={appointment} />
+      </Row>
+      <Divider />
+      <InfoRow
+        icon="time-outline"
+        label={t('schedule.time')}
+        value={formatTimeRange(appointment, timeZone)}
+      />
+      <InfoRow
+        icon="person-outline"
+        label={t('schedule.dentist')}
+        value={appointment.dentistName ?? t('schedule.noDentist')}
+      />
+      <InfoRow
+        icon="document-text-outline"
+        label={t('schedule.reason')}
+        value={appointment.reason}
+      />
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import type { Confirmation } from '../../contexts/DialogContext';
+import {
+  useUpdateAppointmentMutation,
+  type Appointment,
+  type UpdateAppointmentApiArg,
+} from '../../services/api/generated';
+import { useAction } from '../../shared/hooks/useAction';
+
+/** Returns a function that applies a one-tap change, such as a new status. */
+export function useAppointmentUpdate({ id, clinicId }: Appointment) {
+  const { t } = useTranslation();
+  const runAction = useAction();
+  const [updateAppointment] = useUpdateAppointmentMutation();
+  return (body: UpdateAppointmentApiArg['body'], confirmation?: Confirmation) =>
+    runAction({
+      confirmation,
+      run: () =>
+        updateAppointment({ organisationId: clinicId, id, body }).unwrap(),
+      successMessage: t('common.saved'),
+    });
+}

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useOrganisation } from '../../contexts/SessionContext';
+import type { Invoice } from '../../services/api/generated';
+import { formatInstantDate } from '../../utils/dates';
+import { formatMoney } from '../../utils/money';
+import { joinDetails } from '../../utils/text';
+import { Card, Divider, InfoRow, ListRow } from '../common';
+import { InvoiceBadge } from './InvoiceBadge';
+
+export function InvoiceCard({ invoice }: { invoice: Invoice }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const organisation = useOrganisation();
+  const { number, status } = invoice;
+  const date = formatInstantDate(
+    invoice.issuedAt ?? invoice.createdAt,
+    organisation.timeZone,
+  );
+  return (
+    <Card
+      onPress={() =>
+        navigation.navigate('InvoiceDetail', { invoiceId: invoice.id })
+      }
+    >
+      <ListRow
+        title={invoice.patientName ?? t('money.deletedPatient')}
+        subtitle={joinDetails(
+          number && t('money.invoiceNumber', { number }),
+          date,
+        )}
+        trailing={<InvoiceBadge status={status} />}
+      />
+      <Divider />
+      <InfoRow
+        label={t('money.total')}
+        value={formatMoney(invoice.total, organisation)}
+      />
+      {status === 'partly_paid' && (
+        <InfoRow
+          label={t('money.due')}
+          value={formatMoney(invoice.amountDue, organisation)}
+          valueColor="warning"
+        />
+      )}
+    </Card>
+  );
+}

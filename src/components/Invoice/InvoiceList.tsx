@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useOrganisation } from '../../contexts/SessionContext';
+import { api, type InvoiceStatus } from '../../services/api/generated';
+import { usePagedQuery } from '../../services/api/usePagedQuery';
+import { FloatingButton, PagedList } from '../common';
+import type { PatientReference } from '../Patient/PatientField';
+import { InvoiceCard } from './InvoiceCard';
+
+interface InvoiceListProps {
+  status?: InvoiceStatus;
+  patient?: PatientReference;
+}
+
+export function InvoiceList({ status, patient }: InvoiceListProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const invoices = usePagedQuery(api.endpoints.listInvoices, {
+    organisationId: useOrganisation().id,
+    status,
+    patientId: patient?.id,
+  });
+  const newInvoiceAction = {
+    label: t('money.newInvoice'),
+    onPress: () => navigation.navigate('InvoiceForm', { patient }),
+  };
+  return (
+    <>
+      <PagedList
+        query={invoices}
+        renderItem={invoice => <InvoiceCard invoice={invoice} />}
+        emptyState={{
+          icon: 'receipt-outline',
+          message: status
+            ? t('money.noInvoicesWithStatus')
+            : t('money.noInvoices'),
+          action: newInvoiceAction,
+        }}
+      />
+      {Boolean(invoices.items?.length) && (
+        <FloatingButton {...newInvoiceAction} />
+      )}
+    </>
+  );
+}

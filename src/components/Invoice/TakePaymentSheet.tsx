@@ -1,0 +1,85 @@
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useOrganisation } from '../../contexts/SessionContext';
+import { useToast } from '../../contexts/ToastContext';
+import {
+  useTakeAppointmentPaymentMutation,
+  type Appointment,
+  type PaymentMethod,
+} from '../../services/api/generated';
+import { useApiForm } from '../../shared/hooks/useApiForm';
+import { AmountField, ChipField, Divider, FormSheet } from '../common';
+import { InvoiceContentFields } from './InvoiceContentFields';
+import {
+  getInvoiceContentBody,
+  getLineValues,
+  type InvoiceContentValues,
+} from './invoiceForm';
+import { getPaymentMethodOptions } from './paymentMethods';
+
+interface TakePaymentSheetProps {
+  appointment: Appointment;
+  onClose(): void;
+}
+
+export function TakePaymentSheet({
+  appointment,
+  onClose,
+}: TakePaymentSheetProps) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const organisation = useOrganisation();
+  const [takePayment] = useTakeAppointmentPaymentMutation();
+
+  const form = useApiForm<
+    InvoiceContentValues & { amount: string; method: PaymentMethod }
+  >({
+    defaultValues: {
+      lines: [getLineValues({ description: appointment.reason })],
+      discount: '',
+      amount: '',
+      method: 'cash',
+    },
+    async onSubmit(values, idempotency) {
+      await takePayment({
+        organisationId: organisation.id,
+        id: appointment.id,
+        ...idempotency,
+        body: {
+          ...getInvoiceContentBody(values),
+          amount: values.amount || undefined,
+          method: values.method,
+        },
+      }).unwrap();
+      showToast(t('money.paymentRecorded'));
+      onClose();
+    },
+  });
+
+  return (
+    <FormSheet
+      title={t('money.takePayment')}
+      form={form}
+      submitLabel={t('money.recordPayment')}
+      onClose={onClose}
+    >
+      <FormProvider {...form}>
+        <InvoiceContentFields />
+      </FormProvider>
+      <Divider />
+      <ChipField
+        control={form.control}
+        name="method"
+        label={t('money.method')}
+        options={getPaymentMethodOptions(t)}
+      />
+      <AmountField
+        control={form.control}
+        name="amount"
+        label={t('money.paidNow')}
+        placeholder={t('money.wholeTotal')}
+        currencyFormat={organisation}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { useToast } from '../../contexts/ToastContext';
+import {
+  useUpdatePatientMutation,
+  type Patient,
+} from '../../services/api/generated';
+import { useApiForm } from '../../shared/hooks/useApiForm';
+import { FormSheet } from '../common';
+import {
+  PatientFormFields,
+  getPatientBody,
+  getPatientFormValues,
+} from './PatientFormFields';
+
+interface EditPatientSheetProps {
+  patient: Patient;
+  onClose(): void;
+}
+
+export function EditPatientSheet({ patient, onClose }: EditPatientSheetProps) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const [updatePatient] = useUpdatePatientMutation();
+
+  const form = useApiForm({
+    defaultValues: getPatientFormValues(patient),
+    async onSubmit(values) {
+      await updatePatient({
+        organisationId: patient.clinicId,
+        id: patient.id,
+        body: getPatientBody(values),
+      }).unwrap();
+      showToast(t('common.saved'));
+      onClose();
+    },
+  });
+
+  return (
+    <FormSheet title={t('patients.edit')} form={form} onClose={onClose}>
+      <PatientFormFields control={form.control} />
+    </FormSheet>
+  );
+}

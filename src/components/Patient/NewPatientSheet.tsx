@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOrganisation } from '../../contexts/SessionContext';
+import { useToast } from '../../contexts/ToastContext';
+import {
+  useCreatePatientMutation,
+  useLazyListPatientDuplicatesQuery,
+  type Patient,
+} from '../../services/api/generated';
+import { useApiForm } from '../../shared/hooks/useApiForm';
+import { Banner, FormSheet } from '../common';
+import {
+  PatientFormFields,
+  getPatientBody,
+  getPatientFormValues,
+} from './PatientFormFields';
+import { PatientRow } from './PatientRow';
+
+interface NewPatientSheetProps {
+  initialValues?: Partial<Patient>;
+  /** Receives the new patient, or the existing one that the user picked instead. */
+  onSaved(patient: Patient): void;
+  onClose(): void;
+}
+
+export function NewPatientSheet({
+  initialValues = {},
+  onSaved,
+  onClose,
+}: NewPatientSheetProps) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const { id: organisationId } = useOrganisation();
+  const [listDuplicates] = useLazyListPatientDuplicatesQuery();
+  const [createPatient] = useCreatePatientMutation();
+  const [duplicateCheck, setDuplicateCheck] = useState<{
+    name: string;
+    duplicates: Patient[];
+  }>();
+
+  const form = useApiForm({
+    defaultValues: getPatientFormValues(initialValues),
+    async onSubmit(values, idempotency) {
+      const { name, phone, birthDate } = values;
+      // Each name is checked once, so that a second Save creates the patient anyway.
+      if (duplicateCheck?.name !== name) {
+        const { items } = await listDuplicates({
+          organisationId,
+          name,
+          phone,
+          birthDate: birthDate || undefined,
+        }).unwrap();
+        setDuplicateCheck({ name, duplicates: items });
+        if (items.length > 0) {
+          return;
+        }
+      }
+      const patient = await createPatient({
+        organisationId,
+        ...idempotency,
+        body: getPatientBody(values),
+      }).unwrap();
+      showToast(t('patients.added'));
+      onSaved(patient);
+    },
+  });
+
+  const duplicates =
+    duplicateCheck?.name === form.watch('name')
+      ? duplicateCheck.duplicates
+      : [];
+  return (
+    <FormSheet
+      title={t('patients.new')}
+      form={form}
+      submitLabel={
+        duplicates.length > 0 ? t('patients.addAnyway') : t('patients.add')
+      }
+      onClose={onClose}
+    >
+      {duplicates.length > 0 && (
+        <Banner tone="warning" message={t('patients.likelyDuplicate')} />
+      )}
+      {duplicates.map(patient => (
+        <PatientRow
+          key={patient.id}
+          patient={patient}
+          onPress={() => onSaved(patient)}
+        />
+      ))}
+      <PatientFormFields control={form.control} />
+    </FormSheet>
+  );
+}

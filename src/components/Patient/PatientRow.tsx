@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import type { Patient } from '../../services/api/generated';
+import { formatPhoneNumber } from '../../utils/phone';
+import { joinDetails } from '../../utils/text';
+import { Avatar, ListRow } from '../common';
+
+interface PatientRowProps {
+  patient: Patient;
+  onPress(): void;
+}
+
+export function PatientRow({
+  patient: { name, phone, fileNumber },
+  onPress,
+}: PatientRowProps) {
+  const { t } = useTranslation();
+  const details = joinDetails(
+    phone && formatPhoneNumber(phone),
+    fileNumber && t('patients.fileNumberValue', { fileNumber }),
+  );
+  return (
+    <ListRow
+      leading={<Avatar name={name} />}
+      title={name}
+      subtitle={details}
+      hasChevron
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import {
+  colors,
+  textStyles,
+  type ColorName,
+  type TextVariant,
+} from '../../styles';
+import { getLayoutDirection } from '../../utils/language/i18n';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  isCentered,
+  style,
+  ...props
+}: AppTextProps) {
+  // The language sets the direction, so that an Arabic name lines up in an English list.
+  const writingDirection = getLayoutDirection();
+  return (
+    <Text
+      style={[
+        textStyles[variant],
+        { color: colors[color], writingDirection },
+        isCentered && styles.centered,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+});

@@ -1,0 +1,49 @@
+import { StyleSheet } from 'react-native';
+import { getToneStyle, sizes, spacing, tones, type Tone } from '../../styles';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Row';
+import { Touchable } from './Touchable';
+
+interface BannerProps {
+  tone: Tone;
+  message: string;
+  icon?: IconName;
+  action?: { label: string; onPress(): unknown };
+}
+
+export function Banner({ tone, message, icon, action }: BannerProps) {
+  const color = tones[tone].text;
+  return (
+    <Row aria-live="polite" style={[styles.banner, getToneStyle(tone)]}>
+      {icon && <Icon name={icon} color={color} />}
+      <AppText
+        role="alert"
+        variant="label"
+        color={color}
+        style={styles.message}
+      >
+        {message}
+      </AppText>
+      {action && (
+        <Touchable style={styles.action} onPress={action.onPress}>
+          <AppText variant="value" color={color} style={styles.actionLabel}>
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
+  message: { flex: 1, paddingVertical: spacing.sm },
+  action: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    maxWidth: '45%',
+    justifyContent: 'center',
+  },
+  actionLabel: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,171 @@
+import { Portal } from '@gorhom/portal';
+import { useIsFocused } from '@react-navigation/native';
+import {
+  useEffect,
+  useEffectEvent,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Animated,
+  BackHandler,
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import {
+  Directions,
+  GestureDetector,
+  useFlingGesture,
+} from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, layout, radii, spacing } from '../../styles';
+import { ActionBar } from './ActionBar';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface BottomSheetProps extends PropsWithChildren {
+  title: string;
+  /** Called for the close button, the backdrop, a swipe down and the Android back button. */
+  onClose(): void;
+  footer?: ReactNode;
+  /** Gives the sheet a fixed height and no scrolling of its own, for a virtualised list. */
+  hasList?: boolean;
+}
+
+const SLIDE_DISTANCE = 120;
+
+function SheetPanel({
+  title,
+  onClose,
+  footer,
+  hasList,
+  children,
+}: BottomSheetProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
+  const swipeDown = useFlingGesture({
+    direction: Directions.DOWN,
+    onActivate: () => onClose(),
+  });
+
+  useEffect(() => {
+    Animated.timing(translateY, {
+      toValue: 0,
+      duration: 180,
+      useNativeDriver: true,
+    }).start();
+  }, [translateY]);
+
+  return (
+    <Animated.View
+      role="dialog"
+      aria-label={title}
+      style={[
+        styles.panel,
+        hasList && styles.listPanel,
+        { paddingBottom: insets.bottom, transform: [{ translateY }] },
+      ]}
+    >
+      <GestureDetector gesture={swipeDown}>
+        <View style={styles.header}>
+          <AppText role="heading" variant="title" style={layout.fill}>
+            {title}
+          </AppText>
+          <IconButton
+            icon="close"
+            label={t('common.close')}
+            onPress={onClose}
+          />
+        </View>
+      </GestureDetector>
+      {hasList ? (
+        children
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+      )}
+      {footer && <ActionBar>{footer}</ActionBar>}
+    </Animated.View>
+  );
+}
+
+/**
+ * A sheet is open while it is mounted. It renders in the app's own view tree
+ * instead of a Modal, so that sheets can stack and toasts can cover them.
+ */
+export function BottomSheet(props: BottomSheetProps) {
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+
+  const handleBackPress = useEffectEvent(() => {
+    if (isFocused) {
+      props.onClose();
+    }
+    return isFocused;
+  });
+
+  // Android calls the latest listener first, which belongs to the top sheet.
+  useEffect(() => {
+    Keyboard.dismiss();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
+      handleBackPress(),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <Portal>
+      <KeyboardAvoidingView
+        aria-modal
+        behavior="padding"
+        style={[
+          StyleSheet.absoluteFill,
+          styles.overlay,
+          !isFocused && styles.hidden,
+        ]}
+        onAccessibilityEscape={props.onClose}
+      >
+        <Pressable
+          aria-hidden
+          style={[styles.backdrop, { minHeight: insets.top + spacing.xl }]}
+          onPress={() => props.onClose()}
+        />
+        <SheetPanel {...props} />
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { backgroundColor: colors.backdrop },
+  hidden: { display: 'none' },
+  backdrop: { flexGrow: 1 },
+  panel: {
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderTopStartRadius: radii.sheet,
+    borderTopEndRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  listPanel: { height: '85%' },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: 6,
+    paddingStart: spacing.lg,
+    paddingEnd: spacing.xs,
+    backgroundColor: colors.surfaceTint,
+  },
+  content: { gap: spacing.md, padding: spacing.lg },
+});

@@ -1,0 +1,101 @@
+import { useState } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useDevice } from '../../contexts/DeviceContext';
+import {
+  colors,
+  layout,
+  radii,
+  sizes,
+  spacing,
+  type ColorName,
+} from '../../styles';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+type ButtonVariant = 'primary' | 'outline' | 'danger' | 'text';
+
+export interface ButtonProps {
+  label: string;
+  /** While a returned promise is pending, the button shows a spinner and ignores presses. */
+  onPress(): unknown;
+  variant?: ButtonVariant;
+  icon?: IconName;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+const LABEL_COLORS: Record<ButtonVariant, ColorName> = {
+  primary: 'onPrimary',
+  outline: 'primary',
+  danger: 'onPrimary',
+  text: 'primary',
+};
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isDisabled,
+  style,
+}: ButtonProps) {
+  const { Spinner } = useDevice();
+  const [isPending, setIsPending] = useState(false);
+  const color = LABEL_COLORS[variant];
+
+  function handlePress() {
+    const result = onPress();
+    if (result instanceof Promise) {
+      setIsPending(true);
+      result.finally(() => setIsPending(false));
+    }
+  }
+
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isPending}
+      disabled={isDisabled || isPending}
+      style={[styles.button, styles[variant], style]}
+      onPress={handlePress}
+    >
+      {isPending && <Spinner size={18} color={colors[color]} />}
+      {!isPending && icon && <Icon name={icon} color={color} />}
+      <AppText
+        variant={variant === 'text' ? 'value' : 'heading'}
+        color={color}
+        isCentered
+        style={layout.shrink}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.control,
+  },
+  primary: { backgroundColor: colors.primary },
+  outline: {
+    backgroundColor: colors.surface,
+    borderWidth: 1,
+    borderColor: colors.accent,
+  },
+  danger: { backgroundColor: colors.danger },
+  text: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    paddingHorizontal: spacing.xs,
+    gap: spacing.xs,
+  },
+});

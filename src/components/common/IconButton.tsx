@@ -1,0 +1,41 @@
+import { StyleSheet } from 'react-native';
+import { sizes, type ColorName } from '../../styles';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface IconButtonProps {
+  icon: IconName;
+  /** Read by screen readers. */
+  label: string;
+  onPress(): unknown;
+  color?: ColorName;
+  isDisabled?: boolean;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color = 'primary',
+  isDisabled,
+}: IconButtonProps) {
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      style={styles.button}
+      onPress={onPress}
+    >
+      <Icon name={icon} size={22} color={color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

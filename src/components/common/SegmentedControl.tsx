@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, shadows, sizes, spacing } from '../../styles';
+import { AppText } from './AppText';
+import type { SelectionProps } from './options';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value> extends SelectionProps<Value> {
+  /** For use on a white card or sheet. */
+  isTinted?: boolean;
+}
+
+export function SegmentedControl<Value extends string>({
+  options,
+  value,
+  onChange,
+  isTinted,
+}: SegmentedControlProps<Value>) {
+  return (
+    <View
+      role="tablist"
+      style={[styles.track, isTinted ? styles.tintedTrack : styles.raisedTrack]}
+    >
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            style={[styles.segment, isSelected && styles.selectedSegment]}
+            onPress={() => onChange(option.value)}
+          >
+            <AppText
+              variant="label"
+              color={isSelected ? 'onPrimary' : 'textSecondary'}
+              isCentered
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
+              {option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', padding: 3, borderRadius: radii.pill },
+  raisedTrack: { backgroundColor: colors.surface, boxShadow: shadows.card },
+  tintedTrack: { backgroundColor: colors.surfaceTint },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.pill,
+  },
+  selectedSegment: { backgroundColor: colors.primary },
+});

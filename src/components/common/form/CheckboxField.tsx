@@ -1,0 +1,37 @@
+import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../AppText';
+import { CheckboxRow } from '../CheckboxRow';
+import type { FieldProps } from './useField';
+
+/** The form value is a boolean. A required checkbox must be ticked. */
+export function CheckboxField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  hint,
+  isRequired,
+}: FieldProps<Values>) {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({
+    control,
+    name,
+    rules: { required: isRequired && t('common.fieldErrors.unchecked') },
+  });
+  return (
+    <View>
+      <CheckboxRow
+        label={label}
+        description={hint}
+        value={field.value}
+        onChange={field.onChange}
+      />
+      {fieldState.error && (
+        <AppText role="alert" variant="badge" color="danger">
+          {fieldState.error.message}
+        </AppText>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,27 @@
+import type { FieldValues } from 'react-hook-form';
+import { ChipGroup } from '../ChipGroup';
+import type { Option } from '../options';
+import { FieldFrame } from './FieldFrame';
+import { useField, type FieldProps } from './useField';
+
+interface ChipFieldProps<
+  Values extends FieldValues,
+> extends FieldProps<Values> {
+  options: readonly Option<string>[];
+}
+
+export function ChipField<Values extends FieldValues>({
+  options,
+  ...props
+}: ChipFieldProps<Values>) {
+  const field = useField(props);
+  return (
+    <FieldFrame {...field.frameProps}>
+      <ChipGroup
+        options={options}
+        value={field.value}
+        onChange={field.setValue}
+      />
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useFormState, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { getErrorMessage } from '../../../services/axios/errorMessages';
+import type { ApiForm } from '../../../shared/hooks/useApiForm';
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+
+export interface FormActionsProps<Values extends FieldValues> {
+  form: ApiForm<Values>;
+  /** "Save" by default. */
+  submitLabel?: string;
+  /** Replaces the standard banner, for an error that offers its own way forward. */
+  errorBanner?: ReactNode;
+}
+
+/** The error of the last save, above the submit button. */
+export function FormActions<Values extends FieldValues>({
+  form: { control, submit, submitError },
+  submitLabel,
+  errorBanner,
+}: FormActionsProps<Values>) {
+  const { t } = useTranslation();
+  const { isSubmitting } = useFormState({ control });
+  const isUnanswered = submitError?.status === null;
+  return (
+    <>
+      {errorBanner ||
+        (submitError && (
+          <Banner tone="danger" message={getErrorMessage(submitError)} />
+        ))}
+      <Button
+        label={
+          isUnanswered ? t('common.retry') : (submitLabel ?? t('common.save'))
+        }
+        isDisabled={isSubmitting}
+        onPress={submit}
+      />
+    </>
+  );
+}

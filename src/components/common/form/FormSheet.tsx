@@ -1,0 +1,38 @@
+import type { PropsWithChildren } from 'react';
+import { useFormState, type FieldValues } from 'react-hook-form';
+import { BottomSheet } from '../BottomSheet';
+import { FormActions, type FormActionsProps } from './FormActions';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
+
+interface FormSheetProps<Values extends FieldValues>
+  extends FormActionsProps<Values>, PropsWithChildren {
+  title: string;
+  onClose(): void;
+}
+
+/** A short form. Closing it with changes asks first. */
+export function FormSheet<Values extends FieldValues>({
+  title,
+  onClose,
+  children,
+  ...actionProps
+}: FormSheetProps<Values>) {
+  const confirmDiscard = useDiscardConfirmation();
+  const { isDirty } = useFormState({ control: actionProps.form.control });
+
+  async function handleClose() {
+    if (!isDirty || (await confirmDiscard())) {
+      onClose();
+    }
+  }
+
+  return (
+    <BottomSheet
+      title={title}
+      footer={<FormActions {...actionProps} />}
+      onClose={handleClose}
+    >
+      {children}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,12 @@
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  description?: string;
+}
+
+/** The props of a control that selects one of several options. */
+export interface SelectionProps<Value> {
+  options: readonly Option<Value>[];
+  value: Value | undefined;
+  onChange(value: NoInfer<Value>): void;
+}

@@ -1,0 +1,12 @@
+import { useContext, type Context } from 'react';
+
+export function useRequiredContext<Value>(
+  context: Context<Value | undefined>,
+  contextName: string,
+): Value {
+  const value = useContext(context);
+  if (value === undefined) {
+    throw new Error(`${contextName} has no value above this component`);
+  }
+  return value;
+}

@@ -1,0 +1,64 @@
+import { PortalHost, PortalProvider } from '@gorhom/portal';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  StackActions,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { FooterNote } from '../components/Workspace/FooterNote';
+import { DialogProvider } from '../contexts/DialogProvider';
+import { colors } from '../styles';
+import { getLayoutDirection } from '../utils/language/i18n';
+import { RootNavigator } from './RootNavigator';
+import type { RootRoute } from './types';
+
+const navigationTheme = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colors.primary,
+    background: colors.background,
+    border: colors.border,
+  },
+};
+
+interface WorkspaceNavigationProps {
+  /** A screen to open as soon as the navigator is ready. */
+  pendingRoute: RootRoute | undefined;
+  onPendingRouteOpened(): void;
+}
+
+export function WorkspaceNavigation({
+  pendingRoute,
+  onPendingRouteOpened,
+}: WorkspaceNavigationProps) {
+  const navigationRef = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    if (isReady && pendingRoute) {
+      navigationRef.dispatch(
+        StackActions.push(pendingRoute.name, pendingRoute.params),
+      );
+      onPendingRouteOpened();
+    }
+  }, [isReady, pendingRoute, navigationRef, onPendingRouteOpened]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      direction={getLayoutDirection()}
+      onReady={() => setIsReady(true)}
+    >
+      <PortalProvider shouldAddRootHost={false}>
+        <DialogProvider>
+          <RootNavigator />
+          <FooterNote />
+          <PortalHost name="root" />
+        </DialogProvider>
+      </PortalProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,18 @@
+import { InvoiceDetailScreen } from '../../screens/Money/InvoiceDetailScreen';
+import { InvoiceFormScreen } from '../../screens/Money/InvoiceFormScreen';
+import type { PatientReference } from '../../components/Patient/PatientField';
+import type { InvoiceDetail } from '../../services/api/generated';
+import { Stack } from '../Stack';
+
+export type MoneyRoutes = {
+  InvoiceDetail: { invoiceId: string };
+  /** Edits `invoice`, or creates an invoice when it is omitted. */
+  InvoiceForm: { invoice?: InvoiceDetail; patient?: PatientReference };
+};
+
+export const moneyScreens = (
+  <>
+    <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} />
+    <Stack.Screen name="InvoiceForm" component={InvoiceFormScreen} />
+  </>
+);

@@ -1,0 +1,29 @@
+import { CreateOrganisationScreen } from '../../screens/Organisation/CreateOrganisationScreen';
+import { TeamScreen } from '../../screens/Team/TeamScreen';
+import type { OrganisationType } from '../../services/api/generated';
+import { Stack } from '../Stack';
+import type { MoreTile } from './MoreTile';
+
+export type OrganisationRoutes = {
+  CreateOrganisation: { type: OrganisationType };
+  Team: undefined;
+};
+
+export const organisationScreens = (
+  <>
+    <Stack.Screen
+      name="CreateOrganisation"
+      component={CreateOrganisationScreen}
+    />
+    <Stack.Screen name="Team" component={TeamScreen} />
+  </>
+);
+
+export const organisationTiles: MoreTile[] = [
+  {
+    titleKey: 'team.title',
+    icon: 'people-circle-outline',
+    route: { name: 'Team', params: undefined },
+    isVisible: membership => membership !== undefined,
+  },
+];

@@ -1,0 +1,10 @@
+import { SettingsScreen } from '../../screens/Settings/SettingsScreen';
+import { Stack } from '../Stack';
+
+export type SettingsRoutes = {
+  Settings: undefined;
+};
+
+export const settingsScreens = (
+  <Stack.Screen name="Settings" component={SettingsScreen} />
+);

@@ -1,0 +1,70 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText, Icon } from '../../components/common';
+import { useMembership } from '../../contexts/SessionContext';
+import type { TabParamList } from '../types';
+import { getTabs } from './getTabs';
+import type { Tab } from './tab';
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+function getTabOptions(
+  { icon, selectedIcon }: Tab,
+  title: string,
+): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ focused }) => (
+      <Icon
+        name={focused ? selectedIcon : icon}
+        size={24}
+        color={focused ? 'primary' : 'textSecondary'}
+      />
+    ),
+    tabBarLabel: ({ focused }) => (
+      <AppText
+        variant={focused ? 'badge' : 'caption'}
+        color={focused ? 'primary' : 'textSecondary'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.2}
+      >
+        {title}
+      </AppText>
+    ),
+  };
+}
+
+export function HomeTabs() {
+  const { t } = useTranslation();
+  const tabs = getTabs(useMembership());
+  return (
+    // The footer note below the navigator already covers the bottom inset.
+    <Tabs.Navigator
+      safeAreaInsets={{ bottom: 0 }}
+      screenOptions={{
+        headerShown: false,
+        tabBarStyle: styles.tabBar,
+        tabBarLabelPosition: 'below-icon',
+      }}
+    >
+      {tabs.map(tab => (
+        <Tabs.Screen
+          key={tab.name}
+          name={tab.name}
+          component={tab.component}
+          options={getTabOptions(tab, t(`navigation.tabs.${tab.name}`))}
+        />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabBar: { height: 58, elevation: 0 },
+});

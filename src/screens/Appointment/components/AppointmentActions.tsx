@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { AppointmentSheet } from '../../../components/Appointment/AppointmentSheet';
+import { getAppointmentState } from '../../../components/Appointment/appointmentState';
+import { useAppointmentUpdate } from '../../../components/Appointment/useAppointmentUpdate';
+import { ListCard, ListRow } from '../../../components/common';
+import {
+  useDeleteAppointmentMutation,
+  type AppointmentDetail,
+} from '../../../services/api/generated';
+import { useAction } from '../../../shared/hooks/useAction';
+import { useDisclosure } from '../../../shared/hooks/useDisclosure';
+
+export function AppointmentActions({
+  appointment,
+}: {
+  appointment: AppointmentDetail;
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const runAction = useAction();
+  const updateAppointment = useAppointmentUpdate(appointment);
+  const [deleteAppointment] = useDeleteAppointmentMutation();
+  const editSheet = useDisclosure();
+  const { id, clinicId, status, patientName: name } = appointment;
+  const state = getAppointmentState(appointment);
+
+  function handleCancel() {
+    return updateAppointment(
+      { status: 'cancelled' },
+      {
+        title: t('schedule.cancel'),
+        message: t('schedule.cancelMessage', { name }),
+        confirmLabel: t('schedule.cancel'),
+        isDestructive: true,
+      },
+    );
+  }
+
+  function handleDelete() {
+    return runAction({
+      confirmation: {
+        title: t('schedule.delete'),
+        message: t('schedule.deleteMessage', { name }),
+        confirmLabel: t('common.delete'),
+        isDestructive: true,
+      },
+      run: () =>
+        deleteAppointment({ organisationId: clinicId, id })
+          .unwrap()
+          .then(navigation.goBack),
+      successMessage: t('schedule.deleted'),
+    });
+  }
+
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          icon="create-outline"
+          title={t('schedule.edit')}
+          onPress={editSheet.open}
+        />
+        {(state === 'confirmed' || state === 'no_show') && (
+          <ListRow
+            icon="checkmark-done-outline"
+            title={t('schedule.markAttended')}
+            onPress={() => updateAppointment({ status: 'attended' })}
+          />
+        )}
+        {state === 'confirmed' && (
+          <ListRow
+            icon="eye-off-outline"
+            title={t('schedule.markNoShow')}
+            onPress={() => updateAppointment({ status: 'no_show' })}
+          />
+        )}
+        {state !== 'confirmed' && (
+          <ListRow
+            icon="refresh-outline"
+            title={t('schedule.restore')}
+            onPress={() =>
+              updateAppointment({ status: 'confirmed', arrived: false })
+            }
+          />
+        )}
+        {status === 'confirmed' && (
+          <ListRow
+            icon="close-circle-outline"
+            title={t('schedule.cancel')}
+            isDestructive
+            onPress={handleCancel}
+          />
+        )}
+        <ListRow
+          icon="trash-outline"
+          title={t('schedule.delete')}
+          isDestructive
+          onPress={handleDelete}
+        />
+      </ListCard>
+      {editSheet.isOpen && (
+        <AppointmentSheet appointment={appointment} onClose={editSheet.close} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,160 @@
+import { useTranslation } from 'react-i18next';
+import {
+  Card,
+  CheckboxField,
+  FormScreen,
+  PhoneField,
+  SelectField,
+  TextField,
+} from '../../components/common';
+import { ORGANISATION_TYPES } from '../../components/Organisation/organisationTypes';
+import { PinField } from '../../components/Organisation/PinField';
+import { useDevice } from '../../contexts/DeviceContext';
+import { useAccount } from '../../contexts/SessionContext';
+import { useOpenWorkspace } from '../../contexts/WorkspaceContext';
+import type { RootScreenProps } from '../../routes/types';
+import {
+  useCreateOrganisationMutation,
+  useLazyGetAccountQuery,
+} from '../../services/api/generated';
+import type { Coordinates } from '../../services/device/location';
+import { useApiForm } from '../../shared/hooks/useApiForm';
+import {
+  getDefaultCurrency,
+  getDefaultTimeZone,
+  listCountryOptions,
+  listCurrencyOptions,
+  listTimeZoneOptions,
+} from '../../utils/regions';
+
+export function CreateOrganisationScreen({
+  route,
+}: RootScreenProps<'CreateOrganisation'>) {
+  const { t } = useTranslation();
+  const { region } = useDevice();
+  const account = useAccount();
+  const openWorkspace = useOpenWorkspace();
+  const [createOrganisation] = useCreateOrganisationMutation();
+  const [fetchAccount] = useLazyGetAccountQuery();
+
+  const form = useApiForm({
+    defaultValues: {
+      type: route.params.type,
+      name: '',
+      phone: '',
+      treatsPatients: true,
+      country: account.country,
+      city: '',
+      address: '',
+      pin: null as Coordinates | null,
+      timeZone: getDefaultTimeZone(account.country, region.timeZone),
+      currency: getDefaultCurrency(account.country),
+    },
+    async onSubmit({ pin, ...fields }, idempotency) {
+      const organisation = await createOrganisation({
+        ...idempotency,
+        body: { ...fields, ...pin },
+      }).unwrap();
+      await fetchAccount().unwrap();
+      openWorkspace(organisation.id);
+    },
+  });
+  const { control } = form;
+  const [type, country, timeZone] = form.watch(['type', 'country', 'timeZone']);
+
+  function applyCountryDefaults(selectedCountry: string) {
+    form.setValue(
+      'timeZone',
+      getDefaultTimeZone(selectedCountry, region.timeZone),
+    );
+    form.setValue('currency', getDefaultCurrency(selectedCountry));
+  }
+
+  return (
+    <FormScreen
+      title={t('organisations.create')}
+      form={form}
+      submitLabel={t('common.create')}
+    >
+      <Card>
+        <SelectField
+          control={control}
+          name="type"
+          label={t('organisations.type')}
+          options={ORGANISATION_TYPES.map(value => ({
+            value,
+            label: t(`organisations.types.${value}`),
+          }))}
+          isRequired
+        />
+        <TextField
+          control={control}
+          name="name"
+          label={t('common.name')}
+          isRequired
+          autoCapitalize="words"
+        />
+        <PhoneField
+          control={control}
+          name="phone"
+          label={t('organisations.phone')}
+          defaultCountry={country}
+        />
+        {type === 'clinic' && (
+          <CheckboxField
+            control={control}
+            name="treatsPatients"
+            label={t('organisations.treatsPatients')}
+            hint={t('organisations.treatsPatientsHint')}
+          />
+        )}
+      </Card>
+      <Card>
+        <SelectField
+          control={control}
+          name="country"
+          label={t('common.country')}
+          options={listCountryOptions()}
+          isRequired
+          onSelect={applyCountryDefaults}
+        />
+        <TextField
+          control={control}
+          name="city"
+          label={t('organisations.city')}
+          isRequired
+          autoCapitalize="words"
+        />
+        <TextField
+          control={control}
+          name="address"
+          label={t('organisations.address')}
+          isRequired
+          autoComplete="street-address"
+        />
+        <PinField
+          control={control}
+          name="pin"
+          label={t('organisations.pin.label')}
+        />
+      </Card>
+      <Card>
+        <SelectField
+          control={control}
+          name="timeZone"
+          label={t('organisations.timeZone')}
+          options={listTimeZoneOptions(country, timeZone)}
+          isRequired
+        />
+        <SelectField
+          control={control}
+          name="currency"
+          label={t('organisations.currency')}
+          hint={t('organisations.currencyHint')}
+          options={listCurrencyOptions()}
+          isRequired
+        />
+      </Card>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  FloatingButton,
+  ListCard,
+  PagedList,
+  SearchField,
+  Toolbar,
+} from '../../components/common';
+import { NewPatientSheet } from '../../components/Patient/NewPatientSheet';
+import { PatientRow } from '../../components/Patient/PatientRow';
+import { TabScreen } from '../../components/Workspace/TabScreen';
+import { useOrganisation, usePermission } from '../../contexts/SessionContext';
+import { api, type Patient } from '../../services/api/generated';
+import { usePagedQuery } from '../../services/api/usePagedQuery';
+import { useDisclosure } from '../../shared/hooks/useDisclosure';
+
+const PatientCard = memo(({ patient }: { patient: Patient }) => {
+  const navigation = useNavigation();
+  return (
+    <ListCard>
+      <PatientRow
+        patient={patient}
+        onPress={() =>
+          navigation.navigate('PatientDetail', { patientId: patient.id })
+        }
+      />
+    </ListCard>
+  );
+});
+
+export function PatientsScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canWrite = usePermission('records.write');
+  const [query, setQuery] = useState('');
+  const patients = usePagedQuery(api.endpoints.listPatients, {
+    organisationId: useOrganisation().id,
+    query,
+  });
+  const newPatientSheet = useDisclosure();
+  const addAction = canWrite && {
+    label: t('patients.new'),
+    onPress: newPatientSheet.open,
+  };
+
+  function openPatient(patient: Patient) {
+    newPatientSheet.close();
+    navigation.navigate('PatientDetail', { patientId: patient.id });
+  }
+
+  return (
+    <TabScreen title={t('navigation.tabs.Patients')}>
+      <Toolbar>
+        <SearchField placeholder={t('patients.search')} onSearch={setQuery} />
+      </Toolbar>
+      <PagedList
+        query={patients}
+        renderItem={patient => <PatientCard patient={patient} />}
+        emptyState={{
+          icon: 'people-outline',
+          message: query ? t('patients.noMatches') : t('patients.empty'),
+          action: addAction,
+        }}
+      />
+      {addAction && Boolean(patients.items?.length) && (
+        <FloatingButton {...addAction} />
+      )}
+      {newPatientSheet.isOpen && (
+        <NewPatientSheet
+          onSaved={openPatient}
+          onClose={newPatientSheet.close}
+        />
+      )}
+    </TabScreen>
+  );
+}

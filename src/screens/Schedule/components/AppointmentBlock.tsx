@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  APPOINTMENT_TONES,
+  getAppointmentState,
+} from '../../../components/Appointment/appointmentState';
+import { AppText, Touchable } from '../../../components/common';
+import { useOrganisation } from '../../../contexts/SessionContext';
+import type { Appointment } from '../../../services/api/generated';
+import { getToneStyle, spacing, tones } from '../../../styles';
+import { formatTimeRange } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/text';
+import { getAppointmentRange, getRangeStyle, type GridDay } from './gridLayout';
+
+interface AppointmentBlockProps {
+  day: GridDay;
+  appointment: Appointment;
+}
+
+export function AppointmentBlock({ day, appointment }: AppointmentBlockProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { timeZone } = useOrganisation();
+  const state = getAppointmentState(appointment);
+  const stateText = t(`schedule.states.${state}`);
+  const tone = APPOINTMENT_TONES[state];
+  return (
+    <Touchable
+      aria-label={joinDetails(
+        appointment.patientName,
+        formatTimeRange(appointment, timeZone),
+        stateText,
+      )}
+      style={[
+        styles.block,
+        getToneStyle(tone),
+        getRangeStyle(getAppointmentRange(day, appointment)),
+      ]}
+      onPress={() =>
+        navigation.navigate('Appointment', { appointmentId: appointment.id })
+      }
+    >
+      <AppText
+        variant="value"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        style={styles.line}
+      >
+        {appointment.patientName}
+      </AppText>
+      <AppText
+        variant="badge"
+        color={tones[tone].text}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        style={styles.line}
+      >
+        {joinDetails(state !== 'confirmed' && stateText, appointment.reason)}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: {
+    position: 'absolute',
+    start: 2,
+    end: 2,
+    minHeight: 22,
+    overflow: 'hidden',
+    paddingHorizontal: spacing.sm,
+  },
+  line: { flexShrink: 0 },
+});

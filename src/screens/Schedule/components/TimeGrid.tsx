@@ -1,0 +1,161 @@
+import { useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/common';
+import { useOrganisation } from '../../../contexts/SessionContext';
+import { useRefreshControl } from '../../../shared/hooks/useRefreshControl';
+import { colors, layout, radii, spacing } from '../../../styles';
+import { getInstant, getToday } from '../../../utils/dates';
+import { shortenName } from '../../../utils/text';
+import { DentistColumn, type FreeSlot } from './DentistColumn';
+import {
+  getGridDay,
+  getInstantMinute,
+  MINUTE_HEIGHT,
+  type GridColumn,
+} from './gridLayout';
+import { CurrentTimeLine, GUTTER_WIDTH, HourLines } from './GridLines';
+
+const MIN_COLUMN_WIDTH = 124;
+const SCROLL_MARGIN_MINUTES = 45;
+
+interface TimeGridProps {
+  date: string;
+  columns: GridColumn[];
+  onSlotPress(slot: FreeSlot): void;
+  onRefresh(): Promise<unknown>;
+}
+
+/** Today opens at the current time, and another day at its first appointment or in the morning. */
+function getInitialInstant(
+  date: string,
+  columns: GridColumn[],
+  timeZone: string,
+): number {
+  if (date === getToday(timeZone)) {
+    return Date.now();
+  }
+  const starts = columns
+    .flatMap(column => column.appointments)
+    .map(appointment => Date.parse(appointment.start));
+  return starts.length > 0
+    ? Math.min(...starts)
+    : Date.parse(getInstant(date, '09:00', timeZone));
+}
+
+export function TimeGrid({
+  date,
+  columns,
+  onSlotPress,
+  onRefresh,
+}: TimeGridProps) {
+  const { t } = useTranslation();
+  const { timeZone } = useOrganisation();
+  const refreshControl = useRefreshControl(onRefresh);
+  const headerRef = useRef<ScrollView>(null);
+  const bodyRef = useRef<ScrollView>(null);
+  const day = useMemo(() => getGridDay(date, timeZone), [date, timeZone]);
+  const [gridWidth, setGridWidth] = useState(0);
+  const columnsStyle = {
+    width: Math.max(
+      gridWidth - GUTTER_WIDTH,
+      columns.length * MIN_COLUMN_WIDTH,
+    ),
+  };
+  const names = columns.flatMap(column => column.dentistName ?? []);
+
+  function scrollToInitialInstant() {
+    const minute =
+      getInstantMinute(day, getInitialInstant(date, columns, timeZone)) -
+      SCROLL_MARGIN_MINUTES;
+    bodyRef.current?.scrollTo({
+      y: Math.max(0, minute * MINUTE_HEIGHT),
+      animated: false,
+    });
+  }
+
+  return (
+    <View
+      style={styles.grid}
+      onLayout={event => setGridWidth(event.nativeEvent.layout.width)}
+    >
+      <View style={styles.header}>
+        <ScrollView
+          ref={headerRef}
+          horizontal
+          scrollEnabled={false}
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={columnsStyle}
+        >
+          {columns.map(({ dentistUserId, dentistName }) => (
+            <AppText
+              key={dentistUserId}
+              variant="label"
+              isCentered
+              numberOfLines={1}
+              style={layout.fill}
+            >
+              {dentistName === null
+                ? t('schedule.noDentist')
+                : shortenName(dentistName, names)}
+            </AppText>
+          ))}
+        </ScrollView>
+      </View>
+      <ScrollView
+        key={date}
+        ref={bodyRef}
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.body}
+        onContentSizeChange={scrollToInitialInstant}
+      >
+        <View style={{ height: day.minuteCount * MINUTE_HEIGHT }}>
+          <HourLines day={day} />
+          <ScrollView
+            horizontal
+            bounces={false}
+            scrollEventThrottle={16}
+            style={styles.columns}
+            contentContainerStyle={columnsStyle}
+            onScroll={event =>
+              headerRef.current?.scrollTo({
+                x: event.nativeEvent.contentOffset.x,
+                animated: false,
+              })
+            }
+          >
+            {columns.map(column => (
+              <DentistColumn
+                key={column.dentistUserId}
+                day={day}
+                column={column}
+                onSlotPress={onSlotPress}
+              />
+            ))}
+          </ScrollView>
+          <CurrentTimeLine day={day} />
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {
+    flex: 1,
+    overflow: 'hidden',
+    marginHorizontal: spacing.lg,
+    marginTop: spacing.sm,
+    borderTopStartRadius: radii.card,
+    borderTopEndRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+  header: {
+    paddingStart: GUTTER_WIDTH,
+    paddingVertical: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  body: { paddingVertical: spacing.md },
+  columns: { marginStart: GUTTER_WIDTH },
+});

@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  AppText,
+  Button,
+  Logo,
+  QueryView,
+  ScrollContent,
+} from '../../components/common';
+import type { RootScreenProps } from '../../routes/types';
+import { useListChannelsQuery } from '../../services/api/generated';
+import { useAppDispatch } from '../../shared/redux/hooks';
+import { changeLanguage } from '../../shared/redux/languageThunks';
+import { colors, layout, radii, spacing } from '../../styles';
+import { getLanguage, LANGUAGE_NAMES } from '../../utils/language/i18n';
+import { DestinationForm } from './components/DestinationForm';
+
+export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const insets = useSafeAreaInsets();
+  const channelsQuery = useListChannelsQuery();
+  const otherLanguage = getLanguage() === 'ar' ? 'en' : 'ar';
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[layout.fill, { paddingTop: insets.top }]}
+    >
+      <ScrollContent>
+        <Button
+          variant="text"
+          icon="globe-outline"
+          label={LANGUAGE_NAMES[otherLanguage]}
+          style={styles.languageButton}
+          onPress={() => dispatch(changeLanguage(otherLanguage))}
+        />
+        <View style={styles.brand}>
+          <Logo />
+          <AppText role="heading" variant="display" color="primary">
+            {t('common.appName')}
+          </AppText>
+          <AppText variant="bodyLarge" color="textSecondary" isCentered>
+            {t('signIn.tagline')}
+          </AppText>
+        </View>
+        <QueryView query={channelsQuery}>
+          {({ channels }) => (
+            <DestinationForm
+              title={t('signIn.title')}
+              channels={channels}
+              onCodeSent={sentCode => navigation.navigate('Code', sentCode)}
+            />
+          )}
+        </QueryView>
+      </ScrollContent>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  languageButton: {
+    alignSelf: 'flex-end',
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
+  brand: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.xl },
+});

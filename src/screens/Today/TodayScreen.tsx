@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { AppointmentSheet } from '../../components/Appointment/AppointmentSheet';
+import {
+  Card,
+  EmptyState,
+  FigureRow,
+  QueryView,
+  ScrollContent,
+} from '../../components/common';
+import { TabScreen } from '../../components/Workspace/TabScreen';
+import { useOrganisation } from '../../contexts/SessionContext';
+import { useGetTodayQuery } from '../../services/api/generated';
+import { useDisclosure } from '../../shared/hooks/useDisclosure';
+import { usePollingOptions } from '../../shared/hooks/usePollingOptions';
+import { formatAmount } from '../../utils/money';
+import { FirstSteps } from './components/FirstSteps';
+import { LaterAppointments } from './components/LaterAppointments';
+import { NextAppointmentCard } from './components/NextAppointmentCard';
+
+export function TodayScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const organisation = useOrganisation();
+  const todayQuery = useGetTodayQuery(
+    { organisationId: organisation.id },
+    usePollingOptions(),
+  );
+  const bookingSheet = useDisclosure();
+  const { currency } = organisation;
+
+  return (
+    <TabScreen title={t('navigation.tabs.Today')}>
+      <QueryView query={todayQuery}>
+        {({
+          nextAppointment,
+          laterAppointments,
+          todayIncome,
+          monthIncome,
+          firstSteps,
+        }) => (
+          <ScrollContent onRefresh={todayQuery.refetch}>
+            {nextAppointment ? (
+              <NextAppointmentCard appointment={nextAppointment} />
+            ) : (
+              <Card>
+                <EmptyState
+                  icon="calendar-outline"
+                  message={
+                    firstSteps.hasAppointment
+                      ? t('today.noMoreAppointments')
+                      : t('today.noAppointments')
+                  }
+                  action={{
+                    label: t('schedule.bookAppointment'),
+                    onPress: bookingSheet.open,
+                  }}
+                />
+              </Card>
+            )}
+            {todayIncome !== null && monthIncome !== null && (
+              <Card
+                onPress={() => navigation.navigate('Home', { screen: 'Money' })}
+              >
+                <FigureRow
+                  figures={[
+                    {
+                      label: t('today.todayIncome', { currency }),
+                      value: formatAmount(todayIncome, organisation),
+                      color: 'primary',
+                    },
+                    {
+                      label: t('today.monthIncome', { currency }),
+                      value: formatAmount(monthIncome, organisation),
+                    },
+                  ]}
+                />
+              </Card>
+            )}
+            {laterAppointments.length > 0 && (
+              <LaterAppointments appointments={laterAppointments} />
+            )}
+            {!firstSteps.hasAppointment && <FirstSteps progress={firstSteps} />}
+          </ScrollContent>
+        )}
+      </QueryView>
+      {bookingSheet.isOpen && (
+        <AppointmentSheet appointment={{}} onClose={bookingSheet.close} />
+      )}
+    </TabScreen>
+  );
+}

@@ -1,0 +1,1020 @@
+import { baseApi as api } from './baseApi';
+const injectedRtkApi = api.injectEndpoints({
+  endpoints: build => ({
+    getToday: build.query<GetTodayApiResponse, GetTodayApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/today`,
+      }),
+    }),
+    getDaySchedule: build.query<
+      GetDayScheduleApiResponse,
+      GetDayScheduleApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/appointments`,
+        params: {
+          date: queryArg.date,
+          dentistUserId: queryArg.dentistUserId,
+        },
+      }),
+    }),
+    createAppointment: build.mutation<
+      CreateAppointmentApiResponse,
+      CreateAppointmentApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/appointments`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    listUnassignedAppointments: build.query<
+      ListUnassignedAppointmentsApiResponse,
+      ListUnassignedAppointmentsApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/unassigned-appointments`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    listMyBookings: build.query<
+      ListMyBookingsApiResponse,
+      ListMyBookingsApiArg
+    >({
+      query: queryArg => ({
+        url: `/me/bookings`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getAppointment: build.query<
+      GetAppointmentApiResponse,
+      GetAppointmentApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/appointments/${queryArg.id}`,
+      }),
+    }),
+    updateAppointment: build.mutation<
+      UpdateAppointmentApiResponse,
+      UpdateAppointmentApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/appointments/${queryArg.id}`,
+        method: 'PATCH',
+        body: queryArg.body,
+      }),
+    }),
+    deleteAppointment: build.mutation<
+      DeleteAppointmentApiResponse,
+      DeleteAppointmentApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/appointments/${queryArg.id}`,
+        method: 'DELETE',
+      }),
+    }),
+    listPatients: build.query<ListPatientsApiResponse, ListPatientsApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/patients`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          query: queryArg.query,
+        },
+      }),
+    }),
+    createPatient: build.mutation<
+      CreatePatientApiResponse,
+      CreatePatientApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/patients`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    listPatientDuplicates: build.query<
+      ListPatientDuplicatesApiResponse,
+      ListPatientDuplicatesApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/patient-duplicates`,
+        params: {
+          name: queryArg.name,
+          phone: queryArg.phone,
+          birthDate: queryArg.birthDate,
+        },
+      }),
+    }),
+    getPatient: build.query<GetPatientApiResponse, GetPatientApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}`,
+      }),
+    }),
+    updatePatient: build.mutation<
+      UpdatePatientApiResponse,
+      UpdatePatientApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}`,
+        method: 'PATCH',
+        body: queryArg.body,
+      }),
+    }),
+    listVisits: build.query<ListVisitsApiResponse, ListVisitsApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/visits`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    listInvoices: build.query<ListInvoicesApiResponse, ListInvoicesApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/invoices`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          status: queryArg.status,
+          patientId: queryArg.patientId,
+        },
+      }),
+    }),
+    createInvoice: build.mutation<
+      CreateInvoiceApiResponse,
+      CreateInvoiceApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/invoices`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    getInvoice: build.query<GetInvoiceApiResponse, GetInvoiceApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}`,
+      }),
+    }),
+    updateInvoice: build.mutation<
+      UpdateInvoiceApiResponse,
+      UpdateInvoiceApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}`,
+        method: 'PATCH',
+        body: queryArg.body,
+      }),
+    }),
+    deleteInvoice: build.mutation<
+      DeleteInvoiceApiResponse,
+      DeleteInvoiceApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}`,
+        method: 'DELETE',
+      }),
+    }),
+    issueInvoice: build.mutation<IssueInvoiceApiResponse, IssueInvoiceApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/issue`,
+        method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    voidInvoice: build.mutation<VoidInvoiceApiResponse, VoidInvoiceApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/void`,
+        method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    createPayment: build.mutation<
+      CreatePaymentApiResponse,
+      CreatePaymentApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/payments`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    takeAppointmentPayment: build.mutation<
+      TakeAppointmentPaymentApiResponse,
+      TakeAppointmentPaymentApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/appointments/${queryArg.id}/payment`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+      query: () => ({ url: `/health` }),
+    }),
+    listChannels: build.query<ListChannelsApiResponse, ListChannelsApiArg>({
+      query: () => ({ url: `/auth/channels` }),
+    }),
+    sendCode: build.mutation<SendCodeApiResponse, SendCodeApiArg>({
+      query: queryArg => ({
+        url: `/auth/code`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
+    verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
+      query: queryArg => ({
+        url: `/auth/verify`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
+    signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+      query: queryArg => ({
+        url: `/auth/sign-out`,
+        method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
+      query: () => ({ url: `/me` }),
+    }),
+    updateAccount: build.mutation<
+      UpdateAccountApiResponse,
+      UpdateAccountApiArg
+    >({
+      query: queryArg => ({
+        url: `/me`,
+        method: 'PATCH',
+        body: queryArg.body,
+      }),
+    }),
+    createOrganisation: build.mutation<
+      CreateOrganisationApiResponse,
+      CreateOrganisationApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    getOrganisation: build.query<
+      GetOrganisationApiResponse,
+      GetOrganisationApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}`,
+      }),
+    }),
+    listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/members`,
+      }),
+    }),
+    updateMember: build.mutation<UpdateMemberApiResponse, UpdateMemberApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/members/${queryArg.userId}`,
+        method: 'PATCH',
+        body: queryArg.body,
+      }),
+    }),
+    removeMember: build.mutation<RemoveMemberApiResponse, RemoveMemberApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/members/${queryArg.userId}`,
+        method: 'DELETE',
+      }),
+    }),
+    leaveOrganisation: build.mutation<
+      LeaveOrganisationApiResponse,
+      LeaveOrganisationApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/leave`,
+        method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    listInvitations: build.query<
+      ListInvitationsApiResponse,
+      ListInvitationsApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/invitations`,
+      }),
+    }),
+    createInvitation: build.mutation<
+      CreateInvitationApiResponse,
+      CreateInvitationApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/invitations`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    revokeInvitation: build.mutation<
+      RevokeInvitationApiResponse,
+      RevokeInvitationApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/invitations/${queryArg.id}`,
+        method: 'DELETE',
+      }),
+    }),
+    listMyInvitations: build.query<
+      ListMyInvitationsApiResponse,
+      ListMyInvitationsApiArg
+    >({
+      query: () => ({ url: `/me/invitations` }),
+    }),
+    acceptInvitation: build.mutation<
+      AcceptInvitationApiResponse,
+      AcceptInvitationApiArg
+    >({
+      query: queryArg => ({
+        url: `/me/invitations/${queryArg.id}/accept`,
+        method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    declineInvitation: build.mutation<
+      DeclineInvitationApiResponse,
+      DeclineInvitationApiArg
+    >({
+      query: queryArg => ({
+        url: `/me/invitations/${queryArg.id}/decline`,
+        method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+  }),
+  overrideExisting: false,
+});
+export { injectedRtkApi as api };
+export type GetTodayApiResponse = /** status 200 Success */ Today;
+export type GetTodayApiArg = {
+  organisationId: string;
+};
+export type GetDayScheduleApiResponse = /** status 200 Success */ DaySchedule;
+export type GetDayScheduleApiArg = {
+  organisationId: string;
+  date: string;
+  dentistUserId?: string;
+};
+export type CreateAppointmentApiResponse =
+  /** status 201 Success */ AppointmentDetail;
+export type CreateAppointmentApiArg = {
+  organisationId: string;
+  'Idempotency-Key'?: string;
+  body: {
+    dentistUserId: string;
+    start: string;
+    durationMin: number;
+    patientId: string;
+    reason?: string;
+    prepNotes?: string;
+  };
+};
+export type ListUnassignedAppointmentsApiResponse = /** status 200 Success */ {
+  items: Appointment[];
+  nextCursor: string | null;
+};
+export type ListUnassignedAppointmentsApiArg = {
+  organisationId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type ListMyBookingsApiResponse = /** status 200 Success */ {
+  items: Booking[];
+  nextCursor: string | null;
+};
+export type ListMyBookingsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type GetAppointmentApiResponse =
+  /** status 200 Success */ AppointmentDetail;
+export type GetAppointmentApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type UpdateAppointmentApiResponse =
+  /** status 200 Success */ AppointmentDetail;
+export type UpdateAppointmentApiArg = {
+  organisationId: string;
+  id: string;
+  body: {
+    dentistUserId?: string;
+    start?: string;
+    durationMin?: number;
+    reason?: string;
+    prepNotes?: string;
+    status?: AppointmentStatus;
+    /** Sets or clears arrivedAt. */
+    arrived?: boolean;
+  };
+};
+export type DeleteAppointmentApiResponse = unknown;
+export type DeleteAppointmentApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type ListPatientsApiResponse = /** status 200 Success */ {
+  items: Patient[];
+  nextCursor: string | null;
+};
+export type ListPatientsApiArg = {
+  organisationId: string;
+  cursor?: string;
+  limit?: number;
+  query?: string;
+};
+export type CreatePatientApiResponse = /** status 201 Success */ Patient;
+export type CreatePatientApiArg = {
+  organisationId: string;
+  'Idempotency-Key'?: string;
+  body: {
+    name: string;
+    phone?: string | null;
+    birthDate?: string | null;
+    fileNumber?: string | null;
+  };
+};
+export type ListPatientDuplicatesApiResponse = /** status 200 Success */ {
+  items: Patient[];
+  nextCursor: string | null;
+};
+export type ListPatientDuplicatesApiArg = {
+  organisationId: string;
+  name: string;
+  phone?: string;
+  birthDate?: string;
+};
+export type GetPatientApiResponse = /** status 200 Success */ Patient;
+export type GetPatientApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type UpdatePatientApiResponse = /** status 200 Success */ Patient;
+export type UpdatePatientApiArg = {
+  organisationId: string;
+  id: string;
+  body: {
+    name?: string;
+    phone?: string | null;
+    birthDate?: string | null;
+    fileNumber?: string | null;
+  };
+};
+export type ListVisitsApiResponse = /** status 200 Success */ {
+  items: Appointment[];
+  nextCursor: string | null;
+};
+export type ListVisitsApiArg = {
+  organisationId: string;
+  id: string;
+  cursor?: string;
+  limit?: number;
+};
+export type ListInvoicesApiResponse = /** status 200 Success */ {
+  items: Invoice[];
+  nextCursor: string | null;
+};
+export type ListInvoicesApiArg = {
+  organisationId: string;
+  cursor?: string;
+  limit?: number;
+  status?: InvoiceStatus;
+  patientId?: string;
+};
+export type CreateInvoiceApiResponse = /** status 201 Success */ InvoiceDetail;
+export type CreateInvoiceApiArg = {
+  organisationId: string;
+  'Idempotency-Key'?: string;
+  body: {
+    lines: {
+      description: string;
+      qty: number;
+      unitPrice: string;
+    }[];
+    discount?: string;
+    patientId: string;
+  };
+};
+export type GetInvoiceApiResponse = /** status 200 Success */ InvoiceDetail;
+export type GetInvoiceApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type UpdateInvoiceApiResponse = /** status 200 Success */ InvoiceDetail;
+export type UpdateInvoiceApiArg = {
+  organisationId: string;
+  id: string;
+  body: {
+    lines?: {
+      description: string;
+      qty: number;
+      unitPrice: string;
+    }[];
+    discount?: string;
+  };
+};
+export type DeleteInvoiceApiResponse = unknown;
+export type DeleteInvoiceApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type IssueInvoiceApiResponse = /** status 200 Success */ InvoiceDetail;
+export type IssueInvoiceApiArg = {
+  organisationId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+};
+export type VoidInvoiceApiResponse = /** status 200 Success */ InvoiceDetail;
+export type VoidInvoiceApiArg = {
+  organisationId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+};
+export type CreatePaymentApiResponse = /** status 201 Success */ Payment;
+export type CreatePaymentApiArg = {
+  organisationId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+  body: {
+    amount: string;
+    method: PaymentMethod;
+    paidAt?: string;
+  };
+};
+export type TakeAppointmentPaymentApiResponse =
+  /** status 201 Success */ InvoiceDetail;
+export type TakeAppointmentPaymentApiArg = {
+  organisationId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+  body: {
+    lines: {
+      description: string;
+      qty: number;
+      unitPrice: string;
+    }[];
+    discount?: string;
+    /** The invoice's total by default. */
+    amount?: string;
+    method: PaymentMethod;
+  };
+};
+export type GetHealthApiResponse = /** status 200 Success */ {
+  status: 'ok';
+};
+export type GetHealthApiArg = void;
+export type ListChannelsApiResponse = /** status 200 Success */ {
+  channels: Channel[];
+};
+export type ListChannelsApiArg = void;
+export type SendCodeApiResponse = /** status 200 Success */ {
+  destination: string;
+};
+export type SendCodeApiArg = {
+  body: {
+    channel: Channel;
+    destination: string;
+    /** The country in which a national phone number is read. */
+    country?: string;
+    locale?: Locale;
+  };
+};
+export type VerifyCodeApiResponse = /** status 200 Success */ {
+  token: string;
+  user: Account;
+};
+export type VerifyCodeApiArg = {
+  body: {
+    destination: string;
+    code: string;
+    /** The country in which a national phone number is read. */
+    country?: string;
+    locale?: Locale;
+  };
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = {
+  'Idempotency-Key'?: string;
+};
+export type GetAccountApiResponse = /** status 200 Success */ Account;
+export type GetAccountApiArg = void;
+export type UpdateAccountApiResponse = /** status 200 Success */ Account;
+export type UpdateAccountApiArg = {
+  body: {
+    displayName?: string;
+    locale?: Locale;
+    country?: string;
+    lockEnabled?: boolean;
+  };
+};
+export type CreateOrganisationApiResponse =
+  /** status 201 Success */ Organisation;
+export type CreateOrganisationApiArg = {
+  'Idempotency-Key'?: string;
+  body: {
+    type: OrganisationType;
+    name: string;
+    country: string;
+    city: string;
+    address: string;
+    lat?: number | null;
+    lng?: number | null;
+    phone?: string | null;
+    timeZone: string;
+    currency: string;
+    published?: boolean;
+    /** Whether the owner of a clinic can be booked; true by default. */
+    treatsPatients?: boolean;
+  };
+};
+export type GetOrganisationApiResponse = /** status 200 Success */ Organisation;
+export type GetOrganisationApiArg = {
+  organisationId: string;
+};
+export type ListMembersApiResponse = /** status 200 Success */ {
+  items: Member[];
+  nextCursor: string | null;
+};
+export type ListMembersApiArg = {
+  organisationId: string;
+};
+export type UpdateMemberApiResponse = /** status 200 Success */ Member;
+export type UpdateMemberApiArg = {
+  organisationId: string;
+  userId: string;
+  body: {
+    role?: Role;
+    treatsPatients?: boolean;
+  };
+};
+export type RemoveMemberApiResponse = unknown;
+export type RemoveMemberApiArg = {
+  organisationId: string;
+  userId: string;
+};
+export type LeaveOrganisationApiResponse = unknown;
+export type LeaveOrganisationApiArg = {
+  organisationId: string;
+  'Idempotency-Key'?: string;
+};
+export type ListInvitationsApiResponse = /** status 200 Success */ {
+  items: Invitation[];
+  nextCursor: string | null;
+};
+export type ListInvitationsApiArg = {
+  organisationId: string;
+};
+export type CreateInvitationApiResponse = /** status 201 Success */ Invitation;
+export type CreateInvitationApiArg = {
+  organisationId: string;
+  'Idempotency-Key'?: string;
+  body: {
+    destination: string;
+    role: Role;
+  };
+};
+export type RevokeInvitationApiResponse = unknown;
+export type RevokeInvitationApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type ListMyInvitationsApiResponse = /** status 200 Success */ {
+  items: Invitation[];
+  nextCursor: string | null;
+};
+export type ListMyInvitationsApiArg = void;
+export type AcceptInvitationApiResponse = /** status 200 Success */ Account;
+export type AcceptInvitationApiArg = {
+  id: string;
+  'Idempotency-Key'?: string;
+};
+export type DeclineInvitationApiResponse = unknown;
+export type DeclineInvitationApiArg = {
+  id: string;
+  'Idempotency-Key'?: string;
+};
+export type AppointmentStatus =
+  'confirmed' | 'attended' | 'no_show' | 'cancelled';
+export type Appointment = {
+  id: string;
+  clinicId: string;
+  patientId: string;
+  patientName: string;
+  dentistUserId: string | null;
+  dentistName: string | null;
+  start: string;
+  durationMin: number;
+  reason: string;
+  status: AppointmentStatus;
+  patientConfirmed: boolean;
+  arrivedAt: string | null;
+};
+export type Today = {
+  date: string;
+  nextAppointment: Appointment | null;
+  laterAppointments: Appointment[];
+  /** Null without the money.manage permission. */
+  todayIncome: string | null;
+  /** Null without the money.manage permission. */
+  monthIncome: string | null;
+  firstSteps: {
+    hasDentist: boolean;
+    hasPatient: boolean;
+    hasAppointment: boolean;
+  };
+};
+export type FieldError = {
+  field: string;
+  code: string;
+};
+export type Problem = {
+  title: string;
+  status: number;
+  code: string;
+  detail: string;
+  errors?: FieldError[];
+  /** Values that a client needs to word the error. */
+  params?: {
+    [key: string]: string | number;
+  };
+};
+export type Interval = {
+  start: string;
+  end: string;
+};
+export type ScheduleDentist = {
+  userId: string;
+  displayName: string;
+  /** Time booked at other clinics. */
+  busyElsewhere: Interval[];
+};
+export type DaySchedule = {
+  items: Appointment[];
+  nextCursor: string | null;
+  dentists: ScheduleDentist[];
+  /** Future appointments, on any day, that have no dentist. */
+  unassignedCount: number;
+};
+export type AppointmentDetail = {
+  id: string;
+  clinicId: string;
+  patientId: string;
+  patientName: string;
+  dentistUserId: string | null;
+  dentistName: string | null;
+  start: string;
+  durationMin: number;
+  reason: string;
+  status: AppointmentStatus;
+  patientConfirmed: boolean;
+  arrivedAt: string | null;
+  prepNotes: string;
+  patientPhone: string | null;
+  /** The appointment's invoice, unless it is void. */
+  invoiceId: string | null;
+};
+export type Booking = {
+  id: string;
+  clinicId: string;
+  patientId: string;
+  patientName: string;
+  dentistUserId: string | null;
+  dentistName: string | null;
+  start: string;
+  durationMin: number;
+  reason: string;
+  status: AppointmentStatus;
+  patientConfirmed: boolean;
+  arrivedAt: string | null;
+  clinicName: string;
+  timeZone: string;
+};
+export type Patient = {
+  id: string;
+  clinicId: string;
+  name: string;
+  phone: string | null;
+  birthDate: string | null;
+  fileNumber: string | null;
+};
+export type InvoiceStatus =
+  'draft' | 'issued' | 'partly_paid' | 'paid' | 'void';
+export type Invoice = {
+  id: string;
+  clinicId: string;
+  patientId: string | null;
+  patientName: string | null;
+  /** Given on issue. */
+  number: string | null;
+  status: InvoiceStatus;
+  currency: string;
+  subtotal: string;
+  discount: string;
+  total: string;
+  paidTotal: string;
+  /** Negative when the patient has paid more than the total. */
+  amountDue: string;
+  createdAt: string;
+  issuedAt: string | null;
+};
+export type InvoiceLine = {
+  description: string;
+  qty: number;
+  unitPrice: string;
+};
+export type PaymentMethod = 'cash' | 'card' | 'transfer';
+export type Payment = {
+  id: string;
+  invoiceId: string;
+  amount: string;
+  method: PaymentMethod;
+  paidAt: string;
+};
+export type InvoiceDetail = {
+  id: string;
+  clinicId: string;
+  patientId: string | null;
+  patientName: string | null;
+  /** Given on issue. */
+  number: string | null;
+  status: InvoiceStatus;
+  currency: string;
+  subtotal: string;
+  discount: string;
+  total: string;
+  paidTotal: string;
+  /** Negative when the patient has paid more than the total. */
+  amountDue: string;
+  createdAt: string;
+  issuedAt: string | null;
+  lines: InvoiceLine[];
+  payments: Payment[];
+};
+export type Channel = 'phone' | 'whatsapp' | 'email';
+export type Locale = 'en' | 'ar';
+export type OrganisationType =
+  'clinic' | 'lab' | 'imaging' | 'store' | 'academy';
+export type Organisation = {
+  id: string;
+  type: OrganisationType;
+  name: string;
+  country: string;
+  city: string;
+  address: string;
+  lat: number | null;
+  lng: number | null;
+  phone: string | null;
+  timeZone: string;
+  currency: string;
+  fractionDigits: number;
+  published: boolean;
+};
+export type Role = 'owner' | 'frontdesk' | 'dentist' | 'staff';
+export type Permission =
+  | 'records.read'
+  | 'records.write'
+  | 'money.manage'
+  | 'operations.manage'
+  | 'organisation.administer';
+export type Membership = {
+  orgId: string;
+  organisation: Organisation;
+  role: Role;
+  treatsPatients: boolean;
+  permissions: Permission[];
+};
+export type Account = {
+  id: string;
+  phone: string | null;
+  email: string | null;
+  /** Empty until the user has given a name. */
+  displayName: string;
+  locale: Locale;
+  country: string;
+  lockEnabled: boolean;
+  deletionRequestedAt: string | null;
+  memberships: Membership[];
+};
+export type Member = {
+  userId: string;
+  displayName: string;
+  role: Role;
+  treatsPatients: boolean;
+};
+export type Invitation = {
+  id: string;
+  organisationId: string;
+  organisationName: string;
+  organisationType: OrganisationType;
+  destination: string;
+  role: Role;
+  expiresAt: string;
+};
+export const {
+  useGetTodayQuery,
+  useLazyGetTodayQuery,
+  useGetDayScheduleQuery,
+  useLazyGetDayScheduleQuery,
+  useCreateAppointmentMutation,
+  useListUnassignedAppointmentsQuery,
+  useLazyListUnassignedAppointmentsQuery,
+  useListMyBookingsQuery,
+  useLazyListMyBookingsQuery,
+  useGetAppointmentQuery,
+  useLazyGetAppointmentQuery,
+  useUpdateAppointmentMutation,
+  useDeleteAppointmentMutation,
+  useListPatientsQuery,
+  useLazyListPatientsQuery,
+  useCreatePatientMutation,
+  useListPatientDuplicatesQuery,
+  useLazyListPatientDuplicatesQuery,
+  useGetPatientQuery,
+  useLazyGetPatientQuery,
+  useUpdatePatientMutation,
+  useListVisitsQuery,
+  useLazyListVisitsQuery,
+  useListInvoicesQuery,
+  useLazyListInvoicesQuery,
+  useCreateInvoiceMutation,
+  useGetInvoiceQuery,
+  useLazyGetInvoiceQuery,
+  useUpdateInvoiceMutation,
+  useDeleteInvoiceMutation,
+  useIssueInvoiceMutation,
+  useVoidInvoiceMutation,
+  useCreatePaymentMutation,
+  useTakeAppointmentPaymentMutation,
+  useGetHealthQuery,
+  useLazyGetHealthQuery,
+  useListChannelsQuery,
+  useLazyListChannelsQuery,
+  useSendCodeMutation,
+  useVerifyCodeMutation,
+  useSignOutMutation,
+  useGetAccountQuery,
+  useLazyGetAccountQuery,
+  useUpdateAccountMutation,
+  useCreateOrganisationMutation,
+  useGetOrganisationQuery,
+  useLazyGetOrganisationQuery,
+  useListMembersQuery,
+  useLazyListMembersQuery,
+  useUpdateMemberMutation,
+  useRemoveMemberMutation,
+  useLeaveOrganisationMutation,
+  useListInvitationsQuery,
+  useLazyListInvitationsQuery,
+  useCreateInvitationMutation,
+  useRevokeInvitationMutation,
+  useListMyInvitationsQuery,
+  useLazyListMyInvitationsQuery,
+  useAcceptInvitationMutation,
+  useDeclineInvitationMutation,
+} = injectedRtkApi;

@@ -1,0 +1,33 @@
+import type { ComponentType } from 'react';
+import type { DateTimePickerProps } from './dateTimePicker';
+import type { Lifecycle } from './lifecycle';
+import type { Links } from './links';
+import type { LocationService } from './location';
+import type { MapViewProps } from './mapView';
+import type { KeyValueStorage, SecretStorage } from './storage';
+
+export interface DeviceRegion {
+  country: string;
+  languageCode: string;
+  timeZone: string;
+}
+
+export interface SpinnerProps {
+  size: number;
+  color: string;
+}
+
+/** Everything that needs native code. An entry point passes it to `<App>`. */
+export interface DeviceServices {
+  apiUrl: string;
+  region: DeviceRegion;
+  storage: KeyValueStorage;
+  tokenStorage: SecretStorage;
+  lifecycle: Lifecycle;
+  links: Links;
+  location: LocationService;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  Spinner: ComponentType<SpinnerProps>;
+  /** Undefined in an Android build without a maps key. */
+  MapView: ComponentType<MapViewProps> | undefined;
+}

@@ -1,0 +1,13 @@
+export interface Coordinates {
+  lat: number;
+  lng: number;
+}
+
+export type LocationResult =
+  | { status: 'granted'; coordinates: Coordinates }
+  | { status: 'denied' | 'unavailable' };
+
+export interface LocationService {
+  /** Asks for the permission on first use. */
+  getCurrentLocation(): Promise<LocationResult>;
+}

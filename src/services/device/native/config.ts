@@ -1,0 +1,16 @@
+import { Platform } from 'react-native';
+import Config from 'react-native-config';
+
+export function getApiUrl(): string {
+  if (!Config.API_URL) {
+    throw new Error(
+      'API_URL is not set: copy .env.example to .env and rebuild the app',
+    );
+  }
+  return Config.API_URL;
+}
+
+/** Google Maps on Android crashes without a key; Apple Maps needs none. */
+export function hasMapProvider(): boolean {
+  return Platform.OS === 'ios' || Boolean(Config.GOOGLE_MAPS_API_KEY);
+}

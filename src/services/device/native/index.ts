@@ -1,0 +1,24 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import type { DeviceServices } from '../DeviceServices';
+import { getApiUrl, hasMapProvider } from './config';
+import { createKeychainStorage } from './keychainStorage';
+import { lifecycle } from './lifecycle';
+import { links } from './links';
+import { location } from './location';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { NativeMapView } from './NativeMapView';
+import { NativeSpinner } from './NativeSpinner';
+import { getDeviceRegion } from './region';
+
+export const nativeDevice: DeviceServices = {
+  apiUrl: getApiUrl(),
+  region: getDeviceRegion(),
+  storage: createAsyncStorage('cuspline'),
+  tokenStorage: createKeychainStorage('com.cuspline.app.token'),
+  lifecycle,
+  links,
+  location,
+  DateTimePicker: NativeDateTimePicker,
+  Spinner: NativeSpinner,
+  MapView: hasMapProvider() ? NativeMapView : undefined,
+};

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../contexts/DeviceContext';
+import { useToast } from '../../contexts/ToastContext';
+
+/** Hands a number or a message to another app, and tells the user when none opens. */
+export function useLinks() {
+  const { t } = useTranslation();
+  const { links } = useDevice();
+  const showToast = useToast();
+
+  function reportFailure() {
+    showToast(t('common.cannotOpenApp'), 'danger');
+  }
+
+  function openUrl(url: string) {
+    return links.openUrl(url).catch(reportFailure);
+  }
+
+  return {
+    openUrl,
+    callPhone: (phone: string) => openUrl(`tel:${phone}`),
+    openWhatsApp: (phone: string, message = '') =>
+      openUrl(
+        `https://wa.me/${phone.replace('+', '')}?text=${encodeURIComponent(message)}`,
+      ),
+    shareText: (message: string) =>
+      links.shareText(message).catch(reportFailure),
+  };
+}

@@ -1,0 +1,112 @@
+// A date is `YYYY-MM-DD`, a time is `HH:mm`, and an instant is an ISO 8601 string or
+// epoch milliseconds. Instants are always shown in an organisation's time zone.
+import moment, { type Moment } from 'moment-timezone';
+import 'moment/locale/ar';
+import { i18n } from './language/i18n';
+
+// Arabic text shows the digits 0-9.
+moment.updateLocale('ar', {
+  postformat: (text: string) => text.replace(/,/g, '،'),
+});
+// Loading a locale also selects it. The global locale stays English, so that request values never change.
+moment.locale('en');
+
+const DATE_FORMAT = 'YYYY-MM-DD';
+
+type Instant = string | number;
+
+function formatLocalized(value: Moment, pattern: string): string {
+  return value.locale(i18n.language).format(pattern);
+}
+
+export function getLocalDate(instant: Instant, timeZone: string): string {
+  return moment(instant).tz(timeZone).format(DATE_FORMAT);
+}
+
+export function getLocalTime(instant: Instant, timeZone: string): string {
+  return moment(instant).tz(timeZone).format('HH:mm');
+}
+
+export function getToday(timeZone: string): string {
+  return getLocalDate(Date.now(), timeZone);
+}
+
+export function getInstant(
+  date: string,
+  time: string,
+  timeZone: string,
+): string {
+  return moment.tz(`${date}T${time}`, timeZone).toISOString();
+}
+
+export function addToDate(
+  date: string,
+  count: number,
+  unit: 'days' | 'months',
+): string {
+  return moment.utc(date).add(count, unit).format(DATE_FORMAT);
+}
+
+/** Negative when `endDate` is before `startDate`. */
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return moment.utc(endDate).diff(moment.utc(startDate), 'days');
+}
+
+export function getAge(birthDate: string): number {
+  return moment().diff(birthDate, 'years');
+}
+
+const DATE_PATTERNS = {
+  /** 10 Jan 2027 */
+  date: 'D MMM YYYY',
+  /** Sun 10 Jan */
+  day: 'ddd D MMM',
+  /** Sunday 10 January */
+  longDay: 'dddd D MMMM',
+  /** 10 Jan */
+  dayAndMonth: 'D MMM',
+  /** January 2027 */
+  month: 'MMMM YYYY',
+  shortMonth: 'MMM',
+  weekday: 'dddd',
+  shortWeekday: 'ddd',
+  dayOfMonth: 'D',
+};
+
+type DateStyle = keyof typeof DATE_PATTERNS;
+
+export function formatDate(date: string, style: DateStyle = 'date'): string {
+  return formatLocalized(moment.utc(date), DATE_PATTERNS[style]);
+}
+
+export function formatInstantDate(
+  instant: Instant,
+  timeZone: string,
+  style: DateStyle = 'date',
+): string {
+  return formatDate(getLocalDate(instant, timeZone), style);
+}
+
+export function formatTime(time: string): string {
+  return formatLocalized(
+    moment.utc(time, 'HH:mm'),
+    i18n.t('common.timePattern'),
+  );
+}
+
+export function formatInstantTime(instant: Instant, timeZone: string): string {
+  return formatTime(getLocalTime(instant, timeZone));
+}
+
+export function formatTimeRange(
+  { start, durationMin }: { start: string; durationMin: number },
+  timeZone: string,
+): string {
+  const end = moment(start).add(durationMin, 'minutes').valueOf();
+  return `${formatInstantTime(start, timeZone)} – ${formatInstantTime(end, timeZone)}`;
+}
+
+/** Example: `in 12 minutes`. */
+export function formatRelativeTime(instant: Instant, now: Instant): string {
+  return moment(instant).locale(i18n.language).from(now);
+}

@@ -1,0 +1,84 @@
+import countryToCurrency from 'country-to-currency';
+import countries from 'i18n-iso-countries';
+import arabicCountryNames from 'i18n-iso-countries/langs/ar.json';
+import englishCountryNames from 'i18n-iso-countries/langs/en.json';
+import {
+  getCountries,
+  isSupportedCountry,
+  type CountryCode,
+} from 'libphonenumber-js';
+import moment from 'moment-timezone';
+import { i18n } from './language/i18n';
+
+// Hermes has no Intl.DisplayNames.
+countries.registerLocale(englishCountryNames);
+countries.registerLocale(arabicCountryNames);
+
+const CURRENCIES_BY_COUNTRY: Record<string, string | undefined> =
+  countryToCurrency;
+
+/** A phone can report a region that is not a country, such as Latin America. */
+export function resolveCountry(code: string): CountryCode {
+  return isSupportedCountry(code) ? code : 'EG';
+}
+
+export function getCountryName(country: string): string {
+  return countries.getName(country, i18n.language) ?? country;
+}
+
+export function listCountryOptions(): { value: CountryCode; label: string }[] {
+  const collator = new Intl.Collator(i18n.language);
+  return getCountries()
+    .filter(country => countries.isValid(country))
+    .map(country => ({ value: country, label: getCountryName(country) }))
+    .sort((first, second) => collator.compare(first.label, second.label));
+}
+
+export function getDefaultCurrency(country: string): string {
+  return CURRENCIES_BY_COUNTRY[country] ?? 'USD';
+}
+
+export function listCurrencyOptions(): { value: string; label: string }[] {
+  return [...new Set(Object.values(countryToCurrency))]
+    .sort()
+    .map(currency => ({ value: currency, label: currency }));
+}
+
+function listCountryTimeZones(country: string): string[] {
+  // Null for a territory that the time zone database does not list.
+  return moment.tz.zonesForCountry(country) ?? [];
+}
+
+/** Prefers the phone's time zone when it belongs to `country`. */
+export function getDefaultTimeZone(
+  country: string,
+  deviceTimeZone: string,
+): string {
+  const timeZones = listCountryTimeZones(country);
+  if (timeZones.includes(deviceTimeZone)) {
+    return deviceTimeZone;
+  }
+  // A country's list also holds zones that it shares with its neighbours.
+  return (
+    timeZones.find(
+      timeZone => moment.tz.zone(timeZone)?.countries().length === 1,
+    ) ??
+    timeZones[0] ??
+    deviceTimeZone
+  );
+}
+
+export function listTimeZoneOptions(
+  country: string,
+  selectedTimeZone: string,
+): { value: string; label: string }[] {
+  return [...new Set([selectedTimeZone, ...listCountryTimeZones(country)])].map(
+    timeZone => {
+      const city = timeZone.replace(/.*\//, '').replace(/_/g, ' ');
+      return {
+        value: timeZone,
+        label: `${city} (GMT${moment.tz(timeZone).format('Z')})`,
+      };
+    },
+  );
+}
