@@ -1,0 +1,49 @@
+import { createOrganisation } from './support/api';
+import { createIssuedInvoice } from './support/clinicRecords';
+import { expect, test } from './support/test';
+
+/** Lets the next request to `urlPattern` reach the server, and drops its response. */
+function dropNextResponse(app, urlPattern) {
+  return app.page.route(
+    urlPattern,
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+}
+
+test('Retry after a lost response records one payment', async ({ app }) => {
+  const clinic = await createOrganisation();
+  const invoice = await createIssuedInvoice(clinic, '300');
+  await app.signIn(clinic.user);
+  await app.selectTab('Money');
+  await app.pressButton(/^Mona Hassan/);
+  await app.pressButton('Add payment');
+  await app.fillField('Amount', '100');
+  await dropNextResponse(app, /\/payments$/);
+  await app.pressButton('Record payment');
+
+  await app.pressButton('Retry');
+
+  await expect(app.getText('Payment recorded')).toBeVisible();
+  expect((await clinic.get(`/invoices/${invoice.id}`)).payments).toHaveLength(
+    1,
+  );
+});
+
+test('Retry after a lost connection creates one patient', async ({ app }) => {
+  const clinic = await createOrganisation();
+  await app.signIn(clinic.user);
+  await app.selectTab('Patients');
+  await app.pressButton('New patient');
+  await app.fillField('Full name', 'Omar Saleh');
+  await dropNextResponse(app, /\/patients$/);
+  await app.pressButton('Add patient');
+
+  await app.pressButton('Retry');
+
+  await expect(app.getText('Patient added')).toBeVisible();
+  expect((await clinic.get('/patients')).items).toHaveLength(1);
+});

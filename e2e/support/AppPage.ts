@@ -1,0 +1,67 @@
+import { expect } from '@playwright/test';
+import { captureCode } from './api';
+
+/** Drives the preview as a user does. Earlier screens stay in the DOM, so locators match only what is visible. */
+export class AppPage {
+  constructor(page) {
+    this.page = page;
+  }
+
+  getText(text) {
+    return this.page
+      .getByText(text, { exact: true })
+      .filter({ visible: true })
+      .last();
+  }
+
+  /** The last match is the one on the top sheet. */
+  getControl(role, name) {
+    return this.page.getByRole(role, { name, exact: true }).last();
+  }
+
+  getLabelled(label) {
+    return this.page
+      .getByLabel(label, { exact: true })
+      .filter({ visible: true })
+      .last();
+  }
+
+  pressButton(name) {
+    return this.getControl('button', name).click();
+  }
+
+  selectTab(name) {
+    return this.getControl('tab', name).click();
+  }
+
+  selectChip(name) {
+    return this.getControl('radio', name).click();
+  }
+
+  fillField(label, text) {
+    return this.getLabelled(label).fill(text);
+  }
+
+  /** `value` is `YYYY-MM-DD` or `HH:mm`. */
+  async pickDateTime(label, value) {
+    await this.pressButton(new RegExp(`^${label}: `));
+    await this.page.locator('input[type=date], input[type=time]').fill(value);
+    await this.pressButton('Done');
+  }
+
+  async requestCode(phone) {
+    await this.page.goto(process.env.PREVIEW_URL);
+    await this.fillField('Mobile number', phone);
+    return captureCode(phone, () => this.pressButton('Send code'));
+  }
+
+  async signIn({ phone }) {
+    await this.fillField('6-digit code', await this.requestCode(phone));
+    await expect(this.getText('Enter your code')).toBeHidden();
+  }
+
+  async selectPatient(name) {
+    await this.fillField('Name, phone or file no.', name);
+    await this.pressButton(new RegExp(`^${name}`));
+  }
+}
