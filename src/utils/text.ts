@@ -1,6 +1,7 @@
 import { normalizeDigits } from './digits';
 import { getLayoutDirection } from './language/i18n';
 
+const ARABIC_LETTER = /[\u0600-\u06ff]/;
 const TITLE_PREFIX = /^(dr|prof|د|دكتور|دكتورة)[./]?$/i;
 
 function isRtl(): boolean {
@@ -12,15 +13,26 @@ export function isolateLtr(text: string): string {
   return isRtl() ? `\u2066${text}\u2069` : text;
 }
 
-/** Joins the non-empty parts with a dot. Each part keeps its own direction. */
+/**
+ * Isolates text in the other language's script when a digit or punctuation at one
+ * end would move to the wrong side, as in "12 El Nasr Street" on an Arabic screen.
+ */
+export function isolateForeignText(text: string): string {
+  const hasArabic = ARABIC_LETTER.test(text);
+  const hasLatin = /[a-z]/i.test(text);
+  const isForeign = isRtl() ? hasLatin && !hasArabic : hasArabic && !hasLatin;
+  return isForeign && /^\d|[.!?]$/.test(text) ? `\u2068${text}\u2069` : text;
+}
+
+/** Joins the non-empty parts with a dot, in the reading order of the app's language. */
 export function joinDetails(
   ...parts: (string | null | undefined | false)[]
 ): string {
-  const directionMark = isRtl() ? '\u200f' : '\u200e';
-  const presentParts = parts.filter(Boolean);
-  const hasMixedDirections =
-    isRtl() || /[\u0600-\u06ff]/.test(presentParts.join(''));
-  return presentParts.join(hasMixedDirections ? `${directionMark} · ` : ' · ');
+  const texts = parts.flatMap(part => (part ? isolateForeignText(part) : []));
+  if (isRtl()) {
+    return texts.join('\u200f · ');
+  }
+  return texts.join(ARABIC_LETTER.test(texts.join()) ? '\u200e · ' : ' · ');
 }
 
 export function getInitials(name: string): string {
@@ -29,7 +41,7 @@ export function getInitials(name: string): string {
     .filter(word => word && !TITLE_PREFIX.test(word));
   const initials = words.map(word => [...word][0]?.toUpperCase());
   // Two Arabic initials would join and read as a word.
-  return initials.slice(0, /[\u0600-\u06ff]/.test(name) ? 1 : 2).join('');
+  return initials.slice(0, ARABIC_LETTER.test(name) ? 1 : 2).join('');
 }
 
 /** Shortens "Dr. Karim Adel" to "Dr. Karim", unless another of `allNames` would shorten to the same. */

@@ -6,6 +6,7 @@ import {
   type TextVariant,
 } from '../../styles';
 import { getLayoutDirection } from '../../utils/language/i18n';
+import { isolateForeignText } from '../../utils/text';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -18,6 +19,7 @@ export function AppText({
   color = 'text',
   isCentered,
   style,
+  children,
   ...props
 }: AppTextProps) {
   // The language sets the direction, so that an Arabic name lines up in an English list.
@@ -31,7 +33,9 @@ export function AppText({
         style,
       ]}
       {...props}
-    />
+    >
+      {typeof children === 'string' ? isolateForeignText(children) : children}
+    </Text>
   );
 }
 

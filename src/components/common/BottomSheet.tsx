@@ -2,7 +2,6 @@ import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
 import {
   useEffect,
-  useEffectEvent,
   useState,
   type PropsWithChildren,
   type ReactNode,
@@ -10,7 +9,6 @@ import {
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
-  BackHandler,
   Keyboard,
   KeyboardAvoidingView,
   Pressable,
@@ -24,6 +22,7 @@ import {
   useFlingGesture,
 } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAndroidBackButton } from '../../shared/hooks/useAndroidBackButton';
 import { colors, layout, radii, spacing } from '../../styles';
 import { ActionBar } from './ActionBar';
 import { AppText } from './AppText';
@@ -108,21 +107,8 @@ export function BottomSheet(props: BottomSheetProps) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
 
-  const handleBackPress = useEffectEvent(() => {
-    if (isFocused) {
-      props.onClose();
-    }
-    return isFocused;
-  });
-
-  // Android calls the latest listener first, which belongs to the top sheet.
-  useEffect(() => {
-    Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
-      handleBackPress(),
-    );
-    return () => subscription.remove();
-  }, []);
+  useAndroidBackButton(isFocused ? props.onClose : undefined);
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Portal>

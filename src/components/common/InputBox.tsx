@@ -82,8 +82,8 @@ const styles = StyleSheet.create({
     color: colors.text,
   },
   // A TextInput's alignment is physical: unlike Text, it does not swap in a right-to-left layout.
-  ltr: { textAlign: 'left', writingDirection: 'ltr' },
-  rtl: { textAlign: 'right', writingDirection: 'rtl' },
+  ltr: { textAlign: 'left' },
+  rtl: { textAlign: 'right' },
   multiline: {
     minHeight: 88,
     paddingVertical: spacing.sm,

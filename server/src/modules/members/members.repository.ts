@@ -12,6 +12,6 @@ export function listMembers(
       FROM memberships
       JOIN users ON users.id = memberships.user_id
       WHERE organisation_id = ${organisationId}
-      ORDER BY memberships.created_at, user_id`,
+      ORDER BY display_name, user_id`,
   );
 }

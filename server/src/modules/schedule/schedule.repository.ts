@@ -70,7 +70,7 @@ export function getDayStaffing(
       SELECT
         coalesce(json_agg(json_build_object(
           'userId', users.id, 'displayName', display_name, 'busyElsewhere', (${busyElsewhere})
-        ) ORDER BY memberships.created_at, users.id), '[]') AS dentists,
+        ) ORDER BY display_name, users.id), '[]') AS dentists,
         (SELECT count(*)::int FROM appointments WHERE ${buildUnassignedCondition(clinicId, now)}) AS unassigned_count
       FROM memberships
       JOIN users ON users.id = memberships.user_id

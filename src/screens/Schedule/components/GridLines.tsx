@@ -11,7 +11,7 @@ import {
   type GridDay,
 } from './gridLayout';
 
-export const GUTTER_WIDTH = 54;
+export const GUTTER_WIDTH = 60;
 
 const LABEL_HEIGHT = 20;
 

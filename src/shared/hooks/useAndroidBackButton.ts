@@ -1,0 +1,20 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** Handles the back button while `onPress` is defined. The component that mounted last is asked first. */
+export function useAndroidBackButton(onPress: (() => void) | undefined): void {
+  const handleBackPress = useEffectEvent(() => {
+    onPress?.();
+    return onPress !== undefined;
+  });
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
+      handleBackPress(),
+    );
+    return () => subscription.remove();
+  }, []);
+}
