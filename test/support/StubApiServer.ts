@@ -1,0 +1,100 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { text } from 'node:stream/consumers';
+import openApiDocument from '../../server/openapi.json';
+import { defaultResponses } from './fixtures';
+
+const operations = Object.entries(openApiDocument.paths).flatMap(
+  ([path, methods]) =>
+    Object.entries(methods).map(([method, { operationId, responses }]) => ({
+      operationId,
+      method: method.toUpperCase(),
+      pathPattern: new RegExp(`^${path.replace(/\{\w+\}/g, '[^/]+')}$`),
+      successStatus: Number(Object.keys(responses)[0]),
+    })),
+);
+
+/** An HTTP server with the routes of openapi.json. It answers from fixtures, and holds no business rules. */
+export class StubApiServer {
+  responses = { ...defaultResponses };
+  failures = {};
+  requests = [];
+  httpServer = createServer((request, response) =>
+    this.handleRequest(request, response).catch(() => response.destroy()),
+  );
+
+  async start() {
+    await once(this.httpServer.listen(0, '127.0.0.1'), 'listening');
+    this.url = `http://127.0.0.1:${this.httpServer.address().port}`;
+  }
+
+  stop() {
+    this.httpServer.closeAllConnections();
+    this.httpServer.close();
+  }
+
+  /** `response` is a body, or a function from the request to a body or its promise. */
+  setResponse(operationId, response) {
+    this.responses[operationId] = response;
+  }
+
+  /** `failure` is 'timeout', 'disconnect', or problem details such as `{ status: 409, code }`. */
+  setFailure(operationId, failure) {
+    this.failures[operationId] = failure;
+  }
+
+  clearFailure(operationId) {
+    delete this.failures[operationId];
+  }
+
+  getRequests(operationId) {
+    return this.requests.filter(request => request.operationId === operationId);
+  }
+
+  async handleRequest(request, response) {
+    const { pathname: path, searchParams } = new URL(request.url, this.url);
+    const { operationId, successStatus } = operations.find(
+      ({ method, pathPattern }) =>
+        method === request.method && pathPattern.test(path),
+    );
+    const bodyText = await text(request);
+    const body =
+      bodyText && request.headers['content-type']?.includes('json')
+        ? JSON.parse(bodyText)
+        : bodyText;
+    const recordedRequest = {
+      operationId,
+      path,
+      query: Object.fromEntries(searchParams),
+      headers: request.headers,
+      body,
+    };
+    this.requests.push(recordedRequest);
+
+    function sendJson(status, responseBody) {
+      response
+        .writeHead(status, { 'Content-Type': 'application/json' })
+        .end(JSON.stringify(responseBody));
+    }
+
+    const failure = this.failures[operationId];
+    const fixture = this.responses[operationId];
+    if (failure === 'timeout') {
+      return;
+    }
+    if (failure === 'disconnect') {
+      response.destroy();
+    } else if (failure) {
+      sendJson(failure.status, failure);
+    } else if (fixture === undefined) {
+      sendJson(501, { status: 501, code: 'no_fixture' });
+    } else {
+      sendJson(
+        successStatus,
+        typeof fixture === 'function'
+          ? await fixture(recordedRequest)
+          : fixture,
+      );
+    }
+  }
+}

@@ -1,0 +1,25 @@
+import { ActivityIndicator } from 'react-native';
+import { FakeDateTimePicker } from './FakeDateTimePicker';
+import { FakeMapView } from './FakeMapView';
+import { createFakeSecretStorage, createFakeStorage } from './storage';
+
+export function createFakeDevice(apiUrl) {
+  return {
+    apiUrl,
+    region: { country: 'EG', languageCode: 'en', timeZone: 'Africa/Cairo' },
+    storage: createFakeStorage(),
+    tokenStorage: createFakeSecretStorage(),
+    lifecycle: { restart: jest.fn(), setLayoutDirection: jest.fn() },
+    links: {
+      openUrl: jest.fn().mockResolvedValue(undefined),
+      openSystemSettings: jest.fn().mockResolvedValue(undefined),
+      shareText: jest.fn().mockResolvedValue(undefined),
+    },
+    location: {
+      getCurrentLocation: jest.fn().mockResolvedValue({ status: 'denied' }),
+    },
+    DateTimePicker: FakeDateTimePicker,
+    Spinner: ActivityIndicator,
+    MapView: FakeMapView,
+  };
+}

@@ -1,0 +1,85 @@
+// Importing this module gives each test a new stub server, fake device and clock.
+import {
+  cleanupAsync,
+  fireEventAsync,
+  render,
+  screen,
+} from '@testing-library/react-native';
+import { App } from '../../src/App';
+import {
+  sessionStarted,
+  workspaceSelected,
+} from '../../src/shared/redux/sessionSlice';
+import { createAppStore } from '../../src/shared/redux/store';
+import { createFakeDevice } from './device';
+import { buildAccount, buildMembership } from './fixtures/accounts';
+import { StubApiServer } from './StubApiServer';
+
+/** Monday 1 February 2027, 09:00 in Cairo. */
+export const START_TIME = '2027-02-01T07:00:00.000Z';
+
+export let server;
+export let device;
+
+beforeEach(async () => {
+  // The requests are real, so the clock runs on and the event loop's own queues stay real.
+  jest.useFakeTimers({
+    now: new Date(START_TIME),
+    advanceTimers: true,
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
+  server = new StubApiServer();
+  await server.start();
+  device = createFakeDevice(server.url);
+});
+
+afterEach(async () => {
+  await cleanupAsync();
+  server.stop();
+  jest.useRealTimers();
+});
+
+/** Starts the app on `device` as it stands. A second call is a restart. */
+export function renderApp() {
+  return render(<App device={device} />);
+}
+
+async function storeSession(account, workspaceId) {
+  const { store, persistor } = createAppStore(device);
+  await new Promise(resolve => persistor.subscribe(resolve));
+  await device.tokenStorage.writeSecret('token-1');
+  store.dispatch(sessionStarted(account));
+  if (workspaceId) {
+    store.dispatch(workspaceSelected(workspaceId));
+  }
+  await persistor.flush();
+}
+
+export async function renderSignedInApp({
+  account = buildAccount(buildMembership('owner')),
+  workspaceId = undefined,
+} = {}) {
+  server.setResponse('getAccount', account);
+  await storeSession(account, workspaceId);
+  return renderApp();
+}
+
+export async function pressButton(name) {
+  const button = await screen.findByRole('button', { name, disabled: false });
+  await fireEventAsync.press(button);
+}
+
+/** Selects a bottom tab. */
+export async function selectTab(label) {
+  await fireEventAsync.press(await screen.findByLabelText(label));
+}
+
+export async function fillField(label, text) {
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
+
+/** `value` is `YYYY-MM-DD` or `HH:mm`. */
+export async function pickDateTime(label, value) {
+  await pressButton(new RegExp(`^${label}: `));
+  await fillField('Date and time picker', value);
+}
