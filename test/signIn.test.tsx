@@ -1,6 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
 import {
-  device,
   fillField,
   pressButton,
   renderApp,

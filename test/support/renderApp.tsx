@@ -28,6 +28,8 @@ beforeEach(async () => {
     advanceTimers: true,
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
   });
+  // Responses arrive between a test's steps, where no act() scope can enclose them.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   server = new StubApiServer();
   await server.start();
   device = createFakeDevice(server.url);
