@@ -1,7 +1,8 @@
 // Importing this module gives each test a new stub server, fake device and clock.
 import {
+  act,
   cleanupAsync,
-  fireEventAsync,
+  fireEvent,
   render,
   screen,
 } from '@testing-library/react-native';
@@ -66,18 +67,27 @@ export async function renderSignedInApp({
   return renderApp();
 }
 
+/** Fires the event and renders its immediate effects, without waiting for a request or a dialog. */
+export function dispatchEvent(element, eventName, ...args) {
+  return act(async () => {
+    fireEvent(element, eventName, ...args);
+  });
+}
+
 export async function pressButton(name) {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await fireEventAsync.press(button);
+  await dispatchEvent(
+    await screen.findByRole('button', { name, disabled: false }),
+    'press',
+  );
 }
 
 /** Selects a bottom tab. */
 export async function selectTab(label) {
-  await fireEventAsync.press(await screen.findByLabelText(label));
+  await dispatchEvent(await screen.findByLabelText(label), 'press');
 }
 
 export async function fillField(label, text) {
-  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+  await dispatchEvent(await screen.findByLabelText(label), 'changeText', text);
 }
 
 /** `value` is `YYYY-MM-DD` or `HH:mm`. */
