@@ -8,9 +8,11 @@ import {
 import { useEffect, useState } from 'react';
 import { FooterNote } from '../components/Workspace/FooterNote';
 import { DialogProvider } from '../contexts/DialogProvider';
+import { SheetStackProvider } from '../contexts/SheetStackContext';
 import { colors } from '../styles';
 import { getLayoutDirection } from '../utils/language/i18n';
 import { RootNavigator } from './RootNavigator';
+import { ScreenLayer } from './ScreenLayer';
 import type { RootRoute } from './types';
 
 const navigationTheme = {
@@ -53,11 +55,15 @@ export function WorkspaceNavigation({
       onReady={() => setIsReady(true)}
     >
       <PortalProvider shouldAddRootHost={false}>
-        <DialogProvider>
-          <RootNavigator />
-          <FooterNote />
-          <PortalHost name="root" />
-        </DialogProvider>
+        <SheetStackProvider>
+          <DialogProvider>
+            <ScreenLayer>
+              <RootNavigator />
+              <FooterNote />
+            </ScreenLayer>
+            <PortalHost name="root" />
+          </DialogProvider>
+        </SheetStackProvider>
       </PortalProvider>
     </NavigationContainer>
   );

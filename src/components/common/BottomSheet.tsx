@@ -22,6 +22,7 @@ import {
   useFlingGesture,
 } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsTopSheet } from '../../contexts/SheetStackContext';
 import { useAndroidBackButton } from '../../shared/hooks/useAndroidBackButton';
 import { colors, layout, radii, spacing } from '../../styles';
 import { ActionBar } from './ActionBar';
@@ -106,14 +107,16 @@ function SheetPanel({
 export function BottomSheet(props: BottomSheetProps) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const isTopSheet = useIsTopSheet(isFocused);
 
-  useAndroidBackButton(isFocused ? props.onClose : undefined);
+  useAndroidBackButton(isTopSheet ? props.onClose : undefined);
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Portal>
       <KeyboardAvoidingView
-        aria-modal
+        aria-modal={isTopSheet}
+        aria-hidden={!isTopSheet}
         behavior="padding"
         style={[
           StyleSheet.absoluteFill,

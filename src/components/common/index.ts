@@ -8,6 +8,7 @@ export * from './Card';
 export * from './CheckboxRow';
 export * from './ChipGroup';
 export * from './Columns';
+export * from './CountBadge';
 export * from './Divider';
 export * from './EmptyState';
 export * from './FigureRow';

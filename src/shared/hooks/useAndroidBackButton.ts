@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Handles the back button while `onPress` is defined. The component that mounted last is asked first. */
+/** Handles the back button while `onPress` is defined. */
 export function useAndroidBackButton(onPress: (() => void) | undefined): void {
   const handleBackPress = useEffectEvent(() => {
     onPress?.();
