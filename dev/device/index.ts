@@ -6,6 +6,9 @@ import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 import { PreviewMapView } from './PreviewMapView';
 import { PreviewSpinner } from './PreviewSpinner';
 import { createSecretStorage, storage } from './storage';
+import { fileServices } from './fileServices';
+import { notificationServices } from './notificationServices';
+import { webViewServices } from './webViewServices';
 
 const browserLocale = new Intl.Locale(navigator.language).maximize();
 
@@ -24,4 +27,7 @@ export const previewDevice: DeviceServices = {
   DateTimePicker: PreviewDateTimePicker,
   Spinner: PreviewSpinner,
   MapView: PreviewMapView,
+  ...fileServices,
+  ...notificationServices,
+  ...webViewServices,
 };

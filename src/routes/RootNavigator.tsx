@@ -8,7 +8,7 @@ import {
   selectAccount,
   selectWorkspaceId,
 } from '../shared/redux/sessionSlice';
-import { areaScreens } from './areas';
+import { areas } from './areas';
 import { Stack } from './Stack';
 import { HomeTabs } from './tabs/HomeTabs';
 
@@ -37,7 +37,9 @@ export function RootNavigator() {
         ) : (
           <Stack.Screen name="RoleSetup" component={RoleSetupScreen} />
         )}
-        {areaScreens}
+        {areas.map((area, index) => (
+          <Stack.Group key={index}>{area.screens}</Stack.Group>
+        ))}
       </>
     );
   }

@@ -1,6 +1,12 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { SentCode } from '../screens/SignIn/components/DestinationForm';
+import type { NotificationRoutes } from './areas/notifications';
+import type { PatientViewRoutes } from './areas/patientView';
+import type { CaseRoutes } from './areas/cases';
+import type { StoreRoutes } from './areas/store';
+import type { ExploreRoutes } from './areas/explore';
+import type { AcademyRoutes } from './areas/academy';
 import type { MoneyRoutes } from './areas/money';
 import type { OrganisationRoutes } from './areas/organisations';
 import type { RecordRoutes } from './areas/records';
@@ -8,7 +14,24 @@ import type { ScheduleRoutes } from './areas/schedule';
 import type { SettingsRoutes } from './areas/settings';
 
 export type TabName =
-  'Today' | 'MyBookings' | 'Schedule' | 'Patients' | 'Money' | 'More';
+  | 'Today'
+  | 'MyBookings'
+  | 'Schedule'
+  | 'Patients'
+  | 'Money'
+  | 'PublicPage'
+  | 'Cases'
+  | 'PriceRequests'
+  | 'Orders'
+  | 'Products'
+  | 'GroupBuys'
+  | 'Courses'
+  | 'Enrolments'
+  | 'MyVisit'
+  | 'BookAgain'
+  | 'Family'
+  | 'Explore'
+  | 'More';
 
 export type TabParamList = Record<TabName, undefined>;
 
@@ -21,6 +44,12 @@ type EntryRoutes = {
 };
 
 export type RootStackParamList = EntryRoutes &
+  NotificationRoutes &
+  PatientViewRoutes &
+  CaseRoutes &
+  StoreRoutes &
+  ExploreRoutes &
+  AcademyRoutes &
   MoneyRoutes &
   OrganisationRoutes &
   RecordRoutes &

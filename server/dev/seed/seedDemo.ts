@@ -1,8 +1,26 @@
 import type { Context } from '../../src/context.js';
 import { seedAppointments } from './appointments.js';
 import { seedClinics } from './clinics.js';
+import { seedAcademy } from './academy.js';
+import { seedCases } from './cases.js';
+import { seedExplore } from './explore.js';
+import { seedMoney } from './money.js';
+import { seedPatientView } from './patientView.js';
+import { seedProfiles } from './profiles.js';
+import { seedRecords } from './records.js';
+import { seedStore } from './store.js';
+import { seedWorkingHours } from './workingHours.js';
 
 export async function seedDemo(context: Context): Promise<void> {
   const clinics = await seedClinics(context);
   await seedAppointments(clinics);
+  await seedWorkingHours(clinics);
+  await seedRecords(clinics);
+  await seedMoney(clinics);
+  await seedPatientView(clinics);
+  await seedCases(clinics);
+  await seedStore(clinics);
+  await seedAcademy(clinics);
+  await seedExplore(clinics);
+  await seedProfiles(clinics);
 }

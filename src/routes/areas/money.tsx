@@ -3,6 +3,7 @@ import { InvoiceFormScreen } from '../../screens/Money/InvoiceFormScreen';
 import type { PatientReference } from '../../components/Patient/PatientField';
 import type { InvoiceDetail } from '../../services/api/generated';
 import { Stack } from '../Stack';
+import type { Area } from './area';
 
 export type MoneyRoutes = {
   InvoiceDetail: { invoiceId: string };
@@ -10,9 +11,11 @@ export type MoneyRoutes = {
   InvoiceForm: { invoice?: InvoiceDetail; patient?: PatientReference };
 };
 
-export const moneyScreens = (
-  <>
-    <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} />
-    <Stack.Screen name="InvoiceForm" component={InvoiceFormScreen} />
-  </>
-);
+export const moneyArea: Area = {
+  screens: (
+    <>
+      <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} />
+      <Stack.Screen name="InvoiceForm" component={InvoiceFormScreen} />
+    </>
+  ),
+};

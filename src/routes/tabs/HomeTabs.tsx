@@ -3,7 +3,7 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText, Icon } from '../../components/common';
 import { useMembership } from '../../contexts/SessionContext';
 import type { TabParamList } from '../types';
@@ -13,18 +13,21 @@ import type { Tab } from './tab';
 const Tabs = createBottomTabNavigator<TabParamList>();
 
 function getTabOptions(
-  { icon, selectedIcon }: Tab,
+  { icon, selectedIcon, Badge }: Tab,
   title: string,
 ): BottomTabNavigationOptions {
   return {
     title,
     tabBarAccessibilityLabel: title,
     tabBarIcon: ({ focused }) => (
-      <Icon
-        name={focused ? selectedIcon : icon}
-        size={24}
-        color={focused ? 'primary' : 'textSecondary'}
-      />
+      <View>
+        <Icon
+          name={focused ? selectedIcon : icon}
+          size={24}
+          color={focused ? 'primary' : 'textSecondary'}
+        />
+        {Badge && <Badge />}
+      </View>
     ),
     tabBarLabel: ({ focused }) => (
       <AppText

@@ -7,4 +7,6 @@ export interface Tab {
   component: ComponentType;
   icon: IconName;
   selectedIcon: IconName;
+  /** Drawn on the corner of the icon. */
+  Badge?: ComponentType;
 }

@@ -14,7 +14,7 @@ import {
 import { PendingInvitations } from '../../components/Organisation/PendingInvitations';
 import { TabScreen } from '../../components/Workspace/TabScreen';
 import { useAccount, useMembership } from '../../contexts/SessionContext';
-import { moreTiles } from '../../routes/areas';
+import { areas } from '../../routes/areas';
 import { layout, spacing } from '../../styles';
 import { formatPhoneNumber } from '../../utils/phone';
 
@@ -23,7 +23,9 @@ export function MoreScreen() {
   const navigation = useNavigation();
   const { displayName, phone, email } = useAccount();
   const membership = useMembership();
-  const tiles = moreTiles.filter(tile => tile.isVisible(membership));
+  const tiles = areas
+    .flatMap(area => area.tiles ?? [])
+    .filter(tile => tile.isVisible(membership));
 
   return (
     <TabScreen title={t('navigation.tabs.More')}>

@@ -5,6 +5,9 @@ import type { Links } from './links';
 import type { LocationService } from './location';
 import type { MapViewProps } from './mapView';
 import type { KeyValueStorage, SecretStorage } from './storage';
+import type { FileServices } from './fileServices';
+import type { NotificationServices } from './notificationServices';
+import type { WebViewServices } from './webViewServices';
 
 export interface DeviceRegion {
   country: string;
@@ -18,7 +21,8 @@ export interface SpinnerProps {
 }
 
 /** Everything that needs native code. An entry point passes it to `<App>`. */
-export interface DeviceServices {
+export interface DeviceServices
+  extends FileServices, NotificationServices, WebViewServices {
   apiUrl: string;
   region: DeviceRegion;
   storage: KeyValueStorage;

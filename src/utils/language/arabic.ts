@@ -1,23 +1,69 @@
+import academy from './academy/ar.json';
+import auditLog from './auditLog/ar.json';
+import cases from './cases/ar.json';
 import common from './common/ar.json';
+import expenses from './expenses/ar.json';
+import explore from './explore/ar.json';
+import files from './files/ar.json';
+import followUps from './followUps/ar.json';
+import groupBuys from './groupBuys/ar.json';
+import healthFile from './healthFile/ar.json';
+import instalments from './instalments/ar.json';
 import money from './money/ar.json';
 import navigation from './navigation/ar.json';
+import notifications from './notifications/ar.json';
+import orders from './orders/ar.json';
 import organisations from './organisations/ar.json';
+import partners from './partners/ar.json';
+import patientLinks from './patientLinks/ar.json';
+import patientView from './patientView/ar.json';
 import patients from './patients/ar.json';
+import plans from './plans/ar.json';
+import priceRequests from './priceRequests/ar.json';
+import products from './products/ar.json';
+import profile from './profile/ar.json';
+import publicPage from './publicPage/ar.json';
+import reports from './reports/ar.json';
+import requests from './requests/ar.json';
 import schedule from './schedule/ar.json';
 import settings from './settings/ar.json';
 import signIn from './signIn/ar.json';
 import team from './team/ar.json';
 import today from './today/ar.json';
+import workingHours from './workingHours/ar.json';
 
 export const arabicMessages = {
+  academy,
+  auditLog,
+  cases,
   common,
+  expenses,
+  explore,
+  files,
+  followUps,
+  groupBuys,
+  healthFile,
+  instalments,
   money,
   navigation,
+  notifications,
+  orders,
   organisations,
+  partners,
+  patientLinks,
+  patientView,
   patients,
+  plans,
+  priceRequests,
+  products,
+  profile,
+  publicPage,
+  reports,
+  requests,
   schedule,
   settings,
   signIn,
   team,
   today,
+  workingHours,
 };

@@ -1,23 +1,69 @@
+import academy from './academy/en.json';
+import auditLog from './auditLog/en.json';
+import cases from './cases/en.json';
 import common from './common/en.json';
+import expenses from './expenses/en.json';
+import explore from './explore/en.json';
+import files from './files/en.json';
+import followUps from './followUps/en.json';
+import groupBuys from './groupBuys/en.json';
+import healthFile from './healthFile/en.json';
+import instalments from './instalments/en.json';
 import money from './money/en.json';
 import navigation from './navigation/en.json';
+import notifications from './notifications/en.json';
+import orders from './orders/en.json';
 import organisations from './organisations/en.json';
+import partners from './partners/en.json';
+import patientLinks from './patientLinks/en.json';
+import patientView from './patientView/en.json';
 import patients from './patients/en.json';
+import plans from './plans/en.json';
+import priceRequests from './priceRequests/en.json';
+import products from './products/en.json';
+import profile from './profile/en.json';
+import publicPage from './publicPage/en.json';
+import reports from './reports/en.json';
+import requests from './requests/en.json';
 import schedule from './schedule/en.json';
 import settings from './settings/en.json';
 import signIn from './signIn/en.json';
 import team from './team/en.json';
 import today from './today/en.json';
+import workingHours from './workingHours/en.json';
 
 export const englishMessages = {
+  academy,
+  auditLog,
+  cases,
   common,
+  expenses,
+  explore,
+  files,
+  followUps,
+  groupBuys,
+  healthFile,
+  instalments,
   money,
   navigation,
+  notifications,
+  orders,
   organisations,
+  partners,
+  patientLinks,
+  patientView,
   patients,
+  plans,
+  priceRequests,
+  products,
+  profile,
+  publicPage,
+  reports,
+  requests,
   schedule,
   settings,
   signIn,
   team,
   today,
+  workingHours,
 };

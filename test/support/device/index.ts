@@ -2,6 +2,9 @@ import { ActivityIndicator } from 'react-native';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeMapView } from './FakeMapView';
 import { createFakeSecretStorage, createFakeStorage } from './storage';
+import { createFakeFileServices } from './fileServices';
+import { createFakeNotificationServices } from './notificationServices';
+import { createFakeWebViewServices } from './webViewServices';
 
 export function createFakeDevice(apiUrl) {
   return {
@@ -21,5 +24,8 @@ export function createFakeDevice(apiUrl) {
     DateTimePicker: FakeDateTimePicker,
     Spinner: ActivityIndicator,
     MapView: FakeMapView,
+    ...createFakeFileServices(),
+    ...createFakeNotificationServices(),
+    ...createFakeWebViewServices(),
   };
 }

@@ -9,6 +9,9 @@ import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativeMapView } from './NativeMapView';
 import { NativeSpinner } from './NativeSpinner';
 import { getDeviceRegion } from './region';
+import { fileServices } from './fileServices';
+import { notificationServices } from './notificationServices';
+import { webViewServices } from './webViewServices';
 
 export const nativeDevice: DeviceServices = {
   apiUrl: getApiUrl(),
@@ -21,4 +24,7 @@ export const nativeDevice: DeviceServices = {
   DateTimePicker: NativeDateTimePicker,
   Spinner: NativeSpinner,
   MapView: hasMapProvider() ? NativeMapView : undefined,
+  ...fileServices,
+  ...notificationServices,
+  ...webViewServices,
 };

@@ -1,0 +1,3 @@
+import type { FileServices } from '../../src/services/device/fileServices';
+
+export const fileServices: FileServices = {};

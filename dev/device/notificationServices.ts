@@ -1,0 +1,3 @@
+import type { NotificationServices } from '../../src/services/device/notificationServices';
+
+export const notificationServices: NotificationServices = {};

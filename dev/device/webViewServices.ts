@@ -1,0 +1,3 @@
+import type { WebViewServices } from '../../src/services/device/webViewServices';
+
+export const webViewServices: WebViewServices = {};

@@ -1,0 +1,3 @@
+import type { DemoClinics } from './clinics.js';
+
+export async function seedMoney(_clinics: DemoClinics): Promise<void> {}

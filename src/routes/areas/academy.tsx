@@ -1,0 +1,7 @@
+import type { Area } from './area';
+
+export type AcademyRoutes = {};
+
+export const academyArea: Area = {
+  screens: <></>,
+};

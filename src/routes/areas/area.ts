@@ -1,0 +1,24 @@
+import type { ParseKeys } from 'i18next';
+import type { ReactElement } from 'react';
+import type { IconName } from '../../components/common';
+import type { NotificationDefinition } from '../../components/Notification/notificationDefinition';
+import type { Membership } from '../../services/api/generated';
+import type { RootRoute } from '../types';
+
+/** An entry in the grid of the More tab. */
+interface MoreTile {
+  titleKey: ParseKeys;
+  icon: IconName;
+  route: RootRoute;
+  /** `membership` is undefined in the patient view. */
+  isVisible(membership: Membership | undefined): boolean;
+}
+
+/** What one part of the product adds to the navigation. */
+export interface Area {
+  /** Its screens in the root stack. */
+  screens: ReactElement;
+  tiles?: MoreTile[];
+  /** How its notifications read and where they lead, by code. */
+  notifications?: Record<string, NotificationDefinition>;
+}

@@ -1,0 +1,7 @@
+import type { Area } from './area';
+
+export type ExploreRoutes = {};
+
+export const exploreArea: Area = {
+  screens: <></>,
+};

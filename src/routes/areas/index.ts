@@ -1,0 +1,26 @@
+import { academyArea } from './academy';
+import { casesArea } from './cases';
+import { exploreArea } from './explore';
+import { moneyArea } from './money';
+import { notificationsArea } from './notifications';
+import { organisationsArea } from './organisations';
+import { patientViewArea } from './patientView';
+import { recordsArea } from './records';
+import { scheduleArea } from './schedule';
+import { settingsArea } from './settings';
+import { storeArea } from './store';
+
+/** In the order of their tiles on the More tab. */
+export const areas = [
+  patientViewArea,
+  scheduleArea,
+  casesArea,
+  storeArea,
+  moneyArea,
+  recordsArea,
+  organisationsArea,
+  exploreArea,
+  academyArea,
+  notificationsArea,
+  settingsArea,
+];

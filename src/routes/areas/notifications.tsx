@@ -1,0 +1,7 @@
+import type { Area } from './area';
+
+export type NotificationRoutes = {};
+
+export const notificationsArea: Area = {
+  screens: <></>,
+};

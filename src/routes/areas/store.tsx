@@ -1,0 +1,7 @@
+import type { Area } from './area';
+
+export type StoreRoutes = {};
+
+export const storeArea: Area = {
+  screens: <></>,
+};

@@ -1,0 +1,3 @@
+import type { FileServices } from '../fileServices';
+
+export const fileServices: FileServices = {};

@@ -1,0 +1,3 @@
+import type { NotificationServices } from '../notificationServices';
+
+export const notificationServices: NotificationServices = {};

@@ -1,0 +1,3 @@
+import type { WebViewServices } from '../webViewServices';
+
+export const webViewServices: WebViewServices = {};
