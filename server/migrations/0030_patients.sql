@@ -25,6 +25,7 @@ CREATE TABLE patients (
   national_phone text,
   birth_date date,
   file_number text,
+  archived boolean NOT NULL DEFAULT false,
   -- Starts with the name, so that it also gives the list its order.
   search_text text COLLATE "C" NOT NULL GENERATED ALWAYS AS (
     normalize_search_text(
@@ -37,5 +38,5 @@ CREATE TABLE patients (
   UNIQUE (clinic_id, id),
   CONSTRAINT patients_file_number_key UNIQUE (clinic_id, file_number)
 );
-CREATE INDEX patients_search_index ON patients (clinic_id, search_text, id);
+CREATE INDEX patients_search_index ON patients (clinic_id, archived, search_text, id);
 CREATE INDEX ON patients (clinic_id, name_key);

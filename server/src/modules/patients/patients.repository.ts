@@ -37,7 +37,7 @@ export async function listPatients(
       FROM (
         SELECT id, search_text AS sort_key
         FROM patients
-        WHERE clinic_id = ${clinicId}
+        WHERE clinic_id = ${clinicId} AND NOT archived
           ${buildSearchConditions(sql`search_text`, query)}
           ${after ? sql`AND (search_text, id) > (${after.sortKey}, ${after.id})` : empty}
         ORDER BY search_text, id
