@@ -51,9 +51,12 @@ CREATE TABLE invoice_lines (
   description text NOT NULL,
   qty integer NOT NULL CHECK (qty > 0),
   unit_price numeric NOT NULL CHECK (unit_price >= 0),
+  -- Cleared when the invoice is voided, so that a plan item is on at most one invoice that is not void.
+  plan_item_id uuid,
   PRIMARY KEY (invoice_id, line_index),
   FOREIGN KEY (clinic_id, invoice_id) REFERENCES invoices (clinic_id, id) ON DELETE CASCADE
 );
+CREATE UNIQUE INDEX invoice_lines_one_per_plan_item ON invoice_lines (plan_item_id) WHERE plan_item_id IS NOT NULL;
 
 CREATE TABLE payments (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -5,6 +5,10 @@ import type { InvoiceDetail } from '../../services/api/generated';
 import { Stack } from '../Stack';
 import type { Area } from './area';
 
+export type MoneySection = 'invoices' | 'instalments' | 'expenses' | 'report';
+
+export type MoneyTabParams = { section: MoneySection } | undefined;
+
 export type MoneyRoutes = {
   InvoiceDetail: { invoiceId: string };
   /** Edits `invoice`, or creates an invoice when it is omitted. */

@@ -536,6 +536,7 @@ export type CreateInvoiceApiArg = {
       description: string;
       qty: number;
       unitPrice: string;
+      planItemId?: string | null;
     }[];
     discount?: string;
     patientId: string;
@@ -555,6 +556,7 @@ export type UpdateInvoiceApiArg = {
       description: string;
       qty: number;
       unitPrice: string;
+      planItemId?: string | null;
     }[];
     discount?: string;
   };
@@ -598,6 +600,7 @@ export type TakeAppointmentPaymentApiArg = {
       description: string;
       qty: number;
       unitPrice: string;
+      planItemId?: string | null;
     }[];
     discount?: string;
     /** The invoice's total by default. */
@@ -867,6 +870,7 @@ export type InvoiceLine = {
   description: string;
   qty: number;
   unitPrice: string;
+  planItemId: string | null;
 };
 export type PaymentMethod = 'cash' | 'card' | 'transfer';
 export type Payment = {

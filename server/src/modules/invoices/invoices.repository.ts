@@ -59,7 +59,7 @@ export function findInvoice(
       SELECT ${INVOICE_COLUMNS},
         (
           SELECT coalesce(json_agg(json_build_object(
-            'description', description, 'qty', qty, 'unitPrice', unit_price::text
+            'description', description, 'qty', qty, 'unitPrice', unit_price::text, 'planItemId', plan_item_id
           ) ORDER BY line_index), '[]')
           FROM invoice_lines WHERE invoice_id = invoices.id
         ) AS lines,
@@ -146,12 +146,13 @@ export async function replaceLines(
   await executeStatement(
     db,
     sql`
-      INSERT INTO invoice_lines (clinic_id, invoice_id, description, qty, unit_price, line_index)
+      INSERT INTO invoice_lines (clinic_id, invoice_id, description, qty, unit_price, plan_item_id, line_index)
       SELECT ${clinicId}, ${invoiceId}, lines.*
       FROM unnest(
         ${lines.map(line => line.description)}::text[],
         ${lines.map(line => line.qty)}::int[],
-        ${lines.map(line => line.unitPrice)}::numeric[]
+        ${lines.map(line => line.unitPrice)}::numeric[],
+        ${lines.map(line => line.planItemId)}::uuid[]
       ) WITH ORDINALITY AS lines`,
   );
 }
@@ -182,7 +183,9 @@ export async function markVoid(
 ): Promise<void> {
   await executeStatement(
     db,
-    sql`UPDATE invoices SET voided_at = ${now} WHERE id = ${id}`,
+    sql`
+      WITH released_lines AS (UPDATE invoice_lines SET plan_item_id = NULL WHERE invoice_id = ${id})
+      UPDATE invoices SET voided_at = ${now} WHERE id = ${id}`,
   );
 }
 

@@ -27,7 +27,12 @@ export const paymentSchema = z
   .meta({ id: 'Payment' });
 
 const invoiceLineSchema = z
-  .object({ description: z.string(), qty: z.int(), unitPrice: amountSchema })
+  .object({
+    description: z.string(),
+    qty: z.int(),
+    unitPrice: amountSchema,
+    planItemId: idSchema.nullable(),
+  })
   .meta({ id: 'InvoiceLine' });
 
 export const invoiceSchema = z
@@ -65,6 +70,7 @@ export const invoiceContentSchema = z.object({
         description: createTextSchema(200).min(1),
         qty: z.int().min(1).max(9999),
         unitPrice: amountInputSchema,
+        planItemId: idSchema.nullish(),
       }),
     )
     .min(1)

@@ -29,6 +29,7 @@ const STATUSES_BY_ACTION: Record<InvoiceAction, InvoiceStatus[]> = {
 function parseContent(content: InvoiceContent, fractionDigits: number) {
   const lines = content.lines.map((line, index) => ({
     ...line,
+    planItemId: line.planItemId ?? null,
     unitPrice: parseAmountField(
       `lines.${index}.unitPrice`,
       line.unitPrice,
