@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import type { Config } from './config.js';
 import type { Database } from './db/query.js';
 import type { CodeSender } from './modules/auth/codeSender.js';
+import type { PushGateway } from './modules/notifications/pushGateway.js';
 import type {
   OrganisationSettings,
   Role,
@@ -22,6 +23,7 @@ export interface Dependencies {
   /** TOKEN_SECRET as a key object, which jsonwebtoken would otherwise rebuild on each call. */
   secretKey: KeyObject;
   codeSender: CodeSender;
+  pushGateway: PushGateway;
 }
 
 /** The first parameter of every service function. */

@@ -4,17 +4,20 @@ import { parseConfig, runEntryPoint } from './config.js';
 import { createPool } from './db/pool.js';
 import { createLogger } from './logger.js';
 import { createCodeSender } from './modules/auth/codeSender.js';
+import { PostgresPushGateway } from './modules/notifications/PostgresPushGateway.js';
 import { startServer, waitForStopSignal } from './server.js';
 
 await runEntryPoint(async () => {
   dotenv.config({ quiet: true });
   const config = parseConfig(process.env);
   const logger = createLogger();
+  const pool = createPool(config.DATABASE_URL, logger);
   const server = await startServer({
     config,
     logger,
+    pool,
     codeSender: createCodeSender(config),
-    pool: createPool(config.DATABASE_URL, logger),
+    pushGateway: new PostgresPushGateway(pool, logger),
     clock: { now: () => new Date() },
     secretKey: createSecretKey(config.TOKEN_SECRET, 'utf8'),
   });

@@ -1,21 +1,36 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createApp } from './app.js';
 import { jobs } from './areas/index.js';
 import type { Dependencies } from './context.js';
 import { startJobRunner } from './jobs/startJobRunner.js';
 
+const IDLE_CHECK_INTERVAL_MS = 50;
+
 export interface RunningServer {
   port: number;
-  /** Finishes the running requests and jobs, then closes the database connections. */
+  /** Ends the long polls, finishes the running requests and jobs, then closes the database connections. */
   stop(): Promise<void>;
+}
+
+/** `close` alone would wait for the clients whose keep-alive connections are in use. */
+async function closeHttpServer(httpServer: Server): Promise<void> {
+  httpServer.prependListener('request', (_request, response) => {
+    response.setHeader('Connection', 'close');
+  });
+  const timer = setInterval(
+    () => httpServer.closeIdleConnections(),
+    IDLE_CHECK_INTERVAL_MS,
+  );
+  await once(httpServer.close(), 'close');
+  clearInterval(timer);
 }
 
 export async function startServer(
   dependencies: Dependencies,
 ): Promise<RunningServer> {
-  const { config, pool } = dependencies;
+  const { config, pool, pushGateway } = dependencies;
   const jobRunner = await startJobRunner(jobs, dependencies);
   const httpServer = createServer(createApp(dependencies)).listen(
     config.PORT,
@@ -26,8 +41,11 @@ export async function startServer(
   return {
     port: (httpServer.address() as AddressInfo).port,
     async stop() {
-      httpServer.close();
-      await Promise.all([once(httpServer, 'close'), jobRunner.stop()]);
+      await Promise.all([
+        closeHttpServer(httpServer),
+        pushGateway.close(),
+        jobRunner.stop(),
+      ]);
       await pool.end();
     },
   };

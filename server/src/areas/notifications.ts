@@ -1,6 +1,7 @@
+import { notificationRoutes } from '../modules/notifications/notifications.routes.js';
 import type { Area } from './area.js';
 
 export const notificationsArea: Area = {
-  routes: [],
+  routes: [...notificationRoutes],
   jobs: [],
 };

@@ -387,6 +387,15 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    listInbox: build.query<ListInboxApiResponse, ListInboxApiArg>({
+      query: queryArg => ({
+        url: `/me/notifications`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -742,6 +751,14 @@ export type DeclineInvitationApiArg = {
   id: string;
   'Idempotency-Key'?: string;
 };
+export type ListInboxApiResponse = /** status 200 Success */ {
+  items: UserNotification[];
+  nextCursor: string | null;
+};
+export type ListInboxApiArg = {
+  cursor?: string;
+  limit?: number;
+};
 export type AppointmentStatus =
   'confirmed' | 'attended' | 'no_show' | 'cancelled';
 export type Appointment = {
@@ -960,6 +977,19 @@ export type Invitation = {
   role: Role;
   expiresAt: string;
 };
+export type UserNotification = {
+  id: string;
+  code: string;
+  recordId: string;
+  /** The organisation as whose member the user received it. */
+  organisationId: string | null;
+  /** Values that a client needs to word the code. */
+  params: {
+    [key: string]: string | number;
+  };
+  createdAt: string;
+  readAt: string | null;
+};
 export const {
   useGetTodayQuery,
   useLazyGetTodayQuery,
@@ -1021,4 +1051,6 @@ export const {
   useLazyListMyInvitationsQuery,
   useAcceptInvitationMutation,
   useDeclineInvitationMutation,
+  useListInboxQuery,
+  useLazyListInboxQuery,
 } = injectedRtkApi;

@@ -1,0 +1,25 @@
+import type {
+  PushGateway,
+  PushListener,
+  PushPayload,
+} from '../src/modules/notifications/pushGateway.js';
+import { PushSubscribers } from '../src/modules/notifications/PushSubscribers.js';
+
+/** Reaches only the long polls of this process. */
+export class InMemoryPushGateway implements PushGateway {
+  isClosed = false;
+  private readonly subscribers = new PushSubscribers();
+
+  async send(userId: string, payload: PushPayload): Promise<void> {
+    this.subscribers.wakeUser(userId, payload);
+  }
+
+  subscribe(userId: string, listener: PushListener): () => void {
+    return this.subscribers.addListener(userId, listener);
+  }
+
+  async close(): Promise<void> {
+    this.isClosed = true;
+    this.subscribers.wakeAllUsers();
+  }
+}

@@ -1,0 +1,88 @@
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { executeStatement, sql } from '../../db/query.js';
+import {
+  PUSH_PAYLOADS,
+  type PushGateway,
+  type PushListener,
+  type PushPayload,
+} from './pushGateway.js';
+import { PushSubscribers } from './PushSubscribers.js';
+
+const CHANNEL = 'cuspline_push';
+const RECONNECT_DELAY_MS = 500;
+const KEEP_ALIVE_DELAY_MS = 10_000;
+
+/** Reaches the long polls of every instance through LISTEN and NOTIFY, on one dedicated connection. */
+export class PostgresPushGateway implements PushGateway {
+  isClosed = false;
+  private readonly subscribers = new PushSubscribers();
+  private client: pg.Client;
+  private reconnectTimer?: NodeJS.Timeout;
+
+  constructor(
+    private readonly pool: pg.Pool,
+    private readonly logger: Logger,
+  ) {
+    this.client = this.openConnection();
+  }
+
+  async send(userId: string, payload: PushPayload): Promise<void> {
+    const message = `${userId} ${payload}`;
+    await executeStatement(
+      this.pool,
+      sql`SELECT pg_notify(${CHANNEL}, ${message})`,
+    );
+  }
+
+  subscribe(userId: string, listener: PushListener): () => void {
+    return this.subscribers.addListener(userId, listener);
+  }
+
+  async close(): Promise<void> {
+    this.isClosed = true;
+    clearTimeout(this.reconnectTimer);
+    this.subscribers.wakeAllUsers();
+    await this.client.end();
+  }
+
+  private openConnection(): pg.Client {
+    const client = new pg.Client({
+      ...this.pool.options,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    });
+    const handleFailure = (error: unknown) => {
+      this.logger.warn(`LISTEN connection failed: ${String(error)}`);
+      void client.end();
+    };
+    client.on('error', handleFailure);
+    client.once('end', () => this.scheduleReconnect());
+    client.on('notification', ({ payload }) => this.deliverMessage(payload));
+    this.startListening(client).catch(handleFailure);
+    return client;
+  }
+
+  private async startListening(client: pg.Client): Promise<void> {
+    await client.connect();
+    await client.query(`LISTEN ${CHANNEL}`);
+    // PostgreSQL does not keep the messages that were sent while nobody listened.
+    this.subscribers.wakeAllUsers();
+  }
+
+  private scheduleReconnect(): void {
+    if (!this.isClosed) {
+      this.reconnectTimer = setTimeout(() => {
+        this.client = this.openConnection();
+      }, RECONNECT_DELAY_MS);
+    }
+  }
+
+  private deliverMessage(message = ''): void {
+    const [userId, payloadName] = message.split(' ');
+    const payload = PUSH_PAYLOADS.find(name => name === payloadName);
+    if (userId && payload) {
+      this.subscribers.wakeUser(userId, payload);
+    }
+  }
+}

@@ -1,0 +1,103 @@
+import {
+  empty,
+  executeStatement,
+  queryRows,
+  sql,
+  type Database,
+} from '../../db/query.js';
+import {
+  buildPage,
+  decodeCursor,
+  type Page,
+  type PageQuery,
+  type PageRow,
+} from '../../http/pagination.js';
+import { instantSchema } from '../../shared/schemas.js';
+import type {
+  OrganisationType,
+  Role,
+} from '../organisations/organisations.schemas.js';
+import type { NewNotification, Notification } from './notifications.schemas.js';
+
+export const NOTIFICATION_COLUMNS = sql`id, code, record_id, organisation_id, params, created_at, read_at`;
+
+export interface Recipients {
+  userIds: string[];
+  organisationId: string | null;
+}
+
+/** Keeps each membership until the transaction ends, and skips one that is being deleted. */
+export function lockMemberRoles(
+  db: Database,
+  organisationId: string,
+): Promise<{ userId: string; role: Role; type: OrganisationType }[]> {
+  return queryRows(
+    db,
+    sql`
+      SELECT user_id, role, type FROM memberships
+      JOIN organisations ON organisations.id = memberships.organisation_id
+      WHERE organisation_id = ${organisationId}
+      FOR KEY SHARE OF memberships SKIP LOCKED`,
+  );
+}
+
+export async function insertNotifications(
+  db: Database,
+  { userIds, organisationId }: Recipients,
+  { code, recordId, params, patientId = null }: NewNotification,
+  now: Date,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`
+      INSERT INTO notifications (user_id, organisation_id, patient_id, code, record_id, params, created_at)
+      SELECT user_id, ${organisationId}, ${patientId}, ${code}, ${recordId}, ${JSON.stringify(params)}, ${now}
+      FROM unnest(${userIds}::uuid[]) AS user_id`,
+  );
+}
+
+export async function listInbox(
+  db: Database,
+  userId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Notification>> {
+  const after = decodeCursor(cursor, instantSchema);
+  const afterCondition = after
+    ? sql`AND (created_at, insertion_order) < (
+        ${after.sortKey}, (SELECT insertion_order FROM notifications WHERE id = ${after.id})
+      )`
+    : empty;
+  const rows = await queryRows<PageRow<Notification>>(
+    db,
+    sql`
+      SELECT ${NOTIFICATION_COLUMNS}, created_at AS sort_key FROM notifications
+      WHERE user_id = ${userId} ${afterCondition}
+      ORDER BY created_at DESC, insertion_order DESC
+      LIMIT ${limit + 1}`,
+  );
+  return buildPage(rows, limit);
+}
+
+/** For a link that has ended. What the user received as a member of the clinic is kept. */
+export async function deleteLinkNotifications(
+  db: Database,
+  userId: string,
+  patientIds: string[],
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`
+      DELETE FROM notifications
+      WHERE user_id = ${userId} AND patient_id = ANY(${patientIds}) AND organisation_id IS NULL`,
+  );
+}
+
+export async function deleteRecordNotifications(
+  db: Database,
+  recordIds: string[],
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`DELETE FROM notifications WHERE record_id = ANY(${recordIds})`,
+  );
+}

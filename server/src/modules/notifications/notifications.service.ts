@@ -1,0 +1,57 @@
+import type { Context } from '../../context.js';
+import type { Permission } from '../organisations/organisations.schemas.js';
+import { hasPermission } from '../organisations/permissions.js';
+import * as repository from './notifications.repository.js';
+import type { NewNotification } from './notifications.schemas.js';
+import type { PushPayload } from './pushGateway.js';
+
+/** Wakes the long polls of `userIds` once the enclosing transaction has committed. */
+export function sendPush(
+  context: Context,
+  userIds: string[],
+  payload: PushPayload,
+): void {
+  const { pushGateway } = context.dependencies;
+  context.afterCommit(async () => {
+    await Promise.all(userIds.map(userId => pushGateway.send(userId, payload)));
+  });
+}
+
+async function notifyRecipients(
+  context: Context,
+  recipients: repository.Recipients,
+  notification: NewNotification,
+): Promise<void> {
+  const { db, now } = context;
+  if (recipients.userIds.length > 0) {
+    await repository.insertNotifications(db, recipients, notification, now);
+    sendPush(context, recipients.userIds, 'inbox_changed');
+  }
+}
+
+/** Notifies people in their own right, such as patients. Call it in the transaction of the event. */
+export function notifyUsers(
+  context: Context,
+  userIds: string[],
+  notification: NewNotification,
+): Promise<void> {
+  return notifyRecipients(
+    context,
+    { userIds: [...new Set(userIds)], organisationId: null },
+    notification,
+  );
+}
+
+/** Notifies the members who hold `permission`. Call it in the transaction of the event. */
+export async function notifyMembers(
+  context: Context,
+  organisationId: string,
+  permission: Permission,
+  notification: NewNotification,
+): Promise<void> {
+  const members = await repository.lockMemberRoles(context.db, organisationId);
+  const userIds = members
+    .filter(({ role, type }) => hasPermission(role, type, permission))
+    .map(member => member.userId);
+  await notifyRecipients(context, { userIds, organisationId }, notification);
+}
