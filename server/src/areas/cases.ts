@@ -1,6 +1,7 @@
+import { partnerRoutes } from '../modules/partners/partners.routes.js';
 import type { Area } from './area.js';
 
 export const casesArea: Area = {
-  routes: [],
+  routes: [...partnerRoutes],
   jobs: [],
 };

@@ -396,6 +396,22 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    listPartners: build.query<ListPartnersApiResponse, ListPartnersApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/partners`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          type: queryArg['type'],
+          query: queryArg.query,
+        },
+      }),
+    }),
+    getPartner: build.query<GetPartnerApiResponse, GetPartnerApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/partners/${queryArg.id}`,
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -759,6 +775,22 @@ export type ListInboxApiArg = {
   cursor?: string;
   limit?: number;
 };
+export type ListPartnersApiResponse = /** status 200 Success */ {
+  items: ListedPartner[];
+  nextCursor: string | null;
+};
+export type ListPartnersApiArg = {
+  organisationId: string;
+  cursor?: string;
+  limit?: number;
+  type?: PartnerType;
+  query?: string;
+};
+export type GetPartnerApiResponse = /** status 200 Success */ Partner;
+export type GetPartnerApiArg = {
+  organisationId: string;
+  id: string;
+};
 export type AppointmentStatus =
   'confirmed' | 'attended' | 'no_show' | 'cancelled';
 export type Appointment = {
@@ -990,6 +1022,26 @@ export type UserNotification = {
   createdAt: string;
   readAt: string | null;
 };
+export type PartnerType = 'lab' | 'imaging' | 'store';
+export type ListedPartner = {
+  id: string;
+  type: PartnerType;
+  name: string;
+  city: string;
+  phone: string | null;
+  currency: string;
+  fractionDigits: number;
+  isRecent: boolean;
+};
+export type Partner = {
+  id: string;
+  type: PartnerType;
+  name: string;
+  city: string;
+  phone: string | null;
+  currency: string;
+  fractionDigits: number;
+};
 export const {
   useGetTodayQuery,
   useLazyGetTodayQuery,
@@ -1053,4 +1105,8 @@ export const {
   useDeclineInvitationMutation,
   useListInboxQuery,
   useLazyListInboxQuery,
+  useListPartnersQuery,
+  useLazyListPartnersQuery,
+  useGetPartnerQuery,
+  useLazyGetPartnerQuery,
 } = injectedRtkApi;

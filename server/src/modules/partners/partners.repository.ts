@@ -1,0 +1,75 @@
+import {
+  empty,
+  queryOptionalRow,
+  queryRows,
+  sql,
+  type Database,
+} from '../../db/query.js';
+import { buildSearchConditions } from '../../db/search.js';
+import {
+  buildPage,
+  decodeCursor,
+  type Page,
+  type PageRow,
+} from '../../http/pagination.js';
+import { textSortKeySchema } from '../../shared/schemas.js';
+import type { OrganisationSettings } from '../organisations/organisations.schemas.js';
+import type {
+  ListedPartner,
+  Partner,
+  PartnerQuery,
+} from './partners.schemas.js';
+
+/** How many of a clinic's latest records of each type decide which partners are recent. */
+const RECENT_RECORD_COUNT = 200;
+
+const PARTNER_COLUMNS = sql`id, type, name, city, phone, currency, fraction_digits`;
+const IS_PUBLISHED_PARTNER = sql`published AND type IN ('lab', 'imaging', 'store')`;
+
+/** Lists the recent partners, latest first, and then the others by name. */
+export async function listPartners(
+  db: Database,
+  clinic: OrganisationSettings,
+  { type, query, cursor, limit }: PartnerQuery,
+): Promise<Page<ListedPartner>> {
+  const after = decodeCursor(cursor, textSortKeySchema);
+  const rows = await queryRows<PageRow<ListedPartner>>(
+    db,
+    sql`
+      WITH exchanges (partner_id, created_at) AS (
+        (SELECT provider_org_id, created_at FROM lab_cases WHERE clinic_id = ${clinic.id}
+          ORDER BY created_at DESC LIMIT ${RECENT_RECORD_COUNT})
+        UNION ALL
+        (SELECT to_org_id, created_at FROM price_requests WHERE from_clinic_id = ${clinic.id}
+          ORDER BY created_at DESC LIMIT ${RECENT_RECORD_COUNT})
+      ), recent AS (
+        SELECT partner_id, rank() OVER (ORDER BY max(created_at) DESC) AS recency_rank
+        FROM exchanges
+        GROUP BY partner_id
+      ), matches AS (
+        SELECT ${PARTNER_COLUMNS}, recency_rank IS NOT NULL AS is_recent,
+          (to_char(coalesce(recency_rank, 9999), 'FM0000') || normalize_search_text(name)) COLLATE "C" AS sort_key
+        FROM organisations
+        LEFT JOIN recent ON partner_id = id
+        WHERE country = ${clinic.country} AND ${IS_PUBLISHED_PARTNER}
+          ${type ? sql`AND type = ${type}` : empty}
+          ${buildSearchConditions(sql`normalize_search_text(name || ' ' || city)`, query)}
+      )
+      SELECT * FROM matches
+      ${after ? sql`WHERE (sort_key, id) > (${after.sortKey}, ${after.id})` : empty}
+      ORDER BY sort_key, id
+      LIMIT ${limit + 1}`,
+  );
+  return buildPage(rows, limit);
+}
+
+export function findPartner(
+  db: Database,
+  country: string,
+  id: string,
+): Promise<Partner | undefined> {
+  return queryOptionalRow(
+    db,
+    sql`SELECT ${PARTNER_COLUMNS} FROM organisations WHERE id = ${id} AND country = ${country} AND ${IS_PUBLISHED_PARTNER}`,
+  );
+}

@@ -1,0 +1,52 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useOrganisation } from '../../contexts/SessionContext';
+import {
+  api,
+  type Partner,
+  type PartnerType,
+} from '../../services/api/generated';
+import { usePagedQuery } from '../../services/api/usePagedQuery';
+import { PagedList, SearchField, SectionTitle, Toolbar } from '../common';
+
+interface PartnerListProps {
+  type: PartnerType;
+  renderPartner(partner: Partner): ReactElement;
+}
+
+/** The searchable list of the partners that the clinic can choose, recent ones first. */
+export function PartnerList({ type, renderPartner }: PartnerListProps) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const partners = usePagedQuery(api.endpoints.listPartners, {
+    organisationId: useOrganisation().id,
+    type,
+    query,
+  });
+  return (
+    <>
+      <Toolbar>
+        <SearchField placeholder={t('partners.search')} onSearch={setQuery} />
+      </Toolbar>
+      <PagedList
+        query={partners}
+        emptyState={{
+          icon: 'search-outline',
+          message: query ? t('common.noMatches') : t(`partners.empty.${type}`),
+        }}
+        renderItem={(partner, previousPartner) => (
+          <View>
+            {partner.isRecent && !previousPartner && (
+              <SectionTitle title={t('partners.recent')} />
+            )}
+            {!partner.isRecent && previousPartner?.isRecent && (
+              <SectionTitle title={t('partners.others')} />
+            )}
+            {renderPartner(partner)}
+          </View>
+        )}
+      />
+    </>
+  );
+}
