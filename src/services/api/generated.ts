@@ -412,6 +412,57 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/organisations/${queryArg.organisationId}/partners/${queryArg.id}`,
       }),
     }),
+    listExploreListings: build.query<
+      ListExploreListingsApiResponse,
+      ListExploreListingsApiArg
+    >({
+      query: queryArg => ({
+        url: `/explore/organisations`,
+        params: {
+          country: queryArg.country,
+          type: queryArg['type'],
+          query: queryArg.query,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          south: queryArg.south,
+          north: queryArg.north,
+          west: queryArg.west,
+          east: queryArg.east,
+          lat: queryArg.lat,
+          lng: queryArg.lng,
+        },
+      }),
+    }),
+    listExploreClusters: build.query<
+      ListExploreClustersApiResponse,
+      ListExploreClustersApiArg
+    >({
+      query: queryArg => ({
+        url: `/explore/clusters`,
+        params: {
+          country: queryArg.country,
+          type: queryArg['type'],
+          query: queryArg.query,
+          south: queryArg.south,
+          north: queryArg.north,
+          west: queryArg.west,
+          east: queryArg.east,
+        },
+      }),
+    }),
+    getExploreBounds: build.query<
+      GetExploreBoundsApiResponse,
+      GetExploreBoundsApiArg
+    >({
+      query: queryArg => ({
+        url: `/explore/bounds`,
+        params: {
+          country: queryArg.country,
+          type: queryArg['type'],
+          query: queryArg.query,
+        },
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -791,6 +842,49 @@ export type GetPartnerApiArg = {
   organisationId: string;
   id: string;
 };
+export type ListExploreListingsApiResponse = /** status 200 Success */ {
+  items: Listing[];
+  nextCursor: string | null;
+};
+export type ListExploreListingsApiArg = {
+  /** The user's country by default. */
+  country?: string;
+  type?: OrganisationType;
+  query?: string;
+  cursor?: string;
+  limit?: number;
+  south?: number;
+  north?: number;
+  west?: number;
+  east?: number;
+  /** With `lng`, sorts by the distance from this position. */
+  lat?: number;
+  lng?: number;
+};
+export type ListExploreClustersApiResponse = /** status 200 Success */ {
+  items: MapCluster[];
+  nextCursor: string | null;
+};
+export type ListExploreClustersApiArg = {
+  /** The user's country by default. */
+  country?: string;
+  type?: OrganisationType;
+  query?: string;
+  south: number;
+  north: number;
+  /** Greater than `east` when the bounds cross the antimeridian. */
+  west: number;
+  east: number;
+};
+export type GetExploreBoundsApiResponse = /** status 200 Success */ {
+  bounds: MapBounds | null;
+};
+export type GetExploreBoundsApiArg = {
+  /** The user's country by default. */
+  country?: string;
+  type?: OrganisationType;
+  query?: string;
+};
 export type AppointmentStatus =
   'confirmed' | 'attended' | 'no_show' | 'cancelled';
 export type Appointment = {
@@ -1042,6 +1136,33 @@ export type Partner = {
   currency: string;
   fractionDigits: number;
 };
+export type Listing = {
+  id: string;
+  type: OrganisationType;
+  name: string;
+  country: string;
+  city: string;
+  address: string;
+  lat: number | null;
+  lng: number | null;
+  phone: string | null;
+  distanceKm: number | null;
+};
+export type MapBounds = {
+  south: number;
+  north: number;
+  west: number;
+  east: number;
+};
+export type MapCluster = {
+  id: string;
+  /** The name of one organisation. */
+  name: string;
+  organisationCount: number;
+  lat: number;
+  lng: number;
+  bounds: MapBounds;
+};
 export const {
   useGetTodayQuery,
   useLazyGetTodayQuery,
@@ -1109,4 +1230,10 @@ export const {
   useLazyListPartnersQuery,
   useGetPartnerQuery,
   useLazyGetPartnerQuery,
+  useListExploreListingsQuery,
+  useLazyListExploreListingsQuery,
+  useListExploreClustersQuery,
+  useLazyListExploreClustersQuery,
+  useGetExploreBoundsQuery,
+  useLazyGetExploreBoundsQuery,
 } = injectedRtkApi;

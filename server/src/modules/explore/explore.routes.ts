@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { buildWholePage, createPageSchema } from '../../http/pagination.js';
+import { defineUserRoute } from '../../http/route.js';
+import {
+  clusterQuerySchema,
+  exploreFiltersSchema,
+  listingQuerySchema,
+  listingSchema,
+  mapBoundsSchema,
+  mapClusterSchema,
+} from './explore.schemas.js';
+import { listListings } from './listings.repository.js';
+import { findMapBounds, listMapClusters } from './map.repository.js';
+
+export const exploreRoutes = [
+  defineUserRoute({
+    method: 'get',
+    path: '/explore/organisations',
+    operationId: 'listExploreListings',
+    summary: 'List or search published organisations, by name or by distance',
+    query: listingQuerySchema,
+    response: createPageSchema(listingSchema),
+    handle: ({ db, userId }, { query }) => listListings(db, userId, query),
+  }),
+  defineUserRoute({
+    method: 'get',
+    path: '/explore/clusters',
+    operationId: 'listExploreClusters',
+    summary: 'List the map markers of published organisations inside bounds',
+    query: clusterQuerySchema,
+    response: createPageSchema(mapClusterSchema),
+    handle: async ({ db, userId }, { query }) =>
+      buildWholePage(await listMapClusters(db, userId, query)),
+  }),
+  defineUserRoute({
+    method: 'get',
+    path: '/explore/bounds',
+    operationId: 'getExploreBounds',
+    summary: 'Get the map bounds that hold every matching organisation',
+    query: exploreFiltersSchema,
+    response: z.object({ bounds: mapBoundsSchema.nullable() }),
+    handle: async ({ db, userId }, { query }) => ({
+      bounds: await findMapBounds(db, userId, query),
+    }),
+  }),
+];
