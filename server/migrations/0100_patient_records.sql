@@ -11,9 +11,10 @@ CREATE TABLE price_list_items (
   clinic_id uuid NOT NULL REFERENCES organisations ON DELETE CASCADE,
   procedure text NOT NULL,
   price numeric NOT NULL CHECK (price >= 0),
-  search_text text COLLATE "C" NOT NULL GENERATED ALWAYS AS (normalize_search_text(procedure)) STORED,
-  CONSTRAINT price_list_items_procedure_key UNIQUE (clinic_id, search_text)
+  search_text text COLLATE "C" NOT NULL GENERATED ALWAYS AS (normalize_search_text(procedure)) STORED
 );
+-- Hashed, because normalisation can expand a text beyond the size limit of an index row.
+CREATE UNIQUE INDEX price_list_items_procedure_key ON price_list_items (clinic_id, md5(search_text));
 
 CREATE TABLE plan_items (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -1,13 +1,26 @@
 import { PatientDetailScreen } from '../../screens/Patients/PatientDetailScreen';
+import { PriceListScreen } from '../../screens/PriceList/PriceListScreen';
 import { Stack } from '../Stack';
 import type { Area } from './area';
 
 export type RecordRoutes = {
   PatientDetail: { patientId: string };
+  PriceList: undefined;
 };
 
 export const recordsArea: Area = {
   screens: (
-    <Stack.Screen name="PatientDetail" component={PatientDetailScreen} />
+    <>
+      <Stack.Screen name="PatientDetail" component={PatientDetailScreen} />
+      <Stack.Screen name="PriceList" component={PriceListScreen} />
+    </>
   ),
+  tiles: [
+    {
+      titleKey: 'plans.priceList.title',
+      icon: 'pricetags-outline',
+      route: { name: 'PriceList', params: undefined },
+      isVisible: membership => membership?.organisation.type === 'clinic',
+    },
+  ],
 };

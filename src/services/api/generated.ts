@@ -142,6 +142,46 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    listPriceListItems: build.query<
+      ListPriceListItemsApiResponse,
+      ListPriceListItemsApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/price-list-items`,
+      }),
+    }),
+    createPriceListItem: build.mutation<
+      CreatePriceListItemApiResponse,
+      CreatePriceListItemApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/price-list-items`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    updatePriceListItem: build.mutation<
+      UpdatePriceListItemApiResponse,
+      UpdatePriceListItemApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/price-list-items/${queryArg.id}`,
+        method: 'PATCH',
+        body: queryArg.body,
+      }),
+    }),
+    deletePriceListItem: build.mutation<
+      DeletePriceListItemApiResponse,
+      DeletePriceListItemApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/price-list-items/${queryArg.id}`,
+        method: 'DELETE',
+      }),
+    }),
     listInvoices: build.query<ListInvoicesApiResponse, ListInvoicesApiArg>({
       query: queryArg => ({
         url: `/organisations/${queryArg.organisationId}/invoices`,
@@ -592,6 +632,38 @@ export type ListVisitsApiArg = {
   cursor?: string;
   limit?: number;
 };
+export type ListPriceListItemsApiResponse = /** status 200 Success */ {
+  items: PriceListItem[];
+  nextCursor: string | null;
+};
+export type ListPriceListItemsApiArg = {
+  organisationId: string;
+};
+export type CreatePriceListItemApiResponse =
+  /** status 201 Success */ PriceListItem;
+export type CreatePriceListItemApiArg = {
+  organisationId: string;
+  'Idempotency-Key'?: string;
+  body: {
+    procedure: string;
+    price: string;
+  };
+};
+export type UpdatePriceListItemApiResponse =
+  /** status 200 Success */ PriceListItem;
+export type UpdatePriceListItemApiArg = {
+  organisationId: string;
+  id: string;
+  body: {
+    procedure?: string;
+    price?: string;
+  };
+};
+export type DeletePriceListItemApiResponse = unknown;
+export type DeletePriceListItemApiArg = {
+  organisationId: string;
+  id: string;
+};
 export type ListInvoicesApiResponse = /** status 200 Success */ {
   items: Invoice[];
   nextCursor: string | null;
@@ -989,6 +1061,11 @@ export type Patient = {
   birthDate: string | null;
   fileNumber: string | null;
 };
+export type PriceListItem = {
+  id: string;
+  procedure: string;
+  price: string;
+};
 export type InvoiceStatus =
   'draft' | 'issued' | 'partly_paid' | 'paid' | 'void';
 export type Invoice = {
@@ -1187,6 +1264,11 @@ export const {
   useUpdatePatientMutation,
   useListVisitsQuery,
   useLazyListVisitsQuery,
+  useListPriceListItemsQuery,
+  useLazyListPriceListItemsQuery,
+  useCreatePriceListItemMutation,
+  useUpdatePriceListItemMutation,
+  useDeletePriceListItemMutation,
   useListInvoicesQuery,
   useLazyListInvoicesQuery,
   useCreateInvoiceMutation,

@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { CheckboxRow, ChipGroup } from '../common';
+import {
+  QUADRANTS,
+  chooseDentition,
+  listQuadrantTeeth,
+  type Quadrant,
+} from './teeth';
+import { ToothChart, type ToothMark } from './ToothChart';
+
+interface ToothPickerProps {
+  selectedTeeth: readonly number[];
+  onToggle(tooth: number): void;
+}
+
+/** The chart, and below it one quadrant at a time with full-size touch targets. */
+export function ToothPicker({ selectedTeeth, onToggle }: ToothPickerProps) {
+  const { t } = useTranslation();
+  const [dentition, setDentition] = useState(chooseDentition(selectedTeeth));
+  const [quadrant, setQuadrant] = useState(
+    () => QUADRANTS.find(hasSelectedTooth) ?? QUADRANTS[0],
+  );
+  const mark: ToothMark = { tone: 'info', label: t('plans.selected') };
+
+  function hasSelectedTooth(candidate: Quadrant): boolean {
+    return listQuadrantTeeth(dentition, candidate).some(({ tooth }) =>
+      selectedTeeth.includes(tooth),
+    );
+  }
+
+  return (
+    <>
+      <ToothChart
+        dentition={dentition}
+        marks={new Map(selectedTeeth.map(tooth => [tooth, mark]))}
+        onChangeDentition={setDentition}
+        onPressTooth={onToggle}
+      />
+      <ChipGroup
+        isScrollable
+        options={QUADRANTS.map(value => ({
+          value,
+          label: t(`plans.quadrants.${value}`),
+        }))}
+        value={quadrant}
+        onChange={setQuadrant}
+      />
+      <View style={styles.grid}>
+        {listQuadrantTeeth(dentition, quadrant).map(({ tooth, name }) => (
+          <View key={tooth} style={styles.cell}>
+            <CheckboxRow
+              label={String(tooth)}
+              description={name}
+              value={selectedTeeth.includes(tooth)}
+              onChange={() => onToggle(tooth)}
+            />
+          </View>
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: { width: '50%' },
+});
