@@ -427,6 +427,58 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    uploadOrganisationFile: build.mutation<
+      UploadOrganisationFileApiResponse,
+      UploadOrganisationFileApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/files`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
+    downloadOrganisationFile: build.query<
+      DownloadOrganisationFileApiResponse,
+      DownloadOrganisationFileApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/files/${queryArg.id}`,
+        params: {
+          variant: queryArg.variant,
+        },
+      }),
+    }),
+    uploadMyFile: build.mutation<UploadMyFileApiResponse, UploadMyFileApiArg>({
+      query: queryArg => ({
+        url: `/me/files`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
+    downloadMyFile: build.query<
+      DownloadMyFileApiResponse,
+      DownloadMyFileApiArg
+    >({
+      query: queryArg => ({
+        url: `/me/files/${queryArg.id}`,
+        params: {
+          variant: queryArg.variant,
+        },
+      }),
+    }),
+    listAuditEntries: build.query<
+      ListAuditEntriesApiResponse,
+      ListAuditEntriesApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/audit-log`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          category: queryArg.category,
+        },
+      }),
+    }),
     listInbox: build.query<ListInboxApiResponse, ListInboxApiArg>({
       query: queryArg => ({
         url: `/me/notifications`,
@@ -890,6 +942,42 @@ export type DeclineInvitationApiArg = {
   id: string;
   'Idempotency-Key'?: string;
 };
+export type UploadOrganisationFileApiResponse =
+  /** status 201 Success */ FileSummary;
+export type UploadOrganisationFileApiArg = {
+  organisationId: string;
+  body: {
+    file: Blob;
+  };
+};
+export type DownloadOrganisationFileApiResponse =
+  /** status 200 Success */ Blob;
+export type DownloadOrganisationFileApiArg = {
+  organisationId: string;
+  id: string;
+  variant?: FileVariant;
+};
+export type UploadMyFileApiResponse = /** status 201 Success */ FileSummary;
+export type UploadMyFileApiArg = {
+  body: {
+    file: Blob;
+  };
+};
+export type DownloadMyFileApiResponse = /** status 200 Success */ Blob;
+export type DownloadMyFileApiArg = {
+  id: string;
+  variant?: FileVariant;
+};
+export type ListAuditEntriesApiResponse = /** status 200 Success */ {
+  items: AuditEntry[];
+  nextCursor: string | null;
+};
+export type ListAuditEntriesApiArg = {
+  organisationId: string;
+  cursor?: string;
+  limit?: number;
+  category?: AuditCategory;
+};
 export type ListInboxApiResponse = /** status 200 Success */ {
   items: UserNotification[];
   nextCursor: string | null;
@@ -1180,6 +1268,51 @@ export type Invitation = {
   role: Role;
   expiresAt: string;
 };
+export type FileSummary = {
+  id: string;
+  name: string;
+  contentType: string;
+  /** In bytes. */
+  size: number;
+  /** Whether the thumbnail and photo variants exist. */
+  isImage: boolean;
+};
+export type FileVariant = 'original' | 'photo' | 'thumbnail';
+export type AuditAction =
+  | 'health_file_read'
+  | 'health_file_changed'
+  | 'patient_deleted'
+  | 'payment_corrected'
+  | 'payment_deleted'
+  | 'payment_refunded'
+  | 'invoice_corrected'
+  | 'invoice_voided'
+  | 'member_invited'
+  | 'invitation_revoked'
+  | 'member_joined'
+  | 'member_changed'
+  | 'member_removed'
+  | 'member_left'
+  | 'records_imported'
+  | 'organisation_exported'
+  | 'user_data_exported';
+export type AuditEntry = {
+  id: string;
+  action: AuditAction;
+  actorUserId: string;
+  actorName: string;
+  patientId: string | null;
+  /** Null once the patient has been deleted. */
+  patientName: string | null;
+  invoiceNumber: number | null;
+  oldAmount: string | null;
+  newAmount: string | null;
+  memberName: string | null;
+  oldRole: Role | null;
+  newRole: Role | null;
+  createdAt: string;
+};
+export type AuditCategory = 'patients' | 'money' | 'team' | 'data';
 export type UserNotification = {
   id: string;
   code: string;
@@ -1306,6 +1439,14 @@ export const {
   useLazyListMyInvitationsQuery,
   useAcceptInvitationMutation,
   useDeclineInvitationMutation,
+  useUploadOrganisationFileMutation,
+  useDownloadOrganisationFileQuery,
+  useLazyDownloadOrganisationFileQuery,
+  useUploadMyFileMutation,
+  useDownloadMyFileQuery,
+  useLazyDownloadMyFileQuery,
+  useListAuditEntriesQuery,
+  useLazyListAuditEntriesQuery,
   useListInboxQuery,
   useLazyListInboxQuery,
   useListPartnersQuery,

@@ -1,0 +1,102 @@
+import { z } from 'zod';
+import {
+  empty,
+  executeStatement,
+  queryRow,
+  queryRows,
+  sql,
+  type Database,
+  type Sql,
+} from '../../db/query.js';
+import {
+  buildPage,
+  decodeCursor,
+  type Page,
+  type PageRow,
+} from '../../http/pagination.js';
+import {
+  ACTIONS_BY_CATEGORY,
+  type AuditEntry,
+  type AuditQuery,
+  type NewAuditEntry,
+} from './auditLog.schemas.js';
+
+const sequenceNumberSchema = z.string().regex(/^\d{1,18}$/);
+
+export async function insertAuditEntry(
+  db: Database,
+  entry: NewAuditEntry & { actorUserId: string; createdAt: Date },
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`
+      INSERT INTO audit_entries (
+        organisation_id, actor_user_id, action, patient_id, invoice_number,
+        old_amount, new_amount, member_user_id, old_role, new_role, created_at
+      ) VALUES (
+        ${entry.organisationId}, ${entry.actorUserId}, ${entry.action}, ${entry.patientId ?? null},
+        (SELECT number FROM invoices WHERE id = ${entry.invoiceId ?? null}),
+        ${entry.oldAmount ?? null}, ${entry.newAmount ?? null}, ${entry.memberUserId ?? null},
+        ${entry.oldRole ?? null}, ${entry.newRole ?? null}, ${entry.createdAt}
+      )`,
+  );
+}
+
+export async function hasReadHealthFileSince(
+  db: Database,
+  actorUserId: string,
+  patientId: string,
+  since: Date,
+): Promise<boolean> {
+  const { exists } = await queryRow<{ exists: boolean }>(
+    db,
+    sql`
+      SELECT EXISTS (
+        SELECT FROM audit_entries
+        WHERE action = 'health_file_read'
+          AND patient_id = ${patientId} AND actor_user_id = ${actorUserId} AND created_at > ${since}
+      )`,
+  );
+  return exists;
+}
+
+function buildCandidateQuery(
+  organisationId: string,
+  { category, cursor, limit }: AuditQuery,
+): Sql {
+  const before = decodeCursor(cursor, sequenceNumberSchema);
+  const latestEntries = sql`
+    SELECT * FROM audit_entries
+    WHERE organisation_id = ${organisationId}
+      ${category ? sql`AND action = category_action` : empty}
+      ${before ? sql`AND sequence_number < ${before.sortKey}` : empty}
+    ORDER BY sequence_number DESC
+    LIMIT ${limit + 1}`;
+  // One index range per action, so that a rare category does not scan the whole log.
+  return category
+    ? sql`
+        SELECT latest.*
+        FROM unnest(${ACTIONS_BY_CATEGORY[category]}::text[]) category_action, LATERAL (${latestEntries}) latest`
+    : latestEntries;
+}
+
+export async function listAuditEntries(
+  db: Database,
+  organisationId: string,
+  query: AuditQuery,
+): Promise<Page<AuditEntry>> {
+  const rows = await queryRows<PageRow<AuditEntry>>(
+    db,
+    sql`
+      SELECT entry.id, action, actor_user_id, actor.display_name AS actor_name,
+        patient_id, patients.name AS patient_name, invoice_number, old_amount, new_amount,
+        member.display_name AS member_name, old_role, new_role, entry.created_at, sequence_number AS sort_key
+      FROM (${buildCandidateQuery(organisationId, query)}) entry
+      JOIN users actor ON actor.id = actor_user_id
+      LEFT JOIN users member ON member.id = member_user_id
+      LEFT JOIN patients ON patients.clinic_id = organisation_id AND patients.id = patient_id
+      ORDER BY sequence_number DESC
+      LIMIT ${query.limit + 1}`,
+  );
+  return buildPage(rows, query.limit);
+}

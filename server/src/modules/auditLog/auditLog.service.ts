@@ -1,0 +1,36 @@
+import type { UserContext } from '../../context.js';
+import { addTime } from '../../shared/time.js';
+import {
+  hasReadHealthFileSince,
+  insertAuditEntry,
+} from './auditLog.repository.js';
+import type { NewAuditEntry } from './auditLog.schemas.js';
+
+// One look at a health file makes several requests: the record, its images and their refetches.
+const READ_WINDOW_MINUTES = 10;
+
+async function isRepeatedRead(
+  { db, userId, now }: UserContext,
+  { action, patientId }: NewAuditEntry,
+): Promise<boolean> {
+  if (action !== 'health_file_read' || !patientId) {
+    return false;
+  }
+  const windowStart = addTime(now, { minutes: -READ_WINDOW_MINUTES });
+  return hasReadHealthFileSince(db, userId, patientId, windowStart);
+}
+
+/** Records that the context's user did `entry.action`, in the context's transaction. */
+export async function recordAuditEntry(
+  context: UserContext,
+  entry: NewAuditEntry,
+): Promise<void> {
+  if (await isRepeatedRead(context, entry)) {
+    return;
+  }
+  await insertAuditEntry(context.db, {
+    ...entry,
+    actorUserId: context.userId,
+    createdAt: context.now,
+  });
+}

@@ -1,0 +1,104 @@
+import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
+import type { Context, UserContext } from '../../context.js';
+import { BinaryResponse } from '../../http/BinaryResponse.js';
+import {
+  InvalidFieldError,
+  NotFoundError,
+  requireFound,
+} from '../../http/errors.js';
+import * as repository from './files.repository.js';
+import type { FileOwner, FileVariant } from './files.schemas.js';
+import { getFilePath, removeFileDirectory } from './fileStorage.js';
+
+interface AttachmentRule {
+  /** The request field that a 422 names. */
+  field: string;
+  imagesOnly?: boolean;
+}
+
+/** Throws a 422 unless `owner` owns every file. Call it in the transaction that attaches them. */
+export async function assertFilesAttachable(
+  { db }: Context,
+  owner: FileOwner,
+  fileIds: string[],
+  { field, imagesOnly = false }: AttachmentRule,
+): Promise<void> {
+  if (fileIds.length === 0) {
+    return;
+  }
+  const files = await repository.lockOwnedFiles(db, owner, fileIds);
+  if (files.length < new Set(fileIds).size) {
+    throw new InvalidFieldError(
+      field,
+      'file_not_found',
+      `${field} refers to a file that does not exist or has another owner`,
+    );
+  }
+  if (imagesOnly && !files.every(file => file.isImage)) {
+    throw new InvalidFieldError(
+      field,
+      'not_an_image',
+      `${field} refers to a file that is not a decodable raster image`,
+    );
+  }
+}
+
+/** Streams a file without checking access, which is the calling route's job. */
+export async function createFileResponse(
+  context: Context,
+  fileId: string,
+  variant: FileVariant,
+): Promise<BinaryResponse> {
+  const file = requireFound(
+    await repository.findFile(context.db, fileId),
+    'file',
+  );
+  if (variant !== 'original' && !file.isImage) {
+    throw new NotFoundError(variant);
+  }
+  const path = getFilePath(context, file.id, variant);
+  const { size } = await stat(path);
+  const isInline = file.isImage || file.contentType === 'application/pdf';
+  return new BinaryResponse({
+    contentType: variant === 'original' ? file.contentType : 'image/jpeg',
+    body: createReadStream(path),
+    fileName: isInline ? undefined : file.name,
+    headers: { 'Content-Length': String(size) },
+  });
+}
+
+/** Lets a form show its user's own uploads before any record refers to them. */
+export async function createUploadedFileResponse(
+  context: UserContext,
+  owner: FileOwner,
+  fileId: string,
+  variant: FileVariant,
+): Promise<BinaryResponse> {
+  const { db, userId } = context;
+  const file = requireFound(
+    await repository.findUploadedFile(db, owner, userId, fileId),
+    'file',
+  );
+  return createFileResponse(context, file.id, variant);
+}
+
+/**
+ * Deletes the files, except those that a record still refers to. Call it in a
+ * transaction, after removing the references; the content goes after the commit.
+ */
+export async function deleteFiles(
+  context: Context,
+  fileIds: string[],
+): Promise<void> {
+  if (fileIds.length === 0) {
+    return;
+  }
+  const deletedIds = await repository.deleteUnreferencedFiles(
+    context.db,
+    fileIds,
+  );
+  for (const fileId of deletedIds) {
+    context.afterCommit(() => removeFileDirectory(context, fileId));
+  }
+}
