@@ -9,6 +9,7 @@ import { DeviceContext } from './contexts/DeviceContext';
 import { ToastProvider } from './contexts/ToastProvider';
 import { Routes } from './routes/Routes';
 import { CrashScreen } from './screens/Crash/CrashScreen';
+import { LockGate } from './screens/Lock/LockGate';
 import type { DeviceServices } from './services/device/DeviceServices';
 import { restoreLanguage } from './shared/redux/languageThunks';
 import { createAppStore } from './shared/redux/store';
@@ -26,9 +27,11 @@ export function App({ device }: { device: DeviceServices }) {
                 persistor={persistor}
                 onBeforeLift={() => store.dispatch(restoreLanguage())}
               >
-                <ToastProvider>
-                  <Routes />
-                </ToastProvider>
+                <LockGate>
+                  <ToastProvider>
+                    <Routes />
+                  </ToastProvider>
+                </LockGate>
               </PersistGate>
             </Provider>
           </ErrorBoundary>

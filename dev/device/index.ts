@@ -1,7 +1,9 @@
 import type { DeviceServices } from '../../src/services/device/DeviceServices';
+import { biometrics } from './biometrics';
 import { lifecycle } from './lifecycle';
 import { links } from './links';
 import { location } from './location';
+import { network } from './network';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 import { PreviewMapView } from './PreviewMapView';
 import { PreviewSpinner } from './PreviewSpinner';
@@ -21,6 +23,9 @@ export const previewDevice: DeviceServices = {
   },
   storage,
   tokenStorage: createSecretStorage('token'),
+  cacheKeyStorage: createSecretStorage('cacheKey'),
+  biometrics,
+  network,
   lifecycle,
   links,
   location,

@@ -10,6 +10,7 @@ export function getStoredDirection(): LayoutDirection {
 }
 
 export const lifecycle: Lifecycle = {
+  getUptimeMs: () => performance.now(),
   restart: () => window.location.reload(),
   setLayoutDirection(direction) {
     if (direction !== getStoredDirection()) {

@@ -4,8 +4,11 @@ import {
   WorkspaceContext,
   type OpenWorkspace,
 } from '../contexts/WorkspaceContext';
+import { refreshServerData } from '../services/api/cacheTags';
 import { useGetAccountQuery } from '../services/api/generated';
-import { useRefreshOnForeground } from '../shared/hooks/useRefreshOnForeground';
+import { useConnectionMonitor } from '../services/offline/useConnectionMonitor';
+import { usePrefetch } from '../services/offline/usePrefetch';
+import { useForegroundListener } from '../shared/hooks/useForegroundListener';
 import { useAppDispatch, useAppSelector } from '../shared/redux/hooks';
 import {
   selectAccount,
@@ -21,7 +24,8 @@ export function Routes() {
   const membership = useAppSelector(selectActiveMembership);
   const [pendingRoute, setPendingRoute] = useState<RootRoute>();
   useGetAccountQuery(undefined, { skip: !account });
-  useRefreshOnForeground();
+  useForegroundListener(() => dispatch(refreshServerData()));
+  useConnectionMonitor();
 
   const openWorkspace = useCallback<OpenWorkspace>(
     (workspaceId, route) => {
@@ -37,6 +41,8 @@ export function Routes() {
     membership?.orgId,
     membership?.role,
   ].join();
+  usePrefetch(workspaceKey);
+
   return (
     <AccountContext value={account}>
       <MembershipContext value={membership}>

@@ -26,3 +26,15 @@ export function formatPhoneNumber(phone: string): string {
     })?.formatInternational() ?? phone,
   );
 }
+
+/**
+ * Lists the ways to type an E.164 number: with 00, and with a 0 in place of a
+ * calling code of one, two or three digits. Parsing each number would slow a search.
+ */
+export function listPhoneSpellings(phone: string): string[] {
+  const digits = phone.slice(1);
+  return [
+    `00${digits}`,
+    ...[1, 2, 3].map(codeLength => `0${digits.slice(codeLength)}`),
+  ];
+}

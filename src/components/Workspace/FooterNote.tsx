@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../styles';
 import { AppText } from '../common';
+import { ConnectionBanner } from './ConnectionBanner';
 
 export function FooterNote() {
   const { t } = useTranslation();
@@ -14,6 +15,7 @@ export function FooterNote() {
         { paddingBottom: Math.max(insets.bottom, spacing.xs) },
       ]}
     >
+      <ConnectionBanner />
       <AppText
         variant="caption"
         color="textSecondary"

@@ -1,33 +1,51 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isApiError } from '../../services/axios/apiError';
+import { isAccessLost, isApiError } from '../../services/axios/apiError';
 import { getErrorMessage } from '../../services/axios/errorMessages';
 import { useRefetchOnFocus } from '../../shared/hooks/useRefetchOnFocus';
+import {
+  selectIsOffline,
+  selectSavedAt,
+} from '../../shared/redux/connectionSlice';
+import { useAppSelector } from '../../shared/redux/hooks';
 import { Banner } from './Banner';
 import { EmptyState } from './EmptyState';
+import { LastUpdatedNote } from './LastUpdatedNote';
 import { LoadingState } from './LoadingState';
 
+/** The part of a query hook's result that does not depend on its data. */
+export interface QueryStatus {
+  error?: unknown;
+  requestId?: string;
+  fulfilledTimeStamp?: number;
+  refetch(): Promise<unknown>;
+}
+
 interface QueryViewProps<Data> {
-  /** The result of a generated query hook. */
-  query: { currentData?: Data; error?: unknown; refetch(): Promise<unknown> };
+  query: QueryStatus & { currentData?: Data };
   children(data: Data): ReactNode;
 }
 
-/** Renders loading, an error with Retry, or the content. A failed refresh keeps the content, under a banner. */
+/** Renders loading, an error with Retry, or the content. Content that may be out of date says so. */
 export function QueryView<Data>({
-  query: { currentData, error, refetch },
+  query: { currentData, error, requestId, fulfilledTimeStamp, refetch },
   children,
 }: QueryViewProps<Data>) {
   const { t } = useTranslation();
+  const isOffline = useAppSelector(selectIsOffline);
+  const updatedAt =
+    useAppSelector(state => selectSavedAt(state, requestId)) ??
+    fulfilledTimeStamp;
   useRefetchOnFocus(refetch);
 
   const retryAction = { label: t('common.retry'), onPress: () => refetch() };
-  const isAccessLost =
-    isApiError(error) && (error.status === 403 || error.status === 404);
-  if (error && (currentData === undefined || isAccessLost)) {
+  if (
+    error &&
+    (currentData === undefined || (isApiError(error) && isAccessLost(error)))
+  ) {
     return (
       <EmptyState
-        icon="alert-circle-outline"
+        icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
         message={getErrorMessage(error)}
         action={retryAction}
       />
@@ -38,7 +56,10 @@ export function QueryView<Data>({
   }
   return (
     <>
-      {error ? (
+      {isOffline && updatedAt !== undefined && (
+        <LastUpdatedNote updatedAt={updatedAt} />
+      )}
+      {error && !isOffline ? (
         <Banner
           tone="warning"
           message={getErrorMessage(error)}

@@ -9,6 +9,7 @@ import { useAction } from '../../shared/hooks/useAction';
 import { useAppDispatch } from '../../shared/redux/hooks';
 import { signOut } from '../../shared/redux/sessionThunks';
 import { LanguageRow } from './components/LanguageRow';
+import { LockRow } from './components/LockRow';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
@@ -31,6 +32,7 @@ export function SettingsScreen() {
       <ScrollContent>
         <ListCard>
           <LanguageRow />
+          <LockRow />
         </ListCard>
         <ListCard>
           <ListRow

@@ -1,35 +1,22 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
-import type { AxiosRequestConfig } from 'axios';
-import type { StoreServices } from '../../shared/redux/store';
-import { convertToApiError, type ApiError } from '../axios/apiError';
+import type { ResponseMeta } from '../../shared/redux/connectionSlice';
+import type { ApiError } from '../axios/apiError';
+import type { EndpointRequest } from './apiRequest';
+import { sendRequest, type ApiResult } from './sendRequest';
 
-interface ApiRequest extends Pick<
-  AxiosRequestConfig,
-  'url' | 'method' | 'headers'
-> {
-  params?: Record<string, unknown>;
-  body?: unknown;
-}
-
-const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
-  { body, ...request },
-  { extra, signal },
-) => {
-  const { httpClient } = extra as StoreServices;
-  try {
-    const response = await httpClient.request<unknown>({
-      ...request,
-      data: body,
-      signal,
-    });
-    return { data: response.data };
-  } catch (error) {
-    return { error: convertToApiError(error) };
-  }
-};
+const baseQuery: BaseQueryFn<
+  EndpointRequest,
+  unknown,
+  ApiError,
+  object,
+  ResponseMeta
+> = (request, { dispatch, endpoint, signal }) =>
+  dispatch<Promise<ApiResult>>(
+    sendRequest({ ...request, operationId: endpoint, signal }),
+  );
 
 export const baseApi = createApi({
-  baseQuery: sendRequest,
+  baseQuery,
   tagTypes: ['ServerData'],
   refetchOnMountOrArgChange: true,
   endpoints: () => ({}),

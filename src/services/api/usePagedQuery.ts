@@ -1,4 +1,7 @@
 import { useMemo } from 'react';
+import type { QueryStatus } from '../../components/common';
+import { selectSavedAt } from '../../shared/redux/connectionSlice';
+import type { RootState } from '../../shared/redux/store';
 import { convertToApiError } from '../axios/apiError';
 import { api } from './generated';
 
@@ -26,7 +29,7 @@ const { useListPagesInfiniteQuery } = api.injectEndpoints({
         getNextPageParam: page => page.nextCursor,
       },
       providesTags: ['ServerData'],
-      async queryFn({ queryArg, pageParam }, { dispatch }) {
+      async queryFn({ queryArg, pageParam }, { dispatch, getState }) {
         // All list endpoints take a cursor and return a page, so one stands for their type.
         const endpoint =
           api.endpoints[queryArg.endpointName as 'listMyBookings'];
@@ -35,7 +38,12 @@ const { useListPagesInfiniteQuery } = api.injectEndpoints({
           endpoint.initiate(args, { forceRefetch: true }),
         );
         try {
-          return { data: await request.unwrap() };
+          const data = await request.unwrap();
+          const savedAt = selectSavedAt(
+            getState() as RootState,
+            request.requestId,
+          );
+          return { data, meta: { savedAt } };
         } catch (error) {
           return { error: convertToApiError(error) };
         } finally {
@@ -46,13 +54,11 @@ const { useListPagesInfiniteQuery } = api.injectEndpoints({
   }),
 });
 
-export interface PagedQuery<Item> {
+export interface PagedQuery<Item> extends QueryStatus {
   /** Undefined until the first page arrives. While new `args` load, it holds the previous items. */
   items: Item[] | undefined;
-  error?: unknown;
   isFetchingNextPage: boolean;
   fetchNextPage(): void;
-  refetch(): Promise<unknown>;
 }
 
 /** Example: `usePagedQuery(api.endpoints.listPatients, { organisationId, query })`. */
@@ -73,6 +79,8 @@ export function usePagedQuery<Args extends { cursor?: string }, Item>(
     items,
     error: result.isFetching ? undefined : result.error,
     isFetchingNextPage: result.isFetchingNextPage,
+    requestId: result.requestId,
+    fulfilledTimeStamp: result.fulfilledTimeStamp,
     refetch: result.refetch,
     fetchNextPage() {
       if (result.hasNextPage && !result.isFetching) {

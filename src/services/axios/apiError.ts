@@ -40,3 +40,16 @@ export function convertToApiError(error: unknown): ApiError {
     params: data?.params,
   };
 }
+
+/** The record is gone, or the user may no longer read it. */
+export function isAccessLost({ status }: ApiError): boolean {
+  return status === 403 || status === 404;
+}
+
+export function isServerUnavailable({ status, code }: ApiError): boolean {
+  // A proxy answers 502 to 504, without a code, when the server behind it is down.
+  const isProxyError = code === 'unknown' && status !== null && status >= 502;
+  return (
+    isProxyError || ['unreachable', 'timeout', 'unavailable'].includes(code)
+  );
+}

@@ -1,9 +1,11 @@
 import type { ComponentType } from 'react';
+import type { Biometrics } from './biometrics';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { Lifecycle } from './lifecycle';
 import type { Links } from './links';
 import type { LocationService } from './location';
 import type { MapViewProps } from './mapView';
+import type { Network } from './network';
 import type { KeyValueStorage, SecretStorage } from './storage';
 import type { FileServices } from './fileServices';
 import type { NotificationServices } from './notificationServices';
@@ -27,6 +29,9 @@ export interface DeviceServices
   region: DeviceRegion;
   storage: KeyValueStorage;
   tokenStorage: SecretStorage;
+  cacheKeyStorage: SecretStorage;
+  biometrics: Biometrics;
+  network: Network;
   lifecycle: Lifecycle;
   links: Links;
   location: LocationService;

@@ -1,6 +1,8 @@
 export type LayoutDirection = 'ltr' | 'rtl';
 
 export interface Lifecycle {
+  /** A clock that runs on while the phone sleeps, and that the user cannot set. */
+  getUptimeMs(): number;
   restart(): void;
   /** Restarts the app when `direction` is not the current one. */
   setLayoutDirection(direction: LayoutDirection): void;

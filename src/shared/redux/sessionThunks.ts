@@ -1,4 +1,5 @@
 import { api, type VerifyCodeApiResponse } from '../../services/api/generated';
+import { cacheCleared } from './offlineCacheSlice';
 import { sessionEnded, sessionStarted } from './sessionSlice';
 import type { AppThunk } from './store';
 
@@ -11,12 +12,16 @@ export function startSession({ token, user }: VerifyCodeApiResponse): AppThunk {
 
 /** Removes the session and its data from this phone. */
 export function endSession(): AppThunk {
-  return async (dispatch, getState, { device }) => {
+  return async (dispatch, getState, { device, cacheCipher }) => {
     if (getState().session.account === null) {
       return;
     }
     dispatch(sessionEnded());
-    await device.tokenStorage.deleteSecret();
+    dispatch(cacheCleared());
+    await Promise.all([
+      device.tokenStorage.deleteSecret(),
+      cacheCipher.deleteKey(),
+    ]);
     dispatch(api.util.resetApiState());
   };
 }

@@ -1,8 +1,6 @@
 import {
   combineSlices,
   configureStore,
-  createListenerMiddleware,
-  isRejectedWithValue,
   type ThunkAction,
   type UnknownAction,
 } from '@reduxjs/toolkit';
@@ -10,44 +8,36 @@ import type { AxiosInstance } from 'axios';
 import { persistReducer, persistStore, type Persistor } from 'redux-persist';
 import { registerCacheTags } from '../../services/api/cacheTags';
 import { api } from '../../services/api/generated';
-import { isApiError } from '../../services/axios/apiError';
 import { createHttpClient } from '../../services/axios/httpClient';
 import type { DeviceServices } from '../../services/device/DeviceServices';
+import {
+  createCacheCipher,
+  type CacheCipher,
+} from '../../services/offline/cacheCipher';
+import { accessMiddleware } from './accessListeners';
+import { connectionSlice } from './connectionSlice';
+import { offlineCacheSlice } from './offlineCacheSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionSlice } from './sessionSlice';
 import { endSession } from './sessionThunks';
 
-/** The extra argument of thunks and of the base query. */
+/** The extra argument of thunks. */
 export interface StoreServices {
   device: DeviceServices;
   httpClient: AxiosInstance;
+  cacheCipher: CacheCipher;
   flushStorage(): Promise<unknown>;
 }
 
-const rootReducer = combineSlices(api, preferencesSlice, sessionSlice);
+const rootReducer = combineSlices(
+  api,
+  connectionSlice,
+  offlineCacheSlice,
+  preferencesSlice,
+  sessionSlice,
+);
 
 registerCacheTags();
-
-/** A 403 can mean that a membership or a role has changed, so the account is read again. */
-function createForbiddenListener() {
-  const listener = createListenerMiddleware();
-  listener.startListening({
-    predicate: action =>
-      isRejectedWithValue(action) &&
-      isApiError(action.payload) &&
-      action.payload.status === 403 &&
-      !api.endpoints.getAccount.matchRejected(action),
-    effect(_action, { dispatch }) {
-      dispatch(
-        api.endpoints.getAccount.initiate(undefined, {
-          subscribe: false,
-          forceRefetch: true,
-        }),
-      );
-    },
-  });
-  return listener.middleware;
-}
 
 export function createAppStore(device: DeviceServices) {
   const services: StoreServices = {
@@ -55,13 +45,18 @@ export function createAppStore(device: DeviceServices) {
     httpClient: createHttpClient(device, (): void => {
       store.dispatch(endSession());
     }),
+    cacheCipher: createCacheCipher(device.cacheKeyStorage),
     flushStorage: () => persistor.flush(),
   };
   const persistConfig = {
     key: 'root',
     version: 1,
     storage: device.storage,
-    whitelist: [preferencesSlice.name, sessionSlice.name],
+    whitelist: [
+      offlineCacheSlice.name,
+      preferencesSlice.name,
+      sessionSlice.name,
+    ],
     // The default timeout would start the app signed out when storage is slow.
     timeout: 0,
   };
@@ -73,7 +68,7 @@ export function createAppStore(device: DeviceServices) {
         // Both checks walk every cached page on each action.
         serializableCheck: false,
         immutableCheck: false,
-      }).concat(api.middleware, createForbiddenListener()),
+      }).concat(api.middleware, accessMiddleware),
   });
   const persistor: Persistor = persistStore(store);
   return { store, persistor };

@@ -9,9 +9,11 @@ import followUps from './followUps/ar.json';
 import groupBuys from './groupBuys/ar.json';
 import healthFile from './healthFile/ar.json';
 import instalments from './instalments/ar.json';
+import lock from './lock/ar.json';
 import money from './money/ar.json';
 import navigation from './navigation/ar.json';
 import notifications from './notifications/ar.json';
+import offline from './offline/ar.json';
 import orders from './orders/ar.json';
 import organisations from './organisations/ar.json';
 import partners from './partners/ar.json';
@@ -44,9 +46,11 @@ export const arabicMessages = {
   groupBuys,
   healthFile,
   instalments,
+  lock,
   money,
   navigation,
   notifications,
+  offline,
   orders,
   organisations,
   partners,

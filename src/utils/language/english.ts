@@ -9,9 +9,11 @@ import followUps from './followUps/en.json';
 import groupBuys from './groupBuys/en.json';
 import healthFile from './healthFile/en.json';
 import instalments from './instalments/en.json';
+import lock from './lock/en.json';
 import money from './money/en.json';
 import navigation from './navigation/en.json';
 import notifications from './notifications/en.json';
+import offline from './offline/en.json';
 import orders from './orders/en.json';
 import organisations from './organisations/en.json';
 import partners from './partners/en.json';
@@ -44,9 +46,11 @@ export const englishMessages = {
   groupBuys,
   healthFile,
   instalments,
+  lock,
   money,
   navigation,
   notifications,
+  offline,
   orders,
   organisations,
   partners,

@@ -1,6 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeMapView } from './FakeMapView';
+import { createFakeNetwork } from './network';
 import { createFakeSecretStorage, createFakeStorage } from './storage';
 import { createFakeFileServices } from './fileServices';
 import { createFakeNotificationServices } from './notificationServices';
@@ -12,7 +13,17 @@ export function createFakeDevice(apiUrl) {
     region: { country: 'EG', languageCode: 'en', timeZone: 'Africa/Cairo' },
     storage: createFakeStorage(),
     tokenStorage: createFakeSecretStorage(),
-    lifecycle: { restart: jest.fn(), setLayoutDirection: jest.fn() },
+    cacheKeyStorage: createFakeSecretStorage(),
+    biometrics: {
+      isEnrolled: jest.fn().mockResolvedValue(true),
+      authenticateUser: jest.fn().mockResolvedValue(true),
+    },
+    network: createFakeNetwork(),
+    lifecycle: {
+      getUptimeMs: () => performance.now(),
+      restart: jest.fn(),
+      setLayoutDirection: jest.fn(),
+    },
     links: {
       openUrl: jest.fn().mockResolvedValue(undefined),
       openSystemSettings: jest.fn().mockResolvedValue(undefined),

@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { DeviceServices } from '../DeviceServices';
+import { biometrics } from './biometrics';
 import { getApiUrl, hasMapProvider } from './config';
 import { createKeychainStorage } from './keychainStorage';
 import { lifecycle } from './lifecycle';
@@ -8,6 +9,7 @@ import { location } from './location';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativeMapView } from './NativeMapView';
 import { NativeSpinner } from './NativeSpinner';
+import { network } from './network';
 import { getDeviceRegion } from './region';
 import { fileServices } from './fileServices';
 import { notificationServices } from './notificationServices';
@@ -18,6 +20,9 @@ export const nativeDevice: DeviceServices = {
   region: getDeviceRegion(),
   storage: createAsyncStorage('cuspline'),
   tokenStorage: createKeychainStorage('com.cuspline.app.token'),
+  cacheKeyStorage: createKeychainStorage('com.cuspline.app.cacheKey'),
+  biometrics,
+  network,
   lifecycle,
   links,
   location,

@@ -1,0 +1,86 @@
+import {
+  selectHasNetwork,
+  selectIsOffline,
+  serverLost,
+  type ResponseMeta,
+} from '../../shared/redux/connectionSlice';
+import { entriesRemoved } from '../../shared/redux/offlineCacheSlice';
+import type { AppThunk } from '../../shared/redux/store';
+import {
+  convertToApiError,
+  isAccessLost,
+  isServerUnavailable,
+  type ApiError,
+} from '../axios/apiError';
+import { findCachedResponse, storeResponse } from '../offline/cachedResponses';
+import type { ApiRequest } from './apiRequest';
+
+export type ApiResult =
+  | { data: unknown; error?: undefined; meta?: ResponseMeta }
+  | { error: ApiError };
+
+function sendToServer({ body, ...request }: ApiRequest): AppThunk<ApiResult> {
+  return async (dispatch, getState, { httpClient }) => {
+    if (!selectHasNetwork(getState())) {
+      return { error: { status: null, code: 'unreachable' } };
+    }
+    try {
+      const { data } = await httpClient.request<unknown>({
+        ...request,
+        data: body,
+      });
+      return { data };
+    } catch (cause) {
+      const error = convertToApiError(cause);
+      if (isServerUnavailable(error) && !request.signal.aborted) {
+        dispatch(serverLost());
+      }
+      return { error };
+    }
+  };
+}
+
+function readFromCache(request: ApiRequest): AppThunk<ApiResult | undefined> {
+  return async dispatch => {
+    const cached = await dispatch(findCachedResponse(request));
+    return cached && { data: cached.value, meta: { savedAt: cached.savedAt } };
+  };
+}
+
+function sendRead(request: ApiRequest): AppThunk<ApiResult> {
+  return async (dispatch, getState) => {
+    // While offline, the cache answers at once instead of after a timeout.
+    const immediateResult =
+      selectIsOffline(getState()) && (await dispatch(readFromCache(request)));
+    if (immediateResult) {
+      return immediateResult;
+    }
+
+    const userId = getState().session.account?.id;
+    const result = await dispatch(sendToServer(request));
+    const { error } = result;
+    if (!error) {
+      // A failure to store the copy must not fail the read.
+      await dispatch(storeResponse(request, result.data, userId)).catch(
+        console.error,
+      );
+    } else if (isAccessLost(error)) {
+      dispatch(entriesRemoved({ keyPrefix: request.url }));
+    } else if (isServerUnavailable(error)) {
+      const code = error.code === 'unreachable' ? 'not_cached' : error.code;
+      return (
+        (await dispatch(readFromCache(request))) ?? {
+          error: { ...error, code },
+        }
+      );
+    }
+    return result;
+  };
+}
+
+export function sendRequest(request: ApiRequest): AppThunk<ApiResult> {
+  // The generated client names every method except GET.
+  return request.method === undefined
+    ? sendRead(request)
+    : sendToServer(request);
+}

@@ -1,0 +1,15 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+
+/** Calls `listener` each time the app returns to the foreground. */
+export function useForegroundListener(listener: () => void): void {
+  const handleForeground = useEffectEvent(listener);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', state => {
+      if (state === 'active') {
+        handleForeground();
+      }
+    });
+    return () => subscription.remove();
+  }, []);
+}

@@ -1,0 +1,53 @@
+import {
+  createListenerMiddleware,
+  isRejectedWithValue,
+  type Middleware,
+} from '@reduxjs/toolkit';
+import { api, type Account } from '../../services/api/generated';
+import { isApiError } from '../../services/axios/apiError';
+import { entriesRemoved } from './offlineCacheSlice';
+
+interface AccountState {
+  session: { account: Account | null };
+}
+
+const listeners = createListenerMiddleware<AccountState>();
+
+// A 403 can mean that a membership or a role has changed, so the account is read again.
+listeners.startListening({
+  predicate: action =>
+    isRejectedWithValue(action) &&
+    isApiError(action.payload) &&
+    action.payload.status === 403 &&
+    !api.endpoints.getAccount.matchRejected(action),
+  effect(_action, { dispatch }) {
+    dispatch(
+      api.endpoints.getAccount.initiate(undefined, {
+        subscribe: false,
+        forceRefetch: true,
+      }),
+    );
+  },
+});
+
+// The offline copies of an organisation's records end with the membership or the role.
+listeners.startListening({
+  predicate: (_action, state, previousState) =>
+    state.session.account !== previousState.session.account,
+  effect(_action, { dispatch, getState, getOriginalState }) {
+    const memberships = getState().session.account?.memberships ?? [];
+    for (const { orgId, role } of getOriginalState().session.account
+      ?.memberships ?? []) {
+      if (
+        !memberships.some(
+          membership => membership.orgId === orgId && membership.role === role,
+        )
+      ) {
+        dispatch(entriesRemoved({ keyPrefix: `/organisations/${orgId}` }));
+        dispatch(entriesRemoved({ keyPrefix: '/me/bookings' }));
+      }
+    }
+  },
+});
+
+export const accessMiddleware: Middleware = listeners.middleware;
