@@ -7,7 +7,7 @@ import type { CaseRoutes } from './areas/cases';
 import type { StoreRoutes } from './areas/store';
 import type { ExploreRoutes } from './areas/explore';
 import type { AcademyRoutes } from './areas/academy';
-import type { MoneyRoutes } from './areas/money';
+import type { MoneyRoutes, MoneyTabParams } from './areas/money';
 import type { OrganisationRoutes } from './areas/organisations';
 import type { RecordRoutes } from './areas/records';
 import type { ScheduleRoutes } from './areas/schedule';
@@ -33,7 +33,9 @@ export type TabName =
   | 'Explore'
   | 'More';
 
-export type TabParamList = Record<TabName, undefined>;
+export type TabParamList = Record<Exclude<TabName, 'Money'>, undefined> & {
+  Money: MoneyTabParams;
+};
 
 type EntryRoutes = {
   SignIn: undefined;

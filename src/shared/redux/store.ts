@@ -15,6 +15,7 @@ import {
   type CacheCipher,
 } from '../../services/offline/cacheCipher';
 import { accessMiddleware } from './accessListeners';
+import { cartsSlice } from './cartsSlice';
 import { connectionSlice } from './connectionSlice';
 import { offlineCacheSlice } from './offlineCacheSlice';
 import { preferencesSlice } from './preferencesSlice';
@@ -31,6 +32,7 @@ export interface StoreServices {
 
 const rootReducer = combineSlices(
   api,
+  cartsSlice,
   connectionSlice,
   offlineCacheSlice,
   preferencesSlice,
@@ -53,6 +55,7 @@ export function createAppStore(device: DeviceServices) {
     version: 1,
     storage: device.storage,
     whitelist: [
+      cartsSlice.name,
       offlineCacheSlice.name,
       preferencesSlice.name,
       sessionSlice.name,
