@@ -16,6 +16,8 @@ CREATE TABLE appointments (
   status text NOT NULL DEFAULT 'confirmed' CHECK (status IN ('confirmed', 'attended', 'no_show', 'cancelled')),
   patient_confirmed boolean NOT NULL DEFAULT false,
   arrived_at timestamptz(3),
+  -- The value of starts_at when the last reminder was sent, so that a move gets a new one.
+  reminded_start timestamptz(3),
   created_at timestamptz(3) NOT NULL DEFAULT now(),
   UNIQUE (clinic_id, id),
   FOREIGN KEY (clinic_id, patient_id) REFERENCES patients (clinic_id, id) ON DELETE CASCADE,
@@ -27,3 +29,4 @@ CREATE INDEX ON appointments (dentist_user_id, starts_at, id);
 CREATE INDEX ON appointments (patient_id, starts_at, id);
 CREATE INDEX appointments_unassigned_index ON appointments (clinic_id, starts_at, id)
   WHERE dentist_user_id IS NULL AND status = 'confirmed';
+CREATE INDEX appointments_reminder_index ON appointments (starts_at) WHERE status = 'confirmed';

@@ -6,6 +6,8 @@ import { jobs } from './areas/index.js';
 import type { Dependencies } from './context.js';
 import { startJobRunner } from './jobs/startJobRunner.js';
 
+// Node's default of 5 minutes would cut off a 300 MB upload on a slow link.
+const REQUEST_TIMEOUT_MS = 60 * 60_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
 
 export interface RunningServer {
@@ -32,10 +34,10 @@ export async function startServer(
 ): Promise<RunningServer> {
   const { config, pool, pushGateway } = dependencies;
   const jobRunner = await startJobRunner(jobs, dependencies);
-  const httpServer = createServer(createApp(dependencies)).listen(
-    config.PORT,
-    config.HOST,
-  );
+  const httpServer = createServer(
+    { requestTimeout: REQUEST_TIMEOUT_MS },
+    createApp(dependencies),
+  ).listen(config.PORT, config.HOST);
   await once(httpServer, 'listening');
 
   return {

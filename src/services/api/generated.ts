@@ -82,6 +82,88 @@ const injectedRtkApi = api.injectEndpoints({
         method: 'DELETE',
       }),
     }),
+    listAvailableSlots: build.query<
+      ListAvailableSlotsApiResponse,
+      ListAvailableSlotsApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/available-slots`,
+        params: {
+          date: queryArg.date,
+          durationMin: queryArg.durationMin,
+          dentistUserId: queryArg.dentistUserId,
+        },
+      }),
+    }),
+    getWorkingHours: build.query<
+      GetWorkingHoursApiResponse,
+      GetWorkingHoursApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/working-hours`,
+      }),
+    }),
+    setOrganisationHours: build.mutation<
+      SetOrganisationHoursApiResponse,
+      SetOrganisationHoursApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/working-hours`,
+        method: 'PUT',
+        body: queryArg.body,
+      }),
+    }),
+    setDentistHours: build.mutation<
+      SetDentistHoursApiResponse,
+      SetDentistHoursApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/members/${queryArg.userId}/working-hours`,
+        method: 'PUT',
+        body: queryArg.body,
+      }),
+    }),
+    deleteDentistHours: build.mutation<
+      DeleteDentistHoursApiResponse,
+      DeleteDentistHoursApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/members/${queryArg.userId}/working-hours`,
+        method: 'DELETE',
+      }),
+    }),
+    createDaysOff: build.mutation<
+      CreateDaysOffApiResponse,
+      CreateDaysOffApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/days-off`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    updateDaysOff: build.mutation<
+      UpdateDaysOffApiResponse,
+      UpdateDaysOffApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/days-off/${queryArg.id}`,
+        method: 'PUT',
+        body: queryArg.body,
+      }),
+    }),
+    deleteDaysOff: build.mutation<
+      DeleteDaysOffApiResponse,
+      DeleteDaysOffApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/days-off/${queryArg.id}`,
+        method: 'DELETE',
+      }),
+    }),
     listPatients: build.query<ListPatientsApiResponse, ListPatientsApiArg>({
       query: queryArg => ({
         url: `/organisations/${queryArg.organisationId}/patients`,
@@ -618,12 +700,79 @@ export type UpdateAppointmentApiArg = {
     reason?: string;
     prepNotes?: string;
     status?: AppointmentStatus;
+    /** Records a confirmation given outside the app. */
+    patientConfirmed?: boolean;
     /** Sets or clears arrivedAt. */
     arrived?: boolean;
   };
 };
 export type DeleteAppointmentApiResponse = unknown;
 export type DeleteAppointmentApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type ListAvailableSlotsApiResponse = /** status 200 Success */ {
+  items: AvailableSlot[];
+  nextCursor: string | null;
+};
+export type ListAvailableSlotsApiArg = {
+  organisationId: string;
+  date: string;
+  durationMin?: number;
+  dentistUserId?: string;
+};
+export type GetWorkingHoursApiResponse = /** status 200 Success */ WorkingHours;
+export type GetWorkingHoursApiArg = {
+  organisationId: string;
+};
+export type SetOrganisationHoursApiResponse = unknown;
+export type SetOrganisationHoursApiArg = {
+  organisationId: string;
+  body: {
+    shifts: Shift[];
+  };
+};
+export type SetDentistHoursApiResponse = unknown;
+export type SetDentistHoursApiArg = {
+  organisationId: string;
+  userId: string;
+  body: {
+    shifts: Shift[];
+  };
+};
+export type DeleteDentistHoursApiResponse = unknown;
+export type DeleteDentistHoursApiArg = {
+  organisationId: string;
+  userId: string;
+};
+export type CreateDaysOffApiResponse = /** status 201 Success */ DaysOff;
+export type CreateDaysOffApiArg = {
+  organisationId: string;
+  'Idempotency-Key'?: string;
+  body: {
+    /** Null closes the whole clinic. */
+    dentistUserId: string | null;
+    startDate: string;
+    /** Inclusive. */
+    endDate: string;
+    note: string;
+  };
+};
+export type UpdateDaysOffApiResponse = /** status 200 Success */ DaysOff;
+export type UpdateDaysOffApiArg = {
+  organisationId: string;
+  id: string;
+  body: {
+    /** Null closes the whole clinic. */
+    dentistUserId: string | null;
+    startDate: string;
+    /** Inclusive. */
+    endDate: string;
+    note: string;
+  };
+};
+export type DeleteDaysOffApiResponse = unknown;
+export type DeleteDaysOffApiArg = {
   organisationId: string;
   id: string;
 };
@@ -1094,11 +1243,16 @@ export type Interval = {
   start: string;
   end: string;
 };
+export type WorkingPeriod = {
+  start: string;
+  end: string;
+};
 export type ScheduleDentist = {
   userId: string;
   displayName: string;
   /** Time booked at other clinics. */
   busyElsewhere: Interval[];
+  workingPeriods: WorkingPeriod[];
 };
 export type DaySchedule = {
   items: Appointment[];
@@ -1140,6 +1294,50 @@ export type Booking = {
   arrivedAt: string | null;
   clinicName: string;
   timeZone: string;
+};
+export type AvailableSlot = {
+  dentistUserId: string;
+  start: string;
+  durationMin: number;
+  dentistName: string;
+};
+export type ShiftOutput = {
+  /** 1 is Monday and 7 is Sunday. */
+  weekday: number;
+  start: string;
+  /** On the next day, unless it is after start. */
+  end: string;
+};
+export type DentistHours = {
+  userId: string;
+  displayName: string;
+  /** Null when the dentist works the clinic's hours. */
+  shifts: ShiftOutput[] | null;
+};
+export type DaysOff = {
+  /** Null closes the whole clinic. */
+  dentistUserId: string | null;
+  startDate: string;
+  /** Inclusive. */
+  endDate: string;
+  note: string;
+  id: string;
+  dentistName: string | null;
+  /** Future appointments that are still booked on these days. */
+  appointmentCount: number;
+};
+export type WorkingHours = {
+  shifts: ShiftOutput[];
+  dentists: DentistHours[];
+  /** Those that have not ended. */
+  daysOff: DaysOff[];
+};
+export type Shift = {
+  /** 1 is Monday and 7 is Sunday. */
+  weekday: number;
+  start: string;
+  /** On the next day, unless it is after start. */
+  end: string;
 };
 export type Patient = {
   id: string;
@@ -1387,6 +1585,16 @@ export const {
   useLazyGetAppointmentQuery,
   useUpdateAppointmentMutation,
   useDeleteAppointmentMutation,
+  useListAvailableSlotsQuery,
+  useLazyListAvailableSlotsQuery,
+  useGetWorkingHoursQuery,
+  useLazyGetWorkingHoursQuery,
+  useSetOrganisationHoursMutation,
+  useSetDentistHoursMutation,
+  useDeleteDentistHoursMutation,
+  useCreateDaysOffMutation,
+  useUpdateDaysOffMutation,
+  useDeleteDaysOffMutation,
   useListPatientsQuery,
   useLazyListPatientsQuery,
   useCreatePatientMutation,

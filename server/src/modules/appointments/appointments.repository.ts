@@ -2,10 +2,11 @@ import {
   executeStatement,
   queryOptionalRow,
   queryRow,
+  queryRows,
   sql,
   type Database,
 } from '../../db/query.js';
-import { addTime } from '../../shared/time.js';
+import { addTime, type TimeRange } from '../../shared/time.js';
 import type {
   AppointmentDetail,
   NewAppointment,
@@ -127,4 +128,24 @@ export async function clearFutureDentist(
       UPDATE appointments SET dentist_user_id = NULL
       WHERE clinic_id = ${clinicId} AND dentist_user_id = ${dentistUserId} AND starts_at > ${now}`,
   );
+}
+
+/** Marks the confirmed appointments that start within `range` as reminded, and returns the ids of those that were not. */
+export async function claimReminders(
+  db: Database,
+  range: TimeRange,
+): Promise<string[]> {
+  const rows = await queryRows<{ id: string }>(
+    db,
+    sql`
+      UPDATE appointments SET reminded_start = starts_at
+      WHERE id IN (
+        SELECT id FROM appointments
+        WHERE status = 'confirmed' AND starts_at >= ${range.start} AND starts_at < ${range.end}
+          AND reminded_start IS DISTINCT FROM starts_at
+        FOR NO KEY UPDATE SKIP LOCKED
+      )
+      RETURNING id`,
+  );
+  return rows.map(row => row.id);
 }

@@ -5,6 +5,7 @@ import {
   instantSchema,
 } from '../../shared/schemas.js';
 
+export const MIN_DURATION_MIN = 5;
 export const MAX_DURATION_MIN = 480;
 
 export const appointmentStatusSchema = z
@@ -41,7 +42,7 @@ export const appointmentDetailSchema = appointmentSchema
 export const slotSchema = z.object({
   dentistUserId: idSchema,
   start: instantSchema,
-  durationMin: z.int().min(5).max(MAX_DURATION_MIN),
+  durationMin: z.int().min(MIN_DURATION_MIN).max(MAX_DURATION_MIN),
 });
 
 export const newAppointmentSchema = slotSchema.extend({
@@ -54,6 +55,9 @@ export const appointmentChangesSchema = newAppointmentSchema
   .omit({ patientId: true })
   .extend({
     status: appointmentStatusSchema,
+    patientConfirmed: z
+      .boolean()
+      .meta({ description: 'Records a confirmation given outside the app.' }),
     arrived: z.boolean().meta({ description: 'Sets or clears arrivedAt.' }),
   })
   .partial();

@@ -6,6 +6,7 @@ import {
 } from '../../http/errors.js';
 import { lockDentistTime } from '../availability/availability.repository.js';
 import { reserveSlot } from '../availability/availability.service.js';
+import { deleteRecordNotifications } from '../notifications/notifications.repository.js';
 import * as repository from './appointments.repository.js';
 import type {
   Appointment,
@@ -14,6 +15,11 @@ import type {
   AppointmentStatus,
   NewAppointment,
 } from './appointments.schemas.js';
+import {
+  isUpcoming,
+  notifyViewers,
+  type ViewerNotificationCode,
+} from './viewers.service.js';
 
 // Every outcome can return to confirmed, so that a wrong tap can be undone.
 const STATUS_TRANSITIONS: Record<AppointmentStatus, AppointmentStatus[]> = {
@@ -52,7 +58,7 @@ function applyChanges(
   }
 
   const isMoved = next.start !== previous.start;
-  if (isMoved) {
+  if (isMoved || next.status === 'cancelled') {
     next.patientConfirmed = false;
   }
   if (isMoved || arrived === false || !occupiesTime(next)) {
@@ -62,6 +68,24 @@ function applyChanges(
     next.arrivedAt ??= now.toISOString();
   }
   return next;
+}
+
+/** Returns undefined for a change that patients need not hear of, such as a correction of the past. */
+function getViewerNotificationCode(
+  previous: Appointment,
+  next: Appointment,
+  now: Date,
+): ViewerNotificationCode | undefined {
+  if (next.status === 'cancelled') {
+    return isUpcoming(previous, now) ? 'appointment_cancelled' : undefined;
+  }
+  if (!isUpcoming(next, now)) {
+    return undefined;
+  }
+  if (next.start !== previous.start) {
+    return 'appointment_moved';
+  }
+  return previous.status === 'cancelled' ? 'appointment_restored' : undefined;
 }
 
 export async function getAppointment(
@@ -113,14 +137,23 @@ export async function updateAppointment(
       id,
     );
   }
-  return repository.updateAppointment(context.db, next);
+  const appointment = await repository.updateAppointment(context.db, next);
+  const code = getViewerNotificationCode(previous, next, context.now);
+  if (code) {
+    await notifyViewers(context, [id], code);
+  }
+  return appointment;
 }
 
 export async function deleteAppointment(
   context: MemberContext,
   id: string,
 ): Promise<void> {
-  await lockAppointment(context, id);
+  const appointment = await lockAppointment(context, id);
+  await deleteRecordNotifications(context.db, [id]);
+  if (new Date(appointment.start) > context.now) {
+    await notifyViewers(context, [id], 'appointment_deleted');
+  }
   await repository.deleteAppointment(context.db, id);
 }
 

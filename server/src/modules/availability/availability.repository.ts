@@ -1,3 +1,4 @@
+import { formatJsonInstant } from '../../db/json.js';
 import {
   executeStatement,
   queryRow,
@@ -7,9 +8,14 @@ import {
   type Sql,
 } from '../../db/query.js';
 import type { TimeRange } from '../../shared/time.js';
+import type { DateRange, WorkingTime } from '../workingHours/shifts.js';
+import {
+  buildWorkingTimeFields,
+  selectFromDentists,
+} from '../workingHours/workingHours.repository.js';
 
 /** Matches the rows of `appointments` that occupy part of `range`, through the exclusion constraint's index. */
-export function buildBusyCondition(range: TimeRange): Sql {
+function buildBusyCondition(range: TimeRange): Sql {
   return sql`
     appointments.status IN ('confirmed', 'attended')
     AND tstzrange(appointments.starts_at, appointments.ends_at) && tstzrange(${range.start}, ${range.end})`;
@@ -29,35 +35,54 @@ export async function lockDentistTime(
   );
 }
 
+/** The busy times of `users.id` within `range` whose appointments match `condition`, as sorted JSON. */
+export function selectBusyIntervals(range: TimeRange, condition: Sql): Sql {
+  return sql`(
+    SELECT coalesce(json_agg(json_build_object(
+      'start', ${formatJsonInstant(sql`starts_at`)}, 'end', ${formatJsonInstant(sql`ends_at`)}
+    ) ORDER BY starts_at), '[]')
+    FROM appointments
+    WHERE appointments.dentist_user_id = users.id AND ${buildBusyCondition(range)} AND ${condition}
+  )`;
+}
+
 export interface BusyQuery {
-  dentistUserId: string;
   range: TimeRange;
   /** The appointment being moved, whose own time counts as free. */
   ignoredAppointmentId: string | null;
 }
 
-function selectBusyIntervals({
-  dentistUserId,
-  range,
-  ignoredAppointmentId,
-}: BusyQuery): Sql {
-  return sql`
-    SELECT starts_at AS start, ends_at AS end FROM appointments
-    WHERE dentist_user_id = ${dentistUserId} AND ${buildBusyCondition(range)}
-      AND id IS DISTINCT FROM ${ignoredAppointmentId}`;
+export interface DentistCalendar extends WorkingTime {
+  dentistUserId: string;
+  dentistName: string;
+  busyIntervals: { start: string; end: string }[];
 }
 
-export function listBusyIntervals(
+export function listDentistCalendars(
   db: Database,
-  query: BusyQuery,
-): Promise<{ start: string; end: string }[]> {
-  return queryRows(db, sql`${selectBusyIntervals(query)} ORDER BY starts_at`);
+  clinicId: string,
+  dates: DateRange,
+  { range, ignoredAppointmentId }: BusyQuery,
+): Promise<DentistCalendar[]> {
+  const { shifts, daysOff } = buildWorkingTimeFields(clinicId, dates);
+  const busyIntervals = selectBusyIntervals(
+    range,
+    sql`appointments.id IS DISTINCT FROM ${ignoredAppointmentId}`,
+  );
+  const columns = sql`
+    users.id AS dentist_user_id, display_name AS dentist_name,
+    ${shifts} AS shifts, ${daysOff} AS days_off, ${busyIntervals} AS busy_intervals`;
+  return queryRows(
+    db,
+    sql`${selectFromDentists(clinicId, columns)} ORDER BY display_name, users.id`,
+  );
 }
 
 export function getDentistState(
   db: Database,
   clinicId: string,
-  query: BusyQuery,
+  dentistUserId: string,
+  { range, ignoredAppointmentId }: BusyQuery,
 ): Promise<{ treatsPatients: boolean; isBusy: boolean }> {
   return queryRow(
     db,
@@ -65,8 +90,12 @@ export function getDentistState(
       SELECT
         EXISTS (
           SELECT 1 FROM memberships
-          WHERE organisation_id = ${clinicId} AND user_id = ${query.dentistUserId} AND treats_patients
+          WHERE organisation_id = ${clinicId} AND user_id = ${dentistUserId} AND treats_patients
         ) AS treats_patients,
-        EXISTS (${selectBusyIntervals(query)}) AS is_busy`,
+        EXISTS (
+          SELECT 1 FROM appointments
+          WHERE dentist_user_id = ${dentistUserId} AND ${buildBusyCondition(range)}
+            AND id IS DISTINCT FROM ${ignoredAppointmentId}
+        ) AS is_busy`,
   );
 }

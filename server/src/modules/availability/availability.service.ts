@@ -1,34 +1,126 @@
-import type { MemberContext } from '../../context.js';
+import { DateTime } from 'luxon';
+import type { Context, MemberContext } from '../../context.js';
+import type { Database } from '../../db/query.js';
 import { ConflictError, InvalidFieldError } from '../../http/errors.js';
-import { addTime } from '../../shared/time.js';
-import type { Slot } from '../appointments/appointments.schemas.js';
+import {
+  addTime,
+  getDayRange,
+  getLocalDate,
+  type TimeRange,
+} from '../../shared/time.js';
+import {
+  MAX_DURATION_MIN,
+  type Slot,
+} from '../appointments/appointments.schemas.js';
+import { listWorkingPeriods, type DateRange } from '../workingHours/shifts.js';
 import * as repository from './availability.repository.js';
+import type {
+  AvailableSlot,
+  AvailableSlotsQuery,
+} from './availability.schemas.js';
+import {
+  findAvailableSlots,
+  subtractIntervals,
+  type Availability,
+  type Interval,
+} from './findAvailableSlots.js';
 
-const SEARCH_HORIZON = { days: 14 };
+const CONFLICT_SEARCH_HORIZON = { days: 14 };
 
-async function findNextFreeStart(
-  { db }: MemberContext,
-  slot: Slot,
+interface Clinic {
+  id: string;
+  timeZone: string;
+}
+
+function listFreeIntervals(
+  calendar: repository.DentistCalendar,
+  dates: DateRange,
+  zone: string,
+): Interval[] {
+  return subtractIntervals(
+    listWorkingPeriods(calendar, dates).map(({ start, end }) => ({
+      startMs: DateTime.fromISO(start, { zone }).toMillis(),
+      endMs: DateTime.fromISO(end, { zone }).toMillis(),
+    })),
+    calendar.busyIntervals.map(({ start, end }) => ({
+      startMs: Date.parse(start),
+      endMs: Date.parse(end),
+    })),
+  );
+}
+
+async function readAvailability(
+  db: Database,
+  { id, timeZone }: Clinic,
+  { range, ignoredAppointmentId }: repository.BusyQuery,
+): Promise<Availability> {
+  // A slot that starts within the range can end after it.
+  const end = addTime(range.end, { minutes: MAX_DURATION_MIN });
+  const dates = {
+    startDate: getLocalDate(range.start, timeZone),
+    endDate: getLocalDate(end, timeZone),
+  };
+  const calendars = await repository.listDentistCalendars(db, id, dates, {
+    range: { start: range.start, end },
+    ignoredAppointmentId,
+  });
+  const dentists = calendars.map(calendar => ({
+    dentistUserId: calendar.dentistUserId,
+    dentistName: calendar.dentistName,
+    freeIntervals: listFreeIntervals(calendar, dates, timeZone),
+  }));
+  return { range, dentists };
+}
+
+/** Reads the part of `range` that is not in the past with one query, for any number of `findAvailableSlots` calls. */
+export async function loadAvailability(
+  { db, now }: Context,
+  clinic: Clinic,
+  { start, end }: TimeRange,
+): Promise<Availability> {
+  if (end <= now) {
+    return { range: { start, end }, dentists: [] };
+  }
+  return readAvailability(db, clinic, {
+    range: { start: start > now ? start : now, end },
+    ignoredAppointmentId: null,
+  });
+}
+
+export async function listDaySlots(
+  context: Context,
+  clinic: Clinic,
+  { date, ...filter }: AvailableSlotsQuery,
+): Promise<AvailableSlot[]> {
+  const range = getDayRange(date, clinic.timeZone);
+  return findAvailableSlots(
+    await loadAvailability(context, clinic, range),
+    filter,
+  );
+}
+
+async function createConflictError(
+  { db, organisation }: MemberContext,
+  { dentistUserId, start, durationMin }: Slot,
   ignoredAppointmentId: string | null,
-): Promise<string> {
-  const busyIntervals = await repository.listBusyIntervals(db, {
-    dentistUserId: slot.dentistUserId,
+): Promise<ConflictError> {
+  const availability = await readAvailability(db, organisation, {
     range: {
-      start: new Date(slot.start),
-      end: addTime(slot.start, SEARCH_HORIZON),
+      start: new Date(start),
+      end: addTime(start, CONFLICT_SEARCH_HORIZON),
     },
     ignoredAppointmentId,
   });
-  let start = slot.start;
-  for (const interval of busyIntervals) {
-    if (
-      addTime(start, { minutes: slot.durationMin }) <= new Date(interval.start)
-    ) {
-      break;
-    }
-    start = interval.end;
-  }
-  return start;
+  const [nextSlot] = findAvailableSlots(availability, {
+    dentistUserId,
+    durationMin,
+    limit: 1,
+  });
+  return new ConflictError(
+    'appointment_conflict',
+    `the dentist has an appointment within ${durationMin} minutes from ${start}`,
+    nextSlot && { nextFreeStart: nextSlot.start },
+  );
 }
 
 /**
@@ -46,8 +138,8 @@ export async function reserveSlot(
   const { treatsPatients, isBusy } = await repository.getDentistState(
     db,
     organisation.id,
+    dentistUserId,
     {
-      dentistUserId,
       range: {
         start: new Date(start),
         end: addTime(start, { minutes: durationMin }),
@@ -63,16 +155,6 @@ export async function reserveSlot(
     );
   }
   if (isBusy) {
-    throw new ConflictError(
-      'appointment_conflict',
-      `the dentist has an appointment within ${durationMin} minutes from ${start}`,
-      {
-        nextFreeStart: await findNextFreeStart(
-          context,
-          slot,
-          ignoredAppointmentId,
-        ),
-      },
-    );
+    throw await createConflictError(context, slot, ignoredAppointmentId);
   }
 }

@@ -55,3 +55,13 @@ export async function notifyMembers(
     .map(member => member.userId);
   await notifyRecipients(context, { userIds, organisationId }, notification);
 }
+
+/** Makes the open apps of the members read their data again, without a notification. */
+export async function refreshMemberApps(
+  context: Context,
+  organisationId: string,
+): Promise<void> {
+  const members = await repository.lockMemberRoles(context.db, organisationId);
+  const userIds = members.map(member => member.userId);
+  sendPush(context, userIds, 'data_changed');
+}

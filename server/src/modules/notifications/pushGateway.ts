@@ -1,4 +1,4 @@
-export const PUSH_PAYLOADS = ['inbox_changed', 'account_changed'] as const;
+export const PUSH_PAYLOADS = ['inbox_changed', 'data_changed'] as const;
 
 /** Names what changed and holds no data: the woken long poll reads the database. */
 export type PushPayload = (typeof PUSH_PAYLOADS)[number];

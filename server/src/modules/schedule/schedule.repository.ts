@@ -1,4 +1,3 @@
-import { formatJsonInstant } from '../../db/json.js';
 import {
   empty,
   queryRow,
@@ -23,8 +22,13 @@ import {
   MAX_DURATION_MIN,
   type Appointment,
 } from '../appointments/appointments.schemas.js';
-import { buildBusyCondition } from '../availability/availability.repository.js';
-import type { Booking, DaySchedule } from './schedule.schemas.js';
+import { selectBusyIntervals } from '../availability/availability.repository.js';
+import type { WorkingTime } from '../workingHours/shifts.js';
+import {
+  buildWorkingTimeFields,
+  selectFromDentists,
+} from '../workingHours/workingHours.repository.js';
+import type { Booking, ScheduleDentist } from './schedule.schemas.js';
 
 function buildUnassignedCondition(clinicId: string, now: Date) {
   return sql`
@@ -52,30 +56,28 @@ export function listAppointmentsInRange(
   );
 }
 
+interface DayStaffing {
+  dentists: (Omit<ScheduleDentist, 'workingPeriods'> & WorkingTime)[];
+  unassignedCount: number;
+}
+
 export function getDayStaffing(
   db: Database,
   clinicId: string,
-  range: TimeRange,
+  { date, range }: { date: string; range: TimeRange },
   now: Date,
-): Promise<Pick<DaySchedule, 'dentists' | 'unassignedCount'>> {
-  const busyElsewhere = sql`
-    SELECT coalesce(json_agg(json_build_object(
-      'start', ${formatJsonInstant(sql`starts_at`)}, 'end', ${formatJsonInstant(sql`ends_at`)}
-    ) ORDER BY starts_at), '[]')
-    FROM appointments
-    WHERE dentist_user_id = users.id AND clinic_id <> ${clinicId} AND ${buildBusyCondition(range)}`;
-  return queryRow(
-    db,
-    sql`
-      SELECT
-        coalesce(json_agg(json_build_object(
-          'userId', users.id, 'displayName', display_name, 'busyElsewhere', (${busyElsewhere})
-        ) ORDER BY display_name, users.id), '[]') AS dentists,
-        (SELECT count(*)::int FROM appointments WHERE ${buildUnassignedCondition(clinicId, now)}) AS unassigned_count
-      FROM memberships
-      JOIN users ON users.id = memberships.user_id
-      WHERE organisation_id = ${clinicId} AND treats_patients`,
-  );
+): Promise<DayStaffing> {
+  const { shifts, daysOff } = buildWorkingTimeFields(clinicId, {
+    startDate: date,
+    endDate: date,
+  });
+  const columns = sql`
+    coalesce(json_agg(json_build_object(
+      'userId', users.id, 'displayName', display_name, 'shifts', ${shifts}, 'daysOff', ${daysOff},
+      'busyElsewhere', ${selectBusyIntervals(range, sql`clinic_id <> ${clinicId}`)}
+    ) ORDER BY display_name, users.id), '[]') AS dentists,
+    (SELECT count(*)::int FROM appointments WHERE ${buildUnassignedCondition(clinicId, now)}) AS unassigned_count`;
+  return queryRow(db, selectFromDentists(clinicId, columns));
 }
 
 export async function listUnassignedAppointments(

@@ -18,7 +18,7 @@ export const scheduleRoutes = [
     path: '/appointments',
     operationId: 'getDaySchedule',
     summary:
-      "Get one day's appointments and the dentists' time at other clinics",
+      "Get one day's appointments, and the dentists' hours and time at other clinics",
     permission: 'records.read',
     organisationTypes: ['clinic'],
     query: scheduleQuerySchema,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createPageSchema } from '../../http/pagination.js';
 import { dateSchema, idSchema, instantSchema } from '../../shared/schemas.js';
 import { appointmentSchema } from '../appointments/appointments.schemas.js';
+import { workingPeriodSchema } from '../workingHours/workingHours.schemas.js';
 
 export const scheduleQuerySchema = z.object({
   date: dateSchema,
@@ -19,6 +20,7 @@ const scheduleDentistSchema = z
     busyElsewhere: z
       .array(intervalSchema)
       .meta({ description: 'Time booked at other clinics.' }),
+    workingPeriods: z.array(workingPeriodSchema),
   })
   .meta({ id: 'ScheduleDentist' });
 
@@ -36,5 +38,6 @@ export const bookingSchema = appointmentSchema
   .meta({ id: 'Booking' });
 
 export type ScheduleQuery = z.output<typeof scheduleQuerySchema>;
+export type ScheduleDentist = z.output<typeof scheduleDentistSchema>;
 export type DaySchedule = z.output<typeof dayScheduleSchema>;
 export type Booking = z.output<typeof bookingSchema>;

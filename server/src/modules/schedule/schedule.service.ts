@@ -1,6 +1,7 @@
 import type { MemberContext } from '../../context.js';
 import { buildWholePage } from '../../http/pagination.js';
 import { getDayRange } from '../../shared/time.js';
+import { listWorkingPeriods } from '../workingHours/shifts.js';
 import * as repository from './schedule.repository.js';
 import type { DaySchedule, ScheduleQuery } from './schedule.schemas.js';
 
@@ -13,7 +14,17 @@ export async function getDaySchedule(
     repository.listAppointmentsInRange(db, organisation.id, range, {
       dentistUserId,
     }),
-    repository.getDayStaffing(db, organisation.id, range, now),
+    repository.getDayStaffing(db, organisation.id, { date, range }, now),
   ]);
-  return { ...buildWholePage(appointments), ...staffing };
+  const dates = { startDate: date, endDate: date };
+  return {
+    ...buildWholePage(appointments),
+    dentists: staffing.dentists.map(dentist => ({
+      userId: dentist.userId,
+      displayName: dentist.displayName,
+      busyElsewhere: dentist.busyElsewhere,
+      workingPeriods: listWorkingPeriods(dentist, dates),
+    })),
+    unassignedCount: staffing.unassignedCount,
+  };
 }

@@ -1,0 +1,91 @@
+import type { MemberContext } from '../../context.js';
+import {
+  ConflictError,
+  InvalidFieldError,
+  NotFoundError,
+  requireFound,
+} from '../../http/errors.js';
+import { getLocalDate } from '../../shared/time.js';
+import * as repository from './daysOff.repository.js';
+import { lockDentistMembership } from './workingHours.repository.js';
+import type { DaysOff, DaysOffInput } from './workingHours.schemas.js';
+
+// Bounds the list, which is returned whole.
+const MAX_UPCOMING_COUNT = 200;
+
+async function validateDaysOff(
+  { db, now, organisation }: MemberContext,
+  { dentistUserId, startDate, endDate }: DaysOffInput,
+): Promise<void> {
+  if (endDate < startDate) {
+    throw new InvalidFieldError(
+      'endDate',
+      'before_first_day',
+      `endDate ${endDate} must not be before startDate ${startDate}`,
+    );
+  }
+  if (endDate < getLocalDate(now, organisation.timeZone)) {
+    throw new InvalidFieldError(
+      'endDate',
+      'in_past',
+      `endDate ${endDate} must not be in the past`,
+    );
+  }
+  if (
+    dentistUserId !== null &&
+    !(await lockDentistMembership(db, organisation.id, dentistUserId))
+  ) {
+    throw new InvalidFieldError(
+      'dentistUserId',
+      'not_a_dentist',
+      'dentistUserId must be a member who treats patients',
+    );
+  }
+}
+
+export function listUpcomingDaysOff({
+  db,
+  now,
+  organisation,
+}: MemberContext): Promise<DaysOff[]> {
+  const today = getLocalDate(now, organisation.timeZone);
+  return repository.listUpcomingDaysOff(db, organisation.id, today, now);
+}
+
+export async function createDaysOff(
+  context: MemberContext,
+  input: DaysOffInput,
+): Promise<DaysOff> {
+  const { db, now, organisation } = context;
+  await validateDaysOff(context, input);
+  if ((await listUpcomingDaysOff(context)).length >= MAX_UPCOMING_COUNT) {
+    throw new ConflictError(
+      'limit_reached',
+      `a clinic can have at most ${MAX_UPCOMING_COUNT} upcoming periods of days off`,
+      { limit: MAX_UPCOMING_COUNT },
+    );
+  }
+  return repository.insertDaysOff(db, organisation.id, input, now);
+}
+
+export async function updateDaysOff(
+  context: MemberContext,
+  id: string,
+  input: DaysOffInput,
+): Promise<DaysOff> {
+  const { db, now, organisation } = context;
+  await validateDaysOff(context, input);
+  return requireFound(
+    await repository.updateDaysOff(db, organisation.id, { ...input, id }, now),
+    'days off',
+  );
+}
+
+export async function deleteDaysOff(
+  { db, organisation }: MemberContext,
+  id: string,
+): Promise<void> {
+  if (!(await repository.deleteDaysOff(db, organisation.id, id))) {
+    throw new NotFoundError('days off');
+  }
+}
