@@ -1479,6 +1479,8 @@ export type FileVariant = 'original' | 'photo' | 'thumbnail';
 export type AuditAction =
   | 'health_file_read'
   | 'health_file_changed'
+  | 'account_linked'
+  | 'account_unlinked'
   | 'patient_deleted'
   | 'payment_corrected'
   | 'payment_deleted'

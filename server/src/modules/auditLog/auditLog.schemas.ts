@@ -11,7 +11,13 @@ const auditCategorySchema = z
   .meta({ id: 'AuditCategory' });
 
 export const ACTIONS_BY_CATEGORY = {
-  patients: ['health_file_read', 'health_file_changed', 'patient_deleted'],
+  patients: [
+    'health_file_read',
+    'health_file_changed',
+    'account_linked',
+    'account_unlinked',
+    'patient_deleted',
+  ],
   money: [
     'payment_corrected',
     'payment_deleted',

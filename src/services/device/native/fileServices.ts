@@ -1,3 +1,10 @@
 import type { FileServices } from '../fileServices';
+import { createFileDownloader } from './fileDownloader';
+import { pickFiles } from './filePicker';
+import { NativeAuthorizedImage } from './NativeAuthorizedImage';
 
-export const fileServices: FileServices = {};
+export const fileServices: FileServices = {
+  pickFiles,
+  downloadFile: createFileDownloader(),
+  AuthorizedImage: NativeAuthorizedImage,
+};

@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, spacing } from '../../styles';
+import { AppText, Icon, Touchable } from '../common';
+import { ApiImage } from './ApiImage';
+import { formatFileSize, getFileIcon, type Attachment } from './attachment';
+import { FileViewer } from './FileViewer';
+import { RemoveFileButton } from './RemoveFileButton';
+
+interface FileGridProps<File extends Attachment> {
+  files: File[];
+  /** For a saved record, ask first with `getRemoveFileConfirmation`. */
+  onRemove?(file: File): unknown;
+  /** Limits `onRemove` to some of the files. */
+  canRemove?(file: File): boolean;
+}
+
+function FilePreview({ file }: { file: Attachment }) {
+  if (file.isImage) {
+    return (
+      <ApiImage path={file.path} variant="thumbnail" style={styles.preview} />
+    );
+  }
+  return (
+    <View style={[styles.preview, styles.document]}>
+      <Icon name={getFileIcon(file)} size={32} />
+      <AppText variant="caption" color="textSecondary">
+        {formatFileSize(file.size)}
+      </AppText>
+    </View>
+  );
+}
+
+/** Thumbnails in three columns, each of which opens the viewer. */
+export function FileGrid<File extends Attachment>({
+  files,
+  onRemove,
+  canRemove = () => true,
+}: FileGridProps<File>) {
+  const [viewedFileId, setViewedFileId] = useState<string>();
+  if (files.length === 0) {
+    return null;
+  }
+
+  const viewedFile = files.find(file => file.id === viewedFileId);
+  return (
+    <View style={styles.grid}>
+      {files.map(file => (
+        <View key={file.id} style={styles.cell}>
+          <View>
+            <Touchable
+              aria-label={file.name}
+              onPress={() => setViewedFileId(file.id)}
+            >
+              <FilePreview file={file} />
+              <AppText
+                variant="caption"
+                numberOfLines={1}
+                ellipsizeMode="middle"
+              >
+                {file.name}
+              </AppText>
+            </Touchable>
+            {onRemove && canRemove(file) && (
+              <RemoveFileButton
+                name={file.name}
+                onPress={() => onRemove(file)}
+              />
+            )}
+          </View>
+        </View>
+      ))}
+      {viewedFile && (
+        <FileViewer
+          files={files}
+          file={viewedFile}
+          onSelect={file => setViewedFileId(file.id)}
+          onClose={() => setViewedFileId(undefined)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  cell: { width: '33.33%', padding: spacing.xs },
+  preview: { aspectRatio: 1, borderRadius: radii.control },
+  document: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceTint,
+  },
+});

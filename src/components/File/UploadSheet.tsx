@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next';
+import { useMembership } from '../../contexts/SessionContext';
+import { getErrorMessage } from '../../services/axios/errorMessages';
+import { Banner, BottomSheet, Button } from '../common';
+import type { Attachment } from './attachment';
+import { FileSourceList } from './FileSourceList';
+import { TransferProgress } from './TransferProgress';
+import { useUploadQueue } from './useUploadQueue';
+
+export interface UploadOptions {
+  /** Who may attach the files: the active organisation, by default, or the user. */
+  owner?: 'organisation' | 'user';
+  imagesOnly?: boolean;
+}
+
+export interface UploadSheetProps extends UploadOptions {
+  title: string;
+  maxCount: number;
+  /** Called for each file in turn. The sheet waits for a returned promise, and shows its error with Retry. */
+  onUploaded(file: Attachment): unknown;
+  onClose(): void;
+}
+
+// Sending the same file again cannot fix these.
+const FINAL_STATUSES = [413, 422];
+
+/** Picks files and uploads them. It stays open meanwhile, so that a form cannot be saved without them. */
+export function UploadSheet({
+  title,
+  owner = 'organisation',
+  imagesOnly = false,
+  maxCount,
+  onUploaded,
+  onClose,
+}: UploadSheetProps) {
+  const { t } = useTranslation();
+  const membership = useMembership();
+  const queue = useUploadQueue({
+    uploadPath:
+      owner === 'organisation' && membership
+        ? `/organisations/${membership.orgId}/files`
+        : '/me/files',
+    imagesOnly,
+    onUploaded,
+    onFinished: onClose,
+  });
+  const { transfer, error, fileNumber, fileCount } = queue;
+
+  if (!transfer) {
+    return (
+      <BottomSheet title={title} onClose={onClose}>
+        <FileSourceList
+          maxCount={maxCount}
+          imagesOnly={imagesOnly}
+          onPicked={queue.start}
+        />
+      </BottomSheet>
+    );
+  }
+  return (
+    <BottomSheet
+      title={
+        fileCount > 1
+          ? t('files.uploadingSeveral', { fileNumber, fileCount })
+          : t('files.uploading')
+      }
+      onClose={onClose}
+    >
+      <TransferProgress {...transfer} />
+      {error && <Banner tone="danger" message={getErrorMessage(error)} />}
+      {error && !FINAL_STATUSES.includes(error.status ?? 0) && (
+        <Button label={t('common.retry')} onPress={queue.retryFile} />
+      )}
+      {error && fileNumber < fileCount && (
+        <Button
+          label={t('files.skip')}
+          variant="outline"
+          onPress={queue.skipFile}
+        />
+      )}
+      <Button label={t('files.cancel')} variant="outline" onPress={onClose} />
+    </BottomSheet>
+  );
+}
