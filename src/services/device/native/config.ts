@@ -7,6 +7,11 @@ export function getApiUrl(): string {
       'API_URL is not set: copy .env.example to .env and rebuild the app',
     );
   }
+  if (!__DEV__ && !Config.API_URL.startsWith('https://')) {
+    throw new Error(
+      `API_URL must start with https:// in a release build, received ${Config.API_URL}`,
+    );
+  }
   return Config.API_URL;
 }
 
