@@ -12,7 +12,6 @@ import {
   Keyboard,
   KeyboardAvoidingView,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
@@ -28,6 +27,7 @@ import { colors, layout, radii, spacing } from '../../styles';
 import { ActionBar } from './ActionBar';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 
 interface BottomSheetProps extends PropsWithChildren {
   title: string;
@@ -88,12 +88,9 @@ function SheetPanel({
       {hasList ? (
         children
       ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
+        <KeyboardAwareScrollView contentContainerStyle={styles.content}>
           {children}
-        </ScrollView>
+        </KeyboardAwareScrollView>
       )}
       {footer && <ActionBar>{footer}</ActionBar>}
     </Animated.View>

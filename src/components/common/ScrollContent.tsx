@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
-import { ScrollView } from 'react-native';
 import { useRefreshControl } from '../../shared/hooks/useRefreshControl';
 import { layout } from '../../styles';
+import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 
 interface ScrollContentProps extends PropsWithChildren {
   /** Enables pull to refresh. */
@@ -11,13 +11,12 @@ interface ScrollContentProps extends PropsWithChildren {
 export function ScrollContent({ onRefresh, children }: ScrollContentProps) {
   const refreshControl = useRefreshControl(onRefresh);
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <KeyboardAwareScrollView
       refreshControl={refreshControl}
       style={layout.fill}
       contentContainerStyle={layout.scrollContent}
     >
       {children}
-    </ScrollView>
+    </KeyboardAwareScrollView>
   );
 }
