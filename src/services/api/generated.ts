@@ -586,6 +586,225 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/organisations/${queryArg.organisationId}/partners/${queryArg.id}`,
       }),
     }),
+    listProducts: build.query<ListProductsApiResponse, ListProductsApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/products`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          query: queryArg.query,
+          stockLevel: queryArg.stockLevel,
+        },
+      }),
+    }),
+    createProduct: build.mutation<
+      CreateProductApiResponse,
+      CreateProductApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/products`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    getProduct: build.query<GetProductApiResponse, GetProductApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/products/${queryArg.id}`,
+      }),
+    }),
+    updateProduct: build.mutation<
+      UpdateProductApiResponse,
+      UpdateProductApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/products/${queryArg.id}`,
+        method: 'PATCH',
+        body: queryArg.body,
+      }),
+    }),
+    deleteProduct: build.mutation<
+      DeleteProductApiResponse,
+      DeleteProductApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/products/${queryArg.id}`,
+        method: 'DELETE',
+      }),
+    }),
+    restockProduct: build.mutation<
+      RestockProductApiResponse,
+      RestockProductApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/products/${queryArg.id}/restock`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    listCatalogueProducts: build.query<
+      ListCatalogueProductsApiResponse,
+      ListCatalogueProductsApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/partners/${queryArg.id}/products`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          query: queryArg.query,
+          ids: queryArg.ids,
+        },
+      }),
+    }),
+    downloadProductPhoto: build.query<
+      DownloadProductPhotoApiResponse,
+      DownloadProductPhotoApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/product-photos/${queryArg.id}`,
+        params: {
+          variant: queryArg.variant,
+        },
+      }),
+    }),
+    listOrders: build.query<ListOrdersApiResponse, ListOrdersApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/orders`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          status: queryArg.status,
+        },
+      }),
+    }),
+    createOrder: build.mutation<CreateOrderApiResponse, CreateOrderApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/orders`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    getOrderCounts: build.query<
+      GetOrderCountsApiResponse,
+      GetOrderCountsApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/order-counts`,
+      }),
+    }),
+    getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/orders/${queryArg.id}`,
+      }),
+    }),
+    changeOrderStatus: build.mutation<
+      ChangeOrderStatusApiResponse,
+      ChangeOrderStatusApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/orders/${queryArg.id}`,
+        method: 'PATCH',
+        body: queryArg.body,
+      }),
+    }),
+    listGroupBuys: build.query<ListGroupBuysApiResponse, ListGroupBuysApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/group-buys`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          phase: queryArg.phase,
+        },
+      }),
+    }),
+    createGroupBuy: build.mutation<
+      CreateGroupBuyApiResponse,
+      CreateGroupBuyApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/group-buys`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    getGroupBuy: build.query<GetGroupBuyApiResponse, GetGroupBuyApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/group-buys/${queryArg.id}`,
+      }),
+    }),
+    updateGroupBuy: build.mutation<
+      UpdateGroupBuyApiResponse,
+      UpdateGroupBuyApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/group-buys/${queryArg.id}`,
+        method: 'PATCH',
+        body: queryArg.body,
+      }),
+    }),
+    deleteGroupBuy: build.mutation<
+      DeleteGroupBuyApiResponse,
+      DeleteGroupBuyApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/group-buys/${queryArg.id}`,
+        method: 'DELETE',
+      }),
+    }),
+    closeGroupBuy: build.mutation<
+      CloseGroupBuyApiResponse,
+      CloseGroupBuyApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/group-buys/${queryArg.id}/close`,
+        method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    listGroupBuyJoins: build.query<
+      ListGroupBuyJoinsApiResponse,
+      ListGroupBuyJoinsApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/group-buys/${queryArg.id}/joins`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    joinGroupBuy: build.mutation<JoinGroupBuyApiResponse, JoinGroupBuyApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/group-buys/${queryArg.id}/joins`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    withdrawFromGroupBuy: build.mutation<
+      WithdrawFromGroupBuyApiResponse,
+      WithdrawFromGroupBuyApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/group-buys/${queryArg.id}/joins`,
+        method: 'DELETE',
+      }),
+    }),
     listExploreListings: build.query<
       ListExploreListingsApiResponse,
       ListExploreListingsApiArg
@@ -1151,6 +1370,201 @@ export type GetPartnerApiArg = {
   organisationId: string;
   id: string;
 };
+export type ListProductsApiResponse = /** status 200 Success */ {
+  items: Product[];
+  nextCursor: string | null;
+};
+export type ListProductsApiArg = {
+  organisationId: string;
+  cursor?: string;
+  limit?: number;
+  query?: string;
+  /** `low` includes the products that are out of stock. */
+  stockLevel?: 'low' | 'out';
+};
+export type CreateProductApiResponse = /** status 201 Success */ Product;
+export type CreateProductApiArg = {
+  organisationId: string;
+  'Idempotency-Key'?: string;
+  body: {
+    sku: string;
+    name: string;
+    price: string;
+    stock: number;
+    lowStockThreshold?: number;
+    photoFileId?: string | null;
+  };
+};
+export type GetProductApiResponse = /** status 200 Success */ Product;
+export type GetProductApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type UpdateProductApiResponse = /** status 200 Success */ Product;
+export type UpdateProductApiArg = {
+  organisationId: string;
+  id: string;
+  body: {
+    sku?: string;
+    name?: string;
+    price?: string;
+    stock?: number;
+    lowStockThreshold?: number;
+    photoFileId?: string | null;
+    /** The stock that the client last read. Required with `stock`, which is refused with 409 when the stock has changed since. */
+    expectedStock?: number;
+  };
+};
+export type DeleteProductApiResponse = unknown;
+export type DeleteProductApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type RestockProductApiResponse = /** status 200 Success */ Product;
+export type RestockProductApiArg = {
+  organisationId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+  body: {
+    qty: number;
+  };
+};
+export type ListCatalogueProductsApiResponse = /** status 200 Success */ {
+  items: CatalogueProduct[];
+  nextCursor: string | null;
+};
+export type ListCatalogueProductsApiArg = {
+  organisationId: string;
+  id: string;
+  cursor?: string;
+  limit?: number;
+  query?: string;
+  /** Up to 100 product ids, separated by commas. */
+  ids?: string;
+};
+export type DownloadProductPhotoApiResponse = /** status 200 Success */ Blob;
+export type DownloadProductPhotoApiArg = {
+  organisationId: string;
+  id: string;
+  variant?: 'photo' | 'thumbnail';
+};
+export type ListOrdersApiResponse = /** status 200 Success */ {
+  items: Order[];
+  nextCursor: string | null;
+};
+export type ListOrdersApiArg = {
+  organisationId: string;
+  cursor?: string;
+  limit?: number;
+  status?: OrderStatus;
+};
+export type CreateOrderApiResponse = /** status 201 Success */ Order;
+export type CreateOrderApiArg = {
+  organisationId: string;
+  'Idempotency-Key'?: string;
+  body: {
+    storeId: string;
+    lines: {
+      productId: string;
+      qty: number;
+      /** The unit price that the clinic saw. It never sets the price: the request gets 409 when the two differ. */
+      expectedUnitPrice?: string;
+    }[];
+    note?: string;
+  };
+};
+export type GetOrderCountsApiResponse = /** status 200 Success */ OrderCounts;
+export type GetOrderCountsApiArg = {
+  organisationId: string;
+};
+export type GetOrderApiResponse = /** status 200 Success */ Order;
+export type GetOrderApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type ChangeOrderStatusApiResponse = /** status 200 Success */ Order;
+export type ChangeOrderStatusApiArg = {
+  organisationId: string;
+  id: string;
+  body: {
+    status: OrderStatus;
+    cancellationReason?: string;
+  };
+};
+export type ListGroupBuysApiResponse = /** status 200 Success */ {
+  items: GroupBuy[];
+  nextCursor: string | null;
+};
+export type ListGroupBuysApiArg = {
+  organisationId: string;
+  cursor?: string;
+  limit?: number;
+  /** `active` is open or reached; `ended` is closed or failed. */
+  phase?: 'active' | 'ended';
+};
+export type CreateGroupBuyApiResponse = /** status 201 Success */ GroupBuy;
+export type CreateGroupBuyApiArg = {
+  organisationId: string;
+  'Idempotency-Key'?: string;
+  body: {
+    productId: string;
+    unitPrice: string;
+    minQty: number;
+    deadline: string;
+  };
+};
+export type GetGroupBuyApiResponse = /** status 200 Success */ GroupBuy;
+export type GetGroupBuyApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type UpdateGroupBuyApiResponse = /** status 200 Success */ GroupBuy;
+export type UpdateGroupBuyApiArg = {
+  organisationId: string;
+  id: string;
+  body: {
+    unitPrice?: string;
+    minQty?: number;
+    deadline?: string;
+  };
+};
+export type DeleteGroupBuyApiResponse = unknown;
+export type DeleteGroupBuyApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type CloseGroupBuyApiResponse = /** status 200 Success */ GroupBuy;
+export type CloseGroupBuyApiArg = {
+  organisationId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+};
+export type ListGroupBuyJoinsApiResponse = /** status 200 Success */ {
+  items: GroupBuyJoin[];
+  nextCursor: string | null;
+};
+export type ListGroupBuyJoinsApiArg = {
+  organisationId: string;
+  id: string;
+  cursor?: string;
+  limit?: number;
+};
+export type JoinGroupBuyApiResponse = /** status 201 Success */ GroupBuy;
+export type JoinGroupBuyApiArg = {
+  organisationId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+  body: {
+    qty: number;
+    /** The unit price that the clinic saw. It never sets the price: the request gets 409 when the two differ. */
+    expectedUnitPrice?: string;
+  };
+};
+export type WithdrawFromGroupBuyApiResponse = unknown;
+export type WithdrawFromGroupBuyApiArg = {
+  organisationId: string;
+  id: string;
+};
 export type ListExploreListingsApiResponse = /** status 200 Success */ {
   items: Listing[];
   nextCursor: string | null;
@@ -1546,6 +1960,105 @@ export type Partner = {
   currency: string;
   fractionDigits: number;
 };
+export type Product = {
+  id: string;
+  storeId: string;
+  sku: string;
+  name: string;
+  price: string;
+  stock: number;
+  /** The stock is low at this count or below. */
+  lowStockThreshold: number;
+  photoFileId: string | null;
+};
+export type CatalogueProduct = {
+  id: string;
+  storeId: string;
+  sku: string;
+  name: string;
+  price: string;
+  photoFileId: string | null;
+  isInStock: boolean;
+};
+export type OrderContact = {
+  name: string;
+  city: string;
+  address: string;
+  phone: string | null;
+};
+export type OrderStatus =
+  'new' | 'confirmed' | 'shipped' | 'delivered' | 'cancelled';
+export type OrderLine = {
+  /** Null once the product is deleted. */
+  productId: string | null;
+  sku: string;
+  name: string;
+  qty: number;
+  unitPrice: string;
+  /** The current stock. Null for the clinic. */
+  stock: number | null;
+};
+export type Order = {
+  id: string;
+  /** Counts from 1001 in each store. */
+  number: number;
+  clinicId: string;
+  clinic: OrderContact;
+  storeId: string;
+  store: OrderContact;
+  groupBuyId: string | null;
+  status: OrderStatus;
+  lines: OrderLine[];
+  total: string;
+  currency: string;
+  fractionDigits: number;
+  note: string;
+  createdAt: string;
+  confirmedAt: string | null;
+  shippedAt: string | null;
+  deliveredAt: string | null;
+  cancelledAt: string | null;
+  cancelledBy: ('clinic' | 'store') | null;
+  cancellationReason: string | null;
+};
+export type OrderCounts = {
+  new: number;
+  confirmed: number;
+  shipped: number;
+};
+export type GroupBuyStatus = 'open' | 'reached' | 'closed' | 'failed';
+export type GroupBuy = {
+  id: string;
+  storeId: string;
+  storeName: string;
+  /** Null once the product is deleted. */
+  productId: string | null;
+  productName: string;
+  photoFileId: string | null;
+  /** The product's current catalogue price. */
+  listPrice: string | null;
+  unitPrice: string;
+  currency: string;
+  fractionDigits: number;
+  minQty: number;
+  deadline: string;
+  status: GroupBuyStatus;
+  endedAt: string | null;
+  joinedQty: number;
+  clinicCount: number;
+  /** The quantity of the clinic that asks, if it has joined. */
+  ownQty: number | null;
+  ownOrderId: string | null;
+};
+export type GroupBuyJoin = {
+  id: string;
+  groupBuyId: string;
+  clinicId: string;
+  clinicName: string;
+  qty: number;
+  joinedAt: string;
+  orderId: string | null;
+};
 export type Listing = {
   id: string;
   type: OrganisationType;
@@ -1663,6 +2176,38 @@ export const {
   useLazyListPartnersQuery,
   useGetPartnerQuery,
   useLazyGetPartnerQuery,
+  useListProductsQuery,
+  useLazyListProductsQuery,
+  useCreateProductMutation,
+  useGetProductQuery,
+  useLazyGetProductQuery,
+  useUpdateProductMutation,
+  useDeleteProductMutation,
+  useRestockProductMutation,
+  useListCatalogueProductsQuery,
+  useLazyListCatalogueProductsQuery,
+  useDownloadProductPhotoQuery,
+  useLazyDownloadProductPhotoQuery,
+  useListOrdersQuery,
+  useLazyListOrdersQuery,
+  useCreateOrderMutation,
+  useGetOrderCountsQuery,
+  useLazyGetOrderCountsQuery,
+  useGetOrderQuery,
+  useLazyGetOrderQuery,
+  useChangeOrderStatusMutation,
+  useListGroupBuysQuery,
+  useLazyListGroupBuysQuery,
+  useCreateGroupBuyMutation,
+  useGetGroupBuyQuery,
+  useLazyGetGroupBuyQuery,
+  useUpdateGroupBuyMutation,
+  useDeleteGroupBuyMutation,
+  useCloseGroupBuyMutation,
+  useListGroupBuyJoinsQuery,
+  useLazyListGroupBuyJoinsQuery,
+  useJoinGroupBuyMutation,
+  useWithdrawFromGroupBuyMutation,
   useListExploreListingsQuery,
   useLazyListExploreListingsQuery,
   useListExploreClustersQuery,

@@ -1,0 +1,136 @@
+import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
+import { defineMemberRoute } from '../../http/route.js';
+import { idParamsSchema } from '../../shared/schemas.js';
+import { listGroupBuys } from './groupBuys.repository.js';
+import {
+  groupBuyChangesSchema,
+  groupBuyJoinSchema,
+  groupBuyQuerySchema,
+  groupBuySchema,
+  newGroupBuyJoinSchema,
+  newGroupBuySchema,
+} from './groupBuys.schemas.js';
+import {
+  closeGroupBuy,
+  createGroupBuy,
+  deleteGroupBuy,
+  getGroupBuy,
+  updateGroupBuy,
+} from './groupBuys.service.js';
+import {
+  joinGroupBuy,
+  listJoins,
+  withdrawFromGroupBuy,
+} from './joins.service.js';
+
+export const groupBuyRoutes = [
+  defineMemberRoute({
+    method: 'get',
+    path: '/group-buys',
+    operationId: 'listGroupBuys',
+    summary:
+      "List a store's group buys, or those that a clinic has joined or can join, latest first",
+    permission: 'operations.manage',
+    organisationTypes: ['clinic', 'store'],
+    query: groupBuyQuerySchema,
+    response: createPageSchema(groupBuySchema),
+    handle: ({ db, organisation }, { query }) =>
+      listGroupBuys(db, organisation, query),
+  }),
+  defineMemberRoute({
+    method: 'post',
+    path: '/group-buys',
+    operationId: 'createGroupBuy',
+    summary: 'Start a group buy',
+    permission: 'operations.manage',
+    organisationTypes: ['store'],
+    body: newGroupBuySchema,
+    response: groupBuySchema,
+    status: 201,
+    handle: (context, { body }) => createGroupBuy(context, body),
+  }),
+  defineMemberRoute({
+    method: 'get',
+    path: '/group-buys/{id}',
+    operationId: 'getGroupBuy',
+    summary: 'Get a group buy with its totals',
+    permission: 'operations.manage',
+    organisationTypes: ['clinic', 'store'],
+    params: idParamsSchema,
+    response: groupBuySchema,
+    handle: (context, { params }) => getGroupBuy(context, params.id),
+  }),
+  defineMemberRoute({
+    method: 'patch',
+    path: '/group-buys/{id}',
+    operationId: 'updateGroupBuy',
+    summary: 'Change the terms of a group buy that no clinic has joined',
+    permission: 'operations.manage',
+    organisationTypes: ['store'],
+    params: idParamsSchema,
+    body: groupBuyChangesSchema,
+    response: groupBuySchema,
+    handle: (context, { params, body }) =>
+      updateGroupBuy(context, params.id, body),
+  }),
+  defineMemberRoute({
+    method: 'delete',
+    path: '/group-buys/{id}',
+    operationId: 'deleteGroupBuy',
+    summary: 'Delete a group buy that no clinic has joined',
+    permission: 'operations.manage',
+    organisationTypes: ['store'],
+    params: idParamsSchema,
+    handle: (context, { params }) => deleteGroupBuy(context, params.id),
+  }),
+  defineMemberRoute({
+    method: 'post',
+    path: '/group-buys/{id}/close',
+    operationId: 'closeGroupBuy',
+    summary:
+      'End a group buy now: a reached one creates its orders, and an open one fails',
+    permission: 'operations.manage',
+    organisationTypes: ['store'],
+    params: idParamsSchema,
+    response: groupBuySchema,
+    handle: (context, { params }) => closeGroupBuy(context, params.id),
+  }),
+  defineMemberRoute({
+    method: 'get',
+    path: '/group-buys/{id}/joins',
+    operationId: 'listGroupBuyJoins',
+    summary: 'List the clinics that joined, earliest first',
+    permission: 'operations.manage',
+    organisationTypes: ['store'],
+    params: idParamsSchema,
+    query: pageQuerySchema,
+    response: createPageSchema(groupBuyJoinSchema),
+    handle: (context, { params, query }) =>
+      listJoins(context, params.id, query),
+  }),
+  defineMemberRoute({
+    method: 'post',
+    path: '/group-buys/{id}/joins',
+    operationId: 'joinGroupBuy',
+    summary:
+      "Join a group buy, or change the clinic's quantity while it is open",
+    permission: 'operations.manage',
+    organisationTypes: ['clinic'],
+    params: idParamsSchema,
+    body: newGroupBuyJoinSchema,
+    response: groupBuySchema,
+    status: 201,
+    handle: (context, { params, body }) =>
+      joinGroupBuy(context, params.id, body),
+  }),
+  defineMemberRoute({
+    method: 'delete',
+    path: '/group-buys/{id}/joins',
+    operationId: 'withdrawFromGroupBuy',
+    summary: 'Withdraw the clinic from an open group buy',
+    permission: 'operations.manage',
+    organisationTypes: ['clinic'],
+    params: idParamsSchema,
+    handle: (context, { params }) => withdrawFromGroupBuy(context, params.id),
+  }),
+];

@@ -1,0 +1,91 @@
+import { z } from 'zod';
+import { pageQuerySchema } from '../../http/pagination.js';
+import {
+  amountInputSchema,
+  amountSchema,
+  createTextSchema,
+  idSchema,
+  searchQuerySchema,
+} from '../../shared/schemas.js';
+
+export const MAX_STOCK = 1_000_000;
+
+const stockSchema = z.int().min(0).max(MAX_STOCK);
+
+export const productSchema = z
+  .object({
+    id: idSchema,
+    storeId: idSchema,
+    sku: z.string(),
+    name: z.string(),
+    price: amountSchema,
+    stock: z.int(),
+    lowStockThreshold: z
+      .int()
+      .meta({ description: 'The stock is low at this count or below.' }),
+    photoFileId: idSchema.nullable(),
+  })
+  .meta({ id: 'Product' });
+
+/** A product as a clinic sees it. The stock count stays with the store. */
+export const catalogueProductSchema = productSchema
+  .omit({ stock: true, lowStockThreshold: true })
+  .extend({ isInStock: z.boolean() })
+  .meta({ id: 'CatalogueProduct' });
+
+export const newProductSchema = z.object({
+  sku: createTextSchema(64).min(1),
+  name: createTextSchema(200).min(1),
+  price: amountInputSchema,
+  stock: stockSchema,
+  lowStockThreshold: stockSchema.optional(),
+  photoFileId: idSchema.nullish(),
+});
+
+export const productChangesSchema = newProductSchema
+  .partial()
+  .extend({
+    expectedStock: z.int32().min(0).optional().meta({
+      description:
+        'The stock that the client last read. Required with `stock`, which is refused with 409 when the stock has changed since.',
+    }),
+  })
+  .refine(
+    ({ stock, expectedStock }) =>
+      stock === undefined || expectedStock !== undefined,
+    {
+      path: ['expectedStock'],
+      error: 'is required when stock is set',
+      params: { code: 'required' },
+    },
+  );
+
+export const restockSchema = z.object({ qty: z.int().min(1).max(MAX_STOCK) });
+
+const productSearchSchema = pageQuerySchema.extend({
+  query: searchQuerySchema.optional(),
+});
+
+export const productQuerySchema = productSearchSchema.extend({
+  stockLevel: z.enum(['low', 'out']).optional().meta({
+    description: '`low` includes the products that are out of stock.',
+  }),
+});
+
+export const catalogueQuerySchema = productSearchSchema.extend({
+  ids: z
+    .string()
+    .max(4000)
+    .transform(ids => ids.split(','))
+    .pipe(z.array(idSchema).max(100))
+    .optional()
+    .meta({ description: 'Up to 100 product ids, separated by commas.' }),
+});
+
+export type Product = z.output<typeof productSchema>;
+export type ProductValues = Omit<Product, 'id' | 'storeId'>;
+export type CatalogueProduct = z.output<typeof catalogueProductSchema>;
+export type NewProduct = z.output<typeof newProductSchema>;
+export type ProductChanges = z.output<typeof productChangesSchema>;
+export type ProductQuery = z.output<typeof productQuerySchema>;
+export type CatalogueQuery = z.output<typeof catalogueQuerySchema>;
