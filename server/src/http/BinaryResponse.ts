@@ -12,6 +12,12 @@ interface BinaryContent {
   status?: number;
 }
 
+function ignoreCancelledDownload(error: NodeJS.ErrnoException): void {
+  if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') {
+    throw error;
+  }
+}
+
 /** What a handler returns in place of JSON: a file, a document or a web page. */
 export class BinaryResponse {
   constructor(private readonly content: BinaryContent) {}
@@ -29,7 +35,7 @@ export class BinaryResponse {
     }
     response.status(status).type(contentType).set(headers);
     if (body instanceof Readable) {
-      await pipeline(body, response);
+      await pipeline(body, response).catch(ignoreCancelledDownload);
     } else {
       response.send(body);
     }
