@@ -826,6 +826,12 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    getExploreListing: build.query<
+      GetExploreListingApiResponse,
+      GetExploreListingApiArg
+    >({
+      query: queryArg => ({ url: `/explore/organisations/${queryArg.id}` }),
+    }),
     listExploreClusters: build.query<
       ListExploreClustersApiResponse,
       ListExploreClustersApiArg
@@ -855,6 +861,131 @@ const injectedRtkApi = api.injectEndpoints({
           query: queryArg.query,
         },
       }),
+    }),
+    getDentistProfile: build.query<
+      GetDentistProfileApiResponse,
+      GetDentistProfileApiArg
+    >({
+      query: () => ({ url: `/me/dentist-profile` }),
+    }),
+    saveDentistProfile: build.mutation<
+      SaveDentistProfileApiResponse,
+      SaveDentistProfileApiArg
+    >({
+      query: queryArg => ({
+        url: `/me/dentist-profile`,
+        method: 'PUT',
+        body: queryArg.body,
+      }),
+    }),
+    deleteDentistProfile: build.mutation<
+      DeleteDentistProfileApiResponse,
+      DeleteDentistProfileApiArg
+    >({
+      query: () => ({ url: `/me/dentist-profile`, method: 'DELETE' }),
+    }),
+    listProfileCases: build.query<
+      ListProfileCasesApiResponse,
+      ListProfileCasesApiArg
+    >({
+      query: () => ({ url: `/me/profile-cases` }),
+    }),
+    createProfileCase: build.mutation<
+      CreateProfileCaseApiResponse,
+      CreateProfileCaseApiArg
+    >({
+      query: queryArg => ({
+        url: `/me/profile-cases`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    getProfileCase: build.query<
+      GetProfileCaseApiResponse,
+      GetProfileCaseApiArg
+    >({
+      query: queryArg => ({ url: `/me/profile-cases/${queryArg.id}` }),
+    }),
+    updateProfileCase: build.mutation<
+      UpdateProfileCaseApiResponse,
+      UpdateProfileCaseApiArg
+    >({
+      query: queryArg => ({
+        url: `/me/profile-cases/${queryArg.id}`,
+        method: 'PATCH',
+        body: queryArg.body,
+      }),
+    }),
+    deleteProfileCase: build.mutation<
+      DeleteProfileCaseApiResponse,
+      DeleteProfileCaseApiArg
+    >({
+      query: queryArg => ({
+        url: `/me/profile-cases/${queryArg.id}`,
+        method: 'DELETE',
+      }),
+    }),
+    getPublicPage: build.query<GetPublicPageApiResponse, GetPublicPageApiArg>({
+      query: queryArg => ({
+        url: `/d/${queryArg.slug}`,
+        params: {
+          lang: queryArg.lang,
+        },
+      }),
+    }),
+    getPublicPagePhoto: build.query<
+      GetPublicPagePhotoApiResponse,
+      GetPublicPagePhotoApiArg
+    >({
+      query: queryArg => ({
+        url: `/d/${queryArg.slug}/photos/${queryArg.fileId}`,
+        params: {
+          variant: queryArg.variant,
+        },
+      }),
+    }),
+    getPagePreviewLink: build.query<
+      GetPagePreviewLinkApiResponse,
+      GetPagePreviewLinkApiArg
+    >({
+      query: () => ({ url: `/me/dentist-profile/preview` }),
+    }),
+    getPagePreview: build.query<
+      GetPagePreviewApiResponse,
+      GetPagePreviewApiArg
+    >({
+      query: queryArg => ({
+        url: `/page-previews/${queryArg.token}`,
+        params: {
+          lang: queryArg.lang,
+        },
+      }),
+    }),
+    getPagePreviewPhoto: build.query<
+      GetPagePreviewPhotoApiResponse,
+      GetPagePreviewPhotoApiArg
+    >({
+      query: queryArg => ({
+        url: `/page-previews/${queryArg.token}/photos/${queryArg.fileId}`,
+        params: {
+          variant: queryArg.variant,
+        },
+      }),
+    }),
+    getPublicPageAsset: build.query<
+      GetPublicPageAssetApiResponse,
+      GetPublicPageAssetApiArg
+    >({
+      query: queryArg => ({ url: `/assets/${queryArg.name}` }),
+    }),
+    getSitemap: build.query<GetSitemapApiResponse, GetSitemapApiArg>({
+      query: () => ({ url: `/sitemap.xml` }),
+    }),
+    getRobots: build.query<GetRobotsApiResponse, GetRobotsApiArg>({
+      query: () => ({ url: `/robots.txt` }),
     }),
   }),
   overrideExisting: false,
@@ -1584,6 +1715,11 @@ export type ListExploreListingsApiArg = {
   lat?: number;
   lng?: number;
 };
+export type GetExploreListingApiResponse =
+  /** status 200 Success */ ListingDetail;
+export type GetExploreListingApiArg = {
+  id: string;
+};
 export type ListExploreClustersApiResponse = /** status 200 Success */ {
   items: MapCluster[];
   nextCursor: string | null;
@@ -1608,6 +1744,95 @@ export type GetExploreBoundsApiArg = {
   type?: OrganisationType;
   query?: string;
 };
+export type GetDentistProfileApiResponse =
+  /** status 200 Success */ DentistProfile;
+export type GetDentistProfileApiArg = void;
+export type SaveDentistProfileApiResponse =
+  /** status 200 Success */ DentistProfile;
+export type SaveDentistProfileApiArg = {
+  body: {
+    slug: string;
+    bio: string;
+    skills: string[];
+    photoFileId?: string | null;
+    published: boolean;
+  };
+};
+export type DeleteDentistProfileApiResponse = unknown;
+export type DeleteDentistProfileApiArg = void;
+export type ListProfileCasesApiResponse = /** status 200 Success */ {
+  items: ProfileCase[];
+  nextCursor: string | null;
+};
+export type ListProfileCasesApiArg = void;
+export type CreateProfileCaseApiResponse =
+  /** status 201 Success */ ProfileCase;
+export type CreateProfileCaseApiArg = {
+  'Idempotency-Key'?: string;
+  body: {
+    caption: string;
+    beforeFileId: string;
+    afterFileId: string;
+    /** Must be true to add a case or to replace one of its photos. */
+    consentConfirmed: boolean;
+  };
+};
+export type GetProfileCaseApiResponse = /** status 200 Success */ ProfileCase;
+export type GetProfileCaseApiArg = {
+  id: string;
+};
+export type UpdateProfileCaseApiResponse =
+  /** status 200 Success */ ProfileCase;
+export type UpdateProfileCaseApiArg = {
+  id: string;
+  body: {
+    caption?: string;
+    beforeFileId?: string;
+    afterFileId?: string;
+    /** Must be true to add a case or to replace one of its photos. */
+    consentConfirmed?: boolean;
+  };
+};
+export type DeleteProfileCaseApiResponse = unknown;
+export type DeleteProfileCaseApiArg = {
+  id: string;
+};
+export type GetPublicPageApiResponse = /** status 200 Success */ Blob;
+export type GetPublicPageApiArg = {
+  slug: string;
+  /** `en` or `ar`. */
+  lang?: string;
+};
+export type GetPublicPagePhotoApiResponse = /** status 200 Success */ Blob;
+export type GetPublicPagePhotoApiArg = {
+  slug: string;
+  fileId: string;
+  variant?: 'photo' | 'thumbnail';
+};
+export type GetPagePreviewLinkApiResponse = /** status 200 Success */ {
+  url: string;
+};
+export type GetPagePreviewLinkApiArg = void;
+export type GetPagePreviewApiResponse = /** status 200 Success */ Blob;
+export type GetPagePreviewApiArg = {
+  token: string;
+  /** `en` or `ar`. */
+  lang?: string;
+};
+export type GetPagePreviewPhotoApiResponse = /** status 200 Success */ Blob;
+export type GetPagePreviewPhotoApiArg = {
+  token: string;
+  fileId: string;
+  variant?: 'photo' | 'thumbnail';
+};
+export type GetPublicPageAssetApiResponse = /** status 200 Success */ Blob;
+export type GetPublicPageAssetApiArg = {
+  name: string;
+};
+export type GetSitemapApiResponse = /** status 200 Success */ Blob;
+export type GetSitemapApiArg = void;
+export type GetRobotsApiResponse = /** status 200 Success */ Blob;
+export type GetRobotsApiArg = void;
 export type AppointmentStatus =
   'confirmed' | 'attended' | 'no_show' | 'cancelled';
 export type Appointment = {
@@ -2069,7 +2294,32 @@ export type Listing = {
   lat: number | null;
   lng: number | null;
   phone: string | null;
+  /** The cover photo comes first. */
+  photoFileIds: string[];
   distanceKm: number | null;
+};
+export type ListingDentist = {
+  name: string;
+  slug: string;
+  url: string;
+  skills: string[];
+  photoFileId: string | null;
+};
+export type ListingDetail = {
+  id: string;
+  type: OrganisationType;
+  name: string;
+  country: string;
+  city: string;
+  address: string;
+  lat: number | null;
+  lng: number | null;
+  phone: string | null;
+  description: string;
+  timeZone: string;
+  /** The cover photo comes first. */
+  photoFileIds: string[];
+  dentists: ListingDentist[];
 };
 export type MapBounds = {
   south: number;
@@ -2085,6 +2335,21 @@ export type MapCluster = {
   lat: number;
   lng: number;
   bounds: MapBounds;
+};
+export type DentistProfile = {
+  slug: string;
+  bio: string;
+  skills: string[];
+  photoFileId: string | null;
+  published: boolean;
+  url: string;
+};
+export type ProfileCase = {
+  id: string;
+  caption: string;
+  beforeFileId: string;
+  afterFileId: string;
+  consentConfirmedAt: string;
 };
 export const {
   useGetTodayQuery,
@@ -2210,8 +2475,37 @@ export const {
   useWithdrawFromGroupBuyMutation,
   useListExploreListingsQuery,
   useLazyListExploreListingsQuery,
+  useGetExploreListingQuery,
+  useLazyGetExploreListingQuery,
   useListExploreClustersQuery,
   useLazyListExploreClustersQuery,
   useGetExploreBoundsQuery,
   useLazyGetExploreBoundsQuery,
+  useGetDentistProfileQuery,
+  useLazyGetDentistProfileQuery,
+  useSaveDentistProfileMutation,
+  useDeleteDentistProfileMutation,
+  useListProfileCasesQuery,
+  useLazyListProfileCasesQuery,
+  useCreateProfileCaseMutation,
+  useGetProfileCaseQuery,
+  useLazyGetProfileCaseQuery,
+  useUpdateProfileCaseMutation,
+  useDeleteProfileCaseMutation,
+  useGetPublicPageQuery,
+  useLazyGetPublicPageQuery,
+  useGetPublicPagePhotoQuery,
+  useLazyGetPublicPagePhotoQuery,
+  useGetPagePreviewLinkQuery,
+  useLazyGetPagePreviewLinkQuery,
+  useGetPagePreviewQuery,
+  useLazyGetPagePreviewQuery,
+  useGetPagePreviewPhotoQuery,
+  useLazyGetPagePreviewPhotoQuery,
+  useGetPublicPageAssetQuery,
+  useLazyGetPublicPageAssetQuery,
+  useGetSitemapQuery,
+  useLazyGetSitemapQuery,
+  useGetRobotsQuery,
+  useLazyGetRobotsQuery,
 } = injectedRtkApi;

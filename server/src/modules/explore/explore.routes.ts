@@ -1,15 +1,18 @@
 import { z } from 'zod';
 import { buildWholePage, createPageSchema } from '../../http/pagination.js';
 import { defineUserRoute } from '../../http/route.js';
+import { idParamsSchema } from '../../shared/schemas.js';
 import {
   clusterQuerySchema,
   exploreFiltersSchema,
+  listingDetailSchema,
   listingQuerySchema,
   listingSchema,
   mapBoundsSchema,
   mapClusterSchema,
 } from './explore.schemas.js';
 import { listListings } from './listings.repository.js';
+import { getListing } from './listings.service.js';
 import { findMapBounds, listMapClusters } from './map.repository.js';
 
 export const exploreRoutes = [
@@ -21,6 +24,15 @@ export const exploreRoutes = [
     query: listingQuerySchema,
     response: createPageSchema(listingSchema),
     handle: ({ db, userId }, { query }) => listListings(db, userId, query),
+  }),
+  defineUserRoute({
+    method: 'get',
+    path: '/explore/organisations/{id}',
+    operationId: 'getExploreListing',
+    summary: 'Get a published organisation with its hours and dentists',
+    params: idParamsSchema,
+    response: listingDetailSchema,
+    handle: (context, { params }) => getListing(context, params.id),
   }),
   defineUserRoute({
     method: 'get',

@@ -1,6 +1,10 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.js';
-import { countrySchema, searchQuerySchema } from '../../shared/schemas.js';
+import {
+  countrySchema,
+  idSchema,
+  searchQuerySchema,
+} from '../../shared/schemas.js';
 import {
   organisationSchema,
   organisationTypeSchema,
@@ -87,9 +91,35 @@ const publicFieldsSchema = organisationSchema.pick({
   phone: true,
 });
 
+const photoFileIdsSchema = z
+  .array(idSchema)
+  .meta({ description: 'The cover photo comes first.' });
+
 export const listingSchema = publicFieldsSchema
-  .extend({ distanceKm: z.number().nullable() })
+  .extend({
+    photoFileIds: photoFileIdsSchema,
+    distanceKm: z.number().nullable(),
+  })
   .meta({ id: 'Listing' });
+
+const listingDentistSchema = z
+  .object({
+    name: z.string(),
+    slug: z.string(),
+    url: z.string(),
+    skills: z.array(z.string()),
+    photoFileId: idSchema.nullable(),
+  })
+  .meta({ id: 'ListingDentist' });
+
+export const listingDetailSchema = publicFieldsSchema
+  .extend({
+    description: z.string(),
+    timeZone: z.string(),
+    photoFileIds: photoFileIdsSchema,
+    dentists: z.array(listingDentistSchema),
+  })
+  .meta({ id: 'ListingDetail' });
 
 export type ExploreFilters = z.output<typeof exploreFiltersSchema>;
 export type ListingQuery = z.output<typeof listingQuerySchema>;
@@ -97,3 +127,5 @@ export type ClusterQuery = z.output<typeof clusterQuerySchema>;
 export type MapBounds = z.output<typeof mapBoundsSchema>;
 export type MapCluster = z.output<typeof mapClusterSchema>;
 export type Listing = z.output<typeof listingSchema>;
+export type ListingDentist = z.output<typeof listingDentistSchema>;
+export type ListingDetail = z.output<typeof listingDetailSchema>;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   empty,
+  queryOptionalRow,
   queryRows,
   sql,
   type Database,
@@ -14,9 +15,18 @@ import {
 } from '../../http/pagination.js';
 import { textSortKeySchema } from '../../shared/schemas.js';
 import { buildExploreConditions } from './conditions.js';
-import type { Listing, ListingQuery } from './explore.schemas.js';
+import type {
+  Listing,
+  ListingDentist,
+  ListingDetail,
+  ListingQuery,
+} from './explore.schemas.js';
 
-const LISTING_COLUMNS = sql`id, type, name, country, city, address, lat, lng, phone`;
+const LISTING_COLUMNS = sql`
+  id, type, name, country, city, address, lat, lng, phone,
+  ARRAY(
+    SELECT file_id FROM organisation_photos WHERE organisation_id = organisations.id ORDER BY photo_index
+  ) AS photo_file_ids`;
 
 // Longer than any chord of the unit sphere, so that organisations without a pin sort last.
 const UNKNOWN_CHORD = 3;
@@ -69,4 +79,29 @@ export async function listListings(
       LIMIT ${query.limit + 1}`,
   );
   return buildPage(rows, query.limit);
+}
+
+export function findListing(
+  db: Database,
+  id: string,
+): Promise<Omit<ListingDetail, 'dentists'> | undefined> {
+  return queryOptionalRow(
+    db,
+    sql`SELECT ${LISTING_COLUMNS}, description, time_zone FROM organisations WHERE id = ${id} AND published`,
+  );
+}
+
+export function listListingDentists(
+  db: Database,
+  clinicId: string,
+): Promise<Omit<ListingDentist, 'url'>[]> {
+  return queryRows(
+    db,
+    sql`
+      SELECT display_name AS name, slug, skills, photo_file_id
+      FROM memberships
+      JOIN public_dentist_profiles USING (user_id)
+      WHERE organisation_id = ${clinicId} AND treats_patients
+      ORDER BY display_name, slug`,
+  );
 }

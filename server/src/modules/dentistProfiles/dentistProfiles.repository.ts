@@ -1,0 +1,77 @@
+import {
+  executeStatement,
+  queryOptionalRow,
+  sql,
+  type Database,
+} from '../../db/query.js';
+import type { DentistProfileValues } from './dentistProfiles.schemas.js';
+
+/** Serialises the writes to one user's page. It locks the user, since the profile row may not exist yet. */
+export async function lockDentistProfile(
+  db: Database,
+  userId: string,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`SELECT 1 FROM users WHERE id = ${userId} FOR NO KEY UPDATE`,
+  );
+}
+
+export async function isTreatingPatients(
+  db: Database,
+  userId: string,
+): Promise<boolean> {
+  const row = await queryOptionalRow(
+    db,
+    sql`SELECT 1 FROM memberships WHERE user_id = ${userId} AND treats_patients LIMIT 1`,
+  );
+  return row !== undefined;
+}
+
+export async function isSlugTaken(
+  db: Database,
+  userId: string,
+  slug: string,
+): Promise<boolean> {
+  const row = await queryOptionalRow(
+    db,
+    sql`SELECT 1 FROM dentist_profiles WHERE slug = ${slug} AND user_id <> ${userId}`,
+  );
+  return row !== undefined;
+}
+
+export function findDentistProfile(
+  db: Database,
+  userId: string,
+): Promise<DentistProfileValues | undefined> {
+  return queryOptionalRow(
+    db,
+    sql`SELECT slug, bio, skills, photo_file_id, published FROM dentist_profiles WHERE user_id = ${userId}`,
+  );
+}
+
+export async function upsertDentistProfile(
+  db: Database,
+  userId: string,
+  { slug, bio, skills, photoFileId, published }: DentistProfileValues,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`
+      INSERT INTO dentist_profiles (user_id, slug, bio, skills, photo_file_id, published)
+      VALUES (${userId}, ${slug}, ${bio}, ${skills}, ${photoFileId}, ${published})
+      ON CONFLICT (user_id) DO UPDATE SET
+        slug = excluded.slug, bio = excluded.bio, skills = excluded.skills,
+        photo_file_id = excluded.photo_file_id, published = excluded.published`,
+  );
+}
+
+export function deleteDentistProfile(
+  db: Database,
+  userId: string,
+): Promise<Pick<DentistProfileValues, 'photoFileId'> | undefined> {
+  return queryOptionalRow(
+    db,
+    sql`DELETE FROM dentist_profiles WHERE user_id = ${userId} RETURNING photo_file_id`,
+  );
+}
