@@ -98,6 +98,15 @@ export function formatInstantTime(instant: Instant, timeZone: string): string {
   return formatTime(getLocalTime(instant, timeZone));
 }
 
+/** Example: `Sun 10 Jan, 10:00`. */
+export function formatInstantDateTime(
+  instant: Instant,
+  timeZone: string,
+): string {
+  const pattern = `${DATE_PATTERNS.day}, ${i18n.t('common.timePattern')}`;
+  return formatLocalized(moment(instant).tz(timeZone), pattern);
+}
+
 export function formatTimeRange(
   { start, durationMin }: { start: string; durationMin: number },
   timeZone: string,

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../contexts/DeviceContext';
-import { formatInstantDate, formatInstantTime } from '../../utils/dates';
+import { formatInstantDateTime } from '../../utils/dates';
 import { AppText } from './AppText';
 
 export function LastUpdatedNote({ updatedAt }: { updatedAt: number }) {
@@ -9,8 +9,7 @@ export function LastUpdatedNote({ updatedAt }: { updatedAt: number }) {
   return (
     <AppText variant="badge" color="warning" isCentered>
       {t('offline.lastUpdated', {
-        date: formatInstantDate(updatedAt, timeZone, 'day'),
-        time: formatInstantTime(updatedAt, timeZone),
+        dateTime: formatInstantDateTime(updatedAt, timeZone),
       })}
     </AppText>
   );
