@@ -18,6 +18,7 @@ CREATE UNIQUE INDEX price_list_items_procedure_key ON price_list_items (clinic_i
 
 CREATE TABLE plan_items (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  sequence_number bigint NOT NULL GENERATED ALWAYS AS IDENTITY,
   clinic_id uuid NOT NULL,
   patient_id uuid NOT NULL,
   tooth integer CHECK (is_fdi_tooth(tooth)),
@@ -31,7 +32,7 @@ CREATE TABLE plan_items (
   UNIQUE (clinic_id, id),
   FOREIGN KEY (clinic_id, patient_id) REFERENCES patients (clinic_id, id) ON DELETE CASCADE
 );
-CREATE INDEX ON plan_items (patient_id, created_at, id);
+CREATE INDEX ON plan_items (patient_id);
 
 -- A patient has no row until the health file is first saved.
 CREATE TABLE health_files (
@@ -57,3 +58,14 @@ CREATE TABLE visit_notes (
   updated_by_user_id uuid NOT NULL REFERENCES users,
   FOREIGN KEY (clinic_id, appointment_id) REFERENCES appointments (clinic_id, id) ON DELETE CASCADE
 );
+
+CREATE TABLE health_file_attachments (
+  clinic_id uuid NOT NULL,
+  patient_id uuid NOT NULL,
+  file_id uuid NOT NULL,
+  attached_at timestamptz(3) NOT NULL,
+  PRIMARY KEY (patient_id, file_id),
+  FOREIGN KEY (clinic_id, patient_id) REFERENCES patients (clinic_id, id) ON DELETE CASCADE,
+  FOREIGN KEY (clinic_id, file_id) REFERENCES files (organisation_id, id)
+);
+CREATE INDEX ON health_file_attachments (file_id);

@@ -15,18 +15,21 @@ import {
 } from '../../http/pagination.js';
 import { getNationalDigits } from '../../shared/phone.js';
 import { textSortKeySchema } from '../../shared/schemas.js';
+import { buildPatientBalance } from '../invoices/patientBalance.js';
 import type {
   Patient,
+  PatientDetail,
+  PatientKey,
   PatientQuery,
   PatientValues,
 } from './patients.schemas.js';
 
-const PATIENT_COLUMNS = sql`id, clinic_id, name, phone, birth_date, file_number`;
+const PATIENT_COLUMNS = sql`id, clinic_id, name, phone, birth_date, file_number, archived`;
 
 export async function listPatients(
   db: Database,
   clinicId: string,
-  { query, cursor, limit }: PatientQuery,
+  { query, status, cursor, limit }: PatientQuery,
 ): Promise<Page<Patient>> {
   const after = decodeCursor(cursor, textSortKeySchema);
   // The subquery reads only the search index; the table is read for the matches alone.
@@ -37,7 +40,7 @@ export async function listPatients(
       FROM (
         SELECT id, search_text AS sort_key
         FROM patients
-        WHERE clinic_id = ${clinicId} AND NOT archived
+        WHERE clinic_id = ${clinicId} AND archived = ${status === 'archived'}
           ${buildSearchConditions(sql`search_text`, query)}
           ${after ? sql`AND (search_text, id) > (${after.sortKey}, ${after.id})` : empty}
         ORDER BY search_text, id
@@ -75,6 +78,21 @@ export function findPatient(
   return queryOptionalRow(
     db,
     sql`SELECT ${PATIENT_COLUMNS} FROM patients WHERE clinic_id = ${clinicId} AND id = ${id}`,
+  );
+}
+
+export function findPatientDetail(
+  db: Database,
+  { id, clinicId }: PatientKey,
+  fractionDigits: number,
+): Promise<PatientDetail | undefined> {
+  return queryOptionalRow(
+    db,
+    sql`
+      SELECT ${PATIENT_COLUMNS},
+        (SELECT allergies FROM health_files WHERE patient_id = patients.id) AS allergies,
+        ${buildPatientBalance(sql`patients.id`, fractionDigits)} AS balance
+      FROM patients WHERE clinic_id = ${clinicId} AND id = ${id}`,
   );
 }
 
@@ -116,16 +134,30 @@ export function insertPatient(
 
 export function updatePatient(
   db: Database,
-  id: string,
-  { name, phone, birthDate, fileNumber }: PatientValues,
+  { id, name, phone, birthDate, fileNumber, archived }: Patient,
 ): Promise<Patient> {
   return queryRow(
     db,
     sql`
       UPDATE patients SET
         name = ${name}, phone = ${phone}, national_phone = ${phone && getNationalDigits(phone)},
-        birth_date = ${birthDate}, file_number = ${fileNumber}
+        birth_date = ${birthDate}, file_number = ${fileNumber}, archived = ${archived}
       WHERE id = ${id}
       RETURNING ${PATIENT_COLUMNS}`,
   );
+}
+
+/** Also blocks new rows that refer to the patient, such as an invoice. */
+export async function lockPatientForDeletion(
+  db: Database,
+  { id, clinicId }: PatientKey,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`SELECT 1 FROM patients WHERE clinic_id = ${clinicId} AND id = ${id} FOR UPDATE`,
+  );
+}
+
+export async function deletePatient(db: Database, id: string): Promise<void> {
+  await executeStatement(db, sql`DELETE FROM patients WHERE id = ${id}`);
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.js';
 import {
+  amountSchema,
   createTextSchema,
   dateSchema,
   idSchema,
@@ -17,8 +18,24 @@ export const patientSchema = z
     phone: z.string().nullable(),
     birthDate: dateSchema.nullable(),
     fileNumber: z.string().nullable(),
+    archived: z.boolean(),
   })
   .meta({ id: 'Patient' });
+
+export const allergiesSchema = z.array(z.string()).nullable().meta({
+  description:
+    'Null until the patient has been asked; empty when none are known.',
+});
+
+export const patientDetailSchema = patientSchema
+  .extend({
+    allergies: allergiesSchema,
+    balance: amountSchema.nullable().meta({
+      description:
+        'Negative for credit. Null without the permission money.manage.',
+    }),
+  })
+  .meta({ id: 'PatientDetail' });
 
 export const newPatientSchema = z.object({
   name: nameSchema,
@@ -27,10 +44,13 @@ export const newPatientSchema = z.object({
   fileNumber: createTextSchema(40).nullish(),
 });
 
-export const patientChangesSchema = newPatientSchema.partial();
+export const patientChangesSchema = newPatientSchema
+  .extend({ archived: z.boolean() })
+  .partial();
 
 export const patientQuerySchema = pageQuerySchema.extend({
   query: searchQuerySchema.optional(),
+  status: z.enum(['active', 'archived']).default('active'),
 });
 
 export const duplicateQuerySchema = z.object({
@@ -40,6 +60,8 @@ export const duplicateQuerySchema = z.object({
 });
 
 export type Patient = z.output<typeof patientSchema>;
+export type PatientKey = Pick<Patient, 'id' | 'clinicId'>;
+export type PatientDetail = z.output<typeof patientDetailSchema>;
 export type PatientValues = Pick<
   Patient,
   'name' | 'phone' | 'birthDate' | 'fileNumber'

@@ -3,11 +3,14 @@ import { InvalidFieldError, requireFound } from '../../http/errors.js';
 import { normalizeDigits } from '../../shared/digits.js';
 import { parseOptionalPhoneField } from '../../shared/phone.js';
 import { getLocalDate } from '../../shared/time.js';
+import { hasPermission } from '../organisations/permissions.js';
 import * as repository from './patients.repository.js';
 import type {
   NewPatient,
   Patient,
   PatientChanges,
+  PatientDetail,
+  PatientKey,
   PatientValues,
 } from './patients.schemas.js';
 
@@ -49,12 +52,47 @@ async function assertFileNumberAvailable(
   }
 }
 
+export function getPatientKey(
+  { organisation }: MemberContext,
+  id: string,
+): PatientKey {
+  return { id, clinicId: organisation.id };
+}
+
 export async function getPatient(
   { db, organisation }: MemberContext,
   id: string,
 ): Promise<Patient> {
   return requireFound(
     await repository.findPatient(db, organisation.id, id),
+    'patient',
+  );
+}
+
+export async function getPatientDetail(
+  context: MemberContext,
+  id: string,
+): Promise<PatientDetail> {
+  const { db, organisation, role } = context;
+  const patient = requireFound(
+    await repository.findPatientDetail(
+      db,
+      getPatientKey(context, id),
+      organisation.fractionDigits,
+    ),
+    'patient',
+  );
+  return hasPermission(role, organisation.type, 'money.manage')
+    ? patient
+    : { ...patient, balance: null };
+}
+
+export async function lockPatient(
+  { db, organisation }: MemberContext,
+  id: string,
+): Promise<Patient> {
+  return requireFound(
+    await repository.lockPatient(db, organisation.id, id),
     'patient',
   );
 }
@@ -84,13 +122,11 @@ export async function updatePatient(
   id: string,
   changes: PatientChanges,
 ): Promise<Patient> {
-  const patient = requireFound(
-    await repository.lockPatient(context.db, context.organisation.id, id),
-    'patient',
-  );
-  const values = parsePatientValues(context, { ...patient, ...changes });
+  const patient = await lockPatient(context, id);
+  const changedPatient = { ...patient, ...changes };
+  const values = parsePatientValues(context, changedPatient);
   if (values.fileNumber !== patient.fileNumber) {
     await assertFileNumberAvailable(context, values.fileNumber);
   }
-  return repository.updatePatient(context.db, id, values);
+  return repository.updatePatient(context.db, { ...changedPatient, ...values });
 }

@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import { createTextSchema, idSchema } from '../../shared/schemas.js';
+import { fileSummarySchema } from '../files/files.schemas.js';
+import { allergiesSchema } from '../patients/patients.schemas.js';
+import { revisionSchema, versionInputSchema } from '../patients/revisions.js';
+
+export const healthFileSchema = revisionSchema
+  .extend({
+    patientId: idSchema,
+    allergies: allergiesSchema,
+    conditions: z.array(z.string()),
+    medications: z.array(z.string()),
+    files: z.array(fileSummarySchema).meta({ description: 'Latest first.' }),
+  })
+  .meta({ id: 'HealthFile' });
+
+const entriesSchema = z
+  .array(createTextSchema(200).min(1))
+  .max(50)
+  .overwrite(entries => [...new Set(entries)]);
+
+export const healthFileChangesSchema = z.object({
+  version: versionInputSchema,
+  allergies: entriesSchema.nullish(),
+  conditions: entriesSchema.optional(),
+  medications: entriesSchema.optional(),
+});
+
+export const newAttachmentSchema = z.object({ fileId: idSchema });
+
+export const attachmentParamsSchema = z.object({
+  id: idSchema,
+  fileId: idSchema,
+});
+
+export type HealthFile = z.output<typeof healthFileSchema>;
+export type HealthFileChanges = z.output<typeof healthFileChangesSchema>;

@@ -1,0 +1,43 @@
+import type { MemberContext } from '../../context.js';
+import { ConflictError, requireFound } from '../../http/errors.js';
+import { recordAuditEntry } from '../auditLog/auditLog.service.js';
+import { deleteFiles } from '../files/files.service.js';
+import { findHealthFile } from '../healthFiles/healthFiles.repository.js';
+import {
+  deletePatient,
+  lockPatientForDeletion,
+} from '../patients/patients.repository.js';
+import { getPatientKey } from '../patients/patients.service.js';
+import { countUnvoidedInvoices } from './patientDeletion.repository.js';
+
+/**
+ * Deletes a patient for good. Foreign keys remove the visits, notes, plan, health
+ * file, links and notifications, and leave void invoices and their payments without a patient.
+ */
+export async function erasePatient(
+  context: MemberContext,
+  patientId: string,
+): Promise<void> {
+  const { db, organisation } = context;
+  const patient = getPatientKey(context, patientId);
+  await lockPatientForDeletion(db, patient);
+  const { files } = requireFound(await findHealthFile(db, patient), 'patient');
+  const invoiceCount = await countUnvoidedInvoices(db, patientId);
+  if (invoiceCount > 0) {
+    throw new ConflictError(
+      'patient_has_invoices',
+      `patient ${patientId} has ${invoiceCount} invoices that are not void`,
+    );
+  }
+
+  await deletePatient(db, patientId);
+  await deleteFiles(
+    context,
+    files.map(file => file.id),
+  );
+  await recordAuditEntry(context, {
+    organisationId: organisation.id,
+    action: 'patient_deleted',
+    patientId,
+  });
+}

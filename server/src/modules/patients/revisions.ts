@@ -1,0 +1,47 @@
+// Optimistic concurrency for clinical text, which two people may edit at once.
+import { z } from 'zod';
+import type { UserContext } from '../../context.js';
+import { sql } from '../../db/query.js';
+import { ConflictError } from '../../http/errors.js';
+import { instantSchema } from '../../shared/schemas.js';
+
+export const revisionSchema = z.object({
+  version: z.int().meta({ description: '0 until the first save.' }),
+  updatedAt: instantSchema.nullable(),
+  updatedByName: z.string().nullable(),
+});
+
+export const versionInputSchema = z
+  .int32()
+  .min(0)
+  .meta({ description: 'The version that was edited. A stale one gets 409.' });
+
+/** The fields of `revisionSchema`, from an outer-joined table that has revisions. */
+export const REVISION_COLUMNS = sql`
+  coalesce(version, 0) AS version, updated_at,
+  (SELECT display_name FROM users WHERE users.id = updated_by_user_id) AS updated_by_name`;
+
+export interface NewRevision {
+  version: number;
+  updatedAt: Date;
+  updatedByUserId: string;
+}
+
+/** Throws a 409 unless the current version was edited. The caller holds the record's lock. */
+export function createNextRevision(
+  { now, userId }: UserContext,
+  currentVersion: number,
+  editedVersion: number,
+): NewRevision {
+  if (editedVersion !== currentVersion) {
+    throw new ConflictError(
+      'stale_version',
+      `version must be ${currentVersion}, received ${editedVersion}`,
+    );
+  }
+  return {
+    version: currentVersion + 1,
+    updatedAt: now,
+    updatedByUserId: userId,
+  };
+}

@@ -1,0 +1,69 @@
+import { buildWholePage, createPageSchema } from '../../http/pagination.js';
+import { defineMemberRoute } from '../../http/route.js';
+import { idParamsSchema } from '../../shared/schemas.js';
+import {
+  newPlanItemSchema,
+  planItemChangesSchema,
+  planItemParamsSchema,
+  planItemSchema,
+} from './plans.schemas.js';
+import {
+  createPlanItem,
+  deletePlanItem,
+  listPlanItems,
+  updatePlanItem,
+} from './plans.service.js';
+
+export const planRoutes = [
+  defineMemberRoute({
+    method: 'get',
+    path: '/patients/{id}/plan-items',
+    operationId: 'listPlanItems',
+    summary: "List a patient's whole treatment plan",
+    permission: 'records.read',
+    organisationTypes: ['clinic'],
+    params: idParamsSchema,
+    response: createPageSchema(planItemSchema),
+    handle: async (context, { params }) =>
+      buildWholePage(await listPlanItems(context, params.id)),
+  }),
+  defineMemberRoute({
+    method: 'post',
+    path: '/patients/{id}/plan-items',
+    operationId: 'createPlanItem',
+    summary: "Add an item to a patient's treatment plan",
+    permission: 'records.write',
+    organisationTypes: ['clinic'],
+    params: idParamsSchema,
+    body: newPlanItemSchema,
+    response: planItemSchema,
+    status: 201,
+    handle: (context, { params, body }) =>
+      createPlanItem(context, params.id, body),
+  }),
+  defineMemberRoute({
+    method: 'patch',
+    path: '/patients/{id}/plan-items/{itemId}',
+    operationId: 'updatePlanItem',
+    summary:
+      'Update a plan item; one on an invoice cannot be repriced or cancelled',
+    permission: 'records.write',
+    organisationTypes: ['clinic'],
+    params: planItemParamsSchema,
+    body: planItemChangesSchema,
+    response: planItemSchema,
+    handle: (context, { params, body }) =>
+      updatePlanItem(context, params.id, params.itemId, body),
+  }),
+  defineMemberRoute({
+    method: 'delete',
+    path: '/patients/{id}/plan-items/{itemId}',
+    operationId: 'deletePlanItem',
+    summary: 'Delete a plan item that is on no invoice',
+    permission: 'records.write',
+    organisationTypes: ['clinic'],
+    params: planItemParamsSchema,
+    handle: (context, { params }) =>
+      deletePlanItem(context, params.id, params.itemId),
+  }),
+];

@@ -1,0 +1,111 @@
+import type { MemberContext } from '../../context.js';
+import { ConflictError, requireFound } from '../../http/errors.js';
+import { parseAmountField } from '../../shared/money.js';
+import {
+  getPatient,
+  getPatientKey,
+  lockPatient,
+} from '../patients/patients.service.js';
+import * as repository from './plans.repository.js';
+import type {
+  NewPlanItem,
+  PlanItem,
+  PlanItemChanges,
+  PlanItemValues,
+} from './plans.schemas.js';
+
+// A plan is returned whole, because the tooth chart shows all of it.
+const MAX_ITEM_COUNT = 500;
+
+function parseItemValues(
+  { now, organisation }: MemberContext,
+  {
+    tooth = null,
+    procedure,
+    price,
+    status = 'planned',
+    doneAt,
+  }: NewPlanItem & { doneAt?: string | null },
+): PlanItemValues {
+  return {
+    tooth,
+    procedure,
+    price: parseAmountField('price', price, organisation.fractionDigits),
+    status,
+    doneAt: status === 'done' ? (doneAt ?? now.toISOString()) : null,
+  };
+}
+
+function assertNotInvoiced({ id, invoiceId }: PlanItem): void {
+  if (invoiceId) {
+    throw new ConflictError(
+      'plan_item_on_invoice',
+      `plan item ${id} is on invoice ${invoiceId}`,
+    );
+  }
+}
+
+async function lockPlanItem(
+  context: MemberContext,
+  patientId: string,
+  id: string,
+): Promise<PlanItem> {
+  const patient = getPatientKey(context, patientId);
+  return requireFound(
+    await repository.lockPlanItem(context.db, patient, id),
+    'plan item',
+  );
+}
+
+export async function listPlanItems(
+  context: MemberContext,
+  patientId: string,
+): Promise<PlanItem[]> {
+  const patient = await getPatient(context, patientId);
+  return repository.listPlanItems(context.db, patient.id);
+}
+
+export async function createPlanItem(
+  context: MemberContext,
+  patientId: string,
+  input: NewPlanItem,
+): Promise<PlanItem> {
+  const { db, now } = context;
+  const patient = await lockPatient(context, patientId);
+  if ((await repository.countPlanItems(db, patient.id)) >= MAX_ITEM_COUNT) {
+    throw new ConflictError(
+      'limit_reached',
+      `a plan holds at most ${MAX_ITEM_COUNT} items`,
+      { limit: MAX_ITEM_COUNT },
+    );
+  }
+  return repository.insertPlanItem(
+    db,
+    patient,
+    parseItemValues(context, input),
+    now,
+  );
+}
+
+export async function updatePlanItem(
+  context: MemberContext,
+  patientId: string,
+  id: string,
+  changes: PlanItemChanges,
+): Promise<PlanItem> {
+  const item = await lockPlanItem(context, patientId, id);
+  const values = parseItemValues(context, { ...item, ...changes });
+  if (values.price !== item.price || values.status === 'cancelled') {
+    assertNotInvoiced(item);
+  }
+  return repository.updatePlanItem(context.db, id, values);
+}
+
+export async function deletePlanItem(
+  context: MemberContext,
+  patientId: string,
+  id: string,
+): Promise<void> {
+  assertNotInvoiced(await lockPlanItem(context, patientId, id));
+  await repository.deletePlanItem(context.db, id);
+}
