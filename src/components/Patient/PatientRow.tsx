@@ -10,13 +10,14 @@ interface PatientRowProps {
 }
 
 export function PatientRow({
-  patient: { name, phone, fileNumber },
+  patient: { name, phone, fileNumber, archived },
   onPress,
 }: PatientRowProps) {
   const { t } = useTranslation();
   const details = joinDetails(
     phone && formatPhoneNumber(phone),
     fileNumber && t('patients.fileNumberValue', { fileNumber }),
+    archived && t('patients.statuses.archived'),
   );
   return (
     <ListRow

@@ -5,6 +5,8 @@ import {
   AppText,
   Card,
   IconButton,
+  ListCard,
+  ListRow,
   QueryView,
   Screen,
   ScrollContent,
@@ -17,8 +19,13 @@ import { useGetAppointmentQuery } from '../../services/api/generated';
 import { useLinks } from '../../shared/hooks/useLinks';
 import { formatInstantDate } from '../../utils/dates';
 import { AppointmentActions } from './components/AppointmentActions';
+import { PatientAllergies } from './components/PatientAllergies';
+import { VisitNoteCard } from './components/VisitNoteCard';
 
-export function AppointmentScreen({ route }: RootScreenProps<'Appointment'>) {
+export function AppointmentScreen({
+  route,
+  navigation,
+}: RootScreenProps<'Appointment'>) {
   const { t } = useTranslation();
   const { callPhone } = useLinks();
   const { id: organisationId, name, timeZone } = useOrganisation();
@@ -47,6 +54,7 @@ export function AppointmentScreen({ route }: RootScreenProps<'Appointment'>) {
       <QueryView query={appointmentQuery}>
         {appointment => (
           <ScrollContent onRefresh={appointmentQuery.refetch}>
+            <PatientAllergies appointment={appointment} />
             <Card>
               <AppointmentSummary
                 appointment={appointment}
@@ -58,6 +66,21 @@ export function AppointmentScreen({ route }: RootScreenProps<'Appointment'>) {
               />
               <VisitButtons appointment={appointment} />
             </Card>
+            <ListCard>
+              <ListRow
+                icon="folder-open-outline"
+                title={t('patients.openRecord')}
+                hasChevron
+                onPress={() =>
+                  navigation.navigate(
+                    'PatientDetail',
+                    { patientId: appointment.patientId },
+                    { pop: true },
+                  )
+                }
+              />
+            </ListCard>
+            <VisitNoteCard appointment={appointment} />
             {appointment.prepNotes !== '' && (
               <Card>
                 <SectionTitle title={t('schedule.prepNotes')} />

@@ -1,77 +1,48 @@
-import { useState } from 'react';
+import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
-import {
-  IconButton,
-  QueryView,
-  Screen,
-  TabStrip,
-} from '../../components/common';
-import { InvoiceList } from '../../components/Invoice/InvoiceList';
-import { EditPatientSheet } from '../../components/Patient/EditPatientSheet';
-import { useOrganisation, usePermission } from '../../contexts/SessionContext';
+import { QueryView, Screen } from '../../components/common';
+import { useOrganisation } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
 import { useGetPatientQuery } from '../../services/api/generated';
-import { useDisclosure } from '../../shared/hooks/useDisclosure';
 import { getAge } from '../../utils/dates';
-import { formatPhoneNumber } from '../../utils/phone';
+import { formatMoney } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
-import { VisitsTab } from './components/VisitsTab';
-
-type PatientTab = 'visits' | 'invoices';
+import { PatientActions } from './components/PatientActions';
+import { PatientTabs } from './components/PatientTabs';
 
 export function PatientDetailScreen({
   route,
 }: RootScreenProps<'PatientDetail'>) {
   const { t } = useTranslation();
-  const canWrite = usePermission('records.write');
-  const tabs: PatientTab[] = usePermission('money.manage')
-    ? ['visits', 'invoices']
-    : ['visits'];
+  const organisation = useOrganisation();
   const patientQuery = useGetPatientQuery({
-    organisationId: useOrganisation().id,
+    organisationId: organisation.id,
     id: route.params.patientId,
   });
-  const [tab, setTab] = useState<PatientTab>('visits');
-  const editSheet = useDisclosure();
-  const { name, birthDate, phone } = patientQuery.currentData ?? {};
+  const { currentData: patient } = patientQuery;
+
+  function formatBalance(balance: Big): string {
+    if (balance.eq(0)) {
+      return t('patients.balance.settled');
+    }
+    const amount = formatMoney(balance.abs(), organisation);
+    return balance.gt(0)
+      ? t('patients.balance.owed', { amount })
+      : t('patients.balance.credit', { amount });
+  }
 
   return (
     <Screen
-      title={name ?? t('patients.patient')}
+      title={patient?.name ?? t('patients.patient')}
       subtitle={joinDetails(
-        birthDate && t('patients.age', { count: getAge(birthDate) }),
-        phone && formatPhoneNumber(phone),
+        patient?.birthDate &&
+          t('patients.age', { count: getAge(patient.birthDate) }),
+        patient?.balance && formatBalance(new Big(patient.balance)),
       )}
-      actions={
-        canWrite && (
-          <IconButton
-            icon="create-outline"
-            label={t('patients.edit')}
-            onPress={editSheet.open}
-          />
-        )
-      }
+      actions={patient && <PatientActions patient={patient} />}
     >
       <QueryView query={patientQuery}>
-        {patient => (
-          <>
-            <TabStrip
-              options={tabs.map(value => ({
-                value,
-                label: t(`patients.tabs.${value}`),
-              }))}
-              value={tab}
-              onChange={setTab}
-            />
-            {tab === 'visits' && <VisitsTab patient={patient} />}
-            {tab === 'invoices' && (
-              <InvoiceList patient={{ id: patient.id, name: patient.name }} />
-            )}
-            {editSheet.isOpen && (
-              <EditPatientSheet patient={patient} onClose={editSheet.close} />
-            )}
-          </>
-        )}
+        {loadedPatient => <PatientTabs patient={loadedPatient} />}
       </QueryView>
     </Screen>
   );

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  ChipGroup,
   FloatingButton,
   ListCard,
   PagedList,
@@ -35,15 +36,22 @@ export function PatientsScreen() {
   const navigation = useNavigation();
   const canWrite = usePermission('records.write');
   const [query, setQuery] = useState('');
+  const [isArchiveShown, setIsArchiveShown] = useState(false);
   const patients = usePagedQuery(api.endpoints.listPatients, {
     organisationId: useOrganisation().id,
     query,
+    status: isArchiveShown ? 'archived' : undefined,
   });
   const newPatientSheet = useDisclosure();
-  const addAction = canWrite && {
-    label: t('patients.new'),
-    onPress: newPatientSheet.open,
-  };
+  const addAction = canWrite &&
+    !isArchiveShown && {
+      label: t('patients.new'),
+      onPress: newPatientSheet.open,
+    };
+
+  const emptyMessage = isArchiveShown
+    ? t('patients.emptyArchive')
+    : t('patients.empty');
 
   function openPatient(patient: Patient) {
     newPatientSheet.close();
@@ -54,13 +62,21 @@ export function PatientsScreen() {
     <TabScreen title={t('navigation.tabs.Patients')}>
       <Toolbar>
         <SearchField placeholder={t('patients.search')} onSearch={setQuery} />
+        <ChipGroup
+          options={[
+            { value: false, label: t('patients.statuses.active') },
+            { value: true, label: t('patients.statuses.archived') },
+          ]}
+          value={isArchiveShown}
+          onChange={setIsArchiveShown}
+        />
       </Toolbar>
       <PagedList
         query={patients}
         renderItem={patient => <PatientCard patient={patient} />}
         emptyState={{
           icon: 'people-outline',
-          message: query ? t('patients.noMatches') : t('patients.empty'),
+          message: query ? t('patients.noMatches') : emptyMessage,
           action: addAction,
         }}
       />

@@ -1,5 +1,6 @@
 import {
   empty,
+  executeStatement,
   queryOptionalRow,
   queryRow,
   queryRows,

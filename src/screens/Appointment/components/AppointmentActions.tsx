@@ -6,6 +6,7 @@ import { useAppointmentUpdate } from '../../../components/Appointment/useAppoint
 import { ListCard, ListRow } from '../../../components/common';
 import {
   useDeleteAppointmentMutation,
+  useGetVisitNoteQuery,
   type AppointmentDetail,
 } from '../../../services/api/generated';
 import { useAction } from '../../../shared/hooks/useAction';
@@ -23,6 +24,10 @@ export function AppointmentActions({
   const [deleteAppointment] = useDeleteAppointmentMutation();
   const editSheet = useDisclosure();
   const { id, clinicId, status, patientName: name } = appointment;
+  const { currentData: note } = useGetVisitNoteQuery({
+    organisationId: clinicId,
+    id,
+  });
   const state = getAppointmentState(appointment);
 
   function handleCancel() {
@@ -41,7 +46,9 @@ export function AppointmentActions({
     return runAction({
       confirmation: {
         title: t('schedule.delete'),
-        message: t('schedule.deleteMessage', { name }),
+        message: note?.text
+          ? t('patients.note.deleteVisitMessage', { name })
+          : t('schedule.deleteMessage', { name }),
         confirmLabel: t('common.delete'),
         isDestructive: true,
       },

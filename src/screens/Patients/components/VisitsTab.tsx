@@ -1,30 +1,26 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { AppointmentBadge } from '../../../components/Appointment/AppointmentBadge';
+import { StyleSheet, View } from 'react-native';
 import { AppointmentSheet } from '../../../components/Appointment/AppointmentSheet';
 import {
-  Card,
   FloatingButton,
-  ListRow,
   PagedList,
+  SectionTitle,
 } from '../../../components/common';
 import {
   useOrganisation,
   usePermission,
 } from '../../../contexts/SessionContext';
-import {
-  api,
-  type Appointment,
-  type Patient,
-} from '../../../services/api/generated';
+import { api, type Patient, type Visit } from '../../../services/api/generated';
 import { usePagedQuery } from '../../../services/api/usePagedQuery';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
-import { formatInstantDate, formatInstantTime } from '../../../utils/dates';
-import { joinDetails } from '../../../utils/text';
+import { useNow } from '../../../shared/hooks/useNow';
+import { spacing } from '../../../styles';
+import { PatientFacts } from './PatientFacts';
+import { VisitCard } from './VisitCard';
 
 export function VisitsTab({ patient }: { patient: Patient }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const now = useNow();
   const { id: organisationId, timeZone } = useOrganisation();
   const visits = usePagedQuery(api.endpoints.listVisits, {
     organisationId,
@@ -36,22 +32,20 @@ export function VisitsTab({ patient }: { patient: Patient }) {
     onPress: bookingSheet.open,
   };
 
-  function renderVisit(visit: Appointment) {
+  function getPeriod({ start }: Visit) {
+    return Date.parse(start) > now ? 'upcoming' : 'history';
+  }
+
+  function renderVisit(visit: Visit, previousVisit: Visit | undefined) {
+    const period = getPeriod(visit);
+    const startsPeriod = !previousVisit || getPeriod(previousVisit) !== period;
     return (
-      <Card
-        onPress={() =>
-          navigation.navigate('Appointment', { appointmentId: visit.id })
-        }
-      >
-        <ListRow
-          title={joinDetails(
-            formatInstantDate(visit.start, timeZone),
-            formatInstantTime(visit.start, timeZone),
-          )}
-          subtitle={joinDetails(visit.reason, visit.dentistName)}
-          trailing={<AppointmentBadge appointment={visit} />}
-        />
-      </Card>
+      <View style={styles.visit}>
+        {startsPeriod && (
+          <SectionTitle title={t(`patients.periods.${period}`)} />
+        )}
+        <VisitCard visit={visit} />
+      </View>
     );
   }
 
@@ -59,6 +53,7 @@ export function VisitsTab({ patient }: { patient: Patient }) {
     <>
       <PagedList
         query={visits}
+        header={<PatientFacts patient={patient} />}
         renderItem={renderVisit}
         emptyState={{
           icon: 'calendar-outline',
@@ -78,3 +73,7 @@ export function VisitsTab({ patient }: { patient: Patient }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  visit: { gap: spacing.sm },
+});

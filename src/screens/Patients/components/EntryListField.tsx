@@ -1,0 +1,89 @@
+import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  AppText,
+  FieldFrame,
+  IconButton,
+  InputBox,
+  Row,
+} from '../../../components/common';
+import { colors, layout, radii, spacing } from '../../../styles';
+import {
+  listEntries,
+  type EntryListName,
+  type HealthFileFormValues,
+} from './healthFileForm';
+
+const MAX_ENTRY_LENGTH = 200;
+
+interface EntryListFieldProps {
+  control: Control<HealthFileFormValues>;
+  name: EntryListName;
+}
+
+/** A list of short texts, each removable, above the input that adds one. */
+export function EntryListField({ control, name }: EntryListFieldProps) {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name });
+  const { entries, draft } = field.value;
+  const label = t(`healthFile.${name}`);
+
+  function addEntry() {
+    field.onChange({ entries: listEntries(field.value), draft: '' });
+  }
+
+  function removeEntry(removedEntry: string) {
+    field.onChange({
+      entries: entries.filter(entry => entry !== removedEntry),
+      draft,
+    });
+  }
+
+  return (
+    <FieldFrame label={label} errorMessage={fieldState.error?.message}>
+      {entries.map(entry => (
+        <Row key={entry} style={styles.entry}>
+          <AppText variant="label" style={layout.fill}>
+            {entry}
+          </AppText>
+          <IconButton
+            icon="close"
+            color="textSecondary"
+            label={t('healthFile.removeEntry', { entry })}
+            onPress={() => removeEntry(entry)}
+          />
+        </Row>
+      ))}
+      <InputBox
+        aria-label={label}
+        placeholder={t(`healthFile.addEntry.${name}`)}
+        value={draft}
+        maxLength={MAX_ENTRY_LENGTH}
+        hasError={fieldState.invalid}
+        autoCorrect={false}
+        submitBehavior="submit"
+        trailing={
+          draft.trim() !== '' && (
+            <IconButton
+              icon="add-circle"
+              label={t(`healthFile.addEntry.${name}`)}
+              onPress={addEntry}
+            />
+          )
+        }
+        onChangeText={text => field.onChange({ entries, draft: text })}
+        onSubmitEditing={addEntry}
+      />
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: {
+    marginBottom: 2,
+    paddingStart: spacing.md,
+    borderRadius: radii.control,
+    backgroundColor: colors.surfaceTint,
+  },
+});

@@ -1,0 +1,93 @@
+import { useTranslation } from 'react-i18next';
+import { Button, QueryView, ScrollContent } from '../../../components/common';
+import { getRemoveFileConfirmation } from '../../../components/File/attachment';
+import { UploadButton } from '../../../components/File/UploadButton';
+import { HealthFileView } from '../../../components/HealthFile/HealthFileView';
+import { RevisionCaption } from '../../../components/Patient/RevisionCaption';
+import { usePermission } from '../../../contexts/SessionContext';
+import { useToast } from '../../../contexts/ToastContext';
+import {
+  useCreateHealthFileAttachmentMutation,
+  useDeleteHealthFileAttachmentMutation,
+  useGetHealthFileQuery,
+  type FileSummary,
+  type Patient,
+} from '../../../services/api/generated';
+import { useAction } from '../../../shared/hooks/useAction';
+import type { useDisclosure } from '../../../shared/hooks/useDisclosure';
+import { HealthFileSheet } from './HealthFileSheet';
+
+interface HealthFileTabProps {
+  patient: Patient;
+  /** Held by the screen, because the allergy banner opens the sheet too. */
+  editSheet: ReturnType<typeof useDisclosure>;
+}
+
+export function HealthFileTab({ patient, editSheet }: HealthFileTabProps) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const runAction = useAction();
+  const canWrite = usePermission('records.write');
+  const patientKey = { organisationId: patient.clinicId, id: patient.id };
+  const healthFileQuery = useGetHealthFileQuery(patientKey);
+  const [createAttachment] = useCreateHealthFileAttachmentMutation();
+  const [deleteAttachment] = useDeleteHealthFileAttachmentMutation();
+
+  async function attachFile(file: FileSummary) {
+    await createAttachment({
+      ...patientKey,
+      body: { fileId: file.id },
+    }).unwrap();
+    showToast(t('healthFile.fileAdded'));
+  }
+
+  function removeFile(file: FileSummary) {
+    return runAction({
+      confirmation: getRemoveFileConfirmation(file),
+      run: () => deleteAttachment({ ...patientKey, fileId: file.id }).unwrap(),
+      successMessage: t('healthFile.fileRemoved'),
+    });
+  }
+
+  return (
+    <QueryView query={healthFileQuery}>
+      {healthFile => (
+        <ScrollContent onRefresh={healthFileQuery.refetch}>
+          <HealthFileView
+            healthFile={healthFile}
+            filesPath={`/organisations/${patient.clinicId}/patients/${patient.id}/health-file/files`}
+            summaryFooter={
+              <>
+                <RevisionCaption revision={healthFile} />
+                {canWrite && (
+                  <Button
+                    variant="outline"
+                    icon="create-outline"
+                    label={t('healthFile.edit')}
+                    onPress={editSheet.open}
+                  />
+                )}
+              </>
+            }
+            filesFooter={
+              canWrite && (
+                <UploadButton
+                  label={t('healthFile.addFile')}
+                  onUploaded={attachFile}
+                />
+              )
+            }
+            onRemoveFile={canWrite ? removeFile : undefined}
+          />
+          {editSheet.isOpen && (
+            <HealthFileSheet
+              patientKey={patientKey}
+              healthFile={healthFile}
+              onClose={editSheet.close}
+            />
+          )}
+        </ScrollContent>
+      )}
+    </QueryView>
+  );
+}

@@ -1,0 +1,88 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { IconButton, MenuButton } from '../../../components/common';
+import { EditPatientSheet } from '../../../components/Patient/EditPatientSheet';
+import { usePermission } from '../../../contexts/SessionContext';
+import {
+  useDeletePatientMutation,
+  type Patient,
+} from '../../../services/api/generated';
+import { useAction } from '../../../shared/hooks/useAction';
+import { useDisclosure } from '../../../shared/hooks/useDisclosure';
+import { useLinks } from '../../../shared/hooks/useLinks';
+import { usePatientArchiving } from './usePatientArchiving';
+
+/** The buttons in the header of Patient Detail. */
+export function PatientActions({ patient }: { patient: Patient }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const runAction = useAction();
+  const { callPhone, openWhatsApp } = useLinks();
+  const canWrite = usePermission('records.write');
+  const canDelete = usePermission('organisation.administer');
+  const { archivePatient } = usePatientArchiving(patient);
+  const [deletePatient] = useDeletePatientMutation();
+  const editSheet = useDisclosure();
+  const { id, clinicId, name, phone, archived } = patient;
+
+  function handleDelete() {
+    return runAction({
+      confirmation: {
+        title: t('patients.delete'),
+        message: t('patients.deleteMessage', { name }),
+        confirmLabel: t('common.delete'),
+        isDestructive: true,
+      },
+      async run() {
+        await deletePatient({ organisationId: clinicId, id }).unwrap();
+        // The screens below this one may show the patient's deleted records.
+        navigation.dispatch(StackActions.popToTop());
+      },
+      successMessage: t('patients.deleted'),
+    });
+  }
+
+  return (
+    <>
+      {phone ? (
+        <>
+          <IconButton
+            icon="call-outline"
+            label={t('common.call')}
+            onPress={() => callPhone(phone)}
+          />
+          <IconButton
+            icon="logo-whatsapp"
+            label={t('common.whatsApp')}
+            onPress={() => openWhatsApp(phone)}
+          />
+        </>
+      ) : null}
+      <MenuButton
+        title={name}
+        items={[
+          canWrite && {
+            icon: 'create-outline',
+            title: t('patients.edit'),
+            onPress: editSheet.open,
+          },
+          canWrite &&
+            !archived && {
+              icon: 'archive-outline',
+              title: t('patients.archive'),
+              onPress: archivePatient,
+            },
+          canDelete && {
+            icon: 'trash-outline',
+            title: t('patients.delete'),
+            isDestructive: true,
+            onPress: handleDelete,
+          },
+        ]}
+      />
+      {editSheet.isOpen && (
+        <EditPatientSheet patient={patient} onClose={editSheet.close} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, TabStrip } from '../../../components/common';
+import { AllergyBanner } from '../../../components/HealthFile/AllergyBanner';
+import { InvoiceList } from '../../../components/Invoice/InvoiceList';
+import { usePermission } from '../../../contexts/SessionContext';
+import type { PatientDetail } from '../../../services/api/generated';
+import { useDisclosure } from '../../../shared/hooks/useDisclosure';
+import { HealthFileTab } from './HealthFileTab';
+import { PlansTab } from './PlansTab';
+import { usePatientArchiving } from './usePatientArchiving';
+import { VisitsTab } from './VisitsTab';
+
+const TABS = ['visits', 'plans', 'invoices', 'healthFile'] as const;
+
+/** The tabs of Patient Detail, under the banners that apply to all of them. */
+export function PatientTabs({ patient }: { patient: PatientDetail }) {
+  const { t } = useTranslation();
+  const canWrite = usePermission('records.write');
+  const canBill = usePermission('money.manage');
+  const { restorePatient } = usePatientArchiving(patient);
+  const [tab, setTab] = useState<(typeof TABS)[number]>('visits');
+  const healthFileSheet = useDisclosure();
+  const patientReference = { id: patient.id, name: patient.name };
+
+  function recordAllergies() {
+    setTab('healthFile');
+    healthFileSheet.open();
+  }
+
+  return (
+    <>
+      {patient.archived && (
+        <Banner
+          tone="neutral"
+          icon="archive-outline"
+          message={t('patients.archivedBanner')}
+          action={
+            canWrite
+              ? { label: t('patients.restore'), onPress: restorePatient }
+              : undefined
+          }
+        />
+      )}
+      <AllergyBanner
+        allergies={patient.allergies}
+        onRecord={canWrite ? recordAllergies : undefined}
+      />
+      <TabStrip
+        options={TABS.filter(value => value !== 'invoices' || canBill).map(
+          value => ({ value, label: t(`patients.tabs.${value}`) }),
+        )}
+        value={tab}
+        onChange={setTab}
+      />
+      {tab === 'visits' && <VisitsTab patient={patient} />}
+      {tab === 'plans' && <PlansTab patient={patient} />}
+      {tab === 'invoices' && <InvoiceList patient={patientReference} />}
+      {tab === 'healthFile' && (
+        <HealthFileTab patient={patient} editSheet={healthFileSheet} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,148 @@
+import { useTranslation } from 'react-i18next';
+import {
+  AmountField,
+  Banner,
+  ChipField,
+  FormSheet,
+  ListRow,
+} from '../../../components/common';
+import { ProcedureField } from '../../../components/PriceList/ProcedureField';
+import { ToothField } from '../../../components/Tooth/ToothField';
+import { useOrganisation } from '../../../contexts/SessionContext';
+import { useToast } from '../../../contexts/ToastContext';
+import {
+  useCreatePlanItemMutation,
+  useDeletePlanItemMutation,
+  useUpdatePlanItemMutation,
+  type Patient,
+  type PlanItem,
+  type PlanItemStatus,
+} from '../../../services/api/generated';
+import { useAction } from '../../../shared/hooks/useAction';
+import { useApiForm } from '../../../shared/hooks/useApiForm';
+import { formatInstantDate } from '../../../utils/dates';
+
+interface PlanItemSheetProps {
+  patient: Patient;
+  /** With an `id`, the item to edit. Without one, the known fields of a new item. */
+  item: Partial<PlanItem>;
+  onClose(): void;
+}
+
+export function PlanItemSheet({ patient, item, onClose }: PlanItemSheetProps) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const runAction = useAction();
+  const organisation = useOrganisation();
+  const [createItem] = useCreatePlanItemMutation();
+  const [updateItem] = useUpdatePlanItemMutation();
+  const [deleteItem] = useDeletePlanItemMutation();
+  const { id: itemId, invoiceId, doneAt } = item;
+  const patientKey = { organisationId: organisation.id, id: patient.id };
+  const isRemovable = itemId !== undefined && !invoiceId;
+  const statuses: PlanItemStatus[] = isRemovable
+    ? ['planned', 'done', 'cancelled']
+    : ['planned', 'done'];
+
+  const form = useApiForm({
+    defaultValues: {
+      tooth: String(item.tooth ?? ''),
+      procedure: item.procedure ?? '',
+      price: item.price ?? '',
+      status: item.status ?? 'planned',
+    },
+    async onSubmit(values, idempotency) {
+      const body = {
+        ...values,
+        tooth: values.tooth ? Number(values.tooth) : null,
+      };
+      const request = itemId
+        ? updateItem({ ...patientKey, itemId, body })
+        : createItem({ ...patientKey, ...idempotency, body });
+      await request.unwrap();
+      showToast(itemId ? t('common.saved') : t('plans.itemAdded'));
+      onClose();
+    },
+  });
+
+  function handleDelete(id: string) {
+    return runAction({
+      confirmation: {
+        title: t('plans.deleteItem'),
+        message: t('plans.deleteItemMessage', { procedure: item.procedure }),
+        confirmLabel: t('common.delete'),
+        isDestructive: true,
+      },
+      run: () =>
+        deleteItem({ ...patientKey, itemId: id })
+          .unwrap()
+          .then(onClose),
+      successMessage: t('plans.itemDeleted'),
+    });
+  }
+
+  return (
+    <FormSheet
+      title={itemId ? t('plans.editItem') : t('plans.addItem')}
+      form={form}
+      onClose={onClose}
+    >
+      <ToothField
+        control={form.control}
+        name="tooth"
+        label={t('plans.tooth')}
+        hint={t('plans.toothHint')}
+      />
+      <ProcedureField
+        control={form.control}
+        name="procedure"
+        label={t('plans.procedure')}
+        isRequired
+        onPick={({ price }) => {
+          if (!invoiceId) {
+            form.setValue('price', price, { shouldValidate: true });
+          }
+        }}
+      />
+      {invoiceId ? (
+        <Banner
+          tone="info"
+          icon="receipt-outline"
+          message={t('plans.errors.plan_item_on_invoice')}
+        />
+      ) : (
+        <AmountField
+          control={form.control}
+          name="price"
+          label={t('common.price')}
+          currencyFormat={organisation}
+          isRequired
+        />
+      )}
+      <ChipField
+        control={form.control}
+        name="status"
+        label={t('plans.status')}
+        hint={
+          doneAt
+            ? t('plans.doneOn', {
+                date: formatInstantDate(doneAt, organisation.timeZone),
+              })
+            : undefined
+        }
+        options={statuses.map(value => ({
+          value,
+          label: t(`plans.statuses.${value}`),
+        }))}
+      />
+      {isRemovable && (
+        <ListRow
+          icon="trash-outline"
+          title={t('plans.deleteItem')}
+          isDestructive
+          onPress={() => handleDelete(itemId)}
+        />
+      )}
+    </FormSheet>
+  );
+}

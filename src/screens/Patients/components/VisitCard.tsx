@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import { AppointmentBadge } from '../../../components/Appointment/AppointmentBadge';
+import { AppText, Card, Divider, ListRow } from '../../../components/common';
+import { useOrganisation } from '../../../contexts/SessionContext';
+import type { Visit } from '../../../services/api/generated';
+import { formatInstantDate, formatInstantTime } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/text';
+
+export function VisitCard({ visit }: { visit: Visit }) {
+  const navigation = useNavigation();
+  const { timeZone } = useOrganisation();
+  return (
+    <Card
+      onPress={() =>
+        navigation.navigate('Appointment', { appointmentId: visit.id })
+      }
+    >
+      <ListRow
+        title={joinDetails(
+          formatInstantDate(visit.start, timeZone),
+          formatInstantTime(visit.start, timeZone),
+        )}
+        subtitle={joinDetails(visit.reason, visit.dentistName)}
+        trailing={<AppointmentBadge appointment={visit} />}
+      />
+      {visit.note !== '' && (
+        <>
+          <Divider />
+          <AppText numberOfLines={6}>{visit.note}</AppText>
+        </>
+      )}
+    </Card>
+  );
+}
