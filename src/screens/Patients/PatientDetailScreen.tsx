@@ -42,7 +42,9 @@ export function PatientDetailScreen({
       actions={patient && <PatientActions patient={patient} />}
     >
       <QueryView query={patientQuery}>
-        {loadedPatient => <PatientTabs patient={loadedPatient} />}
+        {loadedPatient => (
+          <PatientTabs key={loadedPatient.id} patient={loadedPatient} />
+        )}
       </QueryView>
     </Screen>
   );

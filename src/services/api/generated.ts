@@ -171,6 +171,7 @@ const injectedRtkApi = api.injectEndpoints({
           cursor: queryArg.cursor,
           limit: queryArg.limit,
           query: queryArg.query,
+          status: queryArg.status,
         },
       }),
     }),
@@ -215,6 +216,15 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.body,
       }),
     }),
+    deletePatient: build.mutation<
+      DeletePatientApiResponse,
+      DeletePatientApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}`,
+        method: 'DELETE',
+      }),
+    }),
     listVisits: build.query<ListVisitsApiResponse, ListVisitsApiArg>({
       query: queryArg => ({
         url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/visits`,
@@ -222,6 +232,106 @@ const injectedRtkApi = api.injectEndpoints({
           cursor: queryArg.cursor,
           limit: queryArg.limit,
         },
+      }),
+    }),
+    getVisitNote: build.query<GetVisitNoteApiResponse, GetVisitNoteApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/appointments/${queryArg.id}/note`,
+      }),
+    }),
+    saveVisitNote: build.mutation<
+      SaveVisitNoteApiResponse,
+      SaveVisitNoteApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/appointments/${queryArg.id}/note`,
+        method: 'PUT',
+        body: queryArg.body,
+      }),
+    }),
+    listPlanItems: build.query<ListPlanItemsApiResponse, ListPlanItemsApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/plan-items`,
+      }),
+    }),
+    createPlanItem: build.mutation<
+      CreatePlanItemApiResponse,
+      CreatePlanItemApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/plan-items`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    updatePlanItem: build.mutation<
+      UpdatePlanItemApiResponse,
+      UpdatePlanItemApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/plan-items/${queryArg.itemId}`,
+        method: 'PATCH',
+        body: queryArg.body,
+      }),
+    }),
+    deletePlanItem: build.mutation<
+      DeletePlanItemApiResponse,
+      DeletePlanItemApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/plan-items/${queryArg.itemId}`,
+        method: 'DELETE',
+      }),
+    }),
+    getHealthFile: build.query<GetHealthFileApiResponse, GetHealthFileApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/health-file`,
+      }),
+    }),
+    updateHealthFile: build.mutation<
+      UpdateHealthFileApiResponse,
+      UpdateHealthFileApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/health-file`,
+        method: 'PATCH',
+        body: queryArg.body,
+      }),
+    }),
+    createHealthFileAttachment: build.mutation<
+      CreateHealthFileAttachmentApiResponse,
+      CreateHealthFileAttachmentApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/health-file/files`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    downloadHealthFileAttachment: build.query<
+      DownloadHealthFileAttachmentApiResponse,
+      DownloadHealthFileAttachmentApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/health-file/files/${queryArg.fileId}`,
+        params: {
+          variant: queryArg.variant,
+        },
+      }),
+    }),
+    deleteHealthFileAttachment: build.mutation<
+      DeleteHealthFileAttachmentApiResponse,
+      DeleteHealthFileAttachmentApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/health-file/files/${queryArg.fileId}`,
+        method: 'DELETE',
       }),
     }),
     listPriceListItems: build.query<
@@ -1135,6 +1245,7 @@ export type ListPatientsApiArg = {
   cursor?: string;
   limit?: number;
   query?: string;
+  status?: 'active' | 'archived';
 };
 export type CreatePatientApiResponse = /** status 201 Success */ Patient;
 export type CreatePatientApiArg = {
@@ -1157,7 +1268,7 @@ export type ListPatientDuplicatesApiArg = {
   phone?: string;
   birthDate?: string;
 };
-export type GetPatientApiResponse = /** status 200 Success */ Patient;
+export type GetPatientApiResponse = /** status 200 Success */ PatientDetail;
 export type GetPatientApiArg = {
   organisationId: string;
   id: string;
@@ -1171,10 +1282,16 @@ export type UpdatePatientApiArg = {
     phone?: string | null;
     birthDate?: string | null;
     fileNumber?: string | null;
+    archived?: boolean;
   };
 };
+export type DeletePatientApiResponse = unknown;
+export type DeletePatientApiArg = {
+  organisationId: string;
+  id: string;
+};
 export type ListVisitsApiResponse = /** status 200 Success */ {
-  items: Appointment[];
+  items: Visit[];
   nextCursor: string | null;
 };
 export type ListVisitsApiArg = {
@@ -1182,6 +1299,100 @@ export type ListVisitsApiArg = {
   id: string;
   cursor?: string;
   limit?: number;
+};
+export type GetVisitNoteApiResponse = /** status 200 Success */ VisitNote;
+export type GetVisitNoteApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type SaveVisitNoteApiResponse = /** status 200 Success */ VisitNote;
+export type SaveVisitNoteApiArg = {
+  organisationId: string;
+  id: string;
+  body: {
+    text: string;
+    /** The version that was edited. A stale one gets 409. */
+    version: number;
+  };
+};
+export type ListPlanItemsApiResponse = /** status 200 Success */ {
+  items: PlanItem[];
+  nextCursor: string | null;
+};
+export type ListPlanItemsApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type CreatePlanItemApiResponse = /** status 201 Success */ PlanItem;
+export type CreatePlanItemApiArg = {
+  organisationId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+  body: {
+    procedure: string;
+    price: string;
+    tooth?: number | null;
+    status?: PlanItemStatus;
+  };
+};
+export type UpdatePlanItemApiResponse = /** status 200 Success */ PlanItem;
+export type UpdatePlanItemApiArg = {
+  organisationId: string;
+  id: string;
+  itemId: string;
+  body: {
+    procedure?: string;
+    price?: string;
+    tooth?: number | null;
+    status?: PlanItemStatus;
+  };
+};
+export type DeletePlanItemApiResponse = unknown;
+export type DeletePlanItemApiArg = {
+  organisationId: string;
+  id: string;
+  itemId: string;
+};
+export type GetHealthFileApiResponse = /** status 200 Success */ HealthFile;
+export type GetHealthFileApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type UpdateHealthFileApiResponse = /** status 200 Success */ HealthFile;
+export type UpdateHealthFileApiArg = {
+  organisationId: string;
+  id: string;
+  body: {
+    /** The version that was edited. A stale one gets 409. */
+    version: number;
+    allergies?: string[] | null;
+    conditions?: string[];
+    medications?: string[];
+  };
+};
+export type CreateHealthFileAttachmentApiResponse =
+  /** status 201 Success */ HealthFile;
+export type CreateHealthFileAttachmentApiArg = {
+  organisationId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+  body: {
+    fileId: string;
+  };
+};
+export type DownloadHealthFileAttachmentApiResponse =
+  /** status 200 Success */ Blob;
+export type DownloadHealthFileAttachmentApiArg = {
+  organisationId: string;
+  id: string;
+  fileId: string;
+  variant?: FileVariant;
+};
+export type DeleteHealthFileAttachmentApiResponse = unknown;
+export type DeleteHealthFileAttachmentApiArg = {
+  organisationId: string;
+  id: string;
+  fileId: string;
 };
 export type ListPriceListItemsApiResponse = /** status 200 Success */ {
   items: PriceListItem[];
@@ -1985,7 +2196,80 @@ export type Patient = {
   phone: string | null;
   birthDate: string | null;
   fileNumber: string | null;
+  archived: boolean;
 };
+export type PatientDetail = {
+  id: string;
+  clinicId: string;
+  name: string;
+  phone: string | null;
+  birthDate: string | null;
+  fileNumber: string | null;
+  archived: boolean;
+  /** Null until the patient has been asked; empty when none are known. */
+  allergies: string[] | null;
+  /** Negative for credit. Null without the permission money.manage. */
+  balance: string | null;
+};
+export type Visit = {
+  id: string;
+  clinicId: string;
+  patientId: string;
+  patientName: string;
+  dentistUserId: string | null;
+  dentistName: string | null;
+  start: string;
+  durationMin: number;
+  reason: string;
+  status: AppointmentStatus;
+  patientConfirmed: boolean;
+  arrivedAt: string | null;
+  /** The dentist's note; empty when there is none. */
+  note: string;
+};
+export type VisitNote = {
+  /** 0 until the first save. */
+  version: number;
+  updatedAt: string | null;
+  updatedByName: string | null;
+  /** The dentist's note; empty when there is none. */
+  text: string;
+};
+export type PlanItemStatus = 'planned' | 'done' | 'cancelled';
+export type PlanItem = {
+  id: string;
+  patientId: string;
+  tooth: number | null;
+  procedure: string;
+  price: string;
+  status: PlanItemStatus;
+  doneAt: string | null;
+  /** The item's invoice, unless it is void. */
+  invoiceId: string | null;
+};
+export type FileSummary = {
+  id: string;
+  name: string;
+  contentType: string;
+  /** In bytes. */
+  size: number;
+  /** Whether the thumbnail and photo variants exist. */
+  isImage: boolean;
+};
+export type HealthFile = {
+  /** 0 until the first save. */
+  version: number;
+  updatedAt: string | null;
+  updatedByName: string | null;
+  patientId: string;
+  /** Null until the patient has been asked; empty when none are known. */
+  allergies: string[] | null;
+  conditions: string[];
+  medications: string[];
+  /** Latest first. */
+  files: FileSummary[];
+};
+export type FileVariant = 'original' | 'photo' | 'thumbnail';
 export type PriceListItem = {
   id: string;
   procedure: string;
@@ -2105,16 +2389,6 @@ export type Invitation = {
   role: Role;
   expiresAt: string;
 };
-export type FileSummary = {
-  id: string;
-  name: string;
-  contentType: string;
-  /** In bytes. */
-  size: number;
-  /** Whether the thumbnail and photo variants exist. */
-  isImage: boolean;
-};
-export type FileVariant = 'original' | 'photo' | 'thumbnail';
 export type AuditAction =
   | 'health_file_read'
   | 'health_file_changed'
@@ -2383,8 +2657,24 @@ export const {
   useGetPatientQuery,
   useLazyGetPatientQuery,
   useUpdatePatientMutation,
+  useDeletePatientMutation,
   useListVisitsQuery,
   useLazyListVisitsQuery,
+  useGetVisitNoteQuery,
+  useLazyGetVisitNoteQuery,
+  useSaveVisitNoteMutation,
+  useListPlanItemsQuery,
+  useLazyListPlanItemsQuery,
+  useCreatePlanItemMutation,
+  useUpdatePlanItemMutation,
+  useDeletePlanItemMutation,
+  useGetHealthFileQuery,
+  useLazyGetHealthFileQuery,
+  useUpdateHealthFileMutation,
+  useCreateHealthFileAttachmentMutation,
+  useDownloadHealthFileAttachmentQuery,
+  useLazyDownloadHealthFileAttachmentQuery,
+  useDeleteHealthFileAttachmentMutation,
   useListPriceListItemsQuery,
   useLazyListPriceListItemsQuery,
   useCreatePriceListItemMutation,

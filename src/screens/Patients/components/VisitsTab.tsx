@@ -21,7 +21,7 @@ import { VisitCard } from './VisitCard';
 export function VisitsTab({ patient }: { patient: Patient }) {
   const { t } = useTranslation();
   const now = useNow();
-  const { id: organisationId, timeZone } = useOrganisation();
+  const { id: organisationId } = useOrganisation();
   const visits = usePagedQuery(api.endpoints.listVisits, {
     organisationId,
     id: patient.id,
