@@ -380,6 +380,7 @@ const injectedRtkApi = api.injectEndpoints({
         params: {
           cursor: queryArg.cursor,
           limit: queryArg.limit,
+          query: queryArg.query,
           status: queryArg.status,
           patientId: queryArg.patientId,
         },
@@ -422,6 +423,16 @@ const injectedRtkApi = api.injectEndpoints({
         method: 'DELETE',
       }),
     }),
+    replaceInstalments: build.mutation<
+      ReplaceInstalmentsApiResponse,
+      ReplaceInstalmentsApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/instalments`,
+        method: 'PUT',
+        body: queryArg.body,
+      }),
+    }),
     issueInvoice: build.mutation<IssueInvoiceApiResponse, IssueInvoiceApiArg>({
       query: queryArg => ({
         url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/issue`,
@@ -440,6 +451,17 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    downloadInvoicePdf: build.query<
+      DownloadInvoicePdfApiResponse,
+      DownloadInvoicePdfApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/pdf`,
+        params: {
+          locale: queryArg.locale,
+        },
+      }),
+    }),
     createPayment: build.mutation<
       CreatePaymentApiResponse,
       CreatePaymentApiArg
@@ -453,6 +475,48 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    updatePayment: build.mutation<
+      UpdatePaymentApiResponse,
+      UpdatePaymentApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/payments/${queryArg.paymentId}`,
+        method: 'PATCH',
+        body: queryArg.body,
+      }),
+    }),
+    deletePayment: build.mutation<
+      DeletePaymentApiResponse,
+      DeletePaymentApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/payments/${queryArg.paymentId}`,
+        method: 'DELETE',
+      }),
+    }),
+    createRefund: build.mutation<CreateRefundApiResponse, CreateRefundApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/refunds`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    updateRefund: build.mutation<UpdateRefundApiResponse, UpdateRefundApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/refunds/${queryArg.paymentId}`,
+        method: 'PATCH',
+        body: queryArg.body,
+      }),
+    }),
+    deleteRefund: build.mutation<DeleteRefundApiResponse, DeleteRefundApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/refunds/${queryArg.paymentId}`,
+        method: 'DELETE',
+      }),
+    }),
     takeAppointmentPayment: build.mutation<
       TakeAppointmentPaymentApiResponse,
       TakeAppointmentPaymentApiArg
@@ -463,6 +527,116 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.body,
         headers: {
           'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    listDueInstalments: build.query<
+      ListDueInstalmentsApiResponse,
+      ListDueInstalmentsApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/instalments`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          status: queryArg.status,
+        },
+      }),
+    }),
+    listExpenses: build.query<ListExpensesApiResponse, ListExpensesApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/expenses`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          category: queryArg.category,
+        },
+      }),
+    }),
+    createExpense: build.mutation<
+      CreateExpenseApiResponse,
+      CreateExpenseApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/expenses`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    listExpenseCategories: build.query<
+      ListExpenseCategoriesApiResponse,
+      ListExpenseCategoriesApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/expense-categories`,
+      }),
+    }),
+    updateExpense: build.mutation<
+      UpdateExpenseApiResponse,
+      UpdateExpenseApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/expenses/${queryArg.id}`,
+        method: 'PATCH',
+        body: queryArg.body,
+      }),
+    }),
+    deleteExpense: build.mutation<
+      DeleteExpenseApiResponse,
+      DeleteExpenseApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/expenses/${queryArg.id}`,
+        method: 'DELETE',
+      }),
+    }),
+    getMonthlyReport: build.query<
+      GetMonthlyReportApiResponse,
+      GetMonthlyReportApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/reports/monthly`,
+        params: {
+          month: queryArg.month,
+        },
+      }),
+    }),
+    downloadMonthlyReport: build.query<
+      DownloadMonthlyReportApiResponse,
+      DownloadMonthlyReportApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/reports/monthly/xlsx`,
+        params: {
+          month: queryArg.month,
+          locale: queryArg.locale,
+        },
+      }),
+    }),
+    getDailyReport: build.query<
+      GetDailyReportApiResponse,
+      GetDailyReportApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/reports/daily`,
+        params: {
+          date: queryArg.date,
+        },
+      }),
+    }),
+    listDayPayments: build.query<
+      ListDayPaymentsApiResponse,
+      ListDayPaymentsApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/payments`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          date: queryArg.date,
         },
       }),
     }),
@@ -1434,6 +1608,8 @@ export type ListInvoicesApiArg = {
   organisationId: string;
   cursor?: string;
   limit?: number;
+  /** An invoice number, or words of the patient's name or phone number. */
+  query?: string;
   status?: InvoiceStatus;
   patientId?: string;
 };
@@ -1450,6 +1626,7 @@ export type CreateInvoiceApiArg = {
     }[];
     discount?: string;
     patientId: string;
+    dentistUserId?: string | null;
   };
 };
 export type GetInvoiceApiResponse = /** status 200 Success */ InvoiceDetail;
@@ -1469,12 +1646,34 @@ export type UpdateInvoiceApiArg = {
       planItemId?: string | null;
     }[];
     discount?: string;
+    /** The version that was edited. The save gets 409 when the invoice has changed since. */
+    version?: number;
+    dentistUserId?: string | null;
+    /** When omitted, the last instalments absorb a change to the total. */
+    instalments?: {
+      dueDate: string;
+      amount: string;
+    }[];
   };
 };
 export type DeleteInvoiceApiResponse = unknown;
 export type DeleteInvoiceApiArg = {
   organisationId: string;
   id: string;
+};
+export type ReplaceInstalmentsApiResponse =
+  /** status 200 Success */ InvoiceDetail;
+export type ReplaceInstalmentsApiArg = {
+  organisationId: string;
+  id: string;
+  body: {
+    /** The version that was edited. The save gets 409 when the invoice has changed since. */
+    version?: number;
+    instalments: {
+      dueDate: string;
+      amount: string;
+    }[];
+  };
 };
 export type IssueInvoiceApiResponse = /** status 200 Success */ InvoiceDetail;
 export type IssueInvoiceApiArg = {
@@ -1488,6 +1687,12 @@ export type VoidInvoiceApiArg = {
   id: string;
   'Idempotency-Key'?: string;
 };
+export type DownloadInvoicePdfApiResponse = /** status 200 Success */ Blob;
+export type DownloadInvoicePdfApiArg = {
+  organisationId: string;
+  id: string;
+  locale?: Locale;
+};
 export type CreatePaymentApiResponse = /** status 201 Success */ Payment;
 export type CreatePaymentApiArg = {
   organisationId: string;
@@ -1498,6 +1703,57 @@ export type CreatePaymentApiArg = {
     method: PaymentMethod;
     paidAt?: string;
   };
+};
+export type UpdatePaymentApiResponse = /** status 200 Success */ Payment;
+export type UpdatePaymentApiArg = {
+  organisationId: string;
+  id: string;
+  paymentId: string;
+  body: {
+    amount?: string;
+    method?: PaymentMethod;
+    paidAt?: string;
+  };
+};
+export type DeletePaymentApiResponse = unknown;
+export type DeletePaymentApiArg = {
+  organisationId: string;
+  id: string;
+  paymentId: string;
+};
+export type CreateRefundApiResponse = /** status 201 Success */ Payment;
+export type CreateRefundApiArg = {
+  organisationId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+  body: {
+    amount: string;
+    method: PaymentMethod;
+    paidAt?: string;
+    reason: string;
+    /** Keeps the invoice's total. By default, the part of the refund that exceeds the credit is added to the discount. */
+    stillOwed?: boolean;
+  };
+};
+export type UpdateRefundApiResponse = /** status 200 Success */ Payment;
+export type UpdateRefundApiArg = {
+  organisationId: string;
+  id: string;
+  paymentId: string;
+  body: {
+    amount?: string;
+    method?: PaymentMethod;
+    paidAt?: string;
+    reason?: string;
+    /** Keeps the invoice's total. By default, the part of the refund that exceeds the credit is added to the discount. */
+    stillOwed?: boolean;
+  };
+};
+export type DeleteRefundApiResponse = unknown;
+export type DeleteRefundApiArg = {
+  organisationId: string;
+  id: string;
+  paymentId: string;
 };
 export type TakeAppointmentPaymentApiResponse =
   /** status 201 Success */ InvoiceDetail;
@@ -1517,6 +1773,94 @@ export type TakeAppointmentPaymentApiArg = {
     amount?: string;
     method: PaymentMethod;
   };
+};
+export type ListDueInstalmentsApiResponse = /** status 200 Success */ {
+  items: DueInstalment[];
+  nextCursor: string | null;
+};
+export type ListDueInstalmentsApiArg = {
+  organisationId: string;
+  cursor?: string;
+  limit?: number;
+  /** An instalment that is due today is upcoming. */
+  status?: 'overdue' | 'upcoming';
+};
+export type ListExpensesApiResponse = /** status 200 Success */ {
+  items: Expense[];
+  nextCursor: string | null;
+};
+export type ListExpensesApiArg = {
+  organisationId: string;
+  cursor?: string;
+  limit?: number;
+  category?: string;
+};
+export type CreateExpenseApiResponse = /** status 201 Success */ Expense;
+export type CreateExpenseApiArg = {
+  organisationId: string;
+  'Idempotency-Key'?: string;
+  body: {
+    /** One of supplies, lab, salaries, rent, utilities, equipment, marketing, taxes, other, which clients translate, or a name that the clinic chose. */
+    category: string;
+    amount: string;
+    date: string;
+    note?: string;
+  };
+};
+export type ListExpenseCategoriesApiResponse = /** status 200 Success */ {
+  items: string[];
+  nextCursor: string | null;
+};
+export type ListExpenseCategoriesApiArg = {
+  organisationId: string;
+};
+export type UpdateExpenseApiResponse = /** status 200 Success */ Expense;
+export type UpdateExpenseApiArg = {
+  organisationId: string;
+  id: string;
+  body: {
+    /** One of supplies, lab, salaries, rent, utilities, equipment, marketing, taxes, other, which clients translate, or a name that the clinic chose. */
+    category?: string;
+    amount?: string;
+    date?: string;
+    note?: string;
+  };
+};
+export type DeleteExpenseApiResponse = unknown;
+export type DeleteExpenseApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type GetMonthlyReportApiResponse =
+  /** status 200 Success */ MonthlyReport;
+export type GetMonthlyReportApiArg = {
+  organisationId: string;
+  /** The current month by default. */
+  month?: string;
+};
+export type DownloadMonthlyReportApiResponse = /** status 200 Success */ Blob;
+export type DownloadMonthlyReportApiArg = {
+  organisationId: string;
+  /** The current month by default. */
+  month?: string;
+  locale?: Locale;
+};
+export type GetDailyReportApiResponse = /** status 200 Success */ DailyReport;
+export type GetDailyReportApiArg = {
+  organisationId: string;
+  /** Today by default. */
+  date?: string;
+};
+export type ListDayPaymentsApiResponse = /** status 200 Success */ {
+  items: ReportPayment[];
+  nextCursor: string | null;
+};
+export type ListDayPaymentsApiArg = {
+  organisationId: string;
+  cursor?: string;
+  limit?: number;
+  /** Today by default. */
+  date?: string;
 };
 export type GetHealthApiResponse = /** status 200 Success */ {
   status: 'ok';
@@ -2305,9 +2649,25 @@ export type PaymentMethod = 'cash' | 'card' | 'transfer';
 export type Payment = {
   id: string;
   invoiceId: string;
+  /** Negative for a refund. */
   amount: string;
   method: PaymentMethod;
   paidAt: string;
+  recordedAt: string;
+  /** Why a refund was made. */
+  reason: string | null;
+  stillOwed: boolean;
+  /** The part of a refund that was added to the invoice's discount. */
+  addedDiscount: string;
+};
+export type Instalment = {
+  id: string;
+  invoiceId: string;
+  dueDate: string;
+  amount: string;
+  /** What payments have not covered yet. */
+  amountDue: string;
+  paidAt: string | null;
 };
 export type InvoiceDetail = {
   id: string;
@@ -2326,11 +2686,92 @@ export type InvoiceDetail = {
   amountDue: string;
   createdAt: string;
   issuedAt: string | null;
+  version: number;
+  dentistUserId: string | null;
+  dentistName: string | null;
   lines: InvoiceLine[];
   payments: Payment[];
+  instalments: Instalment[];
+};
+export type Locale = 'en' | 'ar';
+export type DueInstalment = {
+  id: string;
+  invoiceId: string;
+  dueDate: string;
+  amount: string;
+  /** What payments have not covered yet. */
+  amountDue: string;
+  number: number;
+  instalmentCount: number;
+  invoiceNumber: string;
+  patientName: string;
+  patientPhone: string | null;
+};
+export type Expense = {
+  id: string;
+  clinicId: string;
+  /** One of supplies, lab, salaries, rent, utilities, equipment, marketing, taxes, other, which clients translate, or a name that the clinic chose. */
+  category: string;
+  amount: string;
+  date: string;
+  note: string;
+};
+export type MonthTotals = {
+  month: string;
+  income: string;
+  expenses: string;
+};
+export type MethodIncome = {
+  method: PaymentMethod;
+  amount: string;
+};
+export type DentistIncome = {
+  /** Null for invoices that name no dentist. */
+  dentistUserId: string | null;
+  dentistName: string | null;
+  amount: string;
+};
+export type CategoryExpenses = {
+  category: string;
+  amount: string;
+};
+export type MonthlyReport = {
+  month: string;
+  income: string;
+  expenses: string;
+  net: string;
+  /** The sum of the positive amounts due at the end of the month. */
+  outstanding: string;
+  /** The six months that end with this one, earliest first. */
+  months: MonthTotals[];
+  incomeByMethod: MethodIncome[];
+  incomeByDentist: DentistIncome[];
+  expensesByCategory: CategoryExpenses[];
+};
+export type DailyReport = {
+  date: string;
+  income: string;
+  incomeByMethod: MethodIncome[];
+};
+export type ReportPayment = {
+  id: string;
+  invoiceId: string;
+  /** Negative for a refund. */
+  amount: string;
+  method: PaymentMethod;
+  paidAt: string;
+  recordedAt: string;
+  /** Why a refund was made. */
+  reason: string | null;
+  stillOwed: boolean;
+  /** The part of a refund that was added to the invoice's discount. */
+  addedDiscount: string;
+  invoiceNumber: string;
+  patientName: string | null;
+  dentistName: string | null;
+  recordedByName: string;
 };
 export type Channel = 'phone' | 'whatsapp' | 'email';
-export type Locale = 'en' | 'ar';
 export type OrganisationType =
   'clinic' | 'lab' | 'imaging' | 'store' | 'academy';
 export type Organisation = {
@@ -2687,10 +3128,35 @@ export const {
   useLazyGetInvoiceQuery,
   useUpdateInvoiceMutation,
   useDeleteInvoiceMutation,
+  useReplaceInstalmentsMutation,
   useIssueInvoiceMutation,
   useVoidInvoiceMutation,
+  useDownloadInvoicePdfQuery,
+  useLazyDownloadInvoicePdfQuery,
   useCreatePaymentMutation,
+  useUpdatePaymentMutation,
+  useDeletePaymentMutation,
+  useCreateRefundMutation,
+  useUpdateRefundMutation,
+  useDeleteRefundMutation,
   useTakeAppointmentPaymentMutation,
+  useListDueInstalmentsQuery,
+  useLazyListDueInstalmentsQuery,
+  useListExpensesQuery,
+  useLazyListExpensesQuery,
+  useCreateExpenseMutation,
+  useListExpenseCategoriesQuery,
+  useLazyListExpenseCategoriesQuery,
+  useUpdateExpenseMutation,
+  useDeleteExpenseMutation,
+  useGetMonthlyReportQuery,
+  useLazyGetMonthlyReportQuery,
+  useDownloadMonthlyReportQuery,
+  useLazyDownloadMonthlyReportQuery,
+  useGetDailyReportQuery,
+  useLazyGetDailyReportQuery,
+  useListDayPaymentsQuery,
+  useLazyListDayPaymentsQuery,
   useGetHealthQuery,
   useLazyGetHealthQuery,
   useListChannelsQuery,

@@ -1,52 +1,21 @@
 import { formatJsonInstant } from '../../db/json.js';
 import {
-  empty,
   executeStatement,
   queryOptionalRow,
   queryRow,
-  queryRows,
   sql,
   type Database,
 } from '../../db/query.js';
-import {
-  buildPage,
-  decodeCursor,
-  type Page,
-  type PageRow,
-} from '../../http/pagination.js';
-import { instantSchema } from '../../shared/schemas.js';
 import type {
   Invoice,
   InvoiceDetail,
   InvoiceLine,
-  InvoiceQuery,
 } from './invoices.schemas.js';
 
-const INVOICE_COLUMNS = sql`
+/** Needs `patients` joined to `invoices`. */
+export const INVOICE_COLUMNS = sql`
   invoices.id, invoices.clinic_id, patient_id, patients.name AS patient_name, number::text, status, currency,
   subtotal, discount, total, paid_total, total - paid_total AS amount_due, invoices.created_at, issued_at`;
-
-export async function listInvoices(
-  db: Database,
-  clinicId: string,
-  { status, patientId, cursor, limit }: InvoiceQuery,
-): Promise<Page<Invoice>> {
-  const before = decodeCursor(cursor, instantSchema);
-  const rows = await queryRows<PageRow<Invoice>>(
-    db,
-    sql`
-      SELECT ${INVOICE_COLUMNS}, invoices.created_at AS sort_key
-      FROM invoices
-      LEFT JOIN patients ON patients.id = invoices.patient_id
-      WHERE invoices.clinic_id = ${clinicId}
-        ${status ? sql`AND status = ${status}` : empty}
-        ${patientId ? sql`AND patient_id = ${patientId}` : empty}
-        ${before ? sql`AND (invoices.created_at, invoices.id) < (${before.sortKey}, ${before.id})` : empty}
-      ORDER BY invoices.created_at DESC, invoices.id DESC
-      LIMIT ${limit + 1}`,
-  );
-  return buildPage(rows, limit);
-}
 
 export function findInvoice(
   db: Database,
@@ -56,7 +25,8 @@ export function findInvoice(
   return queryOptionalRow(
     db,
     sql`
-      SELECT ${INVOICE_COLUMNS},
+      SELECT ${INVOICE_COLUMNS}, invoices.version, dentist_user_id,
+        (SELECT display_name FROM users WHERE id = dentist_user_id) AS dentist_name,
         (
           SELECT coalesce(json_agg(json_build_object(
             'description', description, 'qty', qty, 'unitPrice', unit_price::text, 'planItemId', plan_item_id
@@ -66,10 +36,18 @@ export function findInvoice(
         (
           SELECT coalesce(json_agg(json_build_object(
             'id', id, 'invoiceId', invoice_id, 'amount', amount::text, 'method', method,
-            'paidAt', ${formatJsonInstant(sql`paid_at`)}
-          ) ORDER BY paid_at, id), '[]')
+            'paidAt', ${formatJsonInstant(sql`paid_at`)}, 'recordedAt', ${formatJsonInstant(sql`recorded_at`)},
+            'reason', reason, 'stillOwed', still_owed, 'addedDiscount', added_discount::text
+          ) ORDER BY paid_at, amount DESC, id), '[]')
           FROM payments WHERE invoice_id = invoices.id
-        ) AS payments
+        ) AS payments,
+        (
+          SELECT coalesce(json_agg(json_build_object(
+            'id', id, 'invoiceId', invoice_id, 'dueDate', due_date, 'amount', amount::text,
+            'amountDue', amount_due::text, 'paidAt', ${formatJsonInstant(sql`paid_at`)}
+          ) ORDER BY number), '[]')
+          FROM instalments WHERE invoice_id = invoices.id
+        ) AS instalments
       FROM invoices
       LEFT JOIN patients ON patients.id = invoices.patient_id
       WHERE invoices.clinic_id = ${clinicId} AND invoices.id = ${id}`,
@@ -87,22 +65,19 @@ export async function lockInvoice(
   );
 }
 
-export interface InvoiceOrigin {
-  appointmentId?: string;
-  dentistUserId?: string | null;
+interface DraftValues extends Pick<
+  InvoiceDetail,
+  | 'clinicId'
+  | 'patientId'
+  | 'dentistUserId'
+  | 'currency'
+  | 'subtotal'
+  | 'discount'
+  | 'paidTotal'
+  | 'createdAt'
+> {
+  appointmentId: string | null;
 }
-
-type DraftValues = InvoiceOrigin &
-  Pick<
-    Invoice,
-    | 'clinicId'
-    | 'patientId'
-    | 'currency'
-    | 'subtotal'
-    | 'discount'
-    | 'paidTotal'
-    | 'createdAt'
-  >;
 
 export function insertDraft(
   db: Database,
@@ -121,15 +96,21 @@ export function insertDraft(
   );
 }
 
-export async function updateAmounts(
+export async function updateInvoice(
   db: Database,
-  id: string,
-  subtotal: string,
-  discount: string,
+  {
+    id,
+    subtotal,
+    discount,
+    dentistUserId,
+  }: Pick<InvoiceDetail, 'id' | 'subtotal' | 'discount' | 'dentistUserId'>,
 ): Promise<void> {
   await executeStatement(
     db,
-    sql`UPDATE invoices SET subtotal = ${subtotal}, discount = ${discount} WHERE id = ${id}`,
+    sql`
+      UPDATE invoices
+      SET subtotal = ${subtotal}, discount = ${discount}, dentist_user_id = ${dentistUserId}, version = version + 1
+      WHERE id = ${id}`,
   );
 }
 
@@ -172,7 +153,9 @@ export async function markIssued(
         ON CONFLICT (clinic_id) DO UPDATE SET last_number = invoice_counters.last_number + 1
         RETURNING last_number
       )
-      UPDATE invoices SET number = counter.last_number, issued_at = ${now} FROM counter WHERE id = ${id}`,
+      UPDATE invoices SET number = counter.last_number, issued_at = ${now}, version = version + 1
+      FROM counter
+      WHERE id = ${id}`,
   );
 }
 
@@ -189,17 +172,39 @@ export async function markVoid(
   );
 }
 
-export async function addToPaidTotal(
+export async function recalculatePaidTotal(
   db: Database,
   id: string,
-  amount: string,
+  fractionDigits: number,
 ): Promise<void> {
   await executeStatement(
     db,
-    sql`UPDATE invoices SET paid_total = paid_total + ${amount} WHERE id = ${id}`,
+    sql`
+      UPDATE invoices SET (paid_total, last_paid_at) = (
+        SELECT round(coalesce(sum(amount), 0), ${fractionDigits}), max(paid_at)
+        FROM payments WHERE invoice_id = invoices.id
+      )
+      WHERE id = ${id}`,
   );
 }
 
 export async function deleteInvoice(db: Database, id: string): Promise<void> {
   await executeStatement(db, sql`DELETE FROM invoices WHERE id = ${id}`);
+}
+
+export async function eraseFreeText(
+  db: Database,
+  clinicId: string,
+  patientId: string,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`
+      WITH void_invoices AS (
+        SELECT id FROM invoices WHERE clinic_id = ${clinicId} AND patient_id = ${patientId} AND voided_at IS NOT NULL
+      ), erased_lines AS (
+        UPDATE invoice_lines SET description = '' WHERE invoice_id IN (SELECT id FROM void_invoices)
+      )
+      UPDATE payments SET reason = NULL WHERE invoice_id IN (SELECT id FROM void_invoices)`,
+  );
 }

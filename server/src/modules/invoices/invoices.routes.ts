@@ -1,8 +1,9 @@
 import { createPageSchema } from '../../http/pagination.js';
 import { defineMemberRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../shared/schemas.js';
-import { listInvoices } from './invoices.repository.js';
+import { listInvoices } from './invoiceList.repository.js';
 import {
+  instalmentChangesSchema,
   invoiceChangesSchema,
   invoiceDetailSchema,
   invoiceQuerySchema,
@@ -47,7 +48,7 @@ export const invoiceRoutes = [
     method: 'get',
     path: '/invoices/{id}',
     operationId: 'getInvoice',
-    summary: 'Get an invoice with its lines and payments',
+    summary: 'Get an invoice with its lines, payments and instalments',
     permission: 'money.manage',
     organisationTypes: ['clinic'],
     params: idParamsSchema,
@@ -58,11 +59,25 @@ export const invoiceRoutes = [
     method: 'patch',
     path: '/invoices/{id}',
     operationId: 'updateInvoice',
-    summary: 'Replace the lines or the discount of a draft',
+    summary: 'Edit a draft, or correct an issued invoice',
     permission: 'money.manage',
     organisationTypes: ['clinic'],
     params: idParamsSchema,
     body: invoiceChangesSchema,
+    response: invoiceDetailSchema,
+    handle: (context, { params, body }) =>
+      updateInvoice(context, params.id, body),
+  }),
+  defineMemberRoute({
+    method: 'put',
+    path: '/invoices/{id}/instalments',
+    operationId: 'replaceInstalments',
+    summary:
+      'Replace the instalments of an invoice; an empty list removes them',
+    permission: 'money.manage',
+    organisationTypes: ['clinic'],
+    params: idParamsSchema,
+    body: instalmentChangesSchema,
     response: invoiceDetailSchema,
     handle: (context, { params, body }) =>
       updateInvoice(context, params.id, body),

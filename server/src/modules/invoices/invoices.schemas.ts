@@ -6,7 +6,12 @@ import {
   createTextSchema,
   idSchema,
   instantSchema,
+  searchQuerySchema,
 } from '../../shared/schemas.js';
+import {
+  instalmentScheduleSchema,
+  instalmentSchema,
+} from '../instalments/instalments.schemas.js';
 
 export const invoiceStatusSchema = z
   .enum(['draft', 'issued', 'partly_paid', 'paid', 'void'])
@@ -20,9 +25,19 @@ export const paymentSchema = z
   .object({
     id: idSchema,
     invoiceId: idSchema,
-    amount: amountSchema,
+    amount: amountSchema.meta({ description: 'Negative for a refund.' }),
     method: paymentMethodSchema,
     paidAt: instantSchema,
+    recordedAt: instantSchema,
+    reason: z
+      .string()
+      .nullable()
+      .meta({ description: 'Why a refund was made.' }),
+    stillOwed: z.boolean(),
+    addedDiscount: amountSchema.meta({
+      description:
+        "The part of a refund that was added to the invoice's discount.",
+    }),
   })
   .meta({ id: 'Payment' });
 
@@ -58,8 +73,12 @@ export const invoiceSchema = z
 
 export const invoiceDetailSchema = invoiceSchema
   .extend({
+    version: z.int(),
+    dentistUserId: idSchema.nullable(),
+    dentistName: z.string().nullable(),
     lines: z.array(invoiceLineSchema),
     payments: z.array(paymentSchema),
+    instalments: z.array(instalmentSchema),
   })
   .meta({ id: 'InvoiceDetail' });
 
@@ -80,11 +99,33 @@ export const invoiceContentSchema = z.object({
 
 export const newInvoiceSchema = invoiceContentSchema.extend({
   patientId: idSchema,
+  dentistUserId: idSchema.nullish(),
 });
 
-export const invoiceChangesSchema = invoiceContentSchema.partial();
+const versionSchema = z.int32().min(1).optional().meta({
+  description:
+    'The version that was edited. The save gets 409 when the invoice has changed since.',
+});
+
+export const invoiceChangesSchema = invoiceContentSchema.partial().extend({
+  version: versionSchema,
+  dentistUserId: idSchema.nullish(),
+  instalments: instalmentScheduleSchema.optional().meta({
+    description:
+      'When omitted, the last instalments absorb a change to the total.',
+  }),
+});
+
+export const instalmentChangesSchema = z.object({
+  version: versionSchema,
+  instalments: instalmentScheduleSchema,
+});
 
 export const invoiceQuerySchema = pageQuerySchema.extend({
+  query: searchQuerySchema.optional().meta({
+    description:
+      "An invoice number, or words of the patient's name or phone number.",
+  }),
   status: invoiceStatusSchema.optional(),
   patientId: idSchema.optional(),
 });

@@ -1,58 +1,37 @@
 import Big from 'big.js';
 import type { MemberContext } from '../../context.js';
+import { ConflictError, requireFound } from '../../http/errors.js';
 import {
-  ConflictError,
-  InvalidFieldError,
-  requireFound,
-} from '../../http/errors.js';
-import { parseAmountField, sumAmounts } from '../../shared/money.js';
+  adjustInstalments,
+  replaceInstalments,
+} from '../instalments/instalments.service.js';
 import { getPatient } from '../patients/patients.service.js';
+import { recordInvoiceAuditEntry } from './invoiceAudit.service.js';
+import {
+  assertPlanItemsBillable,
+  assertTreatingDentist,
+  parseContent,
+} from './invoiceContent.service.js';
 import * as repository from './invoices.repository.js';
 import type {
   InvoiceChanges,
-  InvoiceContent,
   InvoiceDetail,
   InvoiceStatus,
   NewInvoice,
 } from './invoices.schemas.js';
 
-type InvoiceAction = 'edit' | 'issue' | 'delete' | 'pay' | 'void';
+type InvoiceAction =
+  'edit' | 'issue' | 'delete' | 'pay' | 'refund' | 'correctPayment' | 'void';
 
 const STATUSES_BY_ACTION: Record<InvoiceAction, InvoiceStatus[]> = {
-  edit: ['draft'],
+  edit: ['draft', 'issued', 'partly_paid', 'paid'],
   issue: ['draft'],
   delete: ['draft'],
   pay: ['issued', 'partly_paid', 'paid'],
+  refund: ['issued', 'partly_paid', 'paid', 'void'],
+  correctPayment: ['issued', 'partly_paid', 'paid', 'void'],
   void: ['issued', 'partly_paid', 'paid'],
 };
-
-function parseContent(content: InvoiceContent, fractionDigits: number) {
-  const lines = content.lines.map((line, index) => ({
-    ...line,
-    planItemId: line.planItemId ?? null,
-    unitPrice: parseAmountField(
-      `lines.${index}.unitPrice`,
-      line.unitPrice,
-      fractionDigits,
-    ),
-  }));
-  const subtotal = sumAmounts(
-    lines.map(line => new Big(line.unitPrice).times(line.qty)),
-  ).toFixed(fractionDigits);
-  const discount = parseAmountField(
-    'discount',
-    content.discount ?? '0',
-    fractionDigits,
-  );
-  if (new Big(discount).gt(subtotal)) {
-    throw new InvalidFieldError(
-      'discount',
-      'exceeds_subtotal',
-      `discount must not exceed ${subtotal}, received ${discount}`,
-    );
-  }
-  return { lines, subtotal, discount };
-}
 
 export async function getInvoice(
   { db, organisation }: MemberContext,
@@ -75,33 +54,39 @@ export async function lockInvoiceForAction(
   if (!STATUSES_BY_ACTION[action].includes(invoice.status)) {
     throw new ConflictError(
       'illegal_transition',
-      `cannot ${action} an invoice whose status is ${invoice.status}`,
+      `the action ${action} is not allowed on an invoice whose status is ${invoice.status}`,
     );
   }
   return invoice;
 }
 
+/** The dentist of an appointment is accepted even after leaving the clinic. */
 export async function createInvoice(
   context: MemberContext,
-  input: NewInvoice & repository.InvoiceOrigin,
+  input: NewInvoice & { appointmentId?: string },
 ): Promise<InvoiceDetail> {
   const { db, now, organisation } = context;
-  const patient = await getPatient(context, input.patientId);
+  const { appointmentId = null, dentistUserId = null } = input;
+  const { id: patientId } = await getPatient(context, input.patientId);
   const { lines, subtotal, discount } = parseContent(
     input,
     organisation.fractionDigits,
   );
+  if (dentistUserId && !appointmentId) {
+    await assertTreatingDentist(context, dentistUserId);
+  }
   const { id } = await repository.insertDraft(db, {
     clinicId: organisation.id,
-    patientId: patient.id,
-    appointmentId: input.appointmentId,
-    dentistUserId: input.dentistUserId,
+    patientId,
+    appointmentId,
+    dentistUserId,
     currency: organisation.currency,
     subtotal,
     discount,
     paidTotal: new Big(0).toFixed(organisation.fractionDigits),
     createdAt: now.toISOString(),
   });
+  await assertPlanItemsBillable(context, { id, patientId }, lines);
   await repository.replaceLines(db, organisation.id, id, lines);
   return getInvoice(context, id);
 }
@@ -109,17 +94,64 @@ export async function createInvoice(
 export async function updateInvoice(
   context: MemberContext,
   id: string,
-  changes: InvoiceChanges,
+  { version, instalments, ...changes }: InvoiceChanges,
 ): Promise<InvoiceDetail> {
   const { db, organisation } = context;
-  const invoice = await lockInvoiceForAction(context, id, 'edit');
+  const previous = await lockInvoiceForAction(context, id, 'edit');
+  if (version !== undefined && version !== previous.version) {
+    throw new ConflictError(
+      'invoice_changed',
+      `version must be ${previous.version}, received ${version}`,
+    );
+  }
+  const next = { ...previous, ...changes };
   const { lines, subtotal, discount } = parseContent(
-    { ...invoice, ...changes },
+    next,
     organisation.fractionDigits,
   );
-  await repository.updateAmounts(db, id, subtotal, discount);
-  await repository.replaceLines(db, organisation.id, id, lines);
+  if (next.dentistUserId && next.dentistUserId !== previous.dentistUserId) {
+    await assertTreatingDentist(context, next.dentistUserId);
+  }
+  if (changes.lines) {
+    await assertPlanItemsBillable(context, previous, lines);
+    await repository.replaceLines(db, organisation.id, id, lines);
+  }
+  await repository.updateInvoice(db, { ...next, subtotal, discount });
+
+  const invoice = await getInvoice(context, id);
+  if (instalments) {
+    await replaceInstalments(context, invoice, instalments);
+  } else {
+    await adjustInstalments(context, invoice);
+  }
+  if (previous.status !== 'draft' && Object.keys(changes).length > 0) {
+    await recordInvoiceAuditEntry(context, invoice, {
+      action: 'invoice_corrected',
+      oldAmount: previous.total,
+      newAmount: invoice.total,
+    });
+  }
   return getInvoice(context, id);
+}
+
+/** Updates the paid total, the discount and the instalments of a locked invoice after a change to its payments. */
+export async function reconcileInvoice(
+  context: MemberContext,
+  invoice: InvoiceDetail,
+  discount = invoice.discount,
+): Promise<void> {
+  const { db, organisation } = context;
+  await repository.recalculatePaidTotal(
+    db,
+    invoice.id,
+    organisation.fractionDigits,
+  );
+  if (discount !== invoice.discount) {
+    await repository.updateInvoice(db, { ...invoice, discount });
+  }
+  if (invoice.instalments.length > 0) {
+    await adjustInstalments(context, await getInvoice(context, invoice.id));
+  }
 }
 
 export async function issueInvoice(
@@ -136,13 +168,18 @@ export async function issueInvoice(
   return getInvoice(context, id);
 }
 
-/** Keeps the payments, so that income does not change. */
+/** Keeps the payments, so that income does not change, and removes the instalments. */
 export async function voidInvoice(
   context: MemberContext,
   id: string,
 ): Promise<InvoiceDetail> {
-  await lockInvoiceForAction(context, id, 'void');
+  const invoice = await lockInvoiceForAction(context, id, 'void');
   await repository.markVoid(context.db, id, context.now);
+  await replaceInstalments(context, invoice, []);
+  await recordInvoiceAuditEntry(context, invoice, {
+    action: 'invoice_voided',
+    oldAmount: invoice.total,
+  });
   return getInvoice(context, id);
 }
 

@@ -1,9 +1,16 @@
-import { queryRow, sql, type Database } from '../../db/query.js';
+import {
+  executeStatement,
+  queryRow,
+  sql,
+  type Database,
+} from '../../db/query.js';
 import type { Payment } from '../invoices/invoices.schemas.js';
+
+export const PAYMENT_COLUMNS = sql`
+  payments.id, invoice_id, amount, method, paid_at, recorded_at, reason, still_owed, added_discount`;
 
 interface PaymentValues extends Omit<Payment, 'id'> {
   clinicId: string;
-  recordedAt: Date;
   recordedByUserId: string;
 }
 
@@ -14,11 +21,31 @@ export function insertPayment(
   return queryRow(
     db,
     sql`
-      INSERT INTO payments (clinic_id, invoice_id, amount, method, paid_at, recorded_at, recorded_by_user_id)
-      VALUES (
-        ${values.clinicId}, ${values.invoiceId}, ${values.amount}, ${values.method},
-        ${values.paidAt}, ${values.recordedAt}, ${values.recordedByUserId}
+      INSERT INTO payments (
+        clinic_id, invoice_id, amount, method, paid_at, reason, still_owed, added_discount,
+        recorded_at, recorded_by_user_id
+      ) VALUES (
+        ${values.clinicId}, ${values.invoiceId}, ${values.amount}, ${values.method}, ${values.paidAt},
+        ${values.reason}, ${values.stillOwed}, ${values.addedDiscount}, ${values.recordedAt}, ${values.recordedByUserId}
       )
-      RETURNING id, invoice_id, amount, method, paid_at`,
+      RETURNING ${PAYMENT_COLUMNS}`,
   );
+}
+
+export async function updatePayment(
+  db: Database,
+  payment: Payment,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`
+      UPDATE payments SET
+        amount = ${payment.amount}, method = ${payment.method}, paid_at = ${payment.paidAt},
+        reason = ${payment.reason}, still_owed = ${payment.stillOwed}, added_discount = ${payment.addedDiscount}
+      WHERE id = ${payment.id}`,
+  );
+}
+
+export async function deletePayment(db: Database, id: string): Promise<void> {
+  await executeStatement(db, sql`DELETE FROM payments WHERE id = ${id}`);
 }

@@ -7,8 +7,18 @@ import {
 import {
   appointmentPaymentSchema,
   newPaymentSchema,
+  newRefundSchema,
+  paymentChangesSchema,
+  paymentParamsSchema,
+  refundChangesSchema,
 } from './payments.schemas.js';
-import { createPayment, takeAppointmentPayment } from './payments.service.js';
+import {
+  correctPayment,
+  createPayment,
+  createRefund,
+  deletePayment,
+  takeAppointmentPayment,
+} from './payments.service.js';
 
 export const paymentRoutes = [
   defineMemberRoute({
@@ -24,6 +34,68 @@ export const paymentRoutes = [
     status: 201,
     handle: (context, { params, body }) =>
       createPayment(context, params.id, body),
+  }),
+  defineMemberRoute({
+    method: 'patch',
+    path: '/invoices/{id}/payments/{paymentId}',
+    operationId: 'updatePayment',
+    summary:
+      'Correct a payment; after the day it was recorded, only an owner may',
+    permission: 'money.manage',
+    organisationTypes: ['clinic'],
+    params: paymentParamsSchema,
+    body: paymentChangesSchema,
+    response: paymentSchema,
+    handle: (context, { params, body }) =>
+      correctPayment(context, 'payment', params, body),
+  }),
+  defineMemberRoute({
+    method: 'delete',
+    path: '/invoices/{id}/payments/{paymentId}',
+    operationId: 'deletePayment',
+    summary:
+      'Delete a payment; after the day it was recorded, only an owner may',
+    permission: 'money.manage',
+    organisationTypes: ['clinic'],
+    params: paymentParamsSchema,
+    handle: (context, { params }) => deletePayment(context, 'payment', params),
+  }),
+  defineMemberRoute({
+    method: 'post',
+    path: '/invoices/{id}/refunds',
+    operationId: 'createRefund',
+    summary: 'Record a refund, which is stored as a negative payment',
+    permission: 'organisation.administer',
+    organisationTypes: ['clinic'],
+    params: idParamsSchema,
+    body: newRefundSchema,
+    response: paymentSchema,
+    status: 201,
+    handle: (context, { params, body }) =>
+      createRefund(context, params.id, body),
+  }),
+  defineMemberRoute({
+    method: 'patch',
+    path: '/invoices/{id}/refunds/{paymentId}',
+    operationId: 'updateRefund',
+    summary: 'Correct a refund and the discount that it added',
+    permission: 'organisation.administer',
+    organisationTypes: ['clinic'],
+    params: paymentParamsSchema,
+    body: refundChangesSchema,
+    response: paymentSchema,
+    handle: (context, { params, body }) =>
+      correctPayment(context, 'refund', params, body),
+  }),
+  defineMemberRoute({
+    method: 'delete',
+    path: '/invoices/{id}/refunds/{paymentId}',
+    operationId: 'deleteRefund',
+    summary: 'Delete a refund and the discount that it added',
+    permission: 'organisation.administer',
+    organisationTypes: ['clinic'],
+    params: paymentParamsSchema,
+    handle: (context, { params }) => deletePayment(context, 'refund', params),
   }),
   defineMemberRoute({
     method: 'post',

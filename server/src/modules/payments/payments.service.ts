@@ -1,38 +1,91 @@
 import Big from 'big.js';
 import type { MemberContext } from '../../context.js';
-import { ConflictError, InvalidFieldError } from '../../http/errors.js';
+import { ConflictError, requireFound } from '../../http/errors.js';
 import { parseAmountField } from '../../shared/money.js';
-import { getLocalDate } from '../../shared/time.js';
 import { lockAppointment } from '../appointments/appointments.service.js';
-import { addToPaidTotal } from '../invoices/invoices.repository.js';
+import { recordInvoiceAuditEntry } from '../invoices/invoiceAudit.service.js';
 import type { InvoiceDetail, Payment } from '../invoices/invoices.schemas.js';
 import {
   createInvoice,
   getInvoice,
   issueInvoice,
   lockInvoiceForAction,
+  reconcileInvoice,
 } from '../invoices/invoices.service.js';
-import { assertPermission } from '../organisations/permissions.js';
+import {
+  assertDayWritable,
+  assertNetPaymentsNotNegative,
+  assertPaidAtAllowed,
+  isRefund,
+} from './paymentRules.js';
 import * as repository from './payments.repository.js';
-import type { AppointmentPayment, NewPayment } from './payments.schemas.js';
+import type {
+  AppointmentPayment,
+  NewPayment,
+  NewRefund,
+  PaymentParams,
+  RefundChanges,
+} from './payments.schemas.js';
+import { calculateDiscount } from './refundDiscount.js';
 
-function assertPaidAtAllowed(
-  { now, role, organisation }: MemberContext,
-  paidAt: string,
-): void {
-  if (new Date(paidAt) > now) {
-    throw new InvalidFieldError(
-      'paidAt',
-      'in_future',
-      `paidAt must not be in the future, received ${paidAt}`,
+const MAX_PAYMENT_COUNT = 300;
+
+type PaymentKind = 'payment' | 'refund';
+
+/** Requests state a refund's amount as a positive number; it is stored as a negative one. */
+function parseSignedAmount(
+  { organisation }: MemberContext,
+  kind: PaymentKind,
+  input: string,
+): string {
+  const amount = parseAmountField('amount', input, organisation.fractionDigits);
+  return kind === 'refund' ? `-${amount}` : amount;
+}
+
+async function addPayment(
+  context: MemberContext,
+  invoice: InvoiceDetail,
+  kind: PaymentKind,
+  input: NewPayment & Partial<NewRefund>,
+): Promise<Payment> {
+  const { db, now, userId, organisation } = context;
+  const values = {
+    amount: parseSignedAmount(context, kind, input.amount),
+    method: input.method,
+    paidAt: input.paidAt ?? now.toISOString(),
+    reason: input.reason ?? null,
+    stillOwed: input.stillOwed ?? false,
+  };
+  assertPaidAtAllowed(context, values.paidAt);
+  assertNetPaymentsNotNegative(
+    [...invoice.payments, values],
+    organisation.timeZone,
+  );
+  if (invoice.payments.length >= MAX_PAYMENT_COUNT) {
+    throw new ConflictError(
+      'limit_reached',
+      `an invoice has at most ${MAX_PAYMENT_COUNT} payments`,
+      {
+        limit: MAX_PAYMENT_COUNT,
+      },
     );
   }
-  const isBackdated =
-    getLocalDate(paidAt, organisation.timeZone) <
-    getLocalDate(now, organisation.timeZone);
-  if (isBackdated) {
-    assertPermission(role, organisation.type, 'organisation.administer');
-  }
+
+  const { discount, addedDiscount } = calculateDiscount(
+    invoice,
+    { added: values },
+    organisation.fractionDigits,
+  );
+  const payment = await repository.insertPayment(db, {
+    ...values,
+    addedDiscount,
+    clinicId: organisation.id,
+    invoiceId: invoice.id,
+    recordedAt: now.toISOString(),
+    recordedByUserId: userId,
+  });
+  await reconcileInvoice(context, invoice, discount);
+  return payment;
 }
 
 export async function createPayment(
@@ -40,25 +93,116 @@ export async function createPayment(
   invoiceId: string,
   input: NewPayment,
 ): Promise<Payment> {
-  const { db, now, userId, organisation } = context;
-  const { method, paidAt = now.toISOString() } = input;
-  const amount = parseAmountField(
-    'amount',
-    input.amount,
+  const invoice = await lockInvoiceForAction(context, invoiceId, 'pay');
+  return addPayment(context, invoice, 'payment', input);
+}
+
+export async function createRefund(
+  context: MemberContext,
+  invoiceId: string,
+  input: NewRefund,
+): Promise<Payment> {
+  const invoice = await lockInvoiceForAction(context, invoiceId, 'refund');
+  const refund = await addPayment(context, invoice, 'refund', input);
+  await recordInvoiceAuditEntry(context, invoice, {
+    action: 'payment_refunded',
+    newAmount: refund.amount,
+  });
+  return refund;
+}
+
+/** Locks the payment's invoice, and throws a 403 unless the user may still change the payment. */
+async function lockPayment(
+  context: MemberContext,
+  kind: PaymentKind,
+  { id: invoiceId, paymentId }: PaymentParams,
+) {
+  const invoice = await lockInvoiceForAction(
+    context,
+    invoiceId,
+    'correctPayment',
+  );
+  const payment = requireFound(
+    invoice.payments.find(
+      candidate =>
+        candidate.id === paymentId &&
+        isRefund(candidate) === (kind === 'refund'),
+    ),
+    kind,
+  );
+  assertDayWritable(context, payment.recordedAt);
+  assertDayWritable(context, payment.paidAt);
+  return {
+    invoice,
+    payment,
+    otherPayments: invoice.payments.filter(other => other !== payment),
+  };
+}
+
+export async function correctPayment(
+  context: MemberContext,
+  kind: PaymentKind,
+  params: PaymentParams,
+  changes: RefundChanges,
+): Promise<Payment> {
+  const { db, organisation } = context;
+  const { invoice, payment, otherPayments } = await lockPayment(
+    context,
+    kind,
+    params,
+  );
+  const values = {
+    ...payment,
+    ...changes,
+    amount: changes.amount
+      ? parseSignedAmount(context, kind, changes.amount)
+      : payment.amount,
+  };
+  assertPaidAtAllowed(context, values.paidAt);
+  assertNetPaymentsNotNegative(
+    [...otherPayments, values],
+    organisation.timeZone,
+  );
+
+  const { discount, addedDiscount } = calculateDiscount(
+    invoice,
+    { removed: payment, added: values },
     organisation.fractionDigits,
   );
-  await lockInvoiceForAction(context, invoiceId, 'pay');
-  assertPaidAtAllowed(context, paidAt);
+  const correctedPayment = { ...values, addedDiscount };
+  await repository.updatePayment(db, correctedPayment);
+  await reconcileInvoice(context, invoice, discount);
+  await recordInvoiceAuditEntry(context, invoice, {
+    action: 'payment_corrected',
+    oldAmount: payment.amount,
+    newAmount: correctedPayment.amount,
+  });
+  return correctedPayment;
+}
 
-  await addToPaidTotal(db, invoiceId, amount);
-  return repository.insertPayment(db, {
-    clinicId: organisation.id,
-    invoiceId,
-    amount,
-    method,
-    paidAt,
-    recordedAt: now,
-    recordedByUserId: userId,
+export async function deletePayment(
+  context: MemberContext,
+  kind: PaymentKind,
+  params: PaymentParams,
+): Promise<void> {
+  const { db, organisation } = context;
+  const { invoice, payment, otherPayments } = await lockPayment(
+    context,
+    kind,
+    params,
+  );
+  assertNetPaymentsNotNegative(otherPayments, organisation.timeZone);
+
+  const { discount } = calculateDiscount(
+    invoice,
+    { removed: payment },
+    organisation.fractionDigits,
+  );
+  await repository.deletePayment(db, payment.id);
+  await reconcileInvoice(context, invoice, discount);
+  await recordInvoiceAuditEntry(context, invoice, {
+    action: 'payment_deleted',
+    oldAmount: payment.amount,
   });
 }
 

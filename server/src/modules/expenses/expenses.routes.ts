@@ -1,0 +1,77 @@
+import { z } from 'zod';
+import { buildWholePage, createPageSchema } from '../../http/pagination.js';
+import { defineMemberRoute } from '../../http/route.js';
+import { idParamsSchema } from '../../shared/schemas.js';
+import { listExpenses, listRecentCategories } from './expenses.repository.js';
+import {
+  expenseChangesSchema,
+  expenseQuerySchema,
+  expenseSchema,
+  newExpenseSchema,
+} from './expenses.schemas.js';
+import {
+  createExpense,
+  deleteExpense,
+  updateExpense,
+} from './expenses.service.js';
+
+export const expenseRoutes = [
+  defineMemberRoute({
+    method: 'get',
+    path: '/expenses',
+    operationId: 'listExpenses',
+    summary: 'List expenses, latest first',
+    permission: 'money.manage',
+    organisationTypes: ['clinic'],
+    query: expenseQuerySchema,
+    response: createPageSchema(expenseSchema),
+    handle: ({ db, organisation }, { query }) =>
+      listExpenses(db, organisation.id, query),
+  }),
+  defineMemberRoute({
+    method: 'get',
+    path: '/expense-categories',
+    operationId: 'listExpenseCategories',
+    summary: 'List the categories of recent expenses, most used first',
+    permission: 'money.manage',
+    organisationTypes: ['clinic'],
+    response: createPageSchema(z.string()),
+    handle: async ({ db, organisation }) =>
+      buildWholePage(await listRecentCategories(db, organisation.id)),
+  }),
+  defineMemberRoute({
+    method: 'post',
+    path: '/expenses',
+    operationId: 'createExpense',
+    summary: 'Record an expense',
+    permission: 'money.manage',
+    organisationTypes: ['clinic'],
+    body: newExpenseSchema,
+    response: expenseSchema,
+    status: 201,
+    handle: (context, { body }) => createExpense(context, body),
+  }),
+  defineMemberRoute({
+    method: 'patch',
+    path: '/expenses/{id}',
+    operationId: 'updateExpense',
+    summary: 'Change an expense',
+    permission: 'money.manage',
+    organisationTypes: ['clinic'],
+    params: idParamsSchema,
+    body: expenseChangesSchema,
+    response: expenseSchema,
+    handle: (context, { params, body }) =>
+      updateExpense(context, params.id, body),
+  }),
+  defineMemberRoute({
+    method: 'delete',
+    path: '/expenses/{id}',
+    operationId: 'deleteExpense',
+    summary: 'Delete an expense',
+    permission: 'money.manage',
+    organisationTypes: ['clinic'],
+    params: idParamsSchema,
+    handle: (context, { params }) => deleteExpense(context, params.id),
+  }),
+];

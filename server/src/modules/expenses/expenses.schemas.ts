@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { pageQuerySchema } from '../../http/pagination.js';
+import {
+  amountSchema,
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  positiveAmountInputSchema,
+} from '../../shared/schemas.js';
+
+export const STANDARD_CATEGORIES = [
+  'supplies',
+  'lab',
+  'salaries',
+  'rent',
+  'utilities',
+  'equipment',
+  'marketing',
+  'taxes',
+  'other',
+] as const;
+
+const categorySchema = createTextSchema(60)
+  .min(1)
+  .meta({
+    description: `One of ${STANDARD_CATEGORIES.join(', ')}, which clients translate, or a name that the clinic chose.`,
+  });
+
+export const expenseSchema = z
+  .object({
+    id: idSchema,
+    clinicId: idSchema,
+    category: categorySchema,
+    amount: amountSchema,
+    date: dateSchema,
+    note: z.string(),
+  })
+  .meta({ id: 'Expense' });
+
+export const newExpenseSchema = z.object({
+  category: categorySchema,
+  amount: positiveAmountInputSchema,
+  date: dateSchema,
+  note: createTextSchema(200).optional(),
+});
+
+export const expenseChangesSchema = newExpenseSchema.partial();
+
+export const expenseQuerySchema = pageQuerySchema.extend({
+  category: categorySchema.optional(),
+});
+
+export type StandardCategory = (typeof STANDARD_CATEGORIES)[number];
+export type Expense = z.output<typeof expenseSchema>;
+export type NewExpense = z.output<typeof newExpenseSchema>;
+export type ExpenseChanges = z.output<typeof expenseChangesSchema>;
+export type ExpenseQuery = z.output<typeof expenseQuerySchema>;

@@ -1,0 +1,69 @@
+import type { MemberContext } from '../../context.js';
+import { requireFound } from '../../http/errors.js';
+import { parseAmountField } from '../../shared/money.js';
+import * as repository from './expenses.repository.js';
+import {
+  STANDARD_CATEGORIES,
+  type Expense,
+  type ExpenseChanges,
+  type NewExpense,
+} from './expenses.schemas.js';
+
+/** Reuses a category that differs only in case, so that the report does not split it in two. */
+async function resolveCategory(
+  { db, organisation }: MemberContext,
+  name: string,
+): Promise<string> {
+  const categories = [
+    ...STANDARD_CATEGORIES,
+    ...(await repository.listRecentCategories(db, organisation.id)),
+  ];
+  return (
+    categories.find(
+      category => category.toLowerCase() === name.toLowerCase(),
+    ) ?? name
+  );
+}
+
+export async function createExpense(
+  context: MemberContext,
+  input: NewExpense,
+): Promise<Expense> {
+  const { db, organisation } = context;
+  return repository.insertExpense(db, {
+    clinicId: organisation.id,
+    category: await resolveCategory(context, input.category),
+    amount: parseAmountField(
+      'amount',
+      input.amount,
+      organisation.fractionDigits,
+    ),
+    date: input.date,
+    note: input.note ?? '',
+  });
+}
+
+export async function updateExpense(
+  context: MemberContext,
+  id: string,
+  { category, amount, ...changes }: ExpenseChanges,
+): Promise<Expense> {
+  const { db, organisation } = context;
+  const expense = await repository.updateExpense(db, organisation.id, id, {
+    ...changes,
+    category: category && (await resolveCategory(context, category)),
+    amount:
+      amount && parseAmountField('amount', amount, organisation.fractionDigits),
+  });
+  return requireFound(expense, 'expense');
+}
+
+export async function deleteExpense(
+  { db, organisation }: MemberContext,
+  id: string,
+): Promise<void> {
+  requireFound(
+    await repository.deleteExpense(db, organisation.id, id),
+    'expense',
+  );
+}

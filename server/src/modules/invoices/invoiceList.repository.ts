@@ -1,0 +1,73 @@
+import {
+  empty,
+  queryRows,
+  sql,
+  type Database,
+  type Sql,
+} from '../../db/query.js';
+import { buildSearchConditions } from '../../db/search.js';
+import {
+  buildPage,
+  decodeCursor,
+  type Page,
+  type PageRow,
+} from '../../http/pagination.js';
+import { normalizeDigits } from '../../shared/digits.js';
+import { instantSchema } from '../../shared/schemas.js';
+import { INVOICE_COLUMNS } from './invoices.repository.js';
+import type { Invoice, InvoiceQuery } from './invoices.schemas.js';
+
+// A longer number, or one with a leading zero, is a phone number.
+const INVOICE_NUMBER = /^#?([1-9]\d{0,6})$/;
+const MAX_NARROW_SEARCH_PATIENT_COUNT = 200;
+
+/**
+ * Returns the relation of the invoices that match `query`. When few patients match, it
+ * starts from them, because a scan by date could read the whole history without filling a page.
+ */
+async function buildSearchSource(
+  db: Database,
+  clinicId: string,
+  query: string,
+): Promise<Sql> {
+  const number = INVOICE_NUMBER.exec(normalizeDigits(query))?.[1];
+  if (number) {
+    return sql`(SELECT * FROM invoices WHERE number = ${number})`;
+  }
+  const matchingPatients = sql`
+    SELECT id FROM patients WHERE clinic_id = ${clinicId} ${buildSearchConditions(sql`search_text`, query)}`;
+  const patients = await queryRows<{ id: string }>(
+    db,
+    sql`${matchingPatients} LIMIT ${MAX_NARROW_SEARCH_PATIENT_COUNT + 1}`,
+  );
+  if (patients.length > MAX_NARROW_SEARCH_PATIENT_COUNT) {
+    return sql`(SELECT * FROM invoices WHERE patient_id IN (${matchingPatients}))`;
+  }
+  // OFFSET 0 keeps the planner from merging the subquery into a scan by date.
+  return sql`(SELECT * FROM invoices WHERE patient_id = ANY(${patients.map(patient => patient.id)}) OFFSET 0)`;
+}
+
+export async function listInvoices(
+  db: Database,
+  clinicId: string,
+  { query, status, patientId, cursor, limit }: InvoiceQuery,
+): Promise<Page<Invoice>> {
+  const before = decodeCursor(cursor, instantSchema);
+  const source = query
+    ? await buildSearchSource(db, clinicId, query)
+    : sql`invoices`;
+  const rows = await queryRows<PageRow<Invoice>>(
+    db,
+    sql`
+      SELECT ${INVOICE_COLUMNS}, invoices.created_at AS sort_key
+      FROM ${source} AS invoices
+      LEFT JOIN patients ON patients.id = invoices.patient_id
+      WHERE invoices.clinic_id = ${clinicId}
+        ${status ? sql`AND status = ${status}` : empty}
+        ${patientId ? sql`AND patient_id = ${patientId}` : empty}
+        ${before ? sql`AND (invoices.created_at, invoices.id) < (${before.sortKey}, ${before.id})` : empty}
+      ORDER BY invoices.created_at DESC, invoices.id DESC
+      LIMIT ${limit + 1}`,
+  );
+  return buildPage(rows, limit);
+}
