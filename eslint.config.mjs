@@ -39,7 +39,16 @@ const missingIntlProperties = [
 ];
 
 export default [
-  { ignores: ['server', 'android', 'ios', 'build', 'test-results'] },
+  {
+    ignores: [
+      'server',
+      'android',
+      'ios',
+      'build',
+      'test-results',
+      'src/services/api/generated.ts',
+    ],
+  },
   ...reactNativeConfig,
   {
     files: ['**/*.{ts,tsx}'],
