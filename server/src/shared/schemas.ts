@@ -53,6 +53,11 @@ export const dateSchema = z.iso
   .date()
   .refine(hasSupportedYear, 'year must be between 1900 and 2199');
 
+export const monthSchema = z
+  .string()
+  .regex(/^\d{4}-(0[1-9]|1[0-2])$/, 'must be YYYY-MM')
+  .refine(hasSupportedYear, 'year must be between 1900 and 2199');
+
 /** Accepts any offset and yields the instant in UTC, so that instants compare as strings. */
 export const instantSchema = z.iso
   .datetime({ offset: true, abort: true })
