@@ -28,3 +28,12 @@ CREATE TABLE notification_counters (
   user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
   last_sequence_number integer NOT NULL
 );
+
+CREATE TABLE devices (
+  session_id uuid PRIMARY KEY REFERENCES sessions ON DELETE CASCADE,
+  -- Identifies one installation of the app.
+  push_token text NOT NULL,
+  platform text NOT NULL CHECK (platform IN ('android', 'ios', 'web')),
+  name text NOT NULL,
+  last_opened_at timestamptz(3) NOT NULL
+);

@@ -8,9 +8,11 @@ import {
 import { useEffect, useState } from 'react';
 import { FooterNote } from '../components/Workspace/FooterNote';
 import { DialogProvider } from '../contexts/DialogProvider';
+import { NotificationProvider } from '../contexts/NotificationProvider';
 import { SheetStackProvider } from '../contexts/SheetStackContext';
 import { colors } from '../styles';
 import { getLayoutDirection } from '../utils/language/i18n';
+import { notificationDefinitions } from './notificationDefinitions';
 import { RootNavigator } from './RootNavigator';
 import { ScreenLayer } from './ScreenLayer';
 import type { RootRoute } from './types';
@@ -40,8 +42,12 @@ export function WorkspaceNavigation({
 
   useEffect(() => {
     if (isReady && pendingRoute) {
+      const { name, params } = pendingRoute;
+      // The tabs are already at the bottom of the stack.
       navigationRef.dispatch(
-        StackActions.push(pendingRoute.name, pendingRoute.params),
+        name === 'Home'
+          ? StackActions.popTo(name, params)
+          : StackActions.push(name, params),
       );
       onPendingRouteOpened();
     }
@@ -57,11 +63,13 @@ export function WorkspaceNavigation({
       <PortalProvider shouldAddRootHost={false}>
         <SheetStackProvider>
           <DialogProvider>
-            <ScreenLayer>
-              <RootNavigator />
-              <FooterNote />
-            </ScreenLayer>
-            <PortalHost name="root" />
+            <NotificationProvider definitions={notificationDefinitions}>
+              <ScreenLayer>
+                <RootNavigator />
+                <FooterNote />
+              </ScreenLayer>
+              <PortalHost name="root" />
+            </NotificationProvider>
           </DialogProvider>
         </SheetStackProvider>
       </PortalProvider>

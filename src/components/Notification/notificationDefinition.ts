@@ -26,3 +26,6 @@ export interface NotificationDefinition {
   /** Rendered under the text of the banner. */
   BannerActions?: ComponentType<BannerActionsProps>;
 }
+
+/** By code. */
+export type NotificationDefinitions = Record<string, NotificationDefinition>;

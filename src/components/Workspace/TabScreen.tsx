@@ -13,6 +13,7 @@ import {
   Touchable,
   type ScreenProps,
 } from '../common';
+import { NotificationBell } from '../Notification/NotificationBell';
 import { WorkspaceSheet } from './WorkspaceSheet';
 
 /** The frame of a tab, with the workspace switcher. Opened from More, the same screen gets Back instead. */
@@ -53,6 +54,7 @@ export function TabScreen(props: Omit<ScreenProps, 'subtitle'>) {
           </Row>
         </Touchable>
         {props.actions}
+        <NotificationBell />
       </Header>
       <View style={layout.fill}>{props.children}</View>
       {switcher.isOpen && <WorkspaceSheet onClose={switcher.close} />}

@@ -1,7 +1,11 @@
+import { InboxScreen } from '../../screens/Notifications/InboxScreen';
+import { Stack } from '../Stack';
 import type { Area } from './area';
 
-export type NotificationRoutes = {};
+export type NotificationRoutes = {
+  Inbox: undefined;
+};
 
 export const notificationsArea: Area = {
-  screens: <></>,
+  screens: <Stack.Screen name="Inbox" component={InboxScreen} />,
 };

@@ -1,6 +1,7 @@
 import {
   empty,
   executeStatement,
+  queryOptionalRow,
   queryRows,
   sql,
   type Database,
@@ -76,6 +77,48 @@ export async function listInbox(
       LIMIT ${limit + 1}`,
   );
   return buildPage(rows, limit);
+}
+
+export function markRead(
+  db: Database,
+  userId: string,
+  id: string,
+  now: Date,
+): Promise<Notification | undefined> {
+  return queryOptionalRow(
+    db,
+    sql`
+      UPDATE notifications SET read_at = coalesce(read_at, ${now})
+      WHERE user_id = ${userId} AND id = ${id}
+      RETURNING ${NOTIFICATION_COLUMNS}`,
+  );
+}
+
+export async function markAllRead(
+  db: Database,
+  userId: string,
+  now: Date,
+): Promise<void> {
+  // Locks the rows in the same order as assignSequenceNumbers, so that the two cannot deadlock.
+  await executeStatement(
+    db,
+    sql`
+      UPDATE notifications SET read_at = ${now}
+      WHERE id IN (
+        SELECT id FROM notifications WHERE user_id = ${userId} AND read_at IS NULL
+        ORDER BY insertion_order FOR UPDATE
+      )`,
+  );
+}
+
+export async function deleteNotificationsBefore(
+  db: Database,
+  instant: Date,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`DELETE FROM notifications WHERE created_at < ${instant}`,
+  );
 }
 
 /** For a link that has ended. What the user received as a member of the clinic is kept. */

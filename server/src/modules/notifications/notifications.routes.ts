@@ -1,9 +1,30 @@
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
 import { defineUserRoute } from '../../http/route.js';
+import { idParamsSchema } from '../../shared/schemas.js';
+import { pollNotifications } from './longPoll.service.js';
 import { listInbox } from './notifications.repository.js';
-import { notificationSchema } from './notifications.schemas.js';
+import {
+  notificationBatchSchema,
+  notificationSchema,
+  pollQuerySchema,
+} from './notifications.schemas.js';
+import {
+  markAllNotificationsRead,
+  markNotificationRead,
+} from './notifications.service.js';
 
 export const notificationRoutes = [
+  defineUserRoute({
+    method: 'get',
+    path: '/notifications',
+    operationId: 'pollNotifications',
+    summary:
+      'Get the notifications after cursor, waiting up to waitSeconds for the first',
+    query: pollQuerySchema,
+    response: notificationBatchSchema,
+    handle: (context, { query, response }) =>
+      pollNotifications(context, query, response),
+  }),
   defineUserRoute({
     method: 'get',
     path: '/me/notifications',
@@ -12,5 +33,21 @@ export const notificationRoutes = [
     query: pageQuerySchema,
     response: createPageSchema(notificationSchema),
     handle: ({ db, userId }, { query }) => listInbox(db, userId, query),
+  }),
+  defineUserRoute({
+    method: 'post',
+    path: '/me/notifications/read',
+    operationId: 'markAllNotificationsRead',
+    summary: 'Mark every notification as read',
+    handle: markAllNotificationsRead,
+  }),
+  defineUserRoute({
+    method: 'post',
+    path: '/me/notifications/{id}/read',
+    operationId: 'markNotificationRead',
+    summary: 'Mark a notification as read',
+    params: idParamsSchema,
+    response: notificationSchema,
+    handle: (context, { params }) => markNotificationRead(context, params.id),
   }),
 ];

@@ -17,6 +17,36 @@ export const notificationSchema = z
   })
   .meta({ id: 'UserNotification' });
 
+export const pollQuerySchema = z.object({
+  cursor: z
+    .string()
+    .max(9)
+    .regex(/^\d*$/, 'must be the nextCursor of the previous poll')
+    .optional()
+    .meta({
+      description: 'Without it, the poll starts at the oldest notification.',
+    }),
+  waitSeconds: z.coerce.number().int().min(0).max(60).default(0),
+  unreadCount: z.coerce.number().int().min(0).max(1_000_000).optional().meta({
+    description:
+      'The count that the client shows. The poll ends when the true count differs.',
+  }),
+});
+
+export const notificationBatchSchema = z
+  .object({
+    items: z.array(notificationSchema).meta({ description: 'Oldest first.' }),
+    nextCursor: z.string(),
+    unreadCount: z.int(),
+    hasDataChanged: z.boolean().meta({
+      description:
+        'Data that the user sees changed during the wait, without a notification.',
+    }),
+  })
+  .meta({ id: 'NotificationBatch' });
+
+export type PollQuery = z.output<typeof pollQuerySchema>;
+export type NotificationBatch = z.output<typeof notificationBatchSchema>;
 export type Notification = z.output<typeof notificationSchema>;
 
 export interface NewNotification extends Pick<

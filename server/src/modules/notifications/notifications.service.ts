@@ -1,8 +1,9 @@
-import type { Context } from '../../context.js';
+import type { Context, UserContext } from '../../context.js';
+import { requireFound } from '../../http/errors.js';
 import type { Permission } from '../organisations/organisations.schemas.js';
 import { hasPermission } from '../organisations/permissions.js';
 import * as repository from './notifications.repository.js';
-import type { NewNotification } from './notifications.schemas.js';
+import type { NewNotification, Notification } from './notifications.schemas.js';
 import type { PushPayload } from './pushGateway.js';
 
 /** Wakes the long polls of `userIds` once the enclosing transaction has committed. */
@@ -64,4 +65,24 @@ export async function refreshMemberApps(
   const members = await repository.lockMemberRoles(context.db, organisationId);
   const userIds = members.map(member => member.userId);
   sendPush(context, userIds, 'data_changed');
+}
+
+export async function markNotificationRead(
+  context: UserContext,
+  id: string,
+): Promise<Notification> {
+  const { db, now, userId } = context;
+  sendPush(context, [userId], 'inbox_changed');
+  return requireFound(
+    await repository.markRead(db, userId, id, now),
+    'notification',
+  );
+}
+
+export async function markAllNotificationsRead(
+  context: UserContext,
+): Promise<void> {
+  const { db, now, userId } = context;
+  sendPush(context, [userId], 'inbox_changed');
+  await repository.markAllRead(db, userId, now);
 }

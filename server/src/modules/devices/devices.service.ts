@@ -1,0 +1,54 @@
+import type { UserContext } from '../../context.js';
+import { requireFound, UnauthorizedError } from '../../http/errors.js';
+import { deleteSession } from '../auth/sessions.repository.js';
+import { assignSequenceNumbers } from '../notifications/longPoll.repository.js';
+import { sendPush } from '../notifications/notifications.service.js';
+import * as repository from './devices.repository.js';
+import type { DeviceRegistration, NewDevice } from './devices.schemas.js';
+
+/** Revokes a session of the user, which deletes its device and ends its long poll. */
+export async function revokeSession(
+  context: UserContext,
+  sessionId: string,
+): Promise<void> {
+  await deleteSession(context.db, sessionId);
+  sendPush(context, [context.userId], 'inbox_changed');
+}
+
+export async function signOutDevice(
+  context: UserContext,
+  id: string,
+): Promise<void> {
+  requireFound(
+    await repository.findUserSession(context.db, context.userId, id),
+    'device',
+  );
+  await revokeSession(context, id);
+}
+
+export async function registerDevice(
+  context: UserContext,
+  input: NewDevice,
+): Promise<DeviceRegistration> {
+  const { db, now, userId, sessionId } = context;
+  const device = await repository.upsertDevice(db, sessionId, input, now);
+  if (!device) {
+    throw new UnauthorizedError();
+  }
+  // A sign-out without a connection leaves the installation's previous session behind.
+  const replacedSessions = await repository.listReplacedSessions(
+    db,
+    context,
+    input.pushToken,
+  );
+  for (const { id } of replacedSessions) {
+    await revokeSession(context, id);
+  }
+  await assignSequenceNumbers(db, userId);
+  const { cursor } = await repository.getCursorAt(
+    db,
+    userId,
+    device.signedInAt,
+  );
+  return { ...device, cursor };
+}

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { pageQuerySchema } from '../../http/pagination.js';
+import { idSchema, instantSchema } from '../../shared/schemas.js';
+
+const kindSchema = z.enum(['confirmation', 'recall']).meta({
+  id: 'FollowUpKind',
+  description:
+    "Tomorrow's unconfirmed visit, or a last visit of over six months ago with none booked.",
+});
+
+const statusSchema = z
+  .enum(['pending', 'contacted'])
+  .meta({ id: 'FollowUpStatus' });
+
+export const followUpQuerySchema = pageQuerySchema.extend({
+  kind: kindSchema,
+  status: statusSchema.default('pending'),
+});
+
+export const followUpChangeSchema = z.object({
+  kind: kindSchema,
+  status: statusSchema,
+});
+
+export const followUpSchema = z
+  .object({
+    id: idSchema.meta({ description: 'The id of the appointment.' }),
+    patientId: idSchema,
+    patientName: z.string(),
+    patientPhone: z.string().nullable(),
+    dentistName: z.string().nullable(),
+    start: instantSchema,
+    reason: z.string(),
+    contactedAt: instantSchema.nullable(),
+  })
+  .meta({ id: 'FollowUp' });
+
+export type FollowUpKind = z.output<typeof kindSchema>;
+export type FollowUpQuery = z.output<typeof followUpQuerySchema>;
+export type FollowUpChange = z.output<typeof followUpChangeSchema>;
+export type FollowUp = z.output<typeof followUpSchema>;

@@ -1,0 +1,50 @@
+import { DateTime } from 'luxon';
+import type { MemberContext } from '../../context.js';
+import type { Page } from '../../http/pagination.js';
+import { addTime, getDayRange, getLocalDate } from '../../shared/time.js';
+import { lockAppointment } from '../appointments/appointments.service.js';
+import { addDays } from '../workingHours/shifts.js';
+import * as repository from './followUps.repository.js';
+import type {
+  FollowUp,
+  FollowUpChange,
+  FollowUpQuery,
+} from './followUps.schemas.js';
+
+const RECALL_INTERVAL = { months: 6 };
+// A recalled patient who has not booked after this long is due again.
+const CONTACT_VALIDITY_DAYS = 90;
+
+export function listFollowUps(
+  { db, now, organisation }: MemberContext,
+  query: FollowUpQuery,
+): Promise<Page<FollowUp>> {
+  const { id: clinicId, timeZone } = organisation;
+  const contactedSince = addTime(now, { days: -CONTACT_VALIDITY_DAYS });
+  const filter = { ...query, clinicId, contactedSince };
+  if (query.kind === 'recall') {
+    const dueBefore = DateTime.fromJSDate(now, { zone: timeZone })
+      .minus(RECALL_INTERVAL)
+      .toJSDate();
+    return repository.listLastVisitsBefore(db, filter, dueBefore);
+  }
+  const tomorrow = addDays(getLocalDate(now, timeZone), 1);
+  return repository.listUnconfirmedVisits(
+    db,
+    filter,
+    getDayRange(tomorrow, timeZone),
+  );
+}
+
+export async function setFollowUpStatus(
+  context: MemberContext,
+  appointmentId: string,
+  { kind, status }: FollowUpChange,
+): Promise<void> {
+  const appointment = await lockAppointment(context, appointmentId);
+  if (status === 'contacted') {
+    await repository.upsertContact(context.db, appointment, kind, context.now);
+  } else {
+    await repository.deleteContact(context.db, appointmentId, kind);
+  }
+}

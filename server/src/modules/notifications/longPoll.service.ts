@@ -1,0 +1,76 @@
+import type { ServerResponse } from 'node:http';
+import { finished } from 'node:stream';
+import type { UserContext } from '../../context.js';
+import { UnauthorizedError } from '../../http/errors.js';
+import * as repository from './longPoll.repository.js';
+import type { NotificationBatch, PollQuery } from './notifications.schemas.js';
+import { PushSubscription } from './PushSubscription.js';
+
+type Batch = Omit<NotificationBatch, 'hasDataChanged'>;
+
+async function readBatch(
+  { db, userId, sessionId }: UserContext,
+  cursor = '0',
+): Promise<Batch> {
+  const state = await repository.findInboxState(db, sessionId);
+  if (!state) {
+    throw new UnauthorizedError();
+  }
+  const { unreadCount, lastSequenceNumber, hasUnnumbered } = state;
+  // A cursor is ahead of the counter after the database has been restored from a backup.
+  const position = Math.min(Number(cursor), lastSequenceNumber);
+  if (hasUnnumbered) {
+    await repository.assignSequenceNumbers(db, userId);
+  }
+  const rows =
+    hasUnnumbered || position < lastSequenceNumber
+      ? await repository.listNotificationsAfter(db, userId, position)
+      : [];
+  return {
+    items: rows.map(({ sequenceNumber, ...notification }) => notification),
+    nextCursor: String(rows.at(-1)?.sequenceNumber ?? position),
+    unreadCount,
+  };
+}
+
+async function waitForBatch(
+  context: UserContext,
+  { cursor, unreadCount }: PollQuery,
+  subscription: PushSubscription,
+): Promise<Batch> {
+  let batch: Batch;
+  do {
+    // Waiting starts before the read, so that a push during the read is not missed.
+    const wakeUp = subscription.waitForWakeUp();
+    batch = await readBatch(context, cursor);
+    const isCountStale =
+      unreadCount !== undefined && unreadCount !== batch.unreadCount;
+    if (
+      batch.items.length > 0 ||
+      isCountStale ||
+      subscription.hasDataChanged ||
+      !subscription.isOpen
+    ) {
+      break;
+    }
+    await wakeUp;
+  } while (subscription.isOpen);
+  return batch;
+}
+
+/** A waiting poll holds a timer and a listener, and no database connection. */
+export async function pollNotifications(
+  context: UserContext,
+  query: PollQuery,
+  response: ServerResponse,
+): Promise<NotificationBatch> {
+  const subscription = new PushSubscription(
+    context.dependencies.pushGateway,
+    context.userId,
+    query.waitSeconds * 1000,
+  );
+  // Called once the response has been sent, or the client has disconnected.
+  finished(response, () => subscription.close());
+  const batch = await waitForBatch(context, query, subscription);
+  return { ...batch, hasDataChanged: subscription.hasDataChanged };
+}

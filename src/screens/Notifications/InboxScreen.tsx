@@ -1,0 +1,96 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  Banner,
+  Card,
+  IconButton,
+  PagedList,
+  Screen,
+  Toolbar,
+} from '../../components/common';
+import { NotificationSummary } from '../../components/Notification/NotificationSummary';
+import { useNotificationPermission } from '../../components/Notification/useNotificationPermission';
+import { useNotifications } from '../../contexts/NotificationContext';
+import {
+  api,
+  useMarkAllNotificationsReadMutation,
+  type UserNotification,
+} from '../../services/api/generated';
+import { usePagedQuery } from '../../services/api/usePagedQuery';
+import { useAction } from '../../shared/hooks/useAction';
+import { colors, radii, spacing } from '../../styles';
+
+export function InboxScreen() {
+  const { t } = useTranslation();
+  const runAction = useAction();
+  const { unreadCount, openNotification } = useNotifications();
+  const { isGranted, enableNotifications } = useNotificationPermission();
+  const [markAllRead] = useMarkAllNotificationsReadMutation();
+  const inboxQuery = usePagedQuery(api.endpoints.listInbox, {});
+
+  function renderNotification(notification: UserNotification) {
+    return (
+      <Card style={styles.card} onPress={() => openNotification(notification)}>
+        <NotificationSummary notification={notification} />
+        {notification.readAt === null && (
+          <View
+            role="img"
+            aria-label={t('notifications.unread')}
+            style={styles.unreadDot}
+          />
+        )}
+      </Card>
+    );
+  }
+
+  const markAllButton = unreadCount > 0 && (
+    <IconButton
+      icon="checkmark-done"
+      label={t('notifications.markAllRead')}
+      onPress={() =>
+        runAction({
+          run: () => markAllRead({}).unwrap(),
+          successMessage: t('notifications.allRead'),
+        })
+      }
+    />
+  );
+  return (
+    <Screen title={t('notifications.title')} actions={markAllButton}>
+      {isGranted === false && (
+        <Toolbar>
+          <Banner
+            tone="warning"
+            icon="notifications-off-outline"
+            message={t('notifications.permissionDenied')}
+            action={{
+              label: t('notifications.turnOn'),
+              onPress: enableNotifications,
+            }}
+          />
+        </Toolbar>
+      )}
+      <PagedList
+        query={inboxQuery}
+        renderItem={renderNotification}
+        emptyState={{
+          icon: 'notifications-outline',
+          message: t('notifications.empty'),
+        }}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingEnd: spacing.xl },
+  unreadDot: {
+    position: 'absolute',
+    top: spacing.lg,
+    end: spacing.md,
+    width: 10,
+    height: 10,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+  },
+});

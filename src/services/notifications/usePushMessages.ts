@@ -1,0 +1,40 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useDevice } from '../../contexts/DeviceContext';
+import { useForegroundListener } from '../../shared/hooks/useForegroundListener';
+import { selectIsOffline } from '../../shared/redux/connectionSlice';
+import { useAppDispatch, useAppSelector } from '../../shared/redux/hooks';
+import { selectAccount } from '../../shared/redux/sessionSlice';
+import type { NotificationBatch } from '../api/generated';
+import { clearDeliveryState } from './backgroundDelivery';
+import { PushGateway } from './PushGateway';
+
+/** Keeps the long poll open while a user is signed in and the server is reachable. */
+export function usePushMessages(
+  onMessage: (batch: NotificationBatch) => void,
+): void {
+  const dispatch = useAppDispatch();
+  const device = useDevice();
+  const userId = useAppSelector(selectAccount)?.id;
+  const isOffline = useAppSelector(selectIsOffline);
+  const handleMessage = useEffectEvent(onMessage);
+  // The system can drop the socket of a suspended app without an error, so each return starts a new poll.
+  const [foregroundCount, setForegroundCount] = useState(0);
+  useForegroundListener(() => setForegroundCount(foregroundCount + 1));
+
+  useEffect(() => {
+    if (userId === undefined || isOffline) {
+      return undefined;
+    }
+    return dispatch((_dispatch, _getState, { httpClient }) =>
+      new PushGateway(httpClient, device).onMessage(batch =>
+        handleMessage(batch),
+      ),
+    );
+  }, [dispatch, device, userId, isOffline, foregroundCount]);
+
+  useEffect(() => {
+    if (userId === undefined) {
+      clearDeliveryState(device);
+    }
+  }, [device, userId]);
+}
