@@ -6,6 +6,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { DownloadProvider } from '../components/File/DownloadProvider';
 import { FooterNote } from '../components/Workspace/FooterNote';
 import { DialogProvider } from '../contexts/DialogProvider';
 import { NotificationProvider } from '../contexts/NotificationProvider';
@@ -64,11 +65,13 @@ export function WorkspaceNavigation({
         <SheetStackProvider>
           <DialogProvider>
             <NotificationProvider definitions={notificationDefinitions}>
-              <ScreenLayer>
-                <RootNavigator />
-                <FooterNote />
-              </ScreenLayer>
-              <PortalHost name="root" />
+              <DownloadProvider>
+                <ScreenLayer>
+                  <RootNavigator />
+                  <FooterNote />
+                </ScreenLayer>
+                <PortalHost name="root" />
+              </DownloadProvider>
             </NotificationProvider>
           </DialogProvider>
         </SheetStackProvider>

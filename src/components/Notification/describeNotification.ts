@@ -1,5 +1,5 @@
 import type { UserNotification } from '../../services/api/generated';
-import { formatInstantDate, formatInstantTime } from '../../utils/dates';
+import { formatInstantDateTime } from '../../utils/dates';
 import { i18n } from '../../utils/language/i18n';
 import { isolateForeignText } from '../../utils/text';
 import type {
@@ -26,13 +26,9 @@ function formatDateTime({
   start,
   timeZone,
 }: UserNotification['params']): string | undefined {
-  if (typeof start !== 'string' || typeof timeZone !== 'string') {
-    return undefined;
-  }
-  return i18n.t('notifications.dateTime', {
-    date: formatInstantDate(start, timeZone, 'longDay'),
-    time: formatInstantTime(start, timeZone),
-  });
+  return typeof start === 'string' && typeof timeZone === 'string'
+    ? formatInstantDateTime(start, timeZone)
+    : undefined;
 }
 
 export function formatBody(

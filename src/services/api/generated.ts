@@ -164,6 +164,27 @@ const injectedRtkApi = api.injectEndpoints({
         method: 'DELETE',
       }),
     }),
+    listFollowUps: build.query<ListFollowUpsApiResponse, ListFollowUpsApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/follow-ups`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          kind: queryArg.kind,
+          status: queryArg.status,
+        },
+      }),
+    }),
+    setFollowUpStatus: build.mutation<
+      SetFollowUpStatusApiResponse,
+      SetFollowUpStatusApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/follow-ups/${queryArg.id}`,
+        method: 'PATCH',
+        body: queryArg.body,
+      }),
+    }),
     listPatients: build.query<ListPatientsApiResponse, ListPatientsApiArg>({
       query: queryArg => ({
         url: `/organisations/${queryArg.organisationId}/patients`,
@@ -845,6 +866,19 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    pollNotifications: build.query<
+      PollNotificationsApiResponse,
+      PollNotificationsApiArg
+    >({
+      query: queryArg => ({
+        url: `/notifications`,
+        params: {
+          cursor: queryArg.cursor,
+          waitSeconds: queryArg.waitSeconds,
+          unreadCount: queryArg.unreadCount,
+        },
+      }),
+    }),
     listInbox: build.query<ListInboxApiResponse, ListInboxApiArg>({
       query: queryArg => ({
         url: `/me/notifications`,
@@ -852,6 +886,61 @@ const injectedRtkApi = api.injectEndpoints({
           cursor: queryArg.cursor,
           limit: queryArg.limit,
         },
+      }),
+    }),
+    markAllNotificationsRead: build.mutation<
+      MarkAllNotificationsReadApiResponse,
+      MarkAllNotificationsReadApiArg
+    >({
+      query: queryArg => ({
+        url: `/me/notifications/read`,
+        method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    markNotificationRead: build.mutation<
+      MarkNotificationReadApiResponse,
+      MarkNotificationReadApiArg
+    >({
+      query: queryArg => ({
+        url: `/me/notifications/${queryArg.id}/read`,
+        method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    registerDevice: build.mutation<
+      RegisterDeviceApiResponse,
+      RegisterDeviceApiArg
+    >({
+      query: queryArg => ({
+        url: `/me/devices`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    listDevices: build.query<ListDevicesApiResponse, ListDevicesApiArg>({
+      query: queryArg => ({
+        url: `/me/devices`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    signOutDevice: build.mutation<
+      SignOutDeviceApiResponse,
+      SignOutDeviceApiArg
+    >({
+      query: queryArg => ({
+        url: `/me/devices/${queryArg.id}`,
+        method: 'DELETE',
       }),
     }),
     listPartners: build.query<ListPartnersApiResponse, ListPartnersApiArg>({
@@ -1409,6 +1498,27 @@ export type DeleteDaysOffApiResponse = unknown;
 export type DeleteDaysOffApiArg = {
   organisationId: string;
   id: string;
+};
+export type ListFollowUpsApiResponse = /** status 200 Success */ {
+  items: FollowUp[];
+  nextCursor: string | null;
+};
+export type ListFollowUpsApiArg = {
+  organisationId: string;
+  cursor?: string;
+  limit?: number;
+  /** Tomorrow's unconfirmed visit, or a last visit of over six months ago with none booked. */
+  kind: FollowUpKind;
+  status?: FollowUpStatus;
+};
+export type SetFollowUpStatusApiResponse = unknown;
+export type SetFollowUpStatusApiArg = {
+  organisationId: string;
+  id: string;
+  body: {
+    kind: FollowUpKind;
+    status: FollowUpStatus;
+  };
 };
 export type ListPatientsApiResponse = /** status 200 Success */ {
   items: Patient[];
@@ -2032,6 +2142,15 @@ export type ListAuditEntriesApiArg = {
   limit?: number;
   category?: AuditCategory;
 };
+export type PollNotificationsApiResponse =
+  /** status 200 Success */ NotificationBatch;
+export type PollNotificationsApiArg = {
+  /** Without it, the poll starts at the oldest notification. */
+  cursor?: string;
+  waitSeconds?: number;
+  /** The count that the client shows. The poll ends when the true count differs. */
+  unreadCount?: number;
+};
 export type ListInboxApiResponse = /** status 200 Success */ {
   items: UserNotification[];
   nextCursor: string | null;
@@ -2039,6 +2158,39 @@ export type ListInboxApiResponse = /** status 200 Success */ {
 export type ListInboxApiArg = {
   cursor?: string;
   limit?: number;
+};
+export type MarkAllNotificationsReadApiResponse = unknown;
+export type MarkAllNotificationsReadApiArg = {
+  'Idempotency-Key'?: string;
+};
+export type MarkNotificationReadApiResponse =
+  /** status 200 Success */ UserNotification;
+export type MarkNotificationReadApiArg = {
+  id: string;
+  'Idempotency-Key'?: string;
+};
+export type RegisterDeviceApiResponse =
+  /** status 201 Success */ DeviceRegistration;
+export type RegisterDeviceApiArg = {
+  'Idempotency-Key'?: string;
+  body: {
+    /** Identifies one installation of the app. */
+    pushToken: string;
+    platform: DevicePlatform;
+    name?: string;
+  };
+};
+export type ListDevicesApiResponse = /** status 200 Success */ {
+  items: Device[];
+  nextCursor: string | null;
+};
+export type ListDevicesApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type SignOutDeviceApiResponse = unknown;
+export type SignOutDeviceApiArg = {
+  id: string;
 };
 export type ListPartnersApiResponse = /** status 200 Success */ {
   items: ListedPartner[];
@@ -2533,6 +2685,19 @@ export type Shift = {
   /** On the next day, unless it is after start. */
   end: string;
 };
+export type FollowUp = {
+  /** The id of the appointment. */
+  id: string;
+  patientId: string;
+  patientName: string;
+  patientPhone: string | null;
+  dentistName: string | null;
+  start: string;
+  reason: string;
+  contactedAt: string | null;
+};
+export type FollowUpKind = 'confirmation' | 'recall';
+export type FollowUpStatus = 'pending' | 'contacted';
 export type Patient = {
   id: string;
   clinicId: string;
@@ -2880,6 +3045,35 @@ export type UserNotification = {
   createdAt: string;
   readAt: string | null;
 };
+export type NotificationBatch = {
+  /** Oldest first. */
+  items: UserNotification[];
+  nextCursor: string;
+  unreadCount: number;
+  /** Data that the user sees changed during the wait, without a notification. */
+  hasDataChanged: boolean;
+};
+export type DevicePlatform = 'android' | 'ios' | 'web';
+export type DeviceRegistration = {
+  id: string;
+  /** Null for a session that has not registered. */
+  platform: DevicePlatform | null;
+  name: string;
+  signedInAt: string;
+  lastOpenedAt: string;
+  isCurrent: boolean;
+  /** Makes the long poll start at the sign-in. */
+  cursor: string;
+};
+export type Device = {
+  id: string;
+  /** Null for a session that has not registered. */
+  platform: DevicePlatform | null;
+  name: string;
+  signedInAt: string;
+  lastOpenedAt: string;
+  isCurrent: boolean;
+};
 export type PartnerType = 'lab' | 'imaging' | 'store';
 export type ListedPartner = {
   id: string;
@@ -3090,6 +3284,9 @@ export const {
   useCreateDaysOffMutation,
   useUpdateDaysOffMutation,
   useDeleteDaysOffMutation,
+  useListFollowUpsQuery,
+  useLazyListFollowUpsQuery,
+  useSetFollowUpStatusMutation,
   useListPatientsQuery,
   useLazyListPatientsQuery,
   useCreatePatientMutation,
@@ -3191,8 +3388,16 @@ export const {
   useLazyDownloadMyFileQuery,
   useListAuditEntriesQuery,
   useLazyListAuditEntriesQuery,
+  usePollNotificationsQuery,
+  useLazyPollNotificationsQuery,
   useListInboxQuery,
   useLazyListInboxQuery,
+  useMarkAllNotificationsReadMutation,
+  useMarkNotificationReadMutation,
+  useRegisterDeviceMutation,
+  useListDevicesQuery,
+  useLazyListDevicesQuery,
+  useSignOutDeviceMutation,
   useListPartnersQuery,
   useLazyListPartnersQuery,
   useGetPartnerQuery,
