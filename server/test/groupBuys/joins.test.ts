@@ -71,15 +71,20 @@ describe('a group buy that nobody has joined', () => {
 
     await Promise.all(clinics.map(joiner => joinGroupBuy(joiner, groupBuy, 2)));
 
-    expect(await listNotificationCodes(store.user)).toEqual([
-      'group_buy_reached',
-    ]);
+    const codes = await listNotificationCodes(store.user);
+    expect(codes.filter(code => code === 'group_buy_reached')).toHaveLength(1);
   });
 });
 
 describe('an open group buy that a clinic joined with 6 of 10', () => {
   beforeEach(async () => {
     await joinGroupBuy(clinic, groupBuy, 6);
+  });
+
+  it('has notified the store of the join', async () => {
+    expect(await listNotificationCodes(store.user)).toEqual([
+      'group_buy_joined',
+    ]);
   });
 
   it.each([

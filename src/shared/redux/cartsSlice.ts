@@ -9,34 +9,38 @@ export interface CartLine {
   unitPrice: string;
 }
 
-/** By cart id. A clinic has one cart for each store. */
-type CartsState = Record<string, CartLine[]>;
+export interface CartStore {
+  id: string;
+  name: string;
+  currency: string;
+  fractionDigits: number;
+}
 
-const initialState: CartsState = {};
-const NO_LINES: CartLine[] = [];
+/** A clinic has at most one cart for each store. */
+export interface Cart {
+  clinicId: string;
+  store: CartStore;
+  lines: CartLine[];
+}
+
+const initialState: Cart[] = [];
 
 export const cartsSlice = createSlice({
   name: 'carts',
   initialState,
   reducers: {
-    cartChanged(
-      state,
-      { payload }: PayloadAction<{ cartId: string; lines: CartLine[] }>,
-    ) {
-      if (payload.lines.length > 0) {
-        state[payload.cartId] = payload.lines;
-      } else {
-        delete state[payload.cartId];
-      }
+    cartChanged(carts, { payload: cart }: PayloadAction<Cart>) {
+      const otherCarts = carts.filter(
+        ({ clinicId, store }) =>
+          clinicId !== cart.clinicId || store.id !== cart.store.id,
+      );
+      return cart.lines.length > 0 ? [cart, ...otherCarts] : otherCarts;
     },
   },
   extraReducers: builder => {
     builder.addCase(sessionEnded, () => initialState);
   },
-  selectors: {
-    selectCartLines: (state, cartId: string) => state[cartId] ?? NO_LINES,
-  },
 });
 
 export const { cartChanged } = cartsSlice.actions;
-export const { selectCartLines } = cartsSlice.selectors;
+export const selectCarts = cartsSlice.selectSlice;

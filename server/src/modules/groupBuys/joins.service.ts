@@ -65,6 +65,12 @@ export async function joinGroupBuy(
   if (status === 'open' && joinedQty >= minQty) {
     await markReached(db, groupBuyId);
     await notifyReached(context, groupBuy);
+  } else if (ownQty === null) {
+    await notifyMembers(context, groupBuy.storeId, 'operations.manage', {
+      code: 'group_buy_joined',
+      recordId: groupBuyId,
+      params: { name: productName, clinicName: organisation.name, qty },
+    });
   }
   return getGroupBuy(context, groupBuyId);
 }

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOrganisation } from '../../contexts/SessionContext';
+import { api, type GroupBuy } from '../../services/api/generated';
+import { usePagedQuery } from '../../services/api/usePagedQuery';
+import {
+  Card,
+  ChipGroup,
+  FloatingButton,
+  InfoRow,
+  PagedList,
+  Toolbar,
+  type ButtonProps,
+} from '../common';
+import { GroupBuySummary } from './GroupBuySummary';
+
+const PHASES = ['active', 'ended'] as const;
+
+function GroupBuyCard({ groupBuy }: { groupBuy: GroupBuy }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Card
+      onPress={() =>
+        navigation.navigate('GroupBuyDetail', { groupBuyId: groupBuy.id })
+      }
+    >
+      <GroupBuySummary groupBuy={groupBuy} />
+      <InfoRow
+        icon="checkmark-circle-outline"
+        label={t('groupBuys.ownQty')}
+        value={groupBuy.ownQty?.toString()}
+      />
+    </Card>
+  );
+}
+
+interface GroupBuyListProps {
+  /** Shown when no group buy is active. */
+  emptyMessage: string;
+  createAction?: ButtonProps;
+}
+
+export function GroupBuyList({
+  emptyMessage,
+  createAction,
+}: GroupBuyListProps) {
+  const { t } = useTranslation();
+  const [phase, setPhase] = useState<(typeof PHASES)[number]>('active');
+  const groupBuys = usePagedQuery(api.endpoints.listGroupBuys, {
+    organisationId: useOrganisation().id,
+    phase,
+  });
+
+  return (
+    <>
+      <Toolbar>
+        <ChipGroup
+          isScrollable
+          options={PHASES.map(value => ({
+            value,
+            label: t(`groupBuys.phases.${value}`),
+          }))}
+          value={phase}
+          onChange={setPhase}
+        />
+      </Toolbar>
+      <PagedList
+        query={groupBuys}
+        renderItem={groupBuy => <GroupBuyCard groupBuy={groupBuy} />}
+        emptyState={{
+          icon: 'people-outline',
+          message:
+            phase === 'active' ? emptyMessage : t('groupBuys.empty.ended'),
+          action: createAction,
+        }}
+      />
+      {createAction && Boolean(groupBuys.items?.length) && (
+        <FloatingButton {...createAction} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import Big from 'big.js';
+import type { GroupBuy } from '../../services/api/generated';
+
+/** False from the deadline on, although the server may take a minute to change the status. */
+export function isGroupBuyActive(groupBuy: GroupBuy, now: number): boolean {
+  return !groupBuy.endedAt && Date.parse(groupBuy.deadline) > now;
+}
+
+/** Returns the saving per unit, or undefined when the group price is not below the list price. */
+export function getSaving({
+  listPrice,
+  unitPrice,
+}: Pick<GroupBuy, 'listPrice' | 'unitPrice'>):
+  { amount: Big; percent: number } | undefined {
+  if (listPrice === null || new Big(listPrice).lte(unitPrice)) {
+    return undefined;
+  }
+  const amount = new Big(listPrice).minus(unitPrice);
+  return {
+    amount,
+    percent: amount.times(100).div(listPrice).round().toNumber(),
+  };
+}

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import {
+  useChangeOrderStatusMutation,
+  type Order,
+} from '../../services/api/generated';
+import { useAction } from '../../shared/hooks/useAction';
+import { Button, type ButtonProps } from '../common';
+import { NEXT_ORDER_STATUSES } from './orderState';
+
+interface NextStepButtonProps extends Pick<ButtonProps, 'variant'> {
+  order: Order;
+}
+
+/** Lets the store move an order one step forward. Renders nothing for a finished order. */
+export function NextStepButton({ order, variant }: NextStepButtonProps) {
+  const { t } = useTranslation();
+  const runAction = useAction();
+  const [changeStatus] = useChangeOrderStatusMutation();
+  const { id, storeId: organisationId, number } = order;
+  const status = NEXT_ORDER_STATUSES[order.status];
+  if (!status) {
+    return null;
+  }
+  return (
+    <Button
+      variant={variant}
+      label={t(`orders.steps.${status}`)}
+      onPress={() =>
+        runAction({
+          run: () =>
+            changeStatus({ organisationId, id, body: { status } }).unwrap(),
+          successMessage: t(`orders.stepsDone.${status}`, { number }),
+        })
+      }
+    />
+  );
+}

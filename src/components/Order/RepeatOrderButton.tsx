@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useToast } from '../../contexts/ToastContext';
+import type { Order } from '../../services/api/generated';
+import { Button, type ButtonProps } from '../common';
+import { MAX_ORDER_LINE_COUNT } from '../Product/limits';
+import { useCart } from './useCart';
+
+interface RepeatOrderButtonProps extends Pick<ButtonProps, 'variant'> {
+  order: Order;
+}
+
+/** Adds the order's lines to the cart at their earlier prices, so that the cart points out each change. */
+export function RepeatOrderButton({ order, variant }: RepeatOrderButtonProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const { storeId, currency, fractionDigits } = order;
+  const store = {
+    id: storeId,
+    name: order.store.name,
+    currency,
+    fractionDigits,
+  };
+  const cart = useCart(store);
+
+  function repeatOrder() {
+    const repeatedLines = order.lines.flatMap(
+      ({ productId, name, qty, unitPrice }) =>
+        productId ? { productId, name, qty, unitPrice } : [],
+    );
+    const otherLines = cart.lines.filter(({ productId }) =>
+      repeatedLines.every(line => line.productId !== productId),
+    );
+    const lines = [...repeatedLines, ...otherLines];
+    if (repeatedLines.length === 0) {
+      showToast(t('orders.nothingToRepeat'), 'warning');
+    } else if (lines.length > MAX_ORDER_LINE_COUNT) {
+      showToast(
+        t('orders.cart.full', { limit: MAX_ORDER_LINE_COUNT }),
+        'warning',
+      );
+    } else {
+      const omittedLines = order.lines.filter(line => !line.productId);
+      cart.setLines(lines);
+      navigation.navigate('Cart', {
+        store,
+        omittedNames: omittedLines.map(line => line.name),
+      });
+    }
+  }
+
+  return (
+    <Button
+      variant={variant}
+      icon="repeat"
+      label={t('orders.repeat')}
+      onPress={repeatOrder}
+    />
+  );
+}

@@ -1,0 +1,118 @@
+import { useTranslation } from 'react-i18next';
+import {
+  AppText,
+  Banner,
+  Button,
+  Card,
+  EmptyState,
+  FormScreen,
+  InfoRow,
+  ListCard,
+  Screen,
+  TextField,
+} from '../../components/common';
+import { buildAcceptanceProps } from '../../components/Order/buildAcceptanceProps';
+import { sumLines } from '../../components/Order/cart';
+import { useOrganisation } from '../../contexts/SessionContext';
+import { useToast } from '../../contexts/ToastContext';
+import type { RootScreenProps } from '../../routes/types';
+import { useCreateOrderMutation } from '../../services/api/generated';
+import { useApiForm } from '../../shared/hooks/useApiForm';
+import { formatMoney } from '../../utils/money';
+import { CartLineRow } from './components/CartLineRow';
+import { useRepricedCart } from './components/useRepricedCart';
+
+export function CartScreen({ route, navigation }: RootScreenProps<'Cart'>) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const clinic = useOrganisation();
+  const { store, omittedNames = [] } = route.params;
+  const cart = useRepricedCart(store);
+  const [createOrder] = useCreateOrderMutation();
+
+  const form = useApiForm({
+    defaultValues: { note: '' },
+    async onSubmit({ note }, idempotency) {
+      const lines = cart.lines.map(({ productId, qty, unitPrice }) => ({
+        productId,
+        qty,
+        expectedUnitPrice: unitPrice,
+      }));
+      const { id, number } = await createOrder({
+        organisationId: clinic.id,
+        ...idempotency,
+        body: { storeId: store.id, lines, note },
+      }).unwrap();
+      showToast(t('orders.placed', { number }));
+      navigation.replace('OrderDetail', { orderId: id });
+      cart.setLines([]);
+    },
+  });
+
+  const header = { title: t('orders.cart.title'), subtitle: store.name };
+  const total = formatMoney(sumLines(cart.currentLines), store);
+  const browseAction = {
+    label: t('orders.cart.addProducts'),
+    onPress: () => navigation.popTo('Catalogue', { storeId: store.id }),
+  };
+
+  if (cart.lines.length === 0) {
+    return (
+      <Screen {...header}>
+        <EmptyState
+          icon="cart-outline"
+          message={t('orders.cart.empty')}
+          action={browseAction}
+        />
+      </Screen>
+    );
+  }
+
+  const actionProps = cart.hasChanges
+    ? buildAcceptanceProps(form, t('orders.cart.changed', { total }), () =>
+        cart.setLines(cart.currentLines),
+      )
+    : { form, submitLabel: t('orders.cart.placeOrder', { total }) };
+
+  return (
+    <FormScreen {...header} {...actionProps}>
+      {omittedNames.map((name, index) => (
+        <Banner
+          key={index}
+          tone="warning"
+          message={t('orders.cart.unavailable', { name })}
+        />
+      ))}
+      <ListCard>
+        {cart.lines.map(line => (
+          <CartLineRow
+            key={line.productId}
+            store={store}
+            line={line}
+            currentLine={cart.findCurrentLine(line.productId)}
+            onChangeQty={qty => cart.setQty(line.productId, qty)}
+          />
+        ))}
+        <Button variant="text" icon="add" {...browseAction} />
+      </ListCard>
+      <Card>
+        <InfoRow icon="cash-outline" label={t('orders.total')} value={total} />
+        <InfoRow
+          icon="location-outline"
+          label={t('orders.parties.clinic')}
+          value={clinic.address}
+        />
+        <TextField
+          control={form.control}
+          name="note"
+          label={t('orders.cart.note')}
+          maxLength={1000}
+          multiline
+        />
+        <AppText variant="caption" color="textSecondary">
+          {t('orders.cart.payment')}
+        </AppText>
+      </Card>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  ActionBar,
+  AppText,
+  Button,
+  Columns,
+} from '../../../components/common';
+import { sumLines } from '../../../components/Order/cart';
+import { useCart } from '../../../components/Order/useCart';
+import type { CartStore } from '../../../shared/redux/cartsSlice';
+import { formatMoney } from '../../../utils/money';
+
+export function CartBar({ store }: { store: CartStore }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { lines } = useCart(store);
+  if (lines.length === 0) {
+    return null;
+  }
+  return (
+    <ActionBar>
+      <Columns>
+        <View accessible aria-live="polite">
+          <AppText variant="caption" color="textSecondary">
+            {t('orders.cart.productCount', { count: lines.length })}
+          </AppText>
+          <AppText variant="title">
+            {formatMoney(sumLines(lines), store)}
+          </AppText>
+        </View>
+        <Button
+          icon="cart-outline"
+          label={t('orders.cart.view')}
+          onPress={() => navigation.navigate('Cart', { store })}
+        />
+      </Columns>
+    </ActionBar>
+  );
+}

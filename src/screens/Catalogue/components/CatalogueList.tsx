@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PagedList, SearchField, Toolbar } from '../../../components/common';
+import { useOrganisation } from '../../../contexts/SessionContext';
+import { api } from '../../../services/api/generated';
+import { usePagedQuery } from '../../../services/api/usePagedQuery';
+import type { CartStore } from '../../../shared/redux/cartsSlice';
+import { CatalogueCard } from './CatalogueCard';
+
+export function CatalogueList({ store }: { store: CartStore }) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const products = usePagedQuery(api.endpoints.listCatalogueProducts, {
+    organisationId: useOrganisation().id,
+    id: store.id,
+    query,
+  });
+
+  return (
+    <>
+      <Toolbar>
+        <SearchField placeholder={t('products.search')} onSearch={setQuery} />
+      </Toolbar>
+      <PagedList
+        query={products}
+        renderItem={product => (
+          <CatalogueCard store={store} product={product} />
+        )}
+        emptyState={{
+          icon: query ? 'search-outline' : 'cube-outline',
+          message: query
+            ? t('common.noMatches')
+            : t('products.empty.catalogue'),
+        }}
+      />
+    </>
+  );
+}

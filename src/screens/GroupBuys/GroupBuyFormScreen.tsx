@@ -1,0 +1,106 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  AmountField,
+  Banner,
+  Card,
+  Columns,
+  DateTimeField,
+  FormScreen,
+  IntegerField,
+} from '../../components/common';
+import { getSaving } from '../../components/GroupBuy/groupBuyState';
+import { useOrganisation } from '../../contexts/SessionContext';
+import type { RootScreenProps } from '../../routes/types';
+import { getToday } from '../../utils/dates';
+import { formatMoney, parseAmount } from '../../utils/money';
+import { ProductField } from './components/ProductField';
+import { useGroupBuyForm } from './components/useGroupBuyForm';
+
+const MAX_MIN_QTY = 1_000_000;
+
+export function GroupBuyFormScreen({ route }: RootScreenProps<'GroupBuyForm'>) {
+  const { t } = useTranslation();
+  const store = useOrganisation();
+  const { groupBuy } = route.params;
+  const form = useGroupBuyForm(route.params);
+  const { control } = form;
+  const [product, priceText] = useWatch({
+    control,
+    name: ['product', 'unitPrice'],
+  });
+
+  function getPriceHint(): string | undefined {
+    const listPrice = groupBuy?.listPrice ?? product?.price;
+    if (!listPrice) {
+      return undefined;
+    }
+    const price = formatMoney(listPrice, store);
+    const unitPrice = parseAmount(priceText, store.fractionDigits).amount;
+    if (!unitPrice) {
+      return t('groupBuys.priceHints.blank', { price });
+    }
+    const saving = getSaving({ listPrice, unitPrice });
+    return saving
+      ? t('groupBuys.priceHints.saving', { price, percent: saving.percent })
+      : t('groupBuys.priceHints.noSaving', { price });
+  }
+
+  return (
+    <FormScreen
+      title={groupBuy ? t('groupBuys.edit') : t('groupBuys.new')}
+      subtitle={groupBuy?.productName}
+      form={form}
+      submitLabel={groupBuy ? t('common.save') : t('groupBuys.start')}
+    >
+      <Card>
+        {!groupBuy && (
+          <ProductField
+            control={control}
+            name="product"
+            label={t('groupBuys.product')}
+          />
+        )}
+        <AmountField
+          control={control}
+          name="unitPrice"
+          label={t('groupBuys.unitPrice')}
+          hint={getPriceHint()}
+          currencyFormat={store}
+          isRequired
+        />
+        <IntegerField
+          control={control}
+          name="minQty"
+          label={t('groupBuys.minQty')}
+          hint={t('groupBuys.minQtyHint')}
+          min={1}
+          max={MAX_MIN_QTY}
+          isRequired
+        />
+        <Columns>
+          <DateTimeField
+            control={control}
+            name="date"
+            mode="date"
+            label={t('groupBuys.deadline')}
+            minimumDate={getToday(store.timeZone)}
+            isRequired
+          />
+          <DateTimeField
+            control={control}
+            name="time"
+            mode="time"
+            label={t('groupBuys.deadlineTime')}
+            isRequired
+          />
+        </Columns>
+        <Banner
+          tone="info"
+          icon="lock-closed-outline"
+          message={t('groupBuys.termsHint')}
+        />
+      </Card>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  Banner,
+  FormSheet,
+  InfoRow,
+  IntegerField,
+} from '../../../components/common';
+import { buildAcceptanceProps } from '../../../components/Order/buildAcceptanceProps';
+import { MAX_ORDER_QTY } from '../../../components/Product/limits';
+import { useOrganisation } from '../../../contexts/SessionContext';
+import { useToast } from '../../../contexts/ToastContext';
+import {
+  useJoinGroupBuyMutation,
+  type GroupBuy,
+} from '../../../services/api/generated';
+import { useApiForm } from '../../../shared/hooks/useApiForm';
+import { formatMoney } from '../../../utils/money';
+import { JoinTotals } from './JoinTotals';
+
+interface JoinSheetProps {
+  groupBuy: GroupBuy;
+  onClose(): void;
+}
+
+export function JoinSheet({ groupBuy, onClose }: JoinSheetProps) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const organisationId = useOrganisation().id;
+  const [joinGroupBuy] = useJoinGroupBuyMutation();
+  const { id, unitPrice, ownQty, joinedQty, minQty } = groupBuy;
+  const [expectedUnitPrice, setExpectedUnitPrice] = useState(unitPrice);
+
+  const form = useApiForm({
+    defaultValues: { qty: ownQty?.toString() ?? '' },
+    async onSubmit(values, idempotency) {
+      const body = { qty: Number(values.qty), expectedUnitPrice };
+      await joinGroupBuy({ organisationId, id, ...idempotency, body }).unwrap();
+      showToast(ownQty ? t('common.saved') : t('groupBuys.joined'));
+      onClose();
+    },
+  });
+  const qtyText = useWatch({ control: form.control, name: 'qty' });
+  const qty = /^\d{1,4}$/.test(qtyText) ? Number(qtyText) : 0;
+  const isFinal = joinedQty - (ownQty ?? 0) + qty >= minQty;
+  const price = formatMoney(unitPrice, groupBuy);
+  const oldPrice = formatMoney(expectedUnitPrice, groupBuy);
+  const actionProps =
+    unitPrice === expectedUnitPrice
+      ? {
+          form,
+          submitLabel: ownQty ? t('common.save') : t('groupBuys.confirmJoin'),
+        }
+      : buildAcceptanceProps(
+          form,
+          t('orders.cart.priceChanged', { oldPrice, price }),
+          () => setExpectedUnitPrice(unitPrice),
+        );
+
+  return (
+    <FormSheet title={groupBuy.productName} {...actionProps} onClose={onClose}>
+      <IntegerField
+        control={form.control}
+        name="qty"
+        label={t('common.quantity')}
+        min={1}
+        max={MAX_ORDER_QTY}
+        isRequired
+      />
+      <InfoRow
+        icon="pricetag-outline"
+        label={t('groupBuys.unitPrice')}
+        value={price}
+      />
+      <JoinTotals groupBuy={groupBuy} qty={qty} />
+      {isFinal ? (
+        <Banner tone="warning" message={t('groupBuys.joinIsFinal')} />
+      ) : (
+        <Banner tone="info" message={t('groupBuys.joinIsChangeable')} />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  Avatar,
+  Card,
+  ListRow,
+  PagedList,
+  SectionTitle,
+} from '../../../components/common';
+import { useOrganisation } from '../../../contexts/SessionContext';
+import {
+  api,
+  type GroupBuy,
+  type GroupBuyJoin,
+} from '../../../services/api/generated';
+import { usePagedQuery } from '../../../services/api/usePagedQuery';
+import { spacing } from '../../../styles';
+import { formatInstantDate } from '../../../utils/dates';
+import { GroupBuyTerms } from './GroupBuyTerms';
+import { StoreGroupBuyActions } from './StoreGroupBuyActions';
+
+function JoinCard({ join }: { join: GroupBuyJoin }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { timeZone } = useOrganisation();
+  const { clinicName, qty, orderId } = join;
+  return (
+    <Card
+      onPress={
+        orderId
+          ? () => navigation.navigate('OrderDetail', { orderId })
+          : undefined
+      }
+    >
+      <ListRow
+        leading={<Avatar name={clinicName} />}
+        title={clinicName}
+        subtitle={formatInstantDate(join.joinedAt, timeZone)}
+        trailing={
+          <AppText variant="heading">{t('orders.times', { qty })}</AppText>
+        }
+        hasChevron={orderId !== null}
+      />
+    </Card>
+  );
+}
+
+interface StoreGroupBuyProps {
+  groupBuy: GroupBuy;
+  onRefresh(): Promise<unknown>;
+}
+
+export function StoreGroupBuy({ groupBuy, onRefresh }: StoreGroupBuyProps) {
+  const { t } = useTranslation();
+  const joins = usePagedQuery(api.endpoints.listGroupBuyJoins, {
+    organisationId: groupBuy.storeId,
+    id: groupBuy.id,
+  });
+
+  return (
+    <>
+      <PagedList
+        query={{
+          ...joins,
+          refetch: () => Promise.all([joins.refetch(), onRefresh()]),
+        }}
+        header={
+          <View style={styles.header}>
+            <GroupBuyTerms groupBuy={groupBuy} />
+            {groupBuy.clinicCount > 0 && (
+              <SectionTitle title={t('groupBuys.joinedClinics')} />
+            )}
+          </View>
+        }
+        renderItem={join => <JoinCard join={join} />}
+        emptyState={{
+          icon: 'people-outline',
+          message: t('groupBuys.empty.joins'),
+        }}
+      />
+      <StoreGroupBuyActions groupBuy={groupBuy} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md },
+});

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ActionBar, Button, Columns } from '../../../components/common';
+import {
+  useCloseGroupBuyMutation,
+  useDeleteGroupBuyMutation,
+  type GroupBuy,
+} from '../../../services/api/generated';
+import { useAction } from '../../../shared/hooks/useAction';
+
+/** Edit and Delete until a clinic joins; from then on, the store can only close the group buy. */
+export function StoreGroupBuyActions({ groupBuy }: { groupBuy: GroupBuy }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const runAction = useAction();
+  const [closeGroupBuy] = useCloseGroupBuyMutation();
+  const [deleteGroupBuy] = useDeleteGroupBuyMutation();
+  const { status, productName: name } = groupBuy;
+  const args = { organisationId: groupBuy.storeId, id: groupBuy.id };
+
+  function handleDelete() {
+    return runAction({
+      confirmation: {
+        title: t('groupBuys.deleteTitle'),
+        message: t('groupBuys.deleteMessage', { name }),
+        confirmLabel: t('common.delete'),
+        isDestructive: true,
+      },
+      run: () => deleteGroupBuy(args).unwrap().then(navigation.goBack),
+      successMessage: t('groupBuys.deleted'),
+    });
+  }
+
+  if (groupBuy.clinicCount === 0) {
+    return (
+      <ActionBar>
+        <Columns>
+          <Button
+            variant="outline"
+            label={t('common.delete')}
+            onPress={handleDelete}
+          />
+          {status === 'open' && (
+            <Button
+              label={t('common.edit')}
+              onPress={() => navigation.navigate('GroupBuyForm', { groupBuy })}
+            />
+          )}
+        </Columns>
+      </ActionBar>
+    );
+  }
+  if (status === 'closed' || status === 'failed') {
+    return null;
+  }
+  const label = t(`groupBuys.closing.${status}.action`);
+  const closeAction = {
+    confirmation: {
+      title: t('groupBuys.closing.title'),
+      message: t(`groupBuys.closing.${status}.message`, { name }),
+      confirmLabel: label,
+      isDestructive: status === 'open',
+    },
+    run: () => closeGroupBuy(args).unwrap(),
+    successMessage: t('groupBuys.closing.done'),
+  };
+
+  return (
+    <ActionBar>
+      <Button
+        variant={status === 'open' ? 'outline' : 'primary'}
+        label={label}
+        onPress={() => runAction(closeAction)}
+      />
+    </ActionBar>
+  );
+}

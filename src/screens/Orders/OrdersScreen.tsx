@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PagedList, SegmentedControl, Toolbar } from '../../components/common';
+import { NextStepButton } from '../../components/Order/NextStepButton';
+import { OrderCard } from '../../components/Order/OrderCard';
+import { TabScreen } from '../../components/Workspace/TabScreen';
+import { useOrganisation } from '../../contexts/SessionContext';
+import { api, useGetOrderCountsQuery } from '../../services/api/generated';
+import { usePagedQuery } from '../../services/api/usePagedQuery';
+
+const OPEN_STATUSES = ['new', 'confirmed', 'shipped'] as const;
+
+type Segment = (typeof OPEN_STATUSES)[number] | 'all';
+
+export function OrdersScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const organisationId = useOrganisation().id;
+  const [segment, setSegment] = useState<Segment>('new');
+  const counts = useGetOrderCountsQuery({ organisationId });
+  const orders = usePagedQuery(api.endpoints.listOrders, {
+    organisationId,
+    status: segment === 'all' ? undefined : segment,
+  });
+  const statusOptions = OPEN_STATUSES.map(value => {
+    const label = t(`orders.statuses.${value}`);
+    const count = counts.data?.[value];
+    return { value, label: count ? `${label} ${count}` : label };
+  });
+
+  return (
+    <TabScreen title={t('navigation.tabs.Orders')}>
+      <Toolbar>
+        <SegmentedControl<Segment>
+          options={[...statusOptions, { value: 'all', label: t('common.all') }]}
+          value={segment}
+          onChange={setSegment}
+        />
+      </Toolbar>
+      <PagedList
+        query={{
+          ...orders,
+          refetch: () => Promise.all([orders.refetch(), counts.refetch()]),
+        }}
+        renderItem={order => (
+          <OrderCard order={order}>
+            <NextStepButton order={order} variant="outline" />
+          </OrderCard>
+        )}
+        emptyState={{
+          icon: 'receipt-outline',
+          message: t(`orders.empty.${segment}`),
+          secondaryAction: (segment === 'new' || segment === 'all') && {
+            label: t('orders.manageProducts'),
+            onPress: () => navigation.navigate('Home', { screen: 'Products' }),
+          },
+        }}
+      />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { AppText, FormSheet, TextField } from '../../../components/common';
+import { useOrganisation } from '../../../contexts/SessionContext';
+import { useToast } from '../../../contexts/ToastContext';
+import {
+  useChangeOrderStatusMutation,
+  type Order,
+} from '../../../services/api/generated';
+import { useApiForm } from '../../../shared/hooks/useApiForm';
+
+interface CancelOrderSheetProps {
+  order: Order;
+  onClose(): void;
+}
+
+export function CancelOrderSheet({ order, onClose }: CancelOrderSheetProps) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const organisation = useOrganisation();
+  const [changeStatus] = useChangeOrderStatusMutation();
+  const { id, number, status } = order;
+  const { name } = organisation.type === 'store' ? order.clinic : order.store;
+
+  const form = useApiForm({
+    defaultValues: { cancellationReason: '' },
+    async onSubmit(values) {
+      await changeStatus({
+        organisationId: organisation.id,
+        id,
+        body: { status: 'cancelled', ...values },
+      }).unwrap();
+      showToast(t('orders.stepsDone.cancelled', { number }));
+      onClose();
+    },
+  });
+
+  return (
+    <FormSheet
+      title={t('orders.cancelTitle', { number })}
+      form={form}
+      submitLabel={t('orders.cancel')}
+      onClose={onClose}
+    >
+      <AppText>
+        {status === 'confirmed'
+          ? t('orders.cancelConfirmedMessage', { name })
+          : t('orders.cancelMessage', { name })}
+      </AppText>
+      <TextField
+        control={form.control}
+        name="cancellationReason"
+        label={t('orders.optionalReason')}
+        maxLength={500}
+        multiline
+      />
+    </FormSheet>
+  );
+}

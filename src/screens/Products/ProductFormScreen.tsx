@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+import {
+  AmountField,
+  Card,
+  Columns,
+  FormScreen,
+  IntegerField,
+  TextField,
+} from '../../components/common';
+import { PhotoField } from '../../components/File/PhotoField';
+import { MAX_STOCK } from '../../components/Product/limits';
+import { useOrganisation } from '../../contexts/SessionContext';
+import type { RootScreenProps } from '../../routes/types';
+import { ProductMenu } from './components/ProductMenu';
+import { useProductForm } from './components/useProductForm';
+
+export function ProductFormScreen({ route }: RootScreenProps<'ProductForm'>) {
+  const { t } = useTranslation();
+  const organisation = useOrganisation();
+  const { product } = route.params;
+  const form = useProductForm(product);
+  const { control } = form;
+
+  return (
+    <FormScreen
+      title={product ? t('products.edit') : t('products.new')}
+      actions={product && <ProductMenu product={product} />}
+      form={form}
+    >
+      <Card>
+        <PhotoField
+          control={control}
+          name="photo"
+          label={t('products.photo')}
+        />
+        <TextField
+          control={control}
+          name="name"
+          label={t('common.name')}
+          maxLength={200}
+          isRequired
+        />
+        <TextField
+          control={control}
+          name="sku"
+          label={t('products.sku')}
+          hint={t('products.skuHint')}
+          maxLength={64}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          isLtr
+          isRequired
+        />
+        <AmountField
+          control={control}
+          name="price"
+          label={t('common.price')}
+          currencyFormat={organisation}
+          isRequired
+        />
+        <Columns>
+          <IntegerField
+            control={control}
+            name="stock"
+            label={t('products.stock')}
+            min={0}
+            max={MAX_STOCK}
+            isRequired
+          />
+          <IntegerField
+            control={control}
+            name="lowStockThreshold"
+            label={t('products.lowStockThreshold')}
+            min={0}
+            max={MAX_STOCK}
+            isRequired
+          />
+        </Columns>
+      </Card>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ChipGroup,
+  FloatingButton,
+  PagedList,
+  SearchField,
+  Toolbar,
+  type EmptyStateProps,
+} from '../../components/common';
+import { RestockSheet } from '../../components/Product/RestockSheet';
+import { TabScreen } from '../../components/Workspace/TabScreen';
+import { useOrganisation } from '../../contexts/SessionContext';
+import { api, type Product } from '../../services/api/generated';
+import { usePagedQuery } from '../../services/api/usePagedQuery';
+import { ProductCard } from './components/ProductCard';
+
+const STOCK_LEVELS = ['low', 'out'] as const;
+
+export function ProductsScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [query, setQuery] = useState('');
+  const [stockLevel, setStockLevel] = useState<(typeof STOCK_LEVELS)[number]>();
+  const [productToRestock, setProductToRestock] = useState<Product>();
+  const products = usePagedQuery(api.endpoints.listProducts, {
+    organisationId: useOrganisation().id,
+    query,
+    stockLevel,
+  });
+  const newProductAction = {
+    label: t('products.new'),
+    onPress: () => navigation.navigate('ProductForm', {}),
+  };
+
+  function getEmptyState(): EmptyStateProps {
+    if (query) {
+      return {
+        icon: 'search-outline',
+        message: t('common.noMatches'),
+        action: newProductAction,
+      };
+    }
+    if (stockLevel) {
+      return {
+        icon: 'checkmark-done-outline',
+        message: t(`products.empty.${stockLevel}`),
+      };
+    }
+    return {
+      icon: 'cube-outline',
+      message: t('products.empty.all'),
+      action: newProductAction,
+    };
+  }
+
+  return (
+    <TabScreen title={t('navigation.tabs.Products')}>
+      <Toolbar>
+        <SearchField placeholder={t('products.search')} onSearch={setQuery} />
+        <ChipGroup
+          isScrollable
+          options={[
+            { value: undefined, label: t('common.all') },
+            ...STOCK_LEVELS.map(value => ({
+              value,
+              label: t(`products.stockLevels.${value}`),
+            })),
+          ]}
+          value={stockLevel}
+          onChange={setStockLevel}
+        />
+      </Toolbar>
+      <PagedList
+        query={products}
+        renderItem={product => (
+          <ProductCard
+            product={product}
+            onRestock={() => setProductToRestock(product)}
+          />
+        )}
+        emptyState={getEmptyState()}
+      />
+      {Boolean(products.items?.length) && (
+        <FloatingButton {...newProductAction} />
+      )}
+      {productToRestock && (
+        <RestockSheet
+          product={productToRestock}
+          onClose={() => setProductToRestock(undefined)}
+        />
+      )}
+    </TabScreen>
+  );
+}

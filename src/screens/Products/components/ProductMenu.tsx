@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { MenuButton } from '../../../components/common';
+import {
+  useDeleteProductMutation,
+  type Product,
+} from '../../../services/api/generated';
+import { useAction } from '../../../shared/hooks/useAction';
+
+export function ProductMenu({ product }: { product: Product }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const runAction = useAction();
+  const [deleteProduct] = useDeleteProductMutation();
+  const { id, storeId: organisationId, name } = product;
+
+  function handleDelete() {
+    return runAction({
+      confirmation: {
+        title: t('products.delete'),
+        message: t('products.deleteMessage', { name }),
+        confirmLabel: t('common.delete'),
+        isDestructive: true,
+      },
+      run: () =>
+        deleteProduct({ organisationId, id }).unwrap().then(navigation.goBack),
+      successMessage: t('products.deleted'),
+    });
+  }
+
+  return (
+    <MenuButton
+      title={name}
+      items={[
+        {
+          icon: 'people-outline',
+          title: t('groupBuys.new'),
+          onPress: () => navigation.navigate('GroupBuyForm', { product }),
+        },
+        {
+          icon: 'trash-outline',
+          title: t('products.delete'),
+          isDestructive: true,
+          onPress: handleDelete,
+        },
+      ]}
+    />
+  );
+}
