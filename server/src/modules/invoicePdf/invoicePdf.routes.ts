@@ -1,8 +1,9 @@
-import { z } from 'zod';
 import { binaryResponseSchema } from '../../http/BinaryResponse.js';
 import { defineMemberRoute } from '../../http/route.js';
-import { idParamsSchema, localeSchema } from '../../shared/schemas.js';
-import { getInvoicePdf } from './invoicePdf.service.js';
+import { idParamsSchema } from '../../shared/schemas.js';
+import { getInvoice } from '../invoices/invoices.service.js';
+import { invoicePdfQuerySchema } from './invoicePdf.schemas.js';
+import { createInvoicePdfResponse } from './invoicePdf.service.js';
 
 export const invoicePdfRoutes = [
   defineMemberRoute({
@@ -13,10 +14,14 @@ export const invoicePdfRoutes = [
     permission: 'money.manage',
     organisationTypes: ['clinic'],
     params: idParamsSchema,
-    query: z.object({ locale: localeSchema.default('en') }),
+    query: invoicePdfQuerySchema,
     response: binaryResponseSchema,
     responseType: 'application/pdf',
-    handle: (context, { params, query }) =>
-      getInvoicePdf(context, params.id, query.locale),
+    handle: async (context, { params, query }) =>
+      createInvoicePdfResponse(
+        context,
+        await getInvoice(context, params.id),
+        query.locale,
+      ),
   }),
 ];

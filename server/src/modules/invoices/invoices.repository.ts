@@ -6,11 +6,7 @@ import {
   sql,
   type Database,
 } from '../../db/query.js';
-import type {
-  Invoice,
-  InvoiceDetail,
-  InvoiceLine,
-} from './invoices.schemas.js';
+import type { InvoiceDetail, InvoiceLine } from './invoices.schemas.js';
 
 /** Needs `patients` joined to `invoices`. */
 export const INVOICE_COLUMNS = sql`
