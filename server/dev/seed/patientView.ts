@@ -1,3 +1,98 @@
+import type { MemberContext, UserContext } from '../../src/context.js';
+import {
+  acceptBookingRequest,
+  getBookingRequest,
+} from '../../src/modules/bookingRequests/bookingRequests.service.js';
+import { createBookingRequest } from '../../src/modules/bookingRequests/myBookingRequests.service.js';
+import { createDependant } from '../../src/modules/dependants/dependants.service.js';
+import {
+  createLinkCode,
+  redeemLinkCode,
+} from '../../src/modules/patientLinks/linkCodes.service.js';
+import type { Patient } from '../../src/modules/patients/patients.schemas.js';
+import { addTime, getLocalDate } from '../../src/shared/time.js';
+import { createDemoUser, pickItem } from './actors.js';
 import type { DemoClinics } from './clinics.js';
 
-export async function seedPatientView(_clinics: DemoClinics): Promise<void> {}
+interface DemoRequest {
+  reason: string;
+  dayOffset: number;
+  dependantId?: string;
+}
+
+async function createLinkedUser(
+  owner: MemberContext,
+  patient: Patient,
+  phone: string,
+): Promise<UserContext> {
+  const user = await createDemoUser(owner, phone, patient.name);
+  const { code } = await createLinkCode(owner, patient.id);
+  await redeemLinkCode(user, { code, birthDate: patient.birthDate ?? '' });
+  return user;
+}
+
+function sendRequest(
+  { organisation }: MemberContext,
+  user: UserContext,
+  { dayOffset, ...fields }: DemoRequest,
+) {
+  return createBookingRequest(user, {
+    ...fields,
+    clinicId: organisation.id,
+    preferredDate: getLocalDate(
+      addTime(user.now, { days: dayOffset }),
+      organisation.timeZone,
+    ),
+  });
+}
+
+async function bookByRequest(
+  owner: MemberContext,
+  user: UserContext,
+  request: DemoRequest,
+): Promise<void> {
+  const { id } = await sendRequest(owner, user, request);
+  const { proposedSlot } = await getBookingRequest(owner, id);
+  if (proposedSlot === null) {
+    throw new Error(`booking request ${id} has no proposedSlot`);
+  }
+  await acceptBookingRequest(owner, id, proposedSlot);
+}
+
+export async function seedPatientView({
+  nileSmile: { owner, patients },
+}: DemoClinics): Promise<void> {
+  const mona = await createLinkedUser(
+    owner,
+    pickItem(patients, 0),
+    '+201000000041',
+  );
+  const omar = await createLinkedUser(
+    owner,
+    pickItem(patients, 1),
+    '+201000000042',
+  );
+  const laila = await createDependant(mona, {
+    name: 'Laila Hassan',
+    birthDate: '2018-04-12',
+    relation: 'daughter',
+  });
+  const adam = await createDependant(omar, {
+    name: 'Adam Saleh',
+    birthDate: '2016-09-03',
+    relation: 'son',
+  });
+
+  await bookByRequest(owner, mona, {
+    dependantId: laila.id,
+    reason: 'Check-up',
+    dayOffset: 9,
+  });
+  await sendRequest(owner, mona, { reason: 'Cleaning', dayOffset: 12 });
+  await sendRequest(owner, omar, { reason: 'Toothache', dayOffset: 1 });
+  await sendRequest(owner, omar, {
+    dependantId: adam.id,
+    reason: 'Check-up',
+    dayOffset: 5,
+  });
+}

@@ -11,6 +11,7 @@ export const todaySchema = z
     date: dateSchema,
     nextAppointment: appointmentSchema.nullable(),
     laterAppointments: z.array(appointmentSchema),
+    pendingRequestCount: z.int(),
     todayIncome: incomeSchema,
     monthIncome: incomeSchema,
     firstSteps: z.object({

@@ -25,6 +25,7 @@ export async function getToday({
       organisation,
       day,
       getMonthRange(date, organisation.timeZone),
+      now,
     ),
   ]);
   const [nextAppointment = null, ...laterAppointments] = appointments;

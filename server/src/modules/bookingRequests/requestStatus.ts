@@ -1,0 +1,26 @@
+import { sql, type Sql } from '../../db/query.js';
+import type { BookingRequestStatus } from './bookingRequests.schemas.js';
+
+export const STATUS_TRANSITIONS: Record<
+  BookingRequestStatus,
+  BookingRequestStatus[]
+> = {
+  // A request stays `requested` when its sender edits it.
+  requested: ['requested', 'confirmed', 'declined', 'cancelled', 'expired'],
+  confirmed: [],
+  declined: [],
+  cancelled: [],
+  expired: [],
+};
+
+// Both fragments read `booking_requests` joined as `requests`, and apply the
+// deadline themselves, so that no result depends on when the expiry job runs.
+
+export function buildPendingCondition(now: Date): Sql {
+  return sql`requests.status = 'requested' AND requests.expires_at > ${now}`;
+}
+
+export function buildCurrentStatus(now: Date): Sql {
+  return sql`
+    CASE WHEN requests.status = 'requested' AND requests.expires_at <= ${now} THEN 'expired' ELSE requests.status END`;
+}

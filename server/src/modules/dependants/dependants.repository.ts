@@ -1,0 +1,108 @@
+import {
+  executeStatement,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+  sql,
+  type Database,
+} from '../../db/query.js';
+import type {
+  Dependant,
+  DependantChanges,
+  NewDependant,
+} from './dependants.schemas.js';
+
+const DEPENDANT_COLUMNS = sql`id, name, birth_date, relation`;
+
+export function listDependants(
+  db: Database,
+  userId: string,
+): Promise<Dependant[]> {
+  return queryRows(
+    db,
+    sql`SELECT ${DEPENDANT_COLUMNS} FROM dependants WHERE user_id = ${userId} ORDER BY birth_date, id`,
+  );
+}
+
+/** Serialises additions to one user's dependants until the transaction ends. */
+export async function lockDependants(
+  db: Database,
+  userId: string,
+): Promise<Dependant[]> {
+  await executeStatement(
+    db,
+    sql`SELECT 1 FROM users WHERE id = ${userId} FOR NO KEY UPDATE`,
+  );
+  return listDependants(db, userId);
+}
+
+export function findDependant(
+  db: Database,
+  userId: string,
+  id: string,
+): Promise<Dependant | undefined> {
+  return queryOptionalRow(
+    db,
+    sql`SELECT ${DEPENDANT_COLUMNS} FROM dependants WHERE user_id = ${userId} AND id = ${id}`,
+  );
+}
+
+export function insertDependant(
+  db: Database,
+  userId: string,
+  { name, birthDate, relation }: NewDependant,
+): Promise<Dependant> {
+  return queryRow(
+    db,
+    sql`
+      INSERT INTO dependants (user_id, name, birth_date, relation)
+      VALUES (${userId}, ${name}, ${birthDate}, ${relation})
+      RETURNING ${DEPENDANT_COLUMNS}`,
+  );
+}
+
+export function updateDependant(
+  db: Database,
+  userId: string,
+  id: string,
+  { name, birthDate, relation }: DependantChanges,
+): Promise<Dependant | undefined> {
+  return queryOptionalRow(
+    db,
+    sql`
+      UPDATE dependants SET
+        name = coalesce(${name}, name),
+        birth_date = coalesce(${birthDate}, birth_date),
+        relation = coalesce(${relation}, relation)
+      WHERE user_id = ${userId} AND id = ${id}
+      RETURNING ${DEPENDANT_COLUMNS}`,
+  );
+}
+
+export function deleteDependant(
+  db: Database,
+  userId: string,
+  id: string,
+): Promise<{ id: string } | undefined> {
+  return queryOptionalRow(
+    db,
+    sql`DELETE FROM dependants WHERE user_id = ${userId} AND id = ${id} RETURNING id`,
+  );
+}
+
+/** Returns the records that the user follows for this dependant, through a link or a grant. */
+export async function listFollowedPatientIds(
+  db: Database,
+  userId: string,
+  id: string,
+): Promise<string[]> {
+  const rows = await queryRows<{ patientId: string }>(
+    db,
+    sql`
+      SELECT patient_id FROM patient_links WHERE user_id = ${userId} AND dependant_id = ${id}
+      UNION
+      SELECT patient_id FROM appointment_grants JOIN appointments ON appointments.id = appointment_id
+      WHERE user_id = ${userId} AND dependant_id = ${id}`,
+  );
+  return rows.map(row => row.patientId);
+}

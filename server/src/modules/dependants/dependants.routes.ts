@@ -1,0 +1,65 @@
+import { buildWholePage, createPageSchema } from '../../http/pagination.js';
+import { defineUserRoute } from '../../http/route.js';
+import { idParamsSchema } from '../../shared/schemas.js';
+import { listDependants } from './dependants.repository.js';
+import {
+  dependantChangesSchema,
+  dependantSchema,
+  newDependantSchema,
+} from './dependants.schemas.js';
+import {
+  createDependant,
+  deleteDependant,
+  getDependant,
+  updateDependant,
+} from './dependants.service.js';
+
+export const dependantRoutes = [
+  defineUserRoute({
+    method: 'get',
+    path: '/me/dependants',
+    operationId: 'listDependants',
+    summary: "List the user's dependants, oldest first",
+    response: createPageSchema(dependantSchema),
+    handle: async ({ db, userId }) =>
+      buildWholePage(await listDependants(db, userId)),
+  }),
+  defineUserRoute({
+    method: 'post',
+    path: '/me/dependants',
+    operationId: 'createDependant',
+    summary: 'Add a dependant',
+    body: newDependantSchema,
+    response: dependantSchema,
+    status: 201,
+    handle: (context, { body }) => createDependant(context, body),
+  }),
+  defineUserRoute({
+    method: 'get',
+    path: '/me/dependants/{id}',
+    operationId: 'getDependant',
+    summary: 'Get a dependant',
+    params: idParamsSchema,
+    response: dependantSchema,
+    handle: (context, { params }) => getDependant(context, params.id),
+  }),
+  defineUserRoute({
+    method: 'patch',
+    path: '/me/dependants/{id}',
+    operationId: 'updateDependant',
+    summary: "Update a dependant; clinics' records do not change",
+    params: idParamsSchema,
+    body: dependantChangesSchema,
+    response: dependantSchema,
+    handle: (context, { params, body }) =>
+      updateDependant(context, params.id, body),
+  }),
+  defineUserRoute({
+    method: 'delete',
+    path: '/me/dependants/{id}',
+    operationId: 'deleteDependant',
+    summary: 'Remove a dependant, with their links and booking requests',
+    params: idParamsSchema,
+    handle: (context, { params }) => deleteDependant(context, params.id),
+  }),
+];

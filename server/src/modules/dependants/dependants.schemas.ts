@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import {
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  nameSchema,
+} from '../../shared/schemas.js';
+
+export const dependantSchema = z
+  .object({
+    id: idSchema,
+    name: z.string(),
+    birthDate: dateSchema,
+    relation: z.string(),
+  })
+  .meta({ id: 'Dependant' });
+
+export const newDependantSchema = z.object({
+  name: nameSchema,
+  birthDate: dateSchema,
+  relation: createTextSchema(40).min(1),
+});
+
+export const dependantChangesSchema = newDependantSchema.partial();
+
+/** Whom a record of the patient view is for. Both fields are null for the user. */
+export const familyMemberSchema = z.object({
+  dependantId: idSchema.nullable(),
+  dependantName: z.string().nullable(),
+});
+
+export type Dependant = z.output<typeof dependantSchema>;
+export type NewDependant = z.output<typeof newDependantSchema>;
+export type DependantChanges = z.output<typeof dependantChangesSchema>;
+
+/** A user or, with `dependantId`, one of their dependants. */
+export interface FamilyMember {
+  userId: string;
+  dependantId: string | null;
+}

@@ -1,0 +1,132 @@
+import { createHmac, randomInt } from 'node:crypto';
+import type { Context, MemberContext, UserContext } from '../../context.js';
+import { InvalidFieldError } from '../../http/errors.js';
+import { consumeSharedRateLimit } from '../../http/rateLimits.js';
+import { normalizeDigits } from '../../shared/digits.js';
+import { addTime } from '../../shared/time.js';
+import { getFamilyMember } from '../dependants/dependants.service.js';
+import { getPatient } from '../patients/patients.service.js';
+import * as repository from './linkCodes.repository.js';
+import type {
+  LinkCode,
+  NewPatientLink,
+  PatientLink,
+} from './patientLinks.schemas.js';
+import { createPatientLink, getPatientLink } from './patientLinks.service.js';
+
+const BASE32_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ234567';
+const CODE_LENGTH = 10;
+const CODE_LIFETIME = { days: 7 };
+const ATTEMPT_RATE_LIMIT = { limit: 10, window: { minutes: 15 } };
+
+function generateCode(): string {
+  return Array.from({ length: CODE_LENGTH }, () =>
+    BASE32_ALPHABET.charAt(randomInt(BASE32_ALPHABET.length)),
+  ).join('');
+}
+
+/** Base32 has no 0, 1 or 8, so each is read as the letter that it resembles. */
+function normalizeCode(text: string): string {
+  return normalizeDigits(text)
+    .toUpperCase()
+    .replace(/[^A-Z0-9]/g, '')
+    .replaceAll('0', 'O')
+    .replaceAll('1', 'I')
+    .replaceAll('8', 'B');
+}
+
+function hashCode({ dependencies }: Context, code: string): string {
+  return createHmac('sha256', dependencies.secretKey)
+    .update(`link-code:${normalizeCode(code)}`)
+    .digest('base64');
+}
+
+function buildAttempt(
+  context: Context,
+  { code, birthDate }: NewPatientLink,
+): repository.LinkAttempt {
+  return { codeHash: hashCode(context, code), birthDate, now: context.now };
+}
+
+export async function createLinkCode(
+  context: MemberContext,
+  patientId: string,
+): Promise<LinkCode> {
+  const patient = await getPatient(context, patientId);
+  if (patient.birthDate === null) {
+    throw new InvalidFieldError(
+      'birthDate',
+      'birth_date_missing',
+      'the patient must have a birthDate before a link code is created',
+    );
+  }
+  const code = generateCode();
+  const expiresAt = addTime(context.now, CODE_LIFETIME);
+  await repository.insertLinkCode(
+    context.db,
+    patient,
+    hashCode(context, code),
+    expiresAt,
+  );
+  return { code, expiresAt: expiresAt.toISOString() };
+}
+
+export async function revokeLinkCodes(
+  context: MemberContext,
+  patientId: string,
+): Promise<void> {
+  await getPatient(context, patientId);
+  await repository.deleteLinkCodes(context.db, patientId);
+}
+
+/**
+ * Counts the attempt against the user and a wrong birth date against the code.
+ * Call it outside a transaction, so that its error does not roll the counts back.
+ */
+export async function recordLinkAttempt(
+  context: UserContext,
+  input: NewPatientLink,
+): Promise<void> {
+  await consumeSharedRateLimit(context, {
+    key: `link-code:${context.userId}`,
+    ...ATTEMPT_RATE_LIMIT,
+  });
+  const failure = await repository.recordWrongBirthDate(
+    context.db,
+    buildAttempt(context, input),
+  );
+  if (failure?.failureCount === repository.MAX_FAILURE_COUNT) {
+    throw new InvalidFieldError(
+      'code',
+      'link_code_ended',
+      `code has ended after ${failure.failureCount} wrong values of birthDate`,
+    );
+  }
+  if (failure) {
+    throw new InvalidFieldError(
+      'birthDate',
+      'wrong_birth_date',
+      "birthDate differs from the patient's",
+    );
+  }
+}
+
+export async function redeemLinkCode(
+  context: UserContext,
+  input: NewPatientLink,
+): Promise<PatientLink> {
+  const familyMember = await getFamilyMember(context, input.dependantId);
+  const patient = await repository.consumeLinkCode(
+    context.db,
+    buildAttempt(context, input),
+  );
+  if (!patient) {
+    throw new InvalidFieldError(
+      'code',
+      'wrong_link_code',
+      'code is wrong, expired or already used',
+    );
+  }
+  const { id } = await createPatientLink(context, patient, familyMember);
+  return getPatientLink(context, id);
+}

@@ -1,0 +1,107 @@
+import { runInTransaction } from '../../db/runInTransaction.js';
+import { runIdempotently } from '../../http/idempotency.js';
+import { buildWholePage, createPageSchema } from '../../http/pagination.js';
+import { defineMemberRoute, defineUserRoute } from '../../http/route.js';
+import { idParamsSchema } from '../../shared/schemas.js';
+import {
+  createLinkCode,
+  recordLinkAttempt,
+  redeemLinkCode,
+  revokeLinkCodes,
+} from './linkCodes.service.js';
+import { listPatientLinks } from './patientLinks.repository.js';
+import {
+  linkCodeSchema,
+  linkedAccountListSchema,
+  linkedAccountParamsSchema,
+  newPatientLinkSchema,
+  patientLinkSchema,
+} from './patientLinks.schemas.js';
+import {
+  endPatientLink,
+  listLinkedAccounts,
+  unlinkAccount,
+} from './patientLinks.service.js';
+
+export const patientLinkRoutes = [
+  defineMemberRoute({
+    method: 'post',
+    path: '/patients/{id}/link-codes',
+    operationId: 'createPatientLinkCode',
+    summary: 'Create a single-use link code, valid for 7 days',
+    permission: 'operations.manage',
+    organisationTypes: ['clinic'],
+    params: idParamsSchema,
+    response: linkCodeSchema,
+    status: 201,
+    handle: (context, { params }) => createLinkCode(context, params.id),
+  }),
+  defineMemberRoute({
+    method: 'delete',
+    path: '/patients/{id}/link-codes',
+    operationId: 'revokePatientLinkCodes',
+    summary: "Revoke a patient's unused link codes",
+    permission: 'operations.manage',
+    organisationTypes: ['clinic'],
+    params: idParamsSchema,
+    handle: (context, { params }) => revokeLinkCodes(context, params.id),
+  }),
+  defineMemberRoute({
+    method: 'get',
+    path: '/patients/{id}/links',
+    operationId: 'listLinkedAccounts',
+    summary: 'List the accounts that are linked to a patient',
+    permission: 'records.read',
+    organisationTypes: ['clinic'],
+    params: idParamsSchema,
+    response: linkedAccountListSchema,
+    handle: (context, { params }) => listLinkedAccounts(context, params.id),
+  }),
+  defineMemberRoute({
+    method: 'delete',
+    path: '/patients/{id}/links/{linkId}',
+    operationId: 'unlinkAccount',
+    summary: "End an account's link, and revoke the patient's unused codes",
+    permission: 'operations.manage',
+    organisationTypes: ['clinic'],
+    params: linkedAccountParamsSchema,
+    handle: (context, { params }) =>
+      unlinkAccount(context, params.id, params.linkId),
+  }),
+  defineUserRoute({
+    method: 'get',
+    path: '/me/patient-links',
+    operationId: 'listPatientLinks',
+    summary: 'List the records of the user and their dependants',
+    response: createPageSchema(patientLinkSchema),
+    handle: async ({ db, userId }) =>
+      buildWholePage(await listPatientLinks(db, userId)),
+  }),
+  defineUserRoute({
+    method: 'post',
+    path: '/me/patient-links',
+    operationId: 'createPatientLink',
+    summary: "Link a record with its code and the patient's birth date",
+    body: newPatientLinkSchema,
+    response: patientLinkSchema,
+    status: 201,
+    managesTransaction: true,
+    async handle(context, { body, request }) {
+      await recordLinkAttempt(context, body);
+      const link = await runInTransaction(context, transaction =>
+        runIdempotently(transaction, request, () =>
+          redeemLinkCode(transaction, body),
+        ),
+      );
+      return patientLinkSchema.parse(link);
+    },
+  }),
+  defineUserRoute({
+    method: 'delete',
+    path: '/me/patient-links/{id}',
+    operationId: 'endPatientLink',
+    summary: 'End a link; the clinic keeps its record',
+    params: idParamsSchema,
+    handle: (context, { params }) => endPatientLink(context, params.id),
+  }),
+];
