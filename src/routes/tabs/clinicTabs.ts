@@ -2,6 +2,7 @@ import { MoneyScreen } from '../../screens/Money/MoneyScreen';
 import { PatientsScreen } from '../../screens/Patients/PatientsScreen';
 import { MyBookingsScreen } from '../../screens/Schedule/MyBookingsScreen';
 import { ScheduleScreen } from '../../screens/Schedule/ScheduleScreen';
+import { TodayTabBadge } from '../../screens/Today/components/TodayTabBadge';
 import { TodayScreen } from '../../screens/Today/TodayScreen';
 import type { Role } from '../../services/api/generated';
 import type { Tab } from './tab';
@@ -11,6 +12,7 @@ const todayTab: Tab = {
   component: TodayScreen,
   icon: 'home-outline',
   selectedIcon: 'home',
+  Badge: TodayTabBadge,
 };
 
 const myBookingsTab: Tab = {

@@ -3,8 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { AppointmentSheet } from '../../components/Appointment/AppointmentSheet';
 import {
   Card,
+  CountBadge,
   EmptyState,
   FigureRow,
+  ListCard,
+  ListRow,
   QueryView,
   ScrollContent,
 } from '../../components/common';
@@ -35,6 +38,7 @@ export function TodayScreen() {
         {({
           nextAppointment,
           laterAppointments,
+          pendingRequestCount,
           todayIncome,
           monthIncome,
           firstSteps,
@@ -58,9 +62,23 @@ export function TodayScreen() {
                 />
               </Card>
             )}
+            <ListCard>
+              <ListRow
+                icon="mail-unread-outline"
+                title={t('requests.title')}
+                trailing={<CountBadge count={pendingRequestCount} />}
+                hasChevron
+                onPress={() => navigation.navigate('Requests')}
+              />
+            </ListCard>
             {todayIncome !== null && monthIncome !== null && (
               <Card
-                onPress={() => navigation.navigate('Home', { screen: 'Money' })}
+                onPress={() =>
+                  navigation.navigate('Home', {
+                    screen: 'Money',
+                    params: { section: 'report' },
+                  })
+                }
               >
                 <FigureRow
                   figures={[

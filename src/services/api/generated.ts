@@ -943,6 +943,313 @@ const injectedRtkApi = api.injectEndpoints({
         method: 'DELETE',
       }),
     }),
+    listDependants: build.query<
+      ListDependantsApiResponse,
+      ListDependantsApiArg
+    >({
+      query: () => ({ url: `/me/dependants` }),
+    }),
+    createDependant: build.mutation<
+      CreateDependantApiResponse,
+      CreateDependantApiArg
+    >({
+      query: queryArg => ({
+        url: `/me/dependants`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    getDependant: build.query<GetDependantApiResponse, GetDependantApiArg>({
+      query: queryArg => ({ url: `/me/dependants/${queryArg.id}` }),
+    }),
+    updateDependant: build.mutation<
+      UpdateDependantApiResponse,
+      UpdateDependantApiArg
+    >({
+      query: queryArg => ({
+        url: `/me/dependants/${queryArg.id}`,
+        method: 'PATCH',
+        body: queryArg.body,
+      }),
+    }),
+    deleteDependant: build.mutation<
+      DeleteDependantApiResponse,
+      DeleteDependantApiArg
+    >({
+      query: queryArg => ({
+        url: `/me/dependants/${queryArg.id}`,
+        method: 'DELETE',
+      }),
+    }),
+    createPatientLinkCode: build.mutation<
+      CreatePatientLinkCodeApiResponse,
+      CreatePatientLinkCodeApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/link-codes`,
+        method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    revokePatientLinkCodes: build.mutation<
+      RevokePatientLinkCodesApiResponse,
+      RevokePatientLinkCodesApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/link-codes`,
+        method: 'DELETE',
+      }),
+    }),
+    listLinkedAccounts: build.query<
+      ListLinkedAccountsApiResponse,
+      ListLinkedAccountsApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/links`,
+      }),
+    }),
+    unlinkAccount: build.mutation<
+      UnlinkAccountApiResponse,
+      UnlinkAccountApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/links/${queryArg.linkId}`,
+        method: 'DELETE',
+      }),
+    }),
+    listPatientLinks: build.query<
+      ListPatientLinksApiResponse,
+      ListPatientLinksApiArg
+    >({
+      query: () => ({ url: `/me/patient-links` }),
+    }),
+    createPatientLink: build.mutation<
+      CreatePatientLinkApiResponse,
+      CreatePatientLinkApiArg
+    >({
+      query: queryArg => ({
+        url: `/me/patient-links`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    endPatientLink: build.mutation<
+      EndPatientLinkApiResponse,
+      EndPatientLinkApiArg
+    >({
+      query: queryArg => ({
+        url: `/me/patient-links/${queryArg.id}`,
+        method: 'DELETE',
+      }),
+    }),
+    getMyRecord: build.query<GetMyRecordApiResponse, GetMyRecordApiArg>({
+      query: queryArg => ({ url: `/me/patient-links/${queryArg.id}` }),
+    }),
+    listMyAppointments: build.query<
+      ListMyAppointmentsApiResponse,
+      ListMyAppointmentsApiArg
+    >({
+      query: queryArg => ({
+        url: `/me/appointments`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getMyAppointment: build.query<
+      GetMyAppointmentApiResponse,
+      GetMyAppointmentApiArg
+    >({
+      query: queryArg => ({ url: `/me/appointments/${queryArg.id}` }),
+    }),
+    confirmMyAppointment: build.mutation<
+      ConfirmMyAppointmentApiResponse,
+      ConfirmMyAppointmentApiArg
+    >({
+      query: queryArg => ({
+        url: `/me/appointments/${queryArg.id}/confirm`,
+        method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    cancelMyAppointment: build.mutation<
+      CancelMyAppointmentApiResponse,
+      CancelMyAppointmentApiArg
+    >({
+      query: queryArg => ({
+        url: `/me/appointments/${queryArg.id}/cancel`,
+        method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    listMyPlanItems: build.query<
+      ListMyPlanItemsApiResponse,
+      ListMyPlanItemsApiArg
+    >({
+      query: queryArg => ({
+        url: `/me/patient-links/${queryArg.id}/plan-items`,
+      }),
+    }),
+    listMyInvoices: build.query<
+      ListMyInvoicesApiResponse,
+      ListMyInvoicesApiArg
+    >({
+      query: queryArg => ({
+        url: `/me/patient-links/${queryArg.id}/invoices`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getMyHealthFile: build.query<
+      GetMyHealthFileApiResponse,
+      GetMyHealthFileApiArg
+    >({
+      query: queryArg => ({
+        url: `/me/patient-links/${queryArg.id}/health-file`,
+      }),
+    }),
+    downloadMyHealthFileAttachment: build.query<
+      DownloadMyHealthFileAttachmentApiResponse,
+      DownloadMyHealthFileAttachmentApiArg
+    >({
+      query: queryArg => ({
+        url: `/me/patient-links/${queryArg.id}/health-file/files/${queryArg.fileId}`,
+        params: {
+          variant: queryArg.variant,
+        },
+      }),
+    }),
+    listRebookableClinics: build.query<
+      ListRebookableClinicsApiResponse,
+      ListRebookableClinicsApiArg
+    >({
+      query: () => ({ url: `/me/rebookable-clinics` }),
+    }),
+    listClinicFreeTimes: build.query<
+      ListClinicFreeTimesApiResponse,
+      ListClinicFreeTimesApiArg
+    >({
+      query: queryArg => ({
+        url: `/me/rebookable-clinics/${queryArg.id}/free-times`,
+        params: {
+          date: queryArg.date,
+        },
+      }),
+    }),
+    listMyBookingRequests: build.query<
+      ListMyBookingRequestsApiResponse,
+      ListMyBookingRequestsApiArg
+    >({
+      query: queryArg => ({
+        url: `/me/booking-requests`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          status: queryArg.status,
+        },
+      }),
+    }),
+    createBookingRequest: build.mutation<
+      CreateBookingRequestApiResponse,
+      CreateBookingRequestApiArg
+    >({
+      query: queryArg => ({
+        url: `/me/booking-requests`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    getMyBookingRequest: build.query<
+      GetMyBookingRequestApiResponse,
+      GetMyBookingRequestApiArg
+    >({
+      query: queryArg => ({ url: `/me/booking-requests/${queryArg.id}` }),
+    }),
+    updateBookingRequest: build.mutation<
+      UpdateBookingRequestApiResponse,
+      UpdateBookingRequestApiArg
+    >({
+      query: queryArg => ({
+        url: `/me/booking-requests/${queryArg.id}`,
+        method: 'PATCH',
+        body: queryArg.body,
+      }),
+    }),
+    cancelBookingRequest: build.mutation<
+      CancelBookingRequestApiResponse,
+      CancelBookingRequestApiArg
+    >({
+      query: queryArg => ({
+        url: `/me/booking-requests/${queryArg.id}/cancel`,
+        method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    listBookingRequests: build.query<
+      ListBookingRequestsApiResponse,
+      ListBookingRequestsApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/booking-requests`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getBookingRequest: build.query<
+      GetBookingRequestApiResponse,
+      GetBookingRequestApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/booking-requests/${queryArg.id}`,
+      }),
+    }),
+    acceptBookingRequest: build.mutation<
+      AcceptBookingRequestApiResponse,
+      AcceptBookingRequestApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/booking-requests/${queryArg.id}/accept`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    declineBookingRequest: build.mutation<
+      DeclineBookingRequestApiResponse,
+      DeclineBookingRequestApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/booking-requests/${queryArg.id}/decline`,
+        method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
     listPartners: build.query<ListPartnersApiResponse, ListPartnersApiArg>({
       query: queryArg => ({
         url: `/organisations/${queryArg.organisationId}/partners`,
@@ -2192,6 +2499,229 @@ export type SignOutDeviceApiResponse = unknown;
 export type SignOutDeviceApiArg = {
   id: string;
 };
+export type ListDependantsApiResponse = /** status 200 Success */ {
+  items: Dependant[];
+  nextCursor: string | null;
+};
+export type ListDependantsApiArg = void;
+export type CreateDependantApiResponse = /** status 201 Success */ Dependant;
+export type CreateDependantApiArg = {
+  'Idempotency-Key'?: string;
+  body: {
+    name: string;
+    birthDate: string;
+    relation: string;
+  };
+};
+export type GetDependantApiResponse = /** status 200 Success */ Dependant;
+export type GetDependantApiArg = {
+  id: string;
+};
+export type UpdateDependantApiResponse = /** status 200 Success */ Dependant;
+export type UpdateDependantApiArg = {
+  id: string;
+  body: {
+    name?: string;
+    birthDate?: string;
+    relation?: string;
+  };
+};
+export type DeleteDependantApiResponse = unknown;
+export type DeleteDependantApiArg = {
+  id: string;
+};
+export type CreatePatientLinkCodeApiResponse =
+  /** status 201 Success */ PatientLinkCode;
+export type CreatePatientLinkCodeApiArg = {
+  organisationId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+};
+export type RevokePatientLinkCodesApiResponse = unknown;
+export type RevokePatientLinkCodesApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type ListLinkedAccountsApiResponse =
+  /** status 200 Success */ LinkedAccountList;
+export type ListLinkedAccountsApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type UnlinkAccountApiResponse = unknown;
+export type UnlinkAccountApiArg = {
+  organisationId: string;
+  id: string;
+  linkId: string;
+};
+export type ListPatientLinksApiResponse = /** status 200 Success */ {
+  items: PatientLink[];
+  nextCursor: string | null;
+};
+export type ListPatientLinksApiArg = void;
+export type CreatePatientLinkApiResponse =
+  /** status 201 Success */ PatientLink;
+export type CreatePatientLinkApiArg = {
+  'Idempotency-Key'?: string;
+  body: {
+    code: string;
+    birthDate: string;
+    dependantId?: string | null;
+  };
+};
+export type EndPatientLinkApiResponse = unknown;
+export type EndPatientLinkApiArg = {
+  id: string;
+};
+export type GetMyRecordApiResponse = /** status 200 Success */ MyRecord;
+export type GetMyRecordApiArg = {
+  id: string;
+};
+export type ListMyAppointmentsApiResponse = /** status 200 Success */ {
+  items: MyAppointment[];
+  nextCursor: string | null;
+};
+export type ListMyAppointmentsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type GetMyAppointmentApiResponse =
+  /** status 200 Success */ MyAppointment;
+export type GetMyAppointmentApiArg = {
+  id: string;
+};
+export type ConfirmMyAppointmentApiResponse =
+  /** status 200 Success */ MyAppointment;
+export type ConfirmMyAppointmentApiArg = {
+  id: string;
+  'Idempotency-Key'?: string;
+};
+export type CancelMyAppointmentApiResponse =
+  /** status 200 Success */ MyAppointment;
+export type CancelMyAppointmentApiArg = {
+  id: string;
+  'Idempotency-Key'?: string;
+};
+export type ListMyPlanItemsApiResponse = /** status 200 Success */ {
+  items: PlanItem[];
+  nextCursor: string | null;
+};
+export type ListMyPlanItemsApiArg = {
+  id: string;
+};
+export type ListMyInvoicesApiResponse = /** status 200 Success */ {
+  items: MyInvoice[];
+  nextCursor: string | null;
+};
+export type ListMyInvoicesApiArg = {
+  id: string;
+  cursor?: string;
+  limit?: number;
+};
+export type GetMyHealthFileApiResponse = /** status 200 Success */ HealthFile;
+export type GetMyHealthFileApiArg = {
+  id: string;
+};
+export type DownloadMyHealthFileAttachmentApiResponse =
+  /** status 200 Success */ Blob;
+export type DownloadMyHealthFileAttachmentApiArg = {
+  id: string;
+  fileId: string;
+  variant?: FileVariant;
+};
+export type ListRebookableClinicsApiResponse = /** status 200 Success */ {
+  items: PatientClinic[];
+  nextCursor: string | null;
+};
+export type ListRebookableClinicsApiArg = void;
+export type ListClinicFreeTimesApiResponse = /** status 200 Success */ {
+  items: ClinicFreeTime[];
+  nextCursor: string | null;
+};
+export type ListClinicFreeTimesApiArg = {
+  id: string;
+  date: string;
+};
+export type ListMyBookingRequestsApiResponse = /** status 200 Success */ {
+  items: MyBookingRequest[];
+  nextCursor: string | null;
+};
+export type ListMyBookingRequestsApiArg = {
+  cursor?: string;
+  limit?: number;
+  status?: BookingRequestStatus;
+};
+export type CreateBookingRequestApiResponse =
+  /** status 201 Success */ MyBookingRequest;
+export type CreateBookingRequestApiArg = {
+  'Idempotency-Key'?: string;
+  body: {
+    reason: string;
+    preferredDate: string;
+    /** One of the free times of preferredDate. */
+    preferredStart?: string | null;
+    clinicId: string;
+    dependantId?: string | null;
+  };
+};
+export type GetMyBookingRequestApiResponse =
+  /** status 200 Success */ MyBookingRequest;
+export type GetMyBookingRequestApiArg = {
+  id: string;
+};
+export type UpdateBookingRequestApiResponse =
+  /** status 200 Success */ MyBookingRequest;
+export type UpdateBookingRequestApiArg = {
+  id: string;
+  body: {
+    reason?: string;
+    preferredDate?: string;
+    /** One of the free times of preferredDate. */
+    preferredStart?: string | null;
+  };
+};
+export type CancelBookingRequestApiResponse =
+  /** status 200 Success */ MyBookingRequest;
+export type CancelBookingRequestApiArg = {
+  id: string;
+  'Idempotency-Key'?: string;
+};
+export type ListBookingRequestsApiResponse = /** status 200 Success */ {
+  items: BookingRequest[];
+  nextCursor: string | null;
+};
+export type ListBookingRequestsApiArg = {
+  organisationId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type GetBookingRequestApiResponse =
+  /** status 200 Success */ BookingRequest;
+export type GetBookingRequestApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type AcceptBookingRequestApiResponse =
+  /** status 201 Success */ AppointmentDetail;
+export type AcceptBookingRequestApiArg = {
+  organisationId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+  body: {
+    dentistUserId: string;
+    start: string;
+    durationMin: number;
+    /** For a request without a link: the record to book, or null for a new one. The request's patientId by default. */
+    patientId?: string | null;
+  };
+};
+export type DeclineBookingRequestApiResponse =
+  /** status 200 Success */ BookingRequest;
+export type DeclineBookingRequestApiArg = {
+  organisationId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+};
 export type ListPartnersApiResponse = /** status 200 Success */ {
   items: ListedPartner[];
   nextCursor: string | null;
@@ -2560,6 +3090,7 @@ export type Today = {
   date: string;
   nextAppointment: Appointment | null;
   laterAppointments: Appointment[];
+  pendingRequestCount: number;
   /** Null without the money.manage permission. */
   todayIncome: string | null;
   /** Null without the money.manage permission. */
@@ -3074,6 +3605,136 @@ export type Device = {
   lastOpenedAt: string;
   isCurrent: boolean;
 };
+export type Dependant = {
+  id: string;
+  name: string;
+  birthDate: string;
+  relation: string;
+};
+export type PatientLinkCode = {
+  code: string;
+  expiresAt: string;
+};
+export type LinkedAccount = {
+  /** The id of the link. */
+  id: string;
+  displayName: string;
+  /** The account's phone number, or else its email address. */
+  destination: string;
+  /** The patient's relation to a guardian; null for the patient's own account. */
+  relation: string | null;
+  createdAt: string;
+};
+export type LinkedAccountList = {
+  items: LinkedAccount[];
+  nextCursor: string | null;
+  unusedCodeCount: number;
+};
+export type PatientClinic = {
+  id: string;
+  name: string;
+  city: string;
+  address: string;
+  lat: number | null;
+  lng: number | null;
+  phone: string | null;
+  timeZone: string;
+  currency: string;
+  fractionDigits: number;
+};
+export type PatientLink = {
+  dependantId: string | null;
+  dependantName: string | null;
+  id: string;
+  clinic: PatientClinic;
+  patientId: string;
+  patientName: string;
+};
+export type MyRecord = {
+  dependantId: string | null;
+  dependantName: string | null;
+  id: string;
+  clinic: PatientClinic;
+  patientId: string;
+  patientName: string;
+  balance: string;
+};
+export type MyAppointment = {
+  id: string;
+  clinicId: string;
+  dentistName: string | null;
+  start: string;
+  durationMin: number;
+  reason: string;
+  prepNotes: string;
+  status: AppointmentStatus;
+  patientConfirmed: boolean;
+  dependantId: string | null;
+  dependantName: string | null;
+  clinic: PatientClinic;
+};
+export type MyInvoice = {
+  id: string;
+  status: InvoiceStatus;
+  discount: string;
+  total: string;
+  paidTotal: string;
+  /** Negative when the patient has paid more than the total. */
+  amountDue: string;
+  number: string;
+  issuedAt: string;
+  lines: {
+    description: string;
+    qty: number;
+    unitPrice: string;
+  }[];
+};
+export type ClinicFreeTime = {
+  start: string;
+};
+export type BookingRequestStatus =
+  'requested' | 'confirmed' | 'declined' | 'cancelled' | 'expired';
+export type MyBookingRequest = {
+  dependantId: string | null;
+  dependantName: string | null;
+  id: string;
+  clinicId: string;
+  reason: string;
+  preferredDate: string;
+  preferredStart: string | null;
+  status: BookingRequestStatus;
+  appointmentId: string | null;
+  createdAt: string;
+  expiresAt: string;
+  clinic: PatientClinic;
+};
+export type BookingRequest = {
+  dependantId: string | null;
+  dependantName: string | null;
+  id: string;
+  clinicId: string;
+  reason: string;
+  preferredDate: string;
+  preferredStart: string | null;
+  status: BookingRequestStatus;
+  appointmentId: string | null;
+  createdAt: string;
+  expiresAt: string;
+  requesterUserId: string;
+  requesterName: string;
+  requesterPhone: string | null;
+  dependantBirthDate: string | null;
+  isLinked: boolean;
+  /** The linked record, or else the one picked for this person's previous request. */
+  patientId: string | null;
+  /** The name on the record, or else the name for a new one. */
+  patientName: string;
+  /** Whether patientId is null although a patient has this name. */
+  hasNamesake: boolean;
+  lastDentistUserId: string | null;
+  /** Null when no dentist has a free time, or the request is closed. */
+  proposedSlot: AvailableSlot | null;
+};
 export type PartnerType = 'lab' | 'imaging' | 'store';
 export type ListedPartner = {
   id: string;
@@ -3398,6 +4059,55 @@ export const {
   useListDevicesQuery,
   useLazyListDevicesQuery,
   useSignOutDeviceMutation,
+  useListDependantsQuery,
+  useLazyListDependantsQuery,
+  useCreateDependantMutation,
+  useGetDependantQuery,
+  useLazyGetDependantQuery,
+  useUpdateDependantMutation,
+  useDeleteDependantMutation,
+  useCreatePatientLinkCodeMutation,
+  useRevokePatientLinkCodesMutation,
+  useListLinkedAccountsQuery,
+  useLazyListLinkedAccountsQuery,
+  useUnlinkAccountMutation,
+  useListPatientLinksQuery,
+  useLazyListPatientLinksQuery,
+  useCreatePatientLinkMutation,
+  useEndPatientLinkMutation,
+  useGetMyRecordQuery,
+  useLazyGetMyRecordQuery,
+  useListMyAppointmentsQuery,
+  useLazyListMyAppointmentsQuery,
+  useGetMyAppointmentQuery,
+  useLazyGetMyAppointmentQuery,
+  useConfirmMyAppointmentMutation,
+  useCancelMyAppointmentMutation,
+  useListMyPlanItemsQuery,
+  useLazyListMyPlanItemsQuery,
+  useListMyInvoicesQuery,
+  useLazyListMyInvoicesQuery,
+  useGetMyHealthFileQuery,
+  useLazyGetMyHealthFileQuery,
+  useDownloadMyHealthFileAttachmentQuery,
+  useLazyDownloadMyHealthFileAttachmentQuery,
+  useListRebookableClinicsQuery,
+  useLazyListRebookableClinicsQuery,
+  useListClinicFreeTimesQuery,
+  useLazyListClinicFreeTimesQuery,
+  useListMyBookingRequestsQuery,
+  useLazyListMyBookingRequestsQuery,
+  useCreateBookingRequestMutation,
+  useGetMyBookingRequestQuery,
+  useLazyGetMyBookingRequestQuery,
+  useUpdateBookingRequestMutation,
+  useCancelBookingRequestMutation,
+  useListBookingRequestsQuery,
+  useLazyListBookingRequestsQuery,
+  useGetBookingRequestQuery,
+  useLazyGetBookingRequestQuery,
+  useAcceptBookingRequestMutation,
+  useDeclineBookingRequestMutation,
   useListPartnersQuery,
   useLazyListPartnersQuery,
   useGetPartnerQuery,

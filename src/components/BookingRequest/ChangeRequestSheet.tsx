@@ -1,0 +1,53 @@
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useToast } from '../../contexts/ToastContext';
+import {
+  useUpdateBookingRequestMutation,
+  type MyBookingRequest,
+} from '../../services/api/generated';
+import { useApiForm } from '../../shared/hooks/useApiForm';
+import { FormSheet } from '../common';
+import { getPreferenceBody, type PreferenceValues } from './preference';
+import { PreferenceFields } from './PreferenceFields';
+
+interface ChangeRequestSheetProps {
+  request: MyBookingRequest;
+  onClose(): void;
+}
+
+export function ChangeRequestSheet({
+  request,
+  onClose,
+}: ChangeRequestSheetProps) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const [updateRequest] = useUpdateBookingRequestMutation();
+
+  const form = useApiForm<PreferenceValues>({
+    defaultValues: {
+      reason: request.reason,
+      preferredDate: request.preferredDate,
+      preferredStart: request.preferredStart ?? '',
+    },
+    async onSubmit(values) {
+      await updateRequest({
+        id: request.id,
+        body: getPreferenceBody(values),
+      }).unwrap();
+      showToast(t('common.saved'));
+      onClose();
+    },
+  });
+
+  return (
+    <FormSheet
+      title={t('patientView.changeRequest')}
+      form={form}
+      onClose={onClose}
+    >
+      <FormProvider {...form}>
+        <PreferenceFields clinic={request.clinic} />
+      </FormProvider>
+    </FormSheet>
+  );
+}

@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import {
+  useCancelBookingRequestMutation,
+  type MyBookingRequest,
+} from '../../services/api/generated';
+import { useAction } from '../../shared/hooks/useAction';
+import { useLinks } from '../../shared/hooks/useLinks';
+import { formatDate } from '../../utils/dates';
+import { BottomSheet, Button, InfoRow } from '../common';
+import { formatPreferredTime } from './preference';
+
+interface MyRequestSheetProps {
+  request: MyBookingRequest;
+  onChange(): void;
+  onClose(): void;
+}
+
+export function MyRequestSheet({
+  request,
+  onChange,
+  onClose,
+}: MyRequestSheetProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const runAction = useAction();
+  const { callPhone } = useLinks();
+  const [cancelRequest] = useCancelBookingRequestMutation();
+  const { id, clinicId, status, appointmentId } = request;
+  const { name: clinicName, phone, timeZone } = request.clinic;
+
+  function handleWithdraw() {
+    return runAction({
+      confirmation: {
+        title: t('patientView.withdrawRequest'),
+        message: t('patientView.withdrawRequestMessage', {
+          clinicName,
+          date: formatDate(request.preferredDate, 'longDay'),
+        }),
+        confirmLabel: t('patientView.withdrawRequest'),
+        isDestructive: true,
+      },
+      run: () => cancelRequest({ id }).unwrap().then(onClose),
+      successMessage: t('patientView.requestWithdrawn'),
+    });
+  }
+
+  return (
+    <BottomSheet title={t('patientView.bookingRequest')} onClose={onClose}>
+      <InfoRow
+        icon="people-outline"
+        label={t('patientView.visitFor')}
+        value={request.dependantName}
+      />
+      <InfoRow
+        icon="business-outline"
+        label={t('patientView.clinic')}
+        value={clinicName}
+      />
+      <InfoRow
+        icon="document-text-outline"
+        label={t('schedule.reason')}
+        value={request.reason}
+      />
+      <InfoRow
+        icon="calendar-outline"
+        label={t('patientView.preferredDate')}
+        value={formatPreferredTime(request, timeZone)}
+      />
+      {status === 'requested' && (
+        <Button label={t('patientView.changeRequest')} onPress={onChange} />
+      )}
+      {appointmentId !== null && (
+        <Button
+          label={t('patientView.openVisit')}
+          onPress={() =>
+            navigation.navigate('MyAppointment', { id: appointmentId })
+          }
+        />
+      )}
+      {status !== 'requested' && appointmentId === null && (
+        <Button
+          label={t('patientView.requestVisit')}
+          onPress={() => navigation.navigate('BookAgainForm', { clinicId })}
+        />
+      )}
+      {phone !== null && (
+        <Button
+          variant="outline"
+          icon="call-outline"
+          label={t('common.call')}
+          onPress={() => callPhone(phone)}
+        />
+      )}
+      {status === 'requested' && (
+        <Button
+          variant="text"
+          label={t('patientView.withdrawRequest')}
+          onPress={handleWithdraw}
+        />
+      )}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,89 @@
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../contexts/DeviceContext';
+import { useToast } from '../../contexts/ToastContext';
+import {
+  useCreateDependantMutation,
+  useUpdateDependantMutation,
+  type Dependant,
+} from '../../services/api/generated';
+import { useApiForm } from '../../shared/hooks/useApiForm';
+import { getToday } from '../../utils/dates';
+import { ChipField, DateTimeField, FormSheet, TextField } from '../common';
+import { formatRelation, RELATIONS } from './relations';
+
+interface DependantSheetProps {
+  /** Omitted to add a dependant. */
+  dependant?: Dependant;
+  onSaved?(dependant: Dependant): void;
+  onClose(): void;
+}
+
+export function DependantSheet({
+  dependant,
+  onSaved,
+  onClose,
+}: DependantSheetProps) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const { timeZone } = useDevice().region;
+  const [createDependant] = useCreateDependantMutation();
+  const [updateDependant] = useUpdateDependantMutation();
+
+  const form = useApiForm({
+    defaultValues: {
+      name: dependant?.name ?? '',
+      birthDate: dependant?.birthDate ?? '',
+      relation: dependant?.relation ?? '',
+    },
+    async onSubmit(body, idempotency) {
+      const request = dependant
+        ? updateDependant({ id: dependant.id, body })
+        : createDependant({ ...idempotency, body });
+      const savedDependant = await request.unwrap();
+      showToast(
+        dependant ? t('common.saved') : t('patientView.dependantAdded'),
+      );
+      onClose();
+      onSaved?.(savedDependant);
+    },
+  });
+
+  return (
+    <FormSheet
+      title={
+        dependant
+          ? t('patientView.editDependant')
+          : t('patientView.addDependant')
+      }
+      form={form}
+      onClose={onClose}
+    >
+      <TextField
+        control={form.control}
+        name="name"
+        label={t('patients.name')}
+        isRequired
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <DateTimeField
+        control={form.control}
+        name="birthDate"
+        mode="date"
+        label={t('patients.birthDate')}
+        maximumDate={getToday(timeZone)}
+        isRequired
+      />
+      <ChipField
+        control={form.control}
+        name="relation"
+        label={t('patientView.relation')}
+        options={RELATIONS.map(value => ({
+          value,
+          label: formatRelation(value),
+        }))}
+        isRequired
+      />
+    </FormSheet>
+  );
+}

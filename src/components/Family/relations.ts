@@ -1,0 +1,18 @@
+import { i18n } from '../../utils/language/i18n';
+
+export const RELATIONS = [
+  'son',
+  'daughter',
+  'spouse',
+  'mother',
+  'father',
+  'sibling',
+  'other',
+];
+
+/** The API accepts any text, so a relation that is not in RELATIONS is shown as stored. */
+export function formatRelation(relation: string): string {
+  return i18n.t(`patientView.relations.${relation}`, {
+    defaultValue: relation,
+  });
+}

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../contexts/DeviceContext';
+import { useToast } from '../../contexts/ToastContext';
+import { useCreatePatientLinkMutation } from '../../services/api/generated';
+import { useApiForm } from '../../shared/hooks/useApiForm';
+import { getToday } from '../../utils/dates';
+import { DateTimeField, FormSheet, TextField } from '../common';
+import { FamilyMemberField, getDependantId } from '../Family/FamilyMemberField';
+
+export function EnterCodeSheet({ onClose }: { onClose(): void }) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const { timeZone } = useDevice().region;
+  const [createPatientLink] = useCreatePatientLinkMutation();
+
+  const form = useApiForm({
+    defaultValues: { code: '', familyMember: '', birthDate: '' },
+    async onSubmit({ code, familyMember, birthDate }, idempotency) {
+      const { clinic } = await createPatientLink({
+        ...idempotency,
+        body: { code, birthDate, dependantId: getDependantId(familyMember) },
+      }).unwrap();
+      showToast(t('patientLinks.linked', { clinicName: clinic.name }));
+      onClose();
+    },
+  });
+
+  return (
+    <FormSheet
+      title={t('patientLinks.enterCode')}
+      form={form}
+      submitLabel={t('patientLinks.link')}
+      onClose={onClose}
+    >
+      <TextField
+        control={form.control}
+        name="code"
+        label={t('patientLinks.code')}
+        isRequired
+        isLtr
+        maxLength={40}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+      />
+      <FamilyMemberField
+        control={form.control}
+        name="familyMember"
+        onSelect={dependant =>
+          dependant &&
+          form.setValue('birthDate', dependant.birthDate, {
+            shouldValidate: true,
+          })
+        }
+      />
+      <DateTimeField
+        control={form.control}
+        name="birthDate"
+        mode="date"
+        label={t('patientLinks.patientBirthDate')}
+        maximumDate={getToday(timeZone)}
+        isRequired
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import {
+  ActionBar,
+  FormActions,
+  IconButton,
+  QueryView,
+  ScrollContent,
+} from '../../components/common';
+import { NoClinicState } from '../../components/PatientLink/NoClinicState';
+import { TabScreen } from '../../components/Workspace/TabScreen';
+import {
+  useListRebookableClinicsQuery,
+  type PatientClinic,
+} from '../../services/api/generated';
+import { BookAgainFields } from './components/BookAgainFields';
+import { useBookAgainForm } from './components/useBookAgainForm';
+
+function BookAgainForm({ clinics }: { clinics: PatientClinic[] }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const form = useBookAgainForm(clinics[0]?.id ?? '', () =>
+    navigation.navigate('Home', { screen: 'MyVisit' }),
+  );
+  return (
+    <>
+      <ScrollContent>
+        <BookAgainFields form={form} clinics={clinics} />
+      </ScrollContent>
+      <ActionBar>
+        <FormActions form={form} submitLabel={t('patientView.sendRequest')} />
+      </ActionBar>
+    </>
+  );
+}
+
+export function BookAgainScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const clinicsQuery = useListRebookableClinicsQuery();
+  return (
+    <TabScreen
+      title={t('navigation.tabs.BookAgain')}
+      actions={
+        <IconButton
+          icon="file-tray-outline"
+          color="text"
+          label={t('patientView.myRequests')}
+          onPress={() => navigation.navigate('MyRequests')}
+        />
+      }
+    >
+      <QueryView query={clinicsQuery}>
+        {({ items }) =>
+          items.length > 0 ? (
+            <BookAgainForm clinics={items} />
+          ) : (
+            <NoClinicState message={t('patientView.notVisitedYet')} />
+          )
+        }
+      </QueryView>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { MyRequestRow } from '../../components/BookingRequest/MyRequestRow';
+import { ListCard, PagedList, Screen } from '../../components/common';
+import type { RootScreenProps } from '../../routes/types';
+import { api } from '../../services/api/generated';
+import { usePagedQuery } from '../../services/api/usePagedQuery';
+
+export function MyRequestsScreen({
+  navigation,
+}: RootScreenProps<'MyRequests'>) {
+  const { t } = useTranslation();
+  const requestsQuery = usePagedQuery(api.endpoints.listMyBookingRequests, {});
+  return (
+    <Screen title={t('patientView.myRequests')}>
+      <PagedList
+        query={requestsQuery}
+        renderItem={request => (
+          <ListCard>
+            <MyRequestRow request={request} />
+          </ListCard>
+        )}
+        emptyState={{
+          icon: 'file-tray-outline',
+          message: t('patientView.noRequests'),
+          action: {
+            label: t('patientView.requestVisit'),
+            onPress: () => navigation.popTo('Home', { screen: 'BookAgain' }),
+          },
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { FormProvider, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { PreferenceFields } from '../../../components/BookingRequest/PreferenceFields';
+import { Banner, Card, SelectField } from '../../../components/common';
+import { FamilyMemberField } from '../../../components/Family/FamilyMemberField';
+import type { PatientClinic } from '../../../services/api/generated';
+import type { ApiForm } from '../../../shared/hooks/useApiForm';
+import { useLinks } from '../../../shared/hooks/useLinks';
+import type { BookAgainValues } from './useBookAgainForm';
+
+interface BookAgainFieldsProps {
+  form: ApiForm<BookAgainValues>;
+  clinics: PatientClinic[];
+}
+
+export function BookAgainFields({ form, clinics }: BookAgainFieldsProps) {
+  const { t } = useTranslation();
+  const { callPhone } = useLinks();
+  const { control } = form;
+  const clinicId = useWatch({ control, name: 'clinicId' });
+  const clinic = clinics.find(({ id }) => id === clinicId);
+  const phone = clinic?.phone;
+
+  return (
+    <FormProvider {...form}>
+      <Card>
+        <SelectField
+          control={control}
+          name="clinicId"
+          label={t('patientView.clinic')}
+          options={clinics.map(({ id, name, address }) => ({
+            value: id,
+            label: name,
+            description: address,
+          }))}
+          isRequired
+          onSelect={() => form.setValue('preferredStart', '')}
+        />
+        <FamilyMemberField control={control} name="familyMember" />
+        {clinic && <PreferenceFields clinic={clinic} />}
+      </Card>
+      <Banner
+        tone="info"
+        message={t('patientView.answerHint')}
+        action={
+          phone
+            ? { label: t('common.call'), onPress: () => callPhone(phone) }
+            : undefined
+        }
+      />
+    </FormProvider>
+  );
+}

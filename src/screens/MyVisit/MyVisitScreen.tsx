@@ -1,0 +1,95 @@
+import { useTranslation } from 'react-i18next';
+import { MyRequestRow } from '../../components/BookingRequest/MyRequestRow';
+import {
+  ListCard,
+  QueryView,
+  ScrollContent,
+  SectionTitle,
+} from '../../components/common';
+import { TabScreen } from '../../components/Workspace/TabScreen';
+import {
+  useListMyAppointmentsQuery,
+  useListMyBookingRequestsQuery,
+  type MyAppointment,
+  type MyBookingRequest,
+} from '../../services/api/generated';
+import { NoVisitCard } from './components/NoVisitCard';
+import { OtherVisits } from './components/OtherVisits';
+import { VisitCard } from './components/VisitCard';
+
+const MAX_ROW_COUNT = 100;
+
+function Visits({ appointments }: { appointments: MyAppointment[] }) {
+  const { t } = useTranslation();
+  const nextVisit = appointments.find(({ status }) => status === 'confirmed');
+  return (
+    <>
+      {nextVisit ? (
+        <VisitCard
+          appointment={nextVisit}
+          caption={
+            nextVisit.dependantId === null
+              ? t('patientView.nextVisit')
+              : t('patientView.nextFamilyVisit')
+          }
+        />
+      ) : (
+        <NoVisitCard />
+      )}
+      <OtherVisits
+        appointments={appointments.filter(
+          appointment => appointment !== nextVisit,
+        )}
+      />
+    </>
+  );
+}
+
+function PendingRequests({ requests }: { requests: MyBookingRequest[] }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionTitle title={t('patientView.pendingRequests')} />
+      <ListCard>
+        {requests.map(request => (
+          <MyRequestRow key={request.id} request={request} />
+        ))}
+      </ListCard>
+    </>
+  );
+}
+
+export function MyVisitScreen() {
+  const { t } = useTranslation();
+  const appointmentsQuery = useListMyAppointmentsQuery({
+    limit: MAX_ROW_COUNT,
+  });
+  const requestsQuery = useListMyBookingRequestsQuery({
+    status: 'requested',
+    limit: MAX_ROW_COUNT,
+  });
+
+  return (
+    <TabScreen title={t('navigation.tabs.MyVisit')}>
+      <QueryView query={appointmentsQuery}>
+        {appointments => (
+          <ScrollContent
+            onRefresh={() =>
+              Promise.all([
+                appointmentsQuery.refetch(),
+                requestsQuery.refetch(),
+              ])
+            }
+          >
+            <Visits appointments={appointments.items} />
+            <QueryView query={requestsQuery}>
+              {({ items }) =>
+                items.length > 0 && <PendingRequests requests={items} />
+              }
+            </QueryView>
+          </ScrollContent>
+        )}
+      </QueryView>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button, Columns } from '../../../components/common';
+import {
+  useCancelMyAppointmentMutation,
+  useConfirmMyAppointmentMutation,
+  type MyAppointment,
+} from '../../../services/api/generated';
+import { useAction } from '../../../shared/hooks/useAction';
+import { useDirections } from '../../../shared/hooks/useDirections';
+import { useLinks } from '../../../shared/hooks/useLinks';
+import { useNow } from '../../../shared/hooks/useNow';
+import { formatInstantDateTime } from '../../../utils/dates';
+
+export function VisitActions({
+  appointment: { id, clinic, start, status, patientConfirmed },
+}: {
+  appointment: MyAppointment;
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const runAction = useAction();
+  const openDirections = useDirections();
+  const { callPhone } = useLinks();
+  const now = useNow();
+  const [confirmAppointment] = useConfirmMyAppointmentMutation();
+  const [cancelAppointment] = useCancelMyAppointmentMutation();
+  const isUpcoming = status === 'confirmed' && Date.parse(start) > now;
+  const { phone } = clinic;
+
+  function handleConfirm() {
+    return runAction({
+      run: () => confirmAppointment({ id }).unwrap(),
+      successMessage: t('patientView.attendanceConfirmed'),
+    });
+  }
+
+  function handleCancel() {
+    return runAction({
+      confirmation: {
+        title: t('patientView.cancelVisit'),
+        message: t('patientView.cancelVisitMessage', {
+          clinicName: clinic.name,
+          dateTime: formatInstantDateTime(start, clinic.timeZone),
+        }),
+        confirmLabel: t('patientView.cancelVisit'),
+        cancelLabel: t('patientView.keepVisit'),
+        isDestructive: true,
+      },
+      run: () => cancelAppointment({ id }).unwrap(),
+      successMessage: t('patientView.visitCancelled'),
+    });
+  }
+
+  return (
+    <>
+      {isUpcoming && !patientConfirmed && (
+        <Button
+          icon="checkmark-circle-outline"
+          label={t('patientView.confirmAttendance')}
+          onPress={handleConfirm}
+        />
+      )}
+      {status !== 'confirmed' && (
+        <Button
+          icon="calendar-outline"
+          label={t('navigation.tabs.BookAgain')}
+          onPress={() =>
+            navigation.navigate('BookAgainForm', { clinicId: clinic.id })
+          }
+        />
+      )}
+      <Columns>
+        <Button
+          variant="outline"
+          icon="navigate-outline"
+          label={t('common.directions')}
+          onPress={() => openDirections(clinic)}
+        />
+        {phone !== null && (
+          <Button
+            variant="outline"
+            icon="call-outline"
+            label={t('common.call')}
+            onPress={() => callPhone(phone)}
+          />
+        )}
+      </Columns>
+      {isUpcoming && (
+        <Button
+          variant="text"
+          label={t('patientView.cancelVisit')}
+          onPress={handleCancel}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import { useTranslation } from 'react-i18next';
+import {
+  AppText,
+  Banner,
+  BottomSheet,
+  Button,
+} from '../../../components/common';
+import type { PatientReference } from '../../../components/Patient/PatientField';
+import { PatientRow } from '../../../components/Patient/PatientRow';
+import { PatientSearch } from '../../../components/Patient/PatientSearch';
+import {
+  useListPatientDuplicatesQuery,
+  type BookingRequest,
+} from '../../../services/api/generated';
+import { useDisclosure } from '../../../shared/hooks/useDisclosure';
+
+interface PatientFileChoiceProps {
+  request: BookingRequest;
+  /** Null stands for a new record. */
+  patient: PatientReference | null;
+  onChange(patient: PatientReference | null): void;
+}
+
+function Namesakes({
+  request,
+  onChange,
+}: Omit<PatientFileChoiceProps, 'patient'>) {
+  const { data } = useListPatientDuplicatesQuery({
+    organisationId: request.clinicId,
+    name: request.dependantName ?? request.requesterName,
+  });
+  return data?.items.map(patient => (
+    <PatientRow
+      key={patient.id}
+      patient={patient}
+      onPress={() => onChange(patient)}
+    />
+  ));
+}
+
+/** For a request without a link: says which record Accept will use, and lets the clinic pick another. */
+export function PatientFileChoice({
+  request,
+  patient,
+  onChange,
+}: PatientFileChoiceProps) {
+  const { t } = useTranslation();
+  const sheet = useDisclosure();
+  const newFileMessage = request.hasNamesake
+    ? t('requests.hasNamesake')
+    : t('requests.willCreateFile');
+
+  function selectPatient(selectedPatient: PatientReference | null) {
+    sheet.close();
+    onChange(selectedPatient);
+  }
+
+  return (
+    <>
+      <Banner
+        tone={request.hasNamesake && !patient ? 'warning' : 'neutral'}
+        message={
+          patient
+            ? t('requests.willUseFile', { name: patient.name })
+            : newFileMessage
+        }
+        action={{ label: t('requests.chooseFile'), onPress: sheet.open }}
+      />
+      {sheet.isOpen && (
+        <BottomSheet
+          title={t('requests.file')}
+          footer={
+            <Button
+              variant="outline"
+              label={t('requests.newFile')}
+              onPress={() => selectPatient(null)}
+            />
+          }
+          onClose={sheet.close}
+        >
+          <AppText color="textSecondary">
+            {t('requests.chooseFileHint', { name: request.requesterName })}
+          </AppText>
+          <Namesakes request={request} onChange={selectPatient} />
+          <PatientSearch onSelect={selectPatient} />
+        </BottomSheet>
+      )}
+    </>
+  );
+}
