@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../../styles';
+import { colors } from '../../styles';
 import { AppText, Icon, Touchable } from '../common';
 import { ApiImage } from './ApiImage';
 import { formatFileSize, getFileIcon, type Attachment } from './attachment';
 import { FileViewer } from './FileViewer';
+import { gridStyles } from './gridStyles';
 import { RemoveFileButton } from './RemoveFileButton';
 
 interface FileGridProps<File extends Attachment> {
@@ -18,11 +19,11 @@ interface FileGridProps<File extends Attachment> {
 function FilePreview({ file }: { file: Attachment }) {
   if (file.isImage) {
     return (
-      <ApiImage path={file.path} variant="thumbnail" style={styles.preview} />
+      <ApiImage path={file.path} variant="thumbnail" style={gridStyles.tile} />
     );
   }
   return (
-    <View style={[styles.preview, styles.document]}>
+    <View style={[gridStyles.tile, styles.document]}>
       <Icon name={getFileIcon(file)} size={32} />
       <AppText variant="caption" color="textSecondary">
         {formatFileSize(file.size)}
@@ -44,9 +45,9 @@ export function FileGrid<File extends Attachment>({
 
   const viewedFile = files.find(file => file.id === viewedFileId);
   return (
-    <View style={styles.grid}>
+    <View style={gridStyles.grid}>
       {files.map(file => (
-        <View key={file.id} style={styles.cell}>
+        <View key={file.id} style={gridStyles.cell}>
           <View>
             <Touchable
               aria-label={file.name}
@@ -83,9 +84,6 @@ export function FileGrid<File extends Attachment>({
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
-  cell: { width: '33.33%', padding: spacing.xs },
-  preview: { aspectRatio: 1, borderRadius: radii.control },
   document: {
     alignItems: 'center',
     justifyContent: 'center',

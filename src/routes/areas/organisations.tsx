@@ -1,12 +1,21 @@
+import { AuditLogScreen } from '../../screens/Organisation/AuditLogScreen';
 import { CreateOrganisationScreen } from '../../screens/Organisation/CreateOrganisationScreen';
+import { ProfileFormScreen } from '../../screens/Organisation/ProfileFormScreen';
+import { ProfileScreen } from '../../screens/Organisation/ProfileScreen';
 import { TeamScreen } from '../../screens/Team/TeamScreen';
-import type { OrganisationType } from '../../services/api/generated';
+import type {
+  OrganisationProfile,
+  OrganisationType,
+} from '../../services/api/generated';
 import { Stack } from '../Stack';
 import type { Area } from './area';
 
 export type OrganisationRoutes = {
   CreateOrganisation: { type: OrganisationType };
+  OrganisationProfile: undefined;
+  OrganisationProfileForm: { profile: OrganisationProfile };
   Team: undefined;
+  AuditLog: undefined;
 };
 
 export const organisationsArea: Area = {
@@ -16,15 +25,41 @@ export const organisationsArea: Area = {
         name="CreateOrganisation"
         component={CreateOrganisationScreen}
       />
+      <Stack.Screen name="OrganisationProfile" component={ProfileScreen} />
+      <Stack.Screen
+        name="OrganisationProfileForm"
+        component={ProfileFormScreen}
+      />
       <Stack.Screen name="Team" component={TeamScreen} />
+      <Stack.Screen name="AuditLog" component={AuditLogScreen} />
     </>
   ),
   tiles: [
+    {
+      titleKey: 'profile.clinicTitle',
+      icon: 'business-outline',
+      route: { name: 'OrganisationProfile', params: undefined },
+      isVisible: membership => membership?.organisation.type === 'clinic',
+    },
+    {
+      titleKey: 'profile.partnerTitle',
+      icon: 'business-outline',
+      route: { name: 'OrganisationProfile', params: undefined },
+      isVisible: membership =>
+        membership !== undefined && membership.organisation.type !== 'clinic',
+    },
     {
       titleKey: 'team.title',
       icon: 'people-circle-outline',
       route: { name: 'Team', params: undefined },
       isVisible: membership => membership !== undefined,
+    },
+    {
+      titleKey: 'auditLog.title',
+      icon: 'shield-checkmark-outline',
+      route: { name: 'AuditLog', params: undefined },
+      isVisible: membership =>
+        membership?.permissions.includes('organisation.administer') ?? false,
     },
   ],
 };

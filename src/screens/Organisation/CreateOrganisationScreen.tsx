@@ -1,3 +1,4 @@
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   Card,
@@ -8,7 +9,6 @@ import {
   TextField,
 } from '../../components/common';
 import { ORGANISATION_TYPES } from '../../components/Organisation/organisationTypes';
-import { PinField } from '../../components/Organisation/PinField';
 import { useDevice } from '../../contexts/DeviceContext';
 import { useAccount } from '../../contexts/SessionContext';
 import { useOpenWorkspace } from '../../contexts/WorkspaceContext';
@@ -19,13 +19,8 @@ import {
 } from '../../services/api/generated';
 import type { Coordinates } from '../../services/device/location';
 import { useApiForm } from '../../shared/hooks/useApiForm';
-import {
-  getDefaultCurrency,
-  getDefaultTimeZone,
-  listCountryOptions,
-  listCurrencyOptions,
-  listTimeZoneOptions,
-} from '../../utils/regions';
+import { getDefaultCurrency, getDefaultTimeZone } from '../../utils/regions';
+import { RegionCards } from './components/RegionCards';
 
 export function CreateOrganisationScreen({
   route,
@@ -60,15 +55,7 @@ export function CreateOrganisationScreen({
     },
   });
   const { control } = form;
-  const [type, country, timeZone] = form.watch(['type', 'country', 'timeZone']);
-
-  function applyCountryDefaults(selectedCountry: string) {
-    form.setValue(
-      'timeZone',
-      getDefaultTimeZone(selectedCountry, region.timeZone),
-    );
-    form.setValue('currency', getDefaultCurrency(selectedCountry));
-  }
+  const [type, country] = form.watch(['type', 'country']);
 
   return (
     <FormScreen
@@ -109,52 +96,9 @@ export function CreateOrganisationScreen({
           />
         )}
       </Card>
-      <Card>
-        <SelectField
-          control={control}
-          name="country"
-          label={t('common.country')}
-          options={listCountryOptions()}
-          isRequired
-          onSelect={applyCountryDefaults}
-        />
-        <TextField
-          control={control}
-          name="city"
-          label={t('organisations.city')}
-          isRequired
-          autoCapitalize="words"
-        />
-        <TextField
-          control={control}
-          name="address"
-          label={t('organisations.address')}
-          isRequired
-          autoComplete="street-address"
-        />
-        <PinField
-          control={control}
-          name="pin"
-          label={t('organisations.pin.label')}
-        />
-      </Card>
-      <Card>
-        <SelectField
-          control={control}
-          name="timeZone"
-          label={t('organisations.timeZone')}
-          options={listTimeZoneOptions(country, timeZone)}
-          isRequired
-        />
-        <SelectField
-          control={control}
-          name="currency"
-          label={t('organisations.currency')}
-          hint={t('organisations.currencyHint')}
-          options={listCurrencyOptions()}
-          isRequired
-        />
-      </Card>
+      <FormProvider {...form}>
+        <RegionCards isCurrencyFixed={false} />
+      </FormProvider>
     </FormScreen>
   );
 }

@@ -21,8 +21,6 @@ import {
   type NewAuditEntry,
 } from './auditLog.schemas.js';
 
-const sequenceNumberSchema = z.string().regex(/^\d{1,18}$/);
-
 export async function insertAuditEntry(
   db: Database,
   entry: NewAuditEntry & { actorUserId: string; createdAt: Date },
@@ -64,7 +62,7 @@ function buildCandidateQuery(
   organisationId: string,
   { category, cursor, limit }: AuditQuery,
 ): Sql {
-  const before = decodeCursor(cursor, sequenceNumberSchema);
+  const before = decodeCursor(cursor, z.coerce.number().int());
   const latestEntries = sql`
     SELECT * FROM audit_entries
     WHERE organisation_id = ${organisationId}

@@ -66,10 +66,10 @@ export function deleteInvitation(
   db: Database,
   organisationId: string,
   id: string,
-): Promise<{ id: string } | undefined> {
+): Promise<Pick<Invitation, 'role'> | undefined> {
   return queryOptionalRow(
     db,
-    sql`DELETE FROM invitations WHERE organisation_id = ${organisationId} AND id = ${id} RETURNING id`,
+    sql`DELETE FROM invitations WHERE organisation_id = ${organisationId} AND id = ${id} RETURNING role`,
   );
 }
 

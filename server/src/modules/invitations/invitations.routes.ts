@@ -14,7 +14,7 @@ import {
   acceptInvitation,
   createInvitation,
   declineInvitation,
-  deleteInvitation,
+  revokeInvitation,
 } from './invitations.service.js';
 
 export const invitationRoutes = [
@@ -48,8 +48,7 @@ export const invitationRoutes = [
     summary: 'Revoke an invitation',
     permission: 'organisation.administer',
     params: idParamsSchema,
-    handle: (context, { params }) =>
-      deleteInvitation(context, context.organisation.id, params.id),
+    handle: (context, { params }) => revokeInvitation(context, params.id),
   }),
   defineUserRoute({
     method: 'get',

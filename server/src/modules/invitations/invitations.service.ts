@@ -1,10 +1,11 @@
-import type { Context, MemberContext, UserContext } from '../../context.js';
+import type { MemberContext, UserContext } from '../../context.js';
 import {
   ConflictError,
   InvalidFieldError,
   requireFound,
 } from '../../http/errors.js';
 import { addTime } from '../../shared/time.js';
+import { recordAuditEntry } from '../auditLog/auditLog.service.js';
 import { parseDestination } from '../auth/destination.js';
 import { listMembers } from '../members/members.repository.js';
 import { insertMembership } from '../organisations/memberships.repository.js';
@@ -66,6 +67,11 @@ export async function createInvitation(
     expiresAt: addTime(now, INVITATION_LIFETIME).toISOString(),
   };
   const { id } = await repository.upsertInvitation(db, values);
+  await recordAuditEntry(context, {
+    organisationId: organisation.id,
+    action: 'member_invited',
+    newRole: input.role,
+  });
   return {
     id,
     ...values,
@@ -74,15 +80,20 @@ export async function createInvitation(
   };
 }
 
-export async function deleteInvitation(
-  { db }: Context,
-  organisationId: string,
+export async function revokeInvitation(
+  context: MemberContext,
   id: string,
 ): Promise<void> {
-  requireFound(
-    await repository.deleteInvitation(db, organisationId, id),
+  const { db, organisation } = context;
+  const { role } = requireFound(
+    await repository.deleteInvitation(db, organisation.id, id),
     'invitation',
   );
+  await recordAuditEntry(context, {
+    organisationId: organisation.id,
+    action: 'invitation_revoked',
+    oldRole: role,
+  });
 }
 
 async function consumeInvitation(
@@ -98,7 +109,15 @@ async function consumeInvitation(
     invitations.find(candidate => candidate.id === id),
     'invitation',
   );
-  await deleteInvitation(context, invitation.organisationId, id);
+  // Finds no row when the invitation was revoked since it was listed.
+  requireFound(
+    await repository.deleteInvitation(
+      context.db,
+      invitation.organisationId,
+      id,
+    ),
+    'invitation',
+  );
   return invitation;
 }
 
@@ -115,6 +134,12 @@ export async function acceptInvitation(
   await repository.deleteUserInvitations(db, organisationId, userId);
   const treatsPatients = resolveTreatsPatients(role, organisationType, false);
   await insertMembership(db, { organisationId, userId, role, treatsPatients });
+  await recordAuditEntry(context, {
+    organisationId,
+    action: 'member_joined',
+    memberUserId: userId,
+    newRole: role,
+  });
   return getAccount(context, userId);
 }
 

@@ -1,6 +1,7 @@
 import type { MemberContext } from '../../context.js';
 import { ConflictError, requireFound } from '../../http/errors.js';
 import { unassignFutureAppointments } from '../appointments/appointments.service.js';
+import { recordAuditEntry } from '../auditLog/auditLog.service.js';
 import {
   deleteMembership,
   updateMembership,
@@ -51,6 +52,9 @@ export async function updateMember(
   const updatedMember = { ...member, role, treatsPatients };
   assertRoleExists(role, organisation.type);
   assertOwnerRemains([updatedMember, ...otherMembers]);
+  if (role === member.role && treatsPatients === member.treatsPatients) {
+    return member;
+  }
 
   await updateMembership(db, {
     organisationId: organisation.id,
@@ -61,6 +65,13 @@ export async function updateMember(
   if (member.treatsPatients && !treatsPatients) {
     await unassignFutureAppointments(context, organisation.id, userId);
   }
+  await recordAuditEntry(context, {
+    organisationId: organisation.id,
+    action: 'member_changed',
+    memberUserId: userId,
+    oldRole: member.role,
+    newRole: role,
+  });
   return updatedMember;
 }
 
@@ -69,8 +80,14 @@ export async function removeMember(
   userId: string,
 ): Promise<void> {
   const { db, organisation } = context;
-  const { otherMembers } = await lockMember(context, userId);
+  const { member, otherMembers } = await lockMember(context, userId);
   assertOwnerRemains(otherMembers);
   await deleteMembership(db, organisation.id, userId);
+  await recordAuditEntry(context, {
+    organisationId: organisation.id,
+    action: userId === context.userId ? 'member_left' : 'member_removed',
+    memberUserId: userId,
+    oldRole: member.role,
+  });
   await unassignFutureAppointments(context, organisation.id, userId);
 }

@@ -7,6 +7,7 @@ import {
   nameSchema,
   phoneInputSchema,
 } from '../../shared/schemas.js';
+import { fileSummarySchema } from '../files/files.schemas.js';
 
 const CURRENCIES = new Set(Intl.supportedValuesOf('currency'));
 
@@ -74,6 +75,26 @@ export const newOrganisationSchema = z.object({
   }),
 });
 
+export const organisationProfileSchema = z
+  .object({
+    ...organisationSchema.shape,
+    description: z.string(),
+    photos: z
+      .array(fileSummarySchema)
+      .meta({ description: 'The cover photo comes first.' }),
+    isCurrencyFixed: z.boolean(),
+  })
+  .meta({ id: 'OrganisationProfile' });
+
+export const profileChangesSchema = newOrganisationSchema
+  .omit({ type: true, treatsPatients: true })
+  .extend({
+    description: createTextSchema(2000),
+  })
+  .partial();
+
+export const photoReferenceSchema = z.object({ fileId: idSchema });
+
 export const membershipSchema = z
   .object({
     orgId: idSchema,
@@ -89,6 +110,8 @@ export type Role = z.output<typeof roleSchema>;
 export type Permission = z.output<typeof permissionSchema>;
 export type Organisation = z.output<typeof organisationSchema>;
 export type NewOrganisation = z.output<typeof newOrganisationSchema>;
+export type OrganisationProfile = z.output<typeof organisationProfileSchema>;
+export type ProfileChanges = z.output<typeof profileChangesSchema>;
 
 /** The fields that every member route receives in its context. */
 export type OrganisationSettings = Pick<

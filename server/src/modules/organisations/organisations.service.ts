@@ -7,16 +7,10 @@ import * as repository from './organisations.repository.js';
 import type { NewOrganisation, Organisation } from './organisations.schemas.js';
 import { resolveTreatsPatients } from './permissions.js';
 
-export async function createOrganisation(
-  { db, userId }: UserContext,
-  input: NewOrganisation,
-): Promise<Organisation> {
-  const {
-    lat = null,
-    lng = null,
-    published = false,
-    treatsPatients = true,
-  } = input;
+export function parsePinFields({
+  lat = null,
+  lng = null,
+}: Pick<NewOrganisation, 'lat' | 'lng'>): Pick<Organisation, 'lat' | 'lng'> {
   if ((lat === null) !== (lng === null)) {
     throw new InvalidFieldError(
       lat === null ? 'lat' : 'lng',
@@ -24,10 +18,17 @@ export async function createOrganisation(
       'lat and lng must be given together',
     );
   }
+  return { lat, lng };
+}
+
+export async function createOrganisation(
+  { db, userId }: UserContext,
+  input: NewOrganisation,
+): Promise<Organisation> {
+  const { published = false, treatsPatients = true } = input;
   const organisation = await repository.insertOrganisation(db, {
     ...input,
-    lat,
-    lng,
+    ...parsePinFields(input),
     published,
     phone: parseOptionalPhoneField('phone', input.phone, input.country),
     fractionDigits: getCurrencyFractionDigits(input.currency),

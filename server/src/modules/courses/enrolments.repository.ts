@@ -1,0 +1,129 @@
+import { z } from 'zod';
+import {
+  empty,
+  executeStatement,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+  sql,
+  type Database,
+} from '../../db/query.js';
+import {
+  buildPage,
+  decodeCursor,
+  type Page,
+  type PageRow,
+} from '../../http/pagination.js';
+import type { Course } from './courses.schemas.js';
+import type { Participant, ParticipantQuery } from './enrolments.schemas.js';
+
+export const WAITLIST_POSITION = sql`
+  CASE WHEN enrolments.status = 'waitlisted' THEN (
+    SELECT count(*)::integer FROM enrolments earlier
+    WHERE earlier.course_id = enrolments.course_id AND earlier.status = 'waitlisted'
+      AND earlier.sequence_number <= enrolments.sequence_number
+  ) END`;
+
+const PARTICIPANT_COLUMNS = sql`
+  enrolments.id, course_id, user_id, status, ${WAITLIST_POSITION} AS waitlist_position, paid, requested_at,
+  display_name, phone, email`;
+
+export async function listParticipants(
+  db: Database,
+  courseId: string,
+  { status, cursor, limit }: ParticipantQuery,
+): Promise<Page<Participant>> {
+  const after = decodeCursor(cursor, z.coerce.number().int());
+  const rows = await queryRows<PageRow<Participant>>(
+    db,
+    sql`
+      SELECT ${PARTICIPANT_COLUMNS}, sequence_number AS sort_key
+      FROM enrolments JOIN users ON users.id = user_id
+      WHERE course_id = ${courseId}
+        ${status ? sql`AND status = ${status}` : empty}
+        ${after ? sql`AND sequence_number > ${after.sortKey}` : empty}
+      ORDER BY sequence_number
+      LIMIT ${limit + 1}`,
+  );
+  return buildPage(rows, limit);
+}
+
+export function findParticipant(
+  db: Database,
+  courseId: string,
+  enrolmentId: string,
+): Promise<Participant | undefined> {
+  return queryOptionalRow(
+    db,
+    sql`
+      SELECT ${PARTICIPANT_COLUMNS} FROM enrolments JOIN users ON users.id = user_id
+      WHERE course_id = ${courseId} AND enrolments.id = ${enrolmentId}`,
+  );
+}
+
+/** Lists the enrolled and the waitlisted users. */
+export async function listActiveUserIds(
+  db: Database,
+  courseId: string,
+): Promise<string[]> {
+  const rows = await queryRows<{ userId: string }>(
+    db,
+    sql`SELECT user_id FROM enrolments WHERE course_id = ${courseId} AND status <> 'cancelled'`,
+  );
+  return rows.map(row => row.userId);
+}
+
+/** Reuses the user's cancelled enrolment, which then goes behind all others. */
+export function upsertEnrolment(
+  db: Database,
+  course: Course,
+  { userId, status }: Pick<Participant, 'userId' | 'status'>,
+  now: Date,
+): Promise<{ id: string }> {
+  return queryRow(
+    db,
+    sql`
+      INSERT INTO enrolments (academy_id, course_id, user_id, status, requested_at)
+      VALUES (${course.academyId}, ${course.id}, ${userId}, ${status}, ${now})
+      ON CONFLICT (user_id, course_id) DO UPDATE
+        SET status = excluded.status, requested_at = excluded.requested_at, sequence_number = DEFAULT
+      RETURNING id`,
+  );
+}
+
+export async function updateEnrolment(
+  db: Database,
+  id: string,
+  { status, paid }: Partial<Pick<Participant, 'status' | 'paid'>>,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`
+      UPDATE enrolments SET status = coalesce(${status ?? null}, status), paid = coalesce(${paid ?? null}, paid)
+      WHERE id = ${id}`,
+  );
+}
+
+/** Gives the free seats to the earliest waitlisted users, and returns their ids. */
+export async function promoteWaitlistedUsers(
+  db: Database,
+  { id: courseId, seats }: Course,
+): Promise<string[]> {
+  const rows = await queryRows<{ userId: string }>(
+    db,
+    sql`
+      UPDATE enrolments SET status = 'enrolled'
+      WHERE id = ANY(ARRAY(
+        SELECT id FROM enrolments
+        WHERE course_id = ${courseId} AND status = 'waitlisted'
+        ORDER BY sequence_number
+        LIMIT ${seats} - (SELECT count(*) FROM enrolments WHERE course_id = ${courseId} AND status = 'enrolled')
+      ))
+      RETURNING user_id`,
+  );
+  return rows.map(row => row.userId);
+}
+
+export async function deleteEnrolment(db: Database, id: string): Promise<void> {
+  await executeStatement(db, sql`DELETE FROM enrolments WHERE id = ${id}`);
+}

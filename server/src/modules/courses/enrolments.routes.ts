@@ -1,0 +1,99 @@
+import { createPageSchema } from '../../http/pagination.js';
+import { defineMemberRoute, defineUserRoute } from '../../http/route.js';
+import { idParamsSchema } from '../../shared/schemas.js';
+import { periodQuerySchema } from './courses.schemas.js';
+import {
+  myEnrolmentSchema,
+  newEnrolmentSchema,
+  participantChangesSchema,
+  participantParamsSchema,
+  participantQuerySchema,
+  participantSchema,
+} from './enrolments.schemas.js';
+import {
+  cancelMyEnrolment,
+  createEnrolment,
+  deleteParticipant,
+  getMyEnrolment,
+  listParticipants,
+  updateParticipant,
+} from './enrolments.service.js';
+import { listMyEnrolments } from './listings.repository.js';
+
+export const enrolmentRoutes = [
+  defineMemberRoute({
+    method: 'get',
+    path: '/courses/{id}/enrolments',
+    operationId: 'listCourseParticipants',
+    summary: "List a course's enrolments in the order of their requests",
+    permission: 'records.read',
+    organisationTypes: ['academy'],
+    params: idParamsSchema,
+    query: participantQuerySchema,
+    response: createPageSchema(participantSchema),
+    handle: (context, { params, query }) =>
+      listParticipants(context, params.id, query),
+  }),
+  defineMemberRoute({
+    method: 'patch',
+    path: '/courses/{id}/enrolments/{enrolmentId}',
+    operationId: 'updateCourseParticipant',
+    summary: "Set an enrolment's paid mark, or cancel it",
+    permission: 'records.write',
+    organisationTypes: ['academy'],
+    params: participantParamsSchema,
+    body: participantChangesSchema,
+    response: participantSchema,
+    handle: (context, { params, body }) =>
+      updateParticipant(context, params, body),
+  }),
+  defineMemberRoute({
+    method: 'delete',
+    path: '/courses/{id}/enrolments/{enrolmentId}',
+    operationId: 'deleteCourseParticipant',
+    summary: 'Delete a cancelled enrolment',
+    permission: 'records.write',
+    organisationTypes: ['academy'],
+    params: participantParamsSchema,
+    handle: (context, { params }) => deleteParticipant(context, params),
+  }),
+  defineUserRoute({
+    method: 'get',
+    path: '/me/enrolments',
+    operationId: 'listMyEnrolments',
+    summary: "List the signed-in user's enrolments in upcoming or past courses",
+    query: periodQuerySchema,
+    response: createPageSchema(myEnrolmentSchema),
+    handle: ({ db, now, userId }, { query }) =>
+      listMyEnrolments(db, userId, query, now),
+  }),
+  defineUserRoute({
+    method: 'post',
+    path: '/me/enrolments',
+    operationId: 'createEnrolment',
+    summary: 'Enrol in a course, or join its waitlist when it is full',
+    body: newEnrolmentSchema,
+    response: myEnrolmentSchema,
+    status: 201,
+    handle: (context, { body }) => createEnrolment(context, body.courseId),
+  }),
+  defineUserRoute({
+    method: 'get',
+    path: '/me/enrolments/{id}',
+    operationId: 'getMyEnrolment',
+    summary: "Get one of the signed-in user's enrolments",
+    params: idParamsSchema,
+    response: myEnrolmentSchema,
+    handle: (context, { params }) => getMyEnrolment(context, params.id),
+  }),
+  defineUserRoute({
+    method: 'post',
+    path: '/me/enrolments/{id}/cancel',
+    operationId: 'cancelMyEnrolment',
+    summary:
+      'Cancel an enrolment; its seat goes to the earliest waitlisted user',
+    params: idParamsSchema,
+    response: myEnrolmentSchema,
+    handle: (context, { params }) => cancelMyEnrolment(context, params.id),
+  }),
+];

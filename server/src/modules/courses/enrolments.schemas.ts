@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import { pageQuerySchema } from '../../http/pagination.js';
+import {
+  idParamsSchema,
+  idSchema,
+  instantSchema,
+} from '../../shared/schemas.js';
+import { courseSchema } from './courses.schemas.js';
+
+const enrolmentStatusSchema = z
+  .enum(['enrolled', 'waitlisted', 'cancelled'])
+  .meta({ id: 'EnrolmentStatus' });
+
+const enrolmentSchema = z
+  .object({
+    id: idSchema,
+    courseId: idSchema,
+    userId: idSchema,
+    status: enrolmentStatusSchema,
+    waitlistPosition: z
+      .int()
+      .nullable()
+      .meta({ description: 'Starts at 1; null unless waitlisted.' }),
+    paid: z.boolean(),
+    requestedAt: instantSchema,
+  })
+  .meta({ id: 'Enrolment' });
+
+/** An enrolment as its academy sees it. */
+export const participantSchema = z
+  .object({
+    ...enrolmentSchema.shape,
+    displayName: z.string(),
+    phone: z.string().nullable(),
+    email: z.string().nullable(),
+  })
+  .meta({ id: 'CourseParticipant' });
+
+/** An enrolment as its user sees it. */
+export const myEnrolmentSchema = z
+  .object({ ...enrolmentSchema.shape, course: courseSchema })
+  .meta({ id: 'MyEnrolment' });
+
+/** A course with the signed-in user's enrolment. */
+export const courseListingSchema = z
+  .object({ ...courseSchema.shape, enrolment: enrolmentSchema.nullable() })
+  .meta({ id: 'CourseListing' });
+
+export const newEnrolmentSchema = z.object({ courseId: idSchema });
+
+export const participantParamsSchema = idParamsSchema.extend({
+  enrolmentId: idSchema,
+});
+
+export const participantQuerySchema = pageQuerySchema.extend({
+  status: enrolmentStatusSchema.optional(),
+});
+
+export const participantChangesSchema = z
+  .object({ paid: z.boolean(), status: z.literal('cancelled') })
+  .partial();
+
+export type Participant = z.output<typeof participantSchema>;
+export type MyEnrolment = z.output<typeof myEnrolmentSchema>;
+export type CourseListing = z.output<typeof courseListingSchema>;
+export type ParticipantParams = z.output<typeof participantParamsSchema>;
+export type ParticipantQuery = z.output<typeof participantQuerySchema>;
+export type ParticipantChanges = z.output<typeof participantChangesSchema>;

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { api } from '../../services/api/generated';
+import { usePagedQuery } from '../../services/api/usePagedQuery';
+import { PagedList } from '../common';
+import { CourseCard } from './CourseCard';
+import { getActiveEnrolment } from './courseState';
+
+interface UpcomingCourseListProps {
+  academyId?: string;
+  /** The user's country by default. */
+  country?: string;
+}
+
+/** The courses that are open for enrolment, at one academy or in one country. */
+export function UpcomingCourseList({
+  academyId,
+  country,
+}: UpcomingCourseListProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const coursesQuery = usePagedQuery(api.endpoints.listOpenCourses, {
+    academyId,
+    country,
+  });
+  return (
+    <PagedList
+      query={coursesQuery}
+      renderItem={course => (
+        <CourseCard
+          course={course}
+          enrolment={getActiveEnrolment(course)}
+          onPress={() =>
+            navigation.navigate('CourseDetail', { courseId: course.id })
+          }
+        />
+      )}
+      emptyState={{
+        icon: 'school-outline',
+        message: t('academy.noOpenCourses'),
+      }}
+    />
+  );
+}

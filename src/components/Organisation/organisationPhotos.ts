@@ -1,0 +1,3 @@
+export function getOrganisationPhotoPath(fileId: string): string {
+  return `/organisation-photos/${fileId}`;
+}

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FloatingButton, PagedList } from '../../components/common';
+import { CourseCard } from '../../components/Course/CourseCard';
+import { PeriodToolbar } from '../../components/Course/PeriodToolbar';
+import { PublishPrompt } from '../../components/Organisation/PublishPrompt';
+import { TabScreen } from '../../components/Workspace/TabScreen';
+import { useOrganisation } from '../../contexts/SessionContext';
+import { api, type CoursePeriod } from '../../services/api/generated';
+import { usePagedQuery } from '../../services/api/usePagedQuery';
+
+export function CoursesScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id: organisationId } = useOrganisation();
+  const [period, setPeriod] = useState<CoursePeriod>('upcoming');
+  const coursesQuery = usePagedQuery(api.endpoints.listCourses, {
+    organisationId,
+    period,
+  });
+  const createAction = {
+    label: t('academy.newCourse'),
+    onPress: () => navigation.navigate('CourseForm', {}),
+  };
+  return (
+    <TabScreen title={t('navigation.tabs.Courses')}>
+      <PublishPrompt />
+      <PeriodToolbar value={period} onChange={setPeriod} />
+      <PagedList
+        query={coursesQuery}
+        renderItem={course => (
+          <CourseCard
+            course={course}
+            onPress={() =>
+              navigation.navigate('CourseManagement', { courseId: course.id })
+            }
+          />
+        )}
+        emptyState={{
+          icon: 'school-outline',
+          message: t(`academy.noCourses.${period}`),
+          action: createAction,
+        }}
+      />
+      {Boolean(coursesQuery.items?.length) && (
+        <FloatingButton {...createAction} />
+      )}
+    </TabScreen>
+  );
+}

@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  EmptyState,
+  PickerBox,
+  QueryView,
+  Toolbar,
+} from '../../components/common';
+import { TabScreen } from '../../components/Workspace/TabScreen';
+import { useOrganisation } from '../../contexts/SessionContext';
+import { api } from '../../services/api/generated';
+import { usePagedQuery } from '../../services/api/usePagedQuery';
+import { useDisclosure } from '../../shared/hooks/useDisclosure';
+import { CourseSheet } from './components/CourseSheet';
+import { ParticipantList } from './components/ParticipantList';
+
+/** Opens on the next course. The people of a past course are on that course's own screen. */
+export function EnrolmentsScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id: organisationId } = useOrganisation();
+  const coursesQuery = usePagedQuery(api.endpoints.listCourses, {
+    organisationId,
+    period: 'upcoming',
+  });
+  const [selectedCourseId, setSelectedCourseId] = useState<string>();
+  const courseSheet = useDisclosure();
+  const courses = coursesQuery.items;
+  const course =
+    courses?.find(({ id }) => id === selectedCourseId) ?? courses?.[0];
+
+  function renderContent() {
+    if (!course) {
+      return (
+        <EmptyState
+          icon="people-outline"
+          message={t('academy.noCourses.upcoming')}
+          action={{
+            label: t('academy.newCourse'),
+            onPress: () => navigation.navigate('CourseForm', {}),
+          }}
+        />
+      );
+    }
+    return (
+      <>
+        <Toolbar>
+          <PickerBox
+            label={t('academy.course')}
+            text={course.title}
+            onPress={courseSheet.open}
+          />
+        </Toolbar>
+        <ParticipantList key={course.id} course={course} />
+      </>
+    );
+  }
+
+  return (
+    <TabScreen title={t('navigation.tabs.Enrolments')}>
+      <QueryView query={{ ...coursesQuery, currentData: courses }}>
+        {renderContent}
+      </QueryView>
+      {courseSheet.isOpen && (
+        <CourseSheet
+          query={coursesQuery}
+          courseId={course?.id}
+          onSelect={setSelectedCourseId}
+          onClose={courseSheet.close}
+        />
+      )}
+    </TabScreen>
+  );
+}

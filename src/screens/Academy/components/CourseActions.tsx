@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { IconButton, MenuButton } from '../../../components/common';
+import { getCourseState } from '../../../components/Course/courseState';
+import {
+  useDeleteCourseMutation,
+  type Course,
+} from '../../../services/api/generated';
+import { useAction } from '../../../shared/hooks/useAction';
+
+export function CourseActions({ course }: { course: Course }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const runAction = useAction();
+  const [deleteCourse] = useDeleteCourseMutation();
+  const { id, academyId, title } = course;
+
+  function handleDelete() {
+    const notifiesPeople =
+      course.enrolledCount > 0 &&
+      getCourseState(course, Date.now()) !== 'ended';
+    return runAction({
+      confirmation: {
+        title: t('academy.deleteCourse'),
+        message: t(
+          notifiesPeople
+            ? 'academy.deleteAndNotifyMessage'
+            : 'academy.deleteCourseMessage',
+          { title },
+        ),
+        confirmLabel: t('common.delete'),
+        isDestructive: true,
+      },
+      async run() {
+        await deleteCourse({ organisationId: academyId, id }).unwrap();
+        navigation.goBack();
+      },
+      successMessage: t('academy.courseDeleted'),
+    });
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="create-outline"
+        label={t('academy.editCourse')}
+        onPress={() => navigation.navigate('CourseForm', { course })}
+      />
+      <MenuButton
+        title={title}
+        items={[
+          {
+            icon: 'copy-outline',
+            title: t('academy.repeatCourse'),
+            onPress: () =>
+              navigation.navigate('CourseForm', { template: course }),
+          },
+          {
+            icon: 'trash-outline',
+            title: t('academy.deleteCourse'),
+            isDestructive: true,
+            onPress: handleDelete,
+          },
+        ]}
+      />
+    </>
+  );
+}

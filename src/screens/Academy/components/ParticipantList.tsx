@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  PagedList,
+  SegmentedControl,
+  Toolbar,
+} from '../../../components/common';
+import {
+  api,
+  type Course,
+  type EnrolmentStatus,
+} from '../../../services/api/generated';
+import { usePagedQuery } from '../../../services/api/usePagedQuery';
+import { ParticipantCard } from './ParticipantCard';
+
+const STATUSES: EnrolmentStatus[] = ['enrolled', 'waitlisted', 'cancelled'];
+
+interface ParticipantListProps {
+  course: Course;
+  initialStatus?: EnrolmentStatus;
+}
+
+export function ParticipantList({
+  course,
+  initialStatus = 'enrolled',
+}: ParticipantListProps) {
+  const { t } = useTranslation();
+  const [status, setStatus] = useState(initialStatus);
+  const { id, academyId, enrolledCount, waitlistedCount } = course;
+  const participantsQuery = usePagedQuery(
+    api.endpoints.listCourseParticipants,
+    { organisationId: academyId, id, status },
+  );
+  return (
+    <>
+      <Toolbar>
+        <SegmentedControl
+          options={STATUSES.map(value => ({
+            value,
+            label: t(`academy.segments.${value}`, {
+              enrolledCount,
+              waitlistedCount,
+            }),
+          }))}
+          value={status}
+          onChange={setStatus}
+        />
+      </Toolbar>
+      <PagedList
+        query={participantsQuery}
+        renderItem={participant => (
+          <ParticipantCard course={course} participant={participant} />
+        )}
+        emptyState={{
+          icon: 'people-outline',
+          message: t(`academy.noParticipants.${status}`),
+        }}
+      />
+    </>
+  );
+}

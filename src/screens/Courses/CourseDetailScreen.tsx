@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { QueryView, Screen, ScrollContent } from '../../components/common';
+import { CourseDetails } from '../../components/Course/CourseDetails';
+import { getActiveEnrolment } from '../../components/Course/courseState';
+import type { RootScreenProps } from '../../routes/types';
+import { useGetCourseListingQuery } from '../../services/api/generated';
+import { AcademyContactCard } from './components/AcademyContactCard';
+import { EnrolmentActions } from './components/EnrolmentActions';
+
+export function CourseDetailScreen({ route }: RootScreenProps<'CourseDetail'>) {
+  const { t } = useTranslation();
+  const courseQuery = useGetCourseListingQuery({ id: route.params.courseId });
+  return (
+    <Screen title={t('academy.course')}>
+      <QueryView query={courseQuery}>
+        {course => (
+          <>
+            <ScrollContent onRefresh={courseQuery.refetch}>
+              <CourseDetails
+                course={course}
+                enrolment={getActiveEnrolment(course)}
+              />
+              {course.academyPhone && (
+                <AcademyContactCard
+                  name={course.academyName}
+                  phone={course.academyPhone}
+                />
+              )}
+            </ScrollContent>
+            <EnrolmentActions course={course} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

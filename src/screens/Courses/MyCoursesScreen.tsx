@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FloatingButton, PagedList, Screen } from '../../components/common';
+import { CourseCard } from '../../components/Course/CourseCard';
+import { PeriodToolbar } from '../../components/Course/PeriodToolbar';
+import type { RootScreenProps } from '../../routes/types';
+import { api, type CoursePeriod } from '../../services/api/generated';
+import { usePagedQuery } from '../../services/api/usePagedQuery';
+
+export function MyCoursesScreen({ navigation }: RootScreenProps<'MyCourses'>) {
+  const { t } = useTranslation();
+  const [period, setPeriod] = useState<CoursePeriod>('upcoming');
+  const enrolmentsQuery = usePagedQuery(api.endpoints.listMyEnrolments, {
+    period,
+  });
+  const findAction = {
+    label: t('academy.findCourse'),
+    onPress: () => navigation.navigate('AcademyCourses', {}),
+  };
+  return (
+    <Screen title={t('academy.myCourses')}>
+      <PeriodToolbar value={period} onChange={setPeriod} />
+      <PagedList
+        query={enrolmentsQuery}
+        renderItem={enrolment => (
+          <CourseCard
+            course={enrolment.course}
+            enrolment={enrolment}
+            onPress={() =>
+              navigation.navigate('CourseDetail', {
+                courseId: enrolment.courseId,
+              })
+            }
+          />
+        )}
+        emptyState={{
+          icon: 'school-outline',
+          message: t(`academy.noEnrolments.${period}`),
+          action: findAction,
+        }}
+      />
+      {Boolean(enrolmentsQuery.items?.length) && (
+        <FloatingButton icon="search-outline" {...findAction} />
+      )}
+    </Screen>
+  );
+}

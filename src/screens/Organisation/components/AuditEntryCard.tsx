@@ -1,0 +1,117 @@
+import { useTranslation } from 'react-i18next';
+import {
+  Avatar,
+  Card,
+  Divider,
+  InfoRow,
+  ListRow,
+  type IconName,
+} from '../../../components/common';
+import { useOrganisation } from '../../../contexts/SessionContext';
+import type { AuditAction, AuditEntry } from '../../../services/api/generated';
+import { formatInstantTime } from '../../../utils/dates';
+import { i18n } from '../../../utils/language/i18n';
+import { formatMoney, type CurrencyFormat } from '../../../utils/money';
+import { joinDetails } from '../../../utils/text';
+
+const ACTION_ICONS: Record<AuditAction, IconName> = {
+  health_file_read: 'eye-outline',
+  health_file_changed: 'create-outline',
+  account_linked: 'link-outline',
+  account_unlinked: 'unlink-outline',
+  patient_deleted: 'trash-outline',
+  payment_corrected: 'cash-outline',
+  payment_deleted: 'trash-outline',
+  payment_refunded: 'arrow-undo-outline',
+  invoice_corrected: 'receipt-outline',
+  invoice_voided: 'ban-outline',
+  member_invited: 'mail-outline',
+  invitation_revoked: 'close-circle-outline',
+  member_joined: 'person-add-outline',
+  member_changed: 'key-outline',
+  member_removed: 'person-remove-outline',
+  member_left: 'exit-outline',
+  records_imported: 'cloud-upload-outline',
+  organisation_exported: 'cloud-download-outline',
+  user_data_exported: 'cloud-download-outline',
+};
+
+interface Detail {
+  label: string;
+  value: string | null;
+}
+
+/** An erased account keeps its row, with an empty name. */
+function getUserName(displayName: string): string {
+  return displayName || i18n.t('auditLog.unnamedUser');
+}
+
+/** Returns a before and an after row for a change, and one row for a single value. */
+function describeChange(
+  label: string,
+  [oldValue, newValue]: (string | null)[],
+): Detail[] {
+  if (oldValue && newValue && oldValue !== newValue) {
+    return [
+      { label: i18n.t('auditLog.before'), value: oldValue },
+      { label: i18n.t('auditLog.after'), value: newValue },
+    ];
+  }
+  return [{ label, value: newValue ?? oldValue ?? null }];
+}
+
+function listDetails(
+  entry: AuditEntry,
+  currencyFormat: CurrencyFormat,
+): Detail[] {
+  const { patientId, patientName, memberName, actorName, invoiceNumber } =
+    entry;
+  const amounts = [entry.oldAmount, entry.newAmount].map(
+    amount => amount && formatMoney(amount, currencyFormat),
+  );
+  const roles = [entry.oldRole, entry.newRole].map(
+    role => role && i18n.t(`team.roles.${role}`),
+  );
+  const details: Detail[] = [
+    {
+      label: i18n.t('auditLog.patient'),
+      value: patientId && (patientName ?? i18n.t('money.deletedPatient')),
+    },
+    {
+      label: i18n.t('auditLog.person'),
+      value:
+        memberName === null || memberName === actorName
+          ? null
+          : getUserName(memberName),
+    },
+    {
+      label: i18n.t('auditLog.invoice'),
+      value: invoiceNumber?.toString() ?? null,
+    },
+    ...describeChange(i18n.t('common.amount'), amounts),
+    ...describeChange(i18n.t('team.role'), roles),
+  ];
+  return details.filter(detail => detail.value);
+}
+
+export function AuditEntryCard({ entry }: { entry: AuditEntry }) {
+  const { t } = useTranslation();
+  const organisation = useOrganisation();
+  const details = listDetails(entry, organisation);
+  return (
+    <Card>
+      <ListRow
+        leading={<Avatar icon={ACTION_ICONS[entry.action]} size={40} />}
+        title={t(`auditLog.actions.${entry.action}`)}
+        subtitle={joinDetails(
+          getUserName(entry.actorName),
+          formatInstantTime(entry.createdAt, organisation.timeZone),
+        )}
+      />
+      {details.length > 0 && <Divider />}
+      {details.map(detail => (
+        <InfoRow key={detail.label} {...detail} />
+      ))}
+    </Card>
+  );
+}
