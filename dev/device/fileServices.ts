@@ -20,7 +20,8 @@ function pickFiles(source: FileSource, maxCount: number): Promise<PickResult> {
         name: file.name,
         size: file.size,
         contentType: file.type,
-        formPart: file,
+        appendToForm: (form: FormData, partName: string) =>
+          form.append(partName, file),
         release: () => Promise.resolve(),
       }));
       resolve({ status: 'picked', files });

@@ -724,6 +724,59 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/organisations/${queryArg.organisationId}`,
       }),
     }),
+    updateOrganisation: build.mutation<
+      UpdateOrganisationApiResponse,
+      UpdateOrganisationApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}`,
+        method: 'PATCH',
+        body: queryArg.body,
+      }),
+    }),
+    addOrganisationPhoto: build.mutation<
+      AddOrganisationPhotoApiResponse,
+      AddOrganisationPhotoApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/photos`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    setOrganisationCoverPhoto: build.mutation<
+      SetOrganisationCoverPhotoApiResponse,
+      SetOrganisationCoverPhotoApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/cover-photo`,
+        method: 'PUT',
+        body: queryArg.body,
+      }),
+    }),
+    removeOrganisationPhoto: build.mutation<
+      RemoveOrganisationPhotoApiResponse,
+      RemoveOrganisationPhotoApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/photos/${queryArg.id}`,
+        method: 'DELETE',
+      }),
+    }),
+    downloadOrganisationPhoto: build.query<
+      DownloadOrganisationPhotoApiResponse,
+      DownloadOrganisationPhotoApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisation-photos/${queryArg.id}`,
+        params: {
+          variant: queryArg.variant,
+        },
+      }),
+    }),
     listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
       query: queryArg => ({
         url: `/organisations/${queryArg.organisationId}/members`,
@@ -1667,6 +1720,140 @@ const injectedRtkApi = api.injectEndpoints({
     getRobots: build.query<GetRobotsApiResponse, GetRobotsApiArg>({
       query: () => ({ url: `/robots.txt` }),
     }),
+    listCourses: build.query<ListCoursesApiResponse, ListCoursesApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/courses`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          period: queryArg.period,
+        },
+      }),
+    }),
+    createCourse: build.mutation<CreateCourseApiResponse, CreateCourseApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/courses`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    getCourse: build.query<GetCourseApiResponse, GetCourseApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/courses/${queryArg.id}`,
+      }),
+    }),
+    updateCourse: build.mutation<UpdateCourseApiResponse, UpdateCourseApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/courses/${queryArg.id}`,
+        method: 'PATCH',
+        body: queryArg.body,
+      }),
+    }),
+    deleteCourse: build.mutation<DeleteCourseApiResponse, DeleteCourseApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/courses/${queryArg.id}`,
+        method: 'DELETE',
+      }),
+    }),
+    listOpenCourses: build.query<
+      ListOpenCoursesApiResponse,
+      ListOpenCoursesApiArg
+    >({
+      query: queryArg => ({
+        url: `/explore/courses`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          academyId: queryArg.academyId,
+          country: queryArg.country,
+        },
+      }),
+    }),
+    getCourseListing: build.query<
+      GetCourseListingApiResponse,
+      GetCourseListingApiArg
+    >({
+      query: queryArg => ({ url: `/explore/courses/${queryArg.id}` }),
+    }),
+    listCourseParticipants: build.query<
+      ListCourseParticipantsApiResponse,
+      ListCourseParticipantsApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/courses/${queryArg.id}/enrolments`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          status: queryArg.status,
+        },
+      }),
+    }),
+    updateCourseParticipant: build.mutation<
+      UpdateCourseParticipantApiResponse,
+      UpdateCourseParticipantApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/courses/${queryArg.id}/enrolments/${queryArg.enrolmentId}`,
+        method: 'PATCH',
+        body: queryArg.body,
+      }),
+    }),
+    deleteCourseParticipant: build.mutation<
+      DeleteCourseParticipantApiResponse,
+      DeleteCourseParticipantApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/courses/${queryArg.id}/enrolments/${queryArg.enrolmentId}`,
+        method: 'DELETE',
+      }),
+    }),
+    listMyEnrolments: build.query<
+      ListMyEnrolmentsApiResponse,
+      ListMyEnrolmentsApiArg
+    >({
+      query: queryArg => ({
+        url: `/me/enrolments`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          period: queryArg.period,
+        },
+      }),
+    }),
+    createEnrolment: build.mutation<
+      CreateEnrolmentApiResponse,
+      CreateEnrolmentApiArg
+    >({
+      query: queryArg => ({
+        url: `/me/enrolments`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    getMyEnrolment: build.query<
+      GetMyEnrolmentApiResponse,
+      GetMyEnrolmentApiArg
+    >({
+      query: queryArg => ({ url: `/me/enrolments/${queryArg.id}` }),
+    }),
+    cancelMyEnrolment: build.mutation<
+      CancelMyEnrolmentApiResponse,
+      CancelMyEnrolmentApiArg
+    >({
+      query: queryArg => ({
+        url: `/me/enrolments/${queryArg.id}/cancel`,
+        method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -2347,9 +2534,55 @@ export type CreateOrganisationApiArg = {
     treatsPatients?: boolean;
   };
 };
-export type GetOrganisationApiResponse = /** status 200 Success */ Organisation;
+export type GetOrganisationApiResponse =
+  /** status 200 Success */ OrganisationProfile;
 export type GetOrganisationApiArg = {
   organisationId: string;
+};
+export type UpdateOrganisationApiResponse =
+  /** status 200 Success */ OrganisationProfile;
+export type UpdateOrganisationApiArg = {
+  organisationId: string;
+  body: {
+    name?: string;
+    country?: string;
+    city?: string;
+    address?: string;
+    lat?: number | null;
+    lng?: number | null;
+    phone?: string | null;
+    timeZone?: string;
+    currency?: string;
+    published?: boolean;
+    description?: string;
+  };
+};
+export type AddOrganisationPhotoApiResponse =
+  /** status 201 Success */ OrganisationProfile;
+export type AddOrganisationPhotoApiArg = {
+  organisationId: string;
+  'Idempotency-Key'?: string;
+  body: {
+    fileId: string;
+  };
+};
+export type SetOrganisationCoverPhotoApiResponse = unknown;
+export type SetOrganisationCoverPhotoApiArg = {
+  organisationId: string;
+  body: {
+    fileId: string;
+  };
+};
+export type RemoveOrganisationPhotoApiResponse = unknown;
+export type RemoveOrganisationPhotoApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type DownloadOrganisationPhotoApiResponse =
+  /** status 200 Success */ Blob;
+export type DownloadOrganisationPhotoApiArg = {
+  id: string;
+  variant?: 'photo' | 'thumbnail';
 };
 export type ListMembersApiResponse = /** status 200 Success */ {
   items: Member[];
@@ -3070,6 +3303,124 @@ export type GetSitemapApiResponse = /** status 200 Success */ Blob;
 export type GetSitemapApiArg = void;
 export type GetRobotsApiResponse = /** status 200 Success */ Blob;
 export type GetRobotsApiArg = void;
+export type ListCoursesApiResponse = /** status 200 Success */ {
+  items: Course[];
+  nextCursor: string | null;
+};
+export type ListCoursesApiArg = {
+  organisationId: string;
+  cursor?: string;
+  limit?: number;
+  period?: CoursePeriod;
+};
+export type CreateCourseApiResponse = /** status 201 Success */ Course;
+export type CreateCourseApiArg = {
+  organisationId: string;
+  'Idempotency-Key'?: string;
+  body: {
+    title: string;
+    description?: string;
+    venue?: string;
+    start: string;
+    end: string;
+    seats: number;
+    fee: string;
+  };
+};
+export type GetCourseApiResponse = /** status 200 Success */ Course;
+export type GetCourseApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type UpdateCourseApiResponse = /** status 200 Success */ Course;
+export type UpdateCourseApiArg = {
+  organisationId: string;
+  id: string;
+  body: {
+    title?: string;
+    description?: string;
+    venue?: string;
+    start?: string;
+    end?: string;
+    seats?: number;
+    fee?: string;
+  };
+};
+export type DeleteCourseApiResponse = unknown;
+export type DeleteCourseApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type ListOpenCoursesApiResponse = /** status 200 Success */ {
+  items: CourseListing[];
+  nextCursor: string | null;
+};
+export type ListOpenCoursesApiArg = {
+  cursor?: string;
+  limit?: number;
+  academyId?: string;
+  /** The user's country by default; ignored with academyId. */
+  country?: string;
+};
+export type GetCourseListingApiResponse =
+  /** status 200 Success */ CourseListing;
+export type GetCourseListingApiArg = {
+  id: string;
+};
+export type ListCourseParticipantsApiResponse = /** status 200 Success */ {
+  items: CourseParticipant[];
+  nextCursor: string | null;
+};
+export type ListCourseParticipantsApiArg = {
+  organisationId: string;
+  id: string;
+  cursor?: string;
+  limit?: number;
+  status?: EnrolmentStatus;
+};
+export type UpdateCourseParticipantApiResponse =
+  /** status 200 Success */ CourseParticipant;
+export type UpdateCourseParticipantApiArg = {
+  organisationId: string;
+  id: string;
+  enrolmentId: string;
+  body: {
+    paid?: boolean;
+    status?: 'cancelled';
+  };
+};
+export type DeleteCourseParticipantApiResponse = unknown;
+export type DeleteCourseParticipantApiArg = {
+  organisationId: string;
+  id: string;
+  enrolmentId: string;
+};
+export type ListMyEnrolmentsApiResponse = /** status 200 Success */ {
+  items: MyEnrolment[];
+  nextCursor: string | null;
+};
+export type ListMyEnrolmentsApiArg = {
+  cursor?: string;
+  limit?: number;
+  period?: CoursePeriod;
+};
+export type CreateEnrolmentApiResponse = /** status 201 Success */ MyEnrolment;
+export type CreateEnrolmentApiArg = {
+  'Idempotency-Key'?: string;
+  body: {
+    courseId: string;
+  };
+};
+export type GetMyEnrolmentApiResponse = /** status 200 Success */ MyEnrolment;
+export type GetMyEnrolmentApiArg = {
+  id: string;
+};
+export type CancelMyEnrolmentApiResponse =
+  /** status 200 Success */ MyEnrolment;
+export type CancelMyEnrolmentApiArg = {
+  id: string;
+  'Idempotency-Key'?: string;
+};
 export type AppointmentStatus =
   'confirmed' | 'attended' | 'no_show' | 'cancelled';
 export type Appointment = {
@@ -3511,6 +3862,25 @@ export type Account = {
   deletionRequestedAt: string | null;
   memberships: Membership[];
 };
+export type OrganisationProfile = {
+  id: string;
+  type: OrganisationType;
+  name: string;
+  country: string;
+  city: string;
+  address: string;
+  lat: number | null;
+  lng: number | null;
+  phone: string | null;
+  timeZone: string;
+  currency: string;
+  fractionDigits: number;
+  published: boolean;
+  description: string;
+  /** The cover photo comes first. */
+  photos: FileSummary[];
+  isCurrencyFixed: boolean;
+};
 export type Member = {
   userId: string;
   displayName: string;
@@ -3921,6 +4291,81 @@ export type ProfileCase = {
   afterFileId: string;
   consentConfirmedAt: string;
 };
+export type Course = {
+  id: string;
+  academyId: string;
+  academyName: string;
+  academyPhone: string | null;
+  city: string;
+  timeZone: string;
+  currency: string;
+  fractionDigits: number;
+  title: string;
+  description: string;
+  venue: string;
+  start: string;
+  end: string;
+  seats: number;
+  fee: string;
+  enrolledCount: number;
+  waitlistedCount: number;
+};
+export type CoursePeriod = 'upcoming' | 'past';
+export type EnrolmentStatus = 'enrolled' | 'waitlisted' | 'cancelled';
+export type Enrolment = {
+  id: string;
+  courseId: string;
+  userId: string;
+  status: EnrolmentStatus;
+  /** Starts at 1; null unless waitlisted. */
+  waitlistPosition: number | null;
+  paid: boolean;
+  requestedAt: string;
+};
+export type CourseListing = {
+  id: string;
+  academyId: string;
+  academyName: string;
+  academyPhone: string | null;
+  city: string;
+  timeZone: string;
+  currency: string;
+  fractionDigits: number;
+  title: string;
+  description: string;
+  venue: string;
+  start: string;
+  end: string;
+  seats: number;
+  fee: string;
+  enrolledCount: number;
+  waitlistedCount: number;
+  enrolment: Enrolment | null;
+};
+export type CourseParticipant = {
+  id: string;
+  courseId: string;
+  userId: string;
+  status: EnrolmentStatus;
+  /** Starts at 1; null unless waitlisted. */
+  waitlistPosition: number | null;
+  paid: boolean;
+  requestedAt: string;
+  displayName: string;
+  phone: string | null;
+  email: string | null;
+};
+export type MyEnrolment = {
+  id: string;
+  courseId: string;
+  userId: string;
+  status: EnrolmentStatus;
+  /** Starts at 1; null unless waitlisted. */
+  waitlistPosition: number | null;
+  paid: boolean;
+  requestedAt: string;
+  course: Course;
+};
 export const {
   useGetTodayQuery,
   useLazyGetTodayQuery,
@@ -4028,6 +4473,12 @@ export const {
   useCreateOrganisationMutation,
   useGetOrganisationQuery,
   useLazyGetOrganisationQuery,
+  useUpdateOrganisationMutation,
+  useAddOrganisationPhotoMutation,
+  useSetOrganisationCoverPhotoMutation,
+  useRemoveOrganisationPhotoMutation,
+  useDownloadOrganisationPhotoQuery,
+  useLazyDownloadOrganisationPhotoQuery,
   useListMembersQuery,
   useLazyListMembersQuery,
   useUpdateMemberMutation,
@@ -4179,4 +4630,25 @@ export const {
   useLazyGetSitemapQuery,
   useGetRobotsQuery,
   useLazyGetRobotsQuery,
+  useListCoursesQuery,
+  useLazyListCoursesQuery,
+  useCreateCourseMutation,
+  useGetCourseQuery,
+  useLazyGetCourseQuery,
+  useUpdateCourseMutation,
+  useDeleteCourseMutation,
+  useListOpenCoursesQuery,
+  useLazyListOpenCoursesQuery,
+  useGetCourseListingQuery,
+  useLazyGetCourseListingQuery,
+  useListCourseParticipantsQuery,
+  useLazyListCourseParticipantsQuery,
+  useUpdateCourseParticipantMutation,
+  useDeleteCourseParticipantMutation,
+  useListMyEnrolmentsQuery,
+  useLazyListMyEnrolmentsQuery,
+  useCreateEnrolmentMutation,
+  useGetMyEnrolmentQuery,
+  useLazyGetMyEnrolmentQuery,
+  useCancelMyEnrolmentMutation,
 } = injectedRtkApi;

@@ -8,8 +8,7 @@ export interface PickedFile {
   /** In bytes; null when the file's provider does not report it. */
   size: number | null;
   contentType: string;
-  /** The value to append to a FormData. */
-  formPart: Blob | { uri: string; name: string; type: string };
+  appendToForm(form: FormData, partName: string): void;
   /** Deletes the temporary copy that the picker made. */
   release(): Promise<void>;
 }

@@ -30,7 +30,7 @@ export function uploadFile(
       throw sizeError;
     }
     const form = new FormData();
-    form.append('file', file.formPart);
+    file.appendToForm(form, 'file');
     const response = await httpClient.post<FileSummary>(path, form, {
       // React Native adds the boundary. Without this header axios declares a URL-encoded form.
       headers: { 'Content-Type': 'multipart/form-data' },

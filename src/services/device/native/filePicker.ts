@@ -46,7 +46,8 @@ function createPickedFile({
     name,
     size,
     contentType,
-    formPart: { uri, name, type: contentType },
+    appendToForm: (form, partName) =>
+      form.append(partName, { uri, name, type: contentType }),
     async release() {
       if (isTemporaryCopy(uri)) {
         await removeTemporaryPath(
