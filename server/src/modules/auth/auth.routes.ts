@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { definePublicRoute, defineUserRoute } from '../../http/route.js';
+import { revokeSession } from '../devices/devices.service.js';
 import {
   channelSchema,
   codeRequestSchema,
@@ -8,7 +9,6 @@ import {
 } from './auth.schemas.js';
 import { signInUser } from './auth.service.js';
 import { sendCode } from './codes.service.js';
-import { deleteSession } from './sessions.repository.js';
 
 export const authRoutes = [
   definePublicRoute({
@@ -44,6 +44,6 @@ export const authRoutes = [
     path: '/auth/sign-out',
     operationId: 'signOut',
     summary: 'Revoke the token of this request',
-    handle: ({ db, sessionId }) => deleteSession(db, sessionId),
+    handle: context => revokeSession(context, context.sessionId),
   }),
 ];
