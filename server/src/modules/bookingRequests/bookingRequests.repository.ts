@@ -161,3 +161,17 @@ export function expireOverdueRequests(
       RETURNING requests.id, requests.user_id AS requester_user_id, clinics.name AS clinic_name`,
   );
 }
+
+/** Deletes the requests that were booked on a patient's record. Call it before the patient is deleted. */
+export async function eraseBookingRequests(
+  db: Database,
+  clinicId: string,
+  patientId: string,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`
+      DELETE FROM booking_requests
+      WHERE clinic_id = ${clinicId} AND appointment_id IN (SELECT id FROM appointments WHERE patient_id = ${patientId})`,
+  );
+}
