@@ -70,3 +70,21 @@ CREATE TABLE lab_case_comments (
   edited_at timestamptz(3),
   UNIQUE (case_id, id)
 );
+
+CREATE TABLE lab_case_files (
+  sequence_number bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
+  case_id uuid NOT NULL REFERENCES lab_cases ON DELETE CASCADE,
+  purpose text NOT NULL CHECK (purpose IN ('attachment', 'result', 'comment')),
+  comment_id uuid,
+  -- Either party can own the file, and erasing that party removes it from the case.
+  file_id uuid NOT NULL REFERENCES files ON DELETE CASCADE,
+  -- The clinic's copy of a result, for as long as the health file holds it.
+  saved_patient_id uuid,
+  saved_file_id uuid,
+  CHECK ((purpose = 'comment') = (comment_id IS NOT NULL)),
+  UNIQUE NULLS NOT DISTINCT (case_id, purpose, comment_id, file_id),
+  FOREIGN KEY (case_id, comment_id) REFERENCES lab_case_comments (case_id, id) ON DELETE CASCADE,
+  FOREIGN KEY (saved_patient_id, saved_file_id) REFERENCES health_file_attachments (patient_id, file_id) ON DELETE SET NULL
+);
+CREATE INDEX ON lab_case_files (file_id);
+CREATE INDEX ON lab_case_files (saved_file_id) WHERE saved_file_id IS NOT NULL;

@@ -1,7 +1,84 @@
+import { caseNotifications } from '../../components/LabCase/caseNotifications';
+import type { PatientReference } from '../../components/Patient/PatientField';
+import { priceRequestNotifications } from '../../components/PriceRequest/priceRequestNotifications';
+import { CaseDetailScreen } from '../../screens/Cases/CaseDetailScreen';
+import { CaseFormScreen } from '../../screens/Cases/CaseFormScreen';
+import { CaseTotalsScreen } from '../../screens/Cases/CaseTotalsScreen';
+import { DeliveredCasesScreen } from '../../screens/Cases/DeliveredCasesScreen';
+import { EditCaseScreen } from '../../screens/Cases/EditCaseScreen';
+import { PriceComparisonScreen } from '../../screens/PriceRequests/PriceComparisonScreen';
+import { PriceRequestDetailScreen } from '../../screens/PriceRequests/PriceRequestDetailScreen';
+import { PriceRequestFormScreen } from '../../screens/PriceRequests/PriceRequestFormScreen';
+import {
+  SuppliersScreen,
+  type SuppliersSegment,
+} from '../../screens/Suppliers/SuppliersScreen';
+import type {
+  LabCase,
+  LabCaseDetail,
+  PriceRequest,
+} from '../../services/api/generated';
+import { Stack } from '../Stack';
 import type { Area } from './area';
 
-export type CaseRoutes = {};
+export type CaseRoutes = {
+  Suppliers: { segment?: SuppliersSegment } | undefined;
+  CaseDetail: { caseId: string };
+  /** Each parameter fills part of the form. `original` makes the case a remake, and `quote` sets its price. */
+  CaseForm: {
+    providerOrgId?: string;
+    patient?: PatientReference;
+    original?: LabCase;
+    quote?: PriceRequest;
+  };
+  EditCase: { labCase: LabCaseDetail };
+  CaseTotals: undefined;
+  /** `partnerId` is null for a provider that has not joined. */
+  DeliveredCases: {
+    month: string;
+    partnerId: string | null;
+    partnerName: string;
+  };
+  PriceRequestForm: { toOrgId?: string };
+  PriceRequestDetail: { requestId: string };
+  PriceComparison: { comparisonId: string };
+};
 
 export const casesArea: Area = {
-  screens: <></>,
+  screens: (
+    <>
+      <Stack.Screen name="Suppliers" component={SuppliersScreen} />
+      <Stack.Screen name="CaseDetail" component={CaseDetailScreen} />
+      <Stack.Screen name="CaseForm" component={CaseFormScreen} />
+      <Stack.Screen name="EditCase" component={EditCaseScreen} />
+      <Stack.Screen name="CaseTotals" component={CaseTotalsScreen} />
+      <Stack.Screen name="DeliveredCases" component={DeliveredCasesScreen} />
+      <Stack.Screen
+        name="PriceRequestForm"
+        component={PriceRequestFormScreen}
+      />
+      <Stack.Screen
+        name="PriceRequestDetail"
+        component={PriceRequestDetailScreen}
+      />
+      <Stack.Screen name="PriceComparison" component={PriceComparisonScreen} />
+    </>
+  ),
+  tiles: [
+    {
+      titleKey: 'partners.title',
+      icon: 'flask-outline',
+      route: { name: 'Suppliers', params: undefined },
+      isVisible: membership => membership?.organisation.type === 'clinic',
+    },
+    {
+      titleKey: 'cases.totals.title',
+      icon: 'stats-chart-outline',
+      route: { name: 'CaseTotals', params: undefined },
+      isVisible: membership =>
+        membership?.organisation.type === 'lab' ||
+        membership?.organisation.type === 'imaging',
+    },
+  ],
+  notifications: { ...caseNotifications, ...priceRequestNotifications },
 };

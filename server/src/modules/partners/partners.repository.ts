@@ -42,18 +42,21 @@ export async function listPartners(
         UNION ALL
         (SELECT to_org_id, created_at FROM price_requests WHERE from_clinic_id = ${clinic.id}
           ORDER BY created_at DESC LIMIT ${RECENT_RECORD_COUNT})
+        UNION ALL
+        (SELECT store_id, created_at FROM orders WHERE clinic_id = ${clinic.id}
+          ORDER BY created_at DESC LIMIT ${RECENT_RECORD_COUNT})
       ), recent AS (
         SELECT partner_id, rank() OVER (ORDER BY max(created_at) DESC) AS recency_rank
         FROM exchanges
         GROUP BY partner_id
       ), matches AS (
         SELECT ${PARTNER_COLUMNS}, recency_rank IS NOT NULL AS is_recent,
-          (to_char(coalesce(recency_rank, 9999), 'FM0000') || normalize_search_text(name)) COLLATE "C" AS sort_key
+          (to_char(coalesce(recency_rank, 9999), 'FM0000') || search_text) COLLATE "C" AS sort_key
         FROM organisations
         LEFT JOIN recent ON partner_id = id
         WHERE country = ${clinic.country} AND ${IS_PUBLISHED_PARTNER}
           ${type ? sql`AND type = ${type}` : empty}
-          ${buildSearchConditions(sql`normalize_search_text(name || ' ' || city)`, query)}
+          ${buildSearchConditions(sql`search_text`, query)}
       )
       SELECT * FROM matches
       ${after ? sql`WHERE (sort_key, id) > (${after.sortKey}, ${after.id})` : empty}

@@ -1,0 +1,114 @@
+import type { MemberContext } from '../../context.js';
+import {
+  ConflictError,
+  ForbiddenError,
+  InvalidFieldError,
+  requireFound,
+} from '../../http/errors.js';
+import { assertPatientExists, lockLabCase } from './labCaseAccess.js';
+import { notifyPartner } from './labCaseActivity.service.js';
+import * as repository from './labCaseComments.repository.js';
+import { replaceGroupFiles } from './labCaseFiles.service.js';
+import type { CommentInput, LabCaseComment } from './labCases.schemas.js';
+
+const MAX_COMMENT_COUNT = 200;
+
+function assertHasContent(text: string, fileIds: string[]): void {
+  if (text === '' && fileIds.length === 0) {
+    throw new InvalidFieldError(
+      'text',
+      'required',
+      'text and attachmentFileIds must not both be empty',
+    );
+  }
+}
+
+async function getComment(
+  { db }: MemberContext,
+  caseId: string,
+  id: string,
+): Promise<LabCaseComment> {
+  return requireFound(await repository.findComment(db, caseId, id), 'comment');
+}
+
+async function lockOwnComment(
+  context: MemberContext,
+  caseId: string,
+  id: string,
+): Promise<LabCaseComment> {
+  await lockLabCase(context, caseId);
+  const comment = await getComment(context, caseId, id);
+  if (comment.authorOrgId !== context.organisation.id) {
+    throw new ForbiddenError(
+      "only the author's organisation can change a comment",
+    );
+  }
+  return comment;
+}
+
+async function replaceCommentFiles(
+  context: MemberContext,
+  caseId: string,
+  commentId: string,
+  fileIds: string[],
+): Promise<void> {
+  await replaceGroupFiles(
+    context,
+    { caseId, purpose: 'comment', commentId },
+    'attachmentFileIds',
+    fileIds,
+  );
+}
+
+export async function createComment(
+  context: MemberContext,
+  caseId: string,
+  { text = '', attachmentFileIds = [] }: CommentInput,
+): Promise<LabCaseComment> {
+  const labCase = await lockLabCase(context, caseId);
+  assertPatientExists(labCase);
+  assertHasContent(text, attachmentFileIds);
+  if (labCase.commentCount >= MAX_COMMENT_COUNT) {
+    throw new ConflictError(
+      'limit_reached',
+      `a case can have at most ${MAX_COMMENT_COUNT} comments`,
+      { limit: MAX_COMMENT_COUNT },
+    );
+  }
+  const id = await repository.insertComment(context.db, {
+    caseId,
+    authorOrgId: context.organisation.id,
+    authorUserId: context.userId,
+    text,
+    createdAt: context.now,
+  });
+  await replaceCommentFiles(context, caseId, id, attachmentFileIds);
+  await notifyPartner(context, labCase, 'commented');
+  return getComment(context, caseId, id);
+}
+
+export async function updateComment(
+  context: MemberContext,
+  caseId: string,
+  id: string,
+  changes: CommentInput,
+): Promise<LabCaseComment> {
+  const comment = await lockOwnComment(context, caseId, id);
+  const text = changes.text ?? comment.text;
+  const fileIds =
+    changes.attachmentFileIds ?? comment.attachments.map(file => file.id);
+  assertHasContent(text, fileIds);
+  await repository.updateComment(context.db, id, text, context.now);
+  await replaceCommentFiles(context, caseId, id, fileIds);
+  return getComment(context, caseId, id);
+}
+
+export async function deleteComment(
+  context: MemberContext,
+  caseId: string,
+  id: string,
+): Promise<void> {
+  await lockOwnComment(context, caseId, id);
+  await replaceCommentFiles(context, caseId, id, []);
+  await repository.deleteComment(context.db, id);
+}

@@ -1,0 +1,136 @@
+import {
+  executeStatement,
+  queryRow,
+  queryRows,
+  sql,
+  type Database,
+} from '../../db/query.js';
+import type {
+  LabCase,
+  LabCaseStatus,
+  Prescription,
+} from './labCases.schemas.js';
+
+type NewLabCaseValues = Prescription &
+  Pick<
+    LabCase,
+    | 'clinicId'
+    | 'providerOrgId'
+    | 'patientId'
+    | 'remakeOfCaseId'
+    | 'kind'
+    | 'price'
+    | 'currency'
+    | 'fractionDigits'
+  > & {
+    externalProviderName: string | null;
+    createdAt: Date;
+  };
+
+/** Returns the id of the case, which takes the next number of its provider. */
+export async function insertLabCase(
+  db: Database,
+  values: NewLabCaseValues,
+): Promise<string> {
+  const { id } = await queryRow<{ id: string }>(
+    db,
+    sql`
+      WITH counter AS (
+        INSERT INTO lab_case_counters (organisation_id, last_number)
+        VALUES (${values.providerOrgId ?? values.clinicId}, 1001)
+        ON CONFLICT (organisation_id) DO UPDATE SET last_number = lab_case_counters.last_number + 1
+        RETURNING last_number
+      )
+      INSERT INTO lab_cases (
+        clinic_id, provider_org_id, external_provider_name, patient_id, remake_of_case_id, kind, number,
+        work_type, teeth, shade, material, study_type, region, instructions, due_date,
+        price, currency, fraction_digits, created_at
+      ) VALUES (
+        ${values.clinicId}, ${values.providerOrgId}, ${values.externalProviderName}, ${values.patientId},
+        ${values.remakeOfCaseId}, ${values.kind}, (SELECT last_number FROM counter),
+        ${values.workType}, ${values.teeth}, ${values.shade}, ${values.material},
+        ${values.studyType}, ${values.region}, ${values.instructions}, ${values.dueDate},
+        ${values.price}, ${values.currency}, ${values.fractionDigits}, ${values.createdAt}
+      )
+      RETURNING id`,
+  );
+  return id;
+}
+
+export async function lockLabCase(
+  db: Database,
+  organisationId: string,
+  id: string,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`SELECT FROM lab_cases WHERE id = ${id} AND ${organisationId} IN (clinic_id, provider_org_id) FOR NO KEY UPDATE`,
+  );
+}
+
+export async function updatePrescription(
+  db: Database,
+  id: string,
+  values: Prescription & { externalProviderName: string | null },
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`
+      UPDATE lab_cases SET
+        external_provider_name = ${values.externalProviderName},
+        work_type = ${values.workType}, teeth = ${values.teeth}, shade = ${values.shade}, material = ${values.material},
+        study_type = ${values.studyType}, region = ${values.region},
+        instructions = ${values.instructions}, due_date = ${values.dueDate}
+      WHERE id = ${id}`,
+  );
+}
+
+export async function updateStatus(
+  db: Database,
+  id: string,
+  status: LabCaseStatus,
+  now: Date,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`UPDATE lab_cases SET status = ${status}, delivered_at = ${status === 'delivered' ? now : null} WHERE id = ${id}`,
+  );
+}
+
+export async function updatePrice(
+  db: Database,
+  id: string,
+  price: string | null,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`UPDATE lab_cases SET price = ${price} WHERE id = ${id}`,
+  );
+}
+
+export async function deleteLabCase(db: Database, id: string): Promise<void> {
+  await executeStatement(db, sql`DELETE FROM lab_cases WHERE id = ${id}`);
+}
+
+/** Clears the typed fields of the patient's cases, and returns the ids of those cases. */
+export async function clearFreeText(
+  db: Database,
+  patientId: string,
+): Promise<string[]> {
+  const rows = await queryRows<{ id: string }>(
+    db,
+    sql`UPDATE lab_cases SET instructions = '', shade = NULL, region = NULL WHERE patient_id = ${patientId} RETURNING id`,
+  );
+  return rows.map(row => row.id);
+}
+
+export async function findPatientId(
+  db: Database,
+  caseId: string,
+): Promise<string | null> {
+  const { patientId } = await queryRow<{ patientId: string | null }>(
+    db,
+    sql`SELECT patient_id FROM lab_cases WHERE id = ${caseId}`,
+  );
+  return patientId;
+}

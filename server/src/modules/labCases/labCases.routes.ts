@@ -1,0 +1,126 @@
+import { buildWholePage, createPageSchema } from '../../http/pagination.js';
+import { defineMemberRoute } from '../../http/route.js';
+import { idParamsSchema } from '../../shared/schemas.js';
+import { createLabCase } from './labCaseCreation.service.js';
+import {
+  externalProviderQuerySchema,
+  externalProviderSchema,
+  labCaseChangesSchema,
+  labCaseCountsSchema,
+  labCaseDetailSchema,
+  labCaseQuerySchema,
+  labCaseSchema,
+  labCaseTotalSchema,
+  newLabCaseSchema,
+  totalQuerySchema,
+} from './labCases.schemas.js';
+import {
+  getLabCaseDetail,
+  updateLabCase,
+  withdrawLabCase,
+} from './labCases.service.js';
+import {
+  countOpenCases,
+  listMonthlyTotals,
+  listRecentExternalProviders,
+} from './labCaseSummaries.repository.js';
+import { listLabCases } from './labCaseViews.repository.js';
+
+export const labCaseRoutes = [
+  defineMemberRoute({
+    method: 'get',
+    path: '/lab-cases',
+    operationId: 'listLabCases',
+    summary:
+      'List cases: by due date when filtered by status, and otherwise newest first',
+    permission: 'records.read',
+    organisationTypes: ['clinic', 'lab', 'imaging'],
+    query: labCaseQuerySchema,
+    response: createPageSchema(labCaseSchema),
+    handle: ({ db, organisation, now }, { query }) =>
+      listLabCases(db, organisation, query, now),
+  }),
+  defineMemberRoute({
+    method: 'post',
+    path: '/lab-cases',
+    operationId: 'createLabCase',
+    summary: 'Send a lab case or an imaging referral',
+    permission: 'records.write',
+    organisationTypes: ['clinic'],
+    body: newLabCaseSchema,
+    response: labCaseDetailSchema,
+    status: 201,
+    handle: (context, { body }) => createLabCase(context, body),
+  }),
+  defineMemberRoute({
+    method: 'get',
+    path: '/lab-cases/{id}',
+    operationId: 'getLabCase',
+    summary: 'Get a case with its timeline, comments and files',
+    permission: 'records.read',
+    organisationTypes: ['clinic', 'lab', 'imaging'],
+    params: idParamsSchema,
+    response: labCaseDetailSchema,
+    handle: (context, { params }) => getLabCaseDetail(context, params.id),
+  }),
+  defineMemberRoute({
+    method: 'patch',
+    path: '/lab-cases/{id}',
+    operationId: 'updateLabCase',
+    summary:
+      'Edit a received case as its clinic, or move or price it as its provider',
+    permission: 'records.write',
+    organisationTypes: ['clinic', 'lab', 'imaging'],
+    params: idParamsSchema,
+    body: labCaseChangesSchema,
+    response: labCaseDetailSchema,
+    handle: (context, { params, body }) =>
+      updateLabCase(context, params.id, body),
+  }),
+  defineMemberRoute({
+    method: 'delete',
+    path: '/lab-cases/{id}',
+    operationId: 'withdrawLabCase',
+    summary: 'Withdraw a received case, which deletes it',
+    permission: 'records.write',
+    organisationTypes: ['clinic'],
+    params: idParamsSchema,
+    handle: (context, { params }) => withdrawLabCase(context, params.id),
+  }),
+  defineMemberRoute({
+    method: 'get',
+    path: '/lab-case-counts',
+    operationId: 'getLabCaseCounts',
+    summary: 'Count the undelivered cases by status',
+    permission: 'records.read',
+    organisationTypes: ['lab', 'imaging'],
+    response: labCaseCountsSchema,
+    handle: ({ db, organisation }) => countOpenCases(db, organisation.id),
+  }),
+  defineMemberRoute({
+    method: 'get',
+    path: '/lab-case-totals',
+    operationId: 'listLabCaseTotals',
+    summary: "List a month's total of delivered cases per partner",
+    permission: 'money.manage',
+    organisationTypes: ['clinic', 'lab', 'imaging'],
+    query: totalQuerySchema,
+    response: createPageSchema(labCaseTotalSchema),
+    handle: async ({ db, organisation }, { query }) =>
+      buildWholePage(await listMonthlyTotals(db, organisation, query.month)),
+  }),
+  defineMemberRoute({
+    method: 'get',
+    path: '/external-providers',
+    operationId: 'listExternalProviders',
+    summary: 'List up to five recently used providers that have not joined',
+    permission: 'records.read',
+    organisationTypes: ['clinic'],
+    query: externalProviderQuerySchema,
+    response: createPageSchema(externalProviderSchema),
+    handle: async ({ db, organisation }, { query }) =>
+      buildWholePage(
+        await listRecentExternalProviders(db, organisation.id, query.kind),
+      ),
+  }),
+];

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useOrganisation, usePermission } from '../../contexts/SessionContext';
+import { api, type LabCaseStatusFilter } from '../../services/api/generated';
+import { usePagedQuery } from '../../services/api/usePagedQuery';
+import { FloatingButton, PagedList } from '../common';
+import type { PatientReference } from '../Patient/PatientField';
+import { CaseCard } from './CaseCard';
+
+interface ClinicCaseListProps {
+  status?: LabCaseStatusFilter;
+  patient?: PatientReference;
+}
+
+/** The cases that the clinic sent, for every patient or for one. */
+export function ClinicCaseList({ status, patient }: ClinicCaseListProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const cases = usePagedQuery(api.endpoints.listLabCases, {
+    organisationId: useOrganisation().id,
+    status,
+    patientId: patient?.id,
+  });
+  const sendAction = usePermission('records.write') && {
+    label: t('cases.send'),
+    onPress: () => navigation.navigate('CaseForm', { patient }),
+  };
+  return (
+    <>
+      <PagedList
+        query={cases}
+        renderItem={labCase => <CaseCard labCase={labCase} />}
+        emptyState={{
+          icon: 'flask-outline',
+          message: status ? t('cases.noCasesWithStatus') : t('cases.noCases'),
+          action: sendAction,
+        }}
+      />
+      {sendAction && Boolean(cases.items?.length) && (
+        <FloatingButton {...sendAction} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useOrganisation } from '../../contexts/SessionContext';
+import { api, type PriceComparison } from '../../services/api/generated';
+import { usePagedQuery } from '../../services/api/usePagedQuery';
+import { formatInstantDate } from '../../utils/dates';
+import {
+  AppText,
+  Card,
+  Divider,
+  FloatingButton,
+  ListRow,
+  PagedList,
+} from '../common';
+import { ORGANISATION_ICONS } from '../Organisation/organisationTypes';
+import { PriceRequestBadge } from './PriceRequestBadge';
+import { formatQuote } from './quoteText';
+
+function PriceComparisonCard({
+  comparison: { id, description, createdAt, requests },
+}: {
+  comparison: PriceComparison;
+}) {
+  const navigation = useNavigation();
+  const { timeZone } = useOrganisation();
+  return (
+    <Card
+      onPress={() =>
+        navigation.navigate('PriceComparison', { comparisonId: id })
+      }
+    >
+      <View>
+        <AppText variant="heading" numberOfLines={2}>
+          {description}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {formatInstantDate(createdAt, timeZone)}
+        </AppText>
+      </View>
+      <Divider />
+      <View>
+        {requests.map(request => (
+          <ListRow
+            key={request.id}
+            icon={ORGANISATION_ICONS[request.partnerType]}
+            title={request.partnerName}
+            subtitle={formatQuote(request)}
+            trailing={<PriceRequestBadge request={request} />}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+/** The clinic's price requests, grouped as they were sent. */
+export function PriceComparisonList() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const comparisons = usePagedQuery(api.endpoints.listPriceComparisons, {
+    organisationId: useOrganisation().id,
+  });
+  const askAction = {
+    label: t('priceRequests.ask'),
+    onPress: () => navigation.navigate('PriceRequestForm', {}),
+  };
+  return (
+    <>
+      <PagedList
+        query={comparisons}
+        renderItem={comparison => (
+          <PriceComparisonCard comparison={comparison} />
+        )}
+        emptyState={{
+          icon: 'pricetag-outline',
+          message: t('priceRequests.noneSent'),
+          action: askAction,
+        }}
+      />
+      {Boolean(comparisons.items?.length) && <FloatingButton {...askAction} />}
+    </>
+  );
+}

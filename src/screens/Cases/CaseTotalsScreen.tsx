@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  EmptyState,
+  PeriodSelector,
+  QueryView,
+  Screen,
+  ScrollContent,
+  Toolbar,
+} from '../../components/common';
+import { useOrganisation } from '../../contexts/SessionContext';
+import { useListLabCaseTotalsQuery } from '../../services/api/generated';
+import { addToDate, formatDate, getToday } from '../../utils/dates';
+import { PartnerTotals } from './components/PartnerTotals';
+
+export function CaseTotalsScreen() {
+  const { t } = useTranslation();
+  const { id: organisationId, timeZone } = useOrganisation();
+  const currentMonth = getToday(timeZone).slice(0, 7);
+  const [month, setMonth] = useState(currentMonth);
+  const totalsQuery = useListLabCaseTotalsQuery({ organisationId, month });
+  return (
+    <Screen
+      title={t('cases.totals.title')}
+      subtitle={t('cases.totals.subtitle')}
+    >
+      <Toolbar>
+        <PeriodSelector
+          label={formatDate(month, 'month')}
+          hasNext={month < currentMonth}
+          onStep={step =>
+            setMonth(addToDate(month, step, 'months').slice(0, 7))
+          }
+        />
+      </Toolbar>
+      <QueryView query={totalsQuery}>
+        {({ items }) => (
+          <ScrollContent onRefresh={totalsQuery.refetch}>
+            {items.length === 0 ? (
+              <EmptyState
+                icon="stats-chart-outline"
+                message={t('cases.totals.empty')}
+              />
+            ) : (
+              <PartnerTotals month={month} totals={items} />
+            )}
+          </ScrollContent>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SegmentedControl, Toolbar } from '../../components/common';
+import { CASE_STATUSES } from '../../components/LabCase/caseStatuses';
+import { TabScreen } from '../../components/Workspace/TabScreen';
+import { useOrganisation } from '../../contexts/SessionContext';
+import {
+  useGetLabCaseCountsQuery,
+  type LabCaseStatus,
+} from '../../services/api/generated';
+import { BoardColumn } from './components/BoardColumn';
+import { ColumnPager } from './components/ColumnPager';
+
+export function CasesBoardScreen() {
+  const { t } = useTranslation();
+  const [selectedStatus, setSelectedStatus] =
+    useState<LabCaseStatus>('received');
+  const countsQuery = useGetLabCaseCountsQuery({
+    organisationId: useOrganisation().id,
+  });
+  const counts: Partial<Record<LabCaseStatus, number>> = {
+    received: countsQuery.currentData?.received,
+    in_work: countsQuery.currentData?.inWork,
+    ready: countsQuery.currentData?.ready,
+  };
+
+  function formatColumnLabel(status: LabCaseStatus): string {
+    const label = t(`cases.statuses.${status}`);
+    return counts[status] === undefined ? label : `${label} ${counts[status]}`;
+  }
+
+  return (
+    <TabScreen title={t('navigation.tabs.Cases')}>
+      <Toolbar>
+        <SegmentedControl
+          options={CASE_STATUSES.map(status => ({
+            value: status,
+            label: formatColumnLabel(status),
+          }))}
+          value={selectedStatus}
+          onChange={setSelectedStatus}
+        />
+      </Toolbar>
+      <ColumnPager
+        columns={CASE_STATUSES}
+        selectedColumn={selectedStatus}
+        renderColumn={status => (
+          <BoardColumn status={status} onRefresh={countsQuery.refetch} />
+        )}
+        onSelect={setSelectedStatus}
+      />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { PagedList, Screen } from '../../components/common';
+import { CaseCard } from '../../components/LabCase/CaseCard';
+import { useOrganisation } from '../../contexts/SessionContext';
+import type { RootScreenProps } from '../../routes/types';
+import { api } from '../../services/api/generated';
+import { usePagedQuery } from '../../services/api/usePagedQuery';
+import { formatDate } from '../../utils/dates';
+
+/** The cases behind one partner's monthly total. */
+export function DeliveredCasesScreen({
+  route,
+}: RootScreenProps<'DeliveredCases'>) {
+  const { t } = useTranslation();
+  const { month, partnerId, partnerName } = route.params;
+  const cases = usePagedQuery(api.endpoints.listLabCases, {
+    organisationId: useOrganisation().id,
+    deliveredMonth: month,
+    ...(partnerId ? { partnerId } : { externalProviderName: partnerName }),
+  });
+  return (
+    <Screen title={partnerName} subtitle={formatDate(month, 'month')}>
+      <PagedList
+        query={cases}
+        renderItem={labCase => <CaseCard labCase={labCase} />}
+        emptyState={{
+          icon: 'stats-chart-outline',
+          message: t('cases.totals.empty'),
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ListCard, ListRow, PagedList } from '../../../components/common';
+import { CaseCard } from '../../../components/LabCase/CaseCard';
+import { useOrganisation } from '../../../contexts/SessionContext';
+import { api, type LabCaseStatus } from '../../../services/api/generated';
+import { usePagedQuery } from '../../../services/api/usePagedQuery';
+import { MoveCaseButton } from './MoveCaseButton';
+import { useCaseMover } from './useCaseMover';
+
+interface BoardColumnProps {
+  status: LabCaseStatus;
+  /** Called when the column reloads, on focus or on pull to refresh. */
+  onRefresh(): void;
+}
+
+export function BoardColumn({ status, onRefresh }: BoardColumnProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const mover = useCaseMover();
+  const cases = usePagedQuery(api.endpoints.listLabCases, {
+    organisationId: useOrganisation().id,
+    status,
+  });
+
+  function refetch() {
+    onRefresh();
+    return cases.refetch();
+  }
+
+  const totalsLink = (
+    <ListCard>
+      <ListRow
+        icon="stats-chart-outline"
+        title={t('cases.totals.title')}
+        hasChevron
+        onPress={() => navigation.navigate('CaseTotals')}
+      />
+    </ListCard>
+  );
+  return (
+    <PagedList
+      query={{ ...cases, refetch }}
+      header={status === 'delivered' ? totalsLink : undefined}
+      renderItem={labCase => (
+        <CaseCard labCase={labCase}>
+          <MoveCaseButton labCase={labCase} mover={mover} variant="outline" />
+        </CaseCard>
+      )}
+      emptyState={{
+        icon: 'file-tray-outline',
+        message: t(`cases.emptyColumns.${status}`),
+      }}
+    />
+  );
+}

@@ -1,0 +1,102 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, ListRow, MenuButton } from '../../../components/common';
+import { useOrganisation } from '../../../contexts/SessionContext';
+import {
+  useDeleteLabCaseCommentMutation,
+  type LabCase,
+  type LabCaseComment,
+} from '../../../services/api/generated';
+import { useAction } from '../../../shared/hooks/useAction';
+import { useDisclosure } from '../../../shared/hooks/useDisclosure';
+import { colors, radii, spacing } from '../../../styles';
+import { formatInstantDateTime } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/text';
+import { CaseFileGrid } from './CaseFileGrid';
+import { CommentSheet } from './CommentSheet';
+import { useCaseAccess } from './useCaseAccess';
+
+interface CaseCommentProps {
+  labCase: LabCase;
+  comment: LabCaseComment;
+}
+
+export function CaseComment({ labCase, comment }: CaseCommentProps) {
+  const { t } = useTranslation();
+  const { id: organisationId, timeZone } = useOrganisation();
+  const runAction = useAction();
+  const editSheet = useDisclosure();
+  const { canComment } = useCaseAccess(labCase);
+  const [deleteComment] = useDeleteLabCaseCommentMutation();
+  const { authorName, text, createdAt } = comment;
+  const isOwn = comment.authorOrgId === organisationId;
+
+  function handleDelete() {
+    return runAction({
+      confirmation: {
+        title: t('cases.comments.delete'),
+        message: t('cases.comments.deleteMessage', { name: authorName }),
+        confirmLabel: t('common.delete'),
+        isDestructive: true,
+      },
+      run: () =>
+        deleteComment({
+          organisationId,
+          id: labCase.id,
+          commentId: comment.id,
+        }).unwrap(),
+      successMessage: t('cases.comments.deleted'),
+    });
+  }
+
+  const menu = (
+    <MenuButton
+      title={t('cases.comments.comment')}
+      items={[
+        {
+          icon: 'create-outline',
+          title: t('cases.comments.edit'),
+          onPress: editSheet.open,
+        },
+        {
+          icon: 'trash-outline',
+          title: t('cases.comments.delete'),
+          isDestructive: true,
+          onPress: handleDelete,
+        },
+      ]}
+    />
+  );
+  return (
+    <View style={[styles.comment, isOwn ? styles.own : styles.other]}>
+      <ListRow
+        title={authorName}
+        subtitle={joinDetails(
+          formatInstantDateTime(createdAt, timeZone),
+          comment.isEdited && t('cases.comments.edited'),
+        )}
+        trailing={isOwn && canComment && menu}
+      />
+      {text !== '' && <AppText selectable>{text}</AppText>}
+      <CaseFileGrid caseId={labCase.id} files={comment.attachments} />
+      {editSheet.isOpen && (
+        <CommentSheet
+          caseId={labCase.id}
+          comment={comment}
+          onClose={editSheet.close}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  comment: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.md,
+    borderRadius: radii.card,
+  },
+  own: { marginStart: spacing.xl, backgroundColor: colors.surfaceTint },
+  other: { marginEnd: spacing.xl, backgroundColor: colors.surfaceMuted },
+});

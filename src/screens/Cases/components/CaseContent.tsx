@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import {
+  ActionBar,
+  Banner,
+  Card,
+  ScrollContent,
+  Stepper,
+} from '../../../components/common';
+import { CASE_STATUSES } from '../../../components/LabCase/caseStatuses';
+import type { LabCaseDetail } from '../../../services/api/generated';
+import { useLinks } from '../../../shared/hooks/useLinks';
+import { CaseComments } from './CaseComments';
+import { CasePrice } from './CasePrice';
+import { CaseResults } from './CaseResults';
+import { CaseSummary } from './CaseSummary';
+import { CaseTimeline } from './CaseTimeline';
+import { LinkedCases } from './LinkedCases';
+import { MoveCaseButton } from './MoveCaseButton';
+import { useCaseAccess } from './useCaseAccess';
+import { useCaseMover } from './useCaseMover';
+
+interface CaseContentProps {
+  labCase: LabCaseDetail;
+  onRefresh(): Promise<unknown>;
+}
+
+export function CaseContent({ labCase, onRefresh }: CaseContentProps) {
+  const { t } = useTranslation();
+  const { shareText } = useLinks();
+  const { isExternal, canMoveAndPrice } = useCaseAccess(labCase);
+  const mover = useCaseMover();
+  const { kind, status, clinicName, providerName } = labCase;
+  return (
+    <>
+      <ScrollContent onRefresh={onRefresh}>
+        <Card>
+          <Stepper
+            labels={CASE_STATUSES.map(step => t(`cases.statuses.${step}`))}
+            currentIndex={CASE_STATUSES.indexOf(status)}
+          />
+        </Card>
+        {isExternal && (
+          <Banner
+            tone="info"
+            message={t('cases.external.notice', { providerName })}
+            action={{
+              label: t('cases.external.invite'),
+              onPress: () =>
+                shareText(
+                  t(`cases.external.invitations.${kind}`, {
+                    clinicName,
+                    providerName,
+                  }),
+                ),
+            }}
+          />
+        )}
+        {labCase.patientName === null && (
+          <Banner tone="neutral" message={t('cases.patientDeletedNotice')} />
+        )}
+        <CaseSummary labCase={labCase} />
+        <LinkedCases labCase={labCase} />
+        <CaseResults labCase={labCase} />
+        <CasePrice labCase={labCase} />
+        <CaseComments labCase={labCase} />
+        <CaseTimeline events={labCase.events} />
+      </ScrollContent>
+      {canMoveAndPrice && status !== 'delivered' && (
+        <ActionBar>
+          <MoveCaseButton labCase={labCase} mover={mover} />
+        </ActionBar>
+      )}
+    </>
+  );
+}

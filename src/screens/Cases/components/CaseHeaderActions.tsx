@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { IconButton, MenuButton } from '../../../components/common';
+import { formatCaseNumber } from '../../../components/LabCase/caseText';
+import {
+  useWithdrawLabCaseMutation,
+  type LabCaseDetail,
+} from '../../../services/api/generated';
+import { useAction } from '../../../shared/hooks/useAction';
+import { useLinks } from '../../../shared/hooks/useLinks';
+import { useCaseAccess } from './useCaseAccess';
+
+export function CaseHeaderActions({ labCase }: { labCase: LabCaseDetail }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const runAction = useAction();
+  const { callPhone } = useLinks();
+  const access = useCaseAccess(labCase);
+  const [withdrawLabCase] = useWithdrawLabCaseMutation();
+  const { id, clinicId, clinicName, providerName, partnerPhone } = labCase;
+  const number = formatCaseNumber(labCase.number);
+  const removal = access.isExternal ? 'deletion' : 'withdrawal';
+
+  function handleWithdraw() {
+    return runAction({
+      confirmation: {
+        title: t(`cases.${removal}.title`),
+        message: t(`cases.${removal}.message`, { number, providerName }),
+        confirmLabel: t(`cases.${removal}.title`),
+        isDestructive: true,
+      },
+      run: () =>
+        withdrawLabCase({ organisationId: clinicId, id })
+          .unwrap()
+          .then(navigation.goBack),
+      successMessage: t(`cases.${removal}.done`),
+    });
+  }
+
+  return (
+    <>
+      {partnerPhone !== null && (
+        <IconButton
+          icon="call-outline"
+          label={t('partners.call', {
+            name: access.isClinic ? providerName : clinicName,
+          })}
+          onPress={() => callPhone(partnerPhone)}
+        />
+      )}
+      <MenuButton
+        title={t(`cases.numberedTitles.${labCase.kind}`, { number })}
+        items={[
+          access.canEdit && {
+            icon: 'create-outline',
+            title: t('cases.edit'),
+            onPress: () => navigation.navigate('EditCase', { labCase }),
+          },
+          access.canRemake && {
+            icon: 'repeat-outline',
+            title: t('cases.requestRemake'),
+            onPress: () =>
+              navigation.navigate('CaseForm', { original: labCase }),
+          },
+          access.canWithdraw && {
+            icon: 'trash-outline',
+            title: t(`cases.${removal}.title`),
+            isDestructive: true,
+            onPress: handleWithdraw,
+          },
+        ]}
+      />
+    </>
+  );
+}

@@ -1,0 +1,14 @@
+import type { Attachment } from '../../../components/File/attachment';
+import type { FileSummary } from '../../../services/api/generated';
+
+/** Gives each file the path at which `organisationId` reads it through the case. */
+export function getCaseAttachments(
+  organisationId: string,
+  caseId: string,
+  files: FileSummary[],
+): Attachment[] {
+  return files.map(file => ({
+    ...file,
+    path: `/organisations/${organisationId}/lab-cases/${caseId}/files/${file.id}`,
+  }));
+}

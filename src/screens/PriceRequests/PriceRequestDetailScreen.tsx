@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import {
+  ActionBar,
+  Button,
+  Card,
+  IconButton,
+  QueryView,
+  Screen,
+  ScrollContent,
+} from '../../components/common';
+import { useOrganisation } from '../../contexts/SessionContext';
+import type { RootScreenProps } from '../../routes/types';
+import { useGetPriceRequestQuery } from '../../services/api/generated';
+import { useDisclosure } from '../../shared/hooks/useDisclosure';
+import { useLinks } from '../../shared/hooks/useLinks';
+import { QuoteSheet } from './components/QuoteSheet';
+import { ReceivedRequestSummary } from './components/ReceivedRequestSummary';
+
+export function PriceRequestDetailScreen({
+  route,
+}: RootScreenProps<'PriceRequestDetail'>) {
+  const { t } = useTranslation();
+  const { callPhone } = useLinks();
+  const quoteSheet = useDisclosure();
+  const requestQuery = useGetPriceRequestQuery({
+    organisationId: useOrganisation().id,
+    id: route.params.requestId,
+  });
+  const { clinicName, clinicPhone } = requestQuery.currentData ?? {};
+  return (
+    <Screen
+      title={t('priceRequests.request')}
+      actions={
+        clinicPhone ? (
+          <IconButton
+            icon="call-outline"
+            label={t('partners.call', { name: clinicName })}
+            onPress={() => callPhone(clinicPhone)}
+          />
+        ) : null
+      }
+    >
+      <QueryView query={requestQuery}>
+        {request => (
+          <>
+            <ScrollContent onRefresh={requestQuery.refetch}>
+              <Card>
+                <ReceivedRequestSummary request={request} />
+              </Card>
+            </ScrollContent>
+            {request.status !== 'closed' && (
+              <ActionBar>
+                <Button
+                  label={
+                    request.status === 'open'
+                      ? t('priceRequests.reply')
+                      : t('priceRequests.reviseQuote')
+                  }
+                  onPress={quoteSheet.open}
+                />
+              </ActionBar>
+            )}
+            {quoteSheet.isOpen && (
+              <QuoteSheet request={request} onClose={quoteSheet.close} />
+            )}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  Card,
+  PagedList,
+  SegmentedControl,
+  Toolbar,
+  Touchable,
+} from '../../components/common';
+import { TabScreen } from '../../components/Workspace/TabScreen';
+import { useOrganisation } from '../../contexts/SessionContext';
+import {
+  api,
+  type PriceRequest,
+  type PriceRequestStatus,
+} from '../../services/api/generated';
+import { usePagedQuery } from '../../services/api/usePagedQuery';
+import { QuoteSheet } from './components/QuoteSheet';
+import { ReceivedRequestSummary } from './components/ReceivedRequestSummary';
+
+const STATUSES: PriceRequestStatus[] = ['open', 'quoted', 'closed'];
+
+/** The requests that a lab, an imaging centre or a store received. */
+export function PriceRequestsScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [status, setStatus] = useState<PriceRequestStatus>('open');
+  const [requestToQuote, setRequestToQuote] = useState<PriceRequest>();
+  const requests = usePagedQuery(api.endpoints.listPriceRequests, {
+    organisationId: useOrganisation().id,
+    status,
+  });
+  return (
+    <TabScreen title={t('navigation.tabs.PriceRequests')}>
+      <Toolbar>
+        <SegmentedControl
+          options={STATUSES.map(value => ({
+            value,
+            label: t(`priceRequests.states.${value}`),
+          }))}
+          value={status}
+          onChange={setStatus}
+        />
+      </Toolbar>
+      <PagedList
+        query={requests}
+        renderItem={request => (
+          <Card>
+            <Touchable
+              onPress={() =>
+                navigation.navigate('PriceRequestDetail', {
+                  requestId: request.id,
+                })
+              }
+            >
+              <ReceivedRequestSummary request={request} maxLineCount={3} />
+            </Touchable>
+            {request.status === 'open' && (
+              <Button
+                variant="outline"
+                icon="pricetag-outline"
+                label={t('priceRequests.reply')}
+                onPress={() => setRequestToQuote(request)}
+              />
+            )}
+          </Card>
+        )}
+        emptyState={{
+          icon: 'pricetag-outline',
+          message: t(`priceRequests.noneReceived.${status}`),
+        }}
+      />
+      {requestToQuote && (
+        <QuoteSheet
+          request={requestToQuote}
+          onClose={() => setRequestToQuote(undefined)}
+        />
+      )}
+    </TabScreen>
+  );
+}

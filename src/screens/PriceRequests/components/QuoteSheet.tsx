@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import {
+  AmountField,
+  AppText,
+  Columns,
+  FormSheet,
+  IntegerField,
+  TextField,
+} from '../../../components/common';
+import { useToast } from '../../../contexts/ToastContext';
+import {
+  useQuotePriceRequestMutation,
+  type PriceRequest,
+} from '../../../services/api/generated';
+import { useApiForm } from '../../../shared/hooks/useApiForm';
+
+interface QuoteSheetProps {
+  request: PriceRequest;
+  onClose(): void;
+}
+
+export function QuoteSheet({ request, onClose }: QuoteSheetProps) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const [quotePriceRequest] = useQuotePriceRequestMutation();
+  const form = useApiForm({
+    defaultValues: {
+      quotePrice: request.quotePrice ?? '',
+      leadDays: request.leadDays?.toString() ?? '',
+      note: request.note,
+    },
+    async onSubmit(values) {
+      await quotePriceRequest({
+        organisationId: request.toOrgId,
+        id: request.id,
+        body: { ...values, leadDays: Number(values.leadDays) },
+      }).unwrap();
+      showToast(t('priceRequests.quoteSent'));
+      onClose();
+    },
+  });
+  return (
+    <FormSheet
+      title={t('priceRequests.quoteFor', { name: request.clinicName })}
+      form={form}
+      submitLabel={t('priceRequests.sendQuote')}
+      onClose={onClose}
+    >
+      <AppText color="textSecondary">{request.description}</AppText>
+      <Columns>
+        <AmountField
+          control={form.control}
+          name="quotePrice"
+          label={t('common.price')}
+          currencyFormat={request}
+          isRequired
+        />
+        <IntegerField
+          control={form.control}
+          name="leadDays"
+          label={t('priceRequests.leadDays')}
+          min={0}
+          max={365}
+          isRequired
+        />
+      </Columns>
+      <TextField
+        control={form.control}
+        name="note"
+        label={t('priceRequests.note')}
+        multiline
+        maxLength={1000}
+      />
+    </FormSheet>
+  );
+}

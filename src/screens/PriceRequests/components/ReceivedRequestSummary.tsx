@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  Avatar,
+  Divider,
+  InfoRow,
+  ListRow,
+} from '../../../components/common';
+import { PriceRequestBadge } from '../../../components/PriceRequest/PriceRequestBadge';
+import {
+  formatLeadTime,
+  formatQuotePrice,
+} from '../../../components/PriceRequest/quoteText';
+import { useOrganisation } from '../../../contexts/SessionContext';
+import type { PriceRequest } from '../../../services/api/generated';
+import { spacing } from '../../../styles';
+import { formatInstantDate } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/text';
+
+interface ReceivedRequestSummaryProps {
+  request: PriceRequest;
+  /** Truncates the description and the note. */
+  maxLineCount?: number;
+}
+
+export function ReceivedRequestSummary({
+  request,
+  maxLineCount,
+}: ReceivedRequestSummaryProps) {
+  const { t } = useTranslation();
+  const { timeZone } = useOrganisation();
+  return (
+    <View style={styles.summary}>
+      <ListRow
+        leading={<Avatar name={request.clinicName} />}
+        title={request.clinicName}
+        subtitle={joinDetails(
+          request.clinicCity,
+          formatInstantDate(request.createdAt, timeZone),
+        )}
+        trailing={<PriceRequestBadge request={request} />}
+      />
+      <Divider />
+      <AppText numberOfLines={maxLineCount}>{request.description}</AppText>
+      <InfoRow
+        icon="pricetag-outline"
+        label={t('common.price')}
+        value={formatQuotePrice(request)}
+      />
+      <InfoRow
+        icon="time-outline"
+        label={t('priceRequests.leadTime')}
+        value={formatLeadTime(request)}
+      />
+      {request.note !== '' && (
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={maxLineCount}
+        >
+          {request.note}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.sm },
+});

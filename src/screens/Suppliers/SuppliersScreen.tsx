@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import {
+  IconButton,
+  Screen,
+  SegmentedControl,
+  Toolbar,
+} from '../../components/common';
+import { PriceComparisonList } from '../../components/PriceRequest/PriceComparisonList';
+import { usePermission } from '../../contexts/SessionContext';
+import type { RootScreenProps } from '../../routes/types';
+import { CasesSegment } from './components/CasesSegment';
+
+const SEGMENTS = ['cases', 'priceRequests'] as const;
+
+export type SuppliersSegment = (typeof SEGMENTS)[number];
+
+export function SuppliersScreen({
+  route,
+  navigation,
+}: RootScreenProps<'Suppliers'>) {
+  const { t } = useTranslation();
+  const canSeeTotals = usePermission('money.manage');
+  const canBuy = usePermission('operations.manage');
+  const segment = route.params?.segment ?? 'cases';
+  return (
+    <Screen
+      title={t('partners.title')}
+      actions={
+        canSeeTotals &&
+        segment === 'cases' && (
+          <IconButton
+            icon="stats-chart-outline"
+            label={t('cases.totals.title')}
+            onPress={() => navigation.navigate('CaseTotals')}
+          />
+        )
+      }
+    >
+      {canBuy && (
+        <Toolbar>
+          <SegmentedControl
+            options={SEGMENTS.map(value => ({
+              value,
+              label: t(`partners.segments.${value}`),
+            }))}
+            value={segment}
+            onChange={value => navigation.setParams({ segment: value })}
+          />
+        </Toolbar>
+      )}
+      {segment === 'cases' && <CasesSegment />}
+      {segment === 'priceRequests' && <PriceComparisonList />}
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChipGroup, Toolbar } from '../../../components/common';
+import { CASE_STATUSES } from '../../../components/LabCase/caseStatuses';
+import { ClinicCaseList } from '../../../components/LabCase/ClinicCaseList';
+import type { LabCaseStatusFilter } from '../../../services/api/generated';
+
+export function CasesSegment() {
+  const { t } = useTranslation();
+  const [status, setStatus] = useState<LabCaseStatusFilter>();
+  return (
+    <>
+      <Toolbar>
+        <ChipGroup<LabCaseStatusFilter | undefined>
+          isScrollable
+          options={[
+            { value: undefined, label: t('common.all') },
+            { value: 'undelivered', label: t('cases.undelivered') },
+            ...CASE_STATUSES.map(value => ({
+              value,
+              label: t(`cases.statuses.${value}`),
+            })),
+          ]}
+          value={status}
+          onChange={setStatus}
+        />
+      </Toolbar>
+      <ClinicCaseList status={status} />
+    </>
+  );
+}
