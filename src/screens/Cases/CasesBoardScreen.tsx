@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SegmentedControl, Toolbar } from '../../components/common';
 import { CASE_STATUSES } from '../../components/LabCase/caseStatuses';
+import { PublishPrompt } from '../../components/Organisation/PublishPrompt';
 import { TabScreen } from '../../components/Workspace/TabScreen';
 import { useOrganisation } from '../../contexts/SessionContext';
 import {
@@ -31,6 +32,7 @@ export function CasesBoardScreen() {
 
   return (
     <TabScreen title={t('navigation.tabs.Cases')}>
+      <PublishPrompt />
       <Toolbar>
         <SegmentedControl
           options={CASE_STATUSES.map(status => ({

@@ -5,12 +5,14 @@ import {
   SegmentedControl,
   Toolbar,
 } from '../../components/common';
+import { ClinicGroupBuyList } from '../../components/GroupBuy/ClinicGroupBuyList';
+import { ClinicOrderList } from '../../components/Order/ClinicOrderList';
 import { PriceComparisonList } from '../../components/PriceRequest/PriceComparisonList';
 import { usePermission } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
 import { CasesSegment } from './components/CasesSegment';
 
-const SEGMENTS = ['cases', 'priceRequests'] as const;
+const SEGMENTS = ['cases', 'orders', 'priceRequests', 'groupBuys'] as const;
 
 export type SuppliersSegment = (typeof SEGMENTS)[number];
 
@@ -49,7 +51,9 @@ export function SuppliersScreen({
         </Toolbar>
       )}
       {segment === 'cases' && <CasesSegment />}
+      {segment === 'orders' && <ClinicOrderList />}
       {segment === 'priceRequests' && <PriceComparisonList />}
+      {segment === 'groupBuys' && <ClinicGroupBuyList />}
     </Screen>
   );
 }

@@ -1319,6 +1319,283 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/organisations/${queryArg.organisationId}/partners/${queryArg.id}`,
       }),
     }),
+    listLabCases: build.query<ListLabCasesApiResponse, ListLabCasesApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/lab-cases`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          status: queryArg.status,
+          kind: queryArg.kind,
+          patientId: queryArg.patientId,
+          partnerId: queryArg.partnerId,
+          externalProviderName: queryArg.externalProviderName,
+          deliveredMonth: queryArg.deliveredMonth,
+        },
+      }),
+    }),
+    createLabCase: build.mutation<
+      CreateLabCaseApiResponse,
+      CreateLabCaseApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/lab-cases`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    getLabCase: build.query<GetLabCaseApiResponse, GetLabCaseApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/lab-cases/${queryArg.id}`,
+      }),
+    }),
+    updateLabCase: build.mutation<
+      UpdateLabCaseApiResponse,
+      UpdateLabCaseApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/lab-cases/${queryArg.id}`,
+        method: 'PATCH',
+        body: queryArg.body,
+      }),
+    }),
+    withdrawLabCase: build.mutation<
+      WithdrawLabCaseApiResponse,
+      WithdrawLabCaseApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/lab-cases/${queryArg.id}`,
+        method: 'DELETE',
+      }),
+    }),
+    getLabCaseCounts: build.query<
+      GetLabCaseCountsApiResponse,
+      GetLabCaseCountsApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/lab-case-counts`,
+      }),
+    }),
+    listLabCaseTotals: build.query<
+      ListLabCaseTotalsApiResponse,
+      ListLabCaseTotalsApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/lab-case-totals`,
+        params: {
+          month: queryArg.month,
+        },
+      }),
+    }),
+    listExternalProviders: build.query<
+      ListExternalProvidersApiResponse,
+      ListExternalProvidersApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/external-providers`,
+        params: {
+          kind: queryArg.kind,
+        },
+      }),
+    }),
+    createLabCaseComment: build.mutation<
+      CreateLabCaseCommentApiResponse,
+      CreateLabCaseCommentApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/lab-cases/${queryArg.id}/comments`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    updateLabCaseComment: build.mutation<
+      UpdateLabCaseCommentApiResponse,
+      UpdateLabCaseCommentApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/lab-cases/${queryArg.id}/comments/${queryArg.commentId}`,
+        method: 'PATCH',
+        body: queryArg.body,
+      }),
+    }),
+    deleteLabCaseComment: build.mutation<
+      DeleteLabCaseCommentApiResponse,
+      DeleteLabCaseCommentApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/lab-cases/${queryArg.id}/comments/${queryArg.commentId}`,
+        method: 'DELETE',
+      }),
+    }),
+    getLabCaseFile: build.query<
+      GetLabCaseFileApiResponse,
+      GetLabCaseFileApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/lab-cases/${queryArg.id}/files/${queryArg.fileId}`,
+        params: {
+          variant: queryArg.variant,
+        },
+      }),
+    }),
+    replaceLabCaseResults: build.mutation<
+      ReplaceLabCaseResultsApiResponse,
+      ReplaceLabCaseResultsApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/lab-cases/${queryArg.id}/results`,
+        method: 'PUT',
+        body: queryArg.body,
+      }),
+    }),
+    saveLabCaseResults: build.mutation<
+      SaveLabCaseResultsApiResponse,
+      SaveLabCaseResultsApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/lab-cases/${queryArg.id}/results/save`,
+        method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    listPriceRequests: build.query<
+      ListPriceRequestsApiResponse,
+      ListPriceRequestsApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/price-requests`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          status: queryArg.status,
+        },
+      }),
+    }),
+    createPriceRequest: build.mutation<
+      CreatePriceRequestApiResponse,
+      CreatePriceRequestApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/price-requests`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    getPriceRequest: build.query<
+      GetPriceRequestApiResponse,
+      GetPriceRequestApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/price-requests/${queryArg.id}`,
+      }),
+    }),
+    quotePriceRequest: build.mutation<
+      QuotePriceRequestApiResponse,
+      QuotePriceRequestApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/price-requests/${queryArg.id}`,
+        method: 'PATCH',
+        body: queryArg.body,
+      }),
+    }),
+    withdrawPriceRequest: build.mutation<
+      WithdrawPriceRequestApiResponse,
+      WithdrawPriceRequestApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/price-requests/${queryArg.id}`,
+        method: 'DELETE',
+      }),
+    }),
+    acceptPriceRequest: build.mutation<
+      AcceptPriceRequestApiResponse,
+      AcceptPriceRequestApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/price-requests/${queryArg.id}/accept`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    declinePriceRequest: build.mutation<
+      DeclinePriceRequestApiResponse,
+      DeclinePriceRequestApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/price-requests/${queryArg.id}/decline`,
+        method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    listPriceComparisons: build.query<
+      ListPriceComparisonsApiResponse,
+      ListPriceComparisonsApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/price-comparisons`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createPriceComparison: build.mutation<
+      CreatePriceComparisonApiResponse,
+      CreatePriceComparisonApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/price-comparisons`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    getPriceComparison: build.query<
+      GetPriceComparisonApiResponse,
+      GetPriceComparisonApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/price-comparisons/${queryArg.id}`,
+      }),
+    }),
+    updatePriceComparison: build.mutation<
+      UpdatePriceComparisonApiResponse,
+      UpdatePriceComparisonApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/price-comparisons/${queryArg.id}`,
+        method: 'PATCH',
+        body: queryArg.body,
+      }),
+    }),
+    deletePriceComparison: build.mutation<
+      DeletePriceComparisonApiResponse,
+      DeletePriceComparisonApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/price-comparisons/${queryArg.id}`,
+        method: 'DELETE',
+      }),
+    }),
     listProducts: build.query<ListProductsApiResponse, ListProductsApiArg>({
       query: queryArg => ({
         url: `/organisations/${queryArg.organisationId}/products`,
@@ -2971,6 +3248,245 @@ export type GetPartnerApiArg = {
   organisationId: string;
   id: string;
 };
+export type ListLabCasesApiResponse = /** status 200 Success */ {
+  items: LabCase[];
+  nextCursor: string | null;
+};
+export type ListLabCasesApiArg = {
+  organisationId: string;
+  cursor?: string;
+  limit?: number;
+  status?: LabCaseStatusFilter;
+  kind?: LabCaseKind;
+  patientId?: string;
+  partnerId?: string;
+  externalProviderName?: string;
+  deliveredMonth?: string;
+};
+export type CreateLabCaseApiResponse = /** status 201 Success */ LabCaseDetail;
+export type CreateLabCaseApiArg = {
+  organisationId: string;
+  'Idempotency-Key'?: string;
+  body: {
+    workType?: LabWorkType | null;
+    teeth?: number[];
+    shade?: string | null;
+    material?: LabMaterial | null;
+    studyType?: ImagingStudyType | null;
+    region?: string | null;
+    instructions?: string;
+    dueDate: string;
+    attachmentFileIds?: string[];
+    kind: LabCaseKind;
+    patientId: string;
+    providerOrgId?: string;
+    /** Replaces providerOrgId for a provider that has not joined. */
+    externalProviderName?: string;
+    remakeOfCaseId?: string;
+    /** An accepted quote of the provider, which sets the price. */
+    priceRequestId?: string;
+  };
+};
+export type GetLabCaseApiResponse = /** status 200 Success */ LabCaseDetail;
+export type GetLabCaseApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type UpdateLabCaseApiResponse = /** status 200 Success */ LabCaseDetail;
+export type UpdateLabCaseApiArg = {
+  organisationId: string;
+  id: string;
+  body: {
+    workType?: LabWorkType | null;
+    teeth?: number[];
+    shade?: string | null;
+    material?: LabMaterial | null;
+    studyType?: ImagingStudyType | null;
+    region?: string | null;
+    instructions?: string;
+    dueDate?: string;
+    attachmentFileIds?: string[];
+    externalProviderName?: string;
+    status?: LabCaseStatus;
+    price?: string | null;
+  };
+};
+export type WithdrawLabCaseApiResponse = unknown;
+export type WithdrawLabCaseApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type GetLabCaseCountsApiResponse =
+  /** status 200 Success */ LabCaseCounts;
+export type GetLabCaseCountsApiArg = {
+  organisationId: string;
+};
+export type ListLabCaseTotalsApiResponse = /** status 200 Success */ {
+  items: LabCaseTotal[];
+  nextCursor: string | null;
+};
+export type ListLabCaseTotalsApiArg = {
+  organisationId: string;
+  month: string;
+};
+export type ListExternalProvidersApiResponse = /** status 200 Success */ {
+  items: ExternalProvider[];
+  nextCursor: string | null;
+};
+export type ListExternalProvidersApiArg = {
+  organisationId: string;
+  kind: LabCaseKind;
+};
+export type CreateLabCaseCommentApiResponse =
+  /** status 201 Success */ LabCaseComment;
+export type CreateLabCaseCommentApiArg = {
+  organisationId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+  body: {
+    text?: string;
+    attachmentFileIds?: string[];
+  };
+};
+export type UpdateLabCaseCommentApiResponse =
+  /** status 200 Success */ LabCaseComment;
+export type UpdateLabCaseCommentApiArg = {
+  organisationId: string;
+  id: string;
+  commentId: string;
+  body: {
+    text?: string;
+    attachmentFileIds?: string[];
+  };
+};
+export type DeleteLabCaseCommentApiResponse = unknown;
+export type DeleteLabCaseCommentApiArg = {
+  organisationId: string;
+  id: string;
+  commentId: string;
+};
+export type GetLabCaseFileApiResponse = /** status 200 Success */ Blob;
+export type GetLabCaseFileApiArg = {
+  organisationId: string;
+  id: string;
+  fileId: string;
+  variant?: FileVariant;
+};
+export type ReplaceLabCaseResultsApiResponse =
+  /** status 200 Success */ LabCaseDetail;
+export type ReplaceLabCaseResultsApiArg = {
+  organisationId: string;
+  id: string;
+  body: {
+    fileIds: string[];
+  };
+};
+export type SaveLabCaseResultsApiResponse =
+  /** status 200 Success */ LabCaseDetail;
+export type SaveLabCaseResultsApiArg = {
+  organisationId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+};
+export type ListPriceRequestsApiResponse = /** status 200 Success */ {
+  items: PriceRequest[];
+  nextCursor: string | null;
+};
+export type ListPriceRequestsApiArg = {
+  organisationId: string;
+  cursor?: string;
+  limit?: number;
+  status?: PriceRequestStatus;
+};
+export type CreatePriceRequestApiResponse =
+  /** status 201 Success */ PriceRequest;
+export type CreatePriceRequestApiArg = {
+  organisationId: string;
+  'Idempotency-Key'?: string;
+  body: {
+    toOrgId: string;
+    description: string;
+  };
+};
+export type GetPriceRequestApiResponse = /** status 200 Success */ PriceRequest;
+export type GetPriceRequestApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type QuotePriceRequestApiResponse =
+  /** status 200 Success */ PriceRequest;
+export type QuotePriceRequestApiArg = {
+  organisationId: string;
+  id: string;
+  body: {
+    quotePrice: string;
+    leadDays: number;
+    note?: string;
+  };
+};
+export type WithdrawPriceRequestApiResponse = unknown;
+export type WithdrawPriceRequestApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type AcceptPriceRequestApiResponse =
+  /** status 200 Success */ PriceRequest;
+export type AcceptPriceRequestApiArg = {
+  organisationId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+  body: {
+    quotePrice?: string;
+    leadDays?: number;
+    note?: string;
+  };
+};
+export type DeclinePriceRequestApiResponse =
+  /** status 200 Success */ PriceRequest;
+export type DeclinePriceRequestApiArg = {
+  organisationId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+};
+export type ListPriceComparisonsApiResponse = /** status 200 Success */ {
+  items: PriceComparison[];
+  nextCursor: string | null;
+};
+export type ListPriceComparisonsApiArg = {
+  organisationId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type CreatePriceComparisonApiResponse =
+  /** status 201 Success */ PriceComparison;
+export type CreatePriceComparisonApiArg = {
+  organisationId: string;
+  'Idempotency-Key'?: string;
+  body: {
+    toOrgIds: string[];
+    description: string;
+  };
+};
+export type GetPriceComparisonApiResponse =
+  /** status 200 Success */ PriceComparison;
+export type GetPriceComparisonApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type UpdatePriceComparisonApiResponse =
+  /** status 200 Success */ PriceComparison;
+export type UpdatePriceComparisonApiArg = {
+  organisationId: string;
+  id: string;
+  body: {
+    description: string;
+  };
+};
+export type DeletePriceComparisonApiResponse = unknown;
+export type DeletePriceComparisonApiArg = {
+  organisationId: string;
+  id: string;
+};
 export type ListProductsApiResponse = /** status 200 Success */ {
   items: Product[];
   nextCursor: string | null;
@@ -4125,6 +4641,192 @@ export type Partner = {
   currency: string;
   fractionDigits: number;
 };
+export type LabCaseKind = 'lab_case' | 'imaging_referral';
+export type LabCaseStatus = 'received' | 'in_work' | 'ready' | 'delivered';
+export type LabWorkType =
+  | 'crown'
+  | 'bridge'
+  | 'veneer'
+  | 'inlay'
+  | 'post_and_core'
+  | 'implant_crown'
+  | 'full_denture'
+  | 'partial_denture'
+  | 'night_guard'
+  | 'retainer'
+  | 'aligners'
+  | 'surgical_guide'
+  | 'repair';
+export type LabMaterial =
+  | 'zirconia'
+  | 'lithium_disilicate'
+  | 'porcelain_fused_to_metal'
+  | 'metal'
+  | 'composite'
+  | 'pmma'
+  | 'acrylic'
+  | 'flexible'
+  | 'cobalt_chrome';
+export type ImagingStudyType =
+  | 'panoramic'
+  | 'cbct'
+  | 'cephalometric'
+  | 'periapical'
+  | 'bitewing'
+  | 'tmj'
+  | 'intraoral_scan'
+  | 'photographs';
+export type LabCase = {
+  id: string;
+  number: number;
+  kind: LabCaseKind;
+  status: LabCaseStatus;
+  clinicId: string;
+  clinicName: string;
+  /** Null for a provider that has not joined. */
+  providerOrgId: string | null;
+  providerName: string;
+  /** Null for the provider. */
+  patientId: string | null;
+  /** Null once the patient has been deleted. */
+  patientName: string | null;
+  patientAge: number | null;
+  /** Set only on an imaging referral. */
+  patientPhone: string | null;
+  remakeOfCaseId: string | null;
+  workType: LabWorkType | null;
+  teeth: number[];
+  shade: string | null;
+  material: LabMaterial | null;
+  studyType: ImagingStudyType | null;
+  region: string | null;
+  instructions: string;
+  dueDate: string;
+  price: string | null;
+  currency: string;
+  fractionDigits: number;
+  fileCount: number;
+  commentCount: number;
+  createdAt: string;
+  deliveredAt: string | null;
+};
+export type LabCaseStatusFilter =
+  'received' | 'in_work' | 'ready' | 'delivered' | 'undelivered';
+export type LabCaseEventType =
+  | 'received'
+  | 'in_work'
+  | 'ready'
+  | 'delivered'
+  | 'edited'
+  | 'priced'
+  | 'results_added';
+export type LabCaseEvent = {
+  type: LabCaseEventType;
+  actorName: string;
+  createdAt: string;
+};
+export type LabCaseComment = {
+  id: string;
+  authorOrgId: string;
+  authorName: string;
+  text: string;
+  attachments: FileSummary[];
+  createdAt: string;
+  isEdited: boolean;
+};
+export type LabCaseDetail = {
+  id: string;
+  number: number;
+  kind: LabCaseKind;
+  status: LabCaseStatus;
+  clinicId: string;
+  clinicName: string;
+  /** Null for a provider that has not joined. */
+  providerOrgId: string | null;
+  providerName: string;
+  /** Null for the provider. */
+  patientId: string | null;
+  /** Null once the patient has been deleted. */
+  patientName: string | null;
+  patientAge: number | null;
+  /** Set only on an imaging referral. */
+  patientPhone: string | null;
+  remakeOfCaseId: string | null;
+  workType: LabWorkType | null;
+  teeth: number[];
+  shade: string | null;
+  material: LabMaterial | null;
+  studyType: ImagingStudyType | null;
+  region: string | null;
+  instructions: string;
+  dueDate: string;
+  price: string | null;
+  currency: string;
+  fractionDigits: number;
+  fileCount: number;
+  commentCount: number;
+  createdAt: string;
+  deliveredAt: string | null;
+  /** The phone number of the other party. */
+  partnerPhone: string | null;
+  /** The case that this one remakes, and its own remakes. */
+  linkedCases: {
+    id: string;
+    number: number;
+  }[];
+  attachments: FileSummary[];
+  results: FileSummary[];
+  /** Whether the health file lacks a result. Always false for the provider. */
+  hasUnsavedResults: boolean;
+  events: LabCaseEvent[];
+  comments: LabCaseComment[];
+};
+export type LabCaseCounts = {
+  received: number;
+  inWork: number;
+  ready: number;
+};
+export type LabCaseTotal = {
+  /** Null for a provider that has not joined. */
+  partnerId: string | null;
+  partnerName: string;
+  caseCount: number;
+  unpricedCount: number;
+  total: string;
+  currency: string;
+  fractionDigits: number;
+};
+export type ExternalProvider = {
+  name: string;
+};
+export type PriceRequestStatus = 'open' | 'quoted' | 'closed';
+export type PriceRequestOutcome = 'accepted' | 'declined';
+export type PriceRequest = {
+  id: string;
+  comparisonId: string;
+  fromClinicId: string;
+  clinicName: string;
+  clinicCity: string;
+  clinicPhone: string | null;
+  toOrgId: string;
+  partnerName: string;
+  partnerType: PartnerType;
+  description: string;
+  status: PriceRequestStatus;
+  outcome: PriceRequestOutcome | null;
+  quotePrice: string | null;
+  leadDays: number | null;
+  note: string;
+  currency: string;
+  fractionDigits: number;
+  createdAt: string;
+};
+export type PriceComparison = {
+  id: string;
+  description: string;
+  createdAt: string;
+  requests: PriceRequest[];
+};
 export type Product = {
   id: string;
   storeId: string;
@@ -4563,6 +5265,42 @@ export const {
   useLazyListPartnersQuery,
   useGetPartnerQuery,
   useLazyGetPartnerQuery,
+  useListLabCasesQuery,
+  useLazyListLabCasesQuery,
+  useCreateLabCaseMutation,
+  useGetLabCaseQuery,
+  useLazyGetLabCaseQuery,
+  useUpdateLabCaseMutation,
+  useWithdrawLabCaseMutation,
+  useGetLabCaseCountsQuery,
+  useLazyGetLabCaseCountsQuery,
+  useListLabCaseTotalsQuery,
+  useLazyListLabCaseTotalsQuery,
+  useListExternalProvidersQuery,
+  useLazyListExternalProvidersQuery,
+  useCreateLabCaseCommentMutation,
+  useUpdateLabCaseCommentMutation,
+  useDeleteLabCaseCommentMutation,
+  useGetLabCaseFileQuery,
+  useLazyGetLabCaseFileQuery,
+  useReplaceLabCaseResultsMutation,
+  useSaveLabCaseResultsMutation,
+  useListPriceRequestsQuery,
+  useLazyListPriceRequestsQuery,
+  useCreatePriceRequestMutation,
+  useGetPriceRequestQuery,
+  useLazyGetPriceRequestQuery,
+  useQuotePriceRequestMutation,
+  useWithdrawPriceRequestMutation,
+  useAcceptPriceRequestMutation,
+  useDeclinePriceRequestMutation,
+  useListPriceComparisonsQuery,
+  useLazyListPriceComparisonsQuery,
+  useCreatePriceComparisonMutation,
+  useGetPriceComparisonQuery,
+  useLazyGetPriceComparisonQuery,
+  useUpdatePriceComparisonMutation,
+  useDeletePriceComparisonMutation,
   useListProductsQuery,
   useLazyListProductsQuery,
   useCreateProductMutation,

@@ -1,13 +1,8 @@
 import type { MemberContext } from '../../context.js';
-import { requireFound } from '../../http/errors.js';
+import { NotFoundError } from '../../http/errors.js';
 import { copyFile } from '../files/fileCreation.service.js';
 import { attachFileToHealthFile } from '../healthFiles/healthFiles.service.js';
-import { lockPatient } from '../patients/patients.repository.js';
-import {
-  assertPatientExists,
-  getLabCase,
-  lockLabCase,
-} from './labCaseAccess.js';
+import { assertPatientExists, lockLabCase } from './labCaseAccess.js';
 import { recordEvent } from './labCaseActivity.service.js';
 import {
   listUnsavedResultIds,
@@ -42,21 +37,17 @@ export async function saveResultsToHealthFile(
   caseId: string,
 ): Promise<LabCaseDetail> {
   const { db } = context;
-  const { clinicId, patientId } = await getLabCase(context, caseId);
-  // Lock the patient before the case, as deleting the patient does, so that the two cannot deadlock.
-  const patient = requireFound(
-    patientId ? await lockPatient(db, clinicId, patientId) : undefined,
-    'patient',
-  );
-  await lockLabCase(context, caseId);
-
+  const { clinicId, patientId } = await lockLabCase(context, caseId);
+  if (patientId === null) {
+    throw new NotFoundError('patient');
+  }
   for (const fileId of await listUnsavedResultIds(db, caseId)) {
     const copy = await copyFile(context, { organisationId: clinicId }, fileId);
-    await attachFileToHealthFile(context, patient, copy.id);
+    await attachFileToHealthFile(context, { id: patientId, clinicId }, copy.id);
     await markResultSaved(db, {
       caseId,
       fileId,
-      savedPatientId: patient.id,
+      savedPatientId: patientId,
       savedFileId: copy.id,
     });
   }

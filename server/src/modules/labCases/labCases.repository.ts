@@ -62,6 +62,15 @@ export async function lockLabCase(
   organisationId: string,
   id: string,
 ): Promise<void> {
+  // Lock the patient before the case, as deleting the patient does, so that the two cannot deadlock.
+  await executeStatement(
+    db,
+    sql`
+      SELECT FROM patients
+      JOIN lab_cases ON lab_cases.patient_id = patients.id
+      WHERE lab_cases.id = ${id} AND ${organisationId} IN (lab_cases.clinic_id, provider_org_id)
+      FOR KEY SHARE OF patients`,
+  );
   await executeStatement(
     db,
     sql`SELECT FROM lab_cases WHERE id = ${id} AND ${organisationId} IN (clinic_id, provider_org_id) FOR NO KEY UPDATE`,
