@@ -86,6 +86,22 @@ export async function runIdempotently(
   return responseBody;
 }
 
+/**
+ * Erases the stored responses that mention any of `recordIds`. Their keys stay in
+ * use, so that a late retry gets a 422 instead of creating the record again.
+ */
+export async function eraseStoredResponses(
+  { db }: Context,
+  recordIds: string[],
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`
+      UPDATE idempotency_keys SET response_body = NULL, request_hash = ''
+      WHERE response_body::text LIKE ANY (${recordIds.map(id => `%${id}%`)})`,
+  );
+}
+
 export async function deleteExpiredIdempotencyKeys({
   db,
   now,

@@ -55,7 +55,7 @@ export const ToothDrawing = memo(
           y={(isUpper ? 0 : TOOTH_HEIGHT) + NUMBER_BASELINE}
           textAnchor="middle"
           fontFamily={tone ? fonts.bold : fonts.semiBold}
-          fontSize={12}
+          fontSize={11}
           fill={colors[text]}
         >
           {tooth}

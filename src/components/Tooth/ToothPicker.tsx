@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { CheckboxRow, ChipGroup } from '../common';
+import { spacing } from '../../styles';
+import { getLayoutDirection } from '../../utils/language/i18n';
+import { CheckboxRow, SegmentedControl } from '../common';
 import {
   QUADRANTS,
   chooseDentition,
@@ -30,6 +32,22 @@ export function ToothPicker({ selectedTeeth, onToggle }: ToothPickerProps) {
     );
   }
 
+  /** `row` runs from left to right in every language, as on the chart. */
+  function renderQuadrantRow(row: Quadrant[]) {
+    const options = row.map(value => ({
+      value,
+      label: t(`plans.quadrants.${value}`),
+    }));
+    return (
+      <SegmentedControl
+        isTinted
+        options={getLayoutDirection() === 'rtl' ? options.reverse() : options}
+        value={quadrant}
+        onChange={setQuadrant}
+      />
+    );
+  }
+
   return (
     <>
       <ToothChart
@@ -38,15 +56,10 @@ export function ToothPicker({ selectedTeeth, onToggle }: ToothPickerProps) {
         onChangeDentition={setDentition}
         onPressTooth={onToggle}
       />
-      <ChipGroup
-        isScrollable
-        options={QUADRANTS.map(value => ({
-          value,
-          label: t(`plans.quadrants.${value}`),
-        }))}
-        value={quadrant}
-        onChange={setQuadrant}
-      />
+      <View style={styles.quadrants}>
+        {renderQuadrantRow(['upperRight', 'upperLeft'])}
+        {renderQuadrantRow(['lowerRight', 'lowerLeft'])}
+      </View>
       <View style={styles.grid}>
         {listQuadrantTeeth(dentition, quadrant).map(({ tooth, name }) => (
           <View key={tooth} style={styles.cell}>
@@ -64,6 +77,7 @@ export function ToothPicker({ selectedTeeth, onToggle }: ToothPickerProps) {
 }
 
 const styles = StyleSheet.create({
+  quadrants: { gap: spacing.xs },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   cell: { width: '50%' },
 });

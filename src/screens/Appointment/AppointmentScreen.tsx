@@ -5,8 +5,6 @@ import {
   AppText,
   Card,
   IconButton,
-  ListCard,
-  ListRow,
   QueryView,
   Screen,
   ScrollContent,
@@ -22,10 +20,7 @@ import { AppointmentActions } from './components/AppointmentActions';
 import { PatientAllergies } from './components/PatientAllergies';
 import { VisitNoteCard } from './components/VisitNoteCard';
 
-export function AppointmentScreen({
-  route,
-  navigation,
-}: RootScreenProps<'Appointment'>) {
+export function AppointmentScreen({ route }: RootScreenProps<'Appointment'>) {
   const { t } = useTranslation();
   const { callPhone } = useLinks();
   const { id: organisationId, name, timeZone } = useOrganisation();
@@ -66,20 +61,6 @@ export function AppointmentScreen({
               />
               <VisitButtons appointment={appointment} />
             </Card>
-            <ListCard>
-              <ListRow
-                icon="folder-open-outline"
-                title={t('patients.openRecord')}
-                hasChevron
-                onPress={() =>
-                  navigation.navigate(
-                    'PatientDetail',
-                    { patientId: appointment.patientId },
-                    { pop: true },
-                  )
-                }
-              />
-            </ListCard>
             <VisitNoteCard appointment={appointment} />
             {appointment.prepNotes !== '' && (
               <Card>

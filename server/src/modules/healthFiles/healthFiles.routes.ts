@@ -54,12 +54,11 @@ export const healthFileRoutes = [
     body: newAttachmentSchema,
     response: healthFileSchema,
     status: 201,
-    handle: (context, { params, body }) =>
-      attachFileToHealthFile(
-        context,
-        getPatientKey(context, params.id),
-        body.fileId,
-      ),
+    async handle(context, { params, body }) {
+      const patient = getPatientKey(context, params.id);
+      await attachFileToHealthFile(context, patient, body.fileId);
+      return readHealthFile(context, patient);
+    },
   }),
   defineMemberRoute({
     method: 'get',

@@ -94,7 +94,7 @@ export async function attachFileToHealthFile(
   context: UserContext,
   patient: PatientKey,
   fileId: string,
-): Promise<HealthFile> {
+): Promise<void> {
   const { files } = await lockHealthFile(context, patient);
   if (files.length >= MAX_FILE_COUNT) {
     throw new ConflictError(
@@ -114,7 +114,6 @@ export async function attachFileToHealthFile(
   ) {
     await recordAccess(context, patient, 'health_file_changed');
   }
-  return readHealthFile(context, patient);
 }
 
 export async function deleteHealthFileAttachment(

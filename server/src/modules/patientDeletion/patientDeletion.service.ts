@@ -1,14 +1,19 @@
 import type { MemberContext } from '../../context.js';
 import { ConflictError, requireFound } from '../../http/errors.js';
+import { eraseStoredResponses } from '../../http/idempotency.js';
 import { recordAuditEntry } from '../auditLog/auditLog.service.js';
 import { deleteFiles } from '../files/files.service.js';
 import { findHealthFile } from '../healthFiles/healthFiles.repository.js';
+import { erasePatientInvoices } from '../invoices/invoiceErasure.service.js';
 import {
   deletePatient,
   lockPatientForDeletion,
 } from '../patients/patients.repository.js';
 import { getPatientKey } from '../patients/patients.service.js';
-import { countUnvoidedInvoices } from './patientDeletion.repository.js';
+import {
+  countUnvoidedInvoices,
+  listRetainedRecordIds,
+} from './patientDeletion.repository.js';
 
 /**
  * Deletes a patient for good. Foreign keys remove the visits, notes, plan, health
@@ -30,6 +35,9 @@ export async function erasePatient(
     );
   }
 
+  const retainedRecordIds = await listRetainedRecordIds(db, patientId);
+  await eraseStoredResponses(context, [patientId, ...retainedRecordIds]);
+  await erasePatientInvoices(context, patientId);
   await deletePatient(db, patientId);
   await deleteFiles(
     context,

@@ -41,6 +41,10 @@ export function getHealthEntries(values: HealthFileFormValues): HealthEntries {
   };
 }
 
+function hasNoKnownAllergies({ allergies }: HealthEntries): boolean {
+  return allergies?.length === 0;
+}
+
 /** Applies what the user added to and removed from `original` to `latest`, which a colleague saved meanwhile. */
 export function mergeHealthEntries(
   original: HealthEntries,
@@ -62,10 +66,11 @@ export function mergeHealthEntries(
   }
 
   const allergies = mergeList('allergies');
-  const hasNoKnownAllergies =
-    edited.allergies?.length === 0 || latest.allergies?.length === 0;
+  const hasChangedAnswer =
+    hasNoKnownAllergies(edited) !== hasNoKnownAllergies(original);
+  const isNoneKnown = hasNoKnownAllergies(hasChangedAnswer ? edited : latest);
   return {
-    allergies: allergies.length > 0 || hasNoKnownAllergies ? allergies : null,
+    allergies: allergies.length > 0 || isNoneKnown ? allergies : null,
     conditions: mergeList('conditions'),
     medications: mergeList('medications'),
   };

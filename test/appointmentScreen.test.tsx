@@ -1,0 +1,81 @@
+import { screen } from '@testing-library/react-native';
+import { patientDetail, visitNote } from './support/fixtures/patients';
+import {
+  fillField,
+  pressButton,
+  renderSignedInApp,
+  server,
+} from './support/renderApp';
+
+async function openAppointment() {
+  await renderSignedInApp();
+  await pressButton(/^Next patient/);
+}
+
+it("shows the patient's allergies", async () => {
+  server.setResponse('getPatient', { ...patientDetail, allergies: ['Latex'] });
+
+  await openAppointment();
+
+  expect(await screen.findByText('Allergies: Latex')).toBeVisible();
+});
+
+it.each([
+  ['timeout', 'Checking allergies…'],
+  [
+    { status: 500, code: 'internal_error' },
+    'Allergies could not be loaded. Ask the patient.',
+  ],
+])(
+  'says that allergies are unknown during the failure %j',
+  async (failure, expectedText) => {
+    server.setFailure('getPatient', failure);
+
+    await openAppointment();
+
+    expect(await screen.findByText(expectedText)).toBeVisible();
+  },
+);
+
+it('warns that deleting the appointment deletes its note', async () => {
+  server.setResponse('getVisitNote', { ...visitNote, text: 'Filled 36' });
+  await openAppointment();
+  await screen.findByText('Filled 36');
+
+  await pressButton('Delete appointment');
+
+  expect(await screen.findByText(/note is deleted with it/)).toBeVisible();
+});
+
+describe('a note that a colleague saved first', () => {
+  beforeEach(async () => {
+    await openAppointment();
+    await pressButton('Add note');
+    await fillField('Note', 'Filled 36');
+    server.setResponse('getVisitNote', {
+      ...visitNote,
+      text: 'Took an X-ray',
+      version: 1,
+      updatedByName: 'Dr. Salma Nour',
+    });
+    server.setFailure('saveVisitNote', { status: 409, code: 'stale_version' });
+    await pressButton('Save');
+    await screen.findByText('Saved by Dr. Salma Nour');
+  });
+
+  it('leaves the typed text in the form', () => {
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Filled 36');
+  });
+
+  it('is replaced only by a second save', async () => {
+    server.clearFailure('saveVisitNote');
+    server.setResponse('saveVisitNote', visitNote);
+
+    await pressButton('Save');
+
+    await screen.findByText('Saved');
+    expect(
+      server.getRequests('saveVisitNote').map(request => request.body.version),
+    ).toEqual([0, 1]);
+  });
+});
