@@ -56,6 +56,6 @@ export function putVisitNote(clinic, appointment, text, version = 0) {
 
 /** Returns the audit entries about `patient`, newest first. */
 export async function listPatientAuditEntries(clinic, patient) {
-  const { items } = await readBody(clinic.get('/audit-entries'));
+  const { items } = await readBody(clinic.get('/audit-log'));
   return items.filter(entry => entry.patientId === patient.id);
 }

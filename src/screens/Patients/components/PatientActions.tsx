@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { IconButton, MenuButton } from '../../../components/common';
 import { EditPatientSheet } from '../../../components/Patient/EditPatientSheet';
+import { PatientLinksSheet } from '../../../components/PatientLink/PatientLinksSheet';
 import { usePermission } from '../../../contexts/SessionContext';
 import {
   useDeletePatientMutation,
@@ -19,10 +20,12 @@ export function PatientActions({ patient }: { patient: Patient }) {
   const runAction = useAction();
   const { callPhone, openWhatsApp } = useLinks();
   const canWrite = usePermission('records.write');
+  const canInvite = usePermission('operations.manage');
   const canDelete = usePermission('organisation.administer');
   const { archivePatient } = usePatientArchiving(patient);
   const [deletePatient] = useDeletePatientMutation();
   const editSheet = useDisclosure();
+  const linksSheet = useDisclosure();
   const { id, clinicId, name, phone, archived } = patient;
 
   function handleDelete() {
@@ -66,6 +69,13 @@ export function PatientActions({ patient }: { patient: Patient }) {
             title: t('patients.edit'),
             onPress: editSheet.open,
           },
+          {
+            icon: 'phone-portrait-outline',
+            title: canInvite
+              ? t('patientLinks.invite')
+              : t('patientLinks.linkedAccounts'),
+            onPress: linksSheet.open,
+          },
           canWrite &&
             !archived && {
               icon: 'archive-outline',
@@ -82,6 +92,9 @@ export function PatientActions({ patient }: { patient: Patient }) {
       />
       {editSheet.isOpen && (
         <EditPatientSheet patient={patient} onClose={editSheet.close} />
+      )}
+      {linksSheet.isOpen && (
+        <PatientLinksSheet patient={patient} onClose={linksSheet.close} />
       )}
     </>
   );
