@@ -6,6 +6,7 @@ import { formatInstantDate } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
 import { Card, Divider, InfoRow, ListRow } from '../common';
+import { AmountDueRow } from './AmountDueRow';
 import { InvoiceBadge } from './InvoiceBadge';
 
 export function InvoiceCard({ invoice }: { invoice: Invoice }) {
@@ -36,13 +37,7 @@ export function InvoiceCard({ invoice }: { invoice: Invoice }) {
         label={t('money.total')}
         value={formatMoney(invoice.total, organisation)}
       />
-      {status === 'partly_paid' && (
-        <InfoRow
-          label={t('money.due')}
-          value={formatMoney(invoice.amountDue, organisation)}
-          valueColor="warning"
-        />
-      )}
+      {status !== 'issued' && <AmountDueRow invoice={invoice} />}
     </Card>
   );
 }

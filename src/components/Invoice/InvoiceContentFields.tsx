@@ -12,8 +12,8 @@ import {
   IconButton,
   InfoRow,
   IntegerField,
-  TextField,
 } from '../common';
+import { ProcedureField } from '../PriceList/ProcedureField';
 import {
   calculateRunningTotal,
   getLineValues,
@@ -24,7 +24,7 @@ import {
 export function InvoiceContentFields() {
   const { t } = useTranslation();
   const organisation = useOrganisation();
-  const { control } = useFormContext<InvoiceContentValues>();
+  const { control, setValue } = useFormContext<InvoiceContentValues>();
   const { fields, append, remove } = useFieldArray({ control, name: 'lines' });
   const [lines, discount] = useWatch({ control, name: ['lines', 'discount'] });
 
@@ -33,20 +33,15 @@ export function InvoiceContentFields() {
       {fields.map(({ id }, index) => (
         <Fragment key={id}>
           {index > 0 && <Divider />}
-          <TextField
+          <ProcedureField
             control={control}
             name={`lines.${index}.description`}
             label={t('money.description')}
             isRequired
-            trailing={
-              fields.length > 1 && (
-                <IconButton
-                  icon="trash-outline"
-                  color="danger"
-                  label={t('money.removeLine')}
-                  onPress={() => remove(index)}
-                />
-              )
+            onPick={item =>
+              setValue(`lines.${index}.unitPrice`, item.price, {
+                shouldValidate: true,
+              })
             }
           />
           <View style={styles.amounts}>
@@ -69,6 +64,16 @@ export function InvoiceContentFields() {
                 isRequired
               />
             </View>
+            {fields.length > 1 && (
+              <View style={styles.removeButton}>
+                <IconButton
+                  icon="trash-outline"
+                  color="danger"
+                  label={t('money.removeLine')}
+                  onPress={() => remove(index)}
+                />
+              </View>
+            )}
           </View>
         </Fragment>
       ))}
@@ -98,4 +103,5 @@ export function InvoiceContentFields() {
 const styles = StyleSheet.create({
   amounts: { flexDirection: 'row', gap: spacing.sm },
   quantity: { width: '30%' },
+  removeButton: { marginTop: 28 },
 });

@@ -9,15 +9,17 @@ import { InvoiceCard } from './InvoiceCard';
 
 interface InvoiceListProps {
   status?: InvoiceStatus;
+  query?: string;
   patient?: PatientReference;
 }
 
-export function InvoiceList({ status, patient }: InvoiceListProps) {
+export function InvoiceList({ status, query, patient }: InvoiceListProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const invoices = usePagedQuery(api.endpoints.listInvoices, {
     organisationId: useOrganisation().id,
     status,
+    query: query || undefined,
     patientId: patient?.id,
   });
   const newInvoiceAction = {
@@ -29,13 +31,17 @@ export function InvoiceList({ status, patient }: InvoiceListProps) {
       <PagedList
         query={invoices}
         renderItem={invoice => <InvoiceCard invoice={invoice} />}
-        emptyState={{
-          icon: 'receipt-outline',
-          message: status
-            ? t('money.noInvoicesWithStatus')
-            : t('money.noInvoices'),
-          action: newInvoiceAction,
-        }}
+        emptyState={
+          query
+            ? { icon: 'search-outline', message: t('common.noMatches') }
+            : {
+                icon: 'receipt-outline',
+                message: status
+                  ? t('money.noInvoicesWithStatus')
+                  : t('money.noInvoices'),
+                action: newInvoiceAction,
+              }
+        }
       />
       {Boolean(invoices.items?.length) && (
         <FloatingButton {...newInvoiceAction} />

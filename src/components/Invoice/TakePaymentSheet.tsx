@@ -11,11 +11,13 @@ import { useApiForm } from '../../shared/hooks/useApiForm';
 import { AmountField, ChipField, Divider, FormSheet } from '../common';
 import { InvoiceContentFields } from './InvoiceContentFields';
 import {
+  calculateRunningTotal,
   getInvoiceContentBody,
   getLineValues,
   type InvoiceContentValues,
 } from './invoiceForm';
 import { getPaymentMethodOptions } from './paymentMethods';
+import { useOverpaymentConfirmation } from './useOverpaymentConfirmation';
 
 interface TakePaymentSheetProps {
   appointment: Appointment;
@@ -29,6 +31,7 @@ export function TakePaymentSheet({
   const { t } = useTranslation();
   const showToast = useToast();
   const organisation = useOrganisation();
+  const confirmOverpayment = useOverpaymentConfirmation();
   const [takePayment] = useTakeAppointmentPaymentMutation();
 
   const form = useApiForm<
@@ -41,6 +44,10 @@ export function TakePaymentSheet({
       method: 'cash',
     },
     async onSubmit(values, idempotency) {
+      const total = calculateRunningTotal(values, organisation);
+      if (values.amount && !(await confirmOverpayment(values.amount, total))) {
+        return;
+      }
       await takePayment({
         organisationId: organisation.id,
         id: appointment.id,

@@ -3,7 +3,7 @@ import type { InvoiceLine } from '../../services/api/generated';
 import { readAmountOrZero, type CurrencyFormat } from '../../utils/money';
 
 export interface InvoiceContentValues {
-  lines: { description: string; qty: string; unitPrice: string }[];
+  lines: (Omit<InvoiceLine, 'qty'> & { qty: string })[];
   discount: string;
 }
 
@@ -11,8 +11,9 @@ export function getLineValues({
   description = '',
   qty = 1,
   unitPrice = '',
+  planItemId = null,
 }: Partial<InvoiceLine>) {
-  return { description, qty: String(qty), unitPrice };
+  return { description, qty: String(qty), unitPrice, planItemId };
 }
 
 export function getInvoiceContentBody({

@@ -1,3 +1,5 @@
+import { DayReportScreen } from '../../screens/Money/DayReportScreen';
+import { InstalmentFormScreen } from '../../screens/Money/InstalmentFormScreen';
 import { InvoiceDetailScreen } from '../../screens/Money/InvoiceDetailScreen';
 import { InvoiceFormScreen } from '../../screens/Money/InvoiceFormScreen';
 import type { PatientReference } from '../../components/Patient/PatientField';
@@ -13,6 +15,8 @@ export type MoneyRoutes = {
   InvoiceDetail: { invoiceId: string };
   /** Edits `invoice`, or creates an invoice when it is omitted. */
   InvoiceForm: { invoice?: InvoiceDetail; patient?: PatientReference };
+  InstalmentForm: { invoice: InvoiceDetail };
+  DayReport: undefined;
 };
 
 export const moneyArea: Area = {
@@ -20,6 +24,8 @@ export const moneyArea: Area = {
     <>
       <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} />
       <Stack.Screen name="InvoiceForm" component={InvoiceFormScreen} />
+      <Stack.Screen name="InstalmentForm" component={InstalmentFormScreen} />
+      <Stack.Screen name="DayReport" component={DayReportScreen} />
     </>
   ),
 };

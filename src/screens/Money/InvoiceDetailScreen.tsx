@@ -1,19 +1,29 @@
 import { useTranslation } from 'react-i18next';
-import { QueryView, Screen, ScrollContent } from '../../components/common';
+import {
+  Banner,
+  QueryView,
+  Screen,
+  ScrollContent,
+} from '../../components/common';
 import { useOrganisation } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
 import { useGetInvoiceQuery } from '../../services/api/generated';
+import { formatMoney } from '../../utils/money';
+import { InstalmentList } from './components/InstalmentList';
 import { InvoiceActionBar } from './components/InvoiceActionBar';
 import { InvoiceMenu } from './components/InvoiceMenu';
 import { InvoiceSummary } from './components/InvoiceSummary';
+import { getOverpaidAmount } from './components/paymentForm';
 import { PaymentList } from './components/PaymentList';
+import { ShareInvoiceButton } from './components/ShareInvoiceButton';
 
 export function InvoiceDetailScreen({
   route,
 }: RootScreenProps<'InvoiceDetail'>) {
   const { t } = useTranslation();
+  const organisation = useOrganisation();
   const invoiceQuery = useGetInvoiceQuery({
-    organisationId: useOrganisation().id,
+    organisationId: organisation.id,
     id: route.params.invoiceId,
   });
   const loadedInvoice = invoiceQuery.currentData;
@@ -21,16 +31,32 @@ export function InvoiceDetailScreen({
   return (
     <Screen
       title={number ? t('money.invoiceNumber', { number }) : t('money.invoice')}
-      actions={loadedInvoice && <InvoiceMenu invoice={loadedInvoice} />}
+      actions={
+        loadedInvoice && (
+          <>
+            <ShareInvoiceButton invoice={loadedInvoice} />
+            <InvoiceMenu invoice={loadedInvoice} />
+          </>
+        )
+      }
     >
       <QueryView query={invoiceQuery}>
         {invoice => (
           <>
             <ScrollContent onRefresh={invoiceQuery.refetch}>
-              <InvoiceSummary invoice={invoice} />
-              {invoice.payments.length > 0 && (
-                <PaymentList payments={invoice.payments} />
+              {invoice.status === 'void' && getOverpaidAmount(invoice) && (
+                <Banner
+                  tone="warning"
+                  message={t('money.voidWithPayments', {
+                    amount: formatMoney(invoice.paidTotal, organisation),
+                  })}
+                />
               )}
+              <InvoiceSummary invoice={invoice} />
+              {invoice.instalments.length > 0 && (
+                <InstalmentList instalments={invoice.instalments} />
+              )}
+              {invoice.payments.length > 0 && <PaymentList invoice={invoice} />}
             </ScrollContent>
             <InvoiceActionBar invoice={invoice} />
           </>

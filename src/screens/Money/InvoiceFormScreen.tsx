@@ -1,6 +1,6 @@
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, FormScreen } from '../../components/common';
+import { Banner, Card, FormScreen } from '../../components/common';
 import { InvoiceContentFields } from '../../components/Invoice/InvoiceContentFields';
 import {
   getInvoiceContentBody,
@@ -18,28 +18,51 @@ import {
   useUpdateInvoiceMutation,
 } from '../../services/api/generated';
 import { useApiForm } from '../../shared/hooks/useApiForm';
+import { InstalmentAdjustment } from './components/InstalmentAdjustment';
+import { getScheduleValues } from './components/instalmentSchedule';
+import { InvoiceChangedBanner } from './components/InvoiceChangedBanner';
+import { TreatingDentistField } from './components/TreatingDentistField';
 
-export function InvoiceFormScreen({
-  route,
-  navigation,
-}: RootScreenProps<'InvoiceForm'>) {
+function InvoiceForm({ route, navigation }: RootScreenProps<'InvoiceForm'>) {
   const { t } = useTranslation();
   const showToast = useToast();
   const { id: organisationId } = useOrganisation();
   const [createInvoice] = useCreateInvoiceMutation();
   const [updateInvoice] = useUpdateInvoiceMutation();
   const { invoice, patient = NO_PATIENT } = route.params;
+  const isCorrection = invoice !== undefined && invoice.status !== 'draft';
+  const editTitle = isCorrection
+    ? t('money.correctInvoice')
+    : t('money.editInvoice');
 
   const form = useApiForm({
     defaultValues: {
       patient,
+      dentistUserId: invoice?.dentistUserId ?? '',
       lines: invoice?.lines.map(getLineValues) ?? [getLineValues({})],
       discount: invoice?.discount ?? '',
+      isRescheduled: false,
+      schedule: getScheduleValues(invoice?.instalments ?? []),
     },
+    // A line's plan item has no field of its own.
+    fieldNames: Object.fromEntries(
+      (invoice?.lines ?? []).map((_line, index) => [
+        `lines.${index}.planItemId`,
+        `lines.${index}.description` as const,
+      ]),
+    ),
     async onSubmit(values, idempotency) {
-      const body = getInvoiceContentBody(values);
+      const body = {
+        ...getInvoiceContentBody(values),
+        dentistUserId: values.dentistUserId || null,
+      };
       if (invoice) {
-        await updateInvoice({ organisationId, id: invoice.id, body }).unwrap();
+        const instalments = values.isRescheduled ? values.schedule : undefined;
+        await updateInvoice({
+          organisationId,
+          id: invoice.id,
+          body: { ...body, instalments, version: invoice.version },
+        }).unwrap();
         navigation.goBack();
       } else {
         const draft = await createInvoice({
@@ -55,21 +78,45 @@ export function InvoiceFormScreen({
 
   return (
     <FormScreen
-      title={invoice ? t('money.editInvoice') : t('money.newInvoice')}
+      title={invoice ? editTitle : t('money.newInvoice')}
       subtitle={invoice?.patientName ?? undefined}
       form={form}
-      submitLabel={t('money.saveDraft')}
+      submitLabel={
+        isCorrection ? t('money.saveCorrection') : t('money.saveDraft')
+      }
+      errorBanner={
+        invoice &&
+        form.submitError?.code === 'invoice_changed' && (
+          <InvoiceChangedBanner
+            invoice={invoice}
+            onReload={latest => navigation.setParams({ invoice: latest })}
+          />
+        )
+      }
     >
-      {!invoice && (
-        <Card>
-          <PatientField control={form.control} name="patient" />
-        </Card>
+      {isCorrection && (
+        <Banner
+          tone="info"
+          message={t('money.correctionNote', { number: invoice.number })}
+        />
       )}
-      <Card>
-        <FormProvider {...form}>
+      <FormProvider {...form}>
+        <Card>
+          {!invoice && <PatientField control={form.control} name="patient" />}
+          <TreatingDentistField invoice={invoice} />
+        </Card>
+        <Card>
           <InvoiceContentFields />
-        </FormProvider>
-      </Card>
+        </Card>
+        {invoice && invoice.instalments.length > 0 && (
+          <InstalmentAdjustment paidTotal={invoice.paidTotal} />
+        )}
+      </FormProvider>
     </FormScreen>
   );
+}
+
+/** Loading another version of the invoice restarts the form. */
+export function InvoiceFormScreen(props: RootScreenProps<'InvoiceForm'>) {
+  return <InvoiceForm key={props.route.params.invoice?.version} {...props} />;
 }

@@ -1,36 +1,45 @@
-import { useState } from 'react';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ChipGroup, Toolbar } from '../../components/common';
-import { InvoiceList } from '../../components/Invoice/InvoiceList';
+import { SegmentedControl, Toolbar } from '../../components/common';
 import { TabScreen } from '../../components/Workspace/TabScreen';
-import type { InvoiceStatus } from '../../services/api/generated';
+import type { MoneySection } from '../../routes/areas/money';
+import type { TabParamList } from '../../routes/types';
+import { ExpensesSection } from './components/ExpensesSection';
+import { InstalmentsSection } from './components/InstalmentsSection';
+import { InvoicesSection } from './components/InvoicesSection';
+import { ReportSection } from './components/ReportSection';
 
-const STATUSES: InvoiceStatus[] = [
-  'draft',
-  'issued',
-  'partly_paid',
-  'paid',
-  'void',
+type MoneyTabProps = BottomTabScreenProps<TabParamList, 'Money'>;
+
+const SECTIONS: MoneySection[] = [
+  'invoices',
+  'instalments',
+  'expenses',
+  'report',
 ];
 
 export function MoneyScreen() {
   const { t } = useTranslation();
-  const [status, setStatus] = useState<InvoiceStatus>();
-  const statusOptions = [
-    { value: undefined, label: t('common.all') },
-    ...STATUSES.map(value => ({ value, label: t(`money.statuses.${value}`) })),
-  ];
+  const navigation = useNavigation<MoneyTabProps['navigation']>();
+  const section =
+    useRoute<MoneyTabProps['route']>().params?.section ?? 'invoices';
   return (
     <TabScreen title={t('navigation.tabs.Money')}>
       <Toolbar>
-        <ChipGroup
-          isScrollable
-          options={statusOptions}
-          value={status}
-          onChange={setStatus}
+        <SegmentedControl
+          options={SECTIONS.map(value => ({
+            value,
+            label: t(`money.sections.${value}`),
+          }))}
+          value={section}
+          onChange={value => navigation.setParams({ section: value })}
         />
       </Toolbar>
-      <InvoiceList status={status} />
+      {section === 'invoices' && <InvoicesSection />}
+      {section === 'instalments' && <InstalmentsSection />}
+      {section === 'expenses' && <ExpensesSection />}
+      {section === 'report' && <ReportSection />}
     </TabScreen>
   );
 }

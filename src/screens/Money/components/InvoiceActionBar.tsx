@@ -1,18 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ActionBar, Button } from '../../../components/common';
+import { ActionBar, Button, Columns } from '../../../components/common';
+import { usePermission } from '../../../contexts/SessionContext';
 import {
   useIssueInvoiceMutation,
   type InvoiceDetail,
 } from '../../../services/api/generated';
 import { useAction } from '../../../shared/hooks/useAction';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
+import { getOverpaidAmount } from './paymentForm';
 import { PaymentSheet } from './PaymentSheet';
+import { RefundSheet } from './RefundSheet';
 
 export function InvoiceActionBar({ invoice }: { invoice: InvoiceDetail }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const runAction = useAction();
+  const canRefund = usePermission('organisation.administer');
   const [issueInvoice] = useIssueInvoiceMutation();
   const paymentSheet = useDisclosure();
+  const refundSheet = useDisclosure();
   const { id, clinicId, status } = invoice;
 
   function handleIssue() {
@@ -26,20 +33,43 @@ export function InvoiceActionBar({ invoice }: { invoice: InvoiceDetail }) {
     <>
       {status === 'draft' && (
         <ActionBar>
-          <Button label={t('money.issue')} onPress={handleIssue} />
+          <Columns>
+            <Button
+              variant="outline"
+              label={t('common.edit')}
+              onPress={() => navigation.navigate('InvoiceForm', { invoice })}
+            />
+            <Button label={t('money.issue')} onPress={handleIssue} />
+          </Columns>
         </ActionBar>
       )}
       {(status === 'issued' || status === 'partly_paid') && (
         <ActionBar>
+          <Columns>
+            <Button
+              variant="outline"
+              label={t('money.sections.instalments')}
+              onPress={() => navigation.navigate('InstalmentForm', { invoice })}
+            />
+            <Button label={t('money.addPayment')} onPress={paymentSheet.open} />
+          </Columns>
+        </ActionBar>
+      )}
+      {canRefund && getOverpaidAmount(invoice) && (
+        <ActionBar>
           <Button
-            icon="cash-outline"
-            label={t('money.addPayment')}
-            onPress={paymentSheet.open}
+            variant="outline"
+            icon="arrow-undo-outline"
+            label={t('money.recordRefund')}
+            onPress={refundSheet.open}
           />
         </ActionBar>
       )}
       {paymentSheet.isOpen && (
         <PaymentSheet invoice={invoice} onClose={paymentSheet.close} />
+      )}
+      {refundSheet.isOpen && (
+        <RefundSheet invoice={invoice} onClose={refundSheet.close} />
       )}
     </>
   );

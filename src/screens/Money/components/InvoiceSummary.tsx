@@ -8,6 +8,7 @@ import {
   InfoRow,
   ListRow,
 } from '../../../components/common';
+import { AmountDueRow } from '../../../components/Invoice/AmountDueRow';
 import { InvoiceBadge } from '../../../components/Invoice/InvoiceBadge';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import type { InvoiceDetail } from '../../../services/api/generated';
@@ -19,8 +20,6 @@ export function InvoiceSummary({ invoice }: { invoice: InvoiceDetail }) {
   const navigation = useNavigation();
   const organisation = useOrganisation();
   const { patientId, status } = invoice;
-  const amountDue = new Big(invoice.amountDue);
-  const isPayable = status !== 'draft' && status !== 'void';
   return (
     <Card>
       <ListRow
@@ -36,11 +35,12 @@ export function InvoiceSummary({ invoice }: { invoice: InvoiceDetail }) {
             : undefined
         }
       />
+      <InfoRow label={t('money.dentist')} value={invoice.dentistName} />
       <Divider />
       {invoice.lines.map(({ description, qty, unitPrice }, index) => (
         <ListRow
           key={index}
-          title={description}
+          title={description || t('money.erasedLine')}
           subtitle={`${qty} × ${formatAmount(unitPrice, organisation)}`}
           trailing={
             <AppText variant="value">
@@ -66,20 +66,7 @@ export function InvoiceSummary({ invoice }: { invoice: InvoiceDetail }) {
           value={formatMoney(invoice.paidTotal, organisation)}
         />
       )}
-      {isPayable && amountDue.gt(0) && (
-        <InfoRow
-          label={t('money.due')}
-          value={formatMoney(amountDue, organisation)}
-          valueColor="warning"
-        />
-      )}
-      {isPayable && amountDue.lt(0) && (
-        <InfoRow
-          label={t('money.credit')}
-          value={formatMoney(amountDue.abs(), organisation)}
-          valueColor="success"
-        />
-      )}
+      <AmountDueRow invoice={invoice} />
     </Card>
   );
 }

@@ -1,42 +1,82 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  AppText,
-  ListCard,
-  ListRow,
-  SectionTitle,
-} from '../../../components/common';
+import { ListCard, ListRow, SectionTitle } from '../../../components/common';
 import { PAYMENT_METHOD_ICONS } from '../../../components/Invoice/paymentMethods';
-import { useOrganisation } from '../../../contexts/SessionContext';
-import type { Payment } from '../../../services/api/generated';
-import { formatInstantDate, formatInstantTime } from '../../../utils/dates';
-import { formatMoney } from '../../../utils/money';
+import {
+  useOrganisation,
+  usePermission,
+} from '../../../contexts/SessionContext';
+import type { InvoiceDetail, Payment } from '../../../services/api/generated';
+import {
+  formatInstantDate,
+  getLocalDate,
+  getToday,
+} from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
+import { PaymentAmount } from './PaymentAmount';
+import { isRefund } from './paymentForm';
+import { PaymentSheet } from './PaymentSheet';
+import { formatPaymentKind, formatPaymentTime } from './paymentText';
+import { RefundSheet } from './RefundSheet';
 
-export function PaymentList({ payments }: { payments: Payment[] }) {
+function isPaymentOfToday(payment: Payment, timeZone: string): boolean {
+  return (
+    !isRefund(payment) &&
+    [payment.paidAt, payment.recordedAt].every(
+      instant => getLocalDate(instant, timeZone) === getToday(timeZone),
+    )
+  );
+}
+
+export function PaymentList({ invoice }: { invoice: InvoiceDetail }) {
   const { t } = useTranslation();
-  const organisation = useOrganisation();
-  const { timeZone } = organisation;
+  const { timeZone } = useOrganisation();
+  const isOwner = usePermission('organisation.administer');
+  const [selectedPayment, setSelectedPayment] = useState<Payment>();
+
+  function closeSheet() {
+    setSelectedPayment(undefined);
+  }
+
   return (
     <>
       <SectionTitle title={t('money.payments')} />
       <ListCard>
-        {payments.map(({ id, method, amount, paidAt }) => (
-          <ListRow
-            key={id}
-            icon={PAYMENT_METHOD_ICONS[method]}
-            title={t(`money.methods.${method}`)}
-            subtitle={joinDetails(
-              formatInstantDate(paidAt, timeZone),
-              formatInstantTime(paidAt, timeZone),
-            )}
-            trailing={
-              <AppText variant="value">
-                {formatMoney(amount, organisation)}
-              </AppText>
-            }
+        {invoice.payments.map(payment => {
+          const canCorrect = isOwner || isPaymentOfToday(payment, timeZone);
+          return (
+            <ListRow
+              key={payment.id}
+              icon={PAYMENT_METHOD_ICONS[payment.method]}
+              title={formatPaymentKind(t, payment)}
+              subtitle={joinDetails(
+                formatInstantDate(payment.paidAt, timeZone),
+                formatPaymentTime(payment, timeZone),
+                payment.reason,
+              )}
+              trailing={<PaymentAmount payment={payment} />}
+              hasChevron={canCorrect}
+              onPress={
+                canCorrect ? () => setSelectedPayment(payment) : undefined
+              }
+            />
+          );
+        })}
+      </ListCard>
+      {selectedPayment &&
+        (isRefund(selectedPayment) ? (
+          <RefundSheet
+            invoice={invoice}
+            refund={selectedPayment}
+            onClose={closeSheet}
+          />
+        ) : (
+          <PaymentSheet
+            invoice={invoice}
+            payment={selectedPayment}
+            onClose={closeSheet}
           />
         ))}
-      </ListCard>
     </>
   );
 }

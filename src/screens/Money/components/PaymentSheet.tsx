@@ -1,60 +1,102 @@
+import Big from 'big.js';
+import { useState } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AmountField, ChipField, FormSheet } from '../../../components/common';
-import { getPaymentMethodOptions } from '../../../components/Invoice/paymentMethods';
+import { FormSheet } from '../../../components/common';
+import { useOverpaymentConfirmation } from '../../../components/Invoice/useOverpaymentConfirmation';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import { useToast } from '../../../contexts/ToastContext';
 import {
   useCreatePaymentMutation,
-  type Invoice,
+  useUpdatePaymentMutation,
+  type InvoiceDetail,
   type Payment,
 } from '../../../services/api/generated';
 import { useApiForm } from '../../../shared/hooks/useApiForm';
+import { formatMoney } from '../../../utils/money';
+import { DeletePaymentRow } from './DeletePaymentRow';
+import { PaymentFields } from './PaymentFields';
+import { getPaymentBody, getPaymentValues } from './paymentForm';
 
 interface PaymentSheetProps {
-  invoice: Invoice;
+  invoice: InvoiceDetail;
+  /** The payment to correct; omitted for a new one. */
+  payment?: Payment;
   onClose(): void;
 }
 
-export function PaymentSheet({ invoice, onClose }: PaymentSheetProps) {
+function getSuggestedAmount({ instalments, amountDue }: InvoiceDetail): string {
+  return (
+    instalments.find(instalment => instalment.paidAt === null)?.amountDue ??
+    amountDue
+  );
+}
+
+export function PaymentSheet({ invoice, payment, onClose }: PaymentSheetProps) {
   const { t } = useTranslation();
   const showToast = useToast();
   const organisation = useOrganisation();
+  const confirmOverpayment = useOverpaymentConfirmation();
   const [createPayment] = useCreatePaymentMutation();
+  const [updatePayment] = useUpdatePaymentMutation();
+  const [defaultValues] = useState(() =>
+    getPaymentValues(payment, getSuggestedAmount(invoice), organisation),
+  );
+  // Fixed on opening: after a lost response, the refetched invoice already includes the payment that Retry sends.
+  const [amountDue] = useState(() =>
+    new Big(invoice.amountDue).plus(payment?.amount ?? 0),
+  );
 
-  const form = useApiForm<Pick<Payment, 'amount' | 'method'>>({
-    defaultValues: { amount: invoice.amountDue, method: 'cash' },
-    async onSubmit(body, idempotency) {
-      await createPayment({
+  const form = useApiForm({
+    defaultValues,
+    fieldNames: { paidAt: 'date' },
+    async onSubmit(values, idempotency) {
+      const canAddCredit =
+        invoice.status !== 'void' &&
+        new Big(values.amount).gt(payment?.amount ?? 0);
+      if (
+        canAddCredit &&
+        !(await confirmOverpayment(values.amount, amountDue))
+      ) {
+        return;
+      }
+      const request = {
         organisationId: organisation.id,
         id: invoice.id,
-        ...idempotency,
-        body,
-      }).unwrap();
-      showToast(t('money.paymentRecorded'));
+        body: getPaymentBody(values, defaultValues, organisation.timeZone),
+      };
+      if (payment) {
+        await updatePayment({ ...request, paymentId: payment.id }).unwrap();
+      } else {
+        await createPayment({ ...request, ...idempotency }).unwrap();
+      }
+      showToast(payment ? t('common.saved') : t('money.paymentRecorded'));
       onClose();
     },
   });
 
   return (
     <FormSheet
-      title={t('money.addPayment')}
+      title={payment ? t('money.correctPayment') : t('money.addPayment')}
       form={form}
-      submitLabel={t('money.recordPayment')}
+      submitLabel={
+        payment ? t('money.saveCorrection') : t('money.recordPayment')
+      }
       onClose={onClose}
     >
-      <AmountField
-        control={form.control}
-        name="amount"
-        label={t('common.amount')}
-        currencyFormat={organisation}
-        isRequired
-      />
-      <ChipField
-        control={form.control}
-        name="method"
-        label={t('money.method')}
-        options={getPaymentMethodOptions(t)}
-      />
+      <FormProvider {...form}>
+        <PaymentFields
+          amountHint={
+            payment
+              ? undefined
+              : t('money.dueHint', {
+                  amount: formatMoney(amountDue, organisation),
+                })
+          }
+          methodLabel={t('money.method')}
+        />
+      </FormProvider>
+      {payment && <DeletePaymentRow payment={payment} onDeleted={onClose} />}
     </FormSheet>
   );
 }

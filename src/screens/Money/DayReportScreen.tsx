@@ -1,0 +1,109 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Card,
+  Divider,
+  FigureRow,
+  IconButton,
+  PagedList,
+  PeriodSelector,
+  QueryView,
+  Screen,
+  Toolbar,
+} from '../../components/common';
+import { useDevice } from '../../contexts/DeviceContext';
+import { useOrganisation } from '../../contexts/SessionContext';
+import { api, useGetDailyReportQuery } from '../../services/api/generated';
+import { usePagedQuery } from '../../services/api/usePagedQuery';
+import { useDisclosure } from '../../shared/hooks/useDisclosure';
+import { addToDate, formatDate, getToday } from '../../utils/dates';
+import { formatAmount } from '../../utils/money';
+import { DayPaymentCard } from './components/DayPaymentCard';
+import { MethodIncomeRows } from './components/MethodIncomeRows';
+
+function DayReport({ date }: { date: string }) {
+  const { t } = useTranslation();
+  const organisation = useOrganisation();
+  const dayKey = { organisationId: organisation.id, date };
+  const reportQuery = useGetDailyReportQuery(dayKey);
+  const payments = usePagedQuery(api.endpoints.listDayPayments, dayKey);
+
+  function refetchDay() {
+    return Promise.all([reportQuery.refetch(), payments.refetch()]);
+  }
+
+  const totals = (
+    <QueryView query={reportQuery}>
+      {({ income, incomeByMethod }) => (
+        <Card>
+          <FigureRow
+            figures={[
+              {
+                label: t('reports.dayIncome', {
+                  currency: organisation.currency,
+                }),
+                value: formatAmount(income, organisation),
+                color: 'primary',
+              },
+            ]}
+          />
+          <Divider />
+          <MethodIncomeRows incomeByMethod={incomeByMethod} />
+        </Card>
+      )}
+    </QueryView>
+  );
+  return (
+    <PagedList
+      query={{ ...payments, refetch: refetchDay }}
+      header={totals}
+      renderItem={payment => <DayPaymentCard payment={payment} />}
+      emptyState={{ icon: 'cash-outline', message: t('reports.noPayments') }}
+    />
+  );
+}
+
+export function DayReportScreen() {
+  const { t } = useTranslation();
+  const { DateTimePicker } = useDevice();
+  const today = getToday(useOrganisation().timeZone);
+  const [date, setDate] = useState(today);
+  const picker = useDisclosure();
+
+  function confirmDate(pickedDate: string) {
+    picker.close();
+    setDate(pickedDate);
+  }
+
+  return (
+    <Screen
+      title={t('reports.dayView')}
+      actions={
+        <IconButton
+          icon="calendar-outline"
+          label={t('reports.chooseDay')}
+          onPress={picker.open}
+        />
+      }
+    >
+      <Toolbar>
+        <PeriodSelector
+          label={`${formatDate(date, 'weekday')} ${formatDate(date)}`}
+          hasNext={date < today}
+          onStep={step => setDate(addToDate(date, step, 'days'))}
+        />
+      </Toolbar>
+      <DayReport key={date} date={date} />
+      {picker.isOpen && (
+        <DateTimePicker
+          mode="date"
+          title={t('reports.chooseDay')}
+          value={date}
+          maximumDate={today}
+          onConfirm={confirmDate}
+          onCancel={picker.close}
+        />
+      )}
+    </Screen>
+  );
+}

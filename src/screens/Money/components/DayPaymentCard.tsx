@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Card, ListRow } from '../../../components/common';
+import { PAYMENT_METHOD_ICONS } from '../../../components/Invoice/paymentMethods';
+import { useOrganisation } from '../../../contexts/SessionContext';
+import type { ReportPayment } from '../../../services/api/generated';
+import { joinDetails } from '../../../utils/text';
+import { PaymentAmount } from './PaymentAmount';
+import { formatPaymentKind, formatPaymentTime } from './paymentText';
+
+export function DayPaymentCard({ payment }: { payment: ReportPayment }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { timeZone } = useOrganisation();
+  const details = joinDetails(
+    formatPaymentKind(t, payment),
+    formatPaymentTime(payment, timeZone),
+  );
+  return (
+    <Card
+      onPress={() =>
+        navigation.navigate('InvoiceDetail', { invoiceId: payment.invoiceId })
+      }
+    >
+      <ListRow
+        icon={PAYMENT_METHOD_ICONS[payment.method]}
+        title={payment.patientName ?? t('money.deletedPatient')}
+        subtitle={`${details}\n${t('reports.recordedBy', { name: payment.recordedByName })}`}
+        trailing={<PaymentAmount payment={payment} />}
+      />
+    </Card>
+  );
+}

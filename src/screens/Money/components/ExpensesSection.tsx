@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ChipGroup,
+  FloatingButton,
+  PagedList,
+  Toolbar,
+} from '../../../components/common';
+import { useOrganisation } from '../../../contexts/SessionContext';
+import { api, type Expense } from '../../../services/api/generated';
+import { usePagedQuery } from '../../../services/api/usePagedQuery';
+import { ExpenseCard } from './ExpenseCard';
+import { getCategoryOptions, useRecentCategories } from './expenseCategories';
+import { ExpenseSheet } from './ExpenseSheet';
+
+export function ExpensesSection() {
+  const { t } = useTranslation();
+  const categories = useRecentCategories();
+  const [selectedCategory, setSelectedCategory] = useState<string>();
+  const [sheet, setSheet] = useState<{ expense?: Expense }>();
+  // The filter ends when the last expense of its category is deleted.
+  const category = categories.find(name => name === selectedCategory);
+  const expenses = usePagedQuery(api.endpoints.listExpenses, {
+    organisationId: useOrganisation().id,
+    category,
+  });
+  const addAction = { label: t('expenses.add'), onPress: () => setSheet({}) };
+
+  function revealExpense(expense: Expense) {
+    if (expense.category !== category) {
+      setSelectedCategory(undefined);
+    }
+  }
+
+  return (
+    <>
+      {categories.length > 0 && (
+        <Toolbar>
+          <ChipGroup
+            isScrollable
+            options={[
+              { value: undefined, label: t('common.all') },
+              ...getCategoryOptions(t, categories),
+            ]}
+            value={category}
+            onChange={setSelectedCategory}
+          />
+        </Toolbar>
+      )}
+      <PagedList
+        query={expenses}
+        renderItem={(expense, previousExpense) => (
+          <ExpenseCard
+            expense={expense}
+            previousExpense={previousExpense}
+            onPress={() => setSheet({ expense })}
+          />
+        )}
+        emptyState={{
+          icon: 'wallet-outline',
+          message: t('expenses.empty'),
+          action: addAction,
+        }}
+      />
+      {Boolean(expenses.items?.length) && <FloatingButton {...addAction} />}
+      {sheet && (
+        <ExpenseSheet
+          expense={sheet.expense}
+          onSaved={revealExpense}
+          onClose={() => setSheet(undefined)}
+        />
+      )}
+    </>
+  );
+}

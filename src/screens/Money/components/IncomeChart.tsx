@@ -1,0 +1,172 @@
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+import { AppText, Card, Row, Touchable } from '../../../components/common';
+import { useOrganisation } from '../../../contexts/SessionContext';
+import type { MonthTotals } from '../../../services/api/generated';
+import {
+  colors,
+  layout,
+  radii,
+  spacing,
+  textStyles,
+  tones,
+} from '../../../styles';
+import { formatDate } from '../../../utils/dates';
+import { formatMoney } from '../../../utils/money';
+import { isolateLtr } from '../../../utils/text';
+import { createChartScale, type ChartScale } from './chartScale';
+
+const PLOT_HEIGHT = 104;
+const AXIS_WIDTH = 48;
+const BAR_WIDTH = 13;
+
+const SERIES = [
+  { name: 'income', color: colors.accent },
+  { name: 'expenses', color: tones.warning.edge },
+] as const;
+
+interface IncomeChartProps {
+  months: MonthTotals[];
+  onSelectMonth(month: string): void;
+}
+
+function formatTick(t: TFunction, tick: number): string {
+  if (Math.abs(tick) >= 1_000_000) {
+    return t('reports.millions', {
+      value: isolateLtr(String(tick / 1_000_000)),
+    });
+  }
+  if (Math.abs(tick) >= 1000) {
+    return t('reports.thousands', { value: isolateLtr(String(tick / 1000)) });
+  }
+  return isolateLtr(String(tick));
+}
+
+/** A negative value, as in a month of refunds, hangs below the zero line. */
+function Bar({
+  value,
+  color,
+  scale,
+}: {
+  value: number;
+  color: string;
+  scale: ChartScale;
+}) {
+  const top = scale.getOffset(Math.max(value, 0));
+  const bottom = scale.getOffset(Math.min(value, 0));
+  return (
+    <Svg width={BAR_WIDTH} height={PLOT_HEIGHT}>
+      <Rect
+        y={top}
+        width={BAR_WIDTH}
+        height={bottom - top}
+        rx={3}
+        fill={color}
+      />
+    </Svg>
+  );
+}
+
+export function IncomeChart({ months, onSelectMonth }: IncomeChartProps) {
+  const { t } = useTranslation();
+  const organisation = useOrganisation();
+  const scale = createChartScale(
+    months.flatMap(({ income, expenses }) => [
+      Number(income),
+      Number(expenses),
+    ]),
+    PLOT_HEIGHT,
+  );
+  return (
+    <Card>
+      <Row>
+        <AppText role="heading" variant="value" style={layout.fill}>
+          {t('reports.lastSixMonths')}
+        </AppText>
+        {SERIES.map(({ name, color }) => (
+          <Row key={name} style={styles.legendItem}>
+            <View style={[styles.legendDot, { backgroundColor: color }]} />
+            <AppText variant="caption" color="textSecondary">
+              {t(`reports.${name}`)}
+            </AppText>
+          </Row>
+        ))}
+      </Row>
+      <View style={styles.plot}>
+        {scale.ticks.map(tick => (
+          <View
+            key={tick}
+            aria-hidden
+            style={[styles.tick, { top: scale.getOffset(tick) }]}
+          >
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              allowFontScaling={false}
+              style={styles.tickLabel}
+            >
+              {formatTick(t, tick)}
+            </AppText>
+            <View style={styles.gridLine} />
+          </View>
+        ))}
+        <View style={styles.columns}>
+          {months.map(totals => (
+            <Touchable
+              key={totals.month}
+              aria-label={t('reports.monthSummary', {
+                month: formatDate(totals.month, 'month'),
+                income: formatMoney(totals.income, organisation),
+                expenses: formatMoney(totals.expenses, organisation),
+              })}
+              style={layout.fill}
+              onPress={() => onSelectMonth(totals.month)}
+            >
+              <View style={styles.bars}>
+                {SERIES.map(({ name, color }) => (
+                  <Bar
+                    key={name}
+                    value={Number(totals[name])}
+                    color={color}
+                    scale={scale}
+                  />
+                ))}
+              </View>
+              <AppText
+                variant="caption"
+                color="textSecondary"
+                isCentered
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                style={styles.monthLabel}
+              >
+                {formatDate(totals.month, 'shortMonth')}
+              </AppText>
+            </Touchable>
+          ))}
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  legendItem: { gap: spacing.xs },
+  legendDot: { width: 8, height: 8, borderRadius: radii.pill },
+  plot: { marginTop: spacing.sm },
+  tick: {
+    position: 'absolute',
+    start: 0,
+    end: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: -textStyles.caption.lineHeight / 2,
+  },
+  tickLabel: { minWidth: AXIS_WIDTH },
+  gridLine: { flex: 1, height: 1, backgroundColor: colors.border },
+  columns: { flexDirection: 'row', marginStart: AXIS_WIDTH },
+  bars: { flexDirection: 'row', justifyContent: 'center', gap: 2 },
+  monthLabel: { marginTop: spacing.xs, fontSize: 11 },
+});

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChipGroup, PagedList, Toolbar } from '../../../components/common';
+import { useOrganisation } from '../../../contexts/SessionContext';
+import {
+  api,
+  type ListDueInstalmentsApiArg,
+} from '../../../services/api/generated';
+import { usePagedQuery } from '../../../services/api/usePagedQuery';
+import { DueInstalmentCard } from './DueInstalmentCard';
+
+export function InstalmentsSection() {
+  const { t } = useTranslation();
+  const [status, setStatus] = useState<ListDueInstalmentsApiArg['status']>();
+  const instalments = usePagedQuery(api.endpoints.listDueInstalments, {
+    organisationId: useOrganisation().id,
+    status,
+  });
+  const statusOptions = [
+    { value: undefined, label: t('common.all') },
+    { value: 'overdue', label: t('instalments.overdue') },
+    { value: 'upcoming', label: t('instalments.upcoming') },
+  ] as const;
+  return (
+    <>
+      <Toolbar>
+        <ChipGroup
+          isScrollable
+          options={statusOptions}
+          value={status}
+          onChange={setStatus}
+        />
+      </Toolbar>
+      <PagedList
+        query={instalments}
+        renderItem={instalment => <DueInstalmentCard instalment={instalment} />}
+        emptyState={{
+          icon: 'calendar-outline',
+          message:
+            status === 'overdue'
+              ? t('instalments.noneOverdue')
+              : t('instalments.noneDue'),
+        }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  Button,
+  PeriodSelector,
+  QueryView,
+  ScrollContent,
+} from '../../../components/common';
+import { useShareDownload } from '../../../components/File/useShareDownload';
+import { useOrganisation } from '../../../contexts/SessionContext';
+import { useGetMonthlyReportQuery } from '../../../services/api/generated';
+import { spacing } from '../../../styles';
+import { addToDate, formatDate, getToday } from '../../../utils/dates';
+import { getLanguage } from '../../../utils/language/i18n';
+import { DayViewLink } from './DayViewLink';
+import { IncomeChart } from './IncomeChart';
+import { ReportBreakdowns } from './ReportBreakdowns';
+import { ReportFigures } from './ReportFigures';
+
+/** Converts `YYYY-MM-DD` to `YYYY-MM`. */
+function getMonth(date: string): string {
+  return date.slice(0, 7);
+}
+
+export function ReportSection() {
+  const { t } = useTranslation();
+  const shareDownload = useShareDownload();
+  const { id: organisationId, currency, timeZone } = useOrganisation();
+  const currentMonth = getMonth(getToday(timeZone));
+  const [month, setMonth] = useState(currentMonth);
+  const reportQuery = useGetMonthlyReportQuery({ organisationId, month });
+
+  function shareReport() {
+    return shareDownload({
+      path: `/organisations/${organisationId}/reports/monthly/xlsx?month=${month}&locale=${getLanguage()}`,
+      fileName: `report-${month}.xlsx`,
+    });
+  }
+
+  return (
+    <>
+      <View style={styles.period}>
+        <PeriodSelector
+          label={`${formatDate(month, 'month')} (${currency})`}
+          hasNext={month < currentMonth}
+          onStep={step => setMonth(getMonth(addToDate(month, step, 'months')))}
+        />
+      </View>
+      <QueryView query={reportQuery}>
+        {report => (
+          <ScrollContent onRefresh={reportQuery.refetch}>
+            <ReportFigures report={report} />
+            <DayViewLink />
+            <IncomeChart months={report.months} onSelectMonth={setMonth} />
+            <ReportBreakdowns report={report} />
+            <Button
+              variant="outline"
+              icon="share-social-outline"
+              label={t('reports.share')}
+              onPress={shareReport}
+            />
+          </ScrollContent>
+        )}
+      </QueryView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  period: { paddingTop: spacing.sm, paddingHorizontal: spacing.xs },
+});

@@ -1,0 +1,29 @@
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDentists } from '../../../components/Appointment/useDentists';
+import { SelectField } from '../../../components/common';
+import type { InvoiceDetail } from '../../../services/api/generated';
+
+/** Offers the clinic's dentists, and the one that `invoice` names even after they have left. */
+export function TreatingDentistField({
+  invoice,
+}: {
+  invoice: InvoiceDetail | undefined;
+}) {
+  const { t } = useTranslation();
+  const { control } = useFormContext<{ dentistUserId: string }>();
+  const namesById = new Map(
+    useDentists()?.map(dentist => [dentist.userId, dentist.displayName]),
+  );
+  if (invoice?.dentistUserId && invoice.dentistName) {
+    namesById.set(invoice.dentistUserId, invoice.dentistName);
+  }
+  return (
+    <SelectField
+      control={control}
+      name="dentistUserId"
+      label={t('money.dentist')}
+      options={Array.from(namesById, ([value, label]) => ({ value, label }))}
+    />
+  );
+}
