@@ -1,5 +1,12 @@
-import { useState, type CSSProperties, type MouseEvent } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useState,
+  type CSSProperties,
+  type MouseEvent,
+} from 'react';
 import { Icon } from '../../src/components/common';
+import { ClusterMarker } from '../../src/components/Map/ClusterMarker';
 import type { Coordinates } from '../../src/services/device/location';
 import type {
   MapRegion,
@@ -21,6 +28,7 @@ function getMarkerPosition(
 export function PreviewMapView({
   accessibilityLabel,
   initialRegion,
+  focusRegion,
   markers,
   onPress,
   onMarkerPress,
@@ -32,6 +40,13 @@ export function PreviewMapView({
     setRegion({ ...region, ...changes });
     onRegionChange?.({ ...region, ...changes });
   }
+
+  const onFocusRegion = useEffectEvent(changeRegion);
+  useEffect(() => {
+    if (focusRegion) {
+      onFocusRegion(focusRegion);
+    }
+  }, [focusRegion]);
 
   function scaleRegion(factor: number) {
     changeRegion({
@@ -60,14 +75,22 @@ export function PreviewMapView({
         style={styles.grid}
         onClick={handleClick}
       />
-      {markers.map(marker => (
+      {markers.map(({ count = 1, ...marker }) => (
         <button
           key={marker.id}
           aria-label={marker.title}
           style={{ ...styles.marker, ...getMarkerPosition(region, marker) }}
           onClick={() => onMarkerPress?.(marker.id)}
         >
-          <Icon name="location" size={32} color="primary" />
+          {count > 1 ? (
+            <ClusterMarker count={count} />
+          ) : (
+            <Icon
+              name="location"
+              size={32}
+              color={marker.isSelected ? 'warning' : 'primary'}
+            />
+          )}
         </button>
       ))}
       <div style={styles.zoom}>

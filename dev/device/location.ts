@@ -13,4 +13,10 @@ export const location: LocationService = {
           }),
       );
     }),
+  async getLocationSilently() {
+    const { state } = await navigator.permissions.query({
+      name: 'geolocation',
+    });
+    return state === 'prompt' ? undefined : location.getCurrentLocation();
+  },
 };

@@ -1,3 +1,4 @@
 import type { WebViewServices } from '../../src/services/device/webViewServices';
+import { PreviewWebView } from './PreviewWebView';
 
-export const webViewServices: WebViewServices = {};
+export const webViewServices: WebViewServices = { WebView: PreviewWebView };

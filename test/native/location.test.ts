@@ -7,7 +7,20 @@ jest.mock('react-native-geolocation-service', () => ({
   getCurrentPosition: jest.fn(),
 }));
 
-afterEach(() => jest.restoreAllMocks());
+const mockStoredItems = new Map();
+
+jest.mock('@react-native-async-storage/async-storage', () => ({
+  createAsyncStorage: () => ({
+    getItem: async key => mockStoredItems.get(key) ?? null,
+    setItem: async (key, value) => mockStoredItems.set(key, value),
+  }),
+}));
+
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.clearAllMocks();
+  mockStoredItems.clear();
+});
 
 it('reports a denied permission on iOS', async () => {
   Geolocation.requestAuthorization.mockResolvedValue('denied');
@@ -39,5 +52,22 @@ it('accepts the approximate location on Android', async () => {
   expect(await location.getCurrentLocation()).toEqual({
     status: 'granted',
     coordinates: { lat: 30, lng: 31 },
+  });
+});
+
+describe('a silent reading', () => {
+  it('is undefined before the permission was requested', async () => {
+    expect(await location.getLocationSilently()).toBeUndefined();
+  });
+
+  it('reports an earlier denial without asking again', async () => {
+    Geolocation.requestAuthorization.mockResolvedValue('denied');
+    Geolocation.getCurrentPosition.mockImplementation((_onSuccess, onError) =>
+      onError({ code: 1 }),
+    );
+    await location.getCurrentLocation();
+
+    expect(await location.getLocationSilently()).toEqual({ status: 'denied' });
+    expect(Geolocation.requestAuthorization).toHaveBeenCalledTimes(1);
   });
 });

@@ -1,7 +1,52 @@
+import { DentistPageScreen } from '../../screens/Explore/DentistPageScreen';
+import { ExploreScreen } from '../../screens/Explore/ExploreScreen';
+import { ListingScreen } from '../../screens/Explore/ListingScreen';
+import { DentistProfileFormScreen } from '../../screens/PublicPage/DentistProfileFormScreen';
+import { PagePreviewScreen } from '../../screens/PublicPage/PagePreviewScreen';
+import { PublicPageScreen } from '../../screens/PublicPage/PublicPageScreen';
+import type { DentistProfile } from '../../services/api/generated';
+import { Stack } from '../Stack';
 import type { Area } from './area';
 
-export type ExploreRoutes = {};
+export type ExploreRoutes = {
+  Explore: undefined;
+  Listing: { id: string };
+  DentistPage: { name: string; url: string };
+  PublicPage: undefined;
+  DentistProfileForm: { profile: DentistProfile };
+  PagePreview: undefined;
+};
 
 export const exploreArea: Area = {
-  screens: <></>,
+  screens: (
+    <>
+      <Stack.Screen name="Explore" component={ExploreScreen} />
+      <Stack.Screen name="Listing" component={ListingScreen} />
+      <Stack.Screen name="DentistPage" component={DentistPageScreen} />
+      <Stack.Screen name="PublicPage" component={PublicPageScreen} />
+      <Stack.Screen
+        name="DentistProfileForm"
+        component={DentistProfileFormScreen}
+      />
+      <Stack.Screen name="PagePreview" component={PagePreviewScreen} />
+    </>
+  ),
+  tiles: [
+    {
+      titleKey: 'navigation.tabs.PublicPage',
+      icon: 'globe-outline',
+      route: { name: 'PublicPage', params: undefined },
+      isVisible: membership =>
+        membership?.role === 'owner' && membership.treatsPatients,
+    },
+    {
+      titleKey: 'navigation.tabs.Explore',
+      icon: 'compass-outline',
+      route: { name: 'Explore', params: undefined },
+      // Every other workspace has Explore as a tab.
+      isVisible: membership =>
+        membership?.organisation.type === 'clinic' ||
+        membership?.organisation.type === 'store',
+    },
+  ],
 };

@@ -10,4 +10,6 @@ export type LocationResult =
 export interface LocationService {
   /** Asks for the permission on first use. */
   getCurrentLocation(): Promise<LocationResult>;
+  /** Shows no dialog. Returns undefined when the app has never asked for the permission. */
+  getLocationSilently(): Promise<LocationResult | undefined>;
 }

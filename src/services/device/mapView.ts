@@ -9,12 +9,17 @@ export interface MapRegion extends Coordinates {
 export interface MapMarker extends Coordinates {
   id: string;
   title: string;
+  /** Above 1, the marker is a numbered circle instead of a pin. */
+  count?: number;
+  isSelected?: boolean;
 }
 
 /** The map fills its parent. */
 export interface MapViewProps {
   accessibilityLabel: string;
   initialRegion: MapRegion;
+  /** The map moves to this region whenever it changes. */
+  focusRegion?: MapRegion;
   markers: MapMarker[];
   onPress?(coordinates: Coordinates): void;
   onMarkerPress?(id: string): void;

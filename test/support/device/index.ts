@@ -30,6 +30,7 @@ export function createFakeDevice(apiUrl) {
       shareText: jest.fn().mockResolvedValue(undefined),
     },
     location: {
+      getLocationSilently: jest.fn().mockResolvedValue(undefined),
       getCurrentLocation: jest.fn().mockResolvedValue({ status: 'denied' }),
     },
     DateTimePicker: FakeDateTimePicker,

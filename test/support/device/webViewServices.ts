@@ -1,3 +1,6 @@
+import { View } from 'react-native';
+
 export function createFakeWebViewServices() {
-  return {};
+  // A test reads the `url` prop, and fires `load`, `error` or `openLink`.
+  return { WebView: View };
 }

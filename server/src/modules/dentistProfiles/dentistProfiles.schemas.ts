@@ -58,6 +58,7 @@ export const dentistProfileSchema = z
     photoFileId: idSchema.nullable(),
     published: z.boolean(),
     url: z.string(),
+    cases: z.array(profileCaseSchema),
   })
   .meta({ id: 'DentistProfile' });
 

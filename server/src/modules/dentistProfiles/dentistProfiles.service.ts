@@ -8,7 +8,10 @@ import type {
   DentistProfileValues,
   ProfileCase,
 } from './dentistProfiles.schemas.js';
-import { deleteAllProfileCases } from './profileCases.repository.js';
+import {
+  deleteAllProfileCases,
+  listProfileCases,
+} from './profileCases.repository.js';
 
 const MAX_SUGGESTED_NAME_LENGTH = 40;
 
@@ -71,7 +74,11 @@ export async function getDentistProfile(
     photoFileId: null,
     published: false,
   };
-  return { ...values, url: getPageUrl(context, values.slug) };
+  return {
+    ...values,
+    url: getPageUrl(context, values.slug),
+    cases: await listProfileCases(context.db, context.userId),
+  };
 }
 
 export async function saveDentistProfile(
@@ -95,7 +102,7 @@ export async function saveDentistProfile(
   const previousValues = await repository.findDentistProfile(db, userId);
   await repository.upsertDentistProfile(db, userId, values);
   await deleteFiles(context, listProfileFileIds(previousValues));
-  return { ...values, url: getPageUrl(context, values.slug) };
+  return getDentistProfile(context);
 }
 
 /** Deletes the profile, its cases and their photos. Call it in a transaction. */

@@ -9,6 +9,7 @@ import {
   organisationSchema,
   organisationTypeSchema,
 } from '../organisations/organisations.schemas.js';
+import { shiftSchema } from '../workingHours/workingHours.schemas.js';
 
 const latSchema = z.coerce.number().min(-90).max(90);
 const lngSchema = z.coerce.number().min(-180).max(180);
@@ -115,7 +116,7 @@ const listingDentistSchema = z
 export const listingDetailSchema = publicFieldsSchema
   .extend({
     description: z.string(),
-    timeZone: z.string(),
+    shifts: z.array(shiftSchema),
     photoFileIds: photoFileIdsSchema,
     dentists: z.array(listingDentistSchema),
   })

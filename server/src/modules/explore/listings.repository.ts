@@ -14,6 +14,7 @@ import {
   type PageRow,
 } from '../../http/pagination.js';
 import { textSortKeySchema } from '../../shared/schemas.js';
+import { selectOrganisationShifts } from '../workingHours/workingHours.repository.js';
 import { buildExploreConditions } from './conditions.js';
 import type {
   Listing,
@@ -87,7 +88,10 @@ export function findListing(
 ): Promise<Omit<ListingDetail, 'dentists'> | undefined> {
   return queryOptionalRow(
     db,
-    sql`SELECT ${LISTING_COLUMNS}, description, time_zone FROM organisations WHERE id = ${id} AND published`,
+    sql`
+      SELECT ${LISTING_COLUMNS}, description, ${selectOrganisationShifts(id)} AS shifts
+      FROM organisations
+      WHERE id = ${id} AND published`,
   );
 }
 

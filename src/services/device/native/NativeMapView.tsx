@@ -1,26 +1,43 @@
-import MapView, { Marker } from 'react-native-maps';
+import { useEffect, useRef } from 'react';
+import MapView, { Marker, type Region } from 'react-native-maps';
+import { ClusterMarker } from '../../../components/Map/ClusterMarker';
 import { colors, layout } from '../../../styles';
-import type { MapViewProps } from '../mapView';
+import type { MapRegion, MapViewProps } from '../mapView';
+
+function convertToNativeRegion(region: MapRegion): Region {
+  return {
+    latitude: region.lat,
+    longitude: region.lng,
+    latitudeDelta: region.latDelta,
+    longitudeDelta: region.lngDelta,
+  };
+}
 
 export function NativeMapView({
   accessibilityLabel,
   initialRegion,
+  focusRegion,
   markers,
   onPress,
   onMarkerPress,
   onRegionChange,
 }: MapViewProps) {
+  const mapRef = useRef<MapView>(null);
+
+  useEffect(() => {
+    if (focusRegion) {
+      mapRef.current?.animateToRegion(convertToNativeRegion(focusRegion));
+    }
+  }, [focusRegion]);
+
   return (
     <MapView
+      ref={mapRef}
       accessibilityLabel={accessibilityLabel}
       style={layout.fill}
       toolbarEnabled={false}
-      initialRegion={{
-        latitude: initialRegion.lat,
-        longitude: initialRegion.lng,
-        latitudeDelta: initialRegion.latDelta,
-        longitudeDelta: initialRegion.lngDelta,
-      }}
+      moveOnMarkerPress={false}
+      initialRegion={convertToNativeRegion(initialRegion)}
       onPress={({ nativeEvent: { coordinate } }) =>
         onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude })
       }
@@ -33,15 +50,17 @@ export function NativeMapView({
         })
       }
     >
-      {markers.map(marker => (
+      {markers.map(({ id, title, lat, lng, count = 1, isSelected }) => (
         <Marker
-          key={marker.id}
-          accessibilityLabel={marker.title}
-          coordinate={{ latitude: marker.lat, longitude: marker.lng }}
-          pinColor={colors.primary}
+          key={id}
+          accessibilityLabel={title}
+          coordinate={{ latitude: lat, longitude: lng }}
+          pinColor={isSelected ? colors.warning : colors.primary}
           stopPropagation
-          onPress={() => onMarkerPress?.(marker.id)}
-        />
+          onPress={() => onMarkerPress?.(id)}
+        >
+          {count > 1 ? <ClusterMarker count={count} /> : null}
+        </Marker>
       ))}
     </MapView>
   );

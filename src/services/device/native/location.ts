@@ -1,6 +1,13 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { PermissionsAndroid, Platform } from 'react-native';
 import Geolocation from 'react-native-geolocation-service';
 import type { LocationResult, LocationService } from '../location';
+
+const PERMISSION_DENIED_CODE = 1;
+const WAS_REQUESTED_KEY = 'wasLocationRequested';
+
+// A silent reading cannot tell a denial from a permission that was never requested.
+const permissionStorage = createAsyncStorage('permissions');
 
 async function requestPermission(): Promise<boolean> {
   if (Platform.OS === 'ios') {
@@ -14,7 +21,9 @@ async function requestPermission(): Promise<boolean> {
   return Object.values(results).includes('granted');
 }
 
-function readPosition(): Promise<LocationResult> {
+function readPosition(options: {
+  showLocationDialog: boolean;
+}): Promise<LocationResult> {
   return new Promise(resolve => {
     Geolocation.getCurrentPosition(
       ({ coords }) =>
@@ -22,14 +31,32 @@ function readPosition(): Promise<LocationResult> {
           status: 'granted',
           coordinates: { lat: coords.latitude, lng: coords.longitude },
         }),
-      () => resolve({ status: 'unavailable' }),
-      { enableHighAccuracy: true, timeout: 15_000, maximumAge: 60_000 },
+      ({ code }) =>
+        resolve({
+          status: code === PERMISSION_DENIED_CODE ? 'denied' : 'unavailable',
+        }),
+      {
+        ...options,
+        enableHighAccuracy: true,
+        timeout: 15_000,
+        maximumAge: 60_000,
+      },
     );
   });
 }
 
 export const location: LocationService = {
   async getCurrentLocation() {
-    return (await requestPermission()) ? readPosition() : { status: 'denied' };
+    const isGranted = await requestPermission();
+    await permissionStorage.setItem(WAS_REQUESTED_KEY, 'true');
+    return isGranted
+      ? readPosition({ showLocationDialog: true })
+      : { status: 'denied' };
+  },
+  async getLocationSilently() {
+    const wasRequested = await permissionStorage.getItem(WAS_REQUESTED_KEY);
+    return wasRequested
+      ? readPosition({ showLocationDialog: false })
+      : undefined;
   },
 };

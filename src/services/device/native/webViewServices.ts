@@ -1,3 +1,4 @@
 import type { WebViewServices } from '../webViewServices';
+import { NativeWebView } from './NativeWebView';
 
-export const webViewServices: WebViewServices = {};
+export const webViewServices: WebViewServices = { WebView: NativeWebView };

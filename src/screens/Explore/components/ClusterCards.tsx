@@ -1,0 +1,57 @@
+import { FlatList, StyleSheet, View } from 'react-native';
+import { QueryView } from '../../../components/common';
+import { api, type MapBounds } from '../../../services/api/generated';
+import { usePagedQuery } from '../../../services/api/usePagedQuery';
+import { colors, radii, shadows, spacing } from '../../../styles';
+import { ListingCard } from './ListingCard';
+import type { ListingSearch } from './listingSearch';
+import { useSlideWidth } from './useSlideWidth';
+
+/** The organisations of one marker, side by side. */
+export function ClusterCards({
+  filters,
+  position,
+  bounds,
+}: ListingSearch & { bounds: MapBounds }) {
+  const listings = usePagedQuery(api.endpoints.listExploreListings, {
+    ...filters,
+    ...position,
+    ...bounds,
+  });
+  const width = useSlideWidth(listings.items?.length ?? 0);
+  if (listings.items?.length === 0) {
+    return null;
+  }
+
+  return (
+    <View style={styles.panel}>
+      <QueryView query={{ ...listings, currentData: listings.items }}>
+        {items => (
+          <FlatList
+            horizontal
+            data={items}
+            renderItem={({ item }) => (
+              <View style={{ width }}>
+                <ListingCard listing={item} isCompact />
+              </View>
+            )}
+            keyboardShouldPersistTaps="handled"
+            showsHorizontalScrollIndicator={false}
+            contentContainerStyle={styles.cards}
+            onEndReached={listings.fetchNextPage}
+          />
+        )}
+      </QueryView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    borderTopStartRadius: radii.sheet,
+    borderTopEndRadius: radii.sheet,
+    backgroundColor: colors.background,
+    boxShadow: shadows.floating,
+  },
+  cards: { gap: spacing.sm, padding: spacing.lg },
+});

@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Banner,
+  Button,
+  ChipGroup,
+  SearchField,
+  Toolbar,
+} from '../../../components/common';
+import { ORGANISATION_TYPES } from '../../../components/Organisation/organisationTypes';
+import { useDevice } from '../../../contexts/DeviceContext';
+import type { OrganisationType } from '../../../services/api/generated';
+import { getCountryName } from '../../../utils/regions';
+import { ListingList } from './ListingList';
+import { ListingMap } from './ListingMap';
+import type { ExploreLocation } from './useExploreLocation';
+
+interface ListingBrowserProps {
+  view: 'list' | 'map';
+  location: ExploreLocation;
+}
+
+/** The search field and filters, above the list or the map that they share. */
+export function ListingBrowser({ view, location }: ListingBrowserProps) {
+  const { t } = useTranslation();
+  const { links } = useDevice();
+  const [query, setQuery] = useState('');
+  const [type, setType] = useState<OrganisationType>();
+  const { country, position, failure } = location;
+  const filters = { country, type, query: query || undefined };
+
+  return (
+    <>
+      <Toolbar>
+        <SearchField
+          placeholder={t('explore.search')}
+          onSearch={setQuery}
+          trailing={
+            <Button
+              variant="text"
+              icon={position ? 'earth-outline' : 'locate-outline'}
+              label={position ? t('explore.anywhere') : t('explore.nearMe')}
+              onPress={
+                position ? location.clearPosition : location.requestPosition
+              }
+            />
+          }
+        />
+        <ChipGroup
+          isScrollable
+          options={[
+            { value: undefined, label: t('common.all') },
+            ...ORGANISATION_TYPES.map(value => ({
+              value,
+              label: t(`explore.types.${value}`),
+            })),
+          ]}
+          value={type}
+          onChange={setType}
+        />
+        {failure === 'denied' && (
+          <Banner
+            tone="warning"
+            message={t('explore.locationDenied', {
+              country: getCountryName(country),
+            })}
+            action={{
+              label: t('common.openSettings'),
+              onPress: links.openSystemSettings,
+            }}
+          />
+        )}
+        {failure === 'unavailable' && (
+          <Banner
+            tone="warning"
+            message={t('explore.locationUnavailable')}
+            action={{
+              label: t('common.retry'),
+              onPress: location.requestPosition,
+            }}
+          />
+        )}
+      </Toolbar>
+      {view === 'map' ? (
+        <ListingMap filters={filters} position={position} />
+      ) : (
+        <ListingList
+          filters={filters}
+          position={position}
+          onSelectCountry={location.selectCountry}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { PagedList } from '../../../components/common';
+import { useAccount } from '../../../contexts/SessionContext';
+import { api } from '../../../services/api/generated';
+import { usePagedQuery } from '../../../services/api/usePagedQuery';
+import { getCountryName } from '../../../utils/regions';
+import { ListingCard } from './ListingCard';
+import type { ListingSearch } from './listingSearch';
+
+interface ListingListProps extends ListingSearch {
+  onSelectCountry(country: string): void;
+}
+
+export function ListingList({
+  filters,
+  position,
+  onSelectCountry,
+}: ListingListProps) {
+  const { t } = useTranslation();
+  const { country: profileCountry } = useAccount();
+  const listings = usePagedQuery(api.endpoints.listExploreListings, {
+    ...filters,
+    ...position,
+  });
+  const country = getCountryName(filters.country);
+  return (
+    <PagedList
+      query={listings}
+      renderItem={listing => <ListingCard listing={listing} />}
+      emptyState={{
+        icon: 'compass-outline',
+        message:
+          filters.query || filters.type
+            ? t('explore.noMatches', { country })
+            : t('explore.empty', { country }),
+        action: filters.country !== profileCountry && {
+          label: t('explore.showCountry', {
+            country: getCountryName(profileCountry),
+          }),
+          onPress: () => onSelectCountry(profileCountry),
+        },
+      }}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import type { MapBounds } from '../../../services/api/generated';
+import type { MapRegion } from '../../../services/device/mapView';
+
+// Leaves room for the markers at the edge of the bounds.
+const MARGIN_FACTOR = 1.5;
+// About 50 m.
+const BUILDING_SPAN_DEGREES = 0.0005;
+
+function wrapLongitude(lng: number): number {
+  return Math.abs(lng) > 180 ? lng - Math.sign(lng) * 360 : lng;
+}
+
+/** `west` is greater than `east` when the region crosses the antimeridian. */
+export function getRegionBounds({
+  lat,
+  lng,
+  latDelta,
+  lngDelta,
+}: MapRegion): MapBounds {
+  // Android reports a negative lngDelta for a region that crosses the antimeridian.
+  const lngSpan = lngDelta < 0 ? lngDelta + 360 : lngDelta;
+  return {
+    south: Math.max(lat - latDelta / 2, -90),
+    north: Math.min(lat + latDelta / 2, 90),
+    west: lngSpan < 360 ? wrapLongitude(lng - lngSpan / 2) : -180,
+    east: lngSpan < 360 ? wrapLongitude(lng + lngSpan / 2) : 180,
+  };
+}
+
+export function getEnclosingRegion(
+  { south, north, west, east }: MapBounds,
+  minSpanDegrees = BUILDING_SPAN_DEGREES,
+): MapRegion {
+  function addMargin(span: number, maxSpan: number): number {
+    return Math.min(Math.max(span * MARGIN_FACTOR, minSpanDegrees), maxSpan);
+  }
+
+  return {
+    lat: (south + north) / 2,
+    lng: (west + east) / 2,
+    latDelta: addMargin(north - south, 170),
+    lngDelta: addMargin(east - west, 350),
+  };
+}
+
+/** Returns whether the bounds are too small for zooming to separate the pins inside them. */
+export function isOneBuilding({
+  south,
+  north,
+  west,
+  east,
+}: MapBounds): boolean {
+  return Math.max(north - south, east - west) <= BUILDING_SPAN_DEGREES;
+}

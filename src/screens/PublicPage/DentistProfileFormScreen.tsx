@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+import { FormScreen, TextField } from '../../components/common';
+import { PhotoField } from '../../components/File/PhotoField';
+import { useToast } from '../../contexts/ToastContext';
+import type { RootScreenProps } from '../../routes/types';
+import { useSaveDentistProfileMutation } from '../../services/api/generated';
+import { useApiForm } from '../../shared/hooks/useApiForm';
+import { getOwnPhoto } from './components/ownPhoto';
+import { appendSkill, type ProfileFormValues } from './components/profileForm';
+import { SkillsField } from './components/SkillsField';
+
+export function DentistProfileFormScreen({
+  navigation,
+  route,
+}: RootScreenProps<'DentistProfileForm'>) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const [saveProfile] = useSaveDentistProfileMutation();
+  const { profile } = route.params;
+
+  const form = useApiForm<ProfileFormValues>({
+    defaultValues: {
+      photo: profile.photoFileId ? getOwnPhoto(profile.photoFileId) : null,
+      bio: profile.bio,
+      skills: profile.skills,
+      newSkill: '',
+      slug: profile.slug,
+    },
+    fieldNames: { photoFileId: 'photo' },
+    async onSubmit({ photo, bio, skills, newSkill, slug }) {
+      const body = {
+        slug,
+        bio,
+        skills: appendSkill(skills, newSkill),
+        photoFileId: photo?.id ?? null,
+        published: profile.published,
+      };
+      await saveProfile({ body }).unwrap();
+      showToast(t('common.saved'));
+      navigation.goBack();
+    },
+  });
+  const { control } = form;
+
+  return (
+    <FormScreen title={t('publicPage.edit')} form={form}>
+      <PhotoField
+        control={control}
+        name="photo"
+        label={t('publicPage.photo')}
+        owner="user"
+      />
+      <TextField
+        control={control}
+        name="bio"
+        label={t('publicPage.bio')}
+        hint={t('publicPage.bioHint')}
+        maxLength={2000}
+        multiline
+      />
+      <SkillsField control={control} />
+      <TextField
+        control={control}
+        name="slug"
+        label={t('publicPage.slug')}
+        hint={
+          profile.published
+            ? t('publicPage.publishedSlugHint')
+            : t('publicPage.slugHint')
+        }
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        maxLength={60}
+        isLtr
+        isRequired
+      />
+    </FormScreen>
+  );
+}

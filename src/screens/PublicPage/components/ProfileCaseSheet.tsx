@@ -1,0 +1,143 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  CheckboxField,
+  Columns,
+  FormSheet,
+  ListRow,
+  TextField,
+} from '../../../components/common';
+import {
+  PhotoField,
+  type PhotoValue,
+} from '../../../components/File/PhotoField';
+import { useToast } from '../../../contexts/ToastContext';
+import {
+  useCreateProfileCaseMutation,
+  useDeleteProfileCaseMutation,
+  useUpdateProfileCaseMutation,
+  type ProfileCase,
+} from '../../../services/api/generated';
+import { useAction } from '../../../shared/hooks/useAction';
+import { useApiForm } from '../../../shared/hooks/useApiForm';
+import { getOwnPhoto } from './ownPhoto';
+
+const PHOTO_FIELDS = ['before', 'after'] as const;
+
+interface ProfileCaseValues {
+  caption: string;
+  before: PhotoValue;
+  after: PhotoValue;
+  consentConfirmed: boolean;
+}
+
+interface ProfileCaseSheetProps {
+  /** Omitted for a new case. */
+  profileCase?: ProfileCase;
+  onClose(): void;
+}
+
+export function ProfileCaseSheet({
+  profileCase,
+  onClose,
+}: ProfileCaseSheetProps) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const runAction = useAction();
+  const [createCase] = useCreateProfileCaseMutation();
+  const [updateCase] = useUpdateProfileCaseMutation();
+  const [deleteCase] = useDeleteProfileCaseMutation();
+
+  const form = useApiForm<ProfileCaseValues>({
+    defaultValues: {
+      caption: profileCase?.caption ?? '',
+      before: profileCase ? getOwnPhoto(profileCase.beforeFileId) : null,
+      after: profileCase ? getOwnPhoto(profileCase.afterFileId) : null,
+      consentConfirmed: false,
+    },
+    fieldNames: { beforeFileId: 'before', afterFileId: 'after' },
+    async onSubmit({ before, after, ...values }, idempotency) {
+      if (!before || !after) {
+        throw new Error('the required fields before and after must be set');
+      }
+      const body = {
+        ...values,
+        beforeFileId: before.id,
+        afterFileId: after.id,
+      };
+      const request = profileCase
+        ? updateCase({ id: profileCase.id, body })
+        : createCase({ ...idempotency, body });
+      await request.unwrap();
+      showToast(t('common.saved'));
+      onClose();
+    },
+  });
+  const { control } = form;
+  const [beforePhoto, afterPhoto] = useWatch({ control, name: PHOTO_FIELDS });
+  const needsConsent =
+    !profileCase ||
+    beforePhoto?.id !== profileCase.beforeFileId ||
+    afterPhoto?.id !== profileCase.afterFileId;
+
+  function handleDelete({ id, caption }: ProfileCase) {
+    return runAction({
+      confirmation: {
+        title: t('publicPage.cases.delete'),
+        message: t('publicPage.cases.deleteMessage', { caption }),
+        confirmLabel: t('common.delete'),
+        isDestructive: true,
+      },
+      run: () => deleteCase({ id }).unwrap().then(onClose),
+      successMessage: t('publicPage.cases.deleted'),
+    });
+  }
+
+  return (
+    <FormSheet
+      title={
+        profileCase ? t('publicPage.cases.edit') : t('publicPage.cases.add')
+      }
+      form={form}
+      onClose={onClose}
+    >
+      <Columns>
+        {PHOTO_FIELDS.map(name => (
+          <PhotoField
+            key={name}
+            control={control}
+            name={name}
+            label={t(`publicPage.cases.${name}`)}
+            owner="user"
+            isRequired
+          />
+        ))}
+      </Columns>
+      <TextField
+        control={control}
+        name="caption"
+        label={t('publicPage.cases.caption')}
+        hint={t('publicPage.cases.captionHint')}
+        maxLength={300}
+        isRequired
+      />
+      {needsConsent && (
+        <CheckboxField
+          control={control}
+          name="consentConfirmed"
+          label={t('publicPage.cases.consent')}
+          hint={t('publicPage.cases.consentHint')}
+          isRequired
+        />
+      )}
+      {profileCase && (
+        <ListRow
+          icon="trash-outline"
+          title={t('publicPage.cases.delete')}
+          isDestructive
+          onPress={() => handleDelete(profileCase)}
+        />
+      )}
+    </FormSheet>
+  );
+}

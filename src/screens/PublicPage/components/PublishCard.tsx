@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  ListCard,
+  ListRow,
+  SwitchRow,
+} from '../../../components/common';
+import {
+  useSaveDentistProfileMutation,
+  type DentistProfile,
+} from '../../../services/api/generated';
+import { useAction } from '../../../shared/hooks/useAction';
+import { useLinks } from '../../../shared/hooks/useLinks';
+import { isolateLtr } from '../../../utils/text';
+
+export function PublishCard({ profile }: { profile: DentistProfile }) {
+  const { t } = useTranslation();
+  const runAction = useAction();
+  const { shareText } = useLinks();
+  const [saveProfile, { isLoading }] = useSaveDentistProfileMutation();
+  const { slug, bio, skills, photoFileId, url } = profile;
+
+  function setPublished(published: boolean) {
+    const body = { slug, bio, skills, photoFileId, published };
+    return runAction({
+      run: () => saveProfile({ body }).unwrap(),
+      successMessage: published
+        ? t('publicPage.nowPublished')
+        : t('publicPage.nowHidden'),
+    });
+  }
+
+  return (
+    <ListCard>
+      <SwitchRow
+        icon="globe-outline"
+        title={t('publicPage.publish')}
+        subtitle={t('publicPage.publishHint')}
+        value={profile.published}
+        isDisabled={isLoading}
+        onChange={setPublished}
+      />
+      <ListRow
+        icon="link-outline"
+        title={
+          profile.published
+            ? t('publicPage.address')
+            : t('publicPage.futureAddress')
+        }
+        subtitle={isolateLtr(url)}
+        trailing={
+          profile.published && (
+            <Button
+              variant="text"
+              icon="share-outline"
+              label={t('common.share')}
+              onPress={() => shareText(url)}
+            />
+          )
+        }
+      />
+    </ListCard>
+  );
+}
