@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SegmentedControl, Toolbar } from '../../components/common';
+import { UpcomingCourseList } from '../../components/Course/UpcomingCourseList';
 import { TabScreen } from '../../components/Workspace/TabScreen';
 import { useDevice } from '../../contexts/DeviceContext';
 import { CountryButton } from './components/CountryButton';
 import { ListingBrowser } from './components/ListingBrowser';
 import { useExploreLocation } from './components/useExploreLocation';
 
-const VIEWS = ['list', 'map'] as const;
+const VIEWS = ['list', 'map', 'courses'] as const;
 
 export function ExploreScreen() {
   const { t } = useTranslation();
@@ -36,7 +37,11 @@ export function ExploreScreen() {
           onChange={setView}
         />
       </Toolbar>
-      <ListingBrowser view={view} location={location} />
+      {view === 'courses' ? (
+        <UpcomingCourseList country={location.country} />
+      ) : (
+        <ListingBrowser view={view} location={location} />
+      )}
     </TabScreen>
   );
 }

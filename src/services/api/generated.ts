@@ -4958,7 +4958,7 @@ export type ListingDetail = {
   lng: number | null;
   phone: string | null;
   description: string;
-  timeZone: string;
+  shifts: ShiftOutput[];
   /** The cover photo comes first. */
   photoFileIds: string[];
   dentists: ListingDentist[];
@@ -4978,6 +4978,13 @@ export type MapCluster = {
   lng: number;
   bounds: MapBounds;
 };
+export type ProfileCase = {
+  id: string;
+  caption: string;
+  beforeFileId: string;
+  afterFileId: string;
+  consentConfirmedAt: string;
+};
 export type DentistProfile = {
   slug: string;
   bio: string;
@@ -4985,13 +4992,7 @@ export type DentistProfile = {
   photoFileId: string | null;
   published: boolean;
   url: string;
-};
-export type ProfileCase = {
-  id: string;
-  caption: string;
-  beforeFileId: string;
-  afterFileId: string;
-  consentConfirmedAt: string;
+  cases: ProfileCase[];
 };
 export type Course = {
   id: string;
