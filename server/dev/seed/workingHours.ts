@@ -1,3 +1,85 @@
+import type { MemberContext } from '../../src/context.js';
+import {
+  createAppointment,
+  updateAppointment,
+} from '../../src/modules/appointments/appointments.service.js';
+import { createPatient } from '../../src/modules/patients/patients.service.js';
+import { getDaySchedule } from '../../src/modules/schedule/schedule.service.js';
+import { createDaysOff } from '../../src/modules/workingHours/daysOff.service.js';
+import type { Shift } from '../../src/modules/workingHours/workingHours.schemas.js';
+import {
+  setDentistHours,
+  setOrganisationHours,
+} from '../../src/modules/workingHours/workingHours.service.js';
+import { getLocalDate } from '../../src/shared/time.js';
+import { getDemoInstant, pickItem } from './actors.js';
 import type { DemoClinics } from './clinics.js';
 
-export async function seedWorkingHours(_clinics: DemoClinics): Promise<void> {}
+const RECALL_PATIENT_NAMES = ['Walid Gaber', 'Salwa Hegazy', 'عمرو الشناوي'];
+
+function buildShifts(weekdays: number[], start: string, end: string): Shift[] {
+  return weekdays.map(weekday => ({ weekday, start, end }));
+}
+
+function getClinicDate(
+  { organisation }: MemberContext,
+  dayOffset: number,
+): string {
+  return getLocalDate(
+    getDemoInstant(dayOffset, '12:00'),
+    organisation.timeZone,
+  );
+}
+
+async function seedFollowUps(owner: MemberContext): Promise<void> {
+  for (const [index, name] of RECALL_PATIENT_NAMES.entries()) {
+    const patient = await createPatient(owner, {
+      name,
+      phone: `+20111000020${index}`,
+    });
+    const { id } = await createAppointment(owner, {
+      patientId: patient.id,
+      dentistUserId: owner.userId,
+      start: getDemoInstant(-190 - index * 20, '16:15').toISOString(),
+      durationMin: 30,
+      reason: 'Scaling',
+    });
+    await updateAppointment(owner, id, { status: 'attended' });
+  }
+  const { items } = await getDaySchedule(owner, {
+    date: getClinicDate(owner, 1),
+  });
+  for (const { id } of items.slice(1, 4)) {
+    await updateAppointment(owner, id, { patientConfirmed: true });
+  }
+}
+
+export async function seedWorkingHours({
+  nileSmile,
+  maadiDental,
+}: DemoClinics): Promise<void> {
+  const { owner } = nileSmile;
+  const dentistUserId = pickItem(nileSmile.dentists, 1).userId;
+  const saturdayToThursday = [6, 7, 1, 2, 3, 4];
+  await setOrganisationHours(owner, [
+    ...buildShifts(saturdayToThursday, '09:00', '17:00'),
+    ...buildShifts([1, 3], '19:00', '22:00'),
+    ...buildShifts([5], '09:00', '16:30'),
+  ]);
+  await setDentistHours(
+    owner,
+    dentistUserId,
+    buildShifts([...saturdayToThursday, 5], '10:00', '16:30'),
+  );
+  await createDaysOff(owner, {
+    dentistUserId,
+    startDate: getClinicDate(owner, 12),
+    endDate: getClinicDate(owner, 14),
+    note: 'Endodontics conference',
+  });
+  await setOrganisationHours(maadiDental.owner, [
+    ...buildShifts(saturdayToThursday, '09:00', '13:00'),
+    ...buildShifts(saturdayToThursday, '17:00', '21:00'),
+  ]);
+  await seedFollowUps(owner);
+}

@@ -1,9 +1,11 @@
+import { useTranslation } from 'react-i18next';
 import { useOrganisation } from '../../contexts/SessionContext';
 import type { Appointment } from '../../services/api/generated';
 import { formatInstantDate, formatTimeRange } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { ListRow } from '../common';
 import { AppointmentBadge } from './AppointmentBadge';
+import { isAttendanceConfirmed } from './appointmentState';
 
 interface AppointmentRowProps {
   appointment: Appointment;
@@ -11,6 +13,7 @@ interface AppointmentRowProps {
 }
 
 export function AppointmentRow({ appointment, onPress }: AppointmentRowProps) {
+  const { t } = useTranslation();
   const { timeZone } = useOrganisation();
   return (
     <ListRow
@@ -20,6 +23,7 @@ export function AppointmentRow({ appointment, onPress }: AppointmentRowProps) {
         formatTimeRange(appointment, timeZone),
         appointment.dentistName,
         appointment.reason,
+        isAttendanceConfirmed(appointment) && t('schedule.patientConfirmed'),
       )}
       trailing={<AppointmentBadge appointment={appointment} />}
       onPress={onPress}

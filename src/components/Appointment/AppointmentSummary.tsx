@@ -6,6 +6,7 @@ import { layout } from '../../styles';
 import { formatTimeRange } from '../../utils/dates';
 import { AppText, Avatar, Divider, InfoRow, Row } from '../common';
 import { AppointmentBadge } from './AppointmentBadge';
+import { getAppointmentState } from './appointmentState';
 
 interface AppointmentSummaryProps {
   appointment: Appointment;
@@ -48,6 +49,20 @@ export function AppointmentSummary({
         label={t('schedule.reason')}
         value={appointment.reason}
       />
+      {getAppointmentState(appointment) === 'confirmed' && (
+        <InfoRow
+          icon="checkmark-done"
+          label={t('schedule.attendance')}
+          value={
+            appointment.patientConfirmed
+              ? t('schedule.patientConfirmed')
+              : t('schedule.notConfirmedYet')
+          }
+          valueColor={
+            appointment.patientConfirmed ? 'success' : 'textSecondary'
+          }
+        />
+      )}
     </>
   );
 }

@@ -25,3 +25,11 @@ export function getAppointmentState({
 export function occupiesTime({ status }: Appointment): boolean {
   return status === 'confirmed' || status === 'attended';
 }
+
+/** The patient's confirmation stops mattering once they arrive or the visit has an outcome. */
+export function isAttendanceConfirmed(appointment: Appointment): boolean {
+  return (
+    appointment.patientConfirmed &&
+    getAppointmentState(appointment) === 'confirmed'
+  );
+}

@@ -8,7 +8,10 @@ import {
 import { useAction } from '../../shared/hooks/useAction';
 
 /** Returns a function that applies a one-tap change, such as a new status. */
-export function useAppointmentUpdate({ id, clinicId }: Appointment) {
+export function useAppointmentUpdate({
+  id,
+  clinicId,
+}: Pick<Appointment, 'id' | 'clinicId'>) {
   const { t } = useTranslation();
   const runAction = useAction();
   const [updateAppointment] = useUpdateAppointmentMutation();

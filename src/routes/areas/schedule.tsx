@@ -1,6 +1,12 @@
+import { appointmentNotifications } from '../../components/Appointment/appointmentNotifications';
+import type { Dentist } from '../../components/Appointment/useDentists';
 import { AppointmentScreen } from '../../screens/Appointment/AppointmentScreen';
+import { FollowUpsScreen } from '../../screens/FollowUps/FollowUpsScreen';
 import { MyBookingsScreen } from '../../screens/Schedule/MyBookingsScreen';
 import { ReassignScreen } from '../../screens/Schedule/ReassignScreen';
+import { WeeklyHoursFormScreen } from '../../screens/WorkingHours/WeeklyHoursFormScreen';
+import { WorkingHoursScreen } from '../../screens/WorkingHours/WorkingHoursScreen';
+import type { Shift } from '../../services/api/generated';
 import { Stack } from '../Stack';
 import type { Area } from './area';
 
@@ -8,6 +14,10 @@ export type ScheduleRoutes = {
   Appointment: { appointmentId: string };
   MyBookings: undefined;
   Reassign: undefined;
+  FollowUps: undefined;
+  WorkingHours: undefined;
+  /** Without `dentist`, the organisation's own hours. */
+  WeeklyHoursForm: { shifts: Shift[]; dentist?: Dentist };
 };
 
 export const scheduleArea: Area = {
@@ -16,6 +26,9 @@ export const scheduleArea: Area = {
       <Stack.Screen name="Appointment" component={AppointmentScreen} />
       <Stack.Screen name="MyBookings" component={MyBookingsScreen} />
       <Stack.Screen name="Reassign" component={ReassignScreen} />
+      <Stack.Screen name="FollowUps" component={FollowUpsScreen} />
+      <Stack.Screen name="WorkingHours" component={WorkingHoursScreen} />
+      <Stack.Screen name="WeeklyHoursForm" component={WeeklyHoursFormScreen} />
     </>
   ),
   tiles: [
@@ -26,5 +39,18 @@ export const scheduleArea: Area = {
       isVisible: membership =>
         membership?.role === 'owner' && membership.treatsPatients,
     },
+    {
+      titleKey: 'followUps.title',
+      icon: 'call-outline',
+      route: { name: 'FollowUps', params: undefined },
+      isVisible: membership => membership?.organisation.type === 'clinic',
+    },
+    {
+      titleKey: 'workingHours.title',
+      icon: 'calendar-number-outline',
+      route: { name: 'WorkingHours', params: undefined },
+      isVisible: membership => membership !== undefined,
+    },
   ],
+  notifications: appointmentNotifications,
 };

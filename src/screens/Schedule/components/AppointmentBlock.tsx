@@ -4,11 +4,12 @@ import { StyleSheet } from 'react-native';
 import {
   APPOINTMENT_TONES,
   getAppointmentState,
+  isAttendanceConfirmed,
 } from '../../../components/Appointment/appointmentState';
-import { AppText, Touchable } from '../../../components/common';
+import { AppText, Icon, Row, Touchable } from '../../../components/common';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import type { Appointment } from '../../../services/api/generated';
-import { getToneStyle, spacing, tones } from '../../../styles';
+import { getToneStyle, layout, spacing, tones } from '../../../styles';
 import { formatTimeRange } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import { getAppointmentRange, getRangeStyle, type GridDay } from './gridLayout';
@@ -25,12 +26,14 @@ export function AppointmentBlock({ day, appointment }: AppointmentBlockProps) {
   const state = getAppointmentState(appointment);
   const stateText = t(`schedule.states.${state}`);
   const tone = APPOINTMENT_TONES[state];
+  const isConfirmed = isAttendanceConfirmed(appointment);
   return (
     <Touchable
       aria-label={joinDetails(
         appointment.patientName,
         formatTimeRange(appointment, timeZone),
         stateText,
+        isConfirmed && t('schedule.patientConfirmed'),
       )}
       style={[
         styles.block,
@@ -41,14 +44,19 @@ export function AppointmentBlock({ day, appointment }: AppointmentBlockProps) {
         navigation.navigate('Appointment', { appointmentId: appointment.id })
       }
     >
-      <AppText
-        variant="value"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
-        style={styles.line}
-      >
-        {appointment.patientName}
-      </AppText>
+      <Row style={styles.nameLine}>
+        <AppText
+          variant="value"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          style={layout.shrink}
+        >
+          {appointment.patientName}
+        </AppText>
+        {isConfirmed && (
+          <Icon name="checkmark-done" size={16} color="success" />
+        )}
+      </Row>
       <AppText
         variant="badge"
         color={tones[tone].text}
@@ -71,5 +79,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     paddingHorizontal: spacing.sm,
   },
+  nameLine: { gap: 2 },
   line: { flexShrink: 0 },
 });

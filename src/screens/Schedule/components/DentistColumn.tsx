@@ -15,6 +15,7 @@ import {
   getIntervalRange,
   getMinuteInstant,
   getRangeStyle,
+  listClosedRanges,
   listFreeRanges,
   type GridColumn,
   type GridDay,
@@ -70,6 +71,14 @@ export const DentistColumn = memo(
 
     return (
       <View style={layout.fill}>
+        {listClosedRanges(day, column.workingPeriods, timeZone).map(range => (
+          <View
+            key={range.startMinute}
+            role="img"
+            aria-label={t('schedule.outsideHours')}
+            style={[styles.closed, getRangeStyle(range)]}
+          />
+        ))}
         {canBook && listFreeRanges(day, busyRanges).map(renderFreeSlot)}
         {elsewhereRanges.map(range => (
           <View
@@ -95,6 +104,14 @@ export const DentistColumn = memo(
 
 const styles = StyleSheet.create({
   block: { position: 'absolute', start: 2, end: 2, borderRadius: radii.badge },
+  // Translucent, so that the hour lines show through.
+  closed: {
+    position: 'absolute',
+    start: 0,
+    end: 0,
+    opacity: 0.14,
+    backgroundColor: colors.textSecondary,
+  },
   pressedSlot: { backgroundColor: colors.surfaceTint },
   elsewhere: {
     justifyContent: 'center',

@@ -11,6 +11,7 @@ import { DentistColumn, type FreeSlot } from './DentistColumn';
 import {
   getGridDay,
   getInstantMinute,
+  getPeriodInterval,
   MINUTE_HEIGHT,
   type GridColumn,
 } from './gridLayout';
@@ -26,7 +27,7 @@ interface TimeGridProps {
   onRefresh(): Promise<unknown>;
 }
 
-/** Today opens at the current time, and another day at its first appointment or in the morning. */
+/** Today opens at the current time, and another day at its first appointment or its first shift. */
 function getInitialInstant(
   date: string,
   columns: GridColumn[],
@@ -35,12 +36,15 @@ function getInitialInstant(
   if (date === getToday(timeZone)) {
     return Date.now();
   }
-  const starts = columns
-    .flatMap(column => column.appointments)
-    .map(appointment => Date.parse(appointment.start));
-  return starts.length > 0
-    ? Math.min(...starts)
-    : Date.parse(getInstant(date, '09:00', timeZone));
+  const appointments = columns.flatMap(column => column.appointments);
+  const shifts = columns
+    .flatMap(column => column.workingPeriods)
+    .filter(period => period.start.startsWith(date))
+    .map(period => getPeriodInterval(period, timeZone));
+  const [firstStart] = (appointments.length > 0 ? appointments : shifts)
+    .map(({ start }) => start)
+    .sort();
+  return Date.parse(firstStart ?? getInstant(date, '09:00', timeZone));
 }
 
 export function TimeGrid({

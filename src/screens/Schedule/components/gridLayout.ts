@@ -5,6 +5,7 @@ import type {
   Appointment,
   DaySchedule,
   Interval,
+  WorkingPeriod,
 } from '../../../services/api/generated';
 import { addToDate, getInstant } from '../../../utils/dates';
 
@@ -31,6 +32,7 @@ export interface GridColumn {
   isBookable: boolean;
   appointments: Appointment[];
   busyElsewhere: Interval[];
+  workingPeriods: WorkingPeriod[];
 }
 
 export function getGridDay(date: string, timeZone: string): GridDay {
@@ -81,26 +83,61 @@ export function getRangeStyle({ startMinute, endMinute }: MinuteRange) {
   };
 }
 
+/** Returns the parts of the day that `ranges` do not cover. */
+function listGaps(day: GridDay, ranges: MinuteRange[]): MinuteRange[] {
+  const endOfDay = { startMinute: day.minuteCount, endMinute: day.minuteCount };
+  const sortedRanges = [...ranges, endOfDay].sort(
+    (first, second) => first.startMinute - second.startMinute,
+  );
+  const gaps: MinuteRange[] = [];
+  let startMinute = 0;
+  for (const range of sortedRanges) {
+    if (startMinute < range.startMinute) {
+      gaps.push({ startMinute, endMinute: range.startMinute });
+    }
+    startMinute = Math.max(startMinute, range.endMinute);
+  }
+  return gaps;
+}
+
+export function getPeriodInterval(
+  { start, end }: WorkingPeriod,
+  timeZone: string,
+): Interval {
+  function convertToInstant(dateTime: string): string {
+    return getInstant(dateTime.slice(0, 10), dateTime.slice(11), timeZone);
+  }
+  return { start: convertToInstant(start), end: convertToInstant(end) };
+}
+
+export function listClosedRanges(
+  day: GridDay,
+  workingPeriods: WorkingPeriod[],
+  timeZone: string,
+): MinuteRange[] {
+  return listGaps(
+    day,
+    workingPeriods.map(period =>
+      getIntervalRange(day, getPeriodInterval(period, timeZone)),
+    ),
+  );
+}
+
 /** Splits the time around `busyRanges` at each half hour. */
 export function listFreeRanges(
   day: GridDay,
   busyRanges: MinuteRange[],
 ): MinuteRange[] {
-  const endOfDay = { startMinute: day.minuteCount, endMinute: day.minuteCount };
-  const sortedRanges = [...busyRanges, endOfDay].sort(
-    (first, second) => first.startMinute - second.startMinute,
-  );
   const freeRanges: MinuteRange[] = [];
-  let startMinute = 0;
-  for (const busyRange of sortedRanges) {
-    while (startMinute < busyRange.startMinute) {
+  for (const gap of listGaps(day, busyRanges)) {
+    let { startMinute } = gap;
+    while (startMinute < gap.endMinute) {
       const nextHalfHour =
         (Math.floor(startMinute / SLOT_MINUTES) + 1) * SLOT_MINUTES;
-      const endMinute = Math.min(nextHalfHour, busyRange.startMinute);
+      const endMinute = Math.min(nextHalfHour, gap.endMinute);
       freeRanges.push({ startMinute, endMinute });
       startMinute = endMinute;
     }
-    startMinute = Math.max(startMinute, busyRange.endMinute);
   }
   return freeRanges.filter(
     range => range.endMinute - range.startMinute >= MIN_APPOINTMENT_MINUTES,
@@ -113,13 +150,19 @@ export function buildGridColumns({
   items,
 }: DaySchedule): GridColumn[] {
   const columns = new Map<string | null, GridColumn>();
-  for (const { userId, displayName, busyElsewhere } of dentists) {
+  for (const {
+    userId,
+    displayName,
+    busyElsewhere,
+    workingPeriods,
+  } of dentists) {
     columns.set(userId, {
       dentistUserId: userId,
       dentistName: displayName,
       isBookable: true,
       appointments: [],
       busyElsewhere,
+      workingPeriods,
     });
   }
   for (const appointment of items.filter(occupiesTime)) {
@@ -130,6 +173,7 @@ export function buildGridColumns({
       isBookable: false,
       appointments: [],
       busyElsewhere: [],
+      workingPeriods: [],
     };
     column.appointments.push(appointment);
     columns.set(dentistUserId, column);

@@ -1,0 +1,95 @@
+import { useTranslation } from 'react-i18next';
+import { useAppointmentUpdate } from '../../../components/Appointment/useAppointmentUpdate';
+import { AppText, Button, Columns } from '../../../components/common';
+import {
+  useOrganisation,
+  usePermission,
+} from '../../../contexts/SessionContext';
+import {
+  useSetFollowUpStatusMutation,
+  type FollowUp,
+  type FollowUpKind,
+} from '../../../services/api/generated';
+import { useAction } from '../../../shared/hooks/useAction';
+import { useLinks } from '../../../shared/hooks/useLinks';
+import { formatInstantDate, formatInstantTime } from '../../../utils/dates';
+
+export interface FollowUpProps {
+  kind: FollowUpKind;
+  followUp: FollowUp;
+}
+
+export function FollowUpActions({ kind, followUp }: FollowUpProps) {
+  const { t } = useTranslation();
+  const runAction = useAction();
+  const { callPhone, openWhatsApp } = useLinks();
+  const { id: clinicId, name: clinicName, timeZone } = useOrganisation();
+  const canWrite = usePermission('records.write');
+  const { id, patientName, patientPhone, start, contactedAt } = followUp;
+  const [setFollowUpStatus] = useSetFollowUpStatusMutation();
+  const updateAppointment = useAppointmentUpdate({ id, clinicId });
+  const message = t(`followUps.messages.${kind}`, {
+    patientName,
+    clinicName,
+    date: formatInstantDate(start, timeZone, 'longDay'),
+    time: formatInstantTime(start, timeZone),
+  });
+
+  function toggleContacted() {
+    const status = contactedAt ? 'pending' : 'contacted';
+    return runAction({
+      run: () =>
+        setFollowUpStatus({
+          organisationId: clinicId,
+          id,
+          body: { kind, status },
+        }).unwrap(),
+      successMessage: t(`followUps.moved.${status}`),
+    });
+  }
+
+  return (
+    <>
+      {patientPhone ? (
+        <Columns>
+          <Button
+            variant="outline"
+            icon="call-outline"
+            label={t('common.call')}
+            onPress={() => callPhone(patientPhone)}
+          />
+          <Button
+            variant="outline"
+            icon="logo-whatsapp"
+            label={t('common.whatsApp')}
+            onPress={() => openWhatsApp(patientPhone, message)}
+          />
+        </Columns>
+      ) : (
+        <AppText color="textSecondary">{t('followUps.noPhone')}</AppText>
+      )}
+      {canWrite && (
+        <Columns>
+          <Button
+            variant="text"
+            icon={contactedAt ? 'arrow-undo-outline' : 'checkmark'}
+            label={
+              contactedAt
+                ? t('followUps.undoContacted')
+                : t('followUps.statuses.contacted')
+            }
+            onPress={toggleContacted}
+          />
+          {kind === 'confirmation' && (
+            <Button
+              variant="text"
+              icon="checkmark-done"
+              label={t('followUps.willAttend')}
+              onPress={() => updateAppointment({ patientConfirmed: true })}
+            />
+          )}
+        </Columns>
+      )}
+    </>
+  );
+}

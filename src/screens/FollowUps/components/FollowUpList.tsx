@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { PagedList } from '../../../components/common';
+import { useOrganisation } from '../../../contexts/SessionContext';
+import {
+  api,
+  type FollowUpKind,
+  type FollowUpStatus,
+} from '../../../services/api/generated';
+import { usePagedQuery } from '../../../services/api/usePagedQuery';
+import { FollowUpCard } from './FollowUpCard';
+
+interface FollowUpListProps {
+  kind: FollowUpKind;
+  status: FollowUpStatus;
+}
+
+export function FollowUpList({ kind, status }: FollowUpListProps) {
+  const { t } = useTranslation();
+  const organisationId = useOrganisation().id;
+  const followUpsQuery = usePagedQuery(api.endpoints.listFollowUps, {
+    organisationId,
+    kind,
+    status,
+  });
+  return (
+    <PagedList
+      query={followUpsQuery}
+      renderItem={followUp => <FollowUpCard kind={kind} followUp={followUp} />}
+      emptyState={{
+        icon: 'call-outline',
+        message: t(`followUps.empty.${status === 'contacted' ? status : kind}`),
+      }}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  Card,
+  QueryView,
+  Screen,
+  ScrollContent,
+  SectionTitle,
+} from '../../components/common';
+import { WeeklyHours } from '../../components/WorkingHours/WeeklyHours';
+import { useOrganisation, usePermission } from '../../contexts/SessionContext';
+import { useGetWorkingHoursQuery } from '../../services/api/generated';
+import { DaysOffSection } from './components/DaysOffSection';
+import { DentistHoursSection } from './components/DentistHoursSection';
+
+export function WorkingHoursScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id: organisationId, name, type } = useOrganisation();
+  const canEdit = usePermission('operations.manage');
+  const hoursQuery = useGetWorkingHoursQuery({ organisationId });
+  return (
+    <Screen title={t('workingHours.title')} subtitle={name}>
+      <QueryView query={hoursQuery}>
+        {hours => (
+          <ScrollContent onRefresh={hoursQuery.refetch}>
+            <SectionTitle title={t('workingHours.weeklyHours')} />
+            <Card>
+              <WeeklyHours shifts={hours.shifts} />
+              {canEdit && (
+                <Button
+                  variant="outline"
+                  label={t('workingHours.editHours')}
+                  onPress={() =>
+                    navigation.navigate('WeeklyHoursForm', {
+                      shifts: hours.shifts,
+                    })
+                  }
+                />
+              )}
+            </Card>
+            {hours.dentists.length > 0 && <DentistHoursSection hours={hours} />}
+            {type === 'clinic' && <DaysOffSection hours={hours} />}
+          </ScrollContent>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,140 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  getDentistOptions,
+  type Dentist,
+} from '../../../components/Appointment/useDentists';
+import {
+  Button,
+  ChipField,
+  DateTimeField,
+  FormSheet,
+  TextField,
+} from '../../../components/common';
+import { useOrganisation } from '../../../contexts/SessionContext';
+import { useToast } from '../../../contexts/ToastContext';
+import {
+  useCreateDaysOffMutation,
+  useDeleteDaysOffMutation,
+  useUpdateDaysOffMutation,
+  type DaysOff,
+} from '../../../services/api/generated';
+import { useAction } from '../../../shared/hooks/useAction';
+import { useApiForm } from '../../../shared/hooks/useApiForm';
+import { getToday } from '../../../utils/dates';
+import { formatDays } from './formatDays';
+
+interface DaysOffSheetProps {
+  /** Undefined for new days off. */
+  daysOff: DaysOff | undefined;
+  dentists: Dentist[];
+  onClose(): void;
+}
+
+export function DaysOffSheet({
+  daysOff,
+  dentists,
+  onClose,
+}: DaysOffSheetProps) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const runAction = useAction();
+  const { id: organisationId, timeZone } = useOrganisation();
+  const [createDaysOff] = useCreateDaysOffMutation();
+  const [updateDaysOff] = useUpdateDaysOffMutation();
+  const [deleteDaysOff] = useDeleteDaysOffMutation();
+  const today = getToday(timeZone);
+
+  const form = useApiForm({
+    defaultValues: {
+      dentistUserId: daysOff?.dentistUserId ?? '',
+      startDate: daysOff?.startDate ?? '',
+      endDate: daysOff?.endDate ?? '',
+      note: daysOff?.note ?? '',
+    },
+    async onSubmit(values, idempotency) {
+      const body = {
+        ...values,
+        dentistUserId: values.dentistUserId || null,
+        endDate: values.endDate || values.startDate,
+      };
+      const request = daysOff
+        ? updateDaysOff({ organisationId, id: daysOff.id, body })
+        : createDaysOff({ organisationId, ...idempotency, body });
+      const { appointmentCount: count } = await request.unwrap();
+      if (count > 0) {
+        showToast(
+          t('workingHours.savedWithAppointments', { count }),
+          'warning',
+        );
+      } else {
+        showToast(t('common.saved'));
+      }
+      onClose();
+    },
+  });
+  const { control } = form;
+  const startDate = useWatch({ control, name: 'startDate' });
+
+  function confirmDeletion(savedDaysOff: DaysOff) {
+    return runAction({
+      confirmation: {
+        title: t('workingHours.deleteDaysOff'),
+        message: t('workingHours.deleteDaysOffMessage', {
+          days: formatDays(savedDaysOff),
+        }),
+        confirmLabel: t('common.delete'),
+        isDestructive: true,
+      },
+      run: () =>
+        deleteDaysOff({ organisationId, id: savedDaysOff.id })
+          .unwrap()
+          .then(onClose),
+      successMessage: t('workingHours.daysOffDeleted'),
+    });
+  }
+
+  return (
+    <FormSheet title={t('workingHours.daysOff')} form={form} onClose={onClose}>
+      <ChipField
+        control={control}
+        name="dentistUserId"
+        label={t('workingHours.who')}
+        options={[
+          { value: '', label: t('workingHours.wholeClinic') },
+          ...getDentistOptions(dentists),
+        ]}
+      />
+      <DateTimeField
+        control={control}
+        name="startDate"
+        mode="date"
+        label={t('workingHours.firstDay')}
+        minimumDate={today}
+        isRequired
+      />
+      <DateTimeField
+        control={control}
+        name="endDate"
+        mode="date"
+        label={t('workingHours.lastDay')}
+        hint={t('workingHours.lastDayHint')}
+        minimumDate={startDate > today ? startDate : today}
+      />
+      <TextField
+        control={control}
+        name="note"
+        label={t('workingHours.note')}
+        maxLength={120}
+      />
+      {daysOff && (
+        <Button
+          variant="text"
+          icon="trash-outline"
+          label={t('workingHours.deleteDaysOff')}
+          onPress={() => confirmDeletion(daysOff)}
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Avatar,
+  ListCard,
+  ListRow,
+  SectionTitle,
+} from '../../../components/common';
+import type {
+  DentistHours,
+  WorkingHours,
+} from '../../../services/api/generated';
+import { DentistHoursSheet } from './DentistHoursSheet';
+
+export function DentistHoursSection({ hours }: { hours: WorkingHours }) {
+  const { t } = useTranslation();
+  const [selectedDentist, setSelectedDentist] = useState<DentistHours>();
+  return (
+    <>
+      <SectionTitle title={t('workingHours.dentists')} />
+      <ListCard>
+        {hours.dentists.map(dentist => (
+          <ListRow
+            key={dentist.userId}
+            leading={<Avatar name={dentist.displayName} size={36} />}
+            title={dentist.displayName}
+            subtitle={
+              dentist.shifts
+                ? t('workingHours.ownHours')
+                : t('workingHours.clinicHours')
+            }
+            hasChevron
+            onPress={() => setSelectedDentist(dentist)}
+          />
+        ))}
+      </ListCard>
+      {selectedDentist && (
+        <DentistHoursSheet
+          dentist={selectedDentist}
+          clinicShifts={hours.shifts}
+          onClose={() => setSelectedDentist(undefined)}
+        />
+      )}
+    </>
+  );
+}

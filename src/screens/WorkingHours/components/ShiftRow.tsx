@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  AppText,
+  IconButton,
+  PickerBox,
+  Row,
+} from '../../../components/common';
+import { formatWeekday } from '../../../components/WorkingHours/shifts';
+import { useDevice } from '../../../contexts/DeviceContext';
+import type { Shift } from '../../../services/api/generated';
+import { layout } from '../../../styles';
+import { formatTime } from '../../../utils/dates';
+
+type Boundary = 'start' | 'end';
+
+interface ShiftRowProps {
+  shift: Shift;
+  onChange(shift: Shift): void;
+  onRemove?(): void;
+}
+
+export function ShiftRow({ shift, onChange, onRemove }: ShiftRowProps) {
+  const { t } = useTranslation();
+  const { DateTimePicker } = useDevice();
+  const [editedBoundary, setEditedBoundary] = useState<Boundary>();
+
+  function getLabel(boundary: Boundary): string {
+    return t(`workingHours.boundaries.${boundary}`, {
+      weekday: formatWeekday(shift.weekday),
+    });
+  }
+
+  function renderTime(boundary: Boundary) {
+    return (
+      <View style={layout.fill}>
+        <PickerBox
+          label={getLabel(boundary)}
+          icon="time-outline"
+          text={formatTime(shift[boundary])}
+          onPress={() => setEditedBoundary(boundary)}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <Row>
+        {renderTime('start')}
+        {renderTime('end')}
+        {onRemove && (
+          <IconButton
+            icon="trash-outline"
+            color="textSecondary"
+            label={t('workingHours.removeShift')}
+            onPress={onRemove}
+          />
+        )}
+      </Row>
+      {shift.end <= shift.start && shift.end !== '00:00' && (
+        <AppText variant="caption" color="warning">
+          {t('workingHours.endsNextDay')}
+        </AppText>
+      )}
+      {editedBoundary && (
+        <DateTimePicker
+          mode="time"
+          title={getLabel(editedBoundary)}
+          value={shift[editedBoundary]}
+          onConfirm={time => {
+            setEditedBoundary(undefined);
+            onChange({ ...shift, [editedBoundary]: time });
+          }}
+          onCancel={() => setEditedBoundary(undefined)}
+        />
+      )}
+    </>
+  );
+}
