@@ -1,4 +1,10 @@
+import { randomUUID } from 'node:crypto';
+import { expect, vi } from 'vitest';
+import { createContext } from '../../src/context.js';
+import { runInTransaction } from '../../src/db/runInTransaction.js';
+import { notifyUsers } from '../../src/modules/notifications/notifications.service.js';
 import { readBody } from './client.js';
+import { dependencies } from './server.js';
 
 /** Returns the inbox of a user client, newest first. For a member client, pass its `user`. */
 export async function listNotifications(user) {
@@ -11,4 +17,41 @@ export async function listNotifications(user) {
 export async function listNotificationCodes(user) {
   const notifications = await listNotifications(user);
   return notifications.map(notification => notification.code);
+}
+
+export function buildNotification(code = 'test_event', fields = {}) {
+  return { code, recordId: randomUUID(), params: {}, ...fields };
+}
+
+export function runTestTransaction(work, overrides = {}) {
+  return runInTransaction(
+    createContext({ ...dependencies, ...overrides }),
+    work,
+  );
+}
+
+export function sendTestNotification(user, code = undefined, fields = {}) {
+  return runTestTransaction(context =>
+    notifyUsers(context, [user.id], buildNotification(code, fields)),
+  );
+}
+
+/** Resolves once the poll has read the database and waits. `response` is a promise. */
+export async function startLongPoll(
+  client,
+  query = {},
+  pushGateway = dependencies.pushGateway,
+) {
+  const { pool } = dependencies;
+  const subscribe = vi.spyOn(pushGateway, 'subscribe');
+  const response = client.get('/notifications', { waitSeconds: 50, ...query });
+  await vi.waitFor(
+    () => {
+      expect(subscribe).toHaveBeenCalled();
+      expect(pool.idleCount).toBe(pool.totalCount);
+    },
+    { timeout: 20_000 },
+  );
+  subscribe.mockRestore();
+  return { response };
 }
