@@ -71,7 +71,7 @@ export function drawProduct(shape: ProductShape, color: string): string {
     <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100" width="600" height="600">
       <rect width="100" height="100" fill="#fff"/>
       <rect width="100" height="100" fill="${color}" opacity=".14"/>
-      <ellipse cx="50" cy="86" rx="31" ry="3.5" opacity=".08"/>
-      <g fill="${color}" color="${color}">${SHAPES[shape]}</g>
+      <ellipse cx="50" cy="82" rx="28" ry="3" opacity=".08"/>
+      <g transform="translate(5 5) scale(.9)" fill="${color}" color="${color}">${SHAPES[shape]}</g>
     </svg>`.trim();
 }

@@ -14,6 +14,7 @@ import {
   createDemoUser,
 } from './actors.js';
 import type { DemoClinics } from './clinics.js';
+import { seedPriceRequests } from './priceRequests.js';
 import { getDemoProductId, seedProducts, type DemoSku } from './products.js';
 
 type ClinicKey = keyof DemoClinics;
@@ -191,4 +192,5 @@ export async function seedStore(clinics: DemoClinics): Promise<void> {
   for (const groupBuy of GROUP_BUYS) {
     await seedGroupBuy(clinics, store, groupBuy);
   }
+  await seedPriceRequests(clinics, store);
 }

@@ -2,6 +2,7 @@ import { GroupBuysScreen } from '../../screens/GroupBuys/GroupBuysScreen';
 import { NewOrdersBadge } from '../../screens/Orders/components/NewOrdersBadge';
 import { OrdersScreen } from '../../screens/Orders/OrdersScreen';
 import { ProductsScreen } from '../../screens/Products/ProductsScreen';
+import { priceRequestsTab } from './providerTabs';
 import type { Tab } from './tab';
 
 export const storeTabs: Tab[] = [
@@ -24,4 +25,5 @@ export const storeTabs: Tab[] = [
     icon: 'people-outline',
     selectedIcon: 'people',
   },
+  priceRequestsTab,
 ];

@@ -1,22 +1,35 @@
 import { useTranslation } from 'react-i18next';
-import { QueryView, Screen } from '../../components/common';
+import { IconButton, QueryView, Screen } from '../../components/common';
 import { useOrganisation } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
 import { useGetPartnerQuery } from '../../services/api/generated';
 import { CartBar } from './components/CartBar';
 import { CatalogueList } from './components/CatalogueList';
 
-export function CatalogueScreen({ route }: RootScreenProps<'Catalogue'>) {
+export function CatalogueScreen({
+  route,
+  navigation,
+}: RootScreenProps<'Catalogue'>) {
   const { t } = useTranslation();
+  const { storeId } = route.params;
   const storeQuery = useGetPartnerQuery({
     organisationId: useOrganisation().id,
-    id: route.params.storeId,
+    id: storeId,
   });
 
   return (
     <Screen
       title={t('products.catalogue')}
       subtitle={storeQuery.currentData?.name}
+      actions={
+        <IconButton
+          icon="pricetag-outline"
+          label={t('priceRequests.ask')}
+          onPress={() =>
+            navigation.navigate('PriceRequestForm', { toOrgId: storeId })
+          }
+        />
+      }
     >
       <QueryView query={storeQuery}>
         {store => (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PagedList, SegmentedControl, Toolbar } from '../../components/common';
 import { NextStepButton } from '../../components/Order/NextStepButton';
 import { OrderCard } from '../../components/Order/OrderCard';
+import { PublishPrompt } from '../../components/Organisation/PublishPrompt';
 import { TabScreen } from '../../components/Workspace/TabScreen';
 import { useOrganisation } from '../../contexts/SessionContext';
 import { api, useGetOrderCountsQuery } from '../../services/api/generated';
@@ -31,6 +32,7 @@ export function OrdersScreen() {
 
   return (
     <TabScreen title={t('navigation.tabs.Orders')}>
+      <PublishPrompt />
       <Toolbar>
         <SegmentedControl<Segment>
           options={[...statusOptions, { value: 'all', label: t('common.all') }]}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import {
+  AppText,
   Banner,
   Card,
   Divider,
@@ -42,7 +43,9 @@ export function OrderProgress({ order }: { order: Order }) {
           currentIndex={STEPS.indexOf(order.status)}
         />
       )}
-      <InfoRow label={t('orders.reason')} value={order.cancellationReason} />
+      {order.cancellationReason !== null && (
+        <AppText>{order.cancellationReason}</AppText>
+      )}
       <Divider />
       {EVENTS.map(event => (
         <InfoRow

@@ -65,8 +65,8 @@ export function useProductForm(product: Product | undefined) {
   /** Sends the stock only when the user edited it, so that an order confirmed meanwhile still counts. */
   async function saveChanges(original: Product, values: ProductFormValues) {
     const { stock, ...details } = buildBody(values);
-    const body =
-      stock === original.stock ? details : { ...details, stock, expectedStock };
+    const isStockEdited = stock !== original.stock || stock !== expectedStock;
+    const body = isStockEdited ? { ...details, stock, expectedStock } : details;
     try {
       await updateProduct({ organisationId, id: original.id, body }).unwrap();
     } catch (error) {
