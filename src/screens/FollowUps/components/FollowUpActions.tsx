@@ -72,7 +72,7 @@ export function FollowUpActions({ kind, followUp }: FollowUpProps) {
         <Columns>
           <Button
             variant="text"
-            icon={contactedAt ? 'arrow-undo-outline' : 'checkmark'}
+            icon={contactedAt ? 'arrow-undo-outline' : 'square-outline'}
             label={
               contactedAt
                 ? t('followUps.undoContacted')
@@ -83,7 +83,7 @@ export function FollowUpActions({ kind, followUp }: FollowUpProps) {
           {kind === 'confirmation' && (
             <Button
               variant="text"
-              icon="checkmark-done"
+              icon="square-outline"
               label={t('followUps.willAttend')}
               onPress={() => updateAppointment({ patientConfirmed: true })}
             />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   AppText,
   IconButton,
@@ -10,7 +10,7 @@ import {
 import { formatWeekday } from '../../../components/WorkingHours/shifts';
 import { useDevice } from '../../../contexts/DeviceContext';
 import type { Shift } from '../../../services/api/generated';
-import { layout } from '../../../styles';
+import { layout, spacing } from '../../../styles';
 import { formatTime } from '../../../utils/dates';
 
 type Boundary = 'start' | 'end';
@@ -47,8 +47,9 @@ export function ShiftRow({ shift, onChange, onRemove }: ShiftRowProps) {
 
   return (
     <>
-      <Row>
+      <Row style={styles.row}>
         {renderTime('start')}
+        <AppText aria-hidden>–</AppText>
         {renderTime('end')}
         {onRemove && (
           <IconButton
@@ -79,3 +80,7 @@ export function ShiftRow({ shift, onChange, onRemove }: ShiftRowProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.xs },
+});
