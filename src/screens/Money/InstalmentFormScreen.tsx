@@ -12,7 +12,7 @@ import {
   getScheduleValues,
   splitIntoInstalments,
 } from './components/instalmentSchedule';
-import { InvoiceChangedBanner } from './components/InvoiceChangedBanner';
+import { InvoiceErrorBanner } from './components/InvoiceErrorBanner';
 
 const DEFAULT_PART_COUNT = 3;
 
@@ -57,9 +57,10 @@ function InstalmentForm({
       subtitle={invoice.patientName ?? undefined}
       form={form}
       errorBanner={
-        form.submitError?.code === 'invoice_changed' && (
-          <InvoiceChangedBanner
-            invoice={invoice}
+        form.submitError && (
+          <InvoiceErrorBanner
+            invoiceId={invoice.id}
+            error={form.submitError}
             onReload={latest => navigation.setParams({ invoice: latest })}
           />
         )

@@ -20,7 +20,7 @@ import {
 import { useApiForm } from '../../shared/hooks/useApiForm';
 import { InstalmentAdjustment } from './components/InstalmentAdjustment';
 import { getScheduleValues } from './components/instalmentSchedule';
-import { InvoiceChangedBanner } from './components/InvoiceChangedBanner';
+import { InvoiceErrorBanner } from './components/InvoiceErrorBanner';
 import { TreatingDentistField } from './components/TreatingDentistField';
 
 function InvoiceForm({ route, navigation }: RootScreenProps<'InvoiceForm'>) {
@@ -86,9 +86,10 @@ function InvoiceForm({ route, navigation }: RootScreenProps<'InvoiceForm'>) {
       }
       errorBanner={
         invoice &&
-        form.submitError?.code === 'invoice_changed' && (
-          <InvoiceChangedBanner
-            invoice={invoice}
+        form.submitError && (
+          <InvoiceErrorBanner
+            invoiceId={invoice.id}
+            error={form.submitError}
             onReload={latest => navigation.setParams({ invoice: latest })}
           />
         )

@@ -5,19 +5,12 @@ import {
   dateSchema,
   idSchema,
   localeSchema,
+  monthSchema,
 } from '../../shared/schemas.js';
 import {
   paymentMethodSchema,
   paymentSchema,
 } from '../invoices/invoices.schemas.js';
-
-const monthSchema = z
-  .string()
-  .length(7)
-  .regex(
-    /^(19|20|21)\d\d-(0[1-9]|1[0-2])$/,
-    'must be YYYY-MM between 1900 and 2199',
-  );
 
 export const monthQuerySchema = z.object({
   month: monthSchema
@@ -66,11 +59,9 @@ export const monthlyReportSchema = monthTotalsSchema
       description:
         'The sum of the positive amounts due at the end of the month.',
     }),
-    months: z
-      .array(monthTotalsSchema)
-      .meta({
-        description: 'The six months that end with this one, earliest first.',
-      }),
+    months: z.array(monthTotalsSchema).meta({
+      description: 'The six months that end with this one, earliest first.',
+    }),
     incomeByMethod: z.array(methodIncomeSchema),
     incomeByDentist: z.array(dentistIncomeSchema),
     expensesByCategory: z.array(categoryExpensesSchema),

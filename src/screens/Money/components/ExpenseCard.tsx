@@ -36,8 +36,11 @@ export function ExpenseCard({
       {startsMonth && <SectionTitle title={month} />}
       <Card onPress={onPress}>
         <ListRow
-          title={getCategoryLabel(t, category)}
-          subtitle={joinDetails(formatDate(date, 'dayAndMonth'), note)}
+          title={joinDetails(
+            getCategoryLabel(t, category),
+            formatDate(date, 'dayAndMonth'),
+          )}
+          subtitle={note}
           trailing={
             <AppText variant="value">
               {formatMoney(amount, organisation)}

@@ -44,16 +44,16 @@ export function PaymentList({ invoice }: { invoice: InvoiceDetail }) {
       <ListCard>
         {invoice.payments.map(payment => {
           const canCorrect = isOwner || isPaymentOfToday(payment, timeZone);
+          const date = joinDetails(
+            formatInstantDate(payment.paidAt, timeZone),
+            formatPaymentTime(payment, timeZone),
+          );
           return (
             <ListRow
               key={payment.id}
               icon={PAYMENT_METHOD_ICONS[payment.method]}
               title={formatPaymentKind(t, payment)}
-              subtitle={joinDetails(
-                formatInstantDate(payment.paidAt, timeZone),
-                formatPaymentTime(payment, timeZone),
-                payment.reason,
-              )}
+              subtitle={payment.reason ? `${date}\n${payment.reason}` : date}
               trailing={<PaymentAmount payment={payment} />}
               hasChevron={canCorrect}
               onPress={

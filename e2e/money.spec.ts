@@ -1,0 +1,226 @@
+import { addMember, createOrganisation, createUser } from './support/api';
+import {
+  createIssuedInvoice,
+  createPatient,
+  getCairoDate,
+} from './support/clinicRecords';
+import { expect, test } from './support/test';
+
+let clinic;
+
+test.beforeEach(async () => {
+  clinic = await createOrganisation();
+});
+
+async function openSection(app, section, user = clinic.user) {
+  await app.signIn(user);
+  await app.selectTab('Money');
+  await app.selectTab(section);
+}
+
+async function openInvoice(app) {
+  await openSection(app, 'Invoices');
+  await app.pressButton(/^Mona Hassan/);
+}
+
+async function selectMenuItem(app, name) {
+  await app.pressButton('More actions');
+  await app.pressButton(name);
+}
+
+async function createPaidInvoice(total) {
+  const invoice = await createIssuedInvoice(clinic, total);
+  await clinic.post(`/invoices/${invoice.id}/payments`, {
+    amount: total,
+    method: 'cash',
+  });
+}
+
+/** Presses the button, and returns the name of the file that it shares. */
+async function captureSharedFileName(app, buttonName) {
+  const download = app.page.waitForEvent('download');
+  await app.pressButton(buttonName);
+  return (await download).suggestedFilename();
+}
+
+test('acceptance 5: instalments summing to 250 on a 300 invoice show a validation error', async ({
+  app,
+}) => {
+  await createIssuedInvoice(clinic, '300');
+  await openInvoice(app);
+  await app.pressButton('Instalments');
+
+  await app.fillField('Instalment 3', '50');
+  await app.pressButton('Save');
+
+  await expect(
+    app.getText(
+      'The instalments add up to EGP 250.00, but the invoice total is EGP 300.00.',
+    ),
+  ).toBeVisible();
+});
+
+test('takes a plan to an invoice, instalments, a payment and the report', async ({
+  app,
+}) => {
+  await createPatient(clinic);
+  await app.signIn(clinic.user);
+  await app.selectTab('Patients');
+  await app.pressButton(/Mona Hassan/);
+  await app.selectTab('Plans');
+
+  await app.pressButton(/^Tooth 36/);
+  await app.fillField('Procedure', 'Root canal');
+  await app.fillField('Price', '2500');
+  await app.pressButton(/^(Add|Save)$/);
+  await app.getControl('checkbox', /^Root canal/).click();
+  await app.pressButton('Invoice 1 item');
+  await app.pressButton('Issue invoice');
+  await app.pressButton('Instalments');
+  await app.fillField('Number of parts', '4');
+  await app.pressButton('Save');
+  await app.pressButton('Add payment');
+  await app.pressButton('Record payment');
+  await app.pressButton('Back');
+  await app.pressButton('Back');
+  await app.selectTab('Today');
+  await app.pressButton(/625\.00/);
+
+  await expect(app.getLabelled('Income: 625.00')).toBeVisible();
+  await expect(app.getLabelled('Outstanding: 1,875.00')).toBeVisible();
+});
+
+test("shows a colleague's correction instead of overwriting it", async ({
+  app,
+}) => {
+  const { id, version } = await createIssuedInvoice(clinic, '300');
+  await openInvoice(app);
+  await selectMenuItem(app, 'Correct invoice');
+  await app.fillField('Discount', '20');
+  await clinic.patch(`/invoices/${id}`, { version, discount: '50' });
+
+  await app.pressButton('Save correction');
+  await app.pressButton('Show latest');
+
+  await expect(app.getLabelled('Discount')).toHaveValue('50.00');
+});
+
+test('replaces the instalments in the same save as a correction', async ({
+  app,
+}) => {
+  const { id } = await createIssuedInvoice(clinic, '300');
+  await clinic.put(`/invoices/${id}/instalments`, {
+    instalments: [{ dueDate: getCairoDate(7), amount: '300' }],
+  });
+  await openInvoice(app);
+  await selectMenuItem(app, 'Correct invoice');
+
+  await app.fillField('Price', '500');
+  await app.getControl('checkbox', /^Set the instalments myself/).click();
+  await app.fillField('Number of parts', '2');
+  await app.pressButton('Save correction');
+
+  await expect(app.getText('EGP 250.00')).toBeVisible();
+});
+
+test('refunds part of a payment that is still owed', async ({ app }) => {
+  await createPaidInvoice('300');
+  await openInvoice(app);
+  await selectMenuItem(app, 'Record refund');
+
+  await app.fillField('Amount', '100');
+  await app.fillField('Reason', 'Will pay by card instead');
+  await app.getControl('checkbox', /^Still owed/).click();
+  await app.pressButton('Record refund');
+
+  await expect(app.getText('EGP -100.00')).toBeVisible();
+  await expect(app.getText('Partly paid')).toBeVisible();
+});
+
+test('the front desk corrects a payment found while counting the cash', async ({
+  app,
+}) => {
+  const frontDesk = await addMember(
+    clinic,
+    'frontdesk',
+    await createUser('Reem Fawzy'),
+  );
+  await createPaidInvoice('300');
+  await openSection(app, 'Report', frontDesk.user);
+  await app.pressButton(/^Daily takings/);
+
+  await app.pressButton(/^Mona Hassan/);
+  await app.pressButton(/^Cash/);
+  await app.fillField('Amount', '30');
+  await app.pressButton('Save correction');
+  await app.pressButton('Back');
+
+  await expect(app.getLabelled('Income (EGP): 30.00')).toBeVisible();
+});
+
+test('deletes a mistyped payment', async ({ app }) => {
+  await createPaidInvoice('300');
+  await openInvoice(app);
+
+  await app.pressButton(/^Cash/);
+  await app.pressButton('Delete payment');
+  await app.pressButton('Delete');
+
+  await expect(app.getText('Issued')).toBeVisible();
+});
+
+test('reports an expense under a new category', async ({ app }) => {
+  await openSection(app, 'Expenses');
+
+  await app.pressButton('Add expense');
+  await app.fillField('Amount', '120');
+  await app.selectChip('New category');
+  await app.fillField('Category name', 'Laundry');
+  await app.pressButton('Save');
+  await app.selectTab('Report');
+
+  await expect(app.getLabelled('Net: -120.00')).toBeVisible();
+  await expect(app.getText('Laundry')).toBeVisible();
+});
+
+test.describe('an expense', () => {
+  test.beforeEach(async ({ app }) => {
+    await clinic.post('/expenses', {
+      category: 'rent',
+      amount: '4000',
+      date: getCairoDate(0),
+    });
+    await openSection(app, 'Expenses');
+    await app.pressButton(/^Rent/);
+  });
+
+  test('can be edited', async ({ app }) => {
+    await app.fillField('Amount', '4500');
+    await app.pressButton('Save');
+
+    await expect(app.getText('EGP 4,500.00')).toBeVisible();
+  });
+
+  test('can be deleted', async ({ app }) => {
+    await app.pressButton('Delete expense');
+    await app.pressButton('Delete');
+
+    await expect(app.getText(/^No expenses yet/)).toBeVisible();
+  });
+});
+
+test('shares an invoice as an Arabic PDF', async ({ app }) => {
+  await createPaidInvoice('300');
+  await openInvoice(app);
+  await app.pressButton('Share as PDF');
+
+  expect(await captureSharedFileName(app, 'العربية')).toBe('invoice-1.pdf');
+});
+
+test('shares the report as a workbook', async ({ app }) => {
+  await openSection(app, 'Report');
+
+  expect(await captureSharedFileName(app, 'Share report')).toMatch(
+    /^report-\d{4}-\d\d\.xlsx$/,
+  );
+});

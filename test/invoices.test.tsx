@@ -1,0 +1,178 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { buildAccount, buildMembership } from './support/fixtures/accounts';
+import { invoice, payment } from './support/fixtures/money';
+import {
+  dispatchEvent,
+  fillField,
+  pickDateTime,
+  pressButton,
+  renderSignedInApp,
+  selectTab,
+  server,
+} from './support/renderApp';
+
+async function openInvoice(role = 'owner') {
+  await renderSignedInApp({ account: buildAccount(buildMembership(role)) });
+  await selectTab('Money');
+  await pressButton(/Invoice 7/);
+  await screen.findByText('Payments');
+}
+
+async function selectMenuItem(name) {
+  await pressButton('More actions');
+  await pressButton(new RegExp(name));
+}
+
+async function waitForRequestBody(operationId) {
+  await waitFor(() => expect(server.getRequests(operationId)).toHaveLength(1));
+  return server.getRequests(operationId)[0].body;
+}
+
+describe('an overpayment', () => {
+  it('is not sent when the user declines the credit', async () => {
+    await openInvoice();
+    await pressButton('Add payment');
+    await fillField('Amount', '250');
+    await pressButton('Record payment');
+
+    await pressButton('Change the amount');
+
+    await screen.findByRole('button', {
+      name: 'Record payment',
+      disabled: false,
+    });
+    expect(server.getRequests('createPayment')).toEqual([]);
+  });
+
+  it('shows the credit before payment is taken for an appointment', async () => {
+    await renderSignedInApp();
+    await pressButton(/Next patient/);
+    await pressButton('Take payment');
+    await fillField('Price', '400');
+    await fillField('Paid now', '450');
+
+    await pressButton('Record payment');
+
+    expect(await screen.findByText(/credit of EGP\s50\.00/)).toBeVisible();
+  });
+
+  it('is not suspected when a payment whose response was lost is retried', async () => {
+    await openInvoice();
+    await pressButton('Add payment');
+    server.setFailure('createPayment', 'disconnect');
+    server.setResponse('getInvoice', {
+      ...invoice,
+      status: 'paid',
+      paidTotal: '300.00',
+      amountDue: '0.00',
+    });
+    await pressButton('Record payment');
+    await screen.findAllByText('Paid', { includeHiddenElements: true });
+    server.clearFailure('createPayment');
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Payment recorded')).toBeVisible();
+  });
+});
+
+describe('the date of a payment', () => {
+  beforeEach(async () => {
+    await openInvoice();
+    await pressButton('Add payment');
+  });
+
+  it("is left to the server's clock for today", async () => {
+    await pressButton('Record payment');
+
+    expect(await waitForRequestBody('createPayment')).toEqual({
+      amount: '200.00',
+      method: 'cash',
+    });
+  });
+
+  it("is noon in the clinic's time zone for an earlier day", async () => {
+    await pickDateTime('Date', '2027-01-25');
+
+    await pressButton('Record payment');
+
+    expect((await waitForRequestBody('createPayment')).paidAt).toBe(
+      '2027-01-25T10:00:00.000Z',
+    );
+  });
+});
+
+describe('the front desk', () => {
+  it("can correct today's payment", async () => {
+    await openInvoice('frontdesk');
+
+    await pressButton(/Cash/);
+
+    expect(await screen.findByText('Correct payment')).toBeVisible();
+  });
+
+  it("cannot open an earlier day's payment", async () => {
+    const paidAt = '2027-01-31T21:59:00.000Z';
+    server.setResponse('getInvoice', {
+      ...invoice,
+      payments: [{ ...payment, paidAt, recordedAt: paidAt }],
+    });
+
+    await openInvoice('frontdesk');
+
+    expect(screen.queryByRole('button', { name: /Cash/ })).toBeNull();
+  });
+
+  it('is not offered a refund', async () => {
+    await openInvoice('frontdesk');
+
+    await pressButton('More actions');
+
+    await screen.findByText('Void invoice');
+    expect(screen.queryByText('Record refund')).toBeNull();
+  });
+});
+
+it('sends the version and the plan items with a correction', async () => {
+  await openInvoice();
+  await selectMenuItem('Correct invoice');
+  await fillField('Price', '350');
+
+  await pressButton('Save correction');
+
+  expect(await waitForRequestBody('updateInvoice')).toMatchObject({
+    version: 2,
+    lines: [{ unitPrice: '350', planItemId: 'plan-item-1' }],
+  });
+});
+
+it('offers to refund the payments of a voided invoice', async () => {
+  await openInvoice();
+  await selectMenuItem('Void invoice');
+  await pressButton('Void invoice');
+
+  await pressButton('Record the refund');
+
+  expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('100.00');
+});
+
+it('splits only what is still due after a down payment', async () => {
+  await openInvoice();
+  await pressButton('Instalments');
+  await fillField('Number of parts', '4');
+  await pickDateTime('First due on', '2027-03-10');
+  await dispatchEvent(
+    screen.getByRole('checkbox', { name: /^Split only/ }),
+    'press',
+  );
+
+  await pressButton('Save');
+
+  expect((await waitForRequestBody('replaceInstalments')).instalments).toEqual([
+    { dueDate: '2027-02-01', amount: '100.00' },
+    { dueDate: '2027-03-10', amount: '50.00' },
+    { dueDate: '2027-04-10', amount: '50.00' },
+    { dueDate: '2027-05-10', amount: '50.00' },
+    { dueDate: '2027-06-10', amount: '50.00' },
+  ]);
+});

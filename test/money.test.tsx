@@ -1,0 +1,79 @@
+import { screen } from '@testing-library/react-native';
+import { buildAccount, buildMembership } from './support/fixtures/accounts';
+import { monthlyReport } from './support/fixtures/money';
+import {
+  device,
+  dispatchEvent,
+  fillField,
+  pressButton,
+  renderSignedInApp,
+  selectTab,
+  server,
+} from './support/renderApp';
+
+async function openSection(name, organisationFields = {}) {
+  await renderSignedInApp({
+    account: buildAccount(buildMembership('frontdesk', organisationFields)),
+  });
+  await selectTab('Money');
+  await dispatchEvent(await screen.findByRole('tab', { name }), 'press');
+}
+
+it('says when no invoice matches a search', async () => {
+  await openSection('Invoices');
+  await screen.findByText(/Invoice 7/);
+  server.setResponse('listInvoices', { items: [], nextCursor: null });
+
+  await fillField('Patient, phone or invoice no.', 'zzz');
+
+  expect(await screen.findByText('Nothing matches your search.')).toBeVisible();
+});
+
+describe('an overdue instalment', () => {
+  beforeEach(() => openSection('Instalments'));
+
+  it('shows how late it is', async () => {
+    expect(await screen.findByText('3 days overdue')).toBeVisible();
+  });
+
+  it('has a WhatsApp reminder for its unpaid part', async () => {
+    await pressButton('Remind');
+
+    const [url] = device.links.openUrl.mock.lastCall;
+    expect(decodeURIComponent(url)).toMatch(
+      /^https:\/\/wa\.me\/201112223334\?text=Hello Mona Hassan.*EGP\s50\.00 was due on 29 Jan 2027/,
+    );
+  });
+});
+
+describe('the report', () => {
+  it('opens the month whose bars are pressed', async () => {
+    await openSection('Report');
+
+    await pressButton(/^January 2027: income/);
+
+    expect(await screen.findByText('January 2027 (EGP)')).toBeVisible();
+  });
+
+  it('does not step beyond the current month', async () => {
+    await openSection('Report');
+
+    expect(await screen.findByRole('button', { name: 'Next' })).toBeDisabled();
+  });
+
+  it.each([
+    ['TND', 3, '75.000', '75.000'],
+    ['IQD', 0, '25000', '25,000'],
+  ])(
+    'shows %s with %i fraction digits',
+    async (currency, fractionDigits, income, expectedText) => {
+      server.setResponse('getMonthlyReport', { ...monthlyReport, income });
+
+      await openSection('Report', { currency, fractionDigits });
+
+      expect(
+        await screen.findByLabelText(`Income: ${expectedText}`),
+      ).toBeVisible();
+    },
+  );
+});
