@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useConfirmation } from '../../contexts/DialogContext';
 import { useMembership } from '../../contexts/SessionContext';
 import { getErrorMessage } from '../../services/axios/errorMessages';
 import { Banner, BottomSheet, Button } from '../common';
@@ -34,6 +35,7 @@ export function UploadSheet({
   onClose,
 }: UploadSheetProps) {
   const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
   const membership = useMembership();
   const queue = useUploadQueue({
     uploadPath:
@@ -45,6 +47,19 @@ export function UploadSheet({
     onFinished: onClose,
   });
   const { transfer, error, fileNumber, fileCount } = queue;
+
+  /** A stray tap on the backdrop must not end a long upload. */
+  async function handleDismiss() {
+    const isConfirmed = await requestConfirmation({
+      title: t('files.stop.title'),
+      message: t('files.stop.message'),
+      confirmLabel: t('files.stop.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      onClose();
+    }
+  }
 
   if (!transfer) {
     return (
@@ -64,7 +79,7 @@ export function UploadSheet({
           ? t('files.uploadingSeveral', { fileNumber, fileCount })
           : t('files.uploading')
       }
-      onClose={onClose}
+      onClose={error ? onClose : handleDismiss}
     >
       <TransferProgress {...transfer} />
       {error && <Banner tone="danger" message={getErrorMessage(error)} />}

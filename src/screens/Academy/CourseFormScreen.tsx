@@ -115,21 +115,6 @@ export function CourseFormScreen({
           isRequired
           maxLength={120}
         />
-        <TextField
-          control={control}
-          name="description"
-          label={t('academy.description')}
-          multiline
-          maxLength={4000}
-        />
-        <TextField
-          control={control}
-          name="venue"
-          label={t('academy.venue')}
-          maxLength={300}
-        />
-      </Card>
-      <Card>
         <Columns>
           <DateTimeField
             control={control}
@@ -187,6 +172,21 @@ export function CourseFormScreen({
             isRequired
           />
         </Columns>
+      </Card>
+      <Card>
+        <TextField
+          control={control}
+          name="venue"
+          label={t('academy.venue')}
+          maxLength={300}
+        />
+        <TextField
+          control={control}
+          name="description"
+          label={t('academy.description')}
+          multiline
+          maxLength={4000}
+        />
       </Card>
     </FormScreen>
   );

@@ -30,7 +30,8 @@ export function CourseManagementScreen({
   const loadedCourse = courseQuery.currentData;
   return (
     <Screen
-      title={loadedCourse?.title ?? t('academy.course')}
+      title={t('academy.course')}
+      subtitle={loadedCourse?.title}
       actions={loadedCourse && <CourseActions course={loadedCourse} />}
     >
       <TabStrip

@@ -57,6 +57,12 @@ export function ProfileScreen({
                 isDisabled={!canEdit}
                 onChange={updatePublished}
               />
+              <ListRow
+                icon="time-outline"
+                title={t('workingHours.title')}
+                hasChevron
+                onPress={() => navigation.navigate('WorkingHours')}
+              />
               {isClinic && (
                 <ListRow
                   icon="pricetags-outline"

@@ -2,6 +2,7 @@ import type { MemberContext } from '../../context.js';
 import { ConflictError, requireFound } from '../../http/errors.js';
 import { unassignFutureAppointments } from '../appointments/appointments.service.js';
 import { recordAuditEntry } from '../auditLog/auditLog.service.js';
+import { sendPush } from '../notifications/notifications.service.js';
 import {
   deleteMembership,
   updateMembership,
@@ -72,6 +73,7 @@ export async function updateMember(
     oldRole: member.role,
     newRole: role,
   });
+  sendPush(context, [userId], 'data_changed');
   return updatedMember;
 }
 
@@ -90,4 +92,5 @@ export async function removeMember(
     oldRole: member.role,
   });
   await unassignFutureAppointments(context, organisation.id, userId);
+  sendPush(context, [userId], 'data_changed');
 }
