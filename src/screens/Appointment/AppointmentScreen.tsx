@@ -11,6 +11,7 @@ import {
   SectionTitle,
 } from '../../components/common';
 import { AppointmentBilling } from '../../components/Invoice/AppointmentBilling';
+import { OpenLabWorkBanner } from '../../components/LabCase/OpenLabWorkBanner';
 import { useOrganisation, usePermission } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
 import { useGetAppointmentQuery } from '../../services/api/generated';
@@ -50,6 +51,7 @@ export function AppointmentScreen({ route }: RootScreenProps<'Appointment'>) {
         {appointment => (
           <ScrollContent onRefresh={appointmentQuery.refetch}>
             <PatientAllergies appointment={appointment} />
+            <OpenLabWorkBanner patientId={appointment.patientId} />
             <Card>
               <AppointmentSummary
                 appointment={appointment}

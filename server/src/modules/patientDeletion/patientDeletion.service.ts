@@ -2,9 +2,11 @@ import type { MemberContext } from '../../context.js';
 import { ConflictError, requireFound } from '../../http/errors.js';
 import { eraseStoredResponses } from '../../http/idempotency.js';
 import { recordAuditEntry } from '../auditLog/auditLog.service.js';
+import { eraseBookingRequests } from '../bookingRequests/bookingRequests.repository.js';
 import { deleteFiles } from '../files/files.service.js';
 import { findHealthFile } from '../healthFiles/healthFiles.repository.js';
 import { erasePatientInvoices } from '../invoices/invoiceErasure.service.js';
+import { erasePatientFromLabCases } from '../labCases/labCaseErasure.service.js';
 import {
   deletePatient,
   lockPatientForDeletion,
@@ -38,6 +40,8 @@ export async function erasePatient(
   const retainedRecordIds = await listRetainedRecordIds(db, patientId);
   await eraseStoredResponses(context, [patientId, ...retainedRecordIds]);
   await erasePatientInvoices(context, patientId);
+  await erasePatientFromLabCases(context, patientId);
+  await eraseBookingRequests(db, organisation.id, patientId);
   await deletePatient(db, patientId);
   await deleteFiles(
     context,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, TabStrip } from '../../../components/common';
 import { AllergyBanner } from '../../../components/HealthFile/AllergyBanner';
 import { InvoiceList } from '../../../components/Invoice/InvoiceList';
+import { ClinicCaseList } from '../../../components/LabCase/ClinicCaseList';
 import { usePermission } from '../../../contexts/SessionContext';
 import type { PatientDetail } from '../../../services/api/generated';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
@@ -11,7 +12,7 @@ import { PlansTab } from './PlansTab';
 import { usePatientArchiving } from './usePatientArchiving';
 import { VisitsTab } from './VisitsTab';
 
-const TABS = ['visits', 'plans', 'invoices', 'healthFile'] as const;
+const TABS = ['visits', 'plans', 'invoices', 'healthFile', 'cases'] as const;
 
 /** The tabs of Patient Detail, under the banners that apply to all of them. */
 export function PatientTabs({ patient }: { patient: PatientDetail }) {
@@ -59,6 +60,7 @@ export function PatientTabs({ patient }: { patient: PatientDetail }) {
       {tab === 'healthFile' && (
         <HealthFileTab patient={patient} editSheet={healthFileSheet} />
       )}
+      {tab === 'cases' && <ClinicCaseList patient={patientReference} />}
     </>
   );
 }
