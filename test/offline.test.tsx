@@ -196,6 +196,42 @@ describe('with a filled cache', () => {
   );
 });
 
+describe('My Visit', () => {
+  beforeEach(async () => {
+    await renderSignedInApp({
+      account: buildAccount(),
+      workspaceId: 'patient',
+    });
+    await screen.findByText('Confirm attendance');
+    await waitFor(() =>
+      expect(listStoredKeys().join()).toContain('/me/appointments'),
+    );
+  });
+
+  it('is readable after a cold start offline', async () => {
+    server.stop();
+
+    await restartWithoutNetwork();
+
+    expect(await screen.findByText('Confirm attendance')).toBeVisible();
+  });
+
+  it('loses the visits of a link that the clinic has ended', async () => {
+    server.setResponse('listMyAppointments', { items: [], nextCursor: null });
+    await restartApp();
+    await screen.findByLabelText('My Visit');
+    await waitFor(() =>
+      expect(screen.queryAllByLabelText('Loading')).toHaveLength(0),
+    );
+    server.stop();
+
+    await restartWithoutNetwork();
+
+    await screen.findAllByText(/^Last updated/);
+    expect(screen.queryByText('Confirm attendance')).toBeNull();
+  });
+});
+
 it('drops the oldest entry at the size limit', () => {
   const ciphertext = 'x'.repeat(MAX_CACHE_LENGTH * 0.4);
   const actions = ['first', 'second', 'third'].map(key =>

@@ -15,6 +15,12 @@ const CACHED_OPERATIONS: string[] = [
   'listMyBookings',
   'getPatient',
   'listVisits',
+  'getVisitNote',
+  'listPlanItems',
+  'getHealthFile',
+  'listMyAppointments',
+  'listMyBookingRequests',
+  'listPatientLinks',
 ] satisfies OperationId[];
 
 function getCacheKey({ url, params = {} }: ApiRequest): string {
@@ -45,7 +51,11 @@ export function storeResponse(
 export function findCachedResponse(
   request: ApiRequest,
 ): AppThunk<CachedValue | undefined> {
-  if (request.operationId === 'listPatients') {
+  // The directory holds no archived patients.
+  if (
+    request.operationId === 'listPatients' &&
+    request.params?.status !== 'archived'
+  ) {
     return searchPatientDirectory(
       request.url,
       String(request.params?.query ?? ''),

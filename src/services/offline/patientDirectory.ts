@@ -110,8 +110,8 @@ export function searchPatientDirectory(
     const patientsById = new Map(
       patients.map(patient => [patient.id, patient]),
     );
-    const items = [...patientsById.values()].filter(patient =>
-      matchesPatient(patient, query),
+    const items = [...patientsById.values()].filter(
+      patient => !patient.archived && matchesPatient(patient, query),
     );
     // With part of the list missing, no match does not mean that the patient has no file.
     const isComplete = pages.at(-1)?.value.nextCursor === null;

@@ -3,7 +3,10 @@ import { useDebouncedCallback } from 'use-debounce';
 import { useForegroundListener } from '../../shared/hooks/useForegroundListener';
 import { selectIsOffline } from '../../shared/redux/connectionSlice';
 import { useAppDispatch, useAppSelector } from '../../shared/redux/hooks';
-import { expiredEntriesRemoved } from '../../shared/redux/offlineCacheSlice';
+import {
+  expiredEntriesRemoved,
+  selectCacheEntries,
+} from '../../shared/redux/offlineCacheSlice';
 import {
   selectAccount,
   selectActiveMembership,
@@ -11,6 +14,7 @@ import {
 import type { AppThunk } from '../../shared/redux/store';
 import { addToDate, getToday } from '../../utils/dates';
 import { api, type Organisation } from '../api/generated';
+import { MY_VISIT_QUERIES } from './myVisitQueries';
 import { refreshPatientDirectory } from './patientDirectory';
 
 const DAYS_AHEAD = 7;
@@ -52,6 +56,21 @@ function prefetchOfflineData(): AppThunk {
       account.memberships.some(membership => membership.treatsPatients) &&
         dispatch(api.endpoints.listMyBookings.initiate({}, FETCH_OPTIONS)),
       organisation?.type === 'clinic' && dispatch(prefetchClinic(organisation)),
+      dispatch(
+        api.endpoints.listMyAppointments.initiate(
+          MY_VISIT_QUERIES.appointments,
+          FETCH_OPTIONS,
+        ),
+      ),
+      dispatch(
+        api.endpoints.listMyBookingRequests.initiate(
+          MY_VISIT_QUERIES.requests,
+          FETCH_OPTIONS,
+        ),
+      ),
+      dispatch(
+        api.endpoints.listPatientLinks.initiate(undefined, FETCH_OPTIONS),
+      ),
     ]);
   };
 }
@@ -60,6 +79,9 @@ function prefetchOfflineData(): AppThunk {
 export function usePrefetch(workspaceKey: string): void {
   const dispatch = useAppDispatch();
   const isOffline = useAppSelector(selectIsOffline);
+  const isCacheEmpty = useAppSelector(
+    state => selectCacheEntries(state).length === 0,
+  );
   const schedulePrefetch = useDebouncedCallback(
     () => dispatch(prefetchOfflineData()),
     START_DELAY_MS,
@@ -70,5 +92,5 @@ export function usePrefetch(workspaceKey: string): void {
     schedulePrefetch();
     const timer = setInterval(schedulePrefetch, REPEAT_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [schedulePrefetch, workspaceKey, isOffline]);
+  }, [schedulePrefetch, workspaceKey, isOffline, isCacheEmpty]);
 }

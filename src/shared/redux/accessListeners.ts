@@ -1,11 +1,12 @@
 import {
   createListenerMiddleware,
+  isAnyOf,
   isRejectedWithValue,
   type Middleware,
 } from '@reduxjs/toolkit';
 import { api, type Account } from '../../services/api/generated';
 import { isApiError } from '../../services/axios/apiError';
-import { entriesRemoved } from './offlineCacheSlice';
+import { cacheCleared, entriesRemoved } from './offlineCacheSlice';
 
 interface AccountState {
   session: { account: Account | null };
@@ -47,6 +48,24 @@ listeners.startListening({
         dispatch(entriesRemoved({ keyPrefix: '/me/bookings' }));
       }
     }
+  },
+});
+
+listeners.startListening({
+  matcher: isAnyOf(
+    api.endpoints.endPatientLink.matchFulfilled,
+    api.endpoints.deleteDependant.matchFulfilled,
+  ),
+  effect(_action, { dispatch }) {
+    dispatch(entriesRemoved({ keyPrefix: '/me/' }));
+  },
+});
+
+// A deleted patient's name is also in the cached patient list and schedule.
+listeners.startListening({
+  matcher: api.endpoints.deletePatient.matchFulfilled,
+  effect(_action, { dispatch }) {
+    dispatch(cacheCleared());
   },
 });
 
