@@ -88,3 +88,19 @@ test('opens an organisation from its pin on the map', async ({ openApp }) => {
 
   await expect(app.getText('Opening hours')).toBeVisible();
 });
+
+test('starts a price request to a lab found in Explore', async ({
+  openApp,
+}) => {
+  await createListing('Carthage Lab', 'TN', { type: 'lab' });
+  const clinic = await createOrganisation({ country: 'TN' });
+  const app = await openApp({ locale: 'en-TN' });
+  await app.signIn(clinic.user);
+  await app.selectTab('More');
+  await app.pressButton('Explore');
+  await app.getText('Carthage Lab').click();
+
+  await app.pressButton('Ask for a price');
+
+  await expect(app.getControl('button', /: Carthage Lab/)).toBeVisible();
+});

@@ -148,6 +148,9 @@ describe('the map', () => {
 
   it('zooms in on a pressed cluster', async () => {
     const bounds = { south: 30, north: 32, west: 30, east: 32 };
+    server.setResponse('getExploreBounds', {
+      bounds: { south: 22, north: 32, west: 25, east: 35 },
+    });
     server.setResponse('listExploreClusters', {
       items: [{ ...cluster, organisationCount: 12, bounds }],
       nextCursor: null,

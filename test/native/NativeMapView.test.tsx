@@ -1,4 +1,4 @@
-import { render } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { NativeMapView } from '../../src/services/device/native/NativeMapView';
 
 jest.mock('react-native-maps', () => ({
@@ -28,5 +28,30 @@ it('animates to the focus region', () => {
     longitude: 31,
     latitudeDelta: 2,
     longitudeDelta: 1,
+  });
+});
+
+it('reports a positive span across the antimeridian', () => {
+  const onRegionChange = jest.fn();
+  render(
+    <NativeMapView
+      initialRegion={REGION}
+      markers={[]}
+      onRegionChange={onRegionChange}
+    />,
+  );
+
+  screen.root.props.onRegionChangeComplete({
+    latitude: -17,
+    longitude: 179,
+    latitudeDelta: 6,
+    longitudeDelta: -356,
+  });
+
+  expect(onRegionChange).toHaveBeenCalledWith({
+    lat: -17,
+    lng: 179,
+    latDelta: 6,
+    lngDelta: 4,
   });
 });

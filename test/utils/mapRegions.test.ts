@@ -1,14 +1,12 @@
-import { getRegionBounds } from '../../src/screens/Explore/components/mapRegions';
+import {
+  getClusterRegion,
+  getRegionBounds,
+} from '../../src/screens/Explore/components/mapRegions';
 
 it.each([
   [
     'crosses the antimeridian',
     { lng: 179, lngDelta: 4 },
-    { west: 177, east: -179 },
-  ],
-  [
-    'has a negative span',
-    { lng: 179, lngDelta: -356 },
     { west: 177, east: -179 },
   ],
   [
@@ -25,3 +23,26 @@ it.each([
     expect(getRegionBounds(region)).toMatchObject(expectedBounds);
   },
 );
+
+describe("a cluster's region", () => {
+  const visibleRegion = { lat: 30, lng: 30, latDelta: 4, lngDelta: 4 };
+
+  it('halves the span when the cluster fills the map', () => {
+    const bounds = { south: 28, north: 32, west: 28, east: 32 };
+
+    expect(getClusterRegion(bounds, visibleRegion)).toMatchObject({
+      latDelta: 2,
+      lngDelta: 2,
+    });
+  });
+
+  it('centres one building without zooming', () => {
+    const bounds = { south: 31, north: 31, west: 29, east: 29 };
+
+    expect(getClusterRegion(bounds, visibleRegion)).toEqual({
+      ...visibleRegion,
+      lat: 31,
+      lng: 29,
+    });
+  });
+});

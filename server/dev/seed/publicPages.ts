@@ -1,7 +1,7 @@
 import type { UserContext } from '../../src/context.js';
 import { saveDentistProfile } from '../../src/modules/dentistProfiles/dentistProfiles.service.js';
 import { createProfileCase } from '../../src/modules/dentistProfiles/profileCases.service.js';
-import { pickItem } from './actors.js';
+import { getDemoInstant, pickItem } from './actors.js';
 import type { DemoClinic } from './clinics.js';
 import { storeDemoImage } from './files.js';
 import { drawPortrait, drawSmile } from './pageDrawings.js';
@@ -69,8 +69,9 @@ export async function seedPublicPages({ dentists }: DemoClinic): Promise<void> {
     ),
     published: true,
   });
-  for (const { caption, before, after } of CASES) {
-    await createProfileCase(salma, {
+  for (const [index, { caption, before, after }] of CASES.entries()) {
+    const context = { ...salma, now: getDemoInstant(-9 - 30 * index, '12:00') };
+    await createProfileCase(context, {
       caption,
       beforeFileId: await storeDrawing(salma, drawSmile(before)),
       afterFileId: await storeDrawing(salma, drawSmile(after)),

@@ -51,6 +51,15 @@ describe('clusters', () => {
     );
   });
 
+  it('merge neighbours on either side of a grid line', async () => {
+    await createListedOrganisation('North', { lat: 30.01, lng: 31 });
+    await createListedOrganisation('South', { lat: 29.99, lng: 31 });
+
+    expect(await listClusters(EGYPT_BOUNDS)).toMatchObject([
+      { organisationCount: 2, bounds: { south: 29.99, north: 30.01 } },
+    ]);
+  });
+
   it('cover both sides of the antimeridian', async () => {
     for (const lng of [170, 179, -179]) {
       await createListedOrganisation('Fiji', { country: 'FJ', lat: -17, lng });

@@ -9,6 +9,7 @@ import {
 import { WeeklyHours } from '../../components/WorkingHours/WeeklyHours';
 import type { RootScreenProps } from '../../routes/types';
 import { useGetExploreListingQuery } from '../../services/api/generated';
+import { ListingActions } from './components/ListingActions';
 import { ListingDentists } from './components/ListingDentists';
 import { ListingGallery } from './components/ListingGallery';
 import { ListingSummary } from './components/ListingSummary';
@@ -25,15 +26,18 @@ export function ListingScreen({ route }: RootScreenProps<'Listing'>) {
     >
       <QueryView query={listingQuery}>
         {listing => (
-          <ScrollContent onRefresh={listingQuery.refetch}>
-            <ListingGallery listing={listing} />
-            <ListingSummary listing={listing} />
-            <ListingDentists dentists={listing.dentists} />
-            <SectionTitle title={t('explore.hours')} />
-            <Card>
-              <WeeklyHours shifts={listing.shifts} />
-            </Card>
-          </ScrollContent>
+          <>
+            <ScrollContent onRefresh={listingQuery.refetch}>
+              <ListingGallery listing={listing} />
+              <ListingSummary listing={listing} />
+              <ListingDentists dentists={listing.dentists} />
+              <SectionTitle title={t('explore.hours')} />
+              <Card>
+                <WeeklyHours shifts={listing.shifts} />
+              </Card>
+            </ScrollContent>
+            <ListingActions listing={listing} />
+          </>
         )}
       </QueryView>
     </Screen>

@@ -13,7 +13,8 @@ import {
 } from './explore.schemas.js';
 import { listListings } from './listings.repository.js';
 import { getListing } from './listings.service.js';
-import { findMapBounds, listMapClusters } from './map.repository.js';
+import { findMapBounds } from './map.repository.js';
+import { listMapClusters } from './map.service.js';
 
 export const exploreRoutes = [
   defineUserRoute({
@@ -41,8 +42,8 @@ export const exploreRoutes = [
     summary: 'List the map markers of published organisations inside bounds',
     query: clusterQuerySchema,
     response: createPageSchema(mapClusterSchema),
-    handle: async ({ db, userId }, { query }) =>
-      buildWholePage(await listMapClusters(db, userId, query)),
+    handle: async (context, { query }) =>
+      buildWholePage(await listMapClusters(context, query)),
   }),
   defineUserRoute({
     method: 'get',

@@ -14,6 +14,7 @@ import { spacing } from '../../../styles';
 import { ClusterCards } from './ClusterCards';
 import type { ListingSearch } from './listingSearch';
 import {
+  getClusterRegion,
   getEnclosingRegion,
   getRegionBounds,
   isOneBuilding,
@@ -73,11 +74,9 @@ export function ClusterMap({ filters, position, bounds }: ClusterMapProps) {
 
   function handleMarkerPress(id: string) {
     const cluster = clusters.find(item => item.id === id);
-    if (cluster && !isOneBuilding(cluster.bounds)) {
-      setSelectedCluster(undefined);
-      setFocusRegion(getEnclosingRegion(cluster.bounds));
-    } else {
-      setSelectedCluster(cluster);
+    if (cluster) {
+      setSelectedCluster(isOneBuilding(cluster.bounds) ? cluster : undefined);
+      setFocusRegion(getClusterRegion(cluster.bounds, visibleRegion));
     }
   }
 

@@ -18,13 +18,13 @@ export function ListingList({
 }: ListingListProps) {
   const { t } = useTranslation();
   const { country: profileCountry } = useAccount();
-  const listings = usePagedQuery(api.endpoints.listExploreListings, {
-    ...filters,
-    ...position,
-  });
+  const args = { ...filters, ...position };
+  const listings = usePagedQuery(api.endpoints.listExploreListings, args);
   const country = getCountryName(filters.country);
   return (
     <PagedList
+      // Each search starts at the top of the list.
+      key={JSON.stringify(args)}
       query={listings}
       renderItem={listing => <ListingCard listing={listing} />}
       emptyState={{

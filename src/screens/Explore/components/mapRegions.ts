@@ -17,19 +17,17 @@ export function getRegionBounds({
   latDelta,
   lngDelta,
 }: MapRegion): MapBounds {
-  // Android reports a negative lngDelta for a region that crosses the antimeridian.
-  const lngSpan = lngDelta < 0 ? lngDelta + 360 : lngDelta;
   return {
     south: Math.max(lat - latDelta / 2, -90),
     north: Math.min(lat + latDelta / 2, 90),
-    west: lngSpan < 360 ? wrapLongitude(lng - lngSpan / 2) : -180,
-    east: lngSpan < 360 ? wrapLongitude(lng + lngSpan / 2) : 180,
+    west: lngDelta < 360 ? wrapLongitude(lng - lngDelta / 2) : -180,
+    east: lngDelta < 360 ? wrapLongitude(lng + lngDelta / 2) : 180,
   };
 }
 
 export function getEnclosingRegion(
   { south, north, west, east }: MapBounds,
-  minSpanDegrees = BUILDING_SPAN_DEGREES,
+  minSpanDegrees: number,
 ): MapRegion {
   function addMargin(span: number, maxSpan: number): number {
     return Math.min(Math.max(span * MARGIN_FACTOR, minSpanDegrees), maxSpan);
@@ -51,4 +49,24 @@ export function isOneBuilding({
   east,
 }: MapBounds): boolean {
   return Math.max(north - south, east - west) <= BUILDING_SPAN_DEGREES;
+}
+
+/** Centres one building at the current scale, and zooms in at least twofold on anything larger. */
+export function getClusterRegion(
+  bounds: MapBounds,
+  visibleRegion: MapRegion,
+): MapRegion {
+  const { lat, lng, latDelta, lngDelta } = getEnclosingRegion(
+    bounds,
+    BUILDING_SPAN_DEGREES,
+  );
+  if (isOneBuilding(bounds)) {
+    return { ...visibleRegion, lat, lng };
+  }
+  return {
+    lat,
+    lng,
+    latDelta: Math.min(latDelta, visibleRegion.latDelta / 2),
+    lngDelta: Math.min(lngDelta, visibleRegion.lngDelta / 2),
+  };
 }

@@ -46,7 +46,9 @@ export function NativeMapView({
           lat: region.latitude,
           lng: region.longitude,
           latDelta: region.latitudeDelta,
-          lngDelta: region.longitudeDelta,
+          // Android reports a negative span for a region that crosses the antimeridian.
+          lngDelta:
+            region.longitudeDelta + (region.longitudeDelta < 0 ? 360 : 0),
         })
       }
     >
