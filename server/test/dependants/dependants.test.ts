@@ -93,6 +93,15 @@ describe('removing a dependant', () => {
     ).toEqual([]);
   });
 
+  it("records the end of the link in the clinic's audit log", async () => {
+    const [latestEntry] = await listItems(clinic, '/audit-log');
+
+    expect(latestEntry).toMatchObject({
+      action: 'account_unlinked',
+      patientId: appointment.patientId,
+    });
+  });
+
   it('withdraws their pending request', async () => {
     expect(await listItems(clinic, '/booking-requests')).toEqual([]);
   });

@@ -91,18 +91,19 @@ export function deleteDependant(
 }
 
 /** Returns the records that the user follows for this dependant, through a link or a grant. */
-export async function listFollowedPatientIds(
+export function listFollowedPatients(
   db: Database,
   userId: string,
   id: string,
-): Promise<string[]> {
-  const rows = await queryRows<{ patientId: string }>(
+): Promise<{ clinicId: string; patientId: string; isLinked: boolean }[]> {
+  return queryRows(
     db,
     sql`
-      SELECT patient_id FROM patient_links WHERE user_id = ${userId} AND dependant_id = ${id}
+      SELECT clinic_id, patient_id, true AS is_linked FROM patient_links
+      WHERE user_id = ${userId} AND dependant_id = ${id}
       UNION
-      SELECT patient_id FROM appointment_grants JOIN appointments ON appointments.id = appointment_id
+      SELECT clinic_id, patient_id, false FROM appointment_grants
+      JOIN appointments ON appointments.id = appointment_id
       WHERE user_id = ${userId} AND dependant_id = ${id}`,
   );
-  return rows.map(row => row.patientId);
 }

@@ -5,6 +5,7 @@ import {
   requireFound,
 } from '../../http/errors.js';
 import { getLocalDate } from '../../shared/time.js';
+import { recordAuditEntry } from '../auditLog/auditLog.service.js';
 import { deleteLinkNotifications } from '../notifications/notifications.repository.js';
 import * as repository from './dependants.repository.js';
 import type {
@@ -79,10 +80,24 @@ export async function updateDependant(
 
 /** Foreign keys remove the dependant's links, appointment grants and requests. Clinics keep their records. */
 export async function deleteDependant(
-  { db, userId }: UserContext,
+  context: UserContext,
   id: string,
 ): Promise<void> {
-  const patientIds = await repository.listFollowedPatientIds(db, userId, id);
+  const { db, userId } = context;
+  const patients = await repository.listFollowedPatients(db, userId, id);
   requireFound(await repository.deleteDependant(db, userId, id), 'dependant');
-  await deleteLinkNotifications(db, userId, patientIds);
+  await deleteLinkNotifications(
+    db,
+    userId,
+    patients.map(patient => patient.patientId),
+  );
+  const linkedPatients = patients.filter(patient => patient.isLinked);
+  for (const { clinicId, patientId } of linkedPatients) {
+    await recordAuditEntry(context, {
+      organisationId: clinicId,
+      action: 'account_unlinked',
+      patientId,
+      memberUserId: userId,
+    });
+  }
 }
