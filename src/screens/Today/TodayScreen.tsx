@@ -5,7 +5,6 @@ import {
   Card,
   CountBadge,
   EmptyState,
-  FigureRow,
   ListCard,
   ListRow,
   QueryView,
@@ -16,8 +15,8 @@ import { useOrganisation } from '../../contexts/SessionContext';
 import { useGetTodayQuery } from '../../services/api/generated';
 import { useDisclosure } from '../../shared/hooks/useDisclosure';
 import { usePollingOptions } from '../../shared/hooks/usePollingOptions';
-import { formatAmount } from '../../utils/money';
 import { FirstSteps } from './components/FirstSteps';
+import { IncomeCard } from './components/IncomeCard';
 import { LaterAppointments } from './components/LaterAppointments';
 import { NextAppointmentCard } from './components/NextAppointmentCard';
 
@@ -30,7 +29,6 @@ export function TodayScreen() {
     usePollingOptions(),
   );
   const bookingSheet = useDisclosure();
-  const { currency } = organisation;
 
   return (
     <TabScreen title={t('navigation.tabs.Today')}>
@@ -72,28 +70,7 @@ export function TodayScreen() {
               />
             </ListCard>
             {todayIncome !== null && monthIncome !== null && (
-              <Card
-                onPress={() =>
-                  navigation.navigate('Home', {
-                    screen: 'Money',
-                    params: { section: 'report' },
-                  })
-                }
-              >
-                <FigureRow
-                  figures={[
-                    {
-                      label: t('today.todayIncome', { currency }),
-                      value: formatAmount(todayIncome, organisation),
-                      color: 'primary',
-                    },
-                    {
-                      label: t('today.monthIncome', { currency }),
-                      value: formatAmount(monthIncome, organisation),
-                    },
-                  ]}
-                />
-              </Card>
+              <IncomeCard todayIncome={todayIncome} monthIncome={monthIncome} />
             )}
             {laterAppointments.length > 0 && (
               <LaterAppointments appointments={laterAppointments} />
