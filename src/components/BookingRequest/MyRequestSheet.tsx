@@ -29,6 +29,11 @@ export function MyRequestSheet({
   const { id, clinicId, status, appointmentId } = request;
   const { name: clinicName, phone, timeZone } = request.clinic;
 
+  function openBookAgain() {
+    onClose();
+    navigation.navigate('BookAgainForm', { clinicId });
+  }
+
   function handleWithdraw() {
     return runAction({
       confirmation: {
@@ -79,10 +84,7 @@ export function MyRequestSheet({
         />
       )}
       {status !== 'requested' && appointmentId === null && (
-        <Button
-          label={t('patientView.requestVisit')}
-          onPress={() => navigation.navigate('BookAgainForm', { clinicId })}
-        />
+        <Button label={t('patientView.requestVisit')} onPress={openBookAgain} />
       )}
       {phone !== null && (
         <Button

@@ -13,6 +13,7 @@ import {
   type BookingRequest,
 } from '../../../services/api/generated';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
+import { getNewFileMessage } from './newFileMessage';
 
 interface PatientFileChoiceProps {
   request: BookingRequest;
@@ -46,9 +47,6 @@ export function PatientFileChoice({
 }: PatientFileChoiceProps) {
   const { t } = useTranslation();
   const sheet = useDisclosure();
-  const newFileMessage = request.hasNamesake
-    ? t('requests.hasNamesake')
-    : t('requests.willCreateFile');
 
   function selectPatient(selectedPatient: PatientReference | null) {
     sheet.close();
@@ -62,7 +60,7 @@ export function PatientFileChoice({
         message={
           patient
             ? t('requests.willUseFile', { name: patient.name })
-            : newFileMessage
+            : getNewFileMessage(request)
         }
         action={{ label: t('requests.chooseFile'), onPress: sheet.open }}
       />
@@ -70,11 +68,13 @@ export function PatientFileChoice({
         <BottomSheet
           title={t('requests.file')}
           footer={
-            <Button
-              variant="outline"
-              label={t('requests.newFile')}
-              onPress={() => selectPatient(null)}
-            />
+            patient && (
+              <Button
+                variant="outline"
+                label={t('requests.newFile')}
+                onPress={() => selectPatient(null)}
+              />
+            )
           }
           onClose={sheet.close}
         >

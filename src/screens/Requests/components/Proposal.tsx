@@ -62,5 +62,5 @@ export function Proposal({ request, timeZone, onChangeTime }: ProposalProps) {
 }
 
 const styles = StyleSheet.create({
-  box: { paddingVertical: spacing.sm, paddingStart: spacing.md, gap: 0 },
+  box: { padding: spacing.sm, paddingStart: spacing.md, gap: 0 },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/common';
+import { AppText, InfoRow } from '../../../components/common';
 import type { BannerActionsProps } from '../../../components/Notification/notificationDefinition';
 import { useAccount } from '../../../contexts/SessionContext';
 import {
@@ -7,6 +7,7 @@ import {
   type Organisation,
 } from '../../../services/api/generated';
 import { AnswerButtons } from './AnswerButtons';
+import { getNewFileMessage } from './newFileMessage';
 import { Proposal } from './Proposal';
 
 function RequestAnswer({
@@ -30,12 +31,11 @@ function RequestAnswer({
   }
   return (
     <>
+      <InfoRow label={t('schedule.reason')} value={request.reason} />
       <Proposal request={request} timeZone={clinic.timeZone} />
       {request.patientId === null && (
         <AppText variant="badge" color="warning">
-          {request.hasNamesake
-            ? t('requests.hasNamesake')
-            : t('requests.willCreateFile')}
+          {getNewFileMessage(request)}
         </AppText>
       )}
       <AnswerButtons
