@@ -1,10 +1,12 @@
 import type { MemberContext, UserContext } from '../../src/context.js';
+import { updateAppointment } from '../../src/modules/appointments/appointments.service.js';
 import {
   acceptBookingRequest,
   getBookingRequest,
 } from '../../src/modules/bookingRequests/bookingRequests.service.js';
 import { createBookingRequest } from '../../src/modules/bookingRequests/myBookingRequests.service.js';
 import { createDependant } from '../../src/modules/dependants/dependants.service.js';
+import { listUpcomingAppointments } from '../../src/modules/myAppointments/myAppointments.repository.js';
 import {
   createLinkCode,
   redeemLinkCode,
@@ -59,6 +61,21 @@ async function bookByRequest(
   await acceptBookingRequest(owner, id, proposedSlot);
 }
 
+async function addPreparationNotes(
+  owner: MemberContext,
+  { db, userId, now }: UserContext,
+): Promise<void> {
+  const { items } = await listUpcomingAppointments(
+    db,
+    userId,
+    { limit: 1 },
+    now,
+  );
+  await updateAppointment(owner, pickItem(items, 0).id, {
+    prepNotes: 'Please bring your X-ray and arrive ten minutes early.',
+  });
+}
+
 export async function seedPatientView({
   nileSmile: { owner, patients },
 }: DemoClinics): Promise<void> {
@@ -83,6 +100,7 @@ export async function seedPatientView({
     relation: 'son',
   });
 
+  await addPreparationNotes(owner, mona);
   await bookByRequest(owner, mona, {
     dependantId: laila.id,
     reason: 'Check-up',

@@ -1,4 +1,4 @@
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { createTestClinic } from '../support/accounts.js';
 import { readBody } from '../support/client.js';
 import {
@@ -57,13 +57,37 @@ it('lists an issued invoice with its lines', async () => {
   ]);
 });
 
-it("omits drafts, void invoices and other patients' invoices", async () => {
-  await createDraftInvoice(clinic, { patientId });
+it('downloads an issued invoice as a PDF', async () => {
   const { id } = await createIssuedInvoice(clinic, { patientId });
-  await readBody(clinic.post(`/invoices/${id}/void`));
-  await createIssuedInvoice(clinic);
 
-  expect(await listItems(user, `${recordPath}/invoices`)).toEqual([]);
+  const response = await user.get(`${recordPath}/invoices/${id}/pdf`);
+
+  expect(response.type).toBe('application/pdf');
+});
+
+async function createVoidInvoice() {
+  const { id } = await createIssuedInvoice(clinic, { patientId });
+  return readBody(clinic.post(`/invoices/${id}/void`));
+}
+
+describe.each([
+  ['a draft', () => createDraftInvoice(clinic, { patientId })],
+  ['a void invoice', createVoidInvoice],
+  ["another patient's invoice", () => createIssuedInvoice(clinic)],
+])('%s', (_name, createInvoice) => {
+  it('is not listed', async () => {
+    await createInvoice();
+
+    expect(await listItems(user, `${recordPath}/invoices`)).toEqual([]);
+  });
+
+  it('cannot be downloaded', async () => {
+    const { id } = await createInvoice();
+
+    expect((await user.get(`${recordPath}/invoices/${id}/pdf`)).status).toBe(
+      404,
+    );
+  });
 });
 
 it('returns the balance', async () => {

@@ -1168,6 +1168,17 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    downloadMyInvoicePdf: build.query<
+      DownloadMyInvoicePdfApiResponse,
+      DownloadMyInvoicePdfApiArg
+    >({
+      query: queryArg => ({
+        url: `/me/patient-links/${queryArg.id}/invoices/${queryArg.invoiceId}/pdf`,
+        params: {
+          locale: queryArg.locale,
+        },
+      }),
+    }),
     getMyHealthFile: build.query<
       GetMyHealthFileApiResponse,
       GetMyHealthFileApiArg
@@ -3127,6 +3138,12 @@ export type ListMyInvoicesApiArg = {
   id: string;
   cursor?: string;
   limit?: number;
+};
+export type DownloadMyInvoicePdfApiResponse = /** status 200 Success */ Blob;
+export type DownloadMyInvoicePdfApiArg = {
+  id: string;
+  invoiceId: string;
+  locale?: Locale;
 };
 export type GetMyHealthFileApiResponse = /** status 200 Success */ HealthFile;
 export type GetMyHealthFileApiArg = {
@@ -5241,6 +5258,8 @@ export const {
   useLazyListMyPlanItemsQuery,
   useListMyInvoicesQuery,
   useLazyListMyInvoicesQuery,
+  useDownloadMyInvoicePdfQuery,
+  useLazyDownloadMyInvoicePdfQuery,
   useGetMyHealthFileQuery,
   useLazyGetMyHealthFileQuery,
   useDownloadMyHealthFileAttachmentQuery,

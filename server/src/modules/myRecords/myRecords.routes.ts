@@ -15,11 +15,20 @@ import {
   readHealthFile,
   readHealthFileAttachment,
 } from '../healthFiles/healthFiles.service.js';
+import { invoicePdfQuerySchema } from '../invoicePdf/invoicePdf.schemas.js';
 import { listPlanItems } from '../plans/plans.repository.js';
 import { planItemSchema } from '../plans/plans.schemas.js';
 import { listIssuedInvoices } from './myRecords.repository.js';
-import { myInvoiceSchema, myRecordSchema } from './myRecords.schemas.js';
-import { getLinkedPatient, getMyRecord } from './myRecords.service.js';
+import {
+  myInvoiceParamsSchema,
+  myInvoiceSchema,
+  myRecordSchema,
+} from './myRecords.schemas.js';
+import {
+  getLinkedPatient,
+  getMyInvoicePdf,
+  getMyRecord,
+} from './myRecords.service.js';
 
 // No path holds a patient id: each route takes the patient from a link of the user.
 export const myRecordRoutes = [
@@ -57,6 +66,18 @@ export const myRecordRoutes = [
       const patient = await getLinkedPatient(context, params.id);
       return listIssuedInvoices(context.db, patient.id, query);
     },
+  }),
+  defineUserRoute({
+    method: 'get',
+    path: '/me/patient-links/{id}/invoices/{invoiceId}/pdf',
+    operationId: 'downloadMyInvoicePdf',
+    summary: 'Download an issued invoice of a linked record',
+    params: myInvoiceParamsSchema,
+    query: invoicePdfQuerySchema,
+    response: binaryResponseSchema,
+    responseType: 'application/pdf',
+    handle: (context, { params, query }) =>
+      getMyInvoicePdf(context, params.id, params.invoiceId, query.locale),
   }),
   defineUserRoute({
     method: 'get',

@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { amountSchema, instantSchema } from '../../shared/schemas.js';
+import {
+  amountSchema,
+  idParamsSchema,
+  idSchema,
+  instantSchema,
+} from '../../shared/schemas.js';
 import { invoiceSchema } from '../invoices/invoices.schemas.js';
 import { patientLinkSchema } from '../patientLinks/patientLinks.schemas.js';
 
@@ -28,6 +33,10 @@ export const myInvoiceSchema = invoiceSchema
     ),
   })
   .meta({ id: 'MyInvoice' });
+
+export const myInvoiceParamsSchema = idParamsSchema.extend({
+  invoiceId: idSchema,
+});
 
 export type MyRecord = z.output<typeof myRecordSchema>;
 export type MyInvoice = z.output<typeof myInvoiceSchema>;

@@ -1,4 +1,9 @@
 import type { UserContext } from '../../context.js';
+import type { BinaryResponse } from '../../http/BinaryResponse.js';
+import { NotFoundError } from '../../http/errors.js';
+import type { Locale } from '../../shared/schemas.js';
+import { createInvoicePdfResponse } from '../invoicePdf/invoicePdf.service.js';
+import { findInvoice } from '../invoices/invoices.repository.js';
 import { getPatientLink } from '../patientLinks/patientLinks.service.js';
 import type { PatientKey } from '../patients/patients.schemas.js';
 import { getBalance } from './myRecords.repository.js';
@@ -19,4 +24,22 @@ export async function getMyRecord(
 ): Promise<MyRecord> {
   const link = await getPatientLink(context, linkId);
   return { ...link, ...(await getBalance(context.db, link)) };
+}
+
+export async function getMyInvoicePdf(
+  context: UserContext,
+  linkId: string,
+  invoiceId: string,
+  locale: Locale,
+): Promise<BinaryResponse> {
+  const patient = await getLinkedPatient(context, linkId);
+  const invoice = await findInvoice(context.db, patient.clinicId, invoiceId);
+  if (
+    invoice?.patientId !== patient.id ||
+    invoice.status === 'draft' ||
+    invoice.status === 'void'
+  ) {
+    throw new NotFoundError('invoice');
+  }
+  return createInvoicePdfResponse(context, invoice, locale);
 }

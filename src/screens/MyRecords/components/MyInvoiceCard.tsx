@@ -1,6 +1,13 @@
 import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
-import { Card, Divider, InfoRow, ListRow } from '../../../components/common';
+import {
+  Card,
+  Divider,
+  IconButton,
+  InfoRow,
+  ListRow,
+} from '../../../components/common';
+import { useShareDownload } from '../../../components/File/useShareDownload';
 import { InvoiceBadge } from '../../../components/Invoice/InvoiceBadge';
 import type { MyInvoice, MyRecord } from '../../../services/api/generated';
 import { formatInstantDate } from '../../../utils/dates';
@@ -13,15 +20,33 @@ interface MyInvoiceCardProps {
 }
 
 export function MyInvoiceCard({ record, invoice }: MyInvoiceCardProps) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
+  const shareDownload = useShareDownload();
   const { clinic } = record;
   const { number, discount, amountDue } = invoice;
+
+  function sharePdf() {
+    return shareDownload({
+      path: `/me/patient-links/${record.id}/invoices/${invoice.id}/pdf?locale=${i18n.language}`,
+      fileName: `invoice-${number}.pdf`,
+    });
+  }
+
   return (
     <Card>
       <ListRow
         title={t('money.invoiceNumber', { number })}
         subtitle={formatInstantDate(invoice.issuedAt, clinic.timeZone)}
-        trailing={<InvoiceBadge status={invoice.status} />}
+        trailing={
+          <>
+            <InvoiceBadge status={invoice.status} />
+            <IconButton
+              icon="share-social-outline"
+              label={t('patientView.shareInvoice', { number })}
+              onPress={sharePdf}
+            />
+          </>
+        }
       />
       <Divider />
       {invoice.lines.map(({ description, qty, unitPrice }, index) => (
