@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { patientDetail, visitNote } from './support/fixtures/patients';
 import {
   fillField,
@@ -36,6 +36,18 @@ it.each([
     expect(await screen.findByText(expectedText)).toBeVisible();
   },
 );
+
+it("records the patient's confirmation", async () => {
+  await openAppointment();
+
+  await pressButton('Patient confirmed attendance');
+
+  await waitFor(() =>
+    expect(server.getRequests('updateAppointment')).toMatchObject([
+      { body: { patientConfirmed: true } },
+    ]),
+  );
+});
 
 it('warns that deleting the appointment deletes its note', async () => {
   server.setResponse('getVisitNote', { ...visitNote, text: 'Filled 36' });

@@ -23,7 +23,13 @@ export function AppointmentActions({
   const updateAppointment = useAppointmentUpdate(appointment);
   const [deleteAppointment] = useDeleteAppointmentMutation();
   const editSheet = useDisclosure();
-  const { id, clinicId, status, patientName: name } = appointment;
+  const {
+    id,
+    clinicId,
+    status,
+    patientConfirmed,
+    patientName: name,
+  } = appointment;
   const { currentData: note } = useGetVisitNoteQuery({
     organisationId: clinicId,
     id,
@@ -68,6 +74,19 @@ export function AppointmentActions({
           title={t('schedule.edit')}
           onPress={editSheet.open}
         />
+        {state === 'confirmed' && (
+          <ListRow
+            icon="chatbubble-ellipses-outline"
+            title={
+              patientConfirmed
+                ? t('schedule.markUnconfirmed')
+                : t('schedule.markConfirmed')
+            }
+            onPress={() =>
+              updateAppointment({ patientConfirmed: !patientConfirmed })
+            }
+          />
+        )}
         {(state === 'confirmed' || state === 'no_show') && (
           <ListRow
             icon="checkmark-done-outline"

@@ -5,16 +5,14 @@ import { formatDate } from '../../../utils/dates';
 import { formatPhoneNumber } from '../../../utils/phone';
 
 export function PatientFacts({
-  patient: { phone, birthDate, fileNumber },
+  patient: { name, phone, birthDate, fileNumber },
 }: {
   patient: Patient;
 }) {
   const { t } = useTranslation();
-  if (!phone && !birthDate && !fileNumber) {
-    return null;
-  }
   return (
     <Card>
+      <InfoRow icon="person-outline" label={t('common.name')} value={name} />
       <InfoRow
         icon="call-outline"
         label={t('common.phone')}
