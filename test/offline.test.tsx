@@ -6,6 +6,7 @@ import {
 } from '../src/shared/redux/offlineCacheSlice';
 import { buildAccount, buildMembership } from './support/fixtures/accounts';
 import { patient } from './support/fixtures/patients';
+import { myAppointment } from './support/fixtures/patientView';
 import {
   device,
   fillField,
@@ -198,6 +199,10 @@ describe('with a filled cache', () => {
 
 describe('My Visit', () => {
   beforeEach(async () => {
+    server.setResponse('listMyAppointments', {
+      items: [myAppointment],
+      nextCursor: null,
+    });
     await renderSignedInApp({
       account: buildAccount(),
       workspaceId: 'patient',
