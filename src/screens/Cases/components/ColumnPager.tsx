@@ -45,11 +45,11 @@ export function ColumnPager<Column extends string>({
     onActivate: () => setIsDragging(true),
     onUpdate: ({ translationX }) =>
       translateX.setValue(selectedOffset + translationX),
-    onDeactivate: ({ translationX, velocityX }) => {
+    onDeactivate: ({ translationX, velocityX, canceled }) => {
       const distance =
         forwardSign * (translationX + velocityX * PROJECTION_SECONDS);
       const neighbour = columns[selectedIndex + Math.sign(distance)];
-      if (neighbour && Math.abs(distance) > SWIPE_DISTANCE) {
+      if (!canceled && neighbour && Math.abs(distance) > SWIPE_DISTANCE) {
         onSelect(neighbour);
       }
       setIsDragging(false);
@@ -83,7 +83,7 @@ export function ColumnPager<Column extends string>({
               aria-hidden={column !== selectedColumn}
               style={[
                 styles.column,
-                (isDragging || column !== selectedColumn) && styles.inert,
+                column !== selectedColumn && styles.inert,
                 { width: columnStep + COLUMN_OVERLAP },
               ]}
             >

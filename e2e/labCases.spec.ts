@@ -1,0 +1,206 @@
+import { createOrganisation } from './support/api';
+import {
+  createAppointment,
+  createPatient,
+  getCairoDate,
+} from './support/clinicRecords';
+import { chooseFile } from './support/files';
+import {
+  createLabCase,
+  createPartner,
+  deliverLabCase,
+  openSuppliers,
+} from './support/labCases';
+import { expect, test } from './support/test';
+
+let clinic;
+
+test.beforeEach(async () => {
+  clinic = await createOrganisation();
+});
+
+test('acceptance 6: a lab starts work, and the clinic sees the new status and a notification', async ({
+  app,
+  openApp,
+}) => {
+  const lab = await createPartner();
+  await createLabCase(clinic, lab);
+  await openSuppliers(app, clinic);
+  await expect(
+    app.getControl('button', /^Zirconia crown.*Received/),
+  ).toBeVisible();
+  const labApp = await openApp();
+  await labApp.signIn(lab.user);
+
+  await labApp.pressButton('Start work');
+
+  await expect(
+    app.getText('Delta Dental Lab started work on #1001 · Mona Hassan'),
+  ).toBeVisible();
+  await expect(
+    app.getControl('button', /^Zirconia crown.*In work/),
+  ).toBeVisible();
+  await expect(labApp.getControl('tab', 'In work 1')).toBeVisible();
+});
+
+test('sends a case with a photo from Patient Detail', async ({ app }) => {
+  const lab = await createPartner({ name: 'Sphinx Crown Studio' });
+  await createPatient(clinic);
+  await app.signIn(clinic.user);
+  await app.selectTab('Patients');
+  await app.pressButton(/^Mona Hassan/);
+  await app.selectTab('Cases');
+
+  await app.pressButton('Send a case');
+  await app.pressButton('Dental lab: Choose');
+  await app.fillField('Search by name or city', 'sphinx');
+  await app.pressButton(/^Sphinx Crown Studio/);
+  await app.pickDateTime('Due date', getCairoDate(5));
+  await app.pressButton('Work type: Choose');
+  await app.pressButton('Bridge');
+  await app.pressButton('Add files');
+  await chooseFile(app.page);
+  await expect(app.getControl('button', 'Remove x-ray.png')).toBeVisible();
+  await app.pressButton('Send');
+
+  await expect(app.getText('Case #1001')).toBeVisible();
+  const { items } = await lab.get('/lab-cases');
+  expect(items).toMatchObject([
+    { patientName: 'Mona Hassan', workType: 'bridge', fileCount: 1 },
+  ]);
+});
+
+test('tracks the case of a lab that has not joined', async ({ app }) => {
+  await createPatient(clinic);
+  await openSuppliers(app, clinic);
+
+  await app.pressButton('Send a case');
+  await app.selectPatient('Mona Hassan');
+  await app.getControl('checkbox', 'The lab is not on Cuspline').click();
+  await app.fillField('Lab name', 'El Amal Lab');
+  await app.pickDateTime('Due date', getCairoDate(5));
+  await app.pressButton('Save');
+  await app.pressButton('Start work');
+
+  await expect(app.getLabelled('In work')).toBeVisible();
+});
+
+test('edits a received case', async ({ app }) => {
+  await createLabCase(clinic, await createPartner());
+  await openSuppliers(app, clinic);
+  await app.pressButton(/^Zirconia crown/);
+
+  await app.pressButton('More actions');
+  await app.pressButton('Edit case');
+  await app.fillField('Shade', 'B1');
+  await app.pressButton('Save');
+
+  await expect(app.getText('B1')).toBeVisible();
+});
+
+test('withdraws a received case', async ({ app }) => {
+  await createLabCase(clinic, await createPartner());
+  await openSuppliers(app, clinic);
+  await app.pressButton(/^Zirconia crown/);
+
+  await app.pressButton('More actions');
+  await app.pressButton('Withdraw case');
+  await expect(app.getText(/^#1001 will be deleted/)).toBeVisible();
+  await app.pressButton('Withdraw case');
+
+  await expect(
+    app.getText('No lab cases or imaging referrals yet.'),
+  ).toBeVisible();
+});
+
+test('requests a remake of a delivered case', async ({ app }) => {
+  const lab = await createPartner();
+  await deliverLabCase(lab, await createLabCase(clinic, lab));
+  await openSuppliers(app, clinic);
+  await app.pressButton(/^Zirconia crown/);
+
+  await app.pressButton('More actions');
+  await app.pressButton('Request a remake');
+  await app.pickDateTime('Due date', getCairoDate(5));
+  await app.pressButton('Send');
+
+  await expect(app.getControl('button', 'Remake of #1001')).toBeVisible();
+});
+
+test("shows the clinic a lab's comment as it is sent", async ({
+  app,
+  openApp,
+}) => {
+  const lab = await createPartner();
+  await createLabCase(clinic, lab);
+  await openSuppliers(app, clinic);
+  await app.pressButton(/^Zirconia crown/);
+  const labApp = await openApp();
+  await labApp.signIn(lab.user);
+  await labApp.pressButton(/^Zirconia crown/);
+
+  await labApp.pressButton('Add a comment');
+  await labApp.fillField('Comment', 'Which shade?');
+  await labApp.pressButton('Send');
+
+  await expect(app.getText('Which shade?')).toBeVisible();
+});
+
+test("saves an imaging centre's result to the health file", async ({
+  app,
+  openApp,
+}) => {
+  const centre = await createPartner({
+    type: 'imaging',
+    name: 'Horus Imaging',
+  });
+  const { patientId } = await createLabCase(clinic, centre, {
+    kind: 'imaging_referral',
+    studyType: 'panoramic',
+    workType: null,
+    material: null,
+  });
+  const centreApp = await openApp();
+  await centreApp.signIn(centre.user);
+  await centreApp.pressButton(/^Panoramic X-ray/);
+  await centreApp.pressButton('Add results');
+  await centreApp.pressButton('Add files');
+  await chooseFile(centreApp.page);
+  await centreApp.pressButton('Save');
+  await openSuppliers(app, clinic);
+  await app.pressButton(/^Panoramic X-ray/);
+
+  await app.pressButton('Save to health file');
+
+  await expect(app.getText("Saved in the patient's health file")).toBeVisible();
+  const { files } = await clinic.get(`/patients/${patientId}/health-file`);
+  expect(files).toHaveLength(1);
+});
+
+test("adds a lab's price to the month's total", async ({ app }) => {
+  const lab = await createPartner();
+  await deliverLabCase(lab, await createLabCase(clinic, lab));
+  await app.signIn(lab.user);
+  await app.selectTab('Delivered');
+  await app.pressButton(/^Zirconia crown/);
+
+  await app.pressButton('Set price');
+  await app.fillField('Price', '1800');
+  await app.pressButton('Save');
+  await app.pressButton('Back');
+  await app.pressButton('Monthly totals');
+
+  await expect(app.getLabelled('Total (EGP): 1,800.00')).toBeVisible();
+});
+
+test('shows undelivered lab work on an appointment', async ({ app }) => {
+  const { patientId } = await createAppointment(clinic);
+  await createLabCase(clinic, await createPartner(), { patientId });
+  await app.signIn(clinic.user);
+  await app.selectTab('More');
+  await app.pressButton('My Bookings');
+
+  await app.pressButton(/Mona Hassan/);
+
+  await expect(app.getText(/^Lab work not delivered yet/)).toBeVisible();
+});

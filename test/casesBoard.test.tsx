@@ -1,0 +1,103 @@
+import { act, screen } from '@testing-library/react-native';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
+import { i18n } from '../src/utils/language/i18n';
+import { labAccount, labCase } from './support/fixtures/cases';
+import { pressButton, renderSignedInApp, server } from './support/renderApp';
+
+/** Shows `cases` in the columns of their statuses. */
+function setCases(...cases) {
+  server.setResponse('listLabCases', ({ query }) => ({
+    items: cases.filter(({ status }) => status === query.status),
+    nextCursor: null,
+  }));
+}
+
+async function renderBoard() {
+  server.setResponse('getLabCaseCounts', { received: 3, inWork: 5, ready: 2 });
+  await renderSignedInApp({ account: labAccount });
+  await screen.findByRole('tab', { name: 'Received 3' });
+}
+
+function swipeColumns(translationX) {
+  return act(async () =>
+    fireGestureHandler(getByGestureTestId('column-swipe'), [
+      { translationX, velocityX: 0 },
+    ]),
+  );
+}
+
+function getSelectedTab(name) {
+  return screen.getByRole('tab', { name, selected: true });
+}
+
+it.each([
+  ['2027-01-29', '3 days overdue'],
+  ['2027-02-01', 'Due today'],
+  ['2027-02-02', 'Due tomorrow'],
+  ['2027-02-14', 'Due 14 Feb'],
+])('marks a case due on %s as "%s"', async (dueDate, expectedLabel) => {
+  setCases({ ...labCase, dueDate });
+
+  await renderBoard();
+
+  expect(await screen.findByText(expectedLabel)).toBeVisible();
+});
+
+describe('a swipe', () => {
+  beforeEach(renderBoard);
+  afterEach(() => i18n.changeLanguage('en'));
+
+  it('to the left selects the next column in English', async () => {
+    await swipeColumns(-200);
+
+    expect(getSelectedTab('In work 5')).toBeVisible();
+  });
+
+  it('to the right selects the next column in Arabic', async () => {
+    await act(() => i18n.changeLanguage('ar'));
+
+    await swipeColumns(200);
+
+    expect(getSelectedTab('قيد العمل 5')).toBeVisible();
+  });
+
+  it.each([
+    ['that is short', -30],
+    ['past the first column', 200],
+  ])('%s keeps the column', async (_description, translationX) => {
+    await swipeColumns(translationX);
+
+    expect(getSelectedTab('Received 3')).toBeVisible();
+  });
+});
+
+it("disables the next card's button just after a move", async () => {
+  const nextCase = { ...labCase, id: 'case-2', number: 1043 };
+  setCases(labCase);
+  server.setResponse('updateLabCase', () => {
+    setCases(nextCase);
+    return { ...labCase, status: 'in_work' };
+  });
+  await renderBoard();
+
+  await pressButton('Start work');
+
+  await screen.findByText('#1042 is in work');
+  expect(screen.getByRole('button', { name: 'Start work' })).toBeDisabled();
+});
+
+it('explains a move that a colleague made first', async () => {
+  setCases(labCase);
+  server.setFailure('updateLabCase', {
+    status: 409,
+    code: 'illegal_transition',
+  });
+  await renderBoard();
+
+  await pressButton('Start work');
+
+  expect(await screen.findByText(/^Its status has changed/)).toBeVisible();
+});

@@ -1,0 +1,115 @@
+import { screen } from '@testing-library/react-native';
+import { buildAccount, buildMembership } from './support/fixtures/accounts';
+import { labCase, priceRequest } from './support/fixtures/cases';
+import {
+  device,
+  dispatchEvent,
+  pressButton,
+  renderSignedInApp,
+  selectTab,
+  server,
+} from './support/renderApp';
+
+async function openSuppliers(role = 'owner') {
+  await renderSignedInApp({ account: buildAccount(buildMembership(role)) });
+  await selectTab('More');
+  await pressButton('Suppliers & Labs');
+}
+
+describe('the screen', () => {
+  it.each([
+    ['frontdesk', ['Cases', 'Orders', 'Quotes', 'Group buys']],
+    ['dentist', []],
+  ])('offers the role %s the segments %j', async (role, expectedLabels) => {
+    await openSuppliers(role);
+
+    await screen.findByText('No lab cases or imaging referrals yet.');
+    const labels = screen
+      .queryAllByText(/^(Cases|Orders|Quotes|Group buys)$/)
+      .map(label => label.props.children);
+    expect(labels).toEqual(expectedLabels);
+  });
+
+  it('does not let staff send a case', async () => {
+    await openSuppliers('staff');
+
+    await screen.findByText('No lab cases or imaging referrals yet.');
+    expect(screen.queryByText('Send a case')).toBeNull();
+  });
+});
+
+describe('a case', () => {
+  async function openCase(fields = {}) {
+    const shownCase = { ...labCase, ...fields };
+    server.setResponse('listLabCases', {
+      items: [shownCase],
+      nextCursor: null,
+    });
+    server.setResponse('getLabCase', shownCase);
+    await openSuppliers();
+    await pressButton(/^Zirconia crown/);
+    await screen.findByText('Case #1042');
+  }
+
+  it('cannot be moved by the clinic when its lab has joined', async () => {
+    await openCase();
+
+    expect(screen.queryByText('Start work')).toBeNull();
+  });
+
+  it('has no menu to edit or withdraw it while it is in work', async () => {
+    await openCase({ status: 'in_work' });
+
+    expect(screen.queryByLabelText('More actions')).toBeNull();
+  });
+
+  it('shares an invitation for a lab that has not joined', async () => {
+    await openCase({ providerOrgId: null, providerName: 'El Amal Lab' });
+
+    await pressButton('Invite');
+
+    expect(device.links.shareText).toHaveBeenCalledWith(
+      expect.stringContaining('Hello El Amal Lab, this is Nile Smile Clinic.'),
+    );
+  });
+});
+
+describe('accepting a quote', () => {
+  beforeEach(async () => {
+    const { comparisonId, description, createdAt } = priceRequest;
+    const comparison = {
+      id: comparisonId,
+      description,
+      createdAt,
+      requests: [priceRequest],
+    };
+    server.setResponse('listPriceComparisons', {
+      items: [comparison],
+      nextCursor: null,
+    });
+    server.setResponse('getPriceComparison', comparison);
+    server.setResponse('acceptPriceRequest', priceRequest);
+    await openSuppliers();
+    await dispatchEvent(await screen.findByText('Quotes'), 'press');
+    await pressButton(/^Six veneers/);
+  });
+
+  it('sets the due date of the case form from the lead time', async () => {
+    await pressButton('Accept');
+
+    expect(await screen.findByLabelText('Due date: 6 Feb 2027')).toBeVisible();
+  });
+
+  it('says so when the quote has changed meanwhile', async () => {
+    server.setFailure('acceptPriceRequest', {
+      status: 409,
+      code: 'quote_changed',
+    });
+
+    await pressButton('Accept');
+
+    expect(
+      await screen.findByText(/^This quote has just changed/),
+    ).toBeVisible();
+  });
+});
