@@ -16,7 +16,12 @@ function setCases(...cases) {
 }
 
 async function renderBoard() {
-  server.setResponse('getLabCaseCounts', { received: 3, inWork: 5, ready: 2 });
+  server.setResponse('getLabCaseCounts', {
+    received: 3,
+    inWork: 5,
+    ready: 2,
+    deliveredThisMonth: 9,
+  });
   await renderSignedInApp({ account: labAccount });
   await screen.findByRole('tab', { name: 'Received 3' });
 }

@@ -1,7 +1,7 @@
 import type { MemberContext } from '../../src/context.js';
 import { createComment } from '../../src/modules/labCases/labCaseComments.service.js';
 import { createLabCase } from '../../src/modules/labCases/labCaseCreation.service.js';
-import { replaceResults } from '../../src/modules/labCases/labCaseResults.service.js';
+import { addResult } from '../../src/modules/labCases/labCaseResults.service.js';
 import type {
   LabCase,
   LabCaseStatus,
@@ -143,7 +143,7 @@ async function returnRadiograph(
     { organisationId: imagingCentre.organisation.id },
     { name: 'panoramic.jpg', svg: drawRadiograph() },
   );
-  await replaceResults(imagingCentre, caseId, [image.id]);
+  await addResult(imagingCentre, caseId, image.id);
 }
 
 export async function seedCases(clinics: DemoClinics): Promise<void> {

@@ -26,7 +26,7 @@ const casePath = `/lab-cases/${labCase.id}`;
 const comment = await readBody(
   lab.post(`${casePath}/comments`, { text: 'Which shade?' }),
 );
-await readBody(lab.put(`${casePath}/results`, { fileIds: [result.id] }));
+await readBody(lab.post(`${casePath}/results`, { fileId: result.id }));
 
 const otherClinic = await createTestClinic();
 const otherLab = await createTestPartner();
@@ -124,13 +124,13 @@ it('returns 404 when another clinic withdraws the case', async () => {
 });
 
 it('returns 404 when another clinic saves the results', async () => {
-  const response = await otherClinic.post(`${casePath}/results/save`);
+  const response = await otherClinic.post(`${casePath}/save-results`);
 
   expect(response.status).toBe(404);
 });
 
-it('returns 404 when another lab replaces the results', async () => {
-  const response = await otherLab.put(`${casePath}/results`, { fileIds: [] });
+it('returns 404 when another lab removes the result', async () => {
+  const response = await otherLab.delete(`${casePath}/results/${result.id}`);
 
   expect(response.status).toBe(404);
 });

@@ -34,7 +34,7 @@ describe('the board', () => {
     ]);
   });
 
-  it('counts the cases of each open column', async () => {
+  it('counts the cases of each column', async () => {
     for (const status of ['received', 'received', 'ready', 'delivered']) {
       await moveLabCase(lab, await createTestLabCase(clinic, lab), status);
     }
@@ -43,6 +43,7 @@ describe('the board', () => {
       received: 2,
       inWork: 0,
       ready: 1,
+      deliveredThisMonth: 1,
     });
   });
 });

@@ -30,7 +30,7 @@ beforeEach(async () => {
   });
   casePath = `/lab-cases/${labCase.id}`;
   await readBody(lab.patch(casePath, { status: 'in_work', price: '1800' }));
-  await readBody(lab.put(`${casePath}/results`, { fileIds: [result.id] }));
+  await readBody(lab.post(`${casePath}/results`, { fileId: result.id }));
   await readBody(
     lab.post(`${casePath}/comments`, {
       text: 'For Mona',

@@ -8,6 +8,7 @@ import {
   getLabCase,
 } from '../support/labCases.js';
 import { listNotificationCodes } from '../support/notifications.js';
+import { clock } from '../support/server.js';
 
 let clinic;
 let lab;
@@ -23,12 +24,12 @@ beforeEach(async () => {
 
 async function returnResult(name = 'scan.png') {
   const file = await uploadTestFile(lab, { name });
-  await readBody(lab.put(`${casePath}/results`, { fileIds: [file.id] }));
+  await readBody(lab.post(`${casePath}/results`, { fileId: file.id }));
   return file;
 }
 
 function saveResults() {
-  return readBody(clinic.post(`${casePath}/results/save`));
+  return readBody(clinic.post(`${casePath}/save-results`));
 }
 
 async function listHealthFiles() {
@@ -47,16 +48,35 @@ it('shows the clinic a result as unsaved', async () => {
   });
 });
 
-it('notifies the clinic of a result', async () => {
-  await returnResult();
+it.each([
+  [1, 1],
+  [3, 2],
+])(
+  'for two results %i minutes apart sends %i notifications',
+  async (minutes, expectedCount) => {
+    await returnResult();
+    clock.advanceTime({ minutes });
 
-  expect(await listNotificationCodes(clinic.user)).toEqual([
-    'case_results_added',
-  ]);
+    await returnResult('report.png');
+
+    expect(await listNotificationCodes(clinic.user)).toEqual(
+      Array(expectedCount).fill('case_results_added'),
+    );
+  },
+);
+
+it("returns 422 for another organisation's file", async () => {
+  const file = await uploadTestFile(clinic);
+
+  const response = await lab.post(`${casePath}/results`, { fileId: file.id });
+
+  expect(response.body.errors).toMatchObject([{ field: 'fileId' }]);
 });
 
-it('returns 403 when the clinic sets results', async () => {
-  const response = await clinic.put(`${casePath}/results`, { fileIds: [] });
+it('returns 403 when the clinic removes a result', async () => {
+  const file = await returnResult();
+
+  const response = await clinic.delete(`${casePath}/results/${file.id}`);
 
   expect(response.status).toBe(403);
 });
@@ -70,10 +90,10 @@ it('saves a result to the health file once for simultaneous requests', async () 
 });
 
 it('keeps the saved copy when the provider removes the result', async () => {
-  await returnResult();
+  const file = await returnResult();
   await saveResults();
 
-  await readBody(lab.put(`${casePath}/results`, { fileIds: [] }));
+  await readBody(lab.delete(`${casePath}/results/${file.id}`));
 
   expect(await listHealthFiles()).toHaveLength(1);
 });

@@ -23,6 +23,7 @@ export function CasesBoardScreen() {
     received: countsQuery.currentData?.received,
     in_work: countsQuery.currentData?.inWork,
     ready: countsQuery.currentData?.ready,
+    delivered: countsQuery.currentData?.deliveredThisMonth,
   };
 
   function formatColumnLabel(status: LabCaseStatus): string {
@@ -47,7 +48,11 @@ export function CasesBoardScreen() {
         columns={CASE_STATUSES}
         selectedColumn={selectedStatus}
         renderColumn={status => (
-          <BoardColumn status={status} onRefresh={countsQuery.refetch} />
+          <BoardColumn
+            status={status}
+            caseCount={counts[status]}
+            onRefresh={countsQuery.refetch}
+          />
         )}
         onSelect={setSelectedStatus}
       />

@@ -1455,14 +1455,26 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
-    replaceLabCaseResults: build.mutation<
-      ReplaceLabCaseResultsApiResponse,
-      ReplaceLabCaseResultsApiArg
+    addLabCaseResult: build.mutation<
+      AddLabCaseResultApiResponse,
+      AddLabCaseResultApiArg
     >({
       query: queryArg => ({
         url: `/organisations/${queryArg.organisationId}/lab-cases/${queryArg.id}/results`,
-        method: 'PUT',
+        method: 'POST',
         body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    removeLabCaseResult: build.mutation<
+      RemoveLabCaseResultApiResponse,
+      RemoveLabCaseResultApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/lab-cases/${queryArg.id}/results/${queryArg.fileId}`,
+        method: 'DELETE',
       }),
     }),
     saveLabCaseResults: build.mutation<
@@ -1470,7 +1482,7 @@ const injectedRtkApi = api.injectEndpoints({
       SaveLabCaseResultsApiArg
     >({
       query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/lab-cases/${queryArg.id}/results/save`,
+        url: `/organisations/${queryArg.organisationId}/lab-cases/${queryArg.id}/save-results`,
         method: 'POST',
         headers: {
           'Idempotency-Key': queryArg['Idempotency-Key'],
@@ -3389,14 +3401,21 @@ export type GetLabCaseFileApiArg = {
   fileId: string;
   variant?: FileVariant;
 };
-export type ReplaceLabCaseResultsApiResponse =
-  /** status 200 Success */ LabCaseDetail;
-export type ReplaceLabCaseResultsApiArg = {
+export type AddLabCaseResultApiResponse =
+  /** status 201 Success */ LabCaseDetail;
+export type AddLabCaseResultApiArg = {
   organisationId: string;
   id: string;
+  'Idempotency-Key'?: string;
   body: {
-    fileIds: string[];
+    fileId: string;
   };
+};
+export type RemoveLabCaseResultApiResponse = unknown;
+export type RemoveLabCaseResultApiArg = {
+  organisationId: string;
+  id: string;
+  fileId: string;
 };
 export type SaveLabCaseResultsApiResponse =
   /** status 200 Success */ LabCaseDetail;
@@ -4802,6 +4821,7 @@ export type LabCaseCounts = {
   received: number;
   inWork: number;
   ready: number;
+  deliveredThisMonth: number;
 };
 export type LabCaseTotal = {
   /** Null for a provider that has not joined. */
@@ -5303,7 +5323,8 @@ export const {
   useDeleteLabCaseCommentMutation,
   useGetLabCaseFileQuery,
   useLazyGetLabCaseFileQuery,
-  useReplaceLabCaseResultsMutation,
+  useAddLabCaseResultMutation,
+  useRemoveLabCaseResultMutation,
   useSaveLabCaseResultsMutation,
   useListPriceRequestsQuery,
   useLazyListPriceRequestsQuery,

@@ -4,10 +4,13 @@ import { idParamsSchema, idSchema } from '../../shared/schemas.js';
 import { fileQuerySchema } from '../files/files.schemas.js';
 import { createCaseFileResponse } from './labCaseFiles.service.js';
 import {
-  replaceResults,
+  addResult,
+  removeResult,
   saveResultsToHealthFile,
 } from './labCaseResults.service.js';
-import { labCaseDetailSchema, resultsInputSchema } from './labCases.schemas.js';
+import { labCaseDetailSchema, newResultSchema } from './labCases.schemas.js';
+
+const fileParamsSchema = idParamsSchema.extend({ fileId: idSchema });
 
 export const labCaseFileRoutes = [
   defineMemberRoute({
@@ -17,7 +20,7 @@ export const labCaseFileRoutes = [
     summary: "Download an attachment, a result or a comment's file",
     permission: 'records.read',
     organisationTypes: ['clinic', 'lab', 'imaging'],
-    params: idParamsSchema.extend({ fileId: idSchema }),
+    params: fileParamsSchema,
     query: fileQuerySchema,
     response: binaryResponseSchema,
     responseType: '*/*',
@@ -25,21 +28,33 @@ export const labCaseFileRoutes = [
       createCaseFileResponse(context, params.id, params.fileId, query.variant),
   }),
   defineMemberRoute({
-    method: 'put',
+    method: 'post',
     path: '/lab-cases/{id}/results',
-    operationId: 'replaceLabCaseResults',
-    summary: 'Set the files that the provider returns',
+    operationId: 'addLabCaseResult',
+    summary: 'Return a file to the clinic',
     permission: 'records.write',
     organisationTypes: ['lab', 'imaging'],
     params: idParamsSchema,
-    body: resultsInputSchema,
+    body: newResultSchema,
     response: labCaseDetailSchema,
+    status: 201,
     handle: (context, { params, body }) =>
-      replaceResults(context, params.id, body.fileIds),
+      addResult(context, params.id, body.fileId),
+  }),
+  defineMemberRoute({
+    method: 'delete',
+    path: '/lab-cases/{id}/results/{fileId}',
+    operationId: 'removeLabCaseResult',
+    summary: 'Delete a returned file',
+    permission: 'records.write',
+    organisationTypes: ['lab', 'imaging'],
+    params: fileParamsSchema,
+    handle: (context, { params }) =>
+      removeResult(context, params.id, params.fileId),
   }),
   defineMemberRoute({
     method: 'post',
-    path: '/lab-cases/{id}/results/save',
+    path: '/lab-cases/{id}/save-results',
     operationId: 'saveLabCaseResults',
     summary: "Copy the unsaved results to the patient's health file",
     permission: 'records.write',

@@ -10,13 +10,13 @@ import {
 import { getLabCase } from './labCaseAccess.js';
 import * as repository from './labCaseFiles.repository.js';
 
-/** Makes `fileIds`, from the request field `field`, the files of `group`. Returns the ids that changed. */
+/** Makes `fileIds`, from the request field `field`, the files of `group`. Returns whether the group changed. */
 export async function replaceGroupFiles(
   context: MemberContext,
   group: repository.FileGroup,
   field: string,
   fileIds: string[],
-): Promise<{ addedIds: string[]; removedIds: string[] }> {
+): Promise<boolean> {
   const { db, organisation } = context;
   await assertFilesAttachable(
     context,
@@ -27,7 +27,7 @@ export async function replaceGroupFiles(
   const addedIds = await repository.linkFiles(db, group, fileIds);
   const removedIds = await repository.unlinkOtherFiles(db, group, fileIds);
   await deleteFiles(context, removedIds);
-  return { addedIds, removedIds };
+  return addedIds.length > 0 || removedIds.length > 0;
 }
 
 export async function deleteCaseFiles(

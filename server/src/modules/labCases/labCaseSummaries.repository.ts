@@ -1,4 +1,5 @@
 import { queryRow, queryRows, sql, type Database } from '../../db/query.js';
+import { getLocalDate } from '../../shared/time.js';
 import type { OrganisationSettings } from '../organisations/organisations.schemas.js';
 import type {
   ExternalProvider,
@@ -11,10 +12,11 @@ import {
   getPartyColumns,
 } from './labCaseViews.repository.js';
 
-/** Delivered cases are left out, because their number only grows. */
-export function countOpenCases(
+/** Delivered cases are counted for the current month, because their total only grows. */
+export function countCases(
   db: Database,
-  providerOrgId: string,
+  { id, timeZone }: OrganisationSettings,
+  now: Date,
 ): Promise<LabCaseCounts> {
   return queryRow(
     db,
@@ -22,9 +24,13 @@ export function countOpenCases(
       SELECT
         count(*) FILTER (WHERE status = 'received')::integer AS received,
         count(*) FILTER (WHERE status = 'in_work')::integer AS in_work,
-        count(*) FILTER (WHERE status = 'ready')::integer AS ready
+        count(*) FILTER (WHERE status = 'ready')::integer AS ready,
+        (
+          SELECT count(*)::integer FROM lab_cases
+          WHERE provider_org_id = ${id} AND ${buildDeliveredInMonthCondition(getLocalDate(now, timeZone), timeZone)}
+        ) AS delivered_this_month
       FROM lab_cases
-      WHERE provider_org_id = ${providerOrgId} AND status IN ('received', 'in_work', 'ready')`,
+      WHERE provider_org_id = ${id} AND status IN ('received', 'in_work', 'ready')`,
   );
 }
 

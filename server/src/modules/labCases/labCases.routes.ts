@@ -20,7 +20,7 @@ import {
   withdrawLabCase,
 } from './labCases.service.js';
 import {
-  countOpenCases,
+  countCases,
   listMonthlyTotals,
   listRecentExternalProviders,
 } from './labCaseSummaries.repository.js';
@@ -91,11 +91,11 @@ export const labCaseRoutes = [
     method: 'get',
     path: '/lab-case-counts',
     operationId: 'getLabCaseCounts',
-    summary: 'Count the undelivered cases by status',
+    summary: 'Count the cases by status',
     permission: 'records.read',
     organisationTypes: ['lab', 'imaging'],
     response: labCaseCountsSchema,
-    handle: ({ db, organisation }) => countOpenCases(db, organisation.id),
+    handle: ({ db, organisation, now }) => countCases(db, organisation, now),
   }),
   defineMemberRoute({
     method: 'get',

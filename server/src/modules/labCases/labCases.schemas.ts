@@ -142,11 +142,9 @@ export const labCaseDetailSchema = labCaseSchema
       .string()
       .nullable()
       .meta({ description: 'The phone number of the other party.' }),
-    linkedCases: z
-      .array(z.object({ id: idSchema, number: z.int() }))
-      .meta({
-        description: 'The case that this one remakes, and its own remakes.',
-      }),
+    linkedCases: z.array(z.object({ id: idSchema, number: z.int() })).meta({
+      description: 'The case that this one remakes, and its own remakes.',
+    }),
     attachments: z.array(fileSummarySchema),
     results: z.array(fileSummarySchema),
     hasUnsavedResults: z.boolean().meta({
@@ -196,7 +194,7 @@ export const commentInputSchema = z.object({
   attachmentFileIds: fileIdsSchema.optional(),
 });
 
-export const resultsInputSchema = z.object({ fileIds: fileIdsSchema });
+export const newResultSchema = z.object({ fileId: idSchema });
 
 export const labCaseQuerySchema = pageQuerySchema.extend({
   status: z
@@ -217,7 +215,12 @@ export const externalProviderSchema = z
   .meta({ id: 'ExternalProvider' });
 
 export const labCaseCountsSchema = z
-  .object({ received: z.int(), inWork: z.int(), ready: z.int() })
+  .object({
+    received: z.int(),
+    inWork: z.int(),
+    ready: z.int(),
+    deliveredThisMonth: z.int(),
+  })
   .meta({ id: 'LabCaseCounts' });
 
 export const totalQuerySchema = z.object({ month: monthSchema });

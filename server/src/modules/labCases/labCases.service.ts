@@ -95,20 +95,19 @@ async function changePrescription(
       ? (externalProviderName ?? labCase.providerName)
       : null,
   });
-  let isChanged = !isDeepStrictEqual(
+  const hasChangedFields = !isDeepStrictEqual(
     prescription,
     parsePrescription(labCase.kind, labCase),
   );
-  if (attachmentFileIds) {
-    const { addedIds, removedIds } = await replaceGroupFiles(
+  const hasChangedFiles =
+    attachmentFileIds !== undefined &&
+    (await replaceGroupFiles(
       context,
       { caseId: labCase.id, purpose: 'attachment' },
       'attachmentFileIds',
       attachmentFileIds,
-    );
-    isChanged ||= addedIds.length > 0 || removedIds.length > 0;
-  }
-  if (isChanged) {
+    ));
+  if (hasChangedFields || hasChangedFiles) {
     await recordEvent(context, labCase, 'edited');
   }
 }

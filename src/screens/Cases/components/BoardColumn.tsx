@@ -10,11 +10,17 @@ import { useCaseMover } from './useCaseMover';
 
 interface BoardColumnProps {
   status: LabCaseStatus;
+  /** Of the delivered column, only this month's cases are counted. */
+  caseCount: number | undefined;
   /** Called when the column reloads, on focus or on pull to refresh. */
   onRefresh(): void;
 }
 
-export function BoardColumn({ status, onRefresh }: BoardColumnProps) {
+export function BoardColumn({
+  status,
+  caseCount = 0,
+  onRefresh,
+}: BoardColumnProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const mover = useCaseMover();
@@ -33,6 +39,7 @@ export function BoardColumn({ status, onRefresh }: BoardColumnProps) {
       <ListRow
         icon="stats-chart-outline"
         title={t('cases.totals.title')}
+        subtitle={t('cases.totals.deliveredThisMonth', { caseCount })}
         hasChevron
         onPress={() => navigation.navigate('CaseTotals')}
       />

@@ -94,6 +94,7 @@ const styles = StyleSheet.create({
   comment: {
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
+    paddingTop: spacing.xs,
     paddingBottom: spacing.md,
     borderRadius: radii.card,
   },

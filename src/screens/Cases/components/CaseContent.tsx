@@ -11,11 +11,12 @@ import type { LabCaseDetail } from '../../../services/api/generated';
 import { useLinks } from '../../../shared/hooks/useLinks';
 import { CaseComments } from './CaseComments';
 import { CasePrice } from './CasePrice';
-import { CaseResults } from './CaseResults';
 import { CaseSummary } from './CaseSummary';
 import { CaseTimeline } from './CaseTimeline';
+import { ClinicResults } from './ClinicResults';
 import { LinkedCases } from './LinkedCases';
 import { MoveCaseButton } from './MoveCaseButton';
+import { ProviderResults } from './ProviderResults';
 import { useCaseAccess } from './useCaseAccess';
 import { useCaseMover } from './useCaseMover';
 
@@ -27,7 +28,8 @@ interface CaseContentProps {
 export function CaseContent({ labCase, onRefresh }: CaseContentProps) {
   const { t } = useTranslation();
   const { shareText } = useLinks();
-  const { isExternal, canMoveAndPrice } = useCaseAccess(labCase);
+  const { isClinic, isExternal, canMoveAndPrice, canReturnResults } =
+    useCaseAccess(labCase);
   const mover = useCaseMover();
   const { kind, status, clinicName, providerName } = labCase;
   return (
@@ -60,7 +62,8 @@ export function CaseContent({ labCase, onRefresh }: CaseContentProps) {
         )}
         <CaseSummary labCase={labCase} />
         <LinkedCases labCase={labCase} />
-        <CaseResults labCase={labCase} />
+        {isClinic && <ClinicResults labCase={labCase} />}
+        {canReturnResults && <ProviderResults labCase={labCase} />}
         <CasePrice labCase={labCase} />
         <CaseComments labCase={labCase} />
         <CaseTimeline events={labCase.events} />

@@ -3,16 +3,21 @@ import { useOrganisation } from '../../../contexts/SessionContext';
 import type { FileSummary } from '../../../services/api/generated';
 import { getCaseAttachments } from './caseFiles';
 
-export function CaseFileGrid({
-  caseId,
-  files,
-}: {
+interface CaseFileGridProps {
   caseId: string;
   files: FileSummary[];
-}) {
+  onRemove?(file: FileSummary): unknown;
+}
+
+export function CaseFileGrid({ caseId, files, onRemove }: CaseFileGridProps) {
   const { id: organisationId } = useOrganisation();
   if (files.length === 0) {
     return null;
   }
-  return <FileGrid files={getCaseAttachments(organisationId, caseId, files)} />;
+  return (
+    <FileGrid
+      files={getCaseAttachments(organisationId, caseId, files)}
+      onRemove={onRemove}
+    />
+  );
 }

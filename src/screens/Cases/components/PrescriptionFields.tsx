@@ -87,7 +87,7 @@ function LabWorkFields({ control }: FieldsProps) {
         control={control}
         name="shade"
         label={t('cases.shade')}
-        placeholder={t('cases.shadeExample')}
+        hint={t('cases.shadeExample')}
         autoCapitalize="characters"
         autoCorrect={false}
         maxLength={20}

@@ -29,6 +29,5 @@ export function useCaseAccess({
       isClinic &&
       (status === 'ready' || status === 'delivered'),
     canReturnResults: canAddContent && !isClinic,
-    canSaveResults: canAddContent && isClinic,
   };
 }

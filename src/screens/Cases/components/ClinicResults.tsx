@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { Banner, Button } from '../../../components/common';
+import { usePermission } from '../../../contexts/SessionContext';
+import {
+  useSaveLabCaseResultsMutation,
+  type LabCaseDetail,
+} from '../../../services/api/generated';
+import { useAction } from '../../../shared/hooks/useAction';
+import { CaseFileGrid } from './CaseFileGrid';
+import { CaseSection } from './CaseSection';
+
+export function ClinicResults({ labCase }: { labCase: LabCaseDetail }) {
+  const { t } = useTranslation();
+  const runAction = useAction();
+  const canSave = usePermission('records.write');
+  const [saveResults] = useSaveLabCaseResultsMutation();
+  const { id, clinicId, results, hasUnsavedResults } = labCase;
+  if (results.length === 0) {
+    return null;
+  }
+
+  function handleSave() {
+    return runAction({
+      run: () => saveResults({ organisationId: clinicId, id }).unwrap(),
+      successMessage: t('common.saved'),
+    });
+  }
+
+  return (
+    <CaseSection title={t('cases.results.title')}>
+      <CaseFileGrid caseId={id} files={results} />
+      {hasUnsavedResults && canSave && (
+        <Button
+          icon="download-outline"
+          label={t('cases.results.save')}
+          onPress={handleSave}
+        />
+      )}
+      {!hasUnsavedResults && (
+        <Banner
+          tone="success"
+          icon="checkmark-circle-outline"
+          message={t('cases.results.saved')}
+        />
+      )}
+    </CaseSection>
+  );
+}

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/common';
+import { getRemoveFileConfirmation } from '../../../components/File/attachment';
+import { UploadButton } from '../../../components/File/UploadButton';
+import { useOrganisation } from '../../../contexts/SessionContext';
+import { useToast } from '../../../contexts/ToastContext';
+import {
+  useAddLabCaseResultMutation,
+  useRemoveLabCaseResultMutation,
+  type FileSummary,
+  type LabCaseDetail,
+} from '../../../services/api/generated';
+import { useAction } from '../../../shared/hooks/useAction';
+import { CaseFileGrid } from './CaseFileGrid';
+import { CaseSection } from './CaseSection';
+
+export function ProviderResults({
+  labCase: { id, results },
+}: {
+  labCase: LabCaseDetail;
+}) {
+  const { t } = useTranslation();
+  const { id: organisationId } = useOrganisation();
+  const showToast = useToast();
+  const runAction = useAction();
+  const [addResult] = useAddLabCaseResultMutation();
+  const [removeResult] = useRemoveLabCaseResultMutation();
+
+  async function handleUploaded(file: FileSummary) {
+    await addResult({ organisationId, id, body: { fileId: file.id } }).unwrap();
+    showToast(t('cases.results.sent'));
+  }
+
+  function handleRemove(file: FileSummary) {
+    return runAction({
+      confirmation: getRemoveFileConfirmation(file),
+      run: () => removeResult({ organisationId, id, fileId: file.id }).unwrap(),
+      successMessage: t('cases.results.removed'),
+    });
+  }
+
+  return (
+    <CaseSection title={t('cases.results.title')}>
+      {results.length === 0 && (
+        <AppText color="textSecondary">{t('cases.results.empty')}</AppText>
+      )}
+      <CaseFileGrid caseId={id} files={results} onRemove={handleRemove} />
+      <UploadButton
+        label={t('cases.results.add')}
+        onUploaded={handleUploaded}
+      />
+    </CaseSection>
+  );
+}
