@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { repriceLines } from '../../../components/Order/cart';
 import { useCart } from '../../../components/Order/useCart';
 import { MAX_ORDER_LINE_COUNT } from '../../../components/Product/limits';
@@ -12,9 +11,8 @@ import type { CartStore } from '../../../shared/redux/cartsSlice';
  */
 export function useRepricedCart(store: CartStore) {
   const cart = useCart(store);
-  // The ids stay as they were on mount, so that removing a line sends no request.
-  const [ids] = useState(() => cart.lines.map(line => line.productId).join());
-  const { currentData: products } = useListCatalogueProductsQuery(
+  const ids = cart.lines.map(line => line.productId).join();
+  const { data: products } = useListCatalogueProductsQuery(
     {
       organisationId: useOrganisation().id,
       id: store.id,

@@ -1,0 +1,139 @@
+import { screen } from '@testing-library/react-native';
+import {
+  catalogueProduct,
+  deliveredOrder,
+  orderLine,
+  store,
+} from './support/fixtures/store';
+import { fillField, pressButton, server } from './support/renderApp';
+import { renderSuppliersSegment } from './support/suppliers';
+
+function setItems(operationId, ...items) {
+  server.setResponse(operationId, { items, nextCursor: null });
+}
+
+async function placeOrder() {
+  await pressButton(/^Place order/);
+  await screen.findByText('Order #1001');
+}
+
+beforeEach(() => {
+  setItems('listOrders', deliveredOrder);
+  setItems('listPartners', store);
+  setItems('listCatalogueProducts', catalogueProduct);
+  server.setResponse('getPartner', store);
+  server.setResponse('createOrder', deliveredOrder);
+  server.setResponse('getOrder', deliveredOrder);
+});
+
+describe('a product added from the catalogue', () => {
+  beforeEach(async () => {
+    await renderSuppliersSegment('Orders');
+    await pressButton('New order');
+    await pressButton(store.city);
+    await pressButton('Add Nitrile gloves');
+  });
+
+  it('takes a quantity in Arabic-Indic digits', async () => {
+    await fillField('Quantity of Nitrile gloves', '١٢');
+
+    expect(await screen.findByText('EGP 1,200.00')).toBeVisible();
+  });
+
+  it('stays in the cart while its quantity field is cleared', async () => {
+    await fillField('Quantity of Nitrile gloves', '');
+
+    expect(screen.getByText('1 product')).toBeVisible();
+  });
+
+  it('can be removed', async () => {
+    await pressButton('Remove Nitrile gloves');
+
+    expect(screen.queryByText('View cart')).toBeNull();
+  });
+
+  it('stays in the cart after the catalogue is closed', async () => {
+    await pressButton('Back');
+
+    expect(
+      await screen.findByText('Your cart at Cairo Dental Supply'),
+    ).toBeVisible();
+  });
+});
+
+describe('a repeated order', () => {
+  async function repeatOrder() {
+    await renderSuppliersSegment('Orders');
+    await pressButton('Order again');
+  }
+
+  it('cannot be placed until a changed price is accepted', async () => {
+    setItems('listCatalogueProducts', { ...catalogueProduct, price: '120.00' });
+
+    await repeatOrder();
+
+    expect(
+      await screen.findByText(
+        'The price changed from EGP 100.00 to EGP 120.00.',
+      ),
+    ).toBeVisible();
+    expect(screen.queryByText(/^Place order/)).toBeNull();
+  });
+
+  it('sends the accepted price as expectedUnitPrice', async () => {
+    setItems('listCatalogueProducts', { ...catalogueProduct, price: '120.00' });
+    await repeatOrder();
+
+    await pressButton('Accept changes');
+    await placeOrder();
+
+    expect(server.getRequests('createOrder')[0].body.lines).toEqual([
+      { productId: 'product-1', qty: 2, expectedUnitPrice: '120.00' },
+    ]);
+  });
+
+  it.each([
+    ['before', null],
+    ['after', 'product-2'],
+  ])(
+    'names a product that was deleted %s the order was loaded',
+    async (_, productId) => {
+      const deletedLine = { ...orderLine, productId, sku: 'BUR', name: 'Burs' };
+      setItems('listOrders', {
+        ...deliveredOrder,
+        lines: [orderLine, deletedLine],
+      });
+
+      await repeatOrder();
+
+      expect(
+        await screen.findByText('Burs is no longer sold, so it is left out.'),
+      ).toBeVisible();
+    },
+  );
+
+  it('is retried with the same idempotency key after a 503', async () => {
+    server.setFailure('createOrder', { status: 503, code: 'unavailable' });
+    await repeatOrder();
+    await pressButton(/^Place order/);
+    await screen.findByText(/^Cuspline is unavailable/);
+    server.clearFailure('createOrder');
+
+    await placeOrder();
+
+    const keys = server
+      .getRequests('createOrder')
+      .map(({ headers }) => headers['idempotency-key']);
+    expect(keys).toEqual([expect.any(String), keys[0]]);
+  });
+
+  it('leaves no cart once it is placed', async () => {
+    await repeatOrder();
+
+    await placeOrder();
+
+    await pressButton('Back');
+    await screen.findByText('New order');
+    expect(screen.queryByText('Your cart at Cairo Dental Supply')).toBeNull();
+  });
+});
