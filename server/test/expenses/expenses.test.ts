@@ -27,6 +27,14 @@ it('filters expenses by category', async () => {
   expect(await listExpenses({ category: 'lab' })).toEqual([labExpense]);
 });
 
+it('returns an expense by its id', async () => {
+  const expense = await createTestExpense(clinic);
+
+  expect(await readBody(clinic.get(`/expenses/${expense.id}`))).toEqual(
+    expense,
+  );
+});
+
 it('changes only the fields that are sent', async () => {
   const expense = await createTestExpense(clinic, { note: 'January' });
 
@@ -62,7 +70,7 @@ it.each(['0', '1.005'])('returns 422 for the amount %s', async amount => {
   );
 });
 
-it.each(['patch', 'delete'])(
+it.each(['get', 'patch', 'delete'])(
   "returns 404 for a %s of another clinic's expense",
   async method => {
     const { id } = await createTestExpense(await createTestClinic());

@@ -1,16 +1,13 @@
 import { beforeEach, expect, it } from 'vitest';
 import { createTestClinic } from '../support/accounts.js';
-import {
-  countStatuses,
-  readBody,
-  sendConcurrently,
-} from '../support/client.js';
+import { countStatuses, sendConcurrently } from '../support/client.js';
 import {
   createDraftInvoice,
   createIssuedInvoice,
   createTestPatient,
   postInvoice,
 } from '../support/clinicRecords.js';
+import { createTestPlanItem } from '../support/patientRecords.js';
 
 let clinic;
 let line;
@@ -19,12 +16,7 @@ let invoiceFields;
 beforeEach(async () => {
   clinic = await createTestClinic();
   const patient = await createTestPatient(clinic);
-  const planItem = await readBody(
-    clinic.post(`/patients/${patient.id}/plan-items`, {
-      procedure: 'Crown',
-      price: '500',
-    }),
-  );
+  const planItem = await createTestPlanItem(clinic, patient);
   line = {
     description: 'Crown',
     qty: 1,

@@ -23,6 +23,15 @@ describe('a payment on an invoice', () => {
     });
   }
 
+  it("is listed among the invoice's payments", async () => {
+    const invoice = await createIssuedInvoice(clinic);
+    const { body: payment } = await postPayment(clinic, invoice);
+
+    const response = await clinic.get(`/invoices/${invoice.id}/payments`);
+
+    expect(response.body.items).toEqual([payment]);
+  });
+
   it('returns 409 for a draft', async () => {
     const response = await postPayment(
       clinic,

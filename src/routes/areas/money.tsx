@@ -9,7 +9,9 @@ import type { Area } from './area';
 
 export type MoneySection = 'invoices' | 'instalments' | 'expenses' | 'report';
 
-export type MoneyTabParams = { section: MoneySection } | undefined;
+/** `month` is that of the report, as `YYYY-MM`; the current one by default. */
+export type MoneyTabParams =
+  { section: MoneySection; month?: string } | undefined;
 
 export type MoneyRoutes = {
   InvoiceDetail: { invoiceId: string };

@@ -22,8 +22,8 @@ const SECTIONS: MoneySection[] = [
 export function MoneyScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation<MoneyTabProps['navigation']>();
-  const section =
-    useRoute<MoneyTabProps['route']>().params?.section ?? 'invoices';
+  const { params } = useRoute<MoneyTabProps['route']>();
+  const section = params?.section ?? 'invoices';
   return (
     <TabScreen title={t('navigation.tabs.Money')}>
       <Toolbar>
@@ -39,7 +39,12 @@ export function MoneyScreen() {
       {section === 'invoices' && <InvoicesSection />}
       {section === 'instalments' && <InstalmentsSection />}
       {section === 'expenses' && <ExpensesSection />}
-      {section === 'report' && <ReportSection />}
+      {section === 'report' && (
+        <ReportSection
+          selectedMonth={params?.month}
+          onSelectMonth={month => navigation.setParams({ month })}
+        />
+      )}
     </TabScreen>
   );
 }

@@ -58,6 +58,17 @@ export async function listRecentCategories(
   return rows.map(row => row.category);
 }
 
+export function findExpense(
+  db: Database,
+  clinicId: string,
+  id: string,
+): Promise<Expense | undefined> {
+  return queryOptionalRow(
+    db,
+    sql`SELECT ${EXPENSE_COLUMNS} FROM expenses WHERE clinic_id = ${clinicId} AND id = ${id}`,
+  );
+}
+
 export function insertExpense(
   db: Database,
   { clinicId, category, amount, date, note }: Omit<Expense, 'id'>,

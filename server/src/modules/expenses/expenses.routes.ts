@@ -1,8 +1,13 @@
 import { z } from 'zod';
+import { requireFound } from '../../http/errors.js';
 import { buildWholePage, createPageSchema } from '../../http/pagination.js';
 import { defineMemberRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../shared/schemas.js';
-import { listExpenses, listRecentCategories } from './expenses.repository.js';
+import {
+  findExpense,
+  listExpenses,
+  listRecentCategories,
+} from './expenses.repository.js';
 import {
   expenseChangesSchema,
   expenseQuerySchema,
@@ -50,6 +55,21 @@ export const expenseRoutes = [
     response: expenseSchema,
     status: 201,
     handle: (context, { body }) => createExpense(context, body),
+  }),
+  defineMemberRoute({
+    method: 'get',
+    path: '/expenses/{id}',
+    operationId: 'getExpense',
+    summary: 'Get an expense',
+    permission: 'money.manage',
+    organisationTypes: ['clinic'],
+    params: idParamsSchema,
+    response: expenseSchema,
+    handle: async ({ db, organisation }, { params }) =>
+      requireFound(
+        await findExpense(db, organisation.id, params.id),
+        'expense',
+      ),
   }),
   defineMemberRoute({
     method: 'patch',

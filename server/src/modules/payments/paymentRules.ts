@@ -1,10 +1,22 @@
 import Big from 'big.js';
 import type { MemberContext } from '../../context.js';
 import { ForbiddenError, InvalidFieldError } from '../../http/errors.js';
-import { sumAmounts } from '../../shared/money.js';
+import { parseAmountField, sumAmounts } from '../../shared/money.js';
 import { getDayRange, getLocalDate } from '../../shared/time.js';
 import type { Payment } from '../invoices/invoices.schemas.js';
 import { hasPermission } from '../organisations/permissions.js';
+
+export type PaymentKind = 'payment' | 'refund';
+
+/** Requests state a refund's amount as a positive number; it is stored as a negative one. */
+export function parseSignedAmount(
+  { organisation }: MemberContext,
+  kind: PaymentKind,
+  input: string,
+): string {
+  const amount = parseAmountField('amount', input, organisation.fractionDigits);
+  return kind === 'refund' ? `-${amount}` : amount;
+}
 
 export function isRefund({ amount }: Pick<Payment, 'amount'>): boolean {
   return new Big(amount).lt(0);

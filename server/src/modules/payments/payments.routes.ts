@@ -1,9 +1,12 @@
+import { buildWholePage, createPageSchema } from '../../http/pagination.js';
 import { defineMemberRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../shared/schemas.js';
 import {
   invoiceDetailSchema,
   paymentSchema,
 } from '../invoices/invoices.schemas.js';
+import { getInvoice } from '../invoices/invoices.service.js';
+import { correctPayment, deletePayment } from './paymentCorrections.service.js';
 import {
   appointmentPaymentSchema,
   newPaymentSchema,
@@ -13,14 +16,26 @@ import {
   refundChangesSchema,
 } from './payments.schemas.js';
 import {
-  correctPayment,
   createPayment,
   createRefund,
-  deletePayment,
   takeAppointmentPayment,
 } from './payments.service.js';
 
 export const paymentRoutes = [
+  defineMemberRoute({
+    method: 'get',
+    path: '/invoices/{id}/payments',
+    operationId: 'listInvoicePayments',
+    summary: 'List the payments and refunds of an invoice, earliest first',
+    permission: 'money.manage',
+    organisationTypes: ['clinic'],
+    params: idParamsSchema,
+    response: createPageSchema(paymentSchema),
+    async handle(context, { params }) {
+      const { payments } = await getInvoice(context, params.id);
+      return buildWholePage(payments);
+    },
+  }),
   defineMemberRoute({
     method: 'post',
     path: '/invoices/{id}/payments',

@@ -96,17 +96,20 @@ export async function getOutstanding(
   clinic: OrganisationSettings,
   instant: Date,
 ): Promise<string> {
+  const amountDue = sql`
+    CASE
+      WHEN last_paid_at >= ${instant} THEN (
+        SELECT least(total + sum(added_discount), subtotal) - (paid_total - sum(amount))
+        FROM payments
+        WHERE invoice_id = invoices.id AND paid_at >= ${instant}
+      )
+      ELSE total - paid_total
+    END`;
   const { outstanding } = await queryRow<{ outstanding: string }>(
     db,
     sql`
-      SELECT round(coalesce(sum(greatest(
-        least(total + later.added_discount, subtotal) - (paid_total - later.amount), 0
-      )), 0), ${clinic.fractionDigits}) AS outstanding
-      FROM invoices, LATERAL (
-        SELECT coalesce(sum(amount), 0) AS amount, coalesce(sum(added_discount), 0) AS added_discount
-        FROM payments
-        WHERE invoices.last_paid_at >= ${instant} AND invoice_id = invoices.id AND paid_at >= ${instant}
-      ) AS later
+      SELECT round(coalesce(sum(greatest(${amountDue}, 0)), 0), ${clinic.fractionDigits}) AS outstanding
+      FROM invoices
       WHERE clinic_id = ${clinic.id} AND NOT isempty(open_period) AND open_period @> ${instant}::timestamptz`,
   );
   return outstanding;

@@ -102,6 +102,7 @@ export function ExpenseSheet({ expense, onSaved, onClose }: ExpenseSheetProps) {
           ...getCategoryOptions(t, [
             ...STANDARD_CATEGORIES,
             ...recentCategories,
+            ...(expense ? [expense.category] : []),
           ]),
           { value: NEW_CATEGORY, label: t('expenses.newCategory') },
         ]}

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -18,17 +17,25 @@ import { IncomeChart } from './IncomeChart';
 import { ReportBreakdowns } from './ReportBreakdowns';
 import { ReportFigures } from './ReportFigures';
 
+interface ReportSectionProps {
+  selectedMonth: string | undefined;
+  onSelectMonth(month: string): void;
+}
+
 /** Converts `YYYY-MM-DD` to `YYYY-MM`. */
 function getMonth(date: string): string {
   return date.slice(0, 7);
 }
 
-export function ReportSection() {
+export function ReportSection({
+  selectedMonth,
+  onSelectMonth,
+}: ReportSectionProps) {
   const { t } = useTranslation();
   const shareDownload = useShareDownload();
   const { id: organisationId, currency, timeZone } = useOrganisation();
   const currentMonth = getMonth(getToday(timeZone));
-  const [month, setMonth] = useState(currentMonth);
+  const month = selectedMonth ?? currentMonth;
   const reportQuery = useGetMonthlyReportQuery({ organisationId, month });
 
   function shareReport() {
@@ -44,7 +51,9 @@ export function ReportSection() {
         <PeriodSelector
           label={`${formatDate(month, 'month')} (${currency})`}
           hasNext={month < currentMonth}
-          onStep={step => setMonth(getMonth(addToDate(month, step, 'months')))}
+          onStep={step =>
+            onSelectMonth(getMonth(addToDate(month, step, 'months')))
+          }
         />
       </View>
       <QueryView query={reportQuery}>
@@ -52,7 +61,7 @@ export function ReportSection() {
           <ScrollContent onRefresh={reportQuery.refetch}>
             <ReportFigures report={report} />
             <DayViewLink />
-            <IncomeChart months={report.months} onSelectMonth={setMonth} />
+            <IncomeChart months={report.months} onSelectMonth={onSelectMonth} />
             <ReportBreakdowns report={report} />
             <Button
               variant="outline"
