@@ -72,7 +72,7 @@ test('takes a plan to an invoice, instalments, a payment and the report', async 
   await app.pressButton(/^Tooth 36/);
   await app.fillField('Procedure', 'Root canal');
   await app.fillField('Price', '2500');
-  await app.pressButton(/^(Add|Save)$/);
+  await app.pressButton('Save');
   await app.getControl('checkbox', /^Root canal/).click();
   await app.pressButton('Invoice 1 item');
   await app.pressButton('Issue invoice');

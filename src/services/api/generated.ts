@@ -483,6 +483,14 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    listInvoicePayments: build.query<
+      ListInvoicePaymentsApiResponse,
+      ListInvoicePaymentsApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/payments`,
+      }),
+    }),
     createPayment: build.mutation<
       CreatePaymentApiResponse,
       CreatePaymentApiArg
@@ -593,6 +601,11 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: queryArg => ({
         url: `/organisations/${queryArg.organisationId}/expense-categories`,
+      }),
+    }),
+    getExpense: build.query<GetExpenseApiResponse, GetExpenseApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/expenses/${queryArg.id}`,
       }),
     }),
     updateExpense: build.mutation<
@@ -2597,6 +2610,14 @@ export type DownloadInvoicePdfApiArg = {
   id: string;
   locale?: Locale;
 };
+export type ListInvoicePaymentsApiResponse = /** status 200 Success */ {
+  items: Payment[];
+  nextCursor: string | null;
+};
+export type ListInvoicePaymentsApiArg = {
+  organisationId: string;
+  id: string;
+};
 export type CreatePaymentApiResponse = /** status 201 Success */ Payment;
 export type CreatePaymentApiArg = {
   organisationId: string;
@@ -2717,6 +2738,11 @@ export type ListExpenseCategoriesApiResponse = /** status 200 Success */ {
 };
 export type ListExpenseCategoriesApiArg = {
   organisationId: string;
+};
+export type GetExpenseApiResponse = /** status 200 Success */ Expense;
+export type GetExpenseApiArg = {
+  organisationId: string;
+  id: string;
 };
 export type UpdateExpenseApiResponse = /** status 200 Success */ Expense;
 export type UpdateExpenseApiArg = {
@@ -5176,6 +5202,8 @@ export const {
   useVoidInvoiceMutation,
   useDownloadInvoicePdfQuery,
   useLazyDownloadInvoicePdfQuery,
+  useListInvoicePaymentsQuery,
+  useLazyListInvoicePaymentsQuery,
   useCreatePaymentMutation,
   useUpdatePaymentMutation,
   useDeletePaymentMutation,
@@ -5190,6 +5218,8 @@ export const {
   useCreateExpenseMutation,
   useListExpenseCategoriesQuery,
   useLazyListExpenseCategoriesQuery,
+  useGetExpenseQuery,
+  useLazyGetExpenseQuery,
   useUpdateExpenseMutation,
   useDeleteExpenseMutation,
   useGetMonthlyReportQuery,
