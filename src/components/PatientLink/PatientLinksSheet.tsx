@@ -21,7 +21,7 @@ interface PatientLinksSheetProps {
   onClose(): void;
 }
 
-/** Shows every member who is linked. Inviting and unlinking need `operations.manage`. */
+/** Any member sees the linked accounts. Inviting and unlinking need `operations.manage`. */
 export function PatientLinksSheet({
   patient,
   onClose,

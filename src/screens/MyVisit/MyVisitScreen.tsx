@@ -13,11 +13,10 @@ import {
   type MyAppointment,
   type MyBookingRequest,
 } from '../../services/api/generated';
+import { MY_VISIT_QUERIES } from '../../services/offline/myVisitQueries';
 import { NoVisitCard } from './components/NoVisitCard';
 import { OtherVisits } from './components/OtherVisits';
 import { VisitCard } from './components/VisitCard';
-
-const MAX_ROW_COUNT = 100;
 
 function Visits({ appointments }: { appointments: MyAppointment[] }) {
   const { t } = useTranslation();
@@ -61,13 +60,12 @@ function PendingRequests({ requests }: { requests: MyBookingRequest[] }) {
 
 export function MyVisitScreen() {
   const { t } = useTranslation();
-  const appointmentsQuery = useListMyAppointmentsQuery({
-    limit: MAX_ROW_COUNT,
-  });
-  const requestsQuery = useListMyBookingRequestsQuery({
-    status: 'requested',
-    limit: MAX_ROW_COUNT,
-  });
+  const appointmentsQuery = useListMyAppointmentsQuery(
+    MY_VISIT_QUERIES.appointments,
+  );
+  const requestsQuery = useListMyBookingRequestsQuery(
+    MY_VISIT_QUERIES.requests,
+  );
 
   return (
     <TabScreen title={t('navigation.tabs.MyVisit')}>
