@@ -287,6 +287,12 @@ describe('a request for a dependant without a link', () => {
       expect(await listItems(user, '/me/appointments')).toHaveLength(2);
     });
 
+    it('is erased with that record', async () => {
+      await readBody(clinic.delete(`/patients/${record.id}`));
+
+      expect(await listItems(user, '/me/booking-requests')).toEqual([]);
+    });
+
     it('hides the appointment when a later link ends', async () => {
       await unlinkAccount(clinic, await linkRecord());
 
