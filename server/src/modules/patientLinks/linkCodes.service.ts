@@ -25,13 +25,13 @@ function generateCode(): string {
   ).join('');
 }
 
-/** Base32 has no 0, 1 or 8, so each is read as the letter that it resembles. */
+/** Folds the characters that look alike: O and 0; I, l and 1; B and 8. */
 function normalizeCode(text: string): string {
   return normalizeDigits(text)
     .toUpperCase()
     .replace(/[^A-Z0-9]/g, '')
     .replaceAll('0', 'O')
-    .replaceAll('1', 'I')
+    .replace(/[1L]/g, 'I')
     .replaceAll('8', 'B');
 }
 
