@@ -21,6 +21,12 @@ export function FollowUpsScreen() {
   const { name } = useOrganisation();
   const [kind, setKind] = useState<FollowUpKind>('confirmation');
   const [status, setStatus] = useState<FollowUpStatus>('pending');
+
+  function selectKind(selectedKind: FollowUpKind) {
+    setKind(selectedKind);
+    setStatus('pending');
+  }
+
   return (
     <Screen title={t('followUps.title')} subtitle={name}>
       <Toolbar>
@@ -30,7 +36,7 @@ export function FollowUpsScreen() {
             label: t(`followUps.kinds.${value}`),
           }))}
           value={kind}
-          onChange={setKind}
+          onChange={selectKind}
         />
         <ChipGroup
           options={STATUSES.map(value => ({

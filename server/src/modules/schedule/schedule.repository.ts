@@ -1,9 +1,11 @@
+import { formatJsonInstant } from '../../db/json.js';
 import {
   empty,
   queryRow,
   queryRows,
   sql,
   type Database,
+  type Sql,
 } from '../../db/query.js';
 import {
   buildPage,
@@ -28,7 +30,11 @@ import {
   buildWorkingTimeFields,
   selectFromDentists,
 } from '../workingHours/workingHours.repository.js';
-import type { Booking, ScheduleDentist } from './schedule.schemas.js';
+import type {
+  Booking,
+  ScheduleDentist,
+  ScheduleQuery,
+} from './schedule.schemas.js';
 
 function buildUnassignedCondition(clinicId: string, now: Date) {
   return sql`
@@ -36,42 +42,70 @@ function buildUnassignedCondition(clinicId: string, now: Date) {
     AND appointments.dentist_user_id IS NULL AND appointments.status = 'confirmed'`;
 }
 
-/** Lists the appointments that occupy part of `range`, including one that started before it. */
-export function listAppointmentsInRange(
+type AppointmentFilter = Partial<Pick<Appointment, 'dentistUserId' | 'status'>>;
+
+/** Hides the value from the planner, which then reuses one plan instead of planning each call. */
+function selectInstant(instant: Date): Sql {
+  return sql`(SELECT ${instant}::timestamptz)`;
+}
+
+/** The `Appointment[]` that occupy part of `range`, including one that started before it. */
+function selectAppointmentsInRange(
+  clinicId: string,
+  range: TimeRange,
+  filter: AppointmentFilter,
+): Sql {
+  const earliestStart = addTime(range.start, { minutes: -MAX_DURATION_MIN });
+  // The names come from subqueries, because the reused plan of a join would scan every patient.
+  return sql`(
+    SELECT coalesce(json_agg(appointment), '[]') FROM (
+      SELECT id, clinic_id AS "clinicId", patient_id AS "patientId", dentist_user_id AS "dentistUserId",
+        (SELECT name FROM patients WHERE id = patient_id) AS "patientName",
+        (SELECT display_name FROM users WHERE id = appointments.dentist_user_id) AS "dentistName",
+        ${formatJsonInstant(sql`starts_at`)} AS start, duration_min AS "durationMin", reason, status,
+        patient_confirmed AS "patientConfirmed", ${formatJsonInstant(sql`arrived_at`)} AS "arrivedAt"
+      FROM appointments
+      WHERE clinic_id = ${clinicId} AND starts_at > ${selectInstant(earliestStart)}
+        AND starts_at < ${selectInstant(range.end)} AND ends_at > ${selectInstant(range.start)}
+        ${filter.dentistUserId ? sql`AND dentist_user_id = ${filter.dentistUserId}` : empty}
+        ${filter.status ? sql`AND status = ${filter.status}` : empty}
+      ORDER BY starts_at, id
+    ) appointment
+  )`;
+}
+
+export async function listAppointmentsInRange(
   db: Database,
   clinicId: string,
   range: TimeRange,
-  filter: Partial<Pick<Appointment, 'dentistUserId' | 'status'>>,
+  filter: AppointmentFilter,
 ): Promise<Appointment[]> {
-  return queryRows(
+  const { appointments } = await queryRow<{ appointments: Appointment[] }>(
     db,
-    sql`
-      SELECT ${APPOINTMENT_COLUMNS} FROM appointments ${APPOINTMENT_JOINS}
-      WHERE appointments.clinic_id = ${clinicId}
-        AND starts_at > ${addTime(range.start, { minutes: -MAX_DURATION_MIN })}
-        AND starts_at < ${range.end} AND ends_at > ${range.start}
-        ${filter.dentistUserId ? sql`AND dentist_user_id = ${filter.dentistUserId}` : empty}
-        ${filter.status ? sql`AND status = ${filter.status}` : empty}
-      ORDER BY starts_at, appointments.id`,
+    sql`SELECT ${selectAppointmentsInRange(clinicId, range, filter)} AS appointments`,
   );
+  return appointments;
 }
 
-interface DayStaffing {
+interface ClinicDay {
+  appointments: Appointment[];
   dentists: (Omit<ScheduleDentist, 'workingPeriods'> & WorkingTime)[];
   unassignedCount: number;
 }
 
-export function getDayStaffing(
+/** One statement, because this is the most frequent request of a clinic. */
+export function getClinicDay(
   db: Database,
   clinicId: string,
-  { date, range }: { date: string; range: TimeRange },
+  { date, range, dentistUserId }: ScheduleQuery & { range: TimeRange },
   now: Date,
-): Promise<DayStaffing> {
+): Promise<ClinicDay> {
   const { shifts, daysOff } = buildWorkingTimeFields(clinicId, {
     startDate: date,
     endDate: date,
   });
   const columns = sql`
+    ${selectAppointmentsInRange(clinicId, range, { dentistUserId })} AS appointments,
     coalesce(json_agg(json_build_object(
       'userId', users.id, 'displayName', display_name, 'shifts', ${shifts}, 'daysOff', ${daysOff},
       'busyElsewhere', ${selectBusyIntervals(range, sql`clinic_id <> ${clinicId}`)}
