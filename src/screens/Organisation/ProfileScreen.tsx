@@ -66,7 +66,7 @@ export function ProfileScreen({
               {isClinic && (
                 <ListRow
                   icon="pricetags-outline"
-                  title={t('profile.priceList')}
+                  title={t('plans.priceList.title')}
                   hasChevron
                   onPress={() => navigation.navigate('PriceList')}
                 />

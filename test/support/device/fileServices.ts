@@ -10,3 +10,14 @@ export function createFakeFileServices() {
     AuthorizedImage: NativeAuthorizedImage,
   };
 }
+
+export function buildPickedFile(fields = {}) {
+  return {
+    name: 'reception.jpg',
+    size: 2048,
+    contentType: 'image/jpeg',
+    appendToForm: (form, partName) => form.append(partName, 'content'),
+    release: jest.fn().mockResolvedValue(undefined),
+    ...fields,
+  };
+}
