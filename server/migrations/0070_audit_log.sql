@@ -5,6 +5,8 @@ CREATE TABLE audit_entries (
   sequence_number bigint NOT NULL GENERATED ALWAYS AS IDENTITY,
   organisation_id uuid NOT NULL REFERENCES organisations ON DELETE CASCADE,
   actor_user_id uuid NOT NULL REFERENCES users,
+  -- False for a patient or a guardian who acted through a linked account.
+  is_actor_member boolean NOT NULL,
   action text NOT NULL,
   -- Not a foreign key, because the entry outlives the patient unchanged. Names
   -- are joined when the log is read, so a deleted patient leaves none.

@@ -6,6 +6,10 @@ import {
 } from '../support/accounts.js';
 import { readBody } from '../support/client.js';
 import { createTestPatient } from '../support/clinicRecords.js';
+import {
+  createLinkablePatient,
+  linkOwnAccount,
+} from '../support/patientView.js';
 import { clock, queryDatabase } from '../support/server.js';
 
 let clinic;
@@ -152,6 +156,18 @@ describe('reading', () => {
     expect(await listEntries()).toMatchObject([
       { action: 'patient_deleted', patientName: null },
       { action: 'health_file_read', patientId: patient.id, patientName: null },
+    ]);
+  });
+
+  it("names the team member but not a deleted patient's own account", async () => {
+    const patient = await createLinkablePatient(clinic);
+    await linkOwnAccount(clinic, patient);
+
+    await clinic.delete(`/patients/${patient.id}`);
+
+    expect(await listEntries()).toMatchObject([
+      { action: 'patient_deleted', actorName: 'Dr. Karim Adel' },
+      { action: 'account_linked', actorName: null, memberName: null },
     ]);
   });
 });

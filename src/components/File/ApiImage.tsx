@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useDevice } from '../../contexts/DeviceContext';
+import { selectIsOffline } from '../../shared/redux/connectionSlice';
+import { useAppSelector } from '../../shared/redux/hooks';
 import { colors } from '../../styles';
 import { Icon } from '../common';
 
@@ -21,6 +23,7 @@ function ImageContent({
   resizeMode,
 }: Pick<ApiImageProps, 'resizeMode'> & { url: string }) {
   const { AuthorizedImage, tokenStorage } = useDevice();
+  const isOffline = useAppSelector(selectIsOffline);
   const [token, setToken] = useState<string | null>();
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>(
     'loading',
@@ -30,11 +33,18 @@ function ImageContent({
     tokenStorage.readSecret().then(setToken, () => setStatus('failed'));
   }, [tokenStorage]);
 
+  // A failed image is requested again when the connection returns.
+  useEffect(() => {
+    if (!isOffline) {
+      setStatus(current => (current === 'failed' ? 'loading' : current));
+    }
+  }, [isOffline]);
+
   return (
     <>
       {status === 'loading' && <Icon name="image-outline" size={24} />}
       {status === 'failed' && <Icon name="cloud-offline-outline" size={24} />}
-      {token ? (
+      {token && status !== 'failed' ? (
         <AuthorizedImage
           url={url}
           authorization={`Bearer ${token}`}
@@ -76,5 +86,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.surfaceTint,
+    // A press that starts on the placeholder would be lost when the image replaces it.
+    pointerEvents: 'box-only',
   },
 });

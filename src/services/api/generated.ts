@@ -4497,8 +4497,9 @@ export type AuditAction =
 export type AuditEntry = {
   id: string;
   action: AuditAction;
-  actorUserId: string;
-  actorName: string;
+  /** Null for a deleted patient's linked account. */
+  actorUserId: string | null;
+  actorName: string | null;
   patientId: string | null;
   /** Null once the patient has been deleted. */
   patientName: string | null;

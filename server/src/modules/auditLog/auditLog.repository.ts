@@ -21,6 +21,8 @@ import {
   type NewAuditEntry,
 } from './auditLog.schemas.js';
 
+const IS_PATIENT_DELETED = sql`(patient_id IS NOT NULL AND patients.id IS NULL)`;
+
 export async function insertAuditEntry(
   db: Database,
   entry: NewAuditEntry & { actorUserId: string; createdAt: Date },
@@ -29,10 +31,11 @@ export async function insertAuditEntry(
     db,
     sql`
       INSERT INTO audit_entries (
-        organisation_id, actor_user_id, action, patient_id, invoice_number,
+        organisation_id, actor_user_id, action, patient_id, is_actor_member, invoice_number,
         old_amount, new_amount, member_user_id, old_role, new_role, created_at
       ) VALUES (
         ${entry.organisationId}, ${entry.actorUserId}, ${entry.action}, ${entry.patientId ?? null},
+        EXISTS (SELECT FROM memberships WHERE organisation_id = ${entry.organisationId} AND user_id = ${entry.actorUserId}),
         (SELECT number FROM invoices WHERE id = ${entry.invoiceId ?? null}),
         ${entry.oldAmount ?? null}, ${entry.newAmount ?? null}, ${entry.memberUserId ?? null},
         ${entry.oldRole ?? null}, ${entry.newRole ?? null}, ${entry.createdAt}
@@ -78,6 +81,7 @@ function buildCandidateQuery(
     : latestEntries;
 }
 
+/** A deleted patient's linked accounts are left unnamed too, since they would identify the patient. */
 export async function listAuditEntries(
   db: Database,
   organisationId: string,
@@ -86,13 +90,13 @@ export async function listAuditEntries(
   const rows = await queryRows<PageRow<AuditEntry>>(
     db,
     sql`
-      SELECT entry.id, action, actor_user_id, actor.display_name AS actor_name,
+      SELECT entry.id, action, actor.id AS actor_user_id, actor.display_name AS actor_name,
         patient_id, patients.name AS patient_name, invoice_number, old_amount, new_amount,
         member.display_name AS member_name, old_role, new_role, entry.created_at, sequence_number AS sort_key
       FROM (${buildCandidateQuery(organisationId, query)}) entry
-      JOIN users actor ON actor.id = actor_user_id
-      LEFT JOIN users member ON member.id = member_user_id
       LEFT JOIN patients ON patients.clinic_id = organisation_id AND patients.id = patient_id
+      LEFT JOIN users actor ON actor.id = actor_user_id AND (is_actor_member OR NOT ${IS_PATIENT_DELETED})
+      LEFT JOIN users member ON member.id = member_user_id AND NOT ${IS_PATIENT_DELETED}
       ORDER BY sequence_number DESC
       LIMIT ${query.limit + 1}`,
   );

@@ -44,8 +44,10 @@ export const auditEntrySchema = z
   .object({
     id: idSchema,
     action: auditActionSchema,
-    actorUserId: idSchema,
-    actorName: z.string(),
+    actorUserId: idSchema
+      .nullable()
+      .meta({ description: "Null for a deleted patient's linked account." }),
+    actorName: z.string().nullable(),
     patientId: idSchema.nullable(),
     patientName: z
       .string()

@@ -104,7 +104,7 @@ export function AuditEntryCard({ entry }: { entry: AuditEntry }) {
         leading={<Avatar icon={ACTION_ICONS[entry.action]} size={40} />}
         title={t(`auditLog.actions.${entry.action}`)}
         subtitle={joinDetails(
-          getUserName(entry.actorName),
+          entry.actorName !== null && getUserName(entry.actorName),
           formatInstantTime(entry.createdAt, organisation.timeZone),
         )}
       />
