@@ -17,6 +17,12 @@ import {
   patchHealthFile,
   putVisitNote,
 } from '../support/patientRecords.js';
+import {
+  createReturningUser,
+  createTestDependant,
+  createTestRequest,
+  postAcceptance,
+} from '../support/patientView.js';
 import { queryDatabase } from '../support/server.js';
 
 let clinic;
@@ -74,6 +80,20 @@ it("leaves the patient's name and clinical text in no table", async () => {
   await readBody(deletePatient());
 
   expect(await listTablesContaining('Confidential')).toEqual([]);
+});
+
+it("erases a request that was accepted on the patient's record without a link", async () => {
+  const guardian = await createReturningUser(clinic);
+  const dependant = await createTestDependant(guardian);
+  const request = await createTestRequest(guardian, clinic, {
+    dependantId: dependant.id,
+    reason: 'Abscess',
+  });
+  await readBody(postAcceptance(clinic, request, { patientId: patient.id }));
+
+  await readBody(deletePatient());
+
+  expect(await listTablesContaining('Abscess')).toEqual([]);
 });
 
 it('does not create the patient again on a late retry', async () => {
