@@ -12,6 +12,7 @@ import type { OrganisationRoutes } from './areas/organisations';
 import type { RecordRoutes } from './areas/records';
 import type { ScheduleRoutes } from './areas/schedule';
 import type { SettingsRoutes } from './areas/settings';
+import type { TransferRoutes } from './areas/transfer';
 
 export type TabName =
   | 'Today'
@@ -53,6 +54,7 @@ export type RootStackParamList = EntryRoutes &
   ExploreRoutes &
   AcademyRoutes &
   MoneyRoutes &
+  TransferRoutes &
   OrganisationRoutes &
   RecordRoutes &
   ScheduleRoutes &

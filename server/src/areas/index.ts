@@ -9,6 +9,7 @@ import { patientViewArea } from './patientView.js';
 import { recordsArea } from './records.js';
 import { scheduleArea } from './schedule.js';
 import { storeArea } from './store.js';
+import { transferArea } from './transfer.js';
 
 // Express tries routes in order, so the busiest areas come first.
 const areas = [
@@ -23,6 +24,7 @@ const areas = [
   storeArea,
   exploreArea,
   academyArea,
+  transferArea,
 ];
 
 export const routes = areas.flatMap(area => area.routes);

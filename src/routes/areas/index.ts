@@ -9,6 +9,7 @@ import { recordsArea } from './records';
 import { scheduleArea } from './schedule';
 import { settingsArea } from './settings';
 import { storeArea } from './store';
+import { transferArea } from './transfer';
 
 /** In the order of their tiles on the More tab. */
 export const areas = [
@@ -21,6 +22,7 @@ export const areas = [
   organisationsArea,
   exploreArea,
   academyArea,
+  transferArea,
   notificationsArea,
   settingsArea,
 ];

@@ -2,12 +2,15 @@ import academy from './academy/ar.json';
 import auditLog from './auditLog/ar.json';
 import cases from './cases/ar.json';
 import common from './common/ar.json';
+import dataExport from './dataExport/ar.json';
+import deletion from './deletion/ar.json';
 import expenses from './expenses/ar.json';
 import explore from './explore/ar.json';
 import files from './files/ar.json';
 import followUps from './followUps/ar.json';
 import groupBuys from './groupBuys/ar.json';
 import healthFile from './healthFile/ar.json';
+import imports from './imports/ar.json';
 import instalments from './instalments/ar.json';
 import lock from './lock/ar.json';
 import money from './money/ar.json';
@@ -39,12 +42,15 @@ export const arabicMessages = {
   auditLog,
   cases,
   common,
+  dataExport,
+  deletion,
   expenses,
   explore,
   files,
   followUps,
   groupBuys,
   healthFile,
+  imports,
   instalments,
   lock,
   money,

@@ -2,12 +2,15 @@ import academy from './academy/en.json';
 import auditLog from './auditLog/en.json';
 import cases from './cases/en.json';
 import common from './common/en.json';
+import dataExport from './dataExport/en.json';
+import deletion from './deletion/en.json';
 import expenses from './expenses/en.json';
 import explore from './explore/en.json';
 import files from './files/en.json';
 import followUps from './followUps/en.json';
 import groupBuys from './groupBuys/en.json';
 import healthFile from './healthFile/en.json';
+import imports from './imports/en.json';
 import instalments from './instalments/en.json';
 import lock from './lock/en.json';
 import money from './money/en.json';
@@ -39,12 +42,15 @@ export const englishMessages = {
   auditLog,
   cases,
   common,
+  dataExport,
+  deletion,
   expenses,
   explore,
   files,
   followUps,
   groupBuys,
   healthFile,
+  imports,
   instalments,
   lock,
   money,

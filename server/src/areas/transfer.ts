@@ -1,0 +1,6 @@
+import type { Area } from './area.js';
+
+export const transferArea: Area = {
+  routes: [],
+  jobs: [],
+};

@@ -1,0 +1,7 @@
+import type { Area } from './area';
+
+export type TransferRoutes = {};
+
+export const transferArea: Area = {
+  screens: <></>,
+};
