@@ -44,9 +44,14 @@ interface QuoteCardProps {
 export function QuoteCard({ request, comparedRequests }: QuoteCardProps) {
   const { t } = useTranslation();
   const hasQuote = request.quotePrice !== null;
+  const hasNeighbours = comparedRequests.length > 1;
   return (
     <Card style={styles.card}>
-      <AppText role="heading" variant="value" style={styles.name}>
+      <AppText
+        role="heading"
+        variant="value"
+        style={hasNeighbours && styles.name}
+      >
         {request.partnerName}
       </AppText>
       <Row>
@@ -72,10 +77,7 @@ export function QuoteCard({ request, comparedRequests }: QuoteCardProps) {
       <AppText variant="caption" color="textSecondary" style={styles.note}>
         {hasQuote ? request.note : t('priceRequests.noQuote')}
       </AppText>
-      <QuoteActions
-        request={request}
-        canWithdraw={comparedRequests.length > 1}
-      />
+      <QuoteActions request={request} canWithdraw={hasNeighbours} />
     </Card>
   );
 }
