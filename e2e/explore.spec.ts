@@ -102,5 +102,5 @@ test('starts a price request to a lab found in Explore', async ({
 
   await app.pressButton('Ask for a price');
 
-  await expect(app.getControl('button', /: Carthage Lab/)).toBeVisible();
+  await expect(app.getControl('button', 'Remove Carthage Lab')).toBeVisible();
 });

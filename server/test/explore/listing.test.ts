@@ -21,7 +21,9 @@ it('returns the photos in their order', async () => {
   const clinic = await createListedOrganisation('Photographed');
   const files = [await uploadTestFile(clinic), await uploadTestFile(clinic)];
   const photoFileIds = files.map(file => file.id).reverse();
-  await readBody(clinic.patch('', { photoFileIds }));
+  for (const fileId of photoFileIds) {
+    await readBody(clinic.post('/photos', { fileId }));
+  }
 
   expect(await readBody(getListing(clinic))).toMatchObject({ photoFileIds });
 });

@@ -23,7 +23,7 @@ export function ProfileSummary({ profile }: { profile: DentistProfile }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { displayName } = useAccount();
-  const { photoFileId, bio, skills, published } = profile;
+  const { photoFileId, skills, published } = profile;
   const steps = listProfileSteps(profile);
   const nextStep = steps.find(step => !step.isDone);
   const fraction = steps.filter(step => step.isDone).length / steps.length;
@@ -43,7 +43,6 @@ export function ProfileSummary({ profile }: { profile: DentistProfile }) {
           label={published ? t('publicPage.published') : t('publicPage.draft')}
         />
       </Row>
-      {bio ? <AppText numberOfLines={2}>{bio}</AppText> : null}
       {skills.length > 0 && (
         <AppText variant="badge" color="primary" numberOfLines={2}>
           {joinDetails(...skills)}
