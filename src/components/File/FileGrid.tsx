@@ -12,8 +12,6 @@ interface FileGridProps<File extends Attachment> {
   files: File[];
   /** For a saved record, ask first with `getRemoveFileConfirmation`. */
   onRemove?(file: File): unknown;
-  /** Limits `onRemove` to some of the files. */
-  canRemove?(file: File): boolean;
 }
 
 function FilePreview({ file }: { file: Attachment }) {
@@ -36,7 +34,6 @@ function FilePreview({ file }: { file: Attachment }) {
 export function FileGrid<File extends Attachment>({
   files,
   onRemove,
-  canRemove = () => true,
 }: FileGridProps<File>) {
   const [viewedFileId, setViewedFileId] = useState<string>();
   if (files.length === 0) {
@@ -62,7 +59,7 @@ export function FileGrid<File extends Attachment>({
                 {file.name}
               </AppText>
             </Touchable>
-            {onRemove && canRemove(file) && (
+            {onRemove && (
               <RemoveFileButton
                 name={file.name}
                 onPress={() => onRemove(file)}

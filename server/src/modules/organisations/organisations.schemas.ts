@@ -19,7 +19,7 @@ export const roleSchema = z
   .enum(['owner', 'frontdesk', 'dentist', 'staff'])
   .meta({ id: 'Role' });
 
-export const permissionSchema = z
+const permissionSchema = z
   .enum([
     'records.read',
     'records.write',
