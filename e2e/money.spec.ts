@@ -84,7 +84,7 @@ test('takes a plan to an invoice, instalments, a payment and the report', async 
   await app.pressButton('Back');
   await app.pressButton('Back');
   await app.selectTab('Today');
-  await app.pressButton(/625\.00/);
+  await app.pressButton(/^This month/);
 
   await expect(app.getLabelled('Income: 625.00')).toBeVisible();
   await expect(app.getLabelled('Outstanding: 1,875.00')).toBeVisible();

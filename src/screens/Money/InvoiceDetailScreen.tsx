@@ -58,7 +58,10 @@ export function InvoiceDetailScreen({
               )}
               {invoice.payments.length > 0 && <PaymentList invoice={invoice} />}
             </ScrollContent>
-            <InvoiceActionBar invoice={invoice} />
+            <InvoiceActionBar
+              invoice={invoice}
+              isRefetching={invoiceQuery.isFetching}
+            />
           </>
         )}
       </QueryView>

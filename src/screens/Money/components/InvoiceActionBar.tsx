@@ -12,7 +12,16 @@ import { getOverpaidAmount } from './paymentForm';
 import { PaymentSheet } from './PaymentSheet';
 import { RefundSheet } from './RefundSheet';
 
-export function InvoiceActionBar({ invoice }: { invoice: InvoiceDetail }) {
+interface InvoiceActionBarProps {
+  invoice: InvoiceDetail;
+  /** Disables the forms, which would otherwise open with amounts from before the last save. */
+  isRefetching: boolean;
+}
+
+export function InvoiceActionBar({
+  invoice,
+  isRefetching,
+}: InvoiceActionBarProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runAction = useAction();
@@ -37,6 +46,7 @@ export function InvoiceActionBar({ invoice }: { invoice: InvoiceDetail }) {
             <Button
               variant="outline"
               label={t('common.edit')}
+              isDisabled={isRefetching}
               onPress={() => navigation.navigate('InvoiceForm', { invoice })}
             />
             <Button label={t('money.issue')} onPress={handleIssue} />
@@ -49,9 +59,14 @@ export function InvoiceActionBar({ invoice }: { invoice: InvoiceDetail }) {
             <Button
               variant="outline"
               label={t('money.sections.instalments')}
+              isDisabled={isRefetching}
               onPress={() => navigation.navigate('InstalmentForm', { invoice })}
             />
-            <Button label={t('money.addPayment')} onPress={paymentSheet.open} />
+            <Button
+              label={t('money.addPayment')}
+              isDisabled={isRefetching}
+              onPress={paymentSheet.open}
+            />
           </Columns>
         </ActionBar>
       )}
@@ -61,6 +76,7 @@ export function InvoiceActionBar({ invoice }: { invoice: InvoiceDetail }) {
             variant="outline"
             icon="arrow-undo-outline"
             label={t('money.recordRefund')}
+            isDisabled={isRefetching}
             onPress={refundSheet.open}
           />
         </ActionBar>
