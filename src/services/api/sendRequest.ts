@@ -19,6 +19,12 @@ export type ApiResult =
   | { data: unknown; error?: undefined; meta?: ResponseMeta }
   | { error: ApiError };
 
+// These operations read a spreadsheet of up to 100,000 rows before they answer.
+const LONG_TIMEOUTS_MS: Record<string, number> = {
+  createImport: 120_000,
+  updateImport: 120_000,
+};
+
 function sendToServer({ body, ...request }: ApiRequest): AppThunk<ApiResult> {
   return async (dispatch, getState, { httpClient }) => {
     if (!selectHasNetwork(getState())) {
@@ -28,6 +34,7 @@ function sendToServer({ body, ...request }: ApiRequest): AppThunk<ApiResult> {
       const { data } = await httpClient.request<unknown>({
         ...request,
         data: body,
+        timeout: LONG_TIMEOUTS_MS[request.operationId],
       });
       return { data };
     } catch (cause) {
