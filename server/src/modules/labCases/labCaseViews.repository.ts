@@ -51,7 +51,7 @@ export function buildDeliveredInMonthCondition(
 }
 
 /** The only place that reads a patient for a provider: the name, the age and, on a referral, the phone. */
-function buildCaseColumns(viewer: OrganisationSettings, now: Date): Sql {
+export function buildCaseColumns(viewer: OrganisationSettings, now: Date): Sql {
   return sql`
     lab_cases.id, number, kind, status, lab_cases.clinic_id, clinic.name AS clinic_name,
     provider_org_id, coalesce(provider.name, external_provider_name) AS provider_name,
@@ -70,7 +70,7 @@ function buildCaseColumns(viewer: OrganisationSettings, now: Date): Sql {
     lab_cases.created_at, delivered_at`;
 }
 
-const CASE_TABLES = sql`
+export const CASE_TABLES = sql`
   lab_cases
   JOIN organisations clinic ON clinic.id = lab_cases.clinic_id
   LEFT JOIN organisations provider ON provider.id = provider_org_id
