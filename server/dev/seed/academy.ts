@@ -5,12 +5,9 @@ import {
   createEnrolment,
   updateParticipant,
 } from '../../src/modules/courses/enrolments.service.js';
-import {
-  createDemoOrganisation,
-  createDemoUser,
-  getDemoInstant,
-} from './actors.js';
+import { createDemoOrganisation, createDemoUser } from './actors.js';
 import type { DemoClinics } from './clinics.js';
+import { getDemoInstant } from './demoTime.js';
 
 const ACADEMY_ADDRESS = '27 Mossadak Street, Dokki';
 

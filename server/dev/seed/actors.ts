@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { DateTime } from 'luxon';
 import type { Context, MemberContext, UserContext } from '../../src/context.js';
 import {
   acceptInvitation,
@@ -15,20 +14,14 @@ import {
   insertUser,
   updateUser,
 } from '../../src/modules/users/users.repository.js';
+import { DEMO_TIME_ZONE } from './demoTime.js';
 
 const DEMO_REGION = {
   country: 'EG',
   city: 'Cairo',
-  timeZone: 'Africa/Cairo',
+  timeZone: DEMO_TIME_ZONE,
   currency: 'EGP',
 };
-
-/** Returns the instant of a Cairo time, `dayOffset` days from today. */
-export function getDemoInstant(dayOffset: number, time: string): Date {
-  return DateTime.fromISO(time, { zone: DEMO_REGION.timeZone })
-    .plus({ days: dayOffset })
-    .toJSDate();
-}
 
 export async function createDemoUser(
   context: Context,

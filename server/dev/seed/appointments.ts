@@ -6,8 +6,9 @@ import {
 } from '../../src/modules/appointments/appointments.service.js';
 import { takeAppointmentPayment } from '../../src/modules/payments/payments.service.js';
 import { addTime } from '../../src/shared/time.js';
-import { getDemoInstant, pickItem } from './actors.js';
+import { pickItem } from './actors.js';
 import type { DemoClinic, DemoClinics } from './clinics.js';
+import { getDemoInstant } from './demoTime.js';
 
 export const DEMO_PROCEDURES = [
   { name: 'Check-up', durationMin: 30, price: 400 },

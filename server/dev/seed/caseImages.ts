@@ -20,7 +20,7 @@ export function drawShadeGuide(): string {
     </svg>`;
 }
 
-export function drawRadiograph(): string {
+export function drawPanoramicRadiograph(): string {
   const teeth = Array.from({ length: 14 }, (_, index) => {
     const offset = index - 6.5;
     const width = 15 + Math.abs(offset);

@@ -7,15 +7,14 @@ import type {
   LabCaseStatus,
 } from '../../src/modules/labCases/labCases.schemas.js';
 import { updateLabCase } from '../../src/modules/labCases/labCases.service.js';
-import { addTime, getLocalDate } from '../../src/shared/time.js';
+import { addTime } from '../../src/shared/time.js';
 import {
   addDemoMember,
   createDemoOrganisation,
   createDemoUser,
-  getDemoInstant,
   pickItem,
 } from './actors.js';
-import { drawRadiograph, drawShadeGuide } from './caseImages.js';
+import { drawPanoramicRadiograph, drawShadeGuide } from './caseImages.js';
 import type { DemoClinic, DemoClinics } from './clinics.js';
 import {
   DISCUSSED_CASE,
@@ -24,6 +23,7 @@ import {
   LAB_CASES,
   type DemoCase,
 } from './demoCases.js';
+import { getDemoDate, getDemoInstant } from './demoTime.js';
 import { storeDemoImage } from './files.js';
 import { seedPriceComparison, seedPriceRequests } from './priceRequests.js';
 
@@ -94,7 +94,7 @@ async function createDemoCase(
         : { externalProviderName: 'El Amal Ortho Lab' }),
       kind: prescription.studyType ? 'imaging_referral' : 'lab_case',
       patientId: pickItem(patients, patientIndex).id,
-      dueDate: getLocalDate(dueAt, owner.organisation.timeZone),
+      dueDate: getDemoDate(dueOffset),
     },
   );
 
@@ -141,7 +141,7 @@ async function returnRadiograph(
   const image = await storeDemoImage(
     imagingCentre,
     { organisationId: imagingCentre.organisation.id },
-    { name: 'panoramic.jpg', svg: drawRadiograph() },
+    { name: 'panoramic.jpg', svg: drawPanoramicRadiograph() },
   );
   await addResult(imagingCentre, caseId, image.id);
 }

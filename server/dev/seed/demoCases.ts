@@ -1,7 +1,5 @@
-import type {
-  LabCaseStatus,
-  PrescriptionInput,
-} from '../../src/modules/labCases/labCases.schemas.js';
+import type { LabCaseStatus } from '../../src/modules/labCases/labCases.schemas.js';
+import type { PrescriptionInput } from '../../src/modules/labCases/prescription.schemas.js';
 
 export interface DemoCase extends Omit<PrescriptionInput, 'dueDate'> {
   status: LabCaseStatus;

@@ -11,9 +11,10 @@ import {
   createPayment,
   createRefund,
 } from '../../src/modules/payments/payments.service.js';
-import { addTime, getLocalDate } from '../../src/shared/time.js';
+import { getLocalDate } from '../../src/shared/time.js';
 import { pickItem } from './actors.js';
 import type { DemoClinic, DemoClinics } from './clinics.js';
+import { shiftClock } from './demoTime.js';
 
 interface DemoInvoice {
   patientIndex: number;
@@ -72,18 +73,11 @@ const INSTALMENT_PLANS = [
 
 const DAYS_BETWEEN_INSTALMENTS = 30;
 
-function shiftContext(
-  context: MemberContext,
-  dayOffset: number,
-): MemberContext {
-  return { ...context, now: addTime(context.now, { days: dayOffset }) };
-}
-
 async function createDraft(
   { owner, dentists, patients }: DemoClinic,
   { patientIndex, description, price, dayOffset }: DemoInvoice,
 ): Promise<string> {
-  const { id } = await createInvoice(shiftContext(owner, dayOffset), {
+  const { id } = await createInvoice(shiftClock(owner, { days: dayOffset }), {
     patientId: pickItem(patients, patientIndex).id,
     dentistUserId: pickItem(dentists, patientIndex).userId,
     lines: [{ description, qty: 1, unitPrice: String(price) }],
@@ -96,7 +90,7 @@ async function createIssuedInvoice(
   invoice: DemoInvoice,
 ): Promise<string> {
   const id = await createDraft(clinic, invoice);
-  await issueInvoice(shiftContext(clinic.owner, invoice.dayOffset), id);
+  await issueInvoice(shiftClock(clinic.owner, { days: invoice.dayOffset }), id);
   return id;
 }
 
@@ -125,7 +119,9 @@ async function seedInstalmentPlans(clinic: DemoClinic): Promise<void> {
     const id = await createIssuedInvoice(clinic, invoice);
     const amount = String(invoice.price / partCount);
     const dueContexts = Array.from({ length: partCount }, (_, index) =>
-      shiftContext(owner, invoice.dayOffset + index * DAYS_BETWEEN_INSTALMENTS),
+      shiftClock(owner, {
+        days: invoice.dayOffset + index * DAYS_BETWEEN_INSTALMENTS,
+      }),
     );
     await updateInvoice(owner, id, {
       instalments: dueContexts.map(({ now }) => ({
@@ -146,11 +142,11 @@ async function seedRefund(clinic: DemoClinic): Promise<void> {
     price: 3000,
     dayOffset: -5,
   });
-  await createPayment(shiftContext(clinic.owner, -5), id, {
+  await createPayment(shiftClock(clinic.owner, { days: -5 }), id, {
     amount: '3000',
     method: 'card',
   });
-  await createRefund(shiftContext(clinic.owner, -1), id, {
+  await createRefund(shiftClock(clinic.owner, { days: -1 }), id, {
     amount: '1000',
     method: 'card',
     reason: 'The second session was not needed',
@@ -163,7 +159,7 @@ async function seedUnpaidInvoices(clinic: DemoClinic): Promise<void> {
     ...nightGuard,
     patientIndex: 3,
   });
-  await voidInvoice(shiftContext(clinic.owner, -1), misaddressedId);
+  await voidInvoice(shiftClock(clinic.owner, { days: -1 }), misaddressedId);
   await createIssuedInvoice(clinic, { ...nightGuard, patientIndex: 4 });
   await createDraft(clinic, {
     patientIndex: 7,

@@ -12,9 +12,9 @@ import {
   redeemLinkCode,
 } from '../../src/modules/patientLinks/linkCodes.service.js';
 import type { Patient } from '../../src/modules/patients/patients.schemas.js';
-import { addTime, getLocalDate } from '../../src/shared/time.js';
 import { createDemoUser, pickItem } from './actors.js';
 import type { DemoClinics } from './clinics.js';
+import { getDemoDate } from './demoTime.js';
 
 interface DemoRequest {
   reason: string;
@@ -41,10 +41,7 @@ function sendRequest(
   return createBookingRequest(user, {
     ...fields,
     clinicId: organisation.id,
-    preferredDate: getLocalDate(
-      addTime(user.now, { days: dayOffset }),
-      organisation.timeZone,
-    ),
+    preferredDate: getDemoDate(dayOffset),
   });
 }
 

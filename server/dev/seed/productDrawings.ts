@@ -1,9 +1,4 @@
-function repeatShape(
-  count: number,
-  drawShape: (index: number) => string,
-): string {
-  return Array.from({ length: count }, (_, index) => drawShape(index)).join('');
-}
+import { repeatShape } from './repeatShape.js';
 
 /** SVG shapes on a canvas of 100 by 100, filled with the product's colour where they set none. */
 const SHAPES = {

@@ -1,8 +1,9 @@
 import type { UserContext } from '../../src/context.js';
 import { saveDentistProfile } from '../../src/modules/dentistProfiles/dentistProfiles.service.js';
 import { createProfileCase } from '../../src/modules/dentistProfiles/profileCases.service.js';
-import { getDemoInstant, pickItem } from './actors.js';
+import { pickItem } from './actors.js';
 import type { DemoClinic } from './clinics.js';
+import { getDemoInstant } from './demoTime.js';
 import { storeDemoImage } from './files.js';
 import { drawPortrait, drawSmile } from './pageDrawings.js';
 

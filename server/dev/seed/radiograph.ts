@@ -4,7 +4,7 @@ const PULP = 'M-58 240C-56 140-56 70-36 10Q0 34 36 10C56 70 56 140 46 244';
 const FILLING = 'M-44-108Q0-88 44-108L34-52Q0-40-34-52Z';
 
 /** Draws a schematic periapical X-ray of three lower molars, the middle one filled. */
-export function drawRadiograph({
+export function drawPeriapicalRadiograph({
   hasRootFilling,
 }: {
   hasRootFilling: boolean;

@@ -15,7 +15,7 @@ import { pickItem } from './actors.js';
 import { DEMO_PROCEDURES } from './appointments.js';
 import type { DemoClinic, DemoClinics } from './clinics.js';
 import { storeDemoImage } from './files.js';
-import { drawRadiograph } from './radiograph.js';
+import { drawPeriapicalRadiograph } from './radiograph.js';
 
 const OTHER_PROCEDURES = [
   { name: 'Fissure sealant', price: 350 },
@@ -99,7 +99,10 @@ async function seedRadiographs({ owner, patients }: DemoClinic): Promise<void> {
     const file = await storeDemoImage(
       owner,
       { organisationId: owner.organisation.id },
-      { name: 'Periapical.jpg', svg: drawRadiograph({ hasRootFilling }) },
+      {
+        name: 'Periapical.jpg',
+        svg: drawPeriapicalRadiograph({ hasRootFilling }),
+      },
     );
     await attachFileToHealthFile(owner, pickItem(patients, index), file.id);
   }

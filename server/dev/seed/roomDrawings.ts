@@ -1,4 +1,5 @@
 // Drawings that stand in for photographs of an organisation's rooms.
+import { repeatShape } from './repeatShape.js';
 import type { OrganisationType } from '../../src/modules/organisations/organisations.schemas.js';
 
 export interface Palette {
@@ -9,13 +10,6 @@ export interface Palette {
 
 const TOOTH_PATH =
   'M-34-38c12-8 22 2 34 2s22-10 34-2c18 14 6 38 0 52-4 12-4 34-14 34S12 14 0 14s-10 34-20 34-10-22-14-34c-6-14-18-38 0-52z';
-
-function repeatShape(
-  count: number,
-  drawShape: (index: number) => string,
-): string {
-  return Array.from({ length: count }, (_, index) => drawShape(index)).join('');
-}
 
 function drawTooth(x: number, y: number, scale: number): string {
   return `<path d="${TOOTH_PATH}" fill="#fff" transform="translate(${x} ${y}) scale(${scale})"/>`;

@@ -14,6 +14,7 @@ import {
   createDemoUser,
 } from './actors.js';
 import type { DemoClinics } from './clinics.js';
+import { shiftClock } from './demoTime.js';
 import { seedPriceRequests } from './priceRequests.js';
 import { getDemoProductId, seedProducts, type DemoSku } from './products.js';
 
@@ -122,10 +123,6 @@ const GROUP_BUYS: DemoGroupBuy[] = [
   },
 ];
 
-function shiftClock(context: MemberContext, hours: number): MemberContext {
-  return { ...context, now: addTime(context.now, { hours }) };
-}
-
 async function seedOrder(
   clinics: DemoClinics,
   store: MemberContext,
@@ -136,7 +133,7 @@ async function seedOrder(
     lines.push({ productId: await getDemoProductId(store, sku), qty });
   }
   const order = await createOrder(
-    shiftClock(clinics[clinic].owner, -ageHours),
+    shiftClock(clinics[clinic].owner, { hours: -ageHours }),
     {
       storeId: store.organisation.id,
       lines,
@@ -145,7 +142,7 @@ async function seedOrder(
   );
   for (const [index, status] of steps.entries()) {
     const hours = (index + 1) * HOURS_PER_ORDER_STEP - ageHours;
-    await changeOrderStatus(shiftClock(store, hours), order.id, {
+    await changeOrderStatus(shiftClock(store, { hours }), order.id, {
       status,
       cancellationReason,
     });
@@ -159,14 +156,16 @@ async function seedGroupBuy(
 ): Promise<void> {
   const deadline = addTime(store.now, { hours: remainingHours });
   deadline.setUTCMinutes(0, 0, 0);
-  const { id } = await createGroupBuy(shiftClock(store, -ageHours), {
+  const { id } = await createGroupBuy(shiftClock(store, { hours: -ageHours }), {
     productId: await getDemoProductId(store, sku),
     unitPrice,
     minQty,
     deadline: deadline.toISOString(),
   });
   for (const [index, [clinic, qty]] of joins.entries()) {
-    const joiner = shiftClock(clinics[clinic].owner, index + 1 - ageHours);
+    const joiner = shiftClock(clinics[clinic].owner, {
+      hours: index + 1 - ageHours,
+    });
     await joinGroupBuy(joiner, id, { qty });
   }
   await endExpiredGroupBuy(store, id);

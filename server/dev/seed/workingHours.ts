@@ -11,24 +11,14 @@ import {
   setDentistHours,
   setOrganisationHours,
 } from '../../src/modules/workingHours/workingHours.service.js';
-import { getLocalDate } from '../../src/shared/time.js';
-import { getDemoInstant, pickItem } from './actors.js';
+import { pickItem } from './actors.js';
 import type { DemoClinics } from './clinics.js';
+import { getDemoDate, getDemoInstant } from './demoTime.js';
 
 const RECALL_PATIENT_NAMES = ['Walid Gaber', 'Salwa Hegazy', 'عمرو الشناوي'];
 
 function buildShifts(weekdays: number[], start: string, end: string): Shift[] {
   return weekdays.map(weekday => ({ weekday, start, end }));
-}
-
-function getClinicDate(
-  { organisation }: MemberContext,
-  dayOffset: number,
-): string {
-  return getLocalDate(
-    getDemoInstant(dayOffset, '12:00'),
-    organisation.timeZone,
-  );
 }
 
 async function seedFollowUps(owner: MemberContext): Promise<void> {
@@ -47,7 +37,7 @@ async function seedFollowUps(owner: MemberContext): Promise<void> {
     await updateAppointment(owner, id, { status: 'attended' });
   }
   const { items } = await getDaySchedule(owner, {
-    date: getClinicDate(owner, 1),
+    date: getDemoDate(1),
   });
   for (const { id } of items.slice(1, 4)) {
     await updateAppointment(owner, id, { patientConfirmed: true });
@@ -73,8 +63,8 @@ export async function seedWorkingHours({
   );
   await createDaysOff(owner, {
     dentistUserId,
-    startDate: getClinicDate(owner, 12),
-    endDate: getClinicDate(owner, 14),
+    startDate: getDemoDate(12),
+    endDate: getDemoDate(14),
     note: 'Endodontics conference',
   });
   await setOrganisationHours(maadiDental.owner, [

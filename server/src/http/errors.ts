@@ -96,6 +96,21 @@ export function requireFound<Value>(
   return value;
 }
 
+/** Throws a 409 unless a list of `count` records has room for another. */
+export function assertBelowLimit(
+  count: number,
+  limit: number,
+  listName: string,
+): void {
+  if (count >= limit) {
+    throw new ConflictError(
+      'limit_reached',
+      `${listName} are limited to ${limit}`,
+      { limit },
+    );
+  }
+}
+
 /** Throws a 409 unless `transitions[from]` lists `to`. */
 export function assertTransition<Status extends string>(
   transitions: Record<Status, readonly Status[]>,

@@ -30,3 +30,11 @@ export function parseAmountField(
 export function sumAmounts(amounts: Big.BigSource[]): Big {
   return amounts.reduce<Big>((sum, amount) => sum.plus(amount), new Big(0));
 }
+
+/** Limits `amount` to the range from zero to `maximum`. */
+export function clampAmount(amount: Big, maximum: Big.BigSource): Big {
+  if (amount.lt(0)) {
+    return new Big(0);
+  }
+  return amount.gt(maximum) ? new Big(maximum) : amount;
+}

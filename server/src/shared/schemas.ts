@@ -4,6 +4,7 @@ import { normalizeDigits } from './digits.js';
 
 // PostgreSQL rejects NUL in text, and unpaired surrogates in json.
 const UNSTORABLE_CHARACTER = /[\0\p{Surrogate}]/u;
+const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Cf}]/u;
 
 export const idSchema = z.guid().toLowerCase();
 
@@ -21,7 +22,17 @@ export function createTextSchema(maxLength: number) {
     );
 }
 
-export const nameSchema = createTextSchema(120).min(1);
+/** Trimmed text with something to show: pasted direction marks alone count as empty. */
+export function createRequiredTextSchema(maxLength: number) {
+  return createTextSchema(maxLength)
+    .min(1, { abort: true })
+    .refine(text => VISIBLE_CHARACTER.test(text), {
+      error: 'must contain a visible character',
+      params: { code: 'required' },
+    });
+}
+
+export const nameSchema = createRequiredTextSchema(120);
 
 export const phoneInputSchema = createTextSchema(40);
 
@@ -55,14 +66,16 @@ export const dateSchema = z.iso
 
 export const monthSchema = z
   .string()
+  .max(7)
   .regex(/^\d{4}-(0[1-9]|1[0-2])$/, 'must be YYYY-MM')
   .refine(hasSupportedYear, 'year must be between 1900 and 2199');
 
 /** Accepts any offset and yields the instant in UTC, so that instants compare as strings. */
 export const instantSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .refine(hasSupportedYear, 'year must be between 1900 and 2199')
-  .overwrite(value => new Date(value).toISOString());
+  .max(40)
+  .overwrite(value => new Date(value).toISOString())
+  .refine(hasSupportedYear, 'year must be between 1900 and 2199');
 
 /** A decimal string that is not negative. Services scale it with `parseAmountField`. */
 export const amountInputSchema = z

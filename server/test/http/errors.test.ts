@@ -82,3 +82,11 @@ it('returns 429 with Retry-After beyond RATE_LIMIT_PER_MINUTE', async () => {
   expect(response.status).toBe(429);
   expect(Number(response.headers['retry-after'])).toBeGreaterThan(0);
 });
+
+it('treats a name of invisible characters as missing', async () => {
+  const clinic = await createTestClinic();
+
+  const response = await clinic.post('/patients', { name: '\u200f \u200e' });
+
+  expect(response.body.errors).toEqual([{ field: 'name', code: 'required' }]);
+});

@@ -32,6 +32,12 @@ describe('a new product', () => {
     expect(response.body).toMatchObject({ price: '100.00', stock: 10 });
   });
 
+  it('gets ASCII digits and single spaces in its SKU', async () => {
+    const product = await createTestProduct(store, { sku: 'GLV  ٠٠٧' });
+
+    expect(product.sku).toBe('GLV 007');
+  });
+
   it('returns 422 and names the product that has the SKU', async () => {
     await createTestProduct(store, { sku: '007', name: 'Face masks' });
 

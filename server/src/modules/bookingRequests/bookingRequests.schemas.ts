@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.js';
 import {
-  createTextSchema,
+  createRequiredTextSchema,
   dateSchema,
   idSchema,
   instantSchema,
@@ -60,7 +60,7 @@ export const bookingRequestSchema = commonFieldsSchema
   .meta({ id: 'BookingRequest' });
 
 const preferenceSchema = z.object({
-  reason: createTextSchema(200).min(1),
+  reason: createRequiredTextSchema(200),
   preferredDate: dateSchema,
   preferredStart: instantSchema
     .nullish()

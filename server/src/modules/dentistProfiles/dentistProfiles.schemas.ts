@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { normalizeDigits } from '../../shared/digits.js';
 import {
+  createRequiredTextSchema,
   createTextSchema,
   idSchema,
   instantSchema,
@@ -22,7 +23,7 @@ export const dentistProfileValuesSchema = z.object({
   slug: slugSchema,
   bio: createTextSchema(2000),
   skills: z
-    .array(createTextSchema(60).min(1))
+    .array(createRequiredTextSchema(60))
     .max(20)
     .overwrite(skills => [...new Set(skills)]),
   photoFileId: idSchema.nullable().default(null),
@@ -40,7 +41,7 @@ export const profileCaseSchema = z
   .meta({ id: 'ProfileCase' });
 
 export const newProfileCaseSchema = z.object({
-  caption: createTextSchema(300).min(1),
+  caption: createRequiredTextSchema(300),
   beforeFileId: idSchema,
   afterFileId: idSchema,
   consentConfirmed: z.boolean().meta({

@@ -1,6 +1,10 @@
 import type { Context, UserContext } from '../../context.js';
 import { ForbiddenError, InvalidFieldError } from '../../http/errors.js';
-import { assertFilesAttachable, deleteFiles } from '../files/files.service.js';
+import {
+  assertFilesAttachable,
+  deleteFiles,
+  listPhotoFileIds,
+} from '../files/files.service.js';
 import { getUser } from '../users/users.repository.js';
 import * as repository from './dentistProfiles.repository.js';
 import type {
@@ -24,12 +28,6 @@ export function listCaseFileIds({
   afterFileId,
 }: Pick<ProfileCase, 'beforeFileId' | 'afterFileId'>): string[] {
   return [beforeFileId, afterFileId];
-}
-
-function listProfileFileIds(
-  profile: Pick<DentistProfileValues, 'photoFileId'> | undefined,
-): string[] {
-  return profile?.photoFileId ? [profile.photoFileId] : [];
 }
 
 export async function assertTreatsPatients({
@@ -95,13 +93,13 @@ export async function saveDentistProfile(
       `slug ${values.slug} belongs to another user`,
     );
   }
-  await assertFilesAttachable(context, { userId }, listProfileFileIds(values), {
+  await assertFilesAttachable(context, { userId }, listPhotoFileIds(values), {
     field: 'photoFileId',
     imagesOnly: true,
   });
   const previousValues = await repository.findDentistProfile(db, userId);
   await repository.upsertDentistProfile(db, userId, values);
-  await deleteFiles(context, listProfileFileIds(previousValues));
+  await deleteFiles(context, listPhotoFileIds(previousValues));
   return getDentistProfile(context);
 }
 
@@ -114,7 +112,7 @@ export async function deleteDentistProfile(
   const profile = await repository.deleteDentistProfile(context.db, userId);
   const cases = await deleteAllProfileCases(context.db, userId);
   await deleteFiles(context, [
-    ...listProfileFileIds(profile),
+    ...listPhotoFileIds(profile),
     ...cases.flatMap(listCaseFileIds),
   ]);
 }

@@ -1,6 +1,6 @@
 import type { UserContext } from '../../context.js';
 import {
-  ConflictError,
+  assertBelowLimit,
   InvalidFieldError,
   requireFound,
 } from '../../http/errors.js';
@@ -58,13 +58,7 @@ export async function createProfileCase(
   await assertTreatsPatients(context);
   await lockDentistProfile(db, userId);
   const cases = await repository.listProfileCases(db, userId);
-  if (cases.length >= MAX_CASE_COUNT) {
-    throw new ConflictError(
-      'limit_reached',
-      `a profile holds at most ${MAX_CASE_COUNT} cases`,
-      { limit: MAX_CASE_COUNT },
-    );
-  }
+  assertBelowLimit(cases.length, MAX_CASE_COUNT, 'profile cases');
   await assertPhotosPublishable(context, input);
   return repository.insertProfileCase(db, userId, input, now);
 }

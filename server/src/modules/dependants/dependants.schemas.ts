@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import {
-  createTextSchema,
+  createRequiredTextSchema,
   dateSchema,
   idSchema,
   nameSchema,
@@ -18,7 +18,7 @@ export const dependantSchema = z
 export const newDependantSchema = z.object({
   name: nameSchema,
   birthDate: dateSchema,
-  relation: createTextSchema(40).min(1),
+  relation: createRequiredTextSchema(40),
 });
 
 export const dependantChangesSchema = newDependantSchema.partial();

@@ -1,6 +1,6 @@
 import type { UserContext } from '../../context.js';
 import {
-  ConflictError,
+  assertBelowLimit,
   InvalidFieldError,
   requireFound,
 } from '../../http/errors.js';
@@ -56,13 +56,7 @@ export async function createDependant(
 ): Promise<Dependant> {
   assertBirthDate(input.birthDate, now);
   const dependants = await repository.lockDependants(db, userId);
-  if (dependants.length >= MAX_DEPENDANT_COUNT) {
-    throw new ConflictError(
-      'limit_reached',
-      `a user can have at most ${MAX_DEPENDANT_COUNT} dependants`,
-      { limit: MAX_DEPENDANT_COUNT },
-    );
-  }
+  assertBelowLimit(dependants.length, MAX_DEPENDANT_COUNT, 'dependants');
   return repository.insertDependant(db, userId, input);
 }
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.js';
 import {
   amountSchema,
+  createRequiredTextSchema,
   createTextSchema,
   dateSchema,
   idSchema,
@@ -20,11 +21,9 @@ export const STANDARD_CATEGORIES = [
   'other',
 ] as const;
 
-const categorySchema = createTextSchema(60)
-  .min(1)
-  .meta({
-    description: `One of ${STANDARD_CATEGORIES.join(', ')}, which clients translate, or a name that the clinic chose.`,
-  });
+const categorySchema = createRequiredTextSchema(60).meta({
+  description: `One of ${STANDARD_CATEGORIES.join(', ')}, which clients translate, or a name that the clinic chose.`,
+});
 
 export const expenseSchema = z
   .object({

@@ -21,6 +21,11 @@ export const fileIdsSchema = z
   .max(MAX_ATTACHMENT_COUNT)
   .overwrite(ids => [...new Set(ids)]);
 
+export const fileReferenceSchema = z.object({ fileId: idSchema });
+
+/** The path parameters of a file of the record `id`. */
+export const fileParamsSchema = z.object({ id: idSchema, fileId: idSchema });
+
 const fileVariantSchema = z
   .enum(['original', 'photo', 'thumbnail'])
   .meta({ id: 'FileVariant' });

@@ -17,6 +17,12 @@ interface AttachmentRule {
   imagesOnly?: boolean;
 }
 
+export function listPhotoFileIds(
+  record: { photoFileId: string | null } | undefined,
+): string[] {
+  return record?.photoFileId ? [record.photoFileId] : [];
+}
+
 /** Throws a 422 unless `owner` owns every file. Call it in the transaction that attaches them. */
 export async function assertFilesAttachable(
   { db }: Context,

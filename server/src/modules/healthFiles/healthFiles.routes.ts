@@ -1,13 +1,15 @@
 import { binaryResponseSchema } from '../../http/BinaryResponse.js';
 import { defineMemberRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../shared/schemas.js';
-import { fileQuerySchema } from '../files/files.schemas.js';
+import {
+  fileParamsSchema,
+  fileQuerySchema,
+  fileReferenceSchema,
+} from '../files/files.schemas.js';
 import { getPatientKey } from '../patients/patients.service.js';
 import {
-  attachmentParamsSchema,
   healthFileChangesSchema,
   healthFileSchema,
-  newAttachmentSchema,
 } from './healthFiles.schemas.js';
 import {
   attachFileToHealthFile,
@@ -51,7 +53,7 @@ export const healthFileRoutes = [
     permission: 'records.write',
     organisationTypes: ['clinic'],
     params: idParamsSchema,
-    body: newAttachmentSchema,
+    body: fileReferenceSchema,
     response: healthFileSchema,
     status: 201,
     async handle(context, { params, body }) {
@@ -67,7 +69,7 @@ export const healthFileRoutes = [
     summary: 'Download a file of a health file; the read is audited',
     permission: 'records.read',
     organisationTypes: ['clinic'],
-    params: attachmentParamsSchema,
+    params: fileParamsSchema,
     query: fileQuerySchema,
     response: binaryResponseSchema,
     responseType: '*/*',
@@ -86,7 +88,7 @@ export const healthFileRoutes = [
     summary: 'Delete a file from a health file',
     permission: 'records.write',
     organisationTypes: ['clinic'],
-    params: attachmentParamsSchema,
+    params: fileParamsSchema,
     handle: (context, { params }) =>
       deleteHealthFileAttachment(
         context,

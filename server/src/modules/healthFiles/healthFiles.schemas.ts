@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema } from '../../shared/schemas.js';
+import { createRequiredTextSchema, idSchema } from '../../shared/schemas.js';
 import { fileSummarySchema } from '../files/files.schemas.js';
 import { allergiesSchema } from '../patients/patients.schemas.js';
 import { revisionSchema, versionInputSchema } from '../patients/revisions.js';
@@ -15,7 +15,7 @@ export const healthFileSchema = revisionSchema
   .meta({ id: 'HealthFile' });
 
 const entriesSchema = z
-  .array(createTextSchema(200).min(1))
+  .array(createRequiredTextSchema(200))
   .max(50)
   .overwrite(entries => [...new Set(entries)]);
 
@@ -24,13 +24,6 @@ export const healthFileChangesSchema = z.object({
   allergies: entriesSchema.nullish(),
   conditions: entriesSchema.optional(),
   medications: entriesSchema.optional(),
-});
-
-export const newAttachmentSchema = z.object({ fileId: idSchema });
-
-export const attachmentParamsSchema = z.object({
-  id: idSchema,
-  fileId: idSchema,
 });
 
 export type HealthFile = z.output<typeof healthFileSchema>;

@@ -2,7 +2,7 @@
 import type { UserContext } from '../../context.js';
 import type { BinaryResponse } from '../../http/BinaryResponse.js';
 import {
-  ConflictError,
+  assertBelowLimit,
   NotFoundError,
   requireFound,
 } from '../../http/errors.js';
@@ -96,13 +96,7 @@ export async function attachFileToHealthFile(
   fileId: string,
 ): Promise<void> {
   const { files } = await lockHealthFile(context, patient);
-  if (files.length >= MAX_FILE_COUNT) {
-    throw new ConflictError(
-      'limit_reached',
-      `a health file holds at most ${MAX_FILE_COUNT} files`,
-      { limit: MAX_FILE_COUNT },
-    );
-  }
+  assertBelowLimit(files.length, MAX_FILE_COUNT, 'health file attachments');
   await assertFilesAttachable(
     context,
     { organisationId: patient.clinicId },

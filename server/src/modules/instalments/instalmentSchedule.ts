@@ -1,6 +1,5 @@
 import Big from 'big.js';
-import { sumAmounts } from '../../shared/money.js';
-import { clampAmount } from '../../shared/clampAmount.js';
+import { clampAmount, sumAmounts } from '../../shared/money.js';
 import type {
   InstalmentSchedule,
   InstalmentValues,

@@ -3,7 +3,7 @@ import { pageQuerySchema } from '../../http/pagination.js';
 import {
   amountInputSchema,
   amountSchema,
-  createTextSchema,
+  createRequiredTextSchema,
   idSchema,
   instantSchema,
   searchQuerySchema,
@@ -13,7 +13,7 @@ import {
   instalmentSchema,
 } from '../instalments/instalments.schemas.js';
 
-export const invoiceStatusSchema = z
+const invoiceStatusSchema = z
   .enum(['draft', 'issued', 'partly_paid', 'paid', 'void'])
   .meta({ id: 'InvoiceStatus' });
 
@@ -86,7 +86,7 @@ export const invoiceContentSchema = z.object({
   lines: z
     .array(
       z.object({
-        description: createTextSchema(200).min(1),
+        description: createRequiredTextSchema(200),
         qty: z.int().min(1).max(9999),
         unitPrice: amountInputSchema,
         planItemId: idSchema.nullish(),

@@ -1,6 +1,6 @@
 import type { MemberContext } from '../../context.js';
 import {
-  ConflictError,
+  assertBelowLimit,
   ForbiddenError,
   InvalidFieldError,
   requireFound,
@@ -68,13 +68,7 @@ export async function createComment(
   const labCase = await lockLabCase(context, caseId);
   assertPatientExists(labCase);
   assertHasContent(text, attachmentFileIds);
-  if (labCase.commentCount >= MAX_COMMENT_COUNT) {
-    throw new ConflictError(
-      'limit_reached',
-      `a case can have at most ${MAX_COMMENT_COUNT} comments`,
-      { limit: MAX_COMMENT_COUNT },
-    );
-  }
+  assertBelowLimit(labCase.commentCount, MAX_COMMENT_COUNT, 'comments');
   const id = await repository.insertComment(context.db, {
     caseId,
     authorOrgId: context.organisation.id,

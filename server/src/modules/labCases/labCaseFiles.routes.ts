@@ -1,16 +1,18 @@
 import { binaryResponseSchema } from '../../http/BinaryResponse.js';
 import { defineMemberRoute } from '../../http/route.js';
-import { idParamsSchema, idSchema } from '../../shared/schemas.js';
-import { fileQuerySchema } from '../files/files.schemas.js';
+import { idParamsSchema } from '../../shared/schemas.js';
+import {
+  fileParamsSchema,
+  fileQuerySchema,
+  fileReferenceSchema,
+} from '../files/files.schemas.js';
 import { createCaseFileResponse } from './labCaseFiles.service.js';
 import {
   addResult,
   removeResult,
   saveResultsToHealthFile,
 } from './labCaseResults.service.js';
-import { labCaseDetailSchema, newResultSchema } from './labCases.schemas.js';
-
-const fileParamsSchema = idParamsSchema.extend({ fileId: idSchema });
+import { labCaseDetailSchema } from './labCases.schemas.js';
 
 export const labCaseFileRoutes = [
   defineMemberRoute({
@@ -35,7 +37,7 @@ export const labCaseFileRoutes = [
     permission: 'records.write',
     organisationTypes: ['lab', 'imaging'],
     params: idParamsSchema,
-    body: newResultSchema,
+    body: fileReferenceSchema,
     response: labCaseDetailSchema,
     status: 201,
     handle: (context, { params, body }) =>

@@ -1,5 +1,5 @@
 import type { MemberContext } from '../../context.js';
-import { ConflictError, NotFoundError } from '../../http/errors.js';
+import { assertBelowLimit, NotFoundError } from '../../http/errors.js';
 import { addTime } from '../../shared/time.js';
 import { copyFile } from '../files/fileCreation.service.js';
 import { attachFileToHealthFile } from '../healthFiles/healthFiles.service.js';
@@ -64,13 +64,7 @@ export async function addResult(
   if (resultIds.includes(fileId)) {
     return getLabCaseDetail(context, caseId);
   }
-  if (resultIds.length >= MAX_RESULT_COUNT) {
-    throw new ConflictError(
-      'limit_reached',
-      `a case can have at most ${MAX_RESULT_COUNT} results`,
-      { limit: MAX_RESULT_COUNT },
-    );
-  }
+  assertBelowLimit(resultIds.length, MAX_RESULT_COUNT, 'results');
   await replaceResults(context, caseId, [...resultIds, fileId]);
   if (!(await isBatchOpen(context, caseId))) {
     await recordEvent(context, labCase, 'results_added');

@@ -11,10 +11,12 @@ import {
   nameSchema,
 } from '../../shared/schemas.js';
 import { fileIdsSchema, fileSummarySchema } from '../files/files.schemas.js';
-import { toothSchema } from '../plans/teeth.js';
-
-/** 32 permanent and 20 primary teeth. */
-const TOOTH_COUNT = 52;
+import {
+  materialSchema,
+  prescriptionSchema,
+  studyTypeSchema,
+  workTypeSchema,
+} from './prescription.schemas.js';
 
 const kindSchema = z
   .enum(['lab_case', 'imaging_referral'])
@@ -23,51 +25,6 @@ const kindSchema = z
 const statusSchema = z
   .enum(['received', 'in_work', 'ready', 'delivered'])
   .meta({ id: 'LabCaseStatus' });
-
-const workTypeSchema = z
-  .enum([
-    'crown',
-    'bridge',
-    'veneer',
-    'inlay',
-    'post_and_core',
-    'implant_crown',
-    'full_denture',
-    'partial_denture',
-    'night_guard',
-    'retainer',
-    'aligners',
-    'surgical_guide',
-    'repair',
-  ])
-  .meta({ id: 'LabWorkType' });
-
-const materialSchema = z
-  .enum([
-    'zirconia',
-    'lithium_disilicate',
-    'porcelain_fused_to_metal',
-    'metal',
-    'composite',
-    'pmma',
-    'acrylic',
-    'flexible',
-    'cobalt_chrome',
-  ])
-  .meta({ id: 'LabMaterial' });
-
-const studyTypeSchema = z
-  .enum([
-    'panoramic',
-    'cbct',
-    'cephalometric',
-    'periapical',
-    'bitewing',
-    'tmj',
-    'intraoral_scan',
-    'photographs',
-  ])
-  .meta({ id: 'ImagingStudyType' });
 
 const eventTypeSchema = z
   .enum([...statusSchema.options, 'edited', 'priced', 'results_added'])
@@ -156,18 +113,6 @@ export const labCaseDetailSchema = labCaseSchema
   })
   .meta({ id: 'LabCaseDetail' });
 
-const prescriptionSchema = z.object({
-  workType: workTypeSchema.nullish(),
-  teeth: z.array(toothSchema).max(TOOTH_COUNT).optional(),
-  shade: createTextSchema(20).nullish(),
-  material: materialSchema.nullish(),
-  studyType: studyTypeSchema.nullish(),
-  region: createTextSchema(120).nullish(),
-  instructions: createTextSchema(4000).optional(),
-  dueDate: dateSchema,
-  attachmentFileIds: fileIdsSchema.optional(),
-});
-
 export const newLabCaseSchema = prescriptionSchema.extend({
   kind: kindSchema,
   patientId: idSchema,
@@ -193,8 +138,6 @@ export const commentInputSchema = z.object({
   text: createTextSchema(2000).optional(),
   attachmentFileIds: fileIdsSchema.optional(),
 });
-
-export const newResultSchema = z.object({ fileId: idSchema });
 
 export const labCaseQuerySchema = pageQuerySchema.extend({
   status: z
@@ -249,7 +192,6 @@ export type LabCaseComment = z.output<typeof commentSchema>;
 export type LabCaseCounts = z.output<typeof labCaseCountsSchema>;
 export type LabCaseTotal = z.output<typeof labCaseTotalSchema>;
 export type ExternalProvider = z.output<typeof externalProviderSchema>;
-export type PrescriptionInput = z.output<typeof prescriptionSchema>;
 export type NewLabCase = z.output<typeof newLabCaseSchema>;
 export type LabCaseChanges = z.output<typeof labCaseChangesSchema>;
 export type CommentInput = z.output<typeof commentInputSchema>;

@@ -1,10 +1,7 @@
 import { InvalidFieldError } from '../../http/errors.js';
 import { normalizeDigits } from '../../shared/digits.js';
-import type {
-  LabCaseKind,
-  Prescription,
-  PrescriptionInput,
-} from './labCases.schemas.js';
+import type { LabCaseKind, Prescription } from './labCases.schemas.js';
+import type { PrescriptionInput } from './prescription.schemas.js';
 
 const INAPPLICABLE_FIELDS = {
   lab_case: ['studyType', 'region'],

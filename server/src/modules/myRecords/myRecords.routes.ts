@@ -6,11 +6,8 @@ import {
 } from '../../http/pagination.js';
 import { defineUserRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../shared/schemas.js';
-import { fileQuerySchema } from '../files/files.schemas.js';
-import {
-  attachmentParamsSchema,
-  healthFileSchema,
-} from '../healthFiles/healthFiles.schemas.js';
+import { fileParamsSchema, fileQuerySchema } from '../files/files.schemas.js';
+import { healthFileSchema } from '../healthFiles/healthFiles.schemas.js';
 import {
   readHealthFile,
   readHealthFileAttachment,
@@ -94,7 +91,7 @@ export const myRecordRoutes = [
     path: '/me/patient-links/{id}/health-file/files/{fileId}',
     operationId: 'downloadMyHealthFileAttachment',
     summary: 'Download a file of the health file of a linked record',
-    params: attachmentParamsSchema,
+    params: fileParamsSchema,
     query: fileQuerySchema,
     response: binaryResponseSchema,
     responseType: '*/*',

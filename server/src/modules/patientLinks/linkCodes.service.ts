@@ -1,8 +1,9 @@
-import { createHmac, randomInt } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 import type { Context, MemberContext, UserContext } from '../../context.js';
 import { InvalidFieldError } from '../../http/errors.js';
 import { consumeSharedRateLimit } from '../../http/rateLimits.js';
 import { normalizeDigits } from '../../shared/digits.js';
+import { computeKeyedHash } from '../../shared/keyedHash.js';
 import { addTime } from '../../shared/time.js';
 import { getFamilyMember } from '../dependants/dependants.service.js';
 import { getPatient } from '../patients/patients.service.js';
@@ -35,10 +36,8 @@ function normalizeCode(text: string): string {
     .replaceAll('8', 'B');
 }
 
-function hashCode({ dependencies }: Context, code: string): string {
-  return createHmac('sha256', dependencies.secretKey)
-    .update(`link-code:${normalizeCode(code)}`)
-    .digest('base64');
+function hashCode(context: Context, code: string): string {
+  return computeKeyedHash(context, `link-code:${normalizeCode(code)}`);
 }
 
 function buildAttempt(

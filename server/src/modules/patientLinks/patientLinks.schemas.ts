@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createPageSchema } from '../../http/pagination.js';
 import {
-  createTextSchema,
+  createRequiredTextSchema,
   dateSchema,
   idParamsSchema,
   idSchema,
@@ -36,7 +36,7 @@ export const patientLinkSchema = familyMemberSchema
   .meta({ id: 'PatientLink' });
 
 export const newPatientLinkSchema = z.object({
-  code: createTextSchema(40).min(1),
+  code: createRequiredTextSchema(40),
   birthDate: dateSchema,
   dependantId: idSchema.nullish(),
 });
@@ -45,11 +45,9 @@ const linkedAccountSchema = z
   .object({
     id: idSchema.meta({ description: 'The id of the link.' }),
     displayName: z.string(),
-    destination: z
-      .string()
-      .meta({
-        description: "The account's phone number, or else its email address.",
-      }),
+    destination: z.string().meta({
+      description: "The account's phone number, or else its email address.",
+    }),
     relation: z.string().nullable().meta({
       description:
         "The patient's relation to a guardian; null for the patient's own account.",

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import {
-  createTextSchema,
+  createRequiredTextSchema,
   idParamsSchema,
   idSchema,
   instantSchema,
@@ -24,7 +24,7 @@ export const newPaymentSchema = z.object({
 export const paymentChangesSchema = newPaymentSchema.partial();
 
 export const newRefundSchema = newPaymentSchema.extend({
-  reason: createTextSchema(200).min(1),
+  reason: createRequiredTextSchema(200),
   stillOwed: z.boolean().optional().meta({
     description:
       "Keeps the invoice's total. By default, the part of the refund that exceeds the credit is added to the discount.",

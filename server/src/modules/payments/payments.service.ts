@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import type { MemberContext } from '../../context.js';
-import { ConflictError } from '../../http/errors.js';
+import { assertBelowLimit, ConflictError } from '../../http/errors.js';
 import { lockAppointment } from '../appointments/appointments.service.js';
 import { recordInvoiceAuditEntry } from '../invoices/invoiceAudit.service.js';
 import type { InvoiceDetail, Payment } from '../invoices/invoices.schemas.js';
@@ -46,15 +46,7 @@ async function addPayment(
     [...invoice.payments, values],
     organisation.timeZone,
   );
-  if (invoice.payments.length >= MAX_PAYMENT_COUNT) {
-    throw new ConflictError(
-      'limit_reached',
-      `an invoice has at most ${MAX_PAYMENT_COUNT} payments`,
-      {
-        limit: MAX_PAYMENT_COUNT,
-      },
-    );
-  }
+  assertBelowLimit(invoice.payments.length, MAX_PAYMENT_COUNT, 'payments');
 
   const { discount, addedDiscount } = calculateDiscount(
     invoice,

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { clampAmount } from '../../shared/clampAmount.js';
+import { clampAmount } from '../../shared/money.js';
 import type { Invoice, Payment } from '../invoices/invoices.schemas.js';
 import { isRefund } from './paymentRules.js';
 

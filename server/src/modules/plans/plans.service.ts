@@ -1,5 +1,9 @@
 import type { MemberContext } from '../../context.js';
-import { ConflictError, requireFound } from '../../http/errors.js';
+import {
+  assertBelowLimit,
+  ConflictError,
+  requireFound,
+} from '../../http/errors.js';
 import { parseAmountField } from '../../shared/money.js';
 import {
   getPatient,
@@ -72,13 +76,11 @@ export async function createPlanItem(
 ): Promise<PlanItem> {
   const { db, now } = context;
   const patient = await lockPatient(context, patientId);
-  if ((await repository.countPlanItems(db, patient.id)) >= MAX_ITEM_COUNT) {
-    throw new ConflictError(
-      'limit_reached',
-      `a plan holds at most ${MAX_ITEM_COUNT} items`,
-      { limit: MAX_ITEM_COUNT },
-    );
-  }
+  assertBelowLimit(
+    await repository.countPlanItems(db, patient.id),
+    MAX_ITEM_COUNT,
+    'plan items',
+  );
   return repository.insertPlanItem(
     db,
     patient,

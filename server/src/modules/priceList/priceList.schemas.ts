@@ -2,7 +2,7 @@ import { z } from 'zod';
 import {
   amountInputSchema,
   amountSchema,
-  createTextSchema,
+  createRequiredTextSchema,
   idSchema,
 } from '../../shared/schemas.js';
 
@@ -11,7 +11,7 @@ export const priceListItemSchema = z
   .meta({ id: 'PriceListItem' });
 
 export const newPriceListItemSchema = z.object({
-  procedure: createTextSchema(150).min(1),
+  procedure: createRequiredTextSchema(150),
   price: amountInputSchema,
 });
 

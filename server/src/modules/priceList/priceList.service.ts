@@ -1,6 +1,6 @@
 import type { MemberContext } from '../../context.js';
 import {
-  ConflictError,
+  assertBelowLimit,
   InvalidFieldError,
   NotFoundError,
   requireFound,
@@ -43,16 +43,11 @@ export async function createPriceListItem(
   input: NewPriceListItem,
 ): Promise<PriceListItem> {
   const { db, organisation } = context;
-  if (
-    (await repository.countPriceListItems(db, organisation.id)) >=
-    MAX_ITEM_COUNT
-  ) {
-    throw new ConflictError(
-      'limit_reached',
-      `a price list holds at most ${MAX_ITEM_COUNT} items`,
-      { limit: MAX_ITEM_COUNT },
-    );
-  }
+  assertBelowLimit(
+    await repository.countPriceListItems(db, organisation.id),
+    MAX_ITEM_COUNT,
+    'price list items',
+  );
   return repository.insertPriceListItem(
     db,
     organisation.id,

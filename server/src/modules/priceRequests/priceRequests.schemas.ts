@@ -3,6 +3,7 @@ import { pageQuerySchema } from '../../http/pagination.js';
 import {
   amountInputSchema,
   amountSchema,
+  createRequiredTextSchema,
   createTextSchema,
   idSchema,
   instantSchema,
@@ -19,7 +20,7 @@ const outcomeSchema = z
   .enum(['accepted', 'declined'])
   .meta({ id: 'PriceRequestOutcome' });
 
-const descriptionSchema = createTextSchema(2000).min(1);
+const descriptionSchema = createRequiredTextSchema(2000);
 
 export const priceRequestSchema = z
   .object({
@@ -73,12 +74,10 @@ export const quoteInputSchema = z.object({
   note: createTextSchema(1000).optional(),
 });
 
-export const acceptanceSchema = quoteInputSchema
-  .partial()
-  .meta({
-    description:
-      'The quote as the clinic saw it. A quote revised since then gets a 409.',
-  });
+export const acceptanceSchema = quoteInputSchema.partial().meta({
+  description:
+    'The quote as the clinic saw it. A quote revised since then gets a 409.',
+});
 
 export const priceRequestQuerySchema = pageQuerySchema.extend({
   status: statusSchema.optional(),

@@ -1,12 +1,14 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.js';
+import { normalizeDigits } from '../../shared/digits.js';
 import {
   amountInputSchema,
   amountSchema,
-  createTextSchema,
+  createRequiredTextSchema,
   idSchema,
   searchQuerySchema,
 } from '../../shared/schemas.js';
+import { collapseWhitespace } from '../../shared/text.js';
 
 export const MAX_STOCK = 1_000_000;
 
@@ -34,8 +36,10 @@ export const catalogueProductSchema = productSchema
   .meta({ id: 'CatalogueProduct' });
 
 export const newProductSchema = z.object({
-  sku: createTextSchema(64).min(1),
-  name: createTextSchema(200).min(1),
+  sku: createRequiredTextSchema(64).overwrite(sku =>
+    collapseWhitespace(normalizeDigits(sku)).trim(),
+  ),
+  name: createRequiredTextSchema(200).overwrite(collapseWhitespace),
   price: amountInputSchema,
   stock: stockSchema,
   lowStockThreshold: stockSchema.optional(),

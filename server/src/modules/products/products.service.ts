@@ -5,7 +5,11 @@ import {
   requireFound,
 } from '../../http/errors.js';
 import { parseAmountField } from '../../shared/money.js';
-import { assertFilesAttachable, deleteFiles } from '../files/files.service.js';
+import {
+  assertFilesAttachable,
+  deleteFiles,
+  listPhotoFileIds,
+} from '../files/files.service.js';
 import * as repository from './products.repository.js';
 import {
   MAX_STOCK,
@@ -15,7 +19,7 @@ import {
   type ProductValues,
 } from './products.schemas.js';
 
-const DEFAULT_LOW_STOCK_THRESHOLD = 5;
+export const DEFAULT_LOW_STOCK_THRESHOLD = 5;
 
 async function parseValues(
   context: MemberContext,
@@ -36,7 +40,7 @@ async function parseValues(
   await assertFilesAttachable(
     context,
     { organisationId: organisation.id },
-    listPhotoIds({ photoFileId }),
+    listPhotoFileIds({ photoFileId }),
     { field: 'photoFileId', imagesOnly: true },
   );
   return {
@@ -47,10 +51,6 @@ async function parseValues(
     lowStockThreshold: input.lowStockThreshold ?? DEFAULT_LOW_STOCK_THRESHOLD,
     photoFileId,
   };
-}
-
-function listPhotoIds({ photoFileId }: Pick<Product, 'photoFileId'>): string[] {
-  return photoFileId ? [photoFileId] : [];
 }
 
 /** Locks one of the store's products until the transaction ends. */
@@ -96,7 +96,7 @@ export async function updateProduct(
   const values = await parseValues(context, { ...product, ...changes }, id);
   const updatedProduct = await repository.updateProduct(context.db, id, values);
   if (values.photoFileId !== product.photoFileId) {
-    await deleteFiles(context, listPhotoIds(product));
+    await deleteFiles(context, listPhotoFileIds(product));
   }
   return updatedProduct;
 }
@@ -130,5 +130,5 @@ export async function deleteProduct(
     );
   }
   await repository.deleteProduct(context.db, id);
-  await deleteFiles(context, listPhotoIds(product));
+  await deleteFiles(context, listPhotoFileIds(product));
 }

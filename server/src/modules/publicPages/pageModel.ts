@@ -1,5 +1,6 @@
 import { parsePhoneNumberWithError } from 'libphonenumber-js';
 import type { Locale } from '../../shared/schemas.js';
+import { collapseWhitespace } from '../../shared/text.js';
 import type { ProfileCase } from '../dentistProfiles/dentistProfiles.schemas.js';
 import { PAGE_MESSAGES } from './pageMessages.js';
 import type { PageClinic, PageDentist } from './publicPages.repository.js';
@@ -15,7 +16,7 @@ interface PageContent {
 }
 
 function summarizeText(text: string): string {
-  const characters = Array.from(text.replace(/\s+/g, ' '));
+  const characters = Array.from(collapseWhitespace(text));
   const summary = characters.slice(0, MAX_DESCRIPTION_LENGTH).join('');
   return characters.length > MAX_DESCRIPTION_LENGTH
     ? `${summary.replace(/ \S*$/, '')}…`

@@ -1,6 +1,6 @@
 import type { MemberContext } from '../../context.js';
 import { requireFound } from '../../http/errors.js';
-import { lockAppointment } from '../appointments/appointments.repository.js';
+import { lockAppointment } from '../appointments/appointments.service.js';
 import { createNextRevision } from '../patients/revisions.js';
 import { findVisitNote, upsertVisitNote } from './visits.repository.js';
 import type { VisitNote, VisitNoteInput } from './visits.schemas.js';
@@ -20,10 +20,7 @@ export async function saveVisitNote(
   appointmentId: string,
   { text, version }: VisitNoteInput,
 ): Promise<VisitNote> {
-  const appointment = requireFound(
-    await lockAppointment(context.db, context.organisation.id, appointmentId),
-    'appointment',
-  );
+  const appointment = await lockAppointment(context, appointmentId);
   const note = await getVisitNote(context, appointmentId);
   await upsertVisitNote(
     context.db,

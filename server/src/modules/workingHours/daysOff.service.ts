@@ -1,6 +1,6 @@
 import type { MemberContext } from '../../context.js';
 import {
-  ConflictError,
+  assertBelowLimit,
   InvalidFieldError,
   NotFoundError,
   requireFound,
@@ -58,13 +58,11 @@ export async function createDaysOff(
 ): Promise<DaysOff> {
   const { db, now, organisation } = context;
   await validateDaysOff(context, input);
-  if ((await listUpcomingDaysOff(context)).length >= MAX_UPCOMING_COUNT) {
-    throw new ConflictError(
-      'limit_reached',
-      `a clinic can have at most ${MAX_UPCOMING_COUNT} upcoming periods of days off`,
-      { limit: MAX_UPCOMING_COUNT },
-    );
-  }
+  assertBelowLimit(
+    (await listUpcomingDaysOff(context)).length,
+    MAX_UPCOMING_COUNT,
+    'upcoming periods of days off',
+  );
   return repository.insertDaysOff(db, organisation.id, input, now);
 }
 

@@ -1,6 +1,6 @@
-import { z } from 'zod';
 import { defineMemberRoute } from '../../http/route.js';
-import { idParamsSchema, idSchema } from '../../shared/schemas.js';
+import { idParamsSchema } from '../../shared/schemas.js';
+import { memberParamsSchema } from '../members/members.schemas.js';
 import {
   createDaysOff,
   deleteDaysOff,
@@ -18,8 +18,6 @@ import {
   setDentistHours,
   setOrganisationHours,
 } from './workingHours.service.js';
-
-const dentistParamsSchema = z.object({ userId: idSchema });
 
 export const workingHoursRoutes = [
   defineMemberRoute({
@@ -48,7 +46,7 @@ export const workingHoursRoutes = [
     summary: "Give a dentist weekly hours that replace the clinic's",
     permission: 'operations.manage',
     organisationTypes: ['clinic'],
-    params: dentistParamsSchema,
+    params: memberParamsSchema,
     body: weeklyHoursInputSchema,
     handle: (context, { params, body }) =>
       setDentistHours(context, params.userId, body.shifts),
@@ -60,7 +58,7 @@ export const workingHoursRoutes = [
     summary: "Return a dentist to the clinic's hours",
     permission: 'operations.manage',
     organisationTypes: ['clinic'],
-    params: dentistParamsSchema,
+    params: memberParamsSchema,
     handle: (context, { params }) => deleteDentistHours(context, params.userId),
   }),
   defineMemberRoute({

@@ -1,0 +1,12 @@
+import { createHmac } from 'node:crypto';
+import type { Context } from '../context.js';
+
+/** Keyed with TOKEN_SECRET, so that a copy of the database is not enough to guess a short `text`. */
+export function computeKeyedHash(
+  { dependencies }: Context,
+  text: string,
+): string {
+  return createHmac('sha256', dependencies.secretKey)
+    .update(text)
+    .digest('base64');
+}

@@ -1,0 +1,3 @@
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ');
+}
