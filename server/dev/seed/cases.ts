@@ -4,7 +4,7 @@ import { createLabCase } from '../../src/modules/labCases/labCaseCreation.servic
 import { addResult } from '../../src/modules/labCases/labCaseResults.service.js';
 import type {
   LabCase,
-  LabCaseStatus,
+  LabCaseStep,
 } from '../../src/modules/labCases/labCases.schemas.js';
 import { updateLabCase } from '../../src/modules/labCases/labCases.service.js';
 import { addTime } from '../../src/shared/time.js';
@@ -27,7 +27,7 @@ import { getDemoDate, getDemoInstant } from './demoTime.js';
 import { storeDemoImage } from './files.js';
 import { seedPriceComparison, seedPriceRequests } from './priceRequests.js';
 
-const STEPS: LabCaseStatus[] = ['in_work', 'ready', 'delivered'];
+const STEPS: LabCaseStep[] = ['in_work', 'ready', 'delivered'];
 
 interface CaseParties {
   clinic: DemoClinic;

@@ -1,8 +1,8 @@
-import type { LabCaseStatus } from '../../src/modules/labCases/labCases.schemas.js';
+import type { LabCaseStep } from '../../src/modules/labCases/labCases.schemas.js';
 import type { PrescriptionInput } from '../../src/modules/labCases/prescription.schemas.js';
 
 export interface DemoCase extends Omit<PrescriptionInput, 'dueDate'> {
-  status: LabCaseStatus;
+  status: LabCaseStep;
   /** In days from today. */
   sentOffset: number;
   dueOffset: number;

@@ -3362,7 +3362,7 @@ export type UpdateLabCaseApiArg = {
     dueDate?: string;
     attachmentFileIds?: string[];
     externalProviderName?: string;
-    status?: LabCaseStatus;
+    status?: LabCaseStep;
     price?: string | null;
   };
 };
@@ -4705,7 +4705,8 @@ export type Partner = {
   fractionDigits: number;
 };
 export type LabCaseKind = 'lab_case' | 'imaging_referral';
-export type LabCaseStatus = 'received' | 'in_work' | 'ready' | 'delivered';
+export type LabCaseStatus =
+  'received' | 'in_work' | 'ready' | 'delivered' | 'cancelled';
 export type LabWorkType =
   | 'crown'
   | 'bridge'
@@ -4774,7 +4775,7 @@ export type LabCase = {
   deliveredAt: string | null;
 };
 export type LabCaseStatusFilter =
-  'received' | 'in_work' | 'ready' | 'delivered' | 'undelivered';
+  'received' | 'in_work' | 'ready' | 'delivered' | 'cancelled' | 'undelivered';
 export type LabCaseEventType =
   | 'received'
   | 'in_work'
@@ -4844,6 +4845,7 @@ export type LabCaseDetail = {
   events: LabCaseEvent[];
   comments: LabCaseComment[];
 };
+export type LabCaseStep = 'received' | 'in_work' | 'ready' | 'delivered';
 export type LabCaseCounts = {
   received: number;
   inWork: number;

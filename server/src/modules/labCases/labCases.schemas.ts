@@ -22,12 +22,17 @@ const kindSchema = z
   .enum(['lab_case', 'imaging_referral'])
   .meta({ id: 'LabCaseKind' });
 
-const statusSchema = z
+const stepSchema = z
   .enum(['received', 'in_work', 'ready', 'delivered'])
-  .meta({ id: 'LabCaseStatus' });
+  .meta({ id: 'LabCaseStep' });
+
+const statusSchema = z.enum([...stepSchema.options, 'cancelled']).meta({
+  id: 'LabCaseStatus',
+  description: 'An open case is cancelled when one of its parties is deleted.',
+});
 
 const eventTypeSchema = z
-  .enum([...statusSchema.options, 'edited', 'priced', 'results_added'])
+  .enum([...stepSchema.options, 'edited', 'priced', 'results_added'])
   .meta({ id: 'LabCaseEventType' });
 
 export const labCaseSchema = z
@@ -129,7 +134,7 @@ export const newLabCaseSchema = prescriptionSchema.extend({
 export const labCaseChangesSchema = prescriptionSchema
   .extend({
     externalProviderName: nameSchema,
-    status: statusSchema,
+    status: stepSchema,
     price: amountInputSchema.nullable(),
   })
   .partial();
@@ -183,6 +188,7 @@ export const labCaseTotalSchema = z
   .meta({ id: 'LabCaseTotal' });
 
 export type LabCaseKind = z.output<typeof kindSchema>;
+export type LabCaseStep = z.output<typeof stepSchema>;
 export type LabCaseStatus = z.output<typeof statusSchema>;
 export type LabCaseEventType = z.output<typeof eventTypeSchema>;
 export type LabCase = z.output<typeof labCaseSchema>;

@@ -28,6 +28,7 @@ import type {
   LabCaseChanges,
   LabCaseDetail,
   LabCaseStatus,
+  LabCaseStep,
 } from './labCases.schemas.js';
 import { getPartnerPhone, listLinkedCases } from './labCaseViews.repository.js';
 import { parsePrescription } from './prescription.js';
@@ -37,6 +38,7 @@ const STATUS_TRANSITIONS: Record<LabCaseStatus, LabCaseStatus[]> = {
   in_work: ['ready'],
   ready: ['delivered'],
   delivered: [],
+  cancelled: [],
 };
 
 /** A clinic acts for a provider that has not joined. */
@@ -132,7 +134,7 @@ async function changePrice(
 async function changeStatus(
   context: MemberContext,
   labCase: LabCase,
-  status: LabCaseStatus,
+  status: LabCaseStep,
 ): Promise<void> {
   assertActsAsProvider(context, labCase);
   assertTransition(STATUS_TRANSITIONS, labCase.status, status);
