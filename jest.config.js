@@ -4,6 +4,7 @@ const packagesToTransform = [
   '@react-native',
   '@react-navigation',
   '@reduxjs',
+  '@shopify',
   'country-to-currency',
   'expo-checkbox',
   'immer',
@@ -17,7 +18,10 @@ const packagesToTransform = [
 module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['src', 'test'],
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+  ],
   setupFilesAfterEnv: ['./test/support/setUp.ts'],
   testTimeout: 60_000,
   transformIgnorePatterns: [
