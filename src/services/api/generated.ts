@@ -703,6 +703,16 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    changeDestination: build.mutation<
+      ChangeDestinationApiResponse,
+      ChangeDestinationApiArg
+    >({
+      query: queryArg => ({
+        url: `/me/destination`,
+        method: 'PUT',
+        body: queryArg.body,
+      }),
+    }),
     getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
       query: () => ({ url: `/me` }),
     }),
@@ -714,6 +724,55 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/me`,
         method: 'PATCH',
         body: queryArg.body,
+      }),
+    }),
+    previewAccountDeletion: build.query<
+      PreviewAccountDeletionApiResponse,
+      PreviewAccountDeletionApiArg
+    >({
+      query: () => ({ url: `/me/deletion` }),
+    }),
+    requestAccountDeletion: build.mutation<
+      RequestAccountDeletionApiResponse,
+      RequestAccountDeletionApiArg
+    >({
+      query: queryArg => ({
+        url: `/me/deletion`,
+        method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    requestOrganisationDeletion: build.mutation<
+      RequestOrganisationDeletionApiResponse,
+      RequestOrganisationDeletionApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/deletion`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    listDeletedOrganisations: build.query<
+      ListDeletedOrganisationsApiResponse,
+      ListDeletedOrganisationsApiArg
+    >({
+      query: () => ({ url: `/me/deleted-organisations` }),
+    }),
+    restoreOrganisation: build.mutation<
+      RestoreOrganisationApiResponse,
+      RestoreOrganisationApiArg
+    >({
+      query: queryArg => ({
+        url: `/me/deleted-organisations/${queryArg.id}/restore`,
+        method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
       }),
     }),
     createOrganisation: build.mutation<
@@ -2815,6 +2874,8 @@ export type SendCodeApiArg = {
 export type VerifyCodeApiResponse = /** status 200 Success */ {
   token: string;
   user: Account;
+  /** This sign-in cancelled the account's deletion. */
+  isDeletionCancelled: boolean;
 };
 export type VerifyCodeApiArg = {
   body: {
@@ -2829,6 +2890,15 @@ export type SignOutApiResponse = unknown;
 export type SignOutApiArg = {
   'Idempotency-Key'?: string;
 };
+export type ChangeDestinationApiResponse = /** status 200 Success */ Account;
+export type ChangeDestinationApiArg = {
+  body: {
+    destination: string;
+    code: string;
+    /** The country in which a national phone number is read. */
+    country?: string;
+  };
+};
 export type GetAccountApiResponse = /** status 200 Success */ Account;
 export type GetAccountApiArg = void;
 export type UpdateAccountApiResponse = /** status 200 Success */ Account;
@@ -2839,6 +2909,35 @@ export type UpdateAccountApiArg = {
     country?: string;
     lockEnabled?: boolean;
   };
+};
+export type PreviewAccountDeletionApiResponse =
+  /** status 200 Success */ AccountDeletionPreview;
+export type PreviewAccountDeletionApiArg = void;
+export type RequestAccountDeletionApiResponse =
+  /** status 200 Success */ ScheduledDeletion;
+export type RequestAccountDeletionApiArg = {
+  'Idempotency-Key'?: string;
+};
+export type RequestOrganisationDeletionApiResponse =
+  /** status 200 Success */ ScheduledDeletion;
+export type RequestOrganisationDeletionApiArg = {
+  organisationId: string;
+  'Idempotency-Key'?: string;
+  body: {
+    /** The organisation's name, in any letter case. */
+    name: string;
+  };
+};
+export type ListDeletedOrganisationsApiResponse = /** status 200 Success */ {
+  items: DeletedOrganisation[];
+  nextCursor: string | null;
+};
+export type ListDeletedOrganisationsApiArg = void;
+export type RestoreOrganisationApiResponse =
+  /** status 200 Success */ Organisation;
+export type RestoreOrganisationApiArg = {
+  id: string;
+  'Idempotency-Key'?: string;
 };
 export type CreateOrganisationApiResponse =
   /** status 201 Success */ Organisation;
@@ -4440,6 +4539,30 @@ export type Account = {
   deletionRequestedAt: string | null;
   memberships: Membership[];
 };
+export type OwnedOrganisation = {
+  id: string;
+  type: OrganisationType;
+  name: string;
+};
+export type AccountDeletionPreview = {
+  /** From this instant on, the deletion cannot be undone. */
+  completesAt: string;
+  /** They have other members but no other owner. */
+  blockingOrganisations: OwnedOrganisation[];
+  /** They have no other member, and are deleted with the account. */
+  includedOrganisations: OwnedOrganisation[];
+};
+export type ScheduledDeletion = {
+  /** From this instant on, the deletion cannot be undone. */
+  completesAt: string;
+};
+export type DeletedOrganisation = {
+  id: string;
+  type: OrganisationType;
+  name: string;
+  /** From this instant on, the deletion cannot be undone. */
+  completesAt: string;
+};
 export type OrganisationProfile = {
   id: string;
   type: OrganisationType;
@@ -5240,9 +5363,17 @@ export const {
   useSendCodeMutation,
   useVerifyCodeMutation,
   useSignOutMutation,
+  useChangeDestinationMutation,
   useGetAccountQuery,
   useLazyGetAccountQuery,
   useUpdateAccountMutation,
+  usePreviewAccountDeletionQuery,
+  useLazyPreviewAccountDeletionQuery,
+  useRequestAccountDeletionMutation,
+  useRequestOrganisationDeletionMutation,
+  useListDeletedOrganisationsQuery,
+  useLazyListDeletedOrganisationsQuery,
+  useRestoreOrganisationMutation,
   useCreateOrganisationMutation,
   useGetOrganisationQuery,
   useLazyGetOrganisationQuery,

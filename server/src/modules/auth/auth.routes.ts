@@ -1,14 +1,17 @@
 import { z } from 'zod';
 import { definePublicRoute, defineUserRoute } from '../../http/route.js';
 import { revokeSession } from '../devices/devices.service.js';
+import { accountSchema } from '../users/users.schemas.js';
 import {
   channelSchema,
   codeRequestSchema,
+  destinationChangeSchema,
   signInRequestSchema,
   signInResultSchema,
 } from './auth.schemas.js';
 import { signInUser } from './auth.service.js';
 import { sendCode } from './codes.service.js';
+import { changeDestination } from './destinationChange.service.js';
 
 export const authRoutes = [
   definePublicRoute({
@@ -45,5 +48,16 @@ export const authRoutes = [
     operationId: 'signOut',
     summary: 'Revoke the token of this request',
     handle: context => revokeSession(context, context.sessionId),
+  }),
+  defineUserRoute({
+    method: 'put',
+    path: '/me/destination',
+    operationId: 'changeDestination',
+    summary:
+      'Add or replace the phone number or email address, with a code from sendCode',
+    body: destinationChangeSchema,
+    response: accountSchema,
+    managesTransaction: true,
+    handle: (context, { body }) => changeDestination(context, body),
   }),
 ];

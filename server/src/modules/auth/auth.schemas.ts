@@ -41,9 +41,17 @@ export const signInRequestSchema = z.object({
 export const signInResultSchema = z.object({
   token: z.string(),
   user: accountSchema,
+  isDeletionCancelled: z
+    .boolean()
+    .meta({ description: "This sign-in cancelled the account's deletion." }),
+});
+
+export const destinationChangeSchema = signInRequestSchema.omit({
+  locale: true,
 });
 
 export type Channel = z.output<typeof channelSchema>;
 export type CodeRequest = z.output<typeof codeRequestSchema>;
 export type SignInRequest = z.output<typeof signInRequestSchema>;
+export type DestinationChange = z.output<typeof destinationChangeSchema>;
 export type SignInResult = z.output<typeof signInResultSchema>;

@@ -2,9 +2,10 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import type { Context } from '../../context.js';
 import { runInTransaction } from '../../db/runInTransaction.js';
 import { addTime } from '../../shared/time.js';
+import { settleAccountDeletion } from '../deletion/accountDeletion.service.js';
 import {
-  findUserByDestination,
   insertUser,
+  lockUserByDestination,
 } from '../users/users.repository.js';
 import type { User } from '../users/users.schemas.js';
 import { getAccount } from '../users/users.service.js';
@@ -44,14 +45,19 @@ export async function signInUser(
 
   return runInTransaction(context, async transaction => {
     const { db, now } = transaction;
+    const existingUser = await lockUserByDestination(db, destination);
+    const deletionOutcome =
+      existingUser && (await settleAccountDeletion(transaction, existingUser));
     const user =
-      (await findUserByDestination(db, destination)) ??
-      (await createUser(transaction, destination, request));
+      existingUser && deletionOutcome !== 'completed'
+        ? existingUser
+        : await createUser(transaction, destination, request);
     const expiresAt = addTime(now, SESSION_LIFETIME);
     const session = await insertSession(db, user.id, now, expiresAt);
     return {
       token: signToken(context, session.id, expiresAt),
       user: await getAccount(transaction, user.id),
+      isDeletionCancelled: deletionOutcome === 'cancelled',
     };
   });
 }

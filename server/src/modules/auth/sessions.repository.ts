@@ -61,6 +61,16 @@ export async function deleteSession(
   await executeStatement(db, sql`DELETE FROM sessions WHERE id = ${sessionId}`);
 }
 
+export async function deleteUserSessions(
+  db: Database,
+  userId: string,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`DELETE FROM sessions WHERE user_id = ${userId}`,
+  );
+}
+
 export async function deleteExpiredSessions(
   db: Database,
   now: Date,

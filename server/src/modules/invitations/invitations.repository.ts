@@ -88,6 +88,26 @@ export async function deleteUserInvitations(
   );
 }
 
+export async function deleteOrganisationInvitations(
+  db: Database,
+  organisationId: string,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`DELETE FROM invitations WHERE organisation_id = ${organisationId}`,
+  );
+}
+
+export function deleteDestinationInvitations(
+  db: Database,
+  destination: string,
+): Promise<{ id: string }[]> {
+  return queryRows(
+    db,
+    sql`DELETE FROM invitations WHERE destination = ${destination} RETURNING id`,
+  );
+}
+
 export async function deleteExpiredInvitations(
   db: Database,
   now: Date,

@@ -14,22 +14,27 @@ import {
 } from '../organisations/permissions.js';
 import { listMembers } from './members.repository.js';
 import type { Member, MemberChanges } from './members.schemas.js';
+import { hasActiveOwner } from './owners.repository.js';
 
 /** Locks the organisation, so that two owners cannot both leave at once. */
-async function lockMember({ db, organisation }: MemberContext, userId: string) {
+async function lockMember(
+  { db, organisation }: MemberContext,
+  userId: string,
+): Promise<Member> {
   await lockOrganisation(db, organisation.id);
   const members = await listMembers(db, organisation.id);
-  return {
-    member: requireFound(
-      members.find(member => member.userId === userId),
-      'member',
-    ),
-    otherMembers: members.filter(member => member.userId !== userId),
-  };
+  return requireFound(
+    members.find(member => member.userId === userId),
+    'member',
+  );
 }
 
-function assertOwnerRemains(members: Member[]): void {
-  if (!members.some(member => member.role === 'owner')) {
+/** Call it after the change, which its error rolls back. */
+async function assertOwnerRemains({
+  db,
+  organisation,
+}: MemberContext): Promise<void> {
+  if (!(await hasActiveOwner(db, organisation.id))) {
     throw new ConflictError(
       'last_owner',
       'an organisation must keep at least one owner',
@@ -43,7 +48,7 @@ export async function updateMember(
   changes: MemberChanges,
 ): Promise<Member> {
   const { db, organisation } = context;
-  const { member, otherMembers } = await lockMember(context, userId);
+  const member = await lockMember(context, userId);
   const role = changes.role ?? member.role;
   const treatsPatients = resolveTreatsPatients(
     role,
@@ -52,7 +57,6 @@ export async function updateMember(
   );
   const updatedMember = { ...member, role, treatsPatients };
   assertRoleExists(role, organisation.type);
-  assertOwnerRemains([updatedMember, ...otherMembers]);
   if (role === member.role && treatsPatients === member.treatsPatients) {
     return member;
   }
@@ -63,6 +67,7 @@ export async function updateMember(
     role,
     treatsPatients,
   });
+  await assertOwnerRemains(context);
   if (member.treatsPatients && !treatsPatients) {
     await unassignFutureAppointments(context, organisation.id, userId);
   }
@@ -82,9 +87,9 @@ export async function removeMember(
   userId: string,
 ): Promise<void> {
   const { db, organisation } = context;
-  const { member, otherMembers } = await lockMember(context, userId);
-  assertOwnerRemains(otherMembers);
+  const member = await lockMember(context, userId);
   await deleteMembership(db, organisation.id, userId);
+  await assertOwnerRemains(context);
   await recordAuditEntry(context, {
     organisationId: organisation.id,
     action: userId === context.userId ? 'member_left' : 'member_removed',

@@ -1,5 +1,5 @@
 import {
-  executeStatement,
+  queryOptionalRow,
   queryRow,
   sql,
   type Database,
@@ -19,14 +19,14 @@ export function getOrganisation(
   );
 }
 
-/** Serialises transactions that check a rule across several rows of one organisation. */
-export async function lockOrganisation(
+/** Serialises transactions that check a rule across several rows of one organisation. Returns undefined if it is deleted. */
+export function lockOrganisation(
   db: Database,
   organisationId: string,
-): Promise<void> {
-  await executeStatement(
+): Promise<{ id: string } | undefined> {
+  return queryOptionalRow(
     db,
-    sql`SELECT 1 FROM organisations WHERE id = ${organisationId} FOR NO KEY UPDATE`,
+    sql`SELECT id FROM organisations WHERE id = ${organisationId} AND NOT deleted FOR NO KEY UPDATE`,
   );
 }
 

@@ -38,7 +38,7 @@ async function lockProfile({
   db,
   organisation,
 }: MemberContext): Promise<OrganisationProfile> {
-  await lockOrganisation(db, organisation.id);
+  requireFound(await lockOrganisation(db, organisation.id), 'organisation');
   return repository.getProfile(db, organisation.id);
 }
 

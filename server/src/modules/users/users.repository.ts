@@ -4,10 +4,15 @@ import {
   queryRow,
   sql,
   type Database,
+  type Sql,
 } from '../../db/query.js';
 import type { User, UserChanges } from './users.schemas.js';
 
 const USER_COLUMNS = sql`id, phone, email, display_name, locale, country, lock_enabled, deletion_requested_at`;
+
+function selectByDestination(destination: string): Sql {
+  return sql`SELECT ${USER_COLUMNS} FROM users WHERE phone = ${destination} OR email = ${destination}`;
+}
 
 export function getUser(db: Database, userId: string): Promise<User> {
   return queryRow(
@@ -20,9 +25,17 @@ export function findUserByDestination(
   db: Database,
   destination: string,
 ): Promise<User | undefined> {
+  return queryOptionalRow(db, selectByDestination(destination));
+}
+
+/** Serialises a sign-in with the deletion and the erasure of the account. */
+export function lockUserByDestination(
+  db: Database,
+  destination: string,
+): Promise<User | undefined> {
   return queryOptionalRow(
     db,
-    sql`SELECT ${USER_COLUMNS} FROM users WHERE phone = ${destination} OR email = ${destination}`,
+    sql`${selectByDestination(destination)} FOR NO KEY UPDATE`,
   );
 }
 
@@ -42,12 +55,14 @@ export function insertUser(
 export async function updateUser(
   db: Database,
   userId: string,
-  changes: UserChanges,
+  changes: UserChanges & { phone?: string; email?: string },
 ): Promise<void> {
   await executeStatement(
     db,
     sql`
       UPDATE users SET
+        phone = coalesce(${changes.phone}, phone),
+        email = coalesce(${changes.email}, email),
         display_name = coalesce(${changes.displayName}, display_name),
         locale = coalesce(${changes.locale}, locale),
         country = coalesce(${changes.country}, country),

@@ -1,0 +1,104 @@
+import {
+  executeStatement,
+  queryOptionalRow,
+  queryRows,
+  sql,
+  type Database,
+  type Sql,
+} from '../../db/query.js';
+import type { DeletedOrganisation } from './deletion.schemas.js';
+
+interface DeletionRow {
+  organisationId: string;
+  completesAt: Date;
+  wasPublished: boolean;
+  accountUserId: string | null;
+}
+
+function buildRestorableCondition(userId: string, now: Date): Sql {
+  return sql`
+    completes_at > ${now}
+    AND organisation_id IN (SELECT organisation_id FROM suspended.memberships WHERE user_id = ${userId} AND role = 'owner')`;
+}
+
+function buildDueCondition(now: Date): Sql {
+  return sql`completes_at <= ${now} AND account_user_id IS NULL`;
+}
+
+export async function insertDeletion(
+  db: Database,
+  row: DeletionRow,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`
+      INSERT INTO organisation_deletions (organisation_id, completes_at, was_published, account_user_id)
+      VALUES (${row.organisationId}, ${row.completesAt}, ${row.wasPublished}, ${row.accountUserId})`,
+  );
+}
+
+export function listRestorableOrganisations(
+  db: Database,
+  userId: string,
+  now: Date,
+): Promise<DeletedOrganisation[]> {
+  return queryRows(
+    db,
+    sql`
+      SELECT id, type, name, completes_at
+      FROM organisation_deletions
+      JOIN organisations ON organisations.id = organisation_id
+      WHERE ${buildRestorableCondition(userId, now)}
+      ORDER BY completes_at, id`,
+  );
+}
+
+export function listDeletionsWithAccount(
+  db: Database,
+  userId: string,
+): Promise<Pick<DeletionRow, 'organisationId'>[]> {
+  return queryRows(
+    db,
+    sql`SELECT organisation_id FROM organisation_deletions WHERE account_user_id = ${userId}`,
+  );
+}
+
+export async function listDueOrganisationIds(
+  db: Database,
+  now: Date,
+): Promise<string[]> {
+  const rows = await queryRows<Pick<DeletionRow, 'organisationId'>>(
+    db,
+    sql`SELECT organisation_id FROM organisation_deletions WHERE ${buildDueCondition(now)} ORDER BY completes_at`,
+  );
+  return rows.map(row => row.organisationId);
+}
+
+/** Deletes the deletion, if `userId` is an owner and it is not yet due. */
+export function claimRestorableDeletion(
+  db: Database,
+  organisationId: string,
+  userId: string,
+  now: Date,
+): Promise<Pick<DeletionRow, 'wasPublished'> | undefined> {
+  return queryOptionalRow(
+    db,
+    sql`
+      DELETE FROM organisation_deletions
+      WHERE organisation_id = ${organisationId} AND ${buildRestorableCondition(userId, now)}
+      RETURNING was_published`,
+  );
+}
+
+/** Deletes the deletion if it is due, and returns whether it was. */
+export async function claimDueDeletion(
+  db: Database,
+  organisationId: string,
+  now: Date,
+): Promise<boolean> {
+  const rowCount = await executeStatement(
+    db,
+    sql`DELETE FROM organisation_deletions WHERE organisation_id = ${organisationId} AND ${buildDueCondition(now)}`,
+  );
+  return rowCount === 1;
+}
