@@ -125,7 +125,7 @@ describe('the treating dentist', () => {
     });
 
     expect(response.body.errors).toEqual([
-      { field: 'dentistUserId', code: 'invalid' },
+      { field: 'dentistUserId', code: 'not_a_dentist' },
     ]);
   });
 

@@ -6,17 +6,6 @@ import {
 } from '../../db/query.js';
 import type { DentistProfileValues } from './dentistProfiles.schemas.js';
 
-/** Serialises the writes to one user's page. It locks the user, since the profile row may not exist yet. */
-export async function lockDentistProfile(
-  db: Database,
-  userId: string,
-): Promise<void> {
-  await executeStatement(
-    db,
-    sql`SELECT 1 FROM users WHERE id = ${userId} FOR NO KEY UPDATE`,
-  );
-}
-
 export async function isTreatingPatients(
   db: Database,
   userId: string,

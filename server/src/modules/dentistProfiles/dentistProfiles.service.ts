@@ -5,6 +5,7 @@ import {
   deleteFiles,
   listPhotoFileIds,
 } from '../files/files.service.js';
+import { lockUser } from '../users/userLock.repository.js';
 import { getUser } from '../users/users.repository.js';
 import * as repository from './dentistProfiles.repository.js';
 import type {
@@ -85,7 +86,7 @@ export async function saveDentistProfile(
 ): Promise<DentistProfile> {
   const { db, userId } = context;
   await assertTreatsPatients(context);
-  await repository.lockDentistProfile(db, userId);
+  await lockUser(db, userId);
   if (await repository.isSlugTaken(db, userId, values.slug)) {
     throw new InvalidFieldError(
       'slug',
@@ -108,7 +109,7 @@ export async function deleteDentistProfile(
   context: Context,
   userId: string,
 ): Promise<void> {
-  await repository.lockDentistProfile(context.db, userId);
+  await lockUser(context.db, userId);
   const profile = await repository.deleteDentistProfile(context.db, userId);
   const cases = await deleteAllProfileCases(context.db, userId);
   await deleteFiles(context, [

@@ -5,7 +5,7 @@ import {
   requireFound,
 } from '../../http/errors.js';
 import { assertFilesAttachable, deleteFiles } from '../files/files.service.js';
-import { lockDentistProfile } from './dentistProfiles.repository.js';
+import { lockUser } from '../users/userLock.repository.js';
 import type {
   NewProfileCase,
   ProfileCase,
@@ -56,7 +56,7 @@ export async function createProfileCase(
 ): Promise<ProfileCase> {
   const { db, userId, now } = context;
   await assertTreatsPatients(context);
-  await lockDentistProfile(db, userId);
+  await lockUser(db, userId);
   const cases = await repository.listProfileCases(db, userId);
   assertBelowLimit(cases.length, MAX_CASE_COUNT, 'profile cases');
   await assertPhotosPublishable(context, input);
@@ -68,7 +68,7 @@ export async function updateProfileCase(
   id: string,
   changes: ProfileCaseChanges,
 ): Promise<ProfileCase> {
-  await lockDentistProfile(context.db, context.userId);
+  await lockUser(context.db, context.userId);
   const previousCase = await getProfileCase(context, id);
   const values = { ...previousCase, consentConfirmed: false, ...changes };
   // Consent covers particular photos, so a new photo needs a new confirmation.
@@ -85,7 +85,7 @@ export async function deleteProfileCase(
   context: UserContext,
   id: string,
 ): Promise<void> {
-  await lockDentistProfile(context.db, context.userId);
+  await lockUser(context.db, context.userId);
   const profileCase = requireFound(
     await repository.deleteProfileCase(context.db, context.userId, id),
     'profile case',

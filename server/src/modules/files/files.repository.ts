@@ -7,6 +7,7 @@ import {
   type Database,
   type Sql,
 } from '../../db/query.js';
+import { queryColumn } from '../../db/queryColumn.js';
 import type { FileOwner, FileSummary } from './files.schemas.js';
 
 const FILE_COLUMNS = sql`id, name, content_type, size, is_image`;
@@ -18,11 +19,6 @@ export const FILE_SUMMARY_JSON = sql`
     'size', files.size, 'isImage', files.is_image
   )`;
 
-async function queryIds(db: Database, statement: Sql): Promise<string[]> {
-  const rows = await queryRows<{ id: string }>(db, statement);
-  return rows.map(row => row.id);
-}
-
 function buildOwnerCondition({ organisationId, userId }: FileOwner): Sql {
   return organisationId === undefined
     ? sql`user_id = ${userId}`
@@ -31,7 +27,7 @@ function buildOwnerCondition({ organisationId, userId }: FileOwner): Sql {
 
 /** Returns a condition on `files` that holds when no foreign key of any table refers to the row. */
 async function buildUnreferencedCondition(db: Database): Promise<Sql> {
-  const rows = await queryRows<{ condition: string }>(
+  const conditions = await queryColumn<string>(
     db,
     sql`
       SELECT format('NOT EXISTS (SELECT FROM %s referrer WHERE referrer.%I = files.id)', conrelid::regclass, referring.attname) AS condition
@@ -42,7 +38,7 @@ async function buildUnreferencedCondition(db: Database): Promise<Sql> {
       WHERE confrelid = 'files'::regclass
       ORDER BY condition`,
   );
-  return raw(['true', ...rows.map(row => row.condition)].join(' AND '));
+  return raw(['true', ...conditions].join(' AND '));
 }
 
 export function insertFile(
@@ -103,14 +99,14 @@ export function listExistingFileIds(
   db: Database,
   ids: string[],
 ): Promise<string[]> {
-  return queryIds(db, sql`SELECT id FROM files WHERE id = ANY(${ids})`);
+  return queryColumn(db, sql`SELECT id FROM files WHERE id = ANY(${ids})`);
 }
 
 export async function listUnreferencedFileIds(
   db: Database,
   createdBefore: Date,
 ): Promise<string[]> {
-  return queryIds(
+  return queryColumn(
     db,
     sql`SELECT id FROM files WHERE created_at < ${createdBefore} AND ${await buildUnreferencedCondition(db)}`,
   );
@@ -123,11 +119,11 @@ export async function deleteUnreferencedFiles(
 ): Promise<string[]> {
   // Skips the files that a concurrent transaction is attaching. The DELETE is a
   // second statement so that it sees every reference committed before the lock.
-  const lockedIds = await queryIds(
+  const lockedIds = await queryColumn<string>(
     db,
     sql`SELECT id FROM files WHERE id = ANY(${ids}) FOR UPDATE SKIP LOCKED`,
   );
-  return queryIds(
+  return queryColumn(
     db,
     sql`DELETE FROM files WHERE id = ANY(${lockedIds}) AND ${await buildUnreferencedCondition(db)} RETURNING id`,
   );

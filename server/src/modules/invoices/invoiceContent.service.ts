@@ -37,21 +37,6 @@ export function parseContent(content: InvoiceContent, fractionDigits: number) {
   return { lines, subtotal, discount };
 }
 
-export async function assertTreatingDentist(
-  { db, organisation }: MemberContext,
-  dentistUserId: string,
-): Promise<void> {
-  if (
-    !(await repository.isTreatingMember(db, organisation.id, dentistUserId))
-  ) {
-    throw new InvalidFieldError(
-      'dentistUserId',
-      'invalid',
-      `dentistUserId must be a member who treats patients, received ${dentistUserId}`,
-    );
-  }
-}
-
 /** Locks the plan items that `lines` refer to, and throws unless each may be billed on `invoice`. */
 export async function assertPlanItemsBillable(
   { db }: MemberContext,

@@ -5,11 +5,11 @@ import {
   adjustInstalments,
   replaceInstalments,
 } from '../instalments/instalments.service.js';
+import { assertTreatingDentist } from '../members/treatingDentist.service.js';
 import { getPatient } from '../patients/patients.service.js';
 import { recordInvoiceAuditEntry } from './invoiceAudit.service.js';
 import {
   assertPlanItemsBillable,
-  assertTreatingDentist,
   parseContent,
 } from './invoiceContent.service.js';
 import * as repository from './invoices.repository.js';

@@ -6,6 +6,7 @@ import {
   type Database,
   type Sql,
 } from '../../db/query.js';
+import { queryColumn } from '../../db/queryColumn.js';
 import type { FileSummary } from '../files/files.schemas.js';
 
 /** One of a case's lists of files. */
@@ -15,11 +16,6 @@ export type FileGroup =
 
 function buildGroupCondition({ caseId, purpose, commentId }: FileGroup): Sql {
   return sql`case_id = ${caseId} AND purpose = ${purpose} AND comment_id IS NOT DISTINCT FROM ${commentId ?? null}`;
-}
-
-async function queryFileIds(db: Database, statement: Sql): Promise<string[]> {
-  const rows = await queryRows<{ fileId: string }>(db, statement);
-  return rows.map(row => row.fileId);
 }
 
 export function listGroupFiles(
@@ -54,7 +50,7 @@ export function linkFiles(
   group: FileGroup,
   fileIds: string[],
 ): Promise<string[]> {
-  return queryFileIds(
+  return queryColumn(
     db,
     sql`
       INSERT INTO lab_case_files (case_id, purpose, comment_id, file_id)
@@ -70,7 +66,7 @@ export function unlinkOtherFiles(
   group: FileGroup,
   keptFileIds: string[],
 ): Promise<string[]> {
-  return queryFileIds(
+  return queryColumn(
     db,
     sql`DELETE FROM lab_case_files WHERE ${buildGroupCondition(group)} AND file_id <> ALL(${keptFileIds}) RETURNING file_id`,
   );
@@ -81,7 +77,7 @@ export function unlinkAllFiles(
   db: Database,
   caseIds: string[],
 ): Promise<string[]> {
-  return queryFileIds(
+  return queryColumn(
     db,
     sql`DELETE FROM lab_case_files WHERE case_id = ANY(${caseIds}) RETURNING file_id`,
   );
@@ -91,7 +87,7 @@ export function listUnsavedResultIds(
   db: Database,
   caseId: string,
 ): Promise<string[]> {
-  return queryFileIds(
+  return queryColumn(
     db,
     sql`
       SELECT file_id FROM lab_case_files

@@ -1,10 +1,11 @@
+import { buildCounterIncrement } from '../../db/counters.js';
 import {
   executeStatement,
   queryRow,
-  queryRows,
   sql,
   type Database,
 } from '../../db/query.js';
+import { queryColumn } from '../../db/queryColumn.js';
 import type {
   LabCase,
   LabCaseStatus,
@@ -35,12 +36,7 @@ export async function insertLabCase(
   const { id } = await queryRow<{ id: string }>(
     db,
     sql`
-      WITH counter AS (
-        INSERT INTO lab_case_counters (organisation_id, last_number)
-        VALUES (${values.providerOrgId ?? values.clinicId}, 1001)
-        ON CONFLICT (organisation_id) DO UPDATE SET last_number = lab_case_counters.last_number + 1
-        RETURNING last_number
-      )
+      WITH counter AS (${buildCounterIncrement('labCase', values.providerOrgId ?? values.clinicId)})
       INSERT INTO lab_cases (
         clinic_id, provider_org_id, external_provider_name, patient_id, remake_of_case_id, kind, number,
         work_type, teeth, shade, material, study_type, region, instructions, due_date,
@@ -122,15 +118,14 @@ export async function deleteLabCase(db: Database, id: string): Promise<void> {
 }
 
 /** Clears the typed fields of the patient's cases, and returns the ids of those cases. */
-export async function clearFreeText(
+export function clearFreeText(
   db: Database,
   patientId: string,
 ): Promise<string[]> {
-  const rows = await queryRows<{ id: string }>(
+  return queryColumn(
     db,
     sql`UPDATE lab_cases SET instructions = '', shade = NULL, region = NULL WHERE patient_id = ${patientId} RETURNING id`,
   );
-  return rows.map(row => row.id);
 }
 
 export async function findPatientId(

@@ -6,15 +6,15 @@ import {
   requireFound,
 } from '../../http/errors.js';
 import { getLocalDate } from '../../shared/time.js';
+import { assertTreatingDentist } from '../members/treatingDentist.service.js';
 import * as repository from './daysOff.repository.js';
-import { lockDentistMembership } from './workingHours.repository.js';
 import type { DaysOff, DaysOffInput } from './workingHours.schemas.js';
 
 // Bounds the list, which is returned whole.
 const MAX_UPCOMING_COUNT = 200;
 
 async function validateDaysOff(
-  { db, now, organisation }: MemberContext,
+  context: MemberContext,
   { dentistUserId, startDate, endDate }: DaysOffInput,
 ): Promise<void> {
   if (endDate < startDate) {
@@ -24,22 +24,15 @@ async function validateDaysOff(
       `endDate ${endDate} must not be before startDate ${startDate}`,
     );
   }
-  if (endDate < getLocalDate(now, organisation.timeZone)) {
+  if (endDate < getLocalDate(context.now, context.organisation.timeZone)) {
     throw new InvalidFieldError(
       'endDate',
       'in_past',
       `endDate ${endDate} must not be in the past`,
     );
   }
-  if (
-    dentistUserId !== null &&
-    !(await lockDentistMembership(db, organisation.id, dentistUserId))
-  ) {
-    throw new InvalidFieldError(
-      'dentistUserId',
-      'not_a_dentist',
-      'dentistUserId must be a member who treats patients',
-    );
+  if (dentistUserId !== null) {
+    await assertTreatingDentist(context, dentistUserId);
   }
 }
 
