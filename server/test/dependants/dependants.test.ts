@@ -110,6 +110,10 @@ describe('removing a dependant', () => {
     expect(await listNotifications(guardian)).toEqual([]);
   });
 
+  it("removes the clinic's notifications of their requests", async () => {
+    expect(await listNotifications(clinic.user)).toEqual([]);
+  });
+
   it('keeps their appointment at the clinic', async () => {
     expect(
       (await clinic.get(`/appointments/${appointment.id}`)).body.status,

@@ -32,10 +32,14 @@ beforeEach(async () => {
   await readBody(lab.patch(casePath, { status: 'in_work', price: '1800' }));
   await readBody(lab.post(`${casePath}/results`, { fileId: result.id }));
   await readBody(
-    lab.post(`${casePath}/comments`, {
-      text: 'For Mona',
-      attachmentFileIds: [commentFile.id],
-    }),
+    lab.post(
+      `${casePath}/comments`,
+      {
+        text: 'For Mona',
+        attachmentFileIds: [commentFile.id],
+      },
+      { 'Idempotency-Key': 'comment' },
+    ),
   );
 
   await readBody(clinic.delete(`/patients/${labCase.patientId}`));
@@ -82,4 +86,13 @@ it('returns 409 for a new comment', async () => {
   const response = await lab.post(`${casePath}/comments`, { text: 'For Mona' });
 
   expect(response.body.code).toBe('case_patient_deleted');
+});
+
+it('erases the stored response of a comment', async () => {
+  const rows = await queryDatabase(
+    'SELECT response_body FROM idempotency_keys WHERE user_id = $1',
+    [lab.user.id],
+  );
+
+  expect(rows).toEqual([{ response_body: null }]);
 });

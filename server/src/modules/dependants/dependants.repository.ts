@@ -1,5 +1,4 @@
 import {
-  executeStatement,
   queryOptionalRow,
   queryRow,
   queryRows,
@@ -22,18 +21,6 @@ export function listDependants(
     db,
     sql`SELECT ${DEPENDANT_COLUMNS} FROM dependants WHERE user_id = ${userId} ORDER BY birth_date, id`,
   );
-}
-
-/** Serialises additions to one user's dependants until the transaction ends. */
-export async function lockDependants(
-  db: Database,
-  userId: string,
-): Promise<Dependant[]> {
-  await executeStatement(
-    db,
-    sql`SELECT 1 FROM users WHERE id = ${userId} FOR NO KEY UPDATE`,
-  );
-  return listDependants(db, userId);
 }
 
 export function findDependant(
@@ -105,5 +92,16 @@ export function listFollowedPatients(
       SELECT clinic_id, patient_id, false FROM appointment_grants
       JOIN appointments ON appointments.id = appointment_id
       WHERE user_id = ${userId} AND dependant_id = ${id}`,
+  );
+}
+
+export function listDependantRequests(
+  db: Database,
+  userId: string,
+  id: string,
+): Promise<{ id: string; clinicId: string }[]> {
+  return queryRows(
+    db,
+    sql`SELECT id, clinic_id FROM booking_requests WHERE user_id = ${userId} AND dependant_id = ${id}`,
   );
 }

@@ -6,7 +6,12 @@ import {
 } from '../../http/errors.js';
 import { getLocalDate } from '../../shared/time.js';
 import { recordAuditEntry } from '../auditLog/auditLog.service.js';
-import { deleteLinkNotifications } from '../notifications/notifications.repository.js';
+import {
+  deleteLinkNotifications,
+  deleteRecordNotifications,
+} from '../notifications/notifications.repository.js';
+import { refreshMemberApps } from '../notifications/notifications.service.js';
+import { lockUser } from '../users/userLock.repository.js';
 import * as repository from './dependants.repository.js';
 import type {
   Dependant,
@@ -55,7 +60,8 @@ export async function createDependant(
   input: NewDependant,
 ): Promise<Dependant> {
   assertBirthDate(input.birthDate, now);
-  const dependants = await repository.lockDependants(db, userId);
+  await lockUser(db, userId);
+  const dependants = await repository.listDependants(db, userId);
   assertBelowLimit(dependants.length, MAX_DEPENDANT_COUNT, 'dependants');
   return repository.insertDependant(db, userId, input);
 }
@@ -79,7 +85,12 @@ export async function deleteDependant(
 ): Promise<void> {
   const { db, userId } = context;
   const patients = await repository.listFollowedPatients(db, userId, id);
+  const requests = await repository.listDependantRequests(db, userId, id);
   requireFound(await repository.deleteDependant(db, userId, id), 'dependant');
+  await deleteRecordNotifications(
+    db,
+    requests.map(request => request.id),
+  );
   await deleteLinkNotifications(
     db,
     userId,
@@ -93,5 +104,9 @@ export async function deleteDependant(
       patientId,
       memberUserId: userId,
     });
+  }
+  const clinicIds = [...patients, ...requests].map(record => record.clinicId);
+  for (const clinicId of new Set(clinicIds)) {
+    await refreshMemberApps(context, clinicId);
   }
 }

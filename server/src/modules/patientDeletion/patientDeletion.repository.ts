@@ -1,4 +1,5 @@
-import { queryRow, queryRows, sql, type Database } from '../../db/query.js';
+import { queryRow, sql, type Database } from '../../db/query.js';
+import { queryColumn } from '../../db/queryColumn.js';
 
 export async function countUnvoidedInvoices(
   db: Database,
@@ -11,17 +12,18 @@ export async function countUnvoidedInvoices(
   return invoiceCount;
 }
 
-/** Lists the patient's records that outlive the deletion in anonymised form. */
-export async function listRetainedRecordIds(
+/** Lists the patient's records whose responses can hold their data without their id. */
+export function listRelatedRecordIds(
   db: Database,
   patientId: string,
 ): Promise<string[]> {
-  const rows = await queryRows<{ id: string }>(
+  return queryColumn(
     db,
     sql`
       SELECT id FROM invoices WHERE patient_id = ${patientId}
       UNION ALL
-      SELECT id FROM lab_cases WHERE patient_id = ${patientId}`,
+      SELECT id FROM lab_cases WHERE patient_id = ${patientId}
+      UNION ALL
+      SELECT id FROM lab_case_comments WHERE case_id IN (SELECT id FROM lab_cases WHERE patient_id = ${patientId})`,
   );
-  return rows.map(row => row.id);
 }

@@ -14,7 +14,7 @@ import {
 import { getPatientKey } from '../patients/patients.service.js';
 import {
   countUnvoidedInvoices,
-  listRetainedRecordIds,
+  listRelatedRecordIds,
 } from './patientDeletion.repository.js';
 
 /**
@@ -37,8 +37,8 @@ export async function erasePatient(
     );
   }
 
-  const retainedRecordIds = await listRetainedRecordIds(db, patientId);
-  await eraseStoredResponses(context, [patientId, ...retainedRecordIds]);
+  const relatedRecordIds = await listRelatedRecordIds(db, patientId);
+  await eraseStoredResponses(context, [patientId, ...relatedRecordIds]);
   await erasePatientInvoices(context, patientId);
   await erasePatientFromLabCases(context, patientId);
   await eraseBookingRequests(db, organisation.id, patientId);
