@@ -5,6 +5,7 @@ import { normalizeDigits } from './digits.js';
 // PostgreSQL rejects NUL in text, and unpaired surrogates in json.
 const UNSTORABLE_CHARACTER = /[\0\p{Surrogate}]/u;
 const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Cf}]/u;
+const MAX_BYTES_PER_CHARACTER = 4;
 
 export const idSchema = z.guid().toLowerCase();
 
@@ -22,6 +23,11 @@ export function createTextSchema(maxLength: number) {
     );
 }
 
+/** Search indexes and cursors hold decomposed text, in which one ligature can be 18 letters. */
+function getDecomposedSize(text: string): number {
+  return Buffer.byteLength(text.normalize('NFKD'));
+}
+
 /** Trimmed text with something to show: pasted direction marks alone count as empty. */
 export function createRequiredTextSchema(maxLength: number) {
   return createTextSchema(maxLength)
@@ -29,7 +35,15 @@ export function createRequiredTextSchema(maxLength: number) {
     .refine(text => VISIBLE_CHARACTER.test(text), {
       error: 'must contain a visible character',
       params: { code: 'required' },
-    });
+    })
+    .refine(
+      text => getDecomposedSize(text) <= maxLength * MAX_BYTES_PER_CHARACTER,
+      {
+        error: 'must not decompose into much longer text',
+        params: { code: 'too_long' },
+        when: ({ issues }) => issues.length === 0,
+      },
+    );
 }
 
 export const nameSchema = createRequiredTextSchema(120);

@@ -90,3 +90,13 @@ it('treats a name of invisible characters as missing', async () => {
 
   expect(response.body.errors).toEqual([{ field: 'name', code: 'required' }]);
 });
+
+it('returns 422 for a name whose decomposed form would not fit in a cursor', async () => {
+  const clinic = await createTestClinic();
+
+  const response = await clinic.post('/patients', {
+    name: '\u3316'.repeat(120),
+  });
+
+  expect(response.body.errors).toEqual([{ field: 'name', code: 'too_long' }]);
+});
