@@ -65,7 +65,7 @@ test('a store replies with a price, a lead time and a note', async ({
   const store = await createPartner({ type: 'store', name: 'Zenith Supplies' });
   const request = await createPriceRequest(store);
   await app.signIn(store.user);
-  await app.selectTab('Price Requests');
+  await app.selectTab('Quotes');
 
   await app.pressButton('Reply with a quote');
   await app.fillField('Price', '1,200');

@@ -1,17 +1,17 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { SentCode } from '../screens/SignIn/components/DestinationForm';
-import type { NotificationRoutes } from './areas/notifications';
-import type { PatientViewRoutes } from './areas/patientView';
-import type { CaseRoutes } from './areas/cases';
-import type { StoreRoutes } from './areas/store';
-import type { ExploreRoutes } from './areas/explore';
 import type { AcademyRoutes } from './areas/academy';
+import type { CaseRoutes } from './areas/cases';
+import type { ExploreRoutes } from './areas/explore';
 import type { MoneyRoutes, MoneyTabParams } from './areas/money';
+import type { NotificationRoutes } from './areas/notifications';
 import type { OrganisationRoutes } from './areas/organisations';
+import type { PatientViewRoutes } from './areas/patientView';
 import type { RecordRoutes } from './areas/records';
 import type { ScheduleRoutes } from './areas/schedule';
 import type { SettingsRoutes } from './areas/settings';
+import type { StoreRoutes } from './areas/store';
 import type { TransferRoutes } from './areas/transfer';
 
 export type TabName =
@@ -60,7 +60,7 @@ export type RootStackParamList = EntryRoutes &
   ScheduleRoutes &
   SettingsRoutes;
 
-export type RootRouteName = keyof RootStackParamList;
+type RootRouteName = keyof RootStackParamList;
 
 export type RootScreenProps<Name extends RootRouteName> =
   NativeStackScreenProps<RootStackParamList, Name>;

@@ -1,8 +1,9 @@
+import moment, { type Moment } from 'moment-timezone';
+import { i18n } from './language/i18n';
+
 // A date is `YYYY-MM-DD`, a time is `HH:mm`, and an instant is an ISO 8601 string or
 // epoch milliseconds. Instants are always shown in an organisation's time zone.
-import moment, { type Moment } from 'moment-timezone';
 import 'moment/locale/ar';
-import { i18n } from './language/i18n';
 
 // Arabic text shows the digits 0-9.
 moment.updateLocale('ar', {
@@ -29,6 +30,11 @@ export function getLocalTime(instant: Instant, timeZone: string): string {
 
 export function getToday(timeZone: string): string {
   return getLocalDate(Date.now(), timeZone);
+}
+
+/** Converts `YYYY-MM-DD` to `YYYY-MM`. */
+export function getMonth(date: string): string {
+  return date.slice(0, 7);
 }
 
 export function getInstant(

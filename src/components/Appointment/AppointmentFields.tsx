@@ -1,7 +1,6 @@
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
-  Banner,
   ChipField,
   Columns,
   DateTimeField,
@@ -13,17 +12,13 @@ import {
   OTHER_DURATION,
   type AppointmentFormValues,
 } from './appointmentForm';
-import { getDentistOptions, type Dentist } from './useDentists';
+import { DentistField } from './DentistField';
 
 interface AppointmentFieldsProps {
   control: Control<AppointmentFormValues>;
-  dentists: Dentist[] | undefined;
 }
 
-export function AppointmentFields({
-  control,
-  dentists,
-}: AppointmentFieldsProps) {
+export function AppointmentFields({ control }: AppointmentFieldsProps) {
   const { t } = useTranslation();
   const duration = useWatch({ control, name: 'duration' });
   const durationOptions = [
@@ -32,16 +27,7 @@ export function AppointmentFields({
   ];
   return (
     <>
-      <ChipField
-        control={control}
-        name="dentistUserId"
-        label={t('schedule.dentist')}
-        options={getDentistOptions(dentists ?? [])}
-        isRequired
-      />
-      {dentists?.length === 0 && (
-        <Banner tone="warning" message={t('schedule.noDentists')} />
-      )}
+      <DentistField control={control} name="dentistUserId" />
       <Columns>
         <DateTimeField
           control={control}

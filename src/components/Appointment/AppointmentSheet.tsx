@@ -79,7 +79,7 @@ export function AppointmentSheet({
       onClose={onClose}
     >
       {!id && <PatientField control={form.control} name="patient" />}
-      <AppointmentFields control={form.control} dentists={dentists} />
+      <AppointmentFields control={form.control} />
     </FormSheet>
   );
 }

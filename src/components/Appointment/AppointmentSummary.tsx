@@ -4,6 +4,7 @@ import { useOrganisation } from '../../contexts/SessionContext';
 import type { Appointment } from '../../services/api/generated';
 import { layout } from '../../styles';
 import { formatTimeRange } from '../../utils/dates';
+import { formatUserName } from '../../utils/userNames';
 import { AppText, Avatar, Divider, InfoRow, Row } from '../common';
 import { AppointmentBadge } from './AppointmentBadge';
 import { getAppointmentState } from './appointmentState';
@@ -42,7 +43,11 @@ export function AppointmentSummary({
       <InfoRow
         icon="person-outline"
         label={t('schedule.dentist')}
-        value={appointment.dentistName ?? t('schedule.noDentist')}
+        value={
+          appointment.dentistName === null
+            ? t('schedule.noDentist')
+            : formatUserName(appointment.dentistName)
+        }
       />
       <InfoRow
         icon="document-text-outline"

@@ -5,7 +5,7 @@ import type {
 import type { Tone } from '../../styles';
 
 /** The status as users see it: a confirmed appointment reads "Arrived" once the patient is in. */
-export type AppointmentState = AppointmentStatus | 'arrived';
+type AppointmentState = AppointmentStatus | 'arrived';
 
 export const APPOINTMENT_TONES: Record<AppointmentState, Tone> = {
   confirmed: 'success',

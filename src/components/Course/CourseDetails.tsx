@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../utils/text';
-import { AppText, Card, Divider, InfoRow } from '../common';
+import { AppText, Card, Divider, InfoRow, TitledCard } from '../common';
 import type { CourseViewProps } from './CourseBadge';
 import { CourseHeading } from './CourseHeading';
 import { formatCourseFee, formatCourseInstant } from './courseText';
@@ -40,12 +40,9 @@ export function CourseDetails({ course, enrolment }: CourseViewProps) {
         <SeatsBar course={course} />
       </Card>
       {course.description ? (
-        <Card>
-          <AppText role="heading" variant="heading">
-            {t('academy.about')}
-          </AppText>
+        <TitledCard title={t('academy.about')}>
           <AppText selectable>{course.description}</AppText>
-        </Card>
+        </TitledCard>
       ) : null}
     </>
   );

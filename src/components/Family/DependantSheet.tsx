@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../../contexts/DeviceContext';
 import { useToast } from '../../contexts/ToastContext';
 import {
   useCreateDependantMutation,
@@ -7,8 +6,8 @@ import {
   type Dependant,
 } from '../../services/api/generated';
 import { useApiForm } from '../../shared/hooks/useApiForm';
-import { getToday } from '../../utils/dates';
-import { ChipField, DateTimeField, FormSheet, TextField } from '../common';
+import { ChipField, FormSheet, TextField } from '../common';
+import { BirthDateField } from '../Patient/BirthDateField';
 import { formatRelation, RELATIONS } from './relations';
 
 interface DependantSheetProps {
@@ -25,7 +24,6 @@ export function DependantSheet({
 }: DependantSheetProps) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const { timeZone } = useDevice().region;
   const [createDependant] = useCreateDependantMutation();
   const [updateDependant] = useUpdateDependantMutation();
 
@@ -66,14 +64,7 @@ export function DependantSheet({
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <DateTimeField
-        control={form.control}
-        name="birthDate"
-        mode="date"
-        label={t('patients.birthDate')}
-        maximumDate={getToday(timeZone)}
-        isRequired
-      />
+      <BirthDateField control={form.control} name="birthDate" isRequired />
       <ChipField
         control={form.control}
         name="relation"

@@ -6,31 +6,18 @@ import { FieldFrame, type FieldProps } from '../common';
 import { MAX_ATTACHMENT_COUNT, type Attachment } from './attachment';
 import { FileGrid } from './FileGrid';
 import { UploadButton } from './UploadButton';
-import type { UploadOptions } from './UploadSheet';
-
-interface AttachmentsFieldProps<Values extends FieldValues>
-  extends Omit<FieldProps<Values>, 'isRequired'>, UploadOptions {
-  maxCount?: number;
-}
 
 /** The form value is an array of Attachment. */
 export function AttachmentsField<Values extends FieldValues>({
   control,
   name,
   label,
-  hint,
-  maxCount = MAX_ATTACHMENT_COUNT,
-  ...uploadOptions
-}: AttachmentsFieldProps<Values>) {
+}: Pick<FieldProps<Values>, 'control' | 'name' | 'label'>) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const files: Attachment[] = field.value;
   return (
-    <FieldFrame
-      label={label}
-      hint={hint}
-      errorMessage={fieldState.error?.message}
-    >
+    <FieldFrame label={label} errorMessage={fieldState.error?.message}>
       <View style={styles.content}>
         <FileGrid
           files={files}
@@ -39,11 +26,8 @@ export function AttachmentsField<Values extends FieldValues>({
           }
         />
         <UploadButton
-          {...uploadOptions}
-          label={t(
-            uploadOptions.imagesOnly ? 'files.addPhotos' : 'files.addFiles',
-          )}
-          maxCount={maxCount - files.length}
+          label={t('files.addFiles')}
+          maxCount={MAX_ATTACHMENT_COUNT - files.length}
           onUploaded={file => field.onChange([...files, file])}
         />
       </View>

@@ -13,6 +13,19 @@ import { BottomSheet, Button } from '../common';
 import { TransferProgress, type Transfer } from './TransferProgress';
 import { DownloadContext, type ShareDownload } from './useShareDownload';
 
+const MAX_ESTIMATED_FRACTION = 0.99;
+
+/** Grows with `transferredBytes`, so that a low estimate never shows a full bar. */
+function estimateTotalBytes(
+  estimatedBytes: number | undefined,
+  transferredBytes: number,
+): number | undefined {
+  return (
+    estimatedBytes &&
+    Math.max(estimatedBytes, transferredBytes / MAX_ESTIMATED_FRACTION)
+  );
+}
+
 export function DownloadProvider({ children }: PropsWithChildren) {
   const { t } = useTranslation();
   const { apiUrl, tokenStorage, downloadFile } = useDevice();
@@ -24,7 +37,7 @@ export function DownloadProvider({ children }: PropsWithChildren) {
   useEffect(() => () => controller?.abort(), [controller]);
 
   const shareDownload = useCallback<ShareDownload>(
-    async ({ path, fileName }) => {
+    async ({ path, fileName, estimatedBytes }) => {
       const ownController = new AbortController();
       const { signal } = ownController;
       setController(ownController);
@@ -38,7 +51,13 @@ export function DownloadProvider({ children }: PropsWithChildren) {
           fileName,
           signal,
           onProgress: (transferredBytes, totalBytes) =>
-            setTransfer({ fileName, transferredBytes, totalBytes }),
+            setTransfer({
+              fileName,
+              transferredBytes,
+              totalBytes:
+                totalBytes ??
+                estimateTotalBytes(estimatedBytes, transferredBytes),
+            }),
         });
         if (signal.aborted) {
           return;

@@ -59,7 +59,7 @@ function ViewerContent({ files, file, onSelect, onClose }: FileViewerProps) {
           </AppText>
         </View>
         <IconButton
-          icon="share-outline"
+          icon="share-social-outline"
           color="onPrimary"
           label={t('common.share')}
           onPress={shareFile}

@@ -24,7 +24,7 @@ export function TransferProgress({
         </AppText>
         <AppText color="textSecondary">
           {totalBytes || transferredBytes === 0
-            ? t('files.percent', { percent: Math.floor(fraction * 100) })
+            ? t('common.percent', { percent: Math.floor(fraction * 100) })
             : formatFileSize(transferredBytes)}
         </AppText>
       </Row>

@@ -5,6 +5,8 @@ import { useRequiredContext } from '../../contexts/useRequiredContext';
 export type ShareDownload = (download: {
   path: string;
   fileName: string;
+  /** Drives the progress bar of a streamed response, which has no length. */
+  estimatedBytes?: number;
 }) => Promise<void>;
 
 export const DownloadContext = createContext<ShareDownload | undefined>(

@@ -7,7 +7,6 @@ import { usePagedQuery } from '../../services/api/usePagedQuery';
 import {
   Card,
   ChipGroup,
-  FloatingButton,
   InfoRow,
   PagedList,
   Toolbar,
@@ -69,16 +68,13 @@ export function GroupBuyList({
       <PagedList
         query={groupBuys}
         renderItem={groupBuy => <GroupBuyCard groupBuy={groupBuy} />}
+        mainAction={createAction}
         emptyState={{
           icon: 'people-outline',
           message:
             phase === 'active' ? emptyMessage : t('groupBuys.empty.ended'),
-          action: createAction,
         }}
       />
-      {createAction && Boolean(groupBuys.items?.length) && (
-        <FloatingButton {...createAction} />
-      )}
     </>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useOrganisation } from '../../contexts/SessionContext';
 import { api, type InvoiceStatus } from '../../services/api/generated';
 import { usePagedQuery } from '../../services/api/usePagedQuery';
-import { FloatingButton, PagedList } from '../common';
+import { PagedList } from '../common';
 import type { PatientReference } from '../Patient/PatientField';
 import { InvoiceCard } from './InvoiceCard';
 
@@ -27,25 +27,20 @@ export function InvoiceList({ status, query, patient }: InvoiceListProps) {
     onPress: () => navigation.navigate('InvoiceForm', { patient }),
   };
   return (
-    <>
-      <PagedList
-        query={invoices}
-        renderItem={invoice => <InvoiceCard invoice={invoice} />}
-        emptyState={
-          query
-            ? { icon: 'search-outline', message: t('common.noMatches') }
-            : {
-                icon: 'receipt-outline',
-                message: status
-                  ? t('money.noInvoicesWithStatus')
-                  : t('money.noInvoices'),
-                action: newInvoiceAction,
-              }
-        }
-      />
-      {Boolean(invoices.items?.length) && (
-        <FloatingButton {...newInvoiceAction} />
-      )}
-    </>
+    <PagedList
+      query={invoices}
+      renderItem={invoice => <InvoiceCard invoice={invoice} />}
+      mainAction={newInvoiceAction}
+      emptyState={
+        query
+          ? { icon: 'search-outline', message: t('common.noMatches') }
+          : {
+              icon: 'receipt-outline',
+              message: status
+                ? t('money.noInvoicesWithStatus')
+                : t('money.noInvoices'),
+            }
+      }
+    />
   );
 }

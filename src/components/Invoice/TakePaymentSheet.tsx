@@ -78,7 +78,7 @@ export function TakePaymentSheet({
         control={form.control}
         name="method"
         label={t('money.method')}
-        options={getPaymentMethodOptions(t)}
+        options={getPaymentMethodOptions()}
       />
       <AmountField
         control={form.control}

@@ -1,5 +1,5 @@
-import type { TFunction } from 'i18next';
 import type { PaymentMethod } from '../../services/api/generated';
+import { i18n } from '../../utils/language/i18n';
 import type { IconName, Option } from '../common';
 
 const PAYMENT_METHODS: PaymentMethod[] = ['cash', 'card', 'transfer'];
@@ -10,9 +10,9 @@ export const PAYMENT_METHOD_ICONS: Record<PaymentMethod, IconName> = {
   transfer: 'swap-horizontal-outline',
 };
 
-export function getPaymentMethodOptions(t: TFunction): Option<PaymentMethod>[] {
+export function getPaymentMethodOptions(): Option<PaymentMethod>[] {
   return PAYMENT_METHODS.map(method => ({
     value: method,
-    label: t(`money.methods.${method}`),
+    label: i18n.t(`money.methods.${method}`),
   }));
 }

@@ -10,11 +10,11 @@ import { joinDetails } from '../../utils/text';
 import {
   AppText,
   Card,
+  CardLink,
   Divider,
   Icon,
   InfoRow,
   Row,
-  Touchable,
   type IconName,
 } from '../common';
 import { CaseDueBadge, CaseStatusBadge } from './CaseBadges';
@@ -58,8 +58,7 @@ export function CaseCard({
   const { status, price } = labCase;
   return (
     <Card>
-      <Touchable
-        style={styles.content}
+      <CardLink
         onPress={() =>
           navigation.navigate('CaseDetail', { caseId: labCase.id })
         }
@@ -111,14 +110,13 @@ export function CaseCard({
             valueColor={price === null ? 'warning' : 'text'}
           />
         )}
-      </Touchable>
+      </CardLink>
       {children}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm },
   badges: { alignItems: 'flex-end', gap: spacing.xs, maxWidth: '50%' },
   count: { gap: spacing.xs },
 });

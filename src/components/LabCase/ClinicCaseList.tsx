@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useOrganisation, usePermission } from '../../contexts/SessionContext';
 import { api, type LabCaseStatusFilter } from '../../services/api/generated';
 import { usePagedQuery } from '../../services/api/usePagedQuery';
-import { FloatingButton, PagedList } from '../common';
+import { PagedList } from '../common';
 import type { PatientReference } from '../Patient/PatientField';
 import { CaseCard } from './CaseCard';
 
@@ -26,19 +26,14 @@ export function ClinicCaseList({ status, patient }: ClinicCaseListProps) {
     onPress: () => navigation.navigate('CaseForm', { patient }),
   };
   return (
-    <>
-      <PagedList
-        query={cases}
-        renderItem={labCase => <CaseCard labCase={labCase} />}
-        emptyState={{
-          icon: 'flask-outline',
-          message: status ? t('cases.noCasesWithStatus') : t('cases.noCases'),
-          action: sendAction,
-        }}
-      />
-      {sendAction && Boolean(cases.items?.length) && (
-        <FloatingButton {...sendAction} />
-      )}
-    </>
+    <PagedList
+      query={cases}
+      renderItem={labCase => <CaseCard labCase={labCase} />}
+      mainAction={sendAction}
+      emptyState={{
+        icon: 'flask-outline',
+        message: status ? t('cases.noCasesWithStatus') : t('cases.noCases'),
+      }}
+    />
   );
 }

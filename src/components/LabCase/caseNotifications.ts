@@ -4,7 +4,10 @@ import type {
 } from '../../services/api/generated';
 import { joinDetails } from '../../utils/text';
 import type { IconName } from '../common';
-import type { NotificationDefinition } from '../Notification/notificationDefinition';
+import type {
+  NotificationDefinition,
+  NotificationDefinitions,
+} from '../Notification/notificationDefinition';
 import { formatCaseNumber } from './caseText';
 
 function formatParams({ number, patientName }: UserNotification['params']) {
@@ -32,7 +35,7 @@ function defineCaseNotification(
   };
 }
 
-export const caseNotifications: Record<string, NotificationDefinition> = {
+export const caseNotifications: NotificationDefinitions = {
   case_received: defineCaseNotification('received', 'file-tray-outline'),
   case_in_work: defineCaseNotification('in_work', 'construct-outline'),
   case_ready: defineCaseNotification('ready', 'cube-outline'),

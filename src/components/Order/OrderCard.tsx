@@ -1,21 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useOrganisation } from '../../contexts/SessionContext';
 import type { Order } from '../../services/api/generated';
-import { layout, spacing } from '../../styles';
+import { layout } from '../../styles';
 import { formatInstantDate } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
 import {
   AppText,
   Card,
+  CardLink,
   Divider,
   InfoRow,
   ListRow,
   Row,
-  Touchable,
 } from '../common';
 import { OrderBadge } from './OrderBadge';
 import { isShortOfStock } from './orderState';
@@ -35,8 +35,7 @@ export function OrderCard({
 
   return (
     <Card>
-      <Touchable
-        style={styles.summary}
+      <CardLink
         onPress={() =>
           navigation.navigate('OrderDetail', { orderId: order.id })
         }
@@ -82,12 +81,8 @@ export function OrderCard({
           label={t('orders.total')}
           value={formatMoney(order.total, order)}
         />
-      </Touchable>
+      </CardLink>
       {children}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { gap: spacing.sm },
-});

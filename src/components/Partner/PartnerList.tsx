@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useOrganisation } from '../../contexts/SessionContext';
 import {
   api,
@@ -8,11 +7,11 @@ import {
   type PartnerType,
 } from '../../services/api/generated';
 import { usePagedQuery } from '../../services/api/usePagedQuery';
-import { PagedList, SearchField, SectionTitle, Toolbar } from '../common';
+import { PagedList, SearchField, Toolbar } from '../common';
 
 interface PartnerListProps {
   type: PartnerType;
-  renderPartner(partner: Partner): ReactElement;
+  renderPartner(partner: ListedPartner): ReactElement;
 }
 
 /** The searchable list of the partners that the clinic can choose, recent ones first. */
@@ -24,6 +23,11 @@ export function PartnerList({ type, renderPartner }: PartnerListProps) {
     type,
     query,
   });
+
+  function getSectionTitle({ isRecent }: ListedPartner): string {
+    return isRecent ? t('partners.recent') : t('partners.others');
+  }
+
   return (
     <>
       <Toolbar>
@@ -35,17 +39,10 @@ export function PartnerList({ type, renderPartner }: PartnerListProps) {
           icon: 'search-outline',
           message: query ? t('common.noMatches') : t(`partners.empty.${type}`),
         }}
-        renderItem={(partner, previousPartner) => (
-          <View>
-            {partner.isRecent && !previousPartner && (
-              <SectionTitle title={t('partners.recent')} />
-            )}
-            {!partner.isRecent && previousPartner?.isRecent && (
-              <SectionTitle title={t('partners.others')} />
-            )}
-            {renderPartner(partner)}
-          </View>
-        )}
+        renderItem={renderPartner}
+        getSectionTitle={
+          partners.items?.[0]?.isRecent ? getSectionTitle : undefined
+        }
       />
     </>
   );

@@ -8,29 +8,32 @@ import {
   type Patient,
 } from '../../services/api/generated';
 import { useApiForm } from '../../shared/hooks/useApiForm';
+import { normalizePhoneNumber } from '../../utils/phone';
+import { resolveCountry } from '../../utils/regions';
 import { Banner, FormSheet } from '../common';
 import {
-  PatientFormFields,
   getPatientBody,
   getPatientFormValues,
+  PatientFormFields,
 } from './PatientFormFields';
 import { PatientRow } from './PatientRow';
 
 interface NewPatientSheetProps {
-  initialValues?: Partial<Patient>;
+  /** The search text, which fills the phone field or else the name. */
+  query: string;
   /** Receives the new patient, or the existing one that the user picked instead. */
   onSaved(patient: Patient): void;
   onClose(): void;
 }
 
 export function NewPatientSheet({
-  initialValues = {},
+  query,
   onSaved,
   onClose,
 }: NewPatientSheetProps) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const { id: organisationId } = useOrganisation();
+  const { id: organisationId, country } = useOrganisation();
   const [listDuplicates] = useLazyListPatientDuplicatesQuery();
   const [createPatient] = useCreatePatientMutation();
   const [duplicateCheck, setDuplicateCheck] = useState<{
@@ -38,8 +41,11 @@ export function NewPatientSheet({
     duplicates: Patient[];
   }>();
 
+  const queryPhone = normalizePhoneNumber(query, resolveCountry(country));
   const form = useApiForm({
-    defaultValues: getPatientFormValues(initialValues),
+    defaultValues: getPatientFormValues(
+      queryPhone ? { phone: queryPhone } : { name: query },
+    ),
     async onSubmit(values, idempotency) {
       const { name, phone, birthDate } = values;
       // Each name is checked once, so that a second Save creates the patient anyway.

@@ -2,8 +2,8 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useOrganisation } from '../../contexts/SessionContext';
 import type { Patient } from '../../services/api/generated';
-import { getToday } from '../../utils/dates';
-import { DateTimeField, PhoneField, TextField } from '../common';
+import { PhoneField, TextField } from '../common';
+import { BirthDateField } from './BirthDateField';
 
 type PatientFormValues = Record<
   'name' | 'phone' | 'birthDate' | 'fileNumber',
@@ -31,7 +31,7 @@ export function PatientFormFields({
   control: Control<PatientFormValues>;
 }) {
   const { t } = useTranslation();
-  const { country, timeZone } = useOrganisation();
+  const { country } = useOrganisation();
   return (
     <>
       <TextField
@@ -49,13 +49,7 @@ export function PatientFormFields({
         label={t('common.phone')}
         defaultCountry={country}
       />
-      <DateTimeField
-        control={control}
-        name="birthDate"
-        mode="date"
-        label={t('patients.birthDate')}
-        maximumDate={getToday(timeZone)}
-      />
+      <BirthDateField control={control} name="birthDate" />
       <TextField
         control={control}
         name="fileNumber"

@@ -6,8 +6,6 @@ import {
   type Patient,
 } from '../../services/api/generated';
 import { useDisclosure } from '../../shared/hooks/useDisclosure';
-import { normalizePhoneNumber } from '../../utils/phone';
-import { resolveCountry } from '../../utils/regions';
 import { AppText, Button, QueryView, SearchField } from '../common';
 import { NewPatientSheet } from './NewPatientSheet';
 import { PatientRow } from './PatientRow';
@@ -60,10 +58,7 @@ export function PatientSearch({ onSelect, ...fieldProps }: PatientSearchProps) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const newPatientSheet = useDisclosure();
-  const phone = normalizePhoneNumber(
-    query,
-    resolveCountry(useOrganisation().country),
-  );
+
   return (
     <>
       <SearchField
@@ -82,7 +77,7 @@ export function PatientSearch({ onSelect, ...fieldProps }: PatientSearchProps) {
       {query !== '' && <SearchResults query={query} onSelect={onSelect} />}
       {newPatientSheet.isOpen && (
         <NewPatientSheet
-          initialValues={phone ? { phone } : { name: query }}
+          query={query}
           onSaved={onSelect}
           onClose={newPatientSheet.close}
         />

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useOrganisation } from '../../contexts/SessionContext';
 import { formatInstantDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
+import { formatUserName } from '../../utils/userNames';
 import { AppText } from '../common';
 
 interface RevisionCaptionProps {
@@ -23,7 +24,7 @@ export function RevisionCaption({
         t('patients.updatedOn', {
           date: formatInstantDate(updatedAt, timeZone),
         }),
-        updatedByName,
+        updatedByName !== null && formatUserName(updatedByName),
       )}
     </AppText>
   );

@@ -5,8 +5,8 @@ import {
   type Patient,
 } from '../../services/api/generated';
 import { useApiForm } from '../../shared/hooks/useApiForm';
-import { getToday } from '../../utils/dates';
-import { AppText, DateTimeField, FormSheet } from '../common';
+import { AppText, FormSheet } from '../common';
+import { BirthDateField } from '../Patient/BirthDateField';
 
 interface BirthDateSheetProps {
   patient: Patient;
@@ -20,7 +20,7 @@ export function BirthDateSheet({
   onClose,
 }: BirthDateSheetProps) {
   const { t } = useTranslation();
-  const { id: organisationId, timeZone } = useOrganisation();
+  const { id: organisationId } = useOrganisation();
   const [updatePatient] = useUpdatePatientMutation();
 
   const form = useApiForm({
@@ -42,14 +42,7 @@ export function BirthDateSheet({
       <AppText color="textSecondary">
         {t('patientLinks.birthDateNeeded')}
       </AppText>
-      <DateTimeField
-        control={form.control}
-        name="birthDate"
-        mode="date"
-        label={t('patients.birthDate')}
-        maximumDate={getToday(timeZone)}
-        isRequired
-      />
+      <BirthDateField control={form.control} name="birthDate" isRequired />
     </FormSheet>
   );
 }

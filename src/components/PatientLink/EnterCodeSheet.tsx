@@ -1,16 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../../contexts/DeviceContext';
 import { useToast } from '../../contexts/ToastContext';
 import { useCreatePatientLinkMutation } from '../../services/api/generated';
 import { useApiForm } from '../../shared/hooks/useApiForm';
-import { getToday } from '../../utils/dates';
-import { DateTimeField, FormSheet, TextField } from '../common';
+import { FormSheet, TextField } from '../common';
 import { FamilyMemberField, getDependantId } from '../Family/FamilyMemberField';
+import { BirthDateField } from '../Patient/BirthDateField';
 
 export function EnterCodeSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const { timeZone } = useDevice().region;
   const [createPatientLink] = useCreatePatientLinkMutation();
 
   const form = useApiForm({
@@ -53,12 +51,10 @@ export function EnterCodeSheet({ onClose }: { onClose(): void }) {
           })
         }
       />
-      <DateTimeField
+      <BirthDateField
         control={form.control}
         name="birthDate"
-        mode="date"
         label={t('patientLinks.patientBirthDate')}
-        maximumDate={getToday(timeZone)}
         isRequired
       />
     </FormSheet>

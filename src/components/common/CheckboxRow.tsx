@@ -1,5 +1,4 @@
 import { Checkbox } from 'expo-checkbox';
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../styles';
 import { ListRow } from './ListRow';
@@ -8,7 +7,6 @@ import { Touchable } from './Touchable';
 interface CheckboxRowProps {
   label: string;
   description?: string;
-  trailing?: ReactNode;
   value: boolean;
   onChange(value: boolean): void;
 }
@@ -16,7 +14,6 @@ interface CheckboxRowProps {
 export function CheckboxRow({
   label,
   description,
-  trailing,
   value,
   onChange,
 }: CheckboxRowProps) {
@@ -32,12 +29,7 @@ export function CheckboxRow({
       aria-checked={value}
       onPress={() => onChange(!value)}
     >
-      <ListRow
-        title={label}
-        subtitle={description}
-        leading={box}
-        trailing={trailing}
-      />
+      <ListRow title={label} subtitle={description} leading={box} />
     </Touchable>
   );
 }

@@ -6,7 +6,7 @@ import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { ListRow } from './ListRow';
 
-export interface MenuItem {
+interface MenuItem {
   icon: IconName;
   title: string;
   isDestructive?: boolean;

@@ -1,7 +1,7 @@
 import type { ParseKeys } from 'i18next';
 import type { ReactElement } from 'react';
 import type { IconName } from '../../components/common';
-import type { NotificationDefinition } from '../../components/Notification/notificationDefinition';
+import type { NotificationDefinitions } from '../../components/Notification/notificationDefinition';
 import type { Membership } from '../../services/api/generated';
 import type { RootRoute } from '../types';
 
@@ -20,5 +20,5 @@ export interface Area {
   screens: ReactElement;
   tiles?: MoreTile[];
   /** How its notifications read and where they lead, by code. */
-  notifications?: Record<string, NotificationDefinition>;
+  notifications?: NotificationDefinitions;
 }

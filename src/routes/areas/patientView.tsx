@@ -3,12 +3,10 @@ import { MyRequestsScreen } from '../../screens/BookAgain/MyRequestsScreen';
 import { MyRecordScreen } from '../../screens/MyRecords/MyRecordScreen';
 import { MyRecordsScreen } from '../../screens/MyRecords/MyRecordsScreen';
 import { MyAppointmentScreen } from '../../screens/MyVisit/MyAppointmentScreen';
-import { RequestBannerActions } from '../../screens/Requests/components/RequestBannerActions';
+import { bookingRequestNotifications } from '../../screens/Requests/components/bookingRequestNotifications';
 import { RequestScreen } from '../../screens/Requests/RequestScreen';
 import { RequestsScreen } from '../../screens/Requests/RequestsScreen';
-import type { UserNotification } from '../../services/api/generated';
 import { Stack } from '../Stack';
-import type { RootRoute } from '../types';
 import type { Area } from './area';
 
 export type PatientViewRoutes = {
@@ -20,12 +18,6 @@ export type PatientViewRoutes = {
   Requests: undefined;
   Request: { id: string };
 };
-
-const MY_REQUESTS_ROUTE: RootRoute = { name: 'MyRequests', params: undefined };
-
-function getRequestRoute({ recordId }: UserNotification): RootRoute {
-  return { name: 'Request', params: { id: recordId } };
-}
 
 export const patientViewArea: Area = {
   screens: (
@@ -55,51 +47,9 @@ export const patientViewArea: Area = {
     {
       titleKey: 'patientView.myRequests',
       icon: 'file-tray-outline',
-      route: MY_REQUESTS_ROUTE,
+      route: { name: 'MyRequests', params: undefined },
       isVisible: membership => membership === undefined,
     },
   ],
-  notifications: {
-    booking_request_received: {
-      icon: 'mail-unread-outline',
-      titleKey: 'requests.notifications.received',
-      bodyKey: 'requests.notifications.receivedBody',
-      getRoute: getRequestRoute,
-      BannerActions: RequestBannerActions,
-    },
-    booking_request_changed: {
-      icon: 'mail-unread-outline',
-      titleKey: 'requests.notifications.changed',
-      bodyKey: 'requests.notifications.changedBody',
-      getRoute: getRequestRoute,
-      BannerActions: RequestBannerActions,
-    },
-    booking_request_cancelled: {
-      icon: 'mail-open-outline',
-      titleKey: 'requests.notifications.cancelled',
-      bodyKey: 'requests.notifications.cancelledBody',
-      getRoute: getRequestRoute,
-    },
-    booking_request_accepted: {
-      icon: 'checkmark-circle-outline',
-      titleKey: 'patientView.notifications.accepted',
-      bodyKey: 'patientView.notifications.acceptedBody',
-      getRoute: ({ recordId }) => ({
-        name: 'MyAppointment',
-        params: { id: recordId },
-      }),
-    },
-    booking_request_declined: {
-      icon: 'close-circle-outline',
-      titleKey: 'patientView.notifications.declined',
-      bodyKey: 'patientView.notifications.declinedBody',
-      getRoute: () => MY_REQUESTS_ROUTE,
-    },
-    booking_request_expired: {
-      icon: 'hourglass-outline',
-      titleKey: 'patientView.notifications.expired',
-      bodyKey: 'patientView.notifications.expiredBody',
-      getRoute: () => MY_REQUESTS_ROUTE,
-    },
-  },
+  notifications: bookingRequestNotifications,
 };

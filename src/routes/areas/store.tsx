@@ -1,4 +1,5 @@
-import type { NotificationDefinition } from '../../components/Notification/notificationDefinition';
+import { groupBuyNotifications } from '../../components/GroupBuy/groupBuyNotifications';
+import { orderNotifications } from '../../components/Order/orderNotifications';
 import { CartScreen } from '../../screens/Catalogue/CartScreen';
 import { CatalogueScreen } from '../../screens/Catalogue/CatalogueScreen';
 import type { GroupBuyFormParams } from '../../screens/GroupBuys/components/useGroupBuyForm';
@@ -22,48 +23,6 @@ export type StoreRoutes = {
   GroupBuyForm: GroupBuyFormParams;
 };
 
-const ORDER_CODES = [
-  'order_new',
-  'order_confirmed',
-  'order_shipped',
-  'order_delivered',
-  'order_cancelled',
-] as const;
-
-const GROUP_BUY_CODES = [
-  'group_buy_joined',
-  'group_buy_reached',
-  'group_buy_closed',
-  'group_buy_orders_created',
-  'group_buy_failed',
-] as const;
-
-const notifications: Record<string, NotificationDefinition> = {};
-
-for (const code of ORDER_CODES) {
-  notifications[code] = {
-    icon: 'cart-outline',
-    titleKey: `orders.notifications.${code}.title`,
-    bodyKey: `orders.notifications.${code}.body`,
-    getRoute: ({ recordId }) => ({
-      name: 'OrderDetail',
-      params: { orderId: recordId },
-    }),
-  };
-}
-
-for (const code of GROUP_BUY_CODES) {
-  notifications[code] = {
-    icon: 'people-outline',
-    titleKey: `groupBuys.notifications.${code}.title`,
-    bodyKey: `groupBuys.notifications.${code}.body`,
-    getRoute: ({ recordId }) => ({
-      name: 'GroupBuyDetail',
-      params: { groupBuyId: recordId },
-    }),
-  };
-}
-
 export const storeArea: Area = {
   screens: (
     <>
@@ -75,5 +34,5 @@ export const storeArea: Area = {
       <Stack.Screen name="GroupBuyForm" component={GroupBuyFormScreen} />
     </>
   ),
-  notifications,
+  notifications: { ...orderNotifications, ...groupBuyNotifications },
 };

@@ -7,8 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Icon } from '../../components/common';
 import { useMembership } from '../../contexts/SessionContext';
 import type { TabParamList } from '../types';
-import { getTabs } from './getTabs';
-import type { Tab } from './tab';
+import { listTabNames } from './listTabNames';
+import { TABS, type Tab } from './tabs';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
@@ -45,7 +45,7 @@ function getTabOptions(
 
 export function HomeTabs() {
   const { t } = useTranslation();
-  const tabs = getTabs(useMembership());
+  const tabNames = listTabNames(useMembership());
   return (
     // The footer note below the navigator already covers the bottom inset.
     <Tabs.Navigator
@@ -56,12 +56,12 @@ export function HomeTabs() {
         tabBarLabelPosition: 'below-icon',
       }}
     >
-      {tabs.map(tab => (
+      {tabNames.map(name => (
         <Tabs.Screen
-          key={tab.name}
-          name={tab.name}
-          component={tab.component}
-          options={getTabOptions(tab, t(`navigation.tabs.${tab.name}`))}
+          key={name}
+          name={name}
+          component={TABS[name].component}
+          options={getTabOptions(TABS[name], t(`navigation.tabs.${name}`))}
         />
       ))}
     </Tabs.Navigator>

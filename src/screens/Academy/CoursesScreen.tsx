@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FloatingButton, PagedList } from '../../components/common';
+import { PagedList } from '../../components/common';
 import { CourseCard } from '../../components/Course/CourseCard';
 import { PeriodToolbar } from '../../components/Course/PeriodToolbar';
 import { PublishPrompt } from '../../components/Organisation/PublishPrompt';
@@ -37,15 +37,12 @@ export function CoursesScreen() {
             }
           />
         )}
+        mainAction={createAction}
         emptyState={{
           icon: 'school-outline',
           message: t(`academy.noCourses.${period}`),
-          action: createAction,
         }}
       />
-      {Boolean(coursesQuery.items?.length) && (
-        <FloatingButton {...createAction} />
-      )}
     </TabScreen>
   );
 }

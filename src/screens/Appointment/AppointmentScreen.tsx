@@ -4,18 +4,17 @@ import { VisitButtons } from '../../components/Appointment/VisitButtons';
 import {
   AppText,
   Card,
-  IconButton,
   QueryView,
   Screen,
   ScrollContent,
-  SectionTitle,
+  TitledCard,
 } from '../../components/common';
+import { ContactIcons } from '../../components/Contact/ContactIcons';
 import { AppointmentBilling } from '../../components/Invoice/AppointmentBilling';
 import { OpenLabWorkBanner } from '../../components/LabCase/OpenLabWorkBanner';
 import { useOrganisation, usePermission } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
 import { useGetAppointmentQuery } from '../../services/api/generated';
-import { useLinks } from '../../shared/hooks/useLinks';
 import { formatInstantDate } from '../../utils/dates';
 import { AppointmentActions } from './components/AppointmentActions';
 import { PatientAllergies } from './components/PatientAllergies';
@@ -23,7 +22,6 @@ import { VisitNoteCard } from './components/VisitNoteCard';
 
 export function AppointmentScreen({ route }: RootScreenProps<'Appointment'>) {
   const { t } = useTranslation();
-  const { callPhone } = useLinks();
   const { id: organisationId, name, timeZone } = useOrganisation();
   const canWrite = usePermission('records.write');
   const canBill = usePermission('money.manage');
@@ -31,20 +29,13 @@ export function AppointmentScreen({ route }: RootScreenProps<'Appointment'>) {
     organisationId,
     id: route.params.appointmentId,
   });
-  const phone = appointmentQuery.currentData?.patientPhone;
 
   return (
     <Screen
       title={t('schedule.appointment')}
       subtitle={name}
       actions={
-        phone ? (
-          <IconButton
-            icon="call-outline"
-            label={t('common.call')}
-            onPress={() => callPhone(phone)}
-          />
-        ) : null
+        <ContactIcons phone={appointmentQuery.currentData?.patientPhone} />
       }
     >
       <QueryView query={appointmentQuery}>
@@ -65,10 +56,9 @@ export function AppointmentScreen({ route }: RootScreenProps<'Appointment'>) {
             </Card>
             <VisitNoteCard appointment={appointment} />
             {appointment.prepNotes !== '' && (
-              <Card>
-                <SectionTitle title={t('schedule.prepNotes')} />
+              <TitledCard title={t('schedule.prepNotes')}>
                 <AppText>{appointment.prepNotes}</AppText>
-              </Card>
+              </TitledCard>
             )}
             {canBill && <AppointmentBilling appointment={appointment} />}
             {canWrite && <AppointmentActions appointment={appointment} />}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   EmptyState,
-  PeriodSelector,
+  MonthSelector,
   QueryView,
   Screen,
   ScrollContent,
@@ -10,13 +10,13 @@ import {
 } from '../../components/common';
 import { useOrganisation } from '../../contexts/SessionContext';
 import { useListLabCaseTotalsQuery } from '../../services/api/generated';
-import { addToDate, formatDate, getToday } from '../../utils/dates';
+import { getMonth, getToday } from '../../utils/dates';
 import { PartnerTotals } from './components/PartnerTotals';
 
 export function CaseTotalsScreen() {
   const { t } = useTranslation();
   const { id: organisationId, timeZone } = useOrganisation();
-  const currentMonth = getToday(timeZone).slice(0, 7);
+  const currentMonth = getMonth(getToday(timeZone));
   const [month, setMonth] = useState(currentMonth);
   const totalsQuery = useListLabCaseTotalsQuery({ organisationId, month });
   return (
@@ -25,12 +25,10 @@ export function CaseTotalsScreen() {
       subtitle={t('cases.totals.subtitle')}
     >
       <Toolbar>
-        <PeriodSelector
-          label={formatDate(month, 'month')}
-          hasNext={month < currentMonth}
-          onStep={step =>
-            setMonth(addToDate(month, step, 'months').slice(0, 7))
-          }
+        <MonthSelector
+          month={month}
+          latestMonth={currentMonth}
+          onChange={setMonth}
         />
       </Toolbar>
       <QueryView query={totalsQuery}>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FloatingButton, PagedList, Screen } from '../../components/common';
+import { PagedList, Screen, type ButtonProps } from '../../components/common';
 import { CourseCard } from '../../components/Course/CourseCard';
 import { PeriodToolbar } from '../../components/Course/PeriodToolbar';
 import type { RootScreenProps } from '../../routes/types';
@@ -13,7 +13,8 @@ export function MyCoursesScreen({ navigation }: RootScreenProps<'MyCourses'>) {
   const enrolmentsQuery = usePagedQuery(api.endpoints.listMyEnrolments, {
     period,
   });
-  const findAction = {
+  const findAction: ButtonProps = {
+    icon: 'search-outline',
     label: t('academy.findCourse'),
     onPress: () => navigation.navigate('AcademyCourses', {}),
   };
@@ -33,15 +34,12 @@ export function MyCoursesScreen({ navigation }: RootScreenProps<'MyCourses'>) {
             }
           />
         )}
+        mainAction={findAction}
         emptyState={{
           icon: 'school-outline',
           message: t(`academy.noEnrolments.${period}`),
-          action: findAction,
         }}
       />
-      {Boolean(enrolmentsQuery.items?.length) && (
-        <FloatingButton icon="search-outline" {...findAction} />
-      )}
     </Screen>
   );
 }

@@ -13,7 +13,7 @@ export function DentistPageScreen({ route }: RootScreenProps<'DentistPage'>) {
       title={name}
       actions={
         <IconButton
-          icon="share-outline"
+          icon="share-social-outline"
           label={t('common.share')}
           onPress={() => shareText(url)}
         />

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList, SegmentedControl, Toolbar } from '../../components/common';
-import { NextStepButton } from '../../components/Order/NextStepButton';
 import { OrderCard } from '../../components/Order/OrderCard';
 import { PublishPrompt } from '../../components/Organisation/PublishPrompt';
 import { TabScreen } from '../../components/Workspace/TabScreen';
 import { useOrganisation } from '../../contexts/SessionContext';
 import { api, useGetOrderCountsQuery } from '../../services/api/generated';
 import { usePagedQuery } from '../../services/api/usePagedQuery';
+import { NextStepButton } from './components/NextStepButton';
 
 const OPEN_STATUSES = ['new', 'confirmed', 'shipped'] as const;
 

@@ -1,11 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import {
-  ChipGroup,
+  FilterChips,
   PagedList,
   Screen,
-  SectionTitle,
   Toolbar,
 } from '../../components/common';
 import { useOrganisation } from '../../contexts/SessionContext';
@@ -15,7 +13,6 @@ import {
   type AuditEntry,
 } from '../../services/api/generated';
 import { usePagedQuery } from '../../services/api/usePagedQuery';
-import { spacing } from '../../styles';
 import { formatDate, getLocalDate, getToday } from '../../utils/dates';
 import { AuditEntryCard } from './components/AuditEntryCard';
 
@@ -30,41 +27,20 @@ export function AuditLogScreen() {
     category,
   });
 
-  function renderEntry(
-    entry: AuditEntry,
-    previousEntry: AuditEntry | undefined,
-  ) {
-    const date = getLocalDate(entry.createdAt, timeZone);
-    const startsDay =
-      !previousEntry ||
-      getLocalDate(previousEntry.createdAt, timeZone) !== date;
-    return (
-      <View style={styles.entry}>
-        {startsDay && (
-          <SectionTitle
-            title={
-              date === getToday(timeZone) ? t('common.today') : formatDate(date)
-            }
-          />
-        )}
-        <AuditEntryCard entry={entry} />
-      </View>
-    );
+  function formatEntryDay({ createdAt }: AuditEntry): string {
+    const date = getLocalDate(createdAt, timeZone);
+    return date === getToday(timeZone) ? t('common.today') : formatDate(date);
   }
 
   return (
     <Screen title={t('auditLog.title')} subtitle={name}>
       {type === 'clinic' && (
         <Toolbar>
-          <ChipGroup
-            isScrollable
-            options={[
-              { value: undefined, label: t('common.all') },
-              ...CATEGORIES.map(value => ({
-                value,
-                label: t(`auditLog.categories.${value}`),
-              })),
-            ]}
+          <FilterChips
+            options={CATEGORIES.map(value => ({
+              value,
+              label: t(`auditLog.categories.${value}`),
+            }))}
             value={category}
             onChange={setCategory}
           />
@@ -72,7 +48,8 @@ export function AuditLogScreen() {
       )}
       <PagedList
         query={entriesQuery}
-        renderItem={renderEntry}
+        renderItem={entry => <AuditEntryCard entry={entry} />}
+        getSectionTitle={formatEntryDay}
         emptyState={{
           icon: 'shield-checkmark-outline',
           message: t('auditLog.empty'),
@@ -81,7 +58,3 @@ export function AuditLogScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  entry: { gap: spacing.sm },
-});

@@ -3,7 +3,6 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ChipGroup,
-  FloatingButton,
   ListCard,
   PagedList,
   SearchField,
@@ -74,17 +73,15 @@ export function PatientsScreen() {
       <PagedList
         query={patients}
         renderItem={patient => <PatientCard patient={patient} />}
+        mainAction={addAction}
         emptyState={{
           icon: 'people-outline',
           message: query ? t('patients.noMatches') : emptyMessage,
-          action: addAction,
         }}
       />
-      {addAction && Boolean(patients.items?.length) && (
-        <FloatingButton {...addAction} />
-      )}
       {newPatientSheet.isOpen && (
         <NewPatientSheet
+          query={query}
           onSaved={openPatient}
           onClose={newPatientSheet.close}
         />

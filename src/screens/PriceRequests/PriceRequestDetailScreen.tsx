@@ -3,16 +3,15 @@ import {
   ActionBar,
   Button,
   Card,
-  IconButton,
   QueryView,
   Screen,
   ScrollContent,
 } from '../../components/common';
+import { CallIcon } from '../../components/Contact/CallIcon';
 import { useOrganisation } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
 import { useGetPriceRequestQuery } from '../../services/api/generated';
 import { useDisclosure } from '../../shared/hooks/useDisclosure';
-import { useLinks } from '../../shared/hooks/useLinks';
 import { QuoteSheet } from './components/QuoteSheet';
 import { ReceivedRequestSummary } from './components/ReceivedRequestSummary';
 
@@ -20,7 +19,6 @@ export function PriceRequestDetailScreen({
   route,
 }: RootScreenProps<'PriceRequestDetail'>) {
   const { t } = useTranslation();
-  const { callPhone } = useLinks();
   const quoteSheet = useDisclosure();
   const requestQuery = useGetPriceRequestQuery({
     organisationId: useOrganisation().id,
@@ -30,15 +28,7 @@ export function PriceRequestDetailScreen({
   return (
     <Screen
       title={t('priceRequests.request')}
-      actions={
-        clinicPhone ? (
-          <IconButton
-            icon="call-outline"
-            label={t('partners.call', { name: clinicName })}
-            onPress={() => callPhone(clinicPhone)}
-          />
-        ) : null
-      }
+      actions={<CallIcon phone={clinicPhone} name={clinicName} />}
     >
       <QueryView query={requestQuery}>
         {request => (

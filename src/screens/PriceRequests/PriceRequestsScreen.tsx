@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
+  CardLink,
   PagedList,
   SegmentedControl,
   Toolbar,
-  Touchable,
 } from '../../components/common';
 import { TabScreen } from '../../components/Workspace/TabScreen';
 import { useOrganisation } from '../../contexts/SessionContext';
@@ -33,7 +33,7 @@ export function PriceRequestsScreen() {
     status,
   });
   return (
-    <TabScreen title={t('navigation.tabs.PriceRequests')}>
+    <TabScreen title={t('priceRequests.title')}>
       <Toolbar>
         <SegmentedControl
           options={STATUSES.map(value => ({
@@ -48,7 +48,7 @@ export function PriceRequestsScreen() {
         query={requests}
         renderItem={request => (
           <Card>
-            <Touchable
+            <CardLink
               onPress={() =>
                 navigation.navigate('PriceRequestDetail', {
                   requestId: request.id,
@@ -56,7 +56,7 @@ export function PriceRequestsScreen() {
               }
             >
               <ReceivedRequestSummary request={request} maxLineCount={3} />
-            </Touchable>
+            </CardLink>
             {request.status === 'open' && (
               <Button
                 variant="outline"

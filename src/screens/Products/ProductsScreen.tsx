@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  ChipGroup,
-  FloatingButton,
+  FilterChips,
   PagedList,
   SearchField,
   Toolbar,
@@ -39,7 +38,6 @@ export function ProductsScreen() {
       return {
         icon: 'search-outline',
         message: t('common.noMatches'),
-        action: newProductAction,
       };
     }
     if (stockLevel) {
@@ -51,7 +49,6 @@ export function ProductsScreen() {
     return {
       icon: 'cube-outline',
       message: t('products.empty.all'),
-      action: newProductAction,
     };
   }
 
@@ -59,15 +56,11 @@ export function ProductsScreen() {
     <TabScreen title={t('navigation.tabs.Products')}>
       <Toolbar>
         <SearchField placeholder={t('products.search')} onSearch={setQuery} />
-        <ChipGroup
-          isScrollable
-          options={[
-            { value: undefined, label: t('common.all') },
-            ...STOCK_LEVELS.map(value => ({
-              value,
-              label: t(`products.stockLevels.${value}`),
-            })),
-          ]}
+        <FilterChips
+          options={STOCK_LEVELS.map(value => ({
+            value,
+            label: t(`products.stockLevels.${value}`),
+          }))}
           value={stockLevel}
           onChange={setStockLevel}
         />
@@ -80,11 +73,9 @@ export function ProductsScreen() {
             onRestock={() => setProductToRestock(product)}
           />
         )}
+        mainAction={newProductAction}
         emptyState={getEmptyState()}
       />
-      {Boolean(products.items?.length) && (
-        <FloatingButton {...newProductAction} />
-      )}
       {productToRestock && (
         <RestockSheet
           product={productToRestock}

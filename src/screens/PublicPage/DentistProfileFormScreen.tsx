@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { FormScreen, TextField } from '../../components/common';
+import { Card, FormScreen, TextField } from '../../components/common';
 import { PhotoField } from '../../components/File/PhotoField';
 import { useToast } from '../../contexts/ToastContext';
 import type { RootScreenProps } from '../../routes/types';
@@ -44,37 +44,39 @@ export function DentistProfileFormScreen({
 
   return (
     <FormScreen title={t('publicPage.edit')} form={form}>
-      <PhotoField
-        control={control}
-        name="photo"
-        label={t('publicPage.photo')}
-        owner="user"
-      />
-      <TextField
-        control={control}
-        name="bio"
-        label={t('publicPage.bio')}
-        hint={t('publicPage.bioHint')}
-        maxLength={2000}
-        multiline
-      />
-      <SkillsField control={control} />
-      <TextField
-        control={control}
-        name="slug"
-        label={t('publicPage.slug')}
-        hint={
-          profile.published
-            ? t('publicPage.publishedSlugHint')
-            : t('publicPage.slugHint')
-        }
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
-        maxLength={60}
-        isLtr
-        isRequired
-      />
+      <Card>
+        <PhotoField
+          control={control}
+          name="photo"
+          label={t('publicPage.photo')}
+          owner="user"
+        />
+        <TextField
+          control={control}
+          name="bio"
+          label={t('publicPage.bio')}
+          hint={t('publicPage.bioHint')}
+          maxLength={2000}
+          multiline
+        />
+        <SkillsField control={control} />
+        <TextField
+          control={control}
+          name="slug"
+          label={t('publicPage.slug')}
+          hint={
+            profile.published
+              ? t('publicPage.publishedSlugHint')
+              : t('publicPage.slugHint')
+          }
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          maxLength={60}
+          isLtr
+          isRequired
+        />
+      </Card>
     </FormScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import {
+  DeleteRow,
   ListCard,
-  ListRow,
   QueryView,
   ScrollContent,
 } from '../../components/common';
@@ -10,30 +10,15 @@ import {
   useDeleteDentistProfileMutation,
   useGetDentistProfileQuery,
 } from '../../services/api/generated';
-import { useAction } from '../../shared/hooks/useAction';
 import { ProfileCaseList } from './components/ProfileCaseList';
-import { ProfileSummary } from './components/ProfileSummary';
 import { listProfileSteps } from './components/profileSteps';
+import { ProfileSummary } from './components/ProfileSummary';
 import { PublishCard } from './components/PublishCard';
 
 export function PublicPageScreen() {
   const { t } = useTranslation();
-  const runAction = useAction();
   const profileQuery = useGetDentistProfileQuery();
   const [deleteProfile] = useDeleteDentistProfileMutation();
-
-  function handleDelete() {
-    return runAction({
-      confirmation: {
-        title: t('publicPage.delete'),
-        message: t('publicPage.deleteMessage'),
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
-      },
-      run: () => deleteProfile().unwrap(),
-      successMessage: t('publicPage.deleted'),
-    });
-  }
 
   return (
     <TabScreen title={t('navigation.tabs.PublicPage')}>
@@ -45,11 +30,11 @@ export function PublicPageScreen() {
             <ProfileCaseList cases={profile.cases} />
             {listProfileSteps(profile).some(step => step.isDone) && (
               <ListCard>
-                <ListRow
-                  icon="trash-outline"
+                <DeleteRow
                   title={t('publicPage.delete')}
-                  isDestructive
-                  onPress={handleDelete}
+                  message={t('publicPage.deleteMessage')}
+                  successMessage={t('publicPage.deleted')}
+                  onDelete={() => deleteProfile().unwrap()}
                 />
               </ListCard>
             )}

@@ -5,12 +5,12 @@ import {
   SegmentedControl,
   Toolbar,
 } from '../../components/common';
-import { ClinicGroupBuyList } from '../../components/GroupBuy/ClinicGroupBuyList';
-import { ClinicOrderList } from '../../components/Order/ClinicOrderList';
-import { PriceComparisonList } from '../../components/PriceRequest/PriceComparisonList';
+import { GroupBuyList } from '../../components/GroupBuy/GroupBuyList';
 import { usePermission } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
 import { CasesSegment } from './components/CasesSegment';
+import { ClinicOrderList } from './components/ClinicOrderList';
+import { PriceComparisonList } from './components/PriceComparisonList';
 
 const SEGMENTS = ['cases', 'orders', 'priceRequests', 'groupBuys'] as const;
 
@@ -53,7 +53,9 @@ export function SuppliersScreen({
       {segment === 'cases' && <CasesSegment />}
       {segment === 'orders' && <ClinicOrderList />}
       {segment === 'priceRequests' && <PriceComparisonList />}
-      {segment === 'groupBuys' && <ClinicGroupBuyList />}
+      {segment === 'groupBuys' && (
+        <GroupBuyList emptyMessage={t('groupBuys.empty.clinic')} />
+      )}
     </Screen>
   );
 }

@@ -6,12 +6,12 @@ import {
   useDeleteCourseMutation,
   type Course,
 } from '../../../services/api/generated';
-import { useAction } from '../../../shared/hooks/useAction';
+import { useDeletion } from '../../../shared/hooks/useDeletion';
 
 export function CourseActions({ course }: { course: Course }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const runAction = useAction();
+  const confirmDeletion = useDeletion();
   const [deleteCourse] = useDeleteCourseMutation();
   const { id, academyId, title } = course;
 
@@ -19,18 +19,14 @@ export function CourseActions({ course }: { course: Course }) {
     const notifiesPeople =
       course.enrolledCount > 0 &&
       getCourseState(course, Date.now()) !== 'ended';
-    return runAction({
-      confirmation: {
-        title: t('academy.deleteCourse'),
-        message: t(
-          notifiesPeople
-            ? 'academy.deleteAndNotifyMessage'
-            : 'academy.deleteCourseMessage',
-          { title },
-        ),
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
-      },
+    return confirmDeletion({
+      title: t('academy.deleteCourse'),
+      message: t(
+        notifiesPeople
+          ? 'academy.deleteAndNotifyMessage'
+          : 'academy.deleteCourseMessage',
+        { title },
+      ),
       async run() {
         await deleteCourse({ organisationId: academyId, id }).unwrap();
         navigation.goBack();

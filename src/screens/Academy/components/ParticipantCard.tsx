@@ -11,6 +11,7 @@ import {
   Row,
   StatusBadge,
 } from '../../../components/common';
+import { ContactIcons } from '../../../components/Contact/ContactIcons';
 import { getCourseState } from '../../../components/Course/courseState';
 import { isFreeCourse } from '../../../components/Course/courseText';
 import type {
@@ -21,6 +22,7 @@ import { useLinks } from '../../../shared/hooks/useLinks';
 import { layout } from '../../../styles';
 import { formatInstantDate } from '../../../utils/dates';
 import { formatPhoneNumber } from '../../../utils/phone';
+import { formatUserName } from '../../../utils/userNames';
 import { useParticipantActions } from './useParticipantActions';
 
 interface ParticipantCardProps {
@@ -30,13 +32,13 @@ interface ParticipantCardProps {
 
 export function ParticipantCard({ course, participant }: ParticipantCardProps) {
   const { t } = useTranslation();
-  const { callPhone, openWhatsApp, openUrl } = useLinks();
+  const { openUrl } = useLinks();
   const { setPaid, cancelEnrolment, deleteEnrolment } = useParticipantActions(
     course,
     participant,
   );
-  const { displayName, phone, email, status, waitlistPosition, paid } =
-    participant;
+  const { phone, email, status, waitlistPosition, paid } = participant;
+  const displayName = formatUserName(participant.displayName);
   const isCancelled = status === 'cancelled';
   const hasEnded = getCourseState(course, Date.now()) === 'ended';
   // A cancelled enrolment keeps its mark until the academy has returned the fee.
@@ -102,27 +104,14 @@ export function ParticipantCard({ course, participant }: ParticipantCardProps) {
             </AppText>
           )}
         </View>
-        {email && (
+        {email !== null && (
           <IconButton
             icon="mail-outline"
             label={t('academy.sendEmail')}
             onPress={() => openUrl(`mailto:${email}`)}
           />
         )}
-        {phone && (
-          <>
-            <IconButton
-              icon="call-outline"
-              label={t('common.call')}
-              onPress={() => callPhone(phone)}
-            />
-            <IconButton
-              icon="logo-whatsapp"
-              label={t('common.whatsApp')}
-              onPress={() => openWhatsApp(phone)}
-            />
-          </>
-        )}
+        <ContactIcons phone={phone} />
       </Row>
     </ListCard>
   );

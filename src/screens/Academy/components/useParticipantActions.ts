@@ -6,6 +6,8 @@ import {
   type CourseParticipant,
 } from '../../../services/api/generated';
 import { useAction } from '../../../shared/hooks/useAction';
+import { useDeletion } from '../../../shared/hooks/useDeletion';
+import { formatUserName } from '../../../utils/userNames';
 
 export function useParticipantActions(
   course: Course,
@@ -13,6 +15,7 @@ export function useParticipantActions(
 ) {
   const { t } = useTranslation();
   const runAction = useAction();
+  const confirmDeletion = useDeletion();
   const [updateParticipant] = useUpdateCourseParticipantMutation();
   const [deleteParticipant] = useDeleteCourseParticipantMutation();
   const ids = {
@@ -20,7 +23,7 @@ export function useParticipantActions(
     id: course.id,
     enrolmentId: participant.id,
   };
-  const name = participant.displayName;
+  const name = formatUserName(participant.displayName);
 
   return {
     setPaid: (paid: boolean) =>
@@ -41,13 +44,9 @@ export function useParticipantActions(
         successMessage: t('academy.enrolmentCancelled'),
       }),
     deleteEnrolment: () =>
-      runAction({
-        confirmation: {
-          title: t('academy.deleteEnrolment'),
-          message: t('academy.deleteEnrolmentMessage', { name }),
-          confirmLabel: t('common.delete'),
-          isDestructive: true,
-        },
+      confirmDeletion({
+        title: t('academy.deleteEnrolment'),
+        message: t('academy.deleteEnrolmentMessage', { name }),
         run: () => deleteParticipant(ids).unwrap(),
         successMessage: t('academy.enrolmentDeleted'),
       }),

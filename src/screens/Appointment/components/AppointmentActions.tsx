@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { AppointmentSheet } from '../../../components/Appointment/AppointmentSheet';
 import { getAppointmentState } from '../../../components/Appointment/appointmentState';
 import { useAppointmentUpdate } from '../../../components/Appointment/useAppointmentUpdate';
-import { ListCard, ListRow } from '../../../components/common';
+import { DeleteRow, ListCard, ListRow } from '../../../components/common';
 import {
   useDeleteAppointmentMutation,
   useGetVisitNoteQuery,
   type AppointmentDetail,
 } from '../../../services/api/generated';
-import { useAction } from '../../../shared/hooks/useAction';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 
 export function AppointmentActions({
@@ -19,7 +18,6 @@ export function AppointmentActions({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const runAction = useAction();
   const updateAppointment = useAppointmentUpdate(appointment);
   const [deleteAppointment] = useDeleteAppointmentMutation();
   const editSheet = useDisclosure();
@@ -46,24 +44,6 @@ export function AppointmentActions({
         isDestructive: true,
       },
     );
-  }
-
-  function handleDelete() {
-    return runAction({
-      confirmation: {
-        title: t('schedule.delete'),
-        message: note?.text
-          ? t('patients.note.deleteVisitMessage', { name })
-          : t('schedule.deleteMessage', { name }),
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
-      },
-      run: () =>
-        deleteAppointment({ organisationId: clinicId, id })
-          .unwrap()
-          .then(navigation.goBack),
-      successMessage: t('schedule.deleted'),
-    });
   }
 
   return (
@@ -118,11 +98,19 @@ export function AppointmentActions({
             onPress={handleCancel}
           />
         )}
-        <ListRow
-          icon="trash-outline"
+        <DeleteRow
           title={t('schedule.delete')}
-          isDestructive
-          onPress={handleDelete}
+          message={
+            note?.text
+              ? t('patients.note.deleteVisitMessage', { name })
+              : t('schedule.deleteMessage', { name })
+          }
+          successMessage={t('schedule.deleted')}
+          onDelete={() =>
+            deleteAppointment({ organisationId: clinicId, id })
+              .unwrap()
+              .then(navigation.goBack)
+          }
         />
       </ListCard>
       {editSheet.isOpen && (

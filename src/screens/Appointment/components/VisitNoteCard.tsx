@@ -1,12 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import {
   AppText,
   Button,
-  Card,
   QueryView,
-  Row,
-  SectionTitle,
+  TitledCard,
 } from '../../../components/common';
 import { RevisionCaption } from '../../../components/Patient/RevisionCaption';
 import { usePermission } from '../../../contexts/SessionContext';
@@ -15,7 +12,6 @@ import {
   type Appointment,
 } from '../../../services/api/generated';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
-import { layout } from '../../../styles';
 import { VisitNoteSheet } from './VisitNoteSheet';
 
 export function VisitNoteCard({ appointment }: { appointment: Appointment }) {
@@ -32,12 +28,10 @@ export function VisitNoteCard({ appointment }: { appointment: Appointment }) {
     <QueryView query={noteQuery}>
       {note =>
         (canWrite || note.text !== '') && (
-          <Card>
-            <Row>
-              <View style={layout.fill}>
-                <SectionTitle title={t('patients.note.title')} />
-              </View>
-              {canWrite && (
+          <TitledCard
+            title={t('patients.note.title')}
+            trailing={
+              canWrite && (
                 <Button
                   variant="text"
                   icon={note.text ? 'create-outline' : 'add'}
@@ -46,8 +40,9 @@ export function VisitNoteCard({ appointment }: { appointment: Appointment }) {
                   }
                   onPress={editSheet.open}
                 />
-              )}
-            </Row>
+              )
+            }
+          >
             {note.text !== '' && (
               <>
                 <AppText selectable>{note.text}</AppText>
@@ -61,7 +56,7 @@ export function VisitNoteCard({ appointment }: { appointment: Appointment }) {
                 onClose={editSheet.close}
               />
             )}
-          </Card>
+          </TitledCard>
         )
       }
     </QueryView>

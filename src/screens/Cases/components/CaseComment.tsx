@@ -7,11 +7,12 @@ import {
   type LabCase,
   type LabCaseComment,
 } from '../../../services/api/generated';
-import { useAction } from '../../../shared/hooks/useAction';
+import { useDeletion } from '../../../shared/hooks/useDeletion';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { colors, radii, spacing } from '../../../styles';
 import { formatInstantDateTime } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
+import { formatUserName } from '../../../utils/userNames';
 import { CaseFileGrid } from './CaseFileGrid';
 import { CommentSheet } from './CommentSheet';
 import { useCaseAccess } from './useCaseAccess';
@@ -24,21 +25,18 @@ interface CaseCommentProps {
 export function CaseComment({ labCase, comment }: CaseCommentProps) {
   const { t } = useTranslation();
   const { id: organisationId, timeZone } = useOrganisation();
-  const runAction = useAction();
+  const confirmDeletion = useDeletion();
   const editSheet = useDisclosure();
   const { canComment } = useCaseAccess(labCase);
   const [deleteComment] = useDeleteLabCaseCommentMutation();
-  const { authorName, text, createdAt } = comment;
+  const { text, createdAt } = comment;
+  const authorName = formatUserName(comment.authorName);
   const isOwn = comment.authorOrgId === organisationId;
 
   function handleDelete() {
-    return runAction({
-      confirmation: {
-        title: t('cases.comments.delete'),
-        message: t('cases.comments.deleteMessage', { name: authorName }),
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
-      },
+    return confirmDeletion({
+      title: t('cases.comments.delete'),
+      message: t('cases.comments.deleteMessage', { name: authorName }),
       run: () =>
         deleteComment({
           organisationId,

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { AppText, Button } from '../../../components/common';
+import { AppText, Button, TitledCard } from '../../../components/common';
 import type { LabCaseDetail } from '../../../services/api/generated';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { CaseComment } from './CaseComment';
-import { CaseSection } from './CaseSection';
 import { CommentSheet } from './CommentSheet';
 import { useCaseAccess } from './useCaseAccess';
 
@@ -12,7 +11,7 @@ export function CaseComments({ labCase }: { labCase: LabCaseDetail }) {
   const sheet = useDisclosure();
   const { canComment } = useCaseAccess(labCase);
   return (
-    <CaseSection title={t('cases.comments.title')}>
+    <TitledCard title={t('cases.comments.title')}>
       {labCase.comments.length === 0 && (
         <AppText color="textSecondary">{t('cases.comments.empty')}</AppText>
       )}
@@ -30,6 +29,6 @@ export function CaseComments({ labCase }: { labCase: LabCaseDetail }) {
       {sheet.isOpen && (
         <CommentSheet caseId={labCase.id} onClose={sheet.close} />
       )}
-    </CaseSection>
+    </TitledCard>
   );
 }

@@ -11,9 +11,6 @@ interface CaseFileGridProps {
 
 export function CaseFileGrid({ caseId, files, onRemove }: CaseFileGridProps) {
   const { id: organisationId } = useOrganisation();
-  if (files.length === 0) {
-    return null;
-  }
   return (
     <FileGrid
       files={getCaseAttachments(organisationId, caseId, files)}

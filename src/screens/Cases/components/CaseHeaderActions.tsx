@@ -1,20 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { IconButton, MenuButton } from '../../../components/common';
+import { MenuButton } from '../../../components/common';
+import { CallIcon } from '../../../components/Contact/CallIcon';
 import { formatCaseNumber } from '../../../components/LabCase/caseText';
 import {
   useWithdrawLabCaseMutation,
   type LabCaseDetail,
 } from '../../../services/api/generated';
 import { useAction } from '../../../shared/hooks/useAction';
-import { useLinks } from '../../../shared/hooks/useLinks';
 import { useCaseAccess } from './useCaseAccess';
 
 export function CaseHeaderActions({ labCase }: { labCase: LabCaseDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runAction = useAction();
-  const { callPhone } = useLinks();
   const access = useCaseAccess(labCase);
   const [withdrawLabCase] = useWithdrawLabCaseMutation();
   const { id, clinicId, clinicName, providerName, partnerPhone } = labCase;
@@ -39,15 +38,10 @@ export function CaseHeaderActions({ labCase }: { labCase: LabCaseDetail }) {
 
   return (
     <>
-      {partnerPhone !== null && (
-        <IconButton
-          icon="call-outline"
-          label={t('partners.call', {
-            name: access.isClinic ? providerName : clinicName,
-          })}
-          onPress={() => callPhone(partnerPhone)}
-        />
-      )}
+      <CallIcon
+        phone={partnerPhone}
+        name={access.isClinic ? providerName : clinicName}
+      />
       <MenuButton
         title={t(`cases.numberedTitles.${labCase.kind}`, { number })}
         items={[

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Avatar, IconButton, ListRow } from '../../../components/common';
+import { Avatar, ListRow } from '../../../components/common';
+import { CallIcon } from '../../../components/Contact/CallIcon';
 import type { LabCase } from '../../../services/api/generated';
-import { useLinks } from '../../../shared/hooks/useLinks';
 import { formatPhoneNumber } from '../../../utils/phone';
 import { joinDetails } from '../../../utils/text';
 
@@ -14,7 +14,6 @@ export function CasePatientRow({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { callPhone } = useLinks();
   if (patientName === null) {
     return null;
   }
@@ -38,15 +37,7 @@ export function CasePatientRow({
   return (
     <ListRow
       {...rowProps}
-      trailing={
-        patientPhone !== null && (
-          <IconButton
-            icon="call-outline"
-            label={t('partners.call', { name: patientName })}
-            onPress={() => callPhone(patientPhone)}
-          />
-        )
-      }
+      trailing={<CallIcon phone={patientPhone} name={patientName} />}
     />
   );
 }

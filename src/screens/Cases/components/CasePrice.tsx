@@ -1,57 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import {
-  AmountField,
-  AppText,
-  Button,
-  FormSheet,
-} from '../../../components/common';
-import { useOrganisation } from '../../../contexts/SessionContext';
-import { useToast } from '../../../contexts/ToastContext';
-import {
-  useUpdateLabCaseMutation,
-  type LabCase,
-} from '../../../services/api/generated';
-import { useApiForm } from '../../../shared/hooks/useApiForm';
+import { AppText, Button, TitledCard } from '../../../components/common';
+import type { LabCase } from '../../../services/api/generated';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { formatMoney } from '../../../utils/money';
-import { CaseSection } from './CaseSection';
+import { PriceSheet } from './PriceSheet';
 import { useCaseAccess } from './useCaseAccess';
-
-interface PriceSheetProps {
-  labCase: LabCase;
-  title: string;
-  onClose(): void;
-}
-
-function PriceSheet({ labCase, title, onClose }: PriceSheetProps) {
-  const { t } = useTranslation();
-  const showToast = useToast();
-  const { id: organisationId } = useOrganisation();
-  const [updateLabCase] = useUpdateLabCaseMutation();
-  const form = useApiForm({
-    defaultValues: { price: labCase.price ?? '' },
-    async onSubmit({ price }) {
-      await updateLabCase({
-        organisationId,
-        id: labCase.id,
-        body: { price: price || null },
-      }).unwrap();
-      showToast(t('common.saved'));
-      onClose();
-    },
-  });
-  return (
-    <FormSheet title={title} form={form} onClose={onClose}>
-      <AmountField
-        control={form.control}
-        name="price"
-        label={t('common.price')}
-        hint={t('cases.price.hint')}
-        currencyFormat={labCase}
-      />
-    </FormSheet>
-  );
-}
 
 export function CasePrice({ labCase }: { labCase: LabCase }) {
   const { t } = useTranslation();
@@ -61,7 +14,7 @@ export function CasePrice({ labCase }: { labCase: LabCase }) {
   const actionLabel =
     price === null ? t('cases.price.set') : t('cases.price.change');
   return (
-    <CaseSection
+    <TitledCard
       title={t('common.price')}
       trailing={
         canMoveAndPrice && (
@@ -83,6 +36,6 @@ export function CasePrice({ labCase }: { labCase: LabCase }) {
           onClose={sheet.close}
         />
       )}
-    </CaseSection>
+    </TitledCard>
   );
 }

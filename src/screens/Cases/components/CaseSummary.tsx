@@ -4,6 +4,7 @@ import {
   Divider,
   InfoRow,
   SectionTitle,
+  TitledCard,
 } from '../../../components/common';
 import { CaseDueBadge } from '../../../components/LabCase/CaseBadges';
 import { formatCaseTitle } from '../../../components/LabCase/caseText';
@@ -12,13 +13,12 @@ import { formatDate } from '../../../utils/dates';
 import { isolateLtr } from '../../../utils/text';
 import { CaseFileGrid } from './CaseFileGrid';
 import { CasePatientRow } from './CasePatientRow';
-import { CaseSection } from './CaseSection';
 
 export function CaseSummary({ labCase }: { labCase: LabCaseDetail }) {
   const { t } = useTranslation();
   const { teeth, material, instructions } = labCase;
   return (
-    <CaseSection
+    <TitledCard
       title={formatCaseTitle(labCase)}
       trailing={<CaseDueBadge labCase={labCase} />}
     >
@@ -59,6 +59,6 @@ export function CaseSummary({ labCase }: { labCase: LabCaseDetail }) {
         </>
       )}
       <CaseFileGrid caseId={labCase.id} files={labCase.attachments} />
-    </CaseSection>
+    </TitledCard>
   );
 }

@@ -1,18 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/common';
+import { AppText, TitledCard } from '../../../components/common';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import type { LabCaseEvent } from '../../../services/api/generated';
 import { colors, radii, spacing, tones } from '../../../styles';
 import { formatInstantDateTime } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
-import { CaseSection } from './CaseSection';
+import { formatUserName } from '../../../utils/userNames';
 
 export function CaseTimeline({ events }: { events: LabCaseEvent[] }) {
   const { t } = useTranslation();
   const { timeZone } = useOrganisation();
   return (
-    <CaseSection title={t('cases.timeline')}>
+    <TitledCard title={t('cases.timeline')}>
       <View>
         {events.map(({ type, actorName, createdAt }, index) => (
           <View key={index} accessible style={styles.event}>
@@ -25,14 +25,14 @@ export function CaseTimeline({ events }: { events: LabCaseEvent[] }) {
               <AppText variant="caption" color="textSecondary">
                 {joinDetails(
                   formatInstantDateTime(createdAt, timeZone),
-                  actorName,
+                  formatUserName(actorName),
                 )}
               </AppText>
             </View>
           </View>
         ))}
       </View>
-    </CaseSection>
+    </TitledCard>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Banner, Button } from '../../../components/common';
+import { Banner, Button, TitledCard } from '../../../components/common';
 import { usePermission } from '../../../contexts/SessionContext';
 import {
   useSaveLabCaseResultsMutation,
@@ -7,7 +7,6 @@ import {
 } from '../../../services/api/generated';
 import { useAction } from '../../../shared/hooks/useAction';
 import { CaseFileGrid } from './CaseFileGrid';
-import { CaseSection } from './CaseSection';
 
 export function ClinicResults({ labCase }: { labCase: LabCaseDetail }) {
   const { t } = useTranslation();
@@ -27,7 +26,7 @@ export function ClinicResults({ labCase }: { labCase: LabCaseDetail }) {
   }
 
   return (
-    <CaseSection title={t('cases.results.title')}>
+    <TitledCard title={t('cases.results.title')}>
       <CaseFileGrid caseId={id} files={results} />
       {hasUnsavedResults && canSave && (
         <Button
@@ -43,6 +42,6 @@ export function ClinicResults({ labCase }: { labCase: LabCaseDetail }) {
           message={t('cases.results.saved')}
         />
       )}
-    </CaseSection>
+    </TitledCard>
   );
 }

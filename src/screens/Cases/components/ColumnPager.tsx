@@ -69,7 +69,7 @@ export function ColumnPager<Column extends string>({
 
   const trackWidth = columns.length * columnStep + COLUMN_OVERLAP;
   return (
-    <GestureDetector gesture={swipe} touchAction="pan-y">
+    <GestureDetector gesture={swipe}>
       <View collapsable={false} style={styles.viewport}>
         <Animated.View
           style={[

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/common';
+import { AppText, TitledCard } from '../../../components/common';
 import { getRemoveFileConfirmation } from '../../../components/File/attachment';
 import { UploadButton } from '../../../components/File/UploadButton';
 import { useOrganisation } from '../../../contexts/SessionContext';
@@ -12,7 +12,6 @@ import {
 } from '../../../services/api/generated';
 import { useAction } from '../../../shared/hooks/useAction';
 import { CaseFileGrid } from './CaseFileGrid';
-import { CaseSection } from './CaseSection';
 
 export function ProviderResults({
   labCase: { id, results },
@@ -40,7 +39,7 @@ export function ProviderResults({
   }
 
   return (
-    <CaseSection title={t('cases.results.title')}>
+    <TitledCard title={t('cases.results.title')}>
       {results.length === 0 && (
         <AppText color="textSecondary">{t('cases.results.empty')}</AppText>
       )}
@@ -49,6 +48,6 @@ export function ProviderResults({
         label={t('cases.results.add')}
         onUploaded={handleUploaded}
       />
-    </CaseSection>
+    </TitledCard>
   );
 }

@@ -1,12 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import {
-  Avatar,
-  Button,
-  Card,
-  Columns,
-  ListRow,
-} from '../../../components/common';
-import { useLinks } from '../../../shared/hooks/useLinks';
+import { Avatar, Card, ListRow } from '../../../components/common';
+import { ContactButtons } from '../../../components/Contact/ContactButtons';
 
 export function AcademyContactCard({
   name,
@@ -16,7 +10,6 @@ export function AcademyContactCard({
   phone: string;
 }) {
   const { t } = useTranslation();
-  const { callPhone, openWhatsApp } = useLinks();
   return (
     <Card>
       <ListRow
@@ -24,20 +17,7 @@ export function AcademyContactCard({
         title={name}
         subtitle={t('academy.contactHint')}
       />
-      <Columns>
-        <Button
-          variant="outline"
-          icon="call-outline"
-          label={t('common.call')}
-          onPress={() => callPhone(phone)}
-        />
-        <Button
-          variant="outline"
-          icon="logo-whatsapp"
-          label={t('common.whatsApp')}
-          onPress={() => openWhatsApp(phone)}
-        />
-      </Columns>
+      <ContactButtons phone={phone} />
     </Card>
   );
 }

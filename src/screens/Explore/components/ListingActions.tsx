@@ -38,17 +38,17 @@ export function ListingActions({ listing }: { listing: ListingDetail }) {
     },
     {
       isAvailable: isPartner && canSendCases && takesCases,
-      label: t('explore.actions.sendCase'),
+      label: t('cases.send'),
       onPress: () => navigation.navigate('CaseForm', { providerOrgId: id }),
     },
     {
       isAvailable: isPartner && canPurchase && type === 'store',
-      label: t('explore.actions.browseProducts'),
+      label: t('products.browse'),
       onPress: () => navigation.navigate('Catalogue', { storeId: id }),
     },
     {
       isAvailable: isPartner && canPurchase && (takesCases || type === 'store'),
-      label: t('explore.actions.askForPrice'),
+      label: t('priceRequests.ask'),
       onPress: () => navigation.navigate('PriceRequestForm', { toOrgId: id }),
     },
     {

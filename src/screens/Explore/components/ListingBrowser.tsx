@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Button,
-  ChipGroup,
+  FilterChips,
   SearchField,
   Toolbar,
 } from '../../../components/common';
@@ -46,15 +46,11 @@ export function ListingBrowser({ view, location }: ListingBrowserProps) {
             />
           }
         />
-        <ChipGroup
-          isScrollable
-          options={[
-            { value: undefined, label: t('common.all') },
-            ...ORGANISATION_TYPES.map(value => ({
-              value,
-              label: t(`explore.types.${value}`),
-            })),
-          ]}
+        <FilterChips
+          options={ORGANISATION_TYPES.map(value => ({
+            value,
+            label: t(`explore.types.${value}`),
+          }))}
           value={type}
           onChange={setType}
         />

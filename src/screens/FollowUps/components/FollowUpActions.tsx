@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAppointmentUpdate } from '../../../components/Appointment/useAppointmentUpdate';
 import { AppText, Button, Columns } from '../../../components/common';
+import { ContactButtons } from '../../../components/Contact/ContactButtons';
 import {
   useOrganisation,
   usePermission,
@@ -11,7 +12,6 @@ import {
   type FollowUpKind,
 } from '../../../services/api/generated';
 import { useAction } from '../../../shared/hooks/useAction';
-import { useLinks } from '../../../shared/hooks/useLinks';
 import { formatInstantDate, formatInstantTime } from '../../../utils/dates';
 
 export interface FollowUpProps {
@@ -22,7 +22,6 @@ export interface FollowUpProps {
 export function FollowUpActions({ kind, followUp }: FollowUpProps) {
   const { t } = useTranslation();
   const runAction = useAction();
-  const { callPhone, openWhatsApp } = useLinks();
   const { id: clinicId, name: clinicName, timeZone } = useOrganisation();
   const canWrite = usePermission('records.write');
   const { id, patientName, patientPhone, start, contactedAt } = followUp;
@@ -51,20 +50,7 @@ export function FollowUpActions({ kind, followUp }: FollowUpProps) {
   return (
     <>
       {patientPhone ? (
-        <Columns>
-          <Button
-            variant="outline"
-            icon="call-outline"
-            label={t('common.call')}
-            onPress={() => callPhone(patientPhone)}
-          />
-          <Button
-            variant="outline"
-            icon="logo-whatsapp"
-            label={t('common.whatsApp')}
-            onPress={() => openWhatsApp(patientPhone, message)}
-          />
-        </Columns>
+        <ContactButtons phone={patientPhone} whatsAppMessage={message} />
       ) : (
         <AppText color="textSecondary">{t('followUps.noPhone')}</AppText>
       )}

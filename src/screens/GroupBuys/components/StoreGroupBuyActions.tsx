@@ -7,25 +7,23 @@ import {
   type GroupBuy,
 } from '../../../services/api/generated';
 import { useAction } from '../../../shared/hooks/useAction';
+import { useDeletion } from '../../../shared/hooks/useDeletion';
 
 /** Edit and Delete until a clinic joins; from then on, the store can only close the group buy. */
 export function StoreGroupBuyActions({ groupBuy }: { groupBuy: GroupBuy }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runAction = useAction();
+  const confirmDeletion = useDeletion();
   const [closeGroupBuy] = useCloseGroupBuyMutation();
   const [deleteGroupBuy] = useDeleteGroupBuyMutation();
   const { status, productName: name } = groupBuy;
   const args = { organisationId: groupBuy.storeId, id: groupBuy.id };
 
   function handleDelete() {
-    return runAction({
-      confirmation: {
-        title: t('groupBuys.deleteTitle'),
-        message: t('groupBuys.deleteMessage', { name }),
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
-      },
+    return confirmDeletion({
+      title: t('groupBuys.deleteTitle'),
+      message: t('groupBuys.deleteMessage', { name }),
       run: () => deleteGroupBuy(args).unwrap().then(navigation.goBack),
       successMessage: t('groupBuys.deleted'),
     });

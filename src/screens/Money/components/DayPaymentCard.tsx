@@ -5,6 +5,7 @@ import { PAYMENT_METHOD_ICONS } from '../../../components/Invoice/paymentMethods
 import { useOrganisation } from '../../../contexts/SessionContext';
 import type { ReportPayment } from '../../../services/api/generated';
 import { joinDetails } from '../../../utils/text';
+import { formatUserName } from '../../../utils/userNames';
 import { PaymentAmount } from './PaymentAmount';
 import { formatPaymentKind, formatPaymentTime } from './paymentText';
 
@@ -13,7 +14,7 @@ export function DayPaymentCard({ payment }: { payment: ReportPayment }) {
   const navigation = useNavigation();
   const { timeZone } = useOrganisation();
   const details = joinDetails(
-    formatPaymentKind(t, payment),
+    formatPaymentKind(payment),
     formatPaymentTime(payment, timeZone),
   );
   return (
@@ -25,7 +26,7 @@ export function DayPaymentCard({ payment }: { payment: ReportPayment }) {
       <ListRow
         icon={PAYMENT_METHOD_ICONS[payment.method]}
         title={payment.patientName ?? t('money.deletedPatient')}
-        subtitle={`${details}\n${t('reports.recordedBy', { name: payment.recordedByName })}`}
+        subtitle={`${details}\n${t('reports.recordedBy', { name: formatUserName(payment.recordedByName) })}`}
         trailing={<PaymentAmount payment={payment} />}
       />
     </Card>

@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
+import { DeleteRow } from '../../../components/common';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import {
   useDeletePaymentMutation,
@@ -8,7 +9,6 @@ import {
 } from '../../../services/api/generated';
 import { formatInstantDate } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
-import { DeleteRow } from './DeleteRow';
 import { isRefund } from './paymentForm';
 
 interface DeletePaymentRowProps {

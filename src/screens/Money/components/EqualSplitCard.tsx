@@ -3,12 +3,11 @@ import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
-  AppText,
-  Card,
   CheckboxField,
   Columns,
   DateTimeField,
   IntegerField,
+  TitledCard,
 } from '../../../components/common';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import { getToday } from '../../../utils/dates';
@@ -80,10 +79,7 @@ export function EqualSplitCard({
   );
 
   return (
-    <Card>
-      <AppText role="heading" variant="heading">
-        {t('instalments.equalParts')}
-      </AppText>
+    <TitledCard title={t('instalments.equalParts')}>
       <Columns>
         <IntegerField
           control={control}
@@ -110,6 +106,6 @@ export function EqualSplitCard({
           })}
         />
       )}
-    </Card>
+    </TitledCard>
   );
 }

@@ -5,6 +5,7 @@ import {
   ChipField,
   Columns,
   DateTimeField,
+  DeleteRow,
   FormSheet,
   TextField,
 } from '../../../components/common';
@@ -19,7 +20,6 @@ import {
 import { useApiForm } from '../../../shared/hooks/useApiForm';
 import { formatDate, getToday } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
-import { DeleteRow } from './DeleteRow';
 import {
   getCategoryLabel,
   getCategoryOptions,
@@ -99,7 +99,7 @@ export function ExpenseSheet({ expense, onSaved, onClose }: ExpenseSheetProps) {
         name="category"
         label={t('expenses.category')}
         options={[
-          ...getCategoryOptions(t, [
+          ...getCategoryOptions([
             ...STANDARD_CATEGORIES,
             ...recentCategories,
             ...(expense ? [expense.category] : []),
@@ -123,7 +123,7 @@ export function ExpenseSheet({ expense, onSaved, onClose }: ExpenseSheetProps) {
         <DeleteRow
           title={t('expenses.delete')}
           message={t('expenses.deleteMessage', {
-            category: getCategoryLabel(t, expense.category),
+            category: getCategoryLabel(expense.category),
             amount: formatMoney(expense.amount, organisation),
             date: formatDate(expense.date),
           })}

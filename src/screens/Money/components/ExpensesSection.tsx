@@ -1,11 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ChipGroup,
-  FloatingButton,
-  PagedList,
-  Toolbar,
-} from '../../../components/common';
+import { FilterChips, PagedList, Toolbar } from '../../../components/common';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import { api, type Expense } from '../../../services/api/generated';
 import { usePagedQuery } from '../../../services/api/usePagedQuery';
@@ -36,12 +31,8 @@ export function ExpensesSection() {
     <>
       {categories.length > 0 && (
         <Toolbar>
-          <ChipGroup
-            isScrollable
-            options={[
-              { value: undefined, label: t('common.all') },
-              ...getCategoryOptions(t, categories),
-            ]}
+          <FilterChips
+            options={getCategoryOptions(categories)}
             value={category}
             onChange={setSelectedCategory}
           />
@@ -49,20 +40,19 @@ export function ExpensesSection() {
       )}
       <PagedList
         query={expenses}
-        renderItem={(expense, previousExpense) => (
+        renderItem={expense => (
           <ExpenseCard
             expense={expense}
-            previousExpense={previousExpense}
+
             onPress={() => setSheet({ expense })}
           />
         )}
+        mainAction={addAction}
         emptyState={{
           icon: 'wallet-outline',
           message: t('expenses.empty'),
-          action: addAction,
         }}
       />
-      {Boolean(expenses.items?.length) && <FloatingButton {...addAction} />}
       {sheet && (
         <ExpenseSheet
           expense={sheet.expense}

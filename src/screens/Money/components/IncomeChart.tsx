@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
@@ -14,6 +13,7 @@ import {
   tones,
 } from '../../../styles';
 import { formatDate } from '../../../utils/dates';
+import { i18n } from '../../../utils/language/i18n';
 import { formatMoney } from '../../../utils/money';
 import { isolateLtr } from '../../../utils/text';
 import { createChartScale, type ChartScale } from './chartScale';
@@ -32,14 +32,16 @@ interface IncomeChartProps {
   onSelectMonth(month: string): void;
 }
 
-function formatTick(t: TFunction, tick: number): string {
+function formatTick(tick: number): string {
   if (Math.abs(tick) >= 1_000_000) {
-    return t('reports.millions', {
+    return i18n.t('reports.millions', {
       value: isolateLtr(String(tick / 1_000_000)),
     });
   }
   if (Math.abs(tick) >= 1000) {
-    return t('reports.thousands', { value: isolateLtr(String(tick / 1000)) });
+    return i18n.t('reports.thousands', {
+      value: isolateLtr(String(tick / 1000)),
+    });
   }
   return isolateLtr(String(tick));
 }
@@ -107,7 +109,7 @@ export function IncomeChart({ months, onSelectMonth }: IncomeChartProps) {
               allowFontScaling={false}
               style={styles.tickLabel}
             >
-              {formatTick(t, tick)}
+              {formatTick(tick)}
             </AppText>
             <View style={styles.gridLine} />
           </View>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChipGroup, PagedList, Toolbar } from '../../../components/common';
+import { FilterChips, PagedList, Toolbar } from '../../../components/common';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import {
   api,
@@ -17,15 +17,13 @@ export function InstalmentsSection() {
     status,
   });
   const statusOptions = [
-    { value: undefined, label: t('common.all') },
     { value: 'overdue', label: t('instalments.overdue') },
     { value: 'upcoming', label: t('instalments.upcoming') },
   ] as const;
   return (
     <>
       <Toolbar>
-        <ChipGroup
-          isScrollable
+        <FilterChips
           options={statusOptions}
           value={status}
           onChange={setStatus}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChipGroup, SearchField, Toolbar } from '../../../components/common';
+import { FilterChips, SearchField, Toolbar } from '../../../components/common';
 import { InvoiceList } from '../../../components/Invoice/InvoiceList';
 import type { InvoiceStatus } from '../../../services/api/generated';
 
@@ -16,16 +16,15 @@ export function InvoicesSection() {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [status, setStatus] = useState<InvoiceStatus>();
-  const statusOptions = [
-    { value: undefined, label: t('common.all') },
-    ...STATUSES.map(value => ({ value, label: t(`money.statuses.${value}`) })),
-  ];
+  const statusOptions = STATUSES.map(value => ({
+    value,
+    label: t(`money.statuses.${value}`),
+  }));
   return (
     <>
       <Toolbar>
         <SearchField placeholder={t('money.search')} onSearch={setQuery} />
-        <ChipGroup
-          isScrollable
+        <FilterChips
           options={statusOptions}
           value={status}
           onChange={setStatus}

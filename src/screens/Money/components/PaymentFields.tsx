@@ -38,7 +38,7 @@ export function PaymentFields({ amountHint, methodLabel }: PaymentFieldsProps) {
         control={control}
         name="method"
         label={methodLabel}
-        options={getPaymentMethodOptions(t)}
+        options={getPaymentMethodOptions()}
       />
       {canBackdate && (
         <DateTimeField

@@ -52,7 +52,7 @@ export function PaymentList({ invoice }: { invoice: InvoiceDetail }) {
             <ListRow
               key={payment.id}
               icon={PAYMENT_METHOD_ICONS[payment.method]}
-              title={formatPaymentKind(t, payment)}
+              title={formatPaymentKind(payment)}
               subtitle={payment.reason ? `${date}\n${payment.reason}` : date}
               trailing={<PaymentAmount payment={payment} />}
               hasChevron={canCorrect}

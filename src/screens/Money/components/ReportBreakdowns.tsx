@@ -1,25 +1,11 @@
-import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Card, InfoRow } from '../../../components/common';
+import { InfoRow, TitledCard } from '../../../components/common';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import type { MonthlyReport } from '../../../services/api/generated';
 import { formatAmount } from '../../../utils/money';
+import { formatUserName } from '../../../utils/userNames';
 import { getCategoryLabel } from './expenseCategories';
 import { MethodIncomeRows } from './MethodIncomeRows';
-
-function BreakdownCard({
-  title,
-  children,
-}: PropsWithChildren<{ title: string }>) {
-  return (
-    <Card>
-      <AppText role="heading" variant="value">
-        {title}
-      </AppText>
-      {children}
-    </Card>
-  );
-}
 
 export function ReportBreakdowns({
   report: { incomeByMethod, incomeByDentist, expensesByCategory },
@@ -30,32 +16,36 @@ export function ReportBreakdowns({
   const organisation = useOrganisation();
   return (
     <>
-      <BreakdownCard title={t('reports.incomeByMethod')}>
+      <TitledCard title={t('reports.incomeByMethod')}>
         <MethodIncomeRows incomeByMethod={incomeByMethod} />
-      </BreakdownCard>
+      </TitledCard>
       {incomeByDentist.length > 0 && (
-        <BreakdownCard title={t('reports.incomeByDentist')}>
+        <TitledCard title={t('reports.incomeByDentist')}>
           {incomeByDentist.map(({ dentistUserId, dentistName, amount }) => (
             <InfoRow
               key={dentistUserId ?? 'none'}
               icon="person-outline"
-              label={dentistName ?? t('reports.noDentist')}
+              label={
+                dentistName === null
+                  ? t('reports.noDentist')
+                  : formatUserName(dentistName)
+              }
               value={formatAmount(amount, organisation)}
             />
           ))}
-        </BreakdownCard>
+        </TitledCard>
       )}
       {expensesByCategory.length > 0 && (
-        <BreakdownCard title={t('reports.expensesByCategory')}>
+        <TitledCard title={t('reports.expensesByCategory')}>
           {expensesByCategory.map(({ category, amount }) => (
             <InfoRow
               key={category}
               icon="pricetag-outline"
-              label={getCategoryLabel(t, category)}
+              label={getCategoryLabel(category)}
               value={formatAmount(amount, organisation)}
             />
           ))}
-        </BreakdownCard>
+        </TitledCard>
       )}
     </>
   );

@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import {
   Button,
-  PeriodSelector,
+  MonthSelector,
   QueryView,
   ScrollContent,
+  Toolbar,
 } from '../../../components/common';
 import { useShareDownload } from '../../../components/File/useShareDownload';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import { useGetMonthlyReportQuery } from '../../../services/api/generated';
-import { spacing } from '../../../styles';
-import { addToDate, formatDate, getToday } from '../../../utils/dates';
+import { getMonth, getToday } from '../../../utils/dates';
 import { getLanguage } from '../../../utils/language/i18n';
 import { DayViewLink } from './DayViewLink';
 import { IncomeChart } from './IncomeChart';
@@ -20,11 +19,6 @@ import { ReportFigures } from './ReportFigures';
 interface ReportSectionProps {
   selectedMonth: string | undefined;
   onSelectMonth(month: string): void;
-}
-
-/** Converts `YYYY-MM-DD` to `YYYY-MM`. */
-function getMonth(date: string): string {
-  return date.slice(0, 7);
 }
 
 export function ReportSection({
@@ -47,15 +41,14 @@ export function ReportSection({
 
   return (
     <>
-      <View style={styles.period}>
-        <PeriodSelector
-          label={`${formatDate(month, 'month')} (${currency})`}
-          hasNext={month < currentMonth}
-          onStep={step =>
-            onSelectMonth(getMonth(addToDate(month, step, 'months')))
-          }
+      <Toolbar>
+        <MonthSelector
+          month={month}
+          latestMonth={currentMonth}
+          currency={currency}
+          onChange={onSelectMonth}
         />
-      </View>
+      </Toolbar>
       <QueryView query={reportQuery}>
         {report => (
           <ScrollContent onRefresh={reportQuery.refetch}>
@@ -75,7 +68,3 @@ export function ReportSection({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  period: { paddingTop: spacing.sm, paddingHorizontal: spacing.xs },
-});

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDentists } from '../../../components/Appointment/useDentists';
 import { SelectField } from '../../../components/common';
 import type { InvoiceDetail } from '../../../services/api/generated';
+import { formatUserName } from '../../../utils/userNames';
 
 /** Offers the clinic's dentists, and the one that `invoice` names even after they have left. */
 export function TreatingDentistField({
@@ -15,8 +16,8 @@ export function TreatingDentistField({
   const namesById = new Map(
     useDentists()?.map(dentist => [dentist.userId, dentist.displayName]),
   );
-  if (invoice?.dentistUserId && invoice.dentistName) {
-    namesById.set(invoice.dentistUserId, invoice.dentistName);
+  if (invoice?.dentistUserId && invoice.dentistName !== null) {
+    namesById.set(invoice.dentistUserId, formatUserName(invoice.dentistName));
   }
   return (
     <SelectField

@@ -1,7 +1,7 @@
-import type { TFunction } from 'i18next';
 import type { Option } from '../../../components/common';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import { useListExpenseCategoriesQuery } from '../../../services/api/generated';
+import { i18n } from '../../../utils/language/i18n';
 
 export const STANDARD_CATEGORIES = [
   'supplies',
@@ -16,20 +16,17 @@ export const STANDARD_CATEGORIES = [
 ] as const;
 
 /** A category that the clinic named is shown as it was typed. */
-export function getCategoryLabel(t: TFunction, category: string): string {
+export function getCategoryLabel(category: string): string {
   const standardCategory = STANDARD_CATEGORIES.find(key => key === category);
   return standardCategory
-    ? t(`expenses.categories.${standardCategory}`)
+    ? i18n.t(`expenses.categories.${standardCategory}`)
     : category;
 }
 
-export function getCategoryOptions(
-  t: TFunction,
-  categories: string[],
-): Option<string>[] {
+export function getCategoryOptions(categories: string[]): Option<string>[] {
   return Array.from(new Set(categories), value => ({
     value,
-    label: getCategoryLabel(t, value),
+    label: getCategoryLabel(value),
   }));
 }
 

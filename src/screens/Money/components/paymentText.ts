@@ -1,14 +1,14 @@
-import type { TFunction } from 'i18next';
 import type { Payment } from '../../../services/api/generated';
 import { formatInstantTime } from '../../../utils/dates';
+import { i18n } from '../../../utils/language/i18n';
 import { joinDetails } from '../../../utils/text';
 import { isRefund } from './paymentForm';
 
 /** Example: `Cash`, or `Refund · Cash`. */
-export function formatPaymentKind(t: TFunction, payment: Payment): string {
+export function formatPaymentKind(payment: Payment): string {
   return joinDetails(
-    isRefund(payment) && t('money.refund'),
-    t(`money.methods.${payment.method}`),
+    isRefund(payment) && i18n.t('money.refund'),
+    i18n.t(`money.methods.${payment.method}`),
   );
 }
 

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { ActionBar, Button, Columns } from '../../../components/common';
-import { NextStepButton } from '../../../components/Order/NextStepButton';
 import {
   canCancelOrder,
   NEXT_ORDER_STATUSES,
@@ -10,6 +9,7 @@ import { useOrganisation } from '../../../contexts/SessionContext';
 import type { Order } from '../../../services/api/generated';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { CancelOrderSheet } from './CancelOrderSheet';
+import { NextStepButton } from './NextStepButton';
 
 export function OrderActionBar({ order }: { order: Order }) {
   const { t } = useTranslation();

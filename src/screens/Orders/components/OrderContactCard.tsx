@@ -3,19 +3,17 @@ import {
   AppText,
   Card,
   Divider,
-  IconButton,
   ListRow,
   SectionTitle,
 } from '../../../components/common';
+import { CallIcon } from '../../../components/Contact/CallIcon';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import type { Order } from '../../../services/api/generated';
-import { useLinks } from '../../../shared/hooks/useLinks';
 import { joinDetails } from '../../../utils/text';
 
 /** The other party of the order, and the clinic's note. */
 export function OrderContactCard({ order }: { order: Order }) {
   const { t } = useTranslation();
-  const { callPhone } = useLinks();
   const party = useOrganisation().type === 'store' ? 'clinic' : 'store';
   const { name, address, city, phone } = order[party];
 
@@ -26,15 +24,7 @@ export function OrderContactCard({ order }: { order: Order }) {
         icon={party === 'clinic' ? 'location-outline' : 'storefront-outline'}
         title={name}
         subtitle={joinDetails(address, city)}
-        trailing={
-          phone !== null && (
-            <IconButton
-              icon="call-outline"
-              label={t('common.call')}
-              onPress={() => callPhone(phone)}
-            />
-          )
-        }
+        trailing={<CallIcon phone={phone} />}
       />
       {order.note !== '' && (
         <>

@@ -13,6 +13,7 @@ import { formatInstantTime } from '../../../utils/dates';
 import { i18n } from '../../../utils/language/i18n';
 import { formatMoney, type CurrencyFormat } from '../../../utils/money';
 import { joinDetails } from '../../../utils/text';
+import { formatUserName } from '../../../utils/userNames';
 
 const ACTION_ICONS: Record<AuditAction, IconName> = {
   health_file_read: 'eye-outline',
@@ -39,11 +40,6 @@ const ACTION_ICONS: Record<AuditAction, IconName> = {
 interface Detail {
   label: string;
   value: string | null;
-}
-
-/** An erased account keeps its row, with an empty name. */
-function getUserName(displayName: string): string {
-  return displayName || i18n.t('auditLog.unnamedUser');
 }
 
 /** Returns a before and an after row for a change, and one row for a single value. */
@@ -82,7 +78,7 @@ function listDetails(
       value:
         memberName === null || memberName === actorName
           ? null
-          : getUserName(memberName),
+          : formatUserName(memberName),
     },
     {
       label: i18n.t('auditLog.invoice'),
@@ -104,7 +100,7 @@ export function AuditEntryCard({ entry }: { entry: AuditEntry }) {
         leading={<Avatar icon={ACTION_ICONS[entry.action]} size={40} />}
         title={t(`auditLog.actions.${entry.action}`)}
         subtitle={joinDetails(
-          entry.actorName !== null && getUserName(entry.actorName),
+          entry.actorName !== null && formatUserName(entry.actorName),
           formatInstantTime(entry.createdAt, organisation.timeZone),
         )}
       />

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   AppText,
-  Card,
   StatusBadge,
+  TitledCard,
   Touchable,
 } from '../../../components/common';
 import { ApiImage } from '../../../components/File/ApiImage';
@@ -35,10 +35,7 @@ export function ProfilePhotos({
   const openPhoto = photos.find(photo => photo.id === openPhotoId);
 
   return (
-    <Card>
-      <AppText role="heading" variant="heading">
-        {t('profile.photos')}
-      </AppText>
+    <TitledCard title={t('profile.photos')}>
       {photos.length === 0 ? (
         <AppText color="textSecondary">
           {t('profile.noPhotos', { limit: MAX_PHOTO_COUNT })}
@@ -84,7 +81,7 @@ export function ProfilePhotos({
           onClose={() => setOpenPhotoId(undefined)}
         />
       )}
-    </Card>
+    </TitledCard>
   );
 }
 

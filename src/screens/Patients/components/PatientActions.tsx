@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { IconButton, MenuButton } from '../../../components/common';
+import { MenuButton } from '../../../components/common';
+import { ContactIcons } from '../../../components/Contact/ContactIcons';
 import { EditPatientSheet } from '../../../components/Patient/EditPatientSheet';
 import { PatientLinksSheet } from '../../../components/PatientLink/PatientLinksSheet';
 import { usePermission } from '../../../contexts/SessionContext';
@@ -8,17 +9,15 @@ import {
   useDeletePatientMutation,
   type Patient,
 } from '../../../services/api/generated';
-import { useAction } from '../../../shared/hooks/useAction';
+import { useDeletion } from '../../../shared/hooks/useDeletion';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
-import { useLinks } from '../../../shared/hooks/useLinks';
 import { usePatientArchiving } from './usePatientArchiving';
 
 /** The buttons in the header of Patient Detail. */
 export function PatientActions({ patient }: { patient: Patient }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const runAction = useAction();
-  const { callPhone, openWhatsApp } = useLinks();
+  const confirmDeletion = useDeletion();
   const canWrite = usePermission('records.write');
   const canInvite = usePermission('operations.manage');
   const canDelete = usePermission('organisation.administer');
@@ -29,13 +28,9 @@ export function PatientActions({ patient }: { patient: Patient }) {
   const { id, clinicId, name, phone, archived } = patient;
 
   function handleDelete() {
-    return runAction({
-      confirmation: {
-        title: t('patients.delete'),
-        message: t('patients.deleteMessage', { name }),
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
-      },
+    return confirmDeletion({
+      title: t('patients.delete'),
+      message: t('patients.deleteMessage', { name }),
       async run() {
         await deletePatient({ organisationId: clinicId, id }).unwrap();
         // The screens below this one may show the patient's deleted records.
@@ -47,20 +42,7 @@ export function PatientActions({ patient }: { patient: Patient }) {
 
   return (
     <>
-      {phone ? (
-        <>
-          <IconButton
-            icon="call-outline"
-            label={t('common.call')}
-            onPress={() => callPhone(phone)}
-          />
-          <IconButton
-            icon="logo-whatsapp"
-            label={t('common.whatsApp')}
-            onPress={() => openWhatsApp(phone)}
-          />
-        </>
-      ) : null}
+      <ContactIcons phone={phone} />
       <MenuButton
         title={name}
         items={[

@@ -3,8 +3,8 @@ import {
   AmountField,
   Banner,
   ChipField,
+  DeleteRow,
   FormSheet,
-  ListRow,
 } from '../../../components/common';
 import { ProcedureField } from '../../../components/PriceList/ProcedureField';
 import { ToothField } from '../../../components/Tooth/ToothField';
@@ -18,7 +18,6 @@ import {
   type PlanItem,
   type PlanItemStatus,
 } from '../../../services/api/generated';
-import { useAction } from '../../../shared/hooks/useAction';
 import { useApiForm } from '../../../shared/hooks/useApiForm';
 import { formatInstantDate } from '../../../utils/dates';
 
@@ -32,7 +31,6 @@ interface PlanItemSheetProps {
 export function PlanItemSheet({ patient, item, onClose }: PlanItemSheetProps) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const runAction = useAction();
   const organisation = useOrganisation();
   const [createItem] = useCreatePlanItemMutation();
   const [updateItem] = useUpdatePlanItemMutation();
@@ -64,22 +62,6 @@ export function PlanItemSheet({ patient, item, onClose }: PlanItemSheetProps) {
       onClose();
     },
   });
-
-  function handleDelete(id: string) {
-    return runAction({
-      confirmation: {
-        title: t('plans.deleteItem'),
-        message: t('plans.deleteItemMessage', { procedure: item.procedure }),
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
-      },
-      run: () =>
-        deleteItem({ ...patientKey, itemId: id })
-          .unwrap()
-          .then(onClose),
-      successMessage: t('plans.itemDeleted'),
-    });
-  }
 
   return (
     <FormSheet
@@ -136,11 +118,15 @@ export function PlanItemSheet({ patient, item, onClose }: PlanItemSheetProps) {
         }))}
       />
       {isRemovable && (
-        <ListRow
-          icon="trash-outline"
+        <DeleteRow
           title={t('plans.deleteItem')}
-          isDestructive
-          onPress={() => handleDelete(itemId)}
+          message={t('plans.deleteItemMessage', { procedure: item.procedure })}
+          successMessage={t('plans.itemDeleted')}
+          onDelete={() =>
+            deleteItem({ ...patientKey, itemId })
+              .unwrap()
+              .then(onClose)
+          }
         />
       )}
     </FormSheet>

@@ -1,11 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { AppointmentSheet } from '../../../components/Appointment/AppointmentSheet';
-import {
-  FloatingButton,
-  PagedList,
-  SectionTitle,
-} from '../../../components/common';
+import { PagedList } from '../../../components/common';
 import {
   useOrganisation,
   usePermission,
@@ -14,7 +9,6 @@ import { api, type Patient, type Visit } from '../../../services/api/generated';
 import { usePagedQuery } from '../../../services/api/usePagedQuery';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { useNow } from '../../../shared/hooks/useNow';
-import { spacing } from '../../../styles';
 import { PatientFacts } from './PatientFacts';
 import { VisitCard } from './VisitCard';
 
@@ -36,34 +30,19 @@ export function VisitsTab({ patient }: { patient: Patient }) {
     return Date.parse(start) > now ? 'upcoming' : 'history';
   }
 
-  function renderVisit(visit: Visit, previousVisit: Visit | undefined) {
-    const period = getPeriod(visit);
-    const startsPeriod = !previousVisit || getPeriod(previousVisit) !== period;
-    return (
-      <View style={styles.visit}>
-        {startsPeriod && (
-          <SectionTitle title={t(`patients.periods.${period}`)} />
-        )}
-        <VisitCard visit={visit} />
-      </View>
-    );
-  }
-
   return (
     <>
       <PagedList
         query={visits}
         header={<PatientFacts patient={patient} />}
-        renderItem={renderVisit}
+        renderItem={visit => <VisitCard visit={visit} />}
+        getSectionTitle={visit => t(`patients.periods.${getPeriod(visit)}`)}
+        mainAction={bookAction}
         emptyState={{
           icon: 'calendar-outline',
           message: t('patients.noVisits'),
-          action: bookAction,
         }}
       />
-      {bookAction && Boolean(visits.items?.length) && (
-        <FloatingButton {...bookAction} />
-      )}
       {bookingSheet.isOpen && (
         <AppointmentSheet
           appointment={{ patientId: patient.id, patientName: patient.name }}
@@ -73,7 +52,3 @@ export function VisitsTab({ patient }: { patient: Patient }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  visit: { gap: spacing.sm },
-});

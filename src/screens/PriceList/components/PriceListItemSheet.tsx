@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import {
   AmountField,
+  DeleteRow,
   FormSheet,
-  ListRow,
   TextField,
 } from '../../../components/common';
 import { useOrganisation } from '../../../contexts/SessionContext';
@@ -13,7 +13,6 @@ import {
   useUpdatePriceListItemMutation,
   type PriceListItem,
 } from '../../../services/api/generated';
-import { useAction } from '../../../shared/hooks/useAction';
 import { useApiForm } from '../../../shared/hooks/useApiForm';
 
 interface PriceListItemSheetProps {
@@ -28,7 +27,6 @@ export function PriceListItemSheet({
 }: PriceListItemSheetProps) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const runAction = useAction();
   const organisation = useOrganisation();
   const organisationId = organisation.id;
   const [createItem] = useCreatePriceListItemMutation();
@@ -46,20 +44,6 @@ export function PriceListItemSheet({
       onClose();
     },
   });
-
-  function handleDelete(itemId: string) {
-    return runAction({
-      confirmation: {
-        title: t('plans.priceList.delete'),
-        message: t('plans.priceList.deleteMessage', { procedure }),
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
-      },
-      run: () =>
-        deleteItem({ organisationId, id: itemId }).unwrap().then(onClose),
-      successMessage: t('plans.priceList.deleted'),
-    });
-  }
 
   return (
     <FormSheet
@@ -82,11 +66,13 @@ export function PriceListItemSheet({
         isRequired
       />
       {id ? (
-        <ListRow
-          icon="trash-outline"
+        <DeleteRow
           title={t('plans.priceList.delete')}
-          isDestructive
-          onPress={() => handleDelete(id)}
+          message={t('plans.priceList.deleteMessage', { procedure })}
+          successMessage={t('plans.priceList.deleted')}
+          onDelete={() =>
+            deleteItem({ organisationId, id }).unwrap().then(onClose)
+          }
         />
       ) : null}
     </FormSheet>

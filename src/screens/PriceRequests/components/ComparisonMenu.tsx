@@ -1,46 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { FormSheet, MenuButton } from '../../../components/common';
+import { MenuButton } from '../../../components/common';
 import { useOrganisation } from '../../../contexts/SessionContext';
-import { useToast } from '../../../contexts/ToastContext';
 import {
   useDeletePriceComparisonMutation,
-  useUpdatePriceComparisonMutation,
   type PriceComparison,
 } from '../../../services/api/generated';
-import { useAction } from '../../../shared/hooks/useAction';
-import { useApiForm } from '../../../shared/hooks/useApiForm';
+import { useDeletion } from '../../../shared/hooks/useDeletion';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { joinDetails } from '../../../utils/text';
-import { DescriptionField } from './DescriptionField';
-
-interface DescriptionSheetProps {
-  comparison: PriceComparison;
-  onClose(): void;
-}
-
-function DescriptionSheet({
-  comparison: { id, description },
-  onClose,
-}: DescriptionSheetProps) {
-  const { t } = useTranslation();
-  const showToast = useToast();
-  const { id: organisationId } = useOrganisation();
-  const [updateComparison] = useUpdatePriceComparisonMutation();
-  const form = useApiForm({
-    defaultValues: { description },
-    async onSubmit(body) {
-      await updateComparison({ organisationId, id, body }).unwrap();
-      showToast(t('common.saved'));
-      onClose();
-    },
-  });
-  return (
-    <FormSheet title={t('priceRequests.edit')} form={form} onClose={onClose}>
-      <DescriptionField control={form.control} name="description" />
-    </FormSheet>
-  );
-}
+import { DescriptionSheet } from './DescriptionSheet';
 
 export function ComparisonMenu({
   comparison,
@@ -49,7 +18,7 @@ export function ComparisonMenu({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const runAction = useAction();
+  const confirmDeletion = useDeletion();
   const editSheet = useDisclosure();
   const { id: organisationId } = useOrganisation();
   const [deleteComparison] = useDeletePriceComparisonMutation();
@@ -57,13 +26,9 @@ export function ComparisonMenu({
 
   function handleDelete() {
     const names = joinDetails(...requests.map(request => request.partnerName));
-    return runAction({
-      confirmation: {
-        title: t('priceRequests.delete'),
-        message: t('priceRequests.deleteMessage', { names }),
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
-      },
+    return confirmDeletion({
+      title: t('priceRequests.delete'),
+      message: t('priceRequests.deleteMessage', { names }),
       run: () =>
         deleteComparison({ organisationId, id })
           .unwrap()

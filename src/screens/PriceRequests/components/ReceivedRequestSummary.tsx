@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import {
   AppText,
   Avatar,
@@ -14,7 +13,6 @@ import {
 } from '../../../components/PriceRequest/quoteText';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import type { PriceRequest } from '../../../services/api/generated';
-import { spacing } from '../../../styles';
 import { formatInstantDate } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 
@@ -31,7 +29,7 @@ export function ReceivedRequestSummary({
   const { t } = useTranslation();
   const { timeZone } = useOrganisation();
   return (
-    <View style={styles.summary}>
+    <>
       <ListRow
         leading={<Avatar name={request.clinicName} />}
         title={request.clinicName}
@@ -62,10 +60,6 @@ export function ReceivedRequestSummary({
           {request.note}
         </AppText>
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { gap: spacing.sm },
-});

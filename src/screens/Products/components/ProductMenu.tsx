@@ -5,23 +5,19 @@ import {
   useDeleteProductMutation,
   type Product,
 } from '../../../services/api/generated';
-import { useAction } from '../../../shared/hooks/useAction';
+import { useDeletion } from '../../../shared/hooks/useDeletion';
 
 export function ProductMenu({ product }: { product: Product }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const runAction = useAction();
+  const confirmDeletion = useDeletion();
   const [deleteProduct] = useDeleteProductMutation();
   const { id, storeId: organisationId, name } = product;
 
   function handleDelete() {
-    return runAction({
-      confirmation: {
-        title: t('products.delete'),
-        message: t('products.deleteMessage', { name }),
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
-      },
+    return confirmDeletion({
+      title: t('products.delete'),
+      message: t('products.deleteMessage', { name }),
       run: () =>
         deleteProduct({ organisationId, id }).unwrap().then(navigation.goBack),
       successMessage: t('products.deleted'),

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import {
   CheckboxField,
   Columns,
+  DeleteRow,
   FormSheet,
-  ListRow,
   TextField,
 } from '../../../components/common';
 import {
@@ -18,7 +18,6 @@ import {
   useUpdateProfileCaseMutation,
   type ProfileCase,
 } from '../../../services/api/generated';
-import { useAction } from '../../../shared/hooks/useAction';
 import { useApiForm } from '../../../shared/hooks/useApiForm';
 import { getOwnPhoto } from './ownPhoto';
 
@@ -43,7 +42,6 @@ export function ProfileCaseSheet({
 }: ProfileCaseSheetProps) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const runAction = useAction();
   const [createCase] = useCreateProfileCaseMutation();
   const [updateCase] = useUpdateProfileCaseMutation();
   const [deleteCase] = useDeleteProfileCaseMutation();
@@ -79,19 +77,6 @@ export function ProfileCaseSheet({
     !profileCase ||
     beforePhoto?.id !== profileCase.beforeFileId ||
     afterPhoto?.id !== profileCase.afterFileId;
-
-  function handleDelete({ id, caption }: ProfileCase) {
-    return runAction({
-      confirmation: {
-        title: t('publicPage.cases.delete'),
-        message: t('publicPage.cases.deleteMessage', { caption }),
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
-      },
-      run: () => deleteCase({ id }).unwrap().then(onClose),
-      successMessage: t('publicPage.cases.deleted'),
-    });
-  }
 
   return (
     <FormSheet
@@ -131,11 +116,15 @@ export function ProfileCaseSheet({
         />
       )}
       {profileCase && (
-        <ListRow
-          icon="trash-outline"
+        <DeleteRow
           title={t('publicPage.cases.delete')}
-          isDestructive
-          onPress={() => handleDelete(profileCase)}
+          message={t('publicPage.cases.deleteMessage', {
+            caption: profileCase.caption,
+          })}
+          successMessage={t('publicPage.cases.deleted')}
+          onDelete={() =>
+            deleteCase({ id: profileCase.id }).unwrap().then(onClose)
+          }
         />
       )}
     </FormSheet>

@@ -58,7 +58,7 @@ export function ProfileSummary({ profile }: { profile: DentistProfile }) {
             />
           </View>
           <AppText variant="value">
-            {t('publicPage.percent', { percent: fraction * 100 })}
+            {t('common.percent', { percent: fraction * 100 })}
           </AppText>
         </Row>
         <AppText variant="caption" color="textSecondary">

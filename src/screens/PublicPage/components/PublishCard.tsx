@@ -52,7 +52,7 @@ export function PublishCard({ profile }: { profile: DentistProfile }) {
           profile.published && (
             <Button
               variant="text"
-              icon="share-outline"
+              icon="share-social-outline"
               label={t('common.share')}
               onPress={() => shareText(url)}
             />

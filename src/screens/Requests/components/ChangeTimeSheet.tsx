@@ -1,13 +1,9 @@
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { COMMON_DURATIONS } from '../../../components/Appointment/appointmentForm';
+import { DentistField } from '../../../components/Appointment/DentistField';
 import { SlotPicker } from '../../../components/Appointment/SlotPicker';
 import {
-  getDentistOptions,
-  useDentists,
-} from '../../../components/Appointment/useDentists';
-import {
-  Banner,
   ChipField,
   DateTimeField,
   FieldFrame,
@@ -81,7 +77,6 @@ export function ChangeTimeSheet({
 }: ChangeTimeSheetProps) {
   const { t } = useTranslation();
   const { timeZone } = useOrganisation();
-  const dentists = useDentists();
   const acceptRequest = useRequestAcceptance(request, timeZone);
   const slot = request.proposedSlot;
 
@@ -109,16 +104,7 @@ export function ChangeTimeSheet({
       submitLabel={t('requests.acceptTime')}
       onClose={onClose}
     >
-      <ChipField
-        control={control}
-        name="dentistUserId"
-        label={t('schedule.dentist')}
-        options={getDentistOptions(dentists ?? [])}
-        isRequired
-      />
-      {dentists?.length === 0 && (
-        <Banner tone="warning" message={t('schedule.noDentists')} />
-      )}
+      <DentistField control={control} name="dentistUserId" />
       <DateTimeField
         control={control}
         name="date"

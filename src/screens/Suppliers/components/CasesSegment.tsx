@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChipGroup, Toolbar } from '../../../components/common';
+import { FilterChips, Toolbar } from '../../../components/common';
 import { CASE_STATUSES } from '../../../components/LabCase/caseStatuses';
 import { ClinicCaseList } from '../../../components/LabCase/ClinicCaseList';
 import type { LabCaseStatusFilter } from '../../../services/api/generated';
@@ -11,10 +11,8 @@ export function CasesSegment() {
   return (
     <>
       <Toolbar>
-        <ChipGroup<LabCaseStatusFilter | undefined>
-          isScrollable
+        <FilterChips<LabCaseStatusFilter>
           options={[
-            { value: undefined, label: t('common.all') },
             { value: 'undelivered', label: t('cases.undelivered') },
             ...CASE_STATUSES.map(value => ({
               value,

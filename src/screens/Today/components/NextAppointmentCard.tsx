@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { AppointmentSummary } from '../../../components/Appointment/AppointmentSummary';
 import { VisitButtons } from '../../../components/Appointment/VisitButtons';
-import { Card, Touchable } from '../../../components/common';
+import { Card, CardLink } from '../../../components/common';
 import type { Appointment } from '../../../services/api/generated';
 import { useNow } from '../../../shared/hooks/useNow';
-import { spacing } from '../../../styles';
 import { formatRelativeTime } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 
@@ -24,8 +22,7 @@ export function NextAppointmentCard({
       : t('today.now');
   return (
     <Card>
-      <Touchable
-        style={styles.summary}
+      <CardLink
         onPress={() =>
           navigation.navigate('Appointment', { appointmentId: appointment.id })
         }
@@ -34,12 +31,8 @@ export function NextAppointmentCard({
           appointment={appointment}
           caption={joinDetails(t('today.nextPatient'), startText)}
         />
-      </Touchable>
+      </CardLink>
       <VisitButtons appointment={appointment} />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { gap: spacing.sm },
-});

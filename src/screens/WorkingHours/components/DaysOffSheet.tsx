@@ -5,9 +5,9 @@ import {
   type Dentist,
 } from '../../../components/Appointment/useDentists';
 import {
-  Button,
   ChipField,
   DateTimeField,
+  DeleteRow,
   FormSheet,
   TextField,
 } from '../../../components/common';
@@ -19,7 +19,6 @@ import {
   useUpdateDaysOffMutation,
   type DaysOff,
 } from '../../../services/api/generated';
-import { useAction } from '../../../shared/hooks/useAction';
 import { useApiForm } from '../../../shared/hooks/useApiForm';
 import { getToday } from '../../../utils/dates';
 import { formatDays } from './formatDays';
@@ -38,7 +37,6 @@ export function DaysOffSheet({
 }: DaysOffSheetProps) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const runAction = useAction();
   const { id: organisationId, timeZone } = useOrganisation();
   const [createDaysOff] = useCreateDaysOffMutation();
   const [updateDaysOff] = useUpdateDaysOffMutation();
@@ -76,24 +74,6 @@ export function DaysOffSheet({
   const { control } = form;
   const startDate = useWatch({ control, name: 'startDate' });
 
-  function confirmDeletion(savedDaysOff: DaysOff) {
-    return runAction({
-      confirmation: {
-        title: t('workingHours.deleteDaysOff'),
-        message: t('workingHours.deleteDaysOffMessage', {
-          days: formatDays(savedDaysOff),
-        }),
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
-      },
-      run: () =>
-        deleteDaysOff({ organisationId, id: savedDaysOff.id })
-          .unwrap()
-          .then(onClose),
-      successMessage: t('workingHours.daysOffDeleted'),
-    });
-  }
-
   return (
     <FormSheet title={t('workingHours.daysOff')} form={form} onClose={onClose}>
       <ChipField
@@ -128,11 +108,17 @@ export function DaysOffSheet({
         maxLength={120}
       />
       {daysOff && (
-        <Button
-          variant="text"
-          icon="trash-outline"
-          label={t('workingHours.deleteDaysOff')}
-          onPress={() => confirmDeletion(daysOff)}
+        <DeleteRow
+          title={t('workingHours.deleteDaysOff')}
+          message={t('workingHours.deleteDaysOffMessage', {
+            days: formatDays(daysOff),
+          })}
+          successMessage={t('workingHours.daysOffDeleted')}
+          onDelete={() =>
+            deleteDaysOff({ organisationId, id: daysOff.id })
+              .unwrap()
+              .then(onClose)
+          }
         />
       )}
     </FormSheet>

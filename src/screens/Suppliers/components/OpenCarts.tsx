@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import type { Cart } from '../../shared/redux/cartsSlice';
-import { formatMoney } from '../../utils/money';
-import { joinDetails } from '../../utils/text';
-import { ListCard, ListRow } from '../common';
-import { sumLines } from './cart';
+import { ListCard, ListRow } from '../../../components/common';
+import { sumLines } from '../../../components/Order/cart';
+import type { Cart } from '../../../shared/redux/cartsSlice';
+import { formatMoney } from '../../../utils/money';
+import { joinDetails } from '../../../utils/text';
 
 export function OpenCarts({ carts }: { carts: Cart[] }) {
   const { t } = useTranslation();

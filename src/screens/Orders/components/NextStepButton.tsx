@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { Button, type ButtonProps } from '../../../components/common';
+import { NEXT_ORDER_STATUSES } from '../../../components/Order/orderState';
 import {
   useChangeOrderStatusMutation,
   type Order,
-} from '../../services/api/generated';
-import { useAction } from '../../shared/hooks/useAction';
-import { Button, type ButtonProps } from '../common';
-import { NEXT_ORDER_STATUSES } from './orderState';
+} from '../../../services/api/generated';
+import { useAction } from '../../../shared/hooks/useAction';
 
 interface NextStepButtonProps extends Pick<ButtonProps, 'variant'> {
   order: Order;

@@ -1,21 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useOrganisation } from '../../contexts/SessionContext';
-import { api, type PriceComparison } from '../../services/api/generated';
-import { usePagedQuery } from '../../services/api/usePagedQuery';
-import { formatInstantDate } from '../../utils/dates';
 import {
   AppText,
   Card,
   Divider,
-  FloatingButton,
   ListRow,
   PagedList,
-} from '../common';
-import { ORGANISATION_ICONS } from '../Organisation/organisationTypes';
-import { PriceRequestBadge } from './PriceRequestBadge';
-import { formatQuote } from './quoteText';
+} from '../../../components/common';
+import { ORGANISATION_ICONS } from '../../../components/Organisation/organisationTypes';
+import { PriceRequestBadge } from '../../../components/PriceRequest/PriceRequestBadge';
+import { formatQuote } from '../../../components/PriceRequest/quoteText';
+import { useOrganisation } from '../../../contexts/SessionContext';
+import { api, type PriceComparison } from '../../../services/api/generated';
+import { usePagedQuery } from '../../../services/api/usePagedQuery';
+import { formatInstantDate } from '../../../utils/dates';
 
 function PriceComparisonCard({
   comparison: { id, description, createdAt, requests },
@@ -66,19 +65,14 @@ export function PriceComparisonList() {
     onPress: () => navigation.navigate('PriceRequestForm', {}),
   };
   return (
-    <>
-      <PagedList
-        query={comparisons}
-        renderItem={comparison => (
-          <PriceComparisonCard comparison={comparison} />
-        )}
-        emptyState={{
-          icon: 'pricetag-outline',
-          message: t('priceRequests.noneSent'),
-          action: askAction,
-        }}
-      />
-      {Boolean(comparisons.items?.length) && <FloatingButton {...askAction} />}
-    </>
+    <PagedList
+      query={comparisons}
+      renderItem={comparison => <PriceComparisonCard comparison={comparison} />}
+      mainAction={askAction}
+      emptyState={{
+        icon: 'pricetag-outline',
+        message: t('priceRequests.noneSent'),
+      }}
+    />
   );
 }

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useOrganisation } from '../../contexts/SessionContext';
-import { api } from '../../services/api/generated';
-import { usePagedQuery } from '../../services/api/usePagedQuery';
-import { useDisclosure } from '../../shared/hooks/useDisclosure';
-import { FloatingButton, PagedList } from '../common';
-import { PartnerSheet } from '../Partner/PartnerSheet';
+import { PagedList } from '../../../components/common';
+import { OrderCard } from '../../../components/Order/OrderCard';
+import { RepeatOrderButton } from '../../../components/Order/RepeatOrderButton';
+import { useCarts } from '../../../components/Order/useCart';
+import { PartnerSheet } from '../../../components/Partner/PartnerSheet';
+import { useOrganisation } from '../../../contexts/SessionContext';
+import { api } from '../../../services/api/generated';
+import { usePagedQuery } from '../../../services/api/usePagedQuery';
+import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { OpenCarts } from './OpenCarts';
-import { OrderCard } from './OrderCard';
-import { RepeatOrderButton } from './RepeatOrderButton';
-import { useCarts } from './useCart';
 
 export function ClinicOrderList() {
   const { t } = useTranslation();
@@ -33,13 +33,12 @@ export function ClinicOrderList() {
             )}
           </OrderCard>
         )}
+        mainAction={newOrderAction}
         emptyState={{
           icon: 'cart-outline',
           message: t('orders.empty.clinic'),
-          action: newOrderAction,
         }}
       />
-      {Boolean(orders.items?.length) && <FloatingButton {...newOrderAction} />}
       {storeSheet.isOpen && (
         <PartnerSheet
           type="store"

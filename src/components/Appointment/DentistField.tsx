@@ -1,0 +1,25 @@
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Banner, ChipField, type FieldProps } from '../common';
+import { getDentistOptions, useDentists } from './useDentists';
+
+/** A required field whose form value is the user id of a member who can be booked. */
+export function DentistField<Values extends FieldValues>(
+  props: Pick<FieldProps<Values>, 'control' | 'name'>,
+) {
+  const { t } = useTranslation();
+  const dentists = useDentists();
+  return (
+    <>
+      <ChipField
+        {...props}
+        label={t('schedule.dentist')}
+        options={getDentistOptions(dentists ?? [])}
+        isRequired
+      />
+      {dentists?.length === 0 && (
+        <Banner tone="warning" message={t('schedule.noDentists')} />
+      )}
+    </>
+  );
+}

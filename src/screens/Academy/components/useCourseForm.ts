@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOrganisation } from '../../../contexts/SessionContext';
+import { useToast } from '../../../contexts/ToastContext';
+import type { RootScreenProps } from '../../../routes/types';
+import {
+  useCreateCourseMutation,
+  useUpdateCourseMutation,
+  type Course,
+} from '../../../services/api/generated';
+import { useApiForm } from '../../../shared/hooks/useApiForm';
+import { getInstant, getLocalDate, getLocalTime } from '../../../utils/dates';
+
+function getDefaultDates(course: Course | undefined) {
+  if (!course) {
+    return { startDate: '', startTime: '09:00', endDate: '', endTime: '17:00' };
+  }
+  const { start, end, timeZone } = course;
+  return {
+    startDate: getLocalDate(start, timeZone),
+    startTime: getLocalTime(start, timeZone),
+    endDate: getLocalDate(end, timeZone),
+    endTime: getLocalTime(end, timeZone),
+  };
+}
+
+/** Edits `course`, or creates a course that starts from `template` without its dates. */
+export function useCourseForm(course: Course | undefined, template = course) {
+  const { t } = useTranslation();
+  const navigation =
+    useNavigation<RootScreenProps<'CourseForm'>['navigation']>();
+  const showToast = useToast();
+  const organisation = useOrganisation();
+  const [createCourse] = useCreateCourseMutation();
+  const [updateCourse] = useUpdateCourseMutation();
+  const { id: organisationId, timeZone } = organisation;
+
+  const form = useApiForm({
+    defaultValues: {
+      title: template?.title ?? '',
+      description: template?.description ?? '',
+      venue: template?.venue ?? organisation.address,
+      seats: template?.seats.toString() ?? '',
+      fee: template?.fee ?? '',
+      ...getDefaultDates(course),
+    },
+    fieldNames: { start: 'startTime', end: 'endTime' },
+    async onSubmit(
+      { startDate, startTime, endDate, endTime, seats, ...fields },
+      idempotency,
+    ) {
+      const body = {
+        ...fields,
+        start: getInstant(startDate, startTime, timeZone),
+        end: getInstant(endDate, endTime, timeZone),
+        seats: Number(seats),
+      };
+      if (course) {
+        await updateCourse({ organisationId, id: course.id, body }).unwrap();
+        navigation.goBack();
+      } else {
+        await createCourse({ ...idempotency, organisationId, body }).unwrap();
+        navigation.popTo('Home', { screen: 'Courses' });
+      }
+      showToast(t('academy.courseSaved'));
+    },
+  });
+  const { getValues, setValue } = form;
+  const startDate = form.watch('startDate');
+
+  // Most courses last one day, so the end follows the start unless it is already later.
+  useEffect(() => {
+    if (getValues('endDate') < startDate) {
+      setValue('endDate', startDate, { shouldValidate: true });
+    }
+  }, [startDate, getValues, setValue]);
+
+  return form;
+}

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { AmountField, FormSheet } from '../../../components/common';
+import { useOrganisation } from '../../../contexts/SessionContext';
+import { useToast } from '../../../contexts/ToastContext';
+import {
+  useUpdateLabCaseMutation,
+  type LabCase,
+} from '../../../services/api/generated';
+import { useApiForm } from '../../../shared/hooks/useApiForm';
+
+interface PriceSheetProps {
+  labCase: LabCase;
+  title: string;
+  onClose(): void;
+}
+
+export function PriceSheet({ labCase, title, onClose }: PriceSheetProps) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const { id: organisationId } = useOrganisation();
+  const [updateLabCase] = useUpdateLabCaseMutation();
+  const form = useApiForm({
+    defaultValues: { price: labCase.price ?? '' },
+    async onSubmit({ price }) {
+      await updateLabCase({
+        organisationId,
+        id: labCase.id,
+        body: { price: price || null },
+      }).unwrap();
+      showToast(t('common.saved'));
+      onClose();
+    },
+  });
+  return (
+    <FormSheet title={title} form={form} onClose={onClose}>
+      <AmountField
+        control={form.control}
+        name="price"
+        label={t('common.price')}
+        hint={t('cases.price.hint')}
+        currencyFormat={labCase}
+      />
+    </FormSheet>
+  );
+}
