@@ -15,6 +15,7 @@ const STATUS_TONES: Record<LabCaseStatus, Tone> = {
   in_work: 'warning',
   ready: 'success',
   delivered: 'neutral',
+  cancelled: 'danger',
 };
 
 export function CaseStatusBadge({ status }: { status: LabCaseStatus }) {
@@ -27,14 +28,17 @@ export function CaseStatusBadge({ status }: { status: LabCaseStatus }) {
   );
 }
 
-/** Shows how near the due date is, or when the case was delivered. */
+/** Shows how near the due date is, or how the case ended. */
 export function CaseDueBadge({
-  labCase: { dueDate, deliveredAt },
+  labCase: { status, dueDate, deliveredAt },
 }: {
   labCase: LabCase;
 }) {
   const { t } = useTranslation();
   const { timeZone } = useOrganisation();
+  if (status === 'cancelled') {
+    return <CaseStatusBadge status={status} />;
+  }
   if (deliveredAt) {
     const date = formatInstantDate(deliveredAt, timeZone, 'dayAndMonth');
     return (

@@ -18,6 +18,7 @@ import {
   type IconName,
 } from '../common';
 import { CaseDueBadge, CaseStatusBadge } from './CaseBadges';
+import { isCaseOpen } from './caseStatuses';
 import {
   formatCaseNumber,
   formatCasePatient,
@@ -74,7 +75,7 @@ export function CaseCard({
             </AppText>
           </View>
           <View style={styles.badges}>
-            {isClinic && status !== 'delivered' && (
+            {isClinic && isCaseOpen(status) && (
               <CaseStatusBadge status={status} />
             )}
             <CaseDueBadge labCase={labCase} />

@@ -7,26 +7,25 @@ import { TabScreen } from '../../components/Workspace/TabScreen';
 import { useOrganisation } from '../../contexts/SessionContext';
 import {
   useGetLabCaseCountsQuery,
-  type LabCaseStatus,
+  type LabCaseStep,
 } from '../../services/api/generated';
 import { BoardColumn } from './components/BoardColumn';
 import { ColumnPager } from './components/ColumnPager';
 
 export function CasesBoardScreen() {
   const { t } = useTranslation();
-  const [selectedStatus, setSelectedStatus] =
-    useState<LabCaseStatus>('received');
+  const [selectedStatus, setSelectedStatus] = useState<LabCaseStep>('received');
   const countsQuery = useGetLabCaseCountsQuery({
     organisationId: useOrganisation().id,
   });
-  const counts: Partial<Record<LabCaseStatus, number>> = {
+  const counts: Partial<Record<LabCaseStep, number>> = {
     received: countsQuery.currentData?.received,
     in_work: countsQuery.currentData?.inWork,
     ready: countsQuery.currentData?.ready,
     delivered: countsQuery.currentData?.deliveredThisMonth,
   };
 
-  function formatColumnLabel(status: LabCaseStatus): string {
+  function formatColumnLabel(status: LabCaseStep): string {
     const label = t(`cases.statuses.${status}`);
     return counts[status] === undefined ? label : `${label} ${counts[status]}`;
   }

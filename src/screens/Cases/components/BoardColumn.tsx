@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow, PagedList } from '../../../components/common';
 import { CaseCard } from '../../../components/LabCase/CaseCard';
 import { useOrganisation } from '../../../contexts/SessionContext';
-import { api, type LabCaseStatus } from '../../../services/api/generated';
+import { api, type LabCaseStep } from '../../../services/api/generated';
 import { usePagedQuery } from '../../../services/api/usePagedQuery';
 import { MoveCaseButton } from './MoveCaseButton';
 import { useCaseMover } from './useCaseMover';
 
 interface BoardColumnProps {
-  status: LabCaseStatus;
+  status: LabCaseStep;
   /** Of the delivered column, only this month's cases are counted. */
   caseCount: number | undefined;
   /** Called when the column reloads, on focus or on pull to refresh. */

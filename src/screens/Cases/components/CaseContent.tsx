@@ -6,7 +6,10 @@ import {
   ScrollContent,
   Stepper,
 } from '../../../components/common';
-import { CASE_STATUSES } from '../../../components/LabCase/caseStatuses';
+import {
+  CASE_STATUSES,
+  isCaseOpen,
+} from '../../../components/LabCase/caseStatuses';
 import type { LabCaseDetail } from '../../../services/api/generated';
 import { useLinks } from '../../../shared/hooks/useLinks';
 import { CaseComments } from './CaseComments';
@@ -35,12 +38,16 @@ export function CaseContent({ labCase, onRefresh }: CaseContentProps) {
   return (
     <>
       <ScrollContent onRefresh={onRefresh}>
-        <Card>
-          <Stepper
-            labels={CASE_STATUSES.map(step => t(`cases.statuses.${step}`))}
-            currentIndex={CASE_STATUSES.indexOf(status)}
-          />
-        </Card>
+        {status === 'cancelled' ? (
+          <Banner tone="warning" message={t('cases.cancelledNotice')} />
+        ) : (
+          <Card>
+            <Stepper
+              labels={CASE_STATUSES.map(step => t(`cases.statuses.${step}`))}
+              currentIndex={CASE_STATUSES.indexOf(status)}
+            />
+          </Card>
+        )}
         {isExternal && (
           <Banner
             tone="info"
@@ -68,7 +75,7 @@ export function CaseContent({ labCase, onRefresh }: CaseContentProps) {
         <CaseComments labCase={labCase} />
         <CaseTimeline events={labCase.events} />
       </ScrollContent>
-      {canMoveAndPrice && status !== 'delivered' && (
+      {canMoveAndPrice && isCaseOpen(status) && (
         <ActionBar>
           <MoveCaseButton labCase={labCase} mover={mover} />
         </ActionBar>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '../../../components/common';
+import { isCaseOpen } from '../../../components/LabCase/caseStatuses';
 import type { LabCase } from '../../../services/api/generated';
 import type { CaseMover } from './useCaseMover';
 
@@ -20,7 +21,7 @@ export function MoveCaseButton({
   variant,
 }: MoveCaseButtonProps) {
   const { t } = useTranslation();
-  if (labCase.status === 'delivered') {
+  if (!isCaseOpen(labCase.status)) {
     return null;
   }
   const nextStatus = NEXT_STATUSES[labCase.status];

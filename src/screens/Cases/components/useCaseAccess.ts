@@ -21,13 +21,15 @@ export function useCaseAccess({
     isClinic,
     isExternal,
     canWithdraw,
-    canMoveAndPrice: canWrite && (!isClinic || isExternal),
+    canMoveAndPrice:
+      canWrite && status !== 'cancelled' && (!isClinic || isExternal),
     canEdit: canAddContent && canWithdraw,
-    canComment: canAddContent,
+    canComment: canAddContent && status !== 'cancelled',
     canRemake:
       canAddContent &&
       isClinic &&
-      (status === 'ready' || status === 'delivered'),
-    canReturnResults: canAddContent && !isClinic,
+      status !== 'received' &&
+      status !== 'in_work',
+    canReturnResults: canAddContent && !isClinic && status !== 'cancelled',
   };
 }

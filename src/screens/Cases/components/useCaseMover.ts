@@ -6,7 +6,7 @@ import { useOrganisation } from '../../../contexts/SessionContext';
 import {
   useUpdateLabCaseMutation,
   type LabCase,
-  type LabCaseStatus,
+  type LabCaseStep,
 } from '../../../services/api/generated';
 import { useAction } from '../../../shared/hooks/useAction';
 
@@ -20,7 +20,7 @@ export interface CaseMover {
   isBusy: boolean;
   moveCase(
     labCase: LabCase,
-    status: Exclude<LabCaseStatus, 'received'>,
+    status: Exclude<LabCaseStep, 'received'>,
   ): Promise<void>;
 }
 
