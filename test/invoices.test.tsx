@@ -28,6 +28,19 @@ async function waitForRequestBody(operationId) {
   return server.getRequests(operationId)[0].body;
 }
 
+it("fills Take payment with the listed price of the appointment's reason", async () => {
+  server.setResponse('listPriceListItems', {
+    items: [{ id: 'price-1', procedure: 'Check-up', price: '400.00' }],
+    nextCursor: null,
+  });
+  await renderSignedInApp();
+  await pressButton(/Next patient/);
+
+  await pressButton('Take payment');
+
+  expect(await screen.findByDisplayValue('400.00')).toBeVisible();
+});
+
 describe('an overpayment', () => {
   it('is not sent when the user declines the credit', async () => {
     await openInvoice();

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as patientRowModule from '../src/components/Patient/PatientRow';
 import { patient } from './support/fixtures/patients';
 import {
   fillField,
@@ -27,6 +28,36 @@ it('loads the next page at the end of the list', async () => {
   fireEvent(await screen.findByText(/File 1001/), 'endReached');
 
   expect(await screen.findByText('Omar Saleh')).toBeVisible();
+});
+
+it('does not render the rows again while a search is typed', async () => {
+  const rowSpy = jest.spyOn(patientRowModule, 'PatientRow');
+  await openPatients();
+  await screen.findByText(/File 1001/);
+  const renderCount = rowSpy.mock.calls.length;
+  server.setFailure('listPatients', 'timeout');
+
+  await fillField('Name, phone or file no.', 'm');
+  await fillField('Name, phone or file no.', 'mo');
+  await waitFor(() =>
+    expect(server.getRequests('listPatients').at(-1).query.query).toBe('mo'),
+  );
+
+  expect(renderCount).toBeGreaterThan(0);
+  expect(rowSpy).toHaveBeenCalledTimes(renderCount);
+});
+
+it('starts a new patient from the search text', async () => {
+  await openPatients();
+  server.setResponse('listPatients', { items: [], nextCursor: null });
+  await fillField('Name, phone or file no.', 'Rana Adel');
+  await screen.findByText('No patient matches your search.');
+
+  await pressButton('New patient');
+
+  expect(await screen.findByLabelText('Full name')).toHaveDisplayValue(
+    'Rana Adel',
+  );
 });
 
 describe('a new patient', () => {

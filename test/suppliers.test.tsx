@@ -51,6 +51,21 @@ describe('a case', () => {
     await screen.findByText('Case #1042');
   }
 
+  it('is not overdue once it is cancelled', async () => {
+    await openCase({ status: 'cancelled', dueDate: '2027-01-29' });
+
+    expect(screen.getByText('Cancelled')).toBeVisible();
+    expect(screen.queryByText('3 days overdue')).toBeNull();
+  });
+
+  it('can be remade once it is cancelled', async () => {
+    await openCase({ status: 'cancelled' });
+
+    await pressButton('More actions');
+
+    expect(await screen.findByText('Request a remake')).toBeVisible();
+  });
+
   it('cannot be moved by the clinic when its lab has joined', async () => {
     await openCase();
 

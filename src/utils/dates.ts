@@ -81,8 +81,19 @@ const DATE_PATTERNS = {
 
 type DateStyle = keyof typeof DATE_PATTERNS;
 
+function getDatePattern(value: Moment, style: DateStyle): string {
+  if (style !== 'day' && style !== 'longDay') {
+    return DATE_PATTERNS[style];
+  }
+  // Arabic does not abbreviate a weekday in a date.
+  const pattern = DATE_PATTERNS[i18n.language === 'ar' ? 'longDay' : style];
+  return value.year() < moment().year() ? `${pattern} YYYY` : pattern;
+}
+
+/** The styles `day` and `longDay` add the year when it is a past one. */
 export function formatDate(date: string, style: DateStyle = 'date'): string {
-  return formatLocalized(moment.utc(date), DATE_PATTERNS[style]);
+  const value = moment.utc(date);
+  return formatLocalized(value, getDatePattern(value, style));
 }
 
 export function formatInstantDate(
@@ -109,8 +120,9 @@ export function formatInstantDateTime(
   instant: Instant,
   timeZone: string,
 ): string {
-  const pattern = `${DATE_PATTERNS.day}, ${i18n.t('common.timePattern')}`;
-  return formatLocalized(moment(instant).tz(timeZone), pattern);
+  const value = moment(instant).tz(timeZone);
+  const pattern = `${getDatePattern(value, 'day')}, ${i18n.t('common.timePattern')}`;
+  return formatLocalized(value, pattern);
 }
 
 export function formatTimeRange(

@@ -1,14 +1,17 @@
 import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
-import { useOrganisation } from '../../contexts/SessionContext';
 import type { Invoice } from '../../services/api/generated';
-import { formatMoney } from '../../utils/money';
+import { formatMoney, type CurrencyFormat } from '../../utils/money';
 import { InfoRow } from '../common';
 
+interface AmountDueRowProps {
+  invoice: Pick<Invoice, 'status' | 'amountDue'>;
+  currencyFormat: CurrencyFormat;
+}
+
 /** Shows what is still due, or the credit. Renders nothing for a settled, draft or void invoice. */
-export function AmountDueRow({ invoice }: { invoice: Invoice }) {
+export function AmountDueRow({ invoice, currencyFormat }: AmountDueRowProps) {
   const { t } = useTranslation();
-  const organisation = useOrganisation();
   const amountDue = new Big(invoice.amountDue);
   if (
     amountDue.eq(0) ||
@@ -21,7 +24,7 @@ export function AmountDueRow({ invoice }: { invoice: Invoice }) {
   return (
     <InfoRow
       label={isCredit ? t('money.credit') : t('money.due')}
-      value={formatMoney(amountDue.abs(), organisation)}
+      value={formatMoney(amountDue.abs(), currencyFormat)}
       valueColor={isCredit ? 'success' : 'warning'}
     />
   );

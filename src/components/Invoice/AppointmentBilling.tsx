@@ -13,7 +13,7 @@ function AppointmentInvoice(invoiceKey: GetInvoiceApiArg) {
   const invoiceQuery = useGetInvoiceQuery(invoiceKey);
   return (
     <QueryView query={invoiceQuery}>
-      {invoice => <InvoiceCard invoice={invoice} />}
+      {invoice => <InvoiceCard invoice={invoice} isPatientHidden />}
     </QueryView>
   );
 }

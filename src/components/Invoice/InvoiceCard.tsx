@@ -9,11 +9,18 @@ import { Card, Divider, InfoRow, ListRow } from '../common';
 import { AmountDueRow } from './AmountDueRow';
 import { InvoiceBadge } from './InvoiceBadge';
 
-export function InvoiceCard({ invoice }: { invoice: Invoice }) {
+interface InvoiceCardProps {
+  invoice: Invoice;
+  /** For a screen that already names the patient. */
+  isPatientHidden?: boolean;
+}
+
+export function InvoiceCard({ invoice, isPatientHidden }: InvoiceCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const organisation = useOrganisation();
   const { number, status } = invoice;
+  const numberText = number ? t('money.invoiceNumber', { number }) : undefined;
   const date = formatInstantDate(
     invoice.issuedAt ?? invoice.createdAt,
     organisation.timeZone,
@@ -25,11 +32,12 @@ export function InvoiceCard({ invoice }: { invoice: Invoice }) {
       }
     >
       <ListRow
-        title={invoice.patientName ?? t('money.deletedPatient')}
-        subtitle={joinDetails(
-          number && t('money.invoiceNumber', { number }),
-          date,
-        )}
+        title={
+          isPatientHidden
+            ? (numberText ?? t('money.invoice'))
+            : (invoice.patientName ?? t('money.deletedPatient'))
+        }
+        subtitle={joinDetails(!isPatientHidden && numberText, date)}
         trailing={<InvoiceBadge status={status} />}
       />
       <Divider />
@@ -37,7 +45,9 @@ export function InvoiceCard({ invoice }: { invoice: Invoice }) {
         label={t('money.total')}
         value={formatMoney(invoice.total, organisation)}
       />
-      {status !== 'issued' && <AmountDueRow invoice={invoice} />}
+      {status !== 'issued' && (
+        <AmountDueRow invoice={invoice} currencyFormat={organisation} />
+      )}
     </Card>
   );
 }

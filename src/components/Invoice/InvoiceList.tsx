@@ -29,7 +29,12 @@ export function InvoiceList({ status, query, patient }: InvoiceListProps) {
   return (
     <PagedList
       query={invoices}
-      renderItem={invoice => <InvoiceCard invoice={invoice} />}
+      renderItem={invoice => (
+        <InvoiceCard
+          invoice={invoice}
+          isPatientHidden={patient !== undefined}
+        />
+      )}
       mainAction={newInvoiceAction}
       emptyState={
         query

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useOrganisation } from '../../contexts/SessionContext';
@@ -9,6 +10,7 @@ import {
 } from '../../services/api/generated';
 import { useApiForm } from '../../shared/hooks/useApiForm';
 import { AmountField, ChipField, Divider, FormSheet } from '../common';
+import { useListedPrice } from '../PriceList/useListedPrice';
 import { InvoiceContentFields } from './InvoiceContentFields';
 import {
   calculateRunningTotal,
@@ -62,6 +64,14 @@ export function TakePaymentSheet({
       onClose();
     },
   });
+
+  const { getValues, setValue } = form;
+  const listedPrice = useListedPrice(appointment.reason);
+  useEffect(() => {
+    if (listedPrice && getValues('lines.0.unitPrice') === '') {
+      setValue('lines.0.unitPrice', listedPrice);
+    }
+  }, [listedPrice, getValues, setValue]);
 
   return (
     <FormSheet

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useOrganisation } from '../../contexts/SessionContext';
 import {
   api,
-  type Partner,
+  type ListedPartner,
   type PartnerType,
 } from '../../services/api/generated';
 import { usePagedQuery } from '../../services/api/usePagedQuery';

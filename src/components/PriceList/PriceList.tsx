@@ -1,21 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import { useOrganisation } from '../../contexts/SessionContext';
 import {
   useListPriceListItemsQuery,
   type PriceListItem,
 } from '../../services/api/generated';
-import { useRefreshControl } from '../../shared/hooks/useRefreshControl';
-import { layout } from '../../styles';
 import { matchesSearch } from '../../utils/text';
 import {
   EmptyState,
-  FloatingButton,
   ListCard,
   QueryView,
   SearchField,
   Toolbar,
+  VirtualList,
   type EmptyStateProps,
 } from '../common';
 import { PriceListRow } from './PriceListRow';
@@ -37,7 +34,6 @@ export function PriceList({
   const priceListQuery = useListPriceListItemsQuery({
     organisationId: useOrganisation().id,
   });
-  const refreshControl = useRefreshControl(priceListQuery.refetch);
 
   return (
     <QueryView query={priceListQuery}>
@@ -56,25 +52,21 @@ export function PriceList({
                 onSearch={setQuery}
               />
             </Toolbar>
-            <FlatList
-              data={items.filter(item => matchesSearch(item.procedure, query))}
-              renderItem={({ item }) => (
+            <VirtualList
+              hasStatelessRows
+              items={items.filter(item => matchesSearch(item.procedure, query))}
+              renderItem={item => (
                 <ListCard>
                   <PriceListRow item={item} onPress={onPressItem} />
                 </ListCard>
               )}
-              ListEmptyComponent={
-                <EmptyState
-                  icon="search-outline"
-                  message={t('common.noMatches')}
-                />
-              }
-              refreshControl={refreshControl}
-              keyboardShouldPersistTaps="handled"
-              style={layout.fill}
-              contentContainerStyle={layout.scrollContent}
+              emptyState={{
+                icon: 'search-outline',
+                message: t('common.noMatches'),
+              }}
+              mainAction={addAction}
+              onRefresh={priceListQuery.refetch}
             />
-            {addAction && <FloatingButton {...addAction} />}
           </>
         )
       }

@@ -1,7 +1,7 @@
 import { useOrganisation } from '../../contexts/SessionContext';
 import type { PriceListItem } from '../../services/api/generated';
 import { formatMoney } from '../../utils/money';
-import { AppText, ListRow } from '../common';
+import { ListRow } from '../common';
 
 interface PriceListRowProps {
   item: PriceListItem;
@@ -12,13 +12,8 @@ export function PriceListRow({ item, onPress }: PriceListRowProps) {
   const organisation = useOrganisation();
   return (
     <ListRow
-      icon="pricetag-outline"
       title={item.procedure}
-      trailing={
-        <AppText variant="value">
-          {formatMoney(item.price, organisation)}
-        </AppText>
-      }
+      value={formatMoney(item.price, organisation)}
       onPress={onPress && (() => onPress(item))}
     />
   );

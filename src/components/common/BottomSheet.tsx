@@ -75,7 +75,12 @@ function SheetPanel({
     >
       <GestureDetector gesture={swipeDown}>
         <View style={styles.header}>
-          <AppText role="heading" variant="title" style={layout.fill}>
+          <AppText
+            role="heading"
+            variant="title"
+            numberOfLines={2}
+            style={layout.fill}
+          >
             {title}
           </AppText>
           <IconButton

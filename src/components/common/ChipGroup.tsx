@@ -22,7 +22,11 @@ export function ChipGroup<Value>({
         key={String(option.value)}
         role="radio"
         aria-checked={isSelected}
-        style={[styles.chip, isSelected && styles.selectedChip]}
+        style={[
+          styles.chip,
+          !isScrollable && styles.wrappedChip,
+          isSelected && styles.selectedChip,
+        ]}
         onPress={() => onChange(option.value)}
       >
         <AppText
@@ -67,6 +71,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
+  wrappedChip: { maxWidth: '100%', paddingVertical: spacing.xs },
   selectedChip: {
     borderColor: colors.accent,
     backgroundColor: colors.surfaceTint,

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import type { ColorName } from '../../styles';
+import { layout, spacing, type ColorName } from '../../styles';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
@@ -17,11 +17,13 @@ export function InfoRow({ icon, label, value, valueColor }: InfoRowProps) {
     return null;
   }
   return (
-    <Row accessible>
-      {icon && <Icon name={icon} size={18} />}
-      <AppText color="textSecondary" style={styles.label}>
-        {label}
-      </AppText>
+    <Row accessible style={styles.row}>
+      <Row style={styles.label}>
+        {icon && <Icon name={icon} size={18} />}
+        <AppText color="textSecondary" style={layout.shrink}>
+          {label}
+        </AppText>
+      </Row>
       <View style={styles.value}>
         <AppText variant="value" color={valueColor}>
           {value}
@@ -32,6 +34,7 @@ export function InfoRow({ icon, label, value, valueColor }: InfoRowProps) {
 }
 
 const styles = StyleSheet.create({
-  label: { maxWidth: '55%' },
+  row: { alignItems: 'flex-start', gap: spacing.md },
+  label: { maxWidth: '60%' },
   value: { flex: 1, alignItems: 'flex-end' },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { layout, sizes, spacing } from '../../styles';
+import { layout, sizes, spacing, type ColorName } from '../../styles';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -8,6 +8,9 @@ import { Touchable } from './Touchable';
 interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** An amount beside the title. Unlike `trailing`, it leaves the subtitle the whole width. */
+  value?: string;
+  valueColor?: ColorName;
   icon?: IconName;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -19,6 +22,8 @@ interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  value,
+  valueColor,
   icon,
   leading,
   trailing,
@@ -37,9 +42,20 @@ export function ListRow({
       )}
       {leading}
       <View style={layout.fill}>
-        <AppText variant="label" color={isDestructive ? 'danger' : 'text'}>
-          {title}
-        </AppText>
+        <View style={styles.titleLine}>
+          <AppText
+            variant="label"
+            color={isDestructive ? 'danger' : 'text'}
+            style={layout.fill}
+          >
+            {title}
+          </AppText>
+          {value !== undefined && (
+            <AppText variant="value" color={valueColor}>
+              {value}
+            </AppText>
+          )}
+        </View>
         {subtitle ? (
           <AppText variant="caption" color="textSecondary">
             {subtitle}
@@ -61,4 +77,5 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.xs,
   },
+  titleLine: { flexDirection: 'row', gap: spacing.sm },
 });

@@ -45,6 +45,7 @@ export * from './TabStrip';
 export * from './TitledCard';
 export * from './Toolbar';
 export * from './Touchable';
+export * from './VirtualList';
 export * from './form/AmountField';
 export * from './form/CheckboxField';
 export * from './form/ChipField';

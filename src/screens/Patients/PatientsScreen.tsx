@@ -72,6 +72,7 @@ export function PatientsScreen() {
       </Toolbar>
       <PagedList
         query={patients}
+        hasStatelessRows
         renderItem={patient => <PatientCard patient={patient} />}
         mainAction={addAction}
         emptyState={{

@@ -45,7 +45,7 @@ function BookingCard({ booking }: { booking: Booking }) {
       />
       <InfoRow
         icon="business-outline"
-        label={t('organisations.types.clinic')}
+        label={t('patientView.clinic')}
         value={booking.clinicName}
         valueColor="primary"
       />

@@ -10,6 +10,7 @@ export interface FormActionsProps<Values extends FieldValues> {
   form: ApiForm<Values>;
   /** "Save" by default. */
   submitLabel?: string;
+  isDestructive?: boolean;
   /** Replaces the standard banner, for an error that offers its own way forward. */
   errorBanner?: ReactNode;
 }
@@ -18,6 +19,7 @@ export interface FormActionsProps<Values extends FieldValues> {
 export function FormActions<Values extends FieldValues>({
   form: { control, submit, submitError },
   submitLabel,
+  isDestructive,
   errorBanner,
 }: FormActionsProps<Values>) {
   const { t } = useTranslation();
@@ -33,6 +35,7 @@ export function FormActions<Values extends FieldValues>({
         label={
           isUnanswered ? t('common.retry') : (submitLabel ?? t('common.save'))
         }
+        variant={isDestructive ? 'danger' : 'primary'}
         isDisabled={isSubmitting}
         onPress={submit}
       />

@@ -28,6 +28,7 @@ export function PickerBox({
 }: PickerBoxProps) {
   const { t } = useTranslation();
   const shownText = text || t('common.choose');
+  const clearValue = text ? onClear : undefined;
   return (
     <View style={[inputStyles.box, hasError && inputStyles.invalid]}>
       <Touchable
@@ -43,16 +44,20 @@ export function PickerBox({
         >
           {shownText}
         </AppText>
-        {!icon && <Icon name="chevron-down" size={16} color="textSecondary" />}
+        {!icon && !clearValue && (
+          <Icon name="chevron-down" size={16} color="textSecondary" />
+        )}
       </Touchable>
-      {text && onClear ? (
-        <IconButton
-          icon="close-circle"
-          color="textSecondary"
-          label={t('common.clear')}
-          onPress={onClear}
-        />
-      ) : null}
+      {clearValue && (
+        <View style={styles.clearButton}>
+          <IconButton
+            icon="close-circle"
+            color="textSecondary"
+            label={t('common.clear')}
+            onPress={clearValue}
+          />
+        </View>
+      )}
     </View>
   );
 }
@@ -64,5 +69,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignSelf: 'stretch',
     gap: spacing.sm,
+    paddingVertical: spacing.xs,
   },
+  clearButton: { marginEnd: -spacing.md },
 });

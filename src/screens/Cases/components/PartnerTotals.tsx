@@ -1,13 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
-import {
-  AppText,
-  Card,
-  FigureRow,
-  ListCard,
-  ListRow,
-} from '../../../components/common';
+import { Card, FigureRow, ListCard, ListRow } from '../../../components/common';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import type { LabCaseTotal } from '../../../services/api/generated';
 import { formatAmount, formatMoney } from '../../../utils/money';
@@ -57,9 +51,7 @@ export function PartnerTotals({ month, totals }: PartnerTotalsProps) {
                   unpricedCount: row.unpricedCount,
                 }),
             )}
-            trailing={
-              <AppText variant="value">{formatMoney(row.total, row)}</AppText>
-            }
+            value={formatMoney(row.total, row)}
             hasChevron
             onPress={() =>
               navigation.navigate('DeliveredCases', {

@@ -4,15 +4,17 @@ import { Card, ListRow } from '../../../components/common';
 import { PAYMENT_METHOD_ICONS } from '../../../components/Invoice/paymentMethods';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import type { ReportPayment } from '../../../services/api/generated';
+import { formatMoney } from '../../../utils/money';
 import { joinDetails } from '../../../utils/text';
 import { formatUserName } from '../../../utils/userNames';
-import { PaymentAmount } from './PaymentAmount';
+import { isRefund } from './paymentForm';
 import { formatPaymentKind, formatPaymentTime } from './paymentText';
 
 export function DayPaymentCard({ payment }: { payment: ReportPayment }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { timeZone } = useOrganisation();
+  const organisation = useOrganisation();
+  const { timeZone } = organisation;
   const details = joinDetails(
     formatPaymentKind(payment),
     formatPaymentTime(payment, timeZone),
@@ -27,7 +29,8 @@ export function DayPaymentCard({ payment }: { payment: ReportPayment }) {
         icon={PAYMENT_METHOD_ICONS[payment.method]}
         title={payment.patientName ?? t('money.deletedPatient')}
         subtitle={`${details}\n${t('reports.recordedBy', { name: formatUserName(payment.recordedByName) })}`}
-        trailing={<PaymentAmount payment={payment} />}
+        value={formatMoney(payment.amount, organisation)}
+        valueColor={isRefund(payment) ? 'danger' : 'text'}
       />
     </Card>
   );

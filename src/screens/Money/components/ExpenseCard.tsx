@@ -1,4 +1,4 @@
-import { AppText, Card, ListRow } from '../../../components/common';
+import { Card, ListRow } from '../../../components/common';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import type { Expense } from '../../../services/api/generated';
 import { formatDate } from '../../../utils/dates';
@@ -24,9 +24,7 @@ export function ExpenseCard({
           formatDate(date, 'dayAndMonth'),
         )}
         subtitle={note}
-        trailing={
-          <AppText variant="value">{formatMoney(amount, organisation)}</AppText>
-        }
+        value={formatMoney(amount, organisation)}
       />
     </Card>
   );

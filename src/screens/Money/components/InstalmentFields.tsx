@@ -6,13 +6,14 @@ import {
   AmountField,
   Button,
   Card,
+  Columns,
   DateTimeField,
   Divider,
   IconButton,
   InfoRow,
 } from '../../../components/common';
 import { useOrganisation } from '../../../contexts/SessionContext';
-import { layout, spacing } from '../../../styles';
+import { spacing } from '../../../styles';
 import { addToDate, getToday } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
 import { EqualSplitCard } from './EqualSplitCard';
@@ -59,7 +60,7 @@ export function InstalmentFields({ total, paidTotal }: InstalmentFieldsProps) {
       <Card>
         {fields.map(({ id }, index) => (
           <View key={id} style={styles.row}>
-            <View style={layout.fill}>
+            <Columns>
               <AmountField
                 control={control}
                 name={`schedule.${index}.amount`}
@@ -67,8 +68,7 @@ export function InstalmentFields({ total, paidTotal }: InstalmentFieldsProps) {
                 currencyFormat={organisation}
                 isRequired
               />
-            </View>
-            <View style={layout.fill}>
+
               <DateTimeField
                 control={control}
                 name={`schedule.${index}.dueDate`}
@@ -76,7 +76,7 @@ export function InstalmentFields({ total, paidTotal }: InstalmentFieldsProps) {
                 label={t('instalments.dueDate')}
                 isRequired
               />
-            </View>
+            </Columns>
             <View style={styles.removeButton}>
               <IconButton
                 icon="trash-outline"
@@ -118,11 +118,7 @@ export function InstalmentFields({ total, paidTotal }: InstalmentFieldsProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  // Level with the inputs, and overlapping the card's padding so that both fields fit a narrow phone.
-  removeButton: {
-    marginTop: 28,
-    marginStart: -spacing.sm,
-    marginEnd: -spacing.md,
-  },
+  row: { paddingTop: spacing.md },
+  // On the line of the labels, so that both fields fit a narrow phone.
+  removeButton: { position: 'absolute', top: 0, end: -spacing.sm },
 });

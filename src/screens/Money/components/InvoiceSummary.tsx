@@ -1,19 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
-import {
-  AppText,
-  Card,
-  Divider,
-  InfoRow,
-  ListRow,
-} from '../../../components/common';
-import { AmountDueRow } from '../../../components/Invoice/AmountDueRow';
+import { Card, Divider, InfoRow, ListRow } from '../../../components/common';
 import { InvoiceBadge } from '../../../components/Invoice/InvoiceBadge';
+import { InvoiceBreakdown } from '../../../components/Invoice/InvoiceBreakdown';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import type { InvoiceDetail } from '../../../services/api/generated';
 import { formatInstantDate } from '../../../utils/dates';
-import { formatAmount, formatMoney } from '../../../utils/money';
 
 export function InvoiceSummary({ invoice }: { invoice: InvoiceDetail }) {
   const { t } = useTranslation();
@@ -37,36 +29,8 @@ export function InvoiceSummary({ invoice }: { invoice: InvoiceDetail }) {
       />
       <InfoRow label={t('money.dentist')} value={invoice.dentistName} />
       <Divider />
-      {invoice.lines.map(({ description, qty, unitPrice }, index) => (
-        <ListRow
-          key={index}
-          title={description || t('money.erasedLine')}
-          subtitle={`${qty} × ${formatAmount(unitPrice, organisation)}`}
-          trailing={
-            <AppText variant="value">
-              {formatAmount(new Big(unitPrice).times(qty), organisation)}
-            </AppText>
-          }
-        />
-      ))}
-      <Divider />
-      {new Big(invoice.discount).gt(0) && (
-        <InfoRow
-          label={t('money.discount')}
-          value={formatMoney(invoice.discount, organisation)}
-        />
-      )}
-      <InfoRow
-        label={t('money.total')}
-        value={formatMoney(invoice.total, organisation)}
-      />
-      {status !== 'draft' && (
-        <InfoRow
-          label={t('money.paidTotal')}
-          value={formatMoney(invoice.paidTotal, organisation)}
-        />
-      )}
-      <AmountDueRow invoice={invoice} />
+
+      <InvoiceBreakdown invoice={invoice} currencyFormat={organisation} />
     </Card>
   );
 }

@@ -12,8 +12,8 @@ import {
   getLocalDate,
   getToday,
 } from '../../../utils/dates';
+import { formatMoney } from '../../../utils/money';
 import { joinDetails } from '../../../utils/text';
-import { PaymentAmount } from './PaymentAmount';
 import { isRefund } from './paymentForm';
 import { PaymentSheet } from './PaymentSheet';
 import { formatPaymentKind, formatPaymentTime } from './paymentText';
@@ -30,7 +30,8 @@ function isPaymentOfToday(payment: Payment, timeZone: string): boolean {
 
 export function PaymentList({ invoice }: { invoice: InvoiceDetail }) {
   const { t } = useTranslation();
-  const { timeZone } = useOrganisation();
+  const organisation = useOrganisation();
+  const { timeZone } = organisation;
   const isOwner = usePermission('organisation.administer');
   const [selectedPayment, setSelectedPayment] = useState<Payment>();
 
@@ -54,7 +55,8 @@ export function PaymentList({ invoice }: { invoice: InvoiceDetail }) {
               icon={PAYMENT_METHOD_ICONS[payment.method]}
               title={formatPaymentKind(payment)}
               subtitle={payment.reason ? `${date}\n${payment.reason}` : date}
-              trailing={<PaymentAmount payment={payment} />}
+              value={formatMoney(payment.amount, organisation)}
+              valueColor={isRefund(payment) ? 'danger' : 'text'}
               hasChevron={canCorrect}
               onPress={
                 canCorrect ? () => setSelectedPayment(payment) : undefined

@@ -1,18 +1,10 @@
-import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
-import {
-  Card,
-  Divider,
-  IconButton,
-  InfoRow,
-  ListRow,
-} from '../../../components/common';
+import { Card, Divider, IconButton, ListRow } from '../../../components/common';
 import { useShareDownload } from '../../../components/File/useShareDownload';
 import { InvoiceBadge } from '../../../components/Invoice/InvoiceBadge';
+import { InvoiceBreakdown } from '../../../components/Invoice/InvoiceBreakdown';
 import type { MyInvoice, MyRecord } from '../../../services/api/generated';
 import { formatInstantDate } from '../../../utils/dates';
-import { formatAmount, formatMoney } from '../../../utils/money';
-import { isolateLtr, joinDetails } from '../../../utils/text';
 
 interface MyInvoiceCardProps {
   record: MyRecord;
@@ -23,7 +15,7 @@ export function MyInvoiceCard({ record, invoice }: MyInvoiceCardProps) {
   const { t, i18n } = useTranslation();
   const shareDownload = useShareDownload();
   const { clinic } = record;
-  const { number, discount, amountDue } = invoice;
+  const { number } = invoice;
 
   function sharePdf() {
     return shareDownload({
@@ -49,35 +41,7 @@ export function MyInvoiceCard({ record, invoice }: MyInvoiceCardProps) {
         }
       />
       <Divider />
-      {invoice.lines.map(({ description, qty, unitPrice }, index) => (
-        <InfoRow
-          key={index}
-          label={joinDetails(description, qty > 1 && isolateLtr(`× ${qty}`))}
-          value={formatAmount(new Big(unitPrice).times(qty), clinic)}
-        />
-      ))}
-      {new Big(discount).gt(0) && (
-        <InfoRow
-          label={t('money.discount')}
-          value={formatAmount(new Big(discount).neg(), clinic)}
-        />
-      )}
-      <Divider />
-      <InfoRow
-        label={t('money.total')}
-        value={formatMoney(invoice.total, clinic)}
-      />
-      <InfoRow
-        label={t('money.paidTotal')}
-        value={formatMoney(invoice.paidTotal, clinic)}
-      />
-      {new Big(amountDue).gt(0) && (
-        <InfoRow
-          label={t('money.due')}
-          value={formatMoney(amountDue, clinic)}
-          valueColor="warning"
-        />
-      )}
+      <InvoiceBreakdown invoice={invoice} currencyFormat={clinic} />
     </Card>
   );
 }

@@ -39,6 +39,7 @@ export function CancelOrderSheet({ order, onClose }: CancelOrderSheetProps) {
       title={t('orders.cancelTitle', { number })}
       form={form}
       submitLabel={t('orders.cancel')}
+      isDestructive
       onClose={onClose}
     >
       <AppText>

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
-  AppText,
   Banner,
   Card,
   Divider,
@@ -60,11 +59,7 @@ export function OrderLines({ order }: { order: Order }) {
               }),
               isolateLtr(line.sku),
             )}
-            trailing={
-              <AppText variant="value">
-                {formatAmount(getLineTotal(line), order)}
-              </AppText>
-            }
+            value={formatAmount(getLineTotal(line), order)}
           />
           {isShortOfStock(order, line) && <ShortageBanner line={line} />}
         </View>

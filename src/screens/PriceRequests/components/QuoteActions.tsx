@@ -92,6 +92,15 @@ export function QuoteActions({ request, canWithdraw }: QuoteActionsProps) {
           />
         </>
       )}
+      {outcome === 'accepted' && !isProvider && (
+        <Button
+          variant="outline"
+          label={t('priceRequests.contactStore')}
+          onPress={() =>
+            navigation.navigate('Listing', { id: request.toOrgId })
+          }
+        />
+      )}
       {outcome === 'accepted' && isProvider && (
         <Button
           variant="outline"

@@ -50,6 +50,7 @@ export function QuoteCard({ request, comparedRequests }: QuoteCardProps) {
       <AppText
         role="heading"
         variant="value"
+        numberOfLines={hasNeighbours ? 2 : undefined}
         style={hasNeighbours && styles.name}
       >
         {request.partnerName}

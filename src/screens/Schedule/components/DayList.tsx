@@ -1,11 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import { AppointmentRow } from '../../../components/Appointment/AppointmentRow';
-import { Card, EmptyState } from '../../../components/common';
+import { Card, VirtualList } from '../../../components/common';
 import type { Appointment } from '../../../services/api/generated';
-import { useRefreshControl } from '../../../shared/hooks/useRefreshControl';
-import { layout } from '../../../styles';
 
 interface DayListProps {
   appointments: Appointment[];
@@ -16,11 +13,11 @@ interface DayListProps {
 export function DayList({ appointments, onRefresh }: DayListProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const refreshControl = useRefreshControl(onRefresh);
   return (
-    <FlatList
-      data={appointments}
-      renderItem={({ item }) => (
+    <VirtualList
+      hasStatelessRows
+      items={appointments}
+      renderItem={item => (
         <Card>
           <AppointmentRow
             appointment={item}
@@ -30,14 +27,11 @@ export function DayList({ appointments, onRefresh }: DayListProps) {
           />
         </Card>
       )}
-      ListEmptyComponent={
-        <EmptyState
-          icon="calendar-outline"
-          message={t('today.noAppointments')}
-        />
-      }
-      refreshControl={refreshControl}
-      contentContainerStyle={layout.scrollContent}
+      emptyState={{
+        icon: 'calendar-outline',
+        message: t('today.noAppointments'),
+      }}
+      onRefresh={onRefresh}
     />
   );
 }

@@ -1,0 +1,53 @@
+import Big from 'big.js';
+import { useTranslation } from 'react-i18next';
+import type { InvoiceDetail, MyInvoice } from '../../services/api/generated';
+import {
+  formatAmount,
+  formatMoney,
+  type CurrencyFormat,
+} from '../../utils/money';
+import { Divider, InfoRow, ListRow } from '../common';
+import { AmountDueRow } from './AmountDueRow';
+
+interface InvoiceBreakdownProps {
+  invoice: InvoiceDetail | MyInvoice;
+  currencyFormat: CurrencyFormat;
+}
+
+/** The lines and totals, as the content of a card. */
+export function InvoiceBreakdown({
+  invoice,
+  currencyFormat,
+}: InvoiceBreakdownProps) {
+  const { t } = useTranslation();
+  return (
+    <>
+      {invoice.lines.map(({ description, qty, unitPrice }, index) => (
+        <ListRow
+          key={index}
+          title={description || t('money.erasedLine')}
+          subtitle={`${qty} × ${formatAmount(unitPrice, currencyFormat)}`}
+          value={formatAmount(new Big(unitPrice).times(qty), currencyFormat)}
+        />
+      ))}
+      <Divider />
+      {new Big(invoice.discount).gt(0) && (
+        <InfoRow
+          label={t('money.discount')}
+          value={formatMoney(new Big(invoice.discount).neg(), currencyFormat)}
+        />
+      )}
+      <InfoRow
+        label={t('money.total')}
+        value={formatMoney(invoice.total, currencyFormat)}
+      />
+      {invoice.status !== 'draft' && (
+        <InfoRow
+          label={t('money.paidTotal')}
+          value={formatMoney(invoice.paidTotal, currencyFormat)}
+        />
+      )}
+      <AmountDueRow invoice={invoice} currencyFormat={currencyFormat} />
+    </>
+  );
+}

@@ -1,0 +1,96 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRefreshControl } from '../../shared/hooks/useRefreshControl';
+import { sizes, spacing } from '../../styles';
+import type { ButtonProps } from './Button';
+import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { FloatingButton } from './FloatingButton';
+import { ScrollContent } from './ScrollContent';
+import { SectionTitle } from './SectionTitle';
+
+export interface VirtualListProps<Item> {
+  items: Item[];
+  renderItem(item: Item): ReactElement;
+  /** An item gets a heading when its title differs from that of the previous item. */
+  getSectionTitle?(item: Item): string;
+  /** Lets a mounted row show another item, which scrolls faster but would carry a row's state over. */
+  hasStatelessRows?: boolean;
+  emptyState: EmptyStateProps;
+  /** Floats over the items. In an empty list, it is the default of `emptyState.action`. */
+  mainAction?: ButtonProps | false;
+  header?: ReactElement;
+  footer?: ReactElement;
+  onRefresh(): Promise<unknown>;
+  onEndReached?(): void;
+}
+
+function Separator() {
+  return <View style={styles.separator} />;
+}
+
+/** A list that mounts only the rows near the viewport, with pull to refresh. */
+export function VirtualList<Item extends { id: string }>({
+  items,
+  renderItem,
+  getSectionTitle,
+  hasStatelessRows,
+  emptyState,
+  mainAction,
+  header,
+  footer,
+  onRefresh,
+  onEndReached,
+}: VirtualListProps<Item>) {
+  const refreshControl = useRefreshControl(onRefresh);
+
+  function renderCell(item: Item, previousItem: Item | undefined) {
+    const title = getSectionTitle?.(item);
+    const previousTitle = previousItem && getSectionTitle?.(previousItem);
+    return (
+      <View key={hasStatelessRows ? undefined : item.id} style={styles.cell}>
+        {title !== undefined && title !== previousTitle && (
+          <SectionTitle title={title} />
+        )}
+        {renderItem(item)}
+      </View>
+    );
+  }
+
+  if (items.length === 0) {
+    return (
+      <ScrollContent onRefresh={onRefresh}>
+        {header}
+        <EmptyState action={mainAction} {...emptyState} />
+      </ScrollContent>
+    );
+  }
+  return (
+    <>
+      <FlashList
+        data={items}
+        keyExtractor={item => item.id}
+        renderItem={({ item, index }) => renderCell(item, items[index - 1])}
+        ItemSeparatorComponent={Separator}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.header}
+        ListFooterComponent={footer}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        // Otherwise a new first item is inserted above the viewport.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        onEndReachedThreshold={2}
+        onEndReached={onEndReached}
+      />
+      {mainAction && <FloatingButton {...mainAction} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.lg, paddingBottom: sizes.floatingButtonInset },
+  header: { paddingBottom: spacing.md },
+  cell: { gap: spacing.sm },
+  separator: { height: spacing.md },
+});
