@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner, ChipField, type FieldProps } from '../common';
@@ -8,6 +9,7 @@ export function DentistField<Values extends FieldValues>(
   props: Pick<FieldProps<Values>, 'control' | 'name'>,
 ) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const dentists = useDentists();
   return (
     <>
@@ -18,7 +20,14 @@ export function DentistField<Values extends FieldValues>(
         isRequired
       />
       {dentists?.length === 0 && (
-        <Banner tone="warning" message={t('schedule.noDentists')} />
+        <Banner
+          tone="warning"
+          message={t('schedule.noDentists')}
+          action={{
+            label: t('schedule.openTeam'),
+            onPress: () => navigation.navigate('Team'),
+          }}
+        />
       )}
     </>
   );

@@ -55,6 +55,7 @@ export function SlotPicker<Slot extends { start: string }>({
         {t(`schedule.dayParts.${dayPart}`)}
       </AppText>
       <ChipGroup
+        isGrid
         options={options}
         value={selectedStart}
         onChange={selectStart}

@@ -4,7 +4,7 @@ import { useAccount, useMembership } from '../../contexts/SessionContext';
 import { useOpenWorkspace } from '../../contexts/WorkspaceContext';
 import { PATIENT_WORKSPACE_ID } from '../../shared/redux/sessionSlice';
 import { joinDetails } from '../../utils/text';
-import { Avatar, BottomSheet, Button, Icon, ListRow } from '../common';
+import { Avatar, BottomSheet, Button, ListRow } from '../common';
 import { ORGANISATION_ICONS } from '../Organisation/organisationTypes';
 
 export function WorkspaceSheet({ onClose }: { onClose(): void }) {
@@ -50,11 +50,7 @@ export function WorkspaceSheet({ onClose }: { onClose(): void }) {
           title={title}
           subtitle={subtitle}
           leading={<Avatar icon={icon} />}
-          trailing={
-            id === activeWorkspaceId && (
-              <Icon name="checkmark" color="primary" />
-            )
-          }
+          isSelected={id === activeWorkspaceId}
           onPress={() => selectWorkspace(id)}
         />
       ))}

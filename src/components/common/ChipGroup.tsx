@@ -7,6 +7,8 @@ import { Touchable } from './Touchable';
 interface ChipGroupProps<Value> extends SelectionProps<Value> {
   /** Keeps the chips on one line, as for the filter above a list. */
   isScrollable?: boolean;
+  /** Lines short labels up in four columns, as for times. */
+  isGrid?: boolean;
 }
 
 export function ChipGroup<Value>({
@@ -14,6 +16,7 @@ export function ChipGroup<Value>({
   value,
   onChange,
   isScrollable,
+  isGrid,
 }: ChipGroupProps<Value>) {
   const chips = options.map(option => {
     const isSelected = option.value === value;
@@ -25,6 +28,7 @@ export function ChipGroup<Value>({
         style={[
           styles.chip,
           !isScrollable && styles.wrappedChip,
+          isGrid && styles.gridChip,
           isSelected && styles.selectedChip,
         ]}
         onPress={() => onChange(option.value)}
@@ -72,6 +76,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   wrappedChip: { maxWidth: '100%', paddingVertical: spacing.xs },
+  gridChip: { minWidth: '22.5%', paddingHorizontal: spacing.xs },
   selectedChip: {
     borderColor: colors.accent,
     backgroundColor: colors.surfaceTint,

@@ -6,8 +6,13 @@ interface FigureRowProps {
   figures: { label: string; value: string; color?: ColorName }[];
 }
 
+const MAX_FULL_SIZE_LENGTH = 12;
+
 /** Large numbers side by side, each above its label. */
 export function FigureRow({ figures }: FigureRowProps) {
+  const hasLongValue = figures.some(
+    ({ value }) => value.length > MAX_FULL_SIZE_LENGTH,
+  );
   return (
     <View style={styles.row}>
       {figures.map(({ label, value, color }, index) => (
@@ -18,7 +23,7 @@ export function FigureRow({ figures }: FigureRowProps) {
           style={[styles.figure, index > 0 && styles.separated]}
         >
           <AppText
-            variant="figure"
+            variant={hasLongValue ? 'title' : 'figure'}
             color={color}
             isCentered
             numberOfLines={1}

@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
   ltr: { textAlign: 'left' },
   rtl: { textAlign: 'right' },
   multiline: {
-    minHeight: 88,
+    minHeight: 106,
     paddingVertical: spacing.sm,
     verticalAlign: 'top',
   },

@@ -15,6 +15,8 @@ interface ListRowProps {
   leading?: ReactNode;
   trailing?: ReactNode;
   hasChevron?: boolean;
+  /** For one of several options. */
+  isSelected?: boolean;
   isDestructive?: boolean;
   onPress?(): unknown;
 }
@@ -28,6 +30,7 @@ export function ListRow({
   leading,
   trailing,
   hasChevron,
+  isSelected,
   isDestructive,
   onPress,
 }: ListRowProps) {
@@ -63,10 +66,17 @@ export function ListRow({
         ) : null}
       </View>
       {trailing}
+      {isSelected && <Icon name="checkmark" color="primary" />}
       {hasChevron && <Icon name="chevron-forward" color="textSecondary" />}
     </View>
   );
-  return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
+  return onPress ? (
+    <Touchable aria-selected={isSelected} onPress={onPress}>
+      {content}
+    </Touchable>
+  ) : (
+    content
+  );
 }
 
 const styles = StyleSheet.create({

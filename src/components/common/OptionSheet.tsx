@@ -5,7 +5,6 @@ import { spacing } from '../../styles';
 import { matchesSearch } from '../../utils/text';
 import { BottomSheet } from './BottomSheet';
 import { EmptyState } from './EmptyState';
-import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import type { Option, SelectionProps } from './options';
 import { SearchField } from './SearchField';
@@ -35,9 +34,7 @@ export function OptionSheet<Value extends string>({
         key={option.value}
         title={option.label}
         subtitle={option.description}
-        trailing={
-          option.value === value && <Icon name="checkmark" color="primary" />
-        }
+        isSelected={option.value === value}
         onPress={() => {
           onClose();
           onChange(option.value);

@@ -36,6 +36,7 @@ function getTabOptions(
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.2}
+        style={styles.label}
       >
         {title}
       </AppText>
@@ -70,4 +71,6 @@ export function HomeTabs() {
 
 const styles = StyleSheet.create({
   tabBar: { height: 58, elevation: 0 },
+  // Five labels fit a width of 360.
+  label: { fontSize: 11 },
 });

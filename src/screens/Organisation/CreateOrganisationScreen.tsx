@@ -4,9 +4,7 @@ import {
   Card,
   CheckboxField,
   FormScreen,
-  PhoneField,
   SelectField,
-  TextField,
 } from '../../components/common';
 import { ORGANISATION_TYPES } from '../../components/Organisation/organisationTypes';
 import { useDevice } from '../../contexts/DeviceContext';
@@ -20,6 +18,7 @@ import {
 import type { Coordinates } from '../../services/device/location';
 import { useApiForm } from '../../shared/hooks/useApiForm';
 import { getDefaultCurrency, getDefaultTimeZone } from '../../utils/regions';
+import { IdentityFields } from './components/IdentityFields';
 import { RegionCards } from './components/RegionCards';
 
 export function CreateOrganisationScreen({
@@ -63,40 +62,28 @@ export function CreateOrganisationScreen({
       form={form}
       submitLabel={t('common.create')}
     >
-      <Card>
-        <SelectField
-          control={control}
-          name="type"
-          label={t('organisations.type')}
-          options={ORGANISATION_TYPES.map(value => ({
-            value,
-            label: t(`organisations.types.${value}`),
-          }))}
-          isRequired
-        />
-        <TextField
-          control={control}
-          name="name"
-          label={t('common.name')}
-          isRequired
-          autoCapitalize="words"
-        />
-        <PhoneField
-          control={control}
-          name="phone"
-          label={t('organisations.phone')}
-          defaultCountry={country}
-        />
-        {type === 'clinic' && (
-          <CheckboxField
-            control={control}
-            name="treatsPatients"
-            label={t('organisations.treatsPatients')}
-            hint={t('organisations.treatsPatientsHint')}
-          />
-        )}
-      </Card>
       <FormProvider {...form}>
+        <Card>
+          <SelectField
+            control={control}
+            name="type"
+            label={t('organisations.type')}
+            options={ORGANISATION_TYPES.map(value => ({
+              value,
+              label: t(`organisations.types.${value}`),
+            }))}
+            isRequired
+          />
+          <IdentityFields country={country} />
+          {type === 'clinic' && (
+            <CheckboxField
+              control={control}
+              name="treatsPatients"
+              label={t('organisations.treatsPatients')}
+              hint={t('organisations.treatsPatientsHint')}
+            />
+          )}
+        </Card>
         <RegionCards isCurrencyFixed={false} />
       </FormProvider>
     </FormScreen>

@@ -1,15 +1,11 @@
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  Card,
-  FormScreen,
-  PhoneField,
-  TextField,
-} from '../../components/common';
+import { Card, FormScreen, TextField } from '../../components/common';
 import { useToast } from '../../contexts/ToastContext';
 import type { RootScreenProps } from '../../routes/types';
 import { useUpdateOrganisationMutation } from '../../services/api/generated';
 import { useApiForm } from '../../shared/hooks/useApiForm';
+import { IdentityFields } from './components/IdentityFields';
 import { RegionCards } from './components/RegionCards';
 
 export function ProfileFormScreen({
@@ -47,30 +43,18 @@ export function ProfileFormScreen({
 
   return (
     <FormScreen title={t('profile.edit')} form={form}>
-      <Card>
-        <TextField
-          control={control}
-          name="name"
-          label={t('common.name')}
-          isRequired
-          autoCapitalize="words"
-        />
-        <PhoneField
-          control={control}
-          name="phone"
-          label={t('organisations.phone')}
-          defaultCountry={profile.country}
-        />
-        <TextField
-          control={control}
-          name="description"
-          label={t('profile.description')}
-          hint={t('profile.descriptionHint')}
-          multiline
-          maxLength={2000}
-        />
-      </Card>
       <FormProvider {...form}>
+        <Card>
+          <IdentityFields country={profile.country} />
+          <TextField
+            control={control}
+            name="description"
+            label={t('profile.description')}
+            hint={t('profile.descriptionHint')}
+            multiline
+            maxLength={2000}
+          />
+        </Card>
         <RegionCards isCurrencyFixed={profile.isCurrencyFixed} />
       </FormProvider>
     </FormScreen>

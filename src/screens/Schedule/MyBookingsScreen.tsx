@@ -70,7 +70,7 @@ export function MyBookingsScreen() {
           message: t('schedule.noBookings'),
         }}
         mainAction={{
-          label: t('schedule.bookAppointment'),
+          label: t('schedule.book'),
           onPress: bookingSheet.open,
         }}
       />

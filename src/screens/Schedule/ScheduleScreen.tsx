@@ -72,7 +72,7 @@ export function ScheduleScreen() {
           )
         }
       </QueryView>
-      {canBook && (
+      {canBook && scheduleQuery.currentData?.dentists.length !== 0 && (
         <FloatingButton label={t('schedule.book')} onPress={openBookingSheet} />
       )}
       {newAppointment && (

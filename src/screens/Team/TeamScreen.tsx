@@ -77,14 +77,16 @@ export function TeamScreen() {
           <ScrollContent onRefresh={membersQuery.refetch}>
             <ListCard>{items.map(renderMember)}</ListCard>
             {canManage && <InvitationList />}
-            <ListCard>
-              <ListRow
-                icon="exit-outline"
-                title={t('team.leave')}
-                isDestructive
-                onPress={handleLeave}
-              />
-            </ListCard>
+            {items.length > 1 && (
+              <ListCard>
+                <ListRow
+                  icon="exit-outline"
+                  title={t('team.leave')}
+                  isDestructive
+                  onPress={handleLeave}
+                />
+              </ListCard>
+            )}
           </ScrollContent>
         )}
       </QueryView>

@@ -1,10 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import {
-  BottomSheet,
-  Icon,
-  ListRow,
-  PagedList,
-} from '../../../components/common';
+import { BottomSheet, ListRow, PagedList } from '../../../components/common';
 import { formatCourseDates } from '../../../components/Course/courseText';
 import type { Course } from '../../../services/api/generated';
 import type { PagedQuery } from '../../../services/api/usePagedQuery';
@@ -31,11 +26,7 @@ export function CourseSheet({
           <ListRow
             title={course.title}
             subtitle={formatCourseDates(course)}
-            trailing={
-              course.id === courseId && (
-                <Icon name="checkmark" color="primary" />
-              )
-            }
+            isSelected={course.id === courseId}
             onPress={() => {
               onClose();
               onSelect(course.id);

@@ -5,7 +5,7 @@ import { spacing } from '../../../styles';
 import { getLayoutDirection } from '../../../utils/language/i18n';
 
 /** How much of the next column shows beside the selected one. */
-const PEEK_WIDTH = 42;
+const PEEK_WIDTH = 40;
 /** Neighbouring lists overlap within their padding, which leaves one card gap between their cards. */
 const COLUMN_OVERLAP = 2 * spacing.lg - spacing.md;
 const DRAG_THRESHOLD = 12;

@@ -1,7 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { AppText, Card, Row, Touchable } from '../../../components/common';
+import {
+  AppText,
+  Row,
+  TitledCard,
+  Touchable,
+} from '../../../components/common';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import type { MonthTotals } from '../../../services/api/generated';
 import {
@@ -74,28 +79,26 @@ function Bar({
 export function IncomeChart({ months, onSelectMonth }: IncomeChartProps) {
   const { t } = useTranslation();
   const organisation = useOrganisation();
-  const scale = createChartScale(
-    months.flatMap(({ income, expenses }) => [
-      Number(income),
-      Number(expenses),
-    ]),
-    PLOT_HEIGHT,
-  );
+  const values = months.flatMap(({ income, expenses }) => [
+    Number(income),
+    Number(expenses),
+  ]);
+  if (values.every(value => value === 0)) {
+    return null;
+  }
+  const scale = createChartScale(values, PLOT_HEIGHT);
   return (
-    <Card>
-      <Row>
-        <AppText role="heading" variant="value" style={layout.fill}>
-          {t('reports.lastSixMonths')}
-        </AppText>
-        {SERIES.map(({ name, color }) => (
-          <Row key={name} style={styles.legendItem}>
-            <View style={[styles.legendDot, { backgroundColor: color }]} />
-            <AppText variant="caption" color="textSecondary">
-              {t(`reports.${name}`)}
-            </AppText>
-          </Row>
-        ))}
-      </Row>
+    <TitledCard
+      title={t('reports.lastSixMonths')}
+      trailing={SERIES.map(({ name, color }) => (
+        <Row key={name} style={styles.legendItem}>
+          <View style={[styles.legendDot, { backgroundColor: color }]} />
+          <AppText variant="caption" color="textSecondary">
+            {t(`reports.${name}`)}
+          </AppText>
+        </Row>
+      ))}
+    >
       <View style={styles.plot}>
         {scale.ticks.map(tick => (
           <View
@@ -150,7 +153,7 @@ export function IncomeChart({ months, onSelectMonth }: IncomeChartProps) {
           ))}
         </View>
       </View>
-    </Card>
+    </TitledCard>
   );
 }
 

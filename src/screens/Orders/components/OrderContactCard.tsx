@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
-  Card,
   Divider,
   ListRow,
   SectionTitle,
+  TitledCard,
 } from '../../../components/common';
 import { CallIcon } from '../../../components/Contact/CallIcon';
 import { useOrganisation } from '../../../contexts/SessionContext';
@@ -18,8 +18,7 @@ export function OrderContactCard({ order }: { order: Order }) {
   const { name, address, city, phone } = order[party];
 
   return (
-    <Card>
-      <SectionTitle title={t(`orders.parties.${party}`)} />
+    <TitledCard title={t(`orders.parties.${party}`)}>
       <ListRow
         icon={party === 'clinic' ? 'location-outline' : 'storefront-outline'}
         title={name}
@@ -33,6 +32,6 @@ export function OrderContactCard({ order }: { order: Order }) {
           <AppText>{order.note}</AppText>
         </>
       )}
-    </Card>
+    </TitledCard>
   );
 }
