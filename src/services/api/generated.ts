@@ -2226,6 +2226,91 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    listImports: build.query<ListImportsApiResponse, ListImportsApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/imports`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createImport: build.mutation<CreateImportApiResponse, CreateImportApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/imports`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    getImport: build.query<GetImportApiResponse, GetImportApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/imports/${queryArg.id}`,
+      }),
+    }),
+    updateImport: build.mutation<UpdateImportApiResponse, UpdateImportApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/imports/${queryArg.id}`,
+        method: 'PATCH',
+        body: queryArg.importOptions,
+      }),
+    }),
+    deleteImport: build.mutation<DeleteImportApiResponse, DeleteImportApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/imports/${queryArg.id}`,
+        method: 'DELETE',
+      }),
+    }),
+    startImport: build.mutation<StartImportApiResponse, StartImportApiArg>({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/imports/${queryArg.id}/start`,
+        method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    downloadImportProblems: build.query<
+      DownloadImportProblemsApiResponse,
+      DownloadImportProblemsApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/imports/${queryArg.id}/problems`,
+        params: {
+          locale: queryArg.locale,
+        },
+      }),
+    }),
+    getOrganisationExportSummary: build.query<
+      GetOrganisationExportSummaryApiResponse,
+      GetOrganisationExportSummaryApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/export/summary`,
+      }),
+    }),
+    downloadOrganisationExport: build.query<
+      DownloadOrganisationExportApiResponse,
+      DownloadOrganisationExportApiArg
+    >({
+      query: queryArg => ({
+        url: `/organisations/${queryArg.organisationId}/export`,
+      }),
+    }),
+    getMyExportSummary: build.query<
+      GetMyExportSummaryApiResponse,
+      GetMyExportSummaryApiArg
+    >({
+      query: () => ({ url: `/me/export/summary` }),
+    }),
+    downloadMyExport: build.query<
+      DownloadMyExportApiResponse,
+      DownloadMyExportApiArg
+    >({
+      query: () => ({ url: `/me/export` }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -4098,6 +4183,70 @@ export type CancelMyEnrolmentApiArg = {
   id: string;
   'Idempotency-Key'?: string;
 };
+export type ListImportsApiResponse = /** status 200 Success */ {
+  items: ListImport[];
+  nextCursor: string | null;
+};
+export type ListImportsApiArg = {
+  organisationId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type CreateImportApiResponse = /** status 201 Success */ ListImport;
+export type CreateImportApiArg = {
+  organisationId: string;
+  'Idempotency-Key'?: string;
+  body: {
+    kind: ImportKind;
+    fileId: string;
+  };
+};
+export type GetImportApiResponse = /** status 200 Success */ ListImport;
+export type GetImportApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type UpdateImportApiResponse = /** status 200 Success */ ListImport;
+export type UpdateImportApiArg = {
+  organisationId: string;
+  id: string;
+  importOptions: ImportOptions;
+};
+export type DeleteImportApiResponse = unknown;
+export type DeleteImportApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type StartImportApiResponse = /** status 202 Success */ {
+  id: string;
+  status: 'preview' | 'running' | 'completed' | 'failed';
+};
+export type StartImportApiArg = {
+  organisationId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+};
+export type DownloadImportProblemsApiResponse = /** status 200 Success */ Blob;
+export type DownloadImportProblemsApiArg = {
+  organisationId: string;
+  id: string;
+  locale?: Locale;
+};
+export type GetOrganisationExportSummaryApiResponse =
+  /** status 200 Success */ ExportSummary;
+export type GetOrganisationExportSummaryApiArg = {
+  organisationId: string;
+};
+export type DownloadOrganisationExportApiResponse =
+  /** status 200 Success */ Blob;
+export type DownloadOrganisationExportApiArg = {
+  organisationId: string;
+};
+export type GetMyExportSummaryApiResponse =
+  /** status 200 Success */ ExportSummary;
+export type GetMyExportSummaryApiArg = void;
+export type DownloadMyExportApiResponse = /** status 200 Success */ Blob;
+export type DownloadMyExportApiArg = void;
 export type AppointmentStatus =
   'confirmed' | 'attended' | 'no_show' | 'cancelled';
 export type Appointment = {
@@ -4614,6 +4763,8 @@ export type AuditAction =
   | 'member_changed'
   | 'member_removed'
   | 'member_left'
+  | 'organisation_deleted'
+  | 'organisation_restored'
   | 'records_imported'
   | 'organisation_exported'
   | 'user_data_exported';
@@ -5258,6 +5409,177 @@ export type MyEnrolment = {
   requestedAt: string;
   course: Course;
 };
+export type ImportKind = 'patients' | 'products';
+export type ImportEncoding =
+  | 'utf-8'
+  | 'windows-1256'
+  | 'windows-1252'
+  | 'macintosh'
+  | 'windows-1254'
+  | 'windows-1251';
+export type ImportMappingOutput = {
+  name?: number;
+  firstName?: number;
+  middleName?: number;
+  lastName?: number;
+  phone?: number;
+  otherPhone?: number;
+  birthDate?: number;
+  fileNumber?: number;
+  allergies?: number;
+  balance?: number;
+  archived?: number;
+  sku?: number;
+  price?: number;
+  stock?: number;
+  lowStockThreshold?: number;
+};
+export type ImportDateOrder = 'day_first' | 'month_first';
+export type ImportDecimalSeparator = 'point' | 'comma';
+export type ImportLayout = {
+  /** What the user must settle before the start. */
+  blocker?:
+    | 'invalid_encoding'
+    | 'missing_column'
+    | 'date_order_required'
+    | 'decimal_separator_required';
+  /** Absent for a workbook and for text with a byte order mark. */
+  encoding?: ImportEncoding;
+  sheetNames: string[];
+  sheetIndex: number;
+  hasHeader: boolean;
+  isCusplineExport: boolean;
+  columns: {
+    name: string;
+    example: string;
+  }[];
+  mapping: ImportMappingOutput;
+  /** A likely balance column, which only the user can map. */
+  balanceColumnIndex?: number;
+  dateOrder?: ImportDateOrder;
+  /** A value that depends on dateOrder. */
+  ambiguousDate?: {
+    text: string;
+    dayFirst: string;
+    monthFirst: string;
+  };
+  decimalSeparator?: ImportDecimalSeparator;
+  /** A value that depends on decimalSeparator. */
+  ambiguousNumber?: {
+    text: string;
+    point: string;
+    comma: string;
+  };
+};
+export type ImportPreviewRow = {
+  rowNumber: number;
+  isNew: boolean;
+  values:
+    | {
+        name: string;
+        phone: string | null;
+        birthDate: string | null;
+        fileNumber: string | null;
+        /** Null until the patient has been asked; empty when none are known. */
+        allergies: string[] | null;
+        balance: string | null;
+        archived: boolean;
+      }
+    | {
+        sku: string;
+        name: string;
+        price: string;
+        stock: number;
+        lowStockThreshold: number;
+      };
+};
+export type ImportProblem = {
+  /** As a spreadsheet numbers it. */
+  rowNumber: number;
+  columnName: string;
+  value: string;
+  code:
+    | 'missing_name'
+    | 'missing_sku'
+    | 'missing_price'
+    | 'too_long'
+    | 'spreadsheet_error'
+    | 'number_rounded'
+    | 'invalid_phone'
+    | 'invalid_date'
+    | 'incomplete_date'
+    | 'date_in_future'
+    | 'invalid_amount'
+    | 'negative_amount'
+    | 'too_many_fraction_digits'
+    | 'invalid_count'
+    | 'invalid_boolean'
+    | 'extra_cells'
+    | 'total_row'
+    | 'duplicate_row'
+    | 'same_name'
+    | 'file_number_taken'
+    | 'sku_zeros_lost';
+  /** When false, only this value is left out. */
+  isRowSkipped: boolean;
+};
+export type ImportPreview = {
+  layout: ImportLayout;
+  newCount: number;
+  existingCount: number;
+  skippedCount: number;
+  /** The skipped rows, and those with a value left out. */
+  problemRowCount: number;
+  openingBalances?: {
+    invoiceCount: number;
+    total: string;
+  };
+  firstRows: ImportPreviewRow[];
+  firstProblems: ImportProblem[];
+};
+export type ListImport = {
+  id: string;
+  kind: ImportKind;
+  status: 'preview' | 'running' | 'completed' | 'failed';
+  fileName: string;
+  /** From 0 to 1. */
+  progress: number;
+  /** Once the import has completed, this is its result. */
+  preview: ImportPreview;
+  createdAt: string;
+  expiresAt: string;
+};
+export type ImportMapping = {
+  name?: number;
+  firstName?: number;
+  middleName?: number;
+  lastName?: number;
+  phone?: number;
+  otherPhone?: number;
+  birthDate?: number;
+  fileNumber?: number;
+  allergies?: number;
+  balance?: number;
+  archived?: number;
+  sku?: number;
+  price?: number;
+  stock?: number;
+  lowStockThreshold?: number;
+};
+export type ImportOptions = {
+  encoding?: ImportEncoding;
+  sheetIndex?: number;
+  hasHeader?: boolean;
+  mapping?: ImportMapping;
+  dateOrder?: ImportDateOrder;
+  decimalSeparator?: ImportDecimalSeparator;
+};
+export type ExportSummary = {
+  recordCount: number;
+  fileCount: number;
+  /** In bytes. The archive is streamed, so it has no length. */
+  estimatedSize: number;
+};
 export const {
   useGetTodayQuery,
   useLazyGetTodayQuery,
@@ -5594,4 +5916,22 @@ export const {
   useGetMyEnrolmentQuery,
   useLazyGetMyEnrolmentQuery,
   useCancelMyEnrolmentMutation,
+  useListImportsQuery,
+  useLazyListImportsQuery,
+  useCreateImportMutation,
+  useGetImportQuery,
+  useLazyGetImportQuery,
+  useUpdateImportMutation,
+  useDeleteImportMutation,
+  useStartImportMutation,
+  useDownloadImportProblemsQuery,
+  useLazyDownloadImportProblemsQuery,
+  useGetOrganisationExportSummaryQuery,
+  useLazyGetOrganisationExportSummaryQuery,
+  useDownloadOrganisationExportQuery,
+  useLazyDownloadOrganisationExportQuery,
+  useGetMyExportSummaryQuery,
+  useLazyGetMyExportSummaryQuery,
+  useDownloadMyExportQuery,
+  useLazyDownloadMyExportQuery,
 } = injectedRtkApi;

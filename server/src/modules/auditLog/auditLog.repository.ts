@@ -23,6 +23,17 @@ import {
 
 const IS_PATIENT_DELETED = sql`(patient_id IS NOT NULL AND patients.id IS NULL)`;
 
+const ENTRY_COLUMNS = sql`
+  entry.id, action, actor.id AS actor_user_id, actor.display_name AS actor_name,
+  patient_id, patients.name AS patient_name, invoice_number, old_amount, new_amount,
+  member.display_name AS member_name, old_role, new_role, entry.created_at`;
+
+/** A deleted patient's linked accounts are left unnamed too, since they would identify the patient. */
+const NAME_JOINS = sql`
+  LEFT JOIN patients ON patients.clinic_id = organisation_id AND patients.id = patient_id
+  LEFT JOIN users actor ON actor.id = actor_user_id AND (is_actor_member OR NOT ${IS_PATIENT_DELETED})
+  LEFT JOIN users member ON member.id = member_user_id AND NOT ${IS_PATIENT_DELETED}`;
+
 export async function insertAuditEntry(
   db: Database,
   entry: NewAuditEntry & { actorUserId: string; createdAt: Date },
@@ -81,7 +92,6 @@ function buildCandidateQuery(
     : latestEntries;
 }
 
-/** A deleted patient's linked accounts are left unnamed too, since they would identify the patient. */
 export async function listAuditEntries(
   db: Database,
   organisationId: string,
@@ -90,15 +100,17 @@ export async function listAuditEntries(
   const rows = await queryRows<PageRow<AuditEntry>>(
     db,
     sql`
-      SELECT entry.id, action, actor.id AS actor_user_id, actor.display_name AS actor_name,
-        patient_id, patients.name AS patient_name, invoice_number, old_amount, new_amount,
-        member.display_name AS member_name, old_role, new_role, entry.created_at, sequence_number AS sort_key
-      FROM (${buildCandidateQuery(organisationId, query)}) entry
-      LEFT JOIN patients ON patients.clinic_id = organisation_id AND patients.id = patient_id
-      LEFT JOIN users actor ON actor.id = actor_user_id AND (is_actor_member OR NOT ${IS_PATIENT_DELETED})
-      LEFT JOIN users member ON member.id = member_user_id AND NOT ${IS_PATIENT_DELETED}
+      SELECT ${ENTRY_COLUMNS}, sequence_number AS sort_key
+      FROM (${buildCandidateQuery(organisationId, query)}) entry ${NAME_JOINS}
       ORDER BY sequence_number DESC
       LIMIT ${query.limit + 1}`,
   );
   return buildPage(rows, query.limit);
+}
+
+/** Selects the whole log, earliest entry first. */
+export function buildAuditLogQuery(organisationId: string): Sql {
+  return sql`
+    SELECT ${ENTRY_COLUMNS} FROM audit_entries entry ${NAME_JOINS}
+    WHERE organisation_id = ${organisationId} ORDER BY sequence_number`;
 }

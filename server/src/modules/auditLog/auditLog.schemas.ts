@@ -32,6 +32,8 @@ export const ACTIONS_BY_CATEGORY = {
     'member_changed',
     'member_removed',
     'member_left',
+    'organisation_deleted',
+    'organisation_restored',
   ],
   data: ['records_imported', 'organisation_exported', 'user_data_exported'],
 } as const;

@@ -9,8 +9,11 @@ import type { NewAuditEntry } from './auditLog.schemas.js';
 // One look at a health file makes several requests: the record, its images and their refetches.
 const READ_WINDOW_MINUTES = 10;
 
+/** A job acts for a user without having a session. */
+type ActorContext = Omit<UserContext, 'sessionId'>;
+
 async function isRepeatedRead(
-  { db, userId, now }: UserContext,
+  { db, userId, now }: ActorContext,
   { action, patientId }: NewAuditEntry,
 ): Promise<boolean> {
   if (action !== 'health_file_read' || !patientId) {
@@ -22,7 +25,7 @@ async function isRepeatedRead(
 
 /** Records that the context's user did `entry.action`, in the context's transaction. */
 export async function recordAuditEntry(
-  context: UserContext,
+  context: ActorContext,
   entry: NewAuditEntry,
 ): Promise<void> {
   if (await isRepeatedRead(context, entry)) {

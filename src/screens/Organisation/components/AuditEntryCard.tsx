@@ -32,6 +32,8 @@ const ACTION_ICONS: Record<AuditAction, IconName> = {
   member_changed: 'key-outline',
   member_removed: 'person-remove-outline',
   member_left: 'exit-outline',
+  organisation_deleted: 'trash-outline',
+  organisation_restored: 'refresh-outline',
   records_imported: 'cloud-upload-outline',
   organisation_exported: 'cloud-download-outline',
   user_data_exported: 'cloud-download-outline',

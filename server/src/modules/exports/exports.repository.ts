@@ -1,0 +1,110 @@
+import pg from 'pg';
+import {
+  executeStatement,
+  queryRow,
+  queryRows,
+  sql,
+  type Database,
+  type Sql,
+} from '../../db/query.js';
+import { protectText } from './csv.js';
+
+const FETCH_ROW_COUNT = 500;
+
+const { BOOL, DATE, JSONB, TEXT, TIMESTAMP, TIMESTAMPTZ } = pg.types.builtins;
+
+/** Drops the fraction and the offset, with which a spreadsheet would not recognise the time. */
+function formatTimestamp(value: string): string {
+  return value.slice(0, 'YYYY-MM-DD HH:mm:ss'.length);
+}
+
+// Amounts keep PostgreSQL's text, which has the fraction digits that were stored.
+const cellTypes = new pg.TypeOverrides();
+cellTypes.setTypeParser(BOOL, value => (value === 't' ? 'yes' : 'no'));
+cellTypes.setTypeParser(DATE, value => value);
+cellTypes.setTypeParser(JSONB, protectText);
+cellTypes.setTypeParser(TEXT, protectText);
+cellTypes.setTypeParser(TIMESTAMP, formatTimestamp);
+cellTypes.setTypeParser(TIMESTAMPTZ, formatTimestamp);
+
+/** Makes all queries of the transaction `db` read one snapshot, with instants in `timeZone`. */
+export async function startSnapshot(
+  db: Database,
+  timeZone: string,
+): Promise<void> {
+  await db.query('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY');
+  await executeStatement(
+    db,
+    sql`SELECT set_config('timezone', ${timeZone}, true), set_config('cursor_tuple_fraction', '1', true)`,
+  );
+}
+
+/** Yields the column names of `query`, then its rows as cells, a batch at a time. `db` must be a transaction. */
+export async function* readCellBatches(
+  db: Database,
+  { text, values }: Sql,
+): AsyncGenerator<unknown[][]> {
+  function fetchBatch() {
+    return db.query<unknown[]>({
+      text: `FETCH ${FETCH_ROW_COUNT} FROM export_rows`,
+      rowMode: 'array',
+      types: cellTypes,
+    });
+  }
+
+  await db.query(`DECLARE export_rows NO SCROLL CURSOR FOR ${text}`, values);
+  let batch = await fetchBatch();
+  yield [batch.fields.map(field => field.name)];
+  while (batch.rows.length > 0) {
+    yield batch.rows;
+    batch = await fetchBatch();
+  }
+  await db.query('CLOSE export_rows');
+}
+
+/** `path` is the file's path in the archive. */
+export function buildFileTable(fileIds: Sql): Sql {
+  return sql`
+    SELECT id, 'files/' || id || '/' || name AS path, content_type, size, created_at
+    FROM files WHERE id IN (${fileIds}) ORDER BY created_at, id`;
+}
+
+export function listFiles(
+  db: Database,
+  fileIds: Sql,
+): Promise<{ id: string; path: string }[]> {
+  return queryRows(
+    db,
+    sql`SELECT id, path FROM (${buildFileTable(fileIds)}) files`,
+  );
+}
+
+export function getFileTotals(
+  db: Database,
+  fileIds: Sql,
+): Promise<{ fileCount: number; totalSize: number }> {
+  return queryRow(
+    db,
+    sql`
+      SELECT count(*)::integer AS file_count, coalesce(sum(size), 0)::float8 AS total_size
+      FROM files WHERE id IN (${fileIds})`,
+  );
+}
+
+export async function countRows(db: Database, query: Sql): Promise<number> {
+  const { rowCount } = await queryRow<{ rowCount: number }>(
+    db,
+    sql`SELECT count(*)::integer AS row_count FROM (${query}) rows`,
+  );
+  return rowCount;
+}
+
+export function listLinkedPatients(
+  db: Database,
+  userId: string,
+): Promise<{ clinicId: string; patientId: string }[]> {
+  return queryRows(
+    db,
+    sql`SELECT clinic_id, patient_id FROM patient_links WHERE user_id = ${userId}`,
+  );
+}

@@ -1,0 +1,114 @@
+import {
+  empty,
+  executeStatement,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+  sql,
+  type Database,
+} from '../../db/query.js';
+import {
+  buildPage,
+  decodeCursor,
+  type Page,
+  type PageQuery,
+  type PageRow,
+} from '../../http/pagination.js';
+import { instantSchema } from '../../shared/schemas.js';
+import type { ImportOptions, ListImport } from './imports.schemas.js';
+
+const IMPORT_COLUMNS = sql`id, kind, status, file_name, progress, preview, created_at, expires_at`;
+
+export interface StoredImport extends ListImport {
+  fileId: string | null;
+  options: ImportOptions;
+}
+
+export function findImport(
+  db: Database,
+  organisationId: string,
+  id: string,
+  now: Date,
+): Promise<StoredImport | undefined> {
+  return queryOptionalRow(
+    db,
+    sql`
+      SELECT ${IMPORT_COLUMNS}, file_id, options FROM imports
+      WHERE organisation_id = ${organisationId} AND id = ${id} AND expires_at > ${now}`,
+  );
+}
+
+export async function lockImport(
+  db: Database,
+  organisationId: string,
+  id: string,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`SELECT FROM imports WHERE organisation_id = ${organisationId} AND id = ${id} FOR NO KEY UPDATE`,
+  );
+}
+
+export async function listImports(
+  db: Database,
+  organisationId: string,
+  { cursor, limit }: PageQuery,
+  now: Date,
+): Promise<Page<ListImport>> {
+  const before = decodeCursor(cursor, instantSchema);
+  const rows = await queryRows<PageRow<ListImport>>(
+    db,
+    sql`
+      SELECT ${IMPORT_COLUMNS}, created_at AS sort_key FROM imports
+      WHERE organisation_id = ${organisationId} AND expires_at > ${now}
+        ${before ? sql`AND (created_at, id) < (${before.sortKey}, ${before.id})` : empty}
+      ORDER BY created_at DESC, id DESC
+      LIMIT ${limit + 1}`,
+  );
+  return buildPage(rows, limit);
+}
+
+export function insertImport(
+  db: Database,
+  organisationId: string,
+  values: Pick<StoredImport, 'kind' | 'fileId' | 'fileName' | 'preview'>,
+  { now, expiresAt }: { now: Date; expiresAt: Date },
+): Promise<{ id: string }> {
+  return queryRow(
+    db,
+    sql`
+      INSERT INTO imports (organisation_id, kind, file_id, file_name, preview, created_at, expires_at)
+      VALUES (
+        ${organisationId}, ${values.kind}, ${values.fileId}, ${values.fileName}, ${values.preview},
+        ${now}, ${expiresAt}
+      )
+      RETURNING id`,
+  );
+}
+
+export async function updatePreview(
+  db: Database,
+  id: string,
+  { options, preview }: Pick<StoredImport, 'options' | 'preview'>,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`UPDATE imports SET status = 'preview', options = ${options}, preview = ${preview} WHERE id = ${id}`,
+  );
+}
+
+export async function deleteImport(db: Database, id: string): Promise<void> {
+  await executeStatement(db, sql`DELETE FROM imports WHERE id = ${id}`);
+}
+
+/** Returns the ids of the files that the deleted imports referred to. */
+export async function deleteExpiredImports(
+  db: Database,
+  now: Date,
+): Promise<string[]> {
+  const rows = await queryRows<Pick<StoredImport, 'fileId'>>(
+    db,
+    sql`DELETE FROM imports WHERE expires_at <= ${now} RETURNING file_id`,
+  );
+  return rows.flatMap(row => row.fileId ?? []);
+}

@@ -1,0 +1,122 @@
+import { runInTransaction } from '../../db/runInTransaction.js';
+import { binaryResponseSchema } from '../../http/BinaryResponse.js';
+import { runIdempotently } from '../../http/idempotency.js';
+import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
+import { defineMemberRoute } from '../../http/route.js';
+import { idParamsSchema, idSchema } from '../../shared/schemas.js';
+import { listImports } from './imports.repository.js';
+import {
+  importOptionsSchema,
+  importSchema,
+  newImportSchema,
+  problemReportQuerySchema,
+} from './imports.schemas.js';
+import {
+  createImport,
+  deleteImport,
+  getImport,
+  planNewImport,
+  startImport,
+  updateImport,
+} from './imports.service.js';
+import { createProblemReport } from './problems.service.js';
+
+const ACCESS = {
+  permission: 'operations.manage',
+  organisationTypes: ['clinic', 'store'],
+} as const;
+
+export const importRoutes = [
+  defineMemberRoute({
+    method: 'get',
+    path: '/imports',
+    operationId: 'listImports',
+    summary: 'List the imports that have not expired, latest first',
+    ...ACCESS,
+    query: pageQuerySchema,
+    response: createPageSchema(importSchema),
+    handle: ({ db, organisation, now }, { query }) =>
+      listImports(db, organisation.id, query, now),
+  }),
+  defineMemberRoute({
+    method: 'post',
+    path: '/imports',
+    operationId: 'createImport',
+    summary:
+      'Preview an uploaded CSV, TSV or XLSX file, saving none of its rows',
+    ...ACCESS,
+    body: newImportSchema,
+    response: importSchema,
+    status: 201,
+    managesTransaction: true,
+    async handle(context, { body, request }) {
+      const plannedImport = await planNewImport(context, body);
+      // The key stores only the id, since it outlives the patient data of the preview.
+      const id = await runInTransaction(context, transaction =>
+        runIdempotently(transaction, request, () =>
+          createImport(transaction, plannedImport),
+        ),
+      );
+      return getImport(context, idSchema.parse(id));
+    },
+  }),
+  defineMemberRoute({
+    method: 'get',
+    path: '/imports/{id}',
+    operationId: 'getImport',
+    summary: 'Get the preview, progress or result of an import',
+    ...ACCESS,
+    params: idParamsSchema,
+    response: importSchema,
+    handle: (context, { params }) => getImport(context, params.id),
+  }),
+  defineMemberRoute({
+    method: 'patch',
+    path: '/imports/{id}',
+    operationId: 'updateImport',
+    summary: 'Change how the file is read, and preview it again',
+    ...ACCESS,
+    params: idParamsSchema,
+    body: importOptionsSchema,
+    response: importSchema,
+    managesTransaction: true,
+    handle: (context, { params, body }) =>
+      updateImport(context, params.id, body),
+  }),
+  defineMemberRoute({
+    method: 'delete',
+    path: '/imports/{id}',
+    operationId: 'deleteImport',
+    summary: 'Delete the file, preview and problems of an import',
+    ...ACCESS,
+    params: idParamsSchema,
+    handle: (context, { params }) => deleteImport(context, params.id),
+  }),
+  defineMemberRoute({
+    method: 'post',
+    path: '/imports/{id}/start',
+    operationId: 'startImport',
+    summary: 'Start the job that saves all accepted rows or none',
+    ...ACCESS,
+    params: idParamsSchema,
+    response: importSchema.pick({ id: true, status: true }),
+    status: 202,
+    handle: (context, { params }) => startImport(context, params.id),
+  }),
+  defineMemberRoute({
+    method: 'get',
+    path: '/imports/{id}/problems',
+    operationId: 'downloadImportProblems',
+    summary:
+      'Download every problem of an import with its row, column and cause',
+    ...ACCESS,
+    params: idParamsSchema,
+    query: problemReportQuerySchema,
+    response: binaryResponseSchema,
+    responseType: 'text/csv',
+    async handle(context, { params, query }) {
+      const { id } = await getImport(context, params.id);
+      return createProblemReport(context, id, query.locale);
+    },
+  }),
+];

@@ -1,0 +1,84 @@
+import { stripVTControlCharacters } from 'node:util';
+import type { z } from 'zod';
+import { normalizeDigits } from '../../../shared/digits.js';
+import { unprotectText } from '../../exports/csv.js';
+import { parseListCell } from '../../exports/listCell.js';
+import type { ProblemCode } from '../imports.schemas.js';
+import type { Cell } from './types.js';
+
+// Other programs keep a value as text by writing ="00417" or '00417.
+const TEXT_WRAPPER = /^ *(?:="(.*)"|'(?=[\d=+\-@])(.*)) *$/;
+// Cuspline's export puts a tab before text that only looks like this.
+const ROUNDED_NUMBER = /^ *\d([.,]\d+)?E\+\d+ *$/i;
+const TRUE_WORD = /^(yes|y|true|1|x|oui|vrai|نعم)$/i;
+const FALSE_WORD = /^(no|n|false|0|non|faux|لا)$/i;
+
+/** What a value parser returns for a cell that it cannot read. */
+export class InvalidValue {
+  constructor(readonly code: ProblemCode) {}
+}
+
+export function hasContent(cell: Cell): boolean {
+  return /[\p{L}\p{N}]/u.test(String(cell));
+}
+
+function unwrapText(cell: Cell): string {
+  const text = stripVTControlCharacters(String(cell))
+    .replace(/(?!\s)\p{Cc}|\p{Surrogate}/gu, '')
+    .replace(TEXT_WRAPPER, '$1$2');
+  return unprotectText(text);
+}
+
+/** Returns the cell as one line of text without control characters. */
+export function getCellText(cell: Cell = ''): string {
+  return unwrapText(cell).replace(/\s+/g, ' ');
+}
+
+/** Returns the text of a date, number or phone cell with ASCII digits and punctuation. */
+export function getNumericText(cell: Cell): string {
+  return normalizeDigits(getCellText(cell).normalize('NFKC'))
+    .replace(/[\p{Pd}−]/gu, '-')
+    .trim();
+}
+
+/** `schema` is the API's own for the field, so that an import obeys the same limits. */
+function checkLimits<Value>(
+  value: Value,
+  schema: z.ZodType,
+): Value | InvalidValue {
+  return schema.safeParse(value).success ? value : new InvalidValue('too_long');
+}
+
+export function parseText(
+  cell: Cell,
+  schema: z.ZodType,
+): string | InvalidValue {
+  return checkLimits(getCellText(cell), schema);
+}
+
+/** Reads a SKU or a file number, which stays text so that it keeps its leading zeros. */
+export function parseIdentifier(
+  cell: Cell,
+  schema: z.ZodType,
+): string | InvalidValue {
+  // A spreadsheet keeps 15 significant digits of a number.
+  const isRounded =
+    typeof cell === 'number' ? cell >= 1e15 : ROUNDED_NUMBER.test(cell);
+  return isRounded
+    ? new InvalidValue('number_rounded')
+    : checkLimits(normalizeDigits(getCellText(cell)).trim(), schema);
+}
+
+export function parseList(
+  cell: Cell,
+  schema: z.ZodType,
+): string[] | InvalidValue {
+  return checkLimits([...new Set(parseListCell(unwrapText(cell)))], schema);
+}
+
+export function parseBoolean(cell: Cell): boolean | InvalidValue {
+  const text = getNumericText(cell);
+  return TRUE_WORD.test(text) || FALSE_WORD.test(text)
+    ? TRUE_WORD.test(text)
+    : new InvalidValue('invalid_boolean');
+}

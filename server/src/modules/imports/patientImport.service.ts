@@ -1,0 +1,72 @@
+import { randomUUID } from 'node:crypto';
+import { sumAmounts } from '../../shared/money.js';
+import type { Locale } from '../../shared/schemas.js';
+import { insertAllergies } from '../healthFiles/healthFileImport.repository.js';
+import { insertOpeningInvoices } from '../invoices/openingInvoices.repository.js';
+import { insertPatients } from '../patients/patientImport.repository.js';
+import { mapInBatches, splitIntoBatches } from './batches.js';
+import type { ImportedPatient } from './imports.schemas.js';
+import type { ParsedFile } from './parser/types.js';
+import { matchPatients } from './patientMatching.js';
+import {
+  listValues,
+  type ImportPlan,
+  type OrganisationContext,
+  type SaveContext,
+} from './plan.js';
+
+const OPENING_BALANCE_DESCRIPTIONS: Record<Locale, string> = {
+  en: 'Opening balance',
+  ar: 'رصيد افتتاحي',
+};
+
+async function savePatients(
+  { db, now, organisation, userId, locale, reportProgress }: SaveContext,
+  newPatients: ImportedPatient[],
+): Promise<void> {
+  const patients = await mapInBatches(newPatients, patient => ({
+    id: randomUUID(),
+    ...patient,
+  }));
+  const balances = patients.flatMap(({ id, balance }) =>
+    balance ? { patientId: id, amount: balance } : [],
+  );
+  const totalCount = patients.length + balances.length;
+  let savedCount = 0;
+
+  for (const batch of splitIntoBatches(patients)) {
+    await insertPatients(db, organisation.id, batch, now);
+    await insertAllergies(db, organisation.id, batch, { userId, now });
+    savedCount += batch.length;
+    reportProgress(savedCount, totalCount);
+  }
+  // Invoices come last, because the clinic cannot issue another one until the commit.
+  const description = OPENING_BALANCE_DESCRIPTIONS[locale];
+  for (const batch of splitIntoBatches(balances)) {
+    await insertOpeningInvoices(db, organisation, batch, { description, now });
+    savedCount += batch.length;
+    reportProgress(savedCount, totalCount);
+  }
+}
+
+/** Existing patients are left as they are, so only new ones get allergies and an opening balance. */
+export async function planPatientImport(
+  context: OrganisationContext,
+  file: ParsedFile<'patients'>,
+): Promise<ImportPlan> {
+  const rows = await matchPatients(context, file);
+  const newPatients = listValues(rows, { isNew: true });
+  const balances = newPatients.flatMap(patient => patient.balance ?? []);
+  const total = sumAmounts(balances).toFixed(
+    context.organisation.fractionDigits,
+  );
+  return {
+    layout: file.layout,
+    rows,
+    openingBalances:
+      balances.length > 0
+        ? { invoiceCount: balances.length, total }
+        : undefined,
+    saveRows: saveContext => savePatients(saveContext, newPatients),
+  };
+}

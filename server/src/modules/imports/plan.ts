@@ -1,0 +1,98 @@
+import type { Context, MemberContext } from '../../context.js';
+import type { Locale } from '../../shared/schemas.js';
+import type {
+  ImportedPatient,
+  ImportedProduct,
+  ImportPreview,
+  ImportProblem,
+  Layout,
+} from './imports.schemas.js';
+import type { CellProblem } from './parser/types.js';
+
+const PREVIEW_ROW_COUNT = 5;
+const MAX_VALUE_LENGTH = 100;
+
+export type OrganisationContext = Context & Pick<MemberContext, 'organisation'>;
+
+export interface SaveContext extends OrganisationContext {
+  userId: string;
+  locale: Locale;
+  reportProgress(savedCount: number, totalCount: number): void;
+}
+
+export interface PlannedRow<Values = ImportedPatient | ImportedProduct> {
+  rowNumber: number;
+  problems: CellProblem[];
+  /** Absent when the row is skipped. */
+  record?: { isNew: boolean; values: Values };
+}
+
+/** What importing a file would do to the organisation's records as they are now. */
+export interface ImportPlan {
+  layout: Layout;
+  rows: PlannedRow[];
+  openingBalances?: ImportPreview['openingBalances'];
+  /** Writes the rows in the transaction of `context`. */
+  saveRows(context: SaveContext): Promise<void>;
+}
+
+export function listValues<Values>(
+  rows: PlannedRow<Values>[],
+  { isNew }: { isNew: boolean },
+): Values[] {
+  return rows.flatMap(({ record }) =>
+    record?.isNew === isNew ? [record.values] : [],
+  );
+}
+
+function getColumnName({ columns, mapping }: Layout, { field }: CellProblem) {
+  // A problem with a name that was joined from parts is shown at the first part.
+  const columnIndex =
+    field === 'name'
+      ? (mapping.name ?? mapping.firstName ?? mapping.lastName)
+      : field && mapping[field];
+  return columnIndex === undefined ? '' : (columns[columnIndex]?.name ?? '');
+}
+
+export function listProblems(
+  layout: Layout,
+  rows: PlannedRow[],
+): ImportProblem[] {
+  return rows.flatMap(({ rowNumber, problems, record }) =>
+    problems.map(problem => ({
+      rowNumber,
+      columnName: getColumnName(layout, problem),
+      value: problem.value?.slice(0, MAX_VALUE_LENGTH) ?? '',
+      code: problem.code,
+      isRowSkipped: !record,
+    })),
+  );
+}
+
+export function listProblemRows({ rows }: ImportPlan): PlannedRow[] {
+  return rows.filter(row => row.problems.length > 0);
+}
+
+export function buildPreview(plan: ImportPlan): ImportPreview {
+  const { layout, rows, openingBalances } = plan;
+  const acceptedRows = rows.filter(row => row.record);
+  const problemRows = listProblemRows(plan);
+  const newCount = acceptedRows.filter(row => row.record?.isNew).length;
+  return {
+    layout,
+    newCount,
+    existingCount: acceptedRows.length - newCount,
+    skippedCount: rows.length - acceptedRows.length,
+    problemRowCount: problemRows.length,
+    openingBalances,
+    firstRows: acceptedRows
+      .slice(0, PREVIEW_ROW_COUNT)
+      .flatMap(({ rowNumber, record }) =>
+        record ? { rowNumber, ...record } : [],
+      ),
+    firstProblems: listProblems(
+      layout,
+      problemRows.slice(0, PREVIEW_ROW_COUNT),
+    ),
+  };
+}
