@@ -1,0 +1,91 @@
+import { buffer } from 'node:stream/consumers';
+import { ZipArchive } from 'archiver';
+import { expect, it } from 'vitest';
+import { MAX_UNPACKED_SIZE } from '../../src/modules/imports/limits.js';
+import {
+  buildWorkbook,
+  listValues,
+  parseContent,
+  parseWorkbook,
+} from '../support/parser.js';
+
+const SHEETS = {
+  Notes: [['Ask Salma before editing']],
+  Adults: [['Name'], ['Mona Hassan']],
+  Children: [['Name'], ['Laila Hassan']],
+};
+
+it('reads date cells and phones stored as numbers', async () => {
+  const file = await parseWorkbook({
+    Patients: [
+      ['Name', 'Mobile', 'Birth date'],
+      ['Mona Hassan', 1001234567, new Date('1990-05-06')],
+    ],
+  });
+
+  expect(listValues(file)).toMatchObject([
+    { phone: '+201001234567', birthDate: '1990-05-06' },
+  ]);
+});
+
+it('reads a number cell without asking for its separator', async () => {
+  const file = await parseWorkbook(
+    {
+      Products: [
+        ['SKU', 'Price'],
+        ['0042', 2.351],
+      ],
+    },
+    { kind: 'products', organisation: { currency: 'TND', fractionDigits: 3 } },
+  );
+
+  expect(listValues(file)).toMatchObject([{ sku: '0042', price: '2.351' }]);
+});
+
+it('drops the binary noise of a calculated price', async () => {
+  const file = await parseWorkbook(
+    {
+      Products: [
+        ['SKU', 'Price'],
+        ['GLV', 100 * 1.1],
+      ],
+    },
+    { kind: 'products' },
+  );
+
+  expect(listValues(file)).toMatchObject([{ price: '110.00' }]);
+});
+
+it('proposes the first sheet that has a known header', async () => {
+  expect(listValues(await parseWorkbook(SHEETS))).toMatchObject([
+    { name: 'Mona Hassan' },
+  ]);
+});
+
+it('reads the sheet that the user chose', async () => {
+  const file = await parseWorkbook(SHEETS, { sheetIndex: 2 });
+
+  expect(listValues(file)).toMatchObject([{ name: 'Laila Hassan' }]);
+});
+
+it('refuses a truncated workbook', async () => {
+  const content = (await buildWorkbook(SHEETS)).subarray(0, 1000);
+
+  await expect(
+    parseContent(content, { contentType: 'application/zip' }),
+  ).rejects.toMatchObject({ status: 422 });
+});
+
+it('refuses a workbook that unpacks beyond the limit', async () => {
+  const archive = new ZipArchive();
+  archive.append(Buffer.alloc(MAX_UNPACKED_SIZE + 1), {
+    name: 'xl/worksheets/sheet1.xml',
+  });
+  const [content] = await Promise.all([buffer(archive), archive.finalize()]);
+
+  await expect(
+    parseContent(content, { contentType: 'application/zip' }),
+  ).rejects.toMatchObject({
+    code: 'import_content_too_large',
+  });
+});
