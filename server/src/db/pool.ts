@@ -2,7 +2,12 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 const STATEMENT_TIMEOUT_MS = 14_000;
+// Enforced by the client, for a database that has stopped answering.
+const QUERY_TIMEOUT_MS = 15_000;
+// Releases the locks of an instance that has lost its network in a transaction.
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 /** Converts `2027-01-08 06:22:31.5+00` to `2027-01-08T06:22:31.500Z` without allocating a Date. */
 function parseTimestamp(value: string): string {
@@ -15,14 +20,23 @@ types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, parseTimestamp);
 // The default parser reads a date as midnight in the process's time zone.
 types.setTypeParser(pg.types.builtins.DATE, value => value);
 
-export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+export function createPool(
+  databaseUrl: string,
+  logger: Logger,
+  overrides: pg.PoolConfig = {},
+): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     // parseTimestamp relies on this time zone and date style.
     options: '-c timezone=UTC -c datestyle=ISO -c jit=off',
     statement_timeout: STATEMENT_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     types,
+    ...overrides,
   });
   // Without these listeners, a dropped connection would end the process.
   pool.on('connect', client => {

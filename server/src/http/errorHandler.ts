@@ -2,22 +2,13 @@ import { STATUS_CODES } from 'node:http';
 import type { ErrorRequestHandler } from 'express';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { isDatabaseUnavailable } from '../db/isDatabaseUnavailable.js';
 import {
   ConflictError,
   HttpError,
   TooManyRequestsError,
   type Problem,
 } from './errors.js';
-
-// SQLSTATE classes: connection exception, insufficient resources, operator intervention.
-const UNAVAILABLE_SQLSTATE = /^(08|53|57)/;
-// pg reports a lost or refused connection as a plain Error.
-const CONNECTION_FAILURE =
-  /ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|Connection terminated|not queryable|timeout exceeded when trying to connect/;
-
-function createUnavailableError(): HttpError {
-  return new HttpError(503, 'unavailable', 'the database is unavailable');
-}
 
 function mapDatabaseError({
   code = '',
@@ -37,15 +28,16 @@ function mapDatabaseError({
         'the write deadlocked with a concurrent write',
       );
     default:
-      return UNAVAILABLE_SQLSTATE.test(code)
-        ? createUnavailableError()
-        : undefined;
+      return undefined;
   }
 }
 
 function mapError(error: unknown): HttpError | undefined {
   if (error instanceof HttpError) {
     return error;
+  }
+  if (isDatabaseUnavailable(error)) {
+    return new HttpError(503, 'unavailable', 'the database is unavailable');
   }
   if (error instanceof pg.DatabaseError) {
     return mapDatabaseError(error);
@@ -71,10 +63,7 @@ function mapError(error: unknown): HttpError | undefined {
           'the request URL or body cannot be parsed',
         );
   }
-  const code = 'code' in error ? String(error.code) : '';
-  return CONNECTION_FAILURE.test(`${code} ${error.message}`)
-    ? createUnavailableError()
-    : undefined;
+  return undefined;
 }
 
 /** Answers every error with RFC 9457 problem details. */

@@ -4,6 +4,10 @@ export interface Job {
   name: string;
   /** A crontab pattern in UTC. One instance runs each occurrence. */
   cron?: string;
-  /** A failed job is retried, so a second call must not repeat the effect of the first. */
+  /**
+   * A failed job is retried, so a second call must not repeat the effect of the
+   * first. A job that a crash interrupts stays locked for 4 hours, so keep its
+   * state in a table, from which a `cron` job continues the unfinished work.
+   */
   run(context: Context, payload?: unknown): Promise<void>;
 }

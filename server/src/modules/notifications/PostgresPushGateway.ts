@@ -11,7 +11,6 @@ import { PushSubscribers } from './PushSubscribers.js';
 
 const CHANNEL = 'cuspline_push';
 const RECONNECT_DELAY_MS = 500;
-const KEEP_ALIVE_DELAY_MS = 10_000;
 
 /** Reaches the long polls of every instance through LISTEN and NOTIFY, on one dedicated connection. */
 export class PostgresPushGateway implements PushGateway {
@@ -47,11 +46,7 @@ export class PostgresPushGateway implements PushGateway {
   }
 
   private openConnection(): pg.Client {
-    const client = new pg.Client({
-      ...this.pool.options,
-      keepAlive: true,
-      keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
-    });
+    const client = new pg.Client(this.pool.options);
     const handleFailure = (error: unknown) => {
       this.logger.warn(`LISTEN connection failed: ${String(error)}`);
       void client.end();
