@@ -1,5 +1,8 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { mkdtemp, rm, stat } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import {
   afterAll,
@@ -17,6 +20,7 @@ import {
 
 const runCommand = promisify(execFile);
 
+const workingDirectory = await mkdtemp(join(tmpdir(), 'cuspline-production-'));
 const environment = {
   DATABASE_URL: generateDatabaseUrl(
     inject('templateUrl'),
@@ -37,20 +41,45 @@ beforeAll(async () => {
   await runCommand(process.execPath, ['dist/migrate.js'], { env: environment });
 }, 300_000);
 
-afterAll(() => dropDatabase(environment.DATABASE_URL));
+afterAll(async () => {
+  await dropDatabase(environment.DATABASE_URL);
+  await rm(workingDirectory, { recursive: true });
+});
 
-it('serves the migrated database from the production build', async () => {
-  const server = spawn(process.execPath, ['dist/main.js'], {
+/** Returns the origin. The working directory is not server/, because no path may depend on it. */
+async function startBuiltServer() {
+  const server = spawn(process.execPath, [resolve('dist/main.js')], {
+    cwd: workingDirectory,
     env: environment,
   });
   onTestFinished(() => server.kill());
   const [logLine] = await once(server.stdout, 'data');
+  return `http://127.0.0.1:${JSON.parse(logLine).port}`;
+}
 
-  const response = await fetch(
-    `http://127.0.0.1:${JSON.parse(logLine).port}/health`,
-  );
+it('serves the migrated database from the production build', async () => {
+  const origin = await startBuiltServer();
+
+  const response = await fetch(`${origin}/health`);
 
   expect(response.status).toBe(200);
+});
+
+it('renders a public page template in the production build', async () => {
+  const origin = await startBuiltServer();
+
+  const response = await fetch(`${origin}/d/unknown-dentist`);
+
+  expect(await response.text()).toContain('href="/assets/page.css"');
+});
+
+it('serves the public page font from the production build', async () => {
+  const origin = await startBuiltServer();
+
+  const response = await fetch(`${origin}/assets/Cairo-Regular.ttf`);
+
+  const { size } = await stat('assets/fonts/Cairo-Regular.ttf');
+  expect(await response.blob()).toMatchObject({ type: 'font/ttf', size });
 });
 
 it('exits naming an invalid variable', async () => {
