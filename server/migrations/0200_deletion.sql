@@ -7,6 +7,11 @@ ALTER TABLE organisations
   ADD COLUMN deleted boolean NOT NULL DEFAULT false,
   ADD CHECK (NOT (deleted AND published));
 
+ALTER TABLE lab_cases
+  DROP CONSTRAINT lab_cases_status_check,
+  -- Only the deletion of one of its parties cancels a case.
+  ADD CONSTRAINT lab_cases_status_check CHECK (status IN ('received', 'in_work', 'ready', 'delivered', 'cancelled'));
+
 -- Restoring and erasing both start by deleting this row, so only one of them can succeed.
 CREATE TABLE organisation_deletions (
   organisation_id uuid PRIMARY KEY REFERENCES organisations ON DELETE CASCADE,

@@ -106,26 +106,41 @@ describe.each(['clinic', 'partner'])('deleting the %s', deletedSide => {
     return deletedSide === 'clinic' ? partner : clinic;
   }
 
-  it('withdraws a case in work, and tells the other party', async () => {
+  it('cancels a case in work, and tells the other party', async () => {
     const lab = await createTestPartner();
     await moveLabCase(lab, await createTestLabCase(clinic, lab), 'in_work');
 
     const otherParty = await deleteSide(lab);
 
-    expect(await listLabCaseIds(otherParty)).toEqual([]);
+    expect(await listItems(otherParty, '/lab-cases')).toMatchObject([
+      { status: 'cancelled' },
+    ]);
     expect(await listNotificationCodes(otherParty.user)).toEqual([
       'case_cancelled',
     ]);
   });
 
-  it('keeps a case that is ready', async () => {
+  it('keeps a delivered case', async () => {
     const lab = await createTestPartner();
     const labCase = await createTestLabCase(clinic, lab);
-    await moveLabCase(lab, labCase, 'ready');
+    await moveLabCase(lab, labCase, 'delivered');
 
     const otherParty = await deleteSide(lab);
 
-    expect(await listLabCaseIds(otherParty)).toEqual([labCase.id]);
+    expect(await listItems(otherParty, '/lab-cases')).toMatchObject([
+      { status: 'delivered' },
+    ]);
+  });
+
+  it('leaves the other party no undelivered case', async () => {
+    const lab = await createTestPartner();
+    await createTestLabCase(clinic, lab);
+
+    const otherParty = await deleteSide(lab);
+
+    expect(await listLabCaseIds(otherParty, { status: 'undelivered' })).toEqual(
+      [],
+    );
   });
 
   it('withdraws an open price request, and tells the other party', async () => {
@@ -166,6 +181,19 @@ describe.each(['clinic', 'partner'])('deleting the %s', deletedSide => {
 
     expect(await listOrders(otherParty)).toMatchObject([{ status: 'shipped' }]);
   });
+});
+
+it("lets a clinic send a deleted lab's case to another lab", async () => {
+  const lab = await createTestPartner();
+  const { id, patientId } = await createTestLabCase(clinic, lab);
+  await deleteOrganisation(lab);
+
+  const remake = await createTestLabCase(clinic, await createTestPartner(), {
+    patientId,
+    remakeOfCaseId: id,
+  });
+
+  expect(remake).toMatchObject({ status: 'received', remakeOfCaseId: id });
 });
 
 describe('a store', () => {

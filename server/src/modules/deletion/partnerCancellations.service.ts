@@ -7,9 +7,7 @@ import {
   deleteJoin,
   listJoinedQuantities,
 } from '../groupBuys/joins.repository.js';
-import { deleteCaseFiles } from '../labCases/labCaseFiles.service.js';
-import { lockUnfinishedCases } from '../labCases/labCaseRemoval.repository.js';
-import { deleteLabCase } from '../labCases/labCases.repository.js';
+import { cancelUndeliveredCases } from '../labCases/labCaseRemoval.repository.js';
 import { notifyMembers } from '../notifications/notifications.service.js';
 import { lockUnshippedOrders } from '../orders/orderRemoval.repository.js';
 import { findOrder, updateStatus } from '../orders/orders.repository.js';
@@ -22,12 +20,10 @@ async function cancelLabCases(
   context: Context,
   { id, name }: Organisation,
 ): Promise<void> {
-  for (const labCase of await lockUnfinishedCases(context.db, id)) {
-    await deleteCaseFiles(context, [labCase.id]);
-    await deleteLabCase(context.db, labCase.id);
+  for (const labCase of await cancelUndeliveredCases(context.db, id)) {
     await notifyMembers(context, labCase.partnerId, 'records.read', {
       code: 'case_cancelled',
-      recordId: id,
+      recordId: labCase.id,
       params: { name, number: labCase.number },
     });
   }

@@ -5,19 +5,18 @@ import {
   type Database,
 } from '../../db/query.js';
 
-/** Locks the cases with a partner whose work is not ready. `partnerId` is the other party. */
-export function lockUnfinishedCases(
+/** Cancels the undelivered cases that the organisation shares with a partner, whose id is `partnerId`. */
+export function cancelUndeliveredCases(
   db: Database,
   organisationId: string,
 ): Promise<{ id: string; number: number; partnerId: string }[]> {
   return queryRows(
     db,
     sql`
-      SELECT id, number, CASE WHEN clinic_id = ${organisationId} THEN provider_org_id ELSE clinic_id END AS partner_id
-      FROM lab_cases
+      UPDATE lab_cases SET status = 'cancelled'
       WHERE ${organisationId} IN (clinic_id, provider_org_id)
-        AND provider_org_id IS NOT NULL AND status IN ('received', 'in_work')
-      ORDER BY id FOR UPDATE`,
+        AND provider_org_id IS NOT NULL AND status IN ('received', 'in_work', 'ready')
+      RETURNING id, number, CASE WHEN clinic_id = ${organisationId} THEN provider_org_id ELSE clinic_id END AS partner_id`,
   );
 }
 
