@@ -33,6 +33,8 @@ it.each(['clinic', 'lab', 'imaging', 'store', 'academy'])(
 
 it.each([
   ['timeZone', 'Mars/Olympus'],
+  ['timeZone', 'AET'],
+  ['timeZone', 'SystemV/EST5'],
   ['currency', 'ZZZ'],
   ['country', 'ZZ'],
   ['phone', '12'],

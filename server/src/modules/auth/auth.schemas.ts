@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { normalizeDigits } from '../../shared/digits.js';
 import {
   countrySchema,
-  createTextSchema,
+  createRequiredTextSchema,
   localeSchema,
 } from '../../shared/schemas.js';
 import { accountSchema } from '../users/users.schemas.js';
@@ -11,7 +11,7 @@ export const channelSchema = z
   .enum(['phone', 'whatsapp', 'email'])
   .meta({ id: 'Channel' });
 
-export const destinationSchema = createTextSchema(254).min(1);
+export const destinationSchema = createRequiredTextSchema(254);
 
 export const codeSchema = z
   .string()

@@ -21,6 +21,16 @@ export interface CodeSender {
 
 type Transport = CodeSender['send'];
 
+/** Has a `responseCode`, like the errors of the SMTP transport. */
+class GatewayError extends Error {
+  constructor(
+    channel: Channel,
+    readonly responseCode: number,
+  ) {
+    super(`the ${channel} gateway returned status ${responseCode}`);
+  }
+}
+
 function createGatewayTransport(
   url: string,
   token: string | undefined,
@@ -43,9 +53,7 @@ function createGatewayTransport(
     });
     await response.body?.cancel();
     if (!response.ok) {
-      throw new Error(
-        `the ${channel} gateway returned status ${response.status}`,
-      );
+      throw new GatewayError(channel, response.status);
     }
   };
 }

@@ -1,4 +1,4 @@
-import { createHmac, randomInt } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 import type { Context } from '../../context.js';
 import { runInTransaction } from '../../db/runInTransaction.js';
 import {
@@ -7,12 +7,14 @@ import {
   TooManyRequestsError,
 } from '../../http/errors.js';
 import { consumeSharedRateLimit } from '../../http/rateLimits.js';
+import { computeKeyedHash } from '../../shared/keyedHash.js';
 import type { Locale } from '../../shared/schemas.js';
 import { addTime } from '../../shared/time.js';
 import type { CodeRequest } from './auth.schemas.js';
 import * as repository from './codes.repository.js';
 import type { CodeMessage } from './codeSender.js';
 import { parseEmailDestination, parsePhoneDestination } from './destination.js';
+import { getNetworkKey } from './networkKey.js';
 
 const CODE_LIFETIME = { minutes: 10 };
 const LOCKOUT_DURATION = { minutes: 15 };
@@ -35,14 +37,20 @@ function composeMessage(
   };
 }
 
-function hashCode(
-  { dependencies }: Context,
-  destination: string,
-  code: string,
-): string {
-  return createHmac('sha256', dependencies.secretKey)
-    .update(`code:${destination}:${code}`)
-    .digest('base64');
+function hashCode(context: Context, destination: string, code: string): string {
+  return computeKeyedHash(context, `code:${destination}:${code}`);
+}
+
+/** Leaves out the error's text, in which an SMTP server can quote the recipient or the code. */
+function describeDeliveryError(error: unknown) {
+  if (!(error instanceof Error)) {
+    return {};
+  }
+  return {
+    errorName: error.name,
+    errorCode: 'code' in error ? error.code : undefined,
+    responseCode: 'responseCode' in error ? error.responseCode : undefined,
+  };
 }
 
 async function deliverMessage(
@@ -52,13 +60,8 @@ async function deliverMessage(
   try {
     await dependencies.codeSender.send(message);
   } catch (error) {
-    // An SMTP rejection quotes the recipient, which must not reach the log.
-    const cause = String(error).replaceAll(
-      message.destination,
-      '[destination]',
-    );
     dependencies.logger.warn(
-      { channel: message.channel, cause },
+      { channel: message.channel, ...describeDeliveryError(error) },
       'code delivery failed',
     );
     throw new HttpError(
@@ -96,7 +99,7 @@ export async function sendCode(
     throw lockoutError;
   }
   await consumeSharedRateLimit(context, {
-    key: `code-ip:${ipAddress}`,
+    key: `code-ip:${getNetworkKey(ipAddress ?? '')}`,
     limit: config.CODES_PER_IP_PER_HOUR,
     window: { hours: 1 },
   });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  createRequiredTextSchema,
   createTextSchema,
   idSchema,
   instantSchema,
@@ -10,9 +11,9 @@ const platformSchema = z
   .meta({ id: 'DevicePlatform' });
 
 export const newDeviceSchema = z.object({
-  pushToken: createTextSchema(400)
-    .min(1)
-    .meta({ description: 'Identifies one installation of the app.' }),
+  pushToken: createRequiredTextSchema(400).meta({
+    description: 'Identifies one installation of the app.',
+  }),
   platform: platformSchema,
   name: createTextSchema(120).optional(),
 });

@@ -1,6 +1,6 @@
 import type { MemberContext, UserContext } from '../../context.js';
 import {
-  ConflictError,
+  assertBelowLimit,
   InvalidFieldError,
   requireFound,
 } from '../../http/errors.js';
@@ -40,15 +40,11 @@ async function assertCanInvite(
     organisation.id,
     now,
   );
-  if (members.length + invitations.length >= MAX_TEAM_SIZE) {
-    throw new ConflictError(
-      'limit_reached',
-      `members and invitations are limited to ${MAX_TEAM_SIZE}`,
-      {
-        limit: MAX_TEAM_SIZE,
-      },
-    );
-  }
+  assertBelowLimit(
+    members.length + invitations.length,
+    MAX_TEAM_SIZE,
+    'members and invitations',
+  );
 }
 
 export async function createInvitation(

@@ -1,10 +1,12 @@
 import { binaryResponseSchema } from '../../http/BinaryResponse.js';
 import { defineMemberRoute, defineUserRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../shared/schemas.js';
-import { photoQuerySchema } from '../files/files.schemas.js';
+import {
+  fileReferenceSchema,
+  photoQuerySchema,
+} from '../files/files.schemas.js';
 import {
   newOrganisationSchema,
-  photoReferenceSchema,
   organisationProfileSchema,
   organisationSchema,
   profileChangesSchema,
@@ -55,7 +57,7 @@ export const organisationRoutes = [
     operationId: 'addOrganisationPhoto',
     summary: 'Add an uploaded image to the photos',
     permission: 'operations.manage',
-    body: photoReferenceSchema,
+    body: fileReferenceSchema,
     response: organisationProfileSchema,
     status: 201,
     handle: (context, { body }) => addPhoto(context, body.fileId),
@@ -66,7 +68,7 @@ export const organisationRoutes = [
     operationId: 'setOrganisationCoverPhoto',
     summary: 'Move one of the photos to the front',
     permission: 'operations.manage',
-    body: photoReferenceSchema,
+    body: fileReferenceSchema,
     handle: (context, { body }) => setCoverPhoto(context, body.fileId),
   }),
   defineMemberRoute({

@@ -2,6 +2,7 @@ import { IANAZone } from 'luxon';
 import { z } from 'zod';
 import {
   countrySchema,
+  createRequiredTextSchema,
   createTextSchema,
   idSchema,
   nameSchema,
@@ -10,6 +11,9 @@ import {
 import { fileSummarySchema } from '../files/files.schemas.js';
 
 const CURRENCIES = new Set(Intl.supportedValuesOf('currency'));
+// Excludes names such as AET and IST, which PostgreSQL rejects or reads differently from Node.
+const TIME_ZONE_NAME =
+  /^(UTC|(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Etc|Europe|Indian|Pacific)\/.+)$/;
 
 export const organisationTypeSchema = z
   .enum(['clinic', 'lab', 'imaging', 'store', 'academy'])
@@ -52,7 +56,7 @@ export const newOrganisationSchema = z.object({
   name: nameSchema,
   country: countrySchema,
   city: nameSchema,
-  address: createTextSchema(300).min(1),
+  address: createRequiredTextSchema(300),
   lat: z.number().min(-90).max(90).nullish(),
   lng: z.number().min(-180).max(180).nullish(),
   phone: phoneInputSchema.nullish(),
@@ -60,7 +64,7 @@ export const newOrganisationSchema = z.object({
     .string()
     .max(64)
     .refine(
-      zone => /^[A-Z]/.test(zone) && IANAZone.isValidZone(zone),
+      zone => TIME_ZONE_NAME.test(zone) && IANAZone.isValidZone(zone),
       'must be an IANA time zone name',
     ),
   currency: z
@@ -92,8 +96,6 @@ export const profileChangesSchema = newOrganisationSchema
     description: createTextSchema(2000),
   })
   .partial();
-
-export const photoReferenceSchema = z.object({ fileId: idSchema });
 
 export const membershipSchema = z
   .object({

@@ -1,6 +1,10 @@
 import type { MemberContext, UserContext } from '../../context.js';
 import type { BinaryResponse } from '../../http/BinaryResponse.js';
-import { ConflictError, requireFound } from '../../http/errors.js';
+import {
+  assertBelowLimit,
+  ConflictError,
+  requireFound,
+} from '../../http/errors.js';
 import { getCurrencyFractionDigits } from '../../shared/money.js';
 import { parseOptionalPhoneField } from '../../shared/phone.js';
 import {
@@ -76,21 +80,15 @@ export async function addPhoto(
   fileId: string,
 ): Promise<OrganisationProfile> {
   const profile = await lockProfile(context);
-  const fileIds = [...listOtherPhotoIds(profile, fileId), fileId];
-  if (fileIds.length > MAX_PHOTO_COUNT) {
-    throw new ConflictError(
-      'limit_reached',
-      `photos are limited to ${MAX_PHOTO_COUNT}`,
-      { limit: MAX_PHOTO_COUNT },
-    );
-  }
+  const otherIds = listOtherPhotoIds(profile, fileId);
+  assertBelowLimit(otherIds.length, MAX_PHOTO_COUNT, 'photos');
   await assertFilesAttachable(
     context,
     { organisationId: profile.id },
     [fileId],
     { field: 'fileId', imagesOnly: true },
   );
-  await repository.replacePhotos(context.db, profile.id, fileIds);
+  await repository.replacePhotos(context.db, profile.id, [...otherIds, fileId]);
   return repository.getProfile(context.db, profile.id);
 }
 
