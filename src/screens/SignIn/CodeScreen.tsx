@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Screen, ScrollContent } from '../../components/common';
 import { useDevice } from '../../contexts/DeviceContext';
+import { useToast } from '../../contexts/ToastContext';
 import type { RootScreenProps } from '../../routes/types';
 import { useVerifyCodeMutation } from '../../services/api/generated';
 import { useAppDispatch } from '../../shared/redux/hooks';
@@ -14,6 +15,7 @@ export function CodeScreen({
 }: RootScreenProps<'Code'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const showToast = useToast();
   const { region } = useDevice();
   const [verifyCode] = useVerifyCodeMutation();
 
@@ -24,7 +26,11 @@ export function CodeScreen({
       country: resolveCountry(region.country),
       locale: getLanguage(),
     };
-    await dispatch(startSession(await verifyCode({ body }).unwrap()));
+    const result = await verifyCode({ body }).unwrap();
+    await dispatch(startSession(result));
+    if (result.isDeletionCancelled) {
+      showToast(t('deletion.account.cancelled'), 'info');
+    }
   }
 
   return (

@@ -1,0 +1,83 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  ActionBar,
+  Banner,
+  Button,
+  Screen,
+  ScrollContent,
+  TextField,
+} from '../../components/common';
+import { useDevice } from '../../contexts/DeviceContext';
+import { useOrganisation } from '../../contexts/SessionContext';
+import { useToast } from '../../contexts/ToastContext';
+import { useRequestOrganisationDeletionMutation } from '../../services/api/generated';
+import { getErrorMessage } from '../../services/axios/errorMessages';
+import { useApiForm } from '../../shared/hooks/useApiForm';
+import {
+  addToDate,
+  formatDate,
+  formatInstantDate,
+  getToday,
+} from '../../utils/dates';
+import { DeletionSummary } from './components/DeletionSummary';
+
+const GRACE_PERIOD_DAYS = 30;
+
+export function DeleteOrganisationScreen() {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const { timeZone } = useDevice().region;
+  const { id: organisationId, name } = useOrganisation();
+  const [requestDeletion] = useRequestOrganisationDeletionMutation();
+  const form = useApiForm({
+    defaultValues: { name: '' },
+    // The account is then refetched without the membership, which closes this workspace.
+    async onSubmit(body, idempotency) {
+      const { completesAt } = await requestDeletion({
+        organisationId,
+        body,
+        ...idempotency,
+      }).unwrap();
+      const date = formatInstantDate(completesAt, timeZone);
+      showToast(t('deletion.organisation.done', { name, date }), 'info');
+    },
+  });
+  const typedName = useWatch({ control: form.control, name: 'name' });
+  const completionDate = addToDate(
+    getToday(timeZone),
+    GRACE_PERIOD_DAYS,
+    'days',
+  );
+
+  return (
+    <Screen title={t('deletion.organisation.title')} subtitle={name}>
+      <ScrollContent>
+        <DeletionSummary
+          subject="organisation"
+          completionDate={formatDate(completionDate)}
+        />
+      </ScrollContent>
+      <ActionBar>
+        <TextField
+          control={form.control}
+          name="name"
+          label={t('deletion.organisation.nameLabel')}
+          hint={name}
+          isRequired
+          autoCorrect={false}
+          autoComplete="off"
+        />
+        {form.submitError && (
+          <Banner tone="danger" message={getErrorMessage(form.submitError)} />
+        )}
+        <Button
+          variant="danger"
+          label={t('deletion.organisation.title')}
+          isDisabled={typedName.trim() === ''}
+          onPress={form.submit}
+        />
+      </ActionBar>
+    </Screen>
+  );
+}
