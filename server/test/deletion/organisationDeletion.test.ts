@@ -183,6 +183,17 @@ describe('a restore', () => {
     });
   });
 
+  it('follows the deletion in the audit log', async () => {
+    await deleteOrganisation(clinic);
+
+    await readBody(postRestore(clinic));
+
+    expect(await listItems(clinic, '/audit-log')).toMatchObject([
+      { action: 'organisation_restored' },
+      { action: 'organisation_deleted' },
+    ]);
+  });
+
   it('notifies the members', async () => {
     const dentist = await addTestMember(clinic, 'dentist');
     await deleteOrganisation(clinic);

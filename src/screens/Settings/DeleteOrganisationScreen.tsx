@@ -11,6 +11,7 @@ import {
 import { useDevice } from '../../contexts/DeviceContext';
 import { useOrganisation } from '../../contexts/SessionContext';
 import { useToast } from '../../contexts/ToastContext';
+import type { RootScreenProps } from '../../routes/types';
 import { useRequestOrganisationDeletionMutation } from '../../services/api/generated';
 import { getErrorMessage } from '../../services/axios/errorMessages';
 import { useApiForm } from '../../shared/hooks/useApiForm';
@@ -24,7 +25,9 @@ import { DeletionSummary } from './components/DeletionSummary';
 
 const GRACE_PERIOD_DAYS = 30;
 
-export function DeleteOrganisationScreen() {
+export function DeleteOrganisationScreen({
+  navigation,
+}: RootScreenProps<'DeleteOrganisation'>) {
   const { t } = useTranslation();
   const showToast = useToast();
   const { timeZone } = useDevice().region;
@@ -56,6 +59,12 @@ export function DeleteOrganisationScreen() {
         <DeletionSummary
           subject="organisation"
           completionDate={formatDate(completionDate)}
+        />
+        <Button
+          variant="text"
+          icon="download-outline"
+          label={t('deletion.organisation.export')}
+          onPress={() => navigation.navigate('Export')}
         />
       </ScrollContent>
       <ActionBar>

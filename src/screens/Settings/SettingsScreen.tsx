@@ -9,6 +9,7 @@ import {
   SectionTitle,
 } from '../../components/common';
 import { DeletedOrganisations } from '../../components/Organisation/DeletedOrganisations';
+import { ExportMyDataRow } from '../../components/Transfer/ExportMyDataRow';
 import { useMembership, usePermission } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
 import { DestinationRow } from './components/DestinationRow';
@@ -54,6 +55,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
             hasChevron
             onPress={() => navigation.navigate('Privacy')}
           />
+          <ExportMyDataRow />
         </ListCard>
         <ListCard>
           <ListRow

@@ -1,5 +1,6 @@
 import type { Context, MemberContext } from '../../context.js';
 import { InvalidFieldError, requireFound } from '../../http/errors.js';
+import { insertAuditEntry } from '../auditLog/auditLog.repository.js';
 import { deleteOrganisationInvitations } from '../invitations/invitations.repository.js';
 import { deleteOrganisationNotifications } from '../notifications/notificationRemoval.repository.js';
 import {
@@ -30,15 +31,31 @@ import {
 /** Acts for a user who may have no session. */
 type ActorContext = Context & { userId: string };
 
+type DeletionEvent = 'organisation_deleted' | 'organisation_restored';
+
 const nameCollator = new Intl.Collator('en', {
   sensitivity: 'base',
   ignorePunctuation: true,
 });
 
+/** Call it while the actor's membership is in place, so that the entry shows a member. */
+function auditEvent(
+  { db, now, userId }: ActorContext,
+  organisationId: string,
+  action: DeletionEvent,
+): Promise<void> {
+  return insertAuditEntry(db, {
+    organisationId,
+    action,
+    actorUserId: userId,
+    createdAt: now,
+  });
+}
+
 async function notifySuspendedUsers(
   context: ActorContext,
   { id, name }: Organisation,
-  code: 'organisation_deleted' | 'organisation_restored',
+  code: DeletionEvent,
 ): Promise<void> {
   const userIds = await listSuspendedUserIds(context.db, id);
   await notifyUsers(
@@ -71,6 +88,7 @@ export async function deleteOrganisation(
     deleted: true,
     published: false,
   });
+  await auditEvent(context, organisationId, 'organisation_deleted');
   await deleteOrganisationInvitations(db, organisationId);
   await deleteClinicLinkCodes(db, organisationId);
   await deleteOrganisationNotifications(db, organisation);
@@ -116,5 +134,6 @@ export async function restoreOrganisation(
   const organisation = await getOrganisation(db, organisationId);
   await notifySuspendedUsers(context, organisation, 'organisation_restored');
   await restoreAccess(db, organisationId);
+  await auditEvent(context, organisationId, 'organisation_restored');
   return organisation;
 }

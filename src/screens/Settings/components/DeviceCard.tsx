@@ -42,13 +42,7 @@ export function DeviceCard({ device }: { device: Device }) {
   return (
     <Card>
       <ListRow
-        leading={
-          <Avatar
-            icon={
-              platform === 'web' ? 'desktop-outline' : 'phone-portrait-outline'
-            }
-          />
-        }
+        leading={<Avatar icon="phone-portrait-outline" />}
         title={name}
         trailing={
           isCurrent && (
