@@ -68,6 +68,14 @@ describe('with a filled cache', () => {
     expect(screen.getByText(/^Last updated Mon 1 Feb, 09:0\d$/)).toBeVisible();
   });
 
+  it('leads from Today to the cached schedule', async () => {
+    await restartWithoutNetwork();
+
+    await pressButton('Open the saved schedule');
+
+    expect(await screen.findByText('Mona Hassan')).toBeVisible();
+  });
+
   it('uses the cache when the server is unreachable', async () => {
     server.stop();
     await restartApp();

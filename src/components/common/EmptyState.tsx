@@ -64,7 +64,12 @@ export function EmptyState({
           <Icon name={icon} size={40} />
         </View>
       </View>
-      <AppText variant="bodyLarge" color="textSecondary" isCentered>
+      <AppText
+        variant="bodyLarge"
+        color="textSecondary"
+        isCentered
+        style={styles.message}
+      >
         {message}
       </AppText>
       {action && <Button style={styles.action} {...action} />}
@@ -79,8 +84,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.md,
-    paddingHorizontal: spacing.xl,
-    paddingVertical: spacing.lg,
+    padding: spacing.lg,
   },
   illustration: {
     width: 160,
@@ -88,5 +92,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  message: { maxWidth: 260 },
   action: { paddingHorizontal: spacing.xl },
 });

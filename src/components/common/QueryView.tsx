@@ -9,6 +9,7 @@ import {
 } from '../../shared/redux/connectionSlice';
 import { useAppSelector } from '../../shared/redux/hooks';
 import { Banner } from './Banner';
+import type { ButtonProps } from './Button';
 import { EmptyState } from './EmptyState';
 import { LastUpdatedNote } from './LastUpdatedNote';
 import { LoadingState } from './LoadingState';
@@ -23,12 +24,15 @@ export interface QueryStatus {
 
 interface QueryViewProps<Data> {
   query: QueryStatus & { currentData?: Data };
+  /** Leads to a screen that works offline, for a query that does not. */
+  offlineAction?: ButtonProps;
   children(data: Data): ReactNode;
 }
 
 /** Renders loading, an error with Retry, or the content. Content that may be out of date says so. */
 export function QueryView<Data>({
   query: { currentData, error, requestId, fulfilledTimeStamp, refetch },
+  offlineAction,
   children,
 }: QueryViewProps<Data>) {
   const { t } = useTranslation();
@@ -48,6 +52,7 @@ export function QueryView<Data>({
         icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
         message={getErrorMessage(error)}
         action={retryAction}
+        secondaryAction={isOffline && offlineAction}
       />
     );
   }

@@ -32,7 +32,13 @@ export function TodayScreen() {
 
   return (
     <TabScreen title={t('navigation.tabs.Today')}>
-      <QueryView query={todayQuery}>
+      <QueryView
+        query={todayQuery}
+        offlineAction={{
+          label: t('today.openSavedSchedule'),
+          onPress: () => navigation.navigate('Home', { screen: 'Schedule' }),
+        }}
+      >
         {({
           nextAppointment,
           laterAppointments,
