@@ -52,10 +52,14 @@ test('sorts by distance after Near me', async ({ openApp }) => {
 
   await app.pressButton('Near me');
 
-  await expect(app.page.getByRole('button', { name: / km$/ })).toHaveText([
-    /Nearby Clinic.*1\.1 km/,
-    /Distant Clinic.*22 km/,
-  ]);
+  // The list positions its rows absolutely, so their order in the DOM is arbitrary.
+  const nearbyBox = await app.page
+    .getByRole('button', { name: /Nearby Clinic.*1\.1 km$/ })
+    .boundingBox();
+  const distantBox = await app.page
+    .getByRole('button', { name: /Distant Clinic.*22 km$/ })
+    .boundingBox();
+  expect(nearbyBox.y).toBeLessThan(distantBox.y);
 });
 
 test('searches another country by city', async ({ app }) => {

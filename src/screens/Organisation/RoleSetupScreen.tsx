@@ -8,6 +8,7 @@ import {
   ScrollContent,
   SectionTitle,
 } from '../../components/common';
+import { DeletedOrganisations } from '../../components/Organisation/DeletedOrganisations';
 import {
   ORGANISATION_ICONS,
   ORGANISATION_TYPES,
@@ -36,6 +37,7 @@ export function RoleSetupScreen({ navigation }: RootScreenProps<'RoleSetup'>) {
     >
       <ScrollContent>
         <PendingInvitations />
+        <DeletedOrganisations />
         <ListCard>
           <ListRow
             leading={<Avatar icon="person-outline" />}

@@ -8,6 +8,7 @@ import {
   SearchField,
   Toolbar,
 } from '../../components/common';
+import { useImportAction } from '../../components/Import/useImportAction';
 import { NewPatientSheet } from '../../components/Patient/NewPatientSheet';
 import { PatientRow } from '../../components/Patient/PatientRow';
 import { TabScreen } from '../../components/Workspace/TabScreen';
@@ -42,6 +43,7 @@ export function PatientsScreen() {
     status: isArchiveShown ? 'archived' : undefined,
   });
   const newPatientSheet = useDisclosure();
+  const importAction = useImportAction('patients');
   const addAction = canWrite &&
     !isArchiveShown && {
       label: t('patients.new'),
@@ -78,6 +80,7 @@ export function PatientsScreen() {
         emptyState={{
           icon: 'people-outline',
           message: query ? t('patients.noMatches') : emptyMessage,
+          secondaryAction: query === '' && !isArchiveShown && importAction,
         }}
       />
       {newPatientSheet.isOpen && (

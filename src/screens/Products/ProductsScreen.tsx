@@ -8,6 +8,7 @@ import {
   Toolbar,
   type EmptyStateProps,
 } from '../../components/common';
+import { useImportAction } from '../../components/Import/useImportAction';
 import { RestockSheet } from '../../components/Product/RestockSheet';
 import { TabScreen } from '../../components/Workspace/TabScreen';
 import { useOrganisation } from '../../contexts/SessionContext';
@@ -28,6 +29,7 @@ export function ProductsScreen() {
     query,
     stockLevel,
   });
+  const importAction = useImportAction('products');
   const newProductAction = {
     label: t('products.new'),
     onPress: () => navigation.navigate('ProductForm', {}),
@@ -44,11 +46,13 @@ export function ProductsScreen() {
       return {
         icon: 'checkmark-done-outline',
         message: t(`products.empty.${stockLevel}`),
+        action: false,
       };
     }
     return {
       icon: 'cube-outline',
       message: t('products.empty.all'),
+      secondaryAction: importAction,
     };
   }
 

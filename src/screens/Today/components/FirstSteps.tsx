@@ -1,16 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import {
+  Button,
   ListCard,
   ListRow,
   SectionTitle,
   StatusBadge,
 } from '../../../components/common';
+import { useImportAction } from '../../../components/Import/useImportAction';
 import type { Today } from '../../../services/api/generated';
 
 export function FirstSteps({ progress }: { progress: Today['firstSteps'] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const importAction = useImportAction('patients');
   const steps = [
     {
       title: t('today.addDentist'),
@@ -45,6 +48,7 @@ export function FirstSteps({ progress }: { progress: Today['firstSteps'] }) {
           />
         ))}
       </ListCard>
+      {importAction && <Button variant="outline" {...importAction} />}
     </>
   );
 }
