@@ -35,6 +35,19 @@ describe('matching', () => {
     expect(await listItems(clinic, '/patients')).toHaveLength(4);
   });
 
+  it('recognises each of 100 namesakes by the birth date', async () => {
+    const clinic = await createTestClinic();
+    const lines = Array.from(
+      { length: 100 },
+      (_, index) => `Omar,,${1920 + index}-01-01,`,
+    );
+    await importPatients(clinic, [HEADER, ...lines]);
+
+    const preview = await previewRows(clinic, ...lines);
+
+    expect(preview).toMatchObject({ newCount: 0, existingCount: 100 });
+  });
+
   it('keeps three relatives with one phone apart', async () => {
     const clinic = await createTestClinic();
     await createTestPatient(clinic, { name: 'Mona', phone: '01001234567' });

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createWriteStream } from 'node:fs';
-import { open } from 'node:fs/promises';
 import { join } from 'node:path';
 import { PassThrough, type Readable, type Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
@@ -15,6 +14,7 @@ import {
   getFilePath,
   removeFileDirectory,
 } from '../files/fileStorage.js';
+import { openIfExists } from '../files/openIfExists.js';
 import { BYTE_ORDER_MARK, formatCsvRows, protectText } from './csv.js';
 import * as repository from './exports.repository.js';
 import type { ExportContent } from './exports.schemas.js';
@@ -65,20 +65,14 @@ function queueEntries(
   });
 }
 
-/** A user can delete a file between the snapshot and the file's turn in the download. */
-function ignoreDeletedFile(error: NodeJS.ErrnoException): undefined {
-  if (error.code !== 'ENOENT') {
-    throw error;
-  }
-}
-
 async function appendEntries(
   archive: Archiver,
   entries: AsyncIterable<ArchiveEntry>,
   signal: AbortSignal,
 ): Promise<void> {
   for await (const { name, sourcePath, isCompressible } of entries) {
-    const file = await open(sourcePath).catch(ignoreDeletedFile);
+    // A user can delete a file between the snapshot and the file's turn in the download.
+    const file = await openIfExists(sourcePath);
     if (file) {
       const content = file.createReadStream();
       archive.append(content, { name, store: !isCompressible });

@@ -1,42 +1,56 @@
 import type { PatientIdentity } from '../patients/patientImport.repository.js';
 
 const IDENTIFIERS = ['fileNumber', 'phone', 'birthDate'] as const;
-// Keeps a file in which one name and birth date repeat on every row from taking quadratic time.
+// Keeps a file in which one name repeats on every row from taking quadratic time.
 const MAX_BUCKET_SIZE = 50;
 
 function hasConflict(a: PatientIdentity, b: PatientIdentity): boolean {
   return IDENTIFIERS.some(key => a[key] && b[key] && a[key] !== b[key]);
 }
 
-function isSamePatient(a: PatientIdentity, b: PatientIdentity): boolean {
+function hasEqualIdentifiers(a: PatientIdentity, b: PatientIdentity): boolean {
+  return IDENTIFIERS.every(key => a[key] === b[key]);
+}
+
+function sharesIdentifier(a: PatientIdentity, b: PatientIdentity): boolean {
+  const sharedKey = IDENTIFIERS.find(key => a[key] && a[key] === b[key]);
   // The file number settles it, even when the phone has changed since.
   return (
-    (a.fileNumber !== null && a.fileNumber === b.fileNumber) ||
-    !hasConflict(a, b)
+    sharedKey === 'fileNumber' ||
+    (sharedKey !== undefined && !hasConflict(a, b))
   );
 }
 
-/** Every key includes the name, so that relatives who share a phone never match. */
-function listKeys(patient: PatientIdentity): string[] {
-  const identifiers = IDENTIFIERS.filter(key => patient[key]).map(
-    key => `${key}=${patient[key]}`,
-  );
+/** The keys for a patient whose name's bucket is full. */
+function listOverflowKeys(patient: PatientIdentity): string[] {
+  const identifiers = IDENTIFIERS.flatMap(key => patient[key] ?? []);
   return [...new Set([identifiers.join(), ...identifiers])].map(
     identifier => `${patient.nameKey} ${identifier}`,
   );
 }
 
-/** Finds the patients that a row of a list may refer to. */
+/** Finds the patients that a row may refer to. Every key has the name, so relatives who share a phone never match. */
 export class PatientIndex {
   private readonly buckets = new Map<string, PatientIdentity[]>();
   private readonly fileNumberOwners = new Map<string, PatientIdentity>();
 
+  private isFull(key: string): boolean {
+    return this.buckets.get(key)?.length === MAX_BUCKET_SIZE;
+  }
+
+  private listKeys(patient: PatientIdentity): string[] {
+    const { nameKey } = patient;
+    return this.isFull(nameKey)
+      ? [nameKey, ...listOverflowKeys(patient)]
+      : [nameKey];
+  }
+
   addPatient(patient: PatientIdentity): void {
-    for (const key of [patient.nameKey, ...listKeys(patient)]) {
+    for (const key of this.listKeys(patient)) {
       const bucket = this.buckets.get(key);
       if (!bucket) {
         this.buckets.set(key, [patient]);
-      } else if (bucket.length < MAX_BUCKET_SIZE) {
+      } else if (!this.isFull(key)) {
         bucket.push(patient);
       }
     }
@@ -47,9 +61,13 @@ export class PatientIndex {
 
   /** Finds a patient of the same name who shares an identifier, or who like `row` has none. */
   findMatch(row: PatientIdentity): PatientIdentity | undefined {
-    return listKeys(row)
-      .flatMap(key => this.buckets.get(key) ?? [])
-      .find(patient => isSamePatient(patient, row));
+    const patients = this.listKeys(row).flatMap(
+      key => this.buckets.get(key) ?? [],
+    );
+    return (
+      patients.find(patient => hasEqualIdentifiers(patient, row)) ??
+      patients.find(patient => sharesIdentifier(patient, row))
+    );
   }
 
   /** Lists the patients of the same name whom no identifier tells apart from `row`. */

@@ -4,7 +4,8 @@ import type { Locale } from '../../shared/schemas.js';
 import { insertAllergies } from '../healthFiles/healthFileImport.repository.js';
 import { insertOpeningInvoices } from '../invoices/openingInvoices.repository.js';
 import { insertPatients } from '../patients/patientImport.repository.js';
-import { mapInBatches, splitIntoBatches } from './batches.js';
+import { mapInBatches } from './batches.js';
+import { createBatchWriter } from './batchWriter.js';
 import type { ImportedPatient } from './imports.schemas.js';
 import type { ParsedFile } from './parser/types.js';
 import { matchPatients } from './patientMatching.js';
@@ -21,9 +22,10 @@ const OPENING_BALANCE_DESCRIPTIONS: Record<Locale, string> = {
 };
 
 async function savePatients(
-  { db, now, organisation, userId, locale, reportProgress }: SaveContext,
+  context: SaveContext,
   newPatients: ImportedPatient[],
 ): Promise<void> {
+  const { db, now, organisation, userId, locale } = context;
   const patients = await mapInBatches(newPatients, patient => ({
     id: randomUUID(),
     ...patient,
@@ -31,22 +33,20 @@ async function savePatients(
   const balances = patients.flatMap(({ id, balance }) =>
     balance ? { patientId: id, amount: balance } : [],
   );
-  const totalCount = patients.length + balances.length;
-  let savedCount = 0;
+  const writeInBatches = createBatchWriter(
+    context,
+    patients.length + balances.length,
+  );
 
-  for (const batch of splitIntoBatches(patients)) {
+  await writeInBatches(patients, async batch => {
     await insertPatients(db, organisation.id, batch, now);
     await insertAllergies(db, organisation.id, batch, { userId, now });
-    savedCount += batch.length;
-    reportProgress(savedCount, totalCount);
-  }
+  });
   // Invoices come last, because the clinic cannot issue another one until the commit.
   const description = OPENING_BALANCE_DESCRIPTIONS[locale];
-  for (const batch of splitIntoBatches(balances)) {
-    await insertOpeningInvoices(db, organisation, batch, { description, now });
-    savedCount += batch.length;
-    reportProgress(savedCount, totalCount);
-  }
+  await writeInBatches(balances, batch =>
+    insertOpeningInvoices(db, organisation, batch, { description, now }),
+  );
 }
 
 /** Existing patients are left as they are, so only new ones get allergies and an opening balance. */

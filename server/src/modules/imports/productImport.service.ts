@@ -5,7 +5,8 @@ import {
   updateProducts,
 } from '../products/productImport.repository.js';
 import { DEFAULT_LOW_STOCK_THRESHOLD } from '../products/products.service.js';
-import { BATCH_SIZE, mapInBatches, splitIntoBatches } from './batches.js';
+import { BATCH_SIZE, mapInBatches } from './batches.js';
+import { createBatchWriter } from './batchWriter.js';
 import type { ImportedProduct } from './imports.schemas.js';
 import type {
   CellProblem,
@@ -106,27 +107,26 @@ function matchRow(
 }
 
 async function saveProducts(
-  { db, organisation, reportProgress }: SaveContext,
+  context: SaveContext,
   newProducts: ImportedProduct[],
   changes: ProductChanges[],
 ): Promise<void> {
-  const totalCount = newProducts.length + changes.length;
-  let savedCount = 0;
-  for (const batch of splitIntoBatches(newProducts)) {
-    await insertProducts(db, organisation.id, batch);
-    savedCount += batch.length;
-    reportProgress(savedCount, totalCount);
-  }
+  const { db, organisation } = context;
+  const writeInBatches = createBatchWriter(
+    context,
+    newProducts.length + changes.length,
+  );
+  await writeInBatches(newProducts, batch =>
+    insertProducts(db, organisation.id, batch),
+  );
   await lockProductsBySku(
     db,
     organisation.id,
     changes.map(({ sku }) => sku),
   );
-  for (const batch of splitIntoBatches(changes)) {
-    await updateProducts(db, organisation.id, batch);
-    savedCount += batch.length;
-    reportProgress(savedCount, totalCount);
-  }
+  await writeInBatches(changes, batch =>
+    updateProducts(db, organisation.id, batch),
+  );
 }
 
 export async function planProductImport(

@@ -1,20 +1,17 @@
-// Parsing runs in a child process, so that a large file cannot stall other
-// requests and a workbook that expands beyond all reason cannot end the server.
+// Parsing runs in a child process, so that a large file can neither stall
+// other requests nor exhaust the server's memory.
 import { spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { open, rename, rm, type FileHandle } from 'node:fs/promises';
 import { extname } from 'node:path';
-import { createInterface } from 'node:readline';
-import type { Readable } from 'node:stream';
 import { fileURLToPath } from 'node:url';
 import pLimit from 'p-limit';
 import { HttpError } from '../../http/errors.js';
+import { openIfExists } from '../files/openIfExists.js';
 import type { ImportKind } from './imports.schemas.js';
 import { ContentTooLargeError } from './parser/refusals.js';
-import type {
-  ParsedFile,
-  ParseRequest,
-  ParserMessage,
-} from './parser/types.js';
+import type { ParsedFile, ParseOutcome, ParseRequest } from './parser/types.js';
 
 const MAX_HEAP_MEGABYTES = 768;
 const TIMEOUT_MS = 90_000;
@@ -26,20 +23,11 @@ const ENTRY_POINT = fileURLToPath(
 
 const limitConcurrency = pLimit(MAX_PROCESS_COUNT);
 
-async function readMessages<Kind extends ImportKind>(
-  input: Readable,
-): Promise<ParserMessage<Kind>[]> {
-  const messages: ParserMessage<Kind>[] = [];
-  for await (const line of createInterface({ input })) {
-    messages.push(JSON.parse(line) as ParserMessage<Kind>);
-  }
-  return messages;
-}
-
-async function runProcess<Kind extends ImportKind>(
+async function runProcess(
   path: string,
-  request: ParseRequest<Kind>,
-): Promise<ParsedFile<Kind>> {
+  request: ParseRequest,
+  output: FileHandle,
+): Promise<void> {
   const child = spawn(
     process.execPath,
     [
@@ -49,37 +37,74 @@ async function runProcess<Kind extends ImportKind>(
       path,
       JSON.stringify(request),
     ],
-    { stdio: ['ignore', 'pipe', 'inherit'], timeout: TIMEOUT_MS },
+    { stdio: ['ignore', output.fd, 'inherit'], timeout: TIMEOUT_MS },
   );
-  const [messages] = await Promise.all([
-    readMessages<Kind>(child.stdout),
-    once(child, 'close'),
-  ]);
+  await once(child, 'close');
   // Node aborts when its heap is full, and `killed` is set by the timeout.
   if (child.signalCode === 'SIGABRT' || child.killed) {
     throw new ContentTooLargeError(
       `parsing must take at most ${MAX_HEAP_MEGABYTES} MB and ${TIMEOUT_MS} ms`,
     );
   }
-  const [first] = messages;
-  if (child.exitCode !== 0 || !first || 'rows' in first) {
+  if (child.exitCode !== 0) {
     throw new Error(
       `the parser process ended with ${child.signalCode ?? child.exitCode}`,
     );
   }
-  if ('refusal' in first) {
-    const { status, code, message, extensions } = first.refusal;
-    throw new HttpError(status, code, message, extensions);
-  }
-  return {
-    layout: first.layout,
-    rows: messages.flatMap(message => ('rows' in message ? message.rows : [])),
-  };
 }
 
-export function runParser<Kind extends ImportKind>(
+/** Returns undefined unless `outputPath` holds the output for `request`. */
+async function readOutput<Kind extends ImportKind>(
+  outputPath: string,
+  request: ParseRequest<Kind>,
+): Promise<ParsedFile<Kind> | undefined> {
+  const output = await openIfExists(outputPath);
+  let file: ParsedFile<Kind> | undefined;
+  try {
+    for await (const line of output?.readLines() ?? []) {
+      if (file) {
+        file.rows.push(...(JSON.parse(line) as typeof file.rows));
+        continue;
+      }
+      const outcome = JSON.parse(line) as ParseOutcome;
+      if ('refusal' in outcome) {
+        const { status, code, message, extensions } = outcome.refusal;
+        throw new HttpError(status, code, message, extensions);
+      }
+      if (outcome.requestJson !== JSON.stringify(request)) {
+        break;
+      }
+      file = { layout: outcome.layout, rows: [] };
+    }
+    return file;
+  } finally {
+    await output?.close();
+  }
+}
+
+/** Caches the latest output in the file's own directory, so that the job does not parse the previewed file again. */
+export async function runParser<Kind extends ImportKind>(
   path: string,
   request: ParseRequest<Kind>,
 ): Promise<ParsedFile<Kind>> {
-  return limitConcurrency(() => runProcess(path, request));
+  const cachePath = `${path}.parsed`;
+  const cachedFile = await readOutput(cachePath, request);
+  if (cachedFile) {
+    return cachedFile;
+  }
+  const outputPath = `${cachePath}.${randomUUID()}`;
+  const output = await open(outputPath, 'w');
+  try {
+    await limitConcurrency(runProcess, path, request, output).finally(() =>
+      output.close(),
+    );
+    const file = await readOutput(outputPath, request);
+    if (!file) {
+      throw new Error('the parser process wrote no output');
+    }
+    await rename(outputPath, cachePath);
+    return file;
+  } finally {
+    await rm(outputPath, { force: true });
+  }
 }

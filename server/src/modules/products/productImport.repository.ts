@@ -71,6 +71,8 @@ export async function updateProducts(
   storeId: string,
   changes: ListedChanges[],
 ): Promise<void> {
+  // Bounds the join while the statistics do not yet know of a large catalogue.
+  const skus = changes.map(({ sku }) => sku);
   await executeStatement(
     db,
     sql`
@@ -80,6 +82,6 @@ export async function updateProducts(
         stock = coalesce(listed.stock, products.stock),
         low_stock_threshold = coalesce(listed.low_stock_threshold, products.low_stock_threshold)
       FROM ${buildListedRows(changes)}
-      WHERE store_id = ${storeId} AND products.sku = listed.sku`,
+      WHERE store_id = ${storeId} AND products.sku = listed.sku AND products.sku = ANY(${skus})`,
   );
 }

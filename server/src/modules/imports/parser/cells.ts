@@ -1,6 +1,7 @@
 import { stripVTControlCharacters } from 'node:util';
 import type { z } from 'zod';
 import { normalizeDigits } from '../../../shared/digits.js';
+import { collapseWhitespace } from '../../../shared/text.js';
 import { unprotectText } from '../../exports/csv.js';
 import { parseListCell } from '../../exports/listCell.js';
 import type { ProblemCode } from '../imports.schemas.js';
@@ -10,6 +11,9 @@ import type { Cell } from './types.js';
 const TEXT_WRAPPER = /^ *(?:="(.*)"|'(?=[\d=+\-@])(.*)) *$/;
 // Cuspline's export puts a tab before text that only looks like this.
 const ROUNDED_NUMBER = /^ *\d([.,]\d+)?E\+\d+ *$/i;
+// Most cells are such words or numbers, which need no cleaning.
+const PLAIN_TEXT = /^[\p{L}\d]+(?: [\p{L}\d]+)*$/u;
+const PLAIN_NUMERIC_TEXT = /^[\d+\-/.,]*$/;
 const TRUE_WORD = /^(yes|y|true|1|x|oui|vrai|نعم)$/i;
 const FALSE_WORD = /^(no|n|false|0|non|faux|لا)$/i;
 
@@ -31,12 +35,17 @@ function unwrapText(cell: Cell): string {
 
 /** Returns the cell as one line of text without control characters. */
 export function getCellText(cell: Cell = ''): string {
-  return unwrapText(cell).replace(/\s+/g, ' ');
+  const text = String(cell);
+  return PLAIN_TEXT.test(text) ? text : collapseWhitespace(unwrapText(text));
 }
 
 /** Returns the text of a date, number or phone cell with ASCII digits and punctuation. */
 export function getNumericText(cell: Cell): string {
-  return normalizeDigits(getCellText(cell).normalize('NFKC'))
+  const text = String(cell);
+  if (PLAIN_NUMERIC_TEXT.test(text)) {
+    return text;
+  }
+  return normalizeDigits(getCellText(text).normalize('NFKC'))
     .replace(/[\p{Pd}−]/gu, '-')
     .trim();
 }

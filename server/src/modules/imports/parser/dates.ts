@@ -80,11 +80,10 @@ function isCalendarDate(date: string): boolean {
   return new Date(date).getUTCDate() === Number(date.slice(-2));
 }
 
-export function parseBirthDate(
-  cell: Cell,
+function parseDateText(
+  text: string,
   { dateOrder, today }: DateFormat,
 ): string | InvalidValue {
-  const text = getDateText(cell);
   const date = joinDate(splitDate(text, dateOrder), today);
   if (!date || date < MIN_DATE || !isCalendarDate(date)) {
     return new InvalidValue(
@@ -92,6 +91,13 @@ export function parseBirthDate(
     );
   }
   return date > today ? new InvalidValue('date_in_future') : date;
+}
+
+export function parseBirthDate(
+  cell: Cell,
+  format: DateFormat,
+): string | InvalidValue {
+  return parseDateText(getDateText(cell), format);
 }
 
 /**
@@ -106,8 +112,8 @@ export function inferDateOrder(
   let ambiguousDate: Layout['ambiguousDate'];
   const texts = [...new Set(cells)].map(getDateText);
   for (const text of texts.filter(candidate => YEAR_LAST.test(candidate))) {
-    const dayFirst = parseBirthDate(text, { dateOrder: 'day_first', today });
-    const monthFirst = parseBirthDate(text, {
+    const dayFirst = parseDateText(text, { dateOrder: 'day_first', today });
+    const monthFirst = parseDateText(text, {
       dateOrder: 'month_first',
       today,
     });

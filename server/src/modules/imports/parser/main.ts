@@ -3,10 +3,10 @@ import { readFile } from 'node:fs/promises';
 import { HttpError } from '../../../http/errors.js';
 import { splitIntoBatches } from '../batches.js';
 import { parseFile } from './parseFile.js';
-import type { ParseRequest, ParserMessage } from './types.js';
+import type { ParsedRow, ParseOutcome, ParseRequest } from './types.js';
 
-function sendMessage(message: ParserMessage): void {
-  process.stdout.write(`${JSON.stringify(message)}\n`);
+function writeLine(value: ParseOutcome | ParsedRow[]): void {
+  process.stdout.write(`${JSON.stringify(value)}\n`);
 }
 
 const [path = '', requestJson = ''] = process.argv.slice(2);
@@ -16,14 +16,14 @@ try {
     await readFile(path),
     JSON.parse(requestJson) as ParseRequest,
   );
-  sendMessage({ layout });
+  writeLine({ requestJson, layout });
   for (const batch of splitIntoBatches(rows)) {
-    sendMessage({ rows: batch });
+    writeLine(batch);
   }
 } catch (error) {
   if (!(error instanceof HttpError)) {
     throw error;
   }
   const { status, code, message, extensions } = error;
-  sendMessage({ refusal: { status, code, message, extensions } });
+  writeLine({ refusal: { status, code, message, extensions } });
 }

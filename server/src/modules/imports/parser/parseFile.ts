@@ -3,7 +3,6 @@ import { getCellText, hasContent } from './cells.js';
 import { foldText } from './foldText.js';
 import { resolveLayout } from './layout.js';
 import { decodeText, hasByteOrderMark, readTextRows } from './readText.js';
-import { readWorkbook } from './readWorkbook.js';
 import { UnreadableFileError } from './refusals.js';
 import { RowReader } from './RowReader.js';
 import { readPatient, readProduct } from './rowValues.js';
@@ -83,6 +82,8 @@ export async function parseFile(
   request: ParseRequest,
 ): Promise<ParsedFile> {
   if (WORKBOOK_TYPES.includes(request.contentType)) {
+    // Each file starts a new process, so a text file should not wait for these libraries to load.
+    const { readWorkbook } = await import('./readWorkbook.js');
     const sheets = await readWorkbook(content);
     const sheetNames = sheets.map(sheet => getCellText(sheet.name));
     return parseSheets(sheets, { sheetNames }, request);

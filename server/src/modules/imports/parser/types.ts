@@ -72,8 +72,7 @@ export interface ParsedFile<Kind extends ImportKind = ImportKind> {
   rows: ParsedRow<Kind>[];
 }
 
-/** One line of the parser process's output. */
-export type ParserMessage<Kind extends ImportKind = ImportKind> =
-  | { layout: Layout }
-  | { rows: ParsedRow<Kind>[] }
+/** The first line of the parser process's output. Each later line is a batch of rows. */
+export type ParseOutcome =
+  | { requestJson: string; layout: Layout }
   | { refusal: Pick<HttpError, 'status' | 'code' | 'message' | 'extensions'> };
