@@ -5,11 +5,11 @@ import {
   AppText,
   Banner,
   Button,
-  Card,
   Divider,
   ListRow,
   Screen,
   ScrollContent,
+  TitledCard,
 } from '../../components/common';
 import { useDevice } from '../../contexts/DeviceContext';
 import type { RootScreenProps } from '../../routes/types';
@@ -49,10 +49,7 @@ export function ImportScreen({ navigation, route }: RootScreenProps<'Import'>) {
     <Screen title={t(`imports.${kind}.title`)}>
       <ScrollContent>
         <ImportStepper step="file" />
-        <Card>
-          <AppText role="heading" variant="heading">
-            {t(`imports.${kind}.heading`)}
-          </AppText>
+        <TitledCard title={t(`imports.${kind}.heading`)}>
           <AppText color="textSecondary">{t(`imports.${kind}.intro`)}</AppText>
           <Divider />
           <ListRow
@@ -70,11 +67,13 @@ export function ImportScreen({ navigation, route }: RootScreenProps<'Import'>) {
             title={t('imports.checkFirst')}
             subtitle={t('imports.noDuplicates')}
           />
-        </Card>
+        </TitledCard>
         <RecentImports onOpen={openImport} />
       </ScrollContent>
       <ActionBar>
-        {errorMessage && <Banner tone="danger" message={errorMessage} />}
+        {errorMessage !== undefined && (
+          <Banner tone="danger" message={errorMessage} />
+        )}
         <Button
           label={t('files.sources.document')}
           icon="document-attach-outline"

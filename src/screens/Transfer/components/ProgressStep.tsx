@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
-  Card,
   ProgressBar,
-  Row,
   ScrollContent,
+  TitledCard,
 } from '../../../components/common';
-import { layout } from '../../../styles';
 import { ImportStepper } from './ImportStepper';
 
 export function ProgressStep({ progress }: { progress: number }) {
@@ -15,18 +13,17 @@ export function ProgressStep({ progress }: { progress: number }) {
   return (
     <ScrollContent>
       <ImportStepper step="import" />
-      <Card>
-        <Row>
-          <AppText role="heading" variant="heading" style={layout.fill}>
-            {title}
-          </AppText>
+      <TitledCard
+        title={title}
+        trailing={
           <AppText variant="value" color="primary">
             {t('common.percent', { percent: Math.floor(progress * 100) })}
           </AppText>
-        </Row>
+        }
+      >
         <ProgressBar label={title} fraction={progress} />
         <AppText color="textSecondary">{t('imports.canLeave')}</AppText>
-      </Card>
+      </TitledCard>
     </ScrollContent>
   );
 }
