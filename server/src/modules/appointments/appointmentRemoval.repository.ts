@@ -1,17 +1,17 @@
-import { queryRows, sql, type Database } from '../../db/query.js';
+import { sql, type Database } from '../../db/query.js';
+import { queryColumn } from '../../db/queryColumn.js';
 
 /** Returns the ids of the cancelled appointments. */
-export async function cancelFutureAppointments(
+export function cancelFutureAppointments(
   db: Database,
   clinicId: string,
   now: Date,
 ): Promise<string[]> {
-  const rows = await queryRows<{ id: string }>(
+  return queryColumn(
     db,
     sql`
       UPDATE appointments SET status = 'cancelled', patient_confirmed = false, arrived_at = NULL
       WHERE clinic_id = ${clinicId} AND starts_at > ${now} AND status = 'confirmed'
       RETURNING id`,
   );
-  return rows.map(row => row.id);
 }

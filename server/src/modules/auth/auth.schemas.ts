@@ -13,7 +13,7 @@ export const channelSchema = z
 
 export const destinationSchema = createRequiredTextSchema(254);
 
-export const codeSchema = z
+const codeSchema = z
   .string()
   .max(20)
   .overwrite(code => normalizeDigits(code).replace(/\s/g, ''))

@@ -1,16 +1,16 @@
-import { queryRows, sql, type Database } from '../../db/query.js';
+import { sql, type Database } from '../../db/query.js';
+import { queryColumn } from '../../db/queryColumn.js';
 
 /** Returns the ids of the users whose requests were cancelled. */
-export async function cancelPendingRequests(
+export function cancelPendingRequests(
   db: Database,
   clinicId: string,
 ): Promise<string[]> {
-  const rows = await queryRows<{ userId: string }>(
+  return queryColumn(
     db,
     sql`
       UPDATE booking_requests SET status = 'cancelled'
       WHERE clinic_id = ${clinicId} AND status = 'requested'
       RETURNING user_id`,
   );
-  return rows.map(row => row.userId);
 }

@@ -39,7 +39,6 @@ export const deletedOrganisationSchema = z
   .object({ id, type, name, completesAt: completesAtSchema })
   .meta({ id: 'DeletedOrganisation' });
 
-export type OwnedOrganisation = z.output<typeof ownedOrganisationSchema>;
 export type ScheduledDeletion = z.output<typeof scheduledDeletionSchema>;
 export type AccountDeletionPreview = z.output<
   typeof accountDeletionPreviewSchema

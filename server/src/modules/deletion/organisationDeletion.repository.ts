@@ -6,6 +6,7 @@ import {
   type Database,
   type Sql,
 } from '../../db/query.js';
+import { queryColumn } from '../../db/queryColumn.js';
 import type { DeletedOrganisation } from './deletion.schemas.js';
 
 interface DeletionRow {
@@ -63,15 +64,14 @@ export function listDeletionsWithAccount(
   );
 }
 
-export async function listDueOrganisationIds(
+export function listDueOrganisationIds(
   db: Database,
   now: Date,
 ): Promise<string[]> {
-  const rows = await queryRows<Pick<DeletionRow, 'organisationId'>>(
+  return queryColumn(
     db,
     sql`SELECT organisation_id FROM organisation_deletions WHERE ${buildDueCondition(now)} ORDER BY completes_at`,
   );
-  return rows.map(row => row.organisationId);
 }
 
 /** Deletes the deletion, if `userId` is an owner and it is not yet due. */

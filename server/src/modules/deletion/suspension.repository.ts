@@ -1,11 +1,11 @@
 // Hides a deleted organisation by moving the rows that lead users to it into the schema `suspended`.
 import {
   executeStatement,
-  queryRows,
   sql,
   type Database,
   type Sql,
 } from '../../db/query.js';
+import { queryColumn } from '../../db/queryColumn.js';
 
 /** Each table comes after the tables that it refers to. */
 function listRowSets(organisationId: string): { table: Sql; condition: Sql }[] {
@@ -59,16 +59,15 @@ export async function restoreAccess(
 }
 
 /** Lists the members and linked users of a deleted organisation. */
-export async function listSuspendedUserIds(
+export function listSuspendedUserIds(
   db: Database,
   organisationId: string,
 ): Promise<string[]> {
-  const rows = await queryRows<{ userId: string }>(
+  return queryColumn(
     db,
     sql`
       SELECT user_id FROM suspended.memberships WHERE organisation_id = ${organisationId}
       UNION
       SELECT user_id FROM suspended.patient_links WHERE clinic_id = ${organisationId}`,
   );
-  return rows.map(row => row.userId);
 }

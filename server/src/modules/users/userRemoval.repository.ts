@@ -1,9 +1,5 @@
-import {
-  executeStatement,
-  queryRows,
-  sql,
-  type Database,
-} from '../../db/query.js';
+import { executeStatement, sql, type Database } from '../../db/query.js';
+import { queryColumn } from '../../db/queryColumn.js';
 
 // The code that Unicode's locale data uses for an unknown region.
 const UNKNOWN_COUNTRY = 'ZZ';
@@ -19,15 +15,14 @@ export async function updateDeletionRequest(
   );
 }
 
-export async function listDueUserIds(
+export function listDueUserIds(
   db: Database,
   requestCutoff: Date,
 ): Promise<string[]> {
-  const rows = await queryRows<{ id: string }>(
+  return queryColumn(
     db,
     sql`SELECT id FROM users WHERE deletion_requested_at <= ${requestCutoff} ORDER BY deletion_requested_at`,
   );
-  return rows.map(row => row.id);
 }
 
 /** Returns false when a concurrent sign-in has cancelled the deletion. */
