@@ -5,7 +5,7 @@ export { default as sql, empty, join, type Sql } from 'sql-template-tag';
 
 export type Database = Pool | PoolClient;
 
-// Each distinct SQL text is prepared once per connection. Pass a list as one
+// A statement is prepared once per connection and distinct text. Pass a list as one
 // array parameter (`= ANY(...)`, `unnest(...)`) to keep the set of texts finite.
 const statementNames = new Map<string, string>();
 
@@ -15,13 +15,19 @@ function getStatementName(text: string): string {
   return name;
 }
 
+const camelCaseNames = new Map<string, string>();
+
 function convertToCamelCase(columnName: string): string {
-  return columnName.replace(/_(\w)/g, (_match, letter: string) =>
-    letter.toUpperCase(),
-  );
+  const name =
+    camelCaseNames.get(columnName) ??
+    columnName.replace(/_(\w)/g, (_match, letter: string) =>
+      letter.toUpperCase(),
+    );
+  camelCaseNames.set(columnName, name);
+  return name;
 }
 
-function runStatement(
+function runPreparedStatement(
   db: Database,
   { text, values }: Sql,
 ): Promise<QueryArrayResult<unknown[]>> {
@@ -33,12 +39,10 @@ function runStatement(
   });
 }
 
-/** Returns the rows with their column names in camelCase. */
-export async function queryRows<Row>(
-  db: Database,
-  statement: Sql,
-): Promise<Row[]> {
-  const { fields, rows } = await runStatement(db, statement);
+function convertRows<Row>({
+  fields,
+  rows,
+}: QueryArrayResult<unknown[]>): Row[] {
   const keys = fields.map(field => convertToCamelCase(field.name));
   return rows.map(values => {
     const row: Record<string, unknown> = {};
@@ -49,11 +53,32 @@ export async function queryRows<Row>(
   });
 }
 
+/**
+ * Returns the rows with their column names in camelCase. The statement is planned for its values
+ * on each call, because a reused plan suits the average clinic and can read a large one's whole history.
+ */
+export async function queryRows<Row>(
+  db: Database,
+  { text, values }: Sql,
+): Promise<Row[]> {
+  return convertRows(
+    await db.query<unknown[]>({ text, values, rowMode: 'array' }),
+  );
+}
+
+/** `queryRows` for a frequent statement whose best plan is the same for all values. */
+export async function queryPreparedRows<Row>(
+  db: Database,
+  statement: Sql,
+): Promise<Row[]> {
+  return convertRows(await runPreparedStatement(db, statement));
+}
+
 export async function queryOptionalRow<Row>(
   db: Database,
   statement: Sql,
 ): Promise<Row | undefined> {
-  const [row] = await queryRows<Row>(db, statement);
+  const [row] = await queryPreparedRows<Row>(db, statement);
   return row;
 }
 
@@ -74,6 +99,6 @@ export async function executeStatement(
   db: Database,
   statement: Sql,
 ): Promise<number> {
-  const { rowCount } = await runStatement(db, statement);
+  const { rowCount } = await runPreparedStatement(db, statement);
   return rowCount ?? 0;
 }

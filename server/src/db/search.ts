@@ -1,5 +1,9 @@
 import { empty, join, sql, type Sql } from './query.js';
 
+export function splitSearchWords(query = ''): string[] {
+  return query.split(/\s+/).filter(Boolean);
+}
+
 /**
  * Returns `AND` conditions that match when every word of `query` occurs in
  * `searchColumn`, a column generated with `normalize_search_text`.
@@ -8,9 +12,8 @@ export function buildSearchConditions(
   searchColumn: Sql,
   query: string | undefined,
 ): Sql {
-  const words = query?.split(/\s+/).filter(Boolean) ?? [];
   // The subquery normalises each word once instead of once per row.
-  const conditions = words.map(
+  const conditions = splitSearchWords(query).map(
     word =>
       sql`AND strpos(${searchColumn}, (SELECT normalize_search_text(${word}))) > 0`,
   );

@@ -11,9 +11,26 @@ await createTestPatient(clinic, {
 });
 await createTestPatient(clinic, { name: 'Иван Петров' });
 
-async function searchNames(query) {
-  const { items } = await readBody(clinic.get('/patients', { query }));
-  return items.map(patient => patient.name);
+async function createClinicWithPatients(names) {
+  const newClinic = await createTestClinic();
+  for (const name of names) {
+    await createTestPatient(newClinic, { name });
+  }
+  return newClinic;
+}
+
+/** Returns the names on all pages. */
+async function searchNames(query, searchedClinic = clinic, limit = 30) {
+  const names = [];
+  let cursor = '';
+  do {
+    const page = await readBody(
+      searchedClinic.get('/patients', { query, limit, cursor }),
+    );
+    names.push(...page.items.map(patient => patient.name));
+    cursor = page.nextCursor;
+  } while (cursor);
+  return names;
 }
 
 it.each([
@@ -34,4 +51,39 @@ it.each([
 
 it.each(['%', '_', '\\'])('treats %s as text', async query => {
   expect(await searchNames(query)).toEqual([]);
+});
+
+it('matches two letters within a word', async () => {
+  expect(await searchNames('up')).toEqual(['Chloé Dupont']);
+});
+
+it('rejects a word whose trigrams occur only apart', async () => {
+  const otherClinic = await createClinicWithPatients(['Mari Arim']);
+
+  expect(await searchNames('marim', otherClinic)).toEqual([]);
+});
+
+it('lists the names that start with the query first', async () => {
+  const otherClinic = await createClinicWithPatients([
+    'Adel Omar',
+    'Omar Zaki',
+  ]);
+
+  expect(await searchNames('omar', otherClinic)).toEqual([
+    'Omar Zaki',
+    'Adel Omar',
+  ]);
+});
+
+it.each([1, 2, 3])('returns each match once in pages of %i', async limit => {
+  const names = [
+    'Omar Ali',
+    'Omar Zaki',
+    'Adel Omar',
+    'Sara Omar',
+    'Ziad Omar',
+  ];
+  const otherClinic = await createClinicWithPatients(names);
+
+  expect(await searchNames('omar', otherClinic, limit)).toEqual(names);
 });

@@ -14,6 +14,7 @@ import {
 } from '../../http/pagination.js';
 import { normalizeDigits } from '../../shared/digits.js';
 import { instantSchema } from '../../shared/schemas.js';
+import { selectMatchingPatients } from '../patients/patientSearch.repository.js';
 import { INVOICE_COLUMNS } from './invoices.repository.js';
 import type { Invoice, InvoiceQuery } from './invoices.schemas.js';
 
@@ -34,14 +35,16 @@ async function buildSearchSource(
   if (number) {
     return sql`(SELECT * FROM invoices WHERE number = ${number})`;
   }
-  const matchingPatients = sql`
-    SELECT id FROM patients WHERE clinic_id = ${clinicId} ${buildSearchConditions(sql`search_text`, query)}`;
   const patients = await queryRows<{ id: string }>(
     db,
-    sql`${matchingPatients} LIMIT ${MAX_NARROW_SEARCH_PATIENT_COUNT + 1}`,
+    sql`SELECT id FROM ${selectMatchingPatients(clinicId, query)} AS patients LIMIT ${MAX_NARROW_SEARCH_PATIENT_COUNT + 1}`,
   );
   if (patients.length > MAX_NARROW_SEARCH_PATIENT_COUNT) {
-    return sql`(SELECT * FROM invoices WHERE patient_id IN (${matchingPatients}))`;
+    // A scalar subquery, because a join would first collect every matching patient.
+    return sql`(
+      SELECT * FROM invoices
+      WHERE (SELECT true FROM patients WHERE id = patient_id ${buildSearchConditions(sql`search_text`, query)})
+    )`;
   }
   // OFFSET 0 keeps the planner from merging the subquery into a scan by date.
   return sql`(SELECT * FROM invoices WHERE patient_id = ANY(${patients.map(patient => patient.id)}) OFFSET 0)`;

@@ -1,5 +1,4 @@
 import {
-  empty,
   executeStatement,
   queryOptionalRow,
   queryRow,
@@ -7,51 +6,16 @@ import {
   sql,
   type Database,
 } from '../../db/query.js';
-import { buildSearchConditions } from '../../db/search.js';
-import {
-  buildPage,
-  decodeCursor,
-  type Page,
-  type PageRow,
-} from '../../http/pagination.js';
 import { getNationalDigits } from '../../shared/phone.js';
-import { textSortKeySchema } from '../../shared/schemas.js';
 import { buildPatientBalance } from '../invoices/patientBalance.js';
 import type {
   Patient,
   PatientDetail,
   PatientKey,
-  PatientQuery,
   PatientValues,
 } from './patients.schemas.js';
 
-const PATIENT_COLUMNS = sql`id, clinic_id, name, phone, birth_date, file_number, archived`;
-
-export async function listPatients(
-  db: Database,
-  clinicId: string,
-  { query, status, cursor, limit }: PatientQuery,
-): Promise<Page<Patient>> {
-  const after = decodeCursor(cursor, textSortKeySchema);
-  // The subquery reads only the search index; the table is read for the matches alone.
-  const rows = await queryRows<PageRow<Patient>>(
-    db,
-    sql`
-      SELECT ${PATIENT_COLUMNS}, sort_key
-      FROM (
-        SELECT id, search_text AS sort_key
-        FROM patients
-        WHERE clinic_id = ${clinicId} AND archived = ${status === 'archived'}
-          ${buildSearchConditions(sql`search_text`, query)}
-          ${after ? sql`AND (search_text, id) > (${after.sortKey}, ${after.id})` : empty}
-        ORDER BY search_text, id
-        LIMIT ${limit + 1}
-      ) matches
-      JOIN patients USING (id)
-      ORDER BY sort_key, id`,
-  );
-  return buildPage(rows, limit);
-}
+export const PATIENT_COLUMNS = sql`id, clinic_id, name, phone, birth_date, file_number, archived`;
 
 /** A namesake is a likely duplicate unless the birth date or, without a shared one, the phone differs. */
 export function listLikelyDuplicates(

@@ -1,7 +1,7 @@
 import { buildWholePage, createPageSchema } from '../../http/pagination.js';
 import { defineMemberRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../shared/schemas.js';
-import { listPatients } from './patients.repository.js';
+import { listPatients } from './patientSearch.repository.js';
 import {
   duplicateQuerySchema,
   newPatientSchema,

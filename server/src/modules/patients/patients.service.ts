@@ -2,6 +2,7 @@ import type { MemberContext } from '../../context.js';
 import { InvalidFieldError, requireFound } from '../../http/errors.js';
 import { normalizeDigits } from '../../shared/digits.js';
 import { parseOptionalPhoneField } from '../../shared/phone.js';
+import { collapseWhitespace } from '../../shared/text.js';
 import { getLocalDate } from '../../shared/time.js';
 import { hasPermission } from '../organisations/permissions.js';
 import * as repository from './patients.repository.js';
@@ -29,10 +30,11 @@ function parsePatientValues(
     );
   }
   return {
-    name: input.name.replace(/\s+/g, ' '),
+    name: collapseWhitespace(input.name),
     phone: parseOptionalPhoneField('phone', input.phone, organisation.country),
     birthDate: input.birthDate ?? null,
-    fileNumber: normalizeDigits(input.fileNumber ?? '') || null,
+    fileNumber:
+      collapseWhitespace(normalizeDigits(input.fileNumber ?? '')) || null,
   };
 }
 
