@@ -5,14 +5,14 @@ import type { Dependencies } from './context.js';
 import { createRouter } from './http/createRouter.js';
 import { createErrorHandler } from './http/errorHandler.js';
 import { NotFoundError } from './http/errors.js';
+import { parseJsonBody } from './http/jsonBody.js';
 import { createRequestLogger } from './http/requestLogger.js';
-
-const MAX_JSON_BODY_SIZE = '256kb';
 
 export function createApp(dependencies: Dependencies): Express {
   const app = express();
   app.set('trust proxy', dependencies.config.TRUST_PROXY);
-  app.set('etag', false);
+  app.disable('etag');
+  app.disable('x-powered-by');
 
   app.use(createRequestLogger(dependencies.logger));
   app.use(helmet());
@@ -21,7 +21,7 @@ export function createApp(dependencies: Dependencies): Express {
     response.setHeader('Cache-Control', 'no-store');
     next();
   });
-  app.use(express.json({ limit: MAX_JSON_BODY_SIZE }));
+  app.use(parseJsonBody);
   app.use(createRouter(routes, dependencies));
   app.use(() => {
     throw new NotFoundError('route');

@@ -1,6 +1,12 @@
+import DataLoader from 'dataloader';
 import type { Request } from 'express';
 import type { Context, MemberContext, UserContext } from '../context.js';
-import { findSessionAccess } from '../modules/auth/sessions.repository.js';
+import type { Database } from '../db/query.js';
+import {
+  listSessionAccess,
+  type AccessKey,
+  type SessionAccess,
+} from '../modules/auth/sessionAccess.repository.js';
 import { readSessionId } from '../modules/auth/tokens.js';
 import type {
   OrganisationType,
@@ -16,41 +22,57 @@ export interface MemberRule {
   organisationTypes?: readonly OrganisationType[];
 }
 
+type AccessLoader = DataLoader<AccessKey, SessionAccess>;
+
+export interface AuthenticationInput {
+  request: Request;
+  accessLoader: AccessLoader;
+}
+
+/** Checks the requests that arrive in one turn of the event loop with one query. It keeps no result. */
+export function createAccessLoader(db: Database): AccessLoader {
+  return new DataLoader(keys => listSessionAccess(db, keys), {
+    cache: false,
+    batchScheduleFn: setImmediate,
+  });
+}
+
 async function loadSessionAccess(
   context: Context,
-  request: Request,
+  { request, accessLoader }: AuthenticationInput,
   organisationId: string | null,
 ) {
   const token = request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
   const sessionId = token && readSessionId(context, token);
-  const access =
-    sessionId &&
-    (await findSessionAccess(context.db, sessionId, organisationId));
-  if (!access) {
+  if (!sessionId) {
     throw new UnauthorizedError();
   }
-  return { ...access, sessionId };
+  const access = await accessLoader.load({ sessionId, organisationId });
+  if (access.userId === null) {
+    throw new UnauthorizedError();
+  }
+  return { ...access, userId: access.userId, sessionId };
 }
 
 export async function authenticateUser(
   context: Context,
-  request: Request,
+  input: AuthenticationInput,
 ): Promise<UserContext> {
-  const { userId, sessionId } = await loadSessionAccess(context, request, null);
+  const { userId, sessionId } = await loadSessionAccess(context, input, null);
   return { ...context, userId, sessionId };
 }
 
 /** Reads the membership on each request, so that a removal or a role change takes effect at once. */
 export async function authenticateMember(
   context: Context,
-  request: Request,
+  input: AuthenticationInput,
   rule: MemberRule,
 ): Promise<MemberContext> {
   const organisationId =
-    idSchema.safeParse(request.params.organisationId).data ?? null;
+    idSchema.safeParse(input.request.params.organisationId).data ?? null;
   const { userId, sessionId, role, organisation } = await loadSessionAccess(
     context,
-    request,
+    input,
     organisationId,
   );
   if (role === null) {

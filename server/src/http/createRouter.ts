@@ -1,5 +1,6 @@
 import { Router, type RequestHandler } from 'express';
 import { createContext, type Dependencies } from '../context.js';
+import { createAccessLoader } from './authenticate.js';
 import { BinaryResponse } from './BinaryResponse.js';
 import { createUserRateLimiter } from './rateLimits.js';
 import { getSuccessStatus, type Route } from './route.js';
@@ -8,6 +9,7 @@ export function createRouter(
   routes: Route[],
   dependencies: Dependencies,
 ): Router {
+  const accessLoader = createAccessLoader(dependencies.pool);
   const limitUserRate = createUserRateLimiter(
     dependencies.config.RATE_LIMIT_PER_MINUTE,
   );
@@ -18,6 +20,7 @@ export function createRouter(
       const result = await route.run(createContext(dependencies), {
         request,
         response,
+        accessLoader,
         limitUserRate,
       });
       if (result instanceof BinaryResponse) {

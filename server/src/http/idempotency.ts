@@ -1,20 +1,24 @@
-import { createHmac } from 'node:crypto';
 import type { Request } from 'express';
 import { z } from 'zod';
 import type { Context, UserContext } from '../context.js';
 import { executeStatement, queryRow, sql } from '../db/query.js';
+import { computeKeyedHash } from '../shared/keyedHash.js';
 import { addTime } from '../shared/time.js';
 import { HttpError } from './errors.js';
+import { getJsonBodyText } from './jsonBody.js';
 import { parseInput } from './parseInput.js';
+
+const RECORD_ID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 
 export const idempotencyHeaderSchema = z.object({
   'Idempotency-Key': z.string().min(1).max(200).optional(),
 });
 
-function hashRequest({ dependencies }: Context, request: Request): string {
-  return createHmac('sha256', dependencies.secretKey)
-    .update(`${request.originalUrl}\n${JSON.stringify(request.body ?? {})}`)
-    .digest('base64');
+function hashRequest(context: Context, request: Request): string {
+  return computeKeyedHash(
+    context,
+    `${request.originalUrl}\n${getJsonBodyText(request)}`,
+  );
 }
 
 /** Returns false when the key is in use. A concurrent request with the same key waits here for the first one. */
@@ -33,6 +37,20 @@ async function insertKey(
         WHERE idempotency_keys.expires_at <= ${now}`,
   );
   return rowCount === 1;
+}
+
+async function storeResponse(
+  { db, userId }: UserContext,
+  key: string,
+  responseBody: unknown,
+): Promise<void> {
+  const json = JSON.stringify(responseBody ?? null);
+  await executeStatement(
+    db,
+    sql`
+      UPDATE idempotency_keys SET response_body = ${json}, response_ids = ${json.match(RECORD_ID)}
+      WHERE user_id = ${userId} AND key = ${key}`,
+  );
 }
 
 async function getStoredResponse(
@@ -77,12 +95,7 @@ export async function runIdempotently(
     return getStoredResponse(context, key, requestHash);
   }
   const responseBody = await write();
-  await executeStatement(
-    context.db,
-    sql`
-      UPDATE idempotency_keys SET response_body = ${JSON.stringify(responseBody ?? null)}
-      WHERE user_id = ${context.userId} AND key = ${key}`,
-  );
+  await storeResponse(context, key, responseBody);
   return responseBody;
 }
 
@@ -97,8 +110,8 @@ export async function eraseStoredResponses(
   await executeStatement(
     db,
     sql`
-      UPDATE idempotency_keys SET response_body = NULL, request_hash = ''
-      WHERE response_body::text LIKE ANY (${recordIds.map(id => `%${id}%`)})`,
+      UPDATE idempotency_keys SET response_body = NULL, response_ids = NULL, request_hash = ''
+      WHERE response_ids && ${recordIds}`,
   );
 }
 

@@ -1,8 +1,8 @@
-import { createHmac } from 'node:crypto';
 import type { DurationLike } from 'luxon';
 import { RateLimiterMemory, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Context } from '../context.js';
 import { executeStatement, queryRow, sql } from '../db/query.js';
+import { computeKeyedHash } from '../shared/keyedHash.js';
 import { addTime } from '../shared/time.js';
 import { TooManyRequestsError } from './errors.js';
 
@@ -38,13 +38,12 @@ interface RateLimit {
  * beyond it. Call it outside a transaction, because a rollback undoes the count.
  */
 export async function consumeSharedRateLimit(
-  { db, now, dependencies }: Context,
+  context: Context,
   { key, limit, window }: RateLimit,
 ): Promise<void> {
+  const { db, now } = context;
   // Keys hold phone numbers and IP addresses, so only their hash is stored.
-  const keyHash = createHmac('sha256', dependencies.secretKey)
-    .update(key)
-    .digest('base64');
+  const keyHash = computeKeyedHash(context, key);
   const counter = await queryRow<{ requestCount: number; expiresAt: string }>(
     db,
     sql`

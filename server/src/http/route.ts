@@ -5,6 +5,7 @@ import { runInTransaction } from '../db/runInTransaction.js';
 import {
   authenticateMember,
   authenticateUser,
+  type AuthenticationInput,
   type MemberRule,
 } from './authenticate.js';
 import { runIdempotently } from './idempotency.js';
@@ -57,8 +58,7 @@ interface Declaration<
 type Access =
   { kind: 'public' } | { kind: 'user' } | ({ kind: 'member' } & MemberRule);
 
-interface Exchange {
-  request: Request;
+interface Exchange extends AuthenticationInput {
   response: Response;
   limitUserRate: UserRateLimiter;
 }
@@ -133,7 +133,7 @@ export function defineUserRoute<Params, Query, Body, Result = void>(
     run: async (context, exchange) =>
       callAuthenticatedHandler(
         declaration,
-        await authenticateUser(context, exchange.request),
+        await authenticateUser(context, exchange),
         exchange,
       ),
   };
@@ -152,7 +152,7 @@ export function defineMemberRoute<Params, Query, Body, Result = void>(
     run: async (context, exchange) =>
       callAuthenticatedHandler(
         declaration,
-        await authenticateMember(context, exchange.request, declaration),
+        await authenticateMember(context, exchange, declaration),
         exchange,
       ),
   };

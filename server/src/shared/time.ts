@@ -1,9 +1,9 @@
-import { DateTime, Duration, type DurationLike } from 'luxon';
+import { DateTime, Duration, IANAZone, type DurationLike } from 'luxon';
 
 /** A half-open range of instants. */
 export interface TimeRange {
-  start: Date;
-  end: Date;
+  readonly start: Date;
+  readonly end: Date;
 }
 
 /** Adds elapsed time: a day is always 24 hours. */
@@ -16,20 +16,41 @@ export function addTime(instant: Date | string, duration: DurationLike): Date {
 
 /** Returns the `YYYY-MM-DD` date of `instant` in `timeZone`. */
 export function getLocalDate(instant: Date | string, timeZone: string): string {
-  return DateTime.fromJSDate(new Date(instant), { zone: timeZone }).toFormat(
-    'yyyy-MM-dd',
-  );
+  const epochMs = new Date(instant).getTime();
+  const offsetMs = IANAZone.create(timeZone).offset(epochMs) * 60_000;
+  return new Date(epochMs + offsetMs).toISOString().slice(0, 10);
 }
 
-function getCalendarRange(
+type CalendarUnit = 'day' | 'month';
+
+function computeCalendarRange(
   date: string,
-  unit: 'day' | 'month',
+  unit: CalendarUnit,
   timeZone: string,
 ): TimeRange {
   const start = DateTime.fromISO(date, { zone: timeZone }).startOf(unit);
   // startOf again, because a day can start at 01:00 when daylight saving begins.
   const end = start.plus({ [unit]: 1 }).startOf(unit);
   return { start: start.toJSDate(), end: end.toJSDate() };
+}
+
+const MAX_MEMOIZED_RANGE_COUNT = 10_000;
+const memoizedRanges = new Map<string, TimeRange>();
+
+/** Memoised, because Luxon formats a date with Intl for each of the zone lookups that a range needs. */
+function getCalendarRange(
+  date: string,
+  unit: CalendarUnit,
+  timeZone: string,
+): TimeRange {
+  if (memoizedRanges.size === MAX_MEMOIZED_RANGE_COUNT) {
+    memoizedRanges.clear();
+  }
+  const key = `${date} ${unit} ${timeZone}`;
+  const range =
+    memoizedRanges.get(key) ?? computeCalendarRange(date, unit, timeZone);
+  memoizedRanges.set(key, range);
+  return range;
 }
 
 export function getDayRange(date: string, timeZone: string): TimeRange {

@@ -90,3 +90,15 @@ it('deletes stored responses once they expire', async () => {
     ]),
   ).toEqual([]);
 });
+
+it('validates a deeply nested body that has a key', async () => {
+  const nestedArray = '['.repeat(50_000) + ']'.repeat(50_000);
+
+  const response = await clinic.post(
+    `/invoices/${invoice.id}/payments`,
+    `{"amount":${nestedArray}}`,
+    { ...HEADERS, 'Content-Type': 'application/json' },
+  );
+
+  expect(response.status).toBe(422);
+});
