@@ -58,7 +58,7 @@ function Totals({ totals }: PdfContent) {
   );
 }
 
-export function renderInvoicePdf(content: PdfContent): Promise<Buffer> {
+export async function renderInvoicePdf(content: PdfContent): Promise<Buffer> {
   return renderToBuffer(
     <Document
       title={content.title}

@@ -1,0 +1,5 @@
+// A worker thread does not inherit the test runner's support for TypeScript.
+import { register } from 'tsx/esm/api';
+
+register();
+await import('../../src/modules/invoicePdf/pdfWorker.ts');
