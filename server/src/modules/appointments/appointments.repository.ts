@@ -2,10 +2,10 @@ import {
   executeStatement,
   queryOptionalRow,
   queryRow,
-  queryRows,
   sql,
   type Database,
 } from '../../db/query.js';
+import { queryColumn } from '../../db/queryColumn.js';
 import { addTime, type TimeRange } from '../../shared/time.js';
 import type {
   AppointmentDetail,
@@ -131,11 +131,11 @@ export async function clearFutureDentist(
 }
 
 /** Marks the confirmed appointments that start within `range` as reminded, and returns the ids of those that were not. */
-export async function claimReminders(
+export function claimReminders(
   db: Database,
   range: TimeRange,
 ): Promise<string[]> {
-  const rows = await queryRows<{ id: string }>(
+  return queryColumn(
     db,
     sql`
       UPDATE appointments SET reminded_start = starts_at
@@ -147,5 +147,4 @@ export async function claimReminders(
       )
       RETURNING id`,
   );
-  return rows.map(row => row.id);
 }

@@ -8,7 +8,7 @@ import {
 export const MIN_DURATION_MIN = 5;
 export const MAX_DURATION_MIN = 480;
 
-export const appointmentStatusSchema = z
+const appointmentStatusSchema = z
   .enum(['confirmed', 'attended', 'no_show', 'cancelled'])
   .meta({ id: 'AppointmentStatus' });
 

@@ -6,7 +6,7 @@ import {
 } from '../../db/query.js';
 
 /** A user who follows an appointment, with what their notifications may show of it. */
-export interface AppointmentViewer {
+interface AppointmentViewer {
   userId: string;
   appointmentId: string;
   patientId: string;

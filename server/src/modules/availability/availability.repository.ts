@@ -8,17 +8,15 @@ import {
   type Sql,
 } from '../../db/query.js';
 import type { TimeRange } from '../../shared/time.js';
+import { buildOverlapCondition } from '../appointments/overlapCondition.js';
 import type { DateRange, WorkingTime } from '../workingHours/shifts.js';
 import {
   buildWorkingTimeFields,
   selectFromDentists,
 } from '../workingHours/workingHours.repository.js';
 
-/** Matches the rows of `appointments` that occupy part of `range`, through the exclusion constraint's index. */
 function buildBusyCondition(range: TimeRange): Sql {
-  return sql`
-    appointments.status IN ('confirmed', 'attended')
-    AND tstzrange(appointments.starts_at, appointments.ends_at) && tstzrange(${range.start}, ${range.end})`;
+  return sql`appointments.status IN ('confirmed', 'attended') AND ${buildOverlapCondition(range)}`;
 }
 
 /**

@@ -6,6 +6,7 @@ import {
   sql,
   type Database,
 } from '../../db/query.js';
+import { queryColumn } from '../../db/queryColumn.js';
 import {
   buildPage,
   decodeCursor,
@@ -33,12 +34,12 @@ const JOINED_REQUESTS = sql`
   LEFT JOIN dependants ON dependants.id = requests.dependant_id`;
 
 /** Returns the clinics where the user or a dependant has a past appointment, most recently visited first. */
-export async function listRebookableClinics(
+export function listRebookableClinics(
   db: Database,
   userId: string,
   now: Date,
 ): Promise<PatientClinic[]> {
-  const rows = await queryRows<{ clinic: PatientClinic }>(
+  return queryColumn(
     db,
     sql`
       SELECT ${PATIENT_CLINIC_JSON} AS clinic
@@ -49,7 +50,6 @@ export async function listRebookableClinics(
       GROUP BY clinics.id
       ORDER BY max(appointments.starts_at) DESC, clinics.id`,
   );
-  return rows.map(row => row.clinic);
 }
 
 export async function listMyRequests(

@@ -8,6 +8,7 @@ import {
   sql,
   type Database,
 } from '../../db/query.js';
+import { queryColumn } from '../../db/queryColumn.js';
 import {
   buildPage,
   decodeCursor,
@@ -62,15 +63,14 @@ export function findParticipant(
 }
 
 /** Lists the enrolled and the waitlisted users. */
-export async function listActiveUserIds(
+export function listActiveUserIds(
   db: Database,
   courseId: string,
 ): Promise<string[]> {
-  const rows = await queryRows<{ userId: string }>(
+  return queryColumn(
     db,
     sql`SELECT user_id FROM enrolments WHERE course_id = ${courseId} AND status <> 'cancelled'`,
   );
-  return rows.map(row => row.userId);
 }
 
 /** Reuses the user's cancelled enrolment, which then goes behind all others. */
@@ -105,11 +105,11 @@ export async function updateEnrolment(
 }
 
 /** Gives the free seats to the earliest waitlisted users, and returns their ids. */
-export async function promoteWaitlistedUsers(
+export function promoteWaitlistedUsers(
   db: Database,
   { id: courseId, seats }: Course,
 ): Promise<string[]> {
-  const rows = await queryRows<{ userId: string }>(
+  return queryColumn(
     db,
     sql`
       UPDATE enrolments SET status = 'enrolled'
@@ -121,7 +121,6 @@ export async function promoteWaitlistedUsers(
       ))
       RETURNING user_id`,
   );
-  return rows.map(row => row.userId);
 }
 
 export async function deleteEnrolment(db: Database, id: string): Promise<void> {

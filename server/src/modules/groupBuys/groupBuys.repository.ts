@@ -33,12 +33,9 @@ function buildAccessCondition(reader: OrganisationSettings): Sql {
   if (reader.type === 'store') {
     return sql`group_buys.store_id = ${reader.id}`;
   }
-  return sql`group_buys.id IN (
-    SELECT group_buy_id FROM group_buy_joins WHERE clinic_id = ${reader.id}
-    UNION ALL
-    SELECT offers.id FROM group_buys offers
-    JOIN organisations ON organisations.id = offers.store_id
-    WHERE offers.ended_at IS NULL AND organisations.published AND organisations.country = ${reader.country}
+  return sql`(
+    EXISTS (SELECT FROM group_buy_joins WHERE clinic_id = ${reader.id} AND group_buy_id = group_buys.id)
+    OR (ended_at IS NULL AND (SELECT published AND country = ${reader.country} FROM organisations WHERE id = group_buys.store_id))
   )`;
 }
 
@@ -48,16 +45,15 @@ function buildSelect(reader: OrganisationSettings, extraColumns = empty): Sql {
       group_buys.id, group_buys.store_id, stores.name AS store_name, product_id,
       coalesce(products.name, product_name) AS product_name, products.photo_file_id, products.price AS list_price,
       unit_price, group_buys.currency, group_buys.fraction_digits, min_qty, deadline, status, ended_at, totals.*,
+      own_join.qty AS own_qty,
       (SELECT id FROM orders WHERE group_buy_id = group_buys.id AND clinic_id = ${reader.id}) AS own_order_id
       ${extraColumns}
     FROM group_buys
     JOIN organisations stores ON stores.id = group_buys.store_id
     LEFT JOIN products ON products.id = group_buys.product_id
+    LEFT JOIN group_buy_joins own_join ON own_join.group_buy_id = group_buys.id AND own_join.clinic_id = ${reader.id}
     CROSS JOIN LATERAL (
-      SELECT
-        coalesce(sum(qty), 0)::int AS joined_qty,
-        count(*)::int AS clinic_count,
-        sum(qty) FILTER (WHERE clinic_id = ${reader.id})::int AS own_qty
+      SELECT coalesce(sum(qty), 0)::int AS joined_qty, count(*)::int AS clinic_count
       FROM group_buy_joins WHERE group_buy_id = group_buys.id
     ) totals
     WHERE ${buildAccessCondition(reader)}`;
@@ -69,13 +65,19 @@ export async function listGroupBuys(
   { phase, cursor, limit }: GroupBuyQuery,
 ): Promise<Page<GroupBuy>> {
   const before = decodeCursor(cursor, instantSchema);
+  // A clinic reads only the ended group buys that it joined, so an index of its joins can order them.
+  const isJoinHistory = reader.type === 'clinic' && phase === 'ended';
+  const sortKey = isJoinHistory
+    ? sql`own_join.joined_at`
+    : sql`group_buys.created_at`;
   const rows = await queryRows<PageRow<GroupBuy>>(
     db,
     sql`
-      ${buildSelect(reader, sql`, group_buys.created_at AS sort_key`)}
+      ${buildSelect(reader, sql`, ${sortKey} AS sort_key`)}
+        ${isJoinHistory ? sql`AND own_join.id IS NOT NULL` : empty}
         ${phase ? PHASE_CONDITIONS[phase] : empty}
-        ${before ? sql`AND (group_buys.created_at, group_buys.id) < (${before.sortKey}, ${before.id})` : empty}
-      ORDER BY group_buys.created_at DESC, group_buys.id DESC
+        ${before ? sql`AND (${sortKey}, group_buys.id) < (${before.sortKey}, ${before.id})` : empty}
+      ORDER BY ${sortKey} DESC, group_buys.id DESC
       LIMIT ${limit + 1}`,
   );
   return buildPage(rows, limit);

@@ -1,3 +1,4 @@
+import { buildCounterIncrement } from '../../db/counters.js';
 import { formatJsonInstant } from '../../db/json.js';
 import {
   executeStatement,
@@ -134,7 +135,6 @@ export async function replaceLines(
   );
 }
 
-/** The counter row stays locked until the commit and rolls back with it, so numbers have no gaps. */
 export async function markIssued(
   db: Database,
   clinicId: string,
@@ -144,11 +144,7 @@ export async function markIssued(
   await executeStatement(
     db,
     sql`
-      WITH counter AS (
-        INSERT INTO invoice_counters (clinic_id, last_number) VALUES (${clinicId}, 1)
-        ON CONFLICT (clinic_id) DO UPDATE SET last_number = invoice_counters.last_number + 1
-        RETURNING last_number
-      )
+      WITH counter AS (${buildCounterIncrement('invoice', clinicId)})
       UPDATE invoices SET number = counter.last_number, issued_at = ${now}, version = version + 1
       FROM counter
       WHERE id = ${id}`,

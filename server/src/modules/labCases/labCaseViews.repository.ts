@@ -112,7 +112,7 @@ function buildFilters(
   const { viewerColumn, partnerColumn } = getPartyColumns(viewer);
   const statusCondition =
     status === 'undelivered'
-      ? sql`status <> 'delivered'`
+      ? sql`status NOT IN ('delivered', 'cancelled')`
       : sql`status = ${status}`;
   return sql`
     ${viewerColumn} = ${viewer.id}

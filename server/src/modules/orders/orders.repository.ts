@@ -1,3 +1,4 @@
+import { buildCounterIncrement } from '../../db/counters.js';
 import {
   empty,
   executeStatement,
@@ -24,8 +25,6 @@ import type {
   OrderQuery,
   OrderStatus,
 } from './orders.schemas.js';
-
-const FIRST_ORDER_NUMBER = 1001;
 
 const TIMESTAMP_COLUMNS: Record<OrderStatus, Sql> = {
   new: sql`created_at`,
@@ -148,11 +147,7 @@ export function insertOrder(
           ${lines.map(line => line.qty)}::int[],
           ${lines.map(line => line.unitPrice)}::numeric[]
         ) WITH ORDINALITY AS line (product_id, sku, name, qty, unit_price, line_index)
-      ), counter AS (
-        INSERT INTO order_counters (store_id, last_number) VALUES (${storeId}, ${FIRST_ORDER_NUMBER})
-        ON CONFLICT (store_id) DO UPDATE SET last_number = order_counters.last_number + 1
-        RETURNING last_number
-      ), new_order AS (
+      ), counter AS (${buildCounterIncrement('order', storeId)}), new_order AS (
         INSERT INTO orders (
           store_id, clinic_id, group_buy_id, number, currency, fraction_digits, total, note, created_at
         ) VALUES (

@@ -4,6 +4,7 @@ import {
   queryRows,
   sql,
   type Database,
+  type Sql,
 } from '../../db/query.js';
 import { buildSearchConditions } from '../../db/search.js';
 import {
@@ -33,6 +34,17 @@ export async function listPartners(
   { type, query, cursor, limit }: PartnerQuery,
 ): Promise<Page<ListedPartner>> {
   const after = decodeCursor(cursor, textSortKeySchema);
+
+  function selectMatches(tables: Sql, rank: Sql): Sql {
+    const sortKey = sql`(${rank} || search_text) COLLATE "C"`;
+    return sql`
+      SELECT id, ${sortKey} AS sort_key FROM ${tables}
+      WHERE country = ${clinic.country} AND ${IS_PUBLISHED_PARTNER}
+        ${type ? sql`AND type = ${type}` : empty}
+        ${buildSearchConditions(sql`search_text`, query)}
+        ${after ? sql`AND (${sortKey}, id) > (${after.sortKey}, ${after.id})` : empty}`;
+  }
+
   const rows = await queryRows<PageRow<ListedPartner>>(
     db,
     sql`
@@ -48,18 +60,22 @@ export async function listPartners(
       ), recent AS (
         SELECT partner_id, rank() OVER (ORDER BY max(created_at) DESC) AS recency_rank
         FROM exchanges
+        WHERE partner_id IS NOT NULL
         GROUP BY partner_id
       ), matches AS (
-        SELECT ${PARTNER_COLUMNS}, recency_rank IS NOT NULL AS is_recent,
-          (to_char(coalesce(recency_rank, 9999), 'FM0000') || search_text) COLLATE "C" AS sort_key
-        FROM organisations
-        LEFT JOIN recent ON partner_id = id
-        WHERE country = ${clinic.country} AND ${IS_PUBLISHED_PARTNER}
-          ${type ? sql`AND type = ${type}` : empty}
-          ${buildSearchConditions(sql`search_text`, query)}
+        ${selectMatches(sql`recent JOIN organisations ON id = partner_id`, sql`to_char(recency_rank, 'FM0000')`)}
+          -- Makes the planner look these few up by id.
+          AND id = ANY(ARRAY(SELECT partner_id FROM recent))
+        UNION ALL (
+          ${selectMatches(sql`organisations`, sql`'9999'`)}
+            AND id NOT IN (SELECT partner_id FROM recent)
+          ORDER BY search_text, id
+          LIMIT ${limit + 1}
+        )
       )
-      SELECT * FROM matches
-      ${after ? sql`WHERE (sort_key, id) > (${after.sortKey}, ${after.id})` : empty}
+      SELECT ${PARTNER_COLUMNS}, id IN (SELECT partner_id FROM recent) AS is_recent, sort_key
+      FROM matches
+      JOIN organisations USING (id)
       ORDER BY sort_key, id
       LIMIT ${limit + 1}`,
   );

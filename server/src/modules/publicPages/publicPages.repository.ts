@@ -4,6 +4,7 @@ import {
   sql,
   type Database,
 } from '../../db/query.js';
+import { queryColumn } from '../../db/queryColumn.js';
 import type { Locale } from '../../shared/schemas.js';
 import type { Organisation } from '../organisations/organisations.schemas.js';
 
@@ -81,10 +82,9 @@ export async function isPagePhoto(
   return row !== undefined;
 }
 
-export async function listPublishedSlugs(db: Database): Promise<string[]> {
-  const rows = await queryRows<{ slug: string }>(
+export function listPublishedSlugs(db: Database): Promise<string[]> {
+  return queryColumn(
     db,
     sql`SELECT slug FROM public_dentist_profiles ORDER BY slug LIMIT ${MAX_SITEMAP_URL_COUNT}`,
   );
-  return rows.map(row => row.slug);
 }

@@ -20,10 +20,8 @@ import {
   APPOINTMENT_COLUMNS,
   APPOINTMENT_JOINS,
 } from '../appointments/appointments.repository.js';
-import {
-  MAX_DURATION_MIN,
-  type Appointment,
-} from '../appointments/appointments.schemas.js';
+import type { Appointment } from '../appointments/appointments.schemas.js';
+import { buildOverlapCondition } from '../appointments/overlapCondition.js';
 import { selectBusyIntervals } from '../availability/availability.repository.js';
 import type { WorkingTime } from '../workingHours/shifts.js';
 import {
@@ -42,20 +40,12 @@ function buildUnassignedCondition(clinicId: string, now: Date) {
     AND appointments.dentist_user_id IS NULL AND appointments.status = 'confirmed'`;
 }
 
-type AppointmentFilter = Partial<Pick<Appointment, 'dentistUserId' | 'status'>>;
-
-/** Hides the value from the planner, which then reuses one plan instead of planning each call. */
-function selectInstant(instant: Date): Sql {
-  return sql`(SELECT ${instant}::timestamptz)`;
-}
-
-/** The `Appointment[]` that occupy part of `range`, including one that started before it. */
-function selectAppointmentsInRange(
+/** The `Appointment[]` that occupy part of `range`, including one that started before it. `conditions` start with `AND`. */
+export function selectAppointmentsInRange(
   clinicId: string,
   range: TimeRange,
-  filter: AppointmentFilter,
+  conditions: Sql,
 ): Sql {
-  const earliestStart = addTime(range.start, { minutes: -MAX_DURATION_MIN });
   // The names come from subqueries, because the reused plan of a join would scan every patient.
   return sql`(
     SELECT coalesce(json_agg(appointment), '[]') FROM (
@@ -65,26 +55,10 @@ function selectAppointmentsInRange(
         ${formatJsonInstant(sql`starts_at`)} AS start, duration_min AS "durationMin", reason, status,
         patient_confirmed AS "patientConfirmed", ${formatJsonInstant(sql`arrived_at`)} AS "arrivedAt"
       FROM appointments
-      WHERE clinic_id = ${clinicId} AND starts_at > ${selectInstant(earliestStart)}
-        AND starts_at < ${selectInstant(range.end)} AND ends_at > ${selectInstant(range.start)}
-        ${filter.dentistUserId ? sql`AND dentist_user_id = ${filter.dentistUserId}` : empty}
-        ${filter.status ? sql`AND status = ${filter.status}` : empty}
+      WHERE clinic_id = ${clinicId} AND ${buildOverlapCondition(range)} ${conditions}
       ORDER BY starts_at, id
     ) appointment
   )`;
-}
-
-export async function listAppointmentsInRange(
-  db: Database,
-  clinicId: string,
-  range: TimeRange,
-  filter: AppointmentFilter,
-): Promise<Appointment[]> {
-  const { appointments } = await queryRow<{ appointments: Appointment[] }>(
-    db,
-    sql`SELECT ${selectAppointmentsInRange(clinicId, range, filter)} AS appointments`,
-  );
-  return appointments;
 }
 
 interface ClinicDay {
@@ -104,8 +78,11 @@ export function getClinicDay(
     startDate: date,
     endDate: date,
   });
+  const dentistCondition = dentistUserId
+    ? sql`AND dentist_user_id = ${dentistUserId}`
+    : empty;
   const columns = sql`
-    ${selectAppointmentsInRange(clinicId, range, { dentistUserId })} AS appointments,
+    ${selectAppointmentsInRange(clinicId, range, dentistCondition)} AS appointments,
     coalesce(json_agg(json_build_object(
       'userId', users.id, 'displayName', display_name, 'shifts', ${shifts}, 'daysOff', ${daysOff},
       'busyElsewhere', ${selectBusyIntervals(range, sql`clinic_id <> ${clinicId}`)}
