@@ -3,8 +3,16 @@ import type { Config } from '../src/config.js';
 import type { Dependencies } from '../src/context.js';
 import { createPool } from '../src/db/pool.js';
 import { createLogger } from '../src/logger.js';
+import type { PdfContent } from '../src/modules/invoicePdf/pdfContent.js';
 import { InMemoryPushGateway } from './InMemoryPushGateway.js';
 import { printingCodeSender } from './printingCodeSender.js';
+
+/** Renders on the main thread, because a worker thread cannot load the TypeScript sources. */
+async function renderPdf(content: PdfContent): Promise<Buffer> {
+  const { renderInvoicePdf } =
+    await import('../src/modules/invoicePdf/InvoiceDocument.js');
+  return renderInvoicePdf(content);
+}
 
 export function createDevDependencies(config: Config): Dependencies {
   const logger = createLogger('error');
@@ -13,6 +21,7 @@ export function createDevDependencies(config: Config): Dependencies {
     logger,
     codeSender: printingCodeSender,
     pushGateway: new InMemoryPushGateway(),
+    renderPdf,
     pool: createPool(config.DATABASE_URL, logger),
     clock: { now: () => new Date() },
     secretKey: createSecretKey(config.TOKEN_SECRET, 'utf8'),

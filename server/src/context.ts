@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import type { Config } from './config.js';
 import type { Database } from './db/query.js';
 import type { CodeSender } from './modules/auth/codeSender.js';
+import type { PdfRenderer } from './modules/invoicePdf/pdfRenderer.js';
 import type { PushGateway } from './modules/notifications/pushGateway.js';
 import type {
   OrganisationSettings,
@@ -24,6 +25,7 @@ export interface Dependencies {
   secretKey: KeyObject;
   codeSender: CodeSender;
   pushGateway: PushGateway;
+  renderPdf: PdfRenderer;
 }
 
 /** The first parameter of every service function. */

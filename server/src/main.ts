@@ -4,6 +4,7 @@ import { parseConfig, runEntryPoint } from './config.js';
 import { createPool } from './db/pool.js';
 import { createLogger } from './logger.js';
 import { createCodeSender } from './modules/auth/codeSender.js';
+import { createPdfRenderer } from './modules/invoicePdf/pdfRenderer.js';
 import { PostgresPushGateway } from './modules/notifications/PostgresPushGateway.js';
 import { startServer, waitForStopSignal } from './server.js';
 
@@ -18,6 +19,7 @@ await runEntryPoint(async () => {
     pool,
     codeSender: createCodeSender(config),
     pushGateway: new PostgresPushGateway(pool, logger),
+    renderPdf: createPdfRenderer(logger),
     clock: { now: () => new Date() },
     secretKey: createSecretKey(config.TOKEN_SECRET, 'utf8'),
   });

@@ -1,9 +1,9 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createApp } from './app.js';
 import { jobs } from './areas/index.js';
 import type { Dependencies } from './context.js';
+import { createHttpServer } from './http/createHttpServer.js';
 import { prepareGracefulClose } from './http/gracefulClose.js';
 import { startJobRunner } from './jobs/startJobRunner.js';
 
@@ -23,7 +23,7 @@ export async function startServer(
 ): Promise<RunningServer> {
   const { config, pool, pushGateway } = dependencies;
   const jobRunner = await startJobRunner(jobs, dependencies);
-  const httpServer = createServer(
+  const httpServer = createHttpServer(
     {
       requestTimeout: REQUEST_TIMEOUT_MS,
       keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,

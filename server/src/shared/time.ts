@@ -1,4 +1,4 @@
-import { DateTime, Duration, IANAZone, type DurationLike } from 'luxon';
+import { DateTime, Duration, Info, type DurationLike } from 'luxon';
 
 /** A half-open range of instants. */
 export interface TimeRange {
@@ -17,7 +17,7 @@ export function addTime(instant: Date | string, duration: DurationLike): Date {
 /** Returns the `YYYY-MM-DD` date of `instant` in `timeZone`. */
 export function getLocalDate(instant: Date | string, timeZone: string): string {
   const epochMs = new Date(instant).getTime();
-  const offsetMs = IANAZone.create(timeZone).offset(epochMs) * 60_000;
+  const offsetMs = Info.normalizeZone(timeZone).offset(epochMs) * 60_000;
   return new Date(epochMs + offsetMs).toISOString().slice(0, 10);
 }
 

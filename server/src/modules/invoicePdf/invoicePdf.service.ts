@@ -14,12 +14,10 @@ export async function createInvoicePdfResponse(
 ): Promise<BinaryResponse> {
   const clinic = await getOrganisation(context.db, invoice.clinicId);
   const today = getLocalDate(context.now, clinic.timeZone);
-  // Loaded on first use, to keep the memory of an idle server small.
-  const { renderInvoicePdf } = await import('./InvoiceDocument.js');
   return new BinaryResponse({
     contentType: 'application/pdf',
     fileName: `invoice-${invoice.number ?? 'draft'}.pdf`,
-    body: await renderInvoicePdf(
+    body: await context.dependencies.renderPdf(
       buildPdfContent({ invoice, clinic, locale, today }),
     ),
   });
