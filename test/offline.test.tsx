@@ -69,7 +69,8 @@ describe('with a filled cache', () => {
   });
 
   it('leads from Today to the cached schedule', async () => {
-    await restartWithoutNetwork();
+    server.stop();
+    await restartApp();
 
     await pressButton('Open the saved schedule');
 

@@ -13,7 +13,7 @@ import {
 import { ApiImage } from './ApiImage';
 import type { Attachment } from './attachment';
 import { RemoveFileButton } from './RemoveFileButton';
-import { UploadSheet, type UploadOptions } from './UploadSheet';
+import { UploadSheet, type UploadSheetProps } from './UploadSheet';
 
 export type PhotoValue = Pick<Attachment, 'id' | 'path'> | null;
 
@@ -25,7 +25,7 @@ export function PhotoField<Values extends FieldValues>({
   hint,
   isRequired,
   owner,
-}: FieldProps<Values> & Pick<UploadOptions, 'owner'>) {
+}: FieldProps<Values> & Pick<UploadSheetProps, 'owner'>) {
   const { t } = useTranslation();
   const sheet = useDisclosure();
   const { field, fieldState } = useController({

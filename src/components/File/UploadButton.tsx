@@ -1,14 +1,12 @@
 import { useDisclosure } from '../../shared/hooks/useDisclosure';
 import { Button } from '../common';
 import { MAX_ATTACHMENT_COUNT } from './attachment';
-import {
-  UploadSheet,
-  type UploadOptions,
-  type UploadSheetProps,
-} from './UploadSheet';
+import { UploadSheet, type UploadSheetProps } from './UploadSheet';
 
-interface UploadButtonProps
-  extends UploadOptions, Pick<UploadSheetProps, 'onUploaded'> {
+interface UploadButtonProps extends Pick<
+  UploadSheetProps,
+  'imagesOnly' | 'onUploaded'
+> {
   label: string;
   /** The number of files that can be picked at once. */
   maxCount?: number;

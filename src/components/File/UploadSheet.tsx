@@ -8,14 +8,11 @@ import { FileSourceList } from './FileSourceList';
 import { TransferProgress } from './TransferProgress';
 import { useUploadQueue } from './useUploadQueue';
 
-export interface UploadOptions {
+export interface UploadSheetProps {
+  title: string;
   /** Who may attach the files: the active organisation, by default, or the user. */
   owner?: 'organisation' | 'user';
   imagesOnly?: boolean;
-}
-
-export interface UploadSheetProps extends UploadOptions {
-  title: string;
   maxCount: number;
   /** Called for each file in turn. The sheet waits for a returned promise, and shows its error with Retry. */
   onUploaded(file: Attachment): unknown;
