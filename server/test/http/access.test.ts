@@ -1,6 +1,10 @@
 import { expect, it } from 'vitest';
 import { anonymousClient, createTestClinic } from '../support/accounts.js';
-import { fillPath, operations } from '../support/operations.js';
+import {
+  fillPath,
+  isOrganisationOperation,
+  operations,
+} from '../support/operations.js';
 
 const clinic = await createTestClinic();
 const otherClinic = await createTestClinic();
@@ -8,9 +12,7 @@ const otherClinic = await createTestClinic();
 const privateOperations = operations.filter(
   operation => operation.security.length > 0,
 );
-const organisationOperations = operations.filter(({ path }) =>
-  path.startsWith('/organisations/{organisationId}'),
-);
+const organisationOperations = operations.filter(isOrganisationOperation);
 
 it.each(privateOperations)(
   '$operationId returns 401 without a token',

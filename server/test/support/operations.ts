@@ -14,3 +14,7 @@ export const operations = Object.entries(openApiDocument.paths).flatMap(
 export function fillPath(path, values = {}) {
   return path.replace(/\{(\w+)\}/g, (_, name) => values[name] ?? randomUUID());
 }
+
+export function isOrganisationOperation({ path }) {
+  return path.startsWith('/organisations/{organisationId}');
+}

@@ -1,0 +1,75 @@
+import { getCairoInstant } from '../../support/clinicRecords.js';
+import { buildSchedule } from '../../support/money.js';
+import { buildDaysOff, buildShift } from '../../support/workingHours.js';
+import { HEALTH_FILE, PATIENT } from './tenantRecords.js';
+
+export function buildScheduleExamples(ids) {
+  const dentistUserId = ids.dentist;
+  const day = { query: { date: '2027-02-01', dentistUserId } };
+  const slot = {
+    dentistUserId,
+    start: getCairoInstant('12:00'),
+    durationMin: 30,
+  };
+  const hours = { shifts: [buildShift('09:00', '15:00')] };
+  return {
+    getDaySchedule: day,
+    listAvailableSlots: day,
+    createAppointment: {
+      body: { ...slot, patientId: ids.patient, reason: 'Swollen gum' },
+    },
+    updateAppointment: { body: slot },
+    acceptBookingRequest: { body: { ...slot, patientId: ids.newPatient } },
+    listFollowUps: { query: { kind: 'recall' } },
+    setFollowUpStatus: { body: { kind: 'recall', status: 'contacted' } },
+    setOrganisationHours: { body: hours },
+    setDentistHours: { params: { userId: dentistUserId }, body: hours },
+    deleteDentistHours: { params: { userId: dentistUserId } },
+    createDaysOff: { body: buildDaysOff({ dentistUserId }) },
+    updateDaysOff: { body: buildDaysOff({ dentistUserId }) },
+  };
+}
+
+export function buildRecordExamples(ids) {
+  const procedure = { procedure: 'Root canal', price: '2500' };
+  return {
+    listPatients: { query: { query: 'Hassan' } },
+    listPatientDuplicates: { query: PATIENT },
+    createPatient: { body: PATIENT },
+    deletePatient: { params: { id: ids.newPatient } },
+    saveVisitNote: { body: { text: 'Deep caries on 36.', version: 0 } },
+    updateHealthFile: { body: { ...HEALTH_FILE, version: 1 } },
+    createHealthFileAttachment: { body: { fileId: ids.unattachedFile } },
+    createPlanItem: { body: procedure },
+    createPriceListItem: { body: procedure },
+  };
+}
+
+export function buildMoneyExamples(ids) {
+  const lines = [
+    {
+      description: 'Extraction',
+      qty: 1,
+      unitPrice: '500',
+      planItemId: ids.planItem,
+    },
+  ];
+  const content = { lines, dentistUserId: ids.dentist };
+  const payment = { amount: '50', method: 'cash' };
+  return {
+    listInvoices: { query: { patientId: ids.patient } },
+    createInvoice: { body: { ...content, patientId: ids.patient } },
+    updateInvoice: { body: content },
+    issueInvoice: { params: { id: ids.draftInvoice } },
+    deleteInvoice: { params: { id: ids.draftInvoice } },
+    replaceInstalments: {
+      body: { instalments: buildSchedule(['100', '200']) },
+    },
+    createPayment: { body: payment },
+    createRefund: { body: { ...payment, reason: 'Crown did not fit' } },
+    takeAppointmentPayment: { body: { ...payment, lines } },
+    createExpense: {
+      body: { category: 'rent', amount: '50', date: '2027-02-01' },
+    },
+  };
+}
