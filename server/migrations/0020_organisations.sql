@@ -24,7 +24,7 @@ CREATE TABLE memberships (
   role text NOT NULL CHECK (role IN ('owner', 'frontdesk', 'dentist', 'staff')),
   -- True for dentists, and for clinic owners who can be booked.
   treats_patients boolean NOT NULL,
-  created_at timestamptz(3) NOT NULL DEFAULT now(),
+  created_at timestamptz(3) NOT NULL DEFAULT clock_timestamp(),
   PRIMARY KEY (organisation_id, user_id),
   CHECK (role = 'owner' OR treats_patients = (role = 'dentist'))
 );
