@@ -4,6 +4,7 @@ import {
   updateAppointment,
 } from '../../src/modules/appointments/appointments.service.js';
 import { createPatient } from '../../src/modules/patients/patients.service.js';
+import { dayScheduleSchema } from '../../src/modules/schedule/schedule.schemas.js';
 import { getDaySchedule } from '../../src/modules/schedule/schedule.service.js';
 import { createDaysOff } from '../../src/modules/workingHours/daysOff.service.js';
 import type { Shift } from '../../src/modules/workingHours/workingHours.schemas.js';
@@ -36,9 +37,8 @@ async function seedFollowUps(owner: MemberContext): Promise<void> {
     });
     await updateAppointment(owner, id, { status: 'attended' });
   }
-  const { items } = await getDaySchedule(owner, {
-    date: getDemoDate(1),
-  });
+  const schedule = await getDaySchedule(owner, { date: getDemoDate(1) });
+  const { items } = dayScheduleSchema.parse(JSON.parse(schedule.text));
   for (const { id } of items.slice(1, 4)) {
     await updateAppointment(owner, id, { patientConfirmed: true });
   }

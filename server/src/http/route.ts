@@ -11,6 +11,7 @@ import {
 import { runIdempotently } from './idempotency.js';
 import { parseInput } from './parseInput.js';
 import type { UserRateLimiter } from './rateLimits.js';
+import type { SerializedJson } from './SerializedJson.js';
 
 interface Operation<Params, Query, Body, Result> {
   method: 'get' | 'post' | 'put' | 'patch' | 'delete';
@@ -52,7 +53,7 @@ interface Declaration<
       request: Request;
       response: Response;
     },
-  ): Promise<NoInfer<Result>>;
+  ): Promise<NoInfer<Result | SerializedJson<Result>>>;
 }
 
 type Access =
@@ -80,7 +81,7 @@ function callHandler<HandlerContext, Params, Query, Body, Result>(
   declaration: Declaration<HandlerContext, Params, Query, Body, Result>,
   context: HandlerContext,
   { request, response }: Exchange,
-): Promise<Result> {
+): Promise<unknown> {
   return declaration.handle(context, {
     params: parseOptionalInput(declaration.params, request.params),
     query: parseOptionalInput(declaration.query, request.query),

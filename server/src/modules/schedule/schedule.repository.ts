@@ -62,7 +62,8 @@ export function selectAppointmentsInRange(
 }
 
 interface ClinicDay {
-  appointments: Appointment[];
+  /** An `Appointment[]`. */
+  appointmentsJson: string;
   dentists: (Omit<ScheduleDentist, 'workingPeriods'> & WorkingTime)[];
   unassignedCount: number;
 }
@@ -82,7 +83,7 @@ export function getClinicDay(
     ? sql`AND dentist_user_id = ${dentistUserId}`
     : empty;
   const columns = sql`
-    ${selectAppointmentsInRange(clinicId, range, dentistCondition)} AS appointments,
+    ${selectAppointmentsInRange(clinicId, range, dentistCondition)}::text AS appointments_json,
     coalesce(json_agg(json_build_object(
       'userId', users.id, 'displayName', display_name, 'shifts', ${shifts}, 'daysOff', ${daysOff},
       'busyElsewhere', ${selectBusyIntervals(range, sql`clinic_id <> ${clinicId}`)}

@@ -1,6 +1,7 @@
 import type { MemberContext } from '../../context.js';
-import { buildWholePage } from '../../http/pagination.js';
+import { addJsonField, SerializedJson } from '../../http/SerializedJson.js';
 import { getDayRange } from '../../shared/time.js';
+import type { Appointment } from '../appointments/appointments.schemas.js';
 import { listWorkingPeriods } from '../workingHours/shifts.js';
 import { getClinicDay } from './schedule.repository.js';
 import type { DaySchedule, ScheduleQuery } from './schedule.schemas.js';
@@ -8,17 +9,17 @@ import type { DaySchedule, ScheduleQuery } from './schedule.schemas.js';
 export async function getDaySchedule(
   { db, now, organisation }: MemberContext,
   { date, dentistUserId }: ScheduleQuery,
-): Promise<DaySchedule> {
+): Promise<SerializedJson<DaySchedule>> {
   const range = getDayRange(date, organisation.timeZone);
-  const { appointments, dentists, unassignedCount } = await getClinicDay(
+  const { appointmentsJson, dentists, unassignedCount } = await getClinicDay(
     db,
     organisation.id,
     { date, range, dentistUserId },
     now,
   );
   const dates = { startDate: date, endDate: date };
-  return {
-    ...buildWholePage(appointments),
+  const fields = {
+    nextCursor: null,
     dentists: dentists.map(dentist => ({
       userId: dentist.userId,
       displayName: dentist.displayName,
@@ -27,4 +28,9 @@ export async function getDaySchedule(
     })),
     unassignedCount,
   };
+  return addJsonField(
+    fields,
+    'items',
+    new SerializedJson<Appointment[]>(appointmentsJson),
+  );
 }
