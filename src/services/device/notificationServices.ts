@@ -1,6 +1,6 @@
 import type { DevicePlatform } from '../api/generated';
 
-export interface SystemNotification {
+interface SystemNotification {
   id: string;
   title: string;
   body: string;

@@ -5,7 +5,7 @@ export const MAX_ENTRY_AGE_MS = 8 * 24 * 60 * 60_000;
 export const MAX_CACHE_LENGTH = 1_500_000;
 const ENTRY_OVERHEAD_LENGTH = 70;
 
-export interface CacheEntry {
+interface CacheEntry {
   /** Starts with the request's path. It is stored in clear, so it holds only ids and dates. */
   key: string;
   savedAt: number;

@@ -23,7 +23,7 @@ import { sessionSlice } from './sessionSlice';
 import { endSession } from './sessionThunks';
 
 /** The extra argument of thunks. */
-export interface StoreServices {
+interface StoreServices {
   device: DeviceServices;
   httpClient: AxiosInstance;
   cacheCipher: CacheCipher;
