@@ -122,11 +122,11 @@ describe('listing', () => {
   it("shows an unpublished academy's course only to its participants", async () => {
     const course = await createTestCourse(academy);
     const [participant] = await enrolNewUsers(course, 1);
-    const stranger = await signInUser();
+    const otherUser = await signInUser();
     await academy.patch('', { published: false });
 
     const responses = await Promise.all(
-      [participant, stranger].map(user =>
+      [participant, otherUser].map(user =>
         user.get(`/explore/courses/${course.id}`),
       ),
     );

@@ -35,22 +35,22 @@ const lab = await createTestOrganisation({ type: 'lab' });
 describe.each([
   ['another store', otherStore],
   ['another clinic', otherClinic],
-])('%s', (_, outsider) => {
+])('%s', (_, otherOrganisation) => {
   it.each(['/orders', '/group-buys'])('has an empty list at %s', async path => {
-    const response = await outsider.get(path);
+    const response = await otherOrganisation.get(path);
 
     expect(response.body.items).toEqual([]);
   });
 
   it.each([
-    ['reading the order', () => outsider.get(`/orders/${order.id}`)],
+    ['reading the order', () => otherOrganisation.get(`/orders/${order.id}`)],
     [
       'cancelling the order',
-      () => patchOrderStatus(outsider, order, 'cancelled'),
+      () => patchOrderStatus(otherOrganisation, order, 'cancelled'),
     ],
     [
       'reading the closed group buy',
-      () => outsider.get(`/group-buys/${closedGroupBuy.id}`),
+      () => otherOrganisation.get(`/group-buys/${closedGroupBuy.id}`),
     ],
   ])('gets 404 for %s', async (_action, sendRequest) => {
     const response = await sendRequest();
