@@ -43,11 +43,9 @@ export const daysOffSchema = daysOffInputSchema
   .extend({
     id: idSchema,
     dentistName: z.string().nullable(),
-    appointmentCount: z
-      .int()
-      .meta({
-        description: 'Future appointments that are still booked on these days.',
-      }),
+    appointmentCount: z.int().meta({
+      description: 'Future appointments that are still booked on these days.',
+    }),
   })
   .meta({ id: 'DaysOff' });
 
