@@ -72,6 +72,9 @@ export function createAppStore(device: DeviceServices) {
         serializableCheck: false,
         immutableCheck: false,
       }).concat(api.middleware, accessMiddleware),
+    // The default renders inside an animation frame, which makes a scrolling list drop it.
+    enhancers: getDefaultEnhancers =>
+      getDefaultEnhancers({ autoBatch: { type: 'timer', timeout: 0 } }),
   });
   const persistor: Persistor = persistStore(store);
   return { store, persistor };
