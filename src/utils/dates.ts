@@ -112,7 +112,10 @@ export function formatTime(time: string): string {
 }
 
 export function formatInstantTime(instant: Instant, timeZone: string): string {
-  return formatTime(getLocalTime(instant, timeZone));
+  return formatLocalized(
+    moment(instant).tz(timeZone),
+    i18n.t('common.timePattern'),
+  );
 }
 
 /** Example: `Sun 10 Jan, 10:00`. */

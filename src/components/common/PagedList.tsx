@@ -21,7 +21,9 @@ export function PagedList<Item extends { id: string }>({
         <VirtualList
           {...listProps}
           items={items}
-          footer={query.isFetchingNextPage ? <LoadingState /> : undefined}
+          footer={
+            query.hasNextPage && !query.error ? <LoadingState /> : undefined
+          }
           onRefresh={query.refetch}
           onEndReached={query.fetchNextPage}
         />

@@ -25,6 +25,10 @@ export interface VirtualListProps<Item> {
   onEndReached?(): void;
 }
 
+function getItemKey(item: { id: string }): string {
+  return item.id;
+}
+
 function Separator() {
   return <View style={styles.separator} />;
 }
@@ -69,7 +73,7 @@ export function VirtualList<Item extends { id: string }>({
     <>
       <FlashList
         data={items}
-        keyExtractor={item => item.id}
+        keyExtractor={getItemKey}
         renderItem={({ item, index }) => renderCell(item, items[index - 1])}
         ItemSeparatorComponent={Separator}
         ListHeaderComponent={header}

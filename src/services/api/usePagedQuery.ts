@@ -57,7 +57,7 @@ const { useListPagesInfiniteQuery } = api.injectEndpoints({
 export interface PagedQuery<Item> extends QueryStatus {
   /** Undefined until the first page arrives. While new `args` load, it holds the previous items. */
   items: Item[] | undefined;
-  isFetchingNextPage: boolean;
+  hasNextPage: boolean;
   fetchNextPage(): void;
 }
 
@@ -78,7 +78,7 @@ export function usePagedQuery<Args extends { cursor?: string }, Item>(
   return {
     items,
     error: result.isFetching ? undefined : result.error,
-    isFetchingNextPage: result.isFetchingNextPage,
+    hasNextPage: result.hasNextPage,
     requestId: result.requestId,
     fulfilledTimeStamp: result.fulfilledTimeStamp,
     refetch: result.refetch,
