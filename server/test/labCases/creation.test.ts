@@ -10,7 +10,11 @@ import {
   postLabCase,
 } from '../support/labCases.js';
 import { listNotificationCodes } from '../support/notifications.js';
-import { createQuotedPriceRequest } from '../support/priceRequests.js';
+import {
+  createQuotedPriceRequest,
+  createTestPriceRequest,
+  QUOTE,
+} from '../support/priceRequests.js';
 
 let clinic;
 let lab;
@@ -194,6 +198,24 @@ describe('a case from a quote', () => {
     });
 
     expect(labCase.price).toBe('1200.00');
+  });
+
+  it("takes the quote's currency when the lab has changed its own since the request", async () => {
+    const newLab = await createTestPartner();
+    const { id } = await createTestPriceRequest(clinic, newLab);
+    await readBody(newLab.patch('', { currency: 'KWD' }));
+    await readBody(newLab.patch(`/price-requests/${id}`, QUOTE));
+    await readBody(clinic.post(`/price-requests/${id}/accept`));
+
+    const labCase = await createTestLabCase(clinic, newLab, {
+      priceRequestId: id,
+    });
+
+    expect(labCase).toMatchObject({
+      price: '1200.00',
+      currency: 'EGP',
+      fractionDigits: 2,
+    });
   });
 
   it('returns 422 before the quote is accepted', async () => {

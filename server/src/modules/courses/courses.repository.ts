@@ -14,6 +14,7 @@ import {
   type PageRow,
 } from '../../http/pagination.js';
 import { instantSchema } from '../../shared/schemas.js';
+import type { OrganisationSettings } from '../organisations/organisations.schemas.js';
 import type { Course, CourseValues, PeriodQuery } from './courses.schemas.js';
 
 export const COURSE_COLUMNS = sql`
@@ -85,14 +86,14 @@ export function lockCourse(
 
 export function insertCourse(
   db: Database,
-  academyId: string,
+  academy: OrganisationSettings,
   { title, description, venue, start, end, seats, fee }: CourseValues,
 ): Promise<{ id: string }> {
   return queryRow(
     db,
     sql`
-      INSERT INTO courses (academy_id, title, description, venue, starts_at, ends_at, seats, fee)
-      VALUES (${academyId}, ${title}, ${description}, ${venue}, ${start}, ${end}, ${seats}, ${fee})
+      INSERT INTO courses (academy_id, title, description, venue, starts_at, ends_at, seats, fee, amount_currency)
+      VALUES (${academy.id}, ${title}, ${description}, ${venue}, ${start}, ${end}, ${seats}, ${fee}, ${academy.currency})
       RETURNING id`,
   );
 }

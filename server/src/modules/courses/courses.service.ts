@@ -109,7 +109,7 @@ export async function createCourse(
   const { db, now, organisation } = context;
   assertFutureStart(input, now);
   assertEndAfterStart(input);
-  const { id } = await repository.insertCourse(db, organisation.id, {
+  const { id } = await repository.insertCourse(db, organisation, {
     description: '',
     venue: '',
     ...input,

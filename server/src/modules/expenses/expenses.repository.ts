@@ -13,6 +13,7 @@ import {
   type PageRow,
 } from '../../http/pagination.js';
 import { dateSchema } from '../../shared/schemas.js';
+import type { OrganisationSettings } from '../organisations/organisations.schemas.js';
 import type {
   Expense,
   ExpenseChanges,
@@ -71,13 +72,14 @@ export function findExpense(
 
 export function insertExpense(
   db: Database,
-  { clinicId, category, amount, date, note }: Omit<Expense, 'id'>,
+  clinic: OrganisationSettings,
+  { category, amount, date, note }: Omit<Expense, 'id' | 'clinicId'>,
 ): Promise<Expense> {
   return queryRow(
     db,
     sql`
-      INSERT INTO expenses (clinic_id, category, amount, date, note)
-      VALUES (${clinicId}, ${category}, ${amount}, ${date}, ${note})
+      INSERT INTO expenses (clinic_id, category, amount, amount_currency, date, note)
+      VALUES (${clinic.id}, ${category}, ${amount}, ${clinic.currency}, ${date}, ${note})
       RETURNING ${EXPENSE_COLUMNS}`,
   );
 }

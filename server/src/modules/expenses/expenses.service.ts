@@ -30,8 +30,7 @@ export async function createExpense(
   input: NewExpense,
 ): Promise<Expense> {
   const { db, organisation } = context;
-  return repository.insertExpense(db, {
-    clinicId: organisation.id,
+  return repository.insertExpense(db, organisation, {
     category: await resolveCategory(context, input.category),
     amount: parseAmountField(
       'amount',

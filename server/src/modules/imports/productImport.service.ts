@@ -117,7 +117,7 @@ async function saveProducts(
     newProducts.length + changes.length,
   );
   await writeInBatches(newProducts, batch =>
-    insertProducts(db, organisation.id, batch),
+    insertProducts(db, organisation, batch),
   );
   await lockProductsBySku(
     db,

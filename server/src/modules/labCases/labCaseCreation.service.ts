@@ -3,6 +3,7 @@ import { InvalidFieldError } from '../../http/errors.js';
 import type { Partner, PartnerType } from '../partners/partners.schemas.js';
 import { resolvePartnerField } from '../partners/partners.service.js';
 import { getPatient } from '../patients/patients.service.js';
+import type { PriceRequest } from '../priceRequests/priceRequests.schemas.js';
 import { getPriceRequest } from '../priceRequests/priceRequests.service.js';
 import { getLabCase } from './labCaseAccess.js';
 import { recordEvent } from './labCaseActivity.service.js';
@@ -60,12 +61,12 @@ async function assertRemakeMatches(
   }
 }
 
-async function getQuotedPrice(
+async function getAcceptedQuote(
   context: MemberContext,
   { priceRequestId, providerOrgId }: NewLabCase,
-): Promise<string | null> {
+): Promise<PriceRequest | undefined> {
   if (priceRequestId === undefined) {
-    return null;
+    return undefined;
   }
   const request = await getPriceRequest(context, priceRequestId);
   if (request.outcome !== 'accepted' || request.toOrgId !== providerOrgId) {
@@ -75,7 +76,7 @@ async function getQuotedPrice(
       'priceRequestId must be an accepted quote from providerOrgId',
     );
   }
-  return request.quotePrice;
+  return request;
 }
 
 export async function createLabCase(
@@ -87,7 +88,8 @@ export async function createLabCase(
   const patient = await getPatient(context, input.patientId);
   const provider = await resolveProvider(context, input);
   await assertRemakeMatches(context, input);
-  const { currency, fractionDigits } = provider ?? organisation;
+  const quote = await getAcceptedQuote(context, input);
+  const { currency, fractionDigits } = quote ?? provider ?? organisation;
 
   const id = await insertLabCase(db, {
     ...prescription,
@@ -97,7 +99,7 @@ export async function createLabCase(
     patientId: patient.id,
     remakeOfCaseId: input.remakeOfCaseId ?? null,
     kind: input.kind,
-    price: await getQuotedPrice(context, input),
+    price: quote?.quotePrice ?? null,
     currency,
     fractionDigits,
     createdAt: now,

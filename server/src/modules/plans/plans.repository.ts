@@ -6,6 +6,7 @@ import {
   sql,
   type Database,
 } from '../../db/query.js';
+import type { OrganisationSettings } from '../organisations/organisations.schemas.js';
 import type { PatientKey } from '../patients/patients.schemas.js';
 import type { PlanItem, PlanItemValues } from './plans.schemas.js';
 
@@ -54,15 +55,16 @@ export async function lockPlanItem(
 
 export function insertPlanItem(
   db: Database,
-  patient: PatientKey,
+  clinic: OrganisationSettings,
+  patientId: string,
   { tooth, procedure, price, status, doneAt }: PlanItemValues,
   now: Date,
 ): Promise<PlanItem> {
   return queryRow(
     db,
     sql`
-      INSERT INTO plan_items (clinic_id, patient_id, tooth, procedure, price, status, done_at, created_at)
-      VALUES (${patient.clinicId}, ${patient.id}, ${tooth}, ${procedure}, ${price}, ${status}, ${doneAt}, ${now})
+      INSERT INTO plan_items (clinic_id, patient_id, tooth, procedure, price, amount_currency, status, done_at, created_at)
+      VALUES (${clinic.id}, ${patientId}, ${tooth}, ${procedure}, ${price}, ${clinic.currency}, ${status}, ${doneAt}, ${now})
       RETURNING ${PLAN_ITEM_COLUMNS}`,
   );
 }

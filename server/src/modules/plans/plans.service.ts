@@ -74,7 +74,7 @@ export async function createPlanItem(
   patientId: string,
   input: NewPlanItem,
 ): Promise<PlanItem> {
-  const { db, now } = context;
+  const { db, now, organisation } = context;
   const patient = await lockPatient(context, patientId);
   assertBelowLimit(
     await repository.countPlanItems(db, patient.id),
@@ -83,7 +83,8 @@ export async function createPlanItem(
   );
   return repository.insertPlanItem(
     db,
-    patient,
+    organisation,
+    patient.id,
     parseItemValues(context, input),
     now,
   );

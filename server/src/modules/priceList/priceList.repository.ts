@@ -6,6 +6,7 @@ import {
   sql,
   type Database,
 } from '../../db/query.js';
+import type { OrganisationSettings } from '../organisations/organisations.schemas.js';
 import type { NewPriceListItem, PriceListItem } from './priceList.schemas.js';
 
 const ITEM_COLUMNS = sql`id, procedure, price`;
@@ -57,14 +58,14 @@ export function lockPriceListItem(
 
 export function insertPriceListItem(
   db: Database,
-  clinicId: string,
+  clinic: OrganisationSettings,
   { procedure, price }: NewPriceListItem,
 ): Promise<PriceListItem> {
   return queryRow(
     db,
     sql`
-      INSERT INTO price_list_items (clinic_id, procedure, price)
-      VALUES (${clinicId}, ${procedure}, ${price})
+      INSERT INTO price_list_items (clinic_id, procedure, price, amount_currency)
+      VALUES (${clinic.id}, ${procedure}, ${price}, ${clinic.currency})
       RETURNING ${ITEM_COLUMNS}`,
   );
 }

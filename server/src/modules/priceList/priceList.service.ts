@@ -50,7 +50,7 @@ export async function createPriceListItem(
   );
   return repository.insertPriceListItem(
     db,
-    organisation.id,
+    organisation,
     await parseItemValues(context, input),
   );
 }

@@ -5,6 +5,7 @@ import {
   type Database,
   type Sql,
 } from '../../db/query.js';
+import type { OrganisationSettings } from '../organisations/organisations.schemas.js';
 import type { ProductValues } from './products.schemas.js';
 
 type ListedProduct = Omit<ProductValues, 'photoFileId'>;
@@ -39,14 +40,14 @@ export function listProductsAfterSku(
 
 export async function insertProducts(
   db: Database,
-  storeId: string,
+  store: OrganisationSettings,
   products: ListedProduct[],
 ): Promise<void> {
   await executeStatement(
     db,
     sql`
-      INSERT INTO products (store_id, sku, name, price, stock, low_stock_threshold)
-      SELECT ${storeId}, * FROM ${buildListedRows(products)}`,
+      INSERT INTO products (store_id, amount_currency, sku, name, price, stock, low_stock_threshold)
+      SELECT ${store.id}, ${store.currency}, * FROM ${buildListedRows(products)}`,
   );
 }
 

@@ -122,15 +122,15 @@ export function findReadablePhoto(
 
 export function insertProduct(
   db: Database,
-  storeId: string,
+  store: OrganisationSettings,
   values: ProductValues,
 ): Promise<Product> {
   return queryRow(
     db,
     sql`
-      INSERT INTO products (store_id, sku, name, price, stock, low_stock_threshold, photo_file_id)
+      INSERT INTO products (store_id, sku, name, price, amount_currency, stock, low_stock_threshold, photo_file_id)
       VALUES (
-        ${storeId}, ${values.sku}, ${values.name}, ${values.price}, ${values.stock},
+        ${store.id}, ${values.sku}, ${values.name}, ${values.price}, ${store.currency}, ${values.stock},
         ${values.lowStockThreshold}, ${values.photoFileId}
       )
       RETURNING ${PRODUCT_COLUMNS}`,

@@ -77,7 +77,7 @@ export async function createProduct(
   input: NewProduct,
 ): Promise<Product> {
   const values = await parseValues(context, input);
-  return repository.insertProduct(context.db, context.organisation.id, values);
+  return repository.insertProduct(context.db, context.organisation, values);
 }
 
 export async function updateProduct(
