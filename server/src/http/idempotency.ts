@@ -2,6 +2,11 @@ import type { Request } from 'express';
 import { z } from 'zod';
 import type { Context, UserContext } from '../context.js';
 import { executeStatement, queryRow, sql } from '../db/query.js';
+import {
+  decryptText,
+  encryptText,
+  type EncryptedText,
+} from '../shared/encryption.js';
 import { computeKeyedHash } from '../shared/keyedHash.js';
 import { addTime } from '../shared/time.js';
 import { HttpError } from './errors.js';
@@ -14,10 +19,11 @@ export const idempotencyHeaderSchema = z.object({
   'Idempotency-Key': z.string().min(1).max(200).optional(),
 });
 
-function hashRequest(context: Context, request: Request): string {
+/** Includes `key`, so that the stored hashes do not show which requests were equal. */
+function hashRequest(context: Context, key: string, request: Request): string {
   return computeKeyedHash(
     context,
-    `${request.originalUrl}\n${getJsonBodyText(request)}`,
+    `${key}\n${request.originalUrl}\n${getJsonBodyText(request)}`,
   );
 }
 
@@ -39,26 +45,32 @@ async function insertKey(
   return rowCount === 1;
 }
 
+/** A response can hold a link code or health data, so it is stored encrypted. */
 async function storeResponse(
-  { db, userId }: UserContext,
+  context: UserContext,
   key: string,
   responseBody: unknown,
 ): Promise<void> {
+  const { db, userId } = context;
   const json = JSON.stringify(responseBody ?? null);
   await executeStatement(
     db,
     sql`
-      UPDATE idempotency_keys SET response_body = ${json}, response_ids = ${json.match(RECORD_ID)}
+      UPDATE idempotency_keys SET response_body = ${encryptText(context, json)}, response_ids = ${json.match(RECORD_ID)}
       WHERE user_id = ${userId} AND key = ${key}`,
   );
 }
 
 async function getStoredResponse(
-  { db, userId }: UserContext,
+  context: UserContext,
   key: string,
   requestHash: string,
 ): Promise<unknown> {
-  const stored = await queryRow<{ requestHash: string; responseBody: unknown }>(
+  const { db, userId } = context;
+  const stored = await queryRow<{
+    requestHash: string;
+    responseBody: EncryptedText;
+  }>(
     db,
     sql`SELECT request_hash, response_body FROM idempotency_keys WHERE user_id = ${userId} AND key = ${key}`,
   );
@@ -72,7 +84,7 @@ async function getStoredResponse(
       },
     );
   }
-  return stored.responseBody;
+  return JSON.parse(decryptText(context, stored.responseBody));
 }
 
 /**
@@ -90,7 +102,7 @@ export async function runIdempotently(
   if (key === undefined || request.method !== 'POST') {
     return write();
   }
-  const requestHash = hashRequest(context, request);
+  const requestHash = hashRequest(context, key, request);
   if (!(await insertKey(context, key, requestHash))) {
     return getStoredResponse(context, key, requestHash);
   }

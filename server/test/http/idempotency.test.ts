@@ -1,7 +1,10 @@
 import { beforeEach, expect, it } from 'vitest';
 import { addTestMember, createTestClinic } from '../support/accounts.js';
 import { readBody, sendConcurrently } from '../support/client.js';
-import { createIssuedInvoice } from '../support/clinicRecords.js';
+import {
+  createIssuedInvoice,
+  createTestPatient,
+} from '../support/clinicRecords.js';
 import { clock, queryDatabase, runJob } from '../support/server.js';
 
 const HEADERS = { 'Idempotency-Key': 'key-1' };
@@ -25,6 +28,14 @@ function postPayment(amount, member = clinic) {
 async function getPaymentCount() {
   const { payments } = await readBody(clinic.get(`/invoices/${invoice.id}`));
   return payments.length;
+}
+
+async function getStoredRecordText() {
+  const [{ text }] = await queryDatabase(
+    'SELECT idempotency_keys::text AS text FROM idempotency_keys WHERE user_id = $1',
+    [clinic.user.id],
+  );
+  return text;
 }
 
 it('returns the first response to a repeated request', async () => {
@@ -89,6 +100,31 @@ it('deletes stored responses once they expire', async () => {
       clinic.user.id,
     ]),
   ).toEqual([]);
+});
+
+it('does not store a link code in plain text', async () => {
+  const patient = await createTestPatient(clinic, { birthDate: '1990-05-06' });
+
+  const { code } = await readBody(
+    clinic.post(`/patients/${patient.id}/link-codes`, {}, HEADERS),
+  );
+
+  expect(await getStoredRecordText()).not.toContain(code);
+});
+
+it("does not store a patient's name in plain text", async () => {
+  await readBody(clinic.post('/patients', { name: 'Confidential' }, HEADERS));
+
+  expect(await getStoredRecordText()).not.toContain('Confidential');
+});
+
+it('returns Arabic text unchanged to a repeated request', async () => {
+  const patient = { name: 'منى حسن' };
+  await readBody(clinic.post('/patients', patient, HEADERS));
+
+  const response = await clinic.post('/patients', patient, HEADERS);
+
+  expect(response.body).toMatchObject(patient);
 });
 
 it('validates a deeply nested body that has a key', async () => {

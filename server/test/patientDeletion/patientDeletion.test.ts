@@ -9,6 +9,7 @@ import {
   createTestPayment,
   postInvoice,
 } from '../support/clinicRecords.js';
+import { listTablesContaining } from '../support/deletion.js';
 import {
   attachTestFile,
   createTestPlanItem,
@@ -23,7 +24,6 @@ import {
   createTestRequest,
   postAcceptance,
 } from '../support/patientView.js';
-import { queryDatabase } from '../support/server.js';
 
 let clinic;
 let patient;
@@ -35,16 +35,6 @@ beforeEach(async () => {
 
 function deletePatient(client = clinic) {
   return client.delete(`/patients/${patient.id}`);
-}
-
-async function listTablesContaining(text) {
-  const rows = await queryDatabase(
-    `SELECT tablename FROM pg_tables
-     WHERE schemaname = 'public'
-       AND strpos(table_to_xml(format('%I.%I', schemaname, tablename)::regclass, false, false, '')::text, $1) > 0`,
-    [text],
-  );
-  return rows.map(row => row.tablename);
 }
 
 /** Gives the patient one record of each kind, all of which contain `text`. */

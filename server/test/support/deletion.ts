@@ -1,6 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { expect, vi } from 'vitest';
+import { decryptText } from '../../src/shared/encryption.js';
 import { anonymousClient, requestCode } from './accounts.js';
 import { readBody } from './client.js';
 import { runTestTransaction } from './notifications.js';
@@ -35,6 +36,15 @@ export async function runErasureJobs(instant = COMPLETION_TIME) {
   await runJob('eraseOrganisations');
 }
 
+async function decryptStoredResponses() {
+  const rows = await queryDatabase(
+    'SELECT response_body FROM idempotency_keys WHERE response_body IS NOT NULL',
+  );
+  return rows
+    .map(row => decryptText({ dependencies }, row.response_body))
+    .join();
+}
+
 /** Returns the names of the tables, in any schema, in which any column contains `text`. */
 export async function listTablesContaining(text) {
   const tables = await queryDatabase(`
@@ -44,9 +54,10 @@ export async function listTablesContaining(text) {
     ({ name }) =>
       `SELECT '${name}' AS name FROM ${name} stored WHERE strpos(lower(to_jsonb(stored)::text), lower($1)) > 0`,
   );
+  const responseSearch = `SELECT 'idempotency_keys' WHERE strpos(lower($2), lower($1)) > 0`;
   const matches = await queryDatabase(
-    `${searches.join(' UNION ')} ORDER BY name`,
-    [text],
+    `${[...searches, responseSearch].join(' UNION ')} ORDER BY name`,
+    [text, await decryptStoredResponses()],
   );
   return matches.map(table => table.name);
 }
