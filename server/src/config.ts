@@ -54,6 +54,8 @@ const configSchema = databaseConfigSchema.extend({
   TRUST_PROXY: z.coerce.number().int().min(0).default(0),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(600),
   CODES_PER_IP_PER_HOUR: z.coerce.number().int().min(1).default(60),
+  STORAGE_GB_PER_USER: z.coerce.number().positive().default(50),
+  STORAGE_GB_PER_ORGANISATION: z.coerce.number().positive().default(200),
 });
 
 export type Config = z.output<typeof configSchema>;

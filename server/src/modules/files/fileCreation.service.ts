@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { cp, stat, writeFile } from 'node:fs/promises';
 import type { UserContext } from '../../context.js';
+import { runInTransaction } from '../../db/runInTransaction.js';
 import { InvalidFieldError, requireFound } from '../../http/errors.js';
 import { detectContentType } from './contentType.js';
 import { normalizeFileName } from './fileName.js';
@@ -10,30 +11,46 @@ import {
   createFileDirectory,
   getFileDirectory,
   getFilePath,
+  measureDiskSize,
   removeFileDirectory,
 } from './fileStorage.js';
 import { writeImageVariants } from './imageVariants.js';
 import { receiveUpload, type UploadExchange } from './receiveUpload.js';
 import { FileTooLargeError, MAX_IMAGE_SIZE } from './sizeLimits.js';
+import { assertStorageAvailable } from './storageLimits.service.js';
+import { lockStorageUsage } from './storageUsage.repository.js';
 
-/** Inserts the row only once the content is complete, and removes the content on failure. */
-async function createFile(
+/** Calls `work` with the id of a new, empty directory, and removes the directory if it fails. */
+async function runWithNewDirectory(
   context: UserContext,
-  owner: FileOwner,
-  writeContent: (fileId: string) => Promise<FileSummary>,
+  work: (fileId: string) => Promise<FileSummary>,
 ): Promise<FileSummary> {
   const fileId = randomUUID();
   await createFileDirectory(context, fileId);
   try {
-    return await insertFile(context.db, owner, {
-      ...(await writeContent(fileId)),
-      uploadedByUserId: context.userId,
-      createdAt: context.now,
-    });
+    return await work(fileId);
   } catch (error) {
     await removeFileDirectory(context, fileId);
     throw error;
   }
+}
+
+/** Call it in a transaction, once the file's content is complete. */
+async function insertWithinLimits(
+  context: UserContext,
+  owner: FileOwner,
+  file: FileSummary,
+): Promise<FileSummary> {
+  const { db, userId, now } = context;
+  const diskSize = await measureDiskSize(context, file.id);
+  await lockStorageUsage(db, userId, owner);
+  await assertStorageAvailable(context, owner, diskSize);
+  return insertFile(db, owner, {
+    ...file,
+    overheadSize: diskSize - file.size,
+    uploadedByUserId: userId,
+    createdAt: now,
+  });
 }
 
 async function processOriginal(
@@ -60,42 +77,52 @@ async function processOriginal(
   };
 }
 
-export function uploadFile(
+/** Refuses an upload whose declared length does not fit before it reads the body. */
+export async function uploadFile(
   context: UserContext,
   owner: FileOwner,
   exchange: UploadExchange,
 ): Promise<FileSummary> {
-  return createFile(context, owner, async id => {
-    const path = getFilePath(context, id, 'original');
-    return processOriginal(context, id, await receiveUpload(exchange, path));
+  const declaredSize = Number(exchange.request.get('Content-Length') ?? 0);
+  await assertStorageAvailable(context, owner, declaredSize);
+  return runWithNewDirectory(context, async id => {
+    const name = await receiveUpload(
+      exchange,
+      getFilePath(context, id, 'original'),
+    );
+    const file = await processOriginal(context, id, name);
+    return runInTransaction(context, transaction =>
+      insertWithinLimits(transaction, owner, file),
+    );
   });
 }
 
-/** Stores content from memory as an upload would be stored. */
+/** Stores content from memory as an upload would be stored. Call it in a transaction. */
 export function storeFile(
   context: UserContext,
   owner: FileOwner,
   { name, content }: { name: string; content: Buffer },
 ): Promise<FileSummary> {
-  return createFile(context, owner, async id => {
+  return runWithNewDirectory(context, async id => {
     await writeFile(getFilePath(context, id, 'original'), content);
-    return processOriginal(context, id, name);
+    const file = await processOriginal(context, id, name);
+    return insertWithinLimits(context, owner, file);
   });
 }
 
-/** Gives `owner` a copy that outlives the source. The caller checks access to the source. */
+/** Gives `owner` a copy that outlives the source. Call it in a transaction, after checking access to the source. */
 export async function copyFile(
   context: UserContext,
   owner: FileOwner,
   sourceFileId: string,
 ): Promise<FileSummary> {
   const source = requireFound(await findFile(context.db, sourceFileId), 'file');
-  return createFile(context, owner, async id => {
+  return runWithNewDirectory(context, async id => {
     await cp(
       getFileDirectory(context, source.id),
       getFileDirectory(context, id),
       { recursive: true },
     );
-    return { ...source, id };
+    return insertWithinLimits(context, owner, { ...source, id });
   });
 }

@@ -1,8 +1,10 @@
 // A file's variants are stored as FILE_DIRECTORY/<first two characters of id>/<id>/<variant>.
-import { mkdir, rm } from 'node:fs/promises';
+import { mkdir, readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Context } from '../../context.js';
 import type { FileVariant } from './files.schemas.js';
+
+const BLOCK_SIZE = 4096;
 
 export function getFileDirectory(
   { dependencies }: Context,
@@ -27,6 +29,20 @@ export async function createFileDirectory(
     recursive: true,
     mode: 0o700,
   });
+}
+
+/** Returns the bytes of the file's directory and its variants, each in whole blocks. */
+export async function measureDiskSize(
+  context: Context,
+  fileId: string,
+): Promise<number> {
+  const directory = getFileDirectory(context, fileId);
+  let blockCount = 1;
+  for (const name of await readdir(directory)) {
+    const { size } = await stat(join(directory, name));
+    blockCount += Math.ceil(size / BLOCK_SIZE);
+  }
+  return blockCount * BLOCK_SIZE;
 }
 
 export function removeFileDirectory(

@@ -44,16 +44,20 @@ async function buildUnreferencedCondition(db: Database): Promise<Sql> {
 export function insertFile(
   db: Database,
   owner: FileOwner,
-  values: FileSummary & { uploadedByUserId: string; createdAt: Date },
+  values: FileSummary & {
+    overheadSize: number;
+    uploadedByUserId: string;
+    createdAt: Date;
+  },
 ): Promise<FileSummary> {
   return queryRow(
     db,
     sql`
       INSERT INTO files (
-        id, organisation_id, user_id, uploaded_by_user_id, name, content_type, size, is_image, created_at
+        id, organisation_id, user_id, uploaded_by_user_id, name, content_type, size, overhead_size, is_image, created_at
       ) VALUES (
         ${values.id}, ${owner.organisationId ?? null}, ${owner.userId ?? null}, ${values.uploadedByUserId},
-        ${values.name}, ${values.contentType}, ${values.size}, ${values.isImage}, ${values.createdAt}
+        ${values.name}, ${values.contentType}, ${values.size}, ${values.overheadSize}, ${values.isImage}, ${values.createdAt}
       )
       RETURNING ${FILE_COLUMNS}`,
   );

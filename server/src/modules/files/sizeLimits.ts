@@ -1,6 +1,7 @@
 import { HttpError } from '../../http/errors.js';
 
-const MEGABYTE = 1024 * 1024;
+export const MEGABYTE = 1024 * 1024;
+export const GIGABYTE = 1024 * MEGABYTE;
 
 export const MAX_IMAGE_SIZE = 25 * MEGABYTE;
 export const MAX_FILE_SIZE = 300 * MEGABYTE;

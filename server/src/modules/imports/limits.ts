@@ -1,4 +1,4 @@
-const MEGABYTE = 1024 * 1024;
+import { MEGABYTE } from '../files/sizeLimits.js';
 
 export const MAX_IMPORT_FILE_SIZE = 20 * MEGABYTE;
 export const MAX_UNPACKED_SIZE = 100 * MEGABYTE;
