@@ -1,0 +1,139 @@
+import { readFile } from 'node:fs/promises';
+import { runner } from 'node-pg-migrate';
+import { describe, expect, it } from 'vitest';
+import {
+  MIGRATION_OPTIONS,
+  migrateDatabase,
+} from '../../src/db/migrateDatabase.js';
+import { createMemberClient, signInUser } from '../support/accounts.js';
+import { readBody } from '../support/client.js';
+import { createIssuedInvoice } from '../support/clinicRecords.js';
+import { listTablesContaining, postRestore } from '../support/deletion.js';
+import { getMonthlyReport } from '../support/money.js';
+import { dependencies, queryDatabase } from '../support/server.js';
+
+const LAST_RELEASED_MIGRATION = 230;
+const databaseUrl = dependencies.config.DATABASE_URL;
+
+async function createReleasedDatabase() {
+  await queryDatabase(
+    'DROP SCHEMA public, suspended CASCADE; CREATE SCHEMA public',
+  );
+  await runner({
+    ...MIGRATION_OPTIONS,
+    databaseUrl,
+    timestamp: true,
+    count: LAST_RELEASED_MIGRATION,
+  });
+  await queryDatabase(
+    await readFile(new URL('rowsAt0230.sql', import.meta.url), 'utf8'),
+  );
+}
+
+/** Returns the rows of every table, by table name. */
+async function readTables() {
+  const tables = await queryDatabase(`
+    SELECT format('%I.%I', schemaname, tablename)::regclass::text AS name
+    FROM pg_tables WHERE schemaname IN ('public', 'suspended') AND tablename <> 'migrations'`);
+  const rowsByTable = {};
+  for (const { name } of tables) {
+    rowsByTable[name] = await queryDatabase(
+      `SELECT * FROM ${name} stored ORDER BY stored::text`,
+    );
+  }
+  return rowsByTable;
+}
+
+await createReleasedDatabase();
+const releasedTables = await readTables();
+const appliedMigrations = await migrateDatabase(databaseUrl);
+const upgradedTables = await readTables();
+const owner = await signInUser({ destination: '+201000000001' });
+
+function getMemberClient(name) {
+  const { id } = releasedTables.organisations.find(row => row.name === name);
+  return createMemberClient(id, owner);
+}
+
+const clinic = getMemberClient('Nile Smile Clinic');
+
+describe('the released database', () => {
+  it('lacks every later migration', () => {
+    expect(appliedMigrations[0]).toBe('0240_amount_currencies');
+  });
+
+  it('has a row in every table', () => {
+    const tableNames = Object.keys(releasedTables);
+
+    expect(
+      tableNames.filter(name => releasedTables[name].length === 0),
+    ).toEqual([]);
+  });
+});
+
+describe('the upgraded database', () => {
+  it('keeps every value except the stored responses', () => {
+    expect(upgradedTables).toMatchObject({
+      ...releasedTables,
+      idempotency_keys: [{ key: 'key-1' }],
+    });
+  });
+
+  it.each([
+    ['expenses', 'EGP'],
+    ['price_list_items', 'EGP'],
+    ['plan_items', 'EGP'],
+    ['products', 'KWD'],
+    ['courses', 'USD'],
+  ])("gives %s their organisation's currency", (tableName, currency) => {
+    expect(upgradedTables[tableName]).toMatchObject([
+      { amount_currency: currency },
+    ]);
+  });
+
+  it('holds no link code in plain text', async () => {
+    expect(await listTablesContaining('7K3M9QXA')).toEqual([]);
+  });
+
+  it('refuses a write with an Idempotency-Key from before the upgrade', async () => {
+    const response = await clinic.post(
+      '/patients',
+      { name: 'Mona Hassan' },
+      { 'Idempotency-Key': 'key-1' },
+    );
+
+    expect(response.body.code).toBe('idempotency_key_reused');
+  });
+
+  it('finds a patient by another spelling of the name', async () => {
+    const { items } = await readBody(
+      clinic.get('/patients', { query: 'احمد' }),
+    );
+
+    expect(items).toMatchObject([{ name: 'ليلى أحمد', fileNumber: '00417' }]);
+  });
+
+  it('reports the money of an earlier month', async () => {
+    expect(await getMonthlyReport(clinic, '2027-01')).toMatchObject({
+      income: '200.00',
+      expenses: '75.50',
+      outstanding: '250.00',
+    });
+  });
+
+  it('continues the invoice numbers', async () => {
+    const invoice = await createIssuedInvoice(clinic);
+
+    expect(invoice.number).toBe('2');
+  });
+
+  it('restores an organisation that was deleted before the upgrade', async () => {
+    const deletedClinic = getMemberClient('Giza Clinic');
+
+    await readBody(postRestore(deletedClinic));
+
+    expect(await readBody(deletedClinic.get(''))).toMatchObject({
+      published: true,
+    });
+  });
+});
