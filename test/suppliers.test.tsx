@@ -78,6 +78,30 @@ describe('a case', () => {
     expect(screen.queryByLabelText('More actions')).toBeNull();
   });
 
+  describe('that was deleted meanwhile', () => {
+    beforeEach(async () => {
+      await openCase();
+      server.setFailure('getLabCase', { status: 404, code: 'not_found' });
+      server.setFailure('createLabCaseComment', {
+        status: 404,
+        code: 'not_found',
+      });
+      await pressButton('Add a comment');
+      await pressButton('Send');
+      await screen.findByText('Go back');
+    });
+
+    it('has no menu', () => {
+      expect(screen.queryByLabelText('More actions')).toBeNull();
+    });
+
+    it('leads back to the list', async () => {
+      await pressButton('Go back');
+
+      expect(await screen.findByText('Send a case')).toBeVisible();
+    });
+  });
+
   it('shares an invitation for a lab that has not joined', async () => {
     await openCase({ providerOrgId: null, providerName: 'El Amal Lab' });
 

@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isAccessLost, isApiError } from '../../services/axios/apiError';
+import { getAccessibleData } from '../../services/api/getAccessibleData';
+import { isNotFoundError } from '../../services/axios/apiError';
 import { getErrorMessage } from '../../services/axios/errorMessages';
 import { useRefetchOnFocus } from '../../shared/hooks/useRefetchOnFocus';
 import {
@@ -26,16 +28,21 @@ interface QueryViewProps<Data> {
   query: QueryStatus & { currentData?: Data };
   /** Leads to a screen that works offline, for a query that does not. */
   offlineAction?: ButtonProps;
+  /** Replaces the general message of a 404. */
+  notFoundMessage?: string;
   children(data: Data): ReactNode;
 }
 
-/** Renders loading, an error with Retry, or the content. Content that may be out of date says so. */
+/** Renders loading, an error with Retry or Go back, or the content. Content that may be out of date says so. */
 export function QueryView<Data>({
-  query: { currentData, error, requestId, fulfilledTimeStamp, refetch },
+  query,
   offlineAction,
+  notFoundMessage,
   children,
 }: QueryViewProps<Data>) {
+  const { error, requestId, fulfilledTimeStamp, refetch } = query;
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const isOffline = useAppSelector(selectIsOffline);
   const updatedAt =
     useAppSelector(state => selectSavedAt(state, requestId)) ??
@@ -43,20 +50,24 @@ export function QueryView<Data>({
   useRefetchOnFocus(refetch);
 
   const retryAction = { label: t('common.retry'), onPress: () => refetch() };
-  if (
-    error &&
-    (currentData === undefined || (isApiError(error) && isAccessLost(error)))
-  ) {
+  const backAction = { label: t('common.goBack'), onPress: navigation.goBack };
+  const data = getAccessibleData(query);
+  if (error && data === undefined) {
+    const isNotFound = isNotFoundError(error);
     return (
       <EmptyState
         icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
-        message={getErrorMessage(error)}
-        action={retryAction}
+        message={
+          isNotFound && notFoundMessage
+            ? notFoundMessage
+            : getErrorMessage(error)
+        }
+        action={isNotFound && navigation.canGoBack() ? backAction : retryAction}
         secondaryAction={isOffline && offlineAction}
       />
     );
   }
-  if (currentData === undefined) {
+  if (data === undefined) {
     return <LoadingState />;
   }
   return (
@@ -71,7 +82,7 @@ export function QueryView<Data>({
           action={retryAction}
         />
       ) : null}
-      {children(currentData)}
+      {children(data)}
     </>
   );
 }

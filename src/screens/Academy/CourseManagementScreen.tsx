@@ -10,6 +10,7 @@ import { CourseDetails } from '../../components/Course/CourseDetails';
 import { useOrganisation } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
 import { useGetCourseQuery } from '../../services/api/generated';
+import { getAccessibleData } from '../../services/api/getAccessibleData';
 import { CourseActions } from './components/CourseActions';
 import { ParticipantList } from './components/ParticipantList';
 
@@ -27,7 +28,7 @@ export function CourseManagementScreen({
   const [tab, setTab] = useState<(typeof TABS)[number]>(
     enrolmentStatus ? 'enrolments' : 'details',
   );
-  const loadedCourse = courseQuery.currentData;
+  const loadedCourse = getAccessibleData(courseQuery);
   return (
     <Screen
       title={t('academy.course')}

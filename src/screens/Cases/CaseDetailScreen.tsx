@@ -4,6 +4,7 @@ import { formatCaseNumber } from '../../components/LabCase/caseText';
 import { useOrganisation } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
 import { useGetLabCaseQuery } from '../../services/api/generated';
+import { getAccessibleData } from '../../services/api/getAccessibleData';
 import { CaseContent } from './components/CaseContent';
 import { CaseHeaderActions } from './components/CaseHeaderActions';
 
@@ -14,7 +15,7 @@ export function CaseDetailScreen({ route }: RootScreenProps<'CaseDetail'>) {
     organisationId: organisation.id,
     id: route.params.caseId,
   });
-  const loadedCase = caseQuery.currentData;
+  const loadedCase = getAccessibleData(caseQuery);
   return (
     <Screen
       title={

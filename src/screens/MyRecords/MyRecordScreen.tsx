@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { QueryView, Screen } from '../../components/common';
 import type { RootScreenProps } from '../../routes/types';
 import { useGetMyRecordQuery } from '../../services/api/generated';
+import { getAccessibleData } from '../../services/api/getAccessibleData';
 import { RecordMenu } from './components/RecordMenu';
 import { RecordTabs } from './components/RecordTabs';
 
 export function MyRecordScreen({ route }: RootScreenProps<'MyRecord'>) {
   const { t } = useTranslation();
   const recordQuery = useGetMyRecordQuery({ id: route.params.linkId });
-  const record = recordQuery.currentData;
+  const record = getAccessibleData(recordQuery);
   return (
     <Screen
       title={record?.patientName ?? t('patientView.myRecords')}

@@ -11,6 +11,7 @@ import { CallIcon } from '../../components/Contact/CallIcon';
 import { useOrganisation } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
 import { useGetPriceRequestQuery } from '../../services/api/generated';
+import { getAccessibleData } from '../../services/api/getAccessibleData';
 import { useDisclosure } from '../../shared/hooks/useDisclosure';
 import { QuoteSheet } from './components/QuoteSheet';
 import { ReceivedRequestSummary } from './components/ReceivedRequestSummary';
@@ -24,7 +25,7 @@ export function PriceRequestDetailScreen({
     organisationId: useOrganisation().id,
     id: route.params.requestId,
   });
-  const { clinicName, clinicPhone } = requestQuery.currentData ?? {};
+  const { clinicName, clinicPhone } = getAccessibleData(requestQuery) ?? {};
   return (
     <Screen
       title={t('priceRequests.request')}

@@ -41,6 +41,10 @@ export function convertToApiError(error: unknown): ApiError {
   };
 }
 
+export function isNotFoundError(error: unknown): boolean {
+  return isApiError(error) && error.status === 404;
+}
+
 /** The record is gone, or the user may no longer read it. */
 export function isAccessLost({ status }: ApiError): boolean {
   return status === 403 || status === 404;
