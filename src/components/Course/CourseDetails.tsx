@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../utils/text';
-import { AppText, Card, Divider, InfoRow, TitledCard } from '../common';
+import { Card, Divider, ExpandableText, InfoRow, TitledCard } from '../common';
 import type { CourseViewProps } from './CourseBadge';
 import { CourseHeading } from './CourseHeading';
 import { formatCourseFee, formatCourseInstant } from './courseText';
@@ -41,7 +41,7 @@ export function CourseDetails({ course, enrolment }: CourseViewProps) {
       </Card>
       {course.description ? (
         <TitledCard title={t('academy.about')}>
-          <AppText selectable>{course.description}</AppText>
+          <ExpandableText text={course.description} collapsedLineCount={10} />
         </TitledCard>
       ) : null}
     </>

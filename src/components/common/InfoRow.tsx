@@ -25,7 +25,7 @@ export function InfoRow({ icon, label, value, valueColor }: InfoRowProps) {
         </AppText>
       </Row>
       <View style={styles.value}>
-        <AppText variant="value" color={valueColor}>
+        <AppText variant="value" color={valueColor} style={layout.shrink}>
           {value}
         </AppText>
       </View>
@@ -36,5 +36,5 @@ export function InfoRow({ icon, label, value, valueColor }: InfoRowProps) {
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start', gap: spacing.md },
   label: { maxWidth: '60%' },
-  value: { flex: 1, alignItems: 'flex-end' },
+  value: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
 });

@@ -8,6 +8,8 @@ import { Touchable } from './Touchable';
 interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** Truncates the title and the subtitle, for a row that leads to their full text. */
+  maxLineCount?: number;
   /** An amount beside the title. Unlike `trailing`, it leaves the subtitle the whole width. */
   value?: string;
   valueColor?: ColorName;
@@ -24,6 +26,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  maxLineCount,
   value,
   valueColor,
   icon,
@@ -49,7 +52,8 @@ export function ListRow({
           <AppText
             variant="label"
             color={isDestructive ? 'danger' : 'text'}
-            style={layout.fill}
+            numberOfLines={maxLineCount}
+            style={styles.title}
           >
             {title}
           </AppText>
@@ -60,7 +64,11 @@ export function ListRow({
           )}
         </View>
         {subtitle ? (
-          <AppText variant="caption" color="textSecondary">
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={maxLineCount}
+          >
             {subtitle}
           </AppText>
         ) : null}
@@ -87,5 +95,12 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.xs,
   },
-  titleLine: { flexDirection: 'row', gap: spacing.sm },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
+  // A value that would leave the title less than this moves below it.
+  title: { flexGrow: 1, flexBasis: '40%' },
 });

@@ -30,7 +30,13 @@ export function Screen({ title, subtitle, actions, children }: ScreenProps) {
             onPress={navigation.goBack}
           />
         )}
-        <View style={[layout.fill, !canGoBack && styles.indented]}>
+        <View
+          style={[
+            layout.fill,
+            !canGoBack && styles.startInset,
+            !actions && styles.endInset,
+          ]}
+        >
           <AppText role="heading" variant="title" numberOfLines={2}>
             {title}
           </AppText>
@@ -48,5 +54,6 @@ export function Screen({ title, subtitle, actions, children }: ScreenProps) {
 }
 
 const styles = StyleSheet.create({
-  indented: { paddingStart: spacing.md },
+  startInset: { paddingStart: spacing.md },
+  endInset: { paddingEnd: spacing.md },
 });

@@ -13,6 +13,7 @@ export * from './CountBadge';
 export * from './DeleteRow';
 export * from './Divider';
 export * from './EmptyState';
+export * from './ExpandableText';
 export * from './FigureRow';
 export * from './FilterChips';
 export * from './FloatingButton';

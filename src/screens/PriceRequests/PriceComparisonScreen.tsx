@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  AppText,
   Card,
+  ExpandableText,
   QueryView,
   Screen,
   ScrollContent,
@@ -11,6 +11,7 @@ import {
 import { useOrganisation } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
 import { useGetPriceComparisonQuery } from '../../services/api/generated';
+import { getAccessibleData } from '../../services/api/getAccessibleData';
 import { spacing } from '../../styles';
 import { formatInstantDate } from '../../utils/dates';
 import { ComparisonMenu } from './components/ComparisonMenu';
@@ -25,7 +26,7 @@ export function PriceComparisonScreen({
     organisationId,
     id: route.params.comparisonId,
   });
-  const comparison = comparisonQuery.currentData;
+  const comparison = getAccessibleData(comparisonQuery);
   return (
     <Screen
       title={t('priceRequests.request')}
@@ -36,7 +37,7 @@ export function PriceComparisonScreen({
         {({ description, requests }) => (
           <ScrollContent onRefresh={comparisonQuery.refetch}>
             <Card>
-              <AppText selectable>{description}</AppText>
+              <ExpandableText text={description} collapsedLineCount={4} />
             </Card>
             <SectionTitle title={t('priceRequests.quotes')} />
             <View style={styles.grid}>

@@ -1,6 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, ListRow, MenuButton } from '../../../components/common';
+import {
+  ExpandableText,
+  ListRow,
+  MenuButton,
+} from '../../../components/common';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import {
   useDeleteLabCaseCommentMutation,
@@ -75,7 +79,7 @@ export function CaseComment({ labCase, comment }: CaseCommentProps) {
         )}
         trailing={isOwn && canComment && menu}
       />
-      {text !== '' && <AppText selectable>{text}</AppText>}
+      {text !== '' && <ExpandableText text={text} collapsedLineCount={8} />}
       <CaseFileGrid caseId={labCase.id} files={comment.attachments} />
       {editSheet.isOpen && (
         <CommentSheet

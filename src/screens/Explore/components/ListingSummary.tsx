@@ -5,6 +5,7 @@ import {
   Avatar,
   Card,
   Divider,
+  ExpandableText,
   InfoRow,
   Row,
   Touchable,
@@ -43,7 +44,9 @@ export function ListingSummary({ listing }: { listing: ListingDetail }) {
       <AppText role="heading" variant="title">
         {name}
       </AppText>
-      {description ? <AppText>{description}</AppText> : null}
+      {description ? (
+        <ExpandableText text={description} collapsedLineCount={4} />
+      ) : null}
       <Divider />
       <InfoRow
         icon="location-outline"

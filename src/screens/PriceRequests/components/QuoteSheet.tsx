@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import {
   AmountField,
-  AppText,
   Columns,
+  ExpandableText,
   FormSheet,
   IntegerField,
   TextField,
@@ -46,7 +46,11 @@ export function QuoteSheet({ request, onClose }: QuoteSheetProps) {
       submitLabel={t('priceRequests.sendQuote')}
       onClose={onClose}
     >
-      <AppText color="textSecondary">{request.description}</AppText>
+      <ExpandableText
+        text={request.description}
+        collapsedLineCount={3}
+        color="textSecondary"
+      />
       <Columns>
         <AmountField
           control={form.control}
