@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRefetchOnFocus } from '../../shared/hooks/useRefetchOnFocus';
+import { Banner } from './Banner';
+import type { QueryStatus } from './QueryView';
+
+interface InlineQueryViewProps<Data> {
+  query: QueryStatus & { currentData?: Data };
+  /** Names what is missing, since the rest of the screen is shown. */
+  errorMessage: string;
+  children(data: Data): ReactNode;
+}
+
+/** A QueryView for one part of a screen or a form: nothing while it loads, and a banner with Retry when that fails. */
+export function InlineQueryView<Data>({
+  query: { currentData, error, refetch },
+  errorMessage,
+  children,
+}: InlineQueryViewProps<Data>) {
+  const { t } = useTranslation();
+  useRefetchOnFocus(refetch);
+
+  if (currentData !== undefined) {
+    return children(currentData);
+  }
+  return error ? (
+    <Banner
+      tone="warning"
+      message={errorMessage}
+      action={{ label: t('common.retry'), onPress: refetch }}
+    />
+  ) : null;
+}
