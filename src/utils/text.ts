@@ -2,7 +2,10 @@ import { normalizeDigits } from './digits';
 import { getLayoutDirection } from './language/i18n';
 
 const ARABIC_LETTER = /[\u0600-\u06ff]/;
-const TITLE_PREFIX = /^(dr|prof|د|دكتور|دكتورة)[./]?$/i;
+const TITLE_PREFIX = /^(dr|prof|أ|د|أ\.د|(ال)?دكتورة?)[./]?$/i;
+const COMPOUND_NAME_PREFIX =
+  /^(abd([eu]l)?|abo?u|[ae]l|bin|عبد|[أا]بو|آل|بن)$/i;
+const COMPOUND_NAME_SUFFIX = /^(الدين|الله)$/;
 
 function isRtl(): boolean {
   return getLayoutDirection() === 'rtl';
@@ -44,16 +47,33 @@ export function getInitials(name: string): string {
   return initials.slice(0, ARABIC_LETTER.test(name) ? 1 : 2).join('');
 }
 
-/** Shortens "Dr. Karim Adel" to "Dr. Karim", unless another of `allNames` would shorten to the same. */
-export function shortenName(name: string, allNames: string[]): string {
-  function getShortForm(fullName: string): string {
-    const words = fullName.split(/\s+/);
-    return words.slice(0, TITLE_PREFIX.test(words[0] ?? '') ? 2 : 1).join(' ');
+/** Splits a name into the parts that can stand alone: a title stays with the first, and "عبد الرحمن" is one. */
+function splitName(name: string): string[] {
+  const words = name.trim().split(/\s+/);
+  const parts: string[] = [];
+  for (const [index, word] of words.entries()) {
+    const previousWord = words[index - 1];
+    const isContinuation =
+      previousWord !== undefined &&
+      (TITLE_PREFIX.test(previousWord) ||
+        COMPOUND_NAME_PREFIX.test(previousWord) ||
+        COMPOUND_NAME_SUFFIX.test(word));
+    parts.push(isContinuation ? `${parts.pop()} ${word}` : word);
   }
-  const shortForm = getShortForm(name);
-  return allNames.filter(other => getShortForm(other) === shortForm).length > 1
-    ? name
-    : shortForm;
+  return parts;
+}
+
+/** Shortens "Dr. Karim Adel Fahmy" to "Dr. Karim", or to as many parts as tell it from the rest of `allNames`. */
+export function shortenName(name: string, allNames: string[]): string {
+  const parts = splitName(name);
+  let similarNames = allNames.filter(other => other !== name).map(splitName);
+  for (const [index, part] of parts.entries()) {
+    similarNames = similarNames.filter(other => other[index] === part);
+    if (similarNames.length === 0) {
+      return parts.slice(0, index + 1).join(' ');
+    }
+  }
+  return name;
 }
 
 function normalizeSearchText(text: string): string {

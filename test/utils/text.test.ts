@@ -1,0 +1,29 @@
+import { shortenName } from '../../src/utils/text';
+
+describe('shortenName', () => {
+  it.each([
+    ['Dr. Karim Adel', 'Dr. Karim'],
+    ['Prof. Dr. Hala Fawzy', 'Prof. Dr. Hala'],
+    ['Abd El Rahman Samir', 'Abd El Rahman'],
+    ['أ.د. هالة فوزي', 'أ.د. هالة'],
+    ['د. عبد الرحمن سمير', 'د. عبد الرحمن'],
+    ['الدكتور صلاح الدين عمر', 'الدكتور صلاح الدين'],
+  ])('shortens "%s" to "%s"', (name, expected) => {
+    expect(shortenName(name, [name])).toBe(expected);
+  });
+
+  it('keeps the parts that tell two namesakes apart', () => {
+    const names = ['Dr. Ahmed Adel Fahmy', 'Dr. Ahmed Samir Nour'];
+
+    expect(names.map(name => shortenName(name, names))).toEqual([
+      'Dr. Ahmed Adel',
+      'Dr. Ahmed Samir',
+    ]);
+  });
+
+  it('keeps a name that another one starts with', () => {
+    const names = ['Ahmed Adel', 'Ahmed Adel Fahmy'];
+
+    expect(names.map(name => shortenName(name, names))).toEqual(names);
+  });
+});
