@@ -87,10 +87,13 @@ function getDatePattern(value: Moment, style: DateStyle): string {
   }
   // Arabic does not abbreviate a weekday in a date.
   const pattern = DATE_PATTERNS[i18n.language === 'ar' ? 'longDay' : style];
-  return value.year() < moment().year() ? `${pattern} YYYY` : pattern;
+  const now = moment();
+  const isYearNeeded =
+    value.year() < now.year() || value.diff(now, 'months') >= 11;
+  return isYearNeeded ? `${pattern} YYYY` : pattern;
 }
 
-/** The styles `day` and `longDay` add the year when it is a past one. */
+/** The styles `day` and `longDay` add the year when it is a past one, or the date is 11 months or more away. */
 export function formatDate(date: string, style: DateStyle = 'date'): string {
   const value = moment.utc(date);
   return formatLocalized(value, getDatePattern(value, style));

@@ -18,12 +18,11 @@ export function normalizePhoneNumber(
   return phoneNumber?.isValid() ? phoneNumber.number : undefined;
 }
 
-/** Formats an E.164 number, and returns other text, such as an email address, unchanged. */
+/** Formats an E.164 number so that it stays on one line, and returns other text, such as an email address, unchanged. */
 export function formatPhoneNumber(phone: string): string {
+  const phoneNumber = parsePhoneNumberFromString(phone, { extract: false });
   return isolateLtr(
-    parsePhoneNumberFromString(phone, {
-      extract: false,
-    })?.formatInternational() ?? phone,
+    phoneNumber?.formatInternational().replace(/ /g, '\u00a0') ?? phone,
   );
 }
 

@@ -74,7 +74,10 @@ export function listTimeZoneOptions(
 ): { value: string; label: string }[] {
   return [...new Set([selectedTimeZone, ...listCountryTimeZones(country)])].map(
     timeZone => {
-      const city = timeZone.replace(/.*\//, '').replace(/_/g, ' ');
+      const cityId = timeZone.replace(/.*\//, '');
+      const city = i18n.t(`organisations.timeZoneCities.${cityId}`, {
+        defaultValue: cityId.replace(/_/g, ' '),
+      });
       return {
         value: timeZone,
         label: `${city} (GMT${moment.tz(timeZone).format('Z')})`,

@@ -20,6 +20,10 @@ it('adds a past year to a date and time', () => {
   ).toBe('Tue 22 Dec 2026, 17:40');
 });
 
+it('adds the year to a day that is a year away', () => {
+  expect(formatDate('2028-01-23', 'day')).toBe('Sun 23 Jan 2028');
+});
+
 it('writes the full weekday in Arabic', async () => {
   await i18n.changeLanguage('ar');
 
