@@ -61,6 +61,7 @@ export function InvoiceContentFields() {
                 name={`lines.${index}.unitPrice`}
                 label={t('common.price')}
                 currencyFormat={organisation}
+                isNarrow
                 isRequired
               />
             </View>

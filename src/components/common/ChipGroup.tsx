@@ -27,7 +27,7 @@ export function ChipGroup<Value>({
         aria-checked={isSelected}
         style={[
           styles.chip,
-          !isScrollable && styles.wrappedChip,
+          isScrollable ? styles.scrolledChip : styles.wrappedChip,
           isGrid && styles.gridChip,
           isSelected && styles.selectedChip,
         ]}
@@ -37,6 +37,7 @@ export function ChipGroup<Value>({
           variant="label"
           color={isSelected ? 'primary' : 'textSecondary'}
           isCentered
+          numberOfLines={isScrollable ? 1 : undefined}
         >
           {option.label}
         </AppText>
@@ -75,6 +76,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
+  // Leaves the next chip in view.
+  scrolledChip: { maxWidth: 220 },
   wrappedChip: { maxWidth: '100%', paddingVertical: spacing.xs },
   gridChip: { minWidth: '22.5%', paddingHorizontal: spacing.xs },
   selectedChip: {

@@ -7,17 +7,22 @@ import { InputBox } from '../InputBox';
 import { FieldFrame } from './FieldFrame';
 import { useField, type FieldProps } from './useField';
 
+const MAX_NARROW_TEXT_LENGTH = 8;
+
 interface AmountFieldProps<
   Values extends FieldValues,
 > extends FieldProps<Values> {
   currencyFormat: CurrencyFormat;
   placeholder?: string;
+  /** For a field that shares its row: a long amount takes the place of the currency. */
+  isNarrow?: boolean;
 }
 
 /** Shows the text as typed. Once valid, the form value is a decimal string for the API. */
 export function AmountField<Values extends FieldValues>({
   currencyFormat: { currency, fractionDigits },
   placeholder,
+  isNarrow,
   ...props
 }: AmountFieldProps<Values>) {
   const [typedText, setTypedText] = useState('');
@@ -35,18 +40,23 @@ export function AmountField<Values extends FieldValues>({
     field.setValue(getFormValue(text));
   }
 
-  const isTypedValue = getFormValue(typedText) === field.value;
+  const shownText =
+    getFormValue(typedText) === field.value ? typedText : field.value;
+  const isCurrencyShown =
+    !isNarrow || shownText.length <= MAX_NARROW_TEXT_LENGTH;
   return (
     <FieldFrame {...field.frameProps}>
       <InputBox
         {...field.inputProps}
         inputMode="decimal"
         placeholder={placeholder}
-        value={isTypedValue ? typedText : field.value}
+        value={shownText}
         trailing={
-          <AppText variant="caption" color="textSecondary">
-            {currency}
-          </AppText>
+          isCurrencyShown && (
+            <AppText variant="caption" color="textSecondary">
+              {currency}
+            </AppText>
+          )
         }
         onChangeText={changeText}
       />

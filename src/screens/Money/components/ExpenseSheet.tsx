@@ -84,6 +84,7 @@ export function ExpenseSheet({ expense, onSaved, onClose }: ExpenseSheetProps) {
           name="amount"
           label={t('common.amount')}
           currencyFormat={organisation}
+          isNarrow
           isRequired
         />
         <DateTimeField

@@ -32,23 +32,24 @@ const SERIES = [
   { name: 'expenses', color: tones.warning.edge },
 ] as const;
 
+const TICK_UNITS = [
+  { name: 'billions', size: 1e9 },
+  { name: 'millions', size: 1e6 },
+  { name: 'thousands', size: 1e3 },
+] as const;
+
 interface IncomeChartProps {
   months: MonthTotals[];
   onSelectMonth(month: string): void;
 }
 
 function formatTick(tick: number): string {
-  if (Math.abs(tick) >= 1_000_000) {
-    return i18n.t('reports.millions', {
-      value: isolateLtr(String(tick / 1_000_000)),
-    });
-  }
-  if (Math.abs(tick) >= 1000) {
-    return i18n.t('reports.thousands', {
-      value: isolateLtr(String(tick / 1000)),
-    });
-  }
-  return isolateLtr(String(tick));
+  const unit = TICK_UNITS.find(({ size }) => Math.abs(tick) >= size);
+  return unit
+    ? i18n.t(`reports.${unit.name}`, {
+        value: isolateLtr(String(tick / unit.size)),
+      })
+    : isolateLtr(String(tick));
 }
 
 /** A negative value, as in a month of refunds, hangs below the zero line. */

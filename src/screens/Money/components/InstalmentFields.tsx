@@ -66,6 +66,7 @@ export function InstalmentFields({ total, paidTotal }: InstalmentFieldsProps) {
                 name={`schedule.${index}.amount`}
                 label={t('instalments.numbered', { number: index + 1 })}
                 currencyFormat={organisation}
+                isNarrow
                 isRequired
               />
 
