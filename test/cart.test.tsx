@@ -127,6 +127,30 @@ describe('a repeated order', () => {
     expect(keys).toEqual([expect.any(String), keys[0]]);
   });
 
+  it('cannot be placed at a store that is no longer listed', async () => {
+    server.setFailure('listCatalogueProducts', {
+      status: 404,
+      code: 'not_found',
+    });
+
+    await repeatOrder();
+
+    expect(
+      await screen.findByText('This store no longer takes orders on Cuspline.'),
+    ).toBeVisible();
+    expect(screen.queryByText(/^Place order/)).toBeNull();
+  });
+
+  it('is removed by Empty cart, after a confirmation', async () => {
+    await repeatOrder();
+    await pressButton('Empty cart');
+    await screen.findByText(/^Every product will be removed/);
+
+    await pressButton('Empty cart');
+
+    expect(await screen.findByText('Your cart is empty.')).toBeVisible();
+  });
+
   it('leaves no cart once it is placed', async () => {
     await repeatOrder();
 

@@ -5,7 +5,12 @@ import {
 } from 'react-native-gesture-handler/jest-utils';
 import { i18n } from '../src/utils/language/i18n';
 import { labAccount, labCase } from './support/fixtures/cases';
-import { pressButton, renderSignedInApp, server } from './support/renderApp';
+import {
+  dispatchEvent,
+  pressButton,
+  renderSignedInApp,
+  server,
+} from './support/renderApp';
 
 /** Shows `cases` in the columns of their statuses. */
 function setCases(...cases) {
@@ -105,4 +110,38 @@ it('explains a move that a colleague made first', async () => {
   await pressButton('Start work');
 
   expect(await screen.findByText(/^Its status has changed/)).toBeVisible();
+});
+
+describe('a cancelled case', () => {
+  const result = {
+    id: 'file-1',
+    name: 'report.pdf',
+    contentType: 'application/pdf',
+    size: 1024,
+    isImage: false,
+  };
+
+  beforeEach(async () => {
+    const cancelledCase = {
+      ...labCase,
+      status: 'cancelled',
+      results: [result],
+    };
+    setCases(cancelledCase);
+    server.setResponse('getLabCase', cancelledCase);
+    await renderBoard();
+    await dispatchEvent(screen.getByText('Delivered 9'), 'press');
+    await pressButton('Cancelled cases');
+  });
+
+  it('is listed under Cancelled cases', async () => {
+    expect(await screen.findByText('Zirconia crown')).toBeVisible();
+  });
+
+  it('keeps its results, read-only', async () => {
+    await pressButton(/^Zirconia crown/);
+
+    expect(await screen.findByText('report.pdf')).toBeVisible();
+    expect(screen.queryByLabelText('Remove report.pdf')).toBeNull();
+  });
 });

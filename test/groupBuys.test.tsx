@@ -38,6 +38,15 @@ it('offers no withdrawal once the minimum is reached', async () => {
   expect(screen.queryByText('Withdraw')).toBeNull();
 });
 
+it.each([
+  [9, 'The minimum was not reached, so nothing was ordered.'],
+  [10, 'The store left Cuspline, so nothing was ordered.'],
+])('explains a failure at %i of 10', async (joinedQty, expectedHint) => {
+  await renderGroupBuy({ status: 'failed', joinedQty });
+
+  expect(screen.getByText(expectedHint)).toBeVisible();
+});
+
 describe('joining', () => {
   beforeEach(async () => {
     await renderGroupBuy();

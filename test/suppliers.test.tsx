@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildAccount, buildMembership } from './support/fixtures/accounts';
-import { labCase, priceRequest } from './support/fixtures/cases';
+import { lab, labCase, priceRequest } from './support/fixtures/cases';
 import {
   device,
   dispatchEvent,
@@ -66,6 +66,21 @@ describe('a case', () => {
     expect(await screen.findByText('Request a remake')).toBeVisible();
   });
 
+  it('is sent to another lab with no lab selected once it is cancelled', async () => {
+    await openCase({ status: 'cancelled' });
+
+    await pressButton('Send to another lab');
+
+    expect(await screen.findByLabelText('Dental lab: Choose')).toBeVisible();
+    expect(screen.getByLabelText('Shade')).toHaveDisplayValue('A2');
+  });
+
+  it('promises no price or comments once it is cancelled', async () => {
+    await openCase({ status: 'cancelled' });
+
+    expect(screen.queryByText(/^(Not set|No comments) yet/)).toBeNull();
+  });
+
   it('cannot be moved by the clinic when its lab has joined', async () => {
     await openCase();
 
@@ -128,6 +143,7 @@ describe('accepting a quote', () => {
     });
     server.setResponse('getPriceComparison', comparison);
     server.setResponse('acceptPriceRequest', priceRequest);
+    server.setResponse('getPartner', lab);
     await openSuppliers();
     await dispatchEvent(await screen.findByText('Quotes'), 'press');
     await pressButton(/^Six veneers/);
@@ -137,6 +153,18 @@ describe('accepting a quote', () => {
     await pressButton('Accept');
 
     expect(await screen.findByLabelText('Due date: 6 Feb 2027')).toBeVisible();
+  });
+
+  it('opens no case form when the lab is no longer listed', async () => {
+    server.setFailure('getPartner', { status: 404, code: 'not_found' });
+
+    await pressButton('Accept');
+
+    expect(
+      await screen.findByText(
+        'This organisation is no longer listed on Cuspline.',
+      ),
+    ).toBeVisible();
   });
 
   it('says so when the quote has changed meanwhile', async () => {

@@ -1,5 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useOrganisation } from '../../contexts/SessionContext';
 import { useGetPartnerQuery, type Partner } from '../../services/api/generated';
 import { QueryView, Screen } from '../common';
@@ -17,6 +18,7 @@ export function PartnerLoader({
   title,
   children,
 }: PartnerLoaderProps) {
+  const { t } = useTranslation();
   const { id: organisationId } = useOrganisation();
   const partnerQuery = useGetPartnerQuery(
     partnerId ? { organisationId, id: partnerId } : skipToken,
@@ -24,7 +26,12 @@ export function PartnerLoader({
   if (partnerId && !partnerQuery.currentData) {
     return (
       <Screen title={title}>
-        <QueryView query={partnerQuery}>{() => null}</QueryView>
+        <QueryView
+          query={partnerQuery}
+          notFoundMessage={t('partners.unlisted')}
+        >
+          {() => null}
+        </QueryView>
       </Screen>
     );
   }

@@ -1,6 +1,7 @@
 import { caseNotifications } from '../../components/LabCase/caseNotifications';
 import type { PatientReference } from '../../components/Patient/PatientField';
 import { priceRequestNotifications } from '../../components/PriceRequest/priceRequestNotifications';
+import { CancelledCasesScreen } from '../../screens/Cases/CancelledCasesScreen';
 import { CaseDetailScreen } from '../../screens/Cases/CaseDetailScreen';
 import { CaseFormScreen } from '../../screens/Cases/CaseFormScreen';
 import { CaseTotalsScreen } from '../../screens/Cases/CaseTotalsScreen';
@@ -32,6 +33,7 @@ export type CaseRoutes = {
     quote?: PriceRequest;
   };
   EditCase: { labCase: LabCaseDetail };
+  CancelledCases: undefined;
   CaseTotals: undefined;
   /** `partnerId` is null for a provider that has not joined. */
   DeliveredCases: {
@@ -51,6 +53,7 @@ export const casesArea: Area = {
       <Stack.Screen name="CaseDetail" component={CaseDetailScreen} />
       <Stack.Screen name="CaseForm" component={CaseFormScreen} />
       <Stack.Screen name="EditCase" component={EditCaseScreen} />
+      <Stack.Screen name="CancelledCases" component={CancelledCasesScreen} />
       <Stack.Screen name="CaseTotals" component={CaseTotalsScreen} />
       <Stack.Screen name="DeliveredCases" component={DeliveredCasesScreen} />
       <Stack.Screen

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Banner, Card, FormScreen } from '../../components/common';
 import { formatCaseNumber } from '../../components/LabCase/caseText';
+import { NO_PARTNER } from '../../components/Partner/PartnerField';
 import { PartnerLoader } from '../../components/Partner/PartnerLoader';
 import { PatientField } from '../../components/Patient/PatientField';
 import { formatQuote } from '../../components/PriceRequest/quoteText';
@@ -42,6 +43,7 @@ function NewCaseForm({
       ...(provider && getProviderValues(provider)),
       ...(quote && getQuoteValues(quote, getToday(timeZone))),
       ...(original && getCaseValues(original)),
+      ...(original?.status === 'cancelled' && { provider: NO_PARTNER }),
     },
     fieldNames: {
       attachmentFileIds: 'attachments',
@@ -108,9 +110,10 @@ function NewCaseForm({
 
 export function CaseFormScreen(props: RootScreenProps<'CaseForm'>) {
   const { t } = useTranslation();
+  const { providerOrgId, quote } = props.route.params;
   return (
     <PartnerLoader
-      partnerId={props.route.params.providerOrgId}
+      partnerId={providerOrgId ?? quote?.toOrgId}
       title={t('cases.send')}
     >
       {provider => <NewCaseForm {...props} provider={provider} />}

@@ -6,6 +6,7 @@ import {
   Card,
   EmptyState,
   FormScreen,
+  IconButton,
   InfoRow,
   ListCard,
   Screen,
@@ -13,6 +14,7 @@ import {
 } from '../../components/common';
 import { buildAcceptanceProps } from '../../components/Order/buildAcceptanceProps';
 import { sumLines } from '../../components/Order/cart';
+import { useConfirmation } from '../../contexts/DialogContext';
 import { useOrganisation } from '../../contexts/SessionContext';
 import { useToast } from '../../contexts/ToastContext';
 import type { RootScreenProps } from '../../routes/types';
@@ -25,6 +27,7 @@ import { useRepricedCart } from './components/useRepricedCart';
 export function CartScreen({ route, navigation }: RootScreenProps<'Cart'>) {
   const { t } = useTranslation();
   const showToast = useToast();
+  const requestConfirmation = useConfirmation();
   const clinic = useOrganisation();
   const { store, omittedNames = [] } = route.params;
   const cart = useRepricedCart(store);
@@ -49,6 +52,23 @@ export function CartScreen({ route, navigation }: RootScreenProps<'Cart'>) {
     },
   });
 
+  function discardCart() {
+    cart.setLines([]);
+    navigation.goBack();
+  }
+
+  async function confirmClearing() {
+    const isConfirmed = await requestConfirmation({
+      title: t('orders.cart.clear'),
+      message: t('orders.cart.clearMessage', { name: store.name }),
+      confirmLabel: t('orders.cart.clear'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      cart.setLines([]);
+    }
+  }
+
   const header = { title: t('orders.cart.title'), subtitle: store.name };
   const total = formatMoney(sumLines(cart.currentLines), store);
   const browseAction = {
@@ -68,6 +88,18 @@ export function CartScreen({ route, navigation }: RootScreenProps<'Cart'>) {
     );
   }
 
+  if (cart.isStoreUnlisted) {
+    return (
+      <Screen {...header}>
+        <EmptyState
+          icon="storefront-outline"
+          message={t('orders.cart.storeUnlisted')}
+          action={{ label: t('orders.cart.clear'), onPress: discardCart }}
+        />
+      </Screen>
+    );
+  }
+
   const actionProps = cart.hasChanges
     ? buildAcceptanceProps(form, t('orders.cart.changed', { total }), () =>
         cart.setLines(cart.currentLines),
@@ -75,7 +107,17 @@ export function CartScreen({ route, navigation }: RootScreenProps<'Cart'>) {
     : { form, submitLabel: t('orders.cart.placeOrder', { total }) };
 
   return (
-    <FormScreen {...header} {...actionProps}>
+    <FormScreen
+      {...header}
+      {...actionProps}
+      actions={
+        <IconButton
+          icon="trash-outline"
+          label={t('orders.cart.clear')}
+          onPress={confirmClearing}
+        />
+      }
+    >
       {omittedNames.map((name, index) => (
         <Banner
           key={index}

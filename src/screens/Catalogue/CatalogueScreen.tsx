@@ -3,6 +3,7 @@ import { IconButton, QueryView, Screen } from '../../components/common';
 import { useOrganisation } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
 import { useGetPartnerQuery } from '../../services/api/generated';
+import { getAccessibleData } from '../../services/api/getAccessibleData';
 import { CartBar } from './components/CartBar';
 import { CatalogueList } from './components/CatalogueList';
 
@@ -22,16 +23,18 @@ export function CatalogueScreen({
       title={t('products.catalogue')}
       subtitle={storeQuery.currentData?.name}
       actions={
-        <IconButton
-          icon="pricetag-outline"
-          label={t('priceRequests.ask')}
-          onPress={() =>
-            navigation.navigate('PriceRequestForm', { toOrgId: storeId })
-          }
-        />
+        getAccessibleData(storeQuery) && (
+          <IconButton
+            icon="pricetag-outline"
+            label={t('priceRequests.ask')}
+            onPress={() =>
+              navigation.navigate('PriceRequestForm', { toOrgId: storeId })
+            }
+          />
+        )
       }
     >
-      <QueryView query={storeQuery}>
+      <QueryView query={storeQuery} notFoundMessage={t('partners.unlisted')}>
         {store => (
           <>
             <CatalogueList store={store} />

@@ -24,7 +24,7 @@ export function ListingScreen({ route }: RootScreenProps<'Listing'>) {
         type ? t(`organisations.types.${type}`) : t('navigation.tabs.Explore')
       }
     >
-      <QueryView query={listingQuery}>
+      <QueryView query={listingQuery} notFoundMessage={t('partners.unlisted')}>
         {listing => (
           <>
             <ScrollContent onRefresh={listingQuery.refetch}>

@@ -1,11 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ListCard, ListRow, PagedList } from '../../../components/common';
+import { PagedList } from '../../../components/common';
 import { CaseCard } from '../../../components/LabCase/CaseCard';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import { api, type LabCaseStep } from '../../../services/api/generated';
 import { usePagedQuery } from '../../../services/api/usePagedQuery';
 import { MoveCaseButton } from './MoveCaseButton';
+import { PastCaseLinks } from './PastCaseLinks';
 import { useCaseMover } from './useCaseMover';
 
 interface BoardColumnProps {
@@ -22,7 +22,6 @@ export function BoardColumn({
   onRefresh,
 }: BoardColumnProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const mover = useCaseMover();
   const cases = usePagedQuery(api.endpoints.listLabCases, {
     organisationId: useOrganisation().id,
@@ -34,21 +33,14 @@ export function BoardColumn({
     return cases.refetch();
   }
 
-  const totalsLink = (
-    <ListCard>
-      <ListRow
-        icon="stats-chart-outline"
-        title={t('cases.totals.title')}
-        subtitle={t('cases.totals.deliveredThisMonth', { caseCount })}
-        hasChevron
-        onPress={() => navigation.navigate('CaseTotals')}
-      />
-    </ListCard>
-  );
   return (
     <PagedList
       query={{ ...cases, refetch }}
-      header={status === 'delivered' ? totalsLink : undefined}
+      header={
+        status === 'delivered' ? (
+          <PastCaseLinks caseCount={caseCount} />
+        ) : undefined
+      }
       renderItem={labCase => (
         <CaseCard labCase={labCase}>
           <MoveCaseButton labCase={labCase} mover={mover} variant="outline" />

@@ -10,6 +10,9 @@ export function CaseComments({ labCase }: { labCase: LabCaseDetail }) {
   const { t } = useTranslation();
   const sheet = useDisclosure();
   const { canComment } = useCaseAccess(labCase);
+  if (!canComment && labCase.comments.length === 0) {
+    return null;
+  }
   return (
     <TitledCard title={t('cases.comments.title')}>
       {labCase.comments.length === 0 && (

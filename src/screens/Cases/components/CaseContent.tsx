@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import {
   ActionBar,
   Banner,
+  Button,
   Card,
   ScrollContent,
   Stepper,
@@ -30,11 +32,15 @@ interface CaseContentProps {
 
 export function CaseContent({ labCase, onRefresh }: CaseContentProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { shareText } = useLinks();
-  const { isClinic, isExternal, canMoveAndPrice, canReturnResults } =
+  const { isClinic, isExternal, canMoveAndPrice, canRemake } =
     useCaseAccess(labCase);
   const mover = useCaseMover();
   const { kind, status, clinicName, providerName } = labCase;
+  const isRemade = labCase.linkedCases.some(
+    ({ id }) => id !== labCase.remakeOfCaseId,
+  );
   return (
     <>
       <ScrollContent onRefresh={onRefresh}>
@@ -69,8 +75,11 @@ export function CaseContent({ labCase, onRefresh }: CaseContentProps) {
         )}
         <CaseSummary labCase={labCase} />
         <LinkedCases labCase={labCase} />
-        {isClinic && <ClinicResults labCase={labCase} />}
-        {canReturnResults && <ProviderResults labCase={labCase} />}
+        {isClinic ? (
+          <ClinicResults labCase={labCase} />
+        ) : (
+          <ProviderResults labCase={labCase} />
+        )}
         <CasePrice labCase={labCase} />
         <CaseComments labCase={labCase} />
         <CaseTimeline events={labCase.events} />
@@ -78,6 +87,16 @@ export function CaseContent({ labCase, onRefresh }: CaseContentProps) {
       {canMoveAndPrice && isCaseOpen(status) && (
         <ActionBar>
           <MoveCaseButton labCase={labCase} mover={mover} />
+        </ActionBar>
+      )}
+      {canRemake && status === 'cancelled' && !isRemade && (
+        <ActionBar>
+          <Button
+            label={t(`cases.sendElsewhere.${kind}`)}
+            onPress={() =>
+              navigation.navigate('CaseForm', { original: labCase })
+            }
+          />
         </ActionBar>
       )}
     </>

@@ -10,7 +10,10 @@ export function CasePrice({ labCase }: { labCase: LabCase }) {
   const { t } = useTranslation();
   const sheet = useDisclosure();
   const { canMoveAndPrice } = useCaseAccess(labCase);
-  const { price } = labCase;
+  const { price, status } = labCase;
+  if (price === null && status === 'cancelled') {
+    return null;
+  }
   const actionLabel =
     price === null ? t('cases.price.set') : t('cases.price.change');
   return (

@@ -12,18 +12,20 @@ import {
 } from '../../../services/api/generated';
 import { useAction } from '../../../shared/hooks/useAction';
 import { CaseFileGrid } from './CaseFileGrid';
+import { useCaseAccess } from './useCaseAccess';
 
-export function ProviderResults({
-  labCase: { id, results },
-}: {
-  labCase: LabCaseDetail;
-}) {
+export function ProviderResults({ labCase }: { labCase: LabCaseDetail }) {
   const { t } = useTranslation();
   const { id: organisationId } = useOrganisation();
   const showToast = useToast();
   const runAction = useAction();
   const [addResult] = useAddLabCaseResultMutation();
   const [removeResult] = useRemoveLabCaseResultMutation();
+  const { canReturnResults } = useCaseAccess(labCase);
+  const { id, results } = labCase;
+  if (!canReturnResults && results.length === 0) {
+    return null;
+  }
 
   async function handleUploaded(file: FileSummary) {
     await addResult({ organisationId, id, body: { fileId: file.id } }).unwrap();
@@ -43,11 +45,17 @@ export function ProviderResults({
       {results.length === 0 && (
         <AppText color="textSecondary">{t('cases.results.empty')}</AppText>
       )}
-      <CaseFileGrid caseId={id} files={results} onRemove={handleRemove} />
-      <UploadButton
-        label={t('cases.results.add')}
-        onUploaded={handleUploaded}
+      <CaseFileGrid
+        caseId={id}
+        files={results}
+        onRemove={canReturnResults ? handleRemove : undefined}
       />
+      {canReturnResults && (
+        <UploadButton
+          label={t('cases.results.add')}
+          onUploaded={handleUploaded}
+        />
+      )}
     </TitledCard>
   );
 }

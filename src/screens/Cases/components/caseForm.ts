@@ -56,7 +56,7 @@ export function getProviderValues({
   id,
   name,
   type,
-}: Pick<Partner, 'id' | 'name' | 'type'>): Partial<CaseValues> {
+}: Partner): Partial<CaseValues> {
   return {
     kind: type === 'imaging' ? 'imaging_referral' : 'lab_case',
     provider: { id, name },
@@ -68,11 +68,6 @@ export function getQuoteValues(
   today: string,
 ): Partial<CaseValues> {
   return {
-    ...getProviderValues({
-      id: quote.toOrgId,
-      name: quote.partnerName,
-      type: quote.partnerType,
-    }),
     instructions: quote.description,
     dueDate: addToDate(today, quote.leadDays ?? 0, 'days'),
   };

@@ -3,6 +3,7 @@ import { useCart } from '../../../components/Order/useCart';
 import { MAX_ORDER_LINE_COUNT } from '../../../components/Product/limits';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import { useListCatalogueProductsQuery } from '../../../services/api/generated';
+import { isNotFoundError } from '../../../services/axios/apiError';
 import type { CartStore } from '../../../shared/redux/cartsSlice';
 
 /**
@@ -12,7 +13,7 @@ import type { CartStore } from '../../../shared/redux/cartsSlice';
 export function useRepricedCart(store: CartStore) {
   const cart = useCart(store);
   const ids = cart.lines.map(line => line.productId).join();
-  const { data: products } = useListCatalogueProductsQuery(
+  const { data: products, error } = useListCatalogueProductsQuery(
     {
       organisationId: useOrganisation().id,
       id: store.id,
@@ -32,5 +33,11 @@ export function useRepricedCart(store: CartStore) {
   const hasChanges = cart.lines.some(
     line => findCurrentLine(line.productId)?.unitPrice !== line.unitPrice,
   );
-  return { ...cart, currentLines, findCurrentLine, hasChanges };
+  return {
+    ...cart,
+    currentLines,
+    findCurrentLine,
+    hasChanges,
+    isStoreUnlisted: isNotFoundError(error),
+  };
 }

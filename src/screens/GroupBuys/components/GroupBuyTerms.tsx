@@ -9,6 +9,8 @@ export function GroupBuyTerms({ groupBuy }: { groupBuy: GroupBuy }) {
   const { t } = useTranslation();
   const { timeZone } = useOrganisation();
   const { status, deadline, minQty, joinedQty } = groupBuy;
+  // Only its store's deletion makes a group buy fail at or above its minimum.
+  const hasStoreLeft = status === 'failed' && joinedQty >= minQty;
 
   return (
     <Card>
@@ -27,7 +29,9 @@ export function GroupBuyTerms({ groupBuy }: { groupBuy: GroupBuy }) {
         value={formatInstantDateTime(deadline, timeZone)}
       />
       <AppText variant="caption" color="textSecondary">
-        {t(`groupBuys.statusHints.${status}`)}
+        {hasStoreLeft
+          ? t('groupBuys.storeLeftHint')
+          : t(`groupBuys.statusHints.${status}`)}
       </AppText>
     </Card>
   );

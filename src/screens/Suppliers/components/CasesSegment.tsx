@@ -18,6 +18,7 @@ export function CasesSegment() {
               value,
               label: t(`cases.statuses.${value}`),
             })),
+            { value: 'cancelled', label: t('cases.statuses.cancelled') },
           ]}
           value={status}
           onChange={setStatus}
