@@ -166,6 +166,21 @@ describe('Book Again', () => {
     ).toBeVisible();
   });
 
+  it('says when the family could not be loaded', async () => {
+    server.setResponse('listRebookableClinics', {
+      items: [patientClinic],
+      nextCursor: null,
+    });
+    server.setFailure('listDependants', { status: 500 });
+    await renderPatientView();
+
+    await selectTab('Book Again');
+
+    expect(
+      await screen.findByText('Your family members could not be loaded.'),
+    ).toBeVisible();
+  });
+
   describe('with a filled form', () => {
     beforeEach(async () => {
       server.setResponse('listRebookableClinics', {
@@ -194,6 +209,20 @@ describe('Book Again', () => {
         await screen.findByText(/^This person already has a request waiting/),
       ).toBeVisible();
       expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Loose crown');
+    });
+
+    it('points to a field error from above the button', async () => {
+      server.setFailure('createBookingRequest', {
+        status: 422,
+        code: 'validation_failed',
+        errors: [{ field: 'preferredStart', code: 'time_not_free' }],
+      });
+
+      await pressButton('Send request');
+
+      expect(
+        await screen.findByText('Check the fields marked in red.'),
+      ).toBeVisible();
     });
 
     it('drops the chosen time when the date changes', async () => {

@@ -53,6 +53,20 @@ it.each(['١٢٣٤٥٦', '۱۲۳۴۵۶', '123 456'])(
   },
 );
 
+it('clears a wrong code', async () => {
+  server.setFailure('verifyCode', {
+    status: 422,
+    code: 'validation_failed',
+    errors: [{ field: 'code', code: 'wrong_code' }],
+  });
+  await requestCode();
+
+  await fillField('6-digit code', '000000');
+
+  await screen.findByText('That code is wrong or has expired.');
+  expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
+});
+
 it('counts down a lockout', async () => {
   server.setFailure('verifyCode', {
     status: 429,

@@ -43,6 +43,7 @@ export function ChangeRequestSheet({
     <FormSheet
       title={t('patientView.changeRequest')}
       form={form}
+      isLongForm
       onClose={onClose}
     >
       <FormProvider {...form}>

@@ -5,7 +5,13 @@ import {
   type Dependant,
 } from '../../services/api/generated';
 import { useDisclosure } from '../../shared/hooks/useDisclosure';
-import { ChipGroup, FieldFrame, useField, type FieldProps } from '../common';
+import {
+  Banner,
+  ChipGroup,
+  FieldFrame,
+  useField,
+  type FieldProps,
+} from '../common';
 import { DependantSheet } from './DependantSheet';
 
 /** The value of a FamilyMemberField for the user. */
@@ -30,7 +36,8 @@ export function FamilyMemberField<Values extends FieldValues>({
   ...props
 }: FamilyMemberFieldProps<Values>) {
   const { t } = useTranslation();
-  const dependants = useListDependantsQuery().data?.items ?? [];
+  const { data, isError, refetch } = useListDependantsQuery();
+  const dependants = data?.items ?? [];
   const dependantSheet = useDisclosure();
   const options = [
     { value: SELF, label: t('patientView.me') },
@@ -68,6 +75,13 @@ export function FamilyMemberField<Values extends FieldValues>({
         value={field.value}
         onChange={selectValue}
       />
+      {isError && !data && (
+        <Banner
+          tone="warning"
+          message={t('patientView.familyNotLoaded')}
+          action={{ label: t('common.retry'), onPress: refetch }}
+        />
+      )}
       {dependantSheet.isOpen && (
         <DependantSheet
           onSaved={selectDependant}

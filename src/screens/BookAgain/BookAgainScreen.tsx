@@ -28,7 +28,11 @@ function BookAgainForm({ clinics }: { clinics: PatientClinic[] }) {
         <BookAgainFields form={form} clinics={clinics} />
       </ScrollContent>
       <ActionBar>
-        <FormActions form={form} submitLabel={t('patientView.sendRequest')} />
+        <FormActions
+          form={form}
+          submitLabel={t('patientView.sendRequest')}
+          isLongForm
+        />
       </ActionBar>
     </>
   );

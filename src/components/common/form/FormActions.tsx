@@ -11,6 +11,8 @@ export interface FormActionsProps<Values extends FieldValues> {
   /** "Save" by default. */
   submitLabel?: string;
   isDestructive?: boolean;
+  /** Adds a banner while a field is invalid, because that field may be scrolled out of view. */
+  isLongForm?: boolean;
   /** Replaces the standard banner, for an error that offers its own way forward. */
   errorBanner?: ReactNode;
 }
@@ -20,13 +22,17 @@ export function FormActions<Values extends FieldValues>({
   form: { control, submit, submitError },
   submitLabel,
   isDestructive,
+  isLongForm,
   errorBanner,
 }: FormActionsProps<Values>) {
   const { t } = useTranslation();
-  const { isSubmitting } = useFormState({ control });
+  const { errors, isSubmitting } = useFormState({ control });
   const isUnanswered = submitError?.status === null;
   return (
     <>
+      {isLongForm && Object.keys(errors).length > 0 && (
+        <Banner tone="danger" message={t('common.checkMarkedFields')} />
+      )}
       {errorBanner ||
         (submitError && (
           <Banner tone="danger" message={getErrorMessage(submitError)} />

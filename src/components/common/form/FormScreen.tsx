@@ -1,8 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useFormState, type FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { ActionBar } from '../ActionBar';
-import { Banner } from '../Banner';
 import { Screen, type ScreenProps } from '../Screen';
 import { ScrollContent } from '../ScrollContent';
 import { FormActions, type FormActionsProps } from './FormActions';
@@ -16,10 +14,9 @@ export function FormScreen<Values extends FieldValues>({
   children,
   ...actionProps
 }: FormActionsProps<Values> & ScreenProps) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const confirmDiscard = useDiscardConfirmation();
-  const { errors, isDirty, isSubmitting } = useFormState({
+  const { isDirty, isSubmitting } = useFormState({
     control: actionProps.form.control,
   });
 
@@ -34,11 +31,7 @@ export function FormScreen<Values extends FieldValues>({
     <Screen title={title} subtitle={subtitle} actions={actions}>
       <ScrollContent>{children}</ScrollContent>
       <ActionBar>
-        {/* The invalid field may be scrolled out of view. */}
-        {Object.keys(errors).length > 0 && (
-          <Banner tone="danger" message={t('common.checkMarkedFields')} />
-        )}
-        <FormActions {...actionProps} />
+        <FormActions {...actionProps} isLongForm />
       </ActionBar>
     </Screen>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, Button, Card, FormActions } from '../../../components/common';
 import { useSendCodeMutation } from '../../../services/api/generated';
+import { isApiError } from '../../../services/axios/apiError';
 import { useAction } from '../../../shared/hooks/useAction';
 import { useApiForm } from '../../../shared/hooks/useApiForm';
 import { spacing } from '../../../styles';
@@ -43,7 +44,17 @@ export function CodeForm({
   const [resendCount, setResendCount] = useState(0);
   const form = useApiForm({
     defaultValues: { code: '' },
-    onSubmit: ({ code }) => onVerify(code),
+    async onSubmit({ code }) {
+      try {
+        await onVerify(code);
+      } catch (error) {
+        // Full boxes take no digits, whether typed, pasted or filled in from a message.
+        if (isApiError(error) && error.errors?.[0]?.code === 'wrong_code') {
+          form.setValue('code', '');
+        }
+        throw error;
+      }
+    },
   });
 
   function resendCode() {
