@@ -8,6 +8,7 @@ import { TabScreen } from '../../components/Workspace/TabScreen';
 import { useOrganisation } from '../../contexts/SessionContext';
 import { api, useGetOrderCountsQuery } from '../../services/api/generated';
 import { usePagedQuery } from '../../services/api/usePagedQuery';
+import { useStepAction } from '../../shared/hooks/useStepAction';
 import { NextStepButton } from './components/NextStepButton';
 
 const OPEN_STATUSES = ['new', 'confirmed', 'shipped'] as const;
@@ -18,6 +19,7 @@ export function OrdersScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const organisationId = useOrganisation().id;
+  const stepAction = useStepAction();
   const [segment, setSegment] = useState<Segment>('new');
   const counts = useGetOrderCountsQuery({ organisationId });
   const orders = usePagedQuery(api.endpoints.listOrders, {
@@ -47,7 +49,11 @@ export function OrdersScreen() {
         }}
         renderItem={order => (
           <OrderCard order={order}>
-            <NextStepButton order={order} variant="outline" />
+            <NextStepButton
+              order={order}
+              stepAction={stepAction}
+              variant="outline"
+            />
           </OrderCard>
         )}
         emptyState={{

@@ -6,7 +6,7 @@ import { useToast } from '../../contexts/ToastContext';
 import { convertToApiError } from '../../services/axios/apiError';
 import { getErrorMessage } from '../../services/axios/errorMessages';
 
-interface Action {
+export interface Action {
   /** Asked first; the action is dropped when the user declines. */
   confirmation?: Confirmation;
   run(): Promise<unknown>;

@@ -4,9 +4,9 @@ import { CaseCard } from '../../../components/LabCase/CaseCard';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import { api, type LabCaseStep } from '../../../services/api/generated';
 import { usePagedQuery } from '../../../services/api/usePagedQuery';
+import { useStepAction } from '../../../shared/hooks/useStepAction';
 import { MoveCaseButton } from './MoveCaseButton';
 import { PastCaseLinks } from './PastCaseLinks';
-import { useCaseMover } from './useCaseMover';
 
 interface BoardColumnProps {
   status: LabCaseStep;
@@ -22,7 +22,7 @@ export function BoardColumn({
   onRefresh,
 }: BoardColumnProps) {
   const { t } = useTranslation();
-  const mover = useCaseMover();
+  const stepAction = useStepAction();
   const cases = usePagedQuery(api.endpoints.listLabCases, {
     organisationId: useOrganisation().id,
     status,
@@ -43,7 +43,11 @@ export function BoardColumn({
       }
       renderItem={labCase => (
         <CaseCard labCase={labCase}>
-          <MoveCaseButton labCase={labCase} mover={mover} variant="outline" />
+          <MoveCaseButton
+            labCase={labCase}
+            stepAction={stepAction}
+            variant="outline"
+          />
         </CaseCard>
       )}
       emptyState={{

@@ -14,6 +14,7 @@ import {
 } from '../../../components/LabCase/caseStatuses';
 import type { LabCaseDetail } from '../../../services/api/generated';
 import { useLinks } from '../../../shared/hooks/useLinks';
+import { useStepAction } from '../../../shared/hooks/useStepAction';
 import { CaseComments } from './CaseComments';
 import { CasePrice } from './CasePrice';
 import { CaseSummary } from './CaseSummary';
@@ -23,7 +24,6 @@ import { LinkedCases } from './LinkedCases';
 import { MoveCaseButton } from './MoveCaseButton';
 import { ProviderResults } from './ProviderResults';
 import { useCaseAccess } from './useCaseAccess';
-import { useCaseMover } from './useCaseMover';
 
 interface CaseContentProps {
   labCase: LabCaseDetail;
@@ -36,7 +36,7 @@ export function CaseContent({ labCase, onRefresh }: CaseContentProps) {
   const { shareText } = useLinks();
   const { isClinic, isExternal, canMoveAndPrice, canRemake } =
     useCaseAccess(labCase);
-  const mover = useCaseMover();
+  const stepAction = useStepAction();
   const { kind, status, clinicName, providerName } = labCase;
   const isRemade = labCase.linkedCases.some(
     ({ id }) => id !== labCase.remakeOfCaseId,
@@ -86,7 +86,7 @@ export function CaseContent({ labCase, onRefresh }: CaseContentProps) {
       </ScrollContent>
       {canMoveAndPrice && isCaseOpen(status) && (
         <ActionBar>
-          <MoveCaseButton labCase={labCase} mover={mover} />
+          <MoveCaseButton labCase={labCase} stepAction={stepAction} />
         </ActionBar>
       )}
       {canRemake && status === 'cancelled' && !isRemade && (

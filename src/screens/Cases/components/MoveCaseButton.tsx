@@ -1,8 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '../../../components/common';
 import { isCaseOpen } from '../../../components/LabCase/caseStatuses';
-import type { LabCase } from '../../../services/api/generated';
-import type { CaseMover } from './useCaseMover';
+import { formatCaseNumber } from '../../../components/LabCase/caseText';
+import { useOrganisation } from '../../../contexts/SessionContext';
+import {
+  useUpdateLabCaseMutation,
+  type LabCase,
+} from '../../../services/api/generated';
+import type { StepAction } from '../../../shared/hooks/useStepAction';
 
 const NEXT_STATUSES = {
   received: 'in_work',
@@ -12,26 +17,40 @@ const NEXT_STATUSES = {
 
 interface MoveCaseButtonProps extends Pick<ButtonProps, 'variant'> {
   labCase: LabCase;
-  mover: CaseMover;
+  stepAction: StepAction;
 }
 
 export function MoveCaseButton({
-  labCase,
-  mover,
+  labCase: { id, number, status },
+  stepAction,
   variant,
 }: MoveCaseButtonProps) {
   const { t } = useTranslation();
-  if (!isCaseOpen(labCase.status)) {
+  const { id: organisationId } = useOrganisation();
+  const [updateLabCase] = useUpdateLabCaseMutation();
+  if (!isCaseOpen(status)) {
     return null;
   }
-  const nextStatus = NEXT_STATUSES[labCase.status];
+  const nextStatus = NEXT_STATUSES[status];
   return (
     <Button
       variant={variant}
       icon="arrow-forward"
       label={t(`cases.moveTo.${nextStatus}`)}
-      isDisabled={mover.isBusy}
-      onPress={() => mover.moveCase(labCase, nextStatus)}
+      isDisabled={stepAction.isBusy}
+      onPress={() =>
+        stepAction.runStep({
+          run: () =>
+            updateLabCase({
+              organisationId,
+              id,
+              body: { status: nextStatus },
+            }).unwrap(),
+          successMessage: t(`cases.moved.${nextStatus}`, {
+            number: formatCaseNumber(number),
+          }),
+        })
+      }
     />
   );
 }

@@ -5,16 +5,20 @@ import {
   useChangeOrderStatusMutation,
   type Order,
 } from '../../../services/api/generated';
-import { useAction } from '../../../shared/hooks/useAction';
+import type { StepAction } from '../../../shared/hooks/useStepAction';
 
 interface NextStepButtonProps extends Pick<ButtonProps, 'variant'> {
   order: Order;
+  stepAction: StepAction;
 }
 
 /** Lets the store move an order one step forward. Renders nothing for a finished order. */
-export function NextStepButton({ order, variant }: NextStepButtonProps) {
+export function NextStepButton({
+  order,
+  stepAction,
+  variant,
+}: NextStepButtonProps) {
   const { t } = useTranslation();
-  const runAction = useAction();
   const [changeStatus] = useChangeOrderStatusMutation();
   const { id, storeId: organisationId, number } = order;
   const status = NEXT_ORDER_STATUSES[order.status];
@@ -25,8 +29,9 @@ export function NextStepButton({ order, variant }: NextStepButtonProps) {
     <Button
       variant={variant}
       label={t(`orders.steps.${status}`)}
+      isDisabled={stepAction.isBusy}
       onPress={() =>
-        runAction({
+        stepAction.runStep({
           run: () =>
             changeStatus({ organisationId, id, body: { status } }).unwrap(),
           successMessage: t(`orders.stepsDone.${status}`, { number }),

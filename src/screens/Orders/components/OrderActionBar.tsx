@@ -8,12 +8,14 @@ import { RepeatOrderButton } from '../../../components/Order/RepeatOrderButton';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import type { Order } from '../../../services/api/generated';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
+import { useStepAction } from '../../../shared/hooks/useStepAction';
 import { CancelOrderSheet } from './CancelOrderSheet';
 import { NextStepButton } from './NextStepButton';
 
 export function OrderActionBar({ order }: { order: Order }) {
   const { t } = useTranslation();
   const cancelSheet = useDisclosure();
+  const stepAction = useStepAction();
   const isStore = useOrganisation().type === 'store';
   if (isStore && !NEXT_ORDER_STATUSES[order.status]) {
     return null;
@@ -30,7 +32,7 @@ export function OrderActionBar({ order }: { order: Order }) {
             onPress={cancelSheet.open}
           />
         )}
-        {isStore && <NextStepButton order={order} />}
+        {isStore && <NextStepButton order={order} stepAction={stepAction} />}
         {!isStore && !canCancel && <RepeatOrderButton order={order} />}
       </Columns>
       {cancelSheet.isOpen && (

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
+  Button,
   Divider,
   ListRow,
   SectionTitle,
@@ -9,13 +10,18 @@ import {
 import { CallIcon } from '../../../components/Contact/CallIcon';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import type { Order } from '../../../services/api/generated';
+import { useDirections } from '../../../shared/hooks/useDirections';
 import { joinDetails } from '../../../utils/text';
 
 /** The other party of the order, and the clinic's note. */
 export function OrderContactCard({ order }: { order: Order }) {
   const { t } = useTranslation();
+  const openDirections = useDirections();
   const party = useOrganisation().type === 'store' ? 'clinic' : 'store';
   const { name, address, city, phone } = order[party];
+  const isDeliveryDue =
+    party === 'clinic' &&
+    (order.status === 'confirmed' || order.status === 'shipped');
 
   return (
     <TitledCard title={t(`orders.parties.${party}`)}>
@@ -25,6 +31,16 @@ export function OrderContactCard({ order }: { order: Order }) {
         subtitle={joinDetails(address, city)}
         trailing={<CallIcon phone={phone} />}
       />
+      {isDeliveryDue && (
+        <Button
+          variant="outline"
+          icon="navigate-outline"
+          label={t('common.directions')}
+          onPress={() =>
+            openDirections({ address, city, lat: null, lng: null })
+          }
+        />
+      )}
       {order.note !== '' && (
         <>
           <Divider />

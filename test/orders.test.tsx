@@ -1,0 +1,51 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { buildAccount, buildMembership } from './support/fixtures/accounts';
+import { deliveredOrder, store } from './support/fixtures/store';
+import {
+  device,
+  pressButton,
+  renderSignedInApp,
+  server,
+} from './support/renderApp';
+
+function renderOrders(status) {
+  const order = { ...deliveredOrder, status };
+  server.setResponse('getOrderCounts', { new: 0, confirmed: 0, shipped: 0 });
+  server.setResponse('listOrders', { items: [order], nextCursor: null });
+  server.setResponse('getOrder', order);
+  return renderSignedInApp({
+    account: buildAccount(
+      buildMembership('owner', { id: store.id, type: 'store' }),
+    ),
+  });
+}
+
+it("disables the next step's button just after a step", async () => {
+  const confirmedOrder = { ...deliveredOrder, status: 'confirmed' };
+  server.setResponse('changeOrderStatus', () => {
+    server.setResponse('getOrder', confirmedOrder);
+    return confirmedOrder;
+  });
+  await renderOrders('new');
+  await pressButton(/#1001/);
+  await screen.findByText('Order #1001');
+
+  await pressButton('Confirm order');
+
+  expect(
+    await screen.findByRole('button', { name: 'Mark shipped' }),
+  ).toBeDisabled();
+});
+
+it('opens directions to the clinic of a shipped order', async () => {
+  await renderOrders('shipped');
+  await pressButton(/#1001/);
+
+  await pressButton('Directions');
+
+  await waitFor(() =>
+    expect(device.links.openUrl).toHaveBeenCalledWith(
+      expect.stringContaining('12%20El%20Nasr%20Street%2C%20Cairo'),
+    ),
+  );
+});
