@@ -75,6 +75,22 @@ describe('My Visit', () => {
     ).toBeVisible();
   });
 
+  it.each([
+    [null, 'Your other visits'],
+    ['dependant-1', 'Family appointments'],
+  ])(
+    'titles a later visit with dependantId %s "%s"',
+    async (dependantId, expectedTitle) => {
+      await renderMyVisit(myAppointment, {
+        ...myAppointment,
+        id: 'appointment-2',
+        dependantId,
+      });
+
+      expect(await screen.findByText(expectedTitle)).toBeVisible();
+    },
+  );
+
   it('offers no cancellation once the visit has started', async () => {
     await renderMyVisit({
       ...myAppointment,

@@ -37,9 +37,10 @@ export function MyRequestRow({ request }: { request: MyBookingRequest }) {
         leading={<Avatar name={name} />}
         title={name}
         subtitle={joinDetails(
-          request.reason,
           formatPreferredTime(request, clinic.timeZone),
+          request.reason,
         )}
+        maxLineCount={2}
         trailing={
           <StatusBadge
             label={t(`patientView.requestStatuses.${status}`)}

@@ -25,7 +25,7 @@ function GroupBuyCard({ groupBuy }: { groupBuy: GroupBuy }) {
         navigation.navigate('GroupBuyDetail', { groupBuyId: groupBuy.id })
       }
     >
-      <GroupBuySummary groupBuy={groupBuy} />
+      <GroupBuySummary groupBuy={groupBuy} maxLineCount={3} />
       <InfoRow
         icon="checkmark-circle-outline"
         label={t('groupBuys.ownQty')}

@@ -25,8 +25,17 @@ const GROUP_BUY_TONES: Record<GroupBuyStatus, Tone> = {
   failed: 'danger',
 };
 
+interface GroupBuySummaryProps {
+  groupBuy: GroupBuy;
+  /** Truncates the names of the product and the store. */
+  maxLineCount?: number;
+}
+
 /** The content of a card: the product, its price and saving, the progress and the time left. */
-export function GroupBuySummary({ groupBuy }: { groupBuy: GroupBuy }) {
+export function GroupBuySummary({
+  groupBuy,
+  maxLineCount,
+}: GroupBuySummaryProps) {
   const { t } = useTranslation();
   const { type, timeZone } = useOrganisation();
   const now = useNow();
@@ -45,6 +54,7 @@ export function GroupBuySummary({ groupBuy }: { groupBuy: GroupBuy }) {
         leading={<ProductPhoto fileId={groupBuy.photoFileId} />}
         title={groupBuy.productName}
         subtitle={type === 'store' ? undefined : groupBuy.storeName}
+        maxLineCount={maxLineCount}
         trailing={
           <StatusBadge
             label={t(`groupBuys.statuses.${status}`)}
@@ -54,7 +64,7 @@ export function GroupBuySummary({ groupBuy }: { groupBuy: GroupBuy }) {
       />
       <Divider />
       <Row style={styles.spread}>
-        <Row>
+        <Row style={styles.prices}>
           <AppText variant="title" color="primary">
             {formatMoney(groupBuy.unitPrice, groupBuy)}
           </AppText>
@@ -94,5 +104,6 @@ export function GroupBuySummary({ groupBuy }: { groupBuy: GroupBuy }) {
 
 const styles = StyleSheet.create({
   spread: { justifyContent: 'space-between', flexWrap: 'wrap', rowGap: 0 },
+  prices: { flexShrink: 1, flexWrap: 'wrap', rowGap: 0 },
   listPrice: { textDecorationLine: 'line-through' },
 });

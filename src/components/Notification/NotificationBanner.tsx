@@ -66,7 +66,7 @@ export function NotificationBanner({
     >
       <View style={styles.heading}>
         <Touchable style={[layout.fill, styles.summary]} onPress={handlePress}>
-          <NotificationSummary notification={notification} />
+          <NotificationSummary notification={notification} maxLineCount={3} />
         </Touchable>
         <IconButton
           icon="close"

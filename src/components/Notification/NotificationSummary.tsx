@@ -10,11 +10,16 @@ import { joinDetails } from '../../utils/text';
 import { AppText, Avatar, Row } from '../common';
 import { formatBody, getDefinition } from './describeNotification';
 
+interface NotificationSummaryProps {
+  notification: UserNotification;
+  /** Truncates the body. */
+  maxLineCount?: number;
+}
+
 export function NotificationSummary({
   notification,
-}: {
-  notification: UserNotification;
-}) {
+  maxLineCount,
+}: NotificationSummaryProps) {
   const { t } = useTranslation();
   const definition = getDefinition(
     useNotifications().definitions,
@@ -32,10 +37,13 @@ export function NotificationSummary({
         <AppText variant={notification.readAt ? 'label' : 'value'}>
           {t(definition.titleKey)}
         </AppText>
-        <AppText color={notification.readAt ? 'textSecondary' : 'text'}>
+        <AppText
+          color={notification.readAt ? 'textSecondary' : 'text'}
+          numberOfLines={maxLineCount}
+        >
           {formatBody(definition, notification)}
         </AppText>
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant="caption" color="textSecondary" numberOfLines={1}>
           {joinDetails(
             formatRelativeTime(notification.createdAt, now),
             membership?.organisation.name,

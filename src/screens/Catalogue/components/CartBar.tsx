@@ -1,12 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import {
-  ActionBar,
-  AppText,
-  Button,
-  Columns,
-} from '../../../components/common';
+import { StyleSheet, View } from 'react-native';
+import { ActionBar, AppText, Button, Row } from '../../../components/common';
 import { sumLines } from '../../../components/Order/cart';
 import { useCart } from '../../../components/Order/useCart';
 import type { CartStore } from '../../../shared/redux/cartsSlice';
@@ -21,8 +16,8 @@ export function CartBar({ store }: { store: CartStore }) {
   }
   return (
     <ActionBar>
-      <Columns>
-        <View accessible aria-live="polite">
+      <Row style={styles.bar}>
+        <View accessible aria-live="polite" style={styles.item}>
           <AppText variant="caption" color="textSecondary">
             {t('orders.cart.productCount', { count: lines.length })}
           </AppText>
@@ -33,9 +28,15 @@ export function CartBar({ store }: { store: CartStore }) {
         <Button
           icon="cart-outline"
           label={t('orders.cart.view')}
+          style={styles.item}
           onPress={() => navigation.navigate('Cart', { store })}
         />
-      </Columns>
+      </Row>
     </ActionBar>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: { flexWrap: 'wrap' },
+  item: { flexGrow: 1, minWidth: '45%' },
+});

@@ -29,6 +29,7 @@ export function ListingDentists({ dentists }: { dentists: ListingDentist[] }) {
             }
             title={name}
             subtitle={joinDetails(...skills.slice(0, MAX_SHOWN_SKILL_COUNT))}
+            maxLineCount={2}
             hasChevron
             onPress={() => navigation.navigate('DentistPage', { name, url })}
           />

@@ -30,9 +30,10 @@ export function OtherVisits({
         leading={<Avatar name={name} />}
         title={name}
         subtitle={joinDetails(
-          reason,
           formatInstantDateTime(start, clinic.timeZone),
+          reason,
         )}
+        maxLineCount={2}
         trailing={<VisitBadge appointment={appointment} />}
         onPress={() => navigation.navigate('MyAppointment', { id })}
       />
@@ -42,9 +43,18 @@ export function OtherVisits({
   if (appointments.length === 0) {
     return null;
   }
+  const includesFamily = appointments.some(
+    ({ dependantId }) => dependantId !== null,
+  );
   return (
     <>
-      <SectionTitle title={t('patientView.otherVisits')} />
+      <SectionTitle
+        title={
+          includesFamily
+            ? t('patientView.familyVisits')
+            : t('patientView.otherVisits')
+        }
+      />
       <ListCard>{appointments.map(renderAppointment)}</ListCard>
     </>
   );

@@ -50,7 +50,10 @@ function VisitHeading({ appointment, caption }: VisitCardProps) {
       </View>
       <View style={layout.fill}>
         <AppText variant="caption" color="textSecondary">
-          {joinDetails(caption, dayCount < 0 ? formatDate(date) : daysLeftText)}
+          {joinDetails(
+            caption ?? formatDate(date),
+            dayCount >= 0 && daysLeftText,
+          )}
         </AppText>
         <AppText variant="title">
           {t('patientView.weekdayAndTime', {

@@ -1,6 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, Divider, Row } from '../../../components/common';
+import {
+  AppText,
+  Card,
+  Divider,
+  ExpandableText,
+  Row,
+} from '../../../components/common';
 import { PriceRequestBadge } from '../../../components/PriceRequest/PriceRequestBadge';
 import {
   formatLeadTime,
@@ -10,6 +16,8 @@ import type { PriceRequest } from '../../../services/api/generated';
 import { spacing, textStyles } from '../../../styles';
 import { QuoteActions } from './QuoteActions';
 import { hasLowestPrice, hasShortestLeadTime } from './quoteRanking';
+
+const MAX_HALF_WIDTH_PRICE_LENGTH = '9999999.99'.length;
 
 interface QuoteFigureProps {
   label: string;
@@ -45,12 +53,15 @@ export function QuoteCard({ request, comparedRequests }: QuoteCardProps) {
   const { t } = useTranslation();
   const hasQuote = request.quotePrice !== null;
   const hasNeighbours = comparedRequests.length > 1;
+  const hasLongPrice = comparedRequests.some(
+    other => (other.quotePrice?.length ?? 0) > MAX_HALF_WIDTH_PRICE_LENGTH,
+  );
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, hasLongPrice && styles.fullWidth]}>
       <AppText
         role="heading"
         variant="value"
-        numberOfLines={hasNeighbours ? 2 : undefined}
+
         style={hasNeighbours && styles.name}
       >
         {request.partnerName}
@@ -75,9 +86,14 @@ export function QuoteCard({ request, comparedRequests }: QuoteCardProps) {
           />
         </>
       )}
-      <AppText variant="caption" color="textSecondary" style={styles.note}>
-        {hasQuote ? request.note : t('priceRequests.noQuote')}
-      </AppText>
+      <View style={styles.note}>
+        <ExpandableText
+          text={hasQuote ? request.note : t('priceRequests.noQuote')}
+          collapsedLineCount={3}
+          variant="caption"
+          color="textSecondary"
+        />
+      </View>
       <QuoteActions request={request} canWithdraw={hasNeighbours} />
     </Card>
   );
@@ -85,6 +101,7 @@ export function QuoteCard({ request, comparedRequests }: QuoteCardProps) {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexBasis: '45%', paddingHorizontal: spacing.md },
+  fullWidth: { flexBasis: '100%' },
   // Room for two lines keeps the figures of neighbouring cards level.
   name: { minHeight: 2 * textStyles.value.lineHeight },
   note: { flexGrow: 1 },

@@ -18,7 +18,7 @@ import { joinDetails } from '../../../utils/text';
 
 interface ReceivedRequestSummaryProps {
   request: PriceRequest;
-  /** Truncates the description and the note. */
+  /** Truncates the clinic's name, the description and the note. */
   maxLineCount?: number;
 }
 
@@ -37,6 +37,7 @@ export function ReceivedRequestSummary({
           request.clinicCity,
           formatInstantDate(request.createdAt, timeZone),
         )}
+        maxLineCount={maxLineCount}
         trailing={<PriceRequestBadge request={request} />}
       />
       <Divider />

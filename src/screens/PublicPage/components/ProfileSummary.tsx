@@ -35,13 +35,17 @@ export function ProfileSummary({ profile }: { profile: DentistProfile }) {
           photoPath={photoFileId && getOwnPhoto(photoFileId).path}
           size={56}
         />
-        <AppText variant="heading" style={layout.fill}>
-          {displayName}
-        </AppText>
-        <StatusBadge
-          tone={published ? 'success' : 'neutral'}
-          label={published ? t('publicPage.published') : t('publicPage.draft')}
-        />
+        <View style={styles.identity}>
+          <AppText variant="heading">{displayName}</AppText>
+          <Row>
+            <StatusBadge
+              tone={published ? 'success' : 'neutral'}
+              label={
+                published ? t('publicPage.published') : t('publicPage.draft')
+              }
+            />
+          </Row>
+        </View>
       </Row>
       {skills.length > 0 && (
         <AppText variant="badge" color="primary" numberOfLines={2}>
@@ -86,4 +90,5 @@ export function ProfileSummary({ profile }: { profile: DentistProfile }) {
 
 const styles = StyleSheet.create({
   heading: { gap: spacing.md },
+  identity: { flex: 1, gap: spacing.xs },
 });
