@@ -99,6 +99,18 @@ it("disables the next card's button just after a move", async () => {
   expect(screen.getByRole('button', { name: 'Start work' })).toBeDisabled();
 });
 
+it('reloads a column when it is selected', async () => {
+  await renderBoard();
+  await screen.findByText(/^Nothing is in work/, {
+    includeHiddenElements: true,
+  });
+  setCases({ ...labCase, status: 'in_work' });
+
+  await swipeColumns(-200);
+
+  expect(await screen.findByText('Zirconia crown')).toBeVisible();
+});
+
 it('explains a move that a colleague made first', async () => {
   setCases(labCase);
   server.setFailure('updateLabCase', {

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { PATIENT_WORKSPACE_ID } from '../src/shared/redux/sessionSlice';
 import { buildAccount } from './support/fixtures/accounts';
@@ -254,4 +254,14 @@ describe('Book Again', () => {
       ).toBeVisible();
     });
   });
+});
+
+it('gives the two queries of Family one time of last update offline', async () => {
+  await renderPatientView();
+  await selectTab('Family');
+  await screen.findByText(/^Add your children/);
+
+  await act(async () => device.network.setConnected(false));
+
+  expect(await screen.findAllByText(/^Last updated/)).toHaveLength(1);
 });

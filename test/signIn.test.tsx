@@ -53,6 +53,15 @@ it.each(['١٢٣٤٥٦', '۱۲۳۴۵۶', '123 456'])(
   },
 );
 
+it('shows no time of last update when the connection drops', async () => {
+  server.setFailure('sendCode', 'disconnect');
+
+  await requestCode();
+
+  await screen.findByText('Retry');
+  expect(screen.queryByText(/^Last updated/)).toBeNull();
+});
+
 it('clears a wrong code', async () => {
   server.setFailure('verifyCode', {
     status: 422,

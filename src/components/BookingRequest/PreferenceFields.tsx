@@ -11,7 +11,7 @@ import {
   ChipGroup,
   DateTimeField,
   FieldFrame,
-  QueryView,
+  InlineQueryView,
   TextField,
   useField,
 } from '../common';
@@ -55,7 +55,10 @@ function PreferredTimeField({
         value={field.value}
         onChange={field.setValue}
       />
-      <QueryView query={freeTimesQuery}>
+      <InlineQueryView
+        query={freeTimesQuery}
+        errorMessage={t('patientView.timesNotLoaded')}
+      >
         {({ items }) => (
           <SlotPicker
             slots={items}
@@ -64,7 +67,7 @@ function PreferredTimeField({
             onSelect={slot => field.setValue(slot.start)}
           />
         )}
-      </QueryView>
+      </InlineQueryView>
     </FieldFrame>
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../../contexts/DialogContext';
 import { useMembership } from '../../contexts/SessionContext';
 import { getErrorMessage } from '../../services/axios/errorMessages';
-import { Banner, BottomSheet, Button } from '../common';
+import { AppText, Banner, BottomSheet, Button } from '../common';
 import type { Attachment } from './attachment';
 import { FileSourceList } from './FileSourceList';
 import { TransferProgress } from './TransferProgress';
@@ -69,16 +69,22 @@ export function UploadSheet({
       </BottomSheet>
     );
   }
+  const progressTitle =
+    fileCount > 1
+      ? t('files.uploadingSeveral', { fileNumber, fileCount })
+      : t('files.uploading');
   return (
     <BottomSheet
-      title={
-        fileCount > 1
-          ? t('files.uploadingSeveral', { fileNumber, fileCount })
-          : t('files.uploading')
-      }
+      title={error ? title : progressTitle}
       onClose={error ? onClose : handleDismiss}
     >
-      <TransferProgress {...transfer} />
+      {error ? (
+        <AppText variant="label" numberOfLines={2}>
+          {transfer.fileName}
+        </AppText>
+      ) : (
+        <TransferProgress {...transfer} />
+      )}
       {error && <Banner tone="danger" message={getErrorMessage(error)} />}
       {error && !FINAL_STATUSES.includes(error.status ?? 0) && (
         <Button label={t('common.retry')} onPress={queue.retryFile} />

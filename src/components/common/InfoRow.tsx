@@ -10,9 +10,17 @@ interface InfoRowProps {
   /** The row is left out when this is empty. */
   value: string | null | undefined;
   valueColor?: ColorName;
+  /** Truncates the value, for a card that leads to its full text. */
+  maxLineCount?: number;
 }
 
-export function InfoRow({ icon, label, value, valueColor }: InfoRowProps) {
+export function InfoRow({
+  icon,
+  label,
+  value,
+  valueColor,
+  maxLineCount,
+}: InfoRowProps) {
   if (!value) {
     return null;
   }
@@ -25,7 +33,12 @@ export function InfoRow({ icon, label, value, valueColor }: InfoRowProps) {
         </AppText>
       </Row>
       <View style={styles.value}>
-        <AppText variant="value" color={valueColor} style={layout.shrink}>
+        <AppText
+          variant="value"
+          color={valueColor}
+          numberOfLines={maxLineCount}
+          style={layout.shrink}
+        >
           {value}
         </AppText>
       </View>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getAccessibleData } from '../../services/api/getAccessibleData';
 import { isNotFoundError } from '../../services/axios/apiError';
@@ -15,6 +15,12 @@ import type { ButtonProps } from './Button';
 import { EmptyState } from './EmptyState';
 import { LastUpdatedNote } from './LastUpdatedNote';
 import { LoadingState } from './LoadingState';
+
+/** Responses that arrived within this time share one "Last updated" note. */
+const SAME_UPDATE_MS = 60_000;
+
+/** When the data of the enclosing QueryView arrived, in epoch milliseconds. */
+const OuterUpdatedAtContext = createContext(0);
 
 /** The part of a query hook's result that does not depend on its data. */
 export interface QueryStatus {
@@ -44,9 +50,11 @@ export function QueryView<Data>({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOffline = useAppSelector(selectIsOffline);
+  const outerUpdatedAt = useContext(OuterUpdatedAtContext);
   const updatedAt =
     useAppSelector(state => selectSavedAt(state, requestId)) ??
-    fulfilledTimeStamp;
+    fulfilledTimeStamp ??
+    outerUpdatedAt;
   useRefetchOnFocus(refetch);
 
   const retryAction = { label: t('common.retry'), onPress: () => refetch() };
@@ -71,8 +79,8 @@ export function QueryView<Data>({
     return <LoadingState />;
   }
   return (
-    <>
-      {isOffline && updatedAt !== undefined && (
+    <OuterUpdatedAtContext value={updatedAt}>
+      {isOffline && Math.abs(updatedAt - outerUpdatedAt) > SAME_UPDATE_MS && (
         <LastUpdatedNote updatedAt={updatedAt} />
       )}
       {error && !isOffline ? (
@@ -83,6 +91,6 @@ export function QueryView<Data>({
         />
       ) : null}
       {children(data)}
-    </>
+    </OuterUpdatedAtContext>
   );
 }

@@ -21,6 +21,7 @@ export * from './Header';
 export * from './Icon';
 export * from './IconButton';
 export * from './InfoRow';
+export * from './InlineQueryView';
 export * from './InputBox';
 export * from './ListCard';
 export * from './ListRow';

@@ -25,6 +25,11 @@ export function CasesBoardScreen() {
     delivered: countsQuery.currentData?.deliveredThisMonth,
   };
 
+  function selectColumn(status: LabCaseStep) {
+    setSelectedStatus(status);
+    countsQuery.refetch();
+  }
+
   function formatColumnLabel(status: LabCaseStep): string {
     const label = t(`cases.statuses.${status}`);
     return counts[status] === undefined ? label : `${label} ${counts[status]}`;
@@ -40,7 +45,7 @@ export function CasesBoardScreen() {
             label: formatColumnLabel(status),
           }))}
           value={selectedStatus}
-          onChange={setSelectedStatus}
+          onChange={selectColumn}
         />
       </Toolbar>
       <ColumnPager
@@ -49,11 +54,12 @@ export function CasesBoardScreen() {
         renderColumn={status => (
           <BoardColumn
             status={status}
+            isSelected={status === selectedStatus}
             caseCount={counts[status]}
             onRefresh={countsQuery.refetch}
           />
         )}
-        onSelect={setSelectedStatus}
+        onSelect={selectColumn}
       />
     </TabScreen>
   );

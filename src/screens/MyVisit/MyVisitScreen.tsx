@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { MyRequestRow } from '../../components/BookingRequest/MyRequestRow';
 import {
+  InlineQueryView,
   ListCard,
   QueryView,
   ScrollContent,
@@ -80,11 +81,14 @@ export function MyVisitScreen() {
             }
           >
             <Visits appointments={appointments.items} />
-            <QueryView query={requestsQuery}>
+            <InlineQueryView
+              query={requestsQuery}
+              errorMessage={t('patientView.requestsNotLoaded')}
+            >
               {({ items }) =>
                 items.length > 0 && <PendingRequests requests={items} />
               }
-            </QueryView>
+            </InlineQueryView>
           </ScrollContent>
         )}
       </QueryView>

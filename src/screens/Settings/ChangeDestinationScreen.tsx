@@ -4,7 +4,6 @@ import {
   Banner,
   Button,
   EmptyState,
-  QueryView,
   Screen,
   ScrollContent,
 } from '../../components/common';
@@ -13,10 +12,10 @@ import { useToast } from '../../contexts/ToastContext';
 import type { RootScreenProps } from '../../routes/types';
 import {
   useChangeDestinationMutation,
-  useListChannelsQuery,
   type Channel,
 } from '../../services/api/generated';
 import { formatPhoneNumber } from '../../utils/phone';
+import { ChannelLoader } from '../SignIn/components/ChannelLoader';
 import { CodeForm } from '../SignIn/components/CodeForm';
 import {
   DestinationForm,
@@ -38,7 +37,6 @@ export function ChangeDestinationScreen({
   const { t } = useTranslation();
   const showToast = useToast();
   const currentDestination = useAccount()[kind];
-  const channelsQuery = useListChannelsQuery();
   const [changeDestination] = useChangeDestinationMutation();
   const [sentCode, setSentCode] = useState<SentCode>();
 
@@ -90,9 +88,7 @@ export function ChangeDestinationScreen({
             />
           </>
         ) : (
-          <QueryView query={channelsQuery}>
-            {({ channels }) => renderDestinationForm(channels)}
-          </QueryView>
+          <ChannelLoader>{renderDestinationForm}</ChannelLoader>
         )}
       </ScrollContent>
     </Screen>

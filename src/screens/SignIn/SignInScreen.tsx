@@ -1,26 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import {
-  AppText,
-  Button,
-  Logo,
-  QueryView,
-  ScrollContent,
-} from '../../components/common';
+import { AppText, Button, Logo, ScrollContent } from '../../components/common';
 import type { RootScreenProps } from '../../routes/types';
-import { useListChannelsQuery } from '../../services/api/generated';
 import { useAppDispatch } from '../../shared/redux/hooks';
 import { changeLanguage } from '../../shared/redux/languageThunks';
 import { colors, layout, radii, spacing } from '../../styles';
 import { getLanguage, LANGUAGE_NAMES } from '../../utils/language/i18n';
+import { ChannelLoader } from './components/ChannelLoader';
 import { DestinationForm } from './components/DestinationForm';
 
 export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
-  const channelsQuery = useListChannelsQuery();
   const otherLanguage = getLanguage() === 'ar' ? 'en' : 'ar';
 
   return (
@@ -45,15 +38,15 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
             {t('signIn.tagline')}
           </AppText>
         </View>
-        <QueryView query={channelsQuery}>
-          {({ channels }) => (
+        <ChannelLoader>
+          {channels => (
             <DestinationForm
               title={t('signIn.title')}
               channels={channels}
               onCodeSent={sentCode => navigation.navigate('Code', sentCode)}
             />
           )}
-        </QueryView>
+        </ChannelLoader>
       </ScrollContent>
     </KeyboardAvoidingView>
   );
