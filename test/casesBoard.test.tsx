@@ -56,6 +56,14 @@ it.each([
   expect(await screen.findByText(expectedLabel)).toBeVisible();
 });
 
+it('names an erased clinic', async () => {
+  setCases({ ...labCase, clinicName: '—' });
+
+  await renderBoard();
+
+  expect(await screen.findByText('Deleted organisation · #1042')).toBeVisible();
+});
+
 describe('a swipe', () => {
   beforeEach(renderBoard);
   afterEach(() => i18n.changeLanguage('en'));

@@ -15,6 +15,7 @@ import {
   Row,
   StatusBadge,
 } from '../common';
+import { formatPartnerName } from '../Partner/partnerNames';
 import { ProductPhoto } from '../Product/ProductPhoto';
 import { getSaving, isGroupBuyActive } from './groupBuyState';
 
@@ -53,7 +54,9 @@ export function GroupBuySummary({
       <ListRow
         leading={<ProductPhoto fileId={groupBuy.photoFileId} />}
         title={groupBuy.productName}
-        subtitle={type === 'store' ? undefined : groupBuy.storeName}
+        subtitle={
+          type === 'store' ? undefined : formatPartnerName(groupBuy.storeName)
+        }
         maxLineCount={maxLineCount}
         trailing={
           <StatusBadge

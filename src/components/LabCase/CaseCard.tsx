@@ -17,6 +17,7 @@ import {
   Row,
   type IconName,
 } from '../common';
+import { formatPartnerName } from '../Partner/partnerNames';
 import { CaseDueBadge, CaseStatusBadge } from './CaseBadges';
 import { isCaseOpen } from './caseStatuses';
 import {
@@ -69,7 +70,9 @@ export function CaseCard({
             <AppText variant="heading">{formatCaseTitle(labCase)}</AppText>
             <AppText variant="caption" color="textSecondary">
               {joinDetails(
-                isClinic ? labCase.providerName : labCase.clinicName,
+                formatPartnerName(
+                  isClinic ? labCase.providerName : labCase.clinicName,
+                ),
                 formatCaseNumber(labCase.number),
               )}
             </AppText>

@@ -17,6 +17,7 @@ import {
   ListRow,
   Row,
 } from '../common';
+import { formatPartnerName } from '../Partner/partnerNames';
 import { OrderBadge } from './OrderBadge';
 import { isShortOfStock } from './orderState';
 
@@ -41,7 +42,9 @@ export function OrderCard({
         }
       >
         <ListRow
-          title={type === 'store' ? order.clinic.name : order.store.name}
+          title={formatPartnerName(
+            type === 'store' ? order.clinic.name : order.store.name,
+          )}
           subtitle={joinDetails(
             t('orders.shortNumber', { number }),
             formatInstantDate(order.createdAt, timeZone),

@@ -4,6 +4,7 @@ import type { Partner, PartnerType } from '../../services/api/generated';
 import { useDisclosure } from '../../shared/hooks/useDisclosure';
 import { FieldFrame, PickerBox, type FieldProps } from '../common';
 import { ORGANISATION_ICONS } from '../Organisation/organisationTypes';
+import { formatPartnerName } from './partnerNames';
 import { PartnerSheet } from './PartnerSheet';
 
 export type PartnerReference = Pick<Partner, 'id' | 'name'>;
@@ -41,7 +42,7 @@ export function PartnerField<Values extends FieldValues>({
       <PickerBox
         label={label}
         icon={ORGANISATION_ICONS[type]}
-        text={partner.name}
+        text={formatPartnerName(partner.name)}
         hasError={fieldState.invalid}
         onPress={sheet.open}
       />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { QueryView, Screen } from '../../components/common';
 import { formatCaseNumber } from '../../components/LabCase/caseText';
+import { formatPartnerName } from '../../components/Partner/partnerNames';
 import { useOrganisation } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
 import { useGetLabCaseQuery } from '../../services/api/generated';
@@ -26,9 +27,12 @@ export function CaseDetailScreen({ route }: RootScreenProps<'CaseDetail'>) {
           : t('cases.case')
       }
       subtitle={
-        organisation.type === 'clinic'
-          ? loadedCase?.providerName
-          : loadedCase?.clinicName
+        loadedCase &&
+        formatPartnerName(
+          organisation.type === 'clinic'
+            ? loadedCase.providerName
+            : loadedCase.clinicName,
+        )
       }
       actions={loadedCase && <CaseHeaderActions labCase={loadedCase} />}
     >

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { PagedList, Screen } from '../../components/common';
 import { CaseCard } from '../../components/LabCase/CaseCard';
+import { formatPartnerName } from '../../components/Partner/partnerNames';
 import { useOrganisation } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
 import { api } from '../../services/api/generated';
@@ -19,7 +20,10 @@ export function DeliveredCasesScreen({
     ...(partnerId ? { partnerId } : { externalProviderName: partnerName }),
   });
   return (
-    <Screen title={partnerName} subtitle={formatDate(month, 'month')}>
+    <Screen
+      title={formatPartnerName(partnerName)}
+      subtitle={formatDate(month, 'month')}
+    >
       <PagedList
         query={cases}
         renderItem={labCase => <CaseCard labCase={labCase} />}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import { Card, FigureRow, ListCard, ListRow } from '../../../components/common';
+import { formatPartnerName } from '../../../components/Partner/partnerNames';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import type { LabCaseTotal } from '../../../services/api/generated';
 import { formatAmount, formatMoney } from '../../../utils/money';
@@ -43,7 +44,7 @@ export function PartnerTotals({ month, totals }: PartnerTotalsProps) {
         {totals.map(row => (
           <ListRow
             key={[row.partnerId, row.partnerName, row.currency].join()}
-            title={row.partnerName}
+            title={formatPartnerName(row.partnerName)}
             subtitle={joinDetails(
               t('cases.totals.caseCount', { count: row.caseCount }),
               row.unpricedCount > 0 &&

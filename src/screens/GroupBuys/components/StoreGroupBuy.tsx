@@ -9,6 +9,7 @@ import {
   PagedList,
   SectionTitle,
 } from '../../../components/common';
+import { formatPartnerName } from '../../../components/Partner/partnerNames';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import {
   api,
@@ -25,7 +26,8 @@ function JoinCard({ join }: { join: GroupBuyJoin }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { timeZone } = useOrganisation();
-  const { clinicName, qty, orderId } = join;
+  const { qty, orderId } = join;
+  const clinicName = formatPartnerName(join.clinicName);
   return (
     <Card
       onPress={

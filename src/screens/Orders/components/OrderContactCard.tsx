@@ -8,6 +8,7 @@ import {
   TitledCard,
 } from '../../../components/common';
 import { CallIcon } from '../../../components/Contact/CallIcon';
+import { formatPartnerName } from '../../../components/Partner/partnerNames';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import type { Order } from '../../../services/api/generated';
 import { useDirections } from '../../../shared/hooks/useDirections';
@@ -27,7 +28,7 @@ export function OrderContactCard({ order }: { order: Order }) {
     <TitledCard title={t(`orders.parties.${party}`)}>
       <ListRow
         icon={party === 'clinic' ? 'location-outline' : 'storefront-outline'}
-        title={name}
+        title={formatPartnerName(name)}
         subtitle={joinDetails(address, city)}
         trailing={<CallIcon phone={phone} />}
       />

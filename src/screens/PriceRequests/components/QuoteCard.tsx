@@ -7,6 +7,7 @@ import {
   ExpandableText,
   Row,
 } from '../../../components/common';
+import { formatPartnerName } from '../../../components/Partner/partnerNames';
 import { PriceRequestBadge } from '../../../components/PriceRequest/PriceRequestBadge';
 import {
   formatLeadTime,
@@ -64,7 +65,7 @@ export function QuoteCard({ request, comparedRequests }: QuoteCardProps) {
 
         style={hasNeighbours && styles.name}
       >
-        {request.partnerName}
+        {formatPartnerName(request.partnerName)}
       </AppText>
       <Row>
         <PriceRequestBadge request={request} />

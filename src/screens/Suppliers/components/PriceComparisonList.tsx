@@ -9,6 +9,7 @@ import {
   PagedList,
 } from '../../../components/common';
 import { ORGANISATION_ICONS } from '../../../components/Organisation/organisationTypes';
+import { formatPartnerName } from '../../../components/Partner/partnerNames';
 import { PriceRequestBadge } from '../../../components/PriceRequest/PriceRequestBadge';
 import { formatQuote } from '../../../components/PriceRequest/quoteText';
 import { useOrganisation } from '../../../contexts/SessionContext';
@@ -43,7 +44,7 @@ function PriceComparisonCard({
           <ListRow
             key={request.id}
             icon={ORGANISATION_ICONS[request.partnerType]}
-            title={request.partnerName}
+            title={formatPartnerName(request.partnerName)}
             subtitle={formatQuote(request)}
             trailing={<PriceRequestBadge request={request} />}
           />
