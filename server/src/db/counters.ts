@@ -19,16 +19,17 @@ const COUNTERS = {
 };
 
 /**
- * Returns a statement that yields the organisation's next number as `last_number`. The
+ * Returns a statement that takes the organisation's next `count` numbers and yields the `last_number`. The
  * counter row stays locked until the commit and rolls back with it, so numbers have no gaps.
  */
 export function buildCounterIncrement(
   recordType: keyof typeof COUNTERS,
   organisationId: string,
+  count = 1,
 ): Sql {
   const { table, ownerColumn, firstNumber } = COUNTERS[recordType];
   return sql`
-    INSERT INTO ${table} (${ownerColumn}, last_number) VALUES (${organisationId}, ${firstNumber})
-    ON CONFLICT (${ownerColumn}) DO UPDATE SET last_number = ${table}.last_number + 1
+    INSERT INTO ${table} (${ownerColumn}, last_number) VALUES (${organisationId}, ${firstNumber + count - 1})
+    ON CONFLICT (${ownerColumn}) DO UPDATE SET last_number = ${table}.last_number + ${count}
     RETURNING last_number`;
 }

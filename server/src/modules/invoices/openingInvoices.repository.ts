@@ -1,7 +1,8 @@
+import { buildCounterIncrement } from '../../db/counters.js';
 import { executeStatement, sql, type Database } from '../../db/query.js';
 import type { OrganisationSettings } from '../organisations/organisations.schemas.js';
 
-/** Issues one invoice per balance. It takes a range from the counter of `markIssued`, so numbers have no gaps. */
+/** Issues one invoice per balance. */
 export async function insertOpeningInvoices(
   db: Database,
   clinic: OrganisationSettings,
@@ -11,15 +12,12 @@ export async function insertOpeningInvoices(
   await executeStatement(
     db,
     sql`
-      WITH counter AS (
-        INSERT INTO invoice_counters (clinic_id, last_number) VALUES (${clinic.id}, ${balances.length})
-        ON CONFLICT (clinic_id) DO UPDATE SET last_number = invoice_counters.last_number + excluded.last_number
-        RETURNING last_number - ${balances.length} AS previous_number
-      ), issued AS (
+      WITH counter AS (${buildCounterIncrement('invoice', clinic.id, balances.length)}), issued AS (
         INSERT INTO invoices (
           clinic_id, patient_id, number, currency, subtotal, discount, paid_total, created_at, issued_at
         )
-        SELECT ${clinic.id}, patient_id, previous_number + ordinal, ${clinic.currency}, amount, zero, zero, ${now}, ${now}
+        SELECT ${clinic.id}, patient_id, last_number - ${balances.length} + ordinal,
+          ${clinic.currency}, amount, zero, zero, ${now}, ${now}
         FROM counter, round(0, ${clinic.fractionDigits}) AS zero, unnest(
           ${balances.map(balance => balance.patientId)}::uuid[],
           ${balances.map(balance => balance.amount)}::numeric[]
