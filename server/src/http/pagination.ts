@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { empty, sql, type Sql } from '../db/query.js';
 import { InvalidFieldError } from './errors.js';
 
 export const pageQuerySchema = z.object({
@@ -45,6 +46,19 @@ export function decodeCursor<SortKey>(
     );
   }
   return { sortKey: sortKey.data, id };
+}
+
+/** Returns an `AND` condition for the rows that follow `position` when `columns`, the sort key and the id, are sorted in `direction`. */
+export function buildCursorCondition(
+  columns: Sql,
+  direction: 'ASC' | 'DESC',
+  position: Cursor<string | number> | undefined,
+): Sql {
+  if (!position) {
+    return empty;
+  }
+  const operator = direction === 'ASC' ? sql`>` : sql`<`;
+  return sql`AND (${columns}) ${operator} (${position.sortKey}, ${position.id})`;
 }
 
 /** Builds a page from a query that selects `id` and `sort_key` with `LIMIT limit + 1`. */

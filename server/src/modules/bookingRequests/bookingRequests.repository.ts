@@ -8,6 +8,7 @@ import {
   type Sql,
 } from '../../db/query.js';
 import {
+  buildCursorCondition,
   buildPage,
   decodeCursor,
   type Page,
@@ -76,14 +77,14 @@ export async function listPendingRequests(
   { cursor, limit }: PageQuery,
   now: Date,
 ): Promise<Page<StoredBookingRequest>> {
-  const after = decodeCursor(cursor, instantSchema);
+  const position = decodeCursor(cursor, instantSchema);
   const rows = await queryRows<PageRow<StoredBookingRequest>>(
     db,
     sql`
       SELECT ${buildColumns(now)}, requests.expires_at AS sort_key
       FROM ${JOINED_REQUESTS}
       WHERE requests.clinic_id = ${clinicId} AND ${buildPendingCondition(now)}
-        ${after ? sql`AND (requests.expires_at, requests.id) > (${after.sortKey}, ${after.id})` : empty}
+        ${buildCursorCondition(sql`requests.expires_at, requests.id`, 'ASC', position)}
       ORDER BY requests.expires_at, requests.id
       LIMIT ${limit + 1}`,
   );

@@ -8,6 +8,7 @@ import {
 } from '../../db/query.js';
 import { queryColumn } from '../../db/queryColumn.js';
 import {
+  buildCursorCondition,
   buildPage,
   decodeCursor,
   type Page,
@@ -58,7 +59,7 @@ export async function listMyRequests(
   { status, cursor, limit }: MyBookingRequestQuery,
   now: Date,
 ): Promise<Page<MyBookingRequest>> {
-  const before = decodeCursor(cursor, instantSchema);
+  const position = decodeCursor(cursor, instantSchema);
   const rows = await queryRows<PageRow<MyBookingRequest>>(
     db,
     sql`
@@ -66,7 +67,7 @@ export async function listMyRequests(
       FROM ${JOINED_REQUESTS}
       WHERE requests.user_id = ${userId}
         ${status ? sql`AND ${buildCurrentStatus(now)} = ${status}` : empty}
-        ${before ? sql`AND (requests.created_at, requests.id) < (${before.sortKey}, ${before.id})` : empty}
+        ${buildCursorCondition(sql`requests.created_at, requests.id`, 'DESC', position)}
       ORDER BY requests.created_at DESC, requests.id DESC
       LIMIT ${limit + 1}`,
   );

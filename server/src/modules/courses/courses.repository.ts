@@ -1,5 +1,4 @@
 import {
-  empty,
   executeStatement,
   queryOptionalRow,
   queryRow,
@@ -8,6 +7,7 @@ import {
   type Database,
 } from '../../db/query.js';
 import {
+  buildCursorCondition,
   buildPage,
   decodeCursor,
   type Page,
@@ -26,17 +26,17 @@ export const COURSE_TABLES = sql`courses JOIN organisations academies ON academi
 
 /** Upcoming courses come soonest first, and past ones latest first. */
 export function buildPeriodClauses({ period, cursor }: PeriodQuery, now: Date) {
-  const last = decodeCursor(cursor, instantSchema);
+  const position = decodeCursor(cursor, instantSchema);
   if (period === 'upcoming') {
     return {
       sortKey: sql`starts_at`,
-      condition: sql`ends_at > ${now} ${last ? sql`AND (starts_at, courses.id) > (${last.sortKey}, ${last.id})` : empty}`,
+      condition: sql`ends_at > ${now} ${buildCursorCondition(sql`starts_at, courses.id`, 'ASC', position)}`,
       order: sql`starts_at, courses.id`,
     };
   }
   return {
     sortKey: sql`ends_at`,
-    condition: sql`ends_at <= ${now} ${last ? sql`AND (ends_at, courses.id) < (${last.sortKey}, ${last.id})` : empty}`,
+    condition: sql`ends_at <= ${now} ${buildCursorCondition(sql`ends_at, courses.id`, 'DESC', position)}`,
     order: sql`ends_at DESC, courses.id DESC`,
   };
 }

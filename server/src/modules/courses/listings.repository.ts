@@ -1,7 +1,6 @@
 // Courses as people outside the academy see them, each with that user's enrolment.
 import { formatJsonInstant } from '../../db/json.js';
 import {
-  empty,
   queryOptionalRow,
   queryRows,
   sql,
@@ -9,6 +8,7 @@ import {
   type Sql,
 } from '../../db/query.js';
 import {
+  buildCursorCondition,
   buildPage,
   decodeCursor,
   type Page,
@@ -55,7 +55,7 @@ export async function listOpenCourses(
   { academyId, country, cursor, limit }: OpenCourseQuery,
   now: Date,
 ): Promise<Page<CourseListing>> {
-  const after = decodeCursor(cursor, instantSchema);
+  const position = decodeCursor(cursor, instantSchema);
   const scope = academyId
     ? sql`academies.id = ${academyId}`
     : sql`academies.country = coalesce(${country ?? null}, (SELECT country FROM users WHERE id = ${userId}))`;
@@ -64,7 +64,7 @@ export async function listOpenCourses(
     sql`
       SELECT ${LISTING_COLUMNS}, starts_at AS sort_key FROM ${buildListingTables(userId)}
       WHERE published AND ${scope} AND starts_at > ${now}
-        ${after ? sql`AND (starts_at, courses.id) > (${after.sortKey}, ${after.id})` : empty}
+        ${buildCursorCondition(sql`starts_at, courses.id`, 'ASC', position)}
       ORDER BY starts_at, courses.id
       LIMIT ${limit + 1}`,
   );

@@ -1,6 +1,5 @@
 import type { UserContext } from '../../context.js';
 import {
-  empty,
   queryOptionalRow,
   queryRow,
   queryRows,
@@ -8,6 +7,7 @@ import {
   type Database,
 } from '../../db/query.js';
 import {
+  buildCursorCondition,
   buildPage,
   decodeCursor,
   type Page,
@@ -53,14 +53,14 @@ export async function listDevices(
   now: Date,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Device>> {
-  const after = decodeCursor(cursor, instantSchema);
+  const position = decodeCursor(cursor, instantSchema);
   const rows = await queryRows<PageRow<Device>>(
     db,
     sql`
       SELECT ${buildDeviceColumns(sessionId)}, sessions.created_at AS sort_key FROM sessions
       LEFT JOIN devices ON devices.session_id = sessions.id
       WHERE user_id = ${userId} AND expires_at > ${now}
-        ${after ? sql`AND (sessions.created_at, sessions.id) < (${after.sortKey}, ${after.id})` : empty}
+        ${buildCursorCondition(sql`sessions.created_at, sessions.id`, 'DESC', position)}
       ORDER BY sessions.created_at DESC, sessions.id DESC
       LIMIT ${limit + 1}`,
   );

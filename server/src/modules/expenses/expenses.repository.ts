@@ -7,6 +7,7 @@ import {
   type Database,
 } from '../../db/query.js';
 import {
+  buildCursorCondition,
   buildPage,
   decodeCursor,
   type Page,
@@ -27,7 +28,7 @@ export async function listExpenses(
   clinicId: string,
   { category, cursor, limit }: ExpenseQuery,
 ): Promise<Page<Expense>> {
-  const before = decodeCursor(cursor, dateSchema);
+  const position = decodeCursor(cursor, dateSchema);
   const rows = await queryRows<PageRow<Expense>>(
     db,
     sql`
@@ -35,7 +36,7 @@ export async function listExpenses(
       FROM expenses
       WHERE clinic_id = ${clinicId}
         ${category ? sql`AND category = ${category}` : empty}
-        ${before ? sql`AND (date, id) < (${before.sortKey}, ${before.id})` : empty}
+        ${buildCursorCondition(sql`date, id`, 'DESC', position)}
       ORDER BY date DESC, id DESC
       LIMIT ${limit + 1}`,
   );

@@ -1,5 +1,4 @@
 import {
-  empty,
   executeStatement,
   queryRows,
   sql,
@@ -7,6 +6,7 @@ import {
   type Sql,
 } from '../../db/query.js';
 import {
+  buildCursorCondition,
   buildPage,
   decodeCursor,
   type Page,
@@ -50,13 +50,13 @@ export async function listUnconfirmedVisits(
   filter: FollowUpFilter,
   range: TimeRange,
 ): Promise<Page<FollowUp>> {
-  const after = decodeCursor(filter.cursor, instantSchema);
+  const position = decodeCursor(filter.cursor, instantSchema);
   const rows = await queryRows<PageRow<FollowUp>>(
     db,
     sql`
       ${selectFollowUps(filter)}
         AND status = 'confirmed' AND NOT patient_confirmed AND starts_at >= ${range.start} AND starts_at < ${range.end}
-        ${after ? sql`AND (starts_at, appointments.id) > (${after.sortKey}, ${after.id})` : empty}
+        ${buildCursorCondition(sql`starts_at, appointments.id`, 'ASC', position)}
       ORDER BY starts_at, appointments.id
       LIMIT ${filter.limit + 1}`,
   );
@@ -69,7 +69,7 @@ export async function listLastVisitsBefore(
   filter: FollowUpFilter,
   instant: Date,
 ): Promise<Page<FollowUp>> {
-  const after = decodeCursor(filter.cursor, instantSchema);
+  const position = decodeCursor(filter.cursor, instantSchema);
   const rows = await queryRows<PageRow<FollowUp>>(
     db,
     sql`
@@ -81,7 +81,7 @@ export async function listLastVisitsBefore(
           ORDER BY visits.starts_at DESC, visits.id DESC
           LIMIT 1
         )
-        ${after ? sql`AND (starts_at, appointments.id) < (${after.sortKey}, ${after.id})` : empty}
+        ${buildCursorCondition(sql`starts_at, appointments.id`, 'DESC', position)}
       ORDER BY starts_at DESC, appointments.id DESC
       LIMIT ${filter.limit + 1}`,
   );

@@ -9,6 +9,7 @@ import {
   type Sql,
 } from '../../db/query.js';
 import {
+  buildCursorCondition,
   buildPage,
   decodeCursor,
   type Page,
@@ -64,7 +65,7 @@ export async function listGroupBuys(
   reader: OrganisationSettings,
   { phase, cursor, limit }: GroupBuyQuery,
 ): Promise<Page<GroupBuy>> {
-  const before = decodeCursor(cursor, instantSchema);
+  const position = decodeCursor(cursor, instantSchema);
   // A clinic reads only the ended group buys that it joined, so an index of its joins can order them.
   const isJoinHistory = reader.type === 'clinic' && phase === 'ended';
   const sortKey = isJoinHistory
@@ -76,7 +77,7 @@ export async function listGroupBuys(
       ${buildSelect(reader, sql`, ${sortKey} AS sort_key`)}
         ${isJoinHistory ? sql`AND own_join.id IS NOT NULL` : empty}
         ${phase ? PHASE_CONDITIONS[phase] : empty}
-        ${before ? sql`AND (${sortKey}, group_buys.id) < (${before.sortKey}, ${before.id})` : empty}
+        ${buildCursorCondition(sql`${sortKey}, group_buys.id`, 'DESC', position)}
       ORDER BY ${sortKey} DESC, group_buys.id DESC
       LIMIT ${limit + 1}`,
   );

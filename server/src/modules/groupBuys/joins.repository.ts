@@ -1,11 +1,11 @@
 import {
-  empty,
   executeStatement,
   queryRows,
   sql,
   type Database,
 } from '../../db/query.js';
 import {
+  buildCursorCondition,
   buildPage,
   decodeCursor,
   type Page,
@@ -20,7 +20,7 @@ export async function listJoins(
   groupBuyId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<GroupBuyJoin>> {
-  const after = decodeCursor(cursor, instantSchema);
+  const position = decodeCursor(cursor, instantSchema);
   const rows = await queryRows<PageRow<GroupBuyJoin>>(
     db,
     sql`
@@ -31,7 +31,7 @@ export async function listJoins(
       JOIN organisations clinics ON clinics.id = joins.clinic_id
       LEFT JOIN orders USING (group_buy_id, clinic_id)
       WHERE group_buy_id = ${groupBuyId}
-        ${after ? sql`AND (joined_at, joins.id) > (${after.sortKey}, ${after.id})` : empty}
+        ${buildCursorCondition(sql`joined_at, joins.id`, 'ASC', position)}
       ORDER BY joined_at, joins.id
       LIMIT ${limit + 1}`,
   );

@@ -1,5 +1,4 @@
 import {
-  empty,
   executeStatement,
   queryOptionalRow,
   queryRow,
@@ -8,6 +7,7 @@ import {
   type Database,
 } from '../../db/query.js';
 import {
+  buildCursorCondition,
   buildPage,
   decodeCursor,
   type Page,
@@ -55,13 +55,13 @@ export async function listImports(
   { cursor, limit }: PageQuery,
   now: Date,
 ): Promise<Page<ListImport>> {
-  const before = decodeCursor(cursor, instantSchema);
+  const position = decodeCursor(cursor, instantSchema);
   const rows = await queryRows<PageRow<ListImport>>(
     db,
     sql`
       SELECT ${IMPORT_COLUMNS}, created_at AS sort_key FROM imports
       WHERE organisation_id = ${organisationId} AND expires_at > ${now}
-        ${before ? sql`AND (created_at, id) < (${before.sortKey}, ${before.id})` : empty}
+        ${buildCursorCondition(sql`created_at, id`, 'DESC', position)}
       ORDER BY created_at DESC, id DESC
       LIMIT ${limit + 1}`,
   );

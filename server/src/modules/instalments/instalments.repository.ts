@@ -6,6 +6,7 @@ import {
   type Database,
 } from '../../db/query.js';
 import {
+  buildCursorCondition,
   buildPage,
   decodeCursor,
   type Page,
@@ -49,7 +50,7 @@ export async function listDueInstalments(
   today: string,
   { status, cursor, limit }: DueInstalmentQuery,
 ): Promise<Page<DueInstalment>> {
-  const after = decodeCursor(cursor, dateSchema);
+  const position = decodeCursor(cursor, dateSchema);
   const rows = await queryRows<PageRow<DueInstalment>>(
     db,
     sql`
@@ -62,7 +63,7 @@ export async function listDueInstalments(
       WHERE due.clinic_id = ${clinicId} AND due.paid_at IS NULL AND invoices.issued_at IS NOT NULL
         ${status === 'overdue' ? sql`AND due_date < ${today}` : empty}
         ${status === 'upcoming' ? sql`AND due_date >= ${today}` : empty}
-        ${after ? sql`AND (due_date, due.id) > (${after.sortKey}, ${after.id})` : empty}
+        ${buildCursorCondition(sql`due_date, due.id`, 'ASC', position)}
       ORDER BY due_date, due.id
       LIMIT ${limit + 1}`,
   );

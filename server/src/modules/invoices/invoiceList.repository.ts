@@ -7,6 +7,7 @@ import {
 } from '../../db/query.js';
 import { buildSearchConditions } from '../../db/search.js';
 import {
+  buildCursorCondition,
   buildPage,
   decodeCursor,
   type Page,
@@ -55,7 +56,7 @@ export async function listInvoices(
   clinicId: string,
   { query, status, patientId, cursor, limit }: InvoiceQuery,
 ): Promise<Page<Invoice>> {
-  const before = decodeCursor(cursor, instantSchema);
+  const position = decodeCursor(cursor, instantSchema);
   const source = query
     ? await buildSearchSource(db, clinicId, query)
     : sql`invoices`;
@@ -68,7 +69,7 @@ export async function listInvoices(
       WHERE invoices.clinic_id = ${clinicId}
         ${status ? sql`AND status = ${status}` : empty}
         ${patientId ? sql`AND patient_id = ${patientId}` : empty}
-        ${before ? sql`AND (invoices.created_at, invoices.id) < (${before.sortKey}, ${before.id})` : empty}
+        ${buildCursorCondition(sql`invoices.created_at, invoices.id`, 'DESC', position)}
       ORDER BY invoices.created_at DESC, invoices.id DESC
       LIMIT ${limit + 1}`,
   );

@@ -10,6 +10,7 @@ import {
   type Sql,
 } from '../../db/query.js';
 import {
+  buildCursorCondition,
   buildPage,
   decodeCursor,
   type Page,
@@ -132,15 +133,14 @@ export async function listLabCases(
 ): Promise<Page<LabCase>> {
   const { column, schema, isAscending } = getSortOrder(query);
   const direction = isAscending ? sql`ASC` : sql`DESC`;
-  const operator = isAscending ? sql`>` : sql`<`;
-  const after = decodeCursor(query.cursor, schema);
+  const position = decodeCursor(query.cursor, schema);
   const rows = await queryRows<PageRow<LabCase>>(
     db,
     sql`
       SELECT ${buildCaseColumns(viewer, now)}, ${column} AS sort_key
       FROM ${CASE_TABLES}
       WHERE ${buildFilters(viewer, query)}
-        ${after ? sql`AND (${column}, lab_cases.id) ${operator} (${after.sortKey}, ${after.id})` : empty}
+        ${buildCursorCondition(sql`${column}, lab_cases.id`, isAscending ? 'ASC' : 'DESC', position)}
       ORDER BY sort_key ${direction}, lab_cases.id ${direction}
       LIMIT ${query.limit + 1}`,
   );

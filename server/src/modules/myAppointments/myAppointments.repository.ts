@@ -1,11 +1,11 @@
 import {
-  empty,
   queryOptionalRow,
   queryRows,
   sql,
   type Database,
 } from '../../db/query.js';
 import {
+  buildCursorCondition,
   buildPage,
   decodeCursor,
   type Page,
@@ -35,13 +35,13 @@ export async function listUpcomingAppointments(
   { cursor, limit }: PageQuery,
   now: Date,
 ): Promise<Page<MyAppointment>> {
-  const after = decodeCursor(cursor, instantSchema);
+  const position = decodeCursor(cursor, instantSchema);
   const rows = await queryRows<PageRow<MyAppointment>>(
     db,
     sql`
       SELECT ${COLUMNS}, appointments.starts_at AS sort_key FROM ${JOINED_APPOINTMENTS}
       WHERE viewers.user_id = ${userId} AND appointments.ends_at > ${now}
-        ${after ? sql`AND (appointments.starts_at, appointments.id) > (${after.sortKey}, ${after.id})` : empty}
+        ${buildCursorCondition(sql`appointments.starts_at, appointments.id`, 'ASC', position)}
       ORDER BY appointments.starts_at, appointments.id
       LIMIT ${limit + 1}`,
   );

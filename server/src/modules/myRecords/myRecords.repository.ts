@@ -1,11 +1,6 @@
+import { queryRow, queryRows, sql, type Database } from '../../db/query.js';
 import {
-  empty,
-  queryRow,
-  queryRows,
-  sql,
-  type Database,
-} from '../../db/query.js';
-import {
+  buildCursorCondition,
   buildPage,
   decodeCursor,
   type Page,
@@ -32,7 +27,7 @@ export async function listIssuedInvoices(
   patientId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<MyInvoice>> {
-  const before = decodeCursor(cursor, instantSchema);
+  const position = decodeCursor(cursor, instantSchema);
   const rows = await queryRows<PageRow<MyInvoice>>(
     db,
     sql`
@@ -46,7 +41,7 @@ export async function listIssuedInvoices(
         created_at AS sort_key
       FROM invoices
       WHERE patient_id = ${patientId} AND status NOT IN ('draft', 'void')
-        ${before ? sql`AND (created_at, id) < (${before.sortKey}, ${before.id})` : empty}
+        ${buildCursorCondition(sql`created_at, id`, 'DESC', position)}
       ORDER BY created_at DESC, id DESC
       LIMIT ${limit + 1}`,
   );

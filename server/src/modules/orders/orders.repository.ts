@@ -10,6 +10,7 @@ import {
   type Sql,
 } from '../../db/query.js';
 import {
+  buildCursorCondition,
   buildPage,
   decodeCursor,
   type Page,
@@ -70,7 +71,7 @@ export async function listOrders(
   reader: OrganisationSettings,
   { status, cursor, limit }: OrderQuery,
 ): Promise<Page<Order>> {
-  const before = decodeCursor(cursor, instantSchema);
+  const position = decodeCursor(cursor, instantSchema);
   const rows = await queryRows<PageRow<Order>>(
     db,
     sql`
@@ -78,7 +79,7 @@ export async function listOrders(
       FROM orders
       WHERE ${buildPartyCondition(reader)}
         ${status ? sql`AND status = ${status}` : empty}
-        ${before ? sql`AND (created_at, id) < (${before.sortKey}, ${before.id})` : empty}
+        ${buildCursorCondition(sql`created_at, id`, 'DESC', position)}
       ORDER BY created_at DESC, id DESC
       LIMIT ${limit + 1}`,
   );

@@ -8,6 +8,7 @@ import {
 } from '../../db/query.js';
 import { buildSearchConditions } from '../../db/search.js';
 import {
+  buildCursorCondition,
   buildPage,
   decodeCursor,
   type Page,
@@ -33,7 +34,7 @@ export async function listPartners(
   clinic: OrganisationSettings,
   { type, query, cursor, limit }: PartnerQuery,
 ): Promise<Page<ListedPartner>> {
-  const after = decodeCursor(cursor, textSortKeySchema);
+  const position = decodeCursor(cursor, textSortKeySchema);
 
   function selectMatches(tables: Sql, rank: Sql): Sql {
     const sortKey = sql`(${rank} || search_text) COLLATE "C"`;
@@ -42,7 +43,7 @@ export async function listPartners(
       WHERE country = ${clinic.country} AND ${IS_PUBLISHED_PARTNER}
         ${type ? sql`AND type = ${type}` : empty}
         ${buildSearchConditions(sql`search_text`, query)}
-        ${after ? sql`AND (${sortKey}, id) > (${after.sortKey}, ${after.id})` : empty}`;
+        ${buildCursorCondition(sql`${sortKey}, id`, 'ASC', position)}`;
   }
 
   const rows = await queryRows<PageRow<ListedPartner>>(

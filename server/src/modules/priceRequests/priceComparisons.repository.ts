@@ -1,5 +1,4 @@
 import {
-  empty,
   executeStatement,
   queryOptionalRow,
   queryRow,
@@ -8,6 +7,7 @@ import {
   type Database,
 } from '../../db/query.js';
 import {
+  buildCursorCondition,
   buildPage,
   decodeCursor,
   type Page,
@@ -26,14 +26,14 @@ export async function listComparisons(
   clinicId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<ComparisonRow>> {
-  const after = decodeCursor(cursor, instantSchema);
+  const position = decodeCursor(cursor, instantSchema);
   const rows = await queryRows<PageRow<ComparisonRow>>(
     db,
     sql`
       SELECT ${COMPARISON_COLUMNS}, created_at AS sort_key
       FROM price_comparisons
       WHERE clinic_id = ${clinicId}
-        ${after ? sql`AND (created_at, id) < (${after.sortKey}, ${after.id})` : empty}
+        ${buildCursorCondition(sql`created_at, id`, 'DESC', position)}
       ORDER BY created_at DESC, id DESC
       LIMIT ${limit + 1}`,
   );

@@ -8,6 +8,7 @@ import {
   type Database,
 } from '../../db/query.js';
 import {
+  buildCursorCondition,
   buildPage,
   decodeCursor,
   type Page,
@@ -41,7 +42,7 @@ export async function listPriceRequests(
   viewer: OrganisationSettings,
   { status, cursor, limit }: PriceRequestQuery,
 ): Promise<Page<PriceRequest>> {
-  const after = decodeCursor(cursor, instantSchema);
+  const position = decodeCursor(cursor, instantSchema);
   const viewerColumn =
     viewer.type === 'clinic' ? sql`from_clinic_id` : sql`to_org_id`;
   const rows = await queryRows<PageRow<PriceRequest>>(
@@ -51,7 +52,7 @@ export async function listPriceRequests(
       FROM ${REQUEST_TABLES}
       WHERE ${viewerColumn} = ${viewer.id}
         ${status ? sql`AND status = ${status}` : empty}
-        ${after ? sql`AND (request.created_at, request.id) < (${after.sortKey}, ${after.id})` : empty}
+        ${buildCursorCondition(sql`request.created_at, request.id`, 'DESC', position)}
       ORDER BY request.created_at DESC, request.id DESC
       LIMIT ${limit + 1}`,
   );

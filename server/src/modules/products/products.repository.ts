@@ -9,6 +9,7 @@ import {
 } from '../../db/query.js';
 import { buildSearchConditions } from '../../db/search.js';
 import {
+  buildCursorCondition,
   buildPage,
   decodeCursor,
   type Page,
@@ -30,7 +31,7 @@ export async function listProducts(
   storeId: string,
   { query, stockLevel, ids, cursor, limit }: ProductQuery & CatalogueQuery,
 ): Promise<Page<Product>> {
-  const after = decodeCursor(cursor, textSortKeySchema);
+  const position = decodeCursor(cursor, textSortKeySchema);
   // A search reads only the index in the subquery; the table is read for the matches alone.
   const rows = await queryRows<PageRow<Product>>(
     db,
@@ -44,7 +45,7 @@ export async function listProducts(
           ${stockLevel ? sql`AND stock <= low_stock_threshold` : empty}
           ${stockLevel === 'out' ? sql`AND stock = 0` : empty}
           ${ids ? sql`AND id = ANY(${ids})` : empty}
-          ${after ? sql`AND (search_text, id) > (${after.sortKey}, ${after.id})` : empty}
+          ${buildCursorCondition(sql`search_text, id`, 'ASC', position)}
         ORDER BY search_text, id
         LIMIT ${limit + 1}
       ) matches

@@ -8,6 +8,7 @@ import {
   type Sql,
 } from '../../db/query.js';
 import {
+  buildCursorCondition,
   buildPage,
   decodeCursor,
   type Page,
@@ -98,13 +99,13 @@ export async function listUnassignedAppointments(
   now: Date,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Appointment>> {
-  const after = decodeCursor(cursor, instantSchema);
+  const position = decodeCursor(cursor, instantSchema);
   const rows = await queryRows<PageRow<Appointment>>(
     db,
     sql`
       SELECT ${APPOINTMENT_COLUMNS}, starts_at AS sort_key FROM appointments ${APPOINTMENT_JOINS}
       WHERE ${buildUnassignedCondition(clinicId, now)}
-        ${after ? sql`AND (starts_at, appointments.id) > (${after.sortKey}, ${after.id})` : empty}
+        ${buildCursorCondition(sql`starts_at, appointments.id`, 'ASC', position)}
       ORDER BY starts_at, appointments.id
       LIMIT ${limit + 1}`,
   );
@@ -118,7 +119,7 @@ export async function listDentistBookings(
   now: Date,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Booking>> {
-  const after = decodeCursor(cursor, instantSchema);
+  const position = decodeCursor(cursor, instantSchema);
   const rows = await queryRows<PageRow<Booking>>(
     db,
     sql`
@@ -130,7 +131,7 @@ export async function listDentistBookings(
         -- The first bound uses the index, and the second is exact.
         AND starts_at > ${addTime(now, { hours: -25 })}
         AND starts_at >= date_trunc('day', ${now}::timestamptz, clinics.time_zone)
-        ${after ? sql`AND (starts_at, appointments.id) > (${after.sortKey}, ${after.id})` : empty}
+        ${buildCursorCondition(sql`starts_at, appointments.id`, 'ASC', position)}
       ORDER BY starts_at, appointments.id
       LIMIT ${limit + 1}`,
   );

@@ -1,5 +1,4 @@
 import {
-  empty,
   executeStatement,
   queryOptionalRow,
   queryRows,
@@ -7,6 +6,7 @@ import {
   type Database,
 } from '../../db/query.js';
 import {
+  buildCursorCondition,
   buildPage,
   decodeCursor,
   type Page,
@@ -27,7 +27,7 @@ export async function listVisits(
   patientId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Visit>> {
-  const before = decodeCursor(cursor, instantSchema);
+  const position = decodeCursor(cursor, instantSchema);
   const rows = await queryRows<PageRow<Visit>>(
     db,
     sql`
@@ -35,7 +35,7 @@ export async function listVisits(
       FROM appointments ${APPOINTMENT_JOINS}
       LEFT JOIN visit_notes ON appointment_id = appointments.id
       WHERE patient_id = ${patientId}
-        ${before ? sql`AND (starts_at, appointments.id) < (${before.sortKey}, ${before.id})` : empty}
+        ${buildCursorCondition(sql`starts_at, appointments.id`, 'DESC', position)}
       ORDER BY starts_at DESC, appointments.id DESC
       LIMIT ${limit + 1}`,
   );
