@@ -31,3 +31,7 @@ export function readTable(archive, name) {
 export function getAllText(archive) {
   return Object.values(archive).join('\n');
 }
+
+export async function exportTable(member, name) {
+  return readTable(await downloadExport(member), name);
+}

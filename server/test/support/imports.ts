@@ -1,6 +1,13 @@
 import { readBody } from './client.js';
 import { uploadTestFile } from './files.js';
-import { queryDatabase, runJob } from './server.js';
+import { clock, queryDatabase, runJob } from './server.js';
+
+/** Two patients, of whom the second has an invalid phone. */
+export const PATIENT_LIST = [
+  'Name,Phone',
+  'Mona Hassan,01001234567',
+  'Omar Saleh,=1+1',
+];
 
 /** `content` is a buffer or an array of lines. */
 export async function postImport(member, content, kind = 'patients') {
@@ -55,4 +62,9 @@ export async function importProducts(store, content) {
     store,
     await createTestImport(store, content, { kind: 'products' }),
   );
+}
+
+export function cleanUpAfter(duration) {
+  clock.advanceTime(duration);
+  return runJob('cleanUpImports');
 }
