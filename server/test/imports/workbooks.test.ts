@@ -56,6 +56,54 @@ it('drops the binary noise of a calculated price', async () => {
   expect(listValues(file)).toMatchObject([{ price: '110.00' }]);
 });
 
+it.each([
+  ['00000', '00042'],
+  ['000-000', '000-042'],
+  ['"P"0000', 'P0042'],
+  ['0', '42'],
+  ['#,##0.00', '42'],
+])(
+  'reads the file number 42 in the format %s as %s',
+  async (format, fileNumber) => {
+    const file = await parseWorkbook({
+      Patients: [
+        ['Name', 'File no'],
+        ['Mona Hassan', { value: 42, format }],
+      ],
+    });
+
+    expect(listValues(file)).toMatchObject([{ fileNumber }]);
+  },
+);
+
+it('keeps the displayed zeros of a SKU, and the values of a price and a stock', async () => {
+  const format = '00000';
+
+  const file = await parseWorkbook(
+    {
+      Products: [
+        ['SKU', 'Price', 'Stock'],
+        [417, 185.5, 40].map(value => ({ value, format })),
+      ],
+    },
+    { kind: 'products' },
+  );
+
+  expect(listValues(file)).toMatchObject([
+    { sku: '00417', price: '185.50', stock: 40 },
+  ]);
+});
+
+it('numbers the rows as the sheet does when it starts with empty ones', async () => {
+  const { rows } = await parseWorkbook({
+    Patients: [[], [], [null, 'Name'], [], [null, 'Mona Hassan']],
+  });
+
+  expect(rows).toMatchObject([
+    { rowNumber: 5, values: { name: 'Mona Hassan' } },
+  ]);
+});
+
 it('proposes the first sheet that has a known header', async () => {
   expect(listValues(await parseWorkbook(SHEETS))).toMatchObject([
     { name: 'Mona Hassan' },

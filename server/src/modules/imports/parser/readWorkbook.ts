@@ -1,9 +1,9 @@
-import readXlsxFile from 'read-excel-file/node';
+import { read, type CellObject, type WorkSheet } from '@e965/xlsx';
 import { Open } from 'unzipper-esm';
 import { MAX_UNPACKED_SIZE } from '../limits.js';
 import { hasContent } from './cells.js';
 import { ContentTooLargeError, UnreadableFileError } from './refusals.js';
-import type { Cell, Sheet } from './types.js';
+import type { Cell, Sheet, SheetRow } from './types.js';
 
 function refuseUnreadableFile(): never {
   throw new UnreadableFileError();
@@ -24,13 +24,58 @@ async function exceedsUnpackedSize(content: Buffer): Promise<boolean> {
   return false;
 }
 
-function convertCell(value: unknown): Cell {
+/** True for a whole number that a format such as 00000 or 000-000 displays with leading zeros. */
+function isZeroPadded(value: number, displayedText: string): boolean {
+  return (
+    !/\d\.\d/.test(displayedText) &&
+    displayedText.replace(/\D/g, '').endsWith(`0${value}`)
+  );
+}
+
+function convertCell({
+  t: type,
+  v: value,
+  w: displayedText = '',
+}: CellObject): Cell {
+  // The value of an error such as #N/A is a numeric code.
+  if (type === 'e') {
+    return displayedText;
+  }
   if (value instanceof Date && !Number.isNaN(value.getTime())) {
     return value.toISOString().slice(0, 10);
   }
-  return typeof value === 'number' && Number.isFinite(value)
-    ? value
-    : String(value ?? '');
+  if (typeof value === 'number' && Number.isFinite(value)) {
+    return isZeroPadded(value, displayedText) ? displayedText : value;
+  }
+  return String(value ?? '');
+}
+
+/** The arrays of a sheet have holes for its empty rows and cells. */
+function listRows(sheet: WorkSheet): SheetRow[] {
+  return (sheet['!data'] ?? []).flatMap(
+    (row: (CellObject | undefined)[], index) => {
+      const cells = Array.from(row, cell => (cell ? convertCell(cell) : ''));
+      return cells.some(hasContent) ? { rowNumber: index + 1, cells } : [];
+    },
+  );
+}
+
+function readSheets(content: Buffer): Sheet[] {
+  try {
+    const { SheetNames, Sheets } = read(content, {
+      dense: true,
+      cellDates: true,
+      cellFormula: false,
+      cellHTML: false,
+    });
+    // SheetJS leaves out a sheet that it cannot parse.
+    return SheetNames.map(name => ({
+      name,
+      rows: listRows(Sheets[name] ?? refuseUnreadableFile()),
+    }));
+  } catch {
+    return refuseUnreadableFile();
+  }
 }
 
 /** Returns the sheets that have rows. */
@@ -40,16 +85,5 @@ export async function readWorkbook(content: Buffer): Promise<Sheet[]> {
       `the workbook must unpack to at most ${MAX_UNPACKED_SIZE} bytes`,
     );
   }
-  const sheets = await readXlsxFile(content, { trim: false }).catch(
-    refuseUnreadableFile,
-  );
-  return sheets
-    .map(({ sheet, data }) => ({
-      name: sheet,
-      rows: data.flatMap((values, index) => {
-        const cells = values.map(convertCell);
-        return cells.some(hasContent) ? { rowNumber: index + 1, cells } : [];
-      }),
-    }))
-    .filter(sheet => sheet.rows.length > 0);
+  return readSheets(content).filter(sheet => sheet.rows.length > 0);
 }
