@@ -6,12 +6,18 @@ import { once } from 'node:events';
 import { open, rename, rm, type FileHandle } from 'node:fs/promises';
 import { extname } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { isDeepStrictEqual } from 'node:util';
 import pLimit from 'p-limit';
 import { HttpError } from '../../http/errors.js';
 import { openIfExists } from '../files/openIfExists.js';
 import type { ImportKind } from './imports.schemas.js';
 import { ContentTooLargeError } from './parser/refusals.js';
-import type { ParsedFile, ParseOutcome, ParseRequest } from './parser/types.js';
+import type {
+  ParsedFile,
+  ParsedRow,
+  ParseOutcome,
+  ParseRequest,
+} from './parser/types.js';
 
 const MAX_HEAP_MEGABYTES = 768;
 const TIMEOUT_MS = 90_000;
@@ -53,17 +59,35 @@ async function runProcess(
   }
 }
 
-/** Returns undefined unless `outputPath` holds the output for `request`. */
+function acceptOfferedBalance<Kind extends ImportKind>(
+  row: ParsedRow<Kind>,
+): ParsedRow<Kind> {
+  const { rowNumber, values, problems, offeredBalance } = row;
+  if (!values || !offeredBalance) {
+    return row;
+  }
+  return {
+    rowNumber,
+    values: { ...values, balance: offeredBalance.balance },
+    problems: [...problems, ...offeredBalance.problems],
+  };
+}
+
+/** Returns undefined unless `request` is that of the output at `outputPath`, or accepts its balance offer. */
 async function readOutput<Kind extends ImportKind>(
   outputPath: string,
   request: ParseRequest<Kind>,
 ): Promise<ParsedFile<Kind> | undefined> {
   const output = await openIfExists(outputPath);
   let file: ParsedFile<Kind> | undefined;
+  let isOfferAccepted = false;
   try {
     for await (const line of output?.readLines() ?? []) {
       if (file) {
-        file.rows.push(...(JSON.parse(line) as typeof file.rows));
+        const rows = JSON.parse(line) as typeof file.rows;
+        file.rows.push(
+          ...(isOfferAccepted ? rows.map(acceptOfferedBalance) : rows),
+        );
         continue;
       }
       const outcome = JSON.parse(line) as ParseOutcome;
@@ -71,10 +95,14 @@ async function readOutput<Kind extends ImportKind>(
         const { status, code, message, extensions } = outcome.refusal;
         throw new HttpError(status, code, message, extensions);
       }
-      if (outcome.requestJson !== JSON.stringify(request)) {
+      const match = [outcome, outcome.balanceOffer].find(candidate =>
+        isDeepStrictEqual(candidate?.request, request),
+      );
+      if (!match) {
         break;
       }
-      file = { layout: outcome.layout, rows: [] };
+      isOfferAccepted = match === outcome.balanceOffer;
+      file = { layout: match.layout, rows: [] };
     }
     return file;
   } finally {

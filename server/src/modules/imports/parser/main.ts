@@ -12,11 +12,9 @@ function writeLine(value: ParseOutcome | ParsedRow[]): void {
 const [path = '', requestJson = ''] = process.argv.slice(2);
 
 try {
-  const { layout, rows } = await parseFile(
-    await readFile(path),
-    JSON.parse(requestJson) as ParseRequest,
-  );
-  writeLine({ requestJson, layout });
+  const request = JSON.parse(requestJson) as ParseRequest;
+  const { rows, ...summary } = await parseFile(await readFile(path), request);
+  writeLine({ request, ...summary });
   for (const batch of splitIntoBatches(rows)) {
     writeLine(batch);
   }

@@ -18,7 +18,10 @@ const SIGN = /[-+()]/g;
 // A spreadsheet keeps 15 digits; more are the noise of binary fractions.
 const SIGNIFICANT_DIGIT_COUNT = 15;
 
-type NumberFormat = Pick<ValueFormat, 'organisation' | 'decimalSeparator'>;
+export type NumberFormat = Pick<
+  ValueFormat,
+  'organisation' | 'decimalSeparator'
+>;
 
 function readNumber(
   cell: Cell,

@@ -1,4 +1,5 @@
 import type { Layout } from '../imports.schemas.js';
+import { findBalanceOffer, readOfferedBalance } from './balanceOffer.js';
 import { getCellText, hasContent } from './cells.js';
 import { foldText } from './foldText.js';
 import { resolveLayout } from './layout.js';
@@ -61,6 +62,7 @@ function parseSheets(
   const { mapping, dateOrder, decimalSeparator } = layout;
   const format = { organisation, today, dateOrder, decimalSeparator };
   const readValues = kind === 'patients' ? readPatient : readProduct;
+  const balanceOffer = findBalanceOffer(table, layout, request);
 
   function parseRow(row: SheetRow): ParsedRow {
     const { rowNumber, cells } = row;
@@ -70,10 +72,16 @@ function parseSheets(
     }
     const reader = new RowReader(cells, mapping);
     const values = readValues(reader, format);
-    return { rowNumber, values, problems: reader.problems };
+    const offeredBalance =
+      balanceOffer && readOfferedBalance(cells, balanceOffer);
+    return { rowNumber, values, problems: reader.problems, offeredBalance };
   }
 
-  return { layout, rows: layout.blocker ? [] : table.rows.map(parseRow) };
+  return {
+    layout,
+    balanceOffer,
+    rows: layout.blocker ? [] : table.rows.map(parseRow),
+  };
 }
 
 /** Blocks for seconds on a large file, so the server calls it through `runParser`. */

@@ -11,7 +11,7 @@ import {
   parseText,
 } from './cells.js';
 import { parseBirthDate } from './dates.js';
-import { parseAmount, parseCount } from './numbers.js';
+import { parseAmount, parseCount, type NumberFormat } from './numbers.js';
 import { parsePhone } from './phones.js';
 import type { RowReader } from './RowReader.js';
 import type { ParsedValues, ValueFormat } from './types.js';
@@ -28,6 +28,16 @@ function readPatientName(row: RowReader): string | undefined {
     row.reportProblem('name', name ? 'too_long' : 'missing_name', name);
   }
   return row.problems.length === 0 ? name : undefined;
+}
+
+export function readBalance(
+  row: RowReader,
+  format: NumberFormat,
+): string | null {
+  const balance = row.readOptional('balance', cell =>
+    parseAmount(cell, format),
+  );
+  return balance && Number(balance) > 0 ? balance : null;
 }
 
 export function readPatient(
@@ -51,16 +61,14 @@ export function readPatient(
   const allergies = row.readOptional('allergies', cell =>
     parseList(cell, healthFileChangesSchema.shape.allergies),
   );
-  const balance = row.readOptional('balance', cell =>
-    parseAmount(cell, format),
-  );
+  const balance = readBalance(row, format);
   return {
     name,
     phone: phone ?? null,
     birthDate: birthDate ?? null,
     fileNumber: fileNumber || null,
     allergies: allergies ?? null,
-    balance: balance && Number(balance) > 0 ? balance : null,
+    balance,
     archived: row.readOptional('archived', parseBoolean) ?? false,
   };
 }

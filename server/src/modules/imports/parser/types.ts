@@ -59,20 +59,32 @@ export interface ParsedValues {
   products: Pick<ImportedProduct, 'sku'> & Partial<ImportedProduct>;
 }
 
+/** The request that would map the offered balance column, and its layout. */
+export interface BalanceOffer {
+  request: ParseRequest;
+  layout: Layout;
+}
+
+export interface OfferedBalance extends Pick<ImportedPatient, 'balance'> {
+  problems: CellProblem[];
+}
+
 export interface ParsedRow<Kind extends ImportKind = ImportKind> {
   rowNumber: number;
   /** Absent when the row cannot be imported. */
   values?: ParsedValues[Kind];
   problems: CellProblem[];
+  offeredBalance?: OfferedBalance;
 }
 
 export interface ParsedFile<Kind extends ImportKind = ImportKind> {
   layout: Layout;
+  balanceOffer?: BalanceOffer;
   /** Empty while the layout has a blocker. */
   rows: ParsedRow<Kind>[];
 }
 
 /** The first line of the parser process's output. Each later line is a batch of rows. */
 export type ParseOutcome =
-  | { requestJson: string; layout: Layout }
+  | { request: ParseRequest; layout: Layout; balanceOffer?: BalanceOffer }
   | { refusal: Pick<HttpError, 'status' | 'code' | 'message' | 'extensions'> };
