@@ -20,12 +20,17 @@ function formatLocalized(value: Moment, pattern: string): string {
   return value.locale(i18n.language).format(pattern);
 }
 
+// Date parses an ISO 8601 string faster than moment does.
+function convertToZone(instant: Instant, timeZone: string): Moment {
+  return moment(new Date(instant)).tz(timeZone);
+}
+
 export function getLocalDate(instant: Instant, timeZone: string): string {
-  return moment(instant).tz(timeZone).format(DATE_FORMAT);
+  return convertToZone(instant, timeZone).format(DATE_FORMAT);
 }
 
 export function getLocalTime(instant: Instant, timeZone: string): string {
-  return moment(instant).tz(timeZone).format('HH:mm');
+  return convertToZone(instant, timeZone).format('HH:mm');
 }
 
 export function getToday(timeZone: string): string {
@@ -116,7 +121,7 @@ export function formatTime(time: string): string {
 
 export function formatInstantTime(instant: Instant, timeZone: string): string {
   return formatLocalized(
-    moment(instant).tz(timeZone),
+    convertToZone(instant, timeZone),
     i18n.t('common.timePattern'),
   );
 }
@@ -126,7 +131,7 @@ export function formatInstantDateTime(
   instant: Instant,
   timeZone: string,
 ): string {
-  const value = moment(instant).tz(timeZone);
+  const value = convertToZone(instant, timeZone);
   const pattern = `${getDatePattern(value, 'day')}, ${i18n.t('common.timePattern')}`;
   return formatLocalized(value, pattern);
 }
@@ -135,7 +140,7 @@ export function formatTimeRange(
   { start, durationMin }: { start: string; durationMin: number },
   timeZone: string,
 ): string {
-  const end = moment(start).add(durationMin, 'minutes').valueOf();
+  const end = Date.parse(start) + durationMin * 60_000;
   return `${formatInstantTime(start, timeZone)} – ${formatInstantTime(end, timeZone)}`;
 }
 
