@@ -189,3 +189,16 @@ it('splits only what is still due after a down payment', async () => {
     { dueDate: '2027-06-10', amount: '50.00' },
   ]);
 });
+
+it('hides the actions of a draft that a colleague deleted', async () => {
+  server.setResponse('getInvoice', { ...invoice, status: 'draft' });
+  await openInvoice();
+  for (const operationId of ['issueInvoice', 'getInvoice']) {
+    server.setFailure(operationId, { status: 404, code: 'not_found' });
+  }
+
+  await pressButton('Issue invoice');
+
+  await screen.findByText('This draft invoice has been deleted.');
+  expect(screen.queryByRole('button', { name: 'Share as PDF' })).toBeNull();
+});

@@ -83,3 +83,18 @@ it('explains why a patient with invoices cannot be deleted', async () => {
     await screen.findByText(/^First void this patient's invoices/),
   ).toBeOnTheScreen();
 });
+
+it('hides the name and the actions of a patient whom a colleague deleted', async () => {
+  await openPatientDetail();
+  for (const operationId of ['updatePatient', 'getPatient']) {
+    server.setFailure(operationId, { status: 404, code: 'not_found' });
+  }
+  await pressButton('More actions');
+  await pressButton('Edit patient');
+
+  await pressButton('Save');
+
+  await screen.findByText('This patient has been deleted.');
+  expect(screen.queryByRole('heading', { name: 'Mona Hassan' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'More actions' })).toBeNull();
+});

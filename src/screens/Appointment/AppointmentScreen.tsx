@@ -15,6 +15,7 @@ import { OpenLabWorkBanner } from '../../components/LabCase/OpenLabWorkBanner';
 import { useOrganisation, usePermission } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
 import { useGetAppointmentQuery } from '../../services/api/generated';
+import { getAccessibleData } from '../../services/api/getAccessibleData';
 import { formatInstantDate } from '../../utils/dates';
 import { AppointmentActions } from './components/AppointmentActions';
 import { PatientAllergies } from './components/PatientAllergies';
@@ -35,10 +36,15 @@ export function AppointmentScreen({ route }: RootScreenProps<'Appointment'>) {
       title={t('schedule.appointment')}
       subtitle={name}
       actions={
-        <ContactIcons phone={appointmentQuery.currentData?.patientPhone} />
+        <ContactIcons
+          phone={getAccessibleData(appointmentQuery)?.patientPhone}
+        />
       }
     >
-      <QueryView query={appointmentQuery}>
+      <QueryView
+        query={appointmentQuery}
+        notFoundMessage={t('schedule.notFound')}
+      >
         {appointment => (
           <ScrollContent onRefresh={appointmentQuery.refetch}>
             <PatientAllergies appointment={appointment} />

@@ -8,6 +8,7 @@ import {
 import { useOrganisation } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
 import { useGetInvoiceQuery } from '../../services/api/generated';
+import { getAccessibleData } from '../../services/api/getAccessibleData';
 import { formatMoney } from '../../utils/money';
 import { InstalmentList } from './components/InstalmentList';
 import { InvoiceActionBar } from './components/InvoiceActionBar';
@@ -26,7 +27,7 @@ export function InvoiceDetailScreen({
     organisationId: organisation.id,
     id: route.params.invoiceId,
   });
-  const loadedInvoice = invoiceQuery.currentData;
+  const loadedInvoice = getAccessibleData(invoiceQuery);
   const number = loadedInvoice?.number;
   return (
     <Screen
@@ -40,7 +41,7 @@ export function InvoiceDetailScreen({
         )
       }
     >
-      <QueryView query={invoiceQuery}>
+      <QueryView query={invoiceQuery} notFoundMessage={t('money.notFound')}>
         {invoice => (
           <>
             <ScrollContent onRefresh={invoiceQuery.refetch}>

@@ -4,6 +4,7 @@ import { QueryView, Screen } from '../../components/common';
 import { useOrganisation } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
 import { useGetPatientQuery } from '../../services/api/generated';
+import { getAccessibleData } from '../../services/api/getAccessibleData';
 import { getAge } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
@@ -19,7 +20,7 @@ export function PatientDetailScreen({
     organisationId: organisation.id,
     id: route.params.patientId,
   });
-  const { currentData: patient } = patientQuery;
+  const patient = getAccessibleData(patientQuery);
 
   function formatBalance(balance: Big): string {
     if (balance.eq(0)) {
@@ -41,7 +42,7 @@ export function PatientDetailScreen({
       )}
       actions={patient && <PatientActions patient={patient} />}
     >
-      <QueryView query={patientQuery}>
+      <QueryView query={patientQuery} notFoundMessage={t('patients.notFound')}>
         {loadedPatient => (
           <PatientTabs key={loadedPatient.id} patient={loadedPatient} />
         )}

@@ -6,6 +6,7 @@ import {
   useDeleteImportMutation,
   type ListImport,
 } from '../../services/api/generated';
+import { getAccessibleData } from '../../services/api/getAccessibleData';
 import { useAction } from '../../shared/hooks/useAction';
 import { PreviewStep } from './components/PreviewStep';
 import { ProgressStep } from './components/ProgressStep';
@@ -33,7 +34,7 @@ export function ImportDetailScreen({
   const query = useImport(organisationId, id);
   const runAction = useAction();
   const [deleteImport] = useDeleteImportMutation();
-  const { fileName, status } = query.currentData ?? {};
+  const { fileName, status } = getAccessibleData(query) ?? {};
 
   function handleDelete() {
     return runAction({
@@ -66,7 +67,9 @@ export function ImportDetailScreen({
         )
       }
     >
-      <QueryView query={query}>{renderStep}</QueryView>
+      <QueryView query={query} notFoundMessage={t('imports.notFound')}>
+        {renderStep}
+      </QueryView>
     </Screen>
   );
 }
