@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { patientDetail, visitNote } from './support/fixtures/patients';
+import { appointment } from './support/fixtures/schedule';
 import {
   fillField,
   pressButton,
@@ -90,4 +91,34 @@ describe('a note that a colleague saved first', () => {
       server.getRequests('saveVisitNote').map(request => request.body.version),
     ).toEqual([0, 1]);
   });
+});
+
+it.each([
+  ['getVisitNote', "The dentist's note could not be loaded."],
+  ['getInvoice', 'The invoice could not be loaded.'],
+])(
+  'names the missing part when %s fails',
+  async (operationId, expectedText) => {
+    server.setResponse('getAppointment', {
+      ...appointment,
+      invoiceId: 'invoice-1',
+    });
+    server.setFailure(operationId, { status: 500, code: 'internal_error' });
+
+    await openAppointment();
+
+    expect(await screen.findByText(expectedText)).toBeVisible();
+  },
+);
+
+it('loads the dentists of the form again on Retry', async () => {
+  server.setFailure('listMembers', { status: 500, code: 'internal_error' });
+  await openAppointment();
+  await pressButton('Move or edit');
+  await screen.findByText('The dentists could not be loaded.');
+  server.clearFailure('listMembers');
+
+  await pressButton('Retry');
+
+  expect(await screen.findByRole('radio', { name: 'Dr. Karim' })).toBeChecked();
 });

@@ -202,3 +202,13 @@ it('hides the actions of a draft that a colleague deleted', async () => {
   await screen.findByText('This draft invoice has been deleted.');
   expect(screen.queryByRole('button', { name: 'Share as PDF' })).toBeNull();
 });
+
+it('explains why a clinic without dentists cannot name one on an invoice', async () => {
+  server.setResponse('listMembers', { items: [], nextCursor: null });
+  await renderSignedInApp();
+  await selectTab('Money');
+
+  await pressButton('New invoice');
+
+  expect(await screen.findByText(/first add one under Team/)).toBeVisible();
+});

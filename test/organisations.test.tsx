@@ -72,3 +72,16 @@ it('hides booking from clinic staff', async () => {
   await screen.findByText('Mona Hassan');
   expect(screen.queryByLabelText(/^Book/)).toBeNull();
 });
+
+it('tells a new user when their invitations could not be loaded', async () => {
+  server.setFailure('listMyInvitations', {
+    status: 500,
+    code: 'internal_error',
+  });
+
+  await renderSignedInApp({ account: buildAccount() });
+
+  expect(
+    await screen.findByText('Invitations could not be loaded.'),
+  ).toBeVisible();
+});

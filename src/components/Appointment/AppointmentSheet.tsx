@@ -33,7 +33,7 @@ export function AppointmentSheet({
   const { t } = useTranslation();
   const showToast = useToast();
   const { id: organisationId, timeZone } = useOrganisation();
-  const dentists = useDentists();
+  const { currentData: dentists } = useDentists();
   const [createAppointment] = useCreateAppointmentMutation();
   const [updateAppointment] = useUpdateAppointmentMutation();
   const { id } = appointment;

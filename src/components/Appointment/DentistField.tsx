@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner, ChipField, type FieldProps } from '../common';
+import { InlineQueryView } from '../common/InlineQueryView';
 import { getDentistOptions, useDentists } from './useDentists';
 
 /** A required field whose form value is the user id of a member who can be booked. */
@@ -10,25 +11,32 @@ export function DentistField<Values extends FieldValues>(
 ) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dentists = useDentists();
+  const dentistsQuery = useDentists();
   return (
     <>
       <ChipField
         {...props}
         label={t('schedule.dentist')}
-        options={getDentistOptions(dentists ?? [])}
+        options={getDentistOptions(dentistsQuery.currentData ?? [])}
         isRequired
       />
-      {dentists?.length === 0 && (
-        <Banner
-          tone="warning"
-          message={t('schedule.noDentists')}
-          action={{
-            label: t('schedule.openTeam'),
-            onPress: () => navigation.navigate('Team'),
-          }}
-        />
-      )}
+      <InlineQueryView
+        query={dentistsQuery}
+        errorMessage={t('schedule.dentistsUnavailable')}
+      >
+        {dentists =>
+          dentists.length === 0 && (
+            <Banner
+              tone="warning"
+              message={t('schedule.noDentists')}
+              action={{
+                label: t('schedule.openTeam'),
+                onPress: () => navigation.navigate('Team'),
+              }}
+            />
+          )
+        }
+      </InlineQueryView>
     </>
   );
 }

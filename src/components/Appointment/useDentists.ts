@@ -1,7 +1,7 @@
 import { useOrganisation } from '../../contexts/SessionContext';
 import { useListMembersQuery, type Member } from '../../services/api/generated';
 import { shortenName } from '../../utils/text';
-import type { Option } from '../common';
+import type { Option, QueryStatus } from '../common';
 
 export type Dentist = Pick<Member, 'userId' | 'displayName'>;
 
@@ -13,10 +13,14 @@ export function getDentistOptions(dentists: Dentist[]): Option<string>[] {
   }));
 }
 
-/** Returns the members who can be booked, or undefined until they have loaded. */
-export function useDentists(): Dentist[] | undefined {
-  const { data } = useListMembersQuery({
+/** Loads the members who can be booked. */
+export function useDentists(): QueryStatus & { currentData?: Dentist[] } {
+  const { data, error, refetch } = useListMembersQuery({
     organisationId: useOrganisation().id,
   });
-  return data?.items.filter(member => member.treatsPatients);
+  return {
+    currentData: data?.items.filter(member => member.treatsPatients),
+    error,
+    refetch,
+  };
 }

@@ -5,16 +5,21 @@ import {
   type GetInvoiceApiArg,
 } from '../../services/api/generated';
 import { useDisclosure } from '../../shared/hooks/useDisclosure';
-import { Button, QueryView } from '../common';
+import { Button } from '../common';
+import { InlineQueryView } from '../common/InlineQueryView';
 import { InvoiceCard } from './InvoiceCard';
 import { TakePaymentSheet } from './TakePaymentSheet';
 
 function AppointmentInvoice(invoiceKey: GetInvoiceApiArg) {
+  const { t } = useTranslation();
   const invoiceQuery = useGetInvoiceQuery(invoiceKey);
   return (
-    <QueryView query={invoiceQuery}>
+    <InlineQueryView
+      query={invoiceQuery}
+      errorMessage={t('money.invoiceUnavailable')}
+    >
       {invoice => <InvoiceCard invoice={invoice} isPatientHidden />}
-    </QueryView>
+    </InlineQueryView>
   );
 }
 

@@ -8,8 +8,10 @@ import {
 } from '../../services/api/generated';
 import { useAction } from '../../shared/hooks/useAction';
 import { usePollingOptions } from '../../shared/hooks/usePollingOptions';
-import { useRefetchOnFocus } from '../../shared/hooks/useRefetchOnFocus';
+import { selectIsOffline } from '../../shared/redux/connectionSlice';
+import { useAppSelector } from '../../shared/redux/hooks';
 import { Avatar, Button, Card, Columns, ListRow } from '../common';
+import { InlineQueryView } from '../common/InlineQueryView';
 import { ORGANISATION_ICONS } from './organisationTypes';
 
 function InvitationCard({ invitation }: { invitation: Invitation }) {
@@ -68,12 +70,26 @@ function InvitationCard({ invitation }: { invitation: Invitation }) {
 }
 
 export function PendingInvitations() {
-  const { data, refetch } = useListMyInvitationsQuery(
+  const { t } = useTranslation();
+  const invitationsQuery = useListMyInvitationsQuery(
     undefined,
     usePollingOptions(),
   );
-  useRefetchOnFocus(refetch);
-  return data?.items.map(invitation => (
-    <InvitationCard key={invitation.id} invitation={invitation} />
-  ));
+  const isOffline = useAppSelector(selectIsOffline);
+  // The connection banner already explains the failure.
+  if (isOffline && !invitationsQuery.currentData) {
+    return null;
+  }
+  return (
+    <InlineQueryView
+      query={invitationsQuery}
+      errorMessage={t('team.invitationsUnavailable')}
+    >
+      {({ items }) =>
+        items.map(invitation => (
+          <InvitationCard key={invitation.id} invitation={invitation} />
+        ))
+      }
+    </InlineQueryView>
+  );
 }

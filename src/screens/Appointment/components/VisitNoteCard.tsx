@@ -1,10 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import {
-  AppText,
-  Button,
-  QueryView,
-  TitledCard,
-} from '../../../components/common';
+import { AppText, Button, TitledCard } from '../../../components/common';
+import { InlineQueryView } from '../../../components/common/InlineQueryView';
 import { RevisionCaption } from '../../../components/Patient/RevisionCaption';
 import { usePermission } from '../../../contexts/SessionContext';
 import {
@@ -25,7 +21,10 @@ export function VisitNoteCard({ appointment }: { appointment: Appointment }) {
   const editSheet = useDisclosure();
 
   return (
-    <QueryView query={noteQuery}>
+    <InlineQueryView
+      query={noteQuery}
+      errorMessage={t('patients.note.unavailable')}
+    >
       {note =>
         (canWrite || note.text !== '') && (
           <TitledCard
@@ -59,6 +58,6 @@ export function VisitNoteCard({ appointment }: { appointment: Appointment }) {
           </TitledCard>
         )
       }
-    </QueryView>
+    </InlineQueryView>
   );
 }

@@ -1,7 +1,8 @@
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDentists } from '../../../components/Appointment/useDentists';
-import { SelectField } from '../../../components/common';
+import { AppText, SelectField } from '../../../components/common';
+import { InlineQueryView } from '../../../components/common/InlineQueryView';
 import type { InvoiceDetail } from '../../../services/api/generated';
 import { formatUserName } from '../../../utils/userNames';
 
@@ -13,18 +14,36 @@ export function TreatingDentistField({
 }) {
   const { t } = useTranslation();
   const { control } = useFormContext<{ dentistUserId: string }>();
+  const dentistsQuery = useDentists();
   const namesById = new Map(
-    useDentists()?.map(dentist => [dentist.userId, dentist.displayName]),
+    dentistsQuery.currentData?.map(dentist => [
+      dentist.userId,
+      dentist.displayName,
+    ]),
   );
   if (invoice?.dentistUserId && invoice.dentistName !== null) {
     namesById.set(invoice.dentistUserId, formatUserName(invoice.dentistName));
   }
   return (
-    <SelectField
-      control={control}
-      name="dentistUserId"
-      label={t('money.dentist')}
-      options={Array.from(namesById, ([value, label]) => ({ value, label }))}
-    />
+    <InlineQueryView
+      query={dentistsQuery}
+      errorMessage={t('schedule.dentistsUnavailable')}
+    >
+      {() =>
+        namesById.size === 0 ? (
+          <AppText color="textSecondary">{t('money.noDentists')}</AppText>
+        ) : (
+          <SelectField
+            control={control}
+            name="dentistUserId"
+            label={t('money.dentist')}
+            options={Array.from(namesById, ([value, label]) => ({
+              value,
+              label,
+            }))}
+          />
+        )
+      }
+    </InlineQueryView>
   );
 }

@@ -3,9 +3,9 @@ import {
   ListCard,
   ListRow,
   MenuButton,
-  QueryView,
   SectionTitle,
 } from '../../../components/common';
+import { InlineQueryView } from '../../../components/common/InlineQueryView';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import {
   useListInvitationsQuery,
@@ -78,7 +78,10 @@ export function InvitationList() {
     organisationId: useOrganisation().id,
   });
   return (
-    <QueryView query={invitationsQuery}>
+    <InlineQueryView
+      query={invitationsQuery}
+      errorMessage={t('team.invitationsUnavailable')}
+    >
       {({ items }) =>
         items.length > 0 && (
           <>
@@ -91,6 +94,6 @@ export function InvitationList() {
           </>
         )
       }
-    </QueryView>
+    </InlineQueryView>
   );
 }
