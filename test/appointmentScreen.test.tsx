@@ -122,3 +122,16 @@ it('loads the dentists of the form again on Retry', async () => {
 
   expect(await screen.findByRole('radio', { name: 'Dr. Karim' })).toBeChecked();
 });
+
+it('records allergies that have not been asked', async () => {
+  await openAppointment();
+  await pressButton('Record');
+  await fillField('Allergies', 'Latex');
+
+  await pressButton('Save');
+
+  await screen.findByText('Saved');
+  expect(server.getRequests('updateHealthFile')).toMatchObject([
+    { body: { allergies: ['Latex'] } },
+  ]);
+});

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { mergeHealthEntries } from '../src/screens/Patients/components/healthFileForm';
+import { mergeHealthEntries } from '../src/components/HealthFile/healthFileForm';
 import { healthFile, patientDetail } from './support/fixtures/patients';
 import { openPatientDetail } from './support/patientDetail';
 import {

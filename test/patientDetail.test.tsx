@@ -98,3 +98,25 @@ it('hides the name and the actions of a patient whom a colleague deleted', async
   expect(screen.queryByRole('heading', { name: 'Mona Hassan' })).toBeNull();
   expect(screen.queryByRole('button', { name: 'More actions' })).toBeNull();
 });
+
+describe('a long list of allergies', () => {
+  const allergies = Array.from(
+    { length: 20 },
+    (_, index) => `Substance ${index + 1}`,
+  );
+
+  beforeEach(async () => {
+    server.setResponse('getPatient', { ...patientDetail, allergies });
+    await openPatientDetail();
+  });
+
+  it('takes at most three lines above the tabs', () => {
+    expect(screen.getByText(/^Allergies: /)).toHaveProp('numberOfLines', 3);
+  });
+
+  it('opens in full', async () => {
+    await pressButton('See all (20)');
+
+    expect(await screen.findAllByText(/^Substance \d+$/)).toHaveLength(20);
+  });
+});

@@ -8,11 +8,19 @@ import { Touchable } from './Touchable';
 interface BannerProps {
   tone: Tone;
   message: string;
+  /** Truncates the message, for a banner whose action shows all of it. */
+  maxLineCount?: number;
   icon?: IconName;
   action?: { label: string; onPress(): unknown };
 }
 
-export function Banner({ tone, message, icon, action }: BannerProps) {
+export function Banner({
+  tone,
+  message,
+  maxLineCount,
+  icon,
+  action,
+}: BannerProps) {
   const color = tones[tone].text;
   return (
     <Row aria-live="polite" style={[styles.banner, getToneStyle(tone)]}>
@@ -21,6 +29,7 @@ export function Banner({ tone, message, icon, action }: BannerProps) {
         role="alert"
         variant="label"
         color={color}
+        numberOfLines={maxLineCount}
         style={styles.message}
       >
         {message}

@@ -1,10 +1,16 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/common';
 import { AllergyBanner } from '../../../components/HealthFile/AllergyBanner';
+import { HealthFileSheet } from '../../../components/HealthFile/HealthFileSheet';
+import { usePermission } from '../../../contexts/SessionContext';
 import {
   useGetPatientQuery,
+  useLazyGetHealthFileQuery,
   type Appointment,
+  type HealthFile,
 } from '../../../services/api/generated';
+import { useAction } from '../../../shared/hooks/useAction';
 import { useRefetchOnFocus } from '../../../shared/hooks/useRefetchOnFocus';
 
 /** Always shows a banner, because its absence would read as "no allergies". */
@@ -14,18 +20,44 @@ export function PatientAllergies({
   appointment: Appointment;
 }) {
   const { t } = useTranslation();
+  const runAction = useAction();
+  const canWrite = usePermission('records.write');
+  const patientKey = {
+    organisationId: appointment.clinicId,
+    id: appointment.patientId,
+  };
   const {
     currentData: patient,
     isError,
     refetch,
-  } = useGetPatientQuery({
-    organisationId: appointment.clinicId,
-    id: appointment.patientId,
-  });
+  } = useGetPatientQuery(patientKey);
+  const [getHealthFile] = useLazyGetHealthFileQuery();
+  const [editedHealthFile, setEditedHealthFile] = useState<HealthFile>();
   useRefetchOnFocus(refetch);
 
+  // Loaded on demand, because each read of a health file is audited.
+  function openHealthFile() {
+    return runAction({
+      run: () => getHealthFile(patientKey).unwrap().then(setEditedHealthFile),
+    });
+  }
+
   if (patient) {
-    return <AllergyBanner allergies={patient.allergies} />;
+    return (
+      <>
+        <AllergyBanner
+          allergies={patient.allergies}
+          onRecord={canWrite ? openHealthFile : undefined}
+        />
+        {editedHealthFile && (
+          <HealthFileSheet
+            patientKey={patientKey}
+            healthFile={editedHealthFile}
+            onClose={() => setEditedHealthFile(undefined)}
+          />
+        )}
+      </>
+    );
   }
   if (isError) {
     return (

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, QueryView, ScrollContent } from '../../../components/common';
 import { getRemoveFileConfirmation } from '../../../components/File/attachment';
 import { UploadButton } from '../../../components/File/UploadButton';
+import { HealthFileSheet } from '../../../components/HealthFile/HealthFileSheet';
 import { HealthFileView } from '../../../components/HealthFile/HealthFileView';
 import { RevisionCaption } from '../../../components/Patient/RevisionCaption';
 import { usePermission } from '../../../contexts/SessionContext';
@@ -15,7 +16,6 @@ import {
 } from '../../../services/api/generated';
 import { useAction } from '../../../shared/hooks/useAction';
 import type { useDisclosure } from '../../../shared/hooks/useDisclosure';
-import { HealthFileSheet } from './HealthFileSheet';
 
 interface HealthFileTabProps {
   patient: Patient;

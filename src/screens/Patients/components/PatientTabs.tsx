@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, TabStrip } from '../../../components/common';
+import { Banner, BottomSheet, TabStrip } from '../../../components/common';
 import { AllergyBanner } from '../../../components/HealthFile/AllergyBanner';
 import { InvoiceList } from '../../../components/Invoice/InvoiceList';
 import { ClinicCaseList } from '../../../components/LabCase/ClinicCaseList';
@@ -22,6 +22,7 @@ export function PatientTabs({ patient }: { patient: PatientDetail }) {
   const { restorePatient } = usePatientArchiving(patient);
   const [tab, setTab] = useState<(typeof TABS)[number]>('visits');
   const healthFileSheet = useDisclosure();
+  const allergySheet = useDisclosure();
   const patientReference = { id: patient.id, name: patient.name };
 
   function recordAllergies() {
@@ -46,7 +47,18 @@ export function PatientTabs({ patient }: { patient: PatientDetail }) {
       <AllergyBanner
         allergies={patient.allergies}
         onRecord={canWrite ? recordAllergies : undefined}
+        onShowAll={allergySheet.open}
       />
+      {allergySheet.isOpen && (
+        <BottomSheet
+          title={t('healthFile.allergies')}
+          onClose={allergySheet.close}
+        >
+          {patient.allergies?.map(allergy => (
+            <Banner key={allergy} tone="danger" message={allergy} />
+          ))}
+        </BottomSheet>
+      )}
       <TabStrip
         options={TABS.filter(value => value !== 'invoices' || canBill).map(
           value => ({ value, label: t(`patients.tabs.${value}`) }),

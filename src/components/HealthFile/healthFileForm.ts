@@ -1,4 +1,4 @@
-import type { HealthFile } from '../../../services/api/generated';
+import type { HealthFile } from '../../services/api/generated';
 
 export type EntryListName = 'allergies' | 'conditions' | 'medications';
 

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, CheckboxField, FormSheet } from '../../../components/common';
-import { useToast } from '../../../contexts/ToastContext';
+import { Banner, CheckboxField, FormSheet } from '../common';
+import { useToast } from '../../contexts/ToastContext';
 import {
   useLazyGetHealthFileQuery,
   useUpdateHealthFileMutation,
   type GetHealthFileApiArg,
   type HealthFile,
-} from '../../../services/api/generated';
-import { convertToApiError } from '../../../services/axios/apiError';
-import { useApiForm } from '../../../shared/hooks/useApiForm';
+} from '../../services/api/generated';
+import { convertToApiError } from '../../services/axios/apiError';
+import { useApiForm } from '../../shared/hooks/useApiForm';
 import { EntryListField } from './EntryListField';
 import {
   getHealthEntries,

@@ -1,14 +1,8 @@
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import {
-  AppText,
-  FieldFrame,
-  IconButton,
-  InputBox,
-  Row,
-} from '../../../components/common';
-import { colors, layout, radii, spacing } from '../../../styles';
+import { AppText, FieldFrame, IconButton, InputBox, Row } from '../common';
+import { colors, layout, radii, spacing } from '../../styles';
 import {
   listEntries,
   type EntryListName,
