@@ -21,10 +21,11 @@ export function AppointmentRow({ appointment, onPress }: AppointmentRowProps) {
       subtitle={joinDetails(
         formatInstantDate(appointment.start, timeZone, 'day'),
         formatTimeRange(appointment, timeZone),
+        isAttendanceConfirmed(appointment) && t('schedule.patientConfirmed'),
         appointment.dentistName,
         appointment.reason,
-        isAttendanceConfirmed(appointment) && t('schedule.patientConfirmed'),
       )}
+      maxLineCount={3}
       trailing={<AppointmentBadge appointment={appointment} />}
       onPress={onPress}
     />

@@ -13,12 +13,15 @@ interface AppointmentSummaryProps {
   appointment: Appointment;
   /** The line above the patient's name. */
   caption: string;
+  /** Truncates the names and the reason, for a card that opens the appointment. */
+  maxLineCount?: number;
 }
 
 /** The heading and facts of an appointment card. */
 export function AppointmentSummary({
   appointment,
   caption,
+  maxLineCount,
 }: AppointmentSummaryProps) {
   const { t } = useTranslation();
   const { timeZone } = useOrganisation();
@@ -27,12 +30,20 @@ export function AppointmentSummary({
       <Row>
         <Avatar name={appointment.patientName} />
         <View style={layout.fill}>
-          <AppText variant="caption" color="textSecondary">
-            {caption}
+          <Row>
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              style={layout.fill}
+            >
+              {caption}
+            </AppText>
+            <AppointmentBadge appointment={appointment} />
+          </Row>
+          <AppText variant="heading" numberOfLines={maxLineCount}>
+            {appointment.patientName}
           </AppText>
-          <AppText variant="heading">{appointment.patientName}</AppText>
         </View>
-        <AppointmentBadge appointment={appointment} />
       </Row>
       <Divider />
       <InfoRow

@@ -38,6 +38,7 @@ export function InvoiceCard({ invoice, isPatientHidden }: InvoiceCardProps) {
             : (invoice.patientName ?? t('money.deletedPatient'))
         }
         subtitle={joinDetails(!isPatientHidden && numberText, date)}
+        maxLineCount={2}
         trailing={<InvoiceBadge status={status} />}
       />
       <Divider />

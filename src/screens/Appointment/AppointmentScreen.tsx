@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { AppointmentSummary } from '../../components/Appointment/AppointmentSummary';
 import { VisitButtons } from '../../components/Appointment/VisitButtons';
 import {
-  AppText,
   Card,
+  ExpandableText,
   QueryView,
   Screen,
   ScrollContent,
@@ -63,7 +63,10 @@ export function AppointmentScreen({ route }: RootScreenProps<'Appointment'>) {
             <VisitNoteCard appointment={appointment} />
             {appointment.prepNotes !== '' && (
               <TitledCard title={t('schedule.prepNotes')}>
-                <AppText>{appointment.prepNotes}</AppText>
+                <ExpandableText
+                  text={appointment.prepNotes}
+                  collapsedLineCount={3}
+                />
               </TitledCard>
             )}
             {canBill && <AppointmentBilling appointment={appointment} />}

@@ -34,17 +34,21 @@ export function MoreScreen() {
           <Row style={styles.profile}>
             <Avatar name={displayName} size={56} />
             <View style={layout.fill}>
-              <AppText variant="heading">{displayName}</AppText>
-              <AppText color="textSecondary">
-                {phone ? formatPhoneNumber(phone) : email}
+              <AppText variant="heading" numberOfLines={2}>
+                {displayName}
               </AppText>
+              <Row style={styles.details}>
+                <AppText color="textSecondary" style={layout.shrink}>
+                  {phone ? formatPhoneNumber(phone) : email}
+                </AppText>
+                {membership && (
+                  <StatusBadge
+                    tone="info"
+                    label={t(`team.roles.${membership.role}`)}
+                  />
+                )}
+              </Row>
             </View>
-            {membership && (
-              <StatusBadge
-                tone="info"
-                label={t(`team.roles.${membership.role}`)}
-              />
-            )}
           </Row>
         </Card>
         <PendingInvitations />
@@ -81,6 +85,11 @@ export function MoreScreen() {
 
 const styles = StyleSheet.create({
   profile: { gap: spacing.md },
+  details: {
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: spacing.xs,
+  },
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',

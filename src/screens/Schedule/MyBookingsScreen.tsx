@@ -35,6 +35,7 @@ function BookingCard({ booking }: { booking: Booking }) {
       <ListRow
         title={booking.patientName}
         subtitle={booking.reason}
+        maxLineCount={2}
         trailing={<AppointmentBadge appointment={booking} />}
       />
       <Divider />

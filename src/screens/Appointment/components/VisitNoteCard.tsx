@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { AppText, Button, TitledCard } from '../../../components/common';
+import { Button, ExpandableText, TitledCard } from '../../../components/common';
 import { InlineQueryView } from '../../../components/common/InlineQueryView';
 import { RevisionCaption } from '../../../components/Patient/RevisionCaption';
 import { usePermission } from '../../../contexts/SessionContext';
@@ -44,7 +44,7 @@ export function VisitNoteCard({ appointment }: { appointment: Appointment }) {
           >
             {note.text !== '' && (
               <>
-                <AppText selectable>{note.text}</AppText>
+                <ExpandableText text={note.text} collapsedLineCount={8} />
                 <RevisionCaption revision={note} />
               </>
             )}

@@ -48,6 +48,7 @@ export function FollowUpCard({ kind, followUp }: FollowUpProps) {
         leading={<Avatar name={patientName} />}
         title={patientName}
         subtitle={joinDetails(visitText, reason)}
+        maxLineCount={2}
         hasChevron
         onPress={openRecord}
       />

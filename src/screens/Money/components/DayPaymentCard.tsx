@@ -29,6 +29,7 @@ export function DayPaymentCard({ payment }: { payment: ReportPayment }) {
         icon={PAYMENT_METHOD_ICONS[payment.method]}
         title={payment.patientName ?? t('money.deletedPatient')}
         subtitle={`${details}\n${t('reports.recordedBy', { name: formatUserName(payment.recordedByName) })}`}
+        maxLineCount={2}
         value={formatMoney(payment.amount, organisation)}
         valueColor={isRefund(payment) ? 'danger' : 'text'}
       />

@@ -59,6 +59,7 @@ export function DueInstalmentCard({
           t('money.invoiceNumber', { number: instalment.invoiceNumber }),
           t('instalments.position', { number, instalmentCount }),
         )}
+        maxLineCount={2}
         trailing={<InstalmentBadge instalment={instalment} />}
       />
       <Divider />

@@ -6,6 +6,7 @@ import {
   Button,
   Card,
   Divider,
+  ExpandableText,
   InfoRow,
   Row,
 } from '../../../components/common';
@@ -48,7 +49,9 @@ export function ProfileCard({ profile, onEdit }: ProfileCardProps) {
           </AppText>
         </View>
       </Row>
-      {profile.description ? <AppText>{profile.description}</AppText> : null}
+      {profile.description ? (
+        <ExpandableText text={profile.description} collapsedLineCount={4} />
+      ) : null}
       <Divider />
       <InfoRow
         icon="location-outline"

@@ -21,6 +21,7 @@ export function VisitCard({ visit }: { visit: Visit }) {
           formatInstantTime(visit.start, timeZone),
         )}
         subtitle={joinDetails(visit.reason, visit.dentistName)}
+        maxLineCount={2}
         trailing={<AppointmentBadge appointment={visit} />}
       />
       {visit.note !== '' && (

@@ -40,10 +40,10 @@ export function Proposal({ request, timeZone, onChangeTime }: ProposalProps) {
           <AppText variant="heading">
             {formatInstantDateTime(slot.start, timeZone)}
           </AppText>
-          <AppText variant="caption">
+          <AppText variant="caption" numberOfLines={2}>
             {joinDetails(
-              slot.dentistName,
               t('requests.duration', { minutes: slot.durationMin }),
+              slot.dentistName,
             )}
           </AppText>
         </View>

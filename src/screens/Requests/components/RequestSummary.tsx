@@ -30,7 +30,13 @@ export function RequestSummary({ request }: { request: BookingRequest }) {
       <Row>
         <Avatar name={patientName} />
         <View style={layout.fill}>
-          <AppText variant="heading">{patientName}</AppText>
+          {/* Without a file to open, this is the only place for the whole name. */}
+          <AppText
+            variant="heading"
+            numberOfLines={patientId === null ? undefined : 3}
+          >
+            {patientName}
+          </AppText>
           <AppText variant="caption" color="textSecondary">
             {t('requests.expires', {
               time: formatRelativeTime(request.expiresAt, now),

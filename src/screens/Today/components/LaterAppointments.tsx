@@ -36,6 +36,7 @@ export function LaterAppointments({
             }
             title={appointment.patientName}
             subtitle={joinDetails(appointment.reason, appointment.dentistName)}
+            maxLineCount={2}
             trailing={
               appointment.arrivedAt !== null && (
                 <AppointmentBadge appointment={appointment} />

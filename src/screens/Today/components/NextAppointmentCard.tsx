@@ -30,6 +30,7 @@ export function NextAppointmentCard({
         <AppointmentSummary
           appointment={appointment}
           caption={joinDetails(t('today.nextPatient'), startText)}
+          maxLineCount={2}
         />
       </CardLink>
       <VisitButtons appointment={appointment} />
