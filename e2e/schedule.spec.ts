@@ -154,11 +154,7 @@ test.describe('a dentist at two clinics', () => {
     await openSchedule(app, clinicB.user);
 
     await app.pressButton('Reassign');
-    await app.pressButton(/^Mona Hassan/);
-    await app.pressButton('Move or edit');
     await app.selectChip('Dr. Karim');
-    await app.pressButton('Save');
-    await app.pressButton('Back');
 
     await expect(app.getText('Every appointment has a dentist.')).toBeVisible();
   });

@@ -135,3 +135,41 @@ it('records allergies that have not been asked', async () => {
     { body: { allergies: ['Latex'] } },
   ]);
 });
+
+describe('the next visit', () => {
+  it.each([
+    [
+      'an upcoming visit',
+      '2027-02-03T08:00:00.000Z',
+      '2027-02-10T08:00:00.000Z',
+    ],
+    [
+      'today for a past visit',
+      '2026-12-01T08:00:00.000Z',
+      '2027-02-08T08:00:00.000Z',
+    ],
+  ])('is proposed a week after %s', async (_name, start, expectedStart) => {
+    server.setResponse('getAppointment', { ...appointment, start });
+    await openAppointment();
+    await pressButton('Book the next visit');
+
+    await pressButton('Save');
+
+    await screen.findByText('Appointment booked');
+    expect(server.getRequests('createAppointment')[0].body).toMatchObject({
+      patientId: 'patient-1',
+      dentistUserId: 'user-1',
+      start: expectedStart,
+    });
+  });
+
+  it('takes its reason from the price list', async () => {
+    await openAppointment();
+    await pressButton('Book the next visit');
+    await fillField('Reason', 'root');
+
+    await pressButton(/^Root canal/);
+
+    expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Root canal');
+  });
+});

@@ -120,3 +120,18 @@ describe('a long list of allergies', () => {
     expect(await screen.findAllByText(/^Substance \d+$/)).toHaveLength(20);
   });
 });
+
+it('selects the dentist who is booking', async () => {
+  server.setResponse('listMembers', {
+    items: [
+      { userId: 'user-2', displayName: 'Dr. Salma', treatsPatients: true },
+      { userId: 'user-1', displayName: 'Dr. Karim', treatsPatients: true },
+    ],
+    nextCursor: null,
+  });
+  await openPatientDetail('Visits', 'dentist');
+
+  await pressButton('Book');
+
+  expect(await screen.findByRole('radio', { name: 'Dr. Karim' })).toBeChecked();
+});

@@ -7,6 +7,7 @@ import {
   IntegerField,
   TextField,
 } from '../common';
+import { ProcedureField } from '../PriceList/ProcedureField';
 import {
   COMMON_DURATIONS,
   OTHER_DURATION,
@@ -60,7 +61,11 @@ export function AppointmentFields({ control }: AppointmentFieldsProps) {
           isRequired
         />
       )}
-      <TextField control={control} name="reason" label={t('schedule.reason')} />
+      <ProcedureField
+        control={control}
+        name="reason"
+        label={t('schedule.reason')}
+      />
       <TextField
         control={control}
         name="prepNotes"

@@ -1,6 +1,10 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOrganisation } from '../../contexts/SessionContext';
+import {
+  useAccount,
+  useMembership,
+  useOrganisation,
+} from '../../contexts/SessionContext';
 import { useToast } from '../../contexts/ToastContext';
 import {
   useCreateAppointmentMutation,
@@ -37,9 +41,16 @@ export function AppointmentSheet({
   const [createAppointment] = useCreateAppointmentMutation();
   const [updateAppointment] = useUpdateAppointmentMutation();
   const { id } = appointment;
+  const { id: userId } = useAccount();
+  const isOwnBooking = useMembership()?.role === 'dentist' && !id;
+  const dentistUserId =
+    appointment.dentistUserId ?? (isOwnBooking ? userId : null);
 
   const form = useApiForm({
-    defaultValues: getAppointmentFormValues(appointment, timeZone),
+    defaultValues: getAppointmentFormValues(
+      { ...appointment, dentistUserId },
+      timeZone,
+    ),
     fieldNames: { start: 'date', durationMin: 'duration' },
     async onSubmit(values, idempotency) {
       const body = getAppointmentBody(values, timeZone);

@@ -1,5 +1,10 @@
 import type { AppointmentDetail } from '../../services/api/generated';
-import { getInstant, getLocalDate, getLocalTime } from '../../utils/dates';
+import {
+  addToDate,
+  getInstant,
+  getLocalDate,
+  getLocalTime,
+} from '../../utils/dates';
 import type { PatientReference } from '../Patient/PatientField';
 
 export const COMMON_DURATIONS = ['15', '30', '45', '60'];
@@ -55,5 +60,26 @@ export function getAppointmentBody(
     ),
     reason: values.reason,
     prepNotes: values.prepNotes,
+  };
+}
+
+/** The same patient, dentist and time of day, a week after the visit or, once that has passed, after today. */
+export function proposeNextVisit(
+  { patientId, patientName, dentistUserId, start }: AppointmentDetail,
+  timeZone: string,
+): Partial<AppointmentDetail> {
+  const baseDate = getLocalDate(
+    Math.max(Date.parse(start), Date.now()),
+    timeZone,
+  );
+  return {
+    patientId,
+    patientName,
+    dentistUserId,
+    start: getInstant(
+      addToDate(baseDate, 7, 'days'),
+      getLocalTime(start, timeZone),
+      timeZone,
+    ),
   };
 }

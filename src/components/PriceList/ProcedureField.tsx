@@ -12,6 +12,7 @@ import {
   BottomSheet,
   Button,
   FieldFrame,
+  IconButton,
   InputBox,
   useField,
   type FieldProps,
@@ -25,7 +26,7 @@ interface ProcedureFieldProps<
   Values extends FieldValues,
 > extends FieldProps<Values> {
   /** Called after a price list item has filled this field, so that the form can take its price. */
-  onPick(item: PriceListItem): void;
+  onPick?(item: PriceListItem): void;
 }
 
 /** Free text, with suggestions from the clinic's price list and a button that opens all of it. */
@@ -56,7 +57,7 @@ export function ProcedureField<Values extends FieldValues>({
     sheet.close();
     setTypedText('');
     field.setValue(item.procedure);
-    onPick(item);
+    onPick?.(item);
   }
 
   return (
@@ -65,11 +66,20 @@ export function ProcedureField<Values extends FieldValues>({
         {...field.inputProps}
         value={field.value}
         trailing={
-          <Button
-            variant="text"
-            label={t('plans.priceList.title')}
-            onPress={sheet.open}
-          />
+          // The icon leaves more room for the text.
+          field.value ? (
+            <IconButton
+              icon="pricetags-outline"
+              label={t('plans.priceList.title')}
+              onPress={sheet.open}
+            />
+          ) : (
+            <Button
+              variant="text"
+              label={t('plans.priceList.title')}
+              onPress={sheet.open}
+            />
+          )
         }
         onChangeText={changeText}
       />

@@ -1,20 +1,45 @@
 import { useTranslation } from 'react-i18next';
 import { AppointmentRow } from '../../components/Appointment/AppointmentRow';
-import { Card, PagedList, Screen } from '../../components/common';
-import { useOrganisation } from '../../contexts/SessionContext';
+import { useAppointmentUpdate } from '../../components/Appointment/useAppointmentUpdate';
+import {
+  getDentistOptions,
+  useDentists,
+  type Dentist,
+} from '../../components/Appointment/useDentists';
+import { Card, ChipGroup, PagedList, Screen } from '../../components/common';
+import { useOrganisation, usePermission } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
-import { api } from '../../services/api/generated';
+import { api, type Appointment } from '../../services/api/generated';
 import { usePagedQuery } from '../../services/api/usePagedQuery';
+
+interface DentistChoiceProps {
+  appointment: Appointment;
+  dentists: Dentist[];
+}
+
+function DentistChoice({ appointment, dentists }: DentistChoiceProps) {
+  const updateAppointment = useAppointmentUpdate(appointment);
+  return (
+    <ChipGroup
+      options={getDentistOptions(dentists)}
+      value={undefined}
+      onChange={dentistUserId => updateAppointment({ dentistUserId })}
+    />
+  );
+}
 
 export function ReassignScreen({ navigation }: RootScreenProps<'Reassign'>) {
   const { t } = useTranslation();
+  const canWrite = usePermission('records.write');
+  const { currentData: dentists = [] } = useDentists();
+  const canAssign = canWrite && dentists.length > 0;
   const appointments = usePagedQuery(api.endpoints.listUnassignedAppointments, {
     organisationId: useOrganisation().id,
   });
   return (
     <Screen
       title={t('schedule.reassignTitle')}
-      subtitle={t('schedule.reassignHint')}
+      subtitle={canAssign ? t('schedule.reassignHint') : undefined}
     >
       <PagedList
         query={appointments}
@@ -28,6 +53,9 @@ export function ReassignScreen({ navigation }: RootScreenProps<'Reassign'>) {
                 })
               }
             />
+            {canAssign && (
+              <DentistChoice appointment={appointment} dentists={dentists} />
+            )}
           </Card>
         )}
         emptyState={{

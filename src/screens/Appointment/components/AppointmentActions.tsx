@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { proposeNextVisit } from '../../../components/Appointment/appointmentForm';
 import { AppointmentSheet } from '../../../components/Appointment/AppointmentSheet';
 import { getAppointmentState } from '../../../components/Appointment/appointmentState';
 import { useAppointmentUpdate } from '../../../components/Appointment/useAppointmentUpdate';
 import { DeleteRow, ListCard, ListRow } from '../../../components/common';
+import { useOrganisation } from '../../../contexts/SessionContext';
 import {
   useDeleteAppointmentMutation,
   useGetVisitNoteQuery,
@@ -18,9 +20,11 @@ export function AppointmentActions({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { timeZone } = useOrganisation();
   const updateAppointment = useAppointmentUpdate(appointment);
   const [deleteAppointment] = useDeleteAppointmentMutation();
   const editSheet = useDisclosure();
+  const nextVisitSheet = useDisclosure();
   const {
     id,
     clinicId,
@@ -53,6 +57,11 @@ export function AppointmentActions({
           icon="create-outline"
           title={t('schedule.edit')}
           onPress={editSheet.open}
+        />
+        <ListRow
+          icon="calendar-outline"
+          title={t('schedule.bookNext')}
+          onPress={nextVisitSheet.open}
         />
         {state === 'confirmed' && (
           <ListRow
@@ -115,6 +124,12 @@ export function AppointmentActions({
       </ListCard>
       {editSheet.isOpen && (
         <AppointmentSheet appointment={appointment} onClose={editSheet.close} />
+      )}
+      {nextVisitSheet.isOpen && (
+        <AppointmentSheet
+          appointment={proposeNextVisit(appointment, timeZone)}
+          onClose={nextVisitSheet.close}
+        />
       )}
     </>
   );
