@@ -57,3 +57,28 @@ test('takes payment for the appointment shown on Today', async ({ app }) => {
 
   await expect(app.getLabelled('Income today (EGP): 400.00')).toBeVisible();
 });
+
+test('bills a done plan item when taking payment', async ({ app }) => {
+  const clinic = await createOrganisation();
+  const { patientId } = await createAppointment(clinic, {
+    start: new Date().toISOString(),
+  });
+  await clinic.post(`/patients/${patientId}/plan-items`, {
+    procedure: 'Filling',
+    tooth: 36,
+    price: '900',
+    status: 'done',
+  });
+  await app.signIn(clinic.user);
+  await app.pressButton(/^Next patient/);
+
+  await app.pressButton('Take payment');
+  await app.getControl('checkbox', /^Filling, tooth 36/).click();
+  await app.pressButton('Record payment');
+
+  await app.pressButton('Open file');
+  await app.selectTab('Plans');
+  await expect(
+    app.getControl('button', 'Open the invoice for Filling'),
+  ).toBeVisible();
+});

@@ -6,8 +6,13 @@ import { Button, Columns } from '../common';
 import { getAppointmentState } from './appointmentState';
 import { useAppointmentUpdate } from './useAppointmentUpdate';
 
+interface VisitButtonsProps {
+  appointment: Appointment;
+  onAttended?(): void;
+}
+
 /** The visit's next step, beside the way to the patient's file. */
-export function VisitButtons({ appointment }: { appointment: Appointment }) {
+export function VisitButtons({ appointment, onAttended }: VisitButtonsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canWrite = usePermission('records.write');
@@ -24,7 +29,9 @@ export function VisitButtons({ appointment }: { appointment: Appointment }) {
       {canWrite && state === 'arrived' && (
         <Button
           label={t('schedule.markAttended')}
-          onPress={() => updateAppointment({ status: 'attended' })}
+          onPress={() =>
+            updateAppointment({ status: 'attended' }, { onSaved: onAttended })
+          }
         />
       )}
       <Button

@@ -7,6 +7,11 @@ import {
 } from '../../services/api/generated';
 import { useAction } from '../../shared/hooks/useAction';
 
+interface UpdateOptions {
+  confirmation?: Confirmation;
+  onSaved?(): void;
+}
+
 /** Returns a function that applies a one-tap change, such as a new status. */
 export function useAppointmentUpdate({
   id,
@@ -15,11 +20,16 @@ export function useAppointmentUpdate({
   const { t } = useTranslation();
   const runAction = useAction();
   const [updateAppointment] = useUpdateAppointmentMutation();
-  return (body: UpdateAppointmentApiArg['body'], confirmation?: Confirmation) =>
+  return (
+    body: UpdateAppointmentApiArg['body'],
+    { confirmation, onSaved }: UpdateOptions = {},
+  ) =>
     runAction({
       confirmation,
       run: () =>
-        updateAppointment({ organisationId: clinicId, id, body }).unwrap(),
+        updateAppointment({ organisationId: clinicId, id, body })
+          .unwrap()
+          .then(onSaved),
       successMessage: t('common.saved'),
     });
 }

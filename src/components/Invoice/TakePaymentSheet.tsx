@@ -19,6 +19,7 @@ import {
   type InvoiceContentValues,
 } from './invoiceForm';
 import { getPaymentMethodOptions } from './paymentMethods';
+import { UnbilledTreatments } from './UnbilledTreatments';
 import { useOverpaymentConfirmation } from './useOverpaymentConfirmation';
 
 interface TakePaymentSheetProps {
@@ -81,6 +82,7 @@ export function TakePaymentSheet({
       onClose={onClose}
     >
       <FormProvider {...form}>
+        <UnbilledTreatments appointment={appointment} />
         <InvoiceContentFields />
       </FormProvider>
       <Divider />

@@ -42,10 +42,12 @@ export function AppointmentActions({
     return updateAppointment(
       { status: 'cancelled' },
       {
-        title: t('schedule.cancel'),
-        message: t('schedule.cancelMessage', { name }),
-        confirmLabel: t('schedule.cancel'),
-        isDestructive: true,
+        confirmation: {
+          title: t('schedule.cancel'),
+          message: t('schedule.cancelMessage', { name }),
+          confirmLabel: t('schedule.cancel'),
+          isDestructive: true,
+        },
       },
     );
   }

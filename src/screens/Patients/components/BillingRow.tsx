@@ -3,11 +3,11 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, IconButton, Touchable } from '../../../components/common';
+import { isBillable } from '../../../components/Plan/planBilling';
 import { formatTeeth } from '../../../components/Tooth/teeth';
 import type { PlanItem } from '../../../services/api/generated';
 import { layout, sizes, spacing } from '../../../styles';
 import { joinDetails } from '../../../utils/text';
-import { isBillable } from './usePlanBilling';
 
 interface BillingRowProps extends PropsWithChildren {
   item: PlanItem;

@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  getInvoiceLine,
+  isBillable,
+} from '../../../components/Plan/planBilling';
+import {
   useCreateInvoiceMutation,
   type Patient,
   type PlanItem,
 } from '../../../services/api/generated';
 import { useAction } from '../../../shared/hooks/useAction';
-
-export function isBillable({ status, invoiceId }: PlanItem): boolean {
-  return status !== 'cancelled' && invoiceId === null;
-}
 
 /** Selects plan items and turns them into a draft invoice. */
 export function usePlanBilling(patient: Patient, items: PlanItem[]) {
@@ -29,18 +29,6 @@ export function usePlanBilling(patient: Patient, items: PlanItem[]) {
         ? ids.filter(selectedId => selectedId !== id)
         : [...ids, id],
     );
-  }
-
-  function getInvoiceLine({ id, tooth, procedure, price }: PlanItem) {
-    return {
-      planItemId: id,
-      description:
-        tooth === null
-          ? procedure
-          : t('plans.invoiceLine', { procedure, tooth }),
-      qty: 1,
-      unitPrice: price,
-    };
   }
 
   // A retry needs no idempotency key: the server refuses an item that is already on an invoice.

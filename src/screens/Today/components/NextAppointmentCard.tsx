@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppointmentSummary } from '../../../components/Appointment/AppointmentSummary';
 import { VisitButtons } from '../../../components/Appointment/VisitButtons';
 import { Card, CardLink } from '../../../components/common';
+import { usePermission } from '../../../contexts/SessionContext';
 import type { Appointment } from '../../../services/api/generated';
 import { useNow } from '../../../shared/hooks/useNow';
 import { formatRelativeTime } from '../../../utils/dates';
@@ -16,24 +17,30 @@ export function NextAppointmentCard({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
+  const canBill = usePermission('money.manage');
   const startText =
     Date.parse(appointment.start) > now
       ? formatRelativeTime(appointment.start, now)
       : t('today.now');
+
+  function openAppointment() {
+    navigation.navigate('Appointment', { appointmentId: appointment.id });
+  }
+
   return (
     <Card>
-      <CardLink
-        onPress={() =>
-          navigation.navigate('Appointment', { appointmentId: appointment.id })
-        }
-      >
+      <CardLink onPress={openAppointment}>
         <AppointmentSummary
           appointment={appointment}
           caption={joinDetails(t('today.nextPatient'), startText)}
           maxLineCount={2}
         />
       </CardLink>
-      <VisitButtons appointment={appointment} />
+      {/* An attended visit leaves Today, while its payment is still to be taken. */}
+      <VisitButtons
+        appointment={appointment}
+        onAttended={canBill ? openAppointment : undefined}
+      />
     </Card>
   );
 }
