@@ -82,6 +82,7 @@ export function AppointmentSheet({
     <FormSheet
       title={id ? t('schedule.edit') : t('schedule.bookAppointment')}
       form={form}
+      isLongForm
       errorBanner={
         typeof nextFreeStart === 'string' && (
           <ConflictBanner form={form} nextFreeStart={nextFreeStart} />

@@ -59,11 +59,13 @@ export function AppointmentSummary({
             ? t('schedule.noDentist')
             : formatUserName(appointment.dentistName)
         }
+        maxLineCount={maxLineCount}
       />
       <InfoRow
         icon="document-text-outline"
         label={t('schedule.reason')}
         value={appointment.reason}
+        maxLineCount={maxLineCount}
       />
       {getAppointmentState(appointment) === 'confirmed' && (
         <InfoRow

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Banner, ChipField, type FieldProps } from '../common';
-import { InlineQueryView } from '../common/InlineQueryView';
+import { Banner, ChipField, InlineQueryView, type FieldProps } from '../common';
 import { getDentistOptions, useDentists } from './useDentists';
 
 /** A required field whose form value is the user id of a member who can be booked. */

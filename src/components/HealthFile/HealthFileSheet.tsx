@@ -70,6 +70,7 @@ export function HealthFileSheet({
     <FormSheet
       title={t('healthFile.edit')}
       form={form}
+      isLongForm
       errorBanner={
         isMerged &&
         !form.submitError && (

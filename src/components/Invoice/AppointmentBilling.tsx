@@ -5,8 +5,7 @@ import {
   type GetInvoiceApiArg,
 } from '../../services/api/generated';
 import { useDisclosure } from '../../shared/hooks/useDisclosure';
-import { Button } from '../common';
-import { InlineQueryView } from '../common/InlineQueryView';
+import { Button, InlineQueryView } from '../common';
 import { InvoiceCard } from './InvoiceCard';
 import { TakePaymentSheet } from './TakePaymentSheet';
 

@@ -78,6 +78,7 @@ export function TakePaymentSheet({
     <FormSheet
       title={t('money.takePayment')}
       form={form}
+      isLongForm
       submitLabel={t('money.recordPayment')}
       onClose={onClose}
     >

@@ -7,8 +7,7 @@ import {
   type PlanItem,
 } from '../../services/api/generated';
 import { formatMoney } from '../../utils/money';
-import { CheckboxRow, Divider, FieldFrame } from '../common';
-import { InlineQueryView } from '../common/InlineQueryView';
+import { CheckboxRow, Divider, FieldFrame, InlineQueryView } from '../common';
 import { getInvoiceLine, isBillable } from '../Plan/planBilling';
 import { getLineValues, type InvoiceContentValues } from './invoiceForm';
 

@@ -10,8 +10,14 @@ import { useAction } from '../../shared/hooks/useAction';
 import { usePollingOptions } from '../../shared/hooks/usePollingOptions';
 import { selectIsOffline } from '../../shared/redux/connectionSlice';
 import { useAppSelector } from '../../shared/redux/hooks';
-import { Avatar, Button, Card, Columns, ListRow } from '../common';
-import { InlineQueryView } from '../common/InlineQueryView';
+import {
+  Avatar,
+  Button,
+  Card,
+  Columns,
+  InlineQueryView,
+  ListRow,
+} from '../common';
 import { ORGANISATION_ICONS } from './organisationTypes';
 
 function InvitationCard({ invitation }: { invitation: Invitation }) {

@@ -49,6 +49,7 @@ function BookingCard({ booking }: { booking: Booking }) {
         label={t('patientView.clinic')}
         value={booking.clinicName}
         valueColor="primary"
+        maxLineCount={2}
       />
     </Card>
   );

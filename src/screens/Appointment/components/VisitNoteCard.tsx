@@ -1,6 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Button, ExpandableText, TitledCard } from '../../../components/common';
-import { InlineQueryView } from '../../../components/common/InlineQueryView';
+import {
+  Button,
+  ExpandableText,
+  InlineQueryView,
+  TitledCard,
+} from '../../../components/common';
 import { RevisionCaption } from '../../../components/Patient/RevisionCaption';
 import { usePermission } from '../../../contexts/SessionContext';
 import {

@@ -76,6 +76,7 @@ export function ExpenseSheet({ expense, onSaved, onClose }: ExpenseSheetProps) {
     <FormSheet
       title={expense ? t('expenses.edit') : t('expenses.add')}
       form={form}
+      isLongForm
       onClose={onClose}
     >
       <Columns>

@@ -1,8 +1,11 @@
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDentists } from '../../../components/Appointment/useDentists';
-import { AppText, SelectField } from '../../../components/common';
-import { InlineQueryView } from '../../../components/common/InlineQueryView';
+import {
+  AppText,
+  InlineQueryView,
+  SelectField,
+} from '../../../components/common';
 import type { InvoiceDetail } from '../../../services/api/generated';
 import { formatUserName } from '../../../utils/userNames';
 

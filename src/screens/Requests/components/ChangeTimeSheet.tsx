@@ -101,6 +101,7 @@ export function ChangeTimeSheet({
     <FormSheet
       title={t('requests.changeTime')}
       form={form}
+      isLongForm
       submitLabel={t('requests.acceptTime')}
       onClose={onClose}
     >

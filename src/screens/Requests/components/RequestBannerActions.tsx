@@ -31,7 +31,11 @@ function RequestAnswer({
   }
   return (
     <>
-      <InfoRow label={t('schedule.reason')} value={request.reason} />
+      <InfoRow
+        label={t('schedule.reason')}
+        value={request.reason}
+        maxLineCount={2}
+      />
       <Proposal request={request} timeZone={clinic.timeZone} />
       {request.patientId === null && (
         <AppText variant="badge" color="warning">

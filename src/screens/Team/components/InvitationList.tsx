@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import {
+  InlineQueryView,
   ListCard,
   ListRow,
   MenuButton,
   SectionTitle,
 } from '../../../components/common';
-import { InlineQueryView } from '../../../components/common/InlineQueryView';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import {
   useListInvitationsQuery,

@@ -75,7 +75,12 @@ export function DaysOffSheet({
   const startDate = useWatch({ control, name: 'startDate' });
 
   return (
-    <FormSheet title={t('workingHours.daysOff')} form={form} onClose={onClose}>
+    <FormSheet
+      title={t('workingHours.daysOff')}
+      form={form}
+      isLongForm
+      onClose={onClose}
+    >
       <ChipField
         control={control}
         name="dentistUserId"
