@@ -44,6 +44,7 @@ it.each([
   ['an international phone number', '+20 100 123 4567', 'Chloé Dupont'],
   ['a phone number with the 00 prefix', '00201001234567', 'Chloé Dupont'],
   ['Arabic-Indic digits', '٤٥٦٧', 'Chloé Dupont'],
+  ['parts of three words', 'صطفى اطم براهيم', 'فاطمة إبراهيم مصطفى'],
   ['a file number', 'a-0093', 'فاطمة إبراهيم مصطفى'],
 ])('matches %s', async (_description, query, expectedName) => {
   expect(await searchNames(query)).toEqual([expectedName]);
@@ -75,13 +76,46 @@ it('lists the names that start with the query first', async () => {
   ]);
 });
 
+it('lists a match at the start of a word before one within a word', async () => {
+  const names = ['Ziad Ali', 'Adel Khalil'];
+  const otherClinic = await createClinicWithPatients(names);
+
+  expect(await searchNames('ali', otherClinic)).toEqual(names);
+});
+
+it('lists a file number before the longer ones that start with it', async () => {
+  const otherClinic = await createTestClinic();
+  await createTestPatient(otherClinic, {
+    name: 'Adel Omar',
+    fileNumber: '120',
+  });
+  await createTestPatient(otherClinic, { name: 'Ziad Ali', fileNumber: '12' });
+
+  expect(await searchNames('12', otherClinic)).toEqual([
+    'Ziad Ali',
+    'Adel Omar',
+  ]);
+});
+
+it('matches a word longer than its sort key', async () => {
+  const name = 'Hubert Wolfeschlegelsteinhausen';
+  const otherClinic = await createClinicWithPatients([name]);
+
+  expect(await searchNames('Wolfeschlegelsteinhausen', otherClinic)).toEqual([
+    name,
+  ]);
+});
+
 it.each([1, 2, 3])('returns each match once in pages of %i', async limit => {
   const names = [
     'Omar Ali',
-    'Omar Zaki',
-    'Adel Omar',
-    'Sara Omar',
+    'Omar Omar',
+    'Sara Omar Omar',
     'Ziad Omar',
+    'Hoda Ali Omar',
+    'Dina Ali Zaki Omar',
+    'Adel Ali Zaki Sami Omar',
+    'Aya Elomari',
   ];
   const otherClinic = await createClinicWithPatients(names);
 

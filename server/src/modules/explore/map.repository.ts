@@ -22,14 +22,23 @@ export function listGridClusters(
   query: ClusterQuery,
   cellSize: number,
 ): Promise<MapCluster[]> {
+  const conditions = buildExploreConditions(userId, query);
+  // The grouping reads the index alone; the table is read for one name per cluster.
   return queryRows(
     db,
     sql`
-      SELECT concat_ws(',', min(lat), min(lng), count(*)) AS id, min(name COLLATE "C") AS name,
-        count(*)::integer AS organisation_count, avg(lat) AS lat, avg(lng) AS lng, ${BOUNDS_COLUMN}
-      FROM organisations
-      WHERE ${buildExploreConditions(userId, query)}
-      GROUP BY floor((lat + 90) / ${cellSize}), floor((lng + 180) / ${cellSize})
+      SELECT concat_ws(',', south, west, organisation_count) AS id, organisation_count, lat, lng, bounds,
+        (
+          SELECT min(name COLLATE "C") FROM organisations
+          WHERE ${conditions} AND lat = south AND lng BETWEEN west AND east
+        ) AS name
+      FROM (
+        SELECT count(*)::integer AS organisation_count, avg(lat) AS lat, avg(lng) AS lng,
+          min(lat) AS south, min(lng) AS west, max(lng) AS east, ${BOUNDS_COLUMN}
+        FROM organisations
+        WHERE ${conditions}
+        GROUP BY floor((lat + 90) / ${cellSize}), floor((lng + 180) / ${cellSize})
+      ) AS clusters
       ORDER BY organisation_count DESC, id`,
   );
 }
@@ -40,12 +49,13 @@ export async function findMapBounds(
   userId: string,
   filters: ExploreFilters,
 ): Promise<MapBounds | null> {
+  // With no aggregate but min and max, PostgreSQL reads only the ends of two indexes.
   const row = await queryOptionalRow<{ bounds: MapBounds }>(
     db,
     sql`
       SELECT ${BOUNDS_COLUMN} FROM organisations
       WHERE ${buildExploreConditions(userId, filters)}
-      HAVING count(lat) > 0`,
+      HAVING min(lat) IS NOT NULL`,
   );
   return row?.bounds ?? null;
 }

@@ -1,5 +1,6 @@
 import {
   empty,
+  join,
   queryPreparedRows,
   sql,
   type Database,
@@ -18,6 +19,32 @@ import type { Patient, PatientQuery } from './patients.schemas.js';
 
 const TRIGRAM = /[\p{LC}\p{Lo}\p{Nd}]{3}/u;
 
+// Each has an index. A word number must be a literal for the planner to match it.
+const LATER_WORD_SORT_KEYS = [
+  sql`get_word_sort_key(search_text, 2)`,
+  sql`get_word_sort_key(search_text, 3)`,
+  sql`get_word_sort_key(search_text, 4)`,
+];
+
+/** The matches of one rank, and their order. */
+interface MatchGroup {
+  patients: Sql;
+  sortKey: Sql;
+}
+
+/** Three words, as in a full name, leave few enough matches to sort. */
+function isNarrowQuery(query: string): boolean {
+  return splitSearchWords(query).length >= 3;
+}
+
+/** Returns the text whose trigrams a match has. For a narrow query, those that do not overlap are enough. */
+function buildTrigramText(query: string): Sql {
+  const text = sql`normalize_search_text(${splitSearchWords(query).join(' ')})`;
+  return isNarrowQuery(query)
+    ? sql`regexp_replace(${text}, '[^ ]{3}', '\\& ', 'g')`
+    : text;
+}
+
 /** Returns the relation of the clinic's patients that match `query`. */
 export function selectMatchingPatients(clinicId: string, query: string): Sql {
   // OFFSET 0 leaves the planner no choice but the trigram index.
@@ -25,7 +52,7 @@ export function selectMatchingPatients(clinicId: string, query: string): Sql {
     ? sql`(
         SELECT * FROM patients
         WHERE list_trigram_keys(clinic_id, search_text) @> (
-          SELECT list_trigram_keys(${clinicId}, normalize_search_text(${splitSearchWords(query).join(' ')}))
+          SELECT list_trigram_keys(${clinicId}, ${buildTrigramText(query)})
         )
         OFFSET 0
       )`
@@ -36,61 +63,78 @@ export function selectMatchingPatients(clinicId: string, query: string): Sql {
   )`;
 }
 
-/** Selects a page of the relation `patients`. Its sort keys start with `groupDigit`, which orders the groups. */
+/**
+ * Returns the patients whose name starts with the query's first word, then, unless the query is narrow,
+ * those with a later word that starts with it, and then the other matches. No patient is in two groups.
+ */
+function listMatchGroups(clinicId: string, query: string): MatchGroup[] {
+  const words = splitSearchWords(query);
+  const nameSortKey = sql`search_text`;
+  const matches = sql`
+    SELECT * FROM patients WHERE clinic_id = ${clinicId} ${buildSearchConditions(sql`search_text`, query)}`;
+  if (words.length === 0) {
+    return [{ patients: matches, sortKey: nameSortKey }];
+  }
+
+  const prefix = sql`(SELECT normalize_search_text(${words[0]}))`;
+  const sortKeys = isNarrowQuery(query)
+    ? [nameSortKey]
+    : [nameSortKey, ...LATER_WORD_SORT_KEYS];
+  const groups: MatchGroup[] = [];
+  let isInEarlierGroup = sql`false`;
+  for (const sortKey of sortKeys) {
+    // 1114111 is the highest code point.
+    const hasPrefix = sql`${sortKey} BETWEEN ${prefix} AND ${prefix} || chr(1114111)`;
+    groups.push({
+      patients: sql`${matches} AND ${hasPrefix} AND NOT (${isInEarlierGroup})`,
+      sortKey,
+    });
+    isInEarlierGroup = sql`${isInEarlierGroup} OR ${hasPrefix}`;
+  }
+  const otherMatches = sql`
+    SELECT * FROM ${selectMatchingPatients(clinicId, query)} AS patients WHERE NOT (${isInEarlierGroup})`;
+  return [...groups, { patients: otherMatches, sortKey: nameSortKey }];
+}
+
+/** Selects the ids of a group's page. Its sort keys start with `groupDigit`, which orders the groups. */
 function selectGroupPage(
   groupDigit: string,
-  patients: Sql,
+  { patients, sortKey }: MatchGroup,
   { status, cursor, limit }: PatientQuery,
 ): Sql {
   const after = decodeCursor(cursor, textSortKeySchema);
   let cursorCondition = empty;
   if (after?.sortKey.startsWith(groupDigit)) {
-    cursorCondition = sql`AND (search_text, id) > (${after.sortKey.slice(1)}, ${after.id})`;
+    cursorCondition = sql`AND (${sortKey}, id) > (${after.sortKey.slice(1)}, ${after.id})`;
   } else if (after && after.sortKey > groupDigit) {
     cursorCondition = sql`AND false`;
   }
-  // The subquery can read an index alone; the table is then read only for the page.
   return sql`(
-    SELECT ${PATIENT_COLUMNS}, ${groupDigit} || page.search_text AS sort_key
-    FROM (
-      SELECT id, search_text FROM ${patients} AS patients
-      WHERE archived = ${status === 'archived'} ${cursorCondition}
-      ORDER BY search_text, id
-      LIMIT ${limit + 1}
-    ) page
-    JOIN patients USING (id)
-    ORDER BY page.search_text, id
+    SELECT id AS patient_id, ${groupDigit} || ${sortKey} AS sort_key
+    FROM (${patients}) AS patients
+    WHERE archived = ${status === 'archived'} ${cursorCondition}
+    ORDER BY ${sortKey}, id
+    LIMIT ${limit + 1}
   )`;
 }
 
-/** Lists by name, first the patients whose name starts with the first word of the query, and then the other matches. */
 export async function listPatients(
   db: Database,
   clinicId: string,
   patientQuery: PatientQuery,
 ): Promise<Page<Patient>> {
   const { query = '', limit } = patientQuery;
-  const [firstWord = ''] = splitSearchWords(query);
-  const prefix = sql`(SELECT normalize_search_text(${firstWord}))`;
-  // 1114111 is the highest code point.
-  const hasPrefix = sql`search_text BETWEEN ${prefix} AND ${prefix} || chr(1114111)`;
-  const prefixMatches = sql`(
-    SELECT * FROM patients
-    WHERE clinic_id = ${clinicId} AND ${hasPrefix} ${buildSearchConditions(sql`search_text`, query)}
-  )`;
-  const otherMatches = sql`(
-    SELECT * FROM ${selectMatchingPatients(clinicId, query)} AS patients WHERE NOT ${hasPrefix}
-  )`;
-  // The second group is read only when the first does not fill the page.
+  const groupPages = listMatchGroups(clinicId, query).map((group, index) =>
+    selectGroupPage(String(index + 1), group, patientQuery),
+  );
+  // A group is read only when the earlier ones do not fill the page.
   const rows = await queryPreparedRows<PageRow<Patient>>(
     db,
-    query
-      ? sql`
-          ${selectGroupPage('1', prefixMatches, patientQuery)}
-          UNION ALL
-          ${selectGroupPage('2', otherMatches, patientQuery)}
-          LIMIT ${limit + 1}`
-      : selectGroupPage('1', prefixMatches, patientQuery),
+    sql`
+      SELECT ${PATIENT_COLUMNS}, sort_key
+      FROM (SELECT * FROM (${join(groupPages, ' UNION ALL ')}) AS matches LIMIT ${limit + 1}) AS page
+      JOIN patients ON id = patient_id
+      ORDER BY sort_key, id`,
   );
   return buildPage(rows, limit);
 }

@@ -42,7 +42,7 @@ export function listIncomeByDentist(
     sql`
       SELECT dentist_user_id, users.display_name AS dentist_name, amount
       FROM (
-        SELECT (SELECT dentist_user_id FROM invoices WHERE id = invoice_id), sum(amount) AS amount
+        SELECT (SELECT dentist_user_id FROM invoices WHERE clinic_id = ${clinicId} AND id = invoice_id), sum(amount) AS amount
         FROM payments
         WHERE ${buildPaymentCondition(clinicId, range)}
         GROUP BY 1
