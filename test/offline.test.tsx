@@ -247,9 +247,9 @@ describe('My Visit', () => {
 });
 
 it('drops the oldest entry at the size limit', () => {
-  const ciphertext = 'x'.repeat(MAX_CACHE_LENGTH * 0.4);
+  const ciphertextLength = MAX_CACHE_LENGTH * 0.4;
   const actions = ['first', 'second', 'third'].map(key =>
-    entryStored({ key, savedAt: 0, ciphertext }),
+    entryStored({ key, savedAt: 0, ciphertextLength }),
   );
 
   const { entries } = actions.reduce(offlineCacheSlice.reducer, undefined);

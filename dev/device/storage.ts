@@ -4,6 +4,7 @@ import type {
 } from '../../src/services/device/storage';
 
 export const storage: KeyValueStorage = {
+  getAllKeys: async () => Object.keys(localStorage),
   getItem: async key => localStorage.getItem(key),
   setItem: async (key, value) => localStorage.setItem(key, value),
   removeItem: async key => localStorage.removeItem(key),

@@ -1,4 +1,5 @@
 export interface KeyValueStorage {
+  getAllKeys(): Promise<string[]>;
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;

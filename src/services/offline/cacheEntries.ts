@@ -4,6 +4,7 @@ import {
   selectCacheEntries,
 } from '../../shared/redux/offlineCacheSlice';
 import type { AppThunk } from '../../shared/redux/store';
+import { getRowKey } from './cacheStorage';
 
 export interface CachedValue<Value = unknown> {
   value: Value;
@@ -16,10 +17,17 @@ export function writeCacheEntry(
   value: unknown,
   userId: string | undefined,
 ): AppThunk {
-  return async (dispatch, getState, { cacheCipher }) => {
+  return async (dispatch, getState, { cacheCipher, device }) => {
     const ciphertext = await cacheCipher.encryptValue(value);
     if (userId !== undefined && getState().session.account?.id === userId) {
-      dispatch(entryStored({ key, savedAt: Date.now(), ciphertext }));
+      const entry = {
+        key,
+        savedAt: Date.now(),
+        ciphertextLength: ciphertext.length,
+      };
+      // The entry comes first, because a row without one is deleted.
+      dispatch(entryStored(entry));
+      await device.storage.setItem(getRowKey(entry), ciphertext);
     }
   };
 }
@@ -27,14 +35,18 @@ export function writeCacheEntry(
 export function readCacheEntry<Value>(
   key: string,
 ): AppThunk<CachedValue<Value> | undefined> {
-  return async (_dispatch, getState, { cacheCipher }) => {
+  return async (_dispatch, getState, { cacheCipher, device }) => {
     const entry = selectCacheEntries(getState()).find(
       candidate => candidate.key === key,
     );
     if (!entry || Date.now() - entry.savedAt >= MAX_ENTRY_AGE_MS) {
       return undefined;
     }
-    const value = await cacheCipher.decryptValue(entry.ciphertext);
+    const ciphertext = await device.storage.getItem(getRowKey(entry));
+    if (ciphertext === null) {
+      return undefined;
+    }
+    const value = await cacheCipher.decryptValue(ciphertext);
     return value === undefined
       ? undefined
       : { value: value as Value, savedAt: entry.savedAt };

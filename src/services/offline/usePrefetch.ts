@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 import { useForegroundListener } from '../../shared/hooks/useForegroundListener';
 import { selectIsOffline } from '../../shared/redux/connectionSlice';
@@ -82,10 +82,13 @@ export function usePrefetch(workspaceKey: string): void {
   const isCacheEmpty = useAppSelector(
     state => selectCacheEntries(state).length === 0,
   );
-  const schedulePrefetch = useDebouncedCallback(
-    () => dispatch(prefetchOfflineData()),
-    START_DELAY_MS,
-  );
+  const lastRun = useRef(Promise.resolve());
+  // Runs are queued, because overlapping ones would each download the patient directory.
+  const schedulePrefetch = useDebouncedCallback(() => {
+    lastRun.current = lastRun.current.then(() =>
+      dispatch(prefetchOfflineData()),
+    );
+  }, START_DELAY_MS);
 
   useForegroundListener(schedulePrefetch);
   useEffect(() => {

@@ -1,15 +1,15 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export const MAX_ENTRY_AGE_MS = 8 * 24 * 60 * 60_000;
-// The slice is one AsyncStorage row, and Android cannot read a row over about 2 MB.
+// This also bounds the list of entries, which is one AsyncStorage row; Android cannot read a row over about 2 MB.
 export const MAX_CACHE_LENGTH = 1_500_000;
 const ENTRY_OVERHEAD_LENGTH = 70;
 
-interface CacheEntry {
+export interface CacheEntry {
   /** Starts with the request's path. It is stored in clear, so it holds only ids and dates. */
   key: string;
   savedAt: number;
-  ciphertext: string;
+  ciphertextLength: number;
 }
 
 /** `entries` is ordered from the newest to the oldest. */
@@ -17,8 +17,8 @@ const initialState: { entries: CacheEntry[] } = { entries: [] };
 
 function keepWithinSizeLimit(entries: CacheEntry[]): CacheEntry[] {
   let totalLength = 0;
-  return entries.filter(({ key, ciphertext }) => {
-    totalLength += key.length + ciphertext.length + ENTRY_OVERHEAD_LENGTH;
+  return entries.filter(({ key, ciphertextLength }) => {
+    totalLength += key.length + ciphertextLength + ENTRY_OVERHEAD_LENGTH;
     return totalLength <= MAX_CACHE_LENGTH;
   });
 }

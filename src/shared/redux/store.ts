@@ -14,10 +14,12 @@ import {
   createCacheCipher,
   type CacheCipher,
 } from '../../services/offline/cacheCipher';
+import { createRowCleanupMiddleware } from '../../services/offline/cacheStorage';
 import { accessMiddleware } from './accessListeners';
 import { cartsSlice } from './cartsSlice';
 import { connectionSlice } from './connectionSlice';
 import { offlineCacheSlice } from './offlineCacheSlice';
+import { createPersistConfig } from './persistConfig';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionSlice } from './sessionSlice';
 import { endSession } from './sessionThunks';
@@ -50,28 +52,19 @@ export function createAppStore(device: DeviceServices) {
     cacheCipher: createCacheCipher(device.cacheKeyStorage),
     flushStorage: () => persistor.flush(),
   };
-  const persistConfig = {
-    key: 'root',
-    version: 1,
-    storage: device.storage,
-    whitelist: [
-      cartsSlice.name,
-      offlineCacheSlice.name,
-      preferencesSlice.name,
-      sessionSlice.name,
-    ],
-    // The default timeout would start the app signed out when storage is slow.
-    timeout: 0,
-  };
   const store = configureStore({
-    reducer: persistReducer(persistConfig, rootReducer),
+    reducer: persistReducer(createPersistConfig(device.storage), rootReducer),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument: services },
         // Both checks walk every cached page on each action.
         serializableCheck: false,
         immutableCheck: false,
-      }).concat(api.middleware, accessMiddleware),
+      }).concat(
+        api.middleware,
+        accessMiddleware,
+        createRowCleanupMiddleware(device.storage),
+      ),
     // The default renders inside an animation frame, which makes a scrolling list drop it.
     enhancers: getDefaultEnhancers =>
       getDefaultEnhancers({ autoBatch: { type: 'timer', timeout: 0 } }),

@@ -2,6 +2,7 @@ export function createFakeStorage() {
   const items = new Map();
   return {
     items,
+    getAllKeys: async () => [...items.keys()],
     getItem: async key => items.get(key) ?? null,
     async setItem(key, value) {
       items.set(key, value);
