@@ -9,7 +9,7 @@ import {
   Toolbar,
 } from '../../../components/common';
 import type { DaySchedule } from '../../../services/api/generated';
-import type { FreeSlot } from './DentistColumn';
+import type { FreeSlot } from './FreeSlotBlock';
 import { buildGridColumns } from './gridLayout';
 import { TimeGrid } from './TimeGrid';
 

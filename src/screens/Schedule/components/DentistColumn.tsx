@@ -1,19 +1,17 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common';
 import {
   useOrganisation,
   usePermission,
 } from '../../../contexts/SessionContext';
-import type { Appointment } from '../../../services/api/generated';
 import { colors, layout, radii } from '../../../styles';
-import { formatInstantTime } from '../../../utils/dates';
 import { AppointmentBlock } from './AppointmentBlock';
+import { FreeSlotBlock, type FreeSlot } from './FreeSlotBlock';
 import {
   getAppointmentRange,
   getIntervalRange,
-  getMinuteInstant,
   getRangeStyle,
   listClosedRanges,
   listFreeRanges,
@@ -22,16 +20,16 @@ import {
   type MinuteRange,
 } from './gridLayout';
 
-export type FreeSlot = Pick<Appointment, 'dentistUserId' | 'start'>;
-
 interface DentistColumnProps {
   day: GridDay;
   column: GridColumn;
+  /** Appointments and free slots outside it are omitted. The whole day by default. */
+  mountedRange?: MinuteRange;
   onSlotPress(slot: FreeSlot): void;
 }
 
 export const DentistColumn = memo(
-  ({ day, column, onSlotPress }: DentistColumnProps) => {
+  ({ day, column, mountedRange, onSlotPress }: DentistColumnProps) => {
     const { t } = useTranslation();
     const { timeZone } = useOrganisation();
     const canBook = usePermission('records.write') && column.isBookable;
@@ -44,28 +42,13 @@ export const DentistColumn = memo(
         getAppointmentRange(day, appointment),
       ),
     ];
+    const freeRanges = canBook ? listFreeRanges(day, busyRanges) : [];
 
-    function renderFreeSlot(range: MinuteRange) {
-      const start = new Date(
-        getMinuteInstant(day, range.startMinute),
-      ).toISOString();
+    function isMounted({ startMinute, endMinute }: MinuteRange): boolean {
       return (
-        <Pressable
-          key={start}
-          role="button"
-          aria-label={t('schedule.bookSlot', {
-            name: column.dentistName,
-            time: formatInstantTime(start, timeZone),
-          })}
-          style={({ pressed }) => [
-            styles.block,
-            getRangeStyle(range),
-            pressed && styles.pressedSlot,
-          ]}
-          onPress={() =>
-            onSlotPress({ dentistUserId: column.dentistUserId, start })
-          }
-        />
+        !mountedRange ||
+        (startMinute < mountedRange.endMinute &&
+          endMinute > mountedRange.startMinute)
       );
     }
 
@@ -79,31 +62,43 @@ export const DentistColumn = memo(
             style={[styles.closed, getRangeStyle(range)]}
           />
         ))}
-        {canBook && listFreeRanges(day, busyRanges).map(renderFreeSlot)}
+        {freeRanges.filter(isMounted).map(range => (
+          <FreeSlotBlock
+            {...range}
+            key={range.startMinute}
+            day={day}
+            dentistUserId={column.dentistUserId}
+            dentistName={column.dentistName}
+            onPress={onSlotPress}
+          />
+        ))}
         {elsewhereRanges.map(range => (
           <View
             key={range.startMinute}
-            style={[styles.block, styles.elsewhere, getRangeStyle(range)]}
+            style={[styles.elsewhere, getRangeStyle(range)]}
           >
             <AppText variant="caption" color="textSecondary" isCentered>
               {t('schedule.busyElsewhere')}
             </AppText>
           </View>
         ))}
-        {column.appointments.map(appointment => (
-          <AppointmentBlock
-            key={appointment.id}
-            day={day}
-            appointment={appointment}
-          />
-        ))}
+        {column.appointments
+          .filter(appointment =>
+            isMounted(getAppointmentRange(day, appointment)),
+          )
+          .map(appointment => (
+            <AppointmentBlock
+              key={appointment.id}
+              day={day}
+              appointment={appointment}
+            />
+          ))}
       </View>
     );
   },
 );
 
 const styles = StyleSheet.create({
-  block: { position: 'absolute', start: 2, end: 2, borderRadius: radii.badge },
   // Translucent, so that the hour lines show through.
   closed: {
     position: 'absolute',
@@ -112,8 +107,11 @@ const styles = StyleSheet.create({
     opacity: 0.14,
     backgroundColor: colors.textSecondary,
   },
-  pressedSlot: { backgroundColor: colors.surfaceTint },
   elsewhere: {
+    position: 'absolute',
+    start: 2,
+    end: 2,
+    borderRadius: radii.badge,
     justifyContent: 'center',
     overflow: 'hidden',
     backgroundColor: colors.surfaceMuted,

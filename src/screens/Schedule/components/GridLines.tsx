@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common';
 import { useOrganisation } from '../../../contexts/SessionContext';
@@ -15,7 +16,7 @@ export const GUTTER_WIDTH = 60;
 
 const LABEL_HEIGHT = 20;
 
-export function HourLines({ day }: { day: GridDay }) {
+export const HourLines = memo(({ day }: { day: GridDay }) => {
   const { timeZone } = useOrganisation();
   const minutes = Array.from(
     { length: Math.ceil(day.minuteCount / 60) },
@@ -39,7 +40,7 @@ export function HourLines({ day }: { day: GridDay }) {
       <View style={styles.hourLine} />
     </View>
   ));
-}
+});
 
 export function CurrentTimeLine({ day }: { day: GridDay }) {
   const minute = getInstantMinute(day, useNow());

@@ -7,17 +7,18 @@ import { useRefreshControl } from '../../../shared/hooks/useRefreshControl';
 import { colors, layout, radii, spacing } from '../../../styles';
 import { getInstant, getToday } from '../../../utils/dates';
 import { shortenName } from '../../../utils/text';
-import { DentistColumn, type FreeSlot } from './DentistColumn';
+import { DentistColumns } from './DentistColumns';
+import type { FreeSlot } from './FreeSlotBlock';
 import {
   getGridDay,
   getInstantMinute,
   getPeriodInterval,
+  MIN_COLUMN_WIDTH,
   MINUTE_HEIGHT,
   type GridColumn,
 } from './gridLayout';
 import { CurrentTimeLine, GUTTER_WIDTH, HourLines } from './GridLines';
 
-const MIN_COLUMN_WIDTH = 124;
 const SCROLL_MARGIN_MINUTES = 45;
 
 interface TimeGridProps {
@@ -67,13 +68,15 @@ export function TimeGrid({
     ),
   };
   const names = columns.flatMap(column => column.dentistName ?? []);
+  const initialMinute = Math.max(
+    0,
+    getInstantMinute(day, getInitialInstant(date, columns, timeZone)) -
+      SCROLL_MARGIN_MINUTES,
+  );
 
-  function scrollToInitialInstant() {
-    const minute =
-      getInstantMinute(day, getInitialInstant(date, columns, timeZone)) -
-      SCROLL_MARGIN_MINUTES;
+  function scrollToInitialMinute() {
     bodyRef.current?.scrollTo({
-      y: Math.max(0, minute * MINUTE_HEIGHT),
+      y: initialMinute * MINUTE_HEIGHT,
       animated: false,
     });
   }
@@ -111,7 +114,7 @@ export function TimeGrid({
         ref={bodyRef}
         refreshControl={refreshControl}
         contentContainerStyle={styles.body}
-        onContentSizeChange={scrollToInitialInstant}
+        onContentSizeChange={scrollToInitialMinute}
       >
         <View style={{ height: day.minuteCount * MINUTE_HEIGHT }}>
           <HourLines day={day} />
@@ -128,14 +131,12 @@ export function TimeGrid({
               })
             }
           >
-            {columns.map(column => (
-              <DentistColumn
-                key={column.dentistUserId}
-                day={day}
-                column={column}
-                onSlotPress={onSlotPress}
-              />
-            ))}
+            <DentistColumns
+              day={day}
+              columns={columns}
+              initialMinute={initialMinute}
+              onSlotPress={onSlotPress}
+            />
           </ScrollView>
           <CurrentTimeLine day={day} />
         </View>

@@ -14,6 +14,7 @@ const SLOT_MINUTES = 30;
 const MIN_APPOINTMENT_MINUTES = 5;
 
 export const MINUTE_HEIGHT = 1.6;
+export const MIN_COLUMN_WIDTH = 124;
 
 export interface GridDay {
   startMs: number;

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListCard, PagedList } from '../../../components/common';
+import { useImportAction } from '../../../components/Import/useImportAction';
+import { PatientRow } from '../../../components/Patient/PatientRow';
+import {
+  useOrganisation,
+  usePermission,
+} from '../../../contexts/SessionContext';
+import { api, type Patient } from '../../../services/api/generated';
+import { usePagedQuery } from '../../../services/api/usePagedQuery';
+
+interface PatientListProps {
+  query: string;
+  isArchiveShown: boolean;
+  onAdd(): void;
+}
+
+const PatientCard = memo(({ patient }: { patient: Patient }) => {
+  const navigation = useNavigation();
+  return (
+    <ListCard>
+      <PatientRow
+        patient={patient}
+        onPress={() =>
+          navigation.navigate('PatientDetail', { patientId: patient.id })
+        }
+      />
+    </ListCard>
+  );
+});
+
+/** Holds the query, so that a new page does not render the screen's header again. */
+export function PatientList({
+  query,
+  isArchiveShown,
+  onAdd,
+}: PatientListProps) {
+  const { t } = useTranslation();
+  const canAdd = usePermission('records.write') && !isArchiveShown;
+  const importAction = useImportAction('patients');
+  const patients = usePagedQuery(api.endpoints.listPatients, {
+    organisationId: useOrganisation().id,
+    query,
+    status: isArchiveShown ? 'archived' : undefined,
+  });
+  const emptyMessage = isArchiveShown
+    ? t('patients.emptyArchive')
+    : t('patients.empty');
+  return (
+    <PagedList
+      query={patients}
+      hasStatelessRows
+      renderItem={patient => <PatientCard patient={patient} />}
+      mainAction={canAdd && { label: t('patients.new'), onPress: onAdd }}
+      emptyState={{
+        icon: 'people-outline',
+        message: query ? t('patients.noMatches') : emptyMessage,
+        secondaryAction: query === '' && !isArchiveShown && importAction,
+      }}
+    />
+  );
+}
