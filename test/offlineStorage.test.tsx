@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { createCacheCipher } from '../src/services/offline/cacheCipher';
 import { buildAccount, buildMembership } from './support/fixtures/accounts';
 import { daySchedule } from './support/fixtures/schedule';
@@ -20,6 +21,12 @@ function listCacheRowKeys() {
 async function openSchedule() {
   await selectTab('Schedule');
   await waitFor(() => expect(listCacheRowKeys()).not.toEqual([]));
+}
+
+function returnToForeground() {
+  for (const [, listener] of AppState.addEventListener.mock.calls) {
+    listener('active');
+  }
 }
 
 async function storeVersion1State(key, response) {
@@ -74,6 +81,7 @@ it('deletes a row that has no entry at launch', async () => {
 });
 
 it('does not start a second prefetch while the first is running', async () => {
+  AppState.addEventListener.mockClear();
   server.setFailure('listPatients', 'timeout');
   await renderSignedInApp();
   await screen.findByText('Mona Hassan');
@@ -82,6 +90,7 @@ it('does not start a second prefetch while the first is running', async () => {
     expect(server.getRequests('listPatients')).not.toEqual([]),
   );
 
+  act(returnToForeground);
   await act(() => jest.advanceTimersByTimeAsync(5000));
   await openSchedule();
   await screen.findByRole('button', { name: /^Book Dr. Karim Adel at 09:00/ });

@@ -95,5 +95,10 @@ export function usePrefetch(workspaceKey: string): void {
     schedulePrefetch();
     const timer = setInterval(schedulePrefetch, REPEAT_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [schedulePrefetch, workspaceKey, isOffline, isCacheEmpty]);
+  }, [schedulePrefetch, workspaceKey, isOffline]);
+  useEffect(() => {
+    if (isCacheEmpty) {
+      schedulePrefetch();
+    }
+  }, [schedulePrefetch, isCacheEmpty]);
 }
