@@ -24,6 +24,7 @@ export function PatientRow({
       leading={<Avatar name={name} />}
       title={name}
       subtitle={details}
+      maxLineCount={2}
       hasChevron
       onPress={onPress}
     />

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import { useRefreshControl } from '../../../shared/hooks/useRefreshControl';
-import { colors, layout, radii, spacing } from '../../../styles';
+import { colors, radii, spacing } from '../../../styles';
 import { getInstant, getToday } from '../../../utils/dates';
 import { shortenName } from '../../../utils/text';
 import { DentistColumns } from './DentistColumns';
@@ -100,7 +100,7 @@ export function TimeGrid({
               variant="label"
               isCentered
               numberOfLines={1}
-              style={layout.fill}
+              style={styles.name}
             >
               {dentistName === null
                 ? t('schedule.noDentist')
@@ -161,6 +161,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
+  name: { flex: 1, paddingHorizontal: spacing.xs },
   body: { paddingVertical: spacing.md },
   columns: { marginStart: GUTTER_WIDTH },
 });
