@@ -4,6 +4,7 @@ import type { Dependencies } from '../src/context.js';
 import { createPool } from '../src/db/pool.js';
 import { createLogger } from '../src/logger.js';
 import type { PdfContent } from '../src/modules/invoicePdf/pdfContent.js';
+import { writeReportWorkbook } from '../src/modules/reports/reportWorkbook.js';
 import { InMemoryPushGateway } from './InMemoryPushGateway.js';
 import { printingCodeSender } from './printingCodeSender.js';
 
@@ -22,6 +23,7 @@ export function createDevDependencies(config: Config): Dependencies {
     codeSender: printingCodeSender,
     pushGateway: new InMemoryPushGateway(),
     renderPdf,
+    renderWorkbook: writeReportWorkbook,
     pool: createPool(config.DATABASE_URL, logger),
     clock: { now: () => new Date() },
     secretKey: createSecretKey(config.TOKEN_SECRET, 'utf8'),

@@ -4,12 +4,14 @@ import type { Logger } from 'pino';
 import type { Config } from './config.js';
 import type { Database } from './db/query.js';
 import type { CodeSender } from './modules/auth/codeSender.js';
-import type { PdfRenderer } from './modules/invoicePdf/pdfRenderer.js';
+import type { PdfContent } from './modules/invoicePdf/pdfContent.js';
 import type { PushGateway } from './modules/notifications/pushGateway.js';
 import type {
   OrganisationSettings,
   Role,
 } from './modules/organisations/organisations.schemas.js';
+import type { WorkbookContent } from './modules/reports/reportWorkbook.js';
+import type { Renderer } from './shared/workerRenderer.js';
 
 export interface Clock {
   now(): Date;
@@ -25,7 +27,8 @@ export interface Dependencies {
   secretKey: KeyObject;
   codeSender: CodeSender;
   pushGateway: PushGateway;
-  renderPdf: PdfRenderer;
+  renderPdf: Renderer<PdfContent>;
+  renderWorkbook: Renderer<WorkbookContent>;
 }
 
 /** The first parameter of every service function. */

@@ -4,9 +4,9 @@ import { parseConfig, runEntryPoint } from './config.js';
 import { createPool } from './db/pool.js';
 import { createLogger } from './logger.js';
 import { createCodeSender } from './modules/auth/codeSender.js';
-import { createPdfRenderer } from './modules/invoicePdf/pdfRenderer.js';
 import { PostgresPushGateway } from './modules/notifications/PostgresPushGateway.js';
 import { startServer, waitForStopSignal } from './server.js';
+import { createWorkerRenderer } from './shared/workerRenderer.js';
 
 await runEntryPoint(async () => {
   dotenv.config({ quiet: true });
@@ -19,7 +19,14 @@ await runEntryPoint(async () => {
     pool,
     codeSender: createCodeSender(config),
     pushGateway: new PostgresPushGateway(pool, logger),
-    renderPdf: createPdfRenderer(logger),
+    renderPdf: createWorkerRenderer(
+      logger,
+      new URL('modules/invoicePdf/pdfWorker.js', import.meta.url),
+    ),
+    renderWorkbook: createWorkerRenderer(
+      logger,
+      new URL('modules/reports/workbookWorker.js', import.meta.url),
+    ),
     clock: { now: () => new Date() },
     secretKey: createSecretKey(config.TOKEN_SECRET, 'utf8'),
   });

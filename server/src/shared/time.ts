@@ -1,5 +1,7 @@
 import { DateTime, Duration, Info, type DurationLike } from 'luxon';
 
+export const DAY_MS = 86_400_000;
+
 /** A half-open range of instants. */
 export interface TimeRange {
   readonly start: Date;
@@ -14,11 +16,20 @@ export function addTime(instant: Date | string, duration: DurationLike): Date {
   );
 }
 
+/** Returns the Date whose UTC fields are the wall-clock time of `instant` in `timeZone`. */
+export function shiftToWallClock(
+  instant: Date | string,
+  timeZone: string,
+): Date {
+  const epochMs = new Date(instant).getTime();
+  return new Date(
+    epochMs + Info.normalizeZone(timeZone).offset(epochMs) * 60_000,
+  );
+}
+
 /** Returns the `YYYY-MM-DD` date of `instant` in `timeZone`. */
 export function getLocalDate(instant: Date | string, timeZone: string): string {
-  const epochMs = new Date(instant).getTime();
-  const offsetMs = Info.normalizeZone(timeZone).offset(epochMs) * 60_000;
-  return new Date(epochMs + offsetMs).toISOString().slice(0, 10);
+  return shiftToWallClock(instant, timeZone).toISOString().slice(0, 10);
 }
 
 type CalendarUnit = 'day' | 'month';
@@ -60,4 +71,14 @@ export function getDayRange(date: string, timeZone: string): TimeRange {
 /** `date` is `YYYY-MM`, or any `YYYY-MM-DD` date of the month. */
 export function getMonthRange(date: string, timeZone: string): TimeRange {
   return getCalendarRange(date, 'month', timeZone);
+}
+
+/** Converts the wall-clock time `YYYY-MM-DDTHH:mm` to epoch milliseconds. */
+export function getEpochMs(dateTime: string, timeZone: string): number {
+  const date = dateTime.slice(0, 10);
+  const { start, end } = getDayRange(date, timeZone);
+  // Only a day on which the offset changes needs another zone lookup.
+  return end.getTime() - start.getTime() === DAY_MS
+    ? start.getTime() + Date.parse(`${dateTime}Z`) - Date.parse(date)
+    : DateTime.fromISO(dateTime, { zone: timeZone }).toMillis();
 }

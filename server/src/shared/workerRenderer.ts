@@ -1,11 +1,20 @@
-import { MessageChannel, Worker, type MessagePort } from 'node:worker_threads';
+import {
+  MessageChannel,
+  parentPort,
+  Worker,
+  type MessagePort,
+} from 'node:worker_threads';
 import type { Logger } from 'pino';
-import type { PdfContent } from './pdfContent.js';
-import type { RenderRequest } from './pdfWorker.js';
 
-export type PdfRenderer = (content: PdfContent) => Promise<Buffer>;
+export type Renderer<Content> = (content: Content) => Promise<Buffer>;
 
-function receivePdf(port: MessagePort): Promise<Buffer> {
+interface RenderRequest<Content> {
+  content: Content;
+  /** Receives the document's bytes, or the error. */
+  replyPort: MessagePort;
+}
+
+function receiveDocument(port: MessagePort): Promise<Buffer> {
   return new Promise((resolve, reject) => {
     port.once('message', (reply: unknown) => {
       if (reply instanceof Uint8Array) {
@@ -16,25 +25,25 @@ function receivePdf(port: MessagePort): Promise<Buffer> {
       port.close();
     });
     port.once('close', () =>
-      reject(new Error('the PDF worker exited before it replied')),
+      reject(new Error('the render worker exited before it replied')),
     );
   });
 }
 
 /**
- * Renders on a worker thread, because layout would block every other request.
+ * Renders on a worker thread, because a document would block every other request.
  * The thread starts on first use, to keep the memory of an idle server small.
  */
-export function createPdfRenderer(
+export function createWorkerRenderer<Content>(
   logger: Logger,
-  workerUrl = new URL('pdfWorker.js', import.meta.url),
-): PdfRenderer {
+  workerUrl: URL,
+): Renderer<Content> {
   let runningWorker: Worker | undefined;
 
   function startWorker(): Worker {
     const worker = new Worker(workerUrl);
     worker.on('error', error =>
-      logger.error({ err: error }, 'PDF worker failed'),
+      logger.error({ err: error }, 'render worker failed'),
     );
     worker.on('exit', () => {
       runningWorker = undefined;
@@ -46,9 +55,22 @@ export function createPdfRenderer(
 
   return content => {
     const { port1, port2: replyPort } = new MessageChannel();
-    const request: RenderRequest = { content, replyPort };
+    const request: RenderRequest<Content> = { content, replyPort };
     runningWorker ??= startWorker();
     runningWorker.postMessage(request, [replyPort]);
-    return receivePdf(port1);
+    return receiveDocument(port1);
   };
+}
+
+/** Answers the requests of `createWorkerRenderer`, on the worker thread. */
+export function serveRenderRequests<Content>(render: Renderer<Content>): void {
+  parentPort?.on(
+    'message',
+    ({ content, replyPort }: RenderRequest<Content>) => {
+      render(content).then(
+        document => replyPort.postMessage(document),
+        (error: unknown) => replyPort.postMessage(error),
+      );
+    },
+  );
 }

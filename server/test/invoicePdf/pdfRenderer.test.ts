@@ -1,13 +1,13 @@
 import { extractText } from 'unpdf';
 import { expect, it } from 'vitest';
 import { createLogger } from '../../src/logger.js';
-import { createPdfRenderer } from '../../src/modules/invoicePdf/pdfRenderer.js';
+import { createWorkerRenderer } from '../../src/shared/workerRenderer.js';
 
 const EMPTY_TABLE = { columns: [], rows: [] };
 const EXITING_WORKER_URL = new URL('data:text/javascript,process.exit(1)');
 
 const logger = createLogger('silent');
-const renderPdf = createPdfRenderer(
+const renderPdf = createWorkerRenderer(
   logger,
   new URL('../support/pdfWorker.js', import.meta.url),
 );
@@ -50,7 +50,7 @@ it('rejects content that cannot be rendered', async () => {
 });
 
 it('rejects each call whose worker exits, instead of waiting for it', async () => {
-  const renderAndExit = createPdfRenderer(logger, EXITING_WORKER_URL);
+  const renderAndExit = createWorkerRenderer(logger, EXITING_WORKER_URL);
 
   await expect(renderAndExit(buildContent('Invoice 1'))).rejects.toThrow(
     'exited',

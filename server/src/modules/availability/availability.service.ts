@@ -1,10 +1,10 @@
-import { DateTime } from 'luxon';
 import type { Context, MemberContext } from '../../context.js';
 import type { Database } from '../../db/query.js';
 import { ConflictError, InvalidFieldError } from '../../http/errors.js';
 import {
   addTime,
   getDayRange,
+  getEpochMs,
   getLocalDate,
   type TimeRange,
 } from '../../shared/time.js';
@@ -35,12 +35,12 @@ interface Clinic {
 function listFreeIntervals(
   calendar: repository.DentistCalendar,
   dates: DateRange,
-  zone: string,
+  timeZone: string,
 ): Interval[] {
   return subtractIntervals(
     listWorkingPeriods(calendar, dates).map(({ start, end }) => ({
-      startMs: DateTime.fromISO(start, { zone }).toMillis(),
-      endMs: DateTime.fromISO(end, { zone }).toMillis(),
+      startMs: getEpochMs(start, timeZone),
+      endMs: getEpochMs(end, timeZone),
     })),
     calendar.busyIntervals.map(({ start, end }) => ({
       startMs: Date.parse(start),

@@ -1,6 +1,6 @@
-import { DateTime } from 'luxon';
 import type { Cell, Row } from 'write-excel-file/node';
 import type { Locale } from '../../shared/schemas.js';
+import { shiftToWallClock } from '../../shared/time.js';
 import type { Expense } from '../expenses/expenses.schemas.js';
 import type { OrganisationSettings } from '../organisations/organisations.schemas.js';
 import { PAYMENT_METHOD_LABELS } from '../payments/paymentMethodLabels.js';
@@ -10,7 +10,7 @@ import { getCategoryLabel, WORKBOOK_LABELS } from './workbookLabels.js';
 export const WORKBOOK_CONTENT_TYPE =
   'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
-interface WorkbookContent {
+export interface WorkbookContent {
   clinic: OrganisationSettings;
   locale: Locale;
   report: MonthlyReport;
@@ -34,16 +34,9 @@ function createAmountCell(
   };
 }
 
-/** Spreadsheets have no time zones, so the cell holds the clinic's wall-clock time. */
-function createDateCell(
-  isoText: string,
-  format: string,
-  { timeZone }: OrganisationSettings,
-): Cell {
-  const value = DateTime.fromISO(isoText, { zone: timeZone })
-    .setZone('utc', { keepLocalTime: true })
-    .toJSDate();
-  return { type: Date, value, format };
+/** Spreadsheets have no time zones; the cell shows the UTC fields of `date`. */
+function createDateCell(date: Date | string, format: string): Cell {
+  return { type: Date, value: new Date(date), format };
 }
 
 function createHeaderRow(...titles: string[]): Row {
@@ -66,7 +59,7 @@ function buildSummaryRows({ clinic, locale, report }: WorkbookContent): Row[] {
 
   return [
     createHeaderRow(clinic.name, labels.summary),
-    [labels.month, createDateCell(report.month, 'mmmm yyyy', clinic)],
+    [labels.month, createDateCell(report.month, 'mmmm yyyy')],
     [labels.currency, clinic.currency],
     createAmountRow(labels.income, report.income),
     createAmountRow(labels.expenses, report.expenses),
@@ -90,7 +83,7 @@ function buildSummaryRows({ clinic, locale, report }: WorkbookContent): Row[] {
     [],
     createHeaderRow(labels.lastSixMonths, labels.income, labels.expenses),
     ...report.months.map(({ month, income, expenses }) => [
-      createDateCell(month, 'mmmm yyyy', clinic),
+      createDateCell(month, 'mmmm yyyy'),
       createAmountCell(income, clinic),
       createAmountCell(expenses, clinic),
     ]),
@@ -115,7 +108,10 @@ function buildPaymentRows({
       labels.refundReason,
     ),
     ...payments.map(payment => [
-      createDateCell(payment.paidAt, 'yyyy-mm-dd hh:mm', clinic),
+      createDateCell(
+        shiftToWallClock(payment.paidAt, clinic.timeZone),
+        'yyyy-mm-dd hh:mm',
+      ),
       Number(payment.invoiceNumber),
       createTextCell(payment.patientName ?? labels.deletedPatient),
       createTextCell(payment.dentistName),
@@ -136,7 +132,7 @@ function buildExpenseRows({
   return [
     createHeaderRow(labels.date, labels.category, labels.amount, labels.note),
     ...expenses.map(expense => [
-      createDateCell(expense.date, 'yyyy-mm-dd', clinic),
+      createDateCell(expense.date, 'yyyy-mm-dd'),
       createTextCell(getCategoryLabel(expense.category, locale)),
       createAmountCell(expense.amount, clinic),
       createTextCell(expense.note),

@@ -13,10 +13,7 @@ import type {
   WorkbookQuery,
 } from './reports.schemas.js';
 import * as totals from './reportTotals.repository.js';
-import {
-  WORKBOOK_CONTENT_TYPE,
-  writeReportWorkbook,
-} from './reportWorkbook.js';
+import { WORKBOOK_CONTENT_TYPE } from './reportWorkbook.js';
 
 const CHART_MONTH_OFFSETS = [5, 4, 3, 2, 1, 0];
 
@@ -78,7 +75,7 @@ export async function getReportWorkbook(
   return new BinaryResponse({
     contentType: WORKBOOK_CONTENT_TYPE,
     fileName: `report-${report.month}.xlsx`,
-    body: await writeReportWorkbook({
+    body: await context.dependencies.renderWorkbook({
       clinic,
       locale,
       report,

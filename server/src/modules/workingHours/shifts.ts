@@ -1,6 +1,5 @@
+import { DAY_MS } from '../../shared/time.js';
 import type { Shift, WorkingPeriod } from './workingHours.schemas.js';
-
-const DAY_MS = 86_400_000;
 
 /** An inclusive range of `YYYY-MM-DD` dates. */
 export interface DateRange {
