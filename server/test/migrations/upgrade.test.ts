@@ -91,6 +91,12 @@ describe('the upgraded database', () => {
     ]);
   });
 
+  it("gives a follow-up contact its appointment's clinic", () => {
+    expect(upgradedTables.follow_up_contacts).toMatchObject([
+      { clinic_id: clinic.id },
+    ]);
+  });
+
   it('holds no link code in plain text', async () => {
     expect(await listTablesContaining('7K3M9QXA')).toEqual([]);
   });

@@ -28,64 +28,80 @@ interface FollowUpFilter extends FollowUpQuery {
   contactedSince: Date;
 }
 
-/** Ends in a WHERE clause that the caller extends. */
-function selectFollowUps({
-  clinicId,
-  kind,
-  status,
-  contactedSince,
-}: FollowUpFilter): Sql {
+/** Selects the clinic's appointments that have the contact status of `filter`. */
+function selectAppointments(
+  { clinicId, kind, status, contactedSince }: FollowUpFilter,
+  order: Sql,
+): Sql {
+  const isRecentContact = sql`kind = ${kind} AND contacted_at > ${contactedSince}`;
+  // Both look up the other table row by row, because a join can read every clinic's rows.
+  if (status === 'contacted') {
+    return sql`
+      SELECT appointments.*, contacts.*
+      FROM (
+        SELECT appointment_id, appointment_start AS sort_key, contacted_at FROM follow_up_contacts
+        WHERE clinic_id = ${clinicId} AND ${isRecentContact}
+        ORDER BY ${order}
+      ) AS contacts,
+      LATERAL (SELECT * FROM appointments WHERE id = appointment_id AND starts_at = sort_key LIMIT 1) AS appointments`;
+  }
   return sql`
-    SELECT appointments.id, patient_id, patients.name AS patient_name, patients.phone AS patient_phone,
-      dentists.display_name AS dentist_name, starts_at AS start, reason, contacted_at, starts_at AS sort_key
-    FROM appointments ${APPOINTMENT_JOINS}
-    LEFT JOIN follow_up_contacts ON appointment_id = appointments.id AND kind = ${kind}
-      AND appointment_start = starts_at AND contacted_at > ${contactedSince}
-    WHERE appointments.clinic_id = ${clinicId} AND NOT patients.archived
-      AND contacted_at IS ${status === 'contacted' ? sql`NOT NULL` : sql`NULL`}`;
+    SELECT *, id AS appointment_id, starts_at AS sort_key, NULL AS contacted_at FROM appointments
+    WHERE clinic_id = ${clinicId} AND starts_at IS DISTINCT FROM (
+      SELECT appointment_start FROM follow_up_contacts WHERE appointment_id = id AND ${isRecentContact}
+    )`;
 }
 
-export async function listUnconfirmedVisits(
+async function listFollowUps(
+  db: Database,
+  filter: FollowUpFilter,
+  condition: Sql,
+  direction: 'ASC' | 'DESC',
+): Promise<Page<FollowUp>> {
+  const position = decodeCursor(filter.cursor, instantSchema);
+  const order =
+    direction === 'ASC'
+      ? sql`sort_key, appointment_id`
+      : sql`sort_key DESC, appointment_id DESC`;
+  const rows = await queryRows<PageRow<FollowUp>>(
+    db,
+    sql`
+      SELECT appointments.id, patient_id, patients.name AS patient_name, patients.phone AS patient_phone,
+        dentists.display_name AS dentist_name, starts_at AS start, reason, contacted_at, sort_key
+      FROM (${selectAppointments(filter, order)}) AS appointments ${APPOINTMENT_JOINS}
+      WHERE NOT patients.archived AND ${condition}
+        ${buildCursorCondition(sql`sort_key, appointment_id`, direction, position)}
+      ORDER BY ${order}
+      LIMIT ${filter.limit + 1}`,
+  );
+  return buildPage(rows, filter.limit);
+}
+
+export function listUnconfirmedVisits(
   db: Database,
   filter: FollowUpFilter,
   range: TimeRange,
 ): Promise<Page<FollowUp>> {
-  const position = decodeCursor(filter.cursor, instantSchema);
-  const rows = await queryRows<PageRow<FollowUp>>(
-    db,
-    sql`
-      ${selectFollowUps(filter)}
-        AND status = 'confirmed' AND NOT patient_confirmed AND starts_at >= ${range.start} AND starts_at < ${range.end}
-        ${buildCursorCondition(sql`starts_at, appointments.id`, 'ASC', position)}
-      ORDER BY starts_at, appointments.id
-      LIMIT ${filter.limit + 1}`,
-  );
-  return buildPage(rows, filter.limit);
+  const condition = sql`
+    status = 'confirmed' AND NOT patient_confirmed AND sort_key >= ${range.start} AND sort_key < ${range.end}`;
+  return listFollowUps(db, filter, condition, 'ASC');
 }
 
 /** Lists the visits before `instant` that no other visit or booking of the patient follows, latest first. */
-export async function listLastVisitsBefore(
+export function listLastVisitsBefore(
   db: Database,
   filter: FollowUpFilter,
   instant: Date,
 ): Promise<Page<FollowUp>> {
-  const position = decodeCursor(filter.cursor, instantSchema);
-  const rows = await queryRows<PageRow<FollowUp>>(
-    db,
-    sql`
-      ${selectFollowUps(filter)}
-        AND starts_at < ${instant}
-        AND appointments.id = (
-          SELECT id FROM appointments visits
-          WHERE visits.patient_id = appointments.patient_id AND visits.status IN ('confirmed', 'attended')
-          ORDER BY visits.starts_at DESC, visits.id DESC
-          LIMIT 1
-        )
-        ${buildCursorCondition(sql`starts_at, appointments.id`, 'DESC', position)}
-      ORDER BY starts_at DESC, appointments.id DESC
-      LIMIT ${filter.limit + 1}`,
-  );
-  return buildPage(rows, filter.limit);
+  const condition = sql`
+    sort_key < ${instant}
+    AND appointments.id = (
+      SELECT id FROM appointments visits
+      WHERE visits.patient_id = appointments.patient_id AND visits.status IN ('confirmed', 'attended')
+      ORDER BY visits.starts_at DESC, visits.id DESC
+      LIMIT 1
+    )`;
+  return listFollowUps(db, filter, condition, 'DESC');
 }
 
 export async function upsertContact(
