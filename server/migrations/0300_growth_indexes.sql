@@ -19,6 +19,10 @@ DROP INDEX invoices_clinic_id_open_period_idx;
 CREATE INDEX invoices_open_period_index ON invoices USING gist (clinic_id, open_period)
   INCLUDE (id, subtotal, total, paid_total, last_paid_at) WHERE NOT isempty(open_period);
 
+-- An invoice search and the map also read their indexes alone.
+DROP INDEX invoices_patient_id_created_at_id_idx;
+CREATE INDEX invoices_patient_index ON invoices (patient_id, created_at, id) INCLUDE (clinic_id, status);
+
 DROP INDEX organisations_map_index;
 CREATE INDEX organisations_map_index ON organisations (country, lat, lng) INCLUDE (type) WHERE published;
 CREATE INDEX organisations_lng_index ON organisations (country, lng) INCLUDE (type) WHERE published;

@@ -1,5 +1,6 @@
 import {
   empty,
+  queryRow,
   queryRows,
   sql,
   type Database,
@@ -21,7 +22,7 @@ import type { Invoice, InvoiceQuery } from './invoices.schemas.js';
 
 // A longer number, or one with a leading zero, is a phone number.
 const INVOICE_NUMBER = /^#?([1-9]\d{0,6})$/;
-const MAX_NARROW_SEARCH_PATIENT_COUNT = 200;
+const MAX_NARROW_SEARCH_PATIENT_COUNT = 500;
 
 /**
  * Returns the relation of the invoices that match `query`. When few patients match, it
@@ -36,19 +37,26 @@ async function buildSearchSource(
   if (number) {
     return sql`(SELECT * FROM invoices WHERE number = ${number})`;
   }
-  const patients = await queryRows<{ id: string }>(
+  const { patientIds, patientCount } = await queryRow<{
+    patientIds: string | null;
+    patientCount: number;
+  }>(
     db,
-    sql`SELECT id FROM ${selectMatchingPatients(clinicId, query)} AS patients LIMIT ${MAX_NARROW_SEARCH_PATIENT_COUNT + 1}`,
+    sql`
+      SELECT array_agg(id)::text AS patient_ids, count(*)::integer AS patient_count
+      FROM (
+        SELECT id FROM ${selectMatchingPatients(clinicId, query)} AS patients LIMIT ${MAX_NARROW_SEARCH_PATIENT_COUNT + 1}
+      ) AS matches`,
   );
-  if (patients.length > MAX_NARROW_SEARCH_PATIENT_COUNT) {
+  if (patientCount > MAX_NARROW_SEARCH_PATIENT_COUNT) {
     // A scalar subquery, because a join would first collect every matching patient.
     return sql`(
       SELECT * FROM invoices
       WHERE (SELECT true FROM patients WHERE id = patient_id ${buildSearchConditions(sql`search_text`, query)})
     )`;
   }
-  // OFFSET 0 keeps the planner from merging the subquery into a scan by date.
-  return sql`(SELECT * FROM invoices WHERE patient_id = ANY(${patients.map(patient => patient.id)}) OFFSET 0)`;
+  // OFFSET 0 keeps the planner from merging this into a scan by date, and SELECT from estimating each id.
+  return sql`(SELECT * FROM invoices WHERE patient_id = ANY((SELECT ${patientIds}::uuid[])::uuid[]) OFFSET 0)`;
 }
 
 export async function listInvoices(
@@ -60,18 +68,23 @@ export async function listInvoices(
   const source = query
     ? await buildSearchSource(db, clinicId, query)
     : sql`invoices`;
+  // The subquery can read an index alone; the table is then read only for the page.
   const rows = await queryRows<PageRow<Invoice>>(
     db,
     sql`
       SELECT ${INVOICE_COLUMNS}, invoices.created_at AS sort_key
-      FROM ${source} AS invoices
+      FROM (
+        SELECT id FROM ${source} AS invoices
+        WHERE clinic_id = ${clinicId}
+          ${status ? sql`AND status = ${status}` : empty}
+          ${patientId ? sql`AND patient_id = ${patientId}` : empty}
+          ${buildCursorCondition(sql`created_at, id`, 'DESC', position)}
+        ORDER BY created_at DESC, id DESC
+        LIMIT ${limit + 1}
+      ) AS page
+      JOIN invoices USING (id)
       LEFT JOIN patients ON patients.id = invoices.patient_id
-      WHERE invoices.clinic_id = ${clinicId}
-        ${status ? sql`AND status = ${status}` : empty}
-        ${patientId ? sql`AND patient_id = ${patientId}` : empty}
-        ${buildCursorCondition(sql`invoices.created_at, invoices.id`, 'DESC', position)}
-      ORDER BY invoices.created_at DESC, invoices.id DESC
-      LIMIT ${limit + 1}`,
+      ORDER BY invoices.created_at DESC, invoices.id DESC`,
   );
   return buildPage(rows, limit);
 }
