@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import {
-  empty,
   queryOptionalRow,
   queryRows,
   sql,
@@ -8,6 +7,7 @@ import {
   type Sql,
 } from '../../db/query.js';
 import {
+  buildCursorCondition,
   buildPage,
   decodeCursor,
   type Page,
@@ -36,12 +36,12 @@ function selectMatchesByName(
   conditions: Sql,
   { cursor, limit }: ListingQuery,
 ): Sql {
-  const after = decodeCursor(cursor, textSortKeySchema);
+  const position = decodeCursor(cursor, textSortKeySchema);
   return sql`
     SELECT id, search_text AS sort_key, NULL AS distance_km
     FROM organisations
     WHERE ${conditions}
-      ${after ? sql`AND (search_text, id) > (${after.sortKey}, ${after.id})` : empty}
+      ${buildCursorCondition(sql`search_text, id`, 'ASC', position)}
     ORDER BY search_text, id
     LIMIT ${limit + 1}`;
 }
@@ -50,7 +50,7 @@ function selectMatchesByDistance(
   conditions: Sql,
   { lat, lng, cursor, limit }: ListingQuery,
 ): Sql {
-  const after = decodeCursor(cursor, z.coerce.number());
+  const position = decodeCursor(cursor, z.coerce.number());
   const chord = sql`sphere_point <-> (SELECT get_sphere_point(${lat}, ${lng}))`;
   const sortKey = sql`coalesce(${chord}, ${UNKNOWN_CHORD})`;
   // A nearest-neighbour scan takes one sort key. WITH TIES lets the caller break ties by id.
@@ -58,7 +58,7 @@ function selectMatchesByDistance(
     SELECT id, ${sortKey} AS sort_key, convert_chord_to_km(${chord}) AS distance_km
     FROM organisations
     WHERE ${conditions}
-      ${after ? sql`AND (${sortKey}, id) > (${after.sortKey}, ${after.id})` : empty}
+      ${buildCursorCondition(sql`${sortKey}, id`, 'ASC', position)}
     ORDER BY ${chord}
     FETCH FIRST ${limit + 1} ROWS WITH TIES`;
 }

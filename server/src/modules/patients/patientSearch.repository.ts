@@ -8,6 +8,7 @@ import {
 } from '../../db/query.js';
 import { buildSearchConditions, splitSearchWords } from '../../db/search.js';
 import {
+  buildCursorCondition,
   buildPage,
   decodeCursor,
   type Page,
@@ -105,7 +106,10 @@ function selectGroupPage(
   const after = decodeCursor(cursor, textSortKeySchema);
   let cursorCondition = empty;
   if (after?.sortKey.startsWith(groupDigit)) {
-    cursorCondition = sql`AND (${sortKey}, id) > (${after.sortKey.slice(1)}, ${after.id})`;
+    cursorCondition = buildCursorCondition(sql`${sortKey}, id`, 'ASC', {
+      ...after,
+      sortKey: after.sortKey.slice(1),
+    });
   } else if (after && after.sortKey > groupDigit) {
     cursorCondition = sql`AND false`;
   }

@@ -1,5 +1,6 @@
-import { empty, queryRows, sql, type Database } from '../../db/query.js';
+import { queryRows, sql, type Database } from '../../db/query.js';
 import {
+  buildCursorCondition,
   buildPage,
   decodeCursor,
   type Page,
@@ -29,7 +30,7 @@ export async function listPaymentPage(
   range: TimeRange,
   { cursor, limit }: PageQuery,
 ): Promise<Page<ReportPayment>> {
-  const before = decodeCursor(cursor, instantSchema);
+  const position = decodeCursor(cursor, instantSchema);
   const rows = await queryRows<PageRow<ReportPayment>>(
     db,
     sql`
@@ -37,7 +38,7 @@ export async function listPaymentPage(
       FROM payments
       JOIN invoices ON invoices.id = invoice_id
       WHERE ${buildPaymentCondition(clinicId, range)}
-        ${before ? sql`AND (paid_at, payments.id) < (${before.sortKey}, ${before.id})` : empty}
+        ${buildCursorCondition(sql`paid_at, payments.id`, 'DESC', position)}
       ORDER BY paid_at DESC, payments.id DESC
       LIMIT ${limit + 1}`,
   );
