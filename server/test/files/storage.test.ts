@@ -4,6 +4,8 @@ import { request } from 'node:http';
 import { basename, dirname, join } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { describe, expect, it } from 'vitest';
+import { createContext } from '../../src/context.js';
+import { removeFileDirectory } from '../../src/modules/files/fileStorage.js';
 import { createTestClinic } from '../support/accounts.js';
 import { readBody } from '../support/client.js';
 import { createTestPatient } from '../support/clinicRecords.js';
@@ -178,6 +180,15 @@ describe('removal', () => {
     await readBody(clinic.delete(`/photos/${file.id}`));
 
     expect(await listStoredFileIds()).toContain(file.id);
+  });
+
+  it('returns 404 for a row whose content has been removed', async () => {
+    const file = await uploadTestFile(clinic);
+    await removeFileDirectory(createContext(dependencies), file.id);
+
+    const response = await clinic.get(`/files/${file.id}`);
+
+    expect(response.status).toBe(404);
   });
 
   it('removes old content only when it has no row', async () => {

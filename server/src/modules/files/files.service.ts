@@ -1,5 +1,3 @@
-import { createReadStream } from 'node:fs';
-import { stat } from 'node:fs/promises';
 import type { Context, UserContext } from '../../context.js';
 import { BinaryResponse } from '../../http/BinaryResponse.js';
 import {
@@ -10,6 +8,7 @@ import {
 import * as repository from './files.repository.js';
 import type { FileOwner, FileVariant } from './files.schemas.js';
 import { getFilePath, removeFileDirectory } from './fileStorage.js';
+import { openIfExists } from './openIfExists.js';
 
 interface AttachmentRule {
   /** The request field that a 422 names. */
@@ -63,12 +62,16 @@ export async function createFileResponse(
   if (variant !== 'original' && !file.isImage) {
     throw new NotFoundError(variant);
   }
-  const path = getFilePath(context, file.id, variant);
-  const { size } = await stat(path);
+  // The content is missing when the file was deleted during this request, or during a backup that was restored.
+  const content = requireFound(
+    await openIfExists(getFilePath(context, file.id, variant)),
+    'file',
+  );
+  const { size } = await content.stat();
   const isInline = file.isImage || file.contentType === 'application/pdf';
   return new BinaryResponse({
     contentType: variant === 'original' ? file.contentType : 'image/jpeg',
-    body: createReadStream(path),
+    body: content.createReadStream(),
     fileName: isInline ? undefined : file.name,
     headers: { 'Content-Length': String(size) },
   });
