@@ -12,7 +12,7 @@ const REQUEST_TIMEOUT_MS = 60 * 60_000;
 // Longer than the usual 60 seconds of a proxy, which would otherwise reuse a connection as it closes.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   /** Ends the long polls, finishes the running requests and jobs, then closes the database connections. */
   stop(): Promise<void>;

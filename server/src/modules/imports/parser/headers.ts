@@ -13,7 +13,7 @@ const REMARK = /[([].*[)\]]/;
 const FILLER_PREFIX = /^(patients?|client|customer|(numero|num|no|n)(de)?|رقم)/;
 const FILLER_SUFFIX = /(number|num|no|(du)?patient|مريض|عميل)?1?$/;
 
-export interface RecognisedColumn {
+interface RecognisedColumn {
   columnIndex: number;
   field: Field;
   /** The lowest rank is the best column for the field. */
