@@ -96,3 +96,17 @@ test("a removed member's open app leaves the clinic", async ({ app }) => {
     app.getControl('button', /^Continue as a patient/),
   ).toBeVisible();
 });
+
+test('a removed member is told why the clinic is gone', async ({ app }) => {
+  const { user } = await addMember(clinic, 'frontdesk', await createUser());
+  await app.signIn(user);
+  await expect(app.getText('Booking requests')).toBeVisible();
+
+  await clinic.delete(`/members/${user.id}`);
+
+  await expect(app.getText('How will you use Cuspline?')).toBeVisible();
+  await app.pressButton(/^Notifications/);
+  await expect(
+    app.getText(/^You no longer have access to Nile Smile Clinic/),
+  ).toBeVisible();
+});

@@ -5,6 +5,7 @@ import {
   createTestAppointment,
   getCairoInstant,
 } from '../support/clinicRecords.js';
+import { listNotifications } from '../support/notifications.js';
 
 let clinic;
 
@@ -19,6 +20,24 @@ it('refuses the next request of a removed member', async () => {
   const response = await frontDesk.get('/patients');
 
   expect(response.status).toBe(403);
+});
+
+it('notifies a removed member', async () => {
+  const { user } = await addTestMember(clinic, 'frontdesk');
+
+  await clinic.delete(`/members/${user.id}`);
+
+  expect(await listNotifications(user)).toMatchObject([
+    { code: 'member_removed', recordId: clinic.id },
+  ]);
+});
+
+it('does not notify a member who leaves', async () => {
+  const frontDesk = await addTestMember(clinic, 'frontdesk');
+
+  await frontDesk.post('/leave');
+
+  expect(await listNotifications(frontDesk.user)).toEqual([]);
 });
 
 describe('the last owner', () => {

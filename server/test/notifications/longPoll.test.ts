@@ -127,12 +127,12 @@ it('ends when another device changes the unread count', async () => {
   expect(await readBody(poll.response)).toMatchObject({ unreadCount: 0 });
 });
 
-it('tells a removed member that their data has changed', async () => {
+it('reports a data change to a member whose role changes', async () => {
   const clinic = await createTestClinic();
   await addTestMember(clinic, 'staff', user);
   const poll = await startLongPoll(user);
 
-  await clinic.delete(`/members/${user.id}`);
+  await clinic.patch(`/members/${user.id}`, { role: 'owner' });
 
   expect(await readBody(poll.response)).toMatchObject({
     items: [],

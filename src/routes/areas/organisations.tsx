@@ -62,4 +62,13 @@ export const organisationsArea: Area = {
         membership?.permissions.includes('organisation.administer') ?? false,
     },
   ],
+  notifications: {
+    member_removed: {
+      icon: 'person-remove-outline',
+      titleKey: 'team.notifications.removed.title',
+      bodyKey: 'team.notifications.removed.body',
+      opensInAnyWorkspace: true,
+      getRoute: () => ({ name: 'Home', params: undefined }),
+    },
+  },
 };

@@ -8,6 +8,7 @@ import {
   ScrollContent,
   SectionTitle,
 } from '../../components/common';
+import { NotificationBell } from '../../components/Notification/NotificationBell';
 import { DeletedOrganisations } from '../../components/Organisation/DeletedOrganisations';
 import {
   ORGANISATION_ICONS,
@@ -28,11 +29,14 @@ export function RoleSetupScreen({ navigation }: RootScreenProps<'RoleSetup'>) {
       title={t('organisations.setupTitle')}
       subtitle={displayName}
       actions={
-        <IconButton
-          icon="settings-outline"
-          label={t('settings.title')}
-          onPress={() => navigation.navigate('Settings')}
-        />
+        <>
+          <NotificationBell />
+          <IconButton
+            icon="settings-outline"
+            label={t('settings.title')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
       }
     >
       <ScrollContent>

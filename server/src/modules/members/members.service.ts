@@ -2,7 +2,10 @@ import type { MemberContext } from '../../context.js';
 import { ConflictError, requireFound } from '../../http/errors.js';
 import { unassignFutureAppointments } from '../appointments/appointments.service.js';
 import { recordAuditEntry } from '../auditLog/auditLog.service.js';
-import { sendPush } from '../notifications/notifications.service.js';
+import {
+  notifyUsers,
+  sendPush,
+} from '../notifications/notifications.service.js';
 import {
   deleteMembership,
   updateMembership,
@@ -88,14 +91,23 @@ export async function removeMember(
 ): Promise<void> {
   const { db, organisation } = context;
   const member = await lockMember(context, userId);
+  const isLeaving = userId === context.userId;
   await deleteMembership(db, organisation.id, userId);
   await assertOwnerRemains(context);
   await recordAuditEntry(context, {
     organisationId: organisation.id,
-    action: userId === context.userId ? 'member_left' : 'member_removed',
+    action: isLeaving ? 'member_left' : 'member_removed',
     memberUserId: userId,
     oldRole: member.role,
   });
   await unassignFutureAppointments(context, organisation.id, userId);
-  sendPush(context, [userId], 'data_changed');
+  if (isLeaving) {
+    sendPush(context, [userId], 'data_changed');
+  } else {
+    await notifyUsers(context, [userId], {
+      code: 'member_removed',
+      recordId: organisation.id,
+      params: { name: organisation.name },
+    });
+  }
 }
