@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import { ZipArchive } from 'archiver';
-import { expect, it } from 'vitest';
+import { afterEach, expect, it, vi } from 'vitest';
 import { MAX_UNPACKED_SIZE } from '../../src/modules/imports/limits.js';
 import {
   buildWorkbook,
@@ -15,6 +15,10 @@ const SHEETS = {
   Children: [['Name'], ['Laila Hassan']],
 };
 
+afterEach(() => {
+  vi.unstubAllEnvs();
+});
+
 it('reads date cells and phones stored as numbers', async () => {
   const file = await parseWorkbook({
     Patients: [
@@ -27,6 +31,32 @@ it('reads date cells and phones stored as numbers', async () => {
     { phone: '+201001234567', birthDate: '1990-05-06' },
   ]);
 });
+
+it.each(['Africa/Cairo', 'America/Los_Angeles'])(
+  'reads date cells unchanged on a server in %s',
+  async timeZone => {
+    const dates = [
+      new Date('1990-05-06T00:00Z'),
+      new Date('1990-05-06T23:30Z'),
+    ];
+    const content = await buildWorkbook({
+      Patients: [
+        ['Name', 'Birth date'],
+        ...dates.map(date => ['Mona Hassan', date]),
+      ],
+    });
+    vi.stubEnv('TZ', timeZone);
+
+    const file = await parseContent(content, {
+      contentType: 'application/zip',
+    });
+
+    expect(listValues(file)).toMatchObject([
+      { birthDate: '1990-05-06' },
+      { birthDate: '1990-05-06' },
+    ]);
+  },
+);
 
 it('reads a number cell without asking for its separator', async () => {
   const file = await parseWorkbook(

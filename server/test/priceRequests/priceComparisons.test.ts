@@ -3,6 +3,7 @@ import { createTestClinic } from '../support/accounts.js';
 import { readBody } from '../support/client.js';
 import { createTestPartner } from '../support/labCases.js';
 import { QUOTE } from '../support/priceRequests.js';
+import { listItems } from '../support/patientView.js';
 
 let clinic;
 let lab;
@@ -36,11 +37,6 @@ function sendQuote(partner, quotePrice = QUOTE.quotePrice) {
   return readBody(
     partner.patch(getRequestPath(partner), { ...QUOTE, quotePrice }),
   );
-}
-
-async function listItems(member, path) {
-  const { items } = await readBody(member.get(path));
-  return items;
 }
 
 it('shows the clinic every quote, lowest first', async () => {
