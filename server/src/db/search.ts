@@ -4,6 +4,11 @@ export function splitSearchWords(query = ''): string[] {
   return query.split(/\s+/).filter(Boolean);
 }
 
+/** Returns whether a trigram index can find `query`. */
+export function hasTrigram(query: string): boolean {
+  return /[\p{LC}\p{Lo}\p{Nd}]{3}/u.test(query);
+}
+
 /**
  * Returns `AND` conditions that match when every word of `query` occurs in
  * `searchColumn`, a column generated with `normalize_search_text`.

@@ -27,7 +27,7 @@ import type {
   MyBookingRequestQuery,
   Preference,
 } from './bookingRequests.schemas.js';
-import { buildCurrentStatus } from './requestStatus.js';
+import { buildStatusCondition } from './requestStatus.js';
 
 const JOINED_REQUESTS = sql`
   booking_requests requests
@@ -66,7 +66,7 @@ export async function listMyRequests(
       SELECT ${buildCommonColumns(now)}, ${PATIENT_CLINIC_JSON} AS clinic, requests.created_at AS sort_key
       FROM ${JOINED_REQUESTS}
       WHERE requests.user_id = ${userId}
-        ${status ? sql`AND ${buildCurrentStatus(now)} = ${status}` : empty}
+        ${status ? sql`AND ${buildStatusCondition(status, now)}` : empty}
         ${buildCursorCondition(sql`requests.created_at, requests.id`, 'DESC', position)}
       ORDER BY requests.created_at DESC, requests.id DESC
       LIMIT ${limit + 1}`,

@@ -13,7 +13,7 @@ export const STATUS_TRANSITIONS: Record<
   expired: [],
 };
 
-// Both fragments read `booking_requests` joined as `requests`, and apply the
+// These fragments read `booking_requests` joined as `requests`, and apply the
 // deadline themselves, so that no result depends on when the expiry job runs.
 
 export function buildPendingCondition(now: Date): Sql {
@@ -23,4 +23,17 @@ export function buildPendingCondition(now: Date): Sql {
 export function buildCurrentStatus(now: Date): Sql {
   return sql`
     CASE WHEN requests.status = 'requested' AND requests.expires_at <= ${now} THEN 'expired' ELSE requests.status END`;
+}
+
+/** Avoids the CASE expression where it can, because the planner cannot estimate how many rows match that. */
+export function buildStatusCondition(
+  status: BookingRequestStatus,
+  now: Date,
+): Sql {
+  if (status === 'requested') {
+    return buildPendingCondition(now);
+  }
+  return status === 'expired'
+    ? sql`${buildCurrentStatus(now)} = 'expired'`
+    : sql`requests.status = ${status}`;
 }

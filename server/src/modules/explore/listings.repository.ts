@@ -1,11 +1,13 @@
 import { z } from 'zod';
 import {
+  empty,
   queryOptionalRow,
   queryRows,
   sql,
   type Database,
   type Sql,
 } from '../../db/query.js';
+import { hasTrigram, splitSearchWords } from '../../db/search.js';
 import {
   buildCursorCondition,
   buildPage,
@@ -63,6 +65,14 @@ function selectMatchesByDistance(
     FETCH FIRST ${limit + 1} ROWS WITH TIES`;
 }
 
+/** Implied by the search conditions. It lets the planner find a rare word without reading the whole country. */
+function buildTrigramCondition(query = ''): Sql {
+  const text = sql`normalize_search_text(${splitSearchWords(query).join(' ')})`;
+  return hasTrigram(query)
+    ? sql`AND list_directory_trigram_keys(search_text) @> list_directory_trigram_keys(${text})`
+    : empty;
+}
+
 export async function listListings(
   db: Database,
   userId: string,
@@ -70,11 +80,12 @@ export async function listListings(
 ): Promise<Page<Listing>> {
   const selectMatches =
     query.lat === undefined ? selectMatchesByName : selectMatchesByDistance;
+  const conditions = sql`${buildExploreConditions(userId, query)} ${buildTrigramCondition(query.query)}`;
   const rows = await queryRows<PageRow<Listing>>(
     db,
     sql`
       SELECT ${LISTING_COLUMNS}, distance_km, sort_key
-      FROM (${selectMatches(buildExploreConditions(userId, query), query)}) matches
+      FROM (${selectMatches(conditions, query)}) matches
       JOIN organisations USING (id)
       ORDER BY sort_key, id
       LIMIT ${query.limit + 1}`,

@@ -6,7 +6,11 @@ import {
   type Database,
   type Sql,
 } from '../../db/query.js';
-import { buildSearchConditions, splitSearchWords } from '../../db/search.js';
+import {
+  buildSearchConditions,
+  hasTrigram,
+  splitSearchWords,
+} from '../../db/search.js';
 import {
   buildCursorCondition,
   buildPage,
@@ -17,8 +21,6 @@ import {
 import { textSortKeySchema } from '../../shared/schemas.js';
 import { PATIENT_COLUMNS } from './patients.repository.js';
 import type { Patient, PatientQuery } from './patients.schemas.js';
-
-const TRIGRAM = /[\p{LC}\p{Lo}\p{Nd}]{3}/u;
 
 // Each has an index. A word number must be a literal for the planner to match it.
 const LATER_WORD_SORT_KEYS = [
@@ -49,7 +51,7 @@ function buildTrigramText(query: string): Sql {
 /** Returns the relation of the clinic's patients that match `query`. */
 export function selectMatchingPatients(clinicId: string, query: string): Sql {
   // OFFSET 0 leaves the planner no choice but the trigram index.
-  const candidates = TRIGRAM.test(query)
+  const candidates = hasTrigram(query)
     ? sql`(
         SELECT * FROM patients
         WHERE list_trigram_keys(clinic_id, search_text) @> (
