@@ -202,3 +202,21 @@ test('shows undelivered lab work on an appointment', async ({ app }) => {
 
   await expect(app.getText(/^Lab work not delivered yet/)).toBeVisible();
 });
+
+test('a lab finds a delivered case by its number', async ({ app }) => {
+  const lab = await createPartner();
+  await deliverLabCase(lab, await createLabCase(clinic, lab));
+  await createLabCase(clinic, lab, { workType: 'bridge' });
+  await app.signIn(lab.user);
+  await app.pressButton('Find a case');
+  await expect(
+    app.getControl('button', /^Zirconia bridge.*Received/),
+  ).toBeVisible();
+
+  await app.fillField("Case number or patient's name", '1001');
+
+  await expect(app.getControl('button', /^Zirconia bridge/)).toBeHidden();
+  await expect(
+    app.getControl('button', /^Zirconia crown.*Delivered/),
+  ).toBeVisible();
+});

@@ -1,7 +1,10 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { addTestMember, createTestClinic } from '../support/accounts.js';
 import { readBody, sendConcurrently } from '../support/client.js';
-import { getCairoInstant } from '../support/clinicRecords.js';
+import {
+  createTestPatient,
+  getCairoInstant,
+} from '../support/clinicRecords.js';
 import {
   createExternalLabCase,
   createTestLabCase,
@@ -177,5 +180,33 @@ describe('monthly totals', () => {
     });
 
     expect(response.status).toBe(403);
+  });
+});
+
+describe('the search', () => {
+  let labCase;
+
+  beforeEach(async () => {
+    const patient = await createTestPatient(clinic, {
+      name: 'Chloé أحمد',
+      phone: '+201009998887',
+      fileNumber: 'F77',
+    });
+    labCase = await createTestLabCase(clinic, lab, { patientId: patient.id });
+    await createTestLabCase(clinic, lab);
+  });
+
+  it.each(['1001', '#1001', '١٠٠١', 'احمد CHLOE'])(
+    'finds a case by %s',
+    async query => {
+      expect(await listLabCaseIds(lab, { query })).toEqual([labCase.id]);
+    },
+  );
+
+  it.each([
+    ['phone', '9998887'],
+    ['file number', 'F77'],
+  ])("does not match the patient's %s", async (_field, query) => {
+    expect(await listLabCaseIds(lab, { query })).toEqual([]);
   });
 });

@@ -49,11 +49,14 @@ function IconCount({
   );
 }
 
+interface CaseCardProps extends PropsWithChildren {
+  labCase: LabCase;
+  /** Leaves out the status, which the board's column gives. */
+  isOnBoard?: boolean;
+}
+
 /** `children` are actions, shown below the part that opens the case. */
-export function CaseCard({
-  labCase,
-  children,
-}: PropsWithChildren<{ labCase: LabCase }>) {
+export function CaseCard({ labCase, isOnBoard, children }: CaseCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isClinic = useOrganisation().id === labCase.clinicId;
@@ -78,7 +81,7 @@ export function CaseCard({
             </AppText>
           </View>
           <View style={styles.badges}>
-            {isClinic && isCaseOpen(status) && (
+            {!isOnBoard && isCaseOpen(status) && (
               <CaseStatusBadge status={status} />
             )}
             <CaseDueBadge labCase={labCase} />

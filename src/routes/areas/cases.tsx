@@ -4,6 +4,7 @@ import { priceRequestNotifications } from '../../components/PriceRequest/priceRe
 import { CancelledCasesScreen } from '../../screens/Cases/CancelledCasesScreen';
 import { CaseDetailScreen } from '../../screens/Cases/CaseDetailScreen';
 import { CaseFormScreen } from '../../screens/Cases/CaseFormScreen';
+import { CaseSearchScreen } from '../../screens/Cases/CaseSearchScreen';
 import { CaseTotalsScreen } from '../../screens/Cases/CaseTotalsScreen';
 import { DeliveredCasesScreen } from '../../screens/Cases/DeliveredCasesScreen';
 import { EditCaseScreen } from '../../screens/Cases/EditCaseScreen';
@@ -33,6 +34,7 @@ export type CaseRoutes = {
     quote?: PriceRequest;
   };
   EditCase: { labCase: LabCaseDetail };
+  CaseSearch: undefined;
   CancelledCases: undefined;
   CaseTotals: undefined;
   /** `partnerId` is null for a provider that has not joined. */
@@ -53,6 +55,7 @@ export const casesArea: Area = {
       <Stack.Screen name="CaseDetail" component={CaseDetailScreen} />
       <Stack.Screen name="CaseForm" component={CaseFormScreen} />
       <Stack.Screen name="EditCase" component={EditCaseScreen} />
+      <Stack.Screen name="CaseSearch" component={CaseSearchScreen} />
       <Stack.Screen name="CancelledCases" component={CancelledCasesScreen} />
       <Stack.Screen name="CaseTotals" component={CaseTotalsScreen} />
       <Stack.Screen name="DeliveredCases" component={DeliveredCasesScreen} />

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SegmentedControl, Toolbar } from '../../components/common';
+import { CaseSearchButton } from '../../components/LabCase/CaseSearchButton';
 import { CASE_STATUSES } from '../../components/LabCase/caseStatuses';
 import { PublishPrompt } from '../../components/Organisation/PublishPrompt';
 import { TabScreen } from '../../components/Workspace/TabScreen';
@@ -36,7 +37,10 @@ export function CasesBoardScreen() {
   }
 
   return (
-    <TabScreen title={t('navigation.tabs.Cases')}>
+    <TabScreen
+      title={t('navigation.tabs.Cases')}
+      actions={<CaseSearchButton />}
+    >
       <PublishPrompt />
       <Toolbar>
         <SegmentedControl

@@ -6,6 +6,7 @@ import {
   Toolbar,
 } from '../../components/common';
 import { GroupBuyList } from '../../components/GroupBuy/GroupBuyList';
+import { CaseSearchButton } from '../../components/LabCase/CaseSearchButton';
 import { usePermission } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
 import { CasesSegment } from './components/CasesSegment';
@@ -28,13 +29,17 @@ export function SuppliersScreen({
     <Screen
       title={t('partners.title')}
       actions={
-        canSeeTotals &&
         segment === 'cases' && (
-          <IconButton
-            icon="stats-chart-outline"
-            label={t('cases.totals.title')}
-            onPress={() => navigation.navigate('CaseTotals')}
-          />
+          <>
+            <CaseSearchButton />
+            {canSeeTotals && (
+              <IconButton
+                icon="stats-chart-outline"
+                label={t('cases.totals.title')}
+                onPress={() => navigation.navigate('CaseTotals')}
+              />
+            )}
+          </>
         )
       }
     >

@@ -1414,6 +1414,7 @@ const injectedRtkApi = api.injectEndpoints({
           partnerId: queryArg.partnerId,
           externalProviderName: queryArg.externalProviderName,
           deliveredMonth: queryArg.deliveredMonth,
+          query: queryArg.query,
         },
       }),
     }),
@@ -3501,6 +3502,8 @@ export type ListLabCasesApiArg = {
   partnerId?: string;
   externalProviderName?: string;
   deliveredMonth?: string;
+  /** Matches the case's number and the patient's name. */
+  query?: string;
 };
 export type CreateLabCaseApiResponse = /** status 201 Success */ LabCaseDetail;
 export type CreateLabCaseApiArg = {

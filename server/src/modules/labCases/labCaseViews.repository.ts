@@ -9,6 +9,7 @@ import {
   type Database,
   type Sql,
 } from '../../db/query.js';
+import { buildSearchConditions } from '../../db/search.js';
 import {
   buildCursorCondition,
   buildPage,
@@ -77,6 +78,9 @@ export const CASE_TABLES = sql`
   LEFT JOIN organisations provider ON provider.id = provider_org_id
   LEFT JOIN patients ON patients.id = patient_id`;
 
+// Not patients.search_text, whose phone and file number a provider must not be able to probe.
+const CASE_SEARCH_TEXT = sql`concat('#', number, ' ', patients.name_key)`;
+
 function getSortOrder({ status, deliveredMonth }: LabCaseQuery): SortOrder {
   if (deliveredMonth) {
     return {
@@ -108,6 +112,7 @@ function buildFilters(
     partnerId,
     externalProviderName,
     deliveredMonth,
+    query,
   }: LabCaseQuery,
 ): Sql {
   const { viewerColumn, partnerColumn } = getPartyColumns(viewer);
@@ -122,7 +127,8 @@ function buildFilters(
     ${patientId ? sql`AND patient_id = ${patientId}` : empty}
     ${partnerId ? sql`AND ${partnerColumn} = ${partnerId}` : empty}
     ${externalProviderName ? sql`AND normalize_search_text(external_provider_name) = normalize_search_text(${externalProviderName})` : empty}
-    ${deliveredMonth ? sql`AND ${buildDeliveredInMonthCondition(deliveredMonth, viewer.timeZone)}` : empty}`;
+    ${deliveredMonth ? sql`AND ${buildDeliveredInMonthCondition(deliveredMonth, viewer.timeZone)}` : empty}
+    ${buildSearchConditions(CASE_SEARCH_TEXT, query)}`;
 }
 
 export async function listLabCases(

@@ -9,6 +9,7 @@ import {
   instantSchema,
   monthSchema,
   nameSchema,
+  searchQuerySchema,
 } from '../../shared/schemas.js';
 import { fileIdsSchema, fileSummarySchema } from '../files/files.schemas.js';
 import {
@@ -154,6 +155,9 @@ export const labCaseQuerySchema = pageQuerySchema.extend({
   partnerId: idSchema.optional(),
   externalProviderName: nameSchema.optional(),
   deliveredMonth: monthSchema.optional(),
+  query: searchQuerySchema
+    .optional()
+    .meta({ description: "Matches the case's number and the patient's name." }),
 });
 
 export const externalProviderQuerySchema = z.object({ kind: kindSchema });

@@ -53,7 +53,7 @@ export function BoardColumn({
         ) : undefined
       }
       renderItem={labCase => (
-        <CaseCard labCase={labCase}>
+        <CaseCard labCase={labCase} isOnBoard>
           <MoveCaseButton
             labCase={labCase}
             stepAction={stepAction}
