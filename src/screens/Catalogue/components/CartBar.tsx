@@ -38,5 +38,5 @@ export function CartBar({ store }: { store: CartStore }) {
 
 const styles = StyleSheet.create({
   bar: { flexWrap: 'wrap' },
-  item: { flexGrow: 1, minWidth: '45%' },
+  item: { flexGrow: 1 },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Banner, Row } from '../../../components/common';
 import { getLineTotal } from '../../../components/Order/cart';
 import type { CartLine, CartStore } from '../../../shared/redux/cartsSlice';
-import { layout, spacing } from '../../../styles';
+import { spacing } from '../../../styles';
 import { formatMoney } from '../../../utils/money';
 import { QuantityControl } from './QuantityControl';
 
@@ -38,8 +38,8 @@ export function CartLineRow({
   return (
     <View style={styles.line}>
       <AppText variant="label">{name}</AppText>
-      <Row>
-        <View style={layout.fill}>
+      <Row style={styles.purchase}>
+        <View>
           <AppText variant="value">
             {formatMoney(getLineTotal(currentLine), store)}
           </AppText>
@@ -64,4 +64,5 @@ export function CartLineRow({
 
 const styles = StyleSheet.create({
   line: { gap: spacing.xs, paddingVertical: spacing.sm },
+  purchase: { justifyContent: 'space-between', flexWrap: 'wrap' },
 });
