@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { buildAccount, buildMembership } from './support/fixtures/accounts';
 import { labAccount, priceRequest } from './support/fixtures/cases';
 import {
   pressButton,
@@ -42,4 +43,17 @@ describe('the description in the quote sheet', () => {
       screen.getByText(LONG_DESCRIPTION).props.numberOfLines,
     ).toBeUndefined();
   });
+});
+
+it('offers Publish to a lab that clinics cannot find', async () => {
+  await renderSignedInApp({
+    account: buildAccount(
+      buildMembership('owner', { type: 'lab', published: false }),
+    ),
+  });
+
+  await selectTab('Quotes');
+
+  await screen.findByText('No request is waiting for your quote.');
+  expect(screen.getByText('Publish')).toBeVisible();
 });

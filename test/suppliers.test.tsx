@@ -30,6 +30,17 @@ describe('the screen', () => {
     expect(labels).toEqual(expectedLabels);
   });
 
+  it("offers to type a lab's name when none is listed", async () => {
+    server.setResponse('listPartners', { items: [], nextCursor: null });
+    await openSuppliers();
+    await pressButton('Send a case');
+    await pressButton('Dental lab: Choose');
+
+    await pressButton('Type its name instead');
+
+    expect(await screen.findByLabelText('Lab name')).toBeVisible();
+  });
+
   it('does not let staff send a case', async () => {
     await openSuppliers('staff');
 

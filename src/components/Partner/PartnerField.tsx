@@ -2,7 +2,12 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Partner, PartnerType } from '../../services/api/generated';
 import { useDisclosure } from '../../shared/hooks/useDisclosure';
-import { FieldFrame, PickerBox, type FieldProps } from '../common';
+import {
+  FieldFrame,
+  PickerBox,
+  type ButtonProps,
+  type FieldProps,
+} from '../common';
 import { ORGANISATION_ICONS } from '../Organisation/organisationTypes';
 import { formatPartnerName } from './partnerNames';
 import { PartnerSheet } from './PartnerSheet';
@@ -17,6 +22,8 @@ interface PartnerFieldProps<Values extends FieldValues> extends Pick<
   'control' | 'name'
 > {
   type: PartnerType;
+  /** Offered when no partner is listed or matches the search. */
+  emptyAction?: ButtonProps;
 }
 
 /** A required field whose form value is a `PartnerReference`. */
@@ -24,6 +31,7 @@ export function PartnerField<Values extends FieldValues>({
   control,
   name,
   type,
+  emptyAction,
 }: PartnerFieldProps<Values>) {
   const { t } = useTranslation();
   const sheet = useDisclosure();
@@ -49,6 +57,7 @@ export function PartnerField<Values extends FieldValues>({
       {sheet.isOpen && (
         <PartnerSheet
           type={type}
+          emptyAction={emptyAction}
           onSelect={selected =>
             field.onChange({ id: selected.id, name: selected.name })
           }

@@ -7,15 +7,20 @@ import {
   type PartnerType,
 } from '../../services/api/generated';
 import { usePagedQuery } from '../../services/api/usePagedQuery';
-import { PagedList, SearchField, Toolbar } from '../common';
+import { PagedList, SearchField, Toolbar, type ButtonProps } from '../common';
 
 interface PartnerListProps {
   type: PartnerType;
+  emptyAction?: ButtonProps;
   renderPartner(partner: ListedPartner): ReactElement;
 }
 
 /** The searchable list of the partners that the clinic can choose, recent ones first. */
-export function PartnerList({ type, renderPartner }: PartnerListProps) {
+export function PartnerList({
+  type,
+  emptyAction,
+  renderPartner,
+}: PartnerListProps) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const partners = usePagedQuery(api.endpoints.listPartners, {
@@ -38,6 +43,7 @@ export function PartnerList({ type, renderPartner }: PartnerListProps) {
         emptyState={{
           icon: 'search-outline',
           message: query ? t('common.noMatches') : t(`partners.empty.${type}`),
+          action: emptyAction,
         }}
         renderItem={renderPartner}
         getSectionTitle={

@@ -9,6 +9,7 @@ import {
   SegmentedControl,
   Toolbar,
 } from '../../components/common';
+import { PublishPrompt } from '../../components/Organisation/PublishPrompt';
 import { TabScreen } from '../../components/Workspace/TabScreen';
 import { useOrganisation } from '../../contexts/SessionContext';
 import {
@@ -34,6 +35,7 @@ export function PriceRequestsScreen() {
   });
   return (
     <TabScreen title={t('priceRequests.title')}>
+      <PublishPrompt />
       <Toolbar>
         <SegmentedControl
           options={STATUSES.map(value => ({

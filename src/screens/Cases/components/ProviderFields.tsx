@@ -57,6 +57,10 @@ export function ProviderFields({ form, canChangeKind }: ProviderFieldsProps) {
             control={control}
             name="provider"
             type={kind === 'lab_case' ? 'lab' : 'imaging'}
+            emptyAction={{
+              label: t('cases.external.typeName'),
+              onPress: () => setValue('isExternal', true),
+            }}
           />
           <AppText variant="caption" color="textSecondary">
             {t(`cases.sharedDetails.${kind}`)}
