@@ -60,3 +60,15 @@ it('replaces a stock that changed meanwhile only after showing it', async () => 
 
   expect(body).toMatchObject({ stock: 25, expectedStock: 7 });
 });
+
+it('closes an edited form without asking once its product is deleted', async () => {
+  server.setResponse('deleteProduct', null);
+  await fillField('Price', '90');
+  await pressButton('More actions');
+  await pressButton('Delete product');
+
+  await pressButton('Delete');
+
+  expect(await screen.findByText('New product')).toBeVisible();
+  expect(screen.queryByText('Discard your changes?')).toBeNull();
+});

@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AmountField,
@@ -14,17 +15,35 @@ import type { RootScreenProps } from '../../routes/types';
 import { ProductMenu } from './components/ProductMenu';
 import { useProductForm } from './components/useProductForm';
 
-export function ProductFormScreen({ route }: RootScreenProps<'ProductForm'>) {
+export function ProductFormScreen({
+  route,
+  navigation,
+}: RootScreenProps<'ProductForm'>) {
   const { t } = useTranslation();
   const organisation = useOrganisation();
   const { product } = route.params;
   const form = useProductForm(product);
   const { control } = form;
+  const [isDeleted, setIsDeleted] = useState(false);
+
+  // Leaves once the reset has rendered, because a form with changes asks before it closes.
+  useEffect(() => {
+    if (isDeleted) {
+      navigation.goBack();
+    }
+  }, [isDeleted, navigation]);
+
+  function handleDeleted() {
+    form.reset();
+    setIsDeleted(true);
+  }
 
   return (
     <FormScreen
       title={product ? t('products.edit') : t('products.new')}
-      actions={product && <ProductMenu product={product} />}
+      actions={
+        product && <ProductMenu product={product} onDeleted={handleDeleted} />
+      }
       form={form}
     >
       <Card>

@@ -7,7 +7,12 @@ import {
 } from '../../../services/api/generated';
 import { useDeletion } from '../../../shared/hooks/useDeletion';
 
-export function ProductMenu({ product }: { product: Product }) {
+interface ProductMenuProps {
+  product: Product;
+  onDeleted(): void;
+}
+
+export function ProductMenu({ product, onDeleted }: ProductMenuProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirmDeletion = useDeletion();
@@ -18,8 +23,7 @@ export function ProductMenu({ product }: { product: Product }) {
     return confirmDeletion({
       title: t('products.delete'),
       message: t('products.deleteMessage', { name }),
-      run: () =>
-        deleteProduct({ organisationId, id }).unwrap().then(navigation.goBack),
+      run: () => deleteProduct({ organisationId, id }).unwrap().then(onDeleted),
       successMessage: t('products.deleted'),
     });
   }
