@@ -66,6 +66,20 @@ test('acceptance 9: a cancellation gives the seat to the waitlisted user', async
   await expect(secondApp.getText('Enrolled')).toBeVisible();
 });
 
+test('a course leads to its academy, also without a phone number', async ({
+  app,
+}) => {
+  const { seatHolder } = await createFullCourse('Occlusion');
+  await openPatientView(app, seatHolder);
+  await app.selectTab('More');
+  await app.pressButton('My courses');
+  await app.pressButton(/^Occlusion/);
+
+  await app.pressButton(/^Cairo Dental Academy/);
+
+  await expect(app.getControl('button', 'Directions')).toBeVisible();
+});
+
 test('an academy creates a course and publishes itself', async ({ app }) => {
   const academy = await createAcademy({ published: false });
   await app.signIn(academy.user);

@@ -41,6 +41,14 @@ it('names the first missing part of the page', async () => {
   expect(await screen.findByText('Next: list your skills.')).toBeVisible();
 });
 
+it('says why the page has no address while the clinic is unpublished', async () => {
+  await openEditor();
+
+  expect(
+    await screen.findByText(/^Your page shows no address or phone/),
+  ).toBeVisible();
+});
+
 it('shares the address of a published page', async () => {
   await openEditor({ published: true });
 

@@ -20,12 +20,7 @@ export function CourseDetailScreen({ route }: RootScreenProps<'CourseDetail'>) {
                 course={course}
                 enrolment={getActiveEnrolment(course)}
               />
-              {course.academyPhone !== null && (
-                <AcademyContactCard
-                  name={course.academyName}
-                  phone={course.academyPhone}
-                />
-              )}
+              <AcademyContactCard course={course} />
             </ScrollContent>
             <EnrolmentActions course={course} />
           </>

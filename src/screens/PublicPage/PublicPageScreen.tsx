@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import {
+  Banner,
   DeleteRow,
   ListCard,
   QueryView,
   ScrollContent,
 } from '../../components/common';
 import { TabScreen } from '../../components/Workspace/TabScreen';
+import { useAccount } from '../../contexts/SessionContext';
 import {
   useDeleteDentistProfileMutation,
   useGetDentistProfileQuery,
@@ -20,6 +22,10 @@ export function PublicPageScreen() {
   const profileQuery = useGetDentistProfileQuery();
   const [deleteProfile] = useDeleteDentistProfileMutation();
 
+  const hasPublishedClinic = useAccount().memberships.some(
+    ({ treatsPatients, organisation }) =>
+      treatsPatients && organisation.published,
+  );
   return (
     <TabScreen title={t('navigation.tabs.PublicPage')}>
       <QueryView query={profileQuery}>
@@ -27,6 +33,13 @@ export function PublicPageScreen() {
           <ScrollContent onRefresh={profileQuery.refetch}>
             <ProfileSummary profile={profile} />
             <PublishCard profile={profile} />
+            {!hasPublishedClinic && (
+              <Banner
+                tone="warning"
+                icon="location-outline"
+                message={t('publicPage.noPublishedClinic')}
+              />
+            )}
             <ProfileCaseList cases={profile.cases} />
             {listProfileSteps(profile).some(step => step.isDone) && (
               <ListCard>

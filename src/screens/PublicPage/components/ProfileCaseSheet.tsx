@@ -84,6 +84,7 @@ export function ProfileCaseSheet({
         profileCase ? t('publicPage.cases.edit') : t('publicPage.cases.add')
       }
       form={form}
+      isLongForm
       onClose={onClose}
     >
       <Columns>
