@@ -123,3 +123,19 @@ it('reports a preview that fails to load', async () => {
 
   expect(await screen.findByText(/could not be loaded/)).toBeVisible();
 });
+
+it('asks for consent when the server requires it for unchanged photos', async () => {
+  server.setFailure('updateProfileCase', {
+    status: 422,
+    code: 'validation_failed',
+    errors: [{ field: 'consentConfirmed', code: 'required' }],
+  });
+  await openEditor();
+  await pressButton(/^Whitening in two visits/);
+
+  await pressButton('Save');
+
+  expect(
+    await screen.findByText('The patient agreed to publishing these photos'),
+  ).toBeVisible();
+});

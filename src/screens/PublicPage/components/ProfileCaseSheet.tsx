@@ -73,8 +73,15 @@ export function ProfileCaseSheet({
   });
   const { control } = form;
   const [beforePhoto, afterPhoto] = useWatch({ control, name: PHOTO_FIELDS });
+  // The server also asks for consent when the photos were replaced on another device.
+  const { invalid, isDirty } = form.getFieldState(
+    'consentConfirmed',
+    form.formState,
+  );
   const needsConsent =
     !profileCase ||
+    invalid ||
+    isDirty ||
     beforePhoto?.id !== profileCase.beforeFileId ||
     afterPhoto?.id !== profileCase.afterFileId;
 
