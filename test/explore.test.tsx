@@ -146,6 +146,17 @@ describe('the map', () => {
     expect(await screen.findByText(listing.address)).toBeVisible();
   });
 
+  it('says in a banner that the card of a pin failed to load', async () => {
+    await openMap();
+    server.setFailure('listExploreListings', { status: 500 });
+
+    await pressButton(cluster.name);
+
+    expect(
+      await screen.findByText('This place could not be loaded.'),
+    ).toBeVisible();
+  });
+
   it('zooms in on a pressed cluster', async () => {
     const bounds = { south: 30, north: 32, west: 30, east: 32 };
     server.setResponse('getExploreBounds', {

@@ -1,5 +1,6 @@
+import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { QueryView } from '../../../components/common';
+import { InlineQueryView } from '../../../components/common';
 import { api, type MapBounds } from '../../../services/api/generated';
 import { usePagedQuery } from '../../../services/api/usePagedQuery';
 import { colors, radii, shadows, spacing } from '../../../styles';
@@ -13,6 +14,7 @@ export function ClusterCards({
   position,
   bounds,
 }: ListingSearch & { bounds: MapBounds }) {
+  const { t } = useTranslation();
   const listings = usePagedQuery(api.endpoints.listExploreListings, {
     ...filters,
     ...position,
@@ -25,7 +27,10 @@ export function ClusterCards({
 
   return (
     <View style={styles.panel}>
-      <QueryView query={{ ...listings, currentData: listings.items }}>
+      <InlineQueryView
+        query={{ ...listings, currentData: listings.items }}
+        errorMessage={t('explore.placeNotLoaded')}
+      >
         {items => (
           <FlatList
             horizontal
@@ -41,7 +46,7 @@ export function ClusterCards({
             onEndReached={listings.fetchNextPage}
           />
         )}
-      </QueryView>
+      </InlineQueryView>
     </View>
   );
 }

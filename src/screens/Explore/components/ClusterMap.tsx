@@ -102,7 +102,7 @@ export function ClusterMap({ filters, position, bounds }: ClusterMapProps) {
             bounds={selectedCluster.bounds}
           />
         )}
-        {error && (
+        {error && !selectedCluster && (
           <Banner
             tone="warning"
             message={getErrorMessage(error)}
