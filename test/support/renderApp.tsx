@@ -7,11 +7,12 @@ import {
   screen,
 } from '@testing-library/react-native';
 import { App } from '../../src/App';
+import { api } from '../../src/services/api/generated';
 import {
   sessionStarted,
   workspaceSelected,
 } from '../../src/shared/redux/sessionSlice';
-import { createAppStore } from '../../src/shared/redux/store';
+import * as storeModule from '../../src/shared/redux/store';
 import { createFakeDevice } from './device';
 import { buildAccount, buildMembership } from './fixtures/accounts';
 import { StubApiServer } from './StubApiServer';
@@ -21,6 +22,30 @@ export const START_TIME = '2027-02-01T07:00:00.000Z';
 
 export let server;
 export let device;
+
+const { createAppStore } = storeModule;
+let appStores;
+
+function createTrackedStore(services) {
+  const result = createAppStore(services);
+  appStores.push(result.store);
+  return result;
+}
+
+function listRunningRequests() {
+  return appStores.flatMap(store => [
+    ...store.dispatch(api.util.getRunningQueriesThunk()),
+    ...store.dispatch(api.util.getRunningMutationsThunk()),
+  ]);
+}
+
+/** RTK Query starts a 60-second cache timer when a query ends. On the real clock, that would keep Jest from exiting. */
+async function waitForRequestsToEnd() {
+  do {
+    await Promise.all(listRunningRequests());
+    await new Promise(resolve => setImmediate(resolve));
+  } while (listRunningRequests().length > 0);
+}
 
 beforeEach(async () => {
   // The requests are real, so the clock runs on and the event loop's own queues stay real.
@@ -34,11 +59,16 @@ beforeEach(async () => {
   server = new StubApiServer();
   await server.start();
   device = createFakeDevice(server.url);
+  appStores = [];
+  jest
+    .spyOn(storeModule, 'createAppStore')
+    .mockImplementation(createTrackedStore);
 });
 
 afterEach(async () => {
   await cleanupAsync();
   server.stop();
+  await waitForRequestsToEnd();
   jest.useRealTimers();
 });
 
