@@ -1,34 +1,12 @@
-import { readFile } from 'node:fs/promises';
-import { runner } from 'node-pg-migrate';
 import { describe, expect, it } from 'vitest';
-import {
-  MIGRATION_OPTIONS,
-  migrateDatabase,
-} from '../../src/db/migrateDatabase.js';
+import { migrateDatabase } from '../../src/db/migrateDatabase.js';
 import { createMemberClient, signInUser } from '../support/accounts.js';
 import { readBody } from '../support/client.js';
 import { createIssuedInvoice } from '../support/clinicRecords.js';
 import { listTablesContaining, postRestore } from '../support/deletion.js';
 import { getMonthlyReport } from '../support/money.js';
-import { dependencies, queryDatabase } from '../support/server.js';
-
-const LAST_RELEASED_MIGRATION = 230;
-const databaseUrl = dependencies.config.DATABASE_URL;
-
-async function createReleasedDatabase() {
-  await queryDatabase(
-    'DROP SCHEMA public, suspended CASCADE; CREATE SCHEMA public',
-  );
-  await runner({
-    ...MIGRATION_OPTIONS,
-    databaseUrl,
-    timestamp: true,
-    count: LAST_RELEASED_MIGRATION,
-  });
-  await queryDatabase(
-    await readFile(new URL('rowsAt0230.sql', import.meta.url), 'utf8'),
-  );
-}
+import { queryDatabase } from '../support/server.js';
+import { createReleasedDatabase, databaseUrl } from './releasedDatabase.js';
 
 /** Returns the rows of every table, by table name. */
 async function readTables() {

@@ -1,0 +1,23 @@
+import { readFile } from 'node:fs/promises';
+import { runner } from 'node-pg-migrate';
+import { MIGRATION_OPTIONS } from '../../src/db/migrateDatabase.js';
+import { dependencies, queryDatabase } from '../support/server.js';
+
+const LAST_RELEASED_MIGRATION = 230;
+export const databaseUrl = dependencies.config.DATABASE_URL;
+
+/** Replaces the test file's database with a filled one in the released schema. */
+export async function createReleasedDatabase() {
+  await queryDatabase(
+    'DROP SCHEMA public, suspended CASCADE; CREATE SCHEMA public',
+  );
+  await runner({
+    ...MIGRATION_OPTIONS,
+    databaseUrl,
+    timestamp: true,
+    count: LAST_RELEASED_MIGRATION,
+  });
+  await queryDatabase(
+    await readFile(new URL('rowsAt0230.sql', import.meta.url), 'utf8'),
+  );
+}
