@@ -1,7 +1,17 @@
+import { normalizeDigits } from '../shared/digits.js';
 import { empty, join, sql, type Sql } from './query.js';
 
 export function splitSearchWords(query = ''): string[] {
   return query.split(/\s+/).filter(Boolean);
+}
+
+/** Returns the number in a query such as `#1042`. A longer number, or one with a leading zero, is a phone number. */
+export function parseRecordNumber(query: string): string | undefined {
+  return /^#?([1-9]\d{0,6})$/.exec(normalizeDigits(query))?.[1];
+}
+
+export function buildNormalizedQuery(query: string): Sql {
+  return sql`normalize_search_text(${splitSearchWords(query).join(' ')})`;
 }
 
 /** Returns whether a trigram index can find `query`. */

@@ -203,6 +203,28 @@ describe('the search', () => {
     },
   );
 
+  it("follows a change of the patient's name", async () => {
+    await readBody(
+      clinic.patch(`/patients/${labCase.patientId}`, { name: 'Zoe Martin' }),
+    );
+
+    expect(await listLabCaseIds(lab, { query: 'martin' })).toEqual([
+      labCase.id,
+    ]);
+  });
+
+  it("does not keep a deleted patient's name", async () => {
+    await readBody(clinic.delete(`/patients/${labCase.patientId}`));
+
+    expect(await listLabCaseIds(lab, { query: 'chloe' })).toEqual([]);
+  });
+
+  it('finds a case for the clinic that sent it', async () => {
+    expect(await listLabCaseIds(clinic, { query: 'chloe' })).toEqual([
+      labCase.id,
+    ]);
+  });
+
   it.each([
     ['phone', '9998887'],
     ['file number', 'F77'],

@@ -97,6 +97,17 @@ describe('the upgraded database', () => {
     expect(items).toMatchObject([{ name: 'ليلى أحمد', fileNumber: '00417' }]);
   });
 
+  it("finds a case by its patient's name", async () => {
+    const [labCase] = releasedTables.lab_cases;
+    const { name } = releasedTables.patients.find(
+      patient => patient.id === labCase.patient_id,
+    );
+
+    const { items } = await readBody(clinic.get('/lab-cases', { query: name }));
+
+    expect(items).toMatchObject([{ id: labCase.id }]);
+  });
+
   it('reports the money of an earlier month', async () => {
     expect(await getMonthlyReport(clinic, '2027-01')).toMatchObject({
       income: '200.00',

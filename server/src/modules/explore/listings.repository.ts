@@ -7,7 +7,7 @@ import {
   type Database,
   type Sql,
 } from '../../db/query.js';
-import { hasTrigram, splitSearchWords } from '../../db/search.js';
+import { buildNormalizedQuery, hasTrigram } from '../../db/search.js';
 import {
   buildCursorCondition,
   buildPage,
@@ -67,7 +67,7 @@ function selectMatchesByDistance(
 
 /** Implied by the search conditions. It lets the planner find a rare word without reading the whole country. */
 function buildTrigramCondition(query = ''): Sql {
-  const text = sql`normalize_search_text(${splitSearchWords(query).join(' ')})`;
+  const text = buildNormalizedQuery(query);
   return hasTrigram(query)
     ? sql`AND list_directory_trigram_keys(search_text) @> list_directory_trigram_keys(${text})`
     : empty;

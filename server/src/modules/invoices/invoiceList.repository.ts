@@ -6,7 +6,7 @@ import {
   type Database,
   type Sql,
 } from '../../db/query.js';
-import { buildSearchConditions } from '../../db/search.js';
+import { buildSearchConditions, parseRecordNumber } from '../../db/search.js';
 import {
   buildCursorCondition,
   buildPage,
@@ -14,14 +14,11 @@ import {
   type Page,
   type PageRow,
 } from '../../http/pagination.js';
-import { normalizeDigits } from '../../shared/digits.js';
 import { instantSchema } from '../../shared/schemas.js';
 import { selectMatchingPatients } from '../patients/patientSearch.repository.js';
 import { INVOICE_COLUMNS } from './invoices.repository.js';
 import type { Invoice, InvoiceQuery } from './invoices.schemas.js';
 
-// A longer number, or one with a leading zero, is a phone number.
-const INVOICE_NUMBER = /^#?([1-9]\d{0,6})$/;
 const MAX_NARROW_SEARCH_PATIENT_COUNT = 500;
 
 /**
@@ -33,7 +30,7 @@ async function buildSearchSource(
   clinicId: string,
   query: string,
 ): Promise<Sql> {
-  const number = INVOICE_NUMBER.exec(normalizeDigits(query))?.[1];
+  const number = parseRecordNumber(query);
   if (number) {
     return sql`(SELECT * FROM invoices WHERE number = ${number})`;
   }

@@ -9,7 +9,12 @@ import {
   type Database,
   type Sql,
 } from '../../db/query.js';
-import { buildSearchConditions } from '../../db/search.js';
+import {
+  buildNormalizedQuery,
+  buildSearchConditions,
+  hasTrigram,
+  parseRecordNumber,
+} from '../../db/search.js';
 import {
   buildCursorCondition,
   buildPage,
@@ -78,8 +83,20 @@ export const CASE_TABLES = sql`
   LEFT JOIN organisations provider ON provider.id = provider_org_id
   LEFT JOIN patients ON patients.id = patient_id`;
 
-// Not patients.search_text, whose phone and file number a provider must not be able to probe.
-const CASE_SEARCH_TEXT = sql`concat('#', number, ' ', patients.name_key)`;
+/** Matches the case's number or the patient's name, but no phone or file number, which a provider must not probe. */
+function buildQueryConditions(
+  viewer: OrganisationSettings,
+  query: string,
+): Sql {
+  const number = parseRecordNumber(query);
+  if (number) {
+    return sql`AND number = ${number}`;
+  }
+  const { viewerColumn } = getPartyColumns(viewer);
+  const trigramCondition = sql`
+    AND list_trigram_keys(${viewerColumn}, patient_name_key) @> list_trigram_keys(${viewer.id}, ${buildNormalizedQuery(query)})`;
+  return sql`${buildSearchConditions(sql`patient_name_key`, query)} ${hasTrigram(query) ? trigramCondition : empty}`;
+}
 
 function getSortOrder({ status, deliveredMonth }: LabCaseQuery): SortOrder {
   if (deliveredMonth) {
@@ -128,7 +145,7 @@ function buildFilters(
     ${partnerId ? sql`AND ${partnerColumn} = ${partnerId}` : empty}
     ${externalProviderName ? sql`AND normalize_search_text(external_provider_name) = normalize_search_text(${externalProviderName})` : empty}
     ${deliveredMonth ? sql`AND ${buildDeliveredInMonthCondition(deliveredMonth, viewer.timeZone)}` : empty}
-    ${buildSearchConditions(CASE_SEARCH_TEXT, query)}`;
+    ${query ? buildQueryConditions(viewer, query) : empty}`;
 }
 
 export async function listLabCases(
@@ -140,15 +157,21 @@ export async function listLabCases(
   const { column, schema, isAscending } = getSortOrder(query);
   const direction = isAscending ? sql`ASC` : sql`DESC`;
   const position = decodeCursor(query.cursor, schema);
+  const order = sql`${column} ${direction}, lab_cases.id ${direction}`;
+  // The subquery selects the page, so that only its rows are joined.
   const rows = await queryRows<PageRow<LabCase>>(
     db,
     sql`
       SELECT ${buildCaseColumns(viewer, now)}, ${column} AS sort_key
       FROM ${CASE_TABLES}
-      WHERE ${buildFilters(viewer, query)}
-        ${buildCursorCondition(sql`${column}, lab_cases.id`, isAscending ? 'ASC' : 'DESC', position)}
-      ORDER BY sort_key ${direction}, lab_cases.id ${direction}
-      LIMIT ${query.limit + 1}`,
+      WHERE lab_cases.id = ANY(ARRAY(
+        SELECT id FROM lab_cases
+        WHERE ${buildFilters(viewer, query)}
+          ${buildCursorCondition(sql`${column}, id`, isAscending ? 'ASC' : 'DESC', position)}
+        ORDER BY ${order}
+        LIMIT ${query.limit + 1}
+      ))
+      ORDER BY ${order}`,
   );
   return buildPage(rows, query.limit);
 }

@@ -7,6 +7,7 @@ import {
   type Sql,
 } from '../../db/query.js';
 import {
+  buildNormalizedQuery,
   buildSearchConditions,
   hasTrigram,
   splitSearchWords,
@@ -42,7 +43,7 @@ function isNarrowQuery(query: string): boolean {
 
 /** Returns the text whose trigrams a match has. For a narrow query, those that do not overlap are enough. */
 function buildTrigramText(query: string): Sql {
-  const text = sql`normalize_search_text(${splitSearchWords(query).join(' ')})`;
+  const text = buildNormalizedQuery(query);
   return isNarrowQuery(query)
     ? sql`regexp_replace(${text}, '[^ ]{3}', '\\& ', 'g')`
     : text;
