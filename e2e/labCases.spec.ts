@@ -220,3 +220,18 @@ test('a lab finds a delivered case by its number', async ({ app }) => {
     app.getControl('button', /^Zirconia crown.*Delivered/),
   ).toBeVisible();
 });
+
+test('a failed upload stops showing progress', async ({ app }) => {
+  const lab = await createPartner();
+  await createLabCase(clinic, lab);
+  await app.signIn(lab.user);
+  await app.pressButton(/^Zirconia crown/);
+  await app.pressButton('Add results');
+  await app.page.route('**/files', route => route.fulfill({ status: 500 }));
+
+  await chooseFile(app.page);
+
+  await expect(app.getControl('button', 'Retry')).toBeVisible();
+  await expect(app.getText('Uploading')).toBeHidden();
+  await expect(app.page.getByRole('progressbar')).toBeHidden();
+});

@@ -102,6 +102,15 @@ describe('My Visit', () => {
     expect(screen.queryByText('Cancel visit')).toBeNull();
   });
 
+  it('keeps the visit when the requests could not be loaded', async () => {
+    server.setFailure('listMyBookingRequests', { status: 500 });
+
+    await renderMyVisit(myAppointment);
+
+    await screen.findByText('Your booking requests could not be loaded.');
+    expect(screen.getByText('Confirm attendance')).toBeVisible();
+  });
+
   it('calls the clinic', async () => {
     await renderMyVisit(myAppointment);
 
@@ -238,6 +247,16 @@ describe('Book Again', () => {
 
       expect(
         await screen.findByText('Check the fields marked in red.'),
+      ).toBeVisible();
+    });
+
+    it('says when the free times could not be loaded', async () => {
+      server.setFailure('listClinicFreeTimes', { status: 500 });
+
+      await pickDateTime('Preferred date', '2027-02-04');
+
+      expect(
+        await screen.findByText(/^The free times could not be loaded/),
       ).toBeVisible();
     });
 

@@ -36,7 +36,7 @@ describe('the screen', () => {
     await pressButton('Send a case');
     await pressButton('Dental lab: Choose');
 
-    await pressButton('Type its name instead');
+    await pressButton('Type a name instead');
 
     expect(await screen.findByLabelText('Lab name')).toBeVisible();
   });
