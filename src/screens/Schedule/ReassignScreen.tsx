@@ -39,7 +39,11 @@ export function ReassignScreen({ navigation }: RootScreenProps<'Reassign'>) {
   return (
     <Screen
       title={t('schedule.reassignTitle')}
-      subtitle={canAssign ? t('schedule.reassignHint') : undefined}
+      subtitle={
+        canAssign && appointments.items?.length
+          ? t('schedule.reassignHint')
+          : undefined
+      }
     >
       <PagedList
         query={appointments}
