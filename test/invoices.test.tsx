@@ -212,3 +212,18 @@ it('explains why a clinic without dentists cannot name one on an invoice', async
 
   expect(await screen.findByText(/first add one under Team/)).toBeVisible();
 });
+
+it('shows the error of a value that has no field above Save', async () => {
+  server.setFailure('updateInvoice', {
+    status: 422,
+    code: 'validation_failed',
+    errors: [{ field: 'lines', code: 'too_long' }],
+  });
+  await openInvoice();
+  await selectMenuItem('Correct invoice');
+
+  await pressButton('Save correction');
+
+  expect(await screen.findByText('This is too long.')).toBeVisible();
+  expect(screen.queryByText('Check the fields marked in red.')).toBeNull();
+});

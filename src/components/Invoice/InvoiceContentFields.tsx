@@ -20,6 +20,8 @@ import {
   type InvoiceContentValues,
 } from './invoiceForm';
 
+const MAX_LINE_COUNT = 100;
+
 /** The lines, discount and running total. It needs a FormProvider whose values include them. */
 export function InvoiceContentFields() {
   const { t } = useTranslation();
@@ -82,6 +84,7 @@ export function InvoiceContentFields() {
         variant="text"
         icon="add"
         label={t('money.addLine')}
+        isDisabled={fields.length >= MAX_LINE_COUNT}
         onPress={() => append(getLineValues({}))}
       />
       <AmountField

@@ -44,22 +44,26 @@ export function useApiForm<Values extends FieldValues>({
   const idempotency = useRef<IdempotencyHeader>(undefined);
   const [submitError, setSubmitError] = useState<ApiError>();
 
+  /** Returns false when the form has no control for `name`, such as a list of lines or a hidden field. */
+  function showFieldError(name: Path<Values>, message: string): boolean {
+    form.setError(name, { message }, { shouldFocus: true });
+    const hasControl = form.getFieldState(name).error?.ref !== undefined;
+    if (!hasControl) {
+      form.clearErrors(name);
+    }
+    return hasControl;
+  }
+
   /** Returns whether each field error of `error` has a form field to show it. */
   function showFieldErrors({ errors = [], params }: ApiError): boolean {
-    const matches = errors
-      .map(({ field, code }) => ({
-        name: fieldNames?.[field] ?? (field as Path<Values>),
-        code,
-      }))
-      .filter(({ name }) => form.getValues(name) !== undefined);
-    for (const { name, code } of matches) {
-      form.setError(
-        name,
-        { message: getFieldErrorMessage(code, params) },
-        { shouldFocus: true },
+    const results = errors.map(({ field, code }) => {
+      const name = fieldNames?.[field] ?? (field as Path<Values>);
+      return (
+        form.getValues(name) !== undefined &&
+        showFieldError(name, getFieldErrorMessage(code, params))
       );
-    }
-    return matches.length > 0 && matches.length === errors.length;
+    });
+    return results.length > 0 && results.every(Boolean);
   }
 
   async function saveValues(values: Values) {

@@ -74,12 +74,16 @@ export function ProfileCaseSheet({
   const { control } = form;
   const [beforePhoto, afterPhoto] = useWatch({ control, name: PHOTO_FIELDS });
   // The server also asks for consent when the photos were replaced on another device.
+  const isConsentRequested = form.submitError?.errors?.some(
+    ({ field }) => field === 'consentConfirmed',
+  );
   const { invalid, isDirty } = form.getFieldState(
     'consentConfirmed',
     form.formState,
   );
   const needsConsent =
     !profileCase ||
+    isConsentRequested ||
     invalid ||
     isDirty ||
     beforePhoto?.id !== profileCase.beforeFileId ||
