@@ -86,6 +86,17 @@ describe('a dentist who stops treating patients', () => {
     ).toBe('Dr. Salma Nour');
   });
 
+  it('keeps their name on a visit that was attended ahead of its time', async () => {
+    const { id } = await createTestAppointment(dentist);
+    await clinic.patch(`/appointments/${id}`, { status: 'attended' });
+
+    await dentist.post('/leave');
+
+    expect((await clinic.get(`/appointments/${id}`)).body.dentistName).toBe(
+      'Dr. Salma Nour',
+    );
+  });
+
   it('leaves future appointments listed for reassignment', async () => {
     const future = await createTestAppointment(dentist);
 

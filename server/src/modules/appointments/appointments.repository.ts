@@ -126,7 +126,7 @@ export async function clearFutureDentist(
     db,
     sql`
       UPDATE appointments SET dentist_user_id = NULL
-      WHERE clinic_id = ${clinicId} AND dentist_user_id = ${dentistUserId} AND starts_at > ${now}`,
+      WHERE clinic_id = ${clinicId} AND dentist_user_id = ${dentistUserId} AND starts_at > ${now} AND status <> 'attended'`,
   );
 }
 
