@@ -96,6 +96,7 @@ describe('a note that a colleague saved first', () => {
 it.each([
   ['getVisitNote', "The dentist's note could not be loaded."],
   ['getInvoice', 'The invoice could not be loaded.'],
+  ['listLabCases', "This patient's lab work could not be loaded."],
 ])(
   'names the missing part when %s fails',
   async (operationId, expectedText) => {

@@ -4,6 +4,7 @@ import {
   Banner,
   BottomSheet,
   Button,
+  InlineQueryView,
 } from '../../../components/common';
 import type { PatientReference } from '../../../components/Patient/PatientField';
 import { PatientRow } from '../../../components/Patient/PatientRow';
@@ -26,17 +27,27 @@ function Namesakes({
   request,
   onChange,
 }: Omit<PatientFileChoiceProps, 'patient'>) {
-  const { data } = useListPatientDuplicatesQuery({
+  const { t } = useTranslation();
+  const namesakesQuery = useListPatientDuplicatesQuery({
     organisationId: request.clinicId,
     name: request.dependantName ?? request.requesterName,
   });
-  return data?.items.map(patient => (
-    <PatientRow
-      key={patient.id}
-      patient={patient}
-      onPress={() => onChange(patient)}
-    />
-  ));
+  return (
+    <InlineQueryView
+      query={namesakesQuery}
+      errorMessage={t('requests.namesakesUnavailable')}
+    >
+      {({ items }) =>
+        items.map(patient => (
+          <PatientRow
+            key={patient.id}
+            patient={patient}
+            onPress={() => onChange(patient)}
+          />
+        ))
+      }
+    </InlineQueryView>
+  );
 }
 
 /** For a request without a link: says which record Accept will use, and lets the clinic pick another. */

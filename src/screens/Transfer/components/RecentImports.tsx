@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
+  InlineQueryView,
   ListCard,
   ListRow,
   SectionTitle,
@@ -28,36 +29,42 @@ const STATUS_TONES: Record<ListImport['status'], Tone> = {
 export function RecentImports({ onOpen }: { onOpen(importId: string): void }) {
   const { t } = useTranslation();
   const { id: organisationId, timeZone } = useOrganisation();
-  const { data } = useListImportsQuery(
+  const importsQuery = useListImportsQuery(
     { organisationId, limit: MAX_IMPORT_COUNT },
     usePollingOptions(),
   );
-  if (!data?.items.length) {
-    return null;
-  }
   return (
-    <>
-      <SectionTitle title={t('imports.recent')} />
-      <ListCard>
-        {data.items.map(({ id, fileName, createdAt, status }) => (
-          <ListRow
-            key={id}
-            title={fileName}
-            subtitle={formatInstantTime(createdAt, timeZone)}
-            trailing={
-              <StatusBadge
-                label={t(`imports.statuses.${status}`)}
-                tone={STATUS_TONES[status]}
-              />
-            }
-            hasChevron
-            onPress={() => onOpen(id)}
-          />
-        ))}
-      </ListCard>
-      <AppText variant="caption" color="textSecondary">
-        {t('imports.retention')}
-      </AppText>
-    </>
+    <InlineQueryView
+      query={importsQuery}
+      errorMessage={t('imports.recentUnavailable')}
+    >
+      {({ items }) =>
+        items.length > 0 && (
+          <>
+            <SectionTitle title={t('imports.recent')} />
+            <ListCard>
+              {items.map(({ id, fileName, createdAt, status }) => (
+                <ListRow
+                  key={id}
+                  title={fileName}
+                  subtitle={formatInstantTime(createdAt, timeZone)}
+                  trailing={
+                    <StatusBadge
+                      label={t(`imports.statuses.${status}`)}
+                      tone={STATUS_TONES[status]}
+                    />
+                  }
+                  hasChevron
+                  onPress={() => onOpen(id)}
+                />
+              ))}
+            </ListCard>
+            <AppText variant="caption" color="textSecondary">
+              {t('imports.retention')}
+            </AppText>
+          </>
+        )
+      }
+    </InlineQueryView>
   );
 }
