@@ -6,13 +6,13 @@ import {
   render,
   screen,
 } from '@testing-library/react-native';
+import { Axios } from 'axios';
 import { App } from '../../src/App';
-import { api } from '../../src/services/api/generated';
 import {
   sessionStarted,
   workspaceSelected,
 } from '../../src/shared/redux/sessionSlice';
-import * as storeModule from '../../src/shared/redux/store';
+import { createAppStore } from '../../src/shared/redux/store';
 import { createFakeDevice } from './device';
 import { buildAccount, buildMembership } from './fixtures/accounts';
 import { StubApiServer } from './StubApiServer';
@@ -23,28 +23,21 @@ export const START_TIME = '2027-02-01T07:00:00.000Z';
 export let server;
 export let device;
 
-const { createAppStore } = storeModule;
-let appStores;
+const sendRequest = Axios.prototype.request;
+const runningRequests = new Set();
 
-function createTrackedStore(services) {
-  const result = createAppStore(services);
-  appStores.push(result.store);
-  return result;
-}
-
-function listRunningRequests() {
-  return appStores.flatMap(store => [
-    ...store.dispatch(api.util.getRunningQueriesThunk()),
-    ...store.dispatch(api.util.getRunningMutationsThunk()),
-  ]);
+function sendTrackedRequest(...args) {
+  const request = sendRequest.apply(this, args);
+  runningRequests.add(request);
+  return request.finally(() => runningRequests.delete(request));
 }
 
 /** RTK Query starts a 60-second cache timer when a query ends. On the real clock, that would keep Jest from exiting. */
 async function waitForRequestsToEnd() {
   do {
-    await Promise.all(listRunningRequests());
+    await Promise.allSettled(runningRequests);
     await new Promise(resolve => setImmediate(resolve));
-  } while (listRunningRequests().length > 0);
+  } while (runningRequests.size > 0);
 }
 
 beforeEach(async () => {
@@ -59,10 +52,7 @@ beforeEach(async () => {
   server = new StubApiServer();
   await server.start();
   device = createFakeDevice(server.url);
-  appStores = [];
-  jest
-    .spyOn(storeModule, 'createAppStore')
-    .mockImplementation(createTrackedStore);
+  jest.spyOn(Axios.prototype, 'request').mockImplementation(sendTrackedRequest);
 });
 
 afterEach(async () => {
