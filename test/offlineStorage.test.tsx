@@ -72,6 +72,16 @@ it('deletes the cache rows when the session ends', async () => {
   await waitFor(() => expect(listCacheRowKeys()).toEqual([]));
 });
 
+it('encrypts an unchanged value again under a new key', async () => {
+  const cipher = createCacheCipher(device.cacheKeyStorage);
+  await cipher.encryptValue(daySchedule);
+  await cipher.deleteKey();
+
+  const ciphertext = await cipher.encryptValue(daySchedule);
+
+  expect(await cipher.decryptValue(ciphertext)).toEqual(daySchedule);
+});
+
 it('deletes a row that has no entry at launch', async () => {
   await device.storage.setItem('offlineCache:1:/me/bookings?', 'ciphertext');
 

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   getGridDay,
   listFreeRanges,
@@ -37,6 +37,22 @@ it('requests a date in ASCII digits from the Arabic interface', async () => {
       server.getRequests('getDaySchedule').map(request => request.query.date),
     ).toContain('2027-03-05'),
   );
+});
+
+it('follows the current day past midnight', async () => {
+  await renderSignedInApp();
+  await selectTab('Schedule');
+  await screen.findByRole('radio', {
+    name: 'Monday 1 February',
+    checked: true,
+  });
+
+  jest.setSystemTime(new Date('2027-02-01T22:00:00Z'));
+  await act(() => jest.advanceTimersByTimeAsync(30_000));
+
+  expect(
+    await screen.findByRole('radio', { name: 'Tuesday 2 February' }),
+  ).toBeChecked();
 });
 
 describe('a day that starts at 01:00', () => {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppointmentSheet } from '../../components/Appointment/AppointmentSheet';
 import { FloatingButton, IconButton, QueryView } from '../../components/common';
@@ -8,8 +8,8 @@ import {
   useGetDayScheduleQuery,
   type Appointment,
 } from '../../services/api/generated';
-import { useNow } from '../../shared/hooks/useNow';
 import { usePollingOptions } from '../../shared/hooks/usePollingOptions';
+import { useToday } from '../../shared/hooks/useToday';
 import { getInstant, getLocalDate } from '../../utils/dates';
 import { DayList } from './components/DayList';
 import { DayStrip } from './components/DayStrip';
@@ -19,7 +19,7 @@ export function ScheduleScreen() {
   const { t } = useTranslation();
   const { id: organisationId, timeZone } = useOrganisation();
   const canBook = usePermission('records.write');
-  const today = getLocalDate(useNow(), timeZone);
+  const today = useToday(timeZone);
   // Undefined follows the current day past midnight.
   const [pickedDate, setPickedDate] = useState<string>();
   const [dentistUserId, setDentistUserId] = useState<string>();
@@ -31,9 +31,11 @@ export function ScheduleScreen() {
     usePollingOptions(),
   );
 
-  function selectDate(selectedDate: string) {
-    setPickedDate(selectedDate === today ? undefined : selectedDate);
-  }
+  const selectDate = useCallback(
+    (selectedDate: string) =>
+      setPickedDate(selectedDate === today ? undefined : selectedDate),
+    [today],
+  );
 
   function openBookingSheet() {
     setNewAppointment({

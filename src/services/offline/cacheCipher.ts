@@ -25,6 +25,8 @@ async function readOrCreateKey(keyStorage: SecretStorage): Promise<Uint8Array> {
 export function createCacheCipher(keyStorage: SecretStorage): CacheCipher {
   // Shared, so that simultaneous first writes do not each create a key.
   let keyPromise: Promise<Uint8Array> | undefined;
+  // A polled response is usually unchanged, and compressing a busy day again would interrupt scrolling.
+  let lastResult: { json: string; ciphertext: string } | undefined;
 
   async function createCipher() {
     keyPromise ??= readOrCreateKey(keyStorage);
@@ -34,9 +36,14 @@ export function createCacheCipher(keyStorage: SecretStorage): CacheCipher {
   return {
     async encryptValue(value) {
       const cipher = await createCipher();
-      return fromByteArray(
-        cipher.encrypt(deflateSync(strToU8(JSON.stringify(value)))),
-      );
+      const json = JSON.stringify(value);
+      if (lastResult?.json !== json) {
+        const ciphertext = fromByteArray(
+          cipher.encrypt(deflateSync(strToU8(json))),
+        );
+        lastResult = { json, ciphertext };
+      }
+      return lastResult.ciphertext;
     },
     async decryptValue(ciphertext) {
       const cipher = await createCipher();
@@ -51,6 +58,7 @@ export function createCacheCipher(keyStorage: SecretStorage): CacheCipher {
     async deleteKey() {
       await keyStorage.deleteSecret();
       keyPromise = undefined;
+      lastResult = undefined;
     },
   };
 }

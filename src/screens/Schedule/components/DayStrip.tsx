@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -29,7 +30,7 @@ function listVisibleDates(date: string, today: string): string[] {
   );
 }
 
-export function DayStrip({ date, today, onChange }: DayStripProps) {
+export const DayStrip = memo(({ date, today, onChange }: DayStripProps) => {
   const { t } = useTranslation();
   const { DateTimePicker } = useDevice();
   const picker = useDisclosure();
@@ -113,7 +114,7 @@ export function DayStrip({ date, today, onChange }: DayStripProps) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   strip: { paddingHorizontal: spacing.lg },
