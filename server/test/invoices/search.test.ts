@@ -36,13 +36,36 @@ it.each([
   expect(await searchNumbers(clinic, { query })).toEqual(expectedNumbers);
 });
 
-it('finds an invoice when hundreds of patients match', async () => {
-  await queryDatabase(
-    "INSERT INTO patients (clinic_id, name) SELECT $1, 'Mona Adel' FROM generate_series(1, 300)",
-    [clinic.id],
-  );
+describe('when hundreds of patients match', () => {
+  let invoice;
 
-  expect(await searchNumbers(clinic, { query: 'mona' })).toEqual(['1']);
+  beforeEach(async () => {
+    await queryDatabase(
+      "INSERT INTO patients (clinic_id, name) SELECT $1, 'Mona Adel' FROM generate_series(1, 300)",
+      [clinic.id],
+    );
+    [invoice] = (await readBody(clinic.get('/invoices', { query: '1' }))).items;
+  });
+
+  it('finds an invoice', async () => {
+    expect(await searchNumbers(clinic, { query: 'mona' })).toEqual(['1']);
+  });
+
+  it("follows a change of the patient's name", async () => {
+    await readBody(
+      clinic.patch(`/patients/${invoice.patientId}`, { name: 'Hoda Adel' }),
+    );
+
+    expect(await searchNumbers(clinic, { query: 'adel' })).toEqual(['1']);
+  });
+
+  it("does not keep a deleted patient's name", async () => {
+    await readBody(clinic.post(`/invoices/${invoice.id}/void`));
+
+    await readBody(clinic.delete(`/patients/${invoice.patientId}`));
+
+    expect(await searchNumbers(clinic, { query: 'mona' })).toEqual([]);
+  });
 });
 
 it('combines a search with a status', async () => {

@@ -108,6 +108,17 @@ describe('the upgraded database', () => {
     expect(items).toMatchObject([{ id: labCase.id }]);
   });
 
+  it("copies each patient's search text to their invoices", () => {
+    const { invoices, patients } = upgradedTables;
+
+    expect(invoices.map(invoice => invoice.patient_search_text)).toEqual(
+      invoices.map(
+        invoice =>
+          patients.find(({ id }) => id === invoice.patient_id).search_text,
+      ),
+    );
+  });
+
   it('reports the money of an earlier month', async () => {
     expect(await getMonthlyReport(clinic, '2027-01')).toMatchObject({
       income: '200.00',

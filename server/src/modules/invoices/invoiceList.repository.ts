@@ -19,7 +19,7 @@ import { selectMatchingPatients } from '../patients/patientSearch.repository.js'
 import { INVOICE_COLUMNS } from './invoices.repository.js';
 import type { Invoice, InvoiceQuery } from './invoices.schemas.js';
 
-const MAX_NARROW_SEARCH_PATIENT_COUNT = 500;
+const MAX_NARROW_SEARCH_PATIENT_COUNT = 200;
 
 /**
  * Returns the relation of the invoices that match `query`. When few patients match, it
@@ -46,11 +46,7 @@ async function buildSearchSource(
       ) AS matches`,
   );
   if (patientCount > MAX_NARROW_SEARCH_PATIENT_COUNT) {
-    // A scalar subquery, because a join would first collect every matching patient.
-    return sql`(
-      SELECT * FROM invoices
-      WHERE (SELECT true FROM patients WHERE id = patient_id ${buildSearchConditions(sql`search_text`, query)})
-    )`;
+    return sql`(SELECT * FROM invoices WHERE true ${buildSearchConditions(sql`patient_search_text`, query)})`;
   }
   // OFFSET 0 keeps the planner from merging this into a scan by date, and SELECT from estimating each id.
   return sql`(SELECT * FROM invoices WHERE patient_id = ANY((SELECT ${patientIds}::uuid[])::uuid[]) OFFSET 0)`;
