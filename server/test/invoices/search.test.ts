@@ -1,4 +1,4 @@
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { createTestClinic } from '../support/accounts.js';
 import { readBody } from '../support/client.js';
 import {
