@@ -59,8 +59,7 @@ test('acceptance 9: a cancellation gives the seat to the waitlisted user', async
   await firstApp.pressButton('My courses');
   await firstApp.pressButton(new RegExp(`^${TITLE}`));
   await firstApp.pressButton('Cancel enrolment');
-  await expect(firstApp.getControl('dialog', 'Cancel enrolment')).toBeVisible();
-  await firstApp.pressButton('Cancel enrolment');
+  await firstApp.confirmDialog('Cancel enrolment');
 
   await expect(secondApp.getText('You have a seat')).toBeVisible();
   await expect(secondApp.getText('Enrolled')).toBeVisible();
@@ -138,7 +137,7 @@ test('an academy deletes a course', async ({ app }) => {
 
   await app.pressButton('More actions');
   await app.pressButton('Delete course');
-  await app.pressButton('Delete');
+  await app.confirmDialog('Delete');
 
   await expect(app.getText(/^No upcoming courses/)).toBeVisible();
 });

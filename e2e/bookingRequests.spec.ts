@@ -151,7 +151,7 @@ test('a patient withdraws a pending request', async ({ app }) => {
 
   await app.pressButton(/Toothache/);
   await app.pressButton('Withdraw request');
-  await app.pressButton('Withdraw request');
+  await app.confirmDialog('Withdraw request');
 
   await expect(app.getText('Waiting for the clinic')).toBeHidden();
 });

@@ -72,8 +72,7 @@ test('closing a reached group buy gives the clinic an order at the group price',
   await storeApp.pressButton(/^Nitrile gloves/);
 
   await storeApp.pressButton('Close and create orders');
-  await expect(storeApp.getText('End this group buy now?')).toBeVisible();
-  await storeApp.pressButton('Close and create orders');
+  await storeApp.confirmDialog('Close and create orders');
 
   await clinicApp.pressButton('View order');
   await expect(clinicApp.getText('10 × 80.00 · GLV-M')).toBeVisible();
@@ -95,8 +94,7 @@ test('a clinic withdraws from an open group buy', async ({ app }) => {
   await openGroupBuy(app, clinic, store);
 
   await app.pressButton('Withdraw');
-  await expect(app.getText('Withdraw from this group buy?')).toBeVisible();
-  await app.pressButton('Withdraw');
+  await app.confirmDialog('Withdraw');
 
   await expect(app.getText('0 of 10')).toBeVisible();
 });
@@ -120,8 +118,7 @@ test.describe('a group buy that nobody has joined', () => {
 
   test('can be deleted', async ({ app }) => {
     await app.pressButton('Delete');
-    await expect(app.getText('Delete this group buy?')).toBeVisible();
-    await app.pressButton('Delete');
+    await app.confirmDialog('Delete');
 
     await expect(
       app.getText('Offer a lower price when several clinics order together.'),

@@ -164,7 +164,7 @@ test('deletes a mistyped payment', async ({ app }) => {
 
   await app.pressButton(/^Cash/);
   await app.pressButton('Delete payment');
-  await app.pressButton('Delete');
+  await app.confirmDialog('Delete');
 
   await expect(app.getText('Issued')).toBeVisible();
 });
@@ -203,7 +203,7 @@ test.describe('an expense', () => {
 
   test('can be deleted', async ({ app }) => {
     await app.pressButton('Delete expense');
-    await app.pressButton('Delete');
+    await app.confirmDialog('Delete');
 
     await expect(app.getText(/^No expenses yet/)).toBeVisible();
   });

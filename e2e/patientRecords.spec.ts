@@ -149,7 +149,7 @@ test('moves an archived patient to the Archived list', async ({ app }) => {
 
   await app.pressButton('More actions');
   await app.pressButton('Archive patient');
-  await app.pressButton('Archive patient');
+  await app.confirmDialog('Archive patient');
   await app.pressButton('Back');
   await app.selectChip('Archived');
 
@@ -176,7 +176,7 @@ test('deletes a patient', async ({ app }) => {
 
   await app.pressButton('More actions');
   await app.pressButton('Delete patient');
-  await app.pressButton('Delete');
+  await app.confirmDialog('Delete');
 
   await expect(app.getText('No patients yet.')).toBeVisible();
 });

@@ -98,7 +98,7 @@ test.describe('a linked patient', () => {
     await signInAsPatient(app, user);
 
     await app.pressButton('Cancel visit');
-    await app.pressButton('Cancel visit');
+    await app.confirmDialog('Cancel visit');
 
     await expect(app.getText('No upcoming visits.')).toBeVisible();
   });
@@ -123,7 +123,7 @@ test.describe('a linked patient', () => {
 
     await app.pressButton('More actions');
     await app.pressButton('Remove from family');
-    await app.pressButton('Remove');
+    await app.confirmDialog('Remove');
 
     await expect(app.getText('Laila Hassan')).toBeHidden();
   });
@@ -144,7 +144,7 @@ test.describe('a linked patient', () => {
 
     await app.pressButton('More actions');
     await app.pressButton('End link');
-    await app.pressButton('End link');
+    await app.confirmDialog('End link');
     await app.selectTab('My Visit');
 
     await expect(app.getText(/^Ask your clinic to invite you/)).toBeVisible();
@@ -165,7 +165,7 @@ test.describe('a linked patient', () => {
     await openInvitationSheet(clinicApp);
 
     await clinicApp.pressButton('End the link of Mona Hassan');
-    await clinicApp.pressButton('End link');
+    await clinicApp.confirmDialog('End link');
 
     await expect(patientApp.getText('Asthma')).toBeHidden();
   });

@@ -102,8 +102,7 @@ test('declines a quote', async ({ app }) => {
   await openQuote(app);
 
   await app.pressButton('Decline');
-  await expect(app.getText('Decline quote')).toBeVisible();
-  await app.pressButton('Decline');
+  await app.confirmDialog('Decline');
 
   await expect(app.getText('Declined')).toBeVisible();
 });

@@ -51,7 +51,7 @@ test('a store deletes a product', async ({ app }) => {
   await app.pressButton(/^Nitrile gloves/);
   await app.pressButton('More actions');
   await app.pressButton('Delete product');
-  await app.pressButton('Delete');
+  await app.confirmDialog('Delete');
 
   await expect(
     app.getText('Add your products so that clinics can order them.'),

@@ -35,7 +35,7 @@ test('an owner removes a photo', async ({ app }) => {
 
   await app.pressButton('Photo 1');
   await app.pressButton('Remove photo');
-  await app.pressButton('Remove');
+  await app.confirmDialog('Remove');
 
   await expect(app.getText(/^Add up to 9 photos/)).toBeVisible();
 });

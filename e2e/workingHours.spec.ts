@@ -87,7 +87,7 @@ test('deletes a day off', async ({ app }) => {
 
   await app.pressButton(/Holiday/);
   await app.pressButton('Delete days off');
-  await app.pressButton('Delete');
+  await app.confirmDialog('Delete');
 
   await expect(app.getText(/^None planned/)).toBeVisible();
 });

@@ -30,6 +30,14 @@ export class AppPage {
     return this.getControl('button', name).click();
   }
 
+  /** Searches the confirmation alone, because the button that opened it often has the same name. */
+  confirmDialog(buttonName) {
+    return this.page
+      .getByRole('alertdialog')
+      .getByRole('button', { name: buttonName, exact: true })
+      .click();
+  }
+
   selectTab(name) {
     return this.getControl('tab', name).click();
   }

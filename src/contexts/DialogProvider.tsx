@@ -26,7 +26,11 @@ export function DialogProvider({ children }: PropsWithChildren) {
     <DialogContext value={requestConfirmation}>
       {children}
       {dialog && (
-        <BottomSheet title={dialog.title} onClose={() => closeDialog(false)}>
+        <BottomSheet
+          role="alertdialog"
+          title={dialog.title}
+          onClose={() => closeDialog(false)}
+        >
           <AppText variant="bodyLarge">{dialog.message}</AppText>
           <Button
             label={dialog.confirmLabel}

@@ -31,6 +31,7 @@ import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 
 interface BottomSheetProps extends PropsWithChildren {
   title: string;
+  role?: 'dialog' | 'alertdialog';
   /** Called for the close button, the backdrop, a swipe down and the Android back button. */
   onClose(): void;
   footer?: ReactNode;
@@ -42,6 +43,7 @@ const SLIDE_DISTANCE = 120;
 
 function SheetPanel({
   title,
+  role = 'dialog',
   onClose,
   footer,
   hasList,
@@ -65,7 +67,7 @@ function SheetPanel({
 
   return (
     <Animated.View
-      role="dialog"
+      role={role}
       aria-label={title}
       style={[
         styles.panel,
