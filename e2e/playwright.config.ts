@@ -25,6 +25,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-EG',
     timezoneId: 'Africa/Cairo',
+    // Under load, a sliding sheet can stall long enough to count as stable, and then move during the click.
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium() },

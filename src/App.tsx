@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 import { DeviceContext } from './contexts/DeviceContext';
+import { ReducedMotionProvider } from './contexts/ReducedMotionContext';
 import { ToastProvider } from './contexts/ToastProvider';
 import { Routes } from './routes/Routes';
 import { CrashScreen } from './screens/Crash/CrashScreen';
@@ -29,7 +30,9 @@ export function App({ device }: { device: DeviceServices }) {
               >
                 <LockGate>
                   <ToastProvider>
-                    <Routes />
+                    <ReducedMotionProvider>
+                      <Routes />
+                    </ReducedMotionProvider>
                   </ToastProvider>
                 </LockGate>
               </PersistGate>

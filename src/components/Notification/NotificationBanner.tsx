@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import {
   useMarkNotificationReadMutation,
   type UserNotification,
 } from '../../services/api/generated';
+import { useSlideIn } from '../../shared/hooks/useSlideIn';
 import { colors, layout, radii, shadows, spacing } from '../../styles';
 import { IconButton, Touchable } from '../common';
 import { getDefinition } from './describeNotification';
@@ -14,7 +15,6 @@ import { NotificationSummary } from './NotificationSummary';
 
 const PLAIN_DURATION_MS = 6000;
 const ACTIONS_DURATION_MS = 30_000;
-const SLIDE_DURATION_MS = 200;
 const SLIDE_DISTANCE = 160;
 
 interface NotificationBannerProps {
@@ -30,7 +30,7 @@ export function NotificationBanner({
   const insets = useSafeAreaInsets();
   const { definitions, openNotification } = useNotifications();
   const [markRead] = useMarkNotificationReadMutation();
-  const [translateY] = useState(() => new Animated.Value(-SLIDE_DISTANCE));
+  const translateY = useSlideIn(-SLIDE_DISTANCE);
   const { titleKey, BannerActions } = getDefinition(definitions, notification);
   const title = t(titleKey);
   const durationMs = BannerActions ? ACTIONS_DURATION_MS : PLAIN_DURATION_MS;
@@ -38,14 +38,9 @@ export function NotificationBanner({
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
-    Animated.timing(translateY, {
-      toValue: 0,
-      duration: SLIDE_DURATION_MS,
-      useNativeDriver: true,
-    }).start();
     const timer = setTimeout(() => handleTimeout(), durationMs);
     return () => clearTimeout(timer);
-  }, [title, translateY, durationMs]);
+  }, [title, durationMs]);
 
   function handlePress() {
     onClose();

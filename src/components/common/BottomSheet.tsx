@@ -1,11 +1,6 @@
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
-import {
-  useEffect,
-  useState,
-  type PropsWithChildren,
-  type ReactNode,
-} from 'react';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
@@ -23,6 +18,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsTopSheet } from '../../contexts/SheetStackContext';
 import { useAndroidBackButton } from '../../shared/hooks/useAndroidBackButton';
+import { useSlideIn } from '../../shared/hooks/useSlideIn';
 import { colors, layout, radii, spacing } from '../../styles';
 import { ActionBar } from './ActionBar';
 import { AppText } from './AppText';
@@ -51,19 +47,11 @@ function SheetPanel({
 }: BottomSheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
+  const translateY = useSlideIn(SLIDE_DISTANCE);
   const swipeDown = useFlingGesture({
     direction: Directions.DOWN,
     onActivate: () => onClose(),
   });
-
-  useEffect(() => {
-    Animated.timing(translateY, {
-      toValue: 0,
-      duration: 180,
-      useNativeDriver: true,
-    }).start();
-  }, [translateY]);
 
   return (
     <Animated.View

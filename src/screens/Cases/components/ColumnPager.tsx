@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { useIsMotionReduced } from '../../../contexts/ReducedMotionContext';
 import { spacing } from '../../../styles';
 import { getLayoutDirection } from '../../../utils/language/i18n';
 
@@ -37,6 +38,7 @@ export function ColumnPager<Column extends string>({
   const selectedOffset = forwardSign * selectedIndex * columnStep;
   const [translateX] = useState(() => new Animated.Value(selectedOffset));
   const [isDragging, setIsDragging] = useState(false);
+  const isMotionReduced = useIsMotionReduced();
 
   const swipe = usePanGesture({
     testID: 'column-swipe',
@@ -57,7 +59,12 @@ export function ColumnPager<Column extends string>({
   });
 
   useEffect(() => {
-    if (!isDragging) {
+    if (isDragging) {
+      return;
+    }
+    if (isMotionReduced) {
+      translateX.setValue(selectedOffset);
+    } else {
       Animated.spring(translateX, {
         toValue: selectedOffset,
         bounciness: 0,
@@ -65,7 +72,7 @@ export function ColumnPager<Column extends string>({
         useNativeDriver: true,
       }).start();
     }
-  }, [isDragging, selectedOffset, translateX]);
+  }, [isDragging, isMotionReduced, selectedOffset, translateX]);
 
   const trackWidth = columns.length * columnStep + COLUMN_OVERLAP;
   return (
