@@ -4,7 +4,7 @@ import {
   createPatient,
   getCairoDate,
 } from './support/clinicRecords';
-import { chooseFile } from './support/files';
+import { chooseFile, PNG_FILE, uploadFile } from './support/files';
 import {
   createLabCase,
   createPartner,
@@ -124,6 +124,31 @@ test('requests a remake of a delivered case', async ({ app }) => {
   await app.pressButton('Send');
 
   await expect(app.getControl('button', 'Remake of #1001')).toBeVisible();
+});
+
+test("sends a deleted lab's case to another lab with its attachment", async ({
+  app,
+}) => {
+  const deletedLab = await createPartner();
+  const newLab = await createPartner({ name: 'Giza Ceramics' });
+  const file = await uploadFile(clinic);
+  await createLabCase(clinic, deletedLab, { attachmentFileIds: [file.id] });
+  await deletedLab.post('/deletion', { name: 'Delta Dental Lab' });
+  await openSuppliers(app, clinic);
+  await app.pressButton(/^Zirconia crown/);
+
+  await app.pressButton('Send to another lab');
+  await app.pressButton('Dental lab: Choose');
+  await app.fillField('Search by name or city', 'giza ceramics');
+  await app.pressButton(/^Giza Ceramics/);
+  await app.pickDateTime('Due date', getCairoDate(5));
+  await app.pressButton('Send');
+
+  await expect(app.getControl('button', 'Remake of #1001')).toBeVisible();
+  const { items } = await newLab.get('/lab-cases');
+  expect(await newLab.get(`/lab-cases/${items[0].id}`)).toMatchObject({
+    attachments: [{ name: PNG_FILE.name }],
+  });
 });
 
 test("shows the clinic a lab's comment as it is sent", async ({

@@ -15,11 +15,7 @@ import {
   SuppliersScreen,
   type SuppliersSegment,
 } from '../../screens/Suppliers/SuppliersScreen';
-import type {
-  LabCase,
-  LabCaseDetail,
-  PriceRequest,
-} from '../../services/api/generated';
+import type { LabCaseDetail, PriceRequest } from '../../services/api/generated';
 import { Stack } from '../Stack';
 import type { Area } from './area';
 
@@ -30,7 +26,7 @@ export type CaseRoutes = {
   CaseForm: {
     providerOrgId?: string;
     patient?: PatientReference;
-    original?: LabCase;
+    original?: LabCaseDetail;
     quote?: PriceRequest;
   };
   EditCase: { labCase: LabCaseDetail };

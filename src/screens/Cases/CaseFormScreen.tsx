@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Banner, Card, FormScreen } from '../../components/common';
 import { formatCaseNumber } from '../../components/LabCase/caseText';
-import { NO_PARTNER } from '../../components/Partner/PartnerField';
 import { PartnerLoader } from '../../components/Partner/PartnerLoader';
 import { PatientField } from '../../components/Patient/PatientField';
 import { formatQuote } from '../../components/PriceRequest/quoteText';
@@ -20,6 +19,7 @@ import {
   getCaseValues,
   getProviderValues,
   getQuoteValues,
+  getResentValues,
   type CaseValues,
 } from './components/caseForm';
 import { PrescriptionFields } from './components/PrescriptionFields';
@@ -43,7 +43,7 @@ function NewCaseForm({
       ...(provider && getProviderValues(provider)),
       ...(quote && getQuoteValues(quote, getToday(timeZone))),
       ...(original && getCaseValues(original)),
-      ...(original?.status === 'cancelled' && { provider: NO_PARTNER }),
+      ...(original?.status === 'cancelled' && getResentValues(original)),
     },
     fieldNames: {
       attachmentFileIds: 'attachments',

@@ -10,6 +10,7 @@ import {
 import type {
   ImagingStudyType,
   LabCase,
+  LabCaseDetail,
   LabCaseKind,
   LabMaterial,
   LabWorkType,
@@ -17,6 +18,7 @@ import type {
   PriceRequest,
 } from '../../../services/api/generated';
 import { addToDate } from '../../../utils/dates';
+import { getCaseAttachments } from './caseFiles';
 
 export interface CaseValues {
   kind: LabCaseKind;
@@ -94,6 +96,18 @@ export function getCaseValues(
     studyType: labCase.studyType ?? '',
     region: labCase.region ?? '',
     instructions: labCase.instructions,
+  };
+}
+
+/** A cancelled case goes to another provider, which needs the same scans and photos. */
+export function getResentValues({
+  id,
+  clinicId,
+  attachments,
+}: LabCaseDetail): Partial<CaseValues> {
+  return {
+    provider: NO_PARTNER,
+    attachments: getCaseAttachments(clinicId, id, attachments),
   };
 }
 
