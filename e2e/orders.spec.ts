@@ -84,6 +84,25 @@ test('a price raised while the cart is open must be accepted before the order is
   await expect(app.getText('EGP 240.00')).toBeVisible();
 });
 
+test('a clinic finishes the shipped order of a deleted store', async ({
+  app,
+}) => {
+  const store = await createStore();
+  const clinic = await createOrganisation();
+  const order = await createOrder(clinic, await createProduct(store), 4);
+  await store.patch(`/orders/${order.id}`, { status: 'confirmed' });
+  await store.patch(`/orders/${order.id}`, { status: 'shipped' });
+  await store.post('/deletion', { name: store.name });
+  await openSuppliersSegment(app, clinic, 'Orders');
+  await app.pressButton(new RegExp(`^${store.name}`));
+
+  await app.pressButton('Mark delivered');
+
+  await expect
+    .poll(() => clinic.get(`/orders/${order.id}`))
+    .toMatchObject({ status: 'delivered' });
+});
+
 test('a clinic repeats an earlier order', async ({ app }) => {
   const store = await createStore();
   const clinic = await createOrganisation();

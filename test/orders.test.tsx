@@ -7,6 +7,7 @@ import {
   renderSignedInApp,
   server,
 } from './support/renderApp';
+import { renderSuppliersSegment } from './support/suppliers';
 
 function renderOrders(status) {
   const order = { ...deliveredOrder, status };
@@ -48,4 +49,19 @@ it('opens directions to the clinic of a shipped order', async () => {
       expect.stringContaining('12%20El%20Nasr%20Street%2C%20Cairo'),
     ),
   );
+});
+
+it("does not offer to repeat a deleted store's order", async () => {
+  const order = {
+    ...deliveredOrder,
+    store: { ...deliveredOrder.store, deleted: true },
+  };
+  server.setResponse('listOrders', { items: [order], nextCursor: null });
+  server.setResponse('getOrder', order);
+  await renderSuppliersSegment('Orders');
+
+  await pressButton(/#1001/);
+
+  await screen.findByText('This store has left Cuspline.');
+  expect(screen.queryByText('Order again')).toBeNull();
 });

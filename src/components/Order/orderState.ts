@@ -12,6 +12,13 @@ export const NEXT_ORDER_STATUSES = {
   cancelled: undefined,
 } as const satisfies Record<OrderStatus, OrderStatus | undefined>;
 
+/** The store takes each step. Once it is deleted, the clinic finishes an order that was already shipped. */
+export function canAdvanceOrder(order: Order, isStore: boolean): boolean {
+  return isStore
+    ? NEXT_ORDER_STATUSES[order.status] !== undefined
+    : order.status === 'shipped' && order.store.deleted;
+}
+
 export function canCancelOrder({ status }: Order, isStore: boolean): boolean {
   return status === 'new' || (isStore && status === 'confirmed');
 }

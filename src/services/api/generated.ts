@@ -5195,6 +5195,7 @@ export type OrderContact = {
   city: string;
   address: string;
   phone: string | null;
+  deleted: boolean;
 };
 export type OrderStatus =
   'new' | 'confirmed' | 'shipped' | 'delivered' | 'cancelled';

@@ -43,7 +43,7 @@ function buildPartyCondition(reader: OrganisationSettings): Sql {
 
 function buildContact(organisationIdColumn: Sql): Sql {
   return sql`(
-    SELECT json_build_object('name', name, 'city', city, 'address', address, 'phone', phone)
+    SELECT json_build_object('name', name, 'city', city, 'address', address, 'phone', phone, 'deleted', deleted)
     FROM organisations WHERE id = ${organisationIdColumn}
   )`;
 }

@@ -43,6 +43,7 @@ const orderContactSchema = z
     city: z.string(),
     address: z.string(),
     phone: z.string().nullable(),
+    deleted: z.boolean(),
   })
   .meta({ id: 'OrderContact' });
 

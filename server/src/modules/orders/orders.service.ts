@@ -31,11 +31,18 @@ const TRANSITIONS: Record<OrderParty, Record<OrderStatus, OrderStatus[]>> = {
   clinic: {
     new: ['cancelled'],
     confirmed: [],
-    shipped: [],
+    shipped: ['delivered'],
     delivered: [],
     cancelled: [],
   },
 };
+
+/** A deleted store cannot finish an order that it had shipped, so the clinic does. */
+function canClinicSetStatus(order: Order, status: OrderStatus): boolean {
+  return (
+    status === 'cancelled' || (status === 'delivered' && order.store.deleted)
+  );
+}
 
 function notifyOtherParty(context: MemberContext, order: Order): Promise<void> {
   const { id, name } = context.organisation;
@@ -114,7 +121,7 @@ export async function changeOrderStatus(
   const party = organisation.type === 'store' ? 'store' : 'clinic';
   await repository.lockOrder(db, organisation, id);
   const order = await getOrder(context, id);
-  if (party === 'clinic' && status !== 'cancelled') {
+  if (party === 'clinic' && !canClinicSetStatus(order, status)) {
     throw new ForbiddenError(`only the store can set status ${status}`);
   }
   assertTransition(TRANSITIONS[party], order.status, status);

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '../../../components/common';
 import { NEXT_ORDER_STATUSES } from '../../../components/Order/orderState';
+import { useOrganisation } from '../../../contexts/SessionContext';
 import {
   useChangeOrderStatusMutation,
   type Order,
@@ -12,7 +13,7 @@ interface NextStepButtonProps extends Pick<ButtonProps, 'variant'> {
   stepAction: StepAction;
 }
 
-/** Lets the store move an order one step forward. Renders nothing for a finished order. */
+/** Moves an order one step forward. Renders nothing for a finished order. */
 export function NextStepButton({
   order,
   stepAction,
@@ -20,7 +21,8 @@ export function NextStepButton({
 }: NextStepButtonProps) {
   const { t } = useTranslation();
   const [changeStatus] = useChangeOrderStatusMutation();
-  const { id, storeId: organisationId, number } = order;
+  const organisationId = useOrganisation().id;
+  const { id, number } = order;
   const status = NEXT_ORDER_STATUSES[order.status];
   if (!status) {
     return null;

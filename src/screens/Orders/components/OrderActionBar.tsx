@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ActionBar, Button, Columns } from '../../../components/common';
 import {
+  canAdvanceOrder,
   canCancelOrder,
-  NEXT_ORDER_STATUSES,
 } from '../../../components/Order/orderState';
 import { RepeatOrderButton } from '../../../components/Order/RepeatOrderButton';
 import { useOrganisation } from '../../../contexts/SessionContext';
@@ -17,10 +17,12 @@ export function OrderActionBar({ order }: { order: Order }) {
   const cancelSheet = useDisclosure();
   const stepAction = useStepAction();
   const isStore = useOrganisation().type === 'store';
-  if (isStore && !NEXT_ORDER_STATUSES[order.status]) {
+  const canCancel = canCancelOrder(order, isStore);
+  const canAdvance = canAdvanceOrder(order, isStore);
+  const canRepeat = !isStore && !canCancel && !order.store.deleted;
+  if (!canCancel && !canAdvance && !canRepeat) {
     return null;
   }
-  const canCancel = canCancelOrder(order, isStore);
 
   return (
     <ActionBar>
@@ -32,8 +34,8 @@ export function OrderActionBar({ order }: { order: Order }) {
             onPress={cancelSheet.open}
           />
         )}
-        {isStore && <NextStepButton order={order} stepAction={stepAction} />}
-        {!isStore && !canCancel && <RepeatOrderButton order={order} />}
+        {canAdvance && <NextStepButton order={order} stepAction={stepAction} />}
+        {canRepeat && <RepeatOrderButton order={order} />}
       </Columns>
       {cancelSheet.isOpen && (
         <CancelOrderSheet order={order} onClose={cancelSheet.close} />

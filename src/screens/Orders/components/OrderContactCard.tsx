@@ -19,7 +19,7 @@ export function OrderContactCard({ order }: { order: Order }) {
   const { t } = useTranslation();
   const openDirections = useDirections();
   const party = useOrganisation().type === 'store' ? 'clinic' : 'store';
-  const { name, address, city, phone } = order[party];
+  const { name, address, city, phone, deleted } = order[party];
   const isDeliveryDue =
     party === 'clinic' &&
     (order.status === 'confirmed' || order.status === 'shipped');
@@ -32,6 +32,11 @@ export function OrderContactCard({ order }: { order: Order }) {
         subtitle={joinDetails(address, city)}
         trailing={<CallIcon phone={phone} />}
       />
+      {deleted && (
+        <AppText color="textSecondary">
+          {t(`orders.deletedParties.${party}`)}
+        </AppText>
+      )}
       {isDeliveryDue && (
         <Button
           variant="outline"

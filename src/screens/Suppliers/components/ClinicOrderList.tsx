@@ -28,7 +28,7 @@ export function ClinicOrderList() {
         header={carts.length > 0 ? <OpenCarts carts={carts} /> : undefined}
         renderItem={order => (
           <OrderCard order={order}>
-            {order.status === 'delivered' && (
+            {order.status === 'delivered' && !order.store.deleted && (
               <RepeatOrderButton order={order} variant="outline" />
             )}
           </OrderCard>
