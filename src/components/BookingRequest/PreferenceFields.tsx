@@ -49,7 +49,7 @@ function PreferredTimeField({
   }, [isOnAnotherDate, setValue]);
 
   return (
-    <FieldFrame {...field.frameProps}>
+    <FieldFrame fieldRef={field.ref} {...field.frameProps}>
       <ChipGroup
         options={[{ value: '', label: t('patientView.anyTime') }]}
         value={field.value}

@@ -66,7 +66,7 @@ export function FamilyMemberField<Values extends FieldValues>({
   }
 
   return (
-    <FieldFrame {...field.frameProps}>
+    <FieldFrame fieldRef={field.ref} {...field.frameProps}>
       <ChipGroup
         options={[
           ...options,

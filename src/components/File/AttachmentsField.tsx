@@ -17,7 +17,11 @@ export function AttachmentsField<Values extends FieldValues>({
   const { field, fieldState } = useController({ control, name });
   const files: Attachment[] = field.value;
   return (
-    <FieldFrame label={label} errorMessage={fieldState.error?.message}>
+    <FieldFrame
+      fieldRef={field.ref}
+      label={label}
+      errorMessage={fieldState.error?.message}
+    >
       <View style={styles.content}>
         <FileGrid
           files={files}

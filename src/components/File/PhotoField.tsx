@@ -37,6 +37,7 @@ export function PhotoField<Values extends FieldValues>({
   const actionLabel = t(photo ? 'files.changePhoto' : 'files.addPhoto');
   return (
     <FieldFrame
+      fieldRef={field.ref}
       label={label}
       hint={hint}
       errorMessage={fieldState.error?.message}

@@ -35,7 +35,11 @@ export function EntryListField({ control, name }: EntryListFieldProps) {
   }
 
   return (
-    <FieldFrame label={label} errorMessage={fieldState.error?.message}>
+    <FieldFrame
+      fieldRef={field.ref}
+      label={label}
+      errorMessage={fieldState.error?.message}
+    >
       {entries.map(entry => (
         <Row key={entry} style={styles.entry}>
           <AppText variant="label" style={layout.fill}>

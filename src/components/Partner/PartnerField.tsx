@@ -46,7 +46,11 @@ export function PartnerField<Values extends FieldValues>({
   const partner: PartnerReference = field.value;
   const label = t(`organisations.types.${type}`);
   return (
-    <FieldFrame label={label} errorMessage={fieldState.error?.message}>
+    <FieldFrame
+      fieldRef={field.ref}
+      label={label}
+      errorMessage={fieldState.error?.message}
+    >
       <PickerBox
         label={label}
         icon={ORGANISATION_ICONS[type]}

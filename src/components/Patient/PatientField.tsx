@@ -30,7 +30,11 @@ export function PatientField<Values extends FieldValues>({
   }
 
   return (
-    <FieldFrame label={label} errorMessage={fieldState.error?.message}>
+    <FieldFrame
+      fieldRef={field.ref}
+      label={label}
+      errorMessage={fieldState.error?.message}
+    >
       {patient.id === '' ? (
         <PatientSearch
           autoFocus

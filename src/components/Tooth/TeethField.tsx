@@ -33,6 +33,7 @@ export function TeethField<Values extends FieldValues>({
 
   return (
     <FieldFrame
+      fieldRef={field.ref}
       label={label}
       hint={hint}
       errorMessage={fieldState.error?.message}

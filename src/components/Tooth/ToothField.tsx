@@ -24,7 +24,7 @@ export function ToothField<Values extends FieldValues>(
   }
 
   return (
-    <FieldFrame {...field.frameProps}>
+    <FieldFrame fieldRef={field.ref} {...field.frameProps}>
       <PickerBox
         label={props.label}
         icon="tooth-outline"

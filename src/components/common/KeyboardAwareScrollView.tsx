@@ -1,60 +1,81 @@
-import { useEffect, useRef, type RefObject } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import {
   Keyboard,
   ScrollView,
+  StyleSheet,
   TextInput,
+  View,
   type ScrollViewProps,
-  type View,
 } from 'react-native';
+import {
+  ScrollIntoViewContext,
+  type ScrollIntoView,
+} from '../../contexts/ScrollIntoViewContext';
 
-// Leaves room for the hint or the error below a field.
+// Leaves room for the label above a field, and the hint or the error below it.
 const FIELD_MARGIN = 32;
 
-/** Scrolls the focused field into view once the keyboard has shortened the scroll view. */
-export function KeyboardAwareScrollView(props: ScrollViewProps) {
+/** Scrolls a field into view when it asks, and the focused one once the keyboard has shortened the scroll view. */
+export function KeyboardAwareScrollView({
+  contentContainerStyle,
+  children,
+  ...props
+}: ScrollViewProps) {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const viewport = useRef({ offset: 0, height: 0 });
 
-  useEffect(() => {
-    function scrollToField(
-      _x: number,
-      y: number,
-      _width: number,
-      height: number,
-    ) {
-      const requiredOffset =
-        y + height + FIELD_MARGIN - viewport.current.height;
-      if (requiredOffset > viewport.current.offset) {
-        scrollViewRef.current?.scrollTo({ y: requiredOffset });
-      }
+  const scrollIntoView = useCallback<ScrollIntoView>(field => {
+    if (!field || !contentRef.current) {
+      return;
     }
-
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      // measureLayout calls back only for a field inside this scroll view.
-      if (contentRef.current) {
-        TextInput.State.currentlyFocusedInput()?.measureLayout(
-          contentRef.current,
-          scrollToField,
-        );
+    // measureLayout calls back only for a field inside this scroll view.
+    field.measureLayout(contentRef.current, (_x, y, _width, height) => {
+      const { offset, height: viewportHeight } = viewport.current;
+      const minOffset = y + height + FIELD_MARGIN - viewportHeight;
+      const maxOffset = Math.max(y - FIELD_MARGIN, 0);
+      if (offset < minOffset) {
+        scrollViewRef.current?.scrollTo({ y: minOffset });
+      } else if (offset > maxOffset) {
+        scrollViewRef.current?.scrollTo({ y: maxOffset });
       }
     });
-    return () => subscription.remove();
   }, []);
 
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollIntoView(TextInput.State.currentlyFocusedInput()),
+    );
+    return () => subscription.remove();
+  }, [scrollIntoView]);
+
   return (
-    <ScrollView
-      {...props}
-      ref={scrollViewRef}
-      innerViewRef={contentRef as RefObject<View>}
-      keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={100}
-      onLayout={({ nativeEvent }) => {
-        viewport.current.height = nativeEvent.layout.height;
-      }}
-      onScroll={({ nativeEvent }) => {
-        viewport.current.offset = nativeEvent.contentOffset.y;
-      }}
-    />
+    <ScrollIntoViewContext value={scrollIntoView}>
+      <ScrollView
+        {...props}
+        ref={scrollViewRef}
+        contentContainerStyle={styles.contentContainer}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={100}
+        onLayout={({ nativeEvent }) => {
+          viewport.current.height = nativeEvent.layout.height;
+        }}
+        onScroll={({ nativeEvent }) => {
+          viewport.current.offset = nativeEvent.contentOffset.y;
+        }}
+      >
+        <View
+          ref={contentRef}
+          collapsable={false}
+          style={contentContainerStyle}
+        >
+          {children}
+        </View>
+      </ScrollView>
+    </ScrollIntoViewContext>
   );
 }
+
+const styles = StyleSheet.create({
+  contentContainer: { flexGrow: 1 },
+});

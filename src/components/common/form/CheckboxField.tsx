@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../AppText';
 import { CheckboxRow } from '../CheckboxRow';
 import type { FieldProps } from './useField';
+import { useScrollOnFocus } from './useScrollOnFocus';
 
 /** The form value is a boolean. A required checkbox must be ticked. */
 export function CheckboxField<Values extends FieldValues>({
@@ -19,8 +20,9 @@ export function CheckboxField<Values extends FieldValues>({
     name,
     rules: { required: isRequired && t('common.fieldErrors.unchecked') },
   });
+  const viewRef = useScrollOnFocus(field.ref);
   return (
-    <View>
+    <View ref={viewRef}>
       <CheckboxRow
         label={label}
         description={hint}

@@ -16,7 +16,7 @@ export function ChipField<Values extends FieldValues>({
 }: ChipFieldProps<Values>) {
   const field = useField(props);
   return (
-    <FieldFrame {...field.frameProps}>
+    <FieldFrame fieldRef={field.ref} {...field.frameProps}>
       <ChipGroup
         options={options}
         value={field.value}

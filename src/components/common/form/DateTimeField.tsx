@@ -32,7 +32,7 @@ export function DateTimeField<Values extends FieldValues>({
   }
 
   return (
-    <FieldFrame {...field.frameProps}>
+    <FieldFrame fieldRef={field.ref} {...field.frameProps}>
       <PickerBox
         label={props.label}
         icon={isDate ? 'calendar-outline' : 'time-outline'}

@@ -27,7 +27,7 @@ export function SelectField<Values extends FieldValues>({
   }
 
   return (
-    <FieldFrame {...field.frameProps}>
+    <FieldFrame fieldRef={field.ref} {...field.frameProps}>
       <PickerBox
         label={props.label}
         text={options.find(option => option.value === field.value)?.label}

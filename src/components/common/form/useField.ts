@@ -35,6 +35,7 @@ export function useField<Values extends FieldValues>(
   });
   const value: string = field.value;
   return {
+    ref: field.ref,
     value,
     setValue: (nextValue: string) => field.onChange(nextValue),
     frameProps: { label, hint, errorMessage: fieldState.error?.message },

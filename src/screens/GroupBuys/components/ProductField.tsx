@@ -82,7 +82,11 @@ export function ProductField<Values extends FieldValues>({
   }
 
   return (
-    <FieldFrame label={label} errorMessage={fieldState.error?.message}>
+    <FieldFrame
+      fieldRef={field.ref}
+      label={label}
+      errorMessage={fieldState.error?.message}
+    >
       <PickerBox
         label={label}
         text={selectedProduct?.name}

@@ -55,6 +55,7 @@ export function PartnersField<Values extends FieldValues>({
 
   return (
     <FieldFrame
+      fieldRef={field.ref}
       label={label}
       hint={hint}
       errorMessage={fieldState.error?.message}

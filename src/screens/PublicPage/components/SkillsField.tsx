@@ -34,6 +34,7 @@ export function SkillsField({
 
   return (
     <FieldFrame
+      fieldRef={skills.ref}
       label={t('publicPage.skills')}
       hint={
         isFull

@@ -48,7 +48,7 @@ function StartField({ control }: { control: Control<SlotValues> }) {
   );
 
   return (
-    <FieldFrame {...field.frameProps}>
+    <FieldFrame fieldRef={field.ref} {...field.frameProps}>
       <QueryView query={slotsQuery}>
         {({ items }) => (
           <SlotPicker
