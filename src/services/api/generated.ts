@@ -2088,7 +2088,12 @@ const injectedRtkApi = api.injectEndpoints({
       query: queryArg => ({ url: `/assets/${queryArg.name}` }),
     }),
     getSitemap: build.query<GetSitemapApiResponse, GetSitemapApiArg>({
-      query: () => ({ url: `/sitemap.xml` }),
+      query: queryArg => ({
+        url: `/sitemap.xml`,
+        params: {
+          part: queryArg.part,
+        },
+      }),
     }),
     getRobots: build.query<GetRobotsApiResponse, GetRobotsApiArg>({
       query: () => ({ url: `/robots.txt` }),
@@ -4065,7 +4070,10 @@ export type GetPublicPageAssetApiArg = {
   name: string;
 };
 export type GetSitemapApiResponse = /** status 200 Success */ Blob;
-export type GetSitemapApiArg = void;
+export type GetSitemapApiArg = {
+  /** A part that the sitemap index lists. */
+  part?: number;
+};
 export type GetRobotsApiResponse = /** status 200 Success */ Blob;
 export type GetRobotsApiArg = void;
 export type ListCoursesApiResponse = /** status 200 Success */ {

@@ -54,10 +54,13 @@ export function createHtmlResponse(
   });
 }
 
-export function createSitemapResponse(urls: string[]): BinaryResponse {
+export function createSitemapResponse(
+  templateName: 'sitemap' | 'sitemapIndex',
+  urls: string[],
+): BinaryResponse {
   return new BinaryResponse({
     contentType: 'application/xml',
-    body: templates.render('sitemap', { urls }),
+    body: templates.render(templateName, { urls }),
   });
 }
 

@@ -4,12 +4,8 @@ import {
   sql,
   type Database,
 } from '../../db/query.js';
-import { queryColumn } from '../../db/queryColumn.js';
 import type { Locale } from '../../shared/schemas.js';
 import type { Organisation } from '../organisations/organisations.schemas.js';
-
-// The limit of one file in the sitemap protocol.
-const MAX_SITEMAP_URL_COUNT = 50_000;
 
 export interface PageDentist {
   userId: string;
@@ -80,11 +76,4 @@ export async function isPagePhoto(
       SELECT 1 FROM profile_cases WHERE user_id = ${userId} AND ${fileId} IN (before_file_id, after_file_id)`,
   );
   return row !== undefined;
-}
-
-export function listPublishedSlugs(db: Database): Promise<string[]> {
-  return queryColumn(
-    db,
-    sql`SELECT slug FROM public_dentist_profiles ORDER BY slug LIMIT ${MAX_SITEMAP_URL_COUNT}`,
-  );
 }

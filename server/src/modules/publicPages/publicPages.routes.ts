@@ -10,8 +10,8 @@ import {
   createPreviewUrl,
   findPreviewPage,
   findPublishedPage,
-  getSitemap,
 } from './publicPages.service.js';
+import { getSitemap, getSitemapPart } from './sitemap.service.js';
 
 // Lenient, so that a mistyped address gets the not-found page instead of a 422.
 const urlPartSchema = z.string().max(500);
@@ -20,6 +20,15 @@ const slugParamsSchema = z.object({ slug: urlPartSchema });
 const tokenParamsSchema = z.object({ token: urlPartSchema });
 const languageQuerySchema = z.object({
   lang: urlPartSchema.optional().meta({ description: '`en` or `ar`.' }),
+});
+const sitemapQuerySchema = z.object({
+  part: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .max(50_000)
+    .optional()
+    .meta({ description: 'A part that the sitemap index lists.' }),
 });
 
 export const publicPageRoutes = [
@@ -105,9 +114,11 @@ export const publicPageRoutes = [
     path: '/sitemap.xml',
     operationId: 'getSitemap',
     summary: 'List the published pages for search engines',
+    query: sitemapQuerySchema,
     response: binaryResponseSchema,
     responseType: 'application/xml',
-    handle: getSitemap,
+    handle: (context, { query: { part } }) =>
+      part === undefined ? getSitemap(context) : getSitemapPart(context, part),
   }),
   definePublicRoute({
     method: 'get',

@@ -8,7 +8,7 @@ import { getPageUrl } from '../dentistProfiles/dentistProfiles.service.js';
 import { listProfileCases } from '../dentistProfiles/profileCases.repository.js';
 import { createFileResponse } from '../files/files.service.js';
 import { buildPageModel } from './pageModel.js';
-import { createHtmlResponse, createSitemapResponse } from './pageResponses.js';
+import { createHtmlResponse } from './pageResponses.js';
 import { readPreviewUserId, signPreviewToken } from './previewTokens.js';
 import * as repository from './publicPages.repository.js';
 
@@ -105,9 +105,4 @@ export async function createPagePhotoResponse(
     throw new NotFoundError('photo');
   }
   return createFileResponse(context, fileId, variant);
-}
-
-export async function getSitemap(context: Context): Promise<BinaryResponse> {
-  const slugs = await repository.listPublishedSlugs(context.db);
-  return createSitemapResponse(slugs.map(slug => getPageUrl(context, slug)));
 }

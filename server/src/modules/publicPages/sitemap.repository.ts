@@ -1,0 +1,26 @@
+import { queryRow, sql, type Database } from '../../db/query.js';
+import { queryColumn } from '../../db/queryColumn.js';
+
+/** Includes the pages that public_dentist_profiles hides, which would take a join to leave out. */
+export async function countPublishedProfiles(db: Database): Promise<number> {
+  const { count } = await queryRow<{ count: number }>(
+    db,
+    sql`SELECT count(*)::integer FROM dentist_profiles WHERE published`,
+  );
+  return count;
+}
+
+/** Returns the visible pages within a range of the profiles that countPublishedProfiles counts. */
+export function listVisibleSlugs(
+  db: Database,
+  { offset, limit }: { offset: number; limit: number },
+): Promise<string[]> {
+  // With IN instead of an array, the planner reads every user and membership.
+  return queryColumn(
+    db,
+    sql`
+      SELECT slug FROM public_dentist_profiles
+      WHERE slug = ANY(ARRAY(SELECT slug FROM dentist_profiles WHERE published ORDER BY slug OFFSET ${offset} LIMIT ${limit}))
+      ORDER BY slug`,
+  );
+}
