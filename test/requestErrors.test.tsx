@@ -119,6 +119,19 @@ describe('a failed save', () => {
     expect(screen.queryByText('Patient added')).toBeNull();
   });
 
+  it('is online again as soon as Retry succeeds', async () => {
+    await savePatient('disconnect');
+    await screen.findByRole('button', { name: 'Retry' });
+    server.clearFailure('createPatient');
+
+    await pressButton('Retry');
+
+    await screen.findByText('Patient added');
+    expect(
+      screen.queryByText('No connection', { includeHiddenElements: true }),
+    ).toBeNull();
+  });
+
   it('repeats the Idempotency-Key on Retry', async () => {
     await savePatient('disconnect');
 

@@ -2,6 +2,7 @@ import {
   selectHasNetwork,
   selectIsOffline,
   serverLost,
+  serverReached,
   type ResponseMeta,
 } from '../../shared/redux/connectionSlice';
 import { entriesRemoved } from '../../shared/redux/offlineCacheSlice';
@@ -85,9 +86,18 @@ function sendRead(request: ApiRequest): AppThunk<ApiResult> {
   };
 }
 
+function sendWrite(request: ApiRequest): AppThunk<ApiResult> {
+  return async (dispatch, getState) => {
+    const result = await dispatch(sendToServer(request));
+    // The refetch after a write must not be answered by the cache, which lacks that write.
+    if (!result.error && selectIsOffline(getState())) {
+      dispatch(serverReached());
+    }
+    return result;
+  };
+}
+
 export function sendRequest(request: ApiRequest): AppThunk<ApiResult> {
   // The generated client names every method except GET.
-  return request.method === undefined
-    ? sendRead(request)
-    : sendToServer(request);
+  return request.method === undefined ? sendRead(request) : sendWrite(request);
 }
