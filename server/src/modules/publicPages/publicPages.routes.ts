@@ -13,6 +13,9 @@ import {
 } from './publicPages.service.js';
 import { getSitemap, getSitemapPart } from './sitemap.service.js';
 
+// The limit of one index in the sitemap protocol.
+const MAX_SITEMAP_PART_COUNT = 50_000;
+
 // Lenient, so that a mistyped address gets the not-found page instead of a 422.
 const urlPartSchema = z.string().max(500);
 
@@ -26,7 +29,7 @@ const sitemapQuerySchema = z.object({
     .number()
     .int()
     .min(1)
-    .max(50_000)
+    .max(MAX_SITEMAP_PART_COUNT)
     .optional()
     .meta({ description: 'A part that the sitemap index lists.' }),
 });
