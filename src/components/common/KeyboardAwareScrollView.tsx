@@ -15,7 +15,7 @@ import {
 // Leaves room for the label above a field, and the hint or the error below it.
 const FIELD_MARGIN = 32;
 
-/** Scrolls a field into view when it asks, and the focused one once the keyboard has shortened the scroll view. */
+/** Provides ScrollIntoViewContext, and scrolls to the focused field once the keyboard has shortened the scroll view. */
 export function KeyboardAwareScrollView({
   contentContainerStyle,
   children,

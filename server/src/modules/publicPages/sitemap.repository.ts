@@ -15,7 +15,7 @@ export function listVisibleSlugs(
   db: Database,
   { offset, limit }: { offset: number; limit: number },
 ): Promise<string[]> {
-  // With IN instead of an array, the planner reads every user and membership.
+  // With a join instead of an array, the planner reads every user and membership.
   return queryColumn(
     db,
     sql`
