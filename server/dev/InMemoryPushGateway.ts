@@ -2,8 +2,8 @@ import type {
   PushGateway,
   PushListener,
   PushPayload,
-} from '../src/modules/notifications/pushGateway.js';
-import { PushSubscribers } from '../src/modules/notifications/PushSubscribers.js';
+} from '../src/accounts/notifications/pushGateway.js';
+import { PushSubscribers } from '../src/accounts/notifications/PushSubscribers.js';
 
 /** Reaches only the long polls of this process. */
 export class InMemoryPushGateway implements PushGateway {

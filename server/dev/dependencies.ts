@@ -3,15 +3,15 @@ import type { Config } from '../src/config.js';
 import type { Dependencies } from '../src/context.js';
 import { createPool } from '../src/db/pool.js';
 import { createLogger } from '../src/logger.js';
-import type { PdfContent } from '../src/modules/invoicePdf/pdfContent.js';
-import { writeReportWorkbook } from '../src/modules/reports/reportWorkbook.js';
+import type { PdfContent } from '../src/billing/invoicePdf/pdfContent.js';
+import { writeReportWorkbook } from '../src/reporting/reports/reportWorkbook.js';
 import { InMemoryPushGateway } from './InMemoryPushGateway.js';
 import { printingCodeSender } from './printingCodeSender.js';
 
 /** Renders on the main thread, because a worker thread cannot load the TypeScript sources. */
 async function renderPdf(content: PdfContent): Promise<Buffer> {
   const { renderInvoicePdf } =
-    await import('../src/modules/invoicePdf/InvoiceDocument.js');
+    await import('../src/platform/pdf/PdfDocument.js');
   return renderInvoicePdf(content);
 }
 

@@ -1,4 +1,4 @@
-import type { CodeSender } from '../src/modules/auth/codeSender.js';
+import type { CodeSender } from '../src/accounts/auth/codeSender.js';
 
 export const printingCodeSender: CodeSender = {
   channels: ['phone', 'whatsapp', 'email'],

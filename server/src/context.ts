@@ -3,15 +3,15 @@ import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { Config } from './config.js';
 import type { Database } from './db/query.js';
-import type { CodeSender } from './modules/auth/codeSender.js';
-import type { PdfContent } from './modules/invoicePdf/pdfContent.js';
-import type { PushGateway } from './modules/notifications/pushGateway.js';
+import type { CodeSender } from './accounts/auth/codeSender.js';
+import type { PdfContent } from './billing/invoicePdf/pdfContent.js';
+import type { PushGateway } from './accounts/notifications/pushGateway.js';
 import type {
   OrganisationSettings,
   Role,
-} from './modules/organisations/organisations.schemas.js';
-import type { WorkbookContent } from './modules/reports/reportWorkbook.js';
-import type { Renderer } from './shared/workerRenderer.js';
+} from './accounts/organisations/organisations.schemas.js';
+import type { WorkbookContent } from './reporting/reports/reportWorkbook.js';
+import type { Renderer } from './platform/rendering/workerRenderer.js';
 
 export interface Clock {
   now(): Date;

@@ -3,10 +3,10 @@ import dotenv from 'dotenv';
 import { parseConfig, runEntryPoint } from './config.js';
 import { createPool } from './db/pool.js';
 import { createLogger } from './logger.js';
-import { createCodeSender } from './modules/auth/codeSender.js';
-import { PostgresPushGateway } from './modules/notifications/PostgresPushGateway.js';
+import { createCodeSender } from './accounts/auth/codeSender.js';
+import { PostgresPushGateway } from './accounts/notifications/PostgresPushGateway.js';
 import { startServer, waitForStopSignal } from './server.js';
-import { createWorkerRenderer } from './shared/workerRenderer.js';
+import { createWorkerRenderer } from './platform/rendering/workerRenderer.js';
 
 await runEntryPoint(async () => {
   dotenv.config({ quiet: true });
@@ -21,11 +21,11 @@ await runEntryPoint(async () => {
     pushGateway: new PostgresPushGateway(pool, logger),
     renderPdf: createWorkerRenderer(
       logger,
-      new URL('modules/invoicePdf/pdfWorker.js', import.meta.url),
+      new URL('platform/pdf/pdfWorker.js', import.meta.url),
     ),
     renderWorkbook: createWorkerRenderer(
       logger,
-      new URL('modules/reports/workbookWorker.js', import.meta.url),
+      new URL('platform/workbooks/workbookWorker.js', import.meta.url),
     ),
     clock: { now: () => new Date() },
     secretKey: createSecretKey(config.TOKEN_SECRET, 'utf8'),

@@ -1,10 +1,10 @@
 import type { MemberContext, UserContext } from '../../src/context.js';
-import { createCourse } from '../../src/modules/courses/courses.service.js';
+import { createCourse } from '../../src/directory/courses/courses.service.js';
 import {
   cancelMyEnrolment,
   createEnrolment,
   updateParticipant,
-} from '../../src/modules/courses/enrolments.service.js';
+} from '../../src/directory/courses/enrolments.service.js';
 import { createDemoOrganisation, createDemoUser } from './actors.js';
 import type { DemoClinics } from './clinics.js';
 import { getDemoInstant } from './demoTime.js';

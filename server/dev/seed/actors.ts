@@ -3,17 +3,17 @@ import type { Context, MemberContext, UserContext } from '../../src/context.js';
 import {
   acceptInvitation,
   createInvitation,
-} from '../../src/modules/invitations/invitations.service.js';
+} from '../../src/accounts/invitations/invitations.service.js';
 import type {
   NewOrganisation,
   Role,
-} from '../../src/modules/organisations/organisations.schemas.js';
-import { createOrganisation } from '../../src/modules/organisations/organisations.service.js';
+} from '../../src/accounts/organisations/organisations.schemas.js';
+import { createOrganisation } from '../../src/accounts/organisations/organisations.service.js';
 import {
   getUser,
   insertUser,
   updateUser,
-} from '../../src/modules/users/users.repository.js';
+} from '../../src/accounts/users/users.repository.js';
 import { DEMO_TIME_ZONE } from './demoTime.js';
 
 const DEMO_REGION = {

@@ -1,12 +1,12 @@
 import type { MemberContext } from '../../src/context.js';
-import { createComment } from '../../src/modules/labCases/labCaseComments.service.js';
-import { createLabCase } from '../../src/modules/labCases/labCaseCreation.service.js';
-import { addResult } from '../../src/modules/labCases/labCaseResults.service.js';
+import { createComment } from '../../src/partners/labCases/labCaseComments.service.js';
+import { createLabCase } from '../../src/partners/labCases/labCaseCreation.service.js';
+import { addResult } from '../../src/partners/labCases/labCaseResults.service.js';
 import type {
   LabCase,
   LabCaseStep,
-} from '../../src/modules/labCases/labCases.schemas.js';
-import { updateLabCase } from '../../src/modules/labCases/labCases.service.js';
+} from '../../src/partners/labCases/labCases.schemas.js';
+import { updateLabCase } from '../../src/partners/labCases/labCases.service.js';
 import { addTime } from '../../src/shared/time.js';
 import {
   addDemoMember,

@@ -1,6 +1,6 @@
 import type { Context, MemberContext } from '../../src/context.js';
-import type { Patient } from '../../src/modules/patients/patients.schemas.js';
-import { createPatient } from '../../src/modules/patients/patients.service.js';
+import type { Patient } from '../../src/records/patients/patients.schemas.js';
+import { createPatient } from '../../src/records/patients/patients.service.js';
 import {
   addDemoMember,
   createDemoOrganisation,

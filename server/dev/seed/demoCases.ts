@@ -1,5 +1,5 @@
-import type { LabCaseStep } from '../../src/modules/labCases/labCases.schemas.js';
-import type { PrescriptionInput } from '../../src/modules/labCases/prescription.schemas.js';
+import type { LabCaseStep } from '../../src/partners/labCases/labCases.schemas.js';
+import type { PrescriptionInput } from '../../src/partners/labCases/prescription.schemas.js';
 
 export interface DemoCase extends Omit<PrescriptionInput, 'dueDate'> {
   status: LabCaseStep;

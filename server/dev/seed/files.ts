@@ -1,10 +1,10 @@
 import sharp from 'sharp';
 import type { UserContext } from '../../src/context.js';
-import { storeFile } from '../../src/modules/files/fileCreation.service.js';
+import { storeFile } from '../../src/platform/files/fileCreation.service.js';
 import type {
   FileOwner,
   FileSummary,
-} from '../../src/modules/files/files.schemas.js';
+} from '../../src/platform/files/files.schemas.js';
 
 /** Renders an SVG drawing and stores it as a JPEG file. */
 export async function storeDemoImage(

@@ -1,16 +1,16 @@
 import { DateTime } from 'luxon';
 import type { MemberContext } from '../../src/context.js';
-import { createExpense } from '../../src/modules/expenses/expenses.service.js';
+import { createExpense } from '../../src/billing/expenses/expenses.service.js';
 import {
   createInvoice,
   issueInvoice,
   updateInvoice,
   voidInvoice,
-} from '../../src/modules/invoices/invoices.service.js';
+} from '../../src/billing/invoices/invoices.service.js';
 import {
   createPayment,
   createRefund,
-} from '../../src/modules/payments/payments.service.js';
+} from '../../src/billing/payments/payments.service.js';
 import { getLocalDate } from '../../src/shared/time.js';
 import { pickItem } from './actors.js';
 import type { DemoClinic, DemoClinics } from './clinics.js';

@@ -1,17 +1,17 @@
 import type { MemberContext, UserContext } from '../../src/context.js';
-import { updateAppointment } from '../../src/modules/appointments/appointments.service.js';
+import { updateAppointment } from '../../src/scheduling/appointments/appointments.service.js';
 import {
   acceptBookingRequest,
   getBookingRequest,
-} from '../../src/modules/bookingRequests/bookingRequests.service.js';
-import { createBookingRequest } from '../../src/modules/bookingRequests/myBookingRequests.service.js';
-import { createDependant } from '../../src/modules/dependants/dependants.service.js';
-import { listUpcomingAppointments } from '../../src/modules/myAppointments/myAppointments.repository.js';
+} from '../../src/scheduling/bookingRequests/bookingRequests.service.js';
+import { createBookingRequest } from '../../src/scheduling/bookingRequests/myBookingRequests.service.js';
+import { createDependant } from '../../src/records/dependants/dependants.service.js';
+import { listUpcomingAppointments } from '../../src/scheduling/myAppointments/myAppointments.repository.js';
 import {
   createLinkCode,
   redeemLinkCode,
-} from '../../src/modules/patientLinks/linkCodes.service.js';
-import type { Patient } from '../../src/modules/patients/patients.schemas.js';
+} from '../../src/records/patientLinks/linkCodes.service.js';
+import type { Patient } from '../../src/records/patients/patients.schemas.js';
 import { createDemoUser, pickItem } from './actors.js';
 import type { DemoClinics } from './clinics.js';
 import { getDemoDate } from './demoTime.js';

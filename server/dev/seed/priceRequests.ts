@@ -2,16 +2,16 @@ import type { MemberContext } from '../../src/context.js';
 import {
   createPriceComparison,
   createPriceRequest,
-} from '../../src/modules/priceRequests/priceComparisons.service.js';
+} from '../../src/partners/priceRequests/priceComparisons.service.js';
 import type {
   PriceRequestOutcome,
   QuoteInput,
-} from '../../src/modules/priceRequests/priceRequests.schemas.js';
+} from '../../src/partners/priceRequests/priceRequests.schemas.js';
 import {
   acceptQuote,
   declinePriceRequest,
   quotePriceRequest,
-} from '../../src/modules/priceRequests/priceRequests.service.js';
+} from '../../src/partners/priceRequests/priceRequests.service.js';
 import { addTime } from '../../src/shared/time.js';
 import { pickItem } from './actors.js';
 import type { DemoClinics } from './clinics.js';

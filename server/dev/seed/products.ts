@@ -1,7 +1,7 @@
 import type { MemberContext } from '../../src/context.js';
 import { requireFound } from '../../src/http/errors.js';
-import { findProductBySku } from '../../src/modules/products/products.repository.js';
-import { createProduct } from '../../src/modules/products/products.service.js';
+import { findProductBySku } from '../../src/partners/products/products.repository.js';
+import { createProduct } from '../../src/partners/products/products.service.js';
 import { storeDemoImage } from './files.js';
 import { drawProduct, type ProductShape } from './productDrawings.js';
 

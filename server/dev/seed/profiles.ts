@@ -1,14 +1,14 @@
 import type { MemberContext } from '../../src/context.js';
 import { queryRows, sql } from '../../src/db/query.js';
-import { ORGANISATION_COLUMNS } from '../../src/modules/organisations/organisations.repository.js';
+import { ORGANISATION_COLUMNS } from '../../src/accounts/organisations/organisations.repository.js';
 import type {
   Organisation,
   OrganisationType,
-} from '../../src/modules/organisations/organisations.schemas.js';
+} from '../../src/accounts/organisations/organisations.schemas.js';
 import {
   addPhoto,
   updateProfile,
-} from '../../src/modules/organisations/profiles.service.js';
+} from '../../src/accounts/organisations/profiles.service.js';
 import { pickItem } from './actors.js';
 import type { DemoClinics } from './clinics.js';
 import { storeDemoImage } from './files.js';

@@ -1,6 +1,6 @@
 import type { UserContext } from '../../src/context.js';
-import { saveDentistProfile } from '../../src/modules/dentistProfiles/dentistProfiles.service.js';
-import { createProfileCase } from '../../src/modules/dentistProfiles/profileCases.service.js';
+import { saveDentistProfile } from '../../src/directory/dentistProfiles/dentistProfiles.service.js';
+import { createProfileCase } from '../../src/directory/dentistProfiles/profileCases.service.js';
 import { pickItem } from './actors.js';
 import type { DemoClinic } from './clinics.js';
 import { getDemoInstant } from './demoTime.js';

@@ -1,16 +1,16 @@
 import {
   attachFileToHealthFile,
   updateHealthFile,
-} from '../../src/modules/healthFiles/healthFiles.service.js';
+} from '../../src/records/healthFiles/healthFiles.service.js';
 import {
   createPatient,
   updatePatient,
-} from '../../src/modules/patients/patients.service.js';
-import type { NewPlanItem } from '../../src/modules/plans/plans.schemas.js';
-import { createPlanItem } from '../../src/modules/plans/plans.service.js';
-import { createPriceListItem } from '../../src/modules/priceList/priceList.service.js';
-import { listVisits } from '../../src/modules/visits/visits.repository.js';
-import { saveVisitNote } from '../../src/modules/visits/visits.service.js';
+} from '../../src/records/patients/patients.service.js';
+import type { NewPlanItem } from '../../src/records/plans/plans.schemas.js';
+import { createPlanItem } from '../../src/records/plans/plans.service.js';
+import { createPriceListItem } from '../../src/records/priceList/priceList.service.js';
+import { listVisits } from '../../src/scheduling/visits/visits.repository.js';
+import { saveVisitNote } from '../../src/scheduling/visits/visits.service.js';
 import { pickItem } from './actors.js';
 import { DEMO_PROCEDURES } from './appointments.js';
 import type { DemoClinic, DemoClinics } from './clinics.js';

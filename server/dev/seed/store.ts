@@ -1,12 +1,12 @@
 import type { MemberContext } from '../../src/context.js';
-import { endExpiredGroupBuy } from '../../src/modules/groupBuys/ending.service.js';
-import { createGroupBuy } from '../../src/modules/groupBuys/groupBuys.service.js';
-import { joinGroupBuy } from '../../src/modules/groupBuys/joins.service.js';
-import type { OrderStatus } from '../../src/modules/orders/orders.schemas.js';
+import { endExpiredGroupBuy } from '../../src/partners/groupBuys/ending.service.js';
+import { createGroupBuy } from '../../src/partners/groupBuys/groupBuys.service.js';
+import { joinGroupBuy } from '../../src/partners/groupBuys/joins.service.js';
+import type { OrderStatus } from '../../src/partners/orders/orders.schemas.js';
 import {
   changeOrderStatus,
   createOrder,
-} from '../../src/modules/orders/orders.service.js';
+} from '../../src/partners/orders/orders.service.js';
 import { addTime } from '../../src/shared/time.js';
 import {
   addDemoMember,

@@ -2,16 +2,16 @@ import type { MemberContext } from '../../src/context.js';
 import {
   createAppointment,
   updateAppointment,
-} from '../../src/modules/appointments/appointments.service.js';
-import { createPatient } from '../../src/modules/patients/patients.service.js';
-import { dayScheduleSchema } from '../../src/modules/schedule/schedule.schemas.js';
-import { getDaySchedule } from '../../src/modules/schedule/schedule.service.js';
-import { createDaysOff } from '../../src/modules/workingHours/daysOff.service.js';
-import type { Shift } from '../../src/modules/workingHours/workingHours.schemas.js';
+} from '../../src/scheduling/appointments/appointments.service.js';
+import { createPatient } from '../../src/records/patients/patients.service.js';
+import { dayScheduleSchema } from '../../src/scheduling/schedule/schedule.schemas.js';
+import { getDaySchedule } from '../../src/scheduling/schedule/schedule.service.js';
+import { createDaysOff } from '../../src/scheduling/workingHours/daysOff.service.js';
+import type { Shift } from '../../src/scheduling/workingHours/workingHours.schemas.js';
 import {
   setDentistHours,
   setOrganisationHours,
-} from '../../src/modules/workingHours/workingHours.service.js';
+} from '../../src/scheduling/workingHours/workingHours.service.js';
 import { pickItem } from './actors.js';
 import type { DemoClinics } from './clinics.js';
 import { getDemoDate, getDemoInstant } from './demoTime.js';

@@ -1,5 +1,5 @@
-import { courseRoutes } from '../modules/courses/courses.routes.js';
-import { enrolmentRoutes } from '../modules/courses/enrolments.routes.js';
+import { courseRoutes } from '../directory/courses/courses.routes.js';
+import { enrolmentRoutes } from '../directory/courses/enrolments.routes.js';
 import type { Area } from './area.js';
 
 export const academyArea: Area = {

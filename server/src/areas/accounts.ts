@@ -1,12 +1,12 @@
-import { deleteExpiredRecordsJob } from '../jobs/deleteExpiredRecords.js';
-import { authRoutes } from '../modules/auth/auth.routes.js';
+import { deleteExpiredRecordsJob } from '../accounts/deleteExpiredRecords.job.js';
+import { authRoutes } from '../accounts/auth/auth.routes.js';
 import {
   eraseAccountsJob,
   eraseOrganisationsJob,
-} from '../modules/deletion/deletion.jobs.js';
-import { deletionRoutes } from '../modules/deletion/deletion.routes.js';
-import { healthRoutes } from '../modules/health/health.routes.js';
-import { userRoutes } from '../modules/users/users.routes.js';
+} from '../lifecycle/deletion/deletion.jobs.js';
+import { deletionRoutes } from '../lifecycle/deletion/deletion.routes.js';
+import { healthRoutes } from '../platform/health/health.routes.js';
+import { userRoutes } from '../accounts/users/users.routes.js';
 import type { Area } from './area.js';
 
 export const accountsArea: Area = {

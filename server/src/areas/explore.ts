@@ -1,6 +1,6 @@
-import { dentistProfileRoutes } from '../modules/dentistProfiles/dentistProfiles.routes.js';
-import { exploreRoutes } from '../modules/explore/explore.routes.js';
-import { publicPageRoutes } from '../modules/publicPages/publicPages.routes.js';
+import { dentistProfileRoutes } from '../directory/dentistProfiles/dentistProfiles.routes.js';
+import { exploreRoutes } from '../directory/explore/explore.routes.js';
+import { publicPageRoutes } from '../directory/publicPages/publicPages.routes.js';
 import type { Area } from './area.js';
 
 export const exploreArea: Area = {

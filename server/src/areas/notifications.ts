@@ -1,6 +1,6 @@
-import { deviceRoutes } from '../modules/devices/devices.routes.js';
-import { deleteOldNotificationsJob } from '../modules/notifications/notifications.job.js';
-import { notificationRoutes } from '../modules/notifications/notifications.routes.js';
+import { deviceRoutes } from '../accounts/devices/devices.routes.js';
+import { deleteOldNotificationsJob } from '../accounts/notifications/notifications.job.js';
+import { notificationRoutes } from '../accounts/notifications/notifications.routes.js';
 import type { Area } from './area.js';
 
 export const notificationsArea: Area = {

@@ -1,10 +1,10 @@
-import { appointmentRoutes } from '../modules/appointments/appointments.routes.js';
-import { sendAppointmentRemindersJob } from '../modules/appointments/reminders.job.js';
-import { availabilityRoutes } from '../modules/availability/availability.routes.js';
-import { followUpRoutes } from '../modules/followUps/followUps.routes.js';
-import { scheduleRoutes } from '../modules/schedule/schedule.routes.js';
-import { todayRoutes } from '../modules/today/today.routes.js';
-import { workingHoursRoutes } from '../modules/workingHours/workingHours.routes.js';
+import { appointmentRoutes } from '../scheduling/appointments/appointments.routes.js';
+import { sendAppointmentRemindersJob } from '../scheduling/appointments/reminders.job.js';
+import { availabilityRoutes } from '../scheduling/availability/availability.routes.js';
+import { followUpRoutes } from '../scheduling/followUps/followUps.routes.js';
+import { scheduleRoutes } from '../scheduling/schedule/schedule.routes.js';
+import { todayRoutes } from '../reporting/today/today.routes.js';
+import { workingHoursRoutes } from '../scheduling/workingHours/workingHours.routes.js';
 import type { Area } from './area.js';
 
 export const scheduleArea: Area = {

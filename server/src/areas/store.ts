@@ -1,7 +1,7 @@
-import { endExpiredGroupBuysJob } from '../modules/groupBuys/groupBuys.jobs.js';
-import { groupBuyRoutes } from '../modules/groupBuys/groupBuys.routes.js';
-import { orderRoutes } from '../modules/orders/orders.routes.js';
-import { productRoutes } from '../modules/products/products.routes.js';
+import { endExpiredGroupBuysJob } from '../partners/groupBuys/groupBuys.jobs.js';
+import { groupBuyRoutes } from '../partners/groupBuys/groupBuys.routes.js';
+import { orderRoutes } from '../partners/orders/orders.routes.js';
+import { productRoutes } from '../partners/products/products.routes.js';
 import type { Area } from './area.js';
 
 export const storeArea: Area = {

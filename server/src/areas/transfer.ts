@@ -1,9 +1,9 @@
-import { exportRoutes } from '../modules/exports/exports.routes.js';
+import { exportRoutes } from '../lifecycle/exports/exports.routes.js';
 import {
   cleanUpImportsJob,
   runImportJob,
-} from '../modules/imports/imports.jobs.js';
-import { importRoutes } from '../modules/imports/imports.routes.js';
+} from '../lifecycle/imports/imports.jobs.js';
+import { importRoutes } from '../lifecycle/imports/imports.routes.js';
 import type { Area } from './area.js';
 
 export const transferArea: Area = {

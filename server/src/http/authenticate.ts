@@ -6,13 +6,13 @@ import {
   listSessionAccess,
   type AccessKey,
   type SessionAccess,
-} from '../modules/auth/sessionAccess.repository.js';
-import { readSessionId } from '../modules/auth/tokens.js';
+} from './sessionAccess.js';
+import { readSessionId } from './tokens.js';
 import type {
   OrganisationType,
   Permission,
-} from '../modules/organisations/organisations.schemas.js';
-import { assertPermission } from '../modules/organisations/permissions.js';
+} from '../accounts/organisations/organisations.schemas.js';
+import { assertPermission } from './permissions.js';
 import { idSchema } from '../shared/schemas.js';
 import { ForbiddenError, UnauthorizedError } from './errors.js';
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, vi } from 'vitest';
 import { createContext } from '../../src/context.js';
 import { runInTransaction } from '../../src/db/runInTransaction.js';
-import { notifyUsers } from '../../src/modules/notifications/notifications.service.js';
+import { notifyUsers } from '../../src/accounts/notifications/notifications.service.js';
 import { readBody } from './client.js';
 import { dependencies } from './server.js';
 

@@ -1,5 +1,5 @@
 import writeXlsxFile from 'write-excel-file/node';
-import { parseFile } from '../../src/modules/imports/parser/parseFile.js';
+import { parseFile } from '../../src/lifecycle/imports/parser/parseFile.js';
 
 const EGYPT = { country: 'EG', currency: 'EGP', fractionDigits: 2 };
 

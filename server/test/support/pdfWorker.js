@@ -2,4 +2,4 @@
 import { register } from 'tsx/esm/api';
 
 register();
-await import('../../src/modules/invoicePdf/pdfWorker.ts');
+await import('../../src/platform/pdf/pdfWorker.ts');

@@ -1,0 +1,113 @@
+import type { MemberContext } from '../../context.js';
+import { ConflictError, requireFound } from '../../http/errors.js';
+import { unassignFutureAppointments } from '../../scheduling/appointments/appointments.service.js';
+import { recordAuditEntry } from '../auditLog/auditLog.service.js';
+import {
+  notifyUsers,
+  sendPush,
+} from '../notifications/notifications.service.js';
+import {
+  deleteMembership,
+  updateMembership,
+} from '../organisations/memberships.repository.js';
+import { lockOrganisation } from '../organisations/organisations.repository.js';
+import {
+  assertRoleExists,
+  resolveTreatsPatients,
+} from '../../http/permissions.js';
+import { listMembers } from './members.repository.js';
+import type { Member, MemberChanges } from './members.schemas.js';
+import { hasActiveOwner } from './owners.repository.js';
+
+/** Locks the organisation, so that two owners cannot both leave at once. */
+async function lockMember(
+  { db, organisation }: MemberContext,
+  userId: string,
+): Promise<Member> {
+  await lockOrganisation(db, organisation.id);
+  const members = await listMembers(db, organisation.id);
+  return requireFound(
+    members.find(member => member.userId === userId),
+    'member',
+  );
+}
+
+/** Call it after the change, which its error rolls back. */
+async function assertOwnerRemains({
+  db,
+  organisation,
+}: MemberContext): Promise<void> {
+  if (!(await hasActiveOwner(db, organisation.id))) {
+    throw new ConflictError(
+      'last_owner',
+      'an organisation must keep at least one owner',
+    );
+  }
+}
+
+export async function updateMember(
+  context: MemberContext,
+  userId: string,
+  changes: MemberChanges,
+): Promise<Member> {
+  const { db, organisation } = context;
+  const member = await lockMember(context, userId);
+  const role = changes.role ?? member.role;
+  const treatsPatients = resolveTreatsPatients(
+    role,
+    organisation.type,
+    changes.treatsPatients ?? member.treatsPatients,
+  );
+  const updatedMember = { ...member, role, treatsPatients };
+  assertRoleExists(role, organisation.type);
+  if (role === member.role && treatsPatients === member.treatsPatients) {
+    return member;
+  }
+
+  await updateMembership(db, {
+    organisationId: organisation.id,
+    userId,
+    role,
+    treatsPatients,
+  });
+  await assertOwnerRemains(context);
+  if (member.treatsPatients && !treatsPatients) {
+    await unassignFutureAppointments(context, organisation.id, userId);
+  }
+  await recordAuditEntry(context, {
+    organisationId: organisation.id,
+    action: 'member_changed',
+    memberUserId: userId,
+    oldRole: member.role,
+    newRole: role,
+  });
+  sendPush(context, [userId], 'data_changed');
+  return updatedMember;
+}
+
+export async function removeMember(
+  context: MemberContext,
+  userId: string,
+): Promise<void> {
+  const { db, organisation } = context;
+  const member = await lockMember(context, userId);
+  const isLeaving = userId === context.userId;
+  await deleteMembership(db, organisation.id, userId);
+  await assertOwnerRemains(context);
+  await recordAuditEntry(context, {
+    organisationId: organisation.id,
+    action: isLeaving ? 'member_left' : 'member_removed',
+    memberUserId: userId,
+    oldRole: member.role,
+  });
+  await unassignFutureAppointments(context, organisation.id, userId);
+  if (isLeaving) {
+    sendPush(context, [userId], 'data_changed');
+  } else {
+    await notifyUsers(context, [userId], {
+      code: 'member_removed',
+      recordId: organisation.id,
+      params: { name: organisation.name },
+    });
+  }
+}

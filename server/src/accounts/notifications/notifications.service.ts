@@ -1,0 +1,88 @@
+import type { Context, UserContext } from '../../context.js';
+import { requireFound } from '../../http/errors.js';
+import type { Permission } from '../organisations/organisations.schemas.js';
+import { hasPermission } from '../../http/permissions.js';
+import * as repository from './notifications.repository.js';
+import type { NewNotification, Notification } from './notifications.schemas.js';
+import type { PushPayload } from './pushGateway.js';
+
+/** Wakes the long polls of `userIds` once the enclosing transaction has committed. */
+export function sendPush(
+  context: Context,
+  userIds: string[],
+  payload: PushPayload,
+): void {
+  const { pushGateway } = context.dependencies;
+  context.afterCommit(async () => {
+    await Promise.all(userIds.map(userId => pushGateway.send(userId, payload)));
+  });
+}
+
+async function notifyRecipients(
+  context: Context,
+  recipients: repository.Recipients,
+  notification: NewNotification,
+): Promise<void> {
+  const { db, now } = context;
+  if (recipients.userIds.length > 0) {
+    await repository.insertNotifications(db, recipients, notification, now);
+    sendPush(context, recipients.userIds, 'inbox_changed');
+  }
+}
+
+/** Notifies people in their own right, such as patients. Call it in the transaction of the event. */
+export function notifyUsers(
+  context: Context,
+  userIds: string[],
+  notification: NewNotification,
+): Promise<void> {
+  return notifyRecipients(
+    context,
+    { userIds: [...new Set(userIds)], organisationId: null },
+    notification,
+  );
+}
+
+/** Notifies the members who hold `permission`. Call it in the transaction of the event. */
+export async function notifyMembers(
+  context: Context,
+  organisationId: string,
+  permission: Permission,
+  notification: NewNotification,
+): Promise<void> {
+  const members = await repository.lockMemberRoles(context.db, organisationId);
+  const userIds = members
+    .filter(({ role, type }) => hasPermission(role, type, permission))
+    .map(member => member.userId);
+  await notifyRecipients(context, { userIds, organisationId }, notification);
+}
+
+/** Makes the open apps of the members read their data again, without a notification. */
+export async function refreshMemberApps(
+  context: Context,
+  organisationId: string,
+): Promise<void> {
+  const members = await repository.lockMemberRoles(context.db, organisationId);
+  const userIds = members.map(member => member.userId);
+  sendPush(context, userIds, 'data_changed');
+}
+
+export async function markNotificationRead(
+  context: UserContext,
+  id: string,
+): Promise<Notification> {
+  const { db, now, userId } = context;
+  sendPush(context, [userId], 'inbox_changed');
+  return requireFound(
+    await repository.markRead(db, userId, id, now),
+    'notification',
+  );
+}
+
+export async function markAllNotificationsRead(
+  context: UserContext,
+): Promise<void> {
+  const { db, now, userId } = context;
+  sendPush(context, [userId], 'inbox_changed');
+  await repository.markAllRead(db, userId, now);
+}

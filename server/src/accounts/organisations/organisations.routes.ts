@@ -1,0 +1,96 @@
+import { binaryResponseSchema } from '../../http/BinaryResponse.js';
+import { defineMemberRoute, defineUserRoute } from '../../http/route.js';
+import { idParamsSchema } from '../../shared/schemas.js';
+import {
+  fileReferenceSchema,
+  photoQuerySchema,
+} from '../../platform/files/files.schemas.js';
+import {
+  newOrganisationSchema,
+  organisationProfileSchema,
+  organisationSchema,
+  profileChangesSchema,
+} from './organisations.schemas.js';
+import { createOrganisation } from './organisations.service.js';
+import { getProfile } from './profiles.repository.js';
+import {
+  addPhoto,
+  createPhotoResponse,
+  removePhoto,
+  setCoverPhoto,
+  updateProfile,
+} from './profiles.service.js';
+
+export const organisationRoutes = [
+  defineUserRoute({
+    method: 'post',
+    path: '/organisations',
+    operationId: 'createOrganisation',
+    summary: 'Create an organisation owned by the signed-in user',
+    body: newOrganisationSchema,
+    response: organisationSchema,
+    status: 201,
+    handle: (context, { body }) => createOrganisation(context, body),
+  }),
+  defineMemberRoute({
+    method: 'get',
+    path: '',
+    operationId: 'getOrganisation',
+    summary: 'Get an organisation with its description and photos',
+    permission: 'records.read',
+    response: organisationProfileSchema,
+    handle: ({ db, organisation }) => getProfile(db, organisation.id),
+  }),
+  defineMemberRoute({
+    method: 'patch',
+    path: '',
+    operationId: 'updateOrganisation',
+    summary: "Update an organisation's profile or publish switch",
+    permission: 'operations.manage',
+    body: profileChangesSchema,
+    response: organisationProfileSchema,
+    handle: (context, { body }) => updateProfile(context, body),
+  }),
+  defineMemberRoute({
+    method: 'post',
+    path: '/photos',
+    operationId: 'addOrganisationPhoto',
+    summary: 'Add an uploaded image to the photos',
+    permission: 'operations.manage',
+    body: fileReferenceSchema,
+    response: organisationProfileSchema,
+    status: 201,
+    handle: (context, { body }) => addPhoto(context, body.fileId),
+  }),
+  defineMemberRoute({
+    method: 'put',
+    path: '/cover-photo',
+    operationId: 'setOrganisationCoverPhoto',
+    summary: 'Move one of the photos to the front',
+    permission: 'operations.manage',
+    body: fileReferenceSchema,
+    handle: (context, { body }) => setCoverPhoto(context, body.fileId),
+  }),
+  defineMemberRoute({
+    method: 'delete',
+    path: '/photos/{id}',
+    operationId: 'removeOrganisationPhoto',
+    summary: 'Remove a photo and delete its file',
+    permission: 'operations.manage',
+    params: idParamsSchema,
+    handle: (context, { params }) => removePhoto(context, params.id),
+  }),
+  defineUserRoute({
+    method: 'get',
+    path: '/organisation-photos/{id}',
+    operationId: 'downloadOrganisationPhoto',
+    summary:
+      "Download a photo of a published organisation, or of one of the user's own",
+    params: idParamsSchema,
+    query: photoQuerySchema,
+    response: binaryResponseSchema,
+    responseType: 'image/jpeg',
+    handle: (context, { params, query }) =>
+      createPhotoResponse(context, params.id, query.variant),
+  }),
+];

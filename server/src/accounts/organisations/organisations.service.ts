@@ -1,0 +1,47 @@
+import type { UserContext } from '../../context.js';
+import { InvalidFieldError } from '../../http/errors.js';
+import { getCurrencyFractionDigits } from '../../shared/money.js';
+import { parseOptionalPhoneField } from '../../shared/phone.js';
+import { insertMembership } from './memberships.repository.js';
+import * as repository from './organisations.repository.js';
+import type { NewOrganisation, Organisation } from './organisations.schemas.js';
+import { resolveTreatsPatients } from '../../http/permissions.js';
+
+export function parsePinFields({
+  lat = null,
+  lng = null,
+}: Pick<NewOrganisation, 'lat' | 'lng'>): Pick<Organisation, 'lat' | 'lng'> {
+  if ((lat === null) !== (lng === null)) {
+    throw new InvalidFieldError(
+      lat === null ? 'lat' : 'lng',
+      'required',
+      'lat and lng must be given together',
+    );
+  }
+  return { lat, lng };
+}
+
+export async function createOrganisation(
+  { db, userId }: UserContext,
+  input: NewOrganisation,
+): Promise<Organisation> {
+  const { published = false, treatsPatients = true } = input;
+  const organisation = await repository.insertOrganisation(db, {
+    ...input,
+    ...parsePinFields(input),
+    published,
+    phone: parseOptionalPhoneField('phone', input.phone, input.country),
+    fractionDigits: getCurrencyFractionDigits(input.currency),
+  });
+  await insertMembership(db, {
+    organisationId: organisation.id,
+    userId,
+    role: 'owner',
+    treatsPatients: resolveTreatsPatients(
+      'owner',
+      organisation.type,
+      treatsPatients,
+    ),
+  });
+  return organisation;
+}

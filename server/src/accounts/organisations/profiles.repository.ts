@@ -1,0 +1,94 @@
+import {
+  executeStatement,
+  queryOptionalRow,
+  queryRow,
+  sql,
+  type Database,
+} from '../../db/query.js';
+import { FILE_SUMMARY_JSON } from '../../platform/files/files.repository.js';
+import { ORGANISATION_COLUMNS } from './organisations.repository.js';
+import type { OrganisationProfile } from './organisations.schemas.js';
+
+// Every record with an amount in the organisation's currency. Payments and instalments need an invoice.
+const HAS_AMOUNTS = sql`
+  EXISTS (SELECT FROM invoices WHERE clinic_id = organisations.id)
+  OR EXISTS (SELECT FROM expenses WHERE clinic_id = organisations.id)
+  OR EXISTS (SELECT FROM price_list_items WHERE clinic_id = organisations.id)
+  OR EXISTS (
+    SELECT FROM patients JOIN plan_items ON plan_items.patient_id = patients.id
+    WHERE patients.clinic_id = organisations.id
+  )
+  OR EXISTS (SELECT FROM lab_cases WHERE coalesce(provider_org_id, clinic_id) = organisations.id AND price IS NOT NULL)
+  OR EXISTS (SELECT FROM price_requests WHERE to_org_id = organisations.id AND quote_price IS NOT NULL)
+  OR EXISTS (SELECT FROM products WHERE store_id = organisations.id)
+  OR EXISTS (SELECT FROM orders WHERE store_id = organisations.id)
+  OR EXISTS (SELECT FROM group_buys WHERE store_id = organisations.id)
+  OR EXISTS (SELECT FROM courses WHERE academy_id = organisations.id)`;
+
+export function getProfile(
+  db: Database,
+  organisationId: string,
+): Promise<OrganisationProfile> {
+  return queryRow(
+    db,
+    sql`
+      SELECT ${ORGANISATION_COLUMNS}, description, (${HAS_AMOUNTS}) AS is_currency_fixed,
+        (
+          SELECT coalesce(json_agg(${FILE_SUMMARY_JSON} ORDER BY photo_index), '[]')
+          FROM organisation_photos JOIN files ON files.id = file_id
+          WHERE organisation_photos.organisation_id = organisations.id
+        ) AS photos
+      FROM organisations
+      WHERE id = ${organisationId}`,
+  );
+}
+
+export async function updateProfile(
+  db: Database,
+  values: Omit<OrganisationProfile, 'type' | 'photos' | 'isCurrencyFixed'>,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`
+      UPDATE organisations SET
+        name = ${values.name}, description = ${values.description}, phone = ${values.phone},
+        country = ${values.country}, city = ${values.city}, address = ${values.address},
+        lat = ${values.lat}, lng = ${values.lng}, time_zone = ${values.timeZone},
+        currency = ${values.currency}, fraction_digits = ${values.fractionDigits}, published = ${values.published}
+      WHERE id = ${values.id}`,
+  );
+}
+
+export async function replacePhotos(
+  db: Database,
+  organisationId: string,
+  fileIds: string[],
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`DELETE FROM organisation_photos WHERE organisation_id = ${organisationId}`,
+  );
+  await executeStatement(
+    db,
+    sql`
+      INSERT INTO organisation_photos (organisation_id, photo_index, file_id)
+      SELECT ${organisationId}, ordinality - 1, file_id
+      FROM unnest(${fileIds}::uuid[]) WITH ORDINALITY AS photo (file_id, ordinality)`,
+  );
+}
+
+export function findVisiblePhoto(
+  db: Database,
+  userId: string,
+  fileId: string,
+): Promise<{ fileId: string } | undefined> {
+  return queryOptionalRow(
+    db,
+    sql`
+      SELECT file_id
+      FROM organisation_photos
+      JOIN organisations ON organisations.id = organisation_photos.organisation_id
+      WHERE file_id = ${fileId}
+        AND (published OR EXISTS (SELECT FROM memberships WHERE organisation_id = organisations.id AND user_id = ${userId}))`,
+  );
+}

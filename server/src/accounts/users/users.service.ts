@@ -1,0 +1,33 @@
+import type { Context, UserContext } from '../../context.js';
+import { listUserMemberships } from '../organisations/memberships.repository.js';
+import { getPermissions } from '../../http/permissions.js';
+import * as repository from './users.repository.js';
+import type { Account, UserChanges } from './users.schemas.js';
+
+export async function getAccount(
+  { db }: Context,
+  userId: string,
+): Promise<Account> {
+  const user = await repository.getUser(db, userId);
+  const memberships = await listUserMemberships(db, userId);
+  return {
+    ...user,
+    memberships: memberships.map(
+      ({ role, treatsPatients, ...organisation }) => ({
+        orgId: organisation.id,
+        organisation,
+        role,
+        treatsPatients,
+        permissions: getPermissions(role, organisation.type),
+      }),
+    ),
+  };
+}
+
+export async function updateAccount(
+  context: UserContext,
+  changes: UserChanges,
+): Promise<Account> {
+  await repository.updateUser(context.db, context.userId, changes);
+  return getAccount(context, context.userId);
+}

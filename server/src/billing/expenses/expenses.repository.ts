@@ -1,0 +1,114 @@
+import {
+  empty,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+  sql,
+  type Database,
+} from '../../db/query.js';
+import {
+  buildCursorCondition,
+  buildPage,
+  decodeCursor,
+  type Page,
+  type PageRow,
+} from '../../http/pagination.js';
+import { dateSchema } from '../../shared/schemas.js';
+import type { OrganisationSettings } from '../../accounts/organisations/organisations.schemas.js';
+import type {
+  Expense,
+  ExpenseChanges,
+  ExpenseQuery,
+} from './expenses.schemas.js';
+
+export const EXPENSE_COLUMNS = sql`id, clinic_id, category, amount, date, note`;
+
+export async function listExpenses(
+  db: Database,
+  clinicId: string,
+  { category, cursor, limit }: ExpenseQuery,
+): Promise<Page<Expense>> {
+  const position = decodeCursor(cursor, dateSchema);
+  const rows = await queryRows<PageRow<Expense>>(
+    db,
+    sql`
+      SELECT ${EXPENSE_COLUMNS}, date AS sort_key
+      FROM expenses
+      WHERE clinic_id = ${clinicId}
+        ${category ? sql`AND category = ${category}` : empty}
+        ${buildCursorCondition(sql`date, id`, 'DESC', position)}
+      ORDER BY date DESC, id DESC
+      LIMIT ${limit + 1}`,
+  );
+  return buildPage(rows, limit);
+}
+
+/** Returns up to 50 categories of the latest 1,000 expenses, most used first. */
+export async function listRecentCategories(
+  db: Database,
+  clinicId: string,
+): Promise<string[]> {
+  const rows = await queryRows<Pick<Expense, 'category'>>(
+    db,
+    sql`
+      SELECT category
+      FROM (SELECT category FROM expenses WHERE clinic_id = ${clinicId} ORDER BY date DESC LIMIT 1000) AS recent
+      GROUP BY category
+      ORDER BY count(*) DESC, category
+      LIMIT 50`,
+  );
+  return rows.map(row => row.category);
+}
+
+export function findExpense(
+  db: Database,
+  clinicId: string,
+  id: string,
+): Promise<Expense | undefined> {
+  return queryOptionalRow(
+    db,
+    sql`SELECT ${EXPENSE_COLUMNS} FROM expenses WHERE clinic_id = ${clinicId} AND id = ${id}`,
+  );
+}
+
+export function insertExpense(
+  db: Database,
+  clinic: OrganisationSettings,
+  { category, amount, date, note }: Omit<Expense, 'id' | 'clinicId'>,
+): Promise<Expense> {
+  return queryRow(
+    db,
+    sql`
+      INSERT INTO expenses (clinic_id, category, amount, amount_currency, date, note)
+      VALUES (${clinic.id}, ${category}, ${amount}, ${clinic.currency}, ${date}, ${note})
+      RETURNING ${EXPENSE_COLUMNS}`,
+  );
+}
+
+export function updateExpense(
+  db: Database,
+  clinicId: string,
+  id: string,
+  { category, amount, date, note }: ExpenseChanges,
+): Promise<Expense | undefined> {
+  return queryOptionalRow(
+    db,
+    sql`
+      UPDATE expenses SET
+        category = coalesce(${category}, category), amount = coalesce(${amount}, amount),
+        date = coalesce(${date}, date), note = coalesce(${note}, note)
+      WHERE clinic_id = ${clinicId} AND id = ${id}
+      RETURNING ${EXPENSE_COLUMNS}`,
+  );
+}
+
+export function deleteExpense(
+  db: Database,
+  clinicId: string,
+  id: string,
+): Promise<{ id: string } | undefined> {
+  return queryOptionalRow(
+    db,
+    sql`DELETE FROM expenses WHERE clinic_id = ${clinicId} AND id = ${id} RETURNING id`,
+  );
+}

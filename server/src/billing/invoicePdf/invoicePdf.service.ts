@@ -1,0 +1,24 @@
+import type { Context } from '../../context.js';
+import { BinaryResponse } from '../../http/BinaryResponse.js';
+import type { Locale } from '../../shared/schemas.js';
+import { getLocalDate } from '../../shared/time.js';
+import type { InvoiceDetail } from '../invoices/invoices.schemas.js';
+import { getOrganisation } from '../../accounts/organisations/organisations.repository.js';
+import { buildPdfContent } from './pdfContent.js';
+
+/** The caller checks that the user may read `invoice`. */
+export async function createInvoicePdfResponse(
+  context: Context,
+  invoice: InvoiceDetail,
+  locale: Locale,
+): Promise<BinaryResponse> {
+  const clinic = await getOrganisation(context.db, invoice.clinicId);
+  const today = getLocalDate(context.now, clinic.timeZone);
+  return new BinaryResponse({
+    contentType: 'application/pdf',
+    fileName: `invoice-${invoice.number ?? 'draft'}.pdf`,
+    body: await context.dependencies.renderPdf(
+      buildPdfContent({ invoice, clinic, locale, today }),
+    ),
+  });
+}

@@ -1,0 +1,24 @@
+import type { NewNotification } from '../../accounts/notifications/notifications.schemas.js';
+import type { Course } from './courses.schemas.js';
+
+export type CourseNotificationCode =
+  | 'course_rescheduled'
+  | 'course_relocated'
+  | 'course_deleted'
+  | 'enrolment_created'
+  | 'enrolment_waitlisted'
+  | 'enrolment_promoted'
+  | 'enrolment_cancelled'
+  | 'enrolment_cancelled_by_academy';
+
+/** Names no participant, so that erasing an account leaves nothing in the academy's inboxes. */
+export function buildCourseNotification(
+  code: CourseNotificationCode,
+  { id, title, academyName, start, timeZone }: Course,
+): NewNotification {
+  return {
+    code,
+    recordId: id,
+    params: { title, academyName, start, timeZone },
+  };
+}

@@ -1,0 +1,158 @@
+import type { Context, MemberContext } from '../../context.js';
+import { InvalidFieldError, requireFound } from '../../http/errors.js';
+import { parseAmountField } from '../../shared/money.js';
+import { deleteRecordNotifications } from '../../accounts/notifications/notifications.repository.js';
+import { notifyUsers } from '../../accounts/notifications/notifications.service.js';
+import {
+  buildCourseNotification,
+  type CourseNotificationCode,
+} from './courseNotification.js';
+import * as repository from './courses.repository.js';
+import type { Course, CourseChanges, NewCourse } from './courses.schemas.js';
+import {
+  listActiveUserIds,
+  promoteWaitlistedUsers,
+} from './enrolments.repository.js';
+
+export function hasStarted(
+  { start }: Pick<Course, 'start'>,
+  now: Date,
+): boolean {
+  return start <= now.toISOString();
+}
+
+export function hasEnded({ end }: Course, now: Date): boolean {
+  return end <= now.toISOString();
+}
+
+function assertEndAfterStart({ start, end }: NewCourse): void {
+  if (end <= start) {
+    throw new InvalidFieldError(
+      'end',
+      'course_ends_before_start',
+      `end must be after start ${start}, received ${end}`,
+    );
+  }
+}
+
+function assertFutureStart({ start }: NewCourse, now: Date): void {
+  if (hasStarted({ start }, now)) {
+    throw new InvalidFieldError(
+      'start',
+      'in_past',
+      `start must be in the future, received ${start}`,
+    );
+  }
+}
+
+function assertSeatsCoverEnrolled({ seats, enrolledCount }: Course): void {
+  if (seats < enrolledCount) {
+    throw new InvalidFieldError(
+      'seats',
+      'below_enrolled_count',
+      `seats must be at least enrolledCount ${enrolledCount}, received ${seats}`,
+      { enrolledCount },
+    );
+  }
+}
+
+/** Notifies the enrolled and the waitlisted users, unless the course is over. */
+async function notifyParticipants(
+  context: Context,
+  code: CourseNotificationCode,
+  course: Course,
+): Promise<void> {
+  if (!hasEnded(course, context.now)) {
+    const userIds = await listActiveUserIds(context.db, course.id);
+    await notifyUsers(context, userIds, buildCourseNotification(code, course));
+  }
+}
+
+export async function getCourse(
+  { db, organisation }: MemberContext,
+  id: string,
+): Promise<Course> {
+  return requireFound(
+    await repository.findCourse(db, organisation.id, id),
+    'course',
+  );
+}
+
+/** Every change to a course or its enrolments takes this lock first, so seats are counted one change at a time. */
+export async function lockCourse(
+  { db }: Context,
+  academyId: string,
+  id: string,
+): Promise<Course> {
+  return requireFound(await repository.lockCourse(db, academyId, id), 'course');
+}
+
+/** Promotes from the waitlist into the free seats of a locked course, and updates its counts. */
+export async function fillFreeSeats(
+  context: Context,
+  course: Course,
+): Promise<void> {
+  if (!hasEnded(course, context.now)) {
+    await notifyUsers(
+      context,
+      await promoteWaitlistedUsers(context.db, course),
+      buildCourseNotification('enrolment_promoted', course),
+    );
+  }
+  await repository.updateEnrolmentCounts(context.db, course.id);
+}
+
+export async function createCourse(
+  context: MemberContext,
+  input: NewCourse,
+): Promise<Course> {
+  const { db, now, organisation } = context;
+  assertFutureStart(input, now);
+  assertEndAfterStart(input);
+  const { id } = await repository.insertCourse(db, organisation, {
+    description: '',
+    venue: '',
+    ...input,
+    fee: parseAmountField('fee', input.fee, organisation.fractionDigits),
+  });
+  return getCourse(context, id);
+}
+
+export async function updateCourse(
+  context: MemberContext,
+  id: string,
+  changes: CourseChanges,
+): Promise<Course> {
+  const { db, now, organisation } = context;
+  const previous = await lockCourse(context, organisation.id, id);
+  const course = { ...previous, ...changes };
+  if (course.start !== previous.start) {
+    assertFutureStart(course, now);
+  }
+  assertEndAfterStart(course);
+  assertSeatsCoverEnrolled(course);
+
+  await repository.updateCourse(db, id, {
+    ...course,
+    fee: parseAmountField('fee', course.fee, organisation.fractionDigits),
+  });
+  if (course.start !== previous.start || course.end !== previous.end) {
+    await notifyParticipants(context, 'course_rescheduled', course);
+  }
+  if (course.venue !== previous.venue) {
+    await notifyParticipants(context, 'course_relocated', course);
+  }
+  await fillFreeSeats(context, course);
+  return getCourse(context, id);
+}
+
+export async function deleteCourse(
+  context: Context,
+  academyId: string,
+  id: string,
+): Promise<void> {
+  const course = await lockCourse(context, academyId, id);
+  await deleteRecordNotifications(context.db, [id]);
+  await notifyParticipants(context, 'course_deleted', course);
+  await repository.deleteCourse(context.db, id);
+}

@@ -1,0 +1,119 @@
+import type { Context, UserContext } from '../../context.js';
+import { ForbiddenError, InvalidFieldError } from '../../http/errors.js';
+import {
+  assertFilesAttachable,
+  deleteFiles,
+  listPhotoFileIds,
+} from '../../platform/files/files.service.js';
+import { lockUser } from '../../accounts/users/userLock.repository.js';
+import { getUser } from '../../accounts/users/users.repository.js';
+import * as repository from './dentistProfiles.repository.js';
+import type {
+  DentistProfile,
+  DentistProfileValues,
+  ProfileCase,
+} from './dentistProfiles.schemas.js';
+import {
+  deleteAllProfileCases,
+  listProfileCases,
+} from './profileCases.repository.js';
+
+const MAX_SUGGESTED_NAME_LENGTH = 40;
+
+export function getPageUrl({ dependencies }: Context, slug: string): string {
+  return `${dependencies.config.PUBLIC_URL}/d/${slug}`;
+}
+
+export function listCaseFileIds({
+  beforeFileId,
+  afterFileId,
+}: Pick<ProfileCase, 'beforeFileId' | 'afterFileId'>): string[] {
+  return [beforeFileId, afterFileId];
+}
+
+export async function assertTreatsPatients({
+  db,
+  userId,
+}: UserContext): Promise<void> {
+  if (!(await repository.isTreatingPatients(db, userId))) {
+    throw new ForbiddenError(
+      'a public page requires a membership with treatsPatients',
+    );
+  }
+}
+
+/** Turns "Dr. Chloé Adel" into `dr-chloe-adel`, with a suffix when that is taken or has no Latin letters. */
+async function suggestSlug({ db, userId }: UserContext): Promise<string> {
+  const { displayName } = await getUser(db, userId);
+  const words = displayName
+    .normalize('NFKD')
+    .replace(/\p{Mark}/gu, '')
+    .toLowerCase()
+    .slice(0, MAX_SUGGESTED_NAME_LENGTH)
+    .split(/[^a-z0-9]+/)
+    .filter(word => word !== '' && word !== 'dr');
+  const slug = ['dr', ...words].join('-');
+  return words.length === 0 || (await repository.isSlugTaken(db, userId, slug))
+    ? `${slug}-${userId.slice(0, 8)}`
+    : slug;
+}
+
+/** Returns an empty draft until the user saves a profile. */
+export async function getDentistProfile(
+  context: UserContext,
+): Promise<DentistProfile> {
+  const savedValues = await repository.findDentistProfile(
+    context.db,
+    context.userId,
+  );
+  const values = savedValues ?? {
+    slug: await suggestSlug(context),
+    bio: '',
+    skills: [],
+    photoFileId: null,
+    published: false,
+  };
+  return {
+    ...values,
+    url: getPageUrl(context, values.slug),
+    cases: await listProfileCases(context.db, context.userId),
+  };
+}
+
+export async function saveDentistProfile(
+  context: UserContext,
+  values: DentistProfileValues,
+): Promise<DentistProfile> {
+  const { db, userId } = context;
+  await assertTreatsPatients(context);
+  await lockUser(db, userId);
+  if (await repository.isSlugTaken(db, userId, values.slug)) {
+    throw new InvalidFieldError(
+      'slug',
+      'taken',
+      `slug ${values.slug} belongs to another user`,
+    );
+  }
+  await assertFilesAttachable(context, { userId }, listPhotoFileIds(values), {
+    field: 'photoFileId',
+    imagesOnly: true,
+  });
+  const previousValues = await repository.findDentistProfile(db, userId);
+  await repository.upsertDentistProfile(db, userId, values);
+  await deleteFiles(context, listPhotoFileIds(previousValues));
+  return getDentistProfile(context);
+}
+
+/** Deletes the profile, its cases and their photos. Call it in a transaction. */
+export async function deleteDentistProfile(
+  context: Context,
+  userId: string,
+): Promise<void> {
+  await lockUser(context.db, userId);
+  const profile = await repository.deleteDentistProfile(context.db, userId);
+  const cases = await deleteAllProfileCases(context.db, userId);
+  await deleteFiles(context, [
+    ...listPhotoFileIds(profile),
+    ...cases.flatMap(listCaseFileIds),
+  ]);
+}

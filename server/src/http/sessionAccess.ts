@@ -1,0 +1,50 @@
+import { queryPreparedRows, sql, type Database } from '../db/query.js';
+import type {
+  OrganisationSettings,
+  Role,
+} from '../accounts/organisations/organisations.schemas.js';
+
+export interface AccessKey {
+  sessionId: string;
+  organisationId: string | null;
+}
+
+export type SessionAccess = {
+  /** Null when the session does not exist. */
+  userId: string | null;
+} & (
+  | { role: Role; organisation: OrganisationSettings }
+  | { role: null; organisation: null }
+);
+
+/** Reads each key's session and its user's membership of the organisation, in the order of `keys`. */
+export function listSessionAccess(
+  db: Database,
+  keys: readonly AccessKey[],
+): Promise<SessionAccess[]> {
+  // The subqueries in unnest and LIMIT 1 give any number of keys the same plan: lookups by id.
+  return queryPreparedRows(
+    db,
+    sql`
+      SELECT access.*
+      FROM unnest(
+        (SELECT ${keys.map(key => key.sessionId)}::uuid[]),
+        (SELECT ${keys.map(key => key.organisationId)}::uuid[])
+      ) WITH ORDINALITY AS keys (session_id, organisation_id, key_index)
+      LEFT JOIN LATERAL (
+        SELECT sessions.user_id, role, (
+          SELECT json_build_object(
+            'id', id, 'type', type, 'name', name, 'country', country,
+            'timeZone', time_zone, 'currency', currency, 'fractionDigits', fraction_digits
+          )
+          FROM organisations WHERE id = memberships.organisation_id
+        ) AS organisation
+        FROM sessions
+        LEFT JOIN memberships
+          ON memberships.user_id = sessions.user_id AND memberships.organisation_id = keys.organisation_id
+        WHERE sessions.id = keys.session_id
+        LIMIT 1
+      ) access ON true
+      ORDER BY key_index`,
+  );
+}

@@ -1,0 +1,69 @@
+import { buildWholePage, createPageSchema } from '../../http/pagination.js';
+import { defineMemberRoute, defineUserRoute } from '../../http/route.js';
+import { idParamsSchema } from '../../shared/schemas.js';
+import { organisationSchema } from '../../accounts/organisations/organisations.schemas.js';
+import {
+  previewAccountDeletion,
+  requestAccountDeletion,
+} from './accountDeletion.service.js';
+import {
+  accountDeletionPreviewSchema,
+  deletedOrganisationSchema,
+  organisationDeletionRequestSchema,
+  scheduledDeletionSchema,
+} from './deletion.schemas.js';
+import { listRestorableOrganisations } from './organisationDeletion.repository.js';
+import {
+  requestOrganisationDeletion,
+  restoreOrganisation,
+} from './organisationDeletion.service.js';
+
+export const deletionRoutes = [
+  defineUserRoute({
+    method: 'get',
+    path: '/me/deletion',
+    operationId: 'previewAccountDeletion',
+    summary: 'Get what deleting the account now would involve',
+    response: accountDeletionPreviewSchema,
+    handle: context => previewAccountDeletion(context),
+  }),
+  defineUserRoute({
+    method: 'post',
+    path: '/me/deletion',
+    operationId: 'requestAccountDeletion',
+    summary:
+      'Sign out everywhere, and erase the account in 30 days unless the user signs in',
+    response: scheduledDeletionSchema,
+    handle: context => requestAccountDeletion(context),
+  }),
+  defineMemberRoute({
+    method: 'post',
+    path: '/deletion',
+    operationId: 'requestOrganisationDeletion',
+    summary:
+      'Hide the organisation, and erase it in 30 days unless it is restored',
+    permission: 'organisation.administer',
+    body: organisationDeletionRequestSchema,
+    response: scheduledDeletionSchema,
+    handle: (context, { body }) =>
+      requestOrganisationDeletion(context, body.name),
+  }),
+  defineUserRoute({
+    method: 'get',
+    path: '/me/deleted-organisations',
+    operationId: 'listDeletedOrganisations',
+    summary: 'List the deleted organisations that the user can restore',
+    response: createPageSchema(deletedOrganisationSchema),
+    handle: async ({ db, now, userId }) =>
+      buildWholePage(await listRestorableOrganisations(db, userId, now)),
+  }),
+  defineUserRoute({
+    method: 'post',
+    path: '/me/deleted-organisations/{id}/restore',
+    operationId: 'restoreOrganisation',
+    summary: 'Restore a deleted organisation that the user owns',
+    params: idParamsSchema,
+    response: organisationSchema,
+    handle: (context, { params }) => restoreOrganisation(context, params.id),
+  }),
+];

@@ -1,0 +1,89 @@
+import type { PatientIdentity } from '../../records/patients/patientImport.repository.js';
+
+const IDENTIFIERS = ['fileNumber', 'phone', 'birthDate'] as const;
+// Keeps a file in which one name repeats on every row from taking quadratic time.
+const MAX_BUCKET_SIZE = 50;
+
+function hasConflict(a: PatientIdentity, b: PatientIdentity): boolean {
+  return IDENTIFIERS.some(key => a[key] && b[key] && a[key] !== b[key]);
+}
+
+function hasEqualIdentifiers(a: PatientIdentity, b: PatientIdentity): boolean {
+  return IDENTIFIERS.every(key => a[key] === b[key]);
+}
+
+function sharesIdentifier(a: PatientIdentity, b: PatientIdentity): boolean {
+  const sharedKey = IDENTIFIERS.find(key => a[key] && a[key] === b[key]);
+  // The file number settles it, even when the phone has changed since.
+  return (
+    sharedKey === 'fileNumber' ||
+    (sharedKey !== undefined && !hasConflict(a, b))
+  );
+}
+
+/** The keys for a patient whose name's bucket is full. */
+function listOverflowKeys(patient: PatientIdentity): string[] {
+  const identifiers = IDENTIFIERS.flatMap(key => patient[key] ?? []);
+  return [...new Set([identifiers.join(), ...identifiers])].map(
+    identifier => `${patient.nameKey} ${identifier}`,
+  );
+}
+
+/** Finds the patients that a row may refer to. Every key has the name, so relatives who share a phone never match. */
+export class PatientIndex {
+  private readonly buckets = new Map<string, PatientIdentity[]>();
+  private readonly fileNumberOwners = new Map<string, PatientIdentity>();
+
+  private isFull(key: string): boolean {
+    return this.buckets.get(key)?.length === MAX_BUCKET_SIZE;
+  }
+
+  private listKeys(patient: PatientIdentity): string[] {
+    const { nameKey } = patient;
+    return this.isFull(nameKey)
+      ? [nameKey, ...listOverflowKeys(patient)]
+      : [nameKey];
+  }
+
+  addPatient(patient: PatientIdentity): void {
+    for (const key of this.listKeys(patient)) {
+      const bucket = this.buckets.get(key);
+      if (!bucket) {
+        this.buckets.set(key, [patient]);
+      } else if (!this.isFull(key)) {
+        bucket.push(patient);
+      }
+    }
+    if (patient.fileNumber) {
+      this.fileNumberOwners.set(patient.fileNumber, patient);
+    }
+  }
+
+  /** Finds a patient of the same name who shares an identifier, or who like `row` has none. */
+  findMatch(row: PatientIdentity): PatientIdentity | undefined {
+    const patients = this.listKeys(row).flatMap(
+      key => this.buckets.get(key) ?? [],
+    );
+    return (
+      patients.find(patient => hasEqualIdentifiers(patient, row)) ??
+      patients.find(patient => sharesIdentifier(patient, row))
+    );
+  }
+
+  /** Lists the patients of the same name whom no identifier tells apart from `row`. */
+  listNamesakes(row: PatientIdentity): PatientIdentity[] {
+    const patients = this.buckets.get(row.nameKey) ?? [];
+    return patients.filter(patient => !hasConflict(patient, row));
+  }
+
+  findFileNumberOwner({
+    fileNumber,
+  }: PatientIdentity): PatientIdentity | undefined {
+    return fileNumber ? this.fileNumberOwners.get(fileNumber) : undefined;
+  }
+
+  isFileNumberTaken(row: PatientIdentity): boolean {
+    const owner = this.findFileNumberOwner(row);
+    return owner !== undefined && owner.nameKey !== row.nameKey;
+  }
+}

@@ -1,0 +1,95 @@
+import type { Context } from '../../context.js';
+import { runInTransaction } from '../../db/runInTransaction.js';
+import type { Job } from '../../jobs/job.js';
+import { addTime } from '../../shared/time.js';
+import { recordAuditEntry } from '../../accounts/auditLog/auditLog.service.js';
+import { deleteFiles } from '../../platform/files/files.service.js';
+import { getOrganisation } from '../../accounts/organisations/organisations.repository.js';
+import { getUser } from '../../accounts/users/users.repository.js';
+import { deleteExpiredImports } from './imports.repository.js';
+import { importRunSchema, type ImportRun } from './imports.schemas.js';
+import { getSource, getStoredImport } from './imports.service.js';
+import { buildPreview, type SaveContext } from './plan.js';
+import { planImport } from './planImport.js';
+import { replaceProblems } from './problems.service.js';
+import * as repository from './runs.repository.js';
+
+const HEARTBEAT_INTERVAL_MS = 500;
+const STALL_TIMEOUT_SECONDS = 30;
+
+/** Writes the progress outside the import's transaction, so that clients see it before the commit. */
+function startHeartbeat({ dependencies }: Context, run: ImportRun) {
+  const { pool, clock, logger } = dependencies;
+  let progress = 0;
+  const timer = setInterval(() => {
+    repository
+      .recordHeartbeat(pool, run, progress, clock.now())
+      .catch((error: unknown) =>
+        logger.warn({ err: error }, 'import heartbeat failed'),
+      );
+  }, HEARTBEAT_INTERVAL_MS);
+  return {
+    reportProgress(savedCount: number, totalCount: number) {
+      progress = savedCount / totalCount;
+    },
+    stopHeartbeat: () => clearInterval(timer),
+  };
+}
+
+async function runImport(context: SaveContext, run: ImportRun): Promise<void> {
+  const stored = await getStoredImport(context, run.id);
+  const source = getSource(stored);
+  // Planned again, because records may have changed since the preview.
+  const plan = await planImport(context, source, stored.options);
+
+  await runInTransaction(context, async transaction => {
+    await replaceProblems(transaction, run.id, plan);
+    await plan.saveRows(transaction);
+    await repository.markCompleted(transaction.db, run, buildPreview(plan));
+    await deleteFiles(transaction, [source.fileId]);
+    await recordAuditEntry(transaction, {
+      organisationId: context.organisation.id,
+      action: 'records_imported',
+    });
+  });
+}
+
+export const runImportJob: Job = {
+  name: repository.RUN_IMPORT_JOB_NAME,
+  async run(context, payload) {
+    const { db, dependencies } = context;
+    const run = importRunSchema.parse(payload);
+    const currentRun = await repository.findCurrentRun(db, run);
+    if (!currentRun) {
+      return;
+    }
+    const { organisationId, userId } = currentRun;
+    const organisation = await getOrganisation(db, organisationId);
+    const { locale } = await getUser(db, userId);
+    const { reportProgress, stopHeartbeat } = startHeartbeat(context, run);
+    try {
+      await runImport(
+        { ...context, organisation, userId, locale, reportProgress },
+        run,
+      );
+    } catch (error) {
+      dependencies.logger.error({ err: error }, 'import failed');
+      await repository.markFailed(db, run);
+    } finally {
+      stopHeartbeat();
+    }
+  },
+};
+
+export const cleanUpImportsJob: Job = {
+  name: 'cleanUpImports',
+  cron: '* * * * *',
+  run: context =>
+    runInTransaction(context, async transaction => {
+      const { db, now } = transaction;
+      await deleteFiles(transaction, await deleteExpiredImports(db, now));
+      // An instance that is killed leaves its import running, with nothing saved.
+      const cutoff = addTime(now, { seconds: -STALL_TIMEOUT_SECONDS });
+      await repository.restartStalledRuns(db, cutoff, now);
+    }),
+};

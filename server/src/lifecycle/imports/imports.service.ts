@@ -1,0 +1,207 @@
+import type { Context, MemberContext } from '../../context.js';
+import { runInTransaction } from '../../db/runInTransaction.js';
+import {
+  assertTransition,
+  ConflictError,
+  HttpError,
+  InvalidFieldError,
+  requireFound,
+} from '../../http/errors.js';
+import { addTime } from '../../shared/time.js';
+import { findUploadedFile } from '../../platform/files/files.repository.js';
+import { deleteFiles } from '../../platform/files/files.service.js';
+import { lockOrganisation } from '../../accounts/organisations/organisations.repository.js';
+import type { OrganisationType } from '../../accounts/organisations/organisations.schemas.js';
+import * as repository from './imports.repository.js';
+import type {
+  ImportKind,
+  ImportOptions,
+  ListImport,
+  NewImport,
+} from './imports.schemas.js';
+import {
+  buildPreview,
+  type ImportPlan,
+  type OrganisationContext,
+} from './plan.js';
+import { planImport } from './planImport.js';
+import { replaceProblems } from './problems.service.js';
+import { hasRunningImport, startRun } from './runs.repository.js';
+
+const RETENTION_HOURS = 2;
+
+const ORGANISATION_TYPES: Record<ImportKind, OrganisationType> = {
+  patients: 'clinic',
+  products: 'store',
+};
+
+const TRANSITIONS: Record<ListImport['status'], ListImport['status'][]> = {
+  preview: ['preview', 'running'],
+  running: ['completed', 'failed'],
+  failed: ['preview', 'running'],
+  completed: [],
+};
+
+interface PlannedImport extends NewImport {
+  fileName: string;
+  plan: ImportPlan;
+}
+
+function getRetentionPeriod({ now }: Context) {
+  return { now, expiresAt: addTime(now, { hours: RETENTION_HOURS }) };
+}
+
+export async function getStoredImport(
+  { db, organisation, now }: OrganisationContext,
+  id: string,
+): Promise<repository.StoredImport> {
+  return requireFound(
+    await repository.findImport(db, organisation.id, id, now),
+    'import',
+  );
+}
+
+export function getSource({
+  kind,
+  fileId,
+}: repository.StoredImport): NewImport {
+  return { kind, fileId: requireFound(fileId ?? undefined, 'file') };
+}
+
+async function lockImport(
+  context: MemberContext,
+  id: string,
+): Promise<repository.StoredImport> {
+  await repository.lockImport(context.db, context.organisation.id, id);
+  return getStoredImport(context, id);
+}
+
+export async function getImport(
+  context: MemberContext,
+  id: string,
+): Promise<ListImport> {
+  const { fileId, options, ...listImport } = await getStoredImport(context, id);
+  return listImport;
+}
+
+/** Deletes a file that it refuses, which would otherwise stay for a day. */
+export async function planNewImport(
+  context: MemberContext,
+  source: NewImport,
+): Promise<PlannedImport> {
+  const { db, organisation, userId } = context;
+  if (ORGANISATION_TYPES[source.kind] !== organisation.type) {
+    throw new InvalidFieldError(
+      'kind',
+      'invalid',
+      `organisation type ${organisation.type} cannot import ${source.kind}`,
+    );
+  }
+  const owner = { organisationId: organisation.id };
+  const file = await findUploadedFile(db, owner, userId, source.fileId);
+  if (!file) {
+    throw new InvalidFieldError(
+      'fileId',
+      'file_not_found',
+      'fileId must refer to a file that the user uploaded to the organisation',
+    );
+  }
+  try {
+    const plan = await planImport(context, source, {});
+    return { ...source, fileName: file.name, plan };
+  } catch (error) {
+    if (error instanceof HttpError) {
+      await runInTransaction(context, transaction =>
+        deleteFiles(transaction, [file.id]),
+      );
+    }
+    throw error;
+  }
+}
+
+/** Returns the id of the new import. */
+export async function createImport(
+  context: MemberContext,
+  { plan, ...source }: PlannedImport,
+): Promise<string> {
+  const { id } = await repository.insertImport(
+    context.db,
+    context.organisation.id,
+    { ...source, preview: buildPreview(plan) },
+    getRetentionPeriod(context),
+  );
+  await replaceProblems(context, id, plan);
+  return id;
+}
+
+/** Another encoding or sheet gives other columns, so the choices about the earlier ones are dropped. */
+function mergeOptions(
+  options: ImportOptions,
+  changes: ImportOptions,
+): ImportOptions {
+  return 'encoding' in changes || 'sheetIndex' in changes
+    ? changes
+    : { ...options, ...changes };
+}
+
+export async function updateImport(
+  context: MemberContext,
+  id: string,
+  changes: ImportOptions,
+): Promise<ListImport> {
+  const stored = await getStoredImport(context, id);
+  assertTransition(TRANSITIONS, stored.status, 'preview');
+  const options = mergeOptions(stored.options, changes);
+  const plan = await planImport(context, getSource(stored), options);
+
+  return runInTransaction(context, async transaction => {
+    // The import may have been started while the file was being read.
+    const { status } = await lockImport(transaction, id);
+    assertTransition(TRANSITIONS, status, 'preview');
+    const preview = buildPreview(plan);
+    await repository.updatePreview(transaction.db, id, { options, preview });
+    await replaceProblems(transaction, id, plan);
+    return getImport(transaction, id);
+  });
+}
+
+export async function startImport(
+  context: MemberContext,
+  id: string,
+): Promise<Pick<ListImport, 'id' | 'status'>> {
+  const { db, organisation, userId } = context;
+  await lockOrganisation(db, organisation.id);
+  const { status, preview } = await lockImport(context, id);
+  assertTransition(TRANSITIONS, status, 'running');
+  const { blocker } = preview.layout;
+  if (blocker) {
+    throw new ConflictError(
+      blocker,
+      `the import cannot start while preview.layout.blocker is ${blocker}`,
+    );
+  }
+  if (await hasRunningImport(db, organisation.id)) {
+    throw new ConflictError(
+      'import_running',
+      'another import of the organisation is running',
+    );
+  }
+  await startRun(db, id, userId, getRetentionPeriod(context));
+  return { id, status: 'running' };
+}
+
+/** Deletes the file, the preview and the problems. Imported records stay. */
+export async function deleteImport(
+  context: MemberContext,
+  id: string,
+): Promise<void> {
+  const { status, fileId } = await lockImport(context, id);
+  if (status === 'running') {
+    throw new ConflictError(
+      'import_running',
+      'a running import cannot be deleted',
+    );
+  }
+  await repository.deleteImport(context.db, id);
+  await deleteFiles(context, fileId ? [fileId] : []);
+}

@@ -1,0 +1,90 @@
+import type { HttpError } from '../../../http/errors.js';
+import type { OrganisationSettings } from '../../../accounts/organisations/organisations.schemas.js';
+import type {
+  DateOrder,
+  DecimalSeparator,
+  Field,
+  ImportedPatient,
+  ImportedProduct,
+  ImportKind,
+  ImportOptions,
+  Layout,
+  ProblemCode,
+} from '../imports.schemas.js';
+
+/** Only a workbook has numbers, which need no guess about their separators. */
+export type Cell = string | number;
+
+export interface SheetRow {
+  rowNumber: number;
+  cells: Cell[];
+}
+
+export interface Sheet {
+  name: string;
+  /** Without the empty rows. */
+  rows: SheetRow[];
+}
+
+export interface ParseRequest<Kind extends ImportKind = ImportKind> {
+  kind: Kind;
+  contentType: string;
+  options: ImportOptions;
+  organisation: Pick<
+    OrganisationSettings,
+    'country' | 'currency' | 'fractionDigits'
+  >;
+  /** The organisation's current date. */
+  today: string;
+}
+
+/** What is needed, besides a cell, to read its value. */
+export interface ValueFormat extends Pick<
+  ParseRequest,
+  'organisation' | 'today'
+> {
+  dateOrder?: DateOrder;
+  decimalSeparator?: DecimalSeparator;
+}
+
+export interface CellProblem {
+  code: ProblemCode;
+  field?: Field;
+  value?: string;
+}
+
+export interface ParsedValues {
+  patients: ImportedPatient;
+  /** An absent value leaves an existing product's as it is. */
+  products: Pick<ImportedProduct, 'sku'> & Partial<ImportedProduct>;
+}
+
+/** The request that would map the offered balance column, and its layout. */
+export interface BalanceOffer {
+  request: ParseRequest;
+  layout: Layout;
+}
+
+export interface OfferedBalance extends Pick<ImportedPatient, 'balance'> {
+  problems: CellProblem[];
+}
+
+export interface ParsedRow<Kind extends ImportKind = ImportKind> {
+  rowNumber: number;
+  /** Absent when the row cannot be imported. */
+  values?: ParsedValues[Kind];
+  problems: CellProblem[];
+  offeredBalance?: OfferedBalance;
+}
+
+export interface ParsedFile<Kind extends ImportKind = ImportKind> {
+  layout: Layout;
+  balanceOffer?: BalanceOffer;
+  /** Empty while the layout has a blocker. */
+  rows: ParsedRow<Kind>[];
+}
+
+/** The first line of the parser process's output. Each later line is a batch of rows. */
+export type ParseOutcome =
+  | { request: ParseRequest; layout: Layout; balanceOffer?: BalanceOffer }
+  | { refusal: Pick<HttpError, 'status' | 'code' | 'message' | 'extensions'> };

@@ -1,0 +1,72 @@
+import { randomUUID } from 'node:crypto';
+import { sumAmounts } from '../../shared/money.js';
+import type { Locale } from '../../shared/schemas.js';
+import { insertAllergies } from '../../records/healthFiles/healthFileImport.repository.js';
+import { insertOpeningInvoices } from '../../billing/invoices/openingInvoices.repository.js';
+import { insertPatients } from '../../records/patients/patientImport.repository.js';
+import { mapInBatches } from './batches.js';
+import { createBatchWriter } from './batchWriter.js';
+import type { ImportedPatient } from './imports.schemas.js';
+import type { ParsedFile } from './parser/types.js';
+import { matchPatients } from './patientMatching.js';
+import {
+  listValues,
+  type ImportPlan,
+  type OrganisationContext,
+  type SaveContext,
+} from './plan.js';
+
+const OPENING_BALANCE_DESCRIPTIONS: Record<Locale, string> = {
+  en: 'Opening balance',
+  ar: 'رصيد افتتاحي',
+};
+
+async function savePatients(
+  context: SaveContext,
+  newPatients: ImportedPatient[],
+): Promise<void> {
+  const { db, now, organisation, userId, locale } = context;
+  const patients = await mapInBatches(newPatients, patient => ({
+    id: randomUUID(),
+    ...patient,
+  }));
+  const balances = patients.flatMap(({ id, balance }) =>
+    balance ? { patientId: id, amount: balance } : [],
+  );
+  const writeInBatches = createBatchWriter(
+    context,
+    patients.length + balances.length,
+  );
+
+  await writeInBatches(patients, async batch => {
+    await insertPatients(db, organisation.id, batch, now);
+    await insertAllergies(db, organisation.id, batch, { userId, now });
+  });
+  // Invoices come last, because the clinic cannot issue another one until the commit.
+  const description = OPENING_BALANCE_DESCRIPTIONS[locale];
+  await writeInBatches(balances, batch =>
+    insertOpeningInvoices(db, organisation, batch, { description, now }),
+  );
+}
+
+/** Existing patients are left as they are, so only new ones get allergies and an opening balance. */
+export async function planPatientImport(
+  context: OrganisationContext,
+  file: ParsedFile<'patients'>,
+): Promise<ImportPlan> {
+  const rows = await matchPatients(context, file);
+  const newPatients = listValues(rows, { isNew: true });
+  const balances = newPatients.flatMap(patient => patient.balance ?? []);
+  const total = sumAmounts(balances).toFixed(
+    context.organisation.fractionDigits,
+  );
+  return {
+    layout: file.layout,
+    rows,
+    openingBalances:
+      balances.length > 0
+        ? { invoiceCount: balances.length, total }
+        : undefined,
+    saveRows: saveContext => savePatients(saveContext, newPatients),
+  };
+}

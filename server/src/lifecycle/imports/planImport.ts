@@ -1,0 +1,34 @@
+import { requireFound } from '../../http/errors.js';
+import { getLocalDate } from '../../shared/time.js';
+import { findFile } from '../../platform/files/files.repository.js';
+import { getFilePath } from '../../platform/files/fileStorage.js';
+import { FileTooLargeError } from '../../platform/files/sizeLimits.js';
+import type { ImportOptions, NewImport } from './imports.schemas.js';
+import { MAX_IMPORT_FILE_SIZE } from './limits.js';
+import { planPatientImport } from './patientImport.service.js';
+import type { ImportPlan, OrganisationContext } from './plan.js';
+import { planProductImport } from './productImport.service.js';
+import { runParser } from './runParser.js';
+
+/** Reads the file and compares it with the saved records. It can take seconds, so call it outside a transaction. */
+export async function planImport(
+  context: OrganisationContext,
+  { kind, fileId }: NewImport,
+  options: ImportOptions,
+): Promise<ImportPlan> {
+  const file = requireFound(await findFile(context.db, fileId), 'file');
+  if (file.size > MAX_IMPORT_FILE_SIZE) {
+    throw new FileTooLargeError(MAX_IMPORT_FILE_SIZE);
+  }
+  const { country, currency, fractionDigits, timeZone } = context.organisation;
+  const path = getFilePath(context, file.id, 'original');
+  const request = {
+    contentType: file.contentType,
+    options,
+    organisation: { country, currency, fractionDigits },
+    today: getLocalDate(context.now, timeZone),
+  };
+  return kind === 'patients'
+    ? planPatientImport(context, await runParser(path, { ...request, kind }))
+    : planProductImport(context, await runParser(path, { ...request, kind }));
+}

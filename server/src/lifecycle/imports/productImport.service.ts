@@ -1,0 +1,151 @@
+import {
+  listProductsAfterSku,
+  lockProductsBySku,
+  insertProducts,
+  updateProducts,
+} from '../../partners/products/productImport.repository.js';
+import { DEFAULT_LOW_STOCK_THRESHOLD } from '../../partners/products/products.service.js';
+import { BATCH_SIZE, mapInBatches } from './batches.js';
+import { createBatchWriter } from './batchWriter.js';
+import type { ImportedProduct } from './imports.schemas.js';
+import type {
+  CellProblem,
+  ParsedFile,
+  ParsedRow,
+  ParsedValues,
+} from './parser/types.js';
+import {
+  listValues,
+  type ImportPlan,
+  type OrganisationContext,
+  type PlannedRow,
+  type SaveContext,
+} from './plan.js';
+
+type ProductChanges = ParsedValues['products'];
+
+interface Catalogue {
+  productsBySku: Map<string, ImportedProduct>;
+  productsByUnpaddedSku: Map<string, ImportedProduct>;
+}
+
+async function loadCatalogue({
+  db,
+  organisation,
+}: OrganisationContext): Promise<Catalogue> {
+  const productsBySku = new Map<string, ImportedProduct>();
+  const productsByUnpaddedSku = new Map<string, ImportedProduct>();
+  let afterSku: string | undefined = '';
+  while (afterSku !== undefined) {
+    const products = await listProductsAfterSku(
+      db,
+      organisation.id,
+      afterSku,
+      BATCH_SIZE,
+    );
+    for (const product of products) {
+      productsBySku.set(product.sku, product);
+      if (/^0\d+$/.test(product.sku)) {
+        productsByUnpaddedSku.set(product.sku.replace(/^0+/, ''), product);
+      }
+    }
+    afterSku = products.at(-1)?.sku;
+  }
+  return { productsBySku, productsByUnpaddedSku };
+}
+
+function planNewProduct(
+  { rowNumber, problems }: ParsedRow,
+  changes: ProductChanges,
+): PlannedRow<ImportedProduct> {
+  const { name, price } = changes;
+  if (name && price) {
+    const defaults = {
+      stock: 0,
+      lowStockThreshold: DEFAULT_LOW_STOCK_THRESHOLD,
+    };
+    const values = { ...defaults, ...changes, name, price };
+    return { rowNumber, problems, record: { isNew: true, values } };
+  }
+  const field = name ? 'price' : 'name';
+  const cause: CellProblem = problems.find(
+    problem => problem.field === field,
+  ) ?? {
+    field,
+    code: `missing_${field}`,
+  };
+  return { rowNumber, problems: [cause] };
+}
+
+function matchRow(
+  row: ParsedRow<'products'>,
+  catalogue: Catalogue,
+  earlierSkus: Set<string>,
+): PlannedRow<ImportedProduct> {
+  const { rowNumber, values: changes, problems } = row;
+  if (!changes) {
+    return { rowNumber, problems };
+  }
+  const { sku, name } = changes;
+  const skuCell = { field: 'sku', value: sku } as const;
+  if (earlierSkus.has(sku)) {
+    return { rowNumber, problems: [{ ...skuCell, code: 'duplicate_row' }] };
+  }
+  earlierSkus.add(sku);
+
+  const product = catalogue.productsBySku.get(sku);
+  if (product) {
+    const values = { ...product, ...changes };
+    return { rowNumber, problems, record: { isNew: false, values } };
+  }
+  // A spreadsheet turns 00417 into 417, which would add the product a second time.
+  const paddedProduct = catalogue.productsByUnpaddedSku.get(sku);
+  if (paddedProduct && (name ?? paddedProduct.name) === paddedProduct.name) {
+    return { rowNumber, problems: [{ ...skuCell, code: 'sku_zeros_lost' }] };
+  }
+  return planNewProduct(row, changes);
+}
+
+async function saveProducts(
+  context: SaveContext,
+  newProducts: ImportedProduct[],
+  changes: ProductChanges[],
+): Promise<void> {
+  const { db, organisation } = context;
+  const writeInBatches = createBatchWriter(
+    context,
+    newProducts.length + changes.length,
+  );
+  await writeInBatches(newProducts, batch =>
+    insertProducts(db, organisation, batch),
+  );
+  await lockProductsBySku(
+    db,
+    organisation.id,
+    changes.map(({ sku }) => sku),
+  );
+  await writeInBatches(changes, batch =>
+    updateProducts(db, organisation.id, batch),
+  );
+}
+
+export async function planProductImport(
+  context: OrganisationContext,
+  file: ParsedFile<'products'>,
+): Promise<ImportPlan> {
+  const catalogue = await loadCatalogue(context);
+  const earlierSkus = new Set<string>();
+  const rows = await mapInBatches(file.rows, row =>
+    matchRow(row, catalogue, earlierSkus),
+  );
+  // Only the file's own values are written, so that an order confirmed meanwhile keeps its effect on the stock.
+  const changes = file.rows.flatMap(({ values }, index) =>
+    values && rows[index]?.record?.isNew === false ? values : [],
+  );
+  return {
+    layout: file.layout,
+    rows,
+    saveRows: saveContext =>
+      saveProducts(saveContext, listValues(rows, { isNew: true }), changes),
+  };
+}

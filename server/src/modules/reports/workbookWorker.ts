@@ -1,5 +1,0 @@
-// The entry point of the thread that renders report workbooks.
-import { serveRenderRequests } from '../../shared/workerRenderer.js';
-import { writeReportWorkbook } from './reportWorkbook.js';
-
-serveRenderRequests(writeReportWorkbook);

@@ -1,0 +1,111 @@
+// Cancels what a deleted organisation had open with other organisations.
+import type { Context } from '../context.js';
+import { requireFound } from '../http/errors.js';
+import { lockActiveGroupBuys } from './groupBuys/groupBuyRemoval.repository.js';
+import { markEnded } from './groupBuys/groupBuys.repository.js';
+import {
+  deleteJoin,
+  listJoinedQuantities,
+} from './groupBuys/joins.repository.js';
+import { cancelUndeliveredCases } from './labCases/labCaseRemoval.repository.js';
+import { notifyMembers } from '../accounts/notifications/notifications.service.js';
+import { lockUnshippedOrders } from './orders/orderRemoval.repository.js';
+import { findOrder, updateStatus } from './orders/orders.repository.js';
+import type { Organisation } from '../accounts/organisations/organisations.schemas.js';
+import { deleteComparisonIfEmpty } from './priceRequests/priceComparisons.repository.js';
+import { deleteUnclosedPriceRequests } from './priceRequests/priceRequestRemoval.repository.js';
+import { returnStock } from './products/stock.service.js';
+
+async function cancelLabCases(
+  context: Context,
+  { id, name }: Organisation,
+): Promise<void> {
+  for (const labCase of await cancelUndeliveredCases(context.db, id)) {
+    await notifyMembers(context, labCase.partnerId, 'records.read', {
+      code: 'case_cancelled',
+      recordId: labCase.id,
+      params: { name, number: labCase.number },
+    });
+  }
+}
+
+async function cancelPriceRequests(
+  context: Context,
+  { id, name }: Organisation,
+): Promise<void> {
+  for (const request of await deleteUnclosedPriceRequests(context.db, id)) {
+    await deleteComparisonIfEmpty(context.db, request.comparisonId);
+    await notifyMembers(context, request.partnerId, 'operations.manage', {
+      code: 'price_request_cancelled',
+      recordId: id,
+      params: { name },
+    });
+  }
+}
+
+async function cancelGroupBuys(
+  context: Context,
+  store: Organisation,
+): Promise<void> {
+  const { db, now } = context;
+  for (const { id, productName } of await lockActiveGroupBuys(db, store.id)) {
+    await markEnded(db, id, 'failed', now);
+    for (const { clinicId } of await listJoinedQuantities(db, id)) {
+      await notifyMembers(context, clinicId, 'operations.manage', {
+        code: 'group_buy_cancelled',
+        recordId: id,
+        params: { name: store.name, productName },
+      });
+    }
+  }
+}
+
+/** A reached group buy stays reached, because the other clinics count on its price. */
+async function leaveGroupBuys(
+  context: Context,
+  { id, name }: Organisation,
+): Promise<void> {
+  for (const groupBuy of await lockActiveGroupBuys(context.db, id)) {
+    await deleteJoin(context.db, groupBuy.id, id);
+    await notifyMembers(context, groupBuy.storeId, 'operations.manage', {
+      code: 'group_buy_left',
+      recordId: id,
+      params: { name, productName: groupBuy.productName },
+    });
+  }
+}
+
+async function cancelOrders(
+  context: Context,
+  organisation: Organisation,
+): Promise<void> {
+  const { db, now } = context;
+  const party = organisation.type === 'store' ? 'store' : 'clinic';
+  for (const { id } of await lockUnshippedOrders(db, organisation.id)) {
+    const order = requireFound(await findOrder(db, organisation, id), 'order');
+    if (order.status === 'confirmed') {
+      await returnStock(context, order.storeId, order.lines);
+    }
+    await updateStatus(db, id, 'cancelled', now, { party, reason: null });
+    const partnerId = party === 'store' ? order.clinicId : order.storeId;
+    await notifyMembers(context, partnerId, 'operations.manage', {
+      code: 'order_cancelled',
+      recordId: id,
+      params: { name: organisation.name, number: order.number },
+    });
+  }
+}
+
+export async function cancelPartnerExchanges(
+  context: Context,
+  organisation: Organisation,
+): Promise<void> {
+  await cancelLabCases(context, organisation);
+  await cancelPriceRequests(context, organisation);
+  if (organisation.type === 'store') {
+    await cancelGroupBuys(context, organisation);
+  } else {
+    await leaveGroupBuys(context, organisation);
+  }
+  await cancelOrders(context, organisation);
+}

@@ -1,0 +1,146 @@
+import type { MemberContext } from '../../context.js';
+import {
+  assertTransition,
+  ForbiddenError,
+  InvalidFieldError,
+  requireFound,
+} from '../../http/errors.js';
+import { notifyMembers } from '../../accounts/notifications/notifications.service.js';
+import { resolvePartnerField } from '../partners/partners.service.js';
+import { lockProducts } from '../products/products.repository.js';
+import { returnStock, takeStock } from '../products/stock.service.js';
+import { assertExpectedPrice } from './expectedPrice.js';
+import * as repository from './orders.repository.js';
+import type {
+  NewOrder,
+  Order,
+  OrderChanges,
+  OrderLineValues,
+  OrderParty,
+  OrderStatus,
+} from './orders.schemas.js';
+
+const TRANSITIONS: Record<OrderParty, Record<OrderStatus, OrderStatus[]>> = {
+  store: {
+    new: ['confirmed', 'cancelled'],
+    confirmed: ['shipped', 'cancelled'],
+    shipped: ['delivered'],
+    delivered: [],
+    cancelled: [],
+  },
+  clinic: {
+    new: ['cancelled'],
+    confirmed: [],
+    shipped: ['delivered'],
+    delivered: [],
+    cancelled: [],
+  },
+};
+
+/** A deleted store cannot finish an order that it had shipped, so the clinic does. */
+function canClinicSetStatus(order: Order, status: OrderStatus): boolean {
+  return (
+    status === 'cancelled' || (status === 'delivered' && order.store.deleted)
+  );
+}
+
+function notifyOtherParty(context: MemberContext, order: Order): Promise<void> {
+  const { id, name } = context.organisation;
+  const recipientId = id === order.storeId ? order.clinicId : order.storeId;
+  return notifyMembers(context, recipientId, 'operations.manage', {
+    code: `order_${order.status}`,
+    recordId: order.id,
+    params: { number: order.number, name },
+  });
+}
+
+async function priceLines(
+  { db }: MemberContext,
+  { storeId, lines }: NewOrder,
+): Promise<OrderLineValues[]> {
+  const productIds = lines.map(line => line.productId);
+  const products = await lockProducts(db, storeId, productIds);
+  return lines.map(({ productId, qty, expectedUnitPrice }, index) => {
+    const product = products.find(({ id }) => id === productId);
+    if (!product) {
+      throw new InvalidFieldError(
+        `lines.${index}.productId`,
+        'product_unavailable',
+        `store ${storeId} has no product ${productId}`,
+      );
+    }
+    const { sku, name, price } = product;
+    assertExpectedPrice(name, price, expectedUnitPrice);
+    return { productId, sku, name, qty, unitPrice: price };
+  });
+}
+
+export async function getOrder(
+  { db, organisation }: MemberContext,
+  id: string,
+): Promise<Order> {
+  return requireFound(
+    await repository.findOrder(db, organisation, id),
+    'order',
+  );
+}
+
+/** Takes no stock: the store may restock before it confirms. */
+export async function createOrder(
+  context: MemberContext,
+  input: NewOrder,
+): Promise<Order> {
+  const { db, now, organisation } = context;
+  const store = await resolvePartnerField(
+    context,
+    'storeId',
+    input.storeId,
+    'store',
+  );
+  const values = {
+    storeId: store.id,
+    clinicId: organisation.id,
+    groupBuyId: null,
+    currency: store.currency,
+    fractionDigits: store.fractionDigits,
+    lines: await priceLines(context, input),
+    note: input.note ?? '',
+  };
+  const { id } = await repository.insertOrder(db, values, now);
+  const order = await getOrder(context, id);
+  await notifyOtherParty(context, order);
+  return order;
+}
+
+export async function changeOrderStatus(
+  context: MemberContext,
+  id: string,
+  { status, cancellationReason }: OrderChanges,
+): Promise<Order> {
+  const { db, now, organisation } = context;
+  const party = organisation.type === 'store' ? 'store' : 'clinic';
+  await repository.lockOrder(db, organisation, id);
+  const order = await getOrder(context, id);
+  if (party === 'clinic' && !canClinicSetStatus(order, status)) {
+    throw new ForbiddenError(`only the store can set status ${status}`);
+  }
+  assertTransition(TRANSITIONS[party], order.status, status);
+
+  if (status === 'confirmed') {
+    await takeStock(context, order.storeId, order.lines);
+  } else if (status === 'cancelled' && order.status === 'confirmed') {
+    await returnStock(context, order.storeId, order.lines);
+  }
+  await repository.updateStatus(
+    db,
+    id,
+    status,
+    now,
+    status === 'cancelled'
+      ? { party, reason: cancellationReason || null }
+      : undefined,
+  );
+  const updatedOrder = await getOrder(context, id);
+  await notifyOtherParty(context, updatedOrder);
+  return updatedOrder;
+}

@@ -1,0 +1,163 @@
+import Big from 'big.js';
+import type { MemberContext } from '../../context.js';
+import {
+  assertTransition,
+  ConflictError,
+  requireFound,
+} from '../../http/errors.js';
+import { parseAmountField } from '../../shared/money.js';
+import { deleteRecordNotifications } from '../../accounts/notifications/notifications.repository.js';
+import { notifyMembers } from '../../accounts/notifications/notifications.service.js';
+import {
+  deleteComparisonIfEmpty,
+  lockComparison,
+} from './priceComparisons.repository.js';
+import * as repository from './priceRequests.repository.js';
+import type {
+  PriceRequest,
+  PriceRequestOutcome,
+  PriceRequestStatus,
+  QuoteInput,
+} from './priceRequests.schemas.js';
+
+const STATUS_TRANSITIONS: Record<PriceRequestStatus, PriceRequestStatus[]> = {
+  open: ['quoted', 'closed'],
+  quoted: ['quoted', 'closed'],
+  closed: [],
+};
+
+/** Sends the partner the notification `price_request_<activity>`. */
+export function notifyRequestedPartner(
+  context: MemberContext,
+  request: PriceRequest,
+  activity: 'received' | 'edited' | 'withdrawn' | PriceRequestOutcome,
+): Promise<void> {
+  return notifyMembers(context, request.toOrgId, 'operations.manage', {
+    code: `price_request_${activity}`,
+    recordId: request.id,
+    params: { partnerName: request.clinicName },
+  });
+}
+
+/** Throws a 404 unless the organisation sent or received the request. */
+export async function getPriceRequest(
+  { db, organisation }: MemberContext,
+  id: string,
+): Promise<PriceRequest> {
+  return requireFound(
+    await repository.findPriceRequest(db, organisation.id, id),
+    'price request',
+  );
+}
+
+async function lockPriceRequest(
+  context: MemberContext,
+  id: string,
+): Promise<PriceRequest> {
+  const { fromClinicId, comparisonId } = await getPriceRequest(context, id);
+  await lockComparison(context.db, fromClinicId, comparisonId);
+  // Read again, to see what the previous holder of the lock wrote.
+  return getPriceRequest(context, id);
+}
+
+async function closePriceRequest(
+  context: MemberContext,
+  request: PriceRequest,
+  outcome: PriceRequestOutcome,
+): Promise<PriceRequest> {
+  assertTransition(STATUS_TRANSITIONS, request.status, 'closed');
+  await repository.updateOutcome(context.db, request.id, outcome);
+  await notifyRequestedPartner(context, request, outcome);
+  return getPriceRequest(context, request.id);
+}
+
+export async function quotePriceRequest(
+  context: MemberContext,
+  id: string,
+  quote: QuoteInput,
+): Promise<PriceRequest> {
+  const request = await lockPriceRequest(context, id);
+  assertTransition(STATUS_TRANSITIONS, request.status, 'quoted');
+  await repository.updateQuote(context.db, id, {
+    quotePrice: parseAmountField(
+      'quotePrice',
+      quote.quotePrice,
+      request.fractionDigits,
+    ),
+    leadDays: quote.leadDays,
+    note: quote.note ?? request.note,
+  });
+  await notifyMembers(context, request.fromClinicId, 'operations.manage', {
+    code:
+      request.status === 'open'
+        ? 'price_request_quoted'
+        : 'price_request_revised',
+    recordId: id,
+    params: {
+      partnerName: request.partnerName,
+      comparisonId: request.comparisonId,
+    },
+  });
+  return getPriceRequest(context, id);
+}
+
+/** Throws a 409 when a field of `expectedQuote` differs from the current quote. */
+export async function acceptQuote(
+  context: MemberContext,
+  id: string,
+  expectedQuote: Partial<QuoteInput>,
+): Promise<PriceRequest> {
+  const request = await lockPriceRequest(context, id);
+  if (request.quotePrice === null) {
+    throw new ConflictError(
+      'illegal_transition',
+      'a request without a quote cannot be accepted',
+    );
+  }
+  const {
+    quotePrice = request.quotePrice,
+    leadDays = request.leadDays,
+    note = request.note,
+  } = expectedQuote;
+  if (
+    !new Big(quotePrice).eq(request.quotePrice) ||
+    leadDays !== request.leadDays ||
+    note !== request.note
+  ) {
+    throw new ConflictError(
+      'quote_changed',
+      'quotePrice, leadDays or note differs from the current quote',
+    );
+  }
+  return closePriceRequest(context, request, 'accepted');
+}
+
+export async function declinePriceRequest(
+  context: MemberContext,
+  id: string,
+): Promise<PriceRequest> {
+  return closePriceRequest(
+    context,
+    await lockPriceRequest(context, id),
+    'declined',
+  );
+}
+
+export async function withdrawPriceRequest(
+  context: MemberContext,
+  id: string,
+): Promise<void> {
+  const request = await lockPriceRequest(context, id);
+  if (request.outcome === 'accepted') {
+    throw new ConflictError(
+      'quote_accepted',
+      'a request with an accepted quote cannot be deleted',
+    );
+  }
+  await repository.deletePriceRequest(context.db, id);
+  await deleteComparisonIfEmpty(context.db, request.comparisonId);
+  await deleteRecordNotifications(context.db, [id]);
+  if (request.status !== 'closed') {
+    await notifyRequestedPartner(context, request, 'withdrawn');
+  }
+}

@@ -1,0 +1,88 @@
+import {
+  executeStatement,
+  queryRows,
+  sql,
+  type Database,
+  type Sql,
+} from '../../db/query.js';
+import type { OrganisationSettings } from '../../accounts/organisations/organisations.schemas.js';
+import type { ProductValues } from './products.schemas.js';
+
+type ListedProduct = Omit<ProductValues, 'photoFileId'>;
+type ListedChanges = Pick<ListedProduct, 'sku'> & Partial<ListedProduct>;
+
+function buildListedRows(products: ListedChanges[]): Sql {
+  return sql`
+    unnest(
+      ${products.map(product => product.sku)}::text[],
+      ${products.map(product => product.name)}::text[],
+      ${products.map(product => product.price)}::numeric[],
+      ${products.map(product => product.stock)}::integer[],
+      ${products.map(product => product.lowStockThreshold)}::integer[]
+    ) AS listed (sku, name, price, stock, low_stock_threshold)`;
+}
+
+export function listProductsAfterSku(
+  db: Database,
+  storeId: string,
+  afterSku: string,
+  limit: number,
+): Promise<ListedProduct[]> {
+  return queryRows(
+    db,
+    sql`
+      SELECT sku, name, price, stock, low_stock_threshold FROM products
+      WHERE store_id = ${storeId} AND sku > ${afterSku}
+      ORDER BY sku
+      LIMIT ${limit}`,
+  );
+}
+
+export async function insertProducts(
+  db: Database,
+  store: OrganisationSettings,
+  products: ListedProduct[],
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`
+      INSERT INTO products (store_id, amount_currency, sku, name, price, stock, low_stock_threshold)
+      SELECT ${store.id}, ${store.currency}, * FROM ${buildListedRows(products)}`,
+  );
+}
+
+/** Locks in id order, as confirming an order does, so that the two cannot deadlock. */
+export async function lockProductsBySku(
+  db: Database,
+  storeId: string,
+  skus: string[],
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`
+      SELECT count(*) FROM (
+        SELECT FROM products WHERE store_id = ${storeId} AND sku = ANY(${skus}) ORDER BY id FOR NO KEY UPDATE
+      ) locked`,
+  );
+}
+
+/** An absent value leaves the product's as it is. */
+export async function updateProducts(
+  db: Database,
+  storeId: string,
+  changes: ListedChanges[],
+): Promise<void> {
+  // Bounds the join while the statistics do not yet know of a large catalogue.
+  const skus = changes.map(({ sku }) => sku);
+  await executeStatement(
+    db,
+    sql`
+      UPDATE products SET
+        name = coalesce(listed.name, products.name),
+        price = coalesce(listed.price, products.price),
+        stock = coalesce(listed.stock, products.stock),
+        low_stock_threshold = coalesce(listed.low_stock_threshold, products.low_stock_threshold)
+      FROM ${buildListedRows(changes)}
+      WHERE store_id = ${storeId} AND products.sku = listed.sku AND products.sku = ANY(${skus})`,
+  );
+}

@@ -1,0 +1,176 @@
+import {
+  empty,
+  executeStatement,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+  sql,
+  type Database,
+} from '../../db/query.js';
+import { buildSearchConditions } from '../../db/search.js';
+import {
+  buildCursorCondition,
+  buildPage,
+  decodeCursor,
+  type Page,
+  type PageRow,
+} from '../../http/pagination.js';
+import { textSortKeySchema } from '../../shared/schemas.js';
+import type { OrganisationSettings } from '../../accounts/organisations/organisations.schemas.js';
+import type {
+  CatalogueQuery,
+  Product,
+  ProductQuery,
+  ProductValues,
+} from './products.schemas.js';
+
+const PRODUCT_COLUMNS = sql`id, store_id, sku, name, price, stock, low_stock_threshold, photo_file_id`;
+
+export async function listProducts(
+  db: Database,
+  storeId: string,
+  { query, stockLevel, ids, cursor, limit }: ProductQuery & CatalogueQuery,
+): Promise<Page<Product>> {
+  const position = decodeCursor(cursor, textSortKeySchema);
+  // A search reads only the index in the subquery; the table is read for the matches alone.
+  const rows = await queryRows<PageRow<Product>>(
+    db,
+    sql`
+      SELECT ${PRODUCT_COLUMNS}, sort_key
+      FROM (
+        SELECT id, search_text AS sort_key
+        FROM products
+        WHERE store_id = ${storeId}
+          ${buildSearchConditions(sql`search_text`, query)}
+          ${stockLevel ? sql`AND stock <= low_stock_threshold` : empty}
+          ${stockLevel === 'out' ? sql`AND stock = 0` : empty}
+          ${ids ? sql`AND id = ANY(${ids})` : empty}
+          ${buildCursorCondition(sql`search_text, id`, 'ASC', position)}
+        ORDER BY search_text, id
+        LIMIT ${limit + 1}
+      ) matches
+      JOIN products USING (id)
+      ORDER BY sort_key, id`,
+  );
+  return buildPage(rows, limit);
+}
+
+export function findProduct(
+  db: Database,
+  storeId: string,
+  id: string,
+): Promise<Product | undefined> {
+  return queryOptionalRow(
+    db,
+    sql`SELECT ${PRODUCT_COLUMNS} FROM products WHERE store_id = ${storeId} AND id = ${id}`,
+  );
+}
+
+export function findProductBySku(
+  db: Database,
+  storeId: string,
+  sku: string,
+): Promise<Product | undefined> {
+  return queryOptionalRow(
+    db,
+    sql`SELECT ${PRODUCT_COLUMNS} FROM products WHERE store_id = ${storeId} AND sku = ${sku}`,
+  );
+}
+
+/** Locks rows in id order so that concurrent transactions cannot deadlock. */
+export function lockProducts(
+  db: Database,
+  storeId: string,
+  ids: string[],
+): Promise<Product[]> {
+  return queryRows(
+    db,
+    sql`
+      SELECT ${PRODUCT_COLUMNS} FROM products
+      WHERE store_id = ${storeId} AND id = ANY(${ids})
+      ORDER BY id
+      FOR NO KEY UPDATE`,
+  );
+}
+
+export async function hasActiveGroupBuy(
+  db: Database,
+  id: string,
+): Promise<boolean> {
+  const groupBuy = await queryOptionalRow(
+    db,
+    sql`SELECT id FROM group_buys WHERE product_id = ${id} AND ended_at IS NULL LIMIT 1`,
+  );
+  return groupBuy !== undefined;
+}
+
+/** A product's photo is readable by its store, and in the store's country while the store is published. */
+export function findReadablePhoto(
+  db: Database,
+  reader: OrganisationSettings,
+  fileId: string,
+): Promise<{ photoFileId: string } | undefined> {
+  return queryOptionalRow(
+    db,
+    sql`
+      SELECT photo_file_id FROM products
+      JOIN organisations stores ON stores.id = products.store_id
+      WHERE photo_file_id = ${fileId}
+        AND (stores.id = ${reader.id} OR (stores.published AND stores.country = ${reader.country}))
+      LIMIT 1`,
+  );
+}
+
+export function insertProduct(
+  db: Database,
+  store: OrganisationSettings,
+  values: ProductValues,
+): Promise<Product> {
+  return queryRow(
+    db,
+    sql`
+      INSERT INTO products (store_id, sku, name, price, amount_currency, stock, low_stock_threshold, photo_file_id)
+      VALUES (
+        ${store.id}, ${values.sku}, ${values.name}, ${values.price}, ${store.currency}, ${values.stock},
+        ${values.lowStockThreshold}, ${values.photoFileId}
+      )
+      RETURNING ${PRODUCT_COLUMNS}`,
+  );
+}
+
+export function updateProduct(
+  db: Database,
+  id: string,
+  values: ProductValues,
+): Promise<Product> {
+  return queryRow(
+    db,
+    sql`
+      UPDATE products SET
+        sku = ${values.sku}, name = ${values.name}, price = ${values.price}, stock = ${values.stock},
+        low_stock_threshold = ${values.lowStockThreshold}, photo_file_id = ${values.photoFileId}
+      WHERE id = ${id}
+      RETURNING ${PRODUCT_COLUMNS}`,
+  );
+}
+
+/** A negative `qty` takes stock. Call `lockProducts` first when there are several changes. */
+export async function addToStock(
+  db: Database,
+  changes: { productId: string | null; qty: number }[],
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`
+      UPDATE products SET stock = stock + changes.qty
+      FROM unnest(
+        ${changes.map(change => change.productId)}::uuid[],
+        ${changes.map(change => change.qty)}::int[]
+      ) AS changes (product_id, qty)
+      WHERE id = changes.product_id`,
+  );
+}
+
+export async function deleteProduct(db: Database, id: string): Promise<void> {
+  await executeStatement(db, sql`DELETE FROM products WHERE id = ${id}`);
+}

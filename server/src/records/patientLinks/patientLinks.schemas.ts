@@ -1,0 +1,76 @@
+import { z } from 'zod';
+import { createPageSchema } from '../../http/pagination.js';
+import {
+  createRequiredTextSchema,
+  dateSchema,
+  idParamsSchema,
+  idSchema,
+  instantSchema,
+} from '../../shared/schemas.js';
+import { familyMemberSchema } from '../dependants/dependants.schemas.js';
+import { organisationSchema } from '../../accounts/organisations/organisations.schemas.js';
+
+/** What the patient view shows of a clinic, whether or not it is published. */
+export const patientClinicSchema = organisationSchema
+  .pick({
+    id: true,
+    name: true,
+    city: true,
+    address: true,
+    lat: true,
+    lng: true,
+    phone: true,
+    timeZone: true,
+    currency: true,
+    fractionDigits: true,
+  })
+  .meta({ id: 'PatientClinic' });
+
+export const patientLinkSchema = familyMemberSchema
+  .extend({
+    id: idSchema,
+    clinic: patientClinicSchema,
+    patientId: idSchema,
+    patientName: z.string(),
+  })
+  .meta({ id: 'PatientLink' });
+
+export const newPatientLinkSchema = z.object({
+  code: createRequiredTextSchema(40),
+  birthDate: dateSchema,
+  dependantId: idSchema.nullish(),
+});
+
+const linkedAccountSchema = z
+  .object({
+    id: idSchema.meta({ description: 'The id of the link.' }),
+    displayName: z.string(),
+    destination: z.string().meta({
+      description: "The account's phone number, or else its email address.",
+    }),
+    relation: z.string().nullable().meta({
+      description:
+        "The patient's relation to a guardian; null for the patient's own account.",
+    }),
+    createdAt: instantSchema,
+  })
+  .meta({ id: 'LinkedAccount' });
+
+export const linkedAccountListSchema = createPageSchema(linkedAccountSchema)
+  .extend({ unusedCodeCount: z.int() })
+  .meta({ id: 'LinkedAccountList' });
+
+export const linkedAccountParamsSchema = idParamsSchema.extend({
+  linkId: idSchema,
+});
+
+export const linkCodeSchema = z
+  .object({ code: z.string(), expiresAt: instantSchema })
+  .meta({ id: 'PatientLinkCode' });
+
+export type PatientClinic = z.output<typeof patientClinicSchema>;
+export type PatientLink = z.output<typeof patientLinkSchema>;
+export type NewPatientLink = z.output<typeof newPatientLinkSchema>;
+export type LinkedAccount = z.output<typeof linkedAccountSchema>;
+export type LinkedAccountList = z.output<typeof linkedAccountListSchema>;
+export type LinkCode = z.output<typeof linkCodeSchema>;

@@ -1,0 +1,128 @@
+import {
+  executeStatement,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+  sql,
+  type Database,
+} from '../../db/query.js';
+import { getNationalDigits } from '../../shared/phone.js';
+import { buildPatientBalance } from '../../billing/invoices/patientBalance.js';
+import type {
+  Patient,
+  PatientDetail,
+  PatientKey,
+  PatientValues,
+} from './patients.schemas.js';
+
+export const PATIENT_COLUMNS = sql`id, clinic_id, name, phone, birth_date, file_number, archived`;
+
+/** A namesake is a likely duplicate unless the birth date or, without a shared one, the phone differs. */
+export function listLikelyDuplicates(
+  db: Database,
+  clinicId: string,
+  values: PatientValues,
+): Promise<Patient[]> {
+  return queryRows(
+    db,
+    sql`
+      SELECT ${PATIENT_COLUMNS} FROM patients
+      WHERE clinic_id = ${clinicId}
+        AND name_key = replace(normalize_search_text(${values.name}), ' ', '')
+        AND coalesce(birth_date = ${values.birthDate}, phone = ${values.phone}, true)
+      ORDER BY created_at DESC
+      LIMIT 5`,
+  );
+}
+
+export function findPatient(
+  db: Database,
+  clinicId: string,
+  id: string,
+): Promise<Patient | undefined> {
+  return queryOptionalRow(
+    db,
+    sql`SELECT ${PATIENT_COLUMNS} FROM patients WHERE clinic_id = ${clinicId} AND id = ${id}`,
+  );
+}
+
+export function findPatientDetail(
+  db: Database,
+  { id, clinicId }: PatientKey,
+  fractionDigits: number,
+): Promise<PatientDetail | undefined> {
+  return queryOptionalRow(
+    db,
+    sql`
+      SELECT ${PATIENT_COLUMNS},
+        (SELECT allergies FROM health_files WHERE patient_id = patients.id) AS allergies,
+        ${buildPatientBalance(sql`patients.id`, fractionDigits)} AS balance
+      FROM patients WHERE clinic_id = ${clinicId} AND id = ${id}`,
+  );
+}
+
+export function lockPatient(
+  db: Database,
+  clinicId: string,
+  id: string,
+): Promise<Patient | undefined> {
+  return queryOptionalRow(
+    db,
+    sql`SELECT ${PATIENT_COLUMNS} FROM patients WHERE clinic_id = ${clinicId} AND id = ${id} FOR NO KEY UPDATE`,
+  );
+}
+
+export function findPatientByFileNumber(
+  db: Database,
+  clinicId: string,
+  fileNumber: string,
+): Promise<Patient | undefined> {
+  return queryOptionalRow(
+    db,
+    sql`SELECT ${PATIENT_COLUMNS} FROM patients WHERE clinic_id = ${clinicId} AND file_number = ${fileNumber}`,
+  );
+}
+
+export function insertPatient(
+  db: Database,
+  clinicId: string,
+  { name, phone, birthDate, fileNumber }: PatientValues,
+): Promise<Patient> {
+  return queryRow(
+    db,
+    sql`
+      INSERT INTO patients (clinic_id, name, phone, national_phone, birth_date, file_number)
+      VALUES (${clinicId}, ${name}, ${phone}, ${phone && getNationalDigits(phone)}, ${birthDate}, ${fileNumber})
+      RETURNING ${PATIENT_COLUMNS}`,
+  );
+}
+
+export function updatePatient(
+  db: Database,
+  { id, name, phone, birthDate, fileNumber, archived }: Patient,
+): Promise<Patient> {
+  return queryRow(
+    db,
+    sql`
+      UPDATE patients SET
+        name = ${name}, phone = ${phone}, national_phone = ${phone && getNationalDigits(phone)},
+        birth_date = ${birthDate}, file_number = ${fileNumber}, archived = ${archived}
+      WHERE id = ${id}
+      RETURNING ${PATIENT_COLUMNS}`,
+  );
+}
+
+/** Also blocks new rows that refer to the patient, such as an invoice. */
+export async function lockPatientForDeletion(
+  db: Database,
+  { id, clinicId }: PatientKey,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`SELECT 1 FROM patients WHERE clinic_id = ${clinicId} AND id = ${id} FOR UPDATE`,
+  );
+}
+
+export async function deletePatient(db: Database, id: string): Promise<void> {
+  await executeStatement(db, sql`DELETE FROM patients WHERE id = ${id}`);
+}

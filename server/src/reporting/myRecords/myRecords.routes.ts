@@ -1,0 +1,111 @@
+import { binaryResponseSchema } from '../../http/BinaryResponse.js';
+import {
+  buildWholePage,
+  createPageSchema,
+  pageQuerySchema,
+} from '../../http/pagination.js';
+import { defineUserRoute } from '../../http/route.js';
+import { idParamsSchema } from '../../shared/schemas.js';
+import {
+  fileParamsSchema,
+  fileQuerySchema,
+} from '../../platform/files/files.schemas.js';
+import { healthFileSchema } from '../../records/healthFiles/healthFiles.schemas.js';
+import {
+  readHealthFile,
+  readHealthFileAttachment,
+} from '../../records/healthFiles/healthFiles.service.js';
+import { invoicePdfQuerySchema } from '../../billing/invoicePdf/invoicePdf.schemas.js';
+import { listPlanItems } from '../../records/plans/plans.repository.js';
+import { planItemSchema } from '../../records/plans/plans.schemas.js';
+import { listIssuedInvoices } from './myRecords.repository.js';
+import {
+  myInvoiceParamsSchema,
+  myInvoiceSchema,
+  myRecordSchema,
+} from './myRecords.schemas.js';
+import {
+  getLinkedPatient,
+  getMyInvoicePdf,
+  getMyRecord,
+} from './myRecords.service.js';
+
+// No path holds a patient id: each route takes the patient from a link of the user.
+export const myRecordRoutes = [
+  defineUserRoute({
+    method: 'get',
+    path: '/me/patient-links/{id}',
+    operationId: 'getMyRecord',
+    summary: 'Get a linked record with its balance',
+    params: idParamsSchema,
+    response: myRecordSchema,
+    handle: (context, { params }) => getMyRecord(context, params.id),
+  }),
+  defineUserRoute({
+    method: 'get',
+    path: '/me/patient-links/{id}/plan-items',
+    operationId: 'listMyPlanItems',
+    summary: 'List the treatment plan of a linked record',
+    params: idParamsSchema,
+    response: createPageSchema(planItemSchema),
+    async handle(context, { params }) {
+      const patient = await getLinkedPatient(context, params.id);
+      return buildWholePage(await listPlanItems(context.db, patient.id));
+    },
+  }),
+  defineUserRoute({
+    method: 'get',
+    path: '/me/patient-links/{id}/invoices',
+    operationId: 'listMyInvoices',
+    summary:
+      'List the invoices of a linked record, without drafts and void ones',
+    params: idParamsSchema,
+    query: pageQuerySchema,
+    response: createPageSchema(myInvoiceSchema),
+    async handle(context, { params, query }) {
+      const patient = await getLinkedPatient(context, params.id);
+      return listIssuedInvoices(context.db, patient.id, query);
+    },
+  }),
+  defineUserRoute({
+    method: 'get',
+    path: '/me/patient-links/{id}/invoices/{invoiceId}/pdf',
+    operationId: 'downloadMyInvoicePdf',
+    summary: 'Download an issued invoice of a linked record',
+    params: myInvoiceParamsSchema,
+    query: invoicePdfQuerySchema,
+    response: binaryResponseSchema,
+    responseType: 'application/pdf',
+    handle: (context, { params, query }) =>
+      getMyInvoicePdf(context, params.id, params.invoiceId, query.locale),
+  }),
+  defineUserRoute({
+    method: 'get',
+    path: '/me/patient-links/{id}/health-file',
+    operationId: 'getMyHealthFile',
+    summary: 'Get the health file of a linked record',
+    params: idParamsSchema,
+    response: healthFileSchema,
+    handle: async (context, { params }) =>
+      readHealthFile(context, await getLinkedPatient(context, params.id)),
+  }),
+  defineUserRoute({
+    method: 'get',
+    path: '/me/patient-links/{id}/health-file/files/{fileId}',
+    operationId: 'downloadMyHealthFileAttachment',
+    summary: 'Download a file of the health file of a linked record',
+    params: fileParamsSchema,
+    query: fileQuerySchema,
+    response: binaryResponseSchema,
+    responseType: '*/*',
+    async handle(context, { params, query }) {
+      const patient = await getLinkedPatient(context, params.id);
+      return readHealthFileAttachment(
+        context,
+        patient,
+        params.fileId,
+        query.variant,
+      );
+    },
+  }),
+];

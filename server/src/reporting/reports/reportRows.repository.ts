@@ -1,0 +1,73 @@
+import { queryRows, sql, type Database } from '../../db/query.js';
+import {
+  buildCursorCondition,
+  buildPage,
+  decodeCursor,
+  type Page,
+  type PageQuery,
+  type PageRow,
+} from '../../http/pagination.js';
+import { instantSchema } from '../../shared/schemas.js';
+import type { TimeRange } from '../../shared/time.js';
+import { EXPENSE_COLUMNS } from '../../billing/expenses/expenses.repository.js';
+import type { Expense } from '../../billing/expenses/expenses.schemas.js';
+import { PAYMENT_COLUMNS } from '../../billing/payments/payments.repository.js';
+import {
+  buildExpenseCondition,
+  buildPaymentCondition,
+} from './reportConditions.js';
+import type { ReportPayment } from './reports.schemas.js';
+
+const REPORT_PAYMENT_COLUMNS = sql`
+  ${PAYMENT_COLUMNS}, invoices.number::text AS invoice_number,
+  (SELECT name FROM patients WHERE id = patient_id) AS patient_name,
+  (SELECT display_name FROM users WHERE id = dentist_user_id) AS dentist_name,
+  (SELECT display_name FROM users WHERE id = recorded_by_user_id) AS recorded_by_name`;
+
+export async function listPaymentPage(
+  db: Database,
+  clinicId: string,
+  range: TimeRange,
+  { cursor, limit }: PageQuery,
+): Promise<Page<ReportPayment>> {
+  const position = decodeCursor(cursor, instantSchema);
+  const rows = await queryRows<PageRow<ReportPayment>>(
+    db,
+    sql`
+      SELECT ${REPORT_PAYMENT_COLUMNS}, paid_at AS sort_key
+      FROM payments
+      JOIN invoices ON invoices.id = invoice_id
+      WHERE ${buildPaymentCondition(clinicId, range)}
+        ${buildCursorCondition(sql`paid_at, payments.id`, 'DESC', position)}
+      ORDER BY paid_at DESC, payments.id DESC
+      LIMIT ${limit + 1}`,
+  );
+  return buildPage(rows, limit);
+}
+
+export function listAllPayments(
+  db: Database,
+  clinicId: string,
+  range: TimeRange,
+): Promise<ReportPayment[]> {
+  return queryRows(
+    db,
+    sql`
+      SELECT ${REPORT_PAYMENT_COLUMNS}
+      FROM payments
+      JOIN invoices ON invoices.id = invoice_id
+      WHERE ${buildPaymentCondition(clinicId, range)}
+      ORDER BY paid_at, invoices.number, amount DESC`,
+  );
+}
+
+export function listAllExpenses(
+  db: Database,
+  clinicId: string,
+  month: string,
+): Promise<Expense[]> {
+  return queryRows(
+    db,
+    sql`SELECT ${EXPENSE_COLUMNS} FROM expenses WHERE ${buildExpenseCondition(clinicId, sql`${month}`)} ORDER BY date, category, id`,
+  );
+}

@@ -1,0 +1,169 @@
+import type { Context, MemberContext } from '../../context.js';
+import {
+  assertTransition,
+  ConflictError,
+  requireFound,
+} from '../../http/errors.js';
+import { lockDentistTime } from '../availability/availability.repository.js';
+import { reserveSlot } from '../availability/availability.service.js';
+import { deleteRecordNotifications } from '../../accounts/notifications/notifications.repository.js';
+import * as repository from './appointments.repository.js';
+import type {
+  Appointment,
+  AppointmentChanges,
+  AppointmentDetail,
+  AppointmentStatus,
+  NewAppointment,
+} from './appointments.schemas.js';
+import {
+  isUpcoming,
+  notifyViewers,
+  type ViewerNotificationCode,
+} from './viewers.service.js';
+
+// Every outcome can return to confirmed, so that a wrong tap can be undone.
+const STATUS_TRANSITIONS: Record<AppointmentStatus, AppointmentStatus[]> = {
+  confirmed: ['attended', 'no_show', 'cancelled'],
+  attended: ['confirmed', 'no_show'],
+  no_show: ['confirmed', 'attended'],
+  cancelled: ['confirmed'],
+};
+
+function occupiesTime({ status }: Appointment): boolean {
+  return status === 'confirmed' || status === 'attended';
+}
+
+function needsReservation(previous: Appointment, next: Appointment): boolean {
+  const isSameSlot =
+    next.dentistUserId === previous.dentistUserId &&
+    next.start === previous.start &&
+    next.durationMin === previous.durationMin;
+  return occupiesTime(next) && !(isSameSlot && occupiesTime(previous));
+}
+
+function applyChanges(
+  previous: AppointmentDetail,
+  { arrived, ...changes }: AppointmentChanges,
+  now: Date,
+): AppointmentDetail {
+  const next = { ...previous, ...changes };
+  if (next.status !== previous.status) {
+    assertTransition(STATUS_TRANSITIONS, previous.status, next.status);
+  }
+  if (arrived && !occupiesTime(next)) {
+    throw new ConflictError(
+      'illegal_transition',
+      `arrived cannot be set while status is ${next.status}`,
+    );
+  }
+
+  const isMoved = next.start !== previous.start;
+  if (isMoved || next.status === 'cancelled') {
+    next.patientConfirmed = false;
+  }
+  if (isMoved || arrived === false || !occupiesTime(next)) {
+    next.arrivedAt = null;
+  }
+  if (arrived) {
+    next.arrivedAt ??= now.toISOString();
+  }
+  return next;
+}
+
+/** Returns undefined for a change that patients need not hear of, such as a correction of the past. */
+function getViewerNotificationCode(
+  previous: Appointment,
+  next: Appointment,
+  now: Date,
+): ViewerNotificationCode | undefined {
+  if (next.status === 'cancelled') {
+    return isUpcoming(previous, now) ? 'appointment_cancelled' : undefined;
+  }
+  if (!isUpcoming(next, now)) {
+    return undefined;
+  }
+  if (next.start !== previous.start) {
+    return 'appointment_moved';
+  }
+  return previous.status === 'cancelled' ? 'appointment_restored' : undefined;
+}
+
+export async function getAppointment(
+  { db, organisation }: MemberContext,
+  id: string,
+): Promise<AppointmentDetail> {
+  return requireFound(
+    await repository.findAppointment(db, organisation.id, id),
+    'appointment',
+  );
+}
+
+export async function lockAppointment(
+  { db, organisation }: MemberContext,
+  id: string,
+): Promise<AppointmentDetail> {
+  return requireFound(
+    await repository.lockAppointment(db, organisation.id, id),
+    'appointment',
+  );
+}
+
+export async function createAppointment(
+  context: MemberContext,
+  input: NewAppointment,
+): Promise<AppointmentDetail> {
+  await reserveSlot(context, input);
+  return requireFound(
+    await repository.insertAppointment(
+      context.db,
+      context.organisation.id,
+      input,
+    ),
+    'patient',
+  );
+}
+
+export async function updateAppointment(
+  context: MemberContext,
+  id: string,
+  changes: AppointmentChanges,
+): Promise<AppointmentDetail> {
+  const previous = await lockAppointment(context, id);
+  const next = applyChanges(previous, changes, context.now);
+  if (next.dentistUserId !== null && needsReservation(previous, next)) {
+    await reserveSlot(
+      context,
+      { ...next, dentistUserId: next.dentistUserId },
+      id,
+    );
+  }
+  const appointment = await repository.updateAppointment(context.db, next);
+  const code = getViewerNotificationCode(previous, next, context.now);
+  if (code) {
+    await notifyViewers(context, [id], code);
+  }
+  return appointment;
+}
+
+export async function deleteAppointment(
+  context: MemberContext,
+  id: string,
+): Promise<void> {
+  const appointment = await lockAppointment(context, id);
+  await deleteRecordNotifications(context.db, [id]);
+  if (new Date(appointment.start) > context.now) {
+    await notifyViewers(context, [id], 'appointment_deleted');
+  }
+  await repository.deleteAppointment(context.db, id);
+}
+
+/** Frees the time of a dentist who no longer treats patients at `clinicId`. Past appointments keep the dentist. */
+export async function unassignFutureAppointments(
+  { db, now }: Context,
+  clinicId: string,
+  dentistUserId: string,
+): Promise<void> {
+  // Waits for bookings in progress, which the update would otherwise miss.
+  await lockDentistTime(db, dentistUserId);
+  await repository.clearFutureDentist(db, clinicId, dentistUserId, now);
+}

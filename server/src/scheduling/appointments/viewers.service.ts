@@ -1,0 +1,97 @@
+// A viewer is a patient or guardian who follows an appointment in the app.
+import type { Context, UserContext } from '../../context.js';
+import { ConflictError, requireFound } from '../../http/errors.js';
+import {
+  notifyMembers,
+  notifyUsers,
+  refreshMemberApps,
+} from '../../accounts/notifications/notifications.service.js';
+import {
+  lockAppointment,
+  updateAppointment,
+} from './appointments.repository.js';
+import type { Appointment } from './appointments.schemas.js';
+import { findViewedClinic, listViewers } from './viewers.repository.js';
+
+export type ViewerNotificationCode =
+  | 'appointment_moved'
+  | 'appointment_cancelled'
+  | 'appointment_restored'
+  | 'appointment_deleted'
+  | 'appointment_reminder';
+
+export function isUpcoming({ status, start }: Appointment, now: Date): boolean {
+  return status === 'confirmed' && new Date(start) > now;
+}
+
+export async function notifyViewers(
+  context: Context,
+  appointmentIds: string[],
+  code: ViewerNotificationCode,
+  excludedUserId?: string,
+): Promise<void> {
+  const viewers = await listViewers(context.db, appointmentIds);
+  for (const { userId, appointmentId, patientId, ...params } of viewers) {
+    if (userId !== excludedUserId) {
+      await notifyUsers(context, [userId], {
+        code,
+        recordId: appointmentId,
+        patientId,
+        params,
+      });
+    }
+  }
+}
+
+async function lockUpcomingAppointment(
+  { db, now, userId }: UserContext,
+  id: string,
+) {
+  const clinic = requireFound(
+    await findViewedClinic(db, userId, id),
+    'appointment',
+  );
+  const appointment = requireFound(
+    await lockAppointment(db, clinic.id, id),
+    'appointment',
+  );
+  if (!isUpcoming(appointment, now) || appointment.arrivedAt !== null) {
+    throw new ConflictError(
+      'illegal_transition',
+      'a patient can change only a confirmed appointment, before its start and their arrival',
+    );
+  }
+  return { appointment, clinic };
+}
+
+export async function confirmAppointmentAsViewer(
+  context: UserContext,
+  id: string,
+): Promise<void> {
+  const { appointment, clinic } = await lockUpcomingAppointment(context, id);
+  await updateAppointment(context.db, {
+    ...appointment,
+    patientConfirmed: true,
+  });
+  await refreshMemberApps(context, clinic.id);
+}
+
+export async function cancelAppointmentAsViewer(
+  context: UserContext,
+  id: string,
+): Promise<void> {
+  const { appointment, clinic } = await lockUpcomingAppointment(context, id);
+  const { patientId, patientName, start } = appointment;
+  await updateAppointment(context.db, {
+    ...appointment,
+    status: 'cancelled',
+    patientConfirmed: false,
+  });
+  await notifyMembers(context, clinic.id, 'records.write', {
+    code: 'appointment_cancelled_by_patient',
+    recordId: id,
+    patientId,
+    params: { patientName, start, timeZone: clinic.timeZone },
+  });
+  await notifyViewers(context, [id], 'appointment_cancelled', context.userId);
+}

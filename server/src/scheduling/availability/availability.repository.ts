@@ -1,0 +1,99 @@
+import { formatJsonInstant } from '../../db/json.js';
+import {
+  executeStatement,
+  queryRow,
+  queryRows,
+  sql,
+  type Database,
+  type Sql,
+} from '../../db/query.js';
+import type { TimeRange } from '../../shared/time.js';
+import { buildOverlapCondition } from './overlapCondition.js';
+import type { DateRange, WorkingTime } from '../workingHours/shifts.js';
+import {
+  buildWorkingTimeFields,
+  selectFromDentists,
+} from '../workingHours/workingHours.repository.js';
+
+function buildBusyCondition(range: TimeRange): Sql {
+  return sql`appointments.status IN ('confirmed', 'attended') AND ${buildOverlapCondition(range)}`;
+}
+
+/**
+ * Serialises writes to one dentist's time until the transaction ends. The
+ * exclusion constraint alone also prevents overlaps, but deadlocks under contention.
+ */
+export async function lockDentistTime(
+  db: Database,
+  dentistUserId: string,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`SELECT pg_advisory_xact_lock(hashtextextended(${dentistUserId}, 0))`,
+  );
+}
+
+/** The busy times of `users.id` within `range` whose appointments match `condition`, as sorted JSON. */
+export function selectBusyIntervals(range: TimeRange, condition: Sql): Sql {
+  return sql`(
+    SELECT coalesce(json_agg(json_build_object(
+      'start', ${formatJsonInstant(sql`starts_at`)}, 'end', ${formatJsonInstant(sql`ends_at`)}
+    ) ORDER BY starts_at), '[]')
+    FROM appointments
+    WHERE appointments.dentist_user_id = users.id AND ${buildBusyCondition(range)} AND ${condition}
+  )`;
+}
+
+export interface BusyQuery {
+  range: TimeRange;
+  /** The appointment being moved, whose own time counts as free. */
+  ignoredAppointmentId: string | null;
+}
+
+export interface DentistCalendar extends WorkingTime {
+  dentistUserId: string;
+  dentistName: string;
+  busyIntervals: { start: string; end: string }[];
+}
+
+export function listDentistCalendars(
+  db: Database,
+  clinicId: string,
+  dates: DateRange,
+  { range, ignoredAppointmentId }: BusyQuery,
+): Promise<DentistCalendar[]> {
+  const { shifts, daysOff } = buildWorkingTimeFields(clinicId, dates);
+  const busyIntervals = selectBusyIntervals(
+    range,
+    sql`appointments.id IS DISTINCT FROM ${ignoredAppointmentId}`,
+  );
+  const columns = sql`
+    users.id AS dentist_user_id, display_name AS dentist_name,
+    ${shifts} AS shifts, ${daysOff} AS days_off, ${busyIntervals} AS busy_intervals`;
+  return queryRows(
+    db,
+    sql`${selectFromDentists(clinicId, columns)} ORDER BY display_name, users.id`,
+  );
+}
+
+export function getDentistState(
+  db: Database,
+  clinicId: string,
+  dentistUserId: string,
+  { range, ignoredAppointmentId }: BusyQuery,
+): Promise<{ treatsPatients: boolean; isBusy: boolean }> {
+  return queryRow(
+    db,
+    sql`
+      SELECT
+        EXISTS (
+          SELECT 1 FROM memberships
+          WHERE organisation_id = ${clinicId} AND user_id = ${dentistUserId} AND treats_patients
+        ) AS treats_patients,
+        EXISTS (
+          SELECT 1 FROM appointments
+          WHERE dentist_user_id = ${dentistUserId} AND ${buildBusyCondition(range)}
+            AND id IS DISTINCT FROM ${ignoredAppointmentId}
+        ) AS is_busy`,
+  );
+}

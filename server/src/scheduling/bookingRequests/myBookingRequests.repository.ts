@@ -1,0 +1,143 @@
+import {
+  empty,
+  executeStatement,
+  queryOptionalRow,
+  queryRows,
+  sql,
+  type Database,
+} from '../../db/query.js';
+import { queryColumn } from '../../db/queryColumn.js';
+import {
+  buildCursorCondition,
+  buildPage,
+  decodeCursor,
+  type Page,
+  type PageRow,
+} from '../../http/pagination.js';
+import { instantSchema } from '../../shared/schemas.js';
+import type { FamilyMember } from '../../records/dependants/dependants.schemas.js';
+import { PATIENT_CLINIC_JSON } from '../../records/patientLinks/patientLinks.repository.js';
+import type { PatientClinic } from '../../records/patientLinks/patientLinks.schemas.js';
+import {
+  buildCommonColumns,
+  buildPastAppointmentCondition,
+} from './bookingRequests.repository.js';
+import type {
+  MyBookingRequest,
+  MyBookingRequestQuery,
+  Preference,
+} from './bookingRequests.schemas.js';
+import { buildStatusCondition } from './requestStatus.js';
+
+const JOINED_REQUESTS = sql`
+  booking_requests requests
+  JOIN organisations clinics ON clinics.id = requests.clinic_id
+  LEFT JOIN dependants ON dependants.id = requests.dependant_id`;
+
+/** Returns the clinics where the user or a dependant has a past appointment, most recently visited first. */
+export function listRebookableClinics(
+  db: Database,
+  userId: string,
+  now: Date,
+): Promise<PatientClinic[]> {
+  return queryColumn(
+    db,
+    sql`
+      SELECT ${PATIENT_CLINIC_JSON} AS clinic
+      FROM appointment_viewers viewers
+      JOIN appointments ON appointments.id = viewers.appointment_id
+      JOIN organisations clinics ON clinics.id = appointments.clinic_id
+      WHERE viewers.user_id = ${userId} AND ${buildPastAppointmentCondition(now)}
+      GROUP BY clinics.id
+      ORDER BY max(appointments.starts_at) DESC, clinics.id`,
+  );
+}
+
+export async function listMyRequests(
+  db: Database,
+  userId: string,
+  { status, cursor, limit }: MyBookingRequestQuery,
+  now: Date,
+): Promise<Page<MyBookingRequest>> {
+  const position = decodeCursor(cursor, instantSchema);
+  const rows = await queryRows<PageRow<MyBookingRequest>>(
+    db,
+    sql`
+      SELECT ${buildCommonColumns(now)}, ${PATIENT_CLINIC_JSON} AS clinic, requests.created_at AS sort_key
+      FROM ${JOINED_REQUESTS}
+      WHERE requests.user_id = ${userId}
+        ${status ? sql`AND ${buildStatusCondition(status, now)}` : empty}
+        ${buildCursorCondition(sql`requests.created_at, requests.id`, 'DESC', position)}
+      ORDER BY requests.created_at DESC, requests.id DESC
+      LIMIT ${limit + 1}`,
+  );
+  return buildPage(rows, limit);
+}
+
+export function findMyRequest(
+  db: Database,
+  userId: string,
+  id: string,
+  now: Date,
+): Promise<MyBookingRequest | undefined> {
+  return queryOptionalRow(
+    db,
+    sql`
+      SELECT ${buildCommonColumns(now)}, ${PATIENT_CLINIC_JSON} AS clinic FROM ${JOINED_REQUESTS}
+      WHERE requests.user_id = ${userId} AND requests.id = ${id}`,
+  );
+}
+
+export async function lockMyRequest(
+  db: Database,
+  userId: string,
+  id: string,
+  now: Date,
+): Promise<MyBookingRequest | undefined> {
+  await executeStatement(
+    db,
+    sql`SELECT 1 FROM booking_requests WHERE user_id = ${userId} AND id = ${id} FOR NO KEY UPDATE`,
+  );
+  return findMyRequest(db, userId, id, now);
+}
+
+type RequestValues = Preference &
+  FamilyMember & { clinicId: string; createdAt: Date; expiresAt: Date };
+
+/** Returns undefined when the family member already has a pending request at the clinic. */
+export function insertRequest(
+  db: Database,
+  values: RequestValues,
+): Promise<{ id: string } | undefined> {
+  const { clinicId, userId, dependantId } = values;
+  return queryOptionalRow(
+    db,
+    sql`
+      INSERT INTO booking_requests (
+        clinic_id, user_id, dependant_id, reason, preferred_date, preferred_start, created_at, expires_at, link_id
+      ) VALUES (
+        ${clinicId}, ${userId}, ${dependantId}, ${values.reason}, ${values.preferredDate}, ${values.preferredStart},
+        ${values.createdAt}, ${values.expiresAt},
+        (
+          SELECT id FROM patient_links
+          WHERE user_id = ${userId} AND clinic_id = ${clinicId} AND dependant_id IS NOT DISTINCT FROM ${dependantId}
+        )
+      )
+      ON CONFLICT (user_id, dependant_id, clinic_id) WHERE status = 'requested' DO NOTHING
+      RETURNING id`,
+  );
+}
+
+export async function updatePreference(
+  db: Database,
+  id: string,
+  { reason, preferredDate, preferredStart }: Preference,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`
+      UPDATE booking_requests
+      SET reason = ${reason}, preferred_date = ${preferredDate}, preferred_start = ${preferredStart}
+      WHERE id = ${id}`,
+  );
+}

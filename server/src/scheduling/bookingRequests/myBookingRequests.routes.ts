@@ -1,0 +1,98 @@
+import { buildWholePage, createPageSchema } from '../../http/pagination.js';
+import { defineUserRoute } from '../../http/route.js';
+import { idParamsSchema } from '../../shared/schemas.js';
+import { patientClinicSchema } from '../../records/patientLinks/patientLinks.schemas.js';
+import {
+  bookingRequestChangesSchema,
+  freeTimeQuerySchema,
+  freeTimeSchema,
+  myBookingRequestQuerySchema,
+  myBookingRequestSchema,
+  newBookingRequestSchema,
+} from './bookingRequests.schemas.js';
+import {
+  listMyRequests,
+  listRebookableClinics,
+} from './myBookingRequests.repository.js';
+import {
+  cancelBookingRequest,
+  createBookingRequest,
+  getMyBookingRequest,
+  listClinicFreeTimes,
+  updateBookingRequest,
+} from './myBookingRequests.service.js';
+
+export const myBookingRequestRoutes = [
+  defineUserRoute({
+    method: 'get',
+    path: '/me/rebookable-clinics',
+    operationId: 'listRebookableClinics',
+    summary:
+      'List the clinics where the user or a dependant has a past appointment',
+    response: createPageSchema(patientClinicSchema),
+    handle: async ({ db, userId, now }) =>
+      buildWholePage(await listRebookableClinics(db, userId, now)),
+  }),
+  defineUserRoute({
+    method: 'get',
+    path: '/me/rebookable-clinics/{id}/free-times',
+    operationId: 'listClinicFreeTimes',
+    summary:
+      'List the times of a day at which some dentist of the clinic is free',
+    params: idParamsSchema,
+    query: freeTimeQuerySchema,
+    response: createPageSchema(freeTimeSchema),
+    handle: async (context, { params, query }) =>
+      buildWholePage(await listClinicFreeTimes(context, params.id, query.date)),
+  }),
+  defineUserRoute({
+    method: 'get',
+    path: '/me/booking-requests',
+    operationId: 'listMyBookingRequests',
+    summary: "List the user's requests, newest first",
+    query: myBookingRequestQuerySchema,
+    response: createPageSchema(myBookingRequestSchema),
+    handle: ({ db, userId, now }, { query }) =>
+      listMyRequests(db, userId, query, now),
+  }),
+  defineUserRoute({
+    method: 'post',
+    path: '/me/booking-requests',
+    operationId: 'createBookingRequest',
+    summary:
+      'Ask a clinic for an appointment; the request expires after 48 hours',
+    body: newBookingRequestSchema,
+    response: myBookingRequestSchema,
+    status: 201,
+    handle: (context, { body }) => createBookingRequest(context, body),
+  }),
+  defineUserRoute({
+    method: 'get',
+    path: '/me/booking-requests/{id}',
+    operationId: 'getMyBookingRequest',
+    summary: 'Get a request that the user sent',
+    params: idParamsSchema,
+    response: myBookingRequestSchema,
+    handle: (context, { params }) => getMyBookingRequest(context, params.id),
+  }),
+  defineUserRoute({
+    method: 'patch',
+    path: '/me/booking-requests/{id}',
+    operationId: 'updateBookingRequest',
+    summary: 'Change a pending request; its deadline stays',
+    params: idParamsSchema,
+    body: bookingRequestChangesSchema,
+    response: myBookingRequestSchema,
+    handle: (context, { params, body }) =>
+      updateBookingRequest(context, params.id, body),
+  }),
+  defineUserRoute({
+    method: 'post',
+    path: '/me/booking-requests/{id}/cancel',
+    operationId: 'cancelBookingRequest',
+    summary: 'Withdraw a pending request',
+    params: idParamsSchema,
+    response: myBookingRequestSchema,
+    handle: (context, { params }) => cancelBookingRequest(context, params.id),
+  }),
+];

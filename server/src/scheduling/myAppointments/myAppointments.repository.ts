@@ -1,0 +1,60 @@
+import {
+  queryOptionalRow,
+  queryRows,
+  sql,
+  type Database,
+} from '../../db/query.js';
+import {
+  buildCursorCondition,
+  buildPage,
+  decodeCursor,
+  type Page,
+  type PageQuery,
+  type PageRow,
+} from '../../http/pagination.js';
+import { instantSchema } from '../../shared/schemas.js';
+import { PATIENT_CLINIC_JSON } from '../../records/patientLinks/patientLinks.repository.js';
+import type { MyAppointment } from './myAppointments.schemas.js';
+
+const COLUMNS = sql`
+  appointments.id, appointments.clinic_id, dentists.display_name AS dentist_name,
+  appointments.starts_at AS start, appointments.duration_min, appointments.reason, appointments.prep_notes,
+  appointments.status, appointments.patient_confirmed,
+  viewers.dependant_id, dependants.name AS dependant_name, ${PATIENT_CLINIC_JSON} AS clinic`;
+
+const JOINED_APPOINTMENTS = sql`
+  appointment_viewers viewers
+  JOIN appointments ON appointments.id = viewers.appointment_id
+  JOIN organisations clinics ON clinics.id = appointments.clinic_id
+  LEFT JOIN users dentists ON dentists.id = appointments.dentist_user_id
+  LEFT JOIN dependants ON dependants.id = viewers.dependant_id`;
+
+export async function listUpcomingAppointments(
+  db: Database,
+  userId: string,
+  { cursor, limit }: PageQuery,
+  now: Date,
+): Promise<Page<MyAppointment>> {
+  const position = decodeCursor(cursor, instantSchema);
+  const rows = await queryRows<PageRow<MyAppointment>>(
+    db,
+    sql`
+      SELECT ${COLUMNS}, appointments.starts_at AS sort_key FROM ${JOINED_APPOINTMENTS}
+      WHERE viewers.user_id = ${userId} AND appointments.ends_at > ${now}
+        ${buildCursorCondition(sql`appointments.starts_at, appointments.id`, 'ASC', position)}
+      ORDER BY appointments.starts_at, appointments.id
+      LIMIT ${limit + 1}`,
+  );
+  return buildPage(rows, limit);
+}
+
+export function findMyAppointment(
+  db: Database,
+  userId: string,
+  id: string,
+): Promise<MyAppointment | undefined> {
+  return queryOptionalRow(
+    db,
+    sql`SELECT ${COLUMNS} FROM ${JOINED_APPOINTMENTS} WHERE viewers.user_id = ${userId} AND viewers.appointment_id = ${id}`,
+  );
+}

@@ -1,0 +1,139 @@
+import { formatJsonInstant } from '../../db/json.js';
+import {
+  empty,
+  queryRow,
+  queryRows,
+  sql,
+  type Database,
+  type Sql,
+} from '../../db/query.js';
+import {
+  buildCursorCondition,
+  buildPage,
+  decodeCursor,
+  type Page,
+  type PageQuery,
+  type PageRow,
+} from '../../http/pagination.js';
+import { instantSchema } from '../../shared/schemas.js';
+import { addTime, type TimeRange } from '../../shared/time.js';
+import {
+  APPOINTMENT_COLUMNS,
+  APPOINTMENT_JOINS,
+} from '../appointments/appointments.repository.js';
+import type { Appointment } from '../appointments/appointments.schemas.js';
+import { buildOverlapCondition } from '../availability/overlapCondition.js';
+import { selectBusyIntervals } from '../availability/availability.repository.js';
+import type { WorkingTime } from '../workingHours/shifts.js';
+import {
+  buildWorkingTimeFields,
+  selectFromDentists,
+} from '../workingHours/workingHours.repository.js';
+import type {
+  Booking,
+  ScheduleDentist,
+  ScheduleQuery,
+} from './schedule.schemas.js';
+
+function buildUnassignedCondition(clinicId: string, now: Date) {
+  return sql`
+    appointments.clinic_id = ${clinicId} AND appointments.starts_at > ${now}
+    AND appointments.dentist_user_id IS NULL AND appointments.status = 'confirmed'`;
+}
+
+/** The `Appointment[]` that occupy part of `range`, including one that started before it. `conditions` start with `AND`. */
+export function selectAppointmentsInRange(
+  clinicId: string,
+  range: TimeRange,
+  conditions: Sql,
+): Sql {
+  // The names come from subqueries, because the reused plan of a join would scan every patient.
+  return sql`(
+    SELECT coalesce(json_agg(appointment), '[]') FROM (
+      SELECT id, clinic_id AS "clinicId", patient_id AS "patientId", dentist_user_id AS "dentistUserId",
+        (SELECT name FROM patients WHERE id = patient_id) AS "patientName",
+        (SELECT display_name FROM users WHERE id = appointments.dentist_user_id) AS "dentistName",
+        ${formatJsonInstant(sql`starts_at`)} AS start, duration_min AS "durationMin", reason, status,
+        patient_confirmed AS "patientConfirmed", ${formatJsonInstant(sql`arrived_at`)} AS "arrivedAt"
+      FROM appointments
+      WHERE clinic_id = ${clinicId} AND ${buildOverlapCondition(range)} ${conditions}
+      ORDER BY starts_at, id
+    ) appointment
+  )`;
+}
+
+interface ClinicDay {
+  /** An `Appointment[]`. */
+  appointmentsJson: string;
+  dentists: (Omit<ScheduleDentist, 'workingPeriods'> & WorkingTime)[];
+  unassignedCount: number;
+}
+
+/** One statement, because this is the most frequent request of a clinic. */
+export function getClinicDay(
+  db: Database,
+  clinicId: string,
+  { date, range, dentistUserId }: ScheduleQuery & { range: TimeRange },
+  now: Date,
+): Promise<ClinicDay> {
+  const { shifts, daysOff } = buildWorkingTimeFields(clinicId, {
+    startDate: date,
+    endDate: date,
+  });
+  const dentistCondition = dentistUserId
+    ? sql`AND dentist_user_id = ${dentistUserId}`
+    : empty;
+  const columns = sql`
+    ${selectAppointmentsInRange(clinicId, range, dentistCondition)}::text AS appointments_json,
+    coalesce(json_agg(json_build_object(
+      'userId', users.id, 'displayName', display_name, 'shifts', ${shifts}, 'daysOff', ${daysOff},
+      'busyElsewhere', ${selectBusyIntervals(range, sql`clinic_id <> ${clinicId}`)}
+    ) ORDER BY display_name, users.id), '[]') AS dentists,
+    (SELECT count(*)::int FROM appointments WHERE ${buildUnassignedCondition(clinicId, now)}) AS unassigned_count`;
+  return queryRow(db, selectFromDentists(clinicId, columns));
+}
+
+export async function listUnassignedAppointments(
+  db: Database,
+  clinicId: string,
+  now: Date,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Appointment>> {
+  const position = decodeCursor(cursor, instantSchema);
+  const rows = await queryRows<PageRow<Appointment>>(
+    db,
+    sql`
+      SELECT ${APPOINTMENT_COLUMNS}, starts_at AS sort_key FROM appointments ${APPOINTMENT_JOINS}
+      WHERE ${buildUnassignedCondition(clinicId, now)}
+        ${buildCursorCondition(sql`starts_at, appointments.id`, 'ASC', position)}
+      ORDER BY starts_at, appointments.id
+      LIMIT ${limit + 1}`,
+  );
+  return buildPage(rows, limit);
+}
+
+/** Lists a dentist's appointments from the start of each clinic's current day. */
+export async function listDentistBookings(
+  db: Database,
+  userId: string,
+  now: Date,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Booking>> {
+  const position = decodeCursor(cursor, instantSchema);
+  const rows = await queryRows<PageRow<Booking>>(
+    db,
+    sql`
+      SELECT ${APPOINTMENT_COLUMNS}, clinics.name AS clinic_name, clinics.time_zone, starts_at AS sort_key
+      FROM appointments ${APPOINTMENT_JOINS}
+      JOIN organisations clinics ON clinics.id = appointments.clinic_id
+      JOIN memberships ON memberships.organisation_id = clinics.id AND memberships.user_id = dentist_user_id
+      WHERE dentist_user_id = ${userId} AND status <> 'cancelled'
+        -- The first bound uses the index, and the second is exact.
+        AND starts_at > ${addTime(now, { hours: -25 })}
+        AND starts_at >= date_trunc('day', ${now}::timestamptz, clinics.time_zone)
+        ${buildCursorCondition(sql`starts_at, appointments.id`, 'ASC', position)}
+      ORDER BY starts_at, appointments.id
+      LIMIT ${limit + 1}`,
+  );
+  return buildPage(rows, limit);
+}

@@ -1,0 +1,78 @@
+import {
+  executeStatement,
+  queryOptionalRow,
+  queryRows,
+  sql,
+  type Database,
+} from '../../db/query.js';
+import {
+  buildCursorCondition,
+  buildPage,
+  decodeCursor,
+  type Page,
+  type PageQuery,
+  type PageRow,
+} from '../../http/pagination.js';
+import { instantSchema } from '../../shared/schemas.js';
+import {
+  APPOINTMENT_COLUMNS,
+  APPOINTMENT_JOINS,
+} from '../appointments/appointments.repository.js';
+import type { Appointment } from '../appointments/appointments.schemas.js';
+import {
+  REVISION_COLUMNS,
+  type NewRevision,
+} from '../../records/patients/revisions.js';
+import type { Visit, VisitNote } from './visits.schemas.js';
+
+export async function listVisits(
+  db: Database,
+  patientId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Visit>> {
+  const position = decodeCursor(cursor, instantSchema);
+  const rows = await queryRows<PageRow<Visit>>(
+    db,
+    sql`
+      SELECT ${APPOINTMENT_COLUMNS}, coalesce(visit_notes.text, '') AS note, starts_at AS sort_key
+      FROM appointments ${APPOINTMENT_JOINS}
+      LEFT JOIN visit_notes ON appointment_id = appointments.id
+      WHERE patient_id = ${patientId}
+        ${buildCursorCondition(sql`starts_at, appointments.id`, 'DESC', position)}
+      ORDER BY starts_at DESC, appointments.id DESC
+      LIMIT ${limit + 1}`,
+  );
+  return buildPage(rows, limit);
+}
+
+/** Returns undefined only when the appointment does not exist. */
+export function findVisitNote(
+  db: Database,
+  clinicId: string,
+  appointmentId: string,
+): Promise<VisitNote | undefined> {
+  return queryOptionalRow(
+    db,
+    sql`
+      SELECT coalesce(text, '') AS text, ${REVISION_COLUMNS}
+      FROM (SELECT id FROM appointments WHERE clinic_id = ${clinicId} AND id = ${appointmentId}) appointment
+      LEFT JOIN visit_notes ON appointment_id = appointment.id`,
+  );
+}
+
+export async function upsertVisitNote(
+  db: Database,
+  appointment: Appointment,
+  text: string,
+  { version, updatedAt, updatedByUserId }: NewRevision,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`
+      INSERT INTO visit_notes (appointment_id, clinic_id, text, version, updated_at, updated_by_user_id)
+      VALUES (${appointment.id}, ${appointment.clinicId}, ${text}, ${version}, ${updatedAt}, ${updatedByUserId})
+      ON CONFLICT (appointment_id) DO UPDATE SET
+        text = excluded.text, version = excluded.version, updated_at = excluded.updated_at,
+        updated_by_user_id = excluded.updated_by_user_id`,
+  );
+}

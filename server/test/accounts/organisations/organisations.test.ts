@@ -1,0 +1,96 @@
+import { expect, it } from 'vitest';
+import {
+  addTestMember,
+  createTestOrganisation,
+  ORGANISATION_FIELDS,
+  signInUser,
+} from '../../support/accounts.js';
+import { readBody } from '../../support/client.js';
+
+const DAILY_WORK = [
+  'records.read',
+  'records.write',
+  'money.manage',
+  'operations.manage',
+];
+
+it.each(['clinic', 'lab', 'imaging', 'store', 'academy'])(
+  'makes the creator the owner of a %s',
+  async type => {
+    const organisation = await createTestOrganisation({ type });
+
+    const { memberships } = await readBody(organisation.user.get('/me'));
+
+    expect(memberships).toMatchObject([
+      {
+        role: 'owner',
+        treatsPatients: type === 'clinic',
+        organisation: { type },
+      },
+    ]);
+  },
+);
+
+it.each([
+  ['timeZone', 'Mars/Olympus'],
+  ['timeZone', 'AET'],
+  ['timeZone', 'SystemV/EST5'],
+  ['currency', 'ZZZ'],
+  ['country', 'ZZ'],
+  ['phone', '12'],
+])('returns 422 for the %s %s', async (field, value) => {
+  const user = await signInUser();
+
+  const response = await user.post('/organisations', {
+    ...ORGANISATION_FIELDS,
+    [field]: value,
+  });
+
+  expect(response.body.errors).toMatchObject([{ field }]);
+});
+
+it('returns 422 for a latitude without a longitude', async () => {
+  const user = await signInUser();
+
+  const response = await user.post('/organisations', {
+    ...ORGANISATION_FIELDS,
+    lat: 30,
+  });
+
+  expect(response.body.errors).toEqual([{ field: 'lng', code: 'required' }]);
+});
+
+it.each([
+  ['clinic', 'owner', [...DAILY_WORK, 'organisation.administer']],
+  ['clinic', 'frontdesk', DAILY_WORK],
+  ['clinic', 'dentist', ['records.read', 'records.write']],
+  ['clinic', 'staff', ['records.read']],
+  ['store', 'staff', DAILY_WORK],
+])(
+  'sends the permissions of a %s %s with the account',
+  async (type, role, expectedPermissions) => {
+    const member = await addTestMember(
+      await createTestOrganisation({ type }),
+      role,
+    );
+
+    const { memberships } = await readBody(member.user.get('/me'));
+
+    expect(memberships[0].permissions).toEqual(expectedPermissions);
+  },
+);
+
+it.each([
+  ['staff', 'post', '/patients'],
+  ['dentist', 'get', '/invoices'],
+  ['frontdesk', 'get', '/invitations'],
+])('returns 403 to a clinic %s for %s %s', async (role, method, path) => {
+  const member = await addTestMember(
+    await createTestOrganisation({ type: 'clinic' }),
+    role,
+  );
+
+  const response = await member[method](path);
+
+  expect(response.status).toBe(403);
+});

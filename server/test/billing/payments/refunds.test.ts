@@ -1,0 +1,164 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+import { addTestMember, createTestClinic } from '../../support/accounts.js';
+import { countStatuses, sendConcurrently } from '../../support/client.js';
+import {
+  createTestPayment,
+  getCairoInstant,
+} from '../../support/clinicRecords.js';
+import {
+  createInvoiceWithPayment,
+  createTestRefund,
+  getInvoice,
+  listMoneyAuditEntries,
+  postRefund,
+} from '../../support/money.js';
+
+let clinic;
+let invoice;
+
+beforeEach(async () => {
+  clinic = await createTestClinic();
+  invoice = await createInvoiceWithPayment(clinic, {
+    total: '300',
+    paid: '300',
+  });
+});
+
+describe('a new refund', () => {
+  it('is a negative payment with a reason', async () => {
+    const refund = await createTestRefund(clinic, invoice, {
+      amount: '100',
+      reason: 'Goodwill',
+    });
+
+    expect(refund).toMatchObject({ amount: '-100.00', reason: 'Goodwill' });
+  });
+
+  it('is added to the discount, so that it creates no debt', async () => {
+    await createTestRefund(clinic, invoice, { amount: '100' });
+
+    expect(await getInvoice(clinic, invoice)).toMatchObject({
+      discount: '100.00',
+      amountDue: '0.00',
+      status: 'paid',
+    });
+  });
+
+  it('becomes due again when it is still owed', async () => {
+    await createTestRefund(clinic, invoice, { amount: '100', stillOwed: true });
+
+    expect(await getInvoice(clinic, invoice)).toMatchObject({
+      discount: '0.00',
+      amountDue: '100.00',
+      status: 'partly_paid',
+    });
+  });
+
+  it.each([
+    ['30', '0.00'],
+    ['80', '30.00'],
+  ])('of %s uses up a credit of 50 first', async (amount, expectedDiscount) => {
+    await createTestPayment(clinic, invoice, { amount: '50' });
+
+    await createTestRefund(clinic, invoice, { amount });
+
+    expect((await getInvoice(clinic, invoice)).discount).toBe(expectedDiscount);
+  });
+
+  it('leaves the total of a void invoice unchanged', async () => {
+    await clinic.post(`/invoices/${invoice.id}/void`);
+
+    await createTestRefund(clinic, invoice, { amount: '300' });
+
+    expect(await getInvoice(clinic, invoice)).toMatchObject({
+      total: '300.00',
+      paidTotal: '0.00',
+    });
+  });
+
+  it('returns 422 when it exceeds the payments', async () => {
+    const response = await postRefund(clinic, invoice, { amount: '300.01' });
+
+    expect(response.body.errors).toEqual([
+      { field: 'amount', code: 'refunds_exceed_payments' },
+    ]);
+  });
+
+  it('returns 422 when it is dated before the day of the payment', async () => {
+    const response = await postRefund(clinic, invoice, {
+      paidAt: getCairoInstant('12:00', '2027-01-31'),
+    });
+
+    expect(response.body.errors).toEqual([
+      { field: 'paidAt', code: 'refund_before_payment' },
+    ]);
+  });
+
+  it('cannot exceed the payments together with simultaneous refunds', async () => {
+    const responses = await sendConcurrently(5, () =>
+      postRefund(clinic, invoice, { amount: '100' }),
+    );
+
+    expect(countStatuses(responses)).toEqual({ 201: 3, 422: 2 });
+  });
+
+  it('returns 403 to the front desk', async () => {
+    const frontDesk = await addTestMember(clinic, 'frontdesk');
+
+    expect((await postRefund(frontDesk, invoice)).status).toBe(403);
+  });
+
+  it('is written to the audit log', async () => {
+    await createTestRefund(clinic, invoice, { amount: '100' });
+
+    expect(await listMoneyAuditEntries(clinic)).toMatchObject([
+      { action: 'payment_refunded', newAmount: '-100.00' },
+    ]);
+  });
+});
+
+describe('a mistyped refund', () => {
+  let refund;
+  let refundPath;
+
+  beforeEach(async () => {
+    refund = await createTestRefund(clinic, invoice, { amount: '100' });
+    refundPath = `/invoices/${invoice.id}/refunds/${refund.id}`;
+  });
+
+  it('changes the discount with its amount', async () => {
+    await clinic.patch(refundPath, { amount: '10' });
+
+    expect(await getInvoice(clinic, invoice)).toMatchObject({
+      discount: '10.00',
+      paidTotal: '290.00',
+    });
+  });
+
+  it('keeps the discount when only its reason changes', async () => {
+    await createTestPayment(clinic, invoice, { amount: '500' });
+
+    await clinic.patch(refundPath, { reason: 'Goodwill' });
+
+    expect((await getInvoice(clinic, invoice)).discount).toBe('100.00');
+  });
+
+  it('takes its discount with it when deleted', async () => {
+    await clinic.delete(refundPath);
+
+    expect(await getInvoice(clinic, invoice)).toMatchObject({
+      discount: '0.00',
+      paidTotal: '300.00',
+    });
+  });
+
+  it('cannot be deleted by the front desk through the route for payments', async () => {
+    const frontDesk = await addTestMember(clinic, 'frontdesk');
+
+    const response = await frontDesk.delete(
+      `/invoices/${invoice.id}/payments/${refund.id}`,
+    );
+
+    expect(response.status).toBe(404);
+  });
+});

@@ -1,0 +1,188 @@
+import { beforeAll, describe, expect, it } from 'vitest';
+import { createTestClinic } from '../../support/accounts.js';
+import { readBody } from '../../support/client.js';
+import { createTestPatient } from '../../support/clinicRecords.js';
+import {
+  deleteOrganisation,
+  filterStoredFileIds,
+  LAST_UNDO_TIME,
+  listTablesContaining,
+  postRestore,
+  runErasureJobs,
+} from '../../support/deletion.js';
+import { uploadTestFile } from '../../support/files.js';
+import {
+  createTestLabCase,
+  createTestPartner,
+  getLabCase,
+  moveLabCase,
+} from '../../support/labCases.js';
+import { clock, queryDatabase, START_TIME } from '../../support/server.js';
+import {
+  createTestProduct,
+  createTestStore,
+  listOrders,
+  moveOrder,
+} from '../../support/storeRecords.js';
+
+async function createDeliveredCase(clinic, lab, patientName) {
+  const patient = await createTestPatient(clinic, {
+    name: patientName,
+    birthDate: '1980-05-05',
+  });
+  const labCase = await createTestLabCase(clinic, lab, {
+    patientId: patient.id,
+    instructions: `For ${patientName}`,
+  });
+  const casePath = `/lab-cases/${labCase.id}`;
+  const { id: resultFileId } = await uploadTestFile(lab, {
+    name: `${patientName}.png`,
+  });
+  await readBody(
+    lab.post(
+      `${casePath}/results`,
+      { fileId: resultFileId },
+      { 'Idempotency-Key': 'result' },
+    ),
+  );
+  await readBody(
+    lab.post(`${casePath}/comments`, { text: `${patientName} needs a try-in` }),
+  );
+  await readBody(lab.patch(casePath, { price: '900' }));
+  await moveLabCase(lab, labCase, 'delivered');
+  return { ...labCase, resultFileId };
+}
+
+async function createDeliveredOrder(clinic, store, note) {
+  const product = await createTestProduct(store, {
+    name: 'Nitrile gloves',
+    price: '100',
+  });
+  const order = await readBody(
+    clinic.post('/orders', {
+      storeId: store.id,
+      lines: [{ productId: product.id, qty: 2 }],
+      note,
+    }),
+  );
+  await moveOrder(store, order, ['confirmed', 'shipped', 'delivered']);
+}
+
+const DELIVERED_ORDER = {
+  status: 'delivered',
+  total: '200.00',
+  lines: [{ name: 'Nitrile gloves', qty: 2 }],
+};
+
+describe('an erased clinic', () => {
+  const PATIENT_NAME = 'Widad Barakat';
+  let lab;
+  let store;
+  let labCase;
+
+  beforeAll(async () => {
+    clock.setTime(START_TIME);
+    const clinic = await createTestClinic();
+    lab = await createTestPartner();
+    store = await createTestStore();
+    labCase = await createDeliveredCase(clinic, lab, PATIENT_NAME);
+    await createDeliveredOrder(
+      clinic,
+      store,
+      `For the surgery of ${PATIENT_NAME}`,
+    );
+    await deleteOrganisation(clinic);
+
+    await runErasureJobs();
+  });
+
+  it('leaves the lab its case and price, without the patient', async () => {
+    expect(await getLabCase(lab, labCase)).toMatchObject({
+      number: labCase.number,
+      status: 'delivered',
+      price: '900.00',
+      patientName: null,
+      patientAge: null,
+    });
+  });
+
+  it('leaves the store its order', async () => {
+    expect(await listOrders(store)).toMatchObject([DELIVERED_ORDER]);
+  });
+
+  it("leaves the patient's name in none of the partners' rows", async () => {
+    expect(await listTablesContaining(PATIENT_NAME)).toEqual([]);
+  });
+
+  it("takes the lab's result file with it", async () => {
+    expect(await filterStoredFileIds([labCase.resultFileId])).toEqual([]);
+  });
+});
+
+describe('the erasure job', () => {
+  it('leaves a clinic its case with an erased lab, without what the lab added', async () => {
+    const clinic = await createTestClinic();
+    const lab = await createTestPartner();
+    const labCase = await createDeliveredCase(clinic, lab, 'Mona Hassan');
+    await deleteOrganisation(lab);
+
+    await runErasureJobs();
+
+    expect(await getLabCase(clinic, labCase)).toMatchObject({
+      patientName: 'Mona Hassan',
+      instructions: 'For Mona Hassan',
+      price: '900.00',
+      results: [],
+      comments: [],
+    });
+  });
+
+  it('leaves a clinic its order from an erased store', async () => {
+    const clinic = await createTestClinic();
+    const store = await createTestStore();
+    await createDeliveredOrder(clinic, store, 'Ring twice');
+    await deleteOrganisation(store);
+
+    await runErasureJobs();
+
+    expect(await listOrders(clinic)).toMatchObject([
+      { ...DELIVERED_ORDER, note: 'Ring twice' },
+    ]);
+  });
+
+  it('erases a clinic with more invoices than fit in one batch', async () => {
+    const clinic = await createTestClinic();
+    const patient = await createTestPatient(clinic);
+    await queryDatabase(
+      `INSERT INTO invoices (clinic_id, patient_id, currency, subtotal, discount, paid_total, created_at)
+       SELECT $1, $2, 'EGP', 100, 0, 0, $3 FROM generate_series(1, 1001)`,
+      [clinic.id, patient.id, START_TIME],
+    );
+    await deleteOrganisation(clinic);
+
+    await runErasureJobs();
+
+    expect(await listTablesContaining(clinic.id)).toEqual(['organisations']);
+  });
+
+  it('keeps an organisation until its completion time', async () => {
+    const clinic = await createTestClinic();
+    await deleteOrganisation(clinic);
+
+    await runErasureJobs(LAST_UNDO_TIME);
+
+    expect((await postRestore(clinic)).status).toBe(200);
+  });
+
+  it('counts 30 days from the latest deletion', async () => {
+    const clinic = await createTestClinic();
+    await deleteOrganisation(clinic);
+    clock.advanceTime({ days: 1 });
+    await readBody(postRestore(clinic));
+    await deleteOrganisation(clinic);
+
+    await runErasureJobs();
+
+    expect((await postRestore(clinic)).status).toBe(200);
+  });
+});

@@ -1,0 +1,54 @@
+import { randomBytes } from 'node:crypto';
+import { readdir } from 'node:fs/promises';
+import { expect, it } from 'vitest';
+import { createTestClinic } from '../../support/accounts.js';
+import { createTestPatient } from '../../support/clinicRecords.js';
+import { attachTestFile } from '../../support/patientRecords.js';
+import { dependencies, server } from '../../support/server.js';
+
+// More than the socket buffers hold, so that the archive waits for the client.
+const FILE_SIZE = 40 * 1024 * 1024;
+const POLL_OPTIONS = { timeout: 20_000 };
+
+async function listTemporaryFiles() {
+  const paths = await readdir(dependencies.config.FILE_DIRECTORY, {
+    recursive: true,
+  });
+  return paths.filter(path => path.endsWith('.csv'));
+}
+
+/** Returns the response once the server has written its last CSV file, without reading the body. */
+async function startStalledDownload() {
+  const clinic = await createTestClinic();
+  const file = { name: 'scan.bin', content: randomBytes(FILE_SIZE) };
+  await attachTestFile(clinic, await createTestPatient(clinic), file);
+  const response = await fetch(
+    `http://127.0.0.1:${server.address().port}${clinic.basePath}/export`,
+    {
+      headers: { Authorization: `Bearer ${clinic.user.token}` },
+    },
+  );
+  await expect
+    .poll(listTemporaryFiles, POLL_OPTIONS)
+    .toContainEqual(expect.stringMatching(/\/files\.csv$/));
+  return response;
+}
+
+it('holds no database connection for a stalled download', async () => {
+  const { pool } = dependencies;
+
+  const response = await startStalledDownload();
+
+  await expect
+    .poll(() => pool.totalCount - pool.idleCount, POLL_OPTIONS)
+    .toBe(0);
+  await response.body.cancel();
+});
+
+it('removes its temporary files when the download is cancelled', async () => {
+  const response = await startStalledDownload();
+
+  await response.body.cancel();
+
+  await expect.poll(listTemporaryFiles, POLL_OPTIONS).toEqual([]);
+});

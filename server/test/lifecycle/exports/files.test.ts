@@ -1,0 +1,58 @@
+import { readdir, rm } from 'node:fs/promises';
+import { expect, it } from 'vitest';
+import { createContext } from '../../../src/context.js';
+import { getFileDirectory } from '../../../src/platform/files/fileStorage.js';
+import { createTestClinic } from '../../support/accounts.js';
+import { createTestPatient } from '../../support/clinicRecords.js';
+import {
+  downloadExport,
+  exportTable,
+  readTable,
+} from '../../support/exports.js';
+import { PDF_CONTENT, uploadTestFile } from '../../support/files.js';
+import { attachTestFile } from '../../support/patientRecords.js';
+import { dependencies } from '../../support/server.js';
+
+const REPORT = { name: 'تقرير.pdf', content: PDF_CONTENT };
+
+it('includes an attached file at the path that files.csv gives', async () => {
+  const clinic = await createTestClinic();
+  await attachTestFile(clinic, await createTestPatient(clinic), REPORT);
+
+  const archive = await downloadExport(clinic);
+
+  const [{ path }] = readTable(archive, 'files');
+  expect(archive[path]).toEqual(PDF_CONTENT);
+});
+
+it('leaves out an upload that no record refers to', async () => {
+  const clinic = await createTestClinic();
+  await uploadTestFile(clinic, REPORT);
+
+  expect(await exportTable(clinic, 'files')).toEqual([]);
+});
+
+it('skips a file whose content has been deleted meanwhile', async () => {
+  const clinic = await createTestClinic();
+  const file = await attachTestFile(
+    clinic,
+    await createTestPatient(clinic),
+    REPORT,
+  );
+  await rm(getFileDirectory(createContext(dependencies), file.id), {
+    recursive: true,
+  });
+
+  const archive = await downloadExport(clinic);
+
+  expect(Object.keys(archive).at(-1)).toBe('files.csv');
+});
+
+it('leaves no CSV file on the server', async () => {
+  await downloadExport(await createTestClinic());
+
+  const paths = await readdir(dependencies.config.FILE_DIRECTORY, {
+    recursive: true,
+  });
+  expect(paths.filter(path => path.endsWith('.csv'))).toEqual([]);
+});

@@ -1,0 +1,136 @@
+import { describe, expect, it } from 'vitest';
+import { createTestClinic } from '../../support/accounts.js';
+import {
+  countStatuses,
+  readBody,
+  sendConcurrently,
+} from '../../support/client.js';
+import {
+  cleanUpAfter,
+  createTestImport,
+  finishImport,
+  getImport,
+  getRun,
+  importPatients,
+  PATIENT_LIST,
+  postStart,
+} from '../../support/imports.js';
+import { listItems } from '../../support/patientView.js';
+import { queryDatabase, runJob } from '../../support/server.js';
+
+const AMBIGUOUS_LIST = ['Name,DOB', 'Mona Hassan,05/06/1990'];
+
+async function startTestImport(clinic) {
+  const listImport = await createTestImport(clinic, PATIENT_LIST);
+  await readBody(postStart(clinic, listImport));
+  return listImport;
+}
+
+it('does not start while the date order is open', async () => {
+  const clinic = await createTestClinic();
+
+  const response = await postStart(
+    clinic,
+    await createTestImport(clinic, AMBIGUOUS_LIST),
+  );
+
+  expect(response.body).toMatchObject({
+    status: 409,
+    code: 'date_order_required',
+  });
+});
+
+it('uses the date order that the user chose', async () => {
+  const clinic = await createTestClinic();
+
+  await importPatients(clinic, AMBIGUOUS_LIST, { dateOrder: 'month_first' });
+
+  expect(await listItems(clinic, '/patients')).toMatchObject([
+    { birthDate: '1990-05-06' },
+  ]);
+});
+
+it('starts one of two imports at a time', async () => {
+  const clinic = await createTestClinic();
+  const imports = await sendConcurrently(2, () =>
+    createTestImport(clinic, PATIENT_LIST),
+  );
+
+  const responses = await sendConcurrently(6, index =>
+    postStart(clinic, imports[index % 2]),
+  );
+
+  expect(countStatuses(responses)).toEqual({ 202: 1, 409: 5 });
+});
+
+it('saves no row when its last statement fails', async () => {
+  const clinic = await createTestClinic();
+  const maxInteger = 2 ** 31 - 1;
+  await queryDatabase('INSERT INTO invoice_counters VALUES ($1, $2)', [
+    clinic.id,
+    maxInteger,
+  ]);
+
+  const { status } = await importPatients(
+    clinic,
+    ['Name,Balance', 'Mona,300'],
+    {
+      mapping: { name: 0, balance: 1 },
+    },
+  );
+
+  expect([status, await listItems(clinic, '/patients')]).toEqual([
+    'failed',
+    [],
+  ]);
+});
+
+it('is recorded in the audit log', async () => {
+  const clinic = await createTestClinic();
+
+  await importPatients(clinic, PATIENT_LIST);
+
+  expect(
+    await listItems(clinic, '/audit-log', { category: 'data' }),
+  ).toMatchObject([
+    { action: 'records_imported', actorUserId: clinic.user.id },
+  ]);
+});
+
+it('saves each row once when a silent run is replaced', async () => {
+  const clinic = await createTestClinic();
+  const listImport = await startTestImport(clinic);
+  const silentRun = runJob('runImport', await getRun(listImport));
+
+  await cleanUpAfter({ minutes: 1 });
+  await Promise.all([silentRun, runJob('runImport', await getRun(listImport))]);
+
+  expect(await listItems(clinic, '/patients')).toHaveLength(2);
+});
+
+describe('after three silent runs', () => {
+  async function createFailedImport(clinic) {
+    const listImport = await startTestImport(clinic);
+    for (let runCount = 0; runCount < 3; runCount += 1) {
+      await cleanUpAfter({ minutes: 1 });
+    }
+    return getImport(clinic, listImport);
+  }
+
+  it('fails', async () => {
+    const { status } = await createFailedImport(await createTestClinic());
+
+    expect(status).toBe('failed');
+  });
+
+  it('can be started again', async () => {
+    const clinic = await createTestClinic();
+
+    const { status } = await finishImport(
+      clinic,
+      await createFailedImport(clinic),
+    );
+
+    expect(status).toBe('completed');
+  });
+});

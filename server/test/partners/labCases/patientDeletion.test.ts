@@ -1,0 +1,98 @@
+import { beforeEach, expect, it } from 'vitest';
+import { createTestClinic } from '../../support/accounts.js';
+import { readBody } from '../../support/client.js';
+import { uploadTestFile } from '../../support/files.js';
+import {
+  createTestLabCase,
+  createTestPartner,
+  getLabCase,
+} from '../../support/labCases.js';
+import { listNotificationCodes } from '../../support/notifications.js';
+import { queryDatabase } from '../../support/server.js';
+
+let clinic;
+let lab;
+let labCase;
+let casePath;
+let fileIds;
+
+beforeEach(async () => {
+  clinic = await createTestClinic();
+  lab = await createTestPartner();
+  const attachment = await uploadTestFile(clinic);
+  const result = await uploadTestFile(lab);
+  const commentFile = await uploadTestFile(lab);
+  fileIds = [attachment.id, result.id, commentFile.id];
+  labCase = await createTestLabCase(clinic, lab, {
+    workType: 'crown',
+    shade: 'A2',
+    attachmentFileIds: [attachment.id],
+  });
+  casePath = `/lab-cases/${labCase.id}`;
+  await readBody(lab.patch(casePath, { status: 'in_work', price: '1800' }));
+  await readBody(lab.post(`${casePath}/results`, { fileId: result.id }));
+  await readBody(
+    lab.post(
+      `${casePath}/comments`,
+      {
+        text: 'For Mona',
+        attachmentFileIds: [commentFile.id],
+      },
+      { 'Idempotency-Key': 'comment' },
+    ),
+  );
+
+  await readBody(clinic.delete(`/patients/${labCase.patientId}`));
+});
+
+it('leaves the provider the case and its price', async () => {
+  expect(await getLabCase(lab, labCase)).toMatchObject({
+    number: labCase.number,
+    workType: 'crown',
+    status: 'in_work',
+    price: '1800.00',
+  });
+});
+
+it("removes the patient's details and the free text", async () => {
+  expect(await getLabCase(lab, labCase)).toMatchObject({
+    patientName: null,
+    patientAge: null,
+    instructions: '',
+    shade: null,
+    comments: [],
+  });
+});
+
+it("deletes both sides' files", async () => {
+  const rows = await queryDatabase('SELECT id FROM files WHERE id = ANY($1)', [
+    fileIds,
+  ]);
+
+  expect(rows).toEqual([]);
+});
+
+it('deletes the notifications that name the patient', async () => {
+  expect(await listNotificationCodes(clinic.user)).toEqual([]);
+});
+
+it('lets the provider finish the case', async () => {
+  const response = await lab.patch(casePath, { status: 'ready' });
+
+  expect(response.status).toBe(200);
+});
+
+it('returns 409 for a new comment', async () => {
+  const response = await lab.post(`${casePath}/comments`, { text: 'For Mona' });
+
+  expect(response.body.code).toBe('case_patient_deleted');
+});
+
+it('erases the stored response of a comment', async () => {
+  const rows = await queryDatabase(
+    'SELECT response_body FROM idempotency_keys WHERE user_id = $1',
+    [lab.user.id],
+  );
+
+  expect(rows).toEqual([{ response_body: null }]);
+});

@@ -1,0 +1,147 @@
+import { beforeEach, expect, it } from 'vitest';
+import { addTestMember, createTestClinic } from '../../support/accounts.js';
+import { readBody } from '../../support/client.js';
+import {
+  createTestAppointment,
+  getCairoInstant,
+} from '../../support/clinicRecords.js';
+import {
+  createReturningUser,
+  createTestDependant,
+  createTestRequest,
+  getProposedSlot,
+  listItems,
+  PREFERRED_DATE,
+} from '../../support/patientView.js';
+import { clock } from '../../support/server.js';
+
+let clinic;
+let lastDentistId;
+let otherDentistId;
+let user;
+
+beforeEach(async () => {
+  clinic = await createTestClinic();
+  otherDentistId = clinic.user.id;
+  lastDentistId = (await addTestMember(clinic, 'dentist')).user.id;
+  user = await createReturningUser(clinic, { dentistUserId: lastDentistId });
+});
+
+function getStart(time) {
+  return getCairoInstant(time, PREFERRED_DATE);
+}
+
+function bookDentist(dentistUserId, time) {
+  return createTestAppointment(clinic, {
+    dentistUserId,
+    start: getStart(time),
+  });
+}
+
+function addDayOff(dentistUserId) {
+  return readBody(
+    clinic.post('/days-off', {
+      dentistUserId,
+      startDate: PREFERRED_DATE,
+      endDate: PREFERRED_DATE,
+      note: '',
+    }),
+  );
+}
+
+it('proposes the chosen time with the last dentist', async () => {
+  const request = await createTestRequest(user, clinic, {
+    preferredStart: getStart('14:00'),
+  });
+
+  expect(await getProposedSlot(clinic, request)).toMatchObject({
+    dentistUserId: lastDentistId,
+    start: getStart('14:00'),
+    durationMin: 30,
+  });
+});
+
+it('keeps the chosen time with another dentist when the last one is busy', async () => {
+  await bookDentist(lastDentistId, '14:00');
+  const request = await createTestRequest(user, clinic, {
+    preferredStart: getStart('14:00'),
+  });
+
+  expect(await getProposedSlot(clinic, request)).toMatchObject({
+    dentistUserId: otherDentistId,
+    start: getStart('14:00'),
+  });
+});
+
+it('proposes the first free time once the chosen one is taken', async () => {
+  const request = await createTestRequest(user, clinic, {
+    preferredStart: getStart('14:00'),
+  });
+  await bookDentist(lastDentistId, '14:00');
+  await bookDentist(otherDentistId, '14:00');
+
+  expect((await getProposedSlot(clinic, request)).start).toBe(
+    getStart('09:00'),
+  );
+});
+
+it('prefers the last dentist to an earlier time on the same day', async () => {
+  await bookDentist(lastDentistId, '09:00');
+  const request = await createTestRequest(user, clinic);
+
+  expect(await getProposedSlot(clinic, request)).toMatchObject({
+    dentistUserId: lastDentistId,
+    start: getStart('09:30'),
+  });
+});
+
+it('keeps the preferred date when the last dentist has that day off', async () => {
+  await addDayOff(lastDentistId);
+  const request = await createTestRequest(user, clinic);
+
+  expect(await getProposedSlot(clinic, request)).toMatchObject({
+    dentistUserId: otherDentistId,
+    start: getStart('09:00'),
+  });
+});
+
+it('moves to the next day when the clinic is closed', async () => {
+  await addDayOff(null);
+  const request = await createTestRequest(user, clinic);
+
+  expect((await getProposedSlot(clinic, request)).start).toBe(
+    getCairoInstant('09:00', '2027-02-04'),
+  );
+});
+
+it('leaves an hour before a time proposed for today', async () => {
+  const request = await createTestRequest(user, clinic, {
+    preferredDate: '2027-02-01',
+  });
+
+  expect((await getProposedSlot(clinic, request)).start).toBe(
+    getCairoInstant('10:00'),
+  );
+});
+
+it('proposes nothing when the clinic has no working hours', async () => {
+  await readBody(clinic.put('/working-hours', { shifts: [] }));
+  const request = await createTestRequest(user, clinic);
+
+  expect(await getProposedSlot(clinic, request)).toBeNull();
+});
+
+it('lists requests oldest first, each with a proposal for its own date', async () => {
+  await createTestRequest(user, clinic, { preferredDate: '2027-12-01' });
+  clock.advanceTime({ minutes: 1 });
+  await createTestRequest(user, clinic, {
+    dependantId: (await createTestDependant(user)).id,
+  });
+
+  const requests = await listItems(clinic, '/booking-requests');
+
+  expect(requests.map(request => request.proposedSlot.start)).toEqual([
+    getCairoInstant('09:00', '2027-12-01'),
+    getStart('09:00'),
+  ]);
+});
