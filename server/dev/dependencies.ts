@@ -3,16 +3,16 @@ import type { Config } from '../src/config.js';
 import type { Dependencies } from '../src/context.js';
 import { createPool } from '../src/db/pool.js';
 import { createLogger } from '../src/logger.js';
-import type { PdfContent } from '../src/billing/invoicePdf/pdfContent.js';
-import { writeReportWorkbook } from '../src/reporting/reports/reportWorkbook.js';
+import type { PdfContent } from '../src/platform/pdf/pdfContent.js';
+import { writeWorkbook } from '../src/platform/workbooks/writeWorkbook.js';
 import { InMemoryPushGateway } from './InMemoryPushGateway.js';
 import { printingCodeSender } from './printingCodeSender.js';
 
 /** Renders on the main thread, because a worker thread cannot load the TypeScript sources. */
 async function renderPdf(content: PdfContent): Promise<Buffer> {
-  const { renderInvoicePdf } =
+  const { renderPdfDocument } =
     await import('../src/platform/pdf/PdfDocument.js');
-  return renderInvoicePdf(content);
+  return renderPdfDocument(content);
 }
 
 export function createDevDependencies(config: Config): Dependencies {
@@ -23,7 +23,7 @@ export function createDevDependencies(config: Config): Dependencies {
     codeSender: printingCodeSender,
     pushGateway: new InMemoryPushGateway(),
     renderPdf,
-    renderWorkbook: writeReportWorkbook,
+    renderWorkbook: writeWorkbook,
     pool: createPool(config.DATABASE_URL, logger),
     clock: { now: () => new Date() },
     secretKey: createSecretKey(config.TOKEN_SECRET, 'utf8'),

@@ -1,5 +1,5 @@
 import { writeFile } from 'node:fs/promises';
-import { routes } from '../src/areas/index.js';
+import { routes } from '../src/domains.js';
 import { createOpenApiDocument } from '../src/http/openApi.js';
 
 const documentText = JSON.stringify(createOpenApiDocument(routes), null, 2);

@@ -1,6 +1,6 @@
 import express, { type Express } from 'express';
 import helmet from 'helmet';
-import { routes } from './areas/index.js';
+import { routes } from './domains.js';
 import type { Dependencies } from './context.js';
 import { createRouter } from './http/createRouter.js';
 import { createErrorHandler } from './http/errorHandler.js';

@@ -1,17 +1,19 @@
 import type { KeyObject } from 'node:crypto';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
+import type {
+  CodeSender,
+  OrganisationSettings,
+  PushGateway,
+} from './accounts/index.js';
 import type { Config } from './config.js';
 import type { Database } from './db/query.js';
-import type { CodeSender } from './accounts/auth/codeSender.js';
-import type { PdfContent } from './billing/invoicePdf/pdfContent.js';
-import type { PushGateway } from './accounts/notifications/pushGateway.js';
 import type {
-  OrganisationSettings,
-  Role,
-} from './accounts/organisations/organisations.schemas.js';
-import type { WorkbookContent } from './reporting/reports/reportWorkbook.js';
-import type { Renderer } from './platform/rendering/workerRenderer.js';
+  PdfContent,
+  Renderer,
+  WorkbookContent,
+} from './platform/index.js';
+import type { Role } from './shared/roles.js';
 
 export interface Clock {
   now(): Date;

@@ -1,12 +1,11 @@
 import { createSecretKey } from 'node:crypto';
 import dotenv from 'dotenv';
+import { createCodeSender, PostgresPushGateway } from './accounts/index.js';
 import { parseConfig, runEntryPoint } from './config.js';
 import { createPool } from './db/pool.js';
 import { createLogger } from './logger.js';
-import { createCodeSender } from './accounts/auth/codeSender.js';
-import { PostgresPushGateway } from './accounts/notifications/PostgresPushGateway.js';
+import { createWorkerRenderer } from './platform/index.js';
 import { startServer, waitForStopSignal } from './server.js';
-import { createWorkerRenderer } from './platform/rendering/workerRenderer.js';
 
 await runEntryPoint(async () => {
   dotenv.config({ quiet: true });

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { createApp } from './app.js';
-import { jobs } from './areas/index.js';
+import { jobs } from './domains.js';
 import type { Dependencies } from './context.js';
 import { createHttpServer } from './http/createHttpServer.js';
 import { prepareGracefulClose } from './http/gracefulClose.js';

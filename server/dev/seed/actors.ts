@@ -1,19 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import type { Context, MemberContext, UserContext } from '../../src/context.js';
 import {
   acceptInvitation,
   createInvitation,
 } from '../../src/accounts/invitations/invitations.service.js';
-import type {
-  NewOrganisation,
-  Role,
-} from '../../src/accounts/organisations/organisations.schemas.js';
+import type { NewOrganisation } from '../../src/accounts/organisations/organisations.schemas.js';
 import { createOrganisation } from '../../src/accounts/organisations/organisations.service.js';
 import {
   getUser,
   insertUser,
   updateUser,
 } from '../../src/accounts/users/users.repository.js';
+import type { Context, MemberContext, UserContext } from '../../src/context.js';
+import type { Role } from '../../src/shared/roles.js';
 import { DEMO_TIME_ZONE } from './demoTime.js';
 
 const DEMO_REGION = {

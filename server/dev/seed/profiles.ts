@@ -1,14 +1,12 @@
-import type { MemberContext } from '../../src/context.js';
-import { queryRows, sql } from '../../src/db/query.js';
 import { ORGANISATION_COLUMNS } from '../../src/accounts/organisations/organisations.repository.js';
-import type {
-  Organisation,
-  OrganisationType,
-} from '../../src/accounts/organisations/organisations.schemas.js';
+import type { Organisation } from '../../src/accounts/organisations/organisations.schemas.js';
 import {
   addPhoto,
   updateProfile,
 } from '../../src/accounts/organisations/profiles.service.js';
+import type { MemberContext } from '../../src/context.js';
+import { queryRows, sql } from '../../src/db/query.js';
+import type { OrganisationType } from '../../src/shared/roles.js';
 import { pickItem } from './actors.js';
 import type { DemoClinics } from './clinics.js';
 import { storeDemoImage } from './files.js';

@@ -1,6 +1,6 @@
 // Drawings that stand in for photographs of an organisation's rooms.
+import type { OrganisationType } from '../../src/shared/roles.js';
 import { repeatShape } from './repeatShape.js';
-import type { OrganisationType } from '../../src/accounts/organisations/organisations.schemas.js';
 
 export interface Palette {
   wall: string;

@@ -102,3 +102,12 @@ export async function executeStatement(
   const { rowCount } = await runPreparedStatement(db, statement);
   return rowCount ?? 0;
 }
+
+export async function executeStatements(
+  db: Database,
+  statements: Sql[],
+): Promise<void> {
+  for (const statement of statements) {
+    await executeStatement(db, statement);
+  }
+}

@@ -2,19 +2,16 @@ import DataLoader from 'dataloader';
 import type { Request } from 'express';
 import type { Context, MemberContext, UserContext } from '../context.js';
 import type { Database } from '../db/query.js';
+import type { OrganisationType, Permission } from '../shared/roles.js';
+import { idSchema } from '../shared/schemas.js';
+import { ForbiddenError, UnauthorizedError } from './errors.js';
+import { assertPermission } from './permissions.js';
 import {
   listSessionAccess,
   type AccessKey,
   type SessionAccess,
 } from './sessionAccess.js';
 import { readSessionId } from './tokens.js';
-import type {
-  OrganisationType,
-  Permission,
-} from '../accounts/organisations/organisations.schemas.js';
-import { assertPermission } from './permissions.js';
-import { idSchema } from '../shared/schemas.js';
-import { ForbiddenError, UnauthorizedError } from './errors.js';
 
 export interface MemberRule {
   permission: Permission;

@@ -1,9 +1,5 @@
+import type { OrganisationType, Permission, Role } from '../shared/roles.js';
 import { ForbiddenError, InvalidFieldError } from './errors.js';
-import type {
-  OrganisationType,
-  Permission,
-  Role,
-} from '../accounts/organisations/organisations.schemas.js';
 
 const DAILY_WORK_PERMISSIONS: Permission[] = [
   'records.read',

@@ -1,8 +1,6 @@
+import type { OrganisationSettings } from '../accounts/index.js';
 import { queryPreparedRows, sql, type Database } from '../db/query.js';
-import type {
-  OrganisationSettings,
-  Role,
-} from '../accounts/organisations/organisations.schemas.js';
+import type { Role } from '../shared/roles.js';
 
 export interface AccessKey {
   sessionId: string;
@@ -40,7 +38,7 @@ export function listSessionAccess(
           FROM organisations WHERE id = memberships.organisation_id
         ) AS organisation
         FROM sessions
-        LEFT JOIN memberships
+        LEFT JOIN active_memberships memberships
           ON memberships.user_id = sessions.user_id AND memberships.organisation_id = keys.organisation_id
         WHERE sessions.id = keys.session_id
         LIMIT 1

@@ -1,5 +1,7 @@
 // Cancels what a deleted organisation had open with other organisations.
+import { notifyMembers, type Organisation } from '../accounts/index.js';
 import type { Context } from '../context.js';
+import { sql, type Sql } from '../db/query.js';
 import { requireFound } from '../http/errors.js';
 import { lockActiveGroupBuys } from './groupBuys/groupBuyRemoval.repository.js';
 import { markEnded } from './groupBuys/groupBuys.repository.js';
@@ -8,10 +10,8 @@ import {
   listJoinedQuantities,
 } from './groupBuys/joins.repository.js';
 import { cancelUndeliveredCases } from './labCases/labCaseRemoval.repository.js';
-import { notifyMembers } from '../accounts/notifications/notifications.service.js';
 import { lockUnshippedOrders } from './orders/orderRemoval.repository.js';
 import { findOrder, updateStatus } from './orders/orders.repository.js';
-import type { Organisation } from '../accounts/organisations/organisations.schemas.js';
 import { deleteComparisonIfEmpty } from './priceRequests/priceComparisons.repository.js';
 import { deleteUnclosedPriceRequests } from './priceRequests/priceRequestRemoval.repository.js';
 import { returnStock } from './products/stock.service.js';
@@ -96,7 +96,7 @@ async function cancelOrders(
   }
 }
 
-export async function cancelPartnerExchanges(
+export async function cancelOpenRecords(
   context: Context,
   organisation: Organisation,
 ): Promise<void> {
@@ -108,4 +108,12 @@ export async function cancelPartnerExchanges(
     await leaveGroupBuys(context, organisation);
   }
   await cancelOrders(context, organisation);
+}
+
+export function selectNotifiedRecordIds(id: string): Sql {
+  return sql`
+    SELECT id FROM lab_cases WHERE ${id} IN (clinic_id, provider_org_id)
+    UNION ALL SELECT id FROM price_requests WHERE ${id} IN (from_clinic_id, to_org_id)
+    UNION ALL SELECT id FROM orders WHERE ${id} IN (clinic_id, store_id)
+    UNION ALL SELECT id FROM group_buys WHERE store_id = ${id}`;
 }

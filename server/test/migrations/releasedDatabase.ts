@@ -8,9 +8,7 @@ export const databaseUrl = dependencies.config.DATABASE_URL;
 
 /** Replaces the test file's database with a filled one in the released schema. */
 export async function createReleasedDatabase() {
-  await queryDatabase(
-    'DROP SCHEMA public, suspended CASCADE; CREATE SCHEMA public',
-  );
+  await queryDatabase('DROP SCHEMA public CASCADE; CREATE SCHEMA public');
   await runner({
     ...MIGRATION_OPTIONS,
     databaseUrl,

@@ -10,6 +10,9 @@ DECLARE
   store uuid := gen_random_uuid();
   academy uuid := gen_random_uuid();
   deleted_clinic uuid := gen_random_uuid();
+  deleted_academy uuid := gen_random_uuid();
+  hidden_patient uuid := gen_random_uuid();
+  hidden_appointment uuid := gen_random_uuid();
   patient uuid := gen_random_uuid();
   dependant uuid := gen_random_uuid();
   appointment uuid := gen_random_uuid();
@@ -117,9 +120,23 @@ BEGIN
   INSERT INTO suspended.memberships VALUES (deleted_clinic, dentist, 'owner', true, instant);
   INSERT INTO suspended.weekly_hours SELECT deleted_clinic, NULL, shifts FROM weekly_hours;
   INSERT INTO suspended.days_off VALUES (gen_random_uuid(), deleted_clinic, NULL, '2027-03-10', '2027-03-12', 'Eid');
-  INSERT INTO suspended.patient_links TABLE patient_links;
-  INSERT INTO suspended.appointment_grants TABLE appointment_grants;
-  INSERT INTO suspended.booking_requests TABLE booking_requests;
-  INSERT INTO suspended.enrolments TABLE enrolments;
+  UPDATE organisations SET deleted = false WHERE id = deleted_clinic;
+  INSERT INTO patients (id, clinic_id, name) VALUES (hidden_patient, deleted_clinic, 'Mona Hassan');
+  INSERT INTO appointments (id, clinic_id, patient_id, starts_at, duration_min, ends_at, reason, prep_notes, status)
+  VALUES (hidden_appointment, deleted_clinic, hidden_patient, instant, 30, instant + interval '30 minutes', '', '', 'attended');
+  UPDATE organisations SET deleted = true WHERE id = deleted_clinic;
+  INSERT INTO suspended.patient_links VALUES (gen_random_uuid(), deleted_clinic, hidden_patient, guardian, NULL, instant);
+  INSERT INTO suspended.appointment_grants VALUES (hidden_appointment, guardian, NULL);
+  INSERT INTO suspended.booking_requests (id, clinic_id, user_id, reason, preferred_date, status, created_at, expires_at)
+  VALUES (gen_random_uuid(), deleted_clinic, guardian, 'Check-up', '2027-02-01', 'cancelled', instant, expiry);
+
+  INSERT INTO organisations (id, type, name, currency, fraction_digits, deleted, country, city, address, time_zone)
+  VALUES (deleted_academy, 'academy', 'Giza Academy', 'USD', 2, true, 'EG', 'Giza', '3 Pyramids Road', 'Africa/Cairo');
+  INSERT INTO organisation_deletions VALUES (deleted_academy, '2027-02-19T08:00Z', false, NULL);
+  INSERT INTO courses (academy_id, title, description, venue, starts_at, ends_at, seats, fee)
+  VALUES (deleted_academy, 'Implant basics', '', 'Hall 2', '2027-02-10T07:00Z', '2027-02-10T14:00Z', 20, 150.00);
+  INSERT INTO suspended.enrolments
+  SELECT gen_random_uuid(), academy_id, id, guardian, 'cancelled', nextval('enrolments_sequence_number_seq'), false, instant
+  FROM courses WHERE academy_id = deleted_academy;
 END;
 $$;

@@ -1,6 +1,6 @@
 import supertest from 'supertest';
 import { expect } from 'vitest';
-import { routes } from '../../src/areas/index.js';
+import { routes } from '../../src/domains.js';
 import { server as defaultServer } from './server.js';
 
 function findRoute(method, url) {

@@ -12,7 +12,7 @@ import {
 } from '../../dev/databases.js';
 import { createDevDependencies } from '../../dev/dependencies.js';
 import { createApp } from '../../src/app.js';
-import { jobs } from '../../src/areas/index.js';
+import { jobs } from '../../src/domains.js';
 import { createContext } from '../../src/context.js';
 import { addTime } from '../../src/shared/time.js';
 

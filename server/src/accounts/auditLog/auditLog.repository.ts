@@ -46,7 +46,7 @@ export async function insertAuditEntry(
         old_amount, new_amount, member_user_id, old_role, new_role, created_at
       ) VALUES (
         ${entry.organisationId}, ${entry.actorUserId}, ${entry.action}, ${entry.patientId ?? null},
-        EXISTS (SELECT FROM memberships WHERE organisation_id = ${entry.organisationId} AND user_id = ${entry.actorUserId}),
+        EXISTS (SELECT FROM active_memberships WHERE organisation_id = ${entry.organisationId} AND user_id = ${entry.actorUserId}),
         (SELECT number FROM invoices WHERE id = ${entry.invoiceId ?? null}),
         ${entry.oldAmount ?? null}, ${entry.newAmount ?? null}, ${entry.memberUserId ?? null},
         ${entry.oldRole ?? null}, ${entry.newRole ?? null}, ${entry.createdAt}

@@ -1,10 +1,7 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.js';
+import { roleSchema, type Role } from '../../shared/roles.js';
 import { amountSchema, idSchema, instantSchema } from '../../shared/schemas.js';
-import {
-  roleSchema,
-  type Role,
-} from '../organisations/organisations.schemas.js';
 
 const auditCategorySchema = z
   .enum(['patients', 'money', 'team', 'data'])

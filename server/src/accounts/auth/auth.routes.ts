@@ -1,17 +1,14 @@
 import { z } from 'zod';
 import { definePublicRoute, defineUserRoute } from '../../http/route.js';
-import { revokeSession } from '../devices/devices.service.js';
 import { accountSchema } from '../users/users.schemas.js';
 import {
   channelSchema,
   codeRequestSchema,
   destinationChangeSchema,
-  signInRequestSchema,
-  signInResultSchema,
 } from './auth.schemas.js';
-import { signInUser } from './auth.service.js';
 import { sendCode } from './codes.service.js';
 import { changeDestination } from './destinationChange.service.js';
+import { revokeSession } from './sessions.service.js';
 
 export const authRoutes = [
   definePublicRoute({
@@ -32,15 +29,6 @@ export const authRoutes = [
     body: codeRequestSchema,
     response: z.object({ destination: z.string() }),
     handle: (context, { body, request }) => sendCode(context, body, request.ip),
-  }),
-  definePublicRoute({
-    method: 'post',
-    path: '/auth/verify',
-    operationId: 'verifyCode',
-    summary: 'Exchange a sign-in code for a token',
-    body: signInRequestSchema,
-    response: signInResultSchema,
-    handle: (context, { body }) => signInUser(context, body),
   }),
   defineUserRoute({
     method: 'post',

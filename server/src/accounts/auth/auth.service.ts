@@ -1,25 +1,21 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import type { Context } from '../../context.js';
-import { runInTransaction } from '../../db/runInTransaction.js';
+import { signToken } from '../../http/tokens.js';
 import { addTime } from '../../shared/time.js';
-import { settleAccountDeletion } from '../../lifecycle/deletion/accountDeletion.service.js';
 import {
   insertUser,
   lockUserByDestination,
 } from '../users/users.repository.js';
 import type { User } from '../users/users.schemas.js';
-import { getAccount } from '../users/users.service.js';
-import type { SignInRequest, SignInResult } from './auth.schemas.js';
-import { consumeCode } from './codes.service.js';
-import { isEmailAddress, parseDestination } from './destination.js';
+import type { SignInRequest } from './auth.schemas.js';
+import { isEmailAddress } from './destination.js';
 import { insertSession } from './sessions.repository.js';
-import { signToken } from '../../http/tokens.js';
 
 const SESSION_LIFETIME = { days: 90 };
 // Applies only to an email sign-up whose client sends no country.
 const DEFAULT_COUNTRY = 'EG';
 
-function createUser(
+export function createUser(
   { db }: Context,
   destination: string,
   request: SignInRequest,
@@ -35,29 +31,21 @@ function createUser(
   });
 }
 
-/** Verifies the code, creates the account on its first sign-in, and starts a session. */
-export async function signInUser(
+/** Returns the bearer token of a new session. */
+export async function startSession(
   context: Context,
-  request: SignInRequest,
-): Promise<SignInResult> {
-  const destination = parseDestination(request.destination, request.country);
-  await consumeCode(context, destination, request.code);
+  userId: string,
+): Promise<string> {
+  const { db, now } = context;
+  const expiresAt = addTime(now, SESSION_LIFETIME);
+  const session = await insertSession(db, userId, now, expiresAt);
+  return signToken(context, session.id, expiresAt);
+}
 
-  return runInTransaction(context, async transaction => {
-    const { db, now } = transaction;
-    const existingUser = await lockUserByDestination(db, destination);
-    const deletionOutcome =
-      existingUser && (await settleAccountDeletion(transaction, existingUser));
-    const user =
-      existingUser && deletionOutcome !== 'completed'
-        ? existingUser
-        : await createUser(transaction, destination, request);
-    const expiresAt = addTime(now, SESSION_LIFETIME);
-    const session = await insertSession(db, user.id, now, expiresAt);
-    return {
-      token: signToken(context, session.id, expiresAt),
-      user: await getAccount(transaction, user.id),
-      isDeletionCancelled: deletionOutcome === 'cancelled',
-    };
-  });
+/** Locks the account against its concurrent erasure. */
+export function lockDestinationUser(
+  { db }: Context,
+  destination: string,
+): Promise<User | undefined> {
+  return lockUserByDestination(db, destination);
 }

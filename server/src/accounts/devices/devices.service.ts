@@ -1,19 +1,9 @@
 import type { UserContext } from '../../context.js';
 import { requireFound, UnauthorizedError } from '../../http/errors.js';
-import { deleteSession } from '../auth/sessions.repository.js';
+import { revokeSession } from '../auth/sessions.service.js';
 import { assignSequenceNumbers } from '../notifications/longPoll.repository.js';
-import { sendPush } from '../notifications/notifications.service.js';
 import * as repository from './devices.repository.js';
 import type { DeviceRegistration, NewDevice } from './devices.schemas.js';
-
-/** Revokes a session of the user, which deletes its device and ends its long poll. */
-export async function revokeSession(
-  context: UserContext,
-  sessionId: string,
-): Promise<void> {
-  await deleteSession(context.db, sessionId);
-  sendPush(context, [context.userId], 'inbox_changed');
-}
 
 export async function signOutDevice(
   context: UserContext,

@@ -1,10 +1,7 @@
 import { z } from 'zod';
+import { organisationTypeSchema, roleSchema } from '../../shared/roles.js';
 import { idSchema, instantSchema } from '../../shared/schemas.js';
 import { destinationSchema } from '../auth/auth.schemas.js';
-import {
-  organisationTypeSchema,
-  roleSchema,
-} from '../organisations/organisations.schemas.js';
 
 export const invitationSchema = z
   .object({

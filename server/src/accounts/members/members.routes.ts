@@ -1,12 +1,7 @@
 import { buildWholePage, createPageSchema } from '../../http/pagination.js';
 import { defineMemberRoute } from '../../http/route.js';
 import { listMembers } from './members.repository.js';
-import {
-  memberChangesSchema,
-  memberParamsSchema,
-  memberSchema,
-} from './members.schemas.js';
-import { removeMember, updateMember } from './members.service.js';
+import { memberSchema } from './members.schemas.js';
 
 export const memberRoutes = [
   defineMemberRoute({
@@ -18,34 +13,5 @@ export const memberRoutes = [
     response: createPageSchema(memberSchema),
     handle: async ({ db, organisation }) =>
       buildWholePage(await listMembers(db, organisation.id)),
-  }),
-  defineMemberRoute({
-    method: 'patch',
-    path: '/members/{userId}',
-    operationId: 'updateMember',
-    summary: "Change a member's role, or whether an owner treats patients",
-    permission: 'organisation.administer',
-    params: memberParamsSchema,
-    body: memberChangesSchema,
-    response: memberSchema,
-    handle: (context, { params, body }) =>
-      updateMember(context, params.userId, body),
-  }),
-  defineMemberRoute({
-    method: 'delete',
-    path: '/members/{userId}',
-    operationId: 'removeMember',
-    summary: 'Remove a member',
-    permission: 'organisation.administer',
-    params: memberParamsSchema,
-    handle: (context, { params }) => removeMember(context, params.userId),
-  }),
-  defineMemberRoute({
-    method: 'post',
-    path: '/leave',
-    operationId: 'leaveOrganisation',
-    summary: "End the signed-in user's own membership",
-    permission: 'records.read',
-    handle: context => removeMember(context, context.userId),
   }),
 ];

@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { roleSchema } from '../../shared/roles.js';
 import { idSchema } from '../../shared/schemas.js';
-import { roleSchema } from '../organisations/organisations.schemas.js';
 
 export const memberSchema = z
   .object({

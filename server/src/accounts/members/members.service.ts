@@ -1,6 +1,9 @@
 import type { MemberContext } from '../../context.js';
 import { ConflictError, requireFound } from '../../http/errors.js';
-import { unassignFutureAppointments } from '../../scheduling/appointments/appointments.service.js';
+import {
+  assertRoleExists,
+  resolveTreatsPatients,
+} from '../../http/permissions.js';
 import { recordAuditEntry } from '../auditLog/auditLog.service.js';
 import {
   notifyUsers,
@@ -11,10 +14,6 @@ import {
   updateMembership,
 } from '../organisations/memberships.repository.js';
 import { lockOrganisation } from '../organisations/organisations.repository.js';
-import {
-  assertRoleExists,
-  resolveTreatsPatients,
-} from '../../http/permissions.js';
 import { listMembers } from './members.repository.js';
 import type { Member, MemberChanges } from './members.schemas.js';
 import { hasActiveOwner } from './owners.repository.js';
@@ -71,9 +70,7 @@ export async function updateMember(
     treatsPatients,
   });
   await assertOwnerRemains(context);
-  if (member.treatsPatients && !treatsPatients) {
-    await unassignFutureAppointments(context, organisation.id, userId);
-  }
+
   await recordAuditEntry(context, {
     organisationId: organisation.id,
     action: 'member_changed',
@@ -100,7 +97,7 @@ export async function removeMember(
     memberUserId: userId,
     oldRole: member.role,
   });
-  await unassignFutureAppointments(context, organisation.id, userId);
+
   if (isLeaving) {
     sendPush(context, [userId], 'data_changed');
   } else {

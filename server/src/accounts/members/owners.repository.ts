@@ -10,11 +10,11 @@ import type { Organisation } from '../organisations/organisations.schemas.js';
 // An owner whose account awaits deletion does not count.
 const ACTIVE_OWNERS = sql`(
   SELECT organisation_id, user_id
-  FROM memberships JOIN users ON users.id = user_id
+  FROM active_memberships JOIN users ON users.id = user_id
   WHERE role = 'owner' AND deletion_requested_at IS NULL
 ) owners`;
 
-interface SoleOwnership {
+export interface SoleOwnership {
   organisation: Pick<Organisation, 'id' | 'type' | 'name'>;
   hasOtherMembers: boolean;
 }
@@ -39,12 +39,11 @@ export async function lockUserOrganisations(
     db,
     sql`
       SELECT FROM organisations
-      WHERE id IN (SELECT organisation_id FROM memberships WHERE user_id = ${userId})
+      WHERE id IN (SELECT organisation_id FROM active_memberships WHERE user_id = ${userId})
       ORDER BY id FOR NO KEY UPDATE`,
   );
 }
 
-/** Lists the organisations that would have no owner without the user. */
 export function listSoleOwnerships(
   db: Database,
   userId: string,
@@ -54,9 +53,9 @@ export function listSoleOwnerships(
     db,
     sql`
       SELECT json_build_object('id', id, 'type', type, 'name', name) AS organisation,
-        EXISTS (SELECT FROM memberships WHERE ${isColleague}) AS has_other_members
+        EXISTS (SELECT FROM active_memberships WHERE ${isColleague}) AS has_other_members
       FROM organisations
-      WHERE id IN (SELECT organisation_id FROM memberships WHERE user_id = ${userId} AND role = 'owner')
+      WHERE id IN (SELECT organisation_id FROM active_memberships WHERE user_id = ${userId} AND role = 'owner')
         AND NOT EXISTS (SELECT FROM ${ACTIVE_OWNERS} WHERE ${isColleague})
       ORDER BY name, id`,
   );

@@ -1,10 +1,12 @@
 import {
   empty,
   executeStatement,
+  executeStatements,
   queryOptionalRow,
   queryRows,
   sql,
   type Database,
+  type Sql,
 } from '../../db/query.js';
 import {
   buildPage,
@@ -13,11 +15,8 @@ import {
   type PageQuery,
   type PageRow,
 } from '../../http/pagination.js';
+import type { OrganisationType, Role } from '../../shared/roles.js';
 import { instantSchema } from '../../shared/schemas.js';
-import type {
-  OrganisationType,
-  Role,
-} from '../organisations/organisations.schemas.js';
 import type { NewNotification, Notification } from './notifications.schemas.js';
 
 export const NOTIFICATION_COLUMNS = sql`id, code, record_id, organisation_id, params, created_at, read_at`;
@@ -35,7 +34,7 @@ export function lockMemberRoles(
   return queryRows(
     db,
     sql`
-      SELECT user_id, role, type FROM memberships
+      SELECT user_id, role, type FROM active_memberships memberships
       JOIN organisations ON organisations.id = memberships.organisation_id
       WHERE organisation_id = ${organisationId}
       FOR KEY SHARE OF memberships SKIP LOCKED`,
@@ -45,14 +44,21 @@ export function lockMemberRoles(
 export async function insertNotifications(
   db: Database,
   { userIds, organisationId }: Recipients,
-  { code, recordId, params, patientId = null }: NewNotification,
+  {
+    code,
+    recordId,
+    params,
+    patientId = null,
+    namedOrganisationId = null,
+  }: NewNotification,
   now: Date,
 ): Promise<void> {
   await executeStatement(
     db,
     sql`
-      INSERT INTO notifications (user_id, organisation_id, patient_id, code, record_id, params, created_at)
-      SELECT user_id, ${organisationId}, ${patientId}, ${code}, ${recordId}, ${JSON.stringify(params)}, ${now}
+      INSERT INTO notifications (user_id, organisation_id, patient_id, named_organisation_id, code, record_id, params, created_at)
+      SELECT user_id, ${organisationId}, ${patientId}, ${namedOrganisationId},
+        ${code}, ${recordId}, ${JSON.stringify(params)}, ${now}
       FROM unnest(${userIds}::uuid[]) AS user_id`,
   );
 }
@@ -121,7 +127,6 @@ export async function deleteNotificationsBefore(
   );
 }
 
-/** For a link that has ended. What the user received as a member of the clinic is kept. */
 export async function deleteLinkNotifications(
   db: Database,
   userId: string,
@@ -142,5 +147,29 @@ export async function deleteRecordNotifications(
   await executeStatement(
     db,
     sql`DELETE FROM notifications WHERE record_id = ANY(${recordIds})`,
+  );
+}
+
+export function deleteSelectedRecordNotifications(
+  db: Database,
+  recordIdQuery: Sql,
+): Promise<void> {
+  return executeStatements(db, [
+    sql`DELETE FROM notifications WHERE record_id IN (${recordIdQuery})`,
+    sql`DELETE FROM notifications WHERE patient_id IN (${recordIdQuery})`,
+    sql`DELETE FROM notifications WHERE named_organisation_id IN (${recordIdQuery})`,
+  ]);
+}
+
+/** Deletes what users received as members of the organisation. */
+export async function deleteMemberNotifications(
+  db: Database,
+  organisationId: string,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`
+      DELETE FROM notifications
+      WHERE organisation_id = ${organisationId}`,
   );
 }

@@ -55,4 +55,6 @@ export interface NewNotification extends Pick<
 > {
   /** The patient whom it concerns. Deleting the patient deletes the notification. */
   patientId?: string | null;
+  /** An organisation that `params` names, when the record is another's. Deleting it deletes the notification. */
+  namedOrganisationId?: string | null;
 }

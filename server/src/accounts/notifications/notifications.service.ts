@@ -1,7 +1,7 @@
 import type { Context, UserContext } from '../../context.js';
 import { requireFound } from '../../http/errors.js';
-import type { Permission } from '../organisations/organisations.schemas.js';
 import { hasPermission } from '../../http/permissions.js';
+import type { Permission } from '../../shared/roles.js';
 import * as repository from './notifications.repository.js';
 import type { NewNotification, Notification } from './notifications.schemas.js';
 import type { PushPayload } from './pushGateway.js';

@@ -4,8 +4,9 @@ import {
   sql,
   type Database,
 } from '../../db/query.js';
+import type { Role } from '../../shared/roles.js';
 import { ORGANISATION_COLUMNS } from './organisations.repository.js';
-import type { Organisation, Role } from './organisations.schemas.js';
+import type { Organisation } from './organisations.schemas.js';
 
 interface MembershipRow {
   organisationId: string;
@@ -22,7 +23,7 @@ export function listUserMemberships(
     db,
     sql`
       SELECT ${ORGANISATION_COLUMNS}, role, treats_patients
-      FROM memberships
+      FROM active_memberships memberships
       JOIN organisations ON organisations.id = memberships.organisation_id
       WHERE memberships.user_id = ${userId}
       ORDER BY memberships.created_at, organisations.id`,

@@ -1,4 +1,5 @@
 import {
+  executeStatement,
   queryOptionalRow,
   queryRow,
   sql,
@@ -19,7 +20,7 @@ export function getOrganisation(
   );
 }
 
-/** Serialises transactions that check a rule across several rows of one organisation. Returns undefined if it is deleted. */
+/** Returns undefined if the organisation is deleted. */
 export function lockOrganisation(
   db: Database,
   organisationId: string,
@@ -45,5 +46,27 @@ export function insertOrganisation(
         ${values.currency}, ${values.fractionDigits}, ${values.published}
       )
       RETURNING ${ORGANISATION_COLUMNS}`,
+  );
+}
+
+/** Returns undefined if the organisation is deleted. */
+export function lockOrganisationForDeletion(
+  db: Database,
+  id: string,
+): Promise<Organisation | undefined> {
+  return queryOptionalRow(
+    db,
+    sql`SELECT ${ORGANISATION_COLUMNS} FROM organisations WHERE id = ${id} AND NOT deleted FOR UPDATE`,
+  );
+}
+
+export async function updateVisibility(
+  db: Database,
+  id: string,
+  { deleted, published }: { deleted: boolean; published: boolean },
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`UPDATE organisations SET deleted = ${deleted}, published = ${published} WHERE id = ${id}`,
   );
 }

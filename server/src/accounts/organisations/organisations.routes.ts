@@ -1,24 +1,16 @@
 import { binaryResponseSchema } from '../../http/BinaryResponse.js';
 import { defineMemberRoute, defineUserRoute } from '../../http/route.js';
+import { fileReferenceSchema, photoQuerySchema } from '../../platform/index.js';
 import { idParamsSchema } from '../../shared/schemas.js';
 import {
-  fileReferenceSchema,
-  photoQuerySchema,
-} from '../../platform/files/files.schemas.js';
-import {
   newOrganisationSchema,
-  organisationProfileSchema,
   organisationSchema,
-  profileChangesSchema,
 } from './organisations.schemas.js';
 import { createOrganisation } from './organisations.service.js';
-import { getProfile } from './profiles.repository.js';
 import {
-  addPhoto,
   createPhotoResponse,
   removePhoto,
   setCoverPhoto,
-  updateProfile,
 } from './profiles.service.js';
 
 export const organisationRoutes = [
@@ -31,36 +23,6 @@ export const organisationRoutes = [
     response: organisationSchema,
     status: 201,
     handle: (context, { body }) => createOrganisation(context, body),
-  }),
-  defineMemberRoute({
-    method: 'get',
-    path: '',
-    operationId: 'getOrganisation',
-    summary: 'Get an organisation with its description and photos',
-    permission: 'records.read',
-    response: organisationProfileSchema,
-    handle: ({ db, organisation }) => getProfile(db, organisation.id),
-  }),
-  defineMemberRoute({
-    method: 'patch',
-    path: '',
-    operationId: 'updateOrganisation',
-    summary: "Update an organisation's profile or publish switch",
-    permission: 'operations.manage',
-    body: profileChangesSchema,
-    response: organisationProfileSchema,
-    handle: (context, { body }) => updateProfile(context, body),
-  }),
-  defineMemberRoute({
-    method: 'post',
-    path: '/photos',
-    operationId: 'addOrganisationPhoto',
-    summary: 'Add an uploaded image to the photos',
-    permission: 'operations.manage',
-    body: fileReferenceSchema,
-    response: organisationProfileSchema,
-    status: 201,
-    handle: (context, { body }) => addPhoto(context, body.fileId),
   }),
   defineMemberRoute({
     method: 'put',

@@ -1,5 +1,11 @@
 import { IANAZone } from 'luxon';
 import { z } from 'zod';
+import { fileSummarySchema } from '../../platform/index.js';
+import {
+  organisationTypeSchema,
+  permissionSchema,
+  roleSchema,
+} from '../../shared/roles.js';
 import {
   countrySchema,
   createRequiredTextSchema,
@@ -8,30 +14,11 @@ import {
   nameSchema,
   phoneInputSchema,
 } from '../../shared/schemas.js';
-import { fileSummarySchema } from '../../platform/files/files.schemas.js';
 
 const CURRENCIES = new Set(Intl.supportedValuesOf('currency'));
 // Excludes names such as AET and IST, which PostgreSQL rejects or reads differently from Node.
 const TIME_ZONE_NAME =
   /^(UTC|(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Etc|Europe|Indian|Pacific)\/.+)$/;
-
-export const organisationTypeSchema = z
-  .enum(['clinic', 'lab', 'imaging', 'store', 'academy'])
-  .meta({ id: 'OrganisationType' });
-
-export const roleSchema = z
-  .enum(['owner', 'frontdesk', 'dentist', 'staff'])
-  .meta({ id: 'Role' });
-
-const permissionSchema = z
-  .enum([
-    'records.read',
-    'records.write',
-    'money.manage',
-    'operations.manage',
-    'organisation.administer',
-  ])
-  .meta({ id: 'Permission' });
 
 export const organisationSchema = z
   .object({
@@ -79,16 +66,13 @@ export const newOrganisationSchema = z.object({
   }),
 });
 
-export const organisationProfileSchema = z
-  .object({
-    ...organisationSchema.shape,
-    description: z.string(),
-    photos: z
-      .array(fileSummarySchema)
-      .meta({ description: 'The cover photo comes first.' }),
-    isCurrencyFixed: z.boolean(),
-  })
-  .meta({ id: 'OrganisationProfile' });
+export const organisationProfileSchema = z.object({
+  ...organisationSchema.shape,
+  description: z.string(),
+  photos: z
+    .array(fileSummarySchema)
+    .meta({ description: 'The cover photo comes first.' }),
+});
 
 export const profileChangesSchema = newOrganisationSchema
   .omit({ type: true, treatsPatients: true })
@@ -107,9 +91,6 @@ export const membershipSchema = z
   })
   .meta({ id: 'Membership' });
 
-export type OrganisationType = z.output<typeof organisationTypeSchema>;
-export type Role = z.output<typeof roleSchema>;
-export type Permission = z.output<typeof permissionSchema>;
 export type Organisation = z.output<typeof organisationSchema>;
 export type NewOrganisation = z.output<typeof newOrganisationSchema>;
 export type OrganisationProfile = z.output<typeof organisationProfileSchema>;

@@ -1,11 +1,11 @@
-import type { UserContext } from '../../context.js';
-import { InvalidFieldError } from '../../http/errors.js';
+import type { Context, MemberContext, UserContext } from '../../context.js';
+import { InvalidFieldError, requireFound } from '../../http/errors.js';
+import { resolveTreatsPatients } from '../../http/permissions.js';
 import { getCurrencyFractionDigits } from '../../shared/money.js';
 import { parseOptionalPhoneField } from '../../shared/phone.js';
 import { insertMembership } from './memberships.repository.js';
 import * as repository from './organisations.repository.js';
 import type { NewOrganisation, Organisation } from './organisations.schemas.js';
-import { resolveTreatsPatients } from '../../http/permissions.js';
 
 export function parsePinFields({
   lat = null,
@@ -44,4 +44,22 @@ export async function createOrganisation(
     ),
   });
   return organisation;
+}
+
+export function getOrganisation(
+  { db }: Context,
+  id: string,
+): Promise<Organisation> {
+  return repository.getOrganisation(db, id);
+}
+
+/** Serialises transactions that check a rule across several rows of the member's organisation. */
+export async function lockOrganisation({
+  db,
+  organisation,
+}: MemberContext): Promise<void> {
+  requireFound(
+    await repository.lockOrganisation(db, organisation.id),
+    'organisation',
+  );
 }

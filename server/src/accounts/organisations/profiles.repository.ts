@@ -5,25 +5,9 @@ import {
   sql,
   type Database,
 } from '../../db/query.js';
-import { FILE_SUMMARY_JSON } from '../../platform/files/files.repository.js';
+import { FILE_SUMMARY_JSON } from '../../platform/index.js';
 import { ORGANISATION_COLUMNS } from './organisations.repository.js';
 import type { OrganisationProfile } from './organisations.schemas.js';
-
-// Every record with an amount in the organisation's currency. Payments and instalments need an invoice.
-const HAS_AMOUNTS = sql`
-  EXISTS (SELECT FROM invoices WHERE clinic_id = organisations.id)
-  OR EXISTS (SELECT FROM expenses WHERE clinic_id = organisations.id)
-  OR EXISTS (SELECT FROM price_list_items WHERE clinic_id = organisations.id)
-  OR EXISTS (
-    SELECT FROM patients JOIN plan_items ON plan_items.patient_id = patients.id
-    WHERE patients.clinic_id = organisations.id
-  )
-  OR EXISTS (SELECT FROM lab_cases WHERE coalesce(provider_org_id, clinic_id) = organisations.id AND price IS NOT NULL)
-  OR EXISTS (SELECT FROM price_requests WHERE to_org_id = organisations.id AND quote_price IS NOT NULL)
-  OR EXISTS (SELECT FROM products WHERE store_id = organisations.id)
-  OR EXISTS (SELECT FROM orders WHERE store_id = organisations.id)
-  OR EXISTS (SELECT FROM group_buys WHERE store_id = organisations.id)
-  OR EXISTS (SELECT FROM courses WHERE academy_id = organisations.id)`;
 
 export function getProfile(
   db: Database,
@@ -32,7 +16,7 @@ export function getProfile(
   return queryRow(
     db,
     sql`
-      SELECT ${ORGANISATION_COLUMNS}, description, (${HAS_AMOUNTS}) AS is_currency_fixed,
+      SELECT ${ORGANISATION_COLUMNS}, description,
         (
           SELECT coalesce(json_agg(${FILE_SUMMARY_JSON} ORDER BY photo_index), '[]')
           FROM organisation_photos JOIN files ON files.id = file_id
@@ -45,7 +29,7 @@ export function getProfile(
 
 export async function updateProfile(
   db: Database,
-  values: Omit<OrganisationProfile, 'type' | 'photos' | 'isCurrencyFixed'>,
+  values: Omit<OrganisationProfile, 'type' | 'photos'>,
 ): Promise<void> {
   await executeStatement(
     db,
@@ -89,6 +73,6 @@ export function findVisiblePhoto(
       FROM organisation_photos
       JOIN organisations ON organisations.id = organisation_photos.organisation_id
       WHERE file_id = ${fileId}
-        AND (published OR EXISTS (SELECT FROM memberships WHERE organisation_id = organisations.id AND user_id = ${userId}))`,
+        AND (published OR EXISTS (SELECT FROM active_memberships WHERE organisation_id = organisations.id AND user_id = ${userId}))`,
   );
 }

@@ -1,17 +1,13 @@
 import type { MemberContext, UserContext } from '../../context.js';
 import type { BinaryResponse } from '../../http/BinaryResponse.js';
-import {
-  assertBelowLimit,
-  ConflictError,
-  requireFound,
-} from '../../http/errors.js';
-import { getCurrencyFractionDigits } from '../../shared/money.js';
-import { parseOptionalPhoneField } from '../../shared/phone.js';
+import { assertBelowLimit, requireFound } from '../../http/errors.js';
 import {
   assertFilesAttachable,
   createFileResponse,
   deleteFiles,
-} from '../../platform/files/files.service.js';
+} from '../../platform/index.js';
+import { getCurrencyFractionDigits } from '../../shared/money.js';
+import { parseOptionalPhoneField } from '../../shared/phone.js';
 import { lockOrganisation } from './organisations.repository.js';
 import type {
   OrganisationProfile,
@@ -22,23 +18,14 @@ import * as repository from './profiles.repository.js';
 
 const MAX_PHOTO_COUNT = 9;
 
-function resolveFractionDigits(
-  profile: OrganisationProfile,
-  currency: string,
-): number {
-  if (currency === profile.currency) {
-    return profile.fractionDigits;
-  }
-  if (profile.isCurrencyFixed) {
-    throw new ConflictError(
-      'currency_fixed',
-      `currency cannot change to ${currency}: amounts in ${profile.currency} exist`,
-    );
-  }
-  return getCurrencyFractionDigits(currency);
+export function getProfile({
+  db,
+  organisation,
+}: MemberContext): Promise<OrganisationProfile> {
+  return repository.getProfile(db, organisation.id);
 }
 
-async function lockProfile({
+export async function lockProfile({
   db,
   organisation,
 }: MemberContext): Promise<OrganisationProfile> {
@@ -56,7 +43,10 @@ export async function updateProfile(
     ...values,
     ...parsePinFields(values),
     phone: parseOptionalPhoneField('phone', values.phone, values.country),
-    fractionDigits: resolveFractionDigits(profile, values.currency),
+    fractionDigits:
+      values.currency === profile.currency
+        ? profile.fractionDigits
+        : getCurrencyFractionDigits(values.currency),
   });
   return repository.getProfile(context.db, profile.id);
 }

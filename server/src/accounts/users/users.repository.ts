@@ -70,3 +70,22 @@ export async function updateUser(
       WHERE id = ${userId}`,
   );
 }
+
+export async function updateDeletionRequest(
+  db: Database,
+  userId: string,
+  requestedAt: Date | null,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`UPDATE users SET deletion_requested_at = ${requestedAt} WHERE id = ${userId}`,
+  );
+}
+
+/** Serialises transactions that check a rule across several rows of one user. */
+export async function lockUser(db: Database, userId: string): Promise<void> {
+  await executeStatement(
+    db,
+    sql`SELECT FROM users WHERE id = ${userId} FOR NO KEY UPDATE`,
+  );
+}

@@ -1,8 +1,8 @@
 import type { Context, UserContext } from '../../context.js';
-import { listUserMemberships } from '../organisations/memberships.repository.js';
 import { getPermissions } from '../../http/permissions.js';
+import { listUserMemberships } from '../organisations/memberships.repository.js';
 import * as repository from './users.repository.js';
-import type { Account, UserChanges } from './users.schemas.js';
+import type { Account, User, UserChanges } from './users.schemas.js';
 
 export async function getAccount(
   { db }: Context,
@@ -30,4 +30,12 @@ export async function updateAccount(
 ): Promise<Account> {
   await repository.updateUser(context.db, context.userId, changes);
   return getAccount(context, context.userId);
+}
+
+export function getUser({ db }: Context, userId: string): Promise<User> {
+  return repository.getUser(db, userId);
+}
+
+export function lockSignedInUser({ db, userId }: UserContext): Promise<void> {
+  return repository.lockUser(db, userId);
 }

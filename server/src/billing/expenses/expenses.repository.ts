@@ -1,3 +1,4 @@
+import type { OrganisationSettings } from '../../accounts/index.js';
 import {
   empty,
   queryOptionalRow,
@@ -14,14 +15,12 @@ import {
   type PageRow,
 } from '../../http/pagination.js';
 import { dateSchema } from '../../shared/schemas.js';
-import type { OrganisationSettings } from '../../accounts/organisations/organisations.schemas.js';
 import type {
   Expense,
   ExpenseChanges,
   ExpenseQuery,
 } from './expenses.schemas.js';
-
-export const EXPENSE_COLUMNS = sql`id, clinic_id, category, amount, date, note`;
+import { EXPENSE_COLUMNS } from './expenses.sql.js';
 
 export async function listExpenses(
   db: Database,

@@ -1,9 +1,9 @@
+import { getOrganisation } from '../../accounts/index.js';
 import type { Context } from '../../context.js';
 import { BinaryResponse } from '../../http/BinaryResponse.js';
 import type { Locale } from '../../shared/schemas.js';
 import { getLocalDate } from '../../shared/time.js';
 import type { InvoiceDetail } from '../invoices/invoices.schemas.js';
-import { getOrganisation } from '../../accounts/organisations/organisations.repository.js';
 import { buildPdfContent } from './pdfContent.js';
 
 /** The caller checks that the user may read `invoice`. */
@@ -12,7 +12,7 @@ export async function createInvoicePdfResponse(
   invoice: InvoiceDetail,
   locale: Locale,
 ): Promise<BinaryResponse> {
-  const clinic = await getOrganisation(context.db, invoice.clinicId);
+  const clinic = await getOrganisation(context, invoice.clinicId);
   const today = getLocalDate(context.now, clinic.timeZone);
   return new BinaryResponse({
     contentType: 'application/pdf',

@@ -1,10 +1,15 @@
 import Big from 'big.js';
 import { parsePhoneNumberWithError } from 'libphonenumber-js';
 import { DateTime } from 'luxon';
+import type { Organisation } from '../../accounts/index.js';
+import type {
+  PdfContent,
+  PdfField,
+  PdfTableContent,
+} from '../../platform/index.js';
 import type { Locale } from '../../shared/schemas.js';
 import type { Instalment } from '../instalments/instalments.schemas.js';
 import type { InvoiceDetail } from '../invoices/invoices.schemas.js';
-import type { Organisation } from '../../accounts/organisations/organisations.schemas.js';
 import { PAYMENT_METHOD_LABELS } from '../payments/paymentMethodLabels.js';
 import { isRefund } from '../payments/paymentRules.js';
 import { PDF_LABELS } from './pdfLabels.js';
@@ -14,34 +19,6 @@ interface PdfSource {
   clinic: Organisation;
   locale: Locale;
   today: string;
-}
-
-interface PdfField {
-  label: string;
-  value: string;
-  isBold?: boolean;
-}
-
-export interface PdfTableContent {
-  title?: string;
-  /** A column without `width` takes the remaining space. */
-  columns: { title: string; width?: number; isNumeric?: boolean }[];
-  rows: string[][];
-}
-
-/** Every text of the document, translated and formatted. */
-export interface PdfContent {
-  locale: Locale;
-  title: string;
-  status: string;
-  isVoid: boolean;
-  clinicName: string;
-  clinicDetails: string[];
-  fields: PdfField[];
-  lines: PdfTableContent;
-  totals: PdfField[];
-  payments: PdfTableContent;
-  instalments: PdfTableContent;
 }
 
 const AMOUNT_COLUMN = { width: 100, isNumeric: true };

@@ -1,6 +1,5 @@
+import { recordAuditEntry, type NewAuditEntry } from '../../accounts/index.js';
 import type { MemberContext } from '../../context.js';
-import type { NewAuditEntry } from '../../accounts/auditLog/auditLog.schemas.js';
-import { recordAuditEntry } from '../../accounts/auditLog/auditLog.service.js';
 import type { Invoice } from './invoices.schemas.js';
 
 export function recordInvoiceAuditEntry(

@@ -14,8 +14,8 @@ import {
   type Page,
   type PageRow,
 } from '../../http/pagination.js';
+import { selectMatchingPatients } from '../../records/index.js';
 import { instantSchema } from '../../shared/schemas.js';
-import { selectMatchingPatients } from '../../records/patients/patientSearch.repository.js';
 import { INVOICE_COLUMNS } from './invoices.repository.js';
 import type { Invoice, InvoiceQuery } from './invoices.schemas.js';
 

@@ -1,12 +1,12 @@
 import Big from 'big.js';
-import type { MemberContext } from '../../context.js';
+import { assertTreatingDentist } from '../../accounts/index.js';
+import type { Context, MemberContext } from '../../context.js';
 import { ConflictError, requireFound } from '../../http/errors.js';
+import { getPatient } from '../../records/index.js';
 import {
   adjustInstalments,
   replaceInstalments,
 } from '../instalments/instalments.service.js';
-import { assertTreatingDentist } from '../../accounts/members/treatingDentist.service.js';
-import { getPatient } from '../../records/patients/patients.service.js';
 import { recordInvoiceAuditEntry } from './invoiceAudit.service.js';
 import {
   assertPlanItemsBillable,
@@ -189,4 +189,13 @@ export async function deleteInvoice(
 ): Promise<void> {
   await lockInvoiceForAction(context, id, 'delete');
   await repository.deleteInvoice(context.db, id);
+}
+
+/** The caller checks that the user may read the clinic's invoice. */
+export function findClinicInvoice(
+  { db }: Context,
+  clinicId: string,
+  id: string,
+): Promise<InvoiceDetail | undefined> {
+  return repository.findInvoice(db, clinicId, id);
 }

@@ -1,6 +1,6 @@
+import type { OrganisationSettings } from '../../accounts/index.js';
 import { buildCounterIncrement } from '../../db/counters.js';
 import { executeStatement, sql, type Database } from '../../db/query.js';
-import type { OrganisationSettings } from '../../accounts/organisations/organisations.schemas.js';
 
 /** Issues one invoice per balance. */
 export async function insertOpeningInvoices(

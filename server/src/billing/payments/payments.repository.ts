@@ -5,9 +5,7 @@ import {
   type Database,
 } from '../../db/query.js';
 import type { Payment } from '../invoices/invoices.schemas.js';
-
-export const PAYMENT_COLUMNS = sql`
-  payments.id, invoice_id, amount, method, paid_at, recorded_at, reason, still_owed, added_discount`;
+import { PAYMENT_COLUMNS } from './payments.sql.js';
 
 interface PaymentValues extends Omit<Payment, 'id'> {
   clinicId: string;

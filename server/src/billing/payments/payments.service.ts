@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import type { MemberContext } from '../../context.js';
 import { assertBelowLimit, ConflictError } from '../../http/errors.js';
-import { lockAppointment } from '../../scheduling/appointments/appointments.service.js';
+import { lockAppointment } from '../../scheduling/index.js';
 import { recordInvoiceAuditEntry } from '../invoices/invoiceAudit.service.js';
 import type { InvoiceDetail, Payment } from '../invoices/invoices.schemas.js';
 import {

@@ -1,4 +1,4 @@
-import type { NewNotification } from '../../accounts/notifications/notifications.schemas.js';
+import type { NewNotification } from '../../accounts/index.js';
 import type { Course } from './courses.schemas.js';
 
 export type CourseNotificationCode =

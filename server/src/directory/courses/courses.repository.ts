@@ -1,3 +1,4 @@
+import type { OrganisationSettings } from '../../accounts/index.js';
 import {
   executeStatement,
   queryOptionalRow,
@@ -14,7 +15,6 @@ import {
   type PageRow,
 } from '../../http/pagination.js';
 import { instantSchema } from '../../shared/schemas.js';
-import type { OrganisationSettings } from '../../accounts/organisations/organisations.schemas.js';
 import type { Course, CourseValues, PeriodQuery } from './courses.schemas.js';
 
 export const COURSE_COLUMNS = sql`
@@ -122,7 +122,7 @@ export async function updateEnrolmentCounts(
     sql`
       UPDATE courses SET (enrolled_count, waitlisted_count) = (
         SELECT count(*) FILTER (WHERE status = 'enrolled'), count(*) FILTER (WHERE status = 'waitlisted')
-        FROM enrolments WHERE course_id = courses.id
+        FROM active_enrolments WHERE course_id = courses.id
       )
       WHERE id = ${id}`,
   );

@@ -1,8 +1,10 @@
+import {
+  deleteRecordNotifications,
+  notifyUsers,
+} from '../../accounts/index.js';
 import type { Context, MemberContext } from '../../context.js';
 import { InvalidFieldError, requireFound } from '../../http/errors.js';
 import { parseAmountField } from '../../shared/money.js';
-import { deleteRecordNotifications } from '../../accounts/notifications/notifications.repository.js';
-import { notifyUsers } from '../../accounts/notifications/notifications.service.js';
 import {
   buildCourseNotification,
   type CourseNotificationCode,
@@ -152,7 +154,7 @@ export async function deleteCourse(
   id: string,
 ): Promise<void> {
   const course = await lockCourse(context, academyId, id);
-  await deleteRecordNotifications(context.db, [id]);
+  await deleteRecordNotifications(context, [id]);
   await notifyParticipants(context, 'course_deleted', course);
   await repository.deleteCourse(context.db, id);
 }

@@ -30,7 +30,7 @@ export function listUnfinishedUserCourses(
     sql`
       SELECT id, academy_id FROM courses
       WHERE ends_at > ${now}
-        AND id IN (SELECT course_id FROM enrolments WHERE user_id = ${userId} AND status <> 'cancelled')
+        AND id IN (SELECT course_id FROM active_enrolments WHERE user_id = ${userId} AND status <> 'cancelled')
       ORDER BY id`,
   );
 }

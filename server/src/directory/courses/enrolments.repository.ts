@@ -20,7 +20,7 @@ import type { Participant, ParticipantQuery } from './enrolments.schemas.js';
 
 export const WAITLIST_POSITION = sql`
   CASE WHEN enrolments.status = 'waitlisted' THEN (
-    SELECT count(*)::integer FROM enrolments earlier
+    SELECT count(*)::integer FROM active_enrolments earlier
     WHERE earlier.course_id = enrolments.course_id AND earlier.status = 'waitlisted'
       AND earlier.sequence_number <= enrolments.sequence_number
   ) END`;
@@ -39,7 +39,7 @@ export async function listParticipants(
     db,
     sql`
       SELECT ${PARTICIPANT_COLUMNS}, sequence_number AS sort_key
-      FROM enrolments JOIN users ON users.id = user_id
+      FROM active_enrolments enrolments JOIN users ON users.id = user_id
       WHERE course_id = ${courseId}
         ${status ? sql`AND status = ${status}` : empty}
         ${after ? sql`AND sequence_number > ${after.sortKey}` : empty}
@@ -57,7 +57,7 @@ export function findParticipant(
   return queryOptionalRow(
     db,
     sql`
-      SELECT ${PARTICIPANT_COLUMNS} FROM enrolments JOIN users ON users.id = user_id
+      SELECT ${PARTICIPANT_COLUMNS} FROM active_enrolments enrolments JOIN users ON users.id = user_id
       WHERE course_id = ${courseId} AND enrolments.id = ${enrolmentId}`,
   );
 }
@@ -69,7 +69,7 @@ export function listActiveUserIds(
 ): Promise<string[]> {
   return queryColumn(
     db,
-    sql`SELECT user_id FROM enrolments WHERE course_id = ${courseId} AND status <> 'cancelled'`,
+    sql`SELECT user_id FROM active_enrolments enrolments WHERE course_id = ${courseId} AND status <> 'cancelled'`,
   );
 }
 
@@ -114,10 +114,10 @@ export function promoteWaitlistedUsers(
     sql`
       UPDATE enrolments SET status = 'enrolled'
       WHERE id = ANY(ARRAY(
-        SELECT id FROM enrolments
+        SELECT id FROM active_enrolments enrolments
         WHERE course_id = ${courseId} AND status = 'waitlisted'
         ORDER BY sequence_number
-        LIMIT ${seats} - (SELECT count(*) FROM enrolments WHERE course_id = ${courseId} AND status = 'enrolled')
+        LIMIT ${seats} - (SELECT count(*) FROM active_enrolments enrolments WHERE course_id = ${courseId} AND status = 'enrolled')
       ))
       RETURNING user_id`,
   );

@@ -1,10 +1,7 @@
+import { notifyMembers, notifyUsers } from '../../accounts/index.js';
 import type { Context, MemberContext, UserContext } from '../../context.js';
 import { ConflictError, requireFound } from '../../http/errors.js';
 import type { Page } from '../../http/pagination.js';
-import {
-  notifyMembers,
-  notifyUsers,
-} from '../../accounts/notifications/notifications.service.js';
 import {
   buildCourseNotification,
   type CourseNotificationCode,

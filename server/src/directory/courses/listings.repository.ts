@@ -38,7 +38,7 @@ const LISTING_COLUMNS = sql`
   ) END AS enrolment`;
 
 function buildListingTables(userId: string): Sql {
-  return sql`${COURSE_TABLES} LEFT JOIN enrolments ON course_id = courses.id AND user_id = ${userId}`;
+  return sql`${COURSE_TABLES} LEFT JOIN active_enrolments enrolments ON course_id = courses.id AND user_id = ${userId}`;
 }
 
 function convertToMyEnrolment({

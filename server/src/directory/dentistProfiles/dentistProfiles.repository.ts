@@ -12,7 +12,7 @@ export async function isTreatingPatients(
 ): Promise<boolean> {
   const row = await queryOptionalRow(
     db,
-    sql`SELECT 1 FROM memberships WHERE user_id = ${userId} AND treats_patients LIMIT 1`,
+    sql`SELECT 1 FROM active_memberships WHERE user_id = ${userId} AND treats_patients LIMIT 1`,
   );
   return row !== undefined;
 }

@@ -45,7 +45,7 @@ export const dentistProfileRoutes = [
     path: '/me/dentist-profile',
     operationId: 'deleteDentistProfile',
     summary: "Delete the user's public profile with its cases and photos",
-    handle: context => deleteDentistProfile(context, context.userId),
+    handle: context => deleteDentistProfile(context),
   }),
   defineUserRoute({
     method: 'get',

@@ -1,12 +1,11 @@
+import { getUser, lockSignedInUser } from '../../accounts/index.js';
 import type { Context, UserContext } from '../../context.js';
 import { ForbiddenError, InvalidFieldError } from '../../http/errors.js';
 import {
   assertFilesAttachable,
   deleteFiles,
   listPhotoFileIds,
-} from '../../platform/files/files.service.js';
-import { lockUser } from '../../accounts/users/userLock.repository.js';
-import { getUser } from '../../accounts/users/users.repository.js';
+} from '../../platform/index.js';
 import * as repository from './dentistProfiles.repository.js';
 import type {
   DentistProfile,
@@ -43,8 +42,9 @@ export async function assertTreatsPatients({
 }
 
 /** Turns "Dr. Chloé Adel" into `dr-chloe-adel`, with a suffix when that is taken or has no Latin letters. */
-async function suggestSlug({ db, userId }: UserContext): Promise<string> {
-  const { displayName } = await getUser(db, userId);
+async function suggestSlug(context: UserContext): Promise<string> {
+  const { db, userId } = context;
+  const { displayName } = await getUser(context, userId);
   const words = displayName
     .normalize('NFKD')
     .replace(/\p{Mark}/gu, '')
@@ -86,7 +86,7 @@ export async function saveDentistProfile(
 ): Promise<DentistProfile> {
   const { db, userId } = context;
   await assertTreatsPatients(context);
-  await lockUser(db, userId);
+  await lockSignedInUser(context);
   if (await repository.isSlugTaken(db, userId, values.slug)) {
     throw new InvalidFieldError(
       'slug',
@@ -106,10 +106,10 @@ export async function saveDentistProfile(
 
 /** Deletes the profile, its cases and their photos. Call it in a transaction. */
 export async function deleteDentistProfile(
-  context: Context,
-  userId: string,
+  context: UserContext,
 ): Promise<void> {
-  await lockUser(context.db, userId);
+  const { userId } = context;
+  await lockSignedInUser(context);
   const profile = await repository.deleteDentistProfile(context.db, userId);
   const cases = await deleteAllProfileCases(context.db, userId);
   await deleteFiles(context, [

@@ -1,14 +1,11 @@
+import { lockSignedInUser } from '../../accounts/index.js';
 import type { UserContext } from '../../context.js';
 import {
   assertBelowLimit,
   InvalidFieldError,
   requireFound,
 } from '../../http/errors.js';
-import {
-  assertFilesAttachable,
-  deleteFiles,
-} from '../../platform/files/files.service.js';
-import { lockUser } from '../../accounts/users/userLock.repository.js';
+import { assertFilesAttachable, deleteFiles } from '../../platform/index.js';
 import type {
   NewProfileCase,
   ProfileCase,
@@ -59,7 +56,7 @@ export async function createProfileCase(
 ): Promise<ProfileCase> {
   const { db, userId, now } = context;
   await assertTreatsPatients(context);
-  await lockUser(db, userId);
+  await lockSignedInUser(context);
   const cases = await repository.listProfileCases(db, userId);
   assertBelowLimit(cases.length, MAX_CASE_COUNT, 'profile cases');
   await assertPhotosPublishable(context, input);
@@ -71,7 +68,7 @@ export async function updateProfileCase(
   id: string,
   changes: ProfileCaseChanges,
 ): Promise<ProfileCase> {
-  await lockUser(context.db, context.userId);
+  await lockSignedInUser(context);
   const previousCase = await getProfileCase(context, id);
   const values = { ...previousCase, consentConfirmed: false, ...changes };
   // Consent covers particular photos, so a new photo needs a new confirmation.
@@ -88,7 +85,7 @@ export async function deleteProfileCase(
   context: UserContext,
   id: string,
 ): Promise<void> {
-  await lockUser(context.db, context.userId);
+  await lockSignedInUser(context);
   const profileCase = requireFound(
     await repository.deleteProfileCase(context.db, context.userId, id),
     'profile case',

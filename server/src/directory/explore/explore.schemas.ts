@@ -1,15 +1,13 @@
 import { z } from 'zod';
+import { organisationSchema } from '../../accounts/index.js';
 import { pageQuerySchema } from '../../http/pagination.js';
+import { shiftSchema } from '../../scheduling/index.js';
+import { organisationTypeSchema } from '../../shared/roles.js';
 import {
   countrySchema,
   idSchema,
   searchQuerySchema,
 } from '../../shared/schemas.js';
-import {
-  organisationSchema,
-  organisationTypeSchema,
-} from '../../accounts/organisations/organisations.schemas.js';
-import { shiftSchema } from '../../scheduling/workingHours/workingHours.schemas.js';
 
 const latSchema = z.coerce.number().min(-90).max(90);
 const lngSchema = z.coerce.number().min(-180).max(180);

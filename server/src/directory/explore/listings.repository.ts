@@ -15,8 +15,8 @@ import {
   type Page,
   type PageRow,
 } from '../../http/pagination.js';
+import { selectOrganisationShifts } from '../../scheduling/index.js';
 import { textSortKeySchema } from '../../shared/schemas.js';
-import { selectOrganisationShifts } from '../../scheduling/workingHours/workingHours.repository.js';
 import { buildExploreConditions } from './conditions.js';
 import type {
   Listing,
@@ -114,7 +114,7 @@ export function listListingDentists(
     db,
     sql`
       SELECT display_name AS name, slug, skills, photo_file_id
-      FROM memberships
+      FROM active_memberships
       JOIN public_dentist_profiles USING (user_id)
       WHERE organisation_id = ${clinicId} AND treats_patients
       ORDER BY display_name, slug`,

@@ -1,3 +1,4 @@
+import type { Organisation } from '../../accounts/index.js';
 import {
   queryOptionalRow,
   queryRows,
@@ -5,7 +6,6 @@ import {
   type Database,
 } from '../../db/query.js';
 import type { Locale } from '../../shared/schemas.js';
-import type { Organisation } from '../../accounts/organisations/organisations.schemas.js';
 
 export interface PageDentist {
   userId: string;
@@ -56,7 +56,7 @@ export function listPageClinics(
     db,
     sql`
       SELECT name, country, city, address, lat, lng, phone
-      FROM memberships
+      FROM active_memberships memberships
       JOIN organisations ON organisations.id = memberships.organisation_id
       WHERE user_id = ${userId} AND treats_patients AND published
       ORDER BY memberships.created_at, search_text`,

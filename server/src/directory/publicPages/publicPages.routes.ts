@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { binaryResponseSchema } from '../../http/BinaryResponse.js';
 import { definePublicRoute, defineUserRoute } from '../../http/route.js';
+import { photoQuerySchema } from '../../platform/index.js';
 import { idSchema } from '../../shared/schemas.js';
-import { photoQuerySchema } from '../../platform/files/files.schemas.js';
 import { createAssetResponse, createRobotsResponse } from './pageResponses.js';
 import {
   createPagePhotoResponse,

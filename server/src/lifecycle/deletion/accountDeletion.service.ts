@@ -1,13 +1,11 @@
-import type { Context, UserContext } from '../../context.js';
-import { ConflictError } from '../../http/errors.js';
-import { deleteUserSessions } from '../../accounts/auth/sessions.repository.js';
 import {
   listSoleOwnerships,
-  lockUserOrganisations,
-} from '../../accounts/members/owners.repository.js';
-import { sendPush } from '../../accounts/notifications/notifications.service.js';
-import { updateDeletionRequest } from '../../accounts/users/userRemoval.repository.js';
-import type { User } from '../../accounts/users/users.schemas.js';
+  markAccountDeleted,
+  markAccountRestored,
+  type User,
+} from '../../accounts/index.js';
+import type { Context, UserContext } from '../../context.js';
+import { ConflictError } from '../../http/errors.js';
 import type {
   AccountDeletionPreview,
   ScheduledDeletion,
@@ -20,14 +18,12 @@ import {
   restoreOrganisation,
 } from './organisationDeletion.service.js';
 
-export async function previewAccountDeletion({
-  db,
-  now,
-  userId,
-}: UserContext): Promise<AccountDeletionPreview> {
-  const ownerships = await listSoleOwnerships(db, userId);
+export async function previewAccountDeletion(
+  context: UserContext,
+): Promise<AccountDeletionPreview> {
+  const ownerships = await listSoleOwnerships(context, context.userId);
   return {
-    completesAt: getCompletionTime(now).toISOString(),
+    completesAt: getCompletionTime(context.now).toISOString(),
     blockingOrganisations: ownerships
       .filter(ownership => ownership.hasOtherMembers)
       .map(ownership => ownership.organisation),
@@ -40,10 +36,7 @@ export async function previewAccountDeletion({
 export async function requestAccountDeletion(
   context: UserContext,
 ): Promise<ScheduledDeletion> {
-  const { db, now, userId } = context;
-  // This comes first because it locks the user against a concurrent sign-in.
-  await updateDeletionRequest(db, userId, now);
-  await lockUserOrganisations(db, userId);
+  await markAccountDeleted(context);
   const { completesAt, blockingOrganisations, includedOrganisations } =
     await previewAccountDeletion(context);
   const [blockingOrganisation] = blockingOrganisations;
@@ -56,9 +49,6 @@ export async function requestAccountDeletion(
   for (const { id } of includedOrganisations) {
     await deleteOrganisation(context, id, { isWithAccount: true });
   }
-  await deleteUserSessions(db, userId);
-  // Ends the long polls of the revoked sessions.
-  sendPush(context, [userId], 'inbox_changed');
   return { completesAt };
 }
 
@@ -66,7 +56,7 @@ export async function requestAccountDeletion(
  * Cancels the deletion of a user who signs in, or completes it when it is due,
  * so that the outcome does not depend on when the job runs. `user` must be locked.
  */
-export async function settleAccountDeletion(
+export async function cancelOrCompleteAccountDeletion(
   context: Context,
   { id: userId, deletionRequestedAt }: User,
 ): Promise<'not_requested' | 'cancelled' | 'completed'> {
@@ -77,7 +67,7 @@ export async function settleAccountDeletion(
     await eraseAccount(context, userId);
     return 'completed';
   }
-  await updateDeletionRequest(context.db, userId, null);
+  await markAccountRestored(context, userId);
   const deletions = await listDeletionsWithAccount(context.db, userId);
   for (const { organisationId } of deletions) {
     await restoreOrganisation({ ...context, userId }, organisationId);

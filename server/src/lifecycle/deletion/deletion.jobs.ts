@@ -1,7 +1,7 @@
 import type { Context } from '../../context.js';
 import { runInTransaction } from '../../db/runInTransaction.js';
 import type { Job } from '../../jobs/job.js';
-import { listDueUserIds } from '../../accounts/users/userRemoval.repository.js';
+import { listDueUserIds } from './accountDeletion.repository.js';
 import { eraseAccount, eraseOrganisation } from './erasure.service.js';
 import { getRequestCutoff } from './gracePeriod.js';
 import { listDueOrganisationIds } from './organisationDeletion.repository.js';

@@ -1,7 +1,7 @@
+import { organisationSchema } from '../../accounts/index.js';
 import { buildWholePage, createPageSchema } from '../../http/pagination.js';
 import { defineMemberRoute, defineUserRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../shared/schemas.js';
-import { organisationSchema } from '../../accounts/organisations/organisations.schemas.js';
 import {
   previewAccountDeletion,
   requestAccountDeletion,

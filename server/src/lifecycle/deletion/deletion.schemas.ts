@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { organisationSchema } from '../../accounts/index.js';
 import { instantSchema, nameSchema } from '../../shared/schemas.js';
-import { organisationSchema } from '../../accounts/organisations/organisations.schemas.js';
 
 const { id, type, name } = organisationSchema.shape;
 

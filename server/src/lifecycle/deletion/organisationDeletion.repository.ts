@@ -17,9 +17,9 @@ interface DeletionRow {
 }
 
 function buildRestorableCondition(userId: string, now: Date): Sql {
-  return sql`
-    completes_at > ${now}
-    AND organisation_id IN (SELECT organisation_id FROM suspended.memberships WHERE user_id = ${userId} AND role = 'owner')`;
+  // eslint-disable-next-line no-restricted-syntax -- active_memberships hides the owners of a deleted organisation.
+  const ownedIds = sql`SELECT organisation_id FROM memberships WHERE user_id = ${userId} AND role = 'owner'`;
+  return sql`completes_at > ${now} AND organisation_id IN (${ownedIds})`;
 }
 
 function buildDueCondition(now: Date): Sql {
@@ -101,4 +101,29 @@ export async function claimDueDeletion(
     sql`DELETE FROM organisation_deletions WHERE organisation_id = ${organisationId} AND ${buildDueCondition(now)}`,
   );
   return rowCount === 1;
+}
+
+/** Lists the members and the linked users of an organisation that is not deleted. */
+export function listOrganisationUserIds(
+  db: Database,
+  organisationId: string,
+): Promise<string[]> {
+  return queryColumn(
+    db,
+    sql`
+      SELECT user_id FROM active_memberships WHERE organisation_id = ${organisationId}
+      UNION
+      SELECT user_id FROM active_patient_links WHERE clinic_id = ${organisationId}`,
+  );
+}
+
+/** Lets the organisations that were deleted with an account be erased, now that the account is. */
+export async function detachDeletionsFromAccount(
+  db: Database,
+  userId: string,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`UPDATE organisation_deletions SET account_user_id = NULL WHERE account_user_id = ${userId}`,
+  );
 }

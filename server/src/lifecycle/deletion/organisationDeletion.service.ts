@@ -1,32 +1,21 @@
-import type { Context, MemberContext } from '../../context.js';
-import { InvalidFieldError, requireFound } from '../../http/errors.js';
-import { insertAuditEntry } from '../../accounts/auditLog/auditLog.repository.js';
-import { deleteOrganisationInvitations } from '../../accounts/invitations/invitations.repository.js';
-import { deleteOrganisationNotifications } from '../../accounts/notifications/notificationRemoval.repository.js';
 import {
+  deleteSelectedRecordNotifications,
+  getOrganisation,
+  lockDeletableOrganisation,
+  markOrganisationDeleted,
+  markOrganisationRestored,
   notifyUsers,
+  recordAuditEntry,
   sendPush,
-} from '../../accounts/notifications/notifications.service.js';
-import {
-  lockOrganisationForDeletion,
-  updateVisibility,
-} from '../../accounts/organisations/organisationRemoval.repository.js';
-import { getOrganisation } from '../../accounts/organisations/organisations.repository.js';
-import type { Organisation } from '../../accounts/organisations/organisations.schemas.js';
-import { deleteClinicLinkCodes } from '../../records/patientLinks/linkCodeRemoval.repository.js';
-import {
-  cancelAcademyEnrolments,
-  cancelClinicBookings,
-} from './bookingCancellations.service.js';
+  type Organisation,
+} from '../../accounts/index.js';
+import type { Context, MemberContext } from '../../context.js';
+import { join, sql } from '../../db/query.js';
+import { InvalidFieldError, requireFound } from '../../http/errors.js';
+import { DOMAIN_MANIFESTS } from '../domainManifests.js';
 import type { ScheduledDeletion } from './deletion.schemas.js';
 import { getCompletionTime } from './gracePeriod.js';
 import * as repository from './organisationDeletion.repository.js';
-import { cancelPartnerExchanges } from '../../partners/cancellation.js';
-import {
-  listSuspendedUserIds,
-  restoreAccess,
-  suspendAccess,
-} from './suspension.repository.js';
 
 /** Acts for a user who may have no session. */
 type ActorContext = Context & { userId: string };
@@ -38,32 +27,35 @@ const nameCollator = new Intl.Collator('en', {
   ignorePunctuation: true,
 });
 
-/** Call it while the actor's membership is in place, so that the entry shows a member. */
-function auditEvent(
-  { db, now, userId }: ActorContext,
-  organisationId: string,
-  action: DeletionEvent,
-): Promise<void> {
-  return insertAuditEntry(db, {
-    organisationId,
-    action,
-    actorUserId: userId,
-    createdAt: now,
-  });
-}
-
-async function notifySuspendedUsers(
+async function notifyOrganisationUsers(
   context: ActorContext,
   { id, name }: Organisation,
   code: DeletionEvent,
 ): Promise<void> {
-  const userIds = await listSuspendedUserIds(context.db, id);
+  const userIds = await repository.listOrganisationUserIds(context.db, id);
   await notifyUsers(
     context,
     userIds.filter(userId => userId !== context.userId),
     { code, recordId: id, params: { name } },
   );
   sendPush(context, [context.userId], 'data_changed');
+}
+
+/** Deletes everyone's notifications about the organisation and its records. */
+export function deleteOrganisationNotifications(
+  context: Context,
+  organisationId: string,
+): Promise<void> {
+  const recordIdQueries = DOMAIN_MANIFESTS.flatMap(
+    manifest => manifest.selectNotifiedRecordIds?.(organisationId) ?? [],
+  );
+  return deleteSelectedRecordNotifications(
+    context,
+    join(
+      [sql`SELECT ${organisationId}::uuid`, ...recordIdQueries],
+      ' UNION ALL ',
+    ),
+  );
 }
 
 /** Hides the organisation, cancels what it had open, and schedules its erasure. */
@@ -73,10 +65,18 @@ export async function deleteOrganisation(
   { isWithAccount }: { isWithAccount: boolean },
 ): Promise<ScheduledDeletion> {
   const { db, now, userId } = context;
-  const organisation = requireFound(
-    await lockOrganisationForDeletion(db, organisationId),
-    'organisation',
-  );
+  const organisation = await lockDeletableOrganisation(context, organisationId);
+  await recordAuditEntry(context, {
+    organisationId,
+    action: 'organisation_deleted',
+  });
+  await deleteOrganisationNotifications(context, organisationId);
+  for (const manifest of DOMAIN_MANIFESTS) {
+    await manifest.cancelOpenRecords?.(context, organisation);
+  }
+  await notifyOrganisationUsers(context, organisation, 'organisation_deleted');
+
+  // This comes last, because the active_* views then hide the recipients of the notifications above.
   const completesAt = getCompletionTime(now);
   await repository.insertDeletion(db, {
     organisationId,
@@ -84,21 +84,7 @@ export async function deleteOrganisation(
     wasPublished: organisation.published,
     accountUserId: isWithAccount ? userId : null,
   });
-  await updateVisibility(db, organisationId, {
-    deleted: true,
-    published: false,
-  });
-  await auditEvent(context, organisationId, 'organisation_deleted');
-  await deleteOrganisationInvitations(db, organisationId);
-  await deleteClinicLinkCodes(db, organisationId);
-  await deleteOrganisationNotifications(db, organisation);
-
-  // The cancellations find their recipients through rows that suspendAccess moves.
-  await cancelClinicBookings(context, organisation);
-  await cancelAcademyEnrolments(context, organisationId);
-  await cancelPartnerExchanges(context, organisation);
-  await suspendAccess(db, organisationId);
-  await notifySuspendedUsers(context, organisation, 'organisation_deleted');
+  await markOrganisationDeleted(context, organisationId);
   return { completesAt: completesAt.toISOString() };
 }
 
@@ -127,13 +113,12 @@ export async function restoreOrganisation(
     await repository.claimRestorableDeletion(db, organisationId, userId, now),
     'deleted organisation',
   );
-  await updateVisibility(db, organisationId, {
-    deleted: false,
-    published: wasPublished,
+  await markOrganisationRestored(context, organisationId, wasPublished);
+  const organisation = await getOrganisation(context, organisationId);
+  await notifyOrganisationUsers(context, organisation, 'organisation_restored');
+  await recordAuditEntry(context, {
+    organisationId,
+    action: 'organisation_restored',
   });
-  const organisation = await getOrganisation(db, organisationId);
-  await notifySuspendedUsers(context, organisation, 'organisation_restored');
-  await restoreAccess(db, organisationId);
-  await auditEvent(context, organisationId, 'organisation_restored');
   return organisation;
 }

@@ -12,9 +12,9 @@ import {
   createFileDirectory,
   getFileDirectory,
   getFilePath,
+  openIfExists,
   removeFileDirectory,
-} from '../../platform/files/fileStorage.js';
-import { openIfExists } from '../../platform/files/openIfExists.js';
+} from '../../platform/index.js';
 import { BYTE_ORDER_MARK, formatCsvRows, protectText } from './csv.js';
 import * as repository from './exports.repository.js';
 import type { ExportContent } from './exports.schemas.js';

@@ -105,6 +105,6 @@ export function listLinkedPatients(
 ): Promise<{ clinicId: string; patientId: string }[]> {
   return queryRows(
     db,
-    sql`SELECT clinic_id, patient_id FROM patient_links WHERE user_id = ${userId}`,
+    sql`SELECT clinic_id, patient_id FROM active_patient_links WHERE user_id = ${userId}`,
   );
 }

@@ -1,8 +1,6 @@
 import { z } from 'zod';
 import type { Sql } from '../../db/query.js';
-
-/** The first column of patients.csv and products.csv, by which the importer recognises them. */
-export const RECORD_ID_COLUMN = 'cuspline_id';
+import type { ExportTables } from '../../domain.js';
 
 export const exportSummarySchema = z
   .object({
@@ -15,9 +13,6 @@ export const exportSummarySchema = z
   .meta({ id: 'ExportSummary' });
 
 export type ExportSummary = z.output<typeof exportSummarySchema>;
-
-/** One query per CSV file, by the file's name without its extension. */
-export type ExportTables = Record<string, Sql>;
 
 export interface ExportContent {
   tables: ExportTables;

@@ -1,12 +1,11 @@
+import { recordAuditEntry } from '../../accounts/index.js';
 import type { Context, MemberContext, UserContext } from '../../context.js';
 import { BinaryResponse } from '../../http/BinaryResponse.js';
 import { getLocalDate } from '../../shared/time.js';
-import { recordAuditEntry } from '../../accounts/auditLog/auditLog.service.js';
 import { createArchiveStream } from './archive.js';
+import { buildOrganisationContent, buildUserContent } from './exportContent.js';
 import * as repository from './exports.repository.js';
 import type { ExportContent, ExportSummary } from './exports.schemas.js';
-import { buildOrganisationContent } from './organisationContent.js';
-import { buildUserContent } from './userContent.js';
 
 export const ARCHIVE_CONTENT_TYPE = 'application/zip';
 

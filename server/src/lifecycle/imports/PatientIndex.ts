@@ -1,4 +1,4 @@
-import type { PatientIdentity } from '../../records/patients/patientImport.repository.js';
+import type { PatientIdentity } from './matching.repository.js';
 
 const IDENTIFIERS = ['fileNumber', 'phone', 'birthDate'] as const;
 // Keeps a file in which one name repeats on every row from taking quadratic time.

@@ -1,11 +1,13 @@
+import {
+  getOrganisation,
+  getUser,
+  recordAuditEntry,
+} from '../../accounts/index.js';
 import type { Context } from '../../context.js';
 import { runInTransaction } from '../../db/runInTransaction.js';
 import type { Job } from '../../jobs/job.js';
+import { deleteFiles } from '../../platform/index.js';
 import { addTime } from '../../shared/time.js';
-import { recordAuditEntry } from '../../accounts/auditLog/auditLog.service.js';
-import { deleteFiles } from '../../platform/files/files.service.js';
-import { getOrganisation } from '../../accounts/organisations/organisations.repository.js';
-import { getUser } from '../../accounts/users/users.repository.js';
 import { deleteExpiredImports } from './imports.repository.js';
 import { importRunSchema, type ImportRun } from './imports.schemas.js';
 import { getSource, getStoredImport } from './imports.service.js';
@@ -64,8 +66,8 @@ export const runImportJob: Job = {
       return;
     }
     const { organisationId, userId } = currentRun;
-    const organisation = await getOrganisation(db, organisationId);
-    const { locale } = await getUser(db, userId);
+    const organisation = await getOrganisation(context, organisationId);
+    const { locale } = await getUser(context, userId);
     const { reportProgress, stopHeartbeat } = startHeartbeat(context, run);
     try {
       await runImport(

@@ -112,3 +112,23 @@ export async function deleteExpiredImports(
   );
   return rows.flatMap(row => row.fileId ?? []);
 }
+
+export async function deleteOrganisationImports(
+  db: Database,
+  organisationId: string,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`DELETE FROM imports WHERE organisation_id = ${organisationId}`,
+  );
+}
+
+export async function deleteUserImports(
+  db: Database,
+  userId: string,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`DELETE FROM imports WHERE started_by_user_id = ${userId}`,
+  );
+}

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { allergiesSchema } from '../../records/index.js';
 import {
   amountSchema,
   dateSchema,
@@ -6,7 +7,6 @@ import {
   instantSchema,
   localeSchema,
 } from '../../shared/schemas.js';
-import { allergiesSchema } from '../../records/patients/patients.schemas.js';
 import { MAX_COLUMN_COUNT } from './limits.js';
 
 const importKindSchema = z

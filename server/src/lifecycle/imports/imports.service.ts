@@ -1,3 +1,4 @@
+import { lockOrganisation } from '../../accounts/index.js';
 import type { Context, MemberContext } from '../../context.js';
 import { runInTransaction } from '../../db/runInTransaction.js';
 import {
@@ -7,11 +8,9 @@ import {
   InvalidFieldError,
   requireFound,
 } from '../../http/errors.js';
+import { deleteFiles, findUploadedFile } from '../../platform/index.js';
+import type { OrganisationType } from '../../shared/roles.js';
 import { addTime } from '../../shared/time.js';
-import { findUploadedFile } from '../../platform/files/files.repository.js';
-import { deleteFiles } from '../../platform/files/files.service.js';
-import { lockOrganisation } from '../../accounts/organisations/organisations.repository.js';
-import type { OrganisationType } from '../../accounts/organisations/organisations.schemas.js';
 import * as repository from './imports.repository.js';
 import type {
   ImportKind,
@@ -89,7 +88,7 @@ export async function planNewImport(
   context: MemberContext,
   source: NewImport,
 ): Promise<PlannedImport> {
-  const { db, organisation, userId } = context;
+  const { organisation } = context;
   if (ORGANISATION_TYPES[source.kind] !== organisation.type) {
     throw new InvalidFieldError(
       'kind',
@@ -98,7 +97,7 @@ export async function planNewImport(
     );
   }
   const owner = { organisationId: organisation.id };
-  const file = await findUploadedFile(db, owner, userId, source.fileId);
+  const file = await findUploadedFile(context, owner, source.fileId);
   if (!file) {
     throw new InvalidFieldError(
       'fileId',
@@ -170,7 +169,7 @@ export async function startImport(
   id: string,
 ): Promise<Pick<ListImport, 'id' | 'status'>> {
   const { db, organisation, userId } = context;
-  await lockOrganisation(db, organisation.id);
+  await lockOrganisation(context);
   const { status, preview } = await lockImport(context, id);
   assertTransition(TRANSITIONS, status, 'running');
   const { blocker } = preview.layout;

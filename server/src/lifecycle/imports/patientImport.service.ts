@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { issueOpeningInvoices } from '../../billing/index.js';
+import { createImportedPatients } from '../../records/index.js';
 import { sumAmounts } from '../../shared/money.js';
-import type { Locale } from '../../shared/schemas.js';
-import { insertAllergies } from '../../records/healthFiles/healthFileImport.repository.js';
-import { insertOpeningInvoices } from '../../billing/invoices/openingInvoices.repository.js';
-import { insertPatients } from '../../records/patients/patientImport.repository.js';
 import { mapInBatches } from './batches.js';
 import { createBatchWriter } from './batchWriter.js';
 import type { ImportedPatient } from './imports.schemas.js';
@@ -16,16 +14,11 @@ import {
   type SaveContext,
 } from './plan.js';
 
-const OPENING_BALANCE_DESCRIPTIONS: Record<Locale, string> = {
-  en: 'Opening balance',
-  ar: 'رصيد افتتاحي',
-};
-
 async function savePatients(
   context: SaveContext,
   newPatients: ImportedPatient[],
 ): Promise<void> {
-  const { db, now, organisation, userId, locale } = context;
+  const { organisation, locale } = context;
   const patients = await mapInBatches(newPatients, patient => ({
     id: randomUUID(),
     ...patient,
@@ -38,14 +31,12 @@ async function savePatients(
     patients.length + balances.length,
   );
 
-  await writeInBatches(patients, async batch => {
-    await insertPatients(db, organisation.id, batch, now);
-    await insertAllergies(db, organisation.id, batch, { userId, now });
-  });
+  await writeInBatches(patients, batch =>
+    createImportedPatients(context, organisation.id, batch),
+  );
   // Invoices come last, because the clinic cannot issue another one until the commit.
-  const description = OPENING_BALANCE_DESCRIPTIONS[locale];
   await writeInBatches(balances, batch =>
-    insertOpeningInvoices(db, organisation, batch, { description, now }),
+    issueOpeningInvoices(context, organisation, batch, locale),
   );
 }
 

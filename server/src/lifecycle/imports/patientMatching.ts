@@ -1,10 +1,10 @@
+import { BATCH_SIZE, mapInBatches, splitIntoBatches } from './batches.js';
+import type { ImportedPatient, ProblemCode } from './imports.schemas.js';
 import {
   listNameKeys,
   listPatientIdentities,
   type PatientIdentity,
-} from '../../records/patients/patientImport.repository.js';
-import { BATCH_SIZE, mapInBatches, splitIntoBatches } from './batches.js';
-import type { ImportedPatient, ProblemCode } from './imports.schemas.js';
+} from './matching.repository.js';
 import type { ParsedFile, ParsedRow } from './parser/types.js';
 import { PatientIndex } from './PatientIndex.js';
 import type { OrganisationContext, PlannedRow } from './plan.js';

@@ -1,8 +1,9 @@
-import { requireFound } from '../../http/errors.js';
+import {
+  FileTooLargeError,
+  getFile,
+  getFilePath,
+} from '../../platform/index.js';
 import { getLocalDate } from '../../shared/time.js';
-import { findFile } from '../../platform/files/files.repository.js';
-import { getFilePath } from '../../platform/files/fileStorage.js';
-import { FileTooLargeError } from '../../platform/files/sizeLimits.js';
 import type { ImportOptions, NewImport } from './imports.schemas.js';
 import { MAX_IMPORT_FILE_SIZE } from './limits.js';
 import { planPatientImport } from './patientImport.service.js';
@@ -16,7 +17,7 @@ export async function planImport(
   { kind, fileId }: NewImport,
   options: ImportOptions,
 ): Promise<ImportPlan> {
-  const file = requireFound(await findFile(context.db, fileId), 'file');
+  const file = await getFile(context, fileId);
   if (file.size > MAX_IMPORT_FILE_SIZE) {
     throw new FileTooLargeError(MAX_IMPORT_FILE_SIZE);
   }

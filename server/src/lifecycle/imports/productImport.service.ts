@@ -1,13 +1,11 @@
 import {
-  listProductsAfterSku,
-  lockProductsBySku,
-  insertProducts,
-  updateProducts,
-} from '../../partners/products/productImport.repository.js';
-import { DEFAULT_LOW_STOCK_THRESHOLD } from '../../partners/products/products.service.js';
+  DEFAULT_LOW_STOCK_THRESHOLD,
+  saveImportedProducts,
+} from '../../partners/index.js';
 import { BATCH_SIZE, mapInBatches } from './batches.js';
 import { createBatchWriter } from './batchWriter.js';
 import type { ImportedProduct } from './imports.schemas.js';
+import { listProductsAfterSku } from './matching.repository.js';
 import type {
   CellProblem,
   ParsedFile,
@@ -111,22 +109,11 @@ async function saveProducts(
   newProducts: ImportedProduct[],
   changes: ProductChanges[],
 ): Promise<void> {
-  const { db, organisation } = context;
   const writeInBatches = createBatchWriter(
     context,
     newProducts.length + changes.length,
   );
-  await writeInBatches(newProducts, batch =>
-    insertProducts(db, organisation, batch),
-  );
-  await lockProductsBySku(
-    db,
-    organisation.id,
-    changes.map(({ sku }) => sku),
-  );
-  await writeInBatches(changes, batch =>
-    updateProducts(db, organisation.id, batch),
-  );
+  await saveImportedProducts(context, newProducts, changes, writeInBatches);
 }
 
 export async function planProductImport(

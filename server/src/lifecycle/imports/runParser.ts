@@ -9,7 +9,7 @@ import { fileURLToPath } from 'node:url';
 import { isDeepStrictEqual } from 'node:util';
 import pLimit from 'p-limit';
 import { HttpError } from '../../http/errors.js';
-import { openIfExists } from '../../platform/files/openIfExists.js';
+import { openIfExists } from '../../platform/index.js';
 import type { ImportKind } from './imports.schemas.js';
 import { ContentTooLargeError } from './parser/refusals.js';
 import type {

@@ -1,5 +1,5 @@
+import { notifyMembers } from '../../accounts/index.js';
 import type { Context } from '../../context.js';
-import { notifyMembers } from '../../accounts/notifications/notifications.service.js';
 import { insertOrder } from '../orders/orders.repository.js';
 import * as repository from './groupBuys.repository.js';
 import { listJoinedQuantities } from './joins.repository.js';

@@ -1,3 +1,4 @@
+import { deleteRecordNotifications } from '../../accounts/index.js';
 import type { MemberContext } from '../../context.js';
 import {
   ConflictError,
@@ -5,7 +6,6 @@ import {
   requireFound,
 } from '../../http/errors.js';
 import { parseAmountField } from '../../shared/money.js';
-import { deleteRecordNotifications } from '../../accounts/notifications/notifications.repository.js';
 import { lockProduct } from '../products/products.service.js';
 import { endGroupBuy } from './ending.service.js';
 import * as repository from './groupBuys.repository.js';
@@ -125,5 +125,5 @@ export async function deleteGroupBuy(
 ): Promise<void> {
   assertNobodyJoined(await lockGroupBuy(context, id));
   await repository.deleteGroupBuy(context.db, id);
-  await deleteRecordNotifications(context.db, [id]);
+  await deleteRecordNotifications(context, [id]);
 }

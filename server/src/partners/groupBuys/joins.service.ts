@@ -1,7 +1,7 @@
+import { notifyMembers } from '../../accounts/index.js';
 import type { MemberContext } from '../../context.js';
 import { ConflictError, NotFoundError } from '../../http/errors.js';
 import type { Page, PageQuery } from '../../http/pagination.js';
-import { notifyMembers } from '../../accounts/notifications/notifications.service.js';
 import { assertExpectedPrice } from '../orders/expectedPrice.js';
 import { markReached } from './groupBuys.repository.js';
 import type {
@@ -69,6 +69,7 @@ export async function joinGroupBuy(
     await notifyMembers(context, groupBuy.storeId, 'operations.manage', {
       code: 'group_buy_joined',
       recordId: groupBuyId,
+      namedOrganisationId: organisation.id,
       params: { name: productName, clinicName: organisation.name, qty },
     });
   }

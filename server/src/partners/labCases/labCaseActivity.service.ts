@@ -1,5 +1,5 @@
+import { notifyMembers } from '../../accounts/index.js';
 import type { MemberContext } from '../../context.js';
-import { notifyMembers } from '../../accounts/notifications/notifications.service.js';
 import { getPartnerId } from './labCaseAccess.js';
 import { insertEvent } from './labCaseEvents.repository.js';
 import { findPatientId } from './labCases.repository.js';

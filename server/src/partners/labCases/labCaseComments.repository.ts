@@ -6,7 +6,7 @@ import {
   sql,
   type Database,
 } from '../../db/query.js';
-import { FILE_SUMMARY_JSON } from '../../platform/files/files.repository.js';
+import { FILE_SUMMARY_JSON } from '../../platform/index.js';
 import type { LabCaseComment } from './labCases.schemas.js';
 
 const SELECT_COMMENTS = sql`
@@ -79,15 +79,5 @@ export async function deleteComment(db: Database, id: string): Promise<void> {
   await executeStatement(
     db,
     sql`DELETE FROM lab_case_comments WHERE id = ${id}`,
-  );
-}
-
-export async function deleteAllComments(
-  db: Database,
-  caseIds: string[],
-): Promise<void> {
-  await executeStatement(
-    db,
-    sql`DELETE FROM lab_case_comments WHERE case_id = ANY(${caseIds})`,
   );
 }

@@ -1,8 +1,8 @@
 import type { MemberContext } from '../../context.js';
 import { InvalidFieldError } from '../../http/errors.js';
+import { getPatient } from '../../records/index.js';
 import type { Partner, PartnerType } from '../partners/partners.schemas.js';
 import { resolvePartnerField } from '../partners/partners.service.js';
-import { getPatient } from '../../records/patients/patients.service.js';
 import type { PriceRequest } from '../priceRequests/priceRequests.schemas.js';
 import { getPriceRequest } from '../priceRequests/priceRequests.service.js';
 import { getLabCase } from './labCaseAccess.js';

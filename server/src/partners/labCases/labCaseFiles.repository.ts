@@ -7,7 +7,7 @@ import {
   type Sql,
 } from '../../db/query.js';
 import { queryColumn } from '../../db/queryColumn.js';
-import type { FileSummary } from '../../platform/files/files.schemas.js';
+import type { FileSummary } from '../../platform/index.js';
 
 /** One of a case's lists of files. */
 export type FileGroup =

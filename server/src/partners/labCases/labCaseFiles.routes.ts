@@ -1,11 +1,11 @@
 import { binaryResponseSchema } from '../../http/BinaryResponse.js';
 import { defineMemberRoute } from '../../http/route.js';
-import { idParamsSchema } from '../../shared/schemas.js';
 import {
   fileParamsSchema,
   fileQuerySchema,
   fileReferenceSchema,
-} from '../../platform/files/files.schemas.js';
+} from '../../platform/index.js';
+import { idParamsSchema } from '../../shared/schemas.js';
 import { createCaseFileResponse } from './labCaseFiles.service.js';
 import {
   addResult,

@@ -1,12 +1,12 @@
 import type { Context, MemberContext } from '../../context.js';
 import type { BinaryResponse } from '../../http/BinaryResponse.js';
 import { requireFound } from '../../http/errors.js';
-import type { FileVariant } from '../../platform/files/files.schemas.js';
 import {
   assertFilesAttachable,
   createFileResponse,
   deleteFiles,
-} from '../../platform/files/files.service.js';
+  type FileVariant,
+} from '../../platform/index.js';
 import { getLabCase } from './labCaseAccess.js';
 import * as repository from './labCaseFiles.repository.js';
 

@@ -1,8 +1,8 @@
 import type { MemberContext } from '../../context.js';
 import { assertBelowLimit, NotFoundError } from '../../http/errors.js';
+import { copyFile } from '../../platform/index.js';
+import { attachFileToHealthFile } from '../../records/index.js';
 import { addTime } from '../../shared/time.js';
-import { copyFile } from '../../platform/files/fileCreation.service.js';
-import { attachFileToHealthFile } from '../../records/healthFiles/healthFiles.service.js';
 import { assertPatientExists, lockLabCase } from './labCaseAccess.js';
 import { recordEvent } from './labCaseActivity.service.js';
 import { listEvents } from './labCaseEvents.repository.js';

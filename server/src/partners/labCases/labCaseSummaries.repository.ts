@@ -1,6 +1,6 @@
+import type { OrganisationSettings } from '../../accounts/index.js';
 import { queryRow, queryRows, sql, type Database } from '../../db/query.js';
 import { getLocalDate } from '../../shared/time.js';
-import type { OrganisationSettings } from '../../accounts/organisations/organisations.schemas.js';
 import type {
   ExternalProvider,
   LabCaseCounts,

@@ -1,5 +1,6 @@
 // Reads cases as one of their two parties sees them.
 import type { z } from 'zod';
+import type { OrganisationSettings } from '../../accounts/index.js';
 import {
   empty,
   queryOptionalRow,
@@ -24,7 +25,6 @@ import {
 } from '../../http/pagination.js';
 import { dateSchema, instantSchema } from '../../shared/schemas.js';
 import { getLocalDate, getMonthRange } from '../../shared/time.js';
-import type { OrganisationSettings } from '../../accounts/organisations/organisations.schemas.js';
 import type {
   LabCase,
   LabCaseDetail,

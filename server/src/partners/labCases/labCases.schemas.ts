@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.js';
+import { fileIdsSchema, fileSummarySchema } from '../../platform/index.js';
 import {
   amountInputSchema,
   amountSchema,
@@ -11,10 +12,6 @@ import {
   nameSchema,
   searchQuerySchema,
 } from '../../shared/schemas.js';
-import {
-  fileIdsSchema,
-  fileSummarySchema,
-} from '../../platform/files/files.schemas.js';
 import {
   materialSchema,
   prescriptionSchema,

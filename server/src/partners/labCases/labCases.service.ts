@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { deleteRecordNotifications } from '../../accounts/index.js';
 import type { MemberContext } from '../../context.js';
 import {
   assertTransition,
@@ -7,7 +8,6 @@ import {
   InvalidFieldError,
 } from '../../http/errors.js';
 import { parseAmountField } from '../../shared/money.js';
-import { deleteRecordNotifications } from '../../accounts/notifications/notifications.repository.js';
 import {
   assertPatientExists,
   getLabCase,
@@ -190,7 +190,7 @@ export async function withdrawLabCase(
 ): Promise<void> {
   const labCase = await lockLabCase(context, id);
   assertClinicCanChange(context, labCase);
-  await deleteRecordNotifications(context.db, [id]);
+  await deleteRecordNotifications(context, [id]);
   await notifyPartner(context, labCase, 'withdrawn');
   await deleteCaseFiles(context, [id]);
   await repository.deleteLabCase(context.db, id);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { fileIdsSchema } from '../../platform/index.js';
+import { toothSchema } from '../../records/index.js';
 import { createTextSchema, dateSchema } from '../../shared/schemas.js';
-import { fileIdsSchema } from '../../platform/files/files.schemas.js';
-import { toothSchema } from '../../records/plans/teeth.js';
 
 /** 32 permanent and 20 primary teeth. */
 const TOOTH_COUNT = 52;

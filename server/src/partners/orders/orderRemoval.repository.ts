@@ -1,9 +1,4 @@
-import {
-  executeStatement,
-  queryRows,
-  sql,
-  type Database,
-} from '../../db/query.js';
+import { queryRows, sql, type Database } from '../../db/query.js';
 
 export function lockUnshippedOrders(
   db: Database,
@@ -15,23 +10,5 @@ export function lockUnshippedOrders(
       SELECT id FROM orders
       WHERE ${organisationId} IN (clinic_id, store_id) AND status IN ('new', 'confirmed')
       ORDER BY id FOR NO KEY UPDATE`,
-  );
-}
-
-/** Clears what the organisation typed on its orders, which can name a patient. */
-export async function clearOrderText(
-  db: Database,
-  organisationId: string,
-): Promise<void> {
-  await executeStatement(
-    db,
-    sql`UPDATE orders SET note = '' WHERE clinic_id = ${organisationId}`,
-  );
-  await executeStatement(
-    db,
-    sql`
-      UPDATE orders SET cancellation_reason = NULL
-      WHERE (clinic_id = ${organisationId} AND cancelled_by = 'clinic')
-        OR (store_id = ${organisationId} AND cancelled_by = 'store')`,
   );
 }

@@ -1,3 +1,4 @@
+import type { OrganisationSettings } from '../../accounts/index.js';
 import { buildCounterIncrement } from '../../db/counters.js';
 import {
   empty,
@@ -17,7 +18,6 @@ import {
   type PageRow,
 } from '../../http/pagination.js';
 import { instantSchema } from '../../shared/schemas.js';
-import type { OrganisationSettings } from '../../accounts/organisations/organisations.schemas.js';
 import type {
   Order,
   OrderCounts,

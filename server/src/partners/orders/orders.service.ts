@@ -1,3 +1,4 @@
+import { notifyMembers } from '../../accounts/index.js';
 import type { MemberContext } from '../../context.js';
 import {
   assertTransition,
@@ -5,7 +6,6 @@ import {
   InvalidFieldError,
   requireFound,
 } from '../../http/errors.js';
-import { notifyMembers } from '../../accounts/notifications/notifications.service.js';
 import { resolvePartnerField } from '../partners/partners.service.js';
 import { lockProducts } from '../products/products.repository.js';
 import { returnStock, takeStock } from '../products/stock.service.js';

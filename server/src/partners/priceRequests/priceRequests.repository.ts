@@ -1,3 +1,4 @@
+import type { OrganisationSettings } from '../../accounts/index.js';
 import {
   empty,
   executeStatement,
@@ -15,7 +16,6 @@ import {
   type PageRow,
 } from '../../http/pagination.js';
 import { instantSchema } from '../../shared/schemas.js';
-import type { OrganisationSettings } from '../../accounts/organisations/organisations.schemas.js';
 import type { Partner } from '../partners/partners.schemas.js';
 import type {
   PriceRequest,

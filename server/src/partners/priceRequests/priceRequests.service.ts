@@ -1,4 +1,8 @@
 import Big from 'big.js';
+import {
+  deleteRecordNotifications,
+  notifyMembers,
+} from '../../accounts/index.js';
 import type { MemberContext } from '../../context.js';
 import {
   assertTransition,
@@ -6,8 +10,6 @@ import {
   requireFound,
 } from '../../http/errors.js';
 import { parseAmountField } from '../../shared/money.js';
-import { deleteRecordNotifications } from '../../accounts/notifications/notifications.repository.js';
-import { notifyMembers } from '../../accounts/notifications/notifications.service.js';
 import {
   deleteComparisonIfEmpty,
   lockComparison,
@@ -156,7 +158,7 @@ export async function withdrawPriceRequest(
   }
   await repository.deletePriceRequest(context.db, id);
   await deleteComparisonIfEmpty(context.db, request.comparisonId);
-  await deleteRecordNotifications(context.db, [id]);
+  await deleteRecordNotifications(context, [id]);
   if (request.status !== 'closed') {
     await notifyRequestedPartner(context, request, 'withdrawn');
   }

@@ -1,15 +1,14 @@
+import type { OrganisationSettings } from '../../accounts/index.js';
 import {
   executeStatement,
-  queryRows,
   sql,
   type Database,
   type Sql,
 } from '../../db/query.js';
-import type { OrganisationSettings } from '../../accounts/organisations/organisations.schemas.js';
 import type { ProductValues } from './products.schemas.js';
 
-type ListedProduct = Omit<ProductValues, 'photoFileId'>;
-type ListedChanges = Pick<ListedProduct, 'sku'> & Partial<ListedProduct>;
+export type ListedProduct = Omit<ProductValues, 'photoFileId'>;
+export type ListedChanges = Pick<ListedProduct, 'sku'> & Partial<ListedProduct>;
 
 function buildListedRows(products: ListedChanges[]): Sql {
   return sql`
@@ -20,22 +19,6 @@ function buildListedRows(products: ListedChanges[]): Sql {
       ${products.map(product => product.stock)}::integer[],
       ${products.map(product => product.lowStockThreshold)}::integer[]
     ) AS listed (sku, name, price, stock, low_stock_threshold)`;
-}
-
-export function listProductsAfterSku(
-  db: Database,
-  storeId: string,
-  afterSku: string,
-  limit: number,
-): Promise<ListedProduct[]> {
-  return queryRows(
-    db,
-    sql`
-      SELECT sku, name, price, stock, low_stock_threshold FROM products
-      WHERE store_id = ${storeId} AND sku > ${afterSku}
-      ORDER BY sku
-      LIMIT ${limit}`,
-  );
 }
 
 export async function insertProducts(

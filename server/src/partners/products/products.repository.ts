@@ -1,3 +1,4 @@
+import type { OrganisationSettings } from '../../accounts/index.js';
 import {
   empty,
   executeStatement,
@@ -16,7 +17,6 @@ import {
   type PageRow,
 } from '../../http/pagination.js';
 import { textSortKeySchema } from '../../shared/schemas.js';
-import type { OrganisationSettings } from '../../accounts/organisations/organisations.schemas.js';
 import type {
   CatalogueQuery,
   Product,

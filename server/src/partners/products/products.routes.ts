@@ -1,8 +1,8 @@
 import { binaryResponseSchema } from '../../http/BinaryResponse.js';
 import { createPageSchema } from '../../http/pagination.js';
 import { defineMemberRoute } from '../../http/route.js';
+import { photoQuerySchema } from '../../platform/index.js';
 import { idParamsSchema } from '../../shared/schemas.js';
-import { photoQuerySchema } from '../../platform/files/files.schemas.js';
 import {
   createProductPhotoResponse,
   listCatalogue,

@@ -4,12 +4,12 @@ import {
   InvalidFieldError,
   requireFound,
 } from '../../http/errors.js';
-import { parseAmountField } from '../../shared/money.js';
 import {
   assertFilesAttachable,
   deleteFiles,
   listPhotoFileIds,
-} from '../../platform/files/files.service.js';
+} from '../../platform/index.js';
+import { parseAmountField } from '../../shared/money.js';
 import * as repository from './products.repository.js';
 import {
   MAX_STOCK,

@@ -1,4 +1,3 @@
-import { raw } from 'sql-template-tag';
 import {
   queryOptionalRow,
   queryRow,
@@ -12,34 +11,14 @@ import type { FileOwner, FileSummary } from './files.schemas.js';
 
 const FILE_COLUMNS = sql`id, name, content_type, size, is_image`;
 
-/** Builds a FileSummary in a query that joins `files`. */
-export const FILE_SUMMARY_JSON = sql`
-  json_build_object(
-    'id', files.id, 'name', files.name, 'contentType', files.content_type,
-    'size', files.size, 'isImage', files.is_image
-  )`;
-
 function buildOwnerCondition({ organisationId, userId }: FileOwner): Sql {
   return organisationId === undefined
     ? sql`user_id = ${userId}`
     : sql`organisation_id = ${organisationId}`;
 }
 
-/** Returns a condition on `files` that holds when no foreign key of any table refers to the row. */
-async function buildUnreferencedCondition(db: Database): Promise<Sql> {
-  const conditions = await queryColumn<string>(
-    db,
-    sql`
-      SELECT format('NOT EXISTS (SELECT FROM %s referrer WHERE referrer.%I = files.id)', conrelid::regclass, referring.attname) AS condition
-      FROM pg_constraint
-      JOIN pg_attribute referred ON referred.attrelid = confrelid AND referred.attname = 'id'
-      JOIN pg_attribute referring
-        ON referring.attrelid = conrelid AND referring.attnum = conkey[array_position(confkey, referred.attnum)]
-      WHERE confrelid = 'files'::regclass
-      ORDER BY condition`,
-  );
-  return raw(['true', ...conditions].join(' AND '));
-}
+// The view file_references lists every column that refers to a file.
+const IS_UNREFERENCED = sql`NOT EXISTS (SELECT FROM file_references WHERE file_id = files.id)`;
 
 export function insertFile(
   db: Database,
@@ -106,13 +85,13 @@ export function listExistingFileIds(
   return queryColumn(db, sql`SELECT id FROM files WHERE id = ANY(${ids})`);
 }
 
-export async function listUnreferencedFileIds(
+export function listUnreferencedFileIds(
   db: Database,
   createdBefore: Date,
 ): Promise<string[]> {
   return queryColumn(
     db,
-    sql`SELECT id FROM files WHERE created_at < ${createdBefore} AND ${await buildUnreferencedCondition(db)}`,
+    sql`SELECT id FROM files WHERE created_at < ${createdBefore} AND ${IS_UNREFERENCED}`,
   );
 }
 
@@ -129,6 +108,17 @@ export async function deleteUnreferencedFiles(
   );
   return queryColumn(
     db,
-    sql`DELETE FROM files WHERE id = ANY(${lockedIds}) AND ${await buildUnreferencedCondition(db)} RETURNING id`,
+    sql`DELETE FROM files WHERE id = ANY(${lockedIds}) AND ${IS_UNREFERENCED} RETURNING id`,
+  );
+}
+
+/** `ownerId` is the id of an organisation or a user. Returns the ids of the deleted rows. */
+export function deleteOwnedFiles(
+  db: Database,
+  ownerId: string,
+): Promise<string[]> {
+  return queryColumn(
+    db,
+    sql`DELETE FROM files WHERE ${ownerId} IN (organisation_id, user_id) RETURNING id`,
   );
 }

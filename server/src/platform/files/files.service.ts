@@ -6,7 +6,7 @@ import {
   requireFound,
 } from '../../http/errors.js';
 import * as repository from './files.repository.js';
-import type { FileOwner, FileVariant } from './files.schemas.js';
+import type { FileOwner, FileSummary, FileVariant } from './files.schemas.js';
 import { getFilePath, removeFileDirectory } from './fileStorage.js';
 import { openIfExists } from './openIfExists.js';
 
@@ -55,10 +55,7 @@ export async function createFileResponse(
   fileId: string,
   variant: FileVariant,
 ): Promise<BinaryResponse> {
-  const file = requireFound(
-    await repository.findFile(context.db, fileId),
-    'file',
-  );
+  const file = await getFile(context, fileId);
   if (variant !== 'original' && !file.isImage) {
     throw new NotFoundError(variant);
   }
@@ -84,9 +81,8 @@ export async function createUploadedFileResponse(
   fileId: string,
   variant: FileVariant,
 ): Promise<BinaryResponse> {
-  const { db, userId } = context;
   const file = requireFound(
-    await repository.findUploadedFile(db, owner, userId, fileId),
+    await findUploadedFile(context, owner, fileId),
     'file',
   );
   return createFileResponse(context, file.id, variant);
@@ -110,4 +106,29 @@ export async function deleteFiles(
   for (const fileId of deletedIds) {
     context.afterCommit(() => removeFileDirectory(context, fileId));
   }
+}
+
+/** Deletes every file of an organisation or a user. The content goes after the commit. */
+export async function eraseOwnedFiles(
+  context: Context,
+  ownerId: string,
+): Promise<void> {
+  for (const fileId of await repository.deleteOwnedFiles(context.db, ownerId)) {
+    context.afterCommit(() => removeFileDirectory(context, fileId));
+  }
+}
+
+export async function getFile(
+  { db }: Context,
+  fileId: string,
+): Promise<FileSummary> {
+  return requireFound(await repository.findFile(db, fileId), 'file');
+}
+
+export function findUploadedFile(
+  { db, userId }: UserContext,
+  owner: FileOwner,
+  fileId: string,
+): Promise<FileSummary | undefined> {
+  return repository.findUploadedFile(db, owner, userId, fileId);
 }

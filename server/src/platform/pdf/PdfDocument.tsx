@@ -6,7 +6,7 @@ import {
   Text,
   View,
 } from '@react-pdf/renderer';
-import type { PdfContent } from '../../billing/invoicePdf/pdfContent.js';
+import type { PdfContent } from './pdfContent.js';
 import { PdfTable } from './PdfTable.js';
 import { PdfRow, PdfText, RtlPageContext } from './PdfText.js';
 import { colors, FONT_FAMILIES, registerFonts } from './pdfTheme.js';
@@ -58,7 +58,7 @@ function Totals({ totals }: PdfContent) {
   );
 }
 
-export async function renderInvoicePdf(content: PdfContent): Promise<Buffer> {
+export async function renderPdfDocument(content: PdfContent): Promise<Buffer> {
   return renderToBuffer(
     <Document
       title={content.title}

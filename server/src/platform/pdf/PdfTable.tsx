@@ -1,5 +1,5 @@
 import { StyleSheet, View } from '@react-pdf/renderer';
-import type { PdfTableContent } from '../../billing/invoicePdf/pdfContent.js';
+import type { PdfTableContent } from './pdfContent.js';
 import { PdfRow, PdfText } from './PdfText.js';
 import { colors } from './pdfTheme.js';
 

@@ -1,5 +1,5 @@
 // The entry point of the thread that renders PDFs.
 import { serveRenderRequests } from '../rendering/workerRenderer.js';
-import { renderInvoicePdf } from './PdfDocument.js';
+import { renderPdfDocument } from './PdfDocument.js';
 
-serveRenderRequests(renderInvoicePdf);
+serveRenderRequests(renderPdfDocument);

@@ -1,5 +1,5 @@
-// The entry point of the thread that renders report workbooks.
+// The entry point of the thread that renders workbooks.
 import { serveRenderRequests } from '../rendering/workerRenderer.js';
-import { writeReportWorkbook } from '../../reporting/reports/reportWorkbook.js';
+import { writeWorkbook } from './writeWorkbook.js';
 
-serveRenderRequests(writeReportWorkbook);
+serveRenderRequests(writeWorkbook);

@@ -86,10 +86,10 @@ export function listFollowedPatients(
   return queryRows(
     db,
     sql`
-      SELECT clinic_id, patient_id, true AS is_linked FROM patient_links
+      SELECT clinic_id, patient_id, true AS is_linked FROM active_patient_links
       WHERE user_id = ${userId} AND dependant_id = ${id}
       UNION
-      SELECT clinic_id, patient_id, false FROM appointment_grants
+      SELECT clinic_id, patient_id, false FROM active_appointment_grants
       JOIN appointments ON appointments.id = appointment_id
       WHERE user_id = ${userId} AND dependant_id = ${id}`,
   );
@@ -102,6 +102,6 @@ export function listDependantRequests(
 ): Promise<{ id: string; clinicId: string }[]> {
   return queryRows(
     db,
-    sql`SELECT id, clinic_id FROM booking_requests WHERE user_id = ${userId} AND dependant_id = ${id}`,
+    sql`SELECT id, clinic_id FROM active_booking_requests WHERE user_id = ${userId} AND dependant_id = ${id}`,
   );
 }

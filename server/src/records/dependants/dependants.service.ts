@@ -1,3 +1,10 @@
+import {
+  deleteLinkNotifications,
+  deleteRecordNotifications,
+  lockSignedInUser,
+  recordAuditEntry,
+  refreshMemberApps,
+} from '../../accounts/index.js';
 import type { UserContext } from '../../context.js';
 import {
   assertBelowLimit,
@@ -5,13 +12,6 @@ import {
   requireFound,
 } from '../../http/errors.js';
 import { getLocalDate } from '../../shared/time.js';
-import { recordAuditEntry } from '../../accounts/auditLog/auditLog.service.js';
-import {
-  deleteLinkNotifications,
-  deleteRecordNotifications,
-} from '../../accounts/notifications/notifications.repository.js';
-import { refreshMemberApps } from '../../accounts/notifications/notifications.service.js';
-import { lockUser } from '../../accounts/users/userLock.repository.js';
 import * as repository from './dependants.repository.js';
 import type {
   Dependant,
@@ -56,11 +56,12 @@ export async function getFamilyMember(
 }
 
 export async function createDependant(
-  { db, userId, now }: UserContext,
+  context: UserContext,
   input: NewDependant,
 ): Promise<Dependant> {
+  const { db, userId, now } = context;
   assertBirthDate(input.birthDate, now);
-  await lockUser(db, userId);
+  await lockSignedInUser(context);
   const dependants = await repository.listDependants(db, userId);
   assertBelowLimit(dependants.length, MAX_DEPENDANT_COUNT, 'dependants');
   return repository.insertDependant(db, userId, input);
@@ -88,11 +89,11 @@ export async function deleteDependant(
   const requests = await repository.listDependantRequests(db, userId, id);
   requireFound(await repository.deleteDependant(db, userId, id), 'dependant');
   await deleteRecordNotifications(
-    db,
+    context,
     requests.map(request => request.id),
   );
   await deleteLinkNotifications(
-    db,
+    context,
     userId,
     patients.map(patient => patient.patientId),
   );

@@ -5,7 +5,7 @@ import {
   sql,
   type Database,
 } from '../../db/query.js';
-import { FILE_SUMMARY_JSON } from '../../platform/files/files.repository.js';
+import { FILE_SUMMARY_JSON } from '../../platform/index.js';
 import type { PatientKey } from '../patients/patients.schemas.js';
 import { REVISION_COLUMNS, type NewRevision } from '../patients/revisions.js';
 import type { HealthFile } from './healthFiles.schemas.js';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { fileSummarySchema } from '../../platform/index.js';
 import { createRequiredTextSchema, idSchema } from '../../shared/schemas.js';
-import { fileSummarySchema } from '../../platform/files/files.schemas.js';
 import { allergiesSchema } from '../patients/patients.schemas.js';
 import { revisionSchema, versionInputSchema } from '../patients/revisions.js';
 

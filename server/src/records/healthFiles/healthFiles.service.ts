@@ -1,4 +1,5 @@
 // The caller establishes that the user may access the clinic of `patient`: as a member, or through a patient link.
+import { recordAuditEntry } from '../../accounts/index.js';
 import type { UserContext } from '../../context.js';
 import type { BinaryResponse } from '../../http/BinaryResponse.js';
 import {
@@ -6,13 +7,12 @@ import {
   NotFoundError,
   requireFound,
 } from '../../http/errors.js';
-import { recordAuditEntry } from '../../accounts/auditLog/auditLog.service.js';
-import type { FileVariant } from '../../platform/files/files.schemas.js';
 import {
   assertFilesAttachable,
   createFileResponse,
   deleteFiles,
-} from '../../platform/files/files.service.js';
+  type FileVariant,
+} from '../../platform/index.js';
 import { lockPatient } from '../patients/patients.repository.js';
 import type { PatientKey } from '../patients/patients.schemas.js';
 import { createNextRevision } from '../patients/revisions.js';

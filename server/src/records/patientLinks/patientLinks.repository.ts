@@ -9,19 +9,12 @@ import {
 import type { FamilyMember } from '../dependants/dependants.schemas.js';
 import type { PatientKey } from '../patients/patients.schemas.js';
 import type { LinkedAccount, PatientLink } from './patientLinks.schemas.js';
-
-/** A `PatientClinic`, from `organisations` joined as `clinics`. */
-export const PATIENT_CLINIC_JSON = sql`
-  json_build_object(
-    'id', clinics.id, 'name', clinics.name, 'city', clinics.city, 'address', clinics.address,
-    'lat', clinics.lat, 'lng', clinics.lng, 'phone', clinics.phone, 'timeZone', clinics.time_zone,
-    'currency', clinics.currency, 'fractionDigits', clinics.fraction_digits
-  )`;
+import { PATIENT_CLINIC_JSON } from './patientLinks.sql.js';
 
 const SELECT_LINKS = sql`
   SELECT links.id, links.patient_id, patients.name AS patient_name,
     links.dependant_id, dependants.name AS dependant_name, ${PATIENT_CLINIC_JSON} AS clinic
-  FROM patient_links links
+  FROM active_patient_links links
   JOIN patients ON patients.id = links.patient_id
   JOIN organisations clinics ON clinics.id = links.clinic_id
   LEFT JOIN dependants ON dependants.id = links.dependant_id`;
@@ -58,7 +51,7 @@ export function listLinkedAccounts(
     sql`
       SELECT links.id, users.display_name, coalesce(users.phone, users.email) AS destination,
         dependants.relation, links.created_at
-      FROM patient_links links
+      FROM active_patient_links links
       JOIN users ON users.id = links.user_id
       LEFT JOIN dependants ON dependants.id = links.dependant_id
       WHERE links.patient_id = ${patientId}
@@ -104,18 +97,5 @@ export async function deleteAppointmentGrants(
       DELETE FROM appointment_grants grants USING appointments
       WHERE grants.user_id = ${userId} AND appointments.id = grants.appointment_id
         AND appointments.patient_id = ${patientId}`,
-  );
-}
-
-export async function insertAppointmentGrant(
-  db: Database,
-  appointmentId: string,
-  { userId, dependantId }: FamilyMember,
-): Promise<void> {
-  await executeStatement(
-    db,
-    sql`
-      INSERT INTO appointment_grants (appointment_id, user_id, dependant_id)
-      VALUES (${appointmentId}, ${userId}, ${dependantId})`,
   );
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { organisationSchema } from '../../accounts/index.js';
 import { createPageSchema } from '../../http/pagination.js';
 import {
   createRequiredTextSchema,
@@ -8,7 +9,6 @@ import {
   instantSchema,
 } from '../../shared/schemas.js';
 import { familyMemberSchema } from '../dependants/dependants.schemas.js';
-import { organisationSchema } from '../../accounts/organisations/organisations.schemas.js';
 
 /** What the patient view shows of a clinic, whether or not it is published. */
 export const patientClinicSchema = organisationSchema

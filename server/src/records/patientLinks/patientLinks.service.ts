@@ -1,13 +1,13 @@
+import {
+  deleteLinkNotifications,
+  recordAuditEntry,
+  refreshMemberApps,
+  sendPush,
+} from '../../accounts/index.js';
 import type { Context, MemberContext, UserContext } from '../../context.js';
 import { ConflictError, requireFound } from '../../http/errors.js';
 import { buildWholePage } from '../../http/pagination.js';
-import { recordAuditEntry } from '../../accounts/auditLog/auditLog.service.js';
 import type { FamilyMember } from '../dependants/dependants.schemas.js';
-import { deleteLinkNotifications } from '../../accounts/notifications/notifications.repository.js';
-import {
-  refreshMemberApps,
-  sendPush,
-} from '../../accounts/notifications/notifications.service.js';
 import { lockPatient } from '../patients/patients.repository.js';
 import type { PatientKey } from '../patients/patients.schemas.js';
 import { getPatient } from '../patients/patients.service.js';
@@ -114,7 +114,7 @@ async function deletePatientLink(
   );
   // A grant can predate the link.
   await repository.deleteAppointmentGrants(context.db, userId, patientId);
-  await deleteLinkNotifications(context.db, userId, [patientId]);
+  await deleteLinkNotifications(context, userId, [patientId]);
   await recordAuditEntry(context, {
     organisationId: clinicId,
     action: 'account_unlinked',

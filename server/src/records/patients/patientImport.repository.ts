@@ -1,50 +1,6 @@
-import {
-  empty,
-  executeStatement,
-  queryRows,
-  sql,
-  type Database,
-} from '../../db/query.js';
+import { executeStatement, sql, type Database } from '../../db/query.js';
 import { getNationalDigits } from '../../shared/phone.js';
 import type { Patient } from './patients.schemas.js';
-
-export interface PatientIdentity extends Pick<
-  Patient,
-  'phone' | 'birthDate' | 'fileNumber'
-> {
-  /** Equal for two spellings of one name. */
-  nameKey: string;
-}
-
-export function listPatientIdentities(
-  db: Database,
-  clinicId: string,
-  { afterId, limit }: { afterId?: string; limit: number },
-): Promise<(PatientIdentity & { id: string })[]> {
-  return queryRows(
-    db,
-    sql`
-      SELECT id, name_key, phone, birth_date, file_number FROM patients
-      WHERE clinic_id = ${clinicId} ${afterId ? sql`AND id > ${afterId}` : empty}
-      ORDER BY id
-      LIMIT ${limit}`,
-  );
-}
-
-/** Returns the `name_key` that each of `names` would be stored with. */
-export async function listNameKeys(
-  db: Database,
-  names: string[],
-): Promise<string[]> {
-  const rows = await queryRows<{ nameKey: string }>(
-    db,
-    sql`
-      SELECT replace(normalize_search_text(name), ' ', '') AS name_key
-      FROM unnest(${names}::text[]) WITH ORDINALITY AS names (name, name_index)
-      ORDER BY name_index`,
-  );
-  return rows.map(row => row.nameKey);
-}
 
 export async function insertPatients(
   db: Database,

@@ -7,7 +7,7 @@ import {
   type Database,
 } from '../../db/query.js';
 import { getNationalDigits } from '../../shared/phone.js';
-import { buildPatientBalance } from '../../billing/invoices/patientBalance.js';
+import { buildPatientBalance } from './patientBalance.js';
 import type {
   Patient,
   PatientDetail,
@@ -112,7 +112,6 @@ export function updatePatient(
   );
 }
 
-/** Also blocks new rows that refer to the patient, such as an invoice. */
 export async function lockPatientForDeletion(
   db: Database,
   { id, clinicId }: PatientKey,
@@ -121,8 +120,4 @@ export async function lockPatientForDeletion(
     db,
     sql`SELECT 1 FROM patients WHERE clinic_id = ${clinicId} AND id = ${id} FOR UPDATE`,
   );
-}
-
-export async function deletePatient(db: Database, id: string): Promise<void> {
-  await executeStatement(db, sql`DELETE FROM patients WHERE id = ${id}`);
 }

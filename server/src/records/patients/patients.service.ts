@@ -132,3 +132,15 @@ export async function updatePatient(
   }
   return repository.updatePatient(context.db, { ...changedPatient, ...values });
 }
+
+/** Also blocks new rows that refer to the patient, such as an invoice. */
+export async function lockPatientForDeletion(
+  context: MemberContext,
+  id: string,
+): Promise<Patient> {
+  await repository.lockPatientForDeletion(
+    context.db,
+    getPatientKey(context, id),
+  );
+  return getPatient(context, id);
+}

@@ -1,3 +1,4 @@
+import type { OrganisationSettings } from '../../accounts/index.js';
 import {
   executeStatement,
   queryOptionalRow,
@@ -6,7 +7,6 @@ import {
   sql,
   type Database,
 } from '../../db/query.js';
-import type { OrganisationSettings } from '../../accounts/organisations/organisations.schemas.js';
 import type { PatientKey } from '../patients/patients.schemas.js';
 import type { PlanItem, PlanItemValues } from './plans.schemas.js';
 

@@ -1,10 +1,11 @@
-import type { MemberContext } from '../../context.js';
+import type { Context, MemberContext } from '../../context.js';
 import {
   assertBelowLimit,
   ConflictError,
   requireFound,
 } from '../../http/errors.js';
 import { parseAmountField } from '../../shared/money.js';
+import type { PatientKey } from '../patients/patients.schemas.js';
 import {
   getPatient,
   getPatientKey,
@@ -111,4 +112,12 @@ export async function deletePlanItem(
 ): Promise<void> {
   assertNotInvoiced(await lockPlanItem(context, patientId, id));
   await repository.deletePlanItem(context.db, id);
+}
+
+/** The caller checks that the user may read the patient's plan. */
+export function listPatientPlanItems(
+  { db }: Context,
+  patient: PatientKey,
+): Promise<PlanItem[]> {
+  return repository.listPlanItems(db, patient.id);
 }

@@ -7,9 +7,8 @@ import {
   type PageQuery,
   type PageRow,
 } from '../../http/pagination.js';
+import { buildPatientBalance, type PatientLink } from '../../records/index.js';
 import { instantSchema } from '../../shared/schemas.js';
-import { buildPatientBalance } from '../../billing/invoices/patientBalance.js';
-import type { PatientLink } from '../../records/patientLinks/patientLinks.schemas.js';
 import type { MyInvoice } from './myRecords.schemas.js';
 
 export function getBalance(

@@ -1,3 +1,4 @@
+import { invoicePdfQuerySchema } from '../../billing/index.js';
 import { binaryResponseSchema } from '../../http/BinaryResponse.js';
 import {
   buildWholePage,
@@ -5,19 +6,15 @@ import {
   pageQuerySchema,
 } from '../../http/pagination.js';
 import { defineUserRoute } from '../../http/route.js';
-import { idParamsSchema } from '../../shared/schemas.js';
+import { fileParamsSchema, fileQuerySchema } from '../../platform/index.js';
 import {
-  fileParamsSchema,
-  fileQuerySchema,
-} from '../../platform/files/files.schemas.js';
-import { healthFileSchema } from '../../records/healthFiles/healthFiles.schemas.js';
-import {
+  healthFileSchema,
+  listPatientPlanItems,
+  planItemSchema,
   readHealthFile,
   readHealthFileAttachment,
-} from '../../records/healthFiles/healthFiles.service.js';
-import { invoicePdfQuerySchema } from '../../billing/invoicePdf/invoicePdf.schemas.js';
-import { listPlanItems } from '../../records/plans/plans.repository.js';
-import { planItemSchema } from '../../records/plans/plans.schemas.js';
+} from '../../records/index.js';
+import { idParamsSchema } from '../../shared/schemas.js';
 import { listIssuedInvoices } from './myRecords.repository.js';
 import {
   myInvoiceParamsSchema,
@@ -50,7 +47,7 @@ export const myRecordRoutes = [
     response: createPageSchema(planItemSchema),
     async handle(context, { params }) {
       const patient = await getLinkedPatient(context, params.id);
-      return buildWholePage(await listPlanItems(context.db, patient.id));
+      return buildWholePage(await listPatientPlanItems(context, patient));
     },
   }),
   defineUserRoute({

@@ -1,12 +1,12 @@
 import { z } from 'zod';
+import { invoiceSchema } from '../../billing/index.js';
+import { patientLinkSchema } from '../../records/index.js';
 import {
   amountSchema,
   idParamsSchema,
   idSchema,
   instantSchema,
 } from '../../shared/schemas.js';
-import { invoiceSchema } from '../../billing/invoices/invoices.schemas.js';
-import { patientLinkSchema } from '../../records/patientLinks/patientLinks.schemas.js';
 
 export const myRecordSchema = patientLinkSchema
   .extend({ balance: amountSchema })

@@ -1,11 +1,12 @@
+import {
+  createInvoicePdfResponse,
+  findClinicInvoice,
+} from '../../billing/index.js';
 import type { UserContext } from '../../context.js';
 import type { BinaryResponse } from '../../http/BinaryResponse.js';
 import { NotFoundError } from '../../http/errors.js';
+import { getPatientLink, type PatientKey } from '../../records/index.js';
 import type { Locale } from '../../shared/schemas.js';
-import { createInvoicePdfResponse } from '../../billing/invoicePdf/invoicePdf.service.js';
-import { findInvoice } from '../../billing/invoices/invoices.repository.js';
-import { getPatientLink } from '../../records/patientLinks/patientLinks.service.js';
-import type { PatientKey } from '../../records/patients/patients.schemas.js';
 import { getBalance } from './myRecords.repository.js';
 import type { MyRecord } from './myRecords.schemas.js';
 
@@ -33,7 +34,7 @@ export async function getMyInvoicePdf(
   locale: Locale,
 ): Promise<BinaryResponse> {
   const patient = await getLinkedPatient(context, linkId);
-  const invoice = await findInvoice(context.db, patient.clinicId, invoiceId);
+  const invoice = await findClinicInvoice(context, patient.clinicId, invoiceId);
   if (
     invoice?.patientId !== patient.id ||
     invoice.status === 'draft' ||

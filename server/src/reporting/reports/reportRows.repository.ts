@@ -1,3 +1,8 @@
+import {
+  EXPENSE_COLUMNS,
+  PAYMENT_COLUMNS,
+  type Expense,
+} from '../../billing/index.js';
 import { queryRows, sql, type Database } from '../../db/query.js';
 import {
   buildCursorCondition,
@@ -9,9 +14,6 @@ import {
 } from '../../http/pagination.js';
 import { instantSchema } from '../../shared/schemas.js';
 import type { TimeRange } from '../../shared/time.js';
-import { EXPENSE_COLUMNS } from '../../billing/expenses/expenses.repository.js';
-import type { Expense } from '../../billing/expenses/expenses.schemas.js';
-import { PAYMENT_COLUMNS } from '../../billing/payments/payments.repository.js';
 import {
   buildExpenseCondition,
   buildPaymentCondition,

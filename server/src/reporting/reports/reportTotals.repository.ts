@@ -1,7 +1,7 @@
+import type { OrganisationSettings } from '../../accounts/index.js';
+import { paymentMethodSchema } from '../../billing/index.js';
 import { queryRow, queryRows, sql, type Database } from '../../db/query.js';
 import { getMonthRange, type TimeRange } from '../../shared/time.js';
-import { paymentMethodSchema } from '../../billing/invoices/invoices.schemas.js';
-import type { OrganisationSettings } from '../../accounts/organisations/organisations.schemas.js';
 import {
   buildExpenseCondition,
   buildPaymentCondition,

@@ -1,16 +1,19 @@
-import type { Cell, Row } from 'write-excel-file/node';
+import type { Row } from 'write-excel-file/node';
+import type { OrganisationSettings } from '../../accounts/index.js';
+import { PAYMENT_METHOD_LABELS, type Expense } from '../../billing/index.js';
+import {
+  createAmountCell,
+  createDateCell,
+  createHeaderRow,
+  createTextCell,
+  type WorkbookContent,
+} from '../../platform/index.js';
 import type { Locale } from '../../shared/schemas.js';
 import { shiftToWallClock } from '../../shared/time.js';
-import type { Expense } from '../../billing/expenses/expenses.schemas.js';
-import type { OrganisationSettings } from '../../accounts/organisations/organisations.schemas.js';
-import { PAYMENT_METHOD_LABELS } from '../../billing/payments/paymentMethodLabels.js';
 import type { MonthlyReport, ReportPayment } from './reports.schemas.js';
 import { getCategoryLabel, WORKBOOK_LABELS } from './workbookLabels.js';
 
-export const WORKBOOK_CONTENT_TYPE =
-  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
-
-export interface WorkbookContent {
+interface ReportSource {
   clinic: OrganisationSettings;
   locale: Locale;
   report: MonthlyReport;
@@ -18,39 +21,7 @@ export interface WorkbookContent {
   expenses: Expense[];
 }
 
-/** The text format keeps a value such as `=1+1` from becoming a formula, even when the cell is edited. */
-function createTextCell(text: string | null): Cell {
-  return text ? { type: String, value: text, format: '@' } : null;
-}
-
-function createAmountCell(
-  amount: string,
-  { fractionDigits }: OrganisationSettings,
-): Cell {
-  return {
-    type: Number,
-    value: Number(amount),
-    format: `#,##${(0).toFixed(fractionDigits)}`,
-  };
-}
-
-/** Spreadsheets have no time zones; the cell shows the UTC fields of `date`. */
-function createDateCell(date: Date | string, format: string): Cell {
-  return { type: Date, value: new Date(date), format };
-}
-
-function createHeaderRow(...titles: string[]): Row {
-  return titles.map(value => ({
-    type: String,
-    value,
-    format: '@',
-    fontWeight: 'bold',
-    textColor: '#FFFFFF',
-    backgroundColor: '#00777A',
-  }));
-}
-
-function buildSummaryRows({ clinic, locale, report }: WorkbookContent): Row[] {
+function buildSummaryRows({ clinic, locale, report }: ReportSource): Row[] {
   const labels = WORKBOOK_LABELS[locale];
 
   function createAmountRow(label: string, amount: string): Row {
@@ -90,11 +61,7 @@ function buildSummaryRows({ clinic, locale, report }: WorkbookContent): Row[] {
   ];
 }
 
-function buildPaymentRows({
-  clinic,
-  locale,
-  payments,
-}: WorkbookContent): Row[] {
+function buildPaymentRows({ clinic, locale, payments }: ReportSource): Row[] {
   const labels = WORKBOOK_LABELS[locale];
   return [
     createHeaderRow(
@@ -123,11 +90,7 @@ function buildPaymentRows({
   ];
 }
 
-function buildExpenseRows({
-  clinic,
-  locale,
-  expenses,
-}: WorkbookContent): Row[] {
+function buildExpenseRows({ clinic, locale, expenses }: ReportSource): Row[] {
   const labels = WORKBOOK_LABELS[locale];
   return [
     createHeaderRow(labels.date, labels.category, labels.amount, labels.note),
@@ -140,30 +103,26 @@ function buildExpenseRows({
   ];
 }
 
-export async function writeReportWorkbook(
-  content: WorkbookContent,
-): Promise<Buffer> {
-  // Loaded on first use, to keep the memory of an idle server small.
-  const { default: writeExcelFile } = await import('write-excel-file/node');
-  const labels = WORKBOOK_LABELS[content.locale];
-
-  function createSheet(name: string, data: Row[], columnWidths: number[]) {
-    return {
-      sheet: name,
-      data,
-      columns: columnWidths.map(width => ({ width })),
-      stickyRowsCount: 1,
-      rightToLeft: content.locale === 'ar',
-    };
-  }
-
-  return writeExcelFile([
-    createSheet(labels.summary, buildSummaryRows(content), [34, 18, 18]),
-    createSheet(
-      labels.payments,
-      buildPaymentRows(content),
-      [18, 10, 28, 24, 14, 16, 24, 36],
-    ),
-    createSheet(labels.expenses, buildExpenseRows(content), [14, 24, 16, 44]),
-  ]).toBuffer();
+export function buildReportWorkbook(source: ReportSource): WorkbookContent {
+  const labels = WORKBOOK_LABELS[source.locale];
+  return {
+    locale: source.locale,
+    sheets: [
+      {
+        name: labels.summary,
+        rows: buildSummaryRows(source),
+        columnWidths: [34, 18, 18],
+      },
+      {
+        name: labels.payments,
+        rows: buildPaymentRows(source),
+        columnWidths: [18, 10, 28, 24, 14, 16, 24, 36],
+      },
+      {
+        name: labels.expenses,
+        rows: buildExpenseRows(source),
+        columnWidths: [14, 24, 16, 44],
+      },
+    ],
+  };
 }

@@ -1,6 +1,7 @@
 import { binaryResponseSchema } from '../../http/BinaryResponse.js';
 import { createPageSchema } from '../../http/pagination.js';
 import { defineMemberRoute } from '../../http/route.js';
+import { WORKBOOK_CONTENT_TYPE } from '../../platform/index.js';
 import {
   dailyReportSchema,
   dayPaymentQuerySchema,
@@ -16,7 +17,6 @@ import {
   getReportWorkbook,
   listDayPayments,
 } from './reports.service.js';
-import { WORKBOOK_CONTENT_TYPE } from './reportWorkbook.js';
 
 export const reportRoutes = [
   defineMemberRoute({

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { paymentMethodSchema, paymentSchema } from '../../billing/index.js';
 import { pageQuerySchema } from '../../http/pagination.js';
 import {
   amountSchema,
@@ -7,10 +8,6 @@ import {
   localeSchema,
   monthSchema,
 } from '../../shared/schemas.js';
-import {
-  paymentMethodSchema,
-  paymentSchema,
-} from '../../billing/invoices/invoices.schemas.js';
 
 export const monthQuerySchema = z.object({
   month: monthSchema

@@ -2,6 +2,7 @@ import { DateTime } from 'luxon';
 import type { MemberContext } from '../../context.js';
 import { BinaryResponse } from '../../http/BinaryResponse.js';
 import type { Page } from '../../http/pagination.js';
+import { WORKBOOK_CONTENT_TYPE } from '../../platform/index.js';
 import { sumAmounts } from '../../shared/money.js';
 import { getDayRange, getLocalDate, getMonthRange } from '../../shared/time.js';
 import * as rows from './reportRows.repository.js';
@@ -13,7 +14,7 @@ import type {
   WorkbookQuery,
 } from './reports.schemas.js';
 import * as totals from './reportTotals.repository.js';
-import { WORKBOOK_CONTENT_TYPE } from './reportWorkbook.js';
+import { buildReportWorkbook } from './reportWorkbook.js';
 
 const CHART_MONTH_OFFSETS = [5, 4, 3, 2, 1, 0];
 
@@ -75,13 +76,15 @@ export async function getReportWorkbook(
   return new BinaryResponse({
     contentType: WORKBOOK_CONTENT_TYPE,
     fileName: `report-${report.month}.xlsx`,
-    body: await context.dependencies.renderWorkbook({
-      clinic,
-      locale,
-      report,
-      payments,
-      expenses,
-    }),
+    body: await context.dependencies.renderWorkbook(
+      buildReportWorkbook({
+        clinic,
+        locale,
+        report,
+        payments,
+        expenses,
+      }),
+    ),
   });
 }
 

@@ -1,8 +1,8 @@
-import type { Locale } from '../../shared/schemas.js';
 import {
   STANDARD_CATEGORIES,
   type StandardCategory,
-} from '../../billing/expenses/expenses.schemas.js';
+} from '../../billing/index.js';
+import type { Locale } from '../../shared/schemas.js';
 
 const ENGLISH_LABELS = {
   summary: 'Summary',

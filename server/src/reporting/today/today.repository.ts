@@ -1,10 +1,12 @@
+import type { OrganisationSettings } from '../../accounts/index.js';
 import { hideFromPlanner } from '../../db/hideFromPlanner.js';
 import { queryRow, sql, type Database } from '../../db/query.js';
+import {
+  buildPendingCondition,
+  selectAppointmentsInRange,
+  type Appointment,
+} from '../../scheduling/index.js';
 import type { TimeRange } from '../../shared/time.js';
-import type { Appointment } from '../../scheduling/appointments/appointments.schemas.js';
-import { buildPendingCondition } from '../../scheduling/bookingRequests/requestStatus.js';
-import type { OrganisationSettings } from '../../accounts/organisations/organisations.schemas.js';
-import { selectAppointmentsInRange } from '../../scheduling/schedule/schedule.repository.js';
 import type { Today } from './today.schemas.js';
 
 interface TodaySummary extends Pick<
@@ -35,11 +37,11 @@ export function getTodaySummary(
         ) AS today_income,
         round(coalesce(sum(amount), 0), ${clinic.fractionDigits}) AS month_income,
         (
-          SELECT count(*)::integer FROM booking_requests requests
+          SELECT count(*)::integer FROM active_booking_requests requests
           WHERE requests.clinic_id = ${clinic.id} AND ${buildPendingCondition(now)}
         ) AS pending_request_count,
         json_build_object(
-          'hasDentist', EXISTS (SELECT 1 FROM memberships WHERE organisation_id = ${clinic.id} AND treats_patients),
+          'hasDentist', EXISTS (SELECT 1 FROM active_memberships WHERE organisation_id = ${clinic.id} AND treats_patients),
           'hasPatient', (SELECT min(name_key) IS NOT NULL FROM patients WHERE clinic_id = ${clinic.id}),
           'hasAppointment', (SELECT min(starts_at) IS NOT NULL FROM appointments WHERE clinic_id = ${clinic.id})
         ) AS first_steps

@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { appointmentSchema } from '../../scheduling/index.js';
 import { amountSchema, dateSchema } from '../../shared/schemas.js';
-import { appointmentSchema } from '../../scheduling/appointments/appointments.schemas.js';
 
 const incomeSchema = amountSchema
   .nullable()

@@ -4,9 +4,7 @@ import {
   idSchema,
   instantSchema,
 } from '../../shared/schemas.js';
-
-export const MIN_DURATION_MIN = 5;
-export const MAX_DURATION_MIN = 480;
+import { slotSchema } from '../availability/slot.schemas.js';
 
 const appointmentStatusSchema = z
   .enum(['confirmed', 'attended', 'no_show', 'cancelled'])
@@ -39,12 +37,6 @@ export const appointmentDetailSchema = appointmentSchema
   })
   .meta({ id: 'AppointmentDetail' });
 
-export const slotSchema = z.object({
-  dentistUserId: idSchema,
-  start: instantSchema,
-  durationMin: z.int().min(MIN_DURATION_MIN).max(MAX_DURATION_MIN),
-});
-
 export const newAppointmentSchema = slotSchema.extend({
   patientId: idSchema,
   reason: createTextSchema(200).optional(),
@@ -65,6 +57,6 @@ export const appointmentChangesSchema = newAppointmentSchema
 export type AppointmentStatus = z.output<typeof appointmentStatusSchema>;
 export type Appointment = z.output<typeof appointmentSchema>;
 export type AppointmentDetail = z.output<typeof appointmentDetailSchema>;
-export type Slot = z.output<typeof slotSchema>;
+
 export type NewAppointment = z.output<typeof newAppointmentSchema>;
 export type AppointmentChanges = z.output<typeof appointmentChangesSchema>;

@@ -1,3 +1,4 @@
+import { deleteRecordNotifications } from '../../accounts/index.js';
 import type { Context, MemberContext } from '../../context.js';
 import {
   assertTransition,
@@ -6,7 +7,6 @@ import {
 } from '../../http/errors.js';
 import { lockDentistTime } from '../availability/availability.repository.js';
 import { reserveSlot } from '../availability/availability.service.js';
-import { deleteRecordNotifications } from '../../accounts/notifications/notifications.repository.js';
 import * as repository from './appointments.repository.js';
 import type {
   Appointment,
@@ -150,7 +150,7 @@ export async function deleteAppointment(
   id: string,
 ): Promise<void> {
   const appointment = await lockAppointment(context, id);
-  await deleteRecordNotifications(context.db, [id]);
+  await deleteRecordNotifications(context, [id]);
   if (new Date(appointment.start) > context.now) {
     await notifyViewers(context, [id], 'appointment_deleted');
   }

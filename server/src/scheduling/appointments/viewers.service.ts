@@ -1,11 +1,11 @@
 // A viewer is a patient or guardian who follows an appointment in the app.
-import type { Context, UserContext } from '../../context.js';
-import { ConflictError, requireFound } from '../../http/errors.js';
 import {
   notifyMembers,
   notifyUsers,
   refreshMemberApps,
-} from '../../accounts/notifications/notifications.service.js';
+} from '../../accounts/index.js';
+import type { Context, UserContext } from '../../context.js';
+import { ConflictError, requireFound } from '../../http/errors.js';
 import {
   lockAppointment,
   updateAppointment,

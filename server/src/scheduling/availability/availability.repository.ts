@@ -87,7 +87,7 @@ export function getDentistState(
     sql`
       SELECT
         EXISTS (
-          SELECT 1 FROM memberships
+          SELECT 1 FROM active_memberships
           WHERE organisation_id = ${clinicId} AND user_id = ${dentistUserId} AND treats_patients
         ) AS treats_patients,
         EXISTS (

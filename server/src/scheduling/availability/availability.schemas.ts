@@ -4,7 +4,7 @@ import {
   MAX_DURATION_MIN,
   MIN_DURATION_MIN,
   slotSchema,
-} from '../appointments/appointments.schemas.js';
+} from './slot.schemas.js';
 
 export const availableSlotsQuerySchema = z.object({
   date: dateSchema,

@@ -8,10 +8,6 @@ import {
   getLocalDate,
   type TimeRange,
 } from '../../shared/time.js';
-import {
-  MAX_DURATION_MIN,
-  type Slot,
-} from '../appointments/appointments.schemas.js';
 import { listWorkingPeriods, type DateRange } from '../workingHours/shifts.js';
 import * as repository from './availability.repository.js';
 import type {
@@ -24,6 +20,7 @@ import {
   type Availability,
   type Interval,
 } from './findAvailableSlots.js';
+import { MAX_DURATION_MIN, type Slot } from './slot.schemas.js';
 
 const CONFLICT_SEARCH_HORIZON = { days: 14 };
 

@@ -1,7 +1,7 @@
 import { hideFromPlanner } from '../../db/hideFromPlanner.js';
 import { sql, type Sql } from '../../db/query.js';
 import { addTime, type TimeRange } from '../../shared/time.js';
-import { MAX_DURATION_MIN } from '../appointments/appointments.schemas.js';
+import { MAX_DURATION_MIN } from './slot.schemas.js';
 
 /** Matches the rows of `appointments` that occupy part of `range`, within a bounded scan of an index on `starts_at`. */
 export function buildOverlapCondition({ start, end }: TimeRange): Sql {

@@ -15,6 +15,7 @@ import {
   type PageQuery,
   type PageRow,
 } from '../../http/pagination.js';
+import type { FamilyMember } from '../../records/index.js';
 import { instantSchema } from '../../shared/schemas.js';
 import type {
   BookingRequestStatus,
@@ -56,14 +57,14 @@ function buildColumns(now: Date): Sql {
 }
 
 const JOINED_REQUESTS = sql`
-  booking_requests requests
+  active_booking_requests requests
   JOIN users ON users.id = requests.user_id
   LEFT JOIN dependants ON dependants.id = requests.dependant_id
-  LEFT JOIN patient_links links ON links.user_id = requests.user_id AND links.clinic_id = requests.clinic_id
+  LEFT JOIN active_patient_links links ON links.user_id = requests.user_id AND links.clinic_id = requests.clinic_id
     AND links.dependant_id IS NOT DISTINCT FROM requests.dependant_id
   LEFT JOIN LATERAL (
     SELECT appointments.patient_id
-    FROM appointment_grants grants
+    FROM active_appointment_grants grants
     JOIN appointments ON appointments.id = grants.appointment_id
     WHERE grants.user_id = requests.user_id AND grants.dependant_id IS NOT DISTINCT FROM requests.dependant_id
       AND appointments.clinic_id = requests.clinic_id
@@ -113,7 +114,7 @@ export async function lockRequest(
 ): Promise<StoredBookingRequest | undefined> {
   await executeStatement(
     db,
-    sql`SELECT 1 FROM booking_requests WHERE clinic_id = ${clinicId} AND id = ${id} FOR NO KEY UPDATE`,
+    sql`SELECT 1 FROM active_booking_requests WHERE clinic_id = ${clinicId} AND id = ${id} FOR NO KEY UPDATE`,
   );
   return findRequest(db, clinicId, id, now);
 }
@@ -163,16 +164,15 @@ export function expireOverdueRequests(
   );
 }
 
-/** Deletes the requests that were booked on a patient's record. Call it before the patient is deleted. */
-export async function eraseBookingRequests(
+export async function insertAppointmentGrant(
   db: Database,
-  clinicId: string,
-  patientId: string,
+  appointmentId: string,
+  { userId, dependantId }: FamilyMember,
 ): Promise<void> {
   await executeStatement(
     db,
     sql`
-      DELETE FROM booking_requests
-      WHERE clinic_id = ${clinicId} AND appointment_id IN (SELECT id FROM appointments WHERE patient_id = ${patientId})`,
+      INSERT INTO appointment_grants (appointment_id, user_id, dependant_id)
+      VALUES (${appointmentId}, ${userId}, ${dependantId})`,
   );
 }

@@ -1,15 +1,17 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.js';
 import {
+  familyMemberSchema,
+  patientClinicSchema,
+} from '../../records/index.js';
+import {
   createRequiredTextSchema,
   dateSchema,
   idSchema,
   instantSchema,
 } from '../../shared/schemas.js';
-import { slotSchema } from '../appointments/appointments.schemas.js';
 import { availableSlotSchema } from '../availability/availability.schemas.js';
-import { familyMemberSchema } from '../../records/dependants/dependants.schemas.js';
-import { patientClinicSchema } from '../../records/patientLinks/patientLinks.schemas.js';
+import { slotSchema } from '../availability/slot.schemas.js';
 
 const bookingRequestStatusSchema = z
   .enum(['requested', 'confirmed', 'declined', 'cancelled', 'expired'])

@@ -1,3 +1,4 @@
+import { refreshMemberApps } from '../../accounts/index.js';
 import type { MemberContext } from '../../context.js';
 import {
   assertTransition,
@@ -5,16 +6,14 @@ import {
   requireFound,
 } from '../../http/errors.js';
 import type { Page, PageQuery } from '../../http/pagination.js';
-import type {
-  AppointmentDetail,
-  Slot,
-} from '../appointments/appointments.schemas.js';
+import {
+  createPatient,
+  createPatientLink,
+  type FamilyMember,
+} from '../../records/index.js';
+import type { AppointmentDetail } from '../appointments/appointments.schemas.js';
 import { createAppointment } from '../appointments/appointments.service.js';
-import type { FamilyMember } from '../../records/dependants/dependants.schemas.js';
-import { refreshMemberApps } from '../../accounts/notifications/notifications.service.js';
-import { insertAppointmentGrant } from '../../records/patientLinks/patientLinks.repository.js';
-import { createPatientLink } from '../../records/patientLinks/patientLinks.service.js';
-import { createPatient } from '../../records/patients/patients.service.js';
+import type { Slot } from '../availability/slot.schemas.js';
 import * as repository from './bookingRequests.repository.js';
 import type {
   Acceptance,
@@ -108,7 +107,7 @@ async function bookExistingPatient(
     reason: request.reason,
   });
   if (!request.isLinked) {
-    await insertAppointmentGrant(
+    await repository.insertAppointmentGrant(
       context.db,
       appointment.id,
       getRequestFamilyMember(request),

@@ -14,10 +14,12 @@ import {
   type Page,
   type PageRow,
 } from '../../http/pagination.js';
+import {
+  PATIENT_CLINIC_JSON,
+  type FamilyMember,
+  type PatientClinic,
+} from '../../records/index.js';
 import { instantSchema } from '../../shared/schemas.js';
-import type { FamilyMember } from '../../records/dependants/dependants.schemas.js';
-import { PATIENT_CLINIC_JSON } from '../../records/patientLinks/patientLinks.repository.js';
-import type { PatientClinic } from '../../records/patientLinks/patientLinks.schemas.js';
 import {
   buildCommonColumns,
   buildPastAppointmentCondition,
@@ -30,7 +32,7 @@ import type {
 import { buildStatusCondition } from './requestStatus.js';
 
 const JOINED_REQUESTS = sql`
-  booking_requests requests
+  active_booking_requests requests
   JOIN organisations clinics ON clinics.id = requests.clinic_id
   LEFT JOIN dependants ON dependants.id = requests.dependant_id`;
 
@@ -96,7 +98,7 @@ export async function lockMyRequest(
 ): Promise<MyBookingRequest | undefined> {
   await executeStatement(
     db,
-    sql`SELECT 1 FROM booking_requests WHERE user_id = ${userId} AND id = ${id} FOR NO KEY UPDATE`,
+    sql`SELECT 1 FROM active_booking_requests WHERE user_id = ${userId} AND id = ${id} FOR NO KEY UPDATE`,
   );
   return findMyRequest(db, userId, id, now);
 }
@@ -119,7 +121,7 @@ export function insertRequest(
         ${clinicId}, ${userId}, ${dependantId}, ${values.reason}, ${values.preferredDate}, ${values.preferredStart},
         ${values.createdAt}, ${values.expiresAt},
         (
-          SELECT id FROM patient_links
+          SELECT id FROM active_patient_links
           WHERE user_id = ${userId} AND clinic_id = ${clinicId} AND dependant_id IS NOT DISTINCT FROM ${dependantId}
         )
       )

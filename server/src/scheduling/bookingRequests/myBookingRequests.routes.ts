@@ -1,7 +1,7 @@
 import { buildWholePage, createPageSchema } from '../../http/pagination.js';
 import { defineUserRoute } from '../../http/route.js';
+import { patientClinicSchema } from '../../records/index.js';
 import { idParamsSchema } from '../../shared/schemas.js';
-import { patientClinicSchema } from '../../records/patientLinks/patientLinks.schemas.js';
 import {
   bookingRequestChangesSchema,
   freeTimeQuerySchema,

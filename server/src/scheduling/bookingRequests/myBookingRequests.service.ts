@@ -6,9 +6,8 @@ import {
   InvalidFieldError,
   requireFound,
 } from '../../http/errors.js';
+import { getFamilyMember, type PatientClinic } from '../../records/index.js';
 import { addTime, getLocalDate } from '../../shared/time.js';
-import { getFamilyMember } from '../../records/dependants/dependants.service.js';
-import type { PatientClinic } from '../../records/patientLinks/patientLinks.schemas.js';
 import { setRequestStatus } from './bookingRequests.repository.js';
 import type {
   BookingRequestChanges,

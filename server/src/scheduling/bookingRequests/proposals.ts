@@ -1,4 +1,5 @@
 import type { Context, MemberContext } from '../../context.js';
+import type { PatientClinic } from '../../records/index.js';
 import { addTime, getDayRange, getLocalDate } from '../../shared/time.js';
 import type { AvailableSlot } from '../availability/availability.schemas.js';
 import {
@@ -9,7 +10,6 @@ import {
   findAvailableSlots,
   type Availability,
 } from '../availability/findAvailableSlots.js';
-import type { PatientClinic } from '../../records/patientLinks/patientLinks.schemas.js';
 import type {
   BookingRequest,
   StoredBookingRequest,

@@ -1,10 +1,7 @@
+import { notifyMembers, notifyUsers } from '../../accounts/index.js';
 import type { Context, MemberContext } from '../../context.js';
 import { requireFound } from '../../http/errors.js';
 import type { Appointment } from '../appointments/appointments.schemas.js';
-import {
-  notifyMembers,
-  notifyUsers,
-} from '../../accounts/notifications/notifications.service.js';
 import {
   findRequest,
   type ClosedRequest,

@@ -12,8 +12,8 @@ import {
   type PageQuery,
   type PageRow,
 } from '../../http/pagination.js';
+import { PATIENT_CLINIC_JSON } from '../../records/index.js';
 import { instantSchema } from '../../shared/schemas.js';
-import { PATIENT_CLINIC_JSON } from '../../records/patientLinks/patientLinks.repository.js';
 import type { MyAppointment } from './myAppointments.schemas.js';
 
 const COLUMNS = sql`

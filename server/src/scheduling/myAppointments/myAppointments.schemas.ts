@@ -1,7 +1,9 @@
 import type { z } from 'zod';
+import {
+  familyMemberSchema,
+  patientClinicSchema,
+} from '../../records/index.js';
 import { appointmentDetailSchema } from '../appointments/appointments.schemas.js';
-import { familyMemberSchema } from '../../records/dependants/dependants.schemas.js';
-import { patientClinicSchema } from '../../records/patientLinks/patientLinks.schemas.js';
 
 /** Has no field of the patient record, because a grant shows an appointment without a link to its record. */
 export const myAppointmentSchema = appointmentDetailSchema

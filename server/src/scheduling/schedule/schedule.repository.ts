@@ -1,11 +1,9 @@
-import { formatJsonInstant } from '../../db/json.js';
 import {
   empty,
   queryRow,
   queryRows,
   sql,
   type Database,
-  type Sql,
 } from '../../db/query.js';
 import {
   buildCursorCondition,
@@ -22,7 +20,6 @@ import {
   APPOINTMENT_JOINS,
 } from '../appointments/appointments.repository.js';
 import type { Appointment } from '../appointments/appointments.schemas.js';
-import { buildOverlapCondition } from '../availability/overlapCondition.js';
 import { selectBusyIntervals } from '../availability/availability.repository.js';
 import type { WorkingTime } from '../workingHours/shifts.js';
 import {
@@ -34,32 +31,12 @@ import type {
   ScheduleDentist,
   ScheduleQuery,
 } from './schedule.schemas.js';
+import { selectAppointmentsInRange } from './schedule.sql.js';
 
 function buildUnassignedCondition(clinicId: string, now: Date) {
   return sql`
     appointments.clinic_id = ${clinicId} AND appointments.starts_at > ${now}
     AND appointments.dentist_user_id IS NULL AND appointments.status = 'confirmed'`;
-}
-
-/** The `Appointment[]` that occupy part of `range`, including one that started before it. `conditions` start with `AND`. */
-export function selectAppointmentsInRange(
-  clinicId: string,
-  range: TimeRange,
-  conditions: Sql,
-): Sql {
-  // The names come from subqueries, because the reused plan of a join would scan every patient.
-  return sql`(
-    SELECT coalesce(json_agg(appointment), '[]') FROM (
-      SELECT id, clinic_id AS "clinicId", patient_id AS "patientId", dentist_user_id AS "dentistUserId",
-        (SELECT name FROM patients WHERE id = patient_id) AS "patientName",
-        (SELECT display_name FROM users WHERE id = appointments.dentist_user_id) AS "dentistName",
-        ${formatJsonInstant(sql`starts_at`)} AS start, duration_min AS "durationMin", reason, status,
-        patient_confirmed AS "patientConfirmed", ${formatJsonInstant(sql`arrived_at`)} AS "arrivedAt"
-      FROM appointments
-      WHERE clinic_id = ${clinicId} AND ${buildOverlapCondition(range)} ${conditions}
-      ORDER BY starts_at, id
-    ) appointment
-  )`;
 }
 
 interface ClinicDay {
@@ -126,7 +103,7 @@ export async function listDentistBookings(
       SELECT ${APPOINTMENT_COLUMNS}, clinics.name AS clinic_name, clinics.time_zone, starts_at AS sort_key
       FROM appointments ${APPOINTMENT_JOINS}
       JOIN organisations clinics ON clinics.id = appointments.clinic_id
-      JOIN memberships ON memberships.organisation_id = clinics.id AND memberships.user_id = dentist_user_id
+      JOIN active_memberships memberships ON memberships.organisation_id = clinics.id AND memberships.user_id = dentist_user_id
       WHERE dentist_user_id = ${userId} AND status <> 'cancelled'
         -- The first bound uses the index, and the second is exact.
         AND starts_at > ${addTime(now, { hours: -25 })}

@@ -13,16 +13,13 @@ import {
   type PageQuery,
   type PageRow,
 } from '../../http/pagination.js';
+import { REVISION_COLUMNS, type NewRevision } from '../../records/index.js';
 import { instantSchema } from '../../shared/schemas.js';
 import {
   APPOINTMENT_COLUMNS,
   APPOINTMENT_JOINS,
 } from '../appointments/appointments.repository.js';
 import type { Appointment } from '../appointments/appointments.schemas.js';
-import {
-  REVISION_COLUMNS,
-  type NewRevision,
-} from '../../records/patients/revisions.js';
 import type { Visit, VisitNote } from './visits.schemas.js';
 
 export async function listVisits(

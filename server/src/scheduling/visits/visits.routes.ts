@@ -1,7 +1,7 @@
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
 import { defineMemberRoute } from '../../http/route.js';
+import { getPatient } from '../../records/index.js';
 import { idParamsSchema } from '../../shared/schemas.js';
-import { getPatient } from '../../records/patients/patients.service.js';
 import { listVisits } from './visits.repository.js';
 import {
   visitNoteInputSchema,

@@ -1,10 +1,7 @@
 import { z } from 'zod';
+import { revisionSchema, versionInputSchema } from '../../records/index.js';
 import { createTextSchema } from '../../shared/schemas.js';
 import { appointmentSchema } from '../appointments/appointments.schemas.js';
-import {
-  revisionSchema,
-  versionInputSchema,
-} from '../../records/patients/revisions.js';
 
 const noteTextSchema = z
   .string()

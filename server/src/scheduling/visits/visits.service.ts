@@ -1,7 +1,7 @@
 import type { MemberContext } from '../../context.js';
 import { requireFound } from '../../http/errors.js';
+import { createNextRevision } from '../../records/index.js';
 import { lockAppointment } from '../appointments/appointments.service.js';
-import { createNextRevision } from '../../records/patients/revisions.js';
 import { findVisitNote, upsertVisitNote } from './visits.repository.js';
 import type { VisitNote, VisitNoteInput } from './visits.schemas.js';
 

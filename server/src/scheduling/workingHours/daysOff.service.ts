@@ -1,3 +1,4 @@
+import { assertTreatingDentist } from '../../accounts/index.js';
 import type { MemberContext } from '../../context.js';
 import {
   assertBelowLimit,
@@ -6,7 +7,6 @@ import {
   requireFound,
 } from '../../http/errors.js';
 import { getLocalDate } from '../../shared/time.js';
-import { assertTreatingDentist } from '../../accounts/members/treatingDentist.service.js';
 import * as repository from './daysOff.repository.js';
 import type { DaysOff, DaysOffInput } from './workingHours.schemas.js';
 

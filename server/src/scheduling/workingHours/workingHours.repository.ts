@@ -8,29 +8,14 @@ import {
 } from '../../db/query.js';
 import { addDays, type DateRange } from './shifts.js';
 import type { DentistHours, Shift } from './workingHours.schemas.js';
-
-const DEFAULT_SHIFTS_JSON = JSON.stringify(
-  [1, 2, 3, 4, 5, 6, 7].map(weekday => ({
-    weekday,
-    start: '09:00',
-    end: '17:00',
-  })),
-);
-
-/** The `Shift[]` of an organisation. `organisationId` is a value or a column. */
-export function selectOrganisationShifts(organisationId: string | Sql): Sql {
-  return sql`coalesce(
-    (SELECT shifts FROM weekly_hours WHERE weekly_hours.organisation_id = ${organisationId} AND dentist_user_id IS NULL),
-    ${DEFAULT_SHIFTS_JSON}
-  )`;
-}
+import { selectOrganisationShifts } from './workingHours.sql.js';
 
 /** Joins the members of `clinicId` who treat patients with `users` and with their own `weekly_hours`. */
 export function selectFromDentists(clinicId: string, columns: Sql): Sql {
   return sql`
-    SELECT ${columns} FROM memberships
+    SELECT ${columns} FROM active_memberships memberships
     JOIN users ON users.id = memberships.user_id
-    LEFT JOIN weekly_hours
+    LEFT JOIN active_weekly_hours weekly_hours
       ON weekly_hours.organisation_id = memberships.organisation_id AND weekly_hours.dentist_user_id = users.id
     WHERE memberships.organisation_id = ${clinicId} AND treats_patients`;
 }
@@ -45,7 +30,7 @@ export function buildWorkingTimeFields(
     // The day before counts, because its shifts can run past midnight.
     daysOff: sql`(
       SELECT coalesce(json_agg(json_build_object('startDate', start_date, 'endDate', end_date)), '[]')
-      FROM days_off
+      FROM active_days_off
       WHERE clinic_id = ${clinicId} AND end_date >= ${addDays(startDate, -1)} AND start_date <= ${endDate}
         AND (dentist_user_id IS NULL OR dentist_user_id = users.id)
     )`,
@@ -71,22 +56,6 @@ export function listDentistHours(
     db,
     sql`${selectFromDentists(clinicId, sql`user_id, display_name, shifts`)} ORDER BY display_name, user_id`,
   );
-}
-
-/** Returns whether the member treats patients, and keeps the membership until the transaction ends. */
-export async function lockDentistMembership(
-  db: Database,
-  clinicId: string,
-  userId: string,
-): Promise<boolean> {
-  const rowCount = await executeStatement(
-    db,
-    sql`
-      SELECT 1 FROM memberships
-      WHERE organisation_id = ${clinicId} AND user_id = ${userId} AND treats_patients
-      FOR KEY SHARE`,
-  );
-  return rowCount > 0;
 }
 
 export async function upsertShifts(

@@ -1,6 +1,6 @@
+import { memberParamsSchema } from '../../accounts/index.js';
 import { defineMemberRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../shared/schemas.js';
-import { memberParamsSchema } from '../../accounts/members/members.schemas.js';
 import {
   createDaysOff,
   deleteDaysOff,

@@ -1,3 +1,4 @@
+import { lockTreatingDentist } from '../../accounts/index.js';
 import type { MemberContext } from '../../context.js';
 import { InvalidFieldError, NotFoundError } from '../../http/errors.js';
 import { listUpcomingDaysOff } from './daysOff.service.js';
@@ -18,10 +19,10 @@ function normalizeShifts(shifts: Shift[]): Shift[] {
 }
 
 async function lockDentist(
-  { db, organisation }: MemberContext,
+  context: MemberContext,
   userId: string,
 ): Promise<void> {
-  if (!(await repository.lockDentistMembership(db, organisation.id, userId))) {
+  if (!(await lockTreatingDentist(context, userId))) {
     throw new NotFoundError('dentist');
   }
 }

@@ -92,7 +92,7 @@ describe.each([
 it('stores a currency with every amount that does not belong to an invoice or an order', async () => {
   const tables = await queryDatabase(`
     SELECT table_name FROM information_schema.columns
-    WHERE table_schema = 'public'
+    WHERE table_name IN (SELECT tablename FROM pg_tables WHERE schemaname = 'public')
     GROUP BY table_name
     HAVING bool_or(data_type = 'numeric') AND NOT bool_or(column_name LIKE '%currency')
     ORDER BY table_name`);

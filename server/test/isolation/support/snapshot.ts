@@ -12,7 +12,7 @@ function listTables() {
       table_schema || '.' || table_name AS name, 'snapshot.' || table_schema || '_' || table_name AS copy,
       string_agg(quote_ident(column_name), ', ') AS columns
     FROM information_schema.tables JOIN information_schema.columns USING (table_schema, table_name)
-    WHERE table_schema IN ('public', 'suspended') AND table_type = 'BASE TABLE' AND is_generated = 'NEVER'
+    WHERE table_schema = 'public' AND table_type = 'BASE TABLE' AND is_generated = 'NEVER'
     GROUP BY table_schema, table_name`);
 }
 

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { settleAccountDeletion } from '../../../src/lifecycle/deletion/accountDeletion.service.js';
+import { cancelOrCompleteAccountDeletion } from '../../../src/lifecycle/deletion/accountDeletion.service.js';
 import {
   eraseAccount,
   eraseOrganisation,
@@ -46,7 +46,7 @@ it('keeps an account and its clinic when a sign-in commits after the job has lis
 
   await runAheadOfRival(
     async transaction =>
-      settleAccountDeletion(
+      cancelOrCompleteAccountDeletion(
         transaction,
         await lockUserByDestination(transaction.db, user.destination),
       ),

@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { manifests } from '../../../src/domains.js';
 import {
   createTestClinic,
   createTestOrganisation,
@@ -36,10 +37,11 @@ const FILE_NAMES = {
   sessions: 'devices',
   users: 'account',
 };
-const INTERNAL_TABLE =
-  /_(counters|codes|deletions)$|^(appointment_grants|idempotency_keys|imports|import_problems|migrations|sign_in_attempts)$/;
+const EXEMPT_TABLES = manifests.flatMap(manifest =>
+  Object.keys(manifest.exportExemptions ?? {}),
+);
 
-it('has a CSV file for each table that holds records', async () => {
+it('has a CSV file for each table that no manifest lists as exempt', async () => {
   const members = await Promise.all(
     ['clinic', 'store', 'academy'].map(type =>
       createTestOrganisation({ type }),
@@ -57,7 +59,7 @@ it('has a CSV file for each table that holds records', async () => {
   expect(
     tables.filter(
       ({ name }) =>
-        !INTERNAL_TABLE.test(name) &&
+        !EXEMPT_TABLES.includes(name) &&
         !paths.includes(`${FILE_NAMES[name] ?? name}.csv`),
     ),
   ).toEqual([]);

@@ -1,5 +1,5 @@
+import { RECORD_ID_COLUMN } from '../../../db/exportColumns.js';
 import { InvalidFieldError } from '../../../http/errors.js';
-import { RECORD_ID_COLUMN } from '../../exports/exports.schemas.js';
 import type { Field, ImportKind, Layout, Mapping } from '../imports.schemas.js';
 import { inferDateOrder } from './dates.js';
 import { proposeMapping } from './mapping.js';

@@ -1,6 +1,6 @@
 import Big from 'big.js';
+import { MAX_STOCK } from '../../../partners/index.js';
 import { amountInputSchema } from '../../../shared/schemas.js';
-import { MAX_STOCK } from '../../../partners/products/products.schemas.js';
 import type { DecimalSeparator, Layout } from '../imports.schemas.js';
 import { getCellText, getNumericText, InvalidValue } from './cells.js';
 import { isCurrencyLabel } from './currencyLabels.js';

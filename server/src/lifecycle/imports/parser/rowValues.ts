@@ -1,7 +1,9 @@
+import { newProductSchema } from '../../../partners/index.js';
+import {
+  healthFileChangesSchema,
+  newPatientSchema,
+} from '../../../records/index.js';
 import { nameSchema } from '../../../shared/schemas.js';
-import { healthFileChangesSchema } from '../../../records/healthFiles/healthFiles.schemas.js';
-import { newPatientSchema } from '../../../records/patients/patients.schemas.js';
-import { newProductSchema } from '../../../partners/products/products.schemas.js';
 import type { ImportedPatient } from '../imports.schemas.js';
 import {
   getCellText,

@@ -1,5 +1,5 @@
+import type { OrganisationSettings } from '../../../accounts/index.js';
 import type { HttpError } from '../../../http/errors.js';
-import type { OrganisationSettings } from '../../../accounts/organisations/organisations.schemas.js';
 import type {
   DateOrder,
   DecimalSeparator,

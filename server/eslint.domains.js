@@ -1,0 +1,61 @@
+import { readdirSync } from 'node:fs';
+import { URL } from 'node:url';
+
+/** A domain imports only the domains before it, and a feature only the features before it in its domain. */
+const FEATURES_BY_DOMAIN = {
+  platform: ['health', 'files', 'rendering', 'pdf', 'workbooks'],
+  accounts: ['organisations', 'users', 'auditLog', 'notifications', 'auth', 'devices', 'members', 'invitations'],
+  records: ['priceList', 'patients', 'healthFiles', 'plans', 'dependants', 'patientLinks'],
+  scheduling: ['workingHours', 'availability', 'appointments', 'visits', 'schedule', 'followUps', 'myAppointments', 'bookingRequests'],
+  billing: ['expenses', 'instalments', 'invoices', 'payments', 'invoicePdf'],
+  partners: ['partners', 'priceRequests', 'labCases', 'products', 'orders', 'groupBuys'],
+  directory: ['dentistProfiles', 'publicPages', 'explore', 'courses'],
+  reporting: ['today', 'reports', 'myRecords'],
+  lifecycle: ['memberChanges', 'currencyLock', 'exports', 'imports', 'patientDeletion', 'deletion', 'signIn'],
+};
+
+const DOMAINS = Object.keys(FEATURES_BY_DOMAIN);
+const INFRASTRUCTURE_DIRECTORIES = ['db', 'http', 'jobs', 'shared'];
+
+function listDomainZones(domain, index) {
+  return [
+    ...DOMAINS.slice(0, index).map(earlierDomain => ({
+      target: `src/${domain}`,
+      from: `src/${earlierDomain}`,
+      except: ['index.ts'],
+      message: `Import ${earlierDomain} through its index.ts.`,
+    })),
+    ...DOMAINS.slice(index + 1).map(laterDomain => ({
+      target: `src/${domain}`,
+      from: `src/${laterDomain}`,
+      message: `${domain} precedes ${laterDomain} in eslint.domains.js.`,
+    })),
+  ];
+}
+
+function listFeatureZones(domain) {
+  const features = FEATURES_BY_DOMAIN[domain];
+  const entries = readdirSync(new URL(`src/${domain}`, import.meta.url), { withFileTypes: true });
+  const directories = entries.filter(entry => entry.isDirectory()).map(entry => entry.name);
+  const unlistedFeatures = directories.filter(name => !features.includes(name));
+  if (unlistedFeatures.length > 0) {
+    throw new Error(`FEATURES_BY_DOMAIN.${domain} must list ${unlistedFeatures}`);
+  }
+  return features.flatMap((feature, index) =>
+    features.slice(index + 1).map(laterFeature => ({
+      target: `src/${domain}/${feature}`,
+      from: `src/${domain}/${laterFeature}`,
+      message: `${feature} precedes ${laterFeature} in eslint.domains.js.`,
+    })),
+  );
+}
+
+export const importZones = [
+  ...DOMAINS.flatMap(listDomainZones),
+  ...DOMAINS.flatMap(listFeatureZones),
+  {
+    target: INFRASTRUCTURE_DIRECTORIES.map(name => `src/${name}`),
+    from: DOMAINS.map(domain => `src/${domain}`),
+    message: 'Infrastructure code imports no domain.',
+  },
+];

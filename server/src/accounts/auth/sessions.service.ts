@@ -1,0 +1,12 @@
+import type { UserContext } from '../../context.js';
+import { sendPush } from '../notifications/notifications.service.js';
+import { deleteSession } from './sessions.repository.js';
+
+/** Revokes a session of the user, which deletes its device and ends its long poll. */
+export async function revokeSession(
+  context: UserContext,
+  sessionId: string,
+): Promise<void> {
+  await deleteSession(context.db, sessionId);
+  sendPush(context, [context.userId], 'inbox_changed');
+}

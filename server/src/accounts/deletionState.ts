@@ -1,0 +1,60 @@
+// Marks accounts and organisations as deleted or restored, for the lifecycle domain.
+import type { Context, UserContext } from '../context.js';
+import { requireFound } from '../http/errors.js';
+import { deleteUserSessions } from './auth/sessions.repository.js';
+import { deleteOrganisationInvitations } from './invitations/invitations.repository.js';
+import { lockUserOrganisations } from './members/owners.repository.js';
+import { deleteMemberNotifications } from './notifications/notifications.repository.js';
+import { sendPush } from './notifications/notifications.service.js';
+import {
+  lockOrganisationForDeletion,
+  updateVisibility,
+} from './organisations/organisations.repository.js';
+import type { Organisation } from './organisations/organisations.schemas.js';
+import { updateDeletionRequest } from './users/users.repository.js';
+
+/** Locks the user and their organisations, marks the account and signs it out everywhere. */
+export async function markAccountDeleted(context: UserContext): Promise<void> {
+  const { db, now, userId } = context;
+  // This comes first because it locks the user against a concurrent sign-in.
+  await updateDeletionRequest(db, userId, now);
+  await lockUserOrganisations(db, userId);
+  await deleteUserSessions(db, userId);
+  // Ends the long polls of the revoked sessions.
+  sendPush(context, [userId], 'inbox_changed');
+}
+
+export function markAccountRestored(
+  { db }: Context,
+  userId: string,
+): Promise<void> {
+  return updateDeletionRequest(db, userId, null);
+}
+
+/** Also waits for the transactions that have added a row to the organisation. */
+export async function lockDeletableOrganisation(
+  { db }: Context,
+  id: string,
+): Promise<Organisation> {
+  return requireFound(
+    await lockOrganisationForDeletion(db, id),
+    'organisation',
+  );
+}
+
+export async function markOrganisationDeleted(
+  { db }: Context,
+  id: string,
+): Promise<void> {
+  await updateVisibility(db, id, { deleted: true, published: false });
+  await deleteOrganisationInvitations(db, id);
+  await deleteMemberNotifications(db, id);
+}
+
+export function markOrganisationRestored(
+  { db }: Context,
+  id: string,
+  published: boolean,
+): Promise<void> {
+  return updateVisibility(db, id, { deleted: false, published });
+}

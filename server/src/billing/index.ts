@@ -1,0 +1,48 @@
+import { sql } from '../db/query.js';
+import type { DomainManifest } from '../domain.js';
+import { eraseOrganisation, erasePatient } from './erasure.js';
+import { expenseRoutes } from './expenses/expenses.routes.js';
+import { buildOrganisationExport, buildUserExport } from './export.js';
+import { instalmentRoutes } from './instalments/instalments.routes.js';
+import { invoicePdfRoutes } from './invoicePdf/invoicePdf.routes.js';
+import { invoiceRoutes } from './invoices/invoices.routes.js';
+import { paymentRoutes } from './payments/payments.routes.js';
+
+export {
+  STANDARD_CATEGORIES,
+  type Expense,
+  type StandardCategory,
+} from './expenses/expenses.schemas.js';
+export { EXPENSE_COLUMNS } from './expenses/expenses.sql.js';
+export { invoicePdfQuerySchema } from './invoicePdf/invoicePdf.schemas.js';
+export { createInvoicePdfResponse } from './invoicePdf/invoicePdf.service.js';
+export {
+  invoiceSchema,
+  paymentMethodSchema,
+  paymentSchema,
+} from './invoices/invoices.schemas.js';
+export { findClinicInvoice } from './invoices/invoices.service.js';
+export { issueOpeningInvoices } from './invoices/openingInvoices.service.js';
+export { PAYMENT_METHOD_LABELS } from './payments/paymentMethodLabels.js';
+export { PAYMENT_COLUMNS } from './payments/payments.sql.js';
+
+export const billingManifest: DomainManifest = {
+  routes: [
+    ...invoiceRoutes,
+    ...invoicePdfRoutes,
+    ...paymentRoutes,
+    ...instalmentRoutes,
+    ...expenseRoutes,
+  ],
+  jobs: [],
+  buildOrganisationExport,
+  buildUserExport,
+  exportExemptions: {
+    invoice_counters: 'Each invoice has its number.',
+  },
+  buildAmountCondition: id => sql`
+    EXISTS (SELECT FROM invoices WHERE clinic_id = ${id})
+    OR EXISTS (SELECT FROM expenses WHERE clinic_id = ${id})`,
+  erasePatient,
+  eraseOrganisation,
+};

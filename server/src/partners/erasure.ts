@@ -1,0 +1,53 @@
+// The other party keeps its side of a case, an order or a group buy, without the erased party's text.
+import type { Context } from '../context.js';
+import { deleteInBatches } from '../db/deleteInBatches.js';
+import { executeStatement, executeStatements, sql } from '../db/query.js';
+import { queryColumn } from '../db/queryColumn.js';
+import { eraseStoredResponses } from '../http/idempotency.js';
+import { deleteCaseFiles } from './labCases/labCaseFiles.service.js';
+import { listCasePatients } from './labCases/labCaseRemoval.repository.js';
+import { clearFreeText } from './labCases/labCases.repository.js';
+
+/** Removes the free text, comments and files of a patient's cases, which keep their status and price. */
+export async function erasePatient(
+  context: Context,
+  patientId: string,
+): Promise<void> {
+  const { db } = context;
+  const caseIds = await clearFreeText(db, patientId);
+  await deleteCaseFiles(context, caseIds);
+  const commentIds = await queryColumn<string>(
+    db,
+    sql`DELETE FROM lab_case_comments WHERE case_id = ANY(${caseIds}) RETURNING id`,
+  );
+  await eraseStoredResponses(context, [...caseIds, ...commentIds]);
+}
+
+export async function eraseOrganisation(
+  context: Context,
+  id: string,
+): Promise<void> {
+  const { db } = context;
+  // No partner shares the cases of a provider that has not joined.
+  await executeStatement(
+    db,
+    sql`DELETE FROM lab_cases WHERE clinic_id = ${id} AND provider_org_id IS NULL`,
+  );
+  for (const { patientId } of await listCasePatients(db, id)) {
+    await erasePatient(context, patientId);
+  }
+  await executeStatements(db, [
+    sql`
+      DELETE FROM lab_case_comments USING lab_cases
+      WHERE lab_cases.id = case_id AND provider_org_id = ${id} AND author_org_id = ${id}`,
+    sql`DELETE FROM lab_case_counters WHERE organisation_id = ${id}`,
+    sql`DELETE FROM price_comparisons WHERE clinic_id = ${id}`,
+    // What a party typed on an order can name a patient.
+    sql`UPDATE orders SET note = '' WHERE clinic_id = ${id}`,
+    sql`
+      UPDATE orders SET cancellation_reason = NULL
+      WHERE (clinic_id = ${id} AND cancelled_by = 'clinic') OR (store_id = ${id} AND cancelled_by = 'store')`,
+    sql`DELETE FROM order_counters WHERE store_id = ${id}`,
+  ]);
+  await deleteInBatches(db, sql`products`, sql`store_id = ${id}`);
+}

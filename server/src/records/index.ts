@@ -1,0 +1,88 @@
+import { sql } from '../db/query.js';
+import type { DomainManifest } from '../domain.js';
+import { cancelOpenRecords, selectNotifiedRecordIds } from './cancellation.js';
+import { dependantRoutes } from './dependants/dependants.routes.js';
+import { eraseOrganisation, erasePatient, eraseUser } from './erasure.js';
+import { buildOrganisationExport, buildUserExport } from './export.js';
+import { healthFileRoutes } from './healthFiles/healthFiles.routes.js';
+import { deleteExpiredLinkCodesJob } from './patientLinks/patientLinks.jobs.js';
+import { patientLinkRoutes } from './patientLinks/patientLinks.routes.js';
+import { patientRoutes } from './patients/patients.routes.js';
+import { planRoutes } from './plans/plans.routes.js';
+import { priceListRoutes } from './priceList/priceList.routes.js';
+
+export {
+  familyMemberSchema,
+  type FamilyMember,
+} from './dependants/dependants.schemas.js';
+export { getFamilyMember } from './dependants/dependants.service.js';
+export {
+  healthFileChangesSchema,
+  healthFileSchema,
+} from './healthFiles/healthFiles.schemas.js';
+export {
+  attachFileToHealthFile,
+  readHealthFile,
+  readHealthFileAttachment,
+} from './healthFiles/healthFiles.service.js';
+export { createImportedPatients } from './healthFiles/patientImport.service.js';
+export {
+  patientClinicSchema,
+  patientLinkSchema,
+  type PatientClinic,
+  type PatientLink,
+} from './patientLinks/patientLinks.schemas.js';
+export {
+  createPatientLink,
+  getPatientLink,
+} from './patientLinks/patientLinks.service.js';
+export { PATIENT_CLINIC_JSON } from './patientLinks/patientLinks.sql.js';
+export { buildPatientBalance } from './patients/patientBalance.js';
+export {
+  allergiesSchema,
+  newPatientSchema,
+  type Patient,
+  type PatientKey,
+} from './patients/patients.schemas.js';
+export {
+  createPatient,
+  getPatient,
+  lockPatientForDeletion,
+} from './patients/patients.service.js';
+export { selectMatchingPatients } from './patients/patientSearch.sql.js';
+export {
+  createNextRevision,
+  REVISION_COLUMNS,
+  revisionSchema,
+  versionInputSchema,
+  type NewRevision,
+} from './patients/revisions.js';
+export { planItemSchema } from './plans/plans.schemas.js';
+export { listPatientPlanItems } from './plans/plans.service.js';
+export { toothSchema } from './plans/teeth.js';
+
+export const recordsManifest: DomainManifest = {
+  routes: [
+    ...patientRoutes,
+    ...planRoutes,
+    ...healthFileRoutes,
+    ...priceListRoutes,
+    ...dependantRoutes,
+    ...patientLinkRoutes,
+  ],
+  jobs: [deleteExpiredLinkCodesJob],
+  buildOrganisationExport,
+  buildUserExport,
+  exportExemptions: {
+    appointment_grants: 'The export holds the appointments that it grants.',
+    patient_link_codes: 'It holds hashes of secrets.',
+  },
+  buildAmountCondition: id => sql`
+    EXISTS (SELECT FROM price_list_items WHERE clinic_id = ${id})
+    OR EXISTS (SELECT FROM plan_items WHERE clinic_id = ${id})`,
+  selectNotifiedRecordIds,
+  cancelOpenRecords,
+  erasePatient,
+  eraseOrganisation,
+  eraseUser,
+};

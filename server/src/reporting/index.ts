@@ -1,0 +1,9 @@
+import type { DomainManifest } from '../domain.js';
+import { myRecordRoutes } from './myRecords/myRecords.routes.js';
+import { reportRoutes } from './reports/reports.routes.js';
+import { todayRoutes } from './today/today.routes.js';
+
+export const reportingManifest: DomainManifest = {
+  routes: [...todayRoutes, ...reportRoutes, ...myRecordRoutes],
+  jobs: [],
+};

@@ -1,0 +1,50 @@
+import type { DomainManifest } from '../domain.js';
+import { appointmentRoutes } from './appointments/appointments.routes.js';
+import { sendAppointmentRemindersJob } from './appointments/reminders.job.js';
+import { availabilityRoutes } from './availability/availability.routes.js';
+import { bookingRequestRoutes } from './bookingRequests/bookingRequests.routes.js';
+import { myBookingRequestRoutes } from './bookingRequests/myBookingRequests.routes.js';
+import { expireBookingRequestsJob } from './bookingRequests/requestExpiry.js';
+import { cancelOpenRecords, selectNotifiedRecordIds } from './cancellation.js';
+import { eraseOrganisation, erasePatient, eraseUser } from './erasure.js';
+import { buildOrganisationExport, buildUserExport } from './export.js';
+import { followUpRoutes } from './followUps/followUps.routes.js';
+import { myAppointmentRoutes } from './myAppointments/myAppointments.routes.js';
+import { scheduleRoutes } from './schedule/schedule.routes.js';
+import { visitRoutes } from './visits/visits.routes.js';
+import { workingHoursRoutes } from './workingHours/workingHours.routes.js';
+
+export {
+  appointmentSchema,
+  type Appointment,
+} from './appointments/appointments.schemas.js';
+export {
+  lockAppointment,
+  unassignFutureAppointments,
+} from './appointments/appointments.service.js';
+export { buildPendingCondition } from './bookingRequests/requestStatus.js';
+export { selectAppointmentsInRange } from './schedule/schedule.sql.js';
+export { shiftSchema } from './workingHours/workingHours.schemas.js';
+export { selectOrganisationShifts } from './workingHours/workingHours.sql.js';
+
+export const schedulingManifest: DomainManifest = {
+  routes: [
+    ...scheduleRoutes,
+    ...appointmentRoutes,
+    ...availabilityRoutes,
+    ...visitRoutes,
+    ...workingHoursRoutes,
+    ...followUpRoutes,
+    ...myAppointmentRoutes,
+    ...myBookingRequestRoutes,
+    ...bookingRequestRoutes,
+  ],
+  jobs: [sendAppointmentRemindersJob, expireBookingRequestsJob],
+  buildOrganisationExport,
+  buildUserExport,
+  selectNotifiedRecordIds,
+  cancelOpenRecords,
+  erasePatient,
+  eraseOrganisation,
+  eraseUser,
+};
