@@ -15,7 +15,7 @@ const FEATURES_BY_DOMAIN = {
 };
 
 const DOMAINS = Object.keys(FEATURES_BY_DOMAIN);
-const INFRASTRUCTURE_DIRECTORIES = ['db', 'http', 'jobs', 'shared'];
+const INFRASTRUCTURE_DIRECTORIES = ['changes', 'db', 'http', 'jobs', 'shared'];
 
 function listDomainZones(domain, index) {
   return [

@@ -26,7 +26,9 @@ function setPendingBatch(fields = {}, isDue = Promise.resolve()) {
     items: [notification],
     nextCursor: '1',
     unreadCount: 1,
-    hasDataChanged: false,
+    changes: [],
+    needsRefetch: false,
+    nextChangeCursor: 'change-cursor-1',
     ...fields,
   };
   server.setResponse('pollNotifications', ({ query }) =>
@@ -66,8 +68,11 @@ describe('the open app', () => {
   });
 
   it.each([
-    ['a notification', {}],
-    ['a change without one', { items: [], hasDataChanged: true }],
+    [
+      'a change to its data',
+      { items: [], changes: [{ resource: 'appointments', ids: null }] },
+    ],
+    ['a long absence', { items: [], needsRefetch: true }],
   ])('refreshes the screen after %s', async (_, fields) => {
     let deliverBatch;
     setPendingBatch(fields, new Promise(resolve => (deliverBatch = resolve)));

@@ -1,9 +1,9 @@
+import { PushSubscribers } from '../src/accounts/notifications/PushSubscribers.js';
 import type {
   PushGateway,
   PushListener,
   PushPayload,
-} from '../src/accounts/notifications/pushGateway.js';
-import { PushSubscribers } from '../src/accounts/notifications/PushSubscribers.js';
+} from '../src/changes/pushGateway.js';
 
 /** Reaches only the long polls of this process. */
 export class InMemoryPushGateway implements PushGateway {

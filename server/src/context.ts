@@ -1,11 +1,8 @@
 import type { KeyObject } from 'node:crypto';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
-import type {
-  CodeSender,
-  OrganisationSettings,
-  PushGateway,
-} from './accounts/index.js';
+import type { CodeSender, OrganisationSettings } from './accounts/index.js';
+import type { PushGateway } from './changes/pushGateway.js';
 import type { Config } from './config.js';
 import type { Database } from './db/query.js';
 import type {

@@ -4,7 +4,7 @@ import { getDefinition } from '../components/Notification/describeNotification';
 import { NotificationBanner } from '../components/Notification/NotificationBanner';
 import type { NotificationDefinitions } from '../components/Notification/notificationDefinition';
 import { useNotificationOpener } from '../components/Notification/useNotificationOpener';
-import { refreshServerData } from '../services/api/cacheTags';
+import { refreshChangedData } from '../services/api/cacheTags';
 import type { UserNotification } from '../services/api/generated';
 import {
   isUnread,
@@ -64,9 +64,7 @@ export function NotificationProvider({
     const unreadItems = batch.items.filter(isUnread);
     // The server counts before it reads the items, so the count can lag behind them.
     showUnreadCount(Math.max(batch.unreadCount, unreadItems.length));
-    if (batch.items.length > 0 || batch.hasDataChanged) {
-      dispatch(refreshServerData());
-    }
+    dispatch(refreshChangedData(batch));
     if (AppState.currentState === 'background') {
       showSystemNotifications(device, definitions, unreadItems);
     } else if (unreadItems.length > 0) {

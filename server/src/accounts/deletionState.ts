@@ -1,11 +1,11 @@
 // Marks accounts and organisations as deleted or restored, for the lifecycle domain.
+import { sendPush } from '../changes/sendPush.js';
 import type { Context, UserContext } from '../context.js';
 import { requireFound } from '../http/errors.js';
 import { deleteUserSessions } from './auth/sessions.repository.js';
 import { deleteOrganisationInvitations } from './invitations/invitations.repository.js';
 import { lockUserOrganisations } from './members/owners.repository.js';
 import { deleteMemberNotifications } from './notifications/notifications.repository.js';
-import { sendPush } from './notifications/notifications.service.js';
 import {
   lockOrganisationForDeletion,
   updateVisibility,

@@ -57,11 +57,8 @@ export type { NewNotification } from './notifications/notifications.schemas.js';
 export {
   notifyMembers,
   notifyUsers,
-  refreshMemberApps,
-  sendPush,
 } from './notifications/notifications.service.js';
 export { PostgresPushGateway } from './notifications/PostgresPushGateway.js';
-export type { PushGateway } from './notifications/pushGateway.js';
 export {
   organisationProfileSchema,
   organisationSchema,
@@ -103,6 +100,7 @@ export const accountsManifest: DomainManifest = {
   buildOrganisationExport,
   buildUserExport,
   exportExemptions: {
+    changes: 'It holds resource names and ids for three hours.',
     idempotency_keys: 'It holds copies of responses for 24 hours.',
     notification_counters: 'It holds the cursors of the long poll.',
     rate_limit_counters: 'It holds request counts.',
@@ -112,6 +110,7 @@ export const accountsManifest: DomainManifest = {
   eraseOrganisation,
   eraseUser,
   erasureExemptions: {
+    changes: 'It holds resource names and ids for three hours.',
     rate_limit_counters: 'Its keys are hashed, and its rows expire.',
   },
 };

@@ -1,4 +1,5 @@
 import { notifyMembers } from '../accounts/index.js';
+import { publishChange } from '../changes/publishChange.js';
 import type { Context } from '../context.js';
 import { executeStatement, executeStatements, sql } from '../db/query.js';
 import { buildCourseNotification } from './courses/courseNotification.js';
@@ -18,6 +19,10 @@ async function cancelUserEnrolments(
     const course = await lockCourse(context, academyId, id);
     await cancelCourseEnrolments(db, id, userId);
     await fillFreeSeats(context, course);
+    await publishChange(context, {
+      resources: ['courses', 'enrolments'],
+      recordId: id,
+    });
     await notifyMembers(
       context,
       academyId,

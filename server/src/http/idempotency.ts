@@ -91,11 +91,11 @@ async function getStoredResponse(
  * Calls `write` at most once per Idempotency-Key. It must run inside the
  * transaction of `write`, so that a failed write also discards its key.
  */
-export async function runIdempotently(
+export async function runIdempotently<Result>(
   context: UserContext,
   request: Request,
-  write: () => Promise<unknown>,
-): Promise<unknown> {
+  write: () => Promise<Result>,
+): Promise<Result> {
   const { 'Idempotency-Key': key } = parseInput(idempotencyHeaderSchema, {
     'Idempotency-Key': request.get('Idempotency-Key'),
   });
@@ -104,7 +104,8 @@ export async function runIdempotently(
   }
   const requestHash = hashRequest(context, key, request);
   if (!(await insertKey(context, key, requestHash))) {
-    return getStoredResponse(context, key, requestHash);
+    // An equal request hash means that the same `write` produced the stored response.
+    return (await getStoredResponse(context, key, requestHash)) as Result;
   }
   const responseBody = await write();
   await storeResponse(context, key, responseBody);

@@ -65,6 +65,8 @@ function describeOperation(route: Route): ZodOpenApiOperationObject {
   return {
     operationId: route.operationId,
     summary: route.summary,
+    // The app's generator turns these into cache tags.
+    tags: route.resources,
     security: route.access.kind === 'public' ? [] : [{ bearerToken: [] }],
     'x-access': route.access,
     requestParams: describeParameters(route),

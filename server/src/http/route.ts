@@ -1,5 +1,6 @@
 import type { Request, Response } from 'express';
 import { z } from 'zod';
+import type { Resource } from '../changes/resources.js';
 import type { Context, MemberContext, UserContext } from '../context.js';
 import { runInTransaction } from '../db/runInTransaction.js';
 import {
@@ -8,13 +9,30 @@ import {
   type AuthenticationInput,
   type MemberRule,
 } from './authenticate.js';
-import { runIdempotently } from './idempotency.js';
 import { parseInput } from './parseInput.js';
 import type { UserRateLimiter } from './rateLimits.js';
+import { runDeclaredWrite } from './runDeclaredWrite.js';
 import type { SerializedJson } from './SerializedJson.js';
 
+interface ReadDeclaration {
+  method: 'get';
+  /** The resources whose changes make the response stale. */
+  reads: Resource[];
+}
+
+interface WriteDeclaration {
+  method: 'post' | 'put' | 'patch' | 'delete';
+  /**
+   * The resources that the write changes. The first is that of the record which the path's
+   * `id` or `userId`, or else the response's `id`, identifies. That record's readers are notified.
+   */
+  changes: Resource[];
+}
+
+type ResourceDeclaration = ReadDeclaration | WriteDeclaration;
+
 interface Operation<Params, Query, Body, Result> {
-  method: 'get' | 'post' | 'put' | 'patch' | 'delete';
+  method: ResourceDeclaration['method'];
   /** In OpenAPI notation, such as `/me/invitations/{id}`. */
   path: string;
   operationId: string;
@@ -30,12 +48,16 @@ interface Operation<Params, Query, Body, Result> {
   responseType?: string;
   status?: 201 | 202;
   /**
-   * An authenticated write runs in one transaction with its idempotency key. A
-   * handler that makes a network call, or must commit before it fails, sets this
-   * and calls `runInTransaction` and `runIdempotently` itself.
+   * An authenticated write runs in one transaction with its idempotency key and its
+   * change feed rows. A handler that first does slow work, or must commit something
+   * before it fails, sets this and passes only its write to `runWrite`.
    */
   managesTransaction?: boolean;
 }
+
+type WriteRunner<HandlerContext> = <Result>(
+  write: (transaction: HandlerContext) => Promise<Result>,
+) => Promise<Result>;
 
 interface Declaration<
   HandlerContext,
@@ -52,6 +74,7 @@ interface Declaration<
       body: Body;
       request: Request;
       response: Response;
+      runWrite: WriteRunner<HandlerContext>;
     },
   ): Promise<NoInfer<Result | SerializedJson<Result>>>;
 }
@@ -66,6 +89,8 @@ interface Exchange extends AuthenticationInput {
 
 export interface Route extends Operation<unknown, unknown, unknown, unknown> {
   access: Access;
+  /** The declared `reads` or `changes`. */
+  resources: Resource[];
   run(context: Context, exchange: Exchange): Promise<unknown>;
 }
 
@@ -77,10 +102,15 @@ function parseOptionalInput<Output>(
   return (schema && parseInput(schema, input)) as Output;
 }
 
+function listResources(declaration: ResourceDeclaration): Resource[] {
+  return declaration.method === 'get' ? declaration.reads : declaration.changes;
+}
+
 function callHandler<HandlerContext, Params, Query, Body, Result>(
   declaration: Declaration<HandlerContext, Params, Query, Body, Result>,
   context: HandlerContext,
   { request, response }: Exchange,
+  runWrite: WriteRunner<HandlerContext>,
 ): Promise<unknown> {
   return declaration.handle(context, {
     params: parseOptionalInput(declaration.params, request.params),
@@ -88,6 +118,7 @@ function callHandler<HandlerContext, Params, Query, Body, Result>(
     body: parseOptionalInput(declaration.body, request.body ?? {}),
     request,
     response,
+    runWrite,
   });
 }
 
@@ -98,18 +129,24 @@ async function callAuthenticatedHandler<
   Body,
   Result,
 >(
-  declaration: Declaration<HandlerContext, Params, Query, Body, Result>,
+  declaration: Declaration<HandlerContext, Params, Query, Body, Result> &
+    ResourceDeclaration,
   context: HandlerContext,
   exchange: Exchange,
 ): Promise<unknown> {
   await exchange.limitUserRate(context.userId);
+  const runWrite: WriteRunner<HandlerContext> = write =>
+    runDeclaredWrite(
+      context,
+      exchange.request,
+      listResources(declaration),
+      write,
+    );
   if (declaration.method === 'get' || declaration.managesTransaction) {
-    return callHandler(declaration, context, exchange);
+    return callHandler(declaration, context, exchange, runWrite);
   }
-  return runInTransaction(context, transaction =>
-    runIdempotently(transaction, exchange.request, () =>
-      callHandler(declaration, transaction, exchange),
-    ),
+  return runWrite(transaction =>
+    callHandler(declaration, transaction, exchange, runWrite),
   );
 }
 
@@ -120,17 +157,23 @@ export function definePublicRoute<Params, Query, Body, Result = void>(
   return {
     ...declaration,
     access: { kind: 'public' },
-    run: (context, exchange) => callHandler(declaration, context, exchange),
+    resources: [],
+    run: (context, exchange) =>
+      callHandler(declaration, context, exchange, write =>
+        runInTransaction(context, write),
+      ),
   };
 }
 
 /** A route for any signed-in user. */
 export function defineUserRoute<Params, Query, Body, Result = void>(
-  declaration: Declaration<UserContext, Params, Query, Body, Result>,
+  declaration: Declaration<UserContext, Params, Query, Body, Result> &
+    ResourceDeclaration,
 ): Route {
   return {
     ...declaration,
     access: { kind: 'user' },
+    resources: listResources(declaration),
     run: async (context, exchange) =>
       callAuthenticatedHandler(
         declaration,
@@ -143,6 +186,7 @@ export function defineUserRoute<Params, Query, Body, Result = void>(
 /** A route for members who hold `permission`. `path` is relative to `/organisations/{organisationId}`. */
 export function defineMemberRoute<Params, Query, Body, Result = void>(
   declaration: Declaration<MemberContext, Params, Query, Body, Result> &
+    ResourceDeclaration &
     MemberRule,
 ): Route {
   const { path, permission, organisationTypes } = declaration;
@@ -150,6 +194,7 @@ export function defineMemberRoute<Params, Query, Body, Result = void>(
     ...declaration,
     path: `/organisations/{organisationId}${path}`,
     access: { kind: 'member', permission, organisationTypes },
+    resources: listResources(declaration),
     run: async (context, exchange) =>
       callAuthenticatedHandler(
         declaration,

@@ -1,5 +1,6 @@
 // Cancels what a deleted organisation had open with other organisations.
 import { notifyMembers, type Organisation } from '../accounts/index.js';
+import { publishChange } from '../changes/publishChange.js';
 import type { Context } from '../context.js';
 import { sql, type Sql } from '../db/query.js';
 import { requireFound } from '../http/errors.js';
@@ -50,6 +51,7 @@ async function cancelGroupBuys(
   const { db, now } = context;
   for (const { id, productName } of await lockActiveGroupBuys(db, store.id)) {
     await markEnded(db, id, 'failed', now);
+    await publishChange(context, { resources: ['groupBuys'], recordId: id });
     for (const { clinicId } of await listJoinedQuantities(db, id)) {
       await notifyMembers(context, clinicId, 'operations.manage', {
         code: 'group_buy_cancelled',
@@ -67,6 +69,10 @@ async function leaveGroupBuys(
 ): Promise<void> {
   for (const groupBuy of await lockActiveGroupBuys(context.db, id)) {
     await deleteJoin(context.db, groupBuy.id, id);
+    await publishChange(context, {
+      resources: ['groupBuys'],
+      recordId: groupBuy.id,
+    });
     await notifyMembers(context, groupBuy.storeId, 'operations.manage', {
       code: 'group_buy_left',
       recordId: id,

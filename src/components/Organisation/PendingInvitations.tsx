@@ -7,7 +7,6 @@ import {
   type Invitation,
 } from '../../services/api/generated';
 import { useAction } from '../../shared/hooks/useAction';
-import { usePollingOptions } from '../../shared/hooks/usePollingOptions';
 import { selectIsOffline } from '../../shared/redux/connectionSlice';
 import { useAppSelector } from '../../shared/redux/hooks';
 import {
@@ -77,10 +76,7 @@ function InvitationCard({ invitation }: { invitation: Invitation }) {
 
 export function PendingInvitations() {
   const { t } = useTranslation();
-  const invitationsQuery = useListMyInvitationsQuery(
-    undefined,
-    usePollingOptions(),
-  );
+  const invitationsQuery = useListMyInvitationsQuery(undefined);
   const isOffline = useAppSelector(selectIsOffline);
   // The connection banner already explains the failure.
   if (isOffline && !invitationsQuery.currentData) {

@@ -3,7 +3,6 @@ import { QueryView, Screen } from '../../components/common';
 import { useOrganisation } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
 import { useGetGroupBuyQuery } from '../../services/api/generated';
-import { usePollingOptions } from '../../shared/hooks/usePollingOptions';
 import { ClinicGroupBuy } from './components/ClinicGroupBuy';
 import { StoreGroupBuy } from './components/StoreGroupBuy';
 
@@ -13,10 +12,10 @@ export function GroupBuyDetailScreen({
   const { t } = useTranslation();
   const organisation = useOrganisation();
   // Polled, because another clinic's join changes the totals without a notification.
-  const groupBuyQuery = useGetGroupBuyQuery(
-    { organisationId: organisation.id, id: route.params.groupBuyId },
-    usePollingOptions(),
-  );
+  const groupBuyQuery = useGetGroupBuyQuery({
+    organisationId: organisation.id,
+    id: route.params.groupBuyId,
+  });
   const Content =
     organisation.type === 'store' ? StoreGroupBuy : ClinicGroupBuy;
 

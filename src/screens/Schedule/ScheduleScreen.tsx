@@ -8,7 +8,6 @@ import {
   useGetDayScheduleQuery,
   type Appointment,
 } from '../../services/api/generated';
-import { usePollingOptions } from '../../shared/hooks/usePollingOptions';
 import { useToday } from '../../shared/hooks/useToday';
 import { getInstant, getLocalDate } from '../../utils/dates';
 import { DayList } from './components/DayList';
@@ -26,10 +25,7 @@ export function ScheduleScreen() {
   const [isList, setIsList] = useState(false);
   const [newAppointment, setNewAppointment] = useState<Partial<Appointment>>();
   const date = pickedDate ?? today;
-  const scheduleQuery = useGetDayScheduleQuery(
-    { organisationId, date },
-    usePollingOptions(),
-  );
+  const scheduleQuery = useGetDayScheduleQuery({ organisationId, date });
 
   const selectDate = useCallback(
     (selectedDate: string) =>

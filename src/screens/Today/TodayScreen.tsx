@@ -14,7 +14,6 @@ import { TabScreen } from '../../components/Workspace/TabScreen';
 import { useOrganisation } from '../../contexts/SessionContext';
 import { useGetTodayQuery } from '../../services/api/generated';
 import { useDisclosure } from '../../shared/hooks/useDisclosure';
-import { usePollingOptions } from '../../shared/hooks/usePollingOptions';
 import { FirstSteps } from './components/FirstSteps';
 import { IncomeCard } from './components/IncomeCard';
 import { LaterAppointments } from './components/LaterAppointments';
@@ -24,10 +23,7 @@ export function TodayScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const organisation = useOrganisation();
-  const todayQuery = useGetTodayQuery(
-    { organisationId: organisation.id },
-    usePollingOptions(),
-  );
+  const todayQuery = useGetTodayQuery({ organisationId: organisation.id });
   const bookingSheet = useDisclosure();
 
   return (

@@ -4,6 +4,7 @@ import { useOrganisation } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
 import {
   useDeleteImportMutation,
+  useGetImportQuery,
   type ListImport,
 } from '../../services/api/generated';
 import { getAccessibleData } from '../../services/api/getAccessibleData';
@@ -11,7 +12,6 @@ import { useAction } from '../../shared/hooks/useAction';
 import { PreviewStep } from './components/PreviewStep';
 import { ProgressStep } from './components/ProgressStep';
 import { ResultStep } from './components/ResultStep';
-import { useImport } from './components/useImport';
 
 function renderStep(listImport: ListImport) {
   switch (listImport.status) {
@@ -31,7 +31,7 @@ export function ImportDetailScreen({
   const { t } = useTranslation();
   const { kind, importId: id } = route.params;
   const organisationId = useOrganisation().id;
-  const query = useImport(organisationId, id);
+  const query = useGetImportQuery({ organisationId, id });
   const runAction = useAction();
   const [deleteImport] = useDeleteImportMutation();
   const { fileName, status } = getAccessibleData(query) ?? {};

@@ -17,7 +17,6 @@ const baseQuery: BaseQueryFn<
 
 export const baseApi = createApi({
   baseQuery,
-  tagTypes: ['ServerData'],
   refetchOnMountOrArgChange: true,
   endpoints: () => ({}),
 });

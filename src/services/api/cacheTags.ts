@@ -1,22 +1,21 @@
-import { api } from './generated';
+import { addTagTypes, api, type NotificationBatch } from './generated';
 
-/**
- * Makes every write refetch the queries in use and drop the others. Most records
- * show on several screens, and one tag cannot leave any of them stale.
- */
-export function registerCacheTags(): void {
-  // A query reads only providesTags, and a mutation only invalidatesTags.
-  const tags = {
-    providesTags: ['ServerData'],
-    invalidatesTags: ['ServerData'],
-  };
-  api.enhanceEndpoints({
-    endpoints: Object.fromEntries(
-      Object.keys(api.endpoints).map(name => [name, tags]),
-    ),
-  });
+/** Refetches every query in use. */
+export function refreshServerData() {
+  return api.util.invalidateTags([...addTagTypes]);
 }
 
-export function refreshServerData() {
-  return api.util.invalidateTags(['ServerData']);
+/** Refetches the queries in use that read a resource which `batch` reports as changed. */
+export function refreshChangedData({
+  changes,
+  needsRefetch,
+  items,
+}: NotificationBatch) {
+  if (needsRefetch) {
+    return refreshServerData();
+  }
+  const resources = changes.map(change => change.resource);
+  return api.util.invalidateTags(
+    items.length > 0 ? [...resources, 'notifications'] : resources,
+  );
 }

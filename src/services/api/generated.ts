@@ -1,2481 +1,2968 @@
 import { baseApi as api } from './baseApi';
-const injectedRtkApi = api.injectEndpoints({
-  endpoints: build => ({
-    getToday: build.query<GetTodayApiResponse, GetTodayApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/today`,
-      }),
-    }),
-    getDaySchedule: build.query<
-      GetDayScheduleApiResponse,
-      GetDayScheduleApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/appointments`,
-        params: {
-          date: queryArg.date,
-          dentistUserId: queryArg.dentistUserId,
-        },
-      }),
-    }),
-    createAppointment: build.mutation<
-      CreateAppointmentApiResponse,
-      CreateAppointmentApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/appointments`,
-        method: 'POST',
-        body: queryArg.body,
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    listUnassignedAppointments: build.query<
-      ListUnassignedAppointmentsApiResponse,
-      ListUnassignedAppointmentsApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/unassigned-appointments`,
-        params: {
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-        },
-      }),
-    }),
-    listMyBookings: build.query<
-      ListMyBookingsApiResponse,
-      ListMyBookingsApiArg
-    >({
-      query: queryArg => ({
-        url: `/me/bookings`,
-        params: {
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-        },
-      }),
-    }),
-    getAppointment: build.query<
-      GetAppointmentApiResponse,
-      GetAppointmentApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/appointments/${queryArg.id}`,
-      }),
-    }),
-    updateAppointment: build.mutation<
-      UpdateAppointmentApiResponse,
-      UpdateAppointmentApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/appointments/${queryArg.id}`,
-        method: 'PATCH',
-        body: queryArg.body,
-      }),
-    }),
-    deleteAppointment: build.mutation<
-      DeleteAppointmentApiResponse,
-      DeleteAppointmentApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/appointments/${queryArg.id}`,
-        method: 'DELETE',
-      }),
-    }),
-    listAvailableSlots: build.query<
-      ListAvailableSlotsApiResponse,
-      ListAvailableSlotsApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/available-slots`,
-        params: {
-          date: queryArg.date,
-          durationMin: queryArg.durationMin,
-          dentistUserId: queryArg.dentistUserId,
-        },
-      }),
-    }),
-    getWorkingHours: build.query<
-      GetWorkingHoursApiResponse,
-      GetWorkingHoursApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/working-hours`,
-      }),
-    }),
-    setOrganisationHours: build.mutation<
-      SetOrganisationHoursApiResponse,
-      SetOrganisationHoursApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/working-hours`,
-        method: 'PUT',
-        body: queryArg.body,
-      }),
-    }),
-    setDentistHours: build.mutation<
-      SetDentistHoursApiResponse,
-      SetDentistHoursApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/members/${queryArg.userId}/working-hours`,
-        method: 'PUT',
-        body: queryArg.body,
-      }),
-    }),
-    deleteDentistHours: build.mutation<
-      DeleteDentistHoursApiResponse,
-      DeleteDentistHoursApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/members/${queryArg.userId}/working-hours`,
-        method: 'DELETE',
-      }),
-    }),
-    createDaysOff: build.mutation<
-      CreateDaysOffApiResponse,
-      CreateDaysOffApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/days-off`,
-        method: 'POST',
-        body: queryArg.body,
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    updateDaysOff: build.mutation<
-      UpdateDaysOffApiResponse,
-      UpdateDaysOffApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/days-off/${queryArg.id}`,
-        method: 'PUT',
-        body: queryArg.body,
-      }),
-    }),
-    deleteDaysOff: build.mutation<
-      DeleteDaysOffApiResponse,
-      DeleteDaysOffApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/days-off/${queryArg.id}`,
-        method: 'DELETE',
-      }),
-    }),
-    listFollowUps: build.query<ListFollowUpsApiResponse, ListFollowUpsApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/follow-ups`,
-        params: {
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-          kind: queryArg.kind,
-          status: queryArg.status,
-        },
-      }),
-    }),
-    setFollowUpStatus: build.mutation<
-      SetFollowUpStatusApiResponse,
-      SetFollowUpStatusApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/follow-ups/${queryArg.id}`,
-        method: 'PATCH',
-        body: queryArg.body,
-      }),
-    }),
-    listPatients: build.query<ListPatientsApiResponse, ListPatientsApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/patients`,
-        params: {
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-          query: queryArg.query,
-          status: queryArg.status,
-        },
-      }),
-    }),
-    createPatient: build.mutation<
-      CreatePatientApiResponse,
-      CreatePatientApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/patients`,
-        method: 'POST',
-        body: queryArg.body,
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    listPatientDuplicates: build.query<
-      ListPatientDuplicatesApiResponse,
-      ListPatientDuplicatesApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/patient-duplicates`,
-        params: {
-          name: queryArg.name,
-          phone: queryArg.phone,
-          birthDate: queryArg.birthDate,
-        },
-      }),
-    }),
-    getPatient: build.query<GetPatientApiResponse, GetPatientApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}`,
-      }),
-    }),
-    updatePatient: build.mutation<
-      UpdatePatientApiResponse,
-      UpdatePatientApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}`,
-        method: 'PATCH',
-        body: queryArg.body,
-      }),
-    }),
-    deletePatient: build.mutation<
-      DeletePatientApiResponse,
-      DeletePatientApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}`,
-        method: 'DELETE',
-      }),
-    }),
-    listVisits: build.query<ListVisitsApiResponse, ListVisitsApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/visits`,
-        params: {
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-        },
-      }),
-    }),
-    getVisitNote: build.query<GetVisitNoteApiResponse, GetVisitNoteApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/appointments/${queryArg.id}/note`,
-      }),
-    }),
-    saveVisitNote: build.mutation<
-      SaveVisitNoteApiResponse,
-      SaveVisitNoteApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/appointments/${queryArg.id}/note`,
-        method: 'PUT',
-        body: queryArg.body,
-      }),
-    }),
-    listPlanItems: build.query<ListPlanItemsApiResponse, ListPlanItemsApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/plan-items`,
-      }),
-    }),
-    createPlanItem: build.mutation<
-      CreatePlanItemApiResponse,
-      CreatePlanItemApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/plan-items`,
-        method: 'POST',
-        body: queryArg.body,
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    updatePlanItem: build.mutation<
-      UpdatePlanItemApiResponse,
-      UpdatePlanItemApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/plan-items/${queryArg.itemId}`,
-        method: 'PATCH',
-        body: queryArg.body,
-      }),
-    }),
-    deletePlanItem: build.mutation<
-      DeletePlanItemApiResponse,
-      DeletePlanItemApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/plan-items/${queryArg.itemId}`,
-        method: 'DELETE',
-      }),
-    }),
-    getHealthFile: build.query<GetHealthFileApiResponse, GetHealthFileApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/health-file`,
-      }),
-    }),
-    updateHealthFile: build.mutation<
-      UpdateHealthFileApiResponse,
-      UpdateHealthFileApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/health-file`,
-        method: 'PATCH',
-        body: queryArg.body,
-      }),
-    }),
-    createHealthFileAttachment: build.mutation<
-      CreateHealthFileAttachmentApiResponse,
-      CreateHealthFileAttachmentApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/health-file/files`,
-        method: 'POST',
-        body: queryArg.body,
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    downloadHealthFileAttachment: build.query<
-      DownloadHealthFileAttachmentApiResponse,
-      DownloadHealthFileAttachmentApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/health-file/files/${queryArg.fileId}`,
-        params: {
-          variant: queryArg.variant,
-        },
-      }),
-    }),
-    deleteHealthFileAttachment: build.mutation<
-      DeleteHealthFileAttachmentApiResponse,
-      DeleteHealthFileAttachmentApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/health-file/files/${queryArg.fileId}`,
-        method: 'DELETE',
-      }),
-    }),
-    listPriceListItems: build.query<
-      ListPriceListItemsApiResponse,
-      ListPriceListItemsApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/price-list-items`,
-      }),
-    }),
-    createPriceListItem: build.mutation<
-      CreatePriceListItemApiResponse,
-      CreatePriceListItemApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/price-list-items`,
-        method: 'POST',
-        body: queryArg.body,
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    updatePriceListItem: build.mutation<
-      UpdatePriceListItemApiResponse,
-      UpdatePriceListItemApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/price-list-items/${queryArg.id}`,
-        method: 'PATCH',
-        body: queryArg.body,
-      }),
-    }),
-    deletePriceListItem: build.mutation<
-      DeletePriceListItemApiResponse,
-      DeletePriceListItemApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/price-list-items/${queryArg.id}`,
-        method: 'DELETE',
-      }),
-    }),
-    listInvoices: build.query<ListInvoicesApiResponse, ListInvoicesApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/invoices`,
-        params: {
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-          query: queryArg.query,
-          status: queryArg.status,
-          patientId: queryArg.patientId,
-        },
-      }),
-    }),
-    createInvoice: build.mutation<
-      CreateInvoiceApiResponse,
-      CreateInvoiceApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/invoices`,
-        method: 'POST',
-        body: queryArg.body,
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    getInvoice: build.query<GetInvoiceApiResponse, GetInvoiceApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}`,
-      }),
-    }),
-    updateInvoice: build.mutation<
-      UpdateInvoiceApiResponse,
-      UpdateInvoiceApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}`,
-        method: 'PATCH',
-        body: queryArg.body,
-      }),
-    }),
-    deleteInvoice: build.mutation<
-      DeleteInvoiceApiResponse,
-      DeleteInvoiceApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}`,
-        method: 'DELETE',
-      }),
-    }),
-    replaceInstalments: build.mutation<
-      ReplaceInstalmentsApiResponse,
-      ReplaceInstalmentsApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/instalments`,
-        method: 'PUT',
-        body: queryArg.body,
-      }),
-    }),
-    issueInvoice: build.mutation<IssueInvoiceApiResponse, IssueInvoiceApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/issue`,
-        method: 'POST',
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    voidInvoice: build.mutation<VoidInvoiceApiResponse, VoidInvoiceApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/void`,
-        method: 'POST',
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    downloadInvoicePdf: build.query<
-      DownloadInvoicePdfApiResponse,
-      DownloadInvoicePdfApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/pdf`,
-        params: {
-          locale: queryArg.locale,
-        },
-      }),
-    }),
-    listInvoicePayments: build.query<
-      ListInvoicePaymentsApiResponse,
-      ListInvoicePaymentsApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/payments`,
-      }),
-    }),
-    createPayment: build.mutation<
-      CreatePaymentApiResponse,
-      CreatePaymentApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/payments`,
-        method: 'POST',
-        body: queryArg.body,
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    updatePayment: build.mutation<
-      UpdatePaymentApiResponse,
-      UpdatePaymentApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/payments/${queryArg.paymentId}`,
-        method: 'PATCH',
-        body: queryArg.body,
-      }),
-    }),
-    deletePayment: build.mutation<
-      DeletePaymentApiResponse,
-      DeletePaymentApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/payments/${queryArg.paymentId}`,
-        method: 'DELETE',
-      }),
-    }),
-    createRefund: build.mutation<CreateRefundApiResponse, CreateRefundApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/refunds`,
-        method: 'POST',
-        body: queryArg.body,
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    updateRefund: build.mutation<UpdateRefundApiResponse, UpdateRefundApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/refunds/${queryArg.paymentId}`,
-        method: 'PATCH',
-        body: queryArg.body,
-      }),
-    }),
-    deleteRefund: build.mutation<DeleteRefundApiResponse, DeleteRefundApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/refunds/${queryArg.paymentId}`,
-        method: 'DELETE',
-      }),
-    }),
-    takeAppointmentPayment: build.mutation<
-      TakeAppointmentPaymentApiResponse,
-      TakeAppointmentPaymentApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/appointments/${queryArg.id}/payment`,
-        method: 'POST',
-        body: queryArg.body,
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    listDueInstalments: build.query<
-      ListDueInstalmentsApiResponse,
-      ListDueInstalmentsApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/instalments`,
-        params: {
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-          status: queryArg.status,
-        },
-      }),
-    }),
-    listExpenses: build.query<ListExpensesApiResponse, ListExpensesApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/expenses`,
-        params: {
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-          category: queryArg.category,
-        },
-      }),
-    }),
-    createExpense: build.mutation<
-      CreateExpenseApiResponse,
-      CreateExpenseApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/expenses`,
-        method: 'POST',
-        body: queryArg.body,
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    listExpenseCategories: build.query<
-      ListExpenseCategoriesApiResponse,
-      ListExpenseCategoriesApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/expense-categories`,
-      }),
-    }),
-    getExpense: build.query<GetExpenseApiResponse, GetExpenseApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/expenses/${queryArg.id}`,
-      }),
-    }),
-    updateExpense: build.mutation<
-      UpdateExpenseApiResponse,
-      UpdateExpenseApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/expenses/${queryArg.id}`,
-        method: 'PATCH',
-        body: queryArg.body,
-      }),
-    }),
-    deleteExpense: build.mutation<
-      DeleteExpenseApiResponse,
-      DeleteExpenseApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/expenses/${queryArg.id}`,
-        method: 'DELETE',
-      }),
-    }),
-    getMonthlyReport: build.query<
-      GetMonthlyReportApiResponse,
-      GetMonthlyReportApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/reports/monthly`,
-        params: {
-          month: queryArg.month,
-        },
-      }),
-    }),
-    downloadMonthlyReport: build.query<
-      DownloadMonthlyReportApiResponse,
-      DownloadMonthlyReportApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/reports/monthly/xlsx`,
-        params: {
-          month: queryArg.month,
-          locale: queryArg.locale,
-        },
-      }),
-    }),
-    getDailyReport: build.query<
-      GetDailyReportApiResponse,
-      GetDailyReportApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/reports/daily`,
-        params: {
-          date: queryArg.date,
-        },
-      }),
-    }),
-    listDayPayments: build.query<
-      ListDayPaymentsApiResponse,
-      ListDayPaymentsApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/payments`,
-        params: {
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-          date: queryArg.date,
-        },
-      }),
-    }),
-    getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
-      query: () => ({ url: `/health` }),
-    }),
-    listChannels: build.query<ListChannelsApiResponse, ListChannelsApiArg>({
-      query: () => ({ url: `/auth/channels` }),
-    }),
-    sendCode: build.mutation<SendCodeApiResponse, SendCodeApiArg>({
-      query: queryArg => ({
-        url: `/auth/code`,
-        method: 'POST',
-        body: queryArg.body,
-      }),
-    }),
-    verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
-      query: queryArg => ({
-        url: `/auth/verify`,
-        method: 'POST',
-        body: queryArg.body,
-      }),
-    }),
-    signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
-      query: queryArg => ({
-        url: `/auth/sign-out`,
-        method: 'POST',
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    changeDestination: build.mutation<
-      ChangeDestinationApiResponse,
-      ChangeDestinationApiArg
-    >({
-      query: queryArg => ({
-        url: `/me/destination`,
-        method: 'PUT',
-        body: queryArg.body,
-      }),
-    }),
-    getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
-      query: () => ({ url: `/me` }),
-    }),
-    updateAccount: build.mutation<
-      UpdateAccountApiResponse,
-      UpdateAccountApiArg
-    >({
-      query: queryArg => ({
-        url: `/me`,
-        method: 'PATCH',
-        body: queryArg.body,
-      }),
-    }),
-    previewAccountDeletion: build.query<
-      PreviewAccountDeletionApiResponse,
-      PreviewAccountDeletionApiArg
-    >({
-      query: () => ({ url: `/me/deletion` }),
-    }),
-    requestAccountDeletion: build.mutation<
-      RequestAccountDeletionApiResponse,
-      RequestAccountDeletionApiArg
-    >({
-      query: queryArg => ({
-        url: `/me/deletion`,
-        method: 'POST',
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    requestOrganisationDeletion: build.mutation<
-      RequestOrganisationDeletionApiResponse,
-      RequestOrganisationDeletionApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/deletion`,
-        method: 'POST',
-        body: queryArg.body,
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    listDeletedOrganisations: build.query<
-      ListDeletedOrganisationsApiResponse,
-      ListDeletedOrganisationsApiArg
-    >({
-      query: () => ({ url: `/me/deleted-organisations` }),
-    }),
-    restoreOrganisation: build.mutation<
-      RestoreOrganisationApiResponse,
-      RestoreOrganisationApiArg
-    >({
-      query: queryArg => ({
-        url: `/me/deleted-organisations/${queryArg.id}/restore`,
-        method: 'POST',
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    createOrganisation: build.mutation<
-      CreateOrganisationApiResponse,
-      CreateOrganisationApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations`,
-        method: 'POST',
-        body: queryArg.body,
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    getOrganisation: build.query<
-      GetOrganisationApiResponse,
-      GetOrganisationApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}`,
-      }),
-    }),
-    updateOrganisation: build.mutation<
-      UpdateOrganisationApiResponse,
-      UpdateOrganisationApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}`,
-        method: 'PATCH',
-        body: queryArg.body,
-      }),
-    }),
-    addOrganisationPhoto: build.mutation<
-      AddOrganisationPhotoApiResponse,
-      AddOrganisationPhotoApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/photos`,
-        method: 'POST',
-        body: queryArg.body,
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    setOrganisationCoverPhoto: build.mutation<
-      SetOrganisationCoverPhotoApiResponse,
-      SetOrganisationCoverPhotoApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/cover-photo`,
-        method: 'PUT',
-        body: queryArg.body,
-      }),
-    }),
-    removeOrganisationPhoto: build.mutation<
-      RemoveOrganisationPhotoApiResponse,
-      RemoveOrganisationPhotoApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/photos/${queryArg.id}`,
-        method: 'DELETE',
-      }),
-    }),
-    downloadOrganisationPhoto: build.query<
-      DownloadOrganisationPhotoApiResponse,
-      DownloadOrganisationPhotoApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisation-photos/${queryArg.id}`,
-        params: {
-          variant: queryArg.variant,
-        },
-      }),
-    }),
-    listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/members`,
-      }),
-    }),
-    updateMember: build.mutation<UpdateMemberApiResponse, UpdateMemberApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/members/${queryArg.userId}`,
-        method: 'PATCH',
-        body: queryArg.body,
-      }),
-    }),
-    removeMember: build.mutation<RemoveMemberApiResponse, RemoveMemberApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/members/${queryArg.userId}`,
-        method: 'DELETE',
-      }),
-    }),
-    leaveOrganisation: build.mutation<
-      LeaveOrganisationApiResponse,
-      LeaveOrganisationApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/leave`,
-        method: 'POST',
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    listInvitations: build.query<
-      ListInvitationsApiResponse,
-      ListInvitationsApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/invitations`,
-      }),
-    }),
-    createInvitation: build.mutation<
-      CreateInvitationApiResponse,
-      CreateInvitationApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/invitations`,
-        method: 'POST',
-        body: queryArg.body,
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    revokeInvitation: build.mutation<
-      RevokeInvitationApiResponse,
-      RevokeInvitationApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/invitations/${queryArg.id}`,
-        method: 'DELETE',
-      }),
-    }),
-    listMyInvitations: build.query<
-      ListMyInvitationsApiResponse,
-      ListMyInvitationsApiArg
-    >({
-      query: () => ({ url: `/me/invitations` }),
-    }),
-    acceptInvitation: build.mutation<
-      AcceptInvitationApiResponse,
-      AcceptInvitationApiArg
-    >({
-      query: queryArg => ({
-        url: `/me/invitations/${queryArg.id}/accept`,
-        method: 'POST',
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    declineInvitation: build.mutation<
-      DeclineInvitationApiResponse,
-      DeclineInvitationApiArg
-    >({
-      query: queryArg => ({
-        url: `/me/invitations/${queryArg.id}/decline`,
-        method: 'POST',
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    uploadOrganisationFile: build.mutation<
-      UploadOrganisationFileApiResponse,
-      UploadOrganisationFileApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/files`,
-        method: 'POST',
-        body: queryArg.body,
-      }),
-    }),
-    downloadOrganisationFile: build.query<
-      DownloadOrganisationFileApiResponse,
-      DownloadOrganisationFileApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/files/${queryArg.id}`,
-        params: {
-          variant: queryArg.variant,
-        },
-      }),
-    }),
-    uploadMyFile: build.mutation<UploadMyFileApiResponse, UploadMyFileApiArg>({
-      query: queryArg => ({
-        url: `/me/files`,
-        method: 'POST',
-        body: queryArg.body,
-      }),
-    }),
-    downloadMyFile: build.query<
-      DownloadMyFileApiResponse,
-      DownloadMyFileApiArg
-    >({
-      query: queryArg => ({
-        url: `/me/files/${queryArg.id}`,
-        params: {
-          variant: queryArg.variant,
-        },
-      }),
-    }),
-    listAuditEntries: build.query<
-      ListAuditEntriesApiResponse,
-      ListAuditEntriesApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/audit-log`,
-        params: {
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-          category: queryArg.category,
-        },
-      }),
-    }),
-    pollNotifications: build.query<
-      PollNotificationsApiResponse,
-      PollNotificationsApiArg
-    >({
-      query: queryArg => ({
-        url: `/notifications`,
-        params: {
-          cursor: queryArg.cursor,
-          waitSeconds: queryArg.waitSeconds,
-          unreadCount: queryArg.unreadCount,
-        },
-      }),
-    }),
-    listInbox: build.query<ListInboxApiResponse, ListInboxApiArg>({
-      query: queryArg => ({
-        url: `/me/notifications`,
-        params: {
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-        },
-      }),
-    }),
-    markAllNotificationsRead: build.mutation<
-      MarkAllNotificationsReadApiResponse,
-      MarkAllNotificationsReadApiArg
-    >({
-      query: queryArg => ({
-        url: `/me/notifications/read`,
-        method: 'POST',
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    markNotificationRead: build.mutation<
-      MarkNotificationReadApiResponse,
-      MarkNotificationReadApiArg
-    >({
-      query: queryArg => ({
-        url: `/me/notifications/${queryArg.id}/read`,
-        method: 'POST',
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    registerDevice: build.mutation<
-      RegisterDeviceApiResponse,
-      RegisterDeviceApiArg
-    >({
-      query: queryArg => ({
-        url: `/me/devices`,
-        method: 'POST',
-        body: queryArg.body,
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    listDevices: build.query<ListDevicesApiResponse, ListDevicesApiArg>({
-      query: queryArg => ({
-        url: `/me/devices`,
-        params: {
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-        },
-      }),
-    }),
-    signOutDevice: build.mutation<
-      SignOutDeviceApiResponse,
-      SignOutDeviceApiArg
-    >({
-      query: queryArg => ({
-        url: `/me/devices/${queryArg.id}`,
-        method: 'DELETE',
-      }),
-    }),
-    listDependants: build.query<
-      ListDependantsApiResponse,
-      ListDependantsApiArg
-    >({
-      query: () => ({ url: `/me/dependants` }),
-    }),
-    createDependant: build.mutation<
-      CreateDependantApiResponse,
-      CreateDependantApiArg
-    >({
-      query: queryArg => ({
-        url: `/me/dependants`,
-        method: 'POST',
-        body: queryArg.body,
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    getDependant: build.query<GetDependantApiResponse, GetDependantApiArg>({
-      query: queryArg => ({ url: `/me/dependants/${queryArg.id}` }),
-    }),
-    updateDependant: build.mutation<
-      UpdateDependantApiResponse,
-      UpdateDependantApiArg
-    >({
-      query: queryArg => ({
-        url: `/me/dependants/${queryArg.id}`,
-        method: 'PATCH',
-        body: queryArg.body,
-      }),
-    }),
-    deleteDependant: build.mutation<
-      DeleteDependantApiResponse,
-      DeleteDependantApiArg
-    >({
-      query: queryArg => ({
-        url: `/me/dependants/${queryArg.id}`,
-        method: 'DELETE',
-      }),
-    }),
-    createPatientLinkCode: build.mutation<
-      CreatePatientLinkCodeApiResponse,
-      CreatePatientLinkCodeApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/link-codes`,
-        method: 'POST',
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    revokePatientLinkCodes: build.mutation<
-      RevokePatientLinkCodesApiResponse,
-      RevokePatientLinkCodesApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/link-codes`,
-        method: 'DELETE',
-      }),
-    }),
-    listLinkedAccounts: build.query<
-      ListLinkedAccountsApiResponse,
-      ListLinkedAccountsApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/links`,
-      }),
-    }),
-    unlinkAccount: build.mutation<
-      UnlinkAccountApiResponse,
-      UnlinkAccountApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/links/${queryArg.linkId}`,
-        method: 'DELETE',
-      }),
-    }),
-    listPatientLinks: build.query<
-      ListPatientLinksApiResponse,
-      ListPatientLinksApiArg
-    >({
-      query: () => ({ url: `/me/patient-links` }),
-    }),
-    createPatientLink: build.mutation<
-      CreatePatientLinkApiResponse,
-      CreatePatientLinkApiArg
-    >({
-      query: queryArg => ({
-        url: `/me/patient-links`,
-        method: 'POST',
-        body: queryArg.body,
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    endPatientLink: build.mutation<
-      EndPatientLinkApiResponse,
-      EndPatientLinkApiArg
-    >({
-      query: queryArg => ({
-        url: `/me/patient-links/${queryArg.id}`,
-        method: 'DELETE',
-      }),
-    }),
-    getMyRecord: build.query<GetMyRecordApiResponse, GetMyRecordApiArg>({
-      query: queryArg => ({ url: `/me/patient-links/${queryArg.id}` }),
-    }),
-    listMyAppointments: build.query<
-      ListMyAppointmentsApiResponse,
-      ListMyAppointmentsApiArg
-    >({
-      query: queryArg => ({
-        url: `/me/appointments`,
-        params: {
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-        },
-      }),
-    }),
-    getMyAppointment: build.query<
-      GetMyAppointmentApiResponse,
-      GetMyAppointmentApiArg
-    >({
-      query: queryArg => ({ url: `/me/appointments/${queryArg.id}` }),
-    }),
-    confirmMyAppointment: build.mutation<
-      ConfirmMyAppointmentApiResponse,
-      ConfirmMyAppointmentApiArg
-    >({
-      query: queryArg => ({
-        url: `/me/appointments/${queryArg.id}/confirm`,
-        method: 'POST',
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    cancelMyAppointment: build.mutation<
-      CancelMyAppointmentApiResponse,
-      CancelMyAppointmentApiArg
-    >({
-      query: queryArg => ({
-        url: `/me/appointments/${queryArg.id}/cancel`,
-        method: 'POST',
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    listMyPlanItems: build.query<
-      ListMyPlanItemsApiResponse,
-      ListMyPlanItemsApiArg
-    >({
-      query: queryArg => ({
-        url: `/me/patient-links/${queryArg.id}/plan-items`,
-      }),
-    }),
-    listMyInvoices: build.query<
-      ListMyInvoicesApiResponse,
-      ListMyInvoicesApiArg
-    >({
-      query: queryArg => ({
-        url: `/me/patient-links/${queryArg.id}/invoices`,
-        params: {
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-        },
-      }),
-    }),
-    downloadMyInvoicePdf: build.query<
-      DownloadMyInvoicePdfApiResponse,
-      DownloadMyInvoicePdfApiArg
-    >({
-      query: queryArg => ({
-        url: `/me/patient-links/${queryArg.id}/invoices/${queryArg.invoiceId}/pdf`,
-        params: {
-          locale: queryArg.locale,
-        },
-      }),
-    }),
-    getMyHealthFile: build.query<
-      GetMyHealthFileApiResponse,
-      GetMyHealthFileApiArg
-    >({
-      query: queryArg => ({
-        url: `/me/patient-links/${queryArg.id}/health-file`,
-      }),
-    }),
-    downloadMyHealthFileAttachment: build.query<
-      DownloadMyHealthFileAttachmentApiResponse,
-      DownloadMyHealthFileAttachmentApiArg
-    >({
-      query: queryArg => ({
-        url: `/me/patient-links/${queryArg.id}/health-file/files/${queryArg.fileId}`,
-        params: {
-          variant: queryArg.variant,
-        },
-      }),
-    }),
-    listRebookableClinics: build.query<
-      ListRebookableClinicsApiResponse,
-      ListRebookableClinicsApiArg
-    >({
-      query: () => ({ url: `/me/rebookable-clinics` }),
-    }),
-    listClinicFreeTimes: build.query<
-      ListClinicFreeTimesApiResponse,
-      ListClinicFreeTimesApiArg
-    >({
-      query: queryArg => ({
-        url: `/me/rebookable-clinics/${queryArg.id}/free-times`,
-        params: {
-          date: queryArg.date,
-        },
-      }),
-    }),
-    listMyBookingRequests: build.query<
-      ListMyBookingRequestsApiResponse,
-      ListMyBookingRequestsApiArg
-    >({
-      query: queryArg => ({
-        url: `/me/booking-requests`,
-        params: {
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-          status: queryArg.status,
-        },
-      }),
-    }),
-    createBookingRequest: build.mutation<
-      CreateBookingRequestApiResponse,
-      CreateBookingRequestApiArg
-    >({
-      query: queryArg => ({
-        url: `/me/booking-requests`,
-        method: 'POST',
-        body: queryArg.body,
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    getMyBookingRequest: build.query<
-      GetMyBookingRequestApiResponse,
-      GetMyBookingRequestApiArg
-    >({
-      query: queryArg => ({ url: `/me/booking-requests/${queryArg.id}` }),
-    }),
-    updateBookingRequest: build.mutation<
-      UpdateBookingRequestApiResponse,
-      UpdateBookingRequestApiArg
-    >({
-      query: queryArg => ({
-        url: `/me/booking-requests/${queryArg.id}`,
-        method: 'PATCH',
-        body: queryArg.body,
-      }),
-    }),
-    cancelBookingRequest: build.mutation<
-      CancelBookingRequestApiResponse,
-      CancelBookingRequestApiArg
-    >({
-      query: queryArg => ({
-        url: `/me/booking-requests/${queryArg.id}/cancel`,
-        method: 'POST',
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    listBookingRequests: build.query<
-      ListBookingRequestsApiResponse,
-      ListBookingRequestsApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/booking-requests`,
-        params: {
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-        },
-      }),
-    }),
-    getBookingRequest: build.query<
-      GetBookingRequestApiResponse,
-      GetBookingRequestApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/booking-requests/${queryArg.id}`,
-      }),
-    }),
-    acceptBookingRequest: build.mutation<
-      AcceptBookingRequestApiResponse,
-      AcceptBookingRequestApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/booking-requests/${queryArg.id}/accept`,
-        method: 'POST',
-        body: queryArg.body,
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    declineBookingRequest: build.mutation<
-      DeclineBookingRequestApiResponse,
-      DeclineBookingRequestApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/booking-requests/${queryArg.id}/decline`,
-        method: 'POST',
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    listPartners: build.query<ListPartnersApiResponse, ListPartnersApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/partners`,
-        params: {
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-          type: queryArg['type'],
-          query: queryArg.query,
-        },
-      }),
-    }),
-    getPartner: build.query<GetPartnerApiResponse, GetPartnerApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/partners/${queryArg.id}`,
-      }),
-    }),
-    listLabCases: build.query<ListLabCasesApiResponse, ListLabCasesApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/lab-cases`,
-        params: {
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-          status: queryArg.status,
-          kind: queryArg.kind,
-          patientId: queryArg.patientId,
-          partnerId: queryArg.partnerId,
-          externalProviderName: queryArg.externalProviderName,
-          deliveredMonth: queryArg.deliveredMonth,
-          query: queryArg.query,
-        },
-      }),
-    }),
-    createLabCase: build.mutation<
-      CreateLabCaseApiResponse,
-      CreateLabCaseApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/lab-cases`,
-        method: 'POST',
-        body: queryArg.body,
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    getLabCase: build.query<GetLabCaseApiResponse, GetLabCaseApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/lab-cases/${queryArg.id}`,
-      }),
-    }),
-    updateLabCase: build.mutation<
-      UpdateLabCaseApiResponse,
-      UpdateLabCaseApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/lab-cases/${queryArg.id}`,
-        method: 'PATCH',
-        body: queryArg.body,
-      }),
-    }),
-    withdrawLabCase: build.mutation<
-      WithdrawLabCaseApiResponse,
-      WithdrawLabCaseApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/lab-cases/${queryArg.id}`,
-        method: 'DELETE',
-      }),
-    }),
-    getLabCaseCounts: build.query<
-      GetLabCaseCountsApiResponse,
-      GetLabCaseCountsApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/lab-case-counts`,
-      }),
-    }),
-    listLabCaseTotals: build.query<
-      ListLabCaseTotalsApiResponse,
-      ListLabCaseTotalsApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/lab-case-totals`,
-        params: {
-          month: queryArg.month,
-        },
-      }),
-    }),
-    listExternalProviders: build.query<
-      ListExternalProvidersApiResponse,
-      ListExternalProvidersApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/external-providers`,
-        params: {
-          kind: queryArg.kind,
-        },
-      }),
-    }),
-    createLabCaseComment: build.mutation<
-      CreateLabCaseCommentApiResponse,
-      CreateLabCaseCommentApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/lab-cases/${queryArg.id}/comments`,
-        method: 'POST',
-        body: queryArg.body,
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    updateLabCaseComment: build.mutation<
-      UpdateLabCaseCommentApiResponse,
-      UpdateLabCaseCommentApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/lab-cases/${queryArg.id}/comments/${queryArg.commentId}`,
-        method: 'PATCH',
-        body: queryArg.body,
-      }),
-    }),
-    deleteLabCaseComment: build.mutation<
-      DeleteLabCaseCommentApiResponse,
-      DeleteLabCaseCommentApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/lab-cases/${queryArg.id}/comments/${queryArg.commentId}`,
-        method: 'DELETE',
-      }),
-    }),
-    getLabCaseFile: build.query<
-      GetLabCaseFileApiResponse,
-      GetLabCaseFileApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/lab-cases/${queryArg.id}/files/${queryArg.fileId}`,
-        params: {
-          variant: queryArg.variant,
-        },
-      }),
-    }),
-    addLabCaseResult: build.mutation<
-      AddLabCaseResultApiResponse,
-      AddLabCaseResultApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/lab-cases/${queryArg.id}/results`,
-        method: 'POST',
-        body: queryArg.body,
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    removeLabCaseResult: build.mutation<
-      RemoveLabCaseResultApiResponse,
-      RemoveLabCaseResultApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/lab-cases/${queryArg.id}/results/${queryArg.fileId}`,
-        method: 'DELETE',
-      }),
-    }),
-    saveLabCaseResults: build.mutation<
-      SaveLabCaseResultsApiResponse,
-      SaveLabCaseResultsApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/lab-cases/${queryArg.id}/save-results`,
-        method: 'POST',
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    listPriceRequests: build.query<
-      ListPriceRequestsApiResponse,
-      ListPriceRequestsApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/price-requests`,
-        params: {
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-          status: queryArg.status,
-        },
-      }),
-    }),
-    createPriceRequest: build.mutation<
-      CreatePriceRequestApiResponse,
-      CreatePriceRequestApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/price-requests`,
-        method: 'POST',
-        body: queryArg.body,
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    getPriceRequest: build.query<
-      GetPriceRequestApiResponse,
-      GetPriceRequestApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/price-requests/${queryArg.id}`,
-      }),
-    }),
-    quotePriceRequest: build.mutation<
-      QuotePriceRequestApiResponse,
-      QuotePriceRequestApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/price-requests/${queryArg.id}`,
-        method: 'PATCH',
-        body: queryArg.body,
-      }),
-    }),
-    withdrawPriceRequest: build.mutation<
-      WithdrawPriceRequestApiResponse,
-      WithdrawPriceRequestApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/price-requests/${queryArg.id}`,
-        method: 'DELETE',
-      }),
-    }),
-    acceptPriceRequest: build.mutation<
-      AcceptPriceRequestApiResponse,
-      AcceptPriceRequestApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/price-requests/${queryArg.id}/accept`,
-        method: 'POST',
-        body: queryArg.body,
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    declinePriceRequest: build.mutation<
-      DeclinePriceRequestApiResponse,
-      DeclinePriceRequestApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/price-requests/${queryArg.id}/decline`,
-        method: 'POST',
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    listPriceComparisons: build.query<
-      ListPriceComparisonsApiResponse,
-      ListPriceComparisonsApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/price-comparisons`,
-        params: {
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-        },
-      }),
-    }),
-    createPriceComparison: build.mutation<
-      CreatePriceComparisonApiResponse,
-      CreatePriceComparisonApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/price-comparisons`,
-        method: 'POST',
-        body: queryArg.body,
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    getPriceComparison: build.query<
-      GetPriceComparisonApiResponse,
-      GetPriceComparisonApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/price-comparisons/${queryArg.id}`,
-      }),
-    }),
-    updatePriceComparison: build.mutation<
-      UpdatePriceComparisonApiResponse,
-      UpdatePriceComparisonApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/price-comparisons/${queryArg.id}`,
-        method: 'PATCH',
-        body: queryArg.body,
-      }),
-    }),
-    deletePriceComparison: build.mutation<
-      DeletePriceComparisonApiResponse,
-      DeletePriceComparisonApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/price-comparisons/${queryArg.id}`,
-        method: 'DELETE',
-      }),
-    }),
-    listProducts: build.query<ListProductsApiResponse, ListProductsApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/products`,
-        params: {
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-          query: queryArg.query,
-          stockLevel: queryArg.stockLevel,
-        },
-      }),
-    }),
-    createProduct: build.mutation<
-      CreateProductApiResponse,
-      CreateProductApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/products`,
-        method: 'POST',
-        body: queryArg.body,
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    getProduct: build.query<GetProductApiResponse, GetProductApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/products/${queryArg.id}`,
-      }),
-    }),
-    updateProduct: build.mutation<
-      UpdateProductApiResponse,
-      UpdateProductApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/products/${queryArg.id}`,
-        method: 'PATCH',
-        body: queryArg.body,
-      }),
-    }),
-    deleteProduct: build.mutation<
-      DeleteProductApiResponse,
-      DeleteProductApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/products/${queryArg.id}`,
-        method: 'DELETE',
-      }),
-    }),
-    restockProduct: build.mutation<
-      RestockProductApiResponse,
-      RestockProductApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/products/${queryArg.id}/restock`,
-        method: 'POST',
-        body: queryArg.body,
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    listCatalogueProducts: build.query<
-      ListCatalogueProductsApiResponse,
-      ListCatalogueProductsApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/partners/${queryArg.id}/products`,
-        params: {
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-          query: queryArg.query,
-          ids: queryArg.ids,
-        },
-      }),
-    }),
-    downloadProductPhoto: build.query<
-      DownloadProductPhotoApiResponse,
-      DownloadProductPhotoApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/product-photos/${queryArg.id}`,
-        params: {
-          variant: queryArg.variant,
-        },
-      }),
-    }),
-    listOrders: build.query<ListOrdersApiResponse, ListOrdersApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/orders`,
-        params: {
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-          status: queryArg.status,
-        },
-      }),
-    }),
-    createOrder: build.mutation<CreateOrderApiResponse, CreateOrderApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/orders`,
-        method: 'POST',
-        body: queryArg.body,
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    getOrderCounts: build.query<
-      GetOrderCountsApiResponse,
-      GetOrderCountsApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/order-counts`,
-      }),
-    }),
-    getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/orders/${queryArg.id}`,
-      }),
-    }),
-    changeOrderStatus: build.mutation<
-      ChangeOrderStatusApiResponse,
-      ChangeOrderStatusApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/orders/${queryArg.id}`,
-        method: 'PATCH',
-        body: queryArg.body,
-      }),
-    }),
-    listGroupBuys: build.query<ListGroupBuysApiResponse, ListGroupBuysApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/group-buys`,
-        params: {
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-          phase: queryArg.phase,
-        },
-      }),
-    }),
-    createGroupBuy: build.mutation<
-      CreateGroupBuyApiResponse,
-      CreateGroupBuyApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/group-buys`,
-        method: 'POST',
-        body: queryArg.body,
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    getGroupBuy: build.query<GetGroupBuyApiResponse, GetGroupBuyApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/group-buys/${queryArg.id}`,
-      }),
-    }),
-    updateGroupBuy: build.mutation<
-      UpdateGroupBuyApiResponse,
-      UpdateGroupBuyApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/group-buys/${queryArg.id}`,
-        method: 'PATCH',
-        body: queryArg.body,
-      }),
-    }),
-    deleteGroupBuy: build.mutation<
-      DeleteGroupBuyApiResponse,
-      DeleteGroupBuyApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/group-buys/${queryArg.id}`,
-        method: 'DELETE',
-      }),
-    }),
-    closeGroupBuy: build.mutation<
-      CloseGroupBuyApiResponse,
-      CloseGroupBuyApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/group-buys/${queryArg.id}/close`,
-        method: 'POST',
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    listGroupBuyJoins: build.query<
-      ListGroupBuyJoinsApiResponse,
-      ListGroupBuyJoinsApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/group-buys/${queryArg.id}/joins`,
-        params: {
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-        },
-      }),
-    }),
-    joinGroupBuy: build.mutation<JoinGroupBuyApiResponse, JoinGroupBuyApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/group-buys/${queryArg.id}/joins`,
-        method: 'POST',
-        body: queryArg.body,
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    withdrawFromGroupBuy: build.mutation<
-      WithdrawFromGroupBuyApiResponse,
-      WithdrawFromGroupBuyApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/group-buys/${queryArg.id}/joins`,
-        method: 'DELETE',
-      }),
-    }),
-    listExploreListings: build.query<
-      ListExploreListingsApiResponse,
-      ListExploreListingsApiArg
-    >({
-      query: queryArg => ({
-        url: `/explore/organisations`,
-        params: {
-          country: queryArg.country,
-          type: queryArg['type'],
-          query: queryArg.query,
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-          south: queryArg.south,
-          north: queryArg.north,
-          west: queryArg.west,
-          east: queryArg.east,
-          lat: queryArg.lat,
-          lng: queryArg.lng,
-        },
-      }),
-    }),
-    getExploreListing: build.query<
-      GetExploreListingApiResponse,
-      GetExploreListingApiArg
-    >({
-      query: queryArg => ({ url: `/explore/organisations/${queryArg.id}` }),
-    }),
-    listExploreClusters: build.query<
-      ListExploreClustersApiResponse,
-      ListExploreClustersApiArg
-    >({
-      query: queryArg => ({
-        url: `/explore/clusters`,
-        params: {
-          country: queryArg.country,
-          type: queryArg['type'],
-          query: queryArg.query,
-          south: queryArg.south,
-          north: queryArg.north,
-          west: queryArg.west,
-          east: queryArg.east,
-        },
-      }),
-    }),
-    getExploreBounds: build.query<
-      GetExploreBoundsApiResponse,
-      GetExploreBoundsApiArg
-    >({
-      query: queryArg => ({
-        url: `/explore/bounds`,
-        params: {
-          country: queryArg.country,
-          type: queryArg['type'],
-          query: queryArg.query,
-        },
-      }),
-    }),
-    getDentistProfile: build.query<
-      GetDentistProfileApiResponse,
-      GetDentistProfileApiArg
-    >({
-      query: () => ({ url: `/me/dentist-profile` }),
-    }),
-    saveDentistProfile: build.mutation<
-      SaveDentistProfileApiResponse,
-      SaveDentistProfileApiArg
-    >({
-      query: queryArg => ({
-        url: `/me/dentist-profile`,
-        method: 'PUT',
-        body: queryArg.body,
-      }),
-    }),
-    deleteDentistProfile: build.mutation<
-      DeleteDentistProfileApiResponse,
-      DeleteDentistProfileApiArg
-    >({
-      query: () => ({ url: `/me/dentist-profile`, method: 'DELETE' }),
-    }),
-    listProfileCases: build.query<
-      ListProfileCasesApiResponse,
-      ListProfileCasesApiArg
-    >({
-      query: () => ({ url: `/me/profile-cases` }),
-    }),
-    createProfileCase: build.mutation<
-      CreateProfileCaseApiResponse,
-      CreateProfileCaseApiArg
-    >({
-      query: queryArg => ({
-        url: `/me/profile-cases`,
-        method: 'POST',
-        body: queryArg.body,
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    getProfileCase: build.query<
-      GetProfileCaseApiResponse,
-      GetProfileCaseApiArg
-    >({
-      query: queryArg => ({ url: `/me/profile-cases/${queryArg.id}` }),
-    }),
-    updateProfileCase: build.mutation<
-      UpdateProfileCaseApiResponse,
-      UpdateProfileCaseApiArg
-    >({
-      query: queryArg => ({
-        url: `/me/profile-cases/${queryArg.id}`,
-        method: 'PATCH',
-        body: queryArg.body,
-      }),
-    }),
-    deleteProfileCase: build.mutation<
-      DeleteProfileCaseApiResponse,
-      DeleteProfileCaseApiArg
-    >({
-      query: queryArg => ({
-        url: `/me/profile-cases/${queryArg.id}`,
-        method: 'DELETE',
-      }),
-    }),
-    getPublicPage: build.query<GetPublicPageApiResponse, GetPublicPageApiArg>({
-      query: queryArg => ({
-        url: `/d/${queryArg.slug}`,
-        params: {
-          lang: queryArg.lang,
-        },
-      }),
-    }),
-    getPublicPagePhoto: build.query<
-      GetPublicPagePhotoApiResponse,
-      GetPublicPagePhotoApiArg
-    >({
-      query: queryArg => ({
-        url: `/d/${queryArg.slug}/photos/${queryArg.fileId}`,
-        params: {
-          variant: queryArg.variant,
-        },
-      }),
-    }),
-    getPagePreviewLink: build.query<
-      GetPagePreviewLinkApiResponse,
-      GetPagePreviewLinkApiArg
-    >({
-      query: () => ({ url: `/me/dentist-profile/preview` }),
-    }),
-    getPagePreview: build.query<
-      GetPagePreviewApiResponse,
-      GetPagePreviewApiArg
-    >({
-      query: queryArg => ({
-        url: `/page-previews/${queryArg.token}`,
-        params: {
-          lang: queryArg.lang,
-        },
-      }),
-    }),
-    getPagePreviewPhoto: build.query<
-      GetPagePreviewPhotoApiResponse,
-      GetPagePreviewPhotoApiArg
-    >({
-      query: queryArg => ({
-        url: `/page-previews/${queryArg.token}/photos/${queryArg.fileId}`,
-        params: {
-          variant: queryArg.variant,
-        },
-      }),
-    }),
-    getPublicPageAsset: build.query<
-      GetPublicPageAssetApiResponse,
-      GetPublicPageAssetApiArg
-    >({
-      query: queryArg => ({ url: `/assets/${queryArg.name}` }),
-    }),
-    getSitemap: build.query<GetSitemapApiResponse, GetSitemapApiArg>({
-      query: queryArg => ({
-        url: `/sitemap.xml`,
-        params: {
-          part: queryArg.part,
-        },
-      }),
-    }),
-    getRobots: build.query<GetRobotsApiResponse, GetRobotsApiArg>({
-      query: () => ({ url: `/robots.txt` }),
-    }),
-    listCourses: build.query<ListCoursesApiResponse, ListCoursesApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/courses`,
-        params: {
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-          period: queryArg.period,
-        },
-      }),
-    }),
-    createCourse: build.mutation<CreateCourseApiResponse, CreateCourseApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/courses`,
-        method: 'POST',
-        body: queryArg.body,
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    getCourse: build.query<GetCourseApiResponse, GetCourseApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/courses/${queryArg.id}`,
-      }),
-    }),
-    updateCourse: build.mutation<UpdateCourseApiResponse, UpdateCourseApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/courses/${queryArg.id}`,
-        method: 'PATCH',
-        body: queryArg.body,
-      }),
-    }),
-    deleteCourse: build.mutation<DeleteCourseApiResponse, DeleteCourseApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/courses/${queryArg.id}`,
-        method: 'DELETE',
-      }),
-    }),
-    listOpenCourses: build.query<
-      ListOpenCoursesApiResponse,
-      ListOpenCoursesApiArg
-    >({
-      query: queryArg => ({
-        url: `/explore/courses`,
-        params: {
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-          academyId: queryArg.academyId,
-          country: queryArg.country,
-        },
-      }),
-    }),
-    getCourseListing: build.query<
-      GetCourseListingApiResponse,
-      GetCourseListingApiArg
-    >({
-      query: queryArg => ({ url: `/explore/courses/${queryArg.id}` }),
-    }),
-    listCourseParticipants: build.query<
-      ListCourseParticipantsApiResponse,
-      ListCourseParticipantsApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/courses/${queryArg.id}/enrolments`,
-        params: {
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-          status: queryArg.status,
-        },
-      }),
-    }),
-    updateCourseParticipant: build.mutation<
-      UpdateCourseParticipantApiResponse,
-      UpdateCourseParticipantApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/courses/${queryArg.id}/enrolments/${queryArg.enrolmentId}`,
-        method: 'PATCH',
-        body: queryArg.body,
-      }),
-    }),
-    deleteCourseParticipant: build.mutation<
-      DeleteCourseParticipantApiResponse,
-      DeleteCourseParticipantApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/courses/${queryArg.id}/enrolments/${queryArg.enrolmentId}`,
-        method: 'DELETE',
-      }),
-    }),
-    listMyEnrolments: build.query<
-      ListMyEnrolmentsApiResponse,
-      ListMyEnrolmentsApiArg
-    >({
-      query: queryArg => ({
-        url: `/me/enrolments`,
-        params: {
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-          period: queryArg.period,
-        },
-      }),
-    }),
-    createEnrolment: build.mutation<
-      CreateEnrolmentApiResponse,
-      CreateEnrolmentApiArg
-    >({
-      query: queryArg => ({
-        url: `/me/enrolments`,
-        method: 'POST',
-        body: queryArg.body,
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    getMyEnrolment: build.query<
-      GetMyEnrolmentApiResponse,
-      GetMyEnrolmentApiArg
-    >({
-      query: queryArg => ({ url: `/me/enrolments/${queryArg.id}` }),
-    }),
-    cancelMyEnrolment: build.mutation<
-      CancelMyEnrolmentApiResponse,
-      CancelMyEnrolmentApiArg
-    >({
-      query: queryArg => ({
-        url: `/me/enrolments/${queryArg.id}/cancel`,
-        method: 'POST',
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    listImports: build.query<ListImportsApiResponse, ListImportsApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/imports`,
-        params: {
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-        },
-      }),
-    }),
-    createImport: build.mutation<CreateImportApiResponse, CreateImportApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/imports`,
-        method: 'POST',
-        body: queryArg.body,
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    getImport: build.query<GetImportApiResponse, GetImportApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/imports/${queryArg.id}`,
-      }),
-    }),
-    updateImport: build.mutation<UpdateImportApiResponse, UpdateImportApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/imports/${queryArg.id}`,
-        method: 'PATCH',
-        body: queryArg.importOptions,
-      }),
-    }),
-    deleteImport: build.mutation<DeleteImportApiResponse, DeleteImportApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/imports/${queryArg.id}`,
-        method: 'DELETE',
-      }),
-    }),
-    startImport: build.mutation<StartImportApiResponse, StartImportApiArg>({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/imports/${queryArg.id}/start`,
-        method: 'POST',
-        headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
-        },
-      }),
-    }),
-    downloadImportProblems: build.query<
-      DownloadImportProblemsApiResponse,
-      DownloadImportProblemsApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/imports/${queryArg.id}/problems`,
-        params: {
-          locale: queryArg.locale,
-        },
-      }),
-    }),
-    getOrganisationExportSummary: build.query<
-      GetOrganisationExportSummaryApiResponse,
-      GetOrganisationExportSummaryApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/export/summary`,
-      }),
-    }),
-    downloadOrganisationExport: build.query<
-      DownloadOrganisationExportApiResponse,
-      DownloadOrganisationExportApiArg
-    >({
-      query: queryArg => ({
-        url: `/organisations/${queryArg.organisationId}/export`,
-      }),
-    }),
-    getMyExportSummary: build.query<
-      GetMyExportSummaryApiResponse,
-      GetMyExportSummaryApiArg
-    >({
-      query: () => ({ url: `/me/export/summary` }),
-    }),
-    downloadMyExport: build.query<
-      DownloadMyExportApiResponse,
-      DownloadMyExportApiArg
-    >({
-      query: () => ({ url: `/me/export` }),
-    }),
-  }),
-  overrideExisting: false,
-});
+export const addTagTypes = [
+  'devices',
+  'account',
+  'invitations',
+  'organisations',
+  'members',
+  'dentistProfile',
+  'notifications',
+  'patients',
+  'healthFiles',
+  'patientLinks',
+  'invoices',
+  'imports',
+  'labCases',
+  'planItems',
+  'appointments',
+  'availability',
+  'visitNotes',
+  'bookingRequests',
+  'priceList',
+  'dependants',
+  'workingHours',
+  'followUps',
+  'expenses',
+  'priceRequests',
+  'priceComparisons',
+  'products',
+  'orders',
+  'groupBuys',
+  'courses',
+  'enrolments',
+] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: build => ({
+      getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+        query: () => ({ url: `/health` }),
+        providesTags: [],
+      }),
+      uploadOrganisationFile: build.mutation<
+        UploadOrganisationFileApiResponse,
+        UploadOrganisationFileApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/files`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+      downloadOrganisationFile: build.query<
+        DownloadOrganisationFileApiResponse,
+        DownloadOrganisationFileApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/files/${queryArg.id}`,
+          params: {
+            variant: queryArg.variant,
+          },
+        }),
+        providesTags: [],
+      }),
+      uploadMyFile: build.mutation<UploadMyFileApiResponse, UploadMyFileApiArg>(
+        {
+          query: queryArg => ({
+            url: `/me/files`,
+            method: 'POST',
+            body: queryArg.body,
+          }),
+          invalidatesTags: [],
+        },
+      ),
+      downloadMyFile: build.query<
+        DownloadMyFileApiResponse,
+        DownloadMyFileApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/files/${queryArg.id}`,
+          params: {
+            variant: queryArg.variant,
+          },
+        }),
+        providesTags: [],
+      }),
+      listChannels: build.query<ListChannelsApiResponse, ListChannelsApiArg>({
+        query: () => ({ url: `/auth/channels` }),
+        providesTags: [],
+      }),
+      sendCode: build.mutation<SendCodeApiResponse, SendCodeApiArg>({
+        query: queryArg => ({
+          url: `/auth/code`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+      signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+        query: queryArg => ({
+          url: `/auth/sign-out`,
+          method: 'POST',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['devices'],
+      }),
+      changeDestination: build.mutation<
+        ChangeDestinationApiResponse,
+        ChangeDestinationApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/destination`,
+          method: 'PUT',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['account', 'invitations'],
+      }),
+      getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
+        query: () => ({ url: `/me` }),
+        providesTags: ['account', 'organisations'],
+      }),
+      updateAccount: build.mutation<
+        UpdateAccountApiResponse,
+        UpdateAccountApiArg
+      >({
+        query: queryArg => ({
+          url: `/me`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['account', 'members', 'dentistProfile'],
+      }),
+      createOrganisation: build.mutation<
+        CreateOrganisationApiResponse,
+        CreateOrganisationApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['organisations', 'account'],
+      }),
+      setOrganisationCoverPhoto: build.mutation<
+        SetOrganisationCoverPhotoApiResponse,
+        SetOrganisationCoverPhotoApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/cover-photo`,
+          method: 'PUT',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['organisations'],
+      }),
+      removeOrganisationPhoto: build.mutation<
+        RemoveOrganisationPhotoApiResponse,
+        RemoveOrganisationPhotoApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/photos/${queryArg.id}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['organisations'],
+      }),
+      downloadOrganisationPhoto: build.query<
+        DownloadOrganisationPhotoApiResponse,
+        DownloadOrganisationPhotoApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisation-photos/${queryArg.id}`,
+          params: {
+            variant: queryArg.variant,
+          },
+        }),
+        providesTags: [],
+      }),
+      listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/members`,
+        }),
+        providesTags: ['members'],
+      }),
+      listInvitations: build.query<
+        ListInvitationsApiResponse,
+        ListInvitationsApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/invitations`,
+        }),
+        providesTags: ['invitations'],
+      }),
+      createInvitation: build.mutation<
+        CreateInvitationApiResponse,
+        CreateInvitationApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/invitations`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['invitations'],
+      }),
+      revokeInvitation: build.mutation<
+        RevokeInvitationApiResponse,
+        RevokeInvitationApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/invitations/${queryArg.id}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['invitations'],
+      }),
+      listMyInvitations: build.query<
+        ListMyInvitationsApiResponse,
+        ListMyInvitationsApiArg
+      >({
+        query: () => ({ url: `/me/invitations` }),
+        providesTags: ['invitations'],
+      }),
+      acceptInvitation: build.mutation<
+        AcceptInvitationApiResponse,
+        AcceptInvitationApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/invitations/${queryArg.id}/accept`,
+          method: 'POST',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['invitations', 'members', 'account'],
+      }),
+      declineInvitation: build.mutation<
+        DeclineInvitationApiResponse,
+        DeclineInvitationApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/invitations/${queryArg.id}/decline`,
+          method: 'POST',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['invitations'],
+      }),
+      pollNotifications: build.query<
+        PollNotificationsApiResponse,
+        PollNotificationsApiArg
+      >({
+        query: queryArg => ({
+          url: `/notifications`,
+          params: {
+            cursor: queryArg.cursor,
+            changeCursor: queryArg.changeCursor,
+            waitSeconds: queryArg.waitSeconds,
+            unreadCount: queryArg.unreadCount,
+          },
+        }),
+        providesTags: [],
+      }),
+      listInbox: build.query<ListInboxApiResponse, ListInboxApiArg>({
+        query: queryArg => ({
+          url: `/me/notifications`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['notifications'],
+      }),
+      markAllNotificationsRead: build.mutation<
+        MarkAllNotificationsReadApiResponse,
+        MarkAllNotificationsReadApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/notifications/read`,
+          method: 'POST',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['notifications'],
+      }),
+      markNotificationRead: build.mutation<
+        MarkNotificationReadApiResponse,
+        MarkNotificationReadApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/notifications/${queryArg.id}/read`,
+          method: 'POST',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['notifications'],
+      }),
+      registerDevice: build.mutation<
+        RegisterDeviceApiResponse,
+        RegisterDeviceApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/devices`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['devices'],
+      }),
+      listDevices: build.query<ListDevicesApiResponse, ListDevicesApiArg>({
+        query: queryArg => ({
+          url: `/me/devices`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['devices'],
+      }),
+      signOutDevice: build.mutation<
+        SignOutDeviceApiResponse,
+        SignOutDeviceApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/devices/${queryArg.id}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['devices'],
+      }),
+      listAuditEntries: build.query<
+        ListAuditEntriesApiResponse,
+        ListAuditEntriesApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/audit-log`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            category: queryArg.category,
+          },
+        }),
+        providesTags: [
+          'members',
+          'invitations',
+          'patients',
+          'healthFiles',
+          'patientLinks',
+          'invoices',
+          'imports',
+        ],
+      }),
+      listPatients: build.query<ListPatientsApiResponse, ListPatientsApiArg>({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            query: queryArg.query,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ['patients'],
+      }),
+      createPatient: build.mutation<
+        CreatePatientApiResponse,
+        CreatePatientApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['patients'],
+      }),
+      listPatientDuplicates: build.query<
+        ListPatientDuplicatesApiResponse,
+        ListPatientDuplicatesApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patient-duplicates`,
+          params: {
+            name: queryArg.name,
+            phone: queryArg.phone,
+            birthDate: queryArg.birthDate,
+          },
+        }),
+        providesTags: ['patients'],
+      }),
+      getPatient: build.query<GetPatientApiResponse, GetPatientApiArg>({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}`,
+        }),
+        providesTags: ['patients', 'healthFiles', 'invoices'],
+      }),
+      updatePatient: build.mutation<
+        UpdatePatientApiResponse,
+        UpdatePatientApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['patients', 'labCases'],
+      }),
+      deletePatient: build.mutation<
+        DeletePatientApiResponse,
+        DeletePatientApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: [
+          'patients',
+          'healthFiles',
+          'planItems',
+          'patientLinks',
+          'appointments',
+          'availability',
+          'visitNotes',
+          'bookingRequests',
+          'invoices',
+          'labCases',
+        ],
+      }),
+      listPlanItems: build.query<ListPlanItemsApiResponse, ListPlanItemsApiArg>(
+        {
+          query: queryArg => ({
+            url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/plan-items`,
+          }),
+          providesTags: ['planItems'],
+        },
+      ),
+      createPlanItem: build.mutation<
+        CreatePlanItemApiResponse,
+        CreatePlanItemApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/plan-items`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['planItems'],
+      }),
+      updatePlanItem: build.mutation<
+        UpdatePlanItemApiResponse,
+        UpdatePlanItemApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/plan-items/${queryArg.itemId}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['planItems'],
+      }),
+      deletePlanItem: build.mutation<
+        DeletePlanItemApiResponse,
+        DeletePlanItemApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/plan-items/${queryArg.itemId}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['planItems', 'invoices'],
+      }),
+      getHealthFile: build.query<GetHealthFileApiResponse, GetHealthFileApiArg>(
+        {
+          query: queryArg => ({
+            url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/health-file`,
+          }),
+          providesTags: ['healthFiles'],
+        },
+      ),
+      updateHealthFile: build.mutation<
+        UpdateHealthFileApiResponse,
+        UpdateHealthFileApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/health-file`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['healthFiles'],
+      }),
+      createHealthFileAttachment: build.mutation<
+        CreateHealthFileAttachmentApiResponse,
+        CreateHealthFileAttachmentApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/health-file/files`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['healthFiles'],
+      }),
+      downloadHealthFileAttachment: build.query<
+        DownloadHealthFileAttachmentApiResponse,
+        DownloadHealthFileAttachmentApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/health-file/files/${queryArg.fileId}`,
+          params: {
+            variant: queryArg.variant,
+          },
+        }),
+        providesTags: [],
+      }),
+      deleteHealthFileAttachment: build.mutation<
+        DeleteHealthFileAttachmentApiResponse,
+        DeleteHealthFileAttachmentApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/health-file/files/${queryArg.fileId}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['healthFiles', 'labCases'],
+      }),
+      listPriceListItems: build.query<
+        ListPriceListItemsApiResponse,
+        ListPriceListItemsApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/price-list-items`,
+        }),
+        providesTags: ['priceList'],
+      }),
+      createPriceListItem: build.mutation<
+        CreatePriceListItemApiResponse,
+        CreatePriceListItemApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/price-list-items`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['priceList'],
+      }),
+      updatePriceListItem: build.mutation<
+        UpdatePriceListItemApiResponse,
+        UpdatePriceListItemApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/price-list-items/${queryArg.id}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['priceList'],
+      }),
+      deletePriceListItem: build.mutation<
+        DeletePriceListItemApiResponse,
+        DeletePriceListItemApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/price-list-items/${queryArg.id}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['priceList'],
+      }),
+      listDependants: build.query<
+        ListDependantsApiResponse,
+        ListDependantsApiArg
+      >({
+        query: () => ({ url: `/me/dependants` }),
+        providesTags: ['dependants', 'patientLinks'],
+      }),
+      createDependant: build.mutation<
+        CreateDependantApiResponse,
+        CreateDependantApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/dependants`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['dependants'],
+      }),
+      getDependant: build.query<GetDependantApiResponse, GetDependantApiArg>({
+        query: queryArg => ({ url: `/me/dependants/${queryArg.id}` }),
+        providesTags: ['dependants', 'patientLinks'],
+      }),
+      updateDependant: build.mutation<
+        UpdateDependantApiResponse,
+        UpdateDependantApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/dependants/${queryArg.id}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: [
+          'dependants',
+          'patientLinks',
+          'bookingRequests',
+          'appointments',
+        ],
+      }),
+      deleteDependant: build.mutation<
+        DeleteDependantApiResponse,
+        DeleteDependantApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/dependants/${queryArg.id}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: [
+          'dependants',
+          'patientLinks',
+          'bookingRequests',
+          'appointments',
+        ],
+      }),
+      createPatientLinkCode: build.mutation<
+        CreatePatientLinkCodeApiResponse,
+        CreatePatientLinkCodeApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/link-codes`,
+          method: 'POST',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['patientLinks'],
+      }),
+      revokePatientLinkCodes: build.mutation<
+        RevokePatientLinkCodesApiResponse,
+        RevokePatientLinkCodesApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/link-codes`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['patientLinks'],
+      }),
+      listLinkedAccounts: build.query<
+        ListLinkedAccountsApiResponse,
+        ListLinkedAccountsApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/links`,
+        }),
+        providesTags: ['patientLinks'],
+      }),
+      unlinkAccount: build.mutation<
+        UnlinkAccountApiResponse,
+        UnlinkAccountApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/links/${queryArg.linkId}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['patientLinks', 'appointments', 'bookingRequests'],
+      }),
+      listPatientLinks: build.query<
+        ListPatientLinksApiResponse,
+        ListPatientLinksApiArg
+      >({
+        query: () => ({ url: `/me/patient-links` }),
+        providesTags: ['patientLinks', 'patients', 'organisations', 'account'],
+      }),
+      createPatientLink: build.mutation<
+        CreatePatientLinkApiResponse,
+        CreatePatientLinkApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/patient-links`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['patientLinks', 'appointments', 'bookingRequests'],
+      }),
+      endPatientLink: build.mutation<
+        EndPatientLinkApiResponse,
+        EndPatientLinkApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/patient-links/${queryArg.id}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['patientLinks', 'appointments', 'bookingRequests'],
+      }),
+      getMyRecord: build.query<GetMyRecordApiResponse, GetMyRecordApiArg>({
+        query: queryArg => ({ url: `/me/patient-links/${queryArg.id}` }),
+        providesTags: [
+          'patientLinks',
+          'patients',
+          'invoices',
+          'organisations',
+          'account',
+        ],
+      }),
+      getDaySchedule: build.query<
+        GetDayScheduleApiResponse,
+        GetDayScheduleApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/appointments`,
+          params: {
+            date: queryArg.date,
+            dentistUserId: queryArg.dentistUserId,
+          },
+        }),
+        providesTags: [
+          'appointments',
+          'patients',
+          'members',
+          'availability',
+          'workingHours',
+          'organisations',
+        ],
+      }),
+      createAppointment: build.mutation<
+        CreateAppointmentApiResponse,
+        CreateAppointmentApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/appointments`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['appointments', 'availability'],
+      }),
+      listUnassignedAppointments: build.query<
+        ListUnassignedAppointmentsApiResponse,
+        ListUnassignedAppointmentsApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/unassigned-appointments`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['appointments', 'patients', 'members'],
+      }),
+      listMyBookings: build.query<
+        ListMyBookingsApiResponse,
+        ListMyBookingsApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/bookings`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['appointments', 'patients', 'organisations', 'account'],
+      }),
+      getAppointment: build.query<
+        GetAppointmentApiResponse,
+        GetAppointmentApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/appointments/${queryArg.id}`,
+        }),
+        providesTags: ['appointments', 'patients', 'members'],
+      }),
+      updateAppointment: build.mutation<
+        UpdateAppointmentApiResponse,
+        UpdateAppointmentApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/appointments/${queryArg.id}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['appointments', 'availability'],
+      }),
+      deleteAppointment: build.mutation<
+        DeleteAppointmentApiResponse,
+        DeleteAppointmentApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/appointments/${queryArg.id}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: [
+          'appointments',
+          'availability',
+          'visitNotes',
+          'bookingRequests',
+        ],
+      }),
+      listAvailableSlots: build.query<
+        ListAvailableSlotsApiResponse,
+        ListAvailableSlotsApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/available-slots`,
+          params: {
+            date: queryArg.date,
+            durationMin: queryArg.durationMin,
+            dentistUserId: queryArg.dentistUserId,
+          },
+        }),
+        providesTags: [
+          'availability',
+          'members',
+          'workingHours',
+          'organisations',
+        ],
+      }),
+      listVisits: build.query<ListVisitsApiResponse, ListVisitsApiArg>({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/visits`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['appointments', 'visitNotes', 'members'],
+      }),
+      getVisitNote: build.query<GetVisitNoteApiResponse, GetVisitNoteApiArg>({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/appointments/${queryArg.id}/note`,
+        }),
+        providesTags: ['visitNotes', 'members'],
+      }),
+      saveVisitNote: build.mutation<
+        SaveVisitNoteApiResponse,
+        SaveVisitNoteApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/appointments/${queryArg.id}/note`,
+          method: 'PUT',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['visitNotes'],
+      }),
+      getWorkingHours: build.query<
+        GetWorkingHoursApiResponse,
+        GetWorkingHoursApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/working-hours`,
+        }),
+        providesTags: ['workingHours', 'members'],
+      }),
+      setOrganisationHours: build.mutation<
+        SetOrganisationHoursApiResponse,
+        SetOrganisationHoursApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/working-hours`,
+          method: 'PUT',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['workingHours'],
+      }),
+      setDentistHours: build.mutation<
+        SetDentistHoursApiResponse,
+        SetDentistHoursApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/members/${queryArg.userId}/working-hours`,
+          method: 'PUT',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['workingHours'],
+      }),
+      deleteDentistHours: build.mutation<
+        DeleteDentistHoursApiResponse,
+        DeleteDentistHoursApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/members/${queryArg.userId}/working-hours`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['workingHours'],
+      }),
+      createDaysOff: build.mutation<
+        CreateDaysOffApiResponse,
+        CreateDaysOffApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/days-off`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['workingHours'],
+      }),
+      updateDaysOff: build.mutation<
+        UpdateDaysOffApiResponse,
+        UpdateDaysOffApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/days-off/${queryArg.id}`,
+          method: 'PUT',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['workingHours'],
+      }),
+      deleteDaysOff: build.mutation<
+        DeleteDaysOffApiResponse,
+        DeleteDaysOffApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/days-off/${queryArg.id}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['workingHours'],
+      }),
+      listFollowUps: build.query<ListFollowUpsApiResponse, ListFollowUpsApiArg>(
+        {
+          query: queryArg => ({
+            url: `/organisations/${queryArg.organisationId}/follow-ups`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+              kind: queryArg.kind,
+              status: queryArg.status,
+            },
+          }),
+          providesTags: [
+            'followUps',
+            'appointments',
+            'patients',
+            'members',
+            'workingHours',
+          ],
+        },
+      ),
+      setFollowUpStatus: build.mutation<
+        SetFollowUpStatusApiResponse,
+        SetFollowUpStatusApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/follow-ups/${queryArg.id}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['appointments', 'followUps'],
+      }),
+      listMyAppointments: build.query<
+        ListMyAppointmentsApiResponse,
+        ListMyAppointmentsApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/appointments`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['appointments', 'organisations', 'account'],
+      }),
+      getMyAppointment: build.query<
+        GetMyAppointmentApiResponse,
+        GetMyAppointmentApiArg
+      >({
+        query: queryArg => ({ url: `/me/appointments/${queryArg.id}` }),
+        providesTags: ['appointments', 'organisations', 'account'],
+      }),
+      confirmMyAppointment: build.mutation<
+        ConfirmMyAppointmentApiResponse,
+        ConfirmMyAppointmentApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/appointments/${queryArg.id}/confirm`,
+          method: 'POST',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['appointments'],
+      }),
+      cancelMyAppointment: build.mutation<
+        CancelMyAppointmentApiResponse,
+        CancelMyAppointmentApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/appointments/${queryArg.id}/cancel`,
+          method: 'POST',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['appointments', 'availability'],
+      }),
+      listRebookableClinics: build.query<
+        ListRebookableClinicsApiResponse,
+        ListRebookableClinicsApiArg
+      >({
+        query: () => ({ url: `/me/rebookable-clinics` }),
+        providesTags: ['patientLinks', 'appointments', 'organisations'],
+      }),
+      listClinicFreeTimes: build.query<
+        ListClinicFreeTimesApiResponse,
+        ListClinicFreeTimesApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/rebookable-clinics/${queryArg.id}/free-times`,
+          params: {
+            date: queryArg.date,
+          },
+        }),
+        providesTags: ['appointments'],
+      }),
+      listMyBookingRequests: build.query<
+        ListMyBookingRequestsApiResponse,
+        ListMyBookingRequestsApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/booking-requests`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: [
+          'bookingRequests',
+          'appointments',
+          'organisations',
+          'account',
+        ],
+      }),
+      createBookingRequest: build.mutation<
+        CreateBookingRequestApiResponse,
+        CreateBookingRequestApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/booking-requests`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['bookingRequests'],
+      }),
+      getMyBookingRequest: build.query<
+        GetMyBookingRequestApiResponse,
+        GetMyBookingRequestApiArg
+      >({
+        query: queryArg => ({ url: `/me/booking-requests/${queryArg.id}` }),
+        providesTags: [
+          'bookingRequests',
+          'appointments',
+          'organisations',
+          'account',
+        ],
+      }),
+      updateBookingRequest: build.mutation<
+        UpdateBookingRequestApiResponse,
+        UpdateBookingRequestApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/booking-requests/${queryArg.id}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['bookingRequests'],
+      }),
+      cancelBookingRequest: build.mutation<
+        CancelBookingRequestApiResponse,
+        CancelBookingRequestApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/booking-requests/${queryArg.id}/cancel`,
+          method: 'POST',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['bookingRequests'],
+      }),
+      listBookingRequests: build.query<
+        ListBookingRequestsApiResponse,
+        ListBookingRequestsApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/booking-requests`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: [
+          'bookingRequests',
+          'patients',
+          'availability',
+          'workingHours',
+          'members',
+        ],
+      }),
+      getBookingRequest: build.query<
+        GetBookingRequestApiResponse,
+        GetBookingRequestApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/booking-requests/${queryArg.id}`,
+        }),
+        providesTags: [
+          'bookingRequests',
+          'patients',
+          'availability',
+          'workingHours',
+          'members',
+        ],
+      }),
+      acceptBookingRequest: build.mutation<
+        AcceptBookingRequestApiResponse,
+        AcceptBookingRequestApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/booking-requests/${queryArg.id}/accept`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: [
+          'bookingRequests',
+          'appointments',
+          'availability',
+          'patients',
+          'patientLinks',
+        ],
+      }),
+      declineBookingRequest: build.mutation<
+        DeclineBookingRequestApiResponse,
+        DeclineBookingRequestApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/booking-requests/${queryArg.id}/decline`,
+          method: 'POST',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['bookingRequests'],
+      }),
+      listInvoices: build.query<ListInvoicesApiResponse, ListInvoicesApiArg>({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/invoices`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            query: queryArg.query,
+            status: queryArg.status,
+            patientId: queryArg.patientId,
+          },
+        }),
+        providesTags: ['invoices', 'patients'],
+      }),
+      createInvoice: build.mutation<
+        CreateInvoiceApiResponse,
+        CreateInvoiceApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/invoices`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['invoices', 'planItems'],
+      }),
+      getInvoice: build.query<GetInvoiceApiResponse, GetInvoiceApiArg>({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}`,
+        }),
+        providesTags: ['invoices', 'patients', 'members'],
+      }),
+      updateInvoice: build.mutation<
+        UpdateInvoiceApiResponse,
+        UpdateInvoiceApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['invoices', 'planItems'],
+      }),
+      deleteInvoice: build.mutation<
+        DeleteInvoiceApiResponse,
+        DeleteInvoiceApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['invoices', 'planItems'],
+      }),
+      replaceInstalments: build.mutation<
+        ReplaceInstalmentsApiResponse,
+        ReplaceInstalmentsApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/instalments`,
+          method: 'PUT',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['invoices'],
+      }),
+      issueInvoice: build.mutation<IssueInvoiceApiResponse, IssueInvoiceApiArg>(
+        {
+          query: queryArg => ({
+            url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/issue`,
+            method: 'POST',
+            headers: {
+              'Idempotency-Key': queryArg['Idempotency-Key'],
+            },
+          }),
+          invalidatesTags: ['invoices', 'planItems'],
+        },
+      ),
+      voidInvoice: build.mutation<VoidInvoiceApiResponse, VoidInvoiceApiArg>({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/void`,
+          method: 'POST',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['invoices', 'planItems', 'appointments'],
+      }),
+      downloadInvoicePdf: build.query<
+        DownloadInvoicePdfApiResponse,
+        DownloadInvoicePdfApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/pdf`,
+          params: {
+            locale: queryArg.locale,
+          },
+        }),
+        providesTags: [],
+      }),
+      listInvoicePayments: build.query<
+        ListInvoicePaymentsApiResponse,
+        ListInvoicePaymentsApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/payments`,
+        }),
+        providesTags: ['invoices'],
+      }),
+      createPayment: build.mutation<
+        CreatePaymentApiResponse,
+        CreatePaymentApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/payments`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['invoices'],
+      }),
+      updatePayment: build.mutation<
+        UpdatePaymentApiResponse,
+        UpdatePaymentApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/payments/${queryArg.paymentId}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['invoices'],
+      }),
+      deletePayment: build.mutation<
+        DeletePaymentApiResponse,
+        DeletePaymentApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/payments/${queryArg.paymentId}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['invoices'],
+      }),
+      createRefund: build.mutation<CreateRefundApiResponse, CreateRefundApiArg>(
+        {
+          query: queryArg => ({
+            url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/refunds`,
+            method: 'POST',
+            body: queryArg.body,
+            headers: {
+              'Idempotency-Key': queryArg['Idempotency-Key'],
+            },
+          }),
+          invalidatesTags: ['invoices'],
+        },
+      ),
+      updateRefund: build.mutation<UpdateRefundApiResponse, UpdateRefundApiArg>(
+        {
+          query: queryArg => ({
+            url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/refunds/${queryArg.paymentId}`,
+            method: 'PATCH',
+            body: queryArg.body,
+          }),
+          invalidatesTags: ['invoices'],
+        },
+      ),
+      deleteRefund: build.mutation<DeleteRefundApiResponse, DeleteRefundApiArg>(
+        {
+          query: queryArg => ({
+            url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/refunds/${queryArg.paymentId}`,
+            method: 'DELETE',
+          }),
+          invalidatesTags: ['invoices'],
+        },
+      ),
+      takeAppointmentPayment: build.mutation<
+        TakeAppointmentPaymentApiResponse,
+        TakeAppointmentPaymentApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/appointments/${queryArg.id}/payment`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['appointments', 'invoices', 'planItems'],
+      }),
+      listDueInstalments: build.query<
+        ListDueInstalmentsApiResponse,
+        ListDueInstalmentsApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/instalments`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ['invoices', 'patients'],
+      }),
+      listExpenses: build.query<ListExpensesApiResponse, ListExpensesApiArg>({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/expenses`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            category: queryArg.category,
+          },
+        }),
+        providesTags: ['expenses'],
+      }),
+      createExpense: build.mutation<
+        CreateExpenseApiResponse,
+        CreateExpenseApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/expenses`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['expenses'],
+      }),
+      listExpenseCategories: build.query<
+        ListExpenseCategoriesApiResponse,
+        ListExpenseCategoriesApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/expense-categories`,
+        }),
+        providesTags: ['expenses'],
+      }),
+      getExpense: build.query<GetExpenseApiResponse, GetExpenseApiArg>({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/expenses/${queryArg.id}`,
+        }),
+        providesTags: ['expenses'],
+      }),
+      updateExpense: build.mutation<
+        UpdateExpenseApiResponse,
+        UpdateExpenseApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/expenses/${queryArg.id}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['expenses'],
+      }),
+      deleteExpense: build.mutation<
+        DeleteExpenseApiResponse,
+        DeleteExpenseApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/expenses/${queryArg.id}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['expenses'],
+      }),
+      listPartners: build.query<ListPartnersApiResponse, ListPartnersApiArg>({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/partners`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            type: queryArg['type'],
+            query: queryArg.query,
+          },
+        }),
+        providesTags: ['organisations'],
+      }),
+      getPartner: build.query<GetPartnerApiResponse, GetPartnerApiArg>({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/partners/${queryArg.id}`,
+        }),
+        providesTags: ['organisations'],
+      }),
+      listLabCases: build.query<ListLabCasesApiResponse, ListLabCasesApiArg>({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/lab-cases`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            status: queryArg.status,
+            kind: queryArg.kind,
+            patientId: queryArg.patientId,
+            partnerId: queryArg.partnerId,
+            externalProviderName: queryArg.externalProviderName,
+            deliveredMonth: queryArg.deliveredMonth,
+            query: queryArg.query,
+          },
+        }),
+        providesTags: ['labCases', 'organisations'],
+      }),
+      createLabCase: build.mutation<
+        CreateLabCaseApiResponse,
+        CreateLabCaseApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/lab-cases`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['labCases'],
+      }),
+      getLabCase: build.query<GetLabCaseApiResponse, GetLabCaseApiArg>({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/lab-cases/${queryArg.id}`,
+        }),
+        providesTags: ['labCases', 'organisations', 'members'],
+      }),
+      updateLabCase: build.mutation<
+        UpdateLabCaseApiResponse,
+        UpdateLabCaseApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/lab-cases/${queryArg.id}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['labCases'],
+      }),
+      withdrawLabCase: build.mutation<
+        WithdrawLabCaseApiResponse,
+        WithdrawLabCaseApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/lab-cases/${queryArg.id}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['labCases'],
+      }),
+      getLabCaseCounts: build.query<
+        GetLabCaseCountsApiResponse,
+        GetLabCaseCountsApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/lab-case-counts`,
+        }),
+        providesTags: ['labCases'],
+      }),
+      listLabCaseTotals: build.query<
+        ListLabCaseTotalsApiResponse,
+        ListLabCaseTotalsApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/lab-case-totals`,
+          params: {
+            month: queryArg.month,
+          },
+        }),
+        providesTags: ['labCases', 'organisations'],
+      }),
+      listExternalProviders: build.query<
+        ListExternalProvidersApiResponse,
+        ListExternalProvidersApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/external-providers`,
+          params: {
+            kind: queryArg.kind,
+          },
+        }),
+        providesTags: ['labCases'],
+      }),
+      createLabCaseComment: build.mutation<
+        CreateLabCaseCommentApiResponse,
+        CreateLabCaseCommentApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/lab-cases/${queryArg.id}/comments`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['labCases'],
+      }),
+      updateLabCaseComment: build.mutation<
+        UpdateLabCaseCommentApiResponse,
+        UpdateLabCaseCommentApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/lab-cases/${queryArg.id}/comments/${queryArg.commentId}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['labCases'],
+      }),
+      deleteLabCaseComment: build.mutation<
+        DeleteLabCaseCommentApiResponse,
+        DeleteLabCaseCommentApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/lab-cases/${queryArg.id}/comments/${queryArg.commentId}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['labCases'],
+      }),
+      getLabCaseFile: build.query<
+        GetLabCaseFileApiResponse,
+        GetLabCaseFileApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/lab-cases/${queryArg.id}/files/${queryArg.fileId}`,
+          params: {
+            variant: queryArg.variant,
+          },
+        }),
+        providesTags: [],
+      }),
+      addLabCaseResult: build.mutation<
+        AddLabCaseResultApiResponse,
+        AddLabCaseResultApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/lab-cases/${queryArg.id}/results`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['labCases'],
+      }),
+      removeLabCaseResult: build.mutation<
+        RemoveLabCaseResultApiResponse,
+        RemoveLabCaseResultApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/lab-cases/${queryArg.id}/results/${queryArg.fileId}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['labCases'],
+      }),
+      saveLabCaseResults: build.mutation<
+        SaveLabCaseResultsApiResponse,
+        SaveLabCaseResultsApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/lab-cases/${queryArg.id}/save-results`,
+          method: 'POST',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['labCases', 'healthFiles'],
+      }),
+      listPriceRequests: build.query<
+        ListPriceRequestsApiResponse,
+        ListPriceRequestsApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/price-requests`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ['priceRequests', 'organisations'],
+      }),
+      createPriceRequest: build.mutation<
+        CreatePriceRequestApiResponse,
+        CreatePriceRequestApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/price-requests`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['priceRequests', 'priceComparisons'],
+      }),
+      getPriceRequest: build.query<
+        GetPriceRequestApiResponse,
+        GetPriceRequestApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/price-requests/${queryArg.id}`,
+        }),
+        providesTags: ['priceRequests', 'organisations'],
+      }),
+      quotePriceRequest: build.mutation<
+        QuotePriceRequestApiResponse,
+        QuotePriceRequestApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/price-requests/${queryArg.id}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['priceRequests', 'priceComparisons'],
+      }),
+      withdrawPriceRequest: build.mutation<
+        WithdrawPriceRequestApiResponse,
+        WithdrawPriceRequestApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/price-requests/${queryArg.id}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['priceRequests', 'priceComparisons'],
+      }),
+      acceptPriceRequest: build.mutation<
+        AcceptPriceRequestApiResponse,
+        AcceptPriceRequestApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/price-requests/${queryArg.id}/accept`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['priceRequests', 'priceComparisons'],
+      }),
+      declinePriceRequest: build.mutation<
+        DeclinePriceRequestApiResponse,
+        DeclinePriceRequestApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/price-requests/${queryArg.id}/decline`,
+          method: 'POST',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['priceRequests', 'priceComparisons'],
+      }),
+      listPriceComparisons: build.query<
+        ListPriceComparisonsApiResponse,
+        ListPriceComparisonsApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/price-comparisons`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['priceComparisons', 'organisations'],
+      }),
+      createPriceComparison: build.mutation<
+        CreatePriceComparisonApiResponse,
+        CreatePriceComparisonApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/price-comparisons`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['priceComparisons', 'priceRequests'],
+      }),
+      getPriceComparison: build.query<
+        GetPriceComparisonApiResponse,
+        GetPriceComparisonApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/price-comparisons/${queryArg.id}`,
+        }),
+        providesTags: ['priceComparisons', 'organisations'],
+      }),
+      updatePriceComparison: build.mutation<
+        UpdatePriceComparisonApiResponse,
+        UpdatePriceComparisonApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/price-comparisons/${queryArg.id}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['priceComparisons', 'priceRequests'],
+      }),
+      deletePriceComparison: build.mutation<
+        DeletePriceComparisonApiResponse,
+        DeletePriceComparisonApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/price-comparisons/${queryArg.id}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['priceComparisons', 'priceRequests'],
+      }),
+      listProducts: build.query<ListProductsApiResponse, ListProductsApiArg>({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/products`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            query: queryArg.query,
+            stockLevel: queryArg.stockLevel,
+          },
+        }),
+        providesTags: ['products'],
+      }),
+      createProduct: build.mutation<
+        CreateProductApiResponse,
+        CreateProductApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/products`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['products'],
+      }),
+      getProduct: build.query<GetProductApiResponse, GetProductApiArg>({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/products/${queryArg.id}`,
+        }),
+        providesTags: ['products'],
+      }),
+      updateProduct: build.mutation<
+        UpdateProductApiResponse,
+        UpdateProductApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/products/${queryArg.id}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['products', 'orders', 'groupBuys'],
+      }),
+      deleteProduct: build.mutation<
+        DeleteProductApiResponse,
+        DeleteProductApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/products/${queryArg.id}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['products', 'orders', 'groupBuys'],
+      }),
+      restockProduct: build.mutation<
+        RestockProductApiResponse,
+        RestockProductApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/products/${queryArg.id}/restock`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['products', 'orders', 'groupBuys'],
+      }),
+      listCatalogueProducts: build.query<
+        ListCatalogueProductsApiResponse,
+        ListCatalogueProductsApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/partners/${queryArg.id}/products`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            query: queryArg.query,
+            ids: queryArg.ids,
+          },
+        }),
+        providesTags: ['orders', 'organisations'],
+      }),
+      downloadProductPhoto: build.query<
+        DownloadProductPhotoApiResponse,
+        DownloadProductPhotoApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/product-photos/${queryArg.id}`,
+          params: {
+            variant: queryArg.variant,
+          },
+        }),
+        providesTags: [],
+      }),
+      listOrders: build.query<ListOrdersApiResponse, ListOrdersApiArg>({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/orders`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ['orders', 'organisations'],
+      }),
+      createOrder: build.mutation<CreateOrderApiResponse, CreateOrderApiArg>({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/orders`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['orders'],
+      }),
+      getOrderCounts: build.query<
+        GetOrderCountsApiResponse,
+        GetOrderCountsApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/order-counts`,
+        }),
+        providesTags: ['orders'],
+      }),
+      getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/orders/${queryArg.id}`,
+        }),
+        providesTags: ['orders', 'organisations'],
+      }),
+      changeOrderStatus: build.mutation<
+        ChangeOrderStatusApiResponse,
+        ChangeOrderStatusApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/orders/${queryArg.id}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['orders', 'products'],
+      }),
+      listGroupBuys: build.query<ListGroupBuysApiResponse, ListGroupBuysApiArg>(
+        {
+          query: queryArg => ({
+            url: `/organisations/${queryArg.organisationId}/group-buys`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+              phase: queryArg.phase,
+            },
+          }),
+          providesTags: ['groupBuys', 'organisations'],
+        },
+      ),
+      createGroupBuy: build.mutation<
+        CreateGroupBuyApiResponse,
+        CreateGroupBuyApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/group-buys`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['groupBuys'],
+      }),
+      getGroupBuy: build.query<GetGroupBuyApiResponse, GetGroupBuyApiArg>({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/group-buys/${queryArg.id}`,
+        }),
+        providesTags: ['groupBuys', 'organisations'],
+      }),
+      updateGroupBuy: build.mutation<
+        UpdateGroupBuyApiResponse,
+        UpdateGroupBuyApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/group-buys/${queryArg.id}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['groupBuys'],
+      }),
+      deleteGroupBuy: build.mutation<
+        DeleteGroupBuyApiResponse,
+        DeleteGroupBuyApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/group-buys/${queryArg.id}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['groupBuys'],
+      }),
+      closeGroupBuy: build.mutation<
+        CloseGroupBuyApiResponse,
+        CloseGroupBuyApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/group-buys/${queryArg.id}/close`,
+          method: 'POST',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['groupBuys', 'orders'],
+      }),
+      listGroupBuyJoins: build.query<
+        ListGroupBuyJoinsApiResponse,
+        ListGroupBuyJoinsApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/group-buys/${queryArg.id}/joins`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['groupBuys', 'organisations'],
+      }),
+      joinGroupBuy: build.mutation<JoinGroupBuyApiResponse, JoinGroupBuyApiArg>(
+        {
+          query: queryArg => ({
+            url: `/organisations/${queryArg.organisationId}/group-buys/${queryArg.id}/joins`,
+            method: 'POST',
+            body: queryArg.body,
+            headers: {
+              'Idempotency-Key': queryArg['Idempotency-Key'],
+            },
+          }),
+          invalidatesTags: ['groupBuys'],
+        },
+      ),
+      withdrawFromGroupBuy: build.mutation<
+        WithdrawFromGroupBuyApiResponse,
+        WithdrawFromGroupBuyApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/group-buys/${queryArg.id}/joins`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['groupBuys'],
+      }),
+      listExploreListings: build.query<
+        ListExploreListingsApiResponse,
+        ListExploreListingsApiArg
+      >({
+        query: queryArg => ({
+          url: `/explore/organisations`,
+          params: {
+            country: queryArg.country,
+            type: queryArg['type'],
+            query: queryArg.query,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            south: queryArg.south,
+            north: queryArg.north,
+            west: queryArg.west,
+            east: queryArg.east,
+            lat: queryArg.lat,
+            lng: queryArg.lng,
+          },
+        }),
+        providesTags: ['organisations'],
+      }),
+      getExploreListing: build.query<
+        GetExploreListingApiResponse,
+        GetExploreListingApiArg
+      >({
+        query: queryArg => ({ url: `/explore/organisations/${queryArg.id}` }),
+        providesTags: [
+          'organisations',
+          'workingHours',
+          'members',
+          'dentistProfile',
+        ],
+      }),
+      listExploreClusters: build.query<
+        ListExploreClustersApiResponse,
+        ListExploreClustersApiArg
+      >({
+        query: queryArg => ({
+          url: `/explore/clusters`,
+          params: {
+            country: queryArg.country,
+            type: queryArg['type'],
+            query: queryArg.query,
+            south: queryArg.south,
+            north: queryArg.north,
+            west: queryArg.west,
+            east: queryArg.east,
+          },
+        }),
+        providesTags: ['organisations'],
+      }),
+      getExploreBounds: build.query<
+        GetExploreBoundsApiResponse,
+        GetExploreBoundsApiArg
+      >({
+        query: queryArg => ({
+          url: `/explore/bounds`,
+          params: {
+            country: queryArg.country,
+            type: queryArg['type'],
+            query: queryArg.query,
+          },
+        }),
+        providesTags: ['organisations'],
+      }),
+      getDentistProfile: build.query<
+        GetDentistProfileApiResponse,
+        GetDentistProfileApiArg
+      >({
+        query: () => ({ url: `/me/dentist-profile` }),
+        providesTags: ['dentistProfile'],
+      }),
+      saveDentistProfile: build.mutation<
+        SaveDentistProfileApiResponse,
+        SaveDentistProfileApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/dentist-profile`,
+          method: 'PUT',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['dentistProfile'],
+      }),
+      deleteDentistProfile: build.mutation<
+        DeleteDentistProfileApiResponse,
+        DeleteDentistProfileApiArg
+      >({
+        query: () => ({ url: `/me/dentist-profile`, method: 'DELETE' }),
+        invalidatesTags: ['dentistProfile'],
+      }),
+      listProfileCases: build.query<
+        ListProfileCasesApiResponse,
+        ListProfileCasesApiArg
+      >({
+        query: () => ({ url: `/me/profile-cases` }),
+        providesTags: ['dentistProfile'],
+      }),
+      createProfileCase: build.mutation<
+        CreateProfileCaseApiResponse,
+        CreateProfileCaseApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/profile-cases`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['dentistProfile'],
+      }),
+      getProfileCase: build.query<
+        GetProfileCaseApiResponse,
+        GetProfileCaseApiArg
+      >({
+        query: queryArg => ({ url: `/me/profile-cases/${queryArg.id}` }),
+        providesTags: ['dentistProfile'],
+      }),
+      updateProfileCase: build.mutation<
+        UpdateProfileCaseApiResponse,
+        UpdateProfileCaseApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/profile-cases/${queryArg.id}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['dentistProfile'],
+      }),
+      deleteProfileCase: build.mutation<
+        DeleteProfileCaseApiResponse,
+        DeleteProfileCaseApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/profile-cases/${queryArg.id}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['dentistProfile'],
+      }),
+      getPublicPage: build.query<GetPublicPageApiResponse, GetPublicPageApiArg>(
+        {
+          query: queryArg => ({
+            url: `/d/${queryArg.slug}`,
+            params: {
+              lang: queryArg.lang,
+            },
+          }),
+          providesTags: [],
+        },
+      ),
+      getPublicPagePhoto: build.query<
+        GetPublicPagePhotoApiResponse,
+        GetPublicPagePhotoApiArg
+      >({
+        query: queryArg => ({
+          url: `/d/${queryArg.slug}/photos/${queryArg.fileId}`,
+          params: {
+            variant: queryArg.variant,
+          },
+        }),
+        providesTags: [],
+      }),
+      getPagePreviewLink: build.query<
+        GetPagePreviewLinkApiResponse,
+        GetPagePreviewLinkApiArg
+      >({
+        query: () => ({ url: `/me/dentist-profile/preview` }),
+        providesTags: [],
+      }),
+      getPagePreview: build.query<
+        GetPagePreviewApiResponse,
+        GetPagePreviewApiArg
+      >({
+        query: queryArg => ({
+          url: `/page-previews/${queryArg.token}`,
+          params: {
+            lang: queryArg.lang,
+          },
+        }),
+        providesTags: [],
+      }),
+      getPagePreviewPhoto: build.query<
+        GetPagePreviewPhotoApiResponse,
+        GetPagePreviewPhotoApiArg
+      >({
+        query: queryArg => ({
+          url: `/page-previews/${queryArg.token}/photos/${queryArg.fileId}`,
+          params: {
+            variant: queryArg.variant,
+          },
+        }),
+        providesTags: [],
+      }),
+      getPublicPageAsset: build.query<
+        GetPublicPageAssetApiResponse,
+        GetPublicPageAssetApiArg
+      >({
+        query: queryArg => ({ url: `/assets/${queryArg.name}` }),
+        providesTags: [],
+      }),
+      getSitemap: build.query<GetSitemapApiResponse, GetSitemapApiArg>({
+        query: queryArg => ({
+          url: `/sitemap.xml`,
+          params: {
+            part: queryArg.part,
+          },
+        }),
+        providesTags: [],
+      }),
+      getRobots: build.query<GetRobotsApiResponse, GetRobotsApiArg>({
+        query: () => ({ url: `/robots.txt` }),
+        providesTags: [],
+      }),
+      listCourses: build.query<ListCoursesApiResponse, ListCoursesApiArg>({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/courses`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            period: queryArg.period,
+          },
+        }),
+        providesTags: ['courses'],
+      }),
+      createCourse: build.mutation<CreateCourseApiResponse, CreateCourseApiArg>(
+        {
+          query: queryArg => ({
+            url: `/organisations/${queryArg.organisationId}/courses`,
+            method: 'POST',
+            body: queryArg.body,
+            headers: {
+              'Idempotency-Key': queryArg['Idempotency-Key'],
+            },
+          }),
+          invalidatesTags: ['courses'],
+        },
+      ),
+      getCourse: build.query<GetCourseApiResponse, GetCourseApiArg>({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/courses/${queryArg.id}`,
+        }),
+        providesTags: ['courses'],
+      }),
+      updateCourse: build.mutation<UpdateCourseApiResponse, UpdateCourseApiArg>(
+        {
+          query: queryArg => ({
+            url: `/organisations/${queryArg.organisationId}/courses/${queryArg.id}`,
+            method: 'PATCH',
+            body: queryArg.body,
+          }),
+          invalidatesTags: ['courses', 'enrolments'],
+        },
+      ),
+      deleteCourse: build.mutation<DeleteCourseApiResponse, DeleteCourseApiArg>(
+        {
+          query: queryArg => ({
+            url: `/organisations/${queryArg.organisationId}/courses/${queryArg.id}`,
+            method: 'DELETE',
+          }),
+          invalidatesTags: ['courses', 'enrolments'],
+        },
+      ),
+      listOpenCourses: build.query<
+        ListOpenCoursesApiResponse,
+        ListOpenCoursesApiArg
+      >({
+        query: queryArg => ({
+          url: `/explore/courses`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            academyId: queryArg.academyId,
+            country: queryArg.country,
+          },
+        }),
+        providesTags: ['courses', 'enrolments', 'organisations'],
+      }),
+      getCourseListing: build.query<
+        GetCourseListingApiResponse,
+        GetCourseListingApiArg
+      >({
+        query: queryArg => ({ url: `/explore/courses/${queryArg.id}` }),
+        providesTags: ['courses', 'enrolments', 'organisations'],
+      }),
+      listCourseParticipants: build.query<
+        ListCourseParticipantsApiResponse,
+        ListCourseParticipantsApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/courses/${queryArg.id}/enrolments`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ['enrolments'],
+      }),
+      updateCourseParticipant: build.mutation<
+        UpdateCourseParticipantApiResponse,
+        UpdateCourseParticipantApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/courses/${queryArg.id}/enrolments/${queryArg.enrolmentId}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['courses', 'enrolments'],
+      }),
+      deleteCourseParticipant: build.mutation<
+        DeleteCourseParticipantApiResponse,
+        DeleteCourseParticipantApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/courses/${queryArg.id}/enrolments/${queryArg.enrolmentId}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['courses', 'enrolments'],
+      }),
+      listMyEnrolments: build.query<
+        ListMyEnrolmentsApiResponse,
+        ListMyEnrolmentsApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/enrolments`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            period: queryArg.period,
+          },
+        }),
+        providesTags: ['courses', 'enrolments', 'organisations'],
+      }),
+      createEnrolment: build.mutation<
+        CreateEnrolmentApiResponse,
+        CreateEnrolmentApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/enrolments`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['enrolments', 'courses'],
+      }),
+      getMyEnrolment: build.query<
+        GetMyEnrolmentApiResponse,
+        GetMyEnrolmentApiArg
+      >({
+        query: queryArg => ({ url: `/me/enrolments/${queryArg.id}` }),
+        providesTags: ['courses', 'enrolments', 'organisations'],
+      }),
+      cancelMyEnrolment: build.mutation<
+        CancelMyEnrolmentApiResponse,
+        CancelMyEnrolmentApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/enrolments/${queryArg.id}/cancel`,
+          method: 'POST',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['enrolments', 'courses'],
+      }),
+      getToday: build.query<GetTodayApiResponse, GetTodayApiArg>({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/today`,
+        }),
+        providesTags: [
+          'appointments',
+          'patients',
+          'members',
+          'bookingRequests',
+          'invoices',
+          'organisations',
+        ],
+      }),
+      getMonthlyReport: build.query<
+        GetMonthlyReportApiResponse,
+        GetMonthlyReportApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/reports/monthly`,
+          params: {
+            month: queryArg.month,
+          },
+        }),
+        providesTags: ['invoices', 'expenses', 'members'],
+      }),
+      downloadMonthlyReport: build.query<
+        DownloadMonthlyReportApiResponse,
+        DownloadMonthlyReportApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/reports/monthly/xlsx`,
+          params: {
+            month: queryArg.month,
+            locale: queryArg.locale,
+          },
+        }),
+        providesTags: [],
+      }),
+      getDailyReport: build.query<
+        GetDailyReportApiResponse,
+        GetDailyReportApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/reports/daily`,
+          params: {
+            date: queryArg.date,
+          },
+        }),
+        providesTags: ['invoices', 'expenses', 'members'],
+      }),
+      listDayPayments: build.query<
+        ListDayPaymentsApiResponse,
+        ListDayPaymentsApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/payments`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            date: queryArg.date,
+          },
+        }),
+        providesTags: ['invoices', 'patients', 'members'],
+      }),
+      listMyPlanItems: build.query<
+        ListMyPlanItemsApiResponse,
+        ListMyPlanItemsApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/patient-links/${queryArg.id}/plan-items`,
+        }),
+        providesTags: ['patientLinks', 'planItems'],
+      }),
+      listMyInvoices: build.query<
+        ListMyInvoicesApiResponse,
+        ListMyInvoicesApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/patient-links/${queryArg.id}/invoices`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['patientLinks', 'invoices'],
+      }),
+      downloadMyInvoicePdf: build.query<
+        DownloadMyInvoicePdfApiResponse,
+        DownloadMyInvoicePdfApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/patient-links/${queryArg.id}/invoices/${queryArg.invoiceId}/pdf`,
+          params: {
+            locale: queryArg.locale,
+          },
+        }),
+        providesTags: [],
+      }),
+      getMyHealthFile: build.query<
+        GetMyHealthFileApiResponse,
+        GetMyHealthFileApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/patient-links/${queryArg.id}/health-file`,
+        }),
+        providesTags: ['patientLinks', 'healthFiles'],
+      }),
+      downloadMyHealthFileAttachment: build.query<
+        DownloadMyHealthFileAttachmentApiResponse,
+        DownloadMyHealthFileAttachmentApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/patient-links/${queryArg.id}/health-file/files/${queryArg.fileId}`,
+          params: {
+            variant: queryArg.variant,
+          },
+        }),
+        providesTags: [],
+      }),
+      verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
+        query: queryArg => ({
+          url: `/auth/verify`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+      updateMember: build.mutation<UpdateMemberApiResponse, UpdateMemberApiArg>(
+        {
+          query: queryArg => ({
+            url: `/organisations/${queryArg.organisationId}/members/${queryArg.userId}`,
+            method: 'PATCH',
+            body: queryArg.body,
+          }),
+          invalidatesTags: [
+            'members',
+            'account',
+            'appointments',
+            'availability',
+            'workingHours',
+          ],
+        },
+      ),
+      removeMember: build.mutation<RemoveMemberApiResponse, RemoveMemberApiArg>(
+        {
+          query: queryArg => ({
+            url: `/organisations/${queryArg.organisationId}/members/${queryArg.userId}`,
+            method: 'DELETE',
+          }),
+          invalidatesTags: [
+            'members',
+            'account',
+            'appointments',
+            'availability',
+            'workingHours',
+          ],
+        },
+      ),
+      leaveOrganisation: build.mutation<
+        LeaveOrganisationApiResponse,
+        LeaveOrganisationApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/leave`,
+          method: 'POST',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: [
+          'members',
+          'account',
+          'appointments',
+          'availability',
+          'workingHours',
+        ],
+      }),
+      getOrganisation: build.query<
+        GetOrganisationApiResponse,
+        GetOrganisationApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}`,
+        }),
+        providesTags: ['organisations'],
+      }),
+      updateOrganisation: build.mutation<
+        UpdateOrganisationApiResponse,
+        UpdateOrganisationApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['organisations'],
+      }),
+      addOrganisationPhoto: build.mutation<
+        AddOrganisationPhotoApiResponse,
+        AddOrganisationPhotoApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/photos`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['organisations'],
+      }),
+      previewAccountDeletion: build.query<
+        PreviewAccountDeletionApiResponse,
+        PreviewAccountDeletionApiArg
+      >({
+        query: () => ({ url: `/me/deletion` }),
+        providesTags: ['account', 'organisations', 'members'],
+      }),
+      requestAccountDeletion: build.mutation<
+        RequestAccountDeletionApiResponse,
+        RequestAccountDeletionApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/deletion`,
+          method: 'POST',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['account'],
+      }),
+      requestOrganisationDeletion: build.mutation<
+        RequestOrganisationDeletionApiResponse,
+        RequestOrganisationDeletionApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/deletion`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['organisations', 'account'],
+      }),
+      listDeletedOrganisations: build.query<
+        ListDeletedOrganisationsApiResponse,
+        ListDeletedOrganisationsApiArg
+      >({
+        query: () => ({ url: `/me/deleted-organisations` }),
+        providesTags: ['account', 'organisations'],
+      }),
+      restoreOrganisation: build.mutation<
+        RestoreOrganisationApiResponse,
+        RestoreOrganisationApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/deleted-organisations/${queryArg.id}/restore`,
+          method: 'POST',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['organisations', 'account'],
+      }),
+      listImports: build.query<ListImportsApiResponse, ListImportsApiArg>({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/imports`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['imports'],
+      }),
+      createImport: build.mutation<CreateImportApiResponse, CreateImportApiArg>(
+        {
+          query: queryArg => ({
+            url: `/organisations/${queryArg.organisationId}/imports`,
+            method: 'POST',
+            body: queryArg.body,
+            headers: {
+              'Idempotency-Key': queryArg['Idempotency-Key'],
+            },
+          }),
+          invalidatesTags: ['imports'],
+        },
+      ),
+      getImport: build.query<GetImportApiResponse, GetImportApiArg>({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/imports/${queryArg.id}`,
+        }),
+        providesTags: ['imports'],
+      }),
+      updateImport: build.mutation<UpdateImportApiResponse, UpdateImportApiArg>(
+        {
+          query: queryArg => ({
+            url: `/organisations/${queryArg.organisationId}/imports/${queryArg.id}`,
+            method: 'PATCH',
+            body: queryArg.importOptions,
+          }),
+          invalidatesTags: ['imports'],
+        },
+      ),
+      deleteImport: build.mutation<DeleteImportApiResponse, DeleteImportApiArg>(
+        {
+          query: queryArg => ({
+            url: `/organisations/${queryArg.organisationId}/imports/${queryArg.id}`,
+            method: 'DELETE',
+          }),
+          invalidatesTags: ['imports'],
+        },
+      ),
+      startImport: build.mutation<StartImportApiResponse, StartImportApiArg>({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/imports/${queryArg.id}/start`,
+          method: 'POST',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['imports'],
+      }),
+      downloadImportProblems: build.query<
+        DownloadImportProblemsApiResponse,
+        DownloadImportProblemsApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/imports/${queryArg.id}/problems`,
+          params: {
+            locale: queryArg.locale,
+          },
+        }),
+        providesTags: [],
+      }),
+      getOrganisationExportSummary: build.query<
+        GetOrganisationExportSummaryApiResponse,
+        GetOrganisationExportSummaryApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/export/summary`,
+        }),
+        providesTags: [],
+      }),
+      downloadOrganisationExport: build.query<
+        DownloadOrganisationExportApiResponse,
+        DownloadOrganisationExportApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/export`,
+        }),
+        providesTags: [],
+      }),
+      getMyExportSummary: build.query<
+        GetMyExportSummaryApiResponse,
+        GetMyExportSummaryApiArg
+      >({
+        query: () => ({ url: `/me/export/summary` }),
+        providesTags: [],
+      }),
+      downloadMyExport: build.query<
+        DownloadMyExportApiResponse,
+        DownloadMyExportApiArg
+      >({
+        query: () => ({ url: `/me/export` }),
+        providesTags: [],
+      }),
+    }),
+    overrideExisting: false,
+  });
 export { injectedRtkApi as api };
-export type GetTodayApiResponse = /** status 200 Success */ Today;
-export type GetTodayApiArg = {
+export type GetHealthApiResponse = /** status 200 Success */ {
+  status: 'ok';
+};
+export type GetHealthApiArg = void;
+export type UploadOrganisationFileApiResponse =
+  /** status 201 Success */ FileSummary;
+export type UploadOrganisationFileApiArg = {
+  organisationId: string;
+  body: {
+    file: Blob;
+  };
+};
+export type DownloadOrganisationFileApiResponse =
+  /** status 200 Success */ Blob;
+export type DownloadOrganisationFileApiArg = {
+  organisationId: string;
+  id: string;
+  variant?: FileVariant;
+};
+export type UploadMyFileApiResponse = /** status 201 Success */ FileSummary;
+export type UploadMyFileApiArg = {
+  body: {
+    file: Blob;
+  };
+};
+export type DownloadMyFileApiResponse = /** status 200 Success */ Blob;
+export type DownloadMyFileApiArg = {
+  id: string;
+  variant?: FileVariant;
+};
+export type ListChannelsApiResponse = /** status 200 Success */ {
+  channels: Channel[];
+};
+export type ListChannelsApiArg = void;
+export type SendCodeApiResponse = /** status 200 Success */ {
+  destination: string;
+};
+export type SendCodeApiArg = {
+  body: {
+    channel: Channel;
+    destination: string;
+    /** The country in which a national phone number is read. */
+    country?: string;
+    locale?: Locale;
+  };
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = {
+  'Idempotency-Key'?: string;
+};
+export type ChangeDestinationApiResponse = /** status 200 Success */ Account;
+export type ChangeDestinationApiArg = {
+  body: {
+    destination: string;
+    code: string;
+    /** The country in which a national phone number is read. */
+    country?: string;
+  };
+};
+export type GetAccountApiResponse = /** status 200 Success */ Account;
+export type GetAccountApiArg = void;
+export type UpdateAccountApiResponse = /** status 200 Success */ Account;
+export type UpdateAccountApiArg = {
+  body: {
+    displayName?: string;
+    locale?: Locale;
+    country?: string;
+    lockEnabled?: boolean;
+  };
+};
+export type CreateOrganisationApiResponse =
+  /** status 201 Success */ Organisation;
+export type CreateOrganisationApiArg = {
+  'Idempotency-Key'?: string;
+  body: {
+    type: OrganisationType;
+    name: string;
+    country: string;
+    city: string;
+    address: string;
+    lat?: number | null;
+    lng?: number | null;
+    phone?: string | null;
+    timeZone: string;
+    currency: string;
+    published?: boolean;
+    /** Whether the owner of a clinic can be booked; true by default. */
+    treatsPatients?: boolean;
+  };
+};
+export type SetOrganisationCoverPhotoApiResponse = unknown;
+export type SetOrganisationCoverPhotoApiArg = {
+  organisationId: string;
+  body: {
+    fileId: string;
+  };
+};
+export type RemoveOrganisationPhotoApiResponse = unknown;
+export type RemoveOrganisationPhotoApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type DownloadOrganisationPhotoApiResponse =
+  /** status 200 Success */ Blob;
+export type DownloadOrganisationPhotoApiArg = {
+  id: string;
+  variant?: 'photo' | 'thumbnail';
+};
+export type ListMembersApiResponse = /** status 200 Success */ {
+  items: Member[];
+  nextCursor: string | null;
+};
+export type ListMembersApiArg = {
   organisationId: string;
 };
-export type GetDayScheduleApiResponse = /** status 200 Success */ DaySchedule;
-export type GetDayScheduleApiArg = {
-  organisationId: string;
-  date: string;
-  dentistUserId?: string;
+export type ListInvitationsApiResponse = /** status 200 Success */ {
+  items: Invitation[];
+  nextCursor: string | null;
 };
-export type CreateAppointmentApiResponse =
-  /** status 201 Success */ AppointmentDetail;
-export type CreateAppointmentApiArg = {
+export type ListInvitationsApiArg = {
+  organisationId: string;
+};
+export type CreateInvitationApiResponse = /** status 201 Success */ Invitation;
+export type CreateInvitationApiArg = {
   organisationId: string;
   'Idempotency-Key'?: string;
   body: {
-    dentistUserId: string;
-    start: string;
-    durationMin: number;
-    patientId: string;
-    reason?: string;
-    prepNotes?: string;
+    destination: string;
+    role: Role;
   };
 };
-export type ListUnassignedAppointmentsApiResponse = /** status 200 Success */ {
-  items: Appointment[];
+export type RevokeInvitationApiResponse = unknown;
+export type RevokeInvitationApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type ListMyInvitationsApiResponse = /** status 200 Success */ {
+  items: Invitation[];
   nextCursor: string | null;
 };
-export type ListUnassignedAppointmentsApiArg = {
-  organisationId: string;
+export type ListMyInvitationsApiArg = void;
+export type AcceptInvitationApiResponse = /** status 200 Success */ Account;
+export type AcceptInvitationApiArg = {
+  id: string;
+  'Idempotency-Key'?: string;
+};
+export type DeclineInvitationApiResponse = unknown;
+export type DeclineInvitationApiArg = {
+  id: string;
+  'Idempotency-Key'?: string;
+};
+export type PollNotificationsApiResponse =
+  /** status 200 Success */ NotificationBatch;
+export type PollNotificationsApiArg = {
+  /** Without it, the poll starts at the oldest notification. */
+  cursor?: string;
+  /** With it, the poll also ends when data that the user may read changes. */
+  changeCursor?: string;
+  waitSeconds?: number;
+  /** The count that the client shows. The poll ends when the true count differs. */
+  unreadCount?: number;
+};
+export type ListInboxApiResponse = /** status 200 Success */ {
+  items: UserNotification[];
+  nextCursor: string | null;
+};
+export type ListInboxApiArg = {
   cursor?: string;
   limit?: number;
 };
-export type ListMyBookingsApiResponse = /** status 200 Success */ {
-  items: Booking[];
-  nextCursor: string | null;
+export type MarkAllNotificationsReadApiResponse = unknown;
+export type MarkAllNotificationsReadApiArg = {
+  'Idempotency-Key'?: string;
 };
-export type ListMyBookingsApiArg = {
-  cursor?: string;
-  limit?: number;
-};
-export type GetAppointmentApiResponse =
-  /** status 200 Success */ AppointmentDetail;
-export type GetAppointmentApiArg = {
-  organisationId: string;
+export type MarkNotificationReadApiResponse =
+  /** status 200 Success */ UserNotification;
+export type MarkNotificationReadApiArg = {
   id: string;
+  'Idempotency-Key'?: string;
 };
-export type UpdateAppointmentApiResponse =
-  /** status 200 Success */ AppointmentDetail;
-export type UpdateAppointmentApiArg = {
-  organisationId: string;
-  id: string;
-  body: {
-    dentistUserId?: string;
-    start?: string;
-    durationMin?: number;
-    reason?: string;
-    prepNotes?: string;
-    status?: AppointmentStatus;
-    /** Records a confirmation given outside the app. */
-    patientConfirmed?: boolean;
-    /** Sets or clears arrivedAt. */
-    arrived?: boolean;
-  };
-};
-export type DeleteAppointmentApiResponse = unknown;
-export type DeleteAppointmentApiArg = {
-  organisationId: string;
-  id: string;
-};
-export type ListAvailableSlotsApiResponse = /** status 200 Success */ {
-  items: AvailableSlot[];
-  nextCursor: string | null;
-};
-export type ListAvailableSlotsApiArg = {
-  organisationId: string;
-  date: string;
-  durationMin?: number;
-  dentistUserId?: string;
-};
-export type GetWorkingHoursApiResponse = /** status 200 Success */ WorkingHours;
-export type GetWorkingHoursApiArg = {
-  organisationId: string;
-};
-export type SetOrganisationHoursApiResponse = unknown;
-export type SetOrganisationHoursApiArg = {
-  organisationId: string;
-  body: {
-    shifts: Shift[];
-  };
-};
-export type SetDentistHoursApiResponse = unknown;
-export type SetDentistHoursApiArg = {
-  organisationId: string;
-  userId: string;
-  body: {
-    shifts: Shift[];
-  };
-};
-export type DeleteDentistHoursApiResponse = unknown;
-export type DeleteDentistHoursApiArg = {
-  organisationId: string;
-  userId: string;
-};
-export type CreateDaysOffApiResponse = /** status 201 Success */ DaysOff;
-export type CreateDaysOffApiArg = {
-  organisationId: string;
+export type RegisterDeviceApiResponse =
+  /** status 201 Success */ DeviceRegistration;
+export type RegisterDeviceApiArg = {
   'Idempotency-Key'?: string;
   body: {
-    /** Null closes the whole clinic. */
-    dentistUserId: string | null;
-    startDate: string;
-    /** Inclusive. */
-    endDate: string;
-    note: string;
+    /** Identifies one installation of the app. */
+    pushToken: string;
+    platform: DevicePlatform;
+    name?: string;
   };
 };
-export type UpdateDaysOffApiResponse = /** status 200 Success */ DaysOff;
-export type UpdateDaysOffApiArg = {
-  organisationId: string;
-  id: string;
-  body: {
-    /** Null closes the whole clinic. */
-    dentistUserId: string | null;
-    startDate: string;
-    /** Inclusive. */
-    endDate: string;
-    note: string;
-  };
-};
-export type DeleteDaysOffApiResponse = unknown;
-export type DeleteDaysOffApiArg = {
-  organisationId: string;
-  id: string;
-};
-export type ListFollowUpsApiResponse = /** status 200 Success */ {
-  items: FollowUp[];
+export type ListDevicesApiResponse = /** status 200 Success */ {
+  items: Device[];
   nextCursor: string | null;
 };
-export type ListFollowUpsApiArg = {
+export type ListDevicesApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type SignOutDeviceApiResponse = unknown;
+export type SignOutDeviceApiArg = {
+  id: string;
+};
+export type ListAuditEntriesApiResponse = /** status 200 Success */ {
+  items: AuditEntry[];
+  nextCursor: string | null;
+};
+export type ListAuditEntriesApiArg = {
   organisationId: string;
   cursor?: string;
   limit?: number;
-  /** Tomorrow's unconfirmed visit, or a last visit of over six months ago with none booked. */
-  kind: FollowUpKind;
-  status?: FollowUpStatus;
-};
-export type SetFollowUpStatusApiResponse = unknown;
-export type SetFollowUpStatusApiArg = {
-  organisationId: string;
-  id: string;
-  body: {
-    kind: FollowUpKind;
-    status: FollowUpStatus;
-  };
+  category?: AuditCategory;
 };
 export type ListPatientsApiResponse = /** status 200 Success */ {
   items: Patient[];
@@ -2530,31 +3017,6 @@ export type DeletePatientApiResponse = unknown;
 export type DeletePatientApiArg = {
   organisationId: string;
   id: string;
-};
-export type ListVisitsApiResponse = /** status 200 Success */ {
-  items: Visit[];
-  nextCursor: string | null;
-};
-export type ListVisitsApiArg = {
-  organisationId: string;
-  id: string;
-  cursor?: string;
-  limit?: number;
-};
-export type GetVisitNoteApiResponse = /** status 200 Success */ VisitNote;
-export type GetVisitNoteApiArg = {
-  organisationId: string;
-  id: string;
-};
-export type SaveVisitNoteApiResponse = /** status 200 Success */ VisitNote;
-export type SaveVisitNoteApiArg = {
-  organisationId: string;
-  id: string;
-  body: {
-    text: string;
-    /** The version that was edited. A stale one gets 409. */
-    version: number;
-  };
 };
 export type ListPlanItemsApiResponse = /** status 200 Success */ {
   items: PlanItem[];
@@ -2666,6 +3128,379 @@ export type DeletePriceListItemApiResponse = unknown;
 export type DeletePriceListItemApiArg = {
   organisationId: string;
   id: string;
+};
+export type ListDependantsApiResponse = /** status 200 Success */ {
+  items: Dependant[];
+  nextCursor: string | null;
+};
+export type ListDependantsApiArg = void;
+export type CreateDependantApiResponse = /** status 201 Success */ Dependant;
+export type CreateDependantApiArg = {
+  'Idempotency-Key'?: string;
+  body: {
+    name: string;
+    birthDate: string;
+    relation: string;
+  };
+};
+export type GetDependantApiResponse = /** status 200 Success */ Dependant;
+export type GetDependantApiArg = {
+  id: string;
+};
+export type UpdateDependantApiResponse = /** status 200 Success */ Dependant;
+export type UpdateDependantApiArg = {
+  id: string;
+  body: {
+    name?: string;
+    birthDate?: string;
+    relation?: string;
+  };
+};
+export type DeleteDependantApiResponse = unknown;
+export type DeleteDependantApiArg = {
+  id: string;
+};
+export type CreatePatientLinkCodeApiResponse =
+  /** status 201 Success */ PatientLinkCode;
+export type CreatePatientLinkCodeApiArg = {
+  organisationId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+};
+export type RevokePatientLinkCodesApiResponse = unknown;
+export type RevokePatientLinkCodesApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type ListLinkedAccountsApiResponse =
+  /** status 200 Success */ LinkedAccountList;
+export type ListLinkedAccountsApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type UnlinkAccountApiResponse = unknown;
+export type UnlinkAccountApiArg = {
+  organisationId: string;
+  id: string;
+  linkId: string;
+};
+export type ListPatientLinksApiResponse = /** status 200 Success */ {
+  items: PatientLink[];
+  nextCursor: string | null;
+};
+export type ListPatientLinksApiArg = void;
+export type CreatePatientLinkApiResponse =
+  /** status 201 Success */ PatientLink;
+export type CreatePatientLinkApiArg = {
+  'Idempotency-Key'?: string;
+  body: {
+    code: string;
+    birthDate: string;
+    dependantId?: string | null;
+  };
+};
+export type EndPatientLinkApiResponse = unknown;
+export type EndPatientLinkApiArg = {
+  id: string;
+};
+export type GetMyRecordApiResponse = /** status 200 Success */ MyRecord;
+export type GetMyRecordApiArg = {
+  id: string;
+};
+export type GetDayScheduleApiResponse = /** status 200 Success */ DaySchedule;
+export type GetDayScheduleApiArg = {
+  organisationId: string;
+  date: string;
+  dentistUserId?: string;
+};
+export type CreateAppointmentApiResponse =
+  /** status 201 Success */ AppointmentDetail;
+export type CreateAppointmentApiArg = {
+  organisationId: string;
+  'Idempotency-Key'?: string;
+  body: {
+    dentistUserId: string;
+    start: string;
+    durationMin: number;
+    patientId: string;
+    reason?: string;
+    prepNotes?: string;
+  };
+};
+export type ListUnassignedAppointmentsApiResponse = /** status 200 Success */ {
+  items: Appointment[];
+  nextCursor: string | null;
+};
+export type ListUnassignedAppointmentsApiArg = {
+  organisationId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type ListMyBookingsApiResponse = /** status 200 Success */ {
+  items: Booking[];
+  nextCursor: string | null;
+};
+export type ListMyBookingsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type GetAppointmentApiResponse =
+  /** status 200 Success */ AppointmentDetail;
+export type GetAppointmentApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type UpdateAppointmentApiResponse =
+  /** status 200 Success */ AppointmentDetail;
+export type UpdateAppointmentApiArg = {
+  organisationId: string;
+  id: string;
+  body: {
+    dentistUserId?: string;
+    start?: string;
+    durationMin?: number;
+    reason?: string;
+    prepNotes?: string;
+    status?: AppointmentStatus;
+    /** Records a confirmation given outside the app. */
+    patientConfirmed?: boolean;
+    /** Sets or clears arrivedAt. */
+    arrived?: boolean;
+  };
+};
+export type DeleteAppointmentApiResponse = unknown;
+export type DeleteAppointmentApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type ListAvailableSlotsApiResponse = /** status 200 Success */ {
+  items: AvailableSlot[];
+  nextCursor: string | null;
+};
+export type ListAvailableSlotsApiArg = {
+  organisationId: string;
+  date: string;
+  durationMin?: number;
+  dentistUserId?: string;
+};
+export type ListVisitsApiResponse = /** status 200 Success */ {
+  items: Visit[];
+  nextCursor: string | null;
+};
+export type ListVisitsApiArg = {
+  organisationId: string;
+  id: string;
+  cursor?: string;
+  limit?: number;
+};
+export type GetVisitNoteApiResponse = /** status 200 Success */ VisitNote;
+export type GetVisitNoteApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type SaveVisitNoteApiResponse = /** status 200 Success */ VisitNote;
+export type SaveVisitNoteApiArg = {
+  organisationId: string;
+  id: string;
+  body: {
+    text: string;
+    /** The version that was edited. A stale one gets 409. */
+    version: number;
+  };
+};
+export type GetWorkingHoursApiResponse = /** status 200 Success */ WorkingHours;
+export type GetWorkingHoursApiArg = {
+  organisationId: string;
+};
+export type SetOrganisationHoursApiResponse = unknown;
+export type SetOrganisationHoursApiArg = {
+  organisationId: string;
+  body: {
+    shifts: Shift[];
+  };
+};
+export type SetDentistHoursApiResponse = unknown;
+export type SetDentistHoursApiArg = {
+  organisationId: string;
+  userId: string;
+  body: {
+    shifts: Shift[];
+  };
+};
+export type DeleteDentistHoursApiResponse = unknown;
+export type DeleteDentistHoursApiArg = {
+  organisationId: string;
+  userId: string;
+};
+export type CreateDaysOffApiResponse = /** status 201 Success */ DaysOff;
+export type CreateDaysOffApiArg = {
+  organisationId: string;
+  'Idempotency-Key'?: string;
+  body: {
+    /** Null closes the whole clinic. */
+    dentistUserId: string | null;
+    startDate: string;
+    /** Inclusive. */
+    endDate: string;
+    note: string;
+  };
+};
+export type UpdateDaysOffApiResponse = /** status 200 Success */ DaysOff;
+export type UpdateDaysOffApiArg = {
+  organisationId: string;
+  id: string;
+  body: {
+    /** Null closes the whole clinic. */
+    dentistUserId: string | null;
+    startDate: string;
+    /** Inclusive. */
+    endDate: string;
+    note: string;
+  };
+};
+export type DeleteDaysOffApiResponse = unknown;
+export type DeleteDaysOffApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type ListFollowUpsApiResponse = /** status 200 Success */ {
+  items: FollowUp[];
+  nextCursor: string | null;
+};
+export type ListFollowUpsApiArg = {
+  organisationId: string;
+  cursor?: string;
+  limit?: number;
+  /** Tomorrow's unconfirmed visit, or a last visit of over six months ago with none booked. */
+  kind: FollowUpKind;
+  status?: FollowUpStatus;
+};
+export type SetFollowUpStatusApiResponse = unknown;
+export type SetFollowUpStatusApiArg = {
+  organisationId: string;
+  id: string;
+  body: {
+    kind: FollowUpKind;
+    status: FollowUpStatus;
+  };
+};
+export type ListMyAppointmentsApiResponse = /** status 200 Success */ {
+  items: MyAppointment[];
+  nextCursor: string | null;
+};
+export type ListMyAppointmentsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type GetMyAppointmentApiResponse =
+  /** status 200 Success */ MyAppointment;
+export type GetMyAppointmentApiArg = {
+  id: string;
+};
+export type ConfirmMyAppointmentApiResponse =
+  /** status 200 Success */ MyAppointment;
+export type ConfirmMyAppointmentApiArg = {
+  id: string;
+  'Idempotency-Key'?: string;
+};
+export type CancelMyAppointmentApiResponse =
+  /** status 200 Success */ MyAppointment;
+export type CancelMyAppointmentApiArg = {
+  id: string;
+  'Idempotency-Key'?: string;
+};
+export type ListRebookableClinicsApiResponse = /** status 200 Success */ {
+  items: PatientClinic[];
+  nextCursor: string | null;
+};
+export type ListRebookableClinicsApiArg = void;
+export type ListClinicFreeTimesApiResponse = /** status 200 Success */ {
+  items: ClinicFreeTime[];
+  nextCursor: string | null;
+};
+export type ListClinicFreeTimesApiArg = {
+  id: string;
+  date: string;
+};
+export type ListMyBookingRequestsApiResponse = /** status 200 Success */ {
+  items: MyBookingRequest[];
+  nextCursor: string | null;
+};
+export type ListMyBookingRequestsApiArg = {
+  cursor?: string;
+  limit?: number;
+  status?: BookingRequestStatus;
+};
+export type CreateBookingRequestApiResponse =
+  /** status 201 Success */ MyBookingRequest;
+export type CreateBookingRequestApiArg = {
+  'Idempotency-Key'?: string;
+  body: {
+    reason: string;
+    preferredDate: string;
+    /** One of the free times of preferredDate. */
+    preferredStart?: string | null;
+    clinicId: string;
+    dependantId?: string | null;
+  };
+};
+export type GetMyBookingRequestApiResponse =
+  /** status 200 Success */ MyBookingRequest;
+export type GetMyBookingRequestApiArg = {
+  id: string;
+};
+export type UpdateBookingRequestApiResponse =
+  /** status 200 Success */ MyBookingRequest;
+export type UpdateBookingRequestApiArg = {
+  id: string;
+  body: {
+    reason?: string;
+    preferredDate?: string;
+    /** One of the free times of preferredDate. */
+    preferredStart?: string | null;
+  };
+};
+export type CancelBookingRequestApiResponse =
+  /** status 200 Success */ MyBookingRequest;
+export type CancelBookingRequestApiArg = {
+  id: string;
+  'Idempotency-Key'?: string;
+};
+export type ListBookingRequestsApiResponse = /** status 200 Success */ {
+  items: BookingRequest[];
+  nextCursor: string | null;
+};
+export type ListBookingRequestsApiArg = {
+  organisationId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type GetBookingRequestApiResponse =
+  /** status 200 Success */ BookingRequest;
+export type GetBookingRequestApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type AcceptBookingRequestApiResponse =
+  /** status 201 Success */ AppointmentDetail;
+export type AcceptBookingRequestApiArg = {
+  organisationId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+  body: {
+    dentistUserId: string;
+    start: string;
+    durationMin: number;
+    /** For a request without a link: the record to book, or null for a new one. The request's patientId by default. */
+    patientId?: string | null;
+  };
+};
+export type DeclineBookingRequestApiResponse =
+  /** status 200 Success */ BookingRequest;
+export type DeclineBookingRequestApiArg = {
+  organisationId: string;
+  id: string;
+  'Idempotency-Key'?: string;
 };
 export type ListInvoicesApiResponse = /** status 200 Success */ {
   items: Invoice[];
@@ -2910,572 +3745,6 @@ export type DeleteExpenseApiResponse = unknown;
 export type DeleteExpenseApiArg = {
   organisationId: string;
   id: string;
-};
-export type GetMonthlyReportApiResponse =
-  /** status 200 Success */ MonthlyReport;
-export type GetMonthlyReportApiArg = {
-  organisationId: string;
-  /** The current month by default. */
-  month?: string;
-};
-export type DownloadMonthlyReportApiResponse = /** status 200 Success */ Blob;
-export type DownloadMonthlyReportApiArg = {
-  organisationId: string;
-  /** The current month by default. */
-  month?: string;
-  locale?: Locale;
-};
-export type GetDailyReportApiResponse = /** status 200 Success */ DailyReport;
-export type GetDailyReportApiArg = {
-  organisationId: string;
-  /** Today by default. */
-  date?: string;
-};
-export type ListDayPaymentsApiResponse = /** status 200 Success */ {
-  items: ReportPayment[];
-  nextCursor: string | null;
-};
-export type ListDayPaymentsApiArg = {
-  organisationId: string;
-  cursor?: string;
-  limit?: number;
-  /** Today by default. */
-  date?: string;
-};
-export type GetHealthApiResponse = /** status 200 Success */ {
-  status: 'ok';
-};
-export type GetHealthApiArg = void;
-export type ListChannelsApiResponse = /** status 200 Success */ {
-  channels: Channel[];
-};
-export type ListChannelsApiArg = void;
-export type SendCodeApiResponse = /** status 200 Success */ {
-  destination: string;
-};
-export type SendCodeApiArg = {
-  body: {
-    channel: Channel;
-    destination: string;
-    /** The country in which a national phone number is read. */
-    country?: string;
-    locale?: Locale;
-  };
-};
-export type VerifyCodeApiResponse = /** status 200 Success */ {
-  token: string;
-  user: Account;
-  /** This sign-in cancelled the account's deletion. */
-  isDeletionCancelled: boolean;
-};
-export type VerifyCodeApiArg = {
-  body: {
-    destination: string;
-    code: string;
-    /** The country in which a national phone number is read. */
-    country?: string;
-    locale?: Locale;
-  };
-};
-export type SignOutApiResponse = unknown;
-export type SignOutApiArg = {
-  'Idempotency-Key'?: string;
-};
-export type ChangeDestinationApiResponse = /** status 200 Success */ Account;
-export type ChangeDestinationApiArg = {
-  body: {
-    destination: string;
-    code: string;
-    /** The country in which a national phone number is read. */
-    country?: string;
-  };
-};
-export type GetAccountApiResponse = /** status 200 Success */ Account;
-export type GetAccountApiArg = void;
-export type UpdateAccountApiResponse = /** status 200 Success */ Account;
-export type UpdateAccountApiArg = {
-  body: {
-    displayName?: string;
-    locale?: Locale;
-    country?: string;
-    lockEnabled?: boolean;
-  };
-};
-export type PreviewAccountDeletionApiResponse =
-  /** status 200 Success */ AccountDeletionPreview;
-export type PreviewAccountDeletionApiArg = void;
-export type RequestAccountDeletionApiResponse =
-  /** status 200 Success */ ScheduledDeletion;
-export type RequestAccountDeletionApiArg = {
-  'Idempotency-Key'?: string;
-};
-export type RequestOrganisationDeletionApiResponse =
-  /** status 200 Success */ ScheduledDeletion;
-export type RequestOrganisationDeletionApiArg = {
-  organisationId: string;
-  'Idempotency-Key'?: string;
-  body: {
-    /** The organisation's name, in any letter case. */
-    name: string;
-  };
-};
-export type ListDeletedOrganisationsApiResponse = /** status 200 Success */ {
-  items: DeletedOrganisation[];
-  nextCursor: string | null;
-};
-export type ListDeletedOrganisationsApiArg = void;
-export type RestoreOrganisationApiResponse =
-  /** status 200 Success */ Organisation;
-export type RestoreOrganisationApiArg = {
-  id: string;
-  'Idempotency-Key'?: string;
-};
-export type CreateOrganisationApiResponse =
-  /** status 201 Success */ Organisation;
-export type CreateOrganisationApiArg = {
-  'Idempotency-Key'?: string;
-  body: {
-    type: OrganisationType;
-    name: string;
-    country: string;
-    city: string;
-    address: string;
-    lat?: number | null;
-    lng?: number | null;
-    phone?: string | null;
-    timeZone: string;
-    currency: string;
-    published?: boolean;
-    /** Whether the owner of a clinic can be booked; true by default. */
-    treatsPatients?: boolean;
-  };
-};
-export type GetOrganisationApiResponse =
-  /** status 200 Success */ OrganisationProfile;
-export type GetOrganisationApiArg = {
-  organisationId: string;
-};
-export type UpdateOrganisationApiResponse =
-  /** status 200 Success */ OrganisationProfile;
-export type UpdateOrganisationApiArg = {
-  organisationId: string;
-  body: {
-    name?: string;
-    country?: string;
-    city?: string;
-    address?: string;
-    lat?: number | null;
-    lng?: number | null;
-    phone?: string | null;
-    timeZone?: string;
-    currency?: string;
-    published?: boolean;
-    description?: string;
-  };
-};
-export type AddOrganisationPhotoApiResponse =
-  /** status 201 Success */ OrganisationProfile;
-export type AddOrganisationPhotoApiArg = {
-  organisationId: string;
-  'Idempotency-Key'?: string;
-  body: {
-    fileId: string;
-  };
-};
-export type SetOrganisationCoverPhotoApiResponse = unknown;
-export type SetOrganisationCoverPhotoApiArg = {
-  organisationId: string;
-  body: {
-    fileId: string;
-  };
-};
-export type RemoveOrganisationPhotoApiResponse = unknown;
-export type RemoveOrganisationPhotoApiArg = {
-  organisationId: string;
-  id: string;
-};
-export type DownloadOrganisationPhotoApiResponse =
-  /** status 200 Success */ Blob;
-export type DownloadOrganisationPhotoApiArg = {
-  id: string;
-  variant?: 'photo' | 'thumbnail';
-};
-export type ListMembersApiResponse = /** status 200 Success */ {
-  items: Member[];
-  nextCursor: string | null;
-};
-export type ListMembersApiArg = {
-  organisationId: string;
-};
-export type UpdateMemberApiResponse = /** status 200 Success */ Member;
-export type UpdateMemberApiArg = {
-  organisationId: string;
-  userId: string;
-  body: {
-    role?: Role;
-    treatsPatients?: boolean;
-  };
-};
-export type RemoveMemberApiResponse = unknown;
-export type RemoveMemberApiArg = {
-  organisationId: string;
-  userId: string;
-};
-export type LeaveOrganisationApiResponse = unknown;
-export type LeaveOrganisationApiArg = {
-  organisationId: string;
-  'Idempotency-Key'?: string;
-};
-export type ListInvitationsApiResponse = /** status 200 Success */ {
-  items: Invitation[];
-  nextCursor: string | null;
-};
-export type ListInvitationsApiArg = {
-  organisationId: string;
-};
-export type CreateInvitationApiResponse = /** status 201 Success */ Invitation;
-export type CreateInvitationApiArg = {
-  organisationId: string;
-  'Idempotency-Key'?: string;
-  body: {
-    destination: string;
-    role: Role;
-  };
-};
-export type RevokeInvitationApiResponse = unknown;
-export type RevokeInvitationApiArg = {
-  organisationId: string;
-  id: string;
-};
-export type ListMyInvitationsApiResponse = /** status 200 Success */ {
-  items: Invitation[];
-  nextCursor: string | null;
-};
-export type ListMyInvitationsApiArg = void;
-export type AcceptInvitationApiResponse = /** status 200 Success */ Account;
-export type AcceptInvitationApiArg = {
-  id: string;
-  'Idempotency-Key'?: string;
-};
-export type DeclineInvitationApiResponse = unknown;
-export type DeclineInvitationApiArg = {
-  id: string;
-  'Idempotency-Key'?: string;
-};
-export type UploadOrganisationFileApiResponse =
-  /** status 201 Success */ FileSummary;
-export type UploadOrganisationFileApiArg = {
-  organisationId: string;
-  body: {
-    file: Blob;
-  };
-};
-export type DownloadOrganisationFileApiResponse =
-  /** status 200 Success */ Blob;
-export type DownloadOrganisationFileApiArg = {
-  organisationId: string;
-  id: string;
-  variant?: FileVariant;
-};
-export type UploadMyFileApiResponse = /** status 201 Success */ FileSummary;
-export type UploadMyFileApiArg = {
-  body: {
-    file: Blob;
-  };
-};
-export type DownloadMyFileApiResponse = /** status 200 Success */ Blob;
-export type DownloadMyFileApiArg = {
-  id: string;
-  variant?: FileVariant;
-};
-export type ListAuditEntriesApiResponse = /** status 200 Success */ {
-  items: AuditEntry[];
-  nextCursor: string | null;
-};
-export type ListAuditEntriesApiArg = {
-  organisationId: string;
-  cursor?: string;
-  limit?: number;
-  category?: AuditCategory;
-};
-export type PollNotificationsApiResponse =
-  /** status 200 Success */ NotificationBatch;
-export type PollNotificationsApiArg = {
-  /** Without it, the poll starts at the oldest notification. */
-  cursor?: string;
-  waitSeconds?: number;
-  /** The count that the client shows. The poll ends when the true count differs. */
-  unreadCount?: number;
-};
-export type ListInboxApiResponse = /** status 200 Success */ {
-  items: UserNotification[];
-  nextCursor: string | null;
-};
-export type ListInboxApiArg = {
-  cursor?: string;
-  limit?: number;
-};
-export type MarkAllNotificationsReadApiResponse = unknown;
-export type MarkAllNotificationsReadApiArg = {
-  'Idempotency-Key'?: string;
-};
-export type MarkNotificationReadApiResponse =
-  /** status 200 Success */ UserNotification;
-export type MarkNotificationReadApiArg = {
-  id: string;
-  'Idempotency-Key'?: string;
-};
-export type RegisterDeviceApiResponse =
-  /** status 201 Success */ DeviceRegistration;
-export type RegisterDeviceApiArg = {
-  'Idempotency-Key'?: string;
-  body: {
-    /** Identifies one installation of the app. */
-    pushToken: string;
-    platform: DevicePlatform;
-    name?: string;
-  };
-};
-export type ListDevicesApiResponse = /** status 200 Success */ {
-  items: Device[];
-  nextCursor: string | null;
-};
-export type ListDevicesApiArg = {
-  cursor?: string;
-  limit?: number;
-};
-export type SignOutDeviceApiResponse = unknown;
-export type SignOutDeviceApiArg = {
-  id: string;
-};
-export type ListDependantsApiResponse = /** status 200 Success */ {
-  items: Dependant[];
-  nextCursor: string | null;
-};
-export type ListDependantsApiArg = void;
-export type CreateDependantApiResponse = /** status 201 Success */ Dependant;
-export type CreateDependantApiArg = {
-  'Idempotency-Key'?: string;
-  body: {
-    name: string;
-    birthDate: string;
-    relation: string;
-  };
-};
-export type GetDependantApiResponse = /** status 200 Success */ Dependant;
-export type GetDependantApiArg = {
-  id: string;
-};
-export type UpdateDependantApiResponse = /** status 200 Success */ Dependant;
-export type UpdateDependantApiArg = {
-  id: string;
-  body: {
-    name?: string;
-    birthDate?: string;
-    relation?: string;
-  };
-};
-export type DeleteDependantApiResponse = unknown;
-export type DeleteDependantApiArg = {
-  id: string;
-};
-export type CreatePatientLinkCodeApiResponse =
-  /** status 201 Success */ PatientLinkCode;
-export type CreatePatientLinkCodeApiArg = {
-  organisationId: string;
-  id: string;
-  'Idempotency-Key'?: string;
-};
-export type RevokePatientLinkCodesApiResponse = unknown;
-export type RevokePatientLinkCodesApiArg = {
-  organisationId: string;
-  id: string;
-};
-export type ListLinkedAccountsApiResponse =
-  /** status 200 Success */ LinkedAccountList;
-export type ListLinkedAccountsApiArg = {
-  organisationId: string;
-  id: string;
-};
-export type UnlinkAccountApiResponse = unknown;
-export type UnlinkAccountApiArg = {
-  organisationId: string;
-  id: string;
-  linkId: string;
-};
-export type ListPatientLinksApiResponse = /** status 200 Success */ {
-  items: PatientLink[];
-  nextCursor: string | null;
-};
-export type ListPatientLinksApiArg = void;
-export type CreatePatientLinkApiResponse =
-  /** status 201 Success */ PatientLink;
-export type CreatePatientLinkApiArg = {
-  'Idempotency-Key'?: string;
-  body: {
-    code: string;
-    birthDate: string;
-    dependantId?: string | null;
-  };
-};
-export type EndPatientLinkApiResponse = unknown;
-export type EndPatientLinkApiArg = {
-  id: string;
-};
-export type GetMyRecordApiResponse = /** status 200 Success */ MyRecord;
-export type GetMyRecordApiArg = {
-  id: string;
-};
-export type ListMyAppointmentsApiResponse = /** status 200 Success */ {
-  items: MyAppointment[];
-  nextCursor: string | null;
-};
-export type ListMyAppointmentsApiArg = {
-  cursor?: string;
-  limit?: number;
-};
-export type GetMyAppointmentApiResponse =
-  /** status 200 Success */ MyAppointment;
-export type GetMyAppointmentApiArg = {
-  id: string;
-};
-export type ConfirmMyAppointmentApiResponse =
-  /** status 200 Success */ MyAppointment;
-export type ConfirmMyAppointmentApiArg = {
-  id: string;
-  'Idempotency-Key'?: string;
-};
-export type CancelMyAppointmentApiResponse =
-  /** status 200 Success */ MyAppointment;
-export type CancelMyAppointmentApiArg = {
-  id: string;
-  'Idempotency-Key'?: string;
-};
-export type ListMyPlanItemsApiResponse = /** status 200 Success */ {
-  items: PlanItem[];
-  nextCursor: string | null;
-};
-export type ListMyPlanItemsApiArg = {
-  id: string;
-};
-export type ListMyInvoicesApiResponse = /** status 200 Success */ {
-  items: MyInvoice[];
-  nextCursor: string | null;
-};
-export type ListMyInvoicesApiArg = {
-  id: string;
-  cursor?: string;
-  limit?: number;
-};
-export type DownloadMyInvoicePdfApiResponse = /** status 200 Success */ Blob;
-export type DownloadMyInvoicePdfApiArg = {
-  id: string;
-  invoiceId: string;
-  locale?: Locale;
-};
-export type GetMyHealthFileApiResponse = /** status 200 Success */ HealthFile;
-export type GetMyHealthFileApiArg = {
-  id: string;
-};
-export type DownloadMyHealthFileAttachmentApiResponse =
-  /** status 200 Success */ Blob;
-export type DownloadMyHealthFileAttachmentApiArg = {
-  id: string;
-  fileId: string;
-  variant?: FileVariant;
-};
-export type ListRebookableClinicsApiResponse = /** status 200 Success */ {
-  items: PatientClinic[];
-  nextCursor: string | null;
-};
-export type ListRebookableClinicsApiArg = void;
-export type ListClinicFreeTimesApiResponse = /** status 200 Success */ {
-  items: ClinicFreeTime[];
-  nextCursor: string | null;
-};
-export type ListClinicFreeTimesApiArg = {
-  id: string;
-  date: string;
-};
-export type ListMyBookingRequestsApiResponse = /** status 200 Success */ {
-  items: MyBookingRequest[];
-  nextCursor: string | null;
-};
-export type ListMyBookingRequestsApiArg = {
-  cursor?: string;
-  limit?: number;
-  status?: BookingRequestStatus;
-};
-export type CreateBookingRequestApiResponse =
-  /** status 201 Success */ MyBookingRequest;
-export type CreateBookingRequestApiArg = {
-  'Idempotency-Key'?: string;
-  body: {
-    reason: string;
-    preferredDate: string;
-    /** One of the free times of preferredDate. */
-    preferredStart?: string | null;
-    clinicId: string;
-    dependantId?: string | null;
-  };
-};
-export type GetMyBookingRequestApiResponse =
-  /** status 200 Success */ MyBookingRequest;
-export type GetMyBookingRequestApiArg = {
-  id: string;
-};
-export type UpdateBookingRequestApiResponse =
-  /** status 200 Success */ MyBookingRequest;
-export type UpdateBookingRequestApiArg = {
-  id: string;
-  body: {
-    reason?: string;
-    preferredDate?: string;
-    /** One of the free times of preferredDate. */
-    preferredStart?: string | null;
-  };
-};
-export type CancelBookingRequestApiResponse =
-  /** status 200 Success */ MyBookingRequest;
-export type CancelBookingRequestApiArg = {
-  id: string;
-  'Idempotency-Key'?: string;
-};
-export type ListBookingRequestsApiResponse = /** status 200 Success */ {
-  items: BookingRequest[];
-  nextCursor: string | null;
-};
-export type ListBookingRequestsApiArg = {
-  organisationId: string;
-  cursor?: string;
-  limit?: number;
-};
-export type GetBookingRequestApiResponse =
-  /** status 200 Success */ BookingRequest;
-export type GetBookingRequestApiArg = {
-  organisationId: string;
-  id: string;
-};
-export type AcceptBookingRequestApiResponse =
-  /** status 201 Success */ AppointmentDetail;
-export type AcceptBookingRequestApiArg = {
-  organisationId: string;
-  id: string;
-  'Idempotency-Key'?: string;
-  body: {
-    dentistUserId: string;
-    start: string;
-    durationMin: number;
-    /** For a request without a link: the record to book, or null for a new one. The request's patientId by default. */
-    patientId?: string | null;
-  };
-};
-export type DeclineBookingRequestApiResponse =
-  /** status 200 Success */ BookingRequest;
-export type DeclineBookingRequestApiArg = {
-  organisationId: string;
-  id: string;
-  'Idempotency-Key'?: string;
 };
 export type ListPartnersApiResponse = /** status 200 Success */ {
   items: ListedPartner[];
@@ -4194,6 +4463,169 @@ export type CancelMyEnrolmentApiArg = {
   id: string;
   'Idempotency-Key'?: string;
 };
+export type GetTodayApiResponse = /** status 200 Success */ Today;
+export type GetTodayApiArg = {
+  organisationId: string;
+};
+export type GetMonthlyReportApiResponse =
+  /** status 200 Success */ MonthlyReport;
+export type GetMonthlyReportApiArg = {
+  organisationId: string;
+  /** The current month by default. */
+  month?: string;
+};
+export type DownloadMonthlyReportApiResponse = /** status 200 Success */ Blob;
+export type DownloadMonthlyReportApiArg = {
+  organisationId: string;
+  /** The current month by default. */
+  month?: string;
+  locale?: Locale;
+};
+export type GetDailyReportApiResponse = /** status 200 Success */ DailyReport;
+export type GetDailyReportApiArg = {
+  organisationId: string;
+  /** Today by default. */
+  date?: string;
+};
+export type ListDayPaymentsApiResponse = /** status 200 Success */ {
+  items: ReportPayment[];
+  nextCursor: string | null;
+};
+export type ListDayPaymentsApiArg = {
+  organisationId: string;
+  cursor?: string;
+  limit?: number;
+  /** Today by default. */
+  date?: string;
+};
+export type ListMyPlanItemsApiResponse = /** status 200 Success */ {
+  items: PlanItem[];
+  nextCursor: string | null;
+};
+export type ListMyPlanItemsApiArg = {
+  id: string;
+};
+export type ListMyInvoicesApiResponse = /** status 200 Success */ {
+  items: MyInvoice[];
+  nextCursor: string | null;
+};
+export type ListMyInvoicesApiArg = {
+  id: string;
+  cursor?: string;
+  limit?: number;
+};
+export type DownloadMyInvoicePdfApiResponse = /** status 200 Success */ Blob;
+export type DownloadMyInvoicePdfApiArg = {
+  id: string;
+  invoiceId: string;
+  locale?: Locale;
+};
+export type GetMyHealthFileApiResponse = /** status 200 Success */ HealthFile;
+export type GetMyHealthFileApiArg = {
+  id: string;
+};
+export type DownloadMyHealthFileAttachmentApiResponse =
+  /** status 200 Success */ Blob;
+export type DownloadMyHealthFileAttachmentApiArg = {
+  id: string;
+  fileId: string;
+  variant?: FileVariant;
+};
+export type VerifyCodeApiResponse = /** status 200 Success */ {
+  token: string;
+  user: Account;
+  /** This sign-in cancelled the account's deletion. */
+  isDeletionCancelled: boolean;
+};
+export type VerifyCodeApiArg = {
+  body: {
+    destination: string;
+    code: string;
+    /** The country in which a national phone number is read. */
+    country?: string;
+    locale?: Locale;
+  };
+};
+export type UpdateMemberApiResponse = /** status 200 Success */ Member;
+export type UpdateMemberApiArg = {
+  organisationId: string;
+  userId: string;
+  body: {
+    role?: Role;
+    treatsPatients?: boolean;
+  };
+};
+export type RemoveMemberApiResponse = unknown;
+export type RemoveMemberApiArg = {
+  organisationId: string;
+  userId: string;
+};
+export type LeaveOrganisationApiResponse = unknown;
+export type LeaveOrganisationApiArg = {
+  organisationId: string;
+  'Idempotency-Key'?: string;
+};
+export type GetOrganisationApiResponse =
+  /** status 200 Success */ OrganisationProfile;
+export type GetOrganisationApiArg = {
+  organisationId: string;
+};
+export type UpdateOrganisationApiResponse =
+  /** status 200 Success */ OrganisationProfile;
+export type UpdateOrganisationApiArg = {
+  organisationId: string;
+  body: {
+    name?: string;
+    country?: string;
+    city?: string;
+    address?: string;
+    lat?: number | null;
+    lng?: number | null;
+    phone?: string | null;
+    timeZone?: string;
+    currency?: string;
+    published?: boolean;
+    description?: string;
+  };
+};
+export type AddOrganisationPhotoApiResponse =
+  /** status 201 Success */ OrganisationProfile;
+export type AddOrganisationPhotoApiArg = {
+  organisationId: string;
+  'Idempotency-Key'?: string;
+  body: {
+    fileId: string;
+  };
+};
+export type PreviewAccountDeletionApiResponse =
+  /** status 200 Success */ AccountDeletionPreview;
+export type PreviewAccountDeletionApiArg = void;
+export type RequestAccountDeletionApiResponse =
+  /** status 200 Success */ ScheduledDeletion;
+export type RequestAccountDeletionApiArg = {
+  'Idempotency-Key'?: string;
+};
+export type RequestOrganisationDeletionApiResponse =
+  /** status 200 Success */ ScheduledDeletion;
+export type RequestOrganisationDeletionApiArg = {
+  organisationId: string;
+  'Idempotency-Key'?: string;
+  body: {
+    /** The organisation's name, in any letter case. */
+    name: string;
+  };
+};
+export type ListDeletedOrganisationsApiResponse = /** status 200 Success */ {
+  items: DeletedOrganisation[];
+  nextCursor: string | null;
+};
+export type ListDeletedOrganisationsApiArg = void;
+export type RestoreOrganisationApiResponse =
+  /** status 200 Success */ Organisation;
+export type RestoreOrganisationApiArg = {
+  id: string;
+  'Idempotency-Key'?: string;
+};
 export type ListImportsApiResponse = /** status 200 Success */ {
   items: ListImport[];
   nextCursor: string | null;
@@ -4258,6 +4690,318 @@ export type GetMyExportSummaryApiResponse =
 export type GetMyExportSummaryApiArg = void;
 export type DownloadMyExportApiResponse = /** status 200 Success */ Blob;
 export type DownloadMyExportApiArg = void;
+export type FieldError = {
+  field: string;
+  code: string;
+};
+export type Problem = {
+  title: string;
+  status: number;
+  code: string;
+  detail: string;
+  errors?: FieldError[];
+  /** Values that a client needs to word the error. */
+  params?: {
+    [key: string]: string | number;
+  };
+};
+export type FileSummary = {
+  id: string;
+  name: string;
+  contentType: string;
+  /** In bytes. */
+  size: number;
+  /** Whether the thumbnail and photo variants exist. */
+  isImage: boolean;
+};
+export type FileVariant = 'original' | 'photo' | 'thumbnail';
+export type Channel = 'phone' | 'whatsapp' | 'email';
+export type Locale = 'en' | 'ar';
+export type OrganisationType =
+  'clinic' | 'lab' | 'imaging' | 'store' | 'academy';
+export type Organisation = {
+  id: string;
+  type: OrganisationType;
+  name: string;
+  country: string;
+  city: string;
+  address: string;
+  lat: number | null;
+  lng: number | null;
+  phone: string | null;
+  timeZone: string;
+  currency: string;
+  fractionDigits: number;
+  published: boolean;
+};
+export type Role = 'owner' | 'frontdesk' | 'dentist' | 'staff';
+export type Permission =
+  | 'records.read'
+  | 'records.write'
+  | 'money.manage'
+  | 'operations.manage'
+  | 'organisation.administer';
+export type Membership = {
+  orgId: string;
+  organisation: Organisation;
+  role: Role;
+  treatsPatients: boolean;
+  permissions: Permission[];
+};
+export type Account = {
+  id: string;
+  phone: string | null;
+  email: string | null;
+  /** Empty until the user has given a name. */
+  displayName: string;
+  locale: Locale;
+  country: string;
+  lockEnabled: boolean;
+  deletionRequestedAt: string | null;
+  memberships: Membership[];
+};
+export type Member = {
+  userId: string;
+  displayName: string;
+  role: Role;
+  treatsPatients: boolean;
+};
+export type Invitation = {
+  id: string;
+  organisationId: string;
+  organisationName: string;
+  organisationType: OrganisationType;
+  destination: string;
+  role: Role;
+  expiresAt: string;
+};
+export type UserNotification = {
+  id: string;
+  code: string;
+  recordId: string;
+  /** The organisation as whose member the user received it. */
+  organisationId: string | null;
+  /** Values that a client needs to word the code. */
+  params: {
+    [key: string]: string | number;
+  };
+  createdAt: string;
+  readAt: string | null;
+};
+export type Resource =
+  | 'account'
+  | 'organisations'
+  | 'members'
+  | 'invitations'
+  | 'devices'
+  | 'notifications'
+  | 'patients'
+  | 'healthFiles'
+  | 'planItems'
+  | 'priceList'
+  | 'dependants'
+  | 'patientLinks'
+  | 'workingHours'
+  | 'appointments'
+  | 'availability'
+  | 'visitNotes'
+  | 'followUps'
+  | 'bookingRequests'
+  | 'invoices'
+  | 'expenses'
+  | 'labCases'
+  | 'priceRequests'
+  | 'priceComparisons'
+  | 'products'
+  | 'orders'
+  | 'groupBuys'
+  | 'dentistProfile'
+  | 'courses'
+  | 'enrolments'
+  | 'imports';
+export type ResourceChange = {
+  resource: Resource;
+  /** The changed records; for a part of a record, such as a patient's plan, that record. Null when any may have changed. */
+  ids: string[] | null;
+};
+export type NotificationBatch = {
+  /** Oldest first. */
+  items: UserNotification[];
+  nextCursor: string;
+  unreadCount: number;
+  /** One for each resource that changed after changeCursor. */
+  changes: ResourceChange[];
+  /** The changes are unknown or too many to list, so the client must read all its data again. */
+  needsRefetch: boolean;
+  nextChangeCursor: string;
+};
+export type DevicePlatform = 'android' | 'ios' | 'web';
+export type DeviceRegistration = {
+  id: string;
+  /** Null for a session that has not registered. */
+  platform: DevicePlatform | null;
+  name: string;
+  signedInAt: string;
+  lastOpenedAt: string;
+  isCurrent: boolean;
+  /** Makes the long poll start at the sign-in. */
+  cursor: string;
+};
+export type Device = {
+  id: string;
+  /** Null for a session that has not registered. */
+  platform: DevicePlatform | null;
+  name: string;
+  signedInAt: string;
+  lastOpenedAt: string;
+  isCurrent: boolean;
+};
+export type AuditAction =
+  | 'health_file_read'
+  | 'health_file_changed'
+  | 'account_linked'
+  | 'account_unlinked'
+  | 'patient_deleted'
+  | 'payment_corrected'
+  | 'payment_deleted'
+  | 'payment_refunded'
+  | 'invoice_corrected'
+  | 'invoice_voided'
+  | 'member_invited'
+  | 'invitation_revoked'
+  | 'member_joined'
+  | 'member_changed'
+  | 'member_removed'
+  | 'member_left'
+  | 'organisation_deleted'
+  | 'organisation_restored'
+  | 'records_imported'
+  | 'organisation_exported'
+  | 'user_data_exported';
+export type AuditEntry = {
+  id: string;
+  action: AuditAction;
+  /** Null for a deleted patient's linked account. */
+  actorUserId: string | null;
+  actorName: string | null;
+  patientId: string | null;
+  /** Null once the patient has been deleted. */
+  patientName: string | null;
+  invoiceNumber: number | null;
+  oldAmount: string | null;
+  newAmount: string | null;
+  memberName: string | null;
+  oldRole: Role | null;
+  newRole: Role | null;
+  createdAt: string;
+};
+export type AuditCategory = 'patients' | 'money' | 'team' | 'data';
+export type Patient = {
+  id: string;
+  clinicId: string;
+  name: string;
+  phone: string | null;
+  birthDate: string | null;
+  fileNumber: string | null;
+  archived: boolean;
+};
+export type PatientDetail = {
+  id: string;
+  clinicId: string;
+  name: string;
+  phone: string | null;
+  birthDate: string | null;
+  fileNumber: string | null;
+  archived: boolean;
+  /** Null until the patient has been asked; empty when none are known. */
+  allergies: string[] | null;
+  /** Negative for credit. Null without the permission money.manage. */
+  balance: string | null;
+};
+export type PlanItemStatus = 'planned' | 'done' | 'cancelled';
+export type PlanItem = {
+  id: string;
+  patientId: string;
+  tooth: number | null;
+  procedure: string;
+  price: string;
+  status: PlanItemStatus;
+  doneAt: string | null;
+  /** The item's invoice, unless it is void. */
+  invoiceId: string | null;
+};
+export type HealthFile = {
+  /** 0 until the first save. */
+  version: number;
+  updatedAt: string | null;
+  updatedByName: string | null;
+  patientId: string;
+  /** Null until the patient has been asked; empty when none are known. */
+  allergies: string[] | null;
+  conditions: string[];
+  medications: string[];
+  /** Latest first. */
+  files: FileSummary[];
+};
+export type PriceListItem = {
+  id: string;
+  procedure: string;
+  price: string;
+};
+export type Dependant = {
+  id: string;
+  name: string;
+  birthDate: string;
+  relation: string;
+};
+export type PatientLinkCode = {
+  code: string;
+  expiresAt: string;
+};
+export type LinkedAccount = {
+  /** The id of the link. */
+  id: string;
+  displayName: string;
+  /** The account's phone number, or else its email address. */
+  destination: string;
+  /** The patient's relation to a guardian; null for the patient's own account. */
+  relation: string | null;
+  createdAt: string;
+};
+export type LinkedAccountList = {
+  items: LinkedAccount[];
+  nextCursor: string | null;
+  unusedCodeCount: number;
+};
+export type PatientClinic = {
+  id: string;
+  name: string;
+  city: string;
+  address: string;
+  lat: number | null;
+  lng: number | null;
+  phone: string | null;
+  timeZone: string;
+  currency: string;
+  fractionDigits: number;
+};
+export type PatientLink = {
+  dependantId: string | null;
+  dependantName: string | null;
+  id: string;
+  clinic: PatientClinic;
+  patientId: string;
+  patientName: string;
+};
+export type MyRecord = {
+  dependantId: string | null;
+  dependantName: string | null;
+  id: string;
+  clinic: PatientClinic;
+  patientId: string;
+  patientName: string;
+  balance: string;
+};
 export type AppointmentStatus =
   'confirmed' | 'attended' | 'no_show' | 'cancelled';
 export type Appointment = {
@@ -4273,36 +5017,6 @@ export type Appointment = {
   status: AppointmentStatus;
   patientConfirmed: boolean;
   arrivedAt: string | null;
-};
-export type Today = {
-  date: string;
-  nextAppointment: Appointment | null;
-  laterAppointments: Appointment[];
-  pendingRequestCount: number;
-  /** Null without the money.manage permission. */
-  todayIncome: string | null;
-  /** Null without the money.manage permission. */
-  monthIncome: string | null;
-  firstSteps: {
-    hasDentist: boolean;
-    hasPatient: boolean;
-    hasAppointment: boolean;
-  };
-};
-export type FieldError = {
-  field: string;
-  code: string;
-};
-export type Problem = {
-  title: string;
-  status: number;
-  code: string;
-  detail: string;
-  errors?: FieldError[];
-  /** Values that a client needs to word the error. */
-  params?: {
-    [key: string]: string | number;
-  };
 };
 export type Interval = {
   start: string;
@@ -4366,6 +5080,30 @@ export type AvailableSlot = {
   durationMin: number;
   dentistName: string;
 };
+export type Visit = {
+  id: string;
+  clinicId: string;
+  patientId: string;
+  patientName: string;
+  dentistUserId: string | null;
+  dentistName: string | null;
+  start: string;
+  durationMin: number;
+  reason: string;
+  status: AppointmentStatus;
+  patientConfirmed: boolean;
+  arrivedAt: string | null;
+  /** The dentist's note; empty when there is none. */
+  note: string;
+};
+export type VisitNote = {
+  /** 0 until the first save. */
+  version: number;
+  updatedAt: string | null;
+  updatedByName: string | null;
+  /** The dentist's note; empty when there is none. */
+  text: string;
+};
 export type ShiftOutput = {
   /** 1 is Monday and 7 is Sunday. */
   weekday: number;
@@ -4417,91 +5155,65 @@ export type FollowUp = {
 };
 export type FollowUpKind = 'confirmation' | 'recall';
 export type FollowUpStatus = 'pending' | 'contacted';
-export type Patient = {
+export type MyAppointment = {
   id: string;
   clinicId: string;
-  name: string;
-  phone: string | null;
-  birthDate: string | null;
-  fileNumber: string | null;
-  archived: boolean;
-};
-export type PatientDetail = {
-  id: string;
-  clinicId: string;
-  name: string;
-  phone: string | null;
-  birthDate: string | null;
-  fileNumber: string | null;
-  archived: boolean;
-  /** Null until the patient has been asked; empty when none are known. */
-  allergies: string[] | null;
-  /** Negative for credit. Null without the permission money.manage. */
-  balance: string | null;
-};
-export type Visit = {
-  id: string;
-  clinicId: string;
-  patientId: string;
-  patientName: string;
-  dentistUserId: string | null;
   dentistName: string | null;
   start: string;
   durationMin: number;
   reason: string;
+  prepNotes: string;
   status: AppointmentStatus;
   patientConfirmed: boolean;
-  arrivedAt: string | null;
-  /** The dentist's note; empty when there is none. */
-  note: string;
+  dependantId: string | null;
+  dependantName: string | null;
+  clinic: PatientClinic;
 };
-export type VisitNote = {
-  /** 0 until the first save. */
-  version: number;
-  updatedAt: string | null;
-  updatedByName: string | null;
-  /** The dentist's note; empty when there is none. */
-  text: string;
+export type ClinicFreeTime = {
+  start: string;
 };
-export type PlanItemStatus = 'planned' | 'done' | 'cancelled';
-export type PlanItem = {
+export type BookingRequestStatus =
+  'requested' | 'confirmed' | 'declined' | 'cancelled' | 'expired';
+export type MyBookingRequest = {
+  dependantId: string | null;
+  dependantName: string | null;
   id: string;
-  patientId: string;
-  tooth: number | null;
-  procedure: string;
-  price: string;
-  status: PlanItemStatus;
-  doneAt: string | null;
-  /** The item's invoice, unless it is void. */
-  invoiceId: string | null;
+  clinicId: string;
+  reason: string;
+  preferredDate: string;
+  preferredStart: string | null;
+  status: BookingRequestStatus;
+  appointmentId: string | null;
+  createdAt: string;
+  expiresAt: string;
+  clinic: PatientClinic;
 };
-export type FileSummary = {
+export type BookingRequest = {
+  dependantId: string | null;
+  dependantName: string | null;
   id: string;
-  name: string;
-  contentType: string;
-  /** In bytes. */
-  size: number;
-  /** Whether the thumbnail and photo variants exist. */
-  isImage: boolean;
-};
-export type HealthFile = {
-  /** 0 until the first save. */
-  version: number;
-  updatedAt: string | null;
-  updatedByName: string | null;
-  patientId: string;
-  /** Null until the patient has been asked; empty when none are known. */
-  allergies: string[] | null;
-  conditions: string[];
-  medications: string[];
-  /** Latest first. */
-  files: FileSummary[];
-};
-export type FileVariant = 'original' | 'photo' | 'thumbnail';
-export type PriceListItem = {
-  id: string;
-  procedure: string;
-  price: string;
+  clinicId: string;
+  reason: string;
+  preferredDate: string;
+  preferredStart: string | null;
+  status: BookingRequestStatus;
+  appointmentId: string | null;
+  createdAt: string;
+  expiresAt: string;
+  requesterUserId: string;
+  requesterName: string;
+  requesterPhone: string | null;
+  dependantBirthDate: string | null;
+  isLinked: boolean;
+  /** The linked record, or else the one picked for this person's previous request. */
+  patientId: string | null;
+  /** The name on the record, or else the name for a new one. */
+  patientName: string;
+  /** Whether patientId is null although a patient has this name. */
+  hasNamesake: boolean;
+  lastDentistUserId: string | null;
+  /** Null when no dentist has a free time, or the request is closed. */
+  proposedSlot: AvailableSlot | null;
 };
 export type InvoiceStatus =
   'draft' | 'issued' | 'partly_paid' | 'paid' | 'void';
@@ -4577,7 +5289,6 @@ export type InvoiceDetail = {
   payments: Payment[];
   instalments: Instalment[];
 };
-export type Locale = 'en' | 'ar';
 export type DueInstalment = {
   id: string;
   invoiceId: string;
@@ -4599,375 +5310,6 @@ export type Expense = {
   amount: string;
   date: string;
   note: string;
-};
-export type MonthTotals = {
-  month: string;
-  income: string;
-  expenses: string;
-};
-export type MethodIncome = {
-  method: PaymentMethod;
-  amount: string;
-};
-export type DentistIncome = {
-  /** Null for invoices that name no dentist. */
-  dentistUserId: string | null;
-  dentistName: string | null;
-  amount: string;
-};
-export type CategoryExpenses = {
-  category: string;
-  amount: string;
-};
-export type MonthlyReport = {
-  month: string;
-  income: string;
-  expenses: string;
-  net: string;
-  /** The sum of the positive amounts due at the end of the month. */
-  outstanding: string;
-  /** The six months that end with this one, earliest first. */
-  months: MonthTotals[];
-  incomeByMethod: MethodIncome[];
-  incomeByDentist: DentistIncome[];
-  expensesByCategory: CategoryExpenses[];
-};
-export type DailyReport = {
-  date: string;
-  income: string;
-  incomeByMethod: MethodIncome[];
-};
-export type ReportPayment = {
-  id: string;
-  invoiceId: string;
-  /** Negative for a refund. */
-  amount: string;
-  method: PaymentMethod;
-  paidAt: string;
-  recordedAt: string;
-  /** Why a refund was made. */
-  reason: string | null;
-  stillOwed: boolean;
-  /** The part of a refund that was added to the invoice's discount. */
-  addedDiscount: string;
-  invoiceNumber: string;
-  patientName: string | null;
-  dentistName: string | null;
-  recordedByName: string;
-};
-export type Channel = 'phone' | 'whatsapp' | 'email';
-export type OrganisationType =
-  'clinic' | 'lab' | 'imaging' | 'store' | 'academy';
-export type Organisation = {
-  id: string;
-  type: OrganisationType;
-  name: string;
-  country: string;
-  city: string;
-  address: string;
-  lat: number | null;
-  lng: number | null;
-  phone: string | null;
-  timeZone: string;
-  currency: string;
-  fractionDigits: number;
-  published: boolean;
-};
-export type Role = 'owner' | 'frontdesk' | 'dentist' | 'staff';
-export type Permission =
-  | 'records.read'
-  | 'records.write'
-  | 'money.manage'
-  | 'operations.manage'
-  | 'organisation.administer';
-export type Membership = {
-  orgId: string;
-  organisation: Organisation;
-  role: Role;
-  treatsPatients: boolean;
-  permissions: Permission[];
-};
-export type Account = {
-  id: string;
-  phone: string | null;
-  email: string | null;
-  /** Empty until the user has given a name. */
-  displayName: string;
-  locale: Locale;
-  country: string;
-  lockEnabled: boolean;
-  deletionRequestedAt: string | null;
-  memberships: Membership[];
-};
-export type OwnedOrganisation = {
-  id: string;
-  type: OrganisationType;
-  name: string;
-};
-export type AccountDeletionPreview = {
-  /** From this instant on, the deletion cannot be undone. */
-  completesAt: string;
-  /** They have other members but no other owner. */
-  blockingOrganisations: OwnedOrganisation[];
-  /** They have no other member, and are deleted with the account. */
-  includedOrganisations: OwnedOrganisation[];
-};
-export type ScheduledDeletion = {
-  /** From this instant on, the deletion cannot be undone. */
-  completesAt: string;
-};
-export type DeletedOrganisation = {
-  id: string;
-  type: OrganisationType;
-  name: string;
-  /** From this instant on, the deletion cannot be undone. */
-  completesAt: string;
-};
-export type OrganisationProfile = {
-  id: string;
-  type: OrganisationType;
-  name: string;
-  country: string;
-  city: string;
-  address: string;
-  lat: number | null;
-  lng: number | null;
-  phone: string | null;
-  timeZone: string;
-  currency: string;
-  fractionDigits: number;
-  published: boolean;
-  description: string;
-  /** The cover photo comes first. */
-  photos: FileSummary[];
-  isCurrencyFixed: boolean;
-};
-export type Member = {
-  userId: string;
-  displayName: string;
-  role: Role;
-  treatsPatients: boolean;
-};
-export type Invitation = {
-  id: string;
-  organisationId: string;
-  organisationName: string;
-  organisationType: OrganisationType;
-  destination: string;
-  role: Role;
-  expiresAt: string;
-};
-export type AuditAction =
-  | 'health_file_read'
-  | 'health_file_changed'
-  | 'account_linked'
-  | 'account_unlinked'
-  | 'patient_deleted'
-  | 'payment_corrected'
-  | 'payment_deleted'
-  | 'payment_refunded'
-  | 'invoice_corrected'
-  | 'invoice_voided'
-  | 'member_invited'
-  | 'invitation_revoked'
-  | 'member_joined'
-  | 'member_changed'
-  | 'member_removed'
-  | 'member_left'
-  | 'organisation_deleted'
-  | 'organisation_restored'
-  | 'records_imported'
-  | 'organisation_exported'
-  | 'user_data_exported';
-export type AuditEntry = {
-  id: string;
-  action: AuditAction;
-  /** Null for a deleted patient's linked account. */
-  actorUserId: string | null;
-  actorName: string | null;
-  patientId: string | null;
-  /** Null once the patient has been deleted. */
-  patientName: string | null;
-  invoiceNumber: number | null;
-  oldAmount: string | null;
-  newAmount: string | null;
-  memberName: string | null;
-  oldRole: Role | null;
-  newRole: Role | null;
-  createdAt: string;
-};
-export type AuditCategory = 'patients' | 'money' | 'team' | 'data';
-export type UserNotification = {
-  id: string;
-  code: string;
-  recordId: string;
-  /** The organisation as whose member the user received it. */
-  organisationId: string | null;
-  /** Values that a client needs to word the code. */
-  params: {
-    [key: string]: string | number;
-  };
-  createdAt: string;
-  readAt: string | null;
-};
-export type NotificationBatch = {
-  /** Oldest first. */
-  items: UserNotification[];
-  nextCursor: string;
-  unreadCount: number;
-  /** Data that the user sees changed during the wait, without a notification. */
-  hasDataChanged: boolean;
-};
-export type DevicePlatform = 'android' | 'ios' | 'web';
-export type DeviceRegistration = {
-  id: string;
-  /** Null for a session that has not registered. */
-  platform: DevicePlatform | null;
-  name: string;
-  signedInAt: string;
-  lastOpenedAt: string;
-  isCurrent: boolean;
-  /** Makes the long poll start at the sign-in. */
-  cursor: string;
-};
-export type Device = {
-  id: string;
-  /** Null for a session that has not registered. */
-  platform: DevicePlatform | null;
-  name: string;
-  signedInAt: string;
-  lastOpenedAt: string;
-  isCurrent: boolean;
-};
-export type Dependant = {
-  id: string;
-  name: string;
-  birthDate: string;
-  relation: string;
-};
-export type PatientLinkCode = {
-  code: string;
-  expiresAt: string;
-};
-export type LinkedAccount = {
-  /** The id of the link. */
-  id: string;
-  displayName: string;
-  /** The account's phone number, or else its email address. */
-  destination: string;
-  /** The patient's relation to a guardian; null for the patient's own account. */
-  relation: string | null;
-  createdAt: string;
-};
-export type LinkedAccountList = {
-  items: LinkedAccount[];
-  nextCursor: string | null;
-  unusedCodeCount: number;
-};
-export type PatientClinic = {
-  id: string;
-  name: string;
-  city: string;
-  address: string;
-  lat: number | null;
-  lng: number | null;
-  phone: string | null;
-  timeZone: string;
-  currency: string;
-  fractionDigits: number;
-};
-export type PatientLink = {
-  dependantId: string | null;
-  dependantName: string | null;
-  id: string;
-  clinic: PatientClinic;
-  patientId: string;
-  patientName: string;
-};
-export type MyRecord = {
-  dependantId: string | null;
-  dependantName: string | null;
-  id: string;
-  clinic: PatientClinic;
-  patientId: string;
-  patientName: string;
-  balance: string;
-};
-export type MyAppointment = {
-  id: string;
-  clinicId: string;
-  dentistName: string | null;
-  start: string;
-  durationMin: number;
-  reason: string;
-  prepNotes: string;
-  status: AppointmentStatus;
-  patientConfirmed: boolean;
-  dependantId: string | null;
-  dependantName: string | null;
-  clinic: PatientClinic;
-};
-export type MyInvoice = {
-  id: string;
-  status: InvoiceStatus;
-  discount: string;
-  total: string;
-  paidTotal: string;
-  /** Negative when the patient has paid more than the total. */
-  amountDue: string;
-  number: string;
-  issuedAt: string;
-  lines: {
-    description: string;
-    qty: number;
-    unitPrice: string;
-  }[];
-};
-export type ClinicFreeTime = {
-  start: string;
-};
-export type BookingRequestStatus =
-  'requested' | 'confirmed' | 'declined' | 'cancelled' | 'expired';
-export type MyBookingRequest = {
-  dependantId: string | null;
-  dependantName: string | null;
-  id: string;
-  clinicId: string;
-  reason: string;
-  preferredDate: string;
-  preferredStart: string | null;
-  status: BookingRequestStatus;
-  appointmentId: string | null;
-  createdAt: string;
-  expiresAt: string;
-  clinic: PatientClinic;
-};
-export type BookingRequest = {
-  dependantId: string | null;
-  dependantName: string | null;
-  id: string;
-  clinicId: string;
-  reason: string;
-  preferredDate: string;
-  preferredStart: string | null;
-  status: BookingRequestStatus;
-  appointmentId: string | null;
-  createdAt: string;
-  expiresAt: string;
-  requesterUserId: string;
-  requesterName: string;
-  requesterPhone: string | null;
-  dependantBirthDate: string | null;
-  isLinked: boolean;
-  /** The linked record, or else the one picked for this person's previous request. */
-  patientId: string | null;
-  /** The name on the record, or else the name for a new one. */
-  patientName: string;
-  /** Whether patientId is null although a patient has this name. */
-  hasNamesake: boolean;
-  lastDentistUserId: string | null;
-  /** Null when no dentist has a free time, or the request is closed. */
-  proposedSlot: AvailableSlot | null;
 };
 export type PartnerType = 'lab' | 'imaging' | 'store';
 export type ListedPartner = {
@@ -5421,6 +5763,135 @@ export type MyEnrolment = {
   requestedAt: string;
   course: Course;
 };
+export type Today = {
+  date: string;
+  nextAppointment: Appointment | null;
+  laterAppointments: Appointment[];
+  pendingRequestCount: number;
+  /** Null without the money.manage permission. */
+  todayIncome: string | null;
+  /** Null without the money.manage permission. */
+  monthIncome: string | null;
+  firstSteps: {
+    hasDentist: boolean;
+    hasPatient: boolean;
+    hasAppointment: boolean;
+  };
+};
+export type MonthTotals = {
+  month: string;
+  income: string;
+  expenses: string;
+};
+export type MethodIncome = {
+  method: PaymentMethod;
+  amount: string;
+};
+export type DentistIncome = {
+  /** Null for invoices that name no dentist. */
+  dentistUserId: string | null;
+  dentistName: string | null;
+  amount: string;
+};
+export type CategoryExpenses = {
+  category: string;
+  amount: string;
+};
+export type MonthlyReport = {
+  month: string;
+  income: string;
+  expenses: string;
+  net: string;
+  /** The sum of the positive amounts due at the end of the month. */
+  outstanding: string;
+  /** The six months that end with this one, earliest first. */
+  months: MonthTotals[];
+  incomeByMethod: MethodIncome[];
+  incomeByDentist: DentistIncome[];
+  expensesByCategory: CategoryExpenses[];
+};
+export type DailyReport = {
+  date: string;
+  income: string;
+  incomeByMethod: MethodIncome[];
+};
+export type ReportPayment = {
+  id: string;
+  invoiceId: string;
+  /** Negative for a refund. */
+  amount: string;
+  method: PaymentMethod;
+  paidAt: string;
+  recordedAt: string;
+  /** Why a refund was made. */
+  reason: string | null;
+  stillOwed: boolean;
+  /** The part of a refund that was added to the invoice's discount. */
+  addedDiscount: string;
+  invoiceNumber: string;
+  patientName: string | null;
+  dentistName: string | null;
+  recordedByName: string;
+};
+export type MyInvoice = {
+  id: string;
+  status: InvoiceStatus;
+  discount: string;
+  total: string;
+  paidTotal: string;
+  /** Negative when the patient has paid more than the total. */
+  amountDue: string;
+  number: string;
+  issuedAt: string;
+  lines: {
+    description: string;
+    qty: number;
+    unitPrice: string;
+  }[];
+};
+export type OrganisationProfile = {
+  id: string;
+  type: OrganisationType;
+  name: string;
+  country: string;
+  city: string;
+  address: string;
+  lat: number | null;
+  lng: number | null;
+  phone: string | null;
+  timeZone: string;
+  currency: string;
+  fractionDigits: number;
+  published: boolean;
+  description: string;
+  /** The cover photo comes first. */
+  photos: FileSummary[];
+  isCurrencyFixed: boolean;
+};
+export type OwnedOrganisation = {
+  id: string;
+  type: OrganisationType;
+  name: string;
+};
+export type AccountDeletionPreview = {
+  /** From this instant on, the deletion cannot be undone. */
+  completesAt: string;
+  /** They have other members but no other owner. */
+  blockingOrganisations: OwnedOrganisation[];
+  /** They have no other member, and are deleted with the account. */
+  includedOrganisations: OwnedOrganisation[];
+};
+export type ScheduledDeletion = {
+  /** From this instant on, the deletion cannot be undone. */
+  completesAt: string;
+};
+export type DeletedOrganisation = {
+  id: string;
+  type: OrganisationType;
+  name: string;
+  /** From this instant on, the deletion cannot be undone. */
+  completesAt: string;
+};
 export type ImportKind = 'patients' | 'products';
 export type ImportEncoding =
   | 'utf-8'
@@ -5593,32 +6064,49 @@ export type ExportSummary = {
   estimatedSize: number;
 };
 export const {
-  useGetTodayQuery,
-  useLazyGetTodayQuery,
-  useGetDayScheduleQuery,
-  useLazyGetDayScheduleQuery,
-  useCreateAppointmentMutation,
-  useListUnassignedAppointmentsQuery,
-  useLazyListUnassignedAppointmentsQuery,
-  useListMyBookingsQuery,
-  useLazyListMyBookingsQuery,
-  useGetAppointmentQuery,
-  useLazyGetAppointmentQuery,
-  useUpdateAppointmentMutation,
-  useDeleteAppointmentMutation,
-  useListAvailableSlotsQuery,
-  useLazyListAvailableSlotsQuery,
-  useGetWorkingHoursQuery,
-  useLazyGetWorkingHoursQuery,
-  useSetOrganisationHoursMutation,
-  useSetDentistHoursMutation,
-  useDeleteDentistHoursMutation,
-  useCreateDaysOffMutation,
-  useUpdateDaysOffMutation,
-  useDeleteDaysOffMutation,
-  useListFollowUpsQuery,
-  useLazyListFollowUpsQuery,
-  useSetFollowUpStatusMutation,
+  useGetHealthQuery,
+  useLazyGetHealthQuery,
+  useUploadOrganisationFileMutation,
+  useDownloadOrganisationFileQuery,
+  useLazyDownloadOrganisationFileQuery,
+  useUploadMyFileMutation,
+  useDownloadMyFileQuery,
+  useLazyDownloadMyFileQuery,
+  useListChannelsQuery,
+  useLazyListChannelsQuery,
+  useSendCodeMutation,
+  useSignOutMutation,
+  useChangeDestinationMutation,
+  useGetAccountQuery,
+  useLazyGetAccountQuery,
+  useUpdateAccountMutation,
+  useCreateOrganisationMutation,
+  useSetOrganisationCoverPhotoMutation,
+  useRemoveOrganisationPhotoMutation,
+  useDownloadOrganisationPhotoQuery,
+  useLazyDownloadOrganisationPhotoQuery,
+  useListMembersQuery,
+  useLazyListMembersQuery,
+  useListInvitationsQuery,
+  useLazyListInvitationsQuery,
+  useCreateInvitationMutation,
+  useRevokeInvitationMutation,
+  useListMyInvitationsQuery,
+  useLazyListMyInvitationsQuery,
+  useAcceptInvitationMutation,
+  useDeclineInvitationMutation,
+  usePollNotificationsQuery,
+  useLazyPollNotificationsQuery,
+  useListInboxQuery,
+  useLazyListInboxQuery,
+  useMarkAllNotificationsReadMutation,
+  useMarkNotificationReadMutation,
+  useRegisterDeviceMutation,
+  useListDevicesQuery,
+  useLazyListDevicesQuery,
+  useSignOutDeviceMutation,
+  useListAuditEntriesQuery,
+  useLazyListAuditEntriesQuery,
   useListPatientsQuery,
   useLazyListPatientsQuery,
   useCreatePatientMutation,
@@ -5628,11 +6116,6 @@ export const {
   useLazyGetPatientQuery,
   useUpdatePatientMutation,
   useDeletePatientMutation,
-  useListVisitsQuery,
-  useLazyListVisitsQuery,
-  useGetVisitNoteQuery,
-  useLazyGetVisitNoteQuery,
-  useSaveVisitNoteMutation,
   useListPlanItemsQuery,
   useLazyListPlanItemsQuery,
   useCreatePlanItemMutation,
@@ -5650,6 +6133,76 @@ export const {
   useCreatePriceListItemMutation,
   useUpdatePriceListItemMutation,
   useDeletePriceListItemMutation,
+  useListDependantsQuery,
+  useLazyListDependantsQuery,
+  useCreateDependantMutation,
+  useGetDependantQuery,
+  useLazyGetDependantQuery,
+  useUpdateDependantMutation,
+  useDeleteDependantMutation,
+  useCreatePatientLinkCodeMutation,
+  useRevokePatientLinkCodesMutation,
+  useListLinkedAccountsQuery,
+  useLazyListLinkedAccountsQuery,
+  useUnlinkAccountMutation,
+  useListPatientLinksQuery,
+  useLazyListPatientLinksQuery,
+  useCreatePatientLinkMutation,
+  useEndPatientLinkMutation,
+  useGetMyRecordQuery,
+  useLazyGetMyRecordQuery,
+  useGetDayScheduleQuery,
+  useLazyGetDayScheduleQuery,
+  useCreateAppointmentMutation,
+  useListUnassignedAppointmentsQuery,
+  useLazyListUnassignedAppointmentsQuery,
+  useListMyBookingsQuery,
+  useLazyListMyBookingsQuery,
+  useGetAppointmentQuery,
+  useLazyGetAppointmentQuery,
+  useUpdateAppointmentMutation,
+  useDeleteAppointmentMutation,
+  useListAvailableSlotsQuery,
+  useLazyListAvailableSlotsQuery,
+  useListVisitsQuery,
+  useLazyListVisitsQuery,
+  useGetVisitNoteQuery,
+  useLazyGetVisitNoteQuery,
+  useSaveVisitNoteMutation,
+  useGetWorkingHoursQuery,
+  useLazyGetWorkingHoursQuery,
+  useSetOrganisationHoursMutation,
+  useSetDentistHoursMutation,
+  useDeleteDentistHoursMutation,
+  useCreateDaysOffMutation,
+  useUpdateDaysOffMutation,
+  useDeleteDaysOffMutation,
+  useListFollowUpsQuery,
+  useLazyListFollowUpsQuery,
+  useSetFollowUpStatusMutation,
+  useListMyAppointmentsQuery,
+  useLazyListMyAppointmentsQuery,
+  useGetMyAppointmentQuery,
+  useLazyGetMyAppointmentQuery,
+  useConfirmMyAppointmentMutation,
+  useCancelMyAppointmentMutation,
+  useListRebookableClinicsQuery,
+  useLazyListRebookableClinicsQuery,
+  useListClinicFreeTimesQuery,
+  useLazyListClinicFreeTimesQuery,
+  useListMyBookingRequestsQuery,
+  useLazyListMyBookingRequestsQuery,
+  useCreateBookingRequestMutation,
+  useGetMyBookingRequestQuery,
+  useLazyGetMyBookingRequestQuery,
+  useUpdateBookingRequestMutation,
+  useCancelBookingRequestMutation,
+  useListBookingRequestsQuery,
+  useLazyListBookingRequestsQuery,
+  useGetBookingRequestQuery,
+  useLazyGetBookingRequestQuery,
+  useAcceptBookingRequestMutation,
+  useDeclineBookingRequestMutation,
   useListInvoicesQuery,
   useLazyListInvoicesQuery,
   useCreateInvoiceMutation,
@@ -5682,123 +6235,6 @@ export const {
   useLazyGetExpenseQuery,
   useUpdateExpenseMutation,
   useDeleteExpenseMutation,
-  useGetMonthlyReportQuery,
-  useLazyGetMonthlyReportQuery,
-  useDownloadMonthlyReportQuery,
-  useLazyDownloadMonthlyReportQuery,
-  useGetDailyReportQuery,
-  useLazyGetDailyReportQuery,
-  useListDayPaymentsQuery,
-  useLazyListDayPaymentsQuery,
-  useGetHealthQuery,
-  useLazyGetHealthQuery,
-  useListChannelsQuery,
-  useLazyListChannelsQuery,
-  useSendCodeMutation,
-  useVerifyCodeMutation,
-  useSignOutMutation,
-  useChangeDestinationMutation,
-  useGetAccountQuery,
-  useLazyGetAccountQuery,
-  useUpdateAccountMutation,
-  usePreviewAccountDeletionQuery,
-  useLazyPreviewAccountDeletionQuery,
-  useRequestAccountDeletionMutation,
-  useRequestOrganisationDeletionMutation,
-  useListDeletedOrganisationsQuery,
-  useLazyListDeletedOrganisationsQuery,
-  useRestoreOrganisationMutation,
-  useCreateOrganisationMutation,
-  useGetOrganisationQuery,
-  useLazyGetOrganisationQuery,
-  useUpdateOrganisationMutation,
-  useAddOrganisationPhotoMutation,
-  useSetOrganisationCoverPhotoMutation,
-  useRemoveOrganisationPhotoMutation,
-  useDownloadOrganisationPhotoQuery,
-  useLazyDownloadOrganisationPhotoQuery,
-  useListMembersQuery,
-  useLazyListMembersQuery,
-  useUpdateMemberMutation,
-  useRemoveMemberMutation,
-  useLeaveOrganisationMutation,
-  useListInvitationsQuery,
-  useLazyListInvitationsQuery,
-  useCreateInvitationMutation,
-  useRevokeInvitationMutation,
-  useListMyInvitationsQuery,
-  useLazyListMyInvitationsQuery,
-  useAcceptInvitationMutation,
-  useDeclineInvitationMutation,
-  useUploadOrganisationFileMutation,
-  useDownloadOrganisationFileQuery,
-  useLazyDownloadOrganisationFileQuery,
-  useUploadMyFileMutation,
-  useDownloadMyFileQuery,
-  useLazyDownloadMyFileQuery,
-  useListAuditEntriesQuery,
-  useLazyListAuditEntriesQuery,
-  usePollNotificationsQuery,
-  useLazyPollNotificationsQuery,
-  useListInboxQuery,
-  useLazyListInboxQuery,
-  useMarkAllNotificationsReadMutation,
-  useMarkNotificationReadMutation,
-  useRegisterDeviceMutation,
-  useListDevicesQuery,
-  useLazyListDevicesQuery,
-  useSignOutDeviceMutation,
-  useListDependantsQuery,
-  useLazyListDependantsQuery,
-  useCreateDependantMutation,
-  useGetDependantQuery,
-  useLazyGetDependantQuery,
-  useUpdateDependantMutation,
-  useDeleteDependantMutation,
-  useCreatePatientLinkCodeMutation,
-  useRevokePatientLinkCodesMutation,
-  useListLinkedAccountsQuery,
-  useLazyListLinkedAccountsQuery,
-  useUnlinkAccountMutation,
-  useListPatientLinksQuery,
-  useLazyListPatientLinksQuery,
-  useCreatePatientLinkMutation,
-  useEndPatientLinkMutation,
-  useGetMyRecordQuery,
-  useLazyGetMyRecordQuery,
-  useListMyAppointmentsQuery,
-  useLazyListMyAppointmentsQuery,
-  useGetMyAppointmentQuery,
-  useLazyGetMyAppointmentQuery,
-  useConfirmMyAppointmentMutation,
-  useCancelMyAppointmentMutation,
-  useListMyPlanItemsQuery,
-  useLazyListMyPlanItemsQuery,
-  useListMyInvoicesQuery,
-  useLazyListMyInvoicesQuery,
-  useDownloadMyInvoicePdfQuery,
-  useLazyDownloadMyInvoicePdfQuery,
-  useGetMyHealthFileQuery,
-  useLazyGetMyHealthFileQuery,
-  useDownloadMyHealthFileAttachmentQuery,
-  useLazyDownloadMyHealthFileAttachmentQuery,
-  useListRebookableClinicsQuery,
-  useLazyListRebookableClinicsQuery,
-  useListClinicFreeTimesQuery,
-  useLazyListClinicFreeTimesQuery,
-  useListMyBookingRequestsQuery,
-  useLazyListMyBookingRequestsQuery,
-  useCreateBookingRequestMutation,
-  useGetMyBookingRequestQuery,
-  useLazyGetMyBookingRequestQuery,
-  useUpdateBookingRequestMutation,
-  useCancelBookingRequestMutation,
-  useListBookingRequestsQuery,
-  useLazyListBookingRequestsQuery,
-  useGetBookingRequestQuery,
-  useLazyGetBookingRequestQuery,
-  useAcceptBookingRequestMutation,
-  useDeclineBookingRequestMutation,
   useListPartnersQuery,
   useLazyListPartnersQuery,
   useGetPartnerQuery,
@@ -5928,6 +6364,41 @@ export const {
   useGetMyEnrolmentQuery,
   useLazyGetMyEnrolmentQuery,
   useCancelMyEnrolmentMutation,
+  useGetTodayQuery,
+  useLazyGetTodayQuery,
+  useGetMonthlyReportQuery,
+  useLazyGetMonthlyReportQuery,
+  useDownloadMonthlyReportQuery,
+  useLazyDownloadMonthlyReportQuery,
+  useGetDailyReportQuery,
+  useLazyGetDailyReportQuery,
+  useListDayPaymentsQuery,
+  useLazyListDayPaymentsQuery,
+  useListMyPlanItemsQuery,
+  useLazyListMyPlanItemsQuery,
+  useListMyInvoicesQuery,
+  useLazyListMyInvoicesQuery,
+  useDownloadMyInvoicePdfQuery,
+  useLazyDownloadMyInvoicePdfQuery,
+  useGetMyHealthFileQuery,
+  useLazyGetMyHealthFileQuery,
+  useDownloadMyHealthFileAttachmentQuery,
+  useLazyDownloadMyHealthFileAttachmentQuery,
+  useVerifyCodeMutation,
+  useUpdateMemberMutation,
+  useRemoveMemberMutation,
+  useLeaveOrganisationMutation,
+  useGetOrganisationQuery,
+  useLazyGetOrganisationQuery,
+  useUpdateOrganisationMutation,
+  useAddOrganisationPhotoMutation,
+  usePreviewAccountDeletionQuery,
+  useLazyPreviewAccountDeletionQuery,
+  useRequestAccountDeletionMutation,
+  useRequestOrganisationDeletionMutation,
+  useListDeletedOrganisationsQuery,
+  useLazyListDeletedOrganisationsQuery,
+  useRestoreOrganisationMutation,
   useListImportsQuery,
   useLazyListImportsQuery,
   useCreateImportMutation,

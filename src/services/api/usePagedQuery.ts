@@ -3,7 +3,7 @@ import type { QueryStatus } from '../../components/common';
 import { selectSavedAt } from '../../shared/redux/connectionSlice';
 import type { RootState } from '../../shared/redux/store';
 import { convertToApiError } from '../axios/apiError';
-import { api } from './generated';
+import { addTagTypes, api } from './generated';
 
 interface Page<Item = unknown> {
   items: Item[];
@@ -28,7 +28,7 @@ const { useListPagesInfiniteQuery } = api.injectEndpoints({
         initialPageParam: '',
         getNextPageParam: page => page.nextCursor,
       },
-      providesTags: ['ServerData'],
+      providesTags: addTagTypes,
       async queryFn({ queryArg, pageParam }, { dispatch, getState }) {
         // All list endpoints take a cursor and return a page, so one stands for their type.
         const endpoint =

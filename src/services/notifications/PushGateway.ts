@@ -19,8 +19,14 @@ const WAIT_SECONDS = 25;
 const RESPONSE_TIMEOUT_MS = 15_000;
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
+// The pause after a change, so that the rest of a burst arrives as one batch.
+const COALESCING_DELAY_MS = 400;
 
 type MessageCallback = (batch: NotificationBatch) => void;
+
+function waitForDelay(delayMs: number): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, delayMs));
+}
 
 /** The random share keeps the clients of a restarted server from returning at once. */
 function getRetryDelay(failureCount: number): number {
@@ -33,6 +39,9 @@ function getRetryDelay(failureCount: number): number {
 
 /** The app's side of push, over the long poll. It bypasses the query cache, which the background task lacks. */
 export class PushGateway {
+  /** The position in the change feed. Without one, the server answers `needsRefetch`. */
+  private changeCursor?: string;
+
   constructor(
     private readonly httpClient: AxiosInstance,
     private readonly device: Pick<DeviceServices, 'identity' | 'storage'>,
@@ -65,7 +74,7 @@ export class PushGateway {
 
   /** Returns the notifications that this phone has not received, and advances the cursor past them. */
   async fetchBatch(
-    { waitSeconds = 0, unreadCount }: PollNotificationsApiArg,
+    { waitSeconds = 0, unreadCount, changeCursor }: PollNotificationsApiArg,
     signal?: AbortSignal,
   ): Promise<NotificationBatch> {
     const { storage } = this.device;
@@ -77,7 +86,7 @@ export class PushGateway {
     const { data: batch } = await this.httpClient.get<NotificationBatch>(
       '/notifications',
       {
-        params: { cursor, waitSeconds, unreadCount },
+        params: { cursor, changeCursor, waitSeconds, unreadCount },
         timeout: waitSeconds * 1000 + RESPONSE_TIMEOUT_MS,
         signal,
       },
@@ -109,14 +118,20 @@ export class PushGateway {
           await this.register(await getPushToken(this.device.storage));
           isRegistered = true;
         }
-        const batch = await this.fetchBatch(query, signal);
+        const batch = await this.fetchBatch(
+          { ...query, changeCursor: this.changeCursor },
+          signal,
+        );
         callback(batch);
+        this.changeCursor = batch.nextChangeCursor;
         query = { waitSeconds: WAIT_SECONDS, unreadCount: batch.unreadCount };
         failureCount = 0;
+        if (batch.changes.length > 0) {
+          await waitForDelay(COALESCING_DELAY_MS);
+        }
       } catch {
         if (!signal.aborted) {
-          const delayMs = getRetryDelay(failureCount++);
-          await new Promise<void>(resolve => setTimeout(resolve, delayMs));
+          await waitForDelay(getRetryDelay(failureCount++));
         }
       }
     }

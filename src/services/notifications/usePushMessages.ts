@@ -16,6 +16,12 @@ export function usePushMessages(
   const device = useDevice();
   const userId = useAppSelector(selectAccount)?.id;
   const isOffline = useAppSelector(selectIsOffline);
+  const [gateway] = useState(() =>
+    dispatch(
+      (_dispatch, _getState, { httpClient }) =>
+        new PushGateway(httpClient, device),
+    ),
+  );
   const handleMessage = useEffectEvent(onMessage);
   // The system can drop the socket of a suspended app without an error, so each return starts a new poll.
   const [foregroundCount, setForegroundCount] = useState(0);
@@ -25,12 +31,8 @@ export function usePushMessages(
     if (userId === undefined || isOffline) {
       return undefined;
     }
-    return dispatch((_dispatch, _getState, { httpClient }) =>
-      new PushGateway(httpClient, device).onMessage(batch =>
-        handleMessage(batch),
-      ),
-    );
-  }, [dispatch, device, userId, isOffline, foregroundCount]);
+    return gateway.onMessage(batch => handleMessage(batch));
+  }, [gateway, userId, isOffline, foregroundCount]);
 
   useEffect(() => {
     if (userId === undefined) {

@@ -6,7 +6,6 @@ import {
 } from '@reduxjs/toolkit';
 import type { AxiosInstance } from 'axios';
 import { persistReducer, persistStore, type Persistor } from 'redux-persist';
-import { registerCacheTags } from '../../services/api/cacheTags';
 import { api } from '../../services/api/generated';
 import { createHttpClient } from '../../services/axios/httpClient';
 import type { DeviceServices } from '../../services/device/DeviceServices';
@@ -40,8 +39,6 @@ const rootReducer = combineSlices(
   preferencesSlice,
   sessionSlice,
 );
-
-registerCacheTags();
 
 export function createAppStore(device: DeviceServices) {
   const services: StoreServices = {

@@ -6,7 +6,8 @@ import {
   codeRequestSchema,
   destinationChangeSchema,
 } from './auth.schemas.js';
-import { sendCode } from './codes.service.js';
+import { consumeCode, sendCode } from './codes.service.js';
+import { parseDestination } from './destination.js';
 import { changeDestination } from './destinationChange.service.js';
 import { revokeSession } from './sessions.service.js';
 
@@ -35,6 +36,7 @@ export const authRoutes = [
     path: '/auth/sign-out',
     operationId: 'signOut',
     summary: 'Revoke the token of this request',
+    changes: ['devices'],
     handle: context => revokeSession(context, context.sessionId),
   }),
   defineUserRoute({
@@ -43,9 +45,16 @@ export const authRoutes = [
     operationId: 'changeDestination',
     summary:
       'Add or replace the phone number or email address, with a code from sendCode',
+    changes: ['account', 'invitations'],
     body: destinationChangeSchema,
     response: accountSchema,
     managesTransaction: true,
-    handle: (context, { body }) => changeDestination(context, body),
+    async handle(context, { body, runWrite }) {
+      const destination = parseDestination(body.destination, body.country);
+      await consumeCode(context, destination, body.code);
+      return runWrite(transaction =>
+        changeDestination(transaction, destination),
+      );
+    },
   }),
 ];

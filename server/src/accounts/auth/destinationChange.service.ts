@@ -6,19 +6,14 @@ import {
 } from '../users/users.repository.js';
 import type { Account } from '../users/users.schemas.js';
 import { getAccount } from '../users/users.service.js';
-import type { DestinationChange } from './auth.schemas.js';
-import { consumeCode } from './codes.service.js';
-import { isEmailAddress, parseDestination } from './destination.js';
+import { isEmailAddress } from './destination.js';
 
-/** Checks the code first, so that only the holder of `destination` learns whether it has an account. */
+/** Call it after `consumeCode`, so that only the holder of `destination` learns whether it has an account. */
 export async function changeDestination(
   context: UserContext,
-  change: DestinationChange,
+  destination: string,
 ): Promise<Account> {
   const { db, userId } = context;
-  const destination = parseDestination(change.destination, change.country);
-  await consumeCode(context, destination, change.code);
-
   const holder = await findUserByDestination(db, destination);
   if (holder && holder.id !== userId) {
     throw new ConflictError(

@@ -1,5 +1,5 @@
+import { sendPush } from '../../changes/sendPush.js';
 import type { UserContext } from '../../context.js';
-import { sendPush } from '../notifications/notifications.service.js';
 import { deleteSession } from './sessions.repository.js';
 
 /** Revokes a session of the user, which deletes its device and ends its long poll. */

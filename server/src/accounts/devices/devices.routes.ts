@@ -15,6 +15,7 @@ export const deviceRoutes = [
     path: '/me/devices',
     operationId: 'registerDevice',
     summary: "Register or update this session's device",
+    changes: ['devices'],
     body: newDeviceSchema,
     response: deviceRegistrationSchema,
     status: 201,
@@ -25,6 +26,7 @@ export const deviceRoutes = [
     path: '/me/devices',
     operationId: 'listDevices',
     summary: 'List the signed-in devices, latest sign-in first',
+    reads: ['devices'],
     query: pageQuerySchema,
     response: createPageSchema(deviceSchema),
     handle: (context, { query }) =>
@@ -35,6 +37,7 @@ export const deviceRoutes = [
     path: '/me/devices/{id}',
     operationId: 'signOutDevice',
     summary: 'Sign a device out',
+    changes: ['devices'],
     params: idParamsSchema,
     handle: (context, { params }) => signOutDevice(context, params.id),
   }),

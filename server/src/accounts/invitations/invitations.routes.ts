@@ -23,6 +23,7 @@ export const invitationRoutes = [
     path: '/invitations',
     operationId: 'listInvitations',
     summary: 'List all pending invitations',
+    reads: ['invitations'],
     permission: 'organisation.administer',
     response: createPageSchema(invitationSchema),
     handle: async ({ db, now, organisation }) =>
@@ -35,6 +36,7 @@ export const invitationRoutes = [
     path: '/invitations',
     operationId: 'createInvitation',
     summary: 'Invite a phone number or an email address for 7 days',
+    changes: ['invitations'],
     permission: 'organisation.administer',
     body: newInvitationSchema,
     response: invitationSchema,
@@ -46,6 +48,7 @@ export const invitationRoutes = [
     path: '/invitations/{id}',
     operationId: 'revokeInvitation',
     summary: 'Revoke an invitation',
+    changes: ['invitations'],
     permission: 'organisation.administer',
     params: idParamsSchema,
     handle: (context, { params }) => revokeInvitation(context, params.id),
@@ -56,6 +59,7 @@ export const invitationRoutes = [
     operationId: 'listMyInvitations',
     summary:
       "List the pending invitations to the user's phone number and email address",
+    reads: ['invitations'],
     response: createPageSchema(invitationSchema),
     handle: async ({ db, now, userId }) =>
       buildWholePage(await listUserInvitations(db, userId, now)),
@@ -66,6 +70,7 @@ export const invitationRoutes = [
     operationId: 'acceptInvitation',
     summary:
       'Accept an invitation, and return the account with its new membership',
+    changes: ['invitations', 'members', 'account'],
     params: idParamsSchema,
     response: accountSchema,
     handle: (context, { params }) => acceptInvitation(context, params.id),
@@ -75,6 +80,7 @@ export const invitationRoutes = [
     path: '/me/invitations/{id}/decline',
     operationId: 'declineInvitation',
     summary: 'Decline an invitation',
+    changes: ['invitations'],
     params: idParamsSchema,
     handle: (context, { params }) => declineInvitation(context, params.id),
   }),

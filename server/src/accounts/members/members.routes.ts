@@ -9,6 +9,7 @@ export const memberRoutes = [
     path: '/members',
     operationId: 'listMembers',
     summary: 'List all members',
+    reads: ['members'],
     permission: 'records.read',
     response: createPageSchema(memberSchema),
     handle: async ({ db, organisation }) =>

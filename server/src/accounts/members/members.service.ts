@@ -1,3 +1,4 @@
+import { publishChange } from '../../changes/publishChange.js';
 import type { MemberContext } from '../../context.js';
 import { ConflictError, requireFound } from '../../http/errors.js';
 import {
@@ -5,10 +6,7 @@ import {
   resolveTreatsPatients,
 } from '../../http/permissions.js';
 import { recordAuditEntry } from '../auditLog/auditLog.service.js';
-import {
-  notifyUsers,
-  sendPush,
-} from '../notifications/notifications.service.js';
+import { notifyUsers } from '../notifications/notifications.service.js';
 import {
   deleteMembership,
   updateMembership,
@@ -78,7 +76,6 @@ export async function updateMember(
     oldRole: member.role,
     newRole: role,
   });
-  sendPush(context, [userId], 'data_changed');
   return updatedMember;
 }
 
@@ -99,7 +96,10 @@ export async function removeMember(
   });
 
   if (isLeaving) {
-    sendPush(context, [userId], 'data_changed');
+    await publishChange(context, {
+      resources: ['members', 'account', 'availability'],
+      recordId: userId,
+    });
   } else {
     await notifyUsers(context, [userId], {
       code: 'member_removed',

@@ -1,16 +1,18 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { executeStatement, sql } from '../../db/query.js';
 import {
   PUSH_PAYLOADS,
   type PushGateway,
   type PushListener,
   type PushPayload,
-} from './pushGateway.js';
+} from '../../changes/pushGateway.js';
+import { executeStatement, sql } from '../../db/query.js';
 import { PushSubscribers } from './PushSubscribers.js';
 
 const CHANNEL = 'cuspline_push';
 const RECONNECT_DELAY_MS = 500;
+// Every write sends a push to each reader, so the pushes of this interval share one statement.
+const BATCH_INTERVAL_MS = 15;
 
 /** Reaches the long polls of every instance through LISTEN and NOTIFY, on one dedicated connection. */
 export class PostgresPushGateway implements PushGateway {
@@ -18,6 +20,8 @@ export class PostgresPushGateway implements PushGateway {
   private readonly subscribers = new PushSubscribers();
   private client: pg.Client;
   private reconnectTimer?: NodeJS.Timeout;
+  private readonly queuedMessages = new Set<string>();
+  private batchTimer?: NodeJS.Timeout;
 
   constructor(
     private readonly pool: pg.Pool,
@@ -27,10 +31,10 @@ export class PostgresPushGateway implements PushGateway {
   }
 
   async send(userId: string, payload: PushPayload): Promise<void> {
-    const message = `${userId} ${payload}`;
-    await executeStatement(
-      this.pool,
-      sql`SELECT pg_notify(${CHANNEL}, ${message})`,
+    this.queuedMessages.add(`${userId} ${payload}`);
+    this.batchTimer ??= setTimeout(
+      () => void this.sendQueuedMessages(),
+      BATCH_INTERVAL_MS,
     );
   }
 
@@ -42,7 +46,27 @@ export class PostgresPushGateway implements PushGateway {
     this.isClosed = true;
     clearTimeout(this.reconnectTimer);
     this.subscribers.wakeAllUsers();
+    await this.sendQueuedMessages();
     await this.client.end();
+  }
+
+  /** A lost push delays a reader until its poll times out, and loses no data. */
+  private async sendQueuedMessages(): Promise<void> {
+    const messages = [...this.queuedMessages];
+    this.queuedMessages.clear();
+    clearTimeout(this.batchTimer);
+    this.batchTimer = undefined;
+    if (messages.length === 0) {
+      return;
+    }
+    try {
+      await executeStatement(
+        this.pool,
+        sql`SELECT pg_notify(${CHANNEL}, unnest(${messages}::text[]))`,
+      );
+    } catch (error) {
+      this.logger.warn(`NOTIFY failed: ${String(error)}`);
+    }
   }
 
   private openConnection(): pg.Client {

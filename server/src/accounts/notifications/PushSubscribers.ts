@@ -1,4 +1,4 @@
-import type { PushListener, PushPayload } from './pushGateway.js';
+import type { PushListener, PushPayload } from '../../changes/pushGateway.js';
 
 /** The long polls that wait in this process, by user. */
 export class PushSubscribers {

@@ -1,8 +1,7 @@
-import type { PushGateway } from './pushGateway.js';
+import type { PushGateway } from '../../changes/pushGateway.js';
 
 /** The pushes that one long poll receives, until its timeout or the end of its connection. */
 export class PushSubscription {
-  hasDataChanged = false;
   private isClosed = false;
   private resolveWakeUp?: () => void;
   private readonly timer: NodeJS.Timeout;
@@ -14,10 +13,7 @@ export class PushSubscription {
     timeoutMs: number,
   ) {
     this.timer = setTimeout(() => this.close(), timeoutMs);
-    this.unsubscribe = gateway.subscribe(userId, payload => {
-      this.hasDataChanged ||= payload === 'data_changed';
-      this.resolveWakeUp?.();
-    });
+    this.unsubscribe = gateway.subscribe(userId, () => this.resolveWakeUp?.());
   }
 
   get isOpen(): boolean {

@@ -1,17 +1,17 @@
 import type { ServerResponse } from 'node:http';
 import { finished } from 'node:stream';
+import type { ChangeBatch } from '../../changes/changes.schemas.js';
+import { readChanges } from '../../changes/readChanges.js';
 import type { UserContext } from '../../context.js';
 import { UnauthorizedError } from '../../http/errors.js';
 import * as repository from './longPoll.repository.js';
 import type { NotificationBatch, PollQuery } from './notifications.schemas.js';
 import { PushSubscription } from './PushSubscription.js';
 
-type Batch = Omit<NotificationBatch, 'hasDataChanged'>;
-
-async function readBatch(
+async function readNotifications(
   { db, userId, sessionId }: UserContext,
   cursor = '0',
-): Promise<Batch> {
+): Promise<Omit<NotificationBatch, keyof ChangeBatch>> {
   const state = await repository.findInboxState(db, sessionId);
   if (!state) {
     throw new UnauthorizedError();
@@ -33,24 +33,32 @@ async function readBatch(
   };
 }
 
+function hasUpdates(
+  batch: NotificationBatch,
+  { changeCursor, unreadCount }: PollQuery,
+): boolean {
+  const isCountStale =
+    unreadCount !== undefined && unreadCount !== batch.unreadCount;
+  const isDataStale =
+    changeCursor !== undefined &&
+    (batch.needsRefetch || batch.changes.length > 0);
+  return batch.items.length > 0 || isCountStale || isDataStale;
+}
+
 async function waitForBatch(
   context: UserContext,
-  { cursor, unreadCount }: PollQuery,
+  query: PollQuery,
   subscription: PushSubscription,
-): Promise<Batch> {
-  let batch: Batch;
+): Promise<NotificationBatch> {
+  let batch: NotificationBatch;
   do {
     // Waiting starts before the read, so that a push during the read is not missed.
     const wakeUp = subscription.waitForWakeUp();
-    batch = await readBatch(context, cursor);
-    const isCountStale =
-      unreadCount !== undefined && unreadCount !== batch.unreadCount;
-    if (
-      batch.items.length > 0 ||
-      isCountStale ||
-      subscription.hasDataChanged ||
-      !subscription.isOpen
-    ) {
+    batch = {
+      ...(await readNotifications(context, query.cursor)),
+      ...(await readChanges(context, query.changeCursor)),
+    };
+    if (hasUpdates(batch, query) || !subscription.isOpen) {
       break;
     }
     await wakeUp;
@@ -71,6 +79,5 @@ export async function pollNotifications(
   );
   // Called once the response has been sent, or the client has disconnected.
   finished(response, () => subscription.close());
-  const batch = await waitForBatch(context, query, subscription);
-  return { ...batch, hasDataChanged: subscription.hasDataChanged };
+  return waitForBatch(context, query, subscription);
 }

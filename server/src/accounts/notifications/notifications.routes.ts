@@ -19,7 +19,8 @@ export const notificationRoutes = [
     path: '/notifications',
     operationId: 'pollNotifications',
     summary:
-      'Get the notifications after cursor, waiting up to waitSeconds for the first',
+      'Get the notifications after cursor and the changes after changeCursor, waiting up to waitSeconds for the first',
+    reads: [],
     query: pollQuerySchema,
     response: notificationBatchSchema,
     handle: (context, { query, response }) =>
@@ -30,6 +31,7 @@ export const notificationRoutes = [
     path: '/me/notifications',
     operationId: 'listInbox',
     summary: "List the user's notifications, newest first",
+    reads: ['notifications'],
     query: pageQuerySchema,
     response: createPageSchema(notificationSchema),
     handle: ({ db, userId }, { query }) => listInbox(db, userId, query),
@@ -39,6 +41,7 @@ export const notificationRoutes = [
     path: '/me/notifications/read',
     operationId: 'markAllNotificationsRead',
     summary: 'Mark every notification as read',
+    changes: ['notifications'],
     handle: markAllNotificationsRead,
   }),
   defineUserRoute({
@@ -46,6 +49,7 @@ export const notificationRoutes = [
     path: '/me/notifications/{id}/read',
     operationId: 'markNotificationRead',
     summary: 'Mark a notification as read',
+    changes: ['notifications'],
     params: idParamsSchema,
     response: notificationSchema,
     handle: (context, { params }) => markNotificationRead(context, params.id),

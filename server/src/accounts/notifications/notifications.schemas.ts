@@ -1,4 +1,8 @@
 import { z } from 'zod';
+import {
+  changeBatchSchema,
+  changeCursorSchema,
+} from '../../changes/changes.schemas.js';
 import { idSchema, instantSchema } from '../../shared/schemas.js';
 
 export const notificationSchema = z
@@ -26,6 +30,10 @@ export const pollQuerySchema = z.object({
     .meta({
       description: 'Without it, the poll starts at the oldest notification.',
     }),
+  changeCursor: changeCursorSchema.optional().meta({
+    description:
+      'With it, the poll also ends when data that the user may read changes.',
+  }),
   waitSeconds: z.coerce.number().int().min(0).max(60).default(0),
   unreadCount: z.coerce.number().int().min(0).max(1_000_000).optional().meta({
     description:
@@ -38,10 +46,7 @@ export const notificationBatchSchema = z
     items: z.array(notificationSchema).meta({ description: 'Oldest first.' }),
     nextCursor: z.string(),
     unreadCount: z.int(),
-    hasDataChanged: z.boolean().meta({
-      description:
-        'Data that the user sees changed during the wait, without a notification.',
-    }),
+    ...changeBatchSchema.shape,
   })
   .meta({ id: 'NotificationBatch' });
 

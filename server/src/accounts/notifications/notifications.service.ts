@@ -1,22 +1,10 @@
+import { sendPush } from '../../changes/sendPush.js';
 import type { Context, UserContext } from '../../context.js';
 import { requireFound } from '../../http/errors.js';
 import { hasPermission } from '../../http/permissions.js';
 import type { Permission } from '../../shared/roles.js';
 import * as repository from './notifications.repository.js';
 import type { NewNotification, Notification } from './notifications.schemas.js';
-import type { PushPayload } from './pushGateway.js';
-
-/** Wakes the long polls of `userIds` once the enclosing transaction has committed. */
-export function sendPush(
-  context: Context,
-  userIds: string[],
-  payload: PushPayload,
-): void {
-  const { pushGateway } = context.dependencies;
-  context.afterCommit(async () => {
-    await Promise.all(userIds.map(userId => pushGateway.send(userId, payload)));
-  });
-}
 
 async function notifyRecipients(
   context: Context,
@@ -57,22 +45,11 @@ export async function notifyMembers(
   await notifyRecipients(context, { userIds, organisationId }, notification);
 }
 
-/** Makes the open apps of the members read their data again, without a notification. */
-export async function refreshMemberApps(
-  context: Context,
-  organisationId: string,
-): Promise<void> {
-  const members = await repository.lockMemberRoles(context.db, organisationId);
-  const userIds = members.map(member => member.userId);
-  sendPush(context, userIds, 'data_changed');
-}
-
 export async function markNotificationRead(
   context: UserContext,
   id: string,
 ): Promise<Notification> {
   const { db, now, userId } = context;
-  sendPush(context, [userId], 'inbox_changed');
   return requireFound(
     await repository.markRead(db, userId, id, now),
     'notification',
@@ -83,6 +60,5 @@ export async function markAllNotificationsRead(
   context: UserContext,
 ): Promise<void> {
   const { db, now, userId } = context;
-  sendPush(context, [userId], 'inbox_changed');
   await repository.markAllRead(db, userId, now);
 }

@@ -13,6 +13,7 @@ export const instalmentRoutes = [
     path: '/instalments',
     operationId: 'listDueInstalments',
     summary: 'List the unpaid instalments of issued invoices, earliest first',
+    reads: ['invoices', 'patients'],
     permission: 'money.manage',
     organisationTypes: ['clinic'],
     query: dueInstalmentQuerySchema,

@@ -11,6 +11,7 @@ export const invoicePdfRoutes = [
     path: '/invoices/{id}/pdf',
     operationId: 'downloadInvoicePdf',
     summary: 'Download an invoice with its payments and instalments',
+    reads: [],
     permission: 'money.manage',
     organisationTypes: ['clinic'],
     params: idParamsSchema,

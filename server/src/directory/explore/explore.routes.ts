@@ -22,6 +22,7 @@ export const exploreRoutes = [
     path: '/explore/organisations',
     operationId: 'listExploreListings',
     summary: 'List or search published organisations, by name or by distance',
+    reads: ['organisations'],
     query: listingQuerySchema,
     response: createPageSchema(listingSchema),
     handle: ({ db, userId }, { query }) => listListings(db, userId, query),
@@ -31,6 +32,7 @@ export const exploreRoutes = [
     path: '/explore/organisations/{id}',
     operationId: 'getExploreListing',
     summary: 'Get a published organisation with its hours and dentists',
+    reads: ['organisations', 'workingHours', 'members', 'dentistProfile'],
     params: idParamsSchema,
     response: listingDetailSchema,
     handle: (context, { params }) => getListing(context, params.id),
@@ -40,6 +42,7 @@ export const exploreRoutes = [
     path: '/explore/clusters',
     operationId: 'listExploreClusters',
     summary: 'List the map markers of published organisations inside bounds',
+    reads: ['organisations'],
     query: clusterQuerySchema,
     response: createPageSchema(mapClusterSchema),
     handle: async (context, { query }) =>
@@ -50,6 +53,7 @@ export const exploreRoutes = [
     path: '/explore/bounds',
     operationId: 'getExploreBounds',
     summary: 'Get the map bounds that hold every matching organisation',
+    reads: ['organisations'],
     query: exploreFiltersSchema,
     response: z.object({ bounds: mapBoundsSchema.nullable() }),
     handle: async ({ db, userId }, { query }) => ({

@@ -71,6 +71,7 @@ export const publicPageRoutes = [
     operationId: 'getPagePreviewLink',
     summary:
       "Get an address that shows the user's page for 30 minutes, published or not",
+    reads: [],
     response: z.object({ url: z.string() }),
     handle: context => Promise.resolve({ url: createPreviewUrl(context) }),
   }),

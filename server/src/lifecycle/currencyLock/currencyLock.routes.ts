@@ -18,6 +18,7 @@ export const currencyLockRoutes = [
     path: '',
     operationId: 'getOrganisation',
     summary: 'Get an organisation with its description and photos',
+    reads: ['organisations'],
     permission: 'records.read',
     response: profileResponseSchema,
     handle: async context =>
@@ -28,6 +29,7 @@ export const currencyLockRoutes = [
     path: '',
     operationId: 'updateOrganisation',
     summary: "Update an organisation's profile or publish switch",
+    changes: ['organisations'],
     permission: 'operations.manage',
     body: profileChangesSchema,
     response: profileResponseSchema,
@@ -38,6 +40,7 @@ export const currencyLockRoutes = [
     path: '/photos',
     operationId: 'addOrganisationPhoto',
     summary: 'Add an uploaded image to the photos',
+    changes: ['organisations'],
     permission: 'operations.manage',
     body: fileReferenceSchema,
     response: profileResponseSchema,

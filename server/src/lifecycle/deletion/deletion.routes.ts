@@ -24,6 +24,7 @@ export const deletionRoutes = [
     path: '/me/deletion',
     operationId: 'previewAccountDeletion',
     summary: 'Get what deleting the account now would involve',
+    reads: ['account', 'organisations', 'members'],
     response: accountDeletionPreviewSchema,
     handle: context => previewAccountDeletion(context),
   }),
@@ -33,6 +34,7 @@ export const deletionRoutes = [
     operationId: 'requestAccountDeletion',
     summary:
       'Sign out everywhere, and erase the account in 30 days unless the user signs in',
+    changes: ['account'],
     response: scheduledDeletionSchema,
     handle: context => requestAccountDeletion(context),
   }),
@@ -42,6 +44,7 @@ export const deletionRoutes = [
     operationId: 'requestOrganisationDeletion',
     summary:
       'Hide the organisation, and erase it in 30 days unless it is restored',
+    changes: ['organisations', 'account'],
     permission: 'organisation.administer',
     body: organisationDeletionRequestSchema,
     response: scheduledDeletionSchema,
@@ -53,6 +56,7 @@ export const deletionRoutes = [
     path: '/me/deleted-organisations',
     operationId: 'listDeletedOrganisations',
     summary: 'List the deleted organisations that the user can restore',
+    reads: ['account', 'organisations'],
     response: createPageSchema(deletedOrganisationSchema),
     handle: async ({ db, now, userId }) =>
       buildWholePage(await listRestorableOrganisations(db, userId, now)),
@@ -62,6 +66,7 @@ export const deletionRoutes = [
     path: '/me/deleted-organisations/{id}/restore',
     operationId: 'restoreOrganisation',
     summary: 'Restore a deleted organisation that the user owns',
+    changes: ['organisations', 'account'],
     params: idParamsSchema,
     response: organisationSchema,
     handle: (context, { params }) => restoreOrganisation(context, params.id),

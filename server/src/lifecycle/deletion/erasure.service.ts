@@ -1,4 +1,6 @@
 import { listSoleOwnerships } from '../../accounts/index.js';
+import { publishChange } from '../../changes/publishChange.js';
+import { RESOURCE_NAMES } from '../../changes/resources.js';
 import type { Context } from '../../context.js';
 import { MANIFESTS_IN_ERASURE_ORDER } from '../domainManifests.js';
 import {
@@ -25,6 +27,10 @@ export async function eraseOrganisation(
   if (!(await claimDueDeletion(db, id, now))) {
     return;
   }
+  await publishChange(context, {
+    resources: ['organisations', ...RESOURCE_NAMES],
+    recordId: id,
+  });
   await deleteOrganisationNotifications(context, id);
   await deleteOrganisationImports(db, id);
   for (const manifest of MANIFESTS_IN_ERASURE_ORDER) {
@@ -47,6 +53,10 @@ export async function eraseAccount(
       isWithAccount: true,
     });
   }
+  await publishChange(context, {
+    resources: ['account', ...RESOURCE_NAMES],
+    recordId: userId,
+  });
   await detachDeletionsFromAccount(db, userId);
   await deleteUserImports(db, userId);
   for (const manifest of MANIFESTS_IN_ERASURE_ORDER) {

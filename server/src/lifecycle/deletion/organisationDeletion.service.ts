@@ -6,9 +6,10 @@ import {
   markOrganisationRestored,
   notifyUsers,
   recordAuditEntry,
-  sendPush,
   type Organisation,
 } from '../../accounts/index.js';
+import { publishChange } from '../../changes/publishChange.js';
+import { RESOURCE_NAMES } from '../../changes/resources.js';
 import type { Context, MemberContext } from '../../context.js';
 import { join, sql } from '../../db/query.js';
 import { InvalidFieldError, requireFound } from '../../http/errors.js';
@@ -38,7 +39,10 @@ async function notifyOrganisationUsers(
     userIds.filter(userId => userId !== context.userId),
     { code, recordId: id, params: { name } },
   );
-  sendPush(context, [context.userId], 'data_changed');
+  await publishChange(context, {
+    resources: ['organisations', ...RESOURCE_NAMES],
+    recordId: id,
+  });
 }
 
 /** Deletes everyone's notifications about the organisation and its records. */

@@ -15,6 +15,7 @@ export const exportRoutes = [
     path: '/export/summary',
     operationId: 'getOrganisationExportSummary',
     summary: "Count the records and files of the organisation's export",
+    reads: [],
     permission: 'organisation.administer',
     response: exportSummarySchema,
     handle: getOrganisationExportSummary,
@@ -25,6 +26,7 @@ export const exportRoutes = [
     operationId: 'downloadOrganisationExport',
     summary:
       "Download a ZIP archive with one CSV file per record type and the organisation's files",
+    reads: [],
     permission: 'organisation.administer',
     response: binaryResponseSchema,
     responseType: ARCHIVE_CONTENT_TYPE,
@@ -35,6 +37,7 @@ export const exportRoutes = [
     path: '/me/export/summary',
     operationId: 'getMyExportSummary',
     summary: "Count the records and files of the signed-in user's export",
+    reads: [],
     response: exportSummarySchema,
     handle: getUserExportSummary,
   }),
@@ -44,6 +47,7 @@ export const exportRoutes = [
     operationId: 'downloadMyExport',
     summary:
       "Download a ZIP archive with the signed-in user's data and linked records",
+    reads: [],
     response: binaryResponseSchema,
     responseType: ARCHIVE_CONTENT_TYPE,
     handle: exportUserData,

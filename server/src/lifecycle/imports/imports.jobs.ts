@@ -3,12 +3,18 @@ import {
   getUser,
   recordAuditEntry,
 } from '../../accounts/index.js';
+import { publishChange } from '../../changes/publishChange.js';
+import type { Resource } from '../../changes/resources.js';
 import type { Context } from '../../context.js';
+import type { Database } from '../../db/query.js';
 import { runInTransaction } from '../../db/runInTransaction.js';
 import type { Job } from '../../jobs/job.js';
 import { deleteFiles } from '../../platform/index.js';
 import { addTime } from '../../shared/time.js';
-import { deleteExpiredImports } from './imports.repository.js';
+import {
+  deleteExpiredImports,
+  type StoredImport,
+} from './imports.repository.js';
 import { importRunSchema, type ImportRun } from './imports.schemas.js';
 import { getSource, getStoredImport } from './imports.service.js';
 import { buildPreview, type SaveContext } from './plan.js';
@@ -19,16 +25,39 @@ import * as repository from './runs.repository.js';
 const HEARTBEAT_INTERVAL_MS = 500;
 const STALL_TIMEOUT_SECONDS = 30;
 
-/** Writes the progress outside the import's transaction, so that clients see it before the commit. */
-function startHeartbeat({ dependencies }: Context, run: ImportRun) {
-  const { pool, clock, logger } = dependencies;
+const IMPORTED_RESOURCES: Record<StoredImport['kind'], Resource[]> = {
+  patients: ['patients', 'healthFiles', 'invoices'],
+  products: ['products'],
+};
+
+/** Runs `update` in a transaction of its own, so that clients see it before the import commits. */
+function updateRun(
+  context: Context,
+  organisationId: string,
+  update: (db: Database) => Promise<void>,
+): Promise<void> {
+  return runInTransaction(context, async transaction => {
+    await update(transaction.db);
+    await publishChange(transaction, {
+      resources: ['imports'],
+      organisationId,
+    });
+  });
+}
+
+function startHeartbeat(
+  context: Context,
+  organisationId: string,
+  run: ImportRun,
+) {
+  const { clock, logger } = context.dependencies;
   let progress = 0;
   const timer = setInterval(() => {
-    repository
-      .recordHeartbeat(pool, run, progress, clock.now())
-      .catch((error: unknown) =>
-        logger.warn({ err: error }, 'import heartbeat failed'),
-      );
+    updateRun(context, organisationId, db =>
+      repository.recordHeartbeat(db, run, progress, clock.now()),
+    ).catch((error: unknown) =>
+      logger.warn({ err: error }, 'import heartbeat failed'),
+    );
   }, HEARTBEAT_INTERVAL_MS);
   return {
     reportProgress(savedCount: number, totalCount: number) {
@@ -53,6 +82,10 @@ async function runImport(context: SaveContext, run: ImportRun): Promise<void> {
       organisationId: context.organisation.id,
       action: 'records_imported',
     });
+    await publishChange(transaction, {
+      resources: ['imports', ...IMPORTED_RESOURCES[stored.kind]],
+      organisationId: context.organisation.id,
+    });
   });
 }
 
@@ -68,7 +101,11 @@ export const runImportJob: Job = {
     const { organisationId, userId } = currentRun;
     const organisation = await getOrganisation(context, organisationId);
     const { locale } = await getUser(context, userId);
-    const { reportProgress, stopHeartbeat } = startHeartbeat(context, run);
+    const { reportProgress, stopHeartbeat } = startHeartbeat(
+      context,
+      organisationId,
+      run,
+    );
     try {
       await runImport(
         { ...context, organisation, userId, locale, reportProgress },
@@ -76,7 +113,9 @@ export const runImportJob: Job = {
       );
     } catch (error) {
       dependencies.logger.error({ err: error }, 'import failed');
-      await repository.markFailed(db, run);
+      await updateRun(context, organisationId, client =>
+        repository.markFailed(client, run),
+      );
     } finally {
       stopHeartbeat();
     }
@@ -92,6 +131,15 @@ export const cleanUpImportsJob: Job = {
       await deleteFiles(transaction, await deleteExpiredImports(db, now));
       // An instance that is killed leaves its import running, with nothing saved.
       const cutoff = addTime(now, { seconds: -STALL_TIMEOUT_SECONDS });
+      for (const organisationId of await repository.listStalledOrganisationIds(
+        db,
+        cutoff,
+      )) {
+        await publishChange(transaction, {
+          resources: ['imports'],
+          organisationId,
+        });
+      }
       await repository.restartStalledRuns(db, cutoff, now);
     }),
 };

@@ -1,9 +1,7 @@
-import { runInTransaction } from '../../db/runInTransaction.js';
 import { binaryResponseSchema } from '../../http/BinaryResponse.js';
-import { runIdempotently } from '../../http/idempotency.js';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
 import { defineMemberRoute } from '../../http/route.js';
-import { idParamsSchema, idSchema } from '../../shared/schemas.js';
+import { idParamsSchema } from '../../shared/schemas.js';
 import { listImports } from './imports.repository.js';
 import {
   importOptionsSchema,
@@ -15,6 +13,7 @@ import {
   createImport,
   deleteImport,
   getImport,
+  planImportUpdate,
   planNewImport,
   startImport,
   updateImport,
@@ -32,6 +31,7 @@ export const importRoutes = [
     path: '/imports',
     operationId: 'listImports',
     summary: 'List the imports that have not expired, latest first',
+    reads: ['imports'],
     ...ACCESS,
     query: pageQuerySchema,
     response: createPageSchema(importSchema),
@@ -44,20 +44,19 @@ export const importRoutes = [
     operationId: 'createImport',
     summary:
       'Preview an uploaded CSV, TSV or XLSX file, saving none of its rows',
+    changes: ['imports'],
     ...ACCESS,
     body: newImportSchema,
     response: importSchema,
     status: 201,
     managesTransaction: true,
-    async handle(context, { body, request }) {
+    async handle(context, { body, runWrite }) {
       const plannedImport = await planNewImport(context, body);
       // The key stores only the id, since it outlives the patient data of the preview.
-      const id = await runInTransaction(context, transaction =>
-        runIdempotently(transaction, request, () =>
-          createImport(transaction, plannedImport),
-        ),
+      const id = await runWrite(transaction =>
+        createImport(transaction, plannedImport),
       );
-      return getImport(context, idSchema.parse(id));
+      return getImport(context, id);
     },
   }),
   defineMemberRoute({
@@ -65,6 +64,7 @@ export const importRoutes = [
     path: '/imports/{id}',
     operationId: 'getImport',
     summary: 'Get the preview, progress or result of an import',
+    reads: ['imports'],
     ...ACCESS,
     params: idParamsSchema,
     response: importSchema,
@@ -75,19 +75,25 @@ export const importRoutes = [
     path: '/imports/{id}',
     operationId: 'updateImport',
     summary: 'Change how the file is read, and preview it again',
+    changes: ['imports'],
     ...ACCESS,
     params: idParamsSchema,
     body: importOptionsSchema,
     response: importSchema,
     managesTransaction: true,
-    handle: (context, { params, body }) =>
-      updateImport(context, params.id, body),
+    async handle(context, { params, body, runWrite }) {
+      const update = await planImportUpdate(context, params.id, body);
+      return runWrite(transaction =>
+        updateImport(transaction, params.id, update),
+      );
+    },
   }),
   defineMemberRoute({
     method: 'delete',
     path: '/imports/{id}',
     operationId: 'deleteImport',
     summary: 'Delete the file, preview and problems of an import',
+    changes: ['imports'],
     ...ACCESS,
     params: idParamsSchema,
     handle: (context, { params }) => deleteImport(context, params.id),
@@ -97,6 +103,7 @@ export const importRoutes = [
     path: '/imports/{id}/start',
     operationId: 'startImport',
     summary: 'Start the job that saves all accepted rows or none',
+    changes: ['imports'],
     ...ACCESS,
     params: idParamsSchema,
     response: importSchema.pick({ id: true, status: true }),
@@ -109,6 +116,7 @@ export const importRoutes = [
     operationId: 'downloadImportProblems',
     summary:
       'Download every problem of an import with its row, column and cause',
+    reads: [],
     ...ACCESS,
     params: idParamsSchema,
     query: problemReportQuerySchema,

@@ -143,25 +143,39 @@ function mergeOptions(
     : { ...options, ...changes };
 }
 
-export async function updateImport(
+interface ImportUpdate {
+  options: ImportOptions;
+  plan: ImportPlan;
+}
+
+export async function planImportUpdate(
   context: MemberContext,
   id: string,
   changes: ImportOptions,
-): Promise<ListImport> {
+): Promise<ImportUpdate> {
   const stored = await getStoredImport(context, id);
   assertTransition(TRANSITIONS, stored.status, 'preview');
   const options = mergeOptions(stored.options, changes);
-  const plan = await planImport(context, getSource(stored), options);
+  return {
+    options,
+    plan: await planImport(context, getSource(stored), options),
+  };
+}
 
-  return runInTransaction(context, async transaction => {
-    // The import may have been started while the file was being read.
-    const { status } = await lockImport(transaction, id);
-    assertTransition(TRANSITIONS, status, 'preview');
-    const preview = buildPreview(plan);
-    await repository.updatePreview(transaction.db, id, { options, preview });
-    await replaceProblems(transaction, id, plan);
-    return getImport(transaction, id);
+export async function updateImport(
+  context: MemberContext,
+  id: string,
+  { options, plan }: ImportUpdate,
+): Promise<ListImport> {
+  // The import may have been started while the file was being read.
+  const { status } = await lockImport(context, id);
+  assertTransition(TRANSITIONS, status, 'preview');
+  await repository.updatePreview(context.db, id, {
+    options,
+    preview: buildPreview(plan),
   });
+  await replaceProblems(context, id, plan);
+  return getImport(context, id);
 }
 
 export async function startImport(

@@ -5,6 +5,7 @@ import {
   type Database,
   type Sql,
 } from '../../db/query.js';
+import { queryColumn } from '../../db/queryColumn.js';
 import type { ImportPreview, ImportRun } from './imports.schemas.js';
 
 export const RUN_IMPORT_JOB_NAME = 'runImport';
@@ -111,5 +112,15 @@ export async function markFailed(db: Database, run: ImportRun): Promise<void> {
   await executeStatement(
     db,
     sql`UPDATE imports SET status = 'failed' WHERE ${buildCurrentRunCondition(run)}`,
+  );
+}
+
+export function listStalledOrganisationIds(
+  db: Database,
+  heartbeatBefore: Date,
+): Promise<string[]> {
+  return queryColumn(
+    db,
+    sql`SELECT organisation_id FROM imports WHERE status = 'running' AND heartbeat_at < ${heartbeatBefore}`,
   );
 }

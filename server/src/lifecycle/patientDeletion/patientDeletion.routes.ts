@@ -9,6 +9,18 @@ export const patientDeletionRoutes = [
     operationId: 'deletePatient',
     summary:
       "Erase a patient's personal and clinical data; all invoices must be void",
+    changes: [
+      'patients',
+      'healthFiles',
+      'planItems',
+      'patientLinks',
+      'appointments',
+      'availability',
+      'visitNotes',
+      'bookingRequests',
+      'invoices',
+      'labCases',
+    ],
     permission: 'organisation.administer',
     organisationTypes: ['clinic'],
     params: idParamsSchema,

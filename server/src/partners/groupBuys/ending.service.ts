@@ -1,4 +1,5 @@
 import { notifyMembers } from '../../accounts/index.js';
+import { publishChange } from '../../changes/publishChange.js';
 import type { Context } from '../../context.js';
 import { insertOrder } from '../orders/orders.repository.js';
 import * as repository from './groupBuys.repository.js';
@@ -51,6 +52,10 @@ export async function endExpiredGroupBuy(
   }
   const { name } = await repository.getOfferedProduct(db, id);
   await endGroupBuy(context, groupBuy);
+  await publishChange(context, {
+    resources: ['groupBuys', 'orders'],
+    recordId: id,
+  });
   await notifyMembers(context, groupBuy.storeId, 'operations.manage', {
     code:
       groupBuy.status === 'reached'

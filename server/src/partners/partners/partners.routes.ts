@@ -16,6 +16,7 @@ export const partnerRoutes = [
     operationId: 'listPartners',
     summary:
       "List the published partners in the clinic's country, recent ones first",
+    reads: ['organisations'],
     permission: 'records.read',
     organisationTypes: ['clinic'],
     query: partnerQuerySchema,
@@ -28,6 +29,7 @@ export const partnerRoutes = [
     path: '/partners/{id}',
     operationId: 'getPartner',
     summary: "Get a published partner in the clinic's country",
+    reads: ['organisations'],
     permission: 'records.read',
     organisationTypes: ['clinic'],
     params: idParamsSchema,

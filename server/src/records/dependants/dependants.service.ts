@@ -3,7 +3,6 @@ import {
   deleteRecordNotifications,
   lockSignedInUser,
   recordAuditEntry,
-  refreshMemberApps,
 } from '../../accounts/index.js';
 import type { UserContext } from '../../context.js';
 import {
@@ -105,9 +104,5 @@ export async function deleteDependant(
       patientId,
       memberUserId: userId,
     });
-  }
-  const clinicIds = [...patients, ...requests].map(record => record.clinicId);
-  for (const clinicId of new Set(clinicIds)) {
-    await refreshMemberApps(context, clinicId);
   }
 }

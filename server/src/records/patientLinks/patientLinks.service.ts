@@ -1,9 +1,8 @@
 import {
   deleteLinkNotifications,
   recordAuditEntry,
-  refreshMemberApps,
-  sendPush,
 } from '../../accounts/index.js';
+import { publishChange } from '../../changes/publishChange.js';
 import type { Context, MemberContext, UserContext } from '../../context.js';
 import { ConflictError, requireFound } from '../../http/errors.js';
 import { buildWholePage } from '../../http/pagination.js';
@@ -85,7 +84,6 @@ export async function createPatientLink(
     patientId,
     memberUserId: familyMember.userId,
   });
-  await refreshMemberApps(context, clinicId);
   return repository.insertPatientLink(
     context.db,
     patient,
@@ -121,8 +119,6 @@ async function deletePatientLink(
     patientId,
     memberUserId: userId,
   });
-  await refreshMemberApps(context, clinicId);
-  sendPush(context, [userId], 'data_changed');
 }
 
 export async function endPatientLink(
@@ -157,5 +153,9 @@ export async function unlinkAccount(
     'patient link',
   );
   await deleteLinkCodes(context.db, patientId);
+  await publishChange(context, {
+    resources: ['patientLinks', 'appointments', 'bookingRequests'],
+    recordId: linkId,
+  });
   await deletePatientLink(context, linkId);
 }

@@ -34,6 +34,7 @@ export const myRecordRoutes = [
     path: '/me/patient-links/{id}',
     operationId: 'getMyRecord',
     summary: 'Get a linked record with its balance',
+    reads: ['patientLinks', 'patients', 'invoices', 'organisations', 'account'],
     params: idParamsSchema,
     response: myRecordSchema,
     handle: (context, { params }) => getMyRecord(context, params.id),
@@ -43,6 +44,7 @@ export const myRecordRoutes = [
     path: '/me/patient-links/{id}/plan-items',
     operationId: 'listMyPlanItems',
     summary: 'List the treatment plan of a linked record',
+    reads: ['patientLinks', 'planItems'],
     params: idParamsSchema,
     response: createPageSchema(planItemSchema),
     async handle(context, { params }) {
@@ -56,6 +58,7 @@ export const myRecordRoutes = [
     operationId: 'listMyInvoices',
     summary:
       'List the invoices of a linked record, without drafts and void ones',
+    reads: ['patientLinks', 'invoices'],
     params: idParamsSchema,
     query: pageQuerySchema,
     response: createPageSchema(myInvoiceSchema),
@@ -69,6 +72,7 @@ export const myRecordRoutes = [
     path: '/me/patient-links/{id}/invoices/{invoiceId}/pdf',
     operationId: 'downloadMyInvoicePdf',
     summary: 'Download an issued invoice of a linked record',
+    reads: [],
     params: myInvoiceParamsSchema,
     query: invoicePdfQuerySchema,
     response: binaryResponseSchema,
@@ -81,6 +85,7 @@ export const myRecordRoutes = [
     path: '/me/patient-links/{id}/health-file',
     operationId: 'getMyHealthFile',
     summary: 'Get the health file of a linked record',
+    reads: ['patientLinks', 'healthFiles'],
     params: idParamsSchema,
     response: healthFileSchema,
     handle: async (context, { params }) =>
@@ -91,6 +96,7 @@ export const myRecordRoutes = [
     path: '/me/patient-links/{id}/health-file/files/{fileId}',
     operationId: 'downloadMyHealthFileAttachment',
     summary: 'Download a file of the health file of a linked record',
+    reads: [],
     params: fileParamsSchema,
     query: fileQuerySchema,
     response: binaryResponseSchema,

@@ -1,9 +1,5 @@
 // A viewer is a patient or guardian who follows an appointment in the app.
-import {
-  notifyMembers,
-  notifyUsers,
-  refreshMemberApps,
-} from '../../accounts/index.js';
+import { notifyMembers, notifyUsers } from '../../accounts/index.js';
 import type { Context, UserContext } from '../../context.js';
 import { ConflictError, requireFound } from '../../http/errors.js';
 import {
@@ -68,12 +64,11 @@ export async function confirmAppointmentAsViewer(
   context: UserContext,
   id: string,
 ): Promise<void> {
-  const { appointment, clinic } = await lockUpcomingAppointment(context, id);
+  const { appointment } = await lockUpcomingAppointment(context, id);
   await updateAppointment(context.db, {
     ...appointment,
     patientConfirmed: true,
   });
-  await refreshMemberApps(context, clinic.id);
 }
 
 export async function cancelAppointmentAsViewer(

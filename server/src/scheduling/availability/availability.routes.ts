@@ -12,6 +12,7 @@ export const availabilityRoutes = [
     path: '/available-slots',
     operationId: 'listAvailableSlots',
     summary: "List one day's free slots within working hours",
+    reads: ['availability', 'members', 'workingHours', 'organisations'],
     permission: 'records.read',
     organisationTypes: ['clinic'],
     query: availableSlotsQuerySchema,

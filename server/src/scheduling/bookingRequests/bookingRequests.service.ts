@@ -1,4 +1,4 @@
-import { refreshMemberApps } from '../../accounts/index.js';
+import { publishChange } from '../../changes/publishChange.js';
 import type { MemberContext } from '../../context.js';
 import {
   assertTransition,
@@ -143,7 +143,10 @@ export async function acceptBookingRequest(
       : await bookExistingPatient(context, request, slot, patientId);
   await repository.confirmRequest(context.db, id, appointment.id);
   await notifyAcceptance(context, request.requesterUserId, appointment);
-  await refreshMemberApps(context, request.clinicId);
+  await publishChange(context, {
+    resources: ['appointments', 'availability'],
+    recordId: appointment.id,
+  });
   return appointment;
 }
 
@@ -157,6 +160,5 @@ export async function declineBookingRequest(
     ...request,
     clinicName: context.organisation.name,
   });
-  await refreshMemberApps(context, request.clinicId);
   return { ...request, status: 'declined', proposedSlot: null };
 }

@@ -29,6 +29,7 @@ export const myBookingRequestRoutes = [
     operationId: 'listRebookableClinics',
     summary:
       'List the clinics where the user or a dependant has a past appointment',
+    reads: ['patientLinks', 'appointments', 'organisations'],
     response: createPageSchema(patientClinicSchema),
     handle: async ({ db, userId, now }) =>
       buildWholePage(await listRebookableClinics(db, userId, now)),
@@ -39,6 +40,7 @@ export const myBookingRequestRoutes = [
     operationId: 'listClinicFreeTimes',
     summary:
       'List the times of a day at which some dentist of the clinic is free',
+    reads: ['appointments'],
     params: idParamsSchema,
     query: freeTimeQuerySchema,
     response: createPageSchema(freeTimeSchema),
@@ -50,6 +52,7 @@ export const myBookingRequestRoutes = [
     path: '/me/booking-requests',
     operationId: 'listMyBookingRequests',
     summary: "List the user's requests, newest first",
+    reads: ['bookingRequests', 'appointments', 'organisations', 'account'],
     query: myBookingRequestQuerySchema,
     response: createPageSchema(myBookingRequestSchema),
     handle: ({ db, userId, now }, { query }) =>
@@ -61,6 +64,7 @@ export const myBookingRequestRoutes = [
     operationId: 'createBookingRequest',
     summary:
       'Ask a clinic for an appointment; the request expires after 48 hours',
+    changes: ['bookingRequests'],
     body: newBookingRequestSchema,
     response: myBookingRequestSchema,
     status: 201,
@@ -71,6 +75,7 @@ export const myBookingRequestRoutes = [
     path: '/me/booking-requests/{id}',
     operationId: 'getMyBookingRequest',
     summary: 'Get a request that the user sent',
+    reads: ['bookingRequests', 'appointments', 'organisations', 'account'],
     params: idParamsSchema,
     response: myBookingRequestSchema,
     handle: (context, { params }) => getMyBookingRequest(context, params.id),
@@ -80,6 +85,7 @@ export const myBookingRequestRoutes = [
     path: '/me/booking-requests/{id}',
     operationId: 'updateBookingRequest',
     summary: 'Change a pending request; its deadline stays',
+    changes: ['bookingRequests'],
     params: idParamsSchema,
     body: bookingRequestChangesSchema,
     response: myBookingRequestSchema,
@@ -91,6 +97,7 @@ export const myBookingRequestRoutes = [
     path: '/me/booking-requests/{id}/cancel',
     operationId: 'cancelBookingRequest',
     summary: 'Withdraw a pending request',
+    changes: ['bookingRequests'],
     params: idParamsSchema,
     response: myBookingRequestSchema,
     handle: (context, { params }) => cancelBookingRequest(context, params.id),

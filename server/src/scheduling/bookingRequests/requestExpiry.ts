@@ -1,3 +1,4 @@
+import { publishChange } from '../../changes/publishChange.js';
 import type { Context } from '../../context.js';
 import { runInTransaction } from '../../db/runInTransaction.js';
 import type { Job } from '../../jobs/job.js';
@@ -12,6 +13,10 @@ export async function expireBookingRequests(
   const requests = await expireOverdueRequests(context.db, context.now, userId);
   for (const request of requests) {
     await notifyClosure(context, 'booking_request_expired', request);
+    await publishChange(context, {
+      resources: ['bookingRequests'],
+      recordId: request.id,
+    });
   }
 }
 

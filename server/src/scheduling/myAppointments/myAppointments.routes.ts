@@ -30,6 +30,7 @@ export const myAppointmentRoutes = [
     operationId: 'listMyAppointments',
     summary:
       "List the family's appointments that have not ended, earliest first",
+    reads: ['appointments', 'organisations', 'account'],
     query: pageQuerySchema,
     response: createPageSchema(myAppointmentSchema),
     handle: ({ db, userId, now }, { query }) =>
@@ -40,6 +41,7 @@ export const myAppointmentRoutes = [
     path: '/me/appointments/{id}',
     operationId: 'getMyAppointment',
     summary: 'Get an appointment of the user or a dependant',
+    reads: ['appointments', 'organisations', 'account'],
     params: idParamsSchema,
     response: myAppointmentSchema,
     handle: (context, { params }) => getMyAppointment(context, params.id),
@@ -49,6 +51,7 @@ export const myAppointmentRoutes = [
     path: '/me/appointments/{id}/confirm',
     operationId: 'confirmMyAppointment',
     summary: 'Confirm attendance',
+    changes: ['appointments'],
     params: idParamsSchema,
     response: myAppointmentSchema,
     async handle(context, { params }) {
@@ -61,6 +64,7 @@ export const myAppointmentRoutes = [
     path: '/me/appointments/{id}/cancel',
     operationId: 'cancelMyAppointment',
     summary: 'Cancel an appointment, and notify the clinic',
+    changes: ['appointments', 'availability'],
     params: idParamsSchema,
     response: myAppointmentSchema,
     async handle(context, { params }) {

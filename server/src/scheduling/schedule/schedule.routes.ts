@@ -19,6 +19,14 @@ export const scheduleRoutes = [
     operationId: 'getDaySchedule',
     summary:
       "Get one day's appointments, and the dentists' hours and time at other clinics",
+    reads: [
+      'appointments',
+      'patients',
+      'members',
+      'availability',
+      'workingHours',
+      'organisations',
+    ],
     permission: 'records.read',
     organisationTypes: ['clinic'],
     query: scheduleQuerySchema,
@@ -30,6 +38,7 @@ export const scheduleRoutes = [
     path: '/unassigned-appointments',
     operationId: 'listUnassignedAppointments',
     summary: 'List the future appointments whose dentist has left',
+    reads: ['appointments', 'patients', 'members'],
     permission: 'records.read',
     organisationTypes: ['clinic'],
     query: pageQuerySchema,
@@ -42,6 +51,7 @@ export const scheduleRoutes = [
     path: '/me/bookings',
     operationId: 'listMyBookings',
     summary: "List the dentist's appointments at all their clinics, from today",
+    reads: ['appointments', 'patients', 'organisations', 'account'],
     query: pageQuerySchema,
     response: createPageSchema(bookingSchema),
     handle: ({ db, now, userId }, { query }) =>

@@ -12,7 +12,6 @@ import {
   useListImportsQuery,
   type ListImport,
 } from '../../../services/api/generated';
-import { usePollingOptions } from '../../../shared/hooks/usePollingOptions';
 import type { Tone } from '../../../styles';
 import { formatInstantTime } from '../../../utils/dates';
 
@@ -29,10 +28,10 @@ const STATUS_TONES: Record<ListImport['status'], Tone> = {
 export function RecentImports({ onOpen }: { onOpen(importId: string): void }) {
   const { t } = useTranslation();
   const { id: organisationId, timeZone } = useOrganisation();
-  const importsQuery = useListImportsQuery(
-    { organisationId, limit: MAX_IMPORT_COUNT },
-    usePollingOptions(),
-  );
+  const importsQuery = useListImportsQuery({
+    organisationId,
+    limit: MAX_IMPORT_COUNT,
+  });
   return (
     <InlineQueryView
       query={importsQuery}

@@ -1,0 +1,20 @@
+import { readBody } from './client.js';
+
+export async function getChangeCursor(user) {
+  const { nextChangeCursor } = await readBody(user.get('/notifications'));
+  return nextChangeCursor;
+}
+
+export function readChangeBatch(user, changeCursor) {
+  return readBody(user.get('/notifications', { changeCursor }));
+}
+
+/** Returns what the feed of a user client reports after `write`, as `{ resource: ids }`. */
+export async function collectChanges(user, write) {
+  const changeCursor = await getChangeCursor(user);
+  await write();
+  const { changes } = await readChangeBatch(user, changeCursor);
+  return Object.fromEntries(
+    changes.map(({ resource, ids }) => [resource, ids]),
+  );
+}
