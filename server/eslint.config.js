@@ -39,7 +39,7 @@ export default defineConfig(
       'no-restricted-syntax': [
         'error',
         {
-          selector: `TemplateElement[value.raw=/((?<!DELETE )FROM |JOIN |^\\s*)(${TABLES_WITH_ACTIVE_VIEW.join('|')})\\b/]`,
+          selector: `TemplateElement[value.raw=/((?<!DELETE )FROM |JOIN |^\\s*)(${TABLES_WITH_ACTIVE_VIEW.join('|')})(\\s|[),]|$)/]`,
           message: "Read the table's active_* view, which hides the rows of deleted organisations.",
         },
         {

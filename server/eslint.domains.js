@@ -7,7 +7,7 @@ const FEATURES_BY_DOMAIN = {
   accounts: ['organisations', 'users', 'auditLog', 'notifications', 'auth', 'devices', 'members', 'invitations'],
   records: ['priceList', 'patients', 'healthFiles', 'plans', 'dependants', 'patientLinks'],
   scheduling: ['workingHours', 'availability', 'appointments', 'visits', 'schedule', 'followUps', 'myAppointments', 'bookingRequests'],
-  billing: ['expenses', 'instalments', 'invoices', 'payments', 'invoicePdf'],
+  billing: ['expenses', 'instalments', 'ledger', 'invoices', 'writeOffs', 'payments', 'patientAccounts', 'invoicePdf'],
   partners: ['partners', 'priceRequests', 'labCases', 'products', 'orders', 'groupBuys'],
   directory: ['dentistProfiles', 'publicPages', 'explore', 'courses'],
   reporting: ['today', 'reports', 'myRecords'],

@@ -1,10 +1,10 @@
+import { takeAppointmentPayment } from '../../src/billing/payments/appointmentPayment.service.js';
 import type { MemberContext } from '../../src/context.js';
 import type { Appointment } from '../../src/scheduling/appointments/appointments.schemas.js';
 import {
   createAppointment,
   updateAppointment,
 } from '../../src/scheduling/appointments/appointments.service.js';
-import { takeAppointmentPayment } from '../../src/billing/payments/payments.service.js';
 import { addTime } from '../../src/shared/time.js';
 import { pickItem } from './actors.js';
 import type { DemoClinic, DemoClinics } from './clinics.js';

@@ -1,4 +1,4 @@
-import { deleteExpiredChanges } from '../changes/readChanges.js';
+import { deleteExpiredChanges } from '../changes/deleteChanges.js';
 import { deleteExpiredIdempotencyKeys } from '../http/idempotency.js';
 import { deleteExpiredRateLimitCounters } from '../http/rateLimits.js';
 import type { Job } from '../jobs/job.js';

@@ -1,4 +1,5 @@
 // An erased organisation or user keeps an anonymous row, because other parties' records refer to it.
+import { eraseChanges } from '../changes/deleteChanges.js';
 import type { Context } from '../context.js';
 import { deleteInBatches } from '../db/deleteInBatches.js';
 import { executeStatements, sql } from '../db/query.js';
@@ -18,6 +19,7 @@ export async function eraseOrganisation(
 ): Promise<void> {
   const { db } = context;
   await eraseStoredResponses(context, [id]);
+  await eraseChanges(context, id);
   await executeStatements(db, [
     sql`DELETE FROM invitations WHERE organisation_id = ${id}`,
     sql`DELETE FROM organisation_photos WHERE organisation_id = ${id}`,
@@ -50,6 +52,7 @@ async function eraseDestinations(
 export async function eraseUser(context: Context, id: string): Promise<void> {
   await eraseDestinations(context, id);
   await eraseStoredResponses(context, [id]);
+  await eraseChanges(context, id);
   await executeStatements(context.db, [
     sql`DELETE FROM sessions WHERE user_id = ${id}`,
     sql`DELETE FROM idempotency_keys WHERE user_id = ${id}`,

@@ -110,7 +110,6 @@ export const accountsManifest: DomainManifest = {
   eraseOrganisation,
   eraseUser,
   erasureExemptions: {
-    changes: 'It holds resource names and ids for three hours.',
     rate_limit_counters: 'Its keys are hashed, and its rows expire.',
   },
 };

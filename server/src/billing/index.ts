@@ -6,7 +6,10 @@ import { buildOrganisationExport, buildUserExport } from './export.js';
 import { instalmentRoutes } from './instalments/instalments.routes.js';
 import { invoicePdfRoutes } from './invoicePdf/invoicePdf.routes.js';
 import { invoiceRoutes } from './invoices/invoices.routes.js';
+import { patientAccountRoutes } from './patientAccounts/patientAccounts.routes.js';
+import { patientPaymentRoutes } from './payments/patientPayments.routes.js';
 import { paymentRoutes } from './payments/payments.routes.js';
+import { writeOffRoutes } from './writeOffs/writeOffs.routes.js';
 
 export {
   STANDARD_CATEGORIES,
@@ -16,21 +19,21 @@ export {
 export { EXPENSE_COLUMNS } from './expenses/expenses.sql.js';
 export { invoicePdfQuerySchema } from './invoicePdf/invoicePdf.schemas.js';
 export { createInvoicePdfResponse } from './invoicePdf/invoicePdf.service.js';
-export {
-  invoiceSchema,
-  paymentMethodSchema,
-  paymentSchema,
-} from './invoices/invoices.schemas.js';
+export { invoiceSchema, paymentSchema } from './invoices/invoices.schemas.js';
 export { findClinicInvoice } from './invoices/invoices.service.js';
+export { PAYMENT_COLUMNS } from './invoices/invoices.sql.js';
 export { issueOpeningInvoices } from './invoices/openingInvoices.service.js';
+export { paymentMethodSchema } from './ledger/paymentMethod.schemas.js';
 export { PAYMENT_METHOD_LABELS } from './payments/paymentMethodLabels.js';
-export { PAYMENT_COLUMNS } from './payments/payments.sql.js';
 
 export const billingManifest: DomainManifest = {
   routes: [
     ...invoiceRoutes,
     ...invoicePdfRoutes,
+    ...writeOffRoutes,
     ...paymentRoutes,
+    ...patientPaymentRoutes,
+    ...patientAccountRoutes,
     ...instalmentRoutes,
     ...expenseRoutes,
   ],
@@ -39,9 +42,12 @@ export const billingManifest: DomainManifest = {
   buildUserExport,
   exportExemptions: {
     invoice_counters: 'Each invoice has its number.',
+    patient_accounts: 'It holds totals of the invoices and payments.',
+    receipt_counters: 'Each payment has its receipt number.',
   },
   buildAmountCondition: id => sql`
     EXISTS (SELECT FROM invoices WHERE clinic_id = ${id})
+    OR EXISTS (SELECT FROM payments WHERE clinic_id = ${id})
     OR EXISTS (SELECT FROM expenses WHERE clinic_id = ${id})`,
   erasePatient,
   eraseOrganisation,

@@ -1,7 +1,6 @@
 // The reading side of the change feed. Transactions commit in any order, so a counter could not be
 // the cursor. The cursor is the snapshot of the previous read, and the next read returns what it did not see.
-import type { Context, UserContext } from '../context.js';
-import { deleteInBatches } from '../db/deleteInBatches.js';
+import type { UserContext } from '../context.js';
 import { queryRow, sql, type Database } from '../db/query.js';
 import { hasPermission } from '../http/permissions.js';
 import type { OrganisationType, Role } from '../shared/roles.js';
@@ -19,8 +18,6 @@ import {
 
 const MAX_ROW_COUNT = 1000;
 const CURSOR_LIFETIME = { hours: 1 };
-// Longer than CURSOR_LIFETIME, because a row is dated at the start of its transaction.
-const RETENTION_HOURS = 3;
 
 interface ChangeRow {
   resources: Resource[];
@@ -111,15 +108,4 @@ export async function readChanges(
     needsRefetch,
     nextChangeCursor: `${now.getTime()}_${snapshot}`,
   };
-}
-
-export async function deleteExpiredChanges({
-  db,
-  now,
-}: Context): Promise<void> {
-  await deleteInBatches(
-    db,
-    sql`changes`,
-    sql`created_at < ${addTime(now, { hours: -RETENTION_HOURS })}`,
-  );
 }

@@ -79,6 +79,11 @@ const RESOURCES = {
     permission: 'money.manage',
     audience: INVOICE_AUDIENCE,
   },
+  patientAccounts: {
+    readers: ['organisation', 'patient'],
+    permission: 'money.manage',
+    audience: PATIENT_AUDIENCE,
+  },
   expenses: { readers: ['organisation'], permission: 'money.manage' },
   labCases: {
     readers: ['organisation', 'partner'],

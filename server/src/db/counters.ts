@@ -6,6 +6,11 @@ const COUNTERS = {
     ownerColumn: sql`clinic_id`,
     firstNumber: 1,
   },
+  receipt: {
+    table: sql`receipt_counters`,
+    ownerColumn: sql`clinic_id`,
+    firstNumber: 1,
+  },
   labCase: {
     table: sql`lab_case_counters`,
     ownerColumn: sql`organisation_id`,

@@ -1,4 +1,4 @@
-import type { OrganisationSettings } from '../accounts/index.js';
+import type { MemberContext } from '../context.js';
 import { queryPreparedRows, sql, type Database } from '../db/query.js';
 import type { Role } from '../shared/roles.js';
 
@@ -11,7 +11,7 @@ export type SessionAccess = {
   /** Null when the session does not exist. */
   userId: string | null;
 } & (
-  | { role: Role; organisation: OrganisationSettings }
+  | { role: Role; organisation: MemberContext['organisation'] }
   | { role: null; organisation: null }
 );
 

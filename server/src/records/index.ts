@@ -47,6 +47,7 @@ export {
 export {
   createPatient,
   getPatient,
+  lockPatient,
   lockPatientForDeletion,
 } from './patients/patients.service.js';
 export { selectMatchingPatients } from './patients/patientSearch.sql.js';

@@ -19,6 +19,7 @@ export {
   type Appointment,
 } from './appointments/appointments.schemas.js';
 export {
+  getAppointment,
   lockAppointment,
   unassignFutureAppointments,
 } from './appointments/appointments.service.js';

@@ -11,6 +11,7 @@ import { createReleasedDatabase, databaseUrl } from './releasedDatabase.js';
 // The columns whose values a migration changes or removes on purpose.
 const CHANGED_COLUMNS = {
   idempotency_keys: ['request_hash', 'response_body', 'response_ids'],
+  payments: ['added_discount'],
 };
 
 /** Returns the rows of every table, by table name. */

@@ -78,3 +78,36 @@ export function downloadDocument(clinic, path, query = {}) {
       .responseType('blob'),
   );
 }
+
+export function getPatientAccount(clinic, patientId) {
+  return readBody(clinic.get(`/patients/${patientId}/account`));
+}
+
+export function postPatientPayment(clinic, patientId, fields = {}) {
+  return clinic.post(`/patients/${patientId}/payments`, {
+    amount: '100',
+    method: 'cash',
+    ...fields,
+  });
+}
+
+export function createTestDeposit(clinic, patientId, amount = '100') {
+  return readBody(
+    postPatientPayment(clinic, patientId, { amount, isDeposit: true }),
+  );
+}
+
+export function postPatientRefund(clinic, patientId, amount) {
+  return clinic.post(`/patients/${patientId}/refunds`, {
+    amount,
+    method: 'cash',
+    reason: 'Moved abroad',
+  });
+}
+
+export function postWriteOff(clinic, invoice, amount = '10') {
+  return clinic.post(`/invoices/${invoice.id}/write-offs`, {
+    amount,
+    reason: 'Hardship',
+  });
+}

@@ -22,6 +22,7 @@ export const addTagTypes = [
   'dependants',
   'workingHours',
   'followUps',
+  'patientAccounts',
   'expenses',
   'priceRequests',
   'priceComparisons',
@@ -1249,6 +1250,7 @@ const injectedRtkApi = api
         query: queryArg => ({
           url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/void`,
           method: 'POST',
+          body: queryArg.body,
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
           },
@@ -1266,6 +1268,49 @@ const injectedRtkApi = api
           },
         }),
         providesTags: [],
+      }),
+      listWriteOffs: build.query<ListWriteOffsApiResponse, ListWriteOffsApiArg>(
+        {
+          query: queryArg => ({
+            url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/write-offs`,
+          }),
+          providesTags: ['invoices'],
+        },
+      ),
+      createWriteOff: build.mutation<
+        CreateWriteOffApiResponse,
+        CreateWriteOffApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/write-offs`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['invoices'],
+      }),
+      updateWriteOff: build.mutation<
+        UpdateWriteOffApiResponse,
+        UpdateWriteOffApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/write-offs/${queryArg.writeOffId}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['invoices'],
+      }),
+      deleteWriteOff: build.mutation<
+        DeleteWriteOffApiResponse,
+        DeleteWriteOffApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/write-offs/${queryArg.writeOffId}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['invoices'],
       }),
       listInvoicePayments: build.query<
         ListInvoicePaymentsApiResponse,
@@ -1356,6 +1401,98 @@ const injectedRtkApi = api
           },
         }),
         invalidatesTags: ['appointments', 'invoices', 'planItems'],
+      }),
+      applyDeposit: build.mutation<ApplyDepositApiResponse, ApplyDepositApiArg>(
+        {
+          query: queryArg => ({
+            url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/apply-deposit`,
+            method: 'POST',
+            body: queryArg.body,
+            headers: {
+              'Idempotency-Key': queryArg['Idempotency-Key'],
+            },
+          }),
+          invalidatesTags: ['invoices'],
+        },
+      ),
+      createPatientPayment: build.mutation<
+        CreatePatientPaymentApiResponse,
+        CreatePatientPaymentApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/payments`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['patientAccounts', 'invoices'],
+      }),
+      createPatientRefund: build.mutation<
+        CreatePatientRefundApiResponse,
+        CreatePatientRefundApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/refunds`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['patientAccounts', 'invoices'],
+      }),
+      updatePatientPayment: build.mutation<
+        UpdatePatientPaymentApiResponse,
+        UpdatePatientPaymentApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/payments/${queryArg.paymentId}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['patientAccounts', 'invoices'],
+      }),
+      deletePatientPayment: build.mutation<
+        DeletePatientPaymentApiResponse,
+        DeletePatientPaymentApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/payments/${queryArg.paymentId}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['patientAccounts', 'invoices'],
+      }),
+      updatePatientRefund: build.mutation<
+        UpdatePatientRefundApiResponse,
+        UpdatePatientRefundApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/refunds/${queryArg.paymentId}`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['patientAccounts', 'invoices'],
+      }),
+      deletePatientRefund: build.mutation<
+        DeletePatientRefundApiResponse,
+        DeletePatientRefundApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/refunds/${queryArg.paymentId}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['patientAccounts', 'invoices'],
+      }),
+      getPatientAccount: build.query<
+        GetPatientAccountApiResponse,
+        GetPatientAccountApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/account`,
+        }),
+        providesTags: ['patientAccounts', 'invoices'],
       }),
       listDueInstalments: build.query<
         ListDueInstalmentsApiResponse,
@@ -3548,7 +3685,7 @@ export type UpdateInvoiceApiArg = {
       planItemId?: string | null;
     }[];
     discount?: string;
-    /** The version that was edited. The save gets 409 when the invoice has changed since. */
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
     version?: number;
     dentistUserId?: string | null;
     /** When omitted, the last instalments absorb a change to the total. */
@@ -3569,7 +3706,7 @@ export type ReplaceInstalmentsApiArg = {
   organisationId: string;
   id: string;
   body: {
-    /** The version that was edited. The save gets 409 when the invoice has changed since. */
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
     version?: number;
     instalments: {
       dueDate: string;
@@ -3588,12 +3725,56 @@ export type VoidInvoiceApiArg = {
   organisationId: string;
   id: string;
   'Idempotency-Key'?: string;
+  body: {
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
+    /** Turns the invoice's allocations into credit. By default it keeps them. */
+    releasePayments?: boolean;
+  };
 };
 export type DownloadInvoicePdfApiResponse = /** status 200 Success */ Blob;
 export type DownloadInvoicePdfApiArg = {
   organisationId: string;
   id: string;
   locale?: Locale;
+};
+export type ListWriteOffsApiResponse = /** status 200 Success */ {
+  items: WriteOff[];
+  nextCursor: string | null;
+};
+export type ListWriteOffsApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type CreateWriteOffApiResponse = /** status 201 Success */ WriteOff;
+export type CreateWriteOffApiArg = {
+  organisationId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+  body: {
+    amount: string;
+    reason: string;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
+  };
+};
+export type UpdateWriteOffApiResponse = /** status 200 Success */ WriteOff;
+export type UpdateWriteOffApiArg = {
+  organisationId: string;
+  id: string;
+  writeOffId: string;
+  body: {
+    amount?: string;
+    reason?: string;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
+  };
+};
+export type DeleteWriteOffApiResponse = unknown;
+export type DeleteWriteOffApiArg = {
+  organisationId: string;
+  id: string;
+  writeOffId: string;
 };
 export type ListInvoicePaymentsApiResponse = /** status 200 Success */ {
   items: Payment[];
@@ -3612,6 +3793,9 @@ export type CreatePaymentApiArg = {
     amount: string;
     method: PaymentMethod;
     paidAt?: string;
+    note?: string;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
   };
 };
 export type UpdatePaymentApiResponse = /** status 200 Success */ Payment;
@@ -3623,6 +3807,9 @@ export type UpdatePaymentApiArg = {
     amount?: string;
     method?: PaymentMethod;
     paidAt?: string;
+    note?: string;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
   };
 };
 export type DeletePaymentApiResponse = unknown;
@@ -3640,8 +3827,11 @@ export type CreateRefundApiArg = {
     amount: string;
     method: PaymentMethod;
     paidAt?: string;
+    note?: string;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
     reason: string;
-    /** Keeps the invoice's total. By default, the part of the refund that exceeds the credit is added to the discount. */
+    /** Keeps the invoice's total. By default, the part of the refund that exceeds the credit is written off. */
     stillOwed?: boolean;
   };
 };
@@ -3654,8 +3844,11 @@ export type UpdateRefundApiArg = {
     amount?: string;
     method?: PaymentMethod;
     paidAt?: string;
+    note?: string;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
     reason?: string;
-    /** Keeps the invoice's total. By default, the part of the refund that exceeds the credit is added to the discount. */
+    /** Keeps the invoice's total. By default, the part of the refund that exceeds the credit is written off. */
     stillOwed?: boolean;
   };
 };
@@ -3683,6 +3876,103 @@ export type TakeAppointmentPaymentApiArg = {
     amount?: string;
     method: PaymentMethod;
   };
+};
+export type ApplyDepositApiResponse = /** status 200 Success */ InvoiceDetail;
+export type ApplyDepositApiArg = {
+  organisationId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+  body: {
+    /** By default, as much as is both due and held. */
+    amount?: string;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
+  };
+};
+export type CreatePatientPaymentApiResponse = /** status 201 Success */ Payment;
+export type CreatePatientPaymentApiArg = {
+  organisationId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+  body: {
+    amount: string;
+    method: PaymentMethod;
+    paidAt?: string;
+    note?: string;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
+    /** Keeps the payment unallocated until a member applies it. */
+    isDeposit?: boolean;
+    /** The invoices to cover first. The rest covers the earliest amounts due. */
+    allocations?: {
+      invoiceId: string;
+      amount: string;
+    }[];
+  };
+};
+export type CreatePatientRefundApiResponse = /** status 201 Success */ Payment;
+export type CreatePatientRefundApiArg = {
+  organisationId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+  body: {
+    amount: string;
+    method: PaymentMethod;
+    paidAt?: string;
+    note?: string;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
+    reason: string;
+  };
+};
+export type UpdatePatientPaymentApiResponse = /** status 200 Success */ Payment;
+export type UpdatePatientPaymentApiArg = {
+  organisationId: string;
+  id: string;
+  paymentId: string;
+  body: {
+    amount?: string;
+    method?: PaymentMethod;
+    paidAt?: string;
+    note?: string;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
+  };
+};
+export type DeletePatientPaymentApiResponse = unknown;
+export type DeletePatientPaymentApiArg = {
+  organisationId: string;
+  id: string;
+  paymentId: string;
+};
+export type UpdatePatientRefundApiResponse = /** status 200 Success */ Payment;
+export type UpdatePatientRefundApiArg = {
+  organisationId: string;
+  id: string;
+  paymentId: string;
+  body: {
+    amount?: string;
+    method?: PaymentMethod;
+    paidAt?: string;
+    note?: string;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
+    reason?: string;
+    /** Keeps the invoice's total. By default, the part of the refund that exceeds the credit is written off. */
+    stillOwed?: boolean;
+  };
+};
+export type DeletePatientRefundApiResponse = unknown;
+export type DeletePatientRefundApiArg = {
+  organisationId: string;
+  id: string;
+  paymentId: string;
+};
+export type GetPatientAccountApiResponse =
+  /** status 200 Success */ PatientAccount;
+export type GetPatientAccountApiArg = {
+  organisationId: string;
+  id: string;
 };
 export type ListDueInstalmentsApiResponse = /** status 200 Success */ {
   items: DueInstalment[];
@@ -4808,6 +5098,7 @@ export type Resource =
   | 'followUps'
   | 'bookingRequests'
   | 'invoices'
+  | 'patientAccounts'
   | 'expenses'
   | 'labCases'
   | 'priceRequests'
@@ -4867,6 +5158,9 @@ export type AuditAction =
   | 'payment_refunded'
   | 'invoice_corrected'
   | 'invoice_voided'
+  | 'debt_written_off'
+  | 'write_off_corrected'
+  | 'write_off_deleted'
   | 'member_invited'
   | 'invitation_revoked'
   | 'member_joined'
@@ -5228,10 +5522,12 @@ export type Invoice = {
   currency: string;
   subtotal: string;
   discount: string;
+  writeOffTotal: string;
   total: string;
   paidTotal: string;
-  /** Negative when the patient has paid more than the total. */
   amountDue: string;
+  /** All that was paid has been refunded, and nothing is due. */
+  isRefunded: boolean;
   createdAt: string;
   issuedAt: string | null;
 };
@@ -5244,7 +5540,9 @@ export type InvoiceLine = {
 export type PaymentMethod = 'cash' | 'card' | 'transfer';
 export type Payment = {
   id: string;
-  invoiceId: string;
+  patientId: string | null;
+  /** The invoice on which it was recorded, if any. */
+  invoiceId: string | null;
   /** Negative for a refund. */
   amount: string;
   method: PaymentMethod;
@@ -5253,8 +5551,29 @@ export type Payment = {
   /** Why a refund was made. */
   reason: string | null;
   stillOwed: boolean;
-  /** The part of a refund that was added to the invoice's discount. */
-  addedDiscount: string;
+  isDeposit: boolean;
+  note: string;
+  /** Null for a refund. */
+  receiptNumber: number | null;
+  /** Increases with each change to the record. */
+  version: number;
+  /** The part of amount that now covers each invoice. */
+  allocations: {
+    invoiceId: string;
+    invoiceNumber: string;
+    amount: string;
+  }[];
+};
+export type WriteOff = {
+  id: string;
+  invoiceId: string;
+  /** The refund that caused it, and with which alone it changes. */
+  refundId: string | null;
+  amount: string;
+  reason: string;
+  writtenOffAt: string;
+  /** Increases with each change to the record. */
+  version: number;
 };
 export type Instalment = {
   id: string;
@@ -5276,18 +5595,31 @@ export type InvoiceDetail = {
   currency: string;
   subtotal: string;
   discount: string;
+  writeOffTotal: string;
   total: string;
   paidTotal: string;
-  /** Negative when the patient has paid more than the total. */
   amountDue: string;
+  /** All that was paid has been refunded, and nothing is due. */
+  isRefunded: boolean;
   createdAt: string;
   issuedAt: string | null;
+  /** Increases with each change to the record. */
   version: number;
   dentistUserId: string | null;
   dentistName: string | null;
   lines: InvoiceLine[];
   payments: Payment[];
+  writeOffs: WriteOff[];
   instalments: Instalment[];
+};
+export type PatientAccount = {
+  patientId: string;
+  amountDue: string;
+  overdueAmount: string;
+  credit: string;
+  deposit: string;
+  /** Increases with each change to the record. */
+  version: number;
 };
 export type DueInstalment = {
   id: string;
@@ -5788,7 +6120,7 @@ export type MethodIncome = {
   amount: string;
 };
 export type DentistIncome = {
-  /** Null for invoices that name no dentist. */
+  /** Null for deposits, credit and invoices that name no dentist. */
   dentistUserId: string | null;
   dentistName: string | null;
   amount: string;
@@ -5802,7 +6134,7 @@ export type MonthlyReport = {
   income: string;
   expenses: string;
   net: string;
-  /** The sum of the positive amounts due at the end of the month. */
+  /** The sum of the amounts due at the end of the month. */
   outstanding: string;
   /** The six months that end with this one, earliest first. */
   months: MonthTotals[];
@@ -5817,7 +6149,9 @@ export type DailyReport = {
 };
 export type ReportPayment = {
   id: string;
-  invoiceId: string;
+  patientId: string | null;
+  /** The invoice on which it was recorded, if any. */
+  invoiceId: string | null;
   /** Negative for a refund. */
   amount: string;
   method: PaymentMethod;
@@ -5826,9 +6160,19 @@ export type ReportPayment = {
   /** Why a refund was made. */
   reason: string | null;
   stillOwed: boolean;
-  /** The part of a refund that was added to the invoice's discount. */
-  addedDiscount: string;
-  invoiceNumber: string;
+  isDeposit: boolean;
+  note: string;
+  /** Null for a refund. */
+  receiptNumber: number | null;
+  /** Increases with each change to the record. */
+  version: number;
+  /** The part of amount that now covers each invoice. */
+  allocations: {
+    invoiceId: string;
+    invoiceNumber: string;
+    amount: string;
+  }[];
+  invoiceNumber: string | null;
   patientName: string | null;
   dentistName: string | null;
   recordedByName: string;
@@ -5839,7 +6183,6 @@ export type MyInvoice = {
   discount: string;
   total: string;
   paidTotal: string;
-  /** Negative when the patient has paid more than the total. */
   amountDue: string;
   number: string;
   issuedAt: string;
@@ -6215,6 +6558,11 @@ export const {
   useVoidInvoiceMutation,
   useDownloadInvoicePdfQuery,
   useLazyDownloadInvoicePdfQuery,
+  useListWriteOffsQuery,
+  useLazyListWriteOffsQuery,
+  useCreateWriteOffMutation,
+  useUpdateWriteOffMutation,
+  useDeleteWriteOffMutation,
   useListInvoicePaymentsQuery,
   useLazyListInvoicePaymentsQuery,
   useCreatePaymentMutation,
@@ -6224,6 +6572,15 @@ export const {
   useUpdateRefundMutation,
   useDeleteRefundMutation,
   useTakeAppointmentPaymentMutation,
+  useApplyDepositMutation,
+  useCreatePatientPaymentMutation,
+  useCreatePatientRefundMutation,
+  useUpdatePatientPaymentMutation,
+  useDeletePatientPaymentMutation,
+  useUpdatePatientRefundMutation,
+  useDeletePatientRefundMutation,
+  useGetPatientAccountQuery,
+  useLazyGetPatientAccountQuery,
   useListDueInstalmentsQuery,
   useLazyListDueInstalmentsQuery,
   useListExpensesQuery,

@@ -21,6 +21,9 @@ export const ACTIONS_BY_CATEGORY = {
     'payment_refunded',
     'invoice_corrected',
     'invoice_voided',
+    'debt_written_off',
+    'write_off_corrected',
+    'write_off_deleted',
   ],
   team: [
     'member_invited',

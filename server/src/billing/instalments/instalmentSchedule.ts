@@ -5,12 +5,15 @@ import type {
   InstalmentValues,
 } from './instalments.schemas.js';
 
-export interface DatedAmount {
-  amount: string;
-  paidAt: string;
+interface DatedAmount {
+  amount: Big.BigSource;
+  allocatedAt: string;
 }
 
-function sumAmountsBefore(items: { amount: string }[], index: number): Big {
+function sumAmountsBefore(
+  items: { amount: Big.BigSource }[],
+  index: number,
+): Big {
   return sumAmounts(items.slice(0, index).map(item => item.amount));
 }
 
@@ -33,22 +36,24 @@ export function fitScheduleToTotal(
   });
 }
 
-/** Covers the oldest instalment first. `schedule` and `payments` are in chronological order. */
-export function allocatePayments(
+/** Covers the oldest instalment first. `schedule` and `allocations` are in chronological order. */
+export function coverInstalments(
   schedule: InstalmentSchedule,
-  payments: DatedAmount[],
+  allocations: DatedAmount[],
   fractionDigits: number,
 ): InstalmentValues[] {
-  const paidTotal = sumAmounts(payments.map(payment => payment.amount));
-  const paidTotalsBefore = payments.map((_payment, index) =>
-    sumAmountsBefore(payments, index),
+  const paidTotal = sumAmounts(
+    allocations.map(allocation => allocation.amount),
+  );
+  const paidTotalsBefore = allocations.map((_allocation, index) =>
+    sumAmountsBefore(allocations, index),
   );
   return schedule.map(({ dueDate, amount }, index) => {
     const cumulativeAmount = sumAmountsBefore(schedule, index + 1);
     const amountDue = clampAmount(cumulativeAmount.minus(paidTotal), amount);
-    // A refund can reopen an instalment, so the last payment that reached its amount is the one that settled it.
-    const settlingPayment =
-      payments[
+    // A refund can reopen an instalment, so the last allocation that reached its amount is the one that settled it.
+    const settlingAllocation =
+      allocations[
         paidTotalsBefore.findLastIndex(paidBefore =>
           paidBefore.lt(cumulativeAmount),
         )
@@ -58,7 +63,33 @@ export function allocatePayments(
       amount,
       amountDue: amountDue.toFixed(fractionDigits),
       paidAt:
-        amountDue.eq(0) && settlingPayment ? settlingPayment.paidAt : null,
+        amountDue.eq(0) && settlingAllocation
+          ? settlingAllocation.allocatedAt
+          : null,
     };
   });
+}
+
+/** Adds each of `additions` to the instalment with its due date, or as a new instalment. */
+export function addToSchedule(
+  schedule: InstalmentSchedule,
+  additions: InstalmentSchedule,
+  fractionDigits: number,
+): InstalmentSchedule {
+  const result = schedule.map(instalment => ({ ...instalment }));
+  for (const addition of additions) {
+    const instalment = result.find(
+      ({ dueDate }) => dueDate === addition.dueDate,
+    );
+    if (instalment) {
+      instalment.amount = new Big(instalment.amount)
+        .plus(addition.amount)
+        .toFixed(fractionDigits);
+    } else {
+      result.push({ ...addition });
+    }
+  }
+  return result.sort((first, second) =>
+    first.dueDate.localeCompare(second.dueDate),
+  );
 }

@@ -1,29 +1,13 @@
-import type { MemberContext } from '../../context.js';
 import { InvalidFieldError } from '../../http/errors.js';
 import { parseAmountField, sumAmounts } from '../../shared/money.js';
-import * as repository from './instalments.repository.js';
 import type { InstalmentSchedule } from './instalments.schemas.js';
-import {
-  allocatePayments,
-  fitScheduleToTotal,
-  type DatedAmount,
-} from './instalmentSchedule.js';
 
-/** A locked invoice, read after the last change to its total and payments. */
-interface ScheduledInvoice {
-  id: string;
-  total: string;
-  payments: DatedAmount[];
-  instalments: InstalmentSchedule;
-}
-
-/** An empty `input` removes the instalments; any other must sum to the invoice's total. */
-export async function replaceInstalments(
-  { db, organisation }: MemberContext,
-  invoice: ScheduledInvoice,
+/** Returns `input` in order of due date. Unless it is empty, it must sum to `total`. */
+export function parseSchedule(
   input: InstalmentSchedule,
-): Promise<void> {
-  const { fractionDigits } = organisation;
+  total: string,
+  fractionDigits: number,
+): InstalmentSchedule {
   const schedule = input
     .map(({ dueDate, amount }, index) => ({
       dueDate,
@@ -35,34 +19,13 @@ export async function replaceInstalments(
     }))
     .sort((first, second) => first.dueDate.localeCompare(second.dueDate));
   const sum = sumAmounts(schedule.map(instalment => instalment.amount));
-  if (schedule.length > 0 && !sum.eq(invoice.total)) {
+  if (schedule.length > 0 && !sum.eq(total)) {
     throw new InvalidFieldError(
       'instalments',
       'instalment_sum_mismatch',
-      `instalments must sum to ${invoice.total}, received ${sum.toFixed(fractionDigits)}`,
-      { sum: sum.toFixed(fractionDigits), total: invoice.total },
+      `instalments must sum to ${total}, received ${sum.toFixed(fractionDigits)}`,
+      { sum: sum.toFixed(fractionDigits), total },
     );
   }
-  await repository.saveInstalments(
-    db,
-    organisation.id,
-    invoice.id,
-    allocatePayments(schedule, invoice.payments, fractionDigits),
-  );
-}
-
-/** Brings the existing instalments in line with the invoice's total and payments. */
-export function adjustInstalments(
-  context: MemberContext,
-  invoice: ScheduledInvoice,
-): Promise<void> {
-  return replaceInstalments(
-    context,
-    invoice,
-    fitScheduleToTotal(
-      invoice.instalments,
-      invoice.total,
-      context.organisation.fractionDigits,
-    ),
-  );
+  return schedule;
 }

@@ -78,15 +78,24 @@ function buildTotals(source: PdfSource): PdfField[] {
   const labels = PDF_LABELS[locale];
   const hasDiscount = new Big(invoice.discount).gt(0);
   const isDraft = invoice.status === 'draft';
-  const amountDue = new Big(invoice.amountDue);
+  const hasWriteOff = new Big(invoice.writeOffTotal).gt(0);
   return [
-    { label: labels.subtotal, amount: invoice.subtotal, isShown: hasDiscount },
+    {
+      label: labels.subtotal,
+      amount: invoice.subtotal,
+      isShown: hasDiscount || hasWriteOff,
+    },
     { label: labels.discount, amount: invoice.discount, isShown: hasDiscount },
+    {
+      label: labels.writtenOff,
+      amount: invoice.writeOffTotal,
+      isShown: hasWriteOff,
+    },
     { label: labels.total, amount: invoice.total, isShown: true, isBold: true },
     { label: labels.paidTotal, amount: invoice.paidTotal, isShown: !isDraft },
     {
-      label: amountDue.lt(0) ? labels.credit : labels.due,
-      amount: amountDue.abs(),
+      label: labels.due,
+      amount: invoice.amountDue,
       isShown: !isDraft && invoice.status !== 'void',
       isBold: true,
     },
@@ -110,11 +119,14 @@ function buildPaymentTable(source: PdfSource): PdfTableContent {
       { title: labels.amount, ...AMOUNT_COLUMN },
     ],
     rows: source.invoice.payments.map(payment => {
+      const allocation = payment.allocations.find(
+        ({ invoiceId }) => invoiceId === source.invoice.id,
+      );
       const method = PAYMENT_METHOD_LABELS[source.locale][payment.method];
       return [
         formatDate(payment.paidAt, source),
         isRefund(payment) ? `${labels.refund} · ${method}` : method,
-        formatAmount(payment.amount, source),
+        formatAmount(allocation?.amount ?? 0, source),
       ];
     }),
   };

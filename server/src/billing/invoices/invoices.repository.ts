@@ -1,25 +1,52 @@
+import type { OrganisationSettings } from '../../accounts/index.js';
 import { buildCounterIncrement } from '../../db/counters.js';
 import { formatJsonInstant } from '../../db/json.js';
 import {
   executeStatement,
   queryOptionalRow,
+  queryPreparedRows,
   queryRow,
   sql,
   type Database,
 } from '../../db/query.js';
-import type { InvoiceDetail, InvoiceLine } from './invoices.schemas.js';
+import { getLocalDate } from '../../shared/time.js';
+import type {
+  Invoice,
+  InvoiceDetail,
+  InvoiceLine,
+  Payment,
+} from './invoices.schemas.js';
+import { IS_INVOICE_REFUNDED, PAYMENT_COLUMNS } from './invoices.sql.js';
 
 /** Needs `patients` joined to `invoices`. */
 export const INVOICE_COLUMNS = sql`
   invoices.id, invoices.clinic_id, patient_id, patients.name AS patient_name, number::text, status, currency,
-  subtotal, discount, total, paid_total, total - paid_total AS amount_due, invoices.created_at, issued_at`;
+  subtotal, discount, write_off_total, total, paid_total, total - least(paid_total, total) AS amount_due,
+  ${IS_INVOICE_REFUNDED} AS is_refunded, invoices.created_at, issued_at`;
 
-export function findInvoice(
+/** Lists the payments that were recorded on the invoice or have an allocation to it. */
+function listInvoicePayments(
+  db: Database,
+  invoiceId: string,
+): Promise<Payment[]> {
+  return queryPreparedRows(
+    db,
+    sql`
+      SELECT ${PAYMENT_COLUMNS} FROM payments
+      WHERE id IN (
+        SELECT id FROM payments WHERE invoice_id = ${invoiceId}
+        UNION SELECT payment_id FROM allocations WHERE invoice_id = ${invoiceId}
+      )
+      ORDER BY paid_at, amount DESC, id`,
+  );
+}
+
+export async function findInvoice(
   db: Database,
   clinicId: string,
   id: string,
 ): Promise<InvoiceDetail | undefined> {
-  return queryOptionalRow(
+  const invoice = await queryOptionalRow<Omit<InvoiceDetail, 'payments'>>(
     db,
     sql`
       SELECT ${INVOICE_COLUMNS}, invoices.version, dentist_user_id,
@@ -32,12 +59,11 @@ export function findInvoice(
         ) AS lines,
         (
           SELECT coalesce(json_agg(json_build_object(
-            'id', id, 'invoiceId', invoice_id, 'amount', amount::text, 'method', method,
-            'paidAt', ${formatJsonInstant(sql`paid_at`)}, 'recordedAt', ${formatJsonInstant(sql`recorded_at`)},
-            'reason', reason, 'stillOwed', still_owed, 'addedDiscount', added_discount::text
-          ) ORDER BY paid_at, amount DESC, id), '[]')
-          FROM payments WHERE invoice_id = invoices.id
-        ) AS payments,
+            'id', id, 'invoiceId', invoice_id, 'refundId', refund_id, 'amount', amount::text, 'reason', reason,
+            'writtenOffAt', ${formatJsonInstant(sql`written_off_at`)}, 'version', version
+          ) ORDER BY sequence_number), '[]')
+          FROM write_offs WHERE invoice_id = invoices.id
+        ) AS write_offs,
         (
           SELECT coalesce(json_agg(json_build_object(
             'id', id, 'invoiceId', invoice_id, 'dueDate', due_date, 'amount', amount::text,
@@ -49,16 +75,17 @@ export function findInvoice(
       LEFT JOIN patients ON patients.id = invoices.patient_id
       WHERE invoices.clinic_id = ${clinicId} AND invoices.id = ${id}`,
   );
+  return invoice && { ...invoice, payments: await listInvoicePayments(db, id) };
 }
 
-export async function lockInvoice(
+export function findInvoicePatient(
   db: Database,
   clinicId: string,
   id: string,
-): Promise<void> {
-  await executeStatement(
+): Promise<Pick<Invoice, 'patientId'> | undefined> {
+  return queryOptionalRow(
     db,
-    sql`SELECT 1 FROM invoices WHERE clinic_id = ${clinicId} AND id = ${id} FOR NO KEY UPDATE`,
+    sql`SELECT patient_id FROM invoices WHERE clinic_id = ${clinicId} AND id = ${id}`,
   );
 }
 
@@ -71,6 +98,7 @@ interface DraftValues extends Pick<
   | 'subtotal'
   | 'discount'
   | 'paidTotal'
+  | 'writeOffTotal'
   | 'createdAt'
 > {
   appointmentId: string | null;
@@ -84,10 +112,12 @@ export function insertDraft(
     db,
     sql`
       INSERT INTO invoices (
-        clinic_id, patient_id, appointment_id, dentist_user_id, currency, subtotal, discount, paid_total, created_at
+        clinic_id, patient_id, appointment_id, dentist_user_id, currency, subtotal, discount, paid_total,
+        write_off_total, created_at
       ) VALUES (
         ${values.clinicId}, ${values.patientId}, ${values.appointmentId}, ${values.dentistUserId},
-        ${values.currency}, ${values.subtotal}, ${values.discount}, ${values.paidTotal}, ${values.createdAt}
+        ${values.currency}, ${values.subtotal}, ${values.discount}, ${values.paidTotal},
+        ${values.writeOffTotal}, ${values.createdAt}
       )
       RETURNING id`,
   );
@@ -95,19 +125,11 @@ export function insertDraft(
 
 export async function updateInvoice(
   db: Database,
-  {
-    id,
-    subtotal,
-    discount,
-    dentistUserId,
-  }: Pick<InvoiceDetail, 'id' | 'subtotal' | 'discount' | 'dentistUserId'>,
+  { id, dentistUserId }: Pick<InvoiceDetail, 'id' | 'dentistUserId'>,
 ): Promise<void> {
   await executeStatement(
     db,
-    sql`
-      UPDATE invoices
-      SET subtotal = ${subtotal}, discount = ${discount}, dentist_user_id = ${dentistUserId}, version = version + 1
-      WHERE id = ${id}`,
+    sql`UPDATE invoices SET dentist_user_id = ${dentistUserId}, version = version + 1 WHERE id = ${id}`,
   );
 }
 
@@ -137,15 +159,17 @@ export async function replaceLines(
 
 export async function markIssued(
   db: Database,
-  clinicId: string,
+  clinic: OrganisationSettings,
   id: string,
   now: Date,
 ): Promise<void> {
   await executeStatement(
     db,
     sql`
-      WITH counter AS (${buildCounterIncrement('invoice', clinicId)})
-      UPDATE invoices SET number = counter.last_number, issued_at = ${now}, version = version + 1
+      WITH counter AS (${buildCounterIncrement('invoice', clinic.id)})
+      UPDATE invoices SET
+        number = counter.last_number, issued_at = ${now}, issue_date = ${getLocalDate(now, clinic.timeZone)},
+        version = version + 1
       FROM counter
       WHERE id = ${id}`,
   );
@@ -160,43 +184,10 @@ export async function markVoid(
     db,
     sql`
       WITH released_lines AS (UPDATE invoice_lines SET plan_item_id = NULL WHERE invoice_id = ${id})
-      UPDATE invoices SET voided_at = ${now} WHERE id = ${id}`,
-  );
-}
-
-export async function recalculatePaidTotal(
-  db: Database,
-  id: string,
-  fractionDigits: number,
-): Promise<void> {
-  await executeStatement(
-    db,
-    sql`
-      UPDATE invoices SET (paid_total, last_paid_at) = (
-        SELECT round(coalesce(sum(amount), 0), ${fractionDigits}), max(paid_at)
-        FROM payments WHERE invoice_id = invoices.id
-      )
-      WHERE id = ${id}`,
+      UPDATE invoices SET voided_at = ${now}, version = version + 1 WHERE id = ${id}`,
   );
 }
 
 export async function deleteInvoice(db: Database, id: string): Promise<void> {
   await executeStatement(db, sql`DELETE FROM invoices WHERE id = ${id}`);
-}
-
-export async function eraseFreeText(
-  db: Database,
-  clinicId: string,
-  patientId: string,
-): Promise<void> {
-  await executeStatement(
-    db,
-    sql`
-      WITH void_invoices AS (
-        SELECT id FROM invoices WHERE clinic_id = ${clinicId} AND patient_id = ${patientId} AND voided_at IS NOT NULL
-      ), erased_lines AS (
-        UPDATE invoice_lines SET description = '' WHERE invoice_id IN (SELECT id FROM void_invoices)
-      )
-      UPDATE payments SET reason = NULL WHERE invoice_id IN (SELECT id FROM void_invoices)`,
-  );
 }

@@ -9,6 +9,7 @@ import {
   invoiceQuerySchema,
   invoiceSchema,
   newInvoiceSchema,
+  voidRequestSchema,
 } from './invoices.schemas.js';
 import {
   createInvoice,
@@ -119,7 +120,9 @@ export const invoiceRoutes = [
     permission: 'money.manage',
     organisationTypes: ['clinic'],
     params: idParamsSchema,
+    body: voidRequestSchema,
     response: invoiceDetailSchema,
-    handle: (context, { params }) => voidInvoice(context, params.id),
+    handle: (context, { params, body }) =>
+      voidInvoice(context, params.id, body),
   }),
 ];

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.js';
+import { seenVersionSchema, versionSchema } from '../../http/versions.js';
 import {
   amountInputSchema,
   amountSchema,
@@ -12,19 +13,19 @@ import {
   instalmentScheduleSchema,
   instalmentSchema,
 } from '../instalments/instalments.schemas.js';
+import { paymentMethodSchema } from '../ledger/paymentMethod.schemas.js';
 
 const invoiceStatusSchema = z
   .enum(['draft', 'issued', 'partly_paid', 'paid', 'void'])
   .meta({ id: 'InvoiceStatus' });
 
-export const paymentMethodSchema = z
-  .enum(['cash', 'card', 'transfer'])
-  .meta({ id: 'PaymentMethod' });
-
 export const paymentSchema = z
   .object({
     id: idSchema,
-    invoiceId: idSchema,
+    patientId: idSchema.nullable(),
+    invoiceId: idSchema
+      .nullable()
+      .meta({ description: 'The invoice on which it was recorded, if any.' }),
     amount: amountSchema.meta({ description: 'Negative for a refund.' }),
     method: paymentMethodSchema,
     paidAt: instantSchema,
@@ -34,12 +35,41 @@ export const paymentSchema = z
       .nullable()
       .meta({ description: 'Why a refund was made.' }),
     stillOwed: z.boolean(),
-    addedDiscount: amountSchema.meta({
-      description:
-        "The part of a refund that was added to the invoice's discount.",
-    }),
+    isDeposit: z.boolean(),
+    note: z.string(),
+    receiptNumber: z
+      .int()
+      .nullable()
+      .meta({ description: 'Null for a refund.' }),
+    version: versionSchema,
+    allocations: z
+      .array(
+        z.object({
+          invoiceId: idSchema,
+          invoiceNumber: z.string(),
+          amount: amountSchema,
+        }),
+      )
+      .meta({
+        description: 'The part of amount that now covers each invoice.',
+      }),
   })
   .meta({ id: 'Payment' });
+
+export const writeOffSchema = z
+  .object({
+    id: idSchema,
+    invoiceId: idSchema,
+    refundId: idSchema.nullable().meta({
+      description:
+        'The refund that caused it, and with which alone it changes.',
+    }),
+    amount: amountSchema,
+    reason: z.string(),
+    writtenOffAt: instantSchema,
+    version: versionSchema,
+  })
+  .meta({ id: 'WriteOff' });
 
 const invoiceLineSchema = z
   .object({
@@ -61,10 +91,12 @@ export const invoiceSchema = z
     currency: z.string(),
     subtotal: amountSchema,
     discount: amountSchema,
+    writeOffTotal: amountSchema,
     total: amountSchema,
     paidTotal: amountSchema,
-    amountDue: amountSchema.meta({
-      description: 'Negative when the patient has paid more than the total.',
+    amountDue: amountSchema,
+    isRefunded: z.boolean().meta({
+      description: 'All that was paid has been refunded, and nothing is due.',
     }),
     createdAt: instantSchema,
     issuedAt: instantSchema.nullable(),
@@ -73,11 +105,12 @@ export const invoiceSchema = z
 
 export const invoiceDetailSchema = invoiceSchema
   .extend({
-    version: z.int(),
+    version: versionSchema,
     dentistUserId: idSchema.nullable(),
     dentistName: z.string().nullable(),
     lines: z.array(invoiceLineSchema),
     payments: z.array(paymentSchema),
+    writeOffs: z.array(writeOffSchema),
     instalments: z.array(instalmentSchema),
   })
   .meta({ id: 'InvoiceDetail' });
@@ -102,13 +135,8 @@ export const newInvoiceSchema = invoiceContentSchema.extend({
   dentistUserId: idSchema.nullish(),
 });
 
-const versionSchema = z.int32().min(1).optional().meta({
-  description:
-    'The version that was edited. The save gets 409 when the invoice has changed since.',
-});
-
 export const invoiceChangesSchema = invoiceContentSchema.partial().extend({
-  version: versionSchema,
+  version: seenVersionSchema,
   dentistUserId: idSchema.nullish(),
   instalments: instalmentScheduleSchema.optional().meta({
     description:
@@ -117,8 +145,16 @@ export const invoiceChangesSchema = invoiceContentSchema.partial().extend({
 });
 
 export const instalmentChangesSchema = z.object({
-  version: versionSchema,
+  version: seenVersionSchema,
   instalments: instalmentScheduleSchema,
+});
+
+export const voidRequestSchema = z.object({
+  version: seenVersionSchema,
+  releasePayments: z.boolean().optional().meta({
+    description:
+      "Turns the invoice's allocations into credit. By default it keeps them.",
+  }),
 });
 
 export const invoiceQuerySchema = pageQuerySchema.extend({
@@ -139,3 +175,5 @@ export type InvoiceContent = z.output<typeof invoiceContentSchema>;
 export type NewInvoice = z.output<typeof newInvoiceSchema>;
 export type InvoiceChanges = z.output<typeof invoiceChangesSchema>;
 export type InvoiceQuery = z.output<typeof invoiceQuerySchema>;
+export type WriteOff = z.output<typeof writeOffSchema>;
+export type VoidRequest = z.output<typeof voidRequestSchema>;

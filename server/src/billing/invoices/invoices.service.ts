@@ -2,11 +2,22 @@ import Big from 'big.js';
 import { assertTreatingDentist } from '../../accounts/index.js';
 import type { Context, MemberContext } from '../../context.js';
 import { ConflictError, requireFound } from '../../http/errors.js';
-import { getPatient } from '../../records/index.js';
+import { assertCurrentVersion } from '../../http/versions.js';
+import { lockPatient } from '../../records/index.js';
+import { parseSchedule } from '../instalments/instalments.service.js';
 import {
-  adjustInstalments,
-  replaceInstalments,
-} from '../instalments/instalments.service.js';
+  changeInvoiceAmounts,
+  markInvoiceVoid,
+  replaceSchedule,
+} from '../ledger/invoiceEntries.js';
+import { getLedgerInvoice, type Ledger } from '../ledger/ledger.js';
+import {
+  lockLedger,
+  saveLedger,
+  settlePatientAccount,
+} from '../ledger/ledger.service.js';
+import { getInvoiceTotal } from '../ledger/ledgerFigures.js';
+import { releasePayments } from '../ledger/settleLedger.js';
 import { recordInvoiceAuditEntry } from './invoiceAudit.service.js';
 import {
   assertPlanItemsBillable,
@@ -18,10 +29,18 @@ import type {
   InvoiceDetail,
   InvoiceStatus,
   NewInvoice,
+  VoidRequest,
 } from './invoices.schemas.js';
 
 type InvoiceAction =
-  'edit' | 'issue' | 'delete' | 'pay' | 'refund' | 'correctPayment' | 'void';
+  | 'edit'
+  | 'issue'
+  | 'delete'
+  | 'pay'
+  | 'refund'
+  | 'correctPayment'
+  | 'writeOff'
+  | 'void';
 
 const STATUSES_BY_ACTION: Record<InvoiceAction, InvoiceStatus[]> = {
   edit: ['draft', 'issued', 'partly_paid', 'paid'],
@@ -30,6 +49,7 @@ const STATUSES_BY_ACTION: Record<InvoiceAction, InvoiceStatus[]> = {
   pay: ['issued', 'partly_paid', 'paid'],
   refund: ['issued', 'partly_paid', 'paid', 'void'],
   correctPayment: ['issued', 'partly_paid', 'paid', 'void'],
+  writeOff: ['issued', 'partly_paid', 'paid'],
   void: ['issued', 'partly_paid', 'paid'],
 };
 
@@ -43,13 +63,22 @@ export async function getInvoice(
   );
 }
 
-/** Locks the invoice until the transaction ends, and throws a 409 unless its status allows `action`. */
+/** Locks the ledger of the invoice's patient until the transaction ends, and throws a 409 unless its status allows `action`. */
 export async function lockInvoiceForAction(
   context: MemberContext,
   id: string,
   action: InvoiceAction,
-): Promise<InvoiceDetail> {
-  await repository.lockInvoice(context.db, context.organisation.id, id);
+  seenVersion?: number,
+): Promise<{ invoice: InvoiceDetail; ledger: Ledger }> {
+  const { patientId } = requireFound(
+    await repository.findInvoicePatient(
+      context.db,
+      context.organisation.id,
+      id,
+    ),
+    'invoice',
+  );
+  const ledger = await lockLedger(context, patientId);
   const invoice = await getInvoice(context, id);
   if (!STATUSES_BY_ACTION[action].includes(invoice.status)) {
     throw new ConflictError(
@@ -57,7 +86,8 @@ export async function lockInvoiceForAction(
       `the action ${action} is not allowed on an invoice whose status is ${invoice.status}`,
     );
   }
-  return invoice;
+  assertCurrentVersion(invoice, seenVersion);
+  return { invoice, ledger };
 }
 
 /** The dentist of an appointment is accepted even after leaving the clinic. */
@@ -67,7 +97,7 @@ export async function createInvoice(
 ): Promise<InvoiceDetail> {
   const { db, now, organisation } = context;
   const { appointmentId = null, dentistUserId = null } = input;
-  const { id: patientId } = await getPatient(context, input.patientId);
+  const { id: patientId } = await lockPatient(context, input.patientId);
   const { lines, subtotal, discount } = parseContent(
     input,
     organisation.fractionDigits,
@@ -75,6 +105,7 @@ export async function createInvoice(
   if (dentistUserId && !appointmentId) {
     await assertTreatingDentist(context, dentistUserId);
   }
+  const zero = new Big(0).toFixed(organisation.fractionDigits);
   const { id } = await repository.insertDraft(db, {
     clinicId: organisation.id,
     patientId,
@@ -83,7 +114,8 @@ export async function createInvoice(
     currency: organisation.currency,
     subtotal,
     discount,
-    paidTotal: new Big(0).toFixed(organisation.fractionDigits),
+    paidTotal: zero,
+    writeOffTotal: zero,
     createdAt: now.toISOString(),
   });
   await assertPlanItemsBillable(context, { id, patientId }, lines);
@@ -97,13 +129,12 @@ export async function updateInvoice(
   { version, instalments, ...changes }: InvoiceChanges,
 ): Promise<InvoiceDetail> {
   const { db, organisation } = context;
-  const previous = await lockInvoiceForAction(context, id, 'edit');
-  if (version !== undefined && version !== previous.version) {
-    throw new ConflictError(
-      'invoice_changed',
-      `version must be ${previous.version}, received ${version}`,
-    );
-  }
+  const { invoice: previous, ledger } = await lockInvoiceForAction(
+    context,
+    id,
+    'edit',
+    version,
+  );
   const next = { ...previous, ...changes };
   const { lines, subtotal, discount } = parseContent(
     next,
@@ -116,55 +147,40 @@ export async function updateInvoice(
     await assertPlanItemsBillable(context, previous, lines);
     await repository.replaceLines(db, organisation.id, id, lines);
   }
-  await repository.updateInvoice(db, { ...next, subtotal, discount });
-
-  const invoice = await getInvoice(context, id);
+  await repository.updateInvoice(db, next);
+  let changedLedger = changeInvoiceAmounts(ledger, id, {
+    subtotal: new Big(subtotal),
+    discount: new Big(discount),
+  });
+  const total = getInvoiceTotal(getLedgerInvoice(changedLedger, id)).toFixed(
+    organisation.fractionDigits,
+  );
   if (instalments) {
-    await replaceInstalments(context, invoice, instalments);
-  } else {
-    await adjustInstalments(context, invoice);
+    changedLedger = replaceSchedule(
+      changedLedger,
+      id,
+      parseSchedule(instalments, total, organisation.fractionDigits),
+    );
   }
+  await saveLedger(context, ledger, changedLedger);
   if (previous.status !== 'draft' && Object.keys(changes).length > 0) {
-    await recordInvoiceAuditEntry(context, invoice, {
+    await recordInvoiceAuditEntry(context, previous, {
       action: 'invoice_corrected',
       oldAmount: previous.total,
-      newAmount: invoice.total,
+      newAmount: total,
     });
   }
   return getInvoice(context, id);
-}
-
-/** Updates the paid total, the discount and the instalments of a locked invoice after a change to its payments. */
-export async function reconcileInvoice(
-  context: MemberContext,
-  invoice: InvoiceDetail,
-  discount = invoice.discount,
-): Promise<void> {
-  const { db, organisation } = context;
-  await repository.recalculatePaidTotal(
-    db,
-    invoice.id,
-    organisation.fractionDigits,
-  );
-  if (discount !== invoice.discount) {
-    await repository.updateInvoice(db, { ...invoice, discount });
-  }
-  if (invoice.instalments.length > 0) {
-    await adjustInstalments(context, await getInvoice(context, invoice.id));
-  }
 }
 
 export async function issueInvoice(
   context: MemberContext,
   id: string,
 ): Promise<InvoiceDetail> {
-  await lockInvoiceForAction(context, id, 'issue');
-  await repository.markIssued(
-    context.db,
-    context.organisation.id,
-    id,
-    context.now,
-  );
+  const { db, now, organisation } = context;
+  const { invoice } = await lockInvoiceForAction(context, id, 'issue');
+  await repository.markIssued(db, organisation, id, now);
+  await settlePatientAccount(context, invoice.patientId);
   return getInvoice(context, id);
 }
 
@@ -172,10 +188,29 @@ export async function issueInvoice(
 export async function voidInvoice(
   context: MemberContext,
   id: string,
+  request: VoidRequest = {},
 ): Promise<InvoiceDetail> {
-  const invoice = await lockInvoiceForAction(context, id, 'void');
-  await repository.markVoid(context.db, id, context.now);
-  await replaceInstalments(context, invoice, []);
+  const { db, now } = context;
+  const { invoice, ledger } = await lockInvoiceForAction(
+    context,
+    id,
+    'void',
+    request.version,
+  );
+  await repository.markVoid(db, id, now);
+  const releasedAmount = new Big(
+    request.releasePayments ? invoice.paidTotal : 0,
+  );
+  await saveLedger(
+    context,
+    ledger,
+    releasePayments(
+      markInvoiceVoid(ledger, id),
+      id,
+      releasedAmount,
+      now.toISOString(),
+    ),
+  );
   await recordInvoiceAuditEntry(context, invoice, {
     action: 'invoice_voided',
     oldAmount: invoice.total,

@@ -1,113 +1,157 @@
+import Big from 'big.js';
 import type { MemberContext } from '../../context.js';
 import { requireFound } from '../../http/errors.js';
-import { recordInvoiceAuditEntry } from '../invoices/invoiceAudit.service.js';
+import { assertCurrentVersion } from '../../http/versions.js';
 import type { Payment } from '../invoices/invoices.schemas.js';
+import { lockInvoiceForAction } from '../invoices/invoices.service.js';
 import {
-  lockInvoiceForAction,
-  reconcileInvoice,
-} from '../invoices/invoices.service.js';
+  getLedgerPayment,
+  replacePayment,
+  type Ledger,
+} from '../ledger/ledger.js';
+import { lockLedger, saveLedger } from '../ledger/ledger.service.js';
+import { assertRefundsFollowPayments } from '../ledger/ledgerRules.js';
+import {
+  changePaymentAmount,
+  changePaymentDate,
+  removePayment,
+} from '../ledger/paymentEntries.js';
+import { addRefund } from '../ledger/refundEntries.js';
+import { recordPaymentAuditEntry } from './paymentAudit.service.js';
 import {
   assertDayWritable,
-  assertNetPaymentsNotNegative,
   assertPaidAtAllowed,
   isRefund,
   parseSignedAmount,
   type PaymentKind,
 } from './paymentRules.js';
-import * as repository from './payments.repository.js';
+import { getPayment } from './payments.repository.js';
 import type { PaymentParams, RefundChanges } from './payments.schemas.js';
-import { calculateDiscount } from './refundDiscount.js';
 
-/** Locks the payment's invoice, and throws a 403 unless the user may still change the payment. */
-async function lockPayment(
+/** A payment or a refund, and the locked ledger that holds it. */
+interface LockedPayment {
+  ledger: Ledger;
+  payment: Payment;
+}
+
+/** Throws a 403 unless the user may still change the payment. */
+async function getCorrectablePayment(
   context: MemberContext,
+  candidates: { id: string; amount: Big.BigSource }[],
   kind: PaymentKind,
-  { id: invoiceId, paymentId }: PaymentParams,
-) {
-  const invoice = await lockInvoiceForAction(
-    context,
-    invoiceId,
-    'correctPayment',
-  );
-  const payment = requireFound(
-    invoice.payments.find(
+  paymentId: string,
+): Promise<Payment> {
+  requireFound(
+    candidates.find(
       candidate =>
         candidate.id === paymentId &&
         isRefund(candidate) === (kind === 'refund'),
     ),
     kind,
   );
+  const payment = await getPayment(context.db, paymentId);
   assertDayWritable(context, payment.recordedAt);
   assertDayWritable(context, payment.paidAt);
+  return payment;
+}
+
+export async function lockInvoicePayment(
+  context: MemberContext,
+  kind: PaymentKind,
+  { id, paymentId }: PaymentParams,
+): Promise<LockedPayment> {
+  const { invoice, ledger } = await lockInvoiceForAction(
+    context,
+    id,
+    'correctPayment',
+  );
   return {
-    invoice,
-    payment,
-    otherPayments: invoice.payments.filter(other => other !== payment),
+    ledger,
+    payment: await getCorrectablePayment(
+      context,
+      invoice.payments,
+      kind,
+      paymentId,
+    ),
   };
+}
+
+export async function lockPatientPayment(
+  context: MemberContext,
+  kind: PaymentKind,
+  { id, paymentId }: PaymentParams,
+): Promise<LockedPayment> {
+  const ledger = await lockLedger(context, id);
+  return {
+    ledger,
+    payment: await getCorrectablePayment(
+      context,
+      ledger.payments,
+      kind,
+      paymentId,
+    ),
+  };
+}
+
+function applyChanges(
+  context: MemberContext,
+  { ledger, payment }: LockedPayment,
+  {
+    amount: input,
+    paidAt = payment.paidAt,
+    ...details
+  }: Omit<RefundChanges, 'version'>,
+): Ledger {
+  const { id } = payment;
+  const kind = isRefund(payment) ? 'refund' : 'payment';
+  const amount = input
+    ? parseSignedAmount(context, kind, input)
+    : new Big(payment.amount);
+  const result = changePaymentDate(
+    replacePayment(ledger, { ...getLedgerPayment(ledger, id), ...details }),
+    id,
+    paidAt,
+  );
+  if (kind === 'payment') {
+    return changePaymentAmount(result, id, amount);
+  }
+  const refund = getLedgerPayment(result, id);
+  const hasSameEffect =
+    amount.eq(payment.amount) && refund.stillOwed === payment.stillOwed;
+  return hasSameEffect
+    ? result
+    : addRefund(removePayment(result, id), { ...refund, amount });
 }
 
 export async function correctPayment(
   context: MemberContext,
-  kind: PaymentKind,
-  params: PaymentParams,
-  changes: RefundChanges,
+  locked: LockedPayment,
+  { version, ...changes }: RefundChanges,
 ): Promise<Payment> {
   const { db, organisation } = context;
-  const { invoice, payment, otherPayments } = await lockPayment(
-    context,
-    kind,
-    params,
-  );
-  const values = {
-    ...payment,
-    ...changes,
-    amount: changes.amount
-      ? parseSignedAmount(context, kind, changes.amount)
-      : payment.amount,
-  };
-  assertPaidAtAllowed(context, values.paidAt);
-  assertNetPaymentsNotNegative(
-    [...otherPayments, values],
-    organisation.timeZone,
-  );
-
-  const { discount, addedDiscount } = calculateDiscount(
-    invoice,
-    { removed: payment, added: values },
-    organisation.fractionDigits,
-  );
-  const correctedPayment = { ...values, addedDiscount };
-  await repository.updatePayment(db, correctedPayment);
-  await reconcileInvoice(context, invoice, discount);
-  await recordInvoiceAuditEntry(context, invoice, {
+  const { ledger, payment: previous } = locked;
+  assertCurrentVersion(previous, version);
+  assertPaidAtAllowed(context, changes.paidAt ?? previous.paidAt);
+  const changedLedger = applyChanges(context, locked, changes);
+  await saveLedger(context, ledger, changedLedger);
+  assertRefundsFollowPayments(changedLedger, organisation.timeZone);
+  const payment = await getPayment(db, previous.id);
+  await recordPaymentAuditEntry(context, payment, {
     action: 'payment_corrected',
-    oldAmount: payment.amount,
-    newAmount: correctedPayment.amount,
+    oldAmount: previous.amount,
+    newAmount: payment.amount,
   });
-  return correctedPayment;
+  return payment;
 }
 
 export async function deletePayment(
   context: MemberContext,
-  kind: PaymentKind,
-  params: PaymentParams,
+  { ledger, payment }: LockedPayment,
 ): Promise<void> {
-  const { db, organisation } = context;
-  const { invoice, payment, otherPayments } = await lockPayment(
-    context,
-    kind,
-    params,
-  );
-  assertNetPaymentsNotNegative(otherPayments, organisation.timeZone);
-
-  const { discount } = calculateDiscount(
-    invoice,
-    { removed: payment },
-    organisation.fractionDigits,
-  );
-  await repository.deletePayment(db, payment.id);
-  await reconcileInvoice(context, invoice, discount);
-  await recordInvoiceAuditEntry(context, invoice, {
+  const changedLedger = removePayment(ledger, payment.id);
+  await saveLedger(context, ledger, changedLedger);
+  assertRefundsFollowPayments(changedLedger, context.organisation.timeZone);
+  await recordPaymentAuditEntry(context, payment, {
     action: 'payment_deleted',
     oldAmount: payment.amount,
   });

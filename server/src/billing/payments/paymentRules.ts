@@ -1,10 +1,9 @@
 import Big from 'big.js';
 import type { MemberContext } from '../../context.js';
 import { ForbiddenError, InvalidFieldError } from '../../http/errors.js';
-import { parseAmountField, sumAmounts } from '../../shared/money.js';
-import { getDayRange, getLocalDate } from '../../shared/time.js';
-import type { Payment } from '../invoices/invoices.schemas.js';
 import { hasPermission } from '../../http/permissions.js';
+import { parseAmountField } from '../../shared/money.js';
+import { getLocalDate } from '../../shared/time.js';
 
 export type PaymentKind = 'payment' | 'refund';
 
@@ -13,12 +12,12 @@ export function parseSignedAmount(
   { organisation }: MemberContext,
   kind: PaymentKind,
   input: string,
-): string {
+): Big {
   const amount = parseAmountField('amount', input, organisation.fractionDigits);
-  return kind === 'refund' ? `-${amount}` : amount;
+  return new Big(kind === 'refund' ? `-${amount}` : amount);
 }
 
-export function isRefund({ amount }: Pick<Payment, 'amount'>): boolean {
+export function isRefund({ amount }: { amount: Big.BigSource }): boolean {
   return new Big(amount).lt(0);
 }
 
@@ -51,33 +50,4 @@ export function assertPaidAtAllowed(
     );
   }
   assertDayWritable(context, paidAt);
-}
-
-/** Throws a 422 when the refunds among an invoice's `payments` exceed the others, now or at the end of an earlier day. */
-export function assertNetPaymentsNotNegative(
-  payments: Pick<Payment, 'amount' | 'paidAt'>[],
-  timeZone: string,
-): void {
-  const netTotal = sumAmounts(payments.map(payment => payment.amount));
-  if (netTotal.lt(0)) {
-    throw new InvalidFieldError(
-      'amount',
-      'refunds_exceed_payments',
-      `net payments must not be negative, and would be ${netTotal.toFixed()}`,
-    );
-  }
-  for (const refund of payments.filter(isRefund)) {
-    const date = getLocalDate(refund.paidAt, timeZone);
-    const endOfDay = getDayRange(date, timeZone).end.toISOString();
-    const earlierPayments = payments.filter(
-      payment => payment.paidAt < endOfDay,
-    );
-    if (sumAmounts(earlierPayments.map(payment => payment.amount)).lt(0)) {
-      throw new InvalidFieldError(
-        'paidAt',
-        'refund_before_payment',
-        `net payments would be negative at the end of ${date}`,
-      );
-    }
-  }
 }

@@ -6,20 +6,23 @@ import {
   paymentSchema,
 } from '../invoices/invoices.schemas.js';
 import { getInvoice } from '../invoices/invoices.service.js';
-import { correctPayment, deletePayment } from './paymentCorrections.service.js';
+import { takeAppointmentPayment } from './appointmentPayment.service.js';
+import { applyDepositToInvoice } from './deposits.service.js';
+import {
+  correctPayment,
+  deletePayment,
+  lockInvoicePayment,
+} from './paymentCorrections.service.js';
 import {
   appointmentPaymentSchema,
+  depositApplicationSchema,
   newPaymentSchema,
   newRefundSchema,
   paymentChangesSchema,
   paymentParamsSchema,
   refundChangesSchema,
 } from './payments.schemas.js';
-import {
-  createPayment,
-  createRefund,
-  takeAppointmentPayment,
-} from './payments.service.js';
+import { createPayment, createRefund } from './payments.service.js';
 
 export const paymentRoutes = [
   defineMemberRoute({
@@ -41,7 +44,8 @@ export const paymentRoutes = [
     method: 'post',
     path: '/invoices/{id}/payments',
     operationId: 'createPayment',
-    summary: 'Record a payment on an issued invoice',
+    summary:
+      'Record a payment that covers this invoice first; any excess is credit',
     changes: ['invoices'],
     permission: 'money.manage',
     organisationTypes: ['clinic'],
@@ -64,8 +68,12 @@ export const paymentRoutes = [
     params: paymentParamsSchema,
     body: paymentChangesSchema,
     response: paymentSchema,
-    handle: (context, { params, body }) =>
-      correctPayment(context, 'payment', params, body),
+    handle: async (context, { params, body }) =>
+      correctPayment(
+        context,
+        await lockInvoicePayment(context, 'payment', params),
+        body,
+      ),
   }),
   defineMemberRoute({
     method: 'delete',
@@ -77,7 +85,11 @@ export const paymentRoutes = [
     permission: 'money.manage',
     organisationTypes: ['clinic'],
     params: paymentParamsSchema,
-    handle: (context, { params }) => deletePayment(context, 'payment', params),
+    handle: async (context, { params }) =>
+      deletePayment(
+        context,
+        await lockInvoicePayment(context, 'payment', params),
+      ),
   }),
   defineMemberRoute({
     method: 'post',
@@ -98,26 +110,34 @@ export const paymentRoutes = [
     method: 'patch',
     path: '/invoices/{id}/refunds/{paymentId}',
     operationId: 'updateRefund',
-    summary: 'Correct a refund and the discount that it added',
+    summary: 'Correct a refund and its write-off',
     changes: ['invoices'],
     permission: 'organisation.administer',
     organisationTypes: ['clinic'],
     params: paymentParamsSchema,
     body: refundChangesSchema,
     response: paymentSchema,
-    handle: (context, { params, body }) =>
-      correctPayment(context, 'refund', params, body),
+    handle: async (context, { params, body }) =>
+      correctPayment(
+        context,
+        await lockInvoicePayment(context, 'refund', params),
+        body,
+      ),
   }),
   defineMemberRoute({
     method: 'delete',
     path: '/invoices/{id}/refunds/{paymentId}',
     operationId: 'deleteRefund',
-    summary: 'Delete a refund and the discount that it added',
+    summary: 'Delete a refund and its write-off',
     changes: ['invoices'],
     permission: 'organisation.administer',
     organisationTypes: ['clinic'],
     params: paymentParamsSchema,
-    handle: (context, { params }) => deletePayment(context, 'refund', params),
+    handle: async (context, { params }) =>
+      deletePayment(
+        context,
+        await lockInvoicePayment(context, 'refund', params),
+      ),
   }),
   defineMemberRoute({
     method: 'post',
@@ -133,5 +153,19 @@ export const paymentRoutes = [
     status: 201,
     handle: (context, { params, body }) =>
       takeAppointmentPayment(context, params.id, body),
+  }),
+  defineMemberRoute({
+    method: 'post',
+    path: '/invoices/{id}/apply-deposit',
+    operationId: 'applyDeposit',
+    summary: "Cover an invoice from the patient's deposit",
+    changes: ['invoices'],
+    permission: 'money.manage',
+    organisationTypes: ['clinic'],
+    params: idParamsSchema,
+    body: depositApplicationSchema,
+    response: invoiceDetailSchema,
+    handle: (context, { params, body }) =>
+      applyDepositToInvoice(context, params.id, body),
   }),
 ];

@@ -1,15 +1,15 @@
 import { z } from 'zod';
+import { seenVersionSchema } from '../../http/versions.js';
 import {
   createRequiredTextSchema,
+  createTextSchema,
   idParamsSchema,
   idSchema,
   instantSchema,
   positiveAmountInputSchema,
 } from '../../shared/schemas.js';
-import {
-  invoiceContentSchema,
-  paymentMethodSchema,
-} from '../invoices/invoices.schemas.js';
+import { invoiceContentSchema } from '../invoices/invoices.schemas.js';
+import { paymentMethodSchema } from '../ledger/paymentMethod.schemas.js';
 
 export const paymentParamsSchema = idParamsSchema.extend({
   paymentId: idSchema,
@@ -19,6 +19,8 @@ export const newPaymentSchema = z.object({
   amount: positiveAmountInputSchema,
   method: paymentMethodSchema,
   paidAt: instantSchema.optional(),
+  note: createTextSchema(200).optional(),
+  version: seenVersionSchema,
 });
 
 export const paymentChangesSchema = newPaymentSchema.partial();
@@ -27,11 +29,34 @@ export const newRefundSchema = newPaymentSchema.extend({
   reason: createRequiredTextSchema(200),
   stillOwed: z.boolean().optional().meta({
     description:
-      "Keeps the invoice's total. By default, the part of the refund that exceeds the credit is added to the discount.",
+      "Keeps the invoice's total. By default, the part of the refund that exceeds the credit is written off.",
   }),
 });
 
 export const refundChangesSchema = newRefundSchema.partial();
+
+export const newPatientPaymentSchema = newPaymentSchema.extend({
+  isDeposit: z.boolean().optional().meta({
+    description: 'Keeps the payment unallocated until a member applies it.',
+  }),
+  allocations: z
+    .array(z.object({ invoiceId: idSchema, amount: positiveAmountInputSchema }))
+    .max(100)
+    .optional()
+    .meta({
+      description:
+        'The invoices to cover first. The rest covers the earliest amounts due.',
+    }),
+});
+
+export const newPatientRefundSchema = newRefundSchema.omit({ stillOwed: true });
+
+export const depositApplicationSchema = z.object({
+  amount: positiveAmountInputSchema
+    .optional()
+    .meta({ description: 'By default, as much as is both due and held.' }),
+  version: seenVersionSchema,
+});
 
 export const appointmentPaymentSchema = invoiceContentSchema.extend({
   amount: positiveAmountInputSchema
@@ -42,6 +67,8 @@ export const appointmentPaymentSchema = invoiceContentSchema.extend({
 
 export type PaymentParams = z.output<typeof paymentParamsSchema>;
 export type NewPayment = z.output<typeof newPaymentSchema>;
+export type NewPatientPayment = z.output<typeof newPatientPaymentSchema>;
+export type DepositApplication = z.output<typeof depositApplicationSchema>;
 export type NewRefund = z.output<typeof newRefundSchema>;
 export type RefundChanges = z.output<typeof refundChangesSchema>;
 export type AppointmentPayment = z.output<typeof appointmentPaymentSchema>;

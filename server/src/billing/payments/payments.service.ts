@@ -1,68 +1,70 @@
-import Big from 'big.js';
+import { randomUUID } from 'node:crypto';
 import type { MemberContext } from '../../context.js';
-import { assertBelowLimit, ConflictError } from '../../http/errors.js';
-import { lockAppointment } from '../../scheduling/index.js';
-import { recordInvoiceAuditEntry } from '../invoices/invoiceAudit.service.js';
-import type { InvoiceDetail, Payment } from '../invoices/invoices.schemas.js';
+import { assertBelowLimit, InvalidFieldError } from '../../http/errors.js';
+import { assertCurrentVersion } from '../../http/versions.js';
+import type { Payment } from '../invoices/invoices.schemas.js';
+import { lockInvoiceForAction } from '../invoices/invoices.service.js';
+import { sumEntries } from '../ledger/allocate.js';
+import type { Ledger } from '../ledger/ledger.js';
+import { lockLedger, saveLedger } from '../ledger/ledger.service.js';
+import { getAmountDue } from '../ledger/ledgerFigures.js';
 import {
-  createInvoice,
-  getInvoice,
-  issueInvoice,
-  lockInvoiceForAction,
-  reconcileInvoice,
-} from '../invoices/invoices.service.js';
+  assertRefundsFollowPayments,
+  parseAmountWithinDue,
+} from '../ledger/ledgerRules.js';
+import { takeReceiptNumber } from '../ledger/ledgerWrites.repository.js';
 import {
-  assertNetPaymentsNotNegative,
+  addPayment,
+  type NewLedgerPayment,
+  type PaymentTarget,
+} from '../ledger/paymentEntries.js';
+import { addRefund } from '../ledger/refundEntries.js';
+import { recordPaymentAuditEntry } from './paymentAudit.service.js';
+import {
   assertPaidAtAllowed,
   parseSignedAmount,
   type PaymentKind,
 } from './paymentRules.js';
-import * as repository from './payments.repository.js';
+import { getPayment } from './payments.repository.js';
 import type {
-  AppointmentPayment,
+  NewPatientPayment,
   NewPayment,
   NewRefund,
 } from './payments.schemas.js';
-import { calculateDiscount } from './refundDiscount.js';
 
-const MAX_PAYMENT_COUNT = 300;
+const MAX_PAYMENT_COUNT = 3000;
 
-async function addPayment(
+type PaymentInput = NewPatientPayment & Partial<NewRefund>;
+
+/** Checks the input of a new payment or refund. A payment takes the next receipt number unless it is given one. */
+export async function buildPayment(
   context: MemberContext,
-  invoice: InvoiceDetail,
+  ledger: Ledger,
   kind: PaymentKind,
-  input: NewPayment & Partial<NewRefund>,
-): Promise<Payment> {
-  const { db, now, userId, organisation } = context;
-  const values = {
+  input: PaymentInput & { invoiceId?: string; receiptNumber?: number },
+): Promise<NewLedgerPayment> {
+  const { db, now, organisation } = context;
+  const { paidAt = now.toISOString() } = input;
+  assertPaidAtAllowed(context, paidAt);
+  assertBelowLimit(ledger.payments.length, MAX_PAYMENT_COUNT, 'payments');
+  return {
+    id: randomUUID(),
+    invoiceId: input.invoiceId ?? null,
     amount: parseSignedAmount(context, kind, input.amount),
     method: input.method,
-    paidAt: input.paidAt ?? now.toISOString(),
+    paidAt,
+    isDeposit: input.isDeposit ?? false,
+    note: input.note ?? '',
     reason: input.reason ?? null,
     stillOwed: input.stillOwed ?? false,
-  };
-  assertPaidAtAllowed(context, values.paidAt);
-  assertNetPaymentsNotNegative(
-    [...invoice.payments, values],
-    organisation.timeZone,
-  );
-  assertBelowLimit(invoice.payments.length, MAX_PAYMENT_COUNT, 'payments');
-
-  const { discount, addedDiscount } = calculateDiscount(
-    invoice,
-    { added: values },
-    organisation.fractionDigits,
-  );
-  const payment = await repository.insertPayment(db, {
-    ...values,
-    addedDiscount,
-    clinicId: organisation.id,
-    invoiceId: invoice.id,
+    receiptNumber:
+      kind === 'refund'
+        ? null
+        : (input.receiptNumber ??
+          (await takeReceiptNumber(db, organisation.id))),
     recordedAt: now.toISOString(),
-    recordedByUserId: userId,
-  });
-  await reconcileInvoice(context, invoice, discount);
-  return payment;
+    version: 1,
+  };
 }
 
 export async function createPayment(
@@ -70,8 +72,83 @@ export async function createPayment(
   invoiceId: string,
   input: NewPayment,
 ): Promise<Payment> {
-  const invoice = await lockInvoiceForAction(context, invoiceId, 'pay');
-  return addPayment(context, invoice, 'payment', input);
+  const { ledger } = await lockInvoiceForAction(
+    context,
+    invoiceId,
+    'pay',
+    input.version,
+  );
+  const payment = await buildPayment(context, ledger, 'payment', {
+    ...input,
+    invoiceId,
+  });
+  const target = { invoiceId, amount: getAmountDue(ledger, invoiceId) };
+  await saveLedger(context, ledger, addPayment(ledger, payment, [target]));
+  return getPayment(context.db, payment.id);
+}
+
+function parseTargets(
+  ledger: Ledger,
+  { amount, isDeposit, allocations = [] }: NewPatientPayment,
+): PaymentTarget[] {
+  const unusedIds = new Set(ledger.invoices.map(invoice => invoice.id));
+  const targets = allocations.map(({ invoiceId, amount: input }, index) => {
+    if (!unusedIds.delete(invoiceId)) {
+      throw new InvalidFieldError(
+        `allocations.${index}.invoiceId`,
+        'invalid',
+        `invoiceId must be an invoice of the patient that no other allocation names, received ${invoiceId}`,
+      );
+    }
+    return {
+      invoiceId,
+      amount: parseAmountWithinDue(
+        `allocations.${index}.amount`,
+        input,
+        ledger,
+        invoiceId,
+      ),
+    };
+  });
+  if (sumEntries(targets).gt(isDeposit ? 0 : amount)) {
+    throw new InvalidFieldError(
+      'allocations',
+      'too_big',
+      `allocations must not exceed amount ${amount}, and a deposit has none`,
+    );
+  }
+  return targets;
+}
+
+export async function createPatientPayment(
+  context: MemberContext,
+  patientId: string,
+  input: NewPatientPayment,
+): Promise<Payment> {
+  const ledger = await lockLedger(context, patientId);
+  assertCurrentVersion(ledger, input.version);
+  const targets = parseTargets(ledger, input);
+  const payment = await buildPayment(context, ledger, 'payment', input);
+  await saveLedger(context, ledger, addPayment(ledger, payment, targets));
+  return getPayment(context.db, payment.id);
+}
+
+async function saveRefund(
+  context: MemberContext,
+  ledger: Ledger,
+  input: NewRefund & { invoiceId?: string },
+): Promise<Payment> {
+  const { db, organisation } = context;
+  const values = await buildPayment(context, ledger, 'refund', input);
+  const changedLedger = addRefund(ledger, values);
+  await saveLedger(context, ledger, changedLedger);
+  assertRefundsFollowPayments(changedLedger, organisation.timeZone);
+  const refund = await getPayment(db, values.id);
+  await recordPaymentAuditEntry(context, refund, {
+    action: 'payment_refunded',
+    newAmount: refund.amount,
+  });
+  return refund;
 }
 
 export async function createRefund(
@@ -79,42 +156,22 @@ export async function createRefund(
   invoiceId: string,
   input: NewRefund,
 ): Promise<Payment> {
-  const invoice = await lockInvoiceForAction(context, invoiceId, 'refund');
-  const refund = await addPayment(context, invoice, 'refund', input);
-  await recordInvoiceAuditEntry(context, invoice, {
-    action: 'payment_refunded',
-    newAmount: refund.amount,
-  });
-  return refund;
+  const { ledger } = await lockInvoiceForAction(
+    context,
+    invoiceId,
+    'refund',
+    input.version,
+  );
+  return saveRefund(context, ledger, { ...input, invoiceId });
 }
 
-export async function takeAppointmentPayment(
+/** Returns credit, and then the deposit. */
+export async function createPatientRefund(
   context: MemberContext,
-  appointmentId: string,
-  input: AppointmentPayment,
-): Promise<InvoiceDetail> {
-  const { patientId, dentistUserId, invoiceId } = await lockAppointment(
-    context,
-    appointmentId,
-  );
-  if (invoiceId !== null) {
-    throw new ConflictError(
-      'appointment_already_invoiced',
-      `the appointment already has invoice ${invoiceId}`,
-    );
-  }
-  const { lines, discount, method } = input;
-  const invoice = await createInvoice(context, {
-    patientId,
-    dentistUserId,
-    appointmentId,
-    lines,
-    discount,
-  });
-  await issueInvoice(context, invoice.id);
-  const amount = input.amount ?? invoice.total;
-  if (new Big(amount).gt(0)) {
-    await createPayment(context, invoice.id, { amount, method });
-  }
-  return getInvoice(context, invoice.id);
+  patientId: string,
+  input: NewRefund,
+): Promise<Payment> {
+  const ledger = await lockLedger(context, patientId);
+  assertCurrentVersion(ledger, input.version);
+  return saveRefund(context, ledger, input);
 }

@@ -5,7 +5,8 @@ export function buildPatientBalance(
   patientIdColumn: Sql,
   fractionDigits: number,
 ): Sql {
-  return sql`(
-    SELECT round(balance, ${fractionDigits}) FROM patient_balances WHERE patient_balances.patient_id = ${patientIdColumn}
+  return sql`round(
+    coalesce((SELECT balance FROM patient_balances WHERE patient_balances.patient_id = ${patientIdColumn}), 0),
+    ${fractionDigits}
   )`;
 }

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import type { UserContext } from '../../context.js';
 import { sql } from '../../db/query.js';
-import { ConflictError } from '../../http/errors.js';
+import { assertCurrentVersion } from '../../http/versions.js';
 import { instantSchema } from '../../shared/schemas.js';
 
 export const revisionSchema = z.object({
@@ -33,12 +33,7 @@ export function createNextRevision(
   currentVersion: number,
   editedVersion: number,
 ): NewRevision {
-  if (editedVersion !== currentVersion) {
-    throw new ConflictError(
-      'stale_version',
-      `version must be ${currentVersion}, received ${editedVersion}`,
-    );
-  }
+  assertCurrentVersion({ version: currentVersion }, editedVersion);
   return {
     version: currentVersion + 1,
     updatedAt: now,

@@ -22,9 +22,16 @@ import type { ReportPayment } from './reports.schemas.js';
 
 const REPORT_PAYMENT_COLUMNS = sql`
   ${PAYMENT_COLUMNS}, invoices.number::text AS invoice_number,
-  (SELECT name FROM patients WHERE id = patient_id) AS patient_name,
+  (SELECT name FROM patients WHERE id = payments.patient_id) AS patient_name,
   (SELECT display_name FROM users WHERE id = dentist_user_id) AS dentist_name,
   (SELECT display_name FROM users WHERE id = recorded_by_user_id) AS recorded_by_name`;
+
+/** Joins the invoice on which a payment was recorded, or else the first that it covers. */
+const INVOICE_JOIN = sql`
+  LEFT JOIN invoices ON invoices.id = coalesce(
+    payments.invoice_id,
+    (SELECT invoice_id FROM allocations WHERE payment_id = payments.id ORDER BY sequence_number LIMIT 1)
+  )`;
 
 export async function listPaymentPage(
   db: Database,
@@ -37,8 +44,7 @@ export async function listPaymentPage(
     db,
     sql`
       SELECT ${REPORT_PAYMENT_COLUMNS}, paid_at AS sort_key
-      FROM payments
-      JOIN invoices ON invoices.id = invoice_id
+      FROM payments ${INVOICE_JOIN}
       WHERE ${buildPaymentCondition(clinicId, range)}
         ${buildCursorCondition(sql`paid_at, payments.id`, 'DESC', position)}
       ORDER BY paid_at DESC, payments.id DESC
@@ -56,8 +62,7 @@ export function listAllPayments(
     db,
     sql`
       SELECT ${REPORT_PAYMENT_COLUMNS}
-      FROM payments
-      JOIN invoices ON invoices.id = invoice_id
+      FROM payments ${INVOICE_JOIN}
       WHERE ${buildPaymentCondition(clinicId, range)}
       ORDER BY paid_at, invoices.number, amount DESC`,
   );

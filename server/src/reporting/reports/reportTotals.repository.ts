@@ -42,9 +42,13 @@ export function listIncomeByDentist(
     sql`
       SELECT dentist_user_id, users.display_name AS dentist_name, amount
       FROM (
-        SELECT (SELECT dentist_user_id FROM invoices WHERE clinic_id = ${clinicId} AND id = invoice_id), sum(amount) AS amount
-        FROM payments
-        WHERE ${buildPaymentCondition(clinicId, range)}
+        SELECT (SELECT dentist_user_id FROM invoices WHERE clinic_id = ${clinicId} AND id = parts.invoice_id), sum(parts.amount) AS amount
+        FROM payments, LATERAL (
+          SELECT invoice_id, amount FROM allocations WHERE payment_id = payments.id
+          UNION ALL
+          SELECT NULL, payments.amount - coalesce(sum(allocations.amount), 0) FROM allocations WHERE payment_id = payments.id
+        ) parts
+        WHERE ${buildPaymentCondition(clinicId, range)} AND parts.amount <> 0
         GROUP BY 1
       ) AS totals
       LEFT JOIN users ON users.id = dentist_user_id
@@ -90,20 +94,18 @@ export function listMonthTotals(
   );
 }
 
-/** Sums the positive amounts due just before `instant`, by undoing the later payments and the discounts that they added. */
+/** Sums the amounts due just before `instant`, by undoing the later allocations and write-offs. */
 export async function getOutstanding(
   db: Database,
   clinic: OrganisationSettings,
   instant: Date,
 ): Promise<string> {
   const amountDue = sql`
-    CASE
-      WHEN last_paid_at >= ${instant} THEN (
-        SELECT least(total + sum(added_discount), subtotal) - (paid_total - sum(amount))
-        FROM payments
-        WHERE invoice_id = invoices.id AND paid_at >= ${instant}
-      )
-      ELSE total - paid_total
+    total - paid_total + CASE
+      WHEN last_paid_at >= ${instant} THEN
+        (SELECT coalesce(sum(amount), 0) FROM allocations WHERE invoice_id = invoices.id AND allocated_at >= ${instant})
+        + (SELECT coalesce(sum(amount), 0) FROM write_offs WHERE invoice_id = invoices.id AND written_off_at >= ${instant})
+      ELSE 0
     END`;
   const { outstanding } = await queryRow<{ outstanding: string }>(
     db,

@@ -79,7 +79,7 @@ function buildPaymentRows({ clinic, locale, payments }: ReportSource): Row[] {
         shiftToWallClock(payment.paidAt, clinic.timeZone),
         'yyyy-mm-dd hh:mm',
       ),
-      Number(payment.invoiceNumber),
+      payment.invoiceNumber ? Number(payment.invoiceNumber) : null,
       createTextCell(payment.patientName ?? labels.deletedPatient),
       createTextCell(payment.dentistName),
       PAYMENT_METHOD_LABELS[locale][payment.method],

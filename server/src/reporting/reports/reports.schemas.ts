@@ -33,9 +33,10 @@ const methodIncomeSchema = z
 
 const dentistIncomeSchema = z
   .object({
-    dentistUserId: idSchema
-      .nullable()
-      .meta({ description: 'Null for invoices that name no dentist.' }),
+    dentistUserId: idSchema.nullable().meta({
+      description:
+        'Null for deposits, credit and invoices that name no dentist.',
+    }),
     dentistName: z.string().nullable(),
     amount: amountSchema,
   })
@@ -53,8 +54,7 @@ export const monthlyReportSchema = monthTotalsSchema
   .extend({
     net: amountSchema,
     outstanding: amountSchema.meta({
-      description:
-        'The sum of the positive amounts due at the end of the month.',
+      description: 'The sum of the amounts due at the end of the month.',
     }),
     months: z.array(monthTotalsSchema).meta({
       description: 'The six months that end with this one, earliest first.',
@@ -75,7 +75,7 @@ export const dailyReportSchema = z
 
 export const reportPaymentSchema = paymentSchema
   .extend({
-    invoiceNumber: z.string(),
+    invoiceNumber: z.string().nullable(),
     patientName: z.string().nullable(),
     dentistName: z.string().nullable(),
     recordedByName: z.string(),

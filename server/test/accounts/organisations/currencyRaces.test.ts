@@ -98,10 +98,12 @@ it('stores a currency with every amount that does not belong to an invoice or an
     ORDER BY table_name`);
 
   expect(tables.map(table => table.table_name)).toEqual([
+    'allocations',
     'audit_entries',
     'instalments',
     'invoice_lines',
     'order_lines',
-    'payments',
+    'patient_accounts',
+    'write_offs',
   ]);
 });

@@ -57,7 +57,7 @@ describe('a schedule', () => {
       instalments: buildSchedule(['150', '150']),
     });
 
-    expect(response.body.code).toBe('invoice_changed');
+    expect(response.body.code).toBe('stale_version');
   });
 });
 

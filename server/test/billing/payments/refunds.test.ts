@@ -34,11 +34,11 @@ describe('a new refund', () => {
     expect(refund).toMatchObject({ amount: '-100.00', reason: 'Goodwill' });
   });
 
-  it('is added to the discount, so that it creates no debt', async () => {
+  it('is written off, so that it creates no debt', async () => {
     await createTestRefund(clinic, invoice, { amount: '100' });
 
     expect(await getInvoice(clinic, invoice)).toMatchObject({
-      discount: '100.00',
+      writeOffTotal: '100.00',
       amountDue: '0.00',
       status: 'paid',
     });
@@ -48,7 +48,7 @@ describe('a new refund', () => {
     await createTestRefund(clinic, invoice, { amount: '100', stillOwed: true });
 
     expect(await getInvoice(clinic, invoice)).toMatchObject({
-      discount: '0.00',
+      writeOffTotal: '0.00',
       amountDue: '100.00',
       status: 'partly_paid',
     });
@@ -57,12 +57,14 @@ describe('a new refund', () => {
   it.each([
     ['30', '0.00'],
     ['80', '30.00'],
-  ])('of %s uses up a credit of 50 first', async (amount, expectedDiscount) => {
+  ])('of %s uses up a credit of 50 first', async (amount, expectedWriteOff) => {
     await createTestPayment(clinic, invoice, { amount: '50' });
 
     await createTestRefund(clinic, invoice, { amount });
 
-    expect((await getInvoice(clinic, invoice)).discount).toBe(expectedDiscount);
+    expect((await getInvoice(clinic, invoice)).writeOffTotal).toBe(
+      expectedWriteOff,
+    );
   });
 
   it('leaves the total of a void invoice unchanged', async () => {
@@ -126,28 +128,28 @@ describe('a mistyped refund', () => {
     refundPath = `/invoices/${invoice.id}/refunds/${refund.id}`;
   });
 
-  it('changes the discount with its amount', async () => {
+  it('changes the write-off with its amount', async () => {
     await clinic.patch(refundPath, { amount: '10' });
 
     expect(await getInvoice(clinic, invoice)).toMatchObject({
-      discount: '10.00',
+      writeOffTotal: '10.00',
       paidTotal: '290.00',
     });
   });
 
-  it('keeps the discount when only its reason changes', async () => {
+  it('keeps the write-off when only its reason changes', async () => {
     await createTestPayment(clinic, invoice, { amount: '500' });
 
     await clinic.patch(refundPath, { reason: 'Goodwill' });
 
-    expect((await getInvoice(clinic, invoice)).discount).toBe('100.00');
+    expect((await getInvoice(clinic, invoice)).writeOffTotal).toBe('100.00');
   });
 
-  it('takes its discount with it when deleted', async () => {
+  it('takes its write-off with it when deleted', async () => {
     await clinic.delete(refundPath);
 
     expect(await getInvoice(clinic, invoice)).toMatchObject({
-      discount: '0.00',
+      writeOffTotal: '0.00',
       paidTotal: '300.00',
     });
   });

@@ -63,10 +63,18 @@ export function buildMoneyExamples(ids) {
     issueInvoice: { params: { id: ids.draftInvoice } },
     deleteInvoice: { params: { id: ids.draftInvoice } },
     replaceInstalments: {
-      body: { instalments: buildSchedule(['100', '200']) },
+      body: { instalments: buildSchedule(['100', '190']) },
     },
     createPayment: { body: payment },
     createRefund: { body: { ...payment, reason: 'Crown did not fit' } },
+    createPatientPayment: {
+      body: {
+        ...payment,
+        allocations: [{ invoiceId: ids.invoice, amount: '50' }],
+      },
+    },
+    createPatientRefund: { body: { ...payment, reason: 'Moved abroad' } },
+    createWriteOff: { body: { amount: '50', reason: 'Hardship' } },
     takeAppointmentPayment: { body: { ...payment, lines } },
     createExpense: {
       body: { category: 'rent', amount: '50', date: '2027-02-01' },

@@ -57,6 +57,7 @@ const ROWS = [
         listInvoices createInvoice getInvoice updateInvoice deleteInvoice issueInvoice voidInvoice
         downloadInvoicePdf replaceInstalments listDueInstalments
         listInvoicePayments createPayment updatePayment deletePayment takeAppointmentPayment
+        getPatientAccount createPatientPayment updatePatientPayment deletePatientPayment applyDeposit listWriteOffs
         listExpenses listExpenseCategories createExpense getExpense updateExpense deleteExpense
         getMonthlyReport downloadMonthlyReport getDailyReport listDayPayments`,
       'clinic lab imaging': 'listLabCaseTotals',
@@ -98,7 +99,9 @@ const ROWS = [
         updateMember removeMember listInvitations createInvitation revokeInvitation
         listAuditEntries requestOrganisationDeletion
         getOrganisationExportSummary downloadOrganisationExport`,
-      clinic: 'createRefund updateRefund deleteRefund deletePatient',
+      clinic: `createRefund updateRefund deleteRefund deletePatient
+        createPatientRefund updatePatientRefund deletePatientRefund
+        createWriteOff updateWriteOff deleteWriteOff`,
     },
   },
 ];

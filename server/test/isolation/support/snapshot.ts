@@ -55,6 +55,10 @@ export async function takeSnapshot() {
   const tables = await listTables();
   const statements = buildStatements(tables);
   await queryDatabase('CREATE SCHEMA snapshot');
+  // Restoring inserts the memberships of deleted organisations too.
+  await queryDatabase(
+    'ALTER TABLE memberships DISABLE TRIGGER organisation_not_deleted',
+  );
   for (const { name, copy } of tables) {
     await queryDatabase(`CREATE TABLE ${copy} AS TABLE ${name}`);
   }

@@ -17,7 +17,12 @@ import {
 import { uploadTestFile } from '../../support/files.js';
 import { createTestImport } from '../../support/imports.js';
 import { createTestLabCase } from '../../support/labCases.js';
-import { createTestExpense, createTestRefund } from '../../support/money.js';
+import {
+  createTestDeposit,
+  createTestExpense,
+  createTestRefund,
+  postWriteOff,
+} from '../../support/money.js';
 import {
   createTestPlanItem,
   createTestPriceListItem,
@@ -92,6 +97,8 @@ export async function createMoneyRecords({ clinic }) {
     draftInvoice: (await createDraftInvoice(clinic, fields)).id,
     payment: (await createTestPayment(clinic, invoice)).id,
     refund: (await createTestRefund(clinic, invoice, { stillOwed: true })).id,
+    writeOff: (await readBody(postWriteOff(clinic, invoice, '10'))).id,
+    deposit: (await createTestDeposit(clinic, clinic.ids.patient)).id,
     expense: (await createTestExpense(clinic)).id,
   });
 }

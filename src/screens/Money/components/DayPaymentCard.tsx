@@ -14,6 +14,7 @@ export function DayPaymentCard({ payment }: { payment: ReportPayment }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const organisation = useOrganisation();
+  const { invoiceId } = payment;
   const { timeZone } = organisation;
   const details = joinDetails(
     formatPaymentKind(payment),
@@ -21,8 +22,10 @@ export function DayPaymentCard({ payment }: { payment: ReportPayment }) {
   );
   return (
     <Card
-      onPress={() =>
-        navigation.navigate('InvoiceDetail', { invoiceId: payment.invoiceId })
+      onPress={
+        invoiceId
+          ? () => navigation.navigate('InvoiceDetail', { invoiceId })
+          : undefined
       }
     >
       <ListRow

@@ -14,11 +14,13 @@ import { isRefund } from './paymentForm';
 interface DeletePaymentRowProps {
   /** A payment or a refund. */
   payment: Payment;
+  invoiceId: string;
   onDeleted(): void;
 }
 
 export function DeletePaymentRow({
   payment,
+  invoiceId,
   onDeleted,
 }: DeletePaymentRowProps) {
   const { t } = useTranslation();
@@ -29,7 +31,7 @@ export function DeletePaymentRow({
   const deleteRecord = kind === 'refund' ? deleteRefund : deletePayment;
   const paymentKey = {
     organisationId: organisation.id,
-    id: payment.invoiceId,
+    id: invoiceId,
     paymentId: payment.id,
   };
   return (

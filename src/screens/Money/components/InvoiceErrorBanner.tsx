@@ -56,7 +56,7 @@ export function InvoiceErrorBanner({
       tone="danger"
       message={getErrorMessage(formatAmountParams(error, organisation))}
       action={
-        error.code === 'invoice_changed'
+        error.code === 'stale_version'
           ? { label: t('money.loadLatest'), onPress: reloadInvoice }
           : undefined
       }

@@ -96,7 +96,13 @@ export function PaymentSheet({ invoice, payment, onClose }: PaymentSheetProps) {
           methodLabel={t('money.method')}
         />
       </FormProvider>
-      {payment && <DeletePaymentRow payment={payment} onDeleted={onClose} />}
+      {payment && (
+        <DeletePaymentRow
+          payment={payment}
+          invoiceId={invoice.id}
+          onDeleted={onClose}
+        />
+      )}
     </FormSheet>
   );
 }

@@ -99,7 +99,13 @@ export function RefundSheet({ invoice, refund, onClose }: RefundSheetProps) {
           hint={t('money.stillOwedHint')}
         />
       )}
-      {refund && <DeletePaymentRow payment={refund} onDeleted={onClose} />}
+      {refund && (
+        <DeletePaymentRow
+          payment={refund}
+          invoiceId={invoice.id}
+          onDeleted={onClose}
+        />
+      )}
     </FormSheet>
   );
 }

@@ -51,6 +51,7 @@ export function useInvoiceVoiding(
         const voidedInvoice = await voidInvoice({
           organisationId: organisation.id,
           id,
+          body: { version: invoice.version },
         }).unwrap();
         if (isOwner && new Big(voidedInvoice.paidTotal).gt(0)) {
           offerRefund(voidedInvoice);

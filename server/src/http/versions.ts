@@ -1,0 +1,25 @@
+// Optimistic concurrency: a write names the version of the record that its user saw.
+import { z } from 'zod';
+import { ConflictError } from './errors.js';
+
+export const versionSchema = z
+  .int()
+  .meta({ description: 'Increases with each change to the record.' });
+
+export const seenVersionSchema = z.int32().min(0).optional().meta({
+  description:
+    'The version that the user saw. A stale one gets 409 `stale_version`.',
+});
+
+/** Throws a 409 when `record` has changed since `seenVersion`. The caller holds the record's lock. */
+export function assertCurrentVersion(
+  record: { version: number },
+  seenVersion: number | undefined,
+): void {
+  if (seenVersion !== undefined && seenVersion !== record.version) {
+    throw new ConflictError(
+      'stale_version',
+      `version must be ${record.version}, received ${seenVersion}`,
+    );
+  }
+}
