@@ -5,6 +5,7 @@ import {
   sql,
   type Database,
 } from '../../db/query.js';
+import { queryPage } from '../../db/queryPage.js';
 import {
   buildCursorCondition,
   buildPage,
@@ -70,23 +71,25 @@ export function getClinicDay(
   return queryRow(db, selectFromDentists(clinicId, columns));
 }
 
-export async function listUnassignedAppointments(
+export function listUnassignedAppointments(
   db: Database,
   clinicId: string,
   now: Date,
-  { cursor, limit }: PageQuery,
+  page: PageQuery,
 ): Promise<Page<Appointment>> {
-  const position = decodeCursor(cursor, instantSchema);
-  const rows = await queryRows<PageRow<Appointment>>(
+  return queryPage<Appointment>(
     db,
-    sql`
-      SELECT ${APPOINTMENT_COLUMNS}, starts_at AS sort_key FROM appointments ${APPOINTMENT_JOINS}
-      WHERE ${buildUnassignedCondition(clinicId, now)}
-        ${buildCursorCondition(sql`starts_at, appointments.id`, 'ASC', position)}
-      ORDER BY starts_at, appointments.id
-      LIMIT ${limit + 1}`,
+    {
+      columns: APPOINTMENT_COLUMNS,
+      from: sql`appointments ${APPOINTMENT_JOINS}`,
+      where: buildUnassignedCondition(clinicId, now),
+      sortKey: sql`starts_at`,
+      sortKeySchema: instantSchema,
+      id: sql`appointments.id`,
+      direction: 'ASC',
+    },
+    page,
   );
-  return buildPage(rows, limit);
 }
 
 /** Lists a dentist's appointments from the start of each clinic's current day. */
