@@ -33,7 +33,7 @@ export function listUpcomingDaysOff(
   return queryRows(
     db,
     sql`
-      ${selectDaysOff(sql`days_off`, now)}
+      ${selectDaysOff(sql`active_days_off`, now)}
       WHERE days.clinic_id = ${clinicId} AND end_date >= ${today}
       ORDER BY start_date, days.id`,
   );

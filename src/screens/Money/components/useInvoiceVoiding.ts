@@ -14,7 +14,7 @@ import { formatMoney } from '../../../utils/money';
 
 /** Returns a function that voids `invoice`, then offers an owner to refund its payments. */
 export function useInvoiceVoiding(
-  { id, number, patientName: name }: InvoiceDetail,
+  { id, version, number, patientName: name }: InvoiceDetail,
   onRefund: (voidedInvoice: InvoiceDetail) => void,
 ): () => Promise<void> {
   const { t } = useTranslation();
@@ -51,7 +51,7 @@ export function useInvoiceVoiding(
         const voidedInvoice = await voidInvoice({
           organisationId: organisation.id,
           id,
-          body: { version: invoice.version },
+          body: { version },
         }).unwrap();
         if (isOwner && new Big(voidedInvoice.paidTotal).gt(0)) {
           offerRefund(voidedInvoice);
