@@ -3,17 +3,12 @@ import {
   empty,
   executeStatement,
   queryRow,
-  queryRows,
   sql,
   type Database,
   type Sql,
 } from '../../db/query.js';
-import {
-  buildPage,
-  decodeCursor,
-  type Page,
-  type PageRow,
-} from '../../http/pagination.js';
+import { queryPage } from '../../db/queryPage.js';
+import type { Page } from '../../http/pagination.js';
 import {
   ACTIONS_BY_CATEGORY,
   type AuditEntry,
@@ -72,40 +67,26 @@ export async function hasReadHealthFileSince(
   return exists;
 }
 
-function buildCandidateQuery(
-  organisationId: string,
-  { category, cursor, limit }: AuditQuery,
-): Sql {
-  const before = decodeCursor(cursor, z.coerce.number().int());
-  const latestEntries = sql`
-    SELECT * FROM audit_entries
-    WHERE organisation_id = ${organisationId}
-      ${category ? sql`AND action = category_action` : empty}
-      ${before ? sql`AND sequence_number < ${before.sortKey}` : empty}
-    ORDER BY sequence_number DESC
-    LIMIT ${limit + 1}`;
-  // One index range per action, so that a rare category does not scan the whole log.
-  return category
-    ? sql`
-        SELECT latest.*
-        FROM unnest(${ACTIONS_BY_CATEGORY[category]}::text[]) category_action, LATERAL (${latestEntries}) latest`
-    : latestEntries;
-}
-
-export async function listAuditEntries(
+export function listAuditEntries(
   db: Database,
   organisationId: string,
-  query: AuditQuery,
+  { category, ...page }: AuditQuery,
 ): Promise<Page<AuditEntry>> {
-  const rows = await queryRows<PageRow<AuditEntry>>(
+  return queryPage<AuditEntry>(
     db,
-    sql`
-      SELECT ${ENTRY_COLUMNS}, sequence_number AS sort_key
-      FROM (${buildCandidateQuery(organisationId, query)}) entry ${NAME_JOINS}
-      ORDER BY sequence_number DESC
-      LIMIT ${query.limit + 1}`,
+    {
+      columns: ENTRY_COLUMNS,
+      from: sql`audit_entries entry ${NAME_JOINS}`,
+      where: sql`
+        organisation_id = ${organisationId}
+        ${category ? sql`AND action = ANY(${ACTIONS_BY_CATEGORY[category]})` : empty}`,
+      sortKey: sql`sequence_number`,
+      sortKeySchema: z.coerce.number().int(),
+      id: sql`entry.id`,
+      direction: 'DESC',
+    },
+    page,
   );
-  return buildPage(rows, query.limit);
 }
 
 /** Selects the whole log, earliest entry first. */

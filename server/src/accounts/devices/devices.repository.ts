@@ -6,14 +6,8 @@ import {
   sql,
   type Database,
 } from '../../db/query.js';
-import {
-  buildCursorCondition,
-  buildPage,
-  decodeCursor,
-  type Page,
-  type PageQuery,
-  type PageRow,
-} from '../../http/pagination.js';
+import { queryPage } from '../../db/queryPage.js';
+import type { Page, PageQuery } from '../../http/pagination.js';
 import { instantSchema } from '../../shared/schemas.js';
 import type { Device, NewDevice } from './devices.schemas.js';
 
@@ -47,24 +41,27 @@ export function upsertDevice(
 }
 
 /** Lists every live session, so that a client cannot hide by not registering. */
-export async function listDevices(
+export function listDevices(
   db: Database,
   { userId, sessionId }: Session,
   now: Date,
-  { cursor, limit }: PageQuery,
+  page: PageQuery,
 ): Promise<Page<Device>> {
-  const position = decodeCursor(cursor, instantSchema);
-  const rows = await queryRows<PageRow<Device>>(
+  return queryPage<Device>(
     db,
-    sql`
-      SELECT ${buildDeviceColumns(sessionId)}, sessions.created_at AS sort_key FROM sessions
-      LEFT JOIN devices ON devices.session_id = sessions.id
-      WHERE user_id = ${userId} AND expires_at > ${now}
-        ${buildCursorCondition(sql`sessions.created_at, sessions.id`, 'DESC', position)}
-      ORDER BY sessions.created_at DESC, sessions.id DESC
-      LIMIT ${limit + 1}`,
+    {
+      columns: buildDeviceColumns(sessionId),
+      from: sql`
+        sessions
+        LEFT JOIN devices ON devices.session_id = sessions.id`,
+      where: sql`user_id = ${userId} AND expires_at > ${now}`,
+      sortKey: sql`sessions.created_at`,
+      sortKeySchema: instantSchema,
+      id: sql`sessions.id`,
+      direction: 'DESC',
+    },
+    page,
   );
-  return buildPage(rows, limit);
 }
 
 export function findUserSession(

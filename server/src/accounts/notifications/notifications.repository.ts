@@ -1,5 +1,4 @@
 import {
-  empty,
   executeStatement,
   executeStatements,
   queryOptionalRow,
@@ -8,13 +7,8 @@ import {
   type Database,
   type Sql,
 } from '../../db/query.js';
-import {
-  buildPage,
-  decodeCursor,
-  type Page,
-  type PageQuery,
-  type PageRow,
-} from '../../http/pagination.js';
+import { queryPage } from '../../db/queryPage.js';
+import type { Page, PageQuery } from '../../http/pagination.js';
 import type { OrganisationType, Role } from '../../shared/roles.js';
 import { instantSchema } from '../../shared/schemas.js';
 import type { NewNotification, Notification } from './notifications.schemas.js';
@@ -63,26 +57,24 @@ export async function insertNotifications(
   );
 }
 
-export async function listInbox(
+export function listInbox(
   db: Database,
   userId: string,
-  { cursor, limit }: PageQuery,
+  page: PageQuery,
 ): Promise<Page<Notification>> {
-  const after = decodeCursor(cursor, instantSchema);
-  const afterCondition = after
-    ? sql`AND (created_at, insertion_order) < (
-        ${after.sortKey}, (SELECT insertion_order FROM notifications WHERE id = ${after.id})
-      )`
-    : empty;
-  const rows = await queryRows<PageRow<Notification>>(
+  return queryPage<Notification>(
     db,
-    sql`
-      SELECT ${NOTIFICATION_COLUMNS}, created_at AS sort_key FROM notifications
-      WHERE user_id = ${userId} ${afterCondition}
-      ORDER BY created_at DESC, insertion_order DESC
-      LIMIT ${limit + 1}`,
+    {
+      columns: NOTIFICATION_COLUMNS,
+      from: sql`notifications`,
+      where: sql`user_id = ${userId}`,
+      sortKey: sql`created_at`,
+      sortKeySchema: instantSchema,
+      tieBreaker: sql`insertion_order`,
+      direction: 'DESC',
+    },
+    page,
   );
-  return buildPage(rows, limit);
 }
 
 export function markRead(

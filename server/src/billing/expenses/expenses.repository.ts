@@ -7,13 +7,8 @@ import {
   sql,
   type Database,
 } from '../../db/query.js';
-import {
-  buildCursorCondition,
-  buildPage,
-  decodeCursor,
-  type Page,
-  type PageRow,
-} from '../../http/pagination.js';
+import { queryPage } from '../../db/queryPage.js';
+import type { Page } from '../../http/pagination.js';
 import { dateSchema } from '../../shared/schemas.js';
 import type {
   Expense,
@@ -22,24 +17,25 @@ import type {
 } from './expenses.schemas.js';
 import { EXPENSE_COLUMNS } from './expenses.sql.js';
 
-export async function listExpenses(
+export function listExpenses(
   db: Database,
   clinicId: string,
-  { category, cursor, limit }: ExpenseQuery,
+  { category, ...page }: ExpenseQuery,
 ): Promise<Page<Expense>> {
-  const position = decodeCursor(cursor, dateSchema);
-  const rows = await queryRows<PageRow<Expense>>(
+  return queryPage<Expense>(
     db,
-    sql`
-      SELECT ${EXPENSE_COLUMNS}, date AS sort_key
-      FROM expenses
-      WHERE clinic_id = ${clinicId}
-        ${category ? sql`AND category = ${category}` : empty}
-        ${buildCursorCondition(sql`date, id`, 'DESC', position)}
-      ORDER BY date DESC, id DESC
-      LIMIT ${limit + 1}`,
+    {
+      columns: EXPENSE_COLUMNS,
+      from: sql`expenses`,
+      where: sql`
+        clinic_id = ${clinicId}
+        ${category ? sql`AND category = ${category}` : empty}`,
+      sortKey: sql`date`,
+      sortKeySchema: dateSchema,
+      direction: 'DESC',
+    },
+    page,
   );
-  return buildPage(rows, limit);
 }
 
 /** Returns up to 50 categories of the latest 1,000 expenses, most used first. */

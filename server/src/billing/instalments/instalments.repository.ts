@@ -1,17 +1,6 @@
-import {
-  empty,
-  executeStatement,
-  queryRows,
-  sql,
-  type Database,
-} from '../../db/query.js';
-import {
-  buildCursorCondition,
-  buildPage,
-  decodeCursor,
-  type Page,
-  type PageRow,
-} from '../../http/pagination.js';
+import { empty, executeStatement, sql, type Database } from '../../db/query.js';
+import { queryPage } from '../../db/queryPage.js';
+import type { Page } from '../../http/pagination.js';
 import { dateSchema } from '../../shared/schemas.js';
 import type {
   DueInstalment,
@@ -44,28 +33,32 @@ export async function saveInstalments(
   );
 }
 
-export async function listDueInstalments(
+export function listDueInstalments(
   db: Database,
   clinicId: string,
   today: string,
-  { status, cursor, limit }: DueInstalmentQuery,
+  { status, ...page }: DueInstalmentQuery,
 ): Promise<Page<DueInstalment>> {
-  const position = decodeCursor(cursor, dateSchema);
-  const rows = await queryRows<PageRow<DueInstalment>>(
+  return queryPage<DueInstalment>(
     db,
-    sql`
-      SELECT due.id, invoice_id, due.number, due_date, amount, amount_due, due_date AS sort_key,
+    {
+      columns: sql`
+        due.id, invoice_id, due.number, due_date, amount, amount_due,
         (SELECT max(number) FROM instalments WHERE invoice_id = due.invoice_id) AS instalment_count,
-        invoices.number::text AS invoice_number, patients.name AS patient_name, patients.phone AS patient_phone
-      FROM instalments AS due
-      JOIN invoices ON invoices.id = due.invoice_id
-      JOIN patients ON patients.id = invoices.patient_id
-      WHERE due.clinic_id = ${clinicId} AND due.paid_at IS NULL AND invoices.issued_at IS NOT NULL
+        invoices.number::text AS invoice_number, patients.name AS patient_name, patients.phone AS patient_phone`,
+      from: sql`
+        instalments AS due
+        JOIN invoices ON invoices.id = due.invoice_id
+        JOIN patients ON patients.id = invoices.patient_id`,
+      where: sql`
+        due.clinic_id = ${clinicId} AND due.paid_at IS NULL AND invoices.issued_at IS NOT NULL
         ${status === 'overdue' ? sql`AND due_date < ${today}` : empty}
-        ${status === 'upcoming' ? sql`AND due_date >= ${today}` : empty}
-        ${buildCursorCondition(sql`due_date, due.id`, 'ASC', position)}
-      ORDER BY due_date, due.id
-      LIMIT ${limit + 1}`,
+        ${status === 'upcoming' ? sql`AND due_date >= ${today}` : empty}`,
+      sortKey: sql`due_date`,
+      sortKeySchema: dateSchema,
+      id: sql`due.id`,
+      direction: 'ASC',
+    },
+    page,
   );
-  return buildPage(rows, limit);
 }

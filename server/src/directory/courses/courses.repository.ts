@@ -3,17 +3,12 @@ import {
   executeStatement,
   queryOptionalRow,
   queryRow,
-  queryRows,
   sql,
   type Database,
+  type Sql,
 } from '../../db/query.js';
-import {
-  buildCursorCondition,
-  buildPage,
-  decodeCursor,
-  type Page,
-  type PageRow,
-} from '../../http/pagination.js';
+import { queryPage, type PagedList } from '../../db/queryPage.js';
+import type { Page } from '../../http/pagination.js';
 import { instantSchema } from '../../shared/schemas.js';
 import type { Course, CourseValues, PeriodQuery } from './courses.schemas.js';
 
@@ -24,39 +19,37 @@ export const COURSE_COLUMNS = sql`
 
 export const COURSE_TABLES = sql`courses JOIN organisations academies ON academies.id = courses.academy_id`;
 
-/** Upcoming courses come soonest first, and past ones latest first. */
-export function buildPeriodClauses({ period, cursor }: PeriodQuery, now: Date) {
-  const position = decodeCursor(cursor, instantSchema);
-  if (period === 'upcoming') {
-    return {
-      sortKey: sql`starts_at`,
-      condition: sql`ends_at > ${now} ${buildCursorCondition(sql`starts_at, courses.id`, 'ASC', position)}`,
-      order: sql`starts_at, courses.id`,
-    };
-  }
+/** The `queryPage` options of a period: upcoming courses soonest first, and past ones latest first. */
+export function buildPeriodOptions(
+  period: PeriodQuery['period'],
+  condition: Sql,
+  now: Date,
+): Omit<PagedList, 'columns' | 'from'> {
+  const isUpcoming = period === 'upcoming';
   return {
-    sortKey: sql`ends_at`,
-    condition: sql`ends_at <= ${now} ${buildCursorCondition(sql`ends_at, courses.id`, 'DESC', position)}`,
-    order: sql`ends_at DESC, courses.id DESC`,
+    where: sql`${condition} AND ${isUpcoming ? sql`ends_at > ${now}` : sql`ends_at <= ${now}`}`,
+    sortKey: isUpcoming ? sql`starts_at` : sql`ends_at`,
+    sortKeySchema: instantSchema,
+    id: sql`courses.id`,
+    direction: isUpcoming ? 'ASC' : 'DESC',
   };
 }
 
-export async function listCourses(
+export function listCourses(
   db: Database,
   academyId: string,
-  query: PeriodQuery,
+  { period, ...page }: PeriodQuery,
   now: Date,
 ): Promise<Page<Course>> {
-  const { sortKey, condition, order } = buildPeriodClauses(query, now);
-  const rows = await queryRows<PageRow<Course>>(
+  return queryPage<Course>(
     db,
-    sql`
-      SELECT ${COURSE_COLUMNS}, ${sortKey} AS sort_key FROM ${COURSE_TABLES}
-      WHERE academy_id = ${academyId} AND ${condition}
-      ORDER BY ${order}
-      LIMIT ${query.limit + 1}`,
+    {
+      columns: COURSE_COLUMNS,
+      from: COURSE_TABLES,
+      ...buildPeriodOptions(period, sql`academy_id = ${academyId}`, now),
+    },
+    page,
   );
-  return buildPage(rows, query.limit);
 }
 
 export function findCourse(

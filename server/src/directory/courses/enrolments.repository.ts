@@ -4,17 +4,12 @@ import {
   executeStatement,
   queryOptionalRow,
   queryRow,
-  queryRows,
   sql,
   type Database,
 } from '../../db/query.js';
 import { queryColumn } from '../../db/queryColumn.js';
-import {
-  buildPage,
-  decodeCursor,
-  type Page,
-  type PageRow,
-} from '../../http/pagination.js';
+import { queryPage } from '../../db/queryPage.js';
+import type { Page } from '../../http/pagination.js';
 import type { Course } from './courses.schemas.js';
 import type { Participant, ParticipantQuery } from './enrolments.schemas.js';
 
@@ -29,24 +24,24 @@ const PARTICIPANT_COLUMNS = sql`
   enrolments.id, course_id, user_id, status, ${WAITLIST_POSITION} AS waitlist_position, paid, requested_at,
   display_name, phone, email`;
 
-export async function listParticipants(
+export function listParticipants(
   db: Database,
   courseId: string,
-  { status, cursor, limit }: ParticipantQuery,
+  { status, ...page }: ParticipantQuery,
 ): Promise<Page<Participant>> {
-  const after = decodeCursor(cursor, z.coerce.number().int());
-  const rows = await queryRows<PageRow<Participant>>(
+  return queryPage<Participant>(
     db,
-    sql`
-      SELECT ${PARTICIPANT_COLUMNS}, sequence_number AS sort_key
-      FROM active_enrolments enrolments JOIN users ON users.id = user_id
-      WHERE course_id = ${courseId}
-        ${status ? sql`AND status = ${status}` : empty}
-        ${after ? sql`AND sequence_number > ${after.sortKey}` : empty}
-      ORDER BY sequence_number
-      LIMIT ${limit + 1}`,
+    {
+      columns: PARTICIPANT_COLUMNS,
+      from: sql`active_enrolments enrolments JOIN users ON users.id = user_id`,
+      where: sql`course_id = ${courseId} ${status ? sql`AND status = ${status}` : empty}`,
+      sortKey: sql`sequence_number`,
+      sortKeySchema: z.coerce.number().int(),
+      id: sql`enrolments.id`,
+      direction: 'ASC',
+    },
+    page,
   );
-  return buildPage(rows, limit);
 }
 
 export function findParticipant(

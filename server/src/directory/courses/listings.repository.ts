@@ -2,21 +2,15 @@
 import { formatJsonInstant } from '../../db/json.js';
 import {
   queryOptionalRow,
-  queryRows,
   sql,
   type Database,
   type Sql,
 } from '../../db/query.js';
-import {
-  buildCursorCondition,
-  buildPage,
-  decodeCursor,
-  type Page,
-  type PageRow,
-} from '../../http/pagination.js';
+import { queryPage } from '../../db/queryPage.js';
+import type { Page } from '../../http/pagination.js';
 import { instantSchema } from '../../shared/schemas.js';
 import {
-  buildPeriodClauses,
+  buildPeriodOptions,
   COURSE_COLUMNS,
   COURSE_TABLES,
 } from './courses.repository.js';
@@ -49,26 +43,28 @@ function convertToMyEnrolment({
 }
 
 /** Lists the courses of published academies that have not started, soonest first. */
-export async function listOpenCourses(
+export function listOpenCourses(
   db: Database,
   userId: string,
-  { academyId, country, cursor, limit }: OpenCourseQuery,
+  { academyId, country, ...page }: OpenCourseQuery,
   now: Date,
 ): Promise<Page<CourseListing>> {
-  const position = decodeCursor(cursor, instantSchema);
   const scope = academyId
     ? sql`academies.id = ${academyId}`
     : sql`academies.country = coalesce(${country ?? null}, (SELECT country FROM users WHERE id = ${userId}))`;
-  const rows = await queryRows<PageRow<CourseListing>>(
+  return queryPage<CourseListing>(
     db,
-    sql`
-      SELECT ${LISTING_COLUMNS}, starts_at AS sort_key FROM ${buildListingTables(userId)}
-      WHERE published AND ${scope} AND starts_at > ${now}
-        ${buildCursorCondition(sql`starts_at, courses.id`, 'ASC', position)}
-      ORDER BY starts_at, courses.id
-      LIMIT ${limit + 1}`,
+    {
+      columns: LISTING_COLUMNS,
+      from: buildListingTables(userId),
+      where: sql`published AND ${scope} AND starts_at > ${now}`,
+      sortKey: sql`starts_at`,
+      sortKeySchema: instantSchema,
+      id: sql`courses.id`,
+      direction: 'ASC',
+    },
+    page,
   );
-  return buildPage(rows, limit);
 }
 
 /** A user with an enrolment keeps access when the academy is unpublished. */
@@ -98,19 +94,18 @@ export function findPublishedCourse(
 export async function listMyEnrolments(
   db: Database,
   userId: string,
-  query: PeriodQuery,
+  { period, ...page }: PeriodQuery,
   now: Date,
 ): Promise<Page<MyEnrolment>> {
-  const { sortKey, condition, order } = buildPeriodClauses(query, now);
-  const rows = await queryRows<PageRow<EnrolledListing>>(
+  const { items, nextCursor } = await queryPage<EnrolledListing>(
     db,
-    sql`
-      SELECT ${LISTING_COLUMNS}, ${sortKey} AS sort_key FROM ${buildListingTables(userId)}
-      WHERE enrolments.id IS NOT NULL AND ${condition}
-      ORDER BY ${order}
-      LIMIT ${query.limit + 1}`,
+    {
+      columns: LISTING_COLUMNS,
+      from: buildListingTables(userId),
+      ...buildPeriodOptions(period, sql`enrolments.id IS NOT NULL`, now),
+    },
+    page,
   );
-  const { items, nextCursor } = buildPage(rows, query.limit);
   return { items: items.map(convertToMyEnrolment), nextCursor };
 }
 

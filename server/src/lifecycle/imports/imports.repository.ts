@@ -6,14 +6,8 @@ import {
   sql,
   type Database,
 } from '../../db/query.js';
-import {
-  buildCursorCondition,
-  buildPage,
-  decodeCursor,
-  type Page,
-  type PageQuery,
-  type PageRow,
-} from '../../http/pagination.js';
+import { queryPage } from '../../db/queryPage.js';
+import type { Page, PageQuery } from '../../http/pagination.js';
 import { instantSchema } from '../../shared/schemas.js';
 import type { ImportOptions, ListImport } from './imports.schemas.js';
 
@@ -49,23 +43,24 @@ export async function lockImport(
   );
 }
 
-export async function listImports(
+export function listImports(
   db: Database,
   organisationId: string,
-  { cursor, limit }: PageQuery,
+  page: PageQuery,
   now: Date,
 ): Promise<Page<ListImport>> {
-  const position = decodeCursor(cursor, instantSchema);
-  const rows = await queryRows<PageRow<ListImport>>(
+  return queryPage<ListImport>(
     db,
-    sql`
-      SELECT ${IMPORT_COLUMNS}, created_at AS sort_key FROM imports
-      WHERE organisation_id = ${organisationId} AND expires_at > ${now}
-        ${buildCursorCondition(sql`created_at, id`, 'DESC', position)}
-      ORDER BY created_at DESC, id DESC
-      LIMIT ${limit + 1}`,
+    {
+      columns: IMPORT_COLUMNS,
+      from: sql`imports`,
+      where: sql`organisation_id = ${organisationId} AND expires_at > ${now}`,
+      sortKey: sql`created_at`,
+      sortKeySchema: instantSchema,
+      direction: 'DESC',
+    },
+    page,
   );
-  return buildPage(rows, limit);
 }
 
 export function insertImport(

@@ -9,13 +9,8 @@ import {
   type Database,
   type Sql,
 } from '../../db/query.js';
-import {
-  buildCursorCondition,
-  buildPage,
-  decodeCursor,
-  type Page,
-  type PageRow,
-} from '../../http/pagination.js';
+import { queryPage } from '../../db/queryPage.js';
+import type { Page } from '../../http/pagination.js';
 import { instantSchema } from '../../shared/schemas.js';
 import type { Product } from '../products/products.schemas.js';
 import type {
@@ -40,48 +35,52 @@ function buildAccessCondition(reader: OrganisationSettings): Sql {
   )`;
 }
 
-function buildSelect(reader: OrganisationSettings, extraColumns = empty): Sql {
+function buildColumns(reader: OrganisationSettings): Sql {
   return sql`
-    SELECT
-      group_buys.id, group_buys.store_id, stores.name AS store_name, product_id,
-      coalesce(products.name, product_name) AS product_name, products.photo_file_id, products.price AS list_price,
-      unit_price, group_buys.currency, group_buys.fraction_digits, min_qty, deadline, status, ended_at, totals.*,
-      own_join.qty AS own_qty,
-      (SELECT id FROM orders WHERE group_buy_id = group_buys.id AND clinic_id = ${reader.id}) AS own_order_id
-      ${extraColumns}
-    FROM group_buys
+    group_buys.id, group_buys.store_id, stores.name AS store_name, product_id,
+    coalesce(products.name, product_name) AS product_name, products.photo_file_id, products.price AS list_price,
+    unit_price, group_buys.currency, group_buys.fraction_digits, min_qty, deadline, status, ended_at, totals.*,
+    own_join.qty AS own_qty,
+    (SELECT id FROM orders WHERE group_buy_id = group_buys.id AND clinic_id = ${reader.id}) AS own_order_id`;
+}
+
+function buildTables(reader: OrganisationSettings): Sql {
+  return sql`
+    group_buys
     JOIN organisations stores ON stores.id = group_buys.store_id
     LEFT JOIN products ON products.id = group_buys.product_id
     LEFT JOIN group_buy_joins own_join ON own_join.group_buy_id = group_buys.id AND own_join.clinic_id = ${reader.id}
     CROSS JOIN LATERAL (
       SELECT coalesce(sum(qty), 0)::int AS joined_qty, count(*)::int AS clinic_count
       FROM group_buy_joins WHERE group_buy_id = group_buys.id
-    ) totals
-    WHERE ${buildAccessCondition(reader)}`;
+    ) totals`;
 }
 
-export async function listGroupBuys(
+export function listGroupBuys(
   db: Database,
   reader: OrganisationSettings,
-  { phase, cursor, limit }: GroupBuyQuery,
+  { phase, ...page }: GroupBuyQuery,
 ): Promise<Page<GroupBuy>> {
-  const position = decodeCursor(cursor, instantSchema);
   // A clinic reads only the ended group buys that it joined, so an index of its joins can order them.
   const isJoinHistory = reader.type === 'clinic' && phase === 'ended';
-  const sortKey = isJoinHistory
-    ? sql`own_join.joined_at`
-    : sql`group_buys.created_at`;
-  const rows = await queryRows<PageRow<GroupBuy>>(
+  return queryPage<GroupBuy>(
     db,
-    sql`
-      ${buildSelect(reader, sql`, ${sortKey} AS sort_key`)}
+    {
+      columns: buildColumns(reader),
+      from: buildTables(reader),
+      where: sql`
+        ${buildAccessCondition(reader)}
         ${isJoinHistory ? sql`AND own_join.id IS NOT NULL` : empty}
-        ${phase ? PHASE_CONDITIONS[phase] : empty}
-        ${buildCursorCondition(sql`${sortKey}, group_buys.id`, 'DESC', position)}
-      ORDER BY ${sortKey} DESC, group_buys.id DESC
-      LIMIT ${limit + 1}`,
+        ${phase ? PHASE_CONDITIONS[phase] : empty}`,
+      sortKey: isJoinHistory
+        ? sql`own_join.joined_at`
+        : sql`group_buys.created_at`,
+      sortKeySchema: instantSchema,
+      id: sql`group_buys.id`,
+      direction: 'DESC',
+    },
+    page,
   );
-  return buildPage(rows, limit);
 }
 
 export function findGroupBuy(
@@ -91,7 +90,9 @@ export function findGroupBuy(
 ): Promise<GroupBuy | undefined> {
   return queryOptionalRow(
     db,
-    sql`${buildSelect(reader)} AND group_buys.id = ${id}`,
+    sql`
+      SELECT ${buildColumns(reader)} FROM ${buildTables(reader)}
+      WHERE ${buildAccessCondition(reader)} AND group_buys.id = ${id}`,
   );
 }
 

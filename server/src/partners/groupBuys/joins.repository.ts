@@ -4,38 +4,34 @@ import {
   sql,
   type Database,
 } from '../../db/query.js';
-import {
-  buildCursorCondition,
-  buildPage,
-  decodeCursor,
-  type Page,
-  type PageQuery,
-  type PageRow,
-} from '../../http/pagination.js';
+import { queryPage } from '../../db/queryPage.js';
+import type { Page, PageQuery } from '../../http/pagination.js';
 import { instantSchema } from '../../shared/schemas.js';
 import type { GroupBuyJoin } from './groupBuys.schemas.js';
 
-export async function listJoins(
+export function listJoins(
   db: Database,
   groupBuyId: string,
-  { cursor, limit }: PageQuery,
+  page: PageQuery,
 ): Promise<Page<GroupBuyJoin>> {
-  const position = decodeCursor(cursor, instantSchema);
-  const rows = await queryRows<PageRow<GroupBuyJoin>>(
+  return queryPage<GroupBuyJoin>(
     db,
-    sql`
-      SELECT
+    {
+      columns: sql`
         joins.id, group_buy_id, clinic_id, clinics.name AS clinic_name, qty, joined_at,
-        orders.id AS order_id, joined_at AS sort_key
-      FROM group_buy_joins joins
-      JOIN organisations clinics ON clinics.id = joins.clinic_id
-      LEFT JOIN orders USING (group_buy_id, clinic_id)
-      WHERE group_buy_id = ${groupBuyId}
-        ${buildCursorCondition(sql`joined_at, joins.id`, 'ASC', position)}
-      ORDER BY joined_at, joins.id
-      LIMIT ${limit + 1}`,
+        orders.id AS order_id`,
+      from: sql`
+        group_buy_joins joins
+        JOIN organisations clinics ON clinics.id = joins.clinic_id
+        LEFT JOIN orders USING (group_buy_id, clinic_id)`,
+      where: sql`group_buy_id = ${groupBuyId}`,
+      sortKey: sql`joined_at`,
+      sortKeySchema: instantSchema,
+      id: sql`joins.id`,
+      direction: 'ASC',
+    },
+    page,
   );
-  return buildPage(rows, limit);
 }
 
 export function listJoinedQuantities(

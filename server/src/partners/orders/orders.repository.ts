@@ -5,18 +5,12 @@ import {
   executeStatement,
   queryOptionalRow,
   queryRow,
-  queryRows,
   sql,
   type Database,
   type Sql,
 } from '../../db/query.js';
-import {
-  buildCursorCondition,
-  buildPage,
-  decodeCursor,
-  type Page,
-  type PageRow,
-} from '../../http/pagination.js';
+import { queryPage } from '../../db/queryPage.js';
+import type { Page } from '../../http/pagination.js';
 import { instantSchema } from '../../shared/schemas.js';
 import type {
   Order,
@@ -66,24 +60,25 @@ function buildOrderColumns(reader: OrganisationSettings): Sql {
     ) AS lines`;
 }
 
-export async function listOrders(
+export function listOrders(
   db: Database,
   reader: OrganisationSettings,
-  { status, cursor, limit }: OrderQuery,
+  { status, ...page }: OrderQuery,
 ): Promise<Page<Order>> {
-  const position = decodeCursor(cursor, instantSchema);
-  const rows = await queryRows<PageRow<Order>>(
+  return queryPage<Order>(
     db,
-    sql`
-      SELECT ${buildOrderColumns(reader)}, created_at AS sort_key
-      FROM orders
-      WHERE ${buildPartyCondition(reader)}
-        ${status ? sql`AND status = ${status}` : empty}
-        ${buildCursorCondition(sql`created_at, id`, 'DESC', position)}
-      ORDER BY created_at DESC, id DESC
-      LIMIT ${limit + 1}`,
+    {
+      columns: buildOrderColumns(reader),
+      from: sql`orders`,
+      where: sql`
+        ${buildPartyCondition(reader)}
+        ${status ? sql`AND status = ${status}` : empty}`,
+      sortKey: sql`created_at`,
+      sortKeySchema: instantSchema,
+      direction: 'DESC',
+    },
+    page,
   );
-  return buildPage(rows, limit);
 }
 
 export function countOpenOrders(

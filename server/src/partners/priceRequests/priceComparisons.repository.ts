@@ -2,18 +2,11 @@ import {
   executeStatement,
   queryOptionalRow,
   queryRow,
-  queryRows,
   sql,
   type Database,
 } from '../../db/query.js';
-import {
-  buildCursorCondition,
-  buildPage,
-  decodeCursor,
-  type Page,
-  type PageQuery,
-  type PageRow,
-} from '../../http/pagination.js';
+import { queryPage } from '../../db/queryPage.js';
+import type { Page, PageQuery } from '../../http/pagination.js';
 import { instantSchema } from '../../shared/schemas.js';
 import type { PriceComparison } from './priceRequests.schemas.js';
 
@@ -21,23 +14,23 @@ type ComparisonRow = Omit<PriceComparison, 'requests'>;
 
 const COMPARISON_COLUMNS = sql`id, description, created_at`;
 
-export async function listComparisons(
+export function listComparisons(
   db: Database,
   clinicId: string,
-  { cursor, limit }: PageQuery,
+  page: PageQuery,
 ): Promise<Page<ComparisonRow>> {
-  const position = decodeCursor(cursor, instantSchema);
-  const rows = await queryRows<PageRow<ComparisonRow>>(
+  return queryPage<ComparisonRow>(
     db,
-    sql`
-      SELECT ${COMPARISON_COLUMNS}, created_at AS sort_key
-      FROM price_comparisons
-      WHERE clinic_id = ${clinicId}
-        ${buildCursorCondition(sql`created_at, id`, 'DESC', position)}
-      ORDER BY created_at DESC, id DESC
-      LIMIT ${limit + 1}`,
+    {
+      columns: COMPARISON_COLUMNS,
+      from: sql`price_comparisons`,
+      where: sql`clinic_id = ${clinicId}`,
+      sortKey: sql`created_at`,
+      sortKeySchema: instantSchema,
+      direction: 'DESC',
+    },
+    page,
   );
-  return buildPage(rows, limit);
 }
 
 export function findComparison(

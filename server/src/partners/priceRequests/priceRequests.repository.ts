@@ -8,13 +8,8 @@ import {
   sql,
   type Database,
 } from '../../db/query.js';
-import {
-  buildCursorCondition,
-  buildPage,
-  decodeCursor,
-  type Page,
-  type PageRow,
-} from '../../http/pagination.js';
+import { queryPage } from '../../db/queryPage.js';
+import type { Page } from '../../http/pagination.js';
 import { instantSchema } from '../../shared/schemas.js';
 import type { Partner } from '../partners/partners.schemas.js';
 import type {
@@ -37,26 +32,28 @@ const REQUEST_TABLES = sql`
   JOIN organisations clinic ON clinic.id = from_clinic_id
   JOIN organisations partner ON partner.id = to_org_id`;
 
-export async function listPriceRequests(
+export function listPriceRequests(
   db: Database,
   viewer: OrganisationSettings,
-  { status, cursor, limit }: PriceRequestQuery,
+  { status, ...page }: PriceRequestQuery,
 ): Promise<Page<PriceRequest>> {
-  const position = decodeCursor(cursor, instantSchema);
   const viewerColumn =
     viewer.type === 'clinic' ? sql`from_clinic_id` : sql`to_org_id`;
-  const rows = await queryRows<PageRow<PriceRequest>>(
+  return queryPage<PriceRequest>(
     db,
-    sql`
-      SELECT ${REQUEST_COLUMNS}, request.created_at AS sort_key
-      FROM ${REQUEST_TABLES}
-      WHERE ${viewerColumn} = ${viewer.id}
-        ${status ? sql`AND status = ${status}` : empty}
-        ${buildCursorCondition(sql`request.created_at, request.id`, 'DESC', position)}
-      ORDER BY request.created_at DESC, request.id DESC
-      LIMIT ${limit + 1}`,
+    {
+      columns: REQUEST_COLUMNS,
+      from: REQUEST_TABLES,
+      where: sql`
+        ${viewerColumn} = ${viewer.id}
+        ${status ? sql`AND status = ${status}` : empty}`,
+      sortKey: sql`request.created_at`,
+      sortKeySchema: instantSchema,
+      id: sql`request.id`,
+      direction: 'DESC',
+    },
+    page,
   );
-  return buildPage(rows, limit);
 }
 
 /** Lists the lowest quote first, and the requests without a quote last. */

@@ -1,12 +1,6 @@
-import { queryRow, queryRows, sql, type Database } from '../../db/query.js';
-import {
-  buildCursorCondition,
-  buildPage,
-  decodeCursor,
-  type Page,
-  type PageQuery,
-  type PageRow,
-} from '../../http/pagination.js';
+import { queryRow, sql, type Database } from '../../db/query.js';
+import { queryPage } from '../../db/queryPage.js';
+import type { Page, PageQuery } from '../../http/pagination.js';
 import { buildPatientBalance, type PatientLink } from '../../records/index.js';
 import { instantSchema } from '../../shared/schemas.js';
 import type { MyInvoice } from './myRecords.schemas.js';
@@ -21,28 +15,28 @@ export function getBalance(
   );
 }
 
-export async function listIssuedInvoices(
+export function listIssuedInvoices(
   db: Database,
   patientId: string,
-  { cursor, limit }: PageQuery,
+  page: PageQuery,
 ): Promise<Page<MyInvoice>> {
-  const position = decodeCursor(cursor, instantSchema);
-  const rows = await queryRows<PageRow<MyInvoice>>(
+  return queryPage<MyInvoice>(
     db,
-    sql`
-      SELECT id, number::text, status, discount, total, paid_total, total - paid_total AS amount_due, issued_at,
+    {
+      columns: sql`
+        id, number::text, status, discount, total, paid_total, total - paid_total AS amount_due, issued_at,
         (
           SELECT json_agg(json_build_object(
             'description', description, 'qty', qty, 'unitPrice', unit_price::text
           ) ORDER BY line_index)
           FROM invoice_lines WHERE invoice_id = invoices.id
-        ) AS lines,
-        created_at AS sort_key
-      FROM invoices
-      WHERE patient_id = ${patientId} AND status NOT IN ('draft', 'void')
-        ${buildCursorCondition(sql`created_at, id`, 'DESC', position)}
-      ORDER BY created_at DESC, id DESC
-      LIMIT ${limit + 1}`,
+        ) AS lines`,
+      from: sql`invoices`,
+      where: sql`patient_id = ${patientId} AND status NOT IN ('draft', 'void')`,
+      sortKey: sql`created_at`,
+      sortKeySchema: instantSchema,
+      direction: 'DESC',
+    },
+    page,
   );
-  return buildPage(rows, limit);
 }

@@ -4,14 +4,8 @@ import {
   type Expense,
 } from '../../billing/index.js';
 import { queryRows, sql, type Database } from '../../db/query.js';
-import {
-  buildCursorCondition,
-  buildPage,
-  decodeCursor,
-  type Page,
-  type PageQuery,
-  type PageRow,
-} from '../../http/pagination.js';
+import { queryPage } from '../../db/queryPage.js';
+import type { Page, PageQuery } from '../../http/pagination.js';
 import { instantSchema } from '../../shared/schemas.js';
 import type { TimeRange } from '../../shared/time.js';
 import {
@@ -33,24 +27,25 @@ const INVOICE_JOIN = sql`
     (SELECT invoice_id FROM allocations WHERE payment_id = payments.id ORDER BY sequence_number LIMIT 1)
   )`;
 
-export async function listPaymentPage(
+export function listPaymentPage(
   db: Database,
   clinicId: string,
   range: TimeRange,
-  { cursor, limit }: PageQuery,
+  page: PageQuery,
 ): Promise<Page<ReportPayment>> {
-  const position = decodeCursor(cursor, instantSchema);
-  const rows = await queryRows<PageRow<ReportPayment>>(
+  return queryPage<ReportPayment>(
     db,
-    sql`
-      SELECT ${REPORT_PAYMENT_COLUMNS}, paid_at AS sort_key
-      FROM payments ${INVOICE_JOIN}
-      WHERE ${buildPaymentCondition(clinicId, range)}
-        ${buildCursorCondition(sql`paid_at, payments.id`, 'DESC', position)}
-      ORDER BY paid_at DESC, payments.id DESC
-      LIMIT ${limit + 1}`,
+    {
+      columns: REPORT_PAYMENT_COLUMNS,
+      from: sql`payments ${INVOICE_JOIN}`,
+      where: buildPaymentCondition(clinicId, range),
+      sortKey: sql`paid_at`,
+      sortKeySchema: instantSchema,
+      id: sql`payments.id`,
+      direction: 'DESC',
+    },
+    page,
   );
-  return buildPage(rows, limit);
 }
 
 export function listAllPayments(

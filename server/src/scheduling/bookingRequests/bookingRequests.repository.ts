@@ -7,14 +7,8 @@ import {
   type Database,
   type Sql,
 } from '../../db/query.js';
-import {
-  buildCursorCondition,
-  buildPage,
-  decodeCursor,
-  type Page,
-  type PageQuery,
-  type PageRow,
-} from '../../http/pagination.js';
+import { queryPage } from '../../db/queryPage.js';
+import type { Page, PageQuery } from '../../http/pagination.js';
 import type { FamilyMember } from '../../records/index.js';
 import { instantSchema } from '../../shared/schemas.js';
 import type {
@@ -72,24 +66,25 @@ const JOINED_REQUESTS = sql`
   ) last_grant ON true
   LEFT JOIN patients ON patients.id = coalesce(links.patient_id, last_grant.patient_id)`;
 
-export async function listPendingRequests(
+export function listPendingRequests(
   db: Database,
   clinicId: string,
-  { cursor, limit }: PageQuery,
+  page: PageQuery,
   now: Date,
 ): Promise<Page<StoredBookingRequest>> {
-  const position = decodeCursor(cursor, instantSchema);
-  const rows = await queryRows<PageRow<StoredBookingRequest>>(
+  return queryPage<StoredBookingRequest>(
     db,
-    sql`
-      SELECT ${buildColumns(now)}, requests.expires_at AS sort_key
-      FROM ${JOINED_REQUESTS}
-      WHERE requests.clinic_id = ${clinicId} AND ${buildPendingCondition(now)}
-        ${buildCursorCondition(sql`requests.expires_at, requests.id`, 'ASC', position)}
-      ORDER BY requests.expires_at, requests.id
-      LIMIT ${limit + 1}`,
+    {
+      columns: buildColumns(now),
+      from: JOINED_REQUESTS,
+      where: sql`requests.clinic_id = ${clinicId} AND ${buildPendingCondition(now)}`,
+      sortKey: sql`requests.expires_at`,
+      sortKeySchema: instantSchema,
+      id: sql`requests.id`,
+      direction: 'ASC',
+    },
+    page,
   );
-  return buildPage(rows, limit);
 }
 
 export function findRequest(

@@ -2,18 +2,12 @@ import {
   empty,
   executeStatement,
   queryOptionalRow,
-  queryRows,
   sql,
   type Database,
 } from '../../db/query.js';
 import { queryColumn } from '../../db/queryColumn.js';
-import {
-  buildCursorCondition,
-  buildPage,
-  decodeCursor,
-  type Page,
-  type PageRow,
-} from '../../http/pagination.js';
+import { queryPage } from '../../db/queryPage.js';
+import type { Page } from '../../http/pagination.js';
 import {
   PATIENT_CLINIC_JSON,
   type FamilyMember,
@@ -55,25 +49,27 @@ export function listRebookableClinics(
   );
 }
 
-export async function listMyRequests(
+export function listMyRequests(
   db: Database,
   userId: string,
-  { status, cursor, limit }: MyBookingRequestQuery,
+  { status, ...page }: MyBookingRequestQuery,
   now: Date,
 ): Promise<Page<MyBookingRequest>> {
-  const position = decodeCursor(cursor, instantSchema);
-  const rows = await queryRows<PageRow<MyBookingRequest>>(
+  return queryPage<MyBookingRequest>(
     db,
-    sql`
-      SELECT ${buildCommonColumns(now)}, ${PATIENT_CLINIC_JSON} AS clinic, requests.created_at AS sort_key
-      FROM ${JOINED_REQUESTS}
-      WHERE requests.user_id = ${userId}
-        ${status ? sql`AND ${buildStatusCondition(status, now)}` : empty}
-        ${buildCursorCondition(sql`requests.created_at, requests.id`, 'DESC', position)}
-      ORDER BY requests.created_at DESC, requests.id DESC
-      LIMIT ${limit + 1}`,
+    {
+      columns: sql`${buildCommonColumns(now)}, ${PATIENT_CLINIC_JSON} AS clinic`,
+      from: JOINED_REQUESTS,
+      where: sql`
+        requests.user_id = ${userId}
+        ${status ? sql`AND ${buildStatusCondition(status, now)}` : empty}`,
+      sortKey: sql`requests.created_at`,
+      sortKeySchema: instantSchema,
+      id: sql`requests.id`,
+      direction: 'DESC',
+    },
+    page,
   );
-  return buildPage(rows, limit);
 }
 
 export function findMyRequest(

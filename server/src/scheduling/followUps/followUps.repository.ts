@@ -1,17 +1,11 @@
 import {
   executeStatement,
-  queryRows,
   sql,
   type Database,
   type Sql,
 } from '../../db/query.js';
-import {
-  buildCursorCondition,
-  buildPage,
-  decodeCursor,
-  type Page,
-  type PageRow,
-} from '../../http/pagination.js';
+import { queryPage } from '../../db/queryPage.js';
+import type { Page } from '../../http/pagination.js';
 import { instantSchema } from '../../shared/schemas.js';
 import type { TimeRange } from '../../shared/time.js';
 import { APPOINTMENT_JOINS } from '../appointments/appointments.repository.js';
@@ -52,29 +46,31 @@ function selectAppointments(
     )`;
 }
 
-async function listFollowUps(
+function listFollowUps(
   db: Database,
   filter: FollowUpFilter,
   condition: Sql,
   direction: 'ASC' | 'DESC',
 ): Promise<Page<FollowUp>> {
-  const position = decodeCursor(filter.cursor, instantSchema);
   const order =
     direction === 'ASC'
       ? sql`sort_key, appointment_id`
       : sql`sort_key DESC, appointment_id DESC`;
-  const rows = await queryRows<PageRow<FollowUp>>(
+  return queryPage<FollowUp>(
     db,
-    sql`
-      SELECT appointments.id, patient_id, patients.name AS patient_name, patients.phone AS patient_phone,
-        dentists.display_name AS dentist_name, starts_at AS start, reason, contacted_at, sort_key
-      FROM (${selectAppointments(filter, order)}) AS appointments ${APPOINTMENT_JOINS}
-      WHERE NOT patients.archived AND ${condition}
-        ${buildCursorCondition(sql`sort_key, appointment_id`, direction, position)}
-      ORDER BY ${order}
-      LIMIT ${filter.limit + 1}`,
+    {
+      columns: sql`
+        appointments.id, patient_id, patients.name AS patient_name, patients.phone AS patient_phone,
+        dentists.display_name AS dentist_name, starts_at AS start, reason, contacted_at`,
+      from: sql`(${selectAppointments(filter, order)}) AS appointments ${APPOINTMENT_JOINS}`,
+      where: sql`NOT patients.archived AND ${condition}`,
+      sortKey: sql`sort_key`,
+      sortKeySchema: instantSchema,
+      id: sql`appointment_id`,
+      direction,
+    },
+    filter,
   );
-  return buildPage(rows, filter.limit);
 }
 
 export function listUnconfirmedVisits(

@@ -1,17 +1,6 @@
-import {
-  queryOptionalRow,
-  queryRows,
-  sql,
-  type Database,
-} from '../../db/query.js';
-import {
-  buildCursorCondition,
-  buildPage,
-  decodeCursor,
-  type Page,
-  type PageQuery,
-  type PageRow,
-} from '../../http/pagination.js';
+import { queryOptionalRow, sql, type Database } from '../../db/query.js';
+import { queryPage } from '../../db/queryPage.js';
+import type { Page, PageQuery } from '../../http/pagination.js';
 import { PATIENT_CLINIC_JSON } from '../../records/index.js';
 import { instantSchema } from '../../shared/schemas.js';
 import type { MyAppointment } from './myAppointments.schemas.js';
@@ -29,23 +18,25 @@ const JOINED_APPOINTMENTS = sql`
   LEFT JOIN users dentists ON dentists.id = appointments.dentist_user_id
   LEFT JOIN dependants ON dependants.id = viewers.dependant_id`;
 
-export async function listUpcomingAppointments(
+export function listUpcomingAppointments(
   db: Database,
   userId: string,
-  { cursor, limit }: PageQuery,
+  page: PageQuery,
   now: Date,
 ): Promise<Page<MyAppointment>> {
-  const position = decodeCursor(cursor, instantSchema);
-  const rows = await queryRows<PageRow<MyAppointment>>(
+  return queryPage<MyAppointment>(
     db,
-    sql`
-      SELECT ${COLUMNS}, appointments.starts_at AS sort_key FROM ${JOINED_APPOINTMENTS}
-      WHERE viewers.user_id = ${userId} AND appointments.ends_at > ${now}
-        ${buildCursorCondition(sql`appointments.starts_at, appointments.id`, 'ASC', position)}
-      ORDER BY appointments.starts_at, appointments.id
-      LIMIT ${limit + 1}`,
+    {
+      columns: COLUMNS,
+      from: JOINED_APPOINTMENTS,
+      where: sql`viewers.user_id = ${userId} AND appointments.ends_at > ${now}`,
+      sortKey: sql`appointments.starts_at`,
+      sortKeySchema: instantSchema,
+      id: sql`appointments.id`,
+      direction: 'ASC',
+    },
+    page,
   );
-  return buildPage(rows, limit);
 }
 
 export function findMyAppointment(

@@ -1,19 +1,6 @@
-import {
-  empty,
-  queryRow,
-  queryRows,
-  sql,
-  type Database,
-} from '../../db/query.js';
+import { empty, queryRow, sql, type Database } from '../../db/query.js';
 import { queryPage } from '../../db/queryPage.js';
-import {
-  buildCursorCondition,
-  buildPage,
-  decodeCursor,
-  type Page,
-  type PageQuery,
-  type PageRow,
-} from '../../http/pagination.js';
+import type { Page, PageQuery } from '../../http/pagination.js';
 import { instantSchema } from '../../shared/schemas.js';
 import { addTime, type TimeRange } from '../../shared/time.js';
 import {
@@ -93,27 +80,30 @@ export function listUnassignedAppointments(
 }
 
 /** Lists a dentist's appointments from the start of each clinic's current day. */
-export async function listDentistBookings(
+export function listDentistBookings(
   db: Database,
   userId: string,
   now: Date,
-  { cursor, limit }: PageQuery,
+  page: PageQuery,
 ): Promise<Page<Booking>> {
-  const position = decodeCursor(cursor, instantSchema);
-  const rows = await queryRows<PageRow<Booking>>(
+  return queryPage<Booking>(
     db,
-    sql`
-      SELECT ${APPOINTMENT_COLUMNS}, clinics.name AS clinic_name, clinics.time_zone, starts_at AS sort_key
-      FROM appointments ${APPOINTMENT_JOINS}
-      JOIN organisations clinics ON clinics.id = appointments.clinic_id
-      JOIN active_memberships memberships ON memberships.organisation_id = clinics.id AND memberships.user_id = dentist_user_id
-      WHERE dentist_user_id = ${userId} AND status <> 'cancelled'
+    {
+      columns: sql`${APPOINTMENT_COLUMNS}, clinics.name AS clinic_name, clinics.time_zone`,
+      from: sql`
+        appointments ${APPOINTMENT_JOINS}
+        JOIN organisations clinics ON clinics.id = appointments.clinic_id
+        JOIN active_memberships memberships ON memberships.organisation_id = clinics.id AND memberships.user_id = dentist_user_id`,
+      where: sql`
+        dentist_user_id = ${userId} AND status <> 'cancelled'
         -- The first bound uses the index, and the second is exact.
         AND starts_at > ${addTime(now, { hours: -25 })}
-        AND starts_at >= date_trunc('day', ${now}::timestamptz, clinics.time_zone)
-        ${buildCursorCondition(sql`starts_at, appointments.id`, 'ASC', position)}
-      ORDER BY starts_at, appointments.id
-      LIMIT ${limit + 1}`,
+        AND starts_at >= date_trunc('day', ${now}::timestamptz, clinics.time_zone)`,
+      sortKey: sql`starts_at`,
+      sortKeySchema: instantSchema,
+      id: sql`appointments.id`,
+      direction: 'ASC',
+    },
+    page,
   );
-  return buildPage(rows, limit);
 }

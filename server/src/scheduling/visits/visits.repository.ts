@@ -1,18 +1,11 @@
 import {
   executeStatement,
   queryOptionalRow,
-  queryRows,
   sql,
   type Database,
 } from '../../db/query.js';
-import {
-  buildCursorCondition,
-  buildPage,
-  decodeCursor,
-  type Page,
-  type PageQuery,
-  type PageRow,
-} from '../../http/pagination.js';
+import { queryPage } from '../../db/queryPage.js';
+import type { Page, PageQuery } from '../../http/pagination.js';
 import { REVISION_COLUMNS, type NewRevision } from '../../records/index.js';
 import { instantSchema } from '../../shared/schemas.js';
 import {
@@ -22,24 +15,26 @@ import {
 import type { Appointment } from '../appointments/appointments.schemas.js';
 import type { Visit, VisitNote } from './visits.schemas.js';
 
-export async function listVisits(
+export function listVisits(
   db: Database,
   patientId: string,
-  { cursor, limit }: PageQuery,
+  page: PageQuery,
 ): Promise<Page<Visit>> {
-  const position = decodeCursor(cursor, instantSchema);
-  const rows = await queryRows<PageRow<Visit>>(
+  return queryPage<Visit>(
     db,
-    sql`
-      SELECT ${APPOINTMENT_COLUMNS}, coalesce(visit_notes.text, '') AS note, starts_at AS sort_key
-      FROM appointments ${APPOINTMENT_JOINS}
-      LEFT JOIN visit_notes ON appointment_id = appointments.id
-      WHERE patient_id = ${patientId}
-        ${buildCursorCondition(sql`starts_at, appointments.id`, 'DESC', position)}
-      ORDER BY starts_at DESC, appointments.id DESC
-      LIMIT ${limit + 1}`,
+    {
+      columns: sql`${APPOINTMENT_COLUMNS}, coalesce(visit_notes.text, '') AS note`,
+      from: sql`
+        appointments ${APPOINTMENT_JOINS}
+        LEFT JOIN visit_notes ON appointment_id = appointments.id`,
+      where: sql`patient_id = ${patientId}`,
+      sortKey: sql`starts_at`,
+      sortKeySchema: instantSchema,
+      id: sql`appointments.id`,
+      direction: 'DESC',
+    },
+    page,
   );
-  return buildPage(rows, limit);
 }
 
 /** Returns undefined only when the appointment does not exist. */
