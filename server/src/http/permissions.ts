@@ -1,27 +1,27 @@
 import type { OrganisationType, Permission, Role } from '../shared/roles.js';
 import { ForbiddenError, InvalidFieldError } from './errors.js';
 
-const DAILY_WORK_PERMISSIONS: Permission[] = [
+const NON_ADMINISTRATIVE_PERMISSIONS: Permission[] = [
   'records.read',
   'records.write',
   'money.manage',
   'operations.manage',
 ];
 const OWNER_PERMISSIONS: Permission[] = [
-  ...DAILY_WORK_PERMISSIONS,
+  ...NON_ADMINISTRATIVE_PERMISSIONS,
   'organisation.administer',
 ];
 
 const CLINIC_PERMISSIONS: Record<Role, Permission[]> = {
   owner: OWNER_PERMISSIONS,
-  frontdesk: DAILY_WORK_PERMISSIONS,
+  frontdesk: NON_ADMINISTRATIVE_PERMISSIONS,
   dentist: ['records.read', 'records.write'],
   staff: ['records.read'],
 };
 
 const PARTNER_PERMISSIONS: Partial<Record<Role, Permission[]>> = {
   owner: OWNER_PERMISSIONS,
-  staff: DAILY_WORK_PERMISSIONS,
+  staff: NON_ADMINISTRATIVE_PERMISSIONS,
 };
 
 export function getPermissions(

@@ -84,12 +84,12 @@ function listLoggedStatuses() {
 }
 
 /** Makes each write to `table` fail with an error that quotes the row. */
-async function breakTable(table, condition) {
+async function addFailingConstraint(table, condition) {
   await queryDatabase(
-    `ALTER TABLE ${table} ADD CONSTRAINT broken CHECK (${condition}) NOT VALID`,
+    `ALTER TABLE ${table} ADD CONSTRAINT failing_check CHECK (${condition}) NOT VALID`,
   );
   onTestFinished(() =>
-    queryDatabase(`ALTER TABLE ${table} DROP CONSTRAINT broken`),
+    queryDatabase(`ALTER TABLE ${table} DROP CONSTRAINT failing_check`),
   );
 }
 
@@ -163,7 +163,7 @@ it.each([
 ])(
   'logs no health data from the $property of a database error',
   async ({ condition }) => {
-    await breakTable('health_files', condition);
+    await addFailingConstraint('health_files', condition);
     const request = requests.find(
       ({ operation }) => operation.operationId === 'updateHealthFile',
     );

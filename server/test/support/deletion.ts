@@ -79,12 +79,15 @@ export async function listOwnedFileIds(ownerId) {
   return files.map(file => file.id);
 }
 
-/** Runs `work` in a transaction that commits only once `startRival` waits for its lock. Returns the rival's result. */
-export async function runAheadOfRival(work, startRival) {
-  let rival;
+/**
+ * Runs `work` in a transaction, calls `startBlockedOperation`, and commits once that operation waits for a lock.
+ * Returns the result of the blocked operation.
+ */
+export async function runBlockingTransaction(work, startBlockedOperation) {
+  let blockedOperation;
   await runTestTransaction(async transaction => {
     await work(transaction);
-    rival = startRival();
+    blockedOperation = startBlockedOperation();
     await vi.waitFor(
       async () =>
         expect(
@@ -95,5 +98,5 @@ export async function runAheadOfRival(work, startRival) {
       { timeout: 20_000 },
     );
   });
-  return rival;
+  return blockedOperation;
 }

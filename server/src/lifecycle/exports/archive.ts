@@ -15,7 +15,11 @@ import {
   openIfExists,
   removeFileDirectory,
 } from '../../platform/index.js';
-import { BYTE_ORDER_MARK, formatCsvRows, protectText } from './csv.js';
+import {
+  BYTE_ORDER_MARK,
+  formatCsvRows,
+  escapeSpreadsheetText,
+} from './csv.js';
 import * as repository from './exports.repository.js';
 import type { ExportContent } from './exports.schemas.js';
 import { formatListCell } from './listCell.js';
@@ -28,7 +32,7 @@ interface ArchiveEntry {
 
 function formatCell(cell: unknown): unknown {
   return Array.isArray(cell)
-    ? protectText(formatListCell(cell.map(String)))
+    ? escapeSpreadsheetText(formatListCell(cell.map(String)))
     : cell;
 }
 

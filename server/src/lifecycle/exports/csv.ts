@@ -8,16 +8,16 @@ const CONVERTIBLE_TEXT =
   /^\P{L}|^(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*[-/ ]?\d+$|^(true|false|null|n\/a)$/iu;
 // Where the list separator is a semicolon, Excel starts a cell after each one, even inside quotes.
 const EMBEDDED_FORMULA = /(?<=[;\r\n])(?=["\t]*[=+\-@])/g;
-const EMBEDDED_FORMULA_GUARD = /(?<=[;\r\n])\t(?=["\t]*[=+\-@])/g;
+const EMBEDDED_FORMULA_ESCAPE = /(?<=[;\r\n])\t(?=["\t]*[=+\-@])/g;
 
-/** Makes a spreadsheet keep `text` as typed. The tab does not show in the cell, as an apostrophe would. */
-export function protectText(text: string): string {
-  const guardedText = text.replace(EMBEDDED_FORMULA, '\t');
-  return CONVERTIBLE_TEXT.test(text) ? `\t${guardedText}` : guardedText;
+/** Inserts tabs so that a spreadsheet does not evaluate or convert `text`. Unlike an apostrophe, a tab is invisible in the cell. */
+export function escapeSpreadsheetText(text: string): string {
+  const escapedText = text.replace(EMBEDDED_FORMULA, '\t');
+  return CONVERTIBLE_TEXT.test(text) ? `\t${escapedText}` : escapedText;
 }
 
-export function unprotectText(text: string): string {
-  return text.replace(EMBEDDED_FORMULA_GUARD, '').trim();
+export function unescapeSpreadsheetText(text: string): string {
+  return text.replace(EMBEDDED_FORMULA_ESCAPE, '').trim();
 }
 
 export function formatCsvRows(rows: unknown[][]): string {

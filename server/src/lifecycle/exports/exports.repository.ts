@@ -7,7 +7,7 @@ import {
   type Database,
   type Sql,
 } from '../../db/query.js';
-import { protectText } from './csv.js';
+import { escapeSpreadsheetText } from './csv.js';
 
 const FETCH_ROW_COUNT = 500;
 
@@ -22,8 +22,8 @@ function formatTimestamp(value: string): string {
 const cellTypes = new pg.TypeOverrides();
 cellTypes.setTypeParser(BOOL, value => (value === 't' ? 'yes' : 'no'));
 cellTypes.setTypeParser(DATE, value => value);
-cellTypes.setTypeParser(JSONB, protectText);
-cellTypes.setTypeParser(TEXT, protectText);
+cellTypes.setTypeParser(JSONB, escapeSpreadsheetText);
+cellTypes.setTypeParser(TEXT, escapeSpreadsheetText);
 cellTypes.setTypeParser(TIMESTAMP, formatTimestamp);
 cellTypes.setTypeParser(TIMESTAMPTZ, formatTimestamp);
 

@@ -2,7 +2,11 @@ import { Readable } from 'node:stream';
 import type { Context } from '../../context.js';
 import { BinaryResponse } from '../../http/BinaryResponse.js';
 import type { Locale } from '../../shared/schemas.js';
-import { BYTE_ORDER_MARK, formatCsvRows, protectText } from '../exports/csv.js';
+import {
+  BYTE_ORDER_MARK,
+  formatCsvRows,
+  escapeSpreadsheetText,
+} from '../exports/csv.js';
 import { BATCH_SIZE, splitIntoBatches } from './batches.js';
 import { listProblemRows, listProblems, type ImportPlan } from './plan.js';
 import { PROBLEM_LABELS } from './problemLabels.js';
@@ -41,8 +45,8 @@ async function* generateReport(
     yield formatCsvRows(
       problems.map(problem => [
         problem.rowNumber,
-        protectText(problem.columnName),
-        protectText(problem.value),
+        escapeSpreadsheetText(problem.columnName),
+        escapeSpreadsheetText(problem.value),
         labels.causes[problem.code],
         problem.isRowSkipped ? labels.rowSkipped : labels.valueSkipped,
       ]),

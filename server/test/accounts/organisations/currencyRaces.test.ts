@@ -10,7 +10,7 @@ import { createTestOrganisation } from '../../support/accounts.js';
 import { readBody } from '../../support/client.js';
 import { createTestPatient } from '../../support/clinicRecords.js';
 import { COURSE_END, COURSE_START } from '../../support/courses.js';
-import { runAheadOfRival } from '../../support/deletion.js';
+import { runBlockingTransaction } from '../../support/deletion.js';
 import { runTestTransaction } from '../../support/notifications.js';
 import { queryDatabase } from '../../support/server.js';
 
@@ -81,7 +81,7 @@ describe.each([
   it('makes a currency change that started before its commit return 409', async () => {
     const { member, writeAmount } = await prepareWrite();
 
-    const response = await runAheadOfRival(writeAmount, () =>
+    const response = await runBlockingTransaction(writeAmount, () =>
       member.patch('', { currency: 'USD' }),
     );
 

@@ -16,7 +16,7 @@ import {
   deleteOrganisation,
   LAST_UNDO_TIME,
   postRestore,
-  runAheadOfRival,
+  runBlockingTransaction,
   runErasureJobs,
   signInAgain,
 } from '../../support/deletion.js';
@@ -27,15 +27,15 @@ import {
   postOrder,
 } from '../../support/storeRecords.js';
 
-function deleteAheadOfRival({ id, user }, startRival) {
-  return runAheadOfRival(
+function deleteInBlockingTransaction({ id, user }, startBlockedOperation) {
+  return runBlockingTransaction(
     transaction =>
       organisationDeletion.deleteOrganisation(
         { ...transaction, userId: user.id },
         id,
         { isWithAccount: false },
       ),
-    startRival,
+    startBlockedOperation,
   );
 }
 
@@ -44,7 +44,7 @@ it('keeps an account and its clinic when a sign-in commits after the job has lis
   await deleteAccount(user);
   clock.setTime(LAST_UNDO_TIME);
 
-  await runAheadOfRival(
+  await runBlockingTransaction(
     async transaction =>
       cancelOrCompleteAccountDeletion(
         transaction,
@@ -65,7 +65,7 @@ it('keeps an organisation whose restore commits after the job has listed it', as
   await deleteOrganisation(clinic);
   clock.setTime(LAST_UNDO_TIME);
 
-  await runAheadOfRival(
+  await runBlockingTransaction(
     transaction =>
       organisationDeletion.restoreOrganisation(
         { ...transaction, userId: clinic.user.id },
@@ -82,7 +82,7 @@ it('gives a new account to a sign-in that waited for the erasure', async () => {
   await deleteAccount(user);
   clock.setTime(COMPLETION_TIME);
 
-  const result = await runAheadOfRival(
+  const result = await runBlockingTransaction(
     transaction => eraseAccount(transaction, user.id),
     () => signInAgain(user),
   );
@@ -94,7 +94,7 @@ it('refuses a restore that waited for the erasure', async () => {
   const clinic = await createTestClinic();
   await deleteOrganisation(clinic);
 
-  const response = await runAheadOfRival(
+  const response = await runBlockingTransaction(
     transaction =>
       eraseOrganisation(
         { ...transaction, now: new Date(COMPLETION_TIME) },
@@ -111,7 +111,7 @@ it('refuses an order that waited for the deletion of its store', async () => {
   const store = await createTestStore();
   const product = await createTestProduct(store);
 
-  const response = await deleteAheadOfRival(store, () =>
+  const response = await deleteInBlockingTransaction(store, () =>
     postOrder(clinic, [product, 1]),
   );
 
@@ -121,14 +121,14 @@ it('refuses an order that waited for the deletion of its store', async () => {
 it('refuses to publish an organisation that was deleted during the request', async () => {
   const clinic = await createTestClinic();
 
-  const response = await deleteAheadOfRival(clinic, () =>
+  const response = await deleteInBlockingTransaction(clinic, () =>
     clinic.patch('', { published: true }),
   );
 
   expect(response.status).toBe(404);
 });
 
-it('suspends a membership that commits during the deletion', async () => {
+it('hides a membership that commits during the deletion', async () => {
   const clinic = await createTestClinic();
   const user = await signInUser();
   const membership = {
@@ -138,7 +138,7 @@ it('suspends a membership that commits during the deletion', async () => {
     treatsPatients: false,
   };
 
-  await runAheadOfRival(
+  await runBlockingTransaction(
     ({ db }) => insertMembership(db, membership),
     () => deleteOrganisation(clinic),
   );

@@ -34,8 +34,8 @@ const HIDDEN_UNTIL_RESTORED = {
   afterRestore: true,
 };
 
-/** Deletes and restores the organisation, and returns what `isVisible` finds at each stage. */
-async function traceVisibility(owner, isVisible) {
+/** Deletes and restores the organisation, and returns the result of `isVisible` at each stage. */
+async function getVisibilityByStage(owner, isVisible) {
   const beforeDeletion = await isVisible();
   await deleteOrganisation(owner);
   const afterDeletion = await isVisible();
@@ -43,16 +43,16 @@ async function traceVisibility(owner, isVisible) {
   return { beforeDeletion, afterDeletion, afterRestore: await isVisible() };
 }
 
-/** Traces whether the response to `path` holds the organisation's id. */
-function traceMention(owner, reader, path) {
-  return traceVisibility(owner, async () =>
+/** Returns whether the response to `path` contains the organisation's id at each stage. */
+function getIdVisibilityByStage(owner, reader, path) {
+  return getVisibilityByStage(owner, async () =>
     JSON.stringify(await readBody(reader.get(path))).includes(owner.id),
   );
 }
 
-/** Traces whether `path` can be read. */
-function traceAccess(owner, reader, path) {
-  return traceVisibility(owner, async () => (await reader.get(path)).ok);
+/** Returns whether `path` can be read at each stage. */
+function getReadabilityByStage(owner, reader, path) {
+  return getVisibilityByStage(owner, async () => (await reader.get(path)).ok);
 }
 
 describe('a deleted clinic', () => {
@@ -65,13 +65,13 @@ describe('a deleted clinic', () => {
   it("is hidden from a member's account", async () => {
     const dentist = await addTestMember(clinic, 'dentist');
 
-    expect(await traceMention(clinic, dentist.user, '/me')).toEqual(
+    expect(await getIdVisibilityByStage(clinic, dentist.user, '/me')).toEqual(
       HIDDEN_UNTIL_RESTORED,
     );
   });
 
   it('hides its patients from its owner', async () => {
-    expect(await traceAccess(clinic, clinic, '/patients')).toEqual(
+    expect(await getReadabilityByStage(clinic, clinic, '/patients')).toEqual(
       HIDDEN_UNTIL_RESTORED,
     );
   });
@@ -79,9 +79,9 @@ describe('a deleted clinic', () => {
   it("hides today's earlier visit from My Bookings", async () => {
     await createTestAppointment(clinic, { start: '2027-02-01T06:00:00.000Z' });
 
-    expect(await traceMention(clinic, clinic.user, '/me/bookings')).toEqual(
-      HIDDEN_UNTIL_RESTORED,
-    );
+    expect(
+      await getIdVisibilityByStage(clinic, clinic.user, '/me/bookings'),
+    ).toEqual(HIDDEN_UNTIL_RESTORED);
   });
 
   it.each([
@@ -93,7 +93,7 @@ describe('a deleted clinic', () => {
     const user = await createReturningUser(clinic);
     await createTestRequest(user, clinic);
 
-    expect(await traceMention(clinic, user, path)).toEqual(
+    expect(await getIdVisibilityByStage(clinic, user, path)).toEqual(
       HIDDEN_UNTIL_RESTORED,
     );
   });
@@ -104,7 +104,7 @@ describe('a deleted clinic', () => {
       const user = await createReturningUser(clinic);
 
       expect(
-        await traceAccess(
+        await getReadabilityByStage(
           clinic,
           user,
           `/me/patient-links/${user.link.id}/${section}`,
@@ -122,9 +122,9 @@ describe('a deleted clinic', () => {
       postAcceptance(clinic, request, { patientId }),
     );
 
-    expect(await traceAccess(clinic, user, `/me/appointments/${id}`)).toEqual(
-      HIDDEN_UNTIL_RESTORED,
-    );
+    expect(
+      await getReadabilityByStage(clinic, user, `/me/appointments/${id}`),
+    ).toEqual(HIDDEN_UNTIL_RESTORED);
   });
 
   it('hides its photos', async () => {
@@ -132,7 +132,7 @@ describe('a deleted clinic', () => {
     await readBody(clinic.post('/photos', { fileId }));
 
     expect(
-      await traceAccess(
+      await getReadabilityByStage(
         clinic,
         await signInUser(),
         `/organisation-photos/${fileId}`,
@@ -148,7 +148,7 @@ describe('a deleted clinic', () => {
       published: true,
     });
 
-    const visibility = await traceVisibility(secondClinic, async () =>
+    const visibility = await getVisibilityByStage(secondClinic, async () =>
       (await user.get(path)).text.includes('Maadi Dental'),
     );
 
@@ -158,16 +158,16 @@ describe('a deleted clinic', () => {
   it('hides the public page of a dentist who works nowhere else', async () => {
     const page = await createTestPage();
 
-    expect(await traceAccess(page.clinic, page.user, page.path)).toEqual(
-      HIDDEN_UNTIL_RESTORED,
-    );
+    expect(
+      await getReadabilityByStage(page.clinic, page.user, page.path),
+    ).toEqual(HIDDEN_UNTIL_RESTORED);
   });
 });
 
 describe('a deleted store', () => {
   it("is hidden from a clinic's partners", async () => {
     expect(
-      await traceMention(
+      await getIdVisibilityByStage(
         await createTestStore(),
         await createTestClinic(),
         '/partners',
@@ -180,7 +180,7 @@ describe('a deleted store', () => {
     await createTestProduct(store);
 
     expect(
-      await traceAccess(
+      await getReadabilityByStage(
         store,
         await createTestClinic(),
         `/partners/${store.id}/products`,
@@ -203,7 +203,7 @@ describe('a deleted academy', () => {
   it.each(['/explore/courses', '/me/enrolments'])(
     "is hidden from a participant's %s",
     async path => {
-      expect(await traceMention(academy, participant, path)).toEqual(
+      expect(await getIdVisibilityByStage(academy, participant, path)).toEqual(
         HIDDEN_UNTIL_RESTORED,
       );
     },
@@ -211,7 +211,11 @@ describe('a deleted academy', () => {
 
   it('hides a course from its participant', async () => {
     expect(
-      await traceAccess(academy, participant, `/explore/courses/${course.id}`),
+      await getReadabilityByStage(
+        academy,
+        participant,
+        `/explore/courses/${course.id}`,
+      ),
     ).toEqual(HIDDEN_UNTIL_RESTORED);
   });
 });

@@ -31,7 +31,7 @@ beforeEach(async () => {
   await joinGroupBuy(clinic, groupBuy, 6);
 });
 
-function passDeadline() {
+function runExpiryJobAtDeadline() {
   clock.setTime(GROUP_BUY_DEADLINE);
   return runJob('endExpiredGroupBuys');
 }
@@ -41,7 +41,7 @@ async function reachMinimum() {
 }
 
 describe.each([
-  ['at the deadline', passDeadline],
+  ['at the deadline', runExpiryJobAtDeadline],
   ['when the store closes it', () => readBody(postClose(store, groupBuy))],
 ])('%s', (_, endGroupBuy) => {
   describe('a reached group buy', () => {
@@ -113,7 +113,7 @@ it('leaves a group buy open when the job runs before its deadline', async () => 
 it('tells the store of the orders that the deadline created', async () => {
   await reachMinimum();
 
-  await passDeadline();
+  await runExpiryJobAtDeadline();
 
   expect(await listNotificationCodes(store.user)).toContain(
     'group_buy_orders_created',
@@ -126,7 +126,7 @@ it.each([
 ])(
   'after the deadline, phase %s lists %i group buys',
   async (phase, expectedCount) => {
-    await passDeadline();
+    await runExpiryJobAtDeadline();
 
     const response = await store.get('/group-buys', { phase });
 
@@ -147,7 +147,7 @@ describe('concurrent endings of a reached group buy', () => {
 
   it('create the orders once when jobs race with close requests', async () => {
     await sendConcurrently(10, index =>
-      index % 2 === 0 ? passDeadline() : postClose(store, groupBuy),
+      index % 2 === 0 ? runExpiryJobAtDeadline() : postClose(store, groupBuy),
     );
 
     const orders = await listOrders(store);

@@ -2,7 +2,7 @@ import { stripVTControlCharacters } from 'node:util';
 import type { z } from 'zod';
 import { normalizeDigits } from '../../../shared/digits.js';
 import { collapseWhitespace } from '../../../shared/text.js';
-import { unprotectText } from '../../exports/csv.js';
+import { unescapeSpreadsheetText } from '../../exports/csv.js';
 import { parseListCell } from '../../exports/listCell.js';
 import type { ProblemCode } from '../imports.schemas.js';
 import type { Cell } from './types.js';
@@ -30,7 +30,7 @@ function unwrapText(cell: Cell): string {
   const text = stripVTControlCharacters(String(cell))
     .replace(/(?!\s)\p{Cc}|\p{Surrogate}/gu, '')
     .replace(TEXT_WRAPPER, '$1$2');
-  return unprotectText(text);
+  return unescapeSpreadsheetText(text);
 }
 
 /** Returns the cell as one line of text without control characters. */
