@@ -35,11 +35,18 @@ export {
 } from './files/fileStorage.js';
 export { openIfExists } from './files/openIfExists.js';
 export { FileTooLargeError, MEGABYTE } from './files/sizeLimits.js';
+export { createPdfResponse } from './pdf/createPdfResponse.js';
 export type {
   PdfContent,
   PdfField,
-  PdfTableContent,
+  PdfSection,
+  PdfTotalsSection,
 } from './pdf/pdfContent.js';
+export {
+  createPdfFormat,
+  PDF_AMOUNT_COLUMN,
+  type PdfFormat,
+} from './pdf/pdfFormat.js';
 export {
   createWorkerRenderer,
   type Renderer,

@@ -1,10 +1,11 @@
 import { getOrganisation } from '../../accounts/index.js';
 import type { Context } from '../../context.js';
 import { BinaryResponse } from '../../http/BinaryResponse.js';
+import { createPdfFormat, createPdfResponse } from '../../platform/index.js';
 import type { Locale } from '../../shared/schemas.js';
 import { getLocalDate } from '../../shared/time.js';
 import type { InvoiceDetail } from '../invoices/invoices.schemas.js';
-import { buildPdfContent } from './pdfContent.js';
+import { buildInvoicePdfContent } from './pdfContent.js';
 
 /** The caller checks that the user may read `invoice`. */
 export async function createInvoicePdfResponse(
@@ -14,11 +15,10 @@ export async function createInvoicePdfResponse(
 ): Promise<BinaryResponse> {
   const clinic = await getOrganisation(context, invoice.clinicId);
   const today = getLocalDate(context.now, clinic.timeZone);
-  return new BinaryResponse({
-    contentType: 'application/pdf',
-    fileName: `invoice-${invoice.number ?? 'draft'}.pdf`,
-    body: await context.dependencies.renderPdf(
-      buildPdfContent({ invoice, clinic, locale, today }),
-    ),
-  });
+  const format = createPdfFormat(clinic, locale);
+  return createPdfResponse(
+    context,
+    `invoice-${invoice.number ?? 'draft'}.pdf`,
+    buildInvoicePdfContent({ invoice, clinic, locale, format, today }),
+  );
 }

@@ -1,11 +1,12 @@
 import Big from 'big.js';
-import { parsePhoneNumberWithError } from 'libphonenumber-js';
-import { DateTime } from 'luxon';
 import type { Organisation } from '../../accounts/index.js';
-import type {
-  PdfContent,
-  PdfField,
-  PdfTableContent,
+import {
+  PDF_AMOUNT_COLUMN,
+  type PdfContent,
+  type PdfField,
+  type PdfFormat,
+  type PdfSection,
+  type PdfTotalsSection,
 } from '../../platform/index.js';
 import type { Locale } from '../../shared/schemas.js';
 import type { Instalment } from '../instalments/instalments.schemas.js';
@@ -18,23 +19,8 @@ interface PdfSource {
   invoice: InvoiceDetail;
   clinic: Organisation;
   locale: Locale;
+  format: PdfFormat;
   today: string;
-}
-
-const AMOUNT_COLUMN = { width: 100, isNumeric: true };
-
-function formatAmount(amount: Big.BigSource, { clinic }: PdfSource): string {
-  return new Big(amount)
-    .toFixed(clinic.fractionDigits)
-    .replace(/\d+/, digits => BigInt(digits).toLocaleString('en'));
-}
-
-function formatDate(isoText: string, { clinic, locale }: PdfSource): string {
-  return DateTime.fromISO(isoText, {
-    zone: clinic.timeZone,
-    locale,
-    numberingSystem: 'latn',
-  }).toFormat('d MMMM yyyy');
 }
 
 function buildFields(source: PdfSource): PdfField[] {
@@ -50,30 +36,31 @@ function buildFields(source: PdfSource): PdfField[] {
       : []),
     {
       label: labels.date,
-      value: formatDate(invoice.issuedAt ?? invoice.createdAt, source),
+      value: source.format.formatDate(invoice.issuedAt ?? invoice.createdAt),
     },
   ];
 }
 
-function buildLineTable(source: PdfSource): PdfTableContent {
+function buildLineTable(source: PdfSource): PdfSection {
   const labels = PDF_LABELS[source.locale];
   return {
+    type: 'table',
     columns: [
       { title: labels.description },
       { title: labels.quantity, width: 50, isNumeric: true },
-      { title: labels.price, ...AMOUNT_COLUMN },
-      { title: labels.amount, ...AMOUNT_COLUMN },
+      { title: labels.price, ...PDF_AMOUNT_COLUMN },
+      { title: labels.amount, ...PDF_AMOUNT_COLUMN },
     ],
     rows: source.invoice.lines.map(({ description, qty, unitPrice }) => [
       description || labels.erasedDescription,
       String(qty),
-      formatAmount(unitPrice, source),
-      formatAmount(new Big(unitPrice).times(qty), source),
+      source.format.formatAmount(unitPrice),
+      source.format.formatAmount(new Big(unitPrice).times(qty)),
     ]),
   };
 }
 
-function buildTotals(source: PdfSource): PdfField[] {
+function buildTotals(source: PdfSource): PdfTotalsSection['totals'] {
   const { invoice, locale } = source;
   const labels = PDF_LABELS[locale];
   const hasDiscount = new Big(invoice.discount).gt(0);
@@ -103,20 +90,21 @@ function buildTotals(source: PdfSource): PdfField[] {
     .filter(total => total.isShown)
     .map(({ label, amount, isBold }) => ({
       label,
-      value: `${invoice.currency} ${formatAmount(amount, source)}`,
+      value: source.format.formatMoney(amount),
       isBold,
     }));
 }
 
 /** The reason for a refund is the clinic's own note, so it is not printed. */
-function buildPaymentTable(source: PdfSource): PdfTableContent {
+function buildPaymentTable(source: PdfSource): PdfSection {
   const labels = PDF_LABELS[source.locale];
   return {
+    type: 'table',
     title: labels.payments,
     columns: [
       { title: labels.date, width: 150 },
       { title: labels.method },
-      { title: labels.amount, ...AMOUNT_COLUMN },
+      { title: labels.amount, ...PDF_AMOUNT_COLUMN },
     ],
     rows: source.invoice.payments.map(payment => {
       const allocation = payment.allocations.find(
@@ -124,9 +112,9 @@ function buildPaymentTable(source: PdfSource): PdfTableContent {
       );
       const method = PAYMENT_METHOD_LABELS[source.locale][payment.method];
       return [
-        formatDate(payment.paidAt, source),
+        source.format.formatDate(payment.paidAt),
         isRefund(payment) ? `${labels.refund} · ${method}` : method,
-        formatAmount(allocation?.amount ?? 0, source),
+        source.format.formatAmount(allocation?.amount ?? 0),
       ];
     }),
   };
@@ -146,44 +134,47 @@ function getInstalmentStatus(
   return amountDue === amount ? statuses.issued : statuses.partly_paid;
 }
 
-function buildInstalmentTable(source: PdfSource): PdfTableContent {
+function buildInstalmentTable(source: PdfSource): PdfSection {
   const labels = PDF_LABELS[source.locale];
   return {
+    type: 'table',
     title: labels.instalments,
     columns: [
       { title: labels.dueDate, width: 150 },
       { title: labels.status },
-      { title: labels.amount, ...AMOUNT_COLUMN },
-      { title: labels.due, ...AMOUNT_COLUMN },
+      { title: labels.amount, ...PDF_AMOUNT_COLUMN },
+      { title: labels.due, ...PDF_AMOUNT_COLUMN },
     ],
     rows: source.invoice.instalments.map(instalment => [
-      formatDate(instalment.dueDate, source),
+      source.format.formatDate(instalment.dueDate),
       getInstalmentStatus(instalment, source),
-      formatAmount(instalment.amount, source),
-      formatAmount(instalment.amountDue, source),
+      source.format.formatAmount(instalment.amount),
+      source.format.formatAmount(instalment.amountDue),
     ]),
   };
 }
 
-export function buildPdfContent(source: PdfSource): PdfContent {
+export function buildInvoicePdfContent(source: PdfSource): PdfContent {
   const { invoice, clinic, locale } = source;
   const labels = PDF_LABELS[locale];
-  const phone = clinic.phone
-    ? parsePhoneNumberWithError(clinic.phone).formatInternational()
-    : '';
+  const isVoid = invoice.status === 'void';
   return {
     locale,
+    issuer: clinic,
     title: invoice.number
       ? `${labels.invoice} ${invoice.number}`
       : labels.draftInvoice,
-    status: labels.statuses[invoice.status],
-    isVoid: invoice.status === 'void',
-    clinicName: clinic.name,
-    clinicDetails: [clinic.address, clinic.city, phone].filter(Boolean),
-    fields: buildFields(source),
-    lines: buildLineTable(source),
-    totals: buildTotals(source),
-    payments: buildPaymentTable(source),
-    instalments: buildInstalmentTable(source),
+    subtitle:
+      invoice.isRefunded && !isVoid
+        ? labels.refunded
+        : labels.statuses[invoice.status],
+    isVoid,
+    sections: [
+      { type: 'fields', fields: buildFields(source) },
+      buildLineTable(source),
+      { type: 'totals', totals: buildTotals(source) },
+      buildPaymentTable(source),
+      buildInstalmentTable(source),
+    ],
   };
 }

@@ -6,25 +6,24 @@ import {
   Text,
   View,
 } from '@react-pdf/renderer';
+import { parsePhoneNumberWithError } from 'libphonenumber-js';
 import type { PdfContent } from './pdfContent.js';
-import { PdfTable } from './PdfTable.js';
+import { PdfSectionView } from './PdfSections.js';
 import { PdfRow, PdfText, RtlPageContext } from './PdfText.js';
 import { colors, FONT_FAMILIES, registerFonts } from './pdfTheme.js';
 
 registerFonts();
 
-function Letterhead({
-  clinicName,
-  clinicDetails,
-  title,
-  status,
-  isVoid,
-}: PdfContent) {
+function Letterhead({ issuer, title, subtitle, isVoid }: PdfContent) {
+  const phone = issuer.phone
+    ? parsePhoneNumberWithError(issuer.phone).formatInternational()
+    : '';
+  const details = [issuer.address, issuer.city, phone].filter(Boolean);
   return (
     <PdfRow style={styles.letterhead}>
       <View style={styles.fill}>
-        <PdfText style={styles.clinicName}>{clinicName}</PdfText>
-        {clinicDetails.map((detail, index) => (
+        <PdfText style={styles.issuerName}>{issuer.name}</PdfText>
+        {details.map((detail, index) => (
           <PdfText key={index} style={styles.caption}>
             {detail}
           </PdfText>
@@ -34,27 +33,16 @@ function Letterhead({
         <PdfText align="end" style={styles.title}>
           {title}
         </PdfText>
-        <PdfText align="end" style={isVoid ? styles.voidStatus : styles.status}>
-          {status}
-        </PdfText>
+        {subtitle && (
+          <PdfText
+            align="end"
+            style={isVoid ? styles.voidSubtitle : styles.subtitle}
+          >
+            {subtitle}
+          </PdfText>
+        )}
       </View>
     </PdfRow>
-  );
-}
-
-function Totals({ totals }: PdfContent) {
-  return (
-    <View wrap={false} style={styles.totals}>
-      {totals.map(({ label, value, isBold }) => (
-        <PdfRow key={label} style={isBold ? styles.bold : undefined}>
-          <View style={styles.fill} />
-          <PdfText style={styles.totalLabel}>{label}</PdfText>
-          <PdfText align="right" style={styles.totalValue}>
-            {value}
-          </PdfText>
-        </PdfRow>
-      ))}
-    </View>
   );
 }
 
@@ -62,25 +50,16 @@ export async function renderPdfDocument(content: PdfContent): Promise<Buffer> {
   return renderToBuffer(
     <Document
       title={content.title}
-      author={content.clinicName}
+      author={content.issuer.name}
       creator="Cuspline"
       language={content.locale}
     >
       <Page size="A4" style={styles.page}>
         <RtlPageContext value={content.locale === 'ar'}>
           <Letterhead {...content} />
-          <PdfRow style={styles.fields}>
-            {content.fields.map(({ label, value }) => (
-              <View key={label} style={styles.fill}>
-                <PdfText style={styles.caption}>{label}</PdfText>
-                <PdfText style={styles.bold}>{value}</PdfText>
-              </View>
-            ))}
-          </PdfRow>
-          <PdfTable {...content.lines} />
-          <Totals {...content} />
-          <PdfTable {...content.payments} />
-          <PdfTable {...content.instalments} />
+          {content.sections.map((section, index) => (
+            <PdfSectionView key={index} section={section} />
+          ))}
         </RtlPageContext>
         <Text
           fixed
@@ -103,7 +82,6 @@ const styles = StyleSheet.create({
     fontSize: 10,
   },
   fill: { flex: 1 },
-  bold: { fontSize: 11, fontWeight: 'bold' },
   caption: { color: colors.textSecondary, fontSize: 9 },
   letterhead: {
     gap: 16,
@@ -111,15 +89,11 @@ const styles = StyleSheet.create({
     borderBottomWidth: 2,
     borderBottomColor: colors.primary,
   },
-  clinicName: { color: colors.primary, fontSize: 18, fontWeight: 'bold' },
-  heading: { width: 170 },
+  issuerName: { color: colors.primary, fontSize: 18, fontWeight: 'bold' },
+  heading: { width: 200 },
   title: { fontSize: 18, fontWeight: 'bold' },
-  status: { color: colors.primary, fontSize: 11, fontWeight: 'bold' },
-  voidStatus: { color: colors.danger, fontSize: 18, fontWeight: 'bold' },
-  fields: { gap: 16, marginVertical: 14 },
-  totals: { paddingTop: 8, paddingHorizontal: 8 },
-  totalLabel: { width: 84 },
-  totalValue: { width: 140 },
+  subtitle: { color: colors.primary, fontSize: 11, fontWeight: 'bold' },
+  voidSubtitle: { color: colors.danger, fontSize: 18, fontWeight: 'bold' },
   pageNumber: {
     position: 'absolute',
     bottom: 24,

@@ -1,12 +1,10 @@
 import { StyleSheet, View } from '@react-pdf/renderer';
-import type { PdfTableContent } from './pdfContent.js';
-import { PdfRow, PdfText } from './PdfText.js';
+import type { PdfTableSection } from './pdfContent.js';
+import { PdfRow, PdfSectionTitle, PdfText } from './PdfText.js';
 import { colors } from './pdfTheme.js';
 
-const HEADER_AND_FIRST_ROW_HEIGHT = 70;
-
 interface TableRowProps {
-  columns: PdfTableContent['columns'];
+  columns: PdfTableSection['columns'];
   cells: string[];
   isHeader?: boolean;
 }
@@ -29,17 +27,13 @@ function TableRow({ columns, cells, isHeader }: TableRowProps) {
 }
 
 /** Repeats its header on each page, and renders nothing without rows. */
-export function PdfTable({ title, columns, rows }: PdfTableContent) {
+export function PdfTable({ title, columns, rows }: PdfTableSection) {
   if (rows.length === 0) {
     return null;
   }
   return (
     <>
-      {title && (
-        <View minPresenceAhead={HEADER_AND_FIRST_ROW_HEIGHT} wrap={false}>
-          <PdfText style={styles.title}>{title}</PdfText>
-        </View>
-      )}
+      {title && <PdfSectionTitle title={title} />}
       <View>
         <TableRow
           isHeader
@@ -55,7 +49,6 @@ export function PdfTable({ title, columns, rows }: PdfTableContent) {
 }
 
 const styles = StyleSheet.create({
-  title: { marginTop: 14, marginBottom: 2, fontSize: 12, fontWeight: 'bold' },
   header: {
     backgroundColor: colors.tint,
     color: colors.primary,

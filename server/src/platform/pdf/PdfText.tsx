@@ -19,6 +19,8 @@ function normalizeText(text: string): string {
     .replace(/[\s\p{Cc}]+/gu, ' ');
 }
 
+const MIN_HEIGHT_BELOW_TITLE = 70;
+
 export const RtlPageContext = createContext(false);
 
 interface PdfTextProps {
@@ -57,4 +59,22 @@ export function PdfRow({
 }: PropsWithChildren<Pick<ViewProps, 'fixed'> & { style?: Style }>) {
   const flexDirection = useContext(RtlPageContext) ? 'row-reverse' : 'row';
   return <View wrap={false} style={[{ flexDirection }, style]} {...props} />;
+}
+
+/** Moves to the next page unless the start of its section fits below it. */
+export function PdfSectionTitle({ title }: { title: string }) {
+  return (
+    <View minPresenceAhead={MIN_HEIGHT_BELOW_TITLE} wrap={false}>
+      <PdfText
+        style={{
+          marginTop: 14,
+          marginBottom: 2,
+          fontSize: 12,
+          fontWeight: 'bold',
+        }}
+      >
+        {title}
+      </PdfText>
+    </View>
+  );
 }

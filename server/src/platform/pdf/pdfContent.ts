@@ -3,27 +3,54 @@ import type { Locale } from '../../shared/schemas.js';
 export interface PdfField {
   label: string;
   value: string;
-  isBold?: boolean;
 }
 
-export interface PdfTableContent {
+/** Labelled values side by side, such as the patient and the date. */
+export interface PdfFieldsSection {
+  type: 'fields';
+  fields: PdfField[];
+}
+
+/** A table without rows is left out, with its title. */
+export interface PdfTableSection {
+  type: 'table';
   title?: string;
   /** A column without `width` takes the remaining space. */
   columns: { title: string; width?: number; isNumeric?: boolean }[];
   rows: string[][];
 }
 
-/** Every text of the document, translated and formatted. */
+/** Labelled amounts, one under the other, at the end of a table. */
+export interface PdfTotalsSection {
+  type: 'totals';
+  totals: (PdfField & { isBold?: boolean })[];
+}
+
+export interface PdfParagraphsSection {
+  type: 'paragraphs';
+  title?: string;
+  paragraphs: string[];
+}
+
+export type PdfSection =
+  PdfFieldsSection | PdfTableSection | PdfTotalsSection | PdfParagraphsSection;
+
+/** The organisation that the letterhead names. `phone` is in E.164. */
+export interface PdfIssuer {
+  name: string;
+  address: string;
+  city: string;
+  phone: string | null;
+}
+
+/** Every text of a document, translated and formatted. */
 export interface PdfContent {
   locale: Locale;
+  issuer: PdfIssuer;
   title: string;
-  status: string;
-  isVoid: boolean;
-  clinicName: string;
-  clinicDetails: string[];
-  fields: PdfField[];
-  lines: PdfTableContent;
-  totals: PdfField[];
-  payments: PdfTableContent;
-  instalments: PdfTableContent;
+  /** A status or a period, under the title. */
+  subtitle?: string;
+  /** Prints the subtitle large and in red. */
+  isVoid?: boolean;
+  sections: PdfSection[];
 }
