@@ -75,7 +75,7 @@ test('closing a reached group buy gives the clinic an order at the group price',
   await storeApp.confirmDialog('Close and create orders');
 
   await clinicApp.pressButton('View order');
-  await expect(clinicApp.getText('10 × 80.00 · GLV-M')).toBeVisible();
+  await expect(clinicApp.getText('10 × 80 · GLV-M')).toBeVisible();
 });
 
 test('a clinic changes its quantity in an open group buy', async ({ app }) => {

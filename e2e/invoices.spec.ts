@@ -22,7 +22,7 @@ test("acceptance 4: paying 100 of 300 shows partly paid and adds 100 to today's 
   await expect(app.getText('Partly paid')).toBeVisible();
   await app.pressButton('Back');
   await app.selectTab('Today');
-  await expect(app.getLabelled('Income today (EGP): 100.00')).toBeVisible();
+  await expect(app.getLabelled('Income today (EGP): 100')).toBeVisible();
 });
 
 test('drafts and issues an invoice with a discount', async ({ app }) => {
@@ -41,7 +41,7 @@ test('drafts and issues an invoice with a discount', async ({ app }) => {
   await app.pressButton('Issue invoice');
 
   await expect(app.getControl('heading', 'Invoice 1')).toBeVisible();
-  await expect(app.getText('EGP 7,500.00')).toBeVisible();
+  await expect(app.getText('EGP 7,500')).toBeVisible();
 });
 
 test('takes payment for the appointment shown on Today', async ({ app }) => {
@@ -55,7 +55,7 @@ test('takes payment for the appointment shown on Today', async ({ app }) => {
   await app.pressButton('Record payment');
   await app.pressButton('Back');
 
-  await expect(app.getLabelled('Income today (EGP): 400.00')).toBeVisible();
+  await expect(app.getLabelled('Income today (EGP): 400')).toBeVisible();
 });
 
 test('bills a done plan item when taking payment', async ({ app }) => {

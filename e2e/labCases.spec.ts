@@ -212,7 +212,7 @@ test("adds a lab's price to the month's total", async ({ app }) => {
   await app.pressButton('Back');
   await app.pressButton(/^Monthly totals/);
 
-  await expect(app.getLabelled('Total (EGP): 1,800.00')).toBeVisible();
+  await expect(app.getLabelled('Total (EGP): 1,800')).toBeVisible();
 });
 
 test('shows undelivered lab work on an appointment', async ({ app }) => {

@@ -55,7 +55,7 @@ test('acceptance 5: instalments summing to 250 on a 300 invoice show a validatio
 
   await expect(
     app.getText(
-      'The instalments add up to EGP 250.00, but the invoice total is EGP 300.00.',
+      'The instalments add up to EGP 250, but the invoice total is EGP 300.',
     ),
   ).toBeVisible();
 });
@@ -86,8 +86,8 @@ test('takes a plan to an invoice, instalments, a payment and the report', async 
   await app.selectTab('Today');
   await app.pressButton(/^This month/);
 
-  await expect(app.getLabelled('Income: 625.00')).toBeVisible();
-  await expect(app.getLabelled('Outstanding: 1,875.00')).toBeVisible();
+  await expect(app.getLabelled('Income: 625')).toBeVisible();
+  await expect(app.getLabelled('Outstanding: 1,875')).toBeVisible();
 });
 
 test("shows a colleague's correction instead of overwriting it", async ({
@@ -102,7 +102,7 @@ test("shows a colleague's correction instead of overwriting it", async ({
   await app.pressButton('Save correction');
   await app.pressButton('Show latest');
 
-  await expect(app.getLabelled('Discount')).toHaveValue('50.00');
+  await expect(app.getLabelled('Discount')).toHaveValue('50');
 });
 
 test('replaces the instalments in the same save as a correction', async ({
@@ -120,7 +120,7 @@ test('replaces the instalments in the same save as a correction', async ({
   await app.fillField('Number of parts', '2');
   await app.pressButton('Save correction');
 
-  await expect(app.getText('EGP 250.00')).toBeVisible();
+  await expect(app.getText('EGP 250')).toBeVisible();
 });
 
 test('refunds part of a payment that is still owed', async ({ app }) => {
@@ -133,7 +133,7 @@ test('refunds part of a payment that is still owed', async ({ app }) => {
   await app.getControl('checkbox', /^Still owed/).click();
   await app.pressButton('Record refund');
 
-  await expect(app.getText('EGP -100.00')).toBeVisible();
+  await expect(app.getText('EGP −100')).toBeVisible();
   await expect(app.getText('Partly paid')).toBeVisible();
 });
 
@@ -155,7 +155,7 @@ test('the front desk corrects a payment found while counting the cash', async ({
   await app.pressButton('Save correction');
   await app.pressButton('Back');
 
-  await expect(app.getLabelled('Income (EGP): 30.00')).toBeVisible();
+  await expect(app.getLabelled('Income (EGP): 30')).toBeVisible();
 });
 
 test('deletes a mistyped payment', async ({ app }) => {
@@ -179,7 +179,7 @@ test('reports an expense under a new category', async ({ app }) => {
   await app.pressButton('Save');
   await app.selectTab('Report');
 
-  await expect(app.getLabelled('Net: -120.00')).toBeVisible();
+  await expect(app.getLabelled('Net: −120')).toBeVisible();
   await expect(app.getText('Laundry')).toBeVisible();
 });
 
@@ -198,7 +198,7 @@ test.describe('an expense', () => {
     await app.fillField('Amount', '4500');
     await app.pressButton('Save');
 
-    await expect(app.getText('EGP 4,500.00')).toBeVisible();
+    await expect(app.getText('EGP 4,500')).toBeVisible();
   });
 
   test('can be deleted', async ({ app }) => {

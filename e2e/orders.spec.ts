@@ -76,12 +76,12 @@ test('a price raised while the cart is open must be accepted before the order is
   await app.pressButton(/^Place order/);
 
   await expect(
-    app.getText('The price changed from EGP 100.00 to EGP 120.00.'),
+    app.getText('The price changed from EGP 100 to EGP 120.'),
   ).toBeVisible();
   await app.pressButton('Accept changes');
   await app.pressButton(/^Place order/);
   await expect(app.getText('Order #1001')).toBeVisible();
-  await expect(app.getText('EGP 240.00')).toBeVisible();
+  await expect(app.getText('EGP 240')).toBeVisible();
 });
 
 test('a clinic finishes the shipped order of a deleted store', async ({
@@ -115,7 +115,7 @@ test('a clinic repeats an earlier order', async ({ app }) => {
   await app.pressButton(/^Place order/);
 
   await expect(app.getText('Order #1002')).toBeVisible();
-  await expect(app.getText('EGP 400.00')).toBeVisible();
+  await expect(app.getText('EGP 400')).toBeVisible();
 });
 
 test("a clinic's cancellation leads the store from its notification to the reason", async ({

@@ -44,7 +44,7 @@ test('plans a procedure from the price list', async ({ app }) => {
   await app.pressButton(/^Extraction/);
   await app.pressButton('Save');
 
-  await expect(app.getText('Tooth 48 · EGP 500.00')).toBeVisible();
+  await expect(app.getText('Tooth 48 · EGP 500')).toBeVisible();
 });
 
 test("draws tooth 48 on the viewer's left in English", async ({ app }) => {
@@ -93,7 +93,7 @@ test('turns selected plan items into an invoice that the patient owes', async ({
   await app.pressButton('Issue invoice');
   await app.pressButton('Back');
 
-  await expect(app.getText('Owes EGP 1,800.00')).toBeVisible();
+  await expect(app.getText('Owes EGP 1,800')).toBeVisible();
 });
 
 test("keeps a colleague's simultaneous change to the health file", async ({

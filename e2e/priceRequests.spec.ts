@@ -55,8 +55,8 @@ test('asks two labs with one form and compares their quotes', async ({
   await sendQuote(firstLab, '1400');
   await sendQuote(secondLab, '900');
 
-  await expect(app.getText('EGP 1,400.00')).toBeVisible();
-  await expect(app.getText('EGP 900.00')).toBeVisible();
+  await expect(app.getText('EGP 1,400')).toBeVisible();
+  await expect(app.getText('EGP 900')).toBeVisible();
 });
 
 test('a store replies with a price, a lead time and a note', async ({

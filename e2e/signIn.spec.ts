@@ -20,7 +20,7 @@ test('acceptance 1: a new phone user creates a clinic and sees an empty Today', 
   await app.pressButton('Create');
 
   await expect(app.getText('No appointments')).toBeVisible();
-  await expect(app.getLabelled('Income today (EGP): 0.00')).toBeVisible();
+  await expect(app.getLabelled('Income today (EGP): 0')).toBeVisible();
 });
 
 test('an invited dentist joins from Role Setup', async ({ app, openApp }) => {
@@ -53,7 +53,7 @@ test('the header switches between organisations', async ({ app }) => {
   await app.pressButton(/Switch organisation$/);
   await app.pressButton(/^Tunis Dental/);
 
-  await expect(app.getLabelled('Income today (TND): 0.000')).toBeVisible();
+  await expect(app.getLabelled('Income today (TND): 0')).toBeVisible();
 });
 
 test('choosing Arabic keeps the session and mirrors the tabs', async ({

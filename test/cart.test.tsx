@@ -37,7 +37,7 @@ describe('a product added from the catalogue', () => {
   it('takes a quantity in Arabic-Indic digits', async () => {
     await fillField('Quantity of Nitrile gloves', '١٢');
 
-    expect(await screen.findByText('EGP 1,200.00')).toBeVisible();
+    expect(await screen.findByText('EGP 1,200')).toBeVisible();
   });
 
   it('stays in the cart while its quantity field is cleared', async () => {
@@ -73,9 +73,7 @@ describe('a repeated order', () => {
     await repeatOrder();
 
     expect(
-      await screen.findByText(
-        'The price changed from EGP 100.00 to EGP 120.00.',
-      ),
+      await screen.findByText('The price changed from EGP 100 to EGP 120.'),
     ).toBeVisible();
     expect(screen.queryByText(/^Place order/)).toBeNull();
   });

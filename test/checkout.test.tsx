@@ -81,7 +81,7 @@ describe('Take payment with a done plan item', () => {
 
   it('replaces a priced reason for the same procedure', async () => {
     await openPaymentSheet('Root canal');
-    await screen.findByDisplayValue('2500.00');
+    await screen.findByDisplayValue('2500');
 
     await toggleItem();
 

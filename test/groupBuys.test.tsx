@@ -67,7 +67,7 @@ describe('joining', () => {
     await pressButton('Join');
 
     expect(
-      await screen.findByText('The price changed from EGP 80.00 to EGP 90.00.'),
+      await screen.findByText('The price changed from EGP 80 to EGP 90.'),
     ).toBeVisible();
   });
 });

@@ -38,7 +38,7 @@ it("fills Take payment with the listed price of the appointment's reason", async
 
   await pressButton('Take payment');
 
-  expect(await screen.findByDisplayValue('400.00')).toBeVisible();
+  expect(await screen.findByDisplayValue('400')).toBeVisible();
 });
 
 describe('an overpayment', () => {
@@ -66,7 +66,7 @@ describe('an overpayment', () => {
 
     await pressButton('Record payment');
 
-    expect(await screen.findByText(/credit of EGP\s50\.00/)).toBeVisible();
+    expect(await screen.findByText(/credit of EGP\s50/)).toBeVisible();
   });
 
   it('is not suspected when a payment whose response was lost is retried', async () => {
@@ -166,7 +166,7 @@ it('offers to refund the payments of a voided invoice', async () => {
 
   await pressButton('Record the refund');
 
-  expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('100.00');
+  expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('100');
 });
 
 it('splits only what is still due after a down payment', async () => {

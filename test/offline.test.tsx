@@ -171,7 +171,7 @@ describe('with a filled cache', () => {
 
     act(() => device.network.setConnected(true));
 
-    expect(await screen.findByText('4,250.00')).toBeVisible();
+    expect(await screen.findByText('4,250')).toBeVisible();
   });
 
   it('stores neither patient text nor the token in AsyncStorage', () => {

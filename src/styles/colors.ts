@@ -2,6 +2,7 @@ export const colors = {
   accent: '#23A2A4',
   primary: '#00777A',
   onPrimary: '#FFFFFF',
+  borderOnPrimary: 'rgba(255, 255, 255, 0.25)',
   background: '#E4F1EF',
   surface: '#FFFFFF',
   surfaceTint: '#E9F5F6',

@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import { normalizeDigits } from './digits';
+import { getLanguage } from './language/i18n';
 import { isolateLtr } from './text';
 
 /** An organisation, or any record that carries its currency. */
@@ -8,15 +9,49 @@ export interface CurrencyFormat {
   fractionDigits: number;
 }
 
+// From CLDR. The table gives the same text on both platforms, whose Intl data differ.
+const ARABIC_CURRENCY_SYMBOLS: Record<string, string> = {
+  AED: 'د.إ',
+  BHD: 'د.ب',
+  DZD: 'د.ج',
+  EGP: 'ج.م',
+  IQD: 'د.ع',
+  JOD: 'د.أ',
+  KWD: 'د.ك',
+  LBP: 'ل.ل',
+  LYD: 'د.ل',
+  MAD: 'د.م',
+  MRU: 'أ.م',
+  OMR: 'ر.ع',
+  QAR: 'ر.ق',
+  SAR: 'ر.س',
+  SDG: 'ج.س',
+  SYP: 'ل.س',
+  TND: 'د.ت',
+  YER: 'ر.ي',
+};
+
+/** Returns the currency's code or, in Arabic, its Arabic symbol if it has one. */
+export function getCurrencySymbol(currency: string): string {
+  return (
+    (getLanguage() === 'ar' && ARABIC_CURRENCY_SYMBOLS[currency]) || currency
+  );
+}
+
+/** Example: `400` for `400.00`, while `12.50` stays as it is. */
+export function removeZeroFraction(amount: string): string {
+  return amount.replace(/\.0+$/, '');
+}
+
 function groupDigits(amount: Big.BigSource, fractionDigits: number): string {
-  return new Big(amount)
-    .toFixed(fractionDigits)
+  return removeZeroFraction(new Big(amount).toFixed(fractionDigits))
+    .replace('-', '−')
     .replace(/\d+/, integerPart =>
       integerPart.replace(/\B(?=(\d{3})+$)/g, ','),
     );
 }
 
-/** Example: `4,250.00`. */
+/** Example: `4,250`, or `4,250.50`. */
 export function formatAmount(
   amount: Big.BigSource,
   { fractionDigits }: CurrencyFormat,
@@ -24,12 +59,20 @@ export function formatAmount(
   return isolateLtr(groupDigits(amount, fractionDigits));
 }
 
-/** Example: `EGP 4,250.00`. */
+/** Example: `EGP 4,250`. An Arabic symbol follows the amount. */
 export function formatMoney(
   amount: Big.BigSource,
   { currency, fractionDigits }: CurrencyFormat,
 ): string {
-  return isolateLtr(`${currency}\u00a0${groupDigits(amount, fractionDigits)}`);
+  const symbol = getCurrencySymbol(currency);
+  const digits = groupDigits(amount, fractionDigits);
+  return symbol === currency
+    ? isolateLtr(`${currency}\u00a0${digits}`)
+    : `${isolateLtr(digits)}\u00a0${symbol}`;
+}
+
+export function sumAmounts(amounts: Big.BigSource[]): Big {
+  return amounts.reduce<Big>((sum, amount) => sum.plus(amount), new Big(0));
 }
 
 type ParsedAmount =

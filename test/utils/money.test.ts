@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import fc from 'fast-check';
+import { i18n } from '../../src/utils/language/i18n';
 import { formatAmount, formatMoney, parseAmount } from '../../src/utils/money';
 
 it.each([
@@ -31,9 +32,9 @@ it.each([
 );
 
 it.each([
-  ['TND', 3, '75', '75.000'],
+  ['TND', 3, '75.5', '75.500'],
   ['IQD', 0, '25000', '25,000'],
-  ['EGP', 2, '-1800', '-1,800.00'],
+  ['EGP', 2, '-1800.5', '−1,800.50'],
 ])(
   'formats %s with %i fraction digits',
   (currency, fractionDigits, amount, expectedText) => {
@@ -42,6 +43,26 @@ it.each([
     );
   },
 );
+
+it('formats a whole amount without decimals', () => {
+  expect(formatAmount('1800.00', { currency: 'EGP', fractionDigits: 2 })).toBe(
+    '1,800',
+  );
+});
+
+describe('in Arabic', () => {
+  beforeEach(() => i18n.changeLanguage('ar'));
+  afterEach(() => i18n.changeLanguage('en'));
+
+  it.each([
+    ['EGP', '\u2066900\u2069\u00a0ج.م'],
+    ['USD', '\u2066USD\u00a0900\u2069'],
+  ])('formats %s with its Arabic symbol, if any', (currency, expectedText) => {
+    expect(formatMoney('900', { currency, fractionDigits: 2 })).toBe(
+      expectedText,
+    );
+  });
+});
 
 it('reads back every amount that it formats', () => {
   const property = fc.property(

@@ -2,7 +2,11 @@ import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import type { PlanItem } from '../../services/api/generated';
 import { tones } from '../../styles';
-import { formatAmount, type CurrencyFormat } from '../../utils/money';
+import {
+  formatAmount,
+  getCurrencySymbol,
+  type CurrencyFormat,
+} from '../../utils/money';
 import { Card, FigureRow } from '../common';
 import { PLAN_STATUS_TONES } from './planStatuses';
 
@@ -19,7 +23,9 @@ export function PlanTotals({ items, currencyFormat }: PlanTotalsProps) {
       .filter(item => item.status === status)
       .reduce((sum, item) => sum.plus(item.price), new Big(0));
     return {
-      label: t(`plans.totals.${status}`, { currency: currencyFormat.currency }),
+      label: t(`plans.totals.${status}`, {
+        currency: getCurrencySymbol(currencyFormat.currency),
+      }),
       value: formatAmount(total, currencyFormat),
       color: tones[PLAN_STATUS_TONES[status]].text,
     };

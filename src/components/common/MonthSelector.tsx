@@ -1,4 +1,5 @@
 import { addToDate, formatDate, getMonth } from '../../utils/dates';
+import { getCurrencySymbol } from '../../utils/money';
 import { PeriodSelector } from './PeriodSelector';
 
 interface MonthSelectorProps {
@@ -19,7 +20,9 @@ export function MonthSelector({
   const monthName = formatDate(month, 'month');
   return (
     <PeriodSelector
-      label={currency ? `${monthName} (${currency})` : monthName}
+      label={
+        currency ? `${monthName} (${getCurrencySymbol(currency)})` : monthName
+      }
       hasNext={month < latestMonth}
       onStep={step => onChange(getMonth(addToDate(month, step, 'months')))}
     />

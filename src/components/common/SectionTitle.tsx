@@ -1,9 +1,37 @@
+import { StyleSheet } from 'react-native';
+import { layout } from '../../styles';
 import { AppText } from './AppText';
+import { Button, type ButtonProps } from './Button';
+import { Row } from './Row';
 
-export function SectionTitle({ title }: { title: string }) {
-  return (
-    <AppText role="heading" variant="label" color="textSecondary">
+interface SectionTitleProps {
+  title: string;
+  /** A text button at the end of the line. */
+  action?: ButtonProps | false;
+}
+
+export function SectionTitle({ title, action }: SectionTitleProps) {
+  const heading = (
+    <AppText
+      role="heading"
+      variant="label"
+      color="textSecondary"
+      style={action && layout.fill}
+    >
       {title}
     </AppText>
   );
+  return action ? (
+    <Row>
+      {heading}
+      <Button variant="text" style={styles.action} {...action} />
+    </Row>
+  ) : (
+    heading
+  );
 }
+
+const styles = StyleSheet.create({
+  // The touch target extends into the gaps above and below the line.
+  action: { marginVertical: -8 },
+});

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useRefreshControl } from '../../shared/hooks/useRefreshControl';
 import { sizes, spacing } from '../../styles';
 import type { ButtonProps } from './Button';
+import { CardSegment } from './CardSegment';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { FloatingButton } from './FloatingButton';
 import { ScrollContent } from './ScrollContent';
@@ -14,6 +15,10 @@ export interface VirtualListProps<Item> {
   renderItem(item: Item): ReactElement;
   /** An item gets a heading when its title differs from that of the previous item. */
   getSectionTitle?(item: Item): string;
+  /** A text button beside the first heading. */
+  firstSectionAction?: ButtonProps;
+  /** Draws the rows of a section, such as DenseRows, on one card with dividers. */
+  isDense?: boolean;
   /** Lets a mounted row show another item, which scrolls faster but would carry a row's state over. */
   hasStatelessRows?: boolean;
   emptyState: EmptyStateProps;
@@ -38,6 +43,8 @@ export function VirtualList<Item extends { id: string }>({
   items,
   renderItem,
   getSectionTitle,
+  firstSectionAction,
+  isDense,
   hasStatelessRows,
   emptyState,
   mainAction,
@@ -48,15 +55,33 @@ export function VirtualList<Item extends { id: string }>({
 }: VirtualListProps<Item>) {
   const refreshControl = useRefreshControl(onRefresh);
 
-  function renderCell(item: Item, previousItem: Item | undefined) {
-    const title = getSectionTitle?.(item);
-    const previousTitle = previousItem && getSectionTitle?.(previousItem);
+  function isSectionBoundary(index: number): boolean {
+    const [previousItem, item] = [items[index - 1], items[index]];
+    return (
+      !previousItem ||
+      !item ||
+      getSectionTitle?.(previousItem) !== getSectionTitle?.(item)
+    );
+  }
+
+  function renderCell(item: Item, index: number) {
+    const isFirst = isSectionBoundary(index);
+    const title = isFirst ? getSectionTitle?.(item) : undefined;
     return (
       <View key={hasStatelessRows ? undefined : item.id} style={styles.cell}>
-        {title !== undefined && title !== previousTitle && (
-          <SectionTitle title={title} />
+        {title !== undefined && (
+          <SectionTitle
+            title={title}
+            action={index === 0 && firstSectionAction}
+          />
         )}
-        {renderItem(item)}
+        {isDense ? (
+          <CardSegment isFirst={isFirst} isLast={isSectionBoundary(index + 1)}>
+            {renderItem(item)}
+          </CardSegment>
+        ) : (
+          renderItem(item)
+        )}
       </View>
     );
   }
@@ -74,8 +99,8 @@ export function VirtualList<Item extends { id: string }>({
       <FlashList
         data={items}
         keyExtractor={getItemKey}
-        renderItem={({ item, index }) => renderCell(item, items[index - 1])}
-        ItemSeparatorComponent={Separator}
+        renderItem={({ item, index }) => renderCell(item, index)}
+        ItemSeparatorComponent={isDense ? undefined : Separator}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
         ListFooterComponent={footer}

@@ -17,7 +17,7 @@ import { api, useGetDailyReportQuery } from '../../services/api/generated';
 import { usePagedQuery } from '../../services/api/usePagedQuery';
 import { useDisclosure } from '../../shared/hooks/useDisclosure';
 import { addToDate, formatDate, getToday } from '../../utils/dates';
-import { formatAmount } from '../../utils/money';
+import { formatAmount, getCurrencySymbol } from '../../utils/money';
 import { DayPaymentCard } from './components/DayPaymentCard';
 import { MethodIncomeRows } from './components/MethodIncomeRows';
 
@@ -40,7 +40,7 @@ function DayReport({ date }: { date: string }) {
             figures={[
               {
                 label: t('reports.dayIncome', {
-                  currency: organisation.currency,
+                  currency: getCurrencySymbol(organisation.currency),
                 }),
                 value: formatAmount(income, organisation),
                 color: 'primary',

@@ -1,7 +1,12 @@
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { getFieldErrorMessage } from '../../../services/axios/errorMessages';
-import { parseAmount, type CurrencyFormat } from '../../../utils/money';
+import {
+  getCurrencySymbol,
+  parseAmount,
+  removeZeroFraction,
+  type CurrencyFormat,
+} from '../../../utils/money';
 import { AppText } from '../AppText';
 import { InputBox } from '../InputBox';
 import { FieldFrame } from './FieldFrame';
@@ -41,7 +46,9 @@ export function AmountField<Values extends FieldValues>({
   }
 
   const shownText =
-    getFormValue(typedText) === field.value ? typedText : field.value;
+    getFormValue(typedText) === field.value
+      ? typedText
+      : removeZeroFraction(field.value);
   const isCurrencyShown =
     !isNarrow || shownText.length <= MAX_NARROW_TEXT_LENGTH;
   return (
@@ -54,7 +61,7 @@ export function AmountField<Values extends FieldValues>({
         trailing={
           isCurrencyShown && (
             <AppText variant="caption" color="textSecondary">
-              {currency}
+              {getCurrencySymbol(currency)}
             </AppText>
           )
         }

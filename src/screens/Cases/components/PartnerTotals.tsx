@@ -5,7 +5,11 @@ import { Card, FigureRow, ListCard, ListRow } from '../../../components/common';
 import { formatPartnerName } from '../../../components/Partner/partnerNames';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import type { LabCaseTotal } from '../../../services/api/generated';
-import { formatAmount, formatMoney } from '../../../utils/money';
+import {
+  formatAmount,
+  formatMoney,
+  getCurrencySymbol,
+} from '../../../utils/money';
 import { joinDetails } from '../../../utils/text';
 
 interface PartnerTotalsProps {
@@ -31,7 +35,9 @@ export function PartnerTotals({ month, totals }: PartnerTotalsProps) {
           <FigureRow
             figures={[
               {
-                label: t('cases.totals.total', { currency }),
+                label: t('cases.totals.total', {
+                  currency: getCurrencySymbol(currency),
+                }),
                 value: formatAmount(grandTotal, organisation),
                 color: 'primary',
               },

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Card, FigureRow, Touchable } from '../../../components/common';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import { colors, layout } from '../../../styles';
-import { formatAmount } from '../../../utils/money';
+import { formatAmount, getCurrencySymbol } from '../../../utils/money';
 
 interface IncomeCardProps {
   todayIncome: string;
@@ -15,7 +15,7 @@ export function IncomeCard({ todayIncome, monthIncome }: IncomeCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const organisation = useOrganisation();
-  const { currency } = organisation;
+  const currency = getCurrencySymbol(organisation.currency);
   return (
     <Card style={styles.card}>
       <Touchable

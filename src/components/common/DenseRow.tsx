@@ -1,0 +1,109 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { layout, spacing, type ColorName } from '../../styles';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+export interface DenseRowProps {
+  title: string;
+  subtitle?: string;
+  /** Follows the subtitle in red, as in "9 days overdue". */
+  alert?: string;
+  /** An amount or a date, at the end of the first line. */
+  value?: string;
+  valueColor?: ColorName;
+  /** A status or a balance, under the value. */
+  caption?: string;
+  captionColor?: ColorName;
+  icon?: IconName;
+  iconColor?: ColorName;
+  leading?: ReactNode;
+  /** A button of its own, outside the area that `onPress` covers. */
+  action?: ReactNode;
+  onPress?(): unknown;
+}
+
+/** A two-line row for a list that can grow. Put it in a ListCard, or in a list with `isDense`. */
+export function DenseRow({
+  title,
+  subtitle,
+  alert,
+  value,
+  valueColor,
+  caption,
+  captionColor = 'textSecondary',
+  icon,
+  iconColor,
+  leading,
+  action,
+  onPress,
+}: DenseRowProps) {
+  const content = (
+    <>
+      {icon && <Icon name={icon} size={24} color={iconColor} />}
+      {leading}
+      <View style={layout.fill}>
+        <AppText variant="label" numberOfLines={1}>
+          {title}
+        </AppText>
+        <View style={styles.details}>
+          {subtitle ? (
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={1}
+              style={layout.shrink}
+            >
+              {subtitle}
+            </AppText>
+          ) : null}
+          {alert ? (
+            <AppText variant="badge" color="danger">
+              {alert}
+            </AppText>
+          ) : null}
+        </View>
+      </View>
+      <View style={styles.values}>
+        {value ? (
+          <AppText variant="label" color={valueColor}>
+            {value}
+          </AppText>
+        ) : null}
+        {caption ? (
+          <AppText variant="caption" color={captionColor}>
+            {caption}
+          </AppText>
+        ) : null}
+      </View>
+    </>
+  );
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable style={styles.content} onPress={onPress}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {action && <View style={styles.action}>{action}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 52,
+    paddingVertical: spacing.xs,
+  },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  values: { alignItems: 'flex-end', maxWidth: '50%' },
+  action: { marginStart: spacing.xs, marginEnd: -spacing.sm },
+});
