@@ -1,8 +1,14 @@
+// A searchable table has a generated `search_text` column: the `build_search_key` of its name, and then of its
+// other searchable fields. A B-tree on it finds and orders prefixes, and a pg_trgm index finds substrings.
+// Use these conditions with `queryRows` or `queryPage`: the planner needs the query's text to choose an index.
 import { normalizeDigits } from '../shared/digits.js';
-import { empty, join, sql, type Sql } from './query.js';
+import { textSortKeySchema } from '../shared/schemas.js';
+import { join, sql, type Sql } from './query.js';
+import type { PagedList } from './queryConcatenatedPage.js';
 
-export function splitSearchWords(query = ''): string[] {
-  return query.split(/\s+/).filter(Boolean);
+interface SearchedTable extends Pick<PagedList, 'columns' | 'from' | 'where'> {
+  /** Further rows to list first, such as the one whose number equals the query. */
+  exactMatch?: Sql;
 }
 
 /** Returns the number in a query such as `#1042`. A longer number, or one with a leading zero, is a phone number. */
@@ -10,27 +16,31 @@ export function parseRecordNumber(query: string): string | undefined {
   return /^#?([1-9]\d{0,6})$/.exec(normalizeDigits(query))?.[1];
 }
 
-export function buildNormalizedQuery(query: string): Sql {
-  return sql`normalize_search_text(${splitSearchWords(query).join(' ')})`;
+/** Matches when every word of `query` occurs in `column`, which holds search keys. */
+export function buildSearchCondition(column: Sql, query = ''): Sql {
+  const conditions = query
+    .split(/\s+/)
+    .filter(Boolean)
+    .map(word => sql`${column} LIKE build_search_pattern(${word})`);
+  return conditions.length > 0 ? join(conditions, ' AND ') : sql`true`;
 }
 
-/** Returns whether a trigram index can find `query`. */
-export function hasTrigram(query: string): boolean {
-  return /[\p{LC}\p{Lo}\p{Nd}]{3}/u.test(query);
-}
-
-/**
- * Returns `AND` conditions that match when every word of `query` occurs in
- * `searchColumn`, a column generated with `normalize_search_text`.
- */
-export function buildSearchConditions(
-  searchColumn: Sql,
+/** Returns the lists for `queryConcatenatedPage`: the names that start with `query`, then the other matches, each by name. */
+export function buildSearchLists(
+  { columns, from, where, exactMatch = sql`false` }: SearchedTable,
   query: string | undefined,
-): Sql {
-  // The subquery normalises each word once instead of once per row.
-  const conditions = splitSearchWords(query).map(
-    word =>
-      sql`AND strpos(${searchColumn}, (SELECT normalize_search_text(${word}))) > 0`,
-  );
-  return conditions.length > 0 ? join(conditions, ' ') : empty;
+): PagedList[] {
+  const isFirst = sql`(search_text ^@ build_search_key(${query}) OR ${exactMatch})`;
+  const isMatch = buildSearchCondition(sql`search_text`, query);
+  const conditions = query
+    ? [isFirst, sql`${isMatch} AND ${isFirst} IS NOT TRUE`]
+    : [sql`true`];
+  return conditions.map(condition => ({
+    columns,
+    from,
+    where: sql`(${where}) AND ${condition}`,
+    sortKey: sql`search_text`,
+    sortKeySchema: textSortKeySchema,
+    direction: 'ASC',
+  }));
 }

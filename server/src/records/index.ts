@@ -50,7 +50,6 @@ export {
   lockPatient,
   lockPatientForDeletion,
 } from './patients/patients.service.js';
-export { selectMatchingPatients } from './patients/patientSearch.sql.js';
 export {
   createNextRevision,
   REVISION_COLUMNS,

@@ -50,7 +50,9 @@ export const nameSchema = createRequiredTextSchema(120);
 
 export const phoneInputSchema = createTextSchema(40);
 
-export const searchQuerySchema = createTextSchema(100);
+export const searchQuerySchema = createTextSchema(100).overwrite(query =>
+  query.replace(/\p{Default_Ignorable_Code_Point}/gu, '').trim(),
+);
 
 /** The sort key of a cursor over a text column. */
 export const textSortKeySchema = z

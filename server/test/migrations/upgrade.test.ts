@@ -11,7 +11,10 @@ import { createReleasedDatabase, databaseUrl } from './releasedDatabase.js';
 // The columns whose values a migration changes or removes on purpose.
 const CHANGED_COLUMNS = {
   idempotency_keys: ['request_hash', 'response_body', 'response_ids'],
+  organisations: ['search_text'],
+  patients: ['search_text'],
   payments: ['added_discount'],
+  products: ['search_text'],
 };
 
 /** Returns the rows of every table, by table name. */
@@ -124,15 +127,23 @@ describe('the upgraded database', () => {
     expect(items).toMatchObject([{ id: labCase.id }]);
   });
 
-  it("copies each patient's search text to their invoices", () => {
-    const { invoices, patients } = upgradedTables;
-
-    expect(invoices.map(invoice => invoice.patient_search_text)).toEqual(
-      invoices.map(
-        invoice =>
-          patients.find(({ id }) => id === invoice.patient_id).search_text,
-      ),
+  it('finds a patient by the name without its spaces', async () => {
+    const { items } = await readBody(
+      clinic.get('/patients', { query: 'ليلىأحمد' }),
     );
+
+    expect(items).toMatchObject([{ name: 'ليلى أحمد' }]);
+  });
+
+  it("finds an invoice by its patient's name", async () => {
+    const [invoice] = releasedTables.invoices;
+    const { name } = releasedTables.patients.find(
+      patient => patient.id === invoice.patient_id,
+    );
+
+    const { items } = await readBody(clinic.get('/invoices', { query: name }));
+
+    expect(items.map(item => item.id)).toContain(invoice.id);
   });
 
   it('reports the money of an earlier month', async () => {

@@ -1,83 +1,49 @@
+import { empty, sql, type Database, type Sql } from '../../db/query.js';
 import {
-  empty,
-  queryRow,
-  queryRows,
-  sql,
-  type Database,
-  type Sql,
-} from '../../db/query.js';
-import { buildSearchConditions, parseRecordNumber } from '../../db/search.js';
-import {
-  buildCursorCondition,
-  buildPage,
-  decodeCursor,
-  type Page,
-  type PageRow,
-} from '../../http/pagination.js';
-import { selectMatchingPatients } from '../../records/index.js';
+  queryConcatenatedPage,
+  type PagedList,
+} from '../../db/queryConcatenatedPage.js';
+import { buildSearchCondition, parseRecordNumber } from '../../db/search.js';
+import type { Page } from '../../http/pagination.js';
 import { instantSchema } from '../../shared/schemas.js';
 import { INVOICE_COLUMNS } from './invoices.repository.js';
 import type { Invoice, InvoiceQuery } from './invoices.schemas.js';
 
-const MAX_NARROW_SEARCH_PATIENT_COUNT = 200;
+/** Fewer digits occur in too many phone numbers to identify a patient. */
+const MIN_PHONE_DIGIT_COUNT = 3;
 
-/**
- * Returns the relation of the invoices that match `query`. When few patients match, it
- * starts from them, because a scan by date could read the whole history without filling a page.
- */
-async function buildSearchSource(
-  db: Database,
-  clinicId: string,
-  query: string,
-): Promise<Sql> {
+/** Returns one condition for each group of matches: the invoice with the number in `query`, then those of matching patients. */
+function listMatchConditions(clinicId: string, query: string): Sql[] {
+  const matchesPatient = sql`
+    patients.clinic_id = ${clinicId} AND ${buildSearchCondition(sql`patients.search_text`, query)}`;
   const number = parseRecordNumber(query);
-  if (number) {
-    return sql`(SELECT * FROM invoices WHERE number = ${number})`;
+  if (!number) {
+    return [matchesPatient];
   }
-  const { patientIds, patientCount } = await queryRow<{
-    patientIds: string | null;
-    patientCount: number;
-  }>(
-    db,
-    sql`
-      SELECT array_agg(id)::text AS patient_ids, count(*)::integer AS patient_count
-      FROM (
-        SELECT id FROM ${selectMatchingPatients(clinicId, query)} AS patients LIMIT ${MAX_NARROW_SEARCH_PATIENT_COUNT + 1}
-      ) AS matches`,
-  );
-  if (patientCount > MAX_NARROW_SEARCH_PATIENT_COUNT) {
-    return sql`(SELECT * FROM invoices WHERE true ${buildSearchConditions(sql`patient_search_text`, query)})`;
+  const hasNumber = sql`invoices.number = ${number}`;
+  if (query.startsWith('#') || number.length < MIN_PHONE_DIGIT_COUNT) {
+    return [hasNumber];
   }
-  // OFFSET 0 keeps the planner from merging this into a scan by date, and SELECT from estimating each id.
-  return sql`(SELECT * FROM invoices WHERE patient_id = ANY((SELECT ${patientIds}::uuid[])::uuid[]) OFFSET 0)`;
+  return [hasNumber, sql`${matchesPatient} AND (${hasNumber}) IS NOT TRUE`];
 }
 
-export async function listInvoices(
+export function listInvoices(
   db: Database,
   clinicId: string,
-  { query, status, patientId, cursor, limit }: InvoiceQuery,
+  { query, status, patientId, ...page }: InvoiceQuery,
 ): Promise<Page<Invoice>> {
-  const position = decodeCursor(cursor, instantSchema);
-  const source = query
-    ? await buildSearchSource(db, clinicId, query)
-    : sql`invoices`;
-  // The subquery can read an index alone; the table is then read only for the page.
-  const rows = await queryRows<PageRow<Invoice>>(
-    db,
-    sql`
-      SELECT ${INVOICE_COLUMNS}, invoices.created_at AS sort_key
-      FROM (
-        SELECT id FROM ${source} AS invoices
-        WHERE clinic_id = ${clinicId}
-          ${status ? sql`AND status = ${status}` : empty}
-          ${patientId ? sql`AND patient_id = ${patientId}` : empty}
-          ${buildCursorCondition(sql`created_at, id`, 'DESC', position)}
-        ORDER BY created_at DESC, id DESC
-        LIMIT ${limit + 1}
-      ) AS page
-      JOIN invoices USING (id)
-      LEFT JOIN patients ON patients.id = invoices.patient_id
-      ORDER BY invoices.created_at DESC, invoices.id DESC`,
-  );
-  return buildPage(rows, limit);
+  const conditions = query ? listMatchConditions(clinicId, query) : [sql`true`];
+  const lists = conditions.map((condition): PagedList => ({
+    columns: INVOICE_COLUMNS,
+    from: sql`invoices LEFT JOIN patients ON patients.id = invoices.patient_id`,
+    where: sql`
+        invoices.clinic_id = ${clinicId} AND ${condition}
+        ${status ? sql`AND invoices.status = ${status}` : empty}
+        ${patientId ? sql`AND invoices.patient_id = ${patientId}` : empty}`,
+    sortKey: sql`invoices.created_at`,
+    sortKeySchema: instantSchema,
+    id: sql`invoices.id`,
+    direction: 'DESC',
+  }));
+  return queryConcatenatedPage<Invoice>(db, lists, page);
 }

@@ -1,5 +1,5 @@
 import { empty, sql, type Sql } from '../../db/query.js';
-import { buildSearchConditions } from '../../db/search.js';
+import { buildSearchCondition } from '../../db/search.js';
 import type { ExploreFilters, MapBounds } from './explore.schemas.js';
 
 function buildBoundsConditions({
@@ -25,6 +25,6 @@ export function buildExploreConditions(
     published
     AND country = ${country ?? sql`(SELECT users.country FROM users WHERE users.id = ${userId})`}
     ${type ? sql`AND type = ${type}` : empty}
-    ${buildSearchConditions(sql`search_text`, query)}
+    AND ${buildSearchCondition(sql`search_text`, query)}
     ${buildBoundsConditions(bounds)}`;
 }

@@ -1,13 +1,12 @@
 import { z } from 'zod';
 import {
-  empty,
   queryOptionalRow,
   queryRows,
   sql,
   type Database,
-  type Sql,
 } from '../../db/query.js';
-import { buildNormalizedQuery, hasTrigram } from '../../db/search.js';
+import { queryConcatenatedPage } from '../../db/queryConcatenatedPage.js';
+import { buildSearchLists } from '../../db/search.js';
 import {
   buildCursorCondition,
   buildPage,
@@ -34,63 +33,58 @@ const LISTING_COLUMNS = sql`
 // Longer than any chord of the unit sphere, so that organisations without a pin sort last.
 const UNKNOWN_CHORD = 3;
 
-function selectMatchesByName(
-  conditions: Sql,
-  { cursor, limit }: ListingQuery,
-): Sql {
-  const position = decodeCursor(cursor, textSortKeySchema);
-  return sql`
-    SELECT id, search_text AS sort_key, NULL AS distance_km
-    FROM organisations
-    WHERE ${conditions}
-      ${buildCursorCondition(sql`search_text, id`, 'ASC', position)}
-    ORDER BY search_text, id
-    LIMIT ${limit + 1}`;
+function listByName(
+  db: Database,
+  userId: string,
+  { query, cursor, limit, ...filters }: ListingQuery,
+): Promise<Page<Listing>> {
+  const lists = buildSearchLists(
+    {
+      columns: sql`${LISTING_COLUMNS}, NULL AS distance_km`,
+      from: sql`organisations`,
+      where: buildExploreConditions(userId, filters),
+    },
+    query,
+  );
+  return queryConcatenatedPage<Listing>(db, lists, { cursor, limit });
 }
 
-function selectMatchesByDistance(
-  conditions: Sql,
-  { lat, lng, cursor, limit }: ListingQuery,
-): Sql {
+/** Does not use `queryPage`, because a nearest-neighbour scan takes one sort key. The outer query breaks ties by id. */
+async function listByDistance(
+  db: Database,
+  userId: string,
+  { lat, lng, cursor, limit, ...filters }: ListingQuery,
+): Promise<Page<Listing>> {
   const position = decodeCursor(cursor, z.coerce.number());
   const chord = sql`sphere_point <-> (SELECT get_sphere_point(${lat}, ${lng}))`;
   const sortKey = sql`coalesce(${chord}, ${UNKNOWN_CHORD})`;
-  // A nearest-neighbour scan takes one sort key. WITH TIES lets the caller break ties by id.
-  return sql`
-    SELECT id, ${sortKey} AS sort_key, convert_chord_to_km(${chord}) AS distance_km
-    FROM organisations
-    WHERE ${conditions}
-      ${buildCursorCondition(sql`${sortKey}, id`, 'ASC', position)}
-    ORDER BY ${chord}
-    FETCH FIRST ${limit + 1} ROWS WITH TIES`;
-}
-
-/** Implied by the search conditions. It lets the planner find a rare word without reading the whole country. */
-function buildTrigramCondition(query = ''): Sql {
-  const text = buildNormalizedQuery(query);
-  return hasTrigram(query)
-    ? sql`AND list_directory_trigram_keys(search_text) @> list_directory_trigram_keys(${text})`
-    : empty;
-}
-
-export async function listListings(
-  db: Database,
-  userId: string,
-  query: ListingQuery,
-): Promise<Page<Listing>> {
-  const selectMatches =
-    query.lat === undefined ? selectMatchesByName : selectMatchesByDistance;
-  const conditions = sql`${buildExploreConditions(userId, query)} ${buildTrigramCondition(query.query)}`;
   const rows = await queryRows<PageRow<Listing>>(
     db,
     sql`
       SELECT ${LISTING_COLUMNS}, distance_km, sort_key
-      FROM (${selectMatches(conditions, query)}) matches
+      FROM (
+        SELECT id, ${sortKey} AS sort_key, convert_chord_to_km(${chord}) AS distance_km
+        FROM organisations
+        WHERE ${buildExploreConditions(userId, filters)}
+          ${buildCursorCondition(sql`${sortKey}, id`, 'ASC', position)}
+        ORDER BY ${chord}
+        FETCH FIRST ${limit + 1} ROWS WITH TIES
+      ) matches
       JOIN organisations USING (id)
       ORDER BY sort_key, id
-      LIMIT ${query.limit + 1}`,
+      LIMIT ${limit + 1}`,
   );
-  return buildPage(rows, query.limit);
+  return buildPage(rows, limit);
+}
+
+export function listListings(
+  db: Database,
+  userId: string,
+  query: ListingQuery,
+): Promise<Page<Listing>> {
+  return query.lat === undefined
+    ? listByName(db, userId, query)
+    : listByDistance(db, userId, query);
 }
 
 export function findListing(

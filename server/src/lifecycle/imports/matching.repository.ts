@@ -33,7 +33,7 @@ export async function listNameKeys(
   const rows = await queryRows<{ nameKey: string }>(
     db,
     sql`
-      SELECT replace(normalize_search_text(name), ' ', '') AS name_key
+      SELECT build_search_key(name) AS name_key
       FROM unnest(${names}::text[]) WITH ORDINALITY AS names (name, name_index)
       ORDER BY name_index`,
   );

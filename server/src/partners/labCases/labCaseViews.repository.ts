@@ -10,19 +10,9 @@ import {
   type Database,
   type Sql,
 } from '../../db/query.js';
-import {
-  buildNormalizedQuery,
-  buildSearchConditions,
-  hasTrigram,
-  parseRecordNumber,
-} from '../../db/search.js';
-import {
-  buildCursorCondition,
-  buildPage,
-  decodeCursor,
-  type Page,
-  type PageRow,
-} from '../../http/pagination.js';
+import { queryPage } from '../../db/queryPage.js';
+import { buildSearchCondition, parseRecordNumber } from '../../db/search.js';
+import type { Page } from '../../http/pagination.js';
 import { dateSchema, instantSchema } from '../../shared/schemas.js';
 import { getLocalDate, getMonthRange } from '../../shared/time.js';
 import type {
@@ -32,9 +22,9 @@ import type {
 } from './labCases.schemas.js';
 
 interface SortOrder {
-  column: Sql;
-  schema: z.ZodType<string>;
-  isAscending: boolean;
+  sortKey: Sql;
+  sortKeySchema: z.ZodType<string>;
+  direction: 'ASC' | 'DESC';
 }
 
 /** Returns the column of `lab_cases` that holds the viewer, and the one that holds the other party. */
@@ -84,39 +74,32 @@ export const CASE_TABLES = sql`
   LEFT JOIN patients ON patients.id = patient_id`;
 
 /** Matches the case's number or the patient's name, but no phone or file number, which a provider must not probe. */
-function buildQueryConditions(
-  viewer: OrganisationSettings,
-  query: string,
-): Sql {
+function buildQueryCondition(query: string): Sql {
   const number = parseRecordNumber(query);
-  if (number) {
-    return sql`AND number = ${number}`;
-  }
-  const { viewerColumn } = getPartyColumns(viewer);
-  const trigramCondition = sql`
-    AND list_trigram_keys(${viewerColumn}, patient_name_key) @> list_trigram_keys(${viewer.id}, ${buildNormalizedQuery(query)})`;
-  return sql`${buildSearchConditions(sql`patient_name_key`, query)} ${hasTrigram(query) ? trigramCondition : empty}`;
+  return number
+    ? sql`number = ${number}`
+    : buildSearchCondition(sql`patients.name_key`, query);
 }
 
 function getSortOrder({ status, deliveredMonth }: LabCaseQuery): SortOrder {
   if (deliveredMonth) {
     return {
-      column: sql`delivered_at`,
-      schema: instantSchema,
-      isAscending: true,
+      sortKey: sql`delivered_at`,
+      sortKeySchema: instantSchema,
+      direction: 'ASC',
     };
   }
   if (status) {
     return {
-      column: sql`due_date`,
-      schema: dateSchema,
-      isAscending: status !== 'delivered',
+      sortKey: sql`due_date`,
+      sortKeySchema: dateSchema,
+      direction: status === 'delivered' ? 'DESC' : 'ASC',
     };
   }
   return {
-    column: sql`lab_cases.created_at`,
-    schema: instantSchema,
-    isAscending: false,
+    sortKey: sql`lab_cases.created_at`,
+    sortKeySchema: instantSchema,
+    direction: 'DESC',
   };
 }
 
@@ -145,35 +128,26 @@ function buildFilters(
     ${partnerId ? sql`AND ${partnerColumn} = ${partnerId}` : empty}
     ${externalProviderName ? sql`AND normalize_search_text(external_provider_name) = normalize_search_text(${externalProviderName})` : empty}
     ${deliveredMonth ? sql`AND ${buildDeliveredInMonthCondition(deliveredMonth, viewer.timeZone)}` : empty}
-    ${query ? buildQueryConditions(viewer, query) : empty}`;
+    ${query ? sql`AND ${buildQueryCondition(query)}` : empty}`;
 }
 
-export async function listLabCases(
+export function listLabCases(
   db: Database,
   viewer: OrganisationSettings,
   query: LabCaseQuery,
   now: Date,
 ): Promise<Page<LabCase>> {
-  const { column, schema, isAscending } = getSortOrder(query);
-  const direction = isAscending ? sql`ASC` : sql`DESC`;
-  const position = decodeCursor(query.cursor, schema);
-  const order = sql`${column} ${direction}, lab_cases.id ${direction}`;
-  // The subquery selects the page, so that only its rows are joined.
-  const rows = await queryRows<PageRow<LabCase>>(
+  return queryPage<LabCase>(
     db,
-    sql`
-      SELECT ${buildCaseColumns(viewer, now)}, ${column} AS sort_key
-      FROM ${CASE_TABLES}
-      WHERE lab_cases.id = ANY(ARRAY(
-        SELECT id FROM lab_cases
-        WHERE ${buildFilters(viewer, query)}
-          ${buildCursorCondition(sql`${column}, id`, isAscending ? 'ASC' : 'DESC', position)}
-        ORDER BY ${order}
-        LIMIT ${query.limit + 1}
-      ))
-      ORDER BY ${order}`,
+    {
+      columns: buildCaseColumns(viewer, now),
+      from: CASE_TABLES,
+      where: buildFilters(viewer, query),
+      id: sql`lab_cases.id`,
+      ...getSortOrder(query),
+    },
+    query,
   );
-  return buildPage(rows, query.limit);
 }
 
 export function findLabCase(

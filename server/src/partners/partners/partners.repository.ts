@@ -1,21 +1,13 @@
+import { z } from 'zod';
 import type { OrganisationSettings } from '../../accounts/index.js';
+import { empty, queryOptionalRow, sql, type Database } from '../../db/query.js';
+import { queryColumn } from '../../db/queryColumn.js';
 import {
-  empty,
-  queryOptionalRow,
-  queryRows,
-  sql,
-  type Database,
-  type Sql,
-} from '../../db/query.js';
-import { buildSearchConditions } from '../../db/search.js';
-import {
-  buildCursorCondition,
-  buildPage,
-  decodeCursor,
-  type Page,
-  type PageRow,
-} from '../../http/pagination.js';
-import { textSortKeySchema } from '../../shared/schemas.js';
+  queryConcatenatedPage,
+  type PagedList,
+} from '../../db/queryConcatenatedPage.js';
+import { buildSearchCondition, buildSearchLists } from '../../db/search.js';
+import type { Page } from '../../http/pagination.js';
 import type {
   ListedPartner,
   Partner,
@@ -28,59 +20,60 @@ const RECENT_RECORD_COUNT = 200;
 const PARTNER_COLUMNS = sql`id, type, name, city, phone, currency, fraction_digits`;
 const IS_PUBLISHED_PARTNER = sql`published AND type IN ('lab', 'imaging', 'store')`;
 
+/** Returns the partners of the clinic's latest cases, price requests and orders, latest first. */
+function listRecentPartnerIds(
+  db: Database,
+  clinicId: string,
+): Promise<string[]> {
+  return queryColumn(
+    db,
+    sql`
+      SELECT partner_id
+      FROM (
+        (SELECT provider_org_id, created_at FROM lab_cases WHERE clinic_id = ${clinicId}
+          ORDER BY created_at DESC LIMIT ${RECENT_RECORD_COUNT})
+        UNION ALL
+        (SELECT to_org_id, created_at FROM price_requests WHERE from_clinic_id = ${clinicId}
+          ORDER BY created_at DESC LIMIT ${RECENT_RECORD_COUNT})
+        UNION ALL
+        (SELECT store_id, created_at FROM orders WHERE clinic_id = ${clinicId}
+          ORDER BY created_at DESC LIMIT ${RECENT_RECORD_COUNT})
+      ) records (partner_id, created_at)
+      WHERE partner_id IS NOT NULL
+      GROUP BY partner_id
+      ORDER BY max(created_at) DESC, (SELECT search_text FROM organisations WHERE id = partner_id), partner_id`,
+  );
+}
+
 /** Lists the recent partners, latest first, and then the others by name. */
 export async function listPartners(
   db: Database,
   clinic: OrganisationSettings,
-  { type, query, cursor, limit }: PartnerQuery,
+  { type, query, ...page }: PartnerQuery,
 ): Promise<Page<ListedPartner>> {
-  const position = decodeCursor(cursor, textSortKeySchema);
-
-  function selectMatches(tables: Sql, rank: Sql): Sql {
-    const sortKey = sql`(${rank} || search_text) COLLATE "C"`;
-    return sql`
-      SELECT id, ${sortKey} AS sort_key FROM ${tables}
-      WHERE country = ${clinic.country} AND ${IS_PUBLISHED_PARTNER}
-        ${type ? sql`AND type = ${type}` : empty}
-        ${buildSearchConditions(sql`search_text`, query)}
-        ${buildCursorCondition(sql`${sortKey}, id`, 'ASC', position)}`;
-  }
-
-  const rows = await queryRows<PageRow<ListedPartner>>(
-    db,
-    sql`
-      WITH exchanges (partner_id, created_at) AS (
-        (SELECT provider_org_id, created_at FROM lab_cases WHERE clinic_id = ${clinic.id}
-          ORDER BY created_at DESC LIMIT ${RECENT_RECORD_COUNT})
-        UNION ALL
-        (SELECT to_org_id, created_at FROM price_requests WHERE from_clinic_id = ${clinic.id}
-          ORDER BY created_at DESC LIMIT ${RECENT_RECORD_COUNT})
-        UNION ALL
-        (SELECT store_id, created_at FROM orders WHERE clinic_id = ${clinic.id}
-          ORDER BY created_at DESC LIMIT ${RECENT_RECORD_COUNT})
-      ), recent AS (
-        SELECT partner_id, rank() OVER (ORDER BY max(created_at) DESC) AS recency_rank
-        FROM exchanges
-        WHERE partner_id IS NOT NULL
-        GROUP BY partner_id
-      ), matches AS (
-        ${selectMatches(sql`recent JOIN organisations ON id = partner_id`, sql`to_char(recency_rank, 'FM0000')`)}
-          -- Makes the planner look these few up by id.
-          AND id = ANY(ARRAY(SELECT partner_id FROM recent))
-        UNION ALL (
-          ${selectMatches(sql`organisations`, sql`'9999'`)}
-            AND id NOT IN (SELECT partner_id FROM recent)
-          ORDER BY search_text, id
-          LIMIT ${limit + 1}
-        )
-      )
-      SELECT ${PARTNER_COLUMNS}, id IN (SELECT partner_id FROM recent) AS is_recent, sort_key
-      FROM matches
-      JOIN organisations USING (id)
-      ORDER BY sort_key, id
-      LIMIT ${limit + 1}`,
+  const recentIds = await listRecentPartnerIds(db, clinic.id);
+  const isRecent = sql`id = ANY(${recentIds})`;
+  const columns = sql`${PARTNER_COLUMNS}, ${isRecent} AS is_recent`;
+  const from = sql`organisations`;
+  const isListed = sql`
+    country = ${clinic.country} AND ${IS_PUBLISHED_PARTNER} ${type ? sql`AND type = ${type}` : empty}`;
+  const recentList: PagedList = {
+    columns,
+    from,
+    where: sql`${isListed} AND ${isRecent} AND ${buildSearchCondition(sql`search_text`, query)}`,
+    sortKey: sql`array_position(${recentIds}::uuid[], id)`,
+    sortKeySchema: z.coerce.number().pipe(z.int32()),
+    direction: 'ASC',
+  };
+  const otherLists = buildSearchLists(
+    { columns, from, where: sql`${isListed} AND NOT ${isRecent}` },
+    query,
   );
-  return buildPage(rows, limit);
+  return queryConcatenatedPage<ListedPartner>(
+    db,
+    [recentList, ...otherLists],
+    page,
+  );
 }
 
 export function findPartner(

@@ -8,14 +8,9 @@ import {
   sql,
   type Database,
 } from '../../db/query.js';
-import { buildSearchConditions } from '../../db/search.js';
-import {
-  buildCursorCondition,
-  buildPage,
-  decodeCursor,
-  type Page,
-  type PageRow,
-} from '../../http/pagination.js';
+import { queryConcatenatedPage } from '../../db/queryConcatenatedPage.js';
+import { buildSearchLists } from '../../db/search.js';
+import type { Page } from '../../http/pagination.js';
 import { textSortKeySchema } from '../../shared/schemas.js';
 import type {
   CatalogueQuery,
@@ -26,33 +21,24 @@ import type {
 
 const PRODUCT_COLUMNS = sql`id, store_id, sku, name, price, stock, low_stock_threshold, photo_file_id`;
 
-export async function listProducts(
+export function listProducts(
   db: Database,
   storeId: string,
-  { query, stockLevel, ids, cursor, limit }: ProductQuery & CatalogueQuery,
+  { query, stockLevel, ids, ...page }: ProductQuery & CatalogueQuery,
 ): Promise<Page<Product>> {
-  const position = decodeCursor(cursor, textSortKeySchema);
-  // A search reads only the index in the subquery; the table is read for the matches alone.
-  const rows = await queryRows<PageRow<Product>>(
-    db,
-    sql`
-      SELECT ${PRODUCT_COLUMNS}, sort_key
-      FROM (
-        SELECT id, search_text AS sort_key
-        FROM products
-        WHERE store_id = ${storeId}
-          ${buildSearchConditions(sql`search_text`, query)}
-          ${stockLevel ? sql`AND stock <= low_stock_threshold` : empty}
-          ${stockLevel === 'out' ? sql`AND stock = 0` : empty}
-          ${ids ? sql`AND id = ANY(${ids})` : empty}
-          ${buildCursorCondition(sql`search_text, id`, 'ASC', position)}
-        ORDER BY search_text, id
-        LIMIT ${limit + 1}
-      ) matches
-      JOIN products USING (id)
-      ORDER BY sort_key, id`,
+  const lists = buildSearchLists(
+    {
+      columns: PRODUCT_COLUMNS,
+      from: sql`products`,
+      where: sql`
+        store_id = ${storeId}
+        ${stockLevel ? sql`AND stock <= low_stock_threshold` : empty}
+        ${stockLevel === 'out' ? sql`AND stock = 0` : empty}
+        ${ids ? sql`AND id = ANY(${ids})` : empty}`,
+    },
+    query,
   );
-  return buildPage(rows, limit);
+  return queryConcatenatedPage<Product>(db, lists, page);
 }
 
 export function findProduct(

@@ -28,7 +28,7 @@ export function listLikelyDuplicates(
     sql`
       SELECT ${PATIENT_COLUMNS} FROM patients
       WHERE clinic_id = ${clinicId}
-        AND name_key = replace(normalize_search_text(${values.name}), ' ', '')
+        AND name_key = build_search_key(${values.name})
         AND coalesce(birth_date = ${values.birthDate}, phone = ${values.phone}, true)
       ORDER BY created_at DESC
       LIMIT 5`,

@@ -41,7 +41,7 @@ function buildColumns(now: Date): Sql {
     patients.id IS NULL AND EXISTS (
       SELECT 1 FROM patients namesakes
       WHERE namesakes.clinic_id = requests.clinic_id
-        AND namesakes.name_key = replace(normalize_search_text(${PERSON_NAME}), ' ', '')
+        AND namesakes.name_key = build_search_key(${PERSON_NAME})
     ) AS has_namesake,
     (
       SELECT dentist_user_id FROM appointments

@@ -5,7 +5,7 @@ import {
   createIssuedInvoice,
   createTestPatient,
 } from '../../support/clinicRecords.js';
-import { queryDatabase } from '../../support/server.js';
+import { clock, queryDatabase } from '../../support/server.js';
 
 let clinic;
 
@@ -29,21 +29,45 @@ it.each([
   ['hassan mo', ['1']],
   ['احمد', ['2']],
   ['0111222', ['1']],
+  ['3334', ['1']],
+  ['٣٣٣٤', ['1']],
+  ['#3334', []],
   ['2', ['2']],
+  ['2\ufe0f', ['2']],
   ['#٢', ['2']],
   ['99999999999', []],
 ])('finds the invoices for "%s"', async (query, expectedNumbers) => {
   expect(await searchNumbers(clinic, { query })).toEqual(expectedNumbers);
 });
 
-describe('when hundreds of patients match', () => {
+it('lists the invoice with the number before those whose phone has its digits', async () => {
+  await queryDatabase(
+    'UPDATE invoice_counters SET last_number = 333 WHERE clinic_id = $1',
+    [clinic.id],
+  );
+  const otherPatient = await createTestPatient(clinic, {
+    name: 'Hoda Adel',
+    phone: '01000000001',
+  });
+  await createIssuedInvoice(clinic, { patientId: otherPatient.id });
+  clock.advanceTime({ minutes: 1 });
+  const patient = await createTestPatient(clinic, {
+    name: 'Ziad Ali',
+    phone: '01000000334',
+  });
+  await createIssuedInvoice(clinic, { patientId: patient.id });
+
+  expect(await searchNumbers(clinic, { query: '334' })).toEqual([
+    '334',
+    '335',
+    '1',
+  ]);
+});
+
+describe("a search by the patient's name", () => {
   let invoice;
 
   beforeEach(async () => {
-    await queryDatabase(
-      "INSERT INTO patients (clinic_id, name) SELECT $1, 'Mona Adel' FROM generate_series(1, 300)",
-      [clinic.id],
-    );
     [invoice] = (await readBody(clinic.get('/invoices', { query: '1' }))).items;
   });
 

@@ -31,6 +31,16 @@ it('omits an unpublished organisation', async () => {
   expect(await listNames()).toEqual(['Published']);
 });
 
+it('lists the names that start with the query first, across pages', async () => {
+  await createListedOrganisation('Al Nour Dental');
+  await createListedOrganisation('Adel Al-Nour');
+
+  expect(await listNames({ query: 'alnour', limit: 1 })).toEqual([
+    'Al Nour Dental',
+    'Adel Al-Nour',
+  ]);
+});
+
 it("defaults to the user's country", async () => {
   await createListedOrganisation('Cairo Clinic');
   await createListedOrganisation('Amman Clinic', { country: 'JO' });

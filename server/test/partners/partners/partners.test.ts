@@ -73,6 +73,12 @@ it('lists recent partners first, latest first', async () => {
   ]);
 });
 
+it('omits a recent partner that does not match the query', async () => {
+  await createTestLabCase(clinic, deltaLab);
+
+  expect(await listPartnerNames({ query: 'apexlab' })).toEqual(['Apex Lab']);
+});
+
 it('counts a store as recent after an order', async () => {
   const product = await readBody(
     store.post('/products', {

@@ -2,6 +2,7 @@ import { expect, it } from 'vitest';
 import { createTestClinic } from '../../support/accounts.js';
 import { readBody } from '../../support/client.js';
 import { createTestPatient } from '../../support/clinicRecords.js';
+import { queryDatabase } from '../../support/server.js';
 
 const clinic = await createTestClinic();
 await createTestPatient(clinic, { name: 'Chloé Dupont', phone: '01001234567' });
@@ -44,6 +45,7 @@ it.each([
   ['an international phone number', '+20 100 123 4567', 'Chloé Dupont'],
   ['a phone number with the 00 prefix', '00201001234567', 'Chloé Dupont'],
   ['Arabic-Indic digits', '٤٥٦٧', 'Chloé Dupont'],
+  ['a query with an invisible character', '0100\ufe0f123', 'Chloé Dupont'],
   ['parts of three words', 'صطفى اطم براهيم', 'فاطمة إبراهيم مصطفى'],
   ['a file number', 'a-0093', 'فاطمة إبراهيم مصطفى'],
 ])('matches %s', async (_description, query, expectedName) => {
@@ -76,11 +78,50 @@ it('lists the names that start with the query first', async () => {
   ]);
 });
 
-it('lists a match at the start of a word before one within a word', async () => {
-  const names = ['Ziad Ali', 'Adel Khalil'];
+it('lists the other matches by name', async () => {
+  const otherClinic = await createClinicWithPatients([
+    'Ziad Ali',
+    'Adel Khalil',
+  ]);
+
+  expect(await searchNames('ali', otherClinic)).toEqual([
+    'Adel Khalil',
+    'Ziad Ali',
+  ]);
+});
+
+it.each([
+  ['عبدالله', 'محمد عبد الله'],
+  ['عبد الله', 'محمد عبدالله'],
+  ['abdelrahman', 'Omar Abdel Rahman'],
+  ['abdelrahman', 'Omar Abdel-Rahman'],
+  ['Abdel-Rahman', 'Omar Abdel Rahman'],
+  ['abdel rahman', 'Omar Abdelrahman'],
+])('ignores spaces and hyphens: "%s" finds "%s"', async (query, name) => {
+  const otherClinic = await createClinicWithPatients([name]);
+
+  expect(await searchNames(query, otherClinic)).toEqual([name]);
+});
+
+it('ignores spaces when it decides which names start with the query', async () => {
+  const names = ['Abdelrahman Zaki', 'Abbas Abdel Rahman'];
   const otherClinic = await createClinicWithPatients(names);
 
-  expect(await searchNames('ali', otherClinic)).toEqual(names);
+  expect(await searchNames('abdel rahman', otherClinic)).toEqual(names);
+});
+
+it('removes every invisible character and space from a search key', async () => {
+  const ignoredCharacters = Array.from({ length: 0x110000 }, (_, codePoint) =>
+    String.fromCodePoint(codePoint),
+  ).filter(character =>
+    /[\p{Default_Ignorable_Code_Point}\p{White_Space}]/u.test(character),
+  );
+
+  const rows = await queryDatabase('SELECT build_search_key($1) AS key', [
+    `Mo${ignoredCharacters.join('')}na`,
+  ]);
+
+  expect(rows).toEqual([{ key: 'mona' }]);
 });
 
 it('lists a file number before the longer ones that start with it', async () => {
@@ -97,25 +138,36 @@ it('lists a file number before the longer ones that start with it', async () => 
   ]);
 });
 
-it('matches a word longer than its sort key', async () => {
-  const name = 'Hubert Wolfeschlegelsteinhausen';
-  const otherClinic = await createClinicWithPatients([name]);
+it('returns no cursor when the names that start with the query fill the only page', async () => {
+  const page = await readBody(
+    clinic.get('/patients', { query: 'chloe', limit: 1 }),
+  );
 
-  expect(await searchNames('Wolfeschlegelsteinhausen', otherClinic)).toEqual([
-    name,
-  ]);
+  expect(page).toMatchObject({
+    items: [{ name: 'Chloé Dupont' }],
+    nextCursor: null,
+  });
+});
+
+it('rejects a cursor into a group of matches that does not exist', async () => {
+  const response = await clinic.get('/patients', {
+    query: 'chloe',
+    cursor: '2.',
+  });
+
+  expect(response.status).toBe(422);
 });
 
 it.each([1, 2, 3])('returns each match once in pages of %i', async limit => {
   const names = [
     'Omar Ali',
     'Omar Omar',
-    'Sara Omar Omar',
-    'Ziad Omar',
-    'Hoda Ali Omar',
-    'Dina Ali Zaki Omar',
     'Adel Ali Zaki Sami Omar',
     'Aya Elomari',
+    'Dina Ali Zaki Omar',
+    'Hoda Ali Omar',
+    'Sara Omar Omar',
+    'Ziad Omar',
   ];
   const otherClinic = await createClinicWithPatients(names);
 
