@@ -91,7 +91,23 @@ describe('a failed save', () => {
     ).toBeVisible();
   });
 
-  it('shows the wait of a 429', async () => {
+  it('falls back to the message of the HTTP status for an unknown code', async () => {
+    await savePatient({ status: 409, code: 'code_of_a_later_release' });
+
+    expect(await screen.findByText(/^Someone changed this at the same time/)).toBeVisible();
+  });
+
+  it('falls back to the general field message for an unknown field code', async () => {
+    await savePatient({
+      status: 422,
+      code: 'validation_failed',
+      errors: [{ field: 'name', code: 'code_of_a_later_release' }],
+    });
+
+    expect(await screen.findByText('Check this value.')).toBeVisible();
+  });
+
+  it('shows the retry delay of a 429', async () => {
     await savePatient({
       status: 429,
       code: 'rate_limited',
@@ -103,7 +119,7 @@ describe('a failed save', () => {
     ).toBeVisible();
   });
 
-  it('says when an earlier save had succeeded', async () => {
+  it('reports that an earlier save succeeded', async () => {
     await savePatient({ status: 422, code: 'idempotency_key_reused' });
 
     expect(

@@ -1,7 +1,19 @@
 import type { NotificationDefinitions } from '../components/Notification/notificationDefinition';
-import { areas } from './areas';
+import { academyArea } from './areas/academy';
+import { casesArea } from './areas/cases';
+import { organisationsArea } from './areas/organisations';
+import { patientViewArea } from './areas/patientView';
+import { scheduleArea } from './areas/schedule';
+import { settingsArea } from './areas/settings';
+import { storeArea } from './areas/store';
 
-export const notificationDefinitions: NotificationDefinitions =
-  Object.fromEntries(
-    areas.flatMap(area => Object.entries(area.notifications ?? {})),
-  );
+/** `Required` fails the type check when a code of openapi.json has no definition. */
+export const notificationDefinitions: Required<NotificationDefinitions> = {
+...academyArea.notifications,
+...casesArea.notifications,
+...organisationsArea.notifications,
+...patientViewArea.notifications,
+...scheduleArea.notifications,
+...settingsArea.notifications,
+...storeArea.notifications,
+};

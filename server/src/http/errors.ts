@@ -1,20 +1,28 @@
 import { z } from 'zod';
+import {
+  errorCodeSchema,
+  fieldErrorCodeSchema,
+  type ErrorCode,
+  type FieldErrorCode,
+} from './errorCodes.js';
 
 const fieldErrorSchema = z
-  .object({ field: z.string(), code: z.string() })
+  .object({ field: z.string(), code: fieldErrorCodeSchema })
   .meta({ id: 'FieldError' });
 
 export const problemSchema = z
   .object({
     title: z.string(),
     status: z.int(),
-    code: z.string(),
+    code: errorCodeSchema,
     detail: z.string(),
     errors: z.array(fieldErrorSchema).optional(),
     params: z
       .record(z.string(), z.union([z.string(), z.number()]))
       .optional()
-      .meta({ description: 'Values that a client needs to word the error.' }),
+      .meta({
+        description: 'The values that the message of the code interpolates.',
+      }),
   })
   .meta({ id: 'Problem' });
 
@@ -23,7 +31,7 @@ export type Problem = z.output<typeof problemSchema>;
 export class HttpError extends Error {
   constructor(
     readonly status: number,
-    readonly code: string,
+    readonly code: ErrorCode,
     detail: string,
     readonly extensions: Pick<Problem, 'errors' | 'params'> = {},
   ) {
@@ -42,7 +50,7 @@ export class UnauthorizedError extends HttpError {
 }
 
 export class ForbiddenError extends HttpError {
-  constructor(detail: string, code = 'forbidden') {
+  constructor(detail: string, code: ErrorCode = 'forbidden') {
     super(403, code, detail);
   }
 }
@@ -54,7 +62,7 @@ export class NotFoundError extends HttpError {
 }
 
 export class ConflictError extends HttpError {
-  constructor(code: string, detail: string, params?: Problem['params']) {
+  constructor(code: ErrorCode, detail: string, params?: Problem['params']) {
     super(409, code, detail, { params });
   }
 }
@@ -63,7 +71,7 @@ export class ConflictError extends HttpError {
 export class InvalidFieldError extends HttpError {
   constructor(
     field: string,
-    code: string,
+    code: FieldErrorCode,
     detail: string,
     params?: Problem['params'],
   ) {
@@ -77,7 +85,7 @@ export class InvalidFieldError extends HttpError {
 export class TooManyRequestsError extends HttpError {
   readonly retryAfterSeconds: number;
 
-  constructor(code: string, retryAfterMs: number) {
+  constructor(code: ErrorCode, retryAfterMs: number) {
     const retryAfterSeconds = Math.max(1, Math.ceil(retryAfterMs / 1000));
     super(429, code, `retry after ${retryAfterSeconds} seconds`, {
       params: { retryAfterSeconds },
@@ -96,7 +104,7 @@ export function requireFound<Value>(
   return value;
 }
 
-/** Throws a 409 unless a list of `count` records has room for another. */
+/** Throws a 409 when `count` has reached `limit`. */
 export function assertBelowLimit(
   count: number,
   limit: number,

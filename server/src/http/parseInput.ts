@@ -1,11 +1,13 @@
 import type { z } from 'zod';
+import { fieldErrorCodeSchema, type FieldErrorCode } from './errorCodes.js';
 import { HttpError } from './errors.js';
 
 const MAX_REPORTED_ISSUE_COUNT = 50;
 
-function getFieldErrorCode(issue: z.core.$ZodIssue): string {
+function getFieldErrorCode(issue: z.core.$ZodIssue): FieldErrorCode {
+  // A refinement sets its own code with `params: { code }`.
   if (issue.code === 'custom' && typeof issue.params?.code === 'string') {
-    return issue.params.code;
+    return fieldErrorCodeSchema.parse(issue.params.code);
   }
   if (issue.input === undefined || issue.input === '') {
     return 'required';

@@ -1,5 +1,6 @@
 import { isSupportedCountry } from 'libphonenumber-js';
 import { z } from 'zod';
+import type { FieldErrorCode } from '../http/errorCodes.js';
 import { normalizeDigits } from './digits.js';
 
 // PostgreSQL rejects NUL in text, and unpaired surrogates in json.
@@ -28,19 +29,19 @@ function getDecomposedSize(text: string): number {
   return Buffer.byteLength(text.normalize('NFKD'));
 }
 
-/** Trimmed text with something to show: pasted direction marks alone count as empty. */
+/** Trimmed text with at least one visible character. Text of only direction marks counts as empty. */
 export function createRequiredTextSchema(maxLength: number) {
   return createTextSchema(maxLength)
     .min(1, { abort: true })
     .refine(text => VISIBLE_CHARACTER.test(text), {
       error: 'must contain a visible character',
-      params: { code: 'required' },
+      params: { code: 'required' satisfies FieldErrorCode },
     })
     .refine(
       text => getDecomposedSize(text) <= maxLength * MAX_BYTES_PER_CHARACTER,
       {
         error: 'must not decompose into much longer text',
-        params: { code: 'too_long' },
+        params: { code: 'too_long' satisfies FieldErrorCode },
         when: ({ issues }) => issues.length === 0,
       },
     );
@@ -108,7 +109,7 @@ export const positiveAmountInputSchema = amountInputSchema.refine(
   amount => Number(amount) !== 0,
   {
     error: 'must be greater than 0',
-    params: { code: 'not_positive' },
+    params: { code: 'not_positive' satisfies FieldErrorCode },
   },
 );
 

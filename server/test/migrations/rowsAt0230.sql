@@ -82,7 +82,7 @@ BEGIN
   INSERT INTO booking_requests (clinic_id, user_id, reason, preferred_date, created_at, expires_at)
   VALUES (clinic, guardian, 'Check-up', '2027-02-01', instant, expiry);
   INSERT INTO notifications (user_id, patient_id, code, record_id, params, created_at, sequence_number)
-  VALUES (guardian, patient, 'appointment_booked', appointment, '{"clinicName":"Nile Smile Clinic"}', instant, 1);
+  VALUES (guardian, patient, 'appointment_moved', appointment, '{"clinicName":"Nile Smile Clinic"}', instant, 1);
   INSERT INTO notification_counters VALUES (guardian, 1);
 
   INSERT INTO lab_cases (id, clinic_id, provider_org_id, patient_id, kind, number, teeth, instructions, due_date, price, currency, fraction_digits, created_at)

@@ -19,8 +19,14 @@ export async function listNotificationCodes(user) {
   return notifications.map(notification => notification.code);
 }
 
-export function buildNotification(code = 'test_event', fields = {}) {
-  return { code, recordId: randomUUID(), params: {}, ...fields };
+/** `label` is stored in `params`, so that a test can identify the notification. */
+export function buildNotification(label = 'test', fields = {}) {
+  return {
+    code: 'appointment_reminder',
+    recordId: randomUUID(),
+    params: { label },
+    ...fields,
+  };
 }
 
 export function runTestTransaction(work, overrides = {}) {
@@ -30,9 +36,9 @@ export function runTestTransaction(work, overrides = {}) {
   );
 }
 
-export function sendTestNotification(user, code = undefined, fields = {}) {
+export function sendTestNotification(user, label = undefined, fields = {}) {
   return runTestTransaction(context =>
-    notifyUsers(context, [user.id], buildNotification(code, fields)),
+    notifyUsers(context, [user.id], buildNotification(label, fields)),
   );
 }
 

@@ -24,7 +24,7 @@ const cancellation = defineViewerNotification(
   'close-circle-outline',
 );
 
-export const appointmentNotifications: NotificationDefinitions = {
+export const appointmentNotifications = {
   appointment_moved: defineViewerNotification(
     'moved',
     'swap-horizontal-outline',
@@ -48,4 +48,4 @@ export const appointmentNotifications: NotificationDefinitions = {
       params: { appointmentId: recordId },
     }),
   },
-};
+} satisfies NotificationDefinitions;

@@ -66,11 +66,11 @@ export function DownloadProvider({ children }: PropsWithChildren) {
         if (result.status === 'downloaded') {
           await result.share();
         } else if (result.status === 'refused') {
-          // A native download has no error body, so the status alone words the message.
+          // A native download has no error body, so the status alone selects the message.
           showToast(
             getErrorMessage({
               status: result.httpStatus,
-              code: 'download_refused',
+              code: 'unknown',
             }),
             'danger',
           );

@@ -1,18 +1,13 @@
+import type { englishMessages } from '../../utils/language/english';
 import type {
   NotificationDefinition,
   NotificationDefinitions,
 } from '../Notification/notificationDefinition';
 
-const CODES = [
-  'group_buy_joined',
-  'group_buy_reached',
-  'group_buy_closed',
-  'group_buy_orders_created',
-  'group_buy_failed',
-] as const;
+type Code = keyof typeof englishMessages.groupBuys.notifications;
 
 function defineNotification(
-  code: (typeof CODES)[number],
+  code: Code,
 ): NotificationDefinition {
   return {
     icon: 'people-outline',
@@ -25,5 +20,10 @@ function defineNotification(
   };
 }
 
-export const groupBuyNotifications: NotificationDefinitions =
-  Object.fromEntries(CODES.map(code => [code, defineNotification(code)]));
+export const groupBuyNotifications = {
+group_buy_joined: defineNotification('group_buy_joined'),
+group_buy_reached: defineNotification('group_buy_reached'),
+group_buy_closed: defineNotification('group_buy_closed'),
+group_buy_orders_created: defineNotification('group_buy_orders_created'),
+group_buy_failed: defineNotification('group_buy_failed'),
+} satisfies NotificationDefinitions;

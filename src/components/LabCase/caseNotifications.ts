@@ -35,7 +35,7 @@ function defineCaseNotification(
   };
 }
 
-export const caseNotifications: NotificationDefinitions = {
+export const caseNotifications = {
   case_received: defineCaseNotification('received', 'file-tray-outline'),
   case_in_work: defineCaseNotification('in_work', 'construct-outline'),
   case_ready: defineCaseNotification('ready', 'cube-outline'),
@@ -48,4 +48,4 @@ export const caseNotifications: NotificationDefinitions = {
     ...defineCaseNotification('withdrawn', 'close-circle-outline'),
     getRoute: () => ({ name: 'Home', params: { screen: 'Cases' } }),
   },
-};
+} satisfies NotificationDefinitions;

@@ -1,7 +1,7 @@
 import type { ParseKeys } from 'i18next';
 import type { ComponentType } from 'react';
 import type { RootRoute } from '../../routes/types';
-import type { UserNotification } from '../../services/api/generated';
+import type { NotificationCode, UserNotification } from '../../services/api/generated';
 import type { IconName } from '../common';
 
 export interface BannerActionsProps {
@@ -11,7 +11,7 @@ export interface BannerActionsProps {
   onDone(): void;
 }
 
-/** How the notifications of one code read, and where they lead. */
+/** The icon, messages and target screen of one notification code. */
 export interface NotificationDefinition {
   icon: IconName;
   /** Takes no parameters, because system notifications show it on the lock screen. */
@@ -27,5 +27,4 @@ export interface NotificationDefinition {
   BannerActions?: ComponentType<BannerActionsProps>;
 }
 
-/** By code. */
-export type NotificationDefinitions = Record<string, NotificationDefinition>;
+export type NotificationDefinitions = Partial<Record<NotificationCode, NotificationDefinition>>;

@@ -1,18 +1,13 @@
+import type { englishMessages } from '../../utils/language/english';
 import type {
   NotificationDefinition,
   NotificationDefinitions,
 } from '../Notification/notificationDefinition';
 
-const CODES = [
-  'order_new',
-  'order_confirmed',
-  'order_shipped',
-  'order_delivered',
-  'order_cancelled',
-] as const;
+type Code = keyof typeof englishMessages.orders.notifications;
 
 function defineNotification(
-  code: (typeof CODES)[number],
+  code: Code,
 ): NotificationDefinition {
   return {
     icon: 'cart-outline',
@@ -25,6 +20,10 @@ function defineNotification(
   };
 }
 
-export const orderNotifications: NotificationDefinitions = Object.fromEntries(
-  CODES.map(code => [code, defineNotification(code)]),
-);
+export const orderNotifications = {
+order_new: defineNotification('order_new'),
+order_confirmed: defineNotification('order_confirmed'),
+order_shipped: defineNotification('order_shipped'),
+order_delivered: defineNotification('order_delivered'),
+order_cancelled: defineNotification('order_cancelled'),
+} satisfies NotificationDefinitions;

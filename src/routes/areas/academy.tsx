@@ -19,7 +19,7 @@ export type AcademyRoutes = {
   MyCourses: undefined;
 };
 
-export const academyArea: Area = {
+export const academyArea = {
   screens: (
     <>
       <Stack.Screen name="CourseForm" component={CourseFormScreen} />
@@ -41,4 +41,4 @@ export const academyArea: Area = {
     },
   ],
   notifications: courseNotifications,
-};
+} satisfies Area;

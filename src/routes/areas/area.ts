@@ -19,6 +19,6 @@ export interface Area {
   /** Its screens in the root stack. */
   screens: ReactElement;
   tiles?: MoreTile[];
-  /** How its notifications read and where they lead, by code. */
+  /** The definitions of its notification codes. */
   notifications?: NotificationDefinitions;
 }

@@ -44,7 +44,7 @@ export type CaseRoutes = {
   PriceComparison: { comparisonId: string };
 };
 
-export const casesArea: Area = {
+export const casesArea = {
   screens: (
     <>
       <Stack.Screen name="Suppliers" component={SuppliersScreen} />
@@ -83,4 +83,4 @@ export const casesArea: Area = {
     },
   ],
   notifications: { ...caseNotifications, ...priceRequestNotifications },
-};
+} satisfies Area;

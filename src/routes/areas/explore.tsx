@@ -17,7 +17,7 @@ export type ExploreRoutes = {
   PagePreview: undefined;
 };
 
-export const exploreArea: Area = {
+export const exploreArea = {
   screens: (
     <>
       <Stack.Screen name="Explore" component={ExploreScreen} />
@@ -49,4 +49,4 @@ export const exploreArea: Area = {
         membership?.organisation.type === 'store',
     },
   ],
-};
+} satisfies Area;

@@ -1,4 +1,5 @@
 import { academyArea } from './academy';
+import type { Area } from './area';
 import { casesArea } from './cases';
 import { exploreArea } from './explore';
 import { moneyArea } from './money';
@@ -12,7 +13,7 @@ import { storeArea } from './store';
 import { transferArea } from './transfer';
 
 /** In the order of their tiles on the More tab. */
-export const areas = [
+export const areas: Area[] = [
   patientViewArea,
   scheduleArea,
   casesArea,

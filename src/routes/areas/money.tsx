@@ -21,7 +21,7 @@ export type MoneyRoutes = {
   DayReport: undefined;
 };
 
-export const moneyArea: Area = {
+export const moneyArea = {
   screens: (
     <>
       <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} />
@@ -30,4 +30,4 @@ export const moneyArea: Area = {
       <Stack.Screen name="DayReport" component={DayReportScreen} />
     </>
   ),
-};
+} satisfies Area;

@@ -6,6 +6,6 @@ export type NotificationRoutes = {
   Inbox: undefined;
 };
 
-export const notificationsArea: Area = {
+export const notificationsArea = {
   screens: <Stack.Screen name="Inbox" component={InboxScreen} />,
-};
+} satisfies Area;

@@ -18,7 +18,7 @@ export type OrganisationRoutes = {
   AuditLog: undefined;
 };
 
-export const organisationsArea: Area = {
+export const organisationsArea = {
   screens: (
     <>
       <Stack.Screen
@@ -71,4 +71,4 @@ export const organisationsArea: Area = {
       getRoute: () => ({ name: 'Home', params: undefined }),
     },
   },
-};
+} satisfies Area;

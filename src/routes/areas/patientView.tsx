@@ -19,7 +19,7 @@ export type PatientViewRoutes = {
   Request: { id: string };
 };
 
-export const patientViewArea: Area = {
+export const patientViewArea = {
   screens: (
     <>
       <Stack.Screen name="MyAppointment" component={MyAppointmentScreen} />
@@ -52,4 +52,4 @@ export const patientViewArea: Area = {
     },
   ],
   notifications: bookingRequestNotifications,
-};
+} satisfies Area;

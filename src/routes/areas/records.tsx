@@ -8,7 +8,7 @@ export type RecordRoutes = {
   PriceList: undefined;
 };
 
-export const recordsArea: Area = {
+export const recordsArea = {
   screens: (
     <>
       <Stack.Screen name="PatientDetail" component={PatientDetailScreen} />
@@ -23,4 +23,4 @@ export const recordsArea: Area = {
       isVisible: membership => membership?.organisation.type === 'clinic',
     },
   ],
-};
+} satisfies Area;

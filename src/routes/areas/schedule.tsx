@@ -20,7 +20,7 @@ export type ScheduleRoutes = {
   WeeklyHoursForm: { shifts: Shift[]; dentist?: Dentist };
 };
 
-export const scheduleArea: Area = {
+export const scheduleArea = {
   screens: (
     <>
       <Stack.Screen name="Appointment" component={AppointmentScreen} />
@@ -53,4 +53,4 @@ export const scheduleArea: Area = {
     },
   ],
   notifications: appointmentNotifications,
-};
+} satisfies Area;

@@ -18,7 +18,7 @@ export type SettingsRoutes = {
   DeleteOrganisation: undefined;
 };
 
-export const settingsArea: Area = {
+export const settingsArea = {
   screens: (
     <>
       <Stack.Screen name="Settings" component={SettingsScreen} />
@@ -36,4 +36,4 @@ export const settingsArea: Area = {
     </>
   ),
   notifications: deletionNotifications,
-};
+} satisfies Area;

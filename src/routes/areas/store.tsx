@@ -23,7 +23,7 @@ export type StoreRoutes = {
   GroupBuyForm: GroupBuyFormParams;
 };
 
-export const storeArea: Area = {
+export const storeArea = {
   screens: (
     <>
       <Stack.Screen name="ProductForm" component={ProductFormScreen} />
@@ -35,4 +35,4 @@ export const storeArea: Area = {
     </>
   ),
   notifications: { ...orderNotifications, ...groupBuyNotifications },
-};
+} satisfies Area;

@@ -13,7 +13,7 @@ export type TransferRoutes = {
   MyExport: undefined;
 };
 
-export const transferArea: Area = {
+export const transferArea = {
   screens: (
     <>
       <Stack.Screen name="Import" component={ImportScreen} />
@@ -45,4 +45,4 @@ export const transferArea: Area = {
         membership?.permissions.includes('organisation.administer') ?? false,
     },
   ],
-};
+} satisfies Area;

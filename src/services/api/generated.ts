@@ -4980,17 +4980,122 @@ export type GetMyExportSummaryApiResponse =
 export type GetMyExportSummaryApiArg = void;
 export type DownloadMyExportApiResponse = /** status 200 Success */ Blob;
 export type DownloadMyExportApiArg = void;
+export type ErrorCode =
+  | 'conflict'
+  | 'forbidden'
+  | 'idempotency_key_reused'
+  | 'illegal_transition'
+  | 'internal_error'
+  | 'limit_reached'
+  | 'malformed_request'
+  | 'not_a_member'
+  | 'not_found'
+  | 'rate_limited'
+  | 'stale_version'
+  | 'too_large'
+  | 'unauthorized'
+  | 'unavailable'
+  | 'validation_failed'
+  | 'file_too_large'
+  | 'organisation_storage_full'
+  | 'user_storage_full'
+  | 'delivery_failed'
+  | 'destination_taken'
+  | 'last_owner'
+  | 'sign_in_locked'
+  | 'family_member_already_linked'
+  | 'guardian_limit_reached'
+  | 'own_account_exists'
+  | 'plan_item_on_invoice'
+  | 'record_already_linked'
+  | 'appointment_conflict'
+  | 'booking_request_pending'
+  | 'clinic_not_visited'
+  | 'appointment_already_invoiced'
+  | 'patient_has_credit'
+  | 'patient_has_invoices'
+  | 'plan_item_already_invoiced'
+  | 'case_patient_deleted'
+  | 'case_started'
+  | 'group_buy_ended'
+  | 'group_buy_join_fixed'
+  | 'group_buy_terms_fixed'
+  | 'insufficient_stock'
+  | 'price_changed'
+  | 'price_request_answered'
+  | 'product_in_group_buy'
+  | 'quote_accepted'
+  | 'quote_changed'
+  | 'stock_changed'
+  | 'already_enrolled'
+  | 'course_ended'
+  | 'course_started'
+  | 'currency_fixed'
+  | 'date_order_required'
+  | 'decimal_separator_required'
+  | 'import_content_too_large'
+  | 'import_running'
+  | 'import_too_many_rows'
+  | 'invalid_encoding'
+  | 'missing_column';
+export type FieldErrorCode =
+  | 'idempotency_key_reused'
+  | 'in_future'
+  | 'in_past'
+  | 'invalid'
+  | 'invalid_phone'
+  | 'not_positive'
+  | 'required'
+  | 'taken'
+  | 'too_big'
+  | 'too_long'
+  | 'too_many_fraction_digits'
+  | 'too_small'
+  | 'empty_file'
+  | 'file_not_found'
+  | 'not_an_image'
+  | 'already_member'
+  | 'invalid_email'
+  | 'not_a_dentist'
+  | 'wrong_code'
+  | 'already_listed'
+  | 'birth_date_missing'
+  | 'link_code_ended'
+  | 'wrong_birth_date'
+  | 'wrong_link_code'
+  | 'before_first_day'
+  | 'over_a_year_ahead'
+  | 'shifts_overlap'
+  | 'time_not_free'
+  | 'exceeds_amount_due'
+  | 'exceeds_deposit'
+  | 'exceeds_subtotal'
+  | 'instalment_sum_mismatch'
+  | 'plan_item_not_billable'
+  | 'refund_before_payment'
+  | 'refunds_exceed_payments'
+  | 'partner_unavailable'
+  | 'product_unavailable'
+  | 'sku_taken'
+  | 'below_enrolled_count'
+  | 'course_ends_before_start'
+  | 'invalid_slug'
+  | 'unchecked'
+  | 'import_no_rows'
+  | 'import_unmatched_quote'
+  | 'import_unreadable'
+  | 'name_mismatch';
 export type FieldError = {
   field: string;
-  code: string;
+  code: FieldErrorCode;
 };
 export type Problem = {
   title: string;
   status: number;
-  code: string;
+  code: ErrorCode;
   detail: string;
   errors?: FieldError[];
-  /** Values that a client needs to word the error. */
+  /** The values that the message of the code interpolates. */
   params?: {
     [key: string]: string | number;
   };
@@ -5065,13 +5170,68 @@ export type Invitation = {
   role: Role;
   expiresAt: string;
 };
+export type NotificationCode =
+  | 'member_removed'
+  | 'appointment_cancelled'
+  | 'appointment_cancelled_by_patient'
+  | 'appointment_deleted'
+  | 'appointment_moved'
+  | 'appointment_reminder'
+  | 'appointment_restored'
+  | 'booking_request_accepted'
+  | 'booking_request_cancelled'
+  | 'booking_request_cancelled_by_clinic'
+  | 'booking_request_changed'
+  | 'booking_request_declined'
+  | 'booking_request_expired'
+  | 'booking_request_received'
+  | 'case_cancelled'
+  | 'case_commented'
+  | 'case_delivered'
+  | 'case_edited'
+  | 'case_in_work'
+  | 'case_priced'
+  | 'case_ready'
+  | 'case_received'
+  | 'case_results_added'
+  | 'case_withdrawn'
+  | 'group_buy_cancelled'
+  | 'group_buy_closed'
+  | 'group_buy_failed'
+  | 'group_buy_joined'
+  | 'group_buy_left'
+  | 'group_buy_orders_created'
+  | 'group_buy_reached'
+  | 'order_cancelled'
+  | 'order_confirmed'
+  | 'order_delivered'
+  | 'order_new'
+  | 'order_shipped'
+  | 'price_request_accepted'
+  | 'price_request_cancelled'
+  | 'price_request_declined'
+  | 'price_request_edited'
+  | 'price_request_quoted'
+  | 'price_request_received'
+  | 'price_request_revised'
+  | 'price_request_withdrawn'
+  | 'course_deleted'
+  | 'course_relocated'
+  | 'course_rescheduled'
+  | 'enrolment_cancelled'
+  | 'enrolment_cancelled_by_academy'
+  | 'enrolment_created'
+  | 'enrolment_promoted'
+  | 'enrolment_waitlisted'
+  | 'organisation_deleted'
+  | 'organisation_restored';
 export type UserNotification = {
   id: string;
-  code: string;
+  code: NotificationCode;
   recordId: string;
   /** The organisation as whose member the user received it. */
   organisationId: string | null;
-  /** Values that a client needs to word the code. */
+  /** The values that the message of the code interpolates. */
   params: {
     [key: string]: string | number;
   };

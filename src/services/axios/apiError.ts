@@ -1,8 +1,13 @@
 import { isAxiosError } from 'axios';
-import type { Problem } from '../api/generated';
+import type { ErrorCode, Problem } from '../api/generated';
 
-/** A failed request, in a form that the store can hold. */
-export interface ApiError extends Pick<Problem, 'code' | 'errors' | 'params'> {
+/** The codes that the app assigns when there are no problem details. */
+type ClientErrorCode = 'not_cached' | 'timeout' | 'unknown' | 'unreachable';
+
+/** A failed request as a serialisable value, which the Redux store requires. */
+export interface ApiError extends Pick<Problem, 'errors' | 'params'> {
+  /** A newer server can also send a code that this type lacks. */
+  code: ErrorCode | ClientErrorCode;
   /** Null when no response arrived; `code` is then `timeout` or `unreachable`. */
   status: number | null;
 }
@@ -45,7 +50,7 @@ export function isNotFoundError(error: unknown): boolean {
   return isApiError(error) && error.status === 404;
 }
 
-/** The record is gone, or the user may no longer read it. */
+/** Returns whether the record was deleted, or the user may no longer read it. */
 export function isAccessLost({ status }: ApiError): boolean {
   return status === 403 || status === 404;
 }

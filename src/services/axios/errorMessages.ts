@@ -1,8 +1,8 @@
 import { i18n } from '../../utils/language/i18n';
 import { isApiError, type ApiError } from './apiError';
 
-// Words the errors whose own code has no message.
-const CODES_BY_STATUS: Record<number, string> = {
+// The fallback code by HTTP status, for a response whose code is missing or newer than the app.
+const CODES_BY_STATUS: Record<number, ApiError['code']> = {
   403: 'forbidden',
   404: 'not_found',
   409: 'conflict',
@@ -34,8 +34,9 @@ export function getErrorMessage(error: unknown): string {
     return getFieldErrorMessage(fieldError.code, error.params);
   }
   const minutes = Math.ceil(Number(error.params?.retryAfterSeconds ?? 60) / 60);
-  return i18n.t(
-    [`errors.${error.code}`, `errors.${CODES_BY_STATUS[error.status ?? 0]}`],
+  const hasOwnMessage = error.code !== 'unknown' && i18n.exists(`errors.${error.code}`);
+  const code = hasOwnMessage ? error.code : CODES_BY_STATUS[error.status ?? 0];
+  return i18n.t(`errors.${code ?? 'unknown'}`,
     {
       replace: { minutes, ...error.params },
       defaultValue,

@@ -4,6 +4,7 @@ import cases from './cases/ar.json';
 import common from './common/ar.json';
 import dataExport from './dataExport/ar.json';
 import deletion from './deletion/ar.json';
+import type { englishMessages } from './english';
 import expenses from './expenses/ar.json';
 import explore from './explore/ar.json';
 import files from './files/ar.json';
@@ -76,4 +77,4 @@ export const arabicMessages = {
   team,
   today,
   workingHours,
-};
+} satisfies typeof englishMessages;

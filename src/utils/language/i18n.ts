@@ -5,7 +5,7 @@ import type { LayoutDirection } from '../../services/device/lifecycle';
 import { arabicMessages } from './arabic';
 import { englishMessages } from './english';
 
-/** Each area words its own error codes. They are also merged, so that a code alone finds its message. */
+/** Merges the `errors` and `fieldErrors` of every area, so that a message can be looked up by its code alone. */
 function createResource(areas: Record<string, Record<string, unknown>>) {
   const translation = { ...areas, errors: {}, fieldErrors: {} };
   for (const area of Object.values(areas)) {
@@ -29,7 +29,7 @@ i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-/** Each language in its own words. */
+/** The native name of each language. */
 export const LANGUAGE_NAMES: Record<Locale, string> = {
   en: 'English',
   ar: 'العربية',

@@ -4,18 +4,21 @@ import {
   changeCursorSchema,
 } from '../../changes/changes.schemas.js';
 import { idSchema, instantSchema } from '../../shared/schemas.js';
+import { notificationCodeSchema } from './notificationCodes.js';
 
 export const notificationSchema = z
   .object({
     id: idSchema,
-    code: z.string(),
+    code: notificationCodeSchema,
     recordId: idSchema,
     organisationId: idSchema.nullable().meta({
       description: 'The organisation as whose member the user received it.',
     }),
     params: z
       .record(z.string(), z.union([z.string(), z.number()]))
-      .meta({ description: 'Values that a client needs to word the code.' }),
+      .meta({
+        description: 'The values that the message of the code interpolates.',
+      }),
     createdAt: instantSchema,
     readAt: instantSchema.nullable(),
   })

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { FieldErrorCode } from '../../http/errorCodes.js';
 import { normalizeDigits } from '../../shared/digits.js';
 import {
   createRequiredTextSchema,
@@ -16,7 +17,7 @@ export const slugSchema = z
   .refine(slug => slug.length >= 3 && /^[a-z0-9]+(-[a-z0-9]+)*$/.test(slug), {
     error:
       'must be 3 to 60 Latin letters and digits, with single hyphens between them',
-    params: { code: 'invalid_slug' },
+    params: { code: 'invalid_slug' satisfies FieldErrorCode },
   });
 
 export const dentistProfileValuesSchema = z.object({

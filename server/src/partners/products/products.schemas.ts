@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { FieldErrorCode } from '../../http/errorCodes.js';
 import { pageQuerySchema } from '../../http/pagination.js';
 import { normalizeDigits } from '../../shared/digits.js';
 import {
@@ -60,7 +61,7 @@ export const productChangesSchema = newProductSchema
     {
       path: ['expectedStock'],
       error: 'is required when stock is set',
-      params: { code: 'required' },
+      params: { code: 'required' satisfies FieldErrorCode },
     },
   );
 

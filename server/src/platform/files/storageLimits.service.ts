@@ -1,11 +1,12 @@
 import type { UserContext } from '../../context.js';
+import type { ErrorCode } from '../../http/errorCodes.js';
 import { ConflictError } from '../../http/errors.js';
 import type { FileOwner } from './files.schemas.js';
 import { GIGABYTE } from './sizeLimits.js';
 import { getStorageUsage } from './storageUsage.repository.js';
 
 function assertWithinLimit(
-  code: string,
+  code: ErrorCode,
   totalSize: number,
   maxGigabytes: number,
 ): void {

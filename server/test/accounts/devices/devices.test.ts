@@ -103,5 +103,5 @@ it('returns a cursor that starts at the sign-in', async () => {
   const { cursor } = await registerDevice(tablet, 'tablet-token');
 
   const { items } = await readBody(tablet.get('/notifications', { cursor }));
-  expect(items).toMatchObject([{ code: 'after_sign_in' }]);
+  expect(items).toMatchObject([{ params: { label: 'after_sign_in' } }]);
 });

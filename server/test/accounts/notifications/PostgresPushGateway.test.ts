@@ -51,7 +51,7 @@ it('delivers a notification written through one instance to a client of another'
   );
 
   expect(await readBody(poll.response)).toMatchObject({
-    items: [{ code: 'remote' }],
+    items: [{ params: { label: 'remote' } }],
   });
 });
 
@@ -66,7 +66,7 @@ it('delivers a missed notification once its dropped connection is back', async (
     WHERE datname = current_database() AND query LIKE 'LISTEN%'`);
 
   expect(await readBody(poll.response)).toMatchObject({
-    items: [{ code: 'missed' }],
+    items: [{ params: { label: 'missed' } }],
   });
 });
 

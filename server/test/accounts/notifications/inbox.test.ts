@@ -12,7 +12,6 @@ import { readBody, sendConcurrently } from '../../support/client.js';
 import { createTestPatient } from '../../support/clinicRecords.js';
 import {
   buildNotification,
-  listNotificationCodes,
   listNotifications,
   runTestTransaction,
   sendTestNotification,
@@ -80,10 +79,10 @@ describe('reading', () => {
     );
 
     expect(firstPage.items).toMatchObject([
-      { code: 'third' },
-      { code: 'second' },
+      { params: { label: 'third' } },
+      { params: { label: 'second' } },
     ]);
-    expect(secondPage.items).toMatchObject([{ code: 'first' }]);
+    expect(secondPage.items).toMatchObject([{ params: { label: 'first' } }]);
   });
 
   it('marks one notification as read', async () => {
@@ -135,7 +134,9 @@ describe('removal', () => {
 
     await dentist.post('/leave');
 
-    expect(await listNotificationCodes(dentist.user)).toEqual(['personal']);
+    expect(await listNotifications(dentist.user)).toMatchObject([
+      { params: { label: 'personal' } },
+    ]);
   });
 
   it('removes the notifications about a deleted patient', async () => {
@@ -160,6 +161,8 @@ describe('removal', () => {
 
     await runJob('deleteOldNotifications');
 
-    expect(await listNotificationCodes(user)).toEqual(['recent']);
+    expect(await listNotifications(user)).toMatchObject([
+      { params: { label: 'recent' } },
+    ]);
   });
 });

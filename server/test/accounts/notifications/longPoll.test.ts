@@ -20,15 +20,15 @@ function fetchBatch(query = {}) {
   return readBody(user.get('/notifications', query));
 }
 
-async function collectCodes(expectedCount) {
-  const codes = [];
+async function collectLabels(expectedCount) {
+  const labels = [];
   let cursor = '0';
-  while (codes.length < expectedCount) {
+  while (labels.length < expectedCount) {
     const { items, nextCursor } = await fetchBatch({ cursor, waitSeconds: 50 });
-    codes.push(...items.map(item => item.code));
+    labels.push(...items.map(item => item.params.label));
     cursor = nextCursor;
   }
-  return codes;
+  return labels;
 }
 
 it('returns the notifications after the cursor, oldest first', async () => {
@@ -40,7 +40,7 @@ it('returns the notifications after the cursor, oldest first', async () => {
   const batch = await fetchBatch({ cursor: nextCursor });
 
   expect(batch).toMatchObject({
-    items: [{ code: 'second' }, { code: 'third' }],
+    items: [{ params: { label: 'second' } }, { params: { label: 'third' } }],
     unreadCount: 3,
   });
 });
@@ -51,7 +51,7 @@ it('answers a waiting poll when a notification is committed', async () => {
   await sendTestNotification(user, 'arrived');
 
   expect(await readBody(poll.response)).toMatchObject({
-    items: [{ code: 'arrived' }],
+    items: [{ params: { label: 'arrived' } }],
   });
 });
 
@@ -73,29 +73,29 @@ it('delivers a notification that commits after a later one was delivered', async
 
   const { items } = await fetchBatch({ cursor: nextCursor });
 
-  expect(items).toMatchObject([{ code: 'slow' }]);
+  expect(items).toMatchObject([{ params: { label: 'slow' } }]);
 });
 
 it('delivers each of 200 concurrent notifications once to each of three clients', async () => {
-  const expectedCodes = Array.from(
+  const expectedLabels = Array.from(
     { length: 200 },
     (_, index) => `event_${index}`,
   ).sort();
 
-  const [codesByClient] = await Promise.all([
-    sendConcurrently(3, () => collectCodes(expectedCodes.length)),
+  const [labelsByClient] = await Promise.all([
+    sendConcurrently(3, () => collectLabels(expectedLabels.length)),
     sendConcurrently(5, async writerIndex => {
-      for (const code of expectedCodes.slice(
+      for (const label of expectedLabels.slice(
         writerIndex * 40,
         (writerIndex + 1) * 40,
       )) {
-        await sendTestNotification(user, code);
+        await sendTestNotification(user, label);
       }
     }),
   ]);
 
-  expect(codesByClient.map(codes => codes.sort())).toEqual(
-    Array(3).fill(expectedCodes),
+  expect(labelsByClient.map(labels => labels.sort())).toEqual(
+    Array(3).fill(expectedLabels),
   );
 });
 
@@ -105,7 +105,7 @@ it('resets a cursor that is ahead of the database', async () => {
   const batch = await fetchBatch({ cursor: '500' });
 
   expect(batch).toMatchObject({
-    items: [{ code: 'after_restore' }],
+    items: [{ params: { label: 'after_restore' } }],
     nextCursor: '1',
   });
 });

@@ -9,7 +9,7 @@ function getRequestRoute({ recordId }: UserNotification): RootRoute {
   return { name: 'Request', params: { id: recordId } };
 }
 
-export const bookingRequestNotifications: NotificationDefinitions = {
+export const bookingRequestNotifications = {
   booking_request_received: {
     icon: 'mail-unread-outline',
     titleKey: 'requests.notifications.received',
@@ -51,4 +51,4 @@ export const bookingRequestNotifications: NotificationDefinitions = {
     bodyKey: 'patientView.notifications.expiredBody',
     getRoute: () => MY_REQUESTS_ROUTE,
   },
-};
+} satisfies NotificationDefinitions;
