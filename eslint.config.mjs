@@ -63,6 +63,18 @@ export default [
     },
     rules: {
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            {
+              target: ['src/services', 'src/shared', 'src/utils'],
+              from: ['src/components', 'src/routes', 'src/screens'],
+              message: 'services/, shared/ and utils/ must not import UI code.',
+            },
+          ],
+        },
+      ],
       'react-native/no-color-literals': 'error',
       'no-restricted-imports': [
         'error',

@@ -94,7 +94,9 @@ describe('a failed save', () => {
   it('falls back to the message of the HTTP status for an unknown code', async () => {
     await savePatient({ status: 409, code: 'code_of_a_later_release' });
 
-    expect(await screen.findByText(/^Someone changed this at the same time/)).toBeVisible();
+    expect(
+      await screen.findByText(/^Someone changed this at the same time/),
+    ).toBeVisible();
   });
 
   it('falls back to the general field message for an unknown field code', async () => {

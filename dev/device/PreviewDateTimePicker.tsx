@@ -1,6 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { BottomSheet, Button } from '../../src/components/common';
 import type { DateTimePickerProps } from '../../src/services/device/dateTimePicker';
 import { colors, fonts, radii, spacing } from '../../src/styles';
 
@@ -18,21 +16,16 @@ export function PreviewDateTimePicker({
   value,
   minimumDate,
   maximumDate,
+  Sheet,
   onConfirm,
   onCancel,
 }: DateTimePickerProps) {
-  const { t } = useTranslation();
   const [pickedValue, setPickedValue] = useState(value);
   return (
-    <BottomSheet
+    <Sheet
       title={title}
-      footer={
-        <Button
-          label={t('common.done')}
-          isDisabled={pickedValue === ''}
-          onPress={() => onConfirm(pickedValue)}
-        />
-      }
+      isDoneDisabled={pickedValue === ''}
+      onDone={() => onConfirm(pickedValue)}
       onClose={onCancel}
     >
       <input
@@ -46,6 +39,6 @@ export function PreviewDateTimePicker({
           setPickedValue(target.validity.valid ? target.value : '')
         }
       />
-    </BottomSheet>
+    </Sheet>
   );
 }

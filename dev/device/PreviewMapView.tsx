@@ -6,7 +6,6 @@ import {
   type MouseEvent,
 } from 'react';
 import { Icon } from '../../src/components/common';
-import { ClusterMarker } from '../../src/components/Map/ClusterMarker';
 import type { Coordinates } from '../../src/services/device/location';
 import type {
   MapRegion,
@@ -75,16 +74,14 @@ export function PreviewMapView({
         style={styles.grid}
         onClick={handleClick}
       />
-      {markers.map(({ count = 1, ...marker }) => (
+      {markers.map(marker => (
         <button
           key={marker.id}
           aria-label={marker.title}
           style={{ ...styles.marker, ...getMarkerPosition(region, marker) }}
           onClick={() => onMarkerPress?.(marker.id)}
         >
-          {count > 1 ? (
-            <ClusterMarker count={count} />
-          ) : (
+          {marker.content ?? (
             <Icon
               name="location"
               size={32}

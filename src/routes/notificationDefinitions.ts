@@ -9,11 +9,11 @@ import { storeArea } from './areas/store';
 
 /** `Required` fails the type check when a code of openapi.json has no definition. */
 export const notificationDefinitions: Required<NotificationDefinitions> = {
-...academyArea.notifications,
-...casesArea.notifications,
-...organisationsArea.notifications,
-...patientViewArea.notifications,
-...scheduleArea.notifications,
-...settingsArea.notifications,
-...storeArea.notifications,
+  ...academyArea.notifications,
+  ...casesArea.notifications,
+  ...organisationsArea.notifications,
+  ...patientViewArea.notifications,
+  ...scheduleArea.notifications,
+  ...settingsArea.notifications,
+  ...storeArea.notifications,
 };

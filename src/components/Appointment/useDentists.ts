@@ -1,7 +1,8 @@
 import { useOrganisation } from '../../contexts/SessionContext';
 import { useListMembersQuery, type Member } from '../../services/api/generated';
+import type { QueryStatus } from '../../services/api/queryStatus';
 import { shortenName } from '../../utils/text';
-import type { Option, QueryStatus } from '../common';
+import type { Option } from '../common';
 
 export type Dentist = Pick<Member, 'userId' | 'displayName'>;
 

@@ -1,7 +1,10 @@
 import type { ParseKeys } from 'i18next';
 import type { ComponentType } from 'react';
 import type { RootRoute } from '../../routes/types';
-import type { NotificationCode, UserNotification } from '../../services/api/generated';
+import type {
+  NotificationCode,
+  UserNotification,
+} from '../../services/api/generated';
 import type { IconName } from '../common';
 
 export interface BannerActionsProps {
@@ -27,4 +30,6 @@ export interface NotificationDefinition {
   BannerActions?: ComponentType<BannerActionsProps>;
 }
 
-export type NotificationDefinitions = Partial<Record<NotificationCode, NotificationDefinition>>;
+export type NotificationDefinitions = Partial<
+  Record<NotificationCode, NotificationDefinition>
+>;

@@ -6,9 +6,7 @@ import type {
 
 type Code = keyof typeof englishMessages.orders.notifications;
 
-function defineNotification(
-  code: Code,
-): NotificationDefinition {
+function defineNotification(code: Code): NotificationDefinition {
   return {
     icon: 'cart-outline',
     titleKey: `orders.notifications.${code}.title`,
@@ -21,9 +19,9 @@ function defineNotification(
 }
 
 export const orderNotifications = {
-order_new: defineNotification('order_new'),
-order_confirmed: defineNotification('order_confirmed'),
-order_shipped: defineNotification('order_shipped'),
-order_delivered: defineNotification('order_delivered'),
-order_cancelled: defineNotification('order_cancelled'),
+  order_new: defineNotification('order_new'),
+  order_confirmed: defineNotification('order_confirmed'),
+  order_shipped: defineNotification('order_shipped'),
+  order_delivered: defineNotification('order_delivered'),
+  order_cancelled: defineNotification('order_cancelled'),
 } satisfies NotificationDefinitions;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { QueryStatus } from '../../services/api/queryStatus';
 import { useRefetchOnFocus } from '../../shared/hooks/useRefetchOnFocus';
 import { Banner } from './Banner';
-import type { QueryStatus } from './QueryView';
 
 interface InlineQueryViewProps<Data> {
   query: QueryStatus & { currentData?: Data };

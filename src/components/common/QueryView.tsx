@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { createContext, useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getAccessibleData } from '../../services/api/getAccessibleData';
+import type { QueryStatus } from '../../services/api/queryStatus';
 import { isNotFoundError } from '../../services/axios/apiError';
 import { getErrorMessage } from '../../services/axios/errorMessages';
 import { useRefetchOnFocus } from '../../shared/hooks/useRefetchOnFocus';
@@ -21,14 +22,6 @@ const SAME_UPDATE_MS = 60_000;
 
 /** When the data of the enclosing QueryView arrived, in epoch milliseconds. */
 const OuterUpdatedAtContext = createContext(0);
-
-/** The part of a query hook's result that does not depend on its data. */
-export interface QueryStatus {
-  error?: unknown;
-  requestId?: string;
-  fulfilledTimeStamp?: number;
-  refetch(): Promise<unknown>;
-}
 
 interface QueryViewProps<Data> {
   query: QueryStatus & { currentData?: Data };

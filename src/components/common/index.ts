@@ -13,6 +13,7 @@ export * from './CountBadge';
 export * from './DeleteRow';
 export * from './DenseRow';
 export * from './Divider';
+export * from './DateTimePicker';
 export * from './EmptyState';
 export * from './ExpandableText';
 export * from './FigureRow';

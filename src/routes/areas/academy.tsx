@@ -1,6 +1,8 @@
 import { courseNotifications } from '../../components/Course/courseNotifications';
 import { CourseFormScreen } from '../../screens/Academy/CourseFormScreen';
 import { CourseManagementScreen } from '../../screens/Academy/CourseManagementScreen';
+import { CoursesScreen } from '../../screens/Academy/CoursesScreen';
+import { EnrolmentsScreen } from '../../screens/Academy/EnrolmentsScreen';
 import { AcademyCoursesScreen } from '../../screens/Courses/AcademyCoursesScreen';
 import { CourseDetailScreen } from '../../screens/Courses/CourseDetailScreen';
 import { MyCoursesScreen } from '../../screens/Courses/MyCoursesScreen';
@@ -20,6 +22,18 @@ export type AcademyRoutes = {
 };
 
 export const academyArea = {
+  tabs: {
+    Courses: {
+      component: CoursesScreen,
+      icon: 'school-outline',
+      selectedIcon: 'school',
+    },
+    Enrolments: {
+      component: EnrolmentsScreen,
+      icon: 'people-outline',
+      selectedIcon: 'people',
+    },
+  },
   screens: (
     <>
       <Stack.Screen name="CourseForm" component={CourseFormScreen} />

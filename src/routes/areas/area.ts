@@ -1,9 +1,17 @@
 import type { ParseKeys } from 'i18next';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import type { IconName } from '../../components/common';
 import type { NotificationDefinitions } from '../../components/Notification/notificationDefinition';
 import type { Membership } from '../../services/api/generated';
-import type { RootRoute } from '../types';
+import type { RootRoute, TabName } from '../types';
+
+export interface Tab {
+  component: ComponentType;
+  icon: IconName;
+  selectedIcon: IconName;
+  /** Drawn on the corner of the icon. */
+  Badge?: ComponentType;
+}
 
 /** An entry in the grid of the More tab. */
 interface MoreTile {
@@ -16,6 +24,8 @@ interface MoreTile {
 
 /** What one part of the product adds to the navigation. */
 export interface Area {
+  /** Its bottom tabs. `listTabNames` selects the tabs of each role. */
+  tabs?: Partial<Record<TabName, Tab>>;
   /** Its screens in the root stack. */
   screens: ReactElement;
   tiles?: MoreTile[];

@@ -4,13 +4,16 @@ import { priceRequestNotifications } from '../../components/PriceRequest/priceRe
 import { CancelledCasesScreen } from '../../screens/Cases/CancelledCasesScreen';
 import { CaseDetailScreen } from '../../screens/Cases/CaseDetailScreen';
 import { CaseFormScreen } from '../../screens/Cases/CaseFormScreen';
+import { CasesBoardScreen } from '../../screens/Cases/CasesBoardScreen';
 import { CaseSearchScreen } from '../../screens/Cases/CaseSearchScreen';
 import { CaseTotalsScreen } from '../../screens/Cases/CaseTotalsScreen';
 import { DeliveredCasesScreen } from '../../screens/Cases/DeliveredCasesScreen';
 import { EditCaseScreen } from '../../screens/Cases/EditCaseScreen';
+import { OpenRequestBadge } from '../../screens/PriceRequests/components/OpenRequestBadge';
 import { PriceComparisonScreen } from '../../screens/PriceRequests/PriceComparisonScreen';
 import { PriceRequestDetailScreen } from '../../screens/PriceRequests/PriceRequestDetailScreen';
 import { PriceRequestFormScreen } from '../../screens/PriceRequests/PriceRequestFormScreen';
+import { PriceRequestsScreen } from '../../screens/PriceRequests/PriceRequestsScreen';
 import {
   SuppliersScreen,
   type SuppliersSegment,
@@ -45,6 +48,19 @@ export type CaseRoutes = {
 };
 
 export const casesArea = {
+  tabs: {
+    Cases: {
+      component: CasesBoardScreen,
+      icon: 'file-tray-stacked-outline',
+      selectedIcon: 'file-tray-stacked',
+    },
+    PriceRequests: {
+      component: PriceRequestsScreen,
+      icon: 'pricetag-outline',
+      selectedIcon: 'pricetag',
+      Badge: OpenRequestBadge,
+    },
+  },
   screens: (
     <>
       <Stack.Screen name="Suppliers" component={SuppliersScreen} />

@@ -18,6 +18,18 @@ export type ExploreRoutes = {
 };
 
 export const exploreArea = {
+  tabs: {
+    Explore: {
+      component: ExploreScreen,
+      icon: 'compass-outline',
+      selectedIcon: 'compass',
+    },
+    PublicPage: {
+      component: PublicPageScreen,
+      icon: 'globe-outline',
+      selectedIcon: 'globe',
+    },
+  },
   screens: (
     <>
       <Stack.Screen name="Explore" component={ExploreScreen} />

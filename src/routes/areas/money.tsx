@@ -3,6 +3,7 @@ import { InstalmentFormScreen } from '../../screens/Money/InstalmentFormScreen';
 import { InvoiceDetailScreen } from '../../screens/Money/InvoiceDetailScreen';
 import { InvoiceFormScreen } from '../../screens/Money/InvoiceFormScreen';
 import type { PatientReference } from '../../components/Patient/PatientField';
+import { MoneyScreen } from '../../screens/Money/MoneyScreen';
 import type { InvoiceDetail } from '../../services/api/generated';
 import { Stack } from '../Stack';
 import type { Area } from './area';
@@ -22,6 +23,13 @@ export type MoneyRoutes = {
 };
 
 export const moneyArea = {
+  tabs: {
+    Money: {
+      component: MoneyScreen,
+      icon: 'wallet-outline',
+      selectedIcon: 'wallet',
+    },
+  },
   screens: (
     <>
       <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} />

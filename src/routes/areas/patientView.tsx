@@ -1,8 +1,11 @@
 import { BookAgainFormScreen } from '../../screens/BookAgain/BookAgainFormScreen';
+import { BookAgainScreen } from '../../screens/BookAgain/BookAgainScreen';
 import { MyRequestsScreen } from '../../screens/BookAgain/MyRequestsScreen';
+import { FamilyScreen } from '../../screens/Family/FamilyScreen';
 import { MyRecordScreen } from '../../screens/MyRecords/MyRecordScreen';
 import { MyRecordsScreen } from '../../screens/MyRecords/MyRecordsScreen';
 import { MyAppointmentScreen } from '../../screens/MyVisit/MyAppointmentScreen';
+import { MyVisitScreen } from '../../screens/MyVisit/MyVisitScreen';
 import { bookingRequestNotifications } from '../../screens/Requests/components/bookingRequestNotifications';
 import { RequestScreen } from '../../screens/Requests/RequestScreen';
 import { RequestsScreen } from '../../screens/Requests/RequestsScreen';
@@ -20,6 +23,23 @@ export type PatientViewRoutes = {
 };
 
 export const patientViewArea = {
+  tabs: {
+    MyVisit: {
+      component: MyVisitScreen,
+      icon: 'home-outline',
+      selectedIcon: 'home',
+    },
+    BookAgain: {
+      component: BookAgainScreen,
+      icon: 'calendar-outline',
+      selectedIcon: 'calendar',
+    },
+    Family: {
+      component: FamilyScreen,
+      icon: 'people-outline',
+      selectedIcon: 'people',
+    },
+  },
   screens: (
     <>
       <Stack.Screen name="MyAppointment" component={MyAppointmentScreen} />

@@ -1,4 +1,5 @@
 import { PatientDetailScreen } from '../../screens/Patients/PatientDetailScreen';
+import { PatientsScreen } from '../../screens/Patients/PatientsScreen';
 import { PriceListScreen } from '../../screens/PriceList/PriceListScreen';
 import { Stack } from '../Stack';
 import type { Area } from './area';
@@ -9,6 +10,13 @@ export type RecordRoutes = {
 };
 
 export const recordsArea = {
+  tabs: {
+    Patients: {
+      component: PatientsScreen,
+      icon: 'people-outline',
+      selectedIcon: 'people',
+    },
+  },
   screens: (
     <>
       <Stack.Screen name="PatientDetail" component={PatientDetailScreen} />

@@ -4,6 +4,9 @@ import { AppointmentScreen } from '../../screens/Appointment/AppointmentScreen';
 import { FollowUpsScreen } from '../../screens/FollowUps/FollowUpsScreen';
 import { MyBookingsScreen } from '../../screens/Schedule/MyBookingsScreen';
 import { ReassignScreen } from '../../screens/Schedule/ReassignScreen';
+import { ScheduleScreen } from '../../screens/Schedule/ScheduleScreen';
+import { TodayTabBadge } from '../../screens/Today/components/TodayTabBadge';
+import { TodayScreen } from '../../screens/Today/TodayScreen';
 import { WeeklyHoursFormScreen } from '../../screens/WorkingHours/WeeklyHoursFormScreen';
 import { WorkingHoursScreen } from '../../screens/WorkingHours/WorkingHoursScreen';
 import type { Shift } from '../../services/api/generated';
@@ -21,6 +24,24 @@ export type ScheduleRoutes = {
 };
 
 export const scheduleArea = {
+  tabs: {
+    Today: {
+      component: TodayScreen,
+      icon: 'home-outline',
+      selectedIcon: 'home',
+      Badge: TodayTabBadge,
+    },
+    MyBookings: {
+      component: MyBookingsScreen,
+      icon: 'time-outline',
+      selectedIcon: 'time',
+    },
+    Schedule: {
+      component: ScheduleScreen,
+      icon: 'calendar-outline',
+      selectedIcon: 'calendar',
+    },
+  },
   screens: (
     <>
       <Stack.Screen name="Appointment" component={AppointmentScreen} />

@@ -5,8 +5,12 @@ import { CatalogueScreen } from '../../screens/Catalogue/CatalogueScreen';
 import type { GroupBuyFormParams } from '../../screens/GroupBuys/components/useGroupBuyForm';
 import { GroupBuyDetailScreen } from '../../screens/GroupBuys/GroupBuyDetailScreen';
 import { GroupBuyFormScreen } from '../../screens/GroupBuys/GroupBuyFormScreen';
+import { GroupBuysScreen } from '../../screens/GroupBuys/GroupBuysScreen';
+import { NewOrdersBadge } from '../../screens/Orders/components/NewOrdersBadge';
 import { OrderDetailScreen } from '../../screens/Orders/OrderDetailScreen';
+import { OrdersScreen } from '../../screens/Orders/OrdersScreen';
 import { ProductFormScreen } from '../../screens/Products/ProductFormScreen';
+import { ProductsScreen } from '../../screens/Products/ProductsScreen';
 import type { Product } from '../../services/api/generated';
 import type { CartStore } from '../../shared/redux/cartsSlice';
 import { Stack } from '../Stack';
@@ -24,6 +28,24 @@ export type StoreRoutes = {
 };
 
 export const storeArea = {
+  tabs: {
+    Orders: {
+      component: OrdersScreen,
+      icon: 'receipt-outline',
+      selectedIcon: 'receipt',
+      Badge: NewOrdersBadge,
+    },
+    Products: {
+      component: ProductsScreen,
+      icon: 'cube-outline',
+      selectedIcon: 'cube',
+    },
+    GroupBuys: {
+      component: GroupBuysScreen,
+      icon: 'people-outline',
+      selectedIcon: 'people',
+    },
+  },
   screens: (
     <>
       <Stack.Screen name="ProductForm" component={ProductFormScreen} />

@@ -6,9 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon } from '../../components/common';
 import { useMembership } from '../../contexts/SessionContext';
+import type { Tab } from '../areas/area';
 import type { TabParamList } from '../types';
 import { listTabNames } from './listTabNames';
-import { TABS, type Tab } from './tabs';
+import { TABS } from './tabs';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 

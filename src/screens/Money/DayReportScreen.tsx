@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Card,
+  DateTimePicker,
   Divider,
   FigureRow,
   IconButton,
@@ -11,7 +12,6 @@ import {
   Screen,
   Toolbar,
 } from '../../components/common';
-import { useDevice } from '../../contexts/DeviceContext';
 import { useOrganisation } from '../../contexts/SessionContext';
 import { api, useGetDailyReportQuery } from '../../services/api/generated';
 import { usePagedQuery } from '../../services/api/usePagedQuery';
@@ -65,7 +65,6 @@ function DayReport({ date }: { date: string }) {
 
 export function DayReportScreen() {
   const { t } = useTranslation();
-  const { DateTimePicker } = useDevice();
   const today = getToday(useOrganisation().timeZone);
   const [date, setDate] = useState(today);
   const picker = useDisclosure();

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import type { QueryStatus } from '../../components/common';
+import type { QueryStatus } from './queryStatus';
 import { selectSavedAt } from '../../shared/redux/connectionSlice';
 import type { RootState } from '../../shared/redux/store';
 import { convertToApiError } from '../axios/apiError';

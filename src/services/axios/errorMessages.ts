@@ -34,12 +34,11 @@ export function getErrorMessage(error: unknown): string {
     return getFieldErrorMessage(fieldError.code, error.params);
   }
   const minutes = Math.ceil(Number(error.params?.retryAfterSeconds ?? 60) / 60);
-  const hasOwnMessage = error.code !== 'unknown' && i18n.exists(`errors.${error.code}`);
+  const hasOwnMessage =
+    error.code !== 'unknown' && i18n.exists(`errors.${error.code}`);
   const code = hasOwnMessage ? error.code : CODES_BY_STATUS[error.status ?? 0];
-  return i18n.t(`errors.${code ?? 'unknown'}`,
-    {
-      replace: { minutes, ...error.params },
-      defaultValue,
-    },
-  );
+  return i18n.t(`errors.${code ?? 'unknown'}`, {
+    replace: { minutes, ...error.params },
+    defaultValue,
+  });
 }

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import type { Coordinates } from './location';
 
 /** A centre, and the visible span in degrees. */
@@ -9,8 +10,8 @@ export interface MapRegion extends Coordinates {
 export interface MapMarker extends Coordinates {
   id: string;
   title: string;
-  /** Above 1, the marker is a numbered circle instead of a pin. */
-  count?: number;
+  /** Replaces the default pin. */
+  content?: ReactElement;
   isSelected?: boolean;
 }
 

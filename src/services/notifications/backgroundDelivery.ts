@@ -1,12 +1,16 @@
+import type { ParseKeys } from 'i18next';
 import { AppState } from 'react-native';
-import { getDefinition } from '../../components/Notification/describeNotification';
-import type { NotificationDefinitions } from '../../components/Notification/notificationDefinition';
 import { i18n } from '../../utils/language/i18n';
-import type { UserNotification } from '../api/generated';
+import type { NotificationCode, UserNotification } from '../api/generated';
 import { createHttpClient } from '../axios/httpClient';
 import type { DeviceServices } from '../device/DeviceServices';
 import { PushGateway } from './PushGateway';
 import { readRegistration, updateRegistration } from './registrationStorage';
+
+/** The part of each notification definition that a system notification shows. */
+type TitleDefinitions = Partial<
+  Record<NotificationCode, { titleKey: ParseKeys }>
+>;
 
 export function isUnread({ readAt }: UserNotification): boolean {
   return readAt === null;
@@ -15,13 +19,16 @@ export function isUnread({ readAt }: UserNotification): boolean {
 /** Shows only each title, because the body can hold a patient's name or clinical text. */
 export async function showSystemNotifications(
   { systemNotifications }: DeviceServices,
-  definitions: NotificationDefinitions,
+  definitions: TitleDefinitions,
   notifications: UserNotification[],
 ): Promise<void> {
   for (const notification of notifications) {
     await systemNotifications.showNotification({
       id: notification.id,
-      title: i18n.t(getDefinition(definitions, notification).titleKey),
+      title: i18n.t(
+        definitions[notification.code]?.titleKey ??
+          'notifications.unknown.title',
+      ),
       body: i18n.t('notifications.openForDetails'),
     });
   }
@@ -40,7 +47,7 @@ export async function clearDeliveryState({
 /** The task of the system's background fetch. */
 export async function fetchNotificationsInBackground(
   device: DeviceServices,
-  definitions: NotificationDefinitions,
+  definitions: TitleDefinitions,
 ): Promise<void> {
   const registration = await readRegistration(device.storage);
   // Android also runs the task while the app is open, when the long poll delivers.

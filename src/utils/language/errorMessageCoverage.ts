@@ -7,11 +7,20 @@ type MessagesByArea = typeof englishMessages;
 
 /** The keys under `Section` in the messages of any area. */
 type SectionKey<Section extends string> = {
-  [Area in keyof MessagesByArea]: MessagesByArea[Area] extends Record<Section, infer Messages> ? keyof Messages : never;
+  [Area in keyof MessagesByArea]: MessagesByArea[Area] extends Record<
+    Section,
+    infer Messages
+  >
+    ? keyof Messages
+    : never;
 }[keyof MessagesByArea];
 
 type AssertNever<Code extends never> = Code;
 
-export type ErrorCodeWithoutMessage = AssertNever<Exclude<ErrorCode, SectionKey<'errors'>>>;
+export type ErrorCodeWithoutMessage = AssertNever<
+  Exclude<ErrorCode, SectionKey<'errors'>>
+>;
 
-export type FieldErrorCodeWithoutMessage = AssertNever<Exclude<FieldErrorCode, SectionKey<'fieldErrors'>>>;
+export type FieldErrorCodeWithoutMessage = AssertNever<
+  Exclude<FieldErrorCode, SectionKey<'fieldErrors'>>
+>;

@@ -14,11 +14,9 @@ export const notificationSchema = z
     organisationId: idSchema.nullable().meta({
       description: 'The organisation as whose member the user received it.',
     }),
-    params: z
-      .record(z.string(), z.union([z.string(), z.number()]))
-      .meta({
-        description: 'The values that the message of the code interpolates.',
-      }),
+    params: z.record(z.string(), z.union([z.string(), z.number()])).meta({
+      description: 'The values that the message of the code interpolates.',
+    }),
     createdAt: instantSchema,
     readAt: instantSchema.nullable(),
   })

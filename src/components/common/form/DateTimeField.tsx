@@ -3,6 +3,7 @@ import { useDevice } from '../../../contexts/DeviceContext';
 import type { DateTimePickerProps } from '../../../services/device/dateTimePicker';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { formatDate, formatTime, getToday } from '../../../utils/dates';
+import { DateTimePicker } from '../DateTimePicker';
 import { FieldFrame } from './FieldFrame';
 import { PickerBox } from './PickerBox';
 import { useField, type FieldProps } from './useField';
@@ -17,7 +18,7 @@ export function DateTimeField<Values extends FieldValues>({
   maximumDate,
   ...props
 }: DateTimeFieldProps<Values>) {
-  const { DateTimePicker, region } = useDevice();
+  const { region } = useDevice();
   const field = useField(props);
   const picker = useDisclosure();
   const isDate = mode === 'date';

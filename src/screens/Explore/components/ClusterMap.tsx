@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/common';
+import { ClusterMarker } from '../../../components/Map/ClusterMarker';
 import { useDevice } from '../../../contexts/DeviceContext';
 import {
   useListExploreClustersQuery,
@@ -67,7 +68,7 @@ export function ClusterMap({ filters, position, bounds }: ClusterMapProps) {
       title,
       lat,
       lng,
-      count,
+      content: count > 1 ? <ClusterMarker count={count} /> : undefined,
       isSelected: id === selectedCluster?.id,
     };
   }

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import {
   AppText,
   Button,
+  DateTimePicker,
   Icon,
   IconButton,
   Touchable,
 } from '../../../components/common';
-import { useDevice } from '../../../contexts/DeviceContext';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { colors, layout, radii, sizes, spacing } from '../../../styles';
 import { addToDate, countDaysBetween, formatDate } from '../../../utils/dates';
@@ -32,7 +32,6 @@ function listVisibleDates(date: string, today: string): string[] {
 
 export const DayStrip = memo(({ date, today, onChange }: DayStripProps) => {
   const { t } = useTranslation();
-  const { DateTimePicker } = useDevice();
   const picker = useDisclosure();
 
   function confirmDate(pickedDate: string) {

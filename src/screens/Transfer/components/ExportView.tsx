@@ -13,11 +13,11 @@ import {
   ScrollContent,
   SectionTitle,
   type IconName,
-  type QueryStatus,
 } from '../../../components/common';
 import { formatFileSize } from '../../../components/File/attachment';
 import { useShareDownload } from '../../../components/File/useShareDownload';
 import type { ExportSummary } from '../../../services/api/generated';
+import type { QueryStatus } from '../../../services/api/queryStatus';
 import { formatCount } from './formatCount';
 
 const CONTENT_ICONS = {

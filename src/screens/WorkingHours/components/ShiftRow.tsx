@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   AppText,
+  DateTimePicker,
   IconButton,
   PickerBox,
   Row,
 } from '../../../components/common';
 import { formatWeekday } from '../../../components/WorkingHours/shifts';
-import { useDevice } from '../../../contexts/DeviceContext';
 import type { Shift } from '../../../services/api/generated';
 import { layout, spacing } from '../../../styles';
 import { formatTime } from '../../../utils/dates';
@@ -23,7 +23,6 @@ interface ShiftRowProps {
 
 export function ShiftRow({ shift, onChange, onRemove }: ShiftRowProps) {
   const { t } = useTranslation();
-  const { DateTimePicker } = useDevice();
   const [editedBoundary, setEditedBoundary] = useState<Boundary>();
 
   function getLabel(boundary: Boundary): string {

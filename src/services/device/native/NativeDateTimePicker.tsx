@@ -5,7 +5,6 @@ import moment from 'moment-timezone';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
-import { BottomSheet, Button } from '../../../components/common';
 import type { DateTimePickerProps } from '../dateTimePicker';
 
 const VALUE_FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
@@ -56,19 +55,14 @@ function AndroidPickerDialog(props: DateTimePickerProps) {
 }
 
 function IosPickerSheet(props: DateTimePickerProps) {
-  const { t, i18n } = useTranslation();
+  const { i18n } = useTranslation();
   const options = getPickerOptions(props);
   const [date, setDate] = useState(options.value);
   return (
-    <BottomSheet
+    <props.Sheet
       title={props.title}
+      onDone={() => confirmDate(props, date)}
       onClose={props.onCancel}
-      footer={
-        <Button
-          label={t('common.done')}
-          onPress={() => confirmDate(props, date)}
-        />
-      }
     >
       <DateTimePicker
         {...options}
@@ -79,7 +73,7 @@ function IosPickerSheet(props: DateTimePickerProps) {
         style={styles.picker}
         onValueChange={(_event, pickedDate) => setDate(pickedDate)}
       />
-    </BottomSheet>
+    </props.Sheet>
   );
 }
 

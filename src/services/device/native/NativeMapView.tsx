@@ -1,6 +1,5 @@
 import { useEffect, useRef } from 'react';
 import MapView, { Marker, type Region } from 'react-native-maps';
-import { ClusterMarker } from '../../../components/Map/ClusterMarker';
 import { colors, layout } from '../../../styles';
 import type { MapRegion, MapViewProps } from '../mapView';
 
@@ -52,7 +51,7 @@ export function NativeMapView({
         })
       }
     >
-      {markers.map(({ id, title, lat, lng, count = 1, isSelected }) => (
+      {markers.map(({ id, title, lat, lng, content, isSelected }) => (
         <Marker
           key={id}
           accessibilityLabel={title}
@@ -61,7 +60,7 @@ export function NativeMapView({
           stopPropagation
           onPress={() => onMarkerPress?.(id)}
         >
-          {count > 1 ? <ClusterMarker count={count} /> : null}
+          {content}
         </Marker>
       ))}
     </MapView>
