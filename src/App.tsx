@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 import { DeviceContext } from './contexts/DeviceContext';
+import { PressCooldownProvider } from './contexts/PressCooldownContext';
 import { ReducedMotionProvider } from './contexts/ReducedMotionContext';
 import { ToastProvider } from './contexts/ToastProvider';
 import { Routes } from './routes/Routes';
@@ -22,22 +23,24 @@ export function App({ device }: { device: DeviceServices }) {
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <StatusBar barStyle="dark-content" />
-          <ErrorBoundary FallbackComponent={CrashScreen}>
-            <Provider store={store}>
-              <PersistGate
-                persistor={persistor}
-                onBeforeLift={() => store.dispatch(restoreLanguage())}
-              >
-                <LockGate>
-                  <ToastProvider>
-                    <ReducedMotionProvider>
-                      <Routes />
-                    </ReducedMotionProvider>
-                  </ToastProvider>
-                </LockGate>
-              </PersistGate>
-            </Provider>
-          </ErrorBoundary>
+          <PressCooldownProvider>
+            <ErrorBoundary FallbackComponent={CrashScreen}>
+              <Provider store={store}>
+                <PersistGate
+                  persistor={persistor}
+                  onBeforeLift={() => store.dispatch(restoreLanguage())}
+                >
+                  <LockGate>
+                    <ToastProvider>
+                      <ReducedMotionProvider>
+                        <Routes />
+                      </ReducedMotionProvider>
+                    </ToastProvider>
+                  </LockGate>
+                </PersistGate>
+              </Provider>
+            </ErrorBoundary>
+          </PressCooldownProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </DeviceContext>

@@ -2,6 +2,7 @@ import { useCallback, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, BottomSheet, Button } from '../components/common';
 import { DialogContext, type Confirmation } from './DialogContext';
+import { usePressCooldown } from './PressCooldownContext';
 
 interface OpenDialog extends Confirmation {
   resolve(isConfirmed: boolean): void;
@@ -9,6 +10,7 @@ interface OpenDialog extends Confirmation {
 
 export function DialogProvider({ children }: PropsWithChildren) {
   const { t } = useTranslation();
+  const cooldown = usePressCooldown();
   const [dialog, setDialog] = useState<OpenDialog>();
 
   const requestConfirmation = useCallback(
@@ -18,6 +20,7 @@ export function DialogProvider({ children }: PropsWithChildren) {
   );
 
   function closeDialog(isConfirmed: boolean) {
+    cooldown.start();
     dialog?.resolve(isConfirmed);
     setDialog(undefined);
   }

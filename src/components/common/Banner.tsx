@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { getToneStyle, sizes, spacing, tones, type Tone } from '../../styles';
+import { ActionTouchable } from './ActionTouchable';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
-import { Touchable } from './Touchable';
 
 interface BannerProps {
   tone: Tone;
@@ -35,11 +35,11 @@ export function Banner({
         {message}
       </AppText>
       {action && (
-        <Touchable style={styles.action} onPress={action.onPress}>
+        <ActionTouchable style={styles.action} onPress={action.onPress}>
           <AppText variant="value" color={color} style={styles.actionLabel}>
             {action.label}
           </AppText>
-        </Touchable>
+        </ActionTouchable>
       )}
     </Row>
   );

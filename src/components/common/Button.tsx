@@ -9,13 +9,14 @@ import {
   spacing,
   type ColorName,
 } from '../../styles';
+import { ActionTouchable } from './ActionTouchable';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
+import type { TouchableProps } from './Touchable';
 
 type ButtonVariant = 'primary' | 'outline' | 'danger' | 'text';
 
-export interface ButtonProps {
+export interface ButtonProps extends Pick<TouchableProps, 'isPaused'> {
   label: string;
   /** While a returned promise is pending, the button shows a spinner and ignores presses. */
   onPress(): unknown;
@@ -38,6 +39,7 @@ export function Button({
   variant = 'primary',
   icon,
   isDisabled,
+  isPaused,
   style,
 }: ButtonProps) {
   const { Spinner } = useDevice();
@@ -50,13 +52,15 @@ export function Button({
       setIsPending(true);
       result.finally(() => setIsPending(false));
     }
+    return result;
   }
 
   return (
-    <Touchable
+    <ActionTouchable
       aria-label={label}
       aria-busy={isPending}
       disabled={isDisabled || isPending}
+      isPaused={isPaused}
       style={[styles.button, styles[variant], style]}
       onPress={handlePress}
     >
@@ -70,7 +74,7 @@ export function Button({
       >
         {label}
       </AppText>
-    </Touchable>
+    </ActionTouchable>
   );
 }
 

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { sizes, type ColorName } from '../../styles';
+import { ActionTouchable } from './ActionTouchable';
 import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
 
 interface IconButtonProps {
   icon: IconName;
@@ -20,14 +20,14 @@ export function IconButton({
   isDisabled,
 }: IconButtonProps) {
   return (
-    <Touchable
+    <ActionTouchable
       aria-label={label}
       disabled={isDisabled}
       style={styles.button}
       onPress={onPress}
     >
       <Icon name={icon} size={22} color={color} />
-    </Touchable>
+    </ActionTouchable>
   );
 }
 

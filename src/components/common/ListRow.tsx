@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout, sizes, spacing, type ColorName } from '../../styles';
+import { ActionTouchable } from './ActionTouchable';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -78,10 +79,12 @@ export function ListRow({
       {hasChevron && <Icon name="chevron-forward" color="textSecondary" />}
     </View>
   );
+  // A row with a chevron only navigates.
+  const Control = hasChevron ? Touchable : ActionTouchable;
   return onPress ? (
-    <Touchable aria-selected={isSelected} onPress={onPress}>
+    <Control aria-selected={isSelected} onPress={onPress}>
       {content}
-    </Touchable>
+    </Control>
   ) : (
     content
   );

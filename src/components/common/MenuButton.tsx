@@ -30,7 +30,7 @@ export function MenuButton({ title, items }: MenuButtonProps) {
 
   function selectItem(item: MenuItem) {
     menu.close();
-    item.onPress();
+    return item.onPress();
   }
 
   return (

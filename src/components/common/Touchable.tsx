@@ -6,21 +6,33 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+export interface TouchableProps extends Omit<
+  PressableProps,
+  'style' | 'onPress'
+> {
   style?: StyleProp<ViewStyle>;
+  /** Disables the control without dimming it, for a moment too short to show. */
+  isPaused?: boolean;
   onPress(): unknown;
 }
 
 /** The base of every control: a button role, and feedback when pressed or disabled. */
-export function Touchable({ style, onPress, ...props }: TouchableProps) {
+export function Touchable({
+  style,
+  disabled,
+  isPaused,
+  onPress,
+  ...props
+}: TouchableProps) {
   return (
     <Pressable
       role="button"
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,
-        props.disabled && styles.disabled,
+        disabled && styles.disabled,
       ]}
+      disabled={isPaused || disabled}
       onPress={() => onPress()}
       {...props}
     />

@@ -8,7 +8,6 @@ import { TabScreen } from '../../components/Workspace/TabScreen';
 import { useOrganisation } from '../../contexts/SessionContext';
 import { api, useGetOrderCountsQuery } from '../../services/api/generated';
 import { usePagedQuery } from '../../services/api/usePagedQuery';
-import { useStepAction } from '../../shared/hooks/useStepAction';
 import { NextStepButton } from './components/NextStepButton';
 
 const OPEN_STATUSES = ['new', 'confirmed', 'shipped'] as const;
@@ -19,7 +18,6 @@ export function OrdersScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const organisationId = useOrganisation().id;
-  const stepAction = useStepAction();
   const [segment, setSegment] = useState<Segment>('new');
   const counts = useGetOrderCountsQuery({ organisationId });
   const orders = usePagedQuery(api.endpoints.listOrders, {
@@ -49,11 +47,7 @@ export function OrdersScreen() {
         }}
         renderItem={order => (
           <OrderCard order={order}>
-            <NextStepButton
-              order={order}
-              stepAction={stepAction}
-              variant="outline"
-            />
+            <NextStepButton order={order} variant="outline" />
           </OrderCard>
         )}
         emptyState={{

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useIsJustMounted } from '../../../contexts/PressCooldownContext';
 import { getErrorMessage } from '../../../services/axios/errorMessages';
 import type { ApiForm } from '../../../shared/hooks/useApiForm';
 import { Banner } from '../Banner';
@@ -26,7 +27,8 @@ export function FormActions<Values extends FieldValues>({
   errorBanner,
 }: FormActionsProps<Values>) {
   const { t } = useTranslation();
-  const { errors, isSubmitting } = useFormState({ control });
+  const { errors, isDirty, isSubmitting } = useFormState({ control });
+  const isJustMounted = useIsJustMounted();
   const isUnanswered = submitError?.status === null;
   return (
     <>
@@ -43,6 +45,7 @@ export function FormActions<Values extends FieldValues>({
         }
         variant={isDestructive ? 'danger' : 'primary'}
         isDisabled={isSubmitting}
+        isPaused={isJustMounted && !isDirty}
         onPress={submit}
       />
     </>

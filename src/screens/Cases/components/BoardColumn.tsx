@@ -5,7 +5,6 @@ import { CaseCard } from '../../../components/LabCase/CaseCard';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import { api, type LabCaseStep } from '../../../services/api/generated';
 import { usePagedQuery } from '../../../services/api/usePagedQuery';
-import { useStepAction } from '../../../shared/hooks/useStepAction';
 import { MoveCaseButton } from './MoveCaseButton';
 import { PastCaseLinks } from './PastCaseLinks';
 
@@ -25,7 +24,6 @@ export function BoardColumn({
   onRefresh,
 }: BoardColumnProps) {
   const { t } = useTranslation();
-  const stepAction = useStepAction();
   const cases = usePagedQuery(api.endpoints.listLabCases, {
     organisationId: useOrganisation().id,
     status,
@@ -54,11 +52,7 @@ export function BoardColumn({
       }
       renderItem={labCase => (
         <CaseCard labCase={labCase} isOnBoard>
-          <MoveCaseButton
-            labCase={labCase}
-            stepAction={stepAction}
-            variant="outline"
-          />
+          <MoveCaseButton labCase={labCase} variant="outline" />
         </CaseCard>
       )}
       emptyState={{

@@ -14,7 +14,6 @@ import {
 } from '../../../components/LabCase/caseStatuses';
 import type { LabCaseDetail } from '../../../services/api/generated';
 import { useLinks } from '../../../shared/hooks/useLinks';
-import { useStepAction } from '../../../shared/hooks/useStepAction';
 import { CaseComments } from './CaseComments';
 import { CasePrice } from './CasePrice';
 import { CaseSummary } from './CaseSummary';
@@ -36,7 +35,6 @@ export function CaseContent({ labCase, onRefresh }: CaseContentProps) {
   const { shareText } = useLinks();
   const { isClinic, isExternal, canMoveAndPrice, canRemake } =
     useCaseAccess(labCase);
-  const stepAction = useStepAction();
   const { kind, status, clinicName, providerName } = labCase;
   const isRemade = labCase.linkedCases.some(
     ({ id }) => id !== labCase.remakeOfCaseId,
@@ -86,7 +84,7 @@ export function CaseContent({ labCase, onRefresh }: CaseContentProps) {
       </ScrollContent>
       {canMoveAndPrice && isCaseOpen(status) && (
         <ActionBar>
-          <MoveCaseButton labCase={labCase} stepAction={stepAction} />
+          <MoveCaseButton labCase={labCase} />
         </ActionBar>
       )}
       {canRemake && status === 'cancelled' && !isRemade && (

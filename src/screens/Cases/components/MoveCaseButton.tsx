@@ -7,7 +7,7 @@ import {
   useUpdateLabCaseMutation,
   type LabCase,
 } from '../../../services/api/generated';
-import type { StepAction } from '../../../shared/hooks/useStepAction';
+import { useAction } from '../../../shared/hooks/useAction';
 
 const NEXT_STATUSES = {
   received: 'in_work',
@@ -17,15 +17,14 @@ const NEXT_STATUSES = {
 
 interface MoveCaseButtonProps extends Pick<ButtonProps, 'variant'> {
   labCase: LabCase;
-  stepAction: StepAction;
 }
 
 export function MoveCaseButton({
   labCase: { id, number, status },
-  stepAction,
   variant,
 }: MoveCaseButtonProps) {
   const { t } = useTranslation();
+  const runAction = useAction();
   const { id: organisationId } = useOrganisation();
   const [updateLabCase] = useUpdateLabCaseMutation();
   if (!isCaseOpen(status)) {
@@ -37,9 +36,8 @@ export function MoveCaseButton({
       variant={variant}
       icon="arrow-forward"
       label={t(`cases.moveTo.${nextStatus}`)}
-      isDisabled={stepAction.isBusy}
       onPress={() =>
-        stepAction.runStep({
+        runAction({
           run: () =>
             updateLabCase({
               organisationId,

@@ -6,20 +6,16 @@ import {
   useChangeOrderStatusMutation,
   type Order,
 } from '../../../services/api/generated';
-import type { StepAction } from '../../../shared/hooks/useStepAction';
+import { useAction } from '../../../shared/hooks/useAction';
 
 interface NextStepButtonProps extends Pick<ButtonProps, 'variant'> {
   order: Order;
-  stepAction: StepAction;
 }
 
 /** Moves an order one step forward. Renders nothing for a finished order. */
-export function NextStepButton({
-  order,
-  stepAction,
-  variant,
-}: NextStepButtonProps) {
+export function NextStepButton({ order, variant }: NextStepButtonProps) {
   const { t } = useTranslation();
+  const runAction = useAction();
   const [changeStatus] = useChangeOrderStatusMutation();
   const organisationId = useOrganisation().id;
   const { id, number } = order;
@@ -31,9 +27,8 @@ export function NextStepButton({
     <Button
       variant={variant}
       label={t(`orders.steps.${status}`)}
-      isDisabled={stepAction.isBusy}
       onPress={() =>
-        stepAction.runStep({
+        runAction({
           run: () =>
             changeStatus({ organisationId, id, body: { status } }).unwrap(),
           successMessage: t(`orders.stepsDone.${status}`, { number }),

@@ -8,14 +8,12 @@ import { RepeatOrderButton } from '../../../components/Order/RepeatOrderButton';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import type { Order } from '../../../services/api/generated';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
-import { useStepAction } from '../../../shared/hooks/useStepAction';
 import { CancelOrderSheet } from './CancelOrderSheet';
 import { NextStepButton } from './NextStepButton';
 
 export function OrderActionBar({ order }: { order: Order }) {
   const { t } = useTranslation();
   const cancelSheet = useDisclosure();
-  const stepAction = useStepAction();
   const isStore = useOrganisation().type === 'store';
   const canCancel = canCancelOrder(order, isStore);
   const canAdvance = canAdvanceOrder(order, isStore);
@@ -34,7 +32,7 @@ export function OrderActionBar({ order }: { order: Order }) {
             onPress={cancelSheet.open}
           />
         )}
-        {canAdvance && <NextStepButton order={order} stepAction={stepAction} />}
+        {canAdvance && <NextStepButton order={order} />}
         {canRepeat && <RepeatOrderButton order={order} />}
       </Columns>
       {cancelSheet.isOpen && (
