@@ -6,17 +6,38 @@ export const fonts = {
   bold: 'Cairo-Bold',
 };
 
+/** Cairo's ascent plus its descent, in em. */
+const CAIRO_LINE_HEIGHT = 1.874;
+
+/**
+ * Below the font's own line height, iOS shifts text upwards and both platforms clip Arabic marks.
+ * So each line gets that height, and negative margins reduce one line to `layoutHeight` in the layout.
+ */
+function createTextStyle(
+  fontFamily: string,
+  fontSize: number,
+  layoutHeight: number,
+) {
+  const lineHeight = Math.ceil(fontSize * CAIRO_LINE_HEIGHT);
+  return {
+    fontFamily,
+    fontSize,
+    lineHeight,
+    marginVertical: (layoutHeight - lineHeight) / 2,
+  };
+}
+
 export const textStyles = StyleSheet.create({
-  display: { fontFamily: fonts.bold, fontSize: 32, lineHeight: 48 },
-  figure: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 34 },
-  title: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 28 },
-  heading: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 26 },
-  bodyLarge: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 26 },
-  body: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 22 },
-  label: { fontFamily: fonts.semiBold, fontSize: 14, lineHeight: 22 },
-  value: { fontFamily: fonts.bold, fontSize: 14, lineHeight: 22 },
-  caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 20 },
-  badge: { fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 20 },
+  display: createTextStyle(fonts.bold, 32, 48),
+  figure: createTextStyle(fonts.bold, 22, 34),
+  title: createTextStyle(fonts.bold, 18, 28),
+  heading: createTextStyle(fonts.bold, 16, 26),
+  bodyLarge: createTextStyle(fonts.regular, 16, 26),
+  body: createTextStyle(fonts.regular, 14, 22),
+  label: createTextStyle(fonts.semiBold, 14, 22),
+  value: createTextStyle(fonts.bold, 14, 22),
+  caption: createTextStyle(fonts.regular, 12, 20),
+  badge: createTextStyle(fonts.semiBold, 12, 20),
 });
 
 export type TextVariant = keyof typeof textStyles;

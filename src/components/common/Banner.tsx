@@ -47,7 +47,7 @@ export function Banner({
 
 const styles = StyleSheet.create({
   banner: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
-  message: { flex: 1, marginVertical: spacing.sm },
+  message: { flex: 1, paddingVertical: spacing.sm },
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { IconButton } from '../../../components/common';
 import { MAX_ORDER_QTY } from '../../../components/Product/limits';
-import { colors, radii, sizes, textStyles } from '../../../styles';
+import { colors, fonts, radii, sizes } from '../../../styles';
 import { normalizeDigits } from '../../../utils/digits';
 
 interface QuantityControlProps {
@@ -34,7 +34,7 @@ function QuantityInput({ name, qty, onChange }: QuantityControlProps) {
       enterKeyHint="done"
       selectTextOnFocus
       value={clearedQty === qty ? '' : String(qty)}
-      style={[textStyles.heading, styles.input]}
+      style={styles.input}
       onChangeText={changeText}
       onBlur={() => setClearedQty(undefined)}
     />
@@ -78,6 +78,8 @@ const styles = StyleSheet.create({
   input: {
     width: sizes.touchTarget,
     padding: 0,
+    fontFamily: fonts.bold,
+    fontSize: 16,
     color: colors.text,
     textAlign: 'center',
   },

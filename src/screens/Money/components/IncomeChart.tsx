@@ -168,11 +168,12 @@ const styles = StyleSheet.create({
     end: 0,
     flexDirection: 'row',
     alignItems: 'center',
+    height: textStyles.caption.lineHeight,
     marginTop: -textStyles.caption.lineHeight / 2,
   },
   tickLabel: { minWidth: AXIS_WIDTH },
   gridLine: { flex: 1, height: 1, backgroundColor: colors.border },
   columns: { flexDirection: 'row', marginStart: AXIS_WIDTH },
   bars: { flexDirection: 'row', justifyContent: 'center', gap: 2 },
-  monthLabel: { marginTop: spacing.xs, fontSize: 11 },
+  monthLabel: { paddingTop: spacing.xs, fontSize: 11 },
 });
