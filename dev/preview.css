@@ -37,3 +37,9 @@ body {
   margin: auto;
   overflow: clip;
 }
+
+/* A phone draws no focus ring inside a text field. */
+input,
+textarea {
+  outline: none;
+}

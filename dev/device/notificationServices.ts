@@ -5,7 +5,7 @@ const pressListeners = new Set<(id: string) => void>();
 
 /** The browser's own notifications, which appear while the tab is hidden. */
 export const notificationServices: NotificationServices = {
-  identity: { platform: 'web', name: 'Browser preview' },
+  identity: { platform: 'android', name: 'Browser preview' },
   systemNotifications: {
     hasPermission: async () => Notification.permission === 'granted',
     requestPermission: async () =>

@@ -7,7 +7,7 @@ import {
 } from '../../shared/schemas.js';
 
 const platformSchema = z
-  .enum(['android', 'ios', 'web'])
+  .enum(['android', 'ios'])
   .meta({ id: 'DevicePlatform' });
 
 export const newDeviceSchema = z.object({
