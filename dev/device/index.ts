@@ -6,6 +6,7 @@ import { location } from './location';
 import { network } from './network';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 import { PreviewMapView } from './PreviewMapView';
+import { PreviewPager } from './PreviewPager';
 import { PreviewSpinner } from './PreviewSpinner';
 import { createSecretStorage, storage } from './storage';
 import { fileServices } from './fileServices';
@@ -30,6 +31,7 @@ export const previewDevice: DeviceServices = {
   links,
   location,
   DateTimePicker: PreviewDateTimePicker,
+  Pager: PreviewPager,
   Spinner: PreviewSpinner,
   MapView: PreviewMapView,
   ...fileServices,

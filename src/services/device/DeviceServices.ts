@@ -6,6 +6,7 @@ import type { Links } from './links';
 import type { LocationService } from './location';
 import type { MapViewProps } from './mapView';
 import type { Network } from './network';
+import type { PagerProps } from './pager';
 import type { KeyValueStorage, SecretStorage } from './storage';
 import type { FileServices } from './fileServices';
 import type { NotificationServices } from './notificationServices';
@@ -36,6 +37,7 @@ export interface DeviceServices
   links: Links;
   location: LocationService;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  Pager: ComponentType<PagerProps>;
   Spinner: ComponentType<SpinnerProps>;
   /** Undefined in an Android build without a maps key. */
   MapView: ComponentType<MapViewProps> | undefined;

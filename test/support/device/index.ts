@@ -1,6 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeMapView } from './FakeMapView';
+import { FakePager } from './FakePager';
 import { createFakeNetwork } from './network';
 import { createFakeSecretStorage, createFakeStorage } from './storage';
 import { createFakeFileServices } from './fileServices';
@@ -34,6 +35,7 @@ export function createFakeDevice(apiUrl) {
       getCurrentLocation: jest.fn().mockResolvedValue({ status: 'denied' }),
     },
     DateTimePicker: FakeDateTimePicker,
+    Pager: FakePager,
     Spinner: ActivityIndicator,
     MapView: FakeMapView,
     ...createFakeFileServices(),

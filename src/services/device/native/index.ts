@@ -8,6 +8,7 @@ import { links } from './links';
 import { location } from './location';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativeMapView } from './NativeMapView';
+import { NativePager } from './NativePager';
 import { NativeSpinner } from './NativeSpinner';
 import { network } from './network';
 import { getDeviceRegion } from './region';
@@ -27,6 +28,7 @@ export const nativeDevice: DeviceServices = {
   links,
   location,
   DateTimePicker: NativeDateTimePicker,
+  Pager: NativePager,
   Spinner: NativeSpinner,
   MapView: hasMapProvider() ? NativeMapView : undefined,
   ...fileServices,
