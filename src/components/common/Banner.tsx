@@ -1,4 +1,6 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useVoiceOverAnnouncement } from '../../shared/hooks/useVoiceOverAnnouncement';
 import { getToneStyle, sizes, spacing, tones, type Tone } from '../../styles';
 import { ActionTouchable } from './ActionTouchable';
 import { AppText } from './AppText';
@@ -22,6 +24,10 @@ export function Banner({
   action,
 }: BannerProps) {
   const color = tones[tone].text;
+  // Only the first message is announced, because a countdown changes it every second.
+  const [firstMessage] = useState(message);
+  const isProblem = tone === 'danger' || tone === 'warning';
+  useVoiceOverAnnouncement(isProblem ? firstMessage : undefined);
   return (
     <Row aria-live="polite" style={[styles.banner, getToneStyle(tone)]}>
       {icon && <Icon name={icon} color={color} />}

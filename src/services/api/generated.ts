@@ -5286,7 +5286,7 @@ export type NotificationBatch = {
   needsRefetch: boolean;
   nextChangeCursor: string;
 };
-export type DevicePlatform = 'android' | 'ios' | 'web';
+export type DevicePlatform = 'android' | 'ios';
 export type DeviceRegistration = {
   id: string;
   /** Null for a session that has not registered. */

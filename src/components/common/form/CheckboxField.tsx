@@ -1,8 +1,8 @@
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../AppText';
 import { CheckboxRow } from '../CheckboxRow';
+import { FieldError } from './FieldError';
 import type { FieldProps } from './useField';
 import { useScrollOnFocus } from './useScrollOnFocus';
 
@@ -29,11 +29,7 @@ export function CheckboxField<Values extends FieldValues>({
         value={field.value}
         onChange={field.onChange}
       />
-      {fieldState.error && (
-        <AppText role="alert" variant="badge" color="danger">
-          {fieldState.error.message}
-        </AppText>
-      )}
+      <FieldError label={label} message={fieldState.error?.message} />
     </View>
   );
 }

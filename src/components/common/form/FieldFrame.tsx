@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import type { RefCallBack } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../AppText';
+import { FieldError } from './FieldError';
 import { useScrollOnFocus } from './useScrollOnFocus';
 
 interface FieldFrameProps extends PropsWithChildren {
@@ -24,11 +25,7 @@ export function FieldFrame({
     <View ref={viewRef} style={styles.frame}>
       <AppText variant="label">{label}</AppText>
       {children}
-      {errorMessage ? (
-        <AppText role="alert" aria-live="polite" variant="badge" color="danger">
-          {errorMessage}
-        </AppText>
-      ) : null}
+      <FieldError label={label} message={errorMessage} />
       {hint && !errorMessage ? (
         <AppText variant="caption" color="textSecondary">
           {hint}
