@@ -4,14 +4,64 @@ import { URL } from 'node:url';
 /** A domain imports only the domains before it, and a feature only the features before it in its domain. */
 const FEATURES_BY_DOMAIN = {
   platform: ['health', 'files', 'rendering', 'pdf', 'workbooks'],
-  accounts: ['organisations', 'users', 'auditLog', 'notifications', 'auth', 'devices', 'members', 'invitations'],
-  records: ['priceList', 'patients', 'healthFiles', 'plans', 'dependants', 'patientLinks'],
-  scheduling: ['workingHours', 'availability', 'appointments', 'visits', 'schedule', 'followUps', 'myAppointments', 'bookingRequests'],
-  billing: ['expenses', 'instalments', 'ledger', 'invoices', 'writeOffs', 'payments', 'patientAccounts', 'invoicePdf'],
-  partners: ['partners', 'priceRequests', 'labCases', 'products', 'orders', 'groupBuys'],
+  accounts: [
+    'organisations',
+    'users',
+    'auditLog',
+    'notifications',
+    'auth',
+    'devices',
+    'members',
+    'invitations',
+  ],
+  records: [
+    'priceList',
+    'patients',
+    'patientDirectory',
+    'healthFiles',
+    'plans',
+    'dependants',
+    'patientLinks',
+  ],
+  scheduling: [
+    'workingHours',
+    'availability',
+    'appointments',
+    'visits',
+    'schedule',
+    'followUps',
+    'myAppointments',
+    'bookingRequests',
+  ],
+  billing: [
+    'expenses',
+    'instalments',
+    'ledger',
+    'invoices',
+    'writeOffs',
+    'payments',
+    'patientAccounts',
+    'invoicePdf',
+  ],
+  partners: [
+    'partners',
+    'priceRequests',
+    'labCases',
+    'products',
+    'orders',
+    'groupBuys',
+  ],
   directory: ['dentistProfiles', 'publicPages', 'explore', 'courses'],
-  reporting: ['today', 'reports', 'myRecords'],
-  lifecycle: ['memberChanges', 'currencyLock', 'exports', 'imports', 'patientDeletion', 'deletion', 'signIn'],
+  reporting: ['today', 'reports', 'myRecords', 'offlineCopy'],
+  lifecycle: [
+    'memberChanges',
+    'currencyLock',
+    'exports',
+    'imports',
+    'patientDeletion',
+    'deletion',
+    'signIn',
+  ],
 };
 
 const DOMAINS = Object.keys(FEATURES_BY_DOMAIN);
@@ -35,11 +85,17 @@ function listDomainZones(domain, index) {
 
 function listFeatureZones(domain) {
   const features = FEATURES_BY_DOMAIN[domain];
-  const entries = readdirSync(new URL(`src/${domain}`, import.meta.url), { withFileTypes: true });
-  const directories = entries.filter(entry => entry.isDirectory()).map(entry => entry.name);
+  const entries = readdirSync(new URL(`src/${domain}`, import.meta.url), {
+    withFileTypes: true,
+  });
+  const directories = entries
+    .filter(entry => entry.isDirectory())
+    .map(entry => entry.name);
   const unlistedFeatures = directories.filter(name => !features.includes(name));
   if (unlistedFeatures.length > 0) {
-    throw new Error(`FEATURES_BY_DOMAIN.${domain} must list ${unlistedFeatures}`);
+    throw new Error(
+      `FEATURES_BY_DOMAIN.${domain} must list ${unlistedFeatures}`,
+    );
   }
   return features.flatMap((feature, index) =>
     features.slice(index + 1).map(laterFeature => ({

@@ -1,22 +1,9 @@
 import { z } from 'zod';
+import { isValidSnapshot } from '../db/snapshots.js';
 import { idSchema } from '../shared/schemas.js';
 import { RESOURCE_NAMES } from './resources.js';
 
 const CURSOR = /^\d{1,15}_[1-9]\d{0,14}:[1-9]\d{0,14}:(\d{1,15}(,\d{1,15})*)?$/;
-
-/** PostgreSQL rejects a snapshot `xmin:xmax:running` unless the running ids ascend from xmin to below xmax. */
-function isOrderedSnapshot(snapshot: string): boolean {
-  const [xmin = 0, xmax = 0, ...runningIds] = snapshot
-    .split(/[:,]/)
-    .filter(Boolean)
-    .map(Number);
-  return (
-    xmin <= xmax &&
-    runningIds.every(
-      (id, index) => id >= (runningIds[index - 1] ?? xmin) && id < xmax,
-    )
-  );
-}
 
 /** The time and the database snapshot of the previous read. */
 export const changeCursorSchema = z
@@ -28,7 +15,7 @@ export const changeCursorSchema = z
     return { readAt: new Date(Number(epochMs)), snapshot };
   })
   .refine(
-    ({ snapshot }) => isOrderedSnapshot(snapshot),
+    ({ snapshot }) => isValidSnapshot(snapshot),
     'must be the nextChangeCursor of the previous poll',
   );
 

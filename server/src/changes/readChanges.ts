@@ -2,6 +2,7 @@
 // the cursor. The cursor is the snapshot of the previous read, and the next read returns what it did not see.
 import type { UserContext } from '../context.js';
 import { queryRow, sql, type Database } from '../db/query.js';
+import { buildUnseenCondition } from '../db/snapshots.js';
 import { hasPermission } from '../http/permissions.js';
 import type { OrganisationType, Role } from '../shared/roles.js';
 import { addTime } from '../shared/time.js';
@@ -51,10 +52,7 @@ function readFeedPage(
         SELECT resources, record_id AS "recordId", membership
         FROM recipients, LATERAL (
           SELECT * FROM changes
-          WHERE recipient_id = recipients.id
-            AND transaction_id >= pg_snapshot_xmin(${snapshot})
-            AND transaction_id < pg_snapshot_xmax(pg_current_snapshot())
-            AND NOT pg_visible_in_snapshot(transaction_id, ${snapshot})
+          WHERE recipient_id = recipients.id AND ${buildUnseenCondition(snapshot)}
           LIMIT ${MAX_ROW_COUNT + 1}
         ) changes
       )

@@ -4,7 +4,7 @@ import { createAccessLoader } from './authenticate.js';
 import { BinaryResponse } from './BinaryResponse.js';
 import { createUserRateLimiter } from './rateLimits.js';
 import { getSuccessStatus, type Route } from './route.js';
-import { SerializedJson } from './SerializedJson.js';
+import { sendJson } from './sendJson.js';
 
 export function createRouter(
   routes: Route[],
@@ -26,10 +26,8 @@ export function createRouter(
       });
       if (result instanceof BinaryResponse) {
         await result.send(response);
-      } else if (result instanceof SerializedJson) {
-        response.status(getSuccessStatus(route)).type('json').send(result.text);
       } else if (route.response) {
-        response.status(getSuccessStatus(route)).json(result);
+        sendJson(route, request, response, result);
       } else {
         response.status(getSuccessStatus(route)).end();
       }

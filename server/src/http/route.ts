@@ -47,6 +47,8 @@ interface Operation<Params, Query, Body, Result> {
   /** The media type of a `binaryResponseSchema` response. */
   responseType?: string;
   status?: 201 | 202;
+  /** Compresses a JSON response from 1 KB, instead of only a long one. */
+  isCompressed?: boolean;
   /**
    * An authenticated write runs in one transaction with its idempotency key and its
    * change feed rows. A handler that first does slow work, or must commit something

@@ -25,6 +25,7 @@ export async function eraseOrganisation(
   id: string,
 ): Promise<void> {
   await deleteInBatches(db, sql`patients`, sql`clinic_id = ${id}`);
+  await deleteInBatches(db, sql`deleted_patients`, sql`clinic_id = ${id}`);
   await executeStatement(
     db,
     sql`DELETE FROM price_list_items WHERE clinic_id = ${id}`,

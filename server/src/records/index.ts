@@ -5,6 +5,7 @@ import { dependantRoutes } from './dependants/dependants.routes.js';
 import { eraseOrganisation, erasePatient, eraseUser } from './erasure.js';
 import { buildOrganisationExport, buildUserExport } from './export.js';
 import { healthFileRoutes } from './healthFiles/healthFiles.routes.js';
+import { patientDirectoryRoutes } from './patientDirectory/patientDirectory.routes.js';
 import { deleteExpiredLinkCodesJob } from './patientLinks/patientLinks.jobs.js';
 import { patientLinkRoutes } from './patientLinks/patientLinks.routes.js';
 import { patientRoutes } from './patients/patients.routes.js';
@@ -22,6 +23,7 @@ export {
 } from './healthFiles/healthFiles.schemas.js';
 export {
   attachFileToHealthFile,
+  listHealthFiles,
   readHealthFile,
   readHealthFileAttachment,
 } from './healthFiles/healthFiles.service.js';
@@ -41,12 +43,14 @@ export { buildPatientBalance } from './patients/patientBalance.js';
 export {
   allergiesSchema,
   newPatientSchema,
+  patientDetailSchema,
   type Patient,
   type PatientKey,
 } from './patients/patients.schemas.js';
 export {
   createPatient,
   getPatient,
+  listPatientDetails,
   lockPatient,
   lockPatientForDeletion,
 } from './patients/patients.service.js';
@@ -58,12 +62,16 @@ export {
   type NewRevision,
 } from './patients/revisions.js';
 export { planItemSchema } from './plans/plans.schemas.js';
-export { listPatientPlanItems } from './plans/plans.service.js';
+export {
+  listPatientPlanItems,
+  listPlanItemsOfPatients,
+} from './plans/plans.service.js';
 export { toothSchema } from './plans/teeth.js';
 
 export const recordsManifest: DomainManifest = {
   routes: [
     ...patientRoutes,
+    ...patientDirectoryRoutes,
     ...planRoutes,
     ...healthFileRoutes,
     ...priceListRoutes,
@@ -75,6 +83,7 @@ export const recordsManifest: DomainManifest = {
   buildUserExport,
   exportExemptions: {
     appointment_grants: 'The export holds the appointments that it grants.',
+    deleted_patients: 'It holds only the ids of erased records.',
     patient_link_codes: 'It holds hashes of secrets.',
   },
   buildAmountCondition: id => sql`

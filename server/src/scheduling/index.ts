@@ -15,16 +15,26 @@ import { visitRoutes } from './visits/visits.routes.js';
 import { workingHoursRoutes } from './workingHours/workingHours.routes.js';
 
 export {
+  appointmentDetailSchema,
   appointmentSchema,
   type Appointment,
 } from './appointments/appointments.schemas.js';
 export {
   getAppointment,
+  listAppointmentDetails,
   lockAppointment,
   unassignFutureAppointments,
 } from './appointments/appointments.service.js';
+export { buildOverlapCondition } from './availability/overlapCondition.js';
 export { buildPendingCondition } from './bookingRequests/requestStatus.js';
+export {
+  dayScheduleSchema,
+  type DaySchedule,
+} from './schedule/schedule.schemas.js';
+export { getDaySchedule } from './schedule/schedule.service.js';
 export { selectAppointmentsInRange } from './schedule/schedule.sql.js';
+export { visitNoteSchema } from './visits/visits.schemas.js';
+export { listVisitNotes } from './visits/visits.service.js';
 export { shiftSchema } from './workingHours/workingHours.schemas.js';
 export { selectOrganisationShifts } from './workingHours/workingHours.sql.js';
 

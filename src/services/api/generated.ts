@@ -439,6 +439,19 @@ const injectedRtkApi = api
           'labCases',
         ],
       }),
+      getPatientDirectory: build.query<
+        GetPatientDirectoryApiResponse,
+        GetPatientDirectoryApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patient-directory`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['patients'],
+      }),
       listPlanItems: build.query<ListPlanItemsApiResponse, ListPlanItemsApiArg>(
         {
           query: queryArg => ({
@@ -500,6 +513,20 @@ const injectedRtkApi = api
           body: queryArg.body,
         }),
         invalidatesTags: ['healthFiles'],
+      }),
+      recordHealthFileRead: build.mutation<
+        RecordHealthFileReadApiResponse,
+        RecordHealthFileReadApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/health-file/reads`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: [],
       }),
       createHealthFileAttachment: build.mutation<
         CreateHealthFileAttachmentApiResponse,
@@ -2636,6 +2663,51 @@ const injectedRtkApi = api
         }),
         providesTags: [],
       }),
+      getOfflineDays: build.query<
+        GetOfflineDaysApiResponse,
+        GetOfflineDaysApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/offline-days`,
+          params: {
+            startDate: queryArg.startDate,
+            digests: queryArg.digests,
+          },
+        }),
+        providesTags: [
+          'appointments',
+          'patients',
+          'members',
+          'availability',
+          'workingHours',
+          'organisations',
+        ],
+      }),
+      getOfflinePatients: build.query<
+        GetOfflinePatientsApiResponse,
+        GetOfflinePatientsApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/offline-patients`,
+          params: {
+            startDate: queryArg.startDate,
+            digests: queryArg.digests,
+            openedPatientIds: queryArg.openedPatientIds,
+            changedIds: queryArg.changedIds,
+          },
+        }),
+        providesTags: [
+          'patients',
+          'healthFiles',
+          'planItems',
+          'appointments',
+          'visitNotes',
+          'invoices',
+          'patientAccounts',
+          'members',
+          'organisations',
+        ],
+      }),
       verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
         query: queryArg => ({
           url: `/auth/verify`,
@@ -3155,6 +3227,13 @@ export type DeletePatientApiArg = {
   organisationId: string;
   id: string;
 };
+export type GetPatientDirectoryApiResponse =
+  /** status 200 Success */ DirectoryPage;
+export type GetPatientDirectoryApiArg = {
+  organisationId: string;
+  cursor?: string;
+  limit?: number;
+};
 export type ListPlanItemsApiResponse = /** status 200 Success */ {
   items: PlanItem[];
   nextCursor: string | null;
@@ -3208,6 +3287,15 @@ export type UpdateHealthFileApiArg = {
     allergies?: string[] | null;
     conditions?: string[];
     medications?: string[];
+  };
+};
+export type RecordHealthFileReadApiResponse = unknown;
+export type RecordHealthFileReadApiArg = {
+  organisationId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+  body: {
+    readAt: string;
   };
 };
 export type CreateHealthFileAttachmentApiResponse =
@@ -4821,6 +4909,42 @@ export type DownloadMyHealthFileAttachmentApiArg = {
   fileId: string;
   variant?: FileVariant;
 };
+export type GetOfflineDaysApiResponse = /** status 200 Success */ {
+  changedParts: {
+    /** The date. */
+    key: string;
+    digest: string;
+    content: DaySchedule;
+  }[];
+  removedKeys: string[];
+};
+export type GetOfflineDaysApiArg = {
+  organisationId: string;
+  /** The first of the 8 days. */
+  startDate: string;
+  /** The parts that the client has, as key:digest, separated by commas. */
+  digests?: string;
+};
+export type GetOfflinePatientsApiResponse = /** status 200 Success */ {
+  changedParts: {
+    /** The first two characters of its patients' ids. */
+    key: string;
+    digest: string;
+    content: OfflinePatient[];
+  }[];
+  removedKeys: string[];
+};
+export type GetOfflinePatientsApiArg = {
+  organisationId: string;
+  /** The first of the 8 days. */
+  startDate: string;
+  /** The parts that the client has, as key:digest, separated by commas. */
+  digests?: string;
+  /** Patients to include although they are not booked, separated by commas. */
+  openedPatientIds?: string;
+  /** Every id that the change feed has reported since the last request, separated by commas. Other parts may be left uncompared. */
+  changedIds?: string;
+};
 export type VerifyCodeApiResponse = /** status 200 Success */ {
   token: string;
   user: Account;
@@ -5371,6 +5495,27 @@ export type PatientDetail = {
   allergies: string[] | null;
   /** Negative for credit. Null without the permission money.manage. */
   balance: string | null;
+};
+export type DirectoryPatient = {
+  id: string;
+  clinicId: string;
+  name: string;
+  phone: string | null;
+  birthDate: string | null;
+  fileNumber: string | null;
+  archived: boolean;
+  /** The text that listPatients matches and sorts by. */
+  searchText: string;
+};
+export type DirectoryPage = {
+  /** The cursor is missing or unusable, so a full download starts with this page. Discard the stored patients. */
+  isReset: boolean;
+  /** The new and changed patients by id, archived ones included. */
+  patients: DirectoryPatient[];
+  deletedIds: string[];
+  /** Continues after this page. It does not expire. */
+  cursor: string;
+  hasNextPage: boolean;
 };
 export type PlanItemStatus = 'planned' | 'done' | 'cancelled';
 export type PlanItem = {
@@ -6352,6 +6497,17 @@ export type MyInvoice = {
     unitPrice: string;
   }[];
 };
+export type OfflinePatient = {
+  patient: PatientDetail;
+  healthFile: HealthFile;
+  planItems: PlanItem[];
+  /** Latest first: all from startDate on, and the 30 before it. */
+  visits: {
+    appointment: AppointmentDetail;
+    note: VisitNote;
+  }[];
+  hasEarlierVisits: boolean;
+};
 export type OrganisationProfile = {
   id: string;
   type: OrganisationType;
@@ -6619,6 +6775,8 @@ export const {
   useLazyGetPatientQuery,
   useUpdatePatientMutation,
   useDeletePatientMutation,
+  useGetPatientDirectoryQuery,
+  useLazyGetPatientDirectoryQuery,
   useListPlanItemsQuery,
   useLazyListPlanItemsQuery,
   useCreatePlanItemMutation,
@@ -6627,6 +6785,7 @@ export const {
   useGetHealthFileQuery,
   useLazyGetHealthFileQuery,
   useUpdateHealthFileMutation,
+  useRecordHealthFileReadMutation,
   useCreateHealthFileAttachmentMutation,
   useDownloadHealthFileAttachmentQuery,
   useLazyDownloadHealthFileAttachmentQuery,
@@ -6901,6 +7060,10 @@ export const {
   useLazyGetMyHealthFileQuery,
   useDownloadMyHealthFileAttachmentQuery,
   useLazyDownloadMyHealthFileAttachmentQuery,
+  useGetOfflineDaysQuery,
+  useLazyGetOfflineDaysQuery,
+  useGetOfflinePatientsQuery,
+  useLazyGetOfflinePatientsQuery,
   useVerifyCodeMutation,
   useUpdateMemberMutation,
   useRemoveMemberMutation,

@@ -9,6 +9,7 @@ import {
 } from '../../db/query.js';
 import { queryPage } from '../../db/queryPage.js';
 import type { Page } from '../../http/pagination.js';
+import type { TimeRange } from '../../shared/time.js';
 import {
   ACTIONS_BY_CATEGORY,
   type AuditEntry,
@@ -49,11 +50,11 @@ export async function insertAuditEntry(
   );
 }
 
-export async function hasReadHealthFileSince(
+export async function hasReadHealthFile(
   db: Database,
   actorUserId: string,
   patientId: string,
-  since: Date,
+  { start, end }: TimeRange,
 ): Promise<boolean> {
   const { exists } = await queryRow<{ exists: boolean }>(
     db,
@@ -61,7 +62,8 @@ export async function hasReadHealthFileSince(
       SELECT EXISTS (
         SELECT FROM audit_entries
         WHERE action = 'health_file_read'
-          AND patient_id = ${patientId} AND actor_user_id = ${actorUserId} AND created_at > ${since}
+          AND patient_id = ${patientId} AND actor_user_id = ${actorUserId}
+          AND created_at > ${start} AND created_at < ${end}
       )`,
   );
   return exists;

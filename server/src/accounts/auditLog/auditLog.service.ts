@@ -1,9 +1,6 @@
 import type { UserContext } from '../../context.js';
 import { addTime } from '../../shared/time.js';
-import {
-  hasReadHealthFileSince,
-  insertAuditEntry,
-} from './auditLog.repository.js';
+import { hasReadHealthFile, insertAuditEntry } from './auditLog.repository.js';
 import type { NewAuditEntry } from './auditLog.schemas.js';
 
 // One look at a health file makes several requests: the record, its images and their refetches.
@@ -19,8 +16,11 @@ async function isRepeatedRead(
   if (action !== 'health_file_read' || !patientId) {
     return false;
   }
-  const windowStart = addTime(now, { minutes: -READ_WINDOW_MINUTES });
-  return hasReadHealthFileSince(db, userId, patientId, windowStart);
+  // An offline read is recorded late, so the same look can already have a later entry.
+  return hasReadHealthFile(db, userId, patientId, {
+    start: addTime(now, { minutes: -READ_WINDOW_MINUTES }),
+    end: addTime(now, { minutes: READ_WINDOW_MINUTES }),
+  });
 }
 
 /** Records that the context's user did `entry.action`, in the context's transaction. */

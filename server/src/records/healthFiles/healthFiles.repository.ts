@@ -2,13 +2,28 @@ import {
   executeStatement,
   queryOptionalRow,
   queryRow,
+  queryRows,
   sql,
   type Database,
+  type Sql,
 } from '../../db/query.js';
 import { FILE_SUMMARY_JSON } from '../../platform/index.js';
 import type { PatientKey } from '../patients/patients.schemas.js';
 import { REVISION_COLUMNS, type NewRevision } from '../patients/revisions.js';
 import type { HealthFile } from './healthFiles.schemas.js';
+
+function selectHealthFiles(clinicId: string): Sql {
+  return sql`
+    SELECT patients.id AS patient_id, allergies, coalesce(conditions, '{}') AS conditions,
+      coalesce(medications, '{}') AS medications, ${REVISION_COLUMNS},
+      (
+        SELECT coalesce(json_agg(${FILE_SUMMARY_JSON} ORDER BY attached_at DESC, file_id), '[]')
+        FROM health_file_attachments attachments JOIN files ON files.id = file_id
+        WHERE attachments.patient_id = patients.id
+      ) AS files
+    FROM (SELECT id FROM patients WHERE clinic_id = ${clinicId}) patients
+    LEFT JOIN health_files ON health_files.patient_id = patients.id`;
+}
 
 /** Returns undefined only when the patient does not exist. */
 export function findHealthFile(
@@ -17,16 +32,18 @@ export function findHealthFile(
 ): Promise<HealthFile | undefined> {
   return queryOptionalRow(
     db,
-    sql`
-      SELECT patients.id AS patient_id, allergies, coalesce(conditions, '{}') AS conditions,
-        coalesce(medications, '{}') AS medications, ${REVISION_COLUMNS},
-        (
-          SELECT coalesce(json_agg(${FILE_SUMMARY_JSON} ORDER BY attached_at DESC, file_id), '[]')
-          FROM health_file_attachments attachments JOIN files ON files.id = file_id
-          WHERE attachments.patient_id = patients.id
-        ) AS files
-      FROM patients LEFT JOIN health_files ON health_files.patient_id = patients.id
-      WHERE patients.clinic_id = ${patient.clinicId} AND patients.id = ${patient.id}`,
+    sql`${selectHealthFiles(patient.clinicId)} WHERE patients.id = ${patient.id}`,
+  );
+}
+
+export function listHealthFiles(
+  db: Database,
+  clinicId: string,
+  patientIds: string[],
+): Promise<HealthFile[]> {
+  return queryRows(
+    db,
+    sql`${selectHealthFiles(clinicId)} WHERE patients.id = ANY(${patientIds})`,
   );
 }
 

@@ -10,12 +10,14 @@ import { getPatientKey } from '../patients/patients.service.js';
 import {
   healthFileChangesSchema,
   healthFileSchema,
+  offlineReadSchema,
 } from './healthFiles.schemas.js';
 import {
   attachFileToHealthFile,
   deleteHealthFileAttachment,
   readHealthFile,
   readHealthFileAttachment,
+  recordOfflineRead,
   updateHealthFile,
 } from './healthFiles.service.js';
 
@@ -32,6 +34,23 @@ export const healthFileRoutes = [
     response: healthFileSchema,
     handle: (context, { params }) =>
       readHealthFile(context, getPatientKey(context, params.id)),
+  }),
+  defineMemberRoute({
+    method: 'post',
+    path: '/patients/{id}/health-file/reads',
+    operationId: 'recordHealthFileRead',
+    summary: 'Add an offline read of a health file to the audit log',
+    changes: [],
+    permission: 'records.read',
+    organisationTypes: ['clinic'],
+    params: idParamsSchema,
+    body: offlineReadSchema,
+    handle: (context, { params, body }) =>
+      recordOfflineRead(
+        context,
+        getPatientKey(context, params.id),
+        body.readAt,
+      ),
   }),
   defineMemberRoute({
     method: 'patch',

@@ -1,6 +1,10 @@
 import { z } from 'zod';
 import { fileSummarySchema } from '../../platform/index.js';
-import { createRequiredTextSchema, idSchema } from '../../shared/schemas.js';
+import {
+  createRequiredTextSchema,
+  idSchema,
+  instantSchema,
+} from '../../shared/schemas.js';
 import { allergiesSchema } from '../patients/patients.schemas.js';
 import { revisionSchema, versionInputSchema } from '../patients/revisions.js';
 
@@ -25,6 +29,8 @@ export const healthFileChangesSchema = z.object({
   conditions: entriesSchema.optional(),
   medications: entriesSchema.optional(),
 });
+
+export const offlineReadSchema = z.object({ readAt: instantSchema });
 
 export type HealthFile = z.output<typeof healthFileSchema>;
 export type HealthFileChanges = z.output<typeof healthFileChangesSchema>;

@@ -1,6 +1,6 @@
 // The caller establishes that the user may access the clinic of `patient`: as a member, or through a patient link.
 import { recordAuditEntry } from '../../accounts/index.js';
-import type { UserContext } from '../../context.js';
+import type { MemberContext, UserContext } from '../../context.js';
 import type { BinaryResponse } from '../../http/BinaryResponse.js';
 import {
   assertBelowLimit,
@@ -13,7 +13,10 @@ import {
   deleteFiles,
   type FileVariant,
 } from '../../platform/index.js';
-import { lockPatient } from '../patients/patients.repository.js';
+import {
+  isCurrentOrDeletedPatient,
+  lockPatient,
+} from '../patients/patients.repository.js';
 import type { PatientKey } from '../patients/patients.schemas.js';
 import { createNextRevision } from '../patients/revisions.js';
 import * as repository from './healthFiles.repository.js';
@@ -57,6 +60,28 @@ export async function readHealthFile(
   const healthFile = await getHealthFile(context, patient);
   await recordAccess(context, patient, 'health_file_read');
   return healthFile;
+}
+
+/** Records no read. The files are for a phone to store, and it reports those that the user opens. */
+export function listHealthFiles(
+  { db, organisation }: MemberContext,
+  patientIds: string[],
+): Promise<HealthFile[]> {
+  return repository.listHealthFiles(db, organisation.id, patientIds);
+}
+
+/** Records a read of a phone's copy, also when the patient has been deleted since. */
+export async function recordOfflineRead(
+  context: UserContext,
+  patient: PatientKey,
+  readAt: string,
+): Promise<void> {
+  if (!(await isCurrentOrDeletedPatient(context.db, patient))) {
+    throw new NotFoundError('patient');
+  }
+  // The phone's clock can be ahead of the server's.
+  const now = new Date(Math.min(Date.parse(readAt), context.now.getTime()));
+  await recordAccess({ ...context, now }, patient, 'health_file_read');
 }
 
 /** Streams an attached file and records the read in the audit log. */

@@ -5,6 +5,7 @@ import {
   queryRows,
   sql,
   type Database,
+  type Sql,
 } from '../../db/query.js';
 import { getNationalDigits } from '../../shared/phone.js';
 import { buildPatientBalance } from './patientBalance.js';
@@ -46,6 +47,14 @@ export function findPatient(
   );
 }
 
+function selectPatientDetails(clinicId: string, fractionDigits: number): Sql {
+  return sql`
+    SELECT ${PATIENT_COLUMNS},
+      (SELECT allergies FROM health_files WHERE patient_id = patients.id) AS allergies,
+      ${buildPatientBalance(sql`patients.id`, fractionDigits)} AS balance
+    FROM patients WHERE clinic_id = ${clinicId}`;
+}
+
 export function findPatientDetail(
   db: Database,
   { id, clinicId }: PatientKey,
@@ -53,11 +62,19 @@ export function findPatientDetail(
 ): Promise<PatientDetail | undefined> {
   return queryOptionalRow(
     db,
-    sql`
-      SELECT ${PATIENT_COLUMNS},
-        (SELECT allergies FROM health_files WHERE patient_id = patients.id) AS allergies,
-        ${buildPatientBalance(sql`patients.id`, fractionDigits)} AS balance
-      FROM patients WHERE clinic_id = ${clinicId} AND id = ${id}`,
+    sql`${selectPatientDetails(clinicId, fractionDigits)} AND id = ${id}`,
+  );
+}
+
+export function listPatientDetails(
+  db: Database,
+  clinicId: string,
+  ids: string[],
+  fractionDigits: number,
+): Promise<PatientDetail[]> {
+  return queryRows(
+    db,
+    sql`${selectPatientDetails(clinicId, fractionDigits)} AND id = ANY(${ids}) ORDER BY id`,
   );
 }
 
@@ -120,4 +137,19 @@ export async function lockPatientForDeletion(
     db,
     sql`SELECT 1 FROM patients WHERE clinic_id = ${clinicId} AND id = ${id} FOR UPDATE`,
   );
+}
+
+export async function isCurrentOrDeletedPatient(
+  db: Database,
+  { id, clinicId }: PatientKey,
+): Promise<boolean> {
+  const { exists } = await queryRow<{ exists: boolean }>(
+    db,
+    sql`
+      SELECT EXISTS (
+        SELECT FROM patients WHERE clinic_id = ${clinicId} AND id = ${id}
+        UNION ALL SELECT FROM deleted_patients WHERE clinic_id = ${clinicId} AND id = ${id}
+      )`,
+  );
+  return exists;
 }

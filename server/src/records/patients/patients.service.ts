@@ -71,22 +71,40 @@ export async function getPatient(
   );
 }
 
+function redactPatientDetail(
+  { organisation, role }: MemberContext,
+  patient: PatientDetail,
+): PatientDetail {
+  return hasPermission(role, organisation.type, 'money.manage')
+    ? patient
+    : { ...patient, balance: null };
+}
+
 export async function getPatientDetail(
   context: MemberContext,
   id: string,
 ): Promise<PatientDetail> {
-  const { db, organisation, role } = context;
-  const patient = requireFound(
-    await repository.findPatientDetail(
-      db,
-      getPatientKey(context, id),
-      organisation.fractionDigits,
-    ),
-    'patient',
+  const patient = await repository.findPatientDetail(
+    context.db,
+    getPatientKey(context, id),
+    context.organisation.fractionDigits,
   );
-  return hasPermission(role, organisation.type, 'money.manage')
-    ? patient
-    : { ...patient, balance: null };
+  return redactPatientDetail(context, requireFound(patient, 'patient'));
+}
+
+/** Returns the clinic's patients among `ids`, ordered by id. */
+export async function listPatientDetails(
+  context: MemberContext,
+  ids: string[],
+): Promise<PatientDetail[]> {
+  const { id: clinicId, fractionDigits } = context.organisation;
+  const patients = await repository.listPatientDetails(
+    context.db,
+    clinicId,
+    ids,
+    fractionDigits,
+  );
+  return patients.map(patient => redactPatientDetail(context, patient));
 }
 
 export async function lockPatient(

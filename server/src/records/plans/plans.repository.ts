@@ -17,13 +17,13 @@ const PLAN_ITEM_COLUMNS = sql`
 /** Planned items come first and cancelled ones last, each in the order in which they were added. */
 export function listPlanItems(
   db: Database,
-  patientId: string,
+  patientIds: string[],
 ): Promise<PlanItem[]> {
   return queryRows(
     db,
     sql`
       SELECT ${PLAN_ITEM_COLUMNS} FROM plan_items
-      WHERE patient_id = ${patientId}
+      WHERE patient_id = ANY(${patientIds})
       ORDER BY array_position(ARRAY['planned', 'done', 'cancelled'], status), sequence_number`,
   );
 }

@@ -67,7 +67,7 @@ export async function listPlanItems(
   patientId: string,
 ): Promise<PlanItem[]> {
   const patient = await getPatient(context, patientId);
-  return repository.listPlanItems(context.db, patient.id);
+  return repository.listPlanItems(context.db, [patient.id]);
 }
 
 export async function createPlanItem(
@@ -119,5 +119,13 @@ export function listPatientPlanItems(
   { db }: Context,
   patient: PatientKey,
 ): Promise<PlanItem[]> {
-  return repository.listPlanItems(db, patient.id);
+  return repository.listPlanItems(db, [patient.id]);
+}
+
+/** The caller checks that the user may read the plans of `patientIds`. */
+export function listPlanItemsOfPatients(
+  { db }: Context,
+  patientIds: string[],
+): Promise<PlanItem[]> {
+  return repository.listPlanItems(db, patientIds);
 }

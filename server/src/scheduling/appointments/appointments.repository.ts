@@ -2,6 +2,7 @@ import {
   executeStatement,
   queryOptionalRow,
   queryRow,
+  queryRows,
   sql,
   type Database,
 } from '../../db/query.js';
@@ -37,6 +38,19 @@ export function findAppointment(
     sql`
       SELECT ${DETAIL_COLUMNS} FROM appointments ${APPOINTMENT_JOINS}
       WHERE appointments.clinic_id = ${clinicId} AND appointments.id = ${id}`,
+  );
+}
+
+export function listAppointmentDetails(
+  db: Database,
+  clinicId: string,
+  ids: string[],
+): Promise<AppointmentDetail[]> {
+  return queryRows(
+    db,
+    sql`
+      SELECT ${DETAIL_COLUMNS} FROM appointments ${APPOINTMENT_JOINS}
+      WHERE appointments.clinic_id = ${clinicId} AND appointments.id = ANY(${ids})`,
   );
 }
 

@@ -98,6 +98,13 @@ export async function getAppointment(
   );
 }
 
+export function listAppointmentDetails(
+  { db, organisation }: MemberContext,
+  ids: string[],
+): Promise<AppointmentDetail[]> {
+  return repository.listAppointmentDetails(db, organisation.id, ids);
+}
+
 export async function lockAppointment(
   { db, organisation }: MemberContext,
   id: string,

@@ -1,6 +1,7 @@
 import {
   executeStatement,
   queryOptionalRow,
+  queryRows,
   sql,
   type Database,
 } from '../../db/query.js';
@@ -37,6 +38,8 @@ export function listVisits(
   );
 }
 
+const NOTE_COLUMNS = sql`coalesce(text, '') AS text, ${REVISION_COLUMNS}`;
+
 /** Returns undefined only when the appointment does not exist. */
 export function findVisitNote(
   db: Database,
@@ -46,8 +49,22 @@ export function findVisitNote(
   return queryOptionalRow(
     db,
     sql`
-      SELECT coalesce(text, '') AS text, ${REVISION_COLUMNS}
+      SELECT ${NOTE_COLUMNS}
       FROM (SELECT id FROM appointments WHERE clinic_id = ${clinicId} AND id = ${appointmentId}) appointment
+      LEFT JOIN visit_notes ON appointment_id = appointment.id`,
+  );
+}
+
+export function listVisitNotes(
+  db: Database,
+  clinicId: string,
+  appointmentIds: string[],
+): Promise<(VisitNote & { appointmentId: string })[]> {
+  return queryRows(
+    db,
+    sql`
+      SELECT appointment.id AS appointment_id, ${NOTE_COLUMNS}
+      FROM (SELECT id FROM appointments WHERE clinic_id = ${clinicId} AND id = ANY(${appointmentIds})) appointment
       LEFT JOIN visit_notes ON appointment_id = appointment.id`,
   );
 }

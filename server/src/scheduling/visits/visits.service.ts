@@ -2,7 +2,7 @@ import type { MemberContext } from '../../context.js';
 import { requireFound } from '../../http/errors.js';
 import { createNextRevision } from '../../records/index.js';
 import { lockAppointment } from '../appointments/appointments.service.js';
-import { findVisitNote, upsertVisitNote } from './visits.repository.js';
+import * as repository from './visits.repository.js';
 import type { VisitNote, VisitNoteInput } from './visits.schemas.js';
 
 export async function getVisitNote(
@@ -10,9 +10,16 @@ export async function getVisitNote(
   appointmentId: string,
 ): Promise<VisitNote> {
   return requireFound(
-    await findVisitNote(db, organisation.id, appointmentId),
+    await repository.findVisitNote(db, organisation.id, appointmentId),
     'appointment',
   );
+}
+
+export function listVisitNotes(
+  { db, organisation }: MemberContext,
+  appointmentIds: string[],
+): Promise<(VisitNote & { appointmentId: string })[]> {
+  return repository.listVisitNotes(db, organisation.id, appointmentIds);
 }
 
 export async function saveVisitNote(
@@ -22,7 +29,7 @@ export async function saveVisitNote(
 ): Promise<VisitNote> {
   const appointment = await lockAppointment(context, appointmentId);
   const note = await getVisitNote(context, appointmentId);
-  await upsertVisitNote(
+  await repository.upsertVisitNote(
     context.db,
     appointment,
     text,

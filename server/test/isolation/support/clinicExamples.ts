@@ -15,6 +15,8 @@ export function buildScheduleExamples(ids) {
   return {
     getDaySchedule: day,
     listAvailableSlots: day,
+    getOfflineDays: { query: { startDate: '2027-02-01' } },
+    getOfflinePatients: { query: { startDate: '2027-02-01' } },
     createAppointment: {
       body: { ...slot, patientId: ids.patient, reason: 'Swollen gum' },
     },
@@ -39,6 +41,7 @@ export function buildRecordExamples(ids) {
     deletePatient: { params: { id: ids.newPatient } },
     saveVisitNote: { body: { text: 'Deep caries on 36.', version: 0 } },
     updateHealthFile: { body: { ...HEALTH_FILE, version: 1 } },
+    recordHealthFileRead: { body: { readAt: getCairoInstant('08:00') } },
     createHealthFileAttachment: { body: { fileId: ids.unattachedFile } },
     createPlanItem: { body: procedure },
     createPriceListItem: { body: procedure },

@@ -59,6 +59,10 @@ export async function takeSnapshot() {
   await queryDatabase(
     'ALTER TABLE memberships DISABLE TRIGGER organisation_not_deleted',
   );
+  // Restoring deletes every patient before it inserts them again.
+  await queryDatabase(
+    'ALTER TABLE patients DISABLE TRIGGER insert_deleted_patients',
+  );
   for (const { name, copy } of tables) {
     await queryDatabase(`CREATE TABLE ${copy} AS TABLE ${name}`);
   }
