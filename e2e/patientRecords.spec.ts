@@ -113,7 +113,7 @@ test("keeps a colleague's simultaneous change to the health file", async ({
   });
 
   await app.pressButton('Save');
-  await expect(app.getText(/Dr. Salma Nour changed this file/)).toBeVisible();
+  await expect(app.getText(/Dr. Salma Nour changed this while/)).toBeVisible();
   await expect(app.getControl('button', 'Remove Penicillin')).toBeVisible();
   await app.pressButton('Save');
 

@@ -1,5 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { mergeHealthEntries } from '../src/components/HealthFile/healthFileForm';
+import {
+  getHealthEntries,
+  getHealthFileFormValues,
+} from '../src/components/HealthFile/healthFileForm';
+import { mergeFormValues } from '../src/shared/hooks/formChanges';
 import { healthFile, patientDetail } from './support/fixtures/patients';
 import { openPatientDetail } from './support/patientDetail';
 import {
@@ -118,11 +122,11 @@ it.each([
     expected: null,
   },
 ])('a merge of allergies $title', ({ original, edited, latest, expected }) => {
-  const merged = mergeHealthEntries(
-    { ...healthFile, allergies: original },
-    { ...healthFile, allergies: edited },
-    { ...healthFile, allergies: latest },
-  );
+  const { values } = mergeFormValues({
+    loaded: getHealthFileFormValues({ ...healthFile, allergies: original }),
+    edited: getHealthFileFormValues({ ...healthFile, allergies: edited }),
+    latest: getHealthFileFormValues({ ...healthFile, allergies: latest }),
+  });
 
-  expect(merged.allergies).toEqual(expected);
+  expect(getHealthEntries(values).allergies).toEqual(expected);
 });

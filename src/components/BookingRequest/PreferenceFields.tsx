@@ -5,7 +5,12 @@ import {
   useListClinicFreeTimesQuery,
   type PatientClinic,
 } from '../../services/api/generated';
-import { addToDate, getLocalDate, getToday } from '../../utils/dates';
+import {
+  addToDate,
+  formatInstantDateTime,
+  getLocalDate,
+  getToday,
+} from '../../utils/dates';
 import { SlotPicker } from '../Appointment/SlotPicker';
 import {
   ChipGroup,
@@ -49,7 +54,11 @@ function PreferredTimeField({
   }, [isOnAnotherDate, setValue]);
 
   return (
-    <FieldFrame fieldRef={field.ref} {...field.frameProps}>
+    <FieldFrame
+      fieldRef={field.ref}
+      {...field.frameProps}
+      formatValue={start => formatInstantDateTime(start, timeZone)}
+    >
       <ChipGroup
         options={[{ value: '', label: t('patientView.anyTime') }]}
         value={field.value}

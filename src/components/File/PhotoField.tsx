@@ -5,6 +5,7 @@ import { useDisclosure } from '../../shared/hooks/useDisclosure';
 import { colors, radii } from '../../styles';
 import {
   AppText,
+  ConflictNote,
   FieldFrame,
   Icon,
   Touchable,
@@ -16,6 +17,10 @@ import { RemoveFileButton } from './RemoveFileButton';
 import { UploadSheet, type UploadSheetProps } from './UploadSheet';
 
 export type PhotoValue = Pick<Attachment, 'id' | 'path'> | null;
+
+function renderThumbnail({ path }: NonNullable<PhotoValue>) {
+  return <ApiImage path={path} variant="thumbnail" style={styles.thumbnail} />;
+}
 
 /** The form value is a PhotoValue. */
 export function PhotoField<Values extends FieldValues>({
@@ -71,6 +76,7 @@ export function PhotoField<Values extends FieldValues>({
           <RemoveFileButton name={label} onPress={() => field.onChange(null)} />
         )}
       </View>
+      <ConflictNote name={name} formatValue={renderThumbnail} />
       {sheet.isOpen && (
         <UploadSheet
           title={actionLabel}
@@ -94,6 +100,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.control,
   },
+  thumbnail: { width: 80, height: 60, borderRadius: radii.control },
   emptyTile: {
     borderWidth: 1,
     borderStyle: 'dashed',

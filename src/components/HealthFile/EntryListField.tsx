@@ -20,18 +20,21 @@ interface EntryListFieldProps {
 export function EntryListField({ control, name }: EntryListFieldProps) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
-  const { entries, draft } = field.value;
+  const { field: draftField } = useController({
+    control,
+    name: `drafts.${name}`,
+  });
+  const entries = field.value;
+  const draft = draftField.value;
   const label = t(`healthFile.${name}`);
 
   function addEntry() {
-    field.onChange({ entries: listEntries(field.value), draft: '' });
+    field.onChange(listEntries(entries, draft));
+    draftField.onChange('');
   }
 
   function removeEntry(removedEntry: string) {
-    field.onChange({
-      entries: entries.filter(entry => entry !== removedEntry),
-      draft,
-    });
+    field.onChange(entries.filter(entry => entry !== removedEntry));
   }
 
   return (
@@ -70,7 +73,7 @@ export function EntryListField({ control, name }: EntryListFieldProps) {
             />
           )
         }
-        onChangeText={text => field.onChange({ entries, draft: text })}
+        onChangeText={draftField.onChange}
         onSubmitEditing={addEntry}
       />
     </FieldFrame>

@@ -9,7 +9,14 @@ import type {
 } from '../../services/device/location';
 import type { MapRegion } from '../../services/device/mapView';
 import { radii } from '../../styles';
-import { Banner, Button, FieldFrame, Row, type FieldProps } from '../common';
+import {
+  Banner,
+  Button,
+  ConflictNote,
+  FieldFrame,
+  Row,
+  type FieldProps,
+} from '../common';
 
 const OVERVIEW_REGION: MapRegion = {
   lat: 28,
@@ -67,6 +74,10 @@ export function PinField<Values extends FieldValues>({
             />
           </View>
         )}
+        <ConflictNote
+          name={name}
+          formatValue={() => t('common.merge.otherPin')}
+        />
       </FieldFrame>
       <Row style={styles.actions}>
         <Button

@@ -4,6 +4,7 @@ import { useDisclosure } from '../../shared/hooks/useDisclosure';
 import {
   BottomSheet,
   Button,
+  ConflictNote,
   FieldFrame,
   PickerBox,
   type FieldProps,
@@ -46,6 +47,7 @@ export function TeethField<Values extends FieldValues>({
         onPress={sheet.open}
         onClear={() => field.onChange([])}
       />
+      <ConflictNote name={name} formatValue={formatTeeth} />
       {sheet.isOpen && (
         <BottomSheet
           title={label}

@@ -24,7 +24,11 @@ export function ToothField<Values extends FieldValues>(
   }
 
   return (
-    <FieldFrame fieldRef={field.ref} {...field.frameProps}>
+    <FieldFrame
+      fieldRef={field.ref}
+      {...field.frameProps}
+      formatValue={tooth => describeTooth(Number(tooth))}
+    >
       <PickerBox
         label={props.label}
         icon="tooth-outline"

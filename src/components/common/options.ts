@@ -10,3 +10,11 @@ export interface SelectionProps<Value> {
   value: Value | undefined;
   onChange(value: NoInfer<Value>): void;
 }
+
+/** Returns an empty string when no option has `value`. */
+export function getOptionLabel(
+  options: readonly Option<string>[],
+  value: string,
+): string {
+  return options.find(option => option.value === value)?.label ?? '';
+}

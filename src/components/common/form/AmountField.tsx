@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { getFieldErrorMessage } from '../../../services/axios/errorMessages';
 import {
+  formatMoney,
   getCurrencySymbol,
   parseAmount,
   removeZeroFraction,
@@ -52,7 +53,10 @@ export function AmountField<Values extends FieldValues>({
   const isCurrencyShown =
     !isNarrow || shownText.length <= MAX_NARROW_TEXT_LENGTH;
   return (
-    <FieldFrame {...field.frameProps}>
+    <FieldFrame
+      {...field.frameProps}
+      formatValue={amount => formatMoney(amount, { currency, fractionDigits })}
+    >
       <InputBox
         {...field.inputProps}
         inputMode="decimal"

@@ -1,6 +1,6 @@
 import type { FieldValues } from 'react-hook-form';
 import { ChipGroup } from '../ChipGroup';
-import type { Option } from '../options';
+import { getOptionLabel, type Option } from '../options';
 import { FieldFrame } from './FieldFrame';
 import { useField, type FieldProps } from './useField';
 
@@ -16,7 +16,11 @@ export function ChipField<Values extends FieldValues>({
 }: ChipFieldProps<Values>) {
   const field = useField(props);
   return (
-    <FieldFrame fieldRef={field.ref} {...field.frameProps}>
+    <FieldFrame
+      fieldRef={field.ref}
+      {...field.frameProps}
+      formatValue={value => getOptionLabel(options, value)}
+    >
       <ChipGroup
         options={options}
         value={field.value}

@@ -33,7 +33,11 @@ export function DateTimeField<Values extends FieldValues>({
   }
 
   return (
-    <FieldFrame fieldRef={field.ref} {...field.frameProps}>
+    <FieldFrame
+      fieldRef={field.ref}
+      {...field.frameProps}
+      formatValue={formatValue}
+    >
       <PickerBox
         label={props.label}
         icon={isDate ? 'calendar-outline' : 'time-outline'}

@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import type { RefCallBack } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../AppText';
+import { ConflictNote } from './ConflictNote';
 import { FieldError } from './FieldError';
 import { useScrollOnFocus } from './useScrollOnFocus';
 
@@ -11,6 +12,10 @@ interface FieldFrameProps extends PropsWithChildren {
   errorMessage?: string;
   /** The form's ref for the field, unless a text input takes it. */
   fieldRef?: RefCallBack;
+  /** The name of a field whose value is a string, for its ConflictNote. */
+  name?: string;
+  /** Words a value that is not shown as it is stored, such as a date or an id. */
+  formatValue?(value: string): string;
 }
 
 export function FieldFrame({
@@ -18,6 +23,8 @@ export function FieldFrame({
   hint,
   errorMessage,
   fieldRef,
+  name,
+  formatValue = String,
   children,
 }: FieldFrameProps) {
   const viewRef = useScrollOnFocus(fieldRef);
@@ -25,6 +32,9 @@ export function FieldFrame({
     <View ref={viewRef} style={styles.frame}>
       <AppText variant="label">{label}</AppText>
       {children}
+      {name !== undefined && (
+        <ConflictNote name={name} formatValue={formatValue} />
+      )}
       <FieldError label={label} message={errorMessage} />
       {hint && !errorMessage ? (
         <AppText variant="caption" color="textSecondary">

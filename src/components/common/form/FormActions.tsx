@@ -20,7 +20,7 @@ export interface FormActionsProps<Values extends FieldValues> {
 
 /** The error of the last save, above the submit button. */
 export function FormActions<Values extends FieldValues>({
-  form: { control, submit, submitError },
+  form: { control, submit, submitError, lastMerge },
   submitLabel,
   isDestructive,
   isLongForm,
@@ -34,6 +34,16 @@ export function FormActions<Values extends FieldValues>({
     <>
       {isLongForm && Object.keys(errors).length > 0 && (
         <Banner tone="danger" message={t('common.checkMarkedFields')} />
+      )}
+      {lastMerge && !submitError && (
+        <Banner
+          tone="warning"
+          message={
+            lastMerge.updatedByName
+              ? t('common.merge.changedBy', { name: lastMerge.updatedByName })
+              : t('common.merge.changed')
+          }
+        />
       )}
       {errorBanner ||
         (submitError && (

@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useFormState, type FieldValues } from 'react-hook-form';
+import { FormMergeContext } from '../../../contexts/FormMergeContext';
 import { ActionBar } from '../ActionBar';
 import { Screen, type ScreenProps } from '../Screen';
 import { ScrollContent } from '../ScrollContent';
@@ -29,7 +30,11 @@ export function FormScreen<Values extends FieldValues>({
 
   return (
     <Screen title={title} subtitle={subtitle} actions={actions}>
-      <ScrollContent>{children}</ScrollContent>
+      <ScrollContent>
+        <FormMergeContext value={actionProps.form.lastMerge}>
+          {children}
+        </FormMergeContext>
+      </ScrollContent>
       <ActionBar>
         <FormActions {...actionProps} isLongForm />
       </ActionBar>

@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
+import { FormMergeContext } from '../../../contexts/FormMergeContext';
 import { BottomSheet } from '../BottomSheet';
 import { FormActions, type FormActionsProps } from './FormActions';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
@@ -32,7 +33,9 @@ export function FormSheet<Values extends FieldValues>({
       footer={<FormActions {...actionProps} />}
       onClose={handleClose}
     >
-      {children}
+      <FormMergeContext value={actionProps.form.lastMerge}>
+        {children}
+      </FormMergeContext>
     </BottomSheet>
   );
 }

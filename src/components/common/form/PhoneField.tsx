@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { colors, sizes, spacing } from '../../../styles';
-import { normalizePhoneNumber } from '../../../utils/phone';
+import { formatPhoneNumber, normalizePhoneNumber } from '../../../utils/phone';
 import { listCountryOptions, resolveCountry } from '../../../utils/regions';
 import { isolateLtr } from '../../../utils/text';
 import { AppText } from '../AppText';
@@ -30,6 +30,16 @@ function formatCallingCode(country: CountryCode): string {
   return isolateLtr(`${country} +${getCountryCallingCode(country)}`);
 }
 
+/** Splits a form value into the country and the text that show it. */
+function parseFormValue(value: string, defaultCountry: string) {
+  const phoneNumber = parsePhoneNumberFromString(value);
+  return {
+    value,
+    country: phoneNumber?.country ?? resolveCountry(defaultCountry),
+    text: phoneNumber?.formatNational() ?? value,
+  };
+}
+
 /** Shows the text as typed. Once valid, the form value is the number in E.164. */
 export function PhoneField<Values extends FieldValues>({
   defaultCountry,
@@ -42,13 +52,14 @@ export function PhoneField<Values extends FieldValues>({
       ? undefined
       : t('common.fieldErrors.invalid_phone'),
   );
-  const [input, setInput] = useState(() => {
-    const phoneNumber = parsePhoneNumberFromString(field.value);
-    return {
-      country: phoneNumber?.country ?? resolveCountry(defaultCountry),
-      text: phoneNumber?.formatNational() ?? field.value,
-    };
-  });
+  const [typedInput, setTypedInput] = useState(() =>
+    parseFormValue(field.value, defaultCountry),
+  );
+  // A merge can replace the form value without any typing.
+  const input =
+    typedInput.value === field.value
+      ? typedInput
+      : parseFormValue(field.value, defaultCountry);
 
   function changeInput(text: string, country: CountryCode) {
     const phone = normalizePhoneNumber(text, country);
@@ -56,8 +67,9 @@ export function PhoneField<Values extends FieldValues>({
     const phoneCountry = phone
       ? parsePhoneNumberFromString(phone)?.country
       : undefined;
-    setInput({ text, country: phoneCountry ?? country });
-    field.setValue(phone ?? text.trim());
+    const value = phone ?? text.trim();
+    setTypedInput({ value, text, country: phoneCountry ?? country });
+    field.setValue(value);
   }
 
   const countryButton = (
@@ -74,7 +86,7 @@ export function PhoneField<Values extends FieldValues>({
     </>
   );
   return (
-    <FieldFrame {...field.frameProps}>
+    <FieldFrame {...field.frameProps} formatValue={formatPhoneNumber}>
       <InputBox
         {...field.inputProps}
         isLtr

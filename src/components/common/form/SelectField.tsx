@@ -1,6 +1,6 @@
 import type { FieldValues } from 'react-hook-form';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
-import type { Option } from '../options';
+import { getOptionLabel, type Option } from '../options';
 import { OptionSheet } from '../OptionSheet';
 import { FieldFrame } from './FieldFrame';
 import { PickerBox } from './PickerBox';
@@ -27,10 +27,14 @@ export function SelectField<Values extends FieldValues>({
   }
 
   return (
-    <FieldFrame fieldRef={field.ref} {...field.frameProps}>
+    <FieldFrame
+      fieldRef={field.ref}
+      {...field.frameProps}
+      formatValue={value => getOptionLabel(options, value)}
+    >
       <PickerBox
         label={props.label}
-        text={options.find(option => option.value === field.value)?.label}
+        text={getOptionLabel(options, field.value)}
         hasError={field.inputProps.hasError}
         onPress={sheet.open}
         onClear={props.isRequired ? undefined : () => selectValue('')}

@@ -38,7 +38,7 @@ export function useField<Values extends FieldValues>(
     ref: field.ref,
     value,
     setValue: (nextValue: string) => field.onChange(nextValue),
-    frameProps: { label, hint, errorMessage: fieldState.error?.message },
+    frameProps: { name, label, hint, errorMessage: fieldState.error?.message },
     inputProps: {
       ref: field.ref,
       'aria-label': label,

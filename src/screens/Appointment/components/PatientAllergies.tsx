@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/common';
 import { AllergyBanner } from '../../../components/HealthFile/AllergyBanner';
@@ -8,9 +7,9 @@ import {
   useGetPatientQuery,
   useLazyGetHealthFileQuery,
   type Appointment,
-  type HealthFile,
 } from '../../../services/api/generated';
 import { useAction } from '../../../shared/hooks/useAction';
+import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { useRefetchOnFocus } from '../../../shared/hooks/useRefetchOnFocus';
 
 /** Always shows a banner, because its absence would read as "no allergies". */
@@ -31,14 +30,15 @@ export function PatientAllergies({
     isError,
     refetch,
   } = useGetPatientQuery(patientKey);
-  const [getHealthFile] = useLazyGetHealthFileQuery();
-  const [editedHealthFile, setEditedHealthFile] = useState<HealthFile>();
+  const [getHealthFile, { currentData: healthFile }] =
+    useLazyGetHealthFileQuery();
+  const editSheet = useDisclosure();
   useRefetchOnFocus(refetch);
 
   // Loaded on demand, because each read of a health file is audited.
   function openHealthFile() {
     return runAction({
-      run: () => getHealthFile(patientKey).unwrap().then(setEditedHealthFile),
+      run: () => getHealthFile(patientKey).unwrap().then(editSheet.open),
     });
   }
 
@@ -49,11 +49,11 @@ export function PatientAllergies({
           allergies={patient.allergies}
           onRecord={canWrite ? openHealthFile : undefined}
         />
-        {editedHealthFile && (
+        {editSheet.isOpen && healthFile && (
           <HealthFileSheet
             patientKey={patientKey}
-            healthFile={editedHealthFile}
-            onClose={() => setEditedHealthFile(undefined)}
+            healthFile={healthFile}
+            onClose={editSheet.close}
           />
         )}
       </>

@@ -1,20 +1,11 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  AppText,
-  Banner,
-  FieldFrame,
-  FormSheet,
-  TextField,
-} from '../../../components/common';
+import { FormSheet, TextField } from '../../../components/common';
 import { useToast } from '../../../contexts/ToastContext';
 import {
-  useLazyGetVisitNoteQuery,
   useSaveVisitNoteMutation,
   type GetVisitNoteApiArg,
   type VisitNote,
 } from '../../../services/api/generated';
-import { convertToApiError } from '../../../services/axios/apiError';
 import { useApiForm } from '../../../shared/hooks/useApiForm';
 
 interface VisitNoteSheetProps {
@@ -31,49 +22,19 @@ export function VisitNoteSheet({
   const { t } = useTranslation();
   const showToast = useToast();
   const [saveNote] = useSaveVisitNoteMutation();
-  const [getNote] = useLazyGetVisitNoteQuery();
-  // Held in state, so that a background refresh cannot advance the version that the form shows.
-  const [originalVersion] = useState(note.version);
-  const [newerNote, setNewerNote] = useState<VisitNote>();
-
   const form = useApiForm({
+    record: note,
     defaultValues: { text: note.text },
-    async onSubmit({ text }) {
-      const body = { text, version: newerNote?.version ?? originalVersion };
-      try {
-        await saveNote({ ...appointmentKey, body }).unwrap();
-        showToast(t('common.saved'));
-        onClose();
-      } catch (error) {
-        if (convertToApiError(error).code !== 'stale_version') {
-          throw error;
-        }
-        setNewerNote(await getNote(appointmentKey).unwrap());
-      }
+    async onSubmit({ text }, idempotency) {
+      const body = { text, version: form.loadedVersion };
+      await saveNote({ ...appointmentKey, ...idempotency, body }).unwrap();
+      showToast(t('common.saved'));
+      onClose();
     },
   });
 
   return (
-    <FormSheet
-      title={t('patients.note.title')}
-      form={form}
-      errorBanner={
-        newerNote &&
-        !form.submitError && (
-          <Banner tone="warning" message={t('patients.note.conflict')} />
-        )
-      }
-      onClose={onClose}
-    >
-      {newerNote && (
-        <FieldFrame
-          label={t('patients.note.savedBy', { name: newerNote.updatedByName })}
-        >
-          <AppText selectable>
-            {newerNote.text || t('patients.note.removed')}
-          </AppText>
-        </FieldFrame>
-      )}
+    <FormSheet title={t('patients.note.title')} form={form} onClose={onClose}>
       <TextField
         control={form.control}
         name="text"

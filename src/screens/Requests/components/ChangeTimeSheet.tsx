@@ -17,7 +17,11 @@ import {
   type BookingRequest,
 } from '../../../services/api/generated';
 import { useApiForm } from '../../../shared/hooks/useApiForm';
-import { getLocalDate, getToday } from '../../../utils/dates';
+import {
+  formatInstantDateTime,
+  getLocalDate,
+  getToday,
+} from '../../../utils/dates';
 import { useRequestAcceptance } from './useRequestAcceptance';
 
 type SlotValues = Record<
@@ -48,7 +52,11 @@ function StartField({ control }: { control: Control<SlotValues> }) {
   );
 
   return (
-    <FieldFrame fieldRef={field.ref} {...field.frameProps}>
+    <FieldFrame
+      fieldRef={field.ref}
+      {...field.frameProps}
+      formatValue={start => formatInstantDateTime(start, timeZone)}
+    >
       <QueryView query={slotsQuery}>
         {({ items }) => (
           <SlotPicker
