@@ -46,7 +46,7 @@ export default [
       'ios',
       'build',
       'test-results',
-      'src/services/api/generated.ts',
+      'src/services/api/generated*.ts',
     ],
   },
   ...reactNativeConfig,

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { api } from '../../services/api/generated';
-import { usePagedQuery } from '../../services/api/usePagedQuery';
+import { useListOpenCoursesPages } from '../../services/api/generatedPages';
 import { PagedList } from '../common';
 import { CourseCard } from './CourseCard';
 import { getActiveEnrolment } from './courseState';
@@ -19,7 +18,7 @@ export function UpcomingCourseList({
 }: UpcomingCourseListProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const coursesQuery = usePagedQuery(api.endpoints.listOpenCourses, {
+  const coursesQuery = useListOpenCoursesPages({
     academyId,
     country,
   });

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOrganisation } from '../../contexts/SessionContext';
-import { api, type GroupBuy } from '../../services/api/generated';
-import { usePagedQuery } from '../../services/api/usePagedQuery';
+import type { GroupBuy } from '../../services/api/generated';
+import { useListGroupBuysPages } from '../../services/api/generatedPages';
 import {
   Card,
   ChipGroup,
@@ -47,7 +47,7 @@ export function GroupBuyList({
 }: GroupBuyListProps) {
   const { t } = useTranslation();
   const [phase, setPhase] = useState<(typeof PHASES)[number]>('active');
-  const groupBuys = usePagedQuery(api.endpoints.listGroupBuys, {
+  const groupBuys = useListGroupBuysPages({
     organisationId: useOrganisation().id,
     phase,
   });

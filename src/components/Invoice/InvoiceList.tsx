@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useOrganisation } from '../../contexts/SessionContext';
-import { api, type InvoiceStatus } from '../../services/api/generated';
-import { usePagedQuery } from '../../services/api/usePagedQuery';
+import type { InvoiceStatus } from '../../services/api/generated';
+import { useListInvoicesPages } from '../../services/api/generatedPages';
 import { PagedList } from '../common';
 import type { PatientReference } from '../Patient/PatientField';
 import { InvoiceCard } from './InvoiceCard';
@@ -16,7 +16,7 @@ interface InvoiceListProps {
 export function InvoiceList({ status, query, patient }: InvoiceListProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const invoices = usePagedQuery(api.endpoints.listInvoices, {
+  const invoices = useListInvoicesPages({
     organisationId: useOrganisation().id,
     status,
     query: query || undefined,

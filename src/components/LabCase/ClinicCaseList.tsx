@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useOrganisation, usePermission } from '../../contexts/SessionContext';
-import { api, type LabCaseStatusFilter } from '../../services/api/generated';
-import { usePagedQuery } from '../../services/api/usePagedQuery';
+import type { LabCaseStatusFilter } from '../../services/api/generated';
+import { useListLabCasesPages } from '../../services/api/generatedPages';
 import { PagedList } from '../common';
 import type { PatientReference } from '../Patient/PatientField';
 import { CaseCard } from './CaseCard';
@@ -16,7 +16,7 @@ interface ClinicCaseListProps {
 export function ClinicCaseList({ status, patient }: ClinicCaseListProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const cases = usePagedQuery(api.endpoints.listLabCases, {
+  const cases = useListLabCasesPages({
     organisationId: useOrganisation().id,
     status,
     patientId: patient?.id,

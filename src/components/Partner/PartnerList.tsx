@@ -1,12 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOrganisation } from '../../contexts/SessionContext';
-import {
-  api,
-  type ListedPartner,
-  type PartnerType,
-} from '../../services/api/generated';
-import { usePagedQuery } from '../../services/api/usePagedQuery';
+import type { ListedPartner, PartnerType } from '../../services/api/generated';
+import { useListPartnersPages } from '../../services/api/generatedPages';
 import { PagedList, SearchField, Toolbar, type ButtonProps } from '../common';
 
 interface PartnerListProps {
@@ -23,7 +19,7 @@ export function PartnerList({
 }: PartnerListProps) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const partners = usePagedQuery(api.endpoints.listPartners, {
+  const partners = useListPartnersPages({
     organisationId: useOrganisation().id,
     type,
     query,

@@ -7,15 +7,15 @@ import { PeriodToolbar } from '../../components/Course/PeriodToolbar';
 import { PublishPrompt } from '../../components/Organisation/PublishPrompt';
 import { TabScreen } from '../../components/Workspace/TabScreen';
 import { useOrganisation } from '../../contexts/SessionContext';
-import { api, type CoursePeriod } from '../../services/api/generated';
-import { usePagedQuery } from '../../services/api/usePagedQuery';
+import type { CoursePeriod } from '../../services/api/generated';
+import { useListCoursesPages } from '../../services/api/generatedPages';
 
 export function CoursesScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: organisationId } = useOrganisation();
   const [period, setPeriod] = useState<CoursePeriod>('upcoming');
-  const coursesQuery = usePagedQuery(api.endpoints.listCourses, {
+  const coursesQuery = useListCoursesPages({
     organisationId,
     period,
   });

@@ -9,8 +9,7 @@ import {
 } from '../../components/common';
 import { TabScreen } from '../../components/Workspace/TabScreen';
 import { useOrganisation } from '../../contexts/SessionContext';
-import { api } from '../../services/api/generated';
-import { usePagedQuery } from '../../services/api/usePagedQuery';
+import { useListCoursesPages } from '../../services/api/generatedPages';
 import { useDisclosure } from '../../shared/hooks/useDisclosure';
 import { CourseSheet } from './components/CourseSheet';
 import { ParticipantList } from './components/ParticipantList';
@@ -20,7 +19,7 @@ export function EnrolmentsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: organisationId } = useOrganisation();
-  const coursesQuery = usePagedQuery(api.endpoints.listCourses, {
+  const coursesQuery = useListCoursesPages({
     organisationId,
     period: 'upcoming',
   });

@@ -2,14 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { MyRequestRow } from '../../components/BookingRequest/MyRequestRow';
 import { ListCard, PagedList, Screen } from '../../components/common';
 import type { RootScreenProps } from '../../routes/types';
-import { api } from '../../services/api/generated';
-import { usePagedQuery } from '../../services/api/usePagedQuery';
+import { useListMyBookingRequestsPages } from '../../services/api/generatedPages';
 
 export function MyRequestsScreen({
   navigation,
 }: RootScreenProps<'MyRequests'>) {
   const { t } = useTranslation();
-  const requestsQuery = usePagedQuery(api.endpoints.listMyBookingRequests, {});
+  const requestsQuery = useListMyBookingRequestsPages({});
   return (
     <Screen title={t('patientView.myRequests')}>
       <PagedList

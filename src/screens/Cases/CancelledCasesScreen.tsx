@@ -2,13 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { PagedList, Screen } from '../../components/common';
 import { CaseCard } from '../../components/LabCase/CaseCard';
 import { useOrganisation } from '../../contexts/SessionContext';
-import { api } from '../../services/api/generated';
-import { usePagedQuery } from '../../services/api/usePagedQuery';
+import { useListLabCasesPages } from '../../services/api/generatedPages';
 
 /** A provider's cancelled cases, which have no column on the board. */
 export function CancelledCasesScreen() {
   const { t } = useTranslation();
-  const cases = usePagedQuery(api.endpoints.listLabCases, {
+  const cases = useListLabCasesPages({
     organisationId: useOrganisation().id,
     status: 'cancelled',
   });

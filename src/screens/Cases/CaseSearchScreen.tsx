@@ -8,14 +8,13 @@ import {
 } from '../../components/common';
 import { CaseCard } from '../../components/LabCase/CaseCard';
 import { useOrganisation } from '../../contexts/SessionContext';
-import { api } from '../../services/api/generated';
-import { usePagedQuery } from '../../services/api/usePagedQuery';
+import { useListLabCasesPages } from '../../services/api/generatedPages';
 
 /** The cases of every status, the newest first. */
 export function CaseSearchScreen() {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const cases = usePagedQuery(api.endpoints.listLabCases, {
+  const cases = useListLabCasesPages({
     organisationId: useOrganisation().id,
     query,
   });

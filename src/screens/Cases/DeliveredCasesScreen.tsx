@@ -4,8 +4,7 @@ import { CaseCard } from '../../components/LabCase/CaseCard';
 import { formatPartnerName } from '../../components/Partner/partnerNames';
 import { useOrganisation } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
-import { api } from '../../services/api/generated';
-import { usePagedQuery } from '../../services/api/usePagedQuery';
+import { useListLabCasesPages } from '../../services/api/generatedPages';
 import { formatDate } from '../../utils/dates';
 
 /** The cases behind one partner's monthly total. */
@@ -14,7 +13,7 @@ export function DeliveredCasesScreen({
 }: RootScreenProps<'DeliveredCases'>) {
   const { t } = useTranslation();
   const { month, partnerId, partnerName } = route.params;
-  const cases = usePagedQuery(api.endpoints.listLabCases, {
+  const cases = useListLabCasesPages({
     organisationId: useOrganisation().id,
     deliveredMonth: month,
     ...(partnerId ? { partnerId } : { externalProviderName: partnerName }),

@@ -4,13 +4,13 @@ import { PagedList, Screen, type ButtonProps } from '../../components/common';
 import { CourseCard } from '../../components/Course/CourseCard';
 import { PeriodToolbar } from '../../components/Course/PeriodToolbar';
 import type { RootScreenProps } from '../../routes/types';
-import { api, type CoursePeriod } from '../../services/api/generated';
-import { usePagedQuery } from '../../services/api/usePagedQuery';
+import type { CoursePeriod } from '../../services/api/generated';
+import { useListMyEnrolmentsPages } from '../../services/api/generatedPages';
 
 export function MyCoursesScreen({ navigation }: RootScreenProps<'MyCourses'>) {
   const { t } = useTranslation();
   const [period, setPeriod] = useState<CoursePeriod>('upcoming');
-  const enrolmentsQuery = usePagedQuery(api.endpoints.listMyEnrolments, {
+  const enrolmentsQuery = useListMyEnrolmentsPages({
     period,
   });
   const findAction: ButtonProps = {

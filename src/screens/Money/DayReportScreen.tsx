@@ -13,8 +13,8 @@ import {
   Toolbar,
 } from '../../components/common';
 import { useOrganisation } from '../../contexts/SessionContext';
-import { api, useGetDailyReportQuery } from '../../services/api/generated';
-import { usePagedQuery } from '../../services/api/usePagedQuery';
+import { useGetDailyReportQuery } from '../../services/api/generated';
+import { useListDayPaymentsPages } from '../../services/api/generatedPages';
 import { useDisclosure } from '../../shared/hooks/useDisclosure';
 import { addToDate, formatDate, getToday } from '../../utils/dates';
 import { formatAmount, getCurrencySymbol } from '../../utils/money';
@@ -26,7 +26,7 @@ function DayReport({ date }: { date: string }) {
   const organisation = useOrganisation();
   const dayKey = { organisationId: organisation.id, date };
   const reportQuery = useGetDailyReportQuery(dayKey);
-  const payments = usePagedQuery(api.endpoints.listDayPayments, dayKey);
+  const payments = useListDayPaymentsPages(dayKey);
 
   function refetchDay() {
     return Promise.all([reportQuery.refetch(), payments.refetch()]);

@@ -12,11 +12,10 @@ import { NotificationSummary } from '../../components/Notification/NotificationS
 import { useNotificationPermission } from '../../components/Notification/useNotificationPermission';
 import { useNotifications } from '../../contexts/NotificationContext';
 import {
-  api,
   useMarkAllNotificationsReadMutation,
   type UserNotification,
 } from '../../services/api/generated';
-import { usePagedQuery } from '../../services/api/usePagedQuery';
+import { useListInboxPages } from '../../services/api/generatedPages';
 import { useAction } from '../../shared/hooks/useAction';
 import { colors, radii, spacing } from '../../styles';
 
@@ -26,7 +25,7 @@ export function InboxScreen() {
   const { unreadCount, openNotification } = useNotifications();
   const { isGranted, enableNotifications } = useNotificationPermission();
   const [markAllRead] = useMarkAllNotificationsReadMutation();
-  const inboxQuery = usePagedQuery(api.endpoints.listInbox, {});
+  const inboxQuery = useListInboxPages({});
 
   function renderNotification(notification: UserNotification) {
     return (

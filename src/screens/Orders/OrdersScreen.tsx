@@ -6,8 +6,8 @@ import { OrderCard } from '../../components/Order/OrderCard';
 import { PublishPrompt } from '../../components/Organisation/PublishPrompt';
 import { TabScreen } from '../../components/Workspace/TabScreen';
 import { useOrganisation } from '../../contexts/SessionContext';
-import { api, useGetOrderCountsQuery } from '../../services/api/generated';
-import { usePagedQuery } from '../../services/api/usePagedQuery';
+import { useGetOrderCountsQuery } from '../../services/api/generated';
+import { useListOrdersPages } from '../../services/api/generatedPages';
 import { NextStepButton } from './components/NextStepButton';
 
 const OPEN_STATUSES = ['new', 'confirmed', 'shipped'] as const;
@@ -20,7 +20,7 @@ export function OrdersScreen() {
   const organisationId = useOrganisation().id;
   const [segment, setSegment] = useState<Segment>('new');
   const counts = useGetOrderCountsQuery({ organisationId });
-  const orders = usePagedQuery(api.endpoints.listOrders, {
+  const orders = useListOrdersPages({
     organisationId,
     status: segment === 'all' ? undefined : segment,
   });

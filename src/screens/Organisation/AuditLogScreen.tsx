@@ -7,12 +7,8 @@ import {
   Toolbar,
 } from '../../components/common';
 import { useOrganisation } from '../../contexts/SessionContext';
-import {
-  api,
-  type AuditCategory,
-  type AuditEntry,
-} from '../../services/api/generated';
-import { usePagedQuery } from '../../services/api/usePagedQuery';
+import type { AuditCategory, AuditEntry } from '../../services/api/generated';
+import { useListAuditEntriesPages } from '../../services/api/generatedPages';
 import { formatDate, getLocalDate, getToday } from '../../utils/dates';
 import { AuditEntryCard } from './components/AuditEntryCard';
 
@@ -22,7 +18,7 @@ export function AuditLogScreen() {
   const { t } = useTranslation();
   const { id: organisationId, name, type, timeZone } = useOrganisation();
   const [category, setCategory] = useState<AuditCategory>();
-  const entriesQuery = usePagedQuery(api.endpoints.listAuditEntries, {
+  const entriesQuery = useListAuditEntriesPages({
     organisationId,
     category,
   });

@@ -12,12 +12,11 @@ import {
 import { PublishPrompt } from '../../components/Organisation/PublishPrompt';
 import { TabScreen } from '../../components/Workspace/TabScreen';
 import { useOrganisation } from '../../contexts/SessionContext';
-import {
-  api,
-  type PriceRequest,
-  type PriceRequestStatus,
+import type {
+  PriceRequest,
+  PriceRequestStatus,
 } from '../../services/api/generated';
-import { usePagedQuery } from '../../services/api/usePagedQuery';
+import { useListPriceRequestsPages } from '../../services/api/generatedPages';
 import { QuoteSheet } from './components/QuoteSheet';
 import { ReceivedRequestSummary } from './components/ReceivedRequestSummary';
 
@@ -29,7 +28,7 @@ export function PriceRequestsScreen() {
   const navigation = useNavigation();
   const [status, setStatus] = useState<PriceRequestStatus>('open');
   const [requestToQuote, setRequestToQuote] = useState<PriceRequest>();
-  const requests = usePagedQuery(api.endpoints.listPriceRequests, {
+  const requests = useListPriceRequestsPages({
     organisationId: useOrganisation().id,
     status,
   });

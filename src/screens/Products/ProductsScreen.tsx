@@ -12,8 +12,8 @@ import { useImportAction } from '../../components/Import/useImportAction';
 import { RestockSheet } from '../../components/Product/RestockSheet';
 import { TabScreen } from '../../components/Workspace/TabScreen';
 import { useOrganisation } from '../../contexts/SessionContext';
-import { api, type Product } from '../../services/api/generated';
-import { usePagedQuery } from '../../services/api/usePagedQuery';
+import type { Product } from '../../services/api/generated';
+import { useListProductsPages } from '../../services/api/generatedPages';
 import { ProductCard } from './components/ProductCard';
 
 const STOCK_LEVELS = ['low', 'out'] as const;
@@ -24,7 +24,7 @@ export function ProductsScreen() {
   const [query, setQuery] = useState('');
   const [stockLevel, setStockLevel] = useState<(typeof STOCK_LEVELS)[number]>();
   const [productToRestock, setProductToRestock] = useState<Product>();
-  const products = usePagedQuery(api.endpoints.listProducts, {
+  const products = useListProductsPages({
     organisationId: useOrganisation().id,
     query,
     stockLevel,

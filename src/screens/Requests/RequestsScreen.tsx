@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { PagedList, Screen } from '../../components/common';
 import { useOrganisation } from '../../contexts/SessionContext';
-import { api } from '../../services/api/generated';
-import { usePagedQuery } from '../../services/api/usePagedQuery';
+import { useListBookingRequestsPages } from '../../services/api/generatedPages';
 import { RequestCard } from './components/RequestCard';
 
 export function RequestsScreen() {
   const { t } = useTranslation();
   const { id: organisationId, name } = useOrganisation();
-  const requestsQuery = usePagedQuery(api.endpoints.listBookingRequests, {
+  const requestsQuery = useListBookingRequestsPages({
     organisationId,
   });
   return (

@@ -11,8 +11,8 @@ import {
 import { TabScreen } from '../../components/Workspace/TabScreen';
 import { useAccount } from '../../contexts/SessionContext';
 import { useOpenWorkspace } from '../../contexts/WorkspaceContext';
-import { api, type Booking } from '../../services/api/generated';
-import { usePagedQuery } from '../../services/api/usePagedQuery';
+import type { Booking } from '../../services/api/generated';
+import { useListMyBookingsPages } from '../../services/api/generatedPages';
 import { useDisclosure } from '../../shared/hooks/useDisclosure';
 import { formatInstantDate, formatTimeRange } from '../../utils/dates';
 
@@ -58,7 +58,7 @@ function BookingCard({ booking }: { booking: Booking }) {
 export function MyBookingsScreen() {
   const { t } = useTranslation();
   const account = useAccount();
-  const bookings = usePagedQuery(api.endpoints.listMyBookings, {});
+  const bookings = useListMyBookingsPages({});
   const bookingSheet = useDisclosure();
 
   return (

@@ -9,8 +9,8 @@ import {
 import { Card, ChipGroup, PagedList, Screen } from '../../components/common';
 import { useOrganisation, usePermission } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
-import { api, type Appointment } from '../../services/api/generated';
-import { usePagedQuery } from '../../services/api/usePagedQuery';
+import type { Appointment } from '../../services/api/generated';
+import { useListUnassignedAppointmentsPages } from '../../services/api/generatedPages';
 
 interface DentistChoiceProps {
   appointment: Appointment;
@@ -33,7 +33,7 @@ export function ReassignScreen({ navigation }: RootScreenProps<'Reassign'>) {
   const canWrite = usePermission('records.write');
   const { currentData: dentists = [] } = useDentists();
   const canAssign = canWrite && dentists.length > 0;
-  const appointments = usePagedQuery(api.endpoints.listUnassignedAppointments, {
+  const appointments = useListUnassignedAppointmentsPages({
     organisationId: useOrganisation().id,
   });
   return (

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { AppText, PagedList, Screen } from '../../components/common';
-import { api } from '../../services/api/generated';
-import { usePagedQuery } from '../../services/api/usePagedQuery';
+import { useListDevicesPages } from '../../services/api/generatedPages';
 import { DeviceCard } from './components/DeviceCard';
 
 export function DevicesScreen() {
   const { t } = useTranslation();
-  const devicesQuery = usePagedQuery(api.endpoints.listDevices, {});
+  const devicesQuery = useListDevicesPages({});
 
   return (
     <Screen title={t('settings.devices.title')}>

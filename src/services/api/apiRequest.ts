@@ -8,6 +8,8 @@ export interface EndpointRequest extends Pick<
   AxiosRequestConfig,
   'method' | 'headers'
 > {
+  /** Set by an endpoint whose name differs from the id of its operation. */
+  operationId?: string;
   url: string;
   params?: Record<string, unknown>;
   body?: unknown;

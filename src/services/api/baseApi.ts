@@ -12,7 +12,7 @@ const baseQuery: BaseQueryFn<
   ResponseMeta
 > = (request, { dispatch, endpoint, signal }) =>
   dispatch<Promise<ApiResult>>(
-    sendRequest({ ...request, operationId: endpoint, signal }),
+    sendRequest({ operationId: endpoint, ...request, signal }),
   );
 
 export const baseApi = createApi({

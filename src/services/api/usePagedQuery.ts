@@ -1,91 +1,70 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import type { QueryStatus } from './queryStatus';
-import { selectSavedAt } from '../../shared/redux/connectionSlice';
-import type { RootState } from '../../shared/redux/store';
-import { convertToApiError } from '../axios/apiError';
-import { addTagTypes, api } from './generated';
 
-interface Page<Item = unknown> {
+interface Page<Item> {
   items: Item[];
   nextCursor: string | null;
 }
 
-interface ListRequest {
-  endpointName: string;
-  args: object;
-}
+/** The page parameter is the cursor, or an empty string for the first page. */
+export const infiniteQueryOptions = {
+  initialPageParam: '',
+  getNextPageParam: (page: Page<unknown>) => page.nextCursor,
+};
 
-interface ListEndpoint<Args, Item> {
-  name: string;
-  Types: { QueryArg: Args; ResultType: Page<Item> };
+interface InfiniteQueryResult<Item> extends QueryStatus {
+  data?: { pages: Page<Item>[] };
+  currentData?: { pages: Page<Item>[] };
+  isFetching: boolean;
+  isFetchingNextPage: boolean;
+  hasNextPage: boolean;
+  fetchNextPage(): unknown;
 }
-
-// The generator writes no infinite queries, so this one pages through any generated list endpoint.
-const { useListPagesInfiniteQuery } = api.injectEndpoints({
-  endpoints: build => ({
-    listPages: build.infiniteQuery<Page, ListRequest, string>({
-      infiniteQueryOptions: {
-        initialPageParam: '',
-        getNextPageParam: page => page.nextCursor,
-      },
-      providesTags: addTagTypes,
-      async queryFn({ queryArg, pageParam }, { dispatch, getState }) {
-        // All list endpoints take a cursor and return a page, so one stands for their type.
-        const endpoint =
-          api.endpoints[queryArg.endpointName as 'listMyBookings'];
-        const args = { ...queryArg.args, cursor: pageParam || undefined };
-        const request = dispatch(
-          endpoint.initiate(args, { forceRefetch: true }),
-        );
-        try {
-          const data = await request.unwrap();
-          const savedAt = selectSavedAt(
-            getState() as RootState,
-            request.requestId,
-          );
-          return { data, meta: { savedAt } };
-        } catch (error) {
-          return { error: convertToApiError(error) };
-        } finally {
-          request.unsubscribe();
-        }
-      },
-    }),
-  }),
-});
 
 export interface PagedQuery<Item> extends QueryStatus {
-  /** Undefined until the first page arrives. While new `args` load, it holds the previous items. */
+  /** Undefined until the first page arrives. While new arguments load, it holds the previous items. */
   items: Item[] | undefined;
   hasNextPage: boolean;
   fetchNextPage(): void;
 }
 
-/** Example: `usePagedQuery(api.endpoints.listPatients, { organisationId, query })`. */
-export function usePagedQuery<Args extends { cursor?: string }, Item>(
-  endpoint: ListEndpoint<Args, Item>,
-  args: NoInfer<Args>,
+/** Flattens the pages of an infinite query. Screens call the hooks in generatedPages.ts, which wrap this one. */
+export function usePagedQuery<Item>(
+  result: InfiniteQueryResult<Item>,
 ): PagedQuery<Item> {
-  const result = useListPagesInfiniteQuery({
-    endpointName: endpoint.name,
-    args,
-  });
-  const pages = (result.isFetching ? result.data : result.currentData)?.pages;
-  const items = useMemo(
-    () => pages?.flatMap(page => page.items as Item[]),
-    [pages],
-  );
+  const { isFetching, hasNextPage, fetchNextPage } = result;
+  const pages = (isFetching ? result.data : result.currentData)?.pages;
+  const items = useMemo(() => pages?.flatMap(page => page.items), [pages]);
+
+  // RTK Query ignores fetchNextPage during a refetch, and a list reports its end only once.
+  const [isNextPageQueued, setIsNextPageQueued] = useState(false);
+  useEffect(() => {
+    if (isNextPageQueued && !isFetching) {
+      setIsNextPageQueued(false);
+      if (hasNextPage) {
+        fetchNextPage();
+      }
+    }
+  }, [isNextPageQueued, isFetching, hasNextPage, fetchNextPage]);
+
+  function requestNextPage() {
+    if (!hasNextPage || result.isFetchingNextPage) {
+      return;
+    }
+    if (isFetching) {
+      setIsNextPageQueued(true);
+    } else {
+      fetchNextPage();
+    }
+  }
+
   return {
     items,
-    error: result.isFetching ? undefined : result.error,
-    hasNextPage: result.hasNextPage,
+    error: isFetching ? undefined : result.error,
+    hasNextPage,
     requestId: result.requestId,
     fulfilledTimeStamp: result.fulfilledTimeStamp,
     refetch: result.refetch,
-    fetchNextPage() {
-      if (result.hasNextPage && !result.isFetching) {
-        result.fetchNextPage();
-      }
-    },
+    fetchNextPage: requestNextPage,
   };
 }

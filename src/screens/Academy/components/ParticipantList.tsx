@@ -5,12 +5,8 @@ import {
   SegmentedControl,
   Toolbar,
 } from '../../../components/common';
-import {
-  api,
-  type Course,
-  type EnrolmentStatus,
-} from '../../../services/api/generated';
-import { usePagedQuery } from '../../../services/api/usePagedQuery';
+import type { Course, EnrolmentStatus } from '../../../services/api/generated';
+import { useListCourseParticipantsPages } from '../../../services/api/generatedPages';
 import { ParticipantCard } from './ParticipantCard';
 
 const STATUSES: EnrolmentStatus[] = ['enrolled', 'waitlisted', 'cancelled'];
@@ -27,10 +23,11 @@ export function ParticipantList({
   const { t } = useTranslation();
   const [status, setStatus] = useState(initialStatus);
   const { id, academyId, enrolledCount, waitlistedCount } = course;
-  const participantsQuery = usePagedQuery(
-    api.endpoints.listCourseParticipants,
-    { organisationId: academyId, id, status },
-  );
+  const participantsQuery = useListCourseParticipantsPages({
+    organisationId: academyId,
+    id,
+    status,
+  });
   return (
     <>
       <Toolbar>

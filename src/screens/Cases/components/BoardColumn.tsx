@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { PagedList } from '../../../components/common';
 import { CaseCard } from '../../../components/LabCase/CaseCard';
 import { useOrganisation } from '../../../contexts/SessionContext';
-import { api, type LabCaseStep } from '../../../services/api/generated';
-import { usePagedQuery } from '../../../services/api/usePagedQuery';
+import type { LabCaseStep } from '../../../services/api/generated';
+import { useListLabCasesPages } from '../../../services/api/generatedPages';
 import { MoveCaseButton } from './MoveCaseButton';
 import { PastCaseLinks } from './PastCaseLinks';
 
@@ -24,7 +24,7 @@ export function BoardColumn({
   onRefresh,
 }: BoardColumnProps) {
   const { t } = useTranslation();
-  const cases = usePagedQuery(api.endpoints.listLabCases, {
+  const cases = useListLabCasesPages({
     organisationId: useOrganisation().id,
     status,
   });

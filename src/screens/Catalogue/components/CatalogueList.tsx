@@ -2,15 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList, SearchField, Toolbar } from '../../../components/common';
 import { useOrganisation } from '../../../contexts/SessionContext';
-import { api } from '../../../services/api/generated';
-import { usePagedQuery } from '../../../services/api/usePagedQuery';
+import { useListCatalogueProductsPages } from '../../../services/api/generatedPages';
 import type { CartStore } from '../../../shared/redux/cartsSlice';
 import { CatalogueCard } from './CatalogueCard';
 
 export function CatalogueList({ store }: { store: CartStore }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const products = usePagedQuery(api.endpoints.listCatalogueProducts, {
+  const products = useListCatalogueProductsPages({
     organisationId: useOrganisation().id,
     id: store.id,
     query,

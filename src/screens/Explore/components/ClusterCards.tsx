@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { InlineQueryView } from '../../../components/common';
-import { api, type MapBounds } from '../../../services/api/generated';
-import { usePagedQuery } from '../../../services/api/usePagedQuery';
+import type { MapBounds } from '../../../services/api/generated';
+import { useListExploreListingsPages } from '../../../services/api/generatedPages';
 import { colors, radii, shadows, spacing } from '../../../styles';
 import { ListingCard } from './ListingCard';
 import type { ListingSearch } from './listingSearch';
@@ -15,7 +15,7 @@ export function ClusterCards({
   bounds,
 }: ListingSearch & { bounds: MapBounds }) {
   const { t } = useTranslation();
-  const listings = usePagedQuery(api.endpoints.listExploreListings, {
+  const listings = useListExploreListingsPages({
     ...filters,
     ...position,
     ...bounds,

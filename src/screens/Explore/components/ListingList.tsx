@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { PagedList } from '../../../components/common';
 import { useAccount } from '../../../contexts/SessionContext';
-import { api } from '../../../services/api/generated';
-import { usePagedQuery } from '../../../services/api/usePagedQuery';
+import { useListExploreListingsPages } from '../../../services/api/generatedPages';
 import { getCountryName } from '../../../utils/regions';
 import { ListingCard } from './ListingCard';
 import type { ListingSearch } from './listingSearch';
@@ -19,7 +18,7 @@ export function ListingList({
   const { t } = useTranslation();
   const { country: profileCountry } = useAccount();
   const args = { ...filters, ...position };
-  const listings = usePagedQuery(api.endpoints.listExploreListings, args);
+  const listings = useListExploreListingsPages(args);
   const country = getCountryName(filters.country);
   return (
     <PagedList

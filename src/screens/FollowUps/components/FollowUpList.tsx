@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { PagedList } from '../../../components/common';
 import { useOrganisation } from '../../../contexts/SessionContext';
-import {
-  api,
-  type FollowUpKind,
-  type FollowUpStatus,
+import type {
+  FollowUpKind,
+  FollowUpStatus,
 } from '../../../services/api/generated';
-import { usePagedQuery } from '../../../services/api/usePagedQuery';
+import { useListFollowUpsPages } from '../../../services/api/generatedPages';
 import { FollowUpCard } from './FollowUpCard';
 
 interface FollowUpListProps {
@@ -17,7 +16,7 @@ interface FollowUpListProps {
 export function FollowUpList({ kind, status }: FollowUpListProps) {
   const { t } = useTranslation();
   const organisationId = useOrganisation().id;
-  const followUpsQuery = usePagedQuery(api.endpoints.listFollowUps, {
+  const followUpsQuery = useListFollowUpsPages({
     organisationId,
     kind,
     status,

@@ -14,8 +14,8 @@ import {
 } from '../../../components/common';
 import { ProductPhoto } from '../../../components/Product/ProductPhoto';
 import { useOrganisation } from '../../../contexts/SessionContext';
-import { api, type Product } from '../../../services/api/generated';
-import { usePagedQuery } from '../../../services/api/usePagedQuery';
+import type { Product } from '../../../services/api/generated';
+import { useListProductsPages } from '../../../services/api/generatedPages';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { formatMoney } from '../../../utils/money';
 import { joinDetails } from '../../../utils/text';
@@ -25,7 +25,7 @@ function ProductSearch({ onSelect }: { onSelect(product: Product): void }) {
   const navigation = useNavigation();
   const organisation = useOrganisation();
   const [query, setQuery] = useState('');
-  const products = usePagedQuery(api.endpoints.listProducts, {
+  const products = useListProductsPages({
     organisationId: organisation.id,
     query,
   });

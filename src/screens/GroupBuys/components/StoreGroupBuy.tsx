@@ -11,12 +11,8 @@ import {
 } from '../../../components/common';
 import { formatPartnerName } from '../../../components/Partner/partnerNames';
 import { useOrganisation } from '../../../contexts/SessionContext';
-import {
-  api,
-  type GroupBuy,
-  type GroupBuyJoin,
-} from '../../../services/api/generated';
-import { usePagedQuery } from '../../../services/api/usePagedQuery';
+import type { GroupBuy, GroupBuyJoin } from '../../../services/api/generated';
+import { useListGroupBuyJoinsPages } from '../../../services/api/generatedPages';
 import { spacing } from '../../../styles';
 import { formatInstantDate } from '../../../utils/dates';
 import { GroupBuyTerms } from './GroupBuyTerms';
@@ -56,7 +52,7 @@ interface StoreGroupBuyProps {
 
 export function StoreGroupBuy({ groupBuy, onRefresh }: StoreGroupBuyProps) {
   const { t } = useTranslation();
-  const joins = usePagedQuery(api.endpoints.listGroupBuyJoins, {
+  const joins = useListGroupBuyJoinsPages({
     organisationId: groupBuy.storeId,
     id: groupBuy.id,
   });

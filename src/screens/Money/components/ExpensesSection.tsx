@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterChips, PagedList, Toolbar } from '../../../components/common';
 import { useOrganisation } from '../../../contexts/SessionContext';
-import { api, type Expense } from '../../../services/api/generated';
-import { usePagedQuery } from '../../../services/api/usePagedQuery';
+import type { Expense } from '../../../services/api/generated';
+import { useListExpensesPages } from '../../../services/api/generatedPages';
 import { ExpenseCard } from './ExpenseCard';
 import { getCategoryOptions, useRecentCategories } from './expenseCategories';
 import { ExpenseSheet } from './ExpenseSheet';
@@ -15,7 +15,7 @@ export function ExpensesSection() {
   const [sheet, setSheet] = useState<{ expense?: Expense }>();
   // The filter ends when the last expense of its category is deleted.
   const category = categories.find(name => name === selectedCategory);
-  const expenses = usePagedQuery(api.endpoints.listExpenses, {
+  const expenses = useListExpensesPages({
     organisationId: useOrganisation().id,
     category,
   });

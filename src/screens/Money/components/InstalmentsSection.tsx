@@ -2,17 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterChips, PagedList, Toolbar } from '../../../components/common';
 import { useOrganisation } from '../../../contexts/SessionContext';
-import {
-  api,
-  type ListDueInstalmentsApiArg,
-} from '../../../services/api/generated';
-import { usePagedQuery } from '../../../services/api/usePagedQuery';
+import type { ListDueInstalmentsApiArg } from '../../../services/api/generated';
+import { useListDueInstalmentsPages } from '../../../services/api/generatedPages';
 import { DueInstalmentCard } from './DueInstalmentCard';
 
 export function InstalmentsSection() {
   const { t } = useTranslation();
   const [status, setStatus] = useState<ListDueInstalmentsApiArg['status']>();
-  const instalments = usePagedQuery(api.endpoints.listDueInstalments, {
+  const instalments = useListDueInstalmentsPages({
     organisationId: useOrganisation().id,
     status,
   });

@@ -13,12 +13,11 @@ import {
 import { HealthFileView } from '../../../components/HealthFile/HealthFileView';
 import { PlanView } from '../../../components/Plan/PlanView';
 import {
-  api,
   useGetMyHealthFileQuery,
   useListMyPlanItemsQuery,
   type MyRecord,
 } from '../../../services/api/generated';
-import { usePagedQuery } from '../../../services/api/usePagedQuery';
+import { useListMyInvoicesPages } from '../../../services/api/generatedPages';
 import { formatMoney } from '../../../utils/money';
 import { MyInvoiceCard } from './MyInvoiceCard';
 
@@ -61,7 +60,7 @@ function BalanceCard({ record }: RecordProps) {
 
 function InvoicesTab({ record }: RecordProps) {
   const { t } = useTranslation();
-  const invoicesQuery = usePagedQuery(api.endpoints.listMyInvoices, {
+  const invoicesQuery = useListMyInvoicesPages({
     id: record.id,
   });
   return (

@@ -8,8 +8,8 @@ import {
   useOrganisation,
   usePermission,
 } from '../../../contexts/SessionContext';
-import { api, type Patient } from '../../../services/api/generated';
-import { usePagedQuery } from '../../../services/api/usePagedQuery';
+import type { Patient } from '../../../services/api/generated';
+import { useListPatientsPages } from '../../../services/api/generatedPages';
 
 interface PatientListProps {
   query: string;
@@ -40,7 +40,7 @@ export function PatientList({
   const { t } = useTranslation();
   const canAdd = usePermission('records.write') && !isArchiveShown;
   const importAction = useImportAction('patients');
-  const patients = usePagedQuery(api.endpoints.listPatients, {
+  const patients = useListPatientsPages({
     organisationId: useOrganisation().id,
     query,
     status: isArchiveShown ? 'archived' : undefined,

@@ -5,8 +5,8 @@ import {
   useOrganisation,
   usePermission,
 } from '../../../contexts/SessionContext';
-import { api, type Patient, type Visit } from '../../../services/api/generated';
-import { usePagedQuery } from '../../../services/api/usePagedQuery';
+import type { Patient, Visit } from '../../../services/api/generated';
+import { useListVisitsPages } from '../../../services/api/generatedPages';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { useNow } from '../../../shared/hooks/useNow';
 import { PatientFacts } from './PatientFacts';
@@ -16,7 +16,7 @@ export function VisitsTab({ patient }: { patient: Patient }) {
   const { t } = useTranslation();
   const now = useNow();
   const { id: organisationId } = useOrganisation();
-  const visits = usePagedQuery(api.endpoints.listVisits, {
+  const visits = useListVisitsPages({
     organisationId,
     id: patient.id,
   });

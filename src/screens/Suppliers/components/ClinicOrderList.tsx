@@ -6,8 +6,7 @@ import { RepeatOrderButton } from '../../../components/Order/RepeatOrderButton';
 import { useCarts } from '../../../components/Order/useCart';
 import { PartnerSheet } from '../../../components/Partner/PartnerSheet';
 import { useOrganisation } from '../../../contexts/SessionContext';
-import { api } from '../../../services/api/generated';
-import { usePagedQuery } from '../../../services/api/usePagedQuery';
+import { useListOrdersPages } from '../../../services/api/generatedPages';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { OpenCarts } from './OpenCarts';
 
@@ -16,7 +15,7 @@ export function ClinicOrderList() {
   const navigation = useNavigation();
   const storeSheet = useDisclosure();
   const carts = useCarts();
-  const orders = usePagedQuery(api.endpoints.listOrders, {
+  const orders = useListOrdersPages({
     organisationId: useOrganisation().id,
   });
   const newOrderAction = { label: t('orders.new'), onPress: storeSheet.open };

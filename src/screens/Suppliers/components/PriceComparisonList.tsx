@@ -13,8 +13,8 @@ import { formatPartnerName } from '../../../components/Partner/partnerNames';
 import { PriceRequestBadge } from '../../../components/PriceRequest/PriceRequestBadge';
 import { formatQuote } from '../../../components/PriceRequest/quoteText';
 import { useOrganisation } from '../../../contexts/SessionContext';
-import { api, type PriceComparison } from '../../../services/api/generated';
-import { usePagedQuery } from '../../../services/api/usePagedQuery';
+import type { PriceComparison } from '../../../services/api/generated';
+import { useListPriceComparisonsPages } from '../../../services/api/generatedPages';
 import { formatInstantDate } from '../../../utils/dates';
 
 function PriceComparisonCard({
@@ -58,7 +58,7 @@ function PriceComparisonCard({
 export function PriceComparisonList() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const comparisons = usePagedQuery(api.endpoints.listPriceComparisons, {
+  const comparisons = useListPriceComparisonsPages({
     organisationId: useOrganisation().id,
   });
   const askAction = {

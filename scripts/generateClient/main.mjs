@@ -1,0 +1,12 @@
+// Writes the parts of the API client that @rtk-query/codegen-openapi does not generate.
+import { writeFileSync } from 'node:fs';
+import { renderPagedQueries } from './pagedQueries.mjs';
+
+function writeModule(name, source) {
+  writeFileSync(
+    `src/services/api/${name}.ts`,
+    `// Generated from server/openapi.json by "npm run generate". Do not edit.\n${source}`,
+  );
+}
+
+writeModule('generatedPages', renderPagedQueries());
