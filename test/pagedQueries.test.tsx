@@ -32,7 +32,7 @@ function holdLongPoll() {
           items: [],
           nextCursor: '1',
           unreadCount: 1,
-          changes: [{ resource, organisationId: 'clinic-1', id: null }],
+          changes: [{ resource, ids: null }],
           needsRefetch: false,
           nextChangeCursor: 'change-cursor-1',
         }))

@@ -1,5 +1,6 @@
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { inputLimits } from '../../services/api/generatedConstraints';
 import {
   ChipField,
   Columns,
@@ -56,8 +57,8 @@ export function AppointmentFields({ control }: AppointmentFieldsProps) {
           control={control}
           name="otherDuration"
           label={t('schedule.minutes')}
-          min={5}
-          max={480}
+          min={inputLimits.createAppointment.durationMin.minimum}
+          max={inputLimits.createAppointment.durationMin.maximum}
           isRequired
         />
       )}

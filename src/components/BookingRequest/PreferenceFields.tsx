@@ -5,6 +5,7 @@ import {
   useListClinicFreeTimesQuery,
   type PatientClinic,
 } from '../../services/api/generated';
+import { inputLimits } from '../../services/api/generatedConstraints';
 import {
   addToDate,
   formatInstantDateTime,
@@ -101,7 +102,7 @@ export function PreferenceFields({ clinic }: { clinic: PatientClinic }) {
         name="reason"
         label={t('schedule.reason')}
         placeholder={t('patientView.reasonPlaceholder')}
-        maxLength={200}
+        maxLength={inputLimits.createBookingRequest.reason.maxLength}
         isRequired
       />
       <ChipGroup

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { CoursePeriod } from '../../services/api/generated';
+import { enumValues } from '../../services/api/generatedConstraints';
 import { SegmentedControl, Toolbar } from '../common';
-
-const PERIODS: CoursePeriod[] = ['upcoming', 'past'];
 
 interface PeriodToolbarProps {
   value: CoursePeriod;
@@ -15,7 +14,7 @@ export function PeriodToolbar(props: PeriodToolbarProps) {
     <Toolbar>
       <SegmentedControl
         {...props}
-        options={PERIODS.map(value => ({
+        options={enumValues.CoursePeriod.map(value => ({
           value,
           label: t(`academy.periods.${value}`),
         }))}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../../contexts/DialogContext';
 import { useMembership } from '../../contexts/SessionContext';
+import { buildApiPath } from '../../services/api/buildApiPath';
 import { getErrorMessage } from '../../services/axios/errorMessages';
 import { AppText, Banner, BottomSheet, Button } from '../common';
 import type { Attachment } from './attachment';
@@ -37,8 +38,10 @@ export function UploadSheet({
   const queue = useUploadQueue({
     uploadPath:
       owner === 'organisation' && membership
-        ? `/organisations/${membership.orgId}/files`
-        : '/me/files',
+        ? buildApiPath('uploadOrganisationFile', {
+            organisationId: membership.orgId,
+          })
+        : buildApiPath('uploadMyFile', {}),
     imagesOnly,
     onUploaded,
     onFinished: onClose,

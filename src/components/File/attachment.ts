@@ -1,5 +1,6 @@
 import type { Confirmation } from '../../contexts/DialogContext';
 import type { FileSummary } from '../../services/api/generated';
+import { inputLimits } from '../../services/api/generatedConstraints';
 import { i18n } from '../../utils/language/i18n';
 import type { IconName } from '../common';
 
@@ -8,7 +9,8 @@ export interface Attachment extends FileSummary {
   path: string;
 }
 
-export const MAX_ATTACHMENT_COUNT = 20;
+export const MAX_ATTACHMENT_COUNT =
+  inputLimits.createLabCase.attachmentFileIds.maxItems;
 
 const KILOBYTE = 1024;
 const MEGABYTE = 1024 * KILOBYTE;

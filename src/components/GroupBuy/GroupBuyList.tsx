@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOrganisation } from '../../contexts/SessionContext';
 import type { GroupBuy } from '../../services/api/generated';
+import { enumValues } from '../../services/api/generatedConstraints';
 import { useListGroupBuysPages } from '../../services/api/generatedPages';
 import {
   Card,
@@ -14,7 +15,7 @@ import {
 } from '../common';
 import { GroupBuySummary } from './GroupBuySummary';
 
-const PHASES = ['active', 'ended'] as const;
+const PHASES = enumValues.GroupBuyPhase;
 
 function GroupBuyCard({ groupBuy }: { groupBuy: GroupBuy }) {
   const { t } = useTranslation();

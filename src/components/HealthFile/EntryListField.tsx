@@ -1,6 +1,7 @@
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { inputLimits } from '../../services/api/generatedConstraints';
 import { AppText, FieldFrame, IconButton, InputBox, Row } from '../common';
 import { colors, layout, radii, spacing } from '../../styles';
 import {
@@ -8,8 +9,6 @@ import {
   type EntryListName,
   type HealthFileFormValues,
 } from './healthFileForm';
-
-const MAX_ENTRY_LENGTH = 200;
 
 interface EntryListFieldProps {
   control: Control<HealthFileFormValues>;
@@ -60,7 +59,7 @@ export function EntryListField({ control, name }: EntryListFieldProps) {
         aria-label={label}
         placeholder={t(`healthFile.addEntry.${name}`)}
         value={draft}
-        maxLength={MAX_ENTRY_LENGTH}
+        maxLength={inputLimits.updateHealthFile[name].items.maxLength}
         hasError={fieldState.invalid}
         autoCorrect={false}
         submitBehavior="submit"

@@ -8,8 +8,8 @@ import { HealthSummary } from './HealthSummary';
 
 interface HealthFileViewProps {
   healthFile: HealthFile;
-  /** The API path under which this user reaches each file by its id. */
-  filesPath: string;
+  /** Returns the API path that serves the file to this user. */
+  getFilePath(fileId: string): string;
   summaryFooter?: ReactNode;
   filesFooter?: ReactNode;
   onRemoveFile?(file: Attachment): unknown;
@@ -18,7 +18,7 @@ interface HealthFileViewProps {
 /** The cards of a health file. Without the optional props it is read-only. */
 export function HealthFileView({
   healthFile,
-  filesPath,
+  getFilePath,
   summaryFooter,
   filesFooter,
   onRemoveFile,
@@ -26,7 +26,7 @@ export function HealthFileView({
   const { t } = useTranslation();
   const files = healthFile.files.map(file => ({
     ...file,
-    path: `${filesPath}/${file.id}`,
+    path: getFilePath(file.id),
   }));
   return (
     <>

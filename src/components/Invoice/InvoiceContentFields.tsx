@@ -3,6 +3,7 @@ import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOrganisation } from '../../contexts/SessionContext';
+import { inputLimits } from '../../services/api/generatedConstraints';
 import { layout, spacing } from '../../styles';
 import { formatMoney } from '../../utils/money';
 import {
@@ -19,8 +20,6 @@ import {
   getLineValues,
   type InvoiceContentValues,
 } from './invoiceForm';
-
-const MAX_LINE_COUNT = 100;
 
 /** The lines, discount and running total. It needs a FormProvider whose values include them. */
 export function InvoiceContentFields() {
@@ -52,8 +51,8 @@ export function InvoiceContentFields() {
                 control={control}
                 name={`lines.${index}.qty`}
                 label={t('common.quantity')}
-                min={1}
-                max={9999}
+                min={inputLimits.createInvoice.lines.items.qty.minimum}
+                max={inputLimits.createInvoice.lines.items.qty.maximum}
                 isRequired
               />
             </View>
@@ -84,7 +83,7 @@ export function InvoiceContentFields() {
         variant="text"
         icon="add"
         label={t('money.addLine')}
-        isDisabled={fields.length >= MAX_LINE_COUNT}
+        isDisabled={fields.length >= inputLimits.createInvoice.lines.maxItems}
         onPress={() => append(getLineValues({}))}
       />
       <AmountField

@@ -1,8 +1,7 @@
 import type { PaymentMethod } from '../../services/api/generated';
+import { enumValues } from '../../services/api/generatedConstraints';
 import { i18n } from '../../utils/language/i18n';
 import type { IconName, Option } from '../common';
-
-const PAYMENT_METHODS: PaymentMethod[] = ['cash', 'card', 'transfer'];
 
 export const PAYMENT_METHOD_ICONS: Record<PaymentMethod, IconName> = {
   cash: 'cash-outline',
@@ -11,7 +10,7 @@ export const PAYMENT_METHOD_ICONS: Record<PaymentMethod, IconName> = {
 };
 
 export function getPaymentMethodOptions(): Option<PaymentMethod>[] {
-  return PAYMENT_METHODS.map(method => ({
+  return enumValues.PaymentMethod.map(method => ({
     value: method,
     label: i18n.t(`money.methods.${method}`),
   }));

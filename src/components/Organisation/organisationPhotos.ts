@@ -1,3 +1,5 @@
+import { buildApiPath } from '../../services/api/buildApiPath';
+
 export function getOrganisationPhotoPath(fileId: string): string {
-  return `/organisation-photos/${fileId}`;
+  return buildApiPath('downloadOrganisationPhoto', { id: fileId });
 }

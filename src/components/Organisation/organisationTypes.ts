@@ -1,13 +1,8 @@
 import type { OrganisationType } from '../../services/api/generated';
+import { enumValues } from '../../services/api/generatedConstraints';
 import type { IconName } from '../common';
 
-export const ORGANISATION_TYPES: OrganisationType[] = [
-  'clinic',
-  'lab',
-  'imaging',
-  'store',
-  'academy',
-];
+export const ORGANISATION_TYPES = enumValues.OrganisationType;
 
 export const ORGANISATION_ICONS: Record<OrganisationType, IconName> = {
   clinic: 'tooth-outline',

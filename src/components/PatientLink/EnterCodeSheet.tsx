@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../contexts/ToastContext';
 import { useCreatePatientLinkMutation } from '../../services/api/generated';
+import { inputLimits } from '../../services/api/generatedConstraints';
 import { useApiForm } from '../../shared/hooks/useApiForm';
 import { FormSheet, TextField } from '../common';
 import { FamilyMemberField, getDependantId } from '../Family/FamilyMemberField';
@@ -36,7 +37,7 @@ export function EnterCodeSheet({ onClose }: { onClose(): void }) {
         label={t('patientLinks.code')}
         isRequired
         isLtr
-        maxLength={40}
+        maxLength={inputLimits.createPatientLink.code.maxLength}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useOrganisation } from '../../contexts/SessionContext';
+import { buildApiPath } from '../../services/api/buildApiPath';
 import { colors, radii } from '../../styles';
 import { Icon } from '../common';
 import { ApiImage } from '../File/ApiImage';
@@ -8,7 +9,7 @@ export function getProductPhotoPath(
   organisationId: string,
   fileId: string,
 ): string {
-  return `/organisations/${organisationId}/product-photos/${fileId}`;
+  return buildApiPath('downloadProductPhoto', { organisationId, id: fileId });
 }
 
 interface ProductPhotoProps {

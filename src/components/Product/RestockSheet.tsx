@@ -5,9 +5,9 @@ import {
   useRestockProductMutation,
   type Product,
 } from '../../services/api/generated';
+import { inputLimits } from '../../services/api/generatedConstraints';
 import { useApiForm } from '../../shared/hooks/useApiForm';
 import { FormSheet, IntegerField, ListRow } from '../common';
-import { MAX_STOCK } from './limits';
 
 interface RestockSheetProps {
   product: Pick<Product, 'id' | 'name' | 'stock'>;
@@ -50,8 +50,8 @@ export function RestockSheet({ product, onClose }: RestockSheetProps) {
         control={form.control}
         name="qty"
         label={t('products.receivedQty')}
-        min={1}
-        max={MAX_STOCK}
+        min={inputLimits.restockProduct.qty.minimum}
+        max={inputLimits.restockProduct.qty.maximum}
         isRequired
       />
     </FormSheet>

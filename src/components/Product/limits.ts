@@ -1,3 +1,4 @@
-export const MAX_STOCK = 1_000_000;
-export const MAX_ORDER_QTY = 9999;
-export const MAX_ORDER_LINE_COUNT = 100;
+import { inputLimits } from '../../services/api/generatedConstraints';
+
+export const MAX_ORDER_QTY = inputLimits.createOrder.lines.items.qty.maximum;
+export const MAX_ORDER_LINE_COUNT = inputLimits.createOrder.lines.maxItems;

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebouncedCallback } from 'use-debounce';
+import { inputLimits } from '../../services/api/generatedConstraints';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { InputBox } from './InputBox';
@@ -39,7 +40,8 @@ export function SearchField({
       aria-label={placeholder}
       placeholder={placeholder}
       value={text}
-      maxLength={100}
+      // Every search operation has the same limit.
+      maxLength={inputLimits.listPatients.query.maxLength}
       autoCorrect={false}
       enterKeyHint="search"
       leading={<Icon name="search-outline" />}

@@ -11,10 +11,9 @@ import {
 } from '../../components/common';
 import { useOrganisation } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
+import { inputLimits } from '../../services/api/generatedConstraints';
 import { getToday } from '../../utils/dates';
 import { useCourseForm } from './components/useCourseForm';
-
-const MAX_SEAT_COUNT = 10_000;
 
 export function CourseFormScreen({ route }: RootScreenProps<'CourseForm'>) {
   const { t } = useTranslation();
@@ -44,7 +43,7 @@ export function CourseFormScreen({ route }: RootScreenProps<'CourseForm'>) {
           name="title"
           label={t('academy.courseTitle')}
           isRequired
-          maxLength={120}
+          maxLength={inputLimits.createCourse.title.maxLength}
         />
         <Columns>
           <DateTimeField
@@ -90,8 +89,8 @@ export function CourseFormScreen({ route }: RootScreenProps<'CourseForm'>) {
                 ? t('academy.seatsHint', { enrolledCount })
                 : undefined
             }
-            min={1}
-            max={MAX_SEAT_COUNT}
+            min={inputLimits.createCourse.seats.minimum}
+            max={inputLimits.createCourse.seats.maximum}
             isRequired
           />
           <AmountField
@@ -109,14 +108,14 @@ export function CourseFormScreen({ route }: RootScreenProps<'CourseForm'>) {
           control={control}
           name="venue"
           label={t('academy.venue')}
-          maxLength={300}
+          maxLength={inputLimits.createCourse.venue.maxLength}
         />
         <TextField
           control={control}
           name="description"
           label={t('academy.description')}
           multiline
-          maxLength={4000}
+          maxLength={inputLimits.createCourse.description.maxLength}
         />
       </Card>
     </FormScreen>

@@ -19,6 +19,7 @@ import { useOrganisation } from '../../contexts/SessionContext';
 import { useToast } from '../../contexts/ToastContext';
 import type { RootScreenProps } from '../../routes/types';
 import { useCreateOrderMutation } from '../../services/api/generated';
+import { inputLimits } from '../../services/api/generatedConstraints';
 import { useApiForm } from '../../shared/hooks/useApiForm';
 import { formatMoney } from '../../utils/money';
 import { CartLineRow } from './components/CartLineRow';
@@ -148,7 +149,7 @@ export function CartScreen({ route, navigation }: RootScreenProps<'Cart'>) {
           control={form.control}
           name="note"
           label={t('orders.cart.note')}
-          maxLength={1000}
+          maxLength={inputLimits.createOrder.note.maxLength}
           multiline
         />
         <AppText variant="caption" color="textSecondary">

@@ -11,10 +11,8 @@ import type {
   FollowUpKind,
   FollowUpStatus,
 } from '../../services/api/generated';
+import { enumValues } from '../../services/api/generatedConstraints';
 import { FollowUpList } from './components/FollowUpList';
-
-const KINDS: FollowUpKind[] = ['confirmation', 'recall'];
-const STATUSES: FollowUpStatus[] = ['pending', 'contacted'];
 
 export function FollowUpsScreen() {
   const { t } = useTranslation();
@@ -31,7 +29,7 @@ export function FollowUpsScreen() {
     <Screen title={t('followUps.title')} subtitle={name}>
       <Toolbar>
         <SegmentedControl
-          options={KINDS.map(value => ({
+          options={enumValues.FollowUpKind.map(value => ({
             value,
             label: t(`followUps.kinds.${value}`),
           }))}
@@ -39,7 +37,7 @@ export function FollowUpsScreen() {
           onChange={selectKind}
         />
         <ChipGroup
-          options={STATUSES.map(value => ({
+          options={enumValues.FollowUpStatus.map(value => ({
             value,
             label: t(`followUps.statuses.${value}`),
           }))}

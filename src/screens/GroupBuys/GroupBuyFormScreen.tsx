@@ -12,12 +12,11 @@ import {
 import { getSaving } from '../../components/GroupBuy/groupBuyState';
 import { useOrganisation } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
+import { inputLimits } from '../../services/api/generatedConstraints';
 import { getToday } from '../../utils/dates';
 import { formatMoney, parseAmount } from '../../utils/money';
 import { ProductField } from './components/ProductField';
 import { useGroupBuyForm } from './components/useGroupBuyForm';
-
-const MAX_MIN_QTY = 1_000_000;
 
 export function GroupBuyFormScreen({ route }: RootScreenProps<'GroupBuyForm'>) {
   const { t } = useTranslation();
@@ -74,8 +73,8 @@ export function GroupBuyFormScreen({ route }: RootScreenProps<'GroupBuyForm'>) {
           name="minQty"
           label={t('groupBuys.minQty')}
           hint={t('groupBuys.minQtyHint')}
-          min={1}
-          max={MAX_MIN_QTY}
+          min={inputLimits.createGroupBuy.minQty.minimum}
+          max={inputLimits.createGroupBuy.minQty.maximum}
           isRequired
         />
         <Columns>

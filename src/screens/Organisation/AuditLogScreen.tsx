@@ -8,11 +8,10 @@ import {
 } from '../../components/common';
 import { useOrganisation } from '../../contexts/SessionContext';
 import type { AuditCategory, AuditEntry } from '../../services/api/generated';
+import { enumValues } from '../../services/api/generatedConstraints';
 import { useListAuditEntriesPages } from '../../services/api/generatedPages';
 import { formatDate, getLocalDate, getToday } from '../../utils/dates';
 import { AuditEntryCard } from './components/AuditEntryCard';
-
-const CATEGORIES: AuditCategory[] = ['patients', 'money', 'team', 'data'];
 
 export function AuditLogScreen() {
   const { t } = useTranslation();
@@ -33,7 +32,7 @@ export function AuditLogScreen() {
       {type === 'clinic' && (
         <Toolbar>
           <FilterChips
-            options={CATEGORIES.map(value => ({
+            options={enumValues.AuditCategory.map(value => ({
               value,
               label: t(`auditLog.categories.${value}`),
             }))}

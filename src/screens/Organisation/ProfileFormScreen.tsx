@@ -4,6 +4,7 @@ import { Card, FormScreen, TextField } from '../../components/common';
 import { useToast } from '../../contexts/ToastContext';
 import type { RootScreenProps } from '../../routes/types';
 import { useUpdateOrganisationMutation } from '../../services/api/generated';
+import { inputLimits } from '../../services/api/generatedConstraints';
 import { useApiForm } from '../../shared/hooks/useApiForm';
 import { IdentityFields } from './components/IdentityFields';
 import { RegionCards } from './components/RegionCards';
@@ -52,7 +53,7 @@ export function ProfileFormScreen({
             label={t('profile.description')}
             hint={t('profile.descriptionHint')}
             multiline
-            maxLength={2000}
+            maxLength={inputLimits.updateOrganisation.description.maxLength}
           />
         </Card>
         <RegionCards isCurrencyFixed={profile.isCurrencyFixed} />

@@ -16,11 +16,10 @@ import type {
   PriceRequest,
   PriceRequestStatus,
 } from '../../services/api/generated';
+import { enumValues } from '../../services/api/generatedConstraints';
 import { useListPriceRequestsPages } from '../../services/api/generatedPages';
 import { QuoteSheet } from './components/QuoteSheet';
 import { ReceivedRequestSummary } from './components/ReceivedRequestSummary';
-
-const STATUSES: PriceRequestStatus[] = ['open', 'quoted', 'closed'];
 
 /** The requests that a lab, an imaging centre or a store received. */
 export function PriceRequestsScreen() {
@@ -37,7 +36,7 @@ export function PriceRequestsScreen() {
       <PublishPrompt />
       <Toolbar>
         <SegmentedControl
-          options={STATUSES.map(value => ({
+          options={enumValues.PriceRequestStatus.map(value => ({
             value,
             label: t(`priceRequests.states.${value}`),
           }))}

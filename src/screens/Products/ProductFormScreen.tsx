@@ -9,9 +9,9 @@ import {
   TextField,
 } from '../../components/common';
 import { PhotoField } from '../../components/File/PhotoField';
-import { MAX_STOCK } from '../../components/Product/limits';
 import { useOrganisation } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
+import { inputLimits } from '../../services/api/generatedConstraints';
 import { ProductMenu } from './components/ProductMenu';
 import { useProductForm } from './components/useProductForm';
 
@@ -56,7 +56,7 @@ export function ProductFormScreen({
           control={control}
           name="name"
           label={t('common.name')}
-          maxLength={200}
+          maxLength={inputLimits.createProduct.name.maxLength}
           isRequired
         />
         <TextField
@@ -64,7 +64,7 @@ export function ProductFormScreen({
           name="sku"
           label={t('products.sku')}
           hint={t('products.skuHint')}
-          maxLength={64}
+          maxLength={inputLimits.createProduct.sku.maxLength}
           autoCapitalize="characters"
           autoCorrect={false}
           isLtr
@@ -82,16 +82,16 @@ export function ProductFormScreen({
             control={control}
             name="stock"
             label={t('products.stock')}
-            min={0}
-            max={MAX_STOCK}
+            min={inputLimits.createProduct.stock.minimum}
+            max={inputLimits.createProduct.stock.maximum}
             isRequired
           />
           <IntegerField
             control={control}
             name="lowStockThreshold"
             label={t('products.lowStockThreshold')}
-            min={0}
-            max={MAX_STOCK}
+            min={inputLimits.createProduct.lowStockThreshold.minimum}
+            max={inputLimits.createProduct.lowStockThreshold.maximum}
             isRequired
           />
         </Columns>

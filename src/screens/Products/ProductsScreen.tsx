@@ -13,10 +13,11 @@ import { RestockSheet } from '../../components/Product/RestockSheet';
 import { TabScreen } from '../../components/Workspace/TabScreen';
 import { useOrganisation } from '../../contexts/SessionContext';
 import type { Product } from '../../services/api/generated';
+import { enumValues } from '../../services/api/generatedConstraints';
 import { useListProductsPages } from '../../services/api/generatedPages';
 import { ProductCard } from './components/ProductCard';
 
-const STOCK_LEVELS = ['low', 'out'] as const;
+const STOCK_LEVELS = enumValues.StockLevel;
 
 export function ProductsScreen() {
   const { t } = useTranslation();

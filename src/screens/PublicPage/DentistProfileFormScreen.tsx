@@ -4,6 +4,7 @@ import { PhotoField } from '../../components/File/PhotoField';
 import { useToast } from '../../contexts/ToastContext';
 import type { RootScreenProps } from '../../routes/types';
 import { useSaveDentistProfileMutation } from '../../services/api/generated';
+import { inputLimits } from '../../services/api/generatedConstraints';
 import { useApiForm } from '../../shared/hooks/useApiForm';
 import { getOwnPhoto } from './components/ownPhoto';
 import { appendSkill, type ProfileFormValues } from './components/profileForm';
@@ -56,7 +57,7 @@ export function DentistProfileFormScreen({
           name="bio"
           label={t('publicPage.bio')}
           hint={t('publicPage.bioHint')}
-          maxLength={2000}
+          maxLength={inputLimits.saveDentistProfile.bio.maxLength}
           multiline
         />
         <SkillsField control={control} />
@@ -72,7 +73,7 @@ export function DentistProfileFormScreen({
           inputMode="url"
           autoCapitalize="none"
           autoCorrect={false}
-          maxLength={60}
+          maxLength={inputLimits.saveDentistProfile.slug.maxLength}
           isLtr
           isRequired
         />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/common';
 import { useOrganisation } from '../../contexts/SessionContext';
+import { buildApiPath } from '../../services/api/buildApiPath';
 import {
   useGetOrganisationExportSummaryQuery,
   type OrganisationType,
@@ -34,7 +35,9 @@ export function ExportScreen() {
         contents={[...CONTENTS[type], 'profile']}
         notice={t('dataExport.notice')}
         download={{
-          path: `/organisations/${id}/export`,
+          path: buildApiPath('downloadOrganisationExport', {
+            organisationId: id,
+          }),
           fileName: `cuspline-${getToday(timeZone)}.zip`,
         }}
       />

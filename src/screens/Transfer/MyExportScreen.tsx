@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/common';
+import { buildApiPath } from '../../services/api/buildApiPath';
 import { useGetMyExportSummaryQuery } from '../../services/api/generated';
 import { ExportView } from './components/ExportView';
 
@@ -12,7 +13,10 @@ export function MyExportScreen() {
         query={query}
         contents={['account', 'visits', 'records', 'professional']}
         notice={t('dataExport.myNotice')}
-        download={{ path: '/me/export', fileName: 'cuspline-my-data.zip' }}
+        download={{
+          path: buildApiPath('downloadMyExport', {}),
+          fileName: 'cuspline-my-data.zip',
+        }}
       />
     </Screen>
   );

@@ -4398,7 +4398,7 @@ export type ListProductsApiArg = {
   limit?: number;
   query?: string;
   /** `low` includes the products that are out of stock. */
-  stockLevel?: 'low' | 'out';
+  stockLevel?: StockLevel;
 };
 export type CreateProductApiResponse = /** status 201 Success */ Product;
 export type CreateProductApiArg = {
@@ -4518,7 +4518,7 @@ export type ListGroupBuysApiArg = {
   cursor?: string;
   limit?: number;
   /** `active` is open or reached; `ended` is closed or failed. */
-  phase?: 'active' | 'ended';
+  phase?: GroupBuyPhase;
 };
 export type CreateGroupBuyApiResponse = /** status 201 Success */ GroupBuy;
 export type CreateGroupBuyApiArg = {
@@ -6168,6 +6168,7 @@ export type Product = {
   lowStockThreshold: number;
   photoFileId: string | null;
 };
+export type StockLevel = 'low' | 'out';
 export type CatalogueProduct = {
   id: string;
   storeId: string;
@@ -6248,6 +6249,7 @@ export type GroupBuy = {
   ownQty: number | null;
   ownOrderId: string | null;
 };
+export type GroupBuyPhase = 'active' | 'ended';
 export type GroupBuyJoin = {
   id: string;
   groupBuyId: string;

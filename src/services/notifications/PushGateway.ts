@@ -1,5 +1,6 @@
 import type { AxiosInstance } from 'axios';
 import { getLanguage } from '../../utils/language/i18n';
+import { buildApiPath } from '../api/buildApiPath';
 import type {
   DeviceRegistration,
   NotificationBatch,
@@ -55,7 +56,7 @@ export class PushGateway {
       pushToken: token,
     };
     const { data } = await this.httpClient.post<DeviceRegistration>(
-      '/me/devices',
+      buildApiPath('registerDevice', {}),
       body,
     );
     await updateRegistration(storage, previous => ({
@@ -84,7 +85,7 @@ export class PushGateway {
     }
     const { deviceId, cursor } = registration;
     const { data: batch } = await this.httpClient.get<NotificationBatch>(
-      '/notifications',
+      buildApiPath('pollNotifications', {}),
       {
         params: { cursor, changeCursor, waitSeconds, unreadCount },
         timeout: waitSeconds * 1000 + RESPONSE_TIMEOUT_MS,

@@ -73,9 +73,13 @@ export const newGroupBuyJoinSchema = z.object({
 });
 
 export const groupBuyQuerySchema = pageQuerySchema.extend({
-  phase: z.enum(['active', 'ended']).optional().meta({
-    description: '`active` is open or reached; `ended` is closed or failed.',
-  }),
+  phase: z
+    .enum(['active', 'ended'])
+    .meta({ id: 'GroupBuyPhase' })
+    .optional()
+    .meta({
+      description: '`active` is open or reached; `ended` is closed or failed.',
+    }),
 });
 
 export type GroupBuy = z.output<typeof groupBuySchema>;

@@ -72,9 +72,13 @@ const productSearchSchema = pageQuerySchema.extend({
 });
 
 export const productQuerySchema = productSearchSchema.extend({
-  stockLevel: z.enum(['low', 'out']).optional().meta({
-    description: '`low` includes the products that are out of stock.',
-  }),
+  stockLevel: z
+    .enum(['low', 'out'])
+    .meta({ id: 'StockLevel' })
+    .optional()
+    .meta({
+      description: '`low` includes the products that are out of stock.',
+    }),
 });
 
 export const catalogueQuerySchema = productSearchSchema.extend({

@@ -6,10 +6,9 @@ import {
   Toolbar,
 } from '../../../components/common';
 import type { Course, EnrolmentStatus } from '../../../services/api/generated';
+import { enumValues } from '../../../services/api/generatedConstraints';
 import { useListCourseParticipantsPages } from '../../../services/api/generatedPages';
 import { ParticipantCard } from './ParticipantCard';
-
-const STATUSES: EnrolmentStatus[] = ['enrolled', 'waitlisted', 'cancelled'];
 
 interface ParticipantListProps {
   course: Course;
@@ -32,7 +31,7 @@ export function ParticipantList({
     <>
       <Toolbar>
         <SegmentedControl
-          options={STATUSES.map(value => ({
+          options={enumValues.EnrolmentStatus.map(value => ({
             value,
             label: t(`academy.segments.${value}`, {
               enrolledCount,

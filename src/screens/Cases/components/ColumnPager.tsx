@@ -4,7 +4,7 @@ import { useDevice } from '../../../contexts/DeviceContext';
 import { layout } from '../../../styles';
 
 interface ColumnPagerProps<Column> {
-  columns: Column[];
+  columns: readonly Column[];
   selectedColumn: Column;
   renderColumn(column: Column): ReactNode;
   onSelect(column: NoInfer<Column>): void;

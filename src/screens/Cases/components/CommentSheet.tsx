@@ -8,6 +8,7 @@ import {
   useUpdateLabCaseCommentMutation,
   type LabCaseComment,
 } from '../../../services/api/generated';
+import { inputLimits } from '../../../services/api/generatedConstraints';
 import { useApiForm } from '../../../shared/hooks/useApiForm';
 import { getCaseAttachments } from './caseFiles';
 
@@ -61,7 +62,7 @@ export function CommentSheet({ caseId, comment, onClose }: CommentSheetProps) {
         name="text"
         label={t('cases.comments.comment')}
         multiline
-        maxLength={2000}
+        maxLength={inputLimits.createLabCaseComment.text.maxLength}
       />
       <AttachmentsField
         control={form.control}

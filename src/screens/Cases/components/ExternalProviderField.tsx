@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ChipGroup, TextField } from '../../../components/common';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import { useListExternalProvidersQuery } from '../../../services/api/generated';
+import { inputLimits } from '../../../services/api/generatedConstraints';
 import type { ApiForm } from '../../../shared/hooks/useApiForm';
 import type { CaseValues } from './caseForm';
 
@@ -29,7 +30,7 @@ export function ExternalProviderField({
         name="externalProviderName"
         label={t(`cases.external.names.${kind}`)}
         hint={t('cases.external.hint')}
-        maxLength={120}
+        maxLength={inputLimits.createLabCase.externalProviderName.maxLength}
         isRequired
       />
       {recentProviders.length > 0 && (

@@ -14,47 +14,12 @@ import type {
   LabMaterial,
   LabWorkType,
 } from '../../../services/api/generated';
+import {
+  enumValues,
+  inputLimits,
+} from '../../../services/api/generatedConstraints';
 import { getToday } from '../../../utils/dates';
 import type { CaseValues } from './caseForm';
-
-const WORK_TYPES: LabWorkType[] = [
-  'crown',
-  'bridge',
-  'veneer',
-  'inlay',
-  'post_and_core',
-  'implant_crown',
-  'full_denture',
-  'partial_denture',
-  'night_guard',
-  'retainer',
-  'aligners',
-  'surgical_guide',
-  'repair',
-];
-
-const MATERIALS: LabMaterial[] = [
-  'zirconia',
-  'lithium_disilicate',
-  'porcelain_fused_to_metal',
-  'metal',
-  'composite',
-  'pmma',
-  'acrylic',
-  'flexible',
-  'cobalt_chrome',
-];
-
-const STUDY_TYPES: ImagingStudyType[] = [
-  'panoramic',
-  'cbct',
-  'cephalometric',
-  'periapical',
-  'bitewing',
-  'tmj',
-  'intraoral_scan',
-  'photographs',
-];
 
 interface FieldsProps {
   control: Control<CaseValues>;
@@ -68,7 +33,7 @@ function LabWorkFields({ control }: FieldsProps) {
         control={control}
         name="workType"
         label={t('cases.workType')}
-        options={WORK_TYPES.map(value => ({
+        options={enumValues.LabWorkType.map(value => ({
           value,
           label: t(`cases.workTypes.${value}`),
         }))}
@@ -78,7 +43,7 @@ function LabWorkFields({ control }: FieldsProps) {
         control={control}
         name="material"
         label={t('cases.material')}
-        options={MATERIALS.map(value => ({
+        options={enumValues.LabMaterial.map(value => ({
           value,
           label: t(`cases.materials.${value}`),
         }))}
@@ -90,7 +55,7 @@ function LabWorkFields({ control }: FieldsProps) {
         hint={t('cases.shadeExample')}
         autoCapitalize="characters"
         autoCorrect={false}
-        maxLength={20}
+        maxLength={inputLimits.createLabCase.shade.maxLength}
       />
     </>
   );
@@ -104,7 +69,7 @@ function ImagingFields({ control }: FieldsProps) {
         control={control}
         name="studyType"
         label={t('cases.studyType')}
-        options={STUDY_TYPES.map(value => ({
+        options={enumValues.ImagingStudyType.map(value => ({
           value,
           label: t(`cases.studyTypes.${value}`),
         }))}
@@ -114,7 +79,7 @@ function ImagingFields({ control }: FieldsProps) {
         name="region"
         label={t('cases.region')}
         placeholder={t('cases.regionExample')}
-        maxLength={120}
+        maxLength={inputLimits.createLabCase.region.maxLength}
       />
     </>
   );
@@ -147,7 +112,7 @@ export function PrescriptionFields({ control }: FieldsProps) {
           name="instructions"
           label={t('cases.instructions')}
           multiline
-          maxLength={4000}
+          maxLength={inputLimits.createLabCase.instructions.maxLength}
         />
         <AttachmentsField
           control={control}

@@ -10,11 +10,10 @@ import {
   PartnerField,
 } from '../../../components/Partner/PartnerField';
 import type { LabCaseKind } from '../../../services/api/generated';
+import { enumValues } from '../../../services/api/generatedConstraints';
 import type { ApiForm } from '../../../shared/hooks/useApiForm';
 import type { CaseValues } from './caseForm';
 import { ExternalProviderField } from './ExternalProviderField';
-
-const KINDS: LabCaseKind[] = ['lab_case', 'imaging_referral'];
 
 interface ProviderFieldsProps {
   form: ApiForm<CaseValues>;
@@ -41,7 +40,7 @@ export function ProviderFields({ form, canChangeKind }: ProviderFieldsProps) {
       {canChangeKind && (
         <SegmentedControl
           isTinted
-          options={KINDS.map(value => ({
+          options={enumValues.LabCaseKind.map(value => ({
             value,
             label: t(`cases.kinds.${value}`),
           }))}

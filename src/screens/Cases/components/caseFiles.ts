@@ -1,4 +1,5 @@
 import type { Attachment } from '../../../components/File/attachment';
+import { buildApiPath } from '../../../services/api/buildApiPath';
 import type { FileSummary } from '../../../services/api/generated';
 
 /** Gives each file the path at which `organisationId` reads it through the case. */
@@ -9,6 +10,10 @@ export function getCaseAttachments(
 ): Attachment[] {
   return files.map(file => ({
     ...file,
-    path: `/organisations/${organisationId}/lab-cases/${caseId}/files/${file.id}`,
+    path: buildApiPath('getLabCaseFile', {
+      organisationId,
+      id: caseId,
+      fileId: file.id,
+    }),
   }));
 }

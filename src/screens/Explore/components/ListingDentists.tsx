@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow, SectionTitle } from '../../../components/common';
 import { Portrait } from '../../../components/PublicPage/Portrait';
+import { buildApiPath } from '../../../services/api/buildApiPath';
 import type { ListingDentist } from '../../../services/api/generated';
 import { joinDetails } from '../../../utils/text';
 
@@ -23,7 +24,13 @@ export function ListingDentists({ dentists }: { dentists: ListingDentist[] }) {
             leading={
               <Portrait
                 name={name}
-                photoPath={photoFileId && `/d/${slug}/photos/${photoFileId}`}
+                photoPath={
+                  photoFileId &&
+                  buildApiPath('getPublicPagePhoto', {
+                    slug,
+                    fileId: photoFileId,
+                  })
+                }
                 size={48}
               />
             }

@@ -8,13 +8,13 @@ import {
   IntegerField,
 } from '../../../components/common';
 import { buildAcceptanceProps } from '../../../components/Order/buildAcceptanceProps';
-import { MAX_ORDER_QTY } from '../../../components/Product/limits';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import { useToast } from '../../../contexts/ToastContext';
 import {
   useJoinGroupBuyMutation,
   type GroupBuy,
 } from '../../../services/api/generated';
+import { inputLimits } from '../../../services/api/generatedConstraints';
 import { useApiForm } from '../../../shared/hooks/useApiForm';
 import { formatMoney } from '../../../utils/money';
 import { JoinTotals } from './JoinTotals';
@@ -64,8 +64,8 @@ export function JoinSheet({ groupBuy, onClose }: JoinSheetProps) {
         control={form.control}
         name="qty"
         label={t('common.quantity')}
-        min={1}
-        max={MAX_ORDER_QTY}
+        min={inputLimits.joinGroupBuy.qty.minimum}
+        max={inputLimits.joinGroupBuy.qty.maximum}
         isRequired
       />
       <InfoRow

@@ -17,6 +17,7 @@ import {
   useUpdateExpenseMutation,
   type Expense,
 } from '../../../services/api/generated';
+import { inputLimits } from '../../../services/api/generatedConstraints';
 import { useApiForm } from '../../../shared/hooks/useApiForm';
 import { formatDate, getToday } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
@@ -115,7 +116,7 @@ export function ExpenseSheet({ expense, onSaved, onClose }: ExpenseSheetProps) {
           control={control}
           name="categoryName"
           label={t('expenses.categoryName')}
-          maxLength={60}
+          maxLength={inputLimits.createExpense.category.maxLength}
           autoFocus
           isRequired
         />

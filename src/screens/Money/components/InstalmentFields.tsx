@@ -13,13 +13,15 @@ import {
   InfoRow,
 } from '../../../components/common';
 import { useOrganisation } from '../../../contexts/SessionContext';
+import { inputLimits } from '../../../services/api/generatedConstraints';
 import { spacing } from '../../../styles';
 import { addToDate, getToday } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
 import { EqualSplitCard } from './EqualSplitCard';
 import { sumSchedule, type Schedule } from './instalmentSchedule';
 
-const MAX_INSTALMENT_COUNT = 60;
+const MAX_INSTALMENT_COUNT =
+  inputLimits.replaceInstalments.instalments.maxItems;
 
 interface InstalmentFieldsProps {
   total: Big.BigSource;

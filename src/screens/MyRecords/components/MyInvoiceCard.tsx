@@ -3,8 +3,10 @@ import { Card, Divider, IconButton, ListRow } from '../../../components/common';
 import { useShareDownload } from '../../../components/File/useShareDownload';
 import { InvoiceBadge } from '../../../components/Invoice/InvoiceBadge';
 import { InvoiceBreakdown } from '../../../components/Invoice/InvoiceBreakdown';
+import { buildApiPath } from '../../../services/api/buildApiPath';
 import type { MyInvoice, MyRecord } from '../../../services/api/generated';
 import { formatInstantDate } from '../../../utils/dates';
+import { getLanguage } from '../../../utils/language/i18n';
 
 interface MyInvoiceCardProps {
   record: MyRecord;
@@ -12,14 +14,18 @@ interface MyInvoiceCardProps {
 }
 
 export function MyInvoiceCard({ record, invoice }: MyInvoiceCardProps) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const shareDownload = useShareDownload();
   const { clinic } = record;
   const { number } = invoice;
 
   function sharePdf() {
     return shareDownload({
-      path: `/me/patient-links/${record.id}/invoices/${invoice.id}/pdf?locale=${i18n.language}`,
+      path: buildApiPath('downloadMyInvoicePdf', {
+        id: record.id,
+        invoiceId: invoice.id,
+        locale: getLanguage(),
+      }),
       fileName: `invoice-${number}.pdf`,
     });
   }

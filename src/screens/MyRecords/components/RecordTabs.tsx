@@ -12,6 +12,7 @@ import {
 } from '../../../components/common';
 import { HealthFileView } from '../../../components/HealthFile/HealthFileView';
 import { PlanView } from '../../../components/Plan/PlanView';
+import { buildApiPath } from '../../../services/api/buildApiPath';
 import {
   useGetMyHealthFileQuery,
   useListMyPlanItemsQuery,
@@ -84,7 +85,12 @@ function HealthFileTab({ record }: RecordProps) {
         <ScrollContent onRefresh={healthFileQuery.refetch}>
           <HealthFileView
             healthFile={healthFile}
-            filesPath={`/me/patient-links/${record.id}/health-file/files`}
+            getFilePath={fileId =>
+              buildApiPath('downloadMyHealthFileAttachment', {
+                id: record.id,
+                fileId,
+              })
+            }
           />
           <AppText variant="caption" color="textSecondary" isCentered>
             {t('patientView.correctionHint')}

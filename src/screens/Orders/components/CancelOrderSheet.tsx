@@ -6,6 +6,7 @@ import {
   useChangeOrderStatusMutation,
   type Order,
 } from '../../../services/api/generated';
+import { inputLimits } from '../../../services/api/generatedConstraints';
 import { useApiForm } from '../../../shared/hooks/useApiForm';
 
 interface CancelOrderSheetProps {
@@ -51,7 +52,7 @@ export function CancelOrderSheet({ order, onClose }: CancelOrderSheetProps) {
         control={form.control}
         name="cancellationReason"
         label={t('orders.optionalReason')}
-        maxLength={500}
+        maxLength={inputLimits.changeOrderStatus.cancellationReason.maxLength}
         multiline
       />
     </FormSheet>

@@ -7,6 +7,7 @@ import { HealthFileView } from '../../../components/HealthFile/HealthFileView';
 import { RevisionCaption } from '../../../components/Patient/RevisionCaption';
 import { usePermission } from '../../../contexts/SessionContext';
 import { useToast } from '../../../contexts/ToastContext';
+import { buildApiPath } from '../../../services/api/buildApiPath';
 import {
   useCreateHealthFileAttachmentMutation,
   useDeleteHealthFileAttachmentMutation,
@@ -55,7 +56,13 @@ export function HealthFileTab({ patient, editSheet }: HealthFileTabProps) {
         <ScrollContent onRefresh={healthFileQuery.refetch}>
           <HealthFileView
             healthFile={healthFile}
-            filesPath={`/organisations/${patient.clinicId}/patients/${patient.id}/health-file/files`}
+            getFilePath={fileId =>
+              buildApiPath('downloadHealthFileAttachment', {
+                organisationId: patient.clinicId,
+                id: patient.id,
+                fileId,
+              })
+            }
             summaryFooter={
               <>
                 <RevisionCaption revision={healthFile} />

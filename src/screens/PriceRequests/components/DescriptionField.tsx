@@ -1,6 +1,7 @@
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextField, type FieldProps } from '../../../components/common';
+import { inputLimits } from '../../../services/api/generatedConstraints';
 
 export function DescriptionField<Values extends FieldValues>(
   props: Pick<FieldProps<Values>, 'control' | 'name'>,
@@ -12,7 +13,7 @@ export function DescriptionField<Values extends FieldValues>(
       label={t('priceRequests.description')}
       hint={t('priceRequests.descriptionHint')}
       multiline
-      maxLength={2000}
+      maxLength={inputLimits.createPriceComparison.description.maxLength}
       isRequired
     />
   );

@@ -15,10 +15,13 @@ import {
 import { ORGANISATION_ICONS } from '../../../components/Organisation/organisationTypes';
 import { PartnerList } from '../../../components/Partner/PartnerList';
 import type { Partner, PartnerType } from '../../../services/api/generated';
+import {
+  enumValues,
+  inputLimits,
+} from '../../../services/api/generatedConstraints';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 
-const MAX_PARTNER_COUNT = 10;
-const PARTNER_TYPES: PartnerType[] = ['lab', 'imaging', 'store'];
+const MAX_PARTNER_COUNT = inputLimits.createPriceComparison.toOrgIds.maxItems;
 
 /** A required field whose form value is an array of partners. */
 export function PartnersField<Values extends FieldValues>({
@@ -92,7 +95,7 @@ export function PartnersField<Values extends FieldValues>({
           <Toolbar>
             <SegmentedControl
               isTinted
-              options={PARTNER_TYPES.map(value => ({
+              options={enumValues.PartnerType.map(value => ({
                 value,
                 label: t(`partners.types.${value}`),
               }))}

@@ -12,6 +12,7 @@ import {
   useQuotePriceRequestMutation,
   type PriceRequest,
 } from '../../../services/api/generated';
+import { inputLimits } from '../../../services/api/generatedConstraints';
 import { useApiForm } from '../../../shared/hooks/useApiForm';
 
 interface QuoteSheetProps {
@@ -63,8 +64,8 @@ export function QuoteSheet({ request, onClose }: QuoteSheetProps) {
           control={form.control}
           name="leadDays"
           label={t('priceRequests.leadDays')}
-          min={0}
-          max={365}
+          min={inputLimits.quotePriceRequest.leadDays.minimum}
+          max={inputLimits.quotePriceRequest.leadDays.maximum}
           isRequired
         />
       </Columns>
@@ -73,7 +74,7 @@ export function QuoteSheet({ request, onClose }: QuoteSheetProps) {
         name="note"
         label={t('priceRequests.note')}
         multiline
-        maxLength={1000}
+        maxLength={inputLimits.quotePriceRequest.note.maxLength}
       />
     </FormSheet>
   );

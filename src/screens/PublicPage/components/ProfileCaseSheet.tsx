@@ -18,6 +18,7 @@ import {
   useUpdateProfileCaseMutation,
   type ProfileCase,
 } from '../../../services/api/generated';
+import { inputLimits } from '../../../services/api/generatedConstraints';
 import { useApiForm } from '../../../shared/hooks/useApiForm';
 import { getOwnPhoto } from './ownPhoto';
 
@@ -115,7 +116,7 @@ export function ProfileCaseSheet({
         name="caption"
         label={t('publicPage.cases.caption')}
         hint={t('publicPage.cases.captionHint')}
-        maxLength={300}
+        maxLength={inputLimits.createProfileCase.caption.maxLength}
         isRequired
       />
       {needsConsent && (

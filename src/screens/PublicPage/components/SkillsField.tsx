@@ -9,10 +9,11 @@ import {
   InputBox,
   Touchable,
 } from '../../../components/common';
+import { inputLimits } from '../../../services/api/generatedConstraints';
 import { colors, layout, radii, sizes, spacing } from '../../../styles';
 import { appendSkill, type ProfileFormValues } from './profileForm';
 
-const MAX_SKILL_COUNT = 20;
+const MAX_SKILL_COUNT = inputLimits.saveDentistProfile.skills.maxItems;
 
 export function SkillsField({
   control,
@@ -48,7 +49,7 @@ export function SkillsField({
           aria-label={t('publicPage.skills')}
           placeholder={t('publicPage.skillPlaceholder')}
           value={newSkill.value}
-          maxLength={60}
+          maxLength={inputLimits.saveDentistProfile.skills.items.maxLength}
           submitBehavior="submit"
           trailing={
             <Button

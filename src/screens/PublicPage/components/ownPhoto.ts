@@ -1,4 +1,6 @@
+import { buildApiPath } from '../../../services/api/buildApiPath';
+
 /** Returns one of the signed-in user's own files as the value of a PhotoField. */
 export function getOwnPhoto(fileId: string): { id: string; path: string } {
-  return { id: fileId, path: `/me/files/${fileId}` };
+  return { id: fileId, path: buildApiPath('downloadMyFile', { id: fileId }) };
 }

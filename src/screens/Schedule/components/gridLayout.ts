@@ -7,11 +7,13 @@ import type {
   Interval,
   WorkingPeriod,
 } from '../../../services/api/generated';
+import { inputLimits } from '../../../services/api/generatedConstraints';
 import { addToDate, getInstant } from '../../../utils/dates';
 
 const MINUTE_MS = 60_000;
 const SLOT_MINUTES = 30;
-const MIN_APPOINTMENT_MINUTES = 5;
+const MIN_APPOINTMENT_MINUTES =
+  inputLimits.createAppointment.durationMin.minimum;
 
 export const MINUTE_HEIGHT = 1.6;
 export const MIN_COLUMN_WIDTH = 124;

@@ -4,12 +4,11 @@ import {
   useUpdateAccountMutation,
   type Locale,
 } from '../../../services/api/generated';
+import { enumValues } from '../../../services/api/generatedConstraints';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { changeLanguage } from '../../../shared/redux/languageThunks';
 import { getLanguage, LANGUAGE_NAMES } from '../../../utils/language/i18n';
-
-const LANGUAGES: Locale[] = ['en', 'ar'];
 
 export function LanguageRow() {
   const { t } = useTranslation();
@@ -35,7 +34,7 @@ export function LanguageRow() {
       {sheet.isOpen && (
         <OptionSheet
           title={t('settings.language')}
-          options={LANGUAGES.map(value => ({
+          options={enumValues.Locale.map(value => ({
             value,
             label: LANGUAGE_NAMES[value],
           }))}

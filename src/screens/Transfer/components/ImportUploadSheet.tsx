@@ -4,6 +4,7 @@ import { Banner, BottomSheet, Button } from '../../../components/common';
 import { TransferProgress } from '../../../components/File/TransferProgress';
 import { useUploadQueue } from '../../../components/File/useUploadQueue';
 import { useOrganisation } from '../../../contexts/SessionContext';
+import { buildApiPath } from '../../../services/api/buildApiPath';
 import {
   useCreateImportMutation,
   type ImportKind,
@@ -30,7 +31,7 @@ export function ImportUploadSheet({
   const [createImport, { data, isLoading: isReading }] =
     useCreateImportMutation();
   const { transfer, error, start, retryFile } = useUploadQueue({
-    uploadPath: `/organisations/${organisationId}/files`,
+    uploadPath: buildApiPath('uploadOrganisationFile', { organisationId }),
     imagesOnly: false,
     onUploaded: ({ id: fileId }) =>
       createImport({

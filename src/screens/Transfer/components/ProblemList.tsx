@@ -10,6 +10,7 @@ import {
 } from '../../../components/common';
 import { useShareDownload } from '../../../components/File/useShareDownload';
 import { useOrganisation } from '../../../contexts/SessionContext';
+import { buildApiPath } from '../../../services/api/buildApiPath';
 import type {
   ImportProblem,
   ListImport,
@@ -73,7 +74,11 @@ export function ProblemList({ listImport }: { listImport: ListImport }) {
         variant="outline"
         onPress={() =>
           shareDownload({
-            path: `/organisations/${organisationId}/imports/${listImport.id}/problems?locale=${getLanguage()}`,
+            path: buildApiPath('downloadImportProblems', {
+              organisationId,
+              id: listImport.id,
+              locale: getLanguage(),
+            }),
             fileName: 'import-problems.csv',
           })
         }

@@ -1,23 +1,24 @@
-// The choices about how a file is read. Each one is a question until the server or the user has settled it.
+// The parsing options of an import. Each is shown as a question until the server detects its value or the user selects one.
 import type { Option } from '../../../components/common';
 import type {
   ImportEncoding,
   ImportLayout,
   ImportOptions,
 } from '../../../services/api/generated';
+import { enumValues } from '../../../services/api/generatedConstraints';
 import { formatDate } from '../../../utils/dates';
 import { i18n } from '../../../utils/language/i18n';
 import { isolateLtr } from '../../../utils/text';
 import { formatCell } from './formatCell';
 
-const ENCODING_NAMES: [ImportEncoding, string][] = [
-  ['utf-8', 'UTF-8'],
-  ['windows-1256', 'Windows-1256'],
-  ['windows-1252', 'Windows-1252'],
-  ['macintosh', 'Mac Roman'],
-  ['windows-1254', 'Windows-1254'],
-  ['windows-1251', 'Windows-1251'],
-];
+const ENCODING_NAMES: Record<ImportEncoding, string> = {
+  'utf-8': 'UTF-8',
+  'windows-1256': 'Windows-1256',
+  'windows-1252': 'Windows-1252',
+  macintosh: 'Mac Roman',
+  'windows-1254': 'Windows-1254',
+  'windows-1251': 'Windows-1251',
+};
 
 export interface Setting {
   title: string;
@@ -43,10 +44,10 @@ function getSheetSetting({ sheetNames, sheetIndex }: ImportLayout) {
 
 function getEncodingSetting({ encoding, blocker }: ImportLayout) {
   const isInvalid = blocker === 'invalid_encoding';
-  const options = ENCODING_NAMES.map(([value, name]) => ({
+  const options = enumValues.ImportEncoding.map(value => ({
     value,
     label: i18n.t(`imports.encoding.options.${value}`),
-    description: name,
+    description: ENCODING_NAMES[value],
     changes: { encoding: value },
   }));
   const name = options.find(option => option.value === encoding)?.description;
@@ -107,7 +108,7 @@ function getSeparatorSetting({
             text: formatCell(ambiguousNumber.text),
           }),
       value: decimalSeparator,
-      options: (['point', 'comma'] as const).map(value => ({
+      options: enumValues.ImportDecimalSeparator.map(value => ({
         value,
         label: i18n.t(`imports.separator.${value}`),
         description: i18n.t('imports.separator.reading', {

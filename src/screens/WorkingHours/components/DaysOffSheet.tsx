@@ -19,6 +19,7 @@ import {
   useUpdateDaysOffMutation,
   type DaysOff,
 } from '../../../services/api/generated';
+import { inputLimits } from '../../../services/api/generatedConstraints';
 import { useApiForm } from '../../../shared/hooks/useApiForm';
 import { getToday } from '../../../utils/dates';
 import { formatDays } from './formatDays';
@@ -110,7 +111,7 @@ export function DaysOffSheet({
         control={control}
         name="note"
         label={t('workingHours.note')}
-        maxLength={120}
+        maxLength={inputLimits.createDaysOff.note.maxLength}
       />
       {daysOff && (
         <DeleteRow

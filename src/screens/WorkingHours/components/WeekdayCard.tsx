@@ -3,10 +3,14 @@ import { StyleSheet } from 'react-native';
 import { Button, Card, Row, SwitchRow } from '../../../components/common';
 import { formatWeekday } from '../../../components/WorkingHours/shifts';
 import type { Shift } from '../../../services/api/generated';
+import { inputLimits } from '../../../services/api/generatedConstraints';
 import { spacing } from '../../../styles';
 import { ShiftRow } from './ShiftRow';
 
-const MAX_SHIFT_COUNT = 4;
+// The server limits the shifts of a week.
+const MAX_SHIFT_COUNT = Math.floor(
+  inputLimits.setOrganisationHours.shifts.maxItems / 7,
+);
 
 function addHours(time: string, hourCount: number): string {
   const hour = (Number(time.slice(0, 2)) + hourCount) % 24;
