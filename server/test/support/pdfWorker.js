@@ -2,4 +2,6 @@
 import { register } from 'tsx/esm/api';
 
 register();
-await import('../../src/platform/pdf/pdfWorker.ts');
+const pdfWorker = await import('../../src/platform/pdf/pdfWorker.ts');
+
+export default pdfWorker.default;

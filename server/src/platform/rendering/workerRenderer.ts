@@ -1,76 +1,40 @@
-import {
-  MessageChannel,
-  parentPort,
-  Worker,
-  type MessagePort,
-} from 'node:worker_threads';
+import pLimit from 'p-limit';
 import type { Logger } from 'pino';
+import { Piscina } from 'piscina';
 
-export type Renderer<Content> = (content: Content) => Promise<Buffer>;
+const IDLE_TIMEOUT_MS = 5 * 60_000;
 
-interface RenderRequest<Content> {
-  content: Content;
-  /** Receives the document's bytes, or the error. */
-  replyPort: MessagePort;
-}
-
-function receiveDocument(port: MessagePort): Promise<Buffer> {
-  return new Promise((resolve, reject) => {
-    port.once('message', (reply: unknown) => {
-      if (reply instanceof Uint8Array) {
-        resolve(Buffer.from(reply));
-      } else {
-        reject(reply);
-      }
-      port.close();
-    });
-    port.once('close', () =>
-      reject(new Error('the render worker exited before it replied')),
-    );
-  });
-}
+/** Aborting `signal` stops the rendering and rejects the promise. */
+export type Renderer<Content> = (
+  content: Content,
+  signal?: AbortSignal,
+) => Promise<Buffer>;
 
 /**
- * Renders on a worker thread, because a document would block every other request.
- * The thread starts on first use, to keep the memory of an idle server small.
+ * Calls the default export of `workerUrl` on a worker thread, because rendering would block the event loop.
+ * The thread starts on first use and stops after `IDLE_TIMEOUT_MS`, to keep the memory of an idle server small.
  */
 export function createWorkerRenderer<Content>(
   logger: Logger,
   workerUrl: URL,
 ): Renderer<Content> {
-  let runningWorker: Worker | undefined;
+  const pool = new Piscina<Content, Uint8Array>({
+    filename: workerUrl.href,
+    minThreads: 0,
+    maxThreads: 1,
+    idleTimeout: IDLE_TIMEOUT_MS,
+  });
+  pool.on('error', (error: unknown) => {
+    logger.error({ err: error }, 'render worker failed');
+    // Rejects the task that waits for a thread which failed to start. The next task starts a new thread.
+    void pool.destroy();
+  });
+  // With minThreads 0, Piscina replaces an aborted or crashed thread only on the next call to
+  // `run`, and its queued tasks would wait until then. Tasks are therefore queued here.
+  const limitConcurrency = pLimit(1);
 
-  function startWorker(): Worker {
-    const worker = new Worker(workerUrl);
-    worker.on('error', error =>
-      logger.error({ err: error }, 'render worker failed'),
+  return (content, signal) =>
+    limitConcurrency(async () =>
+      Buffer.from(await pool.run(content, { signal })),
     );
-    worker.on('exit', () => {
-      runningWorker = undefined;
-    });
-    // An idle worker must not keep the process alive.
-    worker.unref();
-    return worker;
-  }
-
-  return content => {
-    const { port1, port2: replyPort } = new MessageChannel();
-    const request: RenderRequest<Content> = { content, replyPort };
-    runningWorker ??= startWorker();
-    runningWorker.postMessage(request, [replyPort]);
-    return receiveDocument(port1);
-  };
-}
-
-/** Answers the requests of `createWorkerRenderer`, on the worker thread. */
-export function serveRenderRequests<Content>(render: Renderer<Content>): void {
-  parentPort?.on(
-    'message',
-    ({ content, replyPort }: RenderRequest<Content>) => {
-      render(content).then(
-        document => replyPort.postMessage(document),
-        (error: unknown) => replyPort.postMessage(error),
-      );
-    },
-  );
 }
