@@ -1,23 +1,13 @@
-import { isIPv6 } from 'node:net';
+import ipaddr from 'ipaddr.js';
 
-const GROUP_COUNT = 8;
-const NETWORK_GROUP_COUNT = 4;
-
-/** Returns an IPv4 address unchanged, and the /64 of an IPv6 one, since a client can use any address in it. */
+/** Returns the rate limit key of a client: its IPv4 address, or its IPv6 /64 network, since it can use any address in that. */
 export function getNetworkKey(ipAddress: string): string {
-  const isMappedIPv4 = ipAddress.includes('.');
-  if (!isIPv6(ipAddress) || isMappedIPv4) {
+  if (!ipaddr.isValid(ipAddress)) {
     return ipAddress;
   }
-  const [head = [], tail = []] = ipAddress
-    .replace(/%.*/, '')
-    .split('::')
-    .map(part => part.split(':').filter(Boolean));
-  const omittedGroups = Array<string>(
-    GROUP_COUNT - head.length - tail.length,
-  ).fill('0');
-  return [...head, ...omittedGroups, ...tail]
-    .slice(0, NETWORK_GROUP_COUNT)
-    .map(group => parseInt(group, 16).toString(16))
-    .join(':');
+  // Converts an IPv4-mapped IPv6 address to IPv4.
+  const address = ipaddr.process(ipAddress);
+  return address.kind() === 'ipv4'
+    ? address.toString()
+    : ipaddr.IPv6.networkAddressFromCIDR(`${ipAddress}/64`).toString();
 }
