@@ -6,15 +6,19 @@ import { dependencies, queryDatabase } from '../support/server.js';
 const LAST_RELEASED_MIGRATION = 230;
 export const databaseUrl = dependencies.config.DATABASE_URL;
 
-/** Replaces the test file's database with a filled one in the released schema. */
-export async function createReleasedDatabase() {
-  await queryDatabase('DROP SCHEMA public CASCADE; CREATE SCHEMA public');
-  await runner({
+export function applyMigrationsUpTo(migrationNumber) {
+  return runner({
     ...MIGRATION_OPTIONS,
     databaseUrl,
     timestamp: true,
-    count: LAST_RELEASED_MIGRATION,
+    count: migrationNumber,
   });
+}
+
+/** Replaces the test file's database with a filled one in the released schema. */
+export async function createReleasedDatabase() {
+  await queryDatabase('DROP SCHEMA public CASCADE; CREATE SCHEMA public');
+  await applyMigrationsUpTo(LAST_RELEASED_MIGRATION);
   await queryDatabase(
     await readFile(new URL('rowsAt0230.sql', import.meta.url), 'utf8'),
   );

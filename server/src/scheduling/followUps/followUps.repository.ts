@@ -102,15 +102,15 @@ export function listLastVisitsBefore(
 
 export async function upsertContact(
   db: Database,
-  { id, start }: Appointment,
+  { id, clinicId, start }: Appointment,
   kind: FollowUpKind,
   now: Date,
 ): Promise<void> {
   await executeStatement(
     db,
     sql`
-      INSERT INTO follow_up_contacts (appointment_id, kind, appointment_start, contacted_at)
-      VALUES (${id}, ${kind}, ${start}, ${now})
+      INSERT INTO follow_up_contacts (clinic_id, appointment_id, kind, appointment_start, contacted_at)
+      VALUES (${clinicId}, ${id}, ${kind}, ${start}, ${now})
       ON CONFLICT (appointment_id, kind) DO UPDATE
       SET appointment_start = excluded.appointment_start, contacted_at = excluded.contacted_at`,
   );
