@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { fieldErrorCodeSchema, type FieldErrorCode } from './errorCodes.js';
-import { HttpError } from './errors.js';
+import { HttpError, InvalidFieldError } from './errors.js';
 
 const MAX_REPORTED_ISSUE_COUNT = 50;
 
@@ -38,4 +38,23 @@ export function parseInput<Schema extends z.ZodType>(
     code: getFieldErrorCode(issue),
   }));
   throw new HttpError(422, 'validation_failed', detail, { errors });
+}
+
+/** Throws a 422 when `sentBody` has fields besides `version`, and parsing has stripped all of them as unknown. */
+export function assertKnownField(sentBody: unknown, parsedBody: unknown): void {
+  const knownFields = Object.keys(parsedBody ?? {});
+  const sentFields = Object.keys(sentBody ?? {}).filter(
+    field => field !== 'version',
+  );
+  const [firstField] = sentFields;
+  if (
+    firstField !== undefined &&
+    !sentFields.some(field => knownFields.includes(field))
+  ) {
+    throw new InvalidFieldError(
+      firstField,
+      'invalid',
+      'the body must have at least one field that the operation declares',
+    );
+  }
 }

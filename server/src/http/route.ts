@@ -9,7 +9,7 @@ import {
   type AuthenticationInput,
   type MemberRule,
 } from './authenticate.js';
-import { parseInput } from './parseInput.js';
+import { assertKnownField, parseInput } from './parseInput.js';
 import type { UserRateLimiter } from './rateLimits.js';
 import { runDeclaredWrite } from './runDeclaredWrite.js';
 import type { SerializedJson } from './SerializedJson.js';
@@ -114,10 +114,16 @@ function callHandler<HandlerContext, Params, Query, Body, Result>(
   { request, response }: Exchange,
   runWrite: WriteRunner<HandlerContext>,
 ): Promise<unknown> {
+  const params = parseOptionalInput(declaration.params, request.params);
+  const query = parseOptionalInput(declaration.query, request.query);
+  const body = parseOptionalInput(declaration.body, request.body ?? {});
+  if (declaration.method === 'patch') {
+    assertKnownField(request.body, body);
+  }
   return declaration.handle(context, {
-    params: parseOptionalInput(declaration.params, request.params),
-    query: parseOptionalInput(declaration.query, request.query),
-    body: parseOptionalInput(declaration.body, request.body ?? {}),
+    params,
+    query,
+    body,
     request,
     response,
     runWrite,

@@ -1,6 +1,6 @@
 import './support/inProcessParser.js';
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { operations } from '../support/operations.js';
 import {
   createValueArbitrary,
@@ -17,25 +17,29 @@ import {
   sendAndUndoRequest,
   sendRequest,
 } from './support/requests.js';
+import { matchesOpenApiSchemas } from './support/requestValidation.js';
 import { takeSnapshot } from './support/snapshot.js';
 import { createTenant } from './support/tenant.js';
 
 const RUN_COUNT = Number(process.env.BAD_INPUT_RUN_COUNT ?? 5);
 
-const MALFORMED_BODIES = {
+const UNPARSABLE_BODIES = {
   truncated: { bodyText: '{"name":' },
-  'deeply nested': {
-    bodyText: `{"extra":${'['.repeat(50_000)}${']'.repeat(50_000)}}`,
-  },
-  'with a __proto__ key': { bodyText: '{"__proto__":{"toString":1}}' },
-  'of another media type': {
-    bodyText: '{}',
-    headers: { 'Content-Type': 'text/plain' },
-  },
   'falsely compressed': {
     bodyText: '{}',
     headers: { 'Content-Encoding': 'gzip' },
   },
+};
+
+const UNKNOWN_FIELD_BODIES = {
+  'deeply nested': {
+    bodyText: `{"extra":${'['.repeat(50_000)}${']'.repeat(50_000)}}`,
+  },
+  'with a __proto__ key': { bodyText: '{"__proto__":{"toString":1}}' },
+};
+
+const NON_JSON_BODIES = {
+  'plain text': { bodyText: '{}', headers: { 'Content-Type': 'text/plain' } },
   'an incomplete form': {
     bodyText:
       '--x\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n1',
@@ -63,9 +67,13 @@ function listGeneratedFields(operation) {
   );
 }
 
-async function getStatus(request) {
-  const { status } = await sendAndUndoRequest(request, snapshot);
-  return status;
+function getStatusClass({ status }) {
+  return `${Math.floor(status / 100)}xx`;
+}
+
+/** A request that matches openapi.json can still break a business rule. Any other is certainly invalid. */
+function listExpectedStatusClasses(request) {
+  return matchesOpenApiSchemas(request) ? ['2xx', '4xx'] : ['4xx'];
 }
 
 /** Undoing a write is slow, and one that succeeds twice in a row need not be undone before the next. */
@@ -77,7 +85,7 @@ async function isRepeatable(request) {
 }
 
 it.each(operations.filter(operation => listVariedFields(operation).length > 0))(
-  '$operationId gives no server error for a bad value in one field',
+  '$operationId returns 4xx for an invalid value in one field, and no 5xx for an edge value',
   async operation => {
     const example = buildExampleRequest(operation, tenant);
     const keepsWrites = operation.requestBody && (await isRepeatable(example));
@@ -86,14 +94,14 @@ it.each(operations.filter(operation => listVariedFields(operation).length > 0))(
       for (const value of listBadValues(field)) {
         const request = replaceValue(example, field.path, value);
         // A new status can make the record read-only.
-        const { status } =
+        const response =
           keepsWrites && field.name !== 'body.status'
             ? await sendRequest(request)
             : await sendAndUndoRequest(request, snapshot);
 
         expect
-          .soft(status, `${field.name} = ${JSON.stringify(value)}`)
-          .toBeLessThan(500);
+          .soft(getStatusClass(response), `${field.name} = ${JSON.stringify(value)}`)
+          .toBeOneOf(listExpectedStatusClasses(request));
       }
     }
     if (keepsWrites) {
@@ -105,7 +113,7 @@ it.each(operations.filter(operation => listVariedFields(operation).length > 0))(
 it.each(
   operations.filter(operation => listGeneratedFields(operation).length > 0),
 )(
-  '$operationId gives no server error for generated values in several fields',
+  '$operationId returns no 5xx for generated values in several fields, and 4xx when they are invalid',
   async operation => {
     const example = buildExampleRequest(operation, tenant);
     const changeArbitraries = listGeneratedFields(operation).map(
@@ -122,7 +130,9 @@ it.each(
         async changes => {
           const request = replaceValues(example, changes, ({ value }) => value);
 
-          expect(await getStatus(request)).toBeLessThan(500);
+          const response = await sendAndUndoRequest(request, snapshot);
+
+          expect(getStatusClass(response)).toBeOneOf(listExpectedStatusClasses(request));
         },
       ),
       { seed: SEED, numRuns: RUN_COUNT },
@@ -130,19 +140,45 @@ it.each(
   },
 );
 
-it.each(operations.filter(({ requestBody }) => requestBody))(
-  '$operationId gives no server error for a malformed body',
+describe.each(operations.filter(({ requestBody }) => requestBody))(
+  '$operationId',
+  operation => {
+    const request = { ...buildExampleRequest(operation, tenant), body: {} };
+
+    it('returns 400 for a body that cannot be parsed', async () => {
+      for (const [label, body] of Object.entries(UNPARSABLE_BODIES)) {
+        const { status } = await sendRequest({ ...request, ...body });
+
+        expect.soft(status, label).toBe(400);
+      }
+    });
+
+    it('returns no 5xx for a body without a known JSON field, and 4xx when it requires one', async () => {
+      const bodies = { ...UNKNOWN_FIELD_BODIES, ...NON_JSON_BODIES };
+      for (const [label, body] of Object.entries(bodies)) {
+        const response = await sendAndUndoRequest({ ...request, ...body }, snapshot);
+
+        expect
+          .soft(getStatusClass(response), label)
+          .toBeOneOf(listExpectedStatusClasses(request));
+      }
+    });
+  },
+);
+
+it.each(operations.filter(({ method }) => method === 'patch'))(
+  '$operationId returns 422 for a body that has only unknown fields',
   async operation => {
     const example = buildExampleRequest(operation, tenant);
+    const bodies = {
+      ...UNKNOWN_FIELD_BODIES,
+      'with a version': { bodyText: '{"version":1,"extra":1}' },
+    };
 
-    for (const [label, malformedBody] of Object.entries(MALFORMED_BODIES)) {
-      const status = await getStatus({
-        ...example,
-        body: undefined,
-        ...malformedBody,
-      });
+    for (const [label, body] of Object.entries(bodies)) {
+      const { status } = await sendAndUndoRequest({ ...example, ...body }, snapshot);
 
-      expect.soft(status, label).toBeLessThan(500);
+      expect.soft(status, label).toBe(422);
     }
   },
 );
