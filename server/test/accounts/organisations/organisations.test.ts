@@ -7,7 +7,7 @@ import {
 } from '../../support/accounts.js';
 import { readBody } from '../../support/client.js';
 
-const DAILY_WORK = [
+const NON_ADMINISTRATIVE_PERMISSIONS = [
   'records.read',
   'records.write',
   'money.manage',
@@ -61,11 +61,15 @@ it('returns 422 for a latitude without a longitude', async () => {
 });
 
 it.each([
-  ['clinic', 'owner', [...DAILY_WORK, 'organisation.administer']],
-  ['clinic', 'frontdesk', DAILY_WORK],
+  [
+    'clinic',
+    'owner',
+    [...NON_ADMINISTRATIVE_PERMISSIONS, 'organisation.administer'],
+  ],
+  ['clinic', 'frontdesk', NON_ADMINISTRATIVE_PERMISSIONS],
   ['clinic', 'dentist', ['records.read', 'records.write']],
   ['clinic', 'staff', ['records.read']],
-  ['store', 'staff', DAILY_WORK],
+  ['store', 'staff', NON_ADMINISTRATIVE_PERMISSIONS],
 ])(
   'sends the permissions of a %s %s with the account',
   async (type, role, expectedPermissions) => {

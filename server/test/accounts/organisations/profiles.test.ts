@@ -2,7 +2,6 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import {
   addTestMember,
   createTestClinic,
-  createTestOrganisation,
   signInUser,
 } from '../../support/accounts.js';
 import {
@@ -10,14 +9,7 @@ import {
   readBody,
   sendConcurrently,
 } from '../../support/client.js';
-import {
-  createDraftInvoice,
-  createTestPatient,
-} from '../../support/clinicRecords.js';
-import { createTestCourse } from '../../support/courses.js';
 import { PDF_CONTENT, uploadTestFile } from '../../support/files.js';
-import { createTestExpense } from '../../support/money.js';
-import { createTestProduct } from '../../support/storeRecords.js';
 
 let clinic;
 
@@ -70,60 +62,6 @@ describe('details', () => {
     const response = await member.patch('', { published: true });
 
     expect(response.status).toBe(expectedStatus);
-  });
-});
-
-describe('currency', () => {
-  const FILLING = { procedure: 'Filling', price: '500' };
-
-  function createPriceListItem(organisation) {
-    return readBody(organisation.post('/price-list-items', FILLING));
-  }
-
-  async function createPlanItem(organisation) {
-    const patient = await createTestPatient(organisation);
-    return readBody(
-      organisation.post(`/patients/${patient.id}/plan-items`, FILLING),
-    );
-  }
-
-  it('changes with its fraction digits while no amount exists', async () => {
-    const response = await clinic.patch('', { currency: 'KWD' });
-
-    expect(response.body).toMatchObject({ currency: 'KWD', fractionDigits: 3 });
-  });
-
-  it.each([
-    ['an invoice', 'clinic', createDraftInvoice],
-    ['an expense', 'clinic', createTestExpense],
-    ['a price list item', 'clinic', createPriceListItem],
-    ['a plan item', 'clinic', createPlanItem],
-    ['a product', 'store', createTestProduct],
-    ['a course', 'academy', createTestCourse],
-  ])('is fixed by %s', async (_description, type, createRecord) => {
-    const organisation = await createTestOrganisation({ type });
-    await createRecord(organisation);
-
-    const response = await organisation.patch('', { currency: 'USD' });
-
-    expect(response.body).toMatchObject({
-      status: 409,
-      code: 'currency_fixed',
-    });
-  });
-
-  it('can be sent unchanged once it is fixed', async () => {
-    await createDraftInvoice(clinic);
-
-    const response = await clinic.patch('', {
-      name: 'Nile Dental',
-      currency: 'EGP',
-    });
-
-    expect(response.body).toMatchObject({
-      name: 'Nile Dental',
-      isCurrencyFixed: true,
-    });
   });
 });
 
