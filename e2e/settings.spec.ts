@@ -56,59 +56,109 @@ test('a user signs another device out', async ({ app }) => {
   await expect(user.get('/me')).rejects.toThrow('returned 401');
 });
 
-test('a user deletes their account, and cancels that by signing in', async ({
-  app,
-}) => {
-  const { user } = await createOrganisation();
+async function openAccountDeletionDialog(app, user) {
   await openSettings(app, user);
-
   await app.pressButton('Delete account');
   await app.pressButton('Delete my account');
+}
+
+test('the confirmation of an account deletion names the clinic that it includes', async ({ app }) => {
+  const { user } = await createOrganisation();
+
+  await openAccountDeletionDialog(app, user);
+
   await expect(app.getText(/together with Nile Smile Clinic/)).toBeVisible();
+});
+
+test('a user who deletes their account is signed out with the date of erasure', async ({ app }) => {
+  const { user } = await createOrganisation();
+  await openAccountDeletionDialog(app, user);
+
   await app.confirmDialog('Delete');
+
   await expect(
     app.getText(/^Your account will be erased on \d+ \w+ \d{4}\./),
   ).toBeVisible();
   await expect(app.getControl('button', 'Send code')).toBeVisible();
+});
+
+test('signing in cancels an account deletion', async ({ app }) => {
+  const { user } = await createOrganisation();
+  await user.post('/me/deletion');
 
   await app.signIn(user);
+
   await expect(
     app.getText('Welcome back. Your account deletion is cancelled.'),
   ).toBeVisible();
   await expect(app.getText('Nile Smile Clinic')).toBeVisible();
 });
 
-test('an owner deletes a clinic under its open apps, and restores it', async ({
-  app,
-  openApp,
-}) => {
+/** Returns the first of an owner's two clinics, Nile Smile Clinic, which has the patient Mona Hassan. */
+async function createTwoClinics() {
   const clinic = await createOrganisation();
   await createOrganisation({ owner: clinic.user, name: 'Maadi Dental' });
-  const { user: receptionist } = await addMember(
-    clinic,
-    'frontdesk',
-    await createUser('Reem Fawzy'),
-  );
   await clinic.post('/patients', { name: 'Mona Hassan' });
-  const frontDeskApp = await openApp();
-  await frontDeskApp.signIn(receptionist);
-  await frontDeskApp.selectTab('Patients');
-  await expect(frontDeskApp.getText('Mona Hassan')).toBeVisible();
-  await openSettings(app, clinic.user);
+  return clinic;
+}
 
+async function addReceptionist(clinic) {
+  const user = await createUser('Reem Fawzy');
+  await addMember(clinic, 'frontdesk', user);
+  return user;
+}
+
+function deleteClinic(clinic) {
+  return clinic.post('/deletion', { name: 'Nile Smile Clinic' });
+}
+
+async function submitOrganisationDeletion(app, typedName) {
   await app.pressButton(/^Delete organisation/);
-  await app.fillField('Type its name to confirm', 'Nile Smile');
+  await app.fillField('Type its name to confirm', typedName);
   await app.pressButton('Delete organisation');
+}
+
+test('deleting a clinic requires its full name', async ({ app }) => {
+  const { user } = await createOrganisation();
+  await openSettings(app, user);
+
+  await submitOrganisationDeletion(app, 'Nile Smile');
+
   await expect(
     app.getText("This is not the organisation's name."),
   ).toBeVisible();
-  await app.fillField('Type its name to confirm', 'Nile Smile Clinic');
-  await app.pressButton('Delete organisation');
-  await expect(app.getText('Maadi Dental')).toBeVisible();
-  await expect(frontDeskApp.getText('Mona Hassan')).toBeHidden();
+});
 
-  await app.selectTab('More');
-  await app.pressButton('Settings');
+test('deleting a clinic switches its owner to their other clinic', async ({ app }) => {
+  const { user } = await createTwoClinics();
+  await openSettings(app, user);
+
+  await submitOrganisationDeletion(app, 'Nile Smile Clinic');
+
+  await expect(app.getText('Maadi Dental')).toBeVisible();
+});
+
+test("deleting a clinic hides its patients in a member's open app", async ({ app }) => {
+  const clinic = await createTwoClinics();
+  await app.signIn(await addReceptionist(clinic));
+  await app.selectTab('Patients');
+  await expect(app.getText('Mona Hassan')).toBeVisible();
+
+  await deleteClinic(clinic);
+
+  await expect(app.getText('Mona Hassan')).toBeHidden();
+});
+
+test("restoring a clinic shows its patients in a member's open app", async ({ app, openApp }) => {
+  const clinic = await createTwoClinics();
+  const frontDeskApp = await openApp();
+  await frontDeskApp.signIn(await addReceptionist(clinic));
+  await frontDeskApp.selectTab('Patients');
+  await expect(frontDeskApp.getText('Mona Hassan')).toBeVisible();
+  await deleteClinic(clinic);
+  await expect(frontDeskApp.getText('Mona Hassan')).toBeHidden();
+  await openSettings(app, clinic.user);
+
   await app.pressButton('Restore');
   await app.confirmDialog('Restore');
 
