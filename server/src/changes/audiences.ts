@@ -39,6 +39,7 @@ export const ORGANISATION_AUDIENCE: Audience = {
   patient: sql`SELECT clinic_id, user_id FROM active_patient_links`,
   user: sql`
     SELECT organisation_id, user_id FROM active_memberships
+    UNION ALL SELECT organisation_id, users.id FROM invitations JOIN users ON destination IN (phone, email)
     UNION ALL SELECT clinic_id, user_id FROM active_booking_requests
     UNION ALL SELECT academy_id, user_id FROM active_enrolments`,
 };

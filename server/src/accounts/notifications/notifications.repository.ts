@@ -20,7 +20,10 @@ export interface Recipients {
   organisationId: string | null;
 }
 
-/** Keeps each membership until the transaction ends, and skips one that is being deleted. */
+/**
+ * Locks the memberships and their organisation against deletion until the transaction ends. Skips those
+ * that a concurrent transaction is deleting, because waiting for it could deadlock.
+ */
 export function lockMemberRoles(
   db: Database,
   organisationId: string,
@@ -30,11 +33,12 @@ export function lockMemberRoles(
     sql`
       SELECT user_id, role, type FROM active_memberships memberships
       JOIN organisations ON organisations.id = memberships.organisation_id
-      WHERE organisation_id = ${organisationId}
-      FOR KEY SHARE OF memberships SKIP LOCKED`,
+      WHERE organisation_id = ${organisationId} AND NOT deleted
+      FOR KEY SHARE OF memberships, organisations SKIP LOCKED`,
   );
 }
 
+/** Skips an erased user, who has no phone or email. The lock waits for an erasure that is in progress. */
 export async function insertNotifications(
   db: Database,
   { userIds, organisationId }: Recipients,
@@ -51,9 +55,10 @@ export async function insertNotifications(
     db,
     sql`
       INSERT INTO notifications (user_id, organisation_id, patient_id, named_organisation_id, code, record_id, params, created_at)
-      SELECT user_id, ${organisationId}, ${patientId}, ${namedOrganisationId},
+      SELECT id, ${organisationId}, ${patientId}, ${namedOrganisationId},
         ${code}, ${recordId}, ${JSON.stringify(params)}, ${now}
-      FROM unnest(${userIds}::uuid[]) AS user_id`,
+      FROM users WHERE id = ANY(${userIds}) AND coalesce(phone, email) IS NOT NULL
+      FOR KEY SHARE`,
   );
 }
 

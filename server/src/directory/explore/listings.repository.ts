@@ -15,7 +15,6 @@ import {
   type PageRow,
 } from '../../http/pagination.js';
 import { selectOrganisationShifts } from '../../scheduling/index.js';
-import { textSortKeySchema } from '../../shared/schemas.js';
 import { buildExploreConditions } from './conditions.js';
 import type {
   Listing,

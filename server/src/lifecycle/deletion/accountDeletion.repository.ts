@@ -11,7 +11,10 @@ export function listDueUserIds(
   );
 }
 
-/** Returns false when a concurrent sign-in has cancelled the deletion. */
+/**
+ * Returns false when a concurrent sign-in has cancelled the deletion. FOR UPDATE also waits for
+ * each transaction that has inserted a row referring to the user, so that the erasure sees that row.
+ */
 export async function lockDueUser(
   db: Database,
   userId: string,
@@ -19,7 +22,7 @@ export async function lockDueUser(
 ): Promise<boolean> {
   const rowCount = await executeStatement(
     db,
-    sql`SELECT FROM users WHERE id = ${userId} AND deletion_requested_at <= ${requestCutoff} FOR NO KEY UPDATE`,
+    sql`SELECT FROM users WHERE id = ${userId} AND deletion_requested_at <= ${requestCutoff} FOR UPDATE`,
   );
   return rowCount === 1;
 }

@@ -16,6 +16,7 @@ import {
 import {
   deleteOrganisation,
   deleteOrganisationNotifications,
+  publishOrganisationChange,
 } from './organisationDeletion.service.js';
 
 /** Does nothing unless the organisation's deletion is still due. Call it in a transaction. */
@@ -27,10 +28,7 @@ export async function eraseOrganisation(
   if (!(await claimDueDeletion(db, id, now))) {
     return;
   }
-  await publishChange(context, {
-    resources: ['organisations', ...RESOURCE_NAMES],
-    recordId: id,
-  });
+  await publishOrganisationChange(context, id);
   await deleteOrganisationNotifications(context, id);
   await deleteOrganisationImports(db, id);
   for (const manifest of MANIFESTS_IN_ERASURE_ORDER) {

@@ -39,9 +39,16 @@ async function notifyOrganisationUsers(
     userIds.filter(userId => userId !== context.userId),
     { code, recordId: id, params: { name } },
   );
-  await publishChange(context, {
+}
+
+/** Makes every reader of the organisation refetch all resources. */
+export function publishOrganisationChange(
+  context: Context,
+  organisationId: string,
+): Promise<void> {
+  return publishChange(context, {
     resources: ['organisations', ...RESOURCE_NAMES],
-    recordId: id,
+    recordId: organisationId,
   });
 }
 
@@ -74,6 +81,8 @@ export async function deleteOrganisation(
     organisationId,
     action: 'organisation_deleted',
   });
+  // This precedes the cancellations, which delete rows through which the feed finds its recipients.
+  await publishOrganisationChange(context, organisationId);
   await deleteOrganisationNotifications(context, organisationId);
   for (const manifest of DOMAIN_MANIFESTS) {
     await manifest.cancelOpenRecords?.(context, organisation);
@@ -120,6 +129,7 @@ export async function restoreOrganisation(
   await markOrganisationRestored(context, organisationId, wasPublished);
   const organisation = await getOrganisation(context, organisationId);
   await notifyOrganisationUsers(context, organisation, 'organisation_restored');
+  await publishOrganisationChange(context, organisationId);
   await recordAuditEntry(context, {
     organisationId,
     action: 'organisation_restored',

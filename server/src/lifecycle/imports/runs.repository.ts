@@ -69,13 +69,16 @@ export async function restartStalledRuns(
   );
 }
 
+/** Returns undefined when another run has replaced `run`, or its organisation is deleted. */
 export function findCurrentRun(
   db: Database,
   run: ImportRun,
 ): Promise<{ organisationId: string; userId: string } | undefined> {
   return queryOptionalRow(
     db,
-    sql`SELECT organisation_id, started_by_user_id AS user_id FROM imports WHERE ${buildCurrentRunCondition(run)}`,
+    sql`
+      SELECT organisation_id, started_by_user_id AS user_id FROM imports
+      WHERE ${buildCurrentRunCondition(run)} AND NOT (SELECT deleted FROM organisations WHERE id = organisation_id)`,
   );
 }
 

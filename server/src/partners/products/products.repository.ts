@@ -11,7 +11,6 @@ import {
 import { queryConcatenatedPage } from '../../db/queryConcatenatedPage.js';
 import { buildSearchLists } from '../../db/search.js';
 import type { Page } from '../../http/pagination.js';
-import { textSortKeySchema } from '../../shared/schemas.js';
 import type {
   CatalogueQuery,
   Product,

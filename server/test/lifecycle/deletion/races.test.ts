@@ -1,25 +1,39 @@
-import { expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
+import {
+  notifyMembers,
+  notifyUsers,
+} from '../../../src/accounts/notifications/notifications.service.js';
+import { insertMembership } from '../../../src/accounts/organisations/memberships.repository.js';
+import { lockUserByDestination } from '../../../src/accounts/users/users.repository.js';
 import { cancelOrCompleteAccountDeletion } from '../../../src/lifecycle/deletion/accountDeletion.service.js';
 import {
   eraseAccount,
   eraseOrganisation,
 } from '../../../src/lifecycle/deletion/erasure.service.js';
 import * as organisationDeletion from '../../../src/lifecycle/deletion/organisationDeletion.service.js';
-import { insertMembership } from '../../../src/accounts/organisations/memberships.repository.js';
-import { lockUserByDestination } from '../../../src/accounts/users/users.repository.js';
 import { createTestClinic, signInUser } from '../../support/accounts.js';
 import { readBody } from '../../support/client.js';
-import { createTestPatient } from '../../support/clinicRecords.js';
+import {
+  createTestAppointment,
+  createTestPatient,
+} from '../../support/clinicRecords.js';
 import {
   COMPLETION_TIME,
   deleteAccount,
   deleteOrganisation,
   LAST_UNDO_TIME,
+  listTablesContaining,
   postRestore,
   runBlockingTransaction,
   runErasureJobs,
   signInAgain,
 } from '../../support/deletion.js';
+import {
+  buildNotification,
+  listNotifications,
+  runTestTransaction,
+  sendTestNotification,
+} from '../../support/notifications.js';
 import { clock } from '../../support/server.js';
 import {
   createTestProduct,
@@ -27,14 +41,17 @@ import {
   postOrder,
 } from '../../support/storeRecords.js';
 
-function deleteInBlockingTransaction({ id, user }, startBlockedOperation) {
+function deleteInTransaction(transaction, { id, user }) {
+  return organisationDeletion.deleteOrganisation(
+    { ...transaction, userId: user.id },
+    id,
+    { isWithAccount: false },
+  );
+}
+
+function deleteInBlockingTransaction(owner, startBlockedOperation) {
   return runBlockingTransaction(
-    transaction =>
-      organisationDeletion.deleteOrganisation(
-        { ...transaction, userId: user.id },
-        id,
-        { isWithAccount: false },
-      ),
+    transaction => deleteInTransaction(transaction, owner),
     startBlockedOperation,
   );
 }
@@ -144,4 +161,70 @@ it('hides a membership that commits during the deletion', async () => {
   );
 
   expect((await readBody(user.get('/me'))).memberships).toEqual([]);
+});
+
+function notifyClinic(context, clinic) {
+  return notifyMembers(context, clinic.id, 'records.read', buildNotification());
+}
+
+it("deletes a member's notification that commits during the deletion", async () => {
+  const clinic = await createTestClinic();
+
+  await runBlockingTransaction(
+    transaction => notifyClinic(transaction, clinic),
+    () => deleteOrganisation(clinic),
+  );
+
+  expect(await listNotifications(clinic.user)).toEqual([]);
+});
+
+it('notifies no member while the deletion is uncommitted', async () => {
+  const clinic = await createTestClinic();
+
+  await runTestTransaction(async transaction => {
+    await deleteInTransaction(transaction, clinic);
+    await runTestTransaction(context => notifyClinic(context, clinic));
+  });
+
+  expect(await listNotifications(clinic.user)).toEqual([]);
+});
+
+it('refuses to restore a cancelled appointment after waiting for the deletion of its clinic', async () => {
+  const clinic = await createTestClinic();
+  const path = `/appointments/${(await createTestAppointment(clinic)).id}`;
+  await readBody(clinic.patch(path, { status: 'cancelled' }));
+
+  const response = await deleteInBlockingTransaction(clinic, () =>
+    clinic.patch(path, { status: 'confirmed' }),
+  );
+
+  expect(response.status).toBe(409);
+});
+
+describe('a notification that is concurrent with the erasure of its user', () => {
+  let user;
+
+  beforeEach(async () => {
+    user = await signInUser();
+    await deleteAccount(user);
+    clock.setTime(COMPLETION_TIME);
+  });
+
+  it('is erased when its transaction commits first', async () => {
+    await runBlockingTransaction(
+      transaction => notifyUsers(transaction, [user.id], buildNotification()),
+      () => runTestTransaction(context => eraseAccount(context, user.id)),
+    );
+
+    expect(await listTablesContaining(user.id)).toEqual(['users']);
+  });
+
+  it('is not inserted when the erasure commits first', async () => {
+    await runBlockingTransaction(
+      transaction => eraseAccount(transaction, user.id),
+      () => sendTestNotification(user),
+    );
+
+    expect(await listTablesContaining(user.id)).toEqual(['users']);
+  });
 });

@@ -5,6 +5,7 @@ import {
   readBody,
   sendConcurrently,
 } from '../../support/client.js';
+import { deleteOrganisation, postRestore } from '../../support/deletion.js';
 import {
   cleanUpAfter,
   createTestImport,
@@ -133,4 +134,15 @@ describe('after three silent runs', () => {
 
     expect(status).toBe('completed');
   });
+});
+
+it('does not run for an organisation that was deleted after the start', async () => {
+  const clinic = await createTestClinic();
+  const listImport = await startTestImport(clinic);
+  await deleteOrganisation(clinic);
+
+  await runJob('runImport', await getRun(listImport));
+
+  await readBody(postRestore(clinic));
+  expect(await listItems(clinic, '/patients')).toEqual([]);
 });
