@@ -1,6 +1,7 @@
 import { Ajv2020 } from 'ajv/dist/2020.js';
 import ajvFormats from 'ajv-formats';
 import openApiDocument from '../../../openapi.json' with { type: 'json' };
+import { normalizeDigits } from '../../../src/shared/digits.js';
 
 function createAjv(options = {}) {
   const ajv = new Ajv2020({ strict: false, ...options });
@@ -41,10 +42,11 @@ function hasValidBody({ operation, body = {} }) {
   if (operation.requestBody.content['multipart/form-data']) {
     return body instanceof FormData;
   }
+  // The server converts Arabic-Indic digits in an amount to ASCII before it applies the pattern.
+  const bodyText = JSON.stringify(body).replace(/[٠-٩]+/g, normalizeDigits);
   return bodyAjv.validate(
     buildSchemaReference(operation, ['requestBody', 'content', 'application/json', 'schema']),
-    // Serialising drops undefined fields and turns NaN into null.
-    JSON.parse(JSON.stringify(body)),
+    JSON.parse(bodyText),
   );
 }
 
