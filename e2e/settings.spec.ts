@@ -62,7 +62,9 @@ async function openAccountDeletionDialog(app, user) {
   await app.pressButton('Delete my account');
 }
 
-test('the confirmation of an account deletion names the clinic that it includes', async ({ app }) => {
+test('the confirmation of an account deletion names the clinic that it includes', async ({
+  app,
+}) => {
   const { user } = await createOrganisation();
 
   await openAccountDeletionDialog(app, user);
@@ -70,7 +72,9 @@ test('the confirmation of an account deletion names the clinic that it includes'
   await expect(app.getText(/together with Nile Smile Clinic/)).toBeVisible();
 });
 
-test('a user who deletes their account is signed out with the date of erasure', async ({ app }) => {
+test('a user who deletes their account is signed out with the date of erasure', async ({
+  app,
+}) => {
   const { user } = await createOrganisation();
   await openAccountDeletionDialog(app, user);
 
@@ -129,7 +133,9 @@ test('deleting a clinic requires its full name', async ({ app }) => {
   ).toBeVisible();
 });
 
-test('deleting a clinic switches its owner to their other clinic', async ({ app }) => {
+test('deleting a clinic switches its owner to their other clinic', async ({
+  app,
+}) => {
   const { user } = await createTwoClinics();
   await openSettings(app, user);
 
@@ -138,7 +144,9 @@ test('deleting a clinic switches its owner to their other clinic', async ({ app 
   await expect(app.getText('Maadi Dental')).toBeVisible();
 });
 
-test("deleting a clinic hides its patients in a member's open app", async ({ app }) => {
+test("deleting a clinic hides its patients in a member's open app", async ({
+  app,
+}) => {
   const clinic = await createTwoClinics();
   await app.signIn(await addReceptionist(clinic));
   await app.selectTab('Patients');
@@ -149,7 +157,10 @@ test("deleting a clinic hides its patients in a member's open app", async ({ app
   await expect(app.getText('Mona Hassan')).toBeHidden();
 });
 
-test("restoring a clinic shows its patients in a member's open app", async ({ app, openApp }) => {
+test("restoring a clinic shows its patients in a member's open app", async ({
+  app,
+  openApp,
+}) => {
   const clinic = await createTwoClinics();
   const frontDeskApp = await openApp();
   await frontDeskApp.signIn(await addReceptionist(clinic));

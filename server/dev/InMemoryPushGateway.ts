@@ -5,7 +5,7 @@ import type {
   PushPayload,
 } from '../src/changes/pushGateway.js';
 
-/** Reaches only the long polls of this process. */
+/** Delivers pushes only to the long polls of this process. */
 export class InMemoryPushGateway implements PushGateway {
   isClosed = false;
   private readonly subscribers = new PushSubscribers();

@@ -35,7 +35,7 @@ async function runOnMaintenanceDatabase(
   }
 }
 
-/** Returns the address of a randomly named database on the same server. */
+/** Returns the URL of a randomly named database on the same server. */
 export function generateDatabaseUrl(
   databaseUrl: string,
   prefix: string,

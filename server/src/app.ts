@@ -17,7 +17,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(createRequestLogger(dependencies.logger));
   app.use(helmet());
   app.use((_request, response, next) => {
-    // Keeps health data out of the phone's HTTP cache and of proxies.
+    // Prevents the phone's HTTP cache and proxies from storing health data.
     response.setHeader('Cache-Control', 'no-store');
     next();
   });

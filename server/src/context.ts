@@ -16,7 +16,7 @@ export interface Clock {
   now(): Date;
 }
 
-/** What an entry point hands to the server. */
+/** The dependencies that an entry point injects into the server. */
 export interface Dependencies {
   config: Config;
   pool: Pool;

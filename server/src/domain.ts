@@ -35,7 +35,7 @@ export interface DomainManifest {
 
   /** Selects the ids of the organisation's records that a notification can be about. */
   selectNotifiedRecordIds?(organisationId: string): Sql;
-  /** Cancels what a deleted organisation had open, and notifies the other parties. */
+  /** Cancels the open records of a deleted organisation, and notifies the other parties. */
   cancelOpenRecords?(
     context: Context,
     organisation: Organisation,

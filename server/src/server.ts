@@ -7,7 +7,7 @@ import { createHttpServer } from './http/createHttpServer.js';
 import { prepareGracefulClose } from './http/gracefulClose.js';
 import { startJobRunner } from './jobs/startJobRunner.js';
 
-// Node's default of 5 minutes would cut off a 300 MB upload on a slow link.
+// Node's default of 5 minutes would abort a 300 MB upload on a slow connection.
 const REQUEST_TIMEOUT_MS = 60 * 60_000;
 // Longer than the usual 60 seconds of a proxy, which would otherwise reuse a connection as it closes.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;

@@ -65,7 +65,7 @@ async function seedCourse(
   students: UserContext[],
   { dayOffset, dayCount, requestCount, ...fields }: (typeof COURSES)[number],
 ): Promise<void> {
-  // A course is created and filled before it starts.
+  // A course and its enrolments must be created before its start time.
   const now = getDemoInstant(Math.min(dayOffset, 0) - 3, '12:00');
   const course = await createCourse(
     { ...academy, now },
@@ -108,7 +108,7 @@ export async function seedAcademy({ nileSmile }: DemoClinics): Promise<void> {
   for (const [index, name] of STUDENT_NAMES.entries()) {
     guests.push(await createDemoUser(owner, `+2010000000${32 + index}`, name));
   }
-  // The clinic's owner gets a seat everywhere, and its second dentist is waitlisted.
+  // The clinic's owner is enrolled in every course, and its second dentist is waitlisted.
   const students = [nileSmile.owner, ...guests, ...nileSmile.dentists.slice(1)];
   for (const course of COURSES) {
     await seedCourse(academy, students, course);

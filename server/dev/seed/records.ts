@@ -24,7 +24,7 @@ const OTHER_PROCEDURES = [
   { name: 'Periapical X-ray', price: 150 },
 ];
 
-// One plan and one health file for each of a clinic's first patients; the others have not been asked.
+// One plan and one health file for each of a clinic's first patients; the others have neither.
 const PLANS: NewPlanItem[][] = [
   [
     { tooth: 26, procedure: 'Composite filling', price: '900' },

@@ -1,4 +1,4 @@
-// Drawings that stand in for photographs of an organisation's rooms.
+// Drawings that replace photographs of an organisation's rooms.
 import type { OrganisationType } from '../../src/shared/roles.js';
 import { repeatShape } from './repeatShape.js';
 

@@ -13,7 +13,7 @@ import {
 import type { Organisation } from './organisations/organisations.schemas.js';
 import { updateDeletionRequest } from './users/users.repository.js';
 
-/** Locks the user and their organisations, marks the account and signs it out everywhere. */
+/** Locks the user and their organisations, sets `deletion_requested_at` and revokes all of the user's sessions. */
 export async function markAccountDeleted(context: UserContext): Promise<void> {
   const { db, now, userId } = context;
   // This comes first because it locks the user against a concurrent sign-in.
@@ -31,7 +31,7 @@ export function markAccountRestored(
   return updateDeletionRequest(db, userId, null);
 }
 
-/** Also waits for the transactions that have added a row to the organisation. */
+/** Locks the organisation FOR UPDATE, which waits for each transaction that has inserted a row referring to it. */
 export async function lockDeletableOrganisation(
   { db }: Context,
   id: string,

@@ -8,7 +8,7 @@ import { deleteCodesAndAttempts } from './auth/codes.repository.js';
 import { deleteDestinationInvitations } from './invitations/invitations.repository.js';
 import { getUser } from './users/users.repository.js';
 
-// Partners see it on their past orders and cases, in any language.
+// Partners see this name on their past orders and cases, so it must need no translation.
 const ERASED_NAME = '—';
 // The code that Unicode's locale data uses for an unknown region.
 const UNKNOWN_COUNTRY = 'ZZ';

@@ -2,9 +2,9 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 const STATEMENT_TIMEOUT_MS = 14_000;
-// Enforced by the client, for a database that has stopped answering.
+// A client-side timeout, for a database that has stopped responding.
 const QUERY_TIMEOUT_MS = 15_000;
-// Releases the locks of an instance that has lost its network in a transaction.
+// Releases the locks of an instance that loses its connection during a transaction.
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 const CONNECTION_TIMEOUT_MS = 10_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;

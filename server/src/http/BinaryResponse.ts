@@ -18,7 +18,7 @@ function ignoreCancelledDownload(error: NodeJS.ErrnoException): void {
   }
 }
 
-/** What a handler returns in place of JSON: a file, a document or a web page. */
+/** A handler's result that is not JSON: a file, a document or a web page. */
 export class BinaryResponse {
   constructor(private readonly content: BinaryContent) {}
 

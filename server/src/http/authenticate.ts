@@ -26,7 +26,7 @@ export interface AuthenticationInput {
   accessLoader: AccessLoader;
 }
 
-/** Checks the requests that arrive in one turn of the event loop with one query. It keeps no result. */
+/** Authenticates all requests of one event loop iteration with one query. Results are not cached. */
 export function createAccessLoader(db: Database): AccessLoader {
   return new DataLoader(keys => listSessionAccess(db, keys), {
     cache: false,

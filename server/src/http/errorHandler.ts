@@ -66,7 +66,7 @@ function mapError(error: unknown): HttpError | undefined {
   return undefined;
 }
 
-/** Answers every error with RFC 9457 problem details. */
+/** Responds to every error with RFC 9457 problem details. */
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, _request, response, _next) => {
     const httpError =

@@ -113,8 +113,8 @@ export async function runIdempotently<Result>(
 }
 
 /**
- * Erases the stored responses that mention any of `recordIds`. Their keys stay in
- * use, so that a late retry gets a 422 instead of creating the record again.
+ * Erases the stored responses that contain any of `recordIds`. Their keys stay in use, so that a late
+ * retry gets a 422 instead of creating the record again.
  */
 export async function eraseStoredResponses(
   { db }: Context,

@@ -65,7 +65,7 @@ function describeOperation(route: Route): ZodOpenApiOperationObject {
   return {
     operationId: route.operationId,
     summary: route.summary,
-    // The app's generator turns these into cache tags.
+    // The app's generator converts these resources to cache tags.
     tags: route.resources,
     security: route.access.kind === 'public' ? [] : [{ bearerToken: [] }],
     'x-access': route.access,

@@ -77,7 +77,7 @@ export function buildPage<Item extends { id: string }>(
 
 export type PageRow<Item> = Item & { sortKey: string | number };
 
-/** For a list whose length is bounded, and which is therefore returned whole. */
+/** Returns a list of bounded length as a single page. */
 export function buildWholePage<Item>(items: Item[]): Page<Item> {
   return { items, nextCursor: null };
 }

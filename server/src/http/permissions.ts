@@ -64,7 +64,7 @@ export function assertRoleExists(
   }
 }
 
-/** Dentists always treat patients, the owner of a clinic chooses, and nobody else does. */
+/** Returns true for a dentist, `ownerChoice` for the owner of a clinic, and false for any other member. */
 export function resolveTreatsPatients(
   role: Role,
   organisationType: OrganisationType,

@@ -34,8 +34,8 @@ interface RateLimit {
 }
 
 /**
- * Counts one request against a limit that all instances share, and throws a 429
- * beyond it. Call it outside a transaction, because a rollback undoes the count.
+ * Counts one request against a limit that all instances share, and throws a 429 when it is exceeded.
+ * Call it outside a transaction, because a rollback undoes the count.
  */
 export async function consumeSharedRateLimit(
   context: Context,

@@ -19,5 +19,5 @@ export const DOMAIN_MANIFESTS = [
   reportingManifest,
 ];
 
-/** A row must go before the rows of earlier domains that it refers to. */
+/** Reverse dependency order, because a row must be deleted before the rows of earlier domains that it refers to. */
 export const MANIFESTS_IN_ERASURE_ORDER = DOMAIN_MANIFESTS.toReversed();

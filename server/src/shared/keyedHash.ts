@@ -1,7 +1,7 @@
 import { createHmac } from 'node:crypto';
 import type { Context } from '../context.js';
 
-/** Keyed with TOKEN_SECRET, so that a copy of the database is not enough to guess a short `text`. */
+/** Keyed with TOKEN_SECRET, so that a short `text` cannot be brute-forced from a copy of the database. */
 export function computeKeyedHash(
   { dependencies }: Context,
   text: string,

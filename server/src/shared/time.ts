@@ -40,7 +40,7 @@ function computeCalendarRange(
   timeZone: string,
 ): TimeRange {
   const start = DateTime.fromISO(date, { zone: timeZone }).startOf(unit);
-  // startOf again, because a day can start at 01:00 when daylight saving begins.
+  // startOf is applied again, because a day can start at 01:00 when daylight saving begins.
   const end = start.plus({ [unit]: 1 }).startOf(unit);
   return { start: start.toJSDate(), end: end.toJSDate() };
 }

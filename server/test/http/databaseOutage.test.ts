@@ -72,7 +72,7 @@ it.each([
   expect(isDatabaseUnavailable(error)).toBe(true);
 });
 
-it('treats an unanswered query as an outage', async () => {
+it('treats a query timeout as an outage', async () => {
   const error = await getQueryError('SELECT pg_sleep(5)', { query_timeout: 1 });
 
   expect(isDatabaseUnavailable(error)).toBe(true);
@@ -84,7 +84,7 @@ it.each(['ENOTFOUND', 'EHOSTUNREACH'])('treats %s as an outage', code => {
   expect(isDatabaseUnavailable(error)).toBe(true);
 });
 
-it('does not treat a faulty statement as an outage', async () => {
+it('does not treat an invalid statement as an outage', async () => {
   const error = await getQueryError('SELECT 1 / 0');
 
   expect(isDatabaseUnavailable(error)).toBe(false);

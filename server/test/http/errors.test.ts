@@ -8,7 +8,7 @@ import {
 import { createClient } from '../support/client.js';
 import { dependencies, startTestServer } from '../support/server.js';
 
-it('answers an unknown route with problem details', async () => {
+it('returns problem details for an unknown route', async () => {
   const response = await anonymousClient.get('/missing');
 
   expect(response.type).toBe('application/problem+json');

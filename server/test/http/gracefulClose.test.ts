@@ -28,7 +28,7 @@ it('finishes a running request', async () => {
   expect(await response.text()).toBe('finished');
 });
 
-it('tells the client of a running request not to reuse its connection', async () => {
+it('sets Connection: close on the response to a running request', async () => {
   const response = await fetchWhileClosing();
 
   expect(response.headers.get('Connection')).toBe('close');

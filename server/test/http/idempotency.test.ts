@@ -46,7 +46,7 @@ it('returns the first response to a repeated request', async () => {
   expect([second.status, second.body]).toEqual([201, first.body]);
 });
 
-it('records one payment for simultaneous requests with one key', async () => {
+it('records one payment for concurrent requests with one key', async () => {
   await sendConcurrently(10, () => readBody(postPayment('100')));
 
   expect(await getPaymentCount()).toBe(1);
@@ -71,7 +71,7 @@ it('does not store the key of a failed write', async () => {
   expect(response.status).toBe(201);
 });
 
-it('keeps the keys of two users apart', async () => {
+it('scopes a key to its user', async () => {
   const frontDesk = await addTestMember(clinic, 'frontdesk');
   await postPayment('100');
 

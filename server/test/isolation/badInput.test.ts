@@ -57,7 +57,10 @@ function listVariedFields(operation) {
   );
 }
 
-/** Keeps the ids of the example, so that a request reaches its records, and never makes a poll wait. */
+/**
+ * Excludes ids, so that a request still refers to the example's records, and waitSeconds, so that a
+ * long poll returns at once.
+ */
 function listGeneratedFields(operation) {
   return listVariedFields(operation).filter(
     ({ name, schema }) =>
@@ -76,7 +79,10 @@ function listExpectedStatusClasses(request) {
   return matchesOpenApiSchemas(request) ? ['2xx', '4xx'] : ['4xx'];
 }
 
-/** Undoing a write is slow, and one that succeeds twice in a row need not be undone before the next. */
+/**
+ * Returns whether `request` succeeds twice in a row. Such a write needs no snapshot restore, which is
+ * slow, before the next.
+ */
 async function isRepeatable(request) {
   await sendRequest(request);
   const { ok } = await sendRequest(request);
@@ -100,7 +106,10 @@ it.each(operations.filter(operation => listVariedFields(operation).length > 0))(
             : await sendAndUndoRequest(request, snapshot);
 
         expect
-          .soft(getStatusClass(response), `${field.name} = ${JSON.stringify(value)}`)
+          .soft(
+            getStatusClass(response),
+            `${field.name} = ${JSON.stringify(value)}`,
+          )
           .toBeOneOf(listExpectedStatusClasses(request));
       }
     }
@@ -132,7 +141,9 @@ it.each(
 
           const response = await sendAndUndoRequest(request, snapshot);
 
-          expect(getStatusClass(response)).toBeOneOf(listExpectedStatusClasses(request));
+          expect(getStatusClass(response)).toBeOneOf(
+            listExpectedStatusClasses(request),
+          );
         },
       ),
       { seed: SEED, numRuns: RUN_COUNT },
@@ -156,7 +167,10 @@ describe.each(operations.filter(({ requestBody }) => requestBody))(
     it('returns no 5xx for a body without a known JSON field, and 4xx when it requires one', async () => {
       const bodies = { ...UNKNOWN_FIELD_BODIES, ...NON_JSON_BODIES };
       for (const [label, body] of Object.entries(bodies)) {
-        const response = await sendAndUndoRequest({ ...request, ...body }, snapshot);
+        const response = await sendAndUndoRequest(
+          { ...request, ...body },
+          snapshot,
+        );
 
         expect
           .soft(getStatusClass(response), label)
@@ -176,7 +190,10 @@ it.each(operations.filter(({ method }) => method === 'patch'))(
     };
 
     for (const [label, body] of Object.entries(bodies)) {
-      const { status } = await sendAndUndoRequest({ ...example, ...body }, snapshot);
+      const { status } = await sendAndUndoRequest(
+        { ...example, ...body },
+        snapshot,
+      );
 
       expect.soft(status, label).toBe(422);
     }

@@ -1,4 +1,11 @@
-import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import {
+  afterAll,
+  beforeAll,
+  describe,
+  expect,
+  it,
+  onTestFinished,
+} from 'vitest';
 import { jobs } from '../../src/domains.js';
 import { readBody } from '../support/client.js';
 import { deleteOrganisation } from '../support/deletion.js';

@@ -18,7 +18,7 @@ import {
 import { takeSnapshot } from './support/snapshot.js';
 import { createTenant } from './support/tenant.js';
 
-/** What an actor may do with any published organisation. These are tried on an unpublished one. */
+/** The operations that an actor may call on any published organisation. They are tested with an unpublished one. */
 const DISCOVERY_OPERATION_IDS = {
   clinic: [
     'getPartner',

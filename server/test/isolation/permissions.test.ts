@@ -33,7 +33,7 @@ function isAllowedByTable(operation, { type, role }) {
   return organisationTypes.includes(type) && roles.includes(role);
 }
 
-/** The request has no body and random ids, so a member who is let through can get a 404 or a 422. */
+/** The request has no body and random ids, so an authorised member can get a 404 or a 422. */
 async function isAllowedByServer(operation, { client }) {
   const { status, text } = await sendAndUndoRequest(
     {

@@ -31,7 +31,9 @@ describe.each(Object.entries(CURRENCIES_BY_TABLE))(
   (tableName, currency) => {
     it("gets the organisation's currency where it was NULL", async () => {
       expect(
-        await queryDatabase(`SELECT DISTINCT amount_currency FROM ${tableName}`),
+        await queryDatabase(
+          `SELECT DISTINCT amount_currency FROM ${tableName}`,
+        ),
       ).toEqual([{ amount_currency: currency }]);
     });
 

@@ -9,7 +9,7 @@ export function readChangeBatch(user, changeCursor) {
   return readBody(user.get('/notifications', { changeCursor }));
 }
 
-/** Returns what the feed of a user client reports after `write`, as `{ resource: ids }`. */
+/** Returns the changes in the feed of a user client after `write`, as `{ resource: ids }`. */
 export async function collectChanges(user, write) {
   const changeCursor = await getChangeCursor(user);
   await write();

@@ -9,7 +9,7 @@ export function createTestPatient(clinic, fields = {}) {
   return readBody(clinic.post('/patients', { name: 'Mona Hassan', ...fields }));
 }
 
-/** Books the client's own user at 10:00 with a new patient, unless `fields` says otherwise. */
+/** Books the client's own user at 10:00 with a new patient, unless `fields` overrides that. */
 export async function postAppointment(clinic, fields = {}) {
   return clinic.post('/appointments', {
     patientId: fields.patientId ?? (await createTestPatient(clinic)).id,

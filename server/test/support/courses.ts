@@ -13,7 +13,7 @@ export function createTestAcademy(fields = {}) {
   });
 }
 
-/** The course has one seat unless `fields` says otherwise. */
+/** The course has one seat unless `fields` overrides that. */
 export function postCourse(academy, fields = {}) {
   return academy.post('/courses', {
     title: 'Rotary endodontics',

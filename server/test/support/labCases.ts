@@ -14,7 +14,7 @@ export function createTestPartner(fields = {}) {
   });
 }
 
-/** Sends a lab case for a new patient, unless `fields` says otherwise. */
+/** Sends a lab case for a new patient, unless `fields` overrides that. */
 export async function postLabCase(clinic, provider, fields = {}) {
   return clinic.post('/lab-cases', {
     kind: 'lab_case',

@@ -96,7 +96,7 @@ export async function getProposedSlot(clinic, request) {
   return proposedSlot;
 }
 
-/** Accepts with the proposed slot, unless `fields` says otherwise. */
+/** Accepts with the proposed slot, unless `fields` overrides that. */
 export async function postAcceptance(clinic, request, fields = {}) {
   return clinic.post(`/booking-requests/${request.id}/accept`, {
     ...(await getProposedSlot(clinic, request)),

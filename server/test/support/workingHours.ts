@@ -15,7 +15,7 @@ export function setDentistHours(clinic, dentistUserId, ...shifts) {
   );
 }
 
-/** Closes the whole clinic on the tests' start date, unless `fields` says otherwise. */
+/** Closes the whole clinic on the tests' start date, unless `fields` overrides that. */
 export function buildDaysOff(fields = {}) {
   return {
     dentistUserId: null,

@@ -24,7 +24,7 @@ const ENTRY_COLUMNS = sql`
   patient_id, patients.name AS patient_name, invoice_number, old_amount, new_amount,
   member.display_name AS member_name, old_role, new_role, entry.created_at`;
 
-/** A deleted patient's linked accounts are left unnamed too, since they would identify the patient. */
+/** Omits the names of a deleted patient's linked accounts, because they would identify the patient. */
 const NAME_JOINS = sql`
   LEFT JOIN patients ON patients.clinic_id = organisation_id AND patients.id = patient_id
   LEFT JOIN users actor ON actor.id = actor_user_id AND (is_actor_member OR NOT ${IS_PATIENT_DELETED})

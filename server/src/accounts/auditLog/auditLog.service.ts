@@ -3,7 +3,7 @@ import { addTime } from '../../shared/time.js';
 import { hasReadHealthFile, insertAuditEntry } from './auditLog.repository.js';
 import type { NewAuditEntry } from './auditLog.schemas.js';
 
-// One look at a health file makes several requests: the record, its images and their refetches.
+// Opening a health file sends several requests, so the reads within this interval share one audit entry.
 const READ_WINDOW_MINUTES = 10;
 
 /** A job acts for a user without having a session. */
@@ -23,7 +23,7 @@ async function isRepeatedRead(
   });
 }
 
-/** Records that the context's user did `entry.action`, in the context's transaction. */
+/** Inserts an audit entry with the context's user as its actor, in the context's transaction. */
 export async function recordAuditEntry(
   context: ActorContext,
   entry: NewAuditEntry,

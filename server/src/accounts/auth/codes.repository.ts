@@ -51,7 +51,7 @@ export function findAttempts(
   );
 }
 
-/** Locks the row of `destination`, so that simultaneous tries are counted one after another. */
+/** Locks the row of `destination`, so that concurrent attempts are counted serially. */
 export function lockAttempts(
   db: Database,
   destination: string,

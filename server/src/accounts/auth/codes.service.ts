@@ -41,7 +41,7 @@ function hashCode(context: Context, destination: string, code: string): string {
   return computeKeyedHash(context, `code:${destination}:${code}`);
 }
 
-/** Leaves out the error's text, in which an SMTP server can quote the recipient or the code. */
+/** Omits the error's message, in which an SMTP server can quote the recipient or the code. */
 function describeDeliveryError(error: unknown) {
   if (!(error instanceof Error)) {
     return {};

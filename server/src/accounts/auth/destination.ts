@@ -33,7 +33,7 @@ export function parsePhoneDestination(
   return phone;
 }
 
-/** Returns an E.164 number or a lower-case email address, so that each account has one spelling. */
+/** Returns the canonical form of a destination: an E.164 number or a lower-case email address. */
 export function parseDestination(
   text: string,
   country: string | undefined,

@@ -40,7 +40,7 @@ export function upsertDevice(
   );
 }
 
-/** Lists every live session, so that a client cannot hide by not registering. */
+/** Lists every unexpired session, including those that have not registered a device. */
 export function listDevices(
   db: Database,
   { userId, sessionId }: Session,

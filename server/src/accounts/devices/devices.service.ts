@@ -25,7 +25,7 @@ export async function registerDevice(
   if (!device) {
     throw new UnauthorizedError();
   }
-  // A sign-out without a connection leaves the installation's previous session behind.
+  // An offline sign-out cannot revoke its session, so the installation's earlier sessions are revoked here.
   const replacedSessions = await repository.listReplacedSessions(
     db,
     context,

@@ -29,7 +29,7 @@ async function lockMember(
   );
 }
 
-/** Call it after the change, which its error rolls back. */
+/** Throws a 409 when the organisation has no owner. Call it after the write, which the error then rolls back. */
 async function assertOwnerRemains({
   db,
   organisation,

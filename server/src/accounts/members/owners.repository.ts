@@ -7,7 +7,7 @@ import {
 } from '../../db/query.js';
 import type { Organisation } from '../organisations/organisations.schemas.js';
 
-// An owner whose account awaits deletion does not count.
+// Excludes the owners who have requested the deletion of their account.
 const ACTIVE_OWNERS = sql`(
   SELECT organisation_id, user_id
   FROM active_memberships JOIN users ON users.id = user_id

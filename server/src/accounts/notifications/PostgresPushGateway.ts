@@ -14,7 +14,7 @@ const RECONNECT_DELAY_MS = 500;
 // Every write sends a push to each reader, so the pushes of this interval share one statement.
 const BATCH_INTERVAL_MS = 15;
 
-/** Reaches the long polls of every instance through LISTEN and NOTIFY, on one dedicated connection. */
+/** Delivers pushes to the long polls of every instance through LISTEN and NOTIFY, on one dedicated connection. */
 export class PostgresPushGateway implements PushGateway {
   isClosed = false;
   private readonly subscribers = new PushSubscribers();
@@ -85,7 +85,7 @@ export class PostgresPushGateway implements PushGateway {
   private async startListening(client: pg.Client): Promise<void> {
     await client.connect();
     await client.query(`LISTEN ${CHANNEL}`);
-    // PostgreSQL does not keep the messages that were sent while nobody listened.
+    // PostgreSQL discards a NOTIFY that has no listener, so subscribers may have missed a push.
     this.subscribers.wakeAllUsers();
   }
 

@@ -37,9 +37,9 @@ export function findInboxState(
 }
 
 /**
- * Numbers the user's committed notifications. The counter row stays locked until
- * the numbers are visible, so a cursor never passes a row that appears later.
- * Readers do this instead of writers, whose transactions could deadlock on the counters.
+ * Assigns sequence numbers to the user's committed notifications. The counter row stays locked until
+ * the numbers are committed, so a cursor never skips a row. The long poll assigns them, because the
+ * transactions that insert notifications could deadlock on the counters.
  */
 export async function assignSequenceNumbers(
   db: Database,

@@ -52,7 +52,7 @@ async function waitForBatch(
 ): Promise<NotificationBatch> {
   let batch: NotificationBatch;
   do {
-    // Waiting starts before the read, so that a push during the read is not missed.
+    // The promise is created before the database read, so that a push during the read resolves it.
     const wakeUp = subscription.waitForWakeUp();
     batch = {
       ...(await readNotifications(context, query.cursor)),

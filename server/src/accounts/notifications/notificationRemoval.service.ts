@@ -17,7 +17,10 @@ export function deleteSelectedRecordNotifications(
   return repository.deleteSelectedRecordNotifications(db, recordIdQuery);
 }
 
-/** For a link that has ended. What the user received as a member of the clinic is kept. */
+/**
+ * Deletes the notifications that `userId` received through a link to one of `patientIds`, but not
+ * those received as a member.
+ */
 export function deleteLinkNotifications(
   { db }: Context,
   userId: string,

@@ -158,7 +158,7 @@ export function deleteSelectedRecordNotifications(
   ]);
 }
 
-/** Deletes what users received as members of the organisation. */
+/** Deletes the notifications that users received as members of the organisation. */
 export async function deleteMemberNotifications(
   db: Database,
   organisationId: string,

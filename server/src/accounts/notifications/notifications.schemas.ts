@@ -59,8 +59,8 @@ export interface NewNotification extends Pick<
   Notification,
   'code' | 'recordId' | 'params'
 > {
-  /** The patient whom it concerns. Deleting the patient deletes the notification. */
+  /** The patient whom the notification concerns. Deleting the patient deletes the notification. */
   patientId?: string | null;
-  /** An organisation that `params` names, when the record is another's. Deleting it deletes the notification. */
+  /** An organisation that `params` names but that does not own the record. Deleting it deletes the notification. */
   namedOrganisationId?: string | null;
 }

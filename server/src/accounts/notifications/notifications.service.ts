@@ -18,7 +18,7 @@ async function notifyRecipients(
   }
 }
 
-/** Notifies people in their own right, such as patients. Call it in the transaction of the event. */
+/** Notifies users independently of any membership, such as patients. Call it in the transaction of the event. */
 export function notifyUsers(
   context: Context,
   userIds: string[],

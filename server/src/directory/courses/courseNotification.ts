@@ -11,7 +11,7 @@ export type CourseNotificationCode =
   | 'enrolment_cancelled'
   | 'enrolment_cancelled_by_academy';
 
-/** Names no participant, so that erasing an account leaves nothing in the academy's inboxes. */
+/** The notification contains no participant's name, so erasing an account need not delete it. */
 export function buildCourseNotification(
   code: CourseNotificationCode,
   { id, title, academyName, start, timeZone }: Course,

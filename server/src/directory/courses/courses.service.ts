@@ -80,7 +80,7 @@ export async function getCourse(
   );
 }
 
-/** Every change to a course or its enrolments takes this lock first, so seats are counted one change at a time. */
+/** Every write to a course or its enrolments takes this lock first, which serialises the seat counts. */
 export async function lockCourse(
   { db }: Context,
   academyId: string,

@@ -68,7 +68,7 @@ export function listActiveUserIds(
   );
 }
 
-/** Reuses the user's cancelled enrolment, which then goes behind all others. */
+/** Reuses the row of the user's cancelled enrolment, with a new `sequence_number` that sorts it last. */
 export function upsertEnrolment(
   db: Database,
   course: Course,

@@ -1,4 +1,4 @@
-// Courses as people outside the academy see them, each with that user's enrolment.
+// Reads courses for users who are not members of the academy, each with that user's enrolment.
 import { formatJsonInstant } from '../../db/json.js';
 import {
   queryOptionalRow,

@@ -41,7 +41,7 @@ export async function assertTreatsPatients({
   }
 }
 
-/** Turns "Dr. Chloé Adel" into `dr-chloe-adel`, with a suffix when that is taken or has no Latin letters. */
+/** Converts "Dr. Chloé Adel" to `dr-chloe-adel`. Adds a suffix when the slug is in use or the name has no Latin letters. */
 async function suggestSlug(context: UserContext): Promise<string> {
   const { db, userId } = context;
   const { displayName } = await getUser(context, userId);

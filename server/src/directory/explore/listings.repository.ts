@@ -29,7 +29,7 @@ const LISTING_COLUMNS = sql`
     SELECT file_id FROM organisation_photos WHERE organisation_id = organisations.id ORDER BY photo_index
   ) AS photo_file_ids`;
 
-// Longer than any chord of the unit sphere, so that organisations without a pin sort last.
+// Longer than any chord of the unit sphere, so that organisations without coordinates sort last.
 const UNKNOWN_CHORD = 3;
 
 function listByName(

@@ -23,7 +23,7 @@ export function listGridClusters(
   cellSize: number,
 ): Promise<MapCluster[]> {
   const conditions = buildExploreConditions(userId, query);
-  // The grouping reads the index alone; the table is read for one name per cluster.
+  // The grouping is an index-only scan; the table is read for one name per cluster.
   return queryRows(
     db,
     sql`
@@ -43,7 +43,7 @@ export function listGridClusters(
   );
 }
 
-/** Returns the bounds of the matching organisations, or null when none has a pin. */
+/** Returns the bounds of the matching organisations, or null when none has coordinates. */
 export async function findMapBounds(
   db: Database,
   userId: string,

@@ -4,7 +4,7 @@ import { listGridClusters } from './map.repository.js';
 
 const MAX_CELLS_PER_SIDE = 8;
 const MIN_SPAN_DEGREES = 0.0001;
-// A marker covers about this share of the map's longer side.
+// The approximate size of a marker, as a fraction of the map's longer side.
 const MARKER_SPAN_SHARE = 0.08;
 
 function getLongerSpan({ south, north, west, east }: MapBounds): number {
@@ -21,7 +21,7 @@ function uniteBounds(first: MapBounds, second: MapBounds): MapBounds {
   };
 }
 
-/** A grid line can split one city into markers that cover each other; the earlier cluster absorbs the later. */
+/** Merges each cluster into an earlier one whose marker it would overlap, as when a grid line divides a city. */
 function mergeOverlappingClusters(
   clusters: MapCluster[],
   markerSpan: number,

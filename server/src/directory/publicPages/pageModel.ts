@@ -5,7 +5,7 @@ import type { ProfileCase } from '../dentistProfiles/dentistProfiles.schemas.js'
 import { PAGE_MESSAGES } from './pageMessages.js';
 import type { PageClinic, PageDentist } from './publicPages.repository.js';
 
-// Search results show about this much of a description.
+// The approximate number of characters that search engines display of a description.
 const MAX_DESCRIPTION_LENGTH = 160;
 
 interface PageContent {
@@ -48,7 +48,7 @@ function buildClinicJsonLd(clinic: PageClinic) {
   };
 }
 
-/** A script element decodes no HTML entities, so markup characters get JSON's own escapes. */
+/** A script element decodes no HTML entities, so markup characters are written as JSON Unicode escapes. */
 function serializeJsonLd(data: object): string {
   return JSON.stringify(data)
     .replaceAll('<', '\\u003c')

@@ -1,4 +1,4 @@
-// A web view sends no Authorization header with a page's images, so the preview's address carries its own token.
+// A web view sends no Authorization header with a page's images, so the preview's URL contains its own token.
 import jwt from 'jsonwebtoken';
 import type { Context, UserContext } from '../../context.js';
 

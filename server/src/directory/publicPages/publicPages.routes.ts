@@ -16,7 +16,7 @@ import { getSitemap, getSitemapPart } from './sitemap.service.js';
 // The limit of one index in the sitemap protocol.
 const MAX_SITEMAP_PART_COUNT = 50_000;
 
-// Lenient, so that a mistyped address gets the not-found page instead of a 422.
+// Accepts a malformed slug, so that a mistyped URL gets the not-found page instead of a 422.
 const urlPartSchema = z.string().max(500);
 
 const slugParamsSchema = z.object({ slug: urlPartSchema });

@@ -12,7 +12,7 @@ import { createHtmlResponse } from './pageResponses.js';
 import { readPreviewUserId, signPreviewToken } from './previewTokens.js';
 import * as repository from './publicPages.repository.js';
 
-/** A page that the request may see, and the address under which it sees it. */
+/** A page that the request is authorised to read, and its URL. */
 interface DentistPage {
   dentist: repository.PageDentist;
   url: string;
@@ -68,7 +68,7 @@ function negotiateLocale(request: Request, defaultLocale: Locale): Locale {
   return localeSchema.safeParse(locale).data ?? defaultLocale;
 }
 
-/** The language comes from `lang`, then from Accept-Language, then from the dentist's own. */
+/** The language comes from `lang`, then from Accept-Language, then from the dentist's locale. */
 export async function createPageResponse(
   { db }: Context,
   page: DentistPage | undefined,

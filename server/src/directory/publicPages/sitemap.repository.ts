@@ -1,7 +1,7 @@
 import { queryRow, sql, type Database } from '../../db/query.js';
 import { queryColumn } from '../../db/queryColumn.js';
 
-/** Includes the pages that public_dentist_profiles hides, which would take a join to leave out. */
+/** The count includes the profiles that public_dentist_profiles hides, because excluding them would need a join. */
 export async function countPublishedProfiles(db: Database): Promise<number> {
   const { count } = await queryRow<{ count: number }>(
     db,

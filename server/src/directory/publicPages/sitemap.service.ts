@@ -7,7 +7,7 @@ import {
   listVisibleSlugs,
 } from './sitemap.repository.js';
 
-// As in the API's largest page, to bound the work of a request that needs no sign-in.
+// Equals the API's maximum page size, to bound the work of an unauthenticated request.
 const PART_SIZE = 100;
 
 export async function getSitemapPart(

@@ -74,7 +74,7 @@ export function listDueOrganisationIds(
   );
 }
 
-/** Deletes the deletion, if `userId` is an owner and it is not yet due. */
+/** Deletes the row in `organisation_deletions` if `userId` is an owner and `completes_at` is after `now`. */
 export function claimRestorableDeletion(
   db: Database,
   organisationId: string,
@@ -90,7 +90,7 @@ export function claimRestorableDeletion(
   );
 }
 
-/** Deletes the deletion if it is due, and returns whether it was. */
+/** Deletes the row in `organisation_deletions` if the erasure is due, and returns whether it did. */
 export async function claimDueDeletion(
   db: Database,
   organisationId: string,
@@ -117,7 +117,7 @@ export function listOrganisationUserIds(
   );
 }
 
-/** Lets the organisations that were deleted with an account be erased, now that the account is. */
+/** Clears `account_user_id`, so that the job can erase the organisations that were deleted with this account. */
 export async function detachDeletionsFromAccount(
   db: Database,
   userId: string,

@@ -18,7 +18,7 @@ import type { ScheduledDeletion } from './deletion.schemas.js';
 import { getCompletionTime } from './gracePeriod.js';
 import * as repository from './organisationDeletion.repository.js';
 
-/** Acts for a user who may have no session. */
+/** The context of a user who may have no session, as in a job or during sign-in. */
 type ActorContext = Context & { userId: string };
 
 type DeletionEvent = 'organisation_deleted' | 'organisation_restored';
@@ -69,7 +69,7 @@ export function deleteOrganisationNotifications(
   );
 }
 
-/** Hides the organisation, cancels what it had open, and schedules its erasure. */
+/** Hides the organisation, cancels its open records, and schedules its erasure. */
 export async function deleteOrganisation(
   context: ActorContext,
   organisationId: string,
@@ -116,7 +116,7 @@ export function requestOrganisationDeletion(
   return deleteOrganisation(context, id, { isWithAccount: false });
 }
 
-/** What the deletion cancelled stays cancelled. */
+/** Makes a deleted organisation visible again. The records that the deletion cancelled stay cancelled. */
 export async function restoreOrganisation(
   context: ActorContext,
   organisationId: string,

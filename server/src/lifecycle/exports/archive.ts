@@ -75,7 +75,7 @@ async function appendEntries(
   signal: AbortSignal,
 ): Promise<void> {
   for await (const { name, sourcePath, isCompressible } of entries) {
-    // A user can delete a file between the snapshot and the file's turn in the download.
+    // A user can delete a file after the snapshot has listed it and before it is streamed.
     const file = await openIfExists(sourcePath);
     if (file) {
       const content = file.createReadStream();
@@ -91,7 +91,7 @@ async function fillArchive(
   archive: Archiver,
   signal: AbortSignal,
 ): Promise<void> {
-  // In the file store, the clean-up job removes what a crash leaves behind.
+  // The directory is inside FILE_DIRECTORY, so removeOrphanedFileContent deletes it after a crash.
   const directoryId = randomUUID();
   const directory = getFileDirectory(context, directoryId);
   const queue = new PassThrough({ objectMode: true });

@@ -1,7 +1,7 @@
 import type { PatientIdentity } from './matching.repository.js';
 
 const IDENTIFIERS = ['fileNumber', 'phone', 'birthDate'] as const;
-// Keeps a file in which one name repeats on every row from taking quadratic time.
+// Bounds a bucket, so that a file with the same name on every row does not take quadratic time.
 const MAX_BUCKET_SIZE = 50;
 
 function hasConflict(a: PatientIdentity, b: PatientIdentity): boolean {
@@ -14,14 +14,14 @@ function hasEqualIdentifiers(a: PatientIdentity, b: PatientIdentity): boolean {
 
 function sharesIdentifier(a: PatientIdentity, b: PatientIdentity): boolean {
   const sharedKey = IDENTIFIERS.find(key => a[key] && a[key] === b[key]);
-  // The file number settles it, even when the phone has changed since.
+  // An equal name and file number are a match, even when the phone numbers differ.
   return (
     sharedKey === 'fileNumber' ||
     (sharedKey !== undefined && !hasConflict(a, b))
   );
 }
 
-/** The keys for a patient whose name's bucket is full. */
+/** The index keys of a patient when the bucket for their name has reached its maximum size. */
 function listOverflowKeys(patient: PatientIdentity): string[] {
   const identifiers = IDENTIFIERS.flatMap(key => patient[key] ?? []);
   return [...new Set([identifiers.join(), ...identifiers])].map(
@@ -59,7 +59,7 @@ export class PatientIndex {
     }
   }
 
-  /** Finds a patient of the same name who shares an identifier, or who like `row` has none. */
+  /** Finds a patient of the same name who shares an identifier with `row`, or who has none when `row` has none. */
   findMatch(row: PatientIdentity): PatientIdentity | undefined {
     const patients = this.listKeys(row).flatMap(
       key => this.buckets.get(key) ?? [],
@@ -70,7 +70,7 @@ export class PatientIndex {
     );
   }
 
-  /** Lists the patients of the same name whom no identifier tells apart from `row`. */
+  /** Lists the patients of the same name who have no identifier that differs from that of `row`. */
   listNamesakes(row: PatientIdentity): PatientIdentity[] {
     const patients = this.buckets.get(row.nameKey) ?? [];
     return patients.filter(patient => !hasConflict(patient, row));

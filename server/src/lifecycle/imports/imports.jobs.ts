@@ -70,7 +70,7 @@ function startHeartbeat(
 async function runImport(context: SaveContext, run: ImportRun): Promise<void> {
   const stored = await getStoredImport(context, run.id);
   const source = getSource(stored);
-  // Planned again, because records may have changed since the preview.
+  // The plan is computed again, because records may have changed since the preview.
   const plan = await planImport(context, source, stored.options);
 
   await runInTransaction(context, async transaction => {

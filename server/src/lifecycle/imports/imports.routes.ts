@@ -52,7 +52,7 @@ export const importRoutes = [
     managesTransaction: true,
     async handle(context, { body, runWrite }) {
       const plannedImport = await planNewImport(context, body);
-      // The key stores only the id, since it outlives the patient data of the preview.
+      // The idempotency record stores only the id, because it is retained longer than the preview's patient data.
       const id = await runWrite(transaction =>
         createImport(transaction, plannedImport),
       );

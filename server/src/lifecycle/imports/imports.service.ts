@@ -83,7 +83,7 @@ export async function getImport(
   return listImport;
 }
 
-/** Deletes a file that it refuses, which would otherwise stay for a day. */
+/** Deletes a rejected file at once, because the job for unreferenced files would keep it for a day. */
 export async function planNewImport(
   context: MemberContext,
   source: NewImport,
@@ -133,7 +133,7 @@ export async function createImport(
   return id;
 }
 
-/** Another encoding or sheet gives other columns, so the choices about the earlier ones are dropped. */
+/** A different encoding or sheet has different columns, so the options that refer to columns are reset. */
 function mergeOptions(
   options: ImportOptions,
   changes: ImportOptions,

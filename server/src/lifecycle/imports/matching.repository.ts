@@ -6,7 +6,7 @@ export interface PatientIdentity extends Pick<
   Patient,
   'phone' | 'birthDate' | 'fileNumber'
 > {
-  /** Equal for two spellings of one name. */
+  /** The normalised name, which is equal for all variants of its spelling. */
   nameKey: string;
 }
 

@@ -34,13 +34,13 @@ async function savePatients(
   await writeInBatches(patients, batch =>
     createImportedPatients(context, organisation.id, batch),
   );
-  // Invoices come last, because the clinic cannot issue another one until the commit.
+  // Invoices are inserted last, because that locks the clinic's invoice counter until the commit.
   await writeInBatches(balances, batch =>
     issueOpeningInvoices(context, organisation, batch, locale),
   );
 }
 
-/** Existing patients are left as they are, so only new ones get allergies and an opening balance. */
+/** Existing patients are not updated, so only new ones get allergies and an opening balance. */
 export async function planPatientImport(
   context: OrganisationContext,
   file: ParsedFile<'patients'>,

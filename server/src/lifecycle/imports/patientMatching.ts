@@ -55,7 +55,7 @@ async function addNameKeys(
   return keyedRows;
 }
 
-/** Leaves out a file number that belongs to a patient of another name. */
+/** Omits a file number that belongs to a patient with a different name. */
 function getIdentity(
   nameKey: string,
   { phone, birthDate, fileNumber }: ImportedPatient,
@@ -104,7 +104,7 @@ function matchRow(
   }
   earlierRows.addPatient(identity);
 
-  // A name alone proves neither one patient nor two, so the user is told and decides.
+  // A match on the name alone is ambiguous, so the row is reported as a problem for the user to resolve.
   const namesake = savedPatients
     .listNamesakes(identity)
     .find(patient => !matchedPatients.has(patient));

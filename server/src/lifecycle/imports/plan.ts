@@ -27,7 +27,7 @@ export interface PlannedRow<Values = ImportedPatient | ImportedProduct> {
   record?: { isNew: boolean; values: Values };
 }
 
-/** What importing a file would do to the organisation's records as they are now. */
+/** The writes that importing a file would make, given the organisation's current records. */
 export interface ImportPlan {
   layout: Layout;
   rows: PlannedRow[];
@@ -46,7 +46,7 @@ export function listValues<Values>(
 }
 
 function getColumnName({ columns, mapping }: Layout, { field }: CellProblem) {
-  // A problem with a name that was joined from parts is shown at the first part.
+  // When the name is built from several columns, its problem is reported on the first of them.
   const columnIndex =
     field === 'name'
       ? (mapping.name ?? mapping.firstName ?? mapping.lastName)

@@ -125,7 +125,7 @@ export async function planProductImport(
   const rows = await mapInBatches(file.rows, row =>
     matchRow(row, catalogue, earlierSkus),
   );
-  // Only the file's own values are written, so that an order confirmed meanwhile keeps its effect on the stock.
+  // Writes only the values that the file contains, so that a concurrent order's change to the stock is not overwritten.
   const changes = file.rows.flatMap(({ values }, index) =>
     values && rows[index]?.record?.isNew === false ? values : [],
   );

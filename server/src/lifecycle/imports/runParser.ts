@@ -73,7 +73,10 @@ function acceptOfferedBalance<Kind extends ImportKind>(
   };
 }
 
-/** Returns undefined unless `request` is that of the output at `outputPath`, or accepts its balance offer. */
+/**
+ * Reads the cached output at `outputPath`. Returns undefined unless `request` equals the cached
+ * request or its balance offer.
+ */
 async function readOutput<Kind extends ImportKind>(
   outputPath: string,
   request: ParseRequest<Kind>,

@@ -20,12 +20,12 @@ function isText(sample: Buffer): boolean {
   );
 }
 
-/** Reads the media type from the content, whatever the client declared. */
+/** Detects the media type from the content, and ignores the type that the client declared. */
 export async function detectContentType(path: string): Promise<string> {
   const fileType = await fileTypeFromFile(path);
   const signatureType = fileType?.mime ?? 'application/octet-stream';
   const sample = await buffer(createReadStream(path, { end: SAMPLE_SIZE - 1 }));
-  // Text can match a short signature: a CSV file that starts with "BMI" is no bitmap.
+  // Text can match a short file signature: a CSV file that starts with "BMI" would be detected as a bitmap.
   return isText(sample) && !TEXT_BASED_TYPES.includes(signatureType)
     ? 'text/plain'
     : signatureType;

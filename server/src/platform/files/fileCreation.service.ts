@@ -77,7 +77,7 @@ async function processOriginal(
   };
 }
 
-/** Refuses an upload whose declared length does not fit before it reads the body. */
+/** Rejects an upload whose Content-Length exceeds a storage limit, before reading the body. */
 export async function uploadFile(
   context: UserContext,
   owner: FileOwner,
@@ -110,7 +110,10 @@ export function storeFile(
   });
 }
 
-/** Gives `owner` a copy that outlives the source. Call it in a transaction, after checking access to the source. */
+/**
+ * Copies a file to `owner`; deleting the source keeps the copy. Call it in a transaction, after
+ * checking access to the source.
+ */
 export async function copyFile(
   context: UserContext,
   owner: FileOwner,

@@ -46,7 +46,7 @@ async function removeOrphanedDirectories(
   }
 }
 
-/** Removes content without a row, which a crash or a rolled-back transaction leaves behind. */
+/** Removes the file content that has no row in `files`, as after a crash or a rolled-back transaction. */
 export const removeOrphanedFileContentJob: Job = {
   name: 'removeOrphanedFileContent',
   cron: '53 1 * * *',

@@ -15,7 +15,7 @@ export const fileSummarySchema = z
   })
   .meta({ id: 'FileSummary' });
 
-/** The files that one request attaches, without repeats. */
+/** The ids of the files that one request attaches, without duplicates. */
 export const fileIdsSchema = z
   .array(idSchema)
   .max(MAX_ATTACHMENT_COUNT)
@@ -34,7 +34,7 @@ export const fileQuerySchema = z.object({
   variant: fileVariantSchema.default('original'),
 });
 
-/** For public photos, whose original may hold a location and is never served. */
+/** The query of a public photo. It excludes the original, whose metadata can contain a location. */
 export const photoQuerySchema = z.object({
   variant: z.enum(['photo', 'thumbnail']).default('photo'),
 });

@@ -49,7 +49,7 @@ export async function assertFilesAttachable(
   }
 }
 
-/** Streams a file without checking access, which is the calling route's job. */
+/** Streams a file. The caller must have checked access to it. */
 export async function createFileResponse(
   context: Context,
   fileId: string,
@@ -74,7 +74,7 @@ export async function createFileResponse(
   });
 }
 
-/** Lets a form show its user's own uploads before any record refers to them. */
+/** Serves a file to the user who uploaded it, so that a form can show it before any record refers to it. */
 export async function createUploadedFileResponse(
   context: UserContext,
   owner: FileOwner,
@@ -89,8 +89,8 @@ export async function createUploadedFileResponse(
 }
 
 /**
- * Deletes the files, except those that a record still refers to. Call it in a
- * transaction, after removing the references; the content goes after the commit.
+ * Deletes the files, except those that a record still refers to. Call it in a transaction, after
+ * removing the references. The content is removed from disk after the commit.
  */
 export async function deleteFiles(
   context: Context,
@@ -108,7 +108,7 @@ export async function deleteFiles(
   }
 }
 
-/** Deletes every file of an organisation or a user. The content goes after the commit. */
+/** Deletes every file of an organisation or a user. The content is removed from disk after the commit. */
 export async function eraseOwnedFiles(
   context: Context,
   ownerId: string,

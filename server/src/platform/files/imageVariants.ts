@@ -21,7 +21,7 @@ const THUMBNAIL_EDGE = 640;
 // Each image is decoded once, so the operation cache would only hold memory and open files.
 sharp.cache(false);
 
-/** sharp writes no metadata unless asked to. */
+/** sharp strips all metadata by default. */
 function resizeImage(input: string | Buffer, maxEdge: number): Promise<Buffer> {
   return sharp(input, { limitInputPixels: MAX_PIXEL_COUNT, failOn: 'error' })
     .timeout({ seconds: DECODE_TIMEOUT_SECONDS })

@@ -20,7 +20,7 @@ function mapUploadError(error: unknown): unknown {
           `the form must have one part named file: ${error.message}`,
         );
   }
-  // A file system error, such as a full disk, is the server's fault.
+  // A file system error, such as a full disk, is a server error and not a malformed request.
   if (error instanceof Error && 'syscall' in error) {
     return error;
   }

@@ -20,8 +20,8 @@ function assertWithinLimit(
 }
 
 /**
- * Throws a 409 unless both limits leave room for `size` more bytes. Anyone can create
- * organisations, so a user's limit also covers what they upload to those.
+ * Throws a 409 when `size` more bytes would exceed the user's or the organisation's limit. Any user
+ * can create organisations, so the user's limit also counts their uploads to organisations.
  */
 export async function assertStorageAvailable(
   { db, dependencies: { config }, userId }: UserContext,

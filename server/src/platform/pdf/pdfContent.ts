@@ -11,7 +11,7 @@ export interface PdfFieldsSection {
   fields: PdfField[];
 }
 
-/** A table without rows is left out, with its title. */
+/** A table without rows is omitted, together with its title. */
 export interface PdfTableSection {
   type: 'table';
   title?: string;

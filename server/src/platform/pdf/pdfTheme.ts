@@ -36,7 +36,7 @@ export function registerFonts(): void {
       { src: getFontPath('DejaVuSans-Bold.ttf'), fontWeight: 'bold' },
     ],
   });
-  // The default applies English rules to names. This splits only a word that could overflow its column.
+  // The default hyphenation applies English rules to names. This callback splits only a word that could overflow its column.
   Font.registerHyphenationCallback(word =>
     word.length > MAX_WORD_LENGTH ? [...word] : [word],
   );

@@ -135,7 +135,7 @@ describe('reading', () => {
     [9, 1],
     [10, 2],
   ])(
-    'gives two reads of a health file %i minutes apart an entry count of %i',
+    'records two reads of a health file, %i minutes apart, in %i entries',
     async (minutes, expectedCount) => {
       const patient = await createTestPatient(clinic);
       await readHealthFile(patient);

@@ -45,7 +45,7 @@ it('lets the new number sign in to the same account', async () => {
   expect((await signInUser({ destination })).id).toBe(user.id);
 });
 
-it('releases the old number', async () => {
+it('makes the old number available to another account', async () => {
   await readBody(putVerifiedDestination(generatePhoneNumber()));
 
   expect((await signInUser({ destination: user.destination })).id).not.toBe(
@@ -75,7 +75,7 @@ it('locks the destination on the fifth wrong code', async () => {
 });
 
 describe("another account's destination", () => {
-  it('gets the same response as a free one while the code is wrong', async () => {
+  it('gets the same response as an unused one while the code is wrong', async () => {
     const { destination } = await signInUser();
     const expectedResponse = await putUnverifiedDestination(
       generatePhoneNumber(),

@@ -55,7 +55,7 @@ it('delivers a notification written through one instance to a client of another'
   });
 });
 
-it('delivers a missed notification once its dropped connection is back', async () => {
+it('delivers a missed notification after reconnecting', async () => {
   const user = await signInUser();
   const poll = await startPollOn(await startInstance(), user);
   // The default, in-memory gateway does not reach the instance.
@@ -70,7 +70,7 @@ it('delivers a missed notification once its dropped connection is back', async (
   });
 });
 
-it('keeps connecting until the database accepts it', async () => {
+it('retries the connection until the database accepts it', async () => {
   const databaseUrl = generateDatabaseUrl(config.DATABASE_URL, 'cuspline_test');
   const warn = vi.fn();
   const pushGateway = new PostgresPushGateway(createPool(databaseUrl, logger), {
@@ -91,7 +91,7 @@ it('keeps connecting until the database accepts it', async () => {
 });
 
 it(
-  'answers waiting polls when the server stops',
+  'completes pending polls when the server stops',
   { timeout: 40_000 },
   async () => {
     const pool = createPool(config.DATABASE_URL, logger);

@@ -25,7 +25,7 @@ function notifyClinic(clinic, permission) {
 }
 
 describe('sending', () => {
-  it('reaches only the members who hold the permission', async () => {
+  it('notifies only the members who hold the permission', async () => {
     const clinic = await createTestClinic();
     const dentist = await addTestMember(clinic, 'dentist');
 

@@ -45,7 +45,7 @@ it('returns the notifications after the cursor, oldest first', async () => {
   });
 });
 
-it('answers a waiting poll when a notification is committed', async () => {
+it('completes a pending poll when a notification is committed', async () => {
   const poll = await startLongPoll(user);
 
   await sendTestNotification(user, 'arrived');

@@ -56,7 +56,7 @@ describe('details', () => {
   it.each([
     ['frontdesk', 200],
     ['dentist', 403],
-  ])('answers an edit by role %s with %i', async (role, expectedStatus) => {
+  ])('responds to an edit by role %s with %i', async (role, expectedStatus) => {
     const member = await addTestMember(clinic, role);
 
     const response = await member.patch('', { published: true });
@@ -75,7 +75,7 @@ describe('photos', () => {
     expect(profile.photos).toEqual([photos[2], photos[0], photos[1]]);
   });
 
-  it('accepts nine of ten simultaneous photos', async () => {
+  it('accepts nine of ten concurrent photos', async () => {
     const files = await sendConcurrently(10, () => uploadTestFile(clinic));
 
     const responses = await Promise.all(files.map(postPhoto));
@@ -107,7 +107,7 @@ describe('photos', () => {
     [true, 200],
     [false, 404],
   ])(
-    'with published %s, answers a non-member with %i',
+    'with published %s, responds to a non-member with %i',
     async (published, expectedStatus) => {
       const photo = await addPhoto();
       await clinic.patch('', { published });

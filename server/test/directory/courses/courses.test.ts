@@ -168,7 +168,7 @@ describe('updating', () => {
     [{ venue: 'Hall 2' }, ['course_relocated']],
     [{ title: 'Endodontics', start: '2027-02-10T09:00:00+02:00' }, []],
   ])(
-    'on %j sends enrolled and waitlisted users %j',
+    'after the change %j, sends enrolled and waitlisted users the notifications %j',
     async (changes, expectedCodes) => {
       const course = await createTestCourse(academy);
       const users = await enrolNewUsers(course, 2);

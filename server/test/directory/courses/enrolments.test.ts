@@ -49,7 +49,7 @@ describe('enrolling', () => {
     ]);
   });
 
-  it('gives 30 simultaneous enrolments exactly 5 seats', async () => {
+  it('gives 30 concurrent enrolments exactly 5 seats', async () => {
     await academy.patch(`/courses/${course.id}`, { seats: 5 });
     const users = await sendConcurrently(30, () => signInUser());
 
@@ -64,7 +64,7 @@ describe('enrolling', () => {
     });
   });
 
-  it("accepts one of a user's simultaneous requests", async () => {
+  it("accepts one of a user's concurrent requests", async () => {
     const user = await signInUser();
 
     const responses = await sendConcurrently(5, () =>
@@ -145,7 +145,7 @@ describe('cancelling', () => {
     ]);
   });
 
-  it('moves the waitlist up when a waitlisted user leaves', async () => {
+  it('decrements the later waitlist positions when a waitlisted user cancels', async () => {
     const users = await enrolNewUsers(course, 3);
 
     await postCancellation(users[1]);
@@ -156,7 +156,7 @@ describe('cancelling', () => {
     });
   });
 
-  it('refills every seat after simultaneous cancellations', async () => {
+  it('refills every seat after concurrent cancellations', async () => {
     await academy.patch(`/courses/${course.id}`, { seats: 4 });
     const users = await enrolNewUsers(course, 10);
 
@@ -222,7 +222,7 @@ describe('the academy', () => {
     ]);
   });
 
-  it('sets a paid mark that the participant sees', async () => {
+  it('sets a paid flag that the participant can read', async () => {
     const [user] = await enrolNewUsers(course, 1);
 
     await academy.patch(getParticipantPath(user), { paid: true });

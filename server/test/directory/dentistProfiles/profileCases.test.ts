@@ -46,7 +46,7 @@ it('returns 403 to a user who does not treat patients', async () => {
   expect((await postProfileCase(await signInUser())).status).toBe(403);
 });
 
-it('accepts 20 of 22 simultaneous cases', async () => {
+it('accepts 20 of 22 concurrent cases', async () => {
   const responses = await sendConcurrently(22, () => postProfileCase(dentist));
 
   expect(countStatuses(responses)).toEqual({ 201: 20, 409: 2 });
@@ -90,7 +90,7 @@ describe('a saved case', () => {
     expect(profileCase.consentConfirmedAt).toBe(clock.now().toISOString());
   });
 
-  it('leaves the list when deleted', async () => {
+  it('is omitted from the list after its deletion', async () => {
     await readBody(dentist.delete(path));
 
     const { items } = await readBody(dentist.get('/me/profile-cases'));

@@ -32,7 +32,7 @@ describe('the suggested slug', () => {
     expect(await getSuggestedSlug('د. كريم عادل')).toMatch(/^dr-\w{8}$/);
   });
 
-  it('has a suffix when a namesake has the slug', async () => {
+  it('has a suffix when another user has the slug', async () => {
     await readBody(putProfile(await createTestDentist(), { slug: 'dr-hala' }));
 
     expect(await getSuggestedSlug('Hala')).toMatch(/^dr-hala-\w{8}$/);
@@ -60,7 +60,7 @@ it("rejects another user's slug in any letter case", async () => {
   expect(response.body.errors).toEqual([{ field: 'slug', code: 'taken' }]);
 });
 
-it('gives a slug to one of five simultaneous claimants', async () => {
+it('assigns a slug to one of five concurrent requests', async () => {
   const dentists = await sendConcurrently(5, createTestDentist);
 
   const responses = await sendConcurrently(5, index =>

@@ -77,7 +77,7 @@ it('pages in name order', async () => {
 });
 
 describe('with a position', () => {
-  it('pages by distance, with organisations without a pin last', async () => {
+  it('pages by distance, with organisations without coordinates last', async () => {
     await createListedOrganisation('No pin');
     await createListedOrganisation('Alexandria', ALEXANDRIA);
     await createListedOrganisation('Giza', GIZA);

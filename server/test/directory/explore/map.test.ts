@@ -106,7 +106,7 @@ describe('bounds', () => {
     });
   });
 
-  it('are null when no organisation has a pin', async () => {
+  it('are null when no organisation has coordinates', async () => {
     await createListedOrganisation('No pin');
 
     expect(await readBody(viewer.get('/explore/bounds'))).toEqual({

@@ -147,12 +147,12 @@ it.each([
   ['Cairo-Bold.ttf', 200],
   ['dentist.eta', 404],
   ['..%2F..%2Fpackage.json', 404],
-])('answers /assets/%s with %i', async (name, expectedStatus) => {
+])('responds to /assets/%s with %i', async (name, expectedStatus) => {
   expect(await getPublicStatus(`/assets/${name}`)).toBe(expectedStatus);
 });
 
 it.each(['dr-nobody', 'a%00b'])(
-  'answers /d/%s with a not-found page',
+  'returns the not-found page for /d/%s',
   async slug => {
     const response = await anonymousClient.get(`/d/${slug}`);
 

@@ -6,7 +6,7 @@ import { parseFile } from '../../../src/lifecycle/imports/parser/parseFile.js';
 vi.mock('../../../src/lifecycle/imports/runParser.js', () => ({
   async runParser(path, request) {
     const result = await parseFile(await readFile(path), request);
-    // The parser process answers in JSON, which drops undefined values.
+    // The parser process outputs JSON, which drops undefined values.
     return JSON.parse(JSON.stringify(result));
   },
 }));

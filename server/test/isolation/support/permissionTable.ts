@@ -1,4 +1,4 @@
-// The expected permissions, stated apart from the routes so that a wrong declaration fails a test.
+// The expected permissions, declared separately from the routes so that a wrong declaration fails a test.
 
 export const ORGANISATION_TYPES = [
   'clinic',

@@ -45,7 +45,12 @@ function hasValidBody({ operation, body = {} }) {
   // The server converts Arabic-Indic digits in an amount to ASCII before it applies the pattern.
   const bodyText = JSON.stringify(body).replace(/[٠-٩]+/g, normalizeDigits);
   return bodyAjv.validate(
-    buildSchemaReference(operation, ['requestBody', 'content', 'application/json', 'schema']),
+    buildSchemaReference(operation, [
+      'requestBody',
+      'content',
+      'application/json',
+      'schema',
+    ]),
     JSON.parse(bodyText),
   );
 }

@@ -23,7 +23,7 @@ describe('a deletion request', () => {
     });
   });
 
-  it('signs every device out', async () => {
+  it('revokes every session', async () => {
     const phone = await signInUser();
     const tablet = await signInUser({ destination: phone.destination });
 
@@ -42,7 +42,7 @@ describe('a deletion request', () => {
     expect((await response).status).toBe(401);
   });
 
-  it('hides the public page at once', async () => {
+  it('hides the public page immediately', async () => {
     const { clinic, user, path } = await createTestPage();
     await addTestMember(clinic, 'owner');
 
@@ -96,7 +96,7 @@ describe('the only owner of an organisation with other members', () => {
     dentist = await addTestMember(clinic, 'dentist');
   });
 
-  it('is told which organisation blocks the deletion', async () => {
+  it('gets the blocking organisation in the preview', async () => {
     expect(await readBody(clinic.user.get('/me/deletion'))).toEqual({
       completesAt: COMPLETION_TIME,
       blockingOrganisations: [
@@ -115,7 +115,7 @@ describe('the only owner of an organisation with other members', () => {
     });
   });
 
-  it('leaves the organisation to a new owner', async () => {
+  it('can delete the account once the organisation has another owner', async () => {
     await readBody(
       clinic.patch(`/members/${dentist.user.id}`, { role: 'owner' }),
     );
@@ -160,7 +160,7 @@ describe('an owner whose co-owner awaits deletion', () => {
   });
 });
 
-it('refuses one of two owners who delete their accounts at once', async () => {
+it('refuses one of two owners who delete their accounts concurrently', async () => {
   const clinic = await createTestClinic();
   const coOwner = await addTestMember(clinic, 'owner');
 

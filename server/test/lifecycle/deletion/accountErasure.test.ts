@@ -140,7 +140,7 @@ describe('an erased account', () => {
   });
 
   it.each(Object.entries(PERSONAL_DATA))(
-    'leaves its %s in no table',
+    'has its %s removed from every table',
     async (_field, value) => {
       expect(await listTablesContaining(value)).toEqual([]);
     },
@@ -160,13 +160,13 @@ describe('an erased account', () => {
     expect(await filterStoredFileIds(fileIds)).toEqual([]);
   });
 
-  it('leaves the clinic its patient record, without the link', async () => {
+  it("keeps the clinic's patient record, without the link", async () => {
     expect(await listItems(clinic, `/patients/${patient.id}/links`)).toEqual(
       [],
     );
   });
 
-  it('leaves the clinic the payment that it recorded', async () => {
+  it("keeps the clinic's payment that it recorded", async () => {
     expect(await readBody(clinic.get(`/invoices/${invoice.id}`))).toMatchObject(
       { payments: [{ amount: '100.00' }] },
     );

@@ -49,7 +49,7 @@ describe('bookings', () => {
     ['10:00', 'cancelled'],
     ['08:00', 'confirmed'],
   ])(
-    'leaves an appointment at %s %s, when the clinic is deleted at 09:00 and restored',
+    'gives an appointment at %s the status %s when the clinic is deleted at 09:00 and restored',
     async (time, status) => {
       const { id } = await createTestAppointment(clinic, {
         start: getCairoInstant(time),
@@ -73,7 +73,7 @@ describe('bookings', () => {
     expect((await postAppointment(otherClinic)).status).toBe(201);
   });
 
-  it('tells the sender of a pending request', async () => {
+  it('notifies the sender of a pending request', async () => {
     const user = await createReturningUser(clinic);
     await createTestRequest(user, clinic);
 
@@ -100,13 +100,13 @@ describe('bookings', () => {
 });
 
 describe.each(['clinic', 'partner'])('deleting the %s', deletedSide => {
-  /** Returns the party that remains. */
+  /** Returns the party that is not deleted. */
   async function deleteSide(partner) {
     await deleteOrganisation(deletedSide === 'clinic' ? clinic : partner);
     return deletedSide === 'clinic' ? partner : clinic;
   }
 
-  it('cancels a case in work, and tells the other party', async () => {
+  it('cancels a case in work, and notifies the other party', async () => {
     const lab = await createTestPartner();
     await moveLabCase(lab, await createTestLabCase(clinic, lab), 'in_work');
 
@@ -132,7 +132,7 @@ describe.each(['clinic', 'partner'])('deleting the %s', deletedSide => {
     ]);
   });
 
-  it('leaves the other party no undelivered case', async () => {
+  it("removes the case from the other party's undelivered cases", async () => {
     const lab = await createTestPartner();
     await createTestLabCase(clinic, lab);
 
@@ -143,7 +143,7 @@ describe.each(['clinic', 'partner'])('deleting the %s', deletedSide => {
     );
   });
 
-  it('withdraws an open price request, and tells the other party', async () => {
+  it('withdraws an open price request, and notifies the other party', async () => {
     const lab = await createTestPartner();
     await createTestPriceRequest(clinic, lab);
 
@@ -155,7 +155,7 @@ describe.each(['clinic', 'partner'])('deleting the %s', deletedSide => {
     ]);
   });
 
-  it('cancels a new order, and tells the other party', async () => {
+  it('cancels a new order, and notifies the other party', async () => {
     const store = await createTestStore();
     await createTestOrder(clinic, [await createTestProduct(store), 1]);
 
@@ -205,7 +205,7 @@ describe('a store', () => {
     product = await createTestProduct(store, { stock: 10 });
   });
 
-  it("gets back the stock of a deleted clinic's confirmed order", async () => {
+  it("has the stock of a deleted clinic's confirmed order restored", async () => {
     await moveOrder(store, await createTestOrder(clinic, [product, 4]), [
       'confirmed',
     ]);
@@ -215,7 +215,7 @@ describe('a store', () => {
     expect(await getStock(store, product)).toBe(10);
   });
 
-  it("loses a deleted clinic's share of a group buy, and is told", async () => {
+  it("is notified when a deleted clinic's quantity is removed from a group buy", async () => {
     const groupBuy = await createTestGroupBuy(store, product);
     await joinGroupBuy(clinic, groupBuy, 4);
 
@@ -228,7 +228,7 @@ describe('a store', () => {
     expect(await listNotificationCodes(store.user)).toEqual(['group_buy_left']);
   });
 
-  it('ends a reached group buy without orders when it is deleted, and tells the clinics', async () => {
+  it('ends a reached group buy without orders when it is deleted, and notifies the clinics', async () => {
     await joinGroupBuy(
       clinic,
       await createTestGroupBuy(store, product, { minQty: 10 }),

@@ -68,7 +68,7 @@ it.each(ORGANISATION_NAMES)(
 );
 
 it.each(ORGANISATION_NAMES)(
-  'leaves the name and address of %s in no table',
+  'removes the name and address of %s from every table',
   async name => {
     expect(await listTablesContaining(name)).toEqual([]);
     expect(await listTablesContaining(organisations[name].address)).toEqual([]);
@@ -76,7 +76,7 @@ it.each(ORGANISATION_NAMES)(
 );
 
 it.each(['Lina Farouk', 'فاطمة إبراهيم', '+201110000', 'penicillin'])(
-  'leaves the patient data "%s" in no table',
+  'removes the patient data "%s" from every table',
   async text => {
     expect(await listTablesContaining(text)).toEqual([]);
   },

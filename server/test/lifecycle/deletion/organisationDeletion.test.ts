@@ -115,7 +115,7 @@ describe('a deletion', () => {
     ]);
   });
 
-  it("leaves the owner's other organisation and its notifications alone", async () => {
+  it("does not change the owner's other organisation or its notifications", async () => {
     const otherClinic = await createTestClinic({ owner: clinic.user });
     await createTestRequest(
       await createReturningUser(otherClinic),
@@ -166,7 +166,7 @@ describe('a deleted organisation', () => {
   it.each([
     [LAST_UNDO_TIME, 200],
     [COMPLETION_TIME, 404],
-  ])('answers a restore at %s with %i', async (instant, status) => {
+  ])('responds to a restore at %s with %i', async (instant, status) => {
     await deleteOrganisation(clinic);
     clock.setTime(instant);
 
@@ -207,7 +207,7 @@ describe('a restore', () => {
   });
 
   it.each(['/members', '/working-hours'])(
-    'brings back %s unchanged',
+    'restores %s unchanged',
     async path => {
       const { user: dentist } = await addTestMember(clinic, 'dentist');
       await setDentistHours(clinic, dentist.id, buildShift('10:00', '14:00'));
@@ -221,7 +221,7 @@ describe('a restore', () => {
     },
   );
 
-  it('leaves out the link of a dependant who was removed in the meantime', async () => {
+  it('omits the link of a dependant who was removed after the deletion', async () => {
     const guardian = await linkGuardian(
       clinic,
       await createLinkablePatient(clinic),

@@ -96,7 +96,7 @@ describe('an erased clinic', () => {
     await runErasureJobs();
   });
 
-  it('leaves the lab its case and price, without the patient', async () => {
+  it("keeps the lab's case and price, without the patient", async () => {
     expect(await getLabCase(lab, labCase)).toMatchObject({
       number: labCase.number,
       status: 'delivered',
@@ -106,21 +106,21 @@ describe('an erased clinic', () => {
     });
   });
 
-  it('leaves the store its order', async () => {
+  it("keeps the store's order", async () => {
     expect(await listOrders(store)).toMatchObject([DELIVERED_ORDER]);
   });
 
-  it("leaves the patient's name in none of the partners' rows", async () => {
+  it("has the patient's name removed from the partners' rows", async () => {
     expect(await listTablesContaining(PATIENT_NAME)).toEqual([]);
   });
 
-  it("takes the lab's result file with it", async () => {
+  it("has the lab's result file deleted too", async () => {
     expect(await filterStoredFileIds([labCase.resultFileId])).toEqual([]);
   });
 });
 
 describe('the erasure job', () => {
-  it('leaves a clinic its case with an erased lab, without what the lab added', async () => {
+  it("keeps a clinic's case with an erased lab, without the lab's comments and files", async () => {
     const clinic = await createTestClinic();
     const lab = await createTestPartner();
     const labCase = await createDeliveredCase(clinic, lab, 'Mona Hassan');
@@ -137,7 +137,7 @@ describe('the erasure job', () => {
     });
   });
 
-  it('leaves a clinic its order from an erased store', async () => {
+  it("keeps a clinic's order from an erased store", async () => {
     const clinic = await createTestClinic();
     const store = await createTestStore();
     await createDeliveredOrder(clinic, store, 'Ring twice');

@@ -6,7 +6,7 @@ import { createTestPatient } from '../../support/clinicRecords.js';
 import { attachTestFile } from '../../support/patientRecords.js';
 import { dependencies, server } from '../../support/server.js';
 
-// More than the socket buffers hold, so that the archive waits for the client.
+// Larger than the socket buffers, so that backpressure pauses the archive.
 const FILE_SIZE = 40 * 1024 * 1024;
 const POLL_OPTIONS = { timeout: 20_000 };
 

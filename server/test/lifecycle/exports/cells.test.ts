@@ -44,7 +44,7 @@ it.each([
   expect([row.total, invoice.total]).toEqual([expectedTotal, expectedTotal]);
 });
 
-it('keeps a refund a negative number', async () => {
+it('writes a refund as a negative number', async () => {
   const clinic = await createTestClinic();
   const invoice = await createIssuedInvoice(clinic);
   await createTestPayment(clinic, invoice, { amount: '300' });

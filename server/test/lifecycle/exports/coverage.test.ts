@@ -65,7 +65,7 @@ it('has a CSV file for each table that no manifest lists as exempt', async () =>
   ).toEqual([]);
 });
 
-it("leaves out other organisations' records", async () => {
+it("omits other organisations' records", async () => {
   await createIssuedInvoice(await createTestClinic());
 
   const archive = await downloadExport(await createTestClinic());
@@ -76,7 +76,7 @@ it("leaves out other organisations' records", async () => {
   ).toEqual(['organisation', 'members', 'audit_log']);
 });
 
-it('gives an order to both parties', async () => {
+it('includes an order in the exports of both parties', async () => {
   const clinic = await createTestClinic();
   const store = await createTestStore();
   await createTestOrder(clinic, [await createTestProduct(store), 2]);
@@ -88,7 +88,7 @@ it('gives an order to both parties', async () => {
   expect(lines).toMatchObject([[{ qty: '2' }], [{ qty: '2' }]]);
 });
 
-it('gives a clinic only its own join of a group buy', async () => {
+it("includes only the clinic's own join of a group buy", async () => {
   const store = await createTestStore();
   const groupBuy = await createTestGroupBuy(
     store,
@@ -112,7 +112,7 @@ it("lists an academy's enrolments", async () => {
   ]);
 });
 
-it('counts the records and files beforehand', async () => {
+it('counts the records and files in the summary', async () => {
   const clinic = await createTestClinic();
   const { recordCount } = await readBody(clinic.get('/export/summary'));
   await createTestPatient(clinic);

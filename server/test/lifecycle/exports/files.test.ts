@@ -25,14 +25,14 @@ it('includes an attached file at the path that files.csv gives', async () => {
   expect(archive[path]).toEqual(PDF_CONTENT);
 });
 
-it('leaves out an upload that no record refers to', async () => {
+it('omits an upload that no record refers to', async () => {
   const clinic = await createTestClinic();
   await uploadTestFile(clinic, REPORT);
 
   expect(await exportTable(clinic, 'files')).toEqual([]);
 });
 
-it('skips a file whose content has been deleted meanwhile', async () => {
+it('skips a file whose content is missing', async () => {
   const clinic = await createTestClinic();
   const file = await attachTestFile(
     clinic,

@@ -34,7 +34,7 @@ it.each([
   ['lab', ''],
   ['imaging', '\t+201001234567'],
 ])(
-  'gives type %s the name, the age and the phone %j',
+  'exports to a partner of type %s the name, the age and the phone %j',
   async (type, expectedPhone) => {
     const { archive } = await exportCase(type);
 

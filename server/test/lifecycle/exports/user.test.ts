@@ -36,7 +36,7 @@ it('holds the account', async () => {
   ]);
 });
 
-it("gives an appointment in its clinic's time zone", async () => {
+it("writes an appointment's time in its clinic's time zone", async () => {
   const { clinic, patient, user } = await createLinkedUser();
   await createTestAppointment(clinic, {
     patientId: patient.id,
@@ -84,7 +84,7 @@ it('holds no visit note or refund reason', async () => {
   expect(getAllText(await downloadExport(user))).not.toContain('Internal');
 });
 
-it('holds nothing of a record whose link has ended', async () => {
+it('omits a record whose link has ended', async () => {
   const { clinic, patient, user } = await createLinkedUser();
   await createIssuedInvoice(clinic, { patientId: patient.id });
   await unlinkAccount(clinic, user.link);

@@ -29,7 +29,7 @@ it('does not parse the file again when the offered column is mapped', async () =
   expect(spawn).toHaveBeenCalledOnce();
 });
 
-it('gives the preview that parsing the file again gives', async () => {
+it('returns the same preview as parsing the file again', async () => {
   const lines = [
     'Mona;1.300',
     'Omar;20,5',
@@ -38,7 +38,7 @@ it('gives the preview that parsing the file again gives', async () => {
     ';70',
     'Total;90',
   ];
-  // An additional option makes it another request than the offered one.
+  // An additional option makes the request differ from the offered one, so the cached output is not used.
   const expectedPreview = await previewList(lines, {
     ...WITH_BALANCE,
     hasHeader: true,

@@ -27,7 +27,7 @@ async function startTestImport(clinic) {
   return listImport;
 }
 
-it('does not start while the date order is open', async () => {
+it('does not start while the date order is ambiguous', async () => {
   const clinic = await createTestClinic();
 
   const response = await postStart(
@@ -98,7 +98,7 @@ it('is recorded in the audit log', async () => {
   ]);
 });
 
-it('saves each row once when a silent run is replaced', async () => {
+it('saves each row once when a stalled run is replaced', async () => {
   const clinic = await createTestClinic();
   const listImport = await startTestImport(clinic);
   const silentRun = runJob('runImport', await getRun(listImport));
@@ -109,7 +109,7 @@ it('saves each row once when a silent run is replaced', async () => {
   expect(await listItems(clinic, '/patients')).toHaveLength(2);
 });
 
-describe('after three silent runs', () => {
+describe('after three stalled runs', () => {
   async function createFailedImport(clinic) {
     const listImport = await startTestImport(clinic);
     for (let runCount = 0; runCount < 3; runCount += 1) {

@@ -10,7 +10,7 @@ const EXPECTED_PATIENTS = [
   { name: 'عمر صالح', phone: '+201117654321', birthDate: '1985-11-03' },
 ];
 
-describe('a list as people save it', () => {
+describe('variations of the file format', () => {
   it.each(
     Object.entries({
       commas: CLEAN_TEXT,
@@ -32,7 +32,7 @@ describe('a list as people save it', () => {
       'a repeated header': `${HEADER}\n${MONA}\n${HEADER}\n${OMAR}`,
       'control characters': CLEAN_TEXT.replace('Mona ', 'Mona\0\u00a0'),
     }),
-  )('gives the same patients with %s', async (_title, content) => {
+  )('parses the same patients with %s', async (_title, content) => {
     expect(listValues(await parseContent(content))).toMatchObject(
       EXPECTED_PATIENTS,
     );

@@ -35,7 +35,7 @@ describe('matching', () => {
     expect(await listItems(clinic, '/patients')).toHaveLength(4);
   });
 
-  it('recognises each of 100 namesakes by the birth date', async () => {
+  it('matches each of 100 patients of the same name by the birth date', async () => {
     const clinic = await createTestClinic();
     const lines = Array.from(
       { length: 100 },
@@ -48,7 +48,7 @@ describe('matching', () => {
     expect(preview).toMatchObject({ newCount: 0, existingCount: 100 });
   });
 
-  it('keeps three relatives with one phone apart', async () => {
+  it('creates separate patients for three relatives with one phone number', async () => {
     const clinic = await createTestClinic();
     await createTestPatient(clinic, { name: 'Mona', phone: '01001234567' });
 
@@ -83,7 +83,7 @@ describe('matching', () => {
     expect(preview).toMatchObject({ newCount: 0, existingCount: 1 });
   });
 
-  it('keeps namesakes with one phone and different birth dates apart', async () => {
+  it('creates separate patients for equal names and phones with different birth dates', async () => {
     const preview = await previewRows(
       await createTestClinic(),
       'Omar,01001234567,1960-01-01,',
@@ -116,7 +116,7 @@ describe('matching', () => {
     ]);
   });
 
-  it("leaves out a file number that is another patient's", async () => {
+  it('omits a file number that belongs to another patient', async () => {
     const clinic = await createTestClinic();
     await createTestPatient(clinic, { name: 'Mona', fileNumber: '7' });
 

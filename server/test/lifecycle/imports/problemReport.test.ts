@@ -18,7 +18,7 @@ it('lists the row, column and cause after the import', async () => {
   ]);
 });
 
-it('is worded in the requested language', async () => {
+it('is translated into the requested language', async () => {
   const clinic = await createTestClinic();
   const { id } = await createTestImport(clinic, PATIENT_LIST);
 

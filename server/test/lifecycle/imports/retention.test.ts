@@ -23,7 +23,7 @@ it('deletes the file when the import completes', async () => {
   expect(await listFiles(clinic)).toEqual([]);
 });
 
-it('deletes a refused file at once', async () => {
+it('deletes a refused file immediately', async () => {
   const clinic = await createTestClinic();
 
   await postImport(clinic, PDF_CONTENT);

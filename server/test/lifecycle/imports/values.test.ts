@@ -74,7 +74,7 @@ describe('birth dates', () => {
     ['23/08/1984', '1990-06-05'],
     ['08/23/1984', '1990-05-06'],
   ])(
-    'takes the order of 05/06/1990 from a later %s',
+    'infers the order of 05/06/1990 from a later %s',
     async (laterCell, expectedDate) => {
       const file = await parsePatientColumn('DOB', ['05/06/1990', laterCell]);
 
@@ -122,7 +122,7 @@ describe('amounts', () => {
     ['12,5', '2350.00'],
     ['12.5', '2.35'],
   ])(
-    'takes the separator of 2.350 from a later %s',
+    'infers the separator of 2.350 from a later %s',
     async (laterCell, expectedPrice) => {
       const file = await parseProductColumn('Price', ['2.350', laterCell]);
 
@@ -130,7 +130,7 @@ describe('amounts', () => {
     },
   );
 
-  it('asks for the separator when the values leave it open', async () => {
+  it('asks for the separator when the values are ambiguous', async () => {
     const { layout } = await parseProductColumn('Price', ['2.350', '90']);
 
     expect(layout).toMatchObject({

@@ -72,7 +72,7 @@ it('reads a number cell without asking for its separator', async () => {
   expect(listValues(file)).toMatchObject([{ sku: '0042', price: '2.351' }]);
 });
 
-it('drops the binary noise of a calculated price', async () => {
+it('rounds off the floating-point error of a calculated price', async () => {
   const file = await parseWorkbook(
     {
       Products: [

@@ -55,7 +55,7 @@ describe('the last owner', () => {
     expect(response.body).toMatchObject({ status: 409, code: 'last_owner' });
   });
 
-  it('stays when two owners leave at once', async () => {
+  it('remains when two owners leave concurrently', async () => {
     const secondOwner = await addTestMember(clinic, 'owner');
 
     const responses = await Promise.all([
@@ -107,7 +107,7 @@ describe('a dentist who stops treating patients', () => {
     ).toMatchObject([{ id: future.id, dentistUserId: null }]);
   });
 
-  it('loses future appointments on a role change too', async () => {
+  it('is unassigned from future appointments on a role change', async () => {
     const future = await createTestAppointment(dentist);
 
     await clinic.patch(`/members/${dentist.user.id}`, { role: 'staff' });

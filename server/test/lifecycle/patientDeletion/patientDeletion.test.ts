@@ -61,7 +61,7 @@ async function createRecordsContaining(text) {
   await readBody(clinic.post(`/invoices/${invoice.id}/void`));
 }
 
-it("leaves the patient's name and clinical text in no table", async () => {
+it("removes the patient's name and clinical text from every table", async () => {
   await createRecordsContaining('Confidential');
   expect(await listTablesContaining('Confidential')).toContain(
     'idempotency_keys',
@@ -145,7 +145,7 @@ describe('with a partly paid invoice that is void', () => {
   });
 });
 
-it('either deletes or invoices a patient when both are requested at once', async () => {
+it('either deletes or invoices a patient when both are requested concurrently', async () => {
   const responses = await Promise.all([
     deletePatient(),
     postInvoice(clinic, { patientId: patient.id }),

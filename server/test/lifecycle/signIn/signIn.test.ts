@@ -124,7 +124,7 @@ describe('codes', () => {
 });
 
 describe('sending', () => {
-  it('answers the same before and after the account exists', async () => {
+  it('returns the same response before and after the account exists', async () => {
     const before = await postCodeRequest();
     await signInUser({ destination: phone });
 
@@ -178,7 +178,7 @@ describe('sending', () => {
 });
 
 describe('lockout', () => {
-  it('refuses the correct code for 15 minutes after five wrong tries', async () => {
+  it('rejects the correct code for 15 minutes after five failed attempts', async () => {
     const code = await requestCode(phone);
     await sendWrongCodes(5, code);
 
@@ -190,13 +190,13 @@ describe('lockout', () => {
     ]);
   });
 
-  it('locks on the fifth of 20 simultaneous tries', async () => {
+  it('locks on the fifth of 20 concurrent attempts', async () => {
     const responses = await sendWrongCodes(20, await requestCode(phone));
 
     expect(countStatuses(responses)).toEqual({ 422: 4, 429: 16 });
   });
 
-  it('counts tries across spellings of the number', async () => {
+  it('counts attempts across formats of the number', async () => {
     const code = await requestCode(phone);
     await sendWrongCodes(2, code, phone.replace('+20', '0'));
     await sendWrongCodes(3, code, phone.replace('+20', '0020 '));
@@ -229,7 +229,7 @@ describe('tokens', () => {
     [89, 200],
     [90, 401],
   ])(
-    'answers a token that is %i days old with %i',
+    'responds to a token that is %i days old with %i',
     async (days, expectedStatus) => {
       const user = await signInUser();
       clock.advanceTime({ days });

@@ -78,7 +78,7 @@ describe('limits', () => {
     [0, { size: 300 * MEGABYTE }],
     [1, { status: 413, params: { maxMegabytes: 300 } }],
   ])(
-    'answers 300 MB plus %i bytes with %j',
+    'responds to 300 MB plus %i bytes with %j',
     async (extraByteCount, expectedBody) => {
       const upload = startUpload();
       const chunk = Buffer.alloc(MEGABYTE);
@@ -118,7 +118,7 @@ describe('limits', () => {
 });
 
 describe('removal', () => {
-  it('leaves nothing of an aborted upload', async () => {
+  it('stores nothing from an aborted upload', async () => {
     const previousIds = await listStoredFileIds();
     const upload = startUpload();
     upload.write(Buffer.alloc(MEGABYTE));

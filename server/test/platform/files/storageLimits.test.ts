@@ -16,7 +16,7 @@ import {
 import { clock, dependencies, runJob, server } from '../../support/server.js';
 
 const { config } = dependencies;
-// Room for two scans per user, and three per organisation.
+// The limits allow two scans per user, and three per organisation.
 config.STORAGE_GB_PER_USER = 0.001;
 config.STORAGE_GB_PER_ORGANISATION = 0.0014;
 const SCAN = { name: 'scan.stl', content: Buffer.alloc(450_000) };
@@ -65,7 +65,7 @@ it("returns 409 with the limit when an organisation's storage is full", async ()
   });
 });
 
-it('gives a user no more storage through a new organisation', async () => {
+it("applies a user's limit to their uploads to a new organisation", async () => {
   await uploadScans(clinic, 2);
   const newClinic = await createTestClinic({ owner: clinic.user });
 
@@ -74,13 +74,13 @@ it('gives a user no more storage through a new organisation', async () => {
   expect(response.body.code).toBe('user_storage_full');
 });
 
-it('accepts two of eight simultaneous uploads by one user', async () => {
+it('accepts two of eight concurrent uploads by one user', async () => {
   const responses = await sendConcurrently(8, () => postFile(clinic, SCAN));
 
   expect(countStatuses(responses)).toEqual({ 201: 2, 409: 6 });
 });
 
-it('accepts three of six simultaneous uploads by different members', async () => {
+it('accepts three of six concurrent uploads by different members', async () => {
   const members = await sendConcurrently(6, () =>
     addTestMember(clinic, 'dentist'),
   );

@@ -38,17 +38,20 @@ it('rejects a call whose thread exits', async () => {
 it.each([
   ['is aborted', () => renderText(SLOW_CONTENT, AbortSignal.timeout(10))],
   ['ends its thread', () => renderText({ exitCode: 1 })],
-])('completes a call that is queued behind one that %s', async (_, startFailingCall) => {
-  const results = await Promise.allSettled([
-    startFailingCall(),
-    renderText({ text: 'Invoice' }),
-  ]);
+])(
+  'completes a call that is queued behind one that %s',
+  async (_, startFailingCall) => {
+    const results = await Promise.allSettled([
+      startFailingCall(),
+      renderText({ text: 'Invoice' }),
+    ]);
 
-  expect(results).toMatchObject([
-    { status: 'rejected' },
-    { value: Buffer.from('Invoice') },
-  ]);
-});
+    expect(results).toMatchObject([
+      { status: 'rejected' },
+      { value: Buffer.from('Invoice') },
+    ]);
+  },
+);
 
 it('rejects each call when the worker module cannot be loaded', async () => {
   const renderWithoutWorker = createRenderer('missingWorker.js');

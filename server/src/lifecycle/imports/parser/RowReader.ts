@@ -2,7 +2,7 @@ import type { Field, Mapping, ProblemCode } from '../imports.schemas.js';
 import { getCellText, InvalidValue } from './cells.js';
 import type { Cell, CellProblem } from './types.js';
 
-// What people and other programs write for "no value". Cuspline's export puts a tab before literal dashes.
+// Matches the placeholders for a missing value. Cuspline's export puts a tab before literal dashes.
 const PLACEHOLDER =
   /^ *(\p{Pd}+|[?؟.]+|n\/a|null|\\N|0\/0\/00|0000-00-00|0001-01-01|0?1\/0?1\/0001) *$/iu;
 const SPREADSHEET_ERROR =

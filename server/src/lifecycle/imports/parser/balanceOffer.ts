@@ -1,5 +1,5 @@
-// A preview offers a likely balance column without mapping it. The parser reads that
-// column on the side, so that accepting the offer does not parse the file again.
+// A preview offers a likely balance column without mapping it. The parser also parses that column in
+// the same pass, so that accepting the offer does not parse the file again.
 import type { Layout } from '../imports.schemas.js';
 import { resolveLayout } from './layout.js';
 import { RowReader } from './RowReader.js';

@@ -7,17 +7,17 @@ import { parseListCell } from '../../exports/listCell.js';
 import type { ProblemCode } from '../imports.schemas.js';
 import type { Cell } from './types.js';
 
-// Other programs keep a value as text by writing ="00417" or '00417.
+// Other programs force a cell to be text by writing ="00417" or '00417.
 const TEXT_WRAPPER = /^ *(?:="(.*)"|'(?=[\d=+\-@])(.*)) *$/;
-// Cuspline's export puts a tab before text that only looks like this.
+// Cuspline's export puts a tab before literal text in scientific notation, so that it does not match.
 const ROUNDED_NUMBER = /^ *\d([.,]\d+)?E\+\d+ *$/i;
-// Most cells are such words or numbers, which need no cleaning.
+// Most cells match one of these patterns, and need no normalisation.
 const PLAIN_TEXT = /^[\p{L}\d]+(?: [\p{L}\d]+)*$/u;
 const PLAIN_NUMERIC_TEXT = /^[\d+\-/.,]*$/;
 const TRUE_WORD = /^(yes|y|true|1|x|oui|vrai|نعم)$/i;
 const FALSE_WORD = /^(no|n|false|0|non|faux|لا)$/i;
 
-/** What a value parser returns for a cell that it cannot read. */
+/** The result of a value parser for a cell that it cannot parse. */
 export class InvalidValue {
   constructor(readonly code: ProblemCode) {}
 }
@@ -50,7 +50,7 @@ export function getNumericText(cell: Cell): string {
     .trim();
 }
 
-/** `schema` is the API's own for the field, so that an import obeys the same limits. */
+/** `schema` is the API's schema for the field, so that an import has the same limits. */
 function checkLimits<Value>(
   value: Value,
   schema: z.ZodType,

@@ -1,5 +1,5 @@
-// The names of each field's column in English, Arabic and French lists, in other dental
-// and shop software, and in contacts exports. Of two columns, the earlier name wins.
+// The names of each field's column in English, Arabic and French lists, in other dental and shop
+// software, and in contacts exports. An earlier name takes precedence over a later one.
 import type { Field, ImportKind } from '../imports.schemas.js';
 
 /** Names separated by commas. */

@@ -11,7 +11,7 @@ const DAY_THEN_NAME =
   /^(?<day>\d{1,2})(?:st|nd|rd|th|er)?[-/. ]*(?<name>\p{L}+(?: \p{L}+)?)[-/.,، ]*(?<year>\d{4}|\d{2})$/u;
 const NAME_THEN_DAY =
   /^(?<name>\p{L}+(?: \p{L}+)?)[-/. ]*(?<day>\d{1,2})(?:st|nd|rd|th)?[-/,، ]+(?<year>\d{4}|\d{2})$/u;
-// Four digits would be a year, so serial numbers are read from May 1927 on.
+// A four-digit number is parsed as a year, so date serial numbers start at 10000, which is in May 1927.
 const SERIAL_NUMBER = /^\d{5}(?:[.,]\d+)?$/;
 const INCOMPLETE =
   /^(?:\d{4}|--\d{2}-?\d{2}|(?:\d{1,4}|\p{L}+)[-/. ]\d{1,4}|\d{1,2}[- ]\p{L}+)$/u;
@@ -61,7 +61,7 @@ function splitDate(text: string, dateOrder?: DateOrder): DateParts {
     : { year, month: second, day: first };
 }
 
-/** A year of two digits is the latest one that does not put the birth in the future. */
+/** A two-digit year is expanded to the latest century in which the birth date is not in the future. */
 function joinDate(
   { year, month, day }: DateParts,
   today: string,
@@ -101,8 +101,8 @@ export function parseBirthDate(
 }
 
 /**
- * Returns the order that `cells` prove, if they prove exactly one, and a date
- * that can be read both ways. `isRequired` is false when no value depends on it.
+ * Returns the date order when `cells` determine exactly one, and an example of an ambiguous date.
+ * `isRequired` is false when no value depends on the order.
  */
 export function inferDateOrder(
   cells: Cell[],

@@ -1,4 +1,4 @@
-/** Makes the spellings of a word equal: case, accents, hamza, tatweel and Arabic letter variants. */
+/** Normalises case, accents, hamza, tatweel and Arabic letter variants. */
 export function foldText(text: string): string {
   return text
     .normalize('NFKD')

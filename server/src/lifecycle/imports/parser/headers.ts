@@ -7,9 +7,9 @@ import type { Cell, SheetRow } from './types.js';
 
 const MAX_HEADER_LENGTH = 80;
 const ARABIC_ARTICLE = /(?<!\p{L})ال/gu;
-// Such as a unit or a format: "Price (EGP)".
+// Matches a unit or a format in a column name, as in "Price (EGP)".
 const REMARK = /[([].*[)\]]/;
-// Words that add nothing to a column's key, as in "Patient's mobile number".
+// Stop words, which are removed from a column's key, as in "Patient's mobile number".
 const FILLER_PREFIX = /^(patients?|client|customer|(numero|num|no|n)(de)?|رقم)/;
 const FILLER_SUFFIX = /(number|num|no|(du)?patient|مريض|عميل)?1?$/;
 

@@ -39,14 +39,14 @@ function assertColumnsExist(mapping: Mapping, columnCount: number): void {
   }
 }
 
-/** Combines the user's options with what the table's header and values show. */
+/** Combines the user's options with those inferred from the table's header and values. */
 export function resolveLayout(
   table: Table,
   { kind, options, organisation, today }: ParseRequest,
 ): Omit<Layout, 'encoding' | 'sheetNames'> {
   const { header, rows, sheetIndex } = table;
   const columns = describeColumns(table);
-  // A balance becomes an invoice, which cannot be deleted, so it is never mapped unasked.
+  // A balance becomes an invoice, which cannot be deleted, so its column is never mapped by default.
   const { balance, ...proposedMapping } = proposeMapping(kind, header, rows);
   const mapping = options.mapping ?? proposedMapping;
   assertColumnsExist(mapping, columns.length);

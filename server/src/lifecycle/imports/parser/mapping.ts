@@ -22,7 +22,10 @@ function containsNamePart(
   return matches.length >= samples.length / 2;
 }
 
-/** Beside "Prénom" or "Surname", a column "Nom" or "Name" is the other part unless it repeats that one. */
+/**
+ * With a column "Prénom" or "Surname", a column "Nom" or "Name" holds the other part of the name,
+ * unless its values contain the first column's.
+ */
 function resolveNameColumns(mapping: Mapping, rows: SheetRow[]): Mapping {
   const { name, firstName, middleName, lastName, ...otherFields } = mapping;
   const partIndex = firstName ?? lastName ?? middleName;

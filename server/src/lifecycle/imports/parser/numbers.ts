@@ -15,7 +15,7 @@ const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
 // A separator before the first digit belongs to the number, unless it ends an abbreviation.
 const AFFIXED_NUMBER = /^(\D*?)((?:(?<!\p{L})[.,])?\d(?:.*\d)?)(\D*)$/u;
 const SIGN = /[-+()]/g;
-// A spreadsheet keeps 15 digits; more are the noise of binary fractions.
+// A spreadsheet keeps 15 significant digits; further digits are floating-point error.
 const SIGNIFICANT_DIGIT_COUNT = 15;
 
 export type NumberFormat = Pick<
@@ -37,7 +37,7 @@ function readNumber(
   if (!digits || (label && !isCurrencyLabel(label, currency))) {
     return undefined;
   }
-  // The Arabic decimal separator, by now a point, never groups digits.
+  // The Arabic decimal separator, which has been converted to a point, is never a group separator.
   const pattern = NUMBER_PATTERNS[cell.includes('٫') ? 'point' : separator];
   const [, integer, fraction = '0', exponent = ''] = pattern.exec(digits) ?? [];
   if (integer === undefined) {
@@ -47,7 +47,7 @@ function readNumber(
   return new Big(`${sign}${integer.replace(/\D/g, '')}.${fraction}${exponent}`);
 }
 
-/** The file's separator decides only for a value that can be read both ways. */
+/** The file's decimal separator applies only to an ambiguous value. */
 function parseNumber(
   cell: Cell,
   { organisation, decimalSeparator = 'point' }: NumberFormat,
@@ -90,7 +90,7 @@ export function parseCount(
     : new InvalidValue('invalid_count');
 }
 
-/** Returns the separator that `cells` prove, if they prove exactly one, and a number that can be read both ways. */
+/** Returns the decimal separator when `cells` determine exactly one, and an example of an ambiguous number. */
 export function inferDecimalSeparator(
   cells: Cell[],
   currency: string,

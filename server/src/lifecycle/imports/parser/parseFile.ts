@@ -102,7 +102,7 @@ export async function parseFile(
   const { encoding = 'utf-8' } = request.options;
   const text = decodeText(content, encoding);
   if (text === undefined) {
-    // No other encoding can be offered for a file that names its own.
+    // A byte order mark determines the encoding, so no alternative is offered.
     if (hasByteOrderMark(content)) {
       throw new UnreadableFileError();
     }

@@ -8,7 +8,7 @@ const NUMBER_SEPARATOR =
 // A number that starts with 0 or 1 is more likely a mistyped national one.
 const INTERNATIONAL_WITHOUT_PLUS = /^[2-9]\d{10,14}$/;
 
-/** A spreadsheet that takes a phone for a number drops its leading 0 or +, and may add decimals. */
+/** A spreadsheet that converts a phone number to a numeric cell drops its leading 0 or +, and may add decimals. */
 function restorePhoneNumber(text: string, country: string): string | undefined {
   const digits = text.trim().replace(/^(\d+)[.,]0+$/, '$1');
   return (

@@ -44,8 +44,9 @@ function splitRows(
 }
 
 /**
- * Prefers the delimiter that reveals the most column names, then the one that gives the most rows
- * the header's width. Papa's own guess uses widths alone, which titles and decimal commas mislead.
+ * Selects the delimiter that yields the most known column names, then the one that gives the most rows
+ * the header's column count. Papa's detection uses only column counts, and fails on titles and decimal
+ * commas.
  */
 function findDialect(text: string, kind: ImportKind) {
   const dialects = DELIMITERS.map(delimiter => {
@@ -99,7 +100,7 @@ export function readTextRows(text: string, kind: ImportKind): SheetRow[] {
     delimiter,
     HEADER_SEARCH_ROW_COUNT + MAX_ROW_COUNT + 1,
   );
-  // Such a value runs on into the following rows, so none of them can be trusted.
+  // An unterminated quoted value consumes the following rows, so the whole file is rejected.
   const malformedRow = rows.find(row => row.hasUnmatchedQuote);
   if (malformedRow) {
     throw new UnmatchedQuoteError(malformedRow.rowNumber);

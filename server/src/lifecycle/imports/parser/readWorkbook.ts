@@ -50,7 +50,7 @@ function convertCell({
   return String(value ?? '');
 }
 
-/** The arrays of a sheet have holes for its empty rows and cells. */
+/** The arrays of a sheet are sparse: empty rows and cells have no element. */
 function listRows(sheet: WorkSheet): SheetRow[] {
   return (sheet['!data'] ?? []).flatMap(
     (row: (CellObject | undefined)[], index) => {
@@ -68,7 +68,7 @@ function readSheets(content: Buffer): Sheet[] {
       cellFormula: false,
       cellHTML: false,
     });
-    // SheetJS leaves out a sheet that it cannot parse.
+    // SheetJS omits a sheet that it cannot parse.
     return SheetNames.map(name => ({
       name,
       rows: listRows(Sheets[name] ?? refuseUnreadableFile()),

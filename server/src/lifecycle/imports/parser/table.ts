@@ -6,7 +6,7 @@ import { NoRowsError, TooManyRowsError } from './refusals.js';
 import type { Cell, ParseRequest, Sheet, SheetRow } from './types.js';
 
 const MAX_LABEL_LENGTH = 60;
-// A phone or a year, which a column name does not contain.
+// Matches a phone number or a year, which a column name does not contain.
 const DATA_VALUE = /\d{4}/;
 
 export interface Table {
@@ -43,7 +43,7 @@ export function findTable(
     (fieldCount > 0 ||
       !firstCells.some(cell => DATA_VALUE.test(getNumericText(cell))));
   const header = hasHeader ? firstCells : [];
-  // Without a header, nothing tells a title from a row that has only a name.
+  // Without a header, a title row cannot be distinguished from a row that has only a name.
   const rows = hasHeader ? sheetRows.slice(rowIndex + 1) : sheetRows;
   if (rows.length === 0) {
     throw new NoRowsError();

@@ -12,7 +12,7 @@ import type {
   ProblemCode,
 } from '../imports.schemas.js';
 
-/** Only a workbook has numbers, which need no guess about their separators. */
+/** Only a workbook has numeric cells, which need no separator detection. */
 export type Cell = string | number;
 
 export interface SheetRow {
@@ -22,7 +22,7 @@ export interface SheetRow {
 
 export interface Sheet {
   name: string;
-  /** Without the empty rows. */
+  /** Excludes the empty rows. */
   rows: SheetRow[];
 }
 
@@ -38,7 +38,7 @@ export interface ParseRequest<Kind extends ImportKind = ImportKind> {
   today: string;
 }
 
-/** What is needed, besides a cell, to read its value. */
+/** The settings with which a cell's value is parsed. */
 export interface ValueFormat extends Pick<
   ParseRequest,
   'organisation' | 'today'
@@ -55,7 +55,7 @@ export interface CellProblem {
 
 export interface ParsedValues {
   patients: ImportedPatient;
-  /** An absent value leaves an existing product's as it is. */
+  /** An undefined field leaves that of an existing product unchanged. */
   products: Pick<ImportedProduct, 'sku'> & Partial<ImportedProduct>;
 }
 
