@@ -1,5 +1,6 @@
 import { createOrganisation } from './support/api';
 import { createIssuedInvoice } from './support/clinicRecords';
+import { createOrder, createProduct, createStore, openSuppliersSegment } from './support/storeRecords';
 import { expect, test } from './support/test';
 
 /** Lets the next request to `urlPattern` reach the server, and drops its response. */
@@ -46,4 +47,19 @@ test('Retry after a lost connection creates one patient', async ({ app }) => {
 
   await expect(app.getText('Patient added')).toBeVisible();
   expect((await clinic.get('/patients')).items).toHaveLength(1);
+});
+
+test('a cart finds its order after a lost response', async ({ app }) => {
+  const store = await createStore();
+  const clinic = await createOrganisation();
+  const order = await createOrder(clinic, await createProduct(store), 4);
+  await store.patch(`/orders/${order.id}`, { status: 'confirmed' });
+  await openSuppliersSegment(app, clinic, 'Orders');
+  await app.pressButton(new RegExp(`^${store.name}`));
+  await app.pressButton('Order again');
+  await dropNextResponse(app, /\/orders$/);
+
+  await app.pressButton(/^Place order/);
+
+  await expect(app.getText('This cart reached the store as order #1002.')).toBeVisible();
 });

@@ -1,15 +1,23 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   catalogueProduct,
   deliveredOrder,
   orderLine,
   store,
 } from './support/fixtures/store';
-import { fillField, pressButton, server } from './support/renderApp';
-import { renderSuppliersSegment } from './support/suppliers';
+import { fillField, pressButton, renderApp, server } from './support/renderApp';
+import { openSuppliersSegment, renderSuppliersSegment } from './support/suppliers';
 
 function setItems(operationId, ...items) {
   server.setResponse(operationId, { items, nextCursor: null });
+}
+
+/** Lists one delivered order, and answers a search by cartKey with `cartOrders`. */
+function setCartOrders(...cartOrders) {
+  server.setResponse('listOrders', ({ query }) => ({
+    items: query.cartKey ? cartOrders : [deliveredOrder],
+    nextCursor: null,
+  }));
 }
 
 async function placeOrder() {
@@ -18,7 +26,7 @@ async function placeOrder() {
 }
 
 beforeEach(() => {
-  setItems('listOrders', deliveredOrder);
+  setCartOrders();
   setItems('listPartners', store);
   setItems('listCatalogueProducts', catalogueProduct);
   server.setResponse('getPartner', store);
@@ -157,5 +165,57 @@ describe('a repeated order', () => {
     await pressButton('Back');
     await screen.findByText('New order');
     expect(screen.queryByText('Your cart at Cairo Dental Supply')).toBeNull();
+  });
+});
+
+describe('a cart whose order got no response before a restart', () => {
+  beforeEach(async () => {
+    server.setFailure('createOrder', 'timeout');
+    await renderSuppliersSegment('Orders');
+    await pressButton('Order again');
+    await pressButton(/^Place order/);
+    await waitFor(() => expect(server.getRequests('createOrder')).toHaveLength(1));
+    await screen.unmountAsync();
+    server.clearFailure('createOrder');
+  });
+
+  async function restartAtOrders() {
+    renderApp();
+    await openSuppliersSegment('Orders');
+  }
+
+  it('is removed when the server has its order', async () => {
+    setCartOrders(deliveredOrder);
+
+    await restartAtOrders();
+
+    await screen.findByText('Order #1001 sent to the store');
+    expect(screen.queryByText(/^Your cart at/)).toBeNull();
+  });
+
+  it('says "Not ordered yet" when the server has no order for it', async () => {
+    await restartAtOrders();
+
+    expect(await screen.findByText(/Not ordered yet/)).toBeVisible();
+  });
+
+  it('says that it may be ordered until the server answers', async () => {
+    server.setResponse('listOrders', ({ query }) =>
+      query.cartKey ? new Promise(() => undefined) : { items: [], nextCursor: null },
+    );
+
+    await restartAtOrders();
+
+    expect(await screen.findByText(/May already be ordered/)).toBeVisible();
+  });
+
+  it('is sent again with the same cartKey', async () => {
+    await restartAtOrders();
+    await pressButton(/Your cart at/);
+
+    await placeOrder();
+
+    const keys = server.getRequests('createOrder').map(({ body }) => body.cartKey);
+    expect(keys).toEqual([expect.any(String), keys[0]]);
   });
 });

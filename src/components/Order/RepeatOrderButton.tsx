@@ -5,6 +5,7 @@ import type { Order } from '../../services/api/generated';
 import { Button, type ButtonProps } from '../common';
 import { MAX_ORDER_LINE_COUNT } from '../Product/limits';
 import { useCart } from './useCart';
+import { useCartOutcome } from './useCartOutcome';
 
 interface RepeatOrderButtonProps extends Pick<ButtonProps, 'variant'> {
   order: Order;
@@ -23,6 +24,8 @@ export function RepeatOrderButton({ order, variant }: RepeatOrderButtonProps) {
     fractionDigits,
   };
   const cart = useCart(store);
+  // The lines must not join a cart that has already become an order.
+  useCartOutcome(store);
 
   function repeatOrder() {
     const repeatedLines = order.lines.flatMap(

@@ -1,4 +1,5 @@
 import { useOrganisation } from '../../contexts/SessionContext';
+import type { Order } from '../../services/api/generated';
 import {
   cartChanged,
   selectCarts,
@@ -6,6 +7,7 @@ import {
   type CartLine,
   type CartStore,
 } from '../../shared/redux/cartsSlice';
+import { assignCartKey } from '../../shared/redux/cartThunks';
 import { useAppDispatch, useAppSelector } from '../../shared/redux/hooks';
 
 /** The active clinic's carts, the most recently changed first. */
@@ -17,11 +19,11 @@ export function useCarts(): Cart[] {
 export function useCart(store: CartStore) {
   const dispatch = useAppDispatch();
   const clinicId = useOrganisation().id;
-  const lines =
-    useCarts().find(cart => cart.store.id === store.id)?.lines ?? [];
+  const { lines = [], cartKey } =
+    useCarts().find(cart => cart.store.id === store.id) ?? {};
 
   function setLines(nextLines: CartLine[]) {
-    dispatch(cartChanged({ clinicId, store, lines: nextLines }));
+    dispatch(cartChanged({ clinicId, store, lines: nextLines, cartKey }));
   }
 
   /** A `qty` of 0 removes the line. */
@@ -33,5 +35,18 @@ export function useCart(store: CartStore) {
     );
   }
 
-  return { lines, setLines, setQty };
+  /** Returns the `cartKey` to send with the order. */
+  function markSent(): Promise<string> {
+    return dispatch(assignCartKey({ clinicId, store, lines, cartKey }));
+  }
+
+  /** A product that was added after a lost response stays, as a new cart without a key. */
+  function removeOrderedLines(order: Order) {
+    const remainingLines = lines.filter(({ productId }) =>
+      order.lines.every(line => line.productId !== productId),
+    );
+    dispatch(cartChanged({ clinicId, store, lines: remainingLines }));
+  }
+
+  return { lines, cartKey, setLines, setQty, markSent, removeOrderedLines };
 }

@@ -14,6 +14,7 @@ import {
 } from '../../components/common';
 import { buildAcceptanceProps } from '../../components/Order/buildAcceptanceProps';
 import { sumLines } from '../../components/Order/cart';
+import { useCartOutcome } from '../../components/Order/useCartOutcome';
 import { useConfirmation } from '../../contexts/DialogContext';
 import { useOrganisation } from '../../contexts/SessionContext';
 import { useToast } from '../../contexts/ToastContext';
@@ -42,15 +43,19 @@ export function CartScreen({ route, navigation }: RootScreenProps<'Cart'>) {
         qty,
         expectedUnitPrice: unitPrice,
       }));
-      const { id, number } = await createOrder({
+      const cartKey = await cart.markSent();
+      const order = await createOrder({
         organisationId: clinic.id,
         ...idempotency,
-        body: { storeId: store.id, lines, note },
+        body: { storeId: store.id, lines, note, cartKey },
       }).unwrap();
-      showToast(t('orders.placed', { number }));
-      navigation.replace('OrderDetail', { orderId: id });
-      cart.setLines([]);
+      showToast(t('orders.placed', { number: order.number }));
+      navigation.replace('OrderDetail', { orderId: order.id });
+      cart.removeOrderedLines(order);
     },
+  });
+  const { placedOrder, hasCheckFailed } = useCartOutcome(store, {
+    isSending: form.formState.isSubmitting,
   });
 
   function discardCart() {
@@ -76,6 +81,21 @@ export function CartScreen({ route, navigation }: RootScreenProps<'Cart'>) {
     label: t('orders.cart.addProducts'),
     onPress: () => navigation.popTo('Catalogue', { storeId: store.id }),
   };
+
+  if (placedOrder) {
+    return (
+      <Screen {...header}>
+        <EmptyState
+          icon="checkmark-circle-outline"
+          message={t('orders.cart.alreadyOrdered', { number: placedOrder.number })}
+          action={{
+            label: t('orders.cart.viewOrder'),
+            onPress: () => navigation.replace('OrderDetail', { orderId: placedOrder.id }),
+          }}
+        />
+      </Screen>
+    );
+  }
 
   if (cart.lines.length === 0) {
     return (
@@ -119,6 +139,9 @@ export function CartScreen({ route, navigation }: RootScreenProps<'Cart'>) {
         />
       }
     >
+      {hasCheckFailed && (
+        <Banner tone="warning" message={t('orders.cart.outcomeUnknown')} />
+      )}
       {omittedNames.map((name, index) => (
         <Banner
           key={index}

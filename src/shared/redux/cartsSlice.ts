@@ -21,6 +21,8 @@ export interface Cart {
   clinicId: string;
   store: CartStore;
   lines: CartLine[];
+  /** Set from the first Place order on. The server places at most one order for each key. */
+  cartKey?: string;
 }
 
 const initialState: Cart[] = [];

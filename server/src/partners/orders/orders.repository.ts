@@ -63,7 +63,7 @@ function buildOrderColumns(reader: OrganisationSettings): Sql {
 export function listOrders(
   db: Database,
   reader: OrganisationSettings,
-  { status, ...page }: OrderQuery,
+  { status, cartKey, ...page }: OrderQuery,
 ): Promise<Page<Order>> {
   return queryPage<Order>(
     db,
@@ -72,7 +72,8 @@ export function listOrders(
       from: sql`orders`,
       where: sql`
         ${buildPartyCondition(reader)}
-        ${status ? sql`AND status = ${status}` : empty}`,
+        ${status ? sql`AND status = ${status}` : empty}
+        ${cartKey ? sql`AND cart_key = ${cartKey}` : empty}`,
       sortKey: sql`created_at`,
       sortKeySchema: instantSchema,
       direction: 'DESC',
@@ -108,6 +109,17 @@ export function findOrder(
   );
 }
 
+export function findCartOrder(
+  db: Database,
+  clinic: OrganisationSettings,
+  cartKey: string,
+): Promise<Order | undefined> {
+  return queryOptionalRow(
+    db,
+    sql`SELECT ${buildOrderColumns(clinic)} FROM orders WHERE clinic_id = ${clinic.id} AND cart_key = ${cartKey}`,
+  );
+}
+
 export async function lockOrder(
   db: Database,
   reader: OrganisationSettings,
@@ -124,6 +136,7 @@ interface OrderValues extends Pick<
   'storeId' | 'clinicId' | 'groupBuyId' | 'currency' | 'fractionDigits' | 'note'
 > {
   lines: OrderLineValues[];
+  cartKey?: string;
 }
 
 /** Gives the order the store's next number, and the sum of its lines as its total. */
@@ -145,10 +158,10 @@ export function insertOrder(
         ) WITH ORDINALITY AS line (product_id, sku, name, qty, unit_price, line_index)
       ), counter AS (${buildCounterIncrement('order', storeId)}), new_order AS (
         INSERT INTO orders (
-          store_id, clinic_id, group_buy_id, number, currency, fraction_digits, total, note, created_at
+          store_id, clinic_id, group_buy_id, number, currency, fraction_digits, total, note, cart_key, created_at
         ) VALUES (
           ${storeId}, ${values.clinicId}, ${values.groupBuyId}, (SELECT last_number FROM counter), ${values.currency},
-          ${values.fractionDigits}, (SELECT sum(qty * unit_price) FROM lines), ${values.note}, ${now}
+          ${values.fractionDigits}, (SELECT sum(qty * unit_price) FROM lines), ${values.note}, ${values.cartKey}, ${now}
         )
         RETURNING id, store_id
       ), new_lines AS (

@@ -15,6 +15,8 @@ export const expectedUnitPriceSchema = amountInputSchema.optional().meta({
     'The unit price that the clinic saw. It never sets the price: the request gets 409 when the two differ.',
 });
 
+const cartKeySchema = z.string().regex(/^[\w-]{1,100}$/);
+
 const orderStatusSchema = z
   .enum(['new', 'confirmed', 'shipped', 'delivered', 'cancelled'])
   .meta({ id: 'OrderStatus' });
@@ -93,6 +95,9 @@ export const newOrderSchema = z.object({
       'must not repeat a productId',
     ),
   note: createTextSchema(1000).optional(),
+  cartKey: cartKeySchema.optional().meta({
+    description: 'Chosen by the client. When the clinic already has an order with this key, of any age, that order is returned and none is placed.',
+  }),
 });
 
 export const orderChangesSchema = z.object({
@@ -102,6 +107,7 @@ export const orderChangesSchema = z.object({
 
 export const orderQuerySchema = pageQuerySchema.extend({
   status: orderStatusSchema.optional(),
+  cartKey: cartKeySchema.optional(),
 });
 
 export type OrderStatus = z.output<typeof orderStatusSchema>;

@@ -91,6 +91,11 @@ export async function createOrder(
   input: NewOrder,
 ): Promise<Order> {
   const { db, now, organisation } = context;
+  const { cartKey } = input;
+  const placedOrder = cartKey && (await repository.findCartOrder(db, organisation, cartKey));
+  if (placedOrder) {
+    return placedOrder;
+  }
   const store = await resolvePartnerField(
     context,
     'storeId',
@@ -105,6 +110,7 @@ export async function createOrder(
     fractionDigits: store.fractionDigits,
     lines: await priceLines(context, input),
     note: input.note ?? '',
+    cartKey,
   };
   const { id } = await repository.insertOrder(db, values, now);
   const order = await getOrder(context, id);

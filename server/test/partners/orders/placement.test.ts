@@ -1,4 +1,4 @@
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { createTestClinic } from '../../support/accounts.js';
 import { readBody, sendConcurrently } from '../../support/client.js';
 import { listNotifications } from '../../support/notifications.js';
@@ -141,4 +141,40 @@ it("shows a line's stock to the store only", async () => {
   expect(await listOrders(clinic)).toMatchObject([
     { lines: [{ stock: null }] },
   ]);
+});
+
+describe('a cartKey', () => {
+  function postCart(buyer, cartKey = 'cart-1') {
+    return buyer.post('/orders', {
+      storeId: store.id,
+      lines: [{ productId: product.id, qty: 1 }],
+      cartKey,
+    });
+  }
+
+  it('returns its first order a week later', async () => {
+    const order = await readBody(postCart(clinic));
+    clock.advanceTime({ days: 7 });
+
+    expect(await readBody(postCart(clinic))).toEqual(order);
+  });
+
+  it('places one order for concurrent requests', async () => {
+    await sendConcurrently(5, () => postCart(clinic));
+
+    expect(await listOrders(store)).toHaveLength(1);
+  });
+
+  it('finds its order', async () => {
+    const order = await readBody(postCart(clinic));
+    await postCart(clinic, 'cart-2');
+
+    expect(await listOrders(clinic, { cartKey: 'cart-1' })).toEqual([order]);
+  });
+
+  it("does not match another clinic's order", async () => {
+    await postCart(await createTestClinic());
+
+    expect(await readBody(postCart(clinic))).toMatchObject({ clinicId: clinic.id });
+  });
 });

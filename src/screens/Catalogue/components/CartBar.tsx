@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionBar, AppText, Button, Row } from '../../../components/common';
 import { sumLines } from '../../../components/Order/cart';
 import { useCart } from '../../../components/Order/useCart';
+import { useCartOutcome } from '../../../components/Order/useCartOutcome';
 import type { CartStore } from '../../../shared/redux/cartsSlice';
 import { formatMoney } from '../../../utils/money';
 
@@ -11,6 +12,7 @@ export function CartBar({ store }: { store: CartStore }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { lines } = useCart(store);
+  useCartOutcome(store);
   if (lines.length === 0) {
     return null;
   }
