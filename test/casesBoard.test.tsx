@@ -78,13 +78,28 @@ it("disables the next card's button just after a move", async () => {
   expect(screen.getByRole('button', { name: 'Start work' })).toBeDisabled();
 });
 
-it('reloads a column when it is selected', async () => {
+it("shows a colleague's move in a column that was not selected", async () => {
+  let sendBatch;
+  const batch = new Promise(resolve => {
+    sendBatch = resolve;
+  });
+  server.setResponse('pollNotifications', ({ query }) =>
+    query.changeCursor ? new Promise(() => undefined) : batch,
+  );
   await renderBoard();
   await screen.findByText(/^Nothing is in work/, {
     includeHiddenElements: true,
   });
   setCases({ ...labCase, status: 'in_work' });
 
+  sendBatch({
+    items: [],
+    nextCursor: '0',
+    unreadCount: 0,
+    changes: [{ resource: 'labCases', ids: [labCase.id] }],
+    needsRefetch: false,
+    nextChangeCursor: 'change-cursor-1',
+  });
   await swipeToColumn(1);
 
   expect(await screen.findByText('Zirconia crown')).toBeVisible();

@@ -9,6 +9,7 @@ import { useGetAccountQuery } from '../services/api/generated';
 import { useConnectionMonitor } from '../services/offline/useConnectionMonitor';
 import { usePrefetch } from '../services/offline/usePrefetch';
 import { useForegroundListener } from '../shared/hooks/useForegroundListener';
+import { useMidnightListener } from '../shared/hooks/useMidnightListener';
 import { useAppDispatch, useAppSelector } from '../shared/redux/hooks';
 import {
   selectAccount,
@@ -26,6 +27,9 @@ export function Routes() {
   useGetAccountQuery(undefined, { skip: !account });
   useForegroundListener(() => dispatch(refreshServerData()));
   useConnectionMonitor();
+
+  // Today, follow-ups and overdue marks depend on the date.
+  useMidnightListener(membership?.organisation.timeZone, () => dispatch(refreshServerData()));
 
   const openWorkspace = useCallback<OpenWorkspace>(
     (workspaceId, route) => {

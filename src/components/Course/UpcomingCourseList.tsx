@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useListOpenCoursesPages } from '../../services/api/generatedPages';
+import { useRefetchOnFocus } from '../../shared/hooks/useRefetchOnFocus';
 import { PagedList } from '../common';
 import { CourseCard } from './CourseCard';
 import { getActiveEnrolment } from './courseState';
@@ -22,6 +23,7 @@ export function UpcomingCourseList({
     academyId,
     country,
   });
+  useRefetchOnFocus(coursesQuery.refetch);
   return (
     <PagedList
       query={coursesQuery}

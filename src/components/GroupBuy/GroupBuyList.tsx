@@ -5,6 +5,7 @@ import { useOrganisation } from '../../contexts/SessionContext';
 import type { GroupBuy } from '../../services/api/generated';
 import { enumValues } from '../../services/api/generatedConstraints';
 import { useListGroupBuysPages } from '../../services/api/generatedPages';
+import { useRefetchOnFocus } from '../../shared/hooks/useRefetchOnFocus';
 import {
   Card,
   ChipGroup,
@@ -52,6 +53,7 @@ export function GroupBuyList({
     organisationId: useOrganisation().id,
     phase,
   });
+  useRefetchOnFocus(groupBuys.refetch);
 
   return (
     <>

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { QueryStatus } from '../../services/api/queryStatus';
-import { useRefetchOnFocus } from '../../shared/hooks/useRefetchOnFocus';
 import { Banner } from './Banner';
 
 interface InlineQueryViewProps<Data> {
@@ -18,7 +17,6 @@ export function InlineQueryView<Data>({
   children,
 }: InlineQueryViewProps<Data>) {
   const { t } = useTranslation();
-  useRefetchOnFocus(refetch);
 
   if (currentData !== undefined) {
     return children(currentData);

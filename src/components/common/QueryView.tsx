@@ -5,7 +5,6 @@ import { getAccessibleData } from '../../services/api/getAccessibleData';
 import type { QueryStatus } from '../../services/api/queryStatus';
 import { isNotFoundError } from '../../services/axios/apiError';
 import { getErrorMessage } from '../../services/axios/errorMessages';
-import { useRefetchOnFocus } from '../../shared/hooks/useRefetchOnFocus';
 import {
   selectIsOffline,
   selectSavedAt,
@@ -48,7 +47,6 @@ export function QueryView<Data>({
     useAppSelector(state => selectSavedAt(state, requestId)) ??
     fulfilledTimeStamp ??
     outerUpdatedAt;
-  useRefetchOnFocus(refetch);
 
   const retryAction = { label: t('common.retry'), onPress: () => refetch() };
   const backAction = { label: t('common.goBack'), onPress: navigation.goBack };

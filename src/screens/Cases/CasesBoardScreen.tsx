@@ -58,7 +58,6 @@ export function CasesBoardScreen() {
         renderColumn={status => (
           <BoardColumn
             status={status}
-            isSelected={status === selectedStatus}
             caseCount={counts[status]}
             onRefresh={countsQuery.refetch}
           />

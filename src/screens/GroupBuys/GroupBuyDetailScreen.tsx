@@ -11,7 +11,6 @@ export function GroupBuyDetailScreen({
 }: RootScreenProps<'GroupBuyDetail'>) {
   const { t } = useTranslation();
   const organisation = useOrganisation();
-  // Polled, because another clinic's join changes the totals without a notification.
   const groupBuyQuery = useGetGroupBuyQuery({
     organisationId: organisation.id,
     id: route.params.groupBuyId,

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useRefetchAtVisitEnd } from '../../components/Appointment/useRefetchAtVisitEnd';
 import { MyRequestRow } from '../../components/BookingRequest/MyRequestRow';
 import {
   InlineQueryView,
@@ -67,6 +68,7 @@ export function MyVisitScreen() {
   const requestsQuery = useListMyBookingRequestsQuery(
     MY_VISIT_QUERIES.requests,
   );
+  useRefetchAtVisitEnd(appointmentsQuery, appointmentsQuery.currentData?.items ?? []);
 
   return (
     <TabScreen title={t('navigation.tabs.MyVisit')}>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AppointmentSheet } from '../../components/Appointment/AppointmentSheet';
+import { useRefetchAtVisitEnd } from '../../components/Appointment/useRefetchAtVisitEnd';
 import {
   Card,
   CountBadge,
@@ -25,6 +26,8 @@ export function TodayScreen() {
   const organisation = useOrganisation();
   const todayQuery = useGetTodayQuery({ organisationId: organisation.id });
   const bookingSheet = useDisclosure();
+  const today = todayQuery.currentData;
+  useRefetchAtVisitEnd(todayQuery, today?.nextAppointment ? [today.nextAppointment, ...today.laterAppointments] : []);
 
   return (
     <TabScreen title={t('navigation.tabs.Today')}>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-/** Shows what colleagues changed while the screen was in the background. */
+/** For public data, such as Explore, whose changes the feed does not report. */
 export function useRefetchOnFocus(refetch: () => unknown): void {
   const navigation = useNavigation();
   useEffect(

@@ -10,7 +10,6 @@ import {
 } from '../../../services/api/generated';
 import { useAction } from '../../../shared/hooks/useAction';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
-import { useRefetchOnFocus } from '../../../shared/hooks/useRefetchOnFocus';
 
 /** Always shows a banner, because its absence would read as "no allergies". */
 export function PatientAllergies({
@@ -33,7 +32,6 @@ export function PatientAllergies({
   const [getHealthFile, { currentData: healthFile }] =
     useLazyGetHealthFileQuery();
   const editSheet = useDisclosure();
-  useRefetchOnFocus(refetch);
 
   // Loaded on demand, because each read of a health file is audited.
   function openHealthFile() {

@@ -1,4 +1,3 @@
-import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList } from '../../../components/common';
 import { CaseCard } from '../../../components/LabCase/CaseCard';
@@ -10,16 +9,14 @@ import { PastCaseLinks } from './PastCaseLinks';
 
 interface BoardColumnProps {
   status: LabCaseStep;
-  isSelected: boolean;
   /** Of the delivered column, only this month's cases are counted. */
   caseCount: number | undefined;
-  /** Called when the column reloads, on focus or on pull to refresh. */
+  /** Called on pull to refresh. */
   onRefresh(): void;
 }
 
 export function BoardColumn({
   status,
-  isSelected,
   caseCount = 0,
   onRefresh,
 }: BoardColumnProps) {
@@ -33,14 +30,6 @@ export function BoardColumn({
     onRefresh();
     return cases.refetch();
   }
-
-  // A colleague may have moved a case into this column since it loaded.
-  const handleSelected = useEffectEvent(cases.refetch);
-  useEffect(() => {
-    if (isSelected) {
-      handleSelected();
-    }
-  }, [isSelected]);
 
   return (
     <PagedList

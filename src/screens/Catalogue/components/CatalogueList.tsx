@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { PagedList, SearchField, Toolbar } from '../../../components/common';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import { useListCatalogueProductsPages } from '../../../services/api/generatedPages';
+import { useRefetchOnFocus } from '../../../shared/hooks/useRefetchOnFocus';
 import type { CartStore } from '../../../shared/redux/cartsSlice';
 import { CatalogueCard } from './CatalogueCard';
 
@@ -14,6 +15,7 @@ export function CatalogueList({ store }: { store: CartStore }) {
     id: store.id,
     query,
   });
+  useRefetchOnFocus(products.refetch);
 
   return (
     <>

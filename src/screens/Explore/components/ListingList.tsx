@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { PagedList } from '../../../components/common';
 import { useAccount } from '../../../contexts/SessionContext';
 import { useListExploreListingsPages } from '../../../services/api/generatedPages';
+import { useRefetchOnFocus } from '../../../shared/hooks/useRefetchOnFocus';
 import { getCountryName } from '../../../utils/regions';
 import { ListingCard } from './ListingCard';
 import type { ListingSearch } from './listingSearch';
@@ -19,6 +20,7 @@ export function ListingList({
   const { country: profileCountry } = useAccount();
   const args = { ...filters, ...position };
   const listings = useListExploreListingsPages(args);
+  useRefetchOnFocus(listings.refetch);
   const country = getCountryName(filters.country);
   return (
     <PagedList
