@@ -5,7 +5,7 @@ import { requireFound } from '../http/errors.js';
 import { deleteUserSessions } from './auth/sessions.repository.js';
 import { deleteOrganisationInvitations } from './invitations/invitations.repository.js';
 import { lockUserOrganisations } from './members/owners.repository.js';
-import { deleteMemberNotifications } from './notifications/notifications.repository.js';
+import { deleteMemberNotifications } from './notifications/notificationRemoval.service.js';
 import {
   lockOrganisationForDeletion,
   updateVisibility,
@@ -43,12 +43,13 @@ export async function lockDeletableOrganisation(
 }
 
 export async function markOrganisationDeleted(
-  { db }: Context,
+  context: Context,
   id: string,
 ): Promise<void> {
+  const { db } = context;
   await updateVisibility(db, id, { deleted: true, published: false });
   await deleteOrganisationInvitations(db, id);
-  await deleteMemberNotifications(db, id);
+  await deleteMemberNotifications(context, id);
 }
 
 export function markOrganisationRestored(

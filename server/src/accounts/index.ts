@@ -100,6 +100,7 @@ export const accountsManifest: DomainManifest = {
   buildOrganisationExport,
   buildUserExport,
   exportExemptions: {
+    change_subscriptions: 'It holds ids for three hours.',
     changes: 'It holds resource names and ids for three hours.',
     idempotency_keys: 'It holds copies of responses for 24 hours.',
     notification_counters: 'It holds the cursors of the long poll.',

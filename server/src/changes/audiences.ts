@@ -19,8 +19,21 @@ export type Relation = (typeof RELATIONS)[number];
 /** For each relation, a query with two columns: the id of a record, and the id of a recipient. */
 export type Audience = Partial<Record<Relation, Sql>>;
 
+/** The users whose My Visit can name a dentist. */
+const DENTIST_VIEWERS = sql`
+  SELECT dentist_user_id, user_id FROM appointments JOIN active_patient_links USING (patient_id)
+  WHERE status = 'confirmed'
+  UNION ALL
+  SELECT dentist_user_id, user_id FROM appointments JOIN active_appointment_grants ON appointment_id = id
+  WHERE status = 'confirmed'`;
+
 export const USER_AUDIENCE: Audience = {
-  organisation: sql`SELECT user_id, organisation_id FROM active_memberships`,
+  organisation: sql`
+    SELECT user_id, organisation_id FROM active_memberships
+    UNION ALL SELECT user_id, clinic_id FROM active_patient_links
+    UNION ALL SELECT user_id, clinic_id FROM active_booking_requests
+    UNION ALL SELECT user_id, academy_id FROM active_enrolments`,
+  patient: DENTIST_VIEWERS,
   user: sql`SELECT id, id FROM users`,
 };
 
@@ -46,6 +59,7 @@ export const ORGANISATION_AUDIENCE: Audience = {
 
 export const MEMBER_AUDIENCE: Audience = {
   partner: sql`SELECT user_id, organisation_id FROM active_memberships WHERE treats_patients`,
+  patient: DENTIST_VIEWERS,
   user: sql`SELECT id, id FROM users`,
 };
 
@@ -112,6 +126,15 @@ export const PRICE_COMPARISON_AUDIENCE: Audience = {
   partner: sql`SELECT comparison_id, to_org_id FROM price_requests`,
 };
 
+export const PRODUCT_AUDIENCE: Audience = {
+  // A group buy shows its product's name, photo and list price.
+  partner: sql`
+    SELECT products.id, clinic_id FROM products
+    JOIN group_buys ON group_buys.store_id = products.store_id AND product_id = products.id
+    JOIN group_buy_joins ON group_buy_id = group_buys.id
+    WHERE ended_at IS NULL`,
+};
+
 export const ORDER_AUDIENCE: Audience = {
   organisation: sql`SELECT id, store_id FROM orders`,
   partner: sql`SELECT id, clinic_id FROM orders`,
@@ -119,7 +142,9 @@ export const ORDER_AUDIENCE: Audience = {
 
 export const GROUP_BUY_AUDIENCE: Audience = {
   organisation: sql`SELECT id, store_id FROM group_buys`,
-  partner: sql`SELECT group_buy_id, clinic_id FROM group_buy_joins`,
+  partner: sql`
+    SELECT group_buy_id, clinic_id FROM group_buy_joins
+    UNION ALL SELECT record_id, recipient_id FROM change_subscriptions`,
 };
 
 export const COURSE_AUDIENCE: Audience = {

@@ -10,17 +10,16 @@ export async function deleteExpiredChanges({
   db,
   now,
 }: Context): Promise<void> {
-  await deleteInBatches(
-    db,
-    sql`changes`,
-    sql`created_at < ${addTime(now, { hours: -RETENTION_HOURS })}`,
-  );
+  const cutoff = addTime(now, { hours: -RETENTION_HOURS });
+  await deleteInBatches(db, sql`changes`, sql`created_at < ${cutoff}`);
+  await deleteInBatches(db, sql`change_subscriptions`, sql`read_at < ${cutoff}`);
 }
 
 /** Removes the id of an erased organisation or user from the feed. */
 export function eraseChanges({ db }: Context, id: string): Promise<void> {
   return executeStatements(db, [
     sql`DELETE FROM changes WHERE recipient_id = ${id}`,
+    sql`DELETE FROM change_subscriptions WHERE recipient_id = ${id}`,
     sql`UPDATE changes SET record_id = NULL WHERE record_id = ${id}`,
   ]);
 }

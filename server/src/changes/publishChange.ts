@@ -15,10 +15,12 @@ export interface Change {
   organisationId?: string;
   /** A recipient in addition to the audience. */
   userId?: string;
+  /** Recipients in addition to the audience. */
+  userIds?: string[];
 }
 
 function listRecipientQueries(
-  { resources, recordId, organisationId, userId }: Change,
+  { resources, recordId, organisationId, userId, userIds }: Change,
   relation: Relation,
 ): Sql[] {
   const [firstResource] = resources;
@@ -35,6 +37,9 @@ function listRecipientQueries(
   }
   if ((relation === 'patient' || relation === 'user') && userId) {
     queries.push(sql`SELECT ${userId}::uuid`);
+  }
+  if (relation === 'user' && userIds?.length) {
+    queries.push(sql`SELECT DISTINCT unnest(${userIds}::uuid[])`);
   }
   return queries;
 }

@@ -16,6 +16,7 @@ import {
   PATIENT_LINK_AUDIENCE,
   PRICE_COMPARISON_AUDIENCE,
   PRICE_REQUEST_AUDIENCE,
+  PRODUCT_AUDIENCE,
   USER_AUDIENCE,
   type Audience,
   type Relation,
@@ -99,7 +100,7 @@ const RESOURCES = {
     permission: 'operations.manage',
     audience: PRICE_COMPARISON_AUDIENCE,
   },
-  products: { readers: ['organisation'], permission: 'operations.manage' },
+  products: { readers: ['organisation'], permission: 'operations.manage', audience: PRODUCT_AUDIENCE },
   orders: {
     readers: ['organisation', 'partner'],
     permission: 'operations.manage',

@@ -21,6 +21,7 @@ import {
   createTestOrder,
   createTestProduct,
   createTestStore,
+  getGroupBuy,
   GROUP_BUY_DEADLINE,
   joinGroupBuy,
 } from '../support/storeRecords.js';
@@ -170,6 +171,16 @@ describe('the other party', () => {
     ).toHaveProperty('orders');
   });
 
+  it("receives a change to a joined group buy's product", async () => {
+    const store = await createTestStore();
+    const product = await createTestProduct(store);
+    await joinGroupBuy(clinic, await createTestGroupBuy(store, product), 1);
+
+    expect(
+      await collectChanges(clinic.user, () => store.patch(`/products/${product.id}`, { price: '90' })),
+    ).toHaveProperty('groupBuys');
+  });
+
   it("receives a job's ending of a group buy", async () => {
     const store = await createTestStore();
     const groupBuy = await createTestGroupBuy(
@@ -193,4 +204,35 @@ it('reports all the patients of an import as one change', async () => {
   );
 
   expect(changes).toMatchObject({ patients: null });
+});
+
+describe("another clinic's join of a group buy", () => {
+  let groupBuy;
+
+  beforeEach(async () => {
+    const store = await createTestStore();
+    groupBuy = await createTestGroupBuy(store, await createTestProduct(store));
+  });
+
+  function collectJoinChanges() {
+    return collectChanges(clinic.user, async () => joinGroupBuy(await createTestClinic(), groupBuy, 1));
+  }
+
+  it('reaches a clinic that has opened it', async () => {
+    await getGroupBuy(clinic, groupBuy);
+
+    expect(await collectJoinChanges()).toEqual({ groupBuys: [groupBuy.id] });
+  });
+
+  it('does not reach a clinic that has not opened it', async () => {
+    expect(await collectJoinChanges()).toEqual({});
+  });
+
+  it('does not reach a clinic that opened it four hours ago', async () => {
+    await getGroupBuy(clinic, groupBuy);
+    clock.advanceTime({ hours: 4 });
+    await runJob('deleteExpiredRecords');
+
+    expect(await collectJoinChanges()).toEqual({});
+  });
 });

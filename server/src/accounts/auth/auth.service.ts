@@ -1,4 +1,5 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { publishChange } from '../../changes/publishChange.js';
 import type { Context } from '../../context.js';
 import { signToken } from '../../http/tokens.js';
 import { addTime } from '../../shared/time.js';
@@ -39,6 +40,7 @@ export async function startSession(
   const { db, now } = context;
   const expiresAt = addTime(now, SESSION_LIFETIME);
   const session = await insertSession(db, userId, now, expiresAt);
+  await publishChange(context, { resources: ['devices'], userId });
   return signToken(context, session.id, expiresAt);
 }
 

@@ -23,7 +23,7 @@ export const invitationRoutes = [
     path: '/invitations',
     operationId: 'listInvitations',
     summary: 'List all pending invitations',
-    reads: ['invitations'],
+    reads: ['invitations', 'organisations'],
     permission: 'organisation.administer',
     response: createPageSchema(invitationSchema),
     handle: async ({ db, now, organisation }) =>
@@ -59,7 +59,7 @@ export const invitationRoutes = [
     operationId: 'listMyInvitations',
     summary:
       "List the pending invitations to the user's phone number and email address",
-    reads: ['invitations'],
+    reads: ['invitations', 'organisations'],
     response: createPageSchema(invitationSchema),
     handle: async ({ db, now, userId }) =>
       buildWholePage(await listUserInvitations(db, userId, now)),

@@ -97,7 +97,7 @@ export async function removeMember(
 
   if (isLeaving) {
     await publishChange(context, {
-      resources: ['members', 'account', 'availability'],
+      resources: ['members', 'account', 'notifications', 'appointments', 'availability'],
       recordId: userId,
     });
   } else {

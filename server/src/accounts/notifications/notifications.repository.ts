@@ -1,12 +1,12 @@
 import {
   executeStatement,
-  executeStatements,
   queryOptionalRow,
   queryRows,
   sql,
   type Database,
   type Sql,
 } from '../../db/query.js';
+import { queryColumn } from '../../db/queryColumn.js';
 import { queryPage } from '../../db/queryPage.js';
 import type { Page, PageQuery } from '../../http/pagination.js';
 import type { OrganisationType, Role } from '../../shared/roles.js';
@@ -124,49 +124,7 @@ export async function deleteNotificationsBefore(
   );
 }
 
-export async function deleteLinkNotifications(
-  db: Database,
-  userId: string,
-  patientIds: string[],
-): Promise<void> {
-  await executeStatement(
-    db,
-    sql`
-      DELETE FROM notifications
-      WHERE user_id = ${userId} AND patient_id = ANY(${patientIds}) AND organisation_id IS NULL`,
-  );
-}
-
-export async function deleteRecordNotifications(
-  db: Database,
-  recordIds: string[],
-): Promise<void> {
-  await executeStatement(
-    db,
-    sql`DELETE FROM notifications WHERE record_id = ANY(${recordIds})`,
-  );
-}
-
-export function deleteSelectedRecordNotifications(
-  db: Database,
-  recordIdQuery: Sql,
-): Promise<void> {
-  return executeStatements(db, [
-    sql`DELETE FROM notifications WHERE record_id IN (${recordIdQuery})`,
-    sql`DELETE FROM notifications WHERE patient_id IN (${recordIdQuery})`,
-    sql`DELETE FROM notifications WHERE named_organisation_id IN (${recordIdQuery})`,
-  ]);
-}
-
-/** Deletes the notifications that users received as members of the organisation. */
-export async function deleteMemberNotifications(
-  db: Database,
-  organisationId: string,
-): Promise<void> {
-  await executeStatement(
-    db,
-    sql`
-      DELETE FROM notifications
-      WHERE organisation_id = ${organisationId}`,
-  );
+/** Returns the user id of each deleted notification. */
+export function deleteNotifications(db: Database, condition: Sql): Promise<string[]> {
+  return queryColumn(db, sql`DELETE FROM notifications WHERE ${condition} RETURNING user_id`);
 }

@@ -17,7 +17,7 @@ export const userRoutes = [
     path: '/me',
     operationId: 'updateAccount',
     summary: 'Update the signed-in user',
-    changes: ['account', 'members', 'dentistProfile'],
+    changes: ['account', 'members', 'dentistProfile', 'patientLinks', 'appointments', 'bookingRequests', 'enrolments'],
     body: userChangesSchema,
     response: accountSchema,
     handle: (context, { body }) => updateAccount(context, body),

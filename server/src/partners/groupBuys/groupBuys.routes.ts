@@ -1,3 +1,4 @@
+import { subscribeToRecord } from '../../changes/subscribeToRecord.js';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
 import { defineMemberRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../shared/schemas.js';
@@ -61,7 +62,12 @@ export const groupBuyRoutes = [
     organisationTypes: ['clinic', 'store'],
     params: idParamsSchema,
     response: groupBuySchema,
-    handle: (context, { params }) => getGroupBuy(context, params.id),
+    async handle(context, { params }) {
+      const groupBuy = await getGroupBuy(context, params.id);
+      // A clinic watches the progress before it decides to join.
+      await subscribeToRecord(context, groupBuy.id);
+      return groupBuy;
+    },
   }),
   defineMemberRoute({
     method: 'patch',

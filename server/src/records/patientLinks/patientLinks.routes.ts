@@ -1,5 +1,3 @@
-import { runInTransaction } from '../../db/runInTransaction.js';
-import { runIdempotently } from '../../http/idempotency.js';
 import { buildWholePage, createPageSchema } from '../../http/pagination.js';
 import { defineMemberRoute, defineUserRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../shared/schemas.js';
@@ -92,13 +90,9 @@ export const patientLinkRoutes = [
     response: patientLinkSchema,
     status: 201,
     managesTransaction: true,
-    async handle(context, { body, request }) {
+    async handle(context, { body, runWrite }) {
       await recordLinkAttempt(context, body);
-      const link = await runInTransaction(context, transaction =>
-        runIdempotently(transaction, request, () =>
-          redeemLinkCode(transaction, body),
-        ),
-      );
+      const link = await runWrite(transaction => redeemLinkCode(transaction, body));
       return patientLinkSchema.parse(link);
     },
   }),

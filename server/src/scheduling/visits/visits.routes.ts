@@ -16,7 +16,7 @@ export const visitRoutes = [
     path: '/patients/{id}/visits',
     operationId: 'listVisits',
     summary: "List a patient's appointments with their notes, latest first",
-    reads: ['appointments', 'visitNotes', 'members'],
+    reads: ['appointments', 'visitNotes', 'members', 'patients'],
     permission: 'records.read',
     organisationTypes: ['clinic'],
     params: idParamsSchema,

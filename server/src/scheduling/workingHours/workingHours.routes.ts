@@ -26,7 +26,7 @@ export const workingHoursRoutes = [
     operationId: 'getWorkingHours',
     summary:
       "Get the weekly hours, and a clinic's hours per dentist and days off",
-    reads: ['workingHours', 'members'],
+    reads: ['workingHours', 'members', 'appointments'],
     permission: 'records.read',
     response: workingHoursSchema,
     handle: getWorkingHours,
