@@ -6,18 +6,19 @@ export const addTagTypes = [
   'organisations',
   'members',
   'dentistProfile',
+  'patientLinks',
+  'appointments',
+  'bookingRequests',
+  'enrolments',
   'notifications',
   'patients',
   'healthFiles',
-  'patientLinks',
   'invoices',
   'imports',
   'labCases',
   'planItems',
-  'appointments',
   'availability',
   'visitNotes',
-  'bookingRequests',
   'priceList',
   'dependants',
   'workingHours',
@@ -30,7 +31,6 @@ export const addTagTypes = [
   'orders',
   'groupBuys',
   'courses',
-  'enrolments',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -133,7 +133,15 @@ const injectedRtkApi = api
           method: 'PATCH',
           body: queryArg.body,
         }),
-        invalidatesTags: ['account', 'members', 'dentistProfile'],
+        invalidatesTags: [
+          'account',
+          'members',
+          'dentistProfile',
+          'patientLinks',
+          'appointments',
+          'bookingRequests',
+          'enrolments',
+        ],
       }),
       createOrganisation: build.mutation<
         CreateOrganisationApiResponse,
@@ -195,7 +203,7 @@ const injectedRtkApi = api
         query: queryArg => ({
           url: `/organisations/${queryArg.organisationId}/invitations`,
         }),
-        providesTags: ['invitations'],
+        providesTags: ['invitations', 'organisations'],
       }),
       createInvitation: build.mutation<
         CreateInvitationApiResponse,
@@ -226,7 +234,7 @@ const injectedRtkApi = api
         ListMyInvitationsApiArg
       >({
         query: () => ({ url: `/me/invitations` }),
-        providesTags: ['invitations'],
+        providesTags: ['invitations', 'organisations'],
       }),
       acceptInvitation: build.mutation<
         AcceptInvitationApiResponse,
@@ -869,7 +877,7 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['appointments', 'visitNotes', 'members'],
+        providesTags: ['appointments', 'visitNotes', 'members', 'patients'],
       }),
       getVisitNote: build.query<GetVisitNoteApiResponse, GetVisitNoteApiArg>({
         query: queryArg => ({
@@ -895,7 +903,7 @@ const injectedRtkApi = api
         query: queryArg => ({
           url: `/organisations/${queryArg.organisationId}/working-hours`,
         }),
-        providesTags: ['workingHours', 'members'],
+        providesTags: ['workingHours', 'members', 'appointments'],
       }),
       setOrganisationHours: build.mutation<
         SetOrganisationHoursApiResponse,
@@ -2032,6 +2040,7 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
             limit: queryArg.limit,
             status: queryArg.status,
+            cartKey: queryArg.cartKey,
           },
         }),
         providesTags: ['orders', 'organisations'],
@@ -2399,7 +2408,7 @@ const injectedRtkApi = api
             period: queryArg.period,
           },
         }),
-        providesTags: ['courses'],
+        providesTags: ['courses', 'organisations'],
       }),
       createCourse: build.mutation<CreateCourseApiResponse, CreateCourseApiArg>(
         {
@@ -2418,7 +2427,7 @@ const injectedRtkApi = api
         query: queryArg => ({
           url: `/organisations/${queryArg.organisationId}/courses/${queryArg.id}`,
         }),
-        providesTags: ['courses'],
+        providesTags: ['courses', 'organisations'],
       }),
       updateCourse: build.mutation<UpdateCourseApiResponse, UpdateCourseApiArg>(
         {
@@ -4475,6 +4484,7 @@ export type ListOrdersApiArg = {
   cursor?: string;
   limit?: number;
   status?: OrderStatus;
+  cartKey?: string;
 };
 export type CreateOrderApiResponse = /** status 201 Success */ Order;
 export type CreateOrderApiArg = {
@@ -4489,6 +4499,8 @@ export type CreateOrderApiArg = {
       expectedUnitPrice?: string;
     }[];
     note?: string;
+    /** Chosen by the client. When the clinic already has an order with this key, of any age, that order is returned and none is placed. */
+    cartKey?: string;
   };
 };
 export type GetOrderCountsApiResponse = /** status 200 Success */ OrderCounts;
