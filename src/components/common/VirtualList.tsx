@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRefreshControl } from '../../shared/hooks/useRefreshControl';
 import { sizes, spacing } from '../../styles';
+import { AnchoredList } from './AnchoredList';
 import type { ButtonProps } from './Button';
 import { CardSegment } from './CardSegment';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
@@ -96,7 +96,7 @@ export function VirtualList<Item extends { id: string }>({
   }
   return (
     <>
-      <FlashList
+      <AnchoredList
         data={items}
         keyExtractor={getItemKey}
         renderItem={({ item, index }) => renderCell(item, index)}
@@ -106,8 +106,6 @@ export function VirtualList<Item extends { id: string }>({
         ListFooterComponent={footer}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
-        // Otherwise a new first item is inserted above the viewport.
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
         onEndReachedThreshold={2}
         onEndReached={onEndReached}
