@@ -1,6 +1,11 @@
 import { createOrganisation } from './support/api';
 import { createIssuedInvoice } from './support/clinicRecords';
-import { createOrder, createProduct, createStore, openSuppliersSegment } from './support/storeRecords';
+import {
+  createOrder,
+  createProduct,
+  createStore,
+  openSuppliersSegment,
+} from './support/storeRecords';
 import { expect, test } from './support/test';
 
 /** Lets the next request to `urlPattern` reach the server, and drops its response. */
@@ -61,5 +66,7 @@ test('a cart finds its order after a lost response', async ({ app }) => {
 
   await app.pressButton(/^Place order/);
 
-  await expect(app.getText('This cart reached the store as order #1002.')).toBeVisible();
+  await expect(
+    app.getText('This cart reached the store as order #1002.'),
+  ).toBeVisible();
 });

@@ -6,7 +6,10 @@ import {
   store,
 } from './support/fixtures/store';
 import { fillField, pressButton, renderApp, server } from './support/renderApp';
-import { openSuppliersSegment, renderSuppliersSegment } from './support/suppliers';
+import {
+  openSuppliersSegment,
+  renderSuppliersSegment,
+} from './support/suppliers';
 
 function setItems(operationId, ...items) {
   server.setResponse(operationId, { items, nextCursor: null });
@@ -174,7 +177,9 @@ describe('a cart whose order got no response before a restart', () => {
     await renderSuppliersSegment('Orders');
     await pressButton('Order again');
     await pressButton(/^Place order/);
-    await waitFor(() => expect(server.getRequests('createOrder')).toHaveLength(1));
+    await waitFor(() =>
+      expect(server.getRequests('createOrder')).toHaveLength(1),
+    );
     await screen.unmountAsync();
     server.clearFailure('createOrder');
   });
@@ -201,7 +206,9 @@ describe('a cart whose order got no response before a restart', () => {
 
   it('says that it may be ordered until the server answers', async () => {
     server.setResponse('listOrders', ({ query }) =>
-      query.cartKey ? new Promise(() => undefined) : { items: [], nextCursor: null },
+      query.cartKey
+        ? new Promise(() => undefined)
+        : { items: [], nextCursor: null },
     );
 
     await restartAtOrders();
@@ -215,7 +222,9 @@ describe('a cart whose order got no response before a restart', () => {
 
     await placeOrder();
 
-    const keys = server.getRequests('createOrder').map(({ body }) => body.cartKey);
+    const keys = server
+      .getRequests('createOrder')
+      .map(({ body }) => body.cartKey);
     expect(keys).toEqual([expect.any(String), keys[0]]);
   });
 });

@@ -64,7 +64,9 @@ describe('10 seconds before a visit ends', () => {
 
     await advanceClock(10_000);
 
-    await waitFor(() => expect(screen.queryAllByText('Directions').length).toBe(0));
+    await waitFor(() =>
+      expect(screen.queryAllByText('Directions').length).toBe(0),
+    );
   });
 });
 

@@ -29,7 +29,9 @@ export function Routes() {
   useConnectionMonitor();
 
   // Today, follow-ups and overdue marks depend on the date.
-  useMidnightListener(membership?.organisation.timeZone, () => dispatch(refreshServerData()));
+  useMidnightListener(membership?.organisation.timeZone, () =>
+    dispatch(refreshServerData()),
+  );
 
   const openWorkspace = useCallback<OpenWorkspace>(
     (workspaceId, route) => {

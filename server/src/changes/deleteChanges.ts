@@ -12,7 +12,11 @@ export async function deleteExpiredChanges({
 }: Context): Promise<void> {
   const cutoff = addTime(now, { hours: -RETENTION_HOURS });
   await deleteInBatches(db, sql`changes`, sql`created_at < ${cutoff}`);
-  await deleteInBatches(db, sql`change_subscriptions`, sql`read_at < ${cutoff}`);
+  await deleteInBatches(
+    db,
+    sql`change_subscriptions`,
+    sql`read_at < ${cutoff}`,
+  );
 }
 
 /** Removes the id of an erased organisation or user from the feed. */

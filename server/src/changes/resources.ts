@@ -100,7 +100,11 @@ const RESOURCES = {
     permission: 'operations.manage',
     audience: PRICE_COMPARISON_AUDIENCE,
   },
-  products: { readers: ['organisation'], permission: 'operations.manage', audience: PRODUCT_AUDIENCE },
+  products: {
+    readers: ['organisation'],
+    permission: 'operations.manage',
+    audience: PRODUCT_AUDIENCE,
+  },
   orders: {
     readers: ['organisation', 'partner'],
     permission: 'operations.manage',

@@ -3,10 +3,7 @@
 import '../isolation/support/inProcessParser.js';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { jobs } from '../../src/domains.js';
-import {
-  listActorNames,
-  sendRequest,
-} from '../isolation/support/requests.js';
+import { listActorNames, sendRequest } from '../isolation/support/requests.js';
 import { takeSnapshot } from '../isolation/support/snapshot.js';
 import { createTenant } from '../isolation/support/tenant.js';
 import { readBody } from '../support/client.js';
@@ -51,7 +48,8 @@ function isForbidden({ resource, ids }, membership) {
   // organisation's type lacks, and the invitations that the user has received.
   const concernsOrganisation =
     ids !== null ||
-    (resource !== 'invitations' && isReadable(resource, { ...membership, role: 'owner' }));
+    (resource !== 'invitations' &&
+      isReadable(resource, { ...membership, role: 'owner' }));
   return concernsOrganisation && !isReadable(resource, membership);
 }
 
@@ -74,7 +72,9 @@ function defineFeedTests(changeData, acceptedStaleReads = []) {
   afterAll(snapshot.restoreState);
 
   it('refreshes each read whose response it changes', () => {
-    expect(results.flatMap(result => result.staleReads)).toEqual(acceptedStaleReads);
+    expect(results.flatMap(result => result.staleReads)).toEqual(
+      acceptedStaleReads,
+    );
   });
 
   it('names no resource to a member who may not read it', () => {
@@ -116,8 +116,18 @@ const jobRuns = [
   ['sendAppointmentReminders', 'before a visit', START_TIME],
   ['runImport', 'of patients', START_TIME, () => startImport(clinic)],
   ['runImport', 'of products', START_TIME, () => startImport(store)],
-  ['cleanUpImports', 'of a stalled run', COMPLETION_TIME, () => startImport(clinic)],
-  ['eraseAccounts', 'of the dentist', COMPLETION_TIME, () => deleteAccount(user)],
+  [
+    'cleanUpImports',
+    'of a stalled run',
+    COMPLETION_TIME,
+    () => startImport(clinic),
+  ],
+  [
+    'eraseAccounts',
+    'of the dentist',
+    COMPLETION_TIME,
+    () => deleteAccount(user),
+  ],
   ...Object.entries({ clinic, lab, store, academy }).map(([type, owner]) => [
     'eraseOrganisations',
     `of the ${type}`,

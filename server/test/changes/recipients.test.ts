@@ -177,7 +177,9 @@ describe('the other party', () => {
     await joinGroupBuy(clinic, await createTestGroupBuy(store, product), 1);
 
     expect(
-      await collectChanges(clinic.user, () => store.patch(`/products/${product.id}`, { price: '90' })),
+      await collectChanges(clinic.user, () =>
+        store.patch(`/products/${product.id}`, { price: '90' }),
+      ),
     ).toHaveProperty('groupBuys');
   });
 
@@ -215,7 +217,9 @@ describe("another clinic's join of a group buy", () => {
   });
 
   function collectJoinChanges() {
-    return collectChanges(clinic.user, async () => joinGroupBuy(await createTestClinic(), groupBuy, 1));
+    return collectChanges(clinic.user, async () =>
+      joinGroupBuy(await createTestClinic(), groupBuy, 1),
+    );
   }
 
   it('reaches a clinic that has opened it', async () => {

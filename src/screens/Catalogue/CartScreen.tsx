@@ -87,10 +87,13 @@ export function CartScreen({ route, navigation }: RootScreenProps<'Cart'>) {
       <Screen {...header}>
         <EmptyState
           icon="checkmark-circle-outline"
-          message={t('orders.cart.alreadyOrdered', { number: placedOrder.number })}
+          message={t('orders.cart.alreadyOrdered', {
+            number: placedOrder.number,
+          })}
           action={{
             label: t('orders.cart.viewOrder'),
-            onPress: () => navigation.replace('OrderDetail', { orderId: placedOrder.id }),
+            onPress: () =>
+              navigation.replace('OrderDetail', { orderId: placedOrder.id }),
           }}
         />
       </Screen>

@@ -68,7 +68,10 @@ export function MyVisitScreen() {
   const requestsQuery = useListMyBookingRequestsQuery(
     MY_VISIT_QUERIES.requests,
   );
-  useRefetchAtVisitEnd(appointmentsQuery, appointmentsQuery.currentData?.items ?? []);
+  useRefetchAtVisitEnd(
+    appointmentsQuery,
+    appointmentsQuery.currentData?.items ?? [],
+  );
 
   return (
     <TabScreen title={t('navigation.tabs.MyVisit')}>

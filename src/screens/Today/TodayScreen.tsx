@@ -27,7 +27,12 @@ export function TodayScreen() {
   const todayQuery = useGetTodayQuery({ organisationId: organisation.id });
   const bookingSheet = useDisclosure();
   const today = todayQuery.currentData;
-  useRefetchAtVisitEnd(todayQuery, today?.nextAppointment ? [today.nextAppointment, ...today.laterAppointments] : []);
+  useRefetchAtVisitEnd(
+    todayQuery,
+    today?.nextAppointment
+      ? [today.nextAppointment, ...today.laterAppointments]
+      : [],
+  );
 
   return (
     <TabScreen title={t('navigation.tabs.Today')}>

@@ -97,7 +97,13 @@ export async function removeMember(
 
   if (isLeaving) {
     await publishChange(context, {
-      resources: ['members', 'account', 'notifications', 'appointments', 'availability'],
+      resources: [
+        'members',
+        'account',
+        'notifications',
+        'appointments',
+        'availability',
+      ],
       recordId: userId,
     });
   } else {

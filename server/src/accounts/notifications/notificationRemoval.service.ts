@@ -4,18 +4,31 @@ import { sql, type Sql } from '../../db/query.js';
 import * as repository from './notifications.repository.js';
 
 /** Also refreshes the inboxes and unread counts of their users. */
-async function deleteNotifications(context: Context, condition: Sql): Promise<void> {
+async function deleteNotifications(
+  context: Context,
+  condition: Sql,
+): Promise<void> {
   const userIds = await repository.deleteNotifications(context.db, condition);
   await publishChange(context, { resources: ['notifications'], userIds });
 }
 
-export function deleteRecordNotifications(context: Context, recordIds: string[]): Promise<void> {
+export function deleteRecordNotifications(
+  context: Context,
+  recordIds: string[],
+): Promise<void> {
   return deleteNotifications(context, sql`record_id = ANY(${recordIds})`);
 }
 
 /** Deletes the notifications that concern any record, patient or organisation whose id `recordIdQuery` selects. */
-export async function deleteSelectedRecordNotifications(context: Context, recordIdQuery: Sql): Promise<void> {
-  for (const column of [sql`record_id`, sql`patient_id`, sql`named_organisation_id`]) {
+export async function deleteSelectedRecordNotifications(
+  context: Context,
+  recordIdQuery: Sql,
+): Promise<void> {
+  for (const column of [
+    sql`record_id`,
+    sql`patient_id`,
+    sql`named_organisation_id`,
+  ]) {
     await deleteNotifications(context, sql`${column} IN (${recordIdQuery})`);
   }
 }
@@ -24,7 +37,11 @@ export async function deleteSelectedRecordNotifications(context: Context, record
  * Deletes the notifications that `userId` received through a link to one of `patientIds`, but not
  * those received as a member.
  */
-export function deleteLinkNotifications(context: Context, userId: string, patientIds: string[]): Promise<void> {
+export function deleteLinkNotifications(
+  context: Context,
+  userId: string,
+  patientIds: string[],
+): Promise<void> {
   return deleteNotifications(
     context,
     sql`user_id = ${userId} AND patient_id = ANY(${patientIds}) AND organisation_id IS NULL`,
@@ -32,6 +49,9 @@ export function deleteLinkNotifications(context: Context, userId: string, patien
 }
 
 /** Deletes the notifications that users received as members of the organisation. */
-export function deleteMemberNotifications(context: Context, organisationId: string): Promise<void> {
+export function deleteMemberNotifications(
+  context: Context,
+  organisationId: string,
+): Promise<void> {
   return deleteNotifications(context, sql`organisation_id = ${organisationId}`);
 }

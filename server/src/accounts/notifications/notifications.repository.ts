@@ -125,6 +125,12 @@ export async function deleteNotificationsBefore(
 }
 
 /** Returns the user id of each deleted notification. */
-export function deleteNotifications(db: Database, condition: Sql): Promise<string[]> {
-  return queryColumn(db, sql`DELETE FROM notifications WHERE ${condition} RETURNING user_id`);
+export function deleteNotifications(
+  db: Database,
+  condition: Sql,
+): Promise<string[]> {
+  return queryColumn(
+    db,
+    sql`DELETE FROM notifications WHERE ${condition} RETURNING user_id`,
+  );
 }

@@ -96,7 +96,8 @@ export const newOrderSchema = z.object({
     ),
   note: createTextSchema(1000).optional(),
   cartKey: cartKeySchema.optional().meta({
-    description: 'Chosen by the client. When the clinic already has an order with this key, of any age, that order is returned and none is placed.',
+    description:
+      'Chosen by the client. When the clinic already has an order with this key, of any age, that order is returned and none is placed.',
   }),
 });
 

@@ -92,7 +92,8 @@ export async function createOrder(
 ): Promise<Order> {
   const { db, now, organisation } = context;
   const { cartKey } = input;
-  const placedOrder = cartKey && (await repository.findCartOrder(db, organisation, cartKey));
+  const placedOrder =
+    cartKey && (await repository.findCartOrder(db, organisation, cartKey));
   if (placedOrder) {
     return placedOrder;
   }

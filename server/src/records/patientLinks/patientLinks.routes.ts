@@ -92,7 +92,9 @@ export const patientLinkRoutes = [
     managesTransaction: true,
     async handle(context, { body, runWrite }) {
       await recordLinkAttempt(context, body);
-      const link = await runWrite(transaction => redeemLinkCode(transaction, body));
+      const link = await runWrite(transaction =>
+        redeemLinkCode(transaction, body),
+      );
       return patientLinkSchema.parse(link);
     },
   }),

@@ -1,7 +1,11 @@
 // An observer is a user with every screen of one workspace open.
 import { addTestMember, createTestClinic } from '../../support/accounts.js';
 import { isOrganisationOperation } from '../../support/operations.js';
-import { createTestDependant, createTestRequest, linkGuardian } from '../../support/patientView.js';
+import {
+  createTestDependant,
+  createTestRequest,
+  linkGuardian,
+} from '../../support/patientView.js';
 import { getPermissionRule } from '../../isolation/support/permissionTable.js';
 import { createRecord } from '../../isolation/support/tenantRecords.js';
 
@@ -9,7 +13,9 @@ import { createRecord } from '../../isolation/support/tenantRecords.js';
 async function createGuardian({ clinic, user }) {
   const guardian = await linkGuardian(clinic, { id: clinic.ids.patient });
   const { id: patientLink, dependantId } = guardian.link;
-  const request = await createTestRequest(guardian, clinic, { dependantId: (await createTestDependant(guardian)).id });
+  const request = await createTestRequest(guardian, clinic, {
+    dependantId: (await createTestDependant(guardian)).id,
+  });
   Object.assign(clinic.ids, { link: patientLink, bookingRequest: request.id });
   const ids = {
     ...user.ids,

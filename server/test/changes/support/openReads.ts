@@ -30,7 +30,8 @@ const EXEMPT_READS = {
   getOrganisationExportSummary: 'It counts the rows of every table, on demand.',
   getMyExportSummary: 'It counts the rows of every table, on demand.',
   getPagePreviewLink: 'It signs a new link on each call.',
-  getPatientDirectory: 'Its cursor differs on each call. listPatients has the same rows.',
+  getPatientDirectory:
+    'Its cursor differs on each call. listPatients has the same rows.',
   pollNotifications: 'It is the feed.',
 };
 
@@ -79,12 +80,15 @@ async function isStale({ request, text }, refreshedResources) {
   }
   const response = await sendRequest(request);
   // The refreshed account lacks the membership, so the app closes that workspace.
-  const isClosed = response.status === 403 && refreshedResources.includes('account');
+  const isClosed =
+    response.status === 403 && refreshedResources.includes('account');
   return !isClosed && response.text !== text;
 }
 
 async function listStaleReads({ name, reads }, refreshedResources) {
-  const results = await Promise.all(reads.map(read => isStale(read, refreshedResources)));
+  const results = await Promise.all(
+    reads.map(read => isStale(read, refreshedResources)),
+  );
   return reads
     .filter((_, index) => results[index])
     .map(({ request }) => `${name} ${request.operation.operationId}`);

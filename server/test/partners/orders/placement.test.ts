@@ -175,6 +175,8 @@ describe('a cartKey', () => {
   it("does not match another clinic's order", async () => {
     await postCart(await createTestClinic());
 
-    expect(await readBody(postCart(clinic))).toMatchObject({ clinicId: clinic.id });
+    expect(await readBody(postCart(clinic))).toMatchObject({
+      clinicId: clinic.id,
+    });
   });
 });
