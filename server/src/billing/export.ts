@@ -50,7 +50,7 @@ export function buildOrganisationExport({
   };
 }
 
-/** Holds what a link shows in the app: no drafts, void invoices or refund reasons. */
+/** Exports the data that a linked user can read in the app: no drafts, void invoices or refund reasons. */
 export function buildUserExport(userId: string): ExportPart {
   const isVisibleInvoice = sql`${buildLinkedCondition(userId)} AND status NOT IN ('draft', 'void')`;
   return {

@@ -7,7 +7,7 @@ import { getResourceDefinition, type Resource } from './resources.js';
 import { sendPush } from './sendPush.js';
 
 export interface Change {
-  /** The first one's audience finds the recipients. Each recipient gets those that it may read. */
+  /** The first resource's audience selects the recipients. Each recipient gets the resources that it may read. */
   resources: Resource[];
   /** The id that the first resource's audience takes. */
   recordId?: string;

@@ -1,6 +1,6 @@
 export const PUSH_PAYLOADS = ['inbox_changed', 'data_changed'] as const;
 
-/** Names what changed and holds no data: the woken long poll reads the database. */
+/** The type of a change. A push has no payload, because the long poll reads the database. */
 export type PushPayload = (typeof PUSH_PAYLOADS)[number];
 
 export type PushListener = (payload: PushPayload) => void;

@@ -86,7 +86,7 @@ function coalesceRows(rows: ChangeRow[]): ResourceChange[] {
   });
 }
 
-/** Returns what has changed for the user since `cursor`. */
+/** Returns the user's changes since `cursor`. */
 export async function readChanges(
   { db, now, userId }: UserContext,
   cursor: ChangeCursor | undefined,

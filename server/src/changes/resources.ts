@@ -25,9 +25,12 @@ import {
 interface ResourceDefinition {
   /** The recipients that may read the resource. */
   readers: Relation[];
-  /** What a member needs to read it; `records.read` by default. */
+  /** The permission that a member needs to read the resource; `records.read` by default. */
   permission?: Permission;
-  /** Finds a record's recipients by its id. Without it, only the writer's organisation or account is one. */
+  /**
+   * Selects a record's recipients by its id. Without an audience, the only recipient is the writer's
+   * organisation or account.
+   */
   audience?: Audience;
 }
 

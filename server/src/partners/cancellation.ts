@@ -1,4 +1,4 @@
-// Cancels what a deleted organisation had open with other organisations.
+// Cancels the open records that a deleted organisation shares with other organisations.
 import { notifyMembers, type Organisation } from '../accounts/index.js';
 import { publishChange } from '../changes/publishChange.js';
 import type { Context } from '../context.js';
@@ -62,7 +62,7 @@ async function cancelGroupBuys(
   }
 }
 
-/** A reached group buy stays reached, because the other clinics count on its price. */
+/** A reached group buy keeps its status, because the other clinics depend on its price. */
 async function leaveGroupBuys(
   context: Context,
   { id, name }: Organisation,

@@ -42,7 +42,7 @@ export async function eraseOrganisation(
       WHERE lab_cases.id = case_id AND provider_org_id = ${id} AND author_org_id = ${id}`,
     sql`DELETE FROM lab_case_counters WHERE organisation_id = ${id}`,
     sql`DELETE FROM price_comparisons WHERE clinic_id = ${id}`,
-    // What a party typed on an order can name a patient.
+    // The free text of an order can contain a patient's name.
     sql`UPDATE orders SET note = '' WHERE clinic_id = ${id}`,
     sql`
       UPDATE orders SET cancellation_reason = NULL

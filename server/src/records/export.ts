@@ -48,7 +48,7 @@ export function buildOrganisationExport({
   };
 }
 
-/** Holds what a link shows in the app. */
+/** Exports the data that a linked user can read in the app. */
 export function buildUserExport(userId: string): ExportPart {
   const isLinked = buildLinkedCondition(userId);
   return {

@@ -19,7 +19,7 @@ export async function cancelOpenRecords(
     recordId: id,
     params: { name },
   });
-  // Unlike appointment_cancelled, this code does not lead to the appointment, which is hidden.
+  // Unlike appointment_cancelled, this code does not link to the appointment, which is hidden.
   await notifyViewers(
     context,
     await cancelFutureAppointments(db, id, now),

@@ -49,7 +49,7 @@ export function buildOrganisationExport({
   };
 }
 
-/** Holds what a patient sees in the app, and therefore no visit notes. */
+/** Exports the data that a patient can read in the app, which excludes visit notes. */
 export function buildUserExport(userId: string): ExportPart {
   return {
     tables: {

@@ -24,7 +24,7 @@ function publishTestChange(context, resource, recordId = undefined) {
   });
 }
 
-it('answers a waiting poll when a write commits', async () => {
+it('completes a pending poll when a write commits', async () => {
   const poll = await startLongPoll(clinic.user, { changeCursor });
 
   const patient = await createTestPatient(clinic);
@@ -66,7 +66,7 @@ it('reports a change whose instance ended before it sent the push', async () => 
   expect(changes).toEqual([{ resource: 'expenses', ids: null }]);
 });
 
-it('reports nothing of a write that fails', async () => {
+it('reports no change for a write that fails', async () => {
   await clinic.patch(`/patients/${randomUUID()}`, { name: 'Omar Saleh' });
 
   expect(await readChangeBatch(clinic.user, changeCursor)).toMatchObject({

@@ -21,7 +21,7 @@ import { applyFeed, openReads, readOperations } from './support/openReads.js';
 
 /** By operationId, the reads that a write may leave stale. */
 const ACCEPTED_STALE_READS = {
-  // A plan item gets the id of the draft, of which a patient is not told.
+  // A plan item gets the id of the draft invoice, and the feed does not report drafts to patients.
   createInvoice: ['guardian listMyPlanItems'],
   // Past orders lose the productId. Only Order again uses it, and the cart checks the catalogue.
   deleteProduct: ['clinic listOrders', 'clinic getOrder'],

@@ -183,7 +183,7 @@ describe('the other party', () => {
     ).toHaveProperty('groupBuys');
   });
 
-  it("receives a job's ending of a group buy", async () => {
+  it('receives a change when a job ends a group buy', async () => {
     const store = await createTestStore();
     const groupBuy = await createTestGroupBuy(
       store,

@@ -8,7 +8,7 @@ import {
   type LedgerInvoice,
 } from './ledger.js';
 
-/** Lowering the lines uses up the write-offs first, the latest before the others. */
+/** A decrease of the lines first reduces the write-offs, latest first. */
 export function changeInvoiceAmounts(
   ledger: Ledger,
   invoiceId: string,

@@ -38,7 +38,7 @@ export interface LedgerWriteOff {
   amount: Big;
   reason: string;
   writtenOffAt: string;
-  /** What it took from each instalment. Its removal gives that back. */
+  /** The amount that the write-off subtracted from each instalment. Deleting the write-off restores these amounts. */
   instalmentReductions: InstalmentSchedule;
   version: number;
 }

@@ -24,7 +24,7 @@ export type NewLedgerPayment = Omit<
   'heldAmount' | 'allocations'
 >;
 
-/** The most that a payment gives to one invoice. */
+/** The maximum amount of a payment to allocate to one invoice. */
 export type PaymentTarget = Pick<Allocation, 'invoiceId' | 'amount'>;
 
 /** Covers `targets` in their order. The rest is credit, unless the payment is a deposit. */

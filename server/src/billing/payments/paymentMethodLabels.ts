@@ -1,7 +1,7 @@
 import type { Locale } from '../../shared/schemas.js';
 import type { Payment } from '../invoices/invoices.schemas.js';
 
-/** For the documents that the server writes. */
+/** The labels in PDFs and workbooks. */
 export const PAYMENT_METHOD_LABELS: Record<
   Locale,
   Record<Payment['method'], string>

@@ -12,7 +12,7 @@ import type {
 import { getGroupBuy, lockActiveGroupBuy } from './groupBuys.service.js';
 import * as repository from './joins.repository.js';
 
-/** A reached group buy must stay at its minimum, because the other clinics count on it. */
+/** The quantity of a reached group buy must not fall below its minimum, because the other clinics depend on it. */
 function assertJoinChangeable({ status }: GroupBuy): void {
   if (status !== 'open') {
     throw new ConflictError(

@@ -12,7 +12,7 @@ export async function getLabCase(
   return requireFound(await findLabCase(db, organisation, id, now), 'lab case');
 }
 
-/** Every write to a case, its comments or its files starts here. */
+/** Every write to a case, its comments or its files takes this lock first. */
 export async function lockLabCase(
   context: MemberContext,
   id: string,

@@ -117,7 +117,7 @@ export async function deleteLabCase(db: Database, id: string): Promise<void> {
   await executeStatement(db, sql`DELETE FROM lab_cases WHERE id = ${id}`);
 }
 
-/** Clears the typed fields of the patient's cases, and returns the ids of those cases. */
+/** Clears the free-text fields of the patient's cases, and returns the ids of those cases. */
 export function clearFreeText(
   db: Database,
   patientId: string,

@@ -207,7 +207,7 @@ export type LabCaseChanges = z.output<typeof labCaseChangesSchema>;
 export type CommentInput = z.output<typeof commentInputSchema>;
 export type LabCaseQuery = z.output<typeof labCaseQuerySchema>;
 
-/** What the clinic asks for. */
+/** The fields of a case that the clinic prescribes. */
 export type Prescription = Pick<
   LabCase,
   | 'workType'

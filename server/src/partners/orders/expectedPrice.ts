@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { ConflictError } from '../../http/errors.js';
 
-/** Throws a 409 when the clinic saw another price than the one it would be charged. */
+/** Throws a 409 when the price that the clinic expects differs from the current price. */
 export function assertExpectedPrice(
   name: string,
   unitPrice: string,

@@ -85,7 +85,7 @@ export async function getOrder(
   );
 }
 
-/** Takes no stock: the store may restock before it confirms. */
+/** Does not decrement the stock, because the store may restock before it confirms. */
 export async function createOrder(
   context: MemberContext,
   input: NewOrder,

@@ -58,7 +58,7 @@ async function lockPriceRequest(
 ): Promise<PriceRequest> {
   const { fromClinicId, comparisonId } = await getPriceRequest(context, id);
   await lockComparison(context.db, fromClinicId, comparisonId);
-  // Read again, to see what the previous holder of the lock wrote.
+  // Reads the row again, because the previous holder of the lock may have changed it.
   return getPriceRequest(context, id);
 }
 

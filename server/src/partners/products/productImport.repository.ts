@@ -49,13 +49,13 @@ export async function lockProductsBySku(
   );
 }
 
-/** An absent value leaves the product's as it is. */
+/** An undefined field leaves that of the product unchanged. */
 export async function updateProducts(
   db: Database,
   storeId: string,
   changes: ListedChanges[],
 ): Promise<void> {
-  // Bounds the join while the statistics do not yet know of a large catalogue.
+  // Bounds the join when the planner's statistics predate a large import.
   const skus = changes.map(({ sku }) => sku);
   await executeStatement(
     db,

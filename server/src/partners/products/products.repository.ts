@@ -139,7 +139,7 @@ export function updateProduct(
   );
 }
 
-/** A negative `qty` takes stock. Call `lockProducts` first when there are several changes. */
+/** A negative `qty` decrements the stock. Call `lockProducts` first when there are several changes. */
 export async function addToStock(
   db: Database,
   changes: { productId: string | null; qty: number }[],

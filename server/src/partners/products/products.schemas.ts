@@ -30,7 +30,7 @@ export const productSchema = z
   })
   .meta({ id: 'Product' });
 
-/** A product as a clinic sees it. The stock count stays with the store. */
+/** The fields of a product that a clinic can read, which exclude the stock count. */
 export const catalogueProductSchema = productSchema
   .omit({ stock: true, lowStockThreshold: true })
   .extend({ isInStock: z.boolean() })

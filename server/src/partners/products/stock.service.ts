@@ -13,7 +13,7 @@ function listProductIds(lines: StockLine[]): string[] {
   return lines.flatMap(line => line.productId ?? []);
 }
 
-/** Takes the stock of every line, or throws a 409 that names the first line without enough. */
+/** Decrements the stock for every line, or throws a 409 that names the first line with insufficient stock. */
 export async function takeStock(
   { db }: Context,
   storeId: string,

@@ -23,7 +23,7 @@ export const newDependantSchema = z.object({
 
 export const dependantChangesSchema = newDependantSchema.partial();
 
-/** Whom a record of the patient view is for. Both fields are null for the user. */
+/** The dependant to whom a record belongs. Both fields are null when it belongs to the user. */
 export const familyMemberSchema = z.object({
   dependantId: idSchema.nullable(),
   dependantName: z.string().nullable(),

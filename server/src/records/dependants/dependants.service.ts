@@ -20,7 +20,7 @@ import type {
 } from './dependants.schemas.js';
 
 const MAX_DEPENDANT_COUNT = 20;
-// Users have no time zone, so a date is in the future only until it starts somewhere.
+// Users have no time zone, so a birth date is compared with the current date in the earliest one.
 const EARLIEST_TIME_ZONE = 'UTC+14';
 
 function assertBirthDate(birthDate: string | undefined, now: Date): void {

@@ -114,7 +114,7 @@ export async function updateHealthFile(
   return getHealthFile(context, patient);
 }
 
-/** Leaves the version as it is: an attachment cannot overwrite anyone's edit. */
+/** Does not increment the version, because an attachment cannot overwrite a concurrent edit. */
 export async function attachFileToHealthFile(
   context: UserContext,
   patient: PatientKey,

@@ -26,7 +26,7 @@ function generateCode(): string {
   ).join('');
 }
 
-/** Folds the characters that look alike: O and 0; I, l and 1; B and 8. */
+/** Normalises the visually ambiguous characters: O and 0; I, l and 1; B and 8. */
 function normalizeCode(text: string): string {
   return normalizeDigits(text)
     .toUpperCase()

@@ -10,7 +10,7 @@ import {
 } from '../../shared/schemas.js';
 import { familyMemberSchema } from '../dependants/dependants.schemas.js';
 
-/** What the patient view shows of a clinic, whether or not it is published. */
+/** The fields of a clinic that its patients can read, whether or not it is published. */
 export const patientClinicSchema = organisationSchema
   .pick({
     id: true,

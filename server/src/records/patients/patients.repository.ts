@@ -18,7 +18,10 @@ import type {
 
 export const PATIENT_COLUMNS = sql`id, clinic_id, name, phone, birth_date, file_number, archived`;
 
-/** A namesake is a likely duplicate unless the birth date or, without a shared one, the phone differs. */
+/**
+ * A patient of the same name is a likely duplicate unless the birth dates differ or, when one is
+ * missing, the phone numbers differ.
+ */
 export function listLikelyDuplicates(
   db: Database,
   clinicId: string,

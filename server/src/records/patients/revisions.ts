@@ -27,7 +27,7 @@ export interface NewRevision {
   updatedByUserId: string;
 }
 
-/** Throws a 409 unless the current version was edited. The caller holds the record's lock. */
+/** Throws a 409 unless the edit is based on the current version. The caller holds the record's lock. */
 export function createNextRevision(
   { now, userId }: UserContext,
   currentVersion: number,

@@ -19,7 +19,7 @@ import type {
   PlanItemValues,
 } from './plans.schemas.js';
 
-// A plan is returned whole, because the tooth chart shows all of it.
+// A plan is not paginated, because the tooth chart shows all of its items.
 const MAX_ITEM_COUNT = 500;
 
 function parseItemValues(

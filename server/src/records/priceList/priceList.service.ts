@@ -13,7 +13,7 @@ import type {
   PriceListItemChanges,
 } from './priceList.schemas.js';
 
-// The list is returned whole, so that the app can suggest procedures as the user types.
+// The list is not paginated, so that the app can suggest procedures as the user types.
 const MAX_ITEM_COUNT = 1000;
 
 async function parseItemValues(

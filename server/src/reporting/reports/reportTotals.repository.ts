@@ -36,7 +36,7 @@ export function listIncomeByDentist(
   clinicId: string,
   range: TimeRange,
 ): Promise<DentistIncome[]> {
-  // A subquery per payment, because the planner can answer a join by hashing every invoice in the table.
+  // Uses a subquery per payment, because the plan for a join can hash every invoice in the table.
   return queryRows(
     db,
     sql`

@@ -70,7 +70,7 @@ function applyChanges(
   return next;
 }
 
-/** Returns undefined for a change that patients need not hear of, such as a correction of the past. */
+/** Returns undefined for a change that needs no notification, such as an edit of a past appointment. */
 function getViewerNotificationCode(
   previous: Appointment,
   next: Appointment,

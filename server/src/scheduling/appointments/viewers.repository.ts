@@ -5,7 +5,7 @@ import {
   type Database,
 } from '../../db/query.js';
 
-/** A user who follows an appointment, with what their notifications may show of it. */
+/** A user who follows an appointment, with the fields that their notifications may contain. */
 interface AppointmentViewer {
   userId: string;
   appointmentId: string;

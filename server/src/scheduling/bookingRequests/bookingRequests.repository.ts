@@ -17,7 +17,7 @@ import type {
 } from './bookingRequests.schemas.js';
 import { buildCurrentStatus, buildPendingCondition } from './requestStatus.js';
 
-/** The fields that both sides see, from `requests` and `dependants`. */
+/** The fields that both the clinic and the requester can read, from `requests` and `dependants`. */
 export function buildCommonColumns(now: Date): Sql {
   return sql`
     requests.id, requests.clinic_id, requests.dependant_id, dependants.name AS dependant_name,
@@ -142,7 +142,7 @@ export interface ClosedRequest {
   clinicName: string;
 }
 
-/** With `userId`, only that user's requests. */
+/** With `userId`, expires only that user's requests. */
 export function expireOverdueRequests(
   db: Database,
   now: Date,

@@ -75,7 +75,7 @@ function getRequestFamilyMember({
   return { userId: requesterUserId, dependantId };
 }
 
-/** A new record holds only what the requester gave, so they are linked to it. */
+/** A new patient record contains only data from the requester, so the requester is linked to it. */
 async function bookNewPatient(
   context: MemberContext,
   request: StoredBookingRequest,
@@ -94,7 +94,10 @@ async function bookNewPatient(
   });
 }
 
-/** Anyone can type a name, so picking a record reveals one appointment and creates no link. */
+/**
+ * The requester's name is unverified, so selecting an existing record grants access to one appointment
+ * and creates no link.
+ */
 async function bookExistingPatient(
   context: MemberContext,
   request: StoredBookingRequest,

@@ -18,7 +18,7 @@ import type {
 
 interface FollowUpFilter extends FollowUpQuery {
   clinicId: string;
-  /** An earlier contact no longer counts. */
+  /** A contact before this instant is ignored. */
   contactedSince: Date;
 }
 
@@ -28,7 +28,7 @@ function selectAppointments(
   order: Sql,
 ): Sql {
   const isRecentContact = sql`kind = ${kind} AND contacted_at > ${contactedSince}`;
-  // Both look up the other table row by row, because a join can read every clinic's rows.
+  // Both queries use a correlated subquery, because a join can scan the rows of every clinic.
   if (status === 'contacted') {
     return sql`
       SELECT appointments.*, contacts.*

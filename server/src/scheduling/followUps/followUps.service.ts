@@ -12,7 +12,7 @@ import type {
 } from './followUps.schemas.js';
 
 const RECALL_INTERVAL = { months: 6 };
-// A recalled patient who has not booked after this long is due again.
+// A contacted patient who has not booked within this duration is due for a recall again.
 const CONTACT_VALIDITY_DAYS = 90;
 
 export function listFollowUps(

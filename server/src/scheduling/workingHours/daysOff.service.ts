@@ -10,7 +10,7 @@ import { getLocalDate } from '../../shared/time.js';
 import * as repository from './daysOff.repository.js';
 import type { DaysOff, DaysOffInput } from './workingHours.schemas.js';
 
-// Bounds the list, which is returned whole.
+// Bounds the list, which is not paginated.
 const MAX_UPCOMING_COUNT = 200;
 
 async function validateDaysOff(

@@ -72,7 +72,7 @@ describe('payments', () => {
     ]);
   });
 
-  it('date an instalment by the payment that completed it', async () => {
+  it("set an instalment's paidAt from the payment that completed it", async () => {
     await createTestPayment(clinic, invoice, { amount: '60' });
     clock.advanceTime({ hours: 1 });
     const { paidAt } = await createTestPayment(clinic, invoice, {
@@ -128,16 +128,13 @@ describe('a change to the total', () => {
     ['350', ['100.00', '100.00', '150.00']],
     ['170', ['100.00', '70.00']],
     ['0', []],
-  ])(
-    'to %s is absorbed by the last instalments',
-    async (total, expectedAmounts) => {
-      await correctTotal(total);
+  ])('to %s adjusts the last instalments', async (total, expectedAmounts) => {
+    await correctTotal(total);
 
-      expect(await listInstalmentValues('amount')).toEqual(expectedAmounts);
-    },
-  );
+    expect(await listInstalmentValues('amount')).toEqual(expectedAmounts);
+  });
 
-  it('can come with its own schedule', async () => {
+  it('can include a new schedule', async () => {
     await correctTotal('400', { instalments: buildSchedule(['200', '200']) });
 
     expect(await listInstalmentValues('amount')).toEqual(['200.00', '200.00']);
@@ -171,7 +168,7 @@ describe('the due list', () => {
     expect(await listDueDates({ status })).toEqual(expectedDates);
   });
 
-  it('starts with what is left of the oldest unpaid instalment', async () => {
+  it('starts with the amount due of the oldest unpaid instalment', async () => {
     await createTestPayment(clinic, invoice, { amount: '130' });
 
     const { items } = await readBody(clinic.get('/instalments'));

@@ -51,7 +51,7 @@ it('lists payments and refunds', async () => {
   );
 });
 
-it('lists instalments with what is left of each', async () => {
+it('lists instalments with the amount due of each', async () => {
   const invoice = await createInvoiceWithPayment(clinic, {
     total: '300',
     paid: '130',

@@ -51,14 +51,14 @@ describe('a correction', () => {
     expect(countStatuses(responses)).toEqual({ 200: 1, 409: 1 });
   });
 
-  it('does not overwrite the write-off that a refund added meanwhile', async () => {
+  it('does not overwrite the write-off of a concurrent refund', async () => {
     const invoice = await createInvoiceWithPayment(clinic);
     await createTestRefund(clinic, invoice);
 
     expect((await correctInvoice(invoice)).body.code).toBe('stale_version');
   });
 
-  it('returns 409 after a payment that arrived meanwhile', async () => {
+  it('returns 409 after a concurrent payment', async () => {
     const invoice = await createIssuedInvoice(clinic);
     await createTestPayment(clinic, invoice);
 

@@ -73,7 +73,7 @@ describe('amounts', () => {
 });
 
 describe('numbers', () => {
-  it('has no gaps after simultaneous issues', async () => {
+  it('has no gaps after concurrent issues', async () => {
     const invoices = await sendConcurrently(9, () =>
       createIssuedInvoice(clinic),
     );
@@ -83,7 +83,7 @@ describe('numbers', () => {
     ]);
   });
 
-  it('gives no number to a deleted draft', async () => {
+  it('assigns no number to a deleted draft', async () => {
     const draft = await createDraftInvoice(clinic);
     await clinic.delete(`/invoices/${draft.id}`);
 
@@ -105,18 +105,21 @@ describe('status', () => {
   it.each([
     ['300', 'issued'],
     ['0', 'paid'],
-  ])('makes an issued invoice of %s %s', async (total, expectedStatus) => {
-    expect((await createIssuedInvoice(clinic, { total })).status).toBe(
-      expectedStatus,
-    );
-  });
+  ])(
+    'gives an issued invoice of %s the status %s',
+    async (total, expectedStatus) => {
+      expect((await createIssuedInvoice(clinic, { total })).status).toBe(
+        expectedStatus,
+      );
+    },
+  );
 
   it.each([
     ['100', 'partly_paid'],
     ['300', 'paid'],
     ['350', 'paid'],
   ])(
-    'makes an invoice of 300 with a payment of %s %s',
+    'gives an invoice of 300 with a payment of %s the status %s',
     async (amount, expectedStatus) => {
       const invoice = await createIssuedInvoice(clinic, { total: '300' });
 

@@ -26,7 +26,7 @@ beforeEach(async () => {
   invoiceFields = { patientId: patient.id, lines: [line] };
 });
 
-it('bills a plan item once when several invoices are created at once', async () => {
+it('bills a plan item once when several invoices are created concurrently', async () => {
   const responses = await sendConcurrently(4, () =>
     postInvoice(clinic, invoiceFields),
   );

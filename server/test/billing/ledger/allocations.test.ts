@@ -132,7 +132,7 @@ it('allocates credit to an invoice when it is issued', async () => {
   });
 });
 
-it('returns 409 to the second of two payments that saw the same invoice', async () => {
+it('returns 409 to the second of two payments with the same invoice version', async () => {
   const { id, version } = await issueInvoice('300');
 
   const responses = await sendConcurrently(2, () =>
@@ -156,7 +156,7 @@ describe("a January deposit, and March's invoice", () => {
     invoice = await issueInvoice('14000');
   });
 
-  it('stay apart until the deposit is applied', async () => {
+  it('have no allocation until the deposit is applied', async () => {
     expect(await getPatientAccount(clinic, patientId)).toMatchObject({
       amountDue: '14000.00',
       deposit: '5000.00',
@@ -179,7 +179,7 @@ describe("a January deposit, and March's invoice", () => {
     expect((await getMonthlyReport(clinic, '2027-03')).income).toBe('0.00');
   });
 
-  it('give 422 for an application above the deposit', async () => {
+  it('return 422 for an application above the deposit', async () => {
     const response = await clinic.post(
       `/invoices/${invoice.id}/apply-deposit`,
       { amount: '5001' },

@@ -113,7 +113,7 @@ describe('a payment on an appointment', () => {
     expect((await clinic.get('/invoices')).body.items).toEqual([]);
   });
 
-  it('bills the appointment once when two people take payment at once', async () => {
+  it('bills the appointment once when two people take payment concurrently', async () => {
     const responses = await sendConcurrently(2, () => takePayment());
 
     expect(countStatuses(responses)).toEqual({ 201: 1, 409: 1 });

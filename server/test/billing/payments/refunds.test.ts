@@ -57,15 +57,18 @@ describe('a new refund', () => {
   it.each([
     ['30', '0.00'],
     ['80', '30.00'],
-  ])('of %s uses up a credit of 50 first', async (amount, expectedWriteOff) => {
-    await createTestPayment(clinic, invoice, { amount: '50' });
+  ])(
+    'of %s is deducted from a credit of 50 first',
+    async (amount, expectedWriteOff) => {
+      await createTestPayment(clinic, invoice, { amount: '50' });
 
-    await createTestRefund(clinic, invoice, { amount });
+      await createTestRefund(clinic, invoice, { amount });
 
-    expect((await getInvoice(clinic, invoice)).writeOffTotal).toBe(
-      expectedWriteOff,
-    );
-  });
+      expect((await getInvoice(clinic, invoice)).writeOffTotal).toBe(
+        expectedWriteOff,
+      );
+    },
+  );
 
   it('leaves the total of a void invoice unchanged', async () => {
     await clinic.post(`/invoices/${invoice.id}/void`);
@@ -96,7 +99,7 @@ describe('a new refund', () => {
     ]);
   });
 
-  it('cannot exceed the payments together with simultaneous refunds', async () => {
+  it('cannot exceed the payments together with concurrent refunds', async () => {
     const responses = await sendConcurrently(5, () =>
       postRefund(clinic, invoice, { amount: '100' }),
     );
@@ -145,7 +148,7 @@ describe('a mistyped refund', () => {
     expect((await getInvoice(clinic, invoice)).writeOffTotal).toBe('100.00');
   });
 
-  it('takes its write-off with it when deleted', async () => {
+  it('is deleted together with its write-off', async () => {
     await clinic.delete(refundPath);
 
     expect(await getInvoice(clinic, invoice)).toMatchObject({

@@ -38,7 +38,7 @@ describe('three instalments of 100, the first paid', () => {
     return instalments.map(({ amount, amountDue }) => [amount, amountDue]);
   }
 
-  it('lose a refund that is not owed from the paid instalment', async () => {
+  it("have a refund's write-off deducted from the paid instalment", async () => {
     await createTestRefund(clinic, invoice, { amount: '30' });
 
     expect(await listInstalments()).toEqual([
@@ -57,7 +57,7 @@ describe('three instalments of 100, the first paid', () => {
     expect(await listInstalments()).toEqual(expectedInstalments);
   });
 
-  it('lose any other write-off from the last instalments', async () => {
+  it('have any other write-off deducted from the last instalments', async () => {
     await postWriteOff(clinic, invoice, '130');
 
     expect(await listInstalments()).toEqual([
@@ -75,7 +75,7 @@ describe('three instalments of 100, the first paid', () => {
     expect(await listInstalments()).toEqual(expectedInstalments);
   });
 
-  it('give 422 for a write-off above the amount due', async () => {
+  it('return 422 for a write-off above the amount due', async () => {
     const response = await postWriteOff(clinic, invoice, '200.01');
 
     expect(response.body.errors).toEqual([
@@ -84,7 +84,7 @@ describe('three instalments of 100, the first paid', () => {
   });
 });
 
-it("uses up a refund's write-off when the refunded line is removed", async () => {
+it("reduces a refund's write-off when the refunded line is removed", async () => {
   const crown = { description: 'Crown', qty: 1, unitPrice: '200' };
   const filling = { description: 'Filling', qty: 1, unitPrice: '100' };
   const invoice = await createIssuedInvoice(clinic, {

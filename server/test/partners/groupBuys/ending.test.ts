@@ -110,7 +110,7 @@ it('leaves a group buy open when the job runs before its deadline', async () => 
   expect(await getGroupBuy(store, groupBuy)).toMatchObject({ status: 'open' });
 });
 
-it('tells the store of the orders that the deadline created', async () => {
+it('notifies the store of the orders created at the deadline', async () => {
   await reachMinimum();
 
   await runExpiryJobAtDeadline();

@@ -90,11 +90,14 @@ describe('an open group buy that a clinic joined with 6 of 10', () => {
   it.each([
     [3, 'open'],
     [4, 'reached'],
-  ])('after a second join of %i is %s', async (qty, expectedStatus) => {
-    const { status } = await joinGroupBuy(otherClinic, groupBuy, qty);
+  ])(
+    'after a second join of %i has the status %s',
+    async (qty, expectedStatus) => {
+      const { status } = await joinGroupBuy(otherClinic, groupBuy, qty);
 
-    expect(status).toBe(expectedStatus);
-  });
+      expect(status).toBe(expectedStatus);
+    },
+  );
 
   it("replaces the clinic's quantity when it joins again", async () => {
     expect(await joinGroupBuy(clinic, groupBuy, 7)).toMatchObject({

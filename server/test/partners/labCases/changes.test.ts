@@ -67,7 +67,7 @@ describe('moving a case', () => {
     },
   );
 
-  it('accepts one of 20 simultaneous moves', async () => {
+  it('accepts one of 20 concurrent moves', async () => {
     const responses = await sendConcurrently(20, () =>
       lab.patch(casePath, { status: 'in_work' }),
     );
@@ -183,7 +183,7 @@ describe('withdrawing a case', () => {
     expect(response.body.code).toBe('case_started');
   });
 
-  it('cannot succeed together with a simultaneous start of work', async () => {
+  it('cannot succeed together with a concurrent start of work', async () => {
     const responses = await Promise.all([
       clinic.delete(casePath),
       lab.patch(casePath, { status: 'in_work' }),

@@ -25,7 +25,7 @@ function createComment(member, body = { text: 'Which shade?' }) {
   return readBody(member.post(`${casePath}/comments`, body));
 }
 
-it('lists the comments of both sides in order', async () => {
+it('lists the comments of both parties in order', async () => {
   await createComment(lab);
   await createComment(clinic, { text: 'A2.' });
 
@@ -37,13 +37,13 @@ it('lists the comments of both sides in order', async () => {
   ]);
 });
 
-it('notifies the other side', async () => {
+it('notifies the other party', async () => {
   await createComment(lab);
 
   expect(await listNotificationCodes(clinic.user)).toEqual(['case_commented']);
 });
 
-it("serves a comment's attachment to the other side", async () => {
+it("serves a comment's attachment to the other party", async () => {
   const file = await uploadTestFile(lab, {
     name: 'design.pdf',
     content: PDF_CONTENT,
@@ -89,7 +89,7 @@ it('deletes a comment with its files', async () => {
 });
 
 it.each(['patch', 'delete'])(
-  "returns 403 for a %s of the other side's comment",
+  "returns 403 for a %s of the other party's comment",
   async method => {
     const comment = await createComment(lab);
 

@@ -48,7 +48,7 @@ describe('a new case', () => {
     expect(await listNotificationCodes(lab.user)).toEqual(['case_received']);
   });
 
-  it('takes the next number of the lab when clinics send at once', async () => {
+  it("gets the lab's next number when clinics send concurrently", async () => {
     const clinics = [clinic, await createTestClinic()];
 
     const cases = await sendConcurrently(4, index =>
@@ -60,7 +60,7 @@ describe('a new case', () => {
     ]);
   });
 
-  it('stores teeth sorted and without repeats', async () => {
+  it('stores teeth sorted and without duplicates', async () => {
     const labCase = await createTestLabCase(clinic, lab, {
       teeth: [21, 11, 21],
     });
@@ -115,7 +115,7 @@ describe('a new case', () => {
   it.each([
     ['dentist', 201],
     ['staff', 403],
-  ])('answers the role %s with %i', async (role, expectedStatus) => {
+  ])('responds to the role %s with %i', async (role, expectedStatus) => {
     const patient = await createTestPatient(clinic);
 
     const response = await postLabCase(await addTestMember(clinic, role), lab, {

@@ -122,7 +122,7 @@ describe('monthly totals', () => {
     ]);
   });
 
-  it('leave out a priced case that is not delivered', async () => {
+  it('omit a priced case that is not delivered', async () => {
     const labCase = await createTestLabCase(clinic, lab);
     await readBody(lab.patch(`/lab-cases/${labCase.id}`, { price: '900' }));
 
@@ -159,7 +159,7 @@ describe('monthly totals', () => {
     ]);
   });
 
-  it("lead to the cases of an external provider's total", async () => {
+  it('can be used to filter the cases of an external provider', async () => {
     const externalCase = await createExternalLabCase(clinic);
     await deliverCase(clinic, externalCase, '300');
     await deliverCase(lab, await createTestLabCase(clinic, lab), '900');

@@ -45,7 +45,7 @@ beforeEach(async () => {
   await readBody(clinic.delete(`/patients/${labCase.patientId}`));
 });
 
-it('leaves the provider the case and its price', async () => {
+it("keeps the provider's case and its price", async () => {
   expect(await getLabCase(lab, labCase)).toMatchObject({
     number: labCase.number,
     workType: 'crown',
@@ -64,7 +64,7 @@ it("removes the patient's details and the free text", async () => {
   });
 });
 
-it("deletes both sides' files", async () => {
+it("deletes both parties' files", async () => {
   const rows = await queryDatabase('SELECT id FROM files WHERE id = ANY($1)', [
     fileIds,
   ]);

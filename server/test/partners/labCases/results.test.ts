@@ -81,7 +81,7 @@ it('returns 403 when the clinic removes a result', async () => {
   expect(response.status).toBe(403);
 });
 
-it('saves a result to the health file once for simultaneous requests', async () => {
+it('saves a result to the health file once for concurrent requests', async () => {
   await returnResult();
 
   await sendConcurrently(5, saveResults);

@@ -127,7 +127,7 @@ it.each([
   ['dentist', 403],
   ['staff', 403],
 ])(
-  "answers an order from a clinic's %s with %i",
+  "responds to an order from a clinic's %s with %i",
   async (role, expectedStatus) => {
     const member = await addTestMember(clinic, role);
 

@@ -112,7 +112,7 @@ it('notifies the store', async () => {
   ]);
 });
 
-it('numbers concurrent orders without gaps or repeats', async () => {
+it('numbers concurrent orders without gaps or duplicates', async () => {
   const orders = await sendConcurrently(4, () =>
     createTestOrder(clinic, [product, 1]),
   );

@@ -23,7 +23,7 @@ beforeEach(async () => {
   gloves = await createTestProduct(store, { stock: 10 });
 });
 
-it('takes the stock when an order is confirmed', async () => {
+it('decrements the stock when an order is confirmed', async () => {
   const order = await createTestOrder(clinic, [gloves, 10]);
 
   await moveOrder(store, order, ['confirmed']);
@@ -31,7 +31,7 @@ it('takes the stock when an order is confirmed', async () => {
   expect(await getStock(store, gloves)).toBe(0);
 });
 
-it('leaves the stock as it was when a new order is cancelled', async () => {
+it('does not change the stock when a new order is cancelled', async () => {
   const order = await createTestOrder(clinic, [gloves, 3]);
 
   await moveOrder(store, order, ['cancelled']);
@@ -56,7 +56,7 @@ describe('confirming an order with one line above its stock', () => {
     });
   });
 
-  it('takes no stock for the other line', async () => {
+  it('does not decrement the stock of the other line', async () => {
     expect(await getStock(store, gloves)).toBe(10);
   });
 });
@@ -77,7 +77,7 @@ describe('an order with a deleted product', () => {
     expect(response.body.params).toEqual({ name: 'Burs', qty: 1, stock: 0 });
   });
 
-  it('returns the stock of its other line when it is cancelled', async () => {
+  it('restores the stock of its other line when it is cancelled', async () => {
     await moveOrder(store, order, ['confirmed']);
     await readBody(store.delete(`/products/${burs.id}`));
 
@@ -118,7 +118,7 @@ describe('concurrent requests', () => {
     expect(countStatuses(responses)).toEqual({ 200: 10 });
   });
 
-  it('take the stock of one order once', async () => {
+  it('decrement the stock of one order once', async () => {
     const order = await createTestOrder(clinic, [gloves, 3]);
 
     await sendConcurrently(10, () =>
@@ -128,7 +128,7 @@ describe('concurrent requests', () => {
     expect(await getStock(store, gloves)).toBe(7);
   });
 
-  it('return the stock of a confirmed order once', async () => {
+  it('restore the stock of a confirmed order once', async () => {
     const order = await createTestOrder(clinic, [gloves, 3]);
     await moveOrder(store, order, ['confirmed']);
 

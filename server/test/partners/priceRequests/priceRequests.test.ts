@@ -141,7 +141,7 @@ describe('a quoted request', () => {
     expect(response.body.code).toBe('quote_changed');
   });
 
-  it('closes once for simultaneous answers', async () => {
+  it('closes once for concurrent answers', async () => {
     const responses = await sendConcurrently(10, index =>
       clinic.post(`${requestPath}/${index % 2 ? 'accept' : 'decline'}`),
     );

@@ -36,7 +36,7 @@ it('starts with allergies that have not been asked about', async () => {
   });
 });
 
-it('leaves allergies unasked when only conditions are saved', async () => {
+it('keeps allergies null when only conditions are saved', async () => {
   const response = await patchHealthFile(clinic, patient, {
     conditions: ['Asthma'],
   });
@@ -63,7 +63,7 @@ it.each([
   },
 );
 
-it('drops repeated entries', async () => {
+it('removes duplicate entries', async () => {
   const response = await patchHealthFile(clinic, patient, {
     allergies: ['Latex', ' Latex '],
   });
@@ -83,7 +83,7 @@ describe('a save with a stale version', () => {
     expect(response.body).toMatchObject({ status: 409, code: 'stale_version' });
   });
 
-  it('leaves the newer version as it is', async () => {
+  it('does not change the newer version', async () => {
     expect(await readBody(getHealthFile())).toMatchObject({
       allergies: ['Latex'],
       version: 1,
@@ -91,7 +91,7 @@ describe('a save with a stale version', () => {
   });
 });
 
-it('accepts one of ten simultaneous first saves', async () => {
+it('accepts one of ten concurrent first saves', async () => {
   const responses = await sendConcurrently(10, index =>
     patchHealthFile(clinic, patient, { conditions: [`Condition ${index}`] }),
   );

@@ -66,7 +66,7 @@ it('is accepted in lower case, with separators and lookalike digits', async () =
   expect((await postLink(user, typedCode)).status).toBe(201);
 });
 
-it('links one of several users who enter it at once', async () => {
+it('links one of several users who enter it concurrently', async () => {
   const users = await sendConcurrently(5, () => signInUser());
 
   const responses = await sendConcurrently(5, index =>
@@ -100,7 +100,7 @@ it('is deleted by a job after it expires', async () => {
   expect(await queryDatabase('SELECT 1 FROM patient_link_codes')).toEqual([]);
 });
 
-it('opens nothing with a wrong birth date', async () => {
+it('creates no link with a wrong birth date', async () => {
   const [response] = await sendWrongBirthDates(1);
 
   expect(response.body.errors).toEqual([
@@ -109,13 +109,13 @@ it('opens nothing with a wrong birth date', async () => {
   expect(await listItems(user, '/me/patient-links')).toEqual([]);
 });
 
-it('still works after four wrong birth dates', async () => {
+it('is still valid after four wrong birth dates', async () => {
   await sendWrongBirthDates(4);
 
   expect((await postLink(user, code)).status).toBe(201);
 });
 
-it('ends for every user after five wrong birth dates', async () => {
+it('is invalid for every user after five wrong birth dates', async () => {
   await sendWrongBirthDates(5);
 
   const response = await postLink(await signInUser(), code);
@@ -123,7 +123,7 @@ it('ends for every user after five wrong birth dates', async () => {
   expect(response.body.errors).toEqual(WRONG_CODE_ERRORS);
 });
 
-it('checks only five of many simultaneous wrong birth dates', async () => {
+it('checks only five of many concurrent wrong birth dates', async () => {
   const responses = await sendWrongBirthDates(9);
 
   const checkedResponses = responses.filter(
@@ -138,7 +138,7 @@ it('returns 429 after ten wrong codes, even for the right one', async () => {
   expect((await postLink(user, code)).status).toBe(429);
 });
 
-it('stops working when the clinic revokes it', async () => {
+it('is invalid after the clinic revokes it', async () => {
   await clinic.delete(`/patients/${patient.id}/link-codes`);
 
   expect((await postLink(user, code)).body.errors).toEqual(WRONG_CODE_ERRORS);

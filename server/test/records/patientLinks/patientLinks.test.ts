@@ -54,7 +54,7 @@ it('shows the clinic who is linked', async () => {
   ]);
 });
 
-it('links two of four simultaneous guardians', async () => {
+it('links two of four concurrent guardians', async () => {
   const attempts = await sendConcurrently(4, async () => {
     const user = await signInUser();
     const { id } = await createTestDependant(user);

@@ -33,7 +33,7 @@ it.each([
   expect(patient.phone).toBe('+201001234567');
 });
 
-it('keeps three relatives with one phone number apart', async () => {
+it('creates separate patients for three relatives with one phone number', async () => {
   for (const name of ['Ali Hassan', 'Laila Hassan', 'Omar Hassan']) {
     await createTestPatient(clinic, { name, phone: PHONE });
   }

@@ -81,7 +81,7 @@ it('lists planned items first, in the order in which they were added', async () 
 });
 
 describe('doneAt', () => {
-  it('survives a later edit', async () => {
+  it('is unchanged by a later edit', async () => {
     const item = await createTestPlanItem(clinic, patient, { status: 'done' });
     clock.advanceTime({ hours: 1 });
 
@@ -158,7 +158,7 @@ describe('an item on an invoice', () => {
   });
 });
 
-it('either invoices or cancels an item when both are requested at once', async () => {
+it('either invoices or cancels an item when both are requested concurrently', async () => {
   const item = await createTestPlanItem(clinic, patient);
 
   const results = await Promise.allSettled([

@@ -77,7 +77,7 @@ describe('the monthly report', () => {
     ]);
   });
 
-  it('divides the income by dentist', async () => {
+  it('groups the income by dentist', async () => {
     await createInvoiceWithPayment(clinic, {
       paid: '100',
       dentistUserId: clinic.user.id,
@@ -90,7 +90,7 @@ describe('the monthly report', () => {
     ]);
   });
 
-  it('divides the expenses by category, largest first', async () => {
+  it('groups the expenses by category, largest first', async () => {
     await createTestExpense(clinic, { category: 'lab', amount: '70' });
     await createTestExpense(clinic, { category: 'rent', amount: '50' });
     await createTestExpense(clinic, { category: 'rent', amount: '30' });
@@ -152,7 +152,7 @@ describe('the outstanding amount', () => {
     });
   });
 
-  it('falls in the month of a payment', async () => {
+  it('decreases in the month of a payment', async () => {
     await createTestPayment(clinic, invoice, { amount: '200' });
 
     expect(await getOutstandingByMonth()).toEqual({
@@ -161,7 +161,7 @@ describe('the outstanding amount', () => {
     });
   });
 
-  it('falls in the month in which an invoice is voided', async () => {
+  it('decreases in the month in which an invoice is voided', async () => {
     await clinic.post(`/invoices/${invoice.id}/void`);
 
     expect(await getOutstandingByMonth()).toEqual({

@@ -72,7 +72,7 @@ it.each([
   expect(getColumn(Payments, 'Amount')).toEqual([amount]);
 });
 
-it("dates a payment by the clinic's clock", async () => {
+it("writes a payment's time in the clinic's time zone", async () => {
   const clinic = await createTestClinic();
   await createInvoiceWithPayment(clinic);
 

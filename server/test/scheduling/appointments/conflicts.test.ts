@@ -63,7 +63,7 @@ it('accepts adjacent appointments', async () => {
   expect(response.status).toBe(201);
 });
 
-it('accepts one of 20 simultaneous overlapping bookings at two clinics', async () => {
+it('accepts one of 20 concurrent overlapping bookings at two clinics', async () => {
   const responses = await sendConcurrently(20, index =>
     postAppointment(index % 2 ? clinicA : clinicB, {
       start: getCairoInstant(`10:${10 + index}`),
@@ -73,7 +73,7 @@ it('accepts one of 20 simultaneous overlapping bookings at two clinics', async (
   expect(countStatuses(responses)).toEqual({ 201: 1, 409: 19 });
 });
 
-it('accepts one of several simultaneous moves to the same time', async () => {
+it('accepts one of several concurrent moves to the same time', async () => {
   const appointments = await sendConcurrently(5, index =>
     createTestAppointment(clinicA, {
       start: getCairoInstant(`${11 + index}:00`),
@@ -104,7 +104,7 @@ it.each([
   ['cancelled', 201],
   ['no_show', 201],
 ])(
-  'answers a booking over an appointment that is %s with %i',
+  'responds to a booking that overlaps a %s appointment with %i',
   async (status, expectedStatus) => {
     const { id } = await createTestAppointment(clinicA);
     await clinicA.patch(`/appointments/${id}`, { status });
@@ -115,7 +115,7 @@ it.each([
   },
 );
 
-it('returns 409 when a cancelled appointment is restored into taken time', async () => {
+it('returns 409 when a restored appointment would overlap another', async () => {
   const { id } = await createTestAppointment(clinicA);
   await clinicA.patch(`/appointments/${id}`, { status: 'cancelled' });
   await createTestAppointment(clinicB);

@@ -157,7 +157,7 @@ describe("the patient's action", () => {
     expect(await listNotifications(user)).toEqual([]);
   });
 
-  it('cancels once on simultaneous requests', async () => {
+  it('cancels once on concurrent requests', async () => {
     const responses = await sendConcurrently(5, () =>
       postViewerAction('cancel'),
     );
@@ -178,7 +178,7 @@ describe('the reminder', () => {
     expect(await listNotifications(user)).toEqual([]);
   });
 
-  it('is sent once by simultaneous jobs', async () => {
+  it('is sent once by concurrent jobs', async () => {
     await sendConcurrently(3, () => sendRemindersAt('10:05'));
 
     expect(await listNotificationCodes(user)).toEqual(['appointment_reminder']);

@@ -125,7 +125,7 @@ describe('booking', () => {
     expect(response.status).toBe(201);
   });
 
-  it('over an appointment proposes the next working day when this one is full', async () => {
+  it('with a conflict proposes the next working day when this one is full', async () => {
     await createTestAppointment(clinic, { durationMin: 45 });
 
     const response = await postAppointment(clinic);
@@ -135,7 +135,7 @@ describe('booking', () => {
     );
   });
 
-  it('over an appointment proposes nothing when the dentist has no hours', async () => {
+  it('with a conflict proposes nothing when the dentist has no hours', async () => {
     await setDentistHours(clinic, clinic.user.id);
     await createTestAppointment(clinic);
 

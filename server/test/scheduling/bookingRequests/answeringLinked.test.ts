@@ -77,7 +77,7 @@ describe("a linked patient's request", () => {
     ]);
   });
 
-  it('is accepted by one of several simultaneous answers', async () => {
+  it('is accepted by one of several concurrent answers', async () => {
     const responses = await sendConcurrently(5, index =>
       clinic.post(`${requestPath}/accept`, {
         dentistUserId: clinic.user.id,
@@ -89,7 +89,7 @@ describe("a linked patient's request", () => {
     expect(countStatuses(responses)).toEqual({ 201: 1, 409: 4 });
   });
 
-  it('takes one of a simultaneous accept and decline', async () => {
+  it('is either accepted or declined by two concurrent requests', async () => {
     const slot = await getProposedSlot(clinic, request);
 
     const responses = await Promise.all([
@@ -100,7 +100,7 @@ describe("a linked patient's request", () => {
     expect(responses.filter(response => response.ok)).toHaveLength(1);
   });
 
-  it('gets a new proposal after its slot turns out to be taken', async () => {
+  it('gets a new proposal after a conflict on its slot', async () => {
     const slot = await getProposedSlot(clinic, request);
     await createTestAppointment(clinic, slot);
 
@@ -132,11 +132,14 @@ describe("a linked patient's request", () => {
     ['frontdesk', 201],
     ['dentist', 201],
     ['staff', 403],
-  ])('answers an accept by the role %s with %i', async (role, status) => {
-    const member = await addTestMember(clinic, role);
+  ])(
+    'responds to an acceptance by the role %s with %i',
+    async (role, status) => {
+      const member = await addTestMember(clinic, role);
 
-    expect((await postAcceptance(member, request)).status).toBe(status);
-  });
+      expect((await postAcceptance(member, request)).status).toBe(status);
+    },
+  );
 
   it('returns 404 to another clinic', async () => {
     const otherClinic = await createTestClinic();

@@ -59,7 +59,7 @@ describe('a request for a dependant without a link', () => {
     );
   });
 
-  it('tells the clinic about a record with the same name', async () => {
+  it('reports a record with the same name to the clinic', async () => {
     await createTestPatient(clinic, { name: 'laila  hassan' });
 
     expect(await listItems(clinic, '/booking-requests')).toMatchObject([

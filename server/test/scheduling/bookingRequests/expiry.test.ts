@@ -50,7 +50,7 @@ describe('after 48 hours', () => {
     ]);
   });
 
-  it('reads as expired before the job runs', async () => {
+  it('has the status expired before the job runs', async () => {
     expect(await listItems(user, '/me/booking-requests')).toMatchObject([
       { status: 'expired' },
     ]);

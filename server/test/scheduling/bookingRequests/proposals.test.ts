@@ -114,7 +114,7 @@ it('moves to the next day when the clinic is closed', async () => {
   );
 });
 
-it('leaves an hour before a time proposed for today', async () => {
+it('proposes a time today at least an hour from now', async () => {
   const request = await createTestRequest(user, clinic, {
     preferredDate: '2027-02-01',
   });

@@ -90,7 +90,7 @@ it('refuses a request after the link has ended', async () => {
   expect((await postRequest(user, clinic)).status).toBe(403);
 });
 
-it('creates one of several simultaneous requests for one person', async () => {
+it('creates one of several concurrent requests for one person', async () => {
   const responses = await sendConcurrently(5, () => postRequest(user, clinic));
 
   expect(countStatuses(responses)).toEqual({ 201: 1, 409: 4 });
@@ -198,7 +198,7 @@ describe('a pending request', () => {
     expect((await clinic.get('/today')).body.pendingRequestCount).toBe(1);
   });
 
-  it('loses its preferred time when its date changes', async () => {
+  it('has its preferred time cleared when its date changes', async () => {
     await user.patch(requestPath, { preferredDate: '2027-02-04' });
 
     expect((await user.get(requestPath)).body).toMatchObject({
@@ -207,7 +207,7 @@ describe('a pending request', () => {
     });
   });
 
-  it("leaves the clinic's list when it is withdrawn", async () => {
+  it("is omitted from the clinic's list once it is withdrawn", async () => {
     await user.post(`${requestPath}/cancel`);
 
     expect(await listItems(clinic, '/booking-requests')).toEqual([]);

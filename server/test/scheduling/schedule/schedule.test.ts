@@ -28,7 +28,7 @@ describe('day schedule', () => {
     expect(items).toMatchObject([{ id: lastOfDay.id }]);
   });
 
-  it('includes an appointment that runs on from the day before', async () => {
+  it('includes an appointment that started on the previous day', async () => {
     const { id } = await createTestAppointment(clinic, {
       start: getCairoInstant('23:45'),
     });

@@ -50,7 +50,7 @@ it('removes the note when empty text is saved', async () => {
   expect(response.body.text).toBe('');
 });
 
-it('accepts one of five simultaneous saves', async () => {
+it('accepts one of five concurrent saves', async () => {
   const responses = await sendConcurrently(5, index =>
     putVisitNote(clinic, appointment, `Note ${index}`),
   );

@@ -113,7 +113,7 @@ describe('weekly hours', () => {
     });
   });
 
-  it('appear in the day schedule, with the shift that runs on from the night before', async () => {
+  it('appear in the day schedule, including a shift that started on the previous day', async () => {
     await setClinicHours(
       clinic,
       buildShift('20:00', '02:00', 7),
@@ -164,7 +164,7 @@ describe('days off', () => {
     expect(await getWorkingHours()).toMatchObject({ daysOff: [] });
   });
 
-  it('leave the list when they end', async () => {
+  it('are omitted from the list once they have ended', async () => {
     await createTestDaysOff(clinic);
 
     clock.advanceTime({ days: 1 });
