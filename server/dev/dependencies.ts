@@ -1,6 +1,7 @@
 import { createSecretKey } from 'node:crypto';
 import type { Config } from '../src/config.js';
 import type { Dependencies } from '../src/context.js';
+import { createGenericPlanPool } from '../src/db/genericPlanPool.js';
 import { createPool } from '../src/db/pool.js';
 import { createLogger } from '../src/logger.js';
 import type { PdfContent } from '../src/platform/pdf/pdfContent.js';
@@ -25,6 +26,7 @@ export function createDevDependencies(config: Config): Dependencies {
     renderPdf,
     renderWorkbook: writeWorkbook,
     pool: createPool(config.DATABASE_URL, logger),
+    genericPlanPool: createGenericPlanPool(config.DATABASE_URL, logger),
     clock: { now: () => new Date() },
     secretKey: createSecretKey(config.TOKEN_SECRET, 'utf8'),
   };

@@ -15,21 +15,29 @@ CREATE INDEX invoices_date_index ON invoices (clinic_id, created_at, id);
 
 -- Equal for two spellings of one name. It is the normalised text without whitespace and the minus sign
 -- (the first line of the pattern), and without Unicode's Default_Ignorable_Code_Point class (the others).
+-- PL/pgSQL keeps its plans for the session, where an SQL function would be planned again for each search.
+-- The fixed search_path lets a restore, which runs with an empty one, compute the generated columns.
 CREATE FUNCTION build_search_key(input text) RETURNS text
-LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN regexp_replace(
-  normalize_search_text(input) COLLATE "C",
-  '[\s\u0085\u1680\u2028\u2029\u2212'
-    '\u00ad\u034f\u061c\u115f\u1160\u17b4\u17b5\u180b-\u180f\u200b-\u200f\u202a-\u202e\u2060-\u206f\u3164'
-    '\ufe00-\ufe0f\ufeff\uffa0\ufff0-\ufff8\U0001bca0-\U0001bca3\U0001d173-\U0001d17a\U000e0000-\U000e0fff]',
-  '',
-  'g'
-);
+LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE SET search_path FROM CURRENT AS $$
+BEGIN
+  RETURN regexp_replace(
+    normalize_search_text(input) COLLATE "C",
+    '[\s\u0085\u1680\u2028\u2029\u2212'
+      '\u00ad\u034f\u061c\u115f\u1160\u17b4\u17b5\u180b-\u180f\u200b-\u200f\u202a-\u202e\u2060-\u206f\u3164'
+      '\ufe00-\ufe0f\ufeff\uffa0\ufff0-\ufff8\U0001bca0-\U0001bca3\U0001d173-\U0001d17a\U000e0000-\U000e0fff]',
+    '',
+    'g'
+  );
+END;
+$$;
 
 -- The LIKE pattern of the texts that contain the key of word.
 CREATE FUNCTION build_search_pattern(word text) RETURNS text
-LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN '%' || regexp_replace(build_search_key(word), '[%_\\]', '\\\&', 'g') || '%';
+LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE AS $$
+BEGIN
+  RETURN '%' || regexp_replace(build_search_key(word), '[%_\\]', '\\\&', 'g') || '%';
+END;
+$$;
 
 -- Each search_text holds the keys of the searchable fields, separated by spaces.
 -- It starts with the name's, so that it also gives a list its order.

@@ -20,6 +20,8 @@ export interface Clock {
 export interface Dependencies {
   config: Config;
   pool: Pool;
+  /** See `createGenericPlanPool`. */
+  genericPlanPool: Pool;
   clock: Clock;
   logger: Logger;
   /** TOKEN_SECRET as a key object, which jsonwebtoken would otherwise rebuild on each call. */

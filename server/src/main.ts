@@ -2,6 +2,7 @@ import { createSecretKey } from 'node:crypto';
 import dotenv from 'dotenv';
 import { createCodeSender, PostgresPushGateway } from './accounts/index.js';
 import { parseConfig, runEntryPoint } from './config.js';
+import { createGenericPlanPool } from './db/genericPlanPool.js';
 import { createPool } from './db/pool.js';
 import { createLogger } from './logger.js';
 import { createWorkerRenderer } from './platform/index.js';
@@ -16,6 +17,7 @@ await runEntryPoint(async () => {
     config,
     logger,
     pool,
+    genericPlanPool: createGenericPlanPool(config.DATABASE_URL, logger),
     codeSender: createCodeSender(config),
     pushGateway: new PostgresPushGateway(pool, logger),
     renderPdf: createWorkerRenderer(

@@ -21,7 +21,7 @@ interface RunningServer {
 export async function startServer(
   dependencies: Dependencies,
 ): Promise<RunningServer> {
-  const { config, pool, pushGateway } = dependencies;
+  const { config, pool, genericPlanPool, pushGateway } = dependencies;
   const jobRunner = await startJobRunner(jobs, dependencies);
   const httpServer = createHttpServer(
     {
@@ -41,7 +41,7 @@ export async function startServer(
         pushGateway.close(),
         jobRunner.stop(),
       ]);
-      await pool.end();
+      await Promise.all([pool.end(), genericPlanPool.end()]);
     },
   };
 }

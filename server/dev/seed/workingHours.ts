@@ -4,7 +4,6 @@ import {
   updateAppointment,
 } from '../../src/scheduling/appointments/appointments.service.js';
 import { createPatient } from '../../src/records/patients/patients.service.js';
-import { dayScheduleSchema } from '../../src/scheduling/schedule/schedule.schemas.js';
 import { getDaySchedule } from '../../src/scheduling/schedule/schedule.service.js';
 import { createDaysOff } from '../../src/scheduling/workingHours/daysOff.service.js';
 import type { Shift } from '../../src/scheduling/workingHours/workingHours.schemas.js';
@@ -37,8 +36,7 @@ async function seedFollowUps(owner: MemberContext): Promise<void> {
     });
     await updateAppointment(owner, id, { status: 'attended' });
   }
-  const schedule = await getDaySchedule(owner, { date: getDemoDate(1) });
-  const { items } = dayScheduleSchema.parse(JSON.parse(schedule.text));
+  const { items } = await getDaySchedule(owner, { date: getDemoDate(1) });
   for (const { id } of items.slice(1, 4)) {
     await updateAppointment(owner, id, { patientConfirmed: true });
   }

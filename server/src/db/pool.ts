@@ -9,14 +9,17 @@ const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 const CONNECTION_TIMEOUT_MS = 10_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 
-/** Converts `2027-01-08 06:22:31.5+00` to `2027-01-08T06:22:31.500Z` without allocating a Date. */
-function parseTimestamp(value: string): string {
-  const milliseconds = value.slice(20, -3).padEnd(3, '0').slice(0, 3);
-  return `${value.slice(0, 10)}T${value.slice(11, 19)}.${milliseconds}Z`;
-}
+// formatJsonInstant relies on this time zone, and the type parsers on this date style.
+export const SESSION_OPTIONS = '-c timezone=UTC -c datestyle=ISO -c jit=off';
+
+const parseTimestamp: (value: string) => Date = pg.types.getTypeParser(
+  pg.types.builtins.TIMESTAMPTZ,
+);
 
 const types = new pg.TypeOverrides();
-types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, parseTimestamp);
+types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, value =>
+  parseTimestamp(value).toISOString(),
+);
 // The default parser reads a date as midnight in the process's time zone.
 types.setTypeParser(pg.types.builtins.DATE, value => value);
 
@@ -27,8 +30,7 @@ export function createPool(
 ): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    // parseTimestamp relies on this time zone and date style.
-    options: '-c timezone=UTC -c datestyle=ISO -c jit=off',
+    options: SESSION_OPTIONS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,

@@ -1,30 +1,15 @@
 import type { Pool, PoolClient, QueryArrayResult } from 'pg';
 import type { Sql } from 'sql-template-tag';
+import { getStatementName } from './statementNames.js';
 
 export { default as sql, empty, join, type Sql } from 'sql-template-tag';
 
 export type Database = Pool | PoolClient;
 
-// A statement is prepared once per connection and distinct text. Pass a list as one
-// array parameter (`= ANY(...)`, `unnest(...)`) to keep the set of texts finite.
-const statementNames = new Map<string, string>();
-
-function getStatementName(text: string): string {
-  const name = statementNames.get(text) ?? `statement_${statementNames.size}`;
-  statementNames.set(text, name);
-  return name;
-}
-
-const camelCaseNames = new Map<string, string>();
-
 function convertToCamelCase(columnName: string): string {
-  const name =
-    camelCaseNames.get(columnName) ??
-    columnName.replace(/_(\w)/g, (_match, letter: string) =>
-      letter.toUpperCase(),
-    );
-  camelCaseNames.set(columnName, name);
-  return name;
+  return columnName.replace(/_(\w)/g, (_match, letter: string) =>
+    letter.toUpperCase(),
+  );
 }
 
 function runPreparedStatement(

@@ -1,16 +1,10 @@
-import DataLoader from 'dataloader';
 import type { Request } from 'express';
 import type { Context, MemberContext, UserContext } from '../context.js';
-import type { Database } from '../db/query.js';
 import type { OrganisationType, Permission } from '../shared/roles.js';
 import { idSchema } from '../shared/schemas.js';
 import { ForbiddenError, UnauthorizedError } from './errors.js';
 import { assertPermission } from './permissions.js';
-import {
-  listSessionAccess,
-  type AccessKey,
-  type SessionAccess,
-} from './sessionAccess.js';
+import type { AccessLoader } from './sessionAccess.js';
 import { readSessionId } from './tokens.js';
 
 export interface MemberRule {
@@ -19,19 +13,9 @@ export interface MemberRule {
   organisationTypes?: readonly OrganisationType[];
 }
 
-type AccessLoader = DataLoader<AccessKey, SessionAccess>;
-
 export interface AuthenticationInput {
   request: Request;
   accessLoader: AccessLoader;
-}
-
-/** Authenticates all requests of one event loop iteration with one query. Results are not cached. */
-export function createAccessLoader(db: Database): AccessLoader {
-  return new DataLoader(keys => listSessionAccess(db, keys), {
-    cache: false,
-    batchScheduleFn: setImmediate,
-  });
 }
 
 async function loadSessionAccess(

@@ -1,9 +1,9 @@
 import { Router, type RequestHandler } from 'express';
 import { createContext, type Dependencies } from '../context.js';
-import { createAccessLoader } from './authenticate.js';
 import { BinaryResponse } from './BinaryResponse.js';
 import { createUserRateLimiter } from './rateLimits.js';
 import { getSuccessStatus, type Route } from './route.js';
+import { createAccessLoader } from './sessionAccess.js';
 import { sendJson } from './sendJson.js';
 
 export function createRouter(

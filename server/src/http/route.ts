@@ -12,7 +12,6 @@ import {
 import { assertKnownField, parseInput } from './parseInput.js';
 import type { UserRateLimiter } from './rateLimits.js';
 import { runDeclaredWrite } from './runDeclaredWrite.js';
-import type { SerializedJson } from './SerializedJson.js';
 
 interface ReadDeclaration {
   method: 'get';
@@ -78,7 +77,7 @@ interface Declaration<
       response: Response;
       runWrite: WriteRunner<HandlerContext>;
     },
-  ): Promise<NoInfer<Result | SerializedJson<Result>>>;
+  ): Promise<NoInfer<Result>>;
 }
 
 type Access =

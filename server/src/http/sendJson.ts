@@ -1,7 +1,6 @@
 import compression from 'compression';
 import type { Request, Response } from 'express';
 import { getSuccessStatus, type Route } from './route.js';
-import { SerializedJson } from './SerializedJson.js';
 
 // The most frequent responses, such as a day of 40 appointments, are shorter and keep their throughput.
 const MIN_COMPRESSED_LENGTH = 32_000;
@@ -15,8 +14,7 @@ export function sendJson(
   response: Response,
   value: unknown,
 ): void {
-  const text =
-    value instanceof SerializedJson ? value.text : JSON.stringify(value);
+  const text = JSON.stringify(value);
   response.status(getSuccessStatus(route)).type('json');
   if (route.isCompressed || text.length >= MIN_COMPRESSED_LENGTH) {
     compressResponse(request, response, () => response.send(text));

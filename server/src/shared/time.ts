@@ -1,12 +1,9 @@
 import { DateTime, Duration, Info, type DurationLike } from 'luxon';
+import { getCalendarRange, type TimeRange } from './calendarRange.js';
+
+export type { TimeRange };
 
 export const DAY_MS = 86_400_000;
-
-/** A half-open range of instants. */
-export interface TimeRange {
-  readonly start: Date;
-  readonly end: Date;
-}
 
 /** Adds elapsed time: a day is always 24 hours. */
 export function addTime(instant: Date | string, duration: DurationLike): Date {
@@ -30,38 +27,6 @@ export function shiftToWallClock(
 /** Returns the `YYYY-MM-DD` date of `instant` in `timeZone`. */
 export function getLocalDate(instant: Date | string, timeZone: string): string {
   return shiftToWallClock(instant, timeZone).toISOString().slice(0, 10);
-}
-
-type CalendarUnit = 'day' | 'month';
-
-function computeCalendarRange(
-  date: string,
-  unit: CalendarUnit,
-  timeZone: string,
-): TimeRange {
-  const start = DateTime.fromISO(date, { zone: timeZone }).startOf(unit);
-  // startOf is applied again, because a day can start at 01:00 when daylight saving begins.
-  const end = start.plus({ [unit]: 1 }).startOf(unit);
-  return { start: start.toJSDate(), end: end.toJSDate() };
-}
-
-const MAX_MEMOIZED_RANGE_COUNT = 10_000;
-const memoizedRanges = new Map<string, TimeRange>();
-
-/** Memoised, because Luxon formats a date with Intl for each of the zone lookups that a range needs. */
-function getCalendarRange(
-  date: string,
-  unit: CalendarUnit,
-  timeZone: string,
-): TimeRange {
-  if (memoizedRanges.size === MAX_MEMOIZED_RANGE_COUNT) {
-    memoizedRanges.clear();
-  }
-  const key = `${date} ${unit} ${timeZone}`;
-  const range =
-    memoizedRanges.get(key) ?? computeCalendarRange(date, unit, timeZone);
-  memoizedRanges.set(key, range);
-  return range;
 }
 
 export function getDayRange(date: string, timeZone: string): TimeRange {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import jwt from 'jsonwebtoken';
 import { expect, it } from 'vitest';
-import { createAccessLoader } from '../../src/http/authenticate.js';
+import { createAccessLoader } from '../../src/http/sessionAccess.js';
 import { addTestMember, createTestClinic } from '../support/accounts.js';
 import { dependencies } from '../support/server.js';
 

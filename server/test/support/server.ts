@@ -86,6 +86,7 @@ afterAll(async () => {
     httpServer.close();
   }
   await dependencies.pool.end();
+  await dependencies.genericPlanPool.end();
   await dropDatabase(config.DATABASE_URL);
   await rm(config.FILE_DIRECTORY, { recursive: true });
 });

@@ -33,8 +33,7 @@ export async function compareOfflineDays(
   const schedulesByDate = new Map<string, DaySchedule>();
   for (let dayOffset = 0; dayOffset < DAY_COUNT; dayOffset += 1) {
     const date = addDays(startDate, dayOffset);
-    const { text } = await getDaySchedule(context, { date });
-    schedulesByDate.set(date, JSON.parse(text) as DaySchedule);
+    schedulesByDate.set(date, await getDaySchedule(context, { date }));
   }
   return compareParts(schedulesByDate, digests);
 }

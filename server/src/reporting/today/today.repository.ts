@@ -1,5 +1,4 @@
 import type { OrganisationSettings } from '../../accounts/index.js';
-import { hideFromPlanner } from '../../db/hideFromPlanner.js';
 import { queryRow, sql, type Database } from '../../db/query.js';
 import {
   buildPendingCondition,
@@ -46,6 +45,6 @@ export function getTodaySummary(
           'hasAppointment', (SELECT min(starts_at) IS NOT NULL FROM appointments WHERE clinic_id = ${clinic.id})
         ) AS first_steps
       FROM payments
-      WHERE clinic_id = ${clinic.id} AND paid_at >= ${hideFromPlanner(month.start)} AND paid_at < ${hideFromPlanner(month.end)}`,
+      WHERE clinic_id = ${clinic.id} AND paid_at >= ${month.start} AND paid_at < ${month.end}`,
   );
 }

@@ -1,3 +1,4 @@
+import { enableGenericPlans } from '../../db/genericPlanPool.js';
 import { defineMemberRoute } from '../../http/route.js';
 import { todaySchema } from './today.schemas.js';
 import { getToday } from './today.service.js';
@@ -19,6 +20,6 @@ export const todayRoutes = [
     permission: 'records.read',
     organisationTypes: ['clinic'],
     response: todaySchema,
-    handle: getToday,
+    handle: context => getToday(enableGenericPlans(context)),
   }),
 ];

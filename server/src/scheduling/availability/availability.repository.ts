@@ -19,18 +19,12 @@ function buildBusyCondition(range: TimeRange): Sql {
   return sql`appointments.status IN ('confirmed', 'attended') AND ${buildOverlapCondition(range)}`;
 }
 
-/**
- * Serialises writes to one dentist's time until the transaction ends. The
- * exclusion constraint alone also prevents overlaps, but deadlocks under contention.
- */
+/** Serialises writes to one dentist's time until the transaction ends. */
 export async function lockDentistTime(
   db: Database,
   dentistUserId: string,
 ): Promise<void> {
-  await executeStatement(
-    db,
-    sql`SELECT pg_advisory_xact_lock(hashtextextended(${dentistUserId}, 0))`,
-  );
+  await executeStatement(db, sql`SELECT lock_dentist_time(${dentistUserId})`);
 }
 
 /** The busy times of `users.id` within `range` whose appointments match `condition`, as sorted JSON. */
@@ -76,24 +70,17 @@ export function listDentistCalendars(
   );
 }
 
-export function getDentistState(
+/** Takes the lock of `lockDentistTime`, and then reads the dentist's membership and appointments. */
+export function lockDentistState(
   db: Database,
   clinicId: string,
   dentistUserId: string,
   { range, ignoredAppointmentId }: BusyQuery,
-): Promise<{ treatsPatients: boolean; isBusy: boolean }> {
+): Promise<{ isDentist: boolean; isBusy: boolean }> {
   return queryRow(
     db,
     sql`
-      SELECT
-        EXISTS (
-          SELECT 1 FROM active_memberships
-          WHERE organisation_id = ${clinicId} AND user_id = ${dentistUserId} AND treats_patients
-        ) AS treats_patients,
-        EXISTS (
-          SELECT 1 FROM appointments
-          WHERE dentist_user_id = ${dentistUserId} AND ${buildBusyCondition(range)}
-            AND id IS DISTINCT FROM ${ignoredAppointmentId}
-        ) AS is_busy`,
+      SELECT is_dentist, is_busy
+      FROM lock_dentist_state(${clinicId}, ${dentistUserId}, tstzrange(${range.start}, ${range.end}), ${ignoredAppointmentId})`,
   );
 }

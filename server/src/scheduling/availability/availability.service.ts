@@ -131,8 +131,7 @@ export async function reserveSlot(
 ): Promise<void> {
   const { db, organisation } = context;
   const { dentistUserId, start, durationMin } = slot;
-  await repository.lockDentistTime(db, dentistUserId);
-  const { treatsPatients, isBusy } = await repository.getDentistState(
+  const { isDentist, isBusy } = await repository.lockDentistState(
     db,
     organisation.id,
     dentistUserId,
@@ -144,7 +143,7 @@ export async function reserveSlot(
       ignoredAppointmentId,
     },
   );
-  if (!treatsPatients) {
+  if (!isDentist) {
     throw new InvalidFieldError(
       'dentistUserId',
       'not_a_dentist',

@@ -1,4 +1,3 @@
-import { hideFromPlanner } from '../../db/hideFromPlanner.js';
 import { sql, type Sql } from '../../db/query.js';
 import { addTime, type TimeRange } from '../../shared/time.js';
 import { MAX_DURATION_MIN } from './slot.schemas.js';
@@ -7,6 +6,6 @@ import { MAX_DURATION_MIN } from './slot.schemas.js';
 export function buildOverlapCondition({ start, end }: TimeRange): Sql {
   const earliestStart = addTime(start, { minutes: -MAX_DURATION_MIN });
   return sql`
-    starts_at > ${hideFromPlanner(earliestStart)} AND starts_at < ${hideFromPlanner(end)}
-    AND ends_at > ${hideFromPlanner(start)}`;
+    starts_at > ${earliestStart} AND starts_at < ${end}
+    AND ends_at > ${start}`;
 }

@@ -28,8 +28,7 @@ function buildUnassignedCondition(clinicId: string, now: Date) {
 }
 
 interface ClinicDay {
-  /** An `Appointment[]`. */
-  appointmentsJson: string;
+  appointments: Appointment[];
   dentists: (Omit<ScheduleDentist, 'workingPeriods'> & WorkingTime)[];
   unassignedCount: number;
 }
@@ -49,7 +48,7 @@ export function getClinicDay(
     ? sql`AND dentist_user_id = ${dentistUserId}`
     : empty;
   const columns = sql`
-    ${selectAppointmentsInRange(clinicId, range, dentistCondition)}::text AS appointments_json,
+    ${selectAppointmentsInRange(clinicId, range, dentistCondition)} AS appointments,
     coalesce(json_agg(json_build_object(
       'userId', users.id, 'displayName', display_name, 'shifts', ${shifts}, 'daysOff', ${daysOff},
       'busyElsewhere', ${selectBusyIntervals(range, sql`clinic_id <> ${clinicId}`)}

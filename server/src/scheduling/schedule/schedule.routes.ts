@@ -1,3 +1,4 @@
+import { enableGenericPlans } from '../../db/genericPlanPool.js';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
 import { defineMemberRoute, defineUserRoute } from '../../http/route.js';
 import { appointmentSchema } from '../appointments/appointments.schemas.js';
@@ -31,7 +32,8 @@ export const scheduleRoutes = [
     organisationTypes: ['clinic'],
     query: scheduleQuerySchema,
     response: dayScheduleSchema,
-    handle: (context, { query }) => getDaySchedule(context, query),
+    handle: (context, { query }) =>
+      getDaySchedule(enableGenericPlans(context), query),
   }),
   defineMemberRoute({
     method: 'get',

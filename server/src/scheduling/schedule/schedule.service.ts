@@ -1,7 +1,5 @@
 import type { MemberContext } from '../../context.js';
-import { addJsonField, SerializedJson } from '../../http/SerializedJson.js';
 import { getDayRange } from '../../shared/time.js';
-import type { Appointment } from '../appointments/appointments.schemas.js';
 import { listWorkingPeriods } from '../workingHours/shifts.js';
 import { getClinicDay } from './schedule.repository.js';
 import type { DaySchedule, ScheduleQuery } from './schedule.schemas.js';
@@ -9,16 +7,17 @@ import type { DaySchedule, ScheduleQuery } from './schedule.schemas.js';
 export async function getDaySchedule(
   { db, now, organisation }: MemberContext,
   { date, dentistUserId }: ScheduleQuery,
-): Promise<SerializedJson<DaySchedule>> {
+): Promise<DaySchedule> {
   const range = getDayRange(date, organisation.timeZone);
-  const { appointmentsJson, dentists, unassignedCount } = await getClinicDay(
+  const { appointments, dentists, unassignedCount } = await getClinicDay(
     db,
     organisation.id,
     { date, range, dentistUserId },
     now,
   );
   const dates = { startDate: date, endDate: date };
-  const fields = {
+  return {
+    items: appointments,
     nextCursor: null,
     dentists: dentists.map(dentist => ({
       userId: dentist.userId,
@@ -28,9 +27,4 @@ export async function getDaySchedule(
     })),
     unassignedCount,
   };
-  return addJsonField(
-    fields,
-    'items',
-    new SerializedJson<Appointment[]>(appointmentsJson),
-  );
 }
