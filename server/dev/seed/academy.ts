@@ -77,7 +77,10 @@ async function seedCourse(
     },
   );
   for (const [index, student] of students.slice(0, requestCount).entries()) {
-    const { id } = await createEnrolment({ ...student, now }, course.id);
+    const { id } = await createEnrolment(
+      { ...student, now },
+      { courseId: course.id },
+    );
     if (index < 2) {
       await updateParticipant(
         academy,
@@ -85,7 +88,7 @@ async function seedCourse(
         { paid: true },
       );
     } else if (index === 2) {
-      await cancelMyEnrolment({ ...student, now }, id);
+      await cancelMyEnrolment({ ...student, now }, id, {});
     }
   }
 }

@@ -108,7 +108,7 @@ export async function seedPriceRequests(
     if (outcome === 'accepted') {
       await acceptQuote(clinic, id, {});
     } else if (outcome === 'declined') {
-      await declinePriceRequest(clinic, id);
+      await declinePriceRequest(clinic, id, {});
     }
   }
 }

@@ -49,25 +49,27 @@ export async function seedWorkingHours({
   const { owner } = nileSmile;
   const dentistUserId = pickItem(nileSmile.dentists, 1).userId;
   const saturdayToThursday = [6, 7, 1, 2, 3, 4];
-  await setOrganisationHours(owner, [
-    ...buildShifts(saturdayToThursday, '09:00', '17:00'),
-    ...buildShifts([1, 3], '19:00', '22:00'),
-    ...buildShifts([5], '09:00', '16:30'),
-  ]);
-  await setDentistHours(
-    owner,
-    dentistUserId,
-    buildShifts([...saturdayToThursday, 5], '10:00', '16:30'),
-  );
+  await setOrganisationHours(owner, {
+    shifts: [
+      ...buildShifts(saturdayToThursday, '09:00', '17:00'),
+      ...buildShifts([1, 3], '19:00', '22:00'),
+      ...buildShifts([5], '09:00', '16:30'),
+    ],
+  });
+  await setDentistHours(owner, dentistUserId, {
+    shifts: buildShifts([...saturdayToThursday, 5], '10:00', '16:30'),
+  });
   await createDaysOff(owner, {
     dentistUserId,
     startDate: getDemoDate(12),
     endDate: getDemoDate(14),
     note: 'Endodontics conference',
   });
-  await setOrganisationHours(maadiDental.owner, [
-    ...buildShifts(saturdayToThursday, '09:00', '13:00'),
-    ...buildShifts(saturdayToThursday, '17:00', '21:00'),
-  ]);
+  await setOrganisationHours(maadiDental.owner, {
+    shifts: [
+      ...buildShifts(saturdayToThursday, '09:00', '13:00'),
+      ...buildShifts(saturdayToThursday, '17:00', '21:00'),
+    ],
+  });
   await seedFollowUps(owner);
 }

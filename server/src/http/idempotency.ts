@@ -49,14 +49,17 @@ async function insertKey(
 async function storeResponse(
   context: UserContext,
   key: string,
+  url: string,
   responseBody: unknown,
 ): Promise<void> {
   const { db, userId } = context;
   const json = JSON.stringify(responseBody ?? null);
+  // The URL counts too, because a response such as a visit note holds no id.
+  const recordIds = `${url} ${json}`.match(RECORD_ID);
   await executeStatement(
     db,
     sql`
-      UPDATE idempotency_keys SET response_body = ${encryptText(context, json)}, response_ids = ${json.match(RECORD_ID)}
+      UPDATE idempotency_keys SET response_body = ${encryptText(context, json)}, response_ids = ${recordIds}
       WHERE user_id = ${userId} AND key = ${key}`,
   );
 }
@@ -99,7 +102,7 @@ export async function runIdempotently<Result>(
   const { 'Idempotency-Key': key } = parseInput(idempotencyHeaderSchema, {
     'Idempotency-Key': request.get('Idempotency-Key'),
   });
-  if (key === undefined || request.method !== 'POST') {
+  if (key === undefined || request.method === 'DELETE') {
     return write();
   }
   const requestHash = hashRequest(context, key, request);
@@ -108,7 +111,7 @@ export async function runIdempotently<Result>(
     return (await getStoredResponse(context, key, requestHash)) as Result;
   }
   const responseBody = await write();
-  await storeResponse(context, key, responseBody);
+  await storeResponse(context, key, request.originalUrl, responseBody);
   return responseBody;
 }
 

@@ -23,7 +23,9 @@ function describeParameters({
   isUpload,
 }: Route): ZodOpenApiOperationObject['requestParams'] {
   const isIdempotent =
-    method === 'post' && access.kind !== 'public' && !isUpload;
+    ['post', 'put', 'patch'].includes(method) &&
+    access.kind !== 'public' &&
+    !isUpload;
   return {
     path: z.object({
       ...(access.kind === 'member' && { organisationId: idSchema }),

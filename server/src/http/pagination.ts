@@ -81,3 +81,10 @@ export type PageRow<Item> = Item & { sortKey: string | number };
 export function buildWholePage<Item>(items: Item[]): Page<Item> {
   return { items, nextCursor: null };
 }
+
+export function mapPage<Item, MappedItem>(
+  { items, nextCursor }: Page<Item>,
+  mapItem: (item: Item) => MappedItem,
+): Page<MappedItem> {
+  return { items: items.map(mapItem), nextCursor };
+}

@@ -55,12 +55,13 @@ export {
   lockPatientForDeletion,
 } from './patients/patients.service.js';
 export {
+  buildRevisionColumns,
   createNextRevision,
-  REVISION_COLUMNS,
   revisionSchema,
   versionInputSchema,
   type NewRevision,
 } from './patients/revisions.js';
+export { addPlanItemActions } from './plans/planItemRules.js';
 export { planItemSchema } from './plans/plans.schemas.js';
 export {
   listPatientPlanItems,

@@ -14,6 +14,7 @@ import { scheduleRoutes } from './schedule/schedule.routes.js';
 import { visitRoutes } from './visits/visits.routes.js';
 import { workingHoursRoutes } from './workingHours/workingHours.routes.js';
 
+export { addAppointmentActions } from './appointments/appointmentRules.js';
 export {
   appointmentDetailSchema,
   appointmentSchema,

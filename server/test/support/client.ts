@@ -46,7 +46,8 @@ export function createClient({
     post: (path, body = undefined, headers = {}) =>
       sendRequest('post', path, { body, headers }),
     put: (path, body = undefined) => sendRequest('put', path, { body }),
-    patch: (path, body = undefined) => sendRequest('patch', path, { body }),
+    patch: (path, body = undefined, headers = {}) =>
+      sendRequest('patch', path, { body, headers }),
     delete: path => sendRequest('delete', path, {}),
   };
 }

@@ -117,6 +117,9 @@ const injectedRtkApi = api
           url: `/me/destination`,
           method: 'PUT',
           body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['account', 'invitations'],
       }),
@@ -132,6 +135,9 @@ const injectedRtkApi = api
           url: `/me`,
           method: 'PATCH',
           body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: [
           'account',
@@ -165,6 +171,9 @@ const injectedRtkApi = api
           url: `/organisations/${queryArg.organisationId}/cover-photo`,
           method: 'PUT',
           body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['organisations'],
       }),
@@ -423,6 +432,9 @@ const injectedRtkApi = api
           url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}`,
           method: 'PATCH',
           body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['patients', 'labCases'],
       }),
@@ -490,6 +502,9 @@ const injectedRtkApi = api
           url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/plan-items/${queryArg.itemId}`,
           method: 'PATCH',
           body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['planItems'],
       }),
@@ -519,6 +534,9 @@ const injectedRtkApi = api
           url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/health-file`,
           method: 'PATCH',
           body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['healthFiles'],
       }),
@@ -603,6 +621,9 @@ const injectedRtkApi = api
           url: `/organisations/${queryArg.organisationId}/price-list-items/${queryArg.id}`,
           method: 'PATCH',
           body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['priceList'],
       }),
@@ -649,6 +670,9 @@ const injectedRtkApi = api
           url: `/me/dependants/${queryArg.id}`,
           method: 'PATCH',
           body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: [
           'dependants',
@@ -832,6 +856,9 @@ const injectedRtkApi = api
           url: `/organisations/${queryArg.organisationId}/appointments/${queryArg.id}`,
           method: 'PATCH',
           body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['appointments', 'availability'],
       }),
@@ -893,6 +920,9 @@ const injectedRtkApi = api
           url: `/organisations/${queryArg.organisationId}/appointments/${queryArg.id}/note`,
           method: 'PUT',
           body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['visitNotes'],
       }),
@@ -913,6 +943,9 @@ const injectedRtkApi = api
           url: `/organisations/${queryArg.organisationId}/working-hours`,
           method: 'PUT',
           body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['workingHours'],
       }),
@@ -924,6 +957,9 @@ const injectedRtkApi = api
           url: `/organisations/${queryArg.organisationId}/members/${queryArg.userId}/working-hours`,
           method: 'PUT',
           body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['workingHours'],
       }),
@@ -959,6 +995,9 @@ const injectedRtkApi = api
           url: `/organisations/${queryArg.organisationId}/days-off/${queryArg.id}`,
           method: 'PUT',
           body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['workingHours'],
       }),
@@ -1000,6 +1039,9 @@ const injectedRtkApi = api
           url: `/organisations/${queryArg.organisationId}/follow-ups/${queryArg.id}`,
           method: 'PATCH',
           body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['appointments', 'followUps'],
       }),
@@ -1030,6 +1072,7 @@ const injectedRtkApi = api
         query: queryArg => ({
           url: `/me/appointments/${queryArg.id}/confirm`,
           method: 'POST',
+          body: queryArg.body,
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
           },
@@ -1043,6 +1086,7 @@ const injectedRtkApi = api
         query: queryArg => ({
           url: `/me/appointments/${queryArg.id}/cancel`,
           method: 'POST',
+          body: queryArg.body,
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
           },
@@ -1121,6 +1165,9 @@ const injectedRtkApi = api
           url: `/me/booking-requests/${queryArg.id}`,
           method: 'PATCH',
           body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['bookingRequests'],
       }),
@@ -1198,6 +1245,7 @@ const injectedRtkApi = api
         query: queryArg => ({
           url: `/organisations/${queryArg.organisationId}/booking-requests/${queryArg.id}/decline`,
           method: 'POST',
+          body: queryArg.body,
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
           },
@@ -1245,6 +1293,9 @@ const injectedRtkApi = api
           url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}`,
           method: 'PATCH',
           body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['invoices', 'planItems'],
       }),
@@ -1266,6 +1317,9 @@ const injectedRtkApi = api
           url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/instalments`,
           method: 'PUT',
           body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['invoices'],
       }),
@@ -1334,6 +1388,9 @@ const injectedRtkApi = api
           url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/write-offs/${queryArg.writeOffId}`,
           method: 'PATCH',
           body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['invoices'],
       }),
@@ -1378,6 +1435,9 @@ const injectedRtkApi = api
           url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/payments/${queryArg.paymentId}`,
           method: 'PATCH',
           body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['invoices'],
       }),
@@ -1410,6 +1470,9 @@ const injectedRtkApi = api
             url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/refunds/${queryArg.paymentId}`,
             method: 'PATCH',
             body: queryArg.body,
+            headers: {
+              'Idempotency-Key': queryArg['Idempotency-Key'],
+            },
           }),
           invalidatesTags: ['invoices'],
         },
@@ -1486,6 +1549,9 @@ const injectedRtkApi = api
           url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/payments/${queryArg.paymentId}`,
           method: 'PATCH',
           body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['patientAccounts', 'invoices'],
       }),
@@ -1507,6 +1573,9 @@ const injectedRtkApi = api
           url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/refunds/${queryArg.paymentId}`,
           method: 'PATCH',
           body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['patientAccounts', 'invoices'],
       }),
@@ -1591,6 +1660,9 @@ const injectedRtkApi = api
           url: `/organisations/${queryArg.organisationId}/expenses/${queryArg.id}`,
           method: 'PATCH',
           body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['expenses'],
       }),
@@ -1667,6 +1739,9 @@ const injectedRtkApi = api
           url: `/organisations/${queryArg.organisationId}/lab-cases/${queryArg.id}`,
           method: 'PATCH',
           body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['labCases'],
       }),
@@ -1735,6 +1810,9 @@ const injectedRtkApi = api
           url: `/organisations/${queryArg.organisationId}/lab-cases/${queryArg.id}/comments/${queryArg.commentId}`,
           method: 'PATCH',
           body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['labCases'],
       }),
@@ -1842,6 +1920,9 @@ const injectedRtkApi = api
           url: `/organisations/${queryArg.organisationId}/price-requests/${queryArg.id}`,
           method: 'PATCH',
           body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['priceRequests', 'priceComparisons'],
       }),
@@ -1876,6 +1957,7 @@ const injectedRtkApi = api
         query: queryArg => ({
           url: `/organisations/${queryArg.organisationId}/price-requests/${queryArg.id}/decline`,
           method: 'POST',
+          body: queryArg.body,
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
           },
@@ -1926,6 +2008,9 @@ const injectedRtkApi = api
           url: `/organisations/${queryArg.organisationId}/price-comparisons/${queryArg.id}`,
           method: 'PATCH',
           body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['priceComparisons', 'priceRequests'],
       }),
@@ -1979,6 +2064,9 @@ const injectedRtkApi = api
           url: `/organisations/${queryArg.organisationId}/products/${queryArg.id}`,
           method: 'PATCH',
           body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['products', 'orders', 'groupBuys'],
       }),
@@ -2079,6 +2167,9 @@ const injectedRtkApi = api
           url: `/organisations/${queryArg.organisationId}/orders/${queryArg.id}`,
           method: 'PATCH',
           body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['orders', 'products'],
       }),
@@ -2123,6 +2214,9 @@ const injectedRtkApi = api
           url: `/organisations/${queryArg.organisationId}/group-buys/${queryArg.id}`,
           method: 'PATCH',
           body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['groupBuys'],
       }),
@@ -2143,6 +2237,7 @@ const injectedRtkApi = api
         query: queryArg => ({
           url: `/organisations/${queryArg.organisationId}/group-buys/${queryArg.id}/close`,
           method: 'POST',
+          body: queryArg.body,
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
           },
@@ -2266,6 +2361,9 @@ const injectedRtkApi = api
           url: `/me/dentist-profile`,
           method: 'PUT',
           body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['dentistProfile'],
       }),
@@ -2312,6 +2410,9 @@ const injectedRtkApi = api
           url: `/me/profile-cases/${queryArg.id}`,
           method: 'PATCH',
           body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['dentistProfile'],
       }),
@@ -2435,6 +2536,9 @@ const injectedRtkApi = api
             url: `/organisations/${queryArg.organisationId}/courses/${queryArg.id}`,
             method: 'PATCH',
             body: queryArg.body,
+            headers: {
+              'Idempotency-Key': queryArg['Idempotency-Key'],
+            },
           }),
           invalidatesTags: ['courses', 'enrolments'],
         },
@@ -2492,6 +2596,9 @@ const injectedRtkApi = api
           url: `/organisations/${queryArg.organisationId}/courses/${queryArg.id}/enrolments/${queryArg.enrolmentId}`,
           method: 'PATCH',
           body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['courses', 'enrolments'],
       }),
@@ -2547,6 +2654,7 @@ const injectedRtkApi = api
         query: queryArg => ({
           url: `/me/enrolments/${queryArg.id}/cancel`,
           method: 'POST',
+          body: queryArg.body,
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
           },
@@ -2731,6 +2839,9 @@ const injectedRtkApi = api
             url: `/organisations/${queryArg.organisationId}/members/${queryArg.userId}`,
             method: 'PATCH',
             body: queryArg.body,
+            headers: {
+              'Idempotency-Key': queryArg['Idempotency-Key'],
+            },
           }),
           invalidatesTags: [
             'members',
@@ -2792,6 +2903,9 @@ const injectedRtkApi = api
           url: `/organisations/${queryArg.organisationId}`,
           method: 'PATCH',
           body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['organisations'],
       }),
@@ -2898,6 +3012,9 @@ const injectedRtkApi = api
             url: `/organisations/${queryArg.organisationId}/imports/${queryArg.id}`,
             method: 'PATCH',
             body: queryArg.importOptions,
+            headers: {
+              'Idempotency-Key': queryArg['Idempotency-Key'],
+            },
           }),
           invalidatesTags: ['imports'],
         },
@@ -2915,6 +3032,7 @@ const injectedRtkApi = api
         query: queryArg => ({
           url: `/organisations/${queryArg.organisationId}/imports/${queryArg.id}/start`,
           method: 'POST',
+          body: queryArg.body,
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
           },
@@ -3021,6 +3139,7 @@ export type SignOutApiArg = {
 };
 export type ChangeDestinationApiResponse = /** status 200 Success */ Account;
 export type ChangeDestinationApiArg = {
+  'Idempotency-Key'?: string;
   body: {
     destination: string;
     code: string;
@@ -3032,11 +3151,14 @@ export type GetAccountApiResponse = /** status 200 Success */ Account;
 export type GetAccountApiArg = void;
 export type UpdateAccountApiResponse = /** status 200 Success */ Account;
 export type UpdateAccountApiArg = {
+  'Idempotency-Key'?: string;
   body: {
     displayName?: string;
     locale?: Locale;
     country?: string;
     lockEnabled?: boolean;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
   };
 };
 export type CreateOrganisationApiResponse =
@@ -3062,6 +3184,7 @@ export type CreateOrganisationApiArg = {
 export type SetOrganisationCoverPhotoApiResponse = unknown;
 export type SetOrganisationCoverPhotoApiArg = {
   organisationId: string;
+  'Idempotency-Key'?: string;
   body: {
     fileId: string;
   };
@@ -3223,12 +3346,15 @@ export type UpdatePatientApiResponse = /** status 200 Success */ Patient;
 export type UpdatePatientApiArg = {
   organisationId: string;
   id: string;
+  'Idempotency-Key'?: string;
   body: {
     name?: string;
     phone?: string | null;
     birthDate?: string | null;
     fileNumber?: string | null;
     archived?: boolean;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
   };
 };
 export type DeletePatientApiResponse = unknown;
@@ -3268,11 +3394,14 @@ export type UpdatePlanItemApiArg = {
   organisationId: string;
   id: string;
   itemId: string;
+  'Idempotency-Key'?: string;
   body: {
     procedure?: string;
     price?: string;
     tooth?: number | null;
     status?: PlanItemStatus;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
   };
 };
 export type DeletePlanItemApiResponse = unknown;
@@ -3290,6 +3419,7 @@ export type UpdateHealthFileApiResponse = /** status 200 Success */ HealthFile;
 export type UpdateHealthFileApiArg = {
   organisationId: string;
   id: string;
+  'Idempotency-Key'?: string;
   body: {
     /** The version that was edited. A stale one gets 409. */
     version: number;
@@ -3353,9 +3483,12 @@ export type UpdatePriceListItemApiResponse =
 export type UpdatePriceListItemApiArg = {
   organisationId: string;
   id: string;
+  'Idempotency-Key'?: string;
   body: {
     procedure?: string;
     price?: string;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
   };
 };
 export type DeletePriceListItemApiResponse = unknown;
@@ -3384,10 +3517,13 @@ export type GetDependantApiArg = {
 export type UpdateDependantApiResponse = /** status 200 Success */ Dependant;
 export type UpdateDependantApiArg = {
   id: string;
+  'Idempotency-Key'?: string;
   body: {
     name?: string;
     birthDate?: string;
     relation?: string;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
   };
 };
 export type DeleteDependantApiResponse = unknown;
@@ -3489,6 +3625,7 @@ export type UpdateAppointmentApiResponse =
 export type UpdateAppointmentApiArg = {
   organisationId: string;
   id: string;
+  'Idempotency-Key'?: string;
   body: {
     dentistUserId?: string;
     start?: string;
@@ -3500,6 +3637,8 @@ export type UpdateAppointmentApiArg = {
     patientConfirmed?: boolean;
     /** Sets or clears arrivedAt. */
     arrived?: boolean;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
   };
 };
 export type DeleteAppointmentApiResponse = unknown;
@@ -3536,6 +3675,7 @@ export type SaveVisitNoteApiResponse = /** status 200 Success */ VisitNote;
 export type SaveVisitNoteApiArg = {
   organisationId: string;
   id: string;
+  'Idempotency-Key'?: string;
   body: {
     text: string;
     /** The version that was edited. A stale one gets 409. */
@@ -3549,16 +3689,22 @@ export type GetWorkingHoursApiArg = {
 export type SetOrganisationHoursApiResponse = unknown;
 export type SetOrganisationHoursApiArg = {
   organisationId: string;
+  'Idempotency-Key'?: string;
   body: {
     shifts: Shift[];
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
   };
 };
 export type SetDentistHoursApiResponse = unknown;
 export type SetDentistHoursApiArg = {
   organisationId: string;
   userId: string;
+  'Idempotency-Key'?: string;
   body: {
     shifts: Shift[];
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
   };
 };
 export type DeleteDentistHoursApiResponse = unknown;
@@ -3583,6 +3729,7 @@ export type UpdateDaysOffApiResponse = /** status 200 Success */ DaysOff;
 export type UpdateDaysOffApiArg = {
   organisationId: string;
   id: string;
+  'Idempotency-Key'?: string;
   body: {
     /** Null closes the whole clinic. */
     dentistUserId: string | null;
@@ -3590,6 +3737,8 @@ export type UpdateDaysOffApiArg = {
     /** Inclusive. */
     endDate: string;
     note: string;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
   };
 };
 export type DeleteDaysOffApiResponse = unknown;
@@ -3613,9 +3762,12 @@ export type SetFollowUpStatusApiResponse = unknown;
 export type SetFollowUpStatusApiArg = {
   organisationId: string;
   id: string;
+  'Idempotency-Key'?: string;
   body: {
     kind: FollowUpKind;
     status: FollowUpStatus;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
   };
 };
 export type ListMyAppointmentsApiResponse = /** status 200 Success */ {
@@ -3636,12 +3788,20 @@ export type ConfirmMyAppointmentApiResponse =
 export type ConfirmMyAppointmentApiArg = {
   id: string;
   'Idempotency-Key'?: string;
+  body: {
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
+  };
 };
 export type CancelMyAppointmentApiResponse =
   /** status 200 Success */ MyAppointment;
 export type CancelMyAppointmentApiArg = {
   id: string;
   'Idempotency-Key'?: string;
+  body: {
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
+  };
 };
 export type ListRebookableClinicsApiResponse = /** status 200 Success */ {
   items: PatientClinic[];
@@ -3687,11 +3847,14 @@ export type UpdateBookingRequestApiResponse =
   /** status 200 Success */ MyBookingRequest;
 export type UpdateBookingRequestApiArg = {
   id: string;
+  'Idempotency-Key'?: string;
   body: {
     reason?: string;
     preferredDate?: string;
     /** One of the free times of preferredDate. */
     preferredStart?: string | null;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
   };
 };
 export type CancelBookingRequestApiResponse =
@@ -3727,6 +3890,8 @@ export type AcceptBookingRequestApiArg = {
     durationMin: number;
     /** For a request without a link: the record to book, or null for a new one. The request's patientId by default. */
     patientId?: string | null;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
   };
 };
 export type DeclineBookingRequestApiResponse =
@@ -3735,6 +3900,10 @@ export type DeclineBookingRequestApiArg = {
   organisationId: string;
   id: string;
   'Idempotency-Key'?: string;
+  body: {
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
+  };
 };
 export type ListInvoicesApiResponse = /** status 200 Success */ {
   items: Invoice[];
@@ -3774,6 +3943,7 @@ export type UpdateInvoiceApiResponse = /** status 200 Success */ InvoiceDetail;
 export type UpdateInvoiceApiArg = {
   organisationId: string;
   id: string;
+  'Idempotency-Key'?: string;
   body: {
     lines?: {
       description: string;
@@ -3802,6 +3972,7 @@ export type ReplaceInstalmentsApiResponse =
 export type ReplaceInstalmentsApiArg = {
   organisationId: string;
   id: string;
+  'Idempotency-Key'?: string;
   body: {
     /** The version that the user saw. A stale one gets 409 `stale_version`. */
     version?: number;
@@ -3860,6 +4031,7 @@ export type UpdateWriteOffApiArg = {
   organisationId: string;
   id: string;
   writeOffId: string;
+  'Idempotency-Key'?: string;
   body: {
     amount?: string;
     reason?: string;
@@ -3900,6 +4072,7 @@ export type UpdatePaymentApiArg = {
   organisationId: string;
   id: string;
   paymentId: string;
+  'Idempotency-Key'?: string;
   body: {
     amount?: string;
     method?: PaymentMethod;
@@ -3937,6 +4110,7 @@ export type UpdateRefundApiArg = {
   organisationId: string;
   id: string;
   paymentId: string;
+  'Idempotency-Key'?: string;
   body: {
     amount?: string;
     method?: PaymentMethod;
@@ -4027,6 +4201,7 @@ export type UpdatePatientPaymentApiArg = {
   organisationId: string;
   id: string;
   paymentId: string;
+  'Idempotency-Key'?: string;
   body: {
     amount?: string;
     method?: PaymentMethod;
@@ -4047,6 +4222,7 @@ export type UpdatePatientRefundApiArg = {
   organisationId: string;
   id: string;
   paymentId: string;
+  'Idempotency-Key'?: string;
   body: {
     amount?: string;
     method?: PaymentMethod;
@@ -4120,12 +4296,15 @@ export type UpdateExpenseApiResponse = /** status 200 Success */ Expense;
 export type UpdateExpenseApiArg = {
   organisationId: string;
   id: string;
+  'Idempotency-Key'?: string;
   body: {
     /** One of supplies, lab, salaries, rent, utilities, equipment, marketing, taxes, other, which clients translate, or a name that the clinic chose. */
     category?: string;
     amount?: string;
     date?: string;
     note?: string;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
   };
 };
 export type DeleteExpenseApiResponse = unknown;
@@ -4199,6 +4378,7 @@ export type UpdateLabCaseApiResponse = /** status 200 Success */ LabCaseDetail;
 export type UpdateLabCaseApiArg = {
   organisationId: string;
   id: string;
+  'Idempotency-Key'?: string;
   body: {
     workType?: LabWorkType | null;
     teeth?: number[];
@@ -4212,6 +4392,8 @@ export type UpdateLabCaseApiArg = {
     externalProviderName?: string;
     status?: LabCaseStep;
     price?: string | null;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
   };
 };
 export type WithdrawLabCaseApiResponse = unknown;
@@ -4257,9 +4439,12 @@ export type UpdateLabCaseCommentApiArg = {
   organisationId: string;
   id: string;
   commentId: string;
+  'Idempotency-Key'?: string;
   body: {
     text?: string;
     attachmentFileIds?: string[];
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
   };
 };
 export type DeleteLabCaseCommentApiResponse = unknown;
@@ -4328,10 +4513,13 @@ export type QuotePriceRequestApiResponse =
 export type QuotePriceRequestApiArg = {
   organisationId: string;
   id: string;
+  'Idempotency-Key'?: string;
   body: {
     quotePrice: string;
     leadDays: number;
     note?: string;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
   };
 };
 export type WithdrawPriceRequestApiResponse = unknown;
@@ -4349,6 +4537,8 @@ export type AcceptPriceRequestApiArg = {
     quotePrice?: string;
     leadDays?: number;
     note?: string;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
   };
 };
 export type DeclinePriceRequestApiResponse =
@@ -4357,6 +4547,10 @@ export type DeclinePriceRequestApiArg = {
   organisationId: string;
   id: string;
   'Idempotency-Key'?: string;
+  body: {
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
+  };
 };
 export type ListPriceComparisonsApiResponse = /** status 200 Success */ {
   items: PriceComparison[];
@@ -4388,8 +4582,11 @@ export type UpdatePriceComparisonApiResponse =
 export type UpdatePriceComparisonApiArg = {
   organisationId: string;
   id: string;
+  'Idempotency-Key'?: string;
   body: {
     description: string;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
   };
 };
 export type DeletePriceComparisonApiResponse = unknown;
@@ -4431,6 +4628,7 @@ export type UpdateProductApiResponse = /** status 200 Success */ Product;
 export type UpdateProductApiArg = {
   organisationId: string;
   id: string;
+  'Idempotency-Key'?: string;
   body: {
     sku?: string;
     name?: string;
@@ -4438,6 +4636,8 @@ export type UpdateProductApiArg = {
     stock?: number;
     lowStockThreshold?: number;
     photoFileId?: string | null;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
     /** The stock that the client last read. Required with `stock`, which is refused with 409 when the stock has changed since. */
     expectedStock?: number;
   };
@@ -4516,9 +4716,12 @@ export type ChangeOrderStatusApiResponse = /** status 200 Success */ Order;
 export type ChangeOrderStatusApiArg = {
   organisationId: string;
   id: string;
+  'Idempotency-Key'?: string;
   body: {
     status: OrderStatus;
     cancellationReason?: string;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
   };
 };
 export type ListGroupBuysApiResponse = /** status 200 Success */ {
@@ -4552,10 +4755,13 @@ export type UpdateGroupBuyApiResponse = /** status 200 Success */ GroupBuy;
 export type UpdateGroupBuyApiArg = {
   organisationId: string;
   id: string;
+  'Idempotency-Key'?: string;
   body: {
     unitPrice?: string;
     minQty?: number;
     deadline?: string;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
   };
 };
 export type DeleteGroupBuyApiResponse = unknown;
@@ -4568,6 +4774,10 @@ export type CloseGroupBuyApiArg = {
   organisationId: string;
   id: string;
   'Idempotency-Key'?: string;
+  body: {
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
+  };
 };
 export type ListGroupBuyJoinsApiResponse = /** status 200 Success */ {
   items: GroupBuyJoin[];
@@ -4588,6 +4798,8 @@ export type JoinGroupBuyApiArg = {
     qty: number;
     /** The unit price that the clinic saw. It never sets the price: the request gets 409 when the two differ. */
     expectedUnitPrice?: string;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
   };
 };
 export type WithdrawFromGroupBuyApiResponse = unknown;
@@ -4649,12 +4861,15 @@ export type GetDentistProfileApiArg = void;
 export type SaveDentistProfileApiResponse =
   /** status 200 Success */ DentistProfile;
 export type SaveDentistProfileApiArg = {
+  'Idempotency-Key'?: string;
   body: {
     slug: string;
     bio: string;
     skills: string[];
     photoFileId?: string | null;
     published: boolean;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
   };
 };
 export type DeleteDentistProfileApiResponse = unknown;
@@ -4684,12 +4899,15 @@ export type UpdateProfileCaseApiResponse =
   /** status 200 Success */ ProfileCase;
 export type UpdateProfileCaseApiArg = {
   id: string;
+  'Idempotency-Key'?: string;
   body: {
     caption?: string;
     beforeFileId?: string;
     afterFileId?: string;
     /** Must be true to add a case or to replace one of its photos. */
     consentConfirmed?: boolean;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
   };
 };
 export type DeleteProfileCaseApiResponse = unknown;
@@ -4768,6 +4986,7 @@ export type UpdateCourseApiResponse = /** status 200 Success */ Course;
 export type UpdateCourseApiArg = {
   organisationId: string;
   id: string;
+  'Idempotency-Key'?: string;
   body: {
     title?: string;
     description?: string;
@@ -4776,6 +4995,8 @@ export type UpdateCourseApiArg = {
     end?: string;
     seats?: number;
     fee?: string;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
   };
 };
 export type DeleteCourseApiResponse = unknown;
@@ -4816,9 +5037,12 @@ export type UpdateCourseParticipantApiArg = {
   organisationId: string;
   id: string;
   enrolmentId: string;
+  'Idempotency-Key'?: string;
   body: {
     paid?: boolean;
     status?: 'cancelled';
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
   };
 };
 export type DeleteCourseParticipantApiResponse = unknown;
@@ -4841,6 +5065,8 @@ export type CreateEnrolmentApiArg = {
   'Idempotency-Key'?: string;
   body: {
     courseId: string;
+    /** The version of the course that the user saw. */
+    version?: number;
   };
 };
 export type GetMyEnrolmentApiResponse = /** status 200 Success */ MyEnrolment;
@@ -4852,6 +5078,10 @@ export type CancelMyEnrolmentApiResponse =
 export type CancelMyEnrolmentApiArg = {
   id: string;
   'Idempotency-Key'?: string;
+  body: {
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
+  };
 };
 export type GetTodayApiResponse = /** status 200 Success */ Today;
 export type GetTodayApiArg = {
@@ -4976,9 +5206,12 @@ export type UpdateMemberApiResponse = /** status 200 Success */ Member;
 export type UpdateMemberApiArg = {
   organisationId: string;
   userId: string;
+  'Idempotency-Key'?: string;
   body: {
     role?: Role;
     treatsPatients?: boolean;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
   };
 };
 export type RemoveMemberApiResponse = unknown;
@@ -5000,6 +5233,7 @@ export type UpdateOrganisationApiResponse =
   /** status 200 Success */ OrganisationProfile;
 export type UpdateOrganisationApiArg = {
   organisationId: string;
+  'Idempotency-Key'?: string;
   body: {
     name?: string;
     country?: string;
@@ -5012,6 +5246,8 @@ export type UpdateOrganisationApiArg = {
     currency?: string;
     published?: boolean;
     description?: string;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
   };
 };
 export type AddOrganisationPhotoApiResponse =
@@ -5079,6 +5315,7 @@ export type UpdateImportApiResponse = /** status 200 Success */ ListImport;
 export type UpdateImportApiArg = {
   organisationId: string;
   id: string;
+  'Idempotency-Key'?: string;
   importOptions: ImportOptions;
 };
 export type DeleteImportApiResponse = unknown;
@@ -5094,6 +5331,10 @@ export type StartImportApiArg = {
   organisationId: string;
   id: string;
   'Idempotency-Key'?: string;
+  body: {
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
+  };
 };
 export type DownloadImportProblemsApiResponse = /** status 200 Success */ Blob;
 export type DownloadImportProblemsApiArg = {
@@ -5289,6 +5530,8 @@ export type Account = {
   country: string;
   lockEnabled: boolean;
   deletionRequestedAt: string | null;
+  /** Increases with each change to the record. */
+  version: number;
   memberships: Membership[];
 };
 export type Member = {
@@ -5296,6 +5539,8 @@ export type Member = {
   displayName: string;
   role: Role;
   treatsPatients: boolean;
+  /** Increases with each change to the record. */
+  version: number;
 };
 export type Invitation = {
   id: string;
@@ -5494,6 +5739,8 @@ export type Patient = {
   birthDate: string | null;
   fileNumber: string | null;
   archived: boolean;
+  /** Increases with each change to the record. */
+  version: number;
 };
 export type PatientDetail = {
   id: string;
@@ -5503,6 +5750,8 @@ export type PatientDetail = {
   birthDate: string | null;
   fileNumber: string | null;
   archived: boolean;
+  /** Increases with each change to the record. */
+  version: number;
   /** Null until the patient has been asked; empty when none are known. */
   allergies: string[] | null;
   /** Negative for credit. Null without the permission money.manage. */
@@ -5516,6 +5765,8 @@ export type DirectoryPatient = {
   birthDate: string | null;
   fileNumber: string | null;
   archived: boolean;
+  /** Increases with each change to the record. */
+  version: number;
   /** The text that listPatients matches and sorts by. */
   searchText: string;
 };
@@ -5530,6 +5781,8 @@ export type DirectoryPage = {
   hasNextPage: boolean;
 };
 export type PlanItemStatus = 'planned' | 'done' | 'cancelled';
+export type PlanItemAction =
+  'edit' | 'reprice' | 'cancel' | 'delete' | 'invoice';
 export type PlanItem = {
   id: string;
   patientId: string;
@@ -5540,6 +5793,10 @@ export type PlanItem = {
   doneAt: string | null;
   /** The item's invoice, unless it is void. */
   invoiceId: string | null;
+  /** Increases with each change to the record. */
+  version: number;
+  /** What the viewer can do now, given their role, their party and the record's status. */
+  allowedActions: PlanItemAction[];
 };
 export type HealthFile = {
   /** 0 until the first save. */
@@ -5558,12 +5815,16 @@ export type PriceListItem = {
   id: string;
   procedure: string;
   price: string;
+  /** Increases with each change to the record. */
+  version: number;
 };
 export type Dependant = {
   id: string;
   name: string;
   birthDate: string;
   relation: string;
+  /** Increases with each change to the record. */
+  version: number;
 };
 export type PatientLinkCode = {
   code: string;
@@ -5651,6 +5912,15 @@ export type DaySchedule = {
   /** Future appointments, on any day, that have no dentist. */
   unassignedCount: number;
 };
+export type AppointmentAction =
+  | 'edit'
+  | 'setPatientConfirmed'
+  | 'markArrived'
+  | 'markAttended'
+  | 'markNoShow'
+  | 'restore'
+  | 'cancel'
+  | 'delete';
 export type AppointmentDetail = {
   id: string;
   clinicId: string;
@@ -5668,6 +5938,10 @@ export type AppointmentDetail = {
   patientPhone: string | null;
   /** The appointment's invoice, unless it is void. */
   invoiceId: string | null;
+  /** Increases with each change to the record. */
+  version: number;
+  /** What the viewer can do now, given their role, their party and the record's status. */
+  allowedActions: AppointmentAction[];
 };
 export type Booking = {
   id: string;
@@ -5727,6 +6001,8 @@ export type DentistHours = {
   displayName: string;
   /** Null when the dentist works the clinic's hours. */
   shifts: ShiftOutput[] | null;
+  /** The version of `shifts`; 0 until they are saved. */
+  version: number;
 };
 export type DaysOff = {
   /** Null closes the whole clinic. */
@@ -5739,12 +6015,16 @@ export type DaysOff = {
   dentistName: string | null;
   /** Future appointments that are still booked on these days. */
   appointmentCount: number;
+  /** Increases with each change to the record. */
+  version: number;
 };
 export type WorkingHours = {
   shifts: ShiftOutput[];
   dentists: DentistHours[];
   /** Those that have not ended. */
   daysOff: DaysOff[];
+  /** The version of `shifts`; 0 until they are saved. */
+  version: number;
 };
 export type Shift = {
   /** 1 is Monday and 7 is Sunday. */
@@ -5763,9 +6043,12 @@ export type FollowUp = {
   start: string;
   reason: string;
   contactedAt: string | null;
+  /** The version of the appointment. */
+  version: number;
 };
 export type FollowUpKind = 'confirmation' | 'recall';
 export type FollowUpStatus = 'pending' | 'contacted';
+export type MyAppointmentAction = 'confirm' | 'cancel';
 export type MyAppointment = {
   id: string;
   clinicId: string;
@@ -5776,15 +6059,20 @@ export type MyAppointment = {
   prepNotes: string;
   status: AppointmentStatus;
   patientConfirmed: boolean;
+  /** Increases with each change to the record. */
+  version: number;
   dependantId: string | null;
   dependantName: string | null;
   clinic: PatientClinic;
+  /** What the viewer can do now, given their role, their party and the record's status. */
+  allowedActions: MyAppointmentAction[];
 };
 export type ClinicFreeTime = {
   start: string;
 };
 export type BookingRequestStatus =
   'requested' | 'confirmed' | 'declined' | 'cancelled' | 'expired';
+export type MyBookingRequestAction = 'edit' | 'cancel';
 export type MyBookingRequest = {
   dependantId: string | null;
   dependantName: string | null;
@@ -5797,8 +6085,13 @@ export type MyBookingRequest = {
   appointmentId: string | null;
   createdAt: string;
   expiresAt: string;
+  /** Increases with each change to the record. */
+  version: number;
   clinic: PatientClinic;
+  /** What the viewer can do now, given their role, their party and the record's status. */
+  allowedActions: MyBookingRequestAction[];
 };
+export type BookingRequestAction = 'accept' | 'decline';
 export type BookingRequest = {
   dependantId: string | null;
   dependantName: string | null;
@@ -5811,6 +6104,8 @@ export type BookingRequest = {
   appointmentId: string | null;
   createdAt: string;
   expiresAt: string;
+  /** Increases with each change to the record. */
+  version: number;
   requesterUserId: string;
   requesterName: string;
   requesterPhone: string | null;
@@ -5825,6 +6120,8 @@ export type BookingRequest = {
   lastDentistUserId: string | null;
   /** Null when no dentist has a free time, or the request is closed. */
   proposedSlot: AvailableSlot | null;
+  /** What the viewer can do now, given their role, their party and the record's status. */
+  allowedActions: BookingRequestAction[];
 };
 export type InvoiceStatus =
   'draft' | 'issued' | 'partly_paid' | 'paid' | 'void';
@@ -5959,6 +6256,8 @@ export type Expense = {
   amount: string;
   date: string;
   note: string;
+  /** Increases with each change to the record. */
+  version: number;
 };
 export type PartnerType = 'lab' | 'imaging' | 'store';
 export type ListedPartner = {
@@ -6016,6 +6315,17 @@ export type ImagingStudyType =
   | 'tmj'
   | 'intraoral_scan'
   | 'photographs';
+export type LabCaseAction =
+  | 'edit'
+  | 'withdraw'
+  | 'remake'
+  | 'saveResults'
+  | 'startWork'
+  | 'markReady'
+  | 'deliver'
+  | 'setPrice'
+  | 'returnResults'
+  | 'comment';
 export type LabCase = {
   id: string;
   number: number;
@@ -6049,6 +6359,10 @@ export type LabCase = {
   commentCount: number;
   createdAt: string;
   deliveredAt: string | null;
+  /** Increases with each change to the record. */
+  version: number;
+  /** What the viewer can do now, given their role, their party and the record's status. */
+  allowedActions: LabCaseAction[];
 };
 export type LabCaseStatusFilter =
   'received' | 'in_work' | 'ready' | 'delivered' | 'cancelled' | 'undelivered';
@@ -6073,6 +6387,8 @@ export type LabCaseComment = {
   attachments: FileSummary[];
   createdAt: string;
   isEdited: boolean;
+  /** Increases with each change to the record. */
+  version: number;
 };
 export type LabCaseDetail = {
   id: string;
@@ -6107,6 +6423,10 @@ export type LabCaseDetail = {
   commentCount: number;
   createdAt: string;
   deliveredAt: string | null;
+  /** Increases with each change to the record. */
+  version: number;
+  /** What the viewer can do now, given their role, their party and the record's status. */
+  allowedActions: LabCaseAction[];
   /** The phone number of the other party. */
   partnerPhone: string | null;
   /** The case that this one remakes, and its own remakes. */
@@ -6143,6 +6463,8 @@ export type ExternalProvider = {
 };
 export type PriceRequestStatus = 'open' | 'quoted' | 'closed';
 export type PriceRequestOutcome = 'accepted' | 'declined';
+export type PriceRequestAction =
+  'quote' | 'accept' | 'decline' | 'withdraw' | 'sendCase';
 export type PriceRequest = {
   id: string;
   comparisonId: string;
@@ -6162,12 +6484,21 @@ export type PriceRequest = {
   currency: string;
   fractionDigits: number;
   createdAt: string;
+  /** Increases with each change to the record. */
+  version: number;
+  /** What the viewer can do now, given their role, their party and the record's status. */
+  allowedActions: PriceRequestAction[];
 };
+export type PriceComparisonAction = 'edit' | 'delete';
 export type PriceComparison = {
   id: string;
   description: string;
   createdAt: string;
   requests: PriceRequest[];
+  /** Increases with each change to the record. */
+  version: number;
+  /** What the viewer can do now, given their role, their party and the record's status. */
+  allowedActions: PriceComparisonAction[];
 };
 export type Product = {
   id: string;
@@ -6179,6 +6510,8 @@ export type Product = {
   /** The stock is low at this count or below. */
   lowStockThreshold: number;
   photoFileId: string | null;
+  /** Increases with each edit. Orders change the stock without it. */
+  version: number;
 };
 export type StockLevel = 'low' | 'out';
 export type CatalogueProduct = {
@@ -6209,6 +6542,7 @@ export type OrderLine = {
   /** The current stock. Null for the clinic. */
   stock: number | null;
 };
+export type OrderAction = 'confirm' | 'ship' | 'deliver' | 'cancel';
 export type Order = {
   id: string;
   /** Counts from 1001 in each store. */
@@ -6231,6 +6565,10 @@ export type Order = {
   cancelledAt: string | null;
   cancelledBy: ('clinic' | 'store') | null;
   cancellationReason: string | null;
+  /** Increases with each change to the record. */
+  version: number;
+  /** What the viewer can do now, given their role, their party and the record's status. */
+  allowedActions: OrderAction[];
 };
 export type OrderCounts = {
   new: number;
@@ -6238,6 +6576,8 @@ export type OrderCounts = {
   shipped: number;
 };
 export type GroupBuyStatus = 'open' | 'reached' | 'closed' | 'failed';
+export type GroupBuyAction =
+  'edit' | 'delete' | 'close' | 'join' | 'changeQty' | 'withdraw';
 export type GroupBuy = {
   id: string;
   storeId: string;
@@ -6260,6 +6600,10 @@ export type GroupBuy = {
   /** The quantity of the clinic that asks, if it has joined. */
   ownQty: number | null;
   ownOrderId: string | null;
+  /** Increases with each change to the record. */
+  version: number;
+  /** What the viewer can do now, given their role, their party and the record's status. */
+  allowedActions: GroupBuyAction[];
 };
 export type GroupBuyPhase = 'active' | 'ended';
 export type GroupBuyJoin = {
@@ -6329,6 +6673,8 @@ export type ProfileCase = {
   beforeFileId: string;
   afterFileId: string;
   consentConfirmedAt: string;
+  /** Increases with each change to the record. */
+  version: number;
 };
 export type DentistProfile = {
   slug: string;
@@ -6338,6 +6684,8 @@ export type DentistProfile = {
   published: boolean;
   url: string;
   cases: ProfileCase[];
+  /** 0 until the first save. */
+  version: number;
 };
 export type Course = {
   id: string;
@@ -6357,9 +6705,12 @@ export type Course = {
   fee: string;
   enrolledCount: number;
   waitlistedCount: number;
+  /** Increases with each change to the record. */
+  version: number;
 };
 export type CoursePeriod = 'upcoming' | 'past';
 export type EnrolmentStatus = 'enrolled' | 'waitlisted' | 'cancelled';
+export type EnrolmentAction = 'cancel' | 'delete';
 export type Enrolment = {
   id: string;
   courseId: string;
@@ -6369,7 +6720,12 @@ export type Enrolment = {
   waitlistPosition: number | null;
   paid: boolean;
   requestedAt: string;
+  /** Increases with each change to the record. */
+  version: number;
+  /** What the viewer can do now, given their role, their party and the record's status. */
+  allowedActions: EnrolmentAction[];
 };
+export type CourseListingAction = 'enrol';
 export type CourseListing = {
   id: string;
   academyId: string;
@@ -6388,7 +6744,11 @@ export type CourseListing = {
   fee: string;
   enrolledCount: number;
   waitlistedCount: number;
+  /** Increases with each change to the record. */
+  version: number;
   enrolment: Enrolment | null;
+  /** What the viewer can do now, given their role, their party and the record's status. */
+  allowedActions: CourseListingAction[];
 };
 export type CourseParticipant = {
   id: string;
@@ -6399,6 +6759,10 @@ export type CourseParticipant = {
   waitlistPosition: number | null;
   paid: boolean;
   requestedAt: string;
+  /** Increases with each change to the record. */
+  version: number;
+  /** What the viewer can do now, given their role, their party and the record's status. */
+  allowedActions: EnrolmentAction[];
   displayName: string;
   phone: string | null;
   email: string | null;
@@ -6412,6 +6776,10 @@ export type MyEnrolment = {
   waitlistPosition: number | null;
   paid: boolean;
   requestedAt: string;
+  /** Increases with each change to the record. */
+  version: number;
+  /** What the viewer can do now, given their role, their party and the record's status. */
+  allowedActions: EnrolmentAction[];
   course: Course;
 };
 export type Today = {
@@ -6539,6 +6907,8 @@ export type OrganisationProfile = {
   description: string;
   /** The cover photo comes first. */
   photos: FileSummary[];
+  /** Increases with each change to the record. */
+  version: number;
   isCurrencyFixed: boolean;
 };
 export type OwnedOrganisation = {
@@ -6693,6 +7063,7 @@ export type ImportPreview = {
   firstRows: ImportPreviewRow[];
   firstProblems: ImportProblem[];
 };
+export type ImportAction = 'edit' | 'start' | 'delete';
 export type ListImport = {
   id: string;
   kind: ImportKind;
@@ -6704,6 +7075,10 @@ export type ListImport = {
   preview: ImportPreview;
   createdAt: string;
   expiresAt: string;
+  /** Increases with each change to the record. */
+  version: number;
+  /** What the viewer can do now, given their role, their party and the record's status. */
+  allowedActions: ImportAction[];
 };
 export type ImportMapping = {
   name?: number;
@@ -6729,6 +7104,8 @@ export type ImportOptions = {
   mapping?: ImportMapping;
   dateOrder?: ImportDateOrder;
   decimalSeparator?: ImportDecimalSeparator;
+  /** The version that the user saw. A stale one gets 409 `stale_version`. */
+  version?: number;
 };
 export type ExportSummary = {
   recordCount: number;

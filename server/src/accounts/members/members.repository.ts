@@ -13,7 +13,7 @@ export function listMembers(
   return queryRows(
     db,
     sql`
-      SELECT user_id, display_name, role, treats_patients
+      SELECT user_id, display_name, role, treats_patients, memberships.version
       FROM active_memberships memberships
       JOIN users ON users.id = memberships.user_id
       WHERE organisation_id = ${organisationId}

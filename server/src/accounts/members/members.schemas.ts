@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createChangesSchema, versionSchema } from '../../http/versions.js';
 import { roleSchema } from '../../shared/roles.js';
 import { idSchema } from '../../shared/schemas.js';
 
@@ -8,14 +9,15 @@ export const memberSchema = z
     displayName: z.string(),
     role: roleSchema,
     treatsPatients: z.boolean(),
+    version: versionSchema,
   })
   .meta({ id: 'Member' });
 
 export const memberParamsSchema = z.object({ userId: idSchema });
 
-export const memberChangesSchema = z
-  .object({ role: roleSchema, treatsPatients: z.boolean() })
-  .partial();
+export const memberChangesSchema = createChangesSchema(
+  z.object({ role: roleSchema, treatsPatients: z.boolean() }),
+);
 
 export type Member = z.output<typeof memberSchema>;
 export type MemberChanges = z.output<typeof memberChangesSchema>;

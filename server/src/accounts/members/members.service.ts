@@ -5,6 +5,7 @@ import {
   assertRoleExists,
   resolveTreatsPatients,
 } from '../../http/permissions.js';
+import { assertCurrentVersion } from '../../http/versions.js';
 import { recordAuditEntry } from '../auditLog/auditLog.service.js';
 import { notifyUsers } from '../notifications/notifications.service.js';
 import {
@@ -16,17 +17,24 @@ import { listMembers } from './members.repository.js';
 import type { Member, MemberChanges } from './members.schemas.js';
 import { hasActiveOwner } from './owners.repository.js';
 
-/** Locks the organisation, so that two owners cannot both leave at once. */
-async function lockMember(
+async function getMember(
   { db, organisation }: MemberContext,
   userId: string,
 ): Promise<Member> {
-  await lockOrganisation(db, organisation.id);
   const members = await listMembers(db, organisation.id);
   return requireFound(
     members.find(member => member.userId === userId),
     'member',
   );
+}
+
+/** Locks the organisation, so that two owners cannot both leave at once. */
+async function lockMember(
+  context: MemberContext,
+  userId: string,
+): Promise<Member> {
+  await lockOrganisation(context.db, context.organisation.id);
+  return getMember(context, userId);
 }
 
 /** Throws a 409 when the organisation has no owner. Call it after the write, which the error then rolls back. */
@@ -49,13 +57,13 @@ export async function updateMember(
 ): Promise<Member> {
   const { db, organisation } = context;
   const member = await lockMember(context, userId);
+  assertCurrentVersion(member, changes.version);
   const role = changes.role ?? member.role;
   const treatsPatients = resolveTreatsPatients(
     role,
     organisation.type,
     changes.treatsPatients ?? member.treatsPatients,
   );
-  const updatedMember = { ...member, role, treatsPatients };
   assertRoleExists(role, organisation.type);
   if (role === member.role && treatsPatients === member.treatsPatients) {
     return member;
@@ -76,7 +84,7 @@ export async function updateMember(
     oldRole: member.role,
     newRole: role,
   });
-  return updatedMember;
+  return getMember(context, userId);
 }
 
 export async function removeMember(

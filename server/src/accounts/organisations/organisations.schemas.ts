@@ -1,5 +1,6 @@
 import { IANAZone } from 'luxon';
 import { z } from 'zod';
+import { createChangesSchema, versionSchema } from '../../http/versions.js';
 import { fileSummarySchema } from '../../platform/index.js';
 import {
   organisationTypeSchema,
@@ -72,14 +73,14 @@ export const organisationProfileSchema = z.object({
   photos: z
     .array(fileSummarySchema)
     .meta({ description: 'The cover photo comes first.' }),
+  version: versionSchema,
 });
 
-export const profileChangesSchema = newOrganisationSchema
-  .omit({ type: true, treatsPatients: true })
-  .extend({
+export const profileChangesSchema = createChangesSchema(
+  newOrganisationSchema.omit({ type: true, treatsPatients: true }).extend({
     description: createTextSchema(2000),
-  })
-  .partial();
+  }),
+);
 
 export const membershipSchema = z
   .object({

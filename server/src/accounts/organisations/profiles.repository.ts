@@ -16,7 +16,7 @@ export function getProfile(
   return queryRow(
     db,
     sql`
-      SELECT ${ORGANISATION_COLUMNS}, description,
+      SELECT ${ORGANISATION_COLUMNS}, description, version,
         (
           SELECT coalesce(json_agg(${FILE_SUMMARY_JSON} ORDER BY photo_index), '[]')
           FROM organisation_photos JOIN files ON files.id = file_id

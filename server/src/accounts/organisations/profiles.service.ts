@@ -1,6 +1,7 @@
 import type { MemberContext, UserContext } from '../../context.js';
 import type { BinaryResponse } from '../../http/BinaryResponse.js';
 import { assertBelowLimit, requireFound } from '../../http/errors.js';
+import { assertCurrentVersion } from '../../http/versions.js';
 import {
   assertFilesAttachable,
   createFileResponse,
@@ -38,6 +39,7 @@ export async function updateProfile(
   changes: ProfileChanges,
 ): Promise<OrganisationProfile> {
   const profile = await lockProfile(context);
+  assertCurrentVersion(profile, changes.version);
   const values = { ...profile, ...changes };
   await repository.updateProfile(context.db, {
     ...values,

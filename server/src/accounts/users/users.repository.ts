@@ -8,7 +8,7 @@ import {
 } from '../../db/query.js';
 import type { User, UserChanges } from './users.schemas.js';
 
-const USER_COLUMNS = sql`id, phone, email, display_name, locale, country, lock_enabled, deletion_requested_at`;
+const USER_COLUMNS = sql`id, phone, email, display_name, locale, country, lock_enabled, deletion_requested_at, version`;
 
 function selectByDestination(destination: string): Sql {
   return sql`SELECT ${USER_COLUMNS} FROM users WHERE phone = ${destination} OR email = ${destination}`;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createChangesSchema, versionSchema } from '../../http/versions.js';
 import {
   countrySchema,
   idSchema,
@@ -19,20 +20,21 @@ const userSchema = z.object({
   country: z.string(),
   lockEnabled: z.boolean(),
   deletionRequestedAt: instantSchema.nullable(),
+  version: versionSchema,
 });
 
 export const accountSchema = userSchema
   .extend({ memberships: z.array(membershipSchema) })
   .meta({ id: 'Account' });
 
-export const userChangesSchema = z
-  .object({
+export const userChangesSchema = createChangesSchema(
+  z.object({
     displayName: nameSchema,
     locale: localeSchema,
     country: countrySchema,
     lockEnabled: z.boolean(),
-  })
-  .partial();
+  }),
+);
 
 export type User = z.output<typeof userSchema>;
 export type Account = z.output<typeof accountSchema>;

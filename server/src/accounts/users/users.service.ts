@@ -1,5 +1,6 @@
 import type { Context, UserContext } from '../../context.js';
 import { getPermissions } from '../../http/permissions.js';
+import { assertCurrentVersion } from '../../http/versions.js';
 import { listUserMemberships } from '../organisations/memberships.repository.js';
 import * as repository from './users.repository.js';
 import type { Account, User, UserChanges } from './users.schemas.js';
@@ -28,6 +29,8 @@ export async function updateAccount(
   context: UserContext,
   changes: UserChanges,
 ): Promise<Account> {
+  await lockSignedInUser(context);
+  assertCurrentVersion(await getUser(context, context.userId), changes.version);
   await repository.updateUser(context.db, context.userId, changes);
   return getAccount(context, context.userId);
 }

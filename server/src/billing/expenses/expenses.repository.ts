@@ -66,10 +66,26 @@ export function findExpense(
   );
 }
 
+export function lockExpense(
+  db: Database,
+  clinicId: string,
+  id: string,
+): Promise<Expense | undefined> {
+  return queryOptionalRow(
+    db,
+    sql`SELECT ${EXPENSE_COLUMNS} FROM expenses WHERE clinic_id = ${clinicId} AND id = ${id} FOR NO KEY UPDATE`,
+  );
+}
+
 export function insertExpense(
   db: Database,
   clinic: OrganisationSettings,
-  { category, amount, date, note }: Omit<Expense, 'id' | 'clinicId'>,
+  {
+    category,
+    amount,
+    date,
+    note,
+  }: Omit<Expense, 'id' | 'clinicId' | 'version'>,
 ): Promise<Expense> {
   return queryRow(
     db,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.js';
+import { createChangesSchema, versionSchema } from '../../http/versions.js';
 import {
   amountSchema,
   createRequiredTextSchema,
@@ -33,6 +34,7 @@ export const expenseSchema = z
     amount: amountSchema,
     date: dateSchema,
     note: z.string(),
+    version: versionSchema,
   })
   .meta({ id: 'Expense' });
 
@@ -43,7 +45,7 @@ export const newExpenseSchema = z.object({
   note: createTextSchema(200).optional(),
 });
 
-export const expenseChangesSchema = newExpenseSchema.partial();
+export const expenseChangesSchema = createChangesSchema(newExpenseSchema);
 
 export const expenseQuerySchema = pageQuerySchema.extend({
   category: categorySchema.optional(),

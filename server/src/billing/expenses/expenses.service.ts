@@ -1,5 +1,6 @@
 import type { MemberContext } from '../../context.js';
 import { requireFound } from '../../http/errors.js';
+import { assertCurrentVersion } from '../../http/versions.js';
 import { parseAmountField } from '../../shared/money.js';
 import * as repository from './expenses.repository.js';
 import {
@@ -48,6 +49,8 @@ export async function updateExpense(
   { category, amount, ...changes }: ExpenseChanges,
 ): Promise<Expense> {
   const { db, organisation } = context;
+  const previous = await repository.lockExpense(db, organisation.id, id);
+  assertCurrentVersion(requireFound(previous, 'expense'), changes.version);
   const expense = await repository.updateExpense(db, organisation.id, id, {
     ...changes,
     category: category && (await resolveCategory(context, category)),

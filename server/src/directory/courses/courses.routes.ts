@@ -1,5 +1,5 @@
 import { requireFound } from '../../http/errors.js';
-import { createPageSchema } from '../../http/pagination.js';
+import { createPageSchema, mapPage } from '../../http/pagination.js';
 import { defineMemberRoute, defineUserRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../shared/schemas.js';
 import { listCourses } from './courses.repository.js';
@@ -16,6 +16,7 @@ import {
   getCourse,
   updateCourse,
 } from './courses.service.js';
+import { addListingActions } from './enrolmentRules.js';
 import { courseListingSchema } from './enrolments.schemas.js';
 import { findCourseListing, listOpenCourses } from './listings.repository.js';
 
@@ -92,8 +93,10 @@ export const courseRoutes = [
     reads: ['courses', 'enrolments', 'organisations'],
     query: openCourseQuerySchema,
     response: createPageSchema(courseListingSchema),
-    handle: ({ db, now, userId }, { query }) =>
-      listOpenCourses(db, userId, query, now),
+    handle: async ({ db, now, userId }, { query }) =>
+      mapPage(await listOpenCourses(db, userId, query, now), listing =>
+        addListingActions(listing, now),
+      ),
   }),
   defineUserRoute({
     method: 'get',
@@ -103,7 +106,9 @@ export const courseRoutes = [
     reads: ['courses', 'enrolments', 'organisations'],
     params: idParamsSchema,
     response: courseListingSchema,
-    handle: async ({ db, userId }, { params }) =>
-      requireFound(await findCourseListing(db, userId, params.id), 'course'),
+    async handle({ db, now, userId }, { params }) {
+      const listing = await findCourseListing(db, userId, params.id);
+      return addListingActions(requireFound(listing, 'course'), now);
+    },
   }),
 ];

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.js';
+import { createChangesSchema, versionSchema } from '../../http/versions.js';
 import {
   amountInputSchema,
   amountSchema,
@@ -31,6 +32,7 @@ export const courseSchema = z
     fee: amountSchema,
     enrolledCount: z.int(),
     waitlistedCount: z.int(),
+    version: versionSchema,
   })
   .meta({ id: 'Course' });
 
@@ -44,7 +46,7 @@ export const newCourseSchema = z.object({
   fee: amountInputSchema,
 });
 
-export const courseChangesSchema = newCourseSchema.partial();
+export const courseChangesSchema = createChangesSchema(newCourseSchema);
 
 export const periodQuerySchema = pageQuerySchema.extend({
   period: z

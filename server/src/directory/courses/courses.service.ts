@@ -4,6 +4,7 @@ import {
 } from '../../accounts/index.js';
 import type { Context, MemberContext } from '../../context.js';
 import { InvalidFieldError, requireFound } from '../../http/errors.js';
+import { assertCurrentVersion } from '../../http/versions.js';
 import { parseAmountField } from '../../shared/money.js';
 import {
   buildCourseNotification,
@@ -127,6 +128,7 @@ export async function updateCourse(
 ): Promise<Course> {
   const { db, now, organisation } = context;
   const previous = await lockCourse(context, organisation.id, id);
+  assertCurrentVersion(previous, changes.version);
   const course = { ...previous, ...changes };
   if (course.start !== previous.start) {
     assertFutureStart(course, now);

@@ -22,7 +22,7 @@ export const WAITLIST_POSITION = sql`
 
 const PARTICIPANT_COLUMNS = sql`
   enrolments.id, course_id, user_id, status, ${WAITLIST_POSITION} AS waitlist_position, paid, requested_at,
-  display_name, phone, email`;
+  display_name, phone, email, enrolments.version`;
 
 export function listParticipants(
   db: Database,

@@ -1,7 +1,9 @@
-import { createPageSchema } from '../../http/pagination.js';
+import { createPageSchema, mapPage } from '../../http/pagination.js';
 import { defineMemberRoute, defineUserRoute } from '../../http/route.js';
+import { decisionSchema } from '../../http/versions.js';
 import { idParamsSchema } from '../../shared/schemas.js';
 import { periodQuerySchema } from './courses.schemas.js';
+import { addMyEnrolmentActions } from './enrolmentRules.js';
 import {
   myEnrolmentSchema,
   newEnrolmentSchema,
@@ -68,8 +70,10 @@ export const enrolmentRoutes = [
     reads: ['courses', 'enrolments', 'organisations'],
     query: periodQuerySchema,
     response: createPageSchema(myEnrolmentSchema),
-    handle: ({ db, now, userId }, { query }) =>
-      listMyEnrolments(db, userId, query, now),
+    handle: async ({ db, now, userId }, { query }) =>
+      mapPage(await listMyEnrolments(db, userId, query, now), enrolment =>
+        addMyEnrolmentActions(enrolment, now),
+      ),
   }),
   defineUserRoute({
     method: 'post',
@@ -80,7 +84,8 @@ export const enrolmentRoutes = [
     body: newEnrolmentSchema,
     response: myEnrolmentSchema,
     status: 201,
-    handle: (context, { body }) => createEnrolment(context, body.courseId),
+    handle: async (context, { body }) =>
+      addMyEnrolmentActions(await createEnrolment(context, body), context.now),
   }),
   defineUserRoute({
     method: 'get',
@@ -90,7 +95,11 @@ export const enrolmentRoutes = [
     reads: ['courses', 'enrolments', 'organisations'],
     params: idParamsSchema,
     response: myEnrolmentSchema,
-    handle: (context, { params }) => getMyEnrolment(context, params.id),
+    handle: async (context, { params }) =>
+      addMyEnrolmentActions(
+        await getMyEnrolment(context, params.id),
+        context.now,
+      ),
   }),
   defineUserRoute({
     method: 'post',
@@ -100,7 +109,12 @@ export const enrolmentRoutes = [
       'Cancel an enrolment; its seat goes to the earliest waitlisted user',
     changes: ['enrolments', 'courses'],
     params: idParamsSchema,
+    body: decisionSchema,
     response: myEnrolmentSchema,
-    handle: (context, { params }) => cancelMyEnrolment(context, params.id),
+    handle: async (context, { params, body }) =>
+      addMyEnrolmentActions(
+        await cancelMyEnrolment(context, params.id, body),
+        context.now,
+      ),
   }),
 ];

@@ -1,11 +1,20 @@
 import { z } from 'zod';
+import {
+  createActionsSchema,
+  type WithoutActions,
+} from '../../http/allowedActions.js';
 import { pageQuerySchema } from '../../http/pagination.js';
+import {
+  createChangesSchema,
+  seenVersionSchema,
+  versionSchema,
+} from '../../http/versions.js';
 import {
   idParamsSchema,
   idSchema,
   instantSchema,
 } from '../../shared/schemas.js';
-import { courseSchema } from './courses.schemas.js';
+import { courseSchema, type Course } from './courses.schemas.js';
 
 const enrolmentStatusSchema = z
   .enum(['enrolled', 'waitlisted', 'cancelled'])
@@ -23,6 +32,11 @@ const enrolmentSchema = z
       .meta({ description: 'Starts at 1; null unless waitlisted.' }),
     paid: z.boolean(),
     requestedAt: instantSchema,
+    version: versionSchema,
+    allowedActions: createActionsSchema('EnrolmentAction', [
+      'cancel',
+      'delete',
+    ]),
   })
   .meta({ id: 'Enrolment' });
 
@@ -43,10 +57,19 @@ export const myEnrolmentSchema = z
 
 /** A course with the signed-in user's enrolment. */
 export const courseListingSchema = z
-  .object({ ...courseSchema.shape, enrolment: enrolmentSchema.nullable() })
+  .object({
+    ...courseSchema.shape,
+    enrolment: enrolmentSchema.nullable(),
+    allowedActions: createActionsSchema('CourseListingAction', ['enrol']),
+  })
   .meta({ id: 'CourseListing' });
 
-export const newEnrolmentSchema = z.object({ courseId: idSchema });
+export const newEnrolmentSchema = z.object({
+  courseId: idSchema,
+  version: seenVersionSchema.meta({
+    description: 'The version of the course that the user saw.',
+  }),
+});
 
 export const participantParamsSchema = idParamsSchema.extend({
   enrolmentId: idSchema,
@@ -56,13 +79,15 @@ export const participantQuerySchema = pageQuerySchema.extend({
   status: enrolmentStatusSchema.optional(),
 });
 
-export const participantChangesSchema = z
-  .object({ paid: z.boolean(), status: z.literal('cancelled') })
-  .partial();
+export const participantChangesSchema = createChangesSchema(
+  z.object({ paid: z.boolean(), status: z.literal('cancelled') }),
+);
 
-export type Participant = z.output<typeof participantSchema>;
-export type MyEnrolment = z.output<typeof myEnrolmentSchema>;
-export type CourseListing = z.output<typeof courseListingSchema>;
+export type Enrolment = WithoutActions<typeof enrolmentSchema>;
+export type Participant = WithoutActions<typeof participantSchema>;
+export type MyEnrolment = Enrolment & { course: Course };
+export type CourseListing = Course & { enrolment: Enrolment | null };
+export type NewEnrolment = z.output<typeof newEnrolmentSchema>;
 export type ParticipantParams = z.output<typeof participantParamsSchema>;
 export type ParticipantQuery = z.output<typeof participantQuerySchema>;
 export type ParticipantChanges = z.output<typeof participantChangesSchema>;

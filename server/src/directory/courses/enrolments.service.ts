@@ -1,7 +1,8 @@
 import { notifyMembers, notifyUsers } from '../../accounts/index.js';
 import type { Context, MemberContext, UserContext } from '../../context.js';
 import { ConflictError, requireFound } from '../../http/errors.js';
-import type { Page } from '../../http/pagination.js';
+import { mapPage } from '../../http/pagination.js';
+import { assertCurrentVersion, type Decision } from '../../http/versions.js';
 import {
   buildCourseNotification,
   type CourseNotificationCode,
@@ -15,9 +16,11 @@ import {
   hasStarted,
   lockCourse,
 } from './courses.service.js';
+import { addParticipantActions, isEnrolmentActive } from './enrolmentRules.js';
 import * as repository from './enrolments.repository.js';
 import type {
   MyEnrolment,
+  NewEnrolment,
   Participant,
   ParticipantChanges,
   ParticipantParams,
@@ -72,17 +75,17 @@ async function assertCanEnrol(
     );
   }
   const listing = await findCourseListing(db, userId, course.id);
-  if (listing?.enrolment && listing.enrolment.status !== 'cancelled') {
+  if (isEnrolmentActive(listing?.enrolment)) {
     throw new ConflictError(
       'already_enrolled',
-      `the user is already ${listing.enrolment.status} in courseId`,
+      'the user is already enrolled or waitlisted in courseId',
     );
   }
 }
 
 export async function createEnrolment(
   context: UserContext,
-  courseId: string,
+  { courseId, version }: NewEnrolment,
 ): Promise<MyEnrolment> {
   const { db, now, userId } = context;
   const { academyId } = requireFound(
@@ -91,6 +94,7 @@ export async function createEnrolment(
   );
   const course = await lockCourse(context, academyId, courseId);
   await assertCanEnrol(context, course);
+  assertCurrentVersion(course, version);
 
   const hasFreeSeat = course.enrolledCount < course.seats;
   const status = hasFreeSeat ? 'enrolled' : 'waitlisted';
@@ -115,8 +119,8 @@ async function cancelEnrolment(
   course: Course,
   enrolmentId: string,
 ): Promise<void> {
-  const { status } = await getParticipant(context, course, enrolmentId);
-  if (status === 'cancelled') {
+  const participant = await getParticipant(context, course, enrolmentId);
+  if (!isEnrolmentActive(participant)) {
     throw new ConflictError(
       'illegal_transition',
       'the enrolment is already cancelled',
@@ -137,6 +141,7 @@ async function cancelEnrolment(
 export async function cancelMyEnrolment(
   context: UserContext,
   id: string,
+  { version }: Decision,
 ): Promise<MyEnrolment> {
   const enrolment = await getMyEnrolment(context, id);
   const course = await lockCourse(
@@ -144,6 +149,7 @@ export async function cancelMyEnrolment(
     enrolment.course.academyId,
     enrolment.courseId,
   );
+  assertCurrentVersion(await getParticipant(context, course, id), version);
   await cancelEnrolment(context, course, id);
   await notifyAcademy(context, 'enrolment_cancelled', course);
   return getMyEnrolment(context, id);
@@ -153,28 +159,33 @@ export async function listParticipants(
   context: MemberContext,
   courseId: string,
   query: ParticipantQuery,
-): Promise<Page<Participant>> {
+) {
   const course = await getCourse(context, courseId);
-  return repository.listParticipants(context.db, course.id, query);
+  const page = await repository.listParticipants(context.db, course.id, query);
+  return mapPage(page, participant =>
+    addParticipantActions(participant, course, context.now),
+  );
 }
 
 export async function updateParticipant(
   context: MemberContext,
   { id: courseId, enrolmentId }: ParticipantParams,
-  { paid, status }: ParticipantChanges,
-): Promise<Participant> {
+  { paid, status, version }: ParticipantChanges,
+) {
   const course = await lockCourse(context, context.organisation.id, courseId);
-  const { userId } = await getParticipant(context, course, enrolmentId);
+  const previous = await getParticipant(context, course, enrolmentId);
+  assertCurrentVersion(previous, version);
   await repository.updateEnrolment(context.db, enrolmentId, { paid });
   if (status === 'cancelled') {
     await cancelEnrolment(context, course, enrolmentId);
     await notifyUsers(
       context,
-      [userId],
+      [previous.userId],
       buildCourseNotification('enrolment_cancelled_by_academy', course),
     );
   }
-  return getParticipant(context, course, enrolmentId);
+  const participant = await getParticipant(context, course, enrolmentId);
+  return addParticipantActions(participant, course, context.now);
 }
 
 export async function deleteParticipant(
@@ -182,11 +193,11 @@ export async function deleteParticipant(
   { id: courseId, enrolmentId }: ParticipantParams,
 ): Promise<void> {
   const course = await lockCourse(context, context.organisation.id, courseId);
-  const { status } = await getParticipant(context, course, enrolmentId);
-  if (status !== 'cancelled') {
+  const participant = await getParticipant(context, course, enrolmentId);
+  if (isEnrolmentActive(participant)) {
     throw new ConflictError(
       'illegal_transition',
-      `only a cancelled enrolment can be deleted, status is ${status}`,
+      `only a cancelled enrolment can be deleted, status is ${participant.status}`,
     );
   }
   await repository.deleteEnrolment(context.db, enrolmentId);

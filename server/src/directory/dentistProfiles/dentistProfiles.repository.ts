@@ -32,10 +32,10 @@ export async function isSlugTaken(
 export function findDentistProfile(
   db: Database,
   userId: string,
-): Promise<DentistProfileValues | undefined> {
+): Promise<Required<DentistProfileValues> | undefined> {
   return queryOptionalRow(
     db,
-    sql`SELECT slug, bio, skills, photo_file_id, published FROM dentist_profiles WHERE user_id = ${userId}`,
+    sql`SELECT slug, bio, skills, photo_file_id, published, version FROM dentist_profiles WHERE user_id = ${userId}`,
   );
 }
 

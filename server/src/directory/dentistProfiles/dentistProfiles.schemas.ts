@@ -1,5 +1,10 @@
 import { z } from 'zod';
 import type { FieldErrorCode } from '../../http/errorCodes.js';
+import {
+  createChangesSchema,
+  seenVersionSchema,
+  versionSchema,
+} from '../../http/versions.js';
 import { normalizeDigits } from '../../shared/digits.js';
 import {
   createRequiredTextSchema,
@@ -29,6 +34,7 @@ export const dentistProfileValuesSchema = z.object({
     .overwrite(skills => [...new Set(skills)]),
   photoFileId: idSchema.nullable().default(null),
   published: z.boolean(),
+  version: seenVersionSchema,
 });
 
 export const profileCaseSchema = z
@@ -38,6 +44,7 @@ export const profileCaseSchema = z
     beforeFileId: idSchema,
     afterFileId: idSchema,
     consentConfirmedAt: instantSchema,
+    version: versionSchema,
   })
   .meta({ id: 'ProfileCase' });
 
@@ -50,7 +57,8 @@ export const newProfileCaseSchema = z.object({
   }),
 });
 
-export const profileCaseChangesSchema = newProfileCaseSchema.partial();
+export const profileCaseChangesSchema =
+  createChangesSchema(newProfileCaseSchema);
 
 export const dentistProfileSchema = z
   .object({
@@ -61,6 +69,7 @@ export const dentistProfileSchema = z
     published: z.boolean(),
     url: z.string(),
     cases: z.array(profileCaseSchema),
+    version: versionSchema.meta({ description: '0 until the first save.' }),
   })
   .meta({ id: 'DentistProfile' });
 

@@ -1,6 +1,7 @@
 import { getUser, lockSignedInUser } from '../../accounts/index.js';
 import type { Context, UserContext } from '../../context.js';
 import { ForbiddenError, InvalidFieldError } from '../../http/errors.js';
+import { assertCurrentVersion } from '../../http/versions.js';
 import {
   assertFilesAttachable,
   deleteFiles,
@@ -72,6 +73,7 @@ export async function getDentistProfile(
     skills: [],
     photoFileId: null,
     published: false,
+    version: 0,
   };
   return {
     ...values,
@@ -87,6 +89,8 @@ export async function saveDentistProfile(
   const { db, userId } = context;
   await assertTreatsPatients(context);
   await lockSignedInUser(context);
+  const previousValues = await repository.findDentistProfile(db, userId);
+  assertCurrentVersion(previousValues ?? { version: 0 }, values.version);
   if (await repository.isSlugTaken(db, userId, values.slug)) {
     throw new InvalidFieldError(
       'slug',
@@ -98,7 +102,6 @@ export async function saveDentistProfile(
     field: 'photoFileId',
     imagesOnly: true,
   });
-  const previousValues = await repository.findDentistProfile(db, userId);
   await repository.upsertDentistProfile(db, userId, values);
   await deleteFiles(context, listPhotoFileIds(previousValues));
   return getDentistProfile(context);

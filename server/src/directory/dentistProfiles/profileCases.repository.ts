@@ -7,7 +7,7 @@ import {
 } from '../../db/query.js';
 import type { NewProfileCase, ProfileCase } from './dentistProfiles.schemas.js';
 
-const CASE_COLUMNS = sql`id, caption, before_file_id, after_file_id, consent_confirmed_at`;
+const CASE_COLUMNS = sql`id, caption, before_file_id, after_file_id, consent_confirmed_at, version`;
 
 export function listProfileCases(
   db: Database,

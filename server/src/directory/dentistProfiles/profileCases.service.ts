@@ -5,6 +5,7 @@ import {
   InvalidFieldError,
   requireFound,
 } from '../../http/errors.js';
+import { assertCurrentVersion } from '../../http/versions.js';
 import { assertFilesAttachable, deleteFiles } from '../../platform/index.js';
 import type {
   NewProfileCase,
@@ -70,6 +71,7 @@ export async function updateProfileCase(
 ): Promise<ProfileCase> {
   await lockSignedInUser(context);
   const previousCase = await getProfileCase(context, id);
+  assertCurrentVersion(previousCase, changes.version);
   const values = { ...previousCase, consentConfirmed: false, ...changes };
   // Consent covers particular photos, so a new photo needs a new confirmation.
   if (PHOTO_FIELDS.some(field => values[field] !== previousCase[field])) {

@@ -11,7 +11,7 @@ import type { Page, PageQuery } from '../../http/pagination.js';
 import { instantSchema } from '../../shared/schemas.js';
 import type { ImportOptions, ListImport } from './imports.schemas.js';
 
-const IMPORT_COLUMNS = sql`id, kind, status, file_name, progress, preview, created_at, expires_at`;
+const IMPORT_COLUMNS = sql`id, kind, status, file_name, progress, preview, created_at, expires_at, version`;
 
 export interface StoredImport extends ListImport {
   fileId: string | null;

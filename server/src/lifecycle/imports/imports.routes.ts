@@ -1,10 +1,16 @@
 import { binaryResponseSchema } from '../../http/BinaryResponse.js';
-import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
+import {
+  createPageSchema,
+  mapPage,
+  pageQuerySchema,
+} from '../../http/pagination.js';
 import { defineMemberRoute } from '../../http/route.js';
+import { decisionSchema } from '../../http/versions.js';
 import { idParamsSchema } from '../../shared/schemas.js';
+import { addImportActions } from './importRules.js';
 import { listImports } from './imports.repository.js';
 import {
-  importOptionsSchema,
+  importChangesSchema,
   importSchema,
   newImportSchema,
   problemReportQuerySchema,
@@ -35,8 +41,11 @@ export const importRoutes = [
     ...ACCESS,
     query: pageQuerySchema,
     response: createPageSchema(importSchema),
-    handle: ({ db, organisation, now }, { query }) =>
-      listImports(db, organisation.id, query, now),
+    handle: async ({ db, organisation, now }, { query }) =>
+      mapPage(
+        await listImports(db, organisation.id, query, now),
+        addImportActions,
+      ),
   }),
   defineMemberRoute({
     method: 'post',
@@ -56,7 +65,7 @@ export const importRoutes = [
       const id = await runWrite(transaction =>
         createImport(transaction, plannedImport),
       );
-      return getImport(context, id);
+      return addImportActions(await getImport(context, id));
     },
   }),
   defineMemberRoute({
@@ -68,7 +77,8 @@ export const importRoutes = [
     ...ACCESS,
     params: idParamsSchema,
     response: importSchema,
-    handle: (context, { params }) => getImport(context, params.id),
+    handle: async (context, { params }) =>
+      addImportActions(await getImport(context, params.id)),
   }),
   defineMemberRoute({
     method: 'patch',
@@ -78,14 +88,15 @@ export const importRoutes = [
     changes: ['imports'],
     ...ACCESS,
     params: idParamsSchema,
-    body: importOptionsSchema,
+    body: importChangesSchema,
     response: importSchema,
     managesTransaction: true,
-    async handle(context, { params, body, runWrite }) {
-      const update = await planImportUpdate(context, params.id, body);
-      return runWrite(transaction =>
-        updateImport(transaction, params.id, update),
+    async handle(context, { params, body: { version, ...options }, runWrite }) {
+      const update = await planImportUpdate(context, params.id, options);
+      await runWrite(transaction =>
+        updateImport(transaction, params.id, update, version),
       );
+      return addImportActions(await getImport(context, params.id));
     },
   }),
   defineMemberRoute({
@@ -106,9 +117,11 @@ export const importRoutes = [
     changes: ['imports'],
     ...ACCESS,
     params: idParamsSchema,
+    body: decisionSchema,
     response: importSchema.pick({ id: true, status: true }),
     status: 202,
-    handle: (context, { params }) => startImport(context, params.id),
+    handle: (context, { params, body }) =>
+      startImport(context, params.id, body),
   }),
   defineMemberRoute({
     method: 'get',

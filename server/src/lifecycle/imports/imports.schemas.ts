@@ -1,4 +1,9 @@
 import { z } from 'zod';
+import {
+  createActionsSchema,
+  type WithoutActions,
+} from '../../http/allowedActions.js';
+import { createChangesSchema, versionSchema } from '../../http/versions.js';
 import { allergiesSchema } from '../../records/index.js';
 import {
   amountSchema,
@@ -62,7 +67,7 @@ const mappingSchema = z
       'The column index of each field. The name parts apply to rows without name, and otherPhone to rows without phone.',
   });
 
-export const importOptionsSchema = z
+const importOptionsSchema = z
   .object({
     encoding: encodingSchema,
     sheetIndex: z.int().min(0).max(999),
@@ -71,8 +76,11 @@ export const importOptionsSchema = z
     dateOrder: dateOrderSchema,
     decimalSeparator: decimalSeparatorSchema,
   })
-  .partial()
-  .meta({ id: 'ImportOptions' });
+  .partial();
+
+export const importChangesSchema = createChangesSchema(
+  importOptionsSchema,
+).meta({ id: 'ImportOptions' });
 
 const layoutSchema = z
   .object({
@@ -203,6 +211,12 @@ export const importSchema = z
     }),
     createdAt: instantSchema,
     expiresAt: instantSchema,
+    version: versionSchema,
+    allowedActions: createActionsSchema('ImportAction', [
+      'edit',
+      'start',
+      'delete',
+    ]),
   })
   .meta({ id: 'ListImport' });
 
@@ -219,7 +233,7 @@ export const problemReportQuerySchema = z.object({
 export const importRunSchema = z.object({ id: idSchema, runId: idSchema });
 
 export type ImportRun = z.output<typeof importRunSchema>;
-export type ListImport = z.output<typeof importSchema>;
+export type ListImport = WithoutActions<typeof importSchema>;
 export type ImportKind = ListImport['kind'];
 export type NewImport = z.output<typeof newImportSchema>;
 export type ImportOptions = z.output<typeof importOptionsSchema>;

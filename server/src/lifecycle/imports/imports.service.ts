@@ -8,9 +8,11 @@ import {
   InvalidFieldError,
   requireFound,
 } from '../../http/errors.js';
+import { assertCurrentVersion, type Decision } from '../../http/versions.js';
 import { deleteFiles, findUploadedFile } from '../../platform/index.js';
 import type { OrganisationType } from '../../shared/roles.js';
 import { addTime } from '../../shared/time.js';
+import { canDeleteImport, IMPORT_TRANSITIONS } from './importRules.js';
 import * as repository from './imports.repository.js';
 import type {
   ImportKind,
@@ -32,13 +34,6 @@ const RETENTION_HOURS = 2;
 const ORGANISATION_TYPES: Record<ImportKind, OrganisationType> = {
   patients: 'clinic',
   products: 'store',
-};
-
-const TRANSITIONS: Record<ListImport['status'], ListImport['status'][]> = {
-  preview: ['preview', 'running'],
-  running: ['completed', 'failed'],
-  failed: ['preview', 'running'],
-  completed: [],
 };
 
 interface PlannedImport extends NewImport {
@@ -154,7 +149,7 @@ export async function planImportUpdate(
   changes: ImportOptions,
 ): Promise<ImportUpdate> {
   const stored = await getStoredImport(context, id);
-  assertTransition(TRANSITIONS, stored.status, 'preview');
+  assertTransition(IMPORT_TRANSITIONS, stored.status, 'preview');
   const options = mergeOptions(stored.options, changes);
   return {
     options,
@@ -166,27 +161,30 @@ export async function updateImport(
   context: MemberContext,
   id: string,
   { options, plan }: ImportUpdate,
-): Promise<ListImport> {
+  version: number | undefined,
+): Promise<void> {
   // The import may have been started while the file was being read.
-  const { status } = await lockImport(context, id);
-  assertTransition(TRANSITIONS, status, 'preview');
+  const stored = await lockImport(context, id);
+  assertTransition(IMPORT_TRANSITIONS, stored.status, 'preview');
+  assertCurrentVersion(stored, version);
   await repository.updatePreview(context.db, id, {
     options,
     preview: buildPreview(plan),
   });
   await replaceProblems(context, id, plan);
-  return getImport(context, id);
 }
 
 export async function startImport(
   context: MemberContext,
   id: string,
+  { version }: Decision,
 ): Promise<Pick<ListImport, 'id' | 'status'>> {
   const { db, organisation, userId } = context;
   await lockOrganisation(context);
-  const { status, preview } = await lockImport(context, id);
-  assertTransition(TRANSITIONS, status, 'running');
-  const { blocker } = preview.layout;
+  const stored = await lockImport(context, id);
+  assertTransition(IMPORT_TRANSITIONS, stored.status, 'running');
+  assertCurrentVersion(stored, version);
+  const { blocker } = stored.preview.layout;
   if (blocker) {
     throw new ConflictError(
       blocker,
@@ -208,13 +206,13 @@ export async function deleteImport(
   context: MemberContext,
   id: string,
 ): Promise<void> {
-  const { status, fileId } = await lockImport(context, id);
-  if (status === 'running') {
+  const stored = await lockImport(context, id);
+  if (!canDeleteImport(stored)) {
     throw new ConflictError(
       'import_running',
       'a running import cannot be deleted',
     );
   }
   await repository.deleteImport(context.db, id);
-  await deleteFiles(context, fileId ? [fileId] : []);
+  await deleteFiles(context, stored.fileId ? [stored.fileId] : []);
 }

@@ -39,7 +39,7 @@ function buildColumns(reader: OrganisationSettings): Sql {
   return sql`
     group_buys.id, group_buys.store_id, stores.name AS store_name, product_id,
     coalesce(products.name, product_name) AS product_name, products.photo_file_id, products.price AS list_price,
-    unit_price, group_buys.currency, group_buys.fraction_digits, min_qty, deadline, status, ended_at, totals.*,
+    unit_price, group_buys.currency, group_buys.fraction_digits, min_qty, deadline, status, ended_at, group_buys.version, totals.*,
     own_join.qty AS own_qty,
     (SELECT id FROM orders WHERE group_buy_id = group_buys.id AND clinic_id = ${reader.id}) AS own_order_id`;
 }

@@ -1,7 +1,9 @@
 import { subscribeToRecord } from '../../changes/subscribeToRecord.js';
-import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
+import { createPageSchema, mapPage, pageQuerySchema } from '../../http/pagination.js';
 import { defineMemberRoute } from '../../http/route.js';
+import { decisionSchema } from '../../http/versions.js';
 import { idParamsSchema } from '../../shared/schemas.js';
+import { addGroupBuyActions } from './groupBuyRules.js';
 import { listGroupBuys } from './groupBuys.repository.js';
 import {
   groupBuyChangesSchema,
@@ -36,8 +38,10 @@ export const groupBuyRoutes = [
     organisationTypes: ['clinic', 'store'],
     query: groupBuyQuerySchema,
     response: createPageSchema(groupBuySchema),
-    handle: ({ db, organisation }, { query }) =>
-      listGroupBuys(db, organisation, query),
+    async handle(context, { query }) {
+      const page = await listGroupBuys(context.db, context.organisation, query);
+      return mapPage(page, groupBuy => addGroupBuyActions(context, groupBuy));
+    },
   }),
   defineMemberRoute({
     method: 'post',
@@ -50,7 +54,8 @@ export const groupBuyRoutes = [
     body: newGroupBuySchema,
     response: groupBuySchema,
     status: 201,
-    handle: (context, { body }) => createGroupBuy(context, body),
+    handle: async (context, { body }) =>
+      addGroupBuyActions(context, await createGroupBuy(context, body)),
   }),
   defineMemberRoute({
     method: 'get',
@@ -66,7 +71,7 @@ export const groupBuyRoutes = [
       const groupBuy = await getGroupBuy(context, params.id);
       // A clinic watches the progress before it decides to join.
       await subscribeToRecord(context, groupBuy.id);
-      return groupBuy;
+      return addGroupBuyActions(context, groupBuy);
     },
   }),
   defineMemberRoute({
@@ -80,8 +85,11 @@ export const groupBuyRoutes = [
     params: idParamsSchema,
     body: groupBuyChangesSchema,
     response: groupBuySchema,
-    handle: (context, { params, body }) =>
-      updateGroupBuy(context, params.id, body),
+    handle: async (context, { params, body }) =>
+      addGroupBuyActions(
+        context,
+        await updateGroupBuy(context, params.id, body),
+      ),
   }),
   defineMemberRoute({
     method: 'delete',
@@ -104,8 +112,13 @@ export const groupBuyRoutes = [
     permission: 'operations.manage',
     organisationTypes: ['store'],
     params: idParamsSchema,
+    body: decisionSchema,
     response: groupBuySchema,
-    handle: (context, { params }) => closeGroupBuy(context, params.id),
+    handle: async (context, { params, body }) =>
+      addGroupBuyActions(
+        context,
+        await closeGroupBuy(context, params.id, body),
+      ),
   }),
   defineMemberRoute({
     method: 'get',
@@ -134,8 +147,8 @@ export const groupBuyRoutes = [
     body: newGroupBuyJoinSchema,
     response: groupBuySchema,
     status: 201,
-    handle: (context, { params, body }) =>
-      joinGroupBuy(context, params.id, body),
+    handle: async (context, { params, body }) =>
+      addGroupBuyActions(context, await joinGroupBuy(context, params.id, body)),
   }),
   defineMemberRoute({
     method: 'delete',

@@ -1,5 +1,14 @@
 import { z } from 'zod';
+import {
+  createActionsSchema,
+  type WithoutActions,
+} from '../../http/allowedActions.js';
 import { pageQuerySchema } from '../../http/pagination.js';
+import {
+  createChangesSchema,
+  seenVersionSchema,
+  versionSchema,
+} from '../../http/versions.js';
 import {
   amountInputSchema,
   amountSchema,
@@ -41,6 +50,15 @@ export const groupBuySchema = z
       description: 'The quantity of the clinic that asks, if it has joined.',
     }),
     ownOrderId: idSchema.nullable(),
+    version: versionSchema,
+    allowedActions: createActionsSchema('GroupBuyAction', [
+      'edit',
+      'delete',
+      'close',
+      'join',
+      'changeQty',
+      'withdraw',
+    ]),
   })
   .meta({ id: 'GroupBuy' });
 
@@ -63,13 +81,14 @@ export const newGroupBuySchema = z.object({
   deadline: instantSchema,
 });
 
-export const groupBuyChangesSchema = newGroupBuySchema
-  .omit({ productId: true })
-  .partial();
+export const groupBuyChangesSchema = createChangesSchema(
+  newGroupBuySchema.omit({ productId: true }),
+);
 
 export const newGroupBuyJoinSchema = z.object({
   qty: orderQtySchema,
   expectedUnitPrice: expectedUnitPriceSchema,
+  version: seenVersionSchema,
 });
 
 export const groupBuyQuerySchema = pageQuerySchema.extend({
@@ -82,7 +101,7 @@ export const groupBuyQuerySchema = pageQuerySchema.extend({
     }),
 });
 
-export type GroupBuy = z.output<typeof groupBuySchema>;
+export type GroupBuy = WithoutActions<typeof groupBuySchema>;
 export type GroupBuyTerms = Pick<GroupBuy, 'unitPrice' | 'minQty' | 'deadline'>;
 export type GroupBuyJoin = z.output<typeof groupBuyJoinSchema>;
 export type NewGroupBuy = z.output<typeof newGroupBuySchema>;

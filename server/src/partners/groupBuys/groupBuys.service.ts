@@ -5,9 +5,11 @@ import {
   InvalidFieldError,
   requireFound,
 } from '../../http/errors.js';
+import { assertCurrentVersion, type Decision } from '../../http/versions.js';
 import { parseAmountField } from '../../shared/money.js';
 import { lockProduct } from '../products/products.service.js';
 import { endGroupBuy } from './ending.service.js';
+import { hasFixedTerms, isGroupBuyActive } from './groupBuyRules.js';
 import * as repository from './groupBuys.repository.js';
 import type {
   GroupBuy,
@@ -35,11 +37,11 @@ function parseTerms(
   };
 }
 
-function assertNobodyJoined({ clinicCount }: GroupBuy): void {
-  if (clinicCount > 0) {
+function assertNobodyJoined(groupBuy: GroupBuy): void {
+  if (hasFixedTerms(groupBuy)) {
     throw new ConflictError(
       'group_buy_terms_fixed',
-      `cannot change or delete a group buy whose clinicCount is ${clinicCount}`,
+      `cannot change or delete a group buy whose clinicCount is ${groupBuy.clinicCount}`,
     );
   }
 }
@@ -75,7 +77,7 @@ export async function lockActiveGroupBuy(
   id: string,
 ): Promise<GroupBuy> {
   const groupBuy = await lockGroupBuy(context, id);
-  if (groupBuy.endedAt || new Date(groupBuy.deadline) <= context.now) {
+  if (!isGroupBuyActive(groupBuy, context.now)) {
     throw createEndedError(groupBuy);
   }
   return groupBuy;
@@ -102,6 +104,7 @@ export async function updateGroupBuy(
 ): Promise<GroupBuy> {
   const groupBuy = await lockActiveGroupBuy(context, id);
   assertNobodyJoined(groupBuy);
+  assertCurrentVersion(groupBuy, changes.version);
   const terms = parseTerms(context, { ...groupBuy, ...changes });
   await repository.updateTerms(context.db, id, terms);
   return getGroupBuy(context, id);
@@ -110,11 +113,13 @@ export async function updateGroupBuy(
 export async function closeGroupBuy(
   context: MemberContext,
   id: string,
+  { version }: Decision,
 ): Promise<GroupBuy> {
   const groupBuy = await lockGroupBuy(context, id);
   if (groupBuy.endedAt) {
     throw createEndedError(groupBuy);
   }
+  assertCurrentVersion(groupBuy, version);
   await endGroupBuy(context, groupBuy);
   return getGroupBuy(context, id);
 }

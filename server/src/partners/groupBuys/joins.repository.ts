@@ -44,6 +44,14 @@ export function listJoinedQuantities(
   );
 }
 
+/** The totals are part of the group buy, and decide whether the next join is final. */
+async function advanceVersion(db: Database, groupBuyId: string): Promise<void> {
+  await executeStatement(
+    db,
+    sql`UPDATE group_buys SET version = version + 1 WHERE id = ${groupBuyId}`,
+  );
+}
+
 export async function upsertJoin(
   db: Database,
   {
@@ -60,6 +68,7 @@ export async function upsertJoin(
       VALUES (${groupBuyId}, ${clinicId}, ${qty}, ${now})
       ON CONFLICT (clinic_id, group_buy_id) DO UPDATE SET qty = excluded.qty`,
   );
+  await advanceVersion(db, groupBuyId);
 }
 
 export async function deleteJoin(
@@ -71,4 +80,5 @@ export async function deleteJoin(
     db,
     sql`DELETE FROM group_buy_joins WHERE group_buy_id = ${groupBuyId} AND clinic_id = ${clinicId}`,
   );
+  await advanceVersion(db, groupBuyId);
 }

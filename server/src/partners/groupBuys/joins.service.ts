@@ -2,7 +2,9 @@ import { notifyMembers } from '../../accounts/index.js';
 import type { MemberContext } from '../../context.js';
 import { ConflictError, NotFoundError } from '../../http/errors.js';
 import type { Page, PageQuery } from '../../http/pagination.js';
+import { assertCurrentVersion } from '../../http/versions.js';
 import { assertExpectedPrice } from '../orders/expectedPrice.js';
+import { hasFixedJoins } from './groupBuyRules.js';
 import { markReached } from './groupBuys.repository.js';
 import type {
   GroupBuy,
@@ -12,12 +14,11 @@ import type {
 import { getGroupBuy, lockActiveGroupBuy } from './groupBuys.service.js';
 import * as repository from './joins.repository.js';
 
-/** The quantity of a reached group buy must not fall below its minimum, because the other clinics depend on it. */
-function assertJoinChangeable({ status }: GroupBuy): void {
-  if (status !== 'open') {
+function assertJoinChangeable(groupBuy: GroupBuy): void {
+  if (hasFixedJoins(groupBuy)) {
     throw new ConflictError(
       'group_buy_join_fixed',
-      `cannot change or withdraw a join when status is ${status}`,
+      `cannot change or withdraw a join when status is ${groupBuy.status}`,
     );
   }
 }
@@ -49,7 +50,7 @@ export async function listJoins(
 export async function joinGroupBuy(
   context: MemberContext,
   groupBuyId: string,
-  { qty, expectedUnitPrice }: NewGroupBuyJoin,
+  { qty, expectedUnitPrice, version }: NewGroupBuyJoin,
 ): Promise<GroupBuy> {
   const { db, now, organisation } = context;
   const groupBuy = await lockActiveGroupBuy(context, groupBuyId);
@@ -57,6 +58,7 @@ export async function joinGroupBuy(
   if (ownQty !== null) {
     assertJoinChangeable(groupBuy);
   }
+  assertCurrentVersion(groupBuy, version);
   assertExpectedPrice(productName, unitPrice, expectedUnitPrice);
   const join = { groupBuyId, clinicId: organisation.id, qty };
   await repository.upsertJoin(db, join, now);

@@ -12,7 +12,7 @@ import type { LabCaseComment } from './labCases.schemas.js';
 const SELECT_COMMENTS = sql`
   SELECT
     lab_case_comments.id, author_org_id, users.display_name AS author_name, text,
-    lab_case_comments.created_at, edited_at IS NOT NULL AS is_edited,
+    lab_case_comments.created_at, edited_at IS NOT NULL AS is_edited, lab_case_comments.version,
     (
       SELECT coalesce(json_agg(${FILE_SUMMARY_JSON} ORDER BY lab_case_files.sequence_number), '[]')
       FROM lab_case_files

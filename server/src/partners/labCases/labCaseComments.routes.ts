@@ -5,7 +5,11 @@ import {
   deleteComment,
   updateComment,
 } from './labCaseComments.service.js';
-import { commentInputSchema, commentSchema } from './labCases.schemas.js';
+import {
+  commentChangesSchema,
+  commentInputSchema,
+  commentSchema,
+} from './labCases.schemas.js';
 
 const commentParamsSchema = idParamsSchema.extend({ commentId: idSchema });
 
@@ -34,7 +38,7 @@ export const labCaseCommentRoutes = [
     permission: 'records.write',
     organisationTypes: ['clinic', 'lab', 'imaging'],
     params: commentParamsSchema,
-    body: commentInputSchema,
+    body: commentChangesSchema,
     response: commentSchema,
     handle: (context, { params, body }) =>
       updateComment(context, params.id, params.commentId, body),

@@ -5,11 +5,16 @@ import {
   InvalidFieldError,
   requireFound,
 } from '../../http/errors.js';
+import { assertCurrentVersion } from '../../http/versions.js';
 import { assertPatientExists, lockLabCase } from './labCaseAccess.js';
 import { notifyPartner } from './labCaseActivity.service.js';
 import * as repository from './labCaseComments.repository.js';
 import { replaceGroupFiles } from './labCaseFiles.service.js';
-import type { CommentInput, LabCaseComment } from './labCases.schemas.js';
+import type {
+  CommentChanges,
+  CommentInput,
+  LabCaseComment,
+} from './labCases.schemas.js';
 
 const MAX_COMMENT_COUNT = 200;
 
@@ -85,9 +90,10 @@ export async function updateComment(
   context: MemberContext,
   caseId: string,
   id: string,
-  changes: CommentInput,
+  changes: CommentChanges,
 ): Promise<LabCaseComment> {
   const comment = await lockOwnComment(context, caseId, id);
+  assertCurrentVersion(comment, changes.version);
   const text = changes.text ?? comment.text;
   const fileIds =
     changes.attachmentFileIds ?? comment.attachments.map(file => file.id);

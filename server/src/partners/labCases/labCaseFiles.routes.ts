@@ -12,6 +12,7 @@ import {
   removeResult,
   saveResultsToHealthFile,
 } from './labCaseResults.service.js';
+import { addCaseActions } from './labCaseRules.js';
 import { labCaseDetailSchema } from './labCases.schemas.js';
 
 export const labCaseFileRoutes = [
@@ -42,8 +43,8 @@ export const labCaseFileRoutes = [
     body: fileReferenceSchema,
     response: labCaseDetailSchema,
     status: 201,
-    handle: (context, { params, body }) =>
-      addResult(context, params.id, body.fileId),
+    handle: async (context, { params, body }) =>
+      addCaseActions(context, await addResult(context, params.id, body.fileId)),
   }),
   defineMemberRoute({
     method: 'delete',
@@ -67,7 +68,10 @@ export const labCaseFileRoutes = [
     organisationTypes: ['clinic'],
     params: idParamsSchema,
     response: labCaseDetailSchema,
-    handle: (context, { params }) =>
-      saveResultsToHealthFile(context, params.id),
+    handle: async (context, { params }) =>
+      addCaseActions(
+        context,
+        await saveResultsToHealthFile(context, params.id),
+      ),
   }),
 ];

@@ -140,7 +140,7 @@ export function listLabCases(
   return queryPage<LabCase>(
     db,
     {
-      columns: buildCaseColumns(viewer, now),
+      columns: sql`${buildCaseColumns(viewer, now)}, lab_cases.version`,
       from: CASE_TABLES,
       where: buildFilters(viewer, query),
       id: sql`lab_cases.id`,
@@ -159,7 +159,7 @@ export function findLabCase(
   return queryOptionalRow(
     db,
     sql`
-      SELECT ${buildCaseColumns(viewer, now)} FROM ${CASE_TABLES}
+      SELECT ${buildCaseColumns(viewer, now)}, lab_cases.version FROM ${CASE_TABLES}
       WHERE lab_cases.id = ${id} AND ${getPartyColumns(viewer).viewerColumn} = ${viewer.id}`,
   );
 }

@@ -1,7 +1,12 @@
-import { buildWholePage, createPageSchema } from '../../http/pagination.js';
+import {
+  buildWholePage,
+  createPageSchema,
+  mapPage,
+} from '../../http/pagination.js';
 import { defineMemberRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../shared/schemas.js';
 import { createLabCase } from './labCaseCreation.service.js';
+import { addCaseActions } from './labCaseRules.js';
 import {
   externalProviderQuerySchema,
   externalProviderSchema,
@@ -38,8 +43,11 @@ export const labCaseRoutes = [
     organisationTypes: ['clinic', 'lab', 'imaging'],
     query: labCaseQuerySchema,
     response: createPageSchema(labCaseSchema),
-    handle: ({ db, organisation, now }, { query }) =>
-      listLabCases(db, organisation, query, now),
+    async handle(context, { query }) {
+      const { db, organisation, now } = context;
+      const page = await listLabCases(db, organisation, query, now);
+      return mapPage(page, labCase => addCaseActions(context, labCase));
+    },
   }),
   defineMemberRoute({
     method: 'post',
@@ -52,7 +60,8 @@ export const labCaseRoutes = [
     body: newLabCaseSchema,
     response: labCaseDetailSchema,
     status: 201,
-    handle: (context, { body }) => createLabCase(context, body),
+    handle: async (context, { body }) =>
+      addCaseActions(context, await createLabCase(context, body)),
   }),
   defineMemberRoute({
     method: 'get',
@@ -64,7 +73,8 @@ export const labCaseRoutes = [
     organisationTypes: ['clinic', 'lab', 'imaging'],
     params: idParamsSchema,
     response: labCaseDetailSchema,
-    handle: (context, { params }) => getLabCaseDetail(context, params.id),
+    handle: async (context, { params }) =>
+      addCaseActions(context, await getLabCaseDetail(context, params.id)),
   }),
   defineMemberRoute({
     method: 'patch',
@@ -78,8 +88,8 @@ export const labCaseRoutes = [
     params: idParamsSchema,
     body: labCaseChangesSchema,
     response: labCaseDetailSchema,
-    handle: (context, { params, body }) =>
-      updateLabCase(context, params.id, body),
+    handle: async (context, { params, body }) =>
+      addCaseActions(context, await updateLabCase(context, params.id, body)),
   }),
   defineMemberRoute({
     method: 'delete',

@@ -1,5 +1,10 @@
 import { z } from 'zod';
+import {
+  createActionsSchema,
+  type WithoutActions,
+} from '../../http/allowedActions.js';
 import { pageQuerySchema } from '../../http/pagination.js';
+import { createChangesSchema, versionSchema } from '../../http/versions.js';
 import { fileIdsSchema, fileSummarySchema } from '../../platform/index.js';
 import {
   amountInputSchema,
@@ -76,6 +81,19 @@ export const labCaseSchema = z
     commentCount: z.int(),
     createdAt: instantSchema,
     deliveredAt: instantSchema.nullable(),
+    version: versionSchema,
+    allowedActions: createActionsSchema('LabCaseAction', [
+      'edit',
+      'withdraw',
+      'remake',
+      'saveResults',
+      'startWork',
+      'markReady',
+      'deliver',
+      'setPrice',
+      'returnResults',
+      'comment',
+    ]),
   })
   .meta({ id: 'LabCase' });
 
@@ -96,6 +114,7 @@ export const commentSchema = z
     attachments: z.array(fileSummarySchema),
     createdAt: instantSchema,
     isEdited: z.boolean(),
+    version: versionSchema,
   })
   .meta({ id: 'LabCaseComment' });
 
@@ -132,18 +151,20 @@ export const newLabCaseSchema = prescriptionSchema.extend({
   }),
 });
 
-export const labCaseChangesSchema = prescriptionSchema
-  .extend({
+export const labCaseChangesSchema = createChangesSchema(
+  prescriptionSchema.extend({
     externalProviderName: nameSchema,
     status: stepSchema,
     price: amountInputSchema.nullable(),
-  })
-  .partial();
+  }),
+);
 
 export const commentInputSchema = z.object({
   text: createTextSchema(2000).optional(),
   attachmentFileIds: fileIdsSchema.optional(),
 });
+
+export const commentChangesSchema = createChangesSchema(commentInputSchema);
 
 export const labCaseQuerySchema = pageQuerySchema.extend({
   status: z
@@ -195,8 +216,8 @@ export type LabCaseKind = z.output<typeof kindSchema>;
 export type LabCaseStep = z.output<typeof stepSchema>;
 export type LabCaseStatus = z.output<typeof statusSchema>;
 export type LabCaseEventType = z.output<typeof eventTypeSchema>;
-export type LabCase = z.output<typeof labCaseSchema>;
-export type LabCaseDetail = z.output<typeof labCaseDetailSchema>;
+export type LabCase = WithoutActions<typeof labCaseSchema>;
+export type LabCaseDetail = WithoutActions<typeof labCaseDetailSchema>;
 export type LabCaseEvent = z.output<typeof eventSchema>;
 export type LabCaseComment = z.output<typeof commentSchema>;
 export type LabCaseCounts = z.output<typeof labCaseCountsSchema>;
@@ -205,6 +226,7 @@ export type ExternalProvider = z.output<typeof externalProviderSchema>;
 export type NewLabCase = z.output<typeof newLabCaseSchema>;
 export type LabCaseChanges = z.output<typeof labCaseChangesSchema>;
 export type CommentInput = z.output<typeof commentInputSchema>;
+export type CommentChanges = z.output<typeof commentChangesSchema>;
 export type LabCaseQuery = z.output<typeof labCaseQuerySchema>;
 
 /** The fields of a case that the clinic prescribes. */

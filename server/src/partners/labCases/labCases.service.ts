@@ -1,12 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import { deleteRecordNotifications } from '../../accounts/index.js';
 import type { MemberContext } from '../../context.js';
-import {
-  assertTransition,
-  ConflictError,
-  ForbiddenError,
-  InvalidFieldError,
-} from '../../http/errors.js';
+import { assertTransition, InvalidFieldError } from '../../http/errors.js';
+import { assertCurrentVersion } from '../../http/versions.js';
 import { parseAmountField } from '../../shared/money.js';
 import {
   assertPatientExists,
@@ -22,50 +18,20 @@ import {
   listUnsavedResultIds,
 } from './labCaseFiles.repository.js';
 import { deleteCaseFiles, replaceGroupFiles } from './labCaseFiles.service.js';
+import {
+  assertActsAsProvider,
+  assertClinicCanChange,
+  CASE_TRANSITIONS,
+} from './labCaseRules.js';
 import * as repository from './labCases.repository.js';
 import type {
   LabCase,
   LabCaseChanges,
   LabCaseDetail,
-  LabCaseStatus,
   LabCaseStep,
 } from './labCases.schemas.js';
 import { getPartnerPhone, listLinkedCases } from './labCaseViews.repository.js';
 import { parsePrescription } from './prescription.js';
-
-const STATUS_TRANSITIONS: Record<LabCaseStatus, LabCaseStatus[]> = {
-  received: ['in_work'],
-  in_work: ['ready'],
-  ready: ['delivered'],
-  delivered: [],
-  cancelled: [],
-};
-
-/** A clinic acts for a provider that has not joined. */
-function assertActsAsProvider(
-  { organisation }: MemberContext,
-  labCase: LabCase,
-): void {
-  if (organisation.id !== (labCase.providerOrgId ?? labCase.clinicId)) {
-    throw new ForbiddenError('only the provider can change status or price');
-  }
-}
-
-/** The case of a provider that has not joined is the clinic's own log, which it can correct at any status. */
-function assertClinicCanChange(
-  { organisation }: MemberContext,
-  labCase: LabCase,
-): void {
-  if (organisation.id !== labCase.clinicId) {
-    throw new ForbiddenError('the provider can change only status and price');
-  }
-  if (labCase.providerOrgId !== null && labCase.status !== 'received') {
-    throw new ConflictError(
-      'case_started',
-      `status must be received to edit or withdraw a case, but is ${labCase.status}`,
-    );
-  }
-}
 
 async function changePrescription(
   context: MemberContext,
@@ -137,7 +103,7 @@ async function changeStatus(
   status: LabCaseStep,
 ): Promise<void> {
   assertActsAsProvider(context, labCase);
-  assertTransition(STATUS_TRANSITIONS, labCase.status, status);
+  assertTransition(CASE_TRANSITIONS, labCase.status, status);
   await repository.updateStatus(context.db, labCase.id, status, context.now);
   await recordEvent(context, labCase, status);
 }
@@ -169,9 +135,10 @@ export async function getLabCaseDetail(
 export async function updateLabCase(
   context: MemberContext,
   id: string,
-  { status, price, ...prescriptionChanges }: LabCaseChanges,
+  { status, price, version, ...prescriptionChanges }: LabCaseChanges,
 ): Promise<LabCaseDetail> {
   const labCase = await lockLabCase(context, id);
+  assertCurrentVersion(labCase, version);
   if (Object.keys(prescriptionChanges).length > 0) {
     await changePrescription(context, labCase, prescriptionChanges);
   }

@@ -49,7 +49,7 @@ function buildOrderColumns(reader: OrganisationSettings): Sql {
       : sql`NULL`;
   return sql`
     id, number, clinic_id, store_id, group_buy_id, status, total, currency, fraction_digits, note,
-    created_at, confirmed_at, shipped_at, delivered_at, cancelled_at, cancelled_by, cancellation_reason,
+    created_at, confirmed_at, shipped_at, delivered_at, cancelled_at, cancelled_by, cancellation_reason, orders.version,
     ${buildContact(sql`orders.clinic_id`)} AS clinic,
     ${buildContact(sql`orders.store_id`)} AS store,
     (

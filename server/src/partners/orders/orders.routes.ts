@@ -1,6 +1,7 @@
-import { createPageSchema } from '../../http/pagination.js';
+import { createPageSchema, mapPage } from '../../http/pagination.js';
 import { defineMemberRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../shared/schemas.js';
+import { addOrderActions } from './orderRules.js';
 import { countOpenOrders, listOrders } from './orders.repository.js';
 import {
   newOrderSchema,
@@ -22,8 +23,10 @@ export const orderRoutes = [
     organisationTypes: ['clinic', 'store'],
     query: orderQuerySchema,
     response: createPageSchema(orderSchema),
-    handle: ({ db, organisation }, { query }) =>
-      listOrders(db, organisation, query),
+    handle: async ({ db, organisation }, { query }) =>
+      mapPage(await listOrders(db, organisation, query), order =>
+        addOrderActions(organisation, order),
+      ),
   }),
   defineMemberRoute({
     method: 'get',
@@ -47,7 +50,8 @@ export const orderRoutes = [
     body: newOrderSchema,
     response: orderSchema,
     status: 201,
-    handle: (context, { body }) => createOrder(context, body),
+    handle: async (context, { body }) =>
+      addOrderActions(context.organisation, await createOrder(context, body)),
   }),
   defineMemberRoute({
     method: 'get',
@@ -59,7 +63,8 @@ export const orderRoutes = [
     organisationTypes: ['clinic', 'store'],
     params: idParamsSchema,
     response: orderSchema,
-    handle: (context, { params }) => getOrder(context, params.id),
+    handle: async (context, { params }) =>
+      addOrderActions(context.organisation, await getOrder(context, params.id)),
   }),
   defineMemberRoute({
     method: 'patch',
@@ -72,7 +77,10 @@ export const orderRoutes = [
     params: idParamsSchema,
     body: orderChangesSchema,
     response: orderSchema,
-    handle: (context, { params, body }) =>
-      changeOrderStatus(context, params.id, body),
+    handle: async (context, { params, body }) =>
+      addOrderActions(
+        context.organisation,
+        await changeOrderStatus(context, params.id, body),
+      ),
   }),
 ];

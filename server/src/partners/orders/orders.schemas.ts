@@ -1,5 +1,10 @@
 import { z } from 'zod';
+import {
+  createActionsSchema,
+  type WithoutActions,
+} from '../../http/allowedActions.js';
 import { pageQuerySchema } from '../../http/pagination.js';
+import { seenVersionSchema, versionSchema } from '../../http/versions.js';
 import {
   amountInputSchema,
   amountSchema,
@@ -71,6 +76,13 @@ export const orderSchema = z
     cancelledAt: instantSchema.nullable(),
     cancelledBy: orderPartySchema.nullable(),
     cancellationReason: z.string().nullable(),
+    version: versionSchema,
+    allowedActions: createActionsSchema('OrderAction', [
+      'confirm',
+      'ship',
+      'deliver',
+      'cancel',
+    ]),
   })
   .meta({ id: 'Order' });
 
@@ -104,6 +116,7 @@ export const newOrderSchema = z.object({
 export const orderChangesSchema = z.object({
   status: orderStatusSchema,
   cancellationReason: createTextSchema(500).optional(),
+  version: seenVersionSchema,
 });
 
 export const orderQuerySchema = pageQuerySchema.extend({
@@ -114,7 +127,7 @@ export const orderQuerySchema = pageQuerySchema.extend({
 export type OrderStatus = z.output<typeof orderStatusSchema>;
 export type OrderParty = z.output<typeof orderPartySchema>;
 export type OrderLineValues = Omit<z.output<typeof orderLineSchema>, 'stock'>;
-export type Order = z.output<typeof orderSchema>;
+export type Order = WithoutActions<typeof orderSchema>;
 export type OrderCounts = z.output<typeof orderCountsSchema>;
 export type NewOrder = z.output<typeof newOrderSchema>;
 export type OrderChanges = z.output<typeof orderChangesSchema>;

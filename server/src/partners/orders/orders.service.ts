@@ -1,48 +1,19 @@
 import { notifyMembers } from '../../accounts/index.js';
 import type { MemberContext } from '../../context.js';
-import {
-  assertTransition,
-  ForbiddenError,
-  InvalidFieldError,
-  requireFound,
-} from '../../http/errors.js';
+import { InvalidFieldError, requireFound } from '../../http/errors.js';
+import { assertCurrentVersion } from '../../http/versions.js';
 import { resolvePartnerField } from '../partners/partners.service.js';
 import { lockProducts } from '../products/products.repository.js';
 import { returnStock, takeStock } from '../products/stock.service.js';
 import { assertExpectedPrice } from './expectedPrice.js';
+import { assertOrderTransition, getOrderParty } from './orderRules.js';
 import * as repository from './orders.repository.js';
 import type {
   NewOrder,
   Order,
   OrderChanges,
   OrderLineValues,
-  OrderParty,
-  OrderStatus,
 } from './orders.schemas.js';
-
-const TRANSITIONS: Record<OrderParty, Record<OrderStatus, OrderStatus[]>> = {
-  store: {
-    new: ['confirmed', 'cancelled'],
-    confirmed: ['shipped', 'cancelled'],
-    shipped: ['delivered'],
-    delivered: [],
-    cancelled: [],
-  },
-  clinic: {
-    new: ['cancelled'],
-    confirmed: [],
-    shipped: ['delivered'],
-    delivered: [],
-    cancelled: [],
-  },
-};
-
-/** A deleted store cannot finish an order that it had shipped, so the clinic does. */
-function canClinicSetStatus(order: Order, status: OrderStatus): boolean {
-  return (
-    status === 'cancelled' || (status === 'delivered' && order.store.deleted)
-  );
-}
 
 function notifyOtherParty(context: MemberContext, order: Order): Promise<void> {
   const { id, name } = context.organisation;
@@ -122,16 +93,14 @@ export async function createOrder(
 export async function changeOrderStatus(
   context: MemberContext,
   id: string,
-  { status, cancellationReason }: OrderChanges,
+  { status, cancellationReason, version }: OrderChanges,
 ): Promise<Order> {
   const { db, now, organisation } = context;
-  const party = organisation.type === 'store' ? 'store' : 'clinic';
+  const party = getOrderParty(organisation);
   await repository.lockOrder(db, organisation, id);
   const order = await getOrder(context, id);
-  if (party === 'clinic' && !canClinicSetStatus(order, status)) {
-    throw new ForbiddenError(`only the store can set status ${status}`);
-  }
-  assertTransition(TRANSITIONS[party], order.status, status);
+  assertOrderTransition(party, order, status);
+  assertCurrentVersion(order, version);
 
   if (status === 'confirmed') {
     await takeStock(context, order.storeId, order.lines);

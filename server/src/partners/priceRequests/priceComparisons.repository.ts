@@ -12,7 +12,7 @@ import type { PriceComparison } from './priceRequests.schemas.js';
 
 type ComparisonRow = Omit<PriceComparison, 'requests'>;
 
-const COMPARISON_COLUMNS = sql`id, description, created_at`;
+const COMPARISON_COLUMNS = sql`id, description, created_at, version`;
 
 export function listComparisons(
   db: Database,
@@ -79,6 +79,11 @@ export async function updateDescription(
   await executeStatement(
     db,
     sql`UPDATE price_comparisons SET description = ${description} WHERE id = ${id}`,
+  );
+  // The description is part of each request, so a quote for the earlier one becomes stale.
+  await executeStatement(
+    db,
+    sql`UPDATE price_requests SET version = version + 1 WHERE comparison_id = ${id}`,
   );
 }
 

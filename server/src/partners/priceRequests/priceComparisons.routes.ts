@@ -1,4 +1,8 @@
-import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
+import {
+  createPageSchema,
+  mapPage,
+  pageQuerySchema,
+} from '../../http/pagination.js';
 import { defineMemberRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../shared/schemas.js';
 import {
@@ -8,6 +12,7 @@ import {
   listPriceComparisons,
   updatePriceComparison,
 } from './priceComparisons.service.js';
+import { addComparisonActions } from './priceRequestRules.js';
 import {
   newPriceComparisonSchema,
   priceComparisonChangesSchema,
@@ -26,7 +31,10 @@ export const priceComparisonRoutes = [
     organisationTypes: ['clinic'],
     query: pageQuerySchema,
     response: createPageSchema(priceComparisonSchema),
-    handle: (context, { query }) => listPriceComparisons(context, query),
+    handle: async (context, { query }) =>
+      mapPage(await listPriceComparisons(context, query), comparison =>
+        addComparisonActions(context.organisation, comparison),
+      ),
   }),
   defineMemberRoute({
     method: 'post',
@@ -39,7 +47,11 @@ export const priceComparisonRoutes = [
     body: newPriceComparisonSchema,
     response: priceComparisonSchema,
     status: 201,
-    handle: (context, { body }) => createPriceComparison(context, body),
+    handle: async (context, { body }) =>
+      addComparisonActions(
+        context.organisation,
+        await createPriceComparison(context, body),
+      ),
   }),
   defineMemberRoute({
     method: 'get',
@@ -51,7 +63,11 @@ export const priceComparisonRoutes = [
     organisationTypes: ['clinic'],
     params: idParamsSchema,
     response: priceComparisonSchema,
-    handle: (context, { params }) => getPriceComparison(context, params.id),
+    handle: async (context, { params }) =>
+      addComparisonActions(
+        context.organisation,
+        await getPriceComparison(context, params.id),
+      ),
   }),
   defineMemberRoute({
     method: 'patch',
@@ -64,8 +80,11 @@ export const priceComparisonRoutes = [
     params: idParamsSchema,
     body: priceComparisonChangesSchema,
     response: priceComparisonSchema,
-    handle: (context, { params, body }) =>
-      updatePriceComparison(context, params.id, body.description),
+    handle: async (context, { params, body }) =>
+      addComparisonActions(
+        context.organisation,
+        await updatePriceComparison(context, params.id, body),
+      ),
   }),
   defineMemberRoute({
     method: 'delete',

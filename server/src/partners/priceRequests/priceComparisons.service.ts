@@ -1,9 +1,11 @@
 import type { MemberContext } from '../../context.js';
 import { ConflictError, requireFound } from '../../http/errors.js';
 import type { Page, PageQuery } from '../../http/pagination.js';
+import { assertCurrentVersion } from '../../http/versions.js';
 import type { Partner } from '../partners/partners.schemas.js';
 import { resolvePartnerField } from '../partners/partners.service.js';
 import * as repository from './priceComparisons.repository.js';
+import { isDescriptionFixed } from './priceRequestRules.js';
 import {
   insertPriceRequest,
   listComparedRequests,
@@ -12,6 +14,7 @@ import type {
   NewPriceComparison,
   NewPriceRequest,
   PriceComparison,
+  PriceComparisonChanges,
   PriceRequest,
 } from './priceRequests.schemas.js';
 import {
@@ -111,15 +114,16 @@ export async function createPriceComparison(
 export async function updatePriceComparison(
   context: MemberContext,
   id: string,
-  description: string,
+  { description, version }: PriceComparisonChanges,
 ): Promise<PriceComparison> {
   const comparison = await lockPriceComparison(context, id);
-  if (comparison.requests.some(request => request.status !== 'open')) {
+  if (isDescriptionFixed(comparison)) {
     throw new ConflictError(
       'price_request_answered',
       'description can change only while every request is open',
     );
   }
+  assertCurrentVersion(comparison, version);
   if (description === comparison.description) {
     return comparison;
   }

@@ -16,7 +16,6 @@ import type {
   PriceRequest,
   PriceRequestOutcome,
   PriceRequestQuery,
-  QuoteInput,
 } from './priceRequests.schemas.js';
 
 const REQUEST_COLUMNS = sql`
@@ -24,7 +23,7 @@ const REQUEST_COLUMNS = sql`
   from_clinic_id, clinic.name AS clinic_name, clinic.city AS clinic_city, clinic.phone AS clinic_phone,
   to_org_id, partner.name AS partner_name, partner.type AS partner_type,
   comparison.description, status, outcome, quote_price, lead_days, quote_note AS note,
-  request.currency, request.fraction_digits, request.created_at`;
+  request.currency, request.fraction_digits, request.created_at, request.version`;
 
 const REQUEST_TABLES = sql`
   price_requests request
@@ -104,7 +103,11 @@ export async function insertPriceRequest(
 export async function updateQuote(
   db: Database,
   id: string,
-  { quotePrice, leadDays, note }: Required<QuoteInput>,
+  {
+    quotePrice,
+    leadDays,
+    note,
+  }: Pick<PriceRequest, 'quotePrice' | 'leadDays' | 'note'>,
 ): Promise<void> {
   await executeStatement(
     db,

@@ -1,7 +1,9 @@
-import { createPageSchema } from '../../http/pagination.js';
+import { createPageSchema, mapPage } from '../../http/pagination.js';
 import { defineMemberRoute } from '../../http/route.js';
+import { decisionSchema } from '../../http/versions.js';
 import { idParamsSchema } from '../../shared/schemas.js';
 import { createPriceRequest } from './priceComparisons.service.js';
+import { addPriceRequestActions } from './priceRequestRules.js';
 import { listPriceRequests } from './priceRequests.repository.js';
 import {
   acceptanceSchema,
@@ -30,8 +32,10 @@ export const priceRequestRoutes = [
     organisationTypes: ['clinic', 'lab', 'imaging', 'store'],
     query: priceRequestQuerySchema,
     response: createPageSchema(priceRequestSchema),
-    handle: ({ db, organisation }, { query }) =>
-      listPriceRequests(db, organisation, query),
+    handle: async ({ db, organisation }, { query }) =>
+      mapPage(await listPriceRequests(db, organisation, query), request =>
+        addPriceRequestActions(organisation, request),
+      ),
   }),
   defineMemberRoute({
     method: 'post',
@@ -44,7 +48,11 @@ export const priceRequestRoutes = [
     body: newPriceRequestSchema,
     response: priceRequestSchema,
     status: 201,
-    handle: (context, { body }) => createPriceRequest(context, body),
+    handle: async (context, { body }) =>
+      addPriceRequestActions(
+        context.organisation,
+        await createPriceRequest(context, body),
+      ),
   }),
   defineMemberRoute({
     method: 'get',
@@ -56,7 +64,11 @@ export const priceRequestRoutes = [
     organisationTypes: ['clinic', 'lab', 'imaging', 'store'],
     params: idParamsSchema,
     response: priceRequestSchema,
-    handle: (context, { params }) => getPriceRequest(context, params.id),
+    handle: async (context, { params }) =>
+      addPriceRequestActions(
+        context.organisation,
+        await getPriceRequest(context, params.id),
+      ),
   }),
   defineMemberRoute({
     method: 'patch',
@@ -69,8 +81,11 @@ export const priceRequestRoutes = [
     params: idParamsSchema,
     body: quoteInputSchema,
     response: priceRequestSchema,
-    handle: (context, { params, body }) =>
-      quotePriceRequest(context, params.id, body),
+    handle: async (context, { params, body }) =>
+      addPriceRequestActions(
+        context.organisation,
+        await quotePriceRequest(context, params.id, body),
+      ),
   }),
   defineMemberRoute({
     method: 'post',
@@ -83,8 +98,11 @@ export const priceRequestRoutes = [
     params: idParamsSchema,
     body: acceptanceSchema,
     response: priceRequestSchema,
-    handle: (context, { params, body }) =>
-      acceptQuote(context, params.id, body),
+    handle: async (context, { params, body }) =>
+      addPriceRequestActions(
+        context.organisation,
+        await acceptQuote(context, params.id, body),
+      ),
   }),
   defineMemberRoute({
     method: 'post',
@@ -95,8 +113,13 @@ export const priceRequestRoutes = [
     permission: 'operations.manage',
     organisationTypes: ['clinic'],
     params: idParamsSchema,
+    body: decisionSchema,
     response: priceRequestSchema,
-    handle: (context, { params }) => declinePriceRequest(context, params.id),
+    handle: async (context, { params, body }) =>
+      addPriceRequestActions(
+        context.organisation,
+        await declinePriceRequest(context, params.id, body),
+      ),
   }),
   defineMemberRoute({
     method: 'delete',

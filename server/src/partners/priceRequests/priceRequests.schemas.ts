@@ -1,5 +1,10 @@
 import { z } from 'zod';
+import {
+  createActionsSchema,
+  type WithoutActions,
+} from '../../http/allowedActions.js';
 import { pageQuerySchema } from '../../http/pagination.js';
+import { seenVersionSchema, versionSchema } from '../../http/versions.js';
 import {
   amountInputSchema,
   amountSchema,
@@ -42,6 +47,14 @@ export const priceRequestSchema = z
     currency: z.string(),
     fractionDigits: z.int(),
     createdAt: instantSchema,
+    version: versionSchema,
+    allowedActions: createActionsSchema('PriceRequestAction', [
+      'quote',
+      'accept',
+      'decline',
+      'withdraw',
+      'sendCase',
+    ]),
   })
   .meta({ id: 'PriceRequest' });
 
@@ -51,6 +64,11 @@ export const priceComparisonSchema = z
     description: z.string(),
     createdAt: instantSchema,
     requests: z.array(priceRequestSchema),
+    version: versionSchema,
+    allowedActions: createActionsSchema('PriceComparisonAction', [
+      'edit',
+      'delete',
+    ]),
   })
   .meta({ id: 'PriceComparison' });
 
@@ -66,12 +84,14 @@ export const newPriceComparisonSchema = z.object({
 
 export const priceComparisonChangesSchema = z.object({
   description: descriptionSchema,
+  version: seenVersionSchema,
 });
 
 export const quoteInputSchema = z.object({
   quotePrice: amountInputSchema,
   leadDays: z.int().min(0).max(365),
   note: createTextSchema(1000).optional(),
+  version: seenVersionSchema,
 });
 
 export const acceptanceSchema = quoteInputSchema.partial().meta({
@@ -85,8 +105,14 @@ export const priceRequestQuerySchema = pageQuerySchema.extend({
 
 export type PriceRequestStatus = z.output<typeof statusSchema>;
 export type PriceRequestOutcome = z.output<typeof outcomeSchema>;
-export type PriceRequest = z.output<typeof priceRequestSchema>;
-export type PriceComparison = z.output<typeof priceComparisonSchema>;
+export type PriceRequest = WithoutActions<typeof priceRequestSchema>;
+export type PriceComparison = Omit<
+  WithoutActions<typeof priceComparisonSchema>,
+  'requests'
+> & { requests: PriceRequest[] };
+export type PriceComparisonChanges = z.output<
+  typeof priceComparisonChangesSchema
+>;
 export type NewPriceRequest = z.output<typeof newPriceRequestSchema>;
 export type NewPriceComparison = z.output<typeof newPriceComparisonSchema>;
 export type QuoteInput = z.output<typeof quoteInputSchema>;

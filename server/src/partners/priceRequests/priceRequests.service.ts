@@ -9,24 +9,22 @@ import {
   ConflictError,
   requireFound,
 } from '../../http/errors.js';
+import { assertCurrentVersion, type Decision } from '../../http/versions.js';
 import { parseAmountField } from '../../shared/money.js';
 import {
   deleteComparisonIfEmpty,
   lockComparison,
 } from './priceComparisons.repository.js';
+import {
+  isQuoteAccepted,
+  PRICE_REQUEST_TRANSITIONS,
+} from './priceRequestRules.js';
 import * as repository from './priceRequests.repository.js';
 import type {
   PriceRequest,
   PriceRequestOutcome,
-  PriceRequestStatus,
   QuoteInput,
 } from './priceRequests.schemas.js';
-
-const STATUS_TRANSITIONS: Record<PriceRequestStatus, PriceRequestStatus[]> = {
-  open: ['quoted', 'closed'],
-  quoted: ['quoted', 'closed'],
-  closed: [],
-};
 
 /** Sends the partner the notification `price_request_<activity>`. */
 export function notifyRequestedPartner(
@@ -66,8 +64,10 @@ async function closePriceRequest(
   context: MemberContext,
   request: PriceRequest,
   outcome: PriceRequestOutcome,
+  { version }: Decision,
 ): Promise<PriceRequest> {
-  assertTransition(STATUS_TRANSITIONS, request.status, 'closed');
+  assertTransition(PRICE_REQUEST_TRANSITIONS, request.status, 'closed');
+  assertCurrentVersion(request, version);
   await repository.updateOutcome(context.db, request.id, outcome);
   await notifyRequestedPartner(context, request, outcome);
   return getPriceRequest(context, request.id);
@@ -79,7 +79,8 @@ export async function quotePriceRequest(
   quote: QuoteInput,
 ): Promise<PriceRequest> {
   const request = await lockPriceRequest(context, id);
-  assertTransition(STATUS_TRANSITIONS, request.status, 'quoted');
+  assertTransition(PRICE_REQUEST_TRANSITIONS, request.status, 'quoted');
+  assertCurrentVersion(request, quote.version);
   await repository.updateQuote(context.db, id, {
     quotePrice: parseAmountField(
       'quotePrice',
@@ -131,17 +132,19 @@ export async function acceptQuote(
       'quotePrice, leadDays or note differs from the current quote',
     );
   }
-  return closePriceRequest(context, request, 'accepted');
+  return closePriceRequest(context, request, 'accepted', expectedQuote);
 }
 
 export async function declinePriceRequest(
   context: MemberContext,
   id: string,
+  decision: Decision,
 ): Promise<PriceRequest> {
   return closePriceRequest(
     context,
     await lockPriceRequest(context, id),
     'declined',
+    decision,
   );
 }
 
@@ -150,7 +153,7 @@ export async function withdrawPriceRequest(
   id: string,
 ): Promise<void> {
   const request = await lockPriceRequest(context, id);
-  if (request.outcome === 'accepted') {
+  if (isQuoteAccepted(request)) {
     throw new ConflictError(
       'quote_accepted',
       'a request with an accepted quote cannot be deleted',

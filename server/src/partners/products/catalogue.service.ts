@@ -15,7 +15,7 @@ export async function listCatalogue(
   const store = await getPartner(context, storeId);
   const { items, nextCursor } = await listProducts(context.db, store.id, query);
   return {
-    items: items.map(({ stock, lowStockThreshold, ...product }) => ({
+    items: items.map(({ stock, lowStockThreshold, version, ...product }) => ({
       ...product,
       isInStock: stock > 0,
     })),

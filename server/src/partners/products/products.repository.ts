@@ -18,7 +18,7 @@ import type {
   ProductValues,
 } from './products.schemas.js';
 
-const PRODUCT_COLUMNS = sql`id, store_id, sku, name, price, stock, low_stock_threshold, photo_file_id`;
+const PRODUCT_COLUMNS = sql`id, store_id, sku, name, price, stock, low_stock_threshold, photo_file_id, version`;
 
 export function listProducts(
   db: Database,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { FieldErrorCode } from '../../http/errorCodes.js';
 import { pageQuerySchema } from '../../http/pagination.js';
+import { createChangesSchema, versionSchema } from '../../http/versions.js';
 import { normalizeDigits } from '../../shared/digits.js';
 import {
   amountInputSchema,
@@ -27,12 +28,16 @@ export const productSchema = z
       .int()
       .meta({ description: 'The stock is low at this count or below.' }),
     photoFileId: idSchema.nullable(),
+    version: versionSchema.meta({
+      description:
+        'Increases with each edit. Orders change the stock without it.',
+    }),
   })
   .meta({ id: 'Product' });
 
 /** The fields of a product that a clinic can read, which exclude the stock count. */
 export const catalogueProductSchema = productSchema
-  .omit({ stock: true, lowStockThreshold: true })
+  .omit({ stock: true, lowStockThreshold: true, version: true })
   .extend({ isInStock: z.boolean() })
   .meta({ id: 'CatalogueProduct' });
 
@@ -47,8 +52,7 @@ export const newProductSchema = z.object({
   photoFileId: idSchema.nullish(),
 });
 
-export const productChangesSchema = newProductSchema
-  .partial()
+export const productChangesSchema = createChangesSchema(newProductSchema)
   .extend({
     expectedStock: z.int32().min(0).optional().meta({
       description:
@@ -92,7 +96,7 @@ export const catalogueQuerySchema = productSearchSchema.extend({
 });
 
 export type Product = z.output<typeof productSchema>;
-export type ProductValues = Omit<Product, 'id' | 'storeId'>;
+export type ProductValues = Omit<Product, 'id' | 'storeId' | 'version'>;
 export type CatalogueProduct = z.output<typeof catalogueProductSchema>;
 export type NewProduct = z.output<typeof newProductSchema>;
 export type ProductChanges = z.output<typeof productChangesSchema>;

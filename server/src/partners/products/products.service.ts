@@ -4,6 +4,7 @@ import {
   InvalidFieldError,
   requireFound,
 } from '../../http/errors.js';
+import { assertCurrentVersion } from '../../http/versions.js';
 import {
   assertFilesAttachable,
   deleteFiles,
@@ -86,6 +87,7 @@ export async function updateProduct(
   { expectedStock, ...changes }: ProductChanges,
 ): Promise<Product> {
   const product = await lockProduct(context, id);
+  assertCurrentVersion(product, changes.version);
   if (changes.stock !== undefined && expectedStock !== product.stock) {
     throw new ConflictError(
       'stock_changed',

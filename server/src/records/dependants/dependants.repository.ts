@@ -11,7 +11,7 @@ import type {
   NewDependant,
 } from './dependants.schemas.js';
 
-const DEPENDANT_COLUMNS = sql`id, name, birth_date, relation`;
+const DEPENDANT_COLUMNS = sql`id, name, birth_date, relation, version`;
 
 export function listDependants(
   db: Database,

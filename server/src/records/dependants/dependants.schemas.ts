@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createChangesSchema, versionSchema } from '../../http/versions.js';
 import {
   createRequiredTextSchema,
   dateSchema,
@@ -12,6 +13,7 @@ export const dependantSchema = z
     name: z.string(),
     birthDate: dateSchema,
     relation: z.string(),
+    version: versionSchema,
   })
   .meta({ id: 'Dependant' });
 
@@ -21,7 +23,7 @@ export const newDependantSchema = z.object({
   relation: createRequiredTextSchema(40),
 });
 
-export const dependantChangesSchema = newDependantSchema.partial();
+export const dependantChangesSchema = createChangesSchema(newDependantSchema);
 
 /** The dependant to whom a record belongs. Both fields are null when it belongs to the user. */
 export const familyMemberSchema = z.object({

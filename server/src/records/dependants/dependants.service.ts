@@ -10,6 +10,7 @@ import {
   InvalidFieldError,
   requireFound,
 } from '../../http/errors.js';
+import { assertCurrentVersion } from '../../http/versions.js';
 import { getLocalDate } from '../../shared/time.js';
 import * as repository from './dependants.repository.js';
 import type {
@@ -67,11 +68,14 @@ export async function createDependant(
 }
 
 export async function updateDependant(
-  { db, userId, now }: UserContext,
+  context: UserContext,
   id: string,
   changes: DependantChanges,
 ): Promise<Dependant> {
+  const { db, userId, now } = context;
   assertBirthDate(changes.birthDate, now);
+  await lockSignedInUser(context);
+  assertCurrentVersion(await getDependant(context, id), changes.version);
   return requireFound(
     await repository.updateDependant(db, userId, id, changes),
     'dependant',

@@ -9,13 +9,16 @@ import {
 } from '../../db/query.js';
 import { FILE_SUMMARY_JSON } from '../../platform/index.js';
 import type { PatientKey } from '../patients/patients.schemas.js';
-import { REVISION_COLUMNS, type NewRevision } from '../patients/revisions.js';
+import {
+  buildRevisionColumns,
+  type NewRevision,
+} from '../patients/revisions.js';
 import type { HealthFile } from './healthFiles.schemas.js';
 
 function selectHealthFiles(clinicId: string): Sql {
   return sql`
     SELECT patients.id AS patient_id, allergies, coalesce(conditions, '{}') AS conditions,
-      coalesce(medications, '{}') AS medications, ${REVISION_COLUMNS},
+      coalesce(medications, '{}') AS medications, ${buildRevisionColumns(sql`health_files`)},
       (
         SELECT coalesce(json_agg(${FILE_SUMMARY_JSON} ORDER BY attached_at DESC, file_id), '[]')
         FROM health_file_attachments attachments JOIN files ON files.id = file_id

@@ -7,7 +7,9 @@ import { insertAllergies } from './healthFileImport.repository.js';
 export async function createImportedPatients(
   context: Context & { userId: string },
   clinicId: string,
-  patients: (Omit<Patient, 'clinicId'> & { allergies: string[] | null })[],
+  patients: (Omit<Patient, 'clinicId' | 'version'> & {
+    allergies: string[] | null;
+  })[],
 ): Promise<void> {
   await insertPatients(context.db, clinicId, patients, context.now);
   await insertAllergies(context.db, clinicId, patients, context);

@@ -5,7 +5,7 @@ import type { Patient } from './patients.schemas.js';
 export async function insertPatients(
   db: Database,
   clinicId: string,
-  patients: Omit<Patient, 'clinicId'>[],
+  patients: Omit<Patient, 'clinicId' | 'version'>[],
   now: Date,
 ): Promise<void> {
   await executeStatement(

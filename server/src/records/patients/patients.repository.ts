@@ -16,7 +16,7 @@ import type {
   PatientValues,
 } from './patients.schemas.js';
 
-export const PATIENT_COLUMNS = sql`id, clinic_id, name, phone, birth_date, file_number, archived`;
+export const PATIENT_COLUMNS = sql`id, clinic_id, name, phone, birth_date, file_number, archived, patients.version`;
 
 /**
  * A patient of the same name is a likely duplicate unless the birth dates differ or, when one is

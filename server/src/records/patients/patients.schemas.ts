@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.js';
+import { createChangesSchema, versionSchema } from '../../http/versions.js';
 import {
   amountSchema,
   createTextSchema,
@@ -19,6 +20,7 @@ export const patientSchema = z
     birthDate: dateSchema.nullable(),
     fileNumber: z.string().nullable(),
     archived: z.boolean(),
+    version: versionSchema,
   })
   .meta({ id: 'Patient' });
 
@@ -44,9 +46,9 @@ export const newPatientSchema = z.object({
   fileNumber: createTextSchema(40).nullish(),
 });
 
-export const patientChangesSchema = newPatientSchema
-  .extend({ archived: z.boolean() })
-  .partial();
+export const patientChangesSchema = createChangesSchema(
+  newPatientSchema.extend({ archived: z.boolean() }),
+);
 
 export const patientQuerySchema = pageQuerySchema.extend({
   query: searchQuerySchema.optional(),

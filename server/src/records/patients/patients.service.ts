@@ -1,10 +1,11 @@
 import type { MemberContext } from '../../context.js';
 import { InvalidFieldError, requireFound } from '../../http/errors.js';
+import { hasPermission } from '../../http/permissions.js';
+import { assertCurrentVersion } from '../../http/versions.js';
 import { normalizeDigits } from '../../shared/digits.js';
 import { parseOptionalPhoneField } from '../../shared/phone.js';
 import { collapseWhitespace } from '../../shared/text.js';
 import { getLocalDate } from '../../shared/time.js';
-import { hasPermission } from '../../http/permissions.js';
 import * as repository from './patients.repository.js';
 import type {
   NewPatient,
@@ -143,6 +144,7 @@ export async function updatePatient(
   changes: PatientChanges,
 ): Promise<Patient> {
   const patient = await lockPatient(context, id);
+  assertCurrentVersion(patient, changes.version);
   const changedPatient = { ...patient, ...changes };
   const values = parsePatientValues(context, changedPatient);
   if (values.fileNumber !== patient.fileNumber) {

@@ -1,7 +1,7 @@
 // Optimistic concurrency for clinical text, which two people may edit at once.
 import { z } from 'zod';
 import type { UserContext } from '../../context.js';
-import { sql } from '../../db/query.js';
+import { sql, type Sql } from '../../db/query.js';
 import { assertCurrentVersion } from '../../http/versions.js';
 import { instantSchema } from '../../shared/schemas.js';
 
@@ -16,10 +16,12 @@ export const versionInputSchema = z
   .min(0)
   .meta({ description: 'The version that was edited. A stale one gets 409.' });
 
-/** The fields of `revisionSchema`, from an outer-joined table that has revisions. */
-export const REVISION_COLUMNS = sql`
-  coalesce(version, 0) AS version, updated_at,
-  (SELECT display_name FROM users WHERE users.id = updated_by_user_id) AS updated_by_name`;
+/** Returns the fields of `revisionSchema`, from the outer-joined `table`. */
+export function buildRevisionColumns(table: Sql): Sql {
+  return sql`
+    coalesce(${table}.version, 0) AS version, ${table}.updated_at,
+    (SELECT display_name FROM users WHERE users.id = ${table}.updated_by_user_id) AS updated_by_name`;
+}
 
 export interface NewRevision {
   version: number;

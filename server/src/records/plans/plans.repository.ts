@@ -11,7 +11,7 @@ import type { PatientKey } from '../patients/patients.schemas.js';
 import type { PlanItem, PlanItemValues } from './plans.schemas.js';
 
 const PLAN_ITEM_COLUMNS = sql`
-  id, patient_id, tooth, procedure, price, status, done_at,
+  id, patient_id, tooth, procedure, price, status, done_at, plan_items.version,
   (SELECT invoice_id FROM invoice_lines WHERE plan_item_id = plan_items.id) AS invoice_id`;
 
 /** Planned items come first and cancelled ones last, each in the order in which they were added. */

@@ -1,6 +1,7 @@
 import { buildWholePage, createPageSchema } from '../../http/pagination.js';
 import { defineMemberRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../shared/schemas.js';
+import { addPlanItemActions } from './planItemRules.js';
 import {
   newPlanItemSchema,
   planItemChangesSchema,
@@ -25,8 +26,12 @@ export const planRoutes = [
     organisationTypes: ['clinic'],
     params: idParamsSchema,
     response: createPageSchema(planItemSchema),
-    handle: async (context, { params }) =>
-      buildWholePage(await listPlanItems(context, params.id)),
+    async handle(context, { params }) {
+      const items = await listPlanItems(context, params.id);
+      return buildWholePage(
+        items.map(item => addPlanItemActions(context, item)),
+      );
+    },
   }),
   defineMemberRoute({
     method: 'post',
@@ -40,8 +45,11 @@ export const planRoutes = [
     body: newPlanItemSchema,
     response: planItemSchema,
     status: 201,
-    handle: (context, { params, body }) =>
-      createPlanItem(context, params.id, body),
+    handle: async (context, { params, body }) =>
+      addPlanItemActions(
+        context,
+        await createPlanItem(context, params.id, body),
+      ),
   }),
   defineMemberRoute({
     method: 'patch',
@@ -55,8 +63,11 @@ export const planRoutes = [
     params: planItemParamsSchema,
     body: planItemChangesSchema,
     response: planItemSchema,
-    handle: (context, { params, body }) =>
-      updatePlanItem(context, params.id, params.itemId, body),
+    handle: async (context, { params, body }) =>
+      addPlanItemActions(
+        context,
+        await updatePlanItem(context, params.id, params.itemId, body),
+      ),
   }),
   defineMemberRoute({
     method: 'delete',

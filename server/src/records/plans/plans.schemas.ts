@@ -1,4 +1,9 @@
 import { z } from 'zod';
+import {
+  createActionsSchema,
+  type WithoutActions,
+} from '../../http/allowedActions.js';
+import { createChangesSchema, versionSchema } from '../../http/versions.js';
 import { amountSchema, idSchema, instantSchema } from '../../shared/schemas.js';
 import { newPriceListItemSchema } from '../priceList/priceList.schemas.js';
 import { toothSchema } from './teeth.js';
@@ -19,6 +24,14 @@ export const planItemSchema = z
     invoiceId: idSchema
       .nullable()
       .meta({ description: "The item's invoice, unless it is void." }),
+    version: versionSchema,
+    allowedActions: createActionsSchema('PlanItemAction', [
+      'edit',
+      'reprice',
+      'cancel',
+      'delete',
+      'invoice',
+    ]),
   })
   .meta({ id: 'PlanItem' });
 
@@ -27,14 +40,17 @@ export const newPlanItemSchema = newPriceListItemSchema.extend({
   status: planItemStatusSchema.optional(),
 });
 
-export const planItemChangesSchema = newPlanItemSchema.partial();
+export const planItemChangesSchema = createChangesSchema(newPlanItemSchema);
 
 export const planItemParamsSchema = z.object({
   id: idSchema,
   itemId: idSchema,
 });
 
-export type PlanItem = z.output<typeof planItemSchema>;
-export type PlanItemValues = Omit<PlanItem, 'id' | 'patientId' | 'invoiceId'>;
+export type PlanItem = WithoutActions<typeof planItemSchema>;
+export type PlanItemValues = Omit<
+  PlanItem,
+  'id' | 'patientId' | 'invoiceId' | 'version'
+>;
 export type NewPlanItem = z.output<typeof newPlanItemSchema>;
 export type PlanItemChanges = z.output<typeof planItemChangesSchema>;

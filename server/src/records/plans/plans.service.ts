@@ -1,9 +1,6 @@
 import type { Context, MemberContext } from '../../context.js';
-import {
-  assertBelowLimit,
-  ConflictError,
-  requireFound,
-} from '../../http/errors.js';
+import { assertBelowLimit, requireFound } from '../../http/errors.js';
+import { assertCurrentVersion } from '../../http/versions.js';
 import { parseAmountField } from '../../shared/money.js';
 import type { PatientKey } from '../patients/patients.schemas.js';
 import {
@@ -11,6 +8,7 @@ import {
   getPatientKey,
   lockPatient,
 } from '../patients/patients.service.js';
+import { assertNotInvoiced } from './planItemRules.js';
 import * as repository from './plans.repository.js';
 import type {
   NewPlanItem,
@@ -39,15 +37,6 @@ function parseItemValues(
     status,
     doneAt: status === 'done' ? (doneAt ?? now.toISOString()) : null,
   };
-}
-
-function assertNotInvoiced({ id, invoiceId }: PlanItem): void {
-  if (invoiceId) {
-    throw new ConflictError(
-      'plan_item_on_invoice',
-      `plan item ${id} is on invoice ${invoiceId}`,
-    );
-  }
 }
 
 async function lockPlanItem(
@@ -98,6 +87,7 @@ export async function updatePlanItem(
   changes: PlanItemChanges,
 ): Promise<PlanItem> {
   const item = await lockPlanItem(context, patientId, id);
+  assertCurrentVersion(item, changes.version);
   const values = parseItemValues(context, { ...item, ...changes });
   if (values.price !== item.price || values.status === 'cancelled') {
     assertNotInvoiced(item);

@@ -9,7 +9,7 @@ import {
 } from '../../db/query.js';
 import type { NewPriceListItem, PriceListItem } from './priceList.schemas.js';
 
-const ITEM_COLUMNS = sql`id, procedure, price`;
+const ITEM_COLUMNS = sql`id, procedure, price, version`;
 
 export function listPriceListItems(
   db: Database,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createChangesSchema, versionSchema } from '../../http/versions.js';
 import {
   amountInputSchema,
   amountSchema,
@@ -7,7 +8,12 @@ import {
 } from '../../shared/schemas.js';
 
 export const priceListItemSchema = z
-  .object({ id: idSchema, procedure: z.string(), price: amountSchema })
+  .object({
+    id: idSchema,
+    procedure: z.string(),
+    price: amountSchema,
+    version: versionSchema,
+  })
   .meta({ id: 'PriceListItem' });
 
 export const newPriceListItemSchema = z.object({
@@ -15,7 +21,9 @@ export const newPriceListItemSchema = z.object({
   price: amountInputSchema,
 });
 
-export const priceListItemChangesSchema = newPriceListItemSchema.partial();
+export const priceListItemChangesSchema = createChangesSchema(
+  newPriceListItemSchema,
+);
 
 export type PriceListItem = z.output<typeof priceListItemSchema>;
 export type NewPriceListItem = z.output<typeof newPriceListItemSchema>;

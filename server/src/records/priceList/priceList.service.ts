@@ -5,6 +5,7 @@ import {
   NotFoundError,
   requireFound,
 } from '../../http/errors.js';
+import { assertCurrentVersion } from '../../http/versions.js';
 import { parseAmountField } from '../../shared/money.js';
 import * as repository from './priceList.repository.js';
 import type {
@@ -64,6 +65,7 @@ export async function updatePriceListItem(
     await repository.lockPriceListItem(context.db, context.organisation.id, id),
     'price list item',
   );
+  assertCurrentVersion(item, changes.version);
   return repository.updatePriceListItem(
     context.db,
     id,

@@ -49,7 +49,10 @@ export const myRecordRoutes = [
     response: createPageSchema(planItemSchema),
     async handle(context, { params }) {
       const patient = await getLinkedPatient(context, params.id);
-      return buildWholePage(await listPatientPlanItems(context, patient));
+      const items = await listPatientPlanItems(context, patient);
+      return buildWholePage(
+        items.map(item => ({ ...item, allowedActions: [] })),
+      );
     },
   }),
   defineUserRoute({

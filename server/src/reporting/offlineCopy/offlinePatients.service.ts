@@ -1,10 +1,12 @@
 import type { MemberContext } from '../../context.js';
 import {
+  addPlanItemActions,
   listHealthFiles,
   listPatientDetails,
   listPlanItemsOfPatients,
 } from '../../records/index.js';
 import {
+  addAppointmentActions,
   listAppointmentDetails,
   listVisitNotes,
 } from '../../scheduling/index.js';
@@ -26,7 +28,9 @@ async function loadVisitsById(
   const notes = await listVisitNotes(context, appointmentIds);
   const visits = notes.flatMap(({ appointmentId, ...note }) => {
     const appointment = appointmentsById.get(appointmentId);
-    return appointment ? { appointment, note } : [];
+    return appointment
+      ? { appointment: addAppointmentActions(context, appointment), note }
+      : [];
   });
   return indexByKey(visits, visit => visit.appointment.id);
 }
@@ -53,7 +57,10 @@ export async function listOfflinePatients(
   );
 
   const healthFilesByPatient = indexByKey(healthFiles, row => row.patientId);
-  const planItemsByPatient = groupByKey(planItems, row => row.patientId);
+  const planItemsByPatient = groupByKey(
+    planItems.map(item => addPlanItemActions(context, item)),
+    row => row.patientId,
+  );
   const historiesByPatient = indexByKey(histories, row => row.patientId);
   return patients.flatMap(patient => {
     const healthFile = healthFilesByPatient.get(patient.id);

@@ -1,5 +1,6 @@
 import { defineMemberRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../shared/schemas.js';
+import { addAppointmentActions } from './appointmentRules.js';
 import {
   appointmentChangesSchema,
   appointmentDetailSchema,
@@ -25,7 +26,8 @@ export const appointmentRoutes = [
     body: newAppointmentSchema,
     response: appointmentDetailSchema,
     status: 201,
-    handle: (context, { body }) => createAppointment(context, body),
+    handle: async (context, { body }) =>
+      addAppointmentActions(context, await createAppointment(context, body)),
   }),
   defineMemberRoute({
     method: 'get',
@@ -37,7 +39,8 @@ export const appointmentRoutes = [
     organisationTypes: ['clinic'],
     params: idParamsSchema,
     response: appointmentDetailSchema,
-    handle: (context, { params }) => getAppointment(context, params.id),
+    handle: async (context, { params }) =>
+      addAppointmentActions(context, await getAppointment(context, params.id)),
   }),
   defineMemberRoute({
     method: 'patch',
@@ -50,8 +53,11 @@ export const appointmentRoutes = [
     params: idParamsSchema,
     body: appointmentChangesSchema,
     response: appointmentDetailSchema,
-    handle: (context, { params, body }) =>
-      updateAppointment(context, params.id, body),
+    handle: async (context, { params, body }) =>
+      addAppointmentActions(
+        context,
+        await updateAppointment(context, params.id, body),
+      ),
   }),
   defineMemberRoute({
     method: 'delete',

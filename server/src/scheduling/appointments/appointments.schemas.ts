@@ -1,5 +1,10 @@
 import { z } from 'zod';
 import {
+  createActionsSchema,
+  type WithoutActions,
+} from '../../http/allowedActions.js';
+import { createChangesSchema, versionSchema } from '../../http/versions.js';
+import {
   createTextSchema,
   idSchema,
   instantSchema,
@@ -34,6 +39,17 @@ export const appointmentDetailSchema = appointmentSchema
     invoiceId: idSchema
       .nullable()
       .meta({ description: "The appointment's invoice, unless it is void." }),
+    version: versionSchema,
+    allowedActions: createActionsSchema('AppointmentAction', [
+      'edit',
+      'setPatientConfirmed',
+      'markArrived',
+      'markAttended',
+      'markNoShow',
+      'restore',
+      'cancel',
+      'delete',
+    ]),
   })
   .meta({ id: 'AppointmentDetail' });
 
@@ -43,20 +59,19 @@ export const newAppointmentSchema = slotSchema.extend({
   prepNotes: createTextSchema(2000).optional(),
 });
 
-export const appointmentChangesSchema = newAppointmentSchema
-  .omit({ patientId: true })
-  .extend({
+export const appointmentChangesSchema = createChangesSchema(
+  newAppointmentSchema.omit({ patientId: true }).extend({
     status: appointmentStatusSchema,
     patientConfirmed: z
       .boolean()
       .meta({ description: 'Records a confirmation given outside the app.' }),
     arrived: z.boolean().meta({ description: 'Sets or clears arrivedAt.' }),
-  })
-  .partial();
+  }),
+);
 
 export type AppointmentStatus = z.output<typeof appointmentStatusSchema>;
 export type Appointment = z.output<typeof appointmentSchema>;
-export type AppointmentDetail = z.output<typeof appointmentDetailSchema>;
+export type AppointmentDetail = WithoutActions<typeof appointmentDetailSchema>;
 
 export type NewAppointment = z.output<typeof newAppointmentSchema>;
 export type AppointmentChanges = z.output<typeof appointmentChangesSchema>;

@@ -5,29 +5,21 @@ import {
   ConflictError,
   requireFound,
 } from '../../http/errors.js';
+import { assertCurrentVersion } from '../../http/versions.js';
 import { lockDentistTime } from '../availability/availability.repository.js';
 import { reserveSlot } from '../availability/availability.service.js';
+import { APPOINTMENT_TRANSITIONS, isUpcoming } from './appointmentRules.js';
 import * as repository from './appointments.repository.js';
 import type {
   Appointment,
   AppointmentChanges,
   AppointmentDetail,
-  AppointmentStatus,
   NewAppointment,
 } from './appointments.schemas.js';
 import {
-  isUpcoming,
   notifyViewers,
   type ViewerNotificationCode,
 } from './viewers.service.js';
-
-// Every outcome can return to confirmed, so that a wrong tap can be undone.
-const STATUS_TRANSITIONS: Record<AppointmentStatus, AppointmentStatus[]> = {
-  confirmed: ['attended', 'no_show', 'cancelled'],
-  attended: ['confirmed', 'no_show'],
-  no_show: ['confirmed', 'attended'],
-  cancelled: ['confirmed'],
-};
 
 function occupiesTime({ status }: Appointment): boolean {
   return status === 'confirmed' || status === 'attended';
@@ -48,7 +40,7 @@ function applyChanges(
 ): AppointmentDetail {
   const next = { ...previous, ...changes };
   if (next.status !== previous.status) {
-    assertTransition(STATUS_TRANSITIONS, previous.status, next.status);
+    assertTransition(APPOINTMENT_TRANSITIONS, previous.status, next.status);
   }
   if (arrived && !occupiesTime(next)) {
     throw new ConflictError(
@@ -136,6 +128,7 @@ export async function updateAppointment(
   changes: AppointmentChanges,
 ): Promise<AppointmentDetail> {
   const previous = await lockAppointment(context, id);
+  assertCurrentVersion(previous, changes.version);
   const next = applyChanges(previous, changes, context.now);
   if (next.dentistUserId !== null && needsReservation(previous, next)) {
     await reserveSlot(

@@ -2,11 +2,12 @@
 import { notifyMembers, notifyUsers } from '../../accounts/index.js';
 import type { Context, UserContext } from '../../context.js';
 import { ConflictError, requireFound } from '../../http/errors.js';
+import { assertCurrentVersion, type Decision } from '../../http/versions.js';
+import { canViewerChange } from './appointmentRules.js';
 import {
   lockAppointment,
   updateAppointment,
 } from './appointments.repository.js';
-import type { Appointment } from './appointments.schemas.js';
 import { findViewedClinic, listViewers } from './viewers.repository.js';
 
 export type ViewerNotificationCode =
@@ -15,10 +16,6 @@ export type ViewerNotificationCode =
   | 'appointment_restored'
   | 'appointment_deleted'
   | 'appointment_reminder';
-
-export function isUpcoming({ status, start }: Appointment, now: Date): boolean {
-  return status === 'confirmed' && new Date(start) > now;
-}
 
 export async function notifyViewers(
   context: Context,
@@ -42,6 +39,7 @@ export async function notifyViewers(
 async function lockUpcomingAppointment(
   { db, now, userId }: UserContext,
   id: string,
+  { version }: Decision,
 ) {
   const clinic = requireFound(
     await findViewedClinic(db, userId, id),
@@ -51,20 +49,22 @@ async function lockUpcomingAppointment(
     await lockAppointment(db, clinic.id, id),
     'appointment',
   );
-  if (!isUpcoming(appointment, now) || appointment.arrivedAt !== null) {
+  if (!canViewerChange(appointment, now)) {
     throw new ConflictError(
       'illegal_transition',
       'a patient can change only a confirmed appointment, before its start and their arrival',
     );
   }
+  assertCurrentVersion(appointment, version);
   return { appointment, clinic };
 }
 
 export async function confirmAppointmentAsViewer(
   context: UserContext,
   id: string,
+  decision: Decision,
 ): Promise<void> {
-  const { appointment } = await lockUpcomingAppointment(context, id);
+  const { appointment } = await lockUpcomingAppointment(context, id, decision);
   await updateAppointment(context.db, {
     ...appointment,
     patientConfirmed: true,
@@ -74,8 +74,13 @@ export async function confirmAppointmentAsViewer(
 export async function cancelAppointmentAsViewer(
   context: UserContext,
   id: string,
+  decision: Decision,
 ): Promise<void> {
-  const { appointment, clinic } = await lockUpcomingAppointment(context, id);
+  const { appointment, clinic } = await lockUpcomingAppointment(
+    context,
+    id,
+    decision,
+  );
   const { patientId, patientName, start } = appointment;
   await updateAppointment(context.db, {
     ...appointment,

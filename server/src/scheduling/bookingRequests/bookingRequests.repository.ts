@@ -22,7 +22,7 @@ export function buildCommonColumns(now: Date): Sql {
   return sql`
     requests.id, requests.clinic_id, requests.dependant_id, dependants.name AS dependant_name,
     requests.reason, requests.preferred_date, requests.preferred_start, ${buildCurrentStatus(now)} AS status,
-    requests.appointment_id, requests.created_at, requests.expires_at`;
+    requests.appointment_id, requests.created_at, requests.expires_at, requests.version`;
 }
 
 export function buildPastAppointmentCondition(now: Date): Sql {

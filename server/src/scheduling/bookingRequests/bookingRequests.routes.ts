@@ -1,7 +1,14 @@
-import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
+import {
+  createPageSchema,
+  mapPage,
+  pageQuerySchema,
+} from '../../http/pagination.js';
 import { defineMemberRoute } from '../../http/route.js';
+import { decisionSchema } from '../../http/versions.js';
 import { idParamsSchema } from '../../shared/schemas.js';
+import { addAppointmentActions } from '../appointments/appointmentRules.js';
 import { appointmentDetailSchema } from '../appointments/appointments.schemas.js';
+import { addBookingRequestActions } from './bookingRequestRules.js';
 import {
   acceptanceSchema,
   bookingRequestSchema,
@@ -30,7 +37,10 @@ export const bookingRequestRoutes = [
     organisationTypes: ['clinic'],
     query: pageQuerySchema,
     response: createPageSchema(bookingRequestSchema),
-    handle: (context, { query }) => listBookingRequests(context, query),
+    handle: async (context, { query }) =>
+      mapPage(await listBookingRequests(context, query), request =>
+        addBookingRequestActions(context, request),
+      ),
   }),
   defineMemberRoute({
     method: 'get',
@@ -48,7 +58,11 @@ export const bookingRequestRoutes = [
     organisationTypes: ['clinic'],
     params: idParamsSchema,
     response: bookingRequestSchema,
-    handle: (context, { params }) => getBookingRequest(context, params.id),
+    handle: async (context, { params }) =>
+      addBookingRequestActions(
+        context,
+        await getBookingRequest(context, params.id),
+      ),
   }),
   defineMemberRoute({
     method: 'post',
@@ -68,8 +82,11 @@ export const bookingRequestRoutes = [
     body: acceptanceSchema,
     response: appointmentDetailSchema,
     status: 201,
-    handle: (context, { params, body }) =>
-      acceptBookingRequest(context, params.id, body),
+    handle: async (context, { params, body }) =>
+      addAppointmentActions(
+        context,
+        await acceptBookingRequest(context, params.id, body),
+      ),
   }),
   defineMemberRoute({
     method: 'post',
@@ -80,7 +97,12 @@ export const bookingRequestRoutes = [
     permission: 'records.write',
     organisationTypes: ['clinic'],
     params: idParamsSchema,
+    body: decisionSchema,
     response: bookingRequestSchema,
-    handle: (context, { params }) => declineBookingRequest(context, params.id),
+    handle: async (context, { params, body }) =>
+      addBookingRequestActions(
+        context,
+        await declineBookingRequest(context, params.id, body),
+      ),
   }),
 ];

@@ -1,5 +1,14 @@
 import { z } from 'zod';
+import {
+  createActionsSchema,
+  type WithoutActions,
+} from '../../http/allowedActions.js';
 import { pageQuerySchema } from '../../http/pagination.js';
+import {
+  createChangesSchema,
+  seenVersionSchema,
+  versionSchema,
+} from '../../http/versions.js';
 import {
   familyMemberSchema,
   patientClinicSchema,
@@ -27,11 +36,18 @@ const commonFieldsSchema = familyMemberSchema.extend({
   appointmentId: idSchema.nullable(),
   createdAt: instantSchema,
   expiresAt: instantSchema,
+  version: versionSchema,
 });
 
 /** A request as its sender sees it, with nothing from the clinic's records. */
 export const myBookingRequestSchema = commonFieldsSchema
-  .extend({ clinic: patientClinicSchema })
+  .extend({
+    clinic: patientClinicSchema,
+    allowedActions: createActionsSchema('MyBookingRequestAction', [
+      'edit',
+      'cancel',
+    ]),
+  })
   .meta({ id: 'MyBookingRequest' });
 
 /** A request as the clinic sees it. */
@@ -58,6 +74,10 @@ export const bookingRequestSchema = commonFieldsSchema
       description:
         'Null when no dentist has a free time, or the request is closed.',
     }),
+    allowedActions: createActionsSchema('BookingRequestAction', [
+      'accept',
+      'decline',
+    ]),
   })
   .meta({ id: 'BookingRequest' });
 
@@ -74,7 +94,8 @@ export const newBookingRequestSchema = preferenceSchema.extend({
   dependantId: idSchema.nullish(),
 });
 
-export const bookingRequestChangesSchema = preferenceSchema.partial();
+export const bookingRequestChangesSchema =
+  createChangesSchema(preferenceSchema);
 
 export const myBookingRequestQuerySchema = pageQuerySchema.extend({
   status: bookingRequestStatusSchema.optional(),
@@ -85,6 +106,7 @@ export const acceptanceSchema = slotSchema.extend({
     description:
       "For a request without a link: the record to book, or null for a new one. The request's patientId by default.",
   }),
+  version: seenVersionSchema,
 });
 
 export const freeTimeQuerySchema = z.object({ date: dateSchema });
@@ -94,8 +116,8 @@ export const freeTimeSchema = z
   .meta({ id: 'ClinicFreeTime' });
 
 export type BookingRequestStatus = z.output<typeof bookingRequestStatusSchema>;
-export type MyBookingRequest = z.output<typeof myBookingRequestSchema>;
-export type BookingRequest = z.output<typeof bookingRequestSchema>;
+export type MyBookingRequest = WithoutActions<typeof myBookingRequestSchema>;
+export type BookingRequest = WithoutActions<typeof bookingRequestSchema>;
 export type StoredBookingRequest = Omit<BookingRequest, 'proposedSlot'>;
 export type Preference = z.output<typeof preferenceSchema>;
 export type NewBookingRequest = z.output<typeof newBookingRequestSchema>;

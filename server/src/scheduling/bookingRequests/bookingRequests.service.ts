@@ -6,6 +6,7 @@ import {
   requireFound,
 } from '../../http/errors.js';
 import type { Page, PageQuery } from '../../http/pagination.js';
+import { assertCurrentVersion, type Decision } from '../../http/versions.js';
 import {
   createPatient,
   createPatientLink,
@@ -125,7 +126,8 @@ export async function acceptBookingRequest(
   acceptance: Acceptance,
 ): Promise<AppointmentDetail> {
   const request = await lockForTransition(context, id, 'confirmed');
-  const { patientId = request.patientId, ...slot } = acceptance;
+  const { patientId = request.patientId, version, ...slot } = acceptance;
+  assertCurrentVersion(request, version);
   if (new Date(slot.start) < context.now) {
     throw new InvalidFieldError(
       'start',
@@ -156,12 +158,14 @@ export async function acceptBookingRequest(
 export async function declineBookingRequest(
   context: MemberContext,
   id: string,
+  { version }: Decision,
 ): Promise<BookingRequest> {
   const request = await lockForTransition(context, id, 'declined');
+  assertCurrentVersion(request, version);
   await repository.setRequestStatus(context.db, id, 'declined');
   await notifyClosure(context, 'booking_request_declined', {
     ...request,
     clinicName: context.organisation.name,
   });
-  return { ...request, status: 'declined', proposedSlot: null };
+  return getBookingRequest(context, id);
 }

@@ -1,7 +1,12 @@
-import { buildWholePage, createPageSchema } from '../../http/pagination.js';
+import {
+  buildWholePage,
+  createPageSchema,
+  mapPage,
+} from '../../http/pagination.js';
 import { defineUserRoute } from '../../http/route.js';
 import { patientClinicSchema } from '../../records/index.js';
 import { idParamsSchema } from '../../shared/schemas.js';
+import { addMyBookingRequestActions } from './bookingRequestRules.js';
 import {
   bookingRequestChangesSchema,
   freeTimeQuerySchema,
@@ -55,8 +60,11 @@ export const myBookingRequestRoutes = [
     reads: ['bookingRequests', 'appointments', 'organisations', 'account'],
     query: myBookingRequestQuerySchema,
     response: createPageSchema(myBookingRequestSchema),
-    handle: ({ db, userId, now }, { query }) =>
-      listMyRequests(db, userId, query, now),
+    handle: async ({ db, userId, now }, { query }) =>
+      mapPage(
+        await listMyRequests(db, userId, query, now),
+        addMyBookingRequestActions,
+      ),
   }),
   defineUserRoute({
     method: 'post',
@@ -68,7 +76,8 @@ export const myBookingRequestRoutes = [
     body: newBookingRequestSchema,
     response: myBookingRequestSchema,
     status: 201,
-    handle: (context, { body }) => createBookingRequest(context, body),
+    handle: async (context, { body }) =>
+      addMyBookingRequestActions(await createBookingRequest(context, body)),
   }),
   defineUserRoute({
     method: 'get',
@@ -78,7 +87,8 @@ export const myBookingRequestRoutes = [
     reads: ['bookingRequests', 'appointments', 'organisations', 'account'],
     params: idParamsSchema,
     response: myBookingRequestSchema,
-    handle: (context, { params }) => getMyBookingRequest(context, params.id),
+    handle: async (context, { params }) =>
+      addMyBookingRequestActions(await getMyBookingRequest(context, params.id)),
   }),
   defineUserRoute({
     method: 'patch',
@@ -89,8 +99,10 @@ export const myBookingRequestRoutes = [
     params: idParamsSchema,
     body: bookingRequestChangesSchema,
     response: myBookingRequestSchema,
-    handle: (context, { params, body }) =>
-      updateBookingRequest(context, params.id, body),
+    handle: async (context, { params, body }) =>
+      addMyBookingRequestActions(
+        await updateBookingRequest(context, params.id, body),
+      ),
   }),
   defineUserRoute({
     method: 'post',
@@ -100,6 +112,9 @@ export const myBookingRequestRoutes = [
     changes: ['bookingRequests'],
     params: idParamsSchema,
     response: myBookingRequestSchema,
-    handle: (context, { params }) => cancelBookingRequest(context, params.id),
+    handle: async (context, { params }) =>
+      addMyBookingRequestActions(
+        await cancelBookingRequest(context, params.id),
+      ),
   }),
 ];

@@ -6,6 +6,7 @@ import {
   InvalidFieldError,
   requireFound,
 } from '../../http/errors.js';
+import { assertCurrentVersion } from '../../http/versions.js';
 import { getFamilyMember, type PatientClinic } from '../../records/index.js';
 import { addTime, getLocalDate } from '../../shared/time.js';
 import { setRequestStatus } from './bookingRequests.repository.js';
@@ -143,6 +144,7 @@ export async function updateBookingRequest(
   changes: BookingRequestChanges,
 ): Promise<MyBookingRequest> {
   const previous = await lockForTransition(context, id, 'requested');
+  assertCurrentVersion(previous, changes.version);
   const request = { ...previous, ...changes };
   if (request.preferredDate !== previous.preferredDate) {
     request.preferredStart = changes.preferredStart ?? null;
@@ -150,7 +152,7 @@ export async function updateBookingRequest(
   await assertPreferenceAvailable(context, request.clinic, request);
   await repository.updatePreference(context.db, id, request);
   await notifyClinic(context, 'booking_request_changed', request);
-  return request;
+  return getMyBookingRequest(context, id);
 }
 
 export async function cancelBookingRequest(
@@ -160,5 +162,5 @@ export async function cancelBookingRequest(
   const request = await lockForTransition(context, id, 'cancelled');
   await setRequestStatus(context.db, id, 'cancelled');
   await notifyClinic(context, 'booking_request_cancelled', request);
-  return { ...request, status: 'cancelled' };
+  return getMyBookingRequest(context, id);
 }

@@ -61,7 +61,7 @@ function listFollowUps(
     {
       columns: sql`
         appointments.id, patient_id, patients.name AS patient_name, patients.phone AS patient_phone,
-        dentists.display_name AS dentist_name, starts_at AS start, reason, contacted_at`,
+        dentists.display_name AS dentist_name, starts_at AS start, reason, contacted_at, appointments.version`,
       from: sql`(${selectAppointments(filter, order)}) AS appointments ${APPOINTMENT_JOINS}`,
       where: sql`NOT patients.archived AND ${condition}`,
       sortKey: sql`sort_key`,

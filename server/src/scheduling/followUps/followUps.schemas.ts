@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.js';
+import { seenVersionSchema, versionSchema } from '../../http/versions.js';
 import { idSchema, instantSchema } from '../../shared/schemas.js';
 
 const kindSchema = z.enum(['confirmation', 'recall']).meta({
@@ -20,6 +21,7 @@ export const followUpQuerySchema = pageQuerySchema.extend({
 export const followUpChangeSchema = z.object({
   kind: kindSchema,
   status: statusSchema,
+  version: seenVersionSchema,
 });
 
 export const followUpSchema = z
@@ -32,6 +34,9 @@ export const followUpSchema = z
     start: instantSchema,
     reason: z.string(),
     contactedAt: instantSchema.nullable(),
+    version: versionSchema.meta({
+      description: 'The version of the appointment.',
+    }),
   })
   .meta({ id: 'FollowUp' });
 

@@ -1,6 +1,7 @@
 import { DateTime } from 'luxon';
 import type { MemberContext } from '../../context.js';
 import type { Page } from '../../http/pagination.js';
+import { assertCurrentVersion } from '../../http/versions.js';
 import { addTime, getDayRange, getLocalDate } from '../../shared/time.js';
 import { lockAppointment } from '../appointments/appointments.service.js';
 import { addDays } from '../workingHours/shifts.js';
@@ -39,9 +40,10 @@ export function listFollowUps(
 export async function setFollowUpStatus(
   context: MemberContext,
   appointmentId: string,
-  { kind, status }: FollowUpChange,
+  { kind, status, version }: FollowUpChange,
 ): Promise<void> {
   const appointment = await lockAppointment(context, appointmentId);
+  assertCurrentVersion(appointment, version);
   if (status === 'contacted') {
     await repository.upsertContact(context.db, appointment, kind, context.now);
   } else {

@@ -9,6 +9,7 @@ const COLUMNS = sql`
   appointments.id, appointments.clinic_id, dentists.display_name AS dentist_name,
   appointments.starts_at AS start, appointments.duration_min, appointments.reason, appointments.prep_notes,
   appointments.status, appointments.patient_confirmed,
+  appointments.arrived_at, appointments.version,
   viewers.dependant_id, dependants.name AS dependant_name, ${PATIENT_CLINIC_JSON} AS clinic`;
 
 const JOINED_APPOINTMENTS = sql`

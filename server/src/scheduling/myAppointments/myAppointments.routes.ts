@@ -1,26 +1,27 @@
 import type { UserContext } from '../../context.js';
 import { requireFound } from '../../http/errors.js';
-import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
+import {
+  createPageSchema,
+  mapPage,
+  pageQuerySchema,
+} from '../../http/pagination.js';
 import { defineUserRoute } from '../../http/route.js';
+import { decisionSchema } from '../../http/versions.js';
 import { idParamsSchema } from '../../shared/schemas.js';
 import {
   cancelAppointmentAsViewer,
   confirmAppointmentAsViewer,
 } from '../appointments/viewers.service.js';
+import { addMyAppointmentActions } from './myAppointmentRules.js';
 import {
   findMyAppointment,
   listUpcomingAppointments,
 } from './myAppointments.repository.js';
-import {
-  myAppointmentSchema,
-  type MyAppointment,
-} from './myAppointments.schemas.js';
+import { myAppointmentSchema } from './myAppointments.schemas.js';
 
-async function getMyAppointment(
-  { db, userId }: UserContext,
-  id: string,
-): Promise<MyAppointment> {
-  return requireFound(await findMyAppointment(db, userId, id), 'appointment');
+async function getMyAppointment({ db, userId, now }: UserContext, id: string) {
+  const appointment = await findMyAppointment(db, userId, id);
+  return addMyAppointmentActions(requireFound(appointment, 'appointment'), now);
 }
 
 export const myAppointmentRoutes = [
@@ -33,8 +34,11 @@ export const myAppointmentRoutes = [
     reads: ['appointments', 'organisations', 'account'],
     query: pageQuerySchema,
     response: createPageSchema(myAppointmentSchema),
-    handle: ({ db, userId, now }, { query }) =>
-      listUpcomingAppointments(db, userId, query, now),
+    handle: async ({ db, userId, now }, { query }) =>
+      mapPage(
+        await listUpcomingAppointments(db, userId, query, now),
+        appointment => addMyAppointmentActions(appointment, now),
+      ),
   }),
   defineUserRoute({
     method: 'get',
@@ -53,9 +57,10 @@ export const myAppointmentRoutes = [
     summary: 'Confirm attendance',
     changes: ['appointments'],
     params: idParamsSchema,
+    body: decisionSchema,
     response: myAppointmentSchema,
-    async handle(context, { params }) {
-      await confirmAppointmentAsViewer(context, params.id);
+    async handle(context, { params, body }) {
+      await confirmAppointmentAsViewer(context, params.id, body);
       return getMyAppointment(context, params.id);
     },
   }),
@@ -66,9 +71,10 @@ export const myAppointmentRoutes = [
     summary: 'Cancel an appointment, and notify the clinic',
     changes: ['appointments', 'availability'],
     params: idParamsSchema,
+    body: decisionSchema,
     response: myAppointmentSchema,
-    async handle(context, { params }) {
-      await cancelAppointmentAsViewer(context, params.id);
+    async handle(context, { params, body }) {
+      await cancelAppointmentAsViewer(context, params.id, body);
       return getMyAppointment(context, params.id);
     },
   }),

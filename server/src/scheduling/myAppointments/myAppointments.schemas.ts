@@ -1,9 +1,15 @@
-import type { z } from 'zod';
+import {
+  createActionsSchema,
+  type WithoutActions,
+} from '../../http/allowedActions.js';
 import {
   familyMemberSchema,
   patientClinicSchema,
 } from '../../records/index.js';
-import { appointmentDetailSchema } from '../appointments/appointments.schemas.js';
+import {
+  appointmentDetailSchema,
+  type Appointment,
+} from '../appointments/appointments.schemas.js';
 
 /** Has no field of the patient record, because a grant shows an appointment without a link to its record. */
 export const myAppointmentSchema = appointmentDetailSchema
@@ -17,8 +23,17 @@ export const myAppointmentSchema = appointmentDetailSchema
     prepNotes: true,
     status: true,
     patientConfirmed: true,
+    version: true,
   })
-  .extend({ ...familyMemberSchema.shape, clinic: patientClinicSchema })
+  .extend({
+    ...familyMemberSchema.shape,
+    clinic: patientClinicSchema,
+    allowedActions: createActionsSchema('MyAppointmentAction', [
+      'confirm',
+      'cancel',
+    ]),
+  })
   .meta({ id: 'MyAppointment' });
 
-export type MyAppointment = z.output<typeof myAppointmentSchema>;
+export type MyAppointment = WithoutActions<typeof myAppointmentSchema> &
+  Pick<Appointment, 'arrivedAt'>;

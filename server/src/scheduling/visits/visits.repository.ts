@@ -7,7 +7,7 @@ import {
 } from '../../db/query.js';
 import { queryPage } from '../../db/queryPage.js';
 import type { Page, PageQuery } from '../../http/pagination.js';
-import { REVISION_COLUMNS, type NewRevision } from '../../records/index.js';
+import { buildRevisionColumns, type NewRevision } from '../../records/index.js';
 import { instantSchema } from '../../shared/schemas.js';
 import {
   APPOINTMENT_COLUMNS,
@@ -38,7 +38,7 @@ export function listVisits(
   );
 }
 
-const NOTE_COLUMNS = sql`coalesce(text, '') AS text, ${REVISION_COLUMNS}`;
+const NOTE_COLUMNS = sql`coalesce(text, '') AS text, ${buildRevisionColumns(sql`visit_notes`)}`;
 
 /** Returns undefined only when the appointment does not exist. */
 export function findVisitNote(

@@ -12,7 +12,7 @@ import type { DaysOff, DaysOffInput } from './workingHours.schemas.js';
 /** Reads `DaysOff` from `source`, which has the columns of `days_off`. */
 function selectDaysOff(source: Sql, now: Date): Sql {
   return sql`
-    SELECT days.id, days.dentist_user_id, users.display_name AS dentist_name, start_date, end_date, note, (
+    SELECT days.id, days.version, days.dentist_user_id, users.display_name AS dentist_name, start_date, end_date, note, (
       SELECT count(*)::int FROM appointments
       WHERE appointments.clinic_id = days.clinic_id AND status = 'confirmed' AND starts_at > ${now}
         AND starts_at >= start_date::timestamp AT TIME ZONE clinics.time_zone
@@ -54,6 +54,17 @@ export function insertDaysOff(
         RETURNING *
       )
       ${selectDaysOff(sql`inserted`, now)}`,
+  );
+}
+
+export function lockDaysOff(
+  db: Database,
+  clinicId: string,
+  id: string,
+): Promise<Pick<DaysOff, 'version'> | undefined> {
+  return queryOptionalRow(
+    db,
+    sql`SELECT version FROM active_days_off WHERE clinic_id = ${clinicId} AND id = ${id} FOR NO KEY UPDATE`,
   );
 }
 

@@ -6,9 +6,14 @@ import {
   NotFoundError,
   requireFound,
 } from '../../http/errors.js';
+import { assertCurrentVersion } from '../../http/versions.js';
 import { getLocalDate } from '../../shared/time.js';
 import * as repository from './daysOff.repository.js';
-import type { DaysOff, DaysOffInput } from './workingHours.schemas.js';
+import type {
+  DaysOff,
+  DaysOffChanges,
+  DaysOffInput,
+} from './workingHours.schemas.js';
 
 // Bounds the list, which is not paginated.
 const MAX_UPCOMING_COUNT = 200;
@@ -62,10 +67,12 @@ export async function createDaysOff(
 export async function updateDaysOff(
   context: MemberContext,
   id: string,
-  input: DaysOffInput,
+  input: DaysOffChanges,
 ): Promise<DaysOff> {
   const { db, now, organisation } = context;
   await validateDaysOff(context, input);
+  const daysOff = await repository.lockDaysOff(db, organisation.id, id);
+  assertCurrentVersion(requireFound(daysOff, 'days off'), input.version);
   return requireFound(
     await repository.updateDaysOff(db, organisation.id, { ...input, id }, now),
     'days off',

@@ -7,7 +7,11 @@ import {
   type Sql,
 } from '../../db/query.js';
 import { addDays, type DateRange } from './shifts.js';
-import type { DentistHours, Shift } from './workingHours.schemas.js';
+import type {
+  DentistHours,
+  Shift,
+  WorkingHours,
+} from './workingHours.schemas.js';
 import { selectOrganisationShifts } from './workingHours.sql.js';
 
 /** Joins the members of `clinicId` who treat patients with `users` and with their own `weekly_hours`. */
@@ -37,15 +41,35 @@ export function buildWorkingTimeFields(
   };
 }
 
-export async function getOrganisationShifts(
+function selectShiftsVersion(
+  organisationId: string,
+  dentistUserId: string | null,
+): Sql {
+  return sql`coalesce((
+    SELECT version FROM active_weekly_hours
+    WHERE organisation_id = ${organisationId} AND dentist_user_id IS NOT DISTINCT FROM ${dentistUserId}
+  ), 0)`;
+}
+
+export function getShiftsVersion(
   db: Database,
   organisationId: string,
-): Promise<Shift[]> {
-  const { shifts } = await queryRow<{ shifts: Shift[] }>(
+  dentistUserId: string | null,
+): Promise<{ version: number }> {
+  return queryRow(
     db,
-    sql`SELECT ${selectOrganisationShifts(organisationId)} AS shifts`,
+    sql`SELECT ${selectShiftsVersion(organisationId, dentistUserId)} AS version`,
   );
-  return shifts;
+}
+
+export function getOrganisationHours(
+  db: Database,
+  organisationId: string,
+): Promise<Pick<WorkingHours, 'shifts' | 'version'>> {
+  return queryRow(
+    db,
+    sql`SELECT ${selectOrganisationShifts(organisationId)} AS shifts, ${selectShiftsVersion(organisationId, null)} AS version`,
+  );
 }
 
 export function listDentistHours(
@@ -54,7 +78,7 @@ export function listDentistHours(
 ): Promise<DentistHours[]> {
   return queryRows(
     db,
-    sql`${selectFromDentists(clinicId, sql`user_id, display_name, shifts`)} ORDER BY display_name, user_id`,
+    sql`${selectFromDentists(clinicId, sql`user_id, display_name, shifts, coalesce(weekly_hours.version, 0) AS version`)} ORDER BY display_name, user_id`,
   );
 }
 

@@ -7,6 +7,7 @@ import {
   updateDaysOff,
 } from './daysOff.service.js';
 import {
+  daysOffChangesSchema,
   daysOffInputSchema,
   daysOffSchema,
   weeklyHoursInputSchema,
@@ -39,7 +40,7 @@ export const workingHoursRoutes = [
     changes: ['workingHours'],
     permission: 'operations.manage',
     body: weeklyHoursInputSchema,
-    handle: (context, { body }) => setOrganisationHours(context, body.shifts),
+    handle: (context, { body }) => setOrganisationHours(context, body),
   }),
   defineMemberRoute({
     method: 'put',
@@ -52,7 +53,7 @@ export const workingHoursRoutes = [
     params: memberParamsSchema,
     body: weeklyHoursInputSchema,
     handle: (context, { params, body }) =>
-      setDentistHours(context, params.userId, body.shifts),
+      setDentistHours(context, params.userId, body),
   }),
   defineMemberRoute({
     method: 'delete',
@@ -88,7 +89,7 @@ export const workingHoursRoutes = [
     permission: 'operations.manage',
     organisationTypes: ['clinic'],
     params: idParamsSchema,
-    body: daysOffInputSchema,
+    body: daysOffChangesSchema,
     response: daysOffSchema,
     handle: (context, { params, body }) =>
       updateDaysOff(context, params.id, body),

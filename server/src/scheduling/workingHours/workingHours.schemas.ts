@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { seenVersionSchema, versionSchema } from '../../http/versions.js';
 import {
   createTextSchema,
   dateSchema,
@@ -28,6 +29,7 @@ export const shiftSchema = z
 
 export const weeklyHoursInputSchema = z.object({
   shifts: z.array(shiftSchema).max(MAX_WEEKLY_SHIFT_COUNT),
+  version: seenVersionSchema,
 });
 
 export const daysOffInputSchema = z.object({
@@ -39,6 +41,10 @@ export const daysOffInputSchema = z.object({
   note: createTextSchema(120),
 });
 
+export const daysOffChangesSchema = daysOffInputSchema.extend({
+  version: seenVersionSchema,
+});
+
 export const daysOffSchema = daysOffInputSchema
   .extend({
     id: idSchema,
@@ -46,8 +52,13 @@ export const daysOffSchema = daysOffInputSchema
     appointmentCount: z.int().meta({
       description: 'Future appointments that are still booked on these days.',
     }),
+    version: versionSchema,
   })
   .meta({ id: 'DaysOff' });
+
+const shiftsVersionSchema = versionSchema.meta({
+  description: 'The version of `shifts`; 0 until they are saved.',
+});
 
 const dentistHoursSchema = z
   .object({
@@ -57,6 +68,7 @@ const dentistHoursSchema = z
       .array(shiftSchema)
       .nullable()
       .meta({ description: "Null when the dentist works the clinic's hours." }),
+    version: shiftsVersionSchema,
   })
   .meta({ id: 'DentistHours' });
 
@@ -67,6 +79,7 @@ export const workingHoursSchema = z
     daysOff: z
       .array(daysOffSchema)
       .meta({ description: 'Those that have not ended.' }),
+    version: shiftsVersionSchema,
   })
   .meta({ id: 'WorkingHours' });
 
@@ -80,6 +93,8 @@ export const workingPeriodSchema = z
 
 export type Shift = z.output<typeof shiftSchema>;
 export type DaysOffInput = z.output<typeof daysOffInputSchema>;
+export type DaysOffChanges = z.output<typeof daysOffChangesSchema>;
+export type WeeklyHoursInput = z.output<typeof weeklyHoursInputSchema>;
 export type DaysOff = z.output<typeof daysOffSchema>;
 export type DentistHours = z.output<typeof dentistHoursSchema>;
 export type WorkingHours = z.output<typeof workingHoursSchema>;

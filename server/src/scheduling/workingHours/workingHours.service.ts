@@ -1,10 +1,15 @@
-import { lockTreatingDentist } from '../../accounts/index.js';
+import { lockOrganisation, lockTreatingDentist } from '../../accounts/index.js';
 import type { MemberContext } from '../../context.js';
 import { InvalidFieldError, NotFoundError } from '../../http/errors.js';
+import { assertCurrentVersion } from '../../http/versions.js';
 import { listUpcomingDaysOff } from './daysOff.service.js';
 import { hasOverlap, sortShifts } from './shifts.js';
 import * as repository from './workingHours.repository.js';
-import type { Shift, WorkingHours } from './workingHours.schemas.js';
+import type {
+  Shift,
+  WeeklyHoursInput,
+  WorkingHours,
+} from './workingHours.schemas.js';
 
 function normalizeShifts(shifts: Shift[]): Shift[] {
   const sortedShifts = sortShifts(shifts);
@@ -31,39 +36,48 @@ export async function getWorkingHours(
   context: MemberContext,
 ): Promise<WorkingHours> {
   const { db, organisation } = context;
-  const [shifts, dentists, daysOff] = await Promise.all([
-    repository.getOrganisationShifts(db, organisation.id),
+  const [hours, dentists, daysOff] = await Promise.all([
+    repository.getOrganisationHours(db, organisation.id),
     repository.listDentistHours(db, organisation.id),
     listUpcomingDaysOff(context),
   ]);
-  return { shifts, dentists, daysOff };
+  return { ...hours, dentists, daysOff };
 }
 
-export async function setOrganisationHours(
+/** The caller holds the organisation's lock, because hours that were never saved have no row to lock. */
+async function replaceShifts(
   { db, organisation }: MemberContext,
-  shifts: Shift[],
+  dentistUserId: string | null,
+  { shifts, version }: WeeklyHoursInput,
 ): Promise<void> {
-  await repository.upsertShifts(
-    db,
-    organisation.id,
-    null,
-    normalizeShifts(shifts),
+  assertCurrentVersion(
+    await repository.getShiftsVersion(db, organisation.id, dentistUserId),
+    version,
   );
-}
-
-export async function setDentistHours(
-  context: MemberContext,
-  dentistUserId: string,
-  shifts: Shift[],
-): Promise<void> {
-  const { db, organisation } = context;
-  await lockDentist(context, dentistUserId);
   await repository.upsertShifts(
     db,
     organisation.id,
     dentistUserId,
     normalizeShifts(shifts),
   );
+}
+
+export async function setOrganisationHours(
+  context: MemberContext,
+  input: WeeklyHoursInput,
+): Promise<void> {
+  await lockOrganisation(context);
+  await replaceShifts(context, null, input);
+}
+
+export async function setDentistHours(
+  context: MemberContext,
+  dentistUserId: string,
+  input: WeeklyHoursInput,
+): Promise<void> {
+  await lockOrganisation(context);
+  await lockDentist(context, dentistUserId);
+  await replaceShifts(context, dentistUserId, input);
 }
 
 export async function deleteDentistHours(

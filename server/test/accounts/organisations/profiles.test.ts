@@ -36,7 +36,7 @@ describe('details', () => {
     });
 
     expect(response.body).toEqual({
-      ...profile,
+...profile, version: 2,
       description: 'Family dentistry',
     });
   });

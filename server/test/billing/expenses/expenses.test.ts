@@ -42,7 +42,7 @@ it('changes only the fields that are sent', async () => {
     amount: '75.5',
   });
 
-  expect(response.body).toEqual({ ...expense, amount: '75.50' });
+  expect(response.body).toEqual({ ...expense, amount: '75.50', version: 2 });
 });
 
 it('deletes an expense', async () => {

@@ -40,7 +40,7 @@ it('changes only the given fields', async () => {
     name: 'Layla',
   });
 
-  expect(response.body).toEqual({ ...dependant, name: 'Layla' });
+  expect(response.body).toEqual({ ...dependant, name: 'Layla', version: 2 });
 });
 
 it('refuses a birth date in the future', async () => {

@@ -113,7 +113,7 @@ it('changes only the fields of a PATCH', async () => {
     phone: null,
   });
 
-  expect(response.body).toEqual({ ...patient, phone: null });
+  expect(response.body).toEqual({ ...patient, phone: null, version: 2 });
 });
 
 it("returns 404 for another clinic's patient", async () => {

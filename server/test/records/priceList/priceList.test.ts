@@ -50,7 +50,7 @@ it('changes the price alone', async () => {
     price: '600',
   });
 
-  expect(response.body).toEqual({ ...item, price: '600.00' });
+  expect(response.body).toEqual({ ...item, price: '600.00', version: 2 });
 });
 
 it('deletes an item', async () => {

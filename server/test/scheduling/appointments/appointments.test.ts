@@ -95,8 +95,7 @@ it('changes only the fields of a PATCH', async () => {
   });
 
   expect(response.body).toEqual({
-    ...appointment,
-    prepNotes: 'Bring the X-ray.',
+    ...appointment, prepNotes: 'Bring the X-ray.', version: 2,
   });
 });
 

@@ -58,8 +58,7 @@ describe('weekly hours', () => {
     await lab.put('/working-hours', { shifts });
 
     expect(await getWorkingHours(lab)).toEqual({
-      shifts,
-      dentists: [],
+shifts, version: 1, dentists: [],
       daysOff: [],
     });
   });
