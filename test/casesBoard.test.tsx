@@ -1,11 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import { labAccount, labCase } from './support/fixtures/cases';
+import { labAccount, labCase as clinicCase } from './support/fixtures/cases';
 import {
   dispatchEvent,
   pressButton,
   renderSignedInApp,
   server,
 } from './support/renderApp';
+
+const labCase = {
+  ...clinicCase,
+  allowedActions: ['startWork', 'setPrice', 'returnResults', 'comment'],
+};
 
 /** Shows `cases` in the columns of their statuses. */
 function setCases(...cases) {
@@ -131,6 +136,7 @@ describe('a cancelled case', () => {
     const cancelledCase = {
       ...labCase,
       status: 'cancelled',
+      allowedActions: [],
       results: [result],
     };
     setCases(cancelledCase);

@@ -41,6 +41,7 @@ describe('Take payment with a done plan item', () => {
           tooth: 12,
           status: 'done',
           invoiceId: 'invoice-1',
+          allowedActions: ['edit'],
         },
       ],
       nextCursor: null,

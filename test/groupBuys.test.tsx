@@ -33,7 +33,12 @@ it('offers no join after the deadline, while the status is still open', async ()
 });
 
 it('offers no withdrawal once the minimum is reached', async () => {
-  await renderGroupBuy({ status: 'reached', joinedQty: 10, ownQty: 4 });
+  await renderGroupBuy({
+    status: 'reached',
+    joinedQty: 10,
+    ownQty: 4,
+    allowedActions: [],
+  });
 
   expect(screen.queryByText('Withdraw')).toBeNull();
 });
@@ -60,8 +65,12 @@ describe('joining', () => {
   });
 
   it('shows a price that changed while the sheet was open', async () => {
-    server.setResponse('getGroupBuy', { ...openGroupBuy, unitPrice: '90.00' });
-    server.setFailure('joinGroupBuy', { status: 409, code: 'price_changed' });
+    server.setResponse('getGroupBuy', {
+      ...openGroupBuy,
+      unitPrice: '90.00',
+      version: 2,
+    });
+    server.setFailure('joinGroupBuy', { status: 409, code: 'stale_version' });
     await fillField('Quantity', '2');
 
     await pressButton('Join');

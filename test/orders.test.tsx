@@ -9,8 +9,8 @@ import {
 } from './support/renderApp';
 import { renderSuppliersSegment } from './support/suppliers';
 
-function renderOrders(status) {
-  const order = { ...deliveredOrder, status };
+function renderOrders(status, allowedActions) {
+  const order = { ...deliveredOrder, status, allowedActions };
   server.setResponse('getOrderCounts', { new: 0, confirmed: 0, shipped: 0 });
   server.setResponse('listOrders', { items: [order], nextCursor: null });
   server.setResponse('getOrder', order);
@@ -22,12 +22,16 @@ function renderOrders(status) {
 }
 
 it("disables the next step's button just after a step", async () => {
-  const confirmedOrder = { ...deliveredOrder, status: 'confirmed' };
+  const confirmedOrder = {
+    ...deliveredOrder,
+    status: 'confirmed',
+    allowedActions: ['ship', 'cancel'],
+  };
   server.setResponse('changeOrderStatus', () => {
     server.setResponse('getOrder', confirmedOrder);
     return confirmedOrder;
   });
-  await renderOrders('new');
+  await renderOrders('new', ['confirm', 'cancel']);
   await pressButton(/#1001/);
   await screen.findByText('Order #1001');
 
@@ -39,7 +43,7 @@ it("disables the next step's button just after a step", async () => {
 });
 
 it('opens directions to the clinic of a shipped order', async () => {
-  await renderOrders('shipped');
+  await renderOrders('shipped', ['deliver']);
   await pressButton(/#1001/);
 
   await pressButton('Directions');

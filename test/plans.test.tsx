@@ -84,8 +84,8 @@ it('offers only planned and done items that are on no invoice for invoicing', as
   setPlanItems(
     { tooth: 11 },
     { tooth: 12, status: 'done' },
-    { tooth: 13, status: 'cancelled' },
-    { tooth: 14, invoiceId: 'invoice-1' },
+    { tooth: 13, status: 'cancelled', allowedActions: ['edit'] },
+    { tooth: 14, invoiceId: 'invoice-1', allowedActions: ['edit'] },
   );
 
   await openPatientDetail('Plans');

@@ -12,7 +12,14 @@ const LONG_DESCRIPTION = Array(10).fill('One zirconia crown').join('\n');
 
 async function openQuoteSheet(description) {
   server.setResponse('listPriceRequests', {
-    items: [{ ...priceRequest, status: 'open', description }],
+    items: [
+      {
+        ...priceRequest,
+        status: 'open',
+        allowedActions: ['quote'],
+        description,
+      },
+    ],
     nextCursor: null,
   });
   await renderSignedInApp({ account: labAccount });

@@ -19,6 +19,7 @@ beforeEach(async () => {
   server.setResponse('getOrderCounts', { new: 0, confirmed: 0, shipped: 0 });
   server.setResponse('listOrders', { items: [], nextCursor: null });
   server.setResponse('listProducts', { items: [product], nextCursor: null });
+  server.setResponse('getProduct', product);
   server.setResponse('updateProduct', product);
   await renderSignedInApp({
     account: buildAccount(
@@ -52,8 +53,9 @@ it('replaces a stock that changed meanwhile only after showing it', async () => 
     params: { stock: 7 },
   });
   await fillField('Stock', '25');
+  server.setResponse('getProduct', { ...product, stock: 7 });
   await pressButton('Save');
-  await screen.findByText(/^The stock changed to 7/);
+  await screen.findByText('7');
   server.clearFailure('updateProduct');
 
   const body = await saveProduct();

@@ -70,7 +70,7 @@ describe('a case', () => {
   });
 
   it('can be remade once it is cancelled', async () => {
-    await openCase({ status: 'cancelled' });
+    await openCase({ status: 'cancelled', allowedActions: ['remake'] });
 
     await pressButton('More actions');
 
@@ -78,7 +78,7 @@ describe('a case', () => {
   });
 
   it('is sent to another lab with no lab selected once it is cancelled', async () => {
-    await openCase({ status: 'cancelled' });
+    await openCase({ status: 'cancelled', allowedActions: ['remake'] });
 
     await pressButton('Send to another lab');
 
@@ -87,7 +87,7 @@ describe('a case', () => {
   });
 
   it('promises no price or comments once it is cancelled', async () => {
-    await openCase({ status: 'cancelled' });
+    await openCase({ status: 'cancelled', allowedActions: ['remake'] });
 
     expect(screen.queryByText(/^(Not set|No comments) yet/)).toBeNull();
   });
@@ -99,7 +99,7 @@ describe('a case', () => {
   });
 
   it('has no menu to edit or withdraw it while it is in work', async () => {
-    await openCase({ status: 'in_work' });
+    await openCase({ status: 'in_work', allowedActions: ['comment'] });
 
     expect(screen.queryByLabelText('More actions')).toBeNull();
   });
@@ -147,6 +147,8 @@ describe('accepting a quote', () => {
       description,
       createdAt,
       requests: [priceRequest],
+      version: 1,
+      allowedActions: ['delete'],
     };
     server.setResponse('listPriceComparisons', {
       items: [comparison],
@@ -154,6 +156,7 @@ describe('accepting a quote', () => {
     });
     server.setResponse('getPriceComparison', comparison);
     server.setResponse('acceptPriceRequest', priceRequest);
+    server.setResponse('getPriceRequest', priceRequest);
     server.setResponse('getPartner', lab);
     await openSuppliers();
     await dispatchEvent(await screen.findByText('Quotes'), 'press');
@@ -181,13 +184,11 @@ describe('accepting a quote', () => {
   it('says so when the quote has changed meanwhile', async () => {
     server.setFailure('acceptPriceRequest', {
       status: 409,
-      code: 'quote_changed',
+      code: 'stale_version',
     });
 
     await pressButton('Accept');
 
-    expect(
-      await screen.findByText(/^This quote has just changed/),
-    ).toBeVisible();
+    expect(await screen.findByText(/^Someone changed this/)).toBeVisible();
   });
 });

@@ -76,7 +76,10 @@ describe('import', () => {
 
     await pressButton(/^Month first/);
 
-    expect(await getSentOptions()).toEqual({ dateOrder: 'month_first' });
+    expect(await getSentOptions()).toEqual({
+      dateOrder: 'month_first',
+      version: 1,
+    });
   });
 
   it('moves a column from one field to another', async () => {
@@ -87,6 +90,7 @@ describe('import', () => {
 
     expect(await getSentOptions()).toEqual({
       mapping: { name: 0, fileNumber: 1 },
+      version: 1,
     });
   });
 
@@ -97,6 +101,7 @@ describe('import', () => {
 
     expect(await getSentOptions()).toEqual({
       mapping: { name: 0, phone: 1, balance: 2 },
+      version: 1,
     });
   });
 

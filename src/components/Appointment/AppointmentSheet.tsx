@@ -18,6 +18,7 @@ import { AppointmentFields } from './AppointmentFields';
 import {
   getAppointmentBody,
   getAppointmentFormValues,
+  type AppointmentFormValues,
 } from './appointmentForm';
 import { ConflictBanner } from './ConflictBanner';
 import { useDentists } from './useDentists';
@@ -46,20 +47,29 @@ export function AppointmentSheet({
   const dentistUserId =
     appointment.dentistUserId ?? (isOwnBooking ? userId : null);
 
+  function getBody(values: AppointmentFormValues) {
+    return getAppointmentBody(values, timeZone);
+  }
+
   const form = useApiForm({
+    record: appointment,
     defaultValues: getAppointmentFormValues(
       { ...appointment, dentistUserId },
       timeZone,
     ),
     fieldNames: { start: 'date', durationMin: 'duration' },
     async onSubmit(values, idempotency) {
-      const body = getAppointmentBody(values, timeZone);
       const request = id
-        ? updateAppointment({ organisationId, id, body })
+        ? updateAppointment({
+            organisationId,
+            id,
+            ...idempotency,
+            body: form.getChanges(getBody),
+          })
         : createAppointment({
             organisationId,
             ...idempotency,
-            body: { ...body, patientId: values.patient.id },
+            body: { ...getBody(values), patientId: values.patient.id },
           });
       const savedAppointment = await request.unwrap();
       showToast(id ? t('common.saved') : t('schedule.booked'));

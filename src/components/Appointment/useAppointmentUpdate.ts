@@ -12,11 +12,12 @@ interface UpdateOptions {
   onSaved?(): void;
 }
 
-/** Returns a function that applies a one-tap change, such as a new status. */
+/** Returns a function that applies a one-tap change, such as a new status. A row of Today has no `version`. */
 export function useAppointmentUpdate({
   id,
   clinicId,
-}: Pick<Appointment, 'id' | 'clinicId'>) {
+  version,
+}: Pick<Appointment, 'id' | 'clinicId'> & { version?: number }) {
   const { t } = useTranslation();
   const runAction = useAction();
   const [updateAppointment] = useUpdateAppointmentMutation();
@@ -27,7 +28,11 @@ export function useAppointmentUpdate({
     runAction({
       confirmation,
       run: () =>
-        updateAppointment({ organisationId: clinicId, id, body })
+        updateAppointment({
+          organisationId: clinicId,
+          id,
+          body: { ...body, version },
+        })
           .unwrap()
           .then(onSaved),
       successMessage: t('common.saved'),

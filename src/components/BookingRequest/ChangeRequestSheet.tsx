@@ -24,15 +24,17 @@ export function ChangeRequestSheet({
   const [updateRequest] = useUpdateBookingRequestMutation();
 
   const form = useApiForm<PreferenceValues>({
+    record: request,
     defaultValues: {
       reason: request.reason,
       preferredDate: request.preferredDate,
       preferredStart: request.preferredStart ?? '',
     },
-    async onSubmit(values) {
+    async onSubmit(_values, idempotency) {
       await updateRequest({
         id: request.id,
-        body: getPreferenceBody(values),
+        ...idempotency,
+        body: form.getChanges(getPreferenceBody),
       }).unwrap();
       showToast(t('common.saved'));
       onClose();

@@ -26,7 +26,7 @@ export function MyRequestSheet({
   const runAction = useAction();
   const { callPhone } = useLinks();
   const [cancelRequest] = useCancelBookingRequestMutation();
-  const { id, clinicId, status, appointmentId } = request;
+  const { id, clinicId, status, appointmentId, allowedActions } = request;
   const { name: clinicName, phone, timeZone } = request.clinic;
 
   function openBookAgain() {
@@ -72,7 +72,7 @@ export function MyRequestSheet({
         label={t('patientView.preferredDate')}
         value={formatPreferredTime(request, timeZone)}
       />
-      {status === 'requested' && (
+      {allowedActions.includes('edit') && (
         <Button label={t('patientView.changeRequest')} onPress={onChange} />
       )}
       {appointmentId !== null && (
@@ -94,7 +94,7 @@ export function MyRequestSheet({
           onPress={() => callPhone(phone)}
         />
       )}
-      {status === 'requested' && (
+      {allowedActions.includes('cancel') && (
         <Button
           variant="text"
           label={t('patientView.withdrawRequest')}

@@ -28,6 +28,7 @@ export function DependantSheet({
   const [updateDependant] = useUpdateDependantMutation();
 
   const form = useApiForm({
+    record: dependant,
     defaultValues: {
       name: dependant?.name ?? '',
       birthDate: dependant?.birthDate ?? '',
@@ -35,7 +36,11 @@ export function DependantSheet({
     },
     async onSubmit(body, idempotency) {
       const request = dependant
-        ? updateDependant({ id: dependant.id, body })
+        ? updateDependant({
+            id: dependant.id,
+            ...idempotency,
+            body: form.getChanges(),
+          })
         : createDependant({ ...idempotency, body });
       const savedDependant = await request.unwrap();
       showToast(

@@ -23,7 +23,7 @@ export function ClinicCaseList({ status, patient }: ClinicCaseListProps) {
   });
   const sendAction = usePermission('records.write') && {
     label: t('cases.send'),
-    onPress: () => navigation.navigate('CaseForm', { patient }),
+    onPress: () => navigation.navigate('CaseForm', { patientId: patient?.id }),
   };
   return (
     <PagedList

@@ -19,7 +19,7 @@ import {
 } from '../common';
 import { formatPartnerName } from '../Partner/partnerNames';
 import { OrderBadge } from './OrderBadge';
-import { isShortOfStock } from './orderState';
+import { isShortOfStock } from './stockShortage';
 
 const PREVIEW_LINE_COUNT = 3;
 

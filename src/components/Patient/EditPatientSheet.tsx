@@ -23,12 +23,14 @@ export function EditPatientSheet({ patient, onClose }: EditPatientSheetProps) {
   const [updatePatient] = useUpdatePatientMutation();
 
   const form = useApiForm({
+    record: patient,
     defaultValues: getPatientFormValues(patient),
-    async onSubmit(values) {
+    async onSubmit(_values, idempotency) {
       await updatePatient({
         organisationId: patient.clinicId,
         id: patient.id,
-        body: getPatientBody(values),
+        ...idempotency,
+        body: form.getChanges(getPatientBody),
       }).unwrap();
       showToast(t('common.saved'));
       onClose();

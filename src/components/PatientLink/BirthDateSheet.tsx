@@ -24,9 +24,15 @@ export function BirthDateSheet({
   const [updatePatient] = useUpdatePatientMutation();
 
   const form = useApiForm({
-    defaultValues: { birthDate: '' },
-    async onSubmit(body) {
-      await updatePatient({ organisationId, id: patient.id, body }).unwrap();
+    record: patient,
+    defaultValues: { birthDate: patient.birthDate ?? '' },
+    async onSubmit(_values, idempotency) {
+      await updatePatient({
+        organisationId,
+        id: patient.id,
+        ...idempotency,
+        body: form.getChanges(),
+      }).unwrap();
       await onSaved();
       onClose();
     },

@@ -1,8 +1,8 @@
 import type { InvoiceLine, PlanItem } from '../../services/api/generated';
 import { i18n } from '../../utils/language/i18n';
 
-export function isBillable({ status, invoiceId }: PlanItem): boolean {
-  return status !== 'cancelled' && invoiceId === null;
+export function isBillable({ allowedActions }: PlanItem): boolean {
+  return allowedActions.includes('invoice');
 }
 
 export function getInvoiceLine({

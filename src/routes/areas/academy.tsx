@@ -6,13 +6,13 @@ import { EnrolmentsScreen } from '../../screens/Academy/EnrolmentsScreen';
 import { AcademyCoursesScreen } from '../../screens/Courses/AcademyCoursesScreen';
 import { CourseDetailScreen } from '../../screens/Courses/CourseDetailScreen';
 import { MyCoursesScreen } from '../../screens/Courses/MyCoursesScreen';
-import type { Course, EnrolmentStatus } from '../../services/api/generated';
+import type { EnrolmentStatus } from '../../services/api/generated';
 import { Stack } from '../Stack';
 import type { Area } from './area';
 
 export type AcademyRoutes = {
-  /** Edits `course`, or creates one that starts from `template` without its dates. */
-  CourseForm: { course?: Course; template?: Course };
+  /** Edits `courseId`, or creates one that starts from `templateId` without its dates. */
+  CourseForm: { courseId?: string; templateId?: string };
   /** Opens on the enrolments with `enrolmentStatus` when that is given. */
   CourseManagement: { courseId: string; enrolmentStatus?: EnrolmentStatus };
   /** Without `academyId`, the courses of every academy in the user's country. */

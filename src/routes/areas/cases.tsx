@@ -1,5 +1,4 @@
 import { caseNotifications } from '../../components/LabCase/caseNotifications';
-import type { PatientReference } from '../../components/Patient/PatientField';
 import { priceRequestNotifications } from '../../components/PriceRequest/priceRequestNotifications';
 import { CancelledCasesScreen } from '../../screens/Cases/CancelledCasesScreen';
 import { CaseDetailScreen } from '../../screens/Cases/CaseDetailScreen';
@@ -18,21 +17,20 @@ import {
   SuppliersScreen,
   type SuppliersSegment,
 } from '../../screens/Suppliers/SuppliersScreen';
-import type { LabCaseDetail, PriceRequest } from '../../services/api/generated';
 import { Stack } from '../Stack';
 import type { Area } from './area';
 
 export type CaseRoutes = {
   Suppliers: { segment?: SuppliersSegment } | undefined;
   CaseDetail: { caseId: string };
-  /** Each parameter fills part of the form. `original` makes the case a remake, and `quote` sets its price. */
+  /** Each parameter fills part of the form. `originalCaseId` makes the case a remake, and `priceRequestId` sets its price. */
   CaseForm: {
     providerOrgId?: string;
-    patient?: PatientReference;
-    original?: LabCaseDetail;
-    quote?: PriceRequest;
+    patientId?: string;
+    originalCaseId?: string;
+    priceRequestId?: string;
   };
-  EditCase: { labCase: LabCaseDetail };
+  EditCase: { caseId: string };
   CaseSearch: undefined;
   CancelledCases: undefined;
   CaseTotals: undefined;

@@ -4,7 +4,6 @@ import { ListingScreen } from '../../screens/Explore/ListingScreen';
 import { DentistProfileFormScreen } from '../../screens/PublicPage/DentistProfileFormScreen';
 import { PagePreviewScreen } from '../../screens/PublicPage/PagePreviewScreen';
 import { PublicPageScreen } from '../../screens/PublicPage/PublicPageScreen';
-import type { DentistProfile } from '../../services/api/generated';
 import { Stack } from '../Stack';
 import type { Area } from './area';
 
@@ -13,7 +12,7 @@ export type ExploreRoutes = {
   Listing: { id: string };
   DentistPage: { name: string; url: string };
   PublicPage: undefined;
-  DentistProfileForm: { profile: DentistProfile };
+  DentistProfileForm: undefined;
   PagePreview: undefined;
 };
 

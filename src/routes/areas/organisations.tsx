@@ -3,17 +3,14 @@ import { CreateOrganisationScreen } from '../../screens/Organisation/CreateOrgan
 import { ProfileFormScreen } from '../../screens/Organisation/ProfileFormScreen';
 import { ProfileScreen } from '../../screens/Organisation/ProfileScreen';
 import { TeamScreen } from '../../screens/Team/TeamScreen';
-import type {
-  OrganisationProfile,
-  OrganisationType,
-} from '../../services/api/generated';
+import type { OrganisationType } from '../../services/api/generated';
 import { Stack } from '../Stack';
 import type { Area } from './area';
 
 export type OrganisationRoutes = {
   CreateOrganisation: { type: OrganisationType };
   OrganisationProfile: undefined;
-  OrganisationProfileForm: { profile: OrganisationProfile };
+  OrganisationProfileForm: undefined;
   Team: undefined;
   AuditLog: undefined;
 };

@@ -1,5 +1,4 @@
 import { appointmentNotifications } from '../../components/Appointment/appointmentNotifications';
-import type { Dentist } from '../../components/Appointment/useDentists';
 import { AppointmentScreen } from '../../screens/Appointment/AppointmentScreen';
 import { FollowUpsScreen } from '../../screens/FollowUps/FollowUpsScreen';
 import { MyBookingsScreen } from '../../screens/Schedule/MyBookingsScreen';
@@ -9,7 +8,6 @@ import { TodayTabBadge } from '../../screens/Today/components/TodayTabBadge';
 import { TodayScreen } from '../../screens/Today/TodayScreen';
 import { WeeklyHoursFormScreen } from '../../screens/WorkingHours/WeeklyHoursFormScreen';
 import { WorkingHoursScreen } from '../../screens/WorkingHours/WorkingHoursScreen';
-import type { Shift } from '../../services/api/generated';
 import { Stack } from '../Stack';
 import type { Area } from './area';
 
@@ -19,8 +17,8 @@ export type ScheduleRoutes = {
   Reassign: undefined;
   FollowUps: undefined;
   WorkingHours: undefined;
-  /** Without `dentist`, the organisation's own hours. */
-  WeeklyHoursForm: { shifts: Shift[]; dentist?: Dentist };
+  /** Without `dentistUserId`, the organisation's own hours. */
+  WeeklyHoursForm: { dentistUserId?: string };
 };
 
 export const scheduleArea = {

@@ -2,7 +2,6 @@ import { groupBuyNotifications } from '../../components/GroupBuy/groupBuyNotific
 import { orderNotifications } from '../../components/Order/orderNotifications';
 import { CartScreen } from '../../screens/Catalogue/CartScreen';
 import { CatalogueScreen } from '../../screens/Catalogue/CatalogueScreen';
-import type { GroupBuyFormParams } from '../../screens/GroupBuys/components/useGroupBuyForm';
 import { GroupBuyDetailScreen } from '../../screens/GroupBuys/GroupBuyDetailScreen';
 import { GroupBuyFormScreen } from '../../screens/GroupBuys/GroupBuyFormScreen';
 import { GroupBuysScreen } from '../../screens/GroupBuys/GroupBuysScreen';
@@ -11,20 +10,20 @@ import { OrderDetailScreen } from '../../screens/Orders/OrderDetailScreen';
 import { OrdersScreen } from '../../screens/Orders/OrdersScreen';
 import { ProductFormScreen } from '../../screens/Products/ProductFormScreen';
 import { ProductsScreen } from '../../screens/Products/ProductsScreen';
-import type { Product } from '../../services/api/generated';
 import type { CartStore } from '../../shared/redux/cartsSlice';
 import { Stack } from '../Stack';
 import type { Area } from './area';
 
 export type StoreRoutes = {
-  /** Edits `product`, or creates a product when it is omitted. */
-  ProductForm: { product?: Product };
+  /** Edits `productId`, or creates a product when it is omitted. */
+  ProductForm: { productId?: string };
   Catalogue: { storeId: string };
   /** `omittedNames` are the deleted products of a repeated order. */
   Cart: { store: CartStore; omittedNames?: string[] };
   OrderDetail: { orderId: string };
   GroupBuyDetail: { groupBuyId: string };
-  GroupBuyForm: GroupBuyFormParams;
+  /** Edits `groupBuyId`, or creates a group buy that starts with `productId`. */
+  GroupBuyForm: { groupBuyId?: string; productId?: string };
 };
 
 export const storeArea = {

@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 import {
   AmountField,
@@ -7,18 +8,25 @@ import {
   DateTimeField,
   FormScreen,
   IntegerField,
+  LoadingScreen,
   TextField,
 } from '../../components/common';
 import { useOrganisation } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
+import { useGetCourseQuery, type Course } from '../../services/api/generated';
 import { inputLimits } from '../../services/api/generatedConstraints';
+import { isAwaitingData } from '../../services/api/queryStatus';
 import { getToday } from '../../utils/dates';
 import { useCourseForm } from './components/useCourseForm';
 
-export function CourseFormScreen({ route }: RootScreenProps<'CourseForm'>) {
+interface CourseFormProps {
+  course: Course | undefined;
+  template: Course | undefined;
+}
+
+function CourseForm({ course, template }: CourseFormProps) {
   const { t } = useTranslation();
   const organisation = useOrganisation();
-  const { course, template } = route.params;
   const form = useCourseForm(course, template);
   const { control } = form;
   const startDate = form.watch('startDate');
@@ -119,5 +127,27 @@ export function CourseFormScreen({ route }: RootScreenProps<'CourseForm'>) {
         />
       </Card>
     </FormScreen>
+  );
+}
+
+export function CourseFormScreen({ route }: RootScreenProps<'CourseForm'>) {
+  const { t } = useTranslation();
+  const organisationId = useOrganisation().id;
+  const { courseId, templateId } = route.params;
+  const id = courseId ?? templateId;
+  const courseQuery = useGetCourseQuery(
+    id ? { organisationId, id } : skipToken,
+  );
+  const { currentData } = courseQuery;
+  return isAwaitingData(courseQuery) ? (
+    <LoadingScreen
+      title={t(courseId ? 'academy.editCourse' : 'academy.newCourse')}
+      query={courseQuery}
+    />
+  ) : (
+    <CourseForm
+      course={courseId ? currentData : undefined}
+      template={currentData}
+    />
   );
 }

@@ -24,7 +24,6 @@ import { VisitNoteCard } from './components/VisitNoteCard';
 export function AppointmentScreen({ route }: RootScreenProps<'Appointment'>) {
   const { t } = useTranslation();
   const { id: organisationId, name, timeZone } = useOrganisation();
-  const canWrite = usePermission('records.write');
   const canBill = usePermission('money.manage');
   const appointmentQuery = useGetAppointmentQuery({
     organisationId,
@@ -70,7 +69,9 @@ export function AppointmentScreen({ route }: RootScreenProps<'Appointment'>) {
               </TitledCard>
             )}
             {canBill && <AppointmentBilling appointment={appointment} />}
-            {canWrite && <AppointmentActions appointment={appointment} />}
+            {appointment.allowedActions.includes('edit') && (
+              <AppointmentActions appointment={appointment} />
+            )}
           </ScrollContent>
         )}
       </QueryView>

@@ -1,16 +1,31 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
-import { Banner, Card, FormScreen } from '../../components/common';
+import {
+  Banner,
+  Card,
+  FormScreen,
+  LoadingScreen,
+} from '../../components/common';
 import { formatCaseNumber } from '../../components/LabCase/caseText';
 import { PartnerLoader } from '../../components/Partner/PartnerLoader';
-import { PatientField } from '../../components/Patient/PatientField';
+import {
+  PatientField,
+  type PatientReference,
+} from '../../components/Patient/PatientField';
 import { formatQuote } from '../../components/PriceRequest/quoteText';
 import { useOrganisation } from '../../contexts/SessionContext';
 import { useToast } from '../../contexts/ToastContext';
 import type { RootScreenProps } from '../../routes/types';
 import {
   useCreateLabCaseMutation,
+  useGetLabCaseQuery,
+  useGetPatientQuery,
+  useGetPriceRequestQuery,
+  type LabCaseDetail,
   type Partner,
+  type PriceRequest,
 } from '../../services/api/generated';
+import { isAwaitingData } from '../../services/api/queryStatus';
 import { useApiForm } from '../../shared/hooks/useApiForm';
 import { getToday } from '../../utils/dates';
 import {
@@ -25,16 +40,27 @@ import {
 import { PrescriptionFields } from './components/PrescriptionFields';
 import { ProviderFields } from './components/ProviderFields';
 
+interface NewCaseFormProps extends Pick<
+  RootScreenProps<'CaseForm'>,
+  'navigation'
+> {
+  provider?: Partner;
+  patient?: PatientReference;
+  original?: LabCaseDetail;
+  quote?: PriceRequest;
+}
+
 function NewCaseForm({
-  route,
   navigation,
   provider,
-}: RootScreenProps<'CaseForm'> & { provider: Partner | undefined }) {
+  patient,
+  original,
+  quote,
+}: NewCaseFormProps) {
   const { t } = useTranslation();
   const showToast = useToast();
   const { id: organisationId, timeZone } = useOrganisation();
   const [createLabCase] = useCreateLabCaseMutation();
-  const { patient, original, quote } = route.params;
 
   const form = useApiForm<CaseValues>({
     defaultValues: {
@@ -108,15 +134,43 @@ function NewCaseForm({
   );
 }
 
-export function CaseFormScreen(props: RootScreenProps<'CaseForm'>) {
+export function CaseFormScreen({
+  route,
+  navigation,
+}: RootScreenProps<'CaseForm'>) {
   const { t } = useTranslation();
-  const { providerOrgId, quote } = props.route.params;
+  const { id: organisationId } = useOrganisation();
+  const { providerOrgId, patientId, originalCaseId, priceRequestId } =
+    route.params;
+  const patientQuery = useGetPatientQuery(
+    patientId ? { organisationId, id: patientId } : skipToken,
+  );
+  const originalQuery = useGetLabCaseQuery(
+    originalCaseId ? { organisationId, id: originalCaseId } : skipToken,
+  );
+  const quoteQuery = useGetPriceRequestQuery(
+    priceRequestId ? { organisationId, id: priceRequestId } : skipToken,
+  );
+  const awaitedQuery = [patientQuery, originalQuery, quoteQuery].find(
+    isAwaitingData,
+  );
+  if (awaitedQuery) {
+    return <LoadingScreen title={t('cases.send')} query={awaitedQuery} />;
+  }
   return (
     <PartnerLoader
-      partnerId={providerOrgId ?? quote?.toOrgId}
+      partnerId={providerOrgId ?? quoteQuery.currentData?.toOrgId}
       title={t('cases.send')}
     >
-      {provider => <NewCaseForm {...props} provider={provider} />}
+      {provider => (
+        <NewCaseForm
+          navigation={navigation}
+          provider={provider}
+          patient={patientQuery.currentData}
+          original={originalQuery.currentData}
+          quote={quoteQuery.currentData}
+        />
+      )}
     </PartnerLoader>
   );
 }

@@ -1,10 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Card, FormScreen } from '../../components/common';
+import { Card, FormScreen, LoadingScreen } from '../../components/common';
 import { formatCaseNumber } from '../../components/LabCase/caseText';
 import { useOrganisation } from '../../contexts/SessionContext';
 import { useToast } from '../../contexts/ToastContext';
 import type { RootScreenProps } from '../../routes/types';
-import { useUpdateLabCaseMutation } from '../../services/api/generated';
+import {
+  useGetLabCaseQuery,
+  useUpdateLabCaseMutation,
+  type LabCaseDetail,
+} from '../../services/api/generated';
 import { useApiForm } from '../../shared/hooks/useApiForm';
 import { joinDetails } from '../../utils/text';
 import { getCaseAttachments } from './components/caseFiles';
@@ -16,17 +21,15 @@ import {
 import { ExternalProviderField } from './components/ExternalProviderField';
 import { PrescriptionFields } from './components/PrescriptionFields';
 
-export function EditCaseScreen({
-  route,
-  navigation,
-}: RootScreenProps<'EditCase'>) {
+function EditCaseForm({ labCase }: { labCase: LabCaseDetail }) {
   const { t } = useTranslation();
   const showToast = useToast();
   const { id: organisationId } = useOrganisation();
   const [updateLabCase] = useUpdateLabCaseMutation();
-  const { labCase } = route.params;
+  const navigation = useNavigation();
 
   const form = useApiForm<CaseValues>({
+    record: labCase,
     defaultValues: {
       ...getCaseValues(labCase),
       dueDate: labCase.dueDate,
@@ -37,11 +40,12 @@ export function EditCaseScreen({
       ),
     },
     fieldNames: { attachmentFileIds: 'attachments' },
-    async onSubmit(values) {
+    async onSubmit(_values, idempotency) {
       await updateLabCase({
         organisationId,
         id: labCase.id,
-        body: getCaseBody(values),
+        ...idempotency,
+        body: form.getChanges(getCaseBody),
       }).unwrap();
       navigation.goBack();
       showToast(t('common.saved'));
@@ -64,5 +68,18 @@ export function EditCaseScreen({
       )}
       <PrescriptionFields control={form.control} />
     </FormScreen>
+  );
+}
+
+export function EditCaseScreen({ route }: RootScreenProps<'EditCase'>) {
+  const { t } = useTranslation();
+  const caseQuery = useGetLabCaseQuery({
+    organisationId: useOrganisation().id,
+    id: route.params.caseId,
+  });
+  return caseQuery.currentData ? (
+    <EditCaseForm labCase={caseQuery.currentData} />
+  ) : (
+    <LoadingScreen title={t('cases.edit')} query={caseQuery} />
   );
 }

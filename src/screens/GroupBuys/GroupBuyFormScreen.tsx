@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -8,21 +9,30 @@ import {
   DateTimeField,
   FormScreen,
   IntegerField,
+  LoadingScreen,
 } from '../../components/common';
 import { getSaving } from '../../components/GroupBuy/groupBuyState';
 import { useOrganisation } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
+import {
+  useGetGroupBuyQuery,
+  useGetProductQuery,
+} from '../../services/api/generated';
 import { inputLimits } from '../../services/api/generatedConstraints';
+import { isAwaitingData } from '../../services/api/queryStatus';
 import { getToday } from '../../utils/dates';
 import { formatMoney, parseAmount } from '../../utils/money';
 import { ProductField } from './components/ProductField';
-import { useGroupBuyForm } from './components/useGroupBuyForm';
+import {
+  useGroupBuyForm,
+  type GroupBuyFormProps,
+} from './components/useGroupBuyForm';
 
-export function GroupBuyFormScreen({ route }: RootScreenProps<'GroupBuyForm'>) {
+function GroupBuyForm(props: GroupBuyFormProps) {
   const { t } = useTranslation();
   const store = useOrganisation();
-  const { groupBuy } = route.params;
-  const form = useGroupBuyForm(route.params);
+  const { groupBuy } = props;
+  const form = useGroupBuyForm(props);
   const { control } = form;
   const [product, priceText] = useWatch({
     control,
@@ -101,5 +111,29 @@ export function GroupBuyFormScreen({ route }: RootScreenProps<'GroupBuyForm'>) {
         />
       </Card>
     </FormScreen>
+  );
+}
+
+export function GroupBuyFormScreen({ route }: RootScreenProps<'GroupBuyForm'>) {
+  const { t } = useTranslation();
+  const organisationId = useOrganisation().id;
+  const { groupBuyId, productId } = route.params;
+  const groupBuyQuery = useGetGroupBuyQuery(
+    groupBuyId ? { organisationId, id: groupBuyId } : skipToken,
+  );
+  const productQuery = useGetProductQuery(
+    productId ? { organisationId, id: productId } : skipToken,
+  );
+  const awaitedQuery = [groupBuyQuery, productQuery].find(isAwaitingData);
+  return awaitedQuery ? (
+    <LoadingScreen
+      title={groupBuyId ? t('groupBuys.edit') : t('groupBuys.new')}
+      query={awaitedQuery}
+    />
+  ) : (
+    <GroupBuyForm
+      groupBuy={groupBuyQuery.currentData}
+      product={productQuery.currentData}
+    />
   );
 }

@@ -1,40 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, FormScreen, TextField } from '../../components/common';
+import {
+  Card,
+  FormScreen,
+  LoadingScreen,
+  TextField,
+} from '../../components/common';
+import { useOrganisation } from '../../contexts/SessionContext';
 import { useToast } from '../../contexts/ToastContext';
-import type { RootScreenProps } from '../../routes/types';
-import { useUpdateOrganisationMutation } from '../../services/api/generated';
+import {
+  useGetOrganisationQuery,
+  useUpdateOrganisationMutation,
+  type OrganisationProfile,
+} from '../../services/api/generated';
 import { inputLimits } from '../../services/api/generatedConstraints';
 import { useApiForm } from '../../shared/hooks/useApiForm';
 import { IdentityFields } from './components/IdentityFields';
 import { RegionCards } from './components/RegionCards';
 
-export function ProfileFormScreen({
-  navigation,
-  route,
-}: RootScreenProps<'OrganisationProfileForm'>) {
+function getFormValues({ lat, lng, ...profile }: OrganisationProfile) {
+  return {
+    name: profile.name,
+    phone: profile.phone ?? '',
+    description: profile.description,
+    country: profile.country,
+    city: profile.city,
+    address: profile.address,
+    pin: lat === null || lng === null ? null : { lat, lng },
+    timeZone: profile.timeZone,
+    currency: profile.currency,
+  };
+}
+
+function getBody({ pin, ...fields }: ReturnType<typeof getFormValues>) {
+  return { ...fields, lat: pin?.lat ?? null, lng: pin?.lng ?? null };
+}
+
+function ProfileForm({ profile }: { profile: OrganisationProfile }) {
   const { t } = useTranslation();
   const showToast = useToast();
   const [updateOrganisation] = useUpdateOrganisationMutation();
-  const { profile } = route.params;
-  const { lat, lng } = profile;
+  const navigation = useNavigation();
 
   const form = useApiForm({
-    defaultValues: {
-      name: profile.name,
-      phone: profile.phone ?? '',
-      description: profile.description,
-      country: profile.country,
-      city: profile.city,
-      address: profile.address,
-      pin: lat === null || lng === null ? null : { lat, lng },
-      timeZone: profile.timeZone,
-      currency: profile.currency,
-    },
-    async onSubmit({ pin, ...fields }) {
+    record: profile,
+    defaultValues: getFormValues(profile),
+    async onSubmit(_values, idempotency) {
       await updateOrganisation({
         organisationId: profile.id,
-        body: { ...fields, lat: pin?.lat ?? null, lng: pin?.lng ?? null },
+        ...idempotency,
+        body: form.getChanges(getBody),
       }).unwrap();
       showToast(t('common.saved'));
       navigation.goBack();
@@ -59,5 +75,17 @@ export function ProfileFormScreen({
         <RegionCards isCurrencyFixed={profile.isCurrencyFixed} />
       </FormProvider>
     </FormScreen>
+  );
+}
+
+export function ProfileFormScreen() {
+  const { t } = useTranslation();
+  const profileQuery = useGetOrganisationQuery({
+    organisationId: useOrganisation().id,
+  });
+  return profileQuery.currentData ? (
+    <ProfileForm profile={profileQuery.currentData} />
+  ) : (
+    <LoadingScreen title={t('profile.edit')} query={profileQuery} />
   );
 }

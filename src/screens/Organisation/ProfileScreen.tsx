@@ -36,10 +36,7 @@ export function ProfileScreen({
               profile={profile}
               onEdit={
                 canEdit
-                  ? () =>
-                      navigation.navigate('OrganisationProfileForm', {
-                        profile,
-                      })
+                  ? () => navigation.navigate('OrganisationProfileForm')
                   : undefined
               }
             />

@@ -1,16 +1,25 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/common';
 import { PriceList } from '../../components/PriceList/PriceList';
 import { useOrganisation, usePermission } from '../../contexts/SessionContext';
-import type { PriceListItem } from '../../services/api/generated';
+import {
+  useListPriceListItemsQuery,
+  type PriceListItem,
+} from '../../services/api/generated';
+import { useSelectedItem } from '../../shared/hooks/useSelectedItem';
 import { PriceListItemSheet } from './components/PriceListItemSheet';
 
 export function PriceListScreen() {
   const { t } = useTranslation();
-  const { name } = useOrganisation();
+  const { id: organisationId, name } = useOrganisation();
   const canEdit = usePermission('operations.manage');
-  const [editedItem, setEditedItem] = useState<Partial<PriceListItem>>();
+  const { currentData: priceList } = useListPriceListItemsQuery({
+    organisationId,
+  });
+  const [editedItem, setEditedItem] = useSelectedItem<Partial<PriceListItem>>(
+    priceList?.items,
+    'id',
+  );
 
   return (
     <Screen title={t('plans.priceList.title')} subtitle={name}>

@@ -39,7 +39,7 @@ export function PriceRequestDetailScreen({
                 <ReceivedRequestSummary request={request} />
               </Card>
             </ScrollContent>
-            {request.status !== 'closed' && (
+            {request.allowedActions.includes('quote') && (
               <ActionBar>
                 <Button
                   label={

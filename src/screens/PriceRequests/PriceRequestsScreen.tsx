@@ -12,12 +12,10 @@ import {
 import { PublishPrompt } from '../../components/Organisation/PublishPrompt';
 import { TabScreen } from '../../components/Workspace/TabScreen';
 import { useOrganisation } from '../../contexts/SessionContext';
-import type {
-  PriceRequest,
-  PriceRequestStatus,
-} from '../../services/api/generated';
+import type { PriceRequestStatus } from '../../services/api/generated';
 import { enumValues } from '../../services/api/generatedConstraints';
 import { useListPriceRequestsPages } from '../../services/api/generatedPages';
+import { useSelectedItem } from '../../shared/hooks/useSelectedItem';
 import { QuoteSheet } from './components/QuoteSheet';
 import { ReceivedRequestSummary } from './components/ReceivedRequestSummary';
 
@@ -26,11 +24,14 @@ export function PriceRequestsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [status, setStatus] = useState<PriceRequestStatus>('open');
-  const [requestToQuote, setRequestToQuote] = useState<PriceRequest>();
   const requests = useListPriceRequestsPages({
     organisationId: useOrganisation().id,
     status,
   });
+  const [requestToQuote, setRequestToQuote] = useSelectedItem(
+    requests.items,
+    'id',
+  );
   return (
     <TabScreen title={t('priceRequests.title')}>
       <PublishPrompt />

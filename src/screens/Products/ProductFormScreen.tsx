@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -6,22 +8,22 @@ import {
   Columns,
   FormScreen,
   IntegerField,
+  LoadingScreen,
   TextField,
 } from '../../components/common';
 import { PhotoField } from '../../components/File/PhotoField';
 import { useOrganisation } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
+import { useGetProductQuery, type Product } from '../../services/api/generated';
 import { inputLimits } from '../../services/api/generatedConstraints';
+import { isAwaitingData } from '../../services/api/queryStatus';
 import { ProductMenu } from './components/ProductMenu';
 import { useProductForm } from './components/useProductForm';
 
-export function ProductFormScreen({
-  route,
-  navigation,
-}: RootScreenProps<'ProductForm'>) {
+function ProductForm({ product }: { product: Product | undefined }) {
   const { t } = useTranslation();
   const organisation = useOrganisation();
-  const { product } = route.params;
+  const navigation = useNavigation();
   const form = useProductForm(product);
   const { control } = form;
   const [isDeleted, setIsDeleted] = useState(false);
@@ -97,5 +99,19 @@ export function ProductFormScreen({
         </Columns>
       </Card>
     </FormScreen>
+  );
+}
+
+export function ProductFormScreen({ route }: RootScreenProps<'ProductForm'>) {
+  const { t } = useTranslation();
+  const organisationId = useOrganisation().id;
+  const { productId } = route.params;
+  const productQuery = useGetProductQuery(
+    productId ? { organisationId, id: productId } : skipToken,
+  );
+  return isAwaitingData(productQuery) ? (
+    <LoadingScreen title={t('products.edit')} query={productQuery} />
+  ) : (
+    <ProductForm product={productQuery.currentData} />
   );
 }

@@ -12,9 +12,9 @@ import { useImportAction } from '../../components/Import/useImportAction';
 import { RestockSheet } from '../../components/Product/RestockSheet';
 import { TabScreen } from '../../components/Workspace/TabScreen';
 import { useOrganisation } from '../../contexts/SessionContext';
-import type { Product } from '../../services/api/generated';
 import { enumValues } from '../../services/api/generatedConstraints';
 import { useListProductsPages } from '../../services/api/generatedPages';
+import { useSelectedItem } from '../../shared/hooks/useSelectedItem';
 import { ProductCard } from './components/ProductCard';
 
 const STOCK_LEVELS = enumValues.StockLevel;
@@ -24,12 +24,15 @@ export function ProductsScreen() {
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
   const [stockLevel, setStockLevel] = useState<(typeof STOCK_LEVELS)[number]>();
-  const [productToRestock, setProductToRestock] = useState<Product>();
   const products = useListProductsPages({
     organisationId: useOrganisation().id,
     query,
     stockLevel,
   });
+  const [productToRestock, setProductToRestock] = useSelectedItem(
+    products.items,
+    'id',
+  );
   const importAction = useImportAction('products');
   const newProductAction = {
     label: t('products.new'),

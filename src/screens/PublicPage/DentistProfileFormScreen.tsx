@@ -1,25 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Card, FormScreen, TextField } from '../../components/common';
+import {
+  Card,
+  FormScreen,
+  LoadingScreen,
+  TextField,
+} from '../../components/common';
 import { PhotoField } from '../../components/File/PhotoField';
 import { useToast } from '../../contexts/ToastContext';
-import type { RootScreenProps } from '../../routes/types';
-import { useSaveDentistProfileMutation } from '../../services/api/generated';
+import {
+  useGetDentistProfileQuery,
+  useSaveDentistProfileMutation,
+  type DentistProfile,
+} from '../../services/api/generated';
 import { inputLimits } from '../../services/api/generatedConstraints';
 import { useApiForm } from '../../shared/hooks/useApiForm';
 import { getOwnPhoto } from './components/ownPhoto';
 import { appendSkill, type ProfileFormValues } from './components/profileForm';
 import { SkillsField } from './components/SkillsField';
 
-export function DentistProfileFormScreen({
-  navigation,
-  route,
-}: RootScreenProps<'DentistProfileForm'>) {
+function DentistProfileForm({ profile }: { profile: DentistProfile }) {
   const { t } = useTranslation();
   const showToast = useToast();
   const [saveProfile] = useSaveDentistProfileMutation();
-  const { profile } = route.params;
+  const navigation = useNavigation();
 
   const form = useApiForm<ProfileFormValues>({
+    record: profile,
     defaultValues: {
       photo: profile.photoFileId ? getOwnPhoto(profile.photoFileId) : null,
       bio: profile.bio,
@@ -28,15 +35,16 @@ export function DentistProfileFormScreen({
       slug: profile.slug,
     },
     fieldNames: { photoFileId: 'photo' },
-    async onSubmit({ photo, bio, skills, newSkill, slug }) {
+    async onSubmit({ photo, bio, skills, newSkill, slug }, idempotency) {
       const body = {
         slug,
         bio,
         skills: appendSkill(skills, newSkill),
         photoFileId: photo?.id ?? null,
         published: profile.published,
+        version: form.loadedVersion,
       };
-      await saveProfile({ body }).unwrap();
+      await saveProfile({ ...idempotency, body }).unwrap();
       showToast(t('common.saved'));
       navigation.goBack();
     },
@@ -79,5 +87,15 @@ export function DentistProfileFormScreen({
         />
       </Card>
     </FormScreen>
+  );
+}
+
+export function DentistProfileFormScreen() {
+  const { t } = useTranslation();
+  const profileQuery = useGetDentistProfileQuery();
+  return profileQuery.currentData ? (
+    <DentistProfileForm profile={profileQuery.currentData} />
+  ) : (
+    <LoadingScreen title={t('publicPage.edit')} query={profileQuery} />
   );
 }

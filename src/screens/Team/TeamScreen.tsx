@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Avatar,
@@ -21,6 +20,7 @@ import {
 } from '../../services/api/generated';
 import { useAction } from '../../shared/hooks/useAction';
 import { useDisclosure } from '../../shared/hooks/useDisclosure';
+import { useSelectedItem } from '../../shared/hooks/useSelectedItem';
 import { joinDetails } from '../../utils/text';
 import { InvitationList } from './components/InvitationList';
 import { InviteSheet } from './components/InviteSheet';
@@ -34,7 +34,10 @@ export function TeamScreen() {
   const canManage = usePermission('organisation.administer');
   const membersQuery = useListMembersQuery({ organisationId });
   const [leaveOrganisation] = useLeaveOrganisationMutation();
-  const [editedMember, setEditedMember] = useState<Member>();
+  const [editedMember, setEditedMember] = useSelectedItem(
+    membersQuery.currentData?.items,
+    'userId',
+  );
   const inviteSheet = useDisclosure();
 
   function handleLeave() {

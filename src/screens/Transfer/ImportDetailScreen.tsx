@@ -34,7 +34,7 @@ export function ImportDetailScreen({
   const query = useGetImportQuery({ organisationId, id });
   const runAction = useAction();
   const [deleteImport] = useDeleteImportMutation();
-  const { fileName, status } = getAccessibleData(query) ?? {};
+  const { fileName, allowedActions } = getAccessibleData(query) ?? {};
 
   function handleDelete() {
     return runAction({
@@ -57,8 +57,7 @@ export function ImportDetailScreen({
       title={t(`imports.${kind}.title`)}
       subtitle={fileName}
       actions={
-        status &&
-        status !== 'running' && (
+        allowedActions?.includes('delete') && (
           <IconButton
             icon="trash-outline"
             label={t('imports.remove.label')}

@@ -1,67 +1,98 @@
-import { useWatch } from 'react-hook-form';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { FormScreen } from '../../components/common';
-import { listWeekdays } from '../../components/WorkingHours/shifts';
+import {
+  ConflictNote,
+  FormScreen,
+  LoadingScreen,
+} from '../../components/common';
+import {
+  formatShift,
+  listWeekdays,
+} from '../../components/WorkingHours/shifts';
 import { useOrganisation } from '../../contexts/SessionContext';
 import { useToast } from '../../contexts/ToastContext';
 import type { RootScreenProps } from '../../routes/types';
 import {
+  useGetWorkingHoursQuery,
   useSetDentistHoursMutation,
   useSetOrganisationHoursMutation,
   type Shift,
+  type WorkingHours,
 } from '../../services/api/generated';
 import { useApiForm } from '../../shared/hooks/useApiForm';
 import { WeekdayCard } from './components/WeekdayCard';
 
-export function WeeklyHoursFormScreen({
-  navigation,
-  route,
-}: RootScreenProps<'WeeklyHoursForm'>) {
+/** One field per weekday. Each is an object, because a merge would combine two arrays into overlapping shifts. */
+type WeekValues = Record<string, { shifts: Shift[] }>;
+
+function getFieldName(weekday: number): string {
+  return `weekday${weekday}`;
+}
+
+function getWeekValues(shifts: Shift[]): WeekValues {
+  return Object.fromEntries(
+    listWeekdays().map(weekday => [
+      getFieldName(weekday),
+      { shifts: shifts.filter(shift => shift.weekday === weekday) },
+    ]),
+  );
+}
+
+interface WeeklyHoursFormProps {
+  hours: WorkingHours;
+  /** Undefined for the organisation's own hours. */
+  dentistUserId: string | undefined;
+}
+
+function WeeklyHoursForm({ hours, dentistUserId }: WeeklyHoursFormProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const showToast = useToast();
   const { id: organisationId, name } = useOrganisation();
   const [setOrganisationHours] = useSetOrganisationHoursMutation();
   const [setDentistHours] = useSetDentistHoursMutation();
-  const { dentist } = route.params;
-
-  // The value is not named `shifts`, so that the server's error for them shows above Save.
+  const dentist = hours.dentists.find(({ userId }) => userId === dentistUserId);
   const form = useApiForm({
-    defaultValues: { week: route.params.shifts },
-    async onSubmit({ week }) {
-      const args = { organisationId, body: { shifts: week } };
-      const request = dentist
-        ? setDentistHours({ ...args, userId: dentist.userId })
+    record: dentist ?? hours,
+    defaultValues: getWeekValues(dentist?.shifts ?? hours.shifts),
+    async onSubmit(values, idempotency) {
+      const body = {
+        shifts: Object.values(values).flatMap(day => day.shifts),
+        version: form.loadedVersion,
+      };
+      const args = { organisationId, ...idempotency, body };
+      const request = dentistUserId
+        ? setDentistHours({ ...args, userId: dentistUserId })
         : setOrganisationHours(args);
       await request.unwrap();
       showToast(t('common.saved'));
       navigation.goBack();
     },
   });
-  const shifts = useWatch({ control: form.control, name: 'week' });
+  const week = form.watch();
 
-  function setShifts(nextShifts: Shift[]) {
-    form.setValue('week', nextShifts, { shouldDirty: true });
+  function listDayShifts(weekday: number): Shift[] {
+    return week[getFieldName(weekday)]?.shifts ?? [];
+  }
+
+  function setDayShifts(weekday: number, shifts: Shift[]) {
+    form.setValue(getFieldName(weekday), { shifts }, { shouldDirty: true });
     form.clearSubmitError();
   }
 
-  function listDayShifts(weekday: number): Shift[] {
-    return shifts.filter(shift => shift.weekday === weekday);
+  function copyToOpenDays(shifts: Shift[]) {
+    for (const weekday of listWeekdays()) {
+      if (listDayShifts(weekday).length > 0) {
+        setDayShifts(
+          weekday,
+          shifts.map(shift => ({ ...shift, weekday })),
+        );
+      }
+    }
   }
 
-  function setDayShifts(weekday: number, dayShifts: Shift[]) {
-    setShifts([
-      ...shifts.filter(shift => shift.weekday !== weekday),
-      ...dayShifts,
-    ]);
-  }
-
-  function copyToOpenDays(sourceWeekday: number) {
-    const openWeekdays = [...new Set(shifts.map(shift => shift.weekday))];
-    setShifts(
-      openWeekdays.flatMap(weekday =>
-        listDayShifts(sourceWeekday).map(shift => ({ ...shift, weekday })),
-      ),
-    );
+  function formatDay({ shifts }: WeekValues[string]): string {
+    return shifts.map(formatShift).join('\n') || t('workingHours.closed');
   }
 
   return (
@@ -75,10 +106,29 @@ export function WeeklyHoursFormScreen({
           key={weekday}
           weekday={weekday}
           shifts={listDayShifts(weekday)}
-          onChange={dayShifts => setDayShifts(weekday, dayShifts)}
-          onCopy={() => copyToOpenDays(weekday)}
-        />
+          onChange={shifts => setDayShifts(weekday, shifts)}
+          onCopy={() => copyToOpenDays(listDayShifts(weekday))}
+        >
+          <ConflictNote name={getFieldName(weekday)} formatValue={formatDay} />
+        </WeekdayCard>
       ))}
     </FormScreen>
+  );
+}
+
+export function WeeklyHoursFormScreen({
+  route,
+}: RootScreenProps<'WeeklyHoursForm'>) {
+  const { t } = useTranslation();
+  const hoursQuery = useGetWorkingHoursQuery({
+    organisationId: useOrganisation().id,
+  });
+  return hoursQuery.currentData ? (
+    <WeeklyHoursForm
+      hours={hoursQuery.currentData}
+      dentistUserId={route.params.dentistUserId}
+    />
+  ) : (
+    <LoadingScreen title={t('workingHours.weeklyHours')} query={hoursQuery} />
   );
 }

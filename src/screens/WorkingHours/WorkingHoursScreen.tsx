@@ -32,11 +32,7 @@ export function WorkingHoursScreen() {
                 <Button
                   variant="outline"
                   label={t('workingHours.editHours')}
-                  onPress={() =>
-                    navigation.navigate('WeeklyHoursForm', {
-                      shifts: hours.shifts,
-                    })
-                  }
+                  onPress={() => navigation.navigate('WeeklyHoursForm', {})}
                 />
               )}
             </Card>

@@ -5,3 +5,11 @@ export interface QueryStatus {
   fulfilledTimeStamp?: number;
   refetch(): Promise<unknown>;
 }
+
+/** Returns whether a query has no data yet. A skipped query awaits none. */
+export function isAwaitingData(query: {
+  isUninitialized: boolean;
+  currentData?: unknown;
+}): boolean {
+  return !query.isUninitialized && query.currentData === undefined;
+}

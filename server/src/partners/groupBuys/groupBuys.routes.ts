@@ -1,5 +1,9 @@
 import { subscribeToRecord } from '../../changes/subscribeToRecord.js';
-import { createPageSchema, mapPage, pageQuerySchema } from '../../http/pagination.js';
+import {
+  createPageSchema,
+  mapPage,
+  pageQuerySchema,
+} from '../../http/pagination.js';
 import { defineMemberRoute } from '../../http/route.js';
 import { decisionSchema } from '../../http/versions.js';
 import { idParamsSchema } from '../../shared/schemas.js';

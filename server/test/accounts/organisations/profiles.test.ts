@@ -36,7 +36,8 @@ describe('details', () => {
     });
 
     expect(response.body).toEqual({
-...profile, version: 2,
+      ...profile,
+      version: 2,
       description: 'Family dentistry',
     });
   });

@@ -95,7 +95,9 @@ it('changes only the fields of a PATCH', async () => {
   });
 
   expect(response.body).toEqual({
-    ...appointment, prepNotes: 'Bring the X-ray.', version: 2,
+    ...appointment,
+    prepNotes: 'Bring the X-ray.',
+    version: 2,
   });
 });
 

@@ -58,7 +58,9 @@ describe('weekly hours', () => {
     await lab.put('/working-hours', { shifts });
 
     expect(await getWorkingHours(lab)).toEqual({
-shifts, version: 1, dentists: [],
+      shifts,
+      version: 1,
+      dentists: [],
       daysOff: [],
     });
   });

@@ -40,7 +40,7 @@ export function CourseActions({ course }: { course: Course }) {
       <IconButton
         icon="create-outline"
         label={t('academy.editCourse')}
-        onPress={() => navigation.navigate('CourseForm', { course })}
+        onPress={() => navigation.navigate('CourseForm', { courseId: id })}
       />
       <MenuButton
         title={title}
@@ -49,7 +49,7 @@ export function CourseActions({ course }: { course: Course }) {
             icon: 'copy-outline',
             title: t('academy.repeatCourse'),
             onPress: () =>
-              navigation.navigate('CourseForm', { template: course }),
+              navigation.navigate('CourseForm', { templateId: id }),
           },
           {
             icon: 'trash-outline',

@@ -12,7 +12,6 @@ import {
   StatusBadge,
 } from '../../../components/common';
 import { ContactIcons } from '../../../components/Contact/ContactIcons';
-import { getCourseState } from '../../../components/Course/courseState';
 import { isFreeCourse } from '../../../components/Course/courseText';
 import type {
   Course,
@@ -37,10 +36,9 @@ export function ParticipantCard({ course, participant }: ParticipantCardProps) {
     course,
     participant,
   );
-  const { phone, email, status, waitlistPosition, paid } = participant;
+  const { phone, email, status, waitlistPosition, paid, allowedActions } =
+    participant;
   const displayName = formatUserName(participant.displayName);
-  const isCancelled = status === 'cancelled';
-  const hasEnded = getCourseState(course, Date.now()) === 'ended';
   // A cancelled enrolment keeps its mark until the academy has returned the fee.
   const hasPaidMark = paid || (status === 'enrolled' && !isFreeCourse(course));
 
@@ -48,14 +46,13 @@ export function ParticipantCard({ course, participant }: ParticipantCardProps) {
     <MenuButton
       title={displayName}
       items={[
-        !isCancelled &&
-          !hasEnded && {
-            icon: 'close-circle-outline',
-            title: t('academy.cancelEnrolment'),
-            isDestructive: true,
-            onPress: cancelEnrolment,
-          },
-        isCancelled && {
+        allowedActions.includes('cancel') && {
+          icon: 'close-circle-outline',
+          title: t('academy.cancelEnrolment'),
+          isDestructive: true,
+          onPress: cancelEnrolment,
+        },
+        allowedActions.includes('delete') && {
           icon: 'trash-outline',
           title: t('academy.deleteEnrolment'),
           isDestructive: true,

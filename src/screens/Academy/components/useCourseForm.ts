@@ -25,6 +25,9 @@ function getDefaultDates(course: Course | undefined) {
   };
 }
 
+type CourseValues = ReturnType<typeof getDefaultDates> &
+  Record<'title' | 'description' | 'venue' | 'seats' | 'fee', string>;
+
 /** Edits `course`, or creates a course that starts from `template` without its dates. */
 export function useCourseForm(course: Course | undefined, template = course) {
   const { t } = useTranslation();
@@ -36,7 +39,24 @@ export function useCourseForm(course: Course | undefined, template = course) {
   const [updateCourse] = useUpdateCourseMutation();
   const { id: organisationId, timeZone } = organisation;
 
+  function getBody({
+    startDate,
+    startTime,
+    endDate,
+    endTime,
+    seats,
+    ...fields
+  }: CourseValues) {
+    return {
+      ...fields,
+      start: getInstant(startDate, startTime, timeZone),
+      end: getInstant(endDate, endTime, timeZone),
+      seats: Number(seats),
+    };
+  }
+
   const form = useApiForm({
+    record: course,
     defaultValues: {
       title: template?.title ?? '',
       description: template?.description ?? '',
@@ -46,21 +66,21 @@ export function useCourseForm(course: Course | undefined, template = course) {
       ...getDefaultDates(course),
     },
     fieldNames: { start: 'startTime', end: 'endTime' },
-    async onSubmit(
-      { startDate, startTime, endDate, endTime, seats, ...fields },
-      idempotency,
-    ) {
-      const body = {
-        ...fields,
-        start: getInstant(startDate, startTime, timeZone),
-        end: getInstant(endDate, endTime, timeZone),
-        seats: Number(seats),
-      };
+    async onSubmit(values, idempotency) {
       if (course) {
-        await updateCourse({ organisationId, id: course.id, body }).unwrap();
+        await updateCourse({
+          organisationId,
+          id: course.id,
+          ...idempotency,
+          body: form.getChanges(getBody),
+        }).unwrap();
         navigation.goBack();
       } else {
-        await createCourse({ ...idempotency, organisationId, body }).unwrap();
+        await createCourse({
+          ...idempotency,
+          organisationId,
+          body: getBody(values),
+        }).unwrap();
         navigation.popTo('Home', { screen: 'Courses' });
       }
       showToast(t('academy.courseSaved'));

@@ -40,7 +40,10 @@ export function useParticipantActions(
           isDestructive: true,
         },
         run: () =>
-          updateParticipant({ ...ids, body: { status: 'cancelled' } }).unwrap(),
+          updateParticipant({
+            ...ids,
+            body: { status: 'cancelled', version: participant.version },
+          }).unwrap(),
         successMessage: t('academy.enrolmentCancelled'),
       }),
     deleteEnrolment: () =>

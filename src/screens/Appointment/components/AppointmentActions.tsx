@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { proposeNextVisit } from '../../../components/Appointment/appointmentForm';
 import { AppointmentSheet } from '../../../components/Appointment/AppointmentSheet';
-import { getAppointmentState } from '../../../components/Appointment/appointmentState';
 import { useAppointmentUpdate } from '../../../components/Appointment/useAppointmentUpdate';
 import { DeleteRow, ListCard, ListRow } from '../../../components/common';
 import { useOrganisation } from '../../../contexts/SessionContext';
@@ -28,7 +27,7 @@ export function AppointmentActions({
   const {
     id,
     clinicId,
-    status,
+    allowedActions,
     patientConfirmed,
     patientName: name,
   } = appointment;
@@ -36,7 +35,9 @@ export function AppointmentActions({
     organisationId: clinicId,
     id,
   });
-  const state = getAppointmentState(appointment);
+  // Once the patient has arrived, VisitButtons offers this step.
+  const offersAttended =
+    allowedActions.includes('markAttended') && !appointment.arrivedAt;
 
   function handleCancel() {
     return updateAppointment(
@@ -65,7 +66,7 @@ export function AppointmentActions({
           title={t('schedule.bookNext')}
           onPress={nextVisitSheet.open}
         />
-        {state === 'confirmed' && (
+        {allowedActions.includes('setPatientConfirmed') && (
           <ListRow
             icon="chatbubble-ellipses-outline"
             title={
@@ -78,21 +79,21 @@ export function AppointmentActions({
             }
           />
         )}
-        {(state === 'confirmed' || state === 'no_show') && (
+        {offersAttended && (
           <ListRow
             icon="checkmark-done-outline"
             title={t('schedule.markAttended')}
             onPress={() => updateAppointment({ status: 'attended' })}
           />
         )}
-        {state === 'confirmed' && (
+        {allowedActions.includes('markNoShow') && (
           <ListRow
             icon="eye-off-outline"
             title={t('schedule.markNoShow')}
             onPress={() => updateAppointment({ status: 'no_show' })}
           />
         )}
-        {state !== 'confirmed' && (
+        {allowedActions.includes('restore') && (
           <ListRow
             icon="refresh-outline"
             title={t('schedule.restore')}
@@ -101,7 +102,7 @@ export function AppointmentActions({
             }
           />
         )}
-        {status === 'confirmed' && (
+        {allowedActions.includes('cancel') && (
           <ListRow
             icon="close-circle-outline"
             title={t('schedule.cancel')}

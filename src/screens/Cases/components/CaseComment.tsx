@@ -19,7 +19,6 @@ import { joinDetails } from '../../../utils/text';
 import { formatUserName } from '../../../utils/userNames';
 import { CaseFileGrid } from './CaseFileGrid';
 import { CommentSheet } from './CommentSheet';
-import { useCaseAccess } from './useCaseAccess';
 
 interface CaseCommentProps {
   labCase: LabCase;
@@ -31,7 +30,7 @@ export function CaseComment({ labCase, comment }: CaseCommentProps) {
   const { id: organisationId, timeZone } = useOrganisation();
   const confirmDeletion = useDeletion();
   const editSheet = useDisclosure();
-  const { canComment } = useCaseAccess(labCase);
+  const canComment = labCase.allowedActions.includes('comment');
   const [deleteComment] = useDeleteLabCaseCommentMutation();
   const { text, createdAt } = comment;
   const authorName = formatUserName(comment.authorName);

@@ -4,12 +4,11 @@ import type { LabCaseDetail } from '../../../services/api/generated';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { CaseComment } from './CaseComment';
 import { CommentSheet } from './CommentSheet';
-import { useCaseAccess } from './useCaseAccess';
 
 export function CaseComments({ labCase }: { labCase: LabCaseDetail }) {
   const { t } = useTranslation();
   const sheet = useDisclosure();
-  const { canComment } = useCaseAccess(labCase);
+  const canComment = labCase.allowedActions.includes('comment');
   if (!canComment && labCase.comments.length === 0) {
     return null;
   }

@@ -10,8 +10,9 @@ import {
 } from '../../../components/common';
 import {
   CASE_STATUSES,
-  isCaseOpen,
+  findNextCaseStatus,
 } from '../../../components/LabCase/caseStatuses';
+import { useOrganisation } from '../../../contexts/SessionContext';
 import type { LabCaseDetail } from '../../../services/api/generated';
 import { useLinks } from '../../../shared/hooks/useLinks';
 import { CaseComments } from './CaseComments';
@@ -22,7 +23,6 @@ import { ClinicResults } from './ClinicResults';
 import { LinkedCases } from './LinkedCases';
 import { MoveCaseButton } from './MoveCaseButton';
 import { ProviderResults } from './ProviderResults';
-import { useCaseAccess } from './useCaseAccess';
 
 interface CaseContentProps {
   labCase: LabCaseDetail;
@@ -33,8 +33,9 @@ export function CaseContent({ labCase, onRefresh }: CaseContentProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { shareText } = useLinks();
-  const { isClinic, isExternal, canMoveAndPrice, canRemake } =
-    useCaseAccess(labCase);
+  const isClinic = useOrganisation().id === labCase.clinicId;
+  const isExternal = labCase.providerOrgId === null;
+  const canRemake = labCase.allowedActions.includes('remake');
   const { kind, status, clinicName, providerName } = labCase;
   const isRemade = labCase.linkedCases.some(
     ({ id }) => id !== labCase.remakeOfCaseId,
@@ -82,7 +83,7 @@ export function CaseContent({ labCase, onRefresh }: CaseContentProps) {
         <CaseComments labCase={labCase} />
         <CaseTimeline events={labCase.events} />
       </ScrollContent>
-      {canMoveAndPrice && isCaseOpen(status) && (
+      {findNextCaseStatus(labCase) && (
         <ActionBar>
           <MoveCaseButton labCase={labCase} />
         </ActionBar>
@@ -92,7 +93,7 @@ export function CaseContent({ labCase, onRefresh }: CaseContentProps) {
           <Button
             label={t(`cases.sendElsewhere.${kind}`)}
             onPress={() =>
-              navigation.navigate('CaseForm', { original: labCase })
+              navigation.navigate('CaseForm', { originalCaseId: labCase.id })
             }
           />
         </ActionBar>

@@ -3,22 +3,29 @@ import { useTranslation } from 'react-i18next';
 import { MenuButton } from '../../../components/common';
 import { CallIcon } from '../../../components/Contact/CallIcon';
 import { formatCaseNumber } from '../../../components/LabCase/caseText';
+import { useOrganisation } from '../../../contexts/SessionContext';
 import {
   useWithdrawLabCaseMutation,
   type LabCaseDetail,
 } from '../../../services/api/generated';
 import { useAction } from '../../../shared/hooks/useAction';
-import { useCaseAccess } from './useCaseAccess';
 
 export function CaseHeaderActions({ labCase }: { labCase: LabCaseDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runAction = useAction();
-  const access = useCaseAccess(labCase);
+  const isClinic = useOrganisation().id === labCase.clinicId;
   const [withdrawLabCase] = useWithdrawLabCaseMutation();
-  const { id, clinicId, clinicName, providerName, partnerPhone } = labCase;
+  const {
+    id,
+    clinicId,
+    clinicName,
+    providerName,
+    partnerPhone,
+    allowedActions,
+  } = labCase;
   const number = formatCaseNumber(labCase.number);
-  const removal = access.isExternal ? 'deletion' : 'withdrawal';
+  const removal = labCase.providerOrgId === null ? 'deletion' : 'withdrawal';
 
   function handleWithdraw() {
     return runAction({
@@ -40,23 +47,23 @@ export function CaseHeaderActions({ labCase }: { labCase: LabCaseDetail }) {
     <>
       <CallIcon
         phone={partnerPhone}
-        name={access.isClinic ? providerName : clinicName}
+        name={isClinic ? providerName : clinicName}
       />
       <MenuButton
         title={t(`cases.numberedTitles.${labCase.kind}`, { number })}
         items={[
-          access.canEdit && {
+          allowedActions.includes('edit') && {
             icon: 'create-outline',
             title: t('cases.edit'),
-            onPress: () => navigation.navigate('EditCase', { labCase }),
+            onPress: () => navigation.navigate('EditCase', { caseId: id }),
           },
-          access.canRemake && {
+          allowedActions.includes('remake') && {
             icon: 'repeat-outline',
             title: t('cases.requestRemake'),
             onPress: () =>
-              navigation.navigate('CaseForm', { original: labCase }),
+              navigation.navigate('CaseForm', { originalCaseId: id }),
           },
-          access.canWithdraw && {
+          allowedActions.includes('withdraw') && {
             icon: 'trash-outline',
             title: t(`cases.${removal}.title`),
             isDestructive: true,

@@ -4,13 +4,11 @@ import type { LabCase } from '../../../services/api/generated';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { formatMoney } from '../../../utils/money';
 import { PriceSheet } from './PriceSheet';
-import { useCaseAccess } from './useCaseAccess';
 
 export function CasePrice({ labCase }: { labCase: LabCase }) {
   const { t } = useTranslation();
   const sheet = useDisclosure();
-  const { canMoveAndPrice } = useCaseAccess(labCase);
-  const { price, status } = labCase;
+  const { price, status, allowedActions } = labCase;
   if (price === null && status === 'cancelled') {
     return null;
   }
@@ -20,7 +18,7 @@ export function CasePrice({ labCase }: { labCase: LabCase }) {
     <TitledCard
       title={t('common.price')}
       trailing={
-        canMoveAndPrice && (
+        allowedActions.includes('setPrice') && (
           <Button variant="text" label={actionLabel} onPress={sheet.open} />
         )
       }

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, TitledCard } from '../../../components/common';
-import { usePermission } from '../../../contexts/SessionContext';
 import {
   useSaveLabCaseResultsMutation,
   type LabCaseDetail,
@@ -11,7 +10,7 @@ import { CaseFileGrid } from './CaseFileGrid';
 export function ClinicResults({ labCase }: { labCase: LabCaseDetail }) {
   const { t } = useTranslation();
   const runAction = useAction();
-  const canSave = usePermission('records.write');
+  const canSave = labCase.allowedActions.includes('saveResults');
   const [saveResults] = useSaveLabCaseResultsMutation();
   const { id, clinicId, results, hasUnsavedResults } = labCase;
   if (results.length === 0) {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { FormSheet, TextField } from '../../../components/common';
+import type { Attachment } from '../../../components/File/attachment';
 import { AttachmentsField } from '../../../components/File/AttachmentsField';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import { useToast } from '../../../contexts/ToastContext';
@@ -19,6 +20,16 @@ interface CommentSheetProps {
   onClose(): void;
 }
 
+function getBody({
+  text,
+  attachments,
+}: {
+  text: string;
+  attachments: Attachment[];
+}) {
+  return { text, attachmentFileIds: attachments.map(file => file.id) };
+}
+
 export function CommentSheet({ caseId, comment, onClose }: CommentSheetProps) {
   const { t } = useTranslation();
   const showToast = useToast();
@@ -26,6 +37,7 @@ export function CommentSheet({ caseId, comment, onClose }: CommentSheetProps) {
   const [createComment] = useCreateLabCaseCommentMutation();
   const [updateComment] = useUpdateLabCaseCommentMutation();
   const form = useApiForm({
+    record: comment,
     defaultValues: {
       text: comment?.text ?? '',
       attachments: getCaseAttachments(
@@ -35,17 +47,16 @@ export function CommentSheet({ caseId, comment, onClose }: CommentSheetProps) {
       ),
     },
     fieldNames: { attachmentFileIds: 'attachments' },
-    async onSubmit({ text, attachments }, idempotency) {
-      const request = {
-        organisationId,
-        id: caseId,
-        body: { text, attachmentFileIds: attachments.map(file => file.id) },
-      };
-      if (comment) {
-        await updateComment({ ...request, commentId: comment.id }).unwrap();
-      } else {
-        await createComment({ ...request, ...idempotency }).unwrap();
-      }
+    async onSubmit(values, idempotency) {
+      const args = { organisationId, id: caseId, ...idempotency };
+      const request = comment
+        ? updateComment({
+            ...args,
+            commentId: comment.id,
+            body: form.getChanges(getBody),
+          })
+        : createComment({ ...args, body: getBody(values) });
+      await request.unwrap();
       showToast(comment ? t('common.saved') : t('cases.comments.sent'));
       onClose();
     },

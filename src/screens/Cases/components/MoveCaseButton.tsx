@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '../../../components/common';
-import { isCaseOpen } from '../../../components/LabCase/caseStatuses';
+import { findNextCaseStatus } from '../../../components/LabCase/caseStatuses';
 import { formatCaseNumber } from '../../../components/LabCase/caseText';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import {
@@ -9,28 +9,21 @@ import {
 } from '../../../services/api/generated';
 import { useAction } from '../../../shared/hooks/useAction';
 
-const NEXT_STATUSES = {
-  received: 'in_work',
-  in_work: 'ready',
-  ready: 'delivered',
-} as const;
-
 interface MoveCaseButtonProps extends Pick<ButtonProps, 'variant'> {
   labCase: LabCase;
 }
 
-export function MoveCaseButton({
-  labCase: { id, number, status },
-  variant,
-}: MoveCaseButtonProps) {
+export function MoveCaseButton({ labCase, variant }: MoveCaseButtonProps) {
   const { t } = useTranslation();
   const runAction = useAction();
   const { id: organisationId } = useOrganisation();
   const [updateLabCase] = useUpdateLabCaseMutation();
-  if (!isCaseOpen(status)) {
+  const { id, number, version } = labCase;
+  const nextStatus = findNextCaseStatus(labCase);
+  if (!nextStatus) {
     return null;
   }
-  const nextStatus = NEXT_STATUSES[status];
+
   return (
     <Button
       variant={variant}
@@ -42,7 +35,7 @@ export function MoveCaseButton({
             updateLabCase({
               organisationId,
               id,
-              body: { status: nextStatus },
+              body: { status: nextStatus, version },
             }).unwrap(),
           successMessage: t(`cases.moved.${nextStatus}`, {
             number: formatCaseNumber(number),

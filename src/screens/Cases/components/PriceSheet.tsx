@@ -20,12 +20,14 @@ export function PriceSheet({ labCase, title, onClose }: PriceSheetProps) {
   const { id: organisationId } = useOrganisation();
   const [updateLabCase] = useUpdateLabCaseMutation();
   const form = useApiForm({
+    record: labCase,
     defaultValues: { price: labCase.price ?? '' },
-    async onSubmit({ price }) {
+    async onSubmit({ price }, idempotency) {
       await updateLabCase({
         organisationId,
         id: labCase.id,
-        body: { price: price || null },
+        ...idempotency,
+        body: { price: price || null, version: form.loadedVersion },
       }).unwrap();
       showToast(t('common.saved'));
       onClose();

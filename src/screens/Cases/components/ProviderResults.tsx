@@ -12,7 +12,6 @@ import {
 } from '../../../services/api/generated';
 import { useAction } from '../../../shared/hooks/useAction';
 import { CaseFileGrid } from './CaseFileGrid';
-import { useCaseAccess } from './useCaseAccess';
 
 export function ProviderResults({ labCase }: { labCase: LabCaseDetail }) {
   const { t } = useTranslation();
@@ -21,7 +20,7 @@ export function ProviderResults({ labCase }: { labCase: LabCaseDetail }) {
   const runAction = useAction();
   const [addResult] = useAddLabCaseResultMutation();
   const [removeResult] = useRemoveLabCaseResultMutation();
-  const { canReturnResults } = useCaseAccess(labCase);
+  const canReturnResults = labCase.allowedActions.includes('returnResults');
   const { id, results } = labCase;
   if (!canReturnResults && results.length === 0) {
     return null;

@@ -33,11 +33,12 @@ export function EnrolSheet({ course, isFull, onClose }: EnrolSheetProps) {
   const [createEnrolment] = useCreateEnrolmentMutation();
 
   const form = useApiForm({
+    record: course,
     defaultValues: {},
     async onSubmit(_values, idempotency) {
       const { status } = await createEnrolment({
         ...idempotency,
-        body: { courseId: course.id },
+        body: { courseId: course.id, version: form.loadedVersion },
       }).unwrap();
       // The last seat can go while the sheet is open, so the response words the toast.
       showToast(

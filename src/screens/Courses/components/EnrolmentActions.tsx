@@ -1,9 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActionBar, Banner, Button } from '../../../components/common';
-import {
-  getActiveEnrolment,
-  getCourseState,
-} from '../../../components/Course/courseState';
+import { getCourseState } from '../../../components/Course/courseState';
 import {
   useCancelMyEnrolmentMutation,
   type CourseListing,
@@ -42,6 +39,7 @@ function ActiveEnrolment({
         cancelEnrolment({
           ...createIdempotencyHeader(),
           id: enrolment.id,
+          body: { version: enrolment.version },
         }).unwrap(),
       successMessage: t('academy.enrolmentCancelled'),
     });
@@ -73,16 +71,16 @@ export function EnrolmentActions({ course }: { course: CourseListing }) {
   const { t } = useTranslation();
   const enrolSheet = useDisclosure();
   const state = getCourseState(course, useNow());
-  const enrolment = getActiveEnrolment(course);
+  const { enrolment } = course;
   if (state === 'ended') {
     return null;
   }
 
   function renderAction() {
-    if (enrolment) {
+    if (enrolment?.allowedActions.includes('cancel')) {
       return <ActiveEnrolment title={course.title} enrolment={enrolment} />;
     }
-    if (state === 'running') {
+    if (!course.allowedActions.includes('enrol')) {
       return (
         <Banner tone="neutral" message={t('academy.errors.course_started')} />
       );

@@ -24,9 +24,10 @@ export function FollowUpActions({ kind, followUp }: FollowUpProps) {
   const runAction = useAction();
   const { id: clinicId, name: clinicName, timeZone } = useOrganisation();
   const canWrite = usePermission('records.write');
-  const { id, patientName, patientPhone, start, contactedAt } = followUp;
+  const { id, patientName, patientPhone, start, contactedAt, version } =
+    followUp;
   const [setFollowUpStatus] = useSetFollowUpStatusMutation();
-  const updateAppointment = useAppointmentUpdate({ id, clinicId });
+  const updateAppointment = useAppointmentUpdate({ id, clinicId, version });
   const message = t(`followUps.messages.${kind}`, {
     patientName,
     clinicName,
@@ -41,7 +42,7 @@ export function FollowUpActions({ kind, followUp }: FollowUpProps) {
         setFollowUpStatus({
           organisationId: clinicId,
           id,
-          body: { kind, status },
+          body: { kind, status, version },
         }).unwrap(),
       successMessage: t(`followUps.moved.${status}`),
     });

@@ -33,8 +33,11 @@ export function ClinicGroupBuy({ groupBuy, onRefresh }: ClinicGroupBuyProps) {
   const organisationId = useOrganisation().id;
   const joinSheet = useDisclosure();
   const [withdraw] = useWithdrawFromGroupBuyMutation();
-  const isActive = isGroupBuyActive(groupBuy, useNow());
   const { id, status, productName: name, ownQty, ownOrderId } = groupBuy;
+  // The deadline can pass while the screen is open.
+  const allowedActions = isGroupBuyActive(groupBuy, useNow())
+    ? groupBuy.allowedActions
+    : [];
 
   function handleWithdraw() {
     return runAction({
@@ -63,7 +66,7 @@ export function ClinicGroupBuy({ groupBuy, onRefresh }: ClinicGroupBuyProps) {
             {status !== 'failed' && (
               <JoinTotals groupBuy={groupBuy} qty={ownQty} />
             )}
-            {isActive && status === 'open' && (
+            {allowedActions.includes('changeQty') && (
               <Columns>
                 <Button
                   variant="outline"
@@ -87,7 +90,7 @@ export function ClinicGroupBuy({ groupBuy, onRefresh }: ClinicGroupBuyProps) {
           </Card>
         )}
       </ScrollContent>
-      {isActive && ownQty === null && (
+      {allowedActions.includes('join') && (
         <ActionBar>
           <Button label={t('groupBuys.join')} onPress={joinSheet.open} />
         </ActionBar>

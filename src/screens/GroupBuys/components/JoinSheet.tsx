@@ -7,7 +7,6 @@ import {
   InfoRow,
   IntegerField,
 } from '../../../components/common';
-import { buildAcceptanceProps } from '../../../components/Order/buildAcceptanceProps';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import { useToast } from '../../../contexts/ToastContext';
 import {
@@ -30,12 +29,13 @@ export function JoinSheet({ groupBuy, onClose }: JoinSheetProps) {
   const organisationId = useOrganisation().id;
   const [joinGroupBuy] = useJoinGroupBuyMutation();
   const { id, unitPrice, ownQty, joinedQty, minQty } = groupBuy;
-  const [expectedUnitPrice, setExpectedUnitPrice] = useState(unitPrice);
+  const [initialUnitPrice] = useState(unitPrice);
 
   const form = useApiForm({
+    record: groupBuy,
     defaultValues: { qty: ownQty?.toString() ?? '' },
     async onSubmit(values, idempotency) {
-      const body = { qty: Number(values.qty), expectedUnitPrice };
+      const body = { qty: Number(values.qty), version: form.loadedVersion };
       await joinGroupBuy({ organisationId, id, ...idempotency, body }).unwrap();
       showToast(ownQty ? t('common.saved') : t('groupBuys.joined'));
       onClose();
@@ -45,21 +45,21 @@ export function JoinSheet({ groupBuy, onClose }: JoinSheetProps) {
   const qty = /^\d{1,4}$/.test(qtyText) ? Number(qtyText) : 0;
   const isFinal = joinedQty - (ownQty ?? 0) + qty >= minQty;
   const price = formatMoney(unitPrice, groupBuy);
-  const oldPrice = formatMoney(expectedUnitPrice, groupBuy);
-  const actionProps =
-    unitPrice === expectedUnitPrice
-      ? {
-          form,
-          submitLabel: ownQty ? t('common.save') : t('groupBuys.confirmJoin'),
-        }
-      : buildAcceptanceProps(
-          form,
-          t('orders.cart.priceChanged', { oldPrice, price }),
-          () => setExpectedUnitPrice(unitPrice),
-        );
+  const oldPrice = formatMoney(initialUnitPrice, groupBuy);
 
   return (
-    <FormSheet title={groupBuy.productName} {...actionProps} onClose={onClose}>
+    <FormSheet
+      title={groupBuy.productName}
+      form={form}
+      submitLabel={ownQty ? t('common.save') : t('groupBuys.confirmJoin')}
+      onClose={onClose}
+    >
+      {unitPrice !== initialUnitPrice && (
+        <Banner
+          tone="warning"
+          message={t('orders.cart.priceChanged', { oldPrice, price })}
+        />
+      )}
       <IntegerField
         control={form.control}
         name="qty"

@@ -17,7 +17,7 @@ export function StoreGroupBuyActions({ groupBuy }: { groupBuy: GroupBuy }) {
   const confirmDeletion = useDeletion();
   const [closeGroupBuy] = useCloseGroupBuyMutation();
   const [deleteGroupBuy] = useDeleteGroupBuyMutation();
-  const { status, productName: name } = groupBuy;
+  const { productName: name, version, allowedActions } = groupBuy;
   const args = { organisationId: groupBuy.storeId, id: groupBuy.id };
 
   function handleDelete() {
@@ -29,7 +29,7 @@ export function StoreGroupBuyActions({ groupBuy }: { groupBuy: GroupBuy }) {
     });
   }
 
-  if (groupBuy.clinicCount === 0) {
+  if (allowedActions.includes('delete')) {
     return (
       <ActionBar>
         <Columns>
@@ -38,19 +38,22 @@ export function StoreGroupBuyActions({ groupBuy }: { groupBuy: GroupBuy }) {
             label={t('common.delete')}
             onPress={handleDelete}
           />
-          {status === 'open' && (
+          {allowedActions.includes('edit') && (
             <Button
               label={t('common.edit')}
-              onPress={() => navigation.navigate('GroupBuyForm', { groupBuy })}
+              onPress={() =>
+                navigation.navigate('GroupBuyForm', { groupBuyId: groupBuy.id })
+              }
             />
           )}
         </Columns>
       </ActionBar>
     );
   }
-  if (status === 'closed' || status === 'failed') {
+  if (!allowedActions.includes('close')) {
     return null;
   }
+  const status = groupBuy.status === 'reached' ? 'reached' : 'open';
   const label = t(`groupBuys.closing.${status}.action`);
   const closeAction = {
     confirmation: {
@@ -59,7 +62,7 @@ export function StoreGroupBuyActions({ groupBuy }: { groupBuy: GroupBuy }) {
       confirmLabel: label,
       isDestructive: status === 'open',
     },
-    run: () => closeGroupBuy(args).unwrap(),
+    run: () => closeGroupBuy({ ...args, body: { version } }).unwrap(),
     successMessage: t('groupBuys.closing.done'),
   };
 

@@ -32,14 +32,14 @@ function getTermValues(groupBuy: GroupBuy | undefined, timeZone: string) {
   };
 }
 
-export interface GroupBuyFormParams {
+export interface GroupBuyFormProps {
   /** The group buy to edit. Without it, the form creates one. */
   groupBuy?: GroupBuy;
   /** The product that a new group buy starts with. */
   product?: Product;
 }
 
-export function useGroupBuyForm({ groupBuy, product }: GroupBuyFormParams) {
+export function useGroupBuyForm({ groupBuy, product }: GroupBuyFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();
@@ -47,31 +47,37 @@ export function useGroupBuyForm({ groupBuy, product }: GroupBuyFormParams) {
   const [createGroupBuy] = useCreateGroupBuyMutation();
   const [updateGroupBuy] = useUpdateGroupBuyMutation();
 
-  return useApiForm({
+  function getTerms(values: ReturnType<typeof getTermValues>) {
+    return {
+      unitPrice: values.unitPrice,
+      minQty: Number(values.minQty),
+      deadline: getInstant(values.date, values.time, timeZone),
+    };
+  }
+
+  const form = useApiForm({
+    record: groupBuy,
     defaultValues: {
       product: product ?? null,
       ...getTermValues(groupBuy, timeZone),
     },
     fieldNames: { deadline: 'time' },
     async onSubmit(values, idempotency) {
-      const terms = {
-        unitPrice: values.unitPrice,
-        minQty: Number(values.minQty),
-        deadline: getInstant(values.date, values.time, timeZone),
-      };
       if (groupBuy) {
         await updateGroupBuy({
           organisationId,
           id: groupBuy.id,
-          body: terms,
+          ...idempotency,
+          body: form.getChanges(getTerms),
         }).unwrap();
         showToast(t('common.saved'));
       } else if (values.product) {
-        const body = { productId: values.product.id, ...terms };
+        const body = { productId: values.product.id, ...getTerms(values) };
         await createGroupBuy({ organisationId, ...idempotency, body }).unwrap();
         showToast(t('groupBuys.started'));
       }
       navigation.goBack();
     },
   });
+  return form;
 }

@@ -12,25 +12,23 @@ import { useLinks } from '../../../shared/hooks/useLinks';
 import { useNow } from '../../../shared/hooks/useNow';
 import { formatInstantDateTime } from '../../../utils/dates';
 
-export function VisitActions({
-  appointment: { id, clinic, start, status, patientConfirmed },
-}: {
-  appointment: MyAppointment;
-}) {
+export function VisitActions({ appointment }: { appointment: MyAppointment }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runAction = useAction();
   const openDirections = useDirections();
   const { callPhone } = useLinks();
-  const now = useNow();
   const [confirmAppointment] = useConfirmMyAppointmentMutation();
   const [cancelAppointment] = useCancelMyAppointmentMutation();
-  const isUpcoming = status === 'confirmed' && Date.parse(start) > now;
+  const { id, clinic, start, status, version } = appointment;
   const { phone } = clinic;
+  // The visit can start while the screen is open.
+  const allowedActions =
+    Date.parse(start) > useNow() ? appointment.allowedActions : [];
 
   function handleConfirm() {
     return runAction({
-      run: () => confirmAppointment({ id }).unwrap(),
+      run: () => confirmAppointment({ id, body: { version } }).unwrap(),
       successMessage: t('patientView.attendanceConfirmed'),
     });
   }
@@ -47,14 +45,14 @@ export function VisitActions({
         cancelLabel: t('patientView.keepVisit'),
         isDestructive: true,
       },
-      run: () => cancelAppointment({ id }).unwrap(),
+      run: () => cancelAppointment({ id, body: { version } }).unwrap(),
       successMessage: t('patientView.visitCancelled'),
     });
   }
 
   return (
     <>
-      {isUpcoming && !patientConfirmed && (
+      {allowedActions.includes('confirm') && (
         <Button
           icon="checkmark-circle-outline"
           label={t('patientView.confirmAttendance')}
@@ -86,7 +84,7 @@ export function VisitActions({
           />
         )}
       </Columns>
-      {isUpcoming && (
+      {allowedActions.includes('cancel') && (
         <Button
           variant="text"
           label={t('patientView.cancelVisit')}

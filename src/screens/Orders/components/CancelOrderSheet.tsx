@@ -23,12 +23,14 @@ export function CancelOrderSheet({ order, onClose }: CancelOrderSheetProps) {
   const { name } = organisation.type === 'store' ? order.clinic : order.store;
 
   const form = useApiForm({
+    record: order,
     defaultValues: { cancellationReason: '' },
-    async onSubmit(values) {
+    async onSubmit(values, idempotency) {
       await changeStatus({
         organisationId: organisation.id,
         id,
-        body: { status: 'cancelled', ...values },
+        ...idempotency,
+        body: { status: 'cancelled', ...values, version: form.loadedVersion },
       }).unwrap();
       showToast(t('orders.stepsDone.cancelled', { number }));
       onClose();

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '../../../components/common';
-import { NEXT_ORDER_STATUSES } from '../../../components/Order/orderState';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import {
   useChangeOrderStatusMutation,
   type Order,
 } from '../../../services/api/generated';
 import { useAction } from '../../../shared/hooks/useAction';
+import { findNextOrderStatus } from './orderSteps';
 
 interface NextStepButtonProps extends Pick<ButtonProps, 'variant'> {
   order: Order;
@@ -18,8 +18,8 @@ export function NextStepButton({ order, variant }: NextStepButtonProps) {
   const runAction = useAction();
   const [changeStatus] = useChangeOrderStatusMutation();
   const organisationId = useOrganisation().id;
-  const { id, number } = order;
-  const status = NEXT_ORDER_STATUSES[order.status];
+  const { id, number, version } = order;
+  const status = findNextOrderStatus(order);
   if (!status) {
     return null;
   }
@@ -30,7 +30,11 @@ export function NextStepButton({ order, variant }: NextStepButtonProps) {
       onPress={() =>
         runAction({
           run: () =>
-            changeStatus({ organisationId, id, body: { status } }).unwrap(),
+            changeStatus({
+              organisationId,
+              id,
+              body: { status, version },
+            }).unwrap(),
           successMessage: t(`orders.stepsDone.${status}`, { number }),
         })
       }

@@ -9,7 +9,7 @@ import {
   ListRow,
 } from '../../../components/common';
 import { getLineTotal } from '../../../components/Order/cart';
-import { isShortOfStock } from '../../../components/Order/orderState';
+import { isShortOfStock } from '../../../components/Order/stockShortage';
 import { RestockSheet } from '../../../components/Product/RestockSheet';
 import type { Order, OrderLine } from '../../../services/api/generated';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ActionBar,
@@ -16,6 +15,7 @@ import {
   usePermission,
 } from '../../../contexts/SessionContext';
 import type { Patient, PlanItem } from '../../../services/api/generated';
+import { useSelectedItem } from '../../../shared/hooks/useSelectedItem';
 import { BillingRow } from './BillingRow';
 import { PlanItemSheet } from './PlanItemSheet';
 import { usePlanBilling } from './usePlanBilling';
@@ -34,7 +34,10 @@ export function PlanEditor({ patient, items, onRefresh }: PlanEditorProps) {
     patient,
     items,
   );
-  const [editedItem, setEditedItem] = useState<Partial<PlanItem>>();
+  const [editedItem, setEditedItem] = useSelectedItem<Partial<PlanItem>>(
+    items,
+    'id',
+  );
 
   function renderItem(item: PlanItem) {
     const row = (

@@ -28,6 +28,19 @@ interface PlanItemSheetProps {
   onClose(): void;
 }
 
+function getFormValues(item: Partial<PlanItem>) {
+  return {
+    tooth: String(item.tooth ?? ''),
+    procedure: item.procedure ?? '',
+    price: item.price ?? '',
+    status: item.status ?? 'planned',
+  };
+}
+
+function getBody(values: ReturnType<typeof getFormValues>) {
+  return { ...values, tooth: values.tooth ? Number(values.tooth) : null };
+}
+
 export function PlanItemSheet({ patient, item, onClose }: PlanItemSheetProps) {
   const { t } = useTranslation();
   const showToast = useToast();
@@ -35,28 +48,25 @@ export function PlanItemSheet({ patient, item, onClose }: PlanItemSheetProps) {
   const [createItem] = useCreatePlanItemMutation();
   const [updateItem] = useUpdatePlanItemMutation();
   const [deleteItem] = useDeletePlanItemMutation();
-  const { id: itemId, invoiceId, doneAt } = item;
+  const { id: itemId, doneAt, allowedActions = [] } = item;
   const patientKey = { organisationId: organisation.id, id: patient.id };
-  const isRemovable = itemId !== undefined && !invoiceId;
-  const statuses: PlanItemStatus[] = isRemovable
+  const canPrice = !itemId || allowedActions.includes('reprice');
+  const statuses: PlanItemStatus[] = allowedActions.includes('cancel')
     ? ['planned', 'done', 'cancelled']
     : ['planned', 'done'];
 
   const form = useApiForm({
-    defaultValues: {
-      tooth: String(item.tooth ?? ''),
-      procedure: item.procedure ?? '',
-      price: item.price ?? '',
-      status: item.status ?? 'planned',
-    },
+    record: item,
+    defaultValues: getFormValues(item),
     async onSubmit(values, idempotency) {
-      const body = {
-        ...values,
-        tooth: values.tooth ? Number(values.tooth) : null,
-      };
       const request = itemId
-        ? updateItem({ ...patientKey, itemId, body })
-        : createItem({ ...patientKey, ...idempotency, body });
+        ? updateItem({
+            ...patientKey,
+            itemId,
+            ...idempotency,
+            body: form.getChanges(getBody),
+          })
+        : createItem({ ...patientKey, ...idempotency, body: getBody(values) });
       await request.unwrap();
       showToast(itemId ? t('common.saved') : t('plans.itemAdded'));
       onClose();
@@ -81,12 +91,12 @@ export function PlanItemSheet({ patient, item, onClose }: PlanItemSheetProps) {
         label={t('plans.procedure')}
         isRequired
         onPick={({ price }) => {
-          if (!invoiceId) {
+          if (canPrice) {
             form.setValue('price', price, { shouldValidate: true });
           }
         }}
       />
-      {invoiceId ? (
+      {!canPrice ? (
         <Banner
           tone="info"
           icon="receipt-outline"
@@ -117,7 +127,7 @@ export function PlanItemSheet({ patient, item, onClose }: PlanItemSheetProps) {
           label: t(`plans.statuses.${value}`),
         }))}
       />
-      {isRemovable && (
+      {itemId !== undefined && allowedActions.includes('delete') && (
         <DeleteRow
           title={t('plans.deleteItem')}
           message={t('plans.deleteItemMessage', { procedure: item.procedure })}

@@ -21,10 +21,7 @@ interface PriceListItemSheetProps {
   onClose(): void;
 }
 
-export function PriceListItemSheet({
-  item: { id, procedure = '', price = '' },
-  onClose,
-}: PriceListItemSheetProps) {
+export function PriceListItemSheet({ item, onClose }: PriceListItemSheetProps) {
   const { t } = useTranslation();
   const showToast = useToast();
   const organisation = useOrganisation();
@@ -33,11 +30,18 @@ export function PriceListItemSheet({
   const [updateItem] = useUpdatePriceListItemMutation();
   const [deleteItem] = useDeletePriceListItemMutation();
 
+  const { id, procedure = '', price = '' } = item;
   const form = useApiForm({
+    record: item,
     defaultValues: { procedure, price },
     async onSubmit(body, idempotency) {
       const request = id
-        ? updateItem({ organisationId, id, body })
+        ? updateItem({
+            organisationId,
+            id,
+            ...idempotency,
+            body: form.getChanges(),
+          })
         : createItem({ organisationId, ...idempotency, body });
       await request.unwrap();
       showToast(t('common.saved'));

@@ -22,7 +22,7 @@ export function ComparisonMenu({
   const editSheet = useDisclosure();
   const { id: organisationId } = useOrganisation();
   const [deleteComparison] = useDeletePriceComparisonMutation();
-  const { id, requests } = comparison;
+  const { id, requests, allowedActions } = comparison;
 
   function handleDelete() {
     const names = joinDetails(...requests.map(request => request.partnerName));
@@ -42,12 +42,12 @@ export function ComparisonMenu({
       <MenuButton
         title={t('priceRequests.request')}
         items={[
-          requests.every(request => request.status === 'open') && {
+          allowedActions.includes('edit') && {
             icon: 'create-outline',
             title: t('priceRequests.edit'),
             onPress: editSheet.open,
           },
-          requests.every(request => request.outcome !== 'accepted') && {
+          allowedActions.includes('delete') && {
             icon: 'trash-outline',
             title: t('priceRequests.delete'),
             isDestructive: true,

@@ -15,7 +15,7 @@ interface DescriptionSheetProps {
 }
 
 export function DescriptionSheet({
-  comparison: { id, description },
+  comparison,
   onClose,
 }: DescriptionSheetProps) {
   const { t } = useTranslation();
@@ -23,9 +23,15 @@ export function DescriptionSheet({
   const { id: organisationId } = useOrganisation();
   const [updateComparison] = useUpdatePriceComparisonMutation();
   const form = useApiForm({
-    defaultValues: { description },
-    async onSubmit(body) {
-      await updateComparison({ organisationId, id, body }).unwrap();
+    record: comparison,
+    defaultValues: { description: comparison.description },
+    async onSubmit(values, idempotency) {
+      await updateComparison({
+        organisationId,
+        id: comparison.id,
+        ...idempotency,
+        body: { ...values, version: form.loadedVersion },
+      }).unwrap();
       showToast(t('common.saved'));
       onClose();
     },

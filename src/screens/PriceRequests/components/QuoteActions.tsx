@@ -22,23 +22,18 @@ export function QuoteActions({ request, canWithdraw }: QuoteActionsProps) {
   const [acceptRequest] = useAcceptPriceRequestMutation();
   const [declineRequest] = useDeclinePriceRequestMutation();
   const [withdrawRequest] = useWithdrawPriceRequestMutation();
-  const { status, outcome, partnerName: name } = request;
+  const { outcome, version, allowedActions, partnerName: name } = request;
   const ids = { organisationId: request.fromClinicId, id: request.id };
   const isProvider = request.partnerType !== 'store';
 
   function openCaseForm() {
-    navigation.navigate('CaseForm', { quote: request });
+    navigation.navigate('CaseForm', { priceRequestId: request.id });
   }
 
   function handleAccept() {
-    const shownQuote = {
-      quotePrice: request.quotePrice ?? undefined,
-      leadDays: request.leadDays ?? undefined,
-      note: request.note,
-    };
     return runAction({
       async run() {
-        await acceptRequest({ ...ids, body: shownQuote }).unwrap();
+        await acceptRequest({ ...ids, body: { version } }).unwrap();
         if (isProvider) {
           openCaseForm();
         }
@@ -55,7 +50,7 @@ export function QuoteActions({ request, canWithdraw }: QuoteActionsProps) {
         confirmLabel: t('common.decline'),
         isDestructive: true,
       },
-      run: () => declineRequest(ids).unwrap(),
+      run: () => declineRequest({ ...ids, body: { version } }).unwrap(),
       successMessage: t('priceRequests.declined'),
     });
   }
@@ -75,14 +70,14 @@ export function QuoteActions({ request, canWithdraw }: QuoteActionsProps) {
 
   return (
     <>
-      {status === 'open' && canWithdraw && (
+      {allowedActions.includes('withdraw') && canWithdraw && (
         <Button
           variant="outline"
           label={t('priceRequests.withdraw')}
           onPress={handleWithdraw}
         />
       )}
-      {status === 'quoted' && (
+      {allowedActions.includes('accept') && (
         <>
           <Button label={t('common.accept')} onPress={handleAccept} />
           <Button
@@ -101,7 +96,7 @@ export function QuoteActions({ request, canWithdraw }: QuoteActionsProps) {
           }
         />
       )}
-      {outcome === 'accepted' && isProvider && (
+      {allowedActions.includes('sendCase') && (
         <Button
           variant="outline"
           label={t('cases.send')}

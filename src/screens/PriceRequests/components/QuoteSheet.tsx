@@ -25,16 +25,22 @@ export function QuoteSheet({ request, onClose }: QuoteSheetProps) {
   const showToast = useToast();
   const [quotePriceRequest] = useQuotePriceRequestMutation();
   const form = useApiForm({
+    record: request,
     defaultValues: {
       quotePrice: request.quotePrice ?? '',
       leadDays: request.leadDays?.toString() ?? '',
       note: request.note,
     },
-    async onSubmit(values) {
+    async onSubmit(values, idempotency) {
       await quotePriceRequest({
         organisationId: request.toOrgId,
         id: request.id,
-        body: { ...values, leadDays: Number(values.leadDays) },
+        ...idempotency,
+        body: {
+          ...values,
+          leadDays: Number(values.leadDays),
+          version: form.loadedVersion,
+        },
       }).unwrap();
       showToast(t('priceRequests.quoteSent'));
       onClose();

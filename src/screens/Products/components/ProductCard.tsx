@@ -42,7 +42,9 @@ export function ProductCard({ product, onRestock }: ProductCardProps) {
     <Card style={styles.card}>
       <Touchable
         style={styles.product}
-        onPress={() => navigation.navigate('ProductForm', { product })}
+        onPress={() =>
+          navigation.navigate('ProductForm', { productId: product.id })
+        }
       >
         <ProductPhoto fileId={product.photoFileId} size={64} />
         <View style={layout.fill}>

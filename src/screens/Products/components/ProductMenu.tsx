@@ -35,7 +35,7 @@ export function ProductMenu({ product, onDeleted }: ProductMenuProps) {
         {
           icon: 'people-outline',
           title: t('groupBuys.new'),
-          onPress: () => navigation.navigate('GroupBuyForm', { product }),
+          onPress: () => navigation.navigate('GroupBuyForm', { productId: id }),
         },
         {
           icon: 'trash-outline',

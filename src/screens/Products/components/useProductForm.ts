@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PhotoValue } from '../../../components/File/PhotoField';
 import { getProductPhotoPath } from '../../../components/Product/ProductPhoto';
@@ -10,7 +9,6 @@ import {
   useUpdateProductMutation,
   type Product,
 } from '../../../services/api/generated';
-import { isApiError } from '../../../services/axios/apiError';
 import { useApiForm } from '../../../shared/hooks/useApiForm';
 
 interface ProductFormValues {
@@ -60,30 +58,20 @@ export function useProductForm(product: Product | undefined) {
   const organisationId = useOrganisation().id;
   const [createProduct] = useCreateProductMutation();
   const [updateProduct] = useUpdateProductMutation();
-  const [expectedStock, setExpectedStock] = useState(product?.stock);
-
-  /** Sends the stock only when the user edited it, so that an order confirmed meanwhile still counts. */
-  async function saveChanges(original: Product, values: ProductFormValues) {
-    const { stock, ...details } = buildBody(values);
-    const isStockEdited = stock !== original.stock || stock !== expectedStock;
-    const body = isStockEdited ? { ...details, stock, expectedStock } : details;
-    try {
-      await updateProduct({ organisationId, id: original.id, body }).unwrap();
-    } catch (error) {
-      // The error message shows the current stock, so the next save may replace it.
-      if (isApiError(error) && error.code === 'stock_changed') {
-        setExpectedStock(Number(error.params?.stock));
-      }
-      throw error;
-    }
-  }
-
-  return useApiForm({
+  const form = useApiForm({
+    record: product,
     defaultValues: product ? getFormValues(product) : NEW_PRODUCT_VALUES,
     fieldNames: { photoFileId: 'photo' },
     async onSubmit(values, idempotency) {
       if (product) {
-        await saveChanges(product, values);
+        // The server checks expectedStock only when the user has edited the stock.
+        const expectedStock = Number(form.loadedValues.stock);
+        await updateProduct({
+          organisationId,
+          id: product.id,
+          ...idempotency,
+          body: { ...form.getChanges(buildBody), expectedStock },
+        }).unwrap();
       } else {
         const body = buildBody(values);
         await createProduct({ organisationId, ...idempotency, body }).unwrap();
@@ -92,4 +80,5 @@ export function useProductForm(product: Product | undefined) {
       navigation.goBack();
     },
   });
+  return form;
 }

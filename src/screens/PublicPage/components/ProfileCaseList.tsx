@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -13,6 +12,7 @@ import { ApiImage } from '../../../components/File/ApiImage';
 import { useDevice } from '../../../contexts/DeviceContext';
 import type { ProfileCase } from '../../../services/api/generated';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
+import { useSelectedItem } from '../../../shared/hooks/useSelectedItem';
 import { radii } from '../../../styles';
 import { formatInstantDate } from '../../../utils/dates';
 import { getOwnPhoto } from './ownPhoto';
@@ -36,7 +36,7 @@ function CasePhoto({ label, fileId }: { label: string; fileId: string }) {
 export function ProfileCaseList({ cases }: { cases: ProfileCase[] }) {
   const { t } = useTranslation();
   const { timeZone } = useDevice().region;
-  const [editedCase, setEditedCase] = useState<ProfileCase>();
+  const [editedCase, setEditedCase] = useSelectedItem(cases, 'id');
   const newCaseSheet = useDisclosure();
   return (
     <>

@@ -31,6 +31,13 @@ interface ProfileCaseValues {
   consentConfirmed: boolean;
 }
 
+function getBody({ before, after, ...values }: ProfileCaseValues) {
+  if (!before || !after) {
+    throw new Error('the required fields before and after must be set');
+  }
+  return { ...values, beforeFileId: before.id, afterFileId: after.id };
+}
+
 interface ProfileCaseSheetProps {
   /** Omitted for a new case. */
   profileCase?: ProfileCase;
@@ -48,6 +55,7 @@ export function ProfileCaseSheet({
   const [deleteCase] = useDeleteProfileCaseMutation();
 
   const form = useApiForm<ProfileCaseValues>({
+    record: profileCase,
     defaultValues: {
       caption: profileCase?.caption ?? '',
       before: profileCase ? getOwnPhoto(profileCase.beforeFileId) : null,
@@ -55,18 +63,14 @@ export function ProfileCaseSheet({
       consentConfirmed: false,
     },
     fieldNames: { beforeFileId: 'before', afterFileId: 'after' },
-    async onSubmit({ before, after, ...values }, idempotency) {
-      if (!before || !after) {
-        throw new Error('the required fields before and after must be set');
-      }
-      const body = {
-        ...values,
-        beforeFileId: before.id,
-        afterFileId: after.id,
-      };
+    async onSubmit(values, idempotency) {
       const request = profileCase
-        ? updateCase({ id: profileCase.id, body })
-        : createCase({ ...idempotency, body });
+        ? updateCase({
+            id: profileCase.id,
+            ...idempotency,
+            body: form.getChanges(getBody),
+          })
+        : createCase({ ...idempotency, body: getBody(values) });
       await request.unwrap();
       showToast(t('common.saved'));
       onClose();

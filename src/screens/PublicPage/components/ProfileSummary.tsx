@@ -75,7 +75,7 @@ export function ProfileSummary({ profile }: { profile: DentistProfile }) {
         <Button
           icon="create-outline"
           label={t('common.edit')}
-          onPress={() => navigation.navigate('DentistProfileForm', { profile })}
+          onPress={() => navigation.navigate('DentistProfileForm')}
         />
         <Button
           variant="outline"

@@ -18,10 +18,10 @@ export function PublishCard({ profile }: { profile: DentistProfile }) {
   const runAction = useAction();
   const { shareText } = useLinks();
   const [saveProfile, { isLoading }] = useSaveDentistProfileMutation();
-  const { slug, bio, skills, photoFileId, url } = profile;
+  const { slug, bio, skills, photoFileId, url, version } = profile;
 
   function setPublished(published: boolean) {
-    const body = { slug, bio, skills, photoFileId, published };
+    const body = { slug, bio, skills, photoFileId, published, version };
     return runAction({
       run: () => saveProfile({ body }).unwrap(),
       successMessage: published

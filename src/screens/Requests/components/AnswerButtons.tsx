@@ -37,7 +37,7 @@ export function AnswerButtons({
   const showToast = useToast();
   const acceptRequest = useRequestAcceptance(request, timeZone);
   const [declineRequest] = useDeclineBookingRequestMutation();
-  const { id, clinicId, proposedSlot } = request;
+  const { id, clinicId, proposedSlot, version } = request;
 
   async function acceptSlot({
     dentistUserId,
@@ -45,7 +45,13 @@ export function AnswerButtons({
     durationMin,
   }: AvailableSlot) {
     try {
-      await acceptRequest({ dentistUserId, start, durationMin, patientId });
+      await acceptRequest({
+        dentistUserId,
+        start,
+        durationMin,
+        patientId,
+        version,
+      });
       onAnswered?.();
     } catch (error) {
       if (!isSlotUnavailable(error)) {
@@ -59,7 +65,7 @@ export function AnswerButtons({
   function handleDecline() {
     return runAction({
       run: () =>
-        declineRequest({ organisationId: clinicId, id })
+        declineRequest({ organisationId: clinicId, id, body: { version } })
           .unwrap()
           .then(onAnswered),
       successMessage: t('requests.declined'),

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { COMMON_DURATIONS } from '../../../components/Appointment/appointmentForm';
 import { DentistField } from '../../../components/Appointment/DentistField';
 import { SlotPicker } from '../../../components/Appointment/SlotPicker';
+import { formatPreferredTime } from '../../../components/BookingRequest/preference';
 import {
   ChipField,
   DateTimeField,
   FieldFrame,
   FormSheet,
+  InfoRow,
   QueryView,
   useField,
 } from '../../../components/common';
@@ -22,6 +24,7 @@ import {
   getLocalDate,
   getToday,
 } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/text';
 import { useRequestAcceptance } from './useRequestAcceptance';
 
 type SlotValues = Record<
@@ -89,6 +92,7 @@ export function ChangeTimeSheet({
   const slot = request.proposedSlot;
 
   const form = useApiForm<SlotValues>({
+    record: request,
     defaultValues: {
       dentistUserId: slot?.dentistUserId ?? '',
       date: slot ? getLocalDate(slot.start, timeZone) : request.preferredDate,
@@ -97,7 +101,13 @@ export function ChangeTimeSheet({
     },
     async onSubmit({ dentistUserId, start, durationMin }, idempotency) {
       await acceptRequest(
-        { dentistUserId, start, durationMin: Number(durationMin), patientId },
+        {
+          dentistUserId,
+          start,
+          durationMin: Number(durationMin),
+          patientId,
+          version: form.loadedVersion,
+        },
         idempotency,
       );
       onClose();
@@ -113,6 +123,14 @@ export function ChangeTimeSheet({
       submitLabel={t('requests.acceptTime')}
       onClose={onClose}
     >
+      <InfoRow
+        icon="calendar-outline"
+        label={t('requests.askedFor')}
+        value={joinDetails(
+          formatPreferredTime(request, timeZone),
+          request.reason,
+        )}
+      />
       <DentistField control={control} name="dentistUserId" />
       <DateTimeField
         control={control}

@@ -24,7 +24,7 @@ function RequestAnswer({
   if (!request) {
     return null;
   }
-  if (request.status !== 'requested') {
+  if (!request.allowedActions.includes('accept')) {
     return (
       <AppText color="textSecondary">{t('requests.alreadyClosed')}</AppText>
     );

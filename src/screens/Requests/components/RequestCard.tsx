@@ -1,10 +1,7 @@
 import { useState } from 'react';
 import { Card } from '../../../components/common';
 import type { PatientReference } from '../../../components/Patient/PatientField';
-import {
-  useOrganisation,
-  usePermission,
-} from '../../../contexts/SessionContext';
+import { useOrganisation } from '../../../contexts/SessionContext';
 import type { BookingRequest } from '../../../services/api/generated';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { AnswerButtons } from './AnswerButtons';
@@ -22,7 +19,7 @@ function getDefaultPatient({
 
 export function RequestCard({ request }: { request: BookingRequest }) {
   const { timeZone } = useOrganisation();
-  const canAnswer = usePermission('records.write');
+  const canAnswer = request.allowedActions.includes('accept');
   const timeSheet = useDisclosure();
   const [chosenPatient, setChosenPatient] = useState(
     getDefaultPatient(request),

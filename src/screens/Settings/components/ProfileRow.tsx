@@ -17,13 +17,17 @@ import { joinDetails } from '../../../utils/text';
 function ProfileSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const { displayName, country } = useAccount();
+  const account = useAccount();
   const [countryOptions] = useState(listCountryOptions);
   const [updateAccount] = useUpdateAccountMutation();
   const form = useApiForm({
-    defaultValues: { displayName, country },
-    async onSubmit(body) {
-      await updateAccount({ body }).unwrap();
+    record: account,
+    defaultValues: {
+      displayName: account.displayName,
+      country: account.country,
+    },
+    async onSubmit(_values, idempotency) {
+      await updateAccount({ ...idempotency, body: form.getChanges() }).unwrap();
       showToast(t('common.saved'));
       onClose();
     },

@@ -32,9 +32,15 @@ export function MemberSheet({ member, onClose }: MemberSheetProps) {
   const { userId, displayName: name } = member;
 
   const form = useApiForm({
+    record: member,
     defaultValues: { role: member.role, treatsPatients: member.treatsPatients },
-    async onSubmit(body) {
-      await updateMember({ organisationId, userId, body }).unwrap();
+    async onSubmit(_values, idempotency) {
+      await updateMember({
+        organisationId,
+        userId,
+        ...idempotency,
+        body: form.getChanges(),
+      }).unwrap();
       showToast(t('common.saved'));
       onClose();
     },

@@ -28,7 +28,7 @@ import { SettingsCard } from './SettingsCard';
 
 export function PreviewStep({ listImport }: { listImport: ListImport }) {
   const { t } = useTranslation();
-  const { id, kind, status, preview } = listImport;
+  const { id, kind, status, preview, version, allowedActions } = listImport;
   const { layout } = preview;
   const args = { organisationId: useOrganisation().id, id };
   const dispatch = useAppDispatch();
@@ -55,7 +55,7 @@ export function PreviewStep({ listImport }: { listImport: ListImport }) {
   function changeOptions(importOptions: ImportOptions) {
     return runAction({
       run: () =>
-        updateImport({ ...args, importOptions })
+        updateImport({ ...args, importOptions: { ...importOptions, version } })
           .unwrap()
           .then(showChanges),
     });
@@ -119,10 +119,17 @@ export function PreviewStep({ listImport }: { listImport: ListImport }) {
         )}
         <Button
           label={getStartLabel()}
-          isDisabled={isReading || rowCount === 0}
+          isDisabled={
+            isReading || rowCount === 0 || !allowedActions.includes('start')
+          }
           onPress={() =>
             runAction({
-              run: () => startImport(args).unwrap().then(showChanges),
+              run: () =>
+                startImport({ ...args, body: { version } })
+                  .unwrap()
+                  .then(started =>
+                    showChanges({ ...started, allowedActions: [] }),
+                  ),
             })
           }
         />

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
@@ -10,6 +9,8 @@ import {
 } from '../../../components/common';
 import { usePermission } from '../../../contexts/SessionContext';
 import type { DaysOff, WorkingHours } from '../../../services/api/generated';
+import { useDisclosure } from '../../../shared/hooks/useDisclosure';
+import { useSelectedItem } from '../../../shared/hooks/useSelectedItem';
 import { joinDetails } from '../../../utils/text';
 import { DaysOffSheet } from './DaysOffSheet';
 import { formatDays } from './formatDays';
@@ -17,7 +18,16 @@ import { formatDays } from './formatDays';
 export function DaysOffSection({ hours }: { hours: WorkingHours }) {
   const { t } = useTranslation();
   const canEdit = usePermission('operations.manage');
-  const [sheet, setSheet] = useState<{ daysOff?: DaysOff }>();
+  const [editedDaysOff, setEditedDaysOff] = useSelectedItem(
+    hours.daysOff,
+    'id',
+  );
+  const sheet = useDisclosure();
+
+  function openSheet(daysOff?: DaysOff) {
+    setEditedDaysOff(daysOff);
+    sheet.open();
+  }
 
   function renderDaysOff(daysOff: DaysOff) {
     const { id, dentistName, note, appointmentCount } = daysOff;
@@ -38,7 +48,7 @@ export function DaysOffSection({ hours }: { hours: WorkingHours }) {
           )
         }
         hasChevron={canEdit}
-        onPress={canEdit ? () => setSheet({ daysOff }) : undefined}
+        onPress={canEdit ? () => openSheet(daysOff) : undefined}
       />
     );
   }
@@ -56,14 +66,14 @@ export function DaysOffSection({ hours }: { hours: WorkingHours }) {
           variant="outline"
           icon="add"
           label={t('workingHours.addDaysOff')}
-          onPress={() => setSheet({})}
+          onPress={() => openSheet()}
         />
       )}
-      {sheet && (
+      {sheet.isOpen && (
         <DaysOffSheet
-          daysOff={sheet.daysOff}
+          daysOff={editedDaysOff}
           dentists={hours.dentists}
-          onClose={() => setSheet(undefined)}
+          onClose={sheet.close}
         />
       )}
     </>

@@ -45,6 +45,7 @@ export function DaysOffSheet({
   const today = getToday(timeZone);
 
   const form = useApiForm({
+    record: daysOff,
     defaultValues: {
       dentistUserId: daysOff?.dentistUserId ?? '',
       startDate: daysOff?.startDate ?? '',
@@ -58,7 +59,12 @@ export function DaysOffSheet({
         endDate: values.endDate || values.startDate,
       };
       const request = daysOff
-        ? updateDaysOff({ organisationId, id: daysOff.id, body })
+        ? updateDaysOff({
+            organisationId,
+            id: daysOff.id,
+            ...idempotency,
+            body: { ...body, version: form.loadedVersion },
+          })
         : createDaysOff({ organisationId, ...idempotency, body });
       const { appointmentCount: count } = await request.unwrap();
       if (count > 0) {

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Avatar,
@@ -6,15 +5,16 @@ import {
   ListRow,
   SectionTitle,
 } from '../../../components/common';
-import type {
-  DentistHours,
-  WorkingHours,
-} from '../../../services/api/generated';
+import type { WorkingHours } from '../../../services/api/generated';
+import { useSelectedItem } from '../../../shared/hooks/useSelectedItem';
 import { DentistHoursSheet } from './DentistHoursSheet';
 
 export function DentistHoursSection({ hours }: { hours: WorkingHours }) {
   const { t } = useTranslation();
-  const [selectedDentist, setSelectedDentist] = useState<DentistHours>();
+  const [selectedDentist, setSelectedDentist] = useSelectedItem(
+    hours.dentists,
+    'userId',
+  );
   return (
     <>
       <SectionTitle title={t('workingHours.dentists')} />

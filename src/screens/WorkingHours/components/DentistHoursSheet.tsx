@@ -34,7 +34,7 @@ export function DentistHoursSheet({
 
   function openForm() {
     onClose();
-    navigation.navigate('WeeklyHoursForm', { shifts, dentist });
+    navigation.navigate('WeeklyHoursForm', { dentistUserId: dentist.userId });
   }
 
   function deleteOwnHours() {

@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Row, SwitchRow } from '../../../components/common';
@@ -28,7 +29,7 @@ function proposeShift(weekday: number, previous: Shift | undefined): Shift {
     : { weekday, start: '09:00', end: '17:00' };
 }
 
-interface WeekdayCardProps {
+interface WeekdayCardProps extends PropsWithChildren {
   weekday: number;
   shifts: Shift[];
   onChange(shifts: Shift[]): void;
@@ -40,6 +41,7 @@ export function WeekdayCard({
   shifts,
   onChange,
   onCopy,
+  children,
 }: WeekdayCardProps) {
   const { t } = useTranslation();
   const isOpen = shifts.length > 0;
@@ -72,6 +74,7 @@ export function WeekdayCard({
           }
         />
       ))}
+      {children}
       {isOpen && (
         <Row style={styles.actions}>
           <Button
