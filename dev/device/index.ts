@@ -24,6 +24,7 @@ export const previewDevice: DeviceServices = {
   },
   storage,
   tokenStorage: createSecretStorage('token'),
+  endedSessionStorage: createSecretStorage('endedSessions'),
   cacheKeyStorage: createSecretStorage('cacheKey'),
   biometrics,
   network,

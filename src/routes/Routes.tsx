@@ -7,7 +7,6 @@ import {
 import { refreshServerData } from '../services/api/cacheTags';
 import { useGetAccountQuery } from '../services/api/generated';
 import { useConnectionMonitor } from '../services/offline/useConnectionMonitor';
-import { usePrefetch } from '../services/offline/usePrefetch';
 import { useForegroundListener } from '../shared/hooks/useForegroundListener';
 import { useMidnightListener } from '../shared/hooks/useMidnightListener';
 import { useAppDispatch, useAppSelector } from '../shared/redux/hooks';
@@ -47,7 +46,6 @@ export function Routes() {
     membership?.orgId,
     membership?.role,
   ].join();
-  usePrefetch(workspaceKey);
 
   return (
     <AccountContext value={account}>

@@ -27,10 +27,10 @@ export function formatPhoneNumber(phone: string): string {
 }
 
 /**
- * Lists the ways to type an E.164 number: with 00, and with a 0 in place of a
- * calling code of one, two or three digits. Parsing each number would slow a search.
+ * Lists the digit strings that find an E.164 number: with the prefix 00, and with a 0
+ * in place of a calling code of one, two or three digits. Parsing each number would be slow.
  */
-export function listPhoneSpellings(phone: string): string[] {
+export function listPhoneSearchKeys(phone: string): string[] {
   const digits = phone.slice(1);
   return [
     `00${digits}`,

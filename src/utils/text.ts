@@ -1,5 +1,5 @@
-import { normalizeDigits } from './digits';
 import { getLayoutDirection } from './language/i18n';
+import { buildSearchKey, listWordKeys } from './searchKey';
 
 const ARABIC_LETTER = /[\u0600-\u06ff]/;
 const TITLE_PREFIX = /^(dr|prof|أ|د|أ\.د|(ال)?دكتورة?)[./]?$/i;
@@ -76,19 +76,8 @@ export function shortenName(name: string, allNames: string[]): string {
   return name;
 }
 
-function normalizeSearchText(text: string): string {
-  return normalizeDigits(text)
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f]|[\u064b-\u065f]|[\u0640+().,'’-]/g, '')
-    .replace(/[ىی]/g, 'ي')
-    .replace(/ة/g, 'ه');
-}
-
-/** Returns whether every word of `query` occurs in `text`, whatever the case, accents or letter variants. */
+/** Returns whether every word of `query` occurs in `text`, whatever the case, accents, spaces or letter variants. */
 export function matchesSearch(text: string, query: string): boolean {
-  const searchText = normalizeSearchText(text);
-  return normalizeSearchText(query)
-    .split(/\s+/)
-    .every(word => searchText.includes(word));
+  const textKey = buildSearchKey(text);
+  return listWordKeys(query).every(wordKey => textKey.includes(wordKey));
 }

@@ -19,6 +19,7 @@ export class StubApiServer {
   responses = { ...defaultResponses };
   failures = {};
   requests = [];
+  isReachable = true;
   httpServer = createServer((request, response) =>
     this.handleRequest(request, response).catch(() => response.destroy()),
   );
@@ -31,6 +32,11 @@ export class StubApiServer {
   stop() {
     this.httpServer.closeAllConnections();
     this.httpServer.close();
+  }
+
+  /** While it is unreachable, every request fails and none is recorded. */
+  setReachable(isReachable) {
+    this.isReachable = isReachable;
   }
 
   /** `response` is a body, or a function from the request to a body or its promise. */
@@ -52,6 +58,10 @@ export class StubApiServer {
   }
 
   async handleRequest(request, response) {
+    if (!this.isReachable) {
+      response.destroy();
+      return;
+    }
     const { pathname: path, searchParams } = new URL(request.url, this.url);
     const { operationId, successStatus } = operations.find(
       ({ method, pathPattern }) =>

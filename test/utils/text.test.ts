@@ -1,4 +1,4 @@
-import { shortenName } from '../../src/utils/text';
+import { matchesSearch, shortenName } from '../../src/utils/text';
 
 describe('shortenName', () => {
   it.each([
@@ -25,5 +25,20 @@ describe('shortenName', () => {
     const names = ['Ahmed Adel', 'Ahmed Adel Fahmy'];
 
     expect(names.map(name => shortenName(name, names))).toEqual(names);
+  });
+});
+
+describe('matchesSearch', () => {
+  it.each([
+    ['Root canal', 'rootcanal'],
+    ['Root canal', 'canal ro'],
+    ['عبد الله', 'عبدالله'],
+    ['Søren', 'soren'],
+  ])('finds "%s" by "%s"', (text, query) => {
+    expect(matchesSearch(text, query)).toBe(true);
+  });
+
+  it('needs every word of the query', () => {
+    expect(matchesSearch('Root canal', 'root crown')).toBe(false);
   });
 });

@@ -1,8 +1,7 @@
 import {
-  selectHasNetwork,
+  connectionFailed,
+  connectionRestored,
   selectIsOffline,
-  serverLost,
-  serverReached,
   type ResponseMeta,
 } from '../../shared/redux/connectionSlice';
 import { entriesRemoved } from '../../shared/redux/offlineCacheSlice';
@@ -27,10 +26,7 @@ const LONG_TIMEOUTS_MS: Record<string, number> = {
 };
 
 function sendToServer({ body, ...request }: ApiRequest): AppThunk<ApiResult> {
-  return async (dispatch, getState, { httpClient }) => {
-    if (!selectHasNetwork(getState())) {
-      return { error: { status: null, code: 'unreachable' } };
-    }
+  return async (dispatch, _getState, { httpClient }) => {
     try {
       const { data } = await httpClient.request<unknown>({
         ...request,
@@ -41,7 +37,7 @@ function sendToServer({ body, ...request }: ApiRequest): AppThunk<ApiResult> {
     } catch (cause) {
       const error = convertToApiError(cause);
       if (isServerUnavailable(error) && !request.signal.aborted) {
-        dispatch(serverLost());
+        dispatch(connectionFailed());
       }
       return { error };
     }
@@ -91,7 +87,7 @@ function sendWrite(request: ApiRequest): AppThunk<ApiResult> {
     const result = await dispatch(sendToServer(request));
     // The refetch after a write must not be answered by the cache, which lacks that write.
     if (!result.error && selectIsOffline(getState())) {
-      dispatch(serverReached());
+      dispatch(connectionRestored());
     }
     return result;
   };

@@ -19,7 +19,7 @@ export function createHttpClient(
   }
 
   httpClient.interceptors.request.use(async config => {
-    config.headers.Authorization = await getAuthorization();
+    config.headers.Authorization ??= await getAuthorization();
     return config;
   });
 

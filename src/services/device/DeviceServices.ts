@@ -30,6 +30,8 @@ export interface DeviceServices
   region: DeviceRegion;
   storage: KeyValueStorage;
   tokenStorage: SecretStorage;
+  /** The tokens of sign-outs that have not reached the server. */
+  endedSessionStorage: SecretStorage;
   cacheKeyStorage: SecretStorage;
   biometrics: Biometrics;
   network: Network;

@@ -5,6 +5,7 @@ import { selectIsOffline } from '../../shared/redux/connectionSlice';
 import { useAppDispatch, useAppSelector } from '../../shared/redux/hooks';
 import { selectAccount } from '../../shared/redux/sessionSlice';
 import type { NotificationBatch } from '../api/generated';
+import { useOfflineSync } from '../offline/useOfflineSync';
 import { clearDeliveryState } from './backgroundDelivery';
 import { PushGateway } from './PushGateway';
 
@@ -22,7 +23,11 @@ export function usePushMessages(
         new PushGateway(httpClient, device),
     ),
   );
-  const handleMessage = useEffectEvent(onMessage);
+  const syncOfflineData = useOfflineSync(userId);
+  const handleMessage = useEffectEvent((batch: NotificationBatch) => {
+    syncOfflineData(batch);
+    onMessage(batch);
+  });
   // The system can drop the socket of a suspended app without an error, so each return starts a new poll.
   const [foregroundCount, setForegroundCount] = useState(0);
   useForegroundListener(() => setForegroundCount(foregroundCount + 1));

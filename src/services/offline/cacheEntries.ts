@@ -18,16 +18,22 @@ export function writeCacheEntry(
   userId: string | undefined,
 ): AppThunk {
   return async (dispatch, getState, { cacheCipher, device }) => {
+    const isSignedIn = () =>
+      userId !== undefined && getState().session.account?.id === userId;
+    if (!isSignedIn()) {
+      return;
+    }
     const ciphertext = await cacheCipher.encryptValue(value);
-    if (userId !== undefined && getState().session.account?.id === userId) {
-      const entry = {
-        key,
-        savedAt: Date.now(),
-        ciphertextLength: ciphertext.length,
-      };
-      // The entry comes first, because a row without one is deleted.
+    const entry = {
+      key,
+      savedAt: Date.now(),
+      ciphertextLength: ciphertext.length,
+    };
+    await device.storage.setItem(getRowKey(entry), ciphertext);
+    if (isSignedIn()) {
       dispatch(entryStored(entry));
-      await device.storage.setItem(getRowKey(entry), ciphertext);
+    } else {
+      await device.storage.removeItem(getRowKey(entry));
     }
   };
 }

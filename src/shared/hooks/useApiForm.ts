@@ -16,6 +16,8 @@ import {
   type ApiError,
 } from '../../services/axios/apiError';
 import { getFieldErrorMessage } from '../../services/axios/errorMessages';
+import { selectIsOffline } from '../redux/connectionSlice';
+import { useAppSelector } from '../redux/hooks';
 import { getChangedFields, mergeFormValues } from './formChanges';
 
 // Orders change a product's stock without advancing its version, so the stock has its own code.
@@ -72,6 +74,7 @@ export function useApiForm<Values extends FieldValues>({
   const form = useForm<Values>({
     defaultValues: defaultValues as DefaultValues<Values>,
   });
+  const isOffline = useAppSelector(selectIsOffline);
   const idempotency = useRef<IdempotencyHeader>(undefined);
   const [submitError, setSubmitError] = useState<ApiError>();
   const latest = { version: record?.version ?? 0, values: defaultValues };
@@ -152,9 +155,19 @@ export function useApiForm<Values extends FieldValues>({
     }
   }
 
+  /** Offline, no correction would let the form save, and a field may have no options to choose from. */
+  function handleInvalidValues() {
+    if (isOffline) {
+      setSubmitError({ status: null, code: 'unreachable' });
+      form.clearErrors();
+    } else if (submitError?.code === 'unreachable') {
+      setSubmitError(undefined);
+    }
+  }
+
   return {
     ...form,
-    submit: () => form.handleSubmit(saveValues)(),
+    submit: () => form.handleSubmit(saveValues, handleInvalidValues)(),
     submitError,
     clearSubmitError: () => setSubmitError(undefined),
     loadedVersion: loaded.version,

@@ -4,9 +4,13 @@ import {
   isRejectedWithValue,
   type Middleware,
 } from '@reduxjs/toolkit';
+import { refreshServerData } from '../../services/api/cacheTags';
 import { api, type Account } from '../../services/api/generated';
 import { isApiError } from '../../services/axios/apiError';
-import { cacheCleared, entriesRemoved } from './offlineCacheSlice';
+import { listPatientRemovals } from '../../services/offline/cachedResponses';
+import { connectionRestored } from './connectionSlice';
+import { entriesRemoved } from './offlineCacheSlice';
+import { copyRemoved } from './offlineCopiesSlice';
 
 interface AccountState {
   session: { account: Account | null };
@@ -46,6 +50,7 @@ listeners.startListening({
       ) {
         dispatch(entriesRemoved({ keyPrefix: `/organisations/${orgId}` }));
         dispatch(entriesRemoved({ keyPrefix: '/me/bookings' }));
+        dispatch(copyRemoved({ clinicId: orgId }));
       }
     }
   },
@@ -61,11 +66,22 @@ listeners.startListening({
   },
 });
 
-// A deleted patient's name is also in the cached patient list and schedule.
+// The synchronisation that follows removes the patient from the clinic's copy.
 listeners.startListening({
   matcher: api.endpoints.deletePatient.matchFulfilled,
+  effect({ meta }, { dispatch }) {
+    const { organisationId, id } = meta.arg.originalArgs;
+    listPatientRemovals(organisationId, [id]).forEach(action =>
+      dispatch(action),
+    );
+  },
+});
+
+// The queries in use may hold an error or a response from the offline cache.
+listeners.startListening({
+  actionCreator: connectionRestored,
   effect(_action, { dispatch }) {
-    dispatch(cacheCleared());
+    dispatch(refreshServerData());
   },
 });
 

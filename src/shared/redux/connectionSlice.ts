@@ -6,14 +6,12 @@ export interface ResponseMeta {
 }
 
 interface ConnectionState {
-  hasNetwork: boolean;
   isServerReachable: boolean;
   /** When each response that came from the offline cache had been stored. */
   savedAtByRequestId: Record<string, number>;
 }
 
 const initialState: ConnectionState = {
-  hasNetwork: true,
   isServerReachable: true,
   savedAtByRequestId: {},
 };
@@ -22,14 +20,10 @@ export const connectionSlice = createSlice({
   name: 'connection',
   initialState,
   reducers: {
-    networkChanged(state, { payload: hasNetwork }: PayloadAction<boolean>) {
-      state.hasNetwork = hasNetwork;
-      state.isServerReachable &&= hasNetwork;
-    },
-    serverLost(state) {
+    connectionFailed(state) {
       state.isServerReachable = false;
     },
-    serverReached(state) {
+    connectionRestored(state) {
       state.isServerReachable = true;
       state.savedAtByRequestId = {};
     },
@@ -44,14 +38,11 @@ export const connectionSlice = createSlice({
     });
   },
   selectors: {
-    selectHasNetwork: state => state.hasNetwork,
     selectIsOffline: state => !state.isServerReachable,
     selectSavedAt: (state, requestId: string | undefined) =>
       state.savedAtByRequestId[requestId ?? ''],
   },
 });
 
-export const { networkChanged, serverLost, serverReached } =
-  connectionSlice.actions;
-export const { selectHasNetwork, selectIsOffline, selectSavedAt } =
-  connectionSlice.selectors;
+export const { connectionFailed, connectionRestored } = connectionSlice.actions;
+export const { selectIsOffline, selectSavedAt } = connectionSlice.selectors;

@@ -33,9 +33,14 @@ export const offlineCacheSlice = createSlice({
         ...state.entries.filter(({ key }) => key !== entry.key),
       ]);
     },
-    entriesRemoved(state, { payload }: PayloadAction<{ keyPrefix: string }>) {
+    entriesRemoved(
+      state,
+      { payload }: PayloadAction<{ keyPrefix: string; savedBefore?: number }>,
+    ) {
+      const { keyPrefix, savedBefore = Infinity } = payload;
       state.entries = state.entries.filter(
-        ({ key }) => !key.startsWith(payload.keyPrefix),
+        ({ key, savedAt }) =>
+          !(key.startsWith(keyPrefix) && savedAt < savedBefore),
       );
     },
     expiredEntriesRemoved(state, { payload }: PayloadAction<{ now: number }>) {

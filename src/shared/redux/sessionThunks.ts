@@ -1,4 +1,9 @@
 import { api, type VerifyCodeApiResponse } from '../../services/api/generated';
+import {
+  queueSessionRevocation,
+  sendDeferredRequests,
+} from '../../services/offline/deferredRequests';
+import { selectIsOffline } from './connectionSlice';
 import { cacheCleared } from './offlineCacheSlice';
 import { sessionEnded, sessionStarted } from './sessionSlice';
 import type { AppThunk } from './store';
@@ -26,10 +31,16 @@ export function endSession(): AppThunk {
   };
 }
 
-/** Ends the session on this phone even when the server cannot be reached to revoke the token. */
+/** Ends the session on this phone at once, and on the server as soon as it can be reached. */
 export function signOut(): AppThunk {
-  return async dispatch => {
-    await dispatch(api.endpoints.signOut.initiate({}));
-    await dispatch(endSession());
+  return async (dispatch, getState) => {
+    try {
+      await dispatch(queueSessionRevocation());
+      if (!selectIsOffline(getState())) {
+        await dispatch(sendDeferredRequests());
+      }
+    } finally {
+      await dispatch(endSession());
+    }
   };
 }

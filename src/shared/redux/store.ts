@@ -18,6 +18,8 @@ import { accessMiddleware } from './accessListeners';
 import { cartsSlice } from './cartsSlice';
 import { connectionSlice } from './connectionSlice';
 import { offlineCacheSlice } from './offlineCacheSlice';
+import { offlineCopiesSlice } from './offlineCopiesSlice';
+import { offlineReadsSlice } from './offlineReadsSlice';
 import { createPersistConfig } from './persistConfig';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionSlice } from './sessionSlice';
@@ -36,6 +38,8 @@ const rootReducer = combineSlices(
   cartsSlice,
   connectionSlice,
   offlineCacheSlice,
+  offlineCopiesSlice,
+  offlineReadsSlice,
   preferencesSlice,
   sessionSlice,
 );
@@ -50,7 +54,13 @@ export function createAppStore(device: DeviceServices) {
     flushStorage: () => persistor.flush(),
   };
   const store = configureStore({
-    reducer: persistReducer(createPersistConfig(device.storage), rootReducer),
+    reducer: persistReducer(
+      createPersistConfig({
+        storage: device.storage,
+        cacheCipher: services.cacheCipher,
+      }),
+      rootReducer,
+    ),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument: services },
@@ -60,7 +70,7 @@ export function createAppStore(device: DeviceServices) {
       }).concat(
         api.middleware,
         accessMiddleware,
-        createRowCleanupMiddleware(device.storage),
+        createRowCleanupMiddleware(device.storage, services.flushStorage),
       ),
     // The default renders inside an animation frame, which makes a scrolling list drop it.
     enhancers: getDefaultEnhancers =>

@@ -14,6 +14,7 @@ export function createFakeDevice(apiUrl) {
     region: { country: 'EG', languageCode: 'en', timeZone: 'Africa/Cairo' },
     storage: createFakeStorage(),
     tokenStorage: createFakeSecretStorage(),
+    endedSessionStorage: createFakeSecretStorage(),
     cacheKeyStorage: createFakeSecretStorage(),
     biometrics: {
       isEnrolled: jest.fn().mockResolvedValue(true),

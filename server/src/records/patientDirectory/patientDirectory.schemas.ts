@@ -6,8 +6,9 @@ const MAX_PAGE_SIZE = 5000;
 
 export const directoryPatientSchema = patientSchema
   .extend({
-    searchText: z.string().meta({
-      description: 'The text that listPatients matches and sorts by.',
+    nationalPhone: z.string().nullable().meta({
+      description:
+        'The digits of phone as dialled inside its country, which a search also matches.',
     }),
   })
   .meta({ id: 'DirectoryPatient' });

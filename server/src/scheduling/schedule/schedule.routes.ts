@@ -56,6 +56,7 @@ export const scheduleRoutes = [
     reads: ['appointments', 'patients', 'organisations', 'account'],
     query: pageQuerySchema,
     response: createPageSchema(bookingSchema),
+    isCompressed: true,
     handle: ({ db, now, userId }, { query }) =>
       listDentistBookings(db, userId, now, query),
   }),

@@ -31,15 +31,13 @@ function renamePatient({ id }, name) {
   return readBody(clinic.patch(`/patients/${id}`, { name }));
 }
 
-it('returns the fields of the patient list, and the search text', async () => {
-  await createTestPatient(clinic, { name: 'Søren', phone: '01001234567' });
+it('returns the fields of the patient list, and the national phone number', async () => {
+  await createTestPatient(clinic, { phone: '01001234567' });
   const { items } = await readBody(clinic.get('/patients'));
 
   const { patients } = await readPage();
 
-  expect(patients).toEqual([
-    { ...items[0], searchText: 'soren 00201001234567 01001234567' },
-  ]);
+  expect(patients).toEqual([{ ...items[0], nationalPhone: '01001234567' }]);
 });
 
 it('returns more than 10,000 patients', async () => {

@@ -21,6 +21,7 @@ export const nativeDevice: DeviceServices = {
   region: getDeviceRegion(),
   storage: createAsyncStorage('cuspline'),
   tokenStorage: createKeychainStorage('com.cuspline.app.token'),
+  endedSessionStorage: createKeychainStorage('com.cuspline.app.endedSessions'),
   cacheKeyStorage: createKeychainStorage('com.cuspline.app.cacheKey'),
   biometrics,
   network,
