@@ -12,7 +12,7 @@ export function getStoredDirection(): LayoutDirection {
 export const lifecycle: Lifecycle = {
   getUptimeMs: () => performance.now(),
   restart: () => window.location.reload(),
-  setLayoutDirection(direction) {
+  async setLayoutDirection(direction) {
     if (direction !== getStoredDirection()) {
       localStorage.setItem(DIRECTION_KEY, direction);
       window.location.reload();

@@ -33,6 +33,8 @@ export function useLockState(isEnabled: boolean) {
       }
       backgroundSinceMs = undefined;
     });
+    // On iOS the app starts before its scene, so it can become active between the first render and this effect.
+    setIsForeground(AppState.currentState !== 'background');
     return () => subscription.remove();
   }, [lifecycle]);
 

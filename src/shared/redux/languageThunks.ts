@@ -9,7 +9,7 @@ export function changeLanguage(language: Locale): AppThunk {
     dispatch(languageSelected(language));
     await flushStorage();
     await i18n.changeLanguage(language);
-    device.lifecycle.setLayoutDirection(getLayoutDirection());
+    await device.lifecycle.setLayoutDirection(getLayoutDirection());
   };
 }
 
@@ -18,6 +18,8 @@ export function restoreLanguage(): AppThunk {
     const { language } = getState().preferences;
     if (language) {
       await i18n.changeLanguage(language);
+      // The system stores the direction apart from the language, and Android's restart can lose that write.
+      await device.lifecycle.setLayoutDirection(getLayoutDirection());
     } else {
       await dispatch(
         changeLanguage(device.region.languageCode === 'ar' ? 'ar' : 'en'),

@@ -24,7 +24,7 @@ export function createFakeDevice(apiUrl) {
     lifecycle: {
       getUptimeMs: () => performance.now(),
       restart: jest.fn(),
-      setLayoutDirection: jest.fn(),
+      setLayoutDirection: jest.fn().mockResolvedValue(undefined),
     },
     links: {
       openUrl: jest.fn().mockResolvedValue(undefined),

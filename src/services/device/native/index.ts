@@ -3,7 +3,7 @@ import type { DeviceServices } from '../DeviceServices';
 import { biometrics } from './biometrics';
 import { getApiUrl, hasMapProvider } from './config';
 import { createKeychainStorage } from './keychainStorage';
-import { lifecycle } from './lifecycle';
+import { createLifecycle } from './lifecycle';
 import { links } from './links';
 import { location } from './location';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
@@ -16,16 +16,18 @@ import { fileServices } from './fileServices';
 import { notificationServices } from './notificationServices';
 import { webViewServices } from './webViewServices';
 
+const storage = createAsyncStorage('cuspline');
+
 export const nativeDevice: DeviceServices = {
   apiUrl: getApiUrl(),
   region: getDeviceRegion(),
-  storage: createAsyncStorage('cuspline'),
+  storage,
   tokenStorage: createKeychainStorage('com.cuspline.app.token'),
   endedSessionStorage: createKeychainStorage('com.cuspline.app.endedSessions'),
   cacheKeyStorage: createKeychainStorage('com.cuspline.app.cacheKey'),
   biometrics,
   network,
-  lifecycle,
+  lifecycle: createLifecycle(storage),
   links,
   location,
   DateTimePicker: NativeDateTimePicker,

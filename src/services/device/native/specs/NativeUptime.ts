@@ -4,4 +4,4 @@ export interface Spec extends TurboModule {
   getUptimeMs(): number;
 }
 
-export default TurboModuleRegistry.get<Spec>('Uptime');
+export default TurboModuleRegistry.getEnforcing<Spec>('Uptime');
