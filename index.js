@@ -5,12 +5,14 @@ import { AppRegistry } from 'react-native';
 import { name as appName } from './app.json';
 import { App } from './src/App';
 import { notificationDefinitions } from './src/routes/notificationDefinitions';
-import { nativeDevice } from './src/services/device/native';
+import { createNativeDevice } from './src/services/device/native';
 import {
   registerHeadlessTask,
   startBackgroundFetch,
 } from './src/services/device/native/backgroundFetch';
 import { fetchNotificationsInBackground } from './src/services/notifications/backgroundDelivery';
+
+const nativeDevice = createNativeDevice();
 
 function fetchNotifications() {
   return fetchNotificationsInBackground(nativeDevice, notificationDefinitions);

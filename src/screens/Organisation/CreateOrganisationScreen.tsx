@@ -17,7 +17,8 @@ import {
 } from '../../services/api/generated';
 import type { Coordinates } from '../../services/device/location';
 import { useApiForm } from '../../shared/hooks/useApiForm';
-import { getDefaultCurrency, getDefaultTimeZone } from '../../utils/regions';
+import { getDefaultCurrency } from '../../utils/regions';
+import { getDefaultTimeZone } from '../../utils/timeZones';
 import { IdentityFields } from './components/IdentityFields';
 import { RegionCards } from './components/RegionCards';
 

@@ -12,11 +12,10 @@ import { useDevice } from '../../../contexts/DeviceContext';
 import type { Coordinates } from '../../../services/device/location';
 import {
   getDefaultCurrency,
-  getDefaultTimeZone,
   listCountryOptions,
   listCurrencyOptions,
-  listTimeZoneOptions,
 } from '../../../utils/regions';
+import { getDefaultTimeZone, listTimeZoneOptions } from '../../../utils/timeZones';
 
 interface RegionValues {
   country: string;

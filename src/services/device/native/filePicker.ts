@@ -3,7 +3,7 @@ import {
   isErrorWithCode,
   pick,
 } from '@react-native-documents/picker';
-import moment from 'moment-timezone';
+import moment from 'moment';
 import RNFS from 'react-native-fs';
 import {
   launchCamera,

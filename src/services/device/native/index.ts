@@ -13,12 +13,16 @@ import { NativeSpinner } from './NativeSpinner';
 import { network } from './network';
 import { getDeviceRegion } from './region';
 import { fileServices } from './fileServices';
-import { notificationServices } from './notificationServices';
+import { createNotificationServices } from './notificationServices';
 import { webViewServices } from './webViewServices';
 
+/**
+ * Call it once while the bundle loads, so that the notification handlers exist before a headless task starts.
+ * An exported constant would not do that, because Metro's inline requires defer a module until its first use.
+ */
+export function createNativeDevice(): DeviceServices {
 const storage = createAsyncStorage('cuspline');
-
-export const nativeDevice: DeviceServices = {
+return {
   apiUrl: getApiUrl(),
   region: getDeviceRegion(),
   storage,
@@ -35,6 +39,7 @@ export const nativeDevice: DeviceServices = {
   Spinner: NativeSpinner,
   MapView: hasMapProvider() ? NativeMapView : undefined,
   ...fileServices,
-  ...notificationServices,
+  ...createNotificationServices(),
   ...webViewServices,
 };
+}

@@ -11,7 +11,9 @@ function getIdentity(): NotificationServices['identity'] {
   return { platform: 'ios', name: isPad ? 'iPad' : 'iPhone' };
 }
 
-export const notificationServices: NotificationServices = {
-  identity: getIdentity(),
-  systemNotifications: createSystemNotifications(),
-};
+export function createNotificationServices(): NotificationServices {
+  return {
+    identity: getIdentity(),
+    systemNotifications: createSystemNotifications(),
+  };
+}

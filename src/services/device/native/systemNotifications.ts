@@ -57,7 +57,7 @@ function listenForPresses(): SystemNotifications['addPressListener'] {
   };
 }
 
-/** Call it while the bundle loads, because the library needs its background handler by then. */
+/** Registers the library's event handlers, including its headless task on Android. */
 export function createSystemNotifications(): SystemNotifications {
   return {
     hasPermission,

@@ -1,5 +1,5 @@
 import { i18n } from '../../src/utils/language/i18n';
-import { listTimeZoneOptions } from '../../src/utils/regions';
+import { listTimeZoneOptions } from '../../src/utils/timeZones';
 
 afterEach(() => i18n.changeLanguage('en'));
 
