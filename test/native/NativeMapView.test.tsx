@@ -55,3 +55,14 @@ it('reports a positive span across the antimeridian', () => {
     lngDelta: 4,
   });
 });
+
+it.each(['onPress', 'onPoiClick'])('reports the position of %s', eventName => {
+  const onPress = jest.fn();
+  render(<NativeMapView initialRegion={REGION} markers={[]} onPress={onPress} />);
+
+  screen.root.props[eventName]({
+    nativeEvent: { coordinate: { latitude: 30.04, longitude: 31.23 } },
+  });
+
+  expect(onPress).toHaveBeenCalledWith({ lat: 30.04, lng: 31.23 });
+});

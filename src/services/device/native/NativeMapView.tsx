@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import MapView, { Marker, type Region } from 'react-native-maps';
+import MapView, { Marker, type MapPressEvent, type PoiClickEvent, type Region } from 'react-native-maps';
 import { colors, layout } from '../../../styles';
 import type { MapRegion, MapViewProps } from '../mapView';
 
@@ -29,6 +29,10 @@ export function NativeMapView({
     }
   }, [focusRegion]);
 
+  function reportPress({ nativeEvent: { coordinate } }: MapPressEvent | PoiClickEvent) {
+    onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude });
+  }
+
   return (
     <MapView
       ref={mapRef}
@@ -37,9 +41,9 @@ export function NativeMapView({
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       initialRegion={convertToNativeRegion(initialRegion)}
-      onPress={({ nativeEvent: { coordinate } }) =>
-        onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude })
-      }
+      onPress={reportPress}
+      // Google Maps reports a tap on a labelled place only here.
+      onPoiClick={reportPress}
       onRegionChangeComplete={region =>
         onRegionChange?.({
           lat: region.latitude,
