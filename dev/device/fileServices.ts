@@ -5,8 +5,24 @@ import type {
   FileServices,
   FileSource,
   PickResult,
+  TransferRequest,
+  UploadResponse,
 } from '../../src/services/device/fileServices';
 import { PreviewAuthorizedImage } from './PreviewAuthorizedImage';
+
+async function uploadFile(
+  file: File,
+  { url, headers, signal, onProgress }: TransferRequest,
+): Promise<UploadResponse> {
+  const { status, data } = await axios.post<string>(url, file, {
+    headers,
+    signal,
+    responseType: 'text',
+    validateStatus: null,
+    onUploadProgress: ({ loaded, total }) => onProgress(loaded, total),
+  });
+  return { status, body: data };
+}
 
 function pickFiles(source: FileSource, maxCount: number): Promise<PickResult> {
   const input = document.createElement('input');
@@ -20,8 +36,7 @@ function pickFiles(source: FileSource, maxCount: number): Promise<PickResult> {
         name: file.name,
         size: file.size,
         contentType: file.type,
-        appendToForm: (form: FormData, partName: string) =>
-          form.append(partName, file),
+        upload: (request: TransferRequest) => uploadFile(file, request),
         release: () => Promise.resolve(),
       }));
       resolve({ status: 'picked', files });

@@ -8,6 +8,7 @@ import { idSchema } from '../shared/schemas.js';
 import { problemSchema } from './errors.js';
 import { idempotencyHeaderSchema } from './idempotency.js';
 import { getSuccessStatus, type Route } from './route.js';
+import { RAW_UPLOAD_TYPE, uploadHeaderSchema } from './uploadHeaders.js';
 
 const binarySchema = z.string().meta({ format: 'binary' });
 
@@ -32,7 +33,10 @@ function describeParameters({
       ...getShape(params),
     }),
     query: z.object(getShape(query)),
-    header: isIdempotent ? idempotencyHeaderSchema : z.object({}),
+    header: z.object({
+...(isIdempotent && idempotencyHeaderSchema.shape),
+...(isUpload && uploadHeaderSchema.shape),
+}),
   };
 }
 
@@ -45,6 +49,7 @@ function describeRequestBody({
       required: true,
       content: {
         'multipart/form-data': { schema: z.object({ file: binarySchema }) },
+        [RAW_UPLOAD_TYPE]: { schema: binarySchema },
       },
     };
   }

@@ -39,7 +39,7 @@ interface Operation<Params, Query, Body, Result> {
   params?: z.ZodType<Params>;
   query?: z.ZodType<Query>;
   body?: z.ZodType<Body>;
-  /** The body is a multipart form with one `file` part, which the handler reads from `request`. */
+  /** The body is a file, or a multipart form with one `file` part. The handler reads it from `request`. */
   isUpload?: boolean;
   /** Omitted for 204 No Content. */
   response?: z.ZodType<Result>;

@@ -8,7 +8,8 @@ export interface PickedFile {
   /** In bytes; null when the file's provider does not report it. */
   size: number | null;
   contentType: string;
-  appendToForm(form: FormData, partName: string): void;
+  /** Streams the file as the body of a POST. Rejects when the transfer is aborted or no response arrives. */
+  upload(request: TransferRequest): Promise<UploadResponse>;
   /** Deletes the temporary copy that the picker made. */
   release(): Promise<void>;
 }
@@ -19,13 +20,21 @@ export type PickResult =
 
 export interface TransferOptions {
   signal: AbortSignal;
-  /** `totalBytes` is undefined for a response of unknown length. */
+  /** `totalBytes` is undefined for a body of unknown length. */
   onProgress(transferredBytes: number, totalBytes: number | undefined): void;
 }
 
-export interface DownloadRequest extends TransferOptions {
+export interface TransferRequest extends TransferOptions {
   url: string;
   headers: Record<string, string>;
+}
+
+export interface UploadResponse {
+  status: number;
+  body: string;
+}
+
+export interface DownloadRequest extends TransferRequest {
   fileName: string;
 }
 

@@ -2,6 +2,7 @@ import type { AppThunk } from '../../shared/redux/store';
 import type { FileSummary } from '../api/generated';
 import type { ApiError } from '../axios/apiError';
 import type { PickedFile, TransferOptions } from '../device/fileServices';
+import { createUploadAdapter } from './uploadAdapter';
 
 const MEGABYTE = 1024 * 1024;
 
@@ -18,25 +19,25 @@ function getSizeError({ size, contentType }: PickedFile): ApiError | undefined {
     : undefined;
 }
 
-/** The generated client builds no FormData and reports no progress, so uploads use axios directly. */
+/** The generated client cannot stream a file and reports no progress, so uploads use axios directly. */
 export function uploadFile(
   path: string,
   file: PickedFile,
-  { signal, onProgress }: TransferOptions,
+  options: TransferOptions,
 ): AppThunk<FileSummary> {
   return async (_dispatch, _getState, { httpClient }) => {
     const sizeError = getSizeError(file);
     if (sizeError) {
       throw sizeError;
     }
-    const form = new FormData();
-    file.appendToForm(form, 'file');
-    const response = await httpClient.post<FileSummary>(path, form, {
-      // React Native adds the boundary. Without this header axios declares a URL-encoded form.
-      headers: { 'Content-Type': 'multipart/form-data' },
-      timeout: 0,
-      signal,
-      onUploadProgress: ({ loaded, total }) => onProgress(loaded, total),
+    const response = await httpClient.post<FileSummary>(path, undefined, {
+      adapter: createUploadAdapter(file, options),
+      headers: {
+        'Content-Type': 'application/octet-stream',
+        'File-Name': encodeURIComponent(file.name),
+        'File-Size': file.size,
+      },
+      signal: options.signal,
     });
     return response.data;
   };

@@ -1,3 +1,4 @@
+import axios from 'axios';
 import { NativeAuthorizedImage } from '../../../src/services/device/native/NativeAuthorizedImage';
 
 export function createFakeFileServices() {
@@ -16,7 +17,15 @@ export function buildPickedFile(fields = {}) {
     name: 'reception.jpg',
     size: 2048,
     contentType: 'image/jpeg',
-    appendToForm: (form, partName) => form.append(partName, 'content'),
+    async upload({ url, headers, signal }) {
+      const { status, data } = await axios.post(url, 'content', {
+        headers,
+        signal,
+        responseType: 'text',
+        validateStatus: null,
+      });
+      return { status, body: data };
+    },
     release: jest.fn().mockResolvedValue(undefined),
     ...fields,
   };

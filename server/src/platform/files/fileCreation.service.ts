@@ -15,7 +15,7 @@ import {
   removeFileDirectory,
 } from './fileStorage.js';
 import { writeImageVariants } from './imageVariants.js';
-import { receiveUpload, type UploadExchange } from './receiveUpload.js';
+import { getDeclaredSize, receiveUpload, type UploadExchange } from './receiveUpload.js';
 import { FileTooLargeError, MAX_IMAGE_SIZE } from './sizeLimits.js';
 import { assertStorageAvailable } from './storageLimits.service.js';
 import { lockStorageUsage } from './storageUsage.repository.js';
@@ -83,7 +83,7 @@ export async function uploadFile(
   owner: FileOwner,
   exchange: UploadExchange,
 ): Promise<FileSummary> {
-  const declaredSize = Number(exchange.request.get('Content-Length') ?? 0);
+  const declaredSize = getDeclaredSize(exchange.request);
   await assertStorageAvailable(context, owner, declaredSize);
   return runWithNewDirectory(context, async id => {
     const name = await receiveUpload(

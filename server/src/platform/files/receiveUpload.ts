@@ -1,8 +1,12 @@
+import { createWriteStream } from 'node:fs';
 import { basename, dirname } from 'node:path';
+import { pipeline } from 'node:stream/promises';
 import { promisify } from 'node:util';
 import type { Request, Response } from 'express';
 import multer from 'multer';
 import { HttpError, InvalidFieldError } from '../../http/errors.js';
+import { parseInput } from '../../http/parseInput.js';
+import { RAW_UPLOAD_TYPE, uploadHeaderSchema } from '../../http/uploadHeaders.js';
 import { FileTooLargeError, MAX_FILE_SIZE } from './sizeLimits.js';
 
 export interface UploadExchange {
@@ -27,12 +31,11 @@ function mapUploadError(error: unknown): unknown {
   return new HttpError(
     400,
     'malformed_request',
-    'the multipart body is malformed or incomplete',
+    'the body is malformed or incomplete',
   );
 }
 
-/** Streams the request's `file` part to `outputPath`, and returns the client's name for it. */
-export async function receiveUpload(
+async function receiveForm(
   { request, response }: UploadExchange,
   outputPath: string,
 ): Promise<string> {
@@ -54,8 +57,57 @@ export async function receiveUpload(
     throw new InvalidFieldError(
       'file',
       'required',
-      'the body must be a multipart form with a part named file',
+      `the body must be ${RAW_UPLOAD_TYPE}, or a multipart form with a part named file`,
     );
   }
   return request.file.originalname;
+}
+
+function parseUploadHeaders(request: Request) {
+  const headers = parseInput(uploadHeaderSchema, {
+    'File-Name': request.get('File-Name'),
+    'File-Size': request.get('File-Size'),
+  });
+  return { name: headers['File-Name'] ?? '', size: headers['File-Size'] ?? 0 };
+}
+
+async function receiveRawBody(request: Request, outputPath: string): Promise<string> {
+  const { name, size } = parseUploadHeaders(request);
+  let byteCount = 0;
+
+  // The excess is read and discarded, because closing the request would also lose the response.
+  async function* limitSize(chunks: AsyncIterable<Buffer>) {
+    for await (const chunk of chunks) {
+      byteCount += chunk.length;
+      if (byteCount <= MAX_FILE_SIZE) {
+        yield chunk;
+      }
+    }
+  }
+
+  try {
+    await pipeline(request, limitSize, createWriteStream(outputPath));
+  } catch (error) {
+    throw mapUploadError(error);
+  }
+  if (byteCount > MAX_FILE_SIZE) {
+    throw new FileTooLargeError(MAX_FILE_SIZE);
+  }
+  // The app's upload library ends a chunked body normally when it fails to read the rest of the file.
+  if (byteCount < size) {
+    throw new HttpError(400, 'malformed_request', `File-Size is ${size}, but the body has ${byteCount} bytes`);
+  }
+  return name;
+}
+
+/** Returns the size that the request announces before its body, or 0. */
+export function getDeclaredSize(request: Request): number {
+  return Number(request.get('Content-Length') ?? parseUploadHeaders(request).size);
+}
+
+/** Streams the uploaded file to `outputPath`, and returns the client's name for it. */
+export function receiveUpload(exchange: UploadExchange, outputPath: string): Promise<string> {
+  return exchange.request.is(RAW_UPLOAD_TYPE)
+    ? receiveRawBody(exchange.request, outputPath)
+    : receiveForm(exchange, outputPath);
 }

@@ -12,7 +12,9 @@ import {
   type ImagePickerResponse,
 } from 'react-native-image-picker';
 import type { FileSource, PickedFile, PickResult } from '../fileServices';
+import { removePhotoCopies } from './removePhotoCopies';
 import { removeTemporaryPath } from './removeTemporaryPath';
+import { streamFile } from './streamFile';
 
 const FILE_SCHEME = 'file://';
 const GENERATED_NAME = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/i;
@@ -40,14 +42,11 @@ function createPickedFile({
   type,
   size,
 }: FileDescription): PickedFile {
-  // Android refuses to send a form part without a type.
-  const contentType = type ?? 'application/octet-stream';
   return {
     name,
     size,
-    contentType,
-    appendToForm: (form, partName) =>
-      form.append(partName, { uri, name, type: contentType }),
+    contentType: type ?? 'application/octet-stream',
+    upload: request => streamFile({ uri, size }, request),
     async release() {
       if (isTemporaryCopy(uri)) {
         await removeTemporaryPath(
@@ -91,6 +90,18 @@ function convertImageResponse({
   return files.length > 0 ? { status: 'picked', files } : { status: 'failed' };
 }
 
+async function pickPhotos(maxCount: number): Promise<PickResult> {
+  const response = await launchImageLibrary({
+    mediaType: 'photo',
+    selectionLimit: maxCount,
+    // Converts HEIC, which the server cannot decode, and leaves JPEG and PNG as they are.
+    assetRepresentationMode: 'compatible',
+  });
+  // On Android the library copies each photo twice, and reports only one copy.
+  await removePhotoCopies(response.assets?.flatMap(({ uri }) => uri ?? []));
+  return convertImageResponse(response);
+}
+
 async function pickDocuments(maxCount: number): Promise<PickResult> {
   try {
     const documents = await pick({
@@ -118,14 +129,7 @@ export async function pickFiles(
         await launchCamera({ mediaType: 'photo', saveToPhotos: false }),
       );
     case 'gallery':
-      return convertImageResponse(
-        await launchImageLibrary({
-          mediaType: 'photo',
-          selectionLimit: maxCount,
-          // Converts HEIC, which the server cannot decode, and leaves JPEG and PNG as they are.
-          assetRepresentationMode: 'compatible',
-        }),
-      );
+      return pickPhotos(maxCount);
     case 'document':
       return pickDocuments(maxCount);
   }

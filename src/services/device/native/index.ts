@@ -12,7 +12,7 @@ import { NativePager } from './NativePager';
 import { NativeSpinner } from './NativeSpinner';
 import { network } from './network';
 import { getDeviceRegion } from './region';
-import { fileServices } from './fileServices';
+import { createFileServices } from './fileServices';
 import { createNotificationServices } from './notificationServices';
 import { webViewServices } from './webViewServices';
 
@@ -38,7 +38,7 @@ return {
   Pager: NativePager,
   Spinner: NativeSpinner,
   MapView: hasMapProvider() ? NativeMapView : undefined,
-  ...fileServices,
+  ...createFileServices(),
   ...createNotificationServices(),
   ...webViewServices,
 };
