@@ -51,7 +51,7 @@ const FEATURES_BY_DOMAIN = {
     'orders',
     'groupBuys',
   ],
-  directory: ['dentistProfiles', 'publicPages', 'explore', 'courses'],
+  directory: ['dentistProfiles', 'publicPages', 'legalPages', 'explore', 'courses'],
   reporting: ['today', 'reports', 'myRecords', 'offlineCopy'],
   lifecycle: [
     'memberChanges',

@@ -51,6 +51,8 @@ const configSchema = databaseConfigSchema.extend({
   SMS_GATEWAY_URL: httpUrlSchema.optional(),
   WHATSAPP_GATEWAY_URL: httpUrlSchema.optional(),
   GATEWAY_TOKEN: z.string().min(1).optional(),
+  OPERATOR_NAME: z.string().min(1).optional(),
+  OPERATOR_EMAIL: z.email().optional(),
   TRUST_PROXY: z.coerce.number().int().min(0).default(0),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(600),
   CODES_PER_IP_PER_HOUR: z.coerce.number().int().min(1).default(60),

@@ -280,6 +280,21 @@ a:focus-visible {
   text-align: center;
 }
 
+.legal {
+  display: flex;
+  flex-direction: column;
+  gap: 0.75rem;
+  width: min(100%, 48rem);
+  margin-inline: auto;
+  padding: 1.5rem 1rem 0;
+}
+
+.legal :is(ul, ol) {
+  display: grid;
+  gap: 0.5rem;
+  padding-inline-start: 1.25rem;
+}
+
 @media (min-width: 52rem) {
   .hero {
     flex-direction: row;

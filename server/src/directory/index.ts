@@ -7,6 +7,7 @@ import { dentistProfileRoutes } from './dentistProfiles/dentistProfiles.routes.j
 import { eraseOrganisation, eraseUser } from './erasure.js';
 import { exploreRoutes } from './explore/explore.routes.js';
 import { buildOrganisationExport, buildUserExport } from './export.js';
+import { legalPageRoutes } from './legalPages/legalPages.routes.js';
 import { publicPageRoutes } from './publicPages/publicPages.routes.js';
 
 export const directoryManifest: DomainManifest = {
@@ -14,6 +15,7 @@ export const directoryManifest: DomainManifest = {
     ...exploreRoutes,
     ...dentistProfileRoutes,
     ...publicPageRoutes,
+    ...legalPageRoutes,
     ...courseRoutes,
     ...enrolmentRoutes,
   ],

@@ -76,6 +76,7 @@ it('needs a token for everything but health, sign-in and the public pages', () =
     .map(({ path }) => path);
 
   expect(publicPaths.toSorted()).toEqual([
+    '/account-deletion',
     '/assets/{name}',
     '/auth/channels',
     '/auth/code',
@@ -85,6 +86,7 @@ it('needs a token for everything but health, sign-in and the public pages', () =
     '/health',
     '/page-previews/{token}',
     '/page-previews/{token}/photos/{fileId}',
+    '/privacy',
     '/robots.txt',
     '/sitemap.xml',
   ]);

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { version } from '../../../package.json';
 import {
   AppText,
+  Icon,
   ListCard,
   ListRow,
   Screen,
@@ -12,6 +13,7 @@ import { DeletedOrganisations } from '../../components/Organisation/DeletedOrgan
 import { ExportMyDataRow } from '../../components/Transfer/ExportMyDataRow';
 import { useMembership, usePermission } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
+import { useLinks } from '../../shared/hooks/useLinks';
 import { DestinationRow } from './components/DestinationRow';
 import { LanguageRow } from './components/LanguageRow';
 import { LockRow } from './components/LockRow';
@@ -24,6 +26,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
   const membership = useMembership();
   const isOwner = usePermission('organisation.administer');
   const confirmSignOut = useSignOut();
+  const { openPrivacyPolicy } = useLinks();
 
   return (
     <Screen title={t('settings.title')}>
@@ -54,6 +57,12 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
             title={t('settings.privacy.title')}
             hasChevron
             onPress={() => navigation.navigate('Privacy')}
+          />
+          <ListRow
+            icon="document-text-outline"
+            title={t('settings.privacyPolicy')}
+            trailing={<Icon name="open-outline" color="textSecondary" />}
+            onPress={openPrivacyPolicy}
           />
           <ExportMyDataRow />
         </ListCard>

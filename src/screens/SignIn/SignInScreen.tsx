@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Button, Logo, ScrollContent } from '../../components/common';
 import type { RootScreenProps } from '../../routes/types';
+import { useLinks } from '../../shared/hooks/useLinks';
 import { useAppDispatch } from '../../shared/redux/hooks';
 import { changeLanguage } from '../../shared/redux/languageThunks';
 import { colors, layout, radii, spacing } from '../../styles';
@@ -14,6 +15,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
+  const { openPrivacyPolicy } = useLinks();
   const otherLanguage = getLanguage() === 'ar' ? 'en' : 'ar';
 
   return (
@@ -47,6 +49,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
             />
           )}
         </ChannelLoader>
+        <Button variant="text" label={t('settings.privacyPolicy')} onPress={openPrivacyPolicy} />
       </ScrollContent>
     </KeyboardAvoidingView>
   );

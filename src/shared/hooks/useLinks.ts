@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../contexts/DeviceContext';
 import { useToast } from '../../contexts/ToastContext';
 
-/** Hands a number or a message to another app, and tells the user when none opens. */
+/** Hands a number, a page or a message to another app, and tells the user when none opens. */
 export function useLinks() {
-  const { t } = useTranslation();
-  const { links } = useDevice();
+  const { t, i18n } = useTranslation();
+  const { apiUrl, links } = useDevice();
   const showToast = useToast();
 
   function reportFailure() {
@@ -18,6 +18,7 @@ export function useLinks() {
 
   return {
     openUrl,
+    openPrivacyPolicy: () => openUrl(`${apiUrl}/privacy?lang=${i18n.language}`),
     callPhone: (phone: string) => openUrl(`tel:${phone}`),
     openWhatsApp: (phone: string, message = '') =>
       openUrl(

@@ -33,7 +33,7 @@ const templates = new Eta({
 });
 
 export function createHtmlResponse(
-  templateName: 'dentist' | 'notFound',
+  templateName: 'dentist' | 'legal' | 'notFound',
   locale: Locale,
   model: object,
   status = 200,

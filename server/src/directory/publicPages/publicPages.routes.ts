@@ -3,6 +3,7 @@ import { binaryResponseSchema } from '../../http/BinaryResponse.js';
 import { definePublicRoute, defineUserRoute } from '../../http/route.js';
 import { photoQuerySchema } from '../../platform/index.js';
 import { idSchema } from '../../shared/schemas.js';
+import { languageQuerySchema } from './pageLocale.js';
 import { createAssetResponse, createRobotsResponse } from './pageResponses.js';
 import {
   createPagePhotoResponse,
@@ -21,9 +22,6 @@ const urlPartSchema = z.string().max(500);
 
 const slugParamsSchema = z.object({ slug: urlPartSchema });
 const tokenParamsSchema = z.object({ token: urlPartSchema });
-const languageQuerySchema = z.object({
-  lang: urlPartSchema.optional().meta({ description: '`en` or `ar`.' }),
-});
 const sitemapQuerySchema = z.object({
   part: z.coerce
     .number()

@@ -3,10 +3,11 @@ import type { Context, UserContext } from '../../context.js';
 import type { BinaryResponse } from '../../http/BinaryResponse.js';
 import { NotFoundError } from '../../http/errors.js';
 import { createFileResponse } from '../../platform/index.js';
-import { localeSchema, type Locale } from '../../shared/schemas.js';
+import { localeSchema } from '../../shared/schemas.js';
 import { slugSchema } from '../dentistProfiles/dentistProfiles.schemas.js';
 import { getPageUrl } from '../dentistProfiles/dentistProfiles.service.js';
 import { listProfileCases } from '../dentistProfiles/profileCases.repository.js';
+import { negotiateLocale } from './pageLocale.js';
 import { buildPageModel } from './pageModel.js';
 import { createHtmlResponse } from './pageResponses.js';
 import { readPreviewUserId, signPreviewToken } from './previewTokens.js';
@@ -58,14 +59,6 @@ export async function findPreviewPage(
   return (
     dentist && { dentist, url: getPreviewUrl(context, token), isPreview: true }
   );
-}
-
-function negotiateLocale(request: Request, defaultLocale: Locale): Locale {
-  const locale = request.acceptsLanguages(
-    defaultLocale,
-    ...localeSchema.options,
-  );
-  return localeSchema.safeParse(locale).data ?? defaultLocale;
 }
 
 /** The language comes from `lang`, then from Accept-Language, then from the dentist's locale. */
