@@ -20,6 +20,7 @@ for platform in android ios; do
     --bundle-output "$output_directory/index.bundle" --sourcemap-output "$output_directory/index.bundle.map" \
     --assets-dest "$output_directory"
   "$hermesc" -O -w -emit-binary -output-source-map -out "$output_directory/index.hbc" "$output_directory/index.bundle"
+  node scripts/launchBundle.mjs "$platform"
 done
 
 node scripts/verifyNativeOutput.mjs

@@ -114,6 +114,17 @@ describe('uploading photos', () => {
     expect(server.getRequests('addOrganisationPhoto')).toHaveLength(2);
   });
 
+  it('offers Retry after 60 seconds without progress', async () => {
+    server.setFailure('uploadOrganisationFile', 'timeout');
+    await pickFiles(buildPickedFile());
+    await waitFor(() => expect(server.getRequests('uploadOrganisationFile')).toHaveLength(1));
+
+    jest.advanceTimersByTime(60_000);
+
+    await screen.findByText('The server took too long to answer.');
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeVisible();
+  });
+
   it('attaches the photo on Retry after a lost connection', async () => {
     server.setFailure('uploadOrganisationFile', 'disconnect');
     await pickFiles(buildPickedFile());
