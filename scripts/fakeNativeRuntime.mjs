@@ -64,7 +64,10 @@ function createFakeRenderer(texts) {
       // SafeAreaProvider renders its children only after this event.
       if (viewName === 'RNCSafeAreaProvider') {
         setTimeout(() =>
-          dispatchEvent(instance, 'topInsetsChange', { insets: INSETS, frame: SCREEN }),
+          dispatchEvent(instance, 'topInsetsChange', {
+            insets: INSETS,
+            frame: SCREEN,
+          }),
         );
       }
       return {};
@@ -78,8 +81,13 @@ export function createFakeNativeRuntime() {
   const logMessages = [];
   const modules = {
     // React Native uses a feature flag's default when its method returns undefined.
-    NativeReactNativeFeatureFlagsCxx: new Proxy({}, { get: () => () => undefined }),
-    Networking: createFakeNetworking((...event) => globals.__rctDeviceEventEmitter.emit(...event)),
+    NativeReactNativeFeatureFlagsCxx: new Proxy(
+      {},
+      { get: () => () => undefined },
+    ),
+    Networking: createFakeNetworking((...event) =>
+      globals.__rctDeviceEventEmitter.emit(...event),
+    ),
   };
   const globals = {
     RN$Bridgeless: true,
@@ -90,7 +98,13 @@ export function createFakeNativeRuntime() {
     },
     nativeLoggingHook: message => logMessages.push(message),
     nativeFabricUIManager: createFakeRenderer(texts),
-    nativeModuleProxy: new Proxy({}, { get: (_target, name) => (modules[name] ??= createFakeModule(MODULE_MEMBERS[name])) }),
+    nativeModuleProxy: new Proxy(
+      {},
+      {
+        get: (_target, name) =>
+          (modules[name] ??= createFakeModule(MODULE_MEMBERS[name])),
+      },
+    ),
     __nativeComponentRegistry__hasComponent: () => true,
     setTimeout,
     clearTimeout,

@@ -23,10 +23,13 @@ function trackLoadedModules() {
   const loadedFactories = new Set();
   let defineModule;
   function defineTrackedModule(factory, ...definition) {
-    defineModule((...args) => {
-      loadedFactories.add(factory);
-      factory(...args);
-    }, ...definition);
+    defineModule(
+      (...args) => {
+        loadedFactories.add(factory);
+        factory(...args);
+      },
+      ...definition,
+    );
   }
   Object.defineProperty(globals, '__d', {
     get: () => defineTrackedModule,
@@ -64,10 +67,17 @@ assert.ok(
 // Android starts a headless task without rendering the app.
 for (const taskName of HEADLESS_TASKS[platform]) {
   appRegistry.startHeadlessTask(1, taskName, {});
-  assert.deepEqual(logMessages.filter(message => message.includes(taskName)), []);
+  assert.deepEqual(
+    logMessages.filter(message => message.includes(taskName)),
+    [],
+  );
 }
 
-appRegistry.runApplication(appName, { rootTag: 1, initialProps: {}, fabric: true });
+appRegistry.runApplication(appName, {
+  rootTag: 1,
+  initialProps: {},
+  fabric: true,
+});
 await waitForSignIn();
 assert.ifError(errors[0]);
 
@@ -76,10 +86,14 @@ assert.ok(
   'TIME_ZONE_DATA_MARKER no longer matches the time zone data',
 );
 assert.ok(
-  ![...loadedFactories].some(factory => String(factory).includes(TIME_ZONE_DATA_MARKER)),
+  ![...loadedFactories].some(factory =>
+    String(factory).includes(TIME_ZONE_DATA_MARKER),
+  ),
   'the time zone data loads before sign-in',
 );
 
-console.log(`${platform}: Sign-in renders after loading ${loadedFactories.size} modules`);
+console.log(
+  `${platform}: Sign-in renders after loading ${loadedFactories.size} modules`,
+);
 // The app's timers would keep the process running.
 process.exit(0);

@@ -51,7 +51,13 @@ const FEATURES_BY_DOMAIN = {
     'orders',
     'groupBuys',
   ],
-  directory: ['dentistProfiles', 'publicPages', 'legalPages', 'explore', 'courses'],
+  directory: [
+    'dentistProfiles',
+    'publicPages',
+    'legalPages',
+    'explore',
+    'courses',
+  ],
   reporting: ['today', 'reports', 'myRecords', 'offlineCopy'],
   lifecycle: [
     'memberChanges',

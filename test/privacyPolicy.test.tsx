@@ -1,4 +1,11 @@
-import { device, pressButton, renderApp, renderSignedInApp, selectTab, server } from './support/renderApp';
+import {
+  device,
+  pressButton,
+  renderApp,
+  renderSignedInApp,
+  selectTab,
+  server,
+} from './support/renderApp';
 
 it("opens the policy from Sign-in, in the app's language", async () => {
   device.region.languageCode = 'ar';
@@ -6,7 +13,9 @@ it("opens the policy from Sign-in, in the app's language", async () => {
 
   await pressButton('سياسة الخصوصية');
 
-  expect(device.links.openUrl).toHaveBeenCalledWith(`${server.url}/privacy?lang=ar`);
+  expect(device.links.openUrl).toHaveBeenCalledWith(
+    `${server.url}/privacy?lang=ar`,
+  );
 });
 
 it('opens the policy from Settings', async () => {
@@ -16,5 +25,7 @@ it('opens the policy from Settings', async () => {
 
   await pressButton('Privacy policy');
 
-  expect(device.links.openUrl).toHaveBeenCalledWith(`${server.url}/privacy?lang=en`);
+  expect(device.links.openUrl).toHaveBeenCalledWith(
+    `${server.url}/privacy?lang=en`,
+  );
 });

@@ -117,7 +117,9 @@ describe('uploading photos', () => {
   it('offers Retry after 60 seconds without progress', async () => {
     server.setFailure('uploadOrganisationFile', 'timeout');
     await pickFiles(buildPickedFile());
-    await waitFor(() => expect(server.getRequests('uploadOrganisationFile')).toHaveLength(1));
+    await waitFor(() =>
+      expect(server.getRequests('uploadOrganisationFile')).toHaveLength(1),
+    );
 
     jest.advanceTimersByTime(60_000);
 

@@ -42,4 +42,3 @@ export function listCurrencyOptions(): { value: string; label: string }[] {
     .sort()
     .map(currency => ({ value: currency, label: currency }));
 }
-

@@ -58,7 +58,9 @@ it('reports a positive span across the antimeridian', () => {
 
 it.each(['onPress', 'onPoiClick'])('reports the position of %s', eventName => {
   const onPress = jest.fn();
-  render(<NativeMapView initialRegion={REGION} markers={[]} onPress={onPress} />);
+  render(
+    <NativeMapView initialRegion={REGION} markers={[]} onPress={onPress} />,
+  );
 
   screen.root.props[eventName]({
     nativeEvent: { coordinate: { latitude: 30.04, longitude: 31.23 } },

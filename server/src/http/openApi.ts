@@ -34,9 +34,9 @@ function describeParameters({
     }),
     query: z.object(getShape(query)),
     header: z.object({
-...(isIdempotent && idempotencyHeaderSchema.shape),
-...(isUpload && uploadHeaderSchema.shape),
-}),
+      ...(isIdempotent && idempotencyHeaderSchema.shape),
+      ...(isUpload && uploadHeaderSchema.shape),
+    }),
   };
 }
 

@@ -4,9 +4,13 @@ export const RAW_UPLOAD_TYPE = 'application/octet-stream';
 
 /** Describes a file that is the whole request body. A multipart form needs neither header. */
 export const uploadHeaderSchema = z.object({
-  'File-Name': z.string().max(4000).optional().meta({
-    description: `The percent-encoded name of an \`${RAW_UPLOAD_TYPE}\` body.`,
-  }),
+  'File-Name': z
+    .string()
+    .max(4000)
+    .optional()
+    .meta({
+      description: `The percent-encoded name of an \`${RAW_UPLOAD_TYPE}\` body.`,
+    }),
   'File-Size': z.coerce.number().int().min(0).optional().meta({
     description:
       'The size in bytes, which a chunked body cannot declare otherwise. A shorter body is refused.',

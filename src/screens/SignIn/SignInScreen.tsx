@@ -49,7 +49,11 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
             />
           )}
         </ChannelLoader>
-        <Button variant="text" label={t('settings.privacyPolicy')} onPress={openPrivacyPolicy} />
+        <Button
+          variant="text"
+          label={t('settings.privacyPolicy')}
+          onPress={openPrivacyPolicy}
+        />
       </ScrollContent>
     </KeyboardAvoidingView>
   );

@@ -50,6 +50,10 @@ const injectedRtkApi = api
           url: `/organisations/${queryArg.organisationId}/files`,
           method: 'POST',
           body: queryArg.body,
+          headers: {
+            'File-Name': queryArg['File-Name'],
+            'File-Size': queryArg['File-Size'],
+          },
         }),
         invalidatesTags: [],
       }),
@@ -71,6 +75,10 @@ const injectedRtkApi = api
             url: `/me/files`,
             method: 'POST',
             body: queryArg.body,
+            headers: {
+              'File-Name': queryArg['File-Name'],
+              'File-Size': queryArg['File-Size'],
+            },
           }),
           invalidatesTags: [],
         },
@@ -2500,6 +2508,30 @@ const injectedRtkApi = api
         query: () => ({ url: `/robots.txt` }),
         providesTags: [],
       }),
+      getPrivacyPage: build.query<
+        GetPrivacyPageApiResponse,
+        GetPrivacyPageApiArg
+      >({
+        query: queryArg => ({
+          url: `/privacy`,
+          params: {
+            lang: queryArg.lang,
+          },
+        }),
+        providesTags: [],
+      }),
+      getAccountDeletionPage: build.query<
+        GetAccountDeletionPageApiResponse,
+        GetAccountDeletionPageApiArg
+      >({
+        query: queryArg => ({
+          url: `/account-deletion`,
+          params: {
+            lang: queryArg.lang,
+          },
+        }),
+        providesTags: [],
+      }),
       listCourses: build.query<ListCoursesApiResponse, ListCoursesApiArg>({
         query: queryArg => ({
           url: `/organisations/${queryArg.organisationId}/courses`,
@@ -3095,6 +3127,10 @@ export type UploadOrganisationFileApiResponse =
   /** status 201 Success */ FileSummary;
 export type UploadOrganisationFileApiArg = {
   organisationId: string;
+  /** The percent-encoded name of an `application/octet-stream` body. */
+  'File-Name'?: string;
+  /** The size in bytes, which a chunked body cannot declare otherwise. A shorter body is refused. */
+  'File-Size'?: number;
   body: {
     file: Blob;
   };
@@ -3108,6 +3144,10 @@ export type DownloadOrganisationFileApiArg = {
 };
 export type UploadMyFileApiResponse = /** status 201 Success */ FileSummary;
 export type UploadMyFileApiArg = {
+  /** The percent-encoded name of an `application/octet-stream` body. */
+  'File-Name'?: string;
+  /** The size in bytes, which a chunked body cannot declare otherwise. A shorter body is refused. */
+  'File-Size'?: number;
   body: {
     file: Blob;
   };
@@ -4953,6 +4993,16 @@ export type GetSitemapApiArg = {
 };
 export type GetRobotsApiResponse = /** status 200 Success */ Blob;
 export type GetRobotsApiArg = void;
+export type GetPrivacyPageApiResponse = /** status 200 Success */ Blob;
+export type GetPrivacyPageApiArg = {
+  /** `en` or `ar`. */
+  lang?: string;
+};
+export type GetAccountDeletionPageApiResponse = /** status 200 Success */ Blob;
+export type GetAccountDeletionPageApiArg = {
+  /** `en` or `ar`. */
+  lang?: string;
+};
 export type ListCoursesApiResponse = /** status 200 Success */ {
   items: Course[];
   nextCursor: string | null;
@@ -5767,8 +5817,8 @@ export type DirectoryPatient = {
   archived: boolean;
   /** Increases with each change to the record. */
   version: number;
-  /** The text that listPatients matches and sorts by. */
-  searchText: string;
+  /** The digits of phone as dialled inside its country, which a search also matches. */
+  nationalPhone: string | null;
 };
 export type DirectoryPage = {
   /** The cursor is missing or unusable, so a full download starts with this page. Discard the stored patients. */
@@ -7410,6 +7460,10 @@ export const {
   useLazyGetSitemapQuery,
   useGetRobotsQuery,
   useLazyGetRobotsQuery,
+  useGetPrivacyPageQuery,
+  useLazyGetPrivacyPageQuery,
+  useGetAccountDeletionPageQuery,
+  useLazyGetAccountDeletionPageQuery,
   useListCoursesQuery,
   useLazyListCoursesQuery,
   useCreateCourseMutation,

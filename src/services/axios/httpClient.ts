@@ -1,4 +1,9 @@
-import axios, { AxiosError, isAxiosError, type AxiosAdapter, type AxiosInstance } from 'axios';
+import axios, {
+  AxiosError,
+  isAxiosError,
+  type AxiosAdapter,
+  type AxiosInstance,
+} from 'axios';
 import type { DeviceServices } from '../device/DeviceServices';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -14,7 +19,11 @@ const sendWithTimeoutDetection: AxiosAdapter = async config => {
   try {
     return await sendWithDefaultAdapter(config);
   } catch (error) {
-    if (isAxiosError(error) && error.code === AxiosError.ERR_NETWORK && Date.now() >= deadline) {
+    if (
+      isAxiosError(error) &&
+      error.code === AxiosError.ERR_NETWORK &&
+      Date.now() >= deadline
+    ) {
       error.code = AxiosError.ETIMEDOUT;
     }
     throw error;

@@ -50,7 +50,13 @@ export function createUploadAdapter(
       url: axios.getUri(config),
       headers: config.headers.toJSON(true),
     });
-    const response = { status, statusText: '', headers: {}, data: body, config };
+    const response = {
+      status,
+      statusText: '',
+      headers: {},
+      data: body,
+      config,
+    };
     if (!config.validateStatus?.(status)) {
       throw new AxiosError(
         `the upload returned status ${status}`,

@@ -14,12 +14,17 @@ const nativeModule = {
   cancelRequest: jest.fn(),
 };
 NativeModules.ReactNativeBlobUtil = nativeModule;
-const { streamFile } = require('../../../src/services/device/native/streamFile');
+const {
+  streamFile,
+} = require('../../../src/services/device/native/streamFile');
 
 const onProgress = jest.fn();
 const onUnauthorized = jest.fn();
 const httpClient = createHttpClient(
-  { apiUrl: 'https://api.example.com', tokenStorage: { readSecret: async () => 'token-1' } },
+  {
+    apiUrl: 'https://api.example.com',
+    tokenStorage: { readSecret: async () => 'token-1' },
+  },
   onUnauthorized,
 );
 
@@ -37,18 +42,28 @@ async function startUpload(uri = 'file:///tmp/scan.stl') {
     contentType: 'model/stl',
     upload: request => streamFile({ uri, size: 1000 }, request),
   };
-  const thunk = uploadFile('/me/files', file, { signal: controller.signal, onProgress });
-  const result = thunk(jest.fn(), jest.fn(), { httpClient }).catch(convertToApiError);
+  const thunk = uploadFile('/me/files', file, {
+    signal: controller.signal,
+    onProgress,
+  });
+  const result = thunk(jest.fn(), jest.fn(), { httpClient }).catch(
+    convertToApiError,
+  );
   await jest.advanceTimersByTimeAsync(0);
 
-  const [, taskId, , url, headers, body, finishTask] = nativeModule.fetchBlob.mock.lastCall;
+  const [, taskId, , url, headers, body, finishTask] =
+    nativeModule.fetchBlob.mock.lastCall;
   return {
     request: { taskId, url, headers, body },
     result,
     controller,
     // iOS reports a total of -1 for a chunked body.
     reportProgress: written =>
-      DeviceEventEmitter.emit('ReactNativeBlobUtilProgress-upload', { taskId, written, total: -1 }),
+      DeviceEventEmitter.emit('ReactNativeBlobUtilProgress-upload', {
+        taskId,
+        written,
+        total: -1,
+      }),
     reportFailure: () => finishTask('The network connection was lost.'),
     reportResponse(status, responseBody) {
       DeviceEventEmitter.emit('ReactNativeBlobUtilState', { taskId, status });
@@ -97,7 +112,10 @@ it("returns the server's error code", async () => {
 
   upload.reportResponse(409, { code: 'user_storage_full' });
 
-  expect(await upload.result).toEqual({ status: 409, code: 'user_storage_full' });
+  expect(await upload.result).toEqual({
+    status: 409,
+    code: 'user_storage_full',
+  });
 });
 
 it('ends the session on 401', async () => {
@@ -143,5 +161,8 @@ it('cancels the native task when the caller aborts', async () => {
 
   controller.abort();
 
-  expect(nativeModule.cancelRequest).toHaveBeenCalledWith(request.taskId, expect.any(Function));
+  expect(nativeModule.cancelRequest).toHaveBeenCalledWith(
+    request.taskId,
+    expect.any(Function),
+  );
 });

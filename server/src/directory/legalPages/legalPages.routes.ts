@@ -25,6 +25,8 @@ export const legalPageRoutes = [
     response: binaryResponseSchema,
     responseType: 'text/html',
     handle: (context, input) =>
-      Promise.resolve(createLegalPageResponse(context, '/account-deletion', input)),
+      Promise.resolve(
+        createLegalPageResponse(context, '/account-deletion', input),
+      ),
   }),
 ];

@@ -35,11 +35,15 @@ export function createLegalPageResponse(
   path: keyof typeof DOCUMENTS_BY_PATH,
   { request, query }: { request: Request; query: { lang?: string } },
 ): BinaryResponse {
-  const locale = localeSchema.safeParse(query.lang).data ?? negotiateLocale(request, 'en');
+  const locale =
+    localeSchema.safeParse(query.lang).data ?? negotiateLocale(request, 'en');
   const relatedPath = path === '/privacy' ? '/account-deletion' : '/privacy';
   return createHtmlResponse('legal', locale, {
     document: DOCUMENTS_BY_PATH[path][locale],
-    relatedPage: { path: relatedPath, title: DOCUMENTS_BY_PATH[relatedPath][locale].title },
+    relatedPage: {
+      path: relatedPath,
+      title: DOCUMENTS_BY_PATH[relatedPath][locale].title,
+    },
     contact: CONTACT_MESSAGES[locale],
     operatorName: config.OPERATOR_NAME,
     operatorEmail: config.OPERATOR_EMAIL,

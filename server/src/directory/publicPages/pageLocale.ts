@@ -8,7 +8,10 @@ export const languageQuerySchema = z.object({
 });
 
 /** Chooses a language by the Accept-Language header. */
-export function negotiateLocale(request: Request, defaultLocale: Locale): Locale {
+export function negotiateLocale(
+  request: Request,
+  defaultLocale: Locale,
+): Locale {
   const locale = request.acceptsLanguages(
     defaultLocale,
     ...localeSchema.options,

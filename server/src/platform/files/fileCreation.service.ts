@@ -15,7 +15,11 @@ import {
   removeFileDirectory,
 } from './fileStorage.js';
 import { writeImageVariants } from './imageVariants.js';
-import { getDeclaredSize, receiveUpload, type UploadExchange } from './receiveUpload.js';
+import {
+  getDeclaredSize,
+  receiveUpload,
+  type UploadExchange,
+} from './receiveUpload.js';
 import { FileTooLargeError, MAX_IMAGE_SIZE } from './sizeLimits.js';
 import { assertStorageAvailable } from './storageLimits.service.js';
 import { lockStorageUsage } from './storageUsage.repository.js';

@@ -6,7 +6,10 @@ import type { Request, Response } from 'express';
 import multer from 'multer';
 import { HttpError, InvalidFieldError } from '../../http/errors.js';
 import { parseInput } from '../../http/parseInput.js';
-import { RAW_UPLOAD_TYPE, uploadHeaderSchema } from '../../http/uploadHeaders.js';
+import {
+  RAW_UPLOAD_TYPE,
+  uploadHeaderSchema,
+} from '../../http/uploadHeaders.js';
 import { FileTooLargeError, MAX_FILE_SIZE } from './sizeLimits.js';
 
 export interface UploadExchange {
@@ -71,7 +74,10 @@ function parseUploadHeaders(request: Request) {
   return { name: headers['File-Name'] ?? '', size: headers['File-Size'] ?? 0 };
 }
 
-async function receiveRawBody(request: Request, outputPath: string): Promise<string> {
+async function receiveRawBody(
+  request: Request,
+  outputPath: string,
+): Promise<string> {
   const { name, size } = parseUploadHeaders(request);
   let byteCount = 0;
 
@@ -95,18 +101,27 @@ async function receiveRawBody(request: Request, outputPath: string): Promise<str
   }
   // The app's upload library ends a chunked body normally when it fails to read the rest of the file.
   if (byteCount < size) {
-    throw new HttpError(400, 'malformed_request', `File-Size is ${size}, but the body has ${byteCount} bytes`);
+    throw new HttpError(
+      400,
+      'malformed_request',
+      `File-Size is ${size}, but the body has ${byteCount} bytes`,
+    );
   }
   return name;
 }
 
 /** Returns the size that the request announces before its body, or 0. */
 export function getDeclaredSize(request: Request): number {
-  return Number(request.get('Content-Length') ?? parseUploadHeaders(request).size);
+  return Number(
+    request.get('Content-Length') ?? parseUploadHeaders(request).size,
+  );
 }
 
 /** Streams the uploaded file to `outputPath`, and returns the client's name for it. */
-export function receiveUpload(exchange: UploadExchange, outputPath: string): Promise<string> {
+export function receiveUpload(
+  exchange: UploadExchange,
+  outputPath: string,
+): Promise<string> {
   return exchange.request.is(RAW_UPLOAD_TYPE)
     ? receiveRawBody(exchange.request, outputPath)
     : receiveForm(exchange, outputPath);

@@ -26,23 +26,31 @@ describe.each([
     ['?lang=ar', arabicTitle],
     ['?lang=fr', englishTitle],
   ])('with the query %j is titled %s', async (query, expectedTitle) => {
-    expect(await getPublicText(path + query)).toContain(`<h1>${expectedTitle}</h1>`);
+    expect(await getPublicText(path + query)).toContain(
+      `<h1>${expectedTitle}</h1>`,
+    );
   });
 
   it('follows Accept-Language', async () => {
-    const { text } = await supertest(server).get(path).set('Accept-Language', 'ar-EG');
+    const { text } = await supertest(server)
+      .get(path)
+      .set('Accept-Language', 'ar-EG');
 
     expect(text).toContain('<html lang="ar" dir="rtl">');
   });
 
   it('links to the other page in the same language', async () => {
-    expect(await getPublicText(`${path}?lang=ar`)).toContain(`href="${relatedPath}?lang=ar"`);
+    expect(await getPublicText(`${path}?lang=ar`)).toContain(
+      `href="${relatedPath}?lang=ar"`,
+    );
   });
 
   it('states the grace period that erasure uses', async () => {
     const dayCount = getCompletionTime(new Date(0)).getTime() / DAY_MS;
 
-    expect(await getPublicText(path)).toContain(`erased after ${dayCount} days`);
+    expect(await getPublicText(path)).toContain(
+      `erased after ${dayCount} days`,
+    );
   });
 
   it("shows the operator's escaped name and email address", async () => {

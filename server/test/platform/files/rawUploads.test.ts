@@ -39,7 +39,9 @@ function uploadContent(content, headers = {}) {
 }
 
 async function countStoredFiles() {
-  const paths = await readdir(dependencies.config.FILE_DIRECTORY, { recursive: true });
+  const paths = await readdir(dependencies.config.FILE_DIRECTORY, {
+    recursive: true,
+  });
   return paths.filter(path => basename(path) === 'original').length;
 }
 
@@ -56,13 +58,17 @@ it.each([
   ['../../report.pdf', 'report.pdf'],
   ['', 'file'],
 ])('decodes and normalises the name %j', async (name, expectedName) => {
-  const file = await uploadContent(PDF_CONTENT, { 'File-Name': encodeURIComponent(name) });
+  const file = await uploadContent(PDF_CONTENT, {
+    'File-Name': encodeURIComponent(name),
+  });
 
   expect(file.name).toBe(expectedName);
 });
 
 it('returns 400 for a body that is shorter than File-Size', async () => {
-  const problem = await uploadContent(PDF_CONTENT, { 'File-Size': PDF_CONTENT.length + 1 });
+  const problem = await uploadContent(PDF_CONTENT, {
+    'File-Size': PDF_CONTENT.length + 1,
+  });
 
   expect(problem).toMatchObject({ status: 400, code: 'malformed_request' });
 });
@@ -70,7 +76,10 @@ it('returns 400 for a body that is shorter than File-Size', async () => {
 it('returns 422 for a File-Size that is not a number', async () => {
   const problem = await uploadContent(PDF_CONTENT, { 'File-Size': 'large' });
 
-  expect(problem).toMatchObject({ status: 422, errors: [{ field: 'File-Size' }] });
+  expect(problem).toMatchObject({
+    status: 422,
+    errors: [{ field: 'File-Size' }],
+  });
 });
 
 it('refuses a File-Size above the storage limit before the body arrives', async () => {
@@ -86,23 +95,28 @@ it('refuses a File-Size above the storage limit before the body arrives', async 
 it.each([
   [0, { size: 300 * MEGABYTE }],
   [1, { status: 413, params: { maxMegabytes: 300 } }],
-])('answers 300 MB plus %i bytes with %j', async (extraByteCount, expectedBody) => {
-  const upload = startUpload();
-  const chunk = Buffer.alloc(MEGABYTE);
-  for (let index = 0; index < 300; index += 1) {
-    upload.write(chunk);
-  }
+])(
+  'answers 300 MB plus %i bytes with %j',
+  async (extraByteCount, expectedBody) => {
+    const upload = startUpload();
+    const chunk = Buffer.alloc(MEGABYTE);
+    for (let index = 0; index < 300; index += 1) {
+      upload.write(chunk);
+    }
 
-  upload.end(Buffer.alloc(extraByteCount));
+    upload.end(Buffer.alloc(extraByteCount));
 
-  expect(await readResponse(upload)).toMatchObject(expectedBody);
-});
+    expect(await readResponse(upload)).toMatchObject(expectedBody);
+  },
+);
 
 it('leaves nothing of an aborted upload', async () => {
   const previousCount = await countStoredFiles();
   const upload = startUpload();
   upload.write(Buffer.alloc(MEGABYTE));
-  await expect.poll(countStoredFiles, { timeout: 5000 }).toBe(previousCount + 1);
+  await expect
+    .poll(countStoredFiles, { timeout: 5000 })
+    .toBe(previousCount + 1);
 
   await once(upload.destroy(), 'error');
 

@@ -15,7 +15,10 @@ import {
   listCountryOptions,
   listCurrencyOptions,
 } from '../../../utils/regions';
-import { getDefaultTimeZone, listTimeZoneOptions } from '../../../utils/timeZones';
+import {
+  getDefaultTimeZone,
+  listTimeZoneOptions,
+} from '../../../utils/timeZones';
 
 interface RegionValues {
   country: string;

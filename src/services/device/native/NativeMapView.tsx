@@ -1,5 +1,10 @@
 import { useEffect, useRef } from 'react';
-import MapView, { Marker, type MapPressEvent, type PoiClickEvent, type Region } from 'react-native-maps';
+import MapView, {
+  Marker,
+  type MapPressEvent,
+  type PoiClickEvent,
+  type Region,
+} from 'react-native-maps';
 import { colors, layout } from '../../../styles';
 import type { MapRegion, MapViewProps } from '../mapView';
 
@@ -29,7 +34,9 @@ export function NativeMapView({
     }
   }, [focusRegion]);
 
-  function reportPress({ nativeEvent: { coordinate } }: MapPressEvent | PoiClickEvent) {
+  function reportPress({
+    nativeEvent: { coordinate },
+  }: MapPressEvent | PoiClickEvent) {
     onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude });
   }
 

@@ -21,25 +21,27 @@ import { webViewServices } from './webViewServices';
  * An exported constant would not do that, because Metro's inline requires defer a module until its first use.
  */
 export function createNativeDevice(): DeviceServices {
-const storage = createAsyncStorage('cuspline');
-return {
-  apiUrl: getApiUrl(),
-  region: getDeviceRegion(),
-  storage,
-  tokenStorage: createKeychainStorage('com.cuspline.app.token'),
-  endedSessionStorage: createKeychainStorage('com.cuspline.app.endedSessions'),
-  cacheKeyStorage: createKeychainStorage('com.cuspline.app.cacheKey'),
-  biometrics,
-  network,
-  lifecycle: createLifecycle(storage),
-  links,
-  location,
-  DateTimePicker: NativeDateTimePicker,
-  Pager: NativePager,
-  Spinner: NativeSpinner,
-  MapView: hasMapProvider() ? NativeMapView : undefined,
-  ...createFileServices(),
-  ...createNotificationServices(),
-  ...webViewServices,
-};
+  const storage = createAsyncStorage('cuspline');
+  return {
+    apiUrl: getApiUrl(),
+    region: getDeviceRegion(),
+    storage,
+    tokenStorage: createKeychainStorage('com.cuspline.app.token'),
+    endedSessionStorage: createKeychainStorage(
+      'com.cuspline.app.endedSessions',
+    ),
+    cacheKeyStorage: createKeychainStorage('com.cuspline.app.cacheKey'),
+    biometrics,
+    network,
+    lifecycle: createLifecycle(storage),
+    links,
+    location,
+    DateTimePicker: NativeDateTimePicker,
+    Pager: NativePager,
+    Spinner: NativeSpinner,
+    MapView: hasMapProvider() ? NativeMapView : undefined,
+    ...createFileServices(),
+    ...createNotificationServices(),
+    ...webViewServices,
+  };
 }

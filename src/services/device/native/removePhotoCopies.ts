@@ -4,7 +4,9 @@ import { removeTemporaryPath } from './removeTemporaryPath';
 const COPY_NAME_PREFIX = 'rn_image_picker_lib_temp_';
 
 /** Removes the photos that the image picker has copied to Android's cache directory, except `keptUris`. */
-export async function removePhotoCopies(keptUris: string[] = []): Promise<void> {
+export async function removePhotoCopies(
+  keptUris: string[] = [],
+): Promise<void> {
   try {
     for (const { name, path } of await RNFS.readDir(RNFS.CachesDirectoryPath)) {
       const isKept = keptUris.some(uri => uri.endsWith(`/${name}`));
