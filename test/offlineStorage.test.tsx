@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createCacheCipher } from '../src/services/offline/cacheCipher';
+import { migrateStoredState } from '../src/shared/redux/storageMigrations';
 import { buildAccount, buildMembership } from './support/fixtures/accounts';
 import { patient, patientDetail } from './support/fixtures/patients';
 import { daySchedule } from './support/fixtures/schedule';
@@ -72,6 +73,27 @@ it('opens the session and the cache that version 1 stored', async () => {
   await selectTab('Schedule');
 
   expect(await screen.findByText('Mona Hassan')).toBeVisible();
+});
+
+it('drops the responses that version 2 stored without allowedActions', async () => {
+  const keptKeys = [
+    '/organisations/clinic-1/appointments?2027-02-01',
+    '/organisations/clinic-1/appointments/appointment-1/note?',
+  ];
+  const outdatedKeys = [
+    '/organisations/clinic-1/appointments/appointment-1?',
+    '/organisations/clinic-1/patients/patient-1/plan-items?',
+    '/me/appointments?',
+    '/me/booking-requests?requested',
+  ];
+  const entries = [...keptKeys, ...outdatedKeys].map(key => ({ key }));
+
+  const { offlineCache } = await migrateStoredState(
+    { _persist: { version: 2 }, offlineCache: { entries } },
+    { storage: device.storage },
+  );
+
+  expect(offlineCache.entries.map(entry => entry.key)).toEqual(keptKeys);
 });
 
 describe('the storage of version 2', () => {

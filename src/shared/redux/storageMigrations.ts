@@ -37,6 +37,10 @@ type Version3State = Version2State & {
 const VERSION_2_DIRECTORY_KEY =
   /^\/organisations\/([^/]+)\/patients\?(page=\d+|complete)$/;
 
+// Version 2 stored these responses without `allowedActions`, which their screens read.
+const VERSION_2_OUTDATED_KEY =
+  /(\/appointments\/[^/]+|\/plan-items|^\/me\/appointments|^\/me\/booking-requests)\?/;
+
 /** Moves the offline cache's ciphertexts from the state to their own rows. */
 async function migrateToVersion2(
   state: Version1State,
@@ -106,7 +110,11 @@ async function migrateToVersion3(
   return {
     ...state,
     offlineCache: {
-      entries: entries.filter(({ key }) => !VERSION_2_DIRECTORY_KEY.test(key)),
+      entries: entries.filter(
+        ({ key }) =>
+          !VERSION_2_DIRECTORY_KEY.test(key) &&
+          !VERSION_2_OUTDATED_KEY.test(key),
+      ),
     },
     offlineCopies,
   };
