@@ -27,20 +27,28 @@ export function buildSearchCondition(column: Sql, query = ''): Sql {
 
 /** Returns the lists for `queryConcatenatedPage`: the names that start with `query`, then the other matches, each by name. */
 export function buildSearchLists(
-  { columns, from, where, exactMatch = sql`false` }: SearchedTable,
+  { exactMatch = sql`false`, ...table }: SearchedTable,
   query: string | undefined,
 ): PagedList[] {
-  const isFirst = sql`(search_text ^@ build_search_key(${query}) OR ${exactMatch})`;
-  const isMatch = buildSearchCondition(sql`search_text`, query);
-  const conditions = query
-    ? [isFirst, sql`${isMatch} AND ${isFirst} IS NOT TRUE`]
-    : [sql`true`];
-  return conditions.map(condition => ({
-    columns,
-    from,
-    where: sql`(${where}) AND ${condition}`,
+  const list: PagedList = {
+    ...table,
     sortKey: sql`search_text`,
     sortKeySchema: textSortKeySchema,
     direction: 'ASC',
-  }));
+  };
+  if (!query) {
+    return [list];
+  }
+  const isFirst = sql`(search_text ^@ build_search_key(${query}) OR ${exactMatch})`;
+  const isMatch = buildSearchCondition(sql`search_text`, query);
+  return [
+    { ...list, where: sql`(${table.where}) AND ${isFirst}` },
+    {
+      ...list,
+      where: sql`(${table.where}) AND ${isMatch} AND ${isFirst} IS NOT TRUE`,
+      // The same order as the B-tree's "C", under a name that keeps the planner from filtering
+      // along the B-tree. That plan reads every Latin name before the first Arabic match.
+      sortKey: sql`search_text COLLATE ucs_basic`,
+    },
+  ];
 }

@@ -1,4 +1,5 @@
 import { empty, sql, type Database, type Sql } from '../../db/query.js';
+import { queryColumn } from '../../db/queryColumn.js';
 import {
   queryConcatenatedPage,
   type PagedList,
@@ -11,35 +12,60 @@ import type { Invoice, InvoiceQuery } from './invoices.schemas.js';
 
 /** Fewer digits occur in too many phone numbers to identify a patient. */
 const MIN_PHONE_DIGIT_COUNT = 3;
+const MAX_PATIENT_ID_COUNT = 1000;
+
+/**
+ * Matches the invoices whose patient matches `query`. When few patients match, it names their ids,
+ * because a join would look up the patients of thousands of invoices to fill one page.
+ */
+async function buildPatientCondition(
+  db: Database,
+  clinicId: string,
+  query: string,
+): Promise<Sql> {
+  const isMatch = buildSearchCondition(sql`patients.search_text`, query);
+  const patientIds = await queryColumn<string>(
+    db,
+    sql`SELECT id FROM patients WHERE clinic_id = ${clinicId} AND ${isMatch} LIMIT ${MAX_PATIENT_ID_COUNT + 1}`,
+  );
+  return patientIds.length > MAX_PATIENT_ID_COUNT
+    ? isMatch
+    : sql`invoices.patient_id = ANY(${patientIds})`;
+}
 
 /** Returns one condition for each group of matches: the invoice with the number in `query`, then those of matching patients. */
-function listMatchConditions(clinicId: string, query: string): Sql[] {
-  const matchesPatient = sql`
-    patients.clinic_id = ${clinicId} AND ${buildSearchCondition(sql`patients.search_text`, query)}`;
+async function listMatchConditions(
+  db: Database,
+  clinicId: string,
+  query: string,
+): Promise<Sql[]> {
   const number = parseRecordNumber(query);
   if (!number) {
-    return [matchesPatient];
+    return [await buildPatientCondition(db, clinicId, query)];
   }
   const hasNumber = sql`invoices.number = ${number}`;
   if (query.startsWith('#') || number.length < MIN_PHONE_DIGIT_COUNT) {
     return [hasNumber];
   }
+  const matchesPatient = await buildPatientCondition(db, clinicId, query);
   return [hasNumber, sql`${matchesPatient} AND (${hasNumber}) IS NOT TRUE`];
 }
 
-export function listInvoices(
+export async function listInvoices(
   db: Database,
   clinicId: string,
   { query, status, patientId, ...page }: InvoiceQuery,
 ): Promise<Page<Invoice>> {
-  const conditions = query ? listMatchConditions(clinicId, query) : [sql`true`];
+  const conditions = query
+    ? await listMatchConditions(db, clinicId, query)
+    : [sql`true`];
   const lists = conditions.map((condition): PagedList => ({
     columns: INVOICE_COLUMNS,
     from: sql`invoices LEFT JOIN patients ON patients.id = invoices.patient_id`,
     where: sql`
-        invoices.clinic_id = ${clinicId} AND ${condition}
-        ${status ? sql`AND invoices.status = ${status}` : empty}
-        ${patientId ? sql`AND invoices.patient_id = ${patientId}` : empty}`,
+      invoices.clinic_id = ${clinicId} AND ${condition}
+      ${status ? sql`AND invoices.status = ${status}` : empty}
+      ${patientId ? sql`AND invoices.patient_id = ${patientId}` : empty}`,
     sortKey: sql`invoices.created_at`,
     sortKeySchema: instantSchema,
     id: sql`invoices.id`,
