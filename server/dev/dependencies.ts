@@ -24,7 +24,8 @@ export function createDevDependencies(config: Config): Dependencies {
     codeSender: printingCodeSender,
     pushGateway: new InMemoryPushGateway(),
     renderPdf,
-    renderWorkbook: writeWorkbook,
+    // The clone rejects content that could not be sent to the worker thread of production.
+    renderWorkbook: content => writeWorkbook(structuredClone(content)),
     pool: createPool(config.DATABASE_URL, logger),
     genericPlanPool: createGenericPlanPool(config.DATABASE_URL, logger),
     clock: { now: () => new Date() },
