@@ -92,6 +92,15 @@ describe("a search by the patient's name", () => {
   });
 });
 
+it('finds an invoice when over a thousand patients match', async () => {
+  await queryDatabase(
+    "INSERT INTO patients (clinic_id, name) SELECT $1, 'Mona Adel' FROM generate_series(1, 1100)",
+    [clinic.id],
+  );
+
+  expect(await searchNumbers(clinic, { query: 'mona' })).toEqual(['1']);
+});
+
 it('combines a search with a status', async () => {
   expect(
     await searchNumbers(clinic, { query: 'mona', status: 'paid' }),
