@@ -41,6 +41,9 @@ const FEATURES_BY_DOMAIN = {
     'writeOffs',
     'payments',
     'patientAccounts',
+    'statements',
+    'receipts',
+    'checkout',
     'invoicePdf',
   ],
   partners: [

@@ -114,6 +114,8 @@ ALTER TABLE invoices
   DROP COLUMN status,
   DROP COLUMN open_period,
   ADD COLUMN write_off_total numeric NOT NULL DEFAULT 0,
+  -- Voiding turned the invoice's payments into credit. Otherwise a void invoice keeps them.
+  ADD COLUMN payments_released boolean NOT NULL DEFAULT false CHECK (voided_at IS NOT NULL OR NOT payments_released),
   -- The local date of issued_at, which is the due date of an invoice without instalments.
   ADD COLUMN issue_date date;
 

@@ -1,10 +1,11 @@
 import type { Context } from '../../src/context.js';
-import { seedAppointments } from './appointments.js';
-import { seedClinics } from './clinics.js';
 import { seedAcademy } from './academy.js';
+import { seedAppointments } from './appointments.js';
 import { seedCases } from './cases.js';
+import { seedClinics } from './clinics.js';
 import { seedExplore } from './explore.js';
 import { seedMoney } from './money.js';
+import { seedPatientAccounts } from './patientAccounts.js';
 import { seedPatientView } from './patientView.js';
 import { seedProfiles } from './profiles.js';
 import { seedRecords } from './records.js';
@@ -17,6 +18,7 @@ export async function seedDemo(context: Context): Promise<void> {
   await seedWorkingHours(clinics);
   await seedRecords(clinics);
   await seedMoney(clinics);
+  await seedPatientAccounts(clinics);
   await seedPatientView(clinics);
   await seedCases(clinics);
   await seedStore(clinics);

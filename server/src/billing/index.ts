@@ -1,5 +1,6 @@
 import { sql } from '../db/query.js';
 import type { DomainManifest } from '../domain.js';
+import { checkoutRoutes } from './checkout/checkout.routes.js';
 import { eraseOrganisation, erasePatient } from './erasure.js';
 import { expenseRoutes } from './expenses/expenses.routes.js';
 import { buildOrganisationExport, buildUserExport } from './export.js';
@@ -9,6 +10,8 @@ import { invoiceRoutes } from './invoices/invoices.routes.js';
 import { patientAccountRoutes } from './patientAccounts/patientAccounts.routes.js';
 import { patientPaymentRoutes } from './payments/patientPayments.routes.js';
 import { paymentRoutes } from './payments/payments.routes.js';
+import { receiptRoutes } from './receipts/receipts.routes.js';
+import { statementRoutes } from './statements/statements.routes.js';
 import { writeOffRoutes } from './writeOffs/writeOffs.routes.js';
 
 export {
@@ -17,14 +20,31 @@ export {
   type StandardCategory,
 } from './expenses/expenses.schemas.js';
 export { EXPENSE_COLUMNS } from './expenses/expenses.sql.js';
-export { invoicePdfQuerySchema } from './invoicePdf/invoicePdf.schemas.js';
 export { createInvoicePdfResponse } from './invoicePdf/invoicePdf.service.js';
 export { invoiceSchema, paymentSchema } from './invoices/invoices.schemas.js';
 export { findClinicInvoice } from './invoices/invoices.service.js';
-export { PAYMENT_COLUMNS } from './invoices/invoices.sql.js';
+export {
+  IS_INVOICE_REFUNDED,
+  PAYMENT_COLUMNS,
+} from './invoices/invoices.sql.js';
 export { issueOpeningInvoices } from './invoices/openingInvoices.service.js';
 export { paymentMethodSchema } from './ledger/paymentMethod.schemas.js';
+export {
+  patientAccountSchema,
+  patientInstalmentSchema,
+} from './patientAccounts/patientAccounts.schemas.js';
+export {
+  getPatientAccount,
+  listPatientInstalments,
+} from './patientAccounts/patientAccounts.service.js';
 export { PAYMENT_METHOD_LABELS } from './payments/paymentMethodLabels.js';
+export { paymentParamsSchema } from './payments/payments.schemas.js';
+export { createReceiptPdfResponse } from './receipts/receipts.service.js';
+export { statementEntrySchema } from './statements/statements.schemas.js';
+export {
+  createStatementPdfResponse,
+  listStatementEntries,
+} from './statements/statements.service.js';
 
 export const billingManifest: DomainManifest = {
   routes: [
@@ -34,6 +54,9 @@ export const billingManifest: DomainManifest = {
     ...paymentRoutes,
     ...patientPaymentRoutes,
     ...patientAccountRoutes,
+    ...statementRoutes,
+    ...receiptRoutes,
+    ...checkoutRoutes,
     ...instalmentRoutes,
     ...expenseRoutes,
   ],

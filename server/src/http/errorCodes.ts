@@ -46,6 +46,7 @@ const ERROR_CODES = [
   'patient_has_credit',
   'patient_has_invoices',
   'plan_item_already_invoiced',
+  'credit_without_patient',
 
   // partners
   'case_patient_deleted',

@@ -36,6 +36,7 @@ export {
 export { openIfExists } from './files/openIfExists.js';
 export { FileTooLargeError, MEGABYTE } from './files/sizeLimits.js';
 export { createPdfResponse } from './pdf/createPdfResponse.js';
+export { pdfQuerySchema } from './pdf/pdf.schemas.js';
 export type {
   PdfContent,
   PdfField,

@@ -62,7 +62,7 @@ export {
   type NewRevision,
 } from './patients/revisions.js';
 export { addPlanItemActions } from './plans/planItemRules.js';
-export { planItemSchema } from './plans/plans.schemas.js';
+export { planItemSchema, type PlanItem } from './plans/plans.schemas.js';
 export {
   listPatientPlanItems,
   listPlanItemsOfPatients,

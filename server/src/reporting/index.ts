@@ -1,4 +1,5 @@
 import type { DomainManifest } from '../domain.js';
+import { myAccountRoutes } from './myRecords/myAccount.routes.js';
 import { myRecordRoutes } from './myRecords/myRecords.routes.js';
 import { offlineCopyRoutes } from './offlineCopy/offlineCopy.routes.js';
 import { reportRoutes } from './reports/reports.routes.js';
@@ -10,6 +11,7 @@ export const reportingManifest: DomainManifest = {
     ...reportRoutes,
     ...myRecordRoutes,
     ...offlineCopyRoutes,
+    ...myAccountRoutes,
   ],
   jobs: [],
 };

@@ -13,7 +13,7 @@ function buildClinicTables(id: string): ExportTables {
   return {
     appointments: sql`
       SELECT id, ${PATIENT_NAME_COLUMNS}, ${DENTIST_COLUMN}, starts_at, duration_min, reason, prep_notes,
-        status, patient_confirmed, arrived_at, created_at
+        status, patient_confirmed, arrived_at, created_at, checked_out_at
       FROM appointments WHERE clinic_id = ${id} ORDER BY starts_at, id`,
     visit_notes: sql`
       SELECT appointment_id, ${PATIENT_NAME_COLUMNS}, starts_at, text, ${LAST_UPDATE_COLUMNS}

@@ -16,9 +16,14 @@ import { workingHoursRoutes } from './workingHours/workingHours.routes.js';
 
 export { addAppointmentActions } from './appointments/appointmentRules.js';
 export {
+  checkOutAppointment,
+  markAppointmentCheckedOut,
+} from './appointments/appointmentCheckout.service.js';
+export {
   appointmentDetailSchema,
   appointmentSchema,
   type Appointment,
+  type AppointmentDetail,
 } from './appointments/appointments.schemas.js';
 export {
   getAppointment,

@@ -1,4 +1,5 @@
 import supertest from 'supertest';
+import { extractText } from 'unpdf';
 import { readBody } from './client.js';
 import { createIssuedInvoice, createTestPayment } from './clinicRecords.js';
 import { server } from './server.js';
@@ -110,4 +111,32 @@ export function postWriteOff(clinic, invoice, amount = '10') {
     amount,
     reason: 'Hardship',
   });
+}
+
+export async function listAmountsDue(clinic, invoices) {
+  const details = await Promise.all(
+    invoices.map(invoice => getInvoice(clinic, invoice)),
+  );
+  return details.map(invoice => invoice.amountDue);
+}
+
+export const FAMILY_PHONE = '+201005550001';
+
+export function postCheckout(clinic, patientId, fields = {}) {
+  return clinic.post(`/patients/${patientId}/checkout`, fields);
+}
+
+/** Returns the fields of a checkout that pays `amount` in cash towards invoices of any patients of one family. */
+export function buildFamilyPayment(invoices, amount) {
+  return {
+    dues: invoices.map(({ id }) => ({ invoiceId: id })),
+    familyAccounts: invoices.map(({ patientId }) => ({ patientId })),
+    payments: [{ method: 'cash', amount }],
+  };
+}
+
+export async function readPdfText(client, path, query = {}) {
+  const pdf = await downloadDocument(client, path, query);
+  const { text } = await extractText(new Uint8Array(pdf));
+  return text.join('\n');
 }

@@ -396,7 +396,7 @@ const injectedRtkApi = api
             status: queryArg.status,
           },
         }),
-        providesTags: ['patients'],
+        providesTags: ['patients', 'invoices'],
       }),
       createPatient: build.mutation<
         CreatePatientApiResponse,
@@ -1336,6 +1336,7 @@ const injectedRtkApi = api
           query: queryArg => ({
             url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/issue`,
             method: 'POST',
+            body: queryArg.body,
             headers: {
               'Idempotency-Key': queryArg['Idempotency-Key'],
             },
@@ -1343,17 +1344,6 @@ const injectedRtkApi = api
           invalidatesTags: ['invoices', 'planItems'],
         },
       ),
-      voidInvoice: build.mutation<VoidInvoiceApiResponse, VoidInvoiceApiArg>({
-        query: queryArg => ({
-          url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/void`,
-          method: 'POST',
-          body: queryArg.body,
-          headers: {
-            'Idempotency-Key': queryArg['Idempotency-Key'],
-          },
-        }),
-        invalidatesTags: ['invoices', 'planItems', 'appointments'],
-      }),
       downloadInvoicePdf: build.query<
         DownloadInvoicePdfApiResponse,
         DownloadInvoicePdfApiArg
@@ -1521,6 +1511,23 @@ const injectedRtkApi = api
           invalidatesTags: ['invoices'],
         },
       ),
+      voidInvoice: build.mutation<VoidInvoiceApiResponse, VoidInvoiceApiArg>({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/invoices/${queryArg.id}/void`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['invoices', 'planItems', 'appointments'],
+      }),
+      getPayment: build.query<GetPaymentApiResponse, GetPaymentApiArg>({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/payments/${queryArg.id}`,
+        }),
+        providesTags: ['invoices'],
+      }),
       createPatientPayment: build.mutation<
         CreatePatientPaymentApiResponse,
         CreatePatientPaymentApiArg
@@ -1605,6 +1612,94 @@ const injectedRtkApi = api
           url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/account`,
         }),
         providesTags: ['patientAccounts', 'invoices'],
+      }),
+      listDebtors: build.query<ListDebtorsApiResponse, ListDebtorsApiArg>({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/debtors`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            sort: queryArg.sort,
+          },
+        }),
+        providesTags: ['patientAccounts', 'invoices', 'patients'],
+      }),
+      getPatientStatement: build.query<
+        GetPatientStatementApiResponse,
+        GetPatientStatementApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/statement`,
+        }),
+        providesTags: ['patientAccounts', 'invoices'],
+      }),
+      downloadStatementPdf: build.query<
+        DownloadStatementPdfApiResponse,
+        DownloadStatementPdfApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/statement/pdf`,
+          params: {
+            locale: queryArg.locale,
+          },
+        }),
+        providesTags: [],
+      }),
+      downloadReceiptPdf: build.query<
+        DownloadReceiptPdfApiResponse,
+        DownloadReceiptPdfApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/payments/${queryArg.id}/receipt`,
+          params: {
+            locale: queryArg.locale,
+          },
+        }),
+        providesTags: [],
+      }),
+      getAppointmentCheckout: build.query<
+        GetAppointmentCheckoutApiResponse,
+        GetAppointmentCheckoutApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/appointments/${queryArg.id}/checkout`,
+        }),
+        providesTags: [
+          'appointments',
+          'patients',
+          'patientAccounts',
+          'invoices',
+          'planItems',
+          'priceList',
+        ],
+      }),
+      getPatientCheckout: build.query<
+        GetPatientCheckoutApiResponse,
+        GetPatientCheckoutApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/checkout`,
+        }),
+        providesTags: ['patients', 'patientAccounts', 'invoices'],
+      }),
+      createCheckout: build.mutation<
+        CreateCheckoutApiResponse,
+        CreateCheckoutApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/checkout`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: [
+          'patientAccounts',
+          'invoices',
+          'planItems',
+          'appointments',
+        ],
       }),
       listDueInstalments: build.query<
         ListDueInstalmentsApiResponse,
@@ -2857,6 +2952,48 @@ const injectedRtkApi = api
           'organisations',
         ],
       }),
+      getMyPatientAccount: build.query<
+        GetMyPatientAccountApiResponse,
+        GetMyPatientAccountApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/patient-links/${queryArg.id}/account`,
+        }),
+        providesTags: ['patientLinks', 'patientAccounts', 'invoices'],
+      }),
+      getMyStatement: build.query<
+        GetMyStatementApiResponse,
+        GetMyStatementApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/patient-links/${queryArg.id}/statement`,
+        }),
+        providesTags: ['patientLinks', 'patientAccounts', 'invoices'],
+      }),
+      downloadMyStatementPdf: build.query<
+        DownloadMyStatementPdfApiResponse,
+        DownloadMyStatementPdfApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/patient-links/${queryArg.id}/statement/pdf`,
+          params: {
+            locale: queryArg.locale,
+          },
+        }),
+        providesTags: [],
+      }),
+      downloadMyReceiptPdf: build.query<
+        DownloadMyReceiptPdfApiResponse,
+        DownloadMyReceiptPdfApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/patient-links/${queryArg.id}/payments/${queryArg.paymentId}/receipt`,
+          params: {
+            locale: queryArg.locale,
+          },
+        }),
+        providesTags: [],
+      }),
       verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
         query: queryArg => ({
           url: `/auth/verify`,
@@ -3346,7 +3483,7 @@ export type ListAuditEntriesApiArg = {
   category?: AuditCategory;
 };
 export type ListPatientsApiResponse = /** status 200 Success */ {
-  items: Patient[];
+  items: ListedPatient[];
   nextCursor: string | null;
 };
 export type ListPatientsApiArg = {
@@ -3972,6 +4109,8 @@ export type CreateInvoiceApiArg = {
     discount?: string;
     patientId: string;
     dentistUserId?: string | null;
+    /** Issues the invoice at once. By default it is a draft. */
+    issue?: boolean;
   };
 };
 export type GetInvoiceApiResponse = /** status 200 Success */ InvoiceDetail;
@@ -4027,17 +4166,9 @@ export type IssueInvoiceApiArg = {
   organisationId: string;
   id: string;
   'Idempotency-Key'?: string;
-};
-export type VoidInvoiceApiResponse = /** status 200 Success */ InvoiceDetail;
-export type VoidInvoiceApiArg = {
-  organisationId: string;
-  id: string;
-  'Idempotency-Key'?: string;
   body: {
     /** The version that the user saw. A stale one gets 409 `stale_version`. */
     version?: number;
-    /** Turns the invoice's allocations into credit. By default it keeps them. */
-    releasePayments?: boolean;
   };
 };
 export type DownloadInvoicePdfApiResponse = /** status 200 Success */ Blob;
@@ -4200,6 +4331,28 @@ export type ApplyDepositApiArg = {
     version?: number;
   };
 };
+export type VoidInvoiceApiResponse = /** status 200 Success */ InvoiceDetail;
+export type VoidInvoiceApiArg = {
+  organisationId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+  body: {
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
+    /** Turns the invoice's allocations into credit. By default it keeps them. */
+    releasePayments?: boolean;
+    /** Refunds all that was paid, in place of releasePayments. Only an owner may. */
+    refund?: {
+      method: PaymentMethod;
+      reason: string;
+    };
+  };
+};
+export type GetPaymentApiResponse = /** status 200 Success */ Payment;
+export type GetPaymentApiArg = {
+  organisationId: string;
+  id: string;
+};
 export type CreatePatientPaymentApiResponse = /** status 201 Success */ Payment;
 export type CreatePatientPaymentApiArg = {
   organisationId: string;
@@ -4286,6 +4439,88 @@ export type GetPatientAccountApiResponse =
 export type GetPatientAccountApiArg = {
   organisationId: string;
   id: string;
+};
+export type ListDebtorsApiResponse = /** status 200 Success */ {
+  items: Debtor[];
+  nextCursor: string | null;
+};
+export type ListDebtorsApiArg = {
+  organisationId: string;
+  cursor?: string;
+  limit?: number;
+  /** The largest amountDue first, or the earliest earliestDueDate. */
+  sort?: 'amount' | 'age';
+};
+export type GetPatientStatementApiResponse = /** status 200 Success */ {
+  items: StatementEntry[];
+  nextCursor: string | null;
+};
+export type GetPatientStatementApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type DownloadStatementPdfApiResponse = /** status 200 Success */ Blob;
+export type DownloadStatementPdfApiArg = {
+  organisationId: string;
+  id: string;
+  locale?: Locale;
+};
+export type DownloadReceiptPdfApiResponse = /** status 200 Success */ Blob;
+export type DownloadReceiptPdfApiArg = {
+  organisationId: string;
+  id: string;
+  locale?: Locale;
+};
+export type GetAppointmentCheckoutApiResponse =
+  /** status 200 Success */ Checkout;
+export type GetAppointmentCheckoutApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type GetPatientCheckoutApiResponse = /** status 200 Success */ Checkout;
+export type GetPatientCheckoutApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type CreateCheckoutApiResponse =
+  /** status 201 Success */ CheckoutResult;
+export type CreateCheckoutApiArg = {
+  organisationId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+  body: {
+    lines?: {
+      description: string;
+      qty: number;
+      unitPrice: string;
+      planItemId?: string | null;
+    }[];
+    discount?: string;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
+    /** The visit to finish, and to which the invoice of lines belongs. */
+    appointmentId?: string;
+    /** In place of discount. The amount is rounded half up. */
+    discountPercent?: string;
+    /** What to cover besides lines. Without instalmentNumber, the whole invoice. */
+    dues?: {
+      invoiceId: string;
+      instalmentNumber?: number | null;
+    }[];
+    /** The other patients whose invoices are in dues. Each has the patient's phone number. */
+    familyAccounts?: {
+      patientId: string;
+      /** The version that the user saw. A stale one gets 409 `stale_version`. */
+      version?: number;
+    }[];
+    /** The part of the patient's deposit to apply. */
+    depositAmount?: string;
+    /** Empty to pay later, or for no charge. */
+    payments?: {
+      method: PaymentMethod;
+      amount: string;
+    }[];
+  };
 };
 export type ListDueInstalmentsApiResponse = /** status 200 Success */ {
   items: DueInstalment[];
@@ -5237,6 +5472,29 @@ export type GetOfflinePatientsApiArg = {
   /** Every id that the change feed has reported since the last request, separated by commas. Other parts may be left uncompared. */
   changedIds?: string;
 };
+export type GetMyPatientAccountApiResponse =
+  /** status 200 Success */ MyPatientAccount;
+export type GetMyPatientAccountApiArg = {
+  id: string;
+};
+export type GetMyStatementApiResponse = /** status 200 Success */ {
+  items: StatementEntry[];
+  nextCursor: string | null;
+};
+export type GetMyStatementApiArg = {
+  id: string;
+};
+export type DownloadMyStatementPdfApiResponse = /** status 200 Success */ Blob;
+export type DownloadMyStatementPdfApiArg = {
+  id: string;
+  locale?: Locale;
+};
+export type DownloadMyReceiptPdfApiResponse = /** status 200 Success */ Blob;
+export type DownloadMyReceiptPdfApiArg = {
+  id: string;
+  paymentId: string;
+  locale?: Locale;
+};
 export type VerifyCodeApiResponse = /** status 200 Success */ {
   token: string;
   user: Account;
@@ -5442,6 +5700,7 @@ export type ErrorCode =
   | 'patient_has_credit'
   | 'patient_has_invoices'
   | 'plan_item_already_invoiced'
+  | 'credit_without_patient'
   | 'case_patient_deleted'
   | 'case_started'
   | 'group_buy_ended'
@@ -5752,6 +6011,8 @@ export type AuditAction =
   | 'debt_written_off'
   | 'write_off_corrected'
   | 'write_off_deleted'
+  | 'expense_changed'
+  | 'expense_deleted'
   | 'member_invited'
   | 'invitation_revoked'
   | 'member_joined'
@@ -5781,6 +6042,17 @@ export type AuditEntry = {
   createdAt: string;
 };
 export type AuditCategory = 'patients' | 'money' | 'team' | 'data';
+export type ListedPatient = {
+  id: string;
+  clinicId: string;
+  name: string;
+  phone: string | null;
+  birthDate: string | null;
+  fileNumber: string | null;
+  archived: boolean;
+  /** Omitted when nothing is due, and without the permission money.manage. */
+  amountDue?: string;
+};
 export type Patient = {
   id: string;
   clinicId: string;
@@ -5986,6 +6258,7 @@ export type AppointmentDetail = {
   arrivedAt: string | null;
   prepNotes: string;
   patientPhone: string | null;
+  checkedOutAt: string | null;
   /** The appointment's invoice, unless it is void. */
   invoiceId: string | null;
   /** Increases with each change to the record. */
@@ -6182,6 +6455,8 @@ export type Invoice = {
   patientName: string | null;
   /** Given on issue. */
   number: string | null;
+  /** The start of the descriptions of its lines. */
+  description: string;
   status: InvoiceStatus;
   currency: string;
   subtotal: string;
@@ -6248,6 +6523,18 @@ export type Instalment = {
   amountDue: string;
   paidAt: string | null;
 };
+export type InvoiceAction =
+  | 'edit'
+  | 'issue'
+  | 'delete'
+  | 'pay'
+  | 'applyDeposit'
+  | 'refund'
+  | 'correctPayment'
+  | 'writeOff'
+  | 'correctWriteOff'
+  | 'void'
+  | 'voidAndRefund';
 export type InvoiceDetail = {
   id: string;
   clinicId: string;
@@ -6255,6 +6542,8 @@ export type InvoiceDetail = {
   patientName: string | null;
   /** Given on issue. */
   number: string | null;
+  /** The start of the descriptions of its lines. */
+  description: string;
   status: InvoiceStatus;
   currency: string;
   subtotal: string;
@@ -6275,6 +6564,11 @@ export type InvoiceDetail = {
   payments: Payment[];
   writeOffs: WriteOff[];
   instalments: Instalment[];
+  /** Of the patient's whole account. Negative for credit. */
+  patientBalance: string;
+  patientDeposit: string;
+  /** What the invoice's state and the user's role allow. */
+  allowedActions: InvoiceAction[];
 };
 export type PatientAccount = {
   patientId: string;
@@ -6282,8 +6576,92 @@ export type PatientAccount = {
   overdueAmount: string;
   credit: string;
   deposit: string;
+  /** All payments less refunds, without the deposit. */
+  paidTotal: string;
   /** Increases with each change to the record. */
   version: number;
+};
+export type Debtor = {
+  /** Equals patientId. */
+  id: string;
+  patientId: string;
+  patientName: string;
+  patientPhone: string | null;
+  amountDue: string;
+  overdueAmount: string;
+  earliestDueDate: string;
+};
+export type StatementEntryType =
+  | 'invoice'
+  | 'kept_on_void'
+  | 'deposit'
+  | 'deposit_applied'
+  | 'payment'
+  | 'write_off'
+  | 'refund'
+  | 'deposit_refund';
+export type StatementEntry = {
+  id: string;
+  type: StatementEntryType;
+  occurredAt: string;
+  /** What the entry adds to the balance or, without a balance, to the deposit. */
+  amount: string;
+  /** After the entry, and negative for credit. Null for a deposit and its refund. */
+  balance: string | null;
+  /** An invoice's lines. */
+  description: string;
+  /** The clinic's own note or reason. Empty for a linked patient. */
+  note: string;
+  invoiceId: string | null;
+  invoiceNumber: string | null;
+  paymentId: string | null;
+  method: PaymentMethod | null;
+  receiptNumber: number | null;
+};
+export type SuggestedLine = {
+  /** Null for the appointment's reason. */
+  planItemId: string | null;
+  procedure: string;
+  tooth: number | null;
+  /** Null for a reason that is not on the price list. */
+  price: string | null;
+  /** A plan item for this procedure is already on an invoice. */
+  isInvoiced: boolean;
+  /** Whether a checkout includes it by default. */
+  isSelected: boolean;
+};
+export type CheckoutDue = {
+  patientId: string;
+  patientName: string;
+  /** Increases with each change to the record. */
+  accountVersion: number;
+  invoiceId: string;
+  invoiceNumber: string;
+  description: string;
+  instalmentNumber: number | null;
+  instalmentCount: number;
+  dueDate: string;
+  amount: string;
+  /** Whether a checkout includes it by default. */
+  isSelected: boolean;
+};
+export type Checkout = {
+  patientName: string;
+  account: PatientAccount;
+  appointment: AppointmentDetail | null;
+  /** Empty without an appointment, and once it has an invoice. */
+  suggestedLines: SuggestedLine[];
+  /** The patient's, and then those of patients with the same phone number. */
+  dues: CheckoutDue[];
+  /** The patient's latest draft, which cannot be paid until it is issued. */
+  draftInvoiceId: string | null;
+};
+export type CheckoutResult = {
+  /** The invoice of lines. */
+  invoiceId: string | null;
+  /** One for each patient and method, with one receipt number. */
+  payments: Payment[];
+  account: PatientAccount;
 };
 export type DueInstalment = {
   id: string;
@@ -6918,9 +7296,12 @@ export type MyInvoice = {
   id: string;
   status: InvoiceStatus;
   discount: string;
+  writeOffTotal: string;
   total: string;
   paidTotal: string;
   amountDue: string;
+  /** All that was paid has been refunded, and nothing is due. */
+  isRefunded: boolean;
   number: string;
   issuedAt: string;
   lines: {
@@ -6939,6 +7320,26 @@ export type OfflinePatient = {
     note: VisitNote;
   }[];
   hasEarlierVisits: boolean;
+};
+export type PatientInstalment = {
+  invoiceNumber: string;
+  number: number;
+  instalmentCount: number;
+  dueDate: string;
+  amountDue: string;
+};
+export type MyPatientAccount = {
+  patientId: string;
+  amountDue: string;
+  overdueAmount: string;
+  credit: string;
+  deposit: string;
+  /** All payments less refunds, without the deposit. */
+  paidTotal: string;
+  /** Increases with each change to the record. */
+  version: number;
+  /** The unpaid ones, earliest first. */
+  instalments: PatientInstalment[];
 };
 export type OrganisationProfile = {
   id: string;
@@ -7315,7 +7716,6 @@ export const {
   useDeleteInvoiceMutation,
   useReplaceInstalmentsMutation,
   useIssueInvoiceMutation,
-  useVoidInvoiceMutation,
   useDownloadInvoicePdfQuery,
   useLazyDownloadInvoicePdfQuery,
   useListWriteOffsQuery,
@@ -7333,6 +7733,9 @@ export const {
   useDeleteRefundMutation,
   useTakeAppointmentPaymentMutation,
   useApplyDepositMutation,
+  useVoidInvoiceMutation,
+  useGetPaymentQuery,
+  useLazyGetPaymentQuery,
   useCreatePatientPaymentMutation,
   useCreatePatientRefundMutation,
   useUpdatePatientPaymentMutation,
@@ -7341,6 +7744,19 @@ export const {
   useDeletePatientRefundMutation,
   useGetPatientAccountQuery,
   useLazyGetPatientAccountQuery,
+  useListDebtorsQuery,
+  useLazyListDebtorsQuery,
+  useGetPatientStatementQuery,
+  useLazyGetPatientStatementQuery,
+  useDownloadStatementPdfQuery,
+  useLazyDownloadStatementPdfQuery,
+  useDownloadReceiptPdfQuery,
+  useLazyDownloadReceiptPdfQuery,
+  useGetAppointmentCheckoutQuery,
+  useLazyGetAppointmentCheckoutQuery,
+  useGetPatientCheckoutQuery,
+  useLazyGetPatientCheckoutQuery,
+  useCreateCheckoutMutation,
   useListDueInstalmentsQuery,
   useLazyListDueInstalmentsQuery,
   useListExpensesQuery,
@@ -7509,6 +7925,14 @@ export const {
   useLazyGetOfflineDaysQuery,
   useGetOfflinePatientsQuery,
   useLazyGetOfflinePatientsQuery,
+  useGetMyPatientAccountQuery,
+  useLazyGetMyPatientAccountQuery,
+  useGetMyStatementQuery,
+  useLazyGetMyStatementQuery,
+  useDownloadMyStatementPdfQuery,
+  useLazyDownloadMyStatementPdfQuery,
+  useDownloadMyReceiptPdfQuery,
+  useLazyDownloadMyReceiptPdfQuery,
   useVerifyCodeMutation,
   useUpdateMemberMutation,
   useRemoveMemberMutation,

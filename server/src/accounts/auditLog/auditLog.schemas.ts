@@ -24,6 +24,8 @@ export const ACTIONS_BY_CATEGORY = {
     'debt_written_off',
     'write_off_corrected',
     'write_off_deleted',
+    'expense_changed',
+    'expense_deleted',
   ],
   team: [
     'member_invited',

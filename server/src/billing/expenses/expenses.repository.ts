@@ -101,8 +101,8 @@ export function updateExpense(
   clinicId: string,
   id: string,
   { category, amount, date, note }: ExpenseChanges,
-): Promise<Expense | undefined> {
-  return queryOptionalRow(
+): Promise<Expense> {
+  return queryRow(
     db,
     sql`
       UPDATE expenses SET
@@ -117,9 +117,9 @@ export function deleteExpense(
   db: Database,
   clinicId: string,
   id: string,
-): Promise<{ id: string } | undefined> {
+): Promise<Pick<Expense, 'amount'> | undefined> {
   return queryOptionalRow(
     db,
-    sql`DELETE FROM expenses WHERE clinic_id = ${clinicId} AND id = ${id} RETURNING id`,
+    sql`DELETE FROM expenses WHERE clinic_id = ${clinicId} AND id = ${id} RETURNING amount`,
   );
 }

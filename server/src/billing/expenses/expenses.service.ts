@@ -1,3 +1,4 @@
+import { recordAuditEntry } from '../../accounts/index.js';
 import type { MemberContext } from '../../context.js';
 import { requireFound } from '../../http/errors.js';
 import { assertCurrentVersion } from '../../http/versions.js';
@@ -46,26 +47,41 @@ export async function createExpense(
 export async function updateExpense(
   context: MemberContext,
   id: string,
-  { category, amount, ...changes }: ExpenseChanges,
+  { version, category, amount, ...changes }: ExpenseChanges,
 ): Promise<Expense> {
   const { db, organisation } = context;
-  const previous = await repository.lockExpense(db, organisation.id, id);
-  assertCurrentVersion(requireFound(previous, 'expense'), changes.version);
+  const previous = requireFound(
+    await repository.lockExpense(db, organisation.id, id),
+    'expense',
+  );
+  assertCurrentVersion(previous, version);
   const expense = await repository.updateExpense(db, organisation.id, id, {
     ...changes,
     category: category && (await resolveCategory(context, category)),
     amount:
       amount && parseAmountField('amount', amount, organisation.fractionDigits),
   });
-  return requireFound(expense, 'expense');
+  await recordAuditEntry(context, {
+    organisationId: organisation.id,
+    action: 'expense_changed',
+    oldAmount: previous.amount,
+    newAmount: expense.amount,
+  });
+  return expense;
 }
 
 export async function deleteExpense(
-  { db, organisation }: MemberContext,
+  context: MemberContext,
   id: string,
 ): Promise<void> {
-  requireFound(
+  const { db, organisation } = context;
+  const { amount } = requireFound(
     await repository.deleteExpense(db, organisation.id, id),
     'expense',
   );
+  await recordAuditEntry(context, {
+    organisationId: organisation.id,
+    action: 'expense_deleted',
+    oldAmount: amount,
+  });
 }

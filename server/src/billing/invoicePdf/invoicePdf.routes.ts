@@ -1,8 +1,8 @@
 import { binaryResponseSchema } from '../../http/BinaryResponse.js';
 import { defineMemberRoute } from '../../http/route.js';
+import { pdfQuerySchema } from '../../platform/index.js';
 import { idParamsSchema } from '../../shared/schemas.js';
 import { getInvoice } from '../invoices/invoices.service.js';
-import { invoicePdfQuerySchema } from './invoicePdf.schemas.js';
 import { createInvoicePdfResponse } from './invoicePdf.service.js';
 
 export const invoicePdfRoutes = [
@@ -15,7 +15,7 @@ export const invoicePdfRoutes = [
     permission: 'money.manage',
     organisationTypes: ['clinic'],
     params: idParamsSchema,
-    query: invoicePdfQuerySchema,
+    query: pdfQuerySchema,
     response: binaryResponseSchema,
     responseType: 'application/pdf',
     handle: async (context, { params, query }) =>

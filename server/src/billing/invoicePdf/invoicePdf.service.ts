@@ -4,13 +4,13 @@ import { BinaryResponse } from '../../http/BinaryResponse.js';
 import { createPdfFormat, createPdfResponse } from '../../platform/index.js';
 import type { Locale } from '../../shared/schemas.js';
 import { getLocalDate } from '../../shared/time.js';
-import type { InvoiceDetail } from '../invoices/invoices.schemas.js';
+import type { StoredInvoice } from '../invoices/invoices.schemas.js';
 import { buildInvoicePdfContent } from './pdfContent.js';
 
 /** The caller checks that the user may read `invoice`. */
 export async function createInvoicePdfResponse(
   context: Context,
-  invoice: InvoiceDetail,
+  invoice: StoredInvoice,
   locale: Locale,
 ): Promise<BinaryResponse> {
   const clinic = await getOrganisation(context, invoice.clinicId);

@@ -10,13 +10,13 @@ import {
 } from '../../platform/index.js';
 import type { Locale } from '../../shared/schemas.js';
 import type { Instalment } from '../instalments/instalments.schemas.js';
-import type { InvoiceDetail } from '../invoices/invoices.schemas.js';
+import type { StoredInvoice } from '../invoices/invoices.schemas.js';
 import { PAYMENT_METHOD_LABELS } from '../payments/paymentMethodLabels.js';
 import { isRefund } from '../payments/paymentRules.js';
 import { PDF_LABELS } from './pdfLabels.js';
 
 interface PdfSource {
-  invoice: InvoiceDetail;
+  invoice: StoredInvoice;
   clinic: Organisation;
   locale: Locale;
   format: PdfFormat;
@@ -106,16 +106,15 @@ function buildPaymentTable(source: PdfSource): PdfSection {
       { title: labels.method },
       { title: labels.amount, ...PDF_AMOUNT_COLUMN },
     ],
-    rows: source.invoice.payments.map(payment => {
-      const allocation = payment.allocations.find(
-        ({ invoiceId }) => invoiceId === source.invoice.id,
-      );
+    rows: source.invoice.payments.flatMap(payment => {
       const method = PAYMENT_METHOD_LABELS[source.locale][payment.method];
-      return [
-        source.format.formatDate(payment.paidAt),
-        isRefund(payment) ? `${labels.refund} · ${method}` : method,
-        source.format.formatAmount(allocation?.amount ?? 0),
-      ];
+      return payment.allocations
+        .filter(({ invoiceId }) => invoiceId === source.invoice.id)
+        .map(({ amount }) => [
+          source.format.formatDate(payment.paidAt),
+          isRefund(payment) ? `${labels.refund} · ${method}` : method,
+          source.format.formatAmount(amount),
+        ]);
     }),
   };
 }

@@ -15,14 +15,20 @@ import type {
   InvoiceDetail,
   InvoiceLine,
   Payment,
+  StoredInvoice,
 } from './invoices.schemas.js';
-import { IS_INVOICE_REFUNDED, PAYMENT_COLUMNS } from './invoices.sql.js';
+import {
+  IS_INVOICE_REFUNDED,
+  PAYMENT_COLUMNS,
+  selectInvoiceDescription,
+} from './invoices.sql.js';
 
 /** Needs `patients` joined to `invoices`. */
 export const INVOICE_COLUMNS = sql`
   invoices.id, invoices.clinic_id, patient_id, patients.name AS patient_name, number::text, status, currency,
   subtotal, discount, write_off_total, total, paid_total, total - least(paid_total, total) AS amount_due,
-  ${IS_INVOICE_REFUNDED} AS is_refunded, invoices.created_at, issued_at`;
+  ${IS_INVOICE_REFUNDED} AS is_refunded, ${selectInvoiceDescription(sql`invoices.id`)} AS description,
+  invoices.created_at, issued_at`;
 
 /** Lists the payments that were recorded on the invoice or have an allocation to it. */
 function listInvoicePayments(
@@ -45,12 +51,14 @@ export async function findInvoice(
   db: Database,
   clinicId: string,
   id: string,
-): Promise<InvoiceDetail | undefined> {
-  const invoice = await queryOptionalRow<Omit<InvoiceDetail, 'payments'>>(
+): Promise<StoredInvoice | undefined> {
+  const invoice = await queryOptionalRow<Omit<StoredInvoice, 'payments'>>(
     db,
     sql`
       SELECT ${INVOICE_COLUMNS}, invoices.version, dentist_user_id,
         (SELECT display_name FROM users WHERE id = dentist_user_id) AS dentist_name,
+        round(coalesce(balances.balance, 0), scale(subtotal)) AS patient_balance,
+        round(coalesce(balances.deposit, 0), scale(subtotal)) AS patient_deposit,
         (
           SELECT coalesce(json_agg(json_build_object(
             'description', description, 'qty', qty, 'unitPrice', unit_price::text, 'planItemId', plan_item_id
@@ -73,6 +81,7 @@ export async function findInvoice(
         ) AS instalments
       FROM invoices
       LEFT JOIN patients ON patients.id = invoices.patient_id
+      LEFT JOIN patient_balances balances USING (patient_id)
       WHERE invoices.clinic_id = ${clinicId} AND invoices.id = ${id}`,
   );
   return invoice && { ...invoice, payments: await listInvoicePayments(db, id) };
@@ -179,12 +188,13 @@ export async function markVoid(
   db: Database,
   id: string,
   now: Date,
+  paymentsReleased: boolean,
 ): Promise<void> {
   await executeStatement(
     db,
     sql`
       WITH released_lines AS (UPDATE invoice_lines SET plan_item_id = NULL WHERE invoice_id = ${id})
-      UPDATE invoices SET voided_at = ${now}, version = version + 1 WHERE id = ${id}`,
+      UPDATE invoices SET voided_at = ${now}, payments_released = ${paymentsReleased}, version = version + 1 WHERE id = ${id}`,
   );
 }
 

@@ -8,8 +8,8 @@ import {
   invoiceDetailSchema,
   invoiceQuerySchema,
   invoiceSchema,
+  issueRequestSchema,
   newInvoiceSchema,
-  voidRequestSchema,
 } from './invoices.schemas.js';
 import {
   createInvoice,
@@ -17,7 +17,6 @@ import {
   getInvoice,
   issueInvoice,
   updateInvoice,
-  voidInvoice,
 } from './invoices.service.js';
 
 export const invoiceRoutes = [
@@ -38,7 +37,7 @@ export const invoiceRoutes = [
     method: 'post',
     path: '/invoices',
     operationId: 'createInvoice',
-    summary: 'Create a draft invoice',
+    summary: 'Create a draft invoice, or an issued one',
     changes: ['invoices', 'planItems'],
     permission: 'money.manage',
     organisationTypes: ['clinic'],
@@ -108,21 +107,9 @@ export const invoiceRoutes = [
     permission: 'money.manage',
     organisationTypes: ['clinic'],
     params: idParamsSchema,
-    response: invoiceDetailSchema,
-    handle: (context, { params }) => issueInvoice(context, params.id),
-  }),
-  defineMemberRoute({
-    method: 'post',
-    path: '/invoices/{id}/void',
-    operationId: 'voidInvoice',
-    summary: 'Void an issued invoice; its payments still count as income',
-    changes: ['invoices', 'planItems', 'appointments'],
-    permission: 'money.manage',
-    organisationTypes: ['clinic'],
-    params: idParamsSchema,
-    body: voidRequestSchema,
+    body: issueRequestSchema,
     response: invoiceDetailSchema,
     handle: (context, { params, body }) =>
-      voidInvoice(context, params.id, body),
+      issueInvoice(context, params.id, body.version),
   }),
 ];

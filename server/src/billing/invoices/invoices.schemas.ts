@@ -19,6 +19,22 @@ const invoiceStatusSchema = z
   .enum(['draft', 'issued', 'partly_paid', 'paid', 'void'])
   .meta({ id: 'InvoiceStatus' });
 
+export const invoiceActionSchema = z
+  .enum([
+    'edit',
+    'issue',
+    'delete',
+    'pay',
+    'applyDeposit',
+    'refund',
+    'correctPayment',
+    'writeOff',
+    'correctWriteOff',
+    'void',
+    'voidAndRefund',
+  ])
+  .meta({ id: 'InvoiceAction' });
+
 export const paymentSchema = z
   .object({
     id: idSchema,
@@ -87,6 +103,9 @@ export const invoiceSchema = z
     patientId: idSchema.nullable(),
     patientName: z.string().nullable(),
     number: z.string().nullable().meta({ description: 'Given on issue.' }),
+    description: z
+      .string()
+      .meta({ description: 'The start of the descriptions of its lines.' }),
     status: invoiceStatusSchema,
     currency: z.string(),
     subtotal: amountSchema,
@@ -112,6 +131,13 @@ export const invoiceDetailSchema = invoiceSchema
     payments: z.array(paymentSchema),
     writeOffs: z.array(writeOffSchema),
     instalments: z.array(instalmentSchema),
+    patientBalance: amountSchema.meta({
+      description: "Of the patient's whole account. Negative for credit.",
+    }),
+    patientDeposit: amountSchema,
+    allowedActions: z.array(invoiceActionSchema).meta({
+      description: "What the invoice's state and the user's role allow.",
+    }),
   })
   .meta({ id: 'InvoiceDetail' });
 
@@ -133,7 +159,12 @@ export const invoiceContentSchema = z.object({
 export const newInvoiceSchema = invoiceContentSchema.extend({
   patientId: idSchema,
   dentistUserId: idSchema.nullish(),
+  issue: z.boolean().optional().meta({
+    description: 'Issues the invoice at once. By default it is a draft.',
+  }),
 });
+
+export const issueRequestSchema = z.object({ version: seenVersionSchema });
 
 export const invoiceChangesSchema = invoiceContentSchema.partial().extend({
   version: seenVersionSchema,
@@ -155,6 +186,16 @@ export const voidRequestSchema = z.object({
     description:
       "Turns the invoice's allocations into credit. By default it keeps them.",
   }),
+  refund: z
+    .object({
+      method: paymentMethodSchema,
+      reason: createRequiredTextSchema(200),
+    })
+    .optional()
+    .meta({
+      description:
+        'Refunds all that was paid, in place of releasePayments. Only an owner may.',
+    }),
 });
 
 export const invoiceQuerySchema = pageQuerySchema.extend({
@@ -171,6 +212,9 @@ export type Payment = z.output<typeof paymentSchema>;
 export type InvoiceLine = z.output<typeof invoiceLineSchema>;
 export type Invoice = z.output<typeof invoiceSchema>;
 export type InvoiceDetail = z.output<typeof invoiceDetailSchema>;
+export type InvoiceAction = z.output<typeof invoiceActionSchema>;
+/** An invoice without the part that depends on its reader. */
+export type StoredInvoice = Omit<InvoiceDetail, 'allowedActions'>;
 export type InvoiceContent = z.output<typeof invoiceContentSchema>;
 export type NewInvoice = z.output<typeof newInvoiceSchema>;
 export type InvoiceChanges = z.output<typeof invoiceChangesSchema>;

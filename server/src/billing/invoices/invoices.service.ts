@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { assertTreatingDentist } from '../../accounts/index.js';
 import type { Context, MemberContext } from '../../context.js';
-import { ConflictError, requireFound } from '../../http/errors.js';
+import { requireFound } from '../../http/errors.js';
 import { assertCurrentVersion } from '../../http/versions.js';
 import { lockPatient } from '../../records/index.js';
 import { parseSchedule } from '../instalments/instalments.service.js';
@@ -17,7 +17,10 @@ import {
   settlePatientAccount,
 } from '../ledger/ledger.service.js';
 import { getInvoiceTotal } from '../ledger/ledgerFigures.js';
-import { releasePayments } from '../ledger/settleLedger.js';
+import {
+  assertInvoiceStatusAllows,
+  listInvoiceActions,
+} from './invoiceActions.js';
 import { recordInvoiceAuditEntry } from './invoiceAudit.service.js';
 import {
   assertPlanItemsBillable,
@@ -25,42 +28,23 @@ import {
 } from './invoiceContent.service.js';
 import * as repository from './invoices.repository.js';
 import type {
+  InvoiceAction,
   InvoiceChanges,
   InvoiceDetail,
-  InvoiceStatus,
   NewInvoice,
+  StoredInvoice,
   VoidRequest,
 } from './invoices.schemas.js';
 
-type InvoiceAction =
-  | 'edit'
-  | 'issue'
-  | 'delete'
-  | 'pay'
-  | 'refund'
-  | 'correctPayment'
-  | 'writeOff'
-  | 'void';
-
-const STATUSES_BY_ACTION: Record<InvoiceAction, InvoiceStatus[]> = {
-  edit: ['draft', 'issued', 'partly_paid', 'paid'],
-  issue: ['draft'],
-  delete: ['draft'],
-  pay: ['issued', 'partly_paid', 'paid'],
-  refund: ['issued', 'partly_paid', 'paid', 'void'],
-  correctPayment: ['issued', 'partly_paid', 'paid', 'void'],
-  writeOff: ['issued', 'partly_paid', 'paid'],
-  void: ['issued', 'partly_paid', 'paid'],
-};
-
 export async function getInvoice(
-  { db, organisation }: MemberContext,
+  context: MemberContext,
   id: string,
 ): Promise<InvoiceDetail> {
-  return requireFound(
-    await repository.findInvoice(db, organisation.id, id),
+  const invoice = requireFound(
+    await repository.findInvoice(context.db, context.organisation.id, id),
     'invoice',
   );
+  return { ...invoice, allowedActions: listInvoiceActions(context, invoice) };
 }
 
 /** Locks the ledger of the invoice's patient until the transaction ends, and throws a 409 unless its status allows `action`. */
@@ -80,12 +64,7 @@ export async function lockInvoiceForAction(
   );
   const ledger = await lockLedger(context, patientId);
   const invoice = await getInvoice(context, id);
-  if (!STATUSES_BY_ACTION[action].includes(invoice.status)) {
-    throw new ConflictError(
-      'illegal_transition',
-      `the action ${action} is not allowed on an invoice whose status is ${invoice.status}`,
-    );
-  }
+  assertInvoiceStatusAllows(invoice, action);
   assertCurrentVersion(invoice, seenVersion);
   return { invoice, ledger };
 }
@@ -120,7 +99,7 @@ export async function createInvoice(
   });
   await assertPlanItemsBillable(context, { id, patientId }, lines);
   await repository.replaceLines(db, organisation.id, id, lines);
-  return getInvoice(context, id);
+  return input.issue ? issueInvoice(context, id) : getInvoice(context, id);
 }
 
 export async function updateInvoice(
@@ -176,40 +155,38 @@ export async function updateInvoice(
 export async function issueInvoice(
   context: MemberContext,
   id: string,
+  seenVersion?: number,
 ): Promise<InvoiceDetail> {
   const { db, now, organisation } = context;
-  const { invoice } = await lockInvoiceForAction(context, id, 'issue');
+  const { invoice } = await lockInvoiceForAction(
+    context,
+    id,
+    'issue',
+    seenVersion,
+  );
   await repository.markIssued(db, organisation, id, now);
   await settlePatientAccount(context, invoice.patientId);
   return getInvoice(context, id);
 }
 
-/** Keeps the payments, so that income does not change, and removes the instalments. */
+/** Income does not change: the payments stay on the invoice, or become credit. */
 export async function voidInvoice(
   context: MemberContext,
   id: string,
-  request: VoidRequest = {},
+  { version, releasePayments = false }: Omit<VoidRequest, 'refund'> = {},
 ): Promise<InvoiceDetail> {
   const { db, now } = context;
   const { invoice, ledger } = await lockInvoiceForAction(
     context,
     id,
     'void',
-    request.version,
+    version,
   );
-  await repository.markVoid(db, id, now);
-  const releasedAmount = new Big(
-    request.releasePayments ? invoice.paidTotal : 0,
-  );
+  await repository.markVoid(db, id, now, releasePayments);
   await saveLedger(
     context,
     ledger,
-    releasePayments(
-      markInvoiceVoid(ledger, id),
-      id,
-      releasedAmount,
-      now.toISOString(),
-    ),
+    markInvoiceVoid(ledger, id, { keepsPayments: !releasePayments }),
   );
   await recordInvoiceAuditEntry(context, invoice, {
     action: 'invoice_voided',
@@ -231,6 +208,6 @@ export function findClinicInvoice(
   { db }: Context,
   clinicId: string,
   id: string,
-): Promise<InvoiceDetail | undefined> {
+): Promise<StoredInvoice | undefined> {
   return repository.findInvoice(db, clinicId, id);
 }

@@ -1,4 +1,4 @@
-import { sql } from '../../db/query.js';
+import { sql, type Sql } from '../../db/query.js';
 
 /** The fields of `Payment`, from `payments`. */
 export const PAYMENT_COLUMNS = sql`
@@ -13,6 +13,13 @@ export const PAYMENT_COLUMNS = sql`
 
 /** The `isRefunded` of a row of `invoices`. */
 export const IS_INVOICE_REFUNDED = sql`(
-  paid_total = 0 AND status IN ('paid', 'void')
+  paid_total = 0 AND status IN ('paid', 'void') AND NOT payments_released
   AND EXISTS (SELECT FROM payments WHERE invoice_id = invoices.id AND amount < 0)
 )`;
+
+export function selectInvoiceDescription(invoiceId: Sql): Sql {
+  return sql`(
+    SELECT coalesce(left(string_agg(nullif(description, ''), ' · ' ORDER BY line_index), 200), '')
+    FROM invoice_lines WHERE invoice_lines.invoice_id = ${invoiceId}
+  )`;
+}

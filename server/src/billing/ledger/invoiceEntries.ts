@@ -56,11 +56,15 @@ export function replaceSchedule(
   return replaceInvoice(ledger, { ...invoice, instalments, writeOffs });
 }
 
-/** The invoice keeps its allocations unless they are released. */
-export function markInvoiceVoid(ledger: Ledger, invoiceId: string): Ledger {
+/** Removes the instalments. Without `keepsPayments`, settling the ledger turns the allocations into credit. */
+export function markInvoiceVoid(
+  ledger: Ledger,
+  invoiceId: string,
+  { keepsPayments }: Pick<LedgerInvoice, 'keepsPayments'>,
+): Ledger {
   const invoice = getLedgerInvoice(ledger, invoiceId);
   return replaceSchedule(
-    replaceInvoice(ledger, { ...invoice, isVoid: true }),
+    replaceInvoice(ledger, { ...invoice, isVoid: true, keepsPayments }),
     invoiceId,
     [],
   );

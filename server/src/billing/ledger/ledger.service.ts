@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { lockOrganisation } from '../../accounts/index.js';
+import { publishChange } from '../../changes/publishChange.js';
 import type { MemberContext } from '../../context.js';
 import { lockPatient } from '../../records/index.js';
 import { saveInstalments } from '../instalments/instalments.repository.js';
@@ -10,7 +11,7 @@ import {
   listInvoiceRows,
   listPaymentRows,
 } from './ledgerRows.js';
-import { assertRefundsCovered } from './ledgerRules.js';
+import { assertCreditHasPatient, assertRefundsCovered } from './ledgerRules.js';
 import {
   deletePayments,
   saveAccountRow,
@@ -54,6 +55,7 @@ export async function saveLedger(
   const { db, now, organisation, userId } = context;
   assertRefundsCovered(changed);
   const ledger = settleLedger(changed, now.toISOString());
+  assertCreditHasPatient(ledger);
 
   const removedIds = previous.payments
     .map(({ id }) => id)
@@ -61,10 +63,11 @@ export async function saveLedger(
   if (removedIds.length > 0) {
     await deletePayments(db, removedIds);
   }
-  for (const row of listChangedRows(
+  const paymentRows = listChangedRows(
     listPaymentRows(previous),
     listPaymentRows(ledger),
-  )) {
+  );
+  for (const row of paymentRows) {
     await savePaymentRow(db, organisation, userId, row);
   }
   for (const row of listChangedRows(
@@ -74,13 +77,21 @@ export async function saveLedger(
     await saveInvoiceRow(db, organisation.id, row);
     await saveInstalments(db, organisation.id, row.id, row.instalments);
   }
-  if (ledger.patientId) {
-    await saveAccountRow(
-      db,
-      organisation.id,
-      ledger.patientId,
-      buildAccountRow(ledger),
-    );
+  if (!ledger.patientId) {
+    return;
+  }
+  await saveAccountRow(
+    db,
+    organisation.id,
+    ledger.patientId,
+    buildAccountRow(ledger),
+  );
+  // A payment can reach other invoices, and other patients, than the record that the route publishes.
+  if (paymentRows.length > 0 || removedIds.length > 0) {
+    await publishChange(context, {
+      resources: ['patientAccounts', 'invoices'],
+      recordId: ledger.patientId,
+    });
   }
 }
 

@@ -46,8 +46,10 @@ export interface LedgerWriteOff {
 export interface LedgerInvoice {
   id: string;
   /** Null for a draft. */
-  issue: { instant: string; date: string } | null;
+  issue: { number: number; instant: string; date: string } | null;
   isVoid: boolean;
+  /** The invoice is void, and its payments stay allocated to it instead of becoming credit. */
+  keepsPayments: boolean;
   subtotal: Big;
   discount: Big;
   writeOffs: LedgerWriteOff[];

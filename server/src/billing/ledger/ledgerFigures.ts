@@ -16,6 +16,8 @@ import type {
 /** An unpaid instalment, or an unpaid invoice without instalments. */
 export interface Due {
   invoiceId: string;
+  invoiceNumber: number;
+  instalmentNumber: number | null;
   dueDate: string;
   amount: Big;
 }
@@ -88,7 +90,7 @@ export function listInstalmentValues(
 export function listDues(ledger: Ledger): Due[] {
   const allocationsByInvoiceId = groupAllocations(ledger);
   return ledger.invoices
-    .flatMap(invoice => {
+    .flatMap((invoice): Due | Due[] => {
       const { id: invoiceId, issue, isVoid } = invoice;
       if (!issue || isVoid) {
         return [];
@@ -97,6 +99,8 @@ export function listDues(ledger: Ledger): Due[] {
       if (invoice.instalments.length === 0) {
         return {
           invoiceId,
+          invoiceNumber: issue.number,
+          instalmentNumber: null,
           dueDate: issue.date,
           amount: getInvoiceTotal(invoice).minus(sumEntries(allocations)),
         };
@@ -105,8 +109,10 @@ export function listDues(ledger: Ledger): Due[] {
         invoice,
         allocations,
         ledger.fractionDigits,
-      ).map(({ dueDate, amountDue }) => ({
+      ).map(({ dueDate, amountDue }, index) => ({
         invoiceId,
+        invoiceNumber: issue.number,
+        instalmentNumber: index + 1,
         dueDate,
         amount: new Big(amountDue),
       }));

@@ -33,8 +33,9 @@ async function listLedgerInvoices(
     db,
     sql`
       SELECT id, voided_at IS NOT NULL AS is_void, subtotal, discount,
+        voided_at IS NOT NULL AND NOT payments_released AS keeps_payments,
         CASE WHEN issued_at IS NOT NULL THEN
-          json_build_object('instant', ${formatJsonInstant(sql`issued_at`)}, 'date', issue_date)
+          json_build_object('number', number, 'instant', ${formatJsonInstant(sql`issued_at`)}, 'date', issue_date)
         END AS issue,
         (
           SELECT coalesce(json_agg(json_build_object(
@@ -83,7 +84,7 @@ async function listLedgerPayments(
 
 export async function readLedger(
   db: Database,
-  clinic: OrganisationSettings,
+  clinic: Pick<OrganisationSettings, 'id' | 'fractionDigits'>,
   patientId: string | null,
 ): Promise<Ledger> {
   const condition = patientId

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { InvalidFieldError } from '../../http/errors.js';
+import { ConflictError, InvalidFieldError } from '../../http/errors.js';
 import { parseAmountField } from '../../shared/money.js';
 import { getDayRange, getLocalDate } from '../../shared/time.js';
 import { sumEntries } from './allocate.js';
@@ -77,4 +77,14 @@ export function parseAmountWithinDue(
     );
   }
   return amount;
+}
+
+/** Throws a 409 when the ledger of deleted patients holds money that nobody could use or be refunded. */
+export function assertCreditHasPatient(ledger: Ledger): void {
+  if (!ledger.patientId && getCredit(ledger).plus(getDeposit(ledger)).gt(0)) {
+    throw new ConflictError(
+      'credit_without_patient',
+      'the change would give credit to a patient who has been deleted',
+    );
+  }
 }

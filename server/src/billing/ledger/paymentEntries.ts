@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { clampAmount } from '../../shared/money.js';
-import { allocate, subtractPortions, sumEntries } from './allocate.js';
+import { allocate, sumEntries } from './allocate.js';
 import {
   getLatestInstant,
   getLedgerInvoice,
@@ -11,11 +11,7 @@ import {
   type LedgerInvoice,
   type LedgerPayment,
 } from './ledger.js';
-import {
-  getAllocatedAmount,
-  getAmountDue,
-  listDepositFunds,
-} from './ledgerFigures.js';
+import { getAmountDue, listDepositFunds } from './ledgerFigures.js';
 import { allocateToInvoice } from './settleLedger.js';
 import { removeWriteOff } from './writeOffEntries.js';
 
@@ -74,24 +70,26 @@ export function applyDeposit(
   return result;
 }
 
-/** Lowers the latest allocations until their sum is at most `limit`. */
+/** Replays the allocations and releases as if the payment had only ever had `limit` to allocate. */
 function trimAllocations(payment: LedgerPayment, limit: Big): Allocation[] {
-  const invoiceIds = [
-    ...new Set(payment.allocations.map(allocation => allocation.invoiceId)),
-  ].reverse();
-  const excess = sumEntries(payment.allocations).minus(limit);
-  const portions = allocate(excess, invoiceIds, id =>
-    getAllocatedAmount(payment, id),
-  ).flatMap(({ item: invoiceId, amount }) =>
-    allocate(
-      amount,
-      payment.allocations
-        .filter(allocation => allocation.invoiceId === invoiceId)
-        .reverse(),
-      allocation => allocation.amount,
-    ),
-  );
-  return subtractPortions(payment.allocations, portions);
+  const allocations: Allocation[] = [];
+  const shortfallsByInvoiceId = new Map<string, Big>();
+  for (const allocation of payment.allocations) {
+    const { invoiceId, amount: previousAmount } = allocation;
+    const shortfall = shortfallsByInvoiceId.get(invoiceId) ?? new Big(0);
+    const amount = previousAmount.gt(0)
+      ? clampAmount(limit.minus(sumEntries(allocations)), previousAmount)
+      : clampAmount(
+          previousAmount.abs().minus(shortfall),
+          previousAmount.abs(),
+        ).neg();
+    shortfallsByInvoiceId.set(
+      invoiceId,
+      shortfall.plus(previousAmount).minus(amount),
+    );
+    allocations.push({ ...allocation, amount });
+  }
+  return allocations.filter(allocation => !allocation.amount.eq(0));
 }
 
 /** An increase goes to the invoice that the payment was recorded on, or else the first that it covers. */
@@ -104,10 +102,7 @@ function allocateIncrease(
   if (!invoiceId) {
     return ledger;
   }
-  const isKept =
-    getLedgerInvoice(ledger, invoiceId).isVoid &&
-    getAllocatedAmount(payment, invoiceId).gt(0);
-  const amount = isKept
+  const amount = getLedgerInvoice(ledger, invoiceId).keepsPayments
     ? increase
     : clampAmount(increase, getAmountDue(ledger, invoiceId));
   return allocateToInvoice(ledger, payment.id, invoiceId, amount);

@@ -1,80 +1,157 @@
 import Big from 'big.js';
 import { clampAmount } from '../../shared/money.js';
+import { sumEntries } from './allocate.js';
 import {
   getLatestInstant,
   getLedgerInvoice,
+  getLedgerPayment,
+  replacePayment,
   type Ledger,
-  type LedgerInvoice,
+  type LedgerPayment,
+  type LedgerWriteOff,
 } from './ledger.js';
 import { getCredit, getPaidTotal } from './ledgerFigures.js';
-import type { NewLedgerPayment } from './paymentEntries.js';
+import { removePayment, type NewLedgerPayment } from './paymentEntries.js';
 import { allocateToInvoice } from './settleLedger.js';
 import { addWriteOff } from './writeOffEntries.js';
 
-function appendRefund(
+interface RefundParts {
+  /** What the refund takes from its invoice or, without one, from the deposit. */
+  amountBeyondCredit: Big;
+  writeOffAmount: Big;
+}
+
+/** A refund takes credit first, except on a void invoice, where it returns the money that was kept. */
+function getAmountBeyondCredit(
+  ledger: Ledger,
+  invoiceId: string | null,
+  amount: Big,
+): Big {
+  return invoiceId && getLedgerInvoice(ledger, invoiceId).isVoid
+    ? clampAmount(amount, getPaidTotal(ledger, invoiceId))
+    : clampAmount(amount.minus(getCredit(ledger)), amount);
+}
+
+function findRefundWriteOff(
+  { invoices }: Ledger,
+  refundId: string,
+): LedgerWriteOff | undefined {
+  return invoices
+    .flatMap(invoice => invoice.writeOffs)
+    .find(writeOff => writeOff.refundId === refundId);
+}
+
+/** A void invoice keeps the write-offs that it had, and gets no new one. */
+function needsWriteOff(
+  ledger: Ledger,
+  { id, invoiceId, stillOwed }: NewLedgerPayment,
+): boolean {
+  if (!invoiceId || stillOwed) {
+    return false;
+  }
+  return (
+    !getLedgerInvoice(ledger, invoiceId).isVoid ||
+    findRefundWriteOff(ledger, id) !== undefined
+  );
+}
+
+function insertRefund(
   ledger: Ledger,
   refund: NewLedgerPayment,
-  heldAmount = new Big(0),
+  { amountBeyondCredit, writeOffAmount }: RefundParts,
 ): Ledger {
+  const { id, invoiceId } = refund;
+  const heldAmount = invoiceId ? new Big(0) : amountBeyondCredit.neg();
   const payment = {
     ...refund,
     heldAmount,
     isDeposit: !heldAmount.eq(0),
     allocations: [],
   };
-  return { ...ledger, payments: [...ledger.payments, payment] };
-}
-
-/** Returns the part of a refund that the patient's credit does not cover. */
-function getAmountBeyondCredit(ledger: Ledger, refund: NewLedgerPayment): Big {
-  const amount = refund.amount.abs();
-  return clampAmount(amount.minus(getCredit(ledger)), amount);
-}
-
-function addInvoiceRefund(
-  ledger: Ledger,
-  refund: NewLedgerPayment,
-  invoice: LedgerInvoice,
-): Ledger {
-  const amount = getAmountBeyondCredit(ledger, refund);
-  let result = appendRefund(ledger, refund);
-  if (amount.gt(0) && !refund.stillOwed) {
-    result = addWriteOff(result, invoice.id, {
-      id: refund.id,
-      refundId: refund.id,
-      amount,
+  let result: Ledger = { ...ledger, payments: [...ledger.payments, payment] };
+  if (!invoiceId) {
+    return result;
+  }
+  if (writeOffAmount.gt(0)) {
+    const { issue } = getLedgerInvoice(ledger, invoiceId);
+    result = addWriteOff(result, invoiceId, {
+      id,
+      refundId: id,
+      amount: writeOffAmount,
       reason: refund.reason ?? '',
-      writtenOffAt: getLatestInstant(refund.paidAt, invoice.issue?.instant),
+      writtenOffAt: getLatestInstant(refund.paidAt, issue?.instant),
       version: 1,
     });
   }
-  return allocateToInvoice(result, refund.id, invoice.id, amount.neg());
+  return allocateToInvoice(result, id, invoiceId, amountBeyondCredit.neg());
+}
+
+/** The part that comes from an invoice has an equal write-off, unless it is still owed. */
+export function addRefund(ledger: Ledger, refund: NewLedgerPayment): Ledger {
+  const amountBeyondCredit = getAmountBeyondCredit(
+    ledger,
+    refund.invoiceId,
+    refund.amount.abs(),
+  );
+  return insertRefund(ledger, refund, {
+    amountBeyondCredit,
+    writeOffAmount: needsWriteOff(ledger, refund)
+      ? amountBeyondCredit
+      : new Big(0),
+  });
 }
 
 /**
- * A refund takes credit first. The rest comes from the deposit or, when it names an invoice, from that
- * invoice, with an equal write-off unless it is still owed. On a void invoice it returns the money that was kept.
+ * Moves the refund's allocation and write-off by the difference alone. Recording it anew
+ * would take credit that the patient gained later, or restore a write-off that was used up.
  */
-export function addRefund(ledger: Ledger, refund: NewLedgerPayment): Ledger {
-  if (!refund.invoiceId) {
-    return appendRefund(
-      ledger,
-      refund,
-      getAmountBeyondCredit(ledger, refund).neg(),
-    );
+export function changeRefund(
+  ledger: Ledger,
+  refundId: string,
+  { amount, stillOwed }: Pick<LedgerPayment, 'amount' | 'stillOwed'>,
+): Ledger {
+  const previous = getLedgerPayment(ledger, refundId);
+  const increase = amount.abs().minus(previous.amount.abs());
+  if (increase.eq(0) && stillOwed === previous.stillOwed) {
+    return ledger;
   }
-  const invoice = getLedgerInvoice(ledger, refund.invoiceId);
-  if (!invoice.isVoid) {
-    return addInvoiceRefund(ledger, refund, invoice);
-  }
-  const keptAmount = clampAmount(
-    refund.amount.abs(),
-    getPaidTotal(ledger, invoice.id),
+  const refund = { ...previous, amount, stillOwed };
+  const difference = increase.gt(0)
+    ? getAmountBeyondCredit(ledger, refund.invoiceId, increase)
+    : increase;
+  const amountBeyondCredit = clampAmount(
+    sumEntries(previous.allocations)
+      .plus(previous.heldAmount)
+      .abs()
+      .plus(difference),
+    amount.abs(),
   );
-  return allocateToInvoice(
-    appendRefund(ledger, refund),
-    refund.id,
-    invoice.id,
-    keptAmount.neg(),
+  const writeOffAmount = previous.stillOwed
+    ? amountBeyondCredit
+    : clampAmount(
+        difference.plus(findRefundWriteOff(ledger, refundId)?.amount ?? 0),
+        amountBeyondCredit,
+      );
+  return insertRefund(removePayment(ledger, refundId), refund, {
+    amountBeyondCredit,
+    writeOffAmount: needsWriteOff(ledger, refund) ? writeOffAmount : new Big(0),
+  });
+}
+
+/** The refund's write-off repeats its reason. */
+export function changeRefundReason(
+  ledger: Ledger,
+  refundId: string,
+  reason: string,
+): Ledger {
+  const invoices = ledger.invoices.map(invoice => ({
+    ...invoice,
+    writeOffs: invoice.writeOffs.map(writeOff =>
+      writeOff.refundId === refundId ? { ...writeOff, reason } : writeOff,
+    ),
+  }));
+  return replacePayment(
+    { ...ledger, invoices },
+    { ...getLedgerPayment(ledger, refundId), reason },
   );
 }

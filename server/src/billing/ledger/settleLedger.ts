@@ -11,7 +11,9 @@ import {
 } from './ledger.js';
 import {
   getAllocatedAmount,
+  getCredit,
   getInvoiceTotal,
+  getPaidTotal,
   groupAllocations,
   listCreditFunds,
   listDues,
@@ -50,7 +52,7 @@ export function allocateToInvoice(
 }
 
 /** Turns `amount` of an invoice's allocations into credit, latest payment first. */
-export function releasePayments(
+function releasePayments(
   ledger: Ledger,
   invoiceId: string,
   amount: Big,
@@ -76,10 +78,31 @@ function releaseExcesses(ledger: Ledger, now: string): Ledger {
   for (const invoice of ledger.invoices) {
     const excess = sumEntries(
       allocationsByInvoiceId.get(invoice.id) ?? [],
-    ).minus(getInvoiceTotal(invoice));
-    if (!invoice.isVoid && excess.gt(0)) {
+    ).minus(invoice.isVoid ? 0 : getInvoiceTotal(invoice));
+    if (!invoice.keepsPayments && excess.gt(0)) {
       result = releasePayments(result, invoice.id, excess, now);
     }
+  }
+  return result;
+}
+
+/**
+ * After a payment is lowered or removed, an invoice's refund can have taken credit that
+ * no longer exists. It then takes that amount from the invoice's other payments.
+ */
+export function coverRefundedCredit(ledger: Ledger, now: string): Ledger {
+  const refundedInvoices = ledger.invoices.filter(({ id }) =>
+    ledger.payments.some(
+      payment => payment.invoiceId === id && payment.amount.lt(0),
+    ),
+  );
+  let result = ledger;
+  for (const { item, amount } of allocate(
+    getCredit(ledger).neg(),
+    refundedInvoices.reverse(),
+    ({ id }) => getPaidTotal(ledger, id),
+  )) {
+    result = releasePayments(result, item.id, amount, now);
   }
   return result;
 }

@@ -1,9 +1,14 @@
-import { requireFound } from '../../http/errors.js';
+import { createPageSchema } from '../../http/pagination.js';
 import { defineMemberRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../shared/schemas.js';
 import { getLocalDate } from '../../shared/time.js';
-import { findPatientAccount } from './patientAccounts.repository.js';
-import { patientAccountSchema } from './patientAccounts.schemas.js';
+import { listDebtors } from './patientAccounts.repository.js';
+import {
+  debtorQuerySchema,
+  debtorSchema,
+  patientAccountSchema,
+} from './patientAccounts.schemas.js';
+import { getPatientAccount } from './patientAccounts.service.js';
 
 export const patientAccountRoutes = [
   defineMemberRoute({
@@ -16,12 +21,26 @@ export const patientAccountRoutes = [
     organisationTypes: ['clinic'],
     params: idParamsSchema,
     response: patientAccountSchema,
-    async handle({ db, now, organisation }, { params }) {
-      const today = getLocalDate(now, organisation.timeZone);
-      return requireFound(
-        await findPatientAccount(db, organisation, params.id, today),
-        'patient',
-      );
-    },
+    handle: (context, { params }) =>
+      getPatientAccount(context, context.organisation, params.id),
+  }),
+  defineMemberRoute({
+    method: 'get',
+    path: '/debtors',
+    operationId: 'listDebtors',
+    summary:
+      'List the patients who owe money, by the amount or the age of the debt',
+    reads: ['patientAccounts', 'invoices', 'patients'],
+    permission: 'money.manage',
+    organisationTypes: ['clinic'],
+    query: debtorQuerySchema,
+    response: createPageSchema(debtorSchema),
+    handle: ({ db, now, organisation }, { query }) =>
+      listDebtors(
+        db,
+        organisation,
+        getLocalDate(now, organisation.timeZone),
+        query,
+      ),
   }),
 ];

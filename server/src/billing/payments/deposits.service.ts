@@ -20,7 +20,7 @@ export async function applyDepositToInvoice(
   const { ledger } = await lockInvoiceForAction(
     context,
     invoiceId,
-    'pay',
+    'applyDeposit',
     input.version,
   );
   const deposit = getDeposit(ledger);

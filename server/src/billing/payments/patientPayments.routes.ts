@@ -1,3 +1,4 @@
+import { requireFound } from '../../http/errors.js';
 import { defineMemberRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../shared/schemas.js';
 import { paymentSchema } from '../invoices/invoices.schemas.js';
@@ -6,6 +7,7 @@ import {
   deletePayment,
   lockPatientPayment,
 } from './paymentCorrections.service.js';
+import { findPayment } from './payments.repository.js';
 import {
   newPatientPaymentSchema,
   newPatientRefundSchema,
@@ -19,6 +21,22 @@ import {
 } from './payments.service.js';
 
 export const patientPaymentRoutes = [
+  defineMemberRoute({
+    method: 'get',
+    path: '/payments/{id}',
+    operationId: 'getPayment',
+    summary: 'Get a payment or a refund, with the invoices that it covers',
+    reads: ['invoices'],
+    permission: 'money.manage',
+    organisationTypes: ['clinic'],
+    params: idParamsSchema,
+    response: paymentSchema,
+    handle: async ({ db, organisation }, { params }) =>
+      requireFound(
+        await findPayment(db, organisation.id, params.id),
+        'payment',
+      ),
+  }),
   defineMemberRoute({
     method: 'post',
     path: '/patients/{id}/payments',

@@ -16,7 +16,8 @@ import {
   changePaymentDate,
   removePayment,
 } from '../ledger/paymentEntries.js';
-import { addRefund } from '../ledger/refundEntries.js';
+import { changeRefund, changeRefundReason } from '../ledger/refundEntries.js';
+import { coverRefundedCredit } from '../ledger/settleLedger.js';
 import { recordPaymentAuditEntry } from './paymentAudit.service.js';
 import {
   assertDayWritable,
@@ -99,6 +100,8 @@ function applyChanges(
   {
     amount: input,
     paidAt = payment.paidAt,
+    stillOwed = payment.stillOwed,
+    reason,
     ...details
   }: Omit<RefundChanges, 'version'>,
 ): Ledger {
@@ -113,14 +116,16 @@ function applyChanges(
     paidAt,
   );
   if (kind === 'payment') {
-    return changePaymentAmount(result, id, amount);
+    return coverRefundedCredit(
+      changePaymentAmount(result, id, amount),
+      context.now.toISOString(),
+    );
   }
-  const refund = getLedgerPayment(result, id);
-  const hasSameEffect =
-    amount.eq(payment.amount) && refund.stillOwed === payment.stillOwed;
-  return hasSameEffect
-    ? result
-    : addRefund(removePayment(result, id), { ...refund, amount });
+  return changeRefund(
+    reason ? changeRefundReason(result, id, reason) : result,
+    id,
+    { amount, stillOwed },
+  );
 }
 
 export async function correctPayment(
@@ -148,7 +153,10 @@ export async function deletePayment(
   context: MemberContext,
   { ledger, payment }: LockedPayment,
 ): Promise<void> {
-  const changedLedger = removePayment(ledger, payment.id);
+  const changedLedger = coverRefundedCredit(
+    removePayment(ledger, payment.id),
+    context.now.toISOString(),
+  );
   await saveLedger(context, ledger, changedLedger);
   assertRefundsFollowPayments(changedLedger, context.organisation.timeZone);
   await recordPaymentAuditEntry(context, payment, {

@@ -4,6 +4,7 @@ import { idParamsSchema } from '../../shared/schemas.js';
 import {
   invoiceDetailSchema,
   paymentSchema,
+  voidRequestSchema,
 } from '../invoices/invoices.schemas.js';
 import { getInvoice } from '../invoices/invoices.service.js';
 import { takeAppointmentPayment } from './appointmentPayment.service.js';
@@ -23,6 +24,7 @@ import {
   refundChangesSchema,
 } from './payments.schemas.js';
 import { createPayment, createRefund } from './payments.service.js';
+import { voidInvoiceAndSettle } from './voidSettlement.service.js';
 
 export const paymentRoutes = [
   defineMemberRoute({
@@ -167,5 +169,19 @@ export const paymentRoutes = [
     response: invoiceDetailSchema,
     handle: (context, { params, body }) =>
       applyDepositToInvoice(context, params.id, body),
+  }),
+  defineMemberRoute({
+    method: 'post',
+    path: '/invoices/{id}/void',
+    operationId: 'voidInvoice',
+    summary: 'Void an issued invoice, and keep, release or refund its payments',
+    changes: ['invoices', 'planItems', 'appointments'],
+    permission: 'money.manage',
+    organisationTypes: ['clinic'],
+    params: idParamsSchema,
+    body: voidRequestSchema,
+    response: invoiceDetailSchema,
+    handle: (context, { params, body }) =>
+      voidInvoiceAndSettle(context, params.id, body),
   }),
 ];

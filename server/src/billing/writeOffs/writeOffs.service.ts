@@ -38,7 +38,7 @@ async function lockWriteOff(context: MemberContext, params: WriteOffParams) {
   const { invoice, ledger } = await lockInvoiceForAction(
     context,
     params.id,
-    'writeOff',
+    'correctWriteOff',
   );
   const writeOff = await getWriteOff(context, params);
   if (writeOff.refundId) {

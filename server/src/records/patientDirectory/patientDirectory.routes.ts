@@ -12,7 +12,7 @@ export const patientDirectoryRoutes = [
     operationId: 'getPatientDirectory',
     summary:
       'Download every patient once, and then the changed and deleted ones',
-    reads: ['patients'],
+    reads: ['patients', 'invoices'],
     permission: 'records.read',
     organisationTypes: ['clinic'],
     query: directoryQuerySchema,

@@ -4,7 +4,11 @@ import { buildSearchLists } from '../../db/search.js';
 import type { Page } from '../../http/pagination.js';
 import { normalizeDigits } from '../../shared/digits.js';
 import { PATIENT_COLUMNS } from './patients.repository.js';
-import type { Patient, PatientQuery } from './patients.schemas.js';
+import type {
+  ListedPatient,
+  Patient,
+  PatientQuery,
+} from './patients.schemas.js';
 
 /** A short file number also occurs in thousands of phone numbers, so its patient is listed first. */
 function buildFileNumberCondition(query = ''): Sql | undefined {
@@ -14,19 +18,33 @@ function buildFileNumberCondition(query = ''): Sql | undefined {
     : undefined;
 }
 
-export function listPatients(
+export async function listPatients(
   db: Database,
   clinicId: string,
   { query, status, ...page }: PatientQuery,
-): Promise<Page<Patient>> {
+  isMoneyVisible: boolean,
+): Promise<Page<ListedPatient>> {
+  // PostgreSQL evaluates this subquery after the sort, for the page's rows alone.
+  const amountDue = isMoneyVisible
+    ? sql`(SELECT nullif(amount_due, 0) FROM patient_balances WHERE patient_id = patients.id)`
+    : sql`NULL`;
   const lists = buildSearchLists(
     {
-      columns: PATIENT_COLUMNS,
+      columns: sql`${PATIENT_COLUMNS}, ${amountDue} AS amount_due`,
       from: sql`patients`,
       where: sql`clinic_id = ${clinicId} AND archived = ${status === 'archived'}`,
       exactMatch: buildFileNumberCondition(query),
     },
     query,
   );
-  return queryConcatenatedPage<Patient>(db, lists, page);
+  const { items, nextCursor } = await queryConcatenatedPage<
+    Patient & { amountDue: string | null }
+  >(db, lists, page);
+  return {
+    items: items.map(item => ({
+      ...item,
+      amountDue: item.amountDue ?? undefined,
+    })),
+    nextCursor,
+  };
 }

@@ -1,9 +1,10 @@
 import { buildWholePage, createPageSchema } from '../../http/pagination.js';
+import { hasPermission } from '../../http/permissions.js';
 import { defineMemberRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../shared/schemas.js';
-import { listPatients } from './patientSearch.repository.js';
 import {
   duplicateQuerySchema,
+  listedPatientSchema,
   newPatientSchema,
   patientChangesSchema,
   patientDetailSchema,
@@ -16,6 +17,7 @@ import {
   listLikelyDuplicates,
   updatePatient,
 } from './patients.service.js';
+import { listPatients } from './patientSearch.repository.js';
 
 export const patientRoutes = [
   defineMemberRoute({
@@ -24,13 +26,18 @@ export const patientRoutes = [
     operationId: 'listPatients',
     summary:
       'List patients by name, or search names, phone numbers and file numbers',
-    reads: ['patients'],
+    reads: ['patients', 'invoices'],
     permission: 'records.read',
     organisationTypes: ['clinic'],
     query: patientQuerySchema,
-    response: createPageSchema(patientSchema),
-    handle: ({ db, organisation }, { query }) =>
-      listPatients(db, organisation.id, query),
+    response: createPageSchema(listedPatientSchema),
+    handle: ({ db, organisation, role }, { query }) =>
+      listPatients(
+        db,
+        organisation.id,
+        query,
+        hasPermission(role, organisation.type, 'money.manage'),
+      ),
   }),
   defineMemberRoute({
     method: 'post',

@@ -24,6 +24,15 @@ export const patientSchema = z
   })
   .meta({ id: 'Patient' });
 
+export const listedPatientSchema = patientSchema
+  .extend({
+    amountDue: amountSchema.optional().meta({
+      description:
+        'Omitted when nothing is due, and without the permission money.manage.',
+    }),
+  })
+  .meta({ id: 'ListedPatient' });
+
 export const allergiesSchema = z.array(z.string()).nullable().meta({
   description:
     'Null until the patient has been asked; empty when none are known.',
@@ -62,6 +71,7 @@ export const duplicateQuerySchema = z.object({
 });
 
 export type Patient = z.output<typeof patientSchema>;
+export type ListedPatient = z.output<typeof listedPatientSchema>;
 export type PatientKey = Pick<Patient, 'id' | 'clinicId'>;
 export type PatientDetail = z.output<typeof patientDetailSchema>;
 export type PatientValues = Pick<

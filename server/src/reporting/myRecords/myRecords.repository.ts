@@ -1,3 +1,4 @@
+import { IS_INVOICE_REFUNDED } from '../../billing/index.js';
 import { queryRow, sql, type Database } from '../../db/query.js';
 import { queryPage } from '../../db/queryPage.js';
 import type { Page, PageQuery } from '../../http/pagination.js';
@@ -25,6 +26,7 @@ export function listIssuedInvoices(
     {
       columns: sql`
         id, number::text, status, discount, total, paid_total, total - paid_total AS amount_due, issued_at,
+        write_off_total, ${IS_INVOICE_REFUNDED} AS is_refunded,
         (
           SELECT json_agg(json_build_object(
             'description', description, 'qty', qty, 'unitPrice', unit_price::text

@@ -1,4 +1,3 @@
-import { invoicePdfQuerySchema } from '../../billing/index.js';
 import { binaryResponseSchema } from '../../http/BinaryResponse.js';
 import {
   buildWholePage,
@@ -6,7 +5,11 @@ import {
   pageQuerySchema,
 } from '../../http/pagination.js';
 import { defineUserRoute } from '../../http/route.js';
-import { fileParamsSchema, fileQuerySchema } from '../../platform/index.js';
+import {
+  fileParamsSchema,
+  fileQuerySchema,
+  pdfQuerySchema,
+} from '../../platform/index.js';
 import {
   healthFileSchema,
   listPatientPlanItems,
@@ -77,7 +80,7 @@ export const myRecordRoutes = [
     summary: 'Download an issued invoice of a linked record',
     reads: [],
     params: myInvoiceParamsSchema,
-    query: invoicePdfQuerySchema,
+    query: pdfQuerySchema,
     response: binaryResponseSchema,
     responseType: 'application/pdf',
     handle: (context, { params, query }) =>

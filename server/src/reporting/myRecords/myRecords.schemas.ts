@@ -1,5 +1,9 @@
 import { z } from 'zod';
-import { invoiceSchema } from '../../billing/index.js';
+import {
+  invoiceSchema,
+  patientAccountSchema,
+  patientInstalmentSchema,
+} from '../../billing/index.js';
 import { patientLinkSchema } from '../../records/index.js';
 import {
   amountSchema,
@@ -17,9 +21,11 @@ export const myInvoiceSchema = invoiceSchema
     id: true,
     status: true,
     discount: true,
+    writeOffTotal: true,
     total: true,
     paidTotal: true,
     amountDue: true,
+    isRefunded: true,
   })
   .extend({
     number: z.string(),
@@ -37,6 +43,14 @@ export const myInvoiceSchema = invoiceSchema
 export const myInvoiceParamsSchema = idParamsSchema.extend({
   invoiceId: idSchema,
 });
+
+export const myAccountSchema = patientAccountSchema
+  .extend({
+    instalments: z
+      .array(patientInstalmentSchema)
+      .meta({ description: 'The unpaid ones, earliest first.' }),
+  })
+  .meta({ id: 'MyPatientAccount' });
 
 export type MyRecord = z.output<typeof myRecordSchema>;
 export type MyInvoice = z.output<typeof myInvoiceSchema>;

@@ -25,7 +25,8 @@ export const APPOINTMENT_JOINS = sql`
   LEFT JOIN users dentists ON dentists.id = appointments.dentist_user_id`;
 
 const DETAIL_COLUMNS = sql`
-  ${APPOINTMENT_COLUMNS}, appointments.prep_notes, appointments.version, patients.phone AS patient_phone,
+  ${APPOINTMENT_COLUMNS}, appointments.prep_notes, appointments.version, appointments.checked_out_at,
+  patients.phone AS patient_phone,
   (SELECT id FROM invoices WHERE appointment_id = appointments.id AND voided_at IS NULL) AS invoice_id`;
 
 export function findAppointment(

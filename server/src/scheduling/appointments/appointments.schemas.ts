@@ -36,6 +36,7 @@ export const appointmentDetailSchema = appointmentSchema
   .extend({
     prepNotes: z.string(),
     patientPhone: z.string().nullable(),
+    checkedOutAt: instantSchema.nullable(),
     invoiceId: idSchema
       .nullable()
       .meta({ description: "The appointment's invoice, unless it is void." }),

@@ -1,7 +1,11 @@
 import { beforeEach, expect, it } from 'vitest';
 import { addTestMember, createTestClinic } from '../../support/accounts.js';
 import { readBody } from '../../support/client.js';
-import { createTestExpense, postExpense } from '../../support/money.js';
+import {
+  createTestExpense,
+  listMoneyAuditEntries,
+  postExpense,
+} from '../../support/money.js';
 
 let clinic;
 
@@ -43,6 +47,33 @@ it('changes only the fields that are sent', async () => {
   });
 
   expect(response.body).toEqual({ ...expense, amount: '75.50', version: 2 });
+});
+
+it("returns 409 for the version before a colleague's change", async () => {
+  const frontDesk = await addTestMember(clinic, 'frontdesk');
+  const { id, version } = await createTestExpense(clinic);
+  await frontDesk.patch(`/expenses/${id}`, { amount: '75', version });
+
+  const response = await clinic.patch(`/expenses/${id}`, {
+    note: 'January',
+    version,
+  });
+
+  expect(response.body.code).toBe('stale_version');
+});
+
+it.each([
+  [
+    'patch',
+    { action: 'expense_changed', oldAmount: '50.00', newAmount: '75.00' },
+  ],
+  ['delete', { action: 'expense_deleted', oldAmount: '50.00' }],
+])('writes a %s to the audit log', async (method, expectedEntry) => {
+  const { id } = await createTestExpense(clinic);
+
+  await clinic[method](`/expenses/${id}`, { amount: '75' });
+
+  expect(await listMoneyAuditEntries(clinic)).toMatchObject([expectedEntry]);
 });
 
 it('deletes an expense', async () => {

@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createTestClinic } from '../../support/accounts.js';
+import { addTestMember, createTestClinic } from '../../support/accounts.js';
 import { countStatuses, sendConcurrently } from '../../support/client.js';
 import {
   createIssuedInvoice,
@@ -12,6 +12,7 @@ import {
   getInvoice,
   getMonthlyReport,
   getPatientAccount,
+  listAmountsDue,
   postPatientPayment,
   postPatientRefund,
   putInstalments,
@@ -30,13 +31,6 @@ function issueInvoice(total) {
   return createIssuedInvoice(clinic, { patientId, total });
 }
 
-async function listAmountsDue(...invoices) {
-  const details = await Promise.all(
-    invoices.map(invoice => getInvoice(clinic, invoice)),
-  );
-  return details.map(invoice => invoice.amountDue);
-}
-
 describe("a patient's payment", () => {
   it('covers the overdue invoice before that of today', async () => {
     clock.setTime(getCairoInstant('10:00', '2027-01-10'));
@@ -46,7 +40,7 @@ describe("a patient's payment", () => {
 
     await postPatientPayment(clinic, patientId, { amount: '5000' });
 
-    expect(await listAmountsDue(overdueInvoice, invoice)).toEqual([
+    expect(await listAmountsDue(clinic, [overdueInvoice, invoice])).toEqual([
       '0.00',
       '400.00',
     ]);
@@ -59,7 +53,7 @@ describe("a patient's payment", () => {
 
     await postPatientPayment(clinic, patientId, { amount: '250' });
 
-    expect(await listAmountsDue(olderInvoice, invoice)).toEqual([
+    expect(await listAmountsDue(clinic, [olderInvoice, invoice])).toEqual([
       '100.00',
       '0.00',
     ]);
@@ -73,7 +67,7 @@ describe("a patient's payment", () => {
       allocations: [{ invoiceId: invoices[1].id, amount: '200' }],
     });
 
-    expect(await listAmountsDue(...invoices)).toEqual(['250.00', '0.00']);
+    expect(await listAmountsDue(clinic, invoices)).toEqual(['250.00', '0.00']);
   });
 
   it("returns 422 when it names another patient's invoice", async () => {
@@ -113,13 +107,16 @@ describe('a payment that covers two invoices', () => {
       amount: '400',
     });
 
-    expect(await listAmountsDue(...invoices)).toEqual(['50.00', '200.00']);
+    expect(await listAmountsDue(clinic, invoices)).toEqual(['50.00', '200.00']);
   });
 
   it('updates both when it is deleted', async () => {
     await clinic.delete(`/patients/${patientId}/payments/${payment.id}`);
 
-    expect(await listAmountsDue(...invoices)).toEqual(['450.00', '200.00']);
+    expect(await listAmountsDue(clinic, invoices)).toEqual([
+      '450.00',
+      '200.00',
+    ]);
   });
 });
 
@@ -132,11 +129,12 @@ it('allocates credit to an invoice when it is issued', async () => {
   });
 });
 
-it('returns 409 to the second of two payments with the same invoice version', async () => {
+it('returns 409 to the second of two users who pay with the same invoice version', async () => {
+  const members = [clinic, await addTestMember(clinic, 'frontdesk')];
   const { id, version } = await issueInvoice('300');
 
-  const responses = await sendConcurrently(2, () =>
-    clinic.post(`/invoices/${id}/payments`, {
+  const responses = await sendConcurrently(2, index =>
+    members[index].post(`/invoices/${id}/payments`, {
       amount: '300',
       method: 'cash',
       version,

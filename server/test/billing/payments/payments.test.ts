@@ -7,6 +7,7 @@ import {
   createTestAppointment,
   getCairoInstant,
 } from '../../support/clinicRecords.js';
+import { START_TIME } from '../../support/server.js';
 
 let clinic;
 
@@ -105,6 +106,14 @@ describe('a payment on an appointment', () => {
       status: 'paid',
       payments: [{ amount: '300.00', method: 'card' }],
     });
+  });
+
+  it('records that the appointment was checked out', async () => {
+    await takePayment();
+
+    expect(
+      (await clinic.get(`/appointments/${appointment.id}`)).body.checkedOutAt,
+    ).toBe(START_TIME);
   });
 
   it('leaves no invoice when the payment is invalid', async () => {

@@ -44,6 +44,15 @@ describe('a new refund', () => {
     });
   });
 
+  it.each([
+    ['299', false],
+    ['300', true],
+  ])('of %s sets isRefunded to %s', async (amount, isRefunded) => {
+    await createTestRefund(clinic, invoice, { amount });
+
+    expect(await getInvoice(clinic, invoice)).toMatchObject({ isRefunded });
+  });
+
   it('becomes due again when it is still owed', async () => {
     await createTestRefund(clinic, invoice, { amount: '100', stillOwed: true });
 

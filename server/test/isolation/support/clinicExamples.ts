@@ -79,6 +79,18 @@ export function buildMoneyExamples(ids) {
     createPatientRefund: { body: { ...payment, reason: 'Moved abroad' } },
     createWriteOff: { body: { amount: '50', reason: 'Hardship' } },
     takeAppointmentPayment: { body: { ...payment, lines } },
+    createCheckout: {
+      body: {
+        appointmentId: ids.appointment,
+        lines,
+        dues: [{ invoiceId: ids.invoice }],
+        familyAccounts: [{ patientId: ids.relative }],
+        payments: [payment],
+      },
+    },
+    voidInvoice: {
+      body: { refund: { method: 'cash', reason: 'Crown did not fit' } },
+    },
     createExpense: {
       body: { category: 'rent', amount: '50', date: '2027-02-01' },
     },

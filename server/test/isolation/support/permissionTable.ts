@@ -59,6 +59,8 @@ const ROWS = [
         downloadInvoicePdf replaceInstalments listDueInstalments
         listInvoicePayments createPayment updatePayment deletePayment takeAppointmentPayment
         getPatientAccount createPatientPayment updatePatientPayment deletePatientPayment applyDeposit listWriteOffs
+        getAppointmentCheckout getPatientCheckout createCheckout getPayment downloadReceiptPdf
+        getPatientStatement downloadStatementPdf listDebtors
         listExpenses listExpenseCategories createExpense getExpense updateExpense deleteExpense
         getMonthlyReport downloadMonthlyReport getDailyReport listDayPayments`,
       'clinic lab imaging': 'listLabCaseTotals',

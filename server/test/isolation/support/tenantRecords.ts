@@ -99,6 +99,12 @@ export async function createMoneyRecords({ clinic }) {
     refund: (await createTestRefund(clinic, invoice, { stillOwed: true })).id,
     writeOff: (await readBody(postWriteOff(clinic, invoice, '10'))).id,
     deposit: (await createTestDeposit(clinic, clinic.ids.patient)).id,
+    relative: (
+      await createTestPatient(clinic, {
+        name: 'Laila Hassan',
+        phone: PATIENT.phone,
+      })
+    ).id,
     expense: (await createTestExpense(clinic)).id,
   });
 }

@@ -31,6 +31,7 @@ async function createPatientViewRecords({ clinic, user }) {
     rebookableClinic: clinic.id,
     appointment: clinic.ids.appointment,
     invoice: clinic.ids.invoice,
+    payment: clinic.ids.payment,
     healthFileAttachment: clinic.ids.file,
   });
 }

@@ -10,21 +10,29 @@ import {
   getCairoInstant,
 } from '../../support/clinicRecords.js';
 import {
+  buildFamilyPayment,
+  FAMILY_PHONE,
   getInvoice,
   getMonthlyReport,
   getPatientAccount,
+  postCheckout,
   postPatientPayment,
   postPatientRefund,
   postRefund,
   postWriteOff,
   putInstalments,
 } from '../../support/money.js';
+import { listItems } from '../../support/patientView.js';
 import { clock, START_TIME } from '../../support/server.js';
 
 const LAST_MONTH = getCairoInstant('12:00', '2027-01-31');
 
 function sumValues(items, getValue) {
   return sumAmounts(items.map(getValue)).toFixed(2);
+}
+
+function listPatientIds(invoices) {
+  return [...new Set(invoices.map(invoice => invoice.patientId))];
 }
 
 function getPaymentPath({ id, patientId, amount }) {
@@ -44,6 +52,17 @@ const ACTIONS = {
       amount,
       paidAt,
       isDeposit: flag,
+    }),
+  checkOutFamily: (clinic, { invoice, invoices, amount, flag }) =>
+    postCheckout(clinic, invoice.patientId, {
+      ...buildFamilyPayment(invoices, amount),
+      ...(flag && {
+        lines: [{ description: 'Scaling', qty: 1, unitPrice: '70' }],
+        payments: [
+          { method: 'cash', amount },
+          { method: 'card', amount: '150' },
+        ],
+      }),
     }),
   refundInvoice: (clinic, { invoice, amount, paidAt, flag }) =>
     postRefund(clinic, invoice, { amount, paidAt, stillOwed: flag }),
@@ -67,7 +86,12 @@ const ACTIONS = {
 
 const stepArbitrary = fc.record({
   action: fc.oneof(
-    fc.constantFrom('payInvoice', 'payAccount', 'refundInvoice'),
+    fc.constantFrom(
+      'payInvoice',
+      'payAccount',
+      'checkOutFamily',
+      'refundInvoice',
+    ),
     { weight: 2, arbitrary: fc.constantFrom(...Object.keys(ACTIONS)) },
   ),
   index: fc.nat(59),
@@ -82,12 +106,12 @@ const stepArbitrary = fc.record({
   flag: fc.boolean(),
 });
 
-/** Gives each of two patients one invoice with instalments and one without. */
+/** Gives each of two patients of one family one invoice with instalments and one without. */
 async function createInvoices(clinic) {
   const invoices = [];
   for (const { id: patientId } of [
-    await createTestPatient(clinic),
-    await createTestPatient(clinic),
+    await createTestPatient(clinic, { phone: FAMILY_PHONE }),
+    await createTestPatient(clinic, { phone: FAMILY_PHONE }),
   ]) {
     invoices.push(
       await createIssuedInvoice(clinic, { patientId, total: '300' }),
@@ -132,6 +156,10 @@ async function assertAccountBalances(clinic, patientId, invoices, payments) {
     ),
   ).toBe(amountDue);
   expect([amountDue, credit]).toContain('0.00');
+  const entries = await listItems(clinic, `/patients/${patientId}/statement`);
+  expect(entries.find(entry => entry.balance)?.balance ?? '0.00').toBe(
+    new Big(amountDue).minus(credit).toFixed(2),
+  );
   for (const invoice of openInvoices.filter(
     ({ instalments }) => instalments.length > 0,
   )) {
@@ -151,9 +179,9 @@ async function assertReportsAgree(clinic, invoices, payments) {
       payment => payment.amount,
     ),
   );
-  const patientIds = [...new Set(invoices.map(invoice => invoice.patientId))];
+
   const accounts = await Promise.all(
-    patientIds.map(id => getPatientAccount(clinic, id)),
+    listPatientIds(invoices).map(id => getPatientAccount(clinic, id)),
   );
   const month = await getMonthlyReport(clinic, '2027-02');
 
@@ -193,6 +221,7 @@ it('keeps payments equal to allocations plus credit plus deposits, and the repor
           const response = await ACTIONS[action](clinic, {
             ...input,
             invoice,
+            invoices,
             payment,
           });
           expect([
@@ -204,11 +233,14 @@ it('keeps payments equal to allocations plus credit plus deposits, and the repor
             paymentsById.delete(payment.id);
           } else if (response?.body.method) {
             paymentsById.set(response.body.id, response.body);
+          } else if (action === 'checkOutFamily') {
+            const { invoiceId, payments } = response.body;
+            payments.forEach(created => paymentsById.set(created.id, created));
+            if (invoiceId) {
+              invoices.push({ id: invoiceId, patientId: invoice.patientId });
+            }
           }
-          for (const patientId of new Set([
-            invoice.patientId,
-            payment?.patientId ?? invoice.patientId,
-          ])) {
+          for (const patientId of listPatientIds(invoices)) {
             await assertAccountBalances(clinic, patientId, invoices, [
               ...paymentsById.values(),
             ]);

@@ -29,6 +29,8 @@ const ACTION_ICONS: Record<AuditAction, IconName> = {
   debt_written_off: 'cash-outline',
   write_off_corrected: 'cash-outline',
   write_off_deleted: 'cash-outline',
+  expense_changed: 'wallet-outline',
+  expense_deleted: 'trash-outline',
   member_invited: 'mail-outline',
   invitation_revoked: 'close-circle-outline',
   member_joined: 'person-add-outline',
