@@ -10,6 +10,8 @@ import {
 } from '../../services/api/generated';
 import { useApiForm } from '../../shared/hooks/useApiForm';
 import { AmountField, ChipField, Divider, FormSheet } from '../common';
+import { getPaymentMethodOptions } from '../Payment/paymentMethods';
+import { useOverpaymentConfirmation } from '../Payment/useOverpaymentConfirmation';
 import { useListedPrice } from '../PriceList/useListedPrice';
 import { InvoiceContentFields } from './InvoiceContentFields';
 import {
@@ -18,9 +20,7 @@ import {
   getLineValues,
   type InvoiceContentValues,
 } from './invoiceForm';
-import { getPaymentMethodOptions } from './paymentMethods';
 import { UnbilledTreatments } from './UnbilledTreatments';
-import { useOverpaymentConfirmation } from './useOverpaymentConfirmation';
 
 interface TakePaymentSheetProps {
   appointment: Appointment;

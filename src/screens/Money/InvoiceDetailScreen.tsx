@@ -5,6 +5,7 @@ import {
   Screen,
   ScrollContent,
 } from '../../components/common';
+import { getOverpaidAmount } from '../../components/Payment/paymentForm';
 import { useOrganisation } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
 import { useGetInvoiceQuery } from '../../services/api/generated';
@@ -14,7 +15,6 @@ import { InstalmentList } from './components/InstalmentList';
 import { InvoiceActionBar } from './components/InvoiceActionBar';
 import { InvoiceMenu } from './components/InvoiceMenu';
 import { InvoiceSummary } from './components/InvoiceSummary';
-import { getOverpaidAmount } from './components/paymentForm';
 import { PaymentList } from './components/PaymentList';
 import { ShareInvoiceButton } from './components/ShareInvoiceButton';
 

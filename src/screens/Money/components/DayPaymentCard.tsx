@@ -1,14 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow } from '../../../components/common';
-import { PAYMENT_METHOD_ICONS } from '../../../components/Invoice/paymentMethods';
+import { isRefund } from '../../../components/Payment/paymentForm';
+import { PAYMENT_METHOD_ICONS } from '../../../components/Payment/paymentMethods';
+import {
+  formatPaymentKind,
+  formatPaymentTime,
+} from '../../../components/Payment/paymentText';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import type { ReportPayment } from '../../../services/api/generated';
 import { formatMoney } from '../../../utils/money';
 import { joinDetails } from '../../../utils/text';
 import { formatUserName } from '../../../utils/userNames';
-import { isRefund } from './paymentForm';
-import { formatPaymentKind, formatPaymentTime } from './paymentText';
 
 export function DayPaymentCard({ payment }: { payment: ReportPayment }) {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActionBar, Button, Columns } from '../../../components/common';
+import { getOverpaidAmount } from '../../../components/Payment/paymentForm';
 import { usePermission } from '../../../contexts/SessionContext';
 import {
   useIssueInvoiceMutation,
@@ -8,7 +9,6 @@ import {
 } from '../../../services/api/generated';
 import { useAction } from '../../../shared/hooks/useAction';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
-import { getOverpaidAmount } from './paymentForm';
 import { PaymentSheet } from './PaymentSheet';
 import { RefundSheet } from './RefundSheet';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { InfoRow } from '../../../components/common';
-import { PAYMENT_METHOD_ICONS } from '../../../components/Invoice/paymentMethods';
+import { PAYMENT_METHOD_ICONS } from '../../../components/Payment/paymentMethods';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import type { MethodIncome } from '../../../services/api/generated';
 import { formatAmount } from '../../../utils/money';

@@ -1,7 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow, SectionTitle } from '../../../components/common';
-import { PAYMENT_METHOD_ICONS } from '../../../components/Invoice/paymentMethods';
+import { isRefund } from '../../../components/Payment/paymentForm';
+import { PAYMENT_METHOD_ICONS } from '../../../components/Payment/paymentMethods';
+import {
+  formatPaymentKind,
+  formatPaymentTime,
+} from '../../../components/Payment/paymentText';
 import {
   useOrganisation,
   usePermission,
@@ -14,9 +19,7 @@ import {
 } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
 import { joinDetails } from '../../../utils/text';
-import { isRefund } from './paymentForm';
 import { PaymentSheet } from './PaymentSheet';
-import { formatPaymentKind, formatPaymentTime } from './paymentText';
 import { RefundSheet } from './RefundSheet';
 
 function isPaymentOfToday(payment: Payment, timeZone: string): boolean {

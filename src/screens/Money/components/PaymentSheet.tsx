@@ -3,7 +3,13 @@ import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormSheet } from '../../../components/common';
-import { useOverpaymentConfirmation } from '../../../components/Invoice/useOverpaymentConfirmation';
+import { DeletePaymentRow } from '../../../components/Payment/DeletePaymentRow';
+import { PaymentFields } from '../../../components/Payment/PaymentFields';
+import {
+  getPaymentBody,
+  getPaymentValues,
+} from '../../../components/Payment/paymentForm';
+import { useOverpaymentConfirmation } from '../../../components/Payment/useOverpaymentConfirmation';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import { useToast } from '../../../contexts/ToastContext';
 import {
@@ -14,9 +20,6 @@ import {
 } from '../../../services/api/generated';
 import { useApiForm } from '../../../shared/hooks/useApiForm';
 import { formatMoney } from '../../../utils/money';
-import { DeletePaymentRow } from './DeletePaymentRow';
-import { PaymentFields } from './PaymentFields';
-import { getPaymentBody, getPaymentValues } from './paymentForm';
 
 interface PaymentSheetProps {
   invoice: InvoiceDetail;

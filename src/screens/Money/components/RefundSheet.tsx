@@ -7,6 +7,13 @@ import {
   FormSheet,
   TextField,
 } from '../../../components/common';
+import { DeletePaymentRow } from '../../../components/Payment/DeletePaymentRow';
+import { PaymentFields } from '../../../components/Payment/PaymentFields';
+import {
+  getOverpaidAmount,
+  getPaymentBody,
+  getPaymentValues,
+} from '../../../components/Payment/paymentForm';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import { useToast } from '../../../contexts/ToastContext';
 import {
@@ -17,13 +24,6 @@ import {
 } from '../../../services/api/generated';
 import { useApiForm } from '../../../shared/hooks/useApiForm';
 import { formatMoney } from '../../../utils/money';
-import { DeletePaymentRow } from './DeletePaymentRow';
-import { PaymentFields } from './PaymentFields';
-import {
-  getOverpaidAmount,
-  getPaymentBody,
-  getPaymentValues,
-} from './paymentForm';
 
 interface RefundSheetProps {
   invoice: Invoice;

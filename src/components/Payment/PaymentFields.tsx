@@ -1,17 +1,10 @@
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  AmountField,
-  ChipField,
-  DateTimeField,
-} from '../../../components/common';
-import { getPaymentMethodOptions } from '../../../components/Invoice/paymentMethods';
-import {
-  useOrganisation,
-  usePermission,
-} from '../../../contexts/SessionContext';
-import { getToday } from '../../../utils/dates';
+import { useOrganisation, usePermission } from '../../contexts/SessionContext';
+import { getToday } from '../../utils/dates';
+import { AmountField, ChipField, DateTimeField } from '../common';
 import type { PaymentValues } from './paymentForm';
+import { getPaymentMethodOptions } from './paymentMethods';
 
 interface PaymentFieldsProps {
   amountHint: string | undefined;

@@ -1,14 +1,14 @@
 import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
-import { DeleteRow } from '../../../components/common';
-import { useOrganisation } from '../../../contexts/SessionContext';
+import { useOrganisation } from '../../contexts/SessionContext';
 import {
   useDeletePaymentMutation,
   useDeleteRefundMutation,
   type Payment,
-} from '../../../services/api/generated';
-import { formatInstantDate } from '../../../utils/dates';
-import { formatMoney } from '../../../utils/money';
+} from '../../services/api/generated';
+import { formatInstantDate } from '../../utils/dates';
+import { formatMoney } from '../../utils/money';
+import { DeleteRow } from '../common';
 import { isRefund } from './paymentForm';
 
 interface DeletePaymentRowProps {

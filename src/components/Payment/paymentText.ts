@@ -1,7 +1,7 @@
-import type { Payment } from '../../../services/api/generated';
-import { formatInstantTime } from '../../../utils/dates';
-import { i18n } from '../../../utils/language/i18n';
-import { joinDetails } from '../../../utils/text';
+import type { Payment } from '../../services/api/generated';
+import { formatInstantTime } from '../../utils/dates';
+import { i18n } from '../../utils/language/i18n';
+import { joinDetails } from '../../utils/text';
 import { isRefund } from './paymentForm';
 
 /** Example: `Cash`, or `Refund · Cash`. */

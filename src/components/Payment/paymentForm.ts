@@ -4,8 +4,8 @@ import type {
   Organisation,
   Payment,
   PaymentMethod,
-} from '../../../services/api/generated';
-import { getInstant, getLocalDate, getToday } from '../../../utils/dates';
+} from '../../services/api/generated';
+import { getInstant, getLocalDate, getToday } from '../../utils/dates';
 
 export interface PaymentValues {
   amount: string;
