@@ -1,9 +1,5 @@
-import { createOrganisation } from './support/api';
-import {
-  createAppointment,
-  createIssuedInvoice,
-  createPatient,
-} from './support/clinicRecords';
+import { addMember, createOrganisation, createUser } from './support/api';
+import { createIssuedInvoice, createPatient } from './support/clinicRecords';
 import { expect, test } from './support/test';
 
 test("acceptance 4: paying 100 of 300 shows partly paid and adds 100 to today's income", async ({
@@ -44,41 +40,50 @@ test('drafts and issues an invoice with a discount', async ({ app }) => {
   await expect(app.getText('EGP 7,500')).toBeVisible();
 });
 
-test('takes payment for the appointment shown on Today', async ({ app }) => {
+test('issues an invoice without a draft', async ({ app }) => {
   const clinic = await createOrganisation();
-  await createAppointment(clinic, { start: new Date().toISOString() });
+  await createPatient(clinic);
   await app.signIn(clinic.user);
+  await app.selectTab('Money');
 
-  await app.pressButton(/^Next patient/);
-  await app.pressButton('Take payment');
-  await app.fillField('Price', '400');
-  await app.pressButton('Record payment');
-  await app.pressButton('Back');
+  await app.pressButton('New invoice');
+  await app.selectPatient('Mona Hassan');
+  await app.fillField('Treatment or item', 'Crown');
+  await app.fillField('Price', '4000');
+  await app.pressButton('Issue invoice');
 
-  await expect(app.getLabelled('Income today (EGP): 400')).toBeVisible();
+  await expect(app.getControl('heading', 'Invoice 1')).toBeVisible();
 });
 
-test('bills a done plan item when taking payment', async ({ app }) => {
+test('refuses the second of two phones that each pay an invoice in full', async ({
+  openApp,
+}) => {
   const clinic = await createOrganisation();
-  const { patientId } = await createAppointment(clinic, {
-    start: new Date().toISOString(),
-  });
-  await clinic.post(`/patients/${patientId}/plan-items`, {
-    procedure: 'Filling',
-    tooth: 36,
-    price: '900',
-    status: 'done',
-  });
-  await app.signIn(clinic.user);
-  await app.pressButton(/^Next patient/);
+  const frontDesk = await addMember(
+    clinic,
+    'frontdesk',
+    await createUser('Reem Fawzy'),
+  );
+  const invoice = await createIssuedInvoice(clinic, '300');
+  const [ownerApp, deskApp] = await Promise.all(
+    [clinic, frontDesk].map(async ({ user }) => {
+      const app = await openApp();
+      await app.signIn(user);
+      await app.selectTab('Money');
+      await app.pressButton(/^Mona Hassan/);
+      await app.pressButton('Add payment');
+      return app;
+    }),
+  );
+  await ownerApp.pressButton('Record payment');
+  await expect(ownerApp.getText('Payment recorded')).toBeVisible();
 
-  await app.pressButton('Take payment');
-  await app.getControl('checkbox', /^Filling, tooth 36/).click();
-  await app.pressButton('Record payment');
+  await deskApp.pressButton('Record payment');
 
-  await app.pressButton('Open file');
-  await app.selectTab('Plans');
   await expect(
-    app.getControl('button', 'Open the invoice for Filling'),
+    deskApp.getText('EGP 0 is still due on this invoice.'),
   ).toBeVisible();
+  expect((await clinic.get(`/invoices/${invoice.id}`)).payments).toHaveLength(
+    1,
+  );
 });

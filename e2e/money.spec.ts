@@ -36,13 +36,6 @@ async function createPaidInvoice(total) {
   });
 }
 
-/** Presses the button, and returns the name of the file that it shares. */
-async function captureSharedFileName(app, buttonName) {
-  const download = app.page.waitForEvent('download');
-  await app.pressButton(buttonName);
-  return (await download).suggestedFilename();
-}
-
 test('acceptance 5: instalments summing to 250 on a 300 invoice show a validation error', async ({
   app,
 }) => {
@@ -100,9 +93,9 @@ test("shows a colleague's correction instead of overwriting it", async ({
   await clinic.patch(`/invoices/${id}`, { version, discount: '50' });
 
   await app.pressButton('Save correction');
-  await app.pressButton('Show latest');
 
-  await expect(app.getLabelled('Discount')).toHaveValue('50');
+  await expect(app.getText('Changed meanwhile to')).toBeVisible();
+  expect((await clinic.get(`/invoices/${id}`)).discount).toBe('50.00');
 });
 
 test('replaces the instalments in the same save as a correction', async ({
@@ -135,6 +128,19 @@ test('refunds part of a payment that is still owed', async ({ app }) => {
 
   await expect(app.getText('EGP −100')).toBeVisible();
   await expect(app.getText('Partly paid')).toBeVisible();
+});
+
+test('writes off a debt', async ({ app }) => {
+  await createIssuedInvoice(clinic, '300');
+  await openInvoice(app);
+  await selectMenuItem(app, 'Write off a debt');
+
+  await app.fillField('Reason', 'Hardship');
+  await app.pressButton('Write off');
+  await app.pressButton('Back');
+  await app.selectTab('Debtors');
+
+  await expect(app.getText('Nobody owes the clinic anything.')).toBeVisible();
 });
 
 test('the front desk corrects a payment found while counting the cash', async ({
@@ -214,13 +220,13 @@ test('shares an invoice as an Arabic PDF', async ({ app }) => {
   await openInvoice(app);
   await app.pressButton('Share as PDF');
 
-  expect(await captureSharedFileName(app, 'العربية')).toBe('invoice-1.pdf');
+  expect(await app.captureSharedFileName('العربية')).toBe('invoice-1.pdf');
 });
 
 test('shares the report as a workbook', async ({ app }) => {
   await openSection(app, 'Report');
 
-  expect(await captureSharedFileName(app, 'Share report')).toMatch(
+  expect(await app.captureSharedFileName('Share report')).toMatch(
     /^report-\d{4}-\d\d\.xlsx$/,
   );
 });

@@ -1,15 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import { buildAccount, buildMembership } from './support/fixtures/accounts';
-import { monthlyReport } from './support/fixtures/money';
+import { expense, monthlyReport } from './support/fixtures/money';
 import {
   device,
   dispatchEvent,
   fillField,
+  pickDateTime,
   pressButton,
   renderSignedInApp,
   selectTab,
   server,
 } from './support/renderApp';
+import { waitForRequestBody } from './support/waitForRequestBody';
 
 async function openSection(name, organisationFields = {}) {
   await renderSignedInApp({
@@ -37,7 +39,7 @@ describe('an overdue instalment', () => {
   });
 
   it('has a WhatsApp reminder for its unpaid part', async () => {
-    await pressButton('Remind');
+    await pressButton('Remind Mona Hassan');
 
     const [url] = device.links.openUrl.mock.lastCall;
     expect(decodeURIComponent(url)).toMatch(
@@ -46,7 +48,56 @@ describe('an overdue instalment', () => {
   });
 });
 
+it("prepares a WhatsApp reminder of a debtor's overdue amount", async () => {
+  await openSection('Debtors');
+
+  await pressButton('Remind Mona Hassan');
+
+  const [url] = device.links.openUrl.mock.lastCall;
+  expect(decodeURIComponent(url)).toMatch(
+    /^https:\/\/wa\.me\/201112223334\?text=Hello Mona Hassan.*EGP\s50 is overdue/,
+  );
+});
+
+describe('an expense', () => {
+  it.each([
+    ['2027-01-05', '5 Jan'],
+    ['2026-12-05', '5 Dec 2026'],
+  ])('of %s is listed as "%s"', async (date, expectedText) => {
+    server.setResponse('listExpenses', {
+      items: [{ ...expense, date }],
+      nextCursor: null,
+    });
+
+    await openSection('Expenses');
+
+    expect(await screen.findByText(expectedText)).toBeVisible();
+  });
+
+  it('takes a future date after a confirmation', async () => {
+    await openSection('Expenses');
+    await pressButton(/^Rent/);
+    await pickDateTime('Date', '2027-12-05');
+    await pressButton('Save');
+
+    await pressButton('Save anyway');
+
+    expect(await waitForRequestBody('updateExpense')).toEqual({
+      date: '2027-12-05',
+      version: 3,
+    });
+  });
+});
+
 describe('the report', () => {
+  it('opens the debtors from Outstanding', async () => {
+    await openSection('Report');
+
+    await pressButton('Outstanding: 200');
+
+    expect(await screen.findByText('50 overdue')).toBeVisible();
+  });
+
   it('opens the month whose bars are pressed', async () => {
     await openSection('Report');
 

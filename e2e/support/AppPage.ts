@@ -68,6 +68,13 @@ export class AppPage {
     await expect(this.getText('Enter your code')).toBeHidden();
   }
 
+  /** Presses the button, and returns the name of the file that it shares. */
+  async captureSharedFileName(buttonName) {
+    const download = this.page.waitForEvent('download');
+    await this.pressButton(buttonName);
+    return (await download).suggestedFilename();
+  }
+
   async selectPatient(name) {
     await this.fillField('Name, phone or file no.', name);
     await this.pressButton(new RegExp(`^${name}`));

@@ -104,6 +104,18 @@ export function formatDate(date: string, style: DateStyle = 'date'): string {
   return formatLocalized(value, getDatePattern(value, style));
 }
 
+/** Example: `10 Jan`, or `10 Jan 2026` when that is not the current year in `timeZone`. */
+export function formatShortDate(date: string, timeZone: string): string {
+  return formatDate(
+    date,
+    isInCurrentYear(date, timeZone) ? 'dayAndMonth' : 'date',
+  );
+}
+
+function isInCurrentYear(date: string, timeZone: string): boolean {
+  return date.slice(0, 4) === getToday(timeZone).slice(0, 4);
+}
+
 export function formatInstantDate(
   instant: Instant,
   timeZone: string,

@@ -71,6 +71,26 @@ export function formatMoney(
     : `${isolateLtr(digits)}\u00a0${symbol}`;
 }
 
+/** Returns what is left of `amount` after `deduction`, and zero in place of a negative result. */
+export function getRemainder(
+  amount: Big.BigSource,
+  deduction: Big.BigSource,
+): Big {
+  const remainder = new Big(amount).minus(deduction);
+  return remainder.gt(0) ? remainder : new Big(0);
+}
+
+export function getLesserAmount(
+  first: Big.BigSource,
+  second: Big.BigSource,
+): Big {
+  return new Big(new Big(first).lt(second) ? first : second);
+}
+
+export function isPositiveAmount(amount: Big.BigSource): boolean {
+  return new Big(amount).gt(0);
+}
+
 export function sumAmounts(amounts: Big.BigSource[]): Big {
   return amounts.reduce<Big>((sum, amount) => sum.plus(amount), new Big(0));
 }

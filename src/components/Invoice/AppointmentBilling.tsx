@@ -1,13 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useOrganisation } from '../../contexts/SessionContext';
 import {
   useGetInvoiceQuery,
+  useGetPatientQuery,
   type AppointmentDetail,
   type GetInvoiceApiArg,
 } from '../../services/api/generated';
-import { useDisclosure } from '../../shared/hooks/useDisclosure';
-import { Button, InlineQueryView } from '../common';
-import { InvoiceCard } from './InvoiceCard';
-import { TakePaymentSheet } from './TakePaymentSheet';
+import { getLocalDate, getToday } from '../../utils/dates';
+import { formatMoney, isPositiveAmount } from '../../utils/money';
+import { Banner, Button, InlineQueryView, ListCard } from '../common';
+import { InvoiceRow } from './InvoiceRow';
 
 function AppointmentInvoice(invoiceKey: GetInvoiceApiArg) {
   const { t } = useTranslation();
@@ -17,37 +20,65 @@ function AppointmentInvoice(invoiceKey: GetInvoiceApiArg) {
       query={invoiceQuery}
       errorMessage={t('money.invoiceUnavailable')}
     >
-      {invoice => <InvoiceCard invoice={invoice} isPatientHidden />}
+      {invoice => (
+        <ListCard>
+          <InvoiceRow invoice={invoice} isPatientHidden />
+        </ListCard>
+      )}
     </InlineQueryView>
   );
 }
 
-/** The appointment's invoice, or the button that creates it. */
+function canCheckOut(
+  { status, start, invoiceId }: AppointmentDetail,
+  timeZone: string,
+): boolean {
+  if (status === 'confirmed') {
+    return getLocalDate(start, timeZone) <= getToday(timeZone);
+  }
+  return status !== 'cancelled' && invoiceId === null;
+}
+
+/** The appointment's invoice, what its patient owes, and the way to the checkout. */
 export function AppointmentBilling({
   appointment,
 }: {
   appointment: AppointmentDetail;
 }) {
   const { t } = useTranslation();
-  const paymentSheet = useDisclosure();
+  const navigation = useNavigation();
+  const organisation = useOrganisation();
+  const { id: appointmentId, patientId, invoiceId, checkedOutAt } = appointment;
+  const { currentData: patient } = useGetPatientQuery({
+    organisationId: organisation.id,
+    id: patientId,
+  });
+  const hasCheckout = canCheckOut(appointment, organisation.timeZone);
+  const paymentAction = {
+    label: t('money.takePayment'),
+    onPress: () => navigation.navigate('Checkout', { patientId }),
+  };
   return (
     <>
-      {appointment.invoiceId ? (
-        <AppointmentInvoice
-          organisationId={appointment.clinicId}
-          id={appointment.invoiceId}
-        />
-      ) : (
-        <Button
-          icon="cash-outline"
-          label={t('money.takePayment')}
-          onPress={paymentSheet.open}
+      {invoiceId && (
+        <AppointmentInvoice organisationId={organisation.id} id={invoiceId} />
+      )}
+      {patient?.balance && isPositiveAmount(patient.balance) && (
+        <Banner
+          tone="warning"
+          icon="wallet-outline"
+          message={t('patients.balance.owed', {
+            amount: formatMoney(patient.balance, organisation),
+          })}
+          action={hasCheckout ? undefined : paymentAction}
         />
       )}
-      {paymentSheet.isOpen && (
-        <TakePaymentSheet
-          appointment={appointment}
-          onClose={paymentSheet.close}
+      {hasCheckout && (
+        <Button
+          variant={checkedOutAt ? 'outline' : 'primary'}
+          icon="cash-outline"
+          label={checkedOutAt ? t('checkout.again') : t('checkout.title')}
+          onPress={() => navigation.navigate('Checkout', { appointmentId })}
         />
       )}
     </>

@@ -1,22 +1,16 @@
-import { useTranslation } from 'react-i18next';
-import type { InvoiceStatus } from '../../services/api/generated';
-import type { Tone } from '../../styles';
+import type { Invoice } from '../../services/api/generated';
 import { StatusBadge } from '../common';
+import { formatInvoiceStatus, getInvoiceTone } from './invoiceText';
 
-const INVOICE_TONES: Record<InvoiceStatus, Tone> = {
-  draft: 'neutral',
-  issued: 'info',
-  partly_paid: 'warning',
-  paid: 'success',
-  void: 'danger',
-};
-
-export function InvoiceBadge({ status }: { status: InvoiceStatus }) {
-  const { t } = useTranslation();
+export function InvoiceBadge({
+  invoice,
+}: {
+  invoice: Pick<Invoice, 'status' | 'isRefunded'>;
+}) {
   return (
     <StatusBadge
-      label={t(`money.statuses.${status}`)}
-      tone={INVOICE_TONES[status]}
+      label={formatInvoiceStatus(invoice)}
+      tone={getInvoiceTone(invoice)}
     />
   );
 }

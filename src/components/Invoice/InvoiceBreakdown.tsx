@@ -4,10 +4,10 @@ import type { InvoiceDetail, MyInvoice } from '../../services/api/generated';
 import {
   formatAmount,
   formatMoney,
+  isPositiveAmount,
   type CurrencyFormat,
 } from '../../utils/money';
 import { Divider, InfoRow, ListRow } from '../common';
-import { AmountDueRow } from './AmountDueRow';
 
 interface InvoiceBreakdownProps {
   invoice: InvoiceDetail | MyInvoice;
@@ -37,6 +37,15 @@ export function InvoiceBreakdown({
           value={formatMoney(new Big(invoice.discount).neg(), currencyFormat)}
         />
       )}
+      {isPositiveAmount(invoice.writeOffTotal) && (
+        <InfoRow
+          label={t('money.writeOff.total')}
+          value={formatMoney(
+            new Big(invoice.writeOffTotal).neg(),
+            currencyFormat,
+          )}
+        />
+      )}
       <InfoRow
         label={t('money.total')}
         value={formatMoney(invoice.total, currencyFormat)}
@@ -47,7 +56,13 @@ export function InvoiceBreakdown({
           value={formatMoney(invoice.paidTotal, currencyFormat)}
         />
       )}
-      <AmountDueRow invoice={invoice} currencyFormat={currencyFormat} />
+      {(invoice.status === 'issued' || invoice.status === 'partly_paid') && (
+        <InfoRow
+          label={t('money.due')}
+          value={formatMoney(invoice.amountDue, currencyFormat)}
+          valueColor="warning"
+        />
+      )}
     </>
   );
 }

@@ -1,82 +1,48 @@
 import { Fragment } from 'react';
 import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useOrganisation } from '../../contexts/SessionContext';
 import { inputLimits } from '../../services/api/generatedConstraints';
-import { layout, spacing } from '../../styles';
-import { formatMoney } from '../../utils/money';
-import {
-  AmountField,
-  Button,
-  Divider,
-  IconButton,
-  InfoRow,
-  IntegerField,
-} from '../common';
-import { ProcedureField } from '../PriceList/ProcedureField';
+import { formatAmount, formatMoney } from '../../utils/money';
+import { joinDetails } from '../../utils/text';
+import { AmountField, Button, ConflictNote, Divider, InfoRow } from '../common';
 import {
   calculateRunningTotal,
   getLineValues,
   type InvoiceContentValues,
 } from './invoiceForm';
+import { InvoiceLineFields } from './InvoiceLineFields';
 
 /** The lines, discount and running total. It needs a FormProvider whose values include them. */
 export function InvoiceContentFields() {
   const { t } = useTranslation();
   const organisation = useOrganisation();
-  const { control, setValue } = useFormContext<InvoiceContentValues>();
+  const { control } = useFormContext<InvoiceContentValues>();
   const { fields, append, remove } = useFieldArray({ control, name: 'lines' });
   const [lines, discount] = useWatch({ control, name: ['lines', 'discount'] });
 
   return (
     <>
+      <ConflictNote
+        name="lines"
+        formatValue={(savedLines: InvoiceContentValues['lines']) =>
+          savedLines
+            .map(({ description, qty, unitPrice }) =>
+              joinDetails(
+                description,
+                `${qty} × ${formatAmount(unitPrice, organisation)}`,
+              ),
+            )
+            .join('\n')
+        }
+      />
       {fields.map(({ id }, index) => (
         <Fragment key={id}>
           {index > 0 && <Divider />}
-          <ProcedureField
-            control={control}
-            name={`lines.${index}.description`}
-            label={t('money.description')}
-            isRequired
-            onPick={item =>
-              setValue(`lines.${index}.unitPrice`, item.price, {
-                shouldValidate: true,
-              })
-            }
+          <InvoiceLineFields
+            index={index}
+            onRemove={fields.length > 1 ? () => remove(index) : undefined}
           />
-          <View style={styles.amounts}>
-            <View style={styles.quantity}>
-              <IntegerField
-                control={control}
-                name={`lines.${index}.qty`}
-                label={t('common.quantity')}
-                min={inputLimits.createInvoice.lines.items.qty.minimum}
-                max={inputLimits.createInvoice.lines.items.qty.maximum}
-                isRequired
-              />
-            </View>
-            <View style={layout.fill}>
-              <AmountField
-                control={control}
-                name={`lines.${index}.unitPrice`}
-                label={t('common.price')}
-                currencyFormat={organisation}
-                isNarrow
-                isRequired
-              />
-            </View>
-            {fields.length > 1 && (
-              <View style={styles.removeButton}>
-                <IconButton
-                  icon="trash-outline"
-                  color="danger"
-                  label={t('money.removeLine')}
-                  onPress={() => remove(index)}
-                />
-              </View>
-            )}
-          </View>
         </Fragment>
       ))}
       <Button
@@ -102,9 +68,3 @@ export function InvoiceContentFields() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  amounts: { flexDirection: 'row', gap: spacing.sm },
-  quantity: { width: '30%' },
-  removeButton: { marginTop: 28 },
-});

@@ -1,41 +1,44 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useOrganisation } from '../../contexts/SessionContext';
-import type { InvoiceStatus } from '../../services/api/generated';
+import type { Invoice, InvoiceStatus } from '../../services/api/generated';
 import { useListInvoicesPages } from '../../services/api/generatedPages';
-import { PagedList } from '../common';
-import type { PatientReference } from '../Patient/PatientField';
-import { InvoiceCard } from './InvoiceCard';
+import { PagedList, type VirtualListProps } from '../common';
+import { InvoiceRow } from './InvoiceRow';
 
-interface InvoiceListProps {
+interface InvoiceListProps extends Pick<
+  VirtualListProps<Invoice>,
+  'header' | 'mainAction'
+> {
   status?: InvoiceStatus;
   query?: string;
-  patient?: PatientReference;
+  patientId?: string;
 }
 
-export function InvoiceList({ status, query, patient }: InvoiceListProps) {
+export function InvoiceList({
+  status,
+  query,
+  patientId,
+  ...listProps
+}: InvoiceListProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const invoices = useListInvoicesPages({
     organisationId: useOrganisation().id,
     status,
     query: query || undefined,
-    patientId: patient?.id,
+    patientId,
   });
-  const newInvoiceAction = {
-    label: t('money.newInvoice'),
-    onPress: () => navigation.navigate('InvoiceForm', { patient }),
-  };
   return (
     <PagedList
+      {...listProps}
       query={invoices}
+      isDense
+      hasStatelessRows
       renderItem={invoice => (
-        <InvoiceCard
+        <InvoiceRow
           invoice={invoice}
-          isPatientHidden={patient !== undefined}
+          isPatientHidden={patientId !== undefined}
         />
       )}
-      mainAction={newInvoiceAction}
       emptyState={
         query
           ? { icon: 'search-outline', message: t('common.noMatches') }

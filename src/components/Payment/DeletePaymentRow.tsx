@@ -1,11 +1,7 @@
 import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import { useOrganisation } from '../../contexts/SessionContext';
-import {
-  useDeletePaymentMutation,
-  useDeleteRefundMutation,
-  type Payment,
-} from '../../services/api/generated';
+import type { Payment } from '../../services/api/generated';
 import { formatInstantDate } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
 import { DeleteRow } from '../common';
@@ -14,26 +10,13 @@ import { isRefund } from './paymentForm';
 interface DeletePaymentRowProps {
   /** A payment or a refund. */
   payment: Payment;
-  invoiceId: string;
-  onDeleted(): void;
+  onDelete(): Promise<unknown>;
 }
 
-export function DeletePaymentRow({
-  payment,
-  invoiceId,
-  onDeleted,
-}: DeletePaymentRowProps) {
+export function DeletePaymentRow({ payment, onDelete }: DeletePaymentRowProps) {
   const { t } = useTranslation();
   const organisation = useOrganisation();
-  const [deletePayment] = useDeletePaymentMutation();
-  const [deleteRefund] = useDeleteRefundMutation();
   const kind = isRefund(payment) ? 'refund' : 'payment';
-  const deleteRecord = kind === 'refund' ? deleteRefund : deletePayment;
-  const paymentKey = {
-    organisationId: organisation.id,
-    id: invoiceId,
-    paymentId: payment.id,
-  };
   return (
     <DeleteRow
       title={t(`money.deletion.${kind}.title`)}
@@ -42,7 +25,7 @@ export function DeletePaymentRow({
         date: formatInstantDate(payment.paidAt, organisation.timeZone),
       })}
       successMessage={t(`money.deletion.${kind}.done`)}
-      onDelete={() => deleteRecord(paymentKey).unwrap().then(onDeleted)}
+      onDelete={onDelete}
     />
   );
 }

@@ -7,7 +7,7 @@ import type { PaymentValues } from './paymentForm';
 import { getPaymentMethodOptions } from './paymentMethods';
 
 interface PaymentFieldsProps {
-  amountHint: string | undefined;
+  amountHint?: string;
   methodLabel: string;
 }
 

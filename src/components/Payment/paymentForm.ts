@@ -1,11 +1,12 @@
 import Big from 'big.js';
 import type {
-  Invoice,
+  InvoiceDetail,
   Organisation,
   Payment,
   PaymentMethod,
 } from '../../services/api/generated';
 import { getInstant, getLocalDate, getToday } from '../../utils/dates';
+import { isPositiveAmount } from '../../utils/money';
 
 export interface PaymentValues {
   amount: string;
@@ -17,19 +18,24 @@ export function isRefund({ amount }: Pick<Payment, 'amount'>): boolean {
   return new Big(amount).lt(0);
 }
 
-/** Returns the values of `payment`, or those of a new one for `suggestedAmount`. */
+export function getNewPaymentValues(
+  amount: Big.BigSource,
+  { fractionDigits, timeZone }: Organisation,
+  method: PaymentMethod = 'cash',
+): PaymentValues {
+  return {
+    amount: isPositiveAmount(amount)
+      ? new Big(amount).toFixed(fractionDigits)
+      : '',
+    method,
+    date: getToday(timeZone),
+  };
+}
+
 export function getPaymentValues(
-  payment: Payment | undefined,
-  suggestedAmount: string,
+  payment: Payment,
   { fractionDigits, timeZone }: Organisation,
 ): PaymentValues {
-  if (!payment) {
-    return {
-      amount: suggestedAmount,
-      method: 'cash',
-      date: getToday(timeZone),
-    };
-  }
   return {
     amount: new Big(payment.amount).abs().toFixed(fractionDigits),
     method: payment.method,
@@ -55,12 +61,9 @@ export function getPaymentBody(
   };
 }
 
-/** Returns the money that the clinic holds and is not owed: a credit, or the net payments of a void invoice. */
-export function getOverpaidAmount({
-  status,
-  paidTotal,
-  total,
-}: Invoice): Big | undefined {
-  const amount = new Big(paidTotal).minus(status === 'void' ? 0 : total);
-  return amount.gt(0) ? amount : undefined;
+/** A refund goes back the way that the latest payment came. */
+export function getRefundMethod({ payments }: InvoiceDetail): PaymentMethod {
+  return (
+    payments.filter(payment => !isRefund(payment)).at(-1)?.method ?? 'cash'
+  );
 }

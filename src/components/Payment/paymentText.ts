@@ -4,12 +4,21 @@ import { i18n } from '../../utils/language/i18n';
 import { joinDetails } from '../../utils/text';
 import { isRefund } from './paymentForm';
 
-/** Example: `Cash`, or `Refund · Cash`. */
+/** Example: `Cash`, `Deposit · Card` or `Refund · Cash`. */
 export function formatPaymentKind(payment: Payment): string {
   return joinDetails(
-    isRefund(payment) && i18n.t('money.refund'),
+    isRefund(payment)
+      ? i18n.t('money.refund')
+      : payment.isDeposit && i18n.t('patientAccount.deposit'),
     i18n.t(`money.methods.${payment.method}`),
   );
+}
+
+/** Returns undefined for a refund, which has no receipt. */
+export function formatReceiptNumber(number: number | null): string | undefined {
+  return number === null
+    ? undefined
+    : i18n.t('patientAccount.receiptNumber', { number });
 }
 
 /** Returns undefined for a backdated payment, whose time of day nobody entered. */

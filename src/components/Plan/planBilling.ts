@@ -5,19 +5,20 @@ export function isBillable({ allowedActions }: PlanItem): boolean {
   return allowedActions.includes('invoice');
 }
 
-export function getInvoiceLine({
-  id,
-  tooth,
+export function formatLineDescription({
   procedure,
-  price,
-}: PlanItem): InvoiceLine {
+  tooth,
+}: Pick<PlanItem, 'procedure' | 'tooth'>): string {
+  return tooth === null
+    ? procedure
+    : i18n.t('plans.invoiceLine', { procedure, tooth });
+}
+
+export function getInvoiceLine(item: PlanItem): InvoiceLine {
   return {
-    planItemId: id,
-    description:
-      tooth === null
-        ? procedure
-        : i18n.t('plans.invoiceLine', { procedure, tooth }),
+    planItemId: item.id,
+    description: formatLineDescription(item),
     qty: 1,
-    unitPrice: price,
+    unitPrice: item.price,
   };
 }

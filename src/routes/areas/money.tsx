@@ -1,14 +1,14 @@
+import { CheckoutScreen } from '../../screens/Checkout/CheckoutScreen';
 import { DayReportScreen } from '../../screens/Money/DayReportScreen';
 import { InstalmentFormScreen } from '../../screens/Money/InstalmentFormScreen';
 import { InvoiceDetailScreen } from '../../screens/Money/InvoiceDetailScreen';
 import { InvoiceFormScreen } from '../../screens/Money/InvoiceFormScreen';
-import type { PatientReference } from '../../components/Patient/PatientField';
 import { MoneyScreen } from '../../screens/Money/MoneyScreen';
-import type { InvoiceDetail } from '../../services/api/generated';
 import { Stack } from '../Stack';
 import type { Area } from './area';
 
-export type MoneySection = 'invoices' | 'instalments' | 'expenses' | 'report';
+export type MoneySection =
+  'invoices' | 'debtors' | 'instalments' | 'expenses' | 'report';
 
 /** `month` is that of the report, as `YYYY-MM`; the current one by default. */
 export type MoneyTabParams =
@@ -16,9 +16,13 @@ export type MoneyTabParams =
 
 export type MoneyRoutes = {
   InvoiceDetail: { invoiceId: string };
-  /** Edits `invoice`, or creates an invoice when it is omitted. */
-  InvoiceForm: { invoice?: InvoiceDetail; patient?: PatientReference };
-  InstalmentForm: { invoice: InvoiceDetail };
+  /** Edits `invoiceId`, or creates an invoice when it is omitted. */
+  InvoiceForm: { invoiceId?: string; patientId?: string };
+  InstalmentForm: { invoiceId: string };
+  /** Finishes a visit, or takes a payment on a patient's account. */
+  Checkout:
+    | { appointmentId: string; patientId?: undefined }
+    | { appointmentId?: undefined; patientId: string };
   DayReport: undefined;
 };
 
@@ -35,6 +39,7 @@ export const moneyArea = {
       <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} />
       <Stack.Screen name="InvoiceForm" component={InvoiceFormScreen} />
       <Stack.Screen name="InstalmentForm" component={InstalmentFormScreen} />
+      <Stack.Screen name="Checkout" component={CheckoutScreen} />
       <Stack.Screen name="DayReport" component={DayReportScreen} />
     </>
   ),

@@ -1,11 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Card,
   DateTimePicker,
-  Divider,
-  FigureRow,
   IconButton,
+  MainFigureCard,
   PagedList,
   PeriodSelector,
   QueryView,
@@ -18,8 +16,7 @@ import { useListDayPaymentsPages } from '../../services/api/generatedPages';
 import { useDisclosure } from '../../shared/hooks/useDisclosure';
 import { addToDate, formatDate, getToday } from '../../utils/dates';
 import { formatAmount, getCurrencySymbol } from '../../utils/money';
-import { DayPaymentCard } from './components/DayPaymentCard';
-import { MethodIncomeRows } from './components/MethodIncomeRows';
+import { DayPaymentRow } from './components/DayPaymentRow';
 
 function DayReport({ date }: { date: string }) {
   const { t } = useTranslation();
@@ -35,21 +32,16 @@ function DayReport({ date }: { date: string }) {
   const totals = (
     <QueryView query={reportQuery}>
       {({ income, incomeByMethod }) => (
-        <Card>
-          <FigureRow
-            figures={[
-              {
-                label: t('reports.dayIncome', {
-                  currency: getCurrencySymbol(organisation.currency),
-                }),
-                value: formatAmount(income, organisation),
-                color: 'primary',
-              },
-            ]}
-          />
-          <Divider />
-          <MethodIncomeRows incomeByMethod={incomeByMethod} />
-        </Card>
+        <MainFigureCard
+          label={t('reports.dayIncome', {
+            currency: getCurrencySymbol(organisation.currency),
+          })}
+          value={formatAmount(income, organisation)}
+          details={incomeByMethod.map(({ method, amount }) => ({
+            label: t(`money.methods.${method}`),
+            value: formatAmount(amount, organisation),
+          }))}
+        />
       )}
     </QueryView>
   );
@@ -57,7 +49,8 @@ function DayReport({ date }: { date: string }) {
     <PagedList
       query={{ ...payments, refetch: refetchDay }}
       header={totals}
-      renderItem={payment => <DayPaymentCard payment={payment} />}
+      isDense
+      renderItem={payment => <DayPaymentRow payment={payment} />}
       emptyState={{ icon: 'cash-outline', message: t('reports.noPayments') }}
     />
   );

@@ -1,10 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormScreen } from '../../components/common';
-import { useToast } from '../../contexts/ToastContext';
+import { FormScreen, LoadingScreen } from '../../components/common';
 import { useOrganisation } from '../../contexts/SessionContext';
+import { useToast } from '../../contexts/ToastContext';
 import type { RootScreenProps } from '../../routes/types';
-import { useReplaceInstalmentsMutation } from '../../services/api/generated';
+import {
+  useGetInvoiceQuery,
+  useReplaceInstalmentsMutation,
+  type InvoiceDetail,
+} from '../../services/api/generated';
+import { getAccessibleData } from '../../services/api/getAccessibleData';
 import { useApiForm } from '../../shared/hooks/useApiForm';
 import { getToday } from '../../utils/dates';
 import { InstalmentFields } from './components/InstalmentFields';
@@ -16,17 +22,15 @@ import { InvoiceErrorBanner } from './components/InvoiceErrorBanner';
 
 const DEFAULT_PART_COUNT = 3;
 
-function InstalmentForm({
-  route,
-  navigation,
-}: RootScreenProps<'InstalmentForm'>) {
+function InstalmentForm({ invoice }: { invoice: InvoiceDetail }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const showToast = useToast();
   const organisation = useOrganisation();
   const [replaceInstalments] = useReplaceInstalmentsMutation();
-  const { invoice } = route.params;
 
   const form = useApiForm({
+    record: invoice,
     defaultValues: {
       schedule:
         invoice.instalments.length > 0
@@ -40,11 +44,12 @@ function InstalmentForm({
               organisation,
             ),
     },
-    async onSubmit({ schedule }) {
+    async onSubmit({ schedule }, idempotency) {
       await replaceInstalments({
         organisationId: organisation.id,
         id: invoice.id,
-        body: { version: invoice.version, instalments: schedule },
+        ...idempotency,
+        body: { version: form.loadedVersion, instalments: schedule },
       }).unwrap();
       showToast(t('instalments.saved'));
       navigation.goBack();
@@ -57,13 +62,7 @@ function InstalmentForm({
       subtitle={invoice.patientName ?? undefined}
       form={form}
       errorBanner={
-        form.submitError && (
-          <InvoiceErrorBanner
-            invoiceId={invoice.id}
-            error={form.submitError}
-            onReload={latest => navigation.setParams({ invoice: latest })}
-          />
-        )
+        form.submitError && <InvoiceErrorBanner error={form.submitError} />
       }
     >
       <FormProvider {...form}>
@@ -73,7 +72,21 @@ function InstalmentForm({
   );
 }
 
-/** Loading another version of the invoice restarts the form. */
-export function InstalmentFormScreen(props: RootScreenProps<'InstalmentForm'>) {
-  return <InstalmentForm key={props.route.params.invoice.version} {...props} />;
+export function InstalmentFormScreen({
+  route,
+}: RootScreenProps<'InstalmentForm'>) {
+  const { t } = useTranslation();
+  const invoiceQuery = useGetInvoiceQuery({
+    organisationId: useOrganisation().id,
+    id: route.params.invoiceId,
+  });
+  const invoice = getAccessibleData(invoiceQuery);
+  return invoice ? (
+    <InstalmentForm invoice={invoice} />
+  ) : (
+    <LoadingScreen
+      title={t('money.sections.instalments')}
+      query={invoiceQuery}
+    />
+  );
 }

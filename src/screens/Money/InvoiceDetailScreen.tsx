@@ -5,18 +5,19 @@ import {
   Screen,
   ScrollContent,
 } from '../../components/common';
-import { getOverpaidAmount } from '../../components/Payment/paymentForm';
 import { useOrganisation } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
 import { useGetInvoiceQuery } from '../../services/api/generated';
 import { getAccessibleData } from '../../services/api/getAccessibleData';
-import { formatMoney } from '../../utils/money';
+import { formatMoney, isPositiveAmount } from '../../utils/money';
+import { DepositBanner } from './components/DepositBanner';
 import { InstalmentList } from './components/InstalmentList';
 import { InvoiceActionBar } from './components/InvoiceActionBar';
 import { InvoiceMenu } from './components/InvoiceMenu';
 import { InvoiceSummary } from './components/InvoiceSummary';
 import { PaymentList } from './components/PaymentList';
 import { ShareInvoiceButton } from './components/ShareInvoiceButton';
+import { WriteOffList } from './components/WriteOffList';
 
 export function InvoiceDetailScreen({
   route,
@@ -45,19 +46,26 @@ export function InvoiceDetailScreen({
         {invoice => (
           <>
             <ScrollContent onRefresh={invoiceQuery.refetch}>
-              {invoice.status === 'void' && getOverpaidAmount(invoice) && (
-                <Banner
-                  tone="warning"
-                  message={t('money.voidWithPayments', {
-                    amount: formatMoney(invoice.paidTotal, organisation),
-                  })}
-                />
+              {invoice.status === 'void' &&
+                isPositiveAmount(invoice.paidTotal) && (
+                  <Banner
+                    tone="warning"
+                    message={t('money.voidWithPayments', {
+                      amount: formatMoney(invoice.paidTotal, organisation),
+                    })}
+                  />
+                )}
+              {invoice.allowedActions.includes('applyDeposit') && (
+                <DepositBanner invoice={invoice} />
               )}
               <InvoiceSummary invoice={invoice} />
               {invoice.instalments.length > 0 && (
                 <InstalmentList instalments={invoice.instalments} />
               )}
               {invoice.payments.length > 0 && <PaymentList invoice={invoice} />}
+              {invoice.writeOffs.length > 0 && (
+                <WriteOffList invoice={invoice} />
+              )}
             </ScrollContent>
             <InvoiceActionBar
               invoice={invoice}

@@ -5,6 +5,7 @@ import { SegmentedControl, Toolbar } from '../../components/common';
 import { TabScreen } from '../../components/Workspace/TabScreen';
 import type { MoneySection } from '../../routes/areas/money';
 import type { TabParamList } from '../../routes/types';
+import { DebtorsSection } from './components/DebtorsSection';
 import { ExpensesSection } from './components/ExpensesSection';
 import { InstalmentsSection } from './components/InstalmentsSection';
 import { InvoicesSection } from './components/InvoicesSection';
@@ -14,6 +15,7 @@ type MoneyTabProps = BottomTabScreenProps<TabParamList, 'Money'>;
 
 const SECTIONS: MoneySection[] = [
   'invoices',
+  'debtors',
   'instalments',
   'expenses',
   'report',
@@ -37,6 +39,7 @@ export function MoneyScreen() {
         />
       </Toolbar>
       {section === 'invoices' && <InvoicesSection />}
+      {section === 'debtors' && <DebtorsSection />}
       {section === 'instalments' && <InstalmentsSection />}
       {section === 'expenses' && <ExpensesSection />}
       {section === 'report' && (

@@ -44,7 +44,11 @@ export function PatientDetailScreen({
     >
       <QueryView query={patientQuery} notFoundMessage={t('patients.notFound')}>
         {loadedPatient => (
-          <PatientTabs key={loadedPatient.id} patient={loadedPatient} />
+          <PatientTabs
+            key={loadedPatient.id}
+            patient={loadedPatient}
+            initialTab={route.params.tab}
+          />
         )}
       </QueryView>
     </Screen>

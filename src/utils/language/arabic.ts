@@ -1,6 +1,7 @@
 import academy from './academy/ar.json';
 import auditLog from './auditLog/ar.json';
 import cases from './cases/ar.json';
+import checkout from './checkout/ar.json';
 import common from './common/ar.json';
 import dataExport from './dataExport/ar.json';
 import deletion from './deletion/ar.json';
@@ -21,6 +22,7 @@ import offline from './offline/ar.json';
 import orders from './orders/ar.json';
 import organisations from './organisations/ar.json';
 import partners from './partners/ar.json';
+import patientAccount from './patientAccount/ar.json';
 import patientLinks from './patientLinks/ar.json';
 import patientView from './patientView/ar.json';
 import patients from './patients/ar.json';
@@ -42,6 +44,7 @@ export const arabicMessages = {
   academy,
   auditLog,
   cases,
+  checkout,
   common,
   dataExport,
   deletion,
@@ -61,6 +64,7 @@ export const arabicMessages = {
   orders,
   organisations,
   partners,
+  patientAccount,
   patientLinks,
   patientView,
   patients,

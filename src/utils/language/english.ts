@@ -1,6 +1,7 @@
 import academy from './academy/en.json';
 import auditLog from './auditLog/en.json';
 import cases from './cases/en.json';
+import checkout from './checkout/en.json';
 import common from './common/en.json';
 import dataExport from './dataExport/en.json';
 import deletion from './deletion/en.json';
@@ -20,6 +21,7 @@ import offline from './offline/en.json';
 import orders from './orders/en.json';
 import organisations from './organisations/en.json';
 import partners from './partners/en.json';
+import patientAccount from './patientAccount/en.json';
 import patientLinks from './patientLinks/en.json';
 import patientView from './patientView/en.json';
 import patients from './patients/en.json';
@@ -41,6 +43,7 @@ export const englishMessages = {
   academy,
   auditLog,
   cases,
+  checkout,
   common,
   dataExport,
   deletion,
@@ -60,6 +63,7 @@ export const englishMessages = {
   orders,
   organisations,
   partners,
+  patientAccount,
   patientLinks,
   patientView,
   patients,

@@ -9,6 +9,7 @@ import {
   FormSheet,
   TextField,
 } from '../../../components/common';
+import { useConfirmation } from '../../../contexts/DialogContext';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import { useToast } from '../../../contexts/ToastContext';
 import {
@@ -31,6 +32,20 @@ import {
 // The server trims categories, so none can equal this value.
 const NEW_CATEGORY = ' new';
 
+interface ExpenseValues extends Pick<
+  Expense,
+  'amount' | 'date' | 'category' | 'note'
+> {
+  categoryName: string;
+}
+
+function getExpenseBody({ category, categoryName, ...values }: ExpenseValues) {
+  return {
+    ...values,
+    category: category === NEW_CATEGORY ? categoryName : category,
+  };
+}
+
 interface ExpenseSheetProps {
   /** Omitted for a new expense. */
   expense?: Expense;
@@ -42,13 +57,31 @@ export function ExpenseSheet({ expense, onSaved, onClose }: ExpenseSheetProps) {
   const { t } = useTranslation();
   const showToast = useToast();
   const organisation = useOrganisation();
+  const requestConfirmation = useConfirmation();
   const recentCategories = useRecentCategories();
   const [createExpense] = useCreateExpenseMutation();
   const [updateExpense] = useUpdateExpenseMutation();
   const [deleteExpense] = useDeleteExpenseMutation();
   const organisationId = organisation.id;
 
+  async function confirmFutureDate(date: string): Promise<boolean> {
+    return (
+      date <= getToday(organisation.timeZone) ||
+      date === expense?.date ||
+      requestConfirmation({
+        title: t('expenses.futureDate.title'),
+        message: t('expenses.futureDate.message', {
+          date: formatDate(date),
+          month: formatDate(date, 'month'),
+        }),
+        confirmLabel: t('expenses.futureDate.confirm'),
+        cancelLabel: t('expenses.futureDate.cancel'),
+      })
+    );
+  }
+
   const form = useApiForm({
+    record: expense,
     defaultValues: {
       amount: expense?.amount ?? '',
       date: expense?.date ?? getToday(organisation.timeZone),
@@ -56,14 +89,22 @@ export function ExpenseSheet({ expense, onSaved, onClose }: ExpenseSheetProps) {
       categoryName: '',
       note: expense?.note ?? '',
     },
-    async onSubmit({ category, categoryName, ...values }, idempotency) {
-      const body = {
-        ...values,
-        category: category === NEW_CATEGORY ? categoryName : category,
-      };
+    async onSubmit(values, idempotency) {
+      if (!(await confirmFutureDate(values.date))) {
+        return;
+      }
       const request = expense
-        ? updateExpense({ organisationId, id: expense.id, body })
-        : createExpense({ organisationId, ...idempotency, body });
+        ? updateExpense({
+            organisationId,
+            id: expense.id,
+            ...idempotency,
+            body: form.getChanges(getExpenseBody),
+          })
+        : createExpense({
+            organisationId,
+            ...idempotency,
+            body: getExpenseBody(values),
+          });
       onSaved(await request.unwrap());
       showToast(t('expenses.saved'));
       onClose();

@@ -4,22 +4,28 @@ import { FilterChips, PagedList, Toolbar } from '../../../components/common';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import type { Expense } from '../../../services/api/generated';
 import { useListExpensesPages } from '../../../services/api/generatedPages';
-import { ExpenseCard } from './ExpenseCard';
+import { useDisclosure } from '../../../shared/hooks/useDisclosure';
+import { useSelectedItem } from '../../../shared/hooks/useSelectedItem';
 import { getCategoryOptions, useRecentCategories } from './expenseCategories';
+import { ExpenseRow } from './ExpenseRow';
 import { ExpenseSheet } from './ExpenseSheet';
 
 export function ExpensesSection() {
   const { t } = useTranslation();
   const categories = useRecentCategories();
   const [selectedCategory, setSelectedCategory] = useState<string>();
-  const [sheet, setSheet] = useState<{ expense?: Expense }>();
+  const newExpenseSheet = useDisclosure();
   // The filter ends when the last expense of its category is deleted.
   const category = categories.find(name => name === selectedCategory);
   const expenses = useListExpensesPages({
     organisationId: useOrganisation().id,
     category,
   });
-  const addAction = { label: t('expenses.add'), onPress: () => setSheet({}) };
+  const [selectedExpense, selectExpense] = useSelectedItem(
+    expenses.items,
+    'id',
+  );
+  const addAction = { label: t('expenses.add'), onPress: newExpenseSheet.open };
 
   function revealExpense(expense: Expense) {
     if (expense.category !== category) {
@@ -40,11 +46,12 @@ export function ExpensesSection() {
       )}
       <PagedList
         query={expenses}
+        isDense
         renderItem={expense => (
-          <ExpenseCard
+          <ExpenseRow
             expense={expense}
 
-            onPress={() => setSheet({ expense })}
+            onPress={() => selectExpense(expense)}
           />
         )}
         mainAction={addAction}
@@ -53,11 +60,14 @@ export function ExpensesSection() {
           message: t('expenses.empty'),
         }}
       />
-      {sheet && (
+      {newExpenseSheet.isOpen && (
+        <ExpenseSheet onSaved={revealExpense} onClose={newExpenseSheet.close} />
+      )}
+      {selectedExpense && (
         <ExpenseSheet
-          expense={sheet.expense}
+          expense={selectedExpense}
           onSaved={revealExpense}
-          onClose={() => setSheet(undefined)}
+          onClose={() => selectExpense(undefined)}
         />
       )}
     </>

@@ -7,6 +7,7 @@ import {
   Button,
   Card,
   Columns,
+  ConflictNote,
   DateTimeField,
   Divider,
   IconButton,
@@ -15,8 +16,9 @@ import {
 import { useOrganisation } from '../../../contexts/SessionContext';
 import { inputLimits } from '../../../services/api/generatedConstraints';
 import { spacing } from '../../../styles';
-import { addToDate, getToday } from '../../../utils/dates';
+import { addToDate, formatDate, getToday } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
+import { joinDetails } from '../../../utils/text';
 import { EqualSplitCard } from './EqualSplitCard';
 import { sumSchedule, type Schedule } from './instalmentSchedule';
 
@@ -60,6 +62,19 @@ export function InstalmentFields({ total, paidTotal }: InstalmentFieldsProps) {
         onSplit={replace}
       />
       <Card>
+        <ConflictNote
+          name="schedule"
+          formatValue={(instalments: Schedule) =>
+            instalments
+              .map(({ dueDate, amount }) =>
+                joinDetails(
+                  formatDate(dueDate),
+                  formatMoney(amount, organisation),
+                ),
+              )
+              .join('\n')
+          }
+        />
         {fields.map(({ id }, index) => (
           <View key={id} style={styles.row}>
             <Columns>

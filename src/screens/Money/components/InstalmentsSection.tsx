@@ -4,7 +4,7 @@ import { FilterChips, PagedList, Toolbar } from '../../../components/common';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import type { ListDueInstalmentsApiArg } from '../../../services/api/generated';
 import { useListDueInstalmentsPages } from '../../../services/api/generatedPages';
-import { DueInstalmentCard } from './DueInstalmentCard';
+import { DueInstalmentRow } from './DueInstalmentRow';
 
 export function InstalmentsSection() {
   const { t } = useTranslation();
@@ -28,7 +28,8 @@ export function InstalmentsSection() {
       </Toolbar>
       <PagedList
         query={instalments}
-        renderItem={instalment => <DueInstalmentCard instalment={instalment} />}
+        isDense
+        renderItem={instalment => <DueInstalmentRow instalment={instalment} />}
         emptyState={{
           icon: 'calendar-outline',
           message:

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActionBar, Button, Columns } from '../../../components/common';
-import { getOverpaidAmount } from '../../../components/Payment/paymentForm';
-import { usePermission } from '../../../contexts/SessionContext';
 import {
   useIssueInvoiceMutation,
   type InvoiceDetail,
@@ -25,42 +23,50 @@ export function InvoiceActionBar({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runAction = useAction();
-  const canRefund = usePermission('organisation.administer');
   const [issueInvoice] = useIssueInvoiceMutation();
   const paymentSheet = useDisclosure();
   const refundSheet = useDisclosure();
-  const { id, clinicId, status } = invoice;
+  const { id, clinicId, status, version, allowedActions } = invoice;
 
   function handleIssue() {
     return runAction({
-      run: () => issueInvoice({ organisationId: clinicId, id }).unwrap(),
+      run: () =>
+        issueInvoice({
+          organisationId: clinicId,
+          id,
+          body: { version },
+        }).unwrap(),
       successMessage: t('money.issued'),
     });
   }
 
   return (
     <>
-      {status === 'draft' && (
+      {allowedActions.includes('issue') && (
         <ActionBar>
           <Columns>
             <Button
               variant="outline"
               label={t('common.edit')}
               isDisabled={isRefetching}
-              onPress={() => navigation.navigate('InvoiceForm', { invoice })}
+              onPress={() =>
+                navigation.navigate('InvoiceForm', { invoiceId: id })
+              }
             />
             <Button label={t('money.issue')} onPress={handleIssue} />
           </Columns>
         </ActionBar>
       )}
-      {(status === 'issued' || status === 'partly_paid') && (
+      {allowedActions.includes('pay') && (
         <ActionBar>
           <Columns>
             <Button
               variant="outline"
               label={t('money.sections.instalments')}
               isDisabled={isRefetching}
-              onPress={() => navigation.navigate('InstalmentForm', { invoice })}
+              onPress={() =>
+                navigation.navigate('InstalmentForm', { invoiceId: id })
+              }
             />
             <Button
               label={t('money.addPayment')}
@@ -70,7 +76,7 @@ export function InvoiceActionBar({
           </Columns>
         </ActionBar>
       )}
-      {canRefund && getOverpaidAmount(invoice) && (
+      {status === 'void' && allowedActions.includes('refund') && (
         <ActionBar>
           <Button
             variant="outline"

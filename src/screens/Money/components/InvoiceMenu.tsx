@@ -1,9 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import Big from 'big.js';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuButton } from '../../../components/common';
-import { usePermission } from '../../../contexts/SessionContext';
 import {
   useDeleteInvoiceMutation,
   useReplaceInstalmentsMutation,
@@ -11,29 +8,28 @@ import {
 } from '../../../services/api/generated';
 import { useAction } from '../../../shared/hooks/useAction';
 import { useDeletion } from '../../../shared/hooks/useDeletion';
+import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { RefundSheet } from './RefundSheet';
-import { useInvoiceVoiding } from './useInvoiceVoiding';
+import { VoidInvoiceSheet } from './VoidInvoiceSheet';
+import { WriteOffSheet } from './WriteOffSheet';
 
 export function InvoiceMenu({ invoice }: { invoice: InvoiceDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runAction = useAction();
   const confirmDeletion = useDeletion();
-  const isOwner = usePermission('organisation.administer');
-  const [invoiceToRefund, setInvoiceToRefund] = useState<InvoiceDetail>();
+  const refundSheet = useDisclosure();
+  const writeOffSheet = useDisclosure();
+  const voidSheet = useDisclosure();
   const [replaceInstalments] = useReplaceInstalmentsMutation();
   const [deleteInvoice] = useDeleteInvoiceMutation();
-  const voidInvoice = useInvoiceVoiding(invoice, setInvoiceToRefund);
   const {
     id,
     clinicId: organisationId,
-    status,
+    allowedActions,
     version,
     patientName: name,
   } = invoice;
-  const isDraft = status === 'draft';
-  const isIssued = !isDraft && status !== 'void';
-  const canRefund = isOwner && new Big(invoice.paidTotal).gt(0);
 
   function handleDelete() {
     return confirmDeletion({
@@ -68,15 +64,21 @@ export function InvoiceMenu({ invoice }: { invoice: InvoiceDetail }) {
       <MenuButton
         title={t('money.invoice')}
         items={[
-          isIssued && {
+          allowedActions.includes('edit') && {
             icon: 'create-outline',
             title: t('money.correctInvoice'),
-            onPress: () => navigation.navigate('InvoiceForm', { invoice }),
+            onPress: () =>
+              navigation.navigate('InvoiceForm', { invoiceId: id }),
           },
-          canRefund && {
+          allowedActions.includes('refund') && {
             icon: 'arrow-undo-outline',
             title: t('money.recordRefund'),
-            onPress: () => setInvoiceToRefund(invoice),
+            onPress: refundSheet.open,
+          },
+          allowedActions.includes('writeOff') && {
+            icon: 'remove-circle-outline',
+            title: t('money.writeOff.title'),
+            onPress: writeOffSheet.open,
           },
           invoice.instalments.length > 0 && {
             icon: 'calendar-clear-outline',
@@ -84,25 +86,28 @@ export function InvoiceMenu({ invoice }: { invoice: InvoiceDetail }) {
             isDestructive: true,
             onPress: handleRemoveInstalments,
           },
-          isDraft && {
+          allowedActions.includes('delete') && {
             icon: 'trash-outline',
             title: t('money.deleteDraft'),
             isDestructive: true,
             onPress: handleDelete,
           },
-          isIssued && {
+          allowedActions.includes('void') && {
             icon: 'ban-outline',
             title: t('money.void'),
             isDestructive: true,
-            onPress: voidInvoice,
+            onPress: voidSheet.open,
           },
         ]}
       />
-      {invoiceToRefund && (
-        <RefundSheet
-          invoice={invoiceToRefund}
-          onClose={() => setInvoiceToRefund(undefined)}
-        />
+      {refundSheet.isOpen && (
+        <RefundSheet invoice={invoice} onClose={refundSheet.close} />
+      )}
+      {writeOffSheet.isOpen && (
+        <WriteOffSheet invoice={invoice} onClose={writeOffSheet.close} />
+      )}
+      {voidSheet.isOpen && (
+        <VoidInvoiceSheet invoice={invoice} onClose={voidSheet.close} />
       )}
     </>
   );

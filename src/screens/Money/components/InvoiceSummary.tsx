@@ -11,7 +11,7 @@ export function InvoiceSummary({ invoice }: { invoice: InvoiceDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const organisation = useOrganisation();
-  const { patientId, status } = invoice;
+  const { patientId } = invoice;
   return (
     <Card>
       <ListRow
@@ -20,10 +20,14 @@ export function InvoiceSummary({ invoice }: { invoice: InvoiceDetail }) {
           invoice.issuedAt ?? invoice.createdAt,
           organisation.timeZone,
         )}
-        trailing={<InvoiceBadge status={status} />}
+        trailing={<InvoiceBadge invoice={invoice} />}
         onPress={
           patientId
-            ? () => navigation.navigate('PatientDetail', { patientId })
+            ? () =>
+                navigation.navigate('PatientDetail', {
+                  patientId,
+                  tab: 'invoices',
+                })
             : undefined
         }
       />

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterChips, SearchField, Toolbar } from '../../../components/common';
@@ -14,6 +15,7 @@ const STATUSES: InvoiceStatus[] = [
 
 export function InvoicesSection() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [query, setQuery] = useState('');
   const [status, setStatus] = useState<InvoiceStatus>();
   const statusOptions = STATUSES.map(value => ({
@@ -30,7 +32,14 @@ export function InvoicesSection() {
           onChange={setStatus}
         />
       </Toolbar>
-      <InvoiceList status={status} query={query} />
+      <InvoiceList
+        status={status}
+        query={query}
+        mainAction={{
+          label: t('money.newInvoice'),
+          onPress: () => navigation.navigate('InvoiceForm', {}),
+        }}
+      />
     </>
   );
 }

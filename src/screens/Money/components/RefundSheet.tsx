@@ -1,5 +1,3 @@
-import Big from 'big.js';
-import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -7,80 +5,74 @@ import {
   FormSheet,
   TextField,
 } from '../../../components/common';
-import { DeletePaymentRow } from '../../../components/Payment/DeletePaymentRow';
 import { PaymentFields } from '../../../components/Payment/PaymentFields';
 import {
-  getOverpaidAmount,
+  getNewPaymentValues,
   getPaymentBody,
-  getPaymentValues,
+  getRefundMethod,
 } from '../../../components/Payment/paymentForm';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import { useToast } from '../../../contexts/ToastContext';
 import {
   useCreateRefundMutation,
-  useUpdateRefundMutation,
-  type Invoice,
-  type Payment,
+  type InvoiceDetail,
 } from '../../../services/api/generated';
 import { useApiForm } from '../../../shared/hooks/useApiForm';
-import { formatMoney } from '../../../utils/money';
+import { formatMoney, getRemainder } from '../../../utils/money';
 
 interface RefundSheetProps {
-  invoice: Invoice;
-  /** The refund to correct; omitted for a new one. */
-  refund?: Payment;
+  invoice: InvoiceDetail;
   onClose(): void;
 }
 
-export function RefundSheet({ invoice, refund, onClose }: RefundSheetProps) {
+export function RefundSheet({ invoice, onClose }: RefundSheetProps) {
   const { t } = useTranslation();
   const showToast = useToast();
   const organisation = useOrganisation();
   const [createRefund] = useCreateRefundMutation();
-  const [updateRefund] = useUpdateRefundMutation();
-  const maximumAmount = new Big(invoice.paidTotal).minus(refund?.amount ?? 0);
-  const suggestedAmount =
-    getOverpaidAmount(invoice)?.toFixed(organisation.fractionDigits) ?? '';
-  const [defaultValues] = useState(() => ({
-    ...getPaymentValues(refund, suggestedAmount, organisation),
-    reason: refund?.reason ?? '',
-    stillOwed: refund?.stillOwed ?? false,
-  }));
+  const isVoid = invoice.status === 'void';
+  const credit = getRemainder(0, invoice.patientBalance);
 
   const form = useApiForm({
-    defaultValues,
+    record: invoice,
+    defaultValues: {
+      ...getNewPaymentValues(
+        isVoid ? invoice.paidTotal : credit,
+        organisation,
+        getRefundMethod(invoice),
+      ),
+      reason: '',
+      stillOwed: false,
+    },
     fieldNames: { paidAt: 'date' },
     async onSubmit({ reason, stillOwed, ...values }, idempotency) {
-      const request = {
+      await createRefund({
         organisationId: organisation.id,
         id: invoice.id,
+        ...idempotency,
         body: {
-          ...getPaymentBody(values, defaultValues, organisation.timeZone),
+          ...getPaymentBody(values, form.loadedValues, organisation.timeZone),
           reason,
           stillOwed,
+          version: form.loadedVersion,
         },
-      };
-      if (refund) {
-        await updateRefund({ ...request, paymentId: refund.id }).unwrap();
-      } else {
-        await createRefund({ ...request, ...idempotency }).unwrap();
-      }
-      showToast(refund ? t('common.saved') : t('money.refundRecorded'));
+      }).unwrap();
+      showToast(t('money.refundRecorded'));
       onClose();
     },
   });
 
   return (
     <FormSheet
-      title={refund ? t('money.correctRefund') : t('money.refund')}
+      title={t('money.refund')}
       form={form}
-      submitLabel={refund ? t('money.saveCorrection') : t('money.recordRefund')}
+      submitLabel={t('money.recordRefund')}
       onClose={onClose}
     >
       <FormProvider {...form}>
         <PaymentFields
           amountHint={t('money.refundHint', {
-            amount: formatMoney(maximumAmount, organisation),
+            amount: formatMoney(credit.plus(invoice.paidTotal), organisation),
           })}
           methodLabel={t('money.refundMethod')}
         />
@@ -88,22 +80,15 @@ export function RefundSheet({ invoice, refund, onClose }: RefundSheetProps) {
       <TextField
         control={form.control}
         name="reason"
-        label={t('money.refundReason')}
+        label={t('money.reason')}
         isRequired
       />
-      {invoice.status !== 'void' && (
+      {!isVoid && (
         <CheckboxField
           control={form.control}
           name="stillOwed"
           label={t('money.stillOwed')}
           hint={t('money.stillOwedHint')}
-        />
-      )}
-      {refund && (
-        <DeletePaymentRow
-          payment={refund}
-          invoiceId={invoice.id}
-          onDeleted={onClose}
         />
       )}
     </FormSheet>

@@ -11,7 +11,6 @@ import { useOrganisation } from '../../../contexts/SessionContext';
 import { useGetMonthlyReportQuery } from '../../../services/api/generated';
 import { getMonth, getToday } from '../../../utils/dates';
 import { getLanguage } from '../../../utils/language/i18n';
-import { DayViewLink } from './DayViewLink';
 import { IncomeChart } from './IncomeChart';
 import { ReportBreakdowns } from './ReportBreakdowns';
 import { ReportFigures } from './ReportFigures';
@@ -53,7 +52,7 @@ export function ReportSection({
         {report => (
           <ScrollContent onRefresh={reportQuery.refetch}>
             <ReportFigures report={report} />
-            <DayViewLink />
+
             <IncomeChart months={report.months} onSelectMonth={onSelectMonth} />
             <ReportBreakdowns report={report} />
             <Button

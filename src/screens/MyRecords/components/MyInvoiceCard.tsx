@@ -37,7 +37,7 @@ export function MyInvoiceCard({ record, invoice }: MyInvoiceCardProps) {
         subtitle={formatInstantDate(invoice.issuedAt, clinic.timeZone)}
         trailing={
           <>
-            <InvoiceBadge status={invoice.status} />
+            <InvoiceBadge invoice={invoice} />
             <IconButton
               icon="share-social-outline"
               label={t('patientView.shareInvoice', { number })}

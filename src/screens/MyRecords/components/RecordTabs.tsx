@@ -1,11 +1,7 @@
-import Big from 'big.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
-  Card,
-  FigureRow,
-  PagedList,
   QueryView,
   ScrollContent,
   TabStrip,
@@ -18,9 +14,7 @@ import {
   useListMyPlanItemsQuery,
   type MyRecord,
 } from '../../../services/api/generated';
-import { useListMyInvoicesPages } from '../../../services/api/generatedPages';
-import { formatMoney } from '../../../utils/money';
-import { MyInvoiceCard } from './MyInvoiceCard';
+import { MyAccountTab } from './MyAccountTab';
 
 const TAB_NAMES = ['plan', 'invoices', 'healthFile'] as const;
 
@@ -38,41 +32,6 @@ function PlanTab({ record }: RecordProps) {
         </ScrollContent>
       )}
     </QueryView>
-  );
-}
-
-function BalanceCard({ record }: RecordProps) {
-  const { t } = useTranslation();
-  const balance = new Big(record.balance);
-  return (
-    <Card>
-      <FigureRow
-        figures={[
-          {
-            label: balance.lt(0) ? t('money.credit') : t('patientView.balance'),
-            value: formatMoney(balance.abs(), record.clinic),
-            color: balance.gt(0) ? 'warning' : 'success',
-          },
-        ]}
-      />
-    </Card>
-  );
-}
-
-function InvoicesTab({ record }: RecordProps) {
-  const { t } = useTranslation();
-  const invoicesQuery = useListMyInvoicesPages({
-    id: record.id,
-  });
-  return (
-    <PagedList
-      query={invoicesQuery}
-      header={<BalanceCard record={record} />}
-      renderItem={invoice => (
-        <MyInvoiceCard record={record} invoice={invoice} />
-      )}
-      emptyState={{ icon: 'receipt-outline', message: t('money.noInvoices') }}
-    />
   );
 }
 
@@ -115,7 +74,7 @@ export function RecordTabs({ record }: RecordProps) {
         onChange={setTabName}
       />
       {tabName === 'plan' && <PlanTab record={record} />}
-      {tabName === 'invoices' && <InvoicesTab record={record} />}
+      {tabName === 'invoices' && <MyAccountTab record={record} />}
       {tabName === 'healthFile' && <HealthFileTab record={record} />}
     </>
   );

@@ -1,0 +1,174 @@
+// The figures shown while the user types, and the request that they lead to. The server allocates the money.
+import Big from 'big.js';
+import { calculateRunningTotal } from '../../../components/Invoice/invoiceForm';
+import type { CreateCheckoutApiArg } from '../../../services/api/generated';
+import {
+  getLesserAmount,
+  getRemainder,
+  readAmountOrZero,
+  sumAmounts,
+  type CurrencyFormat,
+} from '../../../utils/money';
+import {
+  listBilledLines,
+  listSelectedDues,
+  type CheckoutValues,
+} from './checkoutForm';
+
+/** Lets an AmountField take a percentage. */
+export const PERCENT_FORMAT: CurrencyFormat = {
+  currency: '%',
+  fractionDigits: 2,
+};
+
+export interface CheckoutTotals {
+  discount: Big;
+  usedCredit: Big;
+  /** The part of the deposit that the patient's own selection can take. */
+  usableDeposit: Big;
+  amountToPay: Big;
+  firstAmount: Big;
+  secondAmount: Big;
+  paidAmount: Big;
+  /** The patient's own dues that are not selected. An excess covers them before it becomes credit. */
+  unselectedAmount: Big;
+}
+
+function calculateDiscount(
+  { isFreeOfCharge, discountType, discount }: CheckoutValues,
+  subtotal: Big,
+  currencyFormat: CurrencyFormat,
+): Big {
+  if (isFreeOfCharge) {
+    return subtotal;
+  }
+  const amount =
+    discountType === 'percent'
+      ? subtotal
+          .times(readAmountOrZero(discount, PERCENT_FORMAT))
+          .div(100)
+          .round(currencyFormat.fractionDigits, Big.roundHalfUp)
+      : readAmountOrZero(discount, currencyFormat);
+  return getLesserAmount(amount, subtotal);
+}
+
+function splitBetweenMethods(
+  values: CheckoutValues,
+  amountToPay: Big,
+  currencyFormat: CurrencyFormat,
+) {
+  const typedSecondAmount = readAmountOrZero(
+    values.secondAmount,
+    currencyFormat,
+  );
+  const firstAmount = values.amount
+    ? readAmountOrZero(values.amount, currencyFormat)
+    : getRemainder(amountToPay, typedSecondAmount);
+  const secondAmount =
+    values.secondMethod && !values.secondAmount
+      ? getRemainder(amountToPay, firstAmount)
+      : typedSecondAmount;
+  return {
+    firstAmount,
+    secondAmount,
+    paidAmount: firstAmount.plus(secondAmount),
+  };
+}
+
+export function calculateCheckoutTotals(
+  values: CheckoutValues,
+  currencyFormat: CurrencyFormat,
+): CheckoutTotals {
+  const { account } = values.offer;
+  const subtotal = calculateRunningTotal(
+    { lines: listBilledLines(values), discount: '' },
+    currencyFormat,
+  );
+  const discount = calculateDiscount(values, subtotal, currencyFormat);
+  const usedCredit = getLesserAmount(account.credit, subtotal.minus(discount));
+  const workAmount = subtotal.minus(discount).minus(usedCredit);
+
+  const dues = listSelectedDues(values);
+  const ownDueAmount = sumAmounts(
+    dues
+      .filter(due => due.patientId === account.patientId)
+      .map(due => due.amount),
+  );
+  const usableDeposit = getLesserAmount(
+    account.deposit,
+    workAmount.plus(ownDueAmount),
+  );
+  const amountToPay = sumAmounts([
+    workAmount,
+    ...dues.map(due => due.amount),
+  ]).minus(values.isDepositUsed ? usableDeposit : 0);
+  return {
+    discount,
+    usedCredit,
+    usableDeposit,
+    amountToPay,
+    ...splitBetweenMethods(values, amountToPay, currencyFormat),
+    unselectedAmount: getRemainder(account.amountDue, ownDueAmount),
+  };
+}
+
+function getInvoiceFields(
+  values: CheckoutValues,
+): CreateCheckoutApiArg['body'] {
+  const lines = listBilledLines(values).map(
+    ({ description, qty, unitPrice, planItemId }) => ({
+      description,
+      qty: Number(qty),
+      unitPrice,
+      planItemId,
+    }),
+  );
+  const discount = values.discount || undefined;
+  if (lines.length === 0) {
+    return {};
+  }
+  if (values.isFreeOfCharge) {
+    return { lines, discountPercent: '100' };
+  }
+  return values.discountType === 'percent'
+    ? { lines, discountPercent: discount }
+    : { lines, discount };
+}
+
+export function getCheckoutBody(
+  values: CheckoutValues,
+  totals: CheckoutTotals,
+): CreateCheckoutApiArg['body'] {
+  const { account, appointment } = values.offer;
+  const dues = listSelectedDues(values);
+  const familyVersions = new Map(
+    dues
+      .filter(due => due.patientId !== account.patientId)
+      .map(due => [due.patientId, due.accountVersion]),
+  );
+  const payments = [
+    { method: values.method, amount: totals.firstAmount },
+    ...(values.secondMethod
+      ? [{ method: values.secondMethod, amount: totals.secondAmount }]
+      : []),
+  ];
+  return {
+    ...getInvoiceFields(values),
+    version: account.version,
+    appointmentId: appointment?.id,
+    dues: dues.map(({ invoiceId, instalmentNumber }) => ({
+      invoiceId,
+      instalmentNumber,
+    })),
+    familyAccounts: Array.from(familyVersions, ([patientId, version]) => ({
+      patientId,
+      version,
+    })),
+    depositAmount: values.isDepositUsed
+      ? totals.usableDeposit.toFixed()
+      : undefined,
+    payments: payments
+      .filter(({ amount }) => !values.isPaidLater && amount.gt(0))
+      .map(({ method, amount }) => ({ method, amount: amount.toFixed() })),
+  };
+}
