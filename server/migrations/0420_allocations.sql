@@ -151,6 +151,9 @@ ALTER TABLE invoices
   ADD CHECK (write_off_total BETWEEN 0 AND subtotal - discount),
   ADD CHECK (voided_at IS NOT NULL OR paid_total <= subtotal - discount - write_off_total),
   ADD CHECK ((issue_date IS NULL) = (issued_at IS NULL));
+
+-- Dropping the generated columns dropped the indexes that included them.
+CREATE INDEX invoices_patient_index ON invoices (patient_id, created_at, id) INCLUDE (clinic_id, status);
 CREATE INDEX invoices_status_index ON invoices (clinic_id, status, created_at, id);
 CREATE INDEX invoices_open_period_index ON invoices USING gist (clinic_id, open_period)
   INCLUDE (id, total, paid_total, last_paid_at) WHERE NOT isempty(open_period);

@@ -37,6 +37,10 @@ const releasedPatients = await queryDatabase(`
   WHERE status NOT IN ('draft', 'void') GROUP BY 1, 2 ORDER BY 2`);
 const releasedInvoices = await queryDatabase('SELECT * FROM invoices');
 
+const INDEX_QUERY =
+  "SELECT indexname FROM pg_indexes WHERE tablename IN ('invoices', 'payments')";
+const releasedIndexes = await queryDatabase(INDEX_QUERY);
+
 await migrateDatabase(databaseUrl);
 const clinic = createMemberClient(
   releasedInvoices[0].clinic_id,
@@ -112,6 +116,12 @@ describe('the upgrade', () => {
       { patientId: null },
       { patientId: null },
     ]);
+  });
+
+  it('keeps every index of the invoices and payments', async () => {
+    expect(await queryDatabase(INDEX_QUERY)).toEqual(
+      expect.arrayContaining(releasedIndexes),
+    );
   });
 
   it('marks a recent visit with an invoice as checked out', async () => {
