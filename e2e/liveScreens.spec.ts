@@ -100,14 +100,14 @@ test.describe('a linked patient', () => {
     await app.selectTab('Family');
     await app.pressButton(/^Nile Smile Clinic/);
     await app.selectTab('Invoices');
-    await expect(app.getText(/^EGP\s750/)).toBeVisible();
+    await expect(app.getLabelled('To pay (EGP): 750')).toBeVisible();
 
     await clinic.post(`/invoices/${invoice.id}/payments`, {
       amount: '100',
       method: 'cash',
     });
 
-    await expect(app.getText(/^EGP\s650/)).toBeVisible();
+    await expect(app.getLabelled('To pay (EGP): 650')).toBeVisible();
   });
 });
 

@@ -60,11 +60,12 @@ describe('an appointment', () => {
         'markAttended',
         'markNoShow',
         'cancel',
+        'checkOut',
       ],
     ],
-    [{ arrived: true }, ['markAttended', 'restore', 'cancel']],
-    [{ status: 'attended' }, ['restore']],
-    [{ status: 'no_show' }, ['markAttended', 'restore']],
+    [{ arrived: true }, ['markAttended', 'restore', 'cancel', 'checkOut']],
+    [{ status: 'attended' }, ['restore', 'checkOut']],
+    [{ status: 'no_show' }, ['markAttended', 'restore', 'checkOut']],
     [{ status: 'cancelled' }, ['restore']],
   ])('after %j allows %j', async (changes, expectedActions) => {
     const { id } = await createTestAppointment(clinic);

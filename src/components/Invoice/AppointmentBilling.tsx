@@ -7,7 +7,6 @@ import {
   type AppointmentDetail,
   type GetInvoiceApiArg,
 } from '../../services/api/generated';
-import { getLocalDate, getToday } from '../../utils/dates';
 import { formatMoney, isPositiveAmount } from '../../utils/money';
 import { Banner, Button, InlineQueryView, ListCard } from '../common';
 import { InvoiceRow } from './InvoiceRow';
@@ -29,16 +28,6 @@ function AppointmentInvoice(invoiceKey: GetInvoiceApiArg) {
   );
 }
 
-function canCheckOut(
-  { status, start, invoiceId }: AppointmentDetail,
-  timeZone: string,
-): boolean {
-  if (status === 'confirmed') {
-    return getLocalDate(start, timeZone) <= getToday(timeZone);
-  }
-  return status !== 'cancelled' && invoiceId === null;
-}
-
 /** The appointment's invoice, what its patient owes, and the way to the checkout. */
 export function AppointmentBilling({
   appointment,
@@ -53,7 +42,7 @@ export function AppointmentBilling({
     organisationId: organisation.id,
     id: patientId,
   });
-  const hasCheckout = canCheckOut(appointment, organisation.timeZone);
+  const hasCheckout = appointment.allowedActions.includes('checkOut');
   const paymentAction = {
     label: t('money.takePayment'),
     onPress: () => navigation.navigate('Checkout', { patientId }),

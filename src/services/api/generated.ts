@@ -478,7 +478,7 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['patients'],
+        providesTags: ['patients', 'invoices'],
       }),
       listPlanItems: build.query<ListPlanItemsApiResponse, ListPlanItemsApiArg>(
         {
@@ -1666,6 +1666,7 @@ const injectedRtkApi = api
         }),
         providesTags: [
           'appointments',
+          'members',
           'patients',
           'patientAccounts',
           'invoices',
@@ -6050,6 +6051,8 @@ export type ListedPatient = {
   birthDate: string | null;
   fileNumber: string | null;
   archived: boolean;
+  /** Increases with each change to the record. */
+  version: number;
   /** Omitted when nothing is due, and without the permission money.manage. */
   amountDue?: string;
 };
@@ -6242,6 +6245,7 @@ export type AppointmentAction =
   | 'markNoShow'
   | 'restore'
   | 'cancel'
+  | 'checkOut'
   | 'delete';
 export type AppointmentDetail = {
   id: string;

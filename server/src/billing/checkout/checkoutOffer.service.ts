@@ -1,6 +1,7 @@
 import type { MemberContext } from '../../context.js';
 import { getPatient, listPatientPlanItems } from '../../records/index.js';
 import {
+  addAppointmentActions,
   getAppointment,
   type AppointmentDetail,
 } from '../../scheduling/index.js';
@@ -55,7 +56,7 @@ export async function getPatientCheckout(
   return {
     patientName: patient.name,
     account,
-    appointment,
+    appointment: appointment && addAppointmentActions(context, appointment),
     suggestedLines: lines,
     dues: suggestDues(dues, { patientId, today, lines }),
     draftInvoiceId: await findLatestDraftId(db, patientId),

@@ -1,8 +1,8 @@
 import { publishChange } from '../../changes/publishChange.js';
 import type { Context, MemberContext } from '../../context.js';
 import { ConflictError } from '../../http/errors.js';
-import { getLocalDate } from '../../shared/time.js';
 import { saveCheckedOutAt } from './appointmentCheckout.repository.js';
+import { canCheckOut } from './appointmentRules.js';
 import type { AppointmentDetail } from './appointments.schemas.js';
 import {
   getAppointment,
@@ -18,23 +18,17 @@ export function markAppointmentCheckedOut(
   return saveCheckedOutAt(db, id, now);
 }
 
-/**
- * Locks the appointment, finishes the visit and records its checkout. A missed visit can be charged,
- * and stays a no-show. Throws a 409 for a cancelled appointment, and for one on a later day.
- */
+/** Locks the appointment, finishes the visit and records its checkout. A no-show keeps its status. */
 export async function checkOutAppointment(
   context: MemberContext,
   id: string,
 ): Promise<AppointmentDetail> {
-  const { now, organisation } = context;
-  const { status, start } = await lockAppointment(context, id);
-  const date = getLocalDate(start, organisation.timeZone);
-  const isUpcoming =
-    status === 'confirmed' && date > getLocalDate(now, organisation.timeZone);
-  if (status === 'cancelled' || isUpcoming) {
+  const appointment = await lockAppointment(context, id);
+  const { status, start } = appointment;
+  if (!canCheckOut(context, appointment)) {
     throw new ConflictError(
       'illegal_transition',
-      `a ${status} appointment on ${date} cannot be checked out`,
+      `a ${status} appointment at ${start} cannot be checked out`,
     );
   }
   if (status === 'confirmed') {

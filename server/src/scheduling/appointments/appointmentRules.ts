@@ -3,6 +3,8 @@ import {
   canWriteRecords,
   listAllowedActions,
 } from '../../http/allowedActions.js';
+import { hasPermission } from '../../http/permissions.js';
+import { getLocalDate } from '../../shared/time.js';
 import type {
   Appointment,
   AppointmentDetail,
@@ -35,6 +37,16 @@ export function canViewerChange(
   return isUpcoming(appointment, now) && appointment.arrivedAt === null;
 }
 
+/** A missed visit can be charged. A cancelled one cannot, nor one that is booked for a later day. */
+export function canCheckOut(
+  { now, organisation: { timeZone } }: MemberContext,
+  { status, start }: Appointment,
+): boolean {
+  return status === 'confirmed'
+    ? getLocalDate(start, timeZone) <= getLocalDate(now, timeZone)
+    : status !== 'cancelled';
+}
+
 export function addAppointmentActions(
   context: MemberContext,
   appointment: AppointmentDetail,
@@ -42,6 +54,13 @@ export function addAppointmentActions(
   const { status, arrivedAt } = appointment;
   const nextStatuses = APPOINTMENT_TRANSITIONS[status];
   const isPatientExpected = status === 'confirmed' && arrivedAt === null;
+  const canBill = hasPermission(
+    context.role,
+    context.organisation.type,
+    'money.manage',
+  );
+  const isFinishedAndInvoiced =
+    status !== 'confirmed' && appointment.invoiceId !== null;
   const actions = listAllowedActions({
     edit: true,
     setPatientConfirmed: isPatientExpected,
@@ -50,6 +69,8 @@ export function addAppointmentActions(
     markNoShow: nextStatuses.includes('no_show') && isPatientExpected,
     restore: nextStatuses.includes('confirmed') || arrivedAt !== null,
     cancel: nextStatuses.includes('cancelled'),
+    checkOut:
+      canBill && canCheckOut(context, appointment) && !isFinishedAndInvoiced,
     delete: true,
   });
   return {

@@ -49,6 +49,7 @@ export const appointmentDetailSchema = appointmentSchema
       'markNoShow',
       'restore',
       'cancel',
+      'checkOut',
       'delete',
     ]),
   })
