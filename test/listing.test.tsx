@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { openExplore } from './support/explore';
 import { dentistProfile, listing } from './support/fixtures/explore';
+import { patientClinic } from './support/fixtures/patientView';
 import { device, pressButton, server } from './support/renderApp';
 
 const ACTION_LABEL =
@@ -44,7 +45,7 @@ it.each([
 
 it('offers Book Again at a clinic that the user has visited', async () => {
   server.setResponse('listRebookableClinics', {
-    items: [listing],
+items: [{ ...patientClinic, id: listing.id }],
     nextCursor: null,
   });
 

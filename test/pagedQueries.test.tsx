@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { patient } from './support/fixtures/patients';
+import { holdLongPoll } from './support/longPoll';
 import {
   dispatchEvent,
   pressButton,
@@ -18,27 +19,6 @@ function setSecondPageName(name) {
   server.setResponse('listPatients', ({ query }) =>
     query.cursor ? secondPage : FIRST_PAGE,
   );
-}
-
-/** Returns the function that ends the first long poll with a change of `resource`. */
-function holdLongPoll() {
-  let publishChange;
-  const change = new Promise(resolve => {
-    publishChange = resolve;
-  });
-  server.setResponse('pollNotifications', ({ query }) =>
-    query.cursor === '0'
-      ? change.then(resource => ({
-          items: [],
-          nextCursor: '1',
-          unreadCount: 1,
-          changes: [{ resource, ids: null }],
-          needsRefetch: false,
-          nextChangeCursor: 'change-cursor-1',
-        }))
-      : new Promise(() => undefined),
-  );
-  return publishChange;
 }
 
 async function openBothPages() {
@@ -72,7 +52,8 @@ it('keeps the rows of a later page mounted during a refetch', async () => {
 });
 
 it('does not refetch another list when notifications are marked as read', async () => {
-  holdLongPoll()('notifications');
+  const publishChange = holdLongPoll();
+publishChange('notifications', { unreadCount: 1 });
   await renderSignedInApp();
   await selectTab('Money');
   await waitFor(() =>

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildPickedFile } from './support/device/fileServices';
 import { buildAccount, buildMembership } from './support/fixtures/accounts';
 import { buildImport } from './support/fixtures/imports';
+import { holdLongPoll } from './support/longPoll';
 import {
   device,
   pressButton,
@@ -22,7 +23,7 @@ async function chooseList(fileFields = {}) {
     ],
   });
   server.setResponse('listImports', { items: [], nextCursor: null });
-  server.setResponse('uploadOrganisationFile', { id: 'file-1' });
+  server.setResponse('uploadOrganisationFile', { id: 'file-1', name: 'patients.csv', contentType: 'text/plain', size: 1024, isImage: false });
   await renderSignedInApp();
   await selectTab('More');
   await pressButton('Import patients');
@@ -119,10 +120,12 @@ describe('import', () => {
   ])(
     'follows the progress until the job has %s',
     async (status, expectedText) => {
-      await openImport({ status: 'running', progress: 0.4 });
+      const publishChange = holdLongPoll();
+await openImport({ status: 'running', progress: 0.4 });
       await screen.findByText('40%');
 
       server.setResponse('getImport', buildImport({ status }));
+publishChange('imports');
 
       expect(await screen.findByText(expectedText)).toBeOnTheScreen();
     },

@@ -1,18 +1,8 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
-import openApiDocument from '../../server/openapi.json';
 import { defaultResponses } from './fixtures';
-
-const operations = Object.entries(openApiDocument.paths).flatMap(
-  ([path, methods]) =>
-    Object.entries(methods).map(([method, { operationId, responses }]) => ({
-      operationId,
-      method: method.toUpperCase(),
-      pathPattern: new RegExp(`^${path.replace(/\{\w+\}/g, '[^/]+')}$`),
-      successStatus: Number(Object.keys(responses)[0]),
-    })),
-);
+import { listProblemViolations, listResponseViolations, operations } from './openApi';
 
 /** An HTTP server with the routes of openapi.json. It answers from fixtures, and holds no business rules. */
 export class StubApiServer {
@@ -20,6 +10,9 @@ export class StubApiServer {
   failures = {};
   requests = [];
   isReachable = true;
+/** One message for each way in which a sent response violated openapi.json. */
+schemaViolations = new Set();
+unvalidatedOperationIds = new Set();
   httpServer = createServer((request, response) =>
     this.handleRequest(request, response).catch(() => response.destroy()),
   );
@@ -51,6 +44,19 @@ export class StubApiServer {
 
   clearFailure(operationId) {
     delete this.failures[operationId];
+  }
+
+  /** For a test whose response is invalid on purpose, such as one from a newer server. */
+  skipValidation(operationId) {
+    this.unvalidatedOperationIds.add(operationId);
+  }
+
+  recordViolations(operationId, violations) {
+    if (!this.unvalidatedOperationIds.has(operationId)) {
+      for (const violation of violations) {
+        this.schemaViolations.add(`${operationId}: ${violation}`);
+      }
+    }
   }
 
   getRequests(operationId) {
@@ -94,17 +100,19 @@ export class StubApiServer {
     }
     if (failure === 'disconnect') {
       response.destroy();
+    } else if (failure?.code) {
+      const problem = { title: 'Error', detail: 'stub failure', ...failure };
+      this.recordViolations(operationId, listProblemViolations(problem));
+      sendJson(problem.status, problem);
     } else if (failure) {
+      // A failure without a code simulates a proxy's error response.
       sendJson(failure.status, failure);
     } else if (fixture === undefined) {
       sendJson(501, { status: 501, code: 'no_fixture' });
     } else {
-      sendJson(
-        successStatus,
-        typeof fixture === 'function'
-          ? await fixture(recordedRequest)
-          : fixture,
-      );
+      const responseBody = typeof fixture === 'function' ? await fixture(recordedRequest) : fixture;
+      this.recordViolations(operationId, listResponseViolations(operationId, responseBody));
+      sendJson(successStatus, responseBody);
     }
   }
 }

@@ -41,7 +41,7 @@ async function waitForRequestsToEnd() {
 }
 
 beforeEach(async () => {
-  // The requests are real, so the clock runs on and the event loop's own queues stay real.
+  // Requests use real sockets, so fake timers advance with real time, and the event loop's queues are not faked.
   jest.useFakeTimers({
     now: new Date(START_TIME),
     advanceTimers: true,
@@ -60,9 +60,11 @@ afterEach(async () => {
   server.stop();
   await waitForRequestsToEnd();
   jest.useRealTimers();
+// Fails any test in which a stub response did not match openapi.json.
+expect([...server.schemaViolations]).toEqual([]);
 });
 
-/** Starts the app on `device` as it stands. A second call is a restart. */
+/** Renders the app with the current state of `device`. A second call simulates a restart. */
 export function renderApp() {
   return render(<App device={device} />);
 }
