@@ -27,7 +27,7 @@ const nativeImports = {
   message: 'Import native-only libraries in src/services/device/native/.',
 };
 
-// Node and Chromium have these, so no test would notice their use.
+// Node and Chromium implement these APIs, so no test would fail on their use.
 const HERMES_MESSAGE = 'Hermes does not implement this.';
 const missingIntlProperties = [
   'DisplayNames',

@@ -120,7 +120,7 @@ describe('the open app', () => {
     ).toBeVisible();
   });
 
-  it('asks for an update when it does not know the code', async () => {
+  it('shows the update prompt for an unknown code', async () => {
     server.skipValidation('pollNotifications');
 setPendingBatch({ items: [{ ...notification, code: 'added_later' }] });
 
@@ -186,7 +186,7 @@ describe('with the permission denied', () => {
     ).toBeVisible();
   });
 
-  it('leads from the inbox to the system settings', async () => {
+  it('opens the system settings from the inbox', async () => {
     await renderSignedInApp();
     await pressButton('Notifications');
 
@@ -252,7 +252,7 @@ describe('in the background', () => {
     ]);
   });
 
-  it('a fetch skips what was read on another device', async () => {
+  it('a fetch skips notifications that were read on another device', async () => {
     setPendingBatch({
       items: [{ ...notification, readAt: notification.createdAt }],
     });

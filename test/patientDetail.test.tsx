@@ -114,7 +114,7 @@ describe('a long list of allergies', () => {
     expect(screen.getByText(/^Allergies: /)).toHaveProp('numberOfLines', 3);
   });
 
-  it('opens in full', async () => {
+  it('shows the full text on press', async () => {
     await pressButton('See all (20)');
 
     expect(await screen.findAllByText(/^Substance \d+$/)).toHaveLength(20);

@@ -20,7 +20,7 @@ export interface UploadSheetProps {
   onClose(): void;
 }
 
-// Sending the same file again cannot fix these.
+// A retry with the same file would fail with the same status.
 const FINAL_STATUSES = [413, 422];
 
 /** Picks files and uploads them. It stays open meanwhile, so that a form cannot be saved without them. */
@@ -48,7 +48,7 @@ export function UploadSheet({
   });
   const { transfer, error, fileNumber, fileCount } = queue;
 
-  /** A stray tap on the backdrop must not end a long upload. */
+  /** An accidental press on the backdrop must not abort an upload. */
   async function handleDismiss() {
     const isConfirmed = await requestConfirmation({
       title: t('files.stop.title'),

@@ -5,7 +5,7 @@ import { Banner } from './Banner';
 
 interface InlineQueryViewProps<Data> {
   query: QueryStatus & { currentData?: Data };
-  /** Names what is missing, since the rest of the screen is shown. */
+  /** Identifies the data that failed to load, because the rest of the screen still renders. */
   errorMessage: string;
   children(data: Data): ReactNode;
 }

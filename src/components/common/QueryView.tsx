@@ -24,14 +24,14 @@ const OuterUpdatedAtContext = createContext(0);
 
 interface QueryViewProps<Data> {
   query: QueryStatus & { currentData?: Data };
-  /** Leads to a screen that works offline, for a query that does not. */
+  /** Navigates to a screen that works offline. Shown when this query has no cached response. */
   offlineAction?: ButtonProps;
   /** Replaces the general message of a 404. */
   notFoundMessage?: string;
   children(data: Data): ReactNode;
 }
 
-/** Renders loading, an error with Retry or Go back, or the content. Content that may be out of date says so. */
+/** Renders loading, an error with Retry or Go back, or the content. Stale content is rendered below a notice. */
 export function QueryView<Data>({
   query,
   offlineAction,

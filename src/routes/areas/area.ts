@@ -22,7 +22,7 @@ interface MoreTile {
   isVisible(membership: Membership | undefined): boolean;
 }
 
-/** What one part of the product adds to the navigation. */
+/** The navigation entries of one feature area. Declare it with `satisfies Area`, which preserves its tab names and codes in the type. */
 export interface Area {
   /** Its bottom tabs. `listTabNames` selects the tabs of each role. */
   tabs?: Partial<Record<TabName, Tab>>;

@@ -72,6 +72,6 @@ export function HomeTabs() {
 
 const styles = StyleSheet.create({
   tabBar: { height: 58, elevation: 0 },
-  // Five labels fit a width of 360.
+  // At this font size, five labels fit a screen 360 points wide.
   label: { fontSize: 11 },
 });

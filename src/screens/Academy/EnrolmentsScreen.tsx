@@ -14,7 +14,7 @@ import { useDisclosure } from '../../shared/hooks/useDisclosure';
 import { CourseSheet } from './components/CourseSheet';
 import { ParticipantList } from './components/ParticipantList';
 
-/** Opens on the next course. The people of a past course are on that course's own screen. */
+/** Selects the next upcoming course by default. CourseManagementScreen lists the participants of a past course. */
 export function EnrolmentsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();

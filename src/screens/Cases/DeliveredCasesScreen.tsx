@@ -7,7 +7,7 @@ import type { RootScreenProps } from '../../routes/types';
 import { useListLabCasesPages } from '../../services/api/generatedPages';
 import { formatDate } from '../../utils/dates';
 
-/** The cases behind one partner's monthly total. */
+/** Lists the cases that one partner's monthly total includes. */
 export function DeliveredCasesScreen({
   route,
 }: RootScreenProps<'DeliveredCases'>) {

@@ -45,7 +45,7 @@ export function FollowUpsScreen() {
           onChange={setStatus}
         />
       </Toolbar>
-      {/* The key keeps the rows of one kind from showing, while the other loads, with the wrong message. */}
+      {/* The key remounts the list, so that rows of the previous kind do not render with the message of the new kind. */}
       <FollowUpList key={kind} kind={kind} status={status} />
     </Screen>
   );

@@ -28,7 +28,7 @@ function ProductForm({ product }: { product: Product | undefined }) {
   const { control } = form;
   const [isDeleted, setIsDeleted] = useState(false);
 
-  // Leaves once the reset has rendered, because a form with changes asks before it closes.
+  // Navigates back after the reset has rendered, because a dirty form requests confirmation before it closes.
   useEffect(() => {
     if (isDeleted) {
       navigation.goBack();

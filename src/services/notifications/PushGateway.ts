@@ -15,7 +15,7 @@ import {
   type Registration,
 } from './registrationStorage';
 
-// Below the 30 seconds after which many proxies close a silent connection.
+// Below the 30 seconds after which many proxies close an idle connection.
 const WAIT_SECONDS = 25;
 const RESPONSE_TIMEOUT_MS = 15_000;
 const MIN_RETRY_DELAY_MS = 1000;
@@ -29,7 +29,7 @@ function waitForDelay(delayMs: number): Promise<void> {
   return new Promise(resolve => setTimeout(resolve, delayMs));
 }
 
-/** The random share keeps the clients of a restarted server from returning at once. */
+/** Jitter prevents the clients of a restarted server from reconnecting simultaneously. */
 function getRetryDelay(failureCount: number): number {
   const delayMs = Math.min(
     MIN_RETRY_DELAY_MS * 2 ** failureCount,
@@ -38,7 +38,7 @@ function getRetryDelay(failureCount: number): number {
   return delayMs * (0.5 + Math.random() / 2);
 }
 
-/** The app's side of push, over the long poll. It bypasses the query cache, which the background task lacks. */
+/** The client of the notification long poll. It bypasses the query cache, which the background task lacks. */
 export class PushGateway {
   /** The position in the change feed. Without one, the server answers `needsRefetch`. */
   private changeCursor?: string;

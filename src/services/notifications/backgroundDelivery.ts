@@ -34,7 +34,7 @@ export async function showSystemNotifications(
   }
 }
 
-/** Removes what an ended session has left outside the app, and stops its background requests. */
+/** Clears the system notifications and badge of an ended session, and its registration, which stops background requests. */
 export async function clearDeliveryState({
   storage,
   systemNotifications,

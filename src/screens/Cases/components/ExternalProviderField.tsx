@@ -7,7 +7,7 @@ import { inputLimits } from '../../../services/api/generatedConstraints';
 import type { ApiForm } from '../../../shared/hooks/useApiForm';
 import type { CaseValues } from './caseForm';
 
-/** Offers the names typed before, so that one provider's monthly total is not split by spelling. */
+/** Suggests previously entered names, so that one provider's monthly total is not split by spelling. */
 export function ExternalProviderField({
   form: { control, setValue },
 }: {

@@ -15,7 +15,7 @@ export function ExpensesSection() {
   const categories = useRecentCategories();
   const [selectedCategory, setSelectedCategory] = useState<string>();
   const newExpenseSheet = useDisclosure();
-  // The filter ends when the last expense of its category is deleted.
+  // The filter is cleared when the last expense of its category is deleted.
   const category = categories.find(name => name === selectedCategory);
   const expenses = useListExpensesPages({
     organisationId: useOrganisation().id,

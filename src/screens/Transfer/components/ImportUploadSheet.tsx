@@ -19,7 +19,7 @@ interface ImportUploadSheetProps {
   onClose(): void;
 }
 
-/** Uploads the file and waits for its preview. Closing the sheet abandons both. */
+/** Uploads the file and waits for its preview. Closing the sheet aborts the upload and ignores the preview. */
 export function ImportUploadSheet({
   kind,
   file,
@@ -39,7 +39,7 @@ export function ImportUploadSheet({
         'Idempotency-Key': fileId,
         body: { kind, fileId },
       }).unwrap(),
-    // The effect below finishes instead, as it does not run once the sheet has been closed.
+    // The effect below handles completion, because it does not run after the sheet unmounts.
     onFinished: () => undefined,
   });
 

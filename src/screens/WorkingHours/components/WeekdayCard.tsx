@@ -18,7 +18,7 @@ function addHours(time: string, hourCount: number): string {
   return String(hour).padStart(2, '0') + time.slice(2);
 }
 
-/** Proposes a working day, or three more hours after a break of one. */
+/** Returns the default shift, or a three-hour shift that starts one hour after the last one. */
 function proposeShift(weekday: number, previous: Shift | undefined): Shift {
   return previous
     ? {
