@@ -45,7 +45,7 @@ it.each([
 
 it('offers Book Again at a clinic that the user has visited', async () => {
   server.setResponse('listRebookableClinics', {
-items: [{ ...patientClinic, id: listing.id }],
+    items: [{ ...patientClinic, id: listing.id }],
     nextCursor: null,
   });
 

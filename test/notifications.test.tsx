@@ -122,7 +122,7 @@ describe('the open app', () => {
 
   it('shows the update prompt for an unknown code', async () => {
     server.skipValidation('pollNotifications');
-setPendingBatch({ items: [{ ...notification, code: 'added_later' }] });
+    setPendingBatch({ items: [{ ...notification, code: 'added_later' }] });
 
     await renderSignedInApp();
 

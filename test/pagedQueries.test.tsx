@@ -53,7 +53,7 @@ it('keeps the rows of a later page mounted during a refetch', async () => {
 
 it('does not refetch another list when notifications are marked as read', async () => {
   const publishChange = holdLongPoll();
-publishChange('notifications', { unreadCount: 1 });
+  publishChange('notifications', { unreadCount: 1 });
   await renderSignedInApp();
   await selectTab('Money');
   await waitFor(() =>

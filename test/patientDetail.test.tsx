@@ -124,8 +124,20 @@ describe('a long list of allergies', () => {
 it('selects the dentist who is booking', async () => {
   server.setResponse('listMembers', {
     items: [
-      { userId: 'user-2', displayName: 'Dr. Salma', role: 'dentist', treatsPatients: true, version: 1 },
-      { userId: 'user-1', displayName: 'Dr. Karim', role: 'dentist', treatsPatients: true, version: 1 },
+      {
+        userId: 'user-2',
+        displayName: 'Dr. Salma',
+        role: 'dentist',
+        treatsPatients: true,
+        version: 1,
+      },
+      {
+        userId: 'user-1',
+        displayName: 'Dr. Karim',
+        role: 'dentist',
+        treatsPatients: true,
+        version: 1,
+      },
     ],
     nextCursor: null,
   });

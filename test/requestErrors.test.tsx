@@ -92,7 +92,7 @@ describe('a failed save', () => {
   });
 
   it('falls back to the message of the HTTP status for an unknown code', async () => {
-server.skipValidation('createPatient');
+    server.skipValidation('createPatient');
 
     await savePatient({ status: 409, code: 'code_of_a_later_release' });
 
@@ -102,7 +102,7 @@ server.skipValidation('createPatient');
   });
 
   it('falls back to the general field message for an unknown field code', async () => {
-server.skipValidation('createPatient');
+    server.skipValidation('createPatient');
 
     await savePatient({
       status: 422,
@@ -172,7 +172,7 @@ server.skipValidation('createPatient');
 it('offers a restart when a screen throws', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
   server.skipValidation('getToday');
-server.setResponse('getToday', {});
+  server.setResponse('getToday', {});
   await renderSignedInApp();
 
   await pressButton('Restart Cuspline');

@@ -25,15 +25,22 @@ describe('response validation', () => {
     ['a value outside an enum', { code: 'other' }, 'code must be equal to one'],
     ['a malformed instant', { createdAt: 'today' }, 'createdAt must match'],
   ])('reports %s', async (_title, fields, expectedMessage) => {
-    server.setResponse('listInbox', { items: [{ ...notification, ...fields }], nextCursor: null });
+    server.setResponse('listInbox', {
+      items: [{ ...notification, ...fields }],
+      nextCursor: null,
+    });
 
-    expect(await collectInboxViolations()).toEqual([expect.stringContaining(expectedMessage)]);
+    expect(await collectInboxViolations()).toEqual([
+      expect.stringContaining(expectedMessage),
+    ]);
   });
 
   it('reports an undeclared error code', async () => {
     server.setFailure('listInbox', { status: 409, code: 'other' });
 
-    expect(await collectInboxViolations()).toEqual([expect.stringContaining('code must be equal to one')]);
+    expect(await collectInboxViolations()).toEqual([
+      expect.stringContaining('code must be equal to one'),
+    ]);
   });
 });
 
@@ -41,7 +48,9 @@ it('has static default responses that match openapi.json', () => {
   const violations = Object.entries(defaultResponses)
     .filter(([, response]) => typeof response !== 'function')
     .flatMap(([operationId, response]) =>
-      listResponseViolations(operationId, response).map(violation => `${operationId}: ${violation}`),
+      listResponseViolations(operationId, response).map(
+        violation => `${operationId}: ${violation}`,
+      ),
     );
 
   expect(violations).toEqual([]);

@@ -23,7 +23,13 @@ async function chooseList(fileFields = {}) {
     ],
   });
   server.setResponse('listImports', { items: [], nextCursor: null });
-  server.setResponse('uploadOrganisationFile', { id: 'file-1', name: 'patients.csv', contentType: 'text/plain', size: 1024, isImage: false });
+  server.setResponse('uploadOrganisationFile', {
+    id: 'file-1',
+    name: 'patients.csv',
+    contentType: 'text/plain',
+    size: 1024,
+    isImage: false,
+  });
   await renderSignedInApp();
   await selectTab('More');
   await pressButton('Import patients');
@@ -121,11 +127,11 @@ describe('import', () => {
     'follows the progress until the job has %s',
     async (status, expectedText) => {
       const publishChange = holdLongPoll();
-await openImport({ status: 'running', progress: 0.4 });
+      await openImport({ status: 'running', progress: 0.4 });
       await screen.findByText('40%');
 
       server.setResponse('getImport', buildImport({ status }));
-publishChange('imports');
+      publishChange('imports');
 
       expect(await screen.findByText(expectedText)).toBeOnTheScreen();
     },

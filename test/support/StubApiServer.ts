@@ -2,7 +2,11 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { defaultResponses } from './fixtures';
-import { listProblemViolations, listResponseViolations, operations } from './openApi';
+import {
+  listProblemViolations,
+  listResponseViolations,
+  operations,
+} from './openApi';
 
 /** An HTTP server with the routes of openapi.json. It answers from fixtures, and holds no business rules. */
 export class StubApiServer {
@@ -10,9 +14,9 @@ export class StubApiServer {
   failures = {};
   requests = [];
   isReachable = true;
-/** One message for each way in which a sent response violated openapi.json. */
-schemaViolations = new Set();
-unvalidatedOperationIds = new Set();
+  /** One message for each way in which a sent response violated openapi.json. */
+  schemaViolations = new Set();
+  unvalidatedOperationIds = new Set();
   httpServer = createServer((request, response) =>
     this.handleRequest(request, response).catch(() => response.destroy()),
   );
@@ -110,8 +114,14 @@ unvalidatedOperationIds = new Set();
     } else if (fixture === undefined) {
       sendJson(501, { status: 501, code: 'no_fixture' });
     } else {
-      const responseBody = typeof fixture === 'function' ? await fixture(recordedRequest) : fixture;
-      this.recordViolations(operationId, listResponseViolations(operationId, responseBody));
+      const responseBody =
+        typeof fixture === 'function'
+          ? await fixture(recordedRequest)
+          : fixture;
+      this.recordViolations(
+        operationId,
+        listResponseViolations(operationId, responseBody),
+      );
       sendJson(successStatus, responseBody);
     }
   }

@@ -6,7 +6,9 @@ export function holdLongPoll() {
   const batch = new Promise(resolve => {
     resolveBatch = resolve;
   });
-  server.setResponse('pollNotifications', ({ query }) => query.cursor === '0' ? batch : new Promise(() => undefined));
+  server.setResponse('pollNotifications', ({ query }) =>
+    query.cursor === '0' ? batch : new Promise(() => undefined),
+  );
   return (resource, fields = {}) =>
     resolveBatch({
       items: [],

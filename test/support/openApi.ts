@@ -33,7 +33,12 @@ export const operations = Object.entries(paths).flatMap(([path, methods]) =>
 );
 
 // Each format in openapi.json comes with an equivalent pattern.
-const ajv = new Ajv2020({ allErrors: true, strict: false, validateFormats: false, validateSchema: false });
+const ajv = new Ajv2020({
+  allErrors: true,
+  strict: false,
+  validateFormats: false,
+  validateSchema: false,
+});
 const validatorsBySchema = new Map();
 
 function listViolations(schema, body) {
@@ -43,7 +48,8 @@ function listViolations(schema, body) {
   const validateBody = validatorsBySchema.get(schema);
   // Serialisation drops undefined properties, as it does in the response.
   validateBody(JSON.parse(JSON.stringify(body ?? null)));
-  return (validateBody.errors ?? []).map(({ instancePath, message }) => `body${instancePath} ${message}`,
+  return (validateBody.errors ?? []).map(
+    ({ instancePath, message }) => `body${instancePath} ${message}`,
   );
 }
 
@@ -53,7 +59,9 @@ export function listResponseViolations(operationId, body) {
   if (!operation) {
     return [`openapi.json has no operation ${operationId}`];
   }
-  return operation.responseSchema ? listViolations(operation.responseSchema, body) : [];
+  return operation.responseSchema
+    ? listViolations(operation.responseSchema, body)
+    : [];
 }
 
 export function listProblemViolations(problem) {

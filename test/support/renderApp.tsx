@@ -60,8 +60,8 @@ afterEach(async () => {
   server.stop();
   await waitForRequestsToEnd();
   jest.useRealTimers();
-// Fails any test in which a stub response did not match openapi.json.
-expect([...server.schemaViolations]).toEqual([]);
+  // Fails any test in which a stub response did not match openapi.json.
+  expect([...server.schemaViolations]).toEqual([]);
 });
 
 /** Renders the app with the current state of `device`. A second call simulates a restart. */

@@ -9,11 +9,6 @@ import {
 import { AttachmentsField } from '../../../components/File/AttachmentsField';
 import { TeethField } from '../../../components/Tooth/TeethField';
 import { useOrganisation } from '../../../contexts/SessionContext';
-import type {
-  ImagingStudyType,
-  LabMaterial,
-  LabWorkType,
-} from '../../../services/api/generated';
 import {
   enumValues,
   inputLimits,

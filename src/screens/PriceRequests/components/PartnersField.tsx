@@ -14,7 +14,7 @@ import {
 } from '../../../components/common';
 import { ORGANISATION_ICONS } from '../../../components/Organisation/organisationTypes';
 import { PartnerList } from '../../../components/Partner/PartnerList';
-import type { Partner, PartnerType } from '../../../services/api/generated';
+import type { Partner } from '../../../services/api/generated';
 import {
   enumValues,
   inputLimits,
