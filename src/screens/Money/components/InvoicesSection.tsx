@@ -4,21 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { FilterChips, SearchField, Toolbar } from '../../../components/common';
 import { InvoiceList } from '../../../components/Invoice/InvoiceList';
 import type { InvoiceStatus } from '../../../services/api/generated';
-
-const STATUSES: InvoiceStatus[] = [
-  'draft',
-  'issued',
-  'partly_paid',
-  'paid',
-  'void',
-];
+import { enumValues } from '../../../services/api/generatedConstraints';
 
 export function InvoicesSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
   const [status, setStatus] = useState<InvoiceStatus>();
-  const statusOptions = STATUSES.map(value => ({
+  const statusOptions = enumValues.InvoiceStatus.map(value => ({
     value,
     label: t(`money.statuses.${value}`),
   }));

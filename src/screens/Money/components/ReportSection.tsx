@@ -8,6 +8,7 @@ import {
 } from '../../../components/common';
 import { useShareDownload } from '../../../components/File/useShareDownload';
 import { useOrganisation } from '../../../contexts/SessionContext';
+import { buildApiPath } from '../../../services/api/buildApiPath';
 import { useGetMonthlyReportQuery } from '../../../services/api/generated';
 import { getMonth, getToday } from '../../../utils/dates';
 import { getLanguage } from '../../../utils/language/i18n';
@@ -33,7 +34,11 @@ export function ReportSection({
 
   function shareReport() {
     return shareDownload({
-      path: `/organisations/${organisationId}/reports/monthly/xlsx?month=${month}&locale=${getLanguage()}`,
+      path: buildApiPath('downloadMonthlyReport', {
+        organisationId,
+        month,
+        locale: getLanguage(),
+      }),
       fileName: `report-${month}.xlsx`,
     });
   }
