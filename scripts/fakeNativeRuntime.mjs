@@ -1,4 +1,6 @@
 // The globals that React Native's native side installs, faked so that a release bundle runs in Node's vm.
+import { performance } from 'node:perf_hooks';
+
 const SCREEN = { x: 0, y: 0, width: 390, height: 844, scale: 3, fontScale: 1 };
 const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 
