@@ -16,6 +16,7 @@ const MODULE_MEMBERS = {
   PlatformConstants: {
     getConstants: () => ({ reactNativeVersion: { major: 0, minor: 86 } }),
   },
+  RNAsyncStorage: { getKeys: async () => [] },
   RNCConfigModule: {
     getConfig: () => ({ config: { API_URL: 'https://api.example.com' } }),
   },
