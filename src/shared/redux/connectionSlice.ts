@@ -1,4 +1,4 @@
-import { createSlice, isFulfilled, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isFulfilled } from '@reduxjs/toolkit';
 
 /** What the base query attaches to a response that came from the offline cache. */
 export interface ResponseMeta {
