@@ -12,9 +12,9 @@ const KEEP_ALIVE_DELAY_MS = 10_000;
 // formatJsonInstant relies on this time zone, and the type parsers on this date style.
 export const SESSION_OPTIONS = '-c timezone=UTC -c datestyle=ISO -c jit=off';
 
-const parseTimestamp: (value: string) => Date = pg.types.getTypeParser(
+const parseTimestamp = pg.types.getTypeParser(
   pg.types.builtins.TIMESTAMPTZ,
-);
+) as (value: string) => Date;
 
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, value =>
