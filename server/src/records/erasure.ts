@@ -1,4 +1,4 @@
-// Foreign keys delete a patient's plan, health file, links and notifications with the patient.
+// Foreign keys delete a patient's findings, plan, estimates, health file, links and notifications with the patient.
 import type { Context, MemberContext } from '../context.js';
 import { deleteInBatches } from '../db/deleteInBatches.js';
 import { executeStatement, executeStatements, sql } from '../db/query.js';
@@ -11,12 +11,16 @@ export async function erasePatient(
   patientId: string,
 ): Promise<void> {
   const { db } = context;
-  const fileIds = await queryColumn<string>(
+  const attachmentFileIds = await queryColumn<string>(
     db,
     sql`DELETE FROM health_file_attachments WHERE patient_id = ${patientId} RETURNING file_id`,
   );
+  const consentFileIds = await queryColumn<string>(
+    db,
+    sql`DELETE FROM consents WHERE patient_id = ${patientId} RETURNING file_id`,
+  );
   await executeStatement(db, sql`DELETE FROM patients WHERE id = ${patientId}`);
-  await deleteFiles(context, fileIds);
+  await deleteFiles(context, [...attachmentFileIds, ...consentFileIds]);
   await eraseStoredResponses(context, [patientId]);
 }
 
@@ -26,10 +30,10 @@ export async function eraseOrganisation(
 ): Promise<void> {
   await deleteInBatches(db, sql`patients`, sql`clinic_id = ${id}`);
   await deleteInBatches(db, sql`deleted_patients`, sql`clinic_id = ${id}`);
-  await executeStatement(
-    db,
+  await executeStatements(db, [
     sql`DELETE FROM price_list_items WHERE clinic_id = ${id}`,
-  );
+    sql`DELETE FROM consent_templates WHERE clinic_id = ${id}`,
+  ]);
 }
 
 export function eraseUser({ db }: Context, id: string): Promise<void> {
