@@ -48,6 +48,11 @@ export async function eraseOrganisation(
       UPDATE orders SET cancellation_reason = NULL
       WHERE (clinic_id = ${id} AND cancelled_by = 'clinic') OR (store_id = ${id} AND cancelled_by = 'store')`,
     sql`DELETE FROM order_counters WHERE store_id = ${id}`,
+    sql`DELETE FROM case_prices WHERE ${id} IN (provider_org_id, clinic_id)`,
+    // No partner shares the records of a customer that has not joined.
+    sql`DELETE FROM lab_cases WHERE provider_org_id = ${id} AND customer_id IS NOT NULL`,
+    sql`DELETE FROM orders WHERE store_id = ${id} AND customer_id IS NOT NULL`,
+    sql`DELETE FROM customers WHERE provider_org_id = ${id}`,
   ]);
   await deleteInBatches(db, sql`products`, sql`store_id = ${id}`);
 }

@@ -17,6 +17,8 @@ import {
 
 const STORE_COLUMN = sql`${buildOrganisationName(sql`store_id`)} AS store`;
 
+const CUSTOMER_COLUMN = sql`(SELECT name FROM customers WHERE customers.id = customer_id) AS customer`;
+
 function buildOwnCaseCondition(viewer: OrganisationSettings): Sql {
   return sql`${getPartyColumns(viewer).viewerColumn} = ${viewer.id}`;
 }
@@ -88,6 +90,20 @@ function buildProductTables({ id }: OrganisationSettings): ExportTables {
   };
 }
 
+function buildCustomerTables({ id }: OrganisationSettings): ExportTables {
+  return {
+    customers: sql`SELECT id, name, phone, created_at FROM customers WHERE provider_org_id = ${id} ORDER BY search_text`,
+  };
+}
+
+function buildCasePriceTables({ id }: OrganisationSettings): ExportTables {
+  return {
+    case_prices: sql`
+      SELECT id, ${CLINIC_COLUMN}, ${CUSTOMER_COLUMN}, work_type, material, study_type, unit, price
+      FROM case_prices WHERE provider_org_id = ${id} ORDER BY work_type, study_type, material, id`,
+  };
+}
+
 function buildTables(viewer: OrganisationSettings, now: Date): ExportTables {
   switch (viewer.type) {
     case 'clinic':
@@ -99,11 +115,14 @@ function buildTables(viewer: OrganisationSettings, now: Date): ExportTables {
     case 'lab':
     case 'imaging':
       return {
+        ...buildCustomerTables(viewer),
+        ...buildCasePriceTables(viewer),
         ...buildCaseTables(viewer, now),
         ...buildPriceRequestTables(viewer),
       };
     case 'store':
       return {
+        ...buildCustomerTables(viewer),
         ...buildProductTables(viewer),
         ...buildOrderTables(viewer),
         ...buildPriceRequestTables(viewer),

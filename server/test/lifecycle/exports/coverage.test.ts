@@ -43,7 +43,7 @@ const EXEMPT_TABLES = manifests.flatMap(manifest =>
 
 it('has a CSV file for each table that no manifest lists as exempt', async () => {
   const members = await Promise.all(
-    ['clinic', 'store', 'academy'].map(type =>
+    ['clinic', 'lab', 'store', 'academy'].map(type =>
       createTestOrganisation({ type }),
     ),
   );
