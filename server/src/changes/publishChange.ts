@@ -54,9 +54,14 @@ function listRowQueries(change: Change, relation: Relation): Sql[] {
   }
   const recordId =
     resources[0] === change.resources[0] ? change.recordId : null;
+  // A shared record outlives a partner that has been deleted.
+  const isRecipient =
+    relation === 'partner'
+      ? sql`(SELECT NOT deleted FROM organisations WHERE id = recipients.id)`
+      : sql`id IS NOT NULL`;
   return listRecipientQueries(change, relation).map(
     recipientQuery => sql`
-      SELECT id, ${resources}::text[], ${recordId}::uuid FROM (${recipientQuery}) recipients (id) WHERE id IS NOT NULL`,
+      SELECT id, ${resources}::text[], ${recordId}::uuid FROM (${recipientQuery}) recipients (id) WHERE ${isRecipient}`,
   );
 }
 

@@ -90,10 +90,12 @@ async function savePatient(
   await readBody(clinic.patch(`/patients/${savedPatient.id}`, { archived }));
 }
 
-/** Returns the records without their ids, in an order that does not depend on them. */
+/** Returns the records without their ids and versions, in an order that does not depend on them. */
 function describeRecords(records) {
   return records
-    .map(({ id, clinicId, storeId, ...values }) => JSON.stringify(values))
+    .map(({ id, clinicId, storeId, version, ...values }) =>
+      JSON.stringify(values),
+    )
     .sort();
 }
 
