@@ -3,7 +3,7 @@ import { URL } from 'node:url';
 
 /** A domain imports only the domains before it, and a feature only the features before it in its domain. */
 const FEATURES_BY_DOMAIN = {
-  platform: ['health', 'files', 'rendering', 'pdf', 'workbooks'],
+  platform: ['files', 'health', 'rendering', 'pdf', 'workbooks'],
   accounts: [
     'organisations',
     'users',
@@ -74,7 +74,7 @@ const FEATURES_BY_DOMAIN = {
 };
 
 const DOMAINS = Object.keys(FEATURES_BY_DOMAIN);
-const INFRASTRUCTURE_DIRECTORIES = ['changes', 'db', 'http', 'jobs', 'shared'];
+const INFRASTRUCTURE_DIRECTORIES = ['changes', 'db', 'http', 'jobs', 'queues', 'shared'];
 
 function listDomainZones(domain, index) {
   return [

@@ -15,6 +15,7 @@ export function loadDevConfig(overrides: NodeJS.ProcessEnv = {}): Config {
     PUBLIC_URL: `http://127.0.0.1:${port}`,
     TOKEN_SECRET: 'a-secret-for-development-only-0123456789',
     FILE_DIRECTORY: fileURLToPath(new URL('../.files', import.meta.url)),
+    TRUST_PROXY: '0',
     // Every development client shares the loopback address.
     CODES_PER_IP_PER_HOUR: '100000',
     ...process.env,

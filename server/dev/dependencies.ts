@@ -6,6 +6,7 @@ import { createPool } from '../src/db/pool.js';
 import { createLogger } from '../src/logger.js';
 import type { PdfContent } from '../src/platform/pdf/pdfContent.js';
 import { writeWorkbook } from '../src/platform/workbooks/writeWorkbook.js';
+import { createQueues } from '../src/queues/queues.js';
 import { InMemoryPushGateway } from './InMemoryPushGateway.js';
 import { printingCodeSender } from './printingCodeSender.js';
 
@@ -23,6 +24,7 @@ export function createDevDependencies(config: Config): Dependencies {
     logger,
     codeSender: printingCodeSender,
     pushGateway: new InMemoryPushGateway(),
+    queues: createQueues(),
     renderPdf,
     // The clone rejects content that could not be sent to the worker thread of production.
     renderWorkbook: content => writeWorkbook(structuredClone(content)),

@@ -3,15 +3,21 @@ import { z } from 'zod';
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 const TLS_SSL_MODES = ['require', 'verify-ca', 'verify-full'];
 
+function isLoopback(url: string): boolean {
+  return LOOPBACK_HOSTS.includes(new URL(url).hostname);
+}
+
 function createUrlSchema(
   protocol: RegExp,
   usesTls: (url: URL) => boolean,
   tlsHint: string,
 ) {
-  return z.url({ protocol, abort: true }).refine(value => {
-    const url = new URL(value);
-    return LOOPBACK_HOSTS.includes(url.hostname) || usesTls(url);
-  }, `must use TLS (${tlsHint}) unless the host is a loopback address`);
+  return z
+    .url({ protocol, abort: true })
+    .refine(
+      value => isLoopback(value) || usesTls(new URL(value)),
+      `must use TLS (${tlsHint}) unless the host is a loopback address`,
+    );
 }
 
 const httpUrlSchema = createUrlSchema(
@@ -81,7 +87,13 @@ function parseEnvironment<Output>(
 
 /** Throws a ConfigError with one line per invalid variable. */
 export function parseConfig(environment: NodeJS.ProcessEnv): Config {
-  return parseEnvironment(configSchema, environment);
+  const config = parseEnvironment(configSchema, environment);
+  if (!environment.TRUST_PROXY && !isLoopback(config.PUBLIC_URL)) {
+    throw new ConfigError(
+      'TRUST_PROXY: is required unless PUBLIC_URL is a loopback address. Set it to the number of proxies in front of the server.',
+    );
+  }
+  return config;
 }
 
 export function parseDatabaseUrl(environment: NodeJS.ProcessEnv): string {

@@ -1,4 +1,4 @@
-import type { KeyObject } from 'node:crypto';
+import { randomUUID, type KeyObject } from 'node:crypto';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { CodeSender, OrganisationSettings } from './accounts/index.js';
@@ -10,6 +10,7 @@ import type {
   Renderer,
   WorkbookContent,
 } from './platform/index.js';
+import type { Queues } from './queues/queues.js';
 import type { Role } from './shared/roles.js';
 
 export interface Clock {
@@ -23,11 +24,13 @@ export interface Dependencies {
   /** See `createGenericPlanPool`. */
   genericPlanPool: Pool;
   clock: Clock;
+  /** In the context of a request or a job, it adds `requestId` to each line. */
   logger: Logger;
   /** TOKEN_SECRET as a key object, which jsonwebtoken would otherwise rebuild on each call. */
   secretKey: KeyObject;
   codeSender: CodeSender;
   pushGateway: PushGateway;
+  queues: Queues;
   renderPdf: Renderer<PdfContent>;
   renderWorkbook: Renderer<WorkbookContent>;
 }
@@ -38,6 +41,11 @@ export interface Context {
   /** The pool, or the connection of the enclosing transaction. */
   db: Database;
   now: Date;
+  requestId: string;
+  /** Whose share of each queue a request uses: its organisation's, or else its user's. Undefined in a job. */
+  tenantId?: string;
+  /** Aborted when the client disconnects before the response is complete. Undefined in a job. */
+  signal?: AbortSignal;
   /** Defers `callback` until the enclosing transaction has committed. */
   afterCommit(callback: () => Promise<void>): void;
 }
@@ -52,11 +60,18 @@ export interface MemberContext extends UserContext {
   role: Role;
 }
 
-export function createContext(dependencies: Dependencies): Context {
+export function createContext(
+  dependencies: Dependencies,
+  requestId: string = randomUUID(),
+): Context {
   return {
-    dependencies,
+    dependencies: {
+      ...dependencies,
+      logger: dependencies.logger.child({ requestId }),
+    },
     db: dependencies.pool,
     now: dependencies.clock.now(),
+    requestId,
     afterCommit() {
       throw new Error('afterCommit must be called inside runInTransaction');
     },

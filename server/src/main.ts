@@ -6,6 +6,7 @@ import { createGenericPlanPool } from './db/genericPlanPool.js';
 import { createPool } from './db/pool.js';
 import { createLogger } from './logger.js';
 import { createWorkerRenderer } from './platform/index.js';
+import { createQueues } from './queues/queues.js';
 import { startServer, waitForStopSignal } from './server.js';
 
 await runEntryPoint(async () => {
@@ -20,6 +21,7 @@ await runEntryPoint(async () => {
     genericPlanPool: createGenericPlanPool(config.DATABASE_URL, logger),
     codeSender: createCodeSender(config),
     pushGateway: new PostgresPushGateway(pool, logger),
+    queues: createQueues(),
     renderPdf: createWorkerRenderer(
       logger,
       new URL('platform/pdf/pdfWorker.js', import.meta.url),

@@ -1,11 +1,13 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { createApp } from './app.js';
+import { createContext, type Dependencies } from './context.js';
+import { assertCurrentSchema } from './db/assertCurrentSchema.js';
 import { jobs } from './domains.js';
-import type { Dependencies } from './context.js';
 import { createHttpServer } from './http/createHttpServer.js';
 import { prepareGracefulClose } from './http/gracefulClose.js';
 import { startJobRunner } from './jobs/startJobRunner.js';
+import { prepareFileDirectory } from './platform/index.js';
 
 // Node's default of 5 minutes would abort a 300 MB upload on a slow connection.
 const REQUEST_TIMEOUT_MS = 60 * 60_000;
@@ -22,6 +24,8 @@ export async function startServer(
   dependencies: Dependencies,
 ): Promise<RunningServer> {
   const { config, pool, genericPlanPool, pushGateway } = dependencies;
+  await assertCurrentSchema(pool);
+  await prepareFileDirectory(createContext(dependencies));
   const jobRunner = await startJobRunner(jobs, dependencies);
   const httpServer = createHttpServer(
     {

@@ -5,6 +5,7 @@ const ENVIRONMENT = {
   DATABASE_URL: 'postgres://cuspline@127.0.0.1/cuspline',
   PORT: '3000',
   PUBLIC_URL: 'https://api.example.com',
+  TRUST_PROXY: '1',
   TOKEN_SECRET: 'x'.repeat(32),
   FILE_DIRECTORY: 'files',
 };
@@ -35,7 +36,29 @@ it.each([
 it('applies the documented defaults', () => {
   expect(parseConfig(ENVIRONMENT)).toMatchObject({
     HOST: '127.0.0.1',
-    TRUST_PROXY: 0,
     RATE_LIMIT_PER_MINUTE: 600,
   });
+});
+
+it.each([undefined, ''])(
+  'rejects TRUST_PROXY %j with a remote PUBLIC_URL',
+  value => {
+    expect(() => parseConfig({ ...ENVIRONMENT, TRUST_PROXY: value })).toThrow(
+      'TRUST_PROXY: is required',
+    );
+  },
+);
+
+it('accepts an explicit TRUST_PROXY of 0', () => {
+  expect(parseConfig({ ...ENVIRONMENT, TRUST_PROXY: '0' }).TRUST_PROXY).toBe(0);
+});
+
+it('defaults TRUST_PROXY to 0 with a loopback PUBLIC_URL', () => {
+  const config = parseConfig({
+    ...ENVIRONMENT,
+    PUBLIC_URL: 'http://127.0.0.1:3000',
+    TRUST_PROXY: undefined,
+  });
+
+  expect(config.TRUST_PROXY).toBe(0);
 });

@@ -28,6 +28,7 @@ const environment = {
   ),
   PORT: '0',
   PUBLIC_URL: 'https://api.example.com',
+  TRUST_PROXY: '1',
   TOKEN_SECRET: 'x'.repeat(32),
   FILE_DIRECTORY: '.files',
   SMTP_URL: 'smtp://127.0.0.1:2525',
@@ -90,5 +91,24 @@ it('exits naming an invalid variable', async () => {
   await expect(result).rejects.toMatchObject({
     code: 1,
     stderr: 'TOKEN_SECRET: must be at least 32 bytes long\n',
+  });
+});
+
+it('exits naming the command when the database is not migrated', async () => {
+  const DATABASE_URL = generateDatabaseUrl(
+    environment.DATABASE_URL,
+    'cuspline_empty',
+  );
+  await createDatabaseIfMissing(DATABASE_URL);
+  onTestFinished(() => dropDatabase(DATABASE_URL));
+
+  const result = runCommand(process.execPath, [resolve('dist/main.js')], {
+    cwd: workingDirectory,
+    env: { ...environment, DATABASE_URL },
+  });
+
+  await expect(result).rejects.toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('npm run migrate'),
   });
 });

@@ -1,6 +1,9 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
 
+const MAX_CONNECTION_COUNT = 16;
+// The transactions of a request use shorter ones; see runInTransaction.
+const LOCK_TIMEOUT_MS = 12_000;
 const STATEMENT_TIMEOUT_MS = 14_000;
 // A client-side timeout, for a database that has stopped responding.
 const QUERY_TIMEOUT_MS = 15_000;
@@ -31,6 +34,8 @@ export function createPool(
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     options: SESSION_OPTIONS,
+    max: MAX_CONNECTION_COUNT,
+    lock_timeout: LOCK_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,

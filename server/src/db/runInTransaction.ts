@@ -1,31 +1,50 @@
+// A transaction that waits for a lock holds a connection, so writes that are blocked by one long
+// transaction, such as an import, could take the whole pool. A request's transaction therefore runs
+// with a short lock timeout first. If that expires, it rolls back and runs again in the queue
+// `lockWaits`, which has few connections and a long lock timeout.
 import type { Context } from '../context.js';
+import { runInQueue } from '../queues/queues.js';
+import { isDeadlock, isLockTimeout } from './lockErrors.js';
 
-/**
- * Calls `work` with a copy of `context` whose `db` is one transaction. After
- * the commit it runs the `afterCommit` callbacks, whose failures are only logged.
- */
-export async function runInTransaction<WorkContext extends Context, Result>(
+export const SHORT_LOCK_TIMEOUT_MS = 50;
+// Together with the wait timeout of `lockWaits`, this is below the app's request timeout of 15 seconds.
+const LONG_LOCK_TIMEOUT_MS = 5000;
+const MAX_DEADLOCK_RETRY_COUNT = 3;
+
+type Work<WorkContext, Result> = (context: WorkContext) => Promise<Result>;
+
+interface Commit<Result> {
+  result: Result;
+  callbacks: (() => Promise<void>)[];
+}
+
+async function commitWork<WorkContext extends Context, Result>(
   context: WorkContext,
-  work: (context: WorkContext) => Promise<Result>,
-): Promise<Result> {
-  const { pool, logger } = context.dependencies;
+  work: Work<WorkContext, Result>,
+  lockTimeoutMs?: number,
+): Promise<Commit<Result>> {
+  const { pool } = context.dependencies;
   if (context.db !== pool) {
     throw new Error(
       'runInTransaction cannot be nested: context.db is already a transaction',
     );
   }
-  const callbacks: (() => Promise<void>)[] = [];
+  const callbacks: Commit<Result>['callbacks'] = [];
   const afterCommit: Context['afterCommit'] = callback => {
     callbacks.push(callback);
   };
 
   const client = await pool.connect();
-  let result: Result;
   let isConnectionBroken = false;
   try {
-    await client.query('BEGIN');
-    result = await work({ ...context, db: client, afterCommit });
+    await client.query(
+      lockTimeoutMs
+        ? `BEGIN; SET LOCAL lock_timeout = ${lockTimeoutMs}`
+        : 'BEGIN',
+    );
+    const result = await work({ ...context, db: client, afterCommit });
     await client.query('COMMIT');
+    return { result, callbacks };
   } catch (error) {
     await client.query('ROLLBACK').catch(() => {
       isConnectionBroken = true;
@@ -34,11 +53,76 @@ export async function runInTransaction<WorkContext extends Context, Result>(
   } finally {
     client.release(isConnectionBroken);
   }
+}
 
+async function commitWithRetries<WorkContext extends Context, Result>(
+  context: WorkContext,
+  work: Work<WorkContext, Result>,
+  lockTimeoutMs?: number,
+): Promise<Commit<Result>> {
+  for (let retryCount = 0; ; retryCount += 1) {
+    try {
+      return await commitWork(context, work, lockTimeoutMs);
+    } catch (error) {
+      if (!isDeadlock(error) || retryCount === MAX_DEADLOCK_RETRY_COUNT) {
+        throw error;
+      }
+      context.dependencies.logger.warn(
+        { err: error },
+        'retrying a deadlocked transaction',
+      );
+    }
+  }
+}
+
+async function commitInQueues<WorkContext extends Context, Result>(
+  context: WorkContext,
+  work: Work<WorkContext, Result>,
+): Promise<Commit<Result>> {
+  try {
+    return await runInQueue(context, 'transactions', () =>
+      commitWithRetries(context, work, SHORT_LOCK_TIMEOUT_MS),
+    );
+  } catch (error) {
+    if (!isLockTimeout(error)) {
+      throw error;
+    }
+    return runInQueue(context, 'lockWaits', () =>
+      commitWithRetries(context, work, LONG_LOCK_TIMEOUT_MS),
+    );
+  }
+}
+
+async function runCallbacks<Result>(
+  { dependencies }: Context,
+  { result, callbacks }: Commit<Result>,
+): Promise<Result> {
   for (const callback of callbacks) {
     await callback().catch((error: unknown) =>
-      logger.error({ err: error }, 'afterCommit callback failed'),
+      dependencies.logger.error({ err: error }, 'afterCommit callback failed'),
     );
   }
   return result;
+}
+
+/** `runInTransaction` without its queues, for a job or for slow work that holds a slot of another queue. */
+export async function runInLongTransaction<WorkContext extends Context, Result>(
+  context: WorkContext,
+  work: Work<WorkContext, Result>,
+): Promise<Result> {
+  return runCallbacks(context, await commitWithRetries(context, work));
+}
+
+/**
+ * Calls `work` with a copy of `context` whose `db` is one transaction. After a deadlock or a lock
+ * timeout `work` is called again, so any effect outside the database belongs in `afterCommit`.
+ * Failures of those callbacks are only logged.
+ */
+export async function runInTransaction<WorkContext extends Context, Result>(
+  context: WorkContext,
+  work: Work<WorkContext, Result>,
+): Promise<Result> {
+  return context.tenantId === undefined
+    ? runInLongTransaction(context, work)
+    : runCallbacks(context, await commitInQueues(context, work));
 }

@@ -3,6 +3,9 @@ import { pipeline } from 'node:stream/promises';
 import type { Response } from 'express';
 import { z } from 'zod';
 
+// Frees the open files and the queue slot of a client that has stopped reading.
+const STREAM_IDLE_TIMEOUT_MS = 120_000;
+
 interface BinaryContent {
   contentType: string;
   body: string | Buffer | Readable;
@@ -16,6 +19,15 @@ function ignoreCancelledDownload(error: NodeJS.ErrnoException): void {
   if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') {
     throw error;
   }
+}
+
+async function sendStream(body: Readable, response: Response): Promise<void> {
+  if (response.destroyed) {
+    body.destroy();
+    return;
+  }
+  response.setTimeout(STREAM_IDLE_TIMEOUT_MS, () => response.destroy());
+  await pipeline(body, response).catch(ignoreCancelledDownload);
 }
 
 /** A handler's result that is not JSON: a file, a document or a web page. */
@@ -35,7 +47,7 @@ export class BinaryResponse {
     }
     response.status(status).type(contentType).set(headers);
     if (body instanceof Readable) {
-      await pipeline(body, response).catch(ignoreCancelledDownload);
+      await sendStream(body, response);
     } else {
       response.send(body);
     }

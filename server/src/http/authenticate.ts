@@ -40,7 +40,7 @@ export async function authenticateUser(
   input: AuthenticationInput,
 ): Promise<UserContext> {
   const { userId, sessionId } = await loadSessionAccess(context, input, null);
-  return { ...context, userId, sessionId };
+  return { ...context, tenantId: userId, userId, sessionId };
 }
 
 /** Reads the membership on each request, so that a removal or a role change takes effect at once. */
@@ -71,5 +71,12 @@ export async function authenticateMember(
     );
   }
   assertPermission(role, organisation.type, rule.permission);
-  return { ...context, userId, sessionId, role, organisation };
+  return {
+    ...context,
+    tenantId: organisation.id,
+    userId,
+    sessionId,
+    role,
+    organisation,
+  };
 }

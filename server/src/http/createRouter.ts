@@ -1,10 +1,31 @@
-import { Router, type RequestHandler } from 'express';
-import { createContext, type Dependencies } from '../context.js';
+import { Router, type RequestHandler, type Response } from 'express';
+import { createContext, type Context, type Dependencies } from '../context.js';
 import { BinaryResponse } from './BinaryResponse.js';
 import { createUserRateLimiter } from './rateLimits.js';
+import { getRequestId } from './requestLogger.js';
 import { getSuccessStatus, type Route } from './route.js';
-import { createAccessLoader } from './sessionAccess.js';
 import { sendJson } from './sendJson.js';
+import { createAccessLoader } from './sessionAccess.js';
+
+// Requests without a token share one tenant. Authentication replaces it.
+const ANONYMOUS_TENANT_ID = 'anonymous';
+
+function createRequestContext(
+  dependencies: Dependencies,
+  response: Response,
+): Context {
+  const controller = new AbortController();
+  response.once('close', () => {
+    if (!response.writableEnded) {
+      controller.abort();
+    }
+  });
+  return {
+    ...createContext(dependencies, getRequestId(response)),
+    tenantId: ANONYMOUS_TENANT_ID,
+    signal: controller.signal,
+  };
+}
 
 export function createRouter(
   routes: Route[],
@@ -18,12 +39,15 @@ export function createRouter(
   function createHandler(route: Route): RequestHandler {
     return async (request, response) => {
       response.locals.operationId = route.operationId;
-      const result = await route.run(createContext(dependencies), {
-        request,
-        response,
-        accessLoader,
-        limitUserRate,
-      });
+      const result = await route.run(
+        createRequestContext(dependencies, response),
+        {
+          request,
+          response,
+          accessLoader,
+          limitUserRate,
+        },
+      );
       if (result instanceof BinaryResponse) {
         await result.send(response);
       } else if (route.response) {

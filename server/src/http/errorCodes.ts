@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 const ERROR_CODES = [
   // any domain
+  'busy',
   'conflict',
   'forbidden',
   'idempotency_key_reused',
@@ -19,7 +20,9 @@ const ERROR_CODES = [
   'validation_failed',
 
   // platform
+  'file_storage_unavailable',
   'file_too_large',
+  'image_timeout',
   'organisation_storage_full',
   'user_storage_full',
 
@@ -27,6 +30,7 @@ const ERROR_CODES = [
   'delivery_failed',
   'destination_taken',
   'last_owner',
+  'organisation_limit_reached',
   'sign_in_locked',
 
   // records
@@ -57,6 +61,7 @@ const ERROR_CODES = [
   'insufficient_stock',
   'price_changed',
   'price_request_answered',
+  'price_request_limit_reached',
   'product_in_group_buy',
   'quote_accepted',
   'quote_changed',

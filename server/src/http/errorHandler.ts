@@ -3,12 +3,15 @@ import type { ErrorRequestHandler } from 'express';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { isDatabaseUnavailable } from '../db/isDatabaseUnavailable.js';
+import { isDeadlock, isLockTimeout } from '../db/lockErrors.js';
 import {
+  BusyError,
   ConflictError,
   HttpError,
   TooManyRequestsError,
   type Problem,
 } from './errors.js';
+import { getRequestId } from './requestLogger.js';
 
 function mapDatabaseError({
   code = '',
@@ -22,11 +25,6 @@ function mapDatabaseError({
         'conflict',
         `the write violates the constraint ${constraint}`,
       );
-    case '40P01': // deadlock_detected
-      return new ConflictError(
-        'conflict',
-        'the write deadlocked with a concurrent write',
-      );
     default:
       return undefined;
   }
@@ -38,6 +36,9 @@ function mapError(error: unknown): HttpError | undefined {
   }
   if (isDatabaseUnavailable(error)) {
     return new HttpError(503, 'unavailable', 'the database is unavailable');
+  }
+  if (isLockTimeout(error) || isDeadlock(error)) {
+    return new BusyError();
   }
   if (error instanceof pg.DatabaseError) {
     return mapDatabaseError(error);
@@ -69,12 +70,20 @@ function mapError(error: unknown): HttpError | undefined {
 /** Responds to every error with RFC 9457 problem details. */
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, _request, response, _next) => {
+    if (
+      response.destroyed &&
+      error instanceof Error &&
+      error.name === 'AbortError'
+    ) {
+      return;
+    }
+    const requestId = getRequestId(response);
     const httpError =
       mapError(error) ??
       new HttpError(500, 'internal_error', 'unexpected server error');
     const { status, code, message, extensions } = httpError;
     if (status >= 500) {
-      logger.error({ err: error }, 'request failed');
+      logger.error({ requestId, err: error }, 'request failed');
     }
     if (response.headersSent) {
       response.destroy();
@@ -88,6 +97,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
       status,
       code,
       detail: message,
+      ...(status >= 500 && { requestId }),
       ...extensions,
     };
     response.status(status).type('application/problem+json').json(problem);

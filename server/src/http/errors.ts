@@ -6,6 +6,8 @@ import {
   type FieldErrorCode,
 } from './errorCodes.js';
 
+const BUSY_RETRY_AFTER_MS = 5000;
+
 const fieldErrorSchema = z
   .object({ field: z.string(), code: fieldErrorCodeSchema })
   .meta({ id: 'FieldError' });
@@ -16,6 +18,10 @@ export const problemSchema = z
     status: z.int(),
     code: errorCodeSchema,
     detail: z.string(),
+    requestId: z.string().optional().meta({
+      description:
+        "On a 5xx status, the id of the request in the server's log.",
+    }),
     errors: z.array(fieldErrorSchema).optional(),
     params: z
       .record(z.string(), z.union([z.string(), z.number()]))
@@ -91,6 +97,13 @@ export class TooManyRequestsError extends HttpError {
       params: { retryAfterSeconds },
     });
     this.retryAfterSeconds = retryAfterSeconds;
+  }
+}
+
+/** A queue is full, or a lock was not granted in time. Nothing has been written. */
+export class BusyError extends TooManyRequestsError {
+  constructor() {
+    super('busy', BUSY_RETRY_AFTER_MS);
   }
 }
 

@@ -6,19 +6,28 @@ import { computeKeyedHash } from '../shared/keyedHash.js';
 import { addTime } from '../shared/time.js';
 import { TooManyRequestsError } from './errors.js';
 
-export type UserRateLimiter = (userId: string) => Promise<void>;
+// One screen can request hundreds of thumbnails.
+const FILE_LIMIT_FACTOR = 5;
 
-/** Limits the requests of each user on this instance. */
+export type UserRateLimiter = (
+  userId: string,
+  kind: 'file' | 'other',
+) => Promise<void>;
+
+/** Limits the requests of each user on this instance. Downloads of stored files have their own count. */
 export function createUserRateLimiter(
   requestsPerMinute: number,
 ): UserRateLimiter {
-  const limiter = new RateLimiterMemory({
-    points: requestsPerMinute,
-    duration: 60,
-  });
-  return async userId => {
+  const limiters = {
+    file: new RateLimiterMemory({
+      points: requestsPerMinute * FILE_LIMIT_FACTOR,
+      duration: 60,
+    }),
+    other: new RateLimiterMemory({ points: requestsPerMinute, duration: 60 }),
+  };
+  return async (userId, kind) => {
     try {
-      await limiter.consume(userId);
+      await limiters[kind].consume(userId);
     } catch (rejection) {
       throw rejection instanceof RateLimiterRes
         ? new TooManyRequestsError('rate_limited', rejection.msBeforeNext)

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Resource } from '../changes/resources.js';
 import type { Context, MemberContext, UserContext } from '../context.js';
 import { runInTransaction } from '../db/runInTransaction.js';
+import { runInQueue, type QueueName } from '../queues/queues.js';
 import {
   authenticateMember,
   authenticateUser,
@@ -12,6 +13,8 @@ import {
 import { assertKnownField, parseInput } from './parseInput.js';
 import type { UserRateLimiter } from './rateLimits.js';
 import { runDeclaredWrite } from './runDeclaredWrite.js';
+
+const STORED_FILE_TYPES = ['*/*', 'image/jpeg'];
 
 interface ReadDeclaration {
   method: 'get';
@@ -54,6 +57,8 @@ interface Operation<Params, Query, Body, Result> {
    * before it fails, sets this and passes only its write to `runWrite`.
    */
   managesTransaction?: boolean;
+  /** The queue in which the slow handler of an authenticated route runs. */
+  queue?: QueueName;
 }
 
 type WriteRunner<HandlerContext> = <Result>(
@@ -141,7 +146,11 @@ async function callAuthenticatedHandler<
   context: HandlerContext,
   exchange: Exchange,
 ): Promise<unknown> {
-  await exchange.limitUserRate(context.userId);
+  const { method, responseType = '', managesTransaction, queue } = declaration;
+  await exchange.limitUserRate(
+    context.userId,
+    STORED_FILE_TYPES.includes(responseType) ? 'file' : 'other',
+  );
   const runWrite: WriteRunner<HandlerContext> = write =>
     runDeclaredWrite(
       context,
@@ -149,12 +158,13 @@ async function callAuthenticatedHandler<
       listResources(declaration),
       write,
     );
-  if (declaration.method === 'get' || declaration.managesTransaction) {
-    return callHandler(declaration, context, exchange, runWrite);
-  }
-  return runWrite(transaction =>
-    callHandler(declaration, transaction, exchange, runWrite),
-  );
+  const runHandler = () =>
+    method === 'get' || managesTransaction
+      ? callHandler(declaration, context, exchange, runWrite)
+      : runWrite(transaction =>
+          callHandler(declaration, transaction, exchange, runWrite),
+        );
+  return queue ? runInQueue(context, queue, runHandler) : runHandler();
 }
 
 /** A route that needs no token. Its handler opens its own transactions. */

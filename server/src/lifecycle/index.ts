@@ -6,7 +6,11 @@ import {
 } from './deletion/deletion.jobs.js';
 import { deletionRoutes } from './deletion/deletion.routes.js';
 import { exportRoutes } from './exports/exports.routes.js';
-import { cleanUpImportsJob, runImportJob } from './imports/imports.jobs.js';
+import {
+  cleanUpImportsJob,
+  runImportJob,
+  runLargeImportJob,
+} from './imports/imports.jobs.js';
 import { importRoutes } from './imports/imports.routes.js';
 import { memberChangeRoutes } from './memberChanges/memberChanges.routes.js';
 import { patientDeletionRoutes } from './patientDeletion/patientDeletion.routes.js';
@@ -28,6 +32,7 @@ export const lifecycleManifest: DomainManifest = {
     eraseAccountsJob,
     eraseOrganisationsJob,
     runImportJob,
+    runLargeImportJob,
     cleanUpImportsJob,
   ],
   exportExemptions: {

@@ -4,6 +4,7 @@ import { deleteInBatches } from '../db/deleteInBatches.js';
 import { executeStatement, executeStatements, sql } from '../db/query.js';
 import { queryColumn } from '../db/queryColumn.js';
 import { eraseStoredResponses } from '../http/idempotency.js';
+import { eraseQuarantinedFiles } from '../platform/index.js';
 import { deleteCaseFiles } from './labCases/labCaseFiles.service.js';
 import { listCasePatients } from './labCases/labCaseRemoval.repository.js';
 import { clearFreeText } from './labCases/labCases.repository.js';
@@ -16,6 +17,13 @@ export async function erasePatient(
   const { db } = context;
   const caseIds = await clearFreeText(db, patientId);
   await deleteCaseFiles(context, caseIds);
+  const providerIds = await queryColumn<string>(
+    db,
+    sql`SELECT DISTINCT provider_org_id FROM lab_cases WHERE id = ANY(${caseIds}) AND provider_org_id IS NOT NULL`,
+  );
+  for (const providerId of providerIds) {
+    eraseQuarantinedFiles(context, providerId);
+  }
   const commentIds = await queryColumn<string>(
     db,
     sql`DELETE FROM lab_case_comments WHERE case_id = ANY(${caseIds}) RETURNING id`,

@@ -4,9 +4,13 @@ import {
   removeOrphanedFileContentJob,
 } from './files/files.jobs.js';
 import { fileRoutes } from './files/files.routes.js';
-import { eraseOwnedFiles } from './files/files.service.js';
+import { eraseOwnedFiles, erasePatientFiles } from './files/files.service.js';
 import { healthRoutes } from './health/health.routes.js';
 
+export {
+  assertDirectoryBound,
+  assertDirectoryWritable,
+} from './files/directoryBinding.service.js';
 export { copyFile } from './files/fileCreation.service.js';
 export {
   fileIdsSchema,
@@ -22,18 +26,21 @@ export {
   assertFilesAttachable,
   createFileResponse,
   deleteFiles,
+  eraseFiles,
   findUploadedFile,
   getFile,
   listPhotoFileIds,
+  prepareFileDirectory,
 } from './files/files.service.js';
 export { FILE_SUMMARY_JSON } from './files/files.sql.js';
 export {
-  createFileDirectory,
-  getFileDirectory,
+  createTemporaryDirectory,
   getFilePath,
-  removeFileDirectory,
+  hasFileContent,
+  removeDirectory,
 } from './files/fileStorage.js';
 export { openIfExists } from './files/openIfExists.js';
+export { eraseQuarantinedFiles } from './files/quarantine.service.js';
 export { FileTooLargeError, MEGABYTE } from './files/sizeLimits.js';
 export { createPdfResponse } from './pdf/createPdfResponse.js';
 export { pdfQuerySchema } from './pdf/pdf.schemas.js';
@@ -63,11 +70,18 @@ export {
   type WorkbookContent,
 } from './workbooks/writeWorkbook.js';
 
+const INFRASTRUCTURE_TABLES = {
+  file_directory_binding: 'It identifies the database to its file directory.',
+  job_schedules: 'It holds the next occurrence of each job.',
+  migrations: 'It holds the version of the schema.',
+};
+
 export const platformManifest: DomainManifest = {
   routes: [...healthRoutes, ...fileRoutes],
   jobs: [deleteUnreferencedFilesJob, removeOrphanedFileContentJob],
-  exportExemptions: { migrations: 'It holds the version of the schema.' },
+  exportExemptions: INFRASTRUCTURE_TABLES,
+  erasePatient: erasePatientFiles,
   eraseOrganisation: eraseOwnedFiles,
   eraseUser: eraseOwnedFiles,
-  erasureExemptions: { migrations: 'It holds the version of the schema.' },
+  erasureExemptions: INFRASTRUCTURE_TABLES,
 };

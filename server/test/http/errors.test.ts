@@ -1,11 +1,16 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import {
   anonymousClient,
   createTestClinic,
   createTestOrganisation,
   signInUser,
 } from '../support/accounts.js';
-import { createClient } from '../support/client.js';
+import {
+  countStatuses,
+  createClient,
+  sendConcurrently,
+} from '../support/client.js';
+import { uploadTestFile } from '../support/files.js';
 import { dependencies, startTestServer } from '../support/server.js';
 
 it('returns problem details for an unknown route', async () => {
@@ -99,4 +104,33 @@ it('returns 422 for a name whose decomposed form would not fit in a cursor', asy
   });
 
   expect(response.body.errors).toEqual([{ field: 'name', code: 'too_long' }]);
+});
+
+describe('thumbnails', () => {
+  async function requestThumbnails(requestCount) {
+    const user = await signInUser();
+    const file = await uploadTestFile(user);
+    const server = await startTestServer({
+      config: { ...dependencies.config, RATE_LIMIT_PER_MINUTE: 1 },
+    });
+    const client = createClient({ server, token: user.token });
+    const responses = await sendConcurrently(requestCount, () =>
+      client.get(`/me/files/${file.id}`, { variant: 'thumbnail' }),
+    );
+    return { client, responses };
+  }
+
+  it('do not count towards RATE_LIMIT_PER_MINUTE', async () => {
+    const { client } = await requestThumbnails(3);
+
+    const response = await client.patch('/me', { displayName: 'Dr. Salma' });
+
+    expect(response.status).toBe(200);
+  });
+
+  it('are limited to five times RATE_LIMIT_PER_MINUTE', async () => {
+    const { responses } = await requestThumbnails(6);
+
+    expect(countStatuses(responses)).toEqual({ 200: 5, 429: 1 });
+  });
 });

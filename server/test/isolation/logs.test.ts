@@ -66,7 +66,7 @@ function listPrivateValues() {
 /** Ignores case, and the plus sign of a phone number. */
 function listLoggedPrivateValues() {
   const logText = JSON.stringify(
-    logEntries.map(({ time, pid, hostname, ...entry }) => entry),
+    logEntries.map(({ time, pid, hostname, requestId, ...entry }) => entry),
   ).toLowerCase();
   return listPrivateValues().filter(value =>
     logText.includes(value.toLowerCase().replace(/^\+/, '')),

@@ -1,6 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { expect, vi } from 'vitest';
+import { SHORT_LOCK_TIMEOUT_MS } from '../../src/db/runInTransaction.js';
 import { decryptText } from '../../src/shared/encryption.js';
 import { anonymousClient, requestCode } from './accounts.js';
 import { readBody } from './client.js';
@@ -79,6 +80,21 @@ export async function listOwnedFileIds(ownerId) {
   return files.map(file => file.id);
 }
 
+/** Ignores a request's first attempt, which waits only for SHORT_LOCK_TIMEOUT_MS. */
+export function waitForLockWaits(expectedCount = 1) {
+  return vi.waitFor(
+    async () =>
+      expect(
+        await queryDatabase(
+          `SELECT FROM pg_locks JOIN pg_stat_activity USING (pid)
+           WHERE datname = current_database() AND waitstart < now() - $1 * interval '1 ms'`,
+          [2 * SHORT_LOCK_TIMEOUT_MS],
+        ),
+      ).toHaveLength(expectedCount),
+    { timeout: 20_000 },
+  );
+}
+
 /**
  * Runs `work` in a transaction, calls `startBlockedOperation`, and commits once that operation waits for a lock.
  * Returns the result of the blocked operation.
@@ -88,15 +104,7 @@ export async function runBlockingTransaction(work, startBlockedOperation) {
   await runTestTransaction(async transaction => {
     await work(transaction);
     blockedOperation = startBlockedOperation();
-    await vi.waitFor(
-      async () =>
-        expect(
-          await queryDatabase(
-            "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-          ),
-        ).toHaveLength(1),
-      { timeout: 20_000 },
-    );
+    await waitForLockWaits();
   });
   return blockedOperation;
 }

@@ -68,3 +68,9 @@ export function cleanUpAfter(duration) {
   clock.advanceTime(duration);
   return runJob('cleanUpImports');
 }
+
+/** Removes the queued job, as a worker does that takes it and then crashes. */
+export async function loseQueuedJob(listImport) {
+  const { runId } = await getRun(listImport);
+  await queryDatabase('SELECT graphile_worker.remove_job($1)', [runId]);
+}

@@ -12,8 +12,9 @@ import {
 } from '../../dev/databases.js';
 import { createDevDependencies } from '../../dev/dependencies.js';
 import { createApp } from '../../src/app.js';
-import { jobs } from '../../src/domains.js';
 import { createContext } from '../../src/context.js';
+import { jobs } from '../../src/domains.js';
+import { bindFileDirectory } from '../../src/platform/files/directoryBinding.service.js';
 import { addTime } from '../../src/shared/time.js';
 
 /** Monday 1 February 2027, 09:00 in Cairo. Every test starts at this instant. */
@@ -49,6 +50,8 @@ export const dependencies = {
   clock,
   codeSender,
 };
+
+await bindFileDirectory(createContext(dependencies));
 
 const httpServers = [];
 

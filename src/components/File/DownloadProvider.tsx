@@ -70,7 +70,7 @@ export function DownloadProvider({ children }: PropsWithChildren) {
           showToast(
             getErrorMessage({
               status: result.httpStatus,
-              code: 'unknown',
+              code: result.httpStatus === 429 ? 'busy' : 'unknown',
             }),
             'danger',
           );

@@ -463,6 +463,7 @@ const injectedRtkApi = api
           'availability',
           'visitNotes',
           'bookingRequests',
+          'imports',
           'invoices',
           'labCases',
         ],
@@ -5667,6 +5668,7 @@ export type GetMyExportSummaryApiArg = void;
 export type DownloadMyExportApiResponse = /** status 200 Success */ Blob;
 export type DownloadMyExportApiArg = void;
 export type ErrorCode =
+  | 'busy'
   | 'conflict'
   | 'forbidden'
   | 'idempotency_key_reused'
@@ -5682,12 +5684,15 @@ export type ErrorCode =
   | 'unauthorized'
   | 'unavailable'
   | 'validation_failed'
+  | 'file_storage_unavailable'
   | 'file_too_large'
+  | 'image_timeout'
   | 'organisation_storage_full'
   | 'user_storage_full'
   | 'delivery_failed'
   | 'destination_taken'
   | 'last_owner'
+  | 'organisation_limit_reached'
   | 'sign_in_locked'
   | 'family_member_already_linked'
   | 'guardian_limit_reached'
@@ -5710,6 +5715,7 @@ export type ErrorCode =
   | 'insufficient_stock'
   | 'price_changed'
   | 'price_request_answered'
+  | 'price_request_limit_reached'
   | 'product_in_group_buy'
   | 'quote_accepted'
   | 'quote_changed'
@@ -5781,6 +5787,8 @@ export type Problem = {
   status: number;
   code: ErrorCode;
   detail: string;
+  /** On a 5xx status, the id of the request in the server's log. */
+  requestId?: string;
   errors?: FieldError[];
   /** The values that the message of the code interpolates. */
   params?: {
@@ -7565,6 +7573,10 @@ export type ImportOptions = {
 export type ExportSummary = {
   recordCount: number;
   fileCount: number;
+  /** The files whose content the server has lost. The archive lists them in `missing_files.csv`. */
+  missingFileCount: number;
+  /** The names of the first missing files. */
+  missingFileNames: string[];
   /** In bytes. The archive is streamed, so it has no length. */
   estimatedSize: number;
 };

@@ -19,10 +19,11 @@ export type ApiResult =
   | { data: unknown; error?: undefined; meta?: ResponseMeta }
   | { error: ApiError };
 
-// These operations read a spreadsheet of up to 100,000 rows before they answer.
+// These operations read a spreadsheet of up to 100,000 rows, or check every stored file, before they answer.
 const LONG_TIMEOUTS_MS: Record<string, number> = {
   createImport: 120_000,
   updateImport: 120_000,
+  getOrganisationExportSummary: 120_000,
 };
 
 function sendToServer({ body, ...request }: ApiRequest): AppThunk<ApiResult> {

@@ -61,6 +61,6 @@ export interface NewNotification extends Pick<
 > {
   /** The patient whom the notification concerns. Deleting the patient deletes the notification. */
   patientId?: string | null;
-  /** An organisation that `params` names but that does not own the record. Deleting it deletes the notification. */
+  /** The organisation that `params` names, by default that of the acting member. Deleting it deletes the notification. */
   namedOrganisationId?: string | null;
 }

@@ -1,5 +1,5 @@
 import { sendPush } from '../../changes/sendPush.js';
-import type { Context, UserContext } from '../../context.js';
+import type { Context, MemberContext, UserContext } from '../../context.js';
 import { requireFound } from '../../http/errors.js';
 import { hasPermission } from '../../http/permissions.js';
 import type { Permission } from '../../shared/roles.js';
@@ -7,13 +7,20 @@ import * as repository from './notifications.repository.js';
 import type { NewNotification, Notification } from './notifications.schemas.js';
 
 async function notifyRecipients(
-  context: Context,
+  context: Context | MemberContext,
   recipients: repository.Recipients,
   notification: NewNotification,
 ): Promise<void> {
   const { db, now } = context;
+  const namedOrganisationId =
+    'organisation' in context ? context.organisation.id : null;
   if (recipients.userIds.length > 0) {
-    await repository.insertNotifications(db, recipients, notification, now);
+    await repository.insertNotifications(
+      db,
+      recipients,
+      { namedOrganisationId, ...notification },
+      now,
+    );
     sendPush(context, recipients.userIds, 'inbox_changed');
   }
 }

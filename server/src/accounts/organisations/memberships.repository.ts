@@ -66,3 +66,19 @@ export async function deleteMembership(
     sql`DELETE FROM memberships WHERE organisation_id = ${organisationId} AND user_id = ${userId}`,
   );
 }
+
+/** Counts the organisations that the user owns, including deleted ones until their erasure. The lock serialises the user's calls. */
+export async function lockOwnershipCount(
+  db: Database,
+  userId: string,
+): Promise<number> {
+  await executeStatement(
+    db,
+    sql`SELECT FROM users WHERE id = ${userId} FOR NO KEY UPDATE`,
+  );
+  return executeStatement(
+    db,
+    // eslint-disable-next-line no-restricted-syntax -- active_memberships hides the owners of a deleted organisation.
+    sql`SELECT FROM memberships WHERE user_id = ${userId} AND role = 'owner'`,
+  );
+}

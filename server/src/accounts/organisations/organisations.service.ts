@@ -1,11 +1,20 @@
 import type { Context, MemberContext, UserContext } from '../../context.js';
-import { InvalidFieldError, requireFound } from '../../http/errors.js';
+import {
+  ConflictError,
+  InvalidFieldError,
+  requireFound,
+} from '../../http/errors.js';
 import { resolveTreatsPatients } from '../../http/permissions.js';
 import { getCurrencyFractionDigits } from '../../shared/money.js';
 import { parseOptionalPhoneField } from '../../shared/phone.js';
-import { insertMembership } from './memberships.repository.js';
+import {
+  insertMembership,
+  lockOwnershipCount,
+} from './memberships.repository.js';
 import * as repository from './organisations.repository.js';
 import type { NewOrganisation, Organisation } from './organisations.schemas.js';
+
+const MAX_OWNED_ORGANISATION_COUNT = 50;
 
 export function parsePinFields({
   lat = null,
@@ -25,6 +34,13 @@ export async function createOrganisation(
   { db, userId }: UserContext,
   input: NewOrganisation,
 ): Promise<Organisation> {
+  if ((await lockOwnershipCount(db, userId)) >= MAX_OWNED_ORGANISATION_COUNT) {
+    throw new ConflictError(
+      'organisation_limit_reached',
+      `a user who owns ${MAX_OWNED_ORGANISATION_COUNT} organisations cannot create another`,
+      { limit: MAX_OWNED_ORGANISATION_COUNT },
+    );
+  }
   const { published = false, treatsPatients = true } = input;
   const organisation = await repository.insertOrganisation(db, {
     ...input,

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createWriteStream } from 'node:fs';
 import { join } from 'node:path';
@@ -7,22 +6,25 @@ import { pipeline } from 'node:stream/promises';
 import type { Archiver } from 'archiver';
 import type { Context } from '../../context.js';
 import type { Database, Sql } from '../../db/query.js';
-import { runInTransaction } from '../../db/runInTransaction.js';
+import { runInLongTransaction } from '../../db/runInTransaction.js';
 import {
-  createFileDirectory,
-  getFileDirectory,
+  assertDirectoryBound,
+  createTemporaryDirectory,
   getFilePath,
   openIfExists,
-  removeFileDirectory,
+  removeDirectory,
 } from '../../platform/index.js';
 import {
   BYTE_ORDER_MARK,
-  formatCsvRows,
   escapeSpreadsheetText,
+  formatCsvRows,
 } from './csv.js';
 import * as repository from './exports.repository.js';
 import type { ExportContent } from './exports.schemas.js';
 import { formatListCell } from './listCell.js';
+
+// An empty list of allergies is the patient's answer. Any other empty list only means that nothing is recorded.
+const ANSWERED_LIST_COLUMN = 'allergies';
 
 interface ArchiveEntry {
   name: string;
@@ -30,16 +32,25 @@ interface ArchiveEntry {
   isCompressible: boolean;
 }
 
-function formatCell(cell: unknown): unknown {
-  return Array.isArray(cell)
+function formatCell(cell: unknown, columnName: unknown): unknown {
+  if (!Array.isArray(cell)) {
+    return cell;
+  }
+  return cell.length > 0 || columnName === ANSWERED_LIST_COLUMN
     ? escapeSpreadsheetText(formatListCell(cell.map(String)))
-    : cell;
+    : '';
 }
 
 async function* generateCsv(db: Database, query: Sql): AsyncGenerator<string> {
   yield BYTE_ORDER_MARK;
+  let columnNames: unknown[] | undefined;
   for await (const rows of repository.readCellBatches(db, query)) {
-    yield formatCsvRows(rows.map(row => row.map(formatCell)));
+    columnNames ??= rows[0];
+    yield formatCsvRows(
+      rows.map(row =>
+        row.map((cell, index) => formatCell(cell, columnNames?.[index])),
+      ),
+    );
   }
 }
 
@@ -51,7 +62,7 @@ function queueEntries(
 ): Promise<void> {
   const { directory, queue, signal } = output;
   const queries = { ...tables, files: repository.buildFileTable(fileIds) };
-  return runInTransaction(context, async ({ db }) => {
+  return runInLongTransaction(context, async ({ db }) => {
     await repository.startSnapshot(db, timeZone);
     for (const [tableName, query] of Object.entries(queries)) {
       const name = `${tableName}.csv`;
@@ -69,40 +80,49 @@ function queueEntries(
   });
 }
 
+/** Returns the names of the entries whose content is missing. */
 async function appendEntries(
   archive: Archiver,
   entries: AsyncIterable<ArchiveEntry>,
   signal: AbortSignal,
-): Promise<void> {
+): Promise<string[]> {
+  const missingNames: string[] = [];
   for await (const { name, sourcePath, isCompressible } of entries) {
-    // A user can delete a file after the snapshot has listed it and before it is streamed.
     const file = await openIfExists(sourcePath);
     if (file) {
       const content = file.createReadStream();
       archive.append(content, { name, store: !isCompressible });
       await once(archive, 'entry', { signal }).finally(() => content.destroy());
+    } else {
+      missingNames.push(name);
     }
   }
+  return missingNames;
 }
 
 async function fillArchive(
   context: Context,
   content: ExportContent,
-  archive: Archiver,
-  signal: AbortSignal,
+  {
+    archive,
+    directory,
+    signal,
+  }: { archive: Archiver; directory: string; signal: AbortSignal },
 ): Promise<void> {
-  // The directory is inside FILE_DIRECTORY, so removeOrphanedFileContent deletes it after a crash.
-  const directoryId = randomUUID();
-  const directory = getFileDirectory(context, directoryId);
   const queue = new PassThrough({ objectMode: true });
-  await createFileDirectory(context, directoryId);
-  try {
-    await Promise.all([
-      queueEntries(context, content, { directory, queue, signal }),
-      appendEntries(archive, queue, signal),
+  const [, missingNames] = await Promise.all([
+    queueEntries(context, content, { directory, queue, signal }),
+    appendEntries(archive, queue, signal),
+  ]);
+  if (missingNames.length > 0) {
+    // Fails the download if the directory was unmounted after its start.
+    await assertDirectoryBound(context);
+    const rows = ['path', ...missingNames].map(name => [
+      escapeSpreadsheetText(name),
     ]);
-  } finally {
-    await removeFileDirectory(context, directoryId);
+    archive.append(BYTE_ORDER_MARK + formatCsvRows(rows), {
+      name: 'missing_files.csv',
+    });
   }
 }
 
@@ -113,12 +133,18 @@ export async function createArchiveStream(
 ): Promise<Readable> {
   // Loaded on first use, to keep it out of an idle server's memory.
   const { ZipArchive } = await import('archiver');
+  const directory = await createTemporaryDirectory(context);
   const archive = new ZipArchive();
   const output = archive.pipe(new PassThrough());
   const controller = new AbortController();
   output.once('close', () => controller.abort());
   archive.on('error', error => output.destroy(error));
-  fillArchive(context, content, archive, controller.signal)
+  fillArchive(context, content, {
+    archive,
+    directory,
+    signal: controller.signal,
+  })
+    .finally(() => removeDirectory(directory))
     .then(() => archive.finalize())
     .catch((error: Error) => output.destroy(error));
   return output;

@@ -79,15 +79,13 @@ export function listFiles(
   );
 }
 
-export function getFileTotals(
+export function listFileSizes(
   db: Database,
   fileIds: Sql,
-): Promise<{ fileCount: number; totalSize: number }> {
-  return queryRow(
+): Promise<{ id: string; name: string; size: number }[]> {
+  return queryRows(
     db,
-    sql`
-      SELECT count(*)::integer AS file_count, coalesce(sum(size), 0)::float8 AS total_size
-      FROM files WHERE id IN (${fileIds})`,
+    sql`SELECT id, name, size FROM files WHERE id IN (${fileIds}) ORDER BY created_at, id`,
   );
 }
 

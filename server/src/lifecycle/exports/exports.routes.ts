@@ -18,6 +18,7 @@ export const exportRoutes = [
     reads: [],
     permission: 'organisation.administer',
     response: exportSummarySchema,
+    queue: 'reports',
     handle: getOrganisationExportSummary,
   }),
   defineMemberRoute({
@@ -39,6 +40,7 @@ export const exportRoutes = [
     summary: "Count the records and files of the signed-in user's export",
     reads: [],
     response: exportSummarySchema,
+    queue: 'reports',
     handle: getUserExportSummary,
   }),
   defineUserRoute({

@@ -6,6 +6,13 @@ export const exportSummarySchema = z
   .object({
     recordCount: z.int(),
     fileCount: z.int(),
+    missingFileCount: z.int().meta({
+      description:
+        'The files whose content the server has lost. The archive lists them in `missing_files.csv`.',
+    }),
+    missingFileNames: z
+      .array(z.string())
+      .meta({ description: 'The names of the first missing files.' }),
     estimatedSize: z.int().meta({
       description: 'In bytes. The archive is streamed, so it has no length.',
     }),

@@ -9,7 +9,7 @@ import type { Context } from '../../context.js';
 import type { Database } from '../../db/query.js';
 import { runInTransaction } from '../../db/runInTransaction.js';
 import type { Job } from '../../jobs/job.js';
-import { deleteFiles } from '../../platform/index.js';
+import { eraseFiles } from '../../platform/index.js';
 import { addTime } from '../../shared/time.js';
 import {
   deleteExpiredImports,
@@ -52,13 +52,27 @@ function startHeartbeat(
 ) {
   const { clock, logger } = context.dependencies;
   let progress = 0;
-  const timer = setInterval(() => {
+  let isSending = false;
+
+  function sendHeartbeat(): void {
+    // Blocked heartbeats would each hold a connection.
+    if (isSending) {
+      return;
+    }
+    isSending = true;
     updateRun(context, organisationId, db =>
       repository.recordHeartbeat(db, run, progress, clock.now()),
-    ).catch((error: unknown) =>
-      logger.warn({ err: error }, 'import heartbeat failed'),
-    );
-  }, HEARTBEAT_INTERVAL_MS);
+    )
+      .finally(() => {
+        isSending = false;
+      })
+      .catch((error: unknown) =>
+        logger.warn({ err: error }, 'import heartbeat failed'),
+      );
+  }
+
+  sendHeartbeat();
+  const timer = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
   return {
     reportProgress(savedCount: number, totalCount: number) {
       progress = savedCount / totalCount;
@@ -77,7 +91,7 @@ async function runImport(context: SaveContext, run: ImportRun): Promise<void> {
     await replaceProblems(transaction, run.id, plan);
     await plan.saveRows(transaction);
     await repository.markCompleted(transaction.db, run, buildPreview(plan));
-    await deleteFiles(transaction, [source.fileId]);
+    await eraseFiles(transaction, [source.fileId]);
     await recordAuditEntry(transaction, {
       organisationId: context.organisation.id,
       action: 'records_imported',
@@ -91,6 +105,7 @@ async function runImport(context: SaveContext, run: ImportRun): Promise<void> {
 
 export const runImportJob: Job = {
   name: repository.RUN_IMPORT_JOB_NAME,
+  hasOwnWorker: true,
   async run(context, payload) {
     const { db, dependencies } = context;
     const run = importRunSchema.parse(payload);
@@ -122,13 +137,19 @@ export const runImportJob: Job = {
   },
 };
 
+/** Large imports run one at a time, which bounds their memory and leaves a worker for the small ones. */
+export const runLargeImportJob: Job = {
+  ...runImportJob,
+  name: repository.RUN_LARGE_IMPORT_JOB_NAME,
+};
+
 export const cleanUpImportsJob: Job = {
   name: 'cleanUpImports',
   cron: '* * * * *',
   run: context =>
     runInTransaction(context, async transaction => {
       const { db, now } = transaction;
-      await deleteFiles(transaction, await deleteExpiredImports(db, now));
+      await eraseFiles(transaction, await deleteExpiredImports(db, now));
       // An instance that is killed leaves its import running, with nothing saved.
       const cutoff = addTime(now, { seconds: -STALL_TIMEOUT_SECONDS });
       for (const organisationId of await repository.listStalledOrganisationIds(
@@ -140,6 +161,6 @@ export const cleanUpImportsJob: Job = {
           organisationId,
         });
       }
-      await repository.restartStalledRuns(db, cutoff, now);
+      await repository.restartStalledRuns(db, cutoff, transaction);
     }),
 };

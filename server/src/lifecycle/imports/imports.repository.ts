@@ -108,6 +108,16 @@ export async function deleteExpiredImports(
   return rows.flatMap(row => row.fileId ?? []);
 }
 
+export async function deleteCompletedImports(
+  db: Database,
+  organisationId: string,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`DELETE FROM imports WHERE organisation_id = ${organisationId} AND status = 'completed'`,
+  );
+}
+
 export async function deleteOrganisationImports(
   db: Database,
   organisationId: string,

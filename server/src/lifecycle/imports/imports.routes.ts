@@ -59,6 +59,7 @@ export const importRoutes = [
     response: importSchema,
     status: 201,
     managesTransaction: true,
+    queue: 'importPreviews',
     async handle(context, { body, runWrite }) {
       const plannedImport = await planNewImport(context, body);
       // The idempotency record stores only the id, because it is retained longer than the preview's patient data.
@@ -91,6 +92,7 @@ export const importRoutes = [
     body: importChangesSchema,
     response: importSchema,
     managesTransaction: true,
+    queue: 'importPreviews',
     async handle(context, { params, body: { version, ...options }, runWrite }) {
       const update = await planImportUpdate(context, params.id, options);
       await runWrite(transaction =>

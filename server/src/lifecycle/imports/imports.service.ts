@@ -9,7 +9,7 @@ import {
   requireFound,
 } from '../../http/errors.js';
 import { assertCurrentVersion, type Decision } from '../../http/versions.js';
-import { deleteFiles, findUploadedFile } from '../../platform/index.js';
+import { eraseFiles, findUploadedFile } from '../../platform/index.js';
 import type { OrganisationType } from '../../shared/roles.js';
 import { addTime } from '../../shared/time.js';
 import { canDeleteImport, IMPORT_TRANSITIONS } from './importRules.js';
@@ -106,7 +106,7 @@ export async function planNewImport(
   } catch (error) {
     if (error instanceof HttpError) {
       await runInTransaction(context, transaction =>
-        deleteFiles(transaction, [file.id]),
+        eraseFiles(transaction, [file.id]),
       );
     }
     throw error;
@@ -179,7 +179,7 @@ export async function startImport(
   id: string,
   { version }: Decision,
 ): Promise<Pick<ListImport, 'id' | 'status'>> {
-  const { db, organisation, userId } = context;
+  const { db, organisation, userId, requestId } = context;
   await lockOrganisation(context);
   const stored = await lockImport(context, id);
   assertTransition(IMPORT_TRANSITIONS, stored.status, 'running');
@@ -197,7 +197,7 @@ export async function startImport(
       'another import of the organisation is running',
     );
   }
-  await startRun(db, id, userId, getRetentionPeriod(context));
+  await startRun(db, id, { userId, requestId }, getRetentionPeriod(context));
   return { id, status: 'running' };
 }
 
@@ -214,5 +214,5 @@ export async function deleteImport(
     );
   }
   await repository.deleteImport(context.db, id);
-  await deleteFiles(context, stored.fileId ? [stored.fileId] : []);
+  await eraseFiles(context, stored.fileId ? [stored.fileId] : []);
 }

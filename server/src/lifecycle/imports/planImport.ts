@@ -30,6 +30,12 @@ export async function planImport(
     today: getLocalDate(context.now, timeZone),
   };
   return kind === 'patients'
-    ? planPatientImport(context, await runParser(path, { ...request, kind }))
-    : planProductImport(context, await runParser(path, { ...request, kind }));
+    ? planPatientImport(
+        context,
+        await runParser(path, { ...request, kind }, context.signal),
+      )
+    : planProductImport(
+        context,
+        await runParser(path, { ...request, kind }, context.signal),
+      );
 }

@@ -4,10 +4,11 @@ import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { open, rename, rm, type FileHandle } from 'node:fs/promises';
+
 import { extname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { isDeepStrictEqual } from 'node:util';
-import pLimit from 'p-limit';
+
 import { HttpError } from '../../http/errors.js';
 import { openIfExists } from '../../platform/index.js';
 import type { ImportKind } from './imports.schemas.js';
@@ -21,18 +22,16 @@ import type {
 
 const MAX_HEAP_MEGABYTES = 768;
 const TIMEOUT_MS = 90_000;
-const MAX_PROCESS_COUNT = 2;
 // The extension is .ts when the server runs from source.
 const ENTRY_POINT = fileURLToPath(
   new URL(`parser/main${extname(import.meta.url)}`, import.meta.url),
 );
 
-const limitConcurrency = pLimit(MAX_PROCESS_COUNT);
-
 async function runProcess(
   path: string,
   request: ParseRequest,
   output: FileHandle,
+  signal?: AbortSignal,
 ): Promise<void> {
   const child = spawn(
     process.execPath,
@@ -43,7 +42,7 @@ async function runProcess(
       path,
       JSON.stringify(request),
     ],
-    { stdio: ['ignore', output.fd, 'inherit'], timeout: TIMEOUT_MS },
+    { stdio: ['ignore', output.fd, 'inherit'], timeout: TIMEOUT_MS, signal },
   );
   await once(child, 'close');
   // Node aborts when its heap is full, and `killed` is set by the timeout.
@@ -117,6 +116,7 @@ async function readOutput<Kind extends ImportKind>(
 export async function runParser<Kind extends ImportKind>(
   path: string,
   request: ParseRequest<Kind>,
+  signal?: AbortSignal,
 ): Promise<ParsedFile<Kind>> {
   const cachePath = `${path}.parsed`;
   const cachedFile = await readOutput(cachePath, request);
@@ -126,7 +126,7 @@ export async function runParser<Kind extends ImportKind>(
   const outputPath = `${cachePath}.${randomUUID()}`;
   const output = await open(outputPath, 'w');
   try {
-    await limitConcurrency(runProcess, path, request, output).finally(() =>
+    await runProcess(path, request, output, signal).finally(() =>
       output.close(),
     );
     const file = await readOutput(outputPath, request);

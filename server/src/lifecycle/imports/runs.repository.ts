@@ -9,13 +9,30 @@ import { queryColumn } from '../../db/queryColumn.js';
 import type { ImportPreview, ImportRun } from './imports.schemas.js';
 
 export const RUN_IMPORT_JOB_NAME = 'runImport';
+export const RUN_LARGE_IMPORT_JOB_NAME = 'runLargeImport';
 
 const MAX_ATTEMPT_COUNT = 3;
+const LARGE_ROW_COUNT = 5000;
 
-// Workers see the job when the transaction commits. The queue does not retry it: restartStalledRuns does.
-const ENQUEUE_RUNS = sql`
-  SELECT graphile_worker.add_job(${RUN_IMPORT_JOB_NAME}, json_build_object('id', id, 'runId', run_id), max_attempts => 1)
-  FROM runs WHERE status = 'running'`;
+/** Workers see the job when the transaction commits. The queue does not retry it: restartStalledRuns does. */
+function buildEnqueueRuns(requestId: string): Sql {
+  return sql`
+    SELECT graphile_worker.add_job(
+      CASE WHEN (preview ->> 'newCount')::integer + (preview ->> 'existingCount')::integer
+          + (preview ->> 'skippedCount')::integer > ${LARGE_ROW_COUNT}
+        THEN ${RUN_LARGE_IMPORT_JOB_NAME} ELSE ${RUN_IMPORT_JOB_NAME} END,
+      json_build_object('id', id, 'runId', run_id, 'requestId', ${requestId}::text),
+      max_attempts => 1, job_key => run_id::text
+    )
+    FROM runs WHERE status = 'running'`;
+}
+
+/** A run whose job still waits for a worker has no heartbeat, and is not stalled. */
+function buildStalledCondition(heartbeatBefore: Date): Sql {
+  return sql`
+    status = 'running' AND heartbeat_at < ${heartbeatBefore}
+    AND NOT EXISTS (SELECT FROM graphile_worker.jobs WHERE key = run_id::text AND attempts = 0)`;
+}
 
 function buildCurrentRunCondition({ id, runId }: ImportRun): Sql {
   return sql`id = ${id} AND run_id = ${runId} AND status = 'running'`;
@@ -35,7 +52,7 @@ export async function hasRunningImport(
 export async function startRun(
   db: Database,
   id: string,
-  userId: string,
+  { userId, requestId }: { userId: string; requestId: string },
   { now, expiresAt }: { now: Date; expiresAt: Date },
 ): Promise<void> {
   await executeStatement(
@@ -46,15 +63,15 @@ export async function startRun(
           status = 'running', progress = 0, started_by_user_id = ${userId}, run_id = gen_random_uuid(),
           attempt_count = 1, heartbeat_at = ${now}, expires_at = ${expiresAt}
         WHERE id = ${id}
-        RETURNING id, run_id, status
-      ) ${ENQUEUE_RUNS}`,
+        RETURNING id, run_id, status, preview
+      ) ${buildEnqueueRuns(requestId)}`,
   );
 }
 
 export async function restartStalledRuns(
   db: Database,
   heartbeatBefore: Date,
-  now: Date,
+  { now, requestId }: { now: Date; requestId: string },
 ): Promise<void> {
   await executeStatement(
     db,
@@ -63,9 +80,9 @@ export async function restartStalledRuns(
         UPDATE imports SET
           status = CASE WHEN attempt_count < ${MAX_ATTEMPT_COUNT} THEN 'running' ELSE 'failed' END,
           progress = 0, run_id = gen_random_uuid(), attempt_count = attempt_count + 1, heartbeat_at = ${now}
-        WHERE status = 'running' AND heartbeat_at < ${heartbeatBefore}
-        RETURNING id, run_id, status
-      ) ${ENQUEUE_RUNS}`,
+        WHERE ${buildStalledCondition(heartbeatBefore)}
+        RETURNING id, run_id, status, preview
+      ) ${buildEnqueueRuns(requestId)}`,
   );
 }
 
@@ -124,6 +141,6 @@ export function listStalledOrganisationIds(
 ): Promise<string[]> {
   return queryColumn(
     db,
-    sql`SELECT organisation_id FROM imports WHERE status = 'running' AND heartbeat_at < ${heartbeatBefore}`,
+    sql`SELECT organisation_id FROM imports WHERE ${buildStalledCondition(heartbeatBefore)}`,
   );
 }

@@ -18,6 +18,7 @@ export const patientDeletionRoutes = [
       'availability',
       'visitNotes',
       'bookingRequests',
+      'imports',
       'invoices',
       'labCases',
     ],

@@ -3,7 +3,10 @@ import { publishChange } from '../../changes/publishChange.js';
 import type { Context } from '../../context.js';
 import { insertOrder } from '../orders/orders.repository.js';
 import * as repository from './groupBuys.repository.js';
-import { listJoinedQuantities } from './joins.repository.js';
+import {
+  listJoinedQuantities,
+  lockGroupBuyParties,
+} from './joins.repository.js';
 
 /**
  * Closes a reached group buy with one order per clinic, or fails an open one,
@@ -46,6 +49,7 @@ export async function endExpiredGroupBuy(
   id: string,
 ): Promise<void> {
   const { db, now } = context;
+  await lockGroupBuyParties(db, id);
   const groupBuy = await repository.lockExpiredGroupBuy(db, id, now);
   if (!groupBuy) {
     return;

@@ -17,6 +17,7 @@ import type {
   GroupBuyTerms,
   NewGroupBuy,
 } from './groupBuys.schemas.js';
+import { lockGroupBuyParties } from './joins.repository.js';
 
 function parseTerms(
   { now, organisation }: MemberContext,
@@ -115,6 +116,7 @@ export async function closeGroupBuy(
   id: string,
   { version }: Decision,
 ): Promise<GroupBuy> {
+  await lockGroupBuyParties(context.db, id);
   const groupBuy = await lockGroupBuy(context, id);
   if (groupBuy.endedAt) {
     throw createEndedError(groupBuy);

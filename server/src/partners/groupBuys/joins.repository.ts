@@ -44,6 +44,23 @@ export function listJoinedQuantities(
   );
 }
 
+/** Locks the store and the joined clinics against deletion. Organisations are locked before their group buys. */
+export async function lockGroupBuyParties(
+  db: Database,
+  groupBuyId: string,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`
+      SELECT FROM organisations
+      WHERE id IN (
+        SELECT store_id FROM group_buys WHERE id = ${groupBuyId}
+        UNION ALL SELECT clinic_id FROM group_buy_joins WHERE group_buy_id = ${groupBuyId}
+      )
+      ORDER BY id FOR KEY SHARE`,
+  );
+}
+
 /** The totals are part of the group buy, and decide whether the next join is final. */
 async function advanceVersion(db: Database, groupBuyId: string): Promise<void> {
   await executeStatement(

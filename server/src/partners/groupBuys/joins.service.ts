@@ -71,7 +71,6 @@ export async function joinGroupBuy(
     await notifyMembers(context, groupBuy.storeId, 'operations.manage', {
       code: 'group_buy_joined',
       recordId: groupBuyId,
-      namedOrganisationId: organisation.id,
       params: { name: productName, clinicName: organisation.name, qty },
     });
   }

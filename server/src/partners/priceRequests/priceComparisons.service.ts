@@ -1,3 +1,4 @@
+import { lockOrganisation } from '../../accounts/index.js';
 import type { MemberContext } from '../../context.js';
 import { ConflictError, requireFound } from '../../http/errors.js';
 import type { Page, PageQuery } from '../../http/pagination.js';
@@ -7,6 +8,7 @@ import { resolvePartnerField } from '../partners/partners.service.js';
 import * as repository from './priceComparisons.repository.js';
 import { isDescriptionFixed } from './priceRequestRules.js';
 import {
+  countOpenRequests,
   insertPriceRequest,
   listComparedRequests,
 } from './priceRequests.repository.js';
@@ -23,11 +25,33 @@ import {
   withdrawPriceRequest,
 } from './priceRequests.service.js';
 
+const MAX_OPEN_REQUEST_COUNT = 50;
+
+async function assertBelowOpenRequestLimit(
+  context: MemberContext,
+  partner: Partner,
+): Promise<void> {
+  await lockOrganisation(context);
+  const openCount = await countOpenRequests(
+    context.db,
+    context.organisation.id,
+    partner.id,
+  );
+  if (openCount >= MAX_OPEN_REQUEST_COUNT) {
+    throw new ConflictError(
+      'price_request_limit_reached',
+      `open price requests to one partner are limited to ${MAX_OPEN_REQUEST_COUNT}`,
+      { limit: MAX_OPEN_REQUEST_COUNT, name: partner.name },
+    );
+  }
+}
+
 async function sendPriceRequest(
   context: MemberContext,
   comparisonId: string,
   partner: Partner,
 ): Promise<PriceRequest> {
+  await assertBelowOpenRequestLimit(context, partner);
   const id = await insertPriceRequest(context.db, comparisonId, partner);
   const request = await getPriceRequest(context, id);
   await notifyRequestedPartner(context, request, 'received');

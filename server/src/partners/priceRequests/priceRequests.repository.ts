@@ -82,6 +82,17 @@ export function findPriceRequest(
   );
 }
 
+export function countOpenRequests(
+  db: Database,
+  clinicId: string,
+  partnerId: string,
+): Promise<number> {
+  return executeStatement(
+    db,
+    sql`SELECT FROM price_requests WHERE from_clinic_id = ${clinicId} AND to_org_id = ${partnerId} AND status = 'open'`,
+  );
+}
+
 /** Returns the id of the request. */
 export async function insertPriceRequest(
   db: Database,

@@ -4,6 +4,10 @@ import type { UserContext } from '../../context.js';
 import { runInTransaction } from '../../db/runInTransaction.js';
 import { InvalidFieldError, requireFound } from '../../http/errors.js';
 import { detectContentType } from './contentType.js';
+import {
+  assertDirectoryBound,
+  rethrowStorageError,
+} from './directoryBinding.service.js';
 import { normalizeFileName } from './fileName.js';
 import { findFile, insertFile } from './files.repository.js';
 import type { FileOwner, FileSummary } from './files.schemas.js';
@@ -30,9 +34,10 @@ async function runWithNewDirectory(
   work: (fileId: string) => Promise<FileSummary>,
 ): Promise<FileSummary> {
   const fileId = randomUUID();
-  await createFileDirectory(context, fileId);
+  await assertDirectoryBound(context);
+  await createFileDirectory(context, fileId).catch(rethrowStorageError);
   try {
-    return await work(fileId);
+    return await work(fileId).catch(rethrowStorageError);
   } catch (error) {
     await removeFileDirectory(context, fileId);
     throw error;

@@ -85,6 +85,14 @@ export function listExistingFileIds(
   return queryColumn(db, sql`SELECT id FROM files WHERE id = ANY(${ids})`);
 }
 
+/** Ids are random, so the first ones are a sample of all files. */
+export function listSampleFileIds(
+  db: Database,
+  limit: number,
+): Promise<string[]> {
+  return queryColumn(db, sql`SELECT id FROM files ORDER BY id LIMIT ${limit}`);
+}
+
 export function listUnreferencedFileIds(
   db: Database,
   createdBefore: Date,
@@ -95,30 +103,32 @@ export function listUnreferencedFileIds(
   );
 }
 
-/** Returns the ids of the deleted rows. */
+/** Returns the deleted rows. */
 export async function deleteUnreferencedFiles(
   db: Database,
   ids: string[],
-): Promise<string[]> {
+): Promise<{ id: string; ownerId: string }[]> {
   // Skips the files that a concurrent transaction is attaching. The DELETE is a
   // second statement so that it sees every reference committed before the lock.
   const lockedIds = await queryColumn<string>(
     db,
     sql`SELECT id FROM files WHERE id = ANY(${ids}) FOR UPDATE SKIP LOCKED`,
   );
-  return queryColumn(
+  return queryRows(
     db,
-    sql`DELETE FROM files WHERE id = ANY(${lockedIds}) AND ${IS_UNREFERENCED} RETURNING id`,
+    sql`
+      DELETE FROM files WHERE id = ANY(${lockedIds}) AND ${IS_UNREFERENCED}
+      RETURNING id, coalesce(organisation_id, user_id) AS owner_id`,
   );
 }
 
 /** `ownerId` is the id of an organisation or a user. Returns the ids of the deleted rows. */
-export function deleteOwnedFiles(
+export function deleteUnreferencedOwnedFiles(
   db: Database,
   ownerId: string,
 ): Promise<string[]> {
   return queryColumn(
     db,
-    sql`DELETE FROM files WHERE ${ownerId} IN (organisation_id, user_id) RETURNING id`,
+    sql`DELETE FROM files WHERE ${ownerId} IN (organisation_id, user_id) AND ${IS_UNREFERENCED} RETURNING id`,
   );
 }

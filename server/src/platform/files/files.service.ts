@@ -1,14 +1,24 @@
-import type { Context, UserContext } from '../../context.js';
+import type { Context, MemberContext, UserContext } from '../../context.js';
 import { BinaryResponse } from '../../http/BinaryResponse.js';
 import {
   InvalidFieldError,
   NotFoundError,
   requireFound,
 } from '../../http/errors.js';
+import {
+  assertDirectoryBound,
+  bindFileDirectory,
+} from './directoryBinding.service.js';
 import * as repository from './files.repository.js';
 import type { FileOwner, FileSummary, FileVariant } from './files.schemas.js';
 import { getFilePath, removeFileDirectory } from './fileStorage.js';
 import { openIfExists } from './openIfExists.js';
+import {
+  createQuarantine,
+  eraseQuarantinedFiles,
+  quarantineFile,
+  restoreQuarantinedFiles,
+} from './quarantine.service.js';
 
 interface AttachmentRule {
   /** The request field that a 422 names. */
@@ -59,11 +69,11 @@ export async function createFileResponse(
   if (variant !== 'original' && !file.isImage) {
     throw new NotFoundError(variant);
   }
-  // The content is missing when the file was deleted during this request, or during a backup that was restored.
-  const content = requireFound(
-    await openIfExists(getFilePath(context, file.id, variant)),
-    'file',
-  );
+  const content = await openIfExists(getFilePath(context, file.id, variant));
+  if (!content) {
+    await assertDirectoryBound(context);
+    throw new NotFoundError('file');
+  }
   const { size } = await content.stat();
   const isInline = file.isImage || file.contentType === 'application/pdf';
   return new BinaryResponse({
@@ -90,7 +100,7 @@ export async function createUploadedFileResponse(
 
 /**
  * Deletes the files, except those that a record still refers to. Call it in a transaction, after
- * removing the references. The content is removed from disk after the commit.
+ * removing the references. The content moves to the quarantine after the commit.
  */
 export async function deleteFiles(
   context: Context,
@@ -99,23 +109,55 @@ export async function deleteFiles(
   if (fileIds.length === 0) {
     return;
   }
-  const deletedIds = await repository.deleteUnreferencedFiles(
+  const deletedFiles = await repository.deleteUnreferencedFiles(
     context.db,
     fileIds,
   );
-  for (const fileId of deletedIds) {
-    context.afterCommit(() => removeFileDirectory(context, fileId));
+  for (const { id, ownerId } of deletedFiles) {
+    context.afterCommit(() => quarantineFile(context, id, ownerId));
   }
 }
 
-/** Deletes every file of an organisation or a user. The content is removed from disk after the commit. */
+/** `deleteFiles` without the quarantine. */
+export async function eraseFiles(
+  context: Context,
+  fileIds: string[],
+): Promise<void> {
+  for (const { id } of await repository.deleteUnreferencedFiles(
+    context.db,
+    fileIds,
+  )) {
+    context.afterCommit(() => removeFileDirectory(context, id));
+  }
+}
+
+/**
+ * Erases the files of an organisation or a user, once its records are erased. A file stays while
+ * another party's record refers to it, as a clinic's case does to a lab's result.
+ */
 export async function eraseOwnedFiles(
   context: Context,
   ownerId: string,
 ): Promise<void> {
-  for (const fileId of await repository.deleteOwnedFiles(context.db, ownerId)) {
+  for (const fileId of await repository.deleteUnreferencedOwnedFiles(
+    context.db,
+    ownerId,
+  )) {
     context.afterCommit(() => removeFileDirectory(context, fileId));
   }
+  eraseQuarantinedFiles(context, ownerId);
+}
+
+/** The quarantine does not record a file's patient, so this erases all of the clinic's quarantined files. */
+export async function erasePatientFiles(context: MemberContext): Promise<void> {
+  eraseQuarantinedFiles(context, context.organisation.id);
+}
+
+/** Runs at the start of the server, and throws a ConfigError when the directory does not belong to the database. */
+export async function prepareFileDirectory(context: Context): Promise<void> {
+  await bindFileDirectory(context);
+  await createQuarantine(context);
+  await restoreQuarantinedFiles(context);
 }
 
 export async function getFile(

@@ -1,10 +1,6 @@
 import { open, type FileHandle } from 'node:fs/promises';
+import { ignoreMissingPath } from './ignoreMissingPath.js';
 
 export function openIfExists(path: string): Promise<FileHandle | undefined> {
-  return open(path).catch((error: NodeJS.ErrnoException) => {
-    if (error.code === 'ENOENT') {
-      return undefined;
-    }
-    throw error;
-  });
+  return open(path).catch(ignoreMissingPath);
 }

@@ -1,15 +1,18 @@
 import { z } from 'zod';
-import { queryRow, sql } from '../../db/query.js';
 import { definePublicRoute } from '../../http/route.js';
+import { assertDirectoryWritable } from '../files/directoryBinding.service.js';
 
 export const healthRoutes = [
   definePublicRoute({
     method: 'get',
     path: '/health',
     operationId: 'getHealth',
-    summary: 'Check that the database answers',
+    summary: 'Check that the database answers and that files can be stored',
     response: z.object({ status: z.literal('ok') }),
-    handle: ({ db }) =>
-      queryRow<{ status: 'ok' }>(db, sql`SELECT 'ok' AS status`),
+    async handle(context) {
+      // This also reads the directory's id from the database.
+      await assertDirectoryWritable(context);
+      return { status: 'ok' as const };
+    },
   }),
 ];

@@ -1,15 +1,18 @@
 import type { Context } from '../../context.js';
 import { BinaryResponse } from '../../http/BinaryResponse.js';
+import { runInQueue } from '../../queues/queues.js';
 import type { PdfContent } from './pdfContent.js';
 
 export async function createPdfResponse(
-  { dependencies }: Context,
+  context: Context,
   fileName: string,
   content: PdfContent,
 ): Promise<BinaryResponse> {
   return new BinaryResponse({
     contentType: 'application/pdf',
     fileName,
-    body: await dependencies.renderPdf(content),
+    body: await runInQueue(context, 'pdfs', () =>
+      context.dependencies.renderPdf(content, context.signal),
+    ),
   });
 }

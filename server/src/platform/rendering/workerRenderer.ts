@@ -2,17 +2,30 @@ import pLimit from 'p-limit';
 import type { Logger } from 'pino';
 import { Piscina } from 'piscina';
 
+// The running total of the queues `pdfs` and `reports`.
+const MAX_THREAD_COUNT = 2;
 const IDLE_TIMEOUT_MS = 5 * 60_000;
+// Aborting a running task ends its thread, and starting another costs more than finishing most tasks.
+const ABORT_DELAY_MS = 2000;
 
-/** Aborting `signal` stops the rendering and rejects the promise. */
+/** Aborting `signal` stops a rendering that has not finished after `ABORT_DELAY_MS`, and rejects the promise. */
 export type Renderer<Content> = (
   content: Content,
   signal?: AbortSignal,
 ) => Promise<Buffer>;
 
+function delayAbort(signal: AbortSignal): AbortSignal {
+  signal.throwIfAborted();
+  const controller = new AbortController();
+  signal.addEventListener('abort', () =>
+    setTimeout(() => controller.abort(), ABORT_DELAY_MS),
+  );
+  return controller.signal;
+}
+
 /**
  * Calls the default export of `workerUrl` on a worker thread, because rendering would block the event loop.
- * The thread starts on first use and stops after `IDLE_TIMEOUT_MS`, to keep the memory of an idle server small.
+ * A thread starts when needed and stops after `IDLE_TIMEOUT_MS`, to keep the memory of an idle server small.
  */
 export function createWorkerRenderer<Content>(
   logger: Logger,
@@ -21,7 +34,7 @@ export function createWorkerRenderer<Content>(
   const pool = new Piscina<Content, Uint8Array>({
     filename: workerUrl.href,
     minThreads: 0,
-    maxThreads: 1,
+    maxThreads: MAX_THREAD_COUNT,
     idleTimeout: IDLE_TIMEOUT_MS,
   });
   pool.on('error', (error: unknown) => {
@@ -31,10 +44,12 @@ export function createWorkerRenderer<Content>(
   });
   // With minThreads 0, Piscina replaces an aborted or crashed thread only on the next call to
   // `run`, and its queued tasks would wait until then. Tasks are therefore queued here.
-  const limitConcurrency = pLimit(1);
+  const limitConcurrency = pLimit(MAX_THREAD_COUNT);
 
   return (content, signal) =>
     limitConcurrency(async () =>
-      Buffer.from(await pool.run(content, { signal })),
+      Buffer.from(
+        await pool.run(content, { signal: signal && delayAbort(signal) }),
+      ),
     );
 }

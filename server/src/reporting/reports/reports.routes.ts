@@ -43,6 +43,7 @@ export const reportRoutes = [
     query: workbookQuerySchema,
     response: binaryResponseSchema,
     responseType: WORKBOOK_CONTENT_TYPE,
+    queue: 'reports',
     handle: (context, { query }) => getReportWorkbook(context, query),
   }),
   defineMemberRoute({

@@ -84,6 +84,7 @@ export async function getReportWorkbook(
         payments,
         expenses,
       }),
+      context.signal,
     ),
   });
 }

@@ -60,7 +60,15 @@ export async function lockAppointment(
   clinicId: string,
   id: string,
 ): Promise<AppointmentDetail | undefined> {
-  // Read in a second statement, so that the joined rows are current after a wait for the lock.
+  // Patients are locked before appointments. A notification's foreign key would lock the patient afterwards.
+  await executeStatement(
+    db,
+    sql`
+      SELECT FROM patients
+      WHERE id = (SELECT patient_id FROM appointments WHERE clinic_id = ${clinicId} AND id = ${id})
+      FOR KEY SHARE`,
+  );
+  // Read in a separate statement, so that the joined rows are current after a wait for the lock.
   await executeStatement(
     db,
     sql`SELECT 1 FROM appointments WHERE clinic_id = ${clinicId} AND id = ${id} FOR NO KEY UPDATE`,

@@ -139,6 +139,7 @@ export async function confirmRequest(
 export interface ClosedRequest {
   id: string;
   requesterUserId: string;
+  clinicId: string;
   clinicName: string;
 }
 
@@ -155,7 +156,7 @@ export function expireOverdueRequests(
       FROM organisations clinics
       WHERE requests.status = 'requested' AND requests.expires_at <= ${now} AND clinics.id = requests.clinic_id
         ${userId ? sql`AND requests.user_id = ${userId}` : empty}
-      RETURNING requests.id, requests.user_id AS requester_user_id, clinics.name AS clinic_name`,
+      RETURNING requests.id, requests.user_id AS requester_user_id, requests.clinic_id, clinics.name AS clinic_name`,
   );
 }
 

@@ -165,6 +165,7 @@ export async function declineBookingRequest(
   await repository.setRequestStatus(context.db, id, 'declined');
   await notifyClosure(context, 'booking_request_declined', {
     ...request,
+    clinicId: context.organisation.id,
     clinicName: context.organisation.name,
   });
   return getBookingRequest(context, id);

@@ -45,11 +45,12 @@ export function notifyAcceptance(
 export function notifyClosure(
   context: Context,
   code: 'booking_request_declined' | 'booking_request_expired',
-  { id, requesterUserId, clinicName }: ClosedRequest,
+  { id, requesterUserId, clinicId, clinicName }: ClosedRequest,
 ): Promise<void> {
   return notifyUsers(context, [requesterUserId], {
     code,
     recordId: id,
+    namedOrganisationId: clinicId,
     params: { clinicName },
   });
 }

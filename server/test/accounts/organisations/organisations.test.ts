@@ -5,7 +5,7 @@ import {
   ORGANISATION_FIELDS,
   signInUser,
 } from '../../support/accounts.js';
-import { readBody } from '../../support/client.js';
+import { readBody, sendConcurrently } from '../../support/client.js';
 
 const NON_ADMINISTRATIVE_PERMISSIONS = [
   'records.read',
@@ -97,4 +97,19 @@ it.each([
   const response = await member[method](path);
 
   expect(response.status).toBe(403);
+});
+
+it('limits a user to 50 organisations', async () => {
+  const user = await signInUser();
+  const postOrganisation = () =>
+    user.post('/organisations', ORGANISATION_FIELDS);
+  for (let count = 0; count < 49; count += 1) {
+    await readBody(postOrganisation());
+  }
+
+  const responses = await sendConcurrently(2, postOrganisation);
+
+  expect(responses.filter(response => !response.ok)).toMatchObject([
+    { body: { code: 'organisation_limit_reached', params: { limit: 50 } } },
+  ]);
 });

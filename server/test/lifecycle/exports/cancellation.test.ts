@@ -3,6 +3,7 @@ import { readdir } from 'node:fs/promises';
 import { expect, it } from 'vitest';
 import { createTestClinic } from '../../support/accounts.js';
 import { createTestPatient } from '../../support/clinicRecords.js';
+import { exportTable } from '../../support/exports.js';
 import { attachTestFile } from '../../support/patientRecords.js';
 import { dependencies, server } from '../../support/server.js';
 
@@ -18,8 +19,7 @@ async function listTemporaryFiles() {
 }
 
 /** Returns the response once the server has written its last CSV file, without reading the body. */
-async function startStalledDownload() {
-  const clinic = await createTestClinic();
+async function startStalledDownload(clinic) {
   const file = { name: 'scan.bin', content: randomBytes(FILE_SIZE) };
   await attachTestFile(clinic, await createTestPatient(clinic), file);
   const response = await fetch(
@@ -37,7 +37,7 @@ async function startStalledDownload() {
 it('holds no database connection for a stalled download', async () => {
   const { pool } = dependencies;
 
-  const response = await startStalledDownload();
+  const response = await startStalledDownload(await createTestClinic());
 
   await expect
     .poll(() => pool.totalCount - pool.idleCount, POLL_OPTIONS)
@@ -46,9 +46,27 @@ it('holds no database connection for a stalled download', async () => {
 });
 
 it('removes its temporary files when the download is cancelled', async () => {
-  const response = await startStalledDownload();
+  const response = await startStalledDownload(await createTestClinic());
 
   await response.body.cancel();
 
   await expect.poll(listTemporaryFiles, POLL_OPTIONS).toEqual([]);
+});
+
+it("runs the clinic's next export once its download is cancelled", async () => {
+  const clinic = await createTestClinic();
+  const response = await startStalledDownload(clinic);
+
+  await response.body.cancel();
+
+  expect(await exportTable(clinic, 'patients')).toHaveLength(1);
+});
+
+it("runs another clinic's export during a stalled download", async () => {
+  const response = await startStalledDownload(await createTestClinic());
+
+  const rows = await exportTable(await createTestClinic(), 'organisation');
+
+  expect(rows).toHaveLength(1);
+  await response.body.cancel();
 });

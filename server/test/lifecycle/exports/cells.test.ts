@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { createTestClinic } from '../../support/accounts.js';
+import { readBody } from '../../support/client.js';
 import {
   createIssuedInvoice,
   createTestAppointment,
@@ -61,5 +62,20 @@ it("writes times in the organisation's time zone", async () => {
 
   expect(await exportTable(clinic, 'appointments')).toMatchObject([
     { starts_at: '2027-02-02 11:00:00' },
+  ]);
+});
+
+it('writes "None" for no known allergies, and nothing for lists that nobody has filled in', async () => {
+  const clinic = await createTestClinic();
+  const patient = await createTestPatient(clinic);
+  await readBody(
+    clinic.patch(`/patients/${patient.id}/health-file`, {
+      version: 0,
+      allergies: [],
+    }),
+  );
+
+  expect(await exportTable(clinic, 'health_files')).toMatchObject([
+    { allergies: 'None', conditions: '', medications: '' },
   ]);
 });

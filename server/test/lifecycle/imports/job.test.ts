@@ -13,6 +13,7 @@ import {
   getImport,
   getRun,
   importPatients,
+  loseQueuedJob,
   PATIENT_LIST,
   postStart,
 } from '../../support/imports.js';
@@ -101,6 +102,7 @@ it('is recorded in the audit log', async () => {
 it('saves each row once when a stalled run is replaced', async () => {
   const clinic = await createTestClinic();
   const listImport = await startTestImport(clinic);
+  await loseQueuedJob(listImport);
   const silentRun = runJob('runImport', await getRun(listImport));
 
   await cleanUpAfter({ minutes: 1 });
@@ -109,10 +111,42 @@ it('saves each row once when a stalled run is replaced', async () => {
   expect(await listItems(clinic, '/patients')).toHaveLength(2);
 });
 
+it('keeps a run that waits for a worker', async () => {
+  const listImport = await startTestImport(await createTestClinic());
+  const run = await getRun(listImport);
+
+  await cleanUpAfter({ minutes: 10 });
+
+  expect(await getRun(listImport)).toEqual(run);
+});
+
+it.each([
+  [5000, 'runImport'],
+  [5001, 'runLargeImport'],
+])('queues a list of %i rows as %s', async (rowCount, expectedName) => {
+  const clinic = await createTestClinic();
+  const names = Array.from(
+    { length: rowCount },
+    (_, index) => `Patient ${index}`,
+  );
+  const listImport = await createTestImport(clinic, ['Name', ...names]);
+
+  await readBody(postStart(clinic, listImport));
+
+  const { runId } = await getRun(listImport);
+  expect(
+    await queryDatabase(
+      'SELECT task_identifier AS name FROM graphile_worker.jobs WHERE key = $1',
+      [runId],
+    ),
+  ).toEqual([{ name: expectedName }]);
+});
+
 describe('after three stalled runs', () => {
   async function createFailedImport(clinic) {
     const listImport = await startTestImport(clinic);
     for (let runCount = 0; runCount < 3; runCount += 1) {
+      await loseQueuedJob(listImport);
       await cleanUpAfter({ minutes: 1 });
     }
     return getImport(clinic, listImport);

@@ -23,10 +23,13 @@ const { FILE_DIRECTORY } = dependencies.config;
 
 const clinic = await createTestClinic();
 
+/** Omits the quarantine. */
 async function listStoredFileIds() {
   const paths = await readdir(FILE_DIRECTORY, { recursive: true });
   return paths
-    .filter(path => basename(path) === 'original')
+    .filter(
+      path => basename(path) === 'original' && !path.startsWith('quarantine'),
+    )
     .map(path => basename(dirname(path)));
 }
 

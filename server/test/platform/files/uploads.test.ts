@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import sharp from 'sharp';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import {
   addTestMember,
   createTestClinic,
@@ -64,6 +64,17 @@ describe('content types', () => {
       contentType: 'text/plain',
       size: content.length,
     });
+  });
+
+  it('returns 429 when decoding an image times out', async () => {
+    const content = await createImage().png().toBuffer();
+    vi.spyOn(sharp.prototype, 'toBuffer').mockRejectedValueOnce(
+      new Error('timeout: 42% complete'),
+    );
+
+    const response = await postFile(clinic, { content });
+
+    expect(response.body).toMatchObject({ status: 429, code: 'image_timeout' });
   });
 
   it('does not decode an image with too many pixels', async () => {

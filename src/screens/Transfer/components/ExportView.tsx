@@ -19,6 +19,7 @@ import { useShareDownload } from '../../../components/File/useShareDownload';
 import type { ExportSummary } from '../../../services/api/generated';
 import type { QueryStatus } from '../../../services/api/queryStatus';
 import { formatCount } from './formatCount';
+import { MissingFiles } from './MissingFiles';
 
 const CONTENT_ICONS = {
   patients: 'people-outline',
@@ -55,9 +56,10 @@ export function ExportView({
   const shareDownload = useShareDownload();
   return (
     <QueryView query={query}>
-      {({ recordCount, fileCount, estimatedSize }) => (
+      {({ recordCount, fileCount, estimatedSize, missingFileCount, missingFileNames }) => (
         <>
           <ScrollContent>
+{missingFileCount > 0 && <MissingFiles count={missingFileCount} names={missingFileNames} />}
             <Card>
               <FigureRow
                 figures={[
