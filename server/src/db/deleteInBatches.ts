@@ -1,43 +1,40 @@
-import { queryRows, sql, type Database, type Sql } from './query.js';
-import { queryColumn } from './queryColumn.js';
+import pg from 'pg';
+import { executeStatement, sql, type Database, type Sql } from './query.js';
 
-const FETCH_BATCH = sql`FETCH 2000 FROM deleted_rows`;
+const BATCH_SIZE = 2000;
 
-/** Returns the number of rows that matched but were not deleted, because their `ctid` had changed. */
-async function deleteThroughCursor(
-  db: Database,
-  table: Sql,
-  condition: Sql,
-): Promise<number> {
-  await queryRows(
-    db,
-    sql`DECLARE deleted_rows NO SCROLL CURSOR FOR SELECT ctid FROM ${table} WHERE ${condition}`,
+/** Returns the number of rows that matched. */
+function deleteFirstBatch(pool: pg.Pool, table: Sql, condition: Sql): Promise<number> {
+  return executeStatement(
+    pool,
+    sql`DELETE FROM ${table} WHERE ctid = ANY(ARRAY(SELECT ctid FROM ${table} WHERE ${condition} LIMIT ${BATCH_SIZE}))`,
   );
-  let missedCount = 0;
-  let ctids: string[];
-  do {
-    ctids = await queryColumn(db, FETCH_BATCH);
-    const { rowCount } = await db.query(
-      sql`DELETE FROM ${table} WHERE ctid = ANY(${ctids}::tid[])`,
-    );
-    missedCount += ctids.length - (rowCount ?? 0);
-  } while (ctids.length > 0);
-  await db.query('CLOSE deleted_rows');
-  return missedCount;
 }
 
 /**
- * Deletes the rows of `table` that match `condition`, keeping each statement under the statement
- * timeout. `db` must be a transaction. A cursor reads each row once, whereas a repeated DELETE with
- * a LIMIT would scan all the rows that the transaction has already deleted.
+ * Returns the number of rows that matched. In a transaction, each call of `deleteFirstBatch` would
+ * scan all the rows that are already deleted, which takes quadratic time. A cursor reads each once.
  */
-export async function deleteInBatches(
-  db: Database,
-  table: Sql,
-  condition: Sql,
-): Promise<void> {
-  let missedCount: number;
+async function deleteThroughCursor(transaction: pg.PoolClient, table: Sql, condition: Sql): Promise<number> {
+  await transaction.query(sql`DECLARE deleted_rows NO SCROLL CURSOR FOR SELECT ctid FROM ${table} WHERE ${condition}`);
+  let rowCount = 0;
+  let ctids: string[];
   do {
-    missedCount = await deleteThroughCursor(db, table, condition);
-  } while (missedCount > 0);
+    const { rows } = await transaction.query<{ ctid: string }>(`FETCH ${BATCH_SIZE} FROM deleted_rows`);
+    ctids = rows.map(row => row.ctid);
+    await transaction.query(sql`DELETE FROM ${table} WHERE ctid = ANY(${ctids}::tid[])`);
+    rowCount += ctids.length;
+  } while (ctids.length === BATCH_SIZE);
+  await transaction.query('CLOSE deleted_rows');
+  return rowCount;
+}
+
+/** Deletes the rows of `table` that match `condition`, keeping each statement under the statement timeout. */
+export async function deleteInBatches(db: Database, table: Sql, condition: Sql): Promise<void> {
+  let rowCount: number;
+  do {
+    rowCount = await (db instanceof pg.Pool
+      ? deleteFirstBatch(db, table, condition)
+      : deleteThroughCursor(db, table, condition));
+  } while (rowCount > 0);
 }
