@@ -74,7 +74,14 @@ const FEATURES_BY_DOMAIN = {
 };
 
 const DOMAINS = Object.keys(FEATURES_BY_DOMAIN);
-const INFRASTRUCTURE_DIRECTORIES = ['changes', 'db', 'http', 'jobs', 'queues', 'shared'];
+const INFRASTRUCTURE_DIRECTORIES = [
+  'changes',
+  'db',
+  'http',
+  'jobs',
+  'queues',
+  'shared',
+];
 
 function listDomainZones(domain, index) {
   return [

@@ -1,5 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { device, pressButton, renderSignedInApp, selectTab, server } from './support/renderApp';
+import {
+  device,
+  pressButton,
+  renderSignedInApp,
+  selectTab,
+  server,
+} from './support/renderApp';
 
 async function openExport(summaryFields = {}) {
   server.setResponse('getOrganisationExportSummary', {
@@ -16,7 +22,10 @@ async function openExport(summaryFields = {}) {
 }
 
 it('names the files that the export will lack', async () => {
-  await openExport({ missingFileCount: 2, missingFileNames: ['panoramic.png', 'consent.pdf'] });
+  await openExport({
+    missingFileCount: 2,
+    missingFileNames: ['panoramic.png', 'consent.pdf'],
+  });
 
   expect(await screen.findByText(/^2 files are missing/)).toBeOnTheScreen();
   expect(screen.getByText('panoramic.png')).toBeOnTheScreen();
@@ -28,5 +37,7 @@ it('asks the user to wait when the download gets 429', async () => {
 
   await pressButton('Export and share');
 
-  expect(await screen.findByText(/Wait a moment, then try again/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/Wait a moment, then try again/),
+  ).toBeOnTheScreen();
 });

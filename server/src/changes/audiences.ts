@@ -37,18 +37,22 @@ export const USER_AUDIENCE: Audience = {
   user: sql`SELECT id, id FROM users`,
 };
 
+const PARTNER_PAIRS = sql`
+  SELECT clinic_id, provider_org_id FROM lab_cases
+  UNION ALL SELECT provider_org_id, clinic_id FROM lab_cases
+  UNION ALL SELECT from_clinic_id, to_org_id FROM price_requests
+  UNION ALL SELECT to_org_id, from_clinic_id FROM price_requests
+  UNION ALL SELECT clinic_id, store_id FROM orders
+  UNION ALL SELECT store_id, clinic_id FROM orders
+  UNION ALL SELECT own.organisation_id, other.organisation_id
+    FROM active_memberships own JOIN active_memberships other USING (user_id)
+    WHERE own.treats_patients AND other.treats_patients`;
+
 export const ORGANISATION_AUDIENCE: Audience = {
   organisation: sql`SELECT id, id FROM organisations`,
   partner: sql`
-    SELECT clinic_id, provider_org_id FROM lab_cases
-    UNION ALL SELECT provider_org_id, clinic_id FROM lab_cases
-    UNION ALL SELECT from_clinic_id, to_org_id FROM price_requests
-    UNION ALL SELECT to_org_id, from_clinic_id FROM price_requests
-    UNION ALL SELECT clinic_id, store_id FROM orders
-    UNION ALL SELECT store_id, clinic_id FROM orders
-    UNION ALL SELECT own.organisation_id, other.organisation_id
-      FROM active_memberships own JOIN active_memberships other USING (user_id)
-      WHERE own.treats_patients AND other.treats_patients`,
+    SELECT own_id, partner_id FROM (${PARTNER_PAIRS}) pairs (own_id, partner_id)
+    JOIN organisations ON organisations.id = partner_id AND NOT deleted`,
   patient: sql`SELECT clinic_id, user_id FROM active_patient_links`,
   user: sql`
     SELECT organisation_id, user_id FROM active_memberships

@@ -4,7 +4,11 @@ import { executeStatement, sql, type Database, type Sql } from './query.js';
 const BATCH_SIZE = 2000;
 
 /** Returns the number of rows that matched. */
-function deleteFirstBatch(pool: pg.Pool, table: Sql, condition: Sql): Promise<number> {
+function deleteFirstBatch(
+  pool: pg.Pool,
+  table: Sql,
+  condition: Sql,
+): Promise<number> {
   return executeStatement(
     pool,
     sql`DELETE FROM ${table} WHERE ctid = ANY(ARRAY(SELECT ctid FROM ${table} WHERE ${condition} LIMIT ${BATCH_SIZE}))`,
@@ -15,14 +19,24 @@ function deleteFirstBatch(pool: pg.Pool, table: Sql, condition: Sql): Promise<nu
  * Returns the number of rows that matched. In a transaction, each call of `deleteFirstBatch` would
  * scan all the rows that are already deleted, which takes quadratic time. A cursor reads each once.
  */
-async function deleteThroughCursor(transaction: pg.PoolClient, table: Sql, condition: Sql): Promise<number> {
-  await transaction.query(sql`DECLARE deleted_rows NO SCROLL CURSOR FOR SELECT ctid FROM ${table} WHERE ${condition}`);
+async function deleteThroughCursor(
+  transaction: pg.PoolClient,
+  table: Sql,
+  condition: Sql,
+): Promise<number> {
+  await transaction.query(
+    sql`DECLARE deleted_rows NO SCROLL CURSOR FOR SELECT ctid FROM ${table} WHERE ${condition}`,
+  );
   let rowCount = 0;
   let ctids: string[];
   do {
-    const { rows } = await transaction.query<{ ctid: string }>(`FETCH ${BATCH_SIZE} FROM deleted_rows`);
+    const { rows } = await transaction.query<{ ctid: string }>(
+      `FETCH ${BATCH_SIZE} FROM deleted_rows`,
+    );
     ctids = rows.map(row => row.ctid);
-    await transaction.query(sql`DELETE FROM ${table} WHERE ctid = ANY(${ctids}::tid[])`);
+    await transaction.query(
+      sql`DELETE FROM ${table} WHERE ctid = ANY(${ctids}::tid[])`,
+    );
     rowCount += ctids.length;
   } while (ctids.length === BATCH_SIZE);
   await transaction.query('CLOSE deleted_rows');
@@ -30,7 +44,11 @@ async function deleteThroughCursor(transaction: pg.PoolClient, table: Sql, condi
 }
 
 /** Deletes the rows of `table` that match `condition`, keeping each statement under the statement timeout. */
-export async function deleteInBatches(db: Database, table: Sql, condition: Sql): Promise<void> {
+export async function deleteInBatches(
+  db: Database,
+  table: Sql,
+  condition: Sql,
+): Promise<void> {
   let rowCount: number;
   do {
     rowCount = await (db instanceof pg.Pool

@@ -56,10 +56,18 @@ export function ExportView({
   const shareDownload = useShareDownload();
   return (
     <QueryView query={query}>
-      {({ recordCount, fileCount, estimatedSize, missingFileCount, missingFileNames }) => (
+      {({
+        recordCount,
+        fileCount,
+        estimatedSize,
+        missingFileCount,
+        missingFileNames,
+      }) => (
         <>
           <ScrollContent>
-{missingFileCount > 0 && <MissingFiles count={missingFileCount} names={missingFileNames} />}
+            {missingFileCount > 0 && (
+              <MissingFiles count={missingFileCount} names={missingFileNames} />
+            )}
             <Card>
               <FigureRow
                 figures={[
