@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { patient, patientDetail } from './support/fixtures/patients';
+import { patientDetail } from './support/fixtures/patients';
 import { openPatientDetail } from './support/patientDetail';
 import {
   fillField,
@@ -10,7 +10,7 @@ import {
 
 async function savePatient() {
   server.clearFailure('updatePatient');
-  server.setResponse('updatePatient', patient);
+  server.setResponse('updatePatient', patientDetail);
   await pressButton('Save');
   await screen.findByText('Saved');
   return server.getRequests('updatePatient').at(-1).body;

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { summarizeAlerts } from '../src/components/HealthFile/healthAlerts';
 import {
   getHealthEntries,
   getHealthFileFormValues,
@@ -19,7 +20,38 @@ async function saveHealthFile() {
   return server.getRequests('updateHealthFile').at(-1).body;
 }
 
-describe('the allergy banner', () => {
+it.each([
+  ['an allergy', { allergies: ['Latex'] }, 'danger'],
+  ['a condition', { conditions: ['Hepatitis C'] }, 'danger'],
+  ['a medication', { medications: ['Warfarin'] }, 'danger'],
+  ['unknown conditions', { conditions: undefined }, 'neutral'],
+  ['no entry', {}, 'success'],
+])(
+  'the alerts of a patient with %s (%j) have the tone %s',
+  (_title, entries, expectedTone) => {
+    const alerts = { ...patientDetail, allergies: [], ...entries };
+
+    expect(summarizeAlerts(alerts).tone).toBe(expectedTone);
+  },
+);
+
+describe('the alert banner', () => {
+  it.each([[[]], [['Penicillin']]])(
+    'shows medications and conditions beside the allergies %j',
+    async allergies => {
+      server.setResponse('getPatient', {
+        ...patientDetail,
+        allergies,
+        conditions: ['Hepatitis C'],
+        medications: ['Warfarin'],
+      });
+
+      await openPatientDetail();
+
+      expect(screen.getByText('Warfarin · Hepatitis C')).toBeVisible();
+    },
+  );
+
   it.each([
     [null, 'Allergies: not asked yet'],
     [[], 'No known allergies'],

@@ -88,9 +88,56 @@ describe('a new patient', () => {
     expect(await screen.findByText('Patient added')).toBeVisible();
   });
 
+  it('is checked again after its phone number changes', async () => {
+    await pressButton('Add patient');
+    await screen.findByText(/^This patient may already have a file/);
+
+    await fillField('Phone', '01001234567');
+    await pressButton('Add patient');
+
+    await waitFor(() =>
+      expect(server.getRequests('listPatientDuplicates')).toHaveLength(2),
+    );
+  });
+
   it('asks before discarding typed text', async () => {
     await pressButton('Close');
 
     expect(await screen.findByText('Discard your changes?')).toBeVisible();
+  });
+});
+
+describe('the form for a new patient', () => {
+  beforeEach(async () => {
+    await openPatients();
+    await pressButton('New patient');
+    await screen.findByDisplayValue('1002');
+  });
+
+  it('saves the proposed file number, an age and the details', async () => {
+    await fillField('Full name', 'Rana Adel');
+    await fillField('Or age', '٥٨');
+    await pressButton('More details');
+    await fillField('Address', '9 Nile Street');
+
+    await pressButton('Add patient');
+
+    await screen.findByText('Patient added');
+    expect(server.getRequests('createPatient')[0].body).toMatchObject({
+      fileNumber: '1002',
+      age: 58,
+      birthDate: null,
+      sex: null,
+      address: '9 Nile Street',
+    });
+  });
+
+  it('closes without a question when it holds only the proposed file number', async () => {
+    await pressButton('Close');
+
+    await waitFor(() =>
+      expect(screen.queryByLabelText('Full name')).toBeNull(),
+    );
+    expect(screen.queryByText('Discard your changes?')).toBeNull();
   });
 });

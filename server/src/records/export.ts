@@ -12,6 +12,8 @@ import {
 } from '../db/exportColumns.js';
 import { sql } from '../db/query.js';
 import type { ExportPart } from '../domain.js';
+import { getLocalDate } from '../shared/time.js';
+import { buildPatientAge } from './patients/patientAge.js';
 import { buildPatientBalance } from './patients/patientBalance.js';
 
 const SURFACES_COLUMN = sql`array_to_string(surfaces, '') AS surfaces`;
@@ -21,11 +23,10 @@ const ESTIMATE_COLUMNS = sql`
 const ESTIMATE_LINE_COLUMNS = sql`estimate_id, plan_item_id, phase, tooth, ${SURFACES_COLUMN}, procedure, price`;
 const CONSENT_COLUMNS = sql`title, text, signer_name, signer_role, signed_at, file_id`;
 
-export function buildOrganisationExport({
-  id,
-  type,
-  fractionDigits,
-}: OrganisationSettings): ExportPart {
+export function buildOrganisationExport(
+  { id, type, fractionDigits, timeZone }: OrganisationSettings,
+  now: Date,
+): ExportPart {
   if (type !== 'clinic') {
     return { tables: {} };
   }
@@ -33,7 +34,9 @@ export function buildOrganisationExport({
     tables: {
       patients: sql`
       SELECT id AS ${raw(RECORD_ID_COLUMN)}, name, phone, birth_date, file_number, allergies,
-        ${buildPatientBalance(sql`patients.id`, fractionDigits)} AS balance, archived, created_at
+        ${buildPatientBalance(sql`patients.id`, fractionDigits)} AS balance, archived, created_at,
+        CASE WHEN birth_date IS NULL THEN ${buildPatientAge(getLocalDate(now, timeZone))} END AS approximate_age,
+        sex, address, national_id, note
       FROM patients LEFT JOIN health_files ON patient_id = id
       WHERE patients.clinic_id = ${id} ORDER BY search_text, id`,
       health_files: sql`

@@ -5,6 +5,7 @@ import {
 } from 'libphonenumber-js';
 import { InvalidFieldError } from '../http/errors.js';
 import { normalizeDigits } from './digits.js';
+import { removeIgnorableCharacters } from './text.js';
 
 /** Returns the E.164 form of `text`, reading a national number in `country`. */
 export function normalizePhoneNumber(
@@ -14,7 +15,7 @@ export function normalizePhoneNumber(
   const defaultCountry =
     country && isSupportedCountry(country) ? country : undefined;
   const phoneNumber = parsePhoneNumberFromString(
-    normalizeDigits(text).trim().replace(/^00/, '+'),
+    normalizeDigits(removeIgnorableCharacters(text)).trim().replace(/^00/, '+'),
     {
       defaultCountry,
       extract: false,
@@ -29,7 +30,7 @@ export function parseOptionalPhoneField(
   text: string | null | undefined,
   country: string,
 ): string | null {
-  if (!text) {
+  if (!text || removeIgnorableCharacters(text).trim() === '') {
     return null;
   }
   const phone = normalizePhoneNumber(text, country);

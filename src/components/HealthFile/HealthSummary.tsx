@@ -1,9 +1,9 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { HealthFile } from '../../services/api/generated';
 import { layout, spacing } from '../../styles';
 import { AppText, Divider, Icon, Row, StatusBadge } from '../common';
+import type { HealthAlerts } from './healthAlerts';
 
 const SECTIONS = [
   { name: 'allergies', icon: 'warning-outline', tone: 'danger' },
@@ -14,7 +14,7 @@ const SECTIONS = [
 type SectionName = (typeof SECTIONS)[number]['name'];
 
 /** The allergies, conditions and medications, as the content of a card. */
-export function HealthSummary({ healthFile }: { healthFile: HealthFile }) {
+export function HealthSummary({ healthFile }: { healthFile: HealthAlerts }) {
   const { t } = useTranslation();
 
   function getEmptyMessage(name: SectionName): string {

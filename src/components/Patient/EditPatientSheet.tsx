@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '../../contexts/ToastContext';
 import {
   useUpdatePatientMutation,
-  type Patient,
+  type PatientRecord,
 } from '../../services/api/generated';
 import { useApiForm } from '../../shared/hooks/useApiForm';
 import { FormSheet } from '../common';
@@ -11,9 +11,10 @@ import {
   getPatientBody,
   getPatientFormValues,
 } from './PatientFormFields';
+import { PersonalDetailFields } from './PersonalDetailFields';
 
 interface EditPatientSheetProps {
-  patient: Patient;
+  patient: PatientRecord;
   onClose(): void;
 }
 
@@ -38,8 +39,14 @@ export function EditPatientSheet({ patient, onClose }: EditPatientSheetProps) {
   });
 
   return (
-    <FormSheet title={t('patients.edit')} form={form} onClose={onClose}>
+    <FormSheet
+      title={t('patients.edit')}
+      form={form}
+      isLongForm
+      onClose={onClose}
+    >
       <PatientFormFields control={form.control} />
+      <PersonalDetailFields control={form.control} />
     </FormSheet>
   );
 }

@@ -8,15 +8,19 @@ import {
   type Patient,
 } from '../../services/api/generated';
 import { useApiForm } from '../../shared/hooks/useApiForm';
+import { useDisclosure } from '../../shared/hooks/useDisclosure';
 import { normalizePhoneNumber } from '../../utils/phone';
 import { resolveCountry } from '../../utils/regions';
-import { Banner, FormSheet } from '../common';
+import { Banner, Button, FormSheet } from '../common';
 import {
   getPatientBody,
   getPatientFormValues,
   PatientFormFields,
+  type PatientFormValues,
 } from './PatientFormFields';
 import { PatientRow } from './PatientRow';
+import { PersonalDetailFields } from './PersonalDetailFields';
+import { useProposedFileNumber } from './useProposedFileNumber';
 
 interface NewPatientSheetProps {
   /** The search text, which fills the phone field or else the name. */
@@ -24,6 +28,11 @@ interface NewPatientSheetProps {
   /** Receives the new patient, or the existing one that the user picked instead. */
   onSaved(patient: Patient): void;
   onClose(): void;
+}
+
+/** Returns the values on which the duplicate check depends. */
+function getIdentity({ name, phone, birthDate }: PatientFormValues): string {
+  return JSON.stringify([name, phone, birthDate]);
 }
 
 export function NewPatientSheet({
@@ -37,9 +46,11 @@ export function NewPatientSheet({
   const [listDuplicates] = useLazyListPatientDuplicatesQuery();
   const [createPatient] = useCreatePatientMutation();
   const [duplicateCheck, setDuplicateCheck] = useState<{
-    name: string;
+    identity: string;
     duplicates: Patient[];
   }>();
+  const [isSent, setIsSent] = useState(false);
+  const details = useDisclosure();
 
   const queryPhone = normalizePhoneNumber(query, resolveCountry(country));
   const form = useApiForm({
@@ -48,19 +59,21 @@ export function NewPatientSheet({
     ),
     async onSubmit(values, idempotency) {
       const { name, phone, birthDate } = values;
-      // Each name is checked once, so that a second Save creates the patient anyway.
-      if (duplicateCheck?.name !== name) {
+      const identity = getIdentity(values);
+      // Each identity is checked once, so that a second Save creates the patient anyway.
+      if (duplicateCheck?.identity !== identity) {
         const { items } = await listDuplicates({
           organisationId,
           name,
           phone,
           birthDate: birthDate || undefined,
         }).unwrap();
-        setDuplicateCheck({ name, duplicates: items });
+        setDuplicateCheck({ identity, duplicates: items });
         if (items.length > 0) {
           return;
         }
       }
+      setIsSent(true);
       const patient = await createPatient({
         organisationId,
         ...idempotency,
@@ -71,8 +84,10 @@ export function NewPatientSheet({
     },
   });
 
+  useProposedFileNumber(form, isSent);
+
   const duplicates =
-    duplicateCheck?.name === form.watch('name')
+    duplicateCheck?.identity === getIdentity(form.watch())
       ? duplicateCheck.duplicates
       : [];
   return (
@@ -95,6 +110,16 @@ export function NewPatientSheet({
         />
       ))}
       <PatientFormFields control={form.control} />
+      {details.isOpen ? (
+        <PersonalDetailFields control={form.control} />
+      ) : (
+        <Button
+          variant="text"
+          icon="chevron-down"
+          label={t('patients.moreDetails')}
+          onPress={details.open}
+        />
+      )}
     </FormSheet>
   );
 }

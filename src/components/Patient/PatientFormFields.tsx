@@ -1,28 +1,51 @@
-import type { Control } from 'react-hook-form';
+import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useOrganisation } from '../../contexts/SessionContext';
-import type { Patient } from '../../services/api/generated';
-import { PhoneField, TextField } from '../common';
+import type { PatientRecord, Sex } from '../../services/api/generated';
+import { inputLimits } from '../../services/api/generatedConstraints';
+import { Columns, IntegerField, PhoneField, TextField } from '../common';
 import { BirthDateField } from './BirthDateField';
 
-type PatientFormValues = Record<
-  'name' | 'phone' | 'birthDate' | 'fileNumber',
-  string
->;
+export interface PatientFormValues {
+  name: string;
+  phone: string;
+  birthDate: string;
+  age: string;
+  fileNumber: string;
+  sex: Sex | '';
+  address: string;
+  nationalId: string;
+  note: string;
+}
 
 export function getPatientFormValues(
-  patient: Partial<Patient>,
+  patient: Partial<PatientRecord>,
 ): PatientFormValues {
   return {
     name: patient.name ?? '',
     phone: patient.phone ?? '',
     birthDate: patient.birthDate ?? '',
+    age: patient.birthDate ? '' : String(patient.age ?? ''),
     fileNumber: patient.fileNumber ?? '',
+    sex: patient.sex ?? '',
+    address: patient.address ?? '',
+    nationalId: patient.nationalId ?? '',
+    note: patient.note ?? '',
   };
 }
 
-export function getPatientBody(values: PatientFormValues) {
-  return { ...values, birthDate: values.birthDate || null };
+export function getPatientBody({
+  birthDate,
+  age,
+  sex,
+  ...values
+}: PatientFormValues) {
+  return {
+    ...values,
+    birthDate: birthDate || null,
+    age: birthDate || age === '' ? null : Number(age),
+    sex: sex || null,
+  };
 }
 
 export function PatientFormFields({
@@ -32,6 +55,7 @@ export function PatientFormFields({
 }) {
   const { t } = useTranslation();
   const { country } = useOrganisation();
+  const birthDate = useWatch({ control, name: 'birthDate' });
   return (
     <>
       <TextField
@@ -49,7 +73,18 @@ export function PatientFormFields({
         label={t('common.phone')}
         defaultCountry={country}
       />
-      <BirthDateField control={control} name="birthDate" />
+      <Columns>
+        <BirthDateField control={control} name="birthDate" />
+        {birthDate === '' && (
+          <IntegerField
+            control={control}
+            name="age"
+            label={t('patients.orAge')}
+            min={inputLimits.createPatient.age.minimum}
+            max={inputLimits.createPatient.age.maximum}
+          />
+        )}
+      </Columns>
       <TextField
         control={control}
         name="fileNumber"

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useVoiceOverAnnouncement } from '../../shared/hooks/useVoiceOverAnnouncement';
 import { getToneStyle, sizes, spacing, tones, type Tone } from '../../styles';
 import { ActionTouchable } from './ActionTouchable';
@@ -10,7 +10,9 @@ import { Row } from './Row';
 interface BannerProps {
   tone: Tone;
   message: string;
-  /** Truncates the message, for a banner whose action shows all of it. */
+  /** A second, lighter line. */
+  detail?: string;
+  /** Truncates the message and the detail, for a banner whose action shows all of it. */
   maxLineCount?: number;
   icon?: IconName;
   action?: { label: string; onPress(): unknown };
@@ -19,6 +21,7 @@ interface BannerProps {
 export function Banner({
   tone,
   message,
+  detail,
   maxLineCount,
   icon,
   action,
@@ -31,15 +34,21 @@ export function Banner({
   return (
     <Row aria-live="polite" style={[styles.banner, getToneStyle(tone)]}>
       {icon && <Icon name={icon} color={color} />}
-      <AppText
-        role="alert"
-        variant="label"
-        color={color}
-        numberOfLines={maxLineCount}
-        style={styles.message}
-      >
-        {message}
-      </AppText>
+      <View style={styles.message}>
+        <AppText
+          role="alert"
+          variant="label"
+          color={color}
+          numberOfLines={maxLineCount}
+        >
+          {message}
+        </AppText>
+        {detail ? (
+          <AppText color={color} numberOfLines={maxLineCount}>
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
       {action && (
         <ActionTouchable style={styles.action} onPress={action.onPress}>
           <AppText variant="value" color={color} style={styles.actionLabel}>

@@ -1,11 +1,11 @@
 import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import { QueryView, Screen } from '../../components/common';
+import { formatAge } from '../../components/Patient/formatAge';
 import { useOrganisation } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
 import { useGetPatientQuery } from '../../services/api/generated';
 import { getAccessibleData } from '../../services/api/getAccessibleData';
-import { getAge } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
 import { PatientActions } from './components/PatientActions';
@@ -36,8 +36,7 @@ export function PatientDetailScreen({
     <Screen
       title={patient?.name ?? t('patients.patient')}
       subtitle={joinDetails(
-        patient?.birthDate &&
-          t('patients.age', { count: getAge(patient.birthDate) }),
+        patient && formatAge(patient),
         patient?.balance && formatBalance(new Big(patient.balance)),
       )}
       actions={patient && <PatientActions patient={patient} />}

@@ -426,6 +426,15 @@ const injectedRtkApi = api
         }),
         providesTags: ['patients'],
       }),
+      getNextFileNumber: build.query<
+        GetNextFileNumberApiResponse,
+        GetNextFileNumberApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/next-file-number`,
+        }),
+        providesTags: ['patients'],
+      }),
       getPatient: build.query<GetPatientApiResponse, GetPatientApiArg>({
         query: queryArg => ({
           url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}`,
@@ -3495,7 +3504,7 @@ export type ListPatientsApiArg = {
   query?: string;
   status?: 'active' | 'archived';
 };
-export type CreatePatientApiResponse = /** status 201 Success */ Patient;
+export type CreatePatientApiResponse = /** status 201 Success */ PatientRecord;
 export type CreatePatientApiArg = {
   organisationId: string;
   'Idempotency-Key'?: string;
@@ -3503,7 +3512,13 @@ export type CreatePatientApiArg = {
     name: string;
     phone?: string | null;
     birthDate?: string | null;
+    /** In place of birthDate. It increases each year. */
+    age?: number | null;
     fileNumber?: string | null;
+    sex?: Sex | null;
+    address?: string | null;
+    nationalId?: string | null;
+    note?: string | null;
   };
 };
 export type ListPatientDuplicatesApiResponse = /** status 200 Success */ {
@@ -3516,12 +3531,19 @@ export type ListPatientDuplicatesApiArg = {
   phone?: string;
   birthDate?: string;
 };
+export type GetNextFileNumberApiResponse = /** status 200 Success */ {
+  /** Null until the clinic has numbered a file. */
+  fileNumber: string | null;
+};
+export type GetNextFileNumberApiArg = {
+  organisationId: string;
+};
 export type GetPatientApiResponse = /** status 200 Success */ PatientDetail;
 export type GetPatientApiArg = {
   organisationId: string;
   id: string;
 };
-export type UpdatePatientApiResponse = /** status 200 Success */ Patient;
+export type UpdatePatientApiResponse = /** status 200 Success */ PatientRecord;
 export type UpdatePatientApiArg = {
   organisationId: string;
   id: string;
@@ -3530,7 +3552,13 @@ export type UpdatePatientApiArg = {
     name?: string;
     phone?: string | null;
     birthDate?: string | null;
+    /** In place of birthDate. It increases each year. */
+    age?: number | null;
     fileNumber?: string | null;
+    sex?: Sex | null;
+    address?: string | null;
+    nationalId?: string | null;
+    note?: string | null;
     archived?: boolean;
     /** The version that the user saw. A stale one gets 409 `stale_version`. */
     version?: number;
@@ -6051,6 +6079,7 @@ export type AuditEntry = {
   createdAt: string;
 };
 export type AuditCategory = 'patients' | 'money' | 'team' | 'data';
+export type Sex = 'female' | 'male';
 export type ListedPatient = {
   id: string;
   clinicId: string;
@@ -6061,8 +6090,31 @@ export type ListedPatient = {
   archived: boolean;
   /** Increases with each change to the record. */
   version: number;
+  /** In whole years. It is approximate when birthDate is null. */
+  age?: number | null;
+  sex?: Sex | null;
+  address?: string | null;
+  nationalId?: string | null;
+  note?: string | null;
   /** Omitted when nothing is due, and without the permission money.manage. */
   amountDue?: string;
+};
+export type PatientRecord = {
+  id: string;
+  clinicId: string;
+  name: string;
+  phone: string | null;
+  birthDate: string | null;
+  fileNumber: string | null;
+  archived: boolean;
+  /** Increases with each change to the record. */
+  version: number;
+  /** In whole years. It is approximate when birthDate is null. */
+  age: number | null;
+  sex: Sex | null;
+  address: string | null;
+  nationalId: string | null;
+  note: string | null;
 };
 export type Patient = {
   id: string;
@@ -6085,8 +6137,16 @@ export type PatientDetail = {
   archived: boolean;
   /** Increases with each change to the record. */
   version: number;
+  /** In whole years. It is approximate when birthDate is null. */
+  age: number | null;
+  sex: Sex | null;
+  address: string | null;
+  nationalId: string | null;
+  note: string | null;
   /** Null until the patient has been asked; empty when none are known. */
   allergies: string[] | null;
+  conditions: string[];
+  medications: string[];
   /** Negative for credit. Null without the permission money.manage. */
   balance: string | null;
 };
@@ -7629,6 +7689,8 @@ export const {
   useCreatePatientMutation,
   useListPatientDuplicatesQuery,
   useLazyListPatientDuplicatesQuery,
+  useGetNextFileNumberQuery,
+  useLazyGetNextFileNumberQuery,
   useGetPatientQuery,
   useLazyGetPatientQuery,
   useUpdatePatientMutation,

@@ -3,11 +3,11 @@ import { queryConcatenatedPage } from '../../db/queryConcatenatedPage.js';
 import { buildSearchLists } from '../../db/search.js';
 import type { Page } from '../../http/pagination.js';
 import { normalizeDigits } from '../../shared/digits.js';
-import { PATIENT_COLUMNS } from './patients.repository.js';
+import { buildRecordColumns } from './patients.repository.js';
 import type {
   ListedPatient,
-  Patient,
   PatientQuery,
+  PatientRecord,
 } from './patients.schemas.js';
 
 /** A short file number also occurs in thousands of phone numbers, so its patient is listed first. */
@@ -22,7 +22,7 @@ export async function listPatients(
   db: Database,
   clinicId: string,
   { query, status, ...page }: PatientQuery,
-  isMoneyVisible: boolean,
+  { today, isMoneyVisible }: { today: string; isMoneyVisible: boolean },
 ): Promise<Page<ListedPatient>> {
   // PostgreSQL evaluates this subquery after the sort, for the page's rows alone.
   const amountDue = isMoneyVisible
@@ -30,7 +30,7 @@ export async function listPatients(
     : sql`NULL`;
   const lists = buildSearchLists(
     {
-      columns: sql`${PATIENT_COLUMNS}, ${amountDue} AS amount_due`,
+      columns: sql`${buildRecordColumns(today)}, ${amountDue} AS amount_due`,
       from: sql`patients`,
       where: sql`clinic_id = ${clinicId} AND archived = ${status === 'archived'}`,
       exactMatch: buildFileNumberCondition(query),
@@ -38,7 +38,7 @@ export async function listPatients(
     query,
   );
   const { items, nextCursor } = await queryConcatenatedPage<
-    Patient & { amountDue: string | null }
+    PatientRecord & { amountDue: string | null }
   >(db, lists, page);
   return {
     items: items.map(item => ({

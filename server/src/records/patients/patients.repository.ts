@@ -8,35 +8,26 @@ import {
   type Sql,
 } from '../../db/query.js';
 import { getNationalDigits } from '../../shared/phone.js';
+import { buildPatientAge } from './patientAge.js';
 import { buildPatientBalance } from './patientBalance.js';
 import type {
   Patient,
   PatientDetail,
   PatientKey,
+  PatientRecord,
   PatientValues,
 } from './patients.schemas.js';
 
 export const PATIENT_COLUMNS = sql`id, clinic_id, name, phone, birth_date, file_number, archived, patients.version`;
 
-/**
- * A patient of the same name is a likely duplicate unless the birth dates differ or, when one is
- * missing, the phone numbers differ.
- */
-export function listLikelyDuplicates(
-  db: Database,
-  clinicId: string,
-  values: PatientValues,
-): Promise<Patient[]> {
-  return queryRows(
-    db,
-    sql`
-      SELECT ${PATIENT_COLUMNS} FROM patients
-      WHERE clinic_id = ${clinicId}
-        AND name_key = build_search_key(${values.name})
-        AND coalesce(birth_date = ${values.birthDate}, phone = ${values.phone}, true)
-      ORDER BY created_at DESC
-      LIMIT 5`,
-  );
+/** Returns the fields of a `PatientRecord`, with the age on `today`. */
+export function buildRecordColumns(today: string): Sql {
+  return sql`${PATIENT_COLUMNS}, ${buildPatientAge(today)} AS age, sex, address, national_id, note`;
+}
+
+export interface DetailFormat {
+  today: string;
+  fractionDigits: number;
 }
 
 export function findPatient(
@@ -50,22 +41,27 @@ export function findPatient(
   );
 }
 
-function selectPatientDetails(clinicId: string, fractionDigits: number): Sql {
+function selectPatientDetails(
+  clinicId: string,
+  { today, fractionDigits }: DetailFormat,
+): Sql {
   return sql`
-    SELECT ${PATIENT_COLUMNS},
-      (SELECT allergies FROM health_files WHERE patient_id = patients.id) AS allergies,
+    SELECT ${buildRecordColumns(today)}, allergies,
+      coalesce(conditions, '{}') AS conditions, coalesce(medications, '{}') AS medications,
       ${buildPatientBalance(sql`patients.id`, fractionDigits)} AS balance
-    FROM patients WHERE clinic_id = ${clinicId}`;
+    FROM patients
+    LEFT JOIN (SELECT patient_id, allergies, conditions, medications FROM health_files) alerts ON patient_id = id
+    WHERE clinic_id = ${clinicId}`;
 }
 
 export function findPatientDetail(
   db: Database,
   { id, clinicId }: PatientKey,
-  fractionDigits: number,
+  format: DetailFormat,
 ): Promise<PatientDetail | undefined> {
   return queryOptionalRow(
     db,
-    sql`${selectPatientDetails(clinicId, fractionDigits)} AND id = ${id}`,
+    sql`${selectPatientDetails(clinicId, format)} AND id = ${id}`,
   );
 }
 
@@ -73,11 +69,11 @@ export function listPatientDetails(
   db: Database,
   clinicId: string,
   ids: string[],
-  fractionDigits: number,
+  format: DetailFormat,
 ): Promise<PatientDetail[]> {
   return queryRows(
     db,
-    sql`${selectPatientDetails(clinicId, fractionDigits)} AND id = ANY(${ids}) ORDER BY id`,
+    sql`${selectPatientDetails(clinicId, format)} AND id = ANY(${ids}) ORDER BY id`,
   );
 }
 
@@ -103,32 +99,69 @@ export function findPatientByFileNumber(
   );
 }
 
-export function insertPatient(
+export function findHighestFileNumber(
   db: Database,
   clinicId: string,
-  { name, phone, birthDate, fileNumber }: PatientValues,
-): Promise<Patient> {
+): Promise<{ fileNumber: string } | undefined> {
+  return queryOptionalRow(
+    db,
+    sql`
+      SELECT file_number FROM patients
+      WHERE clinic_id = ${clinicId} AND parse_file_sequence_number(file_number) IS NOT NULL
+      ORDER BY parse_file_sequence_number(file_number) DESC
+      LIMIT 1`,
+  );
+}
+
+export function getPatientValues(
+  db: Database,
+  id: string,
+): Promise<PatientValues> {
   return queryRow(
     db,
     sql`
-      INSERT INTO patients (clinic_id, name, phone, national_phone, birth_date, file_number)
-      VALUES (${clinicId}, ${name}, ${phone}, ${phone && getNationalDigits(phone)}, ${birthDate}, ${fileNumber})
-      RETURNING ${PATIENT_COLUMNS}`,
+      SELECT name, phone, birth_date, estimated_birth_date, file_number, sex, address, national_id, note, archived
+      FROM patients WHERE id = ${id}`,
+  );
+}
+
+export function insertPatient(
+  db: Database,
+  clinicId: string,
+  { phone, ...values }: PatientValues,
+  today: string,
+): Promise<PatientRecord> {
+  return queryRow(
+    db,
+    sql`
+      INSERT INTO patients (
+        clinic_id, name, phone, national_phone, birth_date, estimated_birth_date, file_number,
+        sex, address, national_id, note
+      ) VALUES (
+        ${clinicId}, ${values.name}, ${phone}, ${phone && getNationalDigits(phone)},
+        ${values.birthDate}, ${values.estimatedBirthDate}, ${values.fileNumber},
+        ${values.sex}, ${values.address}, ${values.nationalId}, ${values.note}
+      )
+      RETURNING ${buildRecordColumns(today)}`,
   );
 }
 
 export function updatePatient(
   db: Database,
-  { id, name, phone, birthDate, fileNumber, archived }: Patient,
-): Promise<Patient> {
+  id: string,
+  { phone, ...values }: PatientValues,
+  today: string,
+): Promise<PatientRecord> {
   return queryRow(
     db,
     sql`
       UPDATE patients SET
-        name = ${name}, phone = ${phone}, national_phone = ${phone && getNationalDigits(phone)},
-        birth_date = ${birthDate}, file_number = ${fileNumber}, archived = ${archived}
+        name = ${values.name}, phone = ${phone}, national_phone = ${phone && getNationalDigits(phone)},
+        birth_date = ${values.birthDate}, estimated_birth_date = ${values.estimatedBirthDate},
+        file_number = ${values.fileNumber}, sex = ${values.sex}, address = ${values.address},
+        national_id = ${values.nationalId}, note = ${values.note}, archived = ${values.archived}
       WHERE id = ${id}
-      RETURNING ${PATIENT_COLUMNS}`,
+      RETURNING ${buildRecordColumns(today)}`,
   );
 }
 

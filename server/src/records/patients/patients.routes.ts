@@ -2,17 +2,21 @@ import { buildWholePage, createPageSchema } from '../../http/pagination.js';
 import { hasPermission } from '../../http/permissions.js';
 import { defineMemberRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../shared/schemas.js';
+import { getLocalDate } from '../../shared/time.js';
 import {
   duplicateQuerySchema,
   listedPatientSchema,
   newPatientSchema,
+  nextFileNumberSchema,
   patientChangesSchema,
   patientDetailSchema,
   patientQuerySchema,
+  patientRecordSchema,
   patientSchema,
 } from './patients.schemas.js';
 import {
   createPatient,
+  getNextFileNumber,
   getPatientDetail,
   listLikelyDuplicates,
   updatePatient,
@@ -31,13 +35,11 @@ export const patientRoutes = [
     organisationTypes: ['clinic'],
     query: patientQuerySchema,
     response: createPageSchema(listedPatientSchema),
-    handle: ({ db, organisation, role }, { query }) =>
-      listPatients(
-        db,
-        organisation.id,
-        query,
-        hasPermission(role, organisation.type, 'money.manage'),
-      ),
+    handle: ({ db, organisation, role, now }, { query }) =>
+      listPatients(db, organisation.id, query, {
+        today: getLocalDate(now, organisation.timeZone),
+        isMoneyVisible: hasPermission(role, organisation.type, 'money.manage'),
+      }),
   }),
   defineMemberRoute({
     method: 'post',
@@ -48,7 +50,7 @@ export const patientRoutes = [
     permission: 'records.write',
     organisationTypes: ['clinic'],
     body: newPatientSchema,
-    response: patientSchema,
+    response: patientRecordSchema,
     status: 201,
     handle: (context, { body }) => createPatient(context, body),
   }),
@@ -68,9 +70,20 @@ export const patientRoutes = [
   }),
   defineMemberRoute({
     method: 'get',
+    path: '/next-file-number',
+    operationId: 'getNextFileNumber',
+    summary: 'Propose a file number for a new patient, without reserving it',
+    reads: ['patients'],
+    permission: 'records.read',
+    organisationTypes: ['clinic'],
+    response: nextFileNumberSchema,
+    handle: async context => ({ fileNumber: await getNextFileNumber(context) }),
+  }),
+  defineMemberRoute({
+    method: 'get',
     path: '/patients/{id}',
     operationId: 'getPatient',
-    summary: 'Get a patient with their allergies and balance',
+    summary: 'Get a patient with their health alerts and balance',
     reads: ['patients', 'healthFiles', 'invoices'],
     permission: 'records.read',
     organisationTypes: ['clinic'],
@@ -88,7 +101,7 @@ export const patientRoutes = [
     organisationTypes: ['clinic'],
     params: idParamsSchema,
     body: patientChangesSchema,
-    response: patientSchema,
+    response: patientRecordSchema,
     handle: (context, { params, body }) =>
       updatePatient(context, params.id, body),
   }),

@@ -24,8 +24,26 @@ export const patientSchema = z
   })
   .meta({ id: 'Patient' });
 
+export const sexSchema = z.enum(['female', 'male']).meta({ id: 'Sex' });
+
+/** The fields that the patient directory omits. */
+export const personalDetailsSchema = z.object({
+  age: z.int().nullable().meta({
+    description: 'In whole years. It is approximate when birthDate is null.',
+  }),
+  sex: sexSchema.nullable(),
+  address: z.string().nullable(),
+  nationalId: z.string().nullable(),
+  note: z.string().nullable(),
+});
+
+export const patientRecordSchema = patientSchema
+  .extend(personalDetailsSchema.shape)
+  .meta({ id: 'PatientRecord' });
+
 export const listedPatientSchema = patientSchema
   .extend({
+    ...personalDetailsSchema.partial().shape,
     amountDue: amountSchema.optional().meta({
       description:
         'Omitted when nothing is due, and without the permission money.manage.',
@@ -38,9 +56,11 @@ export const allergiesSchema = z.array(z.string()).nullable().meta({
     'Null until the patient has been asked; empty when none are known.',
 });
 
-export const patientDetailSchema = patientSchema
+export const patientDetailSchema = patientRecordSchema
   .extend({
     allergies: allergiesSchema,
+    conditions: z.array(z.string()),
+    medications: z.array(z.string()),
     balance: amountSchema.nullable().meta({
       description:
         'Negative for credit. Null without the permission money.manage.',
@@ -52,7 +72,14 @@ export const newPatientSchema = z.object({
   name: nameSchema,
   phone: phoneInputSchema.nullish(),
   birthDate: dateSchema.nullish(),
+  age: z.int().min(0).max(120).nullish().meta({
+    description: 'In place of birthDate. It increases each year.',
+  }),
   fileNumber: createTextSchema(40).nullish(),
+  sex: sexSchema.nullish(),
+  address: createTextSchema(300).nullish(),
+  nationalId: createTextSchema(40).nullish(),
+  note: createTextSchema(2000).nullish(),
 });
 
 export const patientChangesSchema = createChangesSchema(
@@ -70,14 +97,23 @@ export const duplicateQuerySchema = z.object({
   birthDate: dateSchema.optional(),
 });
 
+export const nextFileNumberSchema = z.object({
+  fileNumber: z
+    .string()
+    .nullable()
+    .meta({ description: 'Null until the clinic has numbered a file.' }),
+});
+
 export type Patient = z.output<typeof patientSchema>;
 export type ListedPatient = z.output<typeof listedPatientSchema>;
 export type PatientKey = Pick<Patient, 'id' | 'clinicId'>;
 export type PatientDetail = z.output<typeof patientDetailSchema>;
-export type PatientValues = Pick<
-  Patient,
-  'name' | 'phone' | 'birthDate' | 'fileNumber'
->;
+export type PatientRecord = z.output<typeof patientRecordSchema>;
+/** A patient's editable columns, which hold an estimated birth date in place of an age. */
+export type PatientValues = Omit<
+  PatientRecord,
+  'id' | 'clinicId' | 'age' | 'version'
+> & { estimatedBirthDate: string | null };
 export type NewPatient = z.output<typeof newPatientSchema>;
 export type PatientChanges = z.output<typeof patientChangesSchema>;
 export type PatientQuery = z.output<typeof patientQuerySchema>;

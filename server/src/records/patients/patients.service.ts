@@ -2,10 +2,8 @@ import type { MemberContext } from '../../context.js';
 import { InvalidFieldError, requireFound } from '../../http/errors.js';
 import { hasPermission } from '../../http/permissions.js';
 import { assertCurrentVersion } from '../../http/versions.js';
-import { normalizeDigits } from '../../shared/digits.js';
-import { parseOptionalPhoneField } from '../../shared/phone.js';
-import { collapseWhitespace } from '../../shared/text.js';
 import { getLocalDate } from '../../shared/time.js';
+import * as duplicateRepository from './patientDuplicates.repository.js';
 import * as repository from './patients.repository.js';
 import type {
   NewPatient,
@@ -13,30 +11,13 @@ import type {
   PatientChanges,
   PatientDetail,
   PatientKey,
-  PatientValues,
+  PatientRecord,
 } from './patients.schemas.js';
+import { parsePatientValues } from './patientValues.js';
 
-function parsePatientValues(
-  { now, organisation }: MemberContext,
-  input: NewPatient,
-): PatientValues {
-  if (
-    input.birthDate &&
-    input.birthDate > getLocalDate(now, organisation.timeZone)
-  ) {
-    throw new InvalidFieldError(
-      'birthDate',
-      'in_future',
-      `birthDate must not be in the future, received ${input.birthDate}`,
-    );
-  }
-  return {
-    name: collapseWhitespace(input.name),
-    phone: parseOptionalPhoneField('phone', input.phone, organisation.country),
-    birthDate: input.birthDate ?? null,
-    fileNumber:
-      collapseWhitespace(normalizeDigits(input.fileNumber ?? '')) || null,
-  };
+function getClinicFormat({ now, organisation }: MemberContext) {
+  const { country, fractionDigits, timeZone } = organisation;
+  return { country, fractionDigits, today: getLocalDate(now, timeZone) };
 }
 
 async function assertFileNumberAvailable(
@@ -88,7 +69,7 @@ export async function getPatientDetail(
   const patient = await repository.findPatientDetail(
     context.db,
     getPatientKey(context, id),
-    context.organisation.fractionDigits,
+    getClinicFormat(context),
   );
   return redactPatientDetail(context, requireFound(patient, 'patient'));
 }
@@ -98,12 +79,11 @@ export async function listPatientDetails(
   context: MemberContext,
   ids: string[],
 ): Promise<PatientDetail[]> {
-  const { id: clinicId, fractionDigits } = context.organisation;
   const patients = await repository.listPatientDetails(
     context.db,
-    clinicId,
+    context.organisation.id,
     ids,
-    fractionDigits,
+    getClinicFormat(context),
   );
   return patients.map(patient => redactPatientDetail(context, patient));
 }
@@ -122,35 +102,55 @@ export function listLikelyDuplicates(
   context: MemberContext,
   input: NewPatient,
 ): Promise<Patient[]> {
-  return repository.listLikelyDuplicates(
+  return duplicateRepository.listLikelyDuplicates(
     context.db,
     context.organisation.id,
-    parsePatientValues(context, input),
+    parsePatientValues(input, getClinicFormat(context)),
+  );
+}
+
+/** Increments the highest file number, keeping its prefix and leading zeros. Returns null when no file is numbered. */
+export async function getNextFileNumber({
+  db,
+  organisation,
+}: MemberContext): Promise<string | null> {
+  const highest = await repository.findHighestFileNumber(db, organisation.id);
+  return (
+    highest?.fileNumber.replace(/\d+$/, digits =>
+      String(Number(digits) + 1).padStart(digits.length, '0'),
+    ) ?? null
   );
 }
 
 export async function createPatient(
   context: MemberContext,
   input: NewPatient,
-): Promise<Patient> {
-  const values = parsePatientValues(context, input);
+): Promise<PatientRecord> {
+  const format = getClinicFormat(context);
+  const values = parsePatientValues(input, format);
   await assertFileNumberAvailable(context, values.fileNumber);
-  return repository.insertPatient(context.db, context.organisation.id, values);
+  return repository.insertPatient(
+    context.db,
+    context.organisation.id,
+    values,
+    format.today,
+  );
 }
 
 export async function updatePatient(
   context: MemberContext,
   id: string,
   changes: PatientChanges,
-): Promise<Patient> {
+): Promise<PatientRecord> {
   const patient = await lockPatient(context, id);
   assertCurrentVersion(patient, changes.version);
-  const changedPatient = { ...patient, ...changes };
-  const values = parsePatientValues(context, changedPatient);
+  const format = getClinicFormat(context);
+  const storedValues = await repository.getPatientValues(context.db, id);
+  const values = parsePatientValues({ ...storedValues, ...changes }, format);
   if (values.fileNumber !== patient.fileNumber) {
     await assertFileNumberAvailable(context, values.fileNumber);
   }
-  return repository.updatePatient(context.db, { ...changedPatient, ...values });
+  return repository.updatePatient(context.db, id, values, format.today);
 }
 
 /** Also blocks new rows that refer to the patient, such as an invoice. */

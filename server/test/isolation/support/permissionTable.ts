@@ -22,7 +22,7 @@ const ROWS = [
         listFollowUps listBookingRequests getBookingRequest listPatients listPatientDuplicates
         getPatient listVisits getVisitNote getHealthFile downloadHealthFileAttachment
         listPlanItems listLinkedAccounts listPriceListItems listPartners getPartner
-        getPatientDirectory getOfflineDays getOfflinePatients recordHealthFileRead
+        getNextFileNumber getPatientDirectory getOfflineDays getOfflinePatients recordHealthFileRead
         listExternalProviders`,
       'clinic lab imaging': 'listLabCases getLabCase getLabCaseFile',
       'lab imaging': 'getLabCaseCounts',

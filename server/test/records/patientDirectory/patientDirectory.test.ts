@@ -31,13 +31,16 @@ function renamePatient({ id }, name) {
   return readBody(clinic.patch(`/patients/${id}`, { name }));
 }
 
-it('returns the fields of the patient list, and the national phone number', async () => {
+it('returns the fields of the patient list without the personal details, and the national phone number', async () => {
   await createTestPatient(clinic, { phone: '01001234567' });
   const { items } = await readBody(clinic.get('/patients'));
 
   const { patients } = await readPage();
 
-  expect(patients).toEqual([{ ...items[0], nationalPhone: '01001234567' }]);
+  const { age, sex, address, nationalId, note, ...expectedFields } = items[0];
+  expect(patients).toEqual([
+    { ...expectedFields, nationalPhone: '01001234567' },
+  ]);
 });
 
 it('returns more than 10,000 patients', async () => {

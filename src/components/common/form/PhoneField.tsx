@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { colors, sizes, spacing } from '../../../styles';
+import { normalizeDigits } from '../../../utils/digits';
 import { formatPhoneNumber, normalizePhoneNumber } from '../../../utils/phone';
 import { listCountryOptions, resolveCountry } from '../../../utils/regions';
 import { isolateLtr } from '../../../utils/text';
@@ -67,7 +68,7 @@ export function PhoneField<Values extends FieldValues>({
     const phoneCountry = phone
       ? parsePhoneNumberFromString(phone)?.country
       : undefined;
-    const value = phone ?? text.trim();
+    const value = phone ?? normalizeDigits(text).trim();
     setTypedInput({ value, text, country: phoneCountry ?? country });
     field.setValue(value);
   }

@@ -16,19 +16,14 @@ import {
   type Patient,
 } from '../../../services/api/generated';
 import { useAction } from '../../../shared/hooks/useAction';
-import type { useDisclosure } from '../../../shared/hooks/useDisclosure';
+import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 
-interface HealthFileTabProps {
-  patient: Patient;
-  /** Held by the screen, because the allergy banner opens the sheet too. */
-  editSheet: ReturnType<typeof useDisclosure>;
-}
-
-export function HealthFileTab({ patient, editSheet }: HealthFileTabProps) {
+export function HealthFileTab({ patient }: { patient: Patient }) {
   const { t } = useTranslation();
   const showToast = useToast();
   const runAction = useAction();
   const canWrite = usePermission('records.write');
+  const editSheet = useDisclosure();
   const patientKey = { organisationId: patient.clinicId, id: patient.id };
   const healthFileQuery = useGetHealthFileQuery(patientKey);
   const [createAttachment] = useCreateHealthFileAttachmentMutation();

@@ -7,14 +7,14 @@ import { PatientLinksSheet } from '../../../components/PatientLink/PatientLinksS
 import { usePermission } from '../../../contexts/SessionContext';
 import {
   useDeletePatientMutation,
-  type Patient,
+  type PatientDetail,
 } from '../../../services/api/generated';
 import { useDeletion } from '../../../shared/hooks/useDeletion';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { usePatientArchiving } from './usePatientArchiving';
 
 /** The buttons in the header of Patient Detail. */
-export function PatientActions({ patient }: { patient: Patient }) {
+export function PatientActions({ patient }: { patient: PatientDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirmDeletion = useDeletion();

@@ -1,33 +1,28 @@
 import { useTranslation } from 'react-i18next';
-import { Card, InfoRow } from '../../../components/common';
-import type { Patient } from '../../../services/api/generated';
-import { formatDate } from '../../../utils/dates';
-import { formatPhoneNumber } from '../../../utils/phone';
+import {
+  AppText,
+  Card,
+  Divider,
+  ExpandableText,
+  InfoRow,
+} from '../../../components/common';
+import { listPatientFacts } from '../../../components/Patient/listPatientFacts';
+import type { PatientDetail } from '../../../services/api/generated';
 
-export function PatientFacts({
-  patient: { name, phone, birthDate, fileNumber },
-}: {
-  patient: Patient;
-}) {
+export function PatientFacts({ patient }: { patient: PatientDetail }) {
   const { t } = useTranslation();
   return (
     <Card>
-      <InfoRow icon="person-outline" label={t('common.name')} value={name} />
-      <InfoRow
-        icon="call-outline"
-        label={t('common.phone')}
-        value={phone && formatPhoneNumber(phone)}
-      />
-      <InfoRow
-        icon="calendar-outline"
-        label={t('patients.birthDate')}
-        value={birthDate && formatDate(birthDate)}
-      />
-      <InfoRow
-        icon="folder-outline"
-        label={t('patients.fileNumber')}
-        value={fileNumber}
-      />
+      {listPatientFacts(patient).map(fact => (
+        <InfoRow key={fact.label} {...fact} />
+      ))}
+      {patient.note ? (
+        <>
+          <Divider />
+          <AppText color="textSecondary">{t('patients.fileNote')}</AppText>
+          <ExpandableText text={patient.note} collapsedLineCount={2} />
+        </>
+      ) : null}
     </Card>
   );
 }

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, BottomSheet, TabStrip } from '../../../components/common';
-import { AllergyBanner } from '../../../components/HealthFile/AllergyBanner';
+import { Banner, TabStrip } from '../../../components/common';
+import { HealthAlertBanner } from '../../../components/HealthFile/HealthAlertBanner';
 import { ClinicCaseList } from '../../../components/LabCase/ClinicCaseList';
 import { usePermission } from '../../../contexts/SessionContext';
 import type { PatientDetail } from '../../../services/api/generated';
-import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { HealthFileTab } from './HealthFileTab';
 import { InvoicesTab } from './InvoicesTab';
 import { PlansTab } from './PlansTab';
@@ -29,14 +28,7 @@ export function PatientTabs({
   const canBill = usePermission('money.manage');
   const { restorePatient } = usePatientArchiving(patient);
   const [tab, setTab] = useState(initialTab);
-  const healthFileSheet = useDisclosure();
-  const allergySheet = useDisclosure();
   const patientReference = { id: patient.id, name: patient.name };
-
-  function recordAllergies() {
-    setTab('healthFile');
-    healthFileSheet.open();
-  }
 
   return (
     <>
@@ -52,21 +44,7 @@ export function PatientTabs({
           }
         />
       )}
-      <AllergyBanner
-        allergies={patient.allergies}
-        onRecord={canWrite ? recordAllergies : undefined}
-        onShowAll={allergySheet.open}
-      />
-      {allergySheet.isOpen && (
-        <BottomSheet
-          title={t('healthFile.allergies')}
-          onClose={allergySheet.close}
-        >
-          {patient.allergies?.map(allergy => (
-            <Banner key={allergy} tone="danger" message={allergy} />
-          ))}
-        </BottomSheet>
-      )}
+      <HealthAlertBanner patient={patient} />
       <TabStrip
         options={TABS.filter(value => value !== 'invoices' || canBill).map(
           value => ({ value, label: t(`patients.tabs.${value}`) }),
@@ -77,9 +55,7 @@ export function PatientTabs({
       {tab === 'visits' && <VisitsTab patient={patient} />}
       {tab === 'plans' && <PlansTab patient={patient} />}
       {tab === 'invoices' && <InvoicesTab patientId={patient.id} />}
-      {tab === 'healthFile' && (
-        <HealthFileTab patient={patient} editSheet={healthFileSheet} />
-      )}
+      {tab === 'healthFile' && <HealthFileTab patient={patient} />}
       {tab === 'cases' && <ClinicCaseList patient={patientReference} />}
     </>
   );

@@ -5,14 +5,14 @@ import {
   useOrganisation,
   usePermission,
 } from '../../../contexts/SessionContext';
-import type { Patient, Visit } from '../../../services/api/generated';
+import type { PatientDetail, Visit } from '../../../services/api/generated';
 import { useListVisitsPages } from '../../../services/api/generatedPages';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { useNow } from '../../../shared/hooks/useNow';
 import { PatientFacts } from './PatientFacts';
 import { VisitCard } from './VisitCard';
 
-export function VisitsTab({ patient }: { patient: Patient }) {
+export function VisitsTab({ patient }: { patient: PatientDetail }) {
   const { t } = useTranslation();
   const now = useNow();
   const { id: organisationId } = useOrganisation();
