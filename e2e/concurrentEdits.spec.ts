@@ -91,7 +91,7 @@ test("a case's due date keeps a colleague's shade and scan", async ({
   const path = `/lab-cases/${labCase.id}`;
   const scan = await uploadFile(colleague);
   await openSuppliers(app, clinic);
-  await app.pressButton(/^Zirconia crown/);
+  await app.pressButton(/Zirconia crown/);
   await app.pressButton('More actions');
   await app.pressButton('Edit case');
   await app.pickDateTime('Due date', getCairoDate(9));

@@ -118,7 +118,7 @@ test.describe('an open case', () => {
     lab = await createPartner();
     casePath = `/lab-cases/${(await createLabCase(clinic, lab)).id}`;
     await openSuppliers(app, clinic);
-    await app.pressButton(/^Zirconia crown/);
+    await app.pressButton(/Zirconia crown/);
   });
 
   async function addResult(name) {

@@ -130,10 +130,32 @@ test("a clinic's cancellation leads the store from its notification to the reaso
   await openSuppliersSegment(clinicApp, clinic, 'Orders');
   await clinicApp.pressButton(new RegExp(`^${store.name}`));
 
+  await clinicApp.pressButton('More actions');
   await clinicApp.pressButton('Cancel order');
   await clinicApp.fillField('Reason (optional)', 'Wrong size');
   await clinicApp.pressButton('Cancel order');
 
   await storeApp.getText('Nile Smile Clinic cancelled order #1001.').click();
   await expect(storeApp.getText('Wrong size')).toBeVisible();
+});
+
+test("a store enters and confirms a customer's order", async ({ app }) => {
+  const store = await createStore();
+  const product = await createProduct(store);
+  await store.post('/customers', { name: 'Giza Care', phone: '01005550102' });
+  await app.signIn(store.user);
+
+  await app.pressButton('New order');
+  await app.pressButton('Customer: Choose');
+  await app.pressButton(/Giza Care/);
+  await app.pressButton('Add a product');
+  await app.pressButton(/^Nitrile gloves/);
+  await app.fillField('Quantity of Nitrile gloves', '3');
+  await app.pressButton('Save · EGP 300');
+  await expect(app.getText('Order #1001')).toBeVisible();
+  await app.pressButton('Confirm order');
+
+  await expect
+    .poll(() => store.get(`/products/${product.id}`))
+    .toMatchObject({ stock: 7 });
 });

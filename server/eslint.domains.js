@@ -48,10 +48,13 @@ const FEATURES_BY_DOMAIN = {
   ],
   partners: [
     'partners',
-    'priceRequests',
-    'labCases',
+    'customers',
     'products',
     'orders',
+    'priceRequests',
+    'caseSenders',
+    'casePrices',
+    'labCases',
     'groupBuys',
   ],
   directory: [

@@ -52,6 +52,14 @@ it.each([
   expect(screen.getByText(expectedHint)).toBeVisible();
 });
 
+it('shows a catalogue price below the group price in the join sheet', async () => {
+  await renderGroupBuy({ listPrice: '70.00' });
+
+  await pressButton('Join group buy');
+
+  expect(await screen.findByText('EGP 70')).toBeVisible();
+});
+
 describe('joining', () => {
   beforeEach(async () => {
     await renderGroupBuy();

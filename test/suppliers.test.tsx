@@ -41,6 +41,19 @@ describe('the screen', () => {
     expect(await screen.findByLabelText('Lab name')).toBeVisible();
   });
 
+  it('asks for a work type, teeth or instructions', async () => {
+    await openSuppliers();
+    await pressButton('Send a case');
+
+    await pressButton('Send');
+
+    expect(
+      await screen.findByText(
+        'Choose a work type or teeth, or write instructions.',
+      ),
+    ).toBeVisible();
+  });
+
   it('does not let staff send a case', async () => {
     await openSuppliers('staff');
 
@@ -58,7 +71,7 @@ describe('a case', () => {
     });
     server.setResponse('getLabCase', shownCase);
     await openSuppliers();
-    await pressButton(/^Zirconia crown/);
+    await pressButton(/Zirconia crown/);
     await screen.findByText('Case #1042');
   }
 

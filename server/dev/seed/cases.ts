@@ -16,6 +16,7 @@ import {
 } from './actors.js';
 import { drawPanoramicRadiograph, drawShadeGuide } from './caseImages.js';
 import type { DemoClinic, DemoClinics } from './clinics.js';
+import { seedCasePrices, seedLabCustomer } from './customers.js';
 import {
   DISCUSSED_CASE,
   EXTERNAL_CASE,
@@ -80,7 +81,11 @@ async function createProviders(context: MemberContext) {
 }
 
 async function createDemoCase(
-  { clinic: { owner, patients }, patientIndex, provider }: CaseParties,
+  {
+    clinic: { owner, dentists, patients },
+    patientIndex,
+    provider,
+  }: CaseParties,
   { status, sentOffset, dueOffset, price, ...prescription }: DemoCase,
 ): Promise<LabCase> {
   const sentAt = getDemoInstant(sentOffset, '11:00');
@@ -94,6 +99,7 @@ async function createDemoCase(
         : { externalProviderName: 'El Amal Ortho Lab' }),
       kind: prescription.studyType ? 'imaging_referral' : 'lab_case',
       patientId: pickItem(patients, patientIndex).id,
+      dentistUserId: pickItem(dentists, patientIndex).userId,
       dueDate: getDemoDate(dueOffset),
     },
   );
@@ -152,6 +158,9 @@ export async function seedCases(clinics: DemoClinics): Promise<void> {
     nileSmile.owner,
   );
 
+  await seedCasePrices(lab);
+  await seedCasePrices(imagingCentre);
+
   function getParties(index: number, provider: MemberContext): CaseParties {
     return {
       clinic: pickItem([nileSmile, maadiDental], index),
@@ -173,6 +182,7 @@ export async function seedCases(clinics: DemoClinics): Promise<void> {
     }
   }
   await seedDiscussedCase(nileSmile, lab);
+  await seedLabCustomer(lab);
   await createDemoCase({ clinic: nileSmile, patientIndex: 3 }, EXTERNAL_CASE);
 
   await seedPriceRequests(clinics, lab);

@@ -28,6 +28,17 @@ const PRODUCTS = {
 
 export type DemoSku = keyof typeof PRODUCTS;
 
+const CATEGORIES: Record<ProductShape, string> = {
+  bottle: 'Restorative',
+  syringe: 'Restorative',
+  pouch: 'Impression',
+  burs: 'Instruments',
+  files: 'Instruments',
+  box: 'Disposables',
+  glove: 'Disposables',
+  mask: 'Disposables',
+};
+
 export async function seedProducts(store: MemberContext): Promise<void> {
   for (const [sku, product] of Object.entries(PRODUCTS)) {
     const [name, price, stock, shape, color] = product;
@@ -39,6 +50,7 @@ export async function seedProducts(store: MemberContext): Promise<void> {
     await createProduct(store, {
       sku,
       name,
+      category: CATEGORIES[shape],
       price,
       stock,
       photoFileId: photo.id,

@@ -14,6 +14,7 @@ import {
   createDemoUser,
 } from './actors.js';
 import type { DemoClinics } from './clinics.js';
+import { seedStoreCustomer } from './customers.js';
 import { shiftClock } from './demoTime.js';
 import { seedPriceRequests } from './priceRequests.js';
 import { getDemoProductId, seedProducts, type DemoSku } from './products.js';
@@ -192,4 +193,5 @@ export async function seedStore(clinics: DemoClinics): Promise<void> {
     await seedGroupBuy(clinics, store, groupBuy);
   }
   await seedPriceRequests(clinics, store);
+  await seedStoreCustomer(store);
 }

@@ -89,6 +89,8 @@ const RESOURCES = {
     audience: PATIENT_AUDIENCE,
   },
   expenses: { readers: ['organisation'], permission: 'money.manage' },
+  customers: { readers: ['organisation'] },
+  casePrices: { readers: ['organisation'] },
   labCases: {
     readers: ['organisation', 'partner'],
     audience: LAB_CASE_AUDIENCE,

@@ -53,8 +53,11 @@ const ERROR_CODES = [
   'credit_without_patient',
 
   // partners
+  'case_free_of_charge',
   'case_patient_deleted',
+  'case_price_changed',
   'case_started',
+  'customer_in_use',
   'group_buy_ended',
   'group_buy_join_fixed',
   'group_buy_terms_fixed',
@@ -132,6 +135,8 @@ const FIELD_ERROR_CODES = [
   'refunds_exceed_payments',
 
   // partners
+  'case_price_exists',
+  'customer_exists',
   'partner_unavailable',
   'product_unavailable',
   'sku_taken',

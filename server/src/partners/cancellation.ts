@@ -10,8 +10,10 @@ import {
   deleteJoin,
   listJoinedQuantities,
 } from './groupBuys/joins.repository.js';
+import { notifyCaseParty } from './labCases/labCaseActivity.service.js';
 import { cancelUndeliveredCases } from './labCases/labCaseRemoval.repository.js';
 import { lockUnshippedOrders } from './orders/orderRemoval.repository.js';
+import { listStockLines } from './orders/orderRules.js';
 import { findOrder, updateStatus } from './orders/orders.repository.js';
 import { deleteComparisonIfEmpty } from './priceRequests/priceComparisons.repository.js';
 import { deleteUnclosedPriceRequests } from './priceRequests/priceRequestRemoval.repository.js';
@@ -22,7 +24,7 @@ async function cancelLabCases(
   { id, name }: Organisation,
 ): Promise<void> {
   for (const labCase of await cancelUndeliveredCases(context.db, id)) {
-    await notifyMembers(context, labCase.partnerId, 'records.read', {
+    await notifyCaseParty(context, labCase.partnerId, labCase, {
       code: 'case_cancelled',
       recordId: labCase.id,
       params: { name, number: labCase.number },
@@ -90,15 +92,17 @@ async function cancelOrders(
   for (const { id } of await lockUnshippedOrders(db, organisation.id)) {
     const order = requireFound(await findOrder(db, organisation, id), 'order');
     if (order.status === 'confirmed') {
-      await returnStock(context, order.storeId, order.lines);
+      await returnStock(context, order.storeId, listStockLines(order));
     }
     await updateStatus(db, id, 'cancelled', now, { party, reason: null });
     const partnerId = party === 'store' ? order.clinicId : order.storeId;
-    await notifyMembers(context, partnerId, 'operations.manage', {
-      code: 'order_cancelled',
-      recordId: id,
-      params: { name: organisation.name, number: order.number },
-    });
+    if (partnerId !== null) {
+      await notifyMembers(context, partnerId, 'operations.manage', {
+        code: 'order_cancelled',
+        recordId: id,
+        params: { name: organisation.name, number: order.number },
+      });
+    }
   }
 }
 

@@ -1,16 +1,17 @@
 // The other party keeps its side of a case, an order or a group buy, without the erased party's text.
-import type { Context } from '../context.js';
+import type { Context, MemberContext } from '../context.js';
 import { deleteInBatches } from '../db/deleteInBatches.js';
 import { executeStatement, executeStatements, sql } from '../db/query.js';
 import { queryColumn } from '../db/queryColumn.js';
 import { eraseStoredResponses } from '../http/idempotency.js';
 import { eraseQuarantinedFiles } from '../platform/index.js';
+import { cancelPatientCases } from './labCases/labCaseCancellation.service.js';
 import { deleteCaseFiles } from './labCases/labCaseFiles.service.js';
 import { listCasePatients } from './labCases/labCaseRemoval.repository.js';
 import { clearFreeText } from './labCases/labCases.repository.js';
 
 /** Removes the free text, comments and files of a patient's cases, which keep their status and price. */
-export async function erasePatient(
+async function erasePatientCases(
   context: Context,
   patientId: string,
 ): Promise<void> {
@@ -31,6 +32,14 @@ export async function erasePatient(
   await eraseStoredResponses(context, [...caseIds, ...commentIds]);
 }
 
+export async function erasePatient(
+  context: MemberContext,
+  patientId: string,
+): Promise<void> {
+  await cancelPatientCases(context, patientId);
+  await erasePatientCases(context, patientId);
+}
+
 export async function eraseOrganisation(
   context: Context,
   id: string,
@@ -42,13 +51,17 @@ export async function eraseOrganisation(
     sql`DELETE FROM lab_cases WHERE clinic_id = ${id} AND provider_org_id IS NULL`,
   );
   for (const { patientId } of await listCasePatients(db, id)) {
-    await erasePatient(context, patientId);
+    await erasePatientCases(context, patientId);
   }
   await executeStatements(db, [
     sql`
       DELETE FROM lab_case_comments USING lab_cases
       WHERE lab_cases.id = case_id AND provider_org_id = ${id} AND author_org_id = ${id}`,
     sql`DELETE FROM lab_case_counters WHERE organisation_id = ${id}`,
+    // The line of a quote's order repeats the description of the request.
+    sql`
+      UPDATE order_lines SET name = '' FROM orders
+      WHERE orders.id = order_id AND clinic_id = ${id} AND price_request_id IS NOT NULL`,
     sql`DELETE FROM price_comparisons WHERE clinic_id = ${id}`,
     // The free text of an order can contain a patient's name.
     sql`UPDATE orders SET note = '' WHERE clinic_id = ${id}`,

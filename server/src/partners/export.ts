@@ -62,7 +62,8 @@ function buildOrderTables({ id }: OrganisationSettings): ExportTables {
   const isOwnOrder = sql`(orders.clinic_id = ${id} OR orders.store_id = ${id})`;
   return {
     orders: sql`
-      SELECT id, number, ${STORE_COLUMN}, ${CLINIC_COLUMN}, group_buy_id, status, currency, total, note,
+      SELECT id, number, ${STORE_COLUMN}, ${CLINIC_COLUMN}, ${CUSTOMER_COLUMN}, group_buy_id, price_request_id,
+        status, currency, total, note,
         created_at, confirmed_at, shipped_at, delivered_at, cancelled_at, cancelled_by, cancellation_reason
       FROM orders WHERE ${isOwnOrder} ORDER BY created_at, id`,
     order_lines: sql`
@@ -85,7 +86,7 @@ function buildOrderTables({ id }: OrganisationSettings): ExportTables {
 function buildProductTables({ id }: OrganisationSettings): ExportTables {
   return {
     products: sql`
-      SELECT id AS ${raw(RECORD_ID_COLUMN)}, sku, name, price, stock, low_stock_threshold, photo_file_id
+      SELECT id AS ${raw(RECORD_ID_COLUMN)}, sku, name, category, price, stock, low_stock_threshold, photo_file_id
       FROM products WHERE store_id = ${id} ORDER BY search_text, id`,
   };
 }

@@ -1,12 +1,16 @@
 import { sql } from '../db/query.js';
 import type { DomainManifest } from '../domain.js';
 import { cancelOpenRecords, selectNotifiedRecordIds } from './cancellation.js';
+import { casePriceRoutes } from './casePrices/casePrices.routes.js';
+import { caseSenderRoutes } from './caseSenders/caseSenders.routes.js';
+import { customerRoutes } from './customers/customers.routes.js';
 import { eraseOrganisation, erasePatient } from './erasure.js';
 import { buildOrganisationExport } from './export.js';
 import { endExpiredGroupBuysJob } from './groupBuys/groupBuys.jobs.js';
 import { groupBuyRoutes } from './groupBuys/groupBuys.routes.js';
 import { labCaseCommentRoutes } from './labCases/labCaseComments.routes.js';
 import { labCaseFileRoutes } from './labCases/labCaseFiles.routes.js';
+import { labCaseFormRoutes } from './labCases/labCaseForm.routes.js';
 import { labCaseRoutes } from './labCases/labCases.routes.js';
 import { orderRoutes } from './orders/orders.routes.js';
 import { partnerRoutes } from './partners/partners.routes.js';
@@ -21,7 +25,11 @@ export { DEFAULT_LOW_STOCK_THRESHOLD } from './products/products.service.js';
 export const partnersManifest: DomainManifest = {
   routes: [
     ...partnerRoutes,
+    ...customerRoutes,
+    ...caseSenderRoutes,
+    ...casePriceRoutes,
     ...labCaseRoutes,
+    ...labCaseFormRoutes,
     ...labCaseCommentRoutes,
     ...labCaseFileRoutes,
     ...priceRequestRoutes,
@@ -38,6 +46,7 @@ export const partnersManifest: DomainManifest = {
   },
   buildAmountCondition: id => sql`
     EXISTS (SELECT FROM lab_cases WHERE coalesce(provider_org_id, clinic_id) = ${id} AND price IS NOT NULL)
+    OR EXISTS (SELECT FROM case_prices WHERE provider_org_id = ${id})
     OR EXISTS (SELECT FROM price_requests WHERE to_org_id = ${id} AND quote_price IS NOT NULL)
     OR EXISTS (SELECT FROM products WHERE store_id = ${id})
     OR EXISTS (SELECT FROM orders WHERE store_id = ${id})

@@ -39,6 +39,7 @@ export {
   getPatientLink,
 } from './patientLinks/patientLinks.service.js';
 export { PATIENT_CLINIC_JSON } from './patientLinks/patientLinks.sql.js';
+export { buildPatientAge } from './patients/patientAge.js';
 export { buildPatientBalance } from './patients/patientBalance.js';
 export {
   allergiesSchema,

@@ -14,11 +14,11 @@ import { scheduleRoutes } from './schedule/schedule.routes.js';
 import { visitRoutes } from './visits/visits.routes.js';
 import { workingHoursRoutes } from './workingHours/workingHours.routes.js';
 
-export { addAppointmentActions } from './appointments/appointmentRules.js';
 export {
   checkOutAppointment,
   markAppointmentCheckedOut,
 } from './appointments/appointmentCheckout.service.js';
+export { addAppointmentActions } from './appointments/appointmentRules.js';
 export {
   appointmentDetailSchema,
   appointmentSchema,
@@ -41,6 +41,7 @@ export { getDaySchedule } from './schedule/schedule.service.js';
 export { selectAppointmentsInRange } from './schedule/schedule.sql.js';
 export { visitNoteSchema } from './visits/visits.schemas.js';
 export { listVisitNotes } from './visits/visits.service.js';
+export { addDays } from './workingHours/shifts.js';
 export { shiftSchema } from './workingHours/workingHours.schemas.js';
 export { selectOrganisationShifts } from './workingHours/workingHours.sql.js';
 

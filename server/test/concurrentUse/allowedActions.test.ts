@@ -148,8 +148,8 @@ describe('a plan item', () => {
 it.each([
   ['received', ['edit', 'withdraw'], ['startWork']],
   ['in_work', [], ['markReady']],
-  ['ready', ['remake'], ['deliver']],
-  ['delivered', ['remake'], []],
+  ['ready', ['tryIn', 'remake'], ['deliver']],
+  ['delivered', ['tryIn', 'remake'], []],
 ])(
   'a %s case allows its clinic %j and its lab %j',
   async (status, clinicActions, labActions) => {
@@ -163,12 +163,14 @@ it.each([
       ...clinicActions,
       'saveResults',
       'comment',
+      'setDentist',
     ]);
     expect(await getActions(lab, path)).toEqual([
       ...labActions,
       'setPrice',
       'returnResults',
       'comment',
+      'setTechnician',
     ]);
   },
 );

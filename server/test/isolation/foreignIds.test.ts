@@ -26,6 +26,8 @@ const DISCOVERY_OPERATION_IDS = {
     'createPriceRequest',
     'createPriceComparison',
     'listCatalogueProducts',
+    'listCatalogueCategories',
+    'previewLabCasePrice',
     'downloadProductPhoto',
     'createOrder',
     'getGroupBuy',
@@ -49,10 +51,17 @@ const ownTenant = await createTenant();
 const otherTenant = await createTenant();
 const snapshot = await takeSnapshot();
 
-function setOtherTenantPublished(isPublished) {
-  return queryDatabase(
+/** Leaves the versions unchanged, so that the rows equal the snapshot once they are published again. */
+async function setOtherTenantPublished(isPublished) {
+  await queryDatabase(
+    'ALTER TABLE organisations DISABLE TRIGGER advance_version',
+  );
+  await queryDatabase(
     'UPDATE organisations SET published = $1 WHERE id = ANY($2) AND published <> $1',
     [isPublished, ORGANISATION_TYPES.map(type => otherTenant[type].id)],
+  );
+  await queryDatabase(
+    'ALTER TABLE organisations ENABLE TRIGGER advance_version',
   );
 }
 

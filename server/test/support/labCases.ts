@@ -52,3 +52,18 @@ export async function listLabCaseIds(member, query = {}) {
   const { items } = await readBody(member.get('/lab-cases', query));
   return items.map(labCase => labCase.id);
 }
+
+/** Lists a zirconia crown at 1,200 a tooth, unless `fields` overrides that. */
+export function postCasePrice(provider, fields = {}) {
+  return provider.post('/case-prices', {
+    workType: 'crown',
+    material: 'zirconia',
+    unit: 'tooth',
+    price: '1200',
+    ...fields,
+  });
+}
+
+export function createTestCasePrice(provider, fields = {}) {
+  return readBody(postCasePrice(provider, fields));
+}

@@ -1,41 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOrganisation } from '../../contexts/SessionContext';
-import type { GroupBuy } from '../../services/api/generated';
 import { enumValues } from '../../services/api/generatedConstraints';
 import { useListGroupBuysPages } from '../../services/api/generatedPages';
 import { useRefetchOnFocus } from '../../shared/hooks/useRefetchOnFocus';
-import {
-  Card,
-  ChipGroup,
-  InfoRow,
-  PagedList,
-  Toolbar,
-  type ButtonProps,
-} from '../common';
-import { GroupBuySummary } from './GroupBuySummary';
+import { ChipGroup, PagedList, Toolbar, type ButtonProps } from '../common';
+import { GroupBuyRow } from './GroupBuyRow';
 
 const PHASES = enumValues.GroupBuyPhase;
-
-function GroupBuyCard({ groupBuy }: { groupBuy: GroupBuy }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <Card
-      onPress={() =>
-        navigation.navigate('GroupBuyDetail', { groupBuyId: groupBuy.id })
-      }
-    >
-      <GroupBuySummary groupBuy={groupBuy} maxLineCount={3} />
-      <InfoRow
-        icon="checkmark-circle-outline"
-        label={t('groupBuys.ownQty')}
-        value={groupBuy.ownQty?.toString()}
-      />
-    </Card>
-  );
-}
 
 interface GroupBuyListProps {
   /** Shown when no group buy is active. */
@@ -69,8 +41,9 @@ export function GroupBuyList({
         />
       </Toolbar>
       <PagedList
+        isDense
         query={groupBuys}
-        renderItem={groupBuy => <GroupBuyCard groupBuy={groupBuy} />}
+        renderItem={groupBuy => <GroupBuyRow groupBuy={groupBuy} />}
         mainAction={createAction}
         emptyState={{
           icon: 'people-outline',

@@ -4,7 +4,6 @@ import { useOrganisation } from '../../contexts/SessionContext';
 import type { GroupBuy, GroupBuyStatus } from '../../services/api/generated';
 import { useNow } from '../../shared/hooks/useNow';
 import type { Tone } from '../../styles';
-import { formatInstantDate, formatRelativeTime } from '../../utils/dates';
 import { formatAmount, formatMoney } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
 import {
@@ -17,7 +16,7 @@ import {
 } from '../common';
 import { formatPartnerName } from '../Partner/partnerNames';
 import { ProductPhoto } from '../Product/ProductPhoto';
-import { getSaving, isGroupBuyActive } from './groupBuyState';
+import { formatTimeLeft, getSaving } from './groupBuyState';
 
 const GROUP_BUY_TONES: Record<GroupBuyStatus, Tone> = {
   open: 'info',
@@ -26,29 +25,14 @@ const GROUP_BUY_TONES: Record<GroupBuyStatus, Tone> = {
   failed: 'danger',
 };
 
-interface GroupBuySummaryProps {
-  groupBuy: GroupBuy;
-  /** Truncates the names of the product and the store. */
-  maxLineCount?: number;
-}
-
 /** The content of a card: the product, its price and saving, the progress and the time left. */
-export function GroupBuySummary({
-  groupBuy,
-  maxLineCount,
-}: GroupBuySummaryProps) {
+export function GroupBuySummary({ groupBuy }: { groupBuy: GroupBuy }) {
   const { t } = useTranslation();
   const { type, timeZone } = useOrganisation();
   const now = useNow();
-  const { status, listPrice, joinedQty, minQty, deadline, endedAt } = groupBuy;
+  const { status, listPrice, joinedQty, minQty } = groupBuy;
   const saving = getSaving(groupBuy);
   const progress = t('groupBuys.progress', { joinedQty, minQty });
-  const timeLeft = isGroupBuyActive(groupBuy, now)
-    ? t('groupBuys.ends', { time: formatRelativeTime(deadline, now) })
-    : t('groupBuys.ended', {
-        date: formatInstantDate(endedAt ?? deadline, timeZone),
-      });
-
   return (
     <>
       <ListRow
@@ -57,7 +41,6 @@ export function GroupBuySummary({
         subtitle={
           type === 'store' ? undefined : formatPartnerName(groupBuy.storeName)
         }
-        maxLineCount={maxLineCount}
         trailing={
           <StatusBadge
             label={t(`groupBuys.statuses.${status}`)}
@@ -98,7 +81,7 @@ export function GroupBuySummary({
           )}
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          {timeLeft}
+          {formatTimeLeft(groupBuy, now, timeZone)}
         </AppText>
       </Row>
     </>

@@ -5,7 +5,7 @@ import type { LabCaseStatusFilter } from '../../services/api/generated';
 import { useListLabCasesPages } from '../../services/api/generatedPages';
 import { PagedList } from '../common';
 import type { PatientReference } from '../Patient/PatientField';
-import { CaseCard } from './CaseCard';
+import { CaseRow } from './CaseRow';
 
 interface ClinicCaseListProps {
   status?: LabCaseStatusFilter;
@@ -27,8 +27,9 @@ export function ClinicCaseList({ status, patient }: ClinicCaseListProps) {
   };
   return (
     <PagedList
+      isDense
       query={cases}
-      renderItem={labCase => <CaseCard labCase={labCase} />}
+      renderItem={labCase => <CaseRow labCase={labCase} />}
       mainAction={sendAction}
       emptyState={{
         icon: 'flask-outline',

@@ -1,7 +1,5 @@
-import type {
-  LabCaseEventType,
-  UserNotification,
-} from '../../services/api/generated';
+import type { UserNotification } from '../../services/api/generated';
+import type { englishMessages } from '../../utils/language/english';
 import { joinDetails } from '../../utils/text';
 import type { IconName } from '../common';
 import type {
@@ -20,7 +18,7 @@ function formatParams({ number, patientName }: UserNotification['params']) {
 }
 
 function defineCaseNotification(
-  activity: LabCaseEventType | 'commented' | 'withdrawn',
+  activity: keyof typeof englishMessages.cases.notifications,
   icon: IconName,
 ): NotificationDefinition {
   return {
@@ -44,6 +42,22 @@ export const caseNotifications = {
   case_priced: defineCaseNotification('priced', 'pricetag-outline'),
   case_results_added: defineCaseNotification('results_added', 'images-outline'),
   case_commented: defineCaseNotification('commented', 'chatbubble-outline'),
+  case_result_removed: defineCaseNotification(
+    'result_removed',
+    'images-outline',
+  ),
+  case_comment_edited: defineCaseNotification(
+    'comment_edited',
+    'chatbubble-outline',
+  ),
+  case_comment_deleted: defineCaseNotification(
+    'comment_deleted',
+    'chatbubble-outline',
+  ),
+  case_cancelled_by_clinic: defineCaseNotification(
+    'cancelled_by_clinic',
+    'close-circle-outline',
+  ),
   case_withdrawn: {
     ...defineCaseNotification('withdrawn', 'close-circle-outline'),
     getRoute: () => ({ name: 'Home', params: { screen: 'Cases' } }),

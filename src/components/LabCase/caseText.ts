@@ -1,7 +1,8 @@
 import type { LabCase } from '../../services/api/generated';
 import { i18n } from '../../utils/language/i18n';
 import { isolateLtr, joinDetails } from '../../utils/text';
-import { formatTeeth } from '../Tooth/teeth';
+
+const MAX_LISTED_TOOTH_COUNT = 3;
 
 /** Example: `#1042`. */
 export function formatCaseNumber(number: number): string {
@@ -14,7 +15,7 @@ export function formatCaseTitle({
   workType,
   material,
   studyType,
-}: LabCase): string {
+}: Pick<LabCase, 'kind' | 'workType' | 'material' | 'studyType'>): string {
   if (studyType) {
     return i18n.t(`cases.studyTypes.${studyType}`);
   }
@@ -30,17 +31,19 @@ export function formatCaseTitle({
     : workLabel;
 }
 
-/** Example: `Tooth 47 · Shade A2`. */
+/** Examples: `14, 15, 16`, `Remake · 6 teeth`. */
 export function formatCaseSpecifics({
   teeth,
-  shade,
   region,
+  tryInOfCaseId,
   remakeOfCaseId,
 }: LabCase): string {
   return joinDetails(
+    tryInOfCaseId && i18n.t('cases.afterTryIn'),
     remakeOfCaseId && i18n.t('cases.remake'),
-    formatTeeth(teeth),
-    shade && i18n.t('cases.shadeValue', { shade }),
+    teeth.length > MAX_LISTED_TOOTH_COUNT
+      ? i18n.t('cases.toothCount', { count: teeth.length })
+      : teeth.length > 0 && isolateLtr(teeth.join(', ')),
     region,
   );
 }

@@ -2,17 +2,27 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../contexts/ToastContext';
 import type { Order } from '../../services/api/generated';
-import { Button, type ButtonProps } from '../common';
+import { Button, IconButton } from '../common';
 import { MAX_ORDER_LINE_COUNT } from '../Product/limits';
 import { useCart } from './useCart';
 import { useCartOutcome } from './useCartOutcome';
 
-interface RepeatOrderButtonProps extends Pick<ButtonProps, 'variant'> {
+/** The order of a quote has no products to repeat. */
+export function canRepeatOrder({ store, priceRequestId }: Order): boolean {
+  return !store.deleted && priceRequestId === null;
+}
+
+interface RepeatOrderButtonProps {
   order: Order;
+  /** For a row of the list. */
+  isIconOnly?: boolean;
 }
 
 /** Adds the order's lines to the cart at their earlier prices, so that the cart points out each change. */
-export function RepeatOrderButton({ order, variant }: RepeatOrderButtonProps) {
+export function RepeatOrderButton({
+  order,
+  isIconOnly,
+}: RepeatOrderButtonProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();
@@ -53,12 +63,14 @@ export function RepeatOrderButton({ order, variant }: RepeatOrderButtonProps) {
     }
   }
 
-  return (
-    <Button
-      variant={variant}
-      icon="repeat"
-      label={t('orders.repeat')}
-      onPress={repeatOrder}
-    />
+  const props = {
+    icon: 'repeat',
+    label: t('orders.repeat'),
+    onPress: repeatOrder,
+  } as const;
+  return isIconOnly ? (
+    <IconButton {...props} isTinted />
+  ) : (
+    <Button {...props} />
   );
 }

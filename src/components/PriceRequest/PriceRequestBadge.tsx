@@ -7,7 +7,10 @@ import type {
 import type { Tone } from '../../styles';
 import { StatusBadge } from '../common';
 
-const STATE_TONES: Record<PriceRequestStatus | PriceRequestOutcome, Tone> = {
+export const PRICE_REQUEST_TONES: Record<
+  PriceRequestStatus | PriceRequestOutcome,
+  Tone
+> = {
   open: 'warning',
   quoted: 'info',
   closed: 'neutral',
@@ -22,7 +25,7 @@ export function PriceRequestBadge({ request }: { request: PriceRequest }) {
   return (
     <StatusBadge
       label={t(`priceRequests.states.${state}`)}
-      tone={STATE_TONES[state]}
+      tone={PRICE_REQUEST_TONES[state]}
     />
   );
 }

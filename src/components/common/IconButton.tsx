@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { sizes, type ColorName } from '../../styles';
+import { colors, radii, sizes, spacing, type ColorName } from '../../styles';
 import { ActionTouchable } from './ActionTouchable';
 import { Icon, type IconName } from './Icon';
 
@@ -10,6 +10,8 @@ interface IconButtonProps {
   onPress(): unknown;
   color?: ColorName;
   isDisabled?: boolean;
+  /** Draws a tinted circle, for the action of a row. */
+  isTinted?: boolean;
 }
 
 export function IconButton({
@@ -18,12 +20,13 @@ export function IconButton({
   onPress,
   color = 'primary',
   isDisabled,
+  isTinted,
 }: IconButtonProps) {
   return (
     <ActionTouchable
       aria-label={label}
       disabled={isDisabled}
-      style={styles.button}
+      style={[styles.button, isTinted && styles.tinted]}
       onPress={onPress}
     >
       <Icon name={icon} size={22} color={color} />
@@ -37,5 +40,10 @@ const styles = StyleSheet.create({
     height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
+  },
+  tinted: {
+    marginStart: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surfaceTint,
   },
 });

@@ -1,5 +1,6 @@
 import { caseNotifications } from '../../components/LabCase/caseNotifications';
 import { priceRequestNotifications } from '../../components/PriceRequest/priceRequestNotifications';
+import { CasePricesScreen } from '../../screens/CasePrices/CasePricesScreen';
 import { CancelledCasesScreen } from '../../screens/Cases/CancelledCasesScreen';
 import { CaseDetailScreen } from '../../screens/Cases/CaseDetailScreen';
 import { CaseFormScreen } from '../../screens/Cases/CaseFormScreen';
@@ -8,6 +9,7 @@ import { CaseSearchScreen } from '../../screens/Cases/CaseSearchScreen';
 import { CaseTotalsScreen } from '../../screens/Cases/CaseTotalsScreen';
 import { DeliveredCasesScreen } from '../../screens/Cases/DeliveredCasesScreen';
 import { EditCaseScreen } from '../../screens/Cases/EditCaseScreen';
+import { CustomersScreen } from '../../screens/Customers/CustomersScreen';
 import { OpenRequestBadge } from '../../screens/PriceRequests/components/OpenRequestBadge';
 import { PriceComparisonScreen } from '../../screens/PriceRequests/PriceComparisonScreen';
 import { PriceRequestDetailScreen } from '../../screens/PriceRequests/PriceRequestDetailScreen';
@@ -17,20 +19,31 @@ import {
   SuppliersScreen,
   type SuppliersSegment,
 } from '../../screens/Suppliers/SuppliersScreen';
+import type {
+  Membership,
+  OrganisationType,
+} from '../../services/api/generated';
 import { Stack } from '../Stack';
 import type { Area } from './area';
 
 export type CaseRoutes = {
   Suppliers: { segment?: SuppliersSegment } | undefined;
   CaseDetail: { caseId: string };
-  /** Each parameter fills part of the form. `originalCaseId` makes the case a remake, and `priceRequestId` sets its price. */
+  /**
+   * Each parameter fills part of the form. `originalCaseId` makes the case a remake, or with `isTryIn` a return
+   * after a try-in. `priceRequestId` sets its price, and `planItemId` its patient, teeth and dentist.
+   */
   CaseForm: {
     providerOrgId?: string;
     patientId?: string;
+    planItemId?: string;
     originalCaseId?: string;
+    isTryIn?: boolean;
     priceRequestId?: string;
   };
   EditCase: { caseId: string };
+  CasePrices: undefined;
+  Customers: undefined;
   CaseSearch: undefined;
   CancelledCases: undefined;
   CaseTotals: undefined;
@@ -44,6 +57,15 @@ export type CaseRoutes = {
   PriceRequestDetail: { requestId: string };
   PriceComparison: { comparisonId: string };
 };
+
+function hasOrganisationType(
+  membership: Membership | undefined,
+  types: OrganisationType[],
+): boolean {
+  return (
+    membership !== undefined && types.includes(membership.organisation.type)
+  );
+}
 
 export const casesArea = {
   tabs: {
@@ -65,6 +87,8 @@ export const casesArea = {
       <Stack.Screen name="CaseDetail" component={CaseDetailScreen} />
       <Stack.Screen name="CaseForm" component={CaseFormScreen} />
       <Stack.Screen name="EditCase" component={EditCaseScreen} />
+      <Stack.Screen name="CasePrices" component={CasePricesScreen} />
+      <Stack.Screen name="Customers" component={CustomersScreen} />
       <Stack.Screen name="CaseSearch" component={CaseSearchScreen} />
       <Stack.Screen name="CancelledCases" component={CancelledCasesScreen} />
       <Stack.Screen name="CaseTotals" component={CaseTotalsScreen} />
@@ -81,6 +105,20 @@ export const casesArea = {
     </>
   ),
   tiles: [
+    {
+      titleKey: 'casePrices.title',
+      icon: 'pricetags-outline',
+      route: { name: 'CasePrices', params: undefined },
+      isVisible: membership =>
+        hasOrganisationType(membership, ['lab', 'imaging']),
+    },
+    {
+      titleKey: 'customers.title',
+      icon: 'id-card-outline',
+      route: { name: 'Customers', params: undefined },
+      isVisible: membership =>
+        hasOrganisationType(membership, ['lab', 'imaging', 'store']),
+    },
     {
       titleKey: 'partners.title',
       icon: 'flask-outline',

@@ -6,6 +6,7 @@ import { GroupBuyDetailScreen } from '../../screens/GroupBuys/GroupBuyDetailScre
 import { GroupBuyFormScreen } from '../../screens/GroupBuys/GroupBuyFormScreen';
 import { GroupBuysScreen } from '../../screens/GroupBuys/GroupBuysScreen';
 import { NewOrdersBadge } from '../../screens/Orders/components/NewOrdersBadge';
+import { CustomerOrderScreen } from '../../screens/Orders/CustomerOrderScreen';
 import { OrderDetailScreen } from '../../screens/Orders/OrderDetailScreen';
 import { OrdersScreen } from '../../screens/Orders/OrdersScreen';
 import { ProductFormScreen } from '../../screens/Products/ProductFormScreen';
@@ -21,6 +22,7 @@ export type StoreRoutes = {
   /** `omittedNames` are the deleted products of a repeated order. */
   Cart: { store: CartStore; omittedNames?: string[] };
   OrderDetail: { orderId: string };
+  CustomerOrder: undefined;
   GroupBuyDetail: { groupBuyId: string };
   /** Edits `groupBuyId`, or creates a group buy that starts with `productId`. */
   GroupBuyForm: { groupBuyId?: string; productId?: string };
@@ -51,6 +53,7 @@ export const storeArea = {
       <Stack.Screen name="Catalogue" component={CatalogueScreen} />
       <Stack.Screen name="Cart" component={CartScreen} />
       <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
+      <Stack.Screen name="CustomerOrder" component={CustomerOrderScreen} />
       <Stack.Screen name="GroupBuyDetail" component={GroupBuyDetailScreen} />
       <Stack.Screen name="GroupBuyForm" component={GroupBuyFormScreen} />
     </>

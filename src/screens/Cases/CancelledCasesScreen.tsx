@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { PagedList, Screen } from '../../components/common';
-import { CaseCard } from '../../components/LabCase/CaseCard';
+import { CaseRow } from '../../components/LabCase/CaseRow';
 import { useOrganisation } from '../../contexts/SessionContext';
 import { useListLabCasesPages } from '../../services/api/generatedPages';
 
@@ -14,8 +14,9 @@ export function CancelledCasesScreen() {
   return (
     <Screen title={t('cases.cancelledCases')}>
       <PagedList
+        isDense
         query={cases}
-        renderItem={labCase => <CaseCard labCase={labCase} />}
+        renderItem={labCase => <CaseRow labCase={labCase} />}
         emptyState={{
           icon: 'close-circle-outline',
           message: t('cases.noCasesWithStatus'),

@@ -6,7 +6,7 @@ import {
   SearchField,
   Toolbar,
 } from '../../components/common';
-import { CaseCard } from '../../components/LabCase/CaseCard';
+import { CaseRow } from '../../components/LabCase/CaseRow';
 import { useOrganisation } from '../../contexts/SessionContext';
 import { useListLabCasesPages } from '../../services/api/generatedPages';
 
@@ -14,22 +14,26 @@ import { useListLabCasesPages } from '../../services/api/generatedPages';
 export function CaseSearchScreen() {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
+  const { id: organisationId, type } = useOrganisation();
   const cases = useListLabCasesPages({
-    organisationId: useOrganisation().id,
+    organisationId,
     query,
   });
   return (
     <Screen title={t('cases.find')}>
       <Toolbar>
         <SearchField
-          placeholder={t('cases.search')}
+          placeholder={
+            type === 'clinic' ? t('cases.search') : t('cases.board.search')
+          }
           autoFocus
           onSearch={setQuery}
         />
       </Toolbar>
       <PagedList
+        isDense
         query={cases}
-        renderItem={labCase => <CaseCard labCase={labCase} />}
+        renderItem={labCase => <CaseRow labCase={labCase} />}
         emptyState={{
           icon: 'search-outline',
           message: query ? t('common.noMatches') : t('cases.noCases'),

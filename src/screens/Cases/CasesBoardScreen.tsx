@@ -10,14 +10,24 @@ import {
   useGetLabCaseCountsQuery,
   type LabCaseStep,
 } from '../../services/api/generated';
+import { useToday } from '../../shared/hooks/useToday';
 import { BoardColumn } from './components/BoardColumn';
+import {
+  BoardFilters,
+  getBoardQuery,
+  type BoardFilter,
+} from './components/BoardFilters';
 import { ColumnPager } from './components/ColumnPager';
 
 export function CasesBoardScreen() {
   const { t } = useTranslation();
   const [selectedStatus, setSelectedStatus] = useState<LabCaseStep>('received');
+  const [filter, setFilter] = useState<BoardFilter>({});
+  const { id: organisationId, timeZone } = useOrganisation();
+  const boardQuery = getBoardQuery(filter, useToday(timeZone));
   const countsQuery = useGetLabCaseCountsQuery({
-    organisationId: useOrganisation().id,
+    organisationId,
+    ...boardQuery,
   });
   const counts: Partial<Record<LabCaseStep, number>> = {
     received: countsQuery.currentData?.received,
@@ -51,6 +61,7 @@ export function CasesBoardScreen() {
           value={selectedStatus}
           onChange={selectColumn}
         />
+        <BoardFilters filter={filter} onChange={setFilter} />
       </Toolbar>
       <ColumnPager
         columns={CASE_STATUSES}
@@ -58,6 +69,7 @@ export function CasesBoardScreen() {
         renderColumn={status => (
           <BoardColumn
             status={status}
+            boardQuery={boardQuery}
             caseCount={counts[status]}
             onRefresh={countsQuery.refetch}
           />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { PagedList, Screen } from '../../components/common';
-import { CaseCard } from '../../components/LabCase/CaseCard';
+import { CaseRow } from '../../components/LabCase/CaseRow';
 import { formatPartnerName } from '../../components/Partner/partnerNames';
 import { useOrganisation } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
@@ -24,8 +24,9 @@ export function DeliveredCasesScreen({
       subtitle={formatDate(month, 'month')}
     >
       <PagedList
+        isDense
         query={cases}
-        renderItem={labCase => <CaseCard labCase={labCase} />}
+        renderItem={labCase => <CaseRow labCase={labCase} />}
         emptyState={{
           icon: 'stats-chart-outline',
           message: t('cases.totals.empty'),

@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
+import isEqual from 'fast-deep-equal';
 import { useTranslation } from 'react-i18next';
 import { Card, FormScreen, LoadingScreen } from '../../components/common';
 import { formatCaseNumber } from '../../components/LabCase/caseText';
@@ -7,6 +9,7 @@ import { useToast } from '../../contexts/ToastContext';
 import type { RootScreenProps } from '../../routes/types';
 import {
   useGetLabCaseQuery,
+  usePreviewLabCasePriceQuery,
   useUpdateLabCaseMutation,
   type LabCaseDetail,
 } from '../../services/api/generated';
@@ -14,12 +17,16 @@ import { useApiForm } from '../../shared/hooks/useApiForm';
 import { joinDetails } from '../../utils/text';
 import { getCaseAttachments } from './components/caseFiles';
 import {
+  EMPTY_CASE_VALUES,
   getCaseBody,
   getCaseValues,
+  getPricedWork,
   type CaseValues,
 } from './components/caseForm';
+import { CustomerPatientField } from './components/CustomerPatientField';
 import { ExternalProviderField } from './components/ExternalProviderField';
 import { PrescriptionFields } from './components/PrescriptionFields';
+import { PricePreview } from './components/PricePreview';
 
 function EditCaseForm({ labCase }: { labCase: LabCaseDetail }) {
   const { t } = useTranslation();
@@ -31,6 +38,7 @@ function EditCaseForm({ labCase }: { labCase: LabCaseDetail }) {
   const form = useApiForm<CaseValues>({
     record: labCase,
     defaultValues: {
+      ...EMPTY_CASE_VALUES,
       ...getCaseValues(labCase),
       dueDate: labCase.dueDate,
       attachments: getCaseAttachments(
@@ -52,6 +60,16 @@ function EditCaseForm({ labCase }: { labCase: LabCaseDetail }) {
     },
   });
 
+  const pricedWork = getPricedWork(form.watch());
+  const followsPriceList =
+    labCase.hasListPrice ||
+    (labCase.price === null && labCase.priceRequestId === null);
+  const isRepriced =
+    followsPriceList && !isEqual(pricedWork, getPricedWork(form.loadedValues));
+  const priceQuery = usePreviewLabCasePriceQuery(
+    isRepriced && pricedWork ? { organisationId, ...pricedWork } : skipToken,
+  );
+
   return (
     <FormScreen
       title={t('cases.edit')}
@@ -66,7 +84,15 @@ function EditCaseForm({ labCase }: { labCase: LabCaseDetail }) {
           <ExternalProviderField form={form} />
         </Card>
       )}
-      <PrescriptionFields control={form.control} />
+      {labCase.customerId !== null && (
+        <Card>
+          <CustomerPatientField control={form.control} />
+        </Card>
+      )}
+      <PrescriptionFields
+        form={form}
+        price={<PricePreview query={priceQuery} />}
+      />
     </FormScreen>
   );
 }

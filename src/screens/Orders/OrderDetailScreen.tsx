@@ -3,9 +3,11 @@ import { QueryView, Screen, ScrollContent } from '../../components/common';
 import { useOrganisation } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
 import { useGetOrderQuery } from '../../services/api/generated';
+import { getAccessibleData } from '../../services/api/getAccessibleData';
 import { OrderActionBar } from './components/OrderActionBar';
 import { OrderContactCard } from './components/OrderContactCard';
 import { OrderLines } from './components/OrderLines';
+import { OrderMenu } from './components/OrderMenu';
 import { OrderProgress } from './components/OrderProgress';
 
 export function OrderDetailScreen({ route }: RootScreenProps<'OrderDetail'>) {
@@ -14,10 +16,17 @@ export function OrderDetailScreen({ route }: RootScreenProps<'OrderDetail'>) {
     organisationId: useOrganisation().id,
     id: route.params.orderId,
   });
-  const number = orderQuery.currentData?.number;
+  const loadedOrder = getAccessibleData(orderQuery);
 
   return (
-    <Screen title={number ? t('orders.number', { number }) : t('orders.title')}>
+    <Screen
+      title={
+        loadedOrder
+          ? t('orders.number', { number: loadedOrder.number })
+          : t('orders.title')
+      }
+      actions={loadedOrder && <OrderMenu order={loadedOrder} />}
+    >
       <QueryView query={orderQuery}>
         {order => (
           <>

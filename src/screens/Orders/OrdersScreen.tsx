@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList, SegmentedControl, Toolbar } from '../../components/common';
-import { OrderCard } from '../../components/Order/OrderCard';
+import { OrderRow } from '../../components/Order/OrderRow';
 import { PublishPrompt } from '../../components/Organisation/PublishPrompt';
 import { TabScreen } from '../../components/Workspace/TabScreen';
 import { useOrganisation } from '../../contexts/SessionContext';
 import { useGetOrderCountsQuery } from '../../services/api/generated';
 import { useListOrdersPages } from '../../services/api/generatedPages';
 import { NextStepButton } from './components/NextStepButton';
+import { findNextOrderStatus } from './components/orderSteps';
 
 const OPEN_STATUSES = ['new', 'confirmed', 'shipped'] as const;
 
@@ -45,11 +46,21 @@ export function OrdersScreen() {
           ...orders,
           refetch: () => Promise.all([orders.refetch(), counts.refetch()]),
         }}
+        isDense
         renderItem={order => (
-          <OrderCard order={order}>
-            <NextStepButton order={order} variant="outline" />
-          </OrderCard>
+          <OrderRow
+            order={order}
+            action={
+              findNextOrderStatus(order) && (
+                <NextStepButton order={order} isIconOnly />
+              )
+            }
+          />
         )}
+        mainAction={{
+          label: t('orders.new'),
+          onPress: () => navigation.navigate('CustomerOrder'),
+        }}
         emptyState={{
           icon: 'receipt-outline',
           message: t(`orders.empty.${segment}`),

@@ -13,6 +13,7 @@ import type { RootScreenProps } from '../../routes/types';
 import { useGetPriceRequestQuery } from '../../services/api/generated';
 import { getAccessibleData } from '../../services/api/getAccessibleData';
 import { useDisclosure } from '../../shared/hooks/useDisclosure';
+import { QuoteOrderButton } from './components/QuoteOrderButton';
 import { QuoteSheet } from './components/QuoteSheet';
 import { ReceivedRequestSummary } from './components/ReceivedRequestSummary';
 
@@ -37,6 +38,7 @@ export function PriceRequestDetailScreen({
             <ScrollContent onRefresh={requestQuery.refetch}>
               <Card>
                 <ReceivedRequestSummary request={request} />
+                <QuoteOrderButton request={request} />
               </Card>
             </ScrollContent>
             {request.allowedActions.includes('quote') && (

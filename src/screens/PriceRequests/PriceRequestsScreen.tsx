@@ -2,30 +2,31 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Button,
-  Card,
-  CardLink,
+  DenseRow,
+  IconButton,
   PagedList,
   SegmentedControl,
   Toolbar,
 } from '../../components/common';
 import { PublishPrompt } from '../../components/Organisation/PublishPrompt';
+import { formatQuotePrice } from '../../components/PriceRequest/quoteText';
 import { TabScreen } from '../../components/Workspace/TabScreen';
 import { useOrganisation } from '../../contexts/SessionContext';
 import type { PriceRequestStatus } from '../../services/api/generated';
 import { enumValues } from '../../services/api/generatedConstraints';
 import { useListPriceRequestsPages } from '../../services/api/generatedPages';
 import { useSelectedItem } from '../../shared/hooks/useSelectedItem';
+import { formatShortDate, getLocalDate } from '../../utils/dates';
 import { QuoteSheet } from './components/QuoteSheet';
-import { ReceivedRequestSummary } from './components/ReceivedRequestSummary';
 
 /** The requests that a lab, an imaging centre or a store received. */
 export function PriceRequestsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [status, setStatus] = useState<PriceRequestStatus>('open');
+  const { id: organisationId, timeZone } = useOrganisation();
   const requests = useListPriceRequestsPages({
-    organisationId: useOrganisation().id,
+    organisationId,
     status,
   });
   const [requestToQuote, setRequestToQuote] = useSelectedItem(
@@ -47,26 +48,39 @@ export function PriceRequestsScreen() {
       </Toolbar>
       <PagedList
         query={requests}
+        isDense
         renderItem={request => (
-          <Card>
-            <CardLink
-              onPress={() =>
-                navigation.navigate('PriceRequestDetail', {
-                  requestId: request.id,
-                })
-              }
-            >
-              <ReceivedRequestSummary request={request} maxLineCount={3} />
-            </CardLink>
-            {request.status === 'open' && (
-              <Button
-                variant="outline"
-                icon="pricetag-outline"
-                label={t('priceRequests.reply')}
-                onPress={() => setRequestToQuote(request)}
-              />
-            )}
-          </Card>
+          <DenseRow
+            title={request.clinicName}
+            subtitle={request.description}
+            value={formatQuotePrice(request)}
+            caption={
+              request.outcome
+                ? t(`priceRequests.states.${request.outcome}`)
+                : formatShortDate(
+                    getLocalDate(request.createdAt, timeZone),
+                    timeZone,
+                  )
+            }
+            captionColor={
+              request.outcome === 'accepted' ? 'success' : undefined
+            }
+            action={
+              request.status === 'open' && (
+                <IconButton
+                  icon="pricetag-outline"
+                  label={t('priceRequests.reply')}
+                  isTinted
+                  onPress={() => setRequestToQuote(request)}
+                />
+              )
+            }
+            onPress={() =>
+              navigation.navigate('PriceRequestDetail', {
+                requestId: request.id,
+              })
+            }
+          />
         )}
         emptyState={{
           icon: 'pricetag-outline',

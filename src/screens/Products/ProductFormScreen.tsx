@@ -17,6 +17,7 @@ import type { RootScreenProps } from '../../routes/types';
 import { useGetProductQuery, type Product } from '../../services/api/generated';
 import { inputLimits } from '../../services/api/generatedConstraints';
 import { isAwaitingData } from '../../services/api/queryStatus';
+import { CategoryField } from './components/CategoryField';
 import { ProductMenu } from './components/ProductMenu';
 import { useProductForm } from './components/useProductForm';
 
@@ -72,6 +73,7 @@ function ProductForm({ product }: { product: Product | undefined }) {
           isLtr
           isRequired
         />
+        <CategoryField form={form} />
         <AmountField
           control={control}
           name="price"

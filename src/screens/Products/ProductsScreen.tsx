@@ -15,7 +15,7 @@ import { useOrganisation } from '../../contexts/SessionContext';
 import { enumValues } from '../../services/api/generatedConstraints';
 import { useListProductsPages } from '../../services/api/generatedPages';
 import { useSelectedItem } from '../../shared/hooks/useSelectedItem';
-import { ProductCard } from './components/ProductCard';
+import { ProductRow } from './components/ProductRow';
 
 const STOCK_LEVELS = enumValues.StockLevel;
 
@@ -74,9 +74,10 @@ export function ProductsScreen() {
         />
       </Toolbar>
       <PagedList
+        isDense
         query={products}
         renderItem={product => (
-          <ProductCard
+          <ProductRow
             product={product}
             onRestock={() => setProductToRestock(product)}
           />

@@ -25,10 +25,12 @@ export const addTagTypes = [
   'followUps',
   'patientAccounts',
   'expenses',
+  'customers',
   'priceRequests',
+  'casePrices',
   'priceComparisons',
-  'products',
   'orders',
+  'products',
   'groupBuys',
   'courses',
 ] as const;
@@ -1808,22 +1810,145 @@ const injectedRtkApi = api
         }),
         providesTags: ['organisations'],
       }),
+      listCustomers: build.query<ListCustomersApiResponse, ListCustomersApiArg>(
+        {
+          query: queryArg => ({
+            url: `/organisations/${queryArg.organisationId}/customers`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+              query: queryArg.query,
+            },
+          }),
+          providesTags: ['customers'],
+        },
+      ),
+      createCustomer: build.mutation<
+        CreateCustomerApiResponse,
+        CreateCustomerApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/customers`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['customers'],
+      }),
+      updateCustomer: build.mutation<
+        UpdateCustomerApiResponse,
+        UpdateCustomerApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/customers/${queryArg.id}`,
+          method: 'PATCH',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['customers'],
+      }),
+      deleteCustomer: build.mutation<
+        DeleteCustomerApiResponse,
+        DeleteCustomerApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/customers/${queryArg.id}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['customers'],
+      }),
+      listCaseSenders: build.query<
+        ListCaseSendersApiResponse,
+        ListCaseSendersApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/case-senders`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            query: queryArg.query,
+          },
+        }),
+        providesTags: [
+          'labCases',
+          'priceRequests',
+          'customers',
+          'organisations',
+        ],
+      }),
+      listCasePrices: build.query<
+        ListCasePricesApiResponse,
+        ListCasePricesApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/case-prices`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['casePrices', 'customers', 'organisations'],
+      }),
+      createCasePrice: build.mutation<
+        CreateCasePriceApiResponse,
+        CreateCasePriceApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/case-prices`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['casePrices'],
+      }),
+      updateCasePrice: build.mutation<
+        UpdateCasePriceApiResponse,
+        UpdateCasePriceApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/case-prices/${queryArg.id}`,
+          method: 'PATCH',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['casePrices'],
+      }),
+      deleteCasePrice: build.mutation<
+        DeleteCasePriceApiResponse,
+        DeleteCasePriceApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/case-prices/${queryArg.id}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['casePrices'],
+      }),
       listLabCases: build.query<ListLabCasesApiResponse, ListLabCasesApiArg>({
         query: queryArg => ({
           url: `/organisations/${queryArg.organisationId}/lab-cases`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
+            partnerId: queryArg.partnerId,
+            dueBy: queryArg.dueBy,
+            technicianUserId: queryArg.technicianUserId,
             status: queryArg.status,
             kind: queryArg.kind,
             patientId: queryArg.patientId,
-            partnerId: queryArg.partnerId,
             externalProviderName: queryArg.externalProviderName,
             deliveredMonth: queryArg.deliveredMonth,
             query: queryArg.query,
           },
         }),
-        providesTags: ['labCases', 'organisations'],
+        providesTags: ['labCases', 'organisations', 'members', 'customers'],
       }),
       createLabCase: build.mutation<
         CreateLabCaseApiResponse,
@@ -1843,7 +1968,7 @@ const injectedRtkApi = api
         query: queryArg => ({
           url: `/organisations/${queryArg.organisationId}/lab-cases/${queryArg.id}`,
         }),
-        providesTags: ['labCases', 'organisations', 'members'],
+        providesTags: ['labCases', 'organisations', 'members', 'customers'],
       }),
       updateLabCase: build.mutation<
         UpdateLabCaseApiResponse,
@@ -1869,12 +1994,30 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['labCases'],
       }),
+      moveLabCases: build.mutation<MoveLabCasesApiResponse, MoveLabCasesApiArg>(
+        {
+          query: queryArg => ({
+            url: `/organisations/${queryArg.organisationId}/lab-case-moves`,
+            method: 'POST',
+            body: queryArg.body,
+            headers: {
+              'Idempotency-Key': queryArg['Idempotency-Key'],
+            },
+          }),
+          invalidatesTags: ['labCases'],
+        },
+      ),
       getLabCaseCounts: build.query<
         GetLabCaseCountsApiResponse,
         GetLabCaseCountsApiArg
       >({
         query: queryArg => ({
           url: `/organisations/${queryArg.organisationId}/lab-case-counts`,
+          params: {
+            partnerId: queryArg.partnerId,
+            dueBy: queryArg.dueBy,
+            technicianUserId: queryArg.technicianUserId,
+          },
         }),
         providesTags: ['labCases'],
       }),
@@ -1888,7 +2031,7 @@ const injectedRtkApi = api
             month: queryArg.month,
           },
         }),
-        providesTags: ['labCases', 'organisations'],
+        providesTags: ['labCases', 'organisations', 'customers'],
       }),
       listExternalProviders: build.query<
         ListExternalProvidersApiResponse,
@@ -1901,6 +2044,35 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ['labCases'],
+      }),
+      getLabCaseDefaults: build.query<
+        GetLabCaseDefaultsApiResponse,
+        GetLabCaseDefaultsApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/lab-case-defaults`,
+          params: {
+            planItemId: queryArg.planItemId,
+          },
+        }),
+        providesTags: ['labCases', 'planItems', 'patients', 'organisations'],
+      }),
+      previewLabCasePrice: build.query<
+        PreviewLabCasePriceApiResponse,
+        PreviewLabCasePriceApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/lab-case-price`,
+          params: {
+            partnerId: queryArg.partnerId,
+            priceRequestId: queryArg.priceRequestId,
+            workType: queryArg.workType,
+            material: queryArg.material,
+            studyType: queryArg.studyType,
+            toothCount: queryArg.toothCount,
+          },
+        }),
+        providesTags: ['labCases', 'casePrices', 'customers', 'organisations'],
       }),
       createLabCaseComment: build.mutation<
         CreateLabCaseCommentApiResponse,
@@ -2062,7 +2234,7 @@ const injectedRtkApi = api
             'Idempotency-Key': queryArg['Idempotency-Key'],
           },
         }),
-        invalidatesTags: ['priceRequests', 'priceComparisons'],
+        invalidatesTags: ['priceRequests', 'priceComparisons', 'orders'],
       }),
       declinePriceRequest: build.mutation<
         DeclinePriceRequestApiResponse,
@@ -2145,6 +2317,7 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
             limit: queryArg.limit,
             query: queryArg.query,
+            category: queryArg.category,
             stockLevel: queryArg.stockLevel,
           },
         }),
@@ -2218,10 +2391,29 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
             limit: queryArg.limit,
             query: queryArg.query,
+            category: queryArg.category,
             ids: queryArg.ids,
           },
         }),
         providesTags: ['orders', 'organisations'],
+      }),
+      listProductCategories: build.query<
+        ListProductCategoriesApiResponse,
+        ListProductCategoriesApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/product-categories`,
+        }),
+        providesTags: ['products'],
+      }),
+      listCatalogueCategories: build.query<
+        ListCatalogueCategoriesApiResponse,
+        ListCatalogueCategoriesApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/partners/${queryArg.id}/product-categories`,
+        }),
+        providesTags: ['organisations'],
       }),
       downloadProductPhoto: build.query<
         DownloadProductPhotoApiResponse,
@@ -2245,7 +2437,7 @@ const injectedRtkApi = api
             cartKey: queryArg.cartKey,
           },
         }),
-        providesTags: ['orders', 'organisations'],
+        providesTags: ['orders', 'organisations', 'customers'],
       }),
       createOrder: build.mutation<CreateOrderApiResponse, CreateOrderApiArg>({
         query: queryArg => ({
@@ -2271,7 +2463,7 @@ const injectedRtkApi = api
         query: queryArg => ({
           url: `/organisations/${queryArg.organisationId}/orders/${queryArg.id}`,
         }),
-        providesTags: ['orders', 'organisations'],
+        providesTags: ['orders', 'organisations', 'customers'],
       }),
       changeOrderStatus: build.mutation<
         ChangeOrderStatusApiResponse,
@@ -4633,6 +4825,103 @@ export type GetPartnerApiArg = {
   organisationId: string;
   id: string;
 };
+export type ListCustomersApiResponse = /** status 200 Success */ {
+  items: Customer[];
+  nextCursor: string | null;
+};
+export type ListCustomersApiArg = {
+  organisationId: string;
+  cursor?: string;
+  limit?: number;
+  query?: string;
+};
+export type CreateCustomerApiResponse = /** status 201 Success */ Customer;
+export type CreateCustomerApiArg = {
+  organisationId: string;
+  'Idempotency-Key'?: string;
+  body: {
+    name: string;
+    phone: string;
+  };
+};
+export type UpdateCustomerApiResponse = /** status 200 Success */ Customer;
+export type UpdateCustomerApiArg = {
+  organisationId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+  body: {
+    name?: string;
+    phone?: string;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
+  };
+};
+export type DeleteCustomerApiResponse = unknown;
+export type DeleteCustomerApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type ListCaseSendersApiResponse = /** status 200 Success */ {
+  items: CaseSender[];
+  nextCursor: string | null;
+};
+export type ListCaseSendersApiArg = {
+  organisationId: string;
+  cursor?: string;
+  limit?: number;
+  query?: string;
+};
+export type ListCasePricesApiResponse = /** status 200 Success */ {
+  items: CasePrice[];
+  nextCursor: string | null;
+};
+export type ListCasePricesApiArg = {
+  organisationId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type CreateCasePriceApiResponse = /** status 201 Success */ CasePrice;
+export type CreateCasePriceApiArg = {
+  organisationId: string;
+  'Idempotency-Key'?: string;
+  body: {
+    /** One of the case senders. Omitted for all of them. */
+    partnerId?: string | null;
+    /** Required of a lab. */
+    workType?: LabWorkType | null;
+    material?: LabMaterial | null;
+    /** Required of an imaging centre. */
+    studyType?: ImagingStudyType | null;
+    /** By default `case`. */
+    unit?: CasePriceUnit;
+    price: string;
+  };
+};
+export type UpdateCasePriceApiResponse = /** status 200 Success */ CasePrice;
+export type UpdateCasePriceApiArg = {
+  organisationId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+  body: {
+    /** One of the case senders. Omitted for all of them. */
+    partnerId?: string | null;
+    /** Required of a lab. */
+    workType?: LabWorkType | null;
+    material?: LabMaterial | null;
+    /** Required of an imaging centre. */
+    studyType?: ImagingStudyType | null;
+    /** By default `case`. */
+    unit?: CasePriceUnit;
+    price?: string;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
+  };
+};
+export type DeleteCasePriceApiResponse = unknown;
+export type DeleteCasePriceApiArg = {
+  organisationId: string;
+  id: string;
+};
 export type ListLabCasesApiResponse = /** status 200 Success */ {
   items: LabCase[];
   nextCursor: string | null;
@@ -4641,13 +4930,18 @@ export type ListLabCasesApiArg = {
   organisationId: string;
   cursor?: string;
   limit?: number;
+  /** The other party: a provider, a clinic or a customer. */
+  partnerId?: string;
+  /** The latest due date to include. */
+  dueBy?: string;
+  /** Ignored for a clinic. */
+  technicianUserId?: string;
   status?: LabCaseStatusFilter;
   kind?: LabCaseKind;
   patientId?: string;
-  partnerId?: string;
   externalProviderName?: string;
   deliveredMonth?: string;
-  /** Matches the case's number and the patient's name. */
+  /** Matches the case's number and the patient's name, and for a provider the name of the clinic or customer. */
   query?: string;
 };
 export type CreateLabCaseApiResponse = /** status 201 Success */ LabCaseDetail;
@@ -4665,12 +4959,25 @@ export type CreateLabCaseApiArg = {
     dueDate: string;
     attachmentFileIds?: string[];
     kind: LabCaseKind;
-    patientId: string;
+    /** Required of a clinic. */
+    patientId?: string;
+    /** Required of a lab or an imaging centre. */
+    customerId?: string;
+    /** Only on a customer's case. */
+    patientName?: string;
+    /** By default, that of the case which this one remakes or continues. */
+    dentistUserId?: string;
+    planItemId?: string;
     providerOrgId?: string;
     /** Replaces providerOrgId for a provider that has not joined. */
     externalProviderName?: string;
+    /** The case that returns to its lab after a try-in, free of charge. */
+    tryInOfCaseId?: string;
     remakeOfCaseId?: string;
-    /** An accepted quote of the provider, which sets the price. */
+    remakeCostBearer?: RemakeCostBearer;
+    /** The price that the user saw, or null for none. It never sets the price: the request gets 409 when the two differ. */
+    expectedPrice?: string | null;
+    /** An accepted quote of the provider. Its first case is charged its price, and the others nothing. */
     priceRequestId?: string;
   };
 };
@@ -4695,6 +5002,11 @@ export type UpdateLabCaseApiArg = {
     dueDate?: string;
     attachmentFileIds?: string[];
     externalProviderName?: string;
+    /** Only on a customer's case. */
+    patientName?: string;
+    dentistUserId?: string | null;
+    technicianUserId?: string | null;
+    remakeCostBearer?: RemakeCostBearer;
     status?: LabCaseStep;
     price?: string | null;
     /** The version that the user saw. A stale one gets 409 `stale_version`. */
@@ -4706,10 +5018,29 @@ export type WithdrawLabCaseApiArg = {
   organisationId: string;
   id: string;
 };
+export type MoveLabCasesApiResponse = unknown;
+export type MoveLabCasesApiArg = {
+  organisationId: string;
+  'Idempotency-Key'?: string;
+  body: {
+    status: LabCaseStep;
+    cases: {
+      id: string;
+      /** The version that the user saw. A stale one gets 409 `stale_version`. */
+      version?: number;
+    }[];
+  };
+};
 export type GetLabCaseCountsApiResponse =
   /** status 200 Success */ LabCaseCounts;
 export type GetLabCaseCountsApiArg = {
   organisationId: string;
+  /** The other party: a provider, a clinic or a customer. */
+  partnerId?: string;
+  /** The latest due date to include. */
+  dueBy?: string;
+  /** Ignored for a clinic. */
+  technicianUserId?: string;
 };
 export type ListLabCaseTotalsApiResponse = /** status 200 Success */ {
   items: LabCaseTotal[];
@@ -4726,6 +5057,24 @@ export type ListExternalProvidersApiResponse = /** status 200 Success */ {
 export type ListExternalProvidersApiArg = {
   organisationId: string;
   kind: LabCaseKind;
+};
+export type GetLabCaseDefaultsApiResponse =
+  /** status 200 Success */ LabCaseDefaults;
+export type GetLabCaseDefaultsApiArg = {
+  organisationId: string;
+  planItemId?: string;
+};
+export type PreviewLabCasePriceApiResponse =
+  /** status 200 Success */ CasePricePreview;
+export type PreviewLabCasePriceApiArg = {
+  organisationId: string;
+  /** A clinic's provider, or a provider's customer. */
+  partnerId?: string;
+  priceRequestId?: string;
+  workType?: LabWorkType;
+  material?: LabMaterial;
+  studyType?: ImagingStudyType;
+  toothCount?: number;
 };
 export type CreateLabCaseCommentApiResponse =
   /** status 201 Success */ LabCaseComment;
@@ -4908,6 +5257,7 @@ export type ListProductsApiArg = {
   cursor?: string;
   limit?: number;
   query?: string;
+  category?: string;
   /** `low` includes the products that are out of stock. */
   stockLevel?: StockLevel;
 };
@@ -4918,6 +5268,7 @@ export type CreateProductApiArg = {
   body: {
     sku: string;
     name: string;
+    category?: string | null;
     price: string;
     stock: number;
     lowStockThreshold?: number;
@@ -4937,6 +5288,7 @@ export type UpdateProductApiArg = {
   body: {
     sku?: string;
     name?: string;
+    category?: string | null;
     price?: string;
     stock?: number;
     lowStockThreshold?: number;
@@ -4971,8 +5323,24 @@ export type ListCatalogueProductsApiArg = {
   cursor?: string;
   limit?: number;
   query?: string;
+  category?: string;
   /** Up to 100 product ids, separated by commas. */
   ids?: string;
+};
+export type ListProductCategoriesApiResponse = /** status 200 Success */ {
+  items: ProductCategory[];
+  nextCursor: string | null;
+};
+export type ListProductCategoriesApiArg = {
+  organisationId: string;
+};
+export type ListCatalogueCategoriesApiResponse = /** status 200 Success */ {
+  items: ProductCategory[];
+  nextCursor: string | null;
+};
+export type ListCatalogueCategoriesApiArg = {
+  organisationId: string;
+  id: string;
 };
 export type DownloadProductPhotoApiResponse = /** status 200 Success */ Blob;
 export type DownloadProductPhotoApiArg = {
@@ -4996,7 +5364,10 @@ export type CreateOrderApiArg = {
   organisationId: string;
   'Idempotency-Key'?: string;
   body: {
-    storeId: string;
+    /** Required of a clinic. */
+    storeId?: string;
+    /** Required of a store. */
+    customerId?: string;
     lines: {
       productId: string;
       qty: number;
@@ -5735,8 +6106,11 @@ export type ErrorCode =
   | 'patient_has_invoices'
   | 'plan_item_already_invoiced'
   | 'credit_without_patient'
+  | 'case_free_of_charge'
   | 'case_patient_deleted'
+  | 'case_price_changed'
   | 'case_started'
+  | 'customer_in_use'
   | 'group_buy_ended'
   | 'group_buy_join_fixed'
   | 'group_buy_terms_fixed'
@@ -5795,6 +6169,8 @@ export type FieldErrorCode =
   | 'plan_item_not_billable'
   | 'refund_before_payment'
   | 'refunds_exceed_payments'
+  | 'case_price_exists'
+  | 'customer_exists'
   | 'partner_unavailable'
   | 'product_unavailable'
   | 'sku_taken'
@@ -5913,6 +6289,9 @@ export type NotificationCode =
   | 'booking_request_expired'
   | 'booking_request_received'
   | 'case_cancelled'
+  | 'case_cancelled_by_clinic'
+  | 'case_comment_deleted'
+  | 'case_comment_edited'
   | 'case_commented'
   | 'case_delivered'
   | 'case_edited'
@@ -5920,6 +6299,7 @@ export type NotificationCode =
   | 'case_priced'
   | 'case_ready'
   | 'case_received'
+  | 'case_result_removed'
   | 'case_results_added'
   | 'case_withdrawn'
   | 'group_buy_cancelled'
@@ -5987,6 +6367,8 @@ export type Resource =
   | 'invoices'
   | 'patientAccounts'
   | 'expenses'
+  | 'customers'
+  | 'casePrices'
   | 'labCases'
   | 'priceRequests'
   | 'priceComparisons'
@@ -6779,9 +7161,19 @@ export type Partner = {
   currency: string;
   fractionDigits: number;
 };
-export type LabCaseKind = 'lab_case' | 'imaging_referral';
-export type LabCaseStatus =
-  'received' | 'in_work' | 'ready' | 'delivered' | 'cancelled';
+export type Customer = {
+  id: string;
+  name: string;
+  phone: string;
+  /** Increases with each change to the record. */
+  version: number;
+};
+export type CaseSender = {
+  id: string;
+  name: string;
+  /** False for a clinic that has joined. */
+  isCustomer: boolean;
+};
 export type LabWorkType =
   | 'crown'
   | 'bridge'
@@ -6815,9 +7207,29 @@ export type ImagingStudyType =
   | 'tmj'
   | 'intraoral_scan'
   | 'photographs';
+export type CasePriceUnit = 'tooth' | 'case';
+export type CasePrice = {
+  id: string;
+  /** The one clinic or customer that has this price. Null for all of them. */
+  partnerId: string | null;
+  partnerName: string | null;
+  workType: LabWorkType | null;
+  /** Null for any material. */
+  material: LabMaterial | null;
+  studyType: ImagingStudyType | null;
+  unit: CasePriceUnit;
+  price: string;
+  /** Increases with each change to the record. */
+  version: number;
+};
+export type LabCaseKind = 'lab_case' | 'imaging_referral';
+export type LabCaseStatus =
+  'received' | 'in_work' | 'ready' | 'delivered' | 'cancelled';
+export type RemakeCostBearer = 'provider' | 'clinic';
 export type LabCaseAction =
   | 'edit'
   | 'withdraw'
+  | 'tryIn'
   | 'remake'
   | 'saveResults'
   | 'startWork'
@@ -6825,13 +7237,18 @@ export type LabCaseAction =
   | 'deliver'
   | 'setPrice'
   | 'returnResults'
-  | 'comment';
+  | 'comment'
+  | 'setDentist'
+  | 'setTechnician';
 export type LabCase = {
   id: string;
   number: number;
   kind: LabCaseKind;
   status: LabCaseStatus;
-  clinicId: string;
+  /** Null for a customer that has not joined. */
+  clinicId: string | null;
+  customerId: string | null;
+  /** The name of the clinic or the customer. */
   clinicName: string;
   /** Null for a provider that has not joined. */
   providerOrgId: string | null;
@@ -6843,7 +7260,17 @@ export type LabCase = {
   patientAge: number | null;
   /** Set only on an imaging referral. */
   patientPhone: string | null;
+  dentistUserId: string | null;
+  dentistName: string | null;
+  /** Null for the clinic. */
+  technicianUserId: string | null;
+  technicianName: string | null;
+  /** Null for the provider. */
+  planItemId: string | null;
+  tryInOfCaseId: string | null;
   remakeOfCaseId: string | null;
+  remakeCostBearer: RemakeCostBearer | null;
+  priceRequestId: string | null;
   workType: LabWorkType | null;
   teeth: number[];
   shade: string | null;
@@ -6852,7 +7279,12 @@ export type LabCase = {
   region: string | null;
   instructions: string;
   dueDate: string;
+  /** What the clinic or customer is charged for this case. */
   price: string | null;
+  /** True on the one case of a quote that is charged for it. */
+  hasQuotePrice: boolean;
+  /** True while the price is from the provider's list, and so follows an edit of the work. */
+  hasListPrice: boolean;
   currency: string;
   fractionDigits: number;
   fileCount: number;
@@ -6871,11 +7303,16 @@ export type LabCaseEventType =
   | 'in_work'
   | 'ready'
   | 'delivered'
+  | 'cancelled'
   | 'edited'
   | 'priced'
-  | 'results_added';
+  | 'results_added'
+  | 'result_removed';
 export type LabCaseEvent = {
   type: LabCaseEventType;
+  /** Set, like `newPrice`, only on a `priced` event. */
+  oldPrice: string | null;
+  newPrice: string | null;
   actorName: string;
   createdAt: string;
 };
@@ -6895,7 +7332,10 @@ export type LabCaseDetail = {
   number: number;
   kind: LabCaseKind;
   status: LabCaseStatus;
-  clinicId: string;
+  /** Null for a customer that has not joined. */
+  clinicId: string | null;
+  customerId: string | null;
+  /** The name of the clinic or the customer. */
   clinicName: string;
   /** Null for a provider that has not joined. */
   providerOrgId: string | null;
@@ -6907,7 +7347,17 @@ export type LabCaseDetail = {
   patientAge: number | null;
   /** Set only on an imaging referral. */
   patientPhone: string | null;
+  dentistUserId: string | null;
+  dentistName: string | null;
+  /** Null for the clinic. */
+  technicianUserId: string | null;
+  technicianName: string | null;
+  /** Null for the provider. */
+  planItemId: string | null;
+  tryInOfCaseId: string | null;
   remakeOfCaseId: string | null;
+  remakeCostBearer: RemakeCostBearer | null;
+  priceRequestId: string | null;
   workType: LabWorkType | null;
   teeth: number[];
   shade: string | null;
@@ -6916,7 +7366,12 @@ export type LabCaseDetail = {
   region: string | null;
   instructions: string;
   dueDate: string;
+  /** What the clinic or customer is charged for this case. */
   price: string | null;
+  /** True on the one case of a quote that is charged for it. */
+  hasQuotePrice: boolean;
+  /** True while the price is from the provider's list, and so follows an edit of the work. */
+  hasListPrice: boolean;
   currency: string;
   fractionDigits: number;
   fileCount: number;
@@ -6929,10 +7384,13 @@ export type LabCaseDetail = {
   allowedActions: LabCaseAction[];
   /** The phone number of the other party. */
   partnerPhone: string | null;
-  /** The case that this one remakes, and its own remakes. */
+  /** The comparison that holds the quote. */
+  priceComparisonId: string | null;
+  /** The case that this one remakes or continues, and its own remakes and try-ins. */
   linkedCases: {
     id: string;
     number: number;
+    isTryIn: boolean;
   }[];
   attachments: FileSummary[];
   results: FileSummary[];
@@ -6961,6 +7419,34 @@ export type LabCaseTotal = {
 export type ExternalProvider = {
   name: string;
 };
+export type PlannedWork = {
+  patientId: string;
+  patientName: string;
+  procedure: string;
+  teeth: number[];
+  dentistUserId: string | null;
+  /** That of the clinic's latest case for the same procedure, as is `material`. */
+  workType: LabWorkType | null;
+  material: LabMaterial | null;
+  /** The latest case that was sent for this item. */
+  sentCaseNumber: number | null;
+};
+export type LabCaseDefaults = {
+  /** Null also for a lab that has not joined. */
+  providerOrgId: string | null;
+  /** The lab that the clinic used last. */
+  providerName: string | null;
+  dueDate: string;
+  planItem: PlannedWork | null;
+};
+export type CasePricePreview = {
+  /** Null when the list lacks the work, or prices it per tooth and toothCount is 0. */
+  price: string | null;
+  /** Set when the list prices the work per tooth. */
+  toothPrice: string | null;
+  currency: string;
+  fractionDigits: number;
+};
 export type PriceRequestStatus = 'open' | 'quoted' | 'closed';
 export type PriceRequestOutcome = 'accepted' | 'declined';
 export type PriceRequestAction =
@@ -6978,6 +7464,8 @@ export type PriceRequest = {
   description: string;
   status: PriceRequestStatus;
   outcome: PriceRequestOutcome | null;
+  /** The order that a store's accepted quote became. */
+  orderId: string | null;
   quotePrice: string | null;
   leadDays: number | null;
   note: string;
@@ -7005,6 +7493,7 @@ export type Product = {
   storeId: string;
   sku: string;
   name: string;
+  category: string | null;
   price: string;
   stock: number;
   /** The stock is low at this count or below. */
@@ -7019,9 +7508,13 @@ export type CatalogueProduct = {
   storeId: string;
   sku: string;
   name: string;
+  category: string | null;
   price: string;
   photoFileId: string | null;
   isInStock: boolean;
+};
+export type ProductCategory = {
+  name: string;
 };
 export type OrderContact = {
   name: string;
@@ -7033,13 +7526,13 @@ export type OrderContact = {
 export type OrderStatus =
   'new' | 'confirmed' | 'shipped' | 'delivered' | 'cancelled';
 export type OrderLine = {
-  /** Null once the product is deleted. */
+  /** Null once the product is deleted, and on a quote's line. */
   productId: string | null;
   sku: string;
   name: string;
   qty: number;
   unitPrice: string;
-  /** The current stock. Null for the clinic. */
+  /** The current stock. Null for the clinic, and for a quote. */
   stock: number | null;
 };
 export type OrderAction = 'confirm' | 'ship' | 'deliver' | 'cancel';
@@ -7047,11 +7540,15 @@ export type Order = {
   id: string;
   /** Counts from 1001 in each store. */
   number: number;
-  clinicId: string;
+  /** Null for a customer that has not joined, whose details are in `clinic`. */
+  clinicId: string | null;
+  customerId: string | null;
   clinic: OrderContact;
   storeId: string;
   store: OrderContact;
   groupBuyId: string | null;
+  /** The accepted quote that became this order, which moves no stock. */
+  priceRequestId: string | null;
   status: OrderStatus;
   lines: OrderLine[];
   total: string;
@@ -7850,6 +8347,18 @@ export const {
   useLazyListPartnersQuery,
   useGetPartnerQuery,
   useLazyGetPartnerQuery,
+  useListCustomersQuery,
+  useLazyListCustomersQuery,
+  useCreateCustomerMutation,
+  useUpdateCustomerMutation,
+  useDeleteCustomerMutation,
+  useListCaseSendersQuery,
+  useLazyListCaseSendersQuery,
+  useListCasePricesQuery,
+  useLazyListCasePricesQuery,
+  useCreateCasePriceMutation,
+  useUpdateCasePriceMutation,
+  useDeleteCasePriceMutation,
   useListLabCasesQuery,
   useLazyListLabCasesQuery,
   useCreateLabCaseMutation,
@@ -7857,12 +8366,17 @@ export const {
   useLazyGetLabCaseQuery,
   useUpdateLabCaseMutation,
   useWithdrawLabCaseMutation,
+  useMoveLabCasesMutation,
   useGetLabCaseCountsQuery,
   useLazyGetLabCaseCountsQuery,
   useListLabCaseTotalsQuery,
   useLazyListLabCaseTotalsQuery,
   useListExternalProvidersQuery,
   useLazyListExternalProvidersQuery,
+  useGetLabCaseDefaultsQuery,
+  useLazyGetLabCaseDefaultsQuery,
+  usePreviewLabCasePriceQuery,
+  useLazyPreviewLabCasePriceQuery,
   useCreateLabCaseCommentMutation,
   useUpdateLabCaseCommentMutation,
   useDeleteLabCaseCommentMutation,
@@ -7897,6 +8411,10 @@ export const {
   useRestockProductMutation,
   useListCatalogueProductsQuery,
   useLazyListCatalogueProductsQuery,
+  useListProductCategoriesQuery,
+  useLazyListProductCategoriesQuery,
+  useListCatalogueCategoriesQuery,
+  useLazyListCatalogueCategoriesQuery,
   useDownloadProductPhotoQuery,
   useLazyDownloadProductPhotoQuery,
   useListOrdersQuery,

@@ -1,8 +1,10 @@
 import academy from './academy/ar.json';
 import auditLog from './auditLog/ar.json';
+import casePrices from './casePrices/ar.json';
 import cases from './cases/ar.json';
 import checkout from './checkout/ar.json';
 import common from './common/ar.json';
+import customers from './customers/ar.json';
 import dataExport from './dataExport/ar.json';
 import deletion from './deletion/ar.json';
 import type { englishMessages } from './english';
@@ -43,9 +45,11 @@ import workingHours from './workingHours/ar.json';
 export const arabicMessages = {
   academy,
   auditLog,
+  casePrices,
   cases,
   checkout,
   common,
+  customers,
   dataExport,
   deletion,
   expenses,

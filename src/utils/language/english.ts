@@ -1,8 +1,10 @@
 import academy from './academy/en.json';
 import auditLog from './auditLog/en.json';
+import casePrices from './casePrices/en.json';
 import cases from './cases/en.json';
 import checkout from './checkout/en.json';
 import common from './common/en.json';
+import customers from './customers/en.json';
 import dataExport from './dataExport/en.json';
 import deletion from './deletion/en.json';
 import expenses from './expenses/en.json';
@@ -42,9 +44,11 @@ import workingHours from './workingHours/en.json';
 export const englishMessages = {
   academy,
   auditLog,
+  casePrices,
   cases,
   checkout,
   common,
+  customers,
   dataExport,
   deletion,
   expenses,

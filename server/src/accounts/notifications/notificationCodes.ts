@@ -22,6 +22,9 @@ const NOTIFICATION_CODES = [
 
   // partners
   'case_cancelled',
+  'case_cancelled_by_clinic',
+  'case_comment_deleted',
+  'case_comment_edited',
   'case_commented',
   'case_delivered',
   'case_edited',
@@ -29,6 +32,7 @@ const NOTIFICATION_CODES = [
   'case_priced',
   'case_ready',
   'case_received',
+  'case_result_removed',
   'case_results_added',
   'case_withdrawn',
   'group_buy_cancelled',

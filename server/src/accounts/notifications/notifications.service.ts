@@ -38,16 +38,21 @@ export function notifyUsers(
   );
 }
 
-/** Notifies the members who hold `permission`. Call it in the transaction of the event. */
+/** Notifies the members who hold `permission`, and those in `includedUserIds`. Call it in the transaction of the event. */
 export async function notifyMembers(
   context: Context,
   organisationId: string,
   permission: Permission,
   notification: NewNotification,
+  includedUserIds: string[] = [],
 ): Promise<void> {
   const members = await repository.lockMemberRoles(context.db, organisationId);
   const userIds = members
-    .filter(({ role, type }) => hasPermission(role, type, permission))
+    .filter(
+      ({ userId, role, type }) =>
+        hasPermission(role, type, permission) ||
+        includedUserIds.includes(userId),
+    )
     .map(member => member.userId);
   await notifyRecipients(context, { userIds, organisationId }, notification);
 }

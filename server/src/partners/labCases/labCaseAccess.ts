@@ -21,7 +21,7 @@ export async function lockLabCase(
   return getLabCase(context, id);
 }
 
-/** Returns null when the other party is a provider that has not joined. */
+/** Returns null when the other party has not joined. */
 export function getPartnerId(
   { organisation }: MemberContext,
   labCase: LabCase,

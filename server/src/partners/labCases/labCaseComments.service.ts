@@ -36,12 +36,11 @@ async function getComment(
   return requireFound(await repository.findComment(db, caseId, id), 'comment');
 }
 
-async function lockOwnComment(
+async function getOwnComment(
   context: MemberContext,
   caseId: string,
   id: string,
 ): Promise<LabCaseComment> {
-  await lockLabCase(context, caseId);
   const comment = await getComment(context, caseId, id);
   if (comment.authorOrgId !== context.organisation.id) {
     throw new ForbiddenError(
@@ -51,13 +50,14 @@ async function lockOwnComment(
   return comment;
 }
 
-async function replaceCommentFiles(
+/** Returns whether the comment's files changed. */
+function replaceCommentFiles(
   context: MemberContext,
   caseId: string,
   commentId: string,
   fileIds: string[],
-): Promise<void> {
-  await replaceGroupFiles(
+): Promise<boolean> {
+  return replaceGroupFiles(
     context,
     { caseId, purpose: 'comment', commentId },
     'attachmentFileIds',
@@ -92,14 +92,23 @@ export async function updateComment(
   id: string,
   changes: CommentChanges,
 ): Promise<LabCaseComment> {
-  const comment = await lockOwnComment(context, caseId, id);
+  const labCase = await lockLabCase(context, caseId);
+  const comment = await getOwnComment(context, caseId, id);
   assertCurrentVersion(comment, changes.version);
   const text = changes.text ?? comment.text;
   const fileIds =
     changes.attachmentFileIds ?? comment.attachments.map(file => file.id);
   assertHasContent(text, fileIds);
-  await repository.updateComment(context.db, id, text, context.now);
-  await replaceCommentFiles(context, caseId, id, fileIds);
+  const hasChangedFiles = await replaceCommentFiles(
+    context,
+    caseId,
+    id,
+    fileIds,
+  );
+  if (text !== comment.text || hasChangedFiles) {
+    await repository.updateComment(context.db, id, text, context.now);
+    await notifyPartner(context, labCase, 'comment_edited');
+  }
   return getComment(context, caseId, id);
 }
 
@@ -108,7 +117,9 @@ export async function deleteComment(
   caseId: string,
   id: string,
 ): Promise<void> {
-  await lockOwnComment(context, caseId, id);
+  const labCase = await lockLabCase(context, caseId);
+  await getOwnComment(context, caseId, id);
   await replaceCommentFiles(context, caseId, id, []);
   await repository.deleteComment(context.db, id);
+  await notifyPartner(context, labCase, 'comment_deleted');
 }

@@ -1,75 +1,87 @@
+import Big from 'big.js';
 import type { MemberContext } from '../../context.js';
-import { InvalidFieldError } from '../../http/errors.js';
-import { getPatient } from '../../records/index.js';
-import type { Partner, PartnerType } from '../partners/partners.schemas.js';
-import { resolvePartnerField } from '../partners/partners.service.js';
+import { ConflictError, InvalidFieldError } from '../../http/errors.js';
+import { assertFieldsOmitted } from '../partners/partyFields.js';
 import type { PriceRequest } from '../priceRequests/priceRequests.schemas.js';
-import { getPriceRequest } from '../priceRequests/priceRequests.service.js';
+import { lockPriceRequest } from '../priceRequests/priceRequests.service.js';
 import { getLabCase } from './labCaseAccess.js';
 import { recordEvent } from './labCaseActivity.service.js';
 import { replaceGroupFiles } from './labCaseFiles.service.js';
+import { resolveCaseParties } from './labCaseParties.service.js';
+import { formatZeroPrice, getListPrice } from './labCasePricing.service.js';
+import { isQuoteCharged } from './labCaseQuotes.repository.js';
+import { isFreeOfCharge, isWorkFinished } from './labCaseRules.js';
 import { insertLabCase } from './labCases.repository.js';
 import type {
+  CaseParties,
+  CasePricing,
+  LabCase,
   LabCaseDetail,
-  LabCaseKind,
   NewLabCase,
+  UnpricedCaseValues,
 } from './labCases.schemas.js';
 import { getLabCaseDetail } from './labCases.service.js';
 import { parsePrescription } from './prescription.js';
 
-const PROVIDER_TYPES: Record<LabCaseKind, PartnerType> = {
-  lab_case: 'lab',
-  imaging_referral: 'imaging',
-};
-
-/** Returns undefined for a provider that has not joined. */
-async function resolveProvider(
+/** Returns the case that the new one remakes, or continues after a try-in. */
+async function resolveOriginal(
   context: MemberContext,
-  { kind, providerOrgId, externalProviderName }: NewLabCase,
-): Promise<Partner | undefined> {
-  if ((providerOrgId === undefined) === (externalProviderName === undefined)) {
-    throw new InvalidFieldError(
-      'providerOrgId',
-      'required',
-      'exactly one of providerOrgId and externalProviderName must be set',
-    );
+  input: NewLabCase,
+  parties: CaseParties,
+): Promise<LabCase | undefined> {
+  if (input.remakeOfCaseId === undefined) {
+    assertFieldsOmitted(input, ['remakeCostBearer'], 'remakeOfCaseId is');
+  } else {
+    assertFieldsOmitted(input, ['tryInOfCaseId'], 'remakeOfCaseId is set');
   }
-  return providerOrgId === undefined
-    ? undefined
-    : resolvePartnerField(
-        context,
-        'providerOrgId',
-        providerOrgId,
-        PROVIDER_TYPES[kind],
-      );
-}
-
-async function assertRemakeMatches(
-  context: MemberContext,
-  { remakeOfCaseId, patientId, kind }: NewLabCase,
-): Promise<void> {
-  if (remakeOfCaseId === undefined) {
-    return;
-  }
-  const original = await getLabCase(context, remakeOfCaseId);
-  if (original.patientId !== patientId || original.kind !== kind) {
-    throw new InvalidFieldError(
-      'remakeOfCaseId',
-      'invalid',
-      'remakeOfCaseId must be a case with the same patientId and kind',
-    );
-  }
-}
-
-async function getAcceptedQuote(
-  context: MemberContext,
-  { priceRequestId, providerOrgId }: NewLabCase,
-): Promise<PriceRequest | undefined> {
-  if (priceRequestId === undefined) {
+  const field = input.tryInOfCaseId ? 'tryInOfCaseId' : 'remakeOfCaseId';
+  const originalId = input[field];
+  if (originalId === undefined) {
     return undefined;
   }
-  const request = await getPriceRequest(context, priceRequestId);
-  if (request.outcome !== 'accepted' || request.toOrgId !== providerOrgId) {
+  const original = await getLabCase(context, originalId);
+  if (
+    original.patientId !== parties.patientId ||
+    original.customerId !== parties.customerId ||
+    original.kind !== input.kind
+  ) {
+    throw new InvalidFieldError(
+      field,
+      'invalid',
+      `${field} must be a case with the same patientId, customerId and kind`,
+    );
+  }
+  const isOwnFinishedWork =
+    original.providerOrgId === parties.providerOrgId &&
+    isWorkFinished(original);
+  if (isFreeOfCharge(input) && !isOwnFinishedWork) {
+    throw new InvalidFieldError(
+      field,
+      'invalid',
+      `${field} must be a ready or delivered case of the same provider when the new case is free of charge`,
+    );
+  }
+  return original;
+}
+
+/** The lock makes concurrent cases of one quote see each other, so that only one is charged. */
+async function lockAcceptedQuote(
+  context: MemberContext,
+  input: NewLabCase,
+): Promise<PriceRequest | undefined> {
+  if (input.priceRequestId === undefined) {
+    return undefined;
+  }
+  assertFieldsOmitted(
+    input,
+    ['tryInOfCaseId', 'remakeCostBearer'],
+    'priceRequestId is set',
+  );
+  const request = await lockPriceRequest(context, input.priceRequestId);
+  if (
+    request.outcome !== 'accepted' ||
+    request.toOrgId !== input.providerOrgId
+  ) {
     throw new InvalidFieldError(
       'priceRequestId',
       'invalid',
@@ -79,31 +91,79 @@ async function getAcceptedQuote(
   return request;
 }
 
+async function priceNewCase(
+  context: MemberContext,
+  values: UnpricedCaseValues,
+  quote: PriceRequest | undefined,
+): Promise<CasePricing> {
+  const freePricing = {
+    price: formatZeroPrice(values),
+    hasQuotePrice: false,
+    hasListPrice: false,
+  };
+  if (isFreeOfCharge(values)) {
+    return freePricing;
+  }
+  if (quote) {
+    return (await isQuoteCharged(context.db, quote.id))
+      ? freePricing
+      : { price: quote.quotePrice, hasQuotePrice: true, hasListPrice: false };
+  }
+  const { price } = await getListPrice(context, values, values.teeth.length);
+  return { price, hasQuotePrice: false, hasListPrice: price !== null };
+}
+
+function assertExpectedCasePrice(
+  { price }: CasePricing,
+  { expectedPrice }: NewLabCase,
+): void {
+  if (expectedPrice === undefined) {
+    return;
+  }
+  const isExpected =
+    price === null || expectedPrice === null
+      ? price === expectedPrice
+      : new Big(price).eq(expectedPrice);
+  if (!isExpected) {
+    throw new ConflictError(
+      'case_price_changed',
+      `expectedPrice is ${expectedPrice}, but the price is ${price}`,
+    );
+  }
+}
+
 export async function createLabCase(
   context: MemberContext,
   input: NewLabCase,
 ): Promise<LabCaseDetail> {
-  const { db, organisation, now } = context;
   const prescription = parsePrescription(input.kind, input);
-  const patient = await getPatient(context, input.patientId);
-  const provider = await resolveProvider(context, input);
-  await assertRemakeMatches(context, input);
-  const quote = await getAcceptedQuote(context, input);
-  const { currency, fractionDigits } = quote ?? provider ?? organisation;
-
-  const id = await insertLabCase(db, {
+  if (input.kind === 'imaging_referral') {
+    assertFieldsOmitted(input, ['tryInOfCaseId'], 'kind is imaging_referral');
+  }
+  const parties = await resolveCaseParties(context, input);
+  const original = await resolveOriginal(context, input, parties);
+  const quote = await lockAcceptedQuote(context, input);
+  const { currency, fractionDigits } = quote ?? parties;
+  const values = {
     ...prescription,
-    clinicId: organisation.id,
-    providerOrgId: provider?.id ?? null,
-    externalProviderName: input.externalProviderName ?? null,
-    patientId: patient.id,
-    remakeOfCaseId: input.remakeOfCaseId ?? null,
+    ...parties,
     kind: input.kind,
-    price: quote?.quotePrice ?? null,
+    dentistUserId: input.dentistUserId ?? original?.dentistUserId ?? null,
+    planItemId: input.planItemId ?? original?.planItemId ?? null,
+    tryInOfCaseId: input.tryInOfCaseId ?? null,
+    remakeOfCaseId: input.remakeOfCaseId ?? null,
+    remakeCostBearer: input.remakeCostBearer ?? null,
+    priceRequestId: quote?.id ?? null,
     currency,
     fractionDigits,
-    createdAt: now,
-  });
+  };
+  const pricing = await priceNewCase(context, values, quote);
+  assertExpectedCasePrice(pricing, input);
+  const id = await insertLabCase(
+    context.db,
+    { ...values, ...pricing },
+    context.now,
+  );
   await replaceGroupFiles(
     context,
     { caseId: id, purpose: 'attachment' },

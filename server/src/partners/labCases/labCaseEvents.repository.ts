@@ -13,6 +13,8 @@ export async function insertEvent(
   values: {
     caseId: string;
     type: LabCaseEventType;
+    oldPrice: string | null;
+    newPrice: string | null;
     actorUserId: string;
     createdAt: Date;
   },
@@ -20,8 +22,8 @@ export async function insertEvent(
   await executeStatement(
     db,
     sql`
-      INSERT INTO lab_case_events (case_id, type, actor_user_id, created_at)
-      VALUES (${values.caseId}, ${values.type}, ${values.actorUserId}, ${values.createdAt})`,
+      INSERT INTO lab_case_events (case_id, type, old_price, new_price, actor_user_id, created_at)
+      VALUES (${values.caseId}, ${values.type}, ${values.oldPrice}, ${values.newPrice}, ${values.actorUserId}, ${values.createdAt})`,
   );
 }
 
@@ -33,7 +35,7 @@ export async function listEvents(
   const events = await queryRows<LabCaseEvent>(
     db,
     sql`
-      SELECT type, users.display_name AS actor_name, lab_case_events.created_at
+      SELECT type, old_price, new_price, users.display_name AS actor_name, lab_case_events.created_at
       FROM lab_case_events
       JOIN users ON users.id = actor_user_id
       WHERE case_id = ${caseId}

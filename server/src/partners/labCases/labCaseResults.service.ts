@@ -4,7 +4,11 @@ import { copyFile } from '../../platform/index.js';
 import { attachFileToHealthFile } from '../../records/index.js';
 import { addTime } from '../../shared/time.js';
 import { assertPatientExists, lockLabCase } from './labCaseAccess.js';
-import { recordEvent } from './labCaseActivity.service.js';
+import {
+  addEvent,
+  notifyPartner,
+  recordEvent,
+} from './labCaseActivity.service.js';
 import { listEvents } from './labCaseEvents.repository.js';
 import {
   listGroupFiles,
@@ -17,7 +21,7 @@ import { getLabCaseDetail } from './labCases.service.js';
 
 const MAX_RESULT_COUNT = 50;
 
-/** Files are added one request at a time. Those of one batch share an event and a notification. */
+/** Files are added one request at a time. Those of one batch share an event in the timeline. */
 const BATCH_DURATION = { minutes: 2 };
 
 async function listResultIds(
@@ -67,8 +71,9 @@ export async function addResult(
   assertBelowLimit(resultIds.length, MAX_RESULT_COUNT, 'results');
   await replaceResults(context, caseId, [...resultIds, fileId]);
   if (!(await isBatchOpen(context, caseId))) {
-    await recordEvent(context, labCase, 'results_added');
+    await addEvent(context, caseId, 'results_added');
   }
+  await notifyPartner(context, labCase, 'results_added');
   return getLabCaseDetail(context, caseId);
 }
 
@@ -77,7 +82,7 @@ export async function removeResult(
   caseId: string,
   fileId: string,
 ): Promise<void> {
-  await lockLabCase(context, caseId);
+  const labCase = await lockLabCase(context, caseId);
   const resultIds = await listResultIds(context, caseId);
   if (!resultIds.includes(fileId)) {
     throw new NotFoundError('result');
@@ -87,6 +92,7 @@ export async function removeResult(
     caseId,
     resultIds.filter(id => id !== fileId),
   );
+  await recordEvent(context, labCase, 'result_removed');
 }
 
 /** The health file gets copies, which stay when the provider removes a result or is deleted. */
@@ -96,7 +102,7 @@ export async function saveResultsToHealthFile(
 ): Promise<LabCaseDetail> {
   const { db } = context;
   const { clinicId, patientId } = await lockLabCase(context, caseId);
-  if (patientId === null) {
+  if (clinicId === null || patientId === null) {
     throw new NotFoundError('patient');
   }
   for (const fileId of await listUnsavedResultIds(db, caseId)) {

@@ -29,9 +29,48 @@ function isActingProvider(
   return organisation.id === (labCase.providerOrgId ?? labCase.clinicId);
 }
 
-/** The case of a provider that has not joined is the clinic's own log, which it can correct at any status. */
-function isPrescriptionFixed({ providerOrgId, status }: LabCase): boolean {
-  return providerOrgId !== null && status !== 'received';
+/** A provider acts for a customer that has not joined. */
+function isCaseAuthor(
+  { organisation }: MemberContext,
+  labCase: LabCase,
+): boolean {
+  return organisation.id === (labCase.clinicId ?? labCase.providerOrgId);
+}
+
+/** A case with a party that has not joined is its author's own log, which it can correct at any status. */
+function isPrescriptionFixed({
+  clinicId,
+  providerOrgId,
+  status,
+}: LabCase): boolean {
+  return clinicId !== null && providerOrgId !== null && status !== 'received';
+}
+
+/** A delivered case is on the customer's statement. */
+function isChargedToCustomer({ customerId, status }: LabCase): boolean {
+  return customerId !== null && status === 'delivered';
+}
+
+export function isWorkFinished({ status }: LabCase): boolean {
+  return status === 'ready' || status === 'delivered';
+}
+
+export function isFreeOfCharge({
+  tryInOfCaseId,
+  remakeCostBearer,
+}: Partial<Pick<LabCase, 'tryInOfCaseId' | 'remakeCostBearer'>>): boolean {
+  return Boolean(tryInOfCaseId) || remakeCostBearer === 'provider';
+}
+
+/** A delivered case counts against its dentist's commission, so only an owner can then reassign it. */
+export function canSetCaseDentist(
+  context: MemberContext,
+  labCase: LabCase,
+): boolean {
+  const hasEnded = CASE_TRANSITIONS[labCase.status].length === 0;
+  return (
+    isCaseClinic(context, labCase) && (!hasEnded || context.role === 'owner')
+  );
 }
 
 export function assertActsAsProvider(
@@ -43,17 +82,32 @@ export function assertActsAsProvider(
   }
 }
 
-export function assertClinicCanChange(
+export function assertAuthorCanChange(
   context: MemberContext,
   labCase: LabCase,
 ): void {
-  if (!isCaseClinic(context, labCase)) {
-    throw new ForbiddenError('the provider can change only status and price');
+  if (!isCaseAuthor(context, labCase)) {
+    throw new ForbiddenError(
+      "the provider cannot edit or withdraw a clinic's case",
+    );
   }
   if (isPrescriptionFixed(labCase)) {
     throw new ConflictError(
       'case_started',
       `status must be received to edit or withdraw a case, but is ${labCase.status}`,
+    );
+  }
+}
+
+export function assertCanWithdrawCase(
+  context: MemberContext,
+  labCase: LabCase,
+): void {
+  assertAuthorCanChange(context, labCase);
+  if (isChargedToCustomer(labCase)) {
+    throw new ConflictError(
+      'illegal_transition',
+      "a customer's case cannot be deleted once its status is delivered",
     );
   }
 }
@@ -64,14 +118,23 @@ export function addCaseActions<Case extends LabCase>(
 ) {
   const { status } = labCase;
   const isClinic = isCaseClinic(context, labCase);
+  const isAuthor = isCaseAuthor(context, labCase);
   const isProvider = isActingProvider(context, labCase);
   const hasPatient = labCase.patientName !== null;
   const nextStatuses = isProvider ? CASE_TRANSITIONS[status] : [];
   const actions = listAllowedActions({
-    edit: isClinic && hasPatient && !isPrescriptionFixed(labCase),
-    withdraw: isClinic && !isPrescriptionFixed(labCase),
+    edit: isAuthor && hasPatient && !isPrescriptionFixed(labCase),
+    withdraw:
+      isAuthor &&
+      !isPrescriptionFixed(labCase) &&
+      !isChargedToCustomer(labCase),
+    tryIn:
+      isAuthor &&
+      hasPatient &&
+      labCase.kind === 'lab_case' &&
+      isWorkFinished(labCase),
     remake:
-      isClinic && hasPatient && status !== 'received' && status !== 'in_work',
+      isAuthor && hasPatient && status !== 'received' && status !== 'in_work',
     saveResults: isClinic && hasPatient,
     startWork: nextStatuses.includes('in_work'),
     markReady: nextStatuses.includes('ready'),
@@ -79,6 +142,8 @@ export function addCaseActions<Case extends LabCase>(
     setPrice: isProvider && status !== 'cancelled',
     returnResults: !isClinic && hasPatient && status !== 'cancelled',
     comment: hasPatient && status !== 'cancelled',
+    setDentist: canSetCaseDentist(context, labCase),
+    setTechnician: !isClinic && status !== 'cancelled',
   });
   return {
     ...labCase,

@@ -1,6 +1,7 @@
 // Reads cases as one of their two parties sees them.
 import type { z } from 'zod';
 import type { OrganisationSettings } from '../../accounts/index.js';
+import { buildUserName } from '../../db/exportColumns.js';
 import {
   empty,
   queryOptionalRow,
@@ -11,15 +12,13 @@ import {
   type Sql,
 } from '../../db/query.js';
 import { queryPage } from '../../db/queryPage.js';
-import { buildSearchCondition, parseRecordNumber } from '../../db/search.js';
 import type { Page } from '../../http/pagination.js';
+import { buildPatientAge } from '../../records/index.js';
 import { dateSchema, instantSchema } from '../../shared/schemas.js';
 import { getLocalDate, getMonthRange } from '../../shared/time.js';
-import type {
-  LabCase,
-  LabCaseDetail,
-  LabCaseQuery,
-} from './labCases.schemas.js';
+import type { BoardFilter, LabCaseQuery } from './labCaseQueries.schemas.js';
+import type { LabCase, LabCaseDetail } from './labCases.schemas.js';
+import { buildCaseSearchCondition } from './labCaseSearch.repository.js';
 
 interface SortOrder {
   sortKey: Sql;
@@ -49,19 +48,25 @@ export function buildDeliveredInMonthCondition(
 
 /** The only place that reads a patient for a provider: the name, the age and, on a referral, the phone. */
 export function buildCaseColumns(viewer: OrganisationSettings, now: Date): Sql {
+  const isClinic = viewer.type === 'clinic';
+  const technicianId = isClinic ? sql`NULL::uuid` : sql`technician_user_id`;
   return sql`
-    lab_cases.id, number, kind, status, lab_cases.clinic_id, clinic.name AS clinic_name,
+    lab_cases.id, number, kind, status, lab_cases.clinic_id, customer_id,
+    coalesce(clinic.name, (SELECT name FROM customers WHERE customers.id = customer_id)) AS clinic_name,
     provider_org_id, coalesce(provider.name, external_provider_name) AS provider_name,
     CASE WHEN lab_cases.clinic_id = ${viewer.id} THEN patient_id END AS patient_id,
-    patients.name AS patient_name,
-    extract(year FROM age(${getLocalDate(now, viewer.timeZone)}::date, patients.birth_date))::integer AS patient_age,
+    coalesce(patients.name, customer_patient_name) AS patient_name,
+    ${buildPatientAge(getLocalDate(now, viewer.timeZone))} AS patient_age,
     CASE WHEN kind = 'imaging_referral' THEN patients.phone END AS patient_phone,
     (
       SELECT original.id FROM lab_cases original
       WHERE original.id = lab_cases.remake_of_case_id AND ${viewer.id} IN (original.clinic_id, original.provider_org_id)
     ) AS remake_of_case_id,
+    remake_cost_bearer, try_in_of_case_id, ${isClinic ? sql`plan_item_id` : sql`NULL::uuid`} AS plan_item_id,
+    lab_cases.dentist_user_id, ${buildUserName(sql`lab_cases.dentist_user_id`)} AS dentist_name,
+    ${technicianId} AS technician_user_id, ${buildUserName(technicianId)} AS technician_name,
     work_type, teeth, shade, material, study_type, region, instructions, due_date,
-    price, lab_cases.currency, lab_cases.fraction_digits,
+    price_request_id, has_quote_price, has_list_price, price, lab_cases.currency, lab_cases.fraction_digits,
     (SELECT count(*)::integer FROM lab_case_files WHERE case_id = lab_cases.id) AS file_count,
     (SELECT count(*)::integer FROM lab_case_comments WHERE case_id = lab_cases.id) AS comment_count,
     lab_cases.created_at, delivered_at`;
@@ -69,17 +74,9 @@ export function buildCaseColumns(viewer: OrganisationSettings, now: Date): Sql {
 
 export const CASE_TABLES = sql`
   lab_cases
-  JOIN organisations clinic ON clinic.id = lab_cases.clinic_id
+  LEFT JOIN organisations clinic ON clinic.id = lab_cases.clinic_id
   LEFT JOIN organisations provider ON provider.id = provider_org_id
   LEFT JOIN patients ON patients.id = patient_id`;
-
-/** Matches the case's number or the patient's name, but no phone or file number, which a provider must not probe. */
-function buildQueryCondition(query: string): Sql {
-  const number = parseRecordNumber(query);
-  return number
-    ? sql`number = ${number}`
-    : buildSearchCondition(sql`patients.name_key`, query);
-}
 
 function getSortOrder({ status, deliveredMonth }: LabCaseQuery): SortOrder {
   if (deliveredMonth) {
@@ -103,46 +100,59 @@ function getSortOrder({ status, deliveredMonth }: LabCaseQuery): SortOrder {
   };
 }
 
+/** Returns the condition for the viewer's cases that pass `filter`. */
+export function buildBoardCondition(
+  viewer: OrganisationSettings,
+  { partnerId, dueBy, technicianUserId }: BoardFilter,
+): Sql {
+  const { viewerColumn, partnerColumn } = getPartyColumns(viewer);
+  const isProvider = viewer.type !== 'clinic';
+  return sql`
+    ${viewerColumn} = ${viewer.id}
+    ${partnerId ? sql`AND (${partnerColumn} = ${partnerId} ${isProvider ? sql`OR customer_id = ${partnerId}` : empty})` : empty}
+    ${dueBy ? sql`AND due_date <= ${dueBy}` : empty}
+    ${technicianUserId && isProvider ? sql`AND technician_user_id = ${technicianUserId}` : empty}`;
+}
+
 function buildFilters(
   viewer: OrganisationSettings,
   {
     status,
     kind,
     patientId,
-    partnerId,
     externalProviderName,
     deliveredMonth,
-    query,
+    ...filter
   }: LabCaseQuery,
 ): Sql {
-  const { viewerColumn, partnerColumn } = getPartyColumns(viewer);
   const statusCondition =
     status === 'undelivered'
       ? sql`status NOT IN ('delivered', 'cancelled')`
       : sql`status = ${status}`;
   return sql`
-    ${viewerColumn} = ${viewer.id}
+    ${buildBoardCondition(viewer, filter)}
     ${status ? sql`AND ${statusCondition}` : empty}
     ${kind ? sql`AND kind = ${kind}` : empty}
     ${patientId ? sql`AND patient_id = ${patientId}` : empty}
-    ${partnerId ? sql`AND ${partnerColumn} = ${partnerId}` : empty}
     ${externalProviderName ? sql`AND normalize_search_text(external_provider_name) = normalize_search_text(${externalProviderName})` : empty}
-    ${deliveredMonth ? sql`AND ${buildDeliveredInMonthCondition(deliveredMonth, viewer.timeZone)}` : empty}
-    ${query ? sql`AND ${buildQueryCondition(query)}` : empty}`;
+    ${deliveredMonth ? sql`AND ${buildDeliveredInMonthCondition(deliveredMonth, viewer.timeZone)}` : empty}`;
 }
 
-export function listLabCases(
+export async function listLabCases(
   db: Database,
   viewer: OrganisationSettings,
   query: LabCaseQuery,
   now: Date,
 ): Promise<Page<LabCase>> {
+  const isMatch = query.query
+    ? await buildCaseSearchCondition(db, viewer, query.query)
+    : sql`true`;
   return queryPage<LabCase>(
     db,
     {
       columns: sql`${buildCaseColumns(viewer, now)}, lab_cases.version`,
       from: CASE_TABLES,
-      where: buildFilters(viewer, query),
+      where: sql`${buildFilters(viewer, query)} AND ${isMatch}`,
       id: sql`lab_cases.id`,
       ...getSortOrder(query),
     },
@@ -167,24 +177,32 @@ export function findLabCase(
 export function listLinkedCases(
   db: Database,
   viewer: OrganisationSettings,
-  { id, remakeOfCaseId }: LabCase,
+  { id, remakeOfCaseId, tryInOfCaseId }: LabCase,
 ): Promise<LabCaseDetail['linkedCases']> {
   return queryRows(
     db,
     sql`
-      SELECT id, number FROM lab_cases
-      WHERE (id = ${remakeOfCaseId} OR remake_of_case_id = ${id}) AND ${viewer.id} IN (clinic_id, provider_org_id)
+      SELECT id, number, try_in_of_case_id IS NOT NULL AS is_try_in FROM lab_cases
+      WHERE (id = ${remakeOfCaseId ?? tryInOfCaseId} OR remake_of_case_id = ${id} OR try_in_of_case_id = ${id})
+        AND ${viewer.id} IN (clinic_id, provider_org_id)
       ORDER BY created_at, number`,
   );
 }
 
-export async function getPartnerPhone(
+export function getCaseReferences(
   db: Database,
-  partnerId: string,
-): Promise<string | null> {
-  const { phone } = await queryRow<{ phone: string | null }>(
+  viewer: OrganisationSettings,
+  id: string,
+): Promise<Pick<LabCaseDetail, 'partnerPhone' | 'priceComparisonId'>> {
+  return queryRow(
     db,
-    sql`SELECT phone FROM organisations WHERE id = ${partnerId}`,
+    sql`
+      SELECT
+        coalesce(
+          (SELECT phone FROM organisations WHERE organisations.id = ${getPartyColumns(viewer).partnerColumn}),
+          (SELECT phone FROM customers WHERE customers.id = customer_id)
+        ) AS partner_phone,
+        (SELECT comparison_id FROM price_requests WHERE price_requests.id = price_request_id) AS price_comparison_id
+      FROM lab_cases WHERE id = ${id}`,
   );
-  return phone;
 }

@@ -6,6 +6,11 @@ import {
 import { defineMemberRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../shared/schemas.js';
 import { createLabCase } from './labCaseCreation.service.js';
+import { moveLabCases } from './labCaseProgress.service.js';
+import {
+  boardFilterSchema,
+  labCaseQuerySchema,
+} from './labCaseQueries.schemas.js';
 import { addCaseActions } from './labCaseRules.js';
 import {
   externalProviderQuerySchema,
@@ -13,7 +18,7 @@ import {
   labCaseChangesSchema,
   labCaseCountsSchema,
   labCaseDetailSchema,
-  labCaseQuerySchema,
+  labCaseMoveSchema,
   labCaseSchema,
   labCaseTotalSchema,
   newLabCaseSchema,
@@ -38,7 +43,7 @@ export const labCaseRoutes = [
     operationId: 'listLabCases',
     summary:
       'List cases: by due date when filtered by status, and otherwise newest first',
-    reads: ['labCases', 'organisations'],
+    reads: ['labCases', 'organisations', 'members', 'customers'],
     permission: 'records.read',
     organisationTypes: ['clinic', 'lab', 'imaging'],
     query: labCaseQuerySchema,
@@ -53,10 +58,11 @@ export const labCaseRoutes = [
     method: 'post',
     path: '/lab-cases',
     operationId: 'createLabCase',
-    summary: 'Send a lab case or an imaging referral',
+    summary:
+      "Send a lab case or an imaging referral, or enter a customer's as its provider",
     changes: ['labCases'],
     permission: 'records.write',
-    organisationTypes: ['clinic'],
+    organisationTypes: ['clinic', 'lab', 'imaging'],
     body: newLabCaseSchema,
     response: labCaseDetailSchema,
     status: 201,
@@ -68,7 +74,7 @@ export const labCaseRoutes = [
     path: '/lab-cases/{id}',
     operationId: 'getLabCase',
     summary: 'Get a case with its timeline, comments and files',
-    reads: ['labCases', 'organisations', 'members'],
+    reads: ['labCases', 'organisations', 'members', 'customers'],
     permission: 'records.read',
     organisationTypes: ['clinic', 'lab', 'imaging'],
     params: idParamsSchema,
@@ -81,7 +87,7 @@ export const labCaseRoutes = [
     path: '/lab-cases/{id}',
     operationId: 'updateLabCase',
     summary:
-      'Edit a received case as its clinic, or move or price it as its provider',
+      'Edit a received case as its clinic, or move, price or assign it as its provider',
     changes: ['labCases'],
     permission: 'records.write',
     organisationTypes: ['clinic', 'lab', 'imaging'],
@@ -95,12 +101,25 @@ export const labCaseRoutes = [
     method: 'delete',
     path: '/lab-cases/{id}',
     operationId: 'withdrawLabCase',
-    summary: 'Withdraw a received case, which deletes it',
+    summary:
+      "Withdraw a received case, or a customer's undelivered one, which deletes it",
     changes: ['labCases'],
     permission: 'records.write',
-    organisationTypes: ['clinic'],
+    organisationTypes: ['clinic', 'lab', 'imaging'],
     params: idParamsSchema,
     handle: (context, { params }) => withdrawLabCase(context, params.id),
+  }),
+
+  defineMemberRoute({
+    method: 'post',
+    path: '/lab-case-moves',
+    operationId: 'moveLabCases',
+    summary: 'Move several cases to their next status: all of them, or none',
+    changes: ['labCases'],
+    permission: 'records.write',
+    organisationTypes: ['lab', 'imaging'],
+    body: labCaseMoveSchema,
+    handle: (context, { body }) => moveLabCases(context, body),
   }),
   defineMemberRoute({
     method: 'get',
@@ -110,15 +129,17 @@ export const labCaseRoutes = [
     reads: ['labCases'],
     permission: 'records.read',
     organisationTypes: ['lab', 'imaging'],
+    query: boardFilterSchema,
     response: labCaseCountsSchema,
-    handle: ({ db, organisation, now }) => countCases(db, organisation, now),
+    handle: ({ db, organisation, now }, { query }) =>
+      countCases(db, organisation, query, now),
   }),
   defineMemberRoute({
     method: 'get',
     path: '/lab-case-totals',
     operationId: 'listLabCaseTotals',
     summary: "List a month's total of delivered cases per partner",
-    reads: ['labCases', 'organisations'],
+    reads: ['labCases', 'organisations', 'customers'],
     permission: 'money.manage',
     organisationTypes: ['clinic', 'lab', 'imaging'],
     query: totalQuerySchema,

@@ -3,8 +3,11 @@ import {
   createActionsSchema,
   type WithoutActions,
 } from '../../http/allowedActions.js';
-import { pageQuerySchema } from '../../http/pagination.js';
-import { createChangesSchema, versionSchema } from '../../http/versions.js';
+import {
+  createChangesSchema,
+  seenVersionSchema,
+  versionSchema,
+} from '../../http/versions.js';
 import { fileIdsSchema, fileSummarySchema } from '../../platform/index.js';
 import {
   amountInputSchema,
@@ -15,16 +18,15 @@ import {
   instantSchema,
   monthSchema,
   nameSchema,
-  searchQuerySchema,
 } from '../../shared/schemas.js';
 import {
   materialSchema,
-  prescriptionSchema,
   studyTypeSchema,
   workTypeSchema,
-} from './prescription.schemas.js';
+} from '../casePrices/work.schemas.js';
+import { prescriptionSchema } from './prescription.schemas.js';
 
-const kindSchema = z
+export const labCaseKindSchema = z
   .enum(['lab_case', 'imaging_referral'])
   .meta({ id: 'LabCaseKind' });
 
@@ -32,23 +34,42 @@ const stepSchema = z
   .enum(['received', 'in_work', 'ready', 'delivered'])
   .meta({ id: 'LabCaseStep' });
 
-const statusSchema = z.enum([...stepSchema.options, 'cancelled']).meta({
-  id: 'LabCaseStatus',
-  description: 'An open case is cancelled when one of its parties is deleted.',
-});
+export const labCaseStatusSchema = z
+  .enum([...stepSchema.options, 'cancelled'])
+  .meta({
+    id: 'LabCaseStatus',
+    description:
+      'An open case is cancelled when its patient or one of its parties is deleted.',
+  });
 
 const eventTypeSchema = z
-  .enum([...stepSchema.options, 'edited', 'priced', 'results_added'])
+  .enum([
+    ...labCaseStatusSchema.options,
+    'edited',
+    'priced',
+    'results_added',
+    'result_removed',
+  ])
   .meta({ id: 'LabCaseEventType' });
+
+const remakeCostBearerSchema = z.enum(['provider', 'clinic']).meta({
+  id: 'RemakeCostBearer',
+  description: '`clinic` also stands for a customer.',
+});
 
 export const labCaseSchema = z
   .object({
     id: idSchema,
     number: z.int(),
-    kind: kindSchema,
-    status: statusSchema,
-    clinicId: idSchema,
-    clinicName: z.string(),
+    kind: labCaseKindSchema,
+    status: labCaseStatusSchema,
+    clinicId: idSchema
+      .nullable()
+      .meta({ description: 'Null for a customer that has not joined.' }),
+    customerId: idSchema.nullable(),
+    clinicName: z
+      .string()
+      .meta({ description: 'The name of the clinic or the customer.' }),
     providerOrgId: idSchema
       .nullable()
       .meta({ description: 'Null for a provider that has not joined.' }),
@@ -65,7 +86,19 @@ export const labCaseSchema = z
       .string()
       .nullable()
       .meta({ description: 'Set only on an imaging referral.' }),
+    dentistUserId: idSchema.nullable(),
+    dentistName: z.string().nullable(),
+    technicianUserId: idSchema
+      .nullable()
+      .meta({ description: 'Null for the clinic.' }),
+    technicianName: z.string().nullable(),
+    planItemId: idSchema
+      .nullable()
+      .meta({ description: 'Null for the provider.' }),
+    tryInOfCaseId: idSchema.nullable(),
     remakeOfCaseId: idSchema.nullable(),
+    remakeCostBearer: remakeCostBearerSchema.nullable(),
+    priceRequestId: idSchema.nullable(),
     workType: workTypeSchema.nullable(),
     teeth: z.array(z.int()),
     shade: z.string().nullable(),
@@ -74,7 +107,16 @@ export const labCaseSchema = z
     region: z.string().nullable(),
     instructions: z.string(),
     dueDate: dateSchema,
-    price: amountSchema.nullable(),
+    price: amountSchema.nullable().meta({
+      description: 'What the clinic or customer is charged for this case.',
+    }),
+    hasQuotePrice: z.boolean().meta({
+      description: 'True on the one case of a quote that is charged for it.',
+    }),
+    hasListPrice: z.boolean().meta({
+      description:
+        "True while the price is from the provider's list, and so follows an edit of the work.",
+    }),
     currency: z.string(),
     fractionDigits: z.int(),
     fileCount: z.int(),
@@ -85,6 +127,7 @@ export const labCaseSchema = z
     allowedActions: createActionsSchema('LabCaseAction', [
       'edit',
       'withdraw',
+      'tryIn',
       'remake',
       'saveResults',
       'startWork',
@@ -93,6 +136,8 @@ export const labCaseSchema = z
       'setPrice',
       'returnResults',
       'comment',
+      'setDentist',
+      'setTechnician',
     ]),
   })
   .meta({ id: 'LabCase' });
@@ -100,6 +145,10 @@ export const labCaseSchema = z
 const eventSchema = z
   .object({
     type: eventTypeSchema,
+    oldPrice: amountSchema
+      .nullable()
+      .meta({ description: 'Set, like `newPrice`, only on a `priced` event.' }),
+    newPrice: amountSchema.nullable(),
     actorName: z.string(),
     createdAt: instantSchema,
   })
@@ -124,9 +173,15 @@ export const labCaseDetailSchema = labCaseSchema
       .string()
       .nullable()
       .meta({ description: 'The phone number of the other party.' }),
-    linkedCases: z.array(z.object({ id: idSchema, number: z.int() })).meta({
-      description: 'The case that this one remakes, and its own remakes.',
-    }),
+    priceComparisonId: idSchema
+      .nullable()
+      .meta({ description: 'The comparison that holds the quote.' }),
+    linkedCases: z
+      .array(z.object({ id: idSchema, number: z.int(), isTryIn: z.boolean() }))
+      .meta({
+        description:
+          'The case that this one remakes or continues, and its own remakes and try-ins.',
+      }),
     attachments: z.array(fileSummarySchema),
     results: z.array(fileSummarySchema),
     hasUnsavedResults: z.boolean().meta({
@@ -138,22 +193,49 @@ export const labCaseDetailSchema = labCaseSchema
   })
   .meta({ id: 'LabCaseDetail' });
 
+const customerPatientNameSchema = createTextSchema(120).meta({
+  description: "Only on a customer's case.",
+});
+
 export const newLabCaseSchema = prescriptionSchema.extend({
-  kind: kindSchema,
-  patientId: idSchema,
+  kind: labCaseKindSchema,
+  patientId: idSchema.optional().meta({ description: 'Required of a clinic.' }),
+  customerId: idSchema
+    .optional()
+    .meta({ description: 'Required of a lab or an imaging centre.' }),
+  patientName: customerPatientNameSchema.optional(),
+  dentistUserId: idSchema.optional().meta({
+    description:
+      'By default, that of the case which this one remakes or continues.',
+  }),
+  planItemId: idSchema.optional(),
   providerOrgId: idSchema.optional(),
   externalProviderName: nameSchema.optional().meta({
     description: 'Replaces providerOrgId for a provider that has not joined.',
   }),
+  tryInOfCaseId: idSchema.optional().meta({
+    description:
+      'The case that returns to its lab after a try-in, free of charge.',
+  }),
   remakeOfCaseId: idSchema.optional(),
+  remakeCostBearer: remakeCostBearerSchema.optional(),
+  expectedPrice: amountInputSchema.nullish().meta({
+    description:
+      'The price that the user saw, or null for none. It never sets the price: the request gets 409 when the two differ.',
+  }),
   priceRequestId: idSchema.optional().meta({
-    description: 'An accepted quote of the provider, which sets the price.',
+    description:
+      'An accepted quote of the provider. Its first case is charged its price, and the others nothing.',
   }),
 });
 
 export const labCaseChangesSchema = createChangesSchema(
   prescriptionSchema.extend({
     externalProviderName: nameSchema,
+    patientName: customerPatientNameSchema,
+    dentistUserId: idSchema.nullable(),
+    technicianUserId: idSchema.nullable(),
+    remakeCostBearer: remakeCostBearerSchema,
     status: stepSchema,
     price: amountInputSchema.nullable(),
   }),
@@ -166,22 +248,17 @@ export const commentInputSchema = z.object({
 
 export const commentChangesSchema = createChangesSchema(commentInputSchema);
 
-export const labCaseQuerySchema = pageQuerySchema.extend({
-  status: z
-    .enum([...statusSchema.options, 'undelivered'])
-    .meta({ id: 'LabCaseStatusFilter' })
-    .optional(),
-  kind: kindSchema.optional(),
-  patientId: idSchema.optional(),
-  partnerId: idSchema.optional(),
-  externalProviderName: nameSchema.optional(),
-  deliveredMonth: monthSchema.optional(),
-  query: searchQuerySchema
-    .optional()
-    .meta({ description: "Matches the case's number and the patient's name." }),
+export const labCaseMoveSchema = z.object({
+  status: stepSchema,
+  cases: z
+    .array(z.object({ id: idSchema, version: seenVersionSchema }))
+    .min(1)
+    .max(100),
 });
 
-export const externalProviderQuerySchema = z.object({ kind: kindSchema });
+export const externalProviderQuerySchema = z.object({
+  kind: labCaseKindSchema,
+});
 
 export const externalProviderSchema = z
   .object({ name: z.string() })
@@ -212,9 +289,9 @@ export const labCaseTotalSchema = z
   })
   .meta({ id: 'LabCaseTotal' });
 
-export type LabCaseKind = z.output<typeof kindSchema>;
+export type LabCaseKind = z.output<typeof labCaseKindSchema>;
 export type LabCaseStep = z.output<typeof stepSchema>;
-export type LabCaseStatus = z.output<typeof statusSchema>;
+export type LabCaseStatus = z.output<typeof labCaseStatusSchema>;
 export type LabCaseEventType = z.output<typeof eventTypeSchema>;
 export type LabCase = WithoutActions<typeof labCaseSchema>;
 export type LabCaseDetail = WithoutActions<typeof labCaseDetailSchema>;
@@ -227,7 +304,8 @@ export type NewLabCase = z.output<typeof newLabCaseSchema>;
 export type LabCaseChanges = z.output<typeof labCaseChangesSchema>;
 export type CommentInput = z.output<typeof commentInputSchema>;
 export type CommentChanges = z.output<typeof commentChangesSchema>;
-export type LabCaseQuery = z.output<typeof labCaseQuerySchema>;
+export type LabCaseMove = z.output<typeof labCaseMoveSchema>;
+export type RemakeCostBearer = z.output<typeof remakeCostBearerSchema>;
 
 /** The fields of a case that the clinic prescribes. */
 export type Prescription = Pick<
@@ -240,4 +318,39 @@ export type Prescription = Pick<
   | 'region'
   | 'instructions'
   | 'dueDate'
+>;
+
+/** The typed names that stand in for a provider and a patient without a record. */
+export interface TypedCaseNames {
+  externalProviderName: string | null;
+  customerPatientName: string | null;
+}
+
+export type CaseParties = TypedCaseNames &
+  Pick<
+    LabCase,
+    | 'clinicId'
+    | 'customerId'
+    | 'providerOrgId'
+    | 'patientId'
+    | 'currency'
+    | 'fractionDigits'
+  >;
+
+export type UnpricedCaseValues = Prescription &
+  CaseParties &
+  Pick<
+    LabCase,
+    | 'kind'
+    | 'dentistUserId'
+    | 'planItemId'
+    | 'tryInOfCaseId'
+    | 'remakeOfCaseId'
+    | 'remakeCostBearer'
+    | 'priceRequestId'
+  >;
+
+export type CasePricing = Pick<
+  LabCase,
+  'price' | 'hasQuotePrice' | 'hasListPrice'
 >;

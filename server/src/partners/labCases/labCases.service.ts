@@ -1,13 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import { deleteRecordNotifications } from '../../accounts/index.js';
 import type { MemberContext } from '../../context.js';
-import { assertTransition, InvalidFieldError } from '../../http/errors.js';
 import { assertCurrentVersion } from '../../http/versions.js';
-import { parseAmountField } from '../../shared/money.js';
+import { assertFieldsOmitted } from '../partners/partyFields.js';
 import {
   assertPatientExists,
   getLabCase,
-  getPartnerId,
   lockLabCase,
 } from './labCaseAccess.js';
 import { notifyPartner, recordEvent } from './labCaseActivity.service.js';
@@ -19,49 +17,78 @@ import {
 } from './labCaseFiles.repository.js';
 import { deleteCaseFiles, replaceGroupFiles } from './labCaseFiles.service.js';
 import {
-  assertActsAsProvider,
-  assertClinicCanChange,
-  CASE_TRANSITIONS,
+  changePrice,
+  changeRemakeCostBearer,
+  chargeNextQuoteCase,
+  repriceEditedCase,
+} from './labCasePricing.service.js';
+import {
+  changeCaseDentist,
+  changeStatus,
+  changeTechnician,
+} from './labCaseProgress.service.js';
+import {
+  assertAuthorCanChange,
+  assertCanWithdrawCase,
 } from './labCaseRules.js';
 import * as repository from './labCases.repository.js';
 import type {
   LabCase,
   LabCaseChanges,
   LabCaseDetail,
-  LabCaseStep,
+  TypedCaseNames,
 } from './labCases.schemas.js';
-import { getPartnerPhone, listLinkedCases } from './labCaseViews.repository.js';
+import {
+  getCaseReferences,
+  listLinkedCases,
+} from './labCaseViews.repository.js';
 import { parsePrescription } from './prescription.js';
+
+type PrescriptionChanges = Omit<
+  LabCaseChanges,
+  'status' | 'price' | 'remakeCostBearer' | 'dentistUserId' | 'technicianUserId'
+>;
+
+function parseTypedNames(
+  labCase: LabCase,
+  changes: PrescriptionChanges,
+): TypedCaseNames {
+  const names: TypedCaseNames = {
+    externalProviderName: null,
+    customerPatientName: null,
+  };
+  if (labCase.providerOrgId === null) {
+    names.externalProviderName =
+      changes.externalProviderName ?? labCase.providerName;
+  } else {
+    assertFieldsOmitted(
+      changes,
+      ['externalProviderName'],
+      'the case has a providerOrgId',
+    );
+  }
+  if (labCase.clinicId === null) {
+    names.customerPatientName = changes.patientName ?? labCase.patientName;
+  } else {
+    assertFieldsOmitted(changes, ['patientName'], 'the case has a clinicId');
+  }
+  return names;
+}
 
 async function changePrescription(
   context: MemberContext,
   labCase: LabCase,
-  {
-    externalProviderName,
-    attachmentFileIds,
-    ...changes
-  }: Omit<LabCaseChanges, 'status' | 'price'>,
+  { attachmentFileIds, ...changes }: PrescriptionChanges,
 ): Promise<void> {
-  assertClinicCanChange(context, labCase);
+  assertAuthorCanChange(context, labCase);
   assertPatientExists(labCase);
-  const isExternal = labCase.providerOrgId === null;
-  if (externalProviderName !== undefined && !isExternal) {
-    throw new InvalidFieldError(
-      'externalProviderName',
-      'invalid',
-      'externalProviderName must be omitted when the case has a providerOrgId',
-    );
-  }
-
   const prescription = parsePrescription(labCase.kind, {
     ...labCase,
     ...changes,
   });
   await repository.updatePrescription(context.db, labCase.id, {
     ...prescription,
-    externalProviderName: isExternal
-      ? (externalProviderName ?? labCase.providerName)
-      : null,
+    ...parseTypedNames(labCase, changes),
   });
   const hasChangedFields = !isDeepStrictEqual(
     prescription,
@@ -78,34 +105,7 @@ async function changePrescription(
   if (hasChangedFields || hasChangedFiles) {
     await recordEvent(context, labCase, 'edited');
   }
-}
-
-async function changePrice(
-  context: MemberContext,
-  labCase: LabCase,
-  amount: string | null,
-): Promise<void> {
-  assertActsAsProvider(context, labCase);
-  const price =
-    amount === null
-      ? null
-      : parseAmountField('price', amount, labCase.fractionDigits);
-  if (price !== labCase.price) {
-    await repository.updatePrice(context.db, labCase.id, price);
-    await recordEvent(context, labCase, 'priced');
-  }
-}
-
-/** The request names its target status, so a repeated request fails instead of moving the case again. */
-async function changeStatus(
-  context: MemberContext,
-  labCase: LabCase,
-  status: LabCaseStep,
-): Promise<void> {
-  assertActsAsProvider(context, labCase);
-  assertTransition(CASE_TRANSITIONS, labCase.status, status);
-  await repository.updateStatus(context.db, labCase.id, status, context.now);
-  await recordEvent(context, labCase, status);
+  await repriceEditedCase(context, labCase, prescription);
 }
 
 export async function getLabCaseDetail(
@@ -114,11 +114,10 @@ export async function getLabCaseDetail(
 ): Promise<LabCaseDetail> {
   const { db, organisation } = context;
   const labCase = await getLabCase(context, id);
-  const partnerId = getPartnerId(context, labCase);
   const isClinic = organisation.id === labCase.clinicId;
   return {
     ...labCase,
-    partnerPhone: partnerId && (await getPartnerPhone(db, partnerId)),
+    ...(await getCaseReferences(db, organisation, id)),
     linkedCases: await listLinkedCases(db, organisation, labCase),
     attachments: await listGroupFiles(db, {
       caseId: id,
@@ -135,18 +134,40 @@ export async function getLabCaseDetail(
 export async function updateLabCase(
   context: MemberContext,
   id: string,
-  { status, price, version, ...prescriptionChanges }: LabCaseChanges,
+  {
+    status,
+    price,
+    remakeCostBearer,
+    dentistUserId,
+    technicianUserId,
+    version,
+    ...prescriptionChanges
+  }: LabCaseChanges,
 ): Promise<LabCaseDetail> {
   const labCase = await lockLabCase(context, id);
   assertCurrentVersion(labCase, version);
+  if (dentistUserId !== undefined) {
+    await changeCaseDentist(context, labCase, dentistUserId);
+  }
+  if (technicianUserId !== undefined) {
+    await changeTechnician(context, labCase, technicianUserId);
+  }
   if (Object.keys(prescriptionChanges).length > 0) {
     await changePrescription(context, labCase, prescriptionChanges);
   }
-  if (price !== undefined) {
-    await changePrice(context, labCase, price);
+  // Each of the next steps reads the case again, because the one before may have changed its price.
+  if (remakeCostBearer && remakeCostBearer !== labCase.remakeCostBearer) {
+    await changeRemakeCostBearer(
+      context,
+      await getLabCase(context, id),
+      remakeCostBearer,
+      price,
+    );
+  } else if (price !== undefined) {
+    await changePrice(context, await getLabCase(context, id), price);
   }
   if (status !== undefined) {
-    await changeStatus(context, labCase, status);
+    await changeStatus(context, await getLabCase(context, id), status);
   }
   return getLabCaseDetail(context, id);
 }
@@ -156,9 +177,12 @@ export async function withdrawLabCase(
   id: string,
 ): Promise<void> {
   const labCase = await lockLabCase(context, id);
-  assertClinicCanChange(context, labCase);
+  assertCanWithdrawCase(context, labCase);
   await deleteRecordNotifications(context, [id]);
   await notifyPartner(context, labCase, 'withdrawn');
   await deleteCaseFiles(context, [id]);
   await repository.deleteLabCase(context.db, id);
+  if (labCase.hasQuotePrice && labCase.priceRequestId) {
+    await chargeNextQuoteCase(context, labCase.priceRequestId);
+  }
 }

@@ -20,11 +20,23 @@ const TRANSITIONS: Record<OrderParty, Record<OrderStatus, OrderStatus[]>> = {
   },
 };
 
-/** A deleted store cannot finish an order that it had shipped, so the clinic does. */
+/**
+ * The other clinics of a group buy depend on each of its orders, so only the store cancels one.
+ * A deleted store cannot finish an order that it had shipped, so the clinic does.
+ */
 function canClinicSetStatus(order: Order, status: OrderStatus): boolean {
   return (
-    status === 'cancelled' || (status === 'delivered' && order.store.deleted)
+    (status === 'cancelled' && order.groupBuyId === null) ||
+    (status === 'delivered' && order.store.deleted)
   );
+}
+
+/** The line of a quote names no product, so it moves no stock. */
+export function listStockLines({
+  priceRequestId,
+  lines,
+}: Order): Order['lines'] {
+  return priceRequestId === null ? lines : [];
 }
 
 export function getOrderParty({ type }: OrganisationSettings): OrderParty {

@@ -42,15 +42,21 @@ function buildContact(organisationIdColumn: Sql): Sql {
   )`;
 }
 
+const CUSTOMER_CONTACT = sql`(
+  SELECT json_build_object('name', name, 'city', '', 'address', '', 'phone', phone, 'deleted', false)
+  FROM customers WHERE id = orders.customer_id
+)`;
+
 function buildOrderColumns(reader: OrganisationSettings): Sql {
   const stock =
     reader.type === 'store'
-      ? sql`coalesce((SELECT stock FROM products WHERE id = product_id), 0)`
+      ? sql`CASE WHEN price_request_id IS NULL THEN coalesce((SELECT stock FROM products WHERE id = product_id), 0) END`
       : sql`NULL`;
   return sql`
-    id, number, clinic_id, store_id, group_buy_id, status, total, currency, fraction_digits, note,
+    id, number, clinic_id, customer_id, store_id, group_buy_id, price_request_id, status,
+    total, currency, fraction_digits, note,
     created_at, confirmed_at, shipped_at, delivered_at, cancelled_at, cancelled_by, cancellation_reason, orders.version,
-    ${buildContact(sql`orders.clinic_id`)} AS clinic,
+    coalesce(${buildContact(sql`orders.clinic_id`)}, ${CUSTOMER_CONTACT}) AS clinic,
     ${buildContact(sql`orders.store_id`)} AS store,
     (
       SELECT json_agg(json_build_object(
@@ -131,11 +137,15 @@ export async function lockOrder(
   );
 }
 
-interface OrderValues extends Pick<
+export interface OrderValues extends Pick<
   Order,
-  'storeId' | 'clinicId' | 'groupBuyId' | 'currency' | 'fractionDigits' | 'note'
+  'storeId' | 'currency' | 'fractionDigits' | 'note'
 > {
   lines: OrderLineValues[];
+  clinicId?: string;
+  customerId?: string;
+  groupBuyId?: string;
+  priceRequestId?: string;
   cartKey?: string;
 }
 
@@ -158,9 +168,11 @@ export function insertOrder(
         ) WITH ORDINALITY AS line (product_id, sku, name, qty, unit_price, line_index)
       ), counter AS (${buildCounterIncrement('order', storeId)}), new_order AS (
         INSERT INTO orders (
-          store_id, clinic_id, group_buy_id, number, currency, fraction_digits, total, note, cart_key, created_at
+          store_id, clinic_id, customer_id, group_buy_id, price_request_id,
+          number, currency, fraction_digits, total, note, cart_key, created_at
         ) VALUES (
-          ${storeId}, ${values.clinicId}, ${values.groupBuyId}, (SELECT last_number FROM counter), ${values.currency},
+          ${storeId}, ${values.clinicId}, ${values.customerId}, ${values.groupBuyId}, ${values.priceRequestId},
+          (SELECT last_number FROM counter), ${values.currency},
           ${values.fractionDigits}, (SELECT sum(qty * unit_price) FROM lines), ${values.note}, ${values.cartKey}, ${now}
         )
         RETURNING id, store_id

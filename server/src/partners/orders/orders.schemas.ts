@@ -20,7 +20,10 @@ export const expectedUnitPriceSchema = amountInputSchema.optional().meta({
     'The unit price that the clinic saw. It never sets the price: the request gets 409 when the two differ.',
 });
 
-const cartKeySchema = z.string().regex(/^[\w-]{1,100}$/);
+const cartKeySchema = z
+  .string()
+  .max(100)
+  .regex(/^[\w-]+$/);
 
 const orderStatusSchema = z
   .enum(['new', 'confirmed', 'shipped', 'delivered', 'cancelled'])
@@ -30,17 +33,16 @@ const orderPartySchema = z.enum(['clinic', 'store']);
 
 const orderLineSchema = z
   .object({
-    productId: idSchema
-      .nullable()
-      .meta({ description: 'Null once the product is deleted.' }),
+    productId: idSchema.nullable().meta({
+      description: "Null once the product is deleted, and on a quote's line.",
+    }),
     sku: z.string(),
     name: z.string(),
     qty: z.int(),
     unitPrice: amountSchema,
-    stock: z
-      .int()
-      .nullable()
-      .meta({ description: 'The current stock. Null for the clinic.' }),
+    stock: z.int().nullable().meta({
+      description: 'The current stock. Null for the clinic, and for a quote.',
+    }),
   })
   .meta({ id: 'OrderLine' });
 
@@ -58,11 +60,19 @@ export const orderSchema = z
   .object({
     id: idSchema,
     number: z.int().meta({ description: 'Counts from 1001 in each store.' }),
-    clinicId: idSchema,
+    clinicId: idSchema.nullable().meta({
+      description:
+        'Null for a customer that has not joined, whose details are in `clinic`.',
+    }),
+    customerId: idSchema.nullable(),
     clinic: orderContactSchema,
     storeId: idSchema,
     store: orderContactSchema,
     groupBuyId: idSchema.nullable(),
+    priceRequestId: idSchema.nullable().meta({
+      description:
+        'The accepted quote that became this order, which moves no stock.',
+    }),
     status: orderStatusSchema,
     lines: z.array(orderLineSchema),
     total: amountSchema,
@@ -91,7 +101,8 @@ export const orderCountsSchema = z
   .meta({ id: 'OrderCounts' });
 
 export const newOrderSchema = z.object({
-  storeId: idSchema,
+  storeId: idSchema.optional().meta({ description: 'Required of a clinic.' }),
+  customerId: idSchema.optional().meta({ description: 'Required of a store.' }),
   lines: z
     .array(
       z.object({

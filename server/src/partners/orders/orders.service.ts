@@ -2,11 +2,17 @@ import { notifyMembers } from '../../accounts/index.js';
 import type { MemberContext } from '../../context.js';
 import { InvalidFieldError, requireFound } from '../../http/errors.js';
 import { assertCurrentVersion } from '../../http/versions.js';
+import { lockCustomer } from '../customers/customers.service.js';
 import { resolvePartnerField } from '../partners/partners.service.js';
+import { assertFieldsOmitted, requireField } from '../partners/partyFields.js';
 import { lockProducts } from '../products/products.repository.js';
 import { returnStock, takeStock } from '../products/stock.service.js';
 import { assertExpectedPrice } from './expectedPrice.js';
-import { assertOrderTransition, getOrderParty } from './orderRules.js';
+import {
+  assertOrderTransition,
+  getOrderParty,
+  listStockLines,
+} from './orderRules.js';
 import * as repository from './orders.repository.js';
 import type {
   NewOrder,
@@ -15,10 +21,16 @@ import type {
   OrderLineValues,
 } from './orders.schemas.js';
 
-function notifyOtherParty(context: MemberContext, order: Order): Promise<void> {
+async function notifyOtherParty(
+  context: MemberContext,
+  order: Order,
+): Promise<void> {
   const { id, name } = context.organisation;
   const recipientId = id === order.storeId ? order.clinicId : order.storeId;
-  return notifyMembers(context, recipientId, 'operations.manage', {
+  if (recipientId === null) {
+    return;
+  }
+  await notifyMembers(context, recipientId, 'operations.manage', {
     code: `order_${order.status}`,
     recordId: order.id,
     params: { number: order.number, name },
@@ -27,7 +39,8 @@ function notifyOtherParty(context: MemberContext, order: Order): Promise<void> {
 
 async function priceLines(
   { db }: MemberContext,
-  { storeId, lines }: NewOrder,
+  storeId: string,
+  lines: NewOrder['lines'],
 ): Promise<OrderLineValues[]> {
   const productIds = lines.map(line => line.productId);
   const products = await lockProducts(db, storeId, productIds);
@@ -56,38 +69,64 @@ export async function getOrder(
   );
 }
 
+/** A clinic orders from a published store, and a store enters an order for its customer. */
+async function resolveParties(context: MemberContext, input: NewOrder) {
+  const { organisation } = context;
+  if (organisation.type === 'store') {
+    assertFieldsOmitted(
+      input,
+      ['storeId', 'cartKey'],
+      'a store enters the order',
+    );
+    const customer = await lockCustomer(
+      context,
+      requireField(input, 'customerId'),
+    );
+    return { store: organisation, buyer: { customerId: customer.id } };
+  }
+  assertFieldsOmitted(input, ['customerId'], 'a clinic places the order');
+  const store = await resolvePartnerField(
+    context,
+    'storeId',
+    requireField(input, 'storeId'),
+    'store',
+  );
+  return { store, buyer: { clinicId: organisation.id } };
+}
+
+/** Inserts the order and notifies its other party. */
+export async function placeOrder(
+  context: MemberContext,
+  values: repository.OrderValues,
+): Promise<Order> {
+  const { id } = await repository.insertOrder(context.db, values, context.now);
+  const order = await getOrder(context, id);
+  await notifyOtherParty(context, order);
+  return order;
+}
+
 /** Does not decrement the stock, because the store may restock before it confirms. */
 export async function createOrder(
   context: MemberContext,
   input: NewOrder,
 ): Promise<Order> {
-  const { db, now, organisation } = context;
+  const { db, organisation } = context;
   const { cartKey } = input;
   const placedOrder =
     cartKey && (await repository.findCartOrder(db, organisation, cartKey));
   if (placedOrder) {
     return placedOrder;
   }
-  const store = await resolvePartnerField(
-    context,
-    'storeId',
-    input.storeId,
-    'store',
-  );
-  const values = {
+  const { store, buyer } = await resolveParties(context, input);
+  return placeOrder(context, {
+    ...buyer,
     storeId: store.id,
-    clinicId: organisation.id,
-    groupBuyId: null,
     currency: store.currency,
     fractionDigits: store.fractionDigits,
-    lines: await priceLines(context, input),
+    lines: await priceLines(context, store.id, input.lines),
     note: input.note ?? '',
     cartKey,
-  };
-  const { id } = await repository.insertOrder(db, values, now);
-  const order = await getOrder(context, id);
-  await notifyOtherParty(context, order);
-  return order;
+  });
 }
 
 export async function changeOrderStatus(
@@ -103,9 +142,9 @@ export async function changeOrderStatus(
   assertCurrentVersion(order, version);
 
   if (status === 'confirmed') {
-    await takeStock(context, order.storeId, order.lines);
+    await takeStock(context, order.storeId, listStockLines(order));
   } else if (status === 'cancelled' && order.status === 'confirmed') {
-    await returnStock(context, order.storeId, order.lines);
+    await returnStock(context, order.storeId, listStockLines(order));
   }
   await repository.updateStatus(
     db,

@@ -23,6 +23,7 @@ const REQUEST_COLUMNS = sql`
   from_clinic_id, clinic.name AS clinic_name, clinic.city AS clinic_city, clinic.phone AS clinic_phone,
   to_org_id, partner.name AS partner_name, partner.type AS partner_type,
   comparison.description, status, outcome, quote_price, lead_days, quote_note AS note,
+  (SELECT orders.id FROM orders WHERE price_request_id = request.id) AS order_id,
   request.currency, request.fraction_digits, request.created_at, request.version`;
 
 const REQUEST_TABLES = sql`

@@ -91,8 +91,9 @@ export const priceRequestRoutes = [
     method: 'post',
     path: '/price-requests/{id}/accept',
     operationId: 'acceptPriceRequest',
-    summary: 'Close a quoted request as accepted',
-    changes: ['priceRequests', 'priceComparisons'],
+    summary:
+      "Accept a quote, which declines the others of its comparison and turns a store's into an order",
+    changes: ['priceRequests', 'priceComparisons', 'orders'],
     permission: 'operations.manage',
     organisationTypes: ['clinic'],
     params: idParamsSchema,

@@ -41,6 +41,9 @@ export const priceRequestSchema = z
     description: z.string(),
     status: statusSchema,
     outcome: outcomeSchema.nullable(),
+    orderId: idSchema
+      .nullable()
+      .meta({ description: "The order that a store's accepted quote became." }),
     quotePrice: amountSchema.nullable(),
     leadDays: z.int().nullable(),
     note: z.string(),

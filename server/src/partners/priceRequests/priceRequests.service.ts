@@ -3,6 +3,7 @@ import {
   deleteRecordNotifications,
   notifyMembers,
 } from '../../accounts/index.js';
+import { publishChange } from '../../changes/publishChange.js';
 import type { MemberContext } from '../../context.js';
 import {
   assertTransition,
@@ -11,6 +12,8 @@ import {
 } from '../../http/errors.js';
 import { assertCurrentVersion, type Decision } from '../../http/versions.js';
 import { parseAmountField } from '../../shared/money.js';
+import type { Order } from '../orders/orders.schemas.js';
+import { placeOrder } from '../orders/orders.service.js';
 import {
   deleteComparisonIfEmpty,
   lockComparison,
@@ -50,7 +53,7 @@ export async function getPriceRequest(
   );
 }
 
-async function lockPriceRequest(
+export async function lockPriceRequest(
   context: MemberContext,
   id: string,
 ): Promise<PriceRequest> {
@@ -104,7 +107,50 @@ export async function quotePriceRequest(
   return getPriceRequest(context, id);
 }
 
-/** Throws a 409 when a field of `expectedQuote` differs from the current quote. */
+async function declineOtherRequests(
+  context: MemberContext,
+  comparisonId: string,
+): Promise<void> {
+  const requests = await repository.listComparedRequests(context.db, [
+    comparisonId,
+  ]);
+  for (const request of requests.filter(({ status }) => status !== 'closed')) {
+    await closePriceRequest(context, request, 'declined', {});
+    await publishChange(context, {
+      resources: ['priceRequests'],
+      recordId: request.id,
+    });
+  }
+}
+
+function orderQuotedGoods(
+  context: MemberContext,
+  request: PriceRequest,
+  unitPrice: string,
+): Promise<Order> {
+  return placeOrder(context, {
+    storeId: request.toOrgId,
+    clinicId: request.fromClinicId,
+    priceRequestId: request.id,
+    currency: request.currency,
+    fractionDigits: request.fractionDigits,
+    lines: [
+      {
+        productId: null,
+        sku: '',
+        name: request.description,
+        qty: 1,
+        unitPrice,
+      },
+    ],
+    note: '',
+  });
+}
+
+/**
+ * Declines the other requests of the comparison, and turns a store's quote into an order.
+ * Throws a 409 when a field of `expectedQuote` differs from the current quote.
+ */
 export async function acceptQuote(
   context: MemberContext,
   id: string,
@@ -132,7 +178,12 @@ export async function acceptQuote(
       'quotePrice, leadDays or note differs from the current quote',
     );
   }
-  return closePriceRequest(context, request, 'accepted', expectedQuote);
+  await closePriceRequest(context, request, 'accepted', expectedQuote);
+  await declineOtherRequests(context, request.comparisonId);
+  if (request.partnerType === 'store') {
+    await orderQuotedGoods(context, request, request.quotePrice);
+  }
+  return getPriceRequest(context, id);
 }
 
 export async function declinePriceRequest(

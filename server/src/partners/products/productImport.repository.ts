@@ -7,7 +7,7 @@ import {
 } from '../../db/query.js';
 import type { ProductValues } from './products.schemas.js';
 
-export type ListedProduct = Omit<ProductValues, 'photoFileId'>;
+export type ListedProduct = Omit<ProductValues, 'photoFileId' | 'category'>;
 export type ListedChanges = Pick<ListedProduct, 'sku'> & Partial<ListedProduct>;
 
 function buildListedRows(products: ListedChanges[]): Sql {

@@ -10,6 +10,7 @@ import {
 } from '../../db/query.js';
 import { queryConcatenatedPage } from '../../db/queryConcatenatedPage.js';
 import { buildSearchLists } from '../../db/search.js';
+import { selectDistinct } from '../../db/selectDistinct.js';
 import type { Page } from '../../http/pagination.js';
 import type {
   CatalogueQuery,
@@ -18,12 +19,14 @@ import type {
   ProductValues,
 } from './products.schemas.js';
 
-const PRODUCT_COLUMNS = sql`id, store_id, sku, name, price, stock, low_stock_threshold, photo_file_id, version`;
+const MAX_LISTED_CATEGORY_COUNT = 500;
+
+const PRODUCT_COLUMNS = sql`id, store_id, sku, name, category, price, stock, low_stock_threshold, photo_file_id, version`;
 
 export function listProducts(
   db: Database,
   storeId: string,
-  { query, stockLevel, ids, ...page }: ProductQuery & CatalogueQuery,
+  { query, category, stockLevel, ids, ...page }: ProductQuery & CatalogueQuery,
 ): Promise<Page<Product>> {
   const lists = buildSearchLists(
     {
@@ -31,6 +34,7 @@ export function listProducts(
       from: sql`products`,
       where: sql`
         store_id = ${storeId}
+        ${category ? sql`AND category = ${category}` : empty}
         ${stockLevel ? sql`AND stock <= low_stock_threshold` : empty}
         ${stockLevel === 'out' ? sql`AND stock = 0` : empty}
         ${ids ? sql`AND id = ANY(${ids})` : empty}`,
@@ -38,6 +42,23 @@ export function listProducts(
     query,
   );
   return queryConcatenatedPage<Product>(db, lists, page);
+}
+
+export function listProductCategories(
+  db: Database,
+  storeId: string,
+): Promise<{ name: string }[]> {
+  const categories = selectDistinct(
+    sql`category`,
+    sql`products`,
+    sql`store_id = ${storeId}`,
+  );
+  return queryRows(
+    db,
+    sql`
+      SELECT value AS name FROM (${categories} LIMIT ${MAX_LISTED_CATEGORY_COUNT}) categories
+      ORDER BY value COLLATE "und-x-icu"`,
+  );
 }
 
 export function findProduct(
@@ -51,14 +72,32 @@ export function findProduct(
   );
 }
 
+/** Makes concurrent writes of one SKU, in any letter case, wait for each other until the transaction ends. */
+export async function lockSku(
+  db: Database,
+  storeId: string,
+  sku: string,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`SELECT pg_advisory_xact_lock(hashtextextended(${`sku/${storeId}/${sku.toLowerCase()}`}, 0))`,
+  );
+}
+
+/** Ignores letter case, and the product `excludedId`. */
 export function findProductBySku(
   db: Database,
   storeId: string,
   sku: string,
+  excludedId?: string,
 ): Promise<Product | undefined> {
   return queryOptionalRow(
     db,
-    sql`SELECT ${PRODUCT_COLUMNS} FROM products WHERE store_id = ${storeId} AND sku = ${sku}`,
+    sql`
+      SELECT ${PRODUCT_COLUMNS} FROM products
+      WHERE store_id = ${storeId} AND lower(sku COLLATE "und-x-icu") = lower(${sku}::text COLLATE "und-x-icu")
+        AND id IS DISTINCT FROM ${excludedId}
+      LIMIT 1`,
   );
 }
 
@@ -114,9 +153,9 @@ export function insertProduct(
   return queryRow(
     db,
     sql`
-      INSERT INTO products (store_id, sku, name, price, amount_currency, stock, low_stock_threshold, photo_file_id)
+      INSERT INTO products (store_id, sku, name, category, price, amount_currency, stock, low_stock_threshold, photo_file_id)
       VALUES (
-        ${store.id}, ${values.sku}, ${values.name}, ${values.price}, ${store.currency}, ${values.stock},
+        ${store.id}, ${values.sku}, ${values.name}, ${values.category}, ${values.price}, ${store.currency}, ${values.stock},
         ${values.lowStockThreshold}, ${values.photoFileId}
       )
       RETURNING ${PRODUCT_COLUMNS}`,
@@ -133,7 +172,7 @@ export function updateProduct(
     sql`
       UPDATE products SET
         sku = ${values.sku}, name = ${values.name}, price = ${values.price}, stock = ${values.stock},
-        low_stock_threshold = ${values.lowStockThreshold}, photo_file_id = ${values.photoFileId}
+        category = ${values.category}, low_stock_threshold = ${values.lowStockThreshold}, photo_file_id = ${values.photoFileId}
       WHERE id = ${id}
       RETURNING ${PRODUCT_COLUMNS}`,
   );

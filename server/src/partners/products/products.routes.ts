@@ -1,17 +1,19 @@
 import { binaryResponseSchema } from '../../http/BinaryResponse.js';
-import { createPageSchema } from '../../http/pagination.js';
+import { buildWholePage, createPageSchema } from '../../http/pagination.js';
 import { defineMemberRoute } from '../../http/route.js';
 import { photoQuerySchema } from '../../platform/index.js';
 import { idParamsSchema } from '../../shared/schemas.js';
+import { getPartner } from '../partners/partners.service.js';
 import {
   createProductPhotoResponse,
   listCatalogue,
 } from './catalogue.service.js';
-import { listProducts } from './products.repository.js';
+import { listProductCategories, listProducts } from './products.repository.js';
 import {
   catalogueProductSchema,
   catalogueQuerySchema,
   newProductSchema,
+  productCategorySchema,
   productChangesSchema,
   productQuerySchema,
   productSchema,
@@ -117,6 +119,35 @@ export const productRoutes = [
     handle: (context, { params, query }) =>
       listCatalogue(context, params.id, query),
   }),
+  defineMemberRoute({
+    method: 'get',
+    path: '/product-categories',
+    operationId: 'listProductCategories',
+    summary: "List the categories of a store's own products",
+    reads: ['products'],
+    permission: 'operations.manage',
+    organisationTypes: ['store'],
+    response: createPageSchema(productCategorySchema),
+    handle: async ({ db, organisation }) =>
+      buildWholePage(await listProductCategories(db, organisation.id)),
+  }),
+
+  defineMemberRoute({
+    method: 'get',
+    path: '/partners/{id}/product-categories',
+    operationId: 'listCatalogueCategories',
+    summary: 'List the categories in the catalogue of a published store',
+    reads: ['organisations'],
+    permission: 'operations.manage',
+    organisationTypes: ['clinic'],
+    params: idParamsSchema,
+    response: createPageSchema(productCategorySchema),
+    async handle(context, { params }) {
+      const store = await getPartner(context, params.id);
+      return buildWholePage(await listProductCategories(context.db, store.id));
+    },
+  }),
+
   defineMemberRoute({
     method: 'get',
     path: '/product-photos/{id}',

@@ -7,6 +7,7 @@ import {
   amountInputSchema,
   amountSchema,
   createRequiredTextSchema,
+  createTextSchema,
   idSchema,
   searchQuerySchema,
 } from '../../shared/schemas.js';
@@ -16,12 +17,19 @@ export const MAX_STOCK = 1_000_000;
 
 const stockSchema = z.int().min(0).max(MAX_STOCK);
 
+const categorySchema = createTextSchema(60).overwrite(collapseWhitespace);
+
+export const productCategorySchema = z
+  .object({ name: z.string() })
+  .meta({ id: 'ProductCategory' });
+
 export const productSchema = z
   .object({
     id: idSchema,
     storeId: idSchema,
     sku: z.string(),
     name: z.string(),
+    category: z.string().nullable(),
     price: amountSchema,
     stock: z.int(),
     lowStockThreshold: z
@@ -46,6 +54,7 @@ export const newProductSchema = z.object({
     collapseWhitespace(normalizeDigits(sku)).trim(),
   ),
   name: createRequiredTextSchema(200).overwrite(collapseWhitespace),
+  category: categorySchema.nullish(),
   price: amountInputSchema,
   stock: stockSchema,
   lowStockThreshold: stockSchema.optional(),
@@ -73,6 +82,7 @@ export const restockSchema = z.object({ qty: z.int().min(1).max(MAX_STOCK) });
 
 const productSearchSchema = pageQuerySchema.extend({
   query: searchQuerySchema.optional(),
+  category: categorySchema.optional(),
 });
 
 export const productQuerySchema = productSearchSchema.extend({

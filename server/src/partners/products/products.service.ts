@@ -22,21 +22,38 @@ import {
 
 export const DEFAULT_LOW_STOCK_THRESHOLD = 5;
 
-async function parseValues(
-  context: MemberContext,
-  input: NewProduct,
-  id?: string,
-): Promise<ProductValues> {
-  const { db, organisation } = context;
-  const { sku, name, stock, photoFileId = null } = input;
-  const skuOwner = await repository.findProductBySku(db, organisation.id, sku);
-  if (skuOwner && skuOwner.id !== id) {
+async function assertSkuAvailable(
+  { db, organisation }: MemberContext,
+  sku: string,
+  productId?: string,
+): Promise<void> {
+  await repository.lockSku(db, organisation.id, sku);
+  const skuOwner = await repository.findProductBySku(
+    db,
+    organisation.id,
+    sku,
+    productId,
+  );
+  if (skuOwner) {
     throw new InvalidFieldError(
       'sku',
       'sku_taken',
-      `sku ${sku} belongs to another product`,
+      `sku ${sku} belongs to another product, ignoring letter case`,
       { name: skuOwner.name },
     );
+  }
+}
+
+async function parseValues(
+  context: MemberContext,
+  input: NewProduct,
+  product?: Product,
+): Promise<ProductValues> {
+  const { organisation } = context;
+  const { sku, name, stock, photoFileId = null } = input;
+  // An unchanged SKU is not checked, so two that already differ only by letter case stay editable.
+  if (sku !== product?.sku) {
+    await assertSkuAvailable(context, sku, product?.id);
   }
   await assertFilesAttachable(
     context,
@@ -47,6 +64,7 @@ async function parseValues(
   return {
     sku,
     name,
+    category: input.category || null,
     price: parseAmountField('price', input.price, organisation.fractionDigits),
     stock,
     lowStockThreshold: input.lowStockThreshold ?? DEFAULT_LOW_STOCK_THRESHOLD,
@@ -95,7 +113,11 @@ export async function updateProduct(
       { stock: product.stock },
     );
   }
-  const values = await parseValues(context, { ...product, ...changes }, id);
+  const values = await parseValues(
+    context,
+    { ...product, ...changes },
+    product,
+  );
   const updatedProduct = await repository.updateProduct(context.db, id, values);
   if (values.photoFileId !== product.photoFileId) {
     await deleteFiles(context, listPhotoFileIds(product));

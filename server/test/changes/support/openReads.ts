@@ -22,6 +22,8 @@ const EXEMPT_READS = {
   listOpenCourses: PUBLIC_DATA,
   listPartners: PUBLIC_DATA,
   listCatalogueProducts: PUBLIC_DATA,
+  listCatalogueCategories: PUBLIC_DATA,
+  previewLabCasePrice: PUBLIC_DATA,
   'clinic listGroupBuys': PUBLIC_DATA,
   'otherClinic listGroupBuys': PUBLIC_DATA,
   listClinicFreeTimes:

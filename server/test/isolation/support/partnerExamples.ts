@@ -2,29 +2,63 @@ import { COURSE_END, COURSE_START } from '../../support/courses.js';
 import { QUOTE } from '../../support/priceRequests.js';
 import { GROUP_BUY_DEADLINE } from '../../support/storeRecords.js';
 
+function buildNewCase(ids, actorName) {
+  const partyFields = {
+    clinic: {
+      patientId: ids.patient,
+      dentistUserId: ids.dentist,
+      planItemId: ids.planItem,
+      providerOrgId: ids.casePartner,
+      remakeOfCaseId: ids.labCase,
+      priceRequestId: ids.acceptedPriceRequest,
+    },
+    lab: { customerId: ids.customer, tryInOfCaseId: ids.customerCase },
+    imaging: { customerId: ids.customer, kind: 'imaging_referral' },
+  };
+  return {
+    kind: 'lab_case',
+    dueDate: '2027-02-10',
+    instructions: 'The patient grinds at night.',
+    attachmentFileIds: [ids.unattachedFile],
+    ...partyFields[actorName],
+  };
+}
+
 export function buildCaseExamples(ids, actorName) {
+  const isImaging = actorName === 'imaging';
+  const work = isImaging ? { studyType: 'cbct' } : { workType: 'crown' };
+  // No case has a technician, so the other actors omit that filter to get a case.
+  const boardFilter = {
+    partnerId: ids.casePartner,
+    ...(isImaging && { technicianUserId: ids.member }),
+  };
   const attachmentFileIds = [ids.unattachedFile];
   const comment = { body: { text: 'The margin is open.', attachmentFileIds } };
   const description = 'Four zirconia crowns';
   return {
-    listLabCases: {
-      query: { patientId: ids.patient, partnerId: ids.casePartner },
-    },
-    createLabCase: {
-      body: {
-        kind: 'lab_case',
-        dueDate: '2027-02-10',
-        instructions: 'The patient grinds at night.',
-        patientId: ids.patient,
-        providerOrgId: ids.casePartner,
-        remakeOfCaseId: ids.labCase,
-        priceRequestId: ids.acceptedPriceRequest,
-        attachmentFileIds,
+    listLabCases: { query: { patientId: ids.patient, ...boardFilter } },
+    getLabCaseCounts: { query: boardFilter },
+    createLabCase: { body: buildNewCase(ids, actorName) },
+    withdrawLabCase: { params: { id: ids.customerCase ?? ids.labCase } },
+    moveLabCases: { body: { status: 'in_work', cases: [{ id: ids.labCase }] } },
+    getLabCaseDefaults: { query: { planItemId: ids.planItem } },
+    previewLabCasePrice: {
+      query: {
+        partnerId: ids.customer ?? ids.casePartner,
+        ...(isImaging ? { priceRequestId: ids.priceRequest } : work),
       },
     },
+    createCasePrice: {
+      body: { ...work, partnerId: ids.casePartner, price: '900' },
+    },
+    updateCasePrice: { body: { partnerId: ids.customer, price: '950' } },
+    deleteCustomer: { params: { id: ids.unusedCustomer } },
+    createCustomer: { body: { name: 'Giza Care', phone: '01005550102' } },
     updateLabCase: {
       body:
-        actorName === 'clinic' ? { attachmentFileIds } : { status: 'in_work' },
+        actorName === 'clinic'
+          ? { attachmentFileIds, dentistUserId: ids.dentist }
+          : { status: 'in_work', technicianUserId: ids.member },
     },
     createLabCaseComment: comment,
     updateLabCaseComment: comment,
@@ -55,7 +89,9 @@ export function buildStoreExamples(ids) {
     listCatalogueProducts: { query: { ids: ids.product } },
     createOrder: {
       body: {
-        storeId: ids.partner,
+        ...(ids.customer
+          ? { customerId: ids.customer }
+          : { storeId: ids.partner }),
         lines: [{ productId: ids.product, qty: 1 }],
       },
     },

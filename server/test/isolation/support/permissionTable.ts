@@ -25,7 +25,8 @@ const ROWS = [
         getNextFileNumber getPatientDirectory getOfflineDays getOfflinePatients recordHealthFileRead
         listExternalProviders`,
       'clinic lab imaging': 'listLabCases getLabCase getLabCaseFile',
-      'lab imaging': 'getLabCaseCounts',
+      'lab imaging': 'getLabCaseCounts listCaseSenders listCasePrices',
+      'lab imaging store': 'listCustomers',
       academy: 'listCourses getCourse listCourseParticipants',
     },
   },
@@ -41,10 +42,12 @@ const ROWS = [
         acceptBookingRequest declineBookingRequest createPatient updatePatient
         updateHealthFile createHealthFileAttachment deleteHealthFileAttachment
         createPlanItem updatePlanItem deletePlanItem
-        createLabCase withdrawLabCase saveLabCaseResults`,
+        getLabCaseDefaults saveLabCaseResults`,
       'clinic lab imaging': `
+        createLabCase withdrawLabCase previewLabCasePrice
         updateLabCase createLabCaseComment updateLabCaseComment deleteLabCaseComment`,
-      'lab imaging': 'addLabCaseResult removeLabCaseResult',
+      'lab imaging': 'addLabCaseResult removeLabCaseResult moveLabCases',
+      'lab imaging store': 'createCustomer updateCustomer deleteCustomer',
       academy: `
         createCourse updateCourse deleteCourse updateCourseParticipant deleteCourseParticipant`,
     },
@@ -75,7 +78,7 @@ const ROWS = [
         updateOrganisation setOrganisationHours
         addOrganisationPhoto setOrganisationCoverPhoto removeOrganisationPhoto`,
       clinic: `
-        listCatalogueProducts createOrder joinGroupBuy withdrawFromGroupBuy
+        listCatalogueProducts listCatalogueCategories joinGroupBuy withdrawFromGroupBuy
         createPriceRequest acceptPriceRequest declinePriceRequest withdrawPriceRequest
         listPriceComparisons createPriceComparison getPriceComparison updatePriceComparison
         deletePriceComparison createPatientLinkCode revokePatientLinkCodes unlinkAccount
@@ -83,14 +86,15 @@ const ROWS = [
         setDentistHours deleteDentistHours createDaysOff updateDaysOff deleteDaysOff`,
       'clinic lab imaging store': 'listPriceRequests getPriceRequest',
       'lab imaging store': 'quotePriceRequest',
+      'lab imaging': 'createCasePrice updateCasePrice deleteCasePrice',
       'clinic store': `
-        listOrders getOrder changeOrderStatus listGroupBuys getGroupBuy downloadProductPhoto
+        listOrders createOrder getOrder changeOrderStatus listGroupBuys getGroupBuy downloadProductPhoto
         listImports createImport getImport updateImport deleteImport startImport
         downloadImportProblems`,
       store: `
         listProducts createProduct getProduct updateProduct restockProduct deleteProduct
         getOrderCounts createGroupBuy updateGroupBuy deleteGroupBuy closeGroupBuy
-        listGroupBuyJoins`,
+        listGroupBuyJoins listProductCategories`,
     },
   },
   {

@@ -11,6 +11,7 @@ import {
   createAcademyRecords,
   createCaseRecords,
   createClinicRecords,
+  createCustomerRecords,
   createImportRecords,
   createMoneyRecords,
   createPriceRequestRecords,
@@ -53,6 +54,7 @@ export async function createTenant() {
   await createMoneyRecords(tenant);
   await createCaseRecords(tenant.clinic, tenant.imaging, 'imaging_referral');
   await createCaseRecords(tenant.clinic, tenant.lab, 'lab_case');
+  await createCustomerRecords(tenant);
   await createPriceRequestRecords(tenant);
   await createStoreRecords(tenant);
   await createAcademyRecords(tenant);

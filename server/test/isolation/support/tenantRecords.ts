@@ -14,9 +14,13 @@ import {
   enrolNewUsers,
   postCancellation,
 } from '../../support/courses.js';
+import {
+  createCustomerCase,
+  createTestCustomer,
+} from '../../support/customers.js';
 import { uploadTestFile } from '../../support/files.js';
 import { createTestImport } from '../../support/imports.js';
-import { createTestLabCase } from '../../support/labCases.js';
+import { createTestLabCase, moveLabCase } from '../../support/labCases.js';
 import {
   createTestDeposit,
   createTestExpense,
@@ -132,6 +136,32 @@ export async function createCaseRecords(clinic, provider, kind) {
         text: 'Noted.',
       }),
     });
+  }
+}
+
+export async function createCustomerRecords({ lab, imaging, store }) {
+  for (const provider of [lab, imaging, store]) {
+    provider.ids.customer = (await createTestCustomer(provider)).id;
+    provider.ids.unusedCustomer = (
+      await createTestCustomer(provider, { name: 'Shubra Smiles' })
+    ).id;
+  }
+  for (const [provider, kind, work] of [
+    [lab, 'lab_case', { workType: 'crown' }],
+    [imaging, 'imaging_referral', { studyType: 'cbct' }],
+  ]) {
+    const { ids } = provider;
+    ids.casePrice = await createRecord(provider, '/case-prices', {
+      ...work,
+      price: '1000',
+    });
+    const labCase = await createCustomerCase(
+      provider,
+      { id: ids.customer },
+      { kind },
+    );
+    await moveLabCase(provider, labCase, 'ready');
+    ids.customerCase = labCase.id;
   }
 }
 

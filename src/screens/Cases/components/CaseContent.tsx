@@ -16,6 +16,7 @@ import { useOrganisation } from '../../../contexts/SessionContext';
 import type { LabCaseDetail } from '../../../services/api/generated';
 import { useLinks } from '../../../shared/hooks/useLinks';
 import { CaseComments } from './CaseComments';
+import { CaseMembers } from './CaseMembers';
 import { CasePrice } from './CasePrice';
 import { CaseSummary } from './CaseSummary';
 import { CaseTimeline } from './CaseTimeline';
@@ -44,7 +45,14 @@ export function CaseContent({ labCase, onRefresh }: CaseContentProps) {
     <>
       <ScrollContent onRefresh={onRefresh}>
         {status === 'cancelled' ? (
-          <Banner tone="warning" message={t('cases.cancelledNotice')} />
+          <Banner
+            tone="warning"
+            message={
+              labCase.patientName === null
+                ? t('cases.cancelledWithoutPatient')
+                : t('cases.cancelledNotice')
+            }
+          />
         ) : (
           <Card>
             <Stepper
@@ -73,6 +81,7 @@ export function CaseContent({ labCase, onRefresh }: CaseContentProps) {
           <Banner tone="neutral" message={t('cases.patientDeletedNotice')} />
         )}
         <CaseSummary labCase={labCase} />
+        <CaseMembers labCase={labCase} />
         <LinkedCases labCase={labCase} />
         {isClinic ? (
           <ClinicResults labCase={labCase} />
@@ -81,7 +90,7 @@ export function CaseContent({ labCase, onRefresh }: CaseContentProps) {
         )}
         <CasePrice labCase={labCase} />
         <CaseComments labCase={labCase} />
-        <CaseTimeline events={labCase.events} />
+        <CaseTimeline labCase={labCase} />
       </ScrollContent>
       {findNextCaseStatus(labCase) && (
         <ActionBar>

@@ -2,19 +2,25 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { MenuButton } from '../../../components/common';
 import { CallIcon } from '../../../components/Contact/CallIcon';
-import { formatCaseNumber } from '../../../components/LabCase/caseText';
+import { WhatsAppIcon } from '../../../components/Contact/WhatsAppIcon';
+import {
+  formatCaseNumber,
+  formatCaseTitle,
+} from '../../../components/LabCase/caseText';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import {
   useWithdrawLabCaseMutation,
   type LabCaseDetail,
 } from '../../../services/api/generated';
 import { useAction } from '../../../shared/hooks/useAction';
+import { joinDetails } from '../../../utils/text';
 
 export function CaseHeaderActions({ labCase }: { labCase: LabCaseDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runAction = useAction();
-  const isClinic = useOrganisation().id === labCase.clinicId;
+  const organisationId = useOrganisation().id;
+  const isClinic = organisationId === labCase.clinicId;
   const [withdrawLabCase] = useWithdrawLabCaseMutation();
   const {
     id,
@@ -25,18 +31,28 @@ export function CaseHeaderActions({ labCase }: { labCase: LabCaseDetail }) {
     allowedActions,
   } = labCase;
   const number = formatCaseNumber(labCase.number);
-  const removal = labCase.providerOrgId === null ? 'deletion' : 'withdrawal';
+  const removal =
+    clinicId === null || labCase.providerOrgId === null
+      ? 'deletion'
+      : 'withdrawal';
+  const partnerName = isClinic ? providerName : clinicName;
+  // A clinic finds the case by its number, so its patient's name stays out of WhatsApp.
+  const reference = joinDetails(
+    number,
+    formatCaseTitle(labCase),
+    clinicId === null && labCase.patientName,
+  );
 
   function handleWithdraw() {
     return runAction({
       confirmation: {
         title: t(`cases.${removal}.title`),
-        message: t(`cases.${removal}.message`, { number, providerName }),
+        message: t(`cases.${removal}.message`, { number, partnerName }),
         confirmLabel: t(`cases.${removal}.title`),
         isDestructive: true,
       },
       run: () =>
-        withdrawLabCase({ organisationId: clinicId, id })
+        withdrawLabCase({ organisationId, id })
           .unwrap()
           .then(navigation.goBack),
       successMessage: t(`cases.${removal}.done`),
@@ -45,10 +61,17 @@ export function CaseHeaderActions({ labCase }: { labCase: LabCaseDetail }) {
 
   return (
     <>
-      <CallIcon
-        phone={partnerPhone}
-        name={isClinic ? providerName : clinicName}
-      />
+      <CallIcon phone={partnerPhone} name={partnerName} />
+      {!isClinic && (
+        <WhatsAppIcon
+          phone={partnerPhone}
+          message={t(`cases.messages.${labCase.status}`, {
+            clinicName,
+            providerName,
+            reference,
+          })}
+        />
+      )}
       <MenuButton
         title={t(`cases.numberedTitles.${labCase.kind}`, { number })}
         items={[
@@ -57,9 +80,18 @@ export function CaseHeaderActions({ labCase }: { labCase: LabCaseDetail }) {
             title: t('cases.edit'),
             onPress: () => navigation.navigate('EditCase', { caseId: id }),
           },
+          allowedActions.includes('tryIn') && {
+            icon: 'return-down-back-outline',
+            title: t('cases.returnAfterTryIn'),
+            onPress: () =>
+              navigation.navigate('CaseForm', {
+                originalCaseId: id,
+                isTryIn: true,
+              }),
+          },
           allowedActions.includes('remake') && {
             icon: 'repeat-outline',
-            title: t('cases.requestRemake'),
+            title: isClinic ? t('cases.requestRemake') : t('cases.enterRemake'),
             onPress: () =>
               navigation.navigate('CaseForm', { originalCaseId: id }),
           },

@@ -14,7 +14,7 @@ export function CasePatientRow({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (patientName === null) {
+  if (!patientName) {
     return null;
   }
   const rowProps = {

@@ -1,9 +1,32 @@
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, TitledCard } from '../../../components/common';
+import { formatPartnerName } from '../../../components/Partner/partnerNames';
 import type { LabCase } from '../../../services/api/generated';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
+import { i18n } from '../../../utils/language/i18n';
 import { formatMoney } from '../../../utils/money';
 import { PriceSheet } from './PriceSheet';
+
+function explainPrice(labCase: LabCase): string | undefined {
+  const { remakeCostBearer, providerName, clinicName } = labCase;
+  if (labCase.tryInOfCaseId) {
+    return i18n.t('cases.price.tryIn');
+  }
+  if (remakeCostBearer) {
+    const name = formatPartnerName(
+      remakeCostBearer === 'provider' ? providerName : clinicName,
+    );
+    return i18n.t('cases.price.borneBy', { name });
+  }
+  if (
+    labCase.priceRequestId &&
+    !labCase.hasQuotePrice &&
+    labCase.status !== 'cancelled'
+  ) {
+    return i18n.t('cases.price.coveredByQuote');
+  }
+  return labCase.hasListPrice ? i18n.t('cases.price.fromList') : undefined;
+}
 
 export function CasePrice({ labCase }: { labCase: LabCase }) {
   const { t } = useTranslation();
@@ -12,6 +35,7 @@ export function CasePrice({ labCase }: { labCase: LabCase }) {
   if (price === null && status === 'cancelled') {
     return null;
   }
+  const explanation = explainPrice(labCase);
   const actionLabel =
     price === null ? t('cases.price.set') : t('cases.price.change');
   return (
@@ -28,6 +52,11 @@ export function CasePrice({ labCase }: { labCase: LabCase }) {
       ) : (
         <AppText variant="title" color="primary">
           {formatMoney(price, labCase)}
+        </AppText>
+      )}
+      {explanation !== undefined && (
+        <AppText variant="caption" color="textSecondary">
+          {explanation}
         </AppText>
       )}
       {sheet.isOpen && (

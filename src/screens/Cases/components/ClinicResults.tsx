@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, TitledCard } from '../../../components/common';
+import { useOrganisation } from '../../../contexts/SessionContext';
 import {
   useSaveLabCaseResultsMutation,
   type LabCaseDetail,
@@ -12,14 +13,15 @@ export function ClinicResults({ labCase }: { labCase: LabCaseDetail }) {
   const runAction = useAction();
   const canSave = labCase.allowedActions.includes('saveResults');
   const [saveResults] = useSaveLabCaseResultsMutation();
-  const { id, clinicId, results, hasUnsavedResults } = labCase;
+  const organisationId = useOrganisation().id;
+  const { id, results, hasUnsavedResults } = labCase;
   if (results.length === 0) {
     return null;
   }
 
   function handleSave() {
     return runAction({
-      run: () => saveResults({ organisationId: clinicId, id }).unwrap(),
+      run: () => saveResults({ organisationId, id }).unwrap(),
       successMessage: t('common.saved'),
     });
   }

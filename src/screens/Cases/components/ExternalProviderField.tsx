@@ -7,7 +7,7 @@ import { inputLimits } from '../../../services/api/generatedConstraints';
 import type { ApiForm } from '../../../shared/hooks/useApiForm';
 import type { CaseValues } from './caseForm';
 
-/** Suggests previously entered names, so that one provider's monthly total is not split by spelling. */
+/** Suggests previously entered names, so that one provider's account is not split by spelling. */
 export function ExternalProviderField({
   form: { control, setValue },
 }: {

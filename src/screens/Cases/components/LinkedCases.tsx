@@ -2,34 +2,61 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow } from '../../../components/common';
 import { formatCaseNumber } from '../../../components/LabCase/caseText';
+import { useOrganisation } from '../../../contexts/SessionContext';
 import type { LabCaseDetail } from '../../../services/api/generated';
 
-export function LinkedCases({
-  labCase: { linkedCases, remakeOfCaseId },
-}: {
-  labCase: LabCaseDetail;
-}) {
+export function LinkedCases({ labCase }: { labCase: LabCaseDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (linkedCases.length === 0) {
+  const isClinic = useOrganisation().type === 'clinic';
+  const {
+    linkedCases,
+    priceRequestId: requestId,
+    priceComparisonId: comparisonId,
+  } = labCase;
+  if (linkedCases.length === 0 && !requestId) {
     return null;
   }
+
+  function getTitleKey({ id, isTryIn }: LabCaseDetail['linkedCases'][number]) {
+    if (id === labCase.remakeOfCaseId) {
+      return 'cases.remakeOf';
+    }
+    if (id === labCase.tryInOfCaseId) {
+      return 'cases.tryInOf';
+    }
+    return isTryIn ? 'cases.continuedAs' : 'cases.remadeAs';
+  }
+
   return (
     <ListCard>
-      {linkedCases.map(({ id, number }) => (
+      {linkedCases.map(linkedCase => (
         <ListRow
-          key={id}
+          key={linkedCase.id}
           icon="repeat-outline"
-          title={t(
-            id === remakeOfCaseId ? 'cases.remakeOf' : 'cases.remadeAs',
-            { number: formatCaseNumber(number) },
-          )}
+          title={t(getTitleKey(linkedCase), {
+            number: formatCaseNumber(linkedCase.number),
+          })}
           hasChevron
           onPress={() =>
-            navigation.dispatch(StackActions.push('CaseDetail', { caseId: id }))
+            navigation.dispatch(
+              StackActions.push('CaseDetail', { caseId: linkedCase.id }),
+            )
           }
         />
       ))}
+      {requestId !== null && comparisonId !== null && (
+        <ListRow
+          icon="pricetag-outline"
+          title={t('priceRequests.fromAcceptedQuote')}
+          hasChevron
+          onPress={() =>
+            isClinic
+              ? navigation.navigate('PriceComparison', { comparisonId })
+              : navigation.navigate('PriceRequestDetail', { requestId })
+          }
+        />
+      )}
     </ListCard>
   );
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, type ButtonProps } from '../../../components/common';
+import { Button, IconButton } from '../../../components/common';
 import { findNextCaseStatus } from '../../../components/LabCase/caseStatuses';
 import { formatCaseNumber } from '../../../components/LabCase/caseText';
 import { useOrganisation } from '../../../contexts/SessionContext';
@@ -9,11 +9,13 @@ import {
 } from '../../../services/api/generated';
 import { useAction } from '../../../shared/hooks/useAction';
 
-interface MoveCaseButtonProps extends Pick<ButtonProps, 'variant'> {
+interface MoveCaseButtonProps {
   labCase: LabCase;
+  /** For a row of the board. */
+  isIconOnly?: boolean;
 }
 
-export function MoveCaseButton({ labCase, variant }: MoveCaseButtonProps) {
+export function MoveCaseButton({ labCase, isIconOnly }: MoveCaseButtonProps) {
   const { t } = useTranslation();
   const runAction = useAction();
   const { id: organisationId } = useOrganisation();
@@ -24,24 +26,25 @@ export function MoveCaseButton({ labCase, variant }: MoveCaseButtonProps) {
     return null;
   }
 
-  return (
-    <Button
-      variant={variant}
-      icon="arrow-forward"
-      label={t(`cases.moveTo.${nextStatus}`)}
-      onPress={() =>
-        runAction({
-          run: () =>
-            updateLabCase({
-              organisationId,
-              id,
-              body: { status: nextStatus, version },
-            }).unwrap(),
-          successMessage: t(`cases.moved.${nextStatus}`, {
-            number: formatCaseNumber(number),
-          }),
-        })
-      }
-    />
+  const props = {
+    icon: 'arrow-forward',
+    label: t(`cases.moveTo.${nextStatus}`),
+    onPress: () =>
+      runAction({
+        run: () =>
+          updateLabCase({
+            organisationId,
+            id,
+            body: { status: nextStatus, version },
+          }).unwrap(),
+        successMessage: t(`cases.moved.${nextStatus}`, {
+          number: formatCaseNumber(number),
+        }),
+      }),
+  } as const;
+  return isIconOnly ? (
+    <IconButton {...props} isTinted />
+  ) : (
+    <Button {...props} />
   );
 }

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -7,14 +8,18 @@ import {
   TextField,
 } from '../../../components/common';
 import { AttachmentsField } from '../../../components/File/AttachmentsField';
+import {
+  listMaterialOptions,
+  listStudyTypeOptions,
+  listWorkTypeOptions,
+} from '../../../components/LabCase/workOptions';
 import { TeethField } from '../../../components/Tooth/TeethField';
 import { useOrganisation } from '../../../contexts/SessionContext';
-import {
-  enumValues,
-  inputLimits,
-} from '../../../services/api/generatedConstraints';
+import { inputLimits } from '../../../services/api/generatedConstraints';
+import type { ApiForm } from '../../../shared/hooks/useApiForm';
 import { getToday } from '../../../utils/dates';
 import type { CaseValues } from './caseForm';
+import { InstructionsField } from './InstructionsField';
 
 interface FieldsProps {
   control: Control<CaseValues>;
@@ -28,20 +33,14 @@ function LabWorkFields({ control }: FieldsProps) {
         control={control}
         name="workType"
         label={t('cases.workType')}
-        options={enumValues.LabWorkType.map(value => ({
-          value,
-          label: t(`cases.workTypes.${value}`),
-        }))}
+        options={listWorkTypeOptions()}
       />
       <TeethField control={control} name="teeth" label={t('cases.teeth')} />
       <SelectField
         control={control}
         name="material"
         label={t('cases.material')}
-        options={enumValues.LabMaterial.map(value => ({
-          value,
-          label: t(`cases.materials.${value}`),
-        }))}
+        options={listMaterialOptions()}
       />
       <TextField
         control={control}
@@ -64,10 +63,7 @@ function ImagingFields({ control }: FieldsProps) {
         control={control}
         name="studyType"
         label={t('cases.studyType')}
-        options={enumValues.ImagingStudyType.map(value => ({
-          value,
-          label: t(`cases.studyTypes.${value}`),
-        }))}
+        options={listStudyTypeOptions()}
       />
       <TextField
         control={control}
@@ -80,7 +76,14 @@ function ImagingFields({ control }: FieldsProps) {
   );
 }
 
-export function PrescriptionFields({ control }: FieldsProps) {
+interface PrescriptionFieldsProps {
+  form: ApiForm<CaseValues>;
+  /** Shown below the fields that decide the price. */
+  price: ReactNode;
+}
+
+export function PrescriptionFields({ form, price }: PrescriptionFieldsProps) {
+  const { control } = form;
   const { t } = useTranslation();
   const { timeZone } = useOrganisation();
   const kind = useWatch({ control, name: 'kind' });
@@ -100,15 +103,10 @@ export function PrescriptionFields({ control }: FieldsProps) {
         ) : (
           <ImagingFields control={control} />
         )}
+        {price}
       </Card>
       <Card>
-        <TextField
-          control={control}
-          name="instructions"
-          label={t('cases.instructions')}
-          multiline
-          maxLength={inputLimits.createLabCase.instructions.maxLength}
-        />
+        <InstructionsField form={form} />
         <AttachmentsField
           control={control}
           name="attachments"

@@ -7,6 +7,7 @@ import {
   type LabCase,
 } from '../../../services/api/generated';
 import { useApiForm } from '../../../shared/hooks/useApiForm';
+import { CostBearerField } from './CostBearerField';
 
 interface PriceSheetProps {
   labCase: LabCase;
@@ -21,13 +22,20 @@ export function PriceSheet({ labCase, title, onClose }: PriceSheetProps) {
   const [updateLabCase] = useUpdateLabCaseMutation();
   const form = useApiForm({
     record: labCase,
-    defaultValues: { price: labCase.price ?? '' },
-    async onSubmit({ price }, idempotency) {
+    defaultValues: {
+      price: labCase.price ?? '',
+      costBearer: labCase.remakeCostBearer,
+    },
+    async onSubmit({ price, costBearer }, idempotency) {
       await updateLabCase({
         organisationId,
         id: labCase.id,
         ...idempotency,
-        body: { price: price || null, version: form.loadedVersion },
+        body: {
+          remakeCostBearer: costBearer ?? undefined,
+          price: costBearer === 'provider' ? undefined : price || null,
+          version: form.loadedVersion,
+        },
       }).unwrap();
       showToast(t('common.saved'));
       onClose();
@@ -35,13 +43,22 @@ export function PriceSheet({ labCase, title, onClose }: PriceSheetProps) {
   });
   return (
     <FormSheet title={title} form={form} onClose={onClose}>
-      <AmountField
-        control={form.control}
-        name="price"
-        label={t('common.price')}
-        hint={t('cases.price.hint')}
-        currencyFormat={labCase}
-      />
+      {labCase.remakeCostBearer && (
+        <CostBearerField
+          control={form.control}
+          name="costBearer"
+          labCase={labCase}
+        />
+      )}
+      {form.watch('costBearer') !== 'provider' && (
+        <AmountField
+          control={form.control}
+          name="price"
+          label={t('common.price')}
+          hint={t('cases.price.hint')}
+          currencyFormat={labCase}
+        />
+      )}
     </FormSheet>
   );
 }

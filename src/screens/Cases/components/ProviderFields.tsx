@@ -32,6 +32,7 @@ export function ProviderFields({ form, canChangeKind }: ProviderFieldsProps) {
     if (nextKind !== kind) {
       setValue('kind', nextKind);
       setValue('provider', NO_PARTNER);
+      setValue('externalProviderName', '');
     }
   }
 

@@ -21,14 +21,14 @@ export function ProviderResults({ labCase }: { labCase: LabCaseDetail }) {
   const [addResult] = useAddLabCaseResultMutation();
   const [removeResult] = useRemoveLabCaseResultMutation();
   const canReturnResults = labCase.allowedActions.includes('returnResults');
-  const { id, results } = labCase;
+  const { id, clinicId, results } = labCase;
   if (!canReturnResults && results.length === 0) {
     return null;
   }
 
   async function handleUploaded(file: FileSummary) {
     await addResult({ organisationId, id, body: { fileId: file.id } }).unwrap();
-    showToast(t('cases.results.sent'));
+    showToast(clinicId ? t('cases.results.sent') : t('common.saved'));
   }
 
   function handleRemove(file: FileSummary) {
@@ -42,7 +42,11 @@ export function ProviderResults({ labCase }: { labCase: LabCaseDetail }) {
   return (
     <TitledCard title={t('cases.results.title')}>
       {results.length === 0 && (
-        <AppText color="textSecondary">{t('cases.results.empty')}</AppText>
+        <AppText color="textSecondary">
+          {clinicId
+            ? t('cases.results.empty')
+            : t('cases.results.emptyForCustomer')}
+        </AppText>
       )}
       <CaseFileGrid
         caseId={id}

@@ -16,6 +16,7 @@ import type {
   LabWorkType,
   Partner,
   PriceRequest,
+  RemakeCostBearer,
 } from '../../../services/api/generated';
 import { addToDate } from '../../../utils/dates';
 import { getCaseAttachments } from './caseFiles';
@@ -23,6 +24,11 @@ import { getCaseAttachments } from './caseFiles';
 export interface CaseValues {
   kind: LabCaseKind;
   patient: PatientReference;
+  dentistUserId: string;
+  /** Set, with `customerPatientName`, only when a provider enters the case. */
+  customer: PartnerReference;
+  customerPatientName: string;
+  remakeCostBearer: RemakeCostBearer | '';
   provider: PartnerReference;
   isExternal: boolean;
   externalProviderName: string;
@@ -40,6 +46,10 @@ export interface CaseValues {
 export const EMPTY_CASE_VALUES: CaseValues = {
   kind: 'lab_case',
   patient: NO_PATIENT,
+  dentistUserId: '',
+  customer: NO_PARTNER,
+  customerPatientName: '',
+  remakeCostBearer: '',
   provider: NO_PARTNER,
   isExternal: false,
   externalProviderName: '',
@@ -75,15 +85,17 @@ export function getQuoteValues(
   };
 }
 
-/** Leaves out the due date and the attachments, which a remake does not inherit. */
-export function getCaseValues(
-  labCase: LabCase,
-): Omit<CaseValues, 'dueDate' | 'attachments'> {
+/** Returns the values that an edit and a linked case both start with. */
+export function getCaseValues(labCase: LabCase): Partial<CaseValues> {
   const { providerOrgId, providerName } = labCase;
   const isExternal = providerOrgId === null;
   return {
     kind: labCase.kind,
     patient: { id: labCase.patientId ?? '', name: labCase.patientName ?? '' },
+    customer: labCase.customerId
+      ? { id: labCase.customerId, name: labCase.clinicName }
+      : NO_PARTNER,
+    customerPatientName: labCase.patientName ?? '',
     provider: isExternal
       ? NO_PARTNER
       : { id: providerOrgId, name: providerName },
@@ -100,11 +112,10 @@ export function getCaseValues(
 }
 
 /** A cancelled case goes to another provider, which needs the same scans and photos. */
-export function getResentValues({
-  id,
-  clinicId,
-  attachments,
-}: LabCaseDetail): Partial<CaseValues> {
+export function getResentValues(
+  clinicId: string,
+  { id, attachments }: LabCaseDetail,
+): Partial<CaseValues> {
   return {
     provider: NO_PARTNER,
     attachments: getCaseAttachments(clinicId, id, attachments),
@@ -127,8 +138,37 @@ export function getCaseBody(values: CaseValues) {
     externalProviderName: values.isExternal
       ? values.externalProviderName
       : undefined,
+    patientName: values.customer.id ? values.customerPatientName : undefined,
     instructions: values.instructions,
     dueDate: values.dueDate,
     attachmentFileIds: values.attachments.map(file => file.id),
   };
+}
+
+export function describesWork(values: CaseValues): boolean {
+  const hasDetails =
+    values.kind === 'lab_case'
+      ? values.workType !== '' || values.teeth.length > 0
+      : values.studyType !== '' || values.region.trim() !== '';
+  return hasDetails || values.instructions.trim() !== '';
+}
+
+/** Returns the query for the list price, or undefined while no price list can apply. */
+export function getPricedWork(values: CaseValues) {
+  const { kind, workType, material, studyType, teeth } = values;
+  const partnerId = values.customer.id || values.provider.id;
+  if (values.isExternal || !partnerId) {
+    return undefined;
+  }
+  if (kind === 'lab_case') {
+    return workType
+      ? {
+          partnerId,
+          workType,
+          material: material || undefined,
+          toothCount: teeth.length,
+        }
+      : undefined;
+  }
+  return studyType ? { partnerId, studyType } : undefined;
 }

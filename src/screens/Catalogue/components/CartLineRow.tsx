@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Banner, Row } from '../../../components/common';
 import { getLineTotal } from '../../../components/Order/cart';
+import { QuantityControl } from '../../../components/Order/QuantityControl';
 import type { CartLine, CartStore } from '../../../shared/redux/cartsSlice';
 import { spacing } from '../../../styles';
 import { formatMoney } from '../../../utils/money';
-import { QuantityControl } from './QuantityControl';
 
 interface CartLineRowProps {
   store: CartStore;

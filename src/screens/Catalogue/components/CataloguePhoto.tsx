@@ -17,7 +17,7 @@ export function CataloguePhoto({ product }: { product: CatalogueProduct }) {
   const organisation = useOrganisation();
   const sheet = useDisclosure();
   const { name, photoFileId } = product;
-  const thumbnail = <ProductPhoto fileId={photoFileId} size={68} />;
+  const thumbnail = <ProductPhoto fileId={photoFileId} size={44} />;
   if (!photoFileId) {
     return thumbnail;
   }

@@ -73,6 +73,11 @@ export function JoinSheet({ groupBuy, onClose }: JoinSheetProps) {
         label={t('groupBuys.unitPrice')}
         value={price}
       />
+      <InfoRow
+        icon="storefront-outline"
+        label={t('groupBuys.listPrice')}
+        value={groupBuy.listPrice && formatMoney(groupBuy.listPrice, groupBuy)}
+      />
       <JoinTotals groupBuy={groupBuy} qty={qty} />
       {isFinal ? (
         <Banner tone="warning" message={t('groupBuys.joinIsFinal')} />

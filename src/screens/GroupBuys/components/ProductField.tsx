@@ -1,65 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   BottomSheet,
   FieldFrame,
-  ListRow,
-  PagedList,
   PickerBox,
-  SearchField,
-  Toolbar,
   type FieldProps,
 } from '../../../components/common';
-import { ProductPhoto } from '../../../components/Product/ProductPhoto';
-import { useOrganisation } from '../../../contexts/SessionContext';
+import { ProductSearch } from '../../../components/Product/ProductSearch';
 import type { Product } from '../../../services/api/generated';
-import { useListProductsPages } from '../../../services/api/generatedPages';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
-import { formatMoney } from '../../../utils/money';
-import { joinDetails } from '../../../utils/text';
-
-function ProductSearch({ onSelect }: { onSelect(product: Product): void }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const organisation = useOrganisation();
-  const [query, setQuery] = useState('');
-  const products = useListProductsPages({
-    organisationId: organisation.id,
-    query,
-  });
-
-  return (
-    <>
-      <Toolbar>
-        <SearchField placeholder={t('products.search')} onSearch={setQuery} />
-      </Toolbar>
-      <PagedList
-        query={products}
-        renderItem={product => (
-          <ListRow
-            leading={<ProductPhoto fileId={product.photoFileId} size={44} />}
-            title={product.name}
-            subtitle={joinDetails(
-              formatMoney(product.price, organisation),
-              t('products.inStock', { stock: product.stock }),
-            )}
-            onPress={() => onSelect(product)}
-          />
-        )}
-        emptyState={{
-          icon: 'cube-outline',
-          message: query ? t('common.noMatches') : t('products.empty.all'),
-          action: {
-            label: t('products.new'),
-            onPress: () => navigation.navigate('ProductForm', {}),
-          },
-        }}
-      />
-    </>
-  );
-}
 
 /** The form value is one of the store's products, or null. A product is required. */
 export function ProductField<Values extends FieldValues>({

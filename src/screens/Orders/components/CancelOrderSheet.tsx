@@ -22,6 +22,14 @@ export function CancelOrderSheet({ order, onClose }: CancelOrderSheetProps) {
   const { id, number, status } = order;
   const { name } = organisation.type === 'store' ? order.clinic : order.store;
 
+  const consequences = [
+    order.customerId === null && t('orders.cancelNotice', { name }),
+    status === 'confirmed' &&
+      order.priceRequestId === null &&
+      t('orders.cancelReturnsStock'),
+    t('orders.cancelIsFinal'),
+  ];
+
   const form = useApiForm({
     record: order,
     defaultValues: { cancellationReason: '' },
@@ -45,11 +53,7 @@ export function CancelOrderSheet({ order, onClose }: CancelOrderSheetProps) {
       isDestructive
       onClose={onClose}
     >
-      <AppText>
-        {status === 'confirmed'
-          ? t('orders.cancelConfirmedMessage', { name })
-          : t('orders.cancelMessage', { name })}
-      </AppText>
+      <AppText>{consequences.filter(Boolean).join(' ')}</AppText>
       <TextField
         control={form.control}
         name="cancellationReason"

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, type ButtonProps } from '../../../components/common';
+import { Button, IconButton } from '../../../components/common';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import {
   useChangeOrderStatusMutation,
@@ -8,12 +8,14 @@ import {
 import { useAction } from '../../../shared/hooks/useAction';
 import { findNextOrderStatus } from './orderSteps';
 
-interface NextStepButtonProps extends Pick<ButtonProps, 'variant'> {
+interface NextStepButtonProps {
   order: Order;
+  /** For a row of the list. */
+  isIconOnly?: boolean;
 }
 
 /** Moves an order one step forward. Renders nothing for a finished order. */
-export function NextStepButton({ order, variant }: NextStepButtonProps) {
+export function NextStepButton({ order, isIconOnly }: NextStepButtonProps) {
   const { t } = useTranslation();
   const runAction = useAction();
   const [changeStatus] = useChangeOrderStatusMutation();
@@ -23,21 +25,22 @@ export function NextStepButton({ order, variant }: NextStepButtonProps) {
   if (!status) {
     return null;
   }
-  return (
-    <Button
-      variant={variant}
-      label={t(`orders.steps.${status}`)}
-      onPress={() =>
-        runAction({
-          run: () =>
-            changeStatus({
-              organisationId,
-              id,
-              body: { status, version },
-            }).unwrap(),
-          successMessage: t(`orders.stepsDone.${status}`, { number }),
-        })
-      }
-    />
+  const props = {
+    label: t(`orders.steps.${status}`),
+    onPress: () =>
+      runAction({
+        run: () =>
+          changeStatus({
+            organisationId,
+            id,
+            body: { status, version },
+          }).unwrap(),
+        successMessage: t(`orders.stepsDone.${status}`, { number }),
+      }),
+  };
+  return isIconOnly ? (
+    <IconButton {...props} icon="arrow-forward" isTinted />
+  ) : (
+    <Button {...props} />
   );
 }

@@ -57,7 +57,7 @@ export function OrderLines({ order }: { order: Order }) {
                 qty: line.qty,
                 price: formatAmount(line.unitPrice, order),
               }),
-              isolateLtr(line.sku),
+              line.sku && isolateLtr(line.sku),
             )}
             value={formatAmount(getLineTotal(line), order)}
           />
@@ -74,8 +74,17 @@ export function OrderLines({ order }: { order: Order }) {
         <ListRow
           icon="people-outline"
           title={t('orders.fromGroupBuy')}
+          subtitle={
+            order.status === 'new' ? t('orders.onlyStoreCancels') : undefined
+          }
           hasChevron
           onPress={() => navigation.navigate('GroupBuyDetail', { groupBuyId })}
+        />
+      )}
+      {order.priceRequestId !== null && (
+        <ListRow
+          icon="pricetag-outline"
+          title={t('priceRequests.fromAcceptedQuote')}
         />
       )}
     </Card>

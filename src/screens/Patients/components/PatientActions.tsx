@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { MenuButton } from '../../../components/common';
 import { ContactIcons } from '../../../components/Contact/ContactIcons';
+import { useDeletionWithOpenCases } from '../../../components/LabCase/useDeletionWithOpenCases';
 import { EditPatientSheet } from '../../../components/Patient/EditPatientSheet';
 import { PatientLinksSheet } from '../../../components/PatientLink/PatientLinksSheet';
 import { usePermission } from '../../../contexts/SessionContext';
@@ -9,7 +10,6 @@ import {
   useDeletePatientMutation,
   type PatientDetail,
 } from '../../../services/api/generated';
-import { useDeletion } from '../../../shared/hooks/useDeletion';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { usePatientArchiving } from './usePatientArchiving';
 
@@ -17,7 +17,7 @@ import { usePatientArchiving } from './usePatientArchiving';
 export function PatientActions({ patient }: { patient: PatientDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirmDeletion = useDeletion();
+  const confirmDeletion = useDeletionWithOpenCases(patient.id);
   const canWrite = usePermission('records.write');
   const canInvite = usePermission('operations.manage');
   const canDelete = usePermission('organisation.administer');

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common';
+import { formatQuotePrice } from '../../../components/PriceRequest/quoteText';
 import {
   useAcceptPriceRequestMutation,
   useDeclinePriceRequestMutation,
@@ -8,14 +9,15 @@ import {
   type PriceRequest,
 } from '../../../services/api/generated';
 import { useAction } from '../../../shared/hooks/useAction';
+import { QuoteOrderButton } from './QuoteOrderButton';
 
 interface QuoteActionsProps {
   request: PriceRequest;
-  /** False for a comparison's only request, which is deleted from the screen's menu. */
-  canWithdraw: boolean;
+  /** The other requests of the comparison. */
+  otherRequests: PriceRequest[];
 }
 
-export function QuoteActions({ request, canWithdraw }: QuoteActionsProps) {
+export function QuoteActions({ request, otherRequests }: QuoteActionsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runAction = useAction();
@@ -25,16 +27,49 @@ export function QuoteActions({ request, canWithdraw }: QuoteActionsProps) {
   const { outcome, version, allowedActions, partnerName: name } = request;
   const ids = { organisationId: request.fromClinicId, id: request.id };
   const isProvider = request.partnerType !== 'store';
+  // A comparison's only request is deleted from the screen's menu.
+  const canWithdraw = otherRequests.length > 0;
 
   function openCaseForm() {
     navigation.navigate('CaseForm', { priceRequestId: request.id });
   }
 
+  /** Returns undefined when accepting affects no other partner and places no order. */
+  function getAcceptConfirmation() {
+    const names = otherRequests
+      .filter(({ status }) => status !== 'closed')
+      .map(({ partnerName }) => partnerName)
+      .join(t('patients.listSeparator'));
+    const message = [
+      !isProvider &&
+        t('priceRequests.acceptPlacesOrder', {
+          name,
+          price: formatQuotePrice(request),
+        }),
+      names && t('priceRequests.acceptClosesOthers', { names }),
+    ]
+      .filter(Boolean)
+      .join(' ');
+    return message
+      ? {
+          title: t('priceRequests.acceptTitle'),
+          message,
+          confirmLabel: t('common.accept'),
+        }
+      : undefined;
+  }
+
   function handleAccept() {
     return runAction({
+      confirmation: getAcceptConfirmation(),
       async run() {
-        await acceptRequest({ ...ids, body: { version } }).unwrap();
-        if (isProvider) {
+        const { orderId } = await acceptRequest({
+          ...ids,
+          body: { version },
+        }).unwrap();
+        if (orderId) {
+          navigation.navigate('OrderDetail', { orderId });
+        } else {
           openCaseForm();
         }
       },
@@ -87,7 +122,7 @@ export function QuoteActions({ request, canWithdraw }: QuoteActionsProps) {
           />
         </>
       )}
-      {outcome === 'accepted' && !isProvider && (
+      {outcome === 'accepted' && !isProvider && request.orderId === null && (
         <Button
           variant="outline"
           label={t('priceRequests.contactStore')}
@@ -96,6 +131,7 @@ export function QuoteActions({ request, canWithdraw }: QuoteActionsProps) {
           }
         />
       )}
+      <QuoteOrderButton request={request} />
       {allowedActions.includes('sendCase') && (
         <Button
           variant="outline"

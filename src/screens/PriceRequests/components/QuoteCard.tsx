@@ -95,7 +95,10 @@ export function QuoteCard({ request, comparedRequests }: QuoteCardProps) {
           color="textSecondary"
         />
       </View>
-      <QuoteActions request={request} canWithdraw={hasNeighbours} />
+      <QuoteActions
+        request={request}
+        otherRequests={comparedRequests.filter(({ id }) => id !== request.id)}
+      />
     </Card>
   );
 }

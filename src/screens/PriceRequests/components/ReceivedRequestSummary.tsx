@@ -16,16 +16,7 @@ import type { PriceRequest } from '../../../services/api/generated';
 import { formatInstantDate } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 
-interface ReceivedRequestSummaryProps {
-  request: PriceRequest;
-  /** Truncates the clinic's name, the description and the note. */
-  maxLineCount?: number;
-}
-
-export function ReceivedRequestSummary({
-  request,
-  maxLineCount,
-}: ReceivedRequestSummaryProps) {
+export function ReceivedRequestSummary({ request }: { request: PriceRequest }) {
   const { t } = useTranslation();
   const { timeZone } = useOrganisation();
   return (
@@ -37,11 +28,10 @@ export function ReceivedRequestSummary({
           request.clinicCity,
           formatInstantDate(request.createdAt, timeZone),
         )}
-        maxLineCount={maxLineCount}
         trailing={<PriceRequestBadge request={request} />}
       />
       <Divider />
-      <AppText numberOfLines={maxLineCount}>{request.description}</AppText>
+      <AppText>{request.description}</AppText>
       <InfoRow
         icon="pricetag-outline"
         label={t('common.price')}
@@ -53,11 +43,7 @@ export function ReceivedRequestSummary({
         value={formatLeadTime(request)}
       />
       {request.note !== '' && (
-        <AppText
-          variant="caption"
-          color="textSecondary"
-          numberOfLines={maxLineCount}
-        >
+        <AppText variant="caption" color="textSecondary">
           {request.note}
         </AppText>
       )}

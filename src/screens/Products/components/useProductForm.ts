@@ -15,6 +15,7 @@ interface ProductFormValues {
   photo: PhotoValue;
   name: string;
   sku: string;
+  category: string;
   price: string;
   stock: string;
   lowStockThreshold: string;
@@ -24,6 +25,7 @@ const NEW_PRODUCT_VALUES: ProductFormValues = {
   photo: null,
   name: '',
   sku: '',
+  category: '',
   price: '',
   stock: '',
   lowStockThreshold: '5',
@@ -35,6 +37,7 @@ function getFormValues(product: Product): ProductFormValues {
     photo: id ? { id, path: getProductPhotoPath(storeId, id) } : null,
     name,
     sku,
+    category: product.category ?? '',
     price,
     stock: String(product.stock),
     lowStockThreshold: String(product.lowStockThreshold),

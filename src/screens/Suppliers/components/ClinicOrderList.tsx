@@ -1,8 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { PagedList } from '../../../components/common';
-import { OrderCard } from '../../../components/Order/OrderCard';
-import { RepeatOrderButton } from '../../../components/Order/RepeatOrderButton';
+import { OrderRow } from '../../../components/Order/OrderRow';
+import {
+  canRepeatOrder,
+  RepeatOrderButton,
+} from '../../../components/Order/RepeatOrderButton';
 import { useCarts } from '../../../components/Order/useCart';
 import { PartnerSheet } from '../../../components/Partner/PartnerSheet';
 import { useOrganisation } from '../../../contexts/SessionContext';
@@ -25,12 +28,17 @@ export function ClinicOrderList() {
       <PagedList
         query={orders}
         header={carts.length > 0 ? <OpenCarts carts={carts} /> : undefined}
+        isDense
         renderItem={order => (
-          <OrderCard order={order}>
-            {order.status === 'delivered' && !order.store.deleted && (
-              <RepeatOrderButton order={order} variant="outline" />
-            )}
-          </OrderCard>
+          <OrderRow
+            order={order}
+            action={
+              order.status === 'delivered' &&
+              canRepeatOrder(order) && (
+                <RepeatOrderButton order={order} isIconOnly />
+              )
+            }
+          />
         )}
         mainAction={newOrderAction}
         emptyState={{

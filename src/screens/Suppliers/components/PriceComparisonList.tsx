@@ -1,56 +1,43 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import {
-  AppText,
-  Card,
-  Divider,
-  ListRow,
-  PagedList,
-} from '../../../components/common';
-import { ORGANISATION_ICONS } from '../../../components/Organisation/organisationTypes';
+import { DenseRow, PagedList } from '../../../components/common';
 import { formatPartnerName } from '../../../components/Partner/partnerNames';
-import { PriceRequestBadge } from '../../../components/PriceRequest/PriceRequestBadge';
-import { formatQuote } from '../../../components/PriceRequest/quoteText';
+import { PRICE_REQUEST_TONES } from '../../../components/PriceRequest/PriceRequestBadge';
+import { formatQuotePrice } from '../../../components/PriceRequest/quoteText';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import type { PriceComparison } from '../../../services/api/generated';
 import { useListPriceComparisonsPages } from '../../../services/api/generatedPages';
-import { formatInstantDate } from '../../../utils/dates';
+import { tones } from '../../../styles';
+import { formatShortDate, getLocalDate } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/text';
 
-function PriceComparisonCard({
+function PriceComparisonRow({
   comparison: { id, description, createdAt, requests },
 }: {
   comparison: PriceComparison;
 }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { timeZone } = useOrganisation();
+  // The requests are sorted by price, so the first quoted one is the lowest.
+  const shownRequest =
+    requests.find(({ outcome }) => outcome === 'accepted') ??
+    requests.find(({ status }) => status !== 'closed');
+  const state = shownRequest?.outcome ?? shownRequest?.status ?? 'closed';
   return (
-    <Card
+    <DenseRow
+      title={description}
+      subtitle={joinDetails(
+        formatShortDate(getLocalDate(createdAt, timeZone), timeZone),
+        ...requests.map(({ partnerName }) => formatPartnerName(partnerName)),
+      )}
+      value={shownRequest && formatQuotePrice(shownRequest)}
+      caption={t(`priceRequests.states.${state}`)}
+      captionColor={tones[PRICE_REQUEST_TONES[state]].text}
       onPress={() =>
         navigation.navigate('PriceComparison', { comparisonId: id })
       }
-    >
-      <View>
-        <AppText variant="heading" numberOfLines={2}>
-          {description}
-        </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {formatInstantDate(createdAt, timeZone)}
-        </AppText>
-      </View>
-      <Divider />
-      <View>
-        {requests.map(request => (
-          <ListRow
-            key={request.id}
-            icon={ORGANISATION_ICONS[request.partnerType]}
-            title={formatPartnerName(request.partnerName)}
-            subtitle={formatQuote(request)}
-            trailing={<PriceRequestBadge request={request} />}
-          />
-        ))}
-      </View>
-    </Card>
+    />
   );
 }
 
@@ -67,8 +54,9 @@ export function PriceComparisonList() {
   };
   return (
     <PagedList
+      isDense
       query={comparisons}
-      renderItem={comparison => <PriceComparisonCard comparison={comparison} />}
+      renderItem={comparison => <PriceComparisonRow comparison={comparison} />}
       mainAction={askAction}
       emptyState={{
         icon: 'pricetag-outline',

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { IconButton } from '../../../components/common';
-import { MAX_ORDER_QTY } from '../../../components/Product/limits';
-import { colors, fonts, radii, sizes } from '../../../styles';
-import { normalizeDigits } from '../../../utils/digits';
+import { colors, fonts, radii, sizes } from '../../styles';
+import { normalizeDigits } from '../../utils/digits';
+import { IconButton } from '../common';
+import { MAX_ORDER_QTY } from '../Product/limits';
 
 interface QuantityControlProps {
   /** The product's name, for screen readers. */

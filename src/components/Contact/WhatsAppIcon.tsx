@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { useLinks } from '../../shared/hooks/useLinks';
+import { IconButton } from '../common';
+
+interface WhatsAppIconProps {
+  /** Nothing is rendered without it. */
+  phone: string | null | undefined;
+  message?: string;
+}
+
+export function WhatsAppIcon({ phone, message }: WhatsAppIconProps) {
+  const { t } = useTranslation();
+  const { openWhatsApp } = useLinks();
+  if (!phone) {
+    return null;
+  }
+  return (
+    <IconButton
+      icon="logo-whatsapp"
+      label={t('common.whatsApp')}
+      onPress={() => openWhatsApp(phone, message)}
+    />
+  );
+}
