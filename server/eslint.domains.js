@@ -27,6 +27,7 @@ const FEATURES_BY_DOMAIN = {
     'workingHours',
     'availability',
     'appointments',
+    'series',
     'visits',
     'schedule',
     'followUps',
@@ -64,7 +65,7 @@ const FEATURES_BY_DOMAIN = {
     'explore',
     'courses',
   ],
-  reporting: ['today', 'reports', 'myRecords', 'offlineCopy'],
+  reporting: ['today', 'appointmentOverview', 'reports', 'myRecords', 'offlineCopy'],
   lifecycle: [
     'memberChanges',
     'currencyLock',

@@ -10,11 +10,13 @@ import { seedPatientView } from './patientView.js';
 import { seedProfiles } from './profiles.js';
 import { seedRecords } from './records.js';
 import { seedStore } from './store.js';
+import { seedWaitingRoom } from './waitingRoom.js';
 import { seedWorkingHours } from './workingHours.js';
 
 export async function seedDemo(context: Context): Promise<void> {
   const clinics = await seedClinics(context);
   await seedAppointments(clinics);
+  await seedWaitingRoom(clinics);
   await seedWorkingHours(clinics);
   await seedRecords(clinics);
   await seedMoney(clinics);

@@ -10,7 +10,7 @@ export function buildOrganisationExport({
   return {
     tables: {
       organisation: sql`
-      SELECT id, type, name, description, country, city, address, lat, lng, phone, time_zone, currency, published
+      SELECT id, type, name, description, country, city, address, lat, lng, phone, time_zone, currency, published, chair_count
       FROM organisations WHERE id = ${id}`,
       organisation_photos: sql`
       SELECT photo_index + 1 AS number, file_id

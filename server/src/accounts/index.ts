@@ -52,9 +52,11 @@ export {
   deleteLinkNotifications,
   deleteRecordNotifications,
   deleteSelectedRecordNotifications,
+  retractNotifications,
 } from './notifications/notificationRemoval.service.js';
 export type { NewNotification } from './notifications/notifications.schemas.js';
 export {
+  notifyMember,
   notifyMembers,
   notifyUsers,
 } from './notifications/notifications.service.js';

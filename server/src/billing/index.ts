@@ -21,8 +21,12 @@ export {
 } from './expenses/expenses.schemas.js';
 export { EXPENSE_COLUMNS } from './expenses/expenses.sql.js';
 export { createInvoicePdfResponse } from './invoicePdf/invoicePdf.service.js';
-export { invoiceSchema, paymentSchema } from './invoices/invoices.schemas.js';
-export { findClinicInvoice } from './invoices/invoices.service.js';
+export {
+  invoiceDetailSchema,
+  invoiceSchema,
+  paymentSchema,
+} from './invoices/invoices.schemas.js';
+export { findClinicInvoice, getInvoice } from './invoices/invoices.service.js';
 export {
   IS_INVOICE_REFUNDED,
   PAYMENT_COLUMNS,

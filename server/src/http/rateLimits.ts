@@ -71,6 +71,20 @@ export async function consumeSharedRateLimit(
   }
 }
 
+/** Takes back one request that `consumeSharedRateLimit` accepted. */
+export async function refundSharedRateLimit(
+  context: Context,
+  { key, limit }: RateLimit,
+): Promise<void> {
+  // The count above the limit is that of rejected requests.
+  await executeStatement(
+    context.db,
+    sql`
+      UPDATE rate_limit_counters SET request_count = least(request_count, ${limit}) - 1
+      WHERE key = ${computeKeyedHash(context, key)} AND request_count > 0`,
+  );
+}
+
 export async function deleteExpiredRateLimitCounters({
   db,
   now,

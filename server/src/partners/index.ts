@@ -18,6 +18,7 @@ import { priceComparisonRoutes } from './priceRequests/priceComparisons.routes.j
 import { priceRequestRoutes } from './priceRequests/priceRequests.routes.js';
 import { productRoutes } from './products/products.routes.js';
 
+export { labCaseSchema } from './labCases/labCases.schemas.js';
 export { saveImportedProducts } from './products/productImport.service.js';
 export { MAX_STOCK, newProductSchema } from './products/products.schemas.js';
 export { DEFAULT_LOW_STOCK_THRESHOLD } from './products/products.service.js';

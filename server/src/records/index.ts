@@ -51,6 +51,7 @@ export {
 export {
   createPatient,
   getPatient,
+  getPatientDetail,
   listPatientDetails,
   lockPatient,
   lockPatientForDeletion,

@@ -1,4 +1,5 @@
 import type { DomainManifest } from '../domain.js';
+import { appointmentOverviewRoutes } from './appointmentOverview/appointmentOverview.routes.js';
 import { myAccountRoutes } from './myRecords/myAccount.routes.js';
 import { myRecordRoutes } from './myRecords/myRecords.routes.js';
 import { offlineCopyRoutes } from './offlineCopy/offlineCopy.routes.js';
@@ -8,6 +9,7 @@ import { todayRoutes } from './today/today.routes.js';
 export const reportingManifest: DomainManifest = {
   routes: [
     ...todayRoutes,
+    ...appointmentOverviewRoutes,
     ...reportRoutes,
     ...myRecordRoutes,
     ...offlineCopyRoutes,

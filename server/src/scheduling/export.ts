@@ -13,7 +13,7 @@ function buildClinicTables(id: string): ExportTables {
   return {
     appointments: sql`
       SELECT id, ${PATIENT_NAME_COLUMNS}, ${DENTIST_COLUMN}, starts_at, duration_min, reason, prep_notes,
-        status, patient_confirmed, arrived_at, created_at, checked_out_at
+        status, patient_confirmed, arrived_at, created_at, checked_out_at, seated_at, is_walk_in, series_id
       FROM appointments WHERE clinic_id = ${id} ORDER BY starts_at, id`,
     visit_notes: sql`
       SELECT appointment_id, ${PATIENT_NAME_COLUMNS}, starts_at, text, ${LAST_UPDATE_COLUMNS}
@@ -23,6 +23,10 @@ function buildClinicTables(id: string): ExportTables {
       SELECT appointment_id, ${PATIENT_NAME_COLUMNS}, kind, contacted_at
       FROM appointments JOIN follow_up_contacts ON appointment_id = id
       WHERE appointments.clinic_id = ${id} ORDER BY contacted_at, id`,
+    planned_work_contacts: sql`
+      SELECT plan_item_id, ${PATIENT_NAME_COLUMNS}, contacted_at
+      FROM plan_items JOIN planned_work_contacts ON plan_item_id = id
+      WHERE planned_work_contacts.clinic_id = ${id} ORDER BY contacted_at, id`,
     booking_requests: sql`
       SELECT requests.id, display_name AS requester, phone AS requester_phone, ${DEPENDANT_COLUMN},
         reason, preferred_date, preferred_start, status, appointment_id, requests.created_at

@@ -11,6 +11,7 @@ import { buildOrganisationExport, buildUserExport } from './export.js';
 import { followUpRoutes } from './followUps/followUps.routes.js';
 import { myAppointmentRoutes } from './myAppointments/myAppointments.routes.js';
 import { scheduleRoutes } from './schedule/schedule.routes.js';
+import { seriesRoutes } from './series/series.routes.js';
 import { visitRoutes } from './visits/visits.routes.js';
 import { workingHoursRoutes } from './workingHours/workingHours.routes.js';
 
@@ -38,10 +39,11 @@ export {
   type DaySchedule,
 } from './schedule/schedule.schemas.js';
 export { getDaySchedule } from './schedule/schedule.service.js';
-export { selectAppointmentsInRange } from './schedule/schedule.sql.js';
+export { selectAppointmentRows } from './schedule/schedule.sql.js';
 export { visitNoteSchema } from './visits/visits.schemas.js';
 export { listVisitNotes } from './visits/visits.service.js';
 export { addDays } from './workingHours/shifts.js';
+export { getVisitNote, listVisitNotes } from './visits/visits.service.js';
 export { shiftSchema } from './workingHours/workingHours.schemas.js';
 export { selectOrganisationShifts } from './workingHours/workingHours.sql.js';
 
@@ -49,6 +51,7 @@ export const schedulingManifest: DomainManifest = {
   routes: [
     ...scheduleRoutes,
     ...appointmentRoutes,
+    ...seriesRoutes,
     ...availabilityRoutes,
     ...visitRoutes,
     ...workingHoursRoutes,

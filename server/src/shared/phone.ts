@@ -7,6 +7,8 @@ import { InvalidFieldError } from '../http/errors.js';
 import { normalizeDigits } from './digits.js';
 import { removeIgnorableCharacters } from './text.js';
 
+const HOTLINE = /^[1-9]\d{3,5}$/;
+
 /** Returns the E.164 form of `text`, reading a national number in `country`. */
 export function normalizePhoneNumber(
   text: string,
@@ -47,4 +49,21 @@ export function parseOptionalPhoneField(
 /** Returns the digits of an E.164 number as dialled inside its country. */
 export function getNationalDigits(phone: string): string {
   return parsePhoneNumberWithError(phone).formatNational().replace(/\D/g, '');
+}
+
+/** `parseOptionalPhoneField` that also accepts a short hotline such as 19123, which is stored as its digits. */
+export function parseOrganisationPhoneField(
+  field: string,
+  text: string | null | undefined,
+  country: string,
+): string | null {
+  const digits = normalizeDigits(text ?? '').replace(/\s/g, '');
+  return HOTLINE.test(digits)
+    ? digits
+    : parseOptionalPhoneField(field, text, country);
+}
+
+/** Formats an E.164 number, and returns a hotline unchanged. */
+export function formatPhoneNumber(phone: string): string {
+  return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
 }

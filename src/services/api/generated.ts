@@ -859,6 +859,19 @@ const injectedRtkApi = api
         }),
         providesTags: ['appointments', 'patients', 'organisations', 'account'],
       }),
+      createWalkIn: build.mutation<CreateWalkInApiResponse, CreateWalkInApiArg>(
+        {
+          query: queryArg => ({
+            url: `/organisations/${queryArg.organisationId}/walk-ins`,
+            method: 'POST',
+            body: queryArg.body,
+            headers: {
+              'Idempotency-Key': queryArg['Idempotency-Key'],
+            },
+          }),
+          invalidatesTags: ['appointments'],
+        },
+      ),
       getAppointment: build.query<
         GetAppointmentApiResponse,
         GetAppointmentApiArg
@@ -866,7 +879,7 @@ const injectedRtkApi = api
         query: queryArg => ({
           url: `/organisations/${queryArg.organisationId}/appointments/${queryArg.id}`,
         }),
-        providesTags: ['appointments', 'patients', 'members'],
+        providesTags: ['appointments', 'patients', 'members', 'visitNotes'],
       }),
       updateAppointment: build.mutation<
         UpdateAppointmentApiResponse,
@@ -897,6 +910,58 @@ const injectedRtkApi = api
           'bookingRequests',
         ],
       }),
+      previewAppointmentSeries: build.query<
+        PreviewAppointmentSeriesApiResponse,
+        PreviewAppointmentSeriesApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/appointment-series/preview`,
+          params: {
+            patientId: queryArg.patientId,
+            dentistUserId: queryArg.dentistUserId,
+            start: queryArg.start,
+            durationMin: queryArg.durationMin,
+            unit: queryArg.unit,
+            interval: queryArg.interval,
+            count: queryArg.count,
+          },
+        }),
+        providesTags: [
+          'appointments',
+          'availability',
+          'members',
+          'workingHours',
+          'organisations',
+        ],
+      }),
+      createAppointmentSeries: build.mutation<
+        CreateAppointmentSeriesApiResponse,
+        CreateAppointmentSeriesApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/appointment-series`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['appointments', 'availability'],
+      }),
+      cancelAppointmentSeries: build.mutation<
+        CancelAppointmentSeriesApiResponse,
+        CancelAppointmentSeriesApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/appointments/${queryArg.id}/cancel-series`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['appointments', 'availability'],
+      }),
       listAvailableSlots: build.query<
         ListAvailableSlotsApiResponse,
         ListAvailableSlotsApiArg
@@ -907,10 +972,32 @@ const injectedRtkApi = api
             date: queryArg.date,
             durationMin: queryArg.durationMin,
             dentistUserId: queryArg.dentistUserId,
+            appointmentId: queryArg.appointmentId,
           },
         }),
         providesTags: [
           'availability',
+          'members',
+          'workingHours',
+          'organisations',
+        ],
+      }),
+      listBookingWarnings: build.query<
+        ListBookingWarningsApiResponse,
+        ListBookingWarningsApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/booking-warnings`,
+          params: {
+            patientId: queryArg.patientId,
+            dentistUserId: queryArg.dentistUserId,
+            start: queryArg.start,
+            durationMin: queryArg.durationMin,
+            appointmentId: queryArg.appointmentId,
+          },
+        }),
+        providesTags: [
+          'appointments',
           'members',
           'workingHours',
           'organisations',
@@ -1048,6 +1135,7 @@ const injectedRtkApi = api
             'patients',
             'members',
             'workingHours',
+            'planItems',
           ],
         },
       ),
@@ -1684,6 +1772,7 @@ const injectedRtkApi = api
           'invoices',
           'planItems',
           'priceList',
+          'visitNotes',
         ],
       }),
       getPatientCheckout: build.query<
@@ -3001,7 +3090,29 @@ const injectedRtkApi = api
           'members',
           'bookingRequests',
           'invoices',
+          'patientAccounts',
+          'healthFiles',
           'organisations',
+        ],
+      }),
+      getAppointmentOverview: build.query<
+        GetAppointmentOverviewApiResponse,
+        GetAppointmentOverviewApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/appointments/${queryArg.id}/overview`,
+        }),
+        providesTags: [
+          'appointments',
+          'patients',
+          'members',
+          'organisations',
+          'healthFiles',
+          'visitNotes',
+          'planItems',
+          'labCases',
+          'invoices',
+          'patientAccounts',
         ],
       }),
       getMonthlyReport: build.query<
@@ -4013,6 +4124,18 @@ export type ListMyBookingsApiArg = {
   cursor?: string;
   limit?: number;
 };
+export type CreateWalkInApiResponse =
+  /** status 201 Success */ AppointmentDetail;
+export type CreateWalkInApiArg = {
+  organisationId: string;
+  'Idempotency-Key'?: string;
+  body: {
+    patientId: string;
+    reason?: string;
+    /** Without it, the patient waits for any dentist. */
+    dentistUserId?: string | null;
+  };
+};
 export type GetAppointmentApiResponse =
   /** status 200 Success */ AppointmentDetail;
 export type GetAppointmentApiArg = {
@@ -4026,7 +4149,8 @@ export type UpdateAppointmentApiArg = {
   id: string;
   'Idempotency-Key'?: string;
   body: {
-    dentistUserId?: string;
+    /** Null makes a walk-in wait for any dentist. */
+    dentistUserId?: string | null;
     start?: string;
     durationMin?: number;
     reason?: string;
@@ -4036,6 +4160,8 @@ export type UpdateAppointmentApiArg = {
     patientConfirmed?: boolean;
     /** Sets or clears arrivedAt. */
     arrived?: boolean;
+    /** Sets or clears seatedAt. Setting it implies arrived. */
+    seated?: boolean;
     /** The version that the user saw. A stale one gets 409 `stale_version`. */
     version?: number;
   };
@@ -4044,6 +4170,46 @@ export type DeleteAppointmentApiResponse = unknown;
 export type DeleteAppointmentApiArg = {
   organisationId: string;
   id: string;
+};
+export type PreviewAppointmentSeriesApiResponse = /** status 200 Success */ {
+  items: SeriesVisit[];
+  nextCursor: string | null;
+};
+export type PreviewAppointmentSeriesApiArg = {
+  organisationId: string;
+  patientId: string;
+  dentistUserId: string;
+  start: string;
+  durationMin: number;
+  unit: SeriesUnit;
+  /** The number of units from one visit to the next. */
+  interval?: number;
+  count: number;
+};
+export type CreateAppointmentSeriesApiResponse =
+  /** status 201 Success */ AppointmentSeries;
+export type CreateAppointmentSeriesApiArg = {
+  organisationId: string;
+  'Idempotency-Key'?: string;
+  body: {
+    dentistUserId: string;
+    durationMin: number;
+    patientId: string;
+    reason?: string;
+    prepNotes?: string;
+    starts: string[];
+  };
+};
+export type CancelAppointmentSeriesApiResponse =
+  /** status 200 Success */ AppointmentDetail;
+export type CancelAppointmentSeriesApiArg = {
+  organisationId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+  body: {
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
+  };
 };
 export type ListAvailableSlotsApiResponse = /** status 200 Success */ {
   items: AvailableSlot[];
@@ -4054,6 +4220,21 @@ export type ListAvailableSlotsApiArg = {
   date: string;
   durationMin?: number;
   dentistUserId?: string;
+  /** The appointment being moved, whose own time counts as free. */
+  appointmentId?: string;
+};
+export type ListBookingWarningsApiResponse = /** status 200 Success */ {
+  items: BookingWarning[];
+  nextCursor: string | null;
+};
+export type ListBookingWarningsApiArg = {
+  organisationId: string;
+  patientId: string;
+  dentistUserId: string;
+  start: string;
+  durationMin: number;
+  /** The appointment being moved, whose own time counts as free. */
+  appointmentId?: string;
 };
 export type ListVisitsApiResponse = /** status 200 Success */ {
   items: Visit[];
@@ -4153,7 +4334,7 @@ export type ListFollowUpsApiArg = {
   organisationId: string;
   cursor?: string;
   limit?: number;
-  /** Tomorrow's unconfirmed visit, or a last visit of over six months ago with none booked. */
+  /** Tomorrow's unconfirmed visit or, with nothing booked, a missed visit, planned work or a last visit of over six months ago. */
   kind: FollowUpKind;
   status?: FollowUpStatus;
 };
@@ -5773,6 +5954,12 @@ export type GetTodayApiResponse = /** status 200 Success */ Today;
 export type GetTodayApiArg = {
   organisationId: string;
 };
+export type GetAppointmentOverviewApiResponse =
+  /** status 200 Success */ AppointmentOverview;
+export type GetAppointmentOverviewApiArg = {
+  organisationId: string;
+  id: string;
+};
 export type GetMonthlyReportApiResponse =
   /** status 200 Success */ MonthlyReport;
 export type GetMonthlyReportApiArg = {
@@ -5954,6 +6141,8 @@ export type UpdateOrganisationApiArg = {
     timeZone?: string;
     currency?: string;
     published?: boolean;
+    /** A booking beyond this many visits at once gets the warning `no_free_chair`. */
+    chairCount?: number | null;
     description?: string;
     /** The version that the user saw. A stale one gets 409 `stale_version`. */
     version?: number;
@@ -6274,6 +6463,7 @@ export type Invitation = {
   expiresAt: string;
 };
 export type NotificationCode =
+  | 'invitation_received'
   | 'member_removed'
   | 'appointment_cancelled'
   | 'appointment_cancelled_by_patient'
@@ -6281,6 +6471,7 @@ export type NotificationCode =
   | 'appointment_moved'
   | 'appointment_reminder'
   | 'appointment_restored'
+  | 'appointment_series_cancelled'
   | 'booking_request_accepted'
   | 'booking_request_cancelled'
   | 'booking_request_cancelled_by_clinic'
@@ -6288,6 +6479,11 @@ export type NotificationCode =
   | 'booking_request_declined'
   | 'booking_request_expired'
   | 'booking_request_received'
+  | 'dentist_visit_booked'
+  | 'dentist_visit_cancelled'
+  | 'dentist_visit_moved'
+  | 'dentist_visit_removed'
+  | 'patient_arrived'
   | 'case_cancelled'
   | 'case_cancelled_by_clinic'
   | 'case_comment_deleted'
@@ -6419,6 +6615,8 @@ export type Device = {
 export type AuditAction =
   | 'health_file_read'
   | 'health_file_changed'
+  | 'visit_deleted'
+  | 'visit_note_removed'
   | 'account_linked'
   | 'account_unlinked'
   | 'patient_deleted'
@@ -6664,6 +6862,9 @@ export type Appointment = {
   status: AppointmentStatus;
   patientConfirmed: boolean;
   arrivedAt: string | null;
+  seatedAt: string | null;
+  /** A walk-in starts at its arrival and reserves no time. */
+  isWalkIn: boolean;
 };
 export type Interval = {
   start: string;
@@ -6689,12 +6890,15 @@ export type DaySchedule = {
 };
 export type AppointmentAction =
   | 'edit'
+  | 'rebook'
   | 'setPatientConfirmed'
   | 'markArrived'
+  | 'seat'
   | 'markAttended'
   | 'markNoShow'
   | 'restore'
   | 'cancel'
+  | 'cancelSeries'
   | 'checkOut'
   | 'delete';
 export type AppointmentDetail = {
@@ -6710,11 +6914,18 @@ export type AppointmentDetail = {
   status: AppointmentStatus;
   patientConfirmed: boolean;
   arrivedAt: string | null;
+  seatedAt: string | null;
+  /** A walk-in starts at its arrival and reserves no time. */
+  isWalkIn: boolean;
   prepNotes: string;
   patientPhone: string | null;
   checkedOutAt: string | null;
   /** The appointment's invoice, unless it is void. */
   invoiceId: string | null;
+  /** Whether a note was ever saved for the visit. */
+  hasNoteHistory: boolean;
+  /** The booked visits that follow this one in its series. */
+  laterSeriesCount: number;
   /** Increases with each change to the record. */
   version: number;
   /** What the viewer can do now, given their role, their party and the record's status. */
@@ -6733,8 +6944,29 @@ export type Booking = {
   status: AppointmentStatus;
   patientConfirmed: boolean;
   arrivedAt: string | null;
+  seatedAt: string | null;
+  /** A walk-in starts at its arrival and reserves no time. */
+  isWalkIn: boolean;
   clinicName: string;
   timeZone: string;
+};
+export type BookingWarningCode =
+  'in_past' | 'closed_time' | 'patient_overlap' | 'no_free_chair';
+export type BookingWarning = {
+  code: BookingWarningCode;
+};
+export type SeriesVisit = {
+  start: string;
+  /** Whether the dentist is booked then, at any clinic. */
+  hasConflict: boolean;
+  warnings: BookingWarning[];
+  /** For a visit with a conflict or a warning, the nearest time within 7 days that has neither. */
+  nearestFreeStart: string | null;
+};
+export type SeriesUnit = 'weeks' | 'months';
+export type AppointmentSeries = {
+  /** Earliest first. */
+  items: Appointment[];
 };
 export type AvailableSlot = {
   dentistUserId: string;
@@ -6755,6 +6987,9 @@ export type Visit = {
   status: AppointmentStatus;
   patientConfirmed: boolean;
   arrivedAt: string | null;
+  seatedAt: string | null;
+  /** A walk-in starts at its arrival and reserves no time. */
+  isWalkIn: boolean;
   /** The dentist's note; empty when there is none. */
   note: string;
 };
@@ -6811,19 +7046,22 @@ export type Shift = {
   end: string;
 };
 export type FollowUp = {
-  /** The id of the appointment. */
+  /** The id of the appointment or, for planned work, of the latest planned item. */
   id: string;
   patientId: string;
   patientName: string;
   patientPhone: string | null;
   dentistName: string | null;
+  /** For planned work, when the latest item was planned. */
   start: string;
+  /** For planned work, its procedures. */
   reason: string;
   contactedAt: string | null;
-  /** The version of the appointment. */
+  /** The version of the record that `id` names. */
   version: number;
 };
-export type FollowUpKind = 'confirmation' | 'recall';
+export type FollowUpKind =
+  'confirmation' | 'missed' | 'planned_work' | 'recall';
 export type FollowUpStatus = 'pending' | 'contacted';
 export type MyAppointmentAction = 'confirm' | 'cancel';
 export type MyAppointment = {
@@ -7779,10 +8017,55 @@ export type MyEnrolment = {
   allowedActions: EnrolmentAction[];
   course: Course;
 };
+export type TodayVisit = {
+  id: string;
+  clinicId: string;
+  patientId: string;
+  patientName: string;
+  dentistUserId: string | null;
+  dentistName: string | null;
+  start: string;
+  durationMin: number;
+  reason: string;
+  status: AppointmentStatus;
+  patientConfirmed: boolean;
+  arrivedAt: string | null;
+  seatedAt: string | null;
+  /** A walk-in starts at its arrival and reserves no time. */
+  isWalkIn: boolean;
+  /** Whether the patient has an allergy, a condition or a medication. */
+  hasHealthAlert: boolean;
+};
 export type Today = {
   date: string;
-  nextAppointment: Appointment | null;
-  laterAppointments: Appointment[];
+  nextAppointment: TodayVisit | null;
+  /** With nextAppointment, the day's booked visits that have not ended, whether or not the patient has arrived. */
+  laterAppointments: TodayVisit[];
+  /** In order of arrival. */
+  waitingAppointments: TodayVisit[];
+  seatedAppointments: TodayVisit[];
+  /** The latest 100 finished visits without a checkout, earliest first. */
+  checkoutAppointments: {
+    id: string;
+    clinicId: string;
+    patientId: string;
+    patientName: string;
+    dentistUserId: string | null;
+    dentistName: string | null;
+    start: string;
+    durationMin: number;
+    reason: string;
+    status: AppointmentStatus;
+    patientConfirmed: boolean;
+    arrivedAt: string | null;
+    seatedAt: string | null;
+    /** A walk-in starts at its arrival and reserves no time. */
+    isWalkIn: boolean;
+    /** Whether the patient has an allergy, a condition or a medication. */
+    hasHealthAlert: boolean;
+    /** Null without the money.manage permission. */
+    overdueAmount: string | null;
+  }[];
   pendingRequestCount: number;
   /** Null without the money.manage permission. */
   todayIncome: string | null;
@@ -7793,6 +8076,39 @@ export type Today = {
     hasPatient: boolean;
     hasAppointment: boolean;
   };
+};
+export type VisitLabCase = {
+  id: string;
+  kind: LabCaseKind;
+  status: LabCaseStatus;
+  workType: LabWorkType | null;
+  material: LabMaterial | null;
+  studyType: ImagingStudyType | null;
+  teeth: number[];
+  dueDate: string;
+  planItemId: string | null;
+};
+export type AppointmentOverview = {
+  appointment: AppointmentDetail;
+  patient: PatientDetail;
+  note: VisitNote;
+  /** The note of the latest earlier visit that has one. */
+  previousNote: {
+    appointmentId: string;
+    start: string;
+    dentistName: string | null;
+    text: string;
+  } | null;
+  /** The patient's first future booking after this visit. */
+  nextVisit: {
+    id: string;
+    start: string;
+  } | null;
+  planItems: PlanItem[];
+  /** Latest first: open cases, those of planned items, and those delivered from 30 days before the visit. Only an offline copy omits it. */
+  labCases?: VisitLabCase[];
+  invoice: InvoiceDetail | null;
+  account: PatientAccount | null;
 };
 export type MonthTotals = {
   month: string;
@@ -7927,6 +8243,7 @@ export type OrganisationProfile = {
   description: string;
   /** The cover photo comes first. */
   photos: FileSummary[];
+  chairCount: number | null;
   /** Increases with each change to the record. */
   version: number;
   isCurrencyFixed: boolean;
@@ -8237,12 +8554,19 @@ export const {
   useLazyListUnassignedAppointmentsQuery,
   useListMyBookingsQuery,
   useLazyListMyBookingsQuery,
+  useCreateWalkInMutation,
   useGetAppointmentQuery,
   useLazyGetAppointmentQuery,
   useUpdateAppointmentMutation,
   useDeleteAppointmentMutation,
+  usePreviewAppointmentSeriesQuery,
+  useLazyPreviewAppointmentSeriesQuery,
+  useCreateAppointmentSeriesMutation,
+  useCancelAppointmentSeriesMutation,
   useListAvailableSlotsQuery,
   useLazyListAvailableSlotsQuery,
+  useListBookingWarningsQuery,
+  useLazyListBookingWarningsQuery,
   useListVisitsQuery,
   useLazyListVisitsQuery,
   useGetVisitNoteQuery,
@@ -8499,6 +8823,8 @@ export const {
   useCancelMyEnrolmentMutation,
   useGetTodayQuery,
   useLazyGetTodayQuery,
+  useGetAppointmentOverviewQuery,
+  useLazyGetAppointmentOverviewQuery,
   useGetMonthlyReportQuery,
   useLazyGetMonthlyReportQuery,
   useDownloadMonthlyReportQuery,

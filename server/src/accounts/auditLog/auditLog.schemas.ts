@@ -11,6 +11,8 @@ export const ACTIONS_BY_CATEGORY = {
   patients: [
     'health_file_read',
     'health_file_changed',
+    'visit_deleted',
+    'visit_note_removed',
     'account_linked',
     'account_unlinked',
     'patient_deleted',

@@ -26,6 +26,17 @@ export async function insertCode(
   );
 }
 
+export async function deleteCode(
+  db: Database,
+  destination: string,
+  codeHash: string,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`DELETE FROM sign_in_codes WHERE destination = ${destination} AND code_hash = ${codeHash}`,
+  );
+}
+
 export async function hasValidCode(
   db: Database,
   destination: string,

@@ -6,7 +6,10 @@ import {
   InvalidFieldError,
   TooManyRequestsError,
 } from '../../http/errors.js';
-import { consumeSharedRateLimit } from '../../http/rateLimits.js';
+import {
+  consumeSharedRateLimit,
+  refundSharedRateLimit,
+} from '../../http/rateLimits.js';
 import { computeKeyedHash } from '../../shared/keyedHash.js';
 import type { Locale } from '../../shared/schemas.js';
 import { addTime } from '../../shared/time.js';
@@ -103,24 +106,33 @@ export async function sendCode(
     limit: config.CODES_PER_IP_PER_HOUR,
     window: { hours: 1 },
   });
-  await consumeSharedRateLimit(context, {
+  const destinationLimit = {
     key: `code-destination:${destination}`,
     ...DESTINATION_RATE_LIMIT,
-  });
+  };
+  await consumeSharedRateLimit(context, destinationLimit);
 
   const code = String(randomInt(1_000_000)).padStart(6, '0');
+  const codeHash = hashCode(context, destination, code);
   await repository.insertCode(
     context.db,
     destination,
-    hashCode(context, destination, code),
+    codeHash,
     addTime(context.now, CODE_LIFETIME),
   );
-  await deliverMessage(context, {
-    channel,
-    destination,
-    code,
-    ...composeMessage(code, locale),
-  });
+  try {
+    await deliverMessage(context, {
+      channel,
+      destination,
+      code,
+      ...composeMessage(code, locale),
+    });
+  } catch (error) {
+    // The code is deleted, because the limit also bounds the number of codes that a guess can match.
+    await repository.deleteCode(context.db, destination, codeHash);
+    await refundSharedRateLimit(context, destinationLimit);
+    throw error;
+  }
   return { destination };
 }
 

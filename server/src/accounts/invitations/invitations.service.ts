@@ -4,15 +4,17 @@ import {
   InvalidFieldError,
   requireFound,
 } from '../../http/errors.js';
-import { addTime } from '../../shared/time.js';
-import { recordAuditEntry } from '../auditLog/auditLog.service.js';
-import { parseDestination } from '../auth/destination.js';
-import { listMembers } from '../members/members.repository.js';
-import { insertMembership } from '../organisations/memberships.repository.js';
 import {
   assertRoleExists,
   resolveTreatsPatients,
 } from '../../http/permissions.js';
+import { addTime } from '../../shared/time.js';
+import { recordAuditEntry } from '../auditLog/auditLog.service.js';
+import { parseDestination } from '../auth/destination.js';
+import { listMembers } from '../members/members.repository.js';
+import { deleteRecordNotifications } from '../notifications/notificationRemoval.service.js';
+import { notifyUsers } from '../notifications/notifications.service.js';
+import { insertMembership } from '../organisations/memberships.repository.js';
 import { findUserByDestination } from '../users/users.repository.js';
 import type { Account } from '../users/users.schemas.js';
 import { getAccount } from '../users/users.service.js';
@@ -47,6 +49,25 @@ async function assertCanInvite(
   );
 }
 
+/** Notifies the account at `destination`, if there is one, in place of an earlier notification of the invitation. */
+async function notifyInvitee(
+  context: MemberContext,
+  invitationId: string,
+  destination: string,
+): Promise<void> {
+  const { db, organisation } = context;
+  const invitee = await findUserByDestination(db, destination);
+  if (invitee) {
+    await deleteRecordNotifications(context, [invitationId]);
+    await notifyUsers(context, [invitee.id], {
+      code: 'invitation_received',
+      recordId: invitationId,
+      namedOrganisationId: organisation.id,
+      params: { name: organisation.name },
+    });
+  }
+}
+
 export async function createInvitation(
   context: MemberContext,
   input: NewInvitation,
@@ -63,6 +84,7 @@ export async function createInvitation(
     expiresAt: addTime(now, INVITATION_LIFETIME).toISOString(),
   };
   const { id } = await repository.upsertInvitation(db, values);
+  await notifyInvitee(context, id, destination);
   await recordAuditEntry(context, {
     organisationId: organisation.id,
     action: 'member_invited',
@@ -85,6 +107,7 @@ export async function revokeInvitation(
     await repository.deleteInvitation(db, organisation.id, id),
     'invitation',
   );
+  await deleteRecordNotifications(context, [id]);
   await recordAuditEntry(context, {
     organisationId: organisation.id,
     action: 'invitation_revoked',
@@ -114,6 +137,7 @@ async function consumeInvitation(
     ),
     'invitation',
   );
+  await deleteRecordNotifications(context, [id]);
   return invitation;
 }
 

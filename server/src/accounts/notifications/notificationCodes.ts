@@ -3,6 +3,7 @@ import { z } from 'zod';
 // Stored notifications hold these codes, so renaming or removing one needs a migration.
 const NOTIFICATION_CODES = [
   // accounts
+  'invitation_received',
   'member_removed',
 
   // scheduling
@@ -12,6 +13,7 @@ const NOTIFICATION_CODES = [
   'appointment_moved',
   'appointment_reminder',
   'appointment_restored',
+  'appointment_series_cancelled',
   'booking_request_accepted',
   'booking_request_cancelled',
   'booking_request_cancelled_by_clinic',
@@ -19,6 +21,11 @@ const NOTIFICATION_CODES = [
   'booking_request_declined',
   'booking_request_expired',
   'booking_request_received',
+  'dentist_visit_booked',
+  'dentist_visit_cancelled',
+  'dentist_visit_moved',
+  'dentist_visit_removed',
+  'patient_arrived',
 
   // partners
   'case_cancelled',

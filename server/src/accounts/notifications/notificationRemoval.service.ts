@@ -2,6 +2,7 @@ import { publishChange } from '../../changes/publishChange.js';
 import type { Context } from '../../context.js';
 import { sql, type Sql } from '../../db/query.js';
 import * as repository from './notifications.repository.js';
+import type { NewNotification } from './notifications.schemas.js';
 
 /** Also refreshes the inboxes and unread counts of their users. */
 async function deleteNotifications(
@@ -17,6 +18,18 @@ export function deleteRecordNotifications(
   recordIds: string[],
 ): Promise<void> {
   return deleteNotifications(context, sql`record_id = ANY(${recordIds})`);
+}
+
+/** Deletes the notifications of an event that was undone. */
+export function retractNotifications(
+  context: Context,
+  recordId: string,
+  code: NewNotification['code'],
+): Promise<void> {
+  return deleteNotifications(
+    context,
+    sql`record_id = ${recordId} AND code = ${code}`,
+  );
 }
 
 /** Deletes the notifications that concern any record, patient or organisation whose id `recordIdQuery` selects. */

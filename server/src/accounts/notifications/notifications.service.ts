@@ -57,6 +57,23 @@ export async function notifyMembers(
   await notifyRecipients(context, { userIds, organisationId }, notification);
 }
 
+/** Notifies `userId` if they are a member. Call it in the transaction of the event. */
+export async function notifyMember(
+  context: Context,
+  organisationId: string,
+  userId: string,
+  notification: NewNotification,
+): Promise<void> {
+  const members = await repository.lockMemberRoles(context.db, organisationId);
+  if (members.some(member => member.userId === userId)) {
+    await notifyRecipients(
+      context,
+      { userIds: [userId], organisationId },
+      notification,
+    );
+  }
+}
+
 export async function markNotificationRead(
   context: UserContext,
   id: string,

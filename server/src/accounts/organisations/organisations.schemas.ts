@@ -73,11 +73,16 @@ export const organisationProfileSchema = z.object({
   photos: z
     .array(fileSummarySchema)
     .meta({ description: 'The cover photo comes first.' }),
+  chairCount: z.int().nullable(),
   version: versionSchema,
 });
 
 export const profileChangesSchema = createChangesSchema(
   newOrganisationSchema.omit({ type: true, treatsPatients: true }).extend({
+    chairCount: z.int().min(1).max(100).nullable().meta({
+      description:
+        'A booking beyond this many visits at once gets the warning `no_free_chair`.',
+    }),
     description: createTextSchema(2000),
   }),
 );

@@ -6,7 +6,7 @@ import {
 } from '../../http/errors.js';
 import { resolveTreatsPatients } from '../../http/permissions.js';
 import { getCurrencyFractionDigits } from '../../shared/money.js';
-import { parseOptionalPhoneField } from '../../shared/phone.js';
+import { parseOrganisationPhoneField } from '../../shared/phone.js';
 import {
   insertMembership,
   lockOwnershipCount,
@@ -46,7 +46,7 @@ export async function createOrganisation(
     ...input,
     ...parsePinFields(input),
     published,
-    phone: parseOptionalPhoneField('phone', input.phone, input.country),
+    phone: parseOrganisationPhoneField('phone', input.phone, input.country),
     fractionDigits: getCurrencyFractionDigits(input.currency),
   });
   await insertMembership(db, {

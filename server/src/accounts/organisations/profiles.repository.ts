@@ -21,7 +21,8 @@ export function getProfile(
           SELECT coalesce(json_agg(${FILE_SUMMARY_JSON} ORDER BY photo_index), '[]')
           FROM organisation_photos JOIN files ON files.id = file_id
           WHERE organisation_photos.organisation_id = organisations.id
-        ) AS photos
+        ) AS photos,
+        chair_count
       FROM organisations
       WHERE id = ${organisationId}`,
   );
@@ -36,7 +37,7 @@ export async function updateProfile(
     sql`
       UPDATE organisations SET
         name = ${values.name}, description = ${values.description}, phone = ${values.phone},
-        country = ${values.country}, city = ${values.city}, address = ${values.address},
+        country = ${values.country}, city = ${values.city}, address = ${values.address}, chair_count = ${values.chairCount},
         lat = ${values.lat}, lng = ${values.lng}, time_zone = ${values.timeZone},
         currency = ${values.currency}, fraction_digits = ${values.fractionDigits}, published = ${values.published}
       WHERE id = ${values.id}`,

@@ -8,7 +8,7 @@ import {
   deleteFiles,
 } from '../../platform/index.js';
 import { getCurrencyFractionDigits } from '../../shared/money.js';
-import { parseOptionalPhoneField } from '../../shared/phone.js';
+import { parseOrganisationPhoneField } from '../../shared/phone.js';
 import { lockOrganisation } from './organisations.repository.js';
 import type {
   OrganisationProfile,
@@ -44,7 +44,7 @@ export async function updateProfile(
   await repository.updateProfile(context.db, {
     ...values,
     ...parsePinFields(values),
-    phone: parseOptionalPhoneField('phone', values.phone, values.country),
+    phone: parseOrganisationPhoneField('phone', values.phone, values.country),
     fractionDigits:
       values.currency === profile.currency
         ? profile.fractionDigits

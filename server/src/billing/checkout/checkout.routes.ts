@@ -26,6 +26,7 @@ export const checkoutRoutes = [
       'invoices',
       'planItems',
       'priceList',
+      'visitNotes',
     ],
     permission: 'money.manage',
     organisationTypes: ['clinic'],

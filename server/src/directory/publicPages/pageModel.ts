@@ -1,4 +1,4 @@
-import { parsePhoneNumberWithError } from 'libphonenumber-js';
+import { formatPhoneNumber } from '../../shared/phone.js';
 import type { Locale } from '../../shared/schemas.js';
 import { collapseWhitespace } from '../../shared/text.js';
 import type { ProfileCase } from '../dentistProfiles/dentistProfiles.schemas.js';
@@ -94,9 +94,7 @@ export function buildPageModel(
     })),
     clinics: clinics.map(clinic => ({
       ...clinic,
-      formattedPhone:
-        clinic.phone &&
-        parsePhoneNumberWithError(clinic.phone).formatInternational(),
+      formattedPhone: clinic.phone && formatPhoneNumber(clinic.phone),
       directionsUrl: getDirectionsUrl(clinic),
     })),
     jsonLd: serializeJsonLd({

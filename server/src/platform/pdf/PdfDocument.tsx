@@ -6,7 +6,7 @@ import {
   Text,
   View,
 } from '@react-pdf/renderer';
-import { parsePhoneNumberWithError } from 'libphonenumber-js';
+import { formatPhoneNumber } from '../../shared/phone.js';
 import type { PdfContent } from './pdfContent.js';
 import { PdfSectionView } from './PdfSections.js';
 import { PdfRow, PdfText, RtlPageContext } from './PdfText.js';
@@ -15,9 +15,7 @@ import { colors, FONT_FAMILIES, registerFonts } from './pdfTheme.js';
 registerFonts();
 
 function Letterhead({ issuer, title, subtitle, isVoid }: PdfContent) {
-  const phone = issuer.phone
-    ? parsePhoneNumberWithError(issuer.phone).formatInternational()
-    : '';
+  const phone = issuer.phone ? formatPhoneNumber(issuer.phone) : '';
   const details = [issuer.address, issuer.city, phone].filter(Boolean);
   return (
     <PdfRow style={styles.letterhead}>

@@ -8,13 +8,16 @@ export const todayRoutes = [
     method: 'get',
     path: '/today',
     operationId: 'getToday',
-    summary: "Get the rest of the clinic's day and its income",
+    summary:
+      "Get the clinic's waiting room, the rest of its day and its income",
     reads: [
       'appointments',
       'patients',
       'members',
       'bookingRequests',
       'invoices',
+      'patientAccounts',
+      'healthFiles',
       'organisations',
     ],
     permission: 'records.read',

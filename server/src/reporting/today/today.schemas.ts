@@ -2,18 +2,40 @@ import { z } from 'zod';
 import { appointmentSchema } from '../../scheduling/index.js';
 import { amountSchema, dateSchema } from '../../shared/schemas.js';
 
-const incomeSchema = amountSchema
+const restrictedAmountSchema = amountSchema
   .nullable()
   .meta({ description: 'Null without the money.manage permission.' });
+
+const todayVisitSchema = appointmentSchema
+  .extend({
+    hasHealthAlert: z.boolean().meta({
+      description:
+        'Whether the patient has an allergy, a condition or a medication.',
+    }),
+  })
+  .meta({ id: 'TodayVisit' });
 
 export const todaySchema = z
   .object({
     date: dateSchema,
-    nextAppointment: appointmentSchema.nullable(),
-    laterAppointments: z.array(appointmentSchema),
+    nextAppointment: todayVisitSchema.nullable(),
+    laterAppointments: z.array(todayVisitSchema).meta({
+      description:
+        "With nextAppointment, the day's booked visits that have not ended, whether or not the patient has arrived.",
+    }),
+    waitingAppointments: z
+      .array(todayVisitSchema)
+      .meta({ description: 'In order of arrival.' }),
+    seatedAppointments: z.array(todayVisitSchema),
+    checkoutAppointments: z
+      .array(todayVisitSchema.extend({ overdueAmount: restrictedAmountSchema }))
+      .meta({
+        description:
+          'The latest 100 finished visits without a checkout, earliest first.',
+      }),
     pendingRequestCount: z.int(),
-    todayIncome: incomeSchema,
-    monthIncome: incomeSchema,
+    todayIncome: restrictedAmountSchema,
+    monthIncome: restrictedAmountSchema,
     firstSteps: z.object({
       hasDentist: z.boolean(),
       hasPatient: z.boolean(),
@@ -22,4 +44,5 @@ export const todaySchema = z
   })
   .meta({ id: 'Today' });
 
+export type TodayVisit = z.output<typeof todayVisitSchema>;
 export type Today = z.output<typeof todaySchema>;

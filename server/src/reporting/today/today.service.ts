@@ -1,6 +1,6 @@
 import type { MemberContext } from '../../context.js';
-import { getDayRange, getLocalDate, getMonthRange } from '../../shared/time.js';
 import { hasPermission } from '../../http/permissions.js';
+import { getLocalDate } from '../../shared/time.js';
 import { getTodaySummary } from './today.repository.js';
 import type { Today } from './today.schemas.js';
 
@@ -11,16 +11,20 @@ export async function getToday({
   organisation,
 }: MemberContext): Promise<Today> {
   const date = getLocalDate(now, organisation.timeZone);
-  const { appointments, ...totals } = await getTodaySummary(
-    db,
-    organisation,
-    getDayRange(date, organisation.timeZone),
-    getMonthRange(date, organisation.timeZone),
-    now,
-  );
-  const [nextAppointment = null, ...laterAppointments] = appointments;
-  const today = { date, nextAppointment, laterAppointments, ...totals };
-  return hasPermission(role, organisation.type, 'money.manage')
-    ? today
-    : { ...today, todayIncome: null, monthIncome: null };
+  const { bookedVisits, presentVisits, finishedVisits, ...totals } =
+    await getTodaySummary(db, organisation, date, now);
+  const [nextAppointment = null, ...laterAppointments] = bookedVisits;
+  const canSeeMoney = hasPermission(role, organisation.type, 'money.manage');
+  return {
+    date,
+    nextAppointment,
+    laterAppointments,
+    waitingAppointments: presentVisits.filter(visit => visit.seatedAt === null),
+    seatedAppointments: presentVisits.filter(visit => visit.seatedAt !== null),
+    checkoutAppointments: finishedVisits
+      .toReversed()
+      .map(visit => (canSeeMoney ? visit : { ...visit, overdueAmount: null })),
+    ...totals,
+    ...(!canSeeMoney && { todayIncome: null, monthIncome: null }),
+  };
 }

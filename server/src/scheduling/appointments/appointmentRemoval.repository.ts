@@ -10,7 +10,7 @@ export function cancelFutureAppointments(
   return queryColumn(
     db,
     sql`
-      UPDATE appointments SET status = 'cancelled', patient_confirmed = false, arrived_at = NULL
+      UPDATE appointments SET status = 'cancelled', patient_confirmed = false, arrived_at = NULL, seated_at = NULL
       WHERE clinic_id = ${clinicId} AND starts_at > ${now} AND status = 'confirmed'
       RETURNING id`,
   );

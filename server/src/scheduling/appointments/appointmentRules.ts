@@ -18,9 +18,17 @@ export const APPOINTMENT_TRANSITIONS: Record<
 > = {
   confirmed: ['attended', 'no_show', 'cancelled'],
   attended: ['confirmed', 'no_show'],
-  no_show: ['confirmed', 'attended'],
+  no_show: ['confirmed', 'attended', 'cancelled'],
   cancelled: ['confirmed'],
 };
+
+// Lets a patient arrive before midnight for a visit after it, or the reverse.
+const ARRIVAL_MARGIN_MS = 4 * 3_600_000;
+
+/** Returns false for a missed or cancelled visit. */
+export function isActiveVisit({ status }: Appointment): boolean {
+  return status === 'confirmed' || status === 'attended';
+}
 
 export function isUpcoming(
   { status, start }: Pick<Appointment, 'status' | 'start'>,
@@ -47,31 +55,61 @@ export function canCheckOut(
     : status !== 'cancelled';
 }
 
+/** Only an owner may delete such a visit, and the deletion is audited. */
+export function isClinicalRecord({
+  status,
+  checkedOutAt,
+  hasNoteHistory,
+}: AppointmentDetail): boolean {
+  return status === 'attended' || checkedOutAt !== null || hasNoteHistory;
+}
+
+function isArrivalTime(
+  { now, organisation: { timeZone } }: MemberContext,
+  { start }: Appointment,
+): boolean {
+  return (
+    Math.abs(Date.parse(start) - now.getTime()) <= ARRIVAL_MARGIN_MS ||
+    getLocalDate(start, timeZone) === getLocalDate(now, timeZone)
+  );
+}
+
 export function addAppointmentActions(
   context: MemberContext,
   appointment: AppointmentDetail,
 ) {
-  const { status, arrivedAt } = appointment;
+  const { now, role, organisation } = context;
+  const { status, arrivedAt, seatedAt, isWalkIn } = appointment;
   const nextStatuses = APPOINTMENT_TRANSITIONS[status];
   const isPatientExpected = status === 'confirmed' && arrivedAt === null;
-  const canBill = hasPermission(
-    context.role,
-    context.organisation.type,
-    'money.manage',
-  );
+  const hasStarted = new Date(appointment.start) <= now;
+  const canBePresent =
+    arrivedAt !== null || isArrivalTime(context, appointment);
+  const hasStepToUndo = (isWalkIn ? seatedAt : arrivedAt) !== null;
   const isFinishedAndInvoiced =
     status !== 'confirmed' && appointment.invoiceId !== null;
+  const canBill = hasPermission(role, organisation.type, 'money.manage');
+  const canAdminister = hasPermission(
+    role,
+    organisation.type,
+    'organisation.administer',
+  );
   const actions = listAllowedActions({
-    edit: true,
+    edit: isActiveVisit(appointment),
+    rebook: !isActiveVisit(appointment),
     setPatientConfirmed: isPatientExpected,
-    markArrived: isPatientExpected,
-    markAttended: nextStatuses.includes('attended'),
-    markNoShow: nextStatuses.includes('no_show') && isPatientExpected,
-    restore: nextStatuses.includes('confirmed') || arrivedAt !== null,
+    markArrived: isPatientExpected && canBePresent,
+    seat: status === 'confirmed' && seatedAt === null && canBePresent,
+    markAttended:
+      nextStatuses.includes('attended') && (hasStarted || canBePresent),
+    markNoShow: isPatientExpected && hasStarted,
+    restore: nextStatuses.includes('confirmed') || hasStepToUndo,
     cancel: nextStatuses.includes('cancelled'),
+    cancelSeries:
+      nextStatuses.includes('cancelled') && appointment.laterSeriesCount > 0,
     checkOut:
       canBill && canCheckOut(context, appointment) && !isFinishedAndInvoiced,
-    delete: true,
+    delete: canAdminister || !isClinicalRecord(appointment),
   });
   return {
     ...appointment,

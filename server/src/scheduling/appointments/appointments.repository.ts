@@ -18,7 +18,8 @@ export const APPOINTMENT_COLUMNS = sql`
   appointments.id, appointments.clinic_id, appointments.patient_id, patients.name AS patient_name,
   appointments.dentist_user_id, dentists.display_name AS dentist_name,
   appointments.starts_at AS start, appointments.duration_min, appointments.reason,
-  appointments.status, appointments.patient_confirmed, appointments.arrived_at`;
+  appointments.status, appointments.patient_confirmed, appointments.arrived_at, appointments.seated_at,
+  appointments.is_walk_in`;
 
 export const APPOINTMENT_JOINS = sql`
   JOIN patients ON patients.id = appointments.patient_id
@@ -27,7 +28,23 @@ export const APPOINTMENT_JOINS = sql`
 const DETAIL_COLUMNS = sql`
   ${APPOINTMENT_COLUMNS}, appointments.prep_notes, appointments.version, appointments.checked_out_at,
   patients.phone AS patient_phone,
-  (SELECT id FROM invoices WHERE appointment_id = appointments.id AND voided_at IS NULL) AS invoice_id`;
+  (SELECT id FROM invoices WHERE appointment_id = appointments.id AND voided_at IS NULL) AS invoice_id,
+  (SELECT count(*) > 0 FROM visit_notes WHERE appointment_id = appointments.id) AS has_note_history,
+  (
+    SELECT count(*)::integer FROM appointments later
+    WHERE later.series_id = appointments.series_id AND later.starts_at > appointments.starts_at AND later.status = 'confirmed'
+      AND later.id <> appointments.id
+  ) AS later_series_count`;
+
+export interface AppointmentValues extends Omit<
+  NewAppointment,
+  'dentistUserId'
+> {
+  dentistUserId: string | null;
+  seriesId?: string;
+  /** Also sets `arrivedAt` to `start`. */
+  isWalkIn?: boolean;
+}
 
 export function findAppointment(
   db: Database,
@@ -80,7 +97,7 @@ export async function lockAppointment(
 export function insertAppointment(
   db: Database,
   clinicId: string,
-  input: NewAppointment,
+  input: AppointmentValues,
 ): Promise<AppointmentDetail | undefined> {
   const {
     patientId,
@@ -89,16 +106,20 @@ export function insertAppointment(
     durationMin,
     reason = '',
     prepNotes = '',
+    seriesId = null,
+    isWalkIn = false,
   } = input;
   return queryOptionalRow(
     db,
     sql`
       WITH inserted AS (
         INSERT INTO appointments (
-          clinic_id, patient_id, dentist_user_id, starts_at, duration_min, ends_at, reason, prep_notes
+          clinic_id, patient_id, dentist_user_id, starts_at, duration_min, ends_at, reason, prep_notes,
+          series_id, is_walk_in, arrived_at
         )
         SELECT clinic_id, id, ${dentistUserId}, ${start}, ${durationMin},
-          ${addTime(start, { minutes: durationMin })}, ${reason}, ${prepNotes}
+          ${addTime(start, { minutes: durationMin })}, ${reason}, ${prepNotes},
+          ${seriesId}, ${isWalkIn}, ${isWalkIn ? start : null}
         FROM patients WHERE clinic_id = ${clinicId} AND id = ${patientId}
         RETURNING *
       )
@@ -124,7 +145,11 @@ export function updateAppointment(
           prep_notes = ${appointment.prepNotes},
           status = ${appointment.status},
           patient_confirmed = ${appointment.patientConfirmed},
-          arrived_at = ${appointment.arrivedAt}
+          arrived_at = ${appointment.arrivedAt},
+          seated_at = ${appointment.seatedAt},
+          is_walk_in = ${appointment.isWalkIn},
+          checked_out_at = ${appointment.checkedOutAt},
+          precedes_waiting_room = precedes_waiting_room AND starts_at = ${start}
         WHERE id = ${appointment.id}
         RETURNING *
       )
@@ -149,7 +174,8 @@ export async function clearFutureDentist(
     db,
     sql`
       UPDATE appointments SET dentist_user_id = NULL
-      WHERE clinic_id = ${clinicId} AND dentist_user_id = ${dentistUserId} AND starts_at > ${now} AND status <> 'attended'`,
+      WHERE clinic_id = ${clinicId} AND dentist_user_id = ${dentistUserId} AND status <> 'attended'
+        AND (starts_at > ${now} OR (is_walk_in AND status = 'confirmed' AND seated_at IS NULL))`,
   );
 }
 
@@ -165,7 +191,7 @@ export function claimReminders(
       WHERE id IN (
         SELECT id FROM appointments
         WHERE status = 'confirmed' AND starts_at >= ${range.start} AND starts_at < ${range.end}
-          AND reminded_start IS DISTINCT FROM starts_at
+          AND reminded_start IS DISTINCT FROM starts_at AND NOT is_walk_in
         FOR NO KEY UPDATE SKIP LOCKED
       )
       RETURNING id`,

@@ -5,6 +5,7 @@ import {
   appointmentChangesSchema,
   appointmentDetailSchema,
   newAppointmentSchema,
+  newWalkInSchema,
 } from './appointments.schemas.js';
 import {
   createAppointment,
@@ -12,6 +13,7 @@ import {
   getAppointment,
   updateAppointment,
 } from './appointments.service.js';
+import { createWalkIn } from './walkIns.service.js';
 
 export const appointmentRoutes = [
   defineMemberRoute({
@@ -30,11 +32,25 @@ export const appointmentRoutes = [
       addAppointmentActions(context, await createAppointment(context, body)),
   }),
   defineMemberRoute({
+    method: 'post',
+    path: '/walk-ins',
+    operationId: 'createWalkIn',
+    summary: 'Add a patient to the waiting room without reserving time',
+    changes: ['appointments'],
+    permission: 'records.write',
+    organisationTypes: ['clinic'],
+    body: newWalkInSchema,
+    response: appointmentDetailSchema,
+    status: 201,
+    handle: async (context, { body }) =>
+      addAppointmentActions(context, await createWalkIn(context, body)),
+  }),
+  defineMemberRoute({
     method: 'get',
     path: '/appointments/{id}',
     operationId: 'getAppointment',
     summary: 'Get an appointment',
-    reads: ['appointments', 'patients', 'members'],
+    reads: ['appointments', 'patients', 'members', 'visitNotes'],
     permission: 'records.read',
     organisationTypes: ['clinic'],
     params: idParamsSchema,
@@ -63,7 +79,8 @@ export const appointmentRoutes = [
     method: 'delete',
     path: '/appointments/{id}',
     operationId: 'deleteAppointment',
-    summary: 'Delete an appointment; its invoice is kept',
+    summary:
+      'Delete an appointment and keep its invoice; one that has a note or was attended needs an owner',
     changes: ['appointments', 'availability', 'visitNotes', 'bookingRequests'],
     permission: 'records.write',
     organisationTypes: ['clinic'],

@@ -29,6 +29,10 @@ export const appointmentSchema = z
     status: appointmentStatusSchema,
     patientConfirmed: z.boolean(),
     arrivedAt: instantSchema.nullable(),
+    seatedAt: instantSchema.nullable(),
+    isWalkIn: z.boolean().meta({
+      description: 'A walk-in starts at its arrival and reserves no time.',
+    }),
   })
   .meta({ id: 'Appointment' });
 
@@ -40,15 +44,24 @@ export const appointmentDetailSchema = appointmentSchema
     invoiceId: idSchema
       .nullable()
       .meta({ description: "The appointment's invoice, unless it is void." }),
+    hasNoteHistory: z
+      .boolean()
+      .meta({ description: 'Whether a note was ever saved for the visit.' }),
+    laterSeriesCount: z.int().meta({
+      description: 'The booked visits that follow this one in its series.',
+    }),
     version: versionSchema,
     allowedActions: createActionsSchema('AppointmentAction', [
       'edit',
+      'rebook',
       'setPatientConfirmed',
       'markArrived',
+      'seat',
       'markAttended',
       'markNoShow',
       'restore',
       'cancel',
+      'cancelSeries',
       'checkOut',
       'delete',
     ]),
@@ -61,13 +74,27 @@ export const newAppointmentSchema = slotSchema.extend({
   prepNotes: createTextSchema(2000).optional(),
 });
 
+export const newWalkInSchema = newAppointmentSchema
+  .pick({ patientId: true, reason: true })
+  .extend({
+    dentistUserId: idSchema
+      .nullish()
+      .meta({ description: 'Without it, the patient waits for any dentist.' }),
+  });
+
 export const appointmentChangesSchema = createChangesSchema(
   newAppointmentSchema.omit({ patientId: true }).extend({
+    dentistUserId: idSchema
+      .nullable()
+      .meta({ description: 'Null makes a walk-in wait for any dentist.' }),
     status: appointmentStatusSchema,
     patientConfirmed: z
       .boolean()
       .meta({ description: 'Records a confirmation given outside the app.' }),
     arrived: z.boolean().meta({ description: 'Sets or clears arrivedAt.' }),
+    seated: z.boolean().meta({
+      description: 'Sets or clears seatedAt. Setting it implies arrived.',
+    }),
   }),
 );
 
@@ -76,4 +103,5 @@ export type Appointment = z.output<typeof appointmentSchema>;
 export type AppointmentDetail = WithoutActions<typeof appointmentDetailSchema>;
 
 export type NewAppointment = z.output<typeof newAppointmentSchema>;
+export type NewWalkIn = z.output<typeof newWalkInSchema>;
 export type AppointmentChanges = z.output<typeof appointmentChangesSchema>;

@@ -1,14 +1,19 @@
-import { deleteRecordNotifications } from '../../accounts/index.js';
-import type { Context, MemberContext } from '../../context.js';
 import {
-  assertTransition,
-  ConflictError,
-  requireFound,
-} from '../../http/errors.js';
+  deleteRecordNotifications,
+  recordAuditEntry,
+} from '../../accounts/index.js';
+import type { Context, MemberContext } from '../../context.js';
+import { requireFound } from '../../http/errors.js';
+import { assertPermission } from '../../http/permissions.js';
 import { assertCurrentVersion } from '../../http/versions.js';
 import { lockDentistTime } from '../availability/availability.repository.js';
 import { reserveSlot } from '../availability/availability.service.js';
-import { APPOINTMENT_TRANSITIONS, isUpcoming } from './appointmentRules.js';
+import { applyAppointmentChanges } from './appointmentChanges.js';
+import {
+  isActiveVisit,
+  isClinicalRecord,
+  isUpcoming,
+} from './appointmentRules.js';
 import * as repository from './appointments.repository.js';
 import type {
   Appointment,
@@ -16,13 +21,15 @@ import type {
   AppointmentDetail,
   NewAppointment,
 } from './appointments.schemas.js';
+import { notifyDentists } from './dentistNotifications.service.js';
 import {
   notifyViewers,
   type ViewerNotificationCode,
 } from './viewers.service.js';
+import { resolveWalkInDentistId } from './walkIns.service.js';
 
-function occupiesTime({ status }: Appointment): boolean {
-  return status === 'confirmed' || status === 'attended';
+function occupiesTime(appointment: Appointment): boolean {
+  return isActiveVisit(appointment) && !appointment.isWalkIn;
 }
 
 function needsReservation(previous: Appointment, next: Appointment): boolean {
@@ -31,35 +38,6 @@ function needsReservation(previous: Appointment, next: Appointment): boolean {
     next.start === previous.start &&
     next.durationMin === previous.durationMin;
   return occupiesTime(next) && !(isSameSlot && occupiesTime(previous));
-}
-
-function applyChanges(
-  previous: AppointmentDetail,
-  { arrived, ...changes }: AppointmentChanges,
-  now: Date,
-): AppointmentDetail {
-  const next = { ...previous, ...changes };
-  if (next.status !== previous.status) {
-    assertTransition(APPOINTMENT_TRANSITIONS, previous.status, next.status);
-  }
-  if (arrived && !occupiesTime(next)) {
-    throw new ConflictError(
-      'illegal_transition',
-      `arrived cannot be set while status is ${next.status}`,
-    );
-  }
-
-  const isMoved = next.start !== previous.start;
-  if (isMoved || next.status === 'cancelled') {
-    next.patientConfirmed = false;
-  }
-  if (isMoved || arrived === false || !occupiesTime(next)) {
-    next.arrivedAt = null;
-  }
-  if (arrived) {
-    next.arrivedAt ??= now.toISOString();
-  }
-  return next;
 }
 
 /** Returns undefined for a change that needs no notification, such as an edit of a past appointment. */
@@ -107,12 +85,15 @@ export async function lockAppointment(
   );
 }
 
-export async function createAppointment(
+type SlotBooking = NewAppointment & { seriesId?: string };
+
+/** Books one appointment, and notifies only its dentist. */
+export async function bookSlot(
   context: MemberContext,
-  input: NewAppointment,
+  input: SlotBooking,
 ): Promise<AppointmentDetail> {
   await reserveSlot(context, input);
-  return requireFound(
+  const appointment = requireFound(
     await repository.insertAppointment(
       context.db,
       context.organisation.id,
@@ -120,6 +101,15 @@ export async function createAppointment(
     ),
     'patient',
   );
+  await notifyDentists(context, { next: appointment });
+  return appointment;
+}
+
+export function createAppointment(
+  context: MemberContext,
+  input: SlotBooking,
+): Promise<AppointmentDetail> {
+  return bookSlot(context, input);
 }
 
 export async function updateAppointment(
@@ -129,7 +119,10 @@ export async function updateAppointment(
 ): Promise<AppointmentDetail> {
   const previous = await lockAppointment(context, id);
   assertCurrentVersion(previous, changes.version);
-  const next = applyChanges(previous, changes, context.now);
+  const next = applyAppointmentChanges(context, previous, changes);
+  if (next.isWalkIn) {
+    next.dentistUserId = await resolveWalkInDentistId(context, previous, next);
+  }
   if (next.dentistUserId !== null && needsReservation(previous, next)) {
     await reserveSlot(
       context,
@@ -138,6 +131,7 @@ export async function updateAppointment(
     );
   }
   const appointment = await repository.updateAppointment(context.db, next);
+  await notifyDentists(context, { previous, next });
   const code = getViewerNotificationCode(previous, next, context.now);
   if (code) {
     await notifyViewers(context, [id], code);
@@ -150,7 +144,17 @@ export async function deleteAppointment(
   id: string,
 ): Promise<void> {
   const appointment = await lockAppointment(context, id);
+  if (isClinicalRecord(appointment)) {
+    const { role, organisation } = context;
+    assertPermission(role, organisation.type, 'organisation.administer');
+    await recordAuditEntry(context, {
+      organisationId: organisation.id,
+      action: 'visit_deleted',
+      patientId: appointment.patientId,
+    });
+  }
   await deleteRecordNotifications(context, [id]);
+  await notifyDentists(context, { previous: appointment });
   if (new Date(appointment.start) > context.now) {
     await notifyViewers(context, [id], 'appointment_deleted');
   }

@@ -15,6 +15,7 @@ export type ViewerNotificationCode =
   | 'appointment_cancelled'
   | 'appointment_restored'
   | 'appointment_deleted'
+  | 'appointment_series_cancelled'
   | 'appointment_reminder';
 
 export async function notifyViewers(

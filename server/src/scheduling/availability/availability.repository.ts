@@ -15,8 +15,8 @@ import {
   selectFromDentists,
 } from '../workingHours/workingHours.repository.js';
 
-function buildBusyCondition(range: TimeRange): Sql {
-  return sql`appointments.status IN ('confirmed', 'attended') AND ${buildOverlapCondition(range)}`;
+export function buildBusyCondition(range: TimeRange): Sql {
+  return sql`appointments.status IN ('confirmed', 'attended') AND NOT is_walk_in AND ${buildOverlapCondition(range)}`;
 }
 
 /** Serialises writes to one dentist's time until the transaction ends. */
@@ -44,10 +44,13 @@ export interface BusyQuery {
   ignoredAppointmentId: string | null;
 }
 
-export interface DentistCalendar extends WorkingTime {
+export interface DentistTime extends WorkingTime {
+  busyIntervals: { start: string; end: string }[];
+}
+
+interface DentistCalendar extends DentistTime {
   dentistUserId: string;
   dentistName: string;
-  busyIntervals: { start: string; end: string }[];
 }
 
 export function listDentistCalendars(

@@ -2,9 +2,12 @@ import { buildWholePage, createPageSchema } from '../../http/pagination.js';
 import { defineMemberRoute } from '../../http/route.js';
 import {
   availableSlotSchema,
-  availableSlotsQuerySchema,
+  bookingQuerySchema,
+  bookingWarningSchema,
+  clinicSlotsQuerySchema,
 } from './availability.schemas.js';
 import { listDaySlots } from './availability.service.js';
+import { checkBooking } from './bookingCheck.service.js';
 
 export const availabilityRoutes = [
   defineMemberRoute({
@@ -15,9 +18,24 @@ export const availabilityRoutes = [
     reads: ['availability', 'members', 'workingHours', 'organisations'],
     permission: 'records.read',
     organisationTypes: ['clinic'],
-    query: availableSlotsQuerySchema,
+    query: clinicSlotsQuerySchema,
     response: createPageSchema(availableSlotSchema),
     handle: async (context, { query }) =>
       buildWholePage(await listDaySlots(context, context.organisation, query)),
+  }),
+  defineMemberRoute({
+    method: 'get',
+    path: '/booking-warnings',
+    operationId: 'listBookingWarnings',
+    summary: 'List the reasons to ask before booking a time; none forbids it',
+    reads: ['appointments', 'members', 'workingHours', 'organisations'],
+    permission: 'records.read',
+    organisationTypes: ['clinic'],
+    query: bookingQuerySchema,
+    response: createPageSchema(bookingWarningSchema),
+    async handle(context, { query }) {
+      const { warnings } = await checkBooking(context, query);
+      return buildWholePage(warnings);
+    },
   }),
 ];

@@ -29,8 +29,8 @@ interface Clinic {
   timeZone: string;
 }
 
-function listFreeIntervals(
-  calendar: repository.DentistCalendar,
+export function listFreeIntervals(
+  calendar: repository.DentistTime,
   dates: DateRange,
   timeZone: string,
 ): Interval[] {
@@ -74,24 +74,25 @@ export async function loadAvailability(
   { db, now }: Context,
   clinic: Clinic,
   { start, end }: TimeRange,
+  ignoredAppointmentId: string | null = null,
 ): Promise<Availability> {
   if (end <= now) {
     return { range: { start, end }, dentists: [] };
   }
   return readAvailability(db, clinic, {
     range: { start: start > now ? start : now, end },
-    ignoredAppointmentId: null,
+    ignoredAppointmentId,
   });
 }
 
 export async function listDaySlots(
   context: Context,
   clinic: Clinic,
-  { date, ...filter }: AvailableSlotsQuery,
+  { date, appointmentId, ...filter }: AvailableSlotsQuery,
 ): Promise<AvailableSlot[]> {
   const range = getDayRange(date, clinic.timeZone);
   return findAvailableSlots(
-    await loadAvailability(context, clinic, range),
+    await loadAvailability(context, clinic, range, appointmentId),
     filter,
   );
 }

@@ -16,7 +16,7 @@ import type {
   FollowUpQuery,
 } from './followUps.schemas.js';
 
-interface FollowUpFilter extends FollowUpQuery {
+export interface FollowUpFilter extends FollowUpQuery {
   clinicId: string;
   /** A contact before this instant is ignored. */
   contactedSince: Date;
@@ -63,7 +63,7 @@ function listFollowUps(
         appointments.id, patient_id, patients.name AS patient_name, patients.phone AS patient_phone,
         dentists.display_name AS dentist_name, starts_at AS start, reason, contacted_at, appointments.version`,
       from: sql`(${selectAppointments(filter, order)}) AS appointments ${APPOINTMENT_JOINS}`,
-      where: sql`NOT patients.archived AND ${condition}`,
+      where: condition,
       sortKey: sql`sort_key`,
       sortKeySchema: instantSchema,
       id: sql`appointment_id`,
@@ -90,11 +90,27 @@ export function listLastVisitsBefore(
   instant: Date,
 ): Promise<Page<FollowUp>> {
   const condition = sql`
-    sort_key < ${instant}
+    NOT patients.archived AND sort_key < ${instant}
     AND appointments.id = (
       SELECT id FROM appointments visits
       WHERE visits.patient_id = appointments.patient_id AND visits.status IN ('confirmed', 'attended')
       ORDER BY visits.starts_at DESC, visits.id DESC
+      LIMIT 1
+    )`;
+  return listFollowUps(db, filter, condition, 'DESC');
+}
+
+/** Lists the missed visits that no other visit or booking of the patient follows, latest first. */
+export function listMissedVisits(
+  db: Database,
+  filter: FollowUpFilter,
+): Promise<Page<FollowUp>> {
+  const condition = sql`
+    NOT patients.archived AND appointments.status = 'no_show'
+    AND appointments.id = (
+      SELECT id FROM appointments visits
+      WHERE visits.patient_id = appointments.patient_id AND visits.status <> 'cancelled'
+      ORDER BY visits.starts_at DESC, visits.status = 'no_show', visits.id DESC
       LIMIT 1
     )`;
   return listFollowUps(db, filter, condition, 'DESC');

@@ -3,11 +3,13 @@ import { pageQuerySchema } from '../../http/pagination.js';
 import { seenVersionSchema, versionSchema } from '../../http/versions.js';
 import { idSchema, instantSchema } from '../../shared/schemas.js';
 
-const kindSchema = z.enum(['confirmation', 'recall']).meta({
-  id: 'FollowUpKind',
-  description:
-    "Tomorrow's unconfirmed visit, or a last visit of over six months ago with none booked.",
-});
+const kindSchema = z
+  .enum(['confirmation', 'missed', 'planned_work', 'recall'])
+  .meta({
+    id: 'FollowUpKind',
+    description:
+      "Tomorrow's unconfirmed visit or, with nothing booked, a missed visit, planned work or a last visit of over six months ago.",
+  });
 
 const statusSchema = z
   .enum(['pending', 'contacted'])
@@ -26,16 +28,23 @@ export const followUpChangeSchema = z.object({
 
 export const followUpSchema = z
   .object({
-    id: idSchema.meta({ description: 'The id of the appointment.' }),
+    id: idSchema.meta({
+      description:
+        'The id of the appointment or, for planned work, of the latest planned item.',
+    }),
     patientId: idSchema,
     patientName: z.string(),
     patientPhone: z.string().nullable(),
     dentistName: z.string().nullable(),
-    start: instantSchema,
-    reason: z.string(),
+    start: instantSchema.meta({
+      description: 'For planned work, when the latest item was planned.',
+    }),
+    reason: z
+      .string()
+      .meta({ description: 'For planned work, its procedures.' }),
     contactedAt: instantSchema.nullable(),
     version: versionSchema.meta({
-      description: 'The version of the appointment.',
+      description: 'The version of the record that `id` names.',
     }),
   })
   .meta({ id: 'FollowUp' });

@@ -1,5 +1,6 @@
 import { DateTime } from 'luxon';
 import type { MemberContext } from '../../context.js';
+import { requireFound } from '../../http/errors.js';
 import type { Page } from '../../http/pagination.js';
 import { assertCurrentVersion } from '../../http/versions.js';
 import { addTime, getDayRange, getLocalDate } from '../../shared/time.js';
@@ -11,6 +12,12 @@ import type {
   FollowUpChange,
   FollowUpQuery,
 } from './followUps.schemas.js';
+import {
+  deletePlanContact,
+  listUnbookedPlans,
+  lockContactedPlanItem,
+  upsertPlanContact,
+} from './plannedWork.repository.js';
 
 const RECALL_INTERVAL = { months: 6 };
 // A contacted patient who has not booked within this duration is due for a recall again.
@@ -23,6 +30,12 @@ export function listFollowUps(
   const { id: clinicId, timeZone } = organisation;
   const contactedSince = addTime(now, { days: -CONTACT_VALIDITY_DAYS });
   const filter = { ...query, clinicId, contactedSince };
+  if (query.kind === 'missed') {
+    return repository.listMissedVisits(db, filter);
+  }
+  if (query.kind === 'planned_work') {
+    return listUnbookedPlans(db, filter, now);
+  }
   if (query.kind === 'recall') {
     const dueBefore = DateTime.fromJSDate(now, { zone: timeZone })
       .minus(RECALL_INTERVAL)
@@ -37,7 +50,7 @@ export function listFollowUps(
   );
 }
 
-export async function setFollowUpStatus(
+async function setVisitContactStatus(
   context: MemberContext,
   appointmentId: string,
   { kind, status, version }: FollowUpChange,
@@ -49,4 +62,31 @@ export async function setFollowUpStatus(
   } else {
     await repository.deleteContact(context.db, appointmentId, kind);
   }
+}
+
+async function setPlanContactStatus(
+  { db, now, organisation }: MemberContext,
+  planItemId: string,
+  { status, version }: FollowUpChange,
+): Promise<void> {
+  const item = requireFound(
+    await lockContactedPlanItem(db, organisation.id, planItemId),
+    'plan item',
+  );
+  assertCurrentVersion(item, version);
+  if (status === 'contacted') {
+    await upsertPlanContact(db, organisation.id, planItemId, now);
+  } else {
+    await deletePlanContact(db, planItemId);
+  }
+}
+
+export function setFollowUpStatus(
+  context: MemberContext,
+  id: string,
+  change: FollowUpChange,
+): Promise<void> {
+  return change.kind === 'planned_work'
+    ? setPlanContactStatus(context, id, change)
+    : setVisitContactStatus(context, id, change);
 }

@@ -9,6 +9,7 @@ import {
 } from '../appointments/appointments.repository.js';
 import type { Appointment } from '../appointments/appointments.schemas.js';
 import { selectBusyIntervals } from '../availability/availability.repository.js';
+import { buildOverlapCondition } from '../availability/overlapCondition.js';
 import type { WorkingTime } from '../workingHours/shifts.js';
 import {
   buildWorkingTimeFields,
@@ -19,12 +20,12 @@ import type {
   ScheduleDentist,
   ScheduleQuery,
 } from './schedule.schemas.js';
-import { selectAppointmentsInRange } from './schedule.sql.js';
+import { selectAppointmentRows } from './schedule.sql.js';
 
 function buildUnassignedCondition(clinicId: string, now: Date) {
   return sql`
     appointments.clinic_id = ${clinicId} AND appointments.starts_at > ${now}
-    AND appointments.dentist_user_id IS NULL AND appointments.status = 'confirmed'`;
+    AND appointments.dentist_user_id IS NULL AND appointments.status = 'confirmed' AND NOT appointments.is_walk_in`;
 }
 
 interface ClinicDay {
@@ -47,8 +48,11 @@ export function getClinicDay(
   const dentistCondition = dentistUserId
     ? sql`AND dentist_user_id = ${dentistUserId}`
     : empty;
+  const appointments = selectAppointmentRows(
+    sql`WHERE clinic_id = ${clinicId} AND ${buildOverlapCondition(range)} ${dentistCondition} ORDER BY starts_at, id`,
+  );
   const columns = sql`
-    ${selectAppointmentsInRange(clinicId, range, dentistCondition)} AS appointments,
+    ${appointments} AS appointments,
     coalesce(json_agg(json_build_object(
       'userId', users.id, 'displayName', display_name, 'shifts', ${shifts}, 'daysOff', ${daysOff},
       'busyElsewhere', ${selectBusyIntervals(range, sql`clinic_id <> ${clinicId}`)}
@@ -78,7 +82,7 @@ export function listUnassignedAppointments(
   );
 }
 
-/** Lists a dentist's appointments from the start of each clinic's current day. */
+/** Lists a dentist's appointments from the start of each clinic's current day, and the patients who are still present after midnight. */
 export function listDentistBookings(
   db: Database,
   userId: string,
@@ -97,7 +101,10 @@ export function listDentistBookings(
         dentist_user_id = ${userId} AND status <> 'cancelled'
         -- The first bound uses the index, and the second is exact.
         AND starts_at > ${addTime(now, { hours: -25 })}
-        AND starts_at >= date_trunc('day', ${now}::timestamptz, clinics.time_zone)`,
+        AND (
+          starts_at >= date_trunc('day', ${now}::timestamptz, clinics.time_zone)
+          OR (status = 'confirmed' AND arrived_at IS NOT NULL)
+        )`,
       sortKey: sql`starts_at`,
       sortKeySchema: instantSchema,
       id: sql`appointments.id`,

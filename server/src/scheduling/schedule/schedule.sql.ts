@@ -1,13 +1,13 @@
 import { formatJsonInstant } from '../../db/json.js';
-import { sql, type Sql } from '../../db/query.js';
-import type { TimeRange } from '../../shared/time.js';
-import { buildOverlapCondition } from '../availability/overlapCondition.js';
+import { empty, sql, type Sql } from '../../db/query.js';
 
-/** The `Appointment[]` that occupy part of `range`, including one that started before it. `conditions` start with `AND`. */
-export function selectAppointmentsInRange(
-  clinicId: string,
-  range: TimeRange,
-  conditions: Sql,
+/**
+ * A JSON array of `Appointment`. `clauses` follow `FROM appointments`, and each of `extraColumns`
+ * starts with a comma.
+ */
+export function selectAppointmentRows(
+  clauses: Sql,
+  extraColumns: Sql = empty,
 ): Sql {
   // The names come from subqueries, because the reused plan of a join would scan every patient.
   return sql`(
@@ -16,10 +16,9 @@ export function selectAppointmentsInRange(
         (SELECT name FROM patients WHERE id = patient_id) AS "patientName",
         (SELECT display_name FROM users WHERE id = appointments.dentist_user_id) AS "dentistName",
         ${formatJsonInstant(sql`starts_at`)} AS start, duration_min AS "durationMin", reason, status,
-        patient_confirmed AS "patientConfirmed", ${formatJsonInstant(sql`arrived_at`)} AS "arrivedAt"
-      FROM appointments
-      WHERE clinic_id = ${clinicId} AND ${buildOverlapCondition(range)} ${conditions}
-      ORDER BY starts_at, id
+        patient_confirmed AS "patientConfirmed", ${formatJsonInstant(sql`arrived_at`)} AS "arrivedAt",
+        ${formatJsonInstant(sql`seated_at`)} AS "seatedAt", is_walk_in AS "isWalkIn" ${extraColumns}
+      FROM appointments ${clauses}
     ) appointment
   )`;
 }

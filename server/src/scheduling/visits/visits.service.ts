@@ -1,3 +1,4 @@
+import { recordAuditEntry } from '../../accounts/index.js';
 import type { MemberContext } from '../../context.js';
 import { requireFound } from '../../http/errors.js';
 import { createNextRevision } from '../../records/index.js';
@@ -35,5 +36,12 @@ export async function saveVisitNote(
     text,
     createNextRevision(context, note.version, version),
   );
+  if (text === '' && note.text !== '') {
+    await recordAuditEntry(context, {
+      organisationId: appointment.clinicId,
+      action: 'visit_note_removed',
+      patientId: appointment.patientId,
+    });
+  }
   return getVisitNote(context, appointmentId);
 }

@@ -11,10 +11,28 @@ export function buildScheduleExamples(ids) {
     start: getCairoInstant('12:00'),
     durationMin: 30,
   };
+  const booking = { ...slot, patientId: ids.patient };
   const hours = { shifts: [buildShift('09:00', '15:00')] };
   return {
     getDaySchedule: day,
-    listAvailableSlots: day,
+    listAvailableSlots: {
+      query: { ...day.query, appointmentId: ids.appointment },
+    },
+    listBookingWarnings: {
+      query: { ...booking, appointmentId: ids.appointment },
+    },
+    previewAppointmentSeries: {
+      query: { ...booking, unit: 'weeks', count: 2 },
+    },
+    createAppointmentSeries: {
+      body: {
+        patientId: ids.patient,
+        dentistUserId,
+        durationMin: 30,
+        starts: [slot.start, getCairoInstant('12:00', '2027-02-08')],
+      },
+    },
+    createWalkIn: { body: { patientId: ids.patient, dentistUserId } },
     getOfflineDays: { query: { startDate: '2027-02-01' } },
     getOfflinePatients: { query: { startDate: '2027-02-01' } },
     createAppointment: {

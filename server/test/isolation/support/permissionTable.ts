@@ -18,6 +18,7 @@ const ROWS = [
       'clinic lab imaging store academy': `
         getOrganisation listMembers getWorkingHours leaveOrganisation`,
       clinic: `
+        getAppointmentOverview listBookingWarnings previewAppointmentSeries
         getToday getDaySchedule getAppointment listUnassignedAppointments listAvailableSlots
         listFollowUps listBookingRequests getBookingRequest listPatients listPatientDuplicates
         getPatient listVisits getVisitNote getHealthFile downloadHealthFileAttachment
@@ -38,6 +39,7 @@ const ROWS = [
       'clinic lab imaging store academy': `
         uploadOrganisationFile downloadOrganisationFile`,
       clinic: `
+        createWalkIn createAppointmentSeries cancelAppointmentSeries
         createAppointment updateAppointment deleteAppointment saveVisitNote setFollowUpStatus
         acceptBookingRequest declineBookingRequest createPatient updatePatient
         updateHealthFile createHealthFileAttachment deleteHealthFileAttachment

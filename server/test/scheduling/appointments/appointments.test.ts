@@ -1,4 +1,4 @@
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { addTestMember, createTestClinic } from '../../support/accounts.js';
 import {
   createTestAppointment,
@@ -62,7 +62,56 @@ it('keeps the status confirmed when the patient arrives', async () => {
   });
 });
 
-it('clears arrivedAt when the appointment moves', async () => {
+it('keeps arrivedAt when the appointment moves within its day', async () => {
+  const { id } = await createTestAppointment(clinic);
+  await clinic.patch(`/appointments/${id}`, { arrived: true });
+
+  const response = await clinic.patch(`/appointments/${id}`, {
+    start: getCairoInstant('16:00'),
+  });
+
+  expect(response.body.arrivedAt).toBe(START_TIME);
+});
+
+describe.each(['no_show', 'cancelled'])(
+  'moving a visit with the status %s',
+  status => {
+    const start = getCairoInstant('10:00', '2027-02-02');
+    let path;
+
+    beforeEach(async () => {
+      path = `/appointments/${(await createTestAppointment(clinic)).id}`;
+      await clinic.patch(path, { status });
+    });
+
+    it('books it', async () => {
+      expect((await clinic.patch(path, { start })).body.status).toBe(
+        'confirmed',
+      );
+    });
+
+    it('returns 409 when the new time is taken', async () => {
+      await createTestAppointment(clinic, { start });
+
+      expect((await clinic.patch(path, { start })).body.code).toBe(
+        'appointment_conflict',
+      );
+    });
+  },
+);
+
+it('corrects a no-show to cancelled', async () => {
+  const { id } = await createTestAppointment(clinic);
+  await clinic.patch(`/appointments/${id}`, { status: 'no_show' });
+
+  const response = await clinic.patch(`/appointments/${id}`, {
+    status: 'cancelled',
+  });
+
+  expect(response.body.status).toBe('cancelled');
+});
+
+it('clears arrivedAt when the appointment moves to another day', async () => {
   const { id } = await createTestAppointment(clinic);
   await clinic.patch(`/appointments/${id}`, { arrived: true });
 

@@ -5,7 +5,7 @@ import {
   createTestAppointment,
   getCairoInstant,
 } from '../../support/clinicRecords.js';
-import { clock, START_TIME } from '../../support/server.js';
+import { clock, queryDatabase, START_TIME } from '../../support/server.js';
 
 let clinic;
 
@@ -57,6 +57,14 @@ describe('confirmations', () => {
       expect(await listIds('confirmation')).toEqual([]);
     },
   );
+
+  it("include an archived patient's visit", async () => {
+    await queryDatabase('UPDATE patients SET archived = true WHERE id = $1', [
+      visit.patientId,
+    ]);
+
+    expect(await listIds('confirmation')).toEqual([visit.id]);
+  });
 
   it('move to the contacted list', async () => {
     await setStatus(visit, 'confirmation', 'contacted');
