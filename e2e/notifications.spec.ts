@@ -46,7 +46,7 @@ test('the inbox opens a cancellation in its clinic from the patient view', async
   await app.pressButton('Notifications, 1 unread');
   await app.pressButton(/^A patient cancelled/);
 
-  await expect(app.getText('Set back to confirmed')).toBeVisible();
+  await expect(app.getControl('button', 'Rebook')).toBeVisible();
 });
 
 test('reading the inbox on one phone clears the bell on another', async ({

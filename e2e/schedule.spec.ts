@@ -1,3 +1,4 @@
+import moment from 'moment-timezone';
 import { addMember, createOrganisation, createUser } from './support/api';
 import {
   createAppointment,
@@ -66,15 +67,88 @@ test("books in the clinic's time zone from a phone in another", async ({
   });
   await createPatient(clinic);
   const app = await openApp({ timezoneId: 'Europe/London' });
-  await openSchedule(app, clinic.user, '2027-02-02');
+  const date = getCairoDate(7);
+  await openSchedule(app, clinic.user, date);
 
   await app.pressButton('Book Dr. Karim Adel at 11:00');
   await app.selectPatient('Mona Hassan');
   await app.pressButton('Save');
 
   await expect(app.getControl('button', /^Mona Hassan · 11:00/)).toBeVisible();
-  const { items } = await clinic.get('/appointments?date=2027-02-02');
-  expect(items[0].start).toBe('2027-02-02T06:00:00.000Z');
+  const { items } = await clinic.get(`/appointments?date=${date}`);
+  expect(items[0].start).toBe(`${date}T06:00:00.000Z`);
+});
+
+test('books twelve monthly visits, one of them moved off a conflict, in 8 taps from Today', async ({
+  app,
+}) => {
+  const clinic = await createOrganisation();
+  const patient = await createPatient(clinic, { name: 'Yara Adel' });
+  const firstStart = moment.tz(getCairoInstant(7, '11:00'), 'Africa/Cairo');
+  await createAppointment(clinic, {
+    start: firstStart.add(2, 'months').toISOString(),
+  });
+  await app.signIn(clinic.user);
+
+  const tapCount = await app.countTaps(async () => {
+    await app.selectTab('Schedule');
+    await app.pressButton('Next week');
+    await app.pressButton('Book Dr. Karim Adel at 11:00');
+    await app.selectPatient('Yara Adel');
+    await app.selectChip('Monthly');
+    await app.selectChip('12');
+    await app.pressButton('Use the nearest');
+    await app.pressButton('Book 12 visits');
+    await expect(app.getText('Visits booked')).toBeVisible();
+  });
+
+  expect(tapCount).toBe(8);
+  expect(
+    (await clinic.get(`/patients/${patient.id}/visits`)).items,
+  ).toHaveLength(12);
+});
+
+test.describe('six dentists', () => {
+  test.beforeEach(async ({ app }) => {
+    const clinic = await createOrganisation();
+    for (const name of ['Amr', 'Dina', 'Hala', 'Salma', 'Ziad']) {
+      await addMember(clinic, 'dentist', await createUser(`Dr. ${name}`));
+    }
+    await openSchedule(app, clinic.user);
+  });
+
+  async function getCenterX(locator) {
+    const { x, width } = await locator.boundingBox();
+    return x + width / 2;
+  }
+
+  test('get a grid that fits four, on 70% of the height', async ({ app }) => {
+    const fourthSlot = app.getControl('button', 'Book Dr. Karim Adel at 10:00');
+
+    await expect(fourthSlot).toBeInViewport({ ratio: 1 });
+    const { height } = await app.page.getByTestId('time-grid').boundingBox();
+    expect(height / app.page.viewportSize().height).toBeGreaterThanOrEqual(0.7);
+  });
+
+  test('keep their names above their columns after a sideways scroll and a return to an opened day', async ({
+    app,
+  }) => {
+    const firstSlot = app.getControl('button', 'Book Dr. Amr at 10:00');
+    await expect(firstSlot).toBeVisible();
+    await app.pressButton('Next week');
+    await app
+      .getControl('button', 'Book Dr. Ziad at 10:00')
+      .scrollIntoViewIfNeeded();
+    await expect(app.getText('Dr. Ziad')).toBeInViewport();
+
+    await app.pressButton('Previous week');
+
+    await expect(firstSlot).toBeInViewport();
+    expect(await getCenterX(app.getText('Dr. Amr'))).toBeCloseTo(
+      await getCenterX(firstSlot),
+      0,
+    );
+  });
 });
 
 test.describe('a dentist at two clinics', () => {
@@ -140,7 +214,7 @@ test.describe('a dentist at two clinics', () => {
 
     await app.pressButton(/12:00 – 12:30.*Maadi Dental/);
 
-    await expect(app.getControl('heading', 'Appointment')).toBeVisible();
+    await expect(app.getControl('heading', 'Mona Hassan')).toBeVisible();
     await expect(app.getText('Maadi Dental')).toBeVisible();
   });
 

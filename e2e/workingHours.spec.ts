@@ -27,7 +27,7 @@ test('gives every open day a split shift that ends past midnight', async ({
   await app.pressButton('Edit hours');
   await app.getControl('switch', 'Friday').click();
   await app.pressButton('Add shift');
-  await app.pickDateTime('Sunday until', '01:00');
+  await app.pickDateTime('Thursday until', '01:00');
   await app.pressButton('Copy to open days');
   await app.pressButton('Save');
 
@@ -41,7 +41,7 @@ test('refuses overlapping shifts', async ({ app }) => {
 
   await app.pressButton('Edit hours');
   await app.pressButton('Add shift');
-  await app.pickDateTime('Sunday from', '16:00');
+  await app.pickDateTime('Friday from', '16:00');
   await app.pressButton('Save');
 
   await expect(app.getText(/^Two shifts overlap/)).toBeVisible();
@@ -53,7 +53,7 @@ test("offers times within a dentist's own hours", async ({ app }) => {
 
   await app.pressButton(/^Dr. Karim Adel/);
   await app.pressButton('Set own hours');
-  await app.pickDateTime('Sunday from', '14:00');
+  await app.pickDateTime('Friday from', '14:00');
   await app.pressButton('Copy to open days');
   await app.pressButton('Save');
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { openAppointment } from './support/appointments';
 import {
   checkout,
   checkoutDue,
@@ -6,21 +7,15 @@ import {
   suggestedLine,
 } from './support/fixtures/money';
 import { patientDetail } from './support/fixtures/patients';
-import { appointment, today } from './support/fixtures/schedule';
+import { appointment, today, todayVisit } from './support/fixtures/schedule';
 import {
   dispatchEvent,
   fillField,
   pressButton,
   renderSignedInApp,
   server,
-  START_TIME,
 } from './support/renderApp';
 import { waitForRequestBody } from './support/waitForRequestBody';
-
-async function openAppointment() {
-  await renderSignedInApp();
-  await pressButton(/^Next patient/);
-}
 
 async function openCheckout(fields = {}) {
   server.setResponse('getAppointmentCheckout', { ...checkout, ...fields });
@@ -32,22 +27,24 @@ async function pressControl(role, name) {
   await dispatchEvent(await screen.findByRole(role, { name }), 'press');
 }
 
-it('opens the appointment that is marked attended on Today', async () => {
+it("opens from a finished visit's row on Today", async () => {
+  server.setResponse('getAppointmentCheckout', checkout);
   server.setResponse('getToday', {
     ...today,
-    nextAppointment: { ...appointment, arrivedAt: START_TIME },
+    nextAppointment: null,
+    checkoutAppointments: [
+      { ...todayVisit, status: 'attended', overdueAmount: '0.00' },
+    ],
   });
   await renderSignedInApp();
 
-  await pressButton('Mark attended');
+  await pressButton('Checkout');
 
-  expect(await screen.findByRole('button', { name: 'Checkout' })).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'Take 400' })).toBeVisible();
 });
 
 it('shows on the appointment what the patient owes', async () => {
-  server.setResponse('getPatient', { ...patientDetail, balance: '4500.00' });
-
-  await openAppointment();
+  await openAppointment({ patient: { ...patientDetail, balance: '4500.00' } });
 
   expect(await screen.findByText('Owes EGP 4,500')).toBeVisible();
 });

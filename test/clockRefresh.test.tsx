@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { PATIENT_WORKSPACE_ID } from '../src/shared/redux/sessionSlice';
 import { myAppointment } from './support/fixtures/patientView';
-import { appointment, today } from './support/fixtures/schedule';
+import { today, todayVisit } from './support/fixtures/schedule';
 import {
   renderSignedInApp,
   selectTab,
@@ -20,7 +20,7 @@ function advanceClock(durationMs) {
 function setNextAppointment(fields) {
   server.setResponse('getToday', {
     ...today,
-    nextAppointment: fields && { ...appointment, ...fields },
+    nextAppointment: fields && { ...todayVisit, ...fields },
     laterAppointments: [],
   });
 }
@@ -33,7 +33,7 @@ describe('10 seconds before a visit ends', () => {
 
   it('Today shows the next patient at its end', async () => {
     await renderSignedInApp();
-    await screen.findByText('Mark arrived');
+    await screen.findByText('Arrived');
     setNextAppointment({ patientName: 'Laila Hassan' });
 
     await advanceClock(10_000);
@@ -43,10 +43,10 @@ describe('10 seconds before a visit ends', () => {
 
   it('Today asks again when the server still lists the visit after its end', async () => {
     await renderSignedInApp();
-    await screen.findByText('Mark arrived');
-    setNextAppointment({ ...ENDING_VISIT, arrivedAt: START_TIME });
+    await screen.findByText('Arrived');
+    setNextAppointment({ ...ENDING_VISIT, patientName: 'Mona H. Ali' });
     await advanceClock(10_000);
-    await screen.findByText('Mark attended');
+    await screen.findByText('Mona H. Ali');
 
     await advanceClock(10_000);
 

@@ -1,6 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { bookingRequest } from './support/fixtures/patientView';
-import { appointment, followUp, today } from './support/fixtures/schedule';
+import {
+  appointment,
+  followUp,
+  today,
+  todayVisit,
+} from './support/fixtures/schedule';
 import {
   catalogueProduct,
   deliveredOrder,
@@ -72,22 +77,23 @@ it('cannot confirm the next patient in Follow-ups', async () => {
   expect(getButton('Will attend')).toBeDisabled();
 });
 
-describe('on Mark arrived', () => {
+describe('on Arrived', () => {
   beforeEach(async () => {
     const arrivedAppointment = { ...appointment, arrivedAt: appointment.start };
     server.setResponse('updateAppointment', () => {
       server.setResponse('getToday', {
         ...today,
-        nextAppointment: arrivedAppointment,
+        nextAppointment: null,
+        waitingAppointments: [{ ...todayVisit, ...arrivedAppointment }],
       });
       return arrivedAppointment;
     });
     await renderSignedInApp();
-    await startDoubleTap('Mark arrived', 'Mark attended');
+    await startDoubleTap('Arrived', 'Call in');
   });
 
-  it('cannot mark the visit attended', () => {
-    expect(getButton('Mark attended')).toBeDisabled();
+  it('cannot call the patient in', () => {
+    expect(getButton('Call in')).toBeDisabled();
   });
 
   it('leaves navigation enabled', () => {
@@ -97,7 +103,7 @@ describe('on Mark arrived', () => {
   it('enables the next step 100 ms later', async () => {
     await act(async () => jest.advanceTimersByTime(100));
 
-    expect(getButton('Mark attended')).toBeEnabled();
+    expect(getButton('Call in')).toBeEnabled();
   });
 });
 

@@ -103,8 +103,8 @@ describe('the open app', () => {
     await pressButton(new RegExp(TITLE));
 
     await waitFor(() =>
-      expect(server.getRequests('getAppointment')[0]?.path).toBe(
-        '/organisations/clinic-2/appointments/appointment-1',
+      expect(server.getRequests('getAppointmentOverview')[0]?.path).toBe(
+        '/organisations/clinic-2/appointments/appointment-1/overview',
       ),
     );
   });
@@ -116,7 +116,7 @@ describe('the open app', () => {
     device.systemNotifications.pressNotification(notification.id);
 
     expect(
-      await screen.findByRole('heading', { name: 'Appointment' }),
+      await screen.findByRole('heading', { name: 'Mona Hassan' }),
     ).toBeVisible();
   });
 

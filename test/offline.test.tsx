@@ -108,13 +108,15 @@ describe('with a synchronised copy', () => {
     },
   );
 
-  it("opens a booked patient's visit of next month", async () => {
+  it("opens a booked patient's visit of next month, with its plan and the previous note", async () => {
     await restartOffline();
     await openPatient(bookedPatient);
 
     await pressButton(/Crown fitting/);
 
     expect(await screen.findByText('Bring the night guard')).toBeVisible();
+    expect(screen.getByRole('checkbox', { name: /Root canal/ })).toBeVisible();
+    expect(screen.getByText('Prepared 47')).toBeVisible();
   });
 
   it('does not show an unbooked patient who was never opened', async () => {
@@ -152,7 +154,7 @@ describe('with a synchronised copy', () => {
   it('blocks a write', async () => {
     await setNetworkConnected(false);
 
-    await pressButton('Mark arrived');
+    await pressButton('Arrived');
 
     await waitFor(() =>
       expect(screen.getAllByText('No connection')).toHaveLength(2),

@@ -5,11 +5,13 @@ import { buildAccount, buildMembership } from './support/fixtures/accounts';
 import { clinicProfile, photo } from './support/fixtures/profiles';
 import {
   device,
+  fillField,
   pressButton,
   renderSignedInApp,
   selectTab,
   server,
 } from './support/renderApp';
+import { waitForRequestBody } from './support/waitForRequestBody';
 
 async function openProfile({ role = 'owner', ...profileFields } = {}) {
   server.setResponse('getOrganisation', { ...clinicProfile, ...profileFields });
@@ -35,6 +37,35 @@ describe('the profile', () => {
     expect(
       await screen.findByText(/^The currency cannot change/),
     ).toBeVisible();
+  });
+
+  it('says what a new time zone does to booked times before saving it', async () => {
+    await openProfile({ country: 'PK', timeZone: 'Africa/Cairo' });
+    await pressButton('Edit details');
+    await pressButton(/^Time zone/);
+    await pressButton(/Karachi/);
+
+    await pressButton('Save');
+
+    expect(
+      await screen.findByText(/a visit at 10:00 will show at 13:00/),
+    ).toBeVisible();
+    expect(server.getRequests('updateOrganisation')).toEqual([]);
+  });
+
+  it('saves a hotline and the number of chairs', async () => {
+    server.setResponse('updateOrganisation', clinicProfile);
+    await openProfile();
+    await pressButton('Edit details');
+    await fillField(/^Phone/, '19123');
+    await fillField('Number of chairs (optional)', '3');
+
+    await pressButton('Save');
+
+    expect(await waitForRequestBody('updateOrganisation')).toMatchObject({
+      phone: '19123',
+      chairCount: 3,
+    });
   });
 
   it('loads a photo with the bearer header', async () => {

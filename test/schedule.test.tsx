@@ -3,8 +3,9 @@ import {
   getGridDay,
   listFreeRanges,
 } from '../src/screens/Schedule/components/gridLayout';
+import { SECOND_DENTIST } from './support/appointments';
 import { buildAccount, buildMembership } from './support/fixtures/accounts';
-import { daySchedule } from './support/fixtures/schedule';
+import { appointment, daySchedule } from './support/fixtures/schedule';
 import {
   device,
   fillField,
@@ -22,7 +23,7 @@ it("shows Today in the clinic's time zone", async () => {
     ),
   });
 
-  expect(await screen.findByText('13:00 – 13:30')).toBeVisible();
+  expect(await screen.findByText('13:00')).toBeVisible();
 });
 
 it('requests a date in ASCII digits from the Arabic interface', async () => {
@@ -53,6 +54,81 @@ it('follows the current day past midnight', async () => {
   expect(
     await screen.findByRole('radio', { name: 'Tuesday 2 February' }),
   ).toBeChecked();
+});
+
+it('keeps the dentist filter in the list view', async () => {
+  server.setResponse('getDaySchedule', {
+    ...daySchedule,
+    dentists: [
+      ...daySchedule.dentists,
+      { ...daySchedule.dentists[0], ...SECOND_DENTIST },
+    ],
+    items: [
+      appointment,
+      {
+        ...appointment,
+        id: 'appointment-2',
+        patientName: 'Omar Saleh',
+        dentistUserId: SECOND_DENTIST.userId,
+      },
+    ],
+  });
+  await renderSignedInApp();
+  await selectTab('Schedule');
+  await pressButton('Filter by dentist');
+  await pressButton('Dr. Salma Nour');
+
+  await pressButton('Show as a list');
+
+  expect(await screen.findByText('Omar Saleh')).toBeVisible();
+  expect(screen.queryByText('Mona Hassan')).toBeNull();
+});
+
+describe('My Bookings', () => {
+  const booking = {
+    ...appointment,
+    clinicName: 'Nile Smile Clinic',
+    timeZone: 'Africa/Cairo',
+  };
+
+  beforeEach(async () => {
+    server.setResponse('listMyBookings', {
+      items: [
+        {
+          ...booking,
+          id: 'appointment-0',
+          patientName: 'Omar Saleh',
+          status: 'attended',
+          start: '2027-02-01T06:00:00.000Z',
+        },
+        booking,
+      ],
+      nextCursor: null,
+    });
+    await renderSignedInApp({
+      account: buildAccount(
+        buildMembership('dentist'),
+        buildMembership('dentist', { id: 'clinic-2', name: 'Maadi Dental' }),
+      ),
+    });
+    await screen.findByText('Mona Hassan');
+  });
+
+  it('opens at the current visit, and shows the earlier ones on request', async () => {
+    expect(screen.queryByText('Omar Saleh')).toBeNull();
+
+    await pressButton('Show earlier visits (1)');
+
+    expect(await screen.findByText('Omar Saleh')).toBeVisible();
+  });
+
+  it('books at the clinic that the dentist chooses', async () => {
+    await pressButton('Book');
+
+    await pressButton('Maadi Dental');
+
+    expect(await screen.findByText('Book at Maadi Dental')).toBeVisible();
+  });
 });
 
 describe('a day that starts at 01:00', () => {

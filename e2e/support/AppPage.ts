@@ -75,6 +75,21 @@ export class AppPage {
     return (await download).suggestedFilename();
   }
 
+  /** Returns the number of times that `runSteps` presses the screen. Typing is not counted. */
+  async countTaps(runSteps) {
+    const counter = await this.page.evaluateHandle(() => {
+      const state = { tapCount: 0 };
+      document.addEventListener(
+        'pointerdown',
+        () => (state.tapCount += 1),
+        true,
+      );
+      return state;
+    });
+    await runSteps();
+    return counter.evaluate(state => state.tapCount);
+  }
+
   async selectPatient(name) {
     await this.fillField('Name, phone or file no.', name);
     await this.pressButton(new RegExp(`^${name}`));

@@ -18,6 +18,11 @@ export function normalizePhoneNumber(
   return phoneNumber?.isValid() ? phoneNumber.number : undefined;
 }
 
+/** An organisation's number can be a short hotline such as 19123, which has no E.164 form and no WhatsApp. */
+export function isHotline(phone: string): boolean {
+  return /^[1-9]\d{3,5}$/.test(phone);
+}
+
 /** Formats an E.164 number so that it stays on one line, and returns other text, such as an email address, unchanged. */
 export function formatPhoneNumber(phone: string): string {
   const phoneNumber = parsePhoneNumberFromString(phone, { extract: false });

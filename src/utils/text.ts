@@ -11,6 +11,12 @@ function isRtl(): boolean {
   return getLayoutDirection() === 'rtl';
 }
 
+/** Returns the direction of the first Arabic or Latin letter of `text`. */
+export function getTextDirection(text: string): 'ltr' | 'rtl' {
+  const [firstLetter = ''] = /[a-z\u0621-\u064a]/i.exec(text) ?? [];
+  return ARABIC_LETTER.test(firstLetter) ? 'rtl' : 'ltr';
+}
+
 /** Keeps a phone number or a signed amount in its own order inside right-to-left text. */
 export function isolateLtr(text: string): string {
   return isRtl() ? `\u2066${text}\u2069` : text;

@@ -1,4 +1,8 @@
-import { matchesSearch, shortenName } from '../../src/utils/text';
+import {
+  getTextDirection,
+  matchesSearch,
+  shortenName,
+} from '../../src/utils/text';
 
 describe('shortenName', () => {
   it.each([
@@ -41,4 +45,12 @@ describe('matchesSearch', () => {
   it('needs every word of the query', () => {
     expect(matchesSearch('Root canal', 'root crown')).toBe(false);
   });
+});
+
+it.each([
+  ['Mona Hassan', 'ltr'],
+  ['محمود عبد الرحمن', 'rtl'],
+  ['د. Karim', 'rtl'],
+])('gives %s the direction %s', (name, expectedDirection) => {
+  expect(getTextDirection(name)).toBe(expectedDirection);
 });

@@ -41,7 +41,6 @@ export {
 export { getDaySchedule } from './schedule/schedule.service.js';
 export { selectAppointmentRows } from './schedule/schedule.sql.js';
 export { visitNoteSchema } from './visits/visits.schemas.js';
-export { listVisitNotes } from './visits/visits.service.js';
 export { addDays } from './workingHours/shifts.js';
 export { getVisitNote, listVisitNotes } from './visits/visits.service.js';
 export { shiftSchema } from './workingHours/workingHours.schemas.js';

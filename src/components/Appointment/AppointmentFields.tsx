@@ -1,31 +1,31 @@
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { inputLimits } from '../../services/api/generatedConstraints';
-import {
-  ChipField,
-  Columns,
-  DateTimeField,
-  IntegerField,
-  TextField,
-} from '../common';
+import { ChipField, Columns, DateTimeField, IntegerField } from '../common';
 import { ProcedureField } from '../PriceList/ProcedureField';
 import {
   COMMON_DURATIONS,
-  OTHER_DURATION,
+  OTHER_NUMBER,
   type AppointmentFormValues,
 } from './appointmentForm';
 import { DentistField } from './DentistField';
+import { FreeTimes } from './FreeTimes';
 
 interface AppointmentFieldsProps {
   control: Control<AppointmentFormValues>;
+  /** Undefined for a new booking. */
+  appointmentId: string | undefined;
 }
 
-export function AppointmentFields({ control }: AppointmentFieldsProps) {
+export function AppointmentFields({
+  control,
+  appointmentId,
+}: AppointmentFieldsProps) {
   const { t } = useTranslation();
   const duration = useWatch({ control, name: 'duration' });
   const durationOptions = [
     ...COMMON_DURATIONS.map(value => ({ value, label: value })),
-    { value: OTHER_DURATION, label: t('common.other') },
+    { value: OTHER_NUMBER, label: t('common.other') },
   ];
   return (
     <>
@@ -46,13 +46,14 @@ export function AppointmentFields({ control }: AppointmentFieldsProps) {
           isRequired
         />
       </Columns>
+      <FreeTimes control={control} appointmentId={appointmentId} />
       <ChipField
         control={control}
         name="duration"
         label={t('schedule.duration')}
         options={durationOptions}
       />
-      {duration === OTHER_DURATION && (
+      {duration === OTHER_NUMBER && (
         <IntegerField
           control={control}
           name="otherDuration"
@@ -66,13 +67,6 @@ export function AppointmentFields({ control }: AppointmentFieldsProps) {
         control={control}
         name="reason"
         label={t('schedule.reason')}
-      />
-      <TextField
-        control={control}
-        name="prepNotes"
-        label={t('schedule.prepNotes')}
-        placeholder={t('schedule.prepNotesExample')}
-        multiline
       />
     </>
   );

@@ -1,4 +1,7 @@
-import type { AppointmentDetail } from '../../services/api/generated';
+import type {
+  AppointmentDetail,
+  SeriesUnit,
+} from '../../services/api/generated';
 import {
   addToDate,
   getInstant,
@@ -8,8 +11,10 @@ import {
 import type { PatientReference } from '../Patient/PatientField';
 
 export const COMMON_DURATIONS = ['15', '30', '45', '60'];
-export const OTHER_DURATION = 'other';
+export const COMMON_VISIT_COUNTS = ['2', '4', '6', '12'];
+export const OTHER_NUMBER = 'other';
 
+const FIVE_MINUTES_MS = 5 * 60_000;
 const HALF_HOUR_MS = 30 * 60_000;
 
 export interface AppointmentFormValues {
@@ -17,11 +22,18 @@ export interface AppointmentFormValues {
   dentistUserId: string;
   date: string;
   time: string;
-  /** One of COMMON_DURATIONS, or OTHER_DURATION to use `otherDuration`. */
+  /** One of COMMON_DURATIONS, or OTHER_NUMBER to use `otherDuration`. */
   duration: string;
   otherDuration: string;
   reason: string;
   prepNotes: string;
+  repeat: SeriesUnit | 'none';
+  weekInterval: string;
+  /** One of COMMON_VISIT_COUNTS, or OTHER_NUMBER to use `otherVisitCount`. */
+  visitCount: string;
+  otherVisitCount: string;
+  /** The starts of the series' visits that take their nearest free time, or are skipped when there is none. */
+  adjustedStarts: string[];
 }
 
 export function getAppointmentFormValues(
@@ -39,10 +51,35 @@ export function getAppointmentFormValues(
     dentistUserId: appointment.dentistUserId ?? '',
     date: getLocalDate(start, timeZone),
     time: getLocalTime(start, timeZone),
-    duration: COMMON_DURATIONS.includes(duration) ? duration : OTHER_DURATION,
+    duration: COMMON_DURATIONS.includes(duration) ? duration : OTHER_NUMBER,
     otherDuration: duration,
     reason: appointment.reason ?? '',
     prepNotes: appointment.prepNotes ?? '',
+    repeat: 'none',
+    weekInterval: '1',
+    visitCount: '4',
+    otherVisitCount: '',
+    adjustedStarts: [],
+  };
+}
+
+/** Returns the number of a selected chip, or `otherValue` when that chip is Other. */
+export function getChosenNumber(chipValue: string, otherValue: string): number {
+  return Number(chipValue === OTHER_NUMBER ? otherValue : chipValue);
+}
+
+export function isWithinLimits(
+  value: number,
+  { minimum, maximum }: { minimum: number; maximum: number },
+): boolean {
+  return Number.isInteger(value) && value >= minimum && value <= maximum;
+}
+
+export function getFormSlot(values: AppointmentFormValues, timeZone: string) {
+  return {
+    dentistUserId: values.dentistUserId,
+    start: getInstant(values.date, values.time, timeZone),
+    durationMin: getChosenNumber(values.duration, values.otherDuration),
   };
 }
 
@@ -51,23 +88,27 @@ export function getAppointmentBody(
   timeZone: string,
 ) {
   return {
-    dentistUserId: values.dentistUserId,
-    start: getInstant(values.date, values.time, timeZone),
-    durationMin: Number(
-      values.duration === OTHER_DURATION
-        ? values.otherDuration
-        : values.duration,
-    ),
+    ...getFormSlot(values, timeZone),
     reason: values.reason,
     prepNotes: values.prepNotes,
   };
 }
 
-/** The same patient, dentist and time of day, a week after the visit or, once that has passed, after today. */
+/** The same patient, dentist, reason, duration and time of day, a week after the visit or, once that has passed, after today. */
 export function proposeNextVisit(
-  { patientId, patientName, dentistUserId, start }: AppointmentDetail,
+  {
+    patientId,
+    patientName,
+    dentistUserId,
+    reason,
+    durationMin,
+    start,
+  }: AppointmentDetail,
   timeZone: string,
 ): Partial<AppointmentDetail> {
+  // A walk-in can start at any minute.
+  const roundedStart =
+    Math.floor(Date.parse(start) / FIVE_MINUTES_MS) * FIVE_MINUTES_MS;
   const baseDate = getLocalDate(
     Math.max(Date.parse(start), Date.now()),
     timeZone,
@@ -76,10 +117,23 @@ export function proposeNextVisit(
     patientId,
     patientName,
     dentistUserId,
+    reason,
+    durationMin,
     start: getInstant(
       addToDate(baseDate, 7, 'days'),
-      getLocalTime(start, timeZone),
+      getLocalTime(roundedStart, timeZone),
       timeZone,
     ),
+  };
+}
+
+/** A new booking of a missed or cancelled visit, which stays in the patient's history. */
+export function proposeRebooking(
+  appointment: AppointmentDetail,
+  timeZone: string,
+): Partial<AppointmentDetail> {
+  return {
+    ...proposeNextVisit(appointment, timeZone),
+    prepNotes: appointment.prepNotes,
   };
 }

@@ -19,6 +19,21 @@ function defineViewerNotification(
   };
 }
 
+function defineDentistNotification(
+  event: 'arrived' | 'booked' | 'moved' | 'cancelled' | 'removed',
+  icon: IconName,
+): NotificationDefinition {
+  return {
+    icon,
+    titleKey: `schedule.dentistNotifications.${event}.title`,
+    bodyKey: `schedule.dentistNotifications.${event}.body`,
+    getRoute: ({ recordId }) => ({
+      name: 'Appointment',
+      params: { appointmentId: recordId },
+    }),
+  };
+}
+
 const cancellation = defineViewerNotification(
   'cancelled',
   'close-circle-outline',
@@ -47,5 +62,23 @@ export const appointmentNotifications = {
       name: 'Appointment',
       params: { appointmentId: recordId },
     }),
+  },
+  appointment_series_cancelled: {
+    ...cancellation,
+    bodyKey: 'schedule.series.cancelledNotice',
+  },
+  patient_arrived: defineDentistNotification('arrived', 'enter-outline'),
+  dentist_visit_booked: defineDentistNotification('booked', 'calendar-outline'),
+  dentist_visit_moved: defineDentistNotification(
+    'moved',
+    'swap-horizontal-outline',
+  ),
+  dentist_visit_cancelled: defineDentistNotification(
+    'cancelled',
+    'close-circle-outline',
+  ),
+  dentist_visit_removed: {
+    ...defineDentistNotification('removed', 'remove-circle-outline'),
+    getRoute: () => ({ name: 'Home', params: { screen: 'Schedule' } }),
   },
 } satisfies NotificationDefinitions;

@@ -4,13 +4,14 @@ import type {
 } from '../../services/api/generated';
 import type { Tone } from '../../styles';
 
-/** The status as users see it: a confirmed appointment reads "Arrived" once the patient is in. */
-type AppointmentState = AppointmentStatus | 'arrived';
+/** The status as users see it, with the steps of a confirmed appointment whose patient is in the clinic. */
+export type AppointmentState = AppointmentStatus | 'waiting' | 'seated';
 
 export const APPOINTMENT_TONES: Record<AppointmentState, Tone> = {
-  confirmed: 'success',
-  arrived: 'warning',
-  attended: 'info',
+  confirmed: 'info',
+  waiting: 'warning',
+  seated: 'success',
+  attended: 'neutral',
   no_show: 'danger',
   cancelled: 'neutral',
 };
@@ -18,11 +19,24 @@ export const APPOINTMENT_TONES: Record<AppointmentState, Tone> = {
 export function getAppointmentState({
   status,
   arrivedAt,
-}: Pick<Appointment, 'status' | 'arrivedAt'>): AppointmentState {
-  return status === 'confirmed' && arrivedAt ? 'arrived' : status;
+  seatedAt,
+}: Appointment): AppointmentState {
+  if (status !== 'confirmed' || !arrivedAt) {
+    return status;
+  }
+  return seatedAt ? 'seated' : 'waiting';
 }
 
-export function occupiesTime({ status }: Appointment): boolean {
+/** Returns epoch milliseconds. */
+export function getEndTime({
+  start,
+  durationMin,
+}: Pick<Appointment, 'start' | 'durationMin'>): number {
+  return Date.parse(start) + durationMin * 60_000;
+}
+
+/** Returns false for a missed or cancelled visit. */
+export function isActiveVisit({ status }: Appointment): boolean {
   return status === 'confirmed' || status === 'attended';
 }
 

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import type { Confirmation } from '../../contexts/DialogContext';
 import {
   useUpdateAppointmentMutation,
   type Appointment,
@@ -7,12 +6,7 @@ import {
 } from '../../services/api/generated';
 import { useAction } from '../../shared/hooks/useAction';
 
-interface UpdateOptions {
-  confirmation?: Confirmation;
-  onSaved?(): void;
-}
-
-/** Returns a function that applies a one-tap change, such as a new status. A row of Today has no `version`. */
+/** Returns a function that applies a one-tap change, such as a new status. A row of a list has no `version`. */
 export function useAppointmentUpdate({
   id,
   clinicId,
@@ -21,20 +15,14 @@ export function useAppointmentUpdate({
   const { t } = useTranslation();
   const runAction = useAction();
   const [updateAppointment] = useUpdateAppointmentMutation();
-  return (
-    body: UpdateAppointmentApiArg['body'],
-    { confirmation, onSaved }: UpdateOptions = {},
-  ) =>
+  return (body: UpdateAppointmentApiArg['body']) =>
     runAction({
-      confirmation,
       run: () =>
         updateAppointment({
           organisationId: clinicId,
           id,
           body: { ...body, version },
-        })
-          .unwrap()
-          .then(onSaved),
+        }).unwrap(),
       successMessage: t('common.saved'),
     });
 }

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { Appointment } from '../../services/api/generated';
 import type { QueryStatus } from '../../services/api/queryStatus';
+import { getEndTime } from './appointmentState';
 
 // For a phone whose clock is ahead, so that the server still lists a visit that seems to have ended.
 const RETRY_DELAY_MS = 10_000;
@@ -8,10 +9,6 @@ const RETRY_DELAY_MS = 10_000;
 const MAX_DELAY_MS = 2 ** 31 - 1;
 
 type Visit = Pick<Appointment, 'start' | 'durationMin'>;
-
-function getEndTime({ start, durationMin }: Visit): number {
-  return Date.parse(start) + durationMin * 60_000;
-}
 
 /** Refetches `query` when the first of its `visits` ends. No write happens then, so the change feed is silent. */
 export function useRefetchAtVisitEnd(

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useLinks } from '../../shared/hooks/useLinks';
+import { isHotline } from '../../utils/phone';
 import { Button, Columns } from '../common';
 
 interface ContactButtonsProps {
@@ -22,12 +23,14 @@ export function ContactButtons({
         label={t('common.call')}
         onPress={() => callPhone(phone)}
       />
-      <Button
-        variant="outline"
-        icon="logo-whatsapp"
-        label={t('common.whatsApp')}
-        onPress={() => openWhatsApp(phone, whatsAppMessage)}
-      />
+      {!isHotline(phone) && (
+        <Button
+          variant="outline"
+          icon="logo-whatsapp"
+          label={t('common.whatsApp')}
+          onPress={() => openWhatsApp(phone, whatsAppMessage)}
+        />
+      )}
     </Columns>
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useLinks } from '../../shared/hooks/useLinks';
+import { isHotline } from '../../utils/phone';
 import { IconButton } from '../common';
 
 interface WhatsAppIconProps {
@@ -11,7 +12,7 @@ interface WhatsAppIconProps {
 export function WhatsAppIcon({ phone, message }: WhatsAppIconProps) {
   const { t } = useTranslation();
   const { openWhatsApp } = useLinks();
-  if (!phone) {
+  if (!phone || isHotline(phone)) {
     return null;
   }
   return (

@@ -19,7 +19,7 @@ import {
 } from '../common';
 import { ORGANISATION_ICONS } from './organisationTypes';
 
-function InvitationCard({ invitation }: { invitation: Invitation }) {
+export function InvitationCard({ invitation }: { invitation: Invitation }) {
   const { t } = useTranslation();
   const runAction = useAction();
   const openWorkspace = useOpenWorkspace();

@@ -1,12 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import type { Shift } from '../../services/api/generated';
+import { listWeekdays } from '../../utils/weeks';
 import { InfoRow } from '../common';
-import { formatShift, formatWeekday, listWeekdays } from './shifts';
+import { formatShift, formatWeekday } from './shifts';
+
+interface WeeklyHoursProps {
+  shifts: Shift[];
+  /** Sets the first day of the week. */
+  country: string;
+}
 
 /** One row per weekday, for use inside a card. */
-export function WeeklyHours({ shifts }: { shifts: Shift[] }) {
+export function WeeklyHours({ shifts, country }: WeeklyHoursProps) {
   const { t } = useTranslation();
-  return listWeekdays().map(weekday => {
+  return listWeekdays(country).map(weekday => {
     const hours = shifts
       .filter(shift => shift.weekday === weekday)
       .map(formatShift)

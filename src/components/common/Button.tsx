@@ -22,6 +22,8 @@ export interface ButtonProps extends Pick<TouchableProps, 'isPaused'> {
   onPress(): unknown;
   variant?: ButtonVariant;
   icon?: IconName;
+  /** For a button at the end of a row. */
+  isCompact?: boolean;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -38,6 +40,7 @@ export function Button({
   onPress,
   variant = 'primary',
   icon,
+  isCompact,
   isDisabled,
   isPaused,
   style,
@@ -61,13 +64,18 @@ export function Button({
       aria-busy={isPending}
       disabled={isDisabled || isPending}
       isPaused={isPaused}
-      style={[styles.button, styles[variant], style]}
+      style={[
+        styles.button,
+        styles[variant],
+        isCompact && styles.compact,
+        style,
+      ]}
       onPress={handlePress}
     >
       {isPending && <Spinner size={18} color={colors[color]} />}
       {!isPending && icon && <Icon name={icon} color={color} />}
       <AppText
-        variant={variant === 'text' ? 'value' : 'heading'}
+        variant={variant === 'text' || isCompact ? 'value' : 'heading'}
         color={color}
         isCentered
         style={layout.shrink}
@@ -89,6 +97,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.control,
   },
+  compact: { minHeight: sizes.touchTarget, minWidth: 84 },
   primary: { backgroundColor: colors.primary },
   outline: {
     backgroundColor: colors.surface,

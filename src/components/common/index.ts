@@ -1,4 +1,5 @@
 export * from './ActionBar';
+export * from './ActionTouchable';
 export * from './AppText';
 export * from './Avatar';
 export * from './Banner';
@@ -33,6 +34,7 @@ export * from './Logo';
 export * from './MainFigureCard';
 export * from './MenuButton';
 export * from './MonthSelector';
+export * from './NameText';
 export * from './OptionSheet';
 export * from './PagedList';
 export * from './PeriodSelector';

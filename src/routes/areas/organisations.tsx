@@ -1,5 +1,6 @@
 import { AuditLogScreen } from '../../screens/Organisation/AuditLogScreen';
 import { CreateOrganisationScreen } from '../../screens/Organisation/CreateOrganisationScreen';
+import { InvitationsScreen } from '../../screens/Organisation/InvitationsScreen';
 import { ProfileFormScreen } from '../../screens/Organisation/ProfileFormScreen';
 import { ProfileScreen } from '../../screens/Organisation/ProfileScreen';
 import { TeamScreen } from '../../screens/Team/TeamScreen';
@@ -12,6 +13,7 @@ export type OrganisationRoutes = {
   OrganisationProfile: undefined;
   OrganisationProfileForm: undefined;
   Team: undefined;
+  Invitations: undefined;
   AuditLog: undefined;
 };
 
@@ -28,6 +30,7 @@ export const organisationsArea = {
         component={ProfileFormScreen}
       />
       <Stack.Screen name="Team" component={TeamScreen} />
+      <Stack.Screen name="Invitations" component={InvitationsScreen} />
       <Stack.Screen name="AuditLog" component={AuditLogScreen} />
     </>
   ),
@@ -60,6 +63,13 @@ export const organisationsArea = {
     },
   ],
   notifications: {
+    invitation_received: {
+      icon: 'mail-outline',
+      titleKey: 'team.notifications.invited.title',
+      bodyKey: 'team.notifications.invited.body',
+      opensInAnyWorkspace: true,
+      getRoute: () => ({ name: 'Invitations', params: undefined }),
+    },
     member_removed: {
       icon: 'person-remove-outline',
       titleKey: 'team.notifications.removed.title',

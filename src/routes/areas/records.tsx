@@ -5,7 +5,7 @@ import { Stack } from '../Stack';
 import type { Area } from './area';
 
 export type RecordRoutes = {
-  PatientDetail: { patientId: string; tab?: 'invoices' };
+  PatientDetail: { patientId: string; tab?: 'plans' | 'invoices' };
   PriceList: undefined;
 };
 

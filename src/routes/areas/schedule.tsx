@@ -13,7 +13,8 @@ import type { Area } from './area';
 
 export type ScheduleRoutes = {
   Appointment: { appointmentId: string };
-  MyBookings: undefined;
+  /** `isBooking` opens the booking form. */
+  MyBookings: { isBooking: boolean } | undefined;
   Reassign: undefined;
   FollowUps: undefined;
   WorkingHours: undefined;

@@ -1,80 +1,133 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { AppointmentSummary } from '../../components/Appointment/AppointmentSummary';
-import { VisitButtons } from '../../components/Appointment/VisitButtons';
+import { StyleSheet } from 'react-native';
 import {
-  Card,
+  ActionBar,
+  Button,
   ExpandableText,
+  MenuButton,
   QueryView,
+  Row,
   Screen,
   ScrollContent,
   TitledCard,
 } from '../../components/common';
 import { ContactIcons } from '../../components/Contact/ContactIcons';
-import { AppointmentBilling } from '../../components/Invoice/AppointmentBilling';
-import { OpenLabWorkBanner } from '../../components/LabCase/OpenLabWorkBanner';
-import { useOrganisation, usePermission } from '../../contexts/SessionContext';
+import { HealthAlertBanner } from '../../components/HealthFile/HealthAlertBanner';
+import { formatAge } from '../../components/Patient/formatAge';
+import { useOrganisation } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
-import { useGetAppointmentQuery } from '../../services/api/generated';
+import {
+  useGetAppointmentOverviewQuery,
+  type AppointmentOverview,
+} from '../../services/api/generated';
 import { getAccessibleData } from '../../services/api/getAccessibleData';
-import { formatInstantDate } from '../../utils/dates';
-import { AppointmentActions } from './components/AppointmentActions';
-import { PatientAllergies } from './components/PatientAllergies';
-import { VisitNoteCard } from './components/VisitNoteCard';
+import type { QueryStatus } from '../../services/api/queryStatus';
+import { joinDetails } from '../../utils/text';
+import { AfterVisitCard } from './components/AfterVisitCard';
+import { StatusCard } from './components/StatusCard';
+import { useAppointmentActions } from './components/useAppointmentActions';
+import { VisitNotes } from './components/VisitNotes';
+import { VisitWork } from './components/VisitWork';
 
-export function AppointmentScreen({ route }: RootScreenProps<'Appointment'>) {
+interface AppointmentViewProps {
+  overview: AppointmentOverview;
+  query: QueryStatus & { currentData?: AppointmentOverview };
+}
+
+function AppointmentView({ overview, query }: AppointmentViewProps) {
   const { t } = useTranslation();
-  const { id: organisationId, name, timeZone } = useOrganisation();
-  const canBill = usePermission('money.manage');
-  const appointmentQuery = useGetAppointmentQuery({
-    organisationId,
-    id: route.params.appointmentId,
-  });
+  const navigation = useNavigation();
+  const { mainAction, checkoutShortcut, menuActions, sheets } =
+    useAppointmentActions(overview);
+  const { appointment, patient } = overview;
+  const { fileNumber } = patient;
 
   return (
     <Screen
-      title={t('schedule.appointment')}
-      subtitle={name}
+      title={patient.name}
+      subtitle={joinDetails(
+        formatAge(patient),
+        fileNumber && t('patients.fileNumberValue', { fileNumber }),
+      )}
       actions={
-        <ContactIcons
-          phone={getAccessibleData(appointmentQuery)?.patientPhone}
-        />
+        <>
+          <ContactIcons phone={patient.phone} />
+          <MenuButton title={t('schedule.appointment')} items={menuActions} />
+        </>
       }
     >
-      <QueryView
-        query={appointmentQuery}
-        notFoundMessage={t('schedule.notFound')}
-      >
-        {appointment => (
-          <ScrollContent onRefresh={appointmentQuery.refetch}>
-            <PatientAllergies appointment={appointment} />
-            <OpenLabWorkBanner patientId={appointment.patientId} />
-            <Card>
-              <AppointmentSummary
+      <QueryView query={query}>
+        {() => (
+          <>
+            <HealthAlertBanner patient={patient} />
+            <ScrollContent onRefresh={query.refetch}>
+              <StatusCard
                 appointment={appointment}
-                caption={formatInstantDate(
-                  appointment.start,
-                  timeZone,
-                  'longDay',
-                )}
+                shortcut={checkoutShortcut}
               />
-              <VisitButtons appointment={appointment} />
-            </Card>
-            <VisitNoteCard appointment={appointment} />
-            {appointment.prepNotes !== '' && (
-              <TitledCard title={t('schedule.prepNotes')}>
-                <ExpandableText
-                  text={appointment.prepNotes}
-                  collapsedLineCount={3}
-                />
-              </TitledCard>
-            )}
-            {canBill && <AppointmentBilling appointment={appointment} />}
-            {appointment.allowedActions.includes('edit') && (
-              <AppointmentActions appointment={appointment} />
-            )}
-          </ScrollContent>
+              <VisitWork overview={overview} />
+              <VisitNotes overview={overview} />
+              {appointment.prepNotes !== '' && (
+                <TitledCard title={t('schedule.prepNotes')}>
+                  <ExpandableText
+                    text={appointment.prepNotes}
+                    collapsedLineCount={3}
+                  />
+                </TitledCard>
+              )}
+              <AfterVisitCard overview={overview} />
+            </ScrollContent>
+          </>
         )}
+      </QueryView>
+      <ActionBar>
+        <Row>
+          <Button
+            variant="outline"
+            label={t('schedule.openFile')}
+            style={styles.fileButton}
+            onPress={() =>
+              navigation.navigate('PatientDetail', { patientId: patient.id })
+            }
+          />
+          {mainAction && (
+            <Button
+              label={mainAction.title}
+              style={styles.mainButton}
+              onPress={mainAction.onPress}
+            />
+          )}
+        </Row>
+      </ActionBar>
+      {sheets}
+    </Screen>
+  );
+}
+
+export function AppointmentScreen({ route }: RootScreenProps<'Appointment'>) {
+  const { t } = useTranslation();
+  const query = useGetAppointmentOverviewQuery({
+    organisationId: useOrganisation().id,
+    id: route.params.appointmentId,
+  });
+  const overview = getAccessibleData(query);
+  return overview ? (
+    <AppointmentView
+      key={overview.appointment.id}
+      overview={overview}
+      query={query}
+    />
+  ) : (
+    <Screen title={t('schedule.appointment')}>
+      <QueryView query={query} notFoundMessage={t('schedule.notFound')}>
+        {() => null}
       </QueryView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  fileButton: { flex: 2 },
+  mainButton: { flex: 3 },
+});

@@ -33,7 +33,10 @@ export function ListingScreen({ route }: RootScreenProps<'Listing'>) {
               <ListingDentists dentists={listing.dentists} />
               <SectionTitle title={t('explore.hours')} />
               <Card>
-                <WeeklyHours shifts={listing.shifts} />
+                <WeeklyHours
+                  shifts={listing.shifts}
+                  country={listing.country}
+                />
               </Card>
             </ScrollContent>
             <ListingActions listing={listing} />

@@ -4,9 +4,14 @@ import { useTranslation } from 'react-i18next';
 import {
   Card,
   FormScreen,
+  IntegerField,
   LoadingScreen,
   TextField,
 } from '../../components/common';
+import {
+  useConfirmation,
+  type Confirmation,
+} from '../../contexts/DialogContext';
 import { useOrganisation } from '../../contexts/SessionContext';
 import { useToast } from '../../contexts/ToastContext';
 import {
@@ -16,6 +21,8 @@ import {
 } from '../../services/api/generated';
 import { inputLimits } from '../../services/api/generatedConstraints';
 import { useApiForm } from '../../shared/hooks/useApiForm';
+import { formatInstantTime, getInstant, getToday } from '../../utils/dates';
+import { i18n } from '../../utils/language/i18n';
 import { IdentityFields } from './components/IdentityFields';
 import { RegionCards } from './components/RegionCards';
 
@@ -24,6 +31,7 @@ function getFormValues({ lat, lng, ...profile }: OrganisationProfile) {
     name: profile.name,
     phone: profile.phone ?? '',
     description: profile.description,
+    chairCount: String(profile.chairCount ?? ''),
     country: profile.country,
     city: profile.city,
     address: profile.address,
@@ -33,8 +41,36 @@ function getFormValues({ lat, lng, ...profile }: OrganisationProfile) {
   };
 }
 
-function getBody({ pin, ...fields }: ReturnType<typeof getFormValues>) {
-  return { ...fields, lat: pin?.lat ?? null, lng: pin?.lng ?? null };
+function getBody({
+  pin,
+  chairCount,
+  ...fields
+}: ReturnType<typeof getFormValues>) {
+  return {
+    ...fields,
+    lat: pin?.lat ?? null,
+    lng: pin?.lng ?? null,
+    chairCount: chairCount ? Number(chairCount) : null,
+  };
+}
+
+function describeTimeZoneChange(
+  previousTimeZone: string,
+  timeZone: string,
+): Confirmation {
+  const exampleStart = getInstant(
+    getToday(previousTimeZone),
+    '10:00',
+    previousTimeZone,
+  );
+  return {
+    title: i18n.t('profile.timeZoneChange.title'),
+    message: i18n.t('profile.timeZoneChange.message', {
+      previousTime: formatInstantTime(exampleStart, previousTimeZone),
+      time: formatInstantTime(exampleStart, timeZone),
+    }),
+    confirmLabel: i18n.t('profile.timeZoneChange.confirm'),
+  };
 }
 
 function ProfileForm({ profile }: { profile: OrganisationProfile }) {
@@ -42,11 +78,23 @@ function ProfileForm({ profile }: { profile: OrganisationProfile }) {
   const showToast = useToast();
   const [updateOrganisation] = useUpdateOrganisationMutation();
   const navigation = useNavigation();
+  const requestConfirmation = useConfirmation();
+  const isClinic = profile.type === 'clinic';
 
   const form = useApiForm({
     record: profile,
     defaultValues: getFormValues(profile),
-    async onSubmit(_values, idempotency) {
+    async onSubmit({ timeZone }, idempotency) {
+      const previousTimeZone = form.loadedValues.timeZone;
+      if (
+        isClinic &&
+        timeZone !== previousTimeZone &&
+        !(await requestConfirmation(
+          describeTimeZoneChange(previousTimeZone, timeZone),
+        ))
+      ) {
+        return;
+      }
       await updateOrganisation({
         organisationId: profile.id,
         ...idempotency,
@@ -71,6 +119,16 @@ function ProfileForm({ profile }: { profile: OrganisationProfile }) {
             multiline
             maxLength={inputLimits.updateOrganisation.description.maxLength}
           />
+          {isClinic && (
+            <IntegerField
+              control={control}
+              name="chairCount"
+              label={t('profile.chairCount')}
+              hint={t('profile.chairCountHint')}
+              min={inputLimits.updateOrganisation.chairCount.minimum}
+              max={inputLimits.updateOrganisation.chairCount.maximum}
+            />
+          )}
         </Card>
         <RegionCards isCurrencyFixed={profile.isCurrencyFixed} />
       </FormProvider>

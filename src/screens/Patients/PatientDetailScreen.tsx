@@ -1,12 +1,11 @@
-import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import { QueryView, Screen } from '../../components/common';
 import { formatAge } from '../../components/Patient/formatAge';
+import { formatBalance } from '../../components/Patient/formatBalance';
 import { useOrganisation } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
 import { useGetPatientQuery } from '../../services/api/generated';
 import { getAccessibleData } from '../../services/api/getAccessibleData';
-import { formatMoney } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
 import { PatientActions } from './components/PatientActions';
 import { PatientTabs } from './components/PatientTabs';
@@ -22,22 +21,12 @@ export function PatientDetailScreen({
   });
   const patient = getAccessibleData(patientQuery);
 
-  function formatBalance(balance: Big): string {
-    if (balance.eq(0)) {
-      return t('patients.balance.settled');
-    }
-    const amount = formatMoney(balance.abs(), organisation);
-    return balance.gt(0)
-      ? t('patients.balance.owed', { amount })
-      : t('patients.balance.credit', { amount });
-  }
-
   return (
     <Screen
       title={patient?.name ?? t('patients.patient')}
       subtitle={joinDetails(
         patient && formatAge(patient),
-        patient?.balance && formatBalance(new Big(patient.balance)),
+        patient?.balance && formatBalance(patient.balance, organisation),
       )}
       actions={patient && <PatientActions patient={patient} />}
     >

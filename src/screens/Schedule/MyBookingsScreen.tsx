@@ -1,85 +1,63 @@
+import { useRoute, type RouteProp } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppointmentBadge } from '../../components/Appointment/AppointmentBadge';
 import { AppointmentSheet } from '../../components/Appointment/AppointmentSheet';
-import {
-  Card,
-  Divider,
-  InfoRow,
-  ListRow,
-  PagedList,
-} from '../../components/common';
+import { OptionSheet } from '../../components/common';
 import { TabScreen } from '../../components/Workspace/TabScreen';
-import { useAccount } from '../../contexts/SessionContext';
+import { useAccount, useOrganisation } from '../../contexts/SessionContext';
 import { useOpenWorkspace } from '../../contexts/WorkspaceContext';
-import type { Booking } from '../../services/api/generated';
-import { useListMyBookingsPages } from '../../services/api/generatedPages';
+import type { RootStackParamList } from '../../routes/types';
 import { useDisclosure } from '../../shared/hooks/useDisclosure';
-import { formatInstantDate, formatTimeRange } from '../../utils/dates';
-
-function formatBookingDay(booking: Booking): string {
-  return formatInstantDate(booking.start, booking.timeZone, 'longDay');
-}
-
-function BookingCard({ booking }: { booking: Booking }) {
-  const { t } = useTranslation();
-  const openWorkspace = useOpenWorkspace();
-  return (
-    <Card
-      onPress={() =>
-        openWorkspace(booking.clinicId, {
-          name: 'Appointment',
-          params: { appointmentId: booking.id },
-        })
-      }
-    >
-      <ListRow
-        title={booking.patientName}
-        subtitle={booking.reason}
-        maxLineCount={2}
-        trailing={<AppointmentBadge appointment={booking} />}
-      />
-      <Divider />
-      <InfoRow
-        icon="time-outline"
-        label={t('schedule.time')}
-        value={formatTimeRange(booking, booking.timeZone)}
-      />
-      <InfoRow
-        icon="business-outline"
-        label={t('patientView.clinic')}
-        value={booking.clinicName}
-        valueColor="primary"
-        maxLineCount={2}
-      />
-    </Card>
-  );
-}
+import { BookingList } from './components/BookingList';
 
 export function MyBookingsScreen() {
   const { t } = useTranslation();
+  const { params } = useRoute<RouteProp<RootStackParamList, 'MyBookings'>>();
   const account = useAccount();
-  const bookings = useListMyBookingsPages({});
-  const bookingSheet = useDisclosure();
+  const activeClinic = useOrganisation();
+  const openWorkspace = useOpenWorkspace();
+  const clinicSheet = useDisclosure();
+  const [isBooking, setIsBooking] = useState(params?.isBooking ?? false);
+  const clinicOptions = account.memberships
+    .filter(membership => membership.treatsPatients)
+    .map(({ organisation }) => ({
+      value: organisation.id,
+      label: organisation.name,
+    }));
+
+  function openBookingSheet(clinicId: string) {
+    if (clinicId === activeClinic.id) {
+      setIsBooking(true);
+    } else {
+      // The form's patients, dentists and prices are those of the active organisation.
+      openWorkspace(clinicId, {
+        name: 'MyBookings',
+        params: { isBooking: true },
+      });
+    }
+  }
 
   return (
     <TabScreen title={t('navigation.tabs.MyBookings')}>
-      <PagedList
-        query={bookings}
-        renderItem={booking => <BookingCard booking={booking} />}
-        getSectionTitle={formatBookingDay}
-        emptyState={{
-          icon: 'calendar-outline',
-          message: t('schedule.noBookings'),
-        }}
-        mainAction={{
-          label: t('schedule.book'),
-          onPress: bookingSheet.open,
-        }}
+      <BookingList
+        onBook={
+          clinicOptions.length > 1 ? clinicSheet.open : () => setIsBooking(true)
+        }
       />
-      {bookingSheet.isOpen && (
+      {clinicSheet.isOpen && (
+        <OptionSheet
+          title={t('schedule.chooseClinic')}
+          options={clinicOptions}
+          value={activeClinic.id}
+          onChange={openBookingSheet}
+          onClose={clinicSheet.close}
+        />
+      )}
+      {isBooking && (
         <AppointmentSheet
+          title={t('schedule.bookAt', { name: activeClinic.name })}
           appointment={{ dentistUserId: account.id }}
-          onClose={bookingSheet.close}
+          onClose={() => setIsBooking(false)}
         />
       )}
     </TabScreen>

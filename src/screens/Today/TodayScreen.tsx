@@ -3,39 +3,52 @@ import { useTranslation } from 'react-i18next';
 import { AppointmentSheet } from '../../components/Appointment/AppointmentSheet';
 import { useRefetchAtVisitEnd } from '../../components/Appointment/useRefetchAtVisitEnd';
 import {
-  Card,
-  CountBadge,
-  EmptyState,
-  ListCard,
-  ListRow,
+  BottomSheet,
+  IconButton,
   QueryView,
   ScrollContent,
 } from '../../components/common';
+import { PatientSearch } from '../../components/Patient/PatientSearch';
 import { TabScreen } from '../../components/Workspace/TabScreen';
 import { useOrganisation } from '../../contexts/SessionContext';
-import { useGetTodayQuery } from '../../services/api/generated';
+import { useGetTodayQuery, type Patient } from '../../services/api/generated';
 import { useDisclosure } from '../../shared/hooks/useDisclosure';
+import { DayFigures } from './components/DayFigures';
+import { DayVisits } from './components/DayVisits';
 import { FirstSteps } from './components/FirstSteps';
-import { IncomeCard } from './components/IncomeCard';
-import { LaterAppointments } from './components/LaterAppointments';
-import { NextAppointmentCard } from './components/NextAppointmentCard';
+import { listExpectedVisits } from './components/todayVisits';
+import { WalkInSheet } from './components/WalkInSheet';
 
 export function TodayScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const organisation = useOrganisation();
   const todayQuery = useGetTodayQuery({ organisationId: organisation.id });
+  const searchSheet = useDisclosure();
   const bookingSheet = useDisclosure();
-  const today = todayQuery.currentData;
+  const walkInSheet = useDisclosure();
   useRefetchAtVisitEnd(
     todayQuery,
-    today?.nextAppointment
-      ? [today.nextAppointment, ...today.laterAppointments]
-      : [],
+    todayQuery.currentData ? listExpectedVisits(todayQuery.currentData) : [],
   );
 
+  function openPatient({ id }: Patient) {
+    searchSheet.close();
+    navigation.navigate('PatientDetail', { patientId: id });
+  }
+
   return (
-    <TabScreen title={t('navigation.tabs.Today')}>
+    <TabScreen
+      title={t('navigation.tabs.Today')}
+      actions={
+        <IconButton
+          icon="search-outline"
+          color="text"
+          label={t('today.findPatient')}
+          onPress={searchSheet.open}
+        />
+      }
+    >
       <QueryView
         query={todayQuery}
         offlineAction={{
@@ -43,54 +56,30 @@ export function TodayScreen() {
           onPress: () => navigation.navigate('Home', { screen: 'Schedule' }),
         }}
       >
-        {({
-          nextAppointment,
-          laterAppointments,
-          pendingRequestCount,
-          todayIncome,
-          monthIncome,
-          firstSteps,
-        }) => (
+        {today => (
           <ScrollContent onRefresh={todayQuery.refetch}>
-            {nextAppointment ? (
-              <NextAppointmentCard appointment={nextAppointment} />
-            ) : (
-              <Card>
-                <EmptyState
-                  icon="calendar-outline"
-                  message={
-                    firstSteps.hasAppointment
-                      ? t('today.noMoreAppointments')
-                      : t('today.noAppointments')
-                  }
-                  action={{
-                    label: t('schedule.bookAppointment'),
-                    onPress: bookingSheet.open,
-                  }}
-                />
-              </Card>
+            <DayFigures today={today} />
+            <DayVisits
+              today={today}
+              onBook={bookingSheet.open}
+              onAddWalkIn={walkInSheet.open}
+            />
+            {!today.firstSteps.hasAppointment && (
+              <FirstSteps progress={today.firstSteps} />
             )}
-            <ListCard>
-              <ListRow
-                icon="mail-unread-outline"
-                title={t('requests.title')}
-                trailing={<CountBadge count={pendingRequestCount} />}
-                hasChevron
-                onPress={() => navigation.navigate('Requests')}
-              />
-            </ListCard>
-            {todayIncome !== null && monthIncome !== null && (
-              <IncomeCard todayIncome={todayIncome} monthIncome={monthIncome} />
+            {walkInSheet.isOpen && (
+              <WalkInSheet today={today} onClose={walkInSheet.close} />
             )}
-            {laterAppointments.length > 0 && (
-              <LaterAppointments appointments={laterAppointments} />
-            )}
-            {!firstSteps.hasAppointment && <FirstSteps progress={firstSteps} />}
           </ScrollContent>
         )}
       </QueryView>
       {bookingSheet.isOpen && (
         <AppointmentSheet appointment={{}} onClose={bookingSheet.close} />
+      )}
+      {searchSheet.isOpen && (
+        <BottomSheet title={t('today.findPatient')} onClose={searchSheet.close}>
+          <PatientSearch autoFocus onSelect={openPatient} />
+        </BottomSheet>
       )}
     </TabScreen>
   );

@@ -5,10 +5,7 @@ import {
   FormScreen,
   LoadingScreen,
 } from '../../components/common';
-import {
-  formatShift,
-  listWeekdays,
-} from '../../components/WorkingHours/shifts';
+import { formatShift } from '../../components/WorkingHours/shifts';
 import { useOrganisation } from '../../contexts/SessionContext';
 import { useToast } from '../../contexts/ToastContext';
 import type { RootScreenProps } from '../../routes/types';
@@ -20,6 +17,7 @@ import {
   type WorkingHours,
 } from '../../services/api/generated';
 import { useApiForm } from '../../shared/hooks/useApiForm';
+import { listWeekdays } from '../../utils/weeks';
 import { WeekdayCard } from './components/WeekdayCard';
 
 /** One field per weekday. Each is an object, because a merge would combine two arrays into overlapping shifts. */
@@ -29,9 +27,9 @@ function getFieldName(weekday: number): string {
   return `weekday${weekday}`;
 }
 
-function getWeekValues(shifts: Shift[]): WeekValues {
+function getWeekValues(shifts: Shift[], country: string): WeekValues {
   return Object.fromEntries(
-    listWeekdays().map(weekday => [
+    listWeekdays(country).map(weekday => [
       getFieldName(weekday),
       { shifts: shifts.filter(shift => shift.weekday === weekday) },
     ]),
@@ -48,13 +46,13 @@ function WeeklyHoursForm({ hours, dentistUserId }: WeeklyHoursFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();
-  const { id: organisationId, name } = useOrganisation();
+  const { id: organisationId, name, country } = useOrganisation();
   const [setOrganisationHours] = useSetOrganisationHoursMutation();
   const [setDentistHours] = useSetDentistHoursMutation();
   const dentist = hours.dentists.find(({ userId }) => userId === dentistUserId);
   const form = useApiForm({
     record: dentist ?? hours,
-    defaultValues: getWeekValues(dentist?.shifts ?? hours.shifts),
+    defaultValues: getWeekValues(dentist?.shifts ?? hours.shifts, country),
     async onSubmit(values, idempotency) {
       const body = {
         shifts: Object.values(values).flatMap(day => day.shifts),
@@ -81,7 +79,7 @@ function WeeklyHoursForm({ hours, dentistUserId }: WeeklyHoursFormProps) {
   }
 
   function copyToOpenDays(shifts: Shift[]) {
-    for (const weekday of listWeekdays()) {
+    for (const weekday of listWeekdays(country)) {
       if (listDayShifts(weekday).length > 0) {
         setDayShifts(
           weekday,
@@ -101,7 +99,7 @@ function WeeklyHoursForm({ hours, dentistUserId }: WeeklyHoursFormProps) {
       subtitle={dentist?.displayName ?? name}
       form={form}
     >
-      {listWeekdays().map(weekday => (
+      {listWeekdays(country).map(weekday => (
         <WeekdayCard
           key={weekday}
           weekday={weekday}

@@ -17,7 +17,7 @@ import { DentistHoursSection } from './components/DentistHoursSection';
 export function WorkingHoursScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id: organisationId, name, type } = useOrganisation();
+  const { id: organisationId, name, type, country } = useOrganisation();
   const canEdit = usePermission('operations.manage');
   const hoursQuery = useGetWorkingHoursQuery({ organisationId });
   return (
@@ -27,7 +27,7 @@ export function WorkingHoursScreen() {
           <ScrollContent onRefresh={hoursQuery.refetch}>
             <SectionTitle title={t('workingHours.weeklyHours')} />
             <Card>
-              <WeeklyHours shifts={hours.shifts} />
+              <WeeklyHours shifts={hours.shifts} country={country} />
               {canEdit && (
                 <Button
                   variant="outline"

@@ -16,12 +16,11 @@ import { findCopiedResponse } from './copiedResponses';
 /** The reads whose responses are stored. None takes text that users type, since keys are stored in clear. */
 const CACHED_OPERATIONS: string[] = [
   'getDaySchedule',
-  'getAppointment',
+  'getAppointmentOverview',
   'listMembers',
   'listMyBookings',
   'getPatient',
   'listVisits',
-  'getVisitNote',
   'listPlanItems',
   'getHealthFile',
   'listMyAppointments',

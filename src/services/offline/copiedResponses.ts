@@ -7,12 +7,14 @@ import {
 import type { AppThunk } from '../../shared/redux/store';
 import type { ApiRequest, OperationId } from '../api/apiRequest';
 import type {
+  AppointmentOverview,
   DaySchedule,
   ListVisitsApiResponse,
   OfflinePatient,
 } from '../api/generated';
 import type { CachedValue } from './cacheEntries';
 import { parseClinicPath } from './clinicPaths';
+import { buildCopiedOverview } from './copiedOverview';
 import { isDecrypted, readPart } from './copyParts';
 import { buildOffsetCursor, readDirectoryPage } from './directoryPages';
 
@@ -48,10 +50,10 @@ function findBookedPatientId(
   };
 }
 
-function findVisit(
+function findOverview(
   copy: ClinicCopy,
   appointmentId: string,
-): AppThunk<OfflinePatient['visits'][number] | undefined> {
+): AppThunk<AppointmentOverview | undefined> {
   return async dispatch => {
     const patientId = await dispatch(findBookedPatientId(copy, appointmentId));
     const allParts = Object.values(copy.patients);
@@ -61,11 +63,11 @@ function findVisit(
       : [...allParts.filter(isDecrypted), ...allParts];
     for (const part of parts) {
       const records = await dispatch(readPart<OfflinePatient[]>(copy, part));
-      const visit = records
-        ?.flatMap(record => record.visits)
-        .find(({ appointment }) => appointment.id === appointmentId);
-      if (visit) {
-        return visit;
+      const overview = records
+        ?.map(record => buildCopiedOverview(record, appointmentId))
+        .find(Boolean);
+      if (overview) {
+        return overview;
       }
     }
     return undefined;
@@ -111,10 +113,8 @@ function buildResponse(
         const record = await dispatch(findPatient(copy, recordId));
         return record && !params.cursor ? buildVisitPage(record) : undefined;
       }
-      case 'getAppointment':
-        return (await dispatch(findVisit(copy, recordId)))?.appointment;
-      case 'getVisitNote':
-        return (await dispatch(findVisit(copy, recordId)))?.note;
+      case 'getAppointmentOverview':
+        return dispatch(findOverview(copy, recordId));
       default:
         return undefined;
     }

@@ -10,7 +10,11 @@ import { StyleSheet, View } from 'react-native';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { colors, sizes, spacing } from '../../../styles';
 import { normalizeDigits } from '../../../utils/digits';
-import { formatPhoneNumber, normalizePhoneNumber } from '../../../utils/phone';
+import {
+  formatPhoneNumber,
+  isHotline,
+  normalizePhoneNumber,
+} from '../../../utils/phone';
 import { listCountryOptions, resolveCountry } from '../../../utils/regions';
 import { isolateLtr } from '../../../utils/text';
 import { AppText } from '../AppText';
@@ -25,6 +29,7 @@ interface PhoneFieldProps<
   Values extends FieldValues,
 > extends FieldProps<Values> {
   defaultCountry: string;
+  acceptsHotline?: boolean;
 }
 
 function formatCallingCode(country: CountryCode): string {
@@ -44,12 +49,13 @@ function parseFormValue(value: string, defaultCountry: string) {
 /** Shows the text as typed. Once valid, the form value is the number in E.164. */
 export function PhoneField<Values extends FieldValues>({
   defaultCountry,
+  acceptsHotline,
   ...props
 }: PhoneFieldProps<Values>) {
   const { t } = useTranslation();
   const countrySheet = useDisclosure();
   const field = useField(props, value =>
-    normalizePhoneNumber(value)
+    normalizePhoneNumber(value) || (acceptsHotline && isHotline(value))
       ? undefined
       : t('common.fieldErrors.invalid_phone'),
   );

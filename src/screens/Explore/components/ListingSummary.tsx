@@ -15,7 +15,7 @@ import type { ListingDetail } from '../../../services/api/generated';
 import { useDirections } from '../../../shared/hooks/useDirections';
 import { useLinks } from '../../../shared/hooks/useLinks';
 import { spacing } from '../../../styles';
-import { formatPhoneNumber } from '../../../utils/phone';
+import { formatPhoneNumber, isHotline } from '../../../utils/phone';
 
 interface ContactButtonProps {
   icon: IconName;
@@ -72,11 +72,13 @@ export function ListingSummary({ listing }: { listing: ListingDetail }) {
               label={t('common.call')}
               onPress={() => callPhone(phone)}
             />
-            <ContactButton
-              icon="logo-whatsapp"
-              label={t('common.whatsApp')}
-              onPress={() => openWhatsApp(phone)}
-            />
+            {!isHotline(phone) && (
+              <ContactButton
+                icon="logo-whatsapp"
+                label={t('common.whatsApp')}
+                onPress={() => openWhatsApp(phone)}
+              />
+            )}
           </>
         ) : null}
         <ContactButton

@@ -17,9 +17,10 @@ import { formatInstantDate, formatInstantTime } from '../../../utils/dates';
 export interface FollowUpProps {
   kind: FollowUpKind;
   followUp: FollowUp;
+  onBook(): void;
 }
 
-export function FollowUpActions({ kind, followUp }: FollowUpProps) {
+export function FollowUpActions({ kind, followUp, onBook }: FollowUpProps) {
   const { t } = useTranslation();
   const runAction = useAction();
   const { id: clinicId, name: clinicName, timeZone } = useOrganisation();
@@ -67,12 +68,19 @@ export function FollowUpActions({ kind, followUp }: FollowUpProps) {
             }
             onPress={toggleContacted}
           />
-          {kind === 'confirmation' && (
+          {kind === 'confirmation' ? (
             <Button
               variant="text"
               icon="square-outline"
               label={t('followUps.willAttend')}
               onPress={() => updateAppointment({ patientConfirmed: true })}
+            />
+          ) : (
+            <Button
+              variant="text"
+              icon="calendar-outline"
+              label={t('schedule.book')}
+              onPress={onBook}
             />
           )}
         </Columns>

@@ -16,7 +16,7 @@ import {
 import { joinDetails } from '../../../utils/text';
 import { FollowUpActions, type FollowUpProps } from './FollowUpActions';
 
-export function FollowUpCard({ kind, followUp }: FollowUpProps) {
+export function FollowUpCard({ kind, followUp, onBook }: FollowUpProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { timeZone } = useOrganisation();
@@ -30,13 +30,17 @@ export function FollowUpCard({ kind, followUp }: FollowUpProps) {
     contactedAt,
   } = followUp;
   const visitText =
-    kind === 'recall'
-      ? t('followUps.lastVisit', { date: formatInstantDate(start, timeZone) })
-      : joinDetails(formatInstantTime(start, timeZone), dentistName);
+    kind === 'confirmation'
+      ? joinDetails(formatInstantTime(start, timeZone), dentistName)
+      : t(`followUps.dates.${kind}`, {
+          date: formatInstantDate(start, timeZone),
+        });
 
   function openRecord() {
     if (kind === 'recall') {
       navigation.navigate('PatientDetail', { patientId });
+    } else if (kind === 'planned_work') {
+      navigation.navigate('PatientDetail', { patientId, tab: 'plans' });
     } else {
       navigation.navigate('Appointment', { appointmentId: id });
     }
@@ -58,7 +62,7 @@ export function FollowUpCard({ kind, followUp }: FollowUpProps) {
         label={t('followUps.statuses.contacted')}
         value={contactedAt && formatInstantDateTime(contactedAt, timeZone)}
       />
-      <FollowUpActions kind={kind} followUp={followUp} />
+      <FollowUpActions kind={kind} followUp={followUp} onBook={onBook} />
     </Card>
   );
 }

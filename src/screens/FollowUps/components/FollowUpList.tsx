@@ -1,7 +1,11 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppointmentSheet } from '../../../components/Appointment/AppointmentSheet';
 import { PagedList } from '../../../components/common';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import type {
+  Appointment,
+  FollowUp,
   FollowUpKind,
   FollowUpStatus,
 } from '../../../services/api/generated';
@@ -21,14 +25,40 @@ export function FollowUpList({ kind, status }: FollowUpListProps) {
     kind,
     status,
   });
+  const [newAppointment, setNewAppointment] = useState<Partial<Appointment>>();
+
+  function openBookingSheet({ patientId, patientName, reason }: FollowUp) {
+    setNewAppointment({
+      patientId,
+      patientName,
+      reason: kind === 'missed' ? reason : '',
+    });
+  }
+
   return (
-    <PagedList
-      query={followUpsQuery}
-      renderItem={followUp => <FollowUpCard kind={kind} followUp={followUp} />}
-      emptyState={{
-        icon: 'call-outline',
-        message: t(`followUps.empty.${status === 'contacted' ? status : kind}`),
-      }}
-    />
+    <>
+      <PagedList
+        query={followUpsQuery}
+        renderItem={followUp => (
+          <FollowUpCard
+            kind={kind}
+            followUp={followUp}
+            onBook={() => openBookingSheet(followUp)}
+          />
+        )}
+        emptyState={{
+          icon: 'call-outline',
+          message: t(
+            `followUps.empty.${status === 'contacted' ? status : kind}`,
+          ),
+        }}
+      />
+      {newAppointment && (
+        <AppointmentSheet
+          appointment={newAppointment}
+          onClose={() => setNewAppointment(undefined)}
+        />
+      )}
+    </>
   );
 }

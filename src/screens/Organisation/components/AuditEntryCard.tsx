@@ -18,6 +18,8 @@ import { formatUserName } from '../../../utils/userNames';
 const ACTION_ICONS: Record<AuditAction, IconName> = {
   health_file_read: 'eye-outline',
   health_file_changed: 'create-outline',
+  visit_deleted: 'trash-outline',
+  visit_note_removed: 'trash-outline',
   account_linked: 'link-outline',
   account_unlinked: 'unlink-outline',
   patient_deleted: 'trash-outline',

@@ -20,6 +20,7 @@ export function IdentityFields({ country }: { country: string }) {
         name="phone"
         label={t('organisations.phone')}
         defaultCountry={country}
+        acceptsHotline
       />
     </>
   );

@@ -8,35 +8,41 @@ import {
   getAppointmentState,
   isAttendanceConfirmed,
 } from '../../../components/Appointment/appointmentState';
-import { AppText, Icon, Row, Touchable } from '../../../components/common';
+import { formatVisitTime } from '../../../components/Appointment/appointmentText';
+import { Icon, NameText, Row, Touchable } from '../../../components/common';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import type { Appointment } from '../../../services/api/generated';
-import { getToneStyle, layout, spacing, tones } from '../../../styles';
-import { formatTimeRange } from '../../../utils/dates';
+import { tones } from '../../../styles/colors';
+import { getToneStyle, spacing } from '../../../styles/layout';
 import { joinDetails } from '../../../utils/text';
-import { getAppointmentRange, getRangeStyle, type GridDay } from './gridLayout';
+import {
+  getRangeStyle,
+  MIN_BLOCK_HEIGHT,
+  type GridDay,
+  type MinuteRange,
+} from './gridLayout';
 
-// A shorter block has room for the name only.
-const MIN_TWO_LINE_MINUTES = 25;
+// A lower block has room for the name only.
+const MIN_TWO_LINE_HEIGHT = 40;
 
-interface AppointmentBlockProps {
+interface AppointmentBlockProps extends MinuteRange {
   day: GridDay;
   appointment: Appointment;
 }
 
 /** A refetch after a booking gives the unchanged appointments new objects. */
 function arePropsEqual(
-  previous: AppointmentBlockProps,
-  next: AppointmentBlockProps,
+  { appointment: previousAppointment, ...previous }: AppointmentBlockProps,
+  { appointment: nextAppointment, ...next }: AppointmentBlockProps,
 ): boolean {
   return (
-    previous.day === next.day &&
-    shallowEqual(previous.appointment, next.appointment)
+    shallowEqual(previous, next) &&
+    shallowEqual(previousAppointment, nextAppointment)
   );
 }
 
 export const AppointmentBlock = memo(
-  ({ day, appointment }: AppointmentBlockProps) => {
+  ({ day, appointment, ...range }: AppointmentBlockProps) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { timeZone } = useOrganisation();
@@ -44,49 +50,44 @@ export const AppointmentBlock = memo(
     const stateText = t(`schedule.states.${state}`);
     const tone = APPOINTMENT_TONES[state];
     const isConfirmed = isAttendanceConfirmed(appointment);
+    const rangeStyle = getRangeStyle(day, range);
+    const hasTwoLines = rangeStyle.height >= MIN_TWO_LINE_HEIGHT;
+    const confirmationMark = isConfirmed && (
+      <Icon name="checkmark-done" size={12} color="success" />
+    );
     return (
       <Touchable
         aria-label={joinDetails(
           appointment.patientName,
-          formatTimeRange(appointment, timeZone),
+          formatVisitTime(appointment, timeZone),
           stateText,
           isConfirmed && t('schedule.patientConfirmed'),
         )}
-        style={[
-          styles.block,
-          getToneStyle(tone),
-          getRangeStyle(getAppointmentRange(day, appointment)),
-        ]}
+        style={[getToneStyle(tone), styles.block, rangeStyle]}
         onPress={() =>
           navigation.navigate('Appointment', { appointmentId: appointment.id })
         }
       >
-        <Row style={styles.nameLine}>
-          <AppText
-            variant="value"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.2}
-            style={layout.shrink}
-          >
-            {appointment.patientName}
-          </AppText>
-          {isConfirmed && (
-            <Icon name="checkmark-done" size={16} color="success" />
-          )}
-        </Row>
-        {appointment.durationMin >= MIN_TWO_LINE_MINUTES && (
-          <AppText
+        <Row style={styles.line}>
+          <NameText
             variant="badge"
-            color={tones[tone].text}
-            numberOfLines={1}
+            name={appointment.patientName}
             maxFontSizeMultiplier={1.2}
-            style={styles.line}
-          >
-            {joinDetails(
-              state !== 'confirmed' && stateText,
-              appointment.reason,
-            )}
-          </AppText>
+            style={styles.text}
+          />
+          {!hasTwoLines && confirmationMark}
+        </Row>
+        {hasTwoLines && (
+          <Row style={styles.line}>
+            {confirmationMark}
+            <NameText
+              variant="caption"
+              color={tones[tone].text}
+              name={state === 'confirmed' ? appointment.reason : stateText}
+              maxFontSizeMultiplier={1.2}
+              style={styles.text}
+            />
+          </Row>
         )}
       </Touchable>
     );
@@ -97,12 +98,14 @@ export const AppointmentBlock = memo(
 const styles = StyleSheet.create({
   block: {
     position: 'absolute',
-    start: 2,
-    end: 2,
-    minHeight: 22,
+    start: 1,
+    end: 1,
+    minHeight: MIN_BLOCK_HEIGHT - 2,
     overflow: 'hidden',
-    paddingHorizontal: spacing.sm,
+    paddingStart: spacing.xs,
+    paddingEnd: 2,
+    borderStartWidth: 3,
   },
-  nameLine: { gap: 2 },
-  line: { flexShrink: 0 },
+  line: { gap: 2 },
+  text: { fontSize: 11 },
 });

@@ -1,16 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getDentistOptions } from '../../../components/Appointment/useDentists';
-import {
-  Banner,
-  ChipGroup,
-  EmptyState,
-  Toolbar,
-} from '../../../components/common';
+import { Banner, EmptyState } from '../../../components/common';
 import type { DaySchedule } from '../../../services/api/generated';
+import { DayList } from './DayList';
 import type { FreeSlot } from './FreeSlotBlock';
-import { buildGridColumns } from './gridLayout';
+import { buildGridColumns, filterSchedule } from './gridColumns';
 import { TimeGrid } from './TimeGrid';
 
 interface DayViewProps {
@@ -18,26 +13,35 @@ interface DayViewProps {
   schedule: DaySchedule;
   /** Undefined shows all dentists. */
   dentistUserId: string | undefined;
-  onDentistChange(dentistUserId: string | undefined): void;
+  isList: boolean;
   onSlotPress(slot: FreeSlot): void;
   onRefresh(): Promise<unknown>;
 }
 
 export const DayView = memo(
   ({
+    date,
     schedule,
     dentistUserId,
-    onDentistChange,
-    ...gridProps
+    isList,
+    onSlotPress,
+    onRefresh,
   }: DayViewProps) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const columns = useMemo(() => buildGridColumns(schedule), [schedule]);
-    const selectedColumn = columns.find(
-      column => column.dentistUserId === dentistUserId,
+    const filteredSchedule = useMemo(
+      () => filterSchedule(schedule, dentistUserId),
+      [schedule, dentistUserId],
+    );
+    const columns = useMemo(
+      () => buildGridColumns(filteredSchedule),
+      [filteredSchedule],
+    );
+    const selectedDentist = schedule.dentists.find(
+      dentist => dentist.userId === dentistUserId,
     );
 
-    if (columns.length === 0) {
+    if (columns.length === 0 && !isList) {
       return (
         <EmptyState
           icon="people-outline"
@@ -51,35 +55,33 @@ export const DayView = memo(
     }
     return (
       <>
-        <Toolbar>
-          {schedule.dentists.length > 1 && (
-            <ChipGroup
-              isScrollable
-              options={[
-                { value: undefined, label: t('schedule.allDentists') },
-                ...getDentistOptions(schedule.dentists),
-              ]}
-              value={dentistUserId}
-              onChange={onDentistChange}
-            />
-          )}
-          {schedule.unassignedCount > 0 && (
-            <Banner
-              tone="warning"
-              message={t('schedule.unassigned', {
-                count: schedule.unassignedCount,
-              })}
-              action={{
-                label: t('schedule.reassign'),
-                onPress: () => navigation.navigate('Reassign'),
-              }}
-            />
-          )}
-        </Toolbar>
-        <TimeGrid
-          {...gridProps}
-          columns={selectedColumn ? [selectedColumn] : columns}
-        />
+        {schedule.unassignedCount > 0 && (
+          <Banner
+            tone="warning"
+            message={t('schedule.unassigned', {
+              count: schedule.unassignedCount,
+            })}
+            action={{
+              label: t('schedule.reassign'),
+              onPress: () => navigation.navigate('Reassign'),
+            }}
+          />
+        )}
+        {isList ? (
+          <DayList
+            appointments={filteredSchedule.items}
+            dentistName={selectedDentist?.displayName}
+            onRefresh={onRefresh}
+          />
+        ) : (
+          <TimeGrid
+            key={date}
+            date={date}
+            columns={columns}
+            onSlotPress={onSlotPress}
+            onRefresh={onRefresh}
+          />
+        )}
       </>
     );
   },

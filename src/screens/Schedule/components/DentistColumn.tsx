@@ -9,13 +9,13 @@ import {
 import { colors, layout, radii } from '../../../styles';
 import { AppointmentBlock } from './AppointmentBlock';
 import { FreeSlotBlock, type FreeSlot } from './FreeSlotBlock';
+import type { GridColumn } from './gridColumns';
 import {
-  getAppointmentRange,
+  clipToDay,
   getIntervalRange,
   getRangeStyle,
   listClosedRanges,
   listFreeRanges,
-  type GridColumn,
   type GridDay,
   type MinuteRange,
 } from './gridLayout';
@@ -32,17 +32,21 @@ export const DentistColumn = memo(
   ({ day, column, mountedRange, onSlotPress }: DentistColumnProps) => {
     const { t } = useTranslation();
     const { timeZone } = useOrganisation();
-    const canBook = usePermission('records.write') && column.isBookable;
+    const canBook = usePermission('records.write') && column.kind === 'dentist';
     const elsewhereRanges = column.busyElsewhere.map(interval =>
       getIntervalRange(day, interval),
     );
-    const busyRanges = [
-      ...elsewhereRanges,
-      ...column.appointments.map(appointment =>
-        getAppointmentRange(day, appointment),
-      ),
-    ];
-    const freeRanges = canBook ? listFreeRanges(day, busyRanges) : [];
+    const blocks = column.blocks.map(({ appointment, startMs, endMs }) => ({
+      appointment,
+      ...clipToDay(day, startMs, endMs),
+    }));
+    const closedRanges =
+      column.kind === 'walkIns'
+        ? []
+        : listClosedRanges(day, column.workingPeriods, timeZone);
+    const freeRanges = canBook
+      ? listFreeRanges(day, [...elsewhereRanges, ...blocks])
+      : [];
 
     function isMounted({ startMinute, endMinute }: MinuteRange): boolean {
       return (
@@ -54,12 +58,12 @@ export const DentistColumn = memo(
 
     return (
       <View style={layout.fill}>
-        {listClosedRanges(day, column.workingPeriods, timeZone).map(range => (
+        {closedRanges.map(range => (
           <View
             key={range.startMinute}
             role="img"
             aria-label={t('schedule.outsideHours')}
-            style={[styles.closed, getRangeStyle(range)]}
+            style={[styles.closed, getRangeStyle(day, range)]}
           />
         ))}
         {freeRanges.filter(isMounted).map(range => (
@@ -75,24 +79,21 @@ export const DentistColumn = memo(
         {elsewhereRanges.map(range => (
           <View
             key={range.startMinute}
-            style={[styles.elsewhere, getRangeStyle(range)]}
+            style={[styles.elsewhere, getRangeStyle(day, range)]}
           >
-            <AppText variant="caption" color="textSecondary" isCentered>
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              isCentered
+              style={styles.elsewhereLabel}
+            >
               {t('schedule.busyElsewhere')}
             </AppText>
           </View>
         ))}
-        {column.appointments
-          .filter(appointment =>
-            isMounted(getAppointmentRange(day, appointment)),
-          )
-          .map(appointment => (
-            <AppointmentBlock
-              key={appointment.id}
-              day={day}
-              appointment={appointment}
-            />
-          ))}
+        {blocks.filter(isMounted).map(block => (
+          <AppointmentBlock {...block} key={block.appointment.id} day={day} />
+        ))}
       </View>
     );
   },
@@ -104,9 +105,10 @@ const styles = StyleSheet.create({
     position: 'absolute',
     start: 0,
     end: 0,
-    opacity: 0.14,
+    opacity: 0.1,
     backgroundColor: colors.textSecondary,
   },
+  elsewhereLabel: { fontSize: 11 },
   elsewhere: {
     position: 'absolute',
     start: 2,

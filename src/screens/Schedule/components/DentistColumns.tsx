@@ -3,16 +3,12 @@ import { useWindowDimensions, View } from 'react-native';
 import { layout } from '../../../styles';
 import { DentistColumn } from './DentistColumn';
 import type { FreeSlot } from './FreeSlotBlock';
-import {
-  MIN_COLUMN_WIDTH,
-  MINUTE_HEIGHT,
-  type GridColumn,
-  type GridDay,
-} from './gridLayout';
+import type { GridColumn } from './gridColumns';
+import { MIN_COLUMN_WIDTH, type GridDay } from './gridLayout';
 import { GUTTER_WIDTH } from './GridLines';
 
 // The header, the day strip and the tab bar take at least this much of the window.
-const MIN_FRAME_HEIGHT = 280;
+const MIN_FRAME_HEIGHT = 220;
 
 interface DentistColumnsProps {
   day: GridDay;
@@ -32,7 +28,9 @@ export function DentistColumns({
   const visibleCount = Math.ceil((width - GUTTER_WIDTH) / MIN_COLUMN_WIDTH);
   const [visibleRange] = useState({
     startMinute: initialMinute,
-    endMinute: initialMinute + (height - MIN_FRAME_HEIGHT) / MINUTE_HEIGHT,
+    endMinute:
+      initialMinute +
+      (height - MIN_FRAME_HEIGHT) / columnProps.day.minuteHeight,
   });
   const [completeCount, setCompleteCount] = useState(0);
 
@@ -46,12 +44,12 @@ export function DentistColumns({
     index < Math.max(visibleCount, completeCount) ? (
       <DentistColumn
         {...columnProps}
-        key={column.dentistUserId}
+        key={column.key}
         column={column}
         mountedRange={index < completeCount ? undefined : visibleRange}
       />
     ) : (
-      <View key={column.dentistUserId} style={layout.fill} />
+      <View key={column.key} style={layout.fill} />
     ),
   );
 }

@@ -41,7 +41,7 @@ export const FreeSlotBlock = memo(
         })}
         style={({ pressed }) => [
           styles.block,
-          getRangeStyle(range),
+          getRangeStyle(day, range),
           pressed && styles.pressed,
         ]}
         onPress={() =>

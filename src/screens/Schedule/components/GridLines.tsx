@@ -5,14 +5,9 @@ import { useOrganisation } from '../../../contexts/SessionContext';
 import { useNow } from '../../../shared/hooks/useNow';
 import { colors, spacing } from '../../../styles';
 import { formatInstantTime } from '../../../utils/dates';
-import {
-  getInstantMinute,
-  getMinuteInstant,
-  MINUTE_HEIGHT,
-  type GridDay,
-} from './gridLayout';
+import { getInstantMinute, getMinuteInstant, type GridDay } from './gridLayout';
 
-export const GUTTER_WIDTH = 60;
+export const GUTTER_WIDTH = 52;
 
 const LABEL_HEIGHT = 20;
 
@@ -26,7 +21,10 @@ export const HourLines = memo(({ day }: { day: GridDay }) => {
     <View
       key={minute}
       aria-hidden
-      style={[styles.hour, { top: minute * MINUTE_HEIGHT - LABEL_HEIGHT / 2 }]}
+      style={[
+        styles.hour,
+        { top: minute * day.minuteHeight - LABEL_HEIGHT / 2 },
+      ]}
     >
       <AppText
         variant="caption"
@@ -47,7 +45,9 @@ export function CurrentTimeLine({ day }: { day: GridDay }) {
   if (minute < 0 || minute >= day.minuteCount) {
     return null;
   }
-  return <View style={[styles.currentTime, { top: minute * MINUTE_HEIGHT }]} />;
+  return (
+    <View style={[styles.currentTime, { top: minute * day.minuteHeight }]} />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
   },
-  label: { width: GUTTER_WIDTH, paddingStart: spacing.sm },
+  label: { width: GUTTER_WIDTH, paddingStart: 6, fontSize: 11 },
   hourLine: { flex: 1, height: 1, backgroundColor: colors.border },
   currentTime: {
     position: 'absolute',

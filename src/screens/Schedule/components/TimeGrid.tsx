@@ -1,21 +1,26 @@
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/common';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { NameText, Row } from '../../../components/common';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import { useRefreshControl } from '../../../shared/hooks/useRefreshControl';
-import { colors, radii, spacing } from '../../../styles';
+import { colors, spacing } from '../../../styles';
 import { getInstant, getToday } from '../../../utils/dates';
 import { shortenName } from '../../../utils/text';
+import { formatUserName } from '../../../utils/userNames';
 import { DentistColumns } from './DentistColumns';
 import type { FreeSlot } from './FreeSlotBlock';
+import { getMinuteHeight, type GridColumn } from './gridColumns';
 import {
   getGridDay,
   getInstantMinute,
   getPeriodInterval,
   MIN_COLUMN_WIDTH,
-  MINUTE_HEIGHT,
-  type GridColumn,
 } from './gridLayout';
 import { CurrentTimeLine, GUTTER_WIDTH, HourLines } from './GridLines';
 
@@ -37,7 +42,9 @@ function getInitialInstant(
   if (date === getToday(timeZone)) {
     return Date.now();
   }
-  const appointments = columns.flatMap(column => column.appointments);
+  const appointments = columns
+    .flatMap(column => column.blocks)
+    .map(block => block.appointment);
   const shifts = columns
     .flatMap(column => column.workingPeriods)
     .filter(period => period.start.startsWith(date))
@@ -48,6 +55,7 @@ function getInitialInstant(
   return Date.parse(firstStart ?? getInstant(date, '09:00', timeZone));
 }
 
+/** Give it `key={date}`. The names and the columns scroll separately, so another day must reset both. */
 export function TimeGrid({
   date,
   columns,
@@ -59,8 +67,12 @@ export function TimeGrid({
   const refreshControl = useRefreshControl(onRefresh);
   const headerRef = useRef<ScrollView>(null);
   const bodyRef = useRef<ScrollView>(null);
-  const day = useMemo(() => getGridDay(date, timeZone), [date, timeZone]);
-  const [gridWidth, setGridWidth] = useState(0);
+  const minuteHeight = getMinuteHeight(columns);
+  const day = useMemo(
+    () => getGridDay(date, timeZone, minuteHeight),
+    [date, timeZone, minuteHeight],
+  );
+  const [gridWidth, setGridWidth] = useState(useWindowDimensions().width);
   const columnsStyle = {
     width: Math.max(
       gridWidth - GUTTER_WIDTH,
@@ -74,9 +86,16 @@ export function TimeGrid({
       SCROLL_MARGIN_MINUTES,
   );
 
+  function getColumnTitle({ kind, dentistName }: GridColumn): string {
+    if (dentistName !== null) {
+      return formatUserName(shortenName(dentistName, names));
+    }
+    return kind === 'walkIns' ? t('schedule.walkIns') : t('schedule.noDentist');
+  }
+
   function scrollToInitialMinute() {
     bodyRef.current?.scrollTo({
-      y: initialMinute * MINUTE_HEIGHT,
+      y: initialMinute * minuteHeight,
       animated: false,
     });
   }
@@ -94,30 +113,23 @@ export function TimeGrid({
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={columnsStyle}
         >
-          {columns.map(({ dentistUserId, dentistName }) => (
-            <AppText
-              key={dentistUserId}
-              variant="label"
-              isCentered
-              numberOfLines={1}
-              style={styles.name}
-            >
-              {dentistName === null
-                ? t('schedule.noDentist')
-                : shortenName(dentistName, names)}
-            </AppText>
+          {columns.map(column => (
+            <Row key={column.key} style={styles.name}>
+              <NameText variant="badge" name={getColumnTitle(column)} />
+            </Row>
           ))}
         </ScrollView>
       </View>
       <ScrollView
-        key={date}
+        testID="time-grid"
         ref={bodyRef}
         refreshControl={refreshControl}
         contentContainerStyle={styles.body}
         onContentSizeChange={scrollToInitialMinute}
       >
-        <View style={{ height: day.minuteCount * MINUTE_HEIGHT }}>
+        <View style={{ height: day.minuteCount * minuteHeight }}>
           <HourLines day={day} />
+          <CurrentTimeLine day={day} />
           <ScrollView
             horizontal
             bounces={false}
@@ -138,7 +150,6 @@ export function TimeGrid({
               onSlotPress={onSlotPress}
             />
           </ScrollView>
-          <CurrentTimeLine day={day} />
         </View>
       </ScrollView>
     </View>
@@ -146,22 +157,9 @@ export function TimeGrid({
 }
 
 const styles = StyleSheet.create({
-  grid: {
-    flex: 1,
-    overflow: 'hidden',
-    marginHorizontal: spacing.lg,
-    marginTop: spacing.sm,
-    borderTopStartRadius: radii.card,
-    borderTopEndRadius: radii.card,
-    backgroundColor: colors.surface,
-  },
-  header: {
-    paddingStart: GUTTER_WIDTH,
-    paddingVertical: spacing.sm,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-  },
-  name: { flex: 1, paddingHorizontal: spacing.xs },
+  grid: { flex: 1, backgroundColor: colors.surface },
+  header: { paddingStart: GUTTER_WIDTH, backgroundColor: colors.surfaceTint },
+  name: { flex: 1, justifyContent: 'center', padding: spacing.xs },
   body: { paddingVertical: spacing.md },
   columns: { marginStart: GUTTER_WIDTH },
 });

@@ -1,12 +1,6 @@
 // Positions on the grid are minutes elapsed since the start of the clinic's day,
 // which stays correct on days of 23 or 25 hours.
-import { occupiesTime } from '../../../components/Appointment/appointmentState';
-import type {
-  Appointment,
-  DaySchedule,
-  Interval,
-  WorkingPeriod,
-} from '../../../services/api/generated';
+import type { Interval, WorkingPeriod } from '../../../services/api/generated';
 import { inputLimits } from '../../../services/api/generatedConstraints';
 import { addToDate, getInstant } from '../../../utils/dates';
 
@@ -15,12 +9,16 @@ const SLOT_MINUTES = 30;
 const MIN_APPOINTMENT_MINUTES =
   inputLimits.createAppointment.durationMin.minimum;
 
-export const MINUTE_HEIGHT = 1.6;
-export const MIN_COLUMN_WIDTH = 124;
+export const DEFAULT_MINUTE_HEIGHT = 1.6;
+/** The room that one line of text needs. */
+export const MIN_BLOCK_HEIGHT = 22;
+/** Four columns fit a screen 360 points wide. */
+export const MIN_COLUMN_WIDTH = 76;
 
 export interface GridDay {
   startMs: number;
   minuteCount: number;
+  minuteHeight: number;
 }
 
 export interface MinuteRange {
@@ -28,22 +26,16 @@ export interface MinuteRange {
   endMinute: number;
 }
 
-export interface GridColumn {
-  /** Null for appointments whose dentist has left. */
-  dentistUserId: string | null;
-  dentistName: string | null;
-  isBookable: boolean;
-  appointments: Appointment[];
-  busyElsewhere: Interval[];
-  workingPeriods: WorkingPeriod[];
-}
-
-export function getGridDay(date: string, timeZone: string): GridDay {
+export function getGridDay(
+  date: string,
+  timeZone: string,
+  minuteHeight = DEFAULT_MINUTE_HEIGHT,
+): GridDay {
   const startMs = Date.parse(getInstant(date, '00:00', timeZone));
   const endMs = Date.parse(
     getInstant(addToDate(date, 1, 'days'), '00:00', timeZone),
   );
-  return { startMs, minuteCount: (endMs - startMs) / MINUTE_MS };
+  return { startMs, minuteCount: (endMs - startMs) / MINUTE_MS, minuteHeight };
 }
 
 export function getMinuteInstant(day: GridDay, minute: number): number {
@@ -54,7 +46,11 @@ export function getInstantMinute(day: GridDay, instantMs: number): number {
   return (instantMs - day.startMs) / MINUTE_MS;
 }
 
-function clipToDay(day: GridDay, startMs: number, endMs: number): MinuteRange {
+export function clipToDay(
+  day: GridDay,
+  startMs: number,
+  endMs: number,
+): MinuteRange {
   return {
     startMinute: Math.max(0, getInstantMinute(day, startMs)),
     endMinute: Math.min(day.minuteCount, getInstantMinute(day, endMs)),
@@ -68,21 +64,13 @@ export function getIntervalRange(
   return clipToDay(day, Date.parse(start), Date.parse(end));
 }
 
-export function getAppointmentRange(
-  day: GridDay,
-  { start, durationMin }: Appointment,
-): MinuteRange {
-  return clipToDay(
-    day,
-    Date.parse(start),
-    Date.parse(start) + durationMin * MINUTE_MS,
-  );
-}
-
-export function getRangeStyle({ startMinute, endMinute }: MinuteRange) {
+export function getRangeStyle(
+  { minuteHeight }: GridDay,
+  { startMinute, endMinute }: MinuteRange,
+) {
   return {
-    top: startMinute * MINUTE_HEIGHT + 1,
-    height: (endMinute - startMinute) * MINUTE_HEIGHT - 2,
+    top: startMinute * minuteHeight + 1,
+    height: (endMinute - startMinute) * minuteHeight - 2,
   };
 }
 
@@ -145,41 +133,4 @@ export function listFreeRanges(
   return freeRanges.filter(
     range => range.endMinute - range.startMinute >= MIN_APPOINTMENT_MINUTES,
   );
-}
-
-/** One column per dentist, then one for each former dentist who has appointments on this day. */
-export function buildGridColumns({
-  dentists,
-  items,
-}: DaySchedule): GridColumn[] {
-  const columns = new Map<string | null, GridColumn>();
-  for (const {
-    userId,
-    displayName,
-    busyElsewhere,
-    workingPeriods,
-  } of dentists) {
-    columns.set(userId, {
-      dentistUserId: userId,
-      dentistName: displayName,
-      isBookable: true,
-      appointments: [],
-      busyElsewhere,
-      workingPeriods,
-    });
-  }
-  for (const appointment of items.filter(occupiesTime)) {
-    const { dentistUserId, dentistName } = appointment;
-    const column = columns.get(dentistUserId) ?? {
-      dentistUserId,
-      dentistName,
-      isBookable: false,
-      appointments: [],
-      busyElsewhere: [],
-      workingPeriods: [],
-    };
-    column.appointments.push(appointment);
-    columns.set(dentistUserId, column);
-  }
-  return [...columns.values()];
 }

@@ -27,7 +27,7 @@ export function DentistHoursSheet({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runAction = useAction();
-  const organisationId = useOrganisation().id;
+  const { id: organisationId, country } = useOrganisation();
   const canEdit = usePermission('operations.manage');
   const [deleteDentistHours] = useDeleteDentistHoursMutation();
   const shifts = ownShifts ?? clinicShifts;
@@ -56,7 +56,7 @@ export function DentistHoursSheet({
 
   return (
     <BottomSheet title={dentist.displayName} onClose={onClose}>
-      <WeeklyHours shifts={shifts} />
+      <WeeklyHours shifts={shifts} country={country} />
       {canEdit && (
         <Button
           label={
