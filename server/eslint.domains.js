@@ -65,7 +65,13 @@ const FEATURES_BY_DOMAIN = {
     'explore',
     'courses',
   ],
-  reporting: ['today', 'appointmentOverview', 'reports', 'myRecords', 'offlineCopy'],
+  reporting: [
+    'today',
+    'appointmentOverview',
+    'reports',
+    'myRecords',
+    'offlineCopy',
+  ],
   lifecycle: [
     'memberChanges',
     'currencyLock',

@@ -82,6 +82,11 @@ export function VisitRow({
                 {highlight.text}
               </AppText>
             )}
+            {highlight && (
+              <AppText variant="caption" color="textSecondary">
+                ·
+              </AppText>
+            )}
             <AppText
               variant="caption"
               color="textSecondary"
@@ -107,6 +112,6 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingVertical: spacing.xs,
   },
-  line: { gap: 6 },
+  line: { gap: spacing.xs },
   highlight: { flexShrink: 0 },
 });
