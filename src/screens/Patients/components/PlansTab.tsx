@@ -8,7 +8,7 @@ import {
   useListPlanItemsQuery,
   type Patient,
 } from '../../../services/api/generated';
-import { PlanEditor } from './PlanEditor';
+import { PlanEditor } from '../../Plans/components/PlanEditor';
 
 export function PlansTab({ patient }: { patient: Patient }) {
   const organisation = useOrganisation();
