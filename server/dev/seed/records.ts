@@ -6,15 +6,16 @@ import {
   createPatient,
   updatePatient,
 } from '../../src/records/patients/patients.service.js';
-import type { NewPlanItem } from '../../src/records/plans/plans.schemas.js';
-import { createPlanItem } from '../../src/records/plans/plans.service.js';
+import type { PriceListItem } from '../../src/records/priceList/priceList.schemas.js';
 import { createPriceListItem } from '../../src/records/priceList/priceList.service.js';
 import { listVisits } from '../../src/scheduling/visits/visits.repository.js';
 import { saveVisitNote } from '../../src/scheduling/visits/visits.service.js';
 import { pickItem } from './actors.js';
 import { DEMO_PROCEDURES } from './appointments.js';
 import type { DemoClinic, DemoClinics } from './clinics.js';
+import { seedConsents } from './consents.js';
 import { storeDemoImage } from './files.js';
+import { seedPlans } from './plans.js';
 import { drawPeriapicalRadiograph } from './radiograph.js';
 
 const OTHER_PROCEDURES = [
@@ -24,26 +25,15 @@ const OTHER_PROCEDURES = [
   { name: 'Periapical X-ray', price: 150 },
 ];
 
-// One plan and one health file for each of a clinic's first patients; the others have neither.
-const PLANS: NewPlanItem[][] = [
-  [
-    { tooth: 26, procedure: 'Composite filling', price: '900' },
-    { procedure: 'Whitening', price: '3000' },
-    { tooth: 46, procedure: 'Root canal', price: '2500', status: 'done' },
-    { tooth: 38, procedure: 'Extraction', price: '800', status: 'cancelled' },
-  ],
-  [
-    { tooth: 36, procedure: 'Root canal', price: '2500' },
-    { tooth: 47, procedure: 'Zirconia crown', price: '4000' },
-    { tooth: 16, procedure: 'Composite filling', price: '900', status: 'done' },
-    { tooth: 24, procedure: 'Composite filling', price: '900', status: 'done' },
-  ],
-  [
-    { tooth: 11, procedure: 'Zirconia crown', price: '4000' },
-    { procedure: 'Night guard', price: '1800' },
-  ],
-];
+const MARKS_BY_PROCEDURE: Record<string, PriceListItem['mark']> = {
+  'Composite filling': 'filling',
+  Extraction: 'extraction',
+  Implant: 'implant',
+  'Root canal': 'root_filling',
+  'Zirconia crown': 'crown',
+};
 
+// One health file for each of a clinic's first patients; the others have none.
 const HEALTH_FILES = [
   {
     allergies: ['Latex'],
@@ -73,15 +63,11 @@ const NOTES_BY_REASON: Record<string, string> = {
 
 async function seedPriceList({ owner }: DemoClinic): Promise<void> {
   for (const { name, price } of [...DEMO_PROCEDURES, ...OTHER_PROCEDURES]) {
-    await createPriceListItem(owner, { procedure: name, price: String(price) });
-  }
-}
-
-async function seedPlans({ owner, patients }: DemoClinic): Promise<void> {
-  for (const [index, items] of PLANS.entries()) {
-    for (const item of items) {
-      await createPlanItem(owner, pickItem(patients, index).id, item);
-    }
+    await createPriceListItem(owner, {
+      procedure: name,
+      price: String(price),
+      mark: MARKS_BY_PROCEDURE[name],
+    });
   }
 }
 
@@ -143,6 +129,7 @@ export async function seedRecords({
   await seedPriceList(nileSmile);
   await seedPriceList(maadiDental);
   await seedPlans(nileSmile);
+  await seedConsents(nileSmile);
   await seedHealthFiles(nileSmile);
   await seedRadiographs(nileSmile);
   await seedVisitNotes(nileSmile);

@@ -25,7 +25,8 @@ export function buildOrganisationExport({
         subtotal, discount, total, paid_total, created_at, issued_at, voided_at, write_off_total
       FROM invoices WHERE clinic_id = ${id} ORDER BY number, id`,
       invoice_lines: sql`
-      SELECT invoice_id, number AS invoice_number, description, qty, unit_price, plan_item_id
+      SELECT invoice_id, number AS invoice_number, description, qty, unit_price, plan_item_id,
+        ${buildUserName(sql`invoice_lines.dentist_user_id`)} AS dentist
       FROM invoices JOIN invoice_lines ON invoice_id = id
       WHERE invoices.clinic_id = ${id} ORDER BY number, id, line_index`,
       payments: sql`

@@ -52,15 +52,18 @@ const RESOURCES = {
     readers: ['organisation', 'patient'],
     audience: PATIENT_AUDIENCE,
   },
+  // Includes signed consents.
   healthFiles: {
     readers: ['organisation', 'patient'],
     audience: PATIENT_AUDIENCE,
   },
+  // Includes tooth findings and estimates.
   planItems: {
     readers: ['organisation', 'patient'],
     audience: PATIENT_AUDIENCE,
   },
   priceList: { readers: ['organisation'] },
+  consentTemplates: { readers: ['organisation'] },
   dependants: { readers: ['user'], audience: DEPENDANT_AUDIENCE },
   patientLinks: {
     readers: ['organisation', 'patient'],

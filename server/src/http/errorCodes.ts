@@ -34,6 +34,8 @@ const ERROR_CODES = [
   'sign_in_locked',
 
   // records
+  'estimate_invoiced',
+  'estimate_outdated',
   'family_member_already_linked',
   'guardian_limit_reached',
   'own_account_exists',
@@ -116,6 +118,7 @@ const FIELD_ERROR_CODES = [
   'already_listed',
   'birth_date_missing',
   'link_code_ended',
+  'plan_item_unavailable',
   'wrong_birth_date',
   'wrong_link_code',
 

@@ -11,7 +11,7 @@ export {
   assertDirectoryBound,
   assertDirectoryWritable,
 } from './files/directoryBinding.service.js';
-export { copyFile } from './files/fileCreation.service.js';
+export { copyFile, storeFile } from './files/fileCreation.service.js';
 export {
   fileIdsSchema,
   fileParamsSchema,
@@ -42,7 +42,7 @@ export {
 export { openIfExists } from './files/openIfExists.js';
 export { eraseQuarantinedFiles } from './files/quarantine.service.js';
 export { FileTooLargeError, MEGABYTE } from './files/sizeLimits.js';
-export { createPdfResponse } from './pdf/createPdfResponse.js';
+export { createPdfResponse, renderQueuedPdf } from './pdf/createPdfResponse.js';
 export { pdfQuerySchema } from './pdf/pdf.schemas.js';
 export type {
   PdfContent,

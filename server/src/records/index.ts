@@ -1,8 +1,11 @@
 import { sql } from '../db/query.js';
 import type { DomainManifest } from '../domain.js';
 import { cancelOpenRecords, selectNotifiedRecordIds } from './cancellation.js';
+import { consentRoutes } from './consents/consents.routes.js';
+import { consentTemplateRoutes } from './consentTemplates/consentTemplates.routes.js';
 import { dependantRoutes } from './dependants/dependants.routes.js';
 import { eraseOrganisation, erasePatient, eraseUser } from './erasure.js';
+import { estimateRoutes } from './estimates/estimates.routes.js';
 import { buildOrganisationExport, buildUserExport } from './export.js';
 import { healthFileRoutes } from './healthFiles/healthFiles.routes.js';
 import { patientDirectoryRoutes } from './patientDirectory/patientDirectory.routes.js';
@@ -11,12 +14,27 @@ import { patientLinkRoutes } from './patientLinks/patientLinks.routes.js';
 import { patientRoutes } from './patients/patients.routes.js';
 import { planRoutes } from './plans/plans.routes.js';
 import { priceListRoutes } from './priceList/priceList.routes.js';
+import { toothChartRoutes } from './toothChart/toothChart.routes.js';
 
+export {
+  consentParamsSchema,
+  consentSchema,
+} from './consents/consents.schemas.js';
+export {
+  createConsentPdfResponse,
+  listConsents,
+} from './consents/consents.service.js';
 export {
   familyMemberSchema,
   type FamilyMember,
 } from './dependants/dependants.schemas.js';
 export { getFamilyMember } from './dependants/dependants.service.js';
+export { createEstimatePdfResponse } from './estimates/estimatePdf.service.js';
+export {
+  estimateParamsSchema,
+  estimateSchema,
+} from './estimates/estimates.schemas.js';
+export { listEstimates } from './estimates/estimates.service.js';
 export {
   healthFileChangesSchema,
   healthFileSchema,
@@ -70,12 +88,23 @@ export {
   listPlanItemsOfPatients,
 } from './plans/plans.service.js';
 export { toothSchema } from './plans/teeth.js';
+export { buildToothChart } from './toothChart/buildToothChart.js';
+export {
+  toothChartSchema,
+  toothFindingSchema,
+} from './toothChart/toothChart.schemas.js';
+export { getToothChart } from './toothChart/toothChart.service.js';
+export { listFindingsOfPatients } from './toothChart/toothFindings.service.js';
 
 export const recordsManifest: DomainManifest = {
   routes: [
     ...patientRoutes,
     ...patientDirectoryRoutes,
     ...planRoutes,
+    ...toothChartRoutes,
+    ...estimateRoutes,
+    ...consentTemplateRoutes,
+    ...consentRoutes,
     ...healthFileRoutes,
     ...priceListRoutes,
     ...dependantRoutes,
@@ -91,7 +120,8 @@ export const recordsManifest: DomainManifest = {
   },
   buildAmountCondition: id => sql`
     EXISTS (SELECT FROM price_list_items WHERE clinic_id = ${id})
-    OR EXISTS (SELECT FROM plan_items WHERE clinic_id = ${id})`,
+    OR EXISTS (SELECT FROM plan_items WHERE clinic_id = ${id})
+    OR EXISTS (SELECT FROM estimates WHERE clinic_id = ${id})`,
   selectNotifiedRecordIds,
   cancelOpenRecords,
   erasePatient,

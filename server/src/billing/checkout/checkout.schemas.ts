@@ -30,7 +30,8 @@ const suggestedLineSchema = z
     procedure: z.string(),
     tooth: toothSchema.nullable(),
     price: amountSchema.nullable().meta({
-      description: 'Null for a reason that is not on the price list.',
+      description:
+        "A plan item's is net of its discount. Null for a reason that is not on the price list.",
     }),
     isInvoiced: z.boolean().meta({
       description: 'A plan item for this procedure is already on an invoice.',

@@ -22,9 +22,10 @@ async function listSuggestedLines(
   dues: UnpaidDue[],
 ): Promise<SuggestedLine[]> {
   const { clinicId, patientId, reason, start } = appointment;
-  const { timeZone } = context.organisation;
+  const { fractionDigits, timeZone } = context.organisation;
   return suggestLines({
     reason,
+    fractionDigits,
     listedPrice: await findListedPrice(context.db, clinicId, reason),
     dayStart: getDayRange(
       getLocalDate(start, timeZone),

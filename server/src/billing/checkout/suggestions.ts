@@ -1,4 +1,5 @@
 // Decides what a checkout offers, and what it includes by default.
+import Big from 'big.js';
 import type { PlanItem } from '../../records/index.js';
 import type {
   CheckoutDue,
@@ -12,6 +13,7 @@ interface VisitWork {
   /** The first instant of the appointment's day. */
   dayStart: string;
   planItems: PlanItem[];
+  fractionDigits: number;
   /** Those of the patient alone. */
   dues: UnpaidDue[];
 }
@@ -64,7 +66,9 @@ export function suggestLines(visit: VisitWork): SuggestedLine[] {
       planItemId: item.id,
       procedure: item.procedure,
       tooth: item.tooth,
-      price: item.price,
+      price: new Big(item.price)
+        .minus(item.discount)
+        .toFixed(visit.fractionDigits),
       isInvoiced: false,
       isSelected: item === reasonItem || isDoneInVisit(item, visit),
     }));

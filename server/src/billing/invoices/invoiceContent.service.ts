@@ -1,11 +1,14 @@
 import Big from 'big.js';
+import { lockTreatingDentist } from '../../accounts/index.js';
 import type { MemberContext } from '../../context.js';
 import { ConflictError, InvalidFieldError } from '../../http/errors.js';
 import { parseAmountField, sumAmounts } from '../../shared/money.js';
 import * as repository from './invoiceReferences.repository.js';
+import { replaceLines } from './invoices.repository.js';
 import type {
   Invoice,
   InvoiceContent,
+  InvoiceDetail,
   InvoiceLine,
 } from './invoices.schemas.js';
 
@@ -13,6 +16,7 @@ export function parseContent(content: InvoiceContent, fractionDigits: number) {
   const lines = content.lines.map((line, index) => ({
     ...line,
     planItemId: line.planItemId ?? null,
+    dentistUserId: line.dentistUserId ?? null,
     unitPrice: parseAmountField(
       `lines.${index}.unitPrice`,
       line.unitPrice,
@@ -38,18 +42,21 @@ export function parseContent(content: InvoiceContent, fractionDigits: number) {
 }
 
 /** Locks the plan items that `lines` refer to, and throws unless each may be billed on `invoice`. */
-export async function assertPlanItemsBillable(
+async function lockBilledPlanItems(
   { db }: MemberContext,
   invoice: Pick<Invoice, 'id' | 'patientId'>,
   lines: InvoiceLine[],
-): Promise<void> {
+): Promise<repository.BilledPlanItem[]> {
   const planItemIds = lines.flatMap(line => line.planItemId ?? []);
   if (planItemIds.length === 0) {
-    return;
+    return [];
   }
-  const unusedIds = new Set(
-    await repository.lockBillablePlanItems(db, invoice.patientId, planItemIds),
+  const items = await repository.lockBillablePlanItems(
+    db,
+    invoice.patientId,
+    planItemIds,
   );
+  const unusedIds = new Set(items.map(item => item.id));
   for (const [index, { planItemId }] of lines.entries()) {
     if (planItemId && !unusedIds.delete(planItemId)) {
       throw new InvalidFieldError(
@@ -67,4 +74,55 @@ export async function assertPlanItemsBillable(
       'a plan item is already on an invoice that is not void',
     );
   }
+  return items;
+}
+
+/** The dentist of an item that is only planned yields to the invoice's, who saw the patient. */
+function getInheritedDentistId(
+  item: repository.BilledPlanItem | undefined,
+  invoiceDentistId: string | null,
+): string | null {
+  return item && (item.status === 'done' || !invoiceDentistId)
+    ? item.dentistUserId
+    : null;
+}
+
+/** Replaces the lines of `invoice`. A dentist whom the invoice or a plan item already names is accepted even after leaving the clinic. */
+export async function saveInvoiceLines(
+  context: MemberContext,
+  invoice: Pick<InvoiceDetail, 'id' | 'patientId' | 'dentistUserId' | 'lines'>,
+  lines: InvoiceLine[],
+): Promise<void> {
+  const items = await lockBilledPlanItems(context, invoice, lines);
+  const namedDentistIds = [invoice, ...invoice.lines, ...items].map(
+    record => record.dentistUserId,
+  );
+  for (const [index, { dentistUserId }] of lines.entries()) {
+    if (
+      dentistUserId &&
+      !namedDentistIds.includes(dentistUserId) &&
+      !(await lockTreatingDentist(context, dentistUserId))
+    ) {
+      throw new InvalidFieldError(
+        `lines.${index}.dentistUserId`,
+        'not_a_dentist',
+        'dentistUserId must be a member who treats patients',
+      );
+    }
+  }
+  const attributedLines = lines.map(line => ({
+    ...line,
+    dentistUserId:
+      line.dentistUserId ??
+      getInheritedDentistId(
+        items.find(item => item.id === line.planItemId),
+        invoice.dentistUserId,
+      ),
+  }));
+  await replaceLines(
+    context.db,
+    context.organisation.id,
+    invoice.id,
+    attributedLines,
+  );
 }

@@ -1,17 +1,24 @@
-import { queryOptionalRow, sql, type Database } from '../../db/query.js';
-import { queryColumn } from '../../db/queryColumn.js';
+import {
+  queryOptionalRow,
+  queryRows,
+  sql,
+  type Database,
+} from '../../db/query.js';
+import type { PlanItem } from '../../records/index.js';
 
-/** Locks the patient's items among `planItemIds` that are not cancelled, and returns their ids. */
+export type BilledPlanItem = Pick<PlanItem, 'id' | 'status' | 'dentistUserId'>;
+
+/** Locks the patient's items among `planItemIds` that are not cancelled. */
 export function lockBillablePlanItems(
   db: Database,
   patientId: string | null,
   planItemIds: string[],
-): Promise<string[]> {
+): Promise<BilledPlanItem[]> {
   // Lock rows in id order so that concurrent invoices cannot deadlock.
-  return queryColumn(
+  return queryRows(
     db,
     sql`
-      SELECT id FROM plan_items
+      SELECT id, status, dentist_user_id FROM plan_items
       WHERE patient_id = ${patientId} AND id = ANY(${planItemIds}) AND status <> 'cancelled'
       ORDER BY id
       FOR NO KEY UPDATE`,

@@ -61,7 +61,9 @@ export async function findInvoice(
         round(coalesce(balances.deposit, 0), scale(subtotal)) AS patient_deposit,
         (
           SELECT coalesce(json_agg(json_build_object(
-            'description', description, 'qty', qty, 'unitPrice', unit_price::text, 'planItemId', plan_item_id
+            'description', description, 'qty', qty, 'unitPrice', unit_price::text, 'planItemId', plan_item_id,
+            'dentistUserId', invoice_lines.dentist_user_id,
+            'dentistName', (SELECT display_name FROM users WHERE id = invoice_lines.dentist_user_id)
           ) ORDER BY line_index), '[]')
           FROM invoice_lines WHERE invoice_id = invoices.id
         ) AS lines,
@@ -155,13 +157,14 @@ export async function replaceLines(
   await executeStatement(
     db,
     sql`
-      INSERT INTO invoice_lines (clinic_id, invoice_id, description, qty, unit_price, plan_item_id, line_index)
+      INSERT INTO invoice_lines (clinic_id, invoice_id, description, qty, unit_price, plan_item_id, dentist_user_id, line_index)
       SELECT ${clinicId}, ${invoiceId}, lines.*
       FROM unnest(
         ${lines.map(line => line.description)}::text[],
         ${lines.map(line => line.qty)}::int[],
         ${lines.map(line => line.unitPrice)}::numeric[],
-        ${lines.map(line => line.planItemId)}::uuid[]
+        ${lines.map(line => line.planItemId)}::uuid[],
+        ${lines.map(line => line.dentistUserId)}::uuid[]
       ) WITH ORDINALITY AS lines`,
   );
 }

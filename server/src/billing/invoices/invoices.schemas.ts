@@ -93,6 +93,10 @@ const invoiceLineSchema = z
     qty: z.int(),
     unitPrice: amountSchema,
     planItemId: idSchema.nullable(),
+    dentistUserId: idSchema.nullable().meta({
+      description: "Null when the line belongs to the invoice's dentist.",
+    }),
+    dentistName: z.string().nullable(),
   })
   .meta({ id: 'InvoiceLine' });
 
@@ -149,6 +153,10 @@ export const invoiceContentSchema = z.object({
         qty: z.int().min(1).max(9999),
         unitPrice: amountInputSchema,
         planItemId: idSchema.nullish(),
+        dentistUserId: idSchema.nullish().meta({
+          description:
+            "By default who did the plan item, and otherwise the invoice's dentist.",
+        }),
       }),
     )
     .min(1)
@@ -209,7 +217,10 @@ export const invoiceQuerySchema = pageQuerySchema.extend({
 
 export type InvoiceStatus = z.output<typeof invoiceStatusSchema>;
 export type Payment = z.output<typeof paymentSchema>;
-export type InvoiceLine = z.output<typeof invoiceLineSchema>;
+export type InvoiceLine = Omit<
+  z.output<typeof invoiceLineSchema>,
+  'dentistName'
+>;
 export type Invoice = z.output<typeof invoiceSchema>;
 export type InvoiceDetail = z.output<typeof invoiceDetailSchema>;
 export type InvoiceAction = z.output<typeof invoiceActionSchema>;

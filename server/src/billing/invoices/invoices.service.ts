@@ -22,10 +22,7 @@ import {
   listInvoiceActions,
 } from './invoiceActions.js';
 import { recordInvoiceAuditEntry } from './invoiceAudit.service.js';
-import {
-  assertPlanItemsBillable,
-  parseContent,
-} from './invoiceContent.service.js';
+import { saveInvoiceLines, parseContent } from './invoiceContent.service.js';
 import * as repository from './invoices.repository.js';
 import type {
   InvoiceAction,
@@ -97,8 +94,11 @@ export async function createInvoice(
     writeOffTotal: zero,
     createdAt: now.toISOString(),
   });
-  await assertPlanItemsBillable(context, { id, patientId }, lines);
-  await repository.replaceLines(db, organisation.id, id, lines);
+  await saveInvoiceLines(
+    context,
+    { id, patientId, dentistUserId, lines: [] },
+    lines,
+  );
   return input.issue ? issueInvoice(context, id) : getInvoice(context, id);
 }
 
@@ -123,8 +123,11 @@ export async function updateInvoice(
     await assertTreatingDentist(context, next.dentistUserId);
   }
   if (changes.lines) {
-    await assertPlanItemsBillable(context, previous, lines);
-    await repository.replaceLines(db, organisation.id, id, lines);
+    await saveInvoiceLines(
+      context,
+      { ...previous, dentistUserId: next.dentistUserId },
+      lines,
+    );
   }
   await repository.updateInvoice(db, next);
   let changedLedger = changeInvoiceAmounts(ledger, id, {

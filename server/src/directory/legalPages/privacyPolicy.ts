@@ -21,7 +21,7 @@ export const PRIVACY_POLICY: Record<Locale, LegalDocument> = {
         heading: 'What a clinic records about its patients',
         items: [
           'Name, contact details, birth date, sex, address, national ID, file number and notes.',
-          'Appointments and visit notes, the health file with its X-rays, photos and documents, tooth findings, treatment plans and lab cases.',
+          'Appointments and visit notes, the health file with its X-rays, photos and documents, tooth findings, treatment plans, estimates, consents with the signer’s name and signature, and lab cases.',
           'Estimates, and signed consents with the signature and the signer’s name.',
           'Invoices, instalments, payments and balances. Cuspline records payments, but takes none and stores no card details.',
           'The clinic decides what to record, and can record a patient who has no account.',
@@ -89,7 +89,7 @@ export const PRIVACY_POLICY: Record<Locale, LegalDocument> = {
         heading: 'ما تسجّله العيادة عن مرضاها',
         items: [
           'الاسم وبيانات التواصل وتاريخ الميلاد والنوع والعنوان والرقم القومي ورقم الملف والملاحظات.',
-          'المواعيد وملاحظات الزيارات، والملف الصحي بما فيه من أشعة وصور ومستندات، ونتائج فحص الأسنان، وخطط العلاج، وحالات المعمل.',
+          'المواعيد وملاحظات الزيارات، والملف الصحي بما فيه من أشعة وصور ومستندات، ونتائج فحص الأسنان، وخطط العلاج، وعروض الأسعار، وإقرارات الموافقة مع اسم الموقّع وتوقيعه، وحالات المعمل.',
           'تقديرات التكلفة، والإقرارات الموقّعة مع التوقيع واسم الموقّع.',
           'الفواتير والأقساط والمدفوعات والأرصدة. يسجّل Cuspline المدفوعات لكنه لا يحصّلها ولا يحفظ بيانات البطاقات.',
           'العيادة هي التي تقرر ما تسجّله، ويمكنها تسجيل مريض ليس له حساب.',

@@ -1,13 +1,15 @@
-import { StyleSheet, View } from '@react-pdf/renderer';
+import { Path, StyleSheet, Svg, View } from '@react-pdf/renderer';
 import type {
   PdfFieldsSection,
   PdfParagraphsSection,
   PdfSection,
+  PdfSignatureSection,
   PdfTotalsSection,
 } from './pdfContent.js';
 import { PdfTable } from './PdfTable.js';
 import { PdfRow, PdfSectionTitle, PdfText } from './PdfText.js';
 import { colors } from './pdfTheme.js';
+import { PdfToothChart } from './toothChart/PdfToothChart.js';
 
 function Fields({ fields }: PdfFieldsSection) {
   return (
@@ -41,13 +43,33 @@ function Totals({ totals }: PdfTotalsSection) {
 function Paragraphs({ title, paragraphs }: PdfParagraphsSection) {
   return (
     <>
-      {title && <PdfSectionTitle title={title} />}
+      {title && <PdfSectionTitle title={title} align="auto" />}
       {paragraphs.map((paragraph, index) => (
-        <PdfText key={index} style={styles.paragraph}>
+        <PdfText key={index} align="auto" style={styles.paragraph}>
           {paragraph}
         </PdfText>
       ))}
     </>
+  );
+}
+
+function Signature({ path, fields }: PdfSignatureSection) {
+  return (
+    <View wrap={false}>
+      <PdfRow style={styles.signature}>
+        <Svg width={200} height={100} viewBox="0 0 600 300">
+          <Path
+            d={path}
+            fill="none"
+            stroke={colors.text}
+            strokeWidth={4}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+        </Svg>
+      </PdfRow>
+      <Fields type="fields" fields={fields} />
+    </View>
   );
 }
 
@@ -61,6 +83,10 @@ export function PdfSectionView({ section }: { section: PdfSection }) {
       return <Totals {...section} />;
     case 'paragraphs':
       return <Paragraphs {...section} />;
+    case 'toothChart':
+      return <PdfToothChart {...section} />;
+    case 'signature':
+      return <Signature {...section} />;
   }
 }
 
@@ -73,4 +99,9 @@ const styles = StyleSheet.create({
   totalLabel: { width: 110 },
   totalValue: { width: 140 },
   paragraph: { marginTop: 6 },
+  signature: {
+    marginTop: 20,
+    borderBottomWidth: 0.5,
+    borderBottomColor: colors.textSecondary,
+  },
 });

@@ -1,5 +1,6 @@
 import { Text, View, type Styles, type ViewProps } from '@react-pdf/renderer';
 import { createContext, useContext, type PropsWithChildren } from 'react';
+import { listFontFamilies } from './pdfTheme.js';
 
 type Style = Styles[string];
 
@@ -7,9 +8,9 @@ const STARTS_WITH_RTL_LETTER =
   /^\P{L}*(?=\p{L})[\p{Script=Arabic}\p{Script=Hebrew}]/u;
 // react-pdf draws direction controls as boxes, and misplaces the letters around Arabic vowel marks.
 const OMITTED_CHARACTERS = /\p{Cf}|[\u064b-\u065f]|\u0670/gu;
-// Neither font has these letters, and react-pdf would print unrelated Latin characters for them.
+// No font has these letters, and react-pdf would print unrelated Latin characters for them.
 const UNSUPPORTED_LETTERS =
-  /(?![\p{scx=Latin}\p{scx=Arabic}\p{scx=Cyrillic}\p{scx=Greek}\p{scx=Hebrew}\p{scx=Armenian}\p{scx=Georgian}\p{scx=Tifinagh}\p{scx=Common}])\p{L}\p{M}*/gu;
+  /(?![\p{scx=Latin}\p{scx=Arabic}\p{scx=Cyrillic}\p{scx=Greek}\p{scx=Hebrew}\p{scx=Armenian}\p{scx=Georgian}\p{scx=Tifinagh}\p{scx=Devanagari}\p{scx=Bengali}\p{scx=Tamil}\p{scx=Common}])\p{L}\p{M}*/gu;
 
 function normalizeText(text: string): string {
   return text
@@ -25,8 +26,8 @@ export const RtlPageContext = createContext(false);
 
 interface PdfTextProps {
   children: string;
-  /** `start` and `end` follow the reading direction of the page. Amounts use `right`, so that their digits line up. */
-  align?: 'start' | 'end' | 'right';
+  /** `start` and `end` follow the reading direction of the page, and `auto` that of the text. Amounts use `right`, so that their digits line up. */
+  align?: 'start' | 'end' | 'auto' | 'right';
   style?: Style;
 }
 
@@ -39,11 +40,19 @@ export function PdfText({
   const isRtlPage = useContext(RtlPageContext);
   const text = normalizeText(children);
   const direction = STARTS_WITH_RTL_LETTER.test(text) ? 'rtl' : 'ltr';
-  const textAlign = align === (isRtlPage ? 'end' : 'start') ? 'left' : 'right';
+  const isLeftAligned =
+    align === 'auto'
+      ? direction === 'ltr'
+      : align === (isRtlPage ? 'end' : 'start');
   return (
     <Text
       style={[
-        { direction, textAlign, fontFeatureSettings: { kern: false } },
+        {
+          direction,
+          textAlign: isLeftAligned ? 'left' : 'right',
+          fontFamily: listFontFamilies(text),
+          fontFeatureSettings: { kern: false },
+        },
         style,
       ]}
     >
@@ -62,10 +71,14 @@ export function PdfRow({
 }
 
 /** Moves to the next page unless the start of its section fits below it. */
-export function PdfSectionTitle({ title }: { title: string }) {
+export function PdfSectionTitle({
+  title,
+  align,
+}: { title: string } & Pick<PdfTextProps, 'align'>) {
   return (
     <View minPresenceAhead={MIN_HEIGHT_BELOW_TITLE} wrap={false}>
       <PdfText
+        align={align}
         style={{
           marginTop: 14,
           marginBottom: 2,

@@ -3,6 +3,15 @@ import { BinaryResponse } from '../../http/BinaryResponse.js';
 import { runInQueue } from '../../queues/queues.js';
 import type { PdfContent } from './pdfContent.js';
 
+export function renderQueuedPdf(
+  context: Context,
+  content: PdfContent,
+): Promise<Buffer> {
+  return runInQueue(context, 'pdfs', () =>
+    context.dependencies.renderPdf(content, context.signal),
+  );
+}
+
 export async function createPdfResponse(
   context: Context,
   fileName: string,
@@ -11,8 +20,6 @@ export async function createPdfResponse(
   return new BinaryResponse({
     contentType: 'application/pdf',
     fileName,
-    body: await runInQueue(context, 'pdfs', () =>
-      context.dependencies.renderPdf(content, context.signal),
-    ),
+    body: await renderQueuedPdf(context, content),
   });
 }

@@ -32,8 +32,45 @@ export interface PdfParagraphsSection {
   paragraphs: string[];
 }
 
+export interface PdfToothMark {
+  /** In FDI notation. */
+  tooth: number;
+  type:
+    | 'missing'
+    | 'extraction'
+    | 'filling'
+    | 'decay'
+    | 'crown'
+    | 'bridge'
+    | 'implant'
+    | 'root_filling'
+    | 'other';
+  state: 'existing' | 'planned' | 'done';
+  surfaces: ('M' | 'O' | 'I' | 'D' | 'B' | 'L')[];
+}
+
+/** Draws each dentition that has a mark, or the permanent one, above a legend. */
+export interface PdfToothChartSection {
+  type: 'toothChart';
+  marks: PdfToothMark[];
+  labels: Record<PdfToothMark['state'] | 'right' | 'left', string>;
+}
+
+/** A signature above the fields that name its signer and time. They stay on one page. */
+export interface PdfSignatureSection {
+  type: 'signature';
+  /** SVG path data in a box of 600 by 300. */
+  path: string;
+  fields: PdfField[];
+}
+
 export type PdfSection =
-  PdfFieldsSection | PdfTableSection | PdfTotalsSection | PdfParagraphsSection;
+  | PdfFieldsSection
+  | PdfTableSection
+  | PdfTotalsSection
+  | PdfParagraphsSection
+  | PdfToothChartSection
+  | PdfSignatureSection;
 
 /** The organisation that the letterhead names. `phone` is in E.164. */
 export interface PdfIssuer {

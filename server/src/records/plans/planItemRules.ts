@@ -11,6 +11,10 @@ function isInvoiced({ invoiceId }: PlanItem): boolean {
   return invoiceId !== null;
 }
 
+export function isBillable(item: PlanItem): boolean {
+  return !isInvoiced(item) && item.status !== 'cancelled';
+}
+
 export function assertNotInvoiced(item: PlanItem): void {
   if (isInvoiced(item)) {
     throw new ConflictError(
@@ -28,7 +32,9 @@ export function addPlanItemActions(context: MemberContext, item: PlanItem) {
     reprice: canWrite && !isInvoiced(item),
     cancel: canWrite && !isInvoiced(item),
     delete: canWrite && !isInvoiced(item),
-    invoice: canBill && !isInvoiced(item) && item.status !== 'cancelled',
+    invoice: canBill && isBillable(item),
+    estimate: canWrite && isBillable(item),
+    sendToLab: canWrite && item.status !== 'cancelled' && item.labCase === null,
   });
   return { ...item, allowedActions };
 }

@@ -7,12 +7,20 @@ import {
   sql,
   type Database,
 } from '../../db/query.js';
+import { queryColumn } from '../../db/queryColumn.js';
 import type { PatientKey } from '../patients/patients.schemas.js';
 import type { PlanItem, PlanItemValues } from './plans.schemas.js';
 
 const PLAN_ITEM_COLUMNS = sql`
-  id, patient_id, tooth, procedure, price, status, done_at, plan_items.version,
-  (SELECT invoice_id FROM invoice_lines WHERE plan_item_id = plan_items.id) AS invoice_id`;
+  id, patient_id, tooth, surfaces, procedure, mark, phase, dentist_user_id, price, status, done_at, plan_items.version,
+  round(discount, scale(price)) AS discount,
+  (SELECT display_name FROM users WHERE users.id = plan_items.dentist_user_id) AS dentist_name,
+  (SELECT invoice_id FROM invoice_lines WHERE plan_item_id = plan_items.id) AS invoice_id,
+  (
+    SELECT json_build_object('id', cases.id, 'status', cases.status) FROM lab_cases cases
+    WHERE cases.plan_item_id = plan_items.id AND cases.status <> 'cancelled'
+    ORDER BY cases.created_at DESC, cases.number DESC LIMIT 1
+  ) AS lab_case`;
 
 /** Planned items come first and cancelled ones last, each in the order in which they were added. */
 export function listPlanItems(
@@ -57,28 +65,37 @@ export function insertPlanItem(
   db: Database,
   clinic: OrganisationSettings,
   patientId: string,
-  { tooth, procedure, price, status, doneAt }: PlanItemValues,
+  values: PlanItemValues,
   now: Date,
 ): Promise<PlanItem> {
   return queryRow(
     db,
     sql`
-      INSERT INTO plan_items (clinic_id, patient_id, tooth, procedure, price, amount_currency, status, done_at, created_at)
-      VALUES (${clinic.id}, ${patientId}, ${tooth}, ${procedure}, ${price}, ${clinic.currency}, ${status}, ${doneAt}, ${now})
+      INSERT INTO plan_items (
+        clinic_id, patient_id, tooth, surfaces, procedure, mark, phase, dentist_user_id, price, amount_currency,
+        status, done_at, created_at
+      ) VALUES (
+        ${clinic.id}, ${patientId}, ${values.tooth}, ${values.surfaces}, ${values.procedure}, ${values.mark},
+        ${values.phase}, ${values.dentistUserId}, ${values.price}, ${clinic.currency}, ${values.status},
+        ${values.doneAt}, ${now}
+      )
       RETURNING ${PLAN_ITEM_COLUMNS}`,
   );
 }
 
+/** The trigger copy_dentist_to_invoice_line passes a new dentist on to the item's invoice line. */
 export function updatePlanItem(
   db: Database,
   id: string,
-  { tooth, procedure, price, status, doneAt }: PlanItemValues,
+  values: PlanItemValues,
 ): Promise<PlanItem> {
   return queryRow(
     db,
     sql`
       UPDATE plan_items SET
-        tooth = ${tooth}, procedure = ${procedure}, price = ${price}, status = ${status}, done_at = ${doneAt}
+        tooth = ${values.tooth}, surfaces = ${values.surfaces}, procedure = ${values.procedure}, mark = ${values.mark},
+        phase = ${values.phase}, dentist_user_id = ${values.dentistUserId}, price = ${values.price},
+        discount = ${values.discount}, status = ${values.status}, done_at = ${values.doneAt}
       WHERE id = ${id}
       RETURNING ${PLAN_ITEM_COLUMNS}`,
   );
@@ -86,4 +103,14 @@ export function updatePlanItem(
 
 export async function deletePlanItem(db: Database, id: string): Promise<void> {
   await executeStatement(db, sql`DELETE FROM plan_items WHERE id = ${id}`);
+}
+
+export function listDentistUserIds(
+  db: Database,
+  clinicId: string,
+): Promise<string[]> {
+  return queryColumn(
+    db,
+    sql`SELECT user_id FROM active_memberships WHERE organisation_id = ${clinicId} AND treats_patients`,
+  );
 }

@@ -4,12 +4,14 @@ import { idParamsSchema } from '../../shared/schemas.js';
 import { addPlanItemActions } from './planItemRules.js';
 import {
   newPlanItemSchema,
+  newPlanItemsSchema,
   planItemChangesSchema,
   planItemParamsSchema,
   planItemSchema,
 } from './plans.schemas.js';
 import {
   createPlanItem,
+  createPlanItems,
   deletePlanItem,
   listPlanItems,
   updatePlanItem,
@@ -21,7 +23,7 @@ export const planRoutes = [
     path: '/patients/{id}/plan-items',
     operationId: 'listPlanItems',
     summary: "List a patient's whole treatment plan",
-    reads: ['planItems'],
+    reads: ['planItems', 'labCases', 'members'],
     permission: 'records.read',
     organisationTypes: ['clinic'],
     params: idParamsSchema,
@@ -52,12 +54,31 @@ export const planRoutes = [
       ),
   }),
   defineMemberRoute({
+    method: 'post',
+    path: '/patients/{id}/plan-items/batch',
+    operationId: 'createPlanItems',
+    summary: "Add several items to a patient's treatment plan, all or none",
+    changes: ['planItems'],
+    permission: 'records.write',
+    organisationTypes: ['clinic'],
+    params: idParamsSchema,
+    body: newPlanItemsSchema,
+    response: createPageSchema(planItemSchema),
+    status: 201,
+    async handle(context, { params, body }) {
+      const items = await createPlanItems(context, params.id, body.items);
+      return buildWholePage(
+        items.map(item => addPlanItemActions(context, item)),
+      );
+    },
+  }),
+  defineMemberRoute({
     method: 'patch',
     path: '/patients/{id}/plan-items/{itemId}',
     operationId: 'updatePlanItem',
     summary:
       'Update a plan item; one on an invoice cannot be repriced or cancelled',
-    changes: ['planItems'],
+    changes: ['planItems', 'invoices'],
     permission: 'records.write',
     organisationTypes: ['clinic'],
     params: planItemParamsSchema,

@@ -1,50 +1,28 @@
+import { recordAuditEntry } from '../../accounts/index.js';
 import type { Context, MemberContext } from '../../context.js';
 import { assertBelowLimit, requireFound } from '../../http/errors.js';
 import { assertCurrentVersion } from '../../http/versions.js';
-import { parseAmountField } from '../../shared/money.js';
 import type { PatientKey } from '../patients/patients.schemas.js';
-import {
-  getPatient,
-  getPatientKey,
-  lockPatient,
-} from '../patients/patients.service.js';
+import { getPatient, lockPatient } from '../patients/patients.service.js';
 import { assertNotInvoiced } from './planItemRules.js';
+import { applyItemChanges, parseNewItem } from './planItemValues.service.js';
 import * as repository from './plans.repository.js';
 import type {
   NewPlanItem,
   PlanItem,
   PlanItemChanges,
-  PlanItemValues,
 } from './plans.schemas.js';
 
 // A plan is not paginated, because the tooth chart shows all of its items.
 const MAX_ITEM_COUNT = 500;
 
-function parseItemValues(
-  { now, organisation }: MemberContext,
-  {
-    tooth = null,
-    procedure,
-    price,
-    status = 'planned',
-    doneAt,
-  }: NewPlanItem & { doneAt?: string | null },
-): PlanItemValues {
-  return {
-    tooth,
-    procedure,
-    price: parseAmountField('price', price, organisation.fractionDigits),
-    status,
-    doneAt: status === 'done' ? (doneAt ?? now.toISOString()) : null,
-  };
-}
-
+/** Locks the patient first, as invoices and estimates do. */
 async function lockPlanItem(
   context: MemberContext,
   patientId: string,
   id: string,
 ): Promise<PlanItem> {
-  const patient = getPatientKey(context, patientId);
+  const patient = await lockPatient(context, patientId);
   return requireFound(
     await repository.lockPlanItem(context.db, patient, id),
     'plan item',
@@ -75,9 +53,21 @@ export async function createPlanItem(
     db,
     organisation,
     patient.id,
-    parseItemValues(context, input),
+    await parseNewItem(context, input),
     now,
   );
+}
+
+export async function createPlanItems(
+  context: MemberContext,
+  patientId: string,
+  inputs: NewPlanItem[],
+): Promise<PlanItem[]> {
+  const items: PlanItem[] = [];
+  for (const input of inputs) {
+    items.push(await createPlanItem(context, patientId, input));
+  }
+  return items;
 }
 
 export async function updatePlanItem(
@@ -88,9 +78,22 @@ export async function updatePlanItem(
 ): Promise<PlanItem> {
   const item = await lockPlanItem(context, patientId, id);
   assertCurrentVersion(item, changes.version);
-  const values = parseItemValues(context, { ...item, ...changes });
+  const values = await applyItemChanges(context, item, changes);
   if (values.price !== item.price || values.status === 'cancelled') {
     assertNotInvoiced(item);
+  }
+  // The invoice line follows the item, which moves its income away from the previous dentist.
+  if (
+    item.invoiceId &&
+    item.dentistUserId &&
+    values.dentistUserId !== item.dentistUserId
+  ) {
+    await recordAuditEntry(context, {
+      organisationId: context.organisation.id,
+      action: 'invoice_corrected',
+      patientId,
+      invoiceId: item.invoiceId,
+    });
   }
   return repository.updatePlanItem(context.db, id, values);
 }

@@ -11,3 +11,18 @@ export const toothSchema = z
     error: 'must be the FDI number of a permanent or primary tooth',
   })
   .meta({ description: 'A permanent or primary tooth in FDI notation.' });
+
+const SURFACES = ['M', 'O', 'I', 'D', 'B', 'L'] as const;
+
+const toothSurfaceSchema = z.enum(SURFACES).meta({
+  id: 'ToothSurface',
+  description: 'Mesial, occlusal, incisal, distal, buccal or lingual.',
+});
+
+/** Yields each surface once, in the conventional order, as in MOD. */
+export const surfacesSchema = z
+  .array(toothSurfaceSchema)
+  .max(SURFACES.length)
+  .overwrite(surfaces =>
+    SURFACES.filter(surface => surfaces.includes(surface)),
+  );

@@ -1,7 +1,10 @@
 import { buildWholePage, createPageSchema } from '../../http/pagination.js';
 import { defineMemberRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../shared/schemas.js';
-import { listPriceListItems } from './priceList.repository.js';
+import {
+  listFrequentPriceListItems,
+  listPriceListItems,
+} from './priceList.repository.js';
 import {
   newPriceListItemSchema,
   priceListItemChangesSchema,
@@ -27,6 +30,18 @@ export const priceListRoutes = [
       buildWholePage(await listPriceListItems(db, organisation.id)),
   }),
   defineMemberRoute({
+    method: 'get',
+    path: '/price-list-items/frequent',
+    operationId: 'listFrequentPriceListItems',
+    summary: "List the 8 procedures that the clinic's recent plans use most",
+    reads: ['priceList', 'planItems'],
+    permission: 'records.read',
+    organisationTypes: ['clinic'],
+    response: createPageSchema(priceListItemSchema),
+    handle: async ({ db, organisation }) =>
+      buildWholePage(await listFrequentPriceListItems(db, organisation.id)),
+  }),
+  defineMemberRoute({
     method: 'post',
     path: '/price-list-items',
     operationId: 'createPriceListItem',
@@ -43,8 +58,9 @@ export const priceListRoutes = [
     method: 'patch',
     path: '/price-list-items/{id}',
     operationId: 'updatePriceListItem',
-    summary: 'Update a procedure; plans and invoices keep their own prices',
-    changes: ['priceList'],
+    summary:
+      'Update a procedure; plan items take a new mark, and keep their own prices',
+    changes: ['priceList', 'planItems'],
     permission: 'operations.manage',
     organisationTypes: ['clinic'],
     params: idParamsSchema,

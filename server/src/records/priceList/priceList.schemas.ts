@@ -7,11 +7,19 @@ import {
   idSchema,
 } from '../../shared/schemas.js';
 
+export const procedureMarkSchema = z
+  .enum(['extraction', 'filling', 'crown', 'bridge', 'implant', 'root_filling'])
+  .meta({
+    id: 'ProcedureMark',
+    description: 'How the tooth chart draws a procedure.',
+  });
+
 export const priceListItemSchema = z
   .object({
     id: idSchema,
     procedure: z.string(),
     price: amountSchema,
+    mark: procedureMarkSchema.nullable(),
     version: versionSchema,
   })
   .meta({ id: 'PriceListItem' });
@@ -19,6 +27,7 @@ export const priceListItemSchema = z
 export const newPriceListItemSchema = z.object({
   procedure: createRequiredTextSchema(150),
   price: amountInputSchema,
+  mark: procedureMarkSchema.nullish(),
 });
 
 export const priceListItemChangesSchema = createChangesSchema(

@@ -19,7 +19,7 @@ const MAX_ITEM_COUNT = 1000;
 
 async function parseItemValues(
   { db, organisation }: MemberContext,
-  { id, procedure, price }: NewPriceListItem & { id?: string },
+  { id, procedure, price, mark }: NewPriceListItem & { id?: string },
 ): Promise<NewPriceListItem> {
   const existingItem = await repository.findItemByProcedure(
     db,
@@ -35,6 +35,7 @@ async function parseItemValues(
   }
   return {
     procedure,
+    mark,
     price: parseAmountField('price', price, organisation.fractionDigits),
   };
 }
@@ -66,11 +67,20 @@ export async function updatePriceListItem(
     'price list item',
   );
   assertCurrentVersion(item, changes.version);
-  return repository.updatePriceListItem(
+  const changedItem = await repository.updatePriceListItem(
     context.db,
     id,
     await parseItemValues(context, { ...item, ...changes }),
   );
+  if (changedItem.mark !== item.mark) {
+    await repository.replacePlanItemMarks(
+      context.db,
+      context.organisation.id,
+      item,
+      changedItem.mark,
+    );
+  }
+  return changedItem;
 }
 
 export async function deletePriceListItem(

@@ -11,11 +11,22 @@ import {
   pdfQuerySchema,
 } from '../../platform/index.js';
 import {
+  consentParamsSchema,
+  consentSchema,
+  createConsentPdfResponse,
+  createEstimatePdfResponse,
+  estimateParamsSchema,
+  estimateSchema,
+  getPatientLink,
+  getToothChart,
   healthFileSchema,
+  listConsents,
+  listEstimates,
   listPatientPlanItems,
   planItemSchema,
   readHealthFile,
   readHealthFileAttachment,
+  toothChartSchema,
 } from '../../records/index.js';
 import { idParamsSchema } from '../../shared/schemas.js';
 import { listIssuedInvoices } from './myRecords.repository.js';
@@ -54,7 +65,7 @@ export const myRecordRoutes = [
       const patient = await getLinkedPatient(context, params.id);
       const items = await listPatientPlanItems(context, patient);
       return buildWholePage(
-        items.map(item => ({ ...item, allowedActions: [] })),
+        items.map(item => ({ ...item, labCase: null, allowedActions: [] })),
       );
     },
   }),
@@ -115,6 +126,89 @@ export const myRecordRoutes = [
         params.fileId,
         query.variant,
       );
+    },
+  }),
+  defineUserRoute({
+    method: 'get',
+    path: '/me/patient-links/{id}/tooth-chart',
+    operationId: 'getMyToothChart',
+    summary: 'Get the tooth chart of a linked record',
+    reads: ['patientLinks', 'planItems'],
+    params: idParamsSchema,
+    response: toothChartSchema,
+    async handle(context, { params }) {
+      const { clinic, patientId } = await getPatientLink(context, params.id);
+      return getToothChart(
+        context,
+        { id: patientId, clinicId: clinic.id },
+        clinic.timeZone,
+      );
+    },
+  }),
+  defineUserRoute({
+    method: 'get',
+    path: '/me/patient-links/{id}/estimates',
+    operationId: 'listMyEstimates',
+    summary: 'List the estimates of a linked record',
+    reads: ['patientLinks', 'planItems'],
+    params: idParamsSchema,
+    response: createPageSchema(estimateSchema),
+    async handle(context, { params }) {
+      const patient = await getLinkedPatient(context, params.id);
+      const estimates = await listEstimates(context, patient);
+      return buildWholePage(
+        estimates.map(estimate => ({ ...estimate, allowedActions: [] })),
+      );
+    },
+  }),
+  defineUserRoute({
+    method: 'get',
+    path: '/me/patient-links/{id}/estimates/{estimateId}/pdf',
+    operationId: 'downloadMyEstimatePdf',
+    summary: 'Download an estimate of a linked record',
+    reads: [],
+    params: estimateParamsSchema,
+    query: pdfQuerySchema,
+    response: binaryResponseSchema,
+    responseType: 'application/pdf',
+    async handle(context, { params, query }) {
+      const { clinic, patientId, patientName } = await getPatientLink(
+        context,
+        params.id,
+      );
+      return createEstimatePdfResponse(
+        context,
+        { id: patientId, clinicId: clinic.id, name: patientName },
+        params.estimateId,
+        query.locale,
+      );
+    },
+  }),
+  defineUserRoute({
+    method: 'get',
+    path: '/me/patient-links/{id}/consents',
+    operationId: 'listMyConsents',
+    summary: 'List the signed consents of a linked record',
+    reads: ['patientLinks', 'healthFiles'],
+    params: idParamsSchema,
+    response: createPageSchema(consentSchema),
+    async handle(context, { params }) {
+      const patient = await getLinkedPatient(context, params.id);
+      return buildWholePage(await listConsents(context, patient));
+    },
+  }),
+  defineUserRoute({
+    method: 'get',
+    path: '/me/patient-links/{id}/consents/{consentId}/pdf',
+    operationId: 'downloadMyConsentPdf',
+    summary: 'Download a signed consent of a linked record',
+    reads: [],
+    params: consentParamsSchema,
+    response: binaryResponseSchema,
+    responseType: 'application/pdf',
+    async handle(context, { params }) {
+      const patient = await getLinkedPatient(context, params.id);
+      return createConsentPdfResponse(context, patient, params.consentId);
     },
   }),
 ];

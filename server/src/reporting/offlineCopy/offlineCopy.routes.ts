@@ -41,6 +41,7 @@ export const offlineCopyRoutes = [
       'patients',
       'healthFiles',
       'planItems',
+      'labCases',
       'appointments',
       'visitNotes',
       'invoices',

@@ -3,6 +3,8 @@ import {
   healthFileSchema,
   patientDetailSchema,
   planItemSchema,
+  toothChartSchema,
+  toothFindingSchema,
 } from '../../records/index.js';
 import {
   appointmentDetailSchema,
@@ -69,6 +71,8 @@ const offlinePatientSchema = z
     patient: patientDetailSchema,
     healthFile: healthFileSchema,
     planItems: z.array(planItemSchema),
+    toothFindings: z.array(toothFindingSchema),
+    toothChart: toothChartSchema,
     visits: z
       .array(
         z.object({

@@ -1,6 +1,8 @@
 import type { MemberContext } from '../../context.js';
 import {
   addPlanItemActions,
+  buildToothChart,
+  listFindingsOfPatients,
   listHealthFiles,
   listPatientDetails,
   listPlanItemsOfPatients,
@@ -45,6 +47,7 @@ export async function listOfflinePatients(
   const patientIds = patients.map(patient => patient.id);
   const healthFiles = await listHealthFiles(context, patientIds);
   const planItems = await listPlanItemsOfPatients(context, patientIds);
+  const findings = await listFindingsOfPatients(context, patientIds);
   const histories = await listVisitHistories(
     context.db,
     patientIds,
@@ -61,6 +64,7 @@ export async function listOfflinePatients(
     planItems.map(item => addPlanItemActions(context, item)),
     row => row.patientId,
   );
+  const findingsByPatient = groupByKey(findings, row => row.patientId);
   const historiesByPatient = indexByKey(histories, row => row.patientId);
   return patients.flatMap(patient => {
     const healthFile = healthFilesByPatient.get(patient.id);
@@ -69,10 +73,18 @@ export async function listOfflinePatients(
     if (!healthFile) {
       return [];
     }
+    const patientItems = planItemsByPatient.get(patient.id) ?? [];
+    const toothFindings = findingsByPatient.get(patient.id) ?? [];
     return {
       patient,
       healthFile,
-      planItems: planItemsByPatient.get(patient.id) ?? [],
+      planItems: patientItems,
+      toothFindings,
+      toothChart: buildToothChart(
+        toothFindings,
+        patientItems,
+        context.organisation.timeZone,
+      ),
       visits:
         history?.appointmentIds.flatMap(id => visitsById.get(id) ?? []) ?? [],
       hasEarlierVisits: history?.hasEarlierVisits ?? false,

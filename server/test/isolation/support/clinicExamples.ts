@@ -1,3 +1,4 @@
+import { SIGNATURE } from '../../support/charts.js';
 import { getCairoInstant } from '../../support/clinicRecords.js';
 import { buildSchedule } from '../../support/money.js';
 import { buildDaysOff, buildShift } from '../../support/workingHours.js';
@@ -61,8 +62,39 @@ export function buildRecordExamples(ids) {
     updateHealthFile: { body: { ...HEALTH_FILE, version: 1 } },
     recordHealthFileRead: { body: { readAt: getCairoInstant('08:00') } },
     createHealthFileAttachment: { body: { fileId: ids.unattachedFile } },
-    createPlanItem: { body: procedure },
+
     createPriceListItem: { body: procedure },
+  };
+}
+
+export function buildChartExamples(ids) {
+  const item = {
+    tooth: 46,
+    procedure: 'Root canal',
+    price: '2500',
+    dentistUserId: ids.dentist,
+  };
+  const finding = { tooth: 16, type: 'decay', surfaces: ['O'] };
+  const estimate = { planItemIds: [ids.planItem] };
+  return {
+    createPlanItem: { body: item },
+    createPlanItems: { body: { items: [item] } },
+    updatePlanItem: { body: { dentistUserId: ids.dentist } },
+    createToothFinding: { body: finding },
+    createToothFindings: { body: { items: [finding] } },
+    createEstimate: { body: estimate },
+    updateEstimate: { body: estimate },
+    createConsentTemplate: {
+      body: { title: 'Second form', text: 'Sample wording.' },
+    },
+    createConsent: {
+      body: {
+        templateId: ids.consentTemplate,
+        signerName: 'Hoda Kamel',
+        signerRole: 'guardian',
+        signature: SIGNATURE,
+      },
+    },
   };
 }
 
@@ -73,6 +105,7 @@ export function buildMoneyExamples(ids) {
       qty: 1,
       unitPrice: '500',
       planItemId: ids.planItem,
+      dentistUserId: ids.dentist,
     },
   ];
   const content = { lines, dentistUserId: ids.dentist };

@@ -24,6 +24,8 @@ const ROWS = [
         getPatient listVisits getVisitNote getHealthFile downloadHealthFileAttachment
         listPlanItems listLinkedAccounts listPriceListItems listPartners getPartner
         getNextFileNumber getPatientDirectory getOfflineDays getOfflinePatients recordHealthFileRead
+        listFrequentPriceListItems listToothFindings getToothChart listEstimates downloadEstimatePdf
+        listConsentTemplates listConsents getConsent downloadConsentPdf
         listExternalProviders`,
       'clinic lab imaging': 'listLabCases getLabCase getLabCaseFile',
       'lab imaging': 'getLabCaseCounts listCaseSenders listCasePrices',
@@ -43,7 +45,9 @@ const ROWS = [
         createAppointment updateAppointment deleteAppointment saveVisitNote setFollowUpStatus
         acceptBookingRequest declineBookingRequest createPatient updatePatient
         updateHealthFile createHealthFileAttachment deleteHealthFileAttachment
-        createPlanItem updatePlanItem deletePlanItem
+        createPlanItem createPlanItems updatePlanItem deletePlanItem
+        createToothFinding createToothFindings updateToothFinding deleteToothFinding
+        createEstimate updateEstimate acceptEstimate deleteEstimate createConsent
         getLabCaseDefaults saveLabCaseResults`,
       'clinic lab imaging': `
         createLabCase withdrawLabCase previewLabCasePrice
@@ -85,6 +89,7 @@ const ROWS = [
         listPriceComparisons createPriceComparison getPriceComparison updatePriceComparison
         deletePriceComparison createPatientLinkCode revokePatientLinkCodes unlinkAccount
         createPriceListItem updatePriceListItem deletePriceListItem
+        createConsentTemplate updateConsentTemplate deleteConsentTemplate
         setDentistHours deleteDentistHours createDaysOff updateDaysOff deleteDaysOff`,
       'clinic lab imaging store': 'listPriceRequests getPriceRequest',
       'lab imaging store': 'quotePriceRequest',
@@ -109,7 +114,7 @@ const ROWS = [
         listAuditEntries requestOrganisationDeletion
         getOrganisationExportSummary downloadOrganisationExport`,
       clinic: `createRefund updateRefund deleteRefund deletePatient
-        createPatientRefund updatePatientRefund deletePatientRefund
+        createPatientRefund updatePatientRefund deletePatientRefund deleteConsent
         createWriteOff updateWriteOff deleteWriteOff`,
     },
   },

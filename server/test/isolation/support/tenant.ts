@@ -6,6 +6,7 @@ import {
   signInUser,
 } from '../../support/accounts.js';
 import { uploadTestFile } from '../../support/files.js';
+import { createChartRecords } from './chartRecords.js';
 import { ORGANISATION_TYPES } from './permissionTable.js';
 import {
   createAcademyRecords,
@@ -51,6 +52,7 @@ export async function createTenant() {
     tenant[type] = await createOrganisationActor(type, secondOwner);
   }
   await createClinicRecords(tenant);
+  await createChartRecords(tenant);
   await createMoneyRecords(tenant);
   await createCaseRecords(tenant.clinic, tenant.imaging, 'imaging_referral');
   await createCaseRecords(tenant.clinic, tenant.lab, 'lab_case');

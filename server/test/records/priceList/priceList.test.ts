@@ -1,7 +1,11 @@
 import { beforeEach, expect, it } from 'vitest';
 import { addTestMember, createTestClinic } from '../../support/accounts.js';
 import { readBody } from '../../support/client.js';
-import { createTestPriceListItem } from '../../support/patientRecords.js';
+import { createTestPatient } from '../../support/clinicRecords.js';
+import {
+  createTestPlanItem,
+  createTestPriceListItem,
+} from '../../support/patientRecords.js';
 
 let clinic;
 
@@ -92,3 +96,17 @@ it.each(['patch', 'delete'])(
     expect(response.status).toBe(404);
   },
 );
+
+it('offers 8 frequent procedures, choosing used and then marked ones', async () => {
+  for (const procedure of 'ABCDEFGHZ') {
+    await createTestPriceListItem(clinic, { procedure });
+  }
+  await createTestPriceListItem(clinic, { procedure: 'Y', mark: 'crown' });
+  await createTestPlanItem(clinic, await createTestPatient(clinic), {
+    procedure: 'Z',
+  });
+
+  const { items } = await readBody(clinic.get('/price-list-items/frequent'));
+
+  expect(items.map(item => item.procedure).join('')).toBe('ABCDEFYZ');
+});

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { routes } from '../../../src/domains.js';
 import { addTestMember, createTestClinic } from '../../support/accounts.js';
+import { createTestFinding } from '../../support/charts.js';
 import { readBody } from '../../support/client.js';
 import {
   createIssuedInvoice,
@@ -68,6 +69,7 @@ it.each(['frontdesk', 'dentist'])(
     );
     await attachTestFile(clinic, patient);
     await createTestPlanItem(clinic, patient);
+    await createTestFinding(clinic, patient);
     await createIssuedInvoice(clinic, { patientId: patient.id });
     await readBody(putVisitNote(clinic, appointment, 'Deep caries on 36.'));
     const readPath = path => readBody(member.get(path));
@@ -77,6 +79,10 @@ it.each(['frontdesk', 'dentist'])(
         patient: await readPath(`/patients/${patient.id}`),
         healthFile: await readPath(`/patients/${patient.id}/health-file`),
         planItems: (await readPath(`/patients/${patient.id}/plan-items`)).items,
+        toothFindings: (
+          await readPath(`/patients/${patient.id}/tooth-findings`)
+        ).items,
+        toothChart: await readPath(`/patients/${patient.id}/tooth-chart`),
         visits: [
           {
             appointment: await readPath(`/appointments/${appointment.id}`),
@@ -95,6 +101,8 @@ it.each([
   ['getOfflinePatients', 'getPatient'],
   ['getOfflinePatients', 'getHealthFile'],
   ['getOfflinePatients', 'listPlanItems'],
+  ['getOfflinePatients', 'listToothFindings'],
+  ['getOfflinePatients', 'getToothChart'],
   ['getOfflinePatients', 'listVisits'],
   ['getOfflinePatients', 'getAppointment'],
   ['getOfflinePatients', 'getVisitNote'],

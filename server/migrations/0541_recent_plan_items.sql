@@ -1,0 +1,3 @@
+-- Up Migration
+
+CREATE INDEX ON plan_items (clinic_id, sequence_number);
