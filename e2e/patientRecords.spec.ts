@@ -44,7 +44,7 @@ test('plans a procedure from the price list', async ({ app }) => {
   await app.pressButton(/^Extraction/);
   await app.pressButton('Save');
 
-  await expect(app.getText('Tooth 48 · EGP 500')).toBeVisible();
+  await expect(app.getControl('button', /^48 Extraction.*500/)).toBeVisible();
 });
 
 test("draws tooth 48 on the viewer's left in English", async ({ app }) => {

@@ -29,38 +29,37 @@ it("draws an adult's 32 teeth in FDI order", async () => {
   );
 });
 
-it("opens a young child's chart on the 20 primary teeth", async () => {
-  server.setResponse('getPatient', {
-    ...patientDetail,
-    birthDate: '2022-05-01',
-  });
-  setPlanItems();
+it.each([
+  [4, '55 54 53 52 51 61 62 63 64 65 85 84 83 82 81 71 72 73 74 75'],
+  [8, expect.stringMatching(/^18 .* 28 55 .* 75 48 .* 38$/)],
+])('opens the chart on the teeth of a child of %i', async (age, expectedTeeth) => {
+  server.setResponse('getPatient', { ...patientDetail, age });
 
   await openPatientDetail('Plans');
 
-  expect(await listChartTeeth()).toBe(
-    '55 54 53 52 51 61 62 63 64 65 85 84 83 82 81 71 72 73 74 75',
-  );
+  expect(await listChartTeeth()).toEqual(expectedTeeth);
 });
 
-it.each([
-  [['done'], ' · Done'],
-  [['planned', 'done'], ' · Planned'],
-  [['cancelled'], ''],
-])(
-  'marks a tooth with the items %j as "%s"',
-  async (statuses, expectedSuffix) => {
-    setPlanItems(...statuses.map(status => ({ status })));
+it("names a tooth's marks for screen readers", async () => {
+  server.setResponse('getToothChart', {
+    marks: [
+      { tooth: 36, type: 'filling', state: 'existing', surfaces: ['M', 'O'] },
+      { tooth: 36, type: 'other', state: 'planned', surfaces: [] },
+    ],
+  });
 
-    await openPatientDetail('Plans');
+  await openPatientDetail('Plans');
 
-    expect(
-      await screen.findByLabelText(
-        `Tooth 36 · Lower left · First molar${expectedSuffix}`,
-      ),
-    ).toBeVisible();
-  },
-);
+  expect(await screen.findByLabelText('Tooth 36 · Lower left · First molar · Existing: Filling MO · Planned')).toBeVisible();
+});
+
+it("shows the status of an item's lab case", async () => {
+  setPlanItems({ labCase: { id: 'case-1', status: 'delivered' }, allowedActions: ['edit'] });
+
+  await openPatientDetail('Plans');
+
+  expect(await screen.findByText('Back from the lab')).toBeVisible();
+});
 
 it('adds a suggested procedure at its list price to the tapped tooth', async () => {
   setPlanItems();
@@ -72,12 +71,7 @@ it('adds a suggested procedure at its list price to the tapped tooth', async () 
   await pressButton('Save');
 
   await screen.findByText('Added to the plan');
-  expect(server.getRequests('createPlanItem')[0].body).toEqual({
-    tooth: 48,
-    procedure: 'Root canal',
-    price: '2500.00',
-    status: 'planned',
-  });
+  expect(server.getRequests('createPlanItems')[0].body.items).toEqual([{ tooth: 48, surfaces: [], procedure: 'Root canal', price: '2500.00', status: 'planned', phase: 1, dentistUserId: 'user-1' }]);
 });
 
 it('offers only planned and done items that are on no invoice for invoicing', async () => {
@@ -108,6 +102,6 @@ it('is read-only for staff', async () => {
 
   await screen.findByText('Root canal');
   expect(
-    screen.queryByRole('button', { name: /Add item|Tooth 36/ }),
+    screen.queryByRole('button', { name: /Add work|Mark existing|Tooth 36/ }),
   ).toBeNull();
 });

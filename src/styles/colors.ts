@@ -14,6 +14,8 @@ export const colors = {
   success: '#007552',
   warning: '#A34F00',
   danger: '#C22B2B',
+  finding: '#5B6B7C',
+  plannedFill: '#FDD9B0',
 };
 
 export type ColorName = keyof typeof colors;

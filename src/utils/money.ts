@@ -9,6 +9,12 @@ export interface CurrencyFormat {
   fractionDigits: number;
 }
 
+/** Lets an AmountField take a percentage. */
+export const PERCENT_FORMAT: CurrencyFormat = {
+  currency: '%',
+  fractionDigits: 2,
+};
+
 // From CLDR. The table gives the same text on both platforms, whose Intl data differ.
 const ARABIC_CURRENCY_SYMBOLS: Record<string, string> = {
   AED: 'د.إ',

@@ -7,11 +7,26 @@ import {
   isPositiveAmount,
   type CurrencyFormat,
 } from '../../utils/money';
+import { joinDetails } from '../../utils/text';
 import { Divider, InfoRow, ListRow } from '../common';
 
 interface InvoiceBreakdownProps {
   invoice: InvoiceDetail | MyInvoice;
   currencyFormat: CurrencyFormat;
+}
+
+/** Returns the name of a line's dentist, unless that is the invoice's own. */
+function findLineDentistName(
+  invoice: InvoiceDetail | MyInvoice,
+  lineIndex: number,
+): string | null | undefined {
+  if (!('dentistUserId' in invoice)) {
+    return undefined;
+  }
+  const line = invoice.lines[lineIndex];
+  return line?.dentistUserId === invoice.dentistUserId
+    ? undefined
+    : line?.dentistName;
 }
 
 /** The lines and totals, as the content of a card. */
@@ -26,7 +41,10 @@ export function InvoiceBreakdown({
         <ListRow
           key={index}
           title={description || t('money.erasedLine')}
-          subtitle={`${qty} × ${formatAmount(unitPrice, currencyFormat)}`}
+          subtitle={joinDetails(
+            `${qty} × ${formatAmount(unitPrice, currencyFormat)}`,
+            findLineDentistName(invoice, index),
+          )}
           value={formatAmount(new Big(unitPrice).times(qty), currencyFormat)}
         />
       ))}

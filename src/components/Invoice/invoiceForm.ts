@@ -3,7 +3,7 @@ import type { InvoiceLine } from '../../services/api/generated';
 import { readAmountOrZero, type CurrencyFormat } from '../../utils/money';
 
 export interface InvoiceContentValues {
-  lines: (Omit<InvoiceLine, 'qty'> & { qty: string })[];
+  lines: (Omit<InvoiceLine, 'qty' | 'dentistName'> & { qty: string })[];
   discount: string;
 }
 
@@ -12,8 +12,15 @@ export function getLineValues({
   qty = 1,
   unitPrice = '',
   planItemId = null,
+  dentistUserId = null,
 }: Partial<InvoiceLine>) {
-  return { description, qty: String(qty), unitPrice, planItemId };
+  return {
+    description,
+    qty: String(qty),
+    unitPrice,
+    planItemId,
+    dentistUserId,
+  };
 }
 
 export function getInvoiceContentBody({

@@ -1,52 +1,34 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import type { PlanItem } from '../../services/api/generated';
-import { getAge } from '../../utils/dates';
+import type { ToothMark } from '../../services/api/generated';
 import { Card } from '../common';
-import { chooseDentition } from '../Tooth/teeth';
-import { ToothChart, type ToothMark } from '../Tooth/ToothChart';
-import { PLAN_STATUS_TONES } from './planStatuses';
+import { chooseChartView, type ChartView } from '../Tooth/teeth';
+import { ToothChart, type ToothChartProps } from '../Tooth/ToothChart';
+import { MarkLegend } from '../Tooth/ToothMarks';
 
-// A later status replaces an earlier one, so a tooth with any work left shows as planned.
-const MARKED_STATUSES = ['done', 'planned'] as const;
-
-// From about this age, most of a child's teeth are permanent.
-const PERMANENT_DENTITION_AGE = 10;
-
-interface PlanChartProps {
-  items: PlanItem[];
-  /** Chooses the dentition that an empty chart shows first. */
-  birthDate?: string | null;
-  onPressTooth?(tooth: number): void;
+interface PlanChartProps extends Pick<
+  ToothChartProps,
+  'selectedTeeth' | 'onPressTooth'
+> {
+  marks: ToothMark[];
+  /** Chooses the dentitions that a child's chart shows first. */
+  age?: number | null;
 }
 
-export function PlanChart({ items, birthDate, onPressTooth }: PlanChartProps) {
-  const { t } = useTranslation();
-  const marks = new Map<number, ToothMark>();
-  for (const status of MARKED_STATUSES) {
-    const mark = {
-      tone: PLAN_STATUS_TONES[status],
-      label: t(`plans.statuses.${status}`),
-    };
-    for (const item of items) {
-      if (item.tooth !== null && item.status === status) {
-        marks.set(item.tooth, mark);
-      }
-    }
-  }
-  const isChild = birthDate && getAge(birthDate) < PERMANENT_DENTITION_AGE;
-  const [dentition, setDentition] = useState(
-    chooseDentition([...marks.keys()], isChild ? 'primary' : 'permanent'),
+export function PlanChart({ marks, age, ...chartProps }: PlanChartProps) {
+  const [chosenView, setChosenView] = useState<ChartView>();
+  const defaultView = chooseChartView(
+    marks.map(mark => mark.tooth),
+    age,
   );
-
   return (
     <Card>
       <ToothChart
-        dentition={dentition}
+        {...chartProps}
+        view={chosenView ?? defaultView}
         marks={marks}
-        onChangeDentition={setDentition}
-        onPressTooth={onPressTooth}
+        onChangeView={setChosenView}
       />
+      <MarkLegend />
     </Card>
   );
 }

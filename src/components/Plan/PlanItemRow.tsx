@@ -1,36 +1,43 @@
-import { useTranslation } from 'react-i18next';
 import type { PlanItem } from '../../services/api/generated';
-import { formatMoney, type CurrencyFormat } from '../../utils/money';
+import { formatInstantDate } from '../../utils/dates';
+import {
+  formatAmount,
+  isPositiveAmount,
+  type CurrencyFormat,
+} from '../../utils/money';
 import { joinDetails } from '../../utils/text';
-import { ListRow, StatusBadge } from '../common';
-import { formatTeeth } from '../Tooth/teeth';
-import { PLAN_STATUS_TONES } from './planStatuses';
+import { DenseRow } from '../common';
+import { ToothBadge } from '../Tooth/ToothBadge';
 
 interface PlanItemRowProps {
   item: PlanItem;
-  currencyFormat: CurrencyFormat;
+  clinic: CurrencyFormat & { timeZone: string };
+  dentistName?: string | null;
   onPress?(): void;
 }
 
 export function PlanItemRow({
-  item: { procedure, tooth, price, status },
-  currencyFormat,
+  item: { procedure, tooth, surfaces, price, discount, doneAt },
+  clinic,
+  dentistName,
   onPress,
 }: PlanItemRowProps) {
-  const { t } = useTranslation();
   return (
-    <ListRow
+    <DenseRow
+      leading={<ToothBadge tooth={tooth} />}
       title={procedure}
       subtitle={joinDetails(
-        tooth !== null && formatTeeth([tooth]),
-        formatMoney(price, currencyFormat),
+        surfaces.join(''),
+        doneAt && formatInstantDate(doneAt, clinic.timeZone),
+        dentistName,
       )}
-      trailing={
-        <StatusBadge
-          label={t(`plans.statuses.${status}`)}
-          tone={PLAN_STATUS_TONES[status]}
-        />
+      value={formatAmount(price, clinic)}
+      caption={
+        isPositiveAmount(discount)
+          ? formatAmount(`-${discount}`, clinic)
+          : undefined
       }
+      captionColor="success"
       onPress={onPress}
     />
   );

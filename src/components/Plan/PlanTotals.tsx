@@ -8,9 +8,10 @@ import {
   type CurrencyFormat,
 } from '../../utils/money';
 import { Card, FigureRow } from '../common';
+import { getNetPrice } from './planBilling';
 import { PLAN_STATUS_TONES } from './planStatuses';
 
-export interface PlanTotalsProps {
+interface PlanTotalsProps {
   items: PlanItem[];
   currencyFormat: CurrencyFormat;
 }
@@ -21,7 +22,7 @@ export function PlanTotals({ items, currencyFormat }: PlanTotalsProps) {
   function getFigure(status: 'planned' | 'done') {
     const total = items
       .filter(item => item.status === status)
-      .reduce((sum, item) => sum.plus(item.price), new Big(0));
+      .reduce((sum, item) => sum.plus(getNetPrice(item)), new Big(0));
     return {
       label: t(`plans.totals.${status}`, {
         currency: getCurrencySymbol(currencyFormat.currency),

@@ -1,5 +1,6 @@
-import type { InvoiceLine, PlanItem } from '../../services/api/generated';
+import type { PlanItem } from '../../services/api/generated';
 import { i18n } from '../../utils/language/i18n';
+import { getRemainder } from '../../utils/money';
 
 export function isBillable({ allowedActions }: PlanItem): boolean {
   return allowedActions.includes('invoice');
@@ -14,11 +15,17 @@ export function formatLineDescription({
     : i18n.t('plans.invoiceLine', { procedure, tooth });
 }
 
-export function getInvoiceLine(item: PlanItem): InvoiceLine {
+/** Returns the price less the item's share of an accepted estimate's discount. */
+export function getNetPrice({ price, discount }: PlanItem): string {
+  return getRemainder(price, discount).toFixed();
+}
+
+/** The server gives the line the item's dentist. */
+export function getInvoiceLine(item: PlanItem) {
   return {
     planItemId: item.id,
     description: formatLineDescription(item),
     qty: 1,
-    unitPrice: item.price,
+    unitPrice: getNetPrice(item),
   };
 }

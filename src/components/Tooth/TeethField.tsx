@@ -9,7 +9,7 @@ import {
   PickerBox,
   type FieldProps,
 } from '../common';
-import { formatTeeth } from './teeth';
+import { formatTeeth, toggleTooth } from './teeth';
 import { ToothPicker } from './ToothPicker';
 
 /** The form value is an ascending array of FDI numbers. */
@@ -23,14 +23,6 @@ export function TeethField<Values extends FieldValues>({
   const { field, fieldState } = useController({ control, name });
   const sheet = useDisclosure();
   const teeth: number[] = field.value;
-
-  function toggleTooth(tooth: number) {
-    field.onChange(
-      teeth.includes(tooth)
-        ? teeth.filter(selectedTooth => selectedTooth !== tooth)
-        : [...teeth, tooth].sort((first, second) => first - second),
-    );
-  }
 
   return (
     <FieldFrame
@@ -54,7 +46,10 @@ export function TeethField<Values extends FieldValues>({
           footer={<Button label={t('common.done')} onPress={sheet.close} />}
           onClose={sheet.close}
         >
-          <ToothPicker selectedTeeth={teeth} onToggle={toggleTooth} />
+          <ToothPicker
+            selectedTeeth={teeth}
+            onToggle={tooth => field.onChange(toggleTooth(teeth, tooth))}
+          />
         </BottomSheet>
       )}
     </FieldFrame>

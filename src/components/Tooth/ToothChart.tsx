@@ -1,75 +1,89 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, layout, spacing, type Tone } from '../../styles';
-import { getLayoutDirection } from '../../utils/language/i18n';
+import type { ToothMark } from '../../services/api/generated';
+import { colors, layout, spacing } from '../../styles';
+import { getLayoutDirection, i18n } from '../../utils/language/i18n';
 import { joinDetails } from '../../utils/text';
 import { AppText, ChipGroup, Divider, Row, Touchable } from '../common';
 import {
   formatTeeth,
   getDentition,
   listQuadrantTeeth,
+  listViewDentitions,
+  type ChartView,
   type Dentition,
-  type Quadrant,
   type ToothDescription,
 } from './teeth';
 import { DRAWING_HEIGHT, ToothDrawing } from './ToothDrawing';
 import { TOOTH_SHAPES } from './toothShapes';
 
-const DENTITIONS = ['permanent', 'primary'] as const;
+const CHART_VIEWS = ['permanent', 'primary', 'mixed'] as const;
 
-export interface ToothMark {
-  tone: Tone;
-  /** What the colour means; read by screen readers. */
-  label: string;
+export interface ToothChartProps {
+  view: ChartView;
+  marks?: ToothMark[];
+  selectedTeeth?: readonly number[];
+  onChangeView(view: ChartView): void;
+  onPressTooth?(tooth: number): void;
 }
 
-interface ToothChartProps {
-  dentition: Dentition;
-  /** The coloured teeth, by FDI number. */
-  marks: ReadonlyMap<number, ToothMark>;
-  onChangeDentition(dentition: Dentition): void;
-  onPressTooth?(tooth: number): void;
+/** Example: `Existing: Filling MO`. */
+function describeMark({ type, state, surfaces }: ToothMark): string {
+  const stateLabel = i18n.t(`plans.markStates.${state}`);
+  return type === 'other'
+    ? stateLabel
+    : `${stateLabel}: ${i18n.t(`plans.marks.${type}`)} ${surfaces.join('')}`.trim();
 }
 
 /** Both arches as the dentist faces them: the patient's right is on the left in every language. */
 export function ToothChart({
-  dentition,
-  marks,
-  onChangeDentition,
+  view,
+  marks = [],
+  selectedTeeth = [],
+  onChangeView,
   onPressTooth,
 }: ToothChartProps) {
   const { t } = useTranslation();
   const ltrRow =
     getLayoutDirection() === 'rtl' ? styles.reversedRow : styles.row;
+  const dentitions = listViewDentitions(view);
+  const hiddenTeeth = [
+    ...new Set([...marks.map(mark => mark.tooth), ...selectedTeeth]),
+  ].filter(tooth => !dentitions.includes(getDentition(tooth)));
 
   /** The dentition that is out of view shows how many of its teeth are marked. */
-  function getDentitionOption(value: Dentition) {
+  function getViewOption(value: ChartView) {
     const label = t(`plans.dentitions.${value}`);
-    const markCount = [...marks.keys()].filter(
-      tooth => getDentition(tooth) === value,
-    ).length;
+    const hasHiddenTeeth = hiddenTeeth
+      .map(getDentition)
+      .some(dentition => dentition === value);
     return {
       value,
-      label:
-        value !== dentition && markCount > 0
-          ? `${label} (${markCount})`
-          : label,
+      label: hasHiddenTeeth ? `${label} (${hiddenTeeth.length})` : label,
     };
   }
 
   function renderTooth({ name, ...description }: ToothDescription) {
     const { tooth, quadrant, kind } = description;
     const { width } = TOOTH_SHAPES[kind];
-    const mark = marks.get(tooth);
+    const toothMarks = marks.filter(mark => mark.tooth === tooth);
+    const isSelected = selectedTeeth.includes(tooth);
     const props = {
       'aria-label': joinDetails(
         formatTeeth([tooth]),
         t(`plans.quadrants.${quadrant}`),
         name,
-        mark?.label,
+        ...toothMarks.map(describeMark),
+        isSelected && t('plans.selected'),
       ),
       style: { flex: width, aspectRatio: width / DRAWING_HEIGHT },
-      children: <ToothDrawing {...description} tone={mark?.tone} />,
+      children: (
+        <ToothDrawing
+          {...description}
+          marks={toothMarks}
+          isSelected={isSelected}
+        />
+      ),
     };
     return onPressTooth ? (
       <Touchable key={tooth} {...props} onPress={() => onPressTooth(tooth)} />
@@ -78,12 +92,12 @@ export function ToothChart({
     );
   }
 
-  function renderArch(rightQuadrant: Quadrant, leftQuadrant: Quadrant) {
+  function renderArch(dentition: Dentition, jaw: 'upper' | 'lower') {
     return (
-      <View style={[ltrRow, styles.arch]}>
-        {listQuadrantTeeth(dentition, rightQuadrant).reverse().map(renderTooth)}
+      <View key={dentition} style={[ltrRow, styles.arch, styles[dentition === 'primary' ? view : dentition]]}>
+        {listQuadrantTeeth(dentition, `${jaw}Right`).reverse().map(renderTooth)}
         <View style={styles.midline} />
-        {listQuadrantTeeth(dentition, leftQuadrant).map(renderTooth)}
+        {listQuadrantTeeth(dentition, `${jaw}Left`).map(renderTooth)}
       </View>
     );
   }
@@ -95,15 +109,15 @@ export function ToothChart({
           {t('plans.toothChart')}
         </AppText>
         <ChipGroup
-          options={DENTITIONS.map(getDentitionOption)}
-          value={dentition}
-          onChange={onChangeDentition}
+          options={CHART_VIEWS.map(getViewOption)}
+          value={view}
+          onChange={onChangeView}
         />
       </Row>
-      <View style={styles[dentition]}>
-        {renderArch('upperRight', 'upperLeft')}
+      <View>
+        {dentitions.map(dentition => renderArch(dentition, 'upper'))}
         <Divider />
-        {renderArch('lowerRight', 'lowerLeft')}
+        {dentitions.map(dentition => renderArch(dentition, 'lower')).reverse()}
       </View>
       <View style={[ltrRow, styles.sideLabels]}>
         <AppText variant="caption" color="textSecondary">
@@ -122,7 +136,9 @@ const styles = StyleSheet.create({
   // Sixteen teeth need some of the container's padding; ten would grow too tall at full width.
   permanent: { marginHorizontal: -spacing.sm },
   primary: { marginHorizontal: spacing.xl },
-  row: { flexDirection: 'row' },
+  // Gives the primary teeth the scale of the permanent ones around them.
+ mixed: { marginHorizontal: '16%' },
+ row: { flexDirection: 'row' },
   reversedRow: { flexDirection: 'row-reverse' },
   arch: { alignItems: 'center', paddingVertical: 2 },
   midline: {

@@ -5,12 +5,13 @@ import { spacing } from '../../styles';
 import { getLayoutDirection } from '../../utils/language/i18n';
 import { CheckboxRow, SegmentedControl } from '../common';
 import {
-  QUADRANTS,
-  chooseDentition,
+  chooseChartView,
   listQuadrantTeeth,
+  listViewDentitions,
+  QUADRANTS,
   type Quadrant,
 } from './teeth';
-import { ToothChart, type ToothMark } from './ToothChart';
+import { ToothChart } from './ToothChart';
 
 interface ToothPickerProps {
   selectedTeeth: readonly number[];
@@ -20,14 +21,19 @@ interface ToothPickerProps {
 /** The chart, and below it one quadrant at a time with full-size touch targets. */
 export function ToothPicker({ selectedTeeth, onToggle }: ToothPickerProps) {
   const { t } = useTranslation();
-  const [dentition, setDentition] = useState(chooseDentition(selectedTeeth));
+  const [view, setView] = useState(chooseChartView(selectedTeeth));
   const [quadrant, setQuadrant] = useState(
     () => QUADRANTS.find(hasSelectedTooth) ?? QUADRANTS[0],
   );
-  const mark: ToothMark = { tone: 'info', label: t('plans.selected') };
+
+  function listTeeth(listedQuadrant: Quadrant) {
+    return listViewDentitions(view).flatMap(dentition =>
+      listQuadrantTeeth(dentition, listedQuadrant),
+    );
+  }
 
   function hasSelectedTooth(candidate: Quadrant): boolean {
-    return listQuadrantTeeth(dentition, candidate).some(({ tooth }) =>
+    return listTeeth(candidate).some(({ tooth }) =>
       selectedTeeth.includes(tooth),
     );
   }
@@ -51,9 +57,9 @@ export function ToothPicker({ selectedTeeth, onToggle }: ToothPickerProps) {
   return (
     <>
       <ToothChart
-        dentition={dentition}
-        marks={new Map(selectedTeeth.map(tooth => [tooth, mark]))}
-        onChangeDentition={setDentition}
+        view={view}
+        selectedTeeth={selectedTeeth}
+        onChangeView={setView}
         onPressTooth={onToggle}
       />
       <View style={styles.quadrants}>
@@ -61,7 +67,7 @@ export function ToothPicker({ selectedTeeth, onToggle }: ToothPickerProps) {
         {renderQuadrantRow(['lowerRight', 'lowerLeft'])}
       </View>
       <View style={styles.grid}>
-        {listQuadrantTeeth(dentition, quadrant).map(({ tooth, name }) => (
+        {listTeeth(quadrant).map(({ tooth, name }) => (
           <View key={tooth} style={styles.cell}>
             <CheckboxRow
               label={String(tooth)}

@@ -4,6 +4,7 @@ import { joinDetails } from '../../utils/text';
 // A tooth is its FDI number: the quadrant, then the position counted from the midline.
 
 export type Dentition = 'permanent' | 'primary';
+export type ChartView = Dentition | 'mixed';
 export type ToothKind = 'incisor' | 'canine' | 'premolar' | 'molar';
 
 /** In FDI order, named by the patient's own right and left. */
@@ -67,17 +68,34 @@ export function getDentition(tooth: number): Dentition {
   return tooth < FIRST_QUADRANT_DIGITS.primary * 10 ? 'permanent' : 'primary';
 }
 
-/** Returns `primary` when all of `teeth` are primary, and `defaultDentition` when there are none. */
-export function chooseDentition(
+export function listViewDentitions(view: ChartView): Dentition[] {
+  return view === 'mixed' ? ['permanent', 'primary'] : [view];
+}
+
+// Between these ages, a child usually has teeth of both dentitions.
+const MIN_MIXED_AGE = 6;
+const MAX_MIXED_AGE = 12;
+
+/** Returns the view that shows all of `teeth`, and the teeth that a child of `age` usually has. */
+export function chooseChartView(
   teeth: readonly number[],
-  defaultDentition: Dentition = 'permanent',
-): Dentition {
-  if (teeth.length === 0) {
-    return defaultDentition;
+  age: number | null = null,
+): ChartView {
+  const dentitions = teeth.map(getDentition);
+  const isChild = age !== null && age <= MAX_MIXED_AGE;
+  if (!isChild && !dentitions.includes('primary')) {
+    return 'permanent';
   }
-  return teeth.map(getDentition).includes('permanent')
-    ? 'permanent'
+  return dentitions.includes('permanent') || (age ?? 0) >= MIN_MIXED_AGE
+    ? 'mixed'
     : 'primary';
+}
+
+/** Adds `tooth` to the ascending list `teeth`, or removes it. */
+export function toggleTooth(teeth: readonly number[], tooth: number): number[] {
+  return teeth.includes(tooth)
+    ? teeth.filter(otherTooth => otherTooth !== tooth)
+    : [...teeth, tooth].sort((first, second) => first - second);
 }
 
 /** Examples: `Tooth 36`, `Teeth 14, 15, 16`. Empty when `teeth` is. */

@@ -1,3 +1,4 @@
+// server/src/platform/pdf/toothChart/ has a copy for PDFs.
 import type { ToothKind } from './teeth';
 
 export const TOOTH_HEIGHT = 60;
@@ -7,6 +8,7 @@ interface ToothShape {
   root: string;
   crown: string;
   grooves: string;
+  canals: string;
 }
 
 /** SVG paths of the upper right quadrant. The other quadrants are its mirror images. */
@@ -17,6 +19,7 @@ export const TOOTH_SHAPES: Record<ToothKind, ToothShape> = {
     crown:
       'M4.8 38C6.4 33.8 11.6 33.8 13.2 38C15.2 42.5 16.4 49 16.3 55C16.3 56.4 15.5 57 14.2 57H3.8C2.5 57 1.7 56.4 1.7 55C1.6 49 2.8 42.5 4.8 38Z',
     grooves: 'M6.6 54V49M11.4 54V49',
+    canals: 'M9 40L8.7 10',
   },
   canine: {
     width: 19,
@@ -24,6 +27,7 @@ export const TOOTH_SHAPES: Record<ToothKind, ToothShape> = {
     crown:
       'M4.8 38C6.8 34 12.2 34 14.2 38C16.4 42 17.6 47 17.2 50.5C17 52.4 12.8 56 10.4 58.4C9.9 58.9 9.1 58.9 8.6 58.4C6.2 56 2 52.4 1.8 50.5C1.4 47 2.6 42 4.8 38Z',
     grooves: 'M9.5 54.5V46',
+    canals: 'M9.5 40L8.7 6',
   },
   premolar: {
     width: 20,
@@ -31,6 +35,7 @@ export const TOOTH_SHAPES: Record<ToothKind, ToothShape> = {
     crown:
       'M5 39.5C7.6 37 12.4 37 15 39.5C17.4 42.5 18.8 46.5 18.2 50.5C17.8 53.5 15.8 57 14 57C12.4 57 11.4 54.6 10 54.6C8.6 54.6 7.6 57 6 57C4.2 57 2.2 53.5 1.8 50.5C1.2 46.5 2.6 42.5 5 39.5Z',
     grooves: 'M10 54.6V49',
+    canals: 'M10 41L9.3 12',
   },
   molar: {
     width: 27,
@@ -38,6 +43,7 @@ export const TOOTH_SHAPES: Record<ToothKind, ToothShape> = {
     crown:
       'M4.4 40C9 37.6 18 37.6 22.6 40C25 43 26 47.5 25.4 51.5C25 54.4 23.2 57 21.2 57C19.6 57 18.8 55 17.4 55C16 55 15.2 57 13.5 57C11.8 57 11 55 9.6 55C8.2 55 7.4 57 5.8 57C3.8 57 2 54.4 1.6 51.5C1 47.5 2 43 4.4 40Z',
     grooves: 'M9.6 55Q9.4 51 10.6 48M17.4 55Q17.6 51 16.4 48',
+    canals: 'M9.5 41Q6.6 28 6.2 15M17.5 41Q20 28 20.1 15',
   },
 };
 

@@ -6,25 +6,29 @@ import { Row } from './Row';
 
 interface SectionTitleProps {
   title: string;
+  /** A total at the end of the line. */
+  value?: string;
   /** A text button at the end of the line. */
   action?: ButtonProps | false;
 }
 
-export function SectionTitle({ title, action }: SectionTitleProps) {
+export function SectionTitle({ title, value, action }: SectionTitleProps) {
+  const hasTrailing = Boolean(value || action);
   const heading = (
     <AppText
       role="heading"
       variant="label"
       color="textSecondary"
-      style={action && layout.fill}
+      style={hasTrailing && layout.fill}
     >
       {title}
     </AppText>
   );
-  return action ? (
+  return hasTrailing ? (
     <Row>
       {heading}
-      <Button variant="text" style={styles.action} {...action} />
+      {value ? <AppText variant="label">{value}</AppText> : null}
+      {action && <Button variant="text" style={styles.action} {...action} />}
     </Row>
   ) : (
     heading

@@ -15,6 +15,8 @@ export interface VirtualListProps<Item> {
   renderItem(item: Item): ReactElement;
   /** An item gets a heading when its title differs from that of the previous item. */
   getSectionTitle?(item: Item): string;
+  /** A total beside the heading of the section that starts with `item`. */
+  getSectionValue?(item: Item): string | undefined;
   /** A text button beside the first heading. */
   firstSectionAction?: ButtonProps;
   /** Draws the rows of a section, such as DenseRows, on one card with dividers. */
@@ -43,6 +45,7 @@ export function VirtualList<Item extends { id: string }>({
   items,
   renderItem,
   getSectionTitle,
+  getSectionValue,
   firstSectionAction,
   isDense,
   hasStatelessRows,
@@ -72,6 +75,7 @@ export function VirtualList<Item extends { id: string }>({
         {title !== undefined && (
           <SectionTitle
             title={title}
+            value={getSectionValue?.(item)}
             action={index === 0 && firstSectionAction}
           />
         )}

@@ -1,5 +1,9 @@
+import { ConsentTemplatesScreen } from '../../screens/Consents/ConsentTemplatesScreen';
+import { SignConsentScreen } from '../../screens/Consents/SignConsentScreen';
 import { PatientDetailScreen } from '../../screens/Patients/PatientDetailScreen';
 import { PatientsScreen } from '../../screens/Patients/PatientsScreen';
+import { AddWorkScreen } from '../../screens/Plans/AddWorkScreen';
+import { MarkExistingScreen } from '../../screens/Plans/MarkExistingScreen';
 import { PriceListScreen } from '../../screens/PriceList/PriceListScreen';
 import { Stack } from '../Stack';
 import type { Area } from './area';
@@ -7,6 +11,10 @@ import type { Area } from './area';
 export type RecordRoutes = {
   PatientDetail: { patientId: string; tab?: 'plans' | 'invoices' };
   PriceList: undefined;
+  AddWork: { patientId: string; tooth?: number };
+  MarkExisting: { patientId: string };
+  ConsentTemplates: undefined;
+  SignConsent: { patientId: string; templateId: string };
 };
 
 export const recordsArea = {
@@ -21,6 +29,18 @@ export const recordsArea = {
     <>
       <Stack.Screen name="PatientDetail" component={PatientDetailScreen} />
       <Stack.Screen name="PriceList" component={PriceListScreen} />
+      <Stack.Screen name="AddWork" component={AddWorkScreen} />
+      <Stack.Screen name="MarkExisting" component={MarkExistingScreen} />
+      <Stack.Screen
+        name="ConsentTemplates"
+        component={ConsentTemplatesScreen}
+      />
+      <Stack.Screen
+        name="SignConsent"
+        component={SignConsentScreen}
+        // A stroke of the signature must not start the swipe back on iOS.
+        options={{ gestureEnabled: false }}
+      />
     </>
   ),
   tiles: [
@@ -29,6 +49,14 @@ export const recordsArea = {
       icon: 'pricetags-outline',
       route: { name: 'PriceList', params: undefined },
       isVisible: membership => membership?.organisation.type === 'clinic',
+    },
+    {
+      titleKey: 'consents.templates.title',
+      icon: 'document-text-outline',
+      route: { name: 'ConsentTemplates', params: undefined },
+      isVisible: membership =>
+        membership?.organisation.type === 'clinic' &&
+        membership.permissions.includes('operations.manage'),
     },
   ],
 } satisfies Area;

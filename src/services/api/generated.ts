@@ -19,6 +19,7 @@ export const addTagTypes = [
   'planItems',
   'availability',
   'visitNotes',
+  'consentTemplates',
   'priceList',
   'dependants',
   'workingHours',
@@ -497,7 +498,7 @@ const injectedRtkApi = api
           query: queryArg => ({
             url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/plan-items`,
           }),
-          providesTags: ['planItems'],
+          providesTags: ['planItems', 'labCases', 'members'],
         },
       ),
       createPlanItem: build.mutation<
@@ -506,6 +507,20 @@ const injectedRtkApi = api
       >({
         query: queryArg => ({
           url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/plan-items`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['planItems'],
+      }),
+      createPlanItems: build.mutation<
+        CreatePlanItemsApiResponse,
+        CreatePlanItemsApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/plan-items/batch`,
           method: 'POST',
           body: queryArg.body,
           headers: {
@@ -526,7 +541,7 @@ const injectedRtkApi = api
             'Idempotency-Key': queryArg['Idempotency-Key'],
           },
         }),
-        invalidatesTags: ['planItems'],
+        invalidatesTags: ['planItems', 'invoices'],
       }),
       deletePlanItem: build.mutation<
         DeletePlanItemApiResponse,
@@ -537,6 +552,239 @@ const injectedRtkApi = api
           method: 'DELETE',
         }),
         invalidatesTags: ['planItems', 'invoices'],
+      }),
+      getToothChart: build.query<GetToothChartApiResponse, GetToothChartApiArg>(
+        {
+          query: queryArg => ({
+            url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/tooth-chart`,
+          }),
+          providesTags: ['planItems'],
+        },
+      ),
+      listToothFindings: build.query<
+        ListToothFindingsApiResponse,
+        ListToothFindingsApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/tooth-findings`,
+        }),
+        providesTags: ['planItems'],
+      }),
+      createToothFinding: build.mutation<
+        CreateToothFindingApiResponse,
+        CreateToothFindingApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/tooth-findings`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['planItems'],
+      }),
+      createToothFindings: build.mutation<
+        CreateToothFindingsApiResponse,
+        CreateToothFindingsApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/tooth-findings/batch`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['planItems'],
+      }),
+      updateToothFinding: build.mutation<
+        UpdateToothFindingApiResponse,
+        UpdateToothFindingApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/tooth-findings/${queryArg.findingId}`,
+          method: 'PATCH',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['planItems'],
+      }),
+      deleteToothFinding: build.mutation<
+        DeleteToothFindingApiResponse,
+        DeleteToothFindingApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/tooth-findings/${queryArg.findingId}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['planItems'],
+      }),
+      listEstimates: build.query<ListEstimatesApiResponse, ListEstimatesApiArg>(
+        {
+          query: queryArg => ({
+            url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/estimates`,
+          }),
+          providesTags: ['planItems'],
+        },
+      ),
+      createEstimate: build.mutation<
+        CreateEstimateApiResponse,
+        CreateEstimateApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/estimates`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['planItems'],
+      }),
+      updateEstimate: build.mutation<
+        UpdateEstimateApiResponse,
+        UpdateEstimateApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/estimates/${queryArg.estimateId}`,
+          method: 'PATCH',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['planItems'],
+      }),
+      deleteEstimate: build.mutation<
+        DeleteEstimateApiResponse,
+        DeleteEstimateApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/estimates/${queryArg.estimateId}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['planItems'],
+      }),
+      acceptEstimate: build.mutation<
+        AcceptEstimateApiResponse,
+        AcceptEstimateApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/estimates/${queryArg.estimateId}/accept`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['planItems'],
+      }),
+      downloadEstimatePdf: build.query<
+        DownloadEstimatePdfApiResponse,
+        DownloadEstimatePdfApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/estimates/${queryArg.estimateId}/pdf`,
+          params: {
+            locale: queryArg.locale,
+          },
+        }),
+        providesTags: [],
+      }),
+      listConsentTemplates: build.query<
+        ListConsentTemplatesApiResponse,
+        ListConsentTemplatesApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/consent-templates`,
+        }),
+        providesTags: ['consentTemplates'],
+      }),
+      createConsentTemplate: build.mutation<
+        CreateConsentTemplateApiResponse,
+        CreateConsentTemplateApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/consent-templates`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['consentTemplates'],
+      }),
+      updateConsentTemplate: build.mutation<
+        UpdateConsentTemplateApiResponse,
+        UpdateConsentTemplateApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/consent-templates/${queryArg.id}`,
+          method: 'PATCH',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['consentTemplates'],
+      }),
+      deleteConsentTemplate: build.mutation<
+        DeleteConsentTemplateApiResponse,
+        DeleteConsentTemplateApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/consent-templates/${queryArg.id}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['consentTemplates'],
+      }),
+      listConsents: build.query<ListConsentsApiResponse, ListConsentsApiArg>({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/consents`,
+        }),
+        providesTags: ['healthFiles'],
+      }),
+      createConsent: build.mutation<
+        CreateConsentApiResponse,
+        CreateConsentApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/consents`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['healthFiles'],
+      }),
+      getConsent: build.query<GetConsentApiResponse, GetConsentApiArg>({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/consents/${queryArg.consentId}`,
+        }),
+        providesTags: ['healthFiles'],
+      }),
+      deleteConsent: build.mutation<
+        DeleteConsentApiResponse,
+        DeleteConsentApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/consents/${queryArg.consentId}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['healthFiles'],
+      }),
+      downloadConsentPdf: build.query<
+        DownloadConsentPdfApiResponse,
+        DownloadConsentPdfApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/consents/${queryArg.consentId}/pdf`,
+        }),
+        providesTags: [],
       }),
       getHealthFile: build.query<GetHealthFileApiResponse, GetHealthFileApiArg>(
         {
@@ -633,6 +881,15 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['priceList'],
       }),
+      listFrequentPriceListItems: build.query<
+        ListFrequentPriceListItemsApiResponse,
+        ListFrequentPriceListItemsApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/price-list-items/frequent`,
+        }),
+        providesTags: ['priceList', 'planItems'],
+      }),
       updatePriceListItem: build.mutation<
         UpdatePriceListItemApiResponse,
         UpdatePriceListItemApiArg
@@ -645,7 +902,7 @@ const injectedRtkApi = api
             'Idempotency-Key': queryArg['Idempotency-Key'],
           },
         }),
-        invalidatesTags: ['priceList'],
+        invalidatesTags: ['priceList', 'planItems'],
       }),
       deletePriceListItem: build.mutation<
         DeletePriceListItemApiResponse,
@@ -3221,6 +3478,54 @@ const injectedRtkApi = api
         }),
         providesTags: [],
       }),
+      getMyToothChart: build.query<
+        GetMyToothChartApiResponse,
+        GetMyToothChartApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/patient-links/${queryArg.id}/tooth-chart`,
+        }),
+        providesTags: ['patientLinks', 'planItems'],
+      }),
+      listMyEstimates: build.query<
+        ListMyEstimatesApiResponse,
+        ListMyEstimatesApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/patient-links/${queryArg.id}/estimates`,
+        }),
+        providesTags: ['patientLinks', 'planItems'],
+      }),
+      downloadMyEstimatePdf: build.query<
+        DownloadMyEstimatePdfApiResponse,
+        DownloadMyEstimatePdfApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/patient-links/${queryArg.id}/estimates/${queryArg.estimateId}/pdf`,
+          params: {
+            locale: queryArg.locale,
+          },
+        }),
+        providesTags: [],
+      }),
+      listMyConsents: build.query<
+        ListMyConsentsApiResponse,
+        ListMyConsentsApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/patient-links/${queryArg.id}/consents`,
+        }),
+        providesTags: ['patientLinks', 'healthFiles'],
+      }),
+      downloadMyConsentPdf: build.query<
+        DownloadMyConsentPdfApiResponse,
+        DownloadMyConsentPdfApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/patient-links/${queryArg.id}/consents/${queryArg.consentId}/pdf`,
+        }),
+        providesTags: [],
+      }),
       getOfflineDays: build.query<
         GetOfflineDaysApiResponse,
         GetOfflineDaysApiArg
@@ -3258,6 +3563,7 @@ const injectedRtkApi = api
           'patients',
           'healthFiles',
           'planItems',
+          'labCases',
           'appointments',
           'visitNotes',
           'invoices',
@@ -3895,8 +4201,35 @@ export type CreatePlanItemApiArg = {
   body: {
     procedure: string;
     price: string;
+    /** By default, that of the procedure on the price list. */
+    mark?: ProcedureMark | null;
     tooth?: number | null;
+    surfaces?: ToothSurface[];
+    phase?: number;
+    dentistUserId?: string | null;
     status?: PlanItemStatus;
+  };
+};
+export type CreatePlanItemsApiResponse = /** status 201 Success */ {
+  items: PlanItem[];
+  nextCursor: string | null;
+};
+export type CreatePlanItemsApiArg = {
+  organisationId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+  body: {
+    items: {
+      procedure: string;
+      price: string;
+      /** By default, that of the procedure on the price list. */
+      mark?: ProcedureMark | null;
+      tooth?: number | null;
+      surfaces?: ToothSurface[];
+      phase?: number;
+      dentistUserId?: string | null;
+      status?: PlanItemStatus;
+    }[];
   };
 };
 export type UpdatePlanItemApiResponse = /** status 200 Success */ PlanItem;
@@ -3908,7 +4241,12 @@ export type UpdatePlanItemApiArg = {
   body: {
     procedure?: string;
     price?: string;
+    /** By default, that of the procedure on the price list. */
+    mark?: ProcedureMark | null;
     tooth?: number | null;
+    surfaces?: ToothSurface[];
+    phase?: number;
+    dentistUserId?: string | null;
     status?: PlanItemStatus;
     /** The version that the user saw. A stale one gets 409 `stale_version`. */
     version?: number;
@@ -3919,6 +4257,217 @@ export type DeletePlanItemApiArg = {
   organisationId: string;
   id: string;
   itemId: string;
+};
+export type GetToothChartApiResponse = /** status 200 Success */ ToothChart;
+export type GetToothChartApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type ListToothFindingsApiResponse = /** status 200 Success */ {
+  items: ToothFinding[];
+  nextCursor: string | null;
+};
+export type ListToothFindingsApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type CreateToothFindingApiResponse =
+  /** status 201 Success */ ToothFinding;
+export type CreateToothFindingApiArg = {
+  organisationId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+  body: {
+    /** A permanent or primary tooth in FDI notation. */
+    tooth: number;
+    type: ToothFindingType;
+    /** Only for a filling or decay. */
+    surfaces?: ToothSurface[];
+    /** The clinic's current date by default. */
+    date?: string;
+  };
+};
+export type CreateToothFindingsApiResponse = /** status 201 Success */ {
+  items: ToothFinding[];
+  nextCursor: string | null;
+};
+export type CreateToothFindingsApiArg = {
+  organisationId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+  body: {
+    items: {
+      /** A permanent or primary tooth in FDI notation. */
+      tooth: number;
+      type: ToothFindingType;
+      /** Only for a filling or decay. */
+      surfaces?: ToothSurface[];
+      /** The clinic's current date by default. */
+      date?: string;
+    }[];
+  };
+};
+export type UpdateToothFindingApiResponse =
+  /** status 200 Success */ ToothFinding;
+export type UpdateToothFindingApiArg = {
+  organisationId: string;
+  id: string;
+  findingId: string;
+  'Idempotency-Key'?: string;
+  body: {
+    /** A permanent or primary tooth in FDI notation. */
+    tooth?: number;
+    type?: ToothFindingType;
+    /** Only for a filling or decay. */
+    surfaces?: ToothSurface[];
+    /** The clinic's current date by default. */
+    date?: string;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
+  };
+};
+export type DeleteToothFindingApiResponse = unknown;
+export type DeleteToothFindingApiArg = {
+  organisationId: string;
+  id: string;
+  findingId: string;
+};
+export type ListEstimatesApiResponse = /** status 200 Success */ {
+  items: Estimate[];
+  nextCursor: string | null;
+};
+export type ListEstimatesApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type CreateEstimateApiResponse = /** status 201 Success */ Estimate;
+export type CreateEstimateApiArg = {
+  organisationId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+  body: {
+    planItemIds: string[];
+    discount?: string;
+    /** In place of discount. The amount is rounded half up. */
+    discountPercent?: string;
+  };
+};
+export type UpdateEstimateApiResponse = /** status 200 Success */ Estimate;
+export type UpdateEstimateApiArg = {
+  organisationId: string;
+  id: string;
+  estimateId: string;
+  'Idempotency-Key'?: string;
+  body: {
+    planItemIds?: string[];
+    discount?: string;
+    /** In place of discount. The amount is rounded half up. */
+    discountPercent?: string;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
+  };
+};
+export type DeleteEstimateApiResponse = unknown;
+export type DeleteEstimateApiArg = {
+  organisationId: string;
+  id: string;
+  estimateId: string;
+};
+export type AcceptEstimateApiResponse = /** status 200 Success */ Estimate;
+export type AcceptEstimateApiArg = {
+  organisationId: string;
+  id: string;
+  estimateId: string;
+  'Idempotency-Key'?: string;
+  body: {
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
+  };
+};
+export type DownloadEstimatePdfApiResponse = /** status 200 Success */ Blob;
+export type DownloadEstimatePdfApiArg = {
+  organisationId: string;
+  id: string;
+  estimateId: string;
+  locale?: Locale;
+};
+export type ListConsentTemplatesApiResponse = /** status 200 Success */ {
+  items: ConsentTemplate[];
+  nextCursor: string | null;
+};
+export type ListConsentTemplatesApiArg = {
+  organisationId: string;
+};
+export type CreateConsentTemplateApiResponse =
+  /** status 201 Success */ ConsentTemplate;
+export type CreateConsentTemplateApiArg = {
+  organisationId: string;
+  'Idempotency-Key'?: string;
+  body: {
+    title: string;
+    text: string;
+  };
+};
+export type UpdateConsentTemplateApiResponse =
+  /** status 200 Success */ ConsentTemplate;
+export type UpdateConsentTemplateApiArg = {
+  organisationId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+  body: {
+    title?: string;
+    text?: string;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
+  };
+};
+export type DeleteConsentTemplateApiResponse = unknown;
+export type DeleteConsentTemplateApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type ListConsentsApiResponse = /** status 200 Success */ {
+  items: Consent[];
+  nextCursor: string | null;
+};
+export type ListConsentsApiArg = {
+  organisationId: string;
+  id: string;
+};
+export type CreateConsentApiResponse = /** status 201 Success */ Consent;
+export type CreateConsentApiArg = {
+  organisationId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+  body: {
+    templateId: string;
+    /** The version of the template that the signer read. A stale one gets 409 `stale_version`. */
+    version?: number;
+    signerName: string;
+    signerRole: SignerRole;
+    /** SVG path data in a box of 600 by 300, with integer coordinates and only the commands M and L. */
+    signature: string;
+    /** The language of the PDF's labels. */
+    locale?: Locale;
+  };
+};
+export type GetConsentApiResponse = /** status 200 Success */ ConsentDetail;
+export type GetConsentApiArg = {
+  organisationId: string;
+  id: string;
+  consentId: string;
+};
+export type DeleteConsentApiResponse = unknown;
+export type DeleteConsentApiArg = {
+  organisationId: string;
+  id: string;
+  consentId: string;
+};
+export type DownloadConsentPdfApiResponse = /** status 200 Success */ Blob;
+export type DownloadConsentPdfApiArg = {
+  organisationId: string;
+  id: string;
+  consentId: string;
 };
 export type GetHealthFileApiResponse = /** status 200 Success */ HealthFile;
 export type GetHealthFileApiArg = {
@@ -3986,7 +4535,15 @@ export type CreatePriceListItemApiArg = {
   body: {
     procedure: string;
     price: string;
+    mark?: ProcedureMark | null;
   };
+};
+export type ListFrequentPriceListItemsApiResponse = /** status 200 Success */ {
+  items: PriceListItem[];
+  nextCursor: string | null;
+};
+export type ListFrequentPriceListItemsApiArg = {
+  organisationId: string;
 };
 export type UpdatePriceListItemApiResponse =
   /** status 200 Success */ PriceListItem;
@@ -3997,6 +4554,7 @@ export type UpdatePriceListItemApiArg = {
   body: {
     procedure?: string;
     price?: string;
+    mark?: ProcedureMark | null;
     /** The version that the user saw. A stale one gets 409 `stale_version`. */
     version?: number;
   };
@@ -4508,6 +5066,8 @@ export type CreateInvoiceApiArg = {
       qty: number;
       unitPrice: string;
       planItemId?: string | null;
+      /** By default who did the plan item, and otherwise the invoice's dentist. */
+      dentistUserId?: string | null;
     }[];
     discount?: string;
     patientId: string;
@@ -4532,6 +5092,8 @@ export type UpdateInvoiceApiArg = {
       qty: number;
       unitPrice: string;
       planItemId?: string | null;
+      /** By default who did the plan item, and otherwise the invoice's dentist. */
+      dentistUserId?: string | null;
     }[];
     discount?: string;
     /** The version that the user saw. A stale one gets 409 `stale_version`. */
@@ -4715,6 +5277,8 @@ export type TakeAppointmentPaymentApiArg = {
       qty: number;
       unitPrice: string;
       planItemId?: string | null;
+      /** By default who did the plan item, and otherwise the invoice's dentist. */
+      dentistUserId?: string | null;
     }[];
     discount?: string;
     /** The invoice's total by default. */
@@ -4897,6 +5461,8 @@ export type CreateCheckoutApiArg = {
       qty: number;
       unitPrice: string;
       planItemId?: string | null;
+      /** By default who did the plan item, and otherwise the invoice's dentist. */
+      dentistUserId?: string | null;
     }[];
     discount?: string;
     /** The version that the user saw. A stale one gets 409 `stale_version`. */
@@ -6024,6 +6590,35 @@ export type DownloadMyHealthFileAttachmentApiArg = {
   fileId: string;
   variant?: FileVariant;
 };
+export type GetMyToothChartApiResponse = /** status 200 Success */ ToothChart;
+export type GetMyToothChartApiArg = {
+  id: string;
+};
+export type ListMyEstimatesApiResponse = /** status 200 Success */ {
+  items: Estimate[];
+  nextCursor: string | null;
+};
+export type ListMyEstimatesApiArg = {
+  id: string;
+};
+export type DownloadMyEstimatePdfApiResponse = /** status 200 Success */ Blob;
+export type DownloadMyEstimatePdfApiArg = {
+  id: string;
+  estimateId: string;
+  locale?: Locale;
+};
+export type ListMyConsentsApiResponse = /** status 200 Success */ {
+  items: Consent[];
+  nextCursor: string | null;
+};
+export type ListMyConsentsApiArg = {
+  id: string;
+};
+export type DownloadMyConsentPdfApiResponse = /** status 200 Success */ Blob;
+export type DownloadMyConsentPdfApiArg = {
+  id: string;
+  consentId: string;
+};
 export type GetOfflineDaysApiResponse = /** status 200 Success */ {
   changedParts: {
     /** The date. */
@@ -6282,6 +6877,8 @@ export type ErrorCode =
   | 'last_owner'
   | 'organisation_limit_reached'
   | 'sign_in_locked'
+  | 'estimate_invoiced'
+  | 'estimate_outdated'
   | 'family_member_already_linked'
   | 'guardian_limit_reached'
   | 'own_account_exists'
@@ -6345,6 +6942,7 @@ export type FieldErrorCode =
   | 'already_listed'
   | 'birth_date_missing'
   | 'link_code_ended'
+  | 'plan_item_unavailable'
   | 'wrong_birth_date'
   | 'wrong_link_code'
   | 'before_first_day'
@@ -6552,6 +7150,7 @@ export type Resource =
   | 'healthFiles'
   | 'planItems'
   | 'priceList'
+  | 'consentTemplates'
   | 'dependants'
   | 'patientLinks'
   | 'workingHours'
@@ -6753,23 +7352,144 @@ export type DirectoryPage = {
   cursor: string;
   hasNextPage: boolean;
 };
+export type ToothSurface = 'M' | 'O' | 'I' | 'D' | 'B' | 'L';
+export type ProcedureMark =
+  'extraction' | 'filling' | 'crown' | 'bridge' | 'implant' | 'root_filling';
 export type PlanItemStatus = 'planned' | 'done' | 'cancelled';
+export type PlanItemCase = {
+  id: string;
+  status: 'received' | 'in_work' | 'ready' | 'delivered';
+};
 export type PlanItemAction =
-  'edit' | 'reprice' | 'cancel' | 'delete' | 'invoice';
+  | 'edit'
+  | 'reprice'
+  | 'cancel'
+  | 'delete'
+  | 'invoice'
+  | 'estimate'
+  | 'sendToLab';
 export type PlanItem = {
   id: string;
   patientId: string;
   tooth: number | null;
+  surfaces: ToothSurface[];
   procedure: string;
+  mark: ProcedureMark | null;
+  phase: number;
+  /** Who will do a planned item, or who did a done one. */
+  dentistUserId: string | null;
+  dentistName: string | null;
   price: string;
+  /** Its share of an accepted estimate's discount. It is invoiced at price less discount. */
+  discount: string;
   status: PlanItemStatus;
   doneAt: string | null;
   /** The item's invoice, unless it is void. */
   invoiceId: string | null;
+  /** Its latest case that is not cancelled. Null for a linked account. */
+  labCase: PlanItemCase | null;
   /** Increases with each change to the record. */
   version: number;
   /** What the viewer can do now, given their role, their party and the record's status. */
   allowedActions: PlanItemAction[];
+};
+export type ToothMarkType =
+  | 'missing'
+  | 'filling'
+  | 'crown'
+  | 'bridge'
+  | 'implant'
+  | 'root_filling'
+  | 'decay'
+  | 'extraction'
+  | 'other';
+export type ToothMarkState = 'existing' | 'planned' | 'done';
+export type ToothMark = {
+  /** A permanent or primary tooth in FDI notation. */
+  tooth: number;
+  type: ToothMarkType;
+  state: ToothMarkState;
+  surfaces: ToothSurface[];
+};
+export type ToothChart = {
+  /** Oldest first, and planned work last. */
+  marks: ToothMark[];
+};
+export type ToothFindingType =
+  | 'missing'
+  | 'filling'
+  | 'crown'
+  | 'bridge'
+  | 'implant'
+  | 'root_filling'
+  | 'decay';
+export type ToothFinding = {
+  id: string;
+  patientId: string;
+  /** A permanent or primary tooth in FDI notation. */
+  tooth: number;
+  type: ToothFindingType;
+  surfaces: ToothSurface[];
+  date: string;
+  /** Increases with each change to the record. */
+  version: number;
+};
+export type EstimateStatus = 'open' | 'outdated' | 'accepted' | 'superseded';
+export type EstimateLine = {
+  /** Null once the item has been deleted. */
+  planItemId: string | null;
+  tooth: number | null;
+  surfaces: ToothSurface[];
+  procedure: string;
+  mark: ProcedureMark | null;
+  phase: number;
+  price: string;
+};
+export type EstimateAction = 'edit' | 'accept' | 'delete';
+export type Estimate = {
+  id: string;
+  patientId: string;
+  status: EstimateStatus;
+  /** Copies of the plan items, by phase. */
+  lines: EstimateLine[];
+  subtotal: string;
+  discount: string;
+  discountPercent: string | null;
+  total: string;
+  hasInvoicedItems: boolean;
+  createdAt: string;
+  acceptedAt: string | null;
+  /** Increases with each change to the record. */
+  version: number;
+  /** What the viewer can do now, given their role, their party and the record's status. */
+  allowedActions: EstimateAction[];
+};
+export type ConsentTemplate = {
+  id: string;
+  title: string;
+  text: string;
+  /** Increases with each change to the record. */
+  version: number;
+};
+export type SignerRole = 'patient' | 'guardian';
+export type Consent = {
+  id: string;
+  patientId: string;
+  title: string;
+  signerName: string;
+  signerRole: SignerRole;
+  signedAt: string;
+};
+export type ConsentDetail = {
+  id: string;
+  patientId: string;
+  title: string;
+  signerName: string;
+  signerRole: SignerRole;
+  signedAt: string;
+  text: string;
+  /** SVG path data in a box of 600 by 300, with integer coordinates and only the commands M and L. */
+  signature: string;
 };
 export type HealthFile = {
   /** 0 until the first save. */
@@ -6788,6 +7508,7 @@ export type PriceListItem = {
   id: string;
   procedure: string;
   price: string;
+  mark: ProcedureMark | null;
   /** Increases with each change to the record. */
   version: number;
 };
@@ -7167,6 +7888,9 @@ export type InvoiceLine = {
   qty: number;
   unitPrice: string;
   planItemId: string | null;
+  /** Null when the line belongs to the invoice's dentist. */
+  dentistUserId: string | null;
+  dentistName: string | null;
 };
 export type PaymentMethod = 'cash' | 'card' | 'transfer';
 export type Payment = {
@@ -7315,7 +8039,7 @@ export type SuggestedLine = {
   planItemId: string | null;
   procedure: string;
   tooth: number | null;
-  /** Null for a reason that is not on the price list. */
+  /** A plan item's is net of its discount. Null for a reason that is not on the price list. */
   price: string | null;
   /** A plan item for this procedure is already on an invoice. */
   isInvoiced: boolean;
@@ -8199,6 +8923,8 @@ export type OfflinePatient = {
   patient: PatientDetail;
   healthFile: HealthFile;
   planItems: PlanItem[];
+  toothFindings: ToothFinding[];
+  toothChart: ToothChart;
   /** Latest first: all from startDate on, and the 30 before it. */
   visits: {
     appointment: AppointmentDetail;
@@ -8514,8 +9240,38 @@ export const {
   useListPlanItemsQuery,
   useLazyListPlanItemsQuery,
   useCreatePlanItemMutation,
+  useCreatePlanItemsMutation,
   useUpdatePlanItemMutation,
   useDeletePlanItemMutation,
+  useGetToothChartQuery,
+  useLazyGetToothChartQuery,
+  useListToothFindingsQuery,
+  useLazyListToothFindingsQuery,
+  useCreateToothFindingMutation,
+  useCreateToothFindingsMutation,
+  useUpdateToothFindingMutation,
+  useDeleteToothFindingMutation,
+  useListEstimatesQuery,
+  useLazyListEstimatesQuery,
+  useCreateEstimateMutation,
+  useUpdateEstimateMutation,
+  useDeleteEstimateMutation,
+  useAcceptEstimateMutation,
+  useDownloadEstimatePdfQuery,
+  useLazyDownloadEstimatePdfQuery,
+  useListConsentTemplatesQuery,
+  useLazyListConsentTemplatesQuery,
+  useCreateConsentTemplateMutation,
+  useUpdateConsentTemplateMutation,
+  useDeleteConsentTemplateMutation,
+  useListConsentsQuery,
+  useLazyListConsentsQuery,
+  useCreateConsentMutation,
+  useGetConsentQuery,
+  useLazyGetConsentQuery,
+  useDeleteConsentMutation,
+  useDownloadConsentPdfQuery,
+  useLazyDownloadConsentPdfQuery,
   useGetHealthFileQuery,
   useLazyGetHealthFileQuery,
   useUpdateHealthFileMutation,
@@ -8527,6 +9283,8 @@ export const {
   useListPriceListItemsQuery,
   useLazyListPriceListItemsQuery,
   useCreatePriceListItemMutation,
+  useListFrequentPriceListItemsQuery,
+  useLazyListFrequentPriceListItemsQuery,
   useUpdatePriceListItemMutation,
   useDeletePriceListItemMutation,
   useListDependantsQuery,
@@ -8843,6 +9601,16 @@ export const {
   useLazyGetMyHealthFileQuery,
   useDownloadMyHealthFileAttachmentQuery,
   useLazyDownloadMyHealthFileAttachmentQuery,
+  useGetMyToothChartQuery,
+  useLazyGetMyToothChartQuery,
+  useListMyEstimatesQuery,
+  useLazyListMyEstimatesQuery,
+  useDownloadMyEstimatePdfQuery,
+  useLazyDownloadMyEstimatePdfQuery,
+  useListMyConsentsQuery,
+  useLazyListMyConsentsQuery,
+  useDownloadMyConsentPdfQuery,
+  useLazyDownloadMyConsentPdfQuery,
   useGetOfflineDaysQuery,
   useLazyGetOfflineDaysQuery,
   useGetOfflinePatientsQuery,

@@ -109,6 +109,12 @@ function buildResponse(
         const record = await dispatch(findPatient(copy, recordId));
         return record && { items: record.planItems, nextCursor: null };
       }
+      case 'getToothChart':
+        return (await dispatch(findPatient(copy, recordId)))?.toothChart;
+      case 'listToothFindings': {
+        const record = await dispatch(findPatient(copy, recordId));
+        return record && { items: record.toothFindings, nextCursor: null };
+      }
       case 'listVisits': {
         const record = await dispatch(findPatient(copy, recordId));
         return record && !params.cursor ? buildVisitPage(record) : undefined;

@@ -4,10 +4,12 @@ import casePrices from './casePrices/ar.json';
 import cases from './cases/ar.json';
 import checkout from './checkout/ar.json';
 import common from './common/ar.json';
+import consents from './consents/ar.json';
 import customers from './customers/ar.json';
 import dataExport from './dataExport/ar.json';
 import deletion from './deletion/ar.json';
 import type { englishMessages } from './english';
+import estimates from './estimates/ar.json';
 import expenses from './expenses/ar.json';
 import explore from './explore/ar.json';
 import files from './files/ar.json';
@@ -49,9 +51,11 @@ export const arabicMessages = {
   cases,
   checkout,
   common,
+  consents,
   customers,
   dataExport,
   deletion,
+  estimates,
   expenses,
   explore,
   files,

@@ -4,9 +4,11 @@ import casePrices from './casePrices/en.json';
 import cases from './cases/en.json';
 import checkout from './checkout/en.json';
 import common from './common/en.json';
+import consents from './consents/en.json';
 import customers from './customers/en.json';
 import dataExport from './dataExport/en.json';
 import deletion from './deletion/en.json';
+import estimates from './estimates/en.json';
 import expenses from './expenses/en.json';
 import explore from './explore/en.json';
 import files from './files/en.json';
@@ -48,9 +50,11 @@ export const englishMessages = {
   cases,
   checkout,
   common,
+  consents,
   customers,
   dataExport,
   deletion,
+  estimates,
   expenses,
   explore,
   files,

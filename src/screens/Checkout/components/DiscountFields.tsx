@@ -11,9 +11,8 @@ import {
 } from '../../../components/common';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import { spacing } from '../../../styles';
-import { formatMoney } from '../../../utils/money';
+import { formatMoney, PERCENT_FORMAT } from '../../../utils/money';
 import type { CheckoutValues } from './checkoutForm';
-import { PERCENT_FORMAT } from './checkoutTotals';
 
 interface DiscountFieldsProps {
   values: CheckoutValues;

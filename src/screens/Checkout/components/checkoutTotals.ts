@@ -1,10 +1,10 @@
-// The figures shown while the user types, and the request that they lead to. The server allocates the money.
 import Big from 'big.js';
 import { calculateRunningTotal } from '../../../components/Invoice/invoiceForm';
 import type { CreateCheckoutApiArg } from '../../../services/api/generated';
 import {
   getLesserAmount,
   getRemainder,
+  PERCENT_FORMAT,
   readAmountOrZero,
   sumAmounts,
   type CurrencyFormat,
@@ -15,11 +15,7 @@ import {
   type CheckoutValues,
 } from './checkoutForm';
 
-/** Lets an AmountField take a percentage. */
-export const PERCENT_FORMAT: CurrencyFormat = {
-  currency: '%',
-  fractionDigits: 2,
-};
+// The figures shown while the user types, and the request that they lead to. The server allocates the money.
 
 export interface CheckoutTotals {
   discount: Big;

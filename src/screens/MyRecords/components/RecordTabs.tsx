@@ -7,32 +7,19 @@ import {
   TabStrip,
 } from '../../../components/common';
 import { HealthFileView } from '../../../components/HealthFile/HealthFileView';
-import { PlanView } from '../../../components/Plan/PlanView';
 import { buildApiPath } from '../../../services/api/buildApiPath';
 import {
   useGetMyHealthFileQuery,
-  useListMyPlanItemsQuery,
   type MyRecord,
 } from '../../../services/api/generated';
 import { MyAccountTab } from './MyAccountTab';
+import { MyConsents } from './MyConsents';
+import { MyPlanTab } from './MyPlanTab';
 
 const TAB_NAMES = ['plan', 'invoices', 'healthFile'] as const;
 
 interface RecordProps {
   record: MyRecord;
-}
-
-function PlanTab({ record }: RecordProps) {
-  const planQuery = useListMyPlanItemsQuery({ id: record.id });
-  return (
-    <QueryView query={planQuery}>
-      {({ items }) => (
-        <ScrollContent onRefresh={planQuery.refetch}>
-          <PlanView items={items} currencyFormat={record.clinic} />
-        </ScrollContent>
-      )}
-    </QueryView>
-  );
 }
 
 function HealthFileTab({ record }: RecordProps) {
@@ -51,6 +38,7 @@ function HealthFileTab({ record }: RecordProps) {
               })
             }
           />
+          <MyConsents record={record} />
           <AppText variant="caption" color="textSecondary" isCentered>
             {t('patientView.correctionHint')}
           </AppText>
@@ -73,7 +61,7 @@ export function RecordTabs({ record }: RecordProps) {
         value={tabName}
         onChange={setTabName}
       />
-      {tabName === 'plan' && <PlanTab record={record} />}
+      {tabName === 'plan' && <MyPlanTab record={record} />}
       {tabName === 'invoices' && <MyAccountTab record={record} />}
       {tabName === 'healthFile' && <HealthFileTab record={record} />}
     </>

@@ -20,6 +20,8 @@ const ACTION_ICONS: Record<AuditAction, IconName> = {
   health_file_changed: 'create-outline',
   visit_deleted: 'trash-outline',
   visit_note_removed: 'trash-outline',
+  consent_signed: 'document-text-outline',
+  consent_deleted: 'trash-outline',
   account_linked: 'link-outline',
   account_unlinked: 'unlink-outline',
   patient_deleted: 'trash-outline',

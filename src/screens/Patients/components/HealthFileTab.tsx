@@ -17,6 +17,7 @@ import {
 } from '../../../services/api/generated';
 import { useAction } from '../../../shared/hooks/useAction';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
+import { PatientConsents } from '../../Consents/components/PatientConsents';
 
 export function HealthFileTab({ patient }: { patient: Patient }) {
   const { t } = useTranslation();
@@ -81,6 +82,7 @@ export function HealthFileTab({ patient }: { patient: Patient }) {
             }
             onRemoveFile={canWrite ? removeFile : undefined}
           />
+          <PatientConsents patientId={patient.id} />
           {editSheet.isOpen && (
             <HealthFileSheet
               patientKey={patientKey}

@@ -1,38 +1,90 @@
-import { QueryView, ScrollContent } from '../../../components/common';
-import { PlanView } from '../../../components/Plan/PlanView';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import {
-  useOrganisation,
-  usePermission,
-} from '../../../contexts/SessionContext';
+  Banner,
+  InlineQueryView,
+  LoadingState,
+  QueryView,
+} from '../../../components/common';
+import { PlanChart } from '../../../components/Plan/PlanChart';
+import { usePermission } from '../../../contexts/SessionContext';
 import {
+  useGetToothChartQuery,
+  useListEstimatesQuery,
   useListPlanItemsQuery,
-  type Patient,
+  useListToothFindingsQuery,
+  type PatientDetail,
 } from '../../../services/api/generated';
+import { useAppSelector } from '../../../shared/redux/hooks';
+import { selectIsOffline } from '../../../shared/redux/connectionSlice';
 import { PlanEditor } from '../../Plans/components/PlanEditor';
 
-export function PlansTab({ patient }: { patient: Patient }) {
-  const organisation = useOrganisation();
+export function PlansTab({ patient }: { patient: PatientDetail }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   const canWrite = usePermission('records.write');
-  const planQuery = useListPlanItemsQuery({
-    organisationId: organisation.id,
-    id: patient.id,
-  });
+  const isOffline = useAppSelector(selectIsOffline);
+  const patientId = patient.id;
+  const patientKey = { organisationId: patient.clinicId, id: patientId };
+  const planQuery = useListPlanItemsQuery(patientKey);
+  const chartQuery = useGetToothChartQuery(patientKey);
+  const findingsQuery = useListToothFindingsQuery(patientKey);
+  const estimatesQuery = useListEstimatesQuery(patientKey);
 
+  function refetchQueries() {
+    return Promise.all([
+      planQuery.refetch(),
+      chartQuery.refetch(),
+      findingsQuery.refetch(),
+      estimatesQuery.refetch(),
+    ]);
+  }
+
+  function openAddWork(tooth?: number) {
+    navigation.navigate('AddWork', { patientId, tooth });
+  }
+
+  const header = (
+    <>
+      <InlineQueryView
+        query={chartQuery}
+        errorMessage={t('plans.chartUnavailable')}
+      >
+        {({ marks }) => (
+          <PlanChart
+            marks={marks}
+            age={patient.age}
+            onPressTooth={canWrite ? openAddWork : undefined}
+          />
+        )}
+      </InlineQueryView>
+      {(findingsQuery.isError || estimatesQuery.isError) && !isOffline && (
+        <Banner
+          tone="warning"
+          message={t('plans.partUnavailable')}
+          action={{ label: t('common.retry'), onPress: refetchQueries }}
+        />
+      )}
+    </>
+  );
+
+  // The chart would push the rows down if it arrived after them.
+  if (chartQuery.isLoading) {
+    return <LoadingState />;
+  }
   return (
     <QueryView query={planQuery}>
-      {({ items }) =>
-        canWrite ? (
-          <PlanEditor
-            patient={patient}
-            items={items}
-            onRefresh={planQuery.refetch}
-          />
-        ) : (
-          <ScrollContent onRefresh={planQuery.refetch}>
-            <PlanView items={items} currencyFormat={organisation} />
-          </ScrollContent>
-        )
-      }
+      {({ items }) => (
+        <PlanEditor
+          patient={patient}
+          header={header}
+          items={items}
+          findings={findingsQuery.currentData?.items ?? []}
+          estimates={estimatesQuery.currentData?.items}
+          onAddWork={() => openAddWork()}
+          onRefresh={refetchQueries}
+        />
+      )}
     </QueryView>
   );
 }

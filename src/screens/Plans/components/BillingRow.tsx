@@ -62,10 +62,11 @@ export function BillingRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', marginStart: -spacing.sm },
+  row: { flexDirection: 'row', marginStart: -spacing.sm },
   control: {
     width: sizes.touchTarget,
-    height: sizes.touchTarget,
+    // The height of a DenseRow, which a link can follow.
+    height: 52,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -1,56 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDentists } from '../../../components/Appointment/useDentists';
 import {
   ActionBar,
-  AppText,
   Button,
   Columns,
-  ListCard,
-  ScrollContent,
+  DenseRow,
 } from '../../../components/common';
-import { PlanChart } from '../../../components/Plan/PlanChart';
-import { PlanItemRow } from '../../../components/Plan/PlanItemRow';
-import { PlanTotals } from '../../../components/Plan/PlanTotals';
+import { PlanList, type PlanRow } from '../../../components/Plan/PlanList';
+import { ToothBadge } from '../../../components/Tooth/ToothBadge';
 import {
   useOrganisation,
   usePermission,
 } from '../../../contexts/SessionContext';
-import type { Patient, PlanItem } from '../../../services/api/generated';
+import type {
+  Estimate,
+  Patient,
+  PlanItem,
+  ToothFinding,
+} from '../../../services/api/generated';
 import { useSelectedItem } from '../../../shared/hooks/useSelectedItem';
+import { formatDate } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/text';
 import { BillingRow } from './BillingRow';
+import { ClinicPlanItemRow } from './ClinicPlanItemRow';
+import { FindingSheet } from './FindingSheet';
 import { PlanItemSheet } from './PlanItemSheet';
+import { useEstimateSection } from './useEstimateSection';
 import { usePlanBilling } from './usePlanBilling';
 
 interface PlanEditorProps {
   patient: Patient;
+  header: ReactElement;
   items: PlanItem[];
+  findings: ToothFinding[];
+  /** Undefined while they are not loaded. */
+  estimates: Estimate[] | undefined;
+  onAddWork(): void;
   onRefresh(): Promise<unknown>;
 }
 
-export function PlanEditor({ patient, items, onRefresh }: PlanEditorProps) {
+/** A member who cannot write records gets the same list without its actions. */
+export function PlanEditor({
+  patient,
+  header,
+  items,
+  findings,
+  estimates,
+  onAddWork,
+  onRefresh,
+}: PlanEditorProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const organisation = useOrganisation();
+  const canWrite = usePermission('records.write');
   const canBill = usePermission('money.manage');
+  const dentists = useDentists().currentData ?? [];
   const { selectedItems, toggleItem, invoiceSelectedItems } = usePlanBilling(
     patient,
     items,
   );
-  const [editedItem, setEditedItem] = useSelectedItem<Partial<PlanItem>>(
+  const { estimateRows, estimateSheets } = useEstimateSection(
+    patient,
     items,
-    'id',
+    estimates,
   );
+  const [editedItem, setEditedItem] = useSelectedItem(items, 'id');
+  const [editedFinding, setEditedFinding] = useSelectedItem(findings, 'id');
 
   function renderItem(item: PlanItem) {
     const row = (
-      <PlanItemRow
-        key={item.id}
+      <ClinicPlanItemRow
         item={item}
-        currencyFormat={organisation}
-        onPress={() => setEditedItem(item)}
+        dentists={dentists}
+        onPress={canWrite ? () => setEditedItem(item) : undefined}
       />
     );
     return canBill ? (
       <BillingRow
-        key={item.id}
         item={item}
         isSelected={selectedItems.includes(item)}
         onToggle={() => toggleItem(item)}
@@ -62,48 +90,71 @@ export function PlanEditor({ patient, items, onRefresh }: PlanEditorProps) {
     );
   }
 
+  function getFindingRow(finding: ToothFinding): PlanRow {
+    return {
+      id: finding.id,
+      element: (
+        <DenseRow
+          leading={<ToothBadge tooth={finding.tooth} />}
+          title={t(`plans.marks.${finding.type}`)}
+          subtitle={joinDetails(
+            finding.surfaces.join(''),
+            formatDate(finding.date),
+          )}
+          onPress={canWrite ? () => setEditedFinding(finding) : undefined}
+        />
+      ),
+    };
+  }
+
+  const addWorkAction = { label: t('plans.addWork'), onPress: onAddWork };
+  const markAction = {
+    label: t('plans.findings.add'),
+    onPress: () =>
+      navigation.navigate('MarkExisting', { patientId: patient.id }),
+  };
+  const invoiceAction = {
+    label: t('plans.invoiceItems', { count: selectedItems.length }),
+    onPress: invoiceSelectedItems,
+  };
+  const hasSelection = selectedItems.length > 0;
+
   return (
     <>
-      <ScrollContent onRefresh={onRefresh}>
-        <PlanChart
-          items={items}
-          birthDate={patient.birthDate}
-          onPressTooth={tooth => setEditedItem({ tooth })}
-        />
-        {items.length === 0 ? (
-          <AppText color="textSecondary" isCentered>
-            {t('plans.emptyHint')}
-          </AppText>
-        ) : (
-          <>
-            <ListCard>{items.map(renderItem)}</ListCard>
-            <PlanTotals items={items} currencyFormat={organisation} />
-          </>
-        )}
-      </ScrollContent>
-      <ActionBar>
-        <Columns>
-          <Button
-            variant={selectedItems.length > 0 ? 'outline' : 'primary'}
-            icon="add"
-            label={t('plans.addItem')}
-            onPress={() => setEditedItem({})}
-          />
-          {selectedItems.length > 0 && (
+      <PlanList
+        header={header}
+        items={items}
+        currencyFormat={organisation}
+        renderItem={renderItem}
+        estimateRows={estimateRows}
+        findingRows={findings.map(getFindingRow)}
+        emptyMessage={canWrite ? t('plans.emptyHint') : t('plans.empty')}
+        onRefresh={onRefresh}
+      />
+      {canWrite && (
+        <ActionBar>
+          <Columns>
             <Button
-              label={t('plans.invoiceItems', { count: selectedItems.length })}
-              onPress={invoiceSelectedItems}
+              variant="outline"
+              {...(hasSelection ? addWorkAction : markAction)}
             />
-          )}
-        </Columns>
-      </ActionBar>
+            <Button {...(hasSelection ? invoiceAction : addWorkAction)} />
+          </Columns>
+        </ActionBar>
+      )}
       {editedItem && (
         <PlanItemSheet
-          patient={patient}
           item={editedItem}
           onClose={() => setEditedItem(undefined)}
         />
       )}
+      {editedFinding && (
+        <FindingSheet
+          finding={editedFinding}
+          onClose={() => setEditedFinding(undefined)}
+        />
+      )}
+      {estimateSheets}
     </>
   );
 }

@@ -1,90 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import { FormProvider, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   AmountField,
+  AppText,
   Banner,
-  ChipField,
   DeleteRow,
   FormSheet,
+  ListRow,
 } from '../../../components/common';
 import { ProcedureField } from '../../../components/PriceList/ProcedureField';
+import { hasSurfaces } from '../../../components/Tooth/surfaces';
+import { SurfacesField } from '../../../components/Tooth/SurfacesField';
 import { ToothField } from '../../../components/Tooth/ToothField';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import { useToast } from '../../../contexts/ToastContext';
 import {
-  useCreatePlanItemMutation,
   useDeletePlanItemMutation,
   useUpdatePlanItemMutation,
-  type Patient,
   type PlanItem,
-  type PlanItemStatus,
 } from '../../../services/api/generated';
 import { useApiForm } from '../../../shared/hooks/useApiForm';
-import { formatInstantDate } from '../../../utils/dates';
+import { formatMoney, isPositiveAmount } from '../../../utils/money';
+import { AssignmentFields } from './AssignmentFields';
 
 interface PlanItemSheetProps {
-  patient: Patient;
-  /** With an `id`, the item to edit. Without one, the known fields of a new item. */
-  item: Partial<PlanItem>;
+  item: PlanItem;
   onClose(): void;
 }
 
-function getFormValues(item: Partial<PlanItem>) {
+function getFormValues(item: PlanItem) {
   return {
     tooth: String(item.tooth ?? ''),
-    procedure: item.procedure ?? '',
-    price: item.price ?? '',
-    status: item.status ?? 'planned',
+    surfaces: item.surfaces,
+    procedure: item.procedure,
+    price: item.price,
+    status: item.status,
+    phase: String(item.phase),
+    dentistUserId: item.dentistUserId ?? '',
   };
 }
 
 function getBody(values: ReturnType<typeof getFormValues>) {
-  return { ...values, tooth: values.tooth ? Number(values.tooth) : null };
+  return {
+    ...values,
+    tooth: values.tooth ? Number(values.tooth) : null,
+    surfaces: values.tooth ? values.surfaces : [],
+    phase: Number(values.phase),
+    dentistUserId: values.dentistUserId || null,
+  };
 }
 
-export function PlanItemSheet({ patient, item, onClose }: PlanItemSheetProps) {
+export function PlanItemSheet({ item, onClose }: PlanItemSheetProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const showToast = useToast();
   const organisation = useOrganisation();
-  const [createItem] = useCreatePlanItemMutation();
   const [updateItem] = useUpdatePlanItemMutation();
   const [deleteItem] = useDeletePlanItemMutation();
-  const { id: itemId, doneAt, allowedActions = [] } = item;
-  const patientKey = { organisationId: organisation.id, id: patient.id };
-  const canPrice = !itemId || allowedActions.includes('reprice');
-  const statuses: PlanItemStatus[] = allowedActions.includes('cancel')
-    ? ['planned', 'done', 'cancelled']
-    : ['planned', 'done'];
+  const { id: itemId, patientId, discount, allowedActions } = item;
+  const itemKey = { organisationId: organisation.id, id: patientId, itemId };
+  const canPrice = allowedActions.includes('reprice');
 
   const form = useApiForm({
     record: item,
     defaultValues: getFormValues(item),
-    async onSubmit(values, idempotency) {
-      const request = itemId
-        ? updateItem({
-            ...patientKey,
-            itemId,
-            ...idempotency,
-            body: form.getChanges(getBody),
-          })
-        : createItem({ ...patientKey, ...idempotency, body: getBody(values) });
-      await request.unwrap();
-      showToast(itemId ? t('common.saved') : t('plans.itemAdded'));
+    async onSubmit({ dentistUserId }, idempotency) {
+      const body = form.getChanges(getBody);
+      // Without dentistUserId, the server infers who did the item.
+      if (body.status === 'done' && dentistUserId) {
+        body.dentistUserId = dentistUserId;
+      }
+      await updateItem({ ...itemKey, ...idempotency, body }).unwrap();
+      showToast(t('common.saved'));
       onClose();
     },
   });
+  const tooth = useWatch({ control: form.control, name: 'tooth' });
+  const { isDirty } = useFormState({ control: form.control });
+
+  /** A sheet with changes stays open below the case form. */
+  function openCaseForm() {
+    if (!isDirty) {
+      onClose();
+    }
+    navigation.navigate('CaseForm', { patientId, planItemId: itemId });
+  }
 
   return (
-    <FormSheet
-      title={itemId ? t('plans.editItem') : t('plans.addItem')}
-      form={form}
-      onClose={onClose}
-    >
-      <ToothField
-        control={form.control}
-        name="tooth"
-        label={t('plans.tooth')}
-        hint={t('plans.toothHint')}
-      />
+    <FormSheet title={t('plans.editItem')} form={form} onClose={onClose}>
       <ProcedureField
         control={form.control}
         name="procedure"
@@ -96,47 +100,61 @@ export function PlanItemSheet({ patient, item, onClose }: PlanItemSheetProps) {
           }
         }}
       />
-      {!canPrice ? (
+        <ToothField
+          control={form.control}
+          name="tooth"
+          label={t('plans.tooth')}
+        />
+        {canPrice && (
+          <AmountField
+            control={form.control}
+            name="price"
+            label={t('common.price')}
+            currencyFormat={organisation}
+            isRequired
+          />
+        )}
+      {!canPrice && (
         <Banner
           tone="info"
           icon="receipt-outline"
           message={t('plans.errors.plan_item_on_invoice')}
         />
-      ) : (
-        <AmountField
-          control={form.control}
-          name="price"
-          label={t('common.price')}
-          currencyFormat={organisation}
-          isRequired
+      )}
+      {canPrice && isPositiveAmount(discount) && (
+        <AppText variant="caption" color="success">
+          {t('plans.discountHint', {
+            discount: formatMoney(discount, organisation),
+          })}
+        </AppText>
+      )}
+      {tooth !== '' &&
+        (item.mark === null ||
+          hasSurfaces(item.mark) ||
+          item.surfaces.length > 0) && (
+          <SurfacesField
+            control={form.control}
+            name="surfaces"
+            label={t('plans.surfaces')}
+          />
+        )}
+      <FormProvider {...form}>
+        <AssignmentFields item={item} />
+      </FormProvider>
+      {allowedActions.includes('sendToLab') && (
+        <ListRow
+          icon="flask-outline"
+          title={t('plans.sendToLab')}
+          hasChevron
+          onPress={openCaseForm}
         />
       )}
-      <ChipField
-        control={form.control}
-        name="status"
-        label={t('plans.status')}
-        hint={
-          doneAt
-            ? t('plans.doneOn', {
-                date: formatInstantDate(doneAt, organisation.timeZone),
-              })
-            : undefined
-        }
-        options={statuses.map(value => ({
-          value,
-          label: t(`plans.statuses.${value}`),
-        }))}
-      />
-      {itemId !== undefined && allowedActions.includes('delete') && (
+      {allowedActions.includes('delete') && (
         <DeleteRow
           title={t('plans.deleteItem')}
           message={t('plans.deleteItemMessage', { procedure: item.procedure })}
           successMessage={t('plans.itemDeleted')}
-          onDelete={() =>
-            deleteItem({ ...patientKey, itemId })
-              .unwrap()
-              .then(onClose)
-          }
+          onDelete={() => deleteItem(itemKey).unwrap().then(onClose)}
         />
       )}
     </FormSheet>

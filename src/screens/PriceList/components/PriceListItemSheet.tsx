@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import {
   AmountField,
+  ChipField,
   DeleteRow,
   FormSheet,
   TextField,
@@ -13,12 +14,25 @@ import {
   useUpdatePriceListItemMutation,
   type PriceListItem,
 } from '../../../services/api/generated';
+import { enumValues } from '../../../services/api/generatedConstraints';
 import { useApiForm } from '../../../shared/hooks/useApiForm';
 
 interface PriceListItemSheetProps {
   /** Without an `id`, the sheet adds an item. */
   item: Partial<PriceListItem>;
   onClose(): void;
+}
+
+function getFormValues({
+  procedure = '',
+  price = '',
+  mark,
+}: Partial<PriceListItem>) {
+  return { procedure, price, mark: mark ?? ('' as const) };
+}
+
+function getBody(values: ReturnType<typeof getFormValues>) {
+  return { ...values, mark: values.mark || null };
 }
 
 export function PriceListItemSheet({ item, onClose }: PriceListItemSheetProps) {
@@ -30,19 +44,19 @@ export function PriceListItemSheet({ item, onClose }: PriceListItemSheetProps) {
   const [updateItem] = useUpdatePriceListItemMutation();
   const [deleteItem] = useDeletePriceListItemMutation();
 
-  const { id, procedure = '', price = '' } = item;
+  const { id, procedure } = item;
   const form = useApiForm({
     record: item,
-    defaultValues: { procedure, price },
-    async onSubmit(body, idempotency) {
+    defaultValues: getFormValues(item),
+    async onSubmit(values, idempotency) {
       const request = id
         ? updateItem({
             organisationId,
             id,
             ...idempotency,
-            body: form.getChanges(),
+            body: form.getChanges(getBody),
           })
-        : createItem({ organisationId, ...idempotency, body });
+        : createItem({ organisationId, ...idempotency, body: getBody(values) });
       await request.unwrap();
       showToast(t('common.saved'));
       onClose();
@@ -68,6 +82,18 @@ export function PriceListItemSheet({ item, onClose }: PriceListItemSheetProps) {
         hint={id && t('plans.priceList.priceHint')}
         currencyFormat={organisation}
         isRequired
+      />
+      <ChipField
+        control={form.control}
+        name="mark"
+        label={t('plans.priceList.mark')}
+        options={[
+          { value: '', label: t('plans.priceList.noMark') },
+          ...enumValues.ProcedureMark.map(value => ({
+            value,
+            label: t(`plans.marks.${value}`),
+          })),
+        ]}
       />
       {id ? (
         <DeleteRow

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, InlineQueryView } from '../../../components/common';
+import { ConsentsCard } from '../../../components/Consent/ConsentsCard';
+import {
+  useOrganisation,
+  usePermission,
+} from '../../../contexts/SessionContext';
+import {
+  useListConsentsQuery,
+  type Consent,
+} from '../../../services/api/generated';
+import { useDisclosure } from '../../../shared/hooks/useDisclosure';
+import { ConsentSheet } from './ConsentSheet';
+import { TemplatePickerSheet } from './TemplatePickerSheet';
+
+/** The consents section of the Health File tab. */
+export function PatientConsents({ patientId }: { patientId: string }) {
+  const { t } = useTranslation();
+  const { id: organisationId, timeZone } = useOrganisation();
+  const canWrite = usePermission('records.write');
+  const pickerSheet = useDisclosure();
+  const consentsQuery = useListConsentsQuery({ organisationId, id: patientId });
+  const [openConsent, setOpenConsent] = useState<Consent>();
+
+  return (
+    <>
+      <InlineQueryView
+        query={consentsQuery}
+        errorMessage={t('consents.unavailable')}
+      >
+        {({ items }) => (
+          <ConsentsCard
+            consents={items}
+            timeZone={timeZone}
+            onPressConsent={setOpenConsent}
+          >
+            {canWrite && (
+              <Button
+                variant="outline"
+                icon="pencil-outline"
+                label={t('consents.take')}
+                onPress={pickerSheet.open}
+              />
+            )}
+          </ConsentsCard>
+        )}
+      </InlineQueryView>
+      {pickerSheet.isOpen && (
+        <TemplatePickerSheet
+          patientId={patientId}
+          onClose={pickerSheet.close}
+        />
+      )}
+      {openConsent && (
+        <ConsentSheet
+          consent={openConsent}
+          onClose={() => setOpenConsent(undefined)}
+        />
+      )}
+    </>
+  );
+}

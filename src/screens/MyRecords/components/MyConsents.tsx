@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { InlineQueryView } from '../../../components/common';
+import {
+  ConsentsCard,
+  getConsentFileName,
+} from '../../../components/Consent/ConsentsCard';
+import { useShareDownload } from '../../../components/File/useShareDownload';
+import { buildApiPath } from '../../../services/api/buildApiPath';
+import {
+  useListMyConsentsQuery,
+  type Consent,
+  type MyRecord,
+} from '../../../services/api/generated';
+
+/** Renders nothing until a consent has been signed. */
+export function MyConsents({ record: { id, clinic } }: { record: MyRecord }) {
+  const { t } = useTranslation();
+  const shareDownload = useShareDownload();
+  const consentsQuery = useListMyConsentsQuery({ id });
+
+  function sharePdf(consent: Consent) {
+    return shareDownload({
+      path: buildApiPath('downloadMyConsentPdf', { id, consentId: consent.id }),
+      fileName: getConsentFileName(consent, clinic.timeZone),
+    });
+  }
+
+  return (
+    <InlineQueryView
+      query={consentsQuery}
+      errorMessage={t('consents.unavailable')}
+    >
+      {({ items }) =>
+        items.length > 0 && (
+          <ConsentsCard
+            consents={items}
+            timeZone={clinic.timeZone}
+            onPressConsent={sharePdf}
+          />
+        )
+      }
+    </InlineQueryView>
+  );
+}
