@@ -1,4 +1,5 @@
 import { createOrganisation } from './support/api';
+import { createLabCase, createPartner } from './support/labCases';
 import { createLinkedUser, signInAsPatient } from './support/patientView';
 import { expect, test } from './support/test';
 
@@ -27,7 +28,11 @@ function pressTooth(app, tooth) {
 async function countTaps({ page }, work) {
   await page.evaluate(() => {
     globalThis.tapCount = 0;
-    globalThis.addEventListener('pointerdown', () => (globalThis.tapCount += 1), true);
+    globalThis.addEventListener(
+      'pointerdown',
+      () => (globalThis.tapCount += 1),
+      true,
+    );
   });
   await work();
   return page.evaluate(() => globalThis.tapCount);
@@ -35,7 +40,10 @@ async function countTaps({ page }, work) {
 
 async function createFillings() {
   const { items } = await clinic.post(`${patientPath}/plan-items/batch`, {
-    items: [{ tooth: 16, procedure: 'Filling', price: '600' }, { tooth: 24, procedure: 'Filling', price: '400' }],
+    items: [
+      { tooth: 16, procedure: 'Filling', price: '600' },
+      { tooth: 24, procedure: 'Filling', price: '400' },
+    ],
   });
   return items;
 }
@@ -65,8 +73,34 @@ test('plans five items in 11 taps', async ({ app }) => {
   });
 
   const { items } = await clinic.get(`${patientPath}/plan-items`);
-  expect(items.map(({ tooth, mark }) => `${tooth} ${mark}`)).toEqual(['36 root_filling', '16 filling', '24 filling', '47 crown', '48 extraction']);
+  expect(items.map(({ tooth, mark }) => `${tooth} ${mark}`)).toEqual([
+    '36 root_filling',
+    '16 filling',
+    '24 filling',
+    '47 crown',
+    '48 extraction',
+  ]);
   expect(tapCount).toBe(11);
+});
+
+test("sends an item to the clinic's usual lab in 2 taps", async ({ app }) => {
+  await createLabCase(clinic, await createPartner(), {
+    patientId: patientUser.patientId,
+  });
+  await clinic.post(`${patientPath}/plan-items`, {
+    tooth: 47,
+    procedure: 'Zirconia crown',
+    mark: 'crown',
+    price: '4000',
+  });
+  await openPatientTab(app, 'Plans');
+
+  await app.pressButton('Send to a lab');
+  await app.pressButton('Send');
+
+  await expect
+    .poll(() => clinic.get(`${patientPath}/plan-items`))
+    .toMatchObject({ items: [{ labCase: { status: 'received' } }] });
 });
 
 test('marks an existing filling with its surface', async ({ app }) => {
@@ -81,7 +115,9 @@ test('marks an existing filling with its surface', async ({ app }) => {
   await expect(app.getControl('button', /^36 Filling O · /)).toBeVisible();
 });
 
-test('invoices items of 600 and 400 at 540 and 360 after an estimate with 100 off', async ({ app }) => {
+test('invoices items of 600 and 400 at 540 and 360 after an estimate with 100 off', async ({
+  app,
+}) => {
   await createFillings();
   await openPatientTab(app, 'Plans');
 
@@ -101,24 +137,29 @@ test('invoices items of 600 and 400 at 540 and 360 after an estimate with 100 of
 
 test('lets a linked patient share their estimate', async ({ app }) => {
   const items = await createFillings();
-  await clinic.post(`${patientPath}/estimates`, { planItemIds: items.map(item => item.id) });
+  await clinic.post(`${patientPath}/estimates`, {
+    planItemIds: items.map(item => item.id),
+  });
   await signInAsPatient(app, patientUser);
   await app.selectTab('More');
   await app.pressButton('My records');
- await app.pressButton(/^Mona Hassan/);
+  await app.pressButton(/^Mona Hassan/);
 
   await app.pressButton('Share estimate');
 
-  expect(await app.captureSharedFileName('English')).toMatch(/^estimate-.*\.pdf$/);
+  expect(await app.captureSharedFileName('English')).toMatch(
+    /^estimate-.*\.pdf$/,
+  );
 });
 
 test.describe('a consent that a guardian has signed on the screen', () => {
-  let template;
-
   test.beforeEach(async ({ app }) => {
-    template = await clinic.post('/consent-templates', { title: 'Sample form', text: 'Sample text.' });
     await openPatientTab(app, 'Health File');
     await app.pressButton('Take consent');
+    await app.pressButton('Write a form');
+    await app.fillField('Title', 'Sample form');
+    await app.fillField('Text', 'Sample text.');
+    await app.pressButton('Save');
     await app.pressButton(/^Sample form/);
     await app.selectChip('Guardian');
     await app.fillField("Guardian's name", 'Hoda Kamel');
@@ -134,11 +175,18 @@ test.describe('a consent that a guardian has signed on the screen', () => {
     await app.pressButton('Save signed consent');
     await app.pressButton(/^Sample form Hoda Kamel/);
 
-    expect(await app.captureSharedFileName('Share PDF')).toMatch(/^consent-.*\.pdf$/);
+    expect(await app.captureSharedFileName('Share PDF')).toMatch(
+      /^consent-.*\.pdf$/,
+    );
   });
 
-  test('needs a new signature when a colleague edits its text', async ({ app }) => {
-    await clinic.patch(`/consent-templates/${template.id}`, { text: 'New text.' });
+  test('needs a new signature when a colleague edits its text', async ({
+    app,
+  }) => {
+    const { items } = await clinic.get('/consent-templates');
+    await clinic.patch(`/consent-templates/${items[0].id}`, {
+      text: 'New text.',
+    });
     await expect(app.getText(/has just changed this text/)).toBeVisible();
 
     await app.pressButton('Save signed consent');

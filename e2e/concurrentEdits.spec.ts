@@ -71,7 +71,7 @@ test("a plan item's price keeps a colleague's tooth and status", async ({
   await app.selectTab('Patients');
   await app.pressButton(/^Mona Hassan/);
   await app.selectTab('Plans');
- await app.pressButton(/^16 Filling/);
+  await app.pressButton(/^16 Filling/);
   await app.fillField('Price', '950');
   await colleague.patch(`${path}/${item.id}`, { tooth: 26, status: 'done' });
 

@@ -132,7 +132,9 @@ it('sends the version and the plan items with a correction', async () => {
 
   expect(await waitForRequestBody('updateInvoice')).toMatchObject({
     version: 2,
-    lines: [{ unitPrice: '350', planItemId: 'plan-item-1', dentistUserId: 'user-1' }],
+    lines: [
+      { unitPrice: '350', planItemId: 'plan-item-1', dentistUserId: 'user-1' },
+    ],
   });
 });
 

@@ -97,8 +97,8 @@ describe('with a synchronised copy', () => {
     ['allergy', 'Visits', 'Allergies: Penicillin'],
     ['health file', 'Health File', 'Asthma'],
     ['plan', 'Plans', 'Root canal'],
-['findings', 'Plans', 'Bridge'],
-['chart', 'Plans', 'Tooth chart'],
+    ['findings', 'Plans', 'Bridge'],
+    ['chart', 'Plans', 'Tooth chart'],
   ])(
     'shows the %s of a booked patient who was never opened',
     async (_description, tabName, expectedText) => {

@@ -32,13 +32,16 @@ it("draws an adult's 32 teeth in FDI order", async () => {
 it.each([
   [4, '55 54 53 52 51 61 62 63 64 65 85 84 83 82 81 71 72 73 74 75'],
   [8, expect.stringMatching(/^18 .* 28 55 .* 75 48 .* 38$/)],
-])('opens the chart on the teeth of a child of %i', async (age, expectedTeeth) => {
-  server.setResponse('getPatient', { ...patientDetail, age });
+])(
+  'opens the chart on the teeth of a child of %i',
+  async (age, expectedTeeth) => {
+    server.setResponse('getPatient', { ...patientDetail, age });
 
-  await openPatientDetail('Plans');
+    await openPatientDetail('Plans');
 
-  expect(await listChartTeeth()).toEqual(expectedTeeth);
-});
+    expect(await listChartTeeth()).toEqual(expectedTeeth);
+  },
+);
 
 it("names a tooth's marks for screen readers", async () => {
   server.setResponse('getToothChart', {
@@ -50,11 +53,18 @@ it("names a tooth's marks for screen readers", async () => {
 
   await openPatientDetail('Plans');
 
-  expect(await screen.findByLabelText('Tooth 36 · Lower left · First molar · Existing: Filling MO · Planned')).toBeVisible();
+  expect(
+    await screen.findByLabelText(
+      'Tooth 36 · Lower left · First molar · Existing: Filling MO · Planned',
+    ),
+  ).toBeVisible();
 });
 
 it("shows the status of an item's lab case", async () => {
-  setPlanItems({ labCase: { id: 'case-1', status: 'delivered' }, allowedActions: ['edit'] });
+  setPlanItems({
+    labCase: { id: 'case-1', status: 'delivered' },
+    allowedActions: ['edit'],
+  });
 
   await openPatientDetail('Plans');
 
@@ -71,7 +81,17 @@ it('adds a suggested procedure at its list price to the tapped tooth', async () 
   await pressButton('Save');
 
   await screen.findByText('Added to the plan');
-  expect(server.getRequests('createPlanItems')[0].body.items).toEqual([{ tooth: 48, surfaces: [], procedure: 'Root canal', price: '2500.00', status: 'planned', phase: 1, dentistUserId: 'user-1' }]);
+  expect(server.getRequests('createPlanItems')[0].body.items).toEqual([
+    {
+      tooth: 48,
+      surfaces: [],
+      procedure: 'Root canal',
+      price: '2500.00',
+      status: 'planned',
+      phase: 1,
+      dentistUserId: 'user-1',
+    },
+  ]);
 });
 
 it('offers only planned and done items that are on no invoice for invoicing', async () => {

@@ -94,7 +94,14 @@ export function ToothChart({
 
   function renderArch(dentition: Dentition, jaw: 'upper' | 'lower') {
     return (
-      <View key={dentition} style={[ltrRow, styles.arch, styles[dentition === 'primary' ? view : dentition]]}>
+      <View
+        key={dentition}
+        style={[
+          ltrRow,
+          styles.arch,
+          styles[dentition === 'primary' ? view : dentition],
+        ]}
+      >
         {listQuadrantTeeth(dentition, `${jaw}Right`).reverse().map(renderTooth)}
         <View style={styles.midline} />
         {listQuadrantTeeth(dentition, `${jaw}Left`).map(renderTooth)}
@@ -137,8 +144,8 @@ const styles = StyleSheet.create({
   permanent: { marginHorizontal: -spacing.sm },
   primary: { marginHorizontal: spacing.xl },
   // Gives the primary teeth the scale of the permanent ones around them.
- mixed: { marginHorizontal: '16%' },
- row: { flexDirection: 'row' },
+  mixed: { marginHorizontal: '16%' },
+  row: { flexDirection: 'row' },
   reversedRow: { flexDirection: 'row-reverse' },
   arch: { alignItems: 'center', paddingVertical: 2 },
   midline: {

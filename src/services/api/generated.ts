@@ -7216,6 +7216,8 @@ export type AuditAction =
   | 'health_file_changed'
   | 'visit_deleted'
   | 'visit_note_removed'
+  | 'consent_signed'
+  | 'consent_deleted'
   | 'account_linked'
   | 'account_unlinked'
   | 'patient_deleted'

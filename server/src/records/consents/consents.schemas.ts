@@ -11,12 +11,14 @@ const signerRoleSchema = z
   .enum(['patient', 'guardian'])
   .meta({ id: 'SignerRole' });
 
-const SIGNATURE_PATTERN = /^(M[1-5]?\d?\d [12]?\d?\d(L[1-5]?\d?\d [12]?\d?\d)+)+$/;
+const SIGNATURE_PATTERN =
+  /^(M[1-5]?\d?\d [12]?\d?\d(L[1-5]?\d?\d [12]?\d?\d)+)+$/;
 
 const signatureSchema = z
   .string()
   .max(40_000, { abort: true })
-  .refine(path => SIGNATURE_PATTERN.test(path),
+  .refine(
+    path => SIGNATURE_PATTERN.test(path),
     'must be strokes such as M10 20L30 40, with x below 600 and y below 300',
   )
   .meta({

@@ -50,7 +50,9 @@ function getFormValues(items: PlanItem[], estimate?: Estimate): EstimateValues {
   if (!estimate) {
     return {
       planItemIds: items
-        .filter(item => item.status === 'planned' && !isPositiveAmount(item.discount))
+        .filter(
+          item => item.status === 'planned' && !isPositiveAmount(item.discount),
+        )
         .map(item => item.id),
       discountType: 'percent',
       discount: '',

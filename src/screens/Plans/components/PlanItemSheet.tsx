@@ -100,20 +100,20 @@ export function PlanItemSheet({ item, onClose }: PlanItemSheetProps) {
           }
         }}
       />
-        <ToothField
+      <ToothField
+        control={form.control}
+        name="tooth"
+        label={t('plans.tooth')}
+      />
+      {canPrice && (
+        <AmountField
           control={form.control}
-          name="tooth"
-          label={t('plans.tooth')}
+          name="price"
+          label={t('common.price')}
+          currencyFormat={organisation}
+          isRequired
         />
-        {canPrice && (
-          <AmountField
-            control={form.control}
-            name="price"
-            label={t('common.price')}
-            currencyFormat={organisation}
-            isRequired
-          />
-        )}
+      )}
       {!canPrice && (
         <Banner
           tone="info"

@@ -1,10 +1,6 @@
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  AmountField,
-  Card,
-  ListRow,
-} from '../../../components/common';
+import { AmountField, Card, ListRow } from '../../../components/common';
 import { ProcedureField } from '../../../components/PriceList/ProcedureField';
 import { hasSurfaces } from '../../../components/Tooth/surfaces';
 import { SurfacesField } from '../../../components/Tooth/SurfacesField';
@@ -52,21 +48,19 @@ export function WorkGroupCard({
         isRequired
         onPick={applyListedItem}
       />
-        <TeethField
-          control={control}
-          name={`groups.${index}.teeth`}
-          label={t('plans.teeth')}
-          hint={teeth.length === 0 ? t('plans.wholeMouth') : undefined}
-        />
-        <AmountField
-          control={control}
-          name={`groups.${index}.price`}
-          label={
-            teeth.length > 1 ? t('plans.pricePerTooth') : t('common.price')
-          }
-          currencyFormat={organisation}
-          isRequired
-        />
+      <TeethField
+        control={control}
+        name={`groups.${index}.teeth`}
+        label={t('plans.teeth')}
+        hint={teeth.length === 0 ? t('plans.wholeMouth') : undefined}
+      />
+      <AmountField
+        control={control}
+        name={`groups.${index}.price`}
+        label={teeth.length > 1 ? t('plans.pricePerTooth') : t('common.price')}
+        currencyFormat={organisation}
+        isRequired
+      />
       {hasSurfaces(markType) &&
         teeth.map(tooth => (
           <SurfacesField

@@ -44,13 +44,11 @@ export function getWorkBody({
   dentistUserId,
 }: WorkValues): CreatePlanItemsApiArg['body'] {
   return {
-    items: groups
-      .flatMap(listGroupItems)
-      .map(item => ({
-        ...item,
-        status,
-        phase: Number(phase),
-        dentistUserId: dentistUserId || undefined,
-      })),
+    items: groups.flatMap(listGroupItems).map(item => ({
+      ...item,
+      status,
+      phase: Number(phase),
+      dentistUserId: dentistUserId || undefined,
+    })),
   };
 }
