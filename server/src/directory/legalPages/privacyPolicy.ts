@@ -58,7 +58,7 @@ export const PRIVACY_POLICY: Record<Locale, LegalDocument> = {
       {
         heading: 'How long it is kept',
         items: [
-          'Records are kept until their organisation deletes them or is itself deleted. Notifications are kept for 90 days.',
+          'Records are kept until their organisation deletes them or is itself deleted. A removed file stays on the server for 30 more days, unless its patient is deleted. Notifications are kept for 90 days.',
           'A deleted account or organisation is erased after 30 days. Erased data stays in the operator’s backups until they expire.',
         ],
       },
@@ -126,7 +126,7 @@ export const PRIVACY_POLICY: Record<Locale, LegalDocument> = {
       {
         heading: 'مدة الاحتفاظ',
         items: [
-          'تبقى السجلات إلى أن تحذفها المنشأة أو تُحذف المنشأة نفسها. وتُحفظ الإشعارات 90 يومًا.',
+          'تبقى السجلات إلى أن تحذفها المنشأة أو تُحذف المنشأة نفسها. ويبقى الملف المُزال على الخادم 30 يومًا أخرى ما لم يُحذف المريض. وتُحفظ الإشعارات 90 يومًا.',
           'تُمحى الحسابات والمنشآت المحذوفة بعد 30 يومًا. وتبقى البيانات الممحوّة في النسخ الاحتياطية لدى الجهة المشغّلة حتى تنتهي مدتها.',
         ],
       },
