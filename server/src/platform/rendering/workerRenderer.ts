@@ -5,20 +5,21 @@ import { Piscina } from 'piscina';
 // The running total of the queues `pdfs` and `reports`.
 const MAX_THREAD_COUNT = 2;
 const IDLE_TIMEOUT_MS = 5 * 60_000;
-// Aborting a running task ends its thread, and starting another costs more than finishing most tasks.
-const ABORT_DELAY_MS = 2000;
+// Aborting a running task ends its thread, and another tenant's task can then wait seconds for a new
+// one. Letting it finish uses only its own tenant's slot.
+const ABORT_DELAY_MS = 15_000;
 
-/** Aborting `signal` stops a rendering that has not finished after `ABORT_DELAY_MS`, and rejects the promise. */
+/** Aborting `signal` stops a rendering that has not finished after `abortDelayMs`, and rejects the promise. */
 export type Renderer<Content> = (
   content: Content,
   signal?: AbortSignal,
 ) => Promise<Buffer>;
 
-function delayAbort(signal: AbortSignal): AbortSignal {
+function delayAbort(signal: AbortSignal, delayMs: number): AbortSignal {
   signal.throwIfAborted();
   const controller = new AbortController();
   signal.addEventListener('abort', () =>
-    setTimeout(() => controller.abort(), ABORT_DELAY_MS),
+    setTimeout(() => controller.abort(), delayMs).unref(),
   );
   return controller.signal;
 }
@@ -30,6 +31,7 @@ function delayAbort(signal: AbortSignal): AbortSignal {
 export function createWorkerRenderer<Content>(
   logger: Logger,
   workerUrl: URL,
+  abortDelayMs = ABORT_DELAY_MS,
 ): Renderer<Content> {
   const pool = new Piscina<Content, Uint8Array>({
     filename: workerUrl.href,
@@ -49,7 +51,9 @@ export function createWorkerRenderer<Content>(
   return (content, signal) =>
     limitConcurrency(async () =>
       Buffer.from(
-        await pool.run(content, { signal: signal && delayAbort(signal) }),
+        await pool.run(content, {
+          signal: signal && delayAbort(signal, abortDelayMs),
+        }),
       ),
     );
 }

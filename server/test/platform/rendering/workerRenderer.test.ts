@@ -4,10 +4,11 @@ import { createWorkerRenderer } from '../../../src/platform/rendering/workerRend
 
 const SLOW_CONTENT = { text: 'Report', delayMs: 3_600_000 };
 
-function createRenderer(workerPath) {
+function createRenderer(workerPath, abortDelayMs = 0) {
   return createWorkerRenderer(
     createLogger('silent'),
     new URL(workerPath, import.meta.url),
+    abortDelayMs,
   );
 }
 
@@ -31,6 +32,17 @@ it('rejects a call whose signal is aborted', async () => {
   ).rejects.toMatchObject({ name: 'AbortError' });
 });
 
+it('lets an aborted call finish within abortDelayMs', async () => {
+  const renderWithAbortDelay = createRenderer('echoWorker.js', 60_000);
+
+  const document = await renderWithAbortDelay(
+    { text: 'Invoice', delayMs: 100 },
+    AbortSignal.timeout(10),
+  );
+
+  expect(document).toEqual(Buffer.from('Invoice'));
+});
+
 it('rejects a call whose thread exits', async () => {
   await expect(renderText({ exitCode: 1 })).rejects.toThrow('exited');
 });
@@ -39,14 +51,16 @@ it.each([
   ['is aborted', () => renderText(SLOW_CONTENT, AbortSignal.timeout(10))],
   ['ends its thread', () => renderText({ exitCode: 1 })],
 ])(
-  'completes a call that is queued behind one that %s',
+  'completes a call that is queued while each running call %s',
   async (_, startFailingCall) => {
     const results = await Promise.allSettled([
+      startFailingCall(),
       startFailingCall(),
       renderText({ text: 'Invoice' }),
     ]);
 
     expect(results).toMatchObject([
+      { status: 'rejected' },
       { status: 'rejected' },
       { value: Buffer.from('Invoice') },
     ]);
