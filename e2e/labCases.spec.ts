@@ -200,7 +200,7 @@ test("saves an imaging centre's result to the health file", async ({
   expect(files).toHaveLength(1);
 });
 
-test("adds a lab's price to the month's total", async ({ app }) => {
+test("adds a lab's price to the clinic's account", async ({ app }) => {
   const lab = await createPartner();
   await deliverLabCase(lab, await createLabCase(clinic, lab));
   await app.signIn(lab.user);
@@ -211,9 +211,9 @@ test("adds a lab's price to the month's total", async ({ app }) => {
   await app.fillField('Price', '1800');
   await app.pressButton('Save');
   await app.pressButton('Back');
-  await app.pressButton(/^Monthly totals/);
+  await app.selectTab('Accounts');
 
-  await expect(app.getLabelled('Total (EGP): 1,800')).toBeVisible();
+  await expect(app.getLabelled('Owed to you (EGP): 1,800')).toBeVisible();
 });
 
 test('shows undelivered lab work on an appointment', async ({ app }) => {

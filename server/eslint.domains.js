@@ -54,6 +54,7 @@ const FEATURES_BY_DOMAIN = {
   partners: [
     'partners',
     'customers',
+    'charges',
     'products',
     'orders',
     'priceRequests',
@@ -61,6 +62,7 @@ const FEATURES_BY_DOMAIN = {
     'casePrices',
     'labCases',
     'groupBuys',
+    'partnerAccounts',
   ],
   directory: [
     'dentistProfiles',
@@ -73,6 +75,7 @@ const FEATURES_BY_DOMAIN = {
     'today',
     'appointmentOverview',
     'reports',
+    'commissions',
     'myRecords',
     'offlineCopy',
   ],

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { SentCode } from '../screens/SignIn/components/DestinationForm';
 import type { AcademyRoutes } from './areas/academy';
+import type { AccountRoutes } from './areas/accounts';
 import type { CaseRoutes } from './areas/cases';
 import type { ExploreRoutes } from './areas/explore';
 import type { MoneyRoutes, MoneyTabParams } from './areas/money';
@@ -21,6 +22,8 @@ export type TabName =
   | 'Patients'
   | 'Money'
   | 'PublicPage'
+  | 'Earnings'
+  | 'Accounts'
   | 'Cases'
   | 'PriceRequests'
   | 'Orders'
@@ -54,6 +57,7 @@ export type RootStackParamList = EntryRoutes &
   ExploreRoutes &
   AcademyRoutes &
   MoneyRoutes &
+  AccountRoutes &
   TransferRoutes &
   OrganisationRoutes &
   RecordRoutes &

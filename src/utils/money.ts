@@ -101,6 +101,17 @@ export function sumAmounts(amounts: Big.BigSource[]): Big {
   return amounts.reduce<Big>((sum, amount) => sum.plus(amount), new Big(0));
 }
 
+/** Returns one group for each currency, in the order of its first item. */
+export function groupByCurrency<Item extends CurrencyFormat>(
+  items: Item[],
+): { currencyFormat: CurrencyFormat; items: Item[] }[] {
+  const formatsByCurrency = new Map(items.map(item => [item.currency, item]));
+  return [...formatsByCurrency.values()].map(currencyFormat => ({
+    currencyFormat,
+    items: items.filter(item => item.currency === currencyFormat.currency),
+  }));
+}
+
 type ParsedAmount =
   | { amount: string; errorCode?: undefined }
   | {

@@ -26,6 +26,7 @@ import {
 } from './demoCases.js';
 import { getDemoDate, getDemoInstant } from './demoTime.js';
 import { storeDemoImage } from './files.js';
+import { seedLabAccounts } from './partnerAccounts.js';
 import { seedPriceComparison, seedPriceRequests } from './priceRequests.js';
 
 const STEPS: LabCaseStep[] = ['in_work', 'ready', 'delivered'];
@@ -185,6 +186,7 @@ export async function seedCases(clinics: DemoClinics): Promise<void> {
   await seedLabCustomer(lab);
   await createDemoCase({ clinic: nileSmile, patientIndex: 3 }, EXTERNAL_CASE);
 
+  await seedLabAccounts(clinics, lab);
   await seedPriceRequests(clinics, lab);
   await seedPriceRequests(clinics, imagingCentre);
   await seedPriceComparison(nileSmile.owner, lab, secondLab);

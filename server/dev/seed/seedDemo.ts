@@ -3,6 +3,7 @@ import { seedAcademy } from './academy.js';
 import { seedAppointments } from './appointments.js';
 import { seedCases } from './cases.js';
 import { seedClinics } from './clinics.js';
+import { seedCommissions } from './commissions.js';
 import { seedExplore } from './explore.js';
 import { seedMoney } from './money.js';
 import { seedPatientAccounts } from './patientAccounts.js';
@@ -24,6 +25,7 @@ export async function seedDemo(context: Context): Promise<void> {
   await seedPatientView(clinics);
   await seedCases(clinics);
   await seedStore(clinics);
+  await seedCommissions(clinics);
   await seedAcademy(clinics);
   await seedExplore(clinics);
   await seedProfiles(clinics);

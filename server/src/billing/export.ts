@@ -46,7 +46,8 @@ export function buildOrganisationExport({
       FROM invoices JOIN instalments ON invoice_id = invoices.id
       WHERE invoices.clinic_id = ${id} ORDER BY invoices.number, instalments.number`,
       expenses: sql`
-      SELECT id, date, category, amount, note FROM expenses WHERE clinic_id = ${id} ORDER BY date, id`,
+      SELECT id, date, category, amount, note, partner_payment_id, payout_id
+      FROM expenses WHERE clinic_id = ${id} ORDER BY date, id`,
     },
   };
 }

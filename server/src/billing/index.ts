@@ -20,6 +20,10 @@ export {
   type StandardCategory,
 } from './expenses/expenses.schemas.js';
 export { EXPENSE_COLUMNS } from './expenses/expenses.sql.js';
+export {
+  deleteSourcedExpense,
+  saveSourcedExpense,
+} from './expenses/sourcedExpenses.service.js';
 export { createInvoicePdfResponse } from './invoicePdf/invoicePdf.service.js';
 export {
   invoiceDetailSchema,

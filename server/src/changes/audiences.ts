@@ -44,6 +44,8 @@ const PARTNER_PAIRS = sql`
   UNION ALL SELECT to_org_id, from_clinic_id FROM price_requests
   UNION ALL SELECT clinic_id, store_id FROM orders
   UNION ALL SELECT store_id, clinic_id FROM orders
+    UNION ALL SELECT clinic_id, provider_org_id FROM partner_accounts
+    UNION ALL SELECT provider_org_id, clinic_id FROM partner_accounts
   UNION ALL SELECT own.organisation_id, other.organisation_id
     FROM active_memberships own JOIN active_memberships other USING (user_id)
     WHERE own.treats_patients AND other.treats_patients`;
@@ -58,7 +60,8 @@ export const ORGANISATION_AUDIENCE: Audience = {
     SELECT organisation_id, user_id FROM active_memberships
     UNION ALL SELECT organisation_id, users.id FROM invitations JOIN users ON destination IN (phone, email)
     UNION ALL SELECT clinic_id, user_id FROM active_booking_requests
-    UNION ALL SELECT academy_id, user_id FROM active_enrolments`,
+    UNION ALL SELECT academy_id, user_id FROM active_enrolments
+    UNION ALL SELECT clinic_id, dentist_user_id FROM commission_dentists`,
 };
 
 export const MEMBER_AUDIENCE: Audience = {
@@ -160,4 +163,27 @@ export const ENROLMENT_AUDIENCE: Audience = {
   organisation: sql`SELECT id, academy_id FROM active_enrolments`,
   // An enrolment changes the free seats and the waitlist positions of the whole course.
   user: sql`SELECT changed.id, others.user_id FROM active_enrolments changed JOIN active_enrolments others USING (course_id)`,
+};
+
+const ACCOUNT_RECORDS = sql`
+  (SELECT id, account_id FROM partner_payments UNION ALL SELECT id, account_id FROM partner_entries) records
+  JOIN partner_accounts ON partner_accounts.id = account_id`;
+
+/** Takes the id of a payment or an adjustment. */
+export const PARTNER_ACCOUNT_AUDIENCE: Audience = {
+  organisation: sql`SELECT records.id, clinic_id FROM ${ACCOUNT_RECORDS}`,
+  partner: sql`SELECT records.id, provider_org_id FROM ${ACCOUNT_RECORDS}`,
+};
+
+/** Takes the id of a dentist, a payout or a lab case. */
+export const COMMISSION_AUDIENCE: Audience = {
+  user: sql`
+    SELECT id, id FROM users
+    UNION ALL SELECT id, dentist_user_id FROM payouts
+    UNION ALL SELECT id, dentist_user_id FROM lab_cases`,
+};
+
+/** Takes the id of a clinic. */
+export const EARNINGS_AUDIENCE: Audience = {
+  user: sql`SELECT clinic_id, dentist_user_id FROM commission_dentists`,
 };

@@ -2,8 +2,10 @@ import type { Permission } from '../shared/roles.js';
 import {
   APPOINTMENT_AUDIENCE,
   BOOKING_REQUEST_AUDIENCE,
+  COMMISSION_AUDIENCE,
   COURSE_AUDIENCE,
   DEPENDANT_AUDIENCE,
+  EARNINGS_AUDIENCE,
   ENROLMENT_AUDIENCE,
   GROUP_BUY_AUDIENCE,
   INVITATION_AUDIENCE,
@@ -12,6 +14,7 @@ import {
   MEMBER_AUDIENCE,
   ORDER_AUDIENCE,
   ORGANISATION_AUDIENCE,
+  PARTNER_ACCOUNT_AUDIENCE,
   PATIENT_AUDIENCE,
   PATIENT_LINK_AUDIENCE,
   PRICE_COMPARISON_AUDIENCE,
@@ -123,6 +126,17 @@ const RESOURCES = {
     permission: 'operations.manage',
     audience: GROUP_BUY_AUDIENCE,
   },
+  partnerAccounts: {
+    readers: ['organisation', 'partner'],
+    permission: 'money.manage',
+    audience: PARTNER_ACCOUNT_AUDIENCE,
+  },
+  commissions: {
+    readers: ['organisation'],
+    permission: 'organisation.administer',
+    audience: COMMISSION_AUDIENCE,
+  },
+  earnings: { readers: ['user'], audience: EARNINGS_AUDIENCE },
   dentistProfile: { readers: ['user'] },
   courses: { readers: ['organisation', 'user'], audience: COURSE_AUDIENCE },
   enrolments: {

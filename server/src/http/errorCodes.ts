@@ -49,6 +49,7 @@ const ERROR_CODES = [
 
   // billing
   'appointment_already_invoiced',
+  'expense_has_source',
   'patient_has_credit',
   'patient_has_invoices',
   'plan_item_already_invoiced',

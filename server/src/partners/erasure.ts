@@ -9,6 +9,7 @@ import { cancelPatientCases } from './labCases/labCaseCancellation.service.js';
 import { deleteCaseFiles } from './labCases/labCaseFiles.service.js';
 import { listCasePatients } from './labCases/labCaseRemoval.repository.js';
 import { clearFreeText } from './labCases/labCases.repository.js';
+import { erasePartnerAccounts } from './partnerAccounts/accountLifecycle.js';
 
 /** Removes the free text, comments and files of a patient's cases, which keep their status and price. */
 async function erasePatientCases(
@@ -45,6 +46,7 @@ export async function eraseOrganisation(
   id: string,
 ): Promise<void> {
   const { db } = context;
+  await erasePartnerAccounts(context, id);
   // No partner shares the cases of a provider that has not joined.
   await executeStatement(
     db,

@@ -14,6 +14,7 @@ import {
   CASE_TABLES,
   getPartyColumns,
 } from './labCases/labCaseViews.repository.js';
+import { buildAccountExportTables } from './partnerAccounts/accountLifecycle.js';
 
 const STORE_COLUMN = sql`${buildOrganisationName(sql`store_id`)} AS store`;
 
@@ -111,6 +112,7 @@ function buildTables(viewer: OrganisationSettings, now: Date): ExportTables {
       return {
         ...buildCaseTables(viewer, now),
         ...buildPriceRequestTables(viewer),
+        ...buildAccountExportTables(viewer),
         ...buildOrderTables(viewer),
       };
     case 'lab':
@@ -120,6 +122,7 @@ function buildTables(viewer: OrganisationSettings, now: Date): ExportTables {
         ...buildCasePriceTables(viewer),
         ...buildCaseTables(viewer, now),
         ...buildPriceRequestTables(viewer),
+        ...buildAccountExportTables(viewer),
       };
     case 'store':
       return {
@@ -127,6 +130,7 @@ function buildTables(viewer: OrganisationSettings, now: Date): ExportTables {
         ...buildProductTables(viewer),
         ...buildOrderTables(viewer),
         ...buildPriceRequestTables(viewer),
+        ...buildAccountExportTables(viewer),
       };
     case 'academy':
       return {};

@@ -13,12 +13,19 @@ import { labCaseFileRoutes } from './labCases/labCaseFiles.routes.js';
 import { labCaseFormRoutes } from './labCases/labCaseForm.routes.js';
 import { labCaseRoutes } from './labCases/labCases.routes.js';
 import { orderRoutes } from './orders/orders.routes.js';
+import { buildAccountAmountCondition } from './partnerAccounts/accountLifecycle.js';
+import { adjustmentRoutes } from './partnerAccounts/adjustments.routes.js';
+import { partnerAccountRoutes } from './partnerAccounts/partnerAccounts.routes.js';
+import { partnerPaymentRoutes } from './partnerAccounts/partnerPayments.routes.js';
 import { partnerRoutes } from './partners/partners.routes.js';
 import { priceComparisonRoutes } from './priceRequests/priceComparisons.routes.js';
 import { priceRequestRoutes } from './priceRequests/priceRequests.routes.js';
 import { productRoutes } from './products/products.routes.js';
 
 export { labCaseSchema } from './labCases/labCases.schemas.js';
+export { updateUnpricedCaseCurrency } from './charges/charges.service.js';
+export { chargedCaseSchema } from './partnerAccounts/partnerStatements.schemas.js';
+export { CHARGED_CASE_JSON } from './partnerAccounts/partnerStatements.sql.js';
 export { saveImportedProducts } from './products/productImport.service.js';
 export { MAX_STOCK, newProductSchema } from './products/products.schemas.js';
 export { DEFAULT_LOW_STOCK_THRESHOLD } from './products/products.service.js';
@@ -38,6 +45,9 @@ export const partnersManifest: DomainManifest = {
     ...productRoutes,
     ...orderRoutes,
     ...groupBuyRoutes,
+    ...partnerAccountRoutes,
+    ...partnerPaymentRoutes,
+    ...adjustmentRoutes,
   ],
   jobs: [endExpiredGroupBuysJob],
   buildOrganisationExport,
@@ -51,7 +61,8 @@ export const partnersManifest: DomainManifest = {
     OR EXISTS (SELECT FROM price_requests WHERE to_org_id = ${id} AND quote_price IS NOT NULL)
     OR EXISTS (SELECT FROM products WHERE store_id = ${id})
     OR EXISTS (SELECT FROM orders WHERE store_id = ${id})
-    OR EXISTS (SELECT FROM group_buys WHERE store_id = ${id})`,
+    OR EXISTS (SELECT FROM group_buys WHERE store_id = ${id})
+    OR ${buildAccountAmountCondition(id)}`,
   selectNotifiedRecordIds,
   cancelOpenRecords,
   erasePatient,

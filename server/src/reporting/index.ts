@@ -1,5 +1,11 @@
+import { sql } from '../db/query.js';
 import type { DomainManifest } from '../domain.js';
 import { appointmentOverviewRoutes } from './appointmentOverview/appointmentOverview.routes.js';
+import { storeCommissionMonthsJob } from './commissions/commissions.jobs.js';
+import { commissionRoutes } from './commissions/commissions.routes.js';
+import { payoutRoutes } from './commissions/payouts.routes.js';
+import { eraseOrganisation } from './erasure.js';
+import { buildOrganisationExport, buildUserExport } from './export.js';
 import { myAccountRoutes } from './myRecords/myAccount.routes.js';
 import { myRecordRoutes } from './myRecords/myRecords.routes.js';
 import { offlineCopyRoutes } from './offlineCopy/offlineCopy.routes.js';
@@ -11,9 +17,19 @@ export const reportingManifest: DomainManifest = {
     ...todayRoutes,
     ...appointmentOverviewRoutes,
     ...reportRoutes,
+    ...commissionRoutes,
+    ...payoutRoutes,
     ...myRecordRoutes,
     ...offlineCopyRoutes,
     ...myAccountRoutes,
   ],
-  jobs: [],
+  jobs: [storeCommissionMonthsJob],
+  buildOrganisationExport,
+  buildUserExport,
+  exportExemptions: {
+    commission_months: 'It holds totals of the allocations and lab cases.',
+  },
+  buildAmountCondition: id =>
+    sql`EXISTS (SELECT FROM case_costs WHERE clinic_id = ${id})`,
+  eraseOrganisation,
 };

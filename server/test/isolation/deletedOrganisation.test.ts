@@ -53,7 +53,7 @@ const DELETION_NOTIFICATION_CODES = [
 
 /** The paths of the records of which a partner keeps its side, and of the export that contains them. */
 const SHARED_RECORD_PATH =
-  /\/(lab-cases|orders|group-buys|price-requests|price-comparisons|export)\b/;
+  /\/(lab-cases|orders|group-buys|price-requests|price-comparisons|partner-accounts|expenses|export)\b/;
 
 const tenant = await createTenant();
 const snapshot = await takeSnapshot();

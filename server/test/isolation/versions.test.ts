@@ -17,6 +17,7 @@ const EXEMPTION_REASONS = {
 
 // The tables whose statements advance the version themselves.
 const TABLES_WITHOUT_TRIGGER = [
+  'commission_terms',
   'health_files',
   'invoices',
   'patient_accounts',

@@ -16,8 +16,8 @@ import {
 import { NotificationBell } from '../Notification/NotificationBell';
 import { WorkspaceSheet } from './WorkspaceSheet';
 
-/** The frame of a tab, with the workspace switcher. Opened from More, the same screen gets Back instead. */
-export function TabScreen(props: Omit<ScreenProps, 'subtitle'>) {
+/** The frame of a tab, with the workspace switcher, whose name `subtitle` replaces. Opened from More, the same screen gets Back instead. */
+export function TabScreen(props: ScreenProps) {
   const { t } = useTranslation();
   const isTab = useNavigation().getState()?.type === 'tab';
   const workspaceName =
@@ -48,7 +48,7 @@ export function TabScreen(props: Omit<ScreenProps, 'subtitle'>) {
               numberOfLines={1}
               style={layout.shrink}
             >
-              {workspaceName}
+              {props.subtitle ?? workspaceName}
             </AppText>
             <Icon name="chevron-down" size={14} color="textSecondary" />
           </Row>

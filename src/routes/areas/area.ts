@@ -2,7 +2,7 @@ import type { ParseKeys } from 'i18next';
 import type { ComponentType, ReactElement } from 'react';
 import type { IconName } from '../../components/common';
 import type { NotificationDefinitions } from '../../components/Notification/notificationDefinition';
-import type { Membership } from '../../services/api/generated';
+import type { Account, Membership } from '../../services/api/generated';
 import type { RootRoute, TabName } from '../types';
 
 export interface Tab {
@@ -19,7 +19,7 @@ interface MoreTile {
   icon: IconName;
   route: RootRoute;
   /** `membership` is undefined in the patient view. */
-  isVisible(membership: Membership | undefined): boolean;
+  isVisible(membership: Membership | undefined, account: Account): boolean;
 }
 
 /** The navigation entries of one feature area. Declare it with `satisfies Area`, which preserves its tab names and codes in the type. */

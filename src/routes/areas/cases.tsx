@@ -6,8 +6,6 @@ import { CaseDetailScreen } from '../../screens/Cases/CaseDetailScreen';
 import { CaseFormScreen } from '../../screens/Cases/CaseFormScreen';
 import { CasesBoardScreen } from '../../screens/Cases/CasesBoardScreen';
 import { CaseSearchScreen } from '../../screens/Cases/CaseSearchScreen';
-import { CaseTotalsScreen } from '../../screens/Cases/CaseTotalsScreen';
-import { DeliveredCasesScreen } from '../../screens/Cases/DeliveredCasesScreen';
 import { EditCaseScreen } from '../../screens/Cases/EditCaseScreen';
 import { CustomersScreen } from '../../screens/Customers/CustomersScreen';
 import { OpenRequestBadge } from '../../screens/PriceRequests/components/OpenRequestBadge';
@@ -46,13 +44,6 @@ export type CaseRoutes = {
   Customers: undefined;
   CaseSearch: undefined;
   CancelledCases: undefined;
-  CaseTotals: undefined;
-  /** `partnerId` is null for a provider that has not joined. */
-  DeliveredCases: {
-    month: string;
-    partnerId: string | null;
-    partnerName: string;
-  };
   PriceRequestForm: { toOrgId?: string };
   PriceRequestDetail: { requestId: string };
   PriceComparison: { comparisonId: string };
@@ -91,8 +82,6 @@ export const casesArea = {
       <Stack.Screen name="Customers" component={CustomersScreen} />
       <Stack.Screen name="CaseSearch" component={CaseSearchScreen} />
       <Stack.Screen name="CancelledCases" component={CancelledCasesScreen} />
-      <Stack.Screen name="CaseTotals" component={CaseTotalsScreen} />
-      <Stack.Screen name="DeliveredCases" component={DeliveredCasesScreen} />
       <Stack.Screen
         name="PriceRequestForm"
         component={PriceRequestFormScreen}
@@ -124,14 +113,6 @@ export const casesArea = {
       icon: 'flask-outline',
       route: { name: 'Suppliers', params: undefined },
       isVisible: membership => membership?.organisation.type === 'clinic',
-    },
-    {
-      titleKey: 'cases.totals.title',
-      icon: 'stats-chart-outline',
-      route: { name: 'CaseTotals', params: undefined },
-      isVisible: membership =>
-        membership?.organisation.type === 'lab' ||
-        membership?.organisation.type === 'imaging',
     },
   ],
   notifications: { ...caseNotifications, ...priceRequestNotifications },

@@ -47,17 +47,19 @@ export const exploreArea = {
       titleKey: 'navigation.tabs.PublicPage',
       icon: 'globe-outline',
       route: { name: 'PublicPage', params: undefined },
-      isVisible: membership =>
-        membership?.role === 'owner' && membership.treatsPatients,
+      // A dentist has it as a tab until Earnings replaces that.
+      isVisible: (membership, account) =>
+        membership?.role === 'dentist'
+          ? account.hasEarnings
+          : membership?.treatsPatients === true,
     },
     {
       titleKey: 'navigation.tabs.Explore',
       icon: 'compass-outline',
       route: { name: 'Explore', params: undefined },
-      // Every other workspace has Explore as a tab.
+      // An academy and the patient view have Explore as a tab.
       isVisible: membership =>
-        membership?.organisation.type === 'clinic' ||
-        membership?.organisation.type === 'store',
+        membership !== undefined && membership.organisation.type !== 'academy',
     },
   ],
 } satisfies Area;

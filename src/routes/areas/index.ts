@@ -1,4 +1,5 @@
 import { academyArea } from './academy';
+import { accountsArea } from './accounts';
 import type { Area } from './area';
 import { casesArea } from './cases';
 import { exploreArea } from './explore';
@@ -19,6 +20,7 @@ export const areas: Area[] = [
   casesArea,
   storeArea,
   moneyArea,
+  accountsArea,
   recordsArea,
   organisationsArea,
   exploreArea,

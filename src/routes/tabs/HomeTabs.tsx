@@ -5,7 +5,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon } from '../../components/common';
-import { useMembership } from '../../contexts/SessionContext';
+import { useAccount, useMembership } from '../../contexts/SessionContext';
 import type { Tab } from '../areas/area';
 import type { TabParamList } from '../types';
 import { listTabNames } from './listTabNames';
@@ -47,7 +47,7 @@ function getTabOptions(
 
 export function HomeTabs() {
   const { t } = useTranslation();
-  const tabNames = listTabNames(useMembership());
+  const tabNames = listTabNames(useMembership(), useAccount());
   return (
     // The footer note below the navigator already covers the bottom inset.
     <Tabs.Navigator

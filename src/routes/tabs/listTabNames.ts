@@ -1,4 +1,4 @@
-import type { Membership, Role } from '../../services/api/generated';
+import type { Account, Membership, Role } from '../../services/api/generated';
 import type { TabName } from '../types';
 
 const CLINIC_TAB_NAMES: Record<Role, TabName[]> = {
@@ -9,13 +9,18 @@ const CLINIC_TAB_NAMES: Record<Role, TabName[]> = {
 };
 
 /** `membership` is undefined in the patient view. */
-export function listTabNames(membership: Membership | undefined): TabName[] {
+export function listTabNames(
+  membership: Membership | undefined,
+  { hasEarnings }: Account,
+): TabName[] {
   switch (membership?.organisation.type) {
     case 'clinic':
-      return CLINIC_TAB_NAMES[membership.role];
+      return CLINIC_TAB_NAMES[membership.role].map(name =>
+        name === 'PublicPage' && hasEarnings ? 'Earnings' : name,
+      );
     case 'lab':
     case 'imaging':
-      return ['Cases', 'PriceRequests', 'Explore', 'More'];
+      return ['Cases', 'PriceRequests', 'Accounts', 'More'];
     case 'store':
       return ['Orders', 'Products', 'GroupBuys', 'PriceRequests', 'More'];
     case 'academy':

@@ -1,6 +1,7 @@
 import { MoreScreen } from '../../screens/More/MoreScreen';
 import type { Tab } from '../areas/area';
 import { academyArea } from '../areas/academy';
+import { accountsArea } from '../areas/accounts';
 import { casesArea } from '../areas/cases';
 import { exploreArea } from '../areas/explore';
 import { moneyArea } from '../areas/money';
@@ -12,6 +13,7 @@ import type { TabName } from '../types';
 
 export const TABS: Record<TabName, Tab> = {
   ...academyArea.tabs,
+  ...accountsArea.tabs,
   ...casesArea.tabs,
   ...exploreArea.tabs,
   ...moneyArea.tabs,

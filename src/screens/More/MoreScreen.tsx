@@ -21,11 +21,12 @@ import { formatPhoneNumber } from '../../utils/phone';
 export function MoreScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { displayName, phone, email } = useAccount();
+  const account = useAccount();
+  const { displayName, phone, email } = account;
   const membership = useMembership();
   const tiles = areas
     .flatMap(area => area.tiles ?? [])
-    .filter(tile => tile.isVisible(membership));
+    .filter(tile => tile.isVisible(membership, account));
 
   return (
     <TabScreen title={t('navigation.tabs.More')}>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import {
-  IconButton,
+  Button,
   Screen,
   SegmentedControl,
   Toolbar,
@@ -22,25 +22,24 @@ export function SuppliersScreen({
   navigation,
 }: RootScreenProps<'Suppliers'>) {
   const { t } = useTranslation();
-  const canSeeTotals = usePermission('money.manage');
+  const canSeeAccounts = usePermission('money.manage');
   const canBuy = usePermission('operations.manage');
   const segment = route.params?.segment ?? 'cases';
   return (
     <Screen
       title={t('partners.title')}
       actions={
-        segment === 'cases' && (
-          <>
-            <CaseSearchButton />
-            {canSeeTotals && (
-              <IconButton
-                icon="stats-chart-outline"
-                label={t('cases.totals.title')}
-                onPress={() => navigation.navigate('CaseTotals')}
-              />
-            )}
-          </>
-        )
+        <>
+          {canSeeAccounts && (
+            <Button
+              variant="text"
+              icon="wallet-outline"
+              label={t('navigation.tabs.Accounts')}
+              onPress={() => navigation.navigate('Accounts')}
+            />
+          )}
+          {segment === 'cases' && <CaseSearchButton />}
+        </>
       }
     >
       {canBuy && (

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import {
   Avatar,
@@ -28,6 +29,7 @@ import { MemberSheet } from './components/MemberSheet';
 
 export function TeamScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const runAction = useAction();
   const account = useAccount();
   const { id: organisationId, name } = useOrganisation();
@@ -79,6 +81,20 @@ export function TeamScreen() {
         {({ items }) => (
           <ScrollContent onRefresh={membersQuery.refetch}>
             <ListCard>{items.map(renderMember)}</ListCard>
+            {canManage &&
+              items.some(
+                member => member.treatsPatients && member.userId !== account.id,
+              ) && (
+                <ListCard>
+                  <ListRow
+                    icon="pie-chart-outline"
+                    title={t('commission.title')}
+                    subtitle={t('commission.teamHint')}
+                    hasChevron
+                    onPress={() => navigation.navigate('Commission')}
+                  />
+                </ListCard>
+              )}
             {canManage && <InvitationList />}
             {items.length > 1 && (
               <ListCard>

@@ -4,6 +4,7 @@ export const addTagTypes = [
   'account',
   'invitations',
   'organisations',
+  'commissions',
   'members',
   'dentistProfile',
   'patientLinks',
@@ -33,7 +34,9 @@ export const addTagTypes = [
   'orders',
   'products',
   'groupBuys',
+  'partnerAccounts',
   'courses',
+  'earnings',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -136,7 +139,7 @@ const injectedRtkApi = api
       }),
       getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
         query: () => ({ url: `/me` }),
-        providesTags: ['account', 'organisations'],
+        providesTags: ['account', 'organisations', 'commissions'],
       }),
       updateAccount: build.mutation<
         UpdateAccountApiResponse,
@@ -2083,7 +2086,7 @@ const injectedRtkApi = api
             category: queryArg.category,
           },
         }),
-        providesTags: ['expenses'],
+        providesTags: ['expenses', 'organisations', 'members'],
       }),
       createExpense: build.mutation<
         CreateExpenseApiResponse,
@@ -2112,7 +2115,7 @@ const injectedRtkApi = api
         query: queryArg => ({
           url: `/organisations/${queryArg.organisationId}/expenses/${queryArg.id}`,
         }),
-        providesTags: ['expenses'],
+        providesTags: ['expenses', 'organisations', 'members'],
       }),
       updateExpense: build.mutation<
         UpdateExpenseApiResponse,
@@ -2366,18 +2369,6 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ['labCases'],
-      }),
-      listLabCaseTotals: build.query<
-        ListLabCaseTotalsApiResponse,
-        ListLabCaseTotalsApiArg
-      >({
-        query: queryArg => ({
-          url: `/organisations/${queryArg.organisationId}/lab-case-totals`,
-          params: {
-            month: queryArg.month,
-          },
-        }),
-        providesTags: ['labCases', 'organisations', 'customers'],
       }),
       listExternalProviders: build.query<
         ListExternalProvidersApiResponse,
@@ -2932,6 +2923,195 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['groupBuys'],
       }),
+      listPartnerAccounts: build.query<
+        ListPartnerAccountsApiResponse,
+        ListPartnerAccountsApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/partner-accounts`,
+        }),
+        providesTags: [
+          'partnerAccounts',
+          'labCases',
+          'orders',
+          'organisations',
+          'customers',
+        ],
+      }),
+      getPartnerAccount: build.query<
+        GetPartnerAccountApiResponse,
+        GetPartnerAccountApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/partner-accounts/${queryArg.partnerId}`,
+        }),
+        providesTags: [
+          'partnerAccounts',
+          'labCases',
+          'orders',
+          'organisations',
+          'customers',
+        ],
+      }),
+      getPartnerStatement: build.query<
+        GetPartnerStatementApiResponse,
+        GetPartnerStatementApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/partner-accounts/${queryArg.partnerId}/statement`,
+          params: {
+            month: queryArg.month,
+          },
+        }),
+        providesTags: [
+          'partnerAccounts',
+          'labCases',
+          'orders',
+          'organisations',
+          'customers',
+        ],
+      }),
+      downloadPartnerStatementPdf: build.query<
+        DownloadPartnerStatementPdfApiResponse,
+        DownloadPartnerStatementPdfApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/partner-accounts/${queryArg.partnerId}/statement/pdf`,
+          params: {
+            month: queryArg.month,
+            locale: queryArg.locale,
+          },
+        }),
+        providesTags: [],
+      }),
+      listPartnerPayments: build.query<
+        ListPartnerPaymentsApiResponse,
+        ListPartnerPaymentsApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/partner-accounts/${queryArg.partnerId}/payments`,
+          params: {
+            month: queryArg.month,
+          },
+        }),
+        providesTags: ['partnerAccounts'],
+      }),
+      createPartnerPayment: build.mutation<
+        CreatePartnerPaymentApiResponse,
+        CreatePartnerPaymentApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/partner-accounts/${queryArg.partnerId}/payments`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['partnerAccounts', 'expenses'],
+      }),
+      updatePartnerPayment: build.mutation<
+        UpdatePartnerPaymentApiResponse,
+        UpdatePartnerPaymentApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/partner-accounts/${queryArg.partnerId}/payments/${queryArg.id}`,
+          method: 'PATCH',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['partnerAccounts', 'expenses'],
+      }),
+      deletePartnerPayment: build.mutation<
+        DeletePartnerPaymentApiResponse,
+        DeletePartnerPaymentApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/partner-accounts/${queryArg.partnerId}/payments/${queryArg.id}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['partnerAccounts', 'expenses'],
+      }),
+      confirmPartnerPayment: build.mutation<
+        ConfirmPartnerPaymentApiResponse,
+        ConfirmPartnerPaymentApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/partner-accounts/${queryArg.partnerId}/payments/${queryArg.id}/confirm`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['partnerAccounts', 'expenses'],
+      }),
+      disputePartnerPayment: build.mutation<
+        DisputePartnerPaymentApiResponse,
+        DisputePartnerPaymentApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/partner-accounts/${queryArg.partnerId}/payments/${queryArg.id}/dispute`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['partnerAccounts'],
+      }),
+      listAccountAdjustments: build.query<
+        ListAccountAdjustmentsApiResponse,
+        ListAccountAdjustmentsApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/partner-accounts/${queryArg.partnerId}/adjustments`,
+          params: {
+            month: queryArg.month,
+          },
+        }),
+        providesTags: ['partnerAccounts'],
+      }),
+      createAccountAdjustment: build.mutation<
+        CreateAccountAdjustmentApiResponse,
+        CreateAccountAdjustmentApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/partner-accounts/${queryArg.partnerId}/adjustments`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['partnerAccounts'],
+      }),
+      updateAccountAdjustment: build.mutation<
+        UpdateAccountAdjustmentApiResponse,
+        UpdateAccountAdjustmentApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/partner-accounts/${queryArg.partnerId}/adjustments/${queryArg.id}`,
+          method: 'PATCH',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['partnerAccounts'],
+      }),
+      deleteAccountAdjustment: build.mutation<
+        DeleteAccountAdjustmentApiResponse,
+        DeleteAccountAdjustmentApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/partner-accounts/${queryArg.partnerId}/adjustments/${queryArg.id}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['partnerAccounts'],
+      }),
       listExploreListings: build.query<
         ListExploreListingsApiResponse,
         ListExploreListingsApiArg
@@ -3382,7 +3562,7 @@ const injectedRtkApi = api
             month: queryArg.month,
           },
         }),
-        providesTags: ['invoices', 'expenses', 'members'],
+        providesTags: ['invoices', 'expenses', 'members', 'planItems'],
       }),
       downloadMonthlyReport: build.query<
         DownloadMonthlyReportApiResponse,
@@ -3423,6 +3603,162 @@ const injectedRtkApi = api
         }),
         providesTags: ['invoices', 'patients', 'members'],
       }),
+      getCommissionReport: build.query<
+        GetCommissionReportApiResponse,
+        GetCommissionReportApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/commissions`,
+          params: {
+            month: queryArg.month,
+          },
+        }),
+        providesTags: [
+          'commissions',
+          'invoices',
+          'planItems',
+          'labCases',
+          'members',
+          'organisations',
+        ],
+      }),
+      getDentistCommission: build.query<
+        GetDentistCommissionApiResponse,
+        GetDentistCommissionApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/commissions/${queryArg.userId}`,
+          params: {
+            month: queryArg.month,
+          },
+        }),
+        providesTags: [
+          'commissions',
+          'invoices',
+          'patients',
+          'planItems',
+          'labCases',
+          'members',
+          'organisations',
+        ],
+      }),
+      listCommissionTerms: build.query<
+        ListCommissionTermsApiResponse,
+        ListCommissionTermsApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/members/${queryArg.userId}/commission-terms`,
+        }),
+        providesTags: ['commissions', 'members'],
+      }),
+      setCommissionTerms: build.mutation<
+        SetCommissionTermsApiResponse,
+        SetCommissionTermsApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/members/${queryArg.userId}/commission-terms`,
+          method: 'PUT',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['commissions', 'earnings', 'account'],
+      }),
+      setLabCaseCost: build.mutation<
+        SetLabCaseCostApiResponse,
+        SetLabCaseCostApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/lab-cases/${queryArg.id}/cost`,
+          method: 'PUT',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['commissions', 'earnings'],
+      }),
+      listMyEarnings: build.query<
+        ListMyEarningsApiResponse,
+        ListMyEarningsApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/earnings`,
+          params: {
+            month: queryArg.month,
+          },
+        }),
+        providesTags: [
+          'earnings',
+          'account',
+          'planItems',
+          'labCases',
+          'members',
+          'organisations',
+        ],
+      }),
+      getMyClinicEarnings: build.query<
+        GetMyClinicEarningsApiResponse,
+        GetMyClinicEarningsApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/earnings/${queryArg.id}`,
+          params: {
+            month: queryArg.month,
+          },
+        }),
+        providesTags: [
+          'earnings',
+          'account',
+          'patients',
+          'planItems',
+          'labCases',
+          'members',
+          'organisations',
+        ],
+      }),
+      listPayouts: build.query<ListPayoutsApiResponse, ListPayoutsApiArg>({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/members/${queryArg.userId}/payouts`,
+        }),
+        providesTags: ['commissions', 'members'],
+      }),
+      createPayout: build.mutation<CreatePayoutApiResponse, CreatePayoutApiArg>(
+        {
+          query: queryArg => ({
+            url: `/organisations/${queryArg.organisationId}/members/${queryArg.userId}/payouts`,
+            method: 'POST',
+            body: queryArg.body,
+            headers: {
+              'Idempotency-Key': queryArg['Idempotency-Key'],
+            },
+          }),
+          invalidatesTags: ['commissions', 'earnings', 'expenses', 'account'],
+        },
+      ),
+      updatePayout: build.mutation<UpdatePayoutApiResponse, UpdatePayoutApiArg>(
+        {
+          query: queryArg => ({
+            url: `/organisations/${queryArg.organisationId}/members/${queryArg.userId}/payouts/${queryArg.id}`,
+            method: 'PATCH',
+            body: queryArg.body,
+            headers: {
+              'Idempotency-Key': queryArg['Idempotency-Key'],
+            },
+          }),
+          invalidatesTags: ['commissions', 'earnings', 'expenses', 'account'],
+        },
+      ),
+      deletePayout: build.mutation<DeletePayoutApiResponse, DeletePayoutApiArg>(
+        {
+          query: queryArg => ({
+            url: `/organisations/${queryArg.organisationId}/members/${queryArg.userId}/payouts/${queryArg.id}`,
+            method: 'DELETE',
+          }),
+          invalidatesTags: ['commissions', 'earnings', 'expenses', 'account'],
+        },
+      ),
       listMyPlanItems: build.query<
         ListMyPlanItemsApiResponse,
         ListMyPlanItemsApiArg
@@ -5789,14 +6125,6 @@ export type GetLabCaseCountsApiArg = {
   /** Ignored for a clinic. */
   technicianUserId?: string;
 };
-export type ListLabCaseTotalsApiResponse = /** status 200 Success */ {
-  items: LabCaseTotal[];
-  nextCursor: string | null;
-};
-export type ListLabCaseTotalsApiArg = {
-  organisationId: string;
-  month: string;
-};
 export type ListExternalProvidersApiResponse = /** status 200 Success */ {
   items: ExternalProvider[];
   nextCursor: string | null;
@@ -6230,6 +6558,154 @@ export type WithdrawFromGroupBuyApiArg = {
   organisationId: string;
   id: string;
 };
+export type ListPartnerAccountsApiResponse = /** status 200 Success */ {
+  items: PartnerAccount[];
+  nextCursor: string | null;
+};
+export type ListPartnerAccountsApiArg = {
+  organisationId: string;
+};
+export type GetPartnerAccountApiResponse =
+  /** status 200 Success */ PartnerAccount;
+export type GetPartnerAccountApiArg = {
+  organisationId: string;
+  partnerId: string;
+};
+export type GetPartnerStatementApiResponse =
+  /** status 200 Success */ PartnerStatement;
+export type GetPartnerStatementApiArg = {
+  organisationId: string;
+  partnerId: string;
+  /** The current month in the provider's time zone by default. */
+  month?: string;
+};
+export type DownloadPartnerStatementPdfApiResponse =
+  /** status 200 Success */ Blob;
+export type DownloadPartnerStatementPdfApiArg = {
+  organisationId: string;
+  partnerId: string;
+  /** The current month in the provider's time zone by default. */
+  month?: string;
+  locale?: Locale;
+};
+export type ListPartnerPaymentsApiResponse = /** status 200 Success */ {
+  items: PartnerPayment[];
+  nextCursor: string | null;
+};
+export type ListPartnerPaymentsApiArg = {
+  organisationId: string;
+  partnerId: string;
+  /** Omits the confirmed payments of other months. */
+  month?: string;
+};
+export type CreatePartnerPaymentApiResponse =
+  /** status 201 Success */ PartnerPayment;
+export type CreatePartnerPaymentApiArg = {
+  organisationId: string;
+  partnerId: string;
+  'Idempotency-Key'?: string;
+  body: {
+    amount: string;
+    method: PaymentMethod;
+    date: string;
+    /** The amount of the clinic's expense. A clinic sends it when its currency differs from the account's. */
+    expenseAmount?: string;
+  };
+};
+export type UpdatePartnerPaymentApiResponse =
+  /** status 200 Success */ PartnerPayment;
+export type UpdatePartnerPaymentApiArg = {
+  organisationId: string;
+  partnerId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+  body: {
+    amount?: string;
+    method?: PaymentMethod;
+    date?: string;
+    /** The amount of the clinic's expense. A clinic sends it when its currency differs from the account's. */
+    expenseAmount?: string;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
+  };
+};
+export type DeletePartnerPaymentApiResponse = unknown;
+export type DeletePartnerPaymentApiArg = {
+  organisationId: string;
+  partnerId: string;
+  id: string;
+};
+export type ConfirmPartnerPaymentApiResponse =
+  /** status 200 Success */ PartnerPayment;
+export type ConfirmPartnerPaymentApiArg = {
+  organisationId: string;
+  partnerId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+  body: {
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
+    /** The amount of the clinic's expense. A clinic sends it when its currency differs from the account's. */
+    expenseAmount?: string;
+  };
+};
+export type DisputePartnerPaymentApiResponse =
+  /** status 200 Success */ PartnerPayment;
+export type DisputePartnerPaymentApiArg = {
+  organisationId: string;
+  partnerId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+  body: {
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
+    reason?: string;
+  };
+};
+export type ListAccountAdjustmentsApiResponse = /** status 200 Success */ {
+  items: AccountAdjustment[];
+  nextCursor: string | null;
+};
+export type ListAccountAdjustmentsApiArg = {
+  organisationId: string;
+  partnerId: string;
+  month?: string;
+};
+export type CreateAccountAdjustmentApiResponse =
+  /** status 201 Success */ AccountAdjustment;
+export type CreateAccountAdjustmentApiArg = {
+  organisationId: string;
+  partnerId: string;
+  'Idempotency-Key'?: string;
+  body: {
+    type: AdjustmentType;
+    amount: string;
+    date: string;
+    reason: string;
+  };
+};
+export type UpdateAccountAdjustmentApiResponse =
+  /** status 200 Success */ AccountAdjustment;
+export type UpdateAccountAdjustmentApiArg = {
+  organisationId: string;
+  partnerId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+  body: {
+    type?: AdjustmentType;
+    amount?: string;
+    date?: string;
+    reason?: string;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
+  };
+};
+export type DeleteAccountAdjustmentApiResponse = unknown;
+export type DeleteAccountAdjustmentApiArg = {
+  organisationId: string;
+  partnerId: string;
+  id: string;
+};
 export type ListExploreListingsApiResponse = /** status 200 Success */ {
   items: Listing[];
   nextCursor: string | null;
@@ -6556,6 +7032,107 @@ export type ListDayPaymentsApiArg = {
   limit?: number;
   /** Today by default. */
   date?: string;
+};
+export type GetCommissionReportApiResponse =
+  /** status 200 Success */ CommissionReport;
+export type GetCommissionReportApiArg = {
+  organisationId: string;
+  /** The current month by default. */
+  month?: string;
+};
+export type GetDentistCommissionApiResponse =
+  /** status 200 Success */ DentistCommissionDetail;
+export type GetDentistCommissionApiArg = {
+  organisationId: string;
+  userId: string;
+  /** The current month by default. */
+  month?: string;
+};
+export type ListCommissionTermsApiResponse = /** status 200 Success */ {
+  items: CommissionTerms[];
+  nextCursor: string | null;
+};
+export type ListCommissionTermsApiArg = {
+  organisationId: string;
+  userId: string;
+};
+export type SetCommissionTermsApiResponse =
+  /** status 200 Success */ CommissionTerms;
+export type SetCommissionTermsApiArg = {
+  organisationId: string;
+  userId: string;
+  'Idempotency-Key'?: string;
+  body: {
+    percent: string;
+    labCostDeduction: LabCostDeduction;
+    startMonth: string;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
+  };
+};
+export type SetLabCaseCostApiResponse =
+  /** status 200 Success */ CommissionLabCost;
+export type SetLabCaseCostApiArg = {
+  organisationId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+  body: {
+    amount: string;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
+  };
+};
+export type ListMyEarningsApiResponse = /** status 200 Success */ {
+  items: ClinicEarnings[];
+  nextCursor: string | null;
+};
+export type ListMyEarningsApiArg = {
+  /** The current month by default. */
+  month?: string;
+};
+export type GetMyClinicEarningsApiResponse =
+  /** status 200 Success */ ClinicEarningsDetail;
+export type GetMyClinicEarningsApiArg = {
+  id: string;
+  /** The current month by default. */
+  month?: string;
+};
+export type ListPayoutsApiResponse = /** status 200 Success */ {
+  items: Payout[];
+  nextCursor: string | null;
+};
+export type ListPayoutsApiArg = {
+  organisationId: string;
+  userId: string;
+};
+export type CreatePayoutApiResponse = /** status 201 Success */ Payout;
+export type CreatePayoutApiArg = {
+  organisationId: string;
+  userId: string;
+  'Idempotency-Key'?: string;
+  body: {
+    amount: string;
+    date: string;
+  };
+};
+export type UpdatePayoutApiResponse = /** status 200 Success */ Payout;
+export type UpdatePayoutApiArg = {
+  organisationId: string;
+  userId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+  body: {
+    amount?: string;
+    date?: string;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
+  };
+};
+export type DeletePayoutApiResponse = unknown;
+export type DeletePayoutApiArg = {
+  organisationId: string;
+  userId: string;
+  id: string;
 };
 export type ListMyPlanItemsApiResponse = /** status 200 Success */ {
   items: PlanItem[];
@@ -6888,6 +7465,7 @@ export type ErrorCode =
   | 'booking_request_pending'
   | 'clinic_not_visited'
   | 'appointment_already_invoiced'
+  | 'expense_has_source'
   | 'patient_has_credit'
   | 'patient_has_invoices'
   | 'plan_item_already_invoiced'
@@ -7028,6 +7606,8 @@ export type Membership = {
   role: Role;
   treatsPatients: boolean;
   permissions: Permission[];
+  /** The user owns the clinic, and one of its dentists has commission terms or payouts. */
+  paysCommission: boolean;
 };
 export type Account = {
   id: string;
@@ -7042,6 +7622,8 @@ export type Account = {
   /** Increases with each change to the record. */
   version: number;
   memberships: Membership[];
+  /** A clinic has set commission terms for the user, or recorded a payout to them. */
+  hasEarnings: boolean;
 };
 export type Member = {
   userId: string;
@@ -7082,6 +7664,15 @@ export type NotificationCode =
   | 'dentist_visit_moved'
   | 'dentist_visit_removed'
   | 'patient_arrived'
+  | 'account_adjustment_corrected'
+  | 'account_adjustment_deleted'
+  | 'account_charge_added'
+  | 'account_credit_added'
+  | 'account_payment_confirmed'
+  | 'account_payment_corrected'
+  | 'account_payment_deleted'
+  | 'account_payment_disputed'
+  | 'account_payment_recorded'
   | 'case_cancelled'
   | 'case_cancelled_by_clinic'
   | 'case_comment_deleted'
@@ -7124,6 +7715,10 @@ export type NotificationCode =
   | 'enrolment_created'
   | 'enrolment_promoted'
   | 'enrolment_waitlisted'
+  | 'commission_terms_set'
+  | 'payout_corrected'
+  | 'payout_deleted'
+  | 'payout_recorded'
   | 'organisation_deleted'
   | 'organisation_restored';
 export type UserNotification = {
@@ -7170,6 +7765,9 @@ export type Resource =
   | 'products'
   | 'orders'
   | 'groupBuys'
+  | 'partnerAccounts'
+  | 'commissions'
+  | 'earnings'
   | 'dentistProfile'
   | 'courses'
   | 'enrolments'
@@ -8094,6 +8692,12 @@ export type DueInstalment = {
   patientName: string;
   patientPhone: string | null;
 };
+export type ExpenseSource = {
+  type: 'partner_payment' | 'payout';
+  /** The account's partnerId, or the dentist's user id. */
+  payeeId: string;
+  payeeName: string;
+};
 export type Expense = {
   id: string;
   clinicId: string;
@@ -8102,6 +8706,7 @@ export type Expense = {
   amount: string;
   date: string;
   note: string;
+  source: ExpenseSource | null;
   /** Increases with each change to the record. */
   version: number;
 };
@@ -8370,16 +8975,6 @@ export type LabCaseCounts = {
   ready: number;
   deliveredThisMonth: number;
 };
-export type LabCaseTotal = {
-  /** Null for a provider that has not joined. */
-  partnerId: string | null;
-  partnerName: string;
-  caseCount: number;
-  unpricedCount: number;
-  total: string;
-  currency: string;
-  fractionDigits: number;
-};
 export type ExternalProvider = {
   name: string;
 };
@@ -8575,6 +9170,103 @@ export type GroupBuyJoin = {
   qty: number;
   joinedAt: string;
   orderId: string | null;
+};
+export type AccountPartnerType =
+  'clinic' | 'lab' | 'imaging' | 'store' | 'customer' | 'external_provider';
+export type PartnerAccount = {
+  id: string;
+  /** The other organisation, the customer, or the account's own id for a provider that has not joined. */
+  partnerId: string;
+  partnerName: string;
+  partnerType: AccountPartnerType;
+  partnerPhone: string | null;
+  /** False when the other party has not joined or has been erased, so that the viewer's entry is enough. */
+  isShared: boolean;
+  currency: string;
+  fractionDigits: number;
+  timeZone: string;
+  /** Positive when the clinic owes. */
+  balance: string;
+  /** The other party's payments that the viewer has not answered. */
+  paymentToConfirmCount: number;
+  disputedPaymentCount: number;
+  unpricedCaseCount: number;
+  /** Whether the viewer can add, change and delete charges and credits. */
+  canAdjust: boolean;
+};
+export type PartnerStatementEntryType =
+  'case' | 'price_change' | 'order' | 'charge' | 'credit' | 'payment';
+export type ChargedCase = {
+  id: string;
+  number: number;
+  kind: LabCaseKind;
+  workType: LabWorkType | null;
+  material: LabMaterial | null;
+  studyType: ImagingStudyType | null;
+  teeth: number[];
+  /** Null once the patient has been deleted. */
+  patientName: string | null;
+};
+export type PartnerStatementEntry = {
+  /** On a payment, a charge or a credit, the id of that record. */
+  id: string;
+  type: PartnerStatementEntryType;
+  date: string;
+  /** Positive when it raises what the clinic owes. */
+  amount: string;
+  labCase: ChargedCase | null;
+  order: {
+    id: string;
+    number: number;
+  } | null;
+  reason: string;
+  method: PaymentMethod | null;
+};
+export type PartnerStatement = {
+  month: string;
+  currency: string;
+  fractionDigits: number;
+  openingBalance: string;
+  chargeTotal: string;
+  /** Credits and price reductions, as a positive amount. */
+  creditTotal: string;
+  /** The payments that the provider has recorded or confirmed. */
+  paymentTotal: string;
+  /** Positive when the clinic owes. */
+  closingBalance: string;
+  /** Latest first. */
+  entries: PartnerStatementEntry[];
+  /** The delivered cases of any month that are charged once they have a price. */
+  unpricedCases: ChargedCase[];
+};
+export type AccountParty = 'clinic' | 'provider';
+export type PartnerPaymentStatus = 'unconfirmed' | 'confirmed' | 'disputed';
+export type PartnerPaymentAction =
+  'confirm' | 'dispute' | 'edit' | 'delete' | 'editExpense';
+export type PartnerPayment = {
+  id: string;
+  amount: string;
+  method: PaymentMethod;
+  date: string;
+  recordedBy: AccountParty;
+  status: PartnerPaymentStatus;
+  disputeReason: string;
+  /** In the clinic's currency. Null for the provider, and until the clinic has recorded or confirmed the payment. */
+  expenseAmount: string | null;
+  /** Increases with each change to the record. */
+  version: number;
+  /** What the viewer can do now, given their role, their party and the record's status. */
+  allowedActions: PartnerPaymentAction[];
+};
+export type AdjustmentType = 'charge' | 'credit';
+export type AccountAdjustment = {
+  id: string;
+  type: AdjustmentType;
+  amount: string;
+  date: string;
+  reason: string;
+  /** Increases with each change to the record. */
+  version: number;
 };
 export type Listing = {
   id: string;
@@ -8902,6 +9594,141 @@ export type ReportPayment = {
   patientName: string | null;
   dentistName: string | null;
   recordedByName: string;
+};
+export type LabCostDeduction = 'none' | 'before_percent' | 'after_percent';
+export type CommissionTerms = {
+  percent: string;
+  labCostDeduction: LabCostDeduction;
+  startMonth: string;
+  /** Increases with each change to the record. */
+  version: number;
+};
+export type DentistCommission = {
+  month: string;
+  terms: CommissionTerms | null;
+  /** The dentist's share of the month's allocations. */
+  collected: string;
+  /** The cost of the dentist's lab cases that were delivered in the month, whether or not the terms deduct it. */
+  labCost: string;
+  earned: string;
+  paidOut: string;
+  openingBalance: string;
+  /** What the clinic owes the dentist at the end of the month. */
+  balance: string;
+  /** The earliest month up to this one with a deductible lab cost whose amount the owner has yet to enter. */
+  pendingCostMonth: string | null;
+  dentistUserId: string;
+  dentistName: string;
+  isMember: boolean;
+  /** False for a dentist who stopped treating patients without terms or payouts. */
+  canSetTerms: boolean;
+};
+export type CommissionReport = {
+  month: string;
+  items: DentistCommission[];
+  /** The share of the month's allocations on lines that name no dentist. */
+  unassignedCollected: string;
+};
+export type CommissionCollection = {
+  id: string;
+  allocatedAt: string;
+  /** Negative for a refund or a released payment. */
+  amount: string;
+  invoiceId: string;
+  invoiceNumber: number;
+  appointmentId: string | null;
+  /** Null for a deleted patient, and for a dentist who has left the clinic. */
+  patientName: string | null;
+  /** The dentist's lines of the invoice. */
+  description: string;
+};
+export type CommissionLabCost = {
+  labCase: ChargedCase;
+  deliveredAt: string | null;
+  price: string;
+  currency: string;
+  fractionDigits: number;
+  /** In the clinic's currency. For a price in another one, null until the owner enters it. */
+  amount: string | null;
+  /** The price is in another currency, and no amount has been entered since it was set. */
+  needsAmount: boolean;
+  /** Increases with each change to the record. */
+  version: number;
+};
+export type Payout = {
+  id: string;
+  amount: string;
+  date: string;
+  /** Increases with each change to the record. */
+  version: number;
+};
+export type DentistCommissionDetail = {
+  month: string;
+  terms: CommissionTerms | null;
+  /** The dentist's share of the month's allocations. */
+  collected: string;
+  /** The cost of the dentist's lab cases that were delivered in the month, whether or not the terms deduct it. */
+  labCost: string;
+  earned: string;
+  paidOut: string;
+  openingBalance: string;
+  /** What the clinic owes the dentist at the end of the month. */
+  balance: string;
+  /** The earliest month up to this one with a deductible lab cost whose amount the owner has yet to enter. */
+  pendingCostMonth: string | null;
+  dentistUserId: string;
+  dentistName: string;
+  isMember: boolean;
+  /** False for a dentist who stopped treating patients without terms or payouts. */
+  canSetTerms: boolean;
+  collections: CommissionCollection[];
+  labCosts: CommissionLabCost[];
+  payouts: Payout[];
+};
+export type ClinicEarnings = {
+  month: string;
+  terms: CommissionTerms | null;
+  /** The dentist's share of the month's allocations. */
+  collected: string;
+  /** The cost of the dentist's lab cases that were delivered in the month, whether or not the terms deduct it. */
+  labCost: string;
+  earned: string;
+  paidOut: string;
+  openingBalance: string;
+  /** What the clinic owes the dentist at the end of the month. */
+  balance: string;
+  /** The earliest month up to this one with a deductible lab cost whose amount the owner has yet to enter. */
+  pendingCostMonth: string | null;
+  clinicId: string;
+  clinicName: string;
+  isMember: boolean;
+  currency: string;
+  fractionDigits: number;
+  timeZone: string;
+};
+export type ClinicEarningsDetail = {
+  month: string;
+  terms: CommissionTerms | null;
+  /** The dentist's share of the month's allocations. */
+  collected: string;
+  /** The cost of the dentist's lab cases that were delivered in the month, whether or not the terms deduct it. */
+  labCost: string;
+  earned: string;
+  paidOut: string;
+  openingBalance: string;
+  /** What the clinic owes the dentist at the end of the month. */
+  balance: string;
+  /** The earliest month up to this one with a deductible lab cost whose amount the owner has yet to enter. */
+  pendingCostMonth: string | null;
+  clinicId: string;
+  clinicName: string;
+  isMember: boolean;
+  currency: string;
+  fractionDigits: number;
+  timeZone: string;
+  collections: CommissionCollection[];
+  labCosts: CommissionLabCost[];
+  payouts: Payout[];
 };
 export type MyInvoice = {
   id: string;
@@ -9453,8 +10280,6 @@ export const {
   useMoveLabCasesMutation,
   useGetLabCaseCountsQuery,
   useLazyGetLabCaseCountsQuery,
-  useListLabCaseTotalsQuery,
-  useLazyListLabCaseTotalsQuery,
   useListExternalProvidersQuery,
   useLazyListExternalProvidersQuery,
   useGetLabCaseDefaultsQuery,
@@ -9521,6 +10346,26 @@ export const {
   useLazyListGroupBuyJoinsQuery,
   useJoinGroupBuyMutation,
   useWithdrawFromGroupBuyMutation,
+  useListPartnerAccountsQuery,
+  useLazyListPartnerAccountsQuery,
+  useGetPartnerAccountQuery,
+  useLazyGetPartnerAccountQuery,
+  useGetPartnerStatementQuery,
+  useLazyGetPartnerStatementQuery,
+  useDownloadPartnerStatementPdfQuery,
+  useLazyDownloadPartnerStatementPdfQuery,
+  useListPartnerPaymentsQuery,
+  useLazyListPartnerPaymentsQuery,
+  useCreatePartnerPaymentMutation,
+  useUpdatePartnerPaymentMutation,
+  useDeletePartnerPaymentMutation,
+  useConfirmPartnerPaymentMutation,
+  useDisputePartnerPaymentMutation,
+  useListAccountAdjustmentsQuery,
+  useLazyListAccountAdjustmentsQuery,
+  useCreateAccountAdjustmentMutation,
+  useUpdateAccountAdjustmentMutation,
+  useDeleteAccountAdjustmentMutation,
   useListExploreListingsQuery,
   useLazyListExploreListingsQuery,
   useGetExploreListingQuery,
@@ -9593,6 +10438,23 @@ export const {
   useLazyGetDailyReportQuery,
   useListDayPaymentsQuery,
   useLazyListDayPaymentsQuery,
+  useGetCommissionReportQuery,
+  useLazyGetCommissionReportQuery,
+  useGetDentistCommissionQuery,
+  useLazyGetDentistCommissionQuery,
+  useListCommissionTermsQuery,
+  useLazyListCommissionTermsQuery,
+  useSetCommissionTermsMutation,
+  useSetLabCaseCostMutation,
+  useListMyEarningsQuery,
+  useLazyListMyEarningsQuery,
+  useGetMyClinicEarningsQuery,
+  useLazyGetMyClinicEarningsQuery,
+  useListPayoutsQuery,
+  useLazyListPayoutsQuery,
+  useCreatePayoutMutation,
+  useUpdatePayoutMutation,
+  useDeletePayoutMutation,
   useListMyPlanItemsQuery,
   useLazyListMyPlanItemsQuery,
   useListMyInvoicesQuery,

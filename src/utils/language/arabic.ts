@@ -3,6 +3,7 @@ import auditLog from './auditLog/ar.json';
 import casePrices from './casePrices/ar.json';
 import cases from './cases/ar.json';
 import checkout from './checkout/ar.json';
+import commission from './commission/ar.json';
 import common from './common/ar.json';
 import consents from './consents/ar.json';
 import customers from './customers/ar.json';
@@ -25,6 +26,7 @@ import notifications from './notifications/ar.json';
 import offline from './offline/ar.json';
 import orders from './orders/ar.json';
 import organisations from './organisations/ar.json';
+import partnerAccounts from './partnerAccounts/ar.json';
 import partners from './partners/ar.json';
 import patientAccount from './patientAccount/ar.json';
 import patientLinks from './patientLinks/ar.json';
@@ -50,6 +52,7 @@ export const arabicMessages = {
   casePrices,
   cases,
   checkout,
+  commission,
   common,
   consents,
   customers,
@@ -71,6 +74,7 @@ export const arabicMessages = {
   offline,
   orders,
   organisations,
+  partnerAccounts,
   partners,
   patientAccount,
   patientLinks,

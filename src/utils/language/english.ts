@@ -3,6 +3,7 @@ import auditLog from './auditLog/en.json';
 import casePrices from './casePrices/en.json';
 import cases from './cases/en.json';
 import checkout from './checkout/en.json';
+import commission from './commission/en.json';
 import common from './common/en.json';
 import consents from './consents/en.json';
 import customers from './customers/en.json';
@@ -24,6 +25,7 @@ import notifications from './notifications/en.json';
 import offline from './offline/en.json';
 import orders from './orders/en.json';
 import organisations from './organisations/en.json';
+import partnerAccounts from './partnerAccounts/en.json';
 import partners from './partners/en.json';
 import patientAccount from './patientAccount/en.json';
 import patientLinks from './patientLinks/en.json';
@@ -49,6 +51,7 @@ export const englishMessages = {
   casePrices,
   cases,
   checkout,
+  commission,
   common,
   consents,
   customers,
@@ -70,6 +73,7 @@ export const englishMessages = {
   offline,
   orders,
   organisations,
+  partnerAccounts,
   partners,
   patientAccount,
   patientLinks,

@@ -28,6 +28,15 @@ const NOTIFICATION_CODES = [
   'patient_arrived',
 
   // partners
+  'account_adjustment_corrected',
+  'account_adjustment_deleted',
+  'account_charge_added',
+  'account_credit_added',
+  'account_payment_confirmed',
+  'account_payment_corrected',
+  'account_payment_deleted',
+  'account_payment_disputed',
+  'account_payment_recorded',
   'case_cancelled',
   'case_cancelled_by_clinic',
   'case_comment_deleted',
@@ -73,6 +82,11 @@ const NOTIFICATION_CODES = [
   'enrolment_promoted',
   'enrolment_waitlisted',
 
+  // reporting
+  'commission_terms_set',
+  'payout_corrected',
+  'payout_deleted',
+  'payout_recorded',
   // lifecycle
   'organisation_deleted',
   'organisation_restored',

@@ -18,11 +18,17 @@ interface MembershipRow {
 export function listUserMemberships(
   db: Database,
   userId: string,
-): Promise<(Organisation & Pick<MembershipRow, 'role' | 'treatsPatients'>)[]> {
+): Promise<
+  (Organisation &
+    Pick<MembershipRow, 'role' | 'treatsPatients'> & {
+      paysCommission: boolean;
+    })[]
+> {
   return queryRows(
     db,
     sql`
-      SELECT ${ORGANISATION_COLUMNS}, role, treats_patients
+      SELECT ${ORGANISATION_COLUMNS}, role, treats_patients,
+        role = 'owner' AND EXISTS (SELECT FROM commission_dentists WHERE clinic_id = organisations.id) AS pays_commission
       FROM active_memberships memberships
       JOIN organisations ON organisations.id = memberships.organisation_id
       WHERE memberships.user_id = ${userId}

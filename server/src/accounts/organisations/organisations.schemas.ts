@@ -94,6 +94,10 @@ export const membershipSchema = z
     role: roleSchema,
     treatsPatients: z.boolean(),
     permissions: z.array(permissionSchema),
+    paysCommission: z.boolean().meta({
+      description:
+        'The user owns the clinic, and one of its dentists has commission terms or payouts.',
+    }),
   })
   .meta({ id: 'Membership' });
 

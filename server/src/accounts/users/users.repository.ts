@@ -89,3 +89,11 @@ export async function lockUser(db: Database, userId: string): Promise<void> {
     sql`SELECT FROM users WHERE id = ${userId} FOR NO KEY UPDATE`,
   );
 }
+
+export async function hasEarnings(db: Database, id: string): Promise<boolean> {
+  const row = await queryRow<{ hasEarnings: boolean }>(
+    db,
+    sql`SELECT EXISTS (SELECT FROM commission_dentists WHERE dentist_user_id = ${id}) AS has_earnings`,
+  );
+  return row.hasEarnings;
+}

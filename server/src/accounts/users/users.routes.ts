@@ -8,7 +8,7 @@ export const userRoutes = [
     path: '/me',
     operationId: 'getAccount',
     summary: 'Get the signed-in user with their memberships and permissions',
-    reads: ['account', 'organisations'],
+    reads: ['account', 'organisations', 'commissions'],
     response: accountSchema,
     handle: context => getAccount(context, context.userId),
   }),

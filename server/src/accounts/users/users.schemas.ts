@@ -24,7 +24,13 @@ const userSchema = z.object({
 });
 
 export const accountSchema = userSchema
-  .extend({ memberships: z.array(membershipSchema) })
+  .extend({
+    memberships: z.array(membershipSchema),
+    hasEarnings: z.boolean().meta({
+      description:
+        'A clinic has set commission terms for the user, or recorded a payout to them.',
+    }),
+  })
   .meta({ id: 'Account' });
 
 export const userChangesSchema = createChangesSchema(

@@ -14,14 +14,16 @@ export async function getAccount(
   return {
     ...user,
     memberships: memberships.map(
-      ({ role, treatsPatients, ...organisation }) => ({
+      ({ role, treatsPatients, paysCommission, ...organisation }) => ({
         orgId: organisation.id,
         organisation,
         role,
         treatsPatients,
         permissions: getPermissions(role, organisation.type),
+        paysCommission,
       }),
     ),
+    hasEarnings: await repository.hasEarnings(db, userId),
   };
 }
 

@@ -1,6 +1,7 @@
 import type { OrganisationSettings } from '../../accounts/index.js';
 import {
   empty,
+  executeStatement,
   queryOptionalRow,
   queryRow,
   queryRows,
@@ -85,7 +86,7 @@ export function insertExpense(
     amount,
     date,
     note,
-  }: Omit<Expense, 'id' | 'clinicId' | 'version'>,
+  }: Pick<Expense, 'category' | 'amount' | 'date' | 'note'>,
 ): Promise<Expense> {
   return queryRow(
     db,
@@ -113,13 +114,6 @@ export function updateExpense(
   );
 }
 
-export function deleteExpense(
-  db: Database,
-  clinicId: string,
-  id: string,
-): Promise<Pick<Expense, 'amount'> | undefined> {
-  return queryOptionalRow(
-    db,
-    sql`DELETE FROM expenses WHERE clinic_id = ${clinicId} AND id = ${id} RETURNING amount`,
-  );
+export async function deleteExpense(db: Database, id: string): Promise<void> {
+  await executeStatement(db, sql`DELETE FROM expenses WHERE id = ${id}`);
 }

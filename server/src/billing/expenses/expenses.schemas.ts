@@ -26,6 +26,20 @@ const categorySchema = createRequiredTextSchema(60).meta({
   description: `One of ${STANDARD_CATEGORIES.join(', ')}, which clients translate, or a name that the clinic chose.`,
 });
 
+const expenseSourceSchema = z
+  .object({
+    type: z.enum(['partner_payment', 'payout']),
+    payeeId: idSchema.meta({
+      description: "The account's partnerId, or the dentist's user id.",
+    }),
+    payeeName: z.string(),
+  })
+  .meta({
+    id: 'ExpenseSource',
+    description:
+      'The payment or payout through which alone an expense changes.',
+  });
+
 export const expenseSchema = z
   .object({
     id: idSchema,
@@ -34,6 +48,7 @@ export const expenseSchema = z
     amount: amountSchema,
     date: dateSchema,
     note: z.string(),
+    source: expenseSourceSchema.nullable(),
     version: versionSchema,
   })
   .meta({ id: 'Expense' });

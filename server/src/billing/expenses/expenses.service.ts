@@ -1,6 +1,6 @@
 import { recordAuditEntry } from '../../accounts/index.js';
 import type { MemberContext } from '../../context.js';
-import { requireFound } from '../../http/errors.js';
+import { ConflictError, requireFound } from '../../http/errors.js';
 import { assertCurrentVersion } from '../../http/versions.js';
 import { parseAmountField } from '../../shared/money.js';
 import * as repository from './expenses.repository.js';
@@ -27,6 +27,24 @@ async function resolveCategory(
   );
 }
 
+/** Throws a 409 for an expense that comes from a payment or a payout. */
+async function lockEditableExpense(
+  { db, organisation }: MemberContext,
+  id: string,
+): Promise<Expense> {
+  const expense = requireFound(
+    await repository.lockExpense(db, organisation.id, id),
+    'expense',
+  );
+  if (expense.source) {
+    throw new ConflictError(
+      'expense_has_source',
+      `expense ${id} changes only through its ${expense.source.type}`,
+    );
+  }
+  return expense;
+}
+
 export async function createExpense(
   context: MemberContext,
   input: NewExpense,
@@ -50,10 +68,7 @@ export async function updateExpense(
   { version, category, amount, ...changes }: ExpenseChanges,
 ): Promise<Expense> {
   const { db, organisation } = context;
-  const previous = requireFound(
-    await repository.lockExpense(db, organisation.id, id),
-    'expense',
-  );
+  const previous = await lockEditableExpense(context, id);
   assertCurrentVersion(previous, version);
   const expense = await repository.updateExpense(db, organisation.id, id, {
     ...changes,
@@ -75,10 +90,8 @@ export async function deleteExpense(
   id: string,
 ): Promise<void> {
   const { db, organisation } = context;
-  const { amount } = requireFound(
-    await repository.deleteExpense(db, organisation.id, id),
-    'expense',
-  );
+  const { amount } = await lockEditableExpense(context, id);
+  await repository.deleteExpense(db, id);
   await recordAuditEntry(context, {
     organisationId: organisation.id,
     action: 'expense_deleted',

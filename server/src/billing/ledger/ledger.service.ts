@@ -77,6 +77,11 @@ export async function saveLedger(
     await saveInvoiceRow(db, organisation.id, row);
     await saveInstalments(db, organisation.id, row.id, row.instalments);
   }
+  // A dentist has no access to invoices, so no change of that resource reaches them.
+  await publishChange(context, {
+    resources: ['earnings'],
+    recordId: organisation.id,
+  });
   if (!ledger.patientId) {
     return;
   }

@@ -6,6 +6,7 @@ import {
 } from '../../accounts/index.js';
 import type { Context, MemberContext } from '../../context.js';
 import { ConflictError } from '../../http/errors.js';
+import { updateUnpricedCaseCurrency } from '../../partners/index.js';
 import { hasAmounts } from './currencyLock.repository.js';
 import type { ProfileResponse } from './currencyLock.schemas.js';
 
@@ -28,5 +29,9 @@ export async function updateProfileAndCurrency(
       `currency cannot change to ${changes.currency}: amounts in ${currency} exist`,
     );
   }
-  return { ...(await updateProfile(context, changes)), isCurrencyFixed };
+  const profile = await updateProfile(context, changes);
+  if (profile.currency !== currency) {
+    await updateUnpricedCaseCurrency(context);
+  }
+  return { ...profile, isCurrencyFixed };
 }

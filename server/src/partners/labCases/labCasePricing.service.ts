@@ -5,6 +5,7 @@ import { ConflictError, InvalidFieldError } from '../../http/errors.js';
 import { parseAmountField, sumAmounts } from '../../shared/money.js';
 import { findApplicablePrice } from '../casePrices/casePrices.repository.js';
 import type { CaseWork } from '../casePrices/casePrices.schemas.js';
+import { chargePriceChange } from '../charges/charges.service.js';
 import { findPartner } from '../partners/partners.repository.js';
 import { findPriceRequest } from '../priceRequests/priceRequests.repository.js';
 import { lockPriceRequest } from '../priceRequests/priceRequests.service.js';
@@ -121,6 +122,7 @@ async function savePrice(
     return;
   }
   await updatePrice(context.db, labCase.id, { price, hasListPrice });
+  await chargePriceChange(context, labCase.id);
   await recordEvent(context, labCase, 'priced', {
     oldPrice: labCase.price,
     newPrice: price,

@@ -7,6 +7,7 @@ import {
   InvalidFieldError,
 } from '../../http/errors.js';
 import { assertCurrentVersion } from '../../http/versions.js';
+import { chargeDeliveredCase } from '../charges/charges.service.js';
 import { lockLabCase } from './labCaseAccess.js';
 import { recordEvent } from './labCaseActivity.service.js';
 import {
@@ -26,6 +27,9 @@ export async function changeStatus(
   assertActsAsProvider(context, labCase);
   assertTransition(CASE_TRANSITIONS, labCase.status, status);
   await repository.updateStatus(context.db, labCase.id, status, context.now);
+  if (status === 'delivered') {
+    await chargeDeliveredCase(context, labCase.id);
+  }
   await recordEvent(context, labCase, status);
 }
 

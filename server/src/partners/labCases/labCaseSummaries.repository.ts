@@ -7,12 +7,10 @@ import type {
   LabCaseCounts,
   LabCaseKind,
   LabCaseStep,
-  LabCaseTotal,
 } from './labCases.schemas.js';
 import {
   buildBoardCondition,
   buildDeliveredInMonthCondition,
-  getPartyColumns,
 } from './labCaseViews.repository.js';
 
 /** Delivered cases are counted for the current month, because their total only grows. */
@@ -40,32 +38,6 @@ export async function countCases(
     ready: counts.get('ready') ?? 0,
     deliveredThisMonth: counts.get('delivered') ?? 0,
   };
-}
-
-/** Spellings of an external provider's name that differ only in case or accents count as one partner. */
-export function listMonthlyTotals(
-  db: Database,
-  viewer: OrganisationSettings,
-  month: string,
-): Promise<LabCaseTotal[]> {
-  const { viewerColumn, partnerColumn } = getPartyColumns(viewer);
-  return queryRows(
-    db,
-    sql`
-      SELECT
-        coalesce(partner.id, customers.id) AS partner_id,
-        coalesce(partner.name, customers.name, min(external_provider_name)) AS partner_name,
-        count(*)::integer AS case_count,
-        count(*) FILTER (WHERE price IS NULL)::integer AS unpriced_count,
-        round(coalesce(sum(price), 0), lab_cases.fraction_digits) AS total,
-        lab_cases.currency, lab_cases.fraction_digits
-      FROM lab_cases
-      LEFT JOIN organisations partner ON partner.id = ${partnerColumn}
-      LEFT JOIN customers ON customers.id = customer_id
-      WHERE ${viewerColumn} = ${viewer.id} AND ${buildDeliveredInMonthCondition(month, viewer.timeZone)}
-      GROUP BY partner.id, customers.id, normalize_search_text(external_provider_name), lab_cases.currency, lab_cases.fraction_digits
-      ORDER BY total DESC, partner_name`,
-  );
 }
 
 export function listRecentExternalProviders(

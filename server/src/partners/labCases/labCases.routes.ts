@@ -20,9 +20,7 @@ import {
   labCaseDetailSchema,
   labCaseMoveSchema,
   labCaseSchema,
-  labCaseTotalSchema,
   newLabCaseSchema,
-  totalQuerySchema,
 } from './labCases.schemas.js';
 import {
   getLabCaseDetail,
@@ -31,7 +29,6 @@ import {
 } from './labCases.service.js';
 import {
   countCases,
-  listMonthlyTotals,
   listRecentExternalProviders,
 } from './labCaseSummaries.repository.js';
 import { listLabCases } from './labCaseViews.repository.js';
@@ -133,19 +130,6 @@ export const labCaseRoutes = [
     response: labCaseCountsSchema,
     handle: ({ db, organisation, now }, { query }) =>
       countCases(db, organisation, query, now),
-  }),
-  defineMemberRoute({
-    method: 'get',
-    path: '/lab-case-totals',
-    operationId: 'listLabCaseTotals',
-    summary: "List a month's total of delivered cases per partner",
-    reads: ['labCases', 'organisations', 'customers'],
-    permission: 'money.manage',
-    organisationTypes: ['clinic', 'lab', 'imaging'],
-    query: totalQuerySchema,
-    response: createPageSchema(labCaseTotalSchema),
-    handle: async ({ db, organisation }, { query }) =>
-      buildWholePage(await listMonthlyTotals(db, organisation, query.month)),
   }),
   defineMemberRoute({
     method: 'get',

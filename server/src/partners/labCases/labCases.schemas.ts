@@ -16,7 +16,6 @@ import {
   dateSchema,
   idSchema,
   instantSchema,
-  monthSchema,
   nameSchema,
 } from '../../shared/schemas.js';
 import {
@@ -273,22 +272,6 @@ export const labCaseCountsSchema = z
   })
   .meta({ id: 'LabCaseCounts' });
 
-export const totalQuerySchema = z.object({ month: monthSchema });
-
-export const labCaseTotalSchema = z
-  .object({
-    partnerId: idSchema
-      .nullable()
-      .meta({ description: 'Null for a provider that has not joined.' }),
-    partnerName: z.string(),
-    caseCount: z.int(),
-    unpricedCount: z.int(),
-    total: amountSchema,
-    currency: z.string(),
-    fractionDigits: z.int(),
-  })
-  .meta({ id: 'LabCaseTotal' });
-
 export type LabCaseKind = z.output<typeof labCaseKindSchema>;
 export type LabCaseStep = z.output<typeof stepSchema>;
 export type LabCaseStatus = z.output<typeof labCaseStatusSchema>;
@@ -298,7 +281,6 @@ export type LabCaseDetail = WithoutActions<typeof labCaseDetailSchema>;
 export type LabCaseEvent = z.output<typeof eventSchema>;
 export type LabCaseComment = z.output<typeof commentSchema>;
 export type LabCaseCounts = z.output<typeof labCaseCountsSchema>;
-export type LabCaseTotal = z.output<typeof labCaseTotalSchema>;
 export type ExternalProvider = z.output<typeof externalProviderSchema>;
 export type NewLabCase = z.output<typeof newLabCaseSchema>;
 export type LabCaseChanges = z.output<typeof labCaseChangesSchema>;

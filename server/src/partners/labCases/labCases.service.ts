@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { deleteRecordNotifications } from '../../accounts/index.js';
 import type { MemberContext } from '../../context.js';
 import { assertCurrentVersion } from '../../http/versions.js';
+import { moveCaseCharges } from '../charges/charges.service.js';
 import { assertFieldsOmitted } from '../partners/partyFields.js';
 import {
   assertPatientExists,
@@ -90,6 +91,9 @@ async function changePrescription(
     ...prescription,
     ...parseTypedNames(labCase, changes),
   });
+  if (changes.externalProviderName !== undefined) {
+    await moveCaseCharges(context, labCase.id);
+  }
   const hasChangedFields = !isDeepStrictEqual(
     prescription,
     parsePrescription(labCase.kind, labCase),

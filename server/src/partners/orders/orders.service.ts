@@ -2,6 +2,7 @@ import { notifyMembers } from '../../accounts/index.js';
 import type { MemberContext } from '../../context.js';
 import { InvalidFieldError, requireFound } from '../../http/errors.js';
 import { assertCurrentVersion } from '../../http/versions.js';
+import { chargeDeliveredOrder } from '../charges/charges.service.js';
 import { lockCustomer } from '../customers/customers.service.js';
 import { resolvePartnerField } from '../partners/partners.service.js';
 import { assertFieldsOmitted, requireField } from '../partners/partyFields.js';
@@ -155,6 +156,9 @@ export async function changeOrderStatus(
       ? { party, reason: cancellationReason || null }
       : undefined,
   );
+  if (status === 'delivered') {
+    await chargeDeliveredOrder(context, id);
+  }
   const updatedOrder = await getOrder(context, id);
   await notifyOtherParty(context, updatedOrder);
   return updatedOrder;

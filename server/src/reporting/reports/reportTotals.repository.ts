@@ -2,6 +2,7 @@ import type { OrganisationSettings } from '../../accounts/index.js';
 import { paymentMethodSchema } from '../../billing/index.js';
 import { queryRow, queryRows, sql, type Database } from '../../db/query.js';
 import { getMonthRange, type TimeRange } from '../../shared/time.js';
+import { selectLineShares } from './lineShares.sql.js';
 import {
   buildExpenseCondition,
   buildPaymentCondition,
@@ -31,25 +32,27 @@ export function listIncomeByMethod(
   );
 }
 
+/** Shares each payment of the range as its allocations are shared, whatever their dates, so that the amounts sum to the income. */
 export function listIncomeByDentist(
   db: Database,
-  clinicId: string,
+  clinic: OrganisationSettings,
   range: TimeRange,
 ): Promise<DentistIncome[]> {
-  // Uses a subquery per payment, because the plan for a join can hash every invoice in the table.
   return queryRows(
     db,
     sql`
       SELECT dentist_user_id, users.display_name AS dentist_name, amount
       FROM (
-        SELECT (SELECT dentist_user_id FROM invoices WHERE clinic_id = ${clinicId} AND id = parts.invoice_id), sum(parts.amount) AS amount
+        SELECT dentist_user_id, sum(parts.amount) AS amount
         FROM payments, LATERAL (
-          SELECT invoice_id, amount FROM allocations WHERE payment_id = payments.id
+          SELECT dentist_user_id, shares.amount
+          FROM allocations, LATERAL (${selectLineShares(clinic.fractionDigits)}) shares
+          WHERE payment_id = payments.id
           UNION ALL
           SELECT NULL, payments.amount - coalesce(sum(allocations.amount), 0) FROM allocations WHERE payment_id = payments.id
         ) parts
-        WHERE ${buildPaymentCondition(clinicId, range)} AND parts.amount <> 0
-        GROUP BY 1
+        WHERE ${buildPaymentCondition(clinic.id, range)} AND parts.amount <> 0
+        GROUP BY dentist_user_id
       ) AS totals
       LEFT JOIN users ON users.id = dentist_user_id
       ORDER BY dentist_user_id IS NULL, amount DESC, dentist_name`,

@@ -98,7 +98,7 @@ function buildExpenseRows({ clinic, locale, expenses }: ReportSource): Row[] {
       createDateCell(expense.date, 'yyyy-mm-dd'),
       createTextCell(getCategoryLabel(expense.category, locale)),
       createAmountCell(expense.amount, clinic),
-      createTextCell(expense.note),
+      createTextCell(expense.source?.payeeName ?? expense.note),
     ]),
   ];
 }

@@ -24,7 +24,7 @@ export const reportRoutes = [
     path: '/reports/monthly',
     operationId: 'getMonthlyReport',
     summary: 'Get the income, expenses and outstanding amount of a month',
-    reads: ['invoices', 'expenses', 'members'],
+    reads: ['invoices', 'expenses', 'members', 'planItems'],
     permission: 'money.manage',
     organisationTypes: ['clinic'],
     query: monthQuerySchema,

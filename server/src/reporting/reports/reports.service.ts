@@ -39,7 +39,7 @@ export async function getMonthlyReport(
     outstanding,
   ] = await Promise.all([
     totals.listIncomeByMethod(db, organisation, range),
-    totals.listIncomeByDentist(db, organisation.id, range),
+    totals.listIncomeByDentist(db, organisation, range),
     totals.listExpensesByCategory(db, organisation.id, month),
     totals.listMonthTotals(db, organisation, chartMonths),
     totals.getOutstanding(db, organisation, range.end),

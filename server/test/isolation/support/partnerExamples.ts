@@ -63,7 +63,6 @@ export function buildCaseExamples(ids, actorName) {
     createLabCaseComment: comment,
     updateLabCaseComment: comment,
     addLabCaseResult: { body: { fileId: ids.unattachedFile } },
-    listLabCaseTotals: { query: { month: '2027-02' } },
     listExternalProviders: { query: { kind: 'lab_case' } },
     createPriceRequest: { body: { toOrgId: ids.partner, description } },
     createPriceComparison: { body: { toOrgIds: [ids.partner], description } },
@@ -107,6 +106,46 @@ export function buildStoreExamples(ids) {
     updateGroupBuy: { params: { id: ids.unjoinedGroupBuy } },
     deleteGroupBuy: { params: { id: ids.unjoinedGroupBuy } },
     joinGroupBuy: { body: { qty: 2 } },
+  };
+}
+
+export function buildPartnerAccountExamples(ids) {
+  const date = '2027-02-01';
+  const ownPayment = { params: { id: ids.ownAccountPayment } };
+  const paymentToConfirm = { params: { id: ids.paymentToConfirm } };
+  const params = { partnerId: ids.externalLab ?? ids.partnerAccount };
+  return {
+    createPartnerPayment: { body: { amount: '50', method: 'cash', date } },
+    updatePartnerPayment: ownPayment,
+    deletePartnerPayment: ownPayment,
+    confirmPartnerPayment: paymentToConfirm,
+    disputePartnerPayment: paymentToConfirm,
+    createAccountAdjustment: {
+      params,
+      body: { type: 'credit', amount: '50', date, reason: 'Late delivery' },
+    },
+    updateAccountAdjustment: { params },
+    deleteAccountAdjustment: { params },
+  };
+}
+
+export function buildCommissionExamples(ids) {
+  const params = { userId: ids.dentist };
+  return {
+    getDentistCommission: { params },
+    listCommissionTerms: { params },
+    setCommissionTerms: {
+      params,
+      body: { percent: '45', labCostDeduction: 'none', startMonth: '2027-02' },
+    },
+    setLabCaseCost: {
+      params: { id: ids.foreignCase },
+      body: { amount: '1980' },
+    },
+    listPayouts: { params },
+    createPayout: { params, body: { amount: '50', date: '2027-02-01' } },
+    updatePayout: { params },
+    deletePayout: { params },
   };
 }
 

@@ -72,7 +72,11 @@ const ROWS = [
         getPatientStatement downloadStatementPdf listDebtors
         listExpenses listExpenseCategories createExpense getExpense updateExpense deleteExpense
         getMonthlyReport downloadMonthlyReport getDailyReport listDayPayments`,
-      'clinic lab imaging': 'listLabCaseTotals',
+      'clinic lab imaging store': `
+        listPartnerAccounts getPartnerAccount getPartnerStatement downloadPartnerStatementPdf
+        listPartnerPayments createPartnerPayment updatePartnerPayment deletePartnerPayment
+        confirmPartnerPayment disputePartnerPayment
+        listAccountAdjustments createAccountAdjustment updateAccountAdjustment deleteAccountAdjustment`,
     },
   },
   {
@@ -115,6 +119,8 @@ const ROWS = [
         getOrganisationExportSummary downloadOrganisationExport`,
       clinic: `createRefund updateRefund deleteRefund deletePatient
         createPatientRefund updatePatientRefund deletePatientRefund deleteConsent
+        getCommissionReport getDentistCommission listCommissionTerms setCommissionTerms setLabCaseCost
+        listPayouts createPayout updatePayout deletePayout
         createWriteOff updateWriteOff deleteWriteOff`,
     },
   },

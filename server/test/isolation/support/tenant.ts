@@ -6,6 +6,10 @@ import {
   signInUser,
 } from '../../support/accounts.js';
 import { uploadTestFile } from '../../support/files.js';
+import {
+  createAccountRecords,
+  createCommissionRecords,
+} from './accountRecords.js';
 import { createChartRecords } from './chartRecords.js';
 import { ORGANISATION_TYPES } from './permissionTable.js';
 import {
@@ -59,6 +63,8 @@ export async function createTenant() {
   await createCustomerRecords(tenant);
   await createPriceRequestRecords(tenant);
   await createStoreRecords(tenant);
+  await createAccountRecords(tenant);
+  await createCommissionRecords(tenant);
   await createAcademyRecords(tenant);
   await Promise.all([
     createImportRecords(tenant.clinic, 'patients'),

@@ -28,6 +28,7 @@ const SHARED_TABLES = [
   'order_lines',
   'group_buys',
   'group_buy_joins',
+  'partner_accounts',
 ];
 
 const organisations = {};

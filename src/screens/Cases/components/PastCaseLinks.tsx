@@ -16,11 +16,11 @@ export function PastCaseLinks({ caseCount }: { caseCount: number }) {
   return (
     <ListCard>
       <ListRow
-        icon="stats-chart-outline"
-        title={t('cases.totals.title')}
-        subtitle={t('cases.totals.deliveredThisMonth', { caseCount })}
+        icon="wallet-outline"
+        title={t('navigation.tabs.Accounts')}
+        subtitle={t('cases.deliveredThisMonth', { caseCount })}
         hasChevron
-        onPress={() => navigation.navigate('CaseTotals')}
+        onPress={() => navigation.navigate('Home', { screen: 'Accounts' })}
       />
       {cancelledCases && cancelledCases.items.length > 0 && (
         <ListRow

@@ -5,6 +5,7 @@ import { formatShortDate } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
 import { joinDetails } from '../../../utils/text';
 import { getCategoryLabel } from './expenseCategories';
+import { formatPayeeName } from './payeeName';
 
 interface ExpenseRowProps {
   expense: Expense;
@@ -12,14 +13,17 @@ interface ExpenseRowProps {
 }
 
 export function ExpenseRow({
-  expense: { category, amount, date, note },
+  expense: { category, amount, date, note, source },
   onPress,
 }: ExpenseRowProps) {
   const organisation = useOrganisation();
   return (
     <DenseRow
       title={getCategoryLabel(category)}
-      subtitle={joinDetails(formatShortDate(date, organisation.timeZone), note)}
+      subtitle={joinDetails(
+        formatShortDate(date, organisation.timeZone),
+        source ? formatPayeeName(source) : note,
+      )}
       value={formatMoney(amount, organisation)}
       onPress={onPress}
     />

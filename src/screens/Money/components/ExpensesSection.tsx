@@ -9,6 +9,7 @@ import { useSelectedItem } from '../../../shared/hooks/useSelectedItem';
 import { getCategoryOptions, useRecentCategories } from './expenseCategories';
 import { ExpenseRow } from './ExpenseRow';
 import { ExpenseSheet } from './ExpenseSheet';
+import { SourcedExpenseSheet } from './SourcedExpenseSheet';
 
 export function ExpensesSection() {
   const { t } = useTranslation();
@@ -50,7 +51,6 @@ export function ExpensesSection() {
         renderItem={expense => (
           <ExpenseRow
             expense={expense}
-
             onPress={() => selectExpense(expense)}
           />
         )}
@@ -63,7 +63,14 @@ export function ExpensesSection() {
       {newExpenseSheet.isOpen && (
         <ExpenseSheet onSaved={revealExpense} onClose={newExpenseSheet.close} />
       )}
-      {selectedExpense && (
+      {selectedExpense?.source && (
+        <SourcedExpenseSheet
+          expense={selectedExpense}
+          source={selectedExpense.source}
+          onClose={() => selectExpense(undefined)}
+        />
+      )}
+      {selectedExpense && !selectedExpense.source && (
         <ExpenseSheet
           expense={selectedExpense}
           onSaved={revealExpense}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import {
   Banner,
@@ -23,6 +24,7 @@ interface MemberSheetProps {
 
 export function MemberSheet({ member, onClose }: MemberSheetProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const showToast = useToast();
   const runAction = useAction();
   const account = useAccount();
@@ -77,6 +79,14 @@ export function MemberSheet({ member, onClose }: MemberSheetProps) {
       )}
       {member.treatsPatients && !willTreatPatients && (
         <Banner tone="warning" message={t('team.reassignmentWarning')} />
+      )}
+      {member.treatsPatients && userId !== account.id && (
+        <ListRow
+          icon="pie-chart-outline"
+          title={t('commission.terms.title')}
+          hasChevron
+          onPress={() => navigation.navigate('DentistCommission', { userId })}
+        />
       )}
       {userId !== account.id && (
         <ListRow

@@ -1,0 +1,61 @@
+import { readBody } from './client.js';
+import { createIssuedInvoice } from './clinicRecords.js';
+import { createInvoiceWithPayment } from './money.js';
+import { queryDatabase } from './server.js';
+
+/** `dentist` is a member client. */
+export function putTerms(clinic, dentist, fields = {}) {
+  return clinic.put(`/members/${dentist.user.id}/commission-terms`, {
+    percent: '40',
+    labCostDeduction: 'before_percent',
+    startMonth: '2027-01',
+    ...fields,
+  });
+}
+
+export function setTestTerms(clinic, dentist, fields = {}) {
+  return readBody(putTerms(clinic, dentist, fields));
+}
+
+export function createTestPayout(clinic, dentist, fields = {}) {
+  return readBody(
+    clinic.post(`/members/${dentist.user.id}/payouts`, {
+      amount: '2000',
+      date: '2027-02-01',
+      ...fields,
+    }),
+  );
+}
+
+/** Returns a paid invoice of the dentist. */
+export function collectForDentist(clinic, dentist, total) {
+  return createInvoiceWithPayment(clinic, {
+    total,
+    dentistUserId: dentist.user.id,
+  });
+}
+
+export function getCommissions(clinic, month = '2027-02') {
+  return readBody(clinic.get('/commissions', { month }));
+}
+
+export function getCommission(clinic, dentist, month = '2027-02') {
+  return readBody(clinic.get(`/commissions/${dentist.user.id}`, { month }));
+}
+
+/** Each of `shares` is `[dentist, unitPrice]`. A line without a dentist belongs to the invoice's. */
+export async function createSharedInvoice(clinic, shares, fields = {}) {
+  const invoice = await createIssuedInvoice(clinic, {
+    lines: shares.map(([, unitPrice], index) => ({
+      description: `Treatment ${index + 1}`,
+      qty: 1,
+      unitPrice,
+    })),
+    ...fields,
+  });
+  await queryDatabase(
+    `UPDATE invoice_lines SET dentist_user_id = ($2::uuid[])[substr(description, 11)::integer] WHERE invoice_id = $1`,
+    [invoice.id, shares.map(([dentist]) => dentist?.user.id ?? null)],
+  );
+  return invoice;
+}
