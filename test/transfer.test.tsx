@@ -112,6 +112,32 @@ describe('import', () => {
     });
   });
 
+  it('names the fields that have no column', async () => {
+    await openImport({ layout: { missingFields: ['birthDate', 'allergies'] } });
+
+    expect(
+      await screen.findByText('No column was found for: Birth date, Allergies'),
+    ).toBeVisible();
+  });
+
+  it('offers to generate missing SKUs', async () => {
+    await openImport({ kind: 'products', layout: { missingFields: ['sku'] } });
+
+    await pressButton('Generate SKUs');
+
+    expect(await getSentOptions()).toEqual({ generatesSkus: true, version: 1 });
+  });
+
+  it('can start when only an existing patient gets a new value', async () => {
+    await openImport({
+      preview: { newCount: 0, existingCount: 2, updatedCount: 1 },
+    });
+
+    expect(
+      await screen.findByRole('button', { name: 'Import 1 patient' }),
+    ).toBeVisible();
+  });
+
   it('cannot start when every patient exists', async () => {
     await openImport({ preview: { newCount: 0, existingCount: 2 } });
 

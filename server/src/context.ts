@@ -60,6 +60,9 @@ export interface MemberContext extends UserContext {
   role: Role;
 }
 
+/** The part of a `MemberContext` that a job has when it acts for a member. */
+export type ActorContext = Omit<MemberContext, 'sessionId' | 'role'>;
+
 export function createContext(
   dependencies: Dependencies,
   requestId: string = randomUUID(),

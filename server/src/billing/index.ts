@@ -35,7 +35,10 @@ export {
   IS_INVOICE_REFUNDED,
   PAYMENT_COLUMNS,
 } from './invoices/invoices.sql.js';
-export { issueOpeningInvoices } from './invoices/openingInvoices.service.js';
+export {
+  issueFirstInvoices,
+  issueOpeningInvoices,
+} from './invoices/openingInvoices.service.js';
 export { paymentMethodSchema } from './ledger/paymentMethod.schemas.js';
 export {
   patientAccountSchema,

@@ -36,7 +36,8 @@ export function buildOrganisationExport(
       SELECT id AS ${raw(RECORD_ID_COLUMN)}, name, phone, birth_date, file_number, allergies,
         ${buildPatientBalance(sql`patients.id`, fractionDigits)} AS balance, archived, created_at,
         CASE WHEN birth_date IS NULL THEN ${buildPatientAge(getLocalDate(now, timeZone))} END AS approximate_age,
-        sex, address, national_id, note
+        sex, address, national_id, note,
+        nullif(conditions, '{}') AS conditions, nullif(medications, '{}') AS medications
       FROM patients LEFT JOIN health_files ON patient_id = id
       WHERE patients.clinic_id = ${id} ORDER BY search_text, id`,
       health_files: sql`

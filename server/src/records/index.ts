@@ -45,7 +45,11 @@ export {
   readHealthFile,
   readHealthFileAttachment,
 } from './healthFiles/healthFiles.service.js';
-export { createImportedPatients } from './healthFiles/patientImport.service.js';
+export {
+  addImportedValues,
+  createImportedPatients,
+  lockPatients,
+} from './healthFiles/patientImport.service.js';
 export {
   patientClinicSchema,
   patientLinkSchema,
@@ -63,6 +67,7 @@ export {
   allergiesSchema,
   newPatientSchema,
   patientDetailSchema,
+  sexSchema,
   type Patient,
   type PatientKey,
 } from './patients/patients.schemas.js';

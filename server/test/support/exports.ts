@@ -4,15 +4,19 @@ import { Open } from 'unzipper-esm';
 import { readBody } from './client.js';
 import { server } from './server.js';
 
-/** Returns the export of `client`, a user or a member client, as the content of each path. */
-export async function downloadExport(client) {
-  const content = await readBody(
+/** Returns the ZIP file of `client`, a user or a member client. */
+export function downloadArchive(client) {
+  return readBody(
     supertest(server)
       .get(`${client.basePath ?? '/me'}/export`)
       .auth(client.token ?? client.user.token, { type: 'bearer' })
       .responseType('blob'),
   );
-  const { files } = await Open.buffer(content);
+}
+
+/** Returns the export of `client` as the content of each path. */
+export async function downloadExport(client) {
+  const { files } = await Open.buffer(await downloadArchive(client));
   return Object.fromEntries(
     await Promise.all(
       files.map(async file => [file.path, await file.buffer()]),

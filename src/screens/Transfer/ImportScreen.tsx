@@ -21,6 +21,11 @@ import { RecentImports } from './components/RecentImports';
 const MAX_MEGABYTES = 20;
 const MAX_FILE_SIZE = MAX_MEGABYTES * 1024 * 1024;
 
+/** The server reads only the list in Cuspline's export, so its attachments do not count. */
+function isTooLarge({ name, size }: PickedFile): boolean {
+  return (size ?? 0) > MAX_FILE_SIZE && !/\.zip$/i.test(name);
+}
+
 export function ImportScreen({ navigation, route }: RootScreenProps<'Import'>) {
   const { t } = useTranslation();
   const { kind } = route.params;
@@ -31,7 +36,7 @@ export function ImportScreen({ navigation, route }: RootScreenProps<'Import'>) {
   async function pickFile() {
     const result = await pickFiles('document', 1);
     const [pickedFile] = result.status === 'picked' ? result.files : [];
-    if (pickedFile && (pickedFile.size ?? 0) > MAX_FILE_SIZE) {
+    if (pickedFile && isTooLarge(pickedFile)) {
       setErrorMessage(t('imports.tooLarge', { megabytes: MAX_MEGABYTES }));
       await pickedFile.release();
       return;

@@ -73,7 +73,7 @@ export function getOrganisation(
 export async function lockOrganisation({
   db,
   organisation,
-}: MemberContext): Promise<void> {
+}: Pick<MemberContext, 'db' | 'organisation'>): Promise<void> {
   requireFound(
     await repository.lockOrganisation(db, organisation.id),
     'organisation',

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { lockOrganisation } from '../../accounts/index.js';
 import { publishChange } from '../../changes/publishChange.js';
-import type { MemberContext } from '../../context.js';
+import type { ActorContext } from '../../context.js';
 import { lockPatient } from '../../records/index.js';
 import { saveInstalments } from '../instalments/instalments.repository.js';
 import type { Ledger } from './ledger.js';
@@ -25,7 +25,7 @@ import { settleLedger } from './settleLedger.js';
  * an invoice or a counter, and lock several patients in order of id, so that writes cannot deadlock.
  */
 export async function lockLedger(
-  context: MemberContext,
+  context: ActorContext,
   patientId: string | null,
 ): Promise<Ledger> {
   if (patientId) {
@@ -48,7 +48,7 @@ function listChangedRows<Row extends { id: string }>(
 
 /** Checks and settles `changed`, and stores its differences from `previous`, which `lockLedger` returned. */
 export async function saveLedger(
-  context: MemberContext,
+  context: ActorContext,
   previous: Ledger,
   changed: Ledger,
 ): Promise<void> {
@@ -102,7 +102,7 @@ export async function saveLedger(
 
 /** Allocates a patient's credit and updates their account, after invoices or payments were written with SQL. */
 export async function settlePatientAccount(
-  context: MemberContext,
+  context: ActorContext,
   patientId: string | null,
 ): Promise<void> {
   const ledger = await lockLedger(context, patientId);

@@ -13,11 +13,8 @@ function hasEqualIdentifiers(a: PatientIdentity, b: PatientIdentity): boolean {
 }
 
 function sharesIdentifier(a: PatientIdentity, b: PatientIdentity): boolean {
-  const sharedKey = IDENTIFIERS.find(key => a[key] && a[key] === b[key]);
-  // An equal name and file number are a match, even when the phone numbers differ.
   return (
-    sharedKey === 'fileNumber' ||
-    (sharedKey !== undefined && !hasConflict(a, b))
+    IDENTIFIERS.some(key => a[key] && a[key] === b[key]) && !hasConflict(a, b)
   );
 }
 
@@ -54,17 +51,51 @@ export class PatientIndex {
         bucket.push(patient);
       }
     }
-    if (patient.fileNumber) {
-      this.fileNumberOwners.set(patient.fileNumber, patient);
+    this.addFileNumbers(patient);
+  }
+
+  private addFileNumbers(patient: PatientIdentity): void {
+    for (const fileNumber of [
+      patient.fileNumber,
+      ...(patient.formerFileNumbers ?? []),
+    ]) {
+      if (fileNumber) {
+        this.fileNumberOwners.set(fileNumber, patient);
+      }
     }
+  }
+
+  /** Fills the empty identifiers of `patient`, so that a later row with other ones is another person. */
+  addIdentifiers(
+    patient: PatientIdentity,
+    identifiers: Partial<PatientIdentity>,
+  ): void {
+    for (const key of IDENTIFIERS) {
+      patient[key] ??= identifiers[key] ?? null;
+    }
+    this.addFileNumbers(patient);
+  }
+
+  /** Lists the patients among whom `findMatch` chooses. */
+  listCandidates(row: PatientIdentity): PatientIdentity[] {
+    const patients = this.listKeys(row).flatMap(
+      key => this.buckets.get(key) ?? [],
+    );
+    return patients.concat(this.findNamedOwner(row) ?? []);
+  }
+
+  private findNamedOwner(row: PatientIdentity): PatientIdentity | undefined {
+    const owner = this.findFileNumberOwner(row);
+    return owner?.nameKey === row.nameKey ? owner : undefined;
   }
 
   /** Finds a patient of the same name who shares an identifier with `row`, or who has none when `row` has none. */
   findMatch(row: PatientIdentity): PatientIdentity | undefined {
-    const patients = this.listKeys(row).flatMap(
-      key => this.buckets.get(key) ?? [],
-    );
+    const patients = this.listCandidates(row);
     return (
+      patients.find(patient => row.id && patient.id === row.id) ??
+      // An equal name and file number are a match, even when the phone numbers differ.
+      this.findNamedOwner(row) ??
       patients.find(patient => hasEqualIdentifiers(patient, row)) ??
       patients.find(patient => sharesIdentifier(patient, row))
     );
@@ -78,7 +109,7 @@ export class PatientIndex {
 
   findFileNumberOwner({
     fileNumber,
-  }: PatientIdentity): PatientIdentity | undefined {
+  }: Pick<PatientIdentity, 'fileNumber'>): PatientIdentity | undefined {
     return fileNumber ? this.fileNumberOwners.get(fileNumber) : undefined;
   }
 

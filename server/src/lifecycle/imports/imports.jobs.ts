@@ -26,7 +26,7 @@ const HEARTBEAT_INTERVAL_MS = 500;
 const STALL_TIMEOUT_SECONDS = 30;
 
 const IMPORTED_RESOURCES: Record<StoredImport['kind'], Resource[]> = {
-  patients: ['patients', 'healthFiles', 'invoices'],
+  patients: ['patients', 'healthFiles', 'invoices', 'patientAccounts'],
   products: ['products'],
 };
 

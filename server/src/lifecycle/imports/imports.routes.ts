@@ -52,7 +52,7 @@ export const importRoutes = [
     path: '/imports',
     operationId: 'createImport',
     summary:
-      'Preview an uploaded CSV, TSV or XLSX file, saving none of its rows',
+      'Preview an uploaded list, workbook, contacts file or export, saving none of its rows',
     changes: ['imports'],
     ...ACCESS,
     body: newImportSchema,

@@ -4,7 +4,7 @@ import {
   type WithoutActions,
 } from '../../http/allowedActions.js';
 import { createChangesSchema, versionSchema } from '../../http/versions.js';
-import { allergiesSchema } from '../../records/index.js';
+import { allergiesSchema, sexSchema } from '../../records/index.js';
 import {
   amountSchema,
   dateSchema,
@@ -51,20 +51,35 @@ const mappingSchema = z
     phone: columnIndexSchema,
     otherPhone: columnIndexSchema,
     birthDate: columnIndexSchema,
+    birthDay: columnIndexSchema,
+    birthMonth: columnIndexSchema,
+    birthYear: columnIndexSchema,
+    age: columnIndexSchema,
     fileNumber: columnIndexSchema,
+    sex: columnIndexSchema,
+    address: columnIndexSchema,
+    nationalId: columnIndexSchema,
+    note: columnIndexSchema,
     allergies: columnIndexSchema,
+    conditions: columnIndexSchema,
+    medications: columnIndexSchema,
     balance: columnIndexSchema,
     archived: columnIndexSchema,
     sku: columnIndexSchema,
     price: columnIndexSchema,
     stock: columnIndexSchema,
     lowStockThreshold: columnIndexSchema,
+    category: columnIndexSchema,
+    handle: columnIndexSchema,
+    option1: columnIndexSchema,
+    option2: columnIndexSchema,
+    option3: columnIndexSchema,
   })
   .partial()
   .meta({
     id: 'ImportMapping',
     description:
-      'The column index of each field. The name parts apply to rows without name, and otherPhone to rows without phone.',
+      'The column index of each field. The name parts apply to rows without name, otherPhone to rows without a valid phone, and the date parts and age to rows without birthDate. Rows with one handle are variants of one product.',
   });
 
 const importOptionsSchema = z
@@ -75,6 +90,9 @@ const importOptionsSchema = z
     mapping: mappingSchema,
     dateOrder: dateOrderSchema,
     decimalSeparator: decimalSeparatorSchema,
+    generatesSkus: z
+      .boolean()
+      .meta({ description: 'Derives a missing SKU from the name.' }),
   })
   .partial();
 
@@ -102,6 +120,11 @@ const layoutSchema = z
     isCusplineExport: z.boolean(),
     columns: z.array(z.object({ name: z.string(), example: z.string() })),
     mapping: mappingSchema,
+    missingFields: z.array(mappingSchema.keyof()).optional().meta({
+      description:
+        'The fields for which no column was found or chosen. Absent until the text can be decoded.',
+    }),
+    generatesSkus: z.boolean().optional(),
     balanceColumnIndex: z.int().optional().meta({
       description: 'A likely balance column, which only the user can map.',
     }),
@@ -149,6 +172,12 @@ const problemSchema = z
       'same_name',
       'file_number_taken',
       'sku_zeros_lost',
+      'invalid_age',
+      'invalid_sex',
+      'combined_row',
+      'value_differs',
+      'allergy_not_saved',
+      'sku_case_differs',
     ]),
     isRowSkipped: z
       .boolean()
@@ -161,7 +190,14 @@ const patientValuesSchema = z.object({
   phone: z.string().nullable(),
   birthDate: dateSchema.nullable(),
   fileNumber: z.string().nullable(),
+  age: z.int().nullish(),
+  sex: sexSchema.nullish(),
+  address: z.string().nullish(),
+  nationalId: z.string().nullish(),
+  note: z.string().nullish(),
   allergies: allergiesSchema,
+  conditions: z.array(z.string()).nullish(),
+  medications: z.array(z.string()).nullish(),
   balance: amountSchema.nullable(),
   archived: z.boolean(),
 });
@@ -172,6 +208,7 @@ const productValuesSchema = z.object({
   price: amountSchema,
   stock: z.int(),
   lowStockThreshold: z.int(),
+  category: z.string().nullish(),
 });
 
 const previewRowSchema = z
@@ -187,6 +224,17 @@ const previewSchema = z
     layout: layoutSchema,
     newCount: z.int(),
     existingCount: z.int(),
+    updatedCount: z
+      .int()
+      .optional()
+      .meta({ description: 'The existing patients who get a new value.' }),
+    combinedCount: z
+      .int()
+      .optional()
+      .meta({
+        description:
+          "The rows that are combined with an earlier row's patient.",
+      }),
     skippedCount: z.int(),
     problemRowCount: z.int().meta({
       description: 'The skipped rows, and those with a value left out.',

@@ -1,6 +1,10 @@
 import { empty, queryRows, sql, type Database } from '../../db/query.js';
-import type { Patient } from '../../records/index.js';
-import type { ImportedProduct } from './imports.schemas.js';
+import {
+  buildPatientAge,
+  buildPatientBalance,
+  type Patient,
+} from '../../records/index.js';
+import type { ImportedPatient, ImportedProduct } from './imports.schemas.js';
 
 export interface PatientIdentity extends Pick<
   Patient,
@@ -8,6 +12,9 @@ export interface PatientIdentity extends Pick<
 > {
   /** The normalised name, which is equal for all variants of its spelling. */
   nameKey: string;
+  /** Set for a saved patient, and for a row of Cuspline's own export. */
+  id?: string;
+  formerFileNumbers?: string[] | null;
 }
 
 export function listPatientIdentities(
@@ -18,10 +25,30 @@ export function listPatientIdentities(
   return queryRows(
     db,
     sql`
-      SELECT id, name_key, phone, birth_date, file_number FROM patients
+      SELECT id, name_key, phone, birth_date, file_number, former_file_numbers FROM patients
       WHERE clinic_id = ${clinicId} ${afterId ? sql`AND id > ${afterId}` : empty}
       ORDER BY id
       LIMIT ${limit}`,
+  );
+}
+
+/** `balance` is null for a patient without an invoice, who can still get an opening balance. */
+export function listSavedPatients(
+  db: Database,
+  ids: string[],
+  { today, fractionDigits }: { today: string; fractionDigits: number },
+): Promise<(ImportedPatient & { id: string })[]> {
+  return queryRows(
+    db,
+    sql`
+      SELECT id, name, phone, birth_date, ${buildPatientAge(today)} AS age, file_number, sex, address, national_id,
+        note, archived, allergies, conditions, medications,
+        (
+          SELECT ${buildPatientBalance(sql`patients.id`, fractionDigits)}
+          FROM invoices WHERE invoices.patient_id = patients.id LIMIT 1
+        ) AS balance
+      FROM patients LEFT JOIN health_files ON health_files.patient_id = patients.id AND patient_id = ANY(${ids})
+      WHERE id = ANY(${ids})`,
   );
 }
 
@@ -49,7 +76,7 @@ export function listProductsAfterSku(
   return queryRows(
     db,
     sql`
-      SELECT sku, name, price, stock, low_stock_threshold FROM products
+      SELECT sku, name, price, stock, low_stock_threshold, category FROM products
       WHERE store_id = ${storeId} AND sku > ${afterSku}
       ORDER BY sku
       LIMIT ${limit}`,

@@ -1,151 +1,231 @@
-import { BATCH_SIZE, mapInBatches, splitIntoBatches } from './batches.js';
+import { mapInBatches } from './batches.js';
 import type { ImportedPatient, ProblemCode } from './imports.schemas.js';
-import {
-  listNameKeys,
-  listPatientIdentities,
-  type PatientIdentity,
-} from './matching.repository.js';
-import type { ParsedFile, ParsedRow } from './parser/types.js';
+import type { PatientIdentity } from './matching.repository.js';
+import type { CellProblem, ParsedFile } from './parser/types.js';
+import { compareRow, type PatientAdditions } from './patientAdditions.js';
 import { PatientIndex } from './PatientIndex.js';
+import {
+  addNameKeys,
+  loadPatientIndex,
+  loadPatientsById,
+  type KeyedRow,
+} from './patientLoading.js';
 import type { OrganisationContext, PlannedRow } from './plan.js';
 
-type KeyedRow = ParsedRow<'patients'> & { nameKey: string };
+type ValidRow = KeyedRow & { values: ImportedPatient };
+type PlannedPatient = PlannedRow<ImportedPatient>;
 
 interface MatchState {
   savedPatients: PatientIndex;
+  /** The values of the saved patients that a row can refer to, with those that earlier rows added. */
+  savedValuesById: Map<string, ImportedPatient>;
+  additionsById: Map<string, PatientAdditions>;
   earlierRows: PatientIndex;
+  newValues: Map<PatientIdentity, ImportedPatient>;
+  /** The rows that were skipped for a namesake. Their repetitions are skipped too. */
+  ambiguousRows: PatientIndex;
   /** The saved patients that a row refers to. */
   matchedPatients: Set<PatientIdentity | undefined>;
   /** In Cuspline's own export, two equal rows are two patients, unless they share a file number. */
   areRowsDistinct: boolean;
 }
 
-async function loadPatientIndex({
-  db,
-  organisation,
-}: OrganisationContext): Promise<PatientIndex> {
-  const index = new PatientIndex();
-  let afterId: string | undefined;
-  do {
-    const patients = await listPatientIdentities(db, organisation.id, {
-      afterId,
-      limit: BATCH_SIZE,
-    });
-    patients.forEach(patient => index.addPatient(patient));
-    afterId = patients.at(-1)?.id;
-  } while (afterId);
-  return index;
-}
-
-async function addNameKeys(
-  { db }: OrganisationContext,
-  rows: ParsedRow<'patients'>[],
-): Promise<KeyedRow[]> {
-  const keyedRows: KeyedRow[] = [];
-  for (const batch of splitIntoBatches(rows)) {
-    const names = batch.map(row => row.values?.name ?? '');
-    const nameKeys = await listNameKeys(db, names);
-    keyedRows.push(
-      ...batch.map((row, index) => ({
-        nameKey: nameKeys[index] ?? '',
-        ...row,
-      })),
-    );
-  }
-  return keyedRows;
-}
-
 /** Omits a file number that belongs to a patient with a different name. */
 function getIdentity(
-  nameKey: string,
-  { phone, birthDate, fileNumber }: ImportedPatient,
+  { nameKey, recordId, values: { phone, birthDate, fileNumber } }: ValidRow,
   indexes: PatientIndex[],
 ): PatientIdentity {
-  const identity = { nameKey, phone, birthDate, fileNumber };
+  const identity = { id: recordId, nameKey, phone, birthDate, fileNumber };
   return indexes.some(index => index.isFileNumberTaken(identity))
     ? { ...identity, fileNumber: null }
     : identity;
 }
 
-function isDuplicateRow(
-  identity: PatientIdentity,
-  { earlierRows, areRowsDistinct }: MatchState,
-): boolean {
-  return areRowsDistinct
-    ? earlierRows.findFileNumberOwner(identity) !== undefined
-    : earlierRows.findMatch(identity) !== undefined;
+function buildRowProblem({ values }: ValidRow, code: ProblemCode): CellProblem {
+  return { code, field: 'name', value: values.name };
 }
 
-function skipRow(
-  { rowNumber, values }: KeyedRow,
-  code: ProblemCode,
-): PlannedRow<ImportedPatient> {
+/** Returns the row without its file number when that belongs to someone other than `patient`. */
+function omitTakenFileNumber(
+  row: ValidRow,
+  patient: PatientIdentity,
+  state: MatchState,
+): ValidRow {
+  const { values, problems } = row;
+  const { fileNumber } = values;
+  const owner =
+    state.savedPatients.findFileNumberOwner(values) ??
+    state.earlierRows.findFileNumberOwner(values);
+  if (!fileNumber || !owner || owner === patient) {
+    return row;
+  }
   return {
-    rowNumber,
-    problems: [{ code, field: 'name', value: values?.name }],
+    ...row,
+    values: { ...values, fileNumber: null },
+    problems: [
+      ...problems,
+      { code: 'file_number_taken', field: 'fileNumber', value: fileNumber },
+    ],
   };
 }
 
-function matchRow(
-  row: KeyedRow,
+function matchSavedPatient(
+  row: ValidRow,
+  identity: PatientIdentity,
   state: MatchState,
-): PlannedRow<ImportedPatient> {
-  const { rowNumber, nameKey, values, problems } = row;
-  const { savedPatients, earlierRows, matchedPatients } = state;
-  if (!values) {
-    return { rowNumber, problems };
+): PlannedPatient | undefined {
+  const { savedPatients, savedValuesById, additionsById } = state;
+  const patient = savedPatients.findMatch(identity);
+  const savedValues = savedValuesById.get(patient?.id ?? '');
+  if (!patient?.id || !savedValues) {
+    return undefined;
   }
-  const identity = getIdentity(nameKey, values, [savedPatients, earlierRows]);
-  if (savedPatients.findMatch(identity)) {
-    return { rowNumber, problems, record: { isNew: false, values } };
-  }
-  if (isDuplicateRow(identity, state)) {
-    return skipRow(row, 'duplicate_row');
-  }
-  earlierRows.addPatient(identity);
-
-  // A match on the name alone is ambiguous, so the row is reported as a problem for the user to resolve.
-  const namesake = savedPatients
-    .listNamesakes(identity)
-    .find(patient => !matchedPatients.has(patient));
-  if (namesake) {
-    matchedPatients.add(namesake);
-    return skipRow(row, 'same_name');
-  }
-
-  const { fileNumber } = identity;
-  if (values.fileNumber && !fileNumber) {
-    problems.push({
-      code: 'file_number_taken',
-      field: 'fileNumber',
-      value: values.fileNumber,
+  const { rowNumber, values, problems } = omitTakenFileNumber(
+    row,
+    patient,
+    state,
+  );
+  const { additions, differences } = compareRow(savedValues, values);
+  if (Object.keys(additions).length > 0) {
+    Object.assign(savedValues, additions);
+    savedPatients.addIdentifiers(patient, additions);
+    additionsById.set(patient.id, {
+      ...additionsById.get(patient.id),
+      ...additions,
     });
   }
   return {
     rowNumber,
-    problems,
-    record: { isNew: true, values: { ...values, fileNumber } },
+    problems: [...problems, ...differences],
+    // The preview shows an opening balance only when one will be invoiced.
+    record: {
+      isNew: false,
+      values: { ...savedValues, balance: additions.balance ?? null },
+    },
   };
 }
 
-/** Decides for each row whether it is a new patient, an existing one, or to be skipped. */
+function matchEarlierRow(
+  row: ValidRow,
+  identity: PatientIdentity,
+  state: MatchState,
+): PlannedPatient | undefined {
+  const { earlierRows, newValues, areRowsDistinct } = state;
+  const patient = areRowsDistinct
+    ? earlierRows.findFileNumberOwner(identity)
+    : earlierRows.findMatch(identity);
+  const earlierValues = patient && newValues.get(patient);
+  if (!patient || !earlierValues) {
+    return undefined;
+  }
+  const { rowNumber, values, problems } = omitTakenFileNumber(
+    row,
+    patient,
+    state,
+  );
+  const { additions, differences } = compareRow(earlierValues, values);
+  Object.assign(earlierValues, additions);
+  earlierRows.addIdentifiers(patient, additions);
+  const isCombined = Object.keys(additions).length > 0;
+  const rowProblem = buildRowProblem(
+    row,
+    isCombined ? 'combined_row' : 'duplicate_row',
+  );
+  return {
+    rowNumber,
+    isCombined,
+    problems: [rowProblem, ...problems, ...differences],
+  };
+}
+
+/** A match on the name alone is ambiguous, so the row is reported as a problem for the user to resolve. */
+function matchNamesake(
+  row: ValidRow,
+  identity: PatientIdentity,
+  { savedPatients, matchedPatients, ambiguousRows }: MatchState,
+): PlannedPatient | undefined {
+  const namesake = savedPatients
+    .listNamesakes(identity)
+    .find(patient => !matchedPatients.has(patient));
+  if (!ambiguousRows.findMatch(identity)) {
+    if (!namesake) {
+      return undefined;
+    }
+    matchedPatients.add(namesake);
+    ambiguousRows.addPatient(identity);
+  }
+  const problems = [buildRowProblem(row, 'same_name')];
+  const { allergies } = row.values;
+  if (allergies?.length) {
+    problems.push({
+      code: 'allergy_not_saved',
+      field: 'allergies',
+      value: allergies.join('; '),
+    });
+  }
+  return { rowNumber: row.rowNumber, problems };
+}
+
+function planNewPatient(
+  row: ValidRow,
+  identity: PatientIdentity,
+  state: MatchState,
+): PlannedPatient {
+  const { rowNumber, values, problems } = omitTakenFileNumber(
+    row,
+    identity,
+    state,
+  );
+  state.earlierRows.addPatient(identity);
+  state.newValues.set(identity, values);
+  return { rowNumber, problems, record: { isNew: true, values } };
+}
+
+function hasValues(row: KeyedRow): row is ValidRow {
+  return row.values !== undefined;
+}
+
+function matchRow(row: KeyedRow, state: MatchState): PlannedPatient {
+  if (!hasValues(row)) {
+    return { rowNumber: row.rowNumber, problems: row.problems };
+  }
+  const identity = getIdentity(row, [state.savedPatients, state.earlierRows]);
+  return (
+    matchSavedPatient(row, identity, state) ??
+    matchEarlierRow(row, identity, state) ??
+    matchNamesake(row, identity, state) ??
+    planNewPatient(row, identity, state)
+  );
+}
+
+/** Decides for each row whether it is a new patient, adds to an existing one or to an earlier row, or is skipped. */
 export async function matchPatients(
   context: OrganisationContext,
   { layout, rows }: ParsedFile<'patients'>,
-): Promise<PlannedRow<ImportedPatient>[]> {
+): Promise<Pick<MatchState, 'additionsById'> & { rows: PlannedPatient[] }> {
   const savedPatients = await loadPatientIndex(context);
   const keyedRows = await addNameKeys(context, rows);
-  const matches = await mapInBatches(
-    keyedRows,
-    ({ nameKey, values }) =>
-      values &&
-      savedPatients.findMatch(getIdentity(nameKey, values, [savedPatients])),
-  );
-  const state = {
+  const candidates = new Set<PatientIdentity>();
+  const matches = await mapInBatches(keyedRows.filter(hasValues), row => {
+    const identity = getIdentity(row, [savedPatients]);
+    savedPatients
+      .listCandidates(identity)
+      .forEach(patient => candidates.add(patient));
+    return savedPatients.findMatch(identity);
+  });
+  const candidateIds = [...candidates].flatMap(patient => patient.id ?? []);
+  const state: MatchState = {
     savedPatients,
+    savedValuesById: await loadPatientsById(context, candidateIds),
+    additionsById: new Map(),
     earlierRows: new PatientIndex(),
+    newValues: new Map(),
+    ambiguousRows: new PatientIndex(),
     matchedPatients: new Set(matches),
     areRowsDistinct: layout.isCusplineExport,
   };
-  return mapInBatches(keyedRows, row => matchRow(row, state));
+  return {
+    rows: await mapInBatches(keyedRows, row => matchRow(row, state)),
+    additionsById: state.additionsById,
+  };
 }

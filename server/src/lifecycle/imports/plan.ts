@@ -23,14 +23,17 @@ export interface SaveContext extends OrganisationContext {
 export interface PlannedRow<Values = ImportedPatient | ImportedProduct> {
   rowNumber: number;
   problems: CellProblem[];
-  /** Absent when the row is skipped. */
+  /** Absent when the row is skipped or combined. */
   record?: { isNew: boolean; values: Values };
+  /** The row's values are part of an earlier row's record. */
+  isCombined?: boolean;
 }
 
 /** The writes that importing a file would make, given the organisation's current records. */
 export interface ImportPlan {
   layout: Layout;
   rows: PlannedRow[];
+  updatedCount?: number;
   openingBalances?: ImportPreview['openingBalances'];
   /** Writes the rows in the transaction of `context`. */
   saveRows(context: SaveContext): Promise<void>;
@@ -58,13 +61,13 @@ export function listProblems(
   layout: Layout,
   rows: PlannedRow[],
 ): ImportProblem[] {
-  return rows.flatMap(({ rowNumber, problems, record }) =>
+  return rows.flatMap(({ rowNumber, problems, record, isCombined }) =>
     problems.map(problem => ({
       rowNumber,
       columnName: getColumnName(layout, problem),
       value: problem.value?.slice(0, MAX_VALUE_LENGTH) ?? '',
       code: problem.code,
-      isRowSkipped: !record,
+      isRowSkipped: !record && !isCombined,
     })),
   );
 }
@@ -74,7 +77,8 @@ export function listProblemRows({ rows }: ImportPlan): PlannedRow[] {
 }
 
 export function buildPreview(plan: ImportPlan): ImportPreview {
-  const { layout, rows, openingBalances } = plan;
+  const { layout, rows, updatedCount, openingBalances } = plan;
+  const combinedCount = rows.filter(row => row.isCombined).length;
   const acceptedRows = rows.filter(row => row.record);
   const problemRows = listProblemRows(plan);
   const newCount = acceptedRows.filter(row => row.record?.isNew).length;
@@ -82,7 +86,9 @@ export function buildPreview(plan: ImportPlan): ImportPreview {
     layout,
     newCount,
     existingCount: acceptedRows.length - newCount,
-    skippedCount: rows.length - acceptedRows.length,
+    updatedCount,
+    combinedCount,
+    skippedCount: rows.length - acceptedRows.length - combinedCount,
     problemRowCount: problemRows.length,
     openingBalances,
     firstRows: acceptedRows

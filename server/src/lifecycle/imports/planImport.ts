@@ -1,11 +1,6 @@
-import {
-  FileTooLargeError,
-  getFile,
-  getFilePath,
-} from '../../platform/index.js';
+import { getFile, getFilePath } from '../../platform/index.js';
 import { getLocalDate } from '../../shared/time.js';
 import type { ImportOptions, NewImport } from './imports.schemas.js';
-import { MAX_IMPORT_FILE_SIZE } from './limits.js';
 import { planPatientImport } from './patientImport.service.js';
 import type { ImportPlan, OrganisationContext } from './plan.js';
 import { planProductImport } from './productImport.service.js';
@@ -18,9 +13,6 @@ export async function planImport(
   options: ImportOptions,
 ): Promise<ImportPlan> {
   const file = await getFile(context, fileId);
-  if (file.size > MAX_IMPORT_FILE_SIZE) {
-    throw new FileTooLargeError(MAX_IMPORT_FILE_SIZE);
-  }
   const { country, currency, fractionDigits, timeZone } = context.organisation;
   const path = getFilePath(context, file.id, 'original');
   const request = {

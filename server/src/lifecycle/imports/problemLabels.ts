@@ -1,9 +1,10 @@
 import type { Locale } from '../../shared/schemas.js';
-import type { ProblemCode } from './imports.schemas.js';
+import type { ImportProblem, ProblemCode } from './imports.schemas.js';
 
 interface ProblemLabels {
   header: string[];
   rowSkipped: string;
+  rowCombined: string;
   valueSkipped: string;
   causes: Record<ProblemCode, string>;
 }
@@ -12,6 +13,7 @@ export const PROBLEM_LABELS: Record<Locale, ProblemLabels> = {
   en: {
     header: ['Row', 'Column', 'Value', 'Problem', 'Result'],
     rowSkipped: 'Row left out',
+    rowCombined: 'Rows combined',
     valueSkipped: 'Value left out',
     causes: {
       missing_name: 'The name is missing.',
@@ -39,6 +41,16 @@ export const PROBLEM_LABELS: Record<Locale, ProblemLabels> = {
       same_name:
         'You already have a patient of this name, and nothing tells them apart. If this is someone else, add them from Patients.',
       file_number_taken: 'Another patient has this file number.',
+      invalid_age: 'This must be an age in whole years.',
+      invalid_sex: 'This must be female or male.',
+      combined_row:
+        'An earlier row is for the same patient, who also gets the allergies and new values of this one.',
+      value_differs:
+        'The patient already has a different value, which is kept.',
+      allergy_not_saved:
+        'This allergy is not saved. Add it to the right patient’s health file.',
+      sku_case_differs:
+        'Another product has this SKU in different capitals. Write it the same way, or use another SKU.',
       sku_zeros_lost:
         'You have this product with zeros at the start of its SKU. Format the column as text and put them back.',
     },
@@ -46,6 +58,7 @@ export const PROBLEM_LABELS: Record<Locale, ProblemLabels> = {
   ar: {
     header: ['الصف', 'العمود', 'القيمة', 'المشكلة', 'النتيجة'],
     rowSkipped: 'استُبعد الصف',
+    rowCombined: 'دُمج الصف',
     valueSkipped: 'استُبعدت القيمة',
     causes: {
       missing_name: 'الاسم غير موجود.',
@@ -70,8 +83,27 @@ export const PROBLEM_LABELS: Record<Locale, ProblemLabels> = {
       same_name:
         'لديك مريض بهذا الاسم ولا توجد بيانات تميّز بينهما. إن كان شخصًا آخر فأضفه من قائمة المرضى.',
       file_number_taken: 'رقم الملف هذا يخص مريضًا آخر.',
+      invalid_age: 'يجب أن يكون العمر عددًا صحيحًا من السنوات.',
+      invalid_sex: 'يجب أن تكون القيمة ذكر أو أنثى.',
+      combined_row:
+        'يوجد صف سابق للمريض نفسه، وستُضاف إليه الحساسية والقيم الجديدة من هذا الصف.',
+      value_differs: 'لدى المريض قيمة مختلفة بالفعل، وستبقى كما هي.',
+      allergy_not_saved:
+        'لن تُحفظ هذه الحساسية. أضفها إلى الملف الصحي للمريض الصحيح.',
+      sku_case_differs:
+        'يوجد منتج بالرمز نفسه مع اختلاف الأحرف الكبيرة والصغيرة. اكتبه بالطريقة نفسها أو استخدم رمزًا آخر.',
       sku_zeros_lost:
         'هذا المنتج موجود لديك برمز يبدأ بأصفار. اجعل تنسيق العمود نصًا وأعد الأصفار.',
     },
   },
 };
+
+export function getResultLabel(
+  { code, isRowSkipped }: ImportProblem,
+  labels: ProblemLabels,
+): string {
+  if (code === 'combined_row') {
+    return labels.rowCombined;
+  }
+  return isRowSkipped ? labels.rowSkipped : labels.valueSkipped;
+}

@@ -9,7 +9,7 @@ import {
 } from '../exports/csv.js';
 import { BATCH_SIZE, splitIntoBatches } from './batches.js';
 import { listProblemRows, listProblems, type ImportPlan } from './plan.js';
-import { PROBLEM_LABELS } from './problemLabels.js';
+import { getResultLabel, PROBLEM_LABELS } from './problemLabels.js';
 import * as repository from './problems.repository.js';
 
 export async function replaceProblems(
@@ -48,7 +48,7 @@ async function* generateReport(
         escapeSpreadsheetText(problem.columnName),
         escapeSpreadsheetText(problem.value),
         labels.causes[problem.code],
-        problem.isRowSkipped ? labels.rowSkipped : labels.valueSkipped,
+        getResultLabel(problem, labels),
       ]),
     );
     after = problems.at(-1)?.sequenceNumber;

@@ -4,8 +4,9 @@ import {
 } from '../../partners/index.js';
 import { BATCH_SIZE, mapInBatches } from './batches.js';
 import { createBatchWriter } from './batchWriter.js';
-import type { ImportedProduct } from './imports.schemas.js';
+import type { ImportedProduct, Layout } from './imports.schemas.js';
 import { listProductsAfterSku } from './matching.repository.js';
+import { generateSku } from './parser/generateSku.js';
 import type {
   CellProblem,
   ParsedFile,
@@ -25,14 +26,20 @@ type ProductChanges = ParsedValues['products'];
 interface Catalogue {
   productsBySku: Map<string, ImportedProduct>;
   productsByUnpaddedSku: Map<string, ImportedProduct>;
+  /** Lets a row with a generated SKU find the product of the same name. */
+  skusByGeneratedSku: Map<string, string>;
+  /** Includes the SKUs of the earlier rows. */
+  lowerCaseSkus: Set<string>;
 }
 
-async function loadCatalogue({
-  db,
-  organisation,
-}: OrganisationContext): Promise<Catalogue> {
+async function loadCatalogue(
+  { db, organisation }: OrganisationContext,
+  { generatesSkus }: Layout,
+): Promise<Catalogue> {
   const productsBySku = new Map<string, ImportedProduct>();
   const productsByUnpaddedSku = new Map<string, ImportedProduct>();
+  const skusByGeneratedSku = new Map<string, string>();
+  const lowerCaseSkus = new Set<string>();
   let afterSku: string | undefined = '';
   while (afterSku !== undefined) {
     const products = await listProductsAfterSku(
@@ -43,13 +50,22 @@ async function loadCatalogue({
     );
     for (const product of products) {
       productsBySku.set(product.sku, product);
+      lowerCaseSkus.add(product.sku.toLowerCase());
+      if (generatesSkus) {
+        skusByGeneratedSku.set(generateSku(product.name), product.sku);
+      }
       if (/^0\d+$/.test(product.sku)) {
         productsByUnpaddedSku.set(product.sku.replace(/^0+/, ''), product);
       }
     }
     afterSku = products.at(-1)?.sku;
   }
-  return { productsBySku, productsByUnpaddedSku };
+  return {
+    productsBySku,
+    productsByUnpaddedSku,
+    skusByGeneratedSku,
+    lowerCaseSkus,
+  };
 }
 
 function planNewProduct(
@@ -101,7 +117,19 @@ function matchRow(
   if (paddedProduct && (name ?? paddedProduct.name) === paddedProduct.name) {
     return { rowNumber, problems: [{ ...skuCell, code: 'sku_zeros_lost' }] };
   }
+  if (catalogue.lowerCaseSkus.has(sku.toLowerCase())) {
+    return { rowNumber, problems: [{ ...skuCell, code: 'sku_case_differs' }] };
+  }
+  catalogue.lowerCaseSkus.add(sku.toLowerCase());
   return planNewProduct(row, changes);
+}
+
+function resolveGeneratedSku(
+  row: ParsedRow<'products'>,
+  { skusByGeneratedSku }: Catalogue,
+): ParsedRow<'products'> {
+  const sku = row.values && skusByGeneratedSku.get(row.values.sku);
+  return sku ? { ...row, values: { ...row.values, sku } } : row;
 }
 
 async function saveProducts(
@@ -120,13 +148,14 @@ export async function planProductImport(
   context: OrganisationContext,
   file: ParsedFile<'products'>,
 ): Promise<ImportPlan> {
-  const catalogue = await loadCatalogue(context);
+  const catalogue = await loadCatalogue(context, file.layout);
+  const parsedRows = file.rows.map(row => resolveGeneratedSku(row, catalogue));
   const earlierSkus = new Set<string>();
-  const rows = await mapInBatches(file.rows, row =>
+  const rows = await mapInBatches(parsedRows, row =>
     matchRow(row, catalogue, earlierSkus),
   );
   // Writes only the values that the file contains, so that a concurrent order's change to the stock is not overwritten.
-  const changes = file.rows.flatMap(({ values }, index) =>
+  const changes = parsedRows.flatMap(({ values }, index) =>
     values && rows[index]?.record?.isNew === false ? values : [],
   );
   return {

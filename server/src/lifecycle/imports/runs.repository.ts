@@ -19,7 +19,7 @@ function buildEnqueueRuns(requestId: string): Sql {
   return sql`
     SELECT graphile_worker.add_job(
       CASE WHEN (preview ->> 'newCount')::integer + (preview ->> 'existingCount')::integer
-          + (preview ->> 'skippedCount')::integer > ${LARGE_ROW_COUNT}
+          + (preview ->> 'skippedCount')::integer + coalesce((preview ->> 'combinedCount')::integer, 0) > ${LARGE_ROW_COUNT}
         THEN ${RUN_LARGE_IMPORT_JOB_NAME} ELSE ${RUN_IMPORT_JOB_NAME} END,
       json_build_object('id', id, 'runId', run_id, 'requestId', ${requestId}::text),
       max_attempts => 1, job_key => run_id::text

@@ -7,7 +7,8 @@ import {
 } from '../../db/query.js';
 import type { ProductValues } from './products.schemas.js';
 
-export type ListedProduct = Omit<ProductValues, 'photoFileId' | 'category'>;
+export type ListedProduct = Omit<ProductValues, 'photoFileId' | 'category'> &
+  Partial<Pick<ProductValues, 'category'>>;
 export type ListedChanges = Pick<ListedProduct, 'sku'> & Partial<ListedProduct>;
 
 function buildListedRows(products: ListedChanges[]): Sql {
@@ -17,8 +18,9 @@ function buildListedRows(products: ListedChanges[]): Sql {
       ${products.map(product => product.name)}::text[],
       ${products.map(product => product.price)}::numeric[],
       ${products.map(product => product.stock)}::integer[],
-      ${products.map(product => product.lowStockThreshold)}::integer[]
-    ) AS listed (sku, name, price, stock, low_stock_threshold)`;
+      ${products.map(product => product.lowStockThreshold)}::integer[],
+      ${products.map(product => product.category)}::text[]
+    ) AS listed (sku, name, price, stock, low_stock_threshold, category)`;
 }
 
 export async function insertProducts(
@@ -29,7 +31,7 @@ export async function insertProducts(
   await executeStatement(
     db,
     sql`
-      INSERT INTO products (store_id, amount_currency, sku, name, price, stock, low_stock_threshold)
+      INSERT INTO products (store_id, amount_currency, sku, name, price, stock, low_stock_threshold, category)
       SELECT ${store.id}, ${store.currency}, * FROM ${buildListedRows(products)}`,
   );
 }
@@ -62,6 +64,7 @@ export async function updateProducts(
     sql`
       UPDATE products SET
         name = coalesce(listed.name, products.name),
+        category = coalesce(listed.category, products.category),
         price = coalesce(listed.price, products.price),
         stock = coalesce(listed.stock, products.stock),
         low_stock_threshold = coalesce(listed.low_stock_threshold, products.low_stock_threshold)

@@ -1,4 +1,4 @@
-import type { MemberContext } from '../../context.js';
+import type { ActorContext, MemberContext } from '../../context.js';
 import { InvalidFieldError, requireFound } from '../../http/errors.js';
 import { hasPermission } from '../../http/permissions.js';
 import { assertCurrentVersion } from '../../http/versions.js';
@@ -89,7 +89,7 @@ export async function listPatientDetails(
 }
 
 export async function lockPatient(
-  { db, organisation }: MemberContext,
+  { db, organisation }: ActorContext,
   id: string,
 ): Promise<Patient> {
   return requireFound(

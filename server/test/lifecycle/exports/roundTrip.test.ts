@@ -27,7 +27,7 @@ const TIMEOUT_MS = 240_000;
 
 const fragment = fc.oneof(
   fc.constantFrom(
-    ...'= + - @ , ; " \' | \\ محمد Zoë 007 ٤٢ 1E+5 1/2 None Total Name n/a NULL #N/A =1+1 ;=2'.split(
+    ...'= + - @ , ; " \' | \\ محمد Zoë 007 ٤٢ 1E+5 1/2 None Yes Total Name n/a NULL #N/A =1+1 ;=2'.split(
       ' ',
     ),
   ),
@@ -57,6 +57,12 @@ const patient = fc.record({
       .map(date => date.toISOString().slice(0, 10)),
   ),
   fileNumber: fc.option(text),
+  sex: fc.constantFrom(null, 'female', 'male'),
+  address: fc.option(text),
+  nationalId: fc.option(text),
+  note: fc.option(text),
+  conditions: fc.array(text, { maxLength: 2 }),
+  medications: fc.array(text, { maxLength: 2 }),
   allergies: fc.option(fc.array(text, { maxLength: 3 })),
   archived: fc.boolean(),
   minorUnits: fc.option(fc.integer({ min: 1, max: 99_999_999 })),
@@ -76,12 +82,17 @@ function convertToAmount(minorUnits, fractionDigits) {
 
 async function savePatient(
   clinic,
-  { allergies, archived, minorUnits, ...fields },
+  { allergies, conditions, medications, archived, minorUnits, ...fields },
   fractionDigits,
 ) {
   const savedPatient = await createTestPatient(clinic, fields);
   await readBody(
-    patchHealthFile(clinic, savedPatient, { version: 0, allergies }),
+    patchHealthFile(clinic, savedPatient, {
+      version: 0,
+      allergies,
+      conditions,
+      medications,
+    }),
   );
   if (minorUnits) {
     const total = convertToAmount(minorUnits, fractionDigits);
@@ -196,6 +207,34 @@ it('imports two exported patients with equal values as two', async () => {
 it('changes nothing when a clinic imports its own export', async () => {
   const clinic = await createTestClinic();
   await createIssuedInvoice(clinic);
+  const expectedPatients = await describePatients(clinic);
+
+  await copyPatients(clinic, clinic);
+
+  expect(await describePatients(clinic)).toEqual(expectedPatients);
+});
+
+it('keeps an exported age approximate', async () => {
+  const source = await createTestClinic();
+  const target = await createTestClinic();
+  await createTestPatient(source, { age: 58 });
+
+  await copyPatients(source, target);
+
+  expect(await listItems(target, '/patients')).toMatchObject([
+    { age: 58, birthDate: null },
+  ]);
+});
+
+it('keeps the allergies of equal patients apart when a clinic imports its own export', async () => {
+  const clinic = await createTestClinic();
+  for (const allergy of ['Latex', 'Sulfa']) {
+    await readBody(
+      patchHealthFile(clinic, await createTestPatient(clinic), {
+        allergies: [allergy],
+      }),
+    );
+  }
   const expectedPatients = await describePatients(clinic);
 
   await copyPatients(clinic, clinic);

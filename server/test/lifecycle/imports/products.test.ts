@@ -61,6 +61,7 @@ it.each([
   ['missing_price', ['BIB,Bibs,']],
   ['invalid_amount', ['BIB,Bibs,ask']],
   ['duplicate_row', ['BIB,Bibs,10', 'BIB,Bibs,12']],
+  ['sku_case_differs', ['BIB,Bibs,10', 'bib,Bibs,12']],
   ['sku_zeros_lost', ['42,Face masks,95']],
 ])('skips a row with %s', async (code, lines) => {
   const { preview } = await createTestImport(

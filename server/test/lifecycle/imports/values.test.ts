@@ -24,6 +24,7 @@ describe('phones', () => {
     '(010) 0123-4567',
     '1001234567',
     '1001234567.0',
+    '\ufe0f1001234567',
     '1.001234567E+09',
     '201001234567',
     '0020 100 123 4567',
@@ -154,6 +155,9 @@ describe('allergies', () => {
     ['بنسلين، لاتكس', ['بنسلين', 'لاتكس']],
     ['NKDA', []],
     ['لا يوجد', []],
+    ['مفيش', []],
+    ['yes', ['Unknown allergy']],
+    ['نعم', ['حساسية غير محددة']],
     ['n/a', null],
     ['', null],
   ])('reads "%s" as %j', async (cell, expectedAllergies) => {
@@ -201,5 +205,72 @@ describe('a bad value', () => {
         problems: [{ field, value, code }],
       },
     ]);
+  });
+});
+
+it('keeps every word of an allergy that is longer than an entry', async () => {
+  const text = `${'rash after '.repeat(30)}penicillin`;
+
+  const file = await parsePatientColumn('Allergies', [text]);
+
+  expect(listValues(file)[0].allergies.join(' ')).toBe(text);
+});
+
+it('uses the second phone when the first is invalid', async () => {
+  const file = await parseLines([
+    'Name,Mobile,Phone 2',
+    'Mona,0100,01001234567',
+  ]);
+
+  expect(listValues(file)).toMatchObject([{ phone: '+201001234567' }]);
+});
+
+it.each([
+  ['Age', '٥٨ سنة', { age: 58 }],
+  ['Gender', 'F', { sex: 'female' }],
+  ['النوع', 'ذكر', { sex: 'male' }],
+  ['العنوان', '9 Nile Street', { address: '9 Nile Street' }],
+  ['الرقم القومي', '٢٨٥٠٣١٤', { nationalId: '2850314' }],
+  ['Notes', '"Anxious\nCall her son"', { note: 'Anxious\nCall her son' }],
+  ['Medical history', 'Hepatitis C', { conditions: ['Hepatitis C'] }],
+  ['الأدوية', 'Warfarin', { medications: ['Warfarin'] }],
+])('reads the column %s', async (columnName, cell, expectedValues) => {
+  const file = await parsePatientColumn(columnName, [cell]);
+
+  expect(listValues(file)).toMatchObject([expectedValues]);
+});
+
+it.each([
+  ['Age', '6 months', 'invalid_age'],
+  ['Sex', '2', 'invalid_sex'],
+  ['National ID', '2.85E+13', 'number_rounded'],
+])('reports the %s %s as %s', async (columnName, value, code) => {
+  const { rows } = await parsePatientColumn(columnName, [value]);
+
+  expect(rows[0].problems).toMatchObject([{ value, code }]);
+});
+
+describe('a birth date in three columns', () => {
+  const HEADER = 'Name,Birth Month,Birth Day,Birth Year';
+
+  it.each(['5,6,1990', 'May,06,90'])('is read from %s', async cells => {
+    const file = await parseLines([HEADER, `Mona,${cells}`]);
+
+    expect(listValues(file)).toMatchObject([{ birthDate: '1990-05-06' }]);
+  });
+
+  it('is reported when its year is empty', async () => {
+    const { rows } = await parseLines([HEADER, 'Mona,5,6,', 'Omar,1,2,1990']);
+
+    expect(rows[0].problems).toMatchObject([{ code: 'incomplete_date' }]);
+  });
+
+  it('does not replace a column of whole dates', async () => {
+    const file = await parseLines([
+      'Name,Birthday,Month,Year',
+      'Mona,1990-05-06,1,2027',
+    ]);
+
+    expect(listValues(file)).toMatchObject([{ birthDate: '1990-05-06' }]);
   });
 });

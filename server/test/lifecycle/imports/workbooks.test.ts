@@ -167,3 +167,16 @@ it('refuses a workbook that unpacks beyond the limit', async () => {
     code: 'import_content_too_large',
   });
 });
+
+it('reads a row with a note in a column without a heading', async () => {
+  const { rows } = await parseWorkbook({
+    Patients: [
+      ['Name', 'Phone'],
+      ['Mona Hassan', '01001234567', 'Call after five'],
+    ],
+  });
+
+  expect(rows).toMatchObject([
+    { values: { name: 'Mona Hassan' }, problems: [] },
+  ]);
+});

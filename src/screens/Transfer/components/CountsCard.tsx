@@ -17,6 +17,8 @@ export function CountsCard({ listImport }: { listImport: ListImport }) {
   const {
     newCount,
     existingCount,
+    updatedCount = 0,
+    combinedCount = 0,
     problemRowCount,
     skippedCount,
     openingBalances,
@@ -41,8 +43,21 @@ export function CountsCard({ listImport }: { listImport: ListImport }) {
           },
         ]}
       />
-      {(skippedCount > 0 || existingCount > 0 || openingBalances) && (
-        <Divider />
+      {(skippedCount + combinedCount + existingCount > 0 ||
+        openingBalances) && <Divider />}
+      {updatedCount > 0 && (
+        <InfoRow
+          icon="add-circle-outline"
+          label={t('imports.counts.updated')}
+          value={formatCount(updatedCount)}
+        />
+      )}
+      {combinedCount > 0 && (
+        <InfoRow
+          icon="git-merge-outline"
+          label={t('imports.counts.combined')}
+          value={formatCount(combinedCount)}
+        />
       )}
       {skippedCount > 0 && (
         <InfoRow

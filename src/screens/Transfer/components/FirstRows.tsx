@@ -5,6 +5,7 @@ import {
   SectionTitle,
   StatusBadge,
 } from '../../../components/common';
+import { formatAge } from '../../../components/Patient/formatAge';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import type { ImportPreviewRow } from '../../../services/api/generated';
 import { formatDate } from '../../../utils/dates';
@@ -35,19 +36,28 @@ function describeValues(
       formatCell(values.sku),
       formatMoney(values.price, currencyFormat),
       labelValue('stock', formatCount(values.stock)),
+      values.category,
     );
   }
   const { phone, birthDate, fileNumber, allergies, balance, archived } = values;
+  const { sex, address, nationalId, note, conditions, medications } = values;
   const lines = [
     joinDetails(
       phone && formatPhoneNumber(phone),
-      birthDate && formatDate(birthDate),
+      birthDate ? formatDate(birthDate) : formatAge(values),
+      sex && i18n.t(`patients.sexes.${sex}`),
     ),
     joinDetails(
       fileNumber && labelValue('fileNumber', formatCell(fileNumber)),
       archived && i18n.t('imports.fields.archived'),
     ),
+    nationalId && labelValue('nationalId', formatCell(nationalId)),
+    address,
+    note && labelValue('note', note),
     allergies && describeAllergies(allergies),
+    conditions?.length && labelValue('conditions', joinDetails(...conditions)),
+    medications?.length &&
+      labelValue('medications', joinDetails(...medications)),
     balance && labelValue('balance', formatMoney(balance, currencyFormat)),
   ];
   return lines.filter(Boolean).join('\n');

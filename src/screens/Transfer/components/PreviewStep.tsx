@@ -21,6 +21,7 @@ import { FirstRows } from './FirstRows';
 import { getCountOptions } from './formatCount';
 import { ImportStepper } from './ImportStepper';
 import { MappingCard } from './MappingCard';
+import { MissingFields } from './MissingFields';
 import { ProblemList } from './ProblemList';
 import { QuestionCard } from './QuestionCard';
 import { listSettings } from './settings';
@@ -38,9 +39,9 @@ export function PreviewStep({ listImport }: { listImport: ListImport }) {
 
   const settings = listSettings(layout);
   const openSetting = settings.find(setting => setting.question);
-  // Existing products are updated, while existing patients are left as they are.
   const rowCount =
-    preview.newCount + (kind === 'products' ? preview.existingCount : 0);
+    preview.newCount +
+    (kind === 'products' ? preview.existingCount : (preview.updatedCount ?? 0));
 
   /** Shows a response at once, so that the next tap cannot act on the earlier preview. */
   function showChanges(changes: Partial<ListImport>) {
@@ -87,6 +88,7 @@ export function PreviewStep({ listImport }: { listImport: ListImport }) {
           {!layout.blocker && <CountsCard listImport={listImport} />}
           {layout.blocker !== 'invalid_encoding' && (
             <>
+              <MissingFields preview={preview} onChange={changeOptions} />
               <MappingCard
                 kind={kind}
                 layout={layout}
@@ -96,7 +98,8 @@ export function PreviewStep({ listImport }: { listImport: ListImport }) {
               <ProblemList listImport={listImport} />
               <SettingsCard
                 settings={settings.filter(setting => !setting.question)}
-                hasHeader={layout.hasHeader}
+                kind={kind}
+                layout={layout}
                 onChange={changeOptions}
               />
             </>

@@ -23,6 +23,9 @@ import { formatCell } from './formatCell';
 function ProblemRow({ problem }: { problem: ImportProblem }) {
   const { t } = useTranslation();
   const { rowNumber, columnName, value, code, isRowSkipped } = problem;
+  const skipLabelKey = isRowSkipped
+    ? 'imports.rowSkipped'
+    : 'imports.valueSkipped';
   return (
     <View accessible style={styles.problem}>
       <Row>
@@ -31,7 +34,7 @@ function ProblemRow({ problem }: { problem: ImportProblem }) {
         </AppText>
         <StatusBadge
           label={t(
-            isRowSkipped ? 'imports.rowSkipped' : 'imports.valueSkipped',
+            code === 'combined_row' ? 'imports.rowCombined' : skipLabelKey,
           )}
           tone={isRowSkipped ? 'danger' : 'warning'}
         />

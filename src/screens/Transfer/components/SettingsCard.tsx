@@ -1,18 +1,24 @@
 import { useTranslation } from 'react-i18next';
 import { ListCard, SectionTitle, SwitchRow } from '../../../components/common';
-import type { ImportOptions } from '../../../services/api/generated';
+import type {
+  ImportKind,
+  ImportLayout,
+  ImportOptions,
+} from '../../../services/api/generated';
 import { OptionRow } from './OptionRow';
 import type { Setting } from './settings';
 
 interface SettingsCardProps {
   settings: Setting[];
-  hasHeader: boolean;
+  kind: ImportKind;
+  layout: ImportLayout;
   onChange(changes: ImportOptions): unknown;
 }
 
 export function SettingsCard({
   settings,
-  hasHeader,
+  kind,
+  layout: { hasHeader, generatesSkus = false },
   onChange,
 }: SettingsCardProps) {
   const { t } = useTranslation();
@@ -38,6 +44,13 @@ export function SettingsCard({
           value={hasHeader}
           onChange={value => onChange({ hasHeader: value })}
         />
+        {kind === 'products' && (
+          <SwitchRow
+            title={t('imports.generatesSkus')}
+            value={generatesSkus}
+            onChange={value => onChange({ generatesSkus: value })}
+          />
+        )}
       </ListCard>
     </>
   );

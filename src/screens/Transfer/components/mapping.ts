@@ -6,6 +6,8 @@ import type {
 export type Field = keyof ImportMapping;
 
 const NAME_PARTS: Field[] = ['firstName', 'middleName', 'lastName'];
+const DATE_PARTS: Field[] = ['birthDay', 'birthMonth', 'birthYear'];
+const VARIANT_FIELDS: Field[] = ['handle', 'option1', 'option2', 'option3'];
 
 export const FIELDS: Record<ImportKind, Field[]> = {
   patients: [
@@ -14,18 +16,43 @@ export const FIELDS: Record<ImportKind, Field[]> = {
     'phone',
     'otherPhone',
     'birthDate',
+    ...DATE_PARTS,
+    'age',
     'fileNumber',
+    'sex',
+    'address',
+    'nationalId',
+    'note',
     'allergies',
+    'conditions',
+    'medications',
     'balance',
     'archived',
   ],
-  products: ['sku', 'name', 'price', 'stock', 'lowStockThreshold'],
+  products: [
+    'sku',
+    'name',
+    'price',
+    'stock',
+    'lowStockThreshold',
+    'category',
+    ...VARIANT_FIELDS,
+  ],
 };
 
 /** Shown only when they are mapped or the user asks for them. */
 export const UNCOMMON_FIELDS: Field[] = [
   ...NAME_PARTS,
+  ...DATE_PARTS,
+  ...VARIANT_FIELDS,
   'otherPhone',
+  'age',
+  'sex',
+  'address',
+  'nationalId',
+  'note',
+  'conditions',
+  'medications',
   'archived',
 ];
 

@@ -2,8 +2,8 @@
 // the same pass, so that accepting the offer does not parse the file again.
 import type { Layout } from '../imports.schemas.js';
 import { resolveLayout } from './layout.js';
+import { readBalance } from './patientRows.js';
 import { RowReader } from './RowReader.js';
-import { readBalance } from './rowValues.js';
 import type { Table } from './table.js';
 import type {
   BalanceOffer,

@@ -3,7 +3,6 @@ import type { z } from 'zod';
 import { normalizeDigits } from '../../../shared/digits.js';
 import { collapseWhitespace } from '../../../shared/text.js';
 import { unescapeSpreadsheetText } from '../../exports/csv.js';
-import { parseListCell } from '../../exports/listCell.js';
 import type { ProblemCode } from '../imports.schemas.js';
 import type { Cell } from './types.js';
 
@@ -26,7 +25,8 @@ export function hasContent(cell: Cell): boolean {
   return /[\p{L}\p{N}]/u.test(String(cell));
 }
 
-function unwrapText(cell: Cell): string {
+/** Returns the text of the cell with its line breaks. */
+export function unwrapText(cell: Cell): string {
   const text = stripVTControlCharacters(String(cell))
     .replace(/(?!\s)\p{Cc}|\p{Surrogate}/gu, '')
     .replace(TEXT_WRAPPER, '$1$2');
@@ -51,7 +51,7 @@ export function getNumericText(cell: Cell): string {
 }
 
 /** `schema` is the API's schema for the field, so that an import has the same limits. */
-function checkLimits<Value>(
+export function checkLimits<Value>(
   value: Value,
   schema: z.ZodType,
 ): Value | InvalidValue {
@@ -76,13 +76,6 @@ export function parseIdentifier(
   return isRounded
     ? new InvalidValue('number_rounded')
     : checkLimits(normalizeDigits(getCellText(cell)).trim(), schema);
-}
-
-export function parseList(
-  cell: Cell,
-  schema: z.ZodType,
-): string[] | InvalidValue {
-  return checkLimits([...new Set(parseListCell(unwrapText(cell)))], schema);
 }
 
 export function parseBoolean(cell: Cell): boolean | InvalidValue {

@@ -35,12 +35,30 @@ const PATIENT_COLUMN_NAMES: ColumnNames = {
   birthDate: `
     birth date, date of birth, dob, birthday, born, birth, تاريخ الميلاد, تاريخ الولادة, تاريخ الازدياد, الميلاد,
     date de naissance, date naissance, naissance, né le, née le, ddn, anniversaire`,
+  birthDay: 'day of birth, dob day, يوم الميلاد, jour de naissance',
+  birthMonth:
+    'birth month, month of birth, dob month, شهر الميلاد, mois de naissance, month, الشهر, mois',
+  birthYear:
+    'birth year, year of birth, dob year, سنة الميلاد, année de naissance, year, السنة, année',
+  age: 'age, approximate age, السن, العمر',
+  sex: 'sex, gender, الجنس, النوع, sexe, genre',
+  address: `
+    address, home address, street address, address 1 formatted, street, العنوان, محل الإقامة, السكن, adresse`,
+  nationalId: `
+    national id, national number, civil id, identity number, ssn, الرقم القومي, الرقم الوطني, الرقم المدني, الهوية,
+    الهوية الوطنية, cin, cni`,
+  note: 'note, notes, remarks, comment, comments, ملاحظات, ملاحظة, remarques, observations',
   fileNumber: `
     file number, file no, file, chart, chart id, mrn, medical record, record number, record no, card number, card no,
     patient number, patient no, patient id, patient code, pat num, pat id, الملف, رقم المريض, كود المريض, الكود,
     dossier, fiche, n° patient, numéro patient, code patient, id patient`,
   allergies: `
     allergies, allergy, known allergies, drug allergies, allergic to, الحساسية, الحساسيات, حساسية الأدوية, allergie`,
+  conditions: `
+    conditions, medical conditions, medical history, chronic diseases, diseases, الحالات المرضية, الأمراض المزمنة,
+    الأمراض, التاريخ المرضي, antécédents, antécédents médicaux, maladies`,
+  medications: `
+    medications, medication, current medications, medicines, الأدوية, الأدوية الحالية, médicaments`,
   balance: `
     opening balance, balance, balance due, amount due, outstanding, outstanding balance, account balance, est balance,
     bal total, الرصيد الافتتاحي, الرصيد, المتبقي, الباقي, المبلغ المستحق, المستحق, المديونية, solde, solde dû, reste à payer`,
@@ -61,10 +79,18 @@ const PRODUCT_COLUMN_NAMES: ColumnNames = {
     tarif, pu`,
   stock: `
     stock, stock quantity, stock qty, quantity in stock, quantity on hand, qty on hand, on hand, inventory,
+    inventory quantity, inventory qty, variant inventory quantity, stock level, available quantity, quantity available,
     variant inventory qty, quantity, qty, المخزون, الكمية, الكمية المتاحة, الرصيد, العدد, quantité en stock, quantité, qté`,
   lowStockThreshold: `
     low stock threshold, low stock amount, reorder level, reorder point, minimum stock, min stock, حد الطلب,
     حد إعادة الطلب, الحد الأدنى, stock minimum, seuil d'alerte`,
+  category: `
+    category, categories, product category, product type, item group, التصنيف, الفئة, القسم, المجموعة, catégorie,
+    famille`,
+  handle: 'handle, url handle, product handle, handle id',
+  option1: 'option1 value, option value 1',
+  option2: 'option2 value, option value 2',
+  option3: 'option3 value, option value 3',
 };
 
 export const COLUMN_NAMES: Record<ImportKind, ColumnNames> = {

@@ -4,14 +4,34 @@ import type { Field, ImportKind, Layout, Mapping } from '../imports.schemas.js';
 import { inferDateOrder } from './dates.js';
 import { proposeMapping } from './mapping.js';
 import { inferDecimalSeparator } from './numbers.js';
-import { NAME_PARTS } from './rowValues.js';
+import { NAME_PARTS } from './patientRows.js';
 import { describeColumns, type Table } from './table.js';
 import type { Cell, ParseRequest } from './types.js';
 
-/** One of these fields must be mapped. */
-const IDENTIFYING_FIELDS: Record<ImportKind, Field[]> = {
-  patients: ['name', ...NAME_PARTS],
-  products: ['sku'],
+/** The fields that a preview names when they have no column. */
+const RECORD_FIELDS: Record<ImportKind, Field[]> = {
+  patients: [
+    'name',
+    'phone',
+    'birthDate',
+    'fileNumber',
+    'sex',
+    'address',
+    'nationalId',
+    'note',
+    'allergies',
+    'conditions',
+    'medications',
+    'balance',
+  ],
+  products: ['sku', 'name', 'price', 'stock', 'lowStockThreshold', 'category'],
+};
+
+/** The fields whose columns can supply another field. */
+const SUBSTITUTE_FIELDS: Partial<Record<Field, readonly Field[]>> = {
+  name: NAME_PARTS,
+  phone: ['otherPhone'],
+  birthDate: ['birthYear', 'age'],
 };
 
 const NUMBER_FIELDS: Field[] = [
@@ -25,6 +45,14 @@ function listCells({ rows }: Table, mapping: Mapping, fields: Field[]): Cell[] {
   return fields
     .flatMap(field => mapping[field] ?? [])
     .flatMap(columnIndex => rows.map(({ cells }) => cells[columnIndex] ?? ''));
+}
+
+function listMissingFields(kind: ImportKind, mapping: Mapping): Field[] {
+  return RECORD_FIELDS[kind].filter(field =>
+    [field, ...(SUBSTITUTE_FIELDS[field] ?? [])].every(
+      candidate => mapping[candidate] === undefined,
+    ),
+  );
 }
 
 function assertColumnsExist(mapping: Mapping, columnCount: number): void {
@@ -63,8 +91,13 @@ export function resolveLayout(
     numbers.decimalSeparator ??
     (isCusplineExport ? 'point' : undefined);
 
+  const { generatesSkus } = options;
+  const missingFields = listMissingFields(kind, { balance, ...mapping });
+  const identifyingField =
+    kind === 'products' && !generatesSkus ? 'sku' : 'name';
+
   let blocker: Layout['blocker'];
-  if (!IDENTIFYING_FIELDS[kind].some(field => field in mapping)) {
+  if (missingFields.includes(identifyingField)) {
     blocker = 'missing_column';
   } else if (dates.isRequired && !dateOrder) {
     blocker = 'date_order_required';
@@ -78,6 +111,8 @@ export function resolveLayout(
     isCusplineExport,
     columns,
     mapping,
+    missingFields,
+    generatesSkus,
     balanceColumnIndex: balance,
     dateOrder,
     ambiguousDate: dates.ambiguousDate,

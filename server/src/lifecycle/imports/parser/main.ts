@@ -1,8 +1,7 @@
 // The entry point of the parser process. Its arguments are a file path and a ParseRequest as JSON.
-import { readFile } from 'node:fs/promises';
 import { HttpError } from '../../../http/errors.js';
 import { splitIntoBatches } from '../batches.js';
-import { parseFile } from './parseFile.js';
+import { parseStoredFile } from './parseStoredFile.js';
 import type { ParsedRow, ParseOutcome, ParseRequest } from './types.js';
 
 function writeLine(value: ParseOutcome | ParsedRow[]): void {
@@ -13,7 +12,7 @@ const [path = '', requestJson = ''] = process.argv.slice(2);
 
 try {
   const request = JSON.parse(requestJson) as ParseRequest;
-  const { rows, ...summary } = await parseFile(await readFile(path), request);
+  const { rows, ...summary } = await parseStoredFile(path, request);
   writeLine({ request, ...summary });
   for (const batch of splitIntoBatches(rows)) {
     writeLine(batch);

@@ -1,5 +1,5 @@
 import type { ImportKind, Mapping } from '../imports.schemas.js';
-import { getCellText } from './cells.js';
+import { getCellText, getNumericText } from './cells.js';
 import { foldText } from './foldText.js';
 import { recogniseColumns } from './headers.js';
 import type { Cell, SheetRow } from './types.js';
@@ -40,6 +40,29 @@ function resolveNameColumns(mapping: Mapping, rows: SheetRow[]): Mapping {
     : { firstName, middleName, lastName: lastName ?? name, ...otherFields };
 }
 
+/**
+ * "Birth Day" also reads as "Birthday", so its values decide whether it is the day beside a month and a year.
+ * Without a day of birth, columns such as "Month" and "Year" can describe anything, and are not mapped.
+ */
+function resolveBirthColumns(mapping: Mapping, rows: SheetRow[]): Mapping {
+  const { birthDay, birthMonth, birthYear, ...fieldsWithoutParts } = mapping;
+  const { birthDate, ...otherFields } = fieldsWithoutParts;
+  if (birthMonth === undefined || birthYear === undefined) {
+    return fieldsWithoutParts;
+  }
+  if (birthDay !== undefined) {
+    return mapping;
+  }
+  const hasDayNumbers =
+    birthDate !== undefined &&
+    rows.some(({ cells }) =>
+      /^\d{1,2}$/.test(getNumericText(cells[birthDate] ?? '')),
+    );
+  return hasDayNumbers
+    ? { ...otherFields, birthDay: birthDate, birthMonth, birthYear }
+    : fieldsWithoutParts;
+}
+
 /** Maps each field to its best column among those that have values. */
 export function proposeMapping(
   kind: ImportKind,
@@ -56,5 +79,5 @@ export function proposeMapping(
     const isSecondPhone = field === 'phone' && mapping.phone !== undefined;
     mapping[isSecondPhone ? 'otherPhone' : field] ??= columnIndex;
   }
-  return resolveNameColumns(mapping, rows);
+  return resolveBirthColumns(resolveNameColumns(mapping, rows), rows);
 }

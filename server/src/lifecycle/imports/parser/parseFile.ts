@@ -1,12 +1,14 @@
-import type { Layout } from '../imports.schemas.js';
+import { RECORD_ID_COLUMN } from '../../../db/exportColumns.js';
+import type { ImportKind, Layout } from '../imports.schemas.js';
 import { findBalanceOffer, readOfferedBalance } from './balanceOffer.js';
 import { getCellText, hasContent } from './cells.js';
 import { foldText } from './foldText.js';
 import { resolveLayout } from './layout.js';
+import { readPatient } from './patientRows.js';
+import { completeVariantRows, readProduct } from './productRows.js';
 import { decodeText, hasByteOrderMark, readTextRows } from './readText.js';
 import { UnreadableFileError } from './refusals.js';
 import { RowReader } from './RowReader.js';
-import { readPatient, readProduct } from './rowValues.js';
 import { findTable, type Table } from './table.js';
 import type {
   CellProblem,
@@ -17,10 +19,16 @@ import type {
   SheetRow,
 } from './types.js';
 
-const WORKBOOK_TYPES = [
-  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-  'application/zip',
-];
+const WORKBOOK_FORMATS: Record<string, { isZipped: boolean }> = {
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet': {
+    isZipped: true,
+  },
+  'application/vnd.oasis.opendocument.spreadsheet': { isZipped: true },
+  'application/zip': { isZipped: true },
+  // The container of an XLS file.
+  'application/x-cfb': { isZipped: false },
+};
+const VCARD_START = /^\s*BEGIN:VCARD/i;
 // Text with stray control characters is stored without a recognised type.
 const TEXT_TYPES = ['text/plain', 'application/octet-stream'];
 const TOTAL_LABEL =
@@ -39,6 +47,7 @@ const INVALID_ENCODING_LAYOUT: Layout = {
 function findRowProblem(
   { cells }: SheetRow,
   { header }: Table,
+  isDelimited: boolean,
 ): CellProblem | undefined {
   const firstValue = getCellText(cells.find(hasContent));
   if (TOTAL_LABEL.test(foldText(firstValue))) {
@@ -46,7 +55,7 @@ function findRowProblem(
   }
   // A delimiter inside an unquoted value has moved the later values to the wrong columns.
   const extraCell = cells.slice(header.length).find(hasContent);
-  return header.length > 0 && extraCell !== undefined
+  return isDelimited && header.length > 0 && extraCell !== undefined
     ? { code: 'extra_cells', value: getCellText(extraCell) }
     : undefined;
 }
@@ -59,14 +68,16 @@ function parseSheets(
   const table = findTable(sheets, request);
   const layout = { ...source, ...resolveLayout(table, request) };
   const { kind, organisation, today } = request;
-  const { mapping, dateOrder, decimalSeparator } = layout;
-  const format = { organisation, today, dateOrder, decimalSeparator };
+  const { mapping } = layout;
+  const format = { ...layout, organisation, today };
+  const isDelimited = sheets.some(sheet => sheet.isDelimited);
+  const recordIdIndex = table.header.indexOf(RECORD_ID_COLUMN);
   const readValues = kind === 'patients' ? readPatient : readProduct;
   const balanceOffer = findBalanceOffer(table, layout, request);
 
   function parseRow(row: SheetRow): ParsedRow {
     const { rowNumber, cells } = row;
-    const rowProblem = findRowProblem(row, table);
+    const rowProblem = findRowProblem(row, table, isDelimited);
     if (rowProblem) {
       return { rowNumber, problems: [rowProblem] };
     }
@@ -74,14 +85,33 @@ function parseSheets(
     const values = readValues(reader, format);
     const offeredBalance =
       balanceOffer && readOfferedBalance(cells, balanceOffer);
-    return { rowNumber, values, problems: reader.problems, offeredBalance };
+    const recordId = layout.isCusplineExport
+      ? getCellText(cells[recordIdIndex])
+      : undefined;
+    return {
+      rowNumber,
+      recordId,
+      values,
+      problems: reader.problems,
+      offeredBalance,
+    };
   }
 
   return {
     layout,
     balanceOffer,
-    rows: layout.blocker ? [] : table.rows.map(parseRow),
+    rows: layout.blocker
+      ? []
+      : completeVariantRows(table.rows, mapping).map(parseRow),
   };
+}
+
+async function readTextSheet(text: string, kind: ImportKind): Promise<Sheet> {
+  if (VCARD_START.test(text)) {
+    const { readContactRows } = await import('./readContacts.js');
+    return { name: '', rows: readContactRows(text) };
+  }
+  return { name: '', rows: readTextRows(text, kind), isDelimited: true };
 }
 
 /** Blocks for seconds on a large file, so the server calls it through `runParser`. */
@@ -89,10 +119,11 @@ export async function parseFile(
   content: Buffer,
   request: ParseRequest,
 ): Promise<ParsedFile> {
-  if (WORKBOOK_TYPES.includes(request.contentType)) {
+  const workbookFormat = WORKBOOK_FORMATS[request.contentType];
+  if (workbookFormat) {
     // Each file starts a new process, so a text file should not wait for these libraries to load.
     const { readWorkbook } = await import('./readWorkbook.js');
-    const sheets = await readWorkbook(content);
+    const sheets = await readWorkbook(content, workbookFormat);
     const sheetNames = sheets.map(sheet => getCellText(sheet.name));
     return parseSheets(sheets, { sheetNames }, request);
   }
@@ -109,7 +140,7 @@ export async function parseFile(
     return { layout: { ...INVALID_ENCODING_LAYOUT, encoding }, rows: [] };
   }
   return parseSheets(
-    [{ name: '', rows: readTextRows(text, request.kind) }],
+    [await readTextSheet(text, request.kind)],
     {
       sheetNames: [],
       encoding: hasByteOrderMark(content) ? undefined : encoding,

@@ -1,4 +1,5 @@
 import { normalizePhoneNumber } from '../../../shared/phone.js';
+import { removeIgnorableCharacters } from '../../../shared/text.js';
 import { getNumericText, InvalidValue } from './cells.js';
 import type { Cell } from './types.js';
 
@@ -24,7 +25,9 @@ function restorePhoneNumber(text: string, country: string): string | undefined {
 
 /** Returns the first valid number of the cell in E.164. */
 export function parsePhone(cell: Cell, country: string): string | InvalidValue {
-  let text = getNumericText(String(cell).trim().replaceAll('\n', ';'));
+  let text = getNumericText(
+    removeIgnorableCharacters(String(cell)).trim().replaceAll('\n', ';'),
+  );
   const [, firstDigit, fraction = '', exponent] =
     EXPONENT_NOTATION.exec(text) ?? [];
   if (firstDigit) {

@@ -1,28 +1,8 @@
-import { read, type CellObject, type WorkSheet } from '@e965/xlsx';
-import { Open } from 'unzipper-esm';
-import { MAX_UNPACKED_SIZE } from '../limits.js';
+import { read, set_cptable, type CellObject, type WorkSheet } from '@e965/xlsx';
+import { assertUnpackedSize } from './archives.js';
 import { hasContent } from './cells.js';
-import { ContentTooLargeError, UnreadableFileError } from './refusals.js';
+import { refuseUnreadableFile } from './refusals.js';
 import type { Cell, Sheet, SheetRow } from './types.js';
-
-function refuseUnreadableFile(): never {
-  throw new UnreadableFileError();
-}
-
-/** Counts the bytes as they are unpacked, because the sizes that an archive declares can be false. */
-async function exceedsUnpackedSize(content: Buffer): Promise<boolean> {
-  const { files } = await Open.buffer(content);
-  let size = 0;
-  for (const file of files) {
-    for await (const chunk of file.stream() as AsyncIterable<Buffer>) {
-      size += chunk.length;
-      if (size > MAX_UNPACKED_SIZE) {
-        return true;
-      }
-    }
-  }
-  return false;
-}
 
 /** True for a whole number that a format such as 00000 or 000-000 displays with leading zeros. */
 function isZeroPadded(value: number, displayedText: string): boolean {
@@ -79,11 +59,15 @@ function readSheets(content: Buffer): Sheet[] {
 }
 
 /** Returns the sheets that have rows. */
-export async function readWorkbook(content: Buffer): Promise<Sheet[]> {
-  if (await exceedsUnpackedSize(content).catch(refuseUnreadableFile)) {
-    throw new ContentTooLargeError(
-      `the workbook must unpack to at most ${MAX_UNPACKED_SIZE} bytes`,
-    );
+export async function readWorkbook(
+  content: Buffer,
+  { isZipped }: { isZipped: boolean },
+): Promise<Sheet[]> {
+  if (isZipped) {
+    await assertUnpackedSize(content);
+  } else {
+    // An XLS file from before Excel 97 stores text in a code page.
+    set_cptable(await import('@e965/xlsx/dist/cpexcel'));
   }
   return readSheets(content).filter(sheet => sheet.rows.length > 0);
 }

@@ -23,9 +23,13 @@ export class UnreadableFileError extends InvalidFieldError {
     super(
       'fileId',
       'import_unreadable',
-      'fileId must refer to an intact CSV, TSV or XLSX file without a password',
+      'fileId must refer to an intact CSV, TSV, XLSX, XLS, ODS, vCard or export file without a password',
     );
   }
+}
+
+export function refuseUnreadableFile(): never {
+  throw new UnreadableFileError();
 }
 
 export class NoRowsError extends InvalidFieldError {

@@ -24,6 +24,8 @@ export interface Sheet {
   name: string;
   /** Excludes the empty rows. */
   rows: SheetRow[];
+  /** The cells were split at a delimiter, which an unquoted value can contain too. */
+  isDelimited?: boolean;
 }
 
 export interface ParseRequest<Kind extends ImportKind = ImportKind> {
@@ -45,6 +47,8 @@ export interface ValueFormat extends Pick<
 > {
   dateOrder?: DateOrder;
   decimalSeparator?: DecimalSeparator;
+  generatesSkus?: boolean;
+  isCusplineExport: boolean;
 }
 
 export interface CellProblem {
@@ -71,6 +75,8 @@ export interface OfferedBalance extends Pick<ImportedPatient, 'balance'> {
 
 export interface ParsedRow<Kind extends ImportKind = ImportKind> {
   rowNumber: number;
+  /** The record's id in Cuspline's own export. */
+  recordId?: string;
   /** Absent when the row cannot be imported. */
   values?: ParsedValues[Kind];
   problems: CellProblem[];
