@@ -85,6 +85,7 @@ const FEATURES_BY_DOMAIN = {
     'exports',
     'imports',
     'patientDeletion',
+    'patientMerge',
     'deletion',
     'signIn',
   ],

@@ -14,6 +14,12 @@ export interface ExportPart {
   fileIds?: Sql;
 }
 
+/** The records of `duplicateId` move to `patientId`. */
+export interface PatientMerge {
+  patientId: string;
+  duplicateId: string;
+}
+
 /**
  * A domain's routes and jobs, and its part of each operation that spans domains.
  * `lifecycle` runs each operation in one transaction, and erases from the last domain to the first.
@@ -40,6 +46,11 @@ export interface DomainManifest {
     context: Context,
     organisation: Organisation,
   ): Promise<void>;
+
+  /** Moves the duplicate's rows. Both patients are locked, and the duplicate is deleted after the last domain. */
+  mergePatients?(context: MemberContext, merge: PatientMerge): Promise<void>;
+  /** The tables with a patient id that no merge changes, each with the reason. */
+  mergeExemptions?: Record<string, string>;
 
   /** Throws a 409 when the domain's records forbid the deletion. */
   erasePatient?(context: MemberContext, patientId: string): Promise<void>;

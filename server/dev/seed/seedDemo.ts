@@ -7,6 +7,7 @@ import { seedCommissions } from './commissions.js';
 import { seedExplore } from './explore.js';
 import { seedMoney } from './money.js';
 import { seedPatientAccounts } from './patientAccounts.js';
+import { seedPatientFiles } from './patientFiles.js';
 import { seedPatientView } from './patientView.js';
 import { seedProfiles } from './profiles.js';
 import { seedRecords } from './records.js';
@@ -22,6 +23,7 @@ export async function seedDemo(context: Context): Promise<void> {
   await seedRecords(clinics);
   await seedMoney(clinics);
   await seedPatientAccounts(clinics);
+await seedPatientFiles(clinics);
   await seedPatientView(clinics);
   await seedCases(clinics);
   await seedStore(clinics);

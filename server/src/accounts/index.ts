@@ -5,6 +5,7 @@ import { deleteExpiredRecordsJob } from './deleteExpiredRecords.job.js';
 import { deviceRoutes } from './devices/devices.routes.js';
 import { eraseOrganisation, eraseUser } from './erasure.js';
 import { buildOrganisationExport, buildUserExport } from './export.js';
+import { mergePatients } from './merge.js';
 import { invitationRoutes } from './invitations/invitations.routes.js';
 import { memberRoutes } from './members/members.routes.js';
 import { deleteOldNotificationsJob } from './notifications/notifications.job.js';
@@ -110,6 +111,8 @@ export const accountsManifest: DomainManifest = {
     sign_in_attempts: 'It holds failure counts.',
     sign_in_codes: 'It holds hashes of secrets.',
   },
+  mergePatients,
+  mergeExemptions: { audit_entries: 'The log is append-only. Reading it resolves the id of a merged patient.' },
   eraseOrganisation,
   eraseUser,
   erasureExemptions: {

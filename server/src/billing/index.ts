@@ -4,6 +4,7 @@ import { checkoutRoutes } from './checkout/checkout.routes.js';
 import { eraseOrganisation, erasePatient } from './erasure.js';
 import { expenseRoutes } from './expenses/expenses.routes.js';
 import { buildOrganisationExport, buildUserExport } from './export.js';
+import { mergePatients } from './merge.js';
 import { instalmentRoutes } from './instalments/instalments.routes.js';
 import { invoicePdfRoutes } from './invoicePdf/invoicePdf.routes.js';
 import { invoiceRoutes } from './invoices/invoices.routes.js';
@@ -83,6 +84,7 @@ export const billingManifest: DomainManifest = {
     EXISTS (SELECT FROM invoices WHERE clinic_id = ${id})
     OR EXISTS (SELECT FROM payments WHERE clinic_id = ${id})
     OR EXISTS (SELECT FROM expenses WHERE clinic_id = ${id})`,
+  mergePatients,
   erasePatient,
   eraseOrganisation,
 };

@@ -14,6 +14,7 @@ import {
 import { importRoutes } from './imports/imports.routes.js';
 import { memberChangeRoutes } from './memberChanges/memberChanges.routes.js';
 import { patientDeletionRoutes } from './patientDeletion/patientDeletion.routes.js';
+import { patientMergeRoutes } from './patientMerge/patientMerge.routes.js';
 import { signInRoutes } from './signIn/signIn.routes.js';
 
 export { DOMAIN_MANIFESTS } from './domainManifests.js';
@@ -24,6 +25,7 @@ export const lifecycleManifest: DomainManifest = {
     ...memberChangeRoutes,
     ...currencyLockRoutes,
     ...patientDeletionRoutes,
+...patientMergeRoutes,
     ...deletionRoutes,
     ...importRoutes,
     ...exportRoutes,

@@ -6,6 +6,7 @@ import { caseSenderRoutes } from './caseSenders/caseSenders.routes.js';
 import { customerRoutes } from './customers/customers.routes.js';
 import { eraseOrganisation, erasePatient } from './erasure.js';
 import { buildOrganisationExport } from './export.js';
+import { mergePatients } from './merge.js';
 import { endExpiredGroupBuysJob } from './groupBuys/groupBuys.jobs.js';
 import { groupBuyRoutes } from './groupBuys/groupBuys.routes.js';
 import { labCaseCommentRoutes } from './labCases/labCaseComments.routes.js';
@@ -65,6 +66,7 @@ export const partnersManifest: DomainManifest = {
     OR ${buildAccountAmountCondition(id)}`,
   selectNotifiedRecordIds,
   cancelOpenRecords,
+  mergePatients,
   erasePatient,
   eraseOrganisation,
   erasureExemptions: {

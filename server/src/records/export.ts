@@ -37,7 +37,7 @@ export function buildOrganisationExport(
         ${buildPatientBalance(sql`patients.id`, fractionDigits)} AS balance, archived, created_at,
         CASE WHEN birth_date IS NULL THEN ${buildPatientAge(getLocalDate(now, timeZone))} END AS approximate_age,
         sex, address, national_id, note,
-        nullif(conditions, '{}') AS conditions, nullif(medications, '{}') AS medications
+        nullif(conditions, '{}') AS conditions, nullif(medications, '{}') AS medications, former_file_numbers
       FROM patients LEFT JOIN health_files ON patient_id = id
       WHERE patients.clinic_id = ${id} ORDER BY search_text, id`,
       health_files: sql`

@@ -7,6 +7,7 @@ import { dependantRoutes } from './dependants/dependants.routes.js';
 import { eraseOrganisation, erasePatient, eraseUser } from './erasure.js';
 import { estimateRoutes } from './estimates/estimates.routes.js';
 import { buildOrganisationExport, buildUserExport } from './export.js';
+import { mergePatients } from './merge.js';
 import { healthFileRoutes } from './healthFiles/healthFiles.routes.js';
 import { patientDirectoryRoutes } from './patientDirectory/patientDirectory.routes.js';
 import { deleteExpiredLinkCodesJob } from './patientLinks/patientLinks.jobs.js';
@@ -61,6 +62,8 @@ export {
   getPatientLink,
 } from './patientLinks/patientLinks.service.js';
 export { PATIENT_CLINIC_JSON } from './patientLinks/patientLinks.sql.js';
+export { endUnretainedLinks } from './patientLinks/mergedLinks.service.js';
+export { combinePatientRows } from './patients/mergedPatients.service.js';
 export { buildPatientAge } from './patients/patientAge.js';
 export { buildPatientBalance } from './patients/patientBalance.js';
 export {
@@ -129,6 +132,7 @@ export const recordsManifest: DomainManifest = {
     OR EXISTS (SELECT FROM estimates WHERE clinic_id = ${id})`,
   selectNotifiedRecordIds,
   cancelOpenRecords,
+  mergePatients,
   erasePatient,
   eraseOrganisation,
   eraseUser,

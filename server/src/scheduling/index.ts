@@ -8,6 +8,7 @@ import { expireBookingRequestsJob } from './bookingRequests/requestExpiry.js';
 import { cancelOpenRecords, selectNotifiedRecordIds } from './cancellation.js';
 import { eraseOrganisation, erasePatient, eraseUser } from './erasure.js';
 import { buildOrganisationExport, buildUserExport } from './export.js';
+import { mergePatients } from './merge.js';
 import { followUpRoutes } from './followUps/followUps.routes.js';
 import { myAppointmentRoutes } from './myAppointments/myAppointments.routes.js';
 import { scheduleRoutes } from './schedule/schedule.routes.js';
@@ -64,6 +65,7 @@ export const schedulingManifest: DomainManifest = {
   buildUserExport,
   selectNotifiedRecordIds,
   cancelOpenRecords,
+  mergePatients,
   erasePatient,
   eraseOrganisation,
   eraseUser,

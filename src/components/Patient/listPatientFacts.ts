@@ -1,4 +1,4 @@
-import type { PatientRecord } from '../../services/api/generated';
+import type { PatientDetail } from '../../services/api/generated';
 import { formatDate } from '../../utils/dates';
 import { i18n } from '../../utils/language/i18n';
 import { formatPhoneNumber } from '../../utils/phone';
@@ -12,7 +12,7 @@ interface PatientFact {
 }
 
 /** Lists the same facts in the same order for every patient, including those without a value. */
-export function listPatientFacts(patient: PatientRecord): PatientFact[] {
+export function listPatientFacts(patient: PatientDetail): PatientFact[] {
   const { name, phone, birthDate, fileNumber, sex, address, nationalId } =
     patient;
   return [
@@ -37,8 +37,8 @@ export function listPatientFacts(patient: PatientRecord): PatientFact[] {
       label: i18n.t('patients.fileNumber'),
       value: fileNumber,
     },
-    {
-      icon: 'male-female-outline',
+    { icon: 'git-merge-outline', label: i18n.t('patients.formerFileNumbers'), value: patient.formerFileNumbers?.join(i18n.t('patients.listSeparator')) },
+{ icon: 'male-female-outline',
       label: i18n.t('patients.sex'),
       value: sex && i18n.t(`patients.sexes.${sex}`),
     },

@@ -1,5 +1,6 @@
 import { ConsentTemplatesScreen } from '../../screens/Consents/ConsentTemplatesScreen';
 import { SignConsentScreen } from '../../screens/Consents/SignConsentScreen';
+import { MergePatientsScreen } from '../../screens/Patients/MergePatientsScreen';
 import { PatientDetailScreen } from '../../screens/Patients/PatientDetailScreen';
 import { PatientsScreen } from '../../screens/Patients/PatientsScreen';
 import { AddWorkScreen } from '../../screens/Plans/AddWorkScreen';
@@ -9,6 +10,7 @@ import { Stack } from '../Stack';
 import type { Area } from './area';
 
 export type RecordRoutes = {
+  MergePatients: { patientId: string; duplicatePatientId: string };
   PatientDetail: { patientId: string; tab?: 'plans' | 'invoices' };
   PriceList: undefined;
   AddWork: { patientId: string; tooth?: number };
@@ -27,7 +29,8 @@ export const recordsArea = {
   },
   screens: (
     <>
-      <Stack.Screen name="PatientDetail" component={PatientDetailScreen} />
+      <Stack.Screen name="MergePatients" component={MergePatientsScreen} />
+<Stack.Screen name="PatientDetail" component={PatientDetailScreen} />
       <Stack.Screen name="PriceList" component={PriceListScreen} />
       <Stack.Screen name="AddWork" component={AddWorkScreen} />
       <Stack.Screen name="MarkExisting" component={MarkExistingScreen} />

@@ -7,6 +7,7 @@ import type { RootScreenProps } from '../../routes/types';
 import { useGetPatientQuery } from '../../services/api/generated';
 import { getAccessibleData } from '../../services/api/getAccessibleData';
 import { joinDetails } from '../../utils/text';
+import { getMergedIntoId, MergedFileNotice } from './components/MergedFileNotice';
 import { PatientActions } from './components/PatientActions';
 import { PatientTabs } from './components/PatientTabs';
 
@@ -20,9 +21,13 @@ export function PatientDetailScreen({
     id: route.params.patientId,
   });
   const patient = getAccessibleData(patientQuery);
+const mergedIntoId = getMergedIntoId(patientQuery.error);
 
-  return (
-    <Screen
+  if (mergedIntoId) {
+return <MergedFileNotice patientId={mergedIntoId} />;
+}
+return (
+<Screen
       title={patient?.name ?? t('patients.patient')}
       subtitle={joinDetails(
         patient && formatAge(patient),

@@ -4048,6 +4048,32 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['organisations'],
       }),
+      mergePatients: build.mutation<
+        MergePatientsApiResponse,
+        MergePatientsApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/merge`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: [
+          'patients',
+          'healthFiles',
+          'planItems',
+          'patientLinks',
+          'appointments',
+          'visitNotes',
+          'followUps',
+          'bookingRequests',
+          'invoices',
+          'patientAccounts',
+          'labCases',
+        ],
+      }),
       previewAccountDeletion: build.query<
         PreviewAccountDeletionApiResponse,
         PreviewAccountDeletionApiArg
@@ -7329,6 +7355,21 @@ export type AddOrganisationPhotoApiArg = {
     fileId: string;
   };
 };
+export type MergePatientsApiResponse = /** status 200 Success */ PatientDetail;
+export type MergePatientsApiArg = {
+  organisationId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+  body: {
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    version?: number;
+    duplicatePatientId: string;
+    /** The version that the user saw. A stale one gets 409 `stale_version`. */
+    duplicateVersion?: number;
+    /** Every other link of the two patients ends. */
+    retainedLinkIds?: string[];
+  };
+};
 export type PreviewAccountDeletionApiResponse =
   /** status 200 Success */ AccountDeletionPreview;
 export type PreviewAccountDeletionApiArg = void;
@@ -7523,6 +7564,7 @@ export type FieldErrorCode =
   | 'plan_item_unavailable'
   | 'wrong_birth_date'
   | 'wrong_link_code'
+  | 'conflicting_links'
   | 'before_first_day'
   | 'over_a_year_ahead'
   | 'shifts_overlap'
@@ -7819,6 +7861,7 @@ export type AuditAction =
   | 'account_linked'
   | 'account_unlinked'
   | 'patient_deleted'
+  | 'patients_merged'
   | 'payment_corrected'
   | 'payment_deleted'
   | 'payment_refunded'
@@ -7922,6 +7965,8 @@ export type PatientDetail = {
   address: string | null;
   nationalId: string | null;
   note: string | null;
+  /** The numbers of the files that were merged into this one. */
+  formerFileNumbers?: string[] | null;
   /** Null until the patient has been asked; empty when none are known. */
   allergies: string[] | null;
   conditions: string[];
@@ -7939,6 +7984,8 @@ export type DirectoryPatient = {
   archived: boolean;
   /** Increases with each change to the record. */
   version: number;
+  /** The numbers of the files that were merged into this one. */
+  formerFileNumbers?: string[] | null;
   /** The digits of phone as dialled inside its country, which a search also matches. */
   nationalPhone: string | null;
 };
@@ -9843,14 +9890,29 @@ export type ImportMappingOutput = {
   phone?: number;
   otherPhone?: number;
   birthDate?: number;
+  birthDay?: number;
+  birthMonth?: number;
+  birthYear?: number;
+  age?: number;
   fileNumber?: number;
+  sex?: number;
+  address?: number;
+  nationalId?: number;
+  note?: number;
   allergies?: number;
+  conditions?: number;
+  medications?: number;
   balance?: number;
   archived?: number;
   sku?: number;
   price?: number;
   stock?: number;
   lowStockThreshold?: number;
+  category?: number;
+  handle?: number;
+  option1?: number;
+  option2?: number;
+  option3?: number;
 };
 export type ImportDateOrder = 'day_first' | 'month_first';
 export type ImportDecimalSeparator = 'point' | 'comma';
@@ -9872,6 +9934,40 @@ export type ImportLayout = {
     example: string;
   }[];
   mapping: ImportMappingOutput;
+  /** The fields for which no column was found or chosen. Absent until the text can be decoded. */
+  missingFields?: (
+    | 'name'
+    | 'firstName'
+    | 'middleName'
+    | 'lastName'
+    | 'phone'
+    | 'otherPhone'
+    | 'birthDate'
+    | 'birthDay'
+    | 'birthMonth'
+    | 'birthYear'
+    | 'age'
+    | 'fileNumber'
+    | 'sex'
+    | 'address'
+    | 'nationalId'
+    | 'note'
+    | 'allergies'
+    | 'conditions'
+    | 'medications'
+    | 'balance'
+    | 'archived'
+    | 'sku'
+    | 'price'
+    | 'stock'
+    | 'lowStockThreshold'
+    | 'category'
+    | 'handle'
+    | 'option1'
+    | 'option2'
+    | 'option3'
+  )[];
+  generatesSkus?: boolean;
   /** A likely balance column, which only the user can map. */
   balanceColumnIndex?: number;
   dateOrder?: ImportDateOrder;
@@ -9898,8 +9994,15 @@ export type ImportPreviewRow = {
         phone: string | null;
         birthDate: string | null;
         fileNumber: string | null;
+        age?: number | null;
+        sex?: Sex | null;
+        address?: string | null;
+        nationalId?: string | null;
+        note?: string | null;
         /** Null until the patient has been asked; empty when none are known. */
         allergies: string[] | null;
+        conditions?: string[] | null;
+        medications?: string[] | null;
         balance: string | null;
         archived: boolean;
       }
@@ -9909,6 +10012,7 @@ export type ImportPreviewRow = {
         price: string;
         stock: number;
         lowStockThreshold: number;
+        category?: string | null;
       };
 };
 export type ImportProblem = {
@@ -9937,7 +10041,13 @@ export type ImportProblem = {
     | 'duplicate_row'
     | 'same_name'
     | 'file_number_taken'
-    | 'sku_zeros_lost';
+    | 'sku_zeros_lost'
+    | 'invalid_age'
+    | 'invalid_sex'
+    | 'combined_row'
+    | 'value_differs'
+    | 'allergy_not_saved'
+    | 'sku_case_differs';
   /** When false, only this value is left out. */
   isRowSkipped: boolean;
 };
@@ -9945,6 +10055,10 @@ export type ImportPreview = {
   layout: ImportLayout;
   newCount: number;
   existingCount: number;
+  /** The existing patients who get a new value. */
+  updatedCount?: number;
+  /** The rows that are combined with an earlier row's patient. */
+  combinedCount?: number;
   skippedCount: number;
   /** The skipped rows, and those with a value left out. */
   problemRowCount: number;
@@ -9980,14 +10094,29 @@ export type ImportMapping = {
   phone?: number;
   otherPhone?: number;
   birthDate?: number;
+  birthDay?: number;
+  birthMonth?: number;
+  birthYear?: number;
+  age?: number;
   fileNumber?: number;
+  sex?: number;
+  address?: number;
+  nationalId?: number;
+  note?: number;
   allergies?: number;
+  conditions?: number;
+  medications?: number;
   balance?: number;
   archived?: number;
   sku?: number;
   price?: number;
   stock?: number;
   lowStockThreshold?: number;
+  category?: number;
+  handle?: number;
+  option1?: number;
+  option2?: number;
+  option3?: number;
 };
 export type ImportOptions = {
   encoding?: ImportEncoding;
@@ -9996,6 +10125,8 @@ export type ImportOptions = {
   mapping?: ImportMapping;
   dateOrder?: ImportDateOrder;
   decimalSeparator?: ImportDecimalSeparator;
+  /** Derives a missing SKU from the name. */
+  generatesSkus?: boolean;
   /** The version that the user saw. A stale one gets 409 `stale_version`. */
   version?: number;
 };
@@ -10495,6 +10626,7 @@ export const {
   useLazyGetOrganisationQuery,
   useUpdateOrganisationMutation,
   useAddOrganisationPhotoMutation,
+  useMergePatientsMutation,
   usePreviewAccountDeletionQuery,
   useLazyPreviewAccountDeletionQuery,
   useRequestAccountDeletionMutation,

@@ -1,29 +1,34 @@
 // The rules of the server's listPatients. e2e/offlineSearch.spec.ts compares the two.
 import { normalizeDigits } from '../../utils/digits';
 import { buildSearchKey, listWordKeys } from '../../utils/searchKey';
-import type { DirectoryPatient, Patient } from '../api/generated';
+import type { DirectoryPatient } from '../api/generated';
 
-export interface SearchablePatient extends Patient {
+type StoredPatient = Omit<DirectoryPatient, 'nationalPhone'>;
+
+export interface SearchablePatient extends StoredPatient {
   /** Equals the server's `search_text` column. It is stored, so that a search normalises only its query. */
   searchText: string;
 }
 
 export function buildSearchText(
-  { name, fileNumber }: Patient,
+  { name, fileNumber, formerFileNumbers }: StoredPatient,
   phoneKeys: string[],
 ): string {
-  const texts = fileNumber === null ? [name] : [name, fileNumber];
+  const texts = [name].concat(fileNumber ?? [], formerFileNumbers ?? []);
   return [...texts.map(buildSearchKey), ...phoneKeys].join(' ');
 }
 
 export function convertToSearchable({
-  nationalPhone,
-  ...patient
+  nationalPhone, ...patient
 }: DirectoryPatient): SearchablePatient {
   const phoneKeys = patient.phone
     ? [patient.phone.replace('+', '00'), nationalPhone ?? '']
     : [];
-  return { ...patient, searchText: buildSearchText(patient, phoneKeys) };
+  return {
+...patient,
+// Most patients have none, and undefined is not stored.
+formerFileNumbers: patient.formerFileNumbers ?? undefined,
+searchText: buildSearchText(patient, phoneKeys) };
 }
 
 /** Orders by code unit, as the server's "C" collation does; `localeCompare` would not. */
@@ -59,7 +64,7 @@ export function searchDirectory(
     const { searchText } = patient;
     if (
       searchText.startsWith(prefix) ||
-      fileNumbers.includes(patient.fileNumber ?? '')
+      fileNumbers.includes(patient.fileNumber ?? '') || patient.formerFileNumbers?.some(number => fileNumbers.includes(number))
     ) {
       firstMatches.push(patient);
     } else if (wordKeys.every(key => searchText.includes(key))) {

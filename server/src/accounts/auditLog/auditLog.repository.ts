@@ -26,7 +26,8 @@ const ENTRY_COLUMNS = sql`
 
 /** Omits the names of a deleted patient's linked accounts, because they would identify the patient. */
 const NAME_JOINS = sql`
-  LEFT JOIN patients ON patients.clinic_id = organisation_id AND patients.id = patient_id
+  LEFT JOIN patients ON patients.clinic_id = organisation_id
+    AND patients.id = coalesce((SELECT merged_into_id FROM deleted_patients WHERE id = patient_id), patient_id)
   LEFT JOIN users actor ON actor.id = actor_user_id AND (is_actor_member OR NOT ${IS_PATIENT_DELETED})
   LEFT JOIN users member ON member.id = member_user_id AND NOT ${IS_PATIENT_DELETED}`;
 

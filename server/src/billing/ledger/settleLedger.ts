@@ -44,10 +44,7 @@ export function allocateToInvoice(
   if (amount.eq(0)) {
     return ledger;
   }
-  const allocatedAt = getAllocationDate(
-    getLedgerPayment(ledger, paymentId),
-    getLedgerInvoice(ledger, invoiceId),
-  );
+  const allocatedAt = getLatestInstant(getAllocationDate(getLedgerPayment(ledger, paymentId), getLedgerInvoice(ledger, invoiceId)), ledger.minAllocatedAt);
   return addAllocation(ledger, paymentId, { invoiceId, amount, allocatedAt });
 }
 

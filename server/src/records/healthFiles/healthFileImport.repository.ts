@@ -1,4 +1,5 @@
 import { executeStatement, sql, type Database } from '../../db/query.js';
+import { COMBINE_ON_CONFLICT } from './healthFiles.sql.js';
 
 export interface AddedEntries {
   id: string;
@@ -28,11 +29,6 @@ export async function addHealthEntries(
       SELECT id, ${clinicId}, allergies, coalesce(conditions, '{}'), coalesce(medications, '{}'), 1, ${now}, ${userId}
       FROM json_to_recordset(${JSON.stringify(rows)})
         AS patients (id uuid, allergies text[], conditions text[], medications text[])
-      ON CONFLICT (patient_id) DO UPDATE SET
-        allergies = combine_health_entries(health_files.allergies, excluded.allergies),
-        conditions = combine_health_entries(health_files.conditions, excluded.conditions),
-        medications = combine_health_entries(health_files.medications, excluded.medications),
-        version = health_files.version + 1, updated_at = excluded.updated_at,
-        updated_by_user_id = excluded.updated_by_user_id`,
+      ${COMBINE_ON_CONFLICT}`,
   );
 }

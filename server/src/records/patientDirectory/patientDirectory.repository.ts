@@ -38,7 +38,7 @@ export function listChangedPatients(
   return queryRows(
     db,
     sql`
-      SELECT ${PATIENT_COLUMNS}, national_phone FROM patients
+      SELECT ${PATIENT_COLUMNS}, national_phone, former_file_numbers FROM patients
       WHERE clinic_id = ${clinicId} AND ${buildChangeCondition(cursor)}
         ${cursor.lastId ? sql`AND id > ${cursor.lastId}` : empty}
       ORDER BY id

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { idSchema } from '../../shared/schemas.js';
-import { patientSchema } from '../patients/patients.schemas.js';
+import { formerFileNumbersSchema, patientSchema } from '../patients/patients.schemas.js';
 
 const MAX_PAGE_SIZE = 5000;
 
 export const directoryPatientSchema = patientSchema
   .extend({
-    nationalPhone: z.string().nullable().meta({
+    formerFileNumbers: formerFileNumbersSchema,
+nationalPhone: z.string().nullable().meta({
       description:
         'The digits of phone as dialled inside its country, which a search also matches.',
     }),

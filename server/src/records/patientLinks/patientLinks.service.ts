@@ -17,7 +17,7 @@ import {
 import * as repository from './patientLinks.repository.js';
 import type { LinkedAccountList, PatientLink } from './patientLinks.schemas.js';
 
-const MAX_GUARDIAN_COUNT = 2;
+export const MAX_GUARDIAN_COUNT = 2;
 
 async function assertFamilyMemberUnlinked(
   { db }: Context,

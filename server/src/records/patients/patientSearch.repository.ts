@@ -3,7 +3,7 @@ import { queryConcatenatedPage } from '../../db/queryConcatenatedPage.js';
 import { buildSearchLists } from '../../db/search.js';
 import type { Page } from '../../http/pagination.js';
 import { normalizeDigits } from '../../shared/digits.js';
-import { buildRecordColumns } from './patients.repository.js';
+import { buildFileNumberMatch, buildRecordColumns } from './patients.repository.js';
 import type {
   ListedPatient,
   PatientQuery,
@@ -14,7 +14,7 @@ import type {
 function buildFileNumberCondition(query = ''): Sql | undefined {
   const fileNumber = normalizeDigits(query);
   return /\d/.test(fileNumber)
-    ? sql`file_number IN (${fileNumber}, ${fileNumber.toUpperCase()})`
+    ? buildFileNumberMatch([fileNumber, fileNumber.toUpperCase()])
     : undefined;
 }
 

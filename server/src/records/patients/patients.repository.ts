@@ -46,7 +46,7 @@ function selectPatientDetails(
   { today, fractionDigits }: DetailFormat,
 ): Sql {
   return sql`
-    SELECT ${buildRecordColumns(today)}, allergies,
+    SELECT ${buildRecordColumns(today)}, former_file_numbers, allergies,
       coalesce(conditions, '{}') AS conditions, coalesce(medications, '{}') AS medications,
       ${buildPatientBalance(sql`patients.id`, fractionDigits)} AS balance
     FROM patients
@@ -88,6 +88,11 @@ export function lockPatient(
   );
 }
 
+/** Matches the patient who has one of `fileNumbers`, or into whom such a file was merged. */
+export function buildFileNumberMatch(fileNumbers: string[]): Sql {
+  return sql`(file_number = ANY(${fileNumbers}) OR former_file_numbers && ${fileNumbers})`;
+}
+
 export function findPatientByFileNumber(
   db: Database,
   clinicId: string,
@@ -95,7 +100,7 @@ export function findPatientByFileNumber(
 ): Promise<Patient | undefined> {
   return queryOptionalRow(
     db,
-    sql`SELECT ${PATIENT_COLUMNS} FROM patients WHERE clinic_id = ${clinicId} AND file_number = ${fileNumber}`,
+    sql`SELECT ${PATIENT_COLUMNS} FROM patients WHERE clinic_id = ${clinicId} AND ${buildFileNumberMatch([fileNumber])}`,
   );
 }
 
@@ -106,8 +111,17 @@ export function findHighestFileNumber(
   return queryOptionalRow(
     db,
     sql`
-      SELECT file_number FROM patients
-      WHERE clinic_id = ${clinicId} AND parse_file_sequence_number(file_number) IS NOT NULL
+      SELECT file_number FROM (
+        (
+          SELECT file_number FROM patients
+          WHERE clinic_id = ${clinicId} AND parse_file_sequence_number(file_number) IS NOT NULL
+          ORDER BY parse_file_sequence_number(file_number) DESC
+          LIMIT 1
+        )
+        UNION ALL
+        SELECT unnest(former_file_numbers) FROM patients WHERE clinic_id = ${clinicId} AND former_file_numbers IS NOT NULL
+      ) numbers
+      WHERE parse_file_sequence_number(file_number) IS NOT NULL
       ORDER BY parse_file_sequence_number(file_number) DESC
       LIMIT 1`,
   );
@@ -158,6 +172,7 @@ export function updatePatient(
       UPDATE patients SET
         name = ${values.name}, phone = ${phone}, national_phone = ${phone && getNationalDigits(phone)},
         birth_date = ${values.birthDate}, estimated_birth_date = ${values.estimatedBirthDate},
+        former_file_numbers = nullif(array_remove(former_file_numbers, ${values.fileNumber}), '{}'),
         file_number = ${values.fileNumber}, sex = ${values.sex}, address = ${values.address},
         national_id = ${values.nationalId}, note = ${values.note}, archived = ${values.archived}
       WHERE id = ${id}

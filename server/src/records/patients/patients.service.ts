@@ -1,8 +1,9 @@
 import type { ActorContext, MemberContext } from '../../context.js';
-import { InvalidFieldError, requireFound } from '../../http/errors.js';
+import { HttpError, InvalidFieldError, requireFound } from '../../http/errors.js';
 import { hasPermission } from '../../http/permissions.js';
 import { assertCurrentVersion } from '../../http/versions.js';
 import { getLocalDate } from '../../shared/time.js';
+import { findMergeTarget } from './mergedPatients.repository.js';
 import * as duplicateRepository from './patientDuplicates.repository.js';
 import * as repository from './patients.repository.js';
 import type {
@@ -62,6 +63,7 @@ function redactPatientDetail(
     : { ...patient, balance: null };
 }
 
+/** The 404 for a merged patient has `params.mergedIntoId`. */
 export async function getPatientDetail(
   context: MemberContext,
   id: string,
@@ -71,7 +73,11 @@ export async function getPatientDetail(
     getPatientKey(context, id),
     getClinicFormat(context),
   );
-  return redactPatientDetail(context, requireFound(patient, 'patient'));
+  if (!patient) {
+const params = await findMergeTarget(context.db, getPatientKey(context, id));
+throw new HttpError(404, 'not_found', 'patient not found', { params });
+}
+return redactPatientDetail(context, patient);
 }
 
 /** Returns the clinic's patients among `ids`, ordered by id. */

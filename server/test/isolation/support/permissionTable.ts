@@ -117,7 +117,7 @@ const ROWS = [
         updateMember removeMember listInvitations createInvitation revokeInvitation
         listAuditEntries requestOrganisationDeletion
         getOrganisationExportSummary downloadOrganisationExport`,
-      clinic: `createRefund updateRefund deleteRefund deletePatient
+      clinic: `createRefund updateRefund deleteRefund deletePatient mergePatients
         createPatientRefund updatePatientRefund deletePatientRefund deleteConsent
         getCommissionReport getDentistCommission listCommissionTerms setCommissionTerms setLabCaseCost
         listPayouts createPayout updatePayout deletePayout

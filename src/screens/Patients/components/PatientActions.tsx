@@ -11,6 +11,7 @@ import {
   type PatientDetail,
 } from '../../../services/api/generated';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
+import { DuplicatePickerSheet } from './DuplicatePickerSheet';
 import { usePatientArchiving } from './usePatientArchiving';
 
 /** The buttons in the header of Patient Detail. */
@@ -20,11 +21,12 @@ export function PatientActions({ patient }: { patient: PatientDetail }) {
   const confirmDeletion = useDeletionWithOpenCases(patient.id);
   const canWrite = usePermission('records.write');
   const canInvite = usePermission('operations.manage');
-  const canDelete = usePermission('organisation.administer');
+  const canAdminister = usePermission('organisation.administer');
   const { archivePatient } = usePatientArchiving(patient);
   const [deletePatient] = useDeletePatientMutation();
   const editSheet = useDisclosure();
   const linksSheet = useDisclosure();
+const mergeSheet = useDisclosure();
   const { id, clinicId, name, phone, archived } = patient;
 
   function handleDelete() {
@@ -64,8 +66,9 @@ export function PatientActions({ patient }: { patient: PatientDetail }) {
               title: t('patients.archive'),
               onPress: archivePatient,
             },
-          canDelete && {
-            icon: 'trash-outline',
+          canAdminister && { icon: 'git-merge-outline', title: t('patients.merge.open'), onPress: mergeSheet.open },
+canAdminister && {
+icon: 'trash-outline',
             title: t('patients.delete'),
             isDestructive: true,
             onPress: handleDelete,
@@ -75,7 +78,8 @@ export function PatientActions({ patient }: { patient: PatientDetail }) {
       {editSheet.isOpen && (
         <EditPatientSheet patient={patient} onClose={editSheet.close} />
       )}
-      {linksSheet.isOpen && (
+      {mergeSheet.isOpen && <DuplicatePickerSheet patient={patient} onClose={mergeSheet.close} />}
+{linksSheet.isOpen && (
         <PatientLinksSheet patient={patient} onClose={linksSheet.close} />
       )}
     </>

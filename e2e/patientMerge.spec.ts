@@ -1,0 +1,41 @@
+import { addMember, createOrganisation, createUser } from './support/api';
+import { createPatient } from './support/clinicRecords';
+import { createLinkedUser } from './support/patientView';
+import { expect, test } from './support/test';
+
+async function openFile(app, user, fileNumber) {
+  await app.signIn(user);
+  await app.selectTab('Patients');
+  await app.pressButton(new RegExp(`File ${fileNumber}`));
+}
+
+test("an owner merges two files, and the duplicate's link is not ticked", async ({ app }) => {
+  const clinic = await createOrganisation();
+  await createPatient(clinic, { fileNumber: '12' });
+  const { patientId } = await createLinkedUser(clinic);
+  await clinic.patch(`/patients/${patientId}/health-file`, { version: 0, allergies: ['Sulfa'] });
+  await openFile(app, clinic.user, '12');
+
+  await app.pressButton('More actions');
+  await app.pressButton('Merge with another file');
+  await app.page.getByRole('dialog').getByRole('button', { name: /^Mona Hassan/ }).click();
+  await expect(app.getControl('checkbox', /^Mona Hassan/)).not.toBeChecked();
+  await app.pressButton('Merge files');
+  await app.confirmDialog('Merge files');
+
+  await expect(app.getText('Allergies: Sulfa')).toBeVisible();
+});
+
+test('a colleague who has the duplicate open is led to the merged file', async ({ app }) => {
+  const clinic = await createOrganisation();
+  const { user } = await addMember(clinic, 'frontdesk', await createUser());
+  const patient = await createPatient(clinic, { name: 'Mona Ali Hassan' });
+  const duplicate = await createPatient(clinic, { fileNumber: '870' });
+  await openFile(app, user, '870');
+  await expect(app.getText('Allergies: not asked yet')).toBeVisible();
+
+  await clinic.post(`/patients/${patient.id}/merge`, { duplicatePatientId: duplicate.id });
+  await app.pressButton('Open the merged file');
+
+  await expect(app.getControl('heading', 'Mona Ali Hassan')).toBeVisible();
+});
