@@ -97,10 +97,10 @@ function matchSavedPatient(
   return {
     rowNumber,
     problems: [...problems, ...differences],
-    // The preview shows an opening balance only when one will be invoiced.
+    // The preview shows the resulting allergies, and an opening balance only when one will be invoiced.
     record: {
       isNew: false,
-      values: { ...savedValues, balance: additions.balance ?? null },
+      values: { ...values, allergies: savedValues.allergies, balance: additions.balance ?? null },
     },
   };
 }

@@ -1,3 +1,4 @@
+import type { z } from 'zod';
 import { newPatientSchema } from '../../../records/index.js';
 import { nameSchema } from '../../../shared/schemas.js';
 import type { ImportedPatient } from '../imports.schemas.js';
@@ -30,6 +31,11 @@ const SEX_WORDS = [
   ['male', /^(m|male|man|h|homme|masculin|ذكر|رجل)$/],
 ] as const;
 
+/** A program that treats a file number or a national id as a number can write it with ".0". */
+function parsePatientNumber(cell: Cell, schema: z.ZodType): string | InvalidValue {
+  return parseIdentifier(/^ *(\d+)[.,]0+ *$/.exec(String(cell))?.[1] ?? cell, schema);
+}
+
 function parseAge(cell: Cell): number | InvalidValue {
   const age = Number(AGE.exec(foldText(getNumericText(cell)))?.[1]);
   return newPatientSchema.shape.age.safeParse(age).success
@@ -38,7 +44,7 @@ function parseAge(cell: Cell): number | InvalidValue {
 }
 
 function parseSex(cell: Cell): ImportedPatient['sex'] | InvalidValue {
-  const word = foldText(getCellText(cell));
+  const word = foldText(getCellText(cell)).replace(/\.$/, '');
   return (
     SEX_WORDS.find(([, pattern]) => pattern.test(word))?.[0] ??
     new InvalidValue('invalid_sex')
@@ -112,14 +118,14 @@ export function readPatient(
     age: birthDate ? undefined : row.readOptional('age', parseAge),
     fileNumber:
       row.readOptional('fileNumber', cell =>
-        parseIdentifier(cell, shape.fileNumber),
+        parsePatientNumber(cell, shape.fileNumber),
       ) || null,
     sex: row.readOptional('sex', parseSex),
     address: row.readOptional('address', cell =>
       parseText(cell, shape.address),
     ),
     nationalId: row.readOptional('nationalId', cell =>
-      parseIdentifier(cell, shape.nationalId),
+      parsePatientNumber(cell, shape.nationalId),
     ),
     note: row.readOptional('note', cell =>
       checkLimits(unwrapText(cell), shape.note),
