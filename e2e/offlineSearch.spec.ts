@@ -45,11 +45,18 @@ const QUERIES = [
   ...['عبدالله', 'عبد الله', 'فاطمه مصطفي', 'احمد', 'کمال'],
   ...['12', 'a-12', '١٢', '(0100) 123-4567', '+20 100', '0045 20', '020123456'],
   ...['45', 'zeinab 45'],
-...['%', '_', '-', 'nobody'],
+  ...['%', '_', '-', 'nobody'],
 ];
 
-function omitPersonalDetails({ age, sex, address, nationalId, note, ...patient }) {
- return patient;
+function omitPersonalDetails({
+  age,
+  sex,
+  address,
+  nationalId,
+  note,
+  ...patient
+}) {
+  return patient;
 }
 
 test("the offline search gives the server's results, in its order", async () => {
@@ -58,7 +65,9 @@ test("the offline search gives the server's results, in its order", async () => 
   const merged = await createPatient(clinic, { name: 'Zeinab Omar' });
   for (const fileNumber of ['900', '45']) {
     const { id } = await createPatient(clinic, { fileNumber });
-    await clinic.post(`/patients/${merged.id}/merge`, { duplicatePatientId: id });
+    await clinic.post(`/patients/${merged.id}/merge`, {
+      duplicatePatientId: id,
+    });
   }
   const { patients } = await clinic.get('/patient-directory');
   const directory = sortDirectory(patients.map(convertToSearchable));
@@ -68,6 +77,8 @@ test("the offline search gives the server's results, in its order", async () => 
       `/patients?query=${encodeURIComponent(query)}`,
     );
 
-    expect.soft(searchDirectory(directory, query), query).toMatchObject(items.map(omitPersonalDetails));
+    expect
+      .soft(searchDirectory(directory, query), query)
+      .toMatchObject(items.map(omitPersonalDetails));
   }
 });

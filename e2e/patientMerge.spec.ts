@@ -9,16 +9,24 @@ async function openFile(app, user, fileNumber) {
   await app.pressButton(new RegExp(`File ${fileNumber}`));
 }
 
-test("an owner merges two files, and the duplicate's link is not ticked", async ({ app }) => {
+test("an owner merges two files, and the duplicate's link is not ticked", async ({
+  app,
+}) => {
   const clinic = await createOrganisation();
   await createPatient(clinic, { fileNumber: '12' });
   const { patientId } = await createLinkedUser(clinic);
-  await clinic.patch(`/patients/${patientId}/health-file`, { version: 0, allergies: ['Sulfa'] });
+  await clinic.patch(`/patients/${patientId}/health-file`, {
+    version: 0,
+    allergies: ['Sulfa'],
+  });
   await openFile(app, clinic.user, '12');
 
   await app.pressButton('More actions');
   await app.pressButton('Merge with another file');
-  await app.page.getByRole('dialog').getByRole('button', { name: /^Mona Hassan/ }).click();
+  await app.page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Mona Hassan/ })
+    .click();
   await expect(app.getControl('checkbox', /^Mona Hassan/)).not.toBeChecked();
   await app.pressButton('Merge files');
   await app.confirmDialog('Merge files');
@@ -26,7 +34,9 @@ test("an owner merges two files, and the duplicate's link is not ticked", async 
   await expect(app.getText('Allergies: Sulfa')).toBeVisible();
 });
 
-test('a colleague who has the duplicate open is led to the merged file', async ({ app }) => {
+test('a colleague who has the duplicate open is led to the merged file', async ({
+  app,
+}) => {
   const clinic = await createOrganisation();
   const { user } = await addMember(clinic, 'frontdesk', await createUser());
   const patient = await createPatient(clinic, { name: 'Mona Ali Hassan' });
@@ -34,7 +44,9 @@ test('a colleague who has the duplicate open is led to the merged file', async (
   await openFile(app, user, '870');
   await expect(app.getText('Allergies: not asked yet')).toBeVisible();
 
-  await clinic.post(`/patients/${patient.id}/merge`, { duplicatePatientId: duplicate.id });
+  await clinic.post(`/patients/${patient.id}/merge`, {
+    duplicatePatientId: duplicate.id,
+  });
   await app.pressButton('Open the merged file');
 
   await expect(app.getControl('heading', 'Mona Ali Hassan')).toBeVisible();

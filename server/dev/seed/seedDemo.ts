@@ -23,7 +23,7 @@ export async function seedDemo(context: Context): Promise<void> {
   await seedRecords(clinics);
   await seedMoney(clinics);
   await seedPatientAccounts(clinics);
-await seedPatientFiles(clinics);
+  await seedPatientFiles(clinics);
   await seedPatientView(clinics);
   await seedCases(clinics);
   await seedStore(clinics);

@@ -112,7 +112,10 @@ export const accountsManifest: DomainManifest = {
     sign_in_codes: 'It holds hashes of secrets.',
   },
   mergePatients,
-  mergeExemptions: { audit_entries: 'The log is append-only. Reading it resolves the id of a merged patient.' },
+  mergeExemptions: {
+    audit_entries:
+      'The log is append-only. Reading it resolves the id of a merged patient.',
+  },
   eraseOrganisation,
   eraseUser,
   erasureExemptions: {

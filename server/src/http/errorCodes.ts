@@ -122,7 +122,7 @@ const FIELD_ERROR_CODES = [
   'plan_item_unavailable',
   'wrong_birth_date',
   'wrong_link_code',
-'conflicting_links',
+  'conflicting_links',
 
   // scheduling
   'before_first_day',

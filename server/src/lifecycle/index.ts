@@ -25,7 +25,7 @@ export const lifecycleManifest: DomainManifest = {
     ...memberChangeRoutes,
     ...currencyLockRoutes,
     ...patientDeletionRoutes,
-...patientMergeRoutes,
+    ...patientMergeRoutes,
     ...deletionRoutes,
     ...importRoutes,
     ...exportRoutes,

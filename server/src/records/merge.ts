@@ -3,8 +3,11 @@ import { executeStatements, sql } from '../db/query.js';
 import type { PatientMerge } from '../domain.js';
 import { COMBINE_ON_CONFLICT } from './healthFiles/healthFiles.sql.js';
 
-export async function mergePatients({ db, now, userId }: MemberContext, { patientId, duplicateId }: PatientMerge): Promise<void> {
-await executeStatements(db, [
+export async function mergePatients(
+  { db, now, userId }: MemberContext,
+  { patientId, duplicateId }: PatientMerge,
+): Promise<void> {
+  await executeStatements(db, [
     sql`UPDATE plan_items SET patient_id = ${patientId} WHERE patient_id = ${duplicateId}`,
     sql`UPDATE tooth_findings SET patient_id = ${patientId} WHERE patient_id = ${duplicateId}`,
     sql`UPDATE estimates SET patient_id = ${patientId} WHERE patient_id = ${duplicateId}`,
@@ -23,5 +26,5 @@ await executeStatements(db, [
       INSERT INTO health_file_attachments (clinic_id, patient_id, file_id, attached_at)
       SELECT clinic_id, ${patientId}, file_id, attached_at FROM health_file_attachments WHERE patient_id = ${duplicateId}
       ON CONFLICT DO NOTHING`,
-]);
+  ]);
 }

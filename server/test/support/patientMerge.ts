@@ -1,7 +1,10 @@
 import { readBody } from './client.js';
 
 export function postMerge(clinic, patient, duplicate, fields = {}) {
-  return clinic.post(`/patients/${patient.id}/merge`, { duplicatePatientId: duplicate.id, ...fields });
+  return clinic.post(`/patients/${patient.id}/merge`, {
+    duplicatePatientId: duplicate.id,
+    ...fields,
+  });
 }
 
 /** Returns the detail of the merged patient. */

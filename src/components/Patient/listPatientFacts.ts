@@ -37,8 +37,13 @@ export function listPatientFacts(patient: PatientDetail): PatientFact[] {
       label: i18n.t('patients.fileNumber'),
       value: fileNumber,
     },
-    { icon: 'git-merge-outline', label: i18n.t('patients.formerFileNumbers'), value: patient.formerFileNumbers?.join(i18n.t('patients.listSeparator')) },
-{ icon: 'male-female-outline',
+    {
+      icon: 'git-merge-outline',
+      label: i18n.t('patients.formerFileNumbers'),
+      value: patient.formerFileNumbers?.join(i18n.t('patients.listSeparator')),
+    },
+    {
+      icon: 'male-female-outline',
       label: i18n.t('patients.sex'),
       value: sex && i18n.t(`patients.sexes.${sex}`),
     },

@@ -30,7 +30,7 @@ export const recordsArea = {
   screens: (
     <>
       <Stack.Screen name="MergePatients" component={MergePatientsScreen} />
-<Stack.Screen name="PatientDetail" component={PatientDetailScreen} />
+      <Stack.Screen name="PatientDetail" component={PatientDetailScreen} />
       <Stack.Screen name="PriceList" component={PriceListScreen} />
       <Stack.Screen name="AddWork" component={AddWorkScreen} />
       <Stack.Screen name="MarkExisting" component={MarkExistingScreen} />

@@ -1,14 +1,29 @@
 import { StackActions } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionBar, AppText, Button, LoadingScreen, Screen, ScrollContent } from '../../components/common';
+import {
+  ActionBar,
+  AppText,
+  Button,
+  LoadingScreen,
+  Screen,
+  ScrollContent,
+} from '../../components/common';
 import { useOrganisation } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
-import { useGetPatientQuery, useListLinkedAccountsQuery, useMergePatientsMutation, type PatientDetail } from '../../services/api/generated';
+import {
+  useGetPatientQuery,
+  useListLinkedAccountsQuery,
+  useMergePatientsMutation,
+  type PatientDetail,
+} from '../../services/api/generated';
 import { getAccessibleData } from '../../services/api/getAccessibleData';
 import { useAction } from '../../shared/hooks/useAction';
 import { MergeComparison } from './components/MergeComparison';
-import { getMergedIntoId, MergedFileNotice } from './components/MergedFileNotice';
+import {
+  getMergedIntoId,
+  MergedFileNotice,
+} from './components/MergedFileNotice';
 import { MergeLinks } from './components/MergeLinks';
 
 /** `query` is the first of the file's two queries that has no data. */
@@ -17,10 +32,17 @@ function usePatientFile(id: string) {
   const patientQuery = useGetPatientQuery(patientKey);
   const linksQuery = useListLinkedAccountsQuery(patientKey);
   const patient = getAccessibleData(patientQuery);
-  return { patient, links: getAccessibleData(linksQuery)?.items, query: patient ? linksQuery : patientQuery };
+  return {
+    patient,
+    links: getAccessibleData(linksQuery)?.items,
+    query: patient ? linksQuery : patientQuery,
+  };
 }
 
-export function MergePatientsScreen({ navigation, route }: RootScreenProps<'MergePatients'>) {
+export function MergePatientsScreen({
+  navigation,
+  route,
+}: RootScreenProps<'MergePatients'>) {
   const { t } = useTranslation();
   const runAction = useAction();
   const { patientId, duplicatePatientId } = route.params;
@@ -31,7 +53,9 @@ export function MergePatientsScreen({ navigation, route }: RootScreenProps<'Merg
   const title = t('patients.merge.title');
   const links = [kept, duplicate].flatMap(file => file.links ?? []);
   // A ticked link can have ended since.
-  const retainedLinkIds = links.map(link => link.id).filter(id => tickedIds.includes(id));
+  const retainedLinkIds = links
+    .map(link => link.id)
+    .filter(id => tickedIds.includes(id));
 
   function handleMerge(patient: PatientDetail, duplicateVersion: number) {
     const { clinicId: organisationId, name, version } = patient;
@@ -39,7 +63,12 @@ export function MergePatientsScreen({ navigation, route }: RootScreenProps<'Merg
     return runAction({
       confirmation: {
         title,
-        message: t(endedLinkCount > 0 ? 'patients.merge.confirmWithLinks' : 'patients.merge.confirm', { name, total: endedLinkCount }),
+        message: t(
+          endedLinkCount > 0
+            ? 'patients.merge.confirmWithLinks'
+            : 'patients.merge.confirm',
+          { name, total: endedLinkCount },
+        ),
         confirmLabel: title,
         isDestructive: true,
       },
@@ -47,7 +76,12 @@ export function MergePatientsScreen({ navigation, route }: RootScreenProps<'Merg
         await mergePatients({
           organisationId,
           id: patientId,
-          body: { duplicatePatientId, retainedLinkIds, version, duplicateVersion },
+          body: {
+            duplicatePatientId,
+            retainedLinkIds,
+            version,
+            duplicateVersion,
+          },
         }).unwrap();
         navigation.dispatch(StackActions.popTo('PatientDetail', { patientId }));
       },
@@ -55,7 +89,9 @@ export function MergePatientsScreen({ navigation, route }: RootScreenProps<'Merg
     });
   }
 
-  const mergedIntoId = getMergedIntoId(duplicate.query.error ?? kept.query.error);
+  const mergedIntoId = getMergedIntoId(
+    duplicate.query.error ?? kept.query.error,
+  );
   if (mergedIntoId) {
     return <MergedFileNotice patientId={mergedIntoId} />;
   }
@@ -73,15 +109,29 @@ export function MergePatientsScreen({ navigation, route }: RootScreenProps<'Merg
         <MergeComparison
           patient={patient}
           duplicate={duplicate.patient}
-          onSwap={() => navigation.setParams({ patientId: duplicatePatientId, duplicatePatientId: patientId })}
+          onSwap={() =>
+            navigation.setParams({
+              patientId: duplicatePatientId,
+              duplicatePatientId: patientId,
+            })
+          }
         />
-        <AppText color="textSecondary">{t('patients.merge.explanation')}</AppText>
+        <AppText color="textSecondary">
+          {t('patients.merge.explanation')}
+        </AppText>
         {links.length > 0 && (
-          <MergeLinks links={{ kept: kept.links, duplicate: duplicate.links }} retainedIds={retainedLinkIds} onChange={setTickedIds} />
+          <MergeLinks
+            links={{ kept: kept.links, duplicate: duplicate.links }}
+            retainedIds={retainedLinkIds}
+            onChange={setTickedIds}
+          />
         )}
       </ScrollContent>
       <ActionBar>
-        <Button label={title} onPress={() => handleMerge(patient, duplicateVersion)} />
+        <Button
+          label={title}
+          onPress={() => handleMerge(patient, duplicateVersion)}
+        />
       </ActionBar>
     </Screen>
   );

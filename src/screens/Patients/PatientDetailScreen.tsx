@@ -7,7 +7,10 @@ import type { RootScreenProps } from '../../routes/types';
 import { useGetPatientQuery } from '../../services/api/generated';
 import { getAccessibleData } from '../../services/api/getAccessibleData';
 import { joinDetails } from '../../utils/text';
-import { getMergedIntoId, MergedFileNotice } from './components/MergedFileNotice';
+import {
+  getMergedIntoId,
+  MergedFileNotice,
+} from './components/MergedFileNotice';
 import { PatientActions } from './components/PatientActions';
 import { PatientTabs } from './components/PatientTabs';
 
@@ -21,13 +24,13 @@ export function PatientDetailScreen({
     id: route.params.patientId,
   });
   const patient = getAccessibleData(patientQuery);
-const mergedIntoId = getMergedIntoId(patientQuery.error);
+  const mergedIntoId = getMergedIntoId(patientQuery.error);
 
   if (mergedIntoId) {
-return <MergedFileNotice patientId={mergedIntoId} />;
-}
-return (
-<Screen
+    return <MergedFileNotice patientId={mergedIntoId} />;
+  }
+  return (
+    <Screen
       title={patient?.name ?? t('patients.patient')}
       subtitle={joinDetails(
         patient && formatAge(patient),

@@ -19,16 +19,18 @@ export function buildSearchText(
 }
 
 export function convertToSearchable({
-  nationalPhone, ...patient
+  nationalPhone,
+  ...patient
 }: DirectoryPatient): SearchablePatient {
   const phoneKeys = patient.phone
     ? [patient.phone.replace('+', '00'), nationalPhone ?? '']
     : [];
   return {
-...patient,
-// Most patients have none, and undefined is not stored.
-formerFileNumbers: patient.formerFileNumbers ?? undefined,
-searchText: buildSearchText(patient, phoneKeys) };
+    ...patient,
+    // Most patients have none, and undefined is not stored.
+    formerFileNumbers: patient.formerFileNumbers ?? undefined,
+    searchText: buildSearchText(patient, phoneKeys),
+  };
 }
 
 /** Orders by code unit, as the server's "C" collation does; `localeCompare` would not. */
@@ -64,7 +66,8 @@ export function searchDirectory(
     const { searchText } = patient;
     if (
       searchText.startsWith(prefix) ||
-      fileNumbers.includes(patient.fileNumber ?? '') || patient.formerFileNumbers?.some(number => fileNumbers.includes(number))
+      fileNumbers.includes(patient.fileNumber ?? '') ||
+      patient.formerFileNumbers?.some(number => fileNumbers.includes(number))
     ) {
       firstMatches.push(patient);
     } else if (wordKeys.every(key => searchText.includes(key))) {

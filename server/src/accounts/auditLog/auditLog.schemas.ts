@@ -18,7 +18,7 @@ export const ACTIONS_BY_CATEGORY = {
     'account_linked',
     'account_unlinked',
     'patient_deleted',
-'patients_merged',
+    'patients_merged',
   ],
   money: [
     'payment_corrected',

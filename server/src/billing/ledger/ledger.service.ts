@@ -103,7 +103,9 @@ export async function saveLedger(
 /** Allocates a patient's credit and updates their account, after invoices or payments were written with SQL. */
 export async function settlePatientAccount(
   context: ActorContext,
-  patientId: string | null, minAllocatedAt?: string): Promise<void> {
-const ledger = await lockLedger(context, patientId);
-await saveLedger(context, ledger, { ...ledger, minAllocatedAt });
+  patientId: string | null,
+  minAllocatedAt?: string,
+): Promise<void> {
+  const ledger = await lockLedger(context, patientId);
+  await saveLedger(context, ledger, { ...ledger, minAllocatedAt });
 }

@@ -65,8 +65,8 @@ export interface Ledger {
   /** In order of issue. */
   invoices: LedgerInvoice[];
   payments: LedgerPayment[];
-/** No new allocation is dated before this instant. */
-minAllocatedAt?: string;
+  /** No new allocation is dated before this instant. */
+  minAllocatedAt?: string;
 }
 
 export function replaceInvoice(ledger: Ledger, invoice: LedgerInvoice): Ledger {

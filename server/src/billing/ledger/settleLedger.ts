@@ -44,7 +44,13 @@ export function allocateToInvoice(
   if (amount.eq(0)) {
     return ledger;
   }
-  const allocatedAt = getLatestInstant(getAllocationDate(getLedgerPayment(ledger, paymentId), getLedgerInvoice(ledger, invoiceId)), ledger.minAllocatedAt);
+  const allocatedAt = getLatestInstant(
+    getAllocationDate(
+      getLedgerPayment(ledger, paymentId),
+      getLedgerInvoice(ledger, invoiceId),
+    ),
+    ledger.minAllocatedAt,
+  );
   return addAllocation(ledger, paymentId, { invoiceId, amount, allocatedAt });
 }
 

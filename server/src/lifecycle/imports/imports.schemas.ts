@@ -228,13 +228,9 @@ const previewSchema = z
       .int()
       .optional()
       .meta({ description: 'The existing patients who get a new value.' }),
-    combinedCount: z
-      .int()
-      .optional()
-      .meta({
-        description:
-          "The rows that are combined with an earlier row's patient.",
-      }),
+    combinedCount: z.int().optional().meta({
+      description: "The rows that are combined with an earlier row's patient.",
+    }),
     skippedCount: z.int(),
     problemRowCount: z.int().meta({
       description: 'The skipped rows, and those with a value left out.',

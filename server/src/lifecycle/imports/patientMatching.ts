@@ -100,7 +100,11 @@ function matchSavedPatient(
     // The preview shows the resulting allergies, and an opening balance only when one will be invoiced.
     record: {
       isNew: false,
-      values: { ...values, allergies: savedValues.allergies, balance: additions.balance ?? null },
+      values: {
+        ...values,
+        allergies: savedValues.allergies,
+        balance: additions.balance ?? null,
+      },
     },
   };
 }

@@ -61,12 +61,13 @@ async function runProcess(
 function acceptOfferedBalance<Kind extends ImportKind>(
   row: ParsedRow<Kind>,
 ): ParsedRow<Kind> {
-  const { rowNumber, values, problems, offeredBalance } = row;
+  const { rowNumber, recordId, values, problems, offeredBalance } = row;
   if (!values || !offeredBalance) {
     return row;
   }
   return {
     rowNumber,
+    recordId,
     values: { ...values, balance: offeredBalance.balance },
     problems: [...problems, ...offeredBalance.problems],
   };

@@ -2,20 +2,35 @@ import { recordAuditEntry } from '../../accounts/index.js';
 import type { MemberContext } from '../../context.js';
 import { InvalidFieldError } from '../../http/errors.js';
 import { assertCurrentVersion } from '../../http/versions.js';
-import { combinePatientRows, endUnretainedLinks, lockPatientForDeletion } from '../../records/index.js';
+import {
+  combinePatientRows,
+  endUnretainedLinks,
+  lockPatientForDeletion,
+} from '../../records/index.js';
 import { DOMAIN_MANIFESTS } from '../domainManifests.js';
 import type { MergeInput } from './patientMerge.schemas.js';
 
 /** Moves every record of the duplicate to `patientId`, and deletes the duplicate. */
-export async function mergePatients(context: MemberContext, patientId: string, input: MergeInput): Promise<void> {
+export async function mergePatients(
+  context: MemberContext,
+  patientId: string,
+  input: MergeInput,
+): Promise<void> {
   const { duplicatePatientId: duplicateId, retainedLinkIds = [] } = input;
   if (duplicateId === patientId) {
-    throw new InvalidFieldError('duplicatePatientId', 'invalid', 'duplicatePatientId must differ from id');
+    throw new InvalidFieldError(
+      'duplicatePatientId',
+      'invalid',
+      'duplicatePatientId must differ from id',
+    );
   }
   // Patients are locked in id order, so that two merges cannot deadlock.
   for (const id of [patientId, duplicateId].sort()) {
     const patient = await lockPatientForDeletion(context, id);
-    assertCurrentVersion(patient, id === patientId ? input.version : input.duplicateVersion);
+    assertCurrentVersion(
+      patient,
+      id === patientId ? input.version : input.duplicateVersion,
+    );
   }
 
   const merge = { patientId, duplicateId };
@@ -24,5 +39,9 @@ export async function mergePatients(context: MemberContext, patientId: string, i
     await manifest.mergePatients?.(context, merge);
   }
   await combinePatientRows(context, merge);
-  await recordAuditEntry(context, { organisationId: context.organisation.id, action: 'patients_merged', patientId });
+  await recordAuditEntry(context, {
+    organisationId: context.organisation.id,
+    action: 'patients_merged',
+    patientId,
+  });
 }

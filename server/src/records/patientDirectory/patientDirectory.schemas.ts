@@ -1,13 +1,16 @@
 import { z } from 'zod';
 import { idSchema } from '../../shared/schemas.js';
-import { formerFileNumbersSchema, patientSchema } from '../patients/patients.schemas.js';
+import {
+  formerFileNumbersSchema,
+  patientSchema,
+} from '../patients/patients.schemas.js';
 
 const MAX_PAGE_SIZE = 5000;
 
 export const directoryPatientSchema = patientSchema
   .extend({
     formerFileNumbers: formerFileNumbersSchema,
-nationalPhone: z.string().nullable().meta({
+    nationalPhone: z.string().nullable().meta({
       description:
         'The digits of phone as dialled inside its country, which a search also matches.',
     }),

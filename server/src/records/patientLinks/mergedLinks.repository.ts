@@ -8,7 +8,10 @@ export interface MergedLink {
   isGuardian: boolean;
 }
 
-export function listMergedLinks(db: Database, { patientId, duplicateId }: PatientMerge): Promise<MergedLink[]> {
+export function listMergedLinks(
+  db: Database,
+  { patientId, duplicateId }: PatientMerge,
+): Promise<MergedLink[]> {
   return queryRows(
     db,
     sql`

@@ -7,7 +7,11 @@ import { MAX_GUARDIAN_COUNT, unlinkAccount } from './patientLinks.service.js';
 function assertLinksCompatible(links: MergedLink[]): void {
   const guardianCount = links.filter(link => link.isGuardian).length;
   const userCount = new Set(links.map(link => link.userId)).size;
-  if (guardianCount > MAX_GUARDIAN_COUNT || links.length - guardianCount > 1 || userCount < links.length) {
+  if (
+    guardianCount > MAX_GUARDIAN_COUNT ||
+    links.length - guardianCount > 1 ||
+    userCount < links.length
+  ) {
     throw new InvalidFieldError(
       'retainedLinkIds',
       'conflicting_links',
@@ -26,7 +30,11 @@ export async function endUnretainedLinks(
   const retainedIds = new Set(retainedLinkIds);
   const retainedLinks = links.filter(link => retainedIds.has(link.id));
   if (retainedLinks.length < retainedIds.size) {
-    throw new InvalidFieldError('retainedLinkIds', 'invalid', 'retainedLinkIds must be links of the two patients');
+    throw new InvalidFieldError(
+      'retainedLinkIds',
+      'invalid',
+      'retainedLinkIds must be links of the two patients',
+    );
   }
   assertLinksCompatible(retainedLinks);
   for (const link of links.filter(({ id }) => !retainedIds.has(id))) {

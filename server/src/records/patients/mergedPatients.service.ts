@@ -7,9 +7,13 @@ import { getPatientValues, updatePatient } from './patients.repository.js';
 import type { PatientValues } from './patients.schemas.js';
 
 /** Keeps the values of `patient`, fills its empty ones from `duplicate`, and keeps both notes. */
-function combineValues(patient: PatientValues, duplicate: PatientValues): PatientValues {
+function combineValues(
+  patient: PatientValues,
+  duplicate: PatientValues,
+): PatientValues {
   const birthDate = patient.birthDate ?? duplicate.birthDate;
-  const estimatedBirthDate = patient.estimatedBirthDate ?? duplicate.estimatedBirthDate;
+  const estimatedBirthDate =
+    patient.estimatedBirthDate ?? duplicate.estimatedBirthDate;
   const notes = [...new Set([patient.note, duplicate.note])].filter(Boolean);
   return {
     name: patient.name,
@@ -26,14 +30,22 @@ function combineValues(patient: PatientValues, duplicate: PatientValues): Patien
 }
 
 /** Replaces the two rows of `patients` with one. Call it after every domain has moved the duplicate's records. */
-export async function combinePatientRows(context: MemberContext, merge: PatientMerge): Promise<void> {
+export async function combinePatientRows(
+  context: MemberContext,
+  merge: PatientMerge,
+): Promise<void> {
   const { db, now, organisation } = context;
   const values = combineValues(
     await getPatientValues(db, merge.patientId),
     await getPatientValues(db, merge.duplicateId),
   );
   await deleteDuplicate(db, merge);
-  await updatePatient(db, merge.patientId, values, getLocalDate(now, organisation.timeZone));
+  await updatePatient(
+    db,
+    merge.patientId,
+    values,
+    getLocalDate(now, organisation.timeZone),
+  );
   // A later erasure of the patient would not find the responses that have the duplicate's id.
   await eraseStoredResponses(context, [merge.duplicateId]);
 }

@@ -3,7 +3,10 @@ import { queryConcatenatedPage } from '../../db/queryConcatenatedPage.js';
 import { buildSearchLists } from '../../db/search.js';
 import type { Page } from '../../http/pagination.js';
 import { normalizeDigits } from '../../shared/digits.js';
-import { buildFileNumberMatch, buildRecordColumns } from './patients.repository.js';
+import {
+  buildFileNumberMatch,
+  buildRecordColumns,
+} from './patients.repository.js';
 import type {
   ListedPatient,
   PatientQuery,

@@ -1,5 +1,9 @@
 import type { ActorContext, MemberContext } from '../../context.js';
-import { HttpError, InvalidFieldError, requireFound } from '../../http/errors.js';
+import {
+  HttpError,
+  InvalidFieldError,
+  requireFound,
+} from '../../http/errors.js';
 import { hasPermission } from '../../http/permissions.js';
 import { assertCurrentVersion } from '../../http/versions.js';
 import { getLocalDate } from '../../shared/time.js';
@@ -74,10 +78,13 @@ export async function getPatientDetail(
     getClinicFormat(context),
   );
   if (!patient) {
-const params = await findMergeTarget(context.db, getPatientKey(context, id));
-throw new HttpError(404, 'not_found', 'patient not found', { params });
-}
-return redactPatientDetail(context, patient);
+    const params = await findMergeTarget(
+      context.db,
+      getPatientKey(context, id),
+    );
+    throw new HttpError(404, 'not_found', 'patient not found', { params });
+  }
+  return redactPatientDetail(context, patient);
 }
 
 /** Returns the clinic's patients among `ids`, ordered by id. */

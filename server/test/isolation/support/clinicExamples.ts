@@ -57,8 +57,10 @@ export function buildRecordExamples(ids) {
     listPatients: { query: { query: 'Hassan' } },
     listPatientDuplicates: { query: PATIENT },
     createPatient: { body: PATIENT },
-    mergePatients: { body: { duplicatePatientId: ids.newPatient } },
-deletePatient: { params: { id: ids.newPatient } },
+    mergePatients: {
+      body: { duplicatePatientId: ids.newPatient, retainedLinkIds: [ids.link] },
+    },
+    deletePatient: { params: { id: ids.newPatient } },
     saveVisitNote: { body: { text: 'Deep caries on 36.', version: 0 } },
     updateHealthFile: { body: { ...HEALTH_FILE, version: 1 } },
     recordHealthFileRead: { body: { readAt: getCairoInstant('08:00') } },

@@ -70,7 +70,7 @@ const patient = fc.record({
 
 const product = fc.record({
   sku: text,
-category: fc.option(text),
+  category: fc.option(text),
   name: text,
   minorUnits: fc.nat(999_999),
   stock: fc.nat(1_000_000),

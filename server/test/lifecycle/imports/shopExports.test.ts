@@ -14,7 +14,7 @@ import {
 const SHOP_EXPORT = [
   'Title,URL handle,Product category,SKU,Option1 name,Option1 value,Price,Inventory quantity,Product image URL',
   'Gloves,gloves,Supplies > Protection,GLV-M,Size,M,180,40,front.jpg',
-  ',gloves,,GLV-S,,S,175,12,',
+  ',Gloves,,GLV-S,,S,175,12,',
   ',gloves,,,,,,,back.jpg',
   'Mirror,mirror,,MIR,Title,Default Title,60,5,',
 ];

@@ -228,7 +228,7 @@ it('uses the second phone when the first is invalid', async () => {
 it.each([
   ['Age', '٥٨ سنة', { age: 58 }],
   ['Gender', 'F.', { sex: 'female' }],
-['National ID', '28503240100123.0', { nationalId: '28503240100123' }],
+  ['National ID', '28503240100123.0', { nationalId: '28503240100123' }],
   ['النوع', 'ذكر', { sex: 'male' }],
   ['العنوان', '9 Nile Street', { address: '9 Nile Street' }],
   ['الرقم القومي', '٢٨٥٠٣١٤', { nationalId: '2850314' }],

@@ -6,7 +6,9 @@ import { createTestPatient } from '../../support/clinicRecords.js';
 import { runTestTransaction } from '../../support/notifications.js';
 import { queryDatabase } from '../../support/server.js';
 
-const EXEMPT_TABLES = DOMAIN_MANIFESTS.flatMap(manifest => Object.keys(manifest.mergeExemptions ?? {}));
+const EXEMPT_TABLES = DOMAIN_MANIFESTS.flatMap(manifest =>
+  Object.keys(manifest.mergeExemptions ?? {}),
+);
 
 /** Lists the columns that are named like a patient id or refer to `patients.id`. */
 function listPatientColumns() {
@@ -36,7 +38,9 @@ async function listMergeStatements() {
     for (const manifest of DOMAIN_MANIFESTS) {
       await manifest.mergePatients?.(context, merge);
     }
-    const statements = querySpy.mock.calls.map(([query]) => (query as { text: string }).text);
+    const statements = querySpy.mock.calls.map(
+      ([query]) => (query as { text: string }).text,
+    );
     querySpy.mockRestore();
     return statements;
   });
@@ -47,7 +51,10 @@ it('writes each column with a patient id, unless a manifest exempts its table', 
 
   const missedTables = (await listPatientColumns())
     .filter(({ table, column }) => {
-      const write = new RegExp(`(UPDATE|INSERT INTO|DELETE FROM) ${table}\\b.*\\b${column}\\b`, 's');
+      const write = new RegExp(
+        `(UPDATE|INSERT INTO|DELETE FROM) ${table}\\b.*\\b${column}\\b`,
+        's',
+      );
       return !statements.some(statement => write.test(statement));
     })
     .map(({ table }) => table);

@@ -1,7 +1,14 @@
 import { beforeEach, expect, it } from 'vitest';
 import { createTestClinic, signInUser } from '../../support/accounts.js';
 import { mergeTestPatients, postMerge } from '../../support/patientMerge.js';
-import { createLinkablePatient, createLinkCode, linkGuardian, linkOwnAccount, listItems, postLink } from '../../support/patientView.js';
+import {
+  createLinkablePatient,
+  createLinkCode,
+  linkGuardian,
+  linkOwnAccount,
+  listItems,
+  postLink,
+} from '../../support/patientView.js';
 
 let clinic;
 let patient;
@@ -26,25 +33,43 @@ it('keeps only the retained link', async () => {
   await linkOwnAccount(clinic, patient);
   const { link } = await linkOwnAccount(clinic, duplicate);
 
-  await mergeTestPatients(clinic, patient, duplicate, { retainedLinkIds: [link.id] });
+  await mergeTestPatients(clinic, patient, duplicate, {
+    retainedLinkIds: [link.id],
+  });
 
-  expect(await listItems(clinic, `/patients/${patient.id}/links`)).toMatchObject([{ id: link.id }]);
+  expect(
+    await listItems(clinic, `/patients/${patient.id}/links`),
+  ).toMatchObject([{ id: link.id }]);
 });
 
 it('returns 422 when two own accounts are retained', async () => {
-  const users = [await linkOwnAccount(clinic, patient), await linkOwnAccount(clinic, duplicate)];
+  const users = [
+    await linkOwnAccount(clinic, patient),
+    await linkOwnAccount(clinic, duplicate),
+  ];
 
-  const response = await postMerge(clinic, patient, duplicate, { retainedLinkIds: users.map(user => user.link.id) });
+  const response = await postMerge(clinic, patient, duplicate, {
+    retainedLinkIds: users.map(user => user.link.id),
+  });
 
-  expect(response.body.errors).toEqual([{ field: 'retainedLinkIds', code: 'conflicting_links' }]);
+  expect(response.body.errors).toEqual([
+    { field: 'retainedLinkIds', code: 'conflicting_links' },
+  ]);
 });
 
 it("returns 422 for another patient's link", async () => {
-  const { link } = await linkOwnAccount(clinic, await createLinkablePatient(clinic));
+  const { link } = await linkOwnAccount(
+    clinic,
+    await createLinkablePatient(clinic),
+  );
 
-  const response = await postMerge(clinic, patient, duplicate, { retainedLinkIds: [link.id] });
+  const response = await postMerge(clinic, patient, duplicate, {
+    retainedLinkIds: [link.id],
+  });
 
-  expect(response.body.errors).toEqual([{ field: 'retainedLinkIds', code: 'invalid' }]);
+  expect(response.body.errors).toEqual([
+    { field: 'retainedLinkIds', code: 'invalid' },
+  ]);
 });
 
 it('revokes unused link codes', async () => {
@@ -53,5 +78,7 @@ it('revokes unused link codes', async () => {
 
   const response = await postLink(await signInUser(), code);
 
-  expect(response.body.errors).toEqual([{ field: 'code', code: 'wrong_link_code' }]);
+  expect(response.body.errors).toEqual([
+    { field: 'code', code: 'wrong_link_code' },
+  ]);
 });

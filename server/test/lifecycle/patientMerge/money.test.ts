@@ -1,8 +1,17 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createTestClinic } from '../../support/accounts.js';
 import { readBody } from '../../support/client.js';
-import { createIssuedInvoice, createTestPatient } from '../../support/clinicRecords.js';
-import { createInvoiceWithPayment, createTestDeposit, getMonthlyReport, getPatientAccount, postPatientPayment } from '../../support/money.js';
+import {
+  createIssuedInvoice,
+  createTestPatient,
+} from '../../support/clinicRecords.js';
+import {
+  createInvoiceWithPayment,
+  createTestDeposit,
+  getMonthlyReport,
+  getPatientAccount,
+  postPatientPayment,
+} from '../../support/money.js';
 import { mergeTestPatients } from '../../support/patientMerge.js';
 import { clock, START_TIME } from '../../support/server.js';
 
@@ -19,7 +28,11 @@ beforeEach(async () => {
 describe('with dues on both files and a deposit', () => {
   beforeEach(async () => {
     for (const { id } of [patient, duplicate]) {
-      await createInvoiceWithPayment(clinic, { patientId: id, total: '300', paid: '100' });
+      await createInvoiceWithPayment(clinic, {
+        patientId: id,
+        total: '300',
+        paid: '100',
+      });
     }
     await createTestDeposit(clinic, duplicate.id, '50');
   });
@@ -27,7 +40,10 @@ describe('with dues on both files and a deposit', () => {
   it('adds the accounts together', async () => {
     await mergeTestPatients(clinic, patient, duplicate);
 
-    expect(await getPatientAccount(clinic, patient.id)).toMatchObject({ amountDue: '400.00', deposit: '50.00' });
+    expect(await getPatientAccount(clinic, patient.id)).toMatchObject({
+      amountDue: '400.00',
+      deposit: '50.00',
+    });
   });
 
   it('leaves the monthly report unchanged', async () => {
@@ -50,7 +66,10 @@ describe("with last month's dues on one file and credit on the other", () => {
   it('covers the dues with the credit', async () => {
     await mergeTestPatients(clinic, patient, duplicate);
 
-    expect(await getPatientAccount(clinic, patient.id)).toMatchObject({ amountDue: '200.00', credit: '0.00' });
+    expect(await getPatientAccount(clinic, patient.id)).toMatchObject({
+      amountDue: '200.00',
+      credit: '0.00',
+    });
   });
 
   it("leaves last month's report unchanged", async () => {

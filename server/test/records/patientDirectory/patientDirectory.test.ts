@@ -39,7 +39,11 @@ it('returns the fields of the patient list without the personal details, and the
 
   const { age, sex, address, nationalId, note, ...expectedFields } = items[0];
   expect(patients).toEqual([
-    { ...expectedFields, formerFileNumbers: null, nationalPhone: '01001234567' },
+    {
+      ...expectedFields,
+      formerFileNumbers: null,
+      nationalPhone: '01001234567',
+    },
   ]);
 });
 

@@ -25,7 +25,7 @@ const ACTION_ICONS: Record<AuditAction, IconName> = {
   account_linked: 'link-outline',
   account_unlinked: 'unlink-outline',
   patient_deleted: 'trash-outline',
-patients_merged: 'git-merge-outline',
+  patients_merged: 'git-merge-outline',
   payment_corrected: 'cash-outline',
   payment_deleted: 'trash-outline',
   payment_refunded: 'arrow-undo-outline',

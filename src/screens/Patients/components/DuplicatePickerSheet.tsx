@@ -2,9 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, BottomSheet, ChipGroup, QueryView, SearchField } from '../../../components/common';
+import {
+  AppText,
+  BottomSheet,
+  ChipGroup,
+  QueryView,
+  SearchField,
+} from '../../../components/common';
 import { PatientRow } from '../../../components/Patient/PatientRow';
-import { useListPatientDuplicatesQuery, useListPatientsQuery, type Patient } from '../../../services/api/generated';
+import {
+  useListPatientDuplicatesQuery,
+  useListPatientsQuery,
+  type Patient,
+} from '../../../services/api/generated';
 
 const RESULT_LIMIT = 8;
 const STATUSES = ['active', 'archived'] as const;
@@ -15,7 +25,10 @@ interface DuplicatePickerSheetProps {
 }
 
 /** Chooses the file to merge with `patient`. It lists the likely duplicates until the user searches. */
-export function DuplicatePickerSheet({ patient, onClose }: DuplicatePickerSheetProps) {
+export function DuplicatePickerSheet({
+  patient,
+  onClose,
+}: DuplicatePickerSheetProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
@@ -27,19 +40,32 @@ export function DuplicatePickerSheet({ patient, onClose }: DuplicatePickerSheetP
     phone: patient.phone ?? undefined,
     birthDate: patient.birthDate ?? undefined,
   });
-  const matches = useListPatientsQuery(query ? { organisationId, query, status, limit: RESULT_LIMIT } : skipToken);
+  const matches = useListPatientsQuery(
+    query ? { organisationId, query, status, limit: RESULT_LIMIT } : skipToken,
+  );
 
   function openPreview(duplicatePatientId: string) {
     onClose();
-    navigation.navigate('MergePatients', { patientId: patient.id, duplicatePatientId });
+    navigation.navigate('MergePatients', {
+      patientId: patient.id,
+      duplicatePatientId,
+    });
   }
 
   function renderPatients({ items }: { items: Patient[] }) {
     const others = items.filter(({ id }) => id !== patient.id);
     return others.length > 0 ? (
-      others.map(other => <PatientRow key={other.id} patient={other} onPress={() => openPreview(other.id)} />)
+      others.map(other => (
+        <PatientRow
+          key={other.id}
+          patient={other}
+          onPress={() => openPreview(other.id)}
+        />
+      ))
     ) : (
-      <AppText color="textSecondary">{t(query ? 'patients.noMatches' : 'patients.merge.searchHint')}</AppText>
+      <AppText color="textSecondary">
+        {t(query ? 'patients.noMatches' : 'patients.merge.searchHint')}
+      </AppText>
     );
   }
 
@@ -48,7 +74,14 @@ export function DuplicatePickerSheet({ patient, onClose }: DuplicatePickerSheetP
       <SearchField placeholder={t('patients.search')} onSearch={setQuery} />
       {query ? (
         <>
-          <ChipGroup options={STATUSES.map(value => ({ value, label: t(`patients.statuses.${value}`) }))} value={status} onChange={setStatus} />
+          <ChipGroup
+            options={STATUSES.map(value => ({
+              value,
+              label: t(`patients.statuses.${value}`),
+            }))}
+            value={status}
+            onChange={setStatus}
+          />
           <QueryView query={matches}>{renderPatients}</QueryView>
         </>
       ) : (

@@ -1,7 +1,15 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Button, Card, Columns, Divider, Row, StatusBadge } from '../../../components/common';
+import {
+  AppText,
+  Button,
+  Card,
+  Columns,
+  Divider,
+  Row,
+  StatusBadge,
+} from '../../../components/common';
 import { formatBalance } from '../../../components/Patient/formatBalance';
 import { listPatientFacts } from '../../../components/Patient/listPatientFacts';
 import { useOrganisation } from '../../../contexts/SessionContext';
@@ -24,14 +32,20 @@ interface MergeComparisonProps {
 
 function FactValue({ value, isAlert }: Partial<ComparedFact>) {
   return value ? (
-    <AppText variant="label" color={isAlert ? 'danger' : 'text'}>{value}</AppText>
+    <AppText variant="label" color={isAlert ? 'danger' : 'text'}>
+      {value}
+    </AppText>
   ) : (
     <AppText color="textSecondary">{NO_VALUE}</AppText>
   );
 }
 
 /** Shows side by side each fact that either file has. */
-export function MergeComparison({ patient, duplicate, onSwap }: MergeComparisonProps) {
+export function MergeComparison({
+  patient,
+  duplicate,
+  onSwap,
+}: MergeComparisonProps) {
   const { t } = useTranslation();
   const organisation = useOrganisation();
 
@@ -44,7 +58,10 @@ export function MergeComparison({ patient, duplicate, onSwap }: MergeComparisonP
         isAlert: true,
       })),
       { label: t('patients.fileNote'), value: file.note },
-      { label: t('patients.merge.balance'), value: file.balance && formatBalance(file.balance, organisation) },
+      {
+        label: t('patients.merge.balance'),
+        value: file.balance && formatBalance(file.balance, organisation),
+      },
     ];
   }
 
@@ -56,13 +73,19 @@ export function MergeComparison({ patient, duplicate, onSwap }: MergeComparisonP
   return (
     <Card>
       <Columns>
-        <Row><StatusBadge tone="success" label={t('patients.merge.kept')} /></Row>
-        <Row><StatusBadge tone="warning" label={t('patients.merge.duplicate')} /></Row>
+        <Row>
+          <StatusBadge tone="success" label={t('patients.merge.kept')} />
+        </Row>
+        <Row>
+          <StatusBadge tone="warning" label={t('patients.merge.duplicate')} />
+        </Row>
       </Columns>
       {rows.map(({ fact, duplicateFact }) => (
         <Fragment key={fact.label}>
           <View accessible>
-            <AppText variant="caption" color="textSecondary">{fact.label}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {fact.label}
+            </AppText>
             <Columns>
               <FactValue {...fact} />
               <FactValue {...duplicateFact} />
@@ -71,7 +94,12 @@ export function MergeComparison({ patient, duplicate, onSwap }: MergeComparisonP
           <Divider />
         </Fragment>
       ))}
-      <Button variant="text" icon="swap-horizontal" label={t('patients.merge.swap')} onPress={onSwap} />
+      <Button
+        variant="text"
+        icon="swap-horizontal"
+        label={t('patients.merge.swap')}
+        onPress={onSwap}
+      />
     </Card>
   );
 }

@@ -25,7 +25,13 @@ export function MergeLinks({ links, retainedIds, onChange }: MergeLinksProps) {
           t(`patients.merge.${file}`),
         )}
         value={retainedIds.includes(id)}
-        onChange={isRetained => onChange(isRetained ? [...retainedIds, id] : retainedIds.filter(otherId => otherId !== id))}
+        onChange={isRetained =>
+          onChange(
+            isRetained
+              ? [...retainedIds, id]
+              : retainedIds.filter(otherId => otherId !== id),
+          )
+        }
       />
     ));
   }

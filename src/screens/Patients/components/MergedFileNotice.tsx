@@ -20,7 +20,10 @@ export function MergedFileNotice({ patientId }: { patientId: string }) {
         message={t('patients.merge.mergedAway')}
         action={{
           label: t('patients.merge.openMerged'),
-          onPress: () => navigation.dispatch(StackActions.popTo('PatientDetail', { patientId })),
+          onPress: () =>
+            navigation.dispatch(
+              StackActions.popTo('PatientDetail', { patientId }),
+            ),
         }}
       />
     </Screen>

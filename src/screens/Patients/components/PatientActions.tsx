@@ -26,7 +26,7 @@ export function PatientActions({ patient }: { patient: PatientDetail }) {
   const [deletePatient] = useDeletePatientMutation();
   const editSheet = useDisclosure();
   const linksSheet = useDisclosure();
-const mergeSheet = useDisclosure();
+  const mergeSheet = useDisclosure();
   const { id, clinicId, name, phone, archived } = patient;
 
   function handleDelete() {
@@ -66,9 +66,13 @@ const mergeSheet = useDisclosure();
               title: t('patients.archive'),
               onPress: archivePatient,
             },
-          canAdminister && { icon: 'git-merge-outline', title: t('patients.merge.open'), onPress: mergeSheet.open },
-canAdminister && {
-icon: 'trash-outline',
+          canAdminister && {
+            icon: 'git-merge-outline',
+            title: t('patients.merge.open'),
+            onPress: mergeSheet.open,
+          },
+          canAdminister && {
+            icon: 'trash-outline',
             title: t('patients.delete'),
             isDestructive: true,
             onPress: handleDelete,
@@ -78,8 +82,10 @@ icon: 'trash-outline',
       {editSheet.isOpen && (
         <EditPatientSheet patient={patient} onClose={editSheet.close} />
       )}
-      {mergeSheet.isOpen && <DuplicatePickerSheet patient={patient} onClose={mergeSheet.close} />}
-{linksSheet.isOpen && (
+      {mergeSheet.isOpen && (
+        <DuplicatePickerSheet patient={patient} onClose={mergeSheet.close} />
+      )}
+      {linksSheet.isOpen && (
         <PatientLinksSheet patient={patient} onClose={linksSheet.close} />
       )}
     </>

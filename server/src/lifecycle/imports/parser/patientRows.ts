@@ -32,8 +32,14 @@ const SEX_WORDS = [
 ] as const;
 
 /** A program that treats a file number or a national id as a number can write it with ".0". */
-function parsePatientNumber(cell: Cell, schema: z.ZodType): string | InvalidValue {
-  return parseIdentifier(/^ *(\d+)[.,]0+ *$/.exec(String(cell))?.[1] ?? cell, schema);
+function parsePatientNumber(
+  cell: Cell,
+  schema: z.ZodType,
+): string | InvalidValue {
+  return parseIdentifier(
+    /^ *(\d+)[.,]0+ *$/.exec(String(cell))?.[1] ?? cell,
+    schema,
+  );
 }
 
 function parseAge(cell: Cell): number | InvalidValue {

@@ -1,6 +1,7 @@
 import { newProductSchema } from '../../../partners/index.js';
 import type { Field, Mapping } from '../imports.schemas.js';
 import { checkLimits, getCellText, parseIdentifier } from './cells.js';
+import { foldText } from './foldText.js';
 import { generateSku } from './generateSku.js';
 import { parseAmount, parseCount } from './numbers.js';
 import { RowReader } from './RowReader.js';
@@ -27,7 +28,7 @@ export function completeVariantRows(
   const firstRowsByHandle = new Map<string, SheetRow>();
   return rows.flatMap(row => {
     const reader = new RowReader(row.cells, mapping);
-    const handle = getCellText(reader.getCell('handle'));
+    const handle = foldText(getCellText(reader.getCell('handle')));
     const firstRow = handle && firstRowsByHandle.get(handle);
     if (!firstRow) {
       firstRowsByHandle.set(handle, row);
