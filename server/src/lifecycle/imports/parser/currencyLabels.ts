@@ -1,4 +1,4 @@
-import { foldText } from './foldText.js';
+import { foldText } from '../../../shared/foldText.js';
 
 // Abbreviations in everyday use that CLDR does not list.
 const INFORMAL_LABELS: Record<string, string[]> = {

@@ -1,6 +1,6 @@
 import type { DateOrder, Layout } from '../imports.schemas.js';
 import { getNumericText, InvalidValue } from './cells.js';
-import { foldText } from './foldText.js';
+import { foldText } from '../../../shared/foldText.js';
 import type { Cell, ValueFormat } from './types.js';
 
 const TIME_SUFFIX = /(?:t|,? )\d{1,2}:\d{2}.*$/;

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { foldText } from './foldText.js';
+import { foldText } from '../../../shared/foldText.js';
 
 /** Depends only on the name, so that importing a list again updates its products. */
 export function generateSku(name: string): string {

@@ -2,7 +2,7 @@ import type { Field, ImportKind } from '../imports.schemas.js';
 import { HEADER_SEARCH_ROW_COUNT, MAX_COLUMN_COUNT } from '../limits.js';
 import { getNumericText, hasContent } from './cells.js';
 import { COLUMN_NAMES } from './columnNames.js';
-import { foldText } from './foldText.js';
+import { foldText } from '../../../shared/foldText.js';
 import type { Cell, SheetRow } from './types.js';
 
 const MAX_HEADER_LENGTH = 80;

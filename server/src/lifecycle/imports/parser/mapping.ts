@@ -1,6 +1,6 @@
 import type { ImportKind, Mapping } from '../imports.schemas.js';
 import { getCellText, getNumericText } from './cells.js';
-import { foldText } from './foldText.js';
+import { foldText } from '../../../shared/foldText.js';
 import { recogniseColumns } from './headers.js';
 import type { Cell, SheetRow } from './types.js';
 

@@ -2,7 +2,7 @@ import { RECORD_ID_COLUMN } from '../../../db/exportColumns.js';
 import type { ImportKind, Layout } from '../imports.schemas.js';
 import { findBalanceOffer, readOfferedBalance } from './balanceOffer.js';
 import { getCellText, hasContent } from './cells.js';
-import { foldText } from './foldText.js';
+import { foldText } from '../../../shared/foldText.js';
 import { resolveLayout } from './layout.js';
 import { readPatient } from './patientRows.js';
 import { completeVariantRows, readProduct } from './productRows.js';

@@ -13,7 +13,7 @@ import {
   unwrapText,
 } from './cells.js';
 import { parseBirthDate } from './dates.js';
-import { foldText } from './foldText.js';
+import { foldText } from '../../../shared/foldText.js';
 import { readHealthList } from './healthLists.js';
 import { parseAmount, type NumberFormat } from './numbers.js';
 import { parsePhone } from './phones.js';

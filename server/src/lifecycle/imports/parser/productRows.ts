@@ -1,7 +1,7 @@
 import { newProductSchema } from '../../../partners/index.js';
 import type { Field, Mapping } from '../imports.schemas.js';
 import { checkLimits, getCellText, parseIdentifier } from './cells.js';
-import { foldText } from './foldText.js';
+import { foldText } from '../../../shared/foldText.js';
 import { generateSku } from './generateSku.js';
 import { parseAmount, parseCount } from './numbers.js';
 import { RowReader } from './RowReader.js';
