@@ -52,8 +52,9 @@ test('a patient sees their visit after entering the code that the clinic created
   await signInAsPatient(patientApp, await createUser('Mona Hassan'));
   await patientApp.pressButton('Enter a clinic code');
   await patientApp.fillField('Code from the clinic', code);
-  await patientApp.selectChip('Me');
+
   await patientApp.pickDateTime("Patient's birth date", BIRTH_DATE);
+  await patientApp.pressButton('Continue');
   await patientApp.pressButton('Link to clinic');
 
   await expect(patientApp.getText(/day, 10:00$/)).toBeVisible();

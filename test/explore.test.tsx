@@ -1,10 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { PATIENT_WORKSPACE_ID } from '../src/shared/redux/sessionSlice';
 import { openExplore } from './support/explore';
+import { buildAccount } from './support/fixtures/accounts';
 import { cluster, listing } from './support/fixtures/explore';
 import {
   device,
   dispatchEvent,
   pressButton,
+  renderSignedInApp,
+  selectTab,
   server,
 } from './support/renderApp';
 
@@ -29,6 +33,20 @@ beforeEach(() => {
     items: [cluster],
     nextCursor: null,
   });
+});
+
+it('starts a patient on clinics', async () => {
+  await renderSignedInApp({
+    account: buildAccount(),
+    workspaceId: PATIENT_WORKSPACE_ID,
+  });
+
+  await selectTab('Explore');
+
+  await screen.findByText('Clinic in EG');
+  expect(server.getRequests('listExploreListings')[0].query.type).toBe(
+    'clinic',
+  );
 });
 
 describe('the country', () => {
@@ -91,6 +109,16 @@ describe('the location', () => {
     ).toMatchObject({ lat: '30.044', lng: '31.236' });
   });
 
+  it('has a banner that can be closed when it is denied', async () => {
+    await openExplore();
+    await pressButton('Near me');
+    await screen.findByText(/^Location is off/);
+
+    await pressButton('Close');
+
+    expect(screen.queryByText(/^Location is off/)).toBeNull();
+  });
+
   it('is reported when it is unavailable', async () => {
     device.location.getCurrentLocation.mockResolvedValue({
       status: 'unavailable',
@@ -144,6 +172,16 @@ describe('the map', () => {
     await pressButton(cluster.name);
 
     expect(await screen.findByText(listing.address)).toBeVisible();
+  });
+
+  it('closes the card of a pin', async () => {
+    await openMap();
+    await pressButton(cluster.name);
+    await screen.findByText(listing.address);
+
+    await pressButton('Close');
+
+    expect(screen.queryByText(listing.address)).toBeNull();
   });
 
   it('says in a banner that the card of a pin failed to load', async () => {

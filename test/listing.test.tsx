@@ -19,7 +19,7 @@ async function openListing(fields = {}, role = 'staff') {
   server.setResponse('getExploreListing', { ...listing, ...fields });
   await openExplore({ role });
   await pressButton(new RegExp(listing.name));
-  await screen.findByText('Opening hours');
+  await screen.findByText('Directions');
 }
 
 it.each([
@@ -81,4 +81,10 @@ it("opens a dentist's page in the app's language", async () => {
     'url',
     `${dentistProfile.url}?lang=en`,
   );
+});
+
+it('shows no hours for an organisation that saved none', async () => {
+  await openListing();
+
+  expect(screen.queryByText('Opening hours')).toBeNull();
 });

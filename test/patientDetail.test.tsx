@@ -68,6 +68,28 @@ it('hides Delete from the front desk', async () => {
   expect(screen.queryByText('Delete patient')).toBeNull();
 });
 
+it('names the booked visits in the confirmation of a deletion', async () => {
+  server.setResponse('listVisits', {
+    items: [
+      {
+        ...appointment,
+        start: '2027-02-04T08:00:00.000Z',
+        reason: 'Filling',
+        note: '',
+      },
+    ],
+    nextCursor: null,
+  });
+  await openPatientDetail();
+  await pressButton('More actions');
+
+  await pressButton('Delete patient');
+
+  expect(
+    await screen.findByText(/is told:\s+Thu 4 Feb, 10:00 · Filling/),
+  ).toBeVisible();
+});
+
 it('explains why a patient with invoices cannot be deleted', async () => {
   server.setFailure('deletePatient', {
     status: 409,
@@ -129,6 +151,7 @@ it('selects the dentist who is booking', async () => {
         displayName: 'Dr. Salma',
         role: 'dentist',
         treatsPatients: true,
+        isLeaving: false,
         version: 1,
       },
       {
@@ -136,6 +159,7 @@ it('selects the dentist who is booking', async () => {
         displayName: 'Dr. Karim',
         role: 'dentist',
         treatsPatients: true,
+        isLeaving: false,
         version: 1,
       },
     ],

@@ -231,7 +231,9 @@ describe('Book Again', () => {
       await pressButton('Send request');
 
       expect(
-        await screen.findByText(/^This person already has a request waiting/),
+        await screen.findByText(
+          /^Someone you chose already has a request waiting/,
+        ),
       ).toBeVisible();
       expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Loose crown');
     });

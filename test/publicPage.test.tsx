@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { PATIENT_WORKSPACE_ID } from '../src/shared/redux/sessionSlice';
 import { buildAccount, buildMembership } from './support/fixtures/accounts';
 import { dentistProfile, profileCase } from './support/fixtures/explore';
 import {
@@ -138,4 +139,18 @@ it('asks for consent when the server requires it for unchanged photos', async ()
   expect(
     await screen.findByText('The patient agreed to publishing these photos'),
   ).toBeVisible();
+});
+
+it('leads a dentist without a clinic to their saved page, which they cannot publish', async () => {
+  server.setResponse('getDentistProfile', dentistProfile);
+  await renderSignedInApp({
+    account: buildAccount(),
+    workspaceId: PATIENT_WORKSPACE_ID,
+  });
+  await selectTab('More');
+
+  await pressButton(/Public Page/);
+
+  expect(await screen.findByText('Delete my page')).toBeVisible();
+  expect(screen.getByLabelText('Publish my page')).toHaveProp('disabled', true);
 });

@@ -103,7 +103,9 @@ describe('adding an email address', () => {
 
 describe('deleting the account', () => {
   it('is disabled for the only owner of a team', async () => {
-    await openAccountDeletion({ blockingOrganisations: [clinic] });
+    await openAccountDeletion({
+      blockingOrganisations: [{ ...clinic, hasOtherMembers: true }],
+    });
 
     expect(
       await screen.findByRole('button', { name: 'Delete my account' }),
@@ -135,4 +137,20 @@ describe('deleting the account', () => {
     await screen.findByText('Make someone else an owner first.');
     expect(await device.tokenStorage.readSecret()).toBe('token-1');
   });
+});
+
+it('leads a sole owner with bookings to the counts of what deleting the clinic cancels', async () => {
+  server.setResponse('previewOrganisationDeletion', {
+    completesAt: '2027-03-03T07:00:00.000Z',
+    cancellations: [{ kind: 'appointments', count: 14 }],
+  });
+  await openAccountDeletion({
+    blockingOrganisations: [{ ...clinic, hasOtherMembers: false }],
+  });
+  await screen.findByText(/^It has bookings or open work/);
+
+  await pressButton('Delete organisation');
+
+  expect(await screen.findByText('Future appointments')).toBeVisible();
+  expect(screen.getByText('14')).toBeVisible();
 });

@@ -27,11 +27,12 @@ export async function createReturningUser(clinic) {
   return user;
 }
 
-export function createDependant(user) {
+export function createDependant(user, fields = {}) {
   return user.post('/me/dependants', {
     name: 'Laila Hassan',
     birthDate: '2018-04-12',
     relation: 'daughter',
+    ...fields,
   });
 }
 

@@ -20,6 +20,21 @@ export interface PatientMerge {
   duplicateId: string;
 }
 
+export const OPEN_RECORD_KINDS = [
+  'appointments',
+  'bookingRequests',
+  'labCases',
+  'priceRequests',
+  'orders',
+  'groupBuys',
+  'enrolments',
+] as const;
+
+/** For each kind of record, a query with one row per open record. */
+export type OpenRecordQueries = Partial<
+  Record<(typeof OPEN_RECORD_KINDS)[number], Sql>
+>;
+
 /**
  * A domain's routes and jobs, and its part of each operation that spans domains.
  * `lifecycle` runs each operation in one transaction, and erases from the last domain to the first.
@@ -41,6 +56,8 @@ export interface DomainManifest {
 
   /** Selects the ids of the organisation's records that a notification can be about. */
   selectNotifiedRecordIds?(organisationId: string): Sql;
+  /** Selects the records that `cancelOpenRecords` would cancel. */
+  selectOpenRecords?(organisationId: string, now: Date): OpenRecordQueries;
   /** Cancels the open records of a deleted organisation, and notifies the other parties. */
   cancelOpenRecords?(
     context: Context,
@@ -51,6 +68,11 @@ export interface DomainManifest {
   mergePatients?(context: MemberContext, merge: PatientMerge): Promise<void>;
   /** The tables with a patient id that no merge changes, each with the reason. */
   mergeExemptions?: Record<string, string>;
+
+  /** Runs when a user asks to delete their account. */
+  suspendUser?(context: Context, userId: string): Promise<void>;
+  /** Runs when a sign-in cancels that deletion. */
+  restoreUser?(context: Context, userId: string): Promise<void>;
 
   /** Throws a 409 when the domain's records forbid the deletion. */
   erasePatient?(context: MemberContext, patientId: string): Promise<void>;

@@ -1,6 +1,7 @@
 import type { MemberContext, UserContext } from '../../src/context.js';
 import { createCourse } from '../../src/directory/courses/courses.service.js';
 import {
+  addParticipant,
   cancelMyEnrolment,
   createEnrolment,
   updateParticipant,
@@ -90,6 +91,12 @@ async function seedCourse(
     } else if (index === 2) {
       await cancelMyEnrolment({ ...student, now }, id, {});
     }
+  }
+  if (requestCount > 0) {
+    await addParticipant({ ...academy, now }, course.id, {
+      name: 'Dr. Hany Samir',
+      phone: '+201110000301',
+    });
   }
 }
 

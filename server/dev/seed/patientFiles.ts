@@ -1,5 +1,5 @@
 import { updateHealthFile } from '../../src/records/healthFiles/healthFiles.service.js';
-import { createPatient } from '../../src/records/index.js';
+import { createPatient } from '../../src/records/patients/patients.service.js';
 import type { DemoClinics } from './clinics.js';
 
 /** Adds a patient with every detail and health alert, and a second file of his that the owner can merge. */

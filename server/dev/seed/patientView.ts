@@ -1,17 +1,18 @@
+import { updateProfile } from '../../src/accounts/organisations/profiles.service.js';
+import { getUser } from '../../src/accounts/users/users.service.js';
 import type { MemberContext, UserContext } from '../../src/context.js';
-import { updateAppointment } from '../../src/scheduling/appointments/appointments.service.js';
-import {
-  acceptBookingRequest,
-  getBookingRequest,
-} from '../../src/scheduling/bookingRequests/bookingRequests.service.js';
-import { createBookingRequest } from '../../src/scheduling/bookingRequests/myBookingRequests.service.js';
 import { createDependant } from '../../src/records/dependants/dependants.service.js';
-import { listUpcomingAppointments } from '../../src/scheduling/myAppointments/myAppointments.repository.js';
 import {
   createLinkCode,
   redeemLinkCode,
 } from '../../src/records/patientLinks/linkCodes.service.js';
 import type { Patient } from '../../src/records/patients/patients.schemas.js';
+import { createPatient } from '../../src/records/patients/patients.service.js';
+import { updateAppointment } from '../../src/scheduling/appointments/appointments.service.js';
+import { acceptBookingRequest } from '../../src/scheduling/bookingRequests/acceptance.service.js';
+import { getBookingRequest } from '../../src/scheduling/bookingRequests/bookingRequests.service.js';
+import { createBookingRequest } from '../../src/scheduling/bookingRequests/myBookingRequests.service.js';
+import { listUpcomingAppointments } from '../../src/scheduling/myAppointments/myAppointments.repository.js';
 import { createDemoUser, pickItem } from './actors.js';
 import type { DemoClinics } from './clinics.js';
 import { getDemoDate } from './demoTime.js';
@@ -20,6 +21,7 @@ interface DemoRequest {
   reason: string;
   dayOffset: number;
   dependantId?: string;
+  companionDependantIds?: string[];
 }
 
 async function createLinkedUser(
@@ -73,6 +75,44 @@ async function addPreparationNotes(
   });
 }
 
+/** The clinic has a record of the first child under a longer name, with the parent's phone. */
+async function sendFamilyRequest(
+  owner: MemberContext,
+  parent: UserContext,
+): Promise<void> {
+  const adam = await createDependant(parent, {
+    name: 'Adam Saleh',
+    birthDate: '2016-09-03',
+    relation: 'son',
+  });
+  const jana = await createDependant(parent, {
+    name: 'Jana Saleh',
+    birthDate: '2019-11-21',
+    relation: 'daughter',
+  });
+  const { phone } = await getUser(parent, parent.userId);
+  await createPatient(owner, {
+    name: 'Adam Omar Saleh',
+    birthDate: adam.birthDate,
+    phone,
+  });
+  await sendRequest(owner, parent, {
+    dependantId: adam.id,
+    companionDependantIds: [jana.id],
+    reason: 'Check-up',
+    dayOffset: 5,
+  });
+}
+
+async function sendFirstVisitRequest(owner: MemberContext): Promise<void> {
+  await updateProfile(owner, { acceptsNewPatients: true });
+  const user = await createDemoUser(owner, '+201000000043', 'Nadia Fouad');
+  await sendRequest(owner, user, {
+    reason: 'Whitening consultation',
+    dayOffset: 3,
+  });
+}
+
 export async function seedPatientView({
   nileSmile: { owner, patients },
 }: DemoClinics): Promise<void> {
@@ -91,11 +131,6 @@ export async function seedPatientView({
     birthDate: '2018-04-12',
     relation: 'daughter',
   });
-  const adam = await createDependant(omar, {
-    name: 'Adam Saleh',
-    birthDate: '2016-09-03',
-    relation: 'son',
-  });
 
   await addPreparationNotes(owner, mona);
   await bookByRequest(owner, mona, {
@@ -105,9 +140,6 @@ export async function seedPatientView({
   });
   await sendRequest(owner, mona, { reason: 'Cleaning', dayOffset: 12 });
   await sendRequest(owner, omar, { reason: 'Toothache', dayOffset: 1 });
-  await sendRequest(owner, omar, {
-    dependantId: adam.id,
-    reason: 'Check-up',
-    dayOffset: 5,
-  });
+  await sendFamilyRequest(owner, omar);
+  await sendFirstVisitRequest(owner);
 }

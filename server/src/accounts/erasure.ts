@@ -6,6 +6,7 @@ import { executeStatements, sql } from '../db/query.js';
 import { eraseStoredResponses } from '../http/idempotency.js';
 import { deleteCodesAndAttempts } from './auth/codes.repository.js';
 import { deleteDestinationInvitations } from './invitations/invitations.repository.js';
+import { deleteRecordNotifications } from './notifications/notificationRemoval.service.js';
 import { getUser } from './users/users.repository.js';
 
 // Partners see this name on their past orders and cases, so it must need no translation.
@@ -50,6 +51,7 @@ async function eraseDestinations(
 }
 
 export async function eraseUser(context: Context, id: string): Promise<void> {
+  await deleteRecordNotifications(context, [id]);
   await eraseDestinations(context, id);
   await eraseStoredResponses(context, [id]);
   await eraseChanges(context, id);

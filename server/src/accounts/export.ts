@@ -10,7 +10,8 @@ export function buildOrganisationExport({
   return {
     tables: {
       organisation: sql`
-      SELECT id, type, name, description, country, city, address, lat, lng, phone, time_zone, currency, published, chair_count
+      SELECT id, type, name, description, country, city, address, lat, lng, phone, time_zone, currency, published, chair_count,
+        accepts_new_patients
       FROM organisations WHERE id = ${id}`,
       organisation_photos: sql`
       SELECT photo_index + 1 AS number, file_id

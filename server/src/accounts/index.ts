@@ -7,6 +7,10 @@ import { eraseOrganisation, eraseUser } from './erasure.js';
 import { buildOrganisationExport, buildUserExport } from './export.js';
 import { mergePatients } from './merge.js';
 import { invitationRoutes } from './invitations/invitations.routes.js';
+import {
+  notifyMemberLeaving,
+  notifyMemberStaying,
+} from './members/leavingMembers.service.js';
 import { memberRoutes } from './members/members.routes.js';
 import { deleteOldNotificationsJob } from './notifications/notifications.job.js';
 import { notificationRoutes } from './notifications/notifications.routes.js';
@@ -59,6 +63,7 @@ export type { NewNotification } from './notifications/notifications.schemas.js';
 export {
   notifyMember,
   notifyMembers,
+  notifyOtherManagers,
   notifyUsers,
 } from './notifications/notifications.service.js';
 export { PostgresPushGateway } from './notifications/PostgresPushGateway.js';
@@ -117,6 +122,8 @@ export const accountsManifest: DomainManifest = {
       'The log is append-only. Reading it resolves the id of a merged patient.',
   },
   eraseOrganisation,
+  suspendUser: notifyMemberLeaving,
+  restoreUser: notifyMemberStaying,
   eraseUser,
   erasureExemptions: {
     rate_limit_counters: 'Its keys are hashed, and its rows expire.',

@@ -9,6 +9,8 @@ import type { PagedList } from './queryConcatenatedPage.js';
 interface SearchedTable extends Pick<PagedList, 'columns' | 'from' | 'where'> {
   /** Further rows to list first, such as the one whose number equals the query. */
   exactMatch?: Sql;
+  /** Replaces the search of `search_text` for the rows that are not listed first. */
+  matchCondition?: Sql;
 }
 
 /** Returns the number in a query such as `#1042`. A longer number, or one with a leading zero, is a phone number. */
@@ -27,7 +29,7 @@ export function buildSearchCondition(column: Sql, query = ''): Sql {
 
 /** Returns the lists for `queryConcatenatedPage`: the names that start with `query`, then the other matches, each by name. */
 export function buildSearchLists(
-  { exactMatch = sql`false`, ...table }: SearchedTable,
+  { exactMatch = sql`false`, matchCondition, ...table }: SearchedTable,
   query: string | undefined,
 ): PagedList[] {
   const list: PagedList = {
@@ -40,7 +42,8 @@ export function buildSearchLists(
     return [list];
   }
   const isFirst = sql`(search_text ^@ build_search_key(${query}) OR ${exactMatch})`;
-  const isMatch = buildSearchCondition(sql`search_text`, query);
+  const isMatch =
+    matchCondition ?? buildSearchCondition(sql`search_text`, query);
   return [
     { ...list, where: sql`(${table.where}) AND ${isFirst}` },
     {

@@ -15,10 +15,11 @@ export function buildOrganisationExport({
       SELECT id, title, description, venue, starts_at, ends_at, seats, fee
       FROM courses WHERE academy_id = ${id} ORDER BY starts_at, id`,
       enrolments: sql`
-      SELECT enrolments.id, course_id, title AS course, display_name AS name, phone, email, status, paid, requested_at
+      SELECT enrolments.id, course_id, title AS course, coalesce(display_name, guest_name) AS name,
+        coalesce(phone, guest_phone) AS phone, email, status, paid, requested_at, agreed_fee AS fee
       FROM courses
       JOIN active_enrolments enrolments ON course_id = courses.id
-      JOIN users ON users.id = user_id
+      LEFT JOIN users ON users.id = user_id
       WHERE courses.academy_id = ${id} ORDER BY starts_at, course_id, sequence_number`,
     },
   };
@@ -29,7 +30,7 @@ export function buildUserExport(userId: string): ExportPart {
     tables: {
       enrolments: sql`
       SELECT enrolments.id, title AS course, name AS academy, starts_at AT TIME ZONE time_zone AS starts_at,
-        time_zone, currency, fee, status, paid
+        time_zone, currency, agreed_fee AS fee, status, paid
       FROM active_enrolments enrolments
       JOIN courses ON courses.id = course_id
       JOIN organisations ON organisations.id = courses.academy_id

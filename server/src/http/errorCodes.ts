@@ -34,6 +34,7 @@ const ERROR_CODES = [
   'sign_in_locked',
 
   // records
+  'dependant_exists',
   'estimate_invoiced',
   'estimate_outdated',
   'family_member_already_linked',
@@ -46,6 +47,9 @@ const ERROR_CODES = [
   'appointment_conflict',
   'booking_request_pending',
   'clinic_not_visited',
+  'new_patient_request_limit',
+  'patient_choice_required',
+  'patient_chosen_twice',
 
   // billing
   'appointment_already_invoiced',
@@ -87,6 +91,7 @@ const ERROR_CODES = [
   'import_too_many_rows',
   'invalid_encoding',
   'missing_column',
+  'organisation_has_open_records',
 ] as const;
 
 const FIELD_ERROR_CODES = [
@@ -118,6 +123,7 @@ const FIELD_ERROR_CODES = [
   // records
   'already_listed',
   'birth_date_missing',
+  'dependant_linked',
   'link_code_ended',
   'plan_item_unavailable',
   'wrong_birth_date',
@@ -147,6 +153,7 @@ const FIELD_ERROR_CODES = [
   'sku_taken',
 
   // directory
+  'already_participant',
   'below_enrolled_count',
   'course_ends_before_start',
   'invalid_slug',

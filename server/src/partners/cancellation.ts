@@ -3,6 +3,7 @@ import { notifyMembers, type Organisation } from '../accounts/index.js';
 import { publishChange } from '../changes/publishChange.js';
 import type { Context } from '../context.js';
 import { sql, type Sql } from '../db/query.js';
+import type { OpenRecordQueries } from '../domain.js';
 import { requireFound } from '../http/errors.js';
 import { lockActiveGroupBuys } from './groupBuys/groupBuyRemoval.repository.js';
 import { markEnded } from './groupBuys/groupBuys.repository.js';
@@ -126,4 +127,18 @@ export function selectNotifiedRecordIds(id: string): Sql {
     UNION ALL SELECT id FROM price_requests WHERE ${id} IN (from_clinic_id, to_org_id)
     UNION ALL SELECT id FROM orders WHERE ${id} IN (clinic_id, store_id)
     UNION ALL SELECT id FROM group_buys WHERE store_id = ${id}`;
+}
+
+export function selectOpenRecords(id: string): OpenRecordQueries {
+  return {
+    labCases: sql`
+      SELECT FROM lab_cases
+      WHERE ${id} IN (clinic_id, provider_org_id)
+        AND clinic_id IS NOT NULL AND provider_org_id IS NOT NULL AND status IN ('received', 'in_work', 'ready')`,
+    priceRequests: sql`SELECT FROM price_requests WHERE ${id} IN (from_clinic_id, to_org_id) AND status <> 'closed'`,
+    orders: sql`SELECT FROM orders WHERE ${id} IN (clinic_id, store_id) AND clinic_id IS NOT NULL AND status IN ('new', 'confirmed')`,
+    groupBuys: sql`
+      SELECT FROM group_buys
+      WHERE ended_at IS NULL AND (store_id = ${id} OR id IN (SELECT group_buy_id FROM group_buy_joins WHERE clinic_id = ${id}))`,
+  };
 }

@@ -1,6 +1,10 @@
 import { sql } from '../db/query.js';
 import type { DomainManifest } from '../domain.js';
-import { cancelOpenRecords, selectNotifiedRecordIds } from './cancellation.js';
+import {
+  cancelOpenRecords,
+  selectNotifiedRecordIds,
+  selectOpenRecords,
+} from './cancellation.js';
 import { casePriceRoutes } from './casePrices/casePrices.routes.js';
 import { caseSenderRoutes } from './caseSenders/caseSenders.routes.js';
 import { customerRoutes } from './customers/customers.routes.js';
@@ -65,6 +69,7 @@ export const partnersManifest: DomainManifest = {
     OR EXISTS (SELECT FROM group_buys WHERE store_id = ${id})
     OR ${buildAccountAmountCondition(id)}`,
   selectNotifiedRecordIds,
+  selectOpenRecords,
   cancelOpenRecords,
   mergePatients,
   erasePatient,

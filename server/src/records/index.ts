@@ -12,6 +12,7 @@ import { healthFileRoutes } from './healthFiles/healthFiles.routes.js';
 import { patientDirectoryRoutes } from './patientDirectory/patientDirectory.routes.js';
 import { deleteExpiredLinkCodesJob } from './patientLinks/patientLinks.jobs.js';
 import { patientLinkRoutes } from './patientLinks/patientLinks.routes.js';
+import { notifyLinkedClinics } from './patientLinks/patientLinks.service.js';
 import { patientRoutes } from './patients/patients.routes.js';
 import { planRoutes } from './plans/plans.routes.js';
 import { priceListRoutes } from './priceList/priceList.routes.js';
@@ -52,6 +53,7 @@ export {
   lockPatients,
 } from './healthFiles/patientImport.service.js';
 export {
+  linkedAccountParamsSchema,
   patientClinicSchema,
   patientLinkSchema,
   type PatientClinic,
@@ -59,10 +61,12 @@ export {
 } from './patientLinks/patientLinks.schemas.js';
 export {
   createPatientLink,
+  endPatientLink,
   getPatientLink,
+  unlinkAccount,
 } from './patientLinks/patientLinks.service.js';
 export { PATIENT_CLINIC_JSON } from './patientLinks/patientLinks.sql.js';
-export { endUnretainedLinks } from './patientLinks/mergedLinks.service.js';
+export { listUnretainedLinks } from './patientLinks/mergedLinks.service.js';
 export { combinePatientRows } from './patients/mergedPatients.service.js';
 export { buildPatientAge } from './patients/patientAge.js';
 export { buildPatientBalance } from './patients/patientBalance.js';
@@ -133,6 +137,7 @@ export const recordsManifest: DomainManifest = {
   selectNotifiedRecordIds,
   cancelOpenRecords,
   mergePatients,
+  suspendUser: notifyLinkedClinics,
   erasePatient,
   eraseOrganisation,
   eraseUser,

@@ -29,7 +29,8 @@ function buildClinicTables(id: string): ExportTables {
       WHERE planned_work_contacts.clinic_id = ${id} ORDER BY contacted_at, id`,
     booking_requests: sql`
       SELECT requests.id, display_name AS requester, phone AS requester_phone, ${DEPENDANT_COLUMN},
-        reason, preferred_date, preferred_start, status, appointment_id, requests.created_at
+        reason, preferred_date, preferred_start, status, appointment_id, requests.created_at,
+        ${DENTIST_COLUMN}, group_id, moved_appointment_id, is_new_patient
       FROM active_booking_requests requests JOIN users ON users.id = user_id
       WHERE clinic_id = ${id} ORDER BY requests.created_at, requests.id`,
     days_off: sql`
@@ -67,7 +68,8 @@ export function buildUserExport(userId: string): ExportPart {
       WHERE user_id = ${userId} ORDER BY appointments.starts_at, appointments.id`,
       booking_requests: sql`
       SELECT requests.id, name AS clinic, ${DEPENDANT_COLUMN}, reason, preferred_date,
-        preferred_start AT TIME ZONE time_zone AS preferred_start, time_zone, status, appointment_id
+        preferred_start AT TIME ZONE time_zone AS preferred_start, time_zone, status, appointment_id,
+        ${DENTIST_COLUMN}, group_id, moved_appointment_id
       FROM active_booking_requests requests JOIN organisations ON organisations.id = clinic_id
       WHERE user_id = ${userId} ORDER BY requests.created_at, requests.id`,
     },

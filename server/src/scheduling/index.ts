@@ -3,9 +3,15 @@ import { appointmentRoutes } from './appointments/appointments.routes.js';
 import { sendAppointmentRemindersJob } from './appointments/reminders.job.js';
 import { availabilityRoutes } from './availability/availability.routes.js';
 import { bookingRequestRoutes } from './bookingRequests/bookingRequests.routes.js';
+import { linkEndingRoutes } from './bookingRequests/linkEnding.routes.js';
 import { myBookingRequestRoutes } from './bookingRequests/myBookingRequests.routes.js';
+import { withdrawUserRequests } from './bookingRequests/myBookingRequests.service.js';
 import { expireBookingRequestsJob } from './bookingRequests/requestExpiry.js';
-import { cancelOpenRecords, selectNotifiedRecordIds } from './cancellation.js';
+import {
+  cancelOpenRecords,
+  selectNotifiedRecordIds,
+  selectOpenRecords,
+} from './cancellation.js';
 import { eraseOrganisation, erasePatient, eraseUser } from './erasure.js';
 import { buildOrganisationExport, buildUserExport } from './export.js';
 import { mergePatients } from './merge.js';
@@ -34,6 +40,10 @@ export {
   unassignFutureAppointments,
 } from './appointments/appointments.service.js';
 export { buildOverlapCondition } from './availability/overlapCondition.js';
+export {
+  endAccountLink,
+  notifyPatientDeletion,
+} from './bookingRequests/linkEnding.service.js';
 export { buildPendingCondition } from './bookingRequests/requestStatus.js';
 export {
   dayScheduleSchema,
@@ -42,10 +52,10 @@ export {
 export { getDaySchedule } from './schedule/schedule.service.js';
 export { selectAppointmentRows } from './schedule/schedule.sql.js';
 export { visitNoteSchema } from './visits/visits.schemas.js';
-export { addDays } from './workingHours/shifts.js';
 export { getVisitNote, listVisitNotes } from './visits/visits.service.js';
+export { loadOpeningHours } from './workingHours/openingHours.service.js';
+export { addDays } from './workingHours/shifts.js';
 export { shiftSchema } from './workingHours/workingHours.schemas.js';
-export { selectOrganisationShifts } from './workingHours/workingHours.sql.js';
 
 export const schedulingManifest: DomainManifest = {
   routes: [
@@ -59,13 +69,16 @@ export const schedulingManifest: DomainManifest = {
     ...myAppointmentRoutes,
     ...myBookingRequestRoutes,
     ...bookingRequestRoutes,
+    ...linkEndingRoutes,
   ],
   jobs: [sendAppointmentRemindersJob, expireBookingRequestsJob],
   buildOrganisationExport,
   buildUserExport,
   selectNotifiedRecordIds,
+  selectOpenRecords,
   cancelOpenRecords,
   mergePatients,
+  suspendUser: withdrawUserRequests,
   erasePatient,
   eraseOrganisation,
   eraseUser,

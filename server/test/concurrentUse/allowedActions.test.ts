@@ -113,8 +113,8 @@ describe('an appointment', () => {
   });
 
   it.each([
-    [{ reason: 'Check-up' }, ['confirm', 'cancel']],
-    [{ patientConfirmed: true }, ['cancel']],
+    [{ reason: 'Check-up' }, ['confirm', 'cancel', 'requestMove']],
+    [{ patientConfirmed: true }, ['cancel', 'requestMove']],
     [{ arrived: true }, []],
     [{ start: getCairoInstant('08:45') }, []],
   ])('after %j allows its patient %j', async (changes, expectedActions) => {

@@ -1,4 +1,4 @@
-import { signInUser } from './accounts.js';
+import { createTestClinic, signInUser } from './accounts.js';
 import { readBody } from './client.js';
 import {
   createTestAppointment,
@@ -90,9 +90,7 @@ export function createTestRequest(user, clinic, fields = {}) {
 }
 
 export async function getProposedSlot(clinic, request) {
-  const { proposedSlot } = await readBody(
-    clinic.get(`/booking-requests/${request.id}`),
-  );
+  const { proposedSlot } = await getRequest(clinic, request);
   return proposedSlot;
 }
 
@@ -107,4 +105,15 @@ export async function postAcceptance(clinic, request, fields = {}) {
 export async function listItems(client, path, query = {}) {
   const { items } = await readBody(client.get(path, query));
   return items;
+}
+
+export function getRequest(clinic, { id }) {
+  return readBody(clinic.get(`/booking-requests/${id}`));
+}
+
+/** Returns the owner's client of a published clinic that accepts new patients. */
+export async function createOpenClinic() {
+  const clinic = await createTestClinic({ published: true });
+  await readBody(clinic.patch('', { acceptsNewPatients: true }));
+  return clinic;
 }

@@ -14,13 +14,17 @@ export function getDentistOptions(dentists: Dentist[]): Option<string>[] {
   }));
 }
 
-/** Loads the members who can be booked. */
-export function useDentists(): QueryStatus & { currentData?: Dentist[] } {
+/** Loads the members who can be booked. `includesLeaving` adds those who have asked to delete their account. */
+export function useDentists({ includesLeaving = false } = {}): QueryStatus & {
+  currentData?: Dentist[];
+} {
   const { data, error, refetch } = useListMembersQuery({
     organisationId: useOrganisation().id,
   });
   return {
-    currentData: data?.items.filter(member => member.treatsPatients),
+    currentData: data?.items.filter(
+      member => member.treatsPatients && (includesLeaving || !member.isLeaving),
+    ),
     error,
     refetch,
   };

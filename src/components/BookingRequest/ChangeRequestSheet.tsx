@@ -9,6 +9,7 @@ import { useApiForm } from '../../shared/hooks/useApiForm';
 import { FormSheet } from '../common';
 import { getPreferenceBody, type PreferenceValues } from './preference';
 import { PreferenceFields } from './PreferenceFields';
+import { PreferredTimeFields } from './PreferredTimeFields';
 
 interface ChangeRequestSheetProps {
   request: MyBookingRequest;
@@ -27,6 +28,7 @@ export function ChangeRequestSheet({
     record: request,
     defaultValues: {
       reason: request.reason,
+      dentistUserId: request.dentistUserId ?? '',
       preferredDate: request.preferredDate,
       preferredStart: request.preferredStart ?? '',
     },
@@ -49,7 +51,20 @@ export function ChangeRequestSheet({
       onClose={onClose}
     >
       <FormProvider {...form}>
-        <PreferenceFields clinic={request.clinic} />
+        {request.movedAppointmentId === null ? (
+          <PreferenceFields
+            clinic={request.clinic}
+            personCount={request.companions.length + 1}
+          />
+        ) : (
+          <PreferredTimeFields
+            clinic={request.clinic}
+            filter={{
+              dentistUserId: request.dentistUserId ?? undefined,
+              durationMin: request.durationMin,
+            }}
+          />
+        )}
       </FormProvider>
     </FormSheet>
   );

@@ -1,31 +1,24 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../contexts/SessionContext';
-import type {
-  BookingRequestStatus,
-  MyBookingRequest,
-} from '../../services/api/generated';
-import type { Tone } from '../../styles';
+import type { MyBookingRequest } from '../../services/api/generated';
+import { tones } from '../../styles';
 import { joinDetails } from '../../utils/text';
-import { Avatar, ListRow, StatusBadge } from '../common';
+import { DenseRow } from '../common';
+import { formatFamilyNames } from '../Family/familyMembers';
 import { ChangeRequestSheet } from './ChangeRequestSheet';
 import { MyRequestSheet } from './MyRequestSheet';
-import { formatPreferredTime } from './preference';
-
-const STATUS_TONES: Record<BookingRequestStatus, Tone> = {
-  requested: 'warning',
-  confirmed: 'success',
-  declined: 'danger',
-  cancelled: 'neutral',
-  expired: 'neutral',
-};
+import { formatRequestTime } from './preference';
+import { REQUEST_TONES } from './requestTones';
 
 export function MyRequestRow({ request }: { request: MyBookingRequest }) {
   const { t } = useTranslation();
   const { displayName } = useAccount();
   const [openSheet, setOpenSheet] = useState<'details' | 'change'>();
   const { status, clinic } = request;
-  const name = request.dependantName ?? displayName;
+  const names = [request, ...request.companions].map(
+    person => person.dependantName ?? displayName,
+  );
 
   function closeSheet() {
     setOpenSheet(undefined);
@@ -33,20 +26,17 @@ export function MyRequestRow({ request }: { request: MyBookingRequest }) {
 
   return (
     <>
-      <ListRow
-        leading={<Avatar name={name} />}
-        title={name}
+      <DenseRow
+        icon={names.length > 1 ? 'people-outline' : 'person-outline'}
+        title={formatFamilyNames(names)}
         subtitle={joinDetails(
-          formatPreferredTime(request, clinic.timeZone),
-          request.reason,
+          formatRequestTime(request, clinic.timeZone),
+          request.movedAppointmentId === null
+            ? request.reason
+            : t('requests.move'),
         )}
-        maxLineCount={2}
-        trailing={
-          <StatusBadge
-            label={t(`patientView.requestStatuses.${status}`)}
-            tone={STATUS_TONES[status]}
-          />
-        }
+        caption={t(`patientView.requestStatuses.${status}`)}
+        captionColor={tones[REQUEST_TONES[status]].text}
         onPress={() => setOpenSheet('details')}
       />
       {openSheet === 'details' && (

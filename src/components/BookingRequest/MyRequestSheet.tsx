@@ -6,8 +6,9 @@ import {
 } from '../../services/api/generated';
 import { useAction } from '../../shared/hooks/useAction';
 import { useLinks } from '../../shared/hooks/useLinks';
-import { formatDate } from '../../utils/dates';
+import { formatDate, formatInstantDateTime } from '../../utils/dates';
 import { BottomSheet, Button, InfoRow } from '../common';
+import { formatFamilyNames } from '../Family/familyMembers';
 import { formatPreferredTime } from './preference';
 
 interface MyRequestSheetProps {
@@ -26,12 +27,18 @@ export function MyRequestSheet({
   const runAction = useAction();
   const { callPhone } = useLinks();
   const [cancelRequest] = useCancelBookingRequestMutation();
-  const { id, clinicId, status, appointmentId, allowedActions } = request;
+  const { id, clinicId, status, bookedStart, allowedActions } = request;
+  const appointmentId = request.appointmentId ?? request.movedAppointmentId;
+  const people = [request, ...request.companions];
+  const isForFamily = people.some(person => person.dependantId !== null);
   const { name: clinicName, phone, timeZone } = request.clinic;
 
   function openBookAgain() {
     onClose();
-    navigation.navigate('BookAgainForm', { clinicId });
+    navigation.navigate('BookAgainForm', {
+      clinicId,
+      dependantIds: people.map(person => person.dependantId),
+    });
   }
 
   function handleWithdraw() {
@@ -55,7 +62,15 @@ export function MyRequestSheet({
       <InfoRow
         icon="people-outline"
         label={t('patientView.visitFor')}
-        value={request.dependantName}
+        value={
+          isForFamily
+            ? formatFamilyNames(
+                people.map(
+                  person => person.dependantName ?? t('patientView.me'),
+                ),
+              )
+            : null
+        }
       />
       <InfoRow
         icon="business-outline"
@@ -72,11 +87,23 @@ export function MyRequestSheet({
         label={t('patientView.preferredDate')}
         value={formatPreferredTime(request, timeZone)}
       />
+      <InfoRow
+        icon="person-outline"
+        label={t('requests.namedDentist')}
+        value={request.dentistName}
+      />
+      <InfoRow
+        icon="checkmark-circle-outline"
+        label={t('requests.bookedFor')}
+        value={bookedStart && formatInstantDateTime(bookedStart, timeZone)}
+        valueColor="success"
+      />
       {allowedActions.includes('edit') && (
         <Button label={t('patientView.changeRequest')} onPress={onChange} />
       )}
-      {appointmentId !== null && (
+      {appointmentId !== null && bookedStart !== null && (
         <Button
+          variant={status === 'requested' ? 'outline' : 'primary'}
           label={t('patientView.openVisit')}
           onPress={() =>
             navigation.navigate('MyAppointment', { id: appointmentId })

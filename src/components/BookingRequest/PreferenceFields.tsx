@@ -1,27 +1,15 @@
-import { useEffect } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
-  useListClinicFreeTimesQuery,
+  useGetBookableClinicQuery,
   type PatientClinic,
 } from '../../services/api/generated';
 import { inputLimits } from '../../services/api/generatedConstraints';
-import {
-  addToDate,
-  formatInstantDateTime,
-  getLocalDate,
-  getToday,
-} from '../../utils/dates';
-import { SlotPicker } from '../Appointment/SlotPicker';
-import {
-  ChipGroup,
-  DateTimeField,
-  FieldFrame,
-  InlineQueryView,
-  TextField,
-  useField,
-} from '../common';
+import { useRefetchOnFocus } from '../../shared/hooks/useRefetchOnFocus';
+import { getDentistOptions } from '../Appointment/useDentists';
+import { ChipField, ChipGroup, InlineQueryView, TextField } from '../common';
 import type { PreferenceValues } from './preference';
+import { PreferredTimeFields } from './PreferredTimeFields';
 
 const COMMON_REASONS = [
   'checkUp',
@@ -30,67 +18,24 @@ const COMMON_REASONS = [
   'followUp',
 ] as const;
 
-function PreferredTimeField({
-  clinic: { id, timeZone },
-  date,
-}: {
+interface PreferenceFieldsProps {
   clinic: PatientClinic;
-  date: string;
-}) {
-  const { t } = useTranslation();
-  const { control, setValue } = useFormContext<PreferenceValues>();
-  const field = useField({
-    control,
-    name: 'preferredStart',
-    label: t('patientView.preferredTime'),
-  });
-  const freeTimesQuery = useListClinicFreeTimesQuery({ id, date });
-  const isOnAnotherDate =
-    field.value !== '' && getLocalDate(field.value, timeZone) !== date;
-
-  useEffect(() => {
-    if (isOnAnotherDate) {
-      setValue('preferredStart', '', { shouldValidate: true });
-    }
-  }, [isOnAnotherDate, setValue]);
-
-  return (
-    <FieldFrame
-      fieldRef={field.ref}
-      {...field.frameProps}
-      formatValue={start => formatInstantDateTime(start, timeZone)}
-    >
-      <ChipGroup
-        options={[{ value: '', label: t('patientView.anyTime') }]}
-        value={field.value}
-        onChange={field.setValue}
-      />
-      <InlineQueryView
-        query={freeTimesQuery}
-        errorMessage={t('patientView.timesNotLoaded')}
-      >
-        {({ items }) => (
-          <SlotPicker
-            slots={items}
-            timeZone={timeZone}
-            selectedStart={field.value}
-            onSelect={slot => field.setValue(slot.start)}
-          />
-        )}
-      </InlineQueryView>
-    </FieldFrame>
-  );
+  personCount: number;
 }
 
 /** Reads a form that includes `PreferenceValues` from the enclosing FormProvider. */
-export function PreferenceFields({ clinic }: { clinic: PatientClinic }) {
+export function PreferenceFields({
+  clinic,
+  personCount,
+}: PreferenceFieldsProps) {
   const { t } = useTranslation();
   const { control, setValue } = useFormContext<PreferenceValues>();
-  const [reason, date] = useWatch({
+  const [reason, dentistUserId] = useWatch({
     control,
-    name: ['reason', 'preferredDate'],
+    name: ['reason', 'dentistUserId'],
   });
-  const today = getToday(clinic.timeZone);
+  const clinicQuery = useGetBookableClinicQuery({ id: clinic.id });
+  useRefetchOnFocus(clinicQuery.refetch);
   const reasonLabels = COMMON_REASONS.map(key =>
     t(`patientView.reasons.${key}`),
   );
@@ -112,16 +57,28 @@ export function PreferenceFields({ clinic }: { clinic: PatientClinic }) {
           setValue('reason', value, { shouldDirty: true, shouldValidate: true })
         }
       />
-      <DateTimeField
-        control={control}
-        name="preferredDate"
-        mode="date"
-        label={t('patientView.preferredDate')}
-        minimumDate={today}
-        maximumDate={addToDate(today, 12, 'months')}
-        isRequired
+      <InlineQueryView
+        query={clinicQuery}
+        errorMessage={t('patientView.dentistsNotLoaded')}
+      >
+        {({ dentists }) =>
+          dentists.length > 0 && (
+            <ChipField
+              control={control}
+              name="dentistUserId"
+              label={t('schedule.dentist')}
+              options={[
+                { value: '', label: t('patientView.anyDentist') },
+                ...getDentistOptions(dentists),
+              ]}
+            />
+          )
+        }
+      </InlineQueryView>
+      <PreferredTimeFields
+        clinic={clinic}
+        filter={{ dentistUserId: dentistUserId || undefined, personCount }}
       />
-      {date !== '' && <PreferredTimeField clinic={clinic} date={date} />}
     </>
   );
 }

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import type {
   Course,
   Enrolment,
   EnrolmentStatus,
 } from '../../services/api/generated';
 import type { Tone } from '../../styles';
+import { i18n } from '../../utils/language/i18n';
 import { StatusBadge } from '../common';
 import { getCourseState, type CourseState } from './courseState';
 
@@ -27,22 +27,24 @@ export interface CourseViewProps {
   enrolment?: Enrolment | null;
 }
 
-export function CourseBadge({ course, enrolment }: CourseViewProps) {
-  const { t } = useTranslation();
-  if (enrolment) {
-    const { status } = enrolment;
-    return (
-      <StatusBadge
-        tone={ENROLMENT_TONES[status]}
-        label={t(`academy.statuses.${status}`)}
-      />
-    );
-  }
+/** Nobody is shown as waiting for a course that has ended. */
+export function getCourseStatus({ course, enrolment }: CourseViewProps): {
+  tone: Tone;
+  label: string;
+} {
   const state = getCourseState(course, Date.now());
-  return (
-    <StatusBadge
-      tone={COURSE_TONES[state]}
-      label={t(`academy.states.${state}`)}
-    />
-  );
+  if (!enrolment || (enrolment.status === 'waitlisted' && state === 'ended')) {
+    return {
+      tone: COURSE_TONES[state],
+      label: i18n.t(`academy.states.${state}`),
+    };
+  }
+  return {
+    tone: ENROLMENT_TONES[enrolment.status],
+    label: i18n.t(`academy.statuses.${enrolment.status}`),
+  };
+}
+
+export function CourseBadge(props: CourseViewProps) {
+  return <StatusBadge {...getCourseStatus(props)} />;
 }

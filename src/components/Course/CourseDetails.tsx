@@ -33,7 +33,7 @@ export function CourseDetails({ course, enrolment }: CourseViewProps) {
           icon="cash-outline"
           label={t('academy.fee')}
           value={joinDetails(
-            formatCourseFee(course),
+            formatCourseFee(course, enrolment),
             enrolment?.paid && t('academy.paid'),
           )}
         />

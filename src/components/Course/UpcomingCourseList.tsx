@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useListOpenCoursesPages } from '../../services/api/generatedPages';
 import { useRefetchOnFocus } from '../../shared/hooks/useRefetchOnFocus';
 import { PagedList } from '../common';
-import { CourseCard } from './CourseCard';
+import { CourseRow } from './CourseRow';
 import { getActiveEnrolment } from './courseState';
 
 interface UpcomingCourseListProps {
@@ -27,8 +27,9 @@ export function UpcomingCourseList({
   return (
     <PagedList
       query={coursesQuery}
+      isDense
       renderItem={course => (
-        <CourseCard
+        <CourseRow
           course={course}
           enrolment={getActiveEnrolment(course)}
           onPress={() =>

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import type { Course } from '../../services/api/generated';
+import type { Course, Enrolment } from '../../services/api/generated';
 import {
   formatDate,
   formatInstantDate,
@@ -10,14 +10,19 @@ import { i18n } from '../../utils/language/i18n';
 import { formatMoney } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
 
-export function isFreeCourse({ fee }: Course): boolean {
+export function isFreeCourse({ fee }: Pick<Course, 'fee'>): boolean {
   return new Big(fee).eq(0);
 }
 
-export function formatCourseFee(course: Course): string {
-  return isFreeCourse(course)
+/** With `enrolment`, formats the fee that was agreed for it. */
+export function formatCourseFee(
+  course: Course,
+  enrolment?: Pick<Enrolment, 'fee'> | null,
+): string {
+  const terms = enrolment ?? course;
+  return isFreeCourse(terms)
     ? i18n.t('academy.free')
-    : formatMoney(course.fee, course);
+    : formatMoney(terms.fee, course);
 }
 
 /** Example: `10 Jan 2027 · 09:00`. */

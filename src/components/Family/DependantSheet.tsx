@@ -8,7 +8,7 @@ import {
 import { useApiForm } from '../../shared/hooks/useApiForm';
 import { ChipField, FormSheet, TextField } from '../common';
 import { BirthDateField } from '../Patient/BirthDateField';
-import { formatRelation, RELATIONS } from './relations';
+import { listRelationOptions } from './relations';
 
 interface DependantSheetProps {
   /** Omitted to add a dependant. */
@@ -74,10 +74,7 @@ export function DependantSheet({
         control={form.control}
         name="relation"
         label={t('patientView.relation')}
-        options={RELATIONS.map(value => ({
-          value,
-          label: formatRelation(value),
-        }))}
+        options={listRelationOptions()}
         isRequired
       />
     </FormSheet>

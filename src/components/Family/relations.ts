@@ -1,6 +1,7 @@
 import { i18n } from '../../utils/language/i18n';
+import type { Option } from '../common';
 
-export const RELATIONS = [
+const RELATIONS = [
   'son',
   'daughter',
   'spouse',
@@ -15,4 +16,8 @@ export function formatRelation(relation: string): string {
   return i18n.t(`patientView.relations.${relation}`, {
     defaultValue: relation,
   });
+}
+
+export function listRelationOptions(): Option<string>[] {
+  return RELATIONS.map(value => ({ value, label: formatRelation(value) }));
 }

@@ -23,6 +23,21 @@ export const deletionNotifications: Record<Code, NotificationDefinition> = {
   organisation_restored: defineNotification('organisation_restored', {
     icon: 'business-outline',
   }),
+  member_leaving: defineNotification('member_leaving', {
+    icon: 'person-remove-outline',
+    getRoute: () => ({ name: 'Team', params: undefined }),
+  }),
+  member_staying: defineNotification('member_staying', {
+    icon: 'person-outline',
+    getRoute: () => ({ name: 'Team', params: undefined }),
+  }),
+  linked_account_leaving: defineNotification('linked_account_leaving', {
+    icon: 'person-remove-outline',
+    getRoute: ({ params }) => ({
+      name: 'PatientDetail',
+      params: { patientId: String(params.patientId) },
+    }),
+  }),
   booking_request_cancelled_by_clinic: defineNotification(
     'booking_request_cancelled_by_clinic',
   ),

@@ -1,34 +1,38 @@
 import { useTranslation } from 'react-i18next';
-import { useToast } from '../../contexts/ToastContext';
-import { useCreatePatientLinkMutation } from '../../services/api/generated';
+import { usePreviewPatientLinkMutation } from '../../services/api/generated';
 import { inputLimits } from '../../services/api/generatedConstraints';
 import { useApiForm } from '../../shared/hooks/useApiForm';
 import { FormSheet, TextField } from '../common';
-import { FamilyMemberField, getDependantId } from '../Family/FamilyMemberField';
 import { BirthDateField } from '../Patient/BirthDateField';
+import { LinkRecordSheet } from './LinkRecordSheet';
 
+/** Checks the code and the birth date, and then asks whose record they open. */
 export function EnterCodeSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
-  const showToast = useToast();
-  const [createPatientLink] = useCreatePatientLinkMutation();
+  const [previewLink, { data: preview, originalArgs }] =
+    usePreviewPatientLinkMutation();
 
   const form = useApiForm({
-    defaultValues: { code: '', familyMember: '', birthDate: '' },
-    async onSubmit({ code, familyMember, birthDate }, idempotency) {
-      const { clinic } = await createPatientLink({
-        ...idempotency,
-        body: { code, birthDate, dependantId: getDependantId(familyMember) },
-      }).unwrap();
-      showToast(t('patientLinks.linked', { clinicName: clinic.name }));
-      onClose();
+    defaultValues: { code: '', birthDate: '' },
+    async onSubmit(body) {
+      await previewLink({ body }).unwrap();
     },
   });
 
+  if (preview && originalArgs) {
+    return (
+      <LinkRecordSheet
+        credentials={originalArgs.body}
+        preview={preview}
+        onClose={onClose}
+      />
+    );
+  }
   return (
     <FormSheet
       title={t('patientLinks.enterCode')}
       form={form}
-      submitLabel={t('patientLinks.link')}
+      submitLabel={t('common.continue')}
       onClose={onClose}
     >
       <TextField
@@ -41,16 +45,6 @@ export function EnterCodeSheet({ onClose }: { onClose(): void }) {
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
-      />
-      <FamilyMemberField
-        control={form.control}
-        name="familyMember"
-        onSelect={dependant =>
-          dependant &&
-          form.setValue('birthDate', dependant.birthDate, {
-            shouldValidate: true,
-          })
-        }
       />
       <BirthDateField
         control={form.control}

@@ -1,10 +1,12 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useVoiceOverAnnouncement } from '../../shared/hooks/useVoiceOverAnnouncement';
 import { getToneStyle, sizes, spacing, tones, type Tone } from '../../styles';
 import { ActionTouchable } from './ActionTouchable';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
 import { Row } from './Row';
 
 interface BannerProps {
@@ -16,6 +18,8 @@ interface BannerProps {
   maxLineCount?: number;
   icon?: IconName;
   action?: { label: string; onPress(): unknown };
+  /** Adds a close button. */
+  onDismiss?(): void;
 }
 
 export function Banner({
@@ -25,7 +29,9 @@ export function Banner({
   maxLineCount,
   icon,
   action,
+  onDismiss,
 }: BannerProps) {
+  const { t } = useTranslation();
   const color = tones[tone].text;
   // Only the first message is announced, because a countdown changes it every second.
   const [firstMessage] = useState(message);
@@ -55,6 +61,14 @@ export function Banner({
             {action.label}
           </AppText>
         </ActionTouchable>
+      )}
+      {onDismiss && (
+        <IconButton
+          icon="close"
+          color={color}
+          label={t('common.close')}
+          onPress={onDismiss}
+        />
       )}
     </Row>
   );

@@ -9,6 +9,8 @@ interface ChipGroupProps<Value> extends SelectionProps<Value> {
   isScrollable?: boolean;
   /** Lines short labels up in four columns, as for times. */
   isGrid?: boolean;
+  /** Makes each chip a checkbox. `onChange` then gets the value to toggle. */
+  checkedValues?: Value[];
 }
 
 export function ChipGroup<Value>({
@@ -17,13 +19,15 @@ export function ChipGroup<Value>({
   onChange,
   isScrollable,
   isGrid,
+  checkedValues,
 }: ChipGroupProps<Value>) {
   const chips = options.map(option => {
-    const isSelected = option.value === value;
+    const isSelected =
+      checkedValues?.includes(option.value) ?? option.value === value;
     return (
       <Touchable
         key={String(option.value)}
-        role="radio"
+        role={checkedValues ? 'checkbox' : 'radio'}
         aria-checked={isSelected}
         style={[
           styles.chip,

@@ -14,7 +14,8 @@ import type { Area } from './area';
 
 export type PatientViewRoutes = {
   MyAppointment: { id: string };
-  BookAgainForm: { clinicId: string };
+  /** `dependantIds` preselects family members; null stands for the user. */
+  BookAgainForm: { clinicId: string; dependantIds?: (string | null)[] };
   MyRequests: undefined;
   MyRecords: undefined;
   MyRecord: { linkId: string };

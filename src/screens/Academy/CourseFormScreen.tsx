@@ -17,6 +17,7 @@ import { useGetCourseQuery, type Course } from '../../services/api/generated';
 import { inputLimits } from '../../services/api/generatedConstraints';
 import { isAwaitingData } from '../../services/api/queryStatus';
 import { getToday } from '../../utils/dates';
+import { getMovedEnd, type CourseDates } from './components/courseDates';
 import { useCourseForm } from './components/useCourseForm';
 
 interface CourseFormProps {
@@ -29,9 +30,20 @@ function CourseForm({ course, template }: CourseFormProps) {
   const organisation = useOrganisation();
   const form = useCourseForm(course, template);
   const { control } = form;
-  const startDate = form.watch('startDate');
+  const [startDate, startTime] = form.watch(['startDate', 'startTime']);
   const today = getToday(organisation.timeZone);
   const enrolledCount = course?.enrolledCount ?? 0;
+
+  function moveEnd(newStart: Partial<CourseDates>) {
+    const { endDate, endTime } = getMovedEnd(
+      { ...form.getValues(), startDate, startTime },
+      newStart,
+    );
+    if (endDate !== '') {
+      form.setValue('endDate', endDate, { shouldValidate: true });
+      form.setValue('endTime', endTime, { shouldValidate: true });
+    }
+  }
 
   return (
     <FormScreen
@@ -59,6 +71,7 @@ function CourseForm({ course, template }: CourseFormProps) {
             name="startDate"
             mode="date"
             label={t('academy.startDate')}
+            onSelect={value => moveEnd({ startDate: value })}
             minimumDate={today}
             isRequired
           />
@@ -67,6 +80,7 @@ function CourseForm({ course, template }: CourseFormProps) {
             name="startTime"
             mode="time"
             label={t('academy.startTime')}
+            onSelect={value => moveEnd({ startTime: value })}
             isRequired
           />
         </Columns>

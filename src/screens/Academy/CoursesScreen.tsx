@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList } from '../../components/common';
-import { CourseCard } from '../../components/Course/CourseCard';
+import { CourseRow } from '../../components/Course/CourseRow';
 import { PeriodToolbar } from '../../components/Course/PeriodToolbar';
 import { PublishPrompt } from '../../components/Organisation/PublishPrompt';
 import { TabScreen } from '../../components/Workspace/TabScreen';
@@ -29,8 +29,9 @@ export function CoursesScreen() {
       <PeriodToolbar value={period} onChange={setPeriod} />
       <PagedList
         query={coursesQuery}
+        isDense
         renderItem={course => (
-          <CourseCard
+          <CourseRow
             course={course}
             onPress={() =>
               navigation.navigate('CourseManagement', { courseId: course.id })

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   EmptyState,
+  IconButton,
   PickerBox,
   QueryView,
   Toolbar,
@@ -13,6 +14,7 @@ import { useListCoursesPages } from '../../services/api/generatedPages';
 import { useDisclosure } from '../../shared/hooks/useDisclosure';
 import { CourseSheet } from './components/CourseSheet';
 import { ParticipantList } from './components/ParticipantList';
+import { useParticipantSharing } from './components/useParticipantSharing';
 
 /** Selects the next upcoming course by default. CourseManagementScreen lists the participants of a past course. */
 export function EnrolmentsScreen() {
@@ -24,6 +26,7 @@ export function EnrolmentsScreen() {
     period: 'upcoming',
   });
   const [selectedCourseId, setSelectedCourseId] = useState<string>();
+  const shareParticipants = useParticipantSharing();
   const courseSheet = useDisclosure();
   const courses = coursesQuery.items;
   const course =
@@ -57,7 +60,19 @@ export function EnrolmentsScreen() {
   }
 
   return (
-    <TabScreen title={t('navigation.tabs.Enrolments')}>
+    <TabScreen
+      title={t('navigation.tabs.Enrolments')}
+      actions={
+        course && (
+          <IconButton
+            icon="share-social-outline"
+            color="text"
+            label={t('academy.shareParticipants')}
+            onPress={() => shareParticipants(course)}
+          />
+        )
+      }
+    >
       <QueryView query={{ ...coursesQuery, currentData: courses }}>
         {renderContent}
       </QueryView>

@@ -1,48 +1,58 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { FormScreen, QueryView, Screen } from '../../components/common';
-import { NoClinicState } from '../../components/PatientLink/NoClinicState';
+import { AppText, FormScreen, LoadingScreen } from '../../components/common';
+import { SELF } from '../../components/Family/familyMembers';
 import type { RootScreenProps } from '../../routes/types';
 import {
-  useListRebookableClinicsQuery,
-  type PatientClinic,
+  useGetBookableClinicQuery,
+  type BookableClinic,
 } from '../../services/api/generated';
 import { BookAgainFields } from './components/BookAgainFields';
 import { useBookAgainForm } from './components/useBookAgainForm';
 
-function ClinicForm({ clinic }: { clinic: PatientClinic }) {
+type Props = RootScreenProps<'BookAgainForm'>;
+
+function ClinicForm({
+  clinic,
+  navigation,
+  route,
+}: Props & { clinic: BookableClinic }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const form = useBookAgainForm(clinic.id, navigation.goBack);
+  const { dependantIds = [] } = route.params;
+  const form = useBookAgainForm(
+    { clinicId: clinic.id, familyMembers: dependantIds.map(id => id ?? SELF) },
+    clinic.isFirstVisit
+      ? () => navigation.popTo('Home', { screen: 'MyVisit' })
+      : navigation.goBack,
+  );
   return (
     <FormScreen
-      title={t('navigation.tabs.BookAgain')}
+      title={
+        clinic.isFirstVisit
+          ? t('patientView.requestVisit')
+          : t('navigation.tabs.BookAgain')
+      }
       form={form}
       submitLabel={t('patientView.sendRequest')}
     >
       <BookAgainFields form={form} clinics={[clinic]} />
+      {clinic.isFirstVisit && (
+        <AppText variant="caption" color="textSecondary">
+          {t('patientView.firstVisitPrivacy', { clinicName: clinic.name })}
+        </AppText>
+      )}
     </FormScreen>
   );
 }
 
-/** Book Again for one clinic, opened from a visit or from Explore. */
-export function BookAgainFormScreen({
-  route,
-}: RootScreenProps<'BookAgainForm'>) {
+/** A request to one clinic, opened from a visit, from an earlier request or from Explore. */
+export function BookAgainFormScreen(props: Props) {
   const { t } = useTranslation();
-  const clinicsQuery = useListRebookableClinicsQuery();
-  const clinic = clinicsQuery.data?.items.find(
-    ({ id }) => id === route.params.clinicId,
-  );
-
-  if (clinic) {
-    return <ClinicForm clinic={clinic} />;
-  }
-  return (
-    <Screen title={t('navigation.tabs.BookAgain')}>
-      <QueryView query={clinicsQuery}>
-        {() => <NoClinicState message={t('patientView.notVisitedYet')} />}
-      </QueryView>
-    </Screen>
+  const clinicQuery = useGetBookableClinicQuery({
+    id: props.route.params.clinicId,
+  });
+  return clinicQuery.currentData ? (
+    <ClinicForm {...props} clinic={clinicQuery.currentData} />
+  ) : (
+    <LoadingScreen title={t('patientView.requestVisit')} query={clinicQuery} />
   );
 }

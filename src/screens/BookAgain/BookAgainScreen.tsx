@@ -19,8 +19,9 @@ import { useBookAgainForm } from './components/useBookAgainForm';
 function BookAgainForm({ clinics }: { clinics: PatientClinic[] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const form = useBookAgainForm(clinics[0]?.id ?? '', () =>
-    navigation.navigate('Home', { screen: 'MyVisit' }),
+  const form = useBookAgainForm(
+    { clinicId: clinics[0]?.id ?? '', familyMembers: [] },
+    () => navigation.navigate('Home', { screen: 'MyVisit' }),
   );
   return (
     <>

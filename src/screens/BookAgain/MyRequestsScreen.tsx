@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { MyRequestRow } from '../../components/BookingRequest/MyRequestRow';
-import { ListCard, PagedList, Screen } from '../../components/common';
+import { PagedList, Screen } from '../../components/common';
 import type { RootScreenProps } from '../../routes/types';
 import { useListMyBookingRequestsPages } from '../../services/api/generatedPages';
 
@@ -13,11 +13,8 @@ export function MyRequestsScreen({
     <Screen title={t('patientView.myRequests')}>
       <PagedList
         query={requestsQuery}
-        renderItem={request => (
-          <ListCard>
-            <MyRequestRow request={request} />
-          </ListCard>
-        )}
+        isDense
+        renderItem={request => <MyRequestRow request={request} />}
         emptyState={{
           icon: 'file-tray-outline',
           message: t('patientView.noRequests'),

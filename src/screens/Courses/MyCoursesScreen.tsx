@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList, Screen, type ButtonProps } from '../../components/common';
-import { CourseCard } from '../../components/Course/CourseCard';
+import { CourseRow } from '../../components/Course/CourseRow';
 import { PeriodToolbar } from '../../components/Course/PeriodToolbar';
 import type { RootScreenProps } from '../../routes/types';
 import type { CoursePeriod } from '../../services/api/generated';
@@ -23,8 +23,9 @@ export function MyCoursesScreen({ navigation }: RootScreenProps<'MyCourses'>) {
       <PeriodToolbar value={period} onChange={setPeriod} />
       <PagedList
         query={enrolmentsQuery}
+        isDense
         renderItem={enrolment => (
-          <CourseCard
+          <CourseRow
             course={enrolment.course}
             enrolment={enrolment}
             onPress={() =>

@@ -31,13 +31,17 @@ export function ListingScreen({ route }: RootScreenProps<'Listing'>) {
               <ListingGallery listing={listing} />
               <ListingSummary listing={listing} />
               <ListingDentists dentists={listing.dentists} />
-              <SectionTitle title={t('explore.hours')} />
-              <Card>
-                <WeeklyHours
-                  shifts={listing.shifts}
-                  country={listing.country}
-                />
-              </Card>
+              {listing.shifts.length > 0 && (
+                <>
+                  <SectionTitle title={t('explore.hours')} />
+                  <Card>
+                    <WeeklyHours
+                      shifts={listing.shifts}
+                      country={listing.country}
+                    />
+                  </Card>
+                </>
+              )}
             </ScrollContent>
             <ListingActions listing={listing} />
           </>

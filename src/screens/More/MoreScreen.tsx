@@ -12,6 +12,7 @@ import {
   StatusBadge,
 } from '../../components/common';
 import { PendingInvitations } from '../../components/Organisation/PendingInvitations';
+import { FormerDentistPageLink } from '../../components/PublicPage/FormerDentistPageLink';
 import { TabScreen } from '../../components/Workspace/TabScreen';
 import { useAccount, useMembership } from '../../contexts/SessionContext';
 import { areas } from '../../routes/areas';
@@ -53,6 +54,7 @@ export function MoreScreen() {
           </Row>
         </Card>
         <PendingInvitations />
+        <FormerDentistPageLink />
         {tiles.length > 0 && (
           <View style={styles.grid}>
             {tiles.map(({ titleKey, icon, route }) => (

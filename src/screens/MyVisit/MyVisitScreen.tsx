@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRefetchAtVisitEnd } from '../../components/Appointment/useRefetchAtVisitEnd';
 import { MyRequestRow } from '../../components/BookingRequest/MyRequestRow';
@@ -20,11 +21,18 @@ import { NoVisitCard } from './components/NoVisitCard';
 import { OtherVisits } from './components/OtherVisits';
 import { VisitCard } from './components/VisitCard';
 
-function Visits({ appointments }: { appointments: MyAppointment[] }) {
+interface VisitsProps {
+  appointments: MyAppointment[];
+  /** Shown first while no visit is booked, and last otherwise. */
+  pendingRequests: ReactNode;
+}
+
+function Visits({ appointments, pendingRequests }: VisitsProps) {
   const { t } = useTranslation();
   const nextVisit = appointments.find(({ status }) => status === 'confirmed');
   return (
     <>
+      {!nextVisit && pendingRequests}
       {nextVisit ? (
         <VisitCard
           appointment={nextVisit}
@@ -42,6 +50,7 @@ function Visits({ appointments }: { appointments: MyAppointment[] }) {
           appointment => appointment !== nextVisit,
         )}
       />
+      {nextVisit && pendingRequests}
     </>
   );
 }
@@ -85,15 +94,19 @@ export function MyVisitScreen() {
               ])
             }
           >
-            <Visits appointments={appointments.items} />
-            <InlineQueryView
-              query={requestsQuery}
-              errorMessage={t('patientView.requestsNotLoaded')}
-            >
-              {({ items }) =>
-                items.length > 0 && <PendingRequests requests={items} />
+            <Visits
+              appointments={appointments.items}
+              pendingRequests={
+                <InlineQueryView
+                  query={requestsQuery}
+                  errorMessage={t('patientView.requestsNotLoaded')}
+                >
+                  {({ items }) =>
+                    items.length > 0 && <PendingRequests requests={items} />
+                  }
+                </InlineQueryView>
               }
-            </InlineQueryView>
+            />
           </ScrollContent>
         )}
       </QueryView>

@@ -11,6 +11,7 @@ import { usePublishedUpdate } from '../../components/Organisation/usePublishedUp
 import { useOrganisation, usePermission } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
 import { useGetOrganisationQuery } from '../../services/api/generated';
+import { NewPatientsRow } from './components/NewPatientsRow';
 import { ProfileCard } from './components/ProfileCard';
 import { ProfileCompletion } from './components/ProfileCompletion';
 import { ProfilePhotos } from './components/ProfilePhotos';
@@ -54,6 +55,7 @@ export function ProfileScreen({
                 isDisabled={!canEdit}
                 onChange={updatePublished}
               />
+              {isClinic && <NewPatientsRow profile={profile} />}
               <ListRow
                 icon="time-outline"
                 title={t('workingHours.title')}

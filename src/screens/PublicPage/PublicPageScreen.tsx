@@ -6,6 +6,7 @@ import {
   QueryView,
   ScrollContent,
 } from '../../components/common';
+import { useTreatsPatients } from '../../components/PublicPage/useTreatsPatients';
 import { TabScreen } from '../../components/Workspace/TabScreen';
 import { useAccount } from '../../contexts/SessionContext';
 import {
@@ -22,6 +23,7 @@ export function PublicPageScreen() {
   const profileQuery = useGetDentistProfileQuery();
   const [deleteProfile] = useDeleteDentistProfileMutation();
 
+  const isDentist = useTreatsPatients();
   const hasPublishedClinic = useAccount().memberships.some(
     ({ treatsPatients, organisation }) =>
       treatsPatients && organisation.published,
@@ -33,7 +35,7 @@ export function PublicPageScreen() {
           <ScrollContent onRefresh={profileQuery.refetch}>
             <ProfileSummary profile={profile} />
             <PublishCard profile={profile} />
-            {!hasPublishedClinic && (
+            {isDentist && !hasPublishedClinic && (
               <Banner
                 tone="warning"
                 icon="location-outline"

@@ -1,20 +1,25 @@
 import { useTranslation } from 'react-i18next';
+import { REQUEST_TONES } from '../../components/BookingRequest/requestTones';
 import {
+  Banner,
   Button,
-  EmptyState,
+  Card,
   QueryView,
   Screen,
   ScrollContent,
 } from '../../components/common';
+import { ContactButtons } from '../../components/Contact/ContactButtons';
 import { useOrganisation } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
 import {
   useGetBookingRequestQuery,
   type BookingRequest,
 } from '../../services/api/generated';
+import { formatPatientNames } from './components/fileChoices';
 import { RequestCard } from './components/RequestCard';
+import { RequestSummary } from './components/RequestSummary';
 
-/** One request, opened from its notification, which can outlast it. */
+/** One request, pending or closed. */
 export function RequestScreen({
   navigation,
   route,
@@ -27,22 +32,30 @@ export function RequestScreen({
   });
 
   function renderRequest(request: BookingRequest) {
-    const { status, appointmentId, patientName } = request;
+    const { status, requesterPhone } = request;
+    const appointmentId = request.appointmentId ?? request.movedAppointmentId;
     if (status === 'requested') {
       return <RequestCard request={request} />;
     }
     return (
-      <EmptyState
-        icon="mail-open-outline"
-        message={t(`requests.outcomes.${status}`, { name: patientName })}
-        action={
-          appointmentId !== null && {
-            label: t('requests.openAppointment'),
-            onPress: () =>
-              navigation.navigate('Appointment', { appointmentId }),
-          }
-        }
-      />
+      <Card>
+        <RequestSummary request={request} />
+        <Banner
+          tone={REQUEST_TONES[status]}
+          message={t(`requests.outcomes.${status}`, {
+            name: formatPatientNames(request),
+          })}
+        />
+        {requesterPhone !== null && <ContactButtons phone={requesterPhone} />}
+        {appointmentId !== null && (
+          <Button
+            label={t('requests.openAppointment')}
+            onPress={() =>
+              navigation.navigate('Appointment', { appointmentId })
+            }
+          />
+        )}
+      </Card>
     );
   }
 
@@ -55,7 +68,7 @@ export function RequestScreen({
             <Button
               variant="text"
               label={t('requests.seeAll')}
-              onPress={() => navigation.replace('Requests')}
+              onPress={() => navigation.popTo('Requests')}
             />
           </ScrollContent>
         )}

@@ -1,22 +1,29 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PagedList, Screen } from '../../components/common';
+import { Screen, SegmentedControl, Toolbar } from '../../components/common';
 import { useOrganisation } from '../../contexts/SessionContext';
-import { useListBookingRequestsPages } from '../../services/api/generatedPages';
-import { RequestCard } from './components/RequestCard';
+import type { BookingRequestState } from '../../services/api/generated';
+import { enumValues } from '../../services/api/generatedConstraints';
+import { RequestList } from './components/RequestList';
 
 export function RequestsScreen() {
   const { t } = useTranslation();
-  const { id: organisationId, name } = useOrganisation();
-  const requestsQuery = useListBookingRequestsPages({
-    organisationId,
-  });
+  const { name } = useOrganisation();
+  const [state, setState] = useState<BookingRequestState>('pending');
   return (
     <Screen title={t('requests.title')} subtitle={name}>
-      <PagedList
-        query={requestsQuery}
-        renderItem={request => <RequestCard request={request} />}
-        emptyState={{ icon: 'mail-open-outline', message: t('requests.empty') }}
-      />
+      <Toolbar>
+        <SegmentedControl
+          options={enumValues.BookingRequestState.map(value => ({
+            value,
+            label: t(`requests.states.${value}`),
+          }))}
+          value={state}
+          onChange={setState}
+        />
+      </Toolbar>
+      {/* The key keeps one state's requests from showing in the other's rows while it loads. */}
+      <RequestList key={state} state={state} />
     </Screen>
   );
 }

@@ -2,28 +2,28 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   ActionBar,
+  AppText,
   Banner,
   Button,
+  InfoRow,
+  LoadingScreen,
   Screen,
   ScrollContent,
   TextField,
+  TitledCard,
 } from '../../components/common';
 import { useDevice } from '../../contexts/DeviceContext';
 import { useOrganisation } from '../../contexts/SessionContext';
 import { useToast } from '../../contexts/ToastContext';
 import type { RootScreenProps } from '../../routes/types';
-import { useRequestOrganisationDeletionMutation } from '../../services/api/generated';
+import {
+  usePreviewOrganisationDeletionQuery,
+  useRequestOrganisationDeletionMutation,
+} from '../../services/api/generated';
 import { getErrorMessage } from '../../services/axios/errorMessages';
 import { useApiForm } from '../../shared/hooks/useApiForm';
-import {
-  addToDate,
-  formatDate,
-  formatInstantDate,
-  getToday,
-} from '../../utils/dates';
+import { formatInstantDate } from '../../utils/dates';
 import { DeletionSummary } from './components/DeletionSummary';
-
-const GRACE_PERIOD_DAYS = 30;
 
 export function DeleteOrganisationScreen({
   navigation,
@@ -32,6 +32,7 @@ export function DeleteOrganisationScreen({
   const showToast = useToast();
   const { timeZone } = useDevice().region;
   const { id: organisationId, name } = useOrganisation();
+  const previewQuery = usePreviewOrganisationDeletionQuery({ organisationId });
   const [requestDeletion] = useRequestOrganisationDeletionMutation();
   const form = useApiForm({
     defaultValues: { name: '' },
@@ -47,18 +48,37 @@ export function DeleteOrganisationScreen({
     },
   });
   const typedName = useWatch({ control: form.control, name: 'name' });
-  const completionDate = addToDate(
-    getToday(timeZone),
-    GRACE_PERIOD_DAYS,
-    'days',
-  );
+  const preview = previewQuery.currentData;
 
+  if (!preview) {
+    return (
+      <LoadingScreen
+        title={t('deletion.organisation.title')}
+        query={previewQuery}
+      />
+    );
+  }
   return (
     <Screen title={t('deletion.organisation.title')} subtitle={name}>
       <ScrollContent>
+        {preview.cancellations.length > 0 && (
+          <TitledCard title={t('deletion.organisation.cancelledTitle')}>
+            {preview.cancellations.map(({ kind, count }) => (
+              <InfoRow
+                key={kind}
+                label={t(`deletion.kinds.${kind}`)}
+                value={String(count)}
+                valueColor="danger"
+              />
+            ))}
+            <AppText variant="caption" color="textSecondary">
+              {t('deletion.organisation.cancelledHint')}
+            </AppText>
+          </TitledCard>
+        )}
         <DeletionSummary
           subject="organisation"
-          completionDate={formatDate(completionDate)}
+          completionDate={formatInstantDate(preview.completesAt, timeZone)}
         />
         <Button
           variant="text"

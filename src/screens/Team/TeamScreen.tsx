@@ -61,6 +61,7 @@ export function TeamScreen() {
       member.role === 'owner' &&
         member.treatsPatients &&
         t('team.treatsPatients'),
+      member.isLeaving && t('deletion.account.leaving'),
       member.userId === account.id && t('common.you'),
     );
     return (

@@ -1008,16 +1008,6 @@ const injectedRtkApi = api
         }),
         providesTags: ['patientLinks'],
       }),
-      unlinkAccount: build.mutation<
-        UnlinkAccountApiResponse,
-        UnlinkAccountApiArg
-      >({
-        query: queryArg => ({
-          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/links/${queryArg.linkId}`,
-          method: 'DELETE',
-        }),
-        invalidatesTags: ['patientLinks', 'appointments', 'bookingRequests'],
-      }),
       listPatientLinks: build.query<
         ListPatientLinksApiResponse,
         ListPatientLinksApiArg
@@ -1039,25 +1029,19 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['patientLinks', 'appointments', 'bookingRequests'],
       }),
-      endPatientLink: build.mutation<
-        EndPatientLinkApiResponse,
-        EndPatientLinkApiArg
+      previewPatientLink: build.mutation<
+        PreviewPatientLinkApiResponse,
+        PreviewPatientLinkApiArg
       >({
         query: queryArg => ({
-          url: `/me/patient-links/${queryArg.id}`,
-          method: 'DELETE',
+          url: `/me/patient-links/preview`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
-        invalidatesTags: ['patientLinks', 'appointments', 'bookingRequests'],
-      }),
-      getMyRecord: build.query<GetMyRecordApiResponse, GetMyRecordApiArg>({
-        query: queryArg => ({ url: `/me/patient-links/${queryArg.id}` }),
-        providesTags: [
-          'patientLinks',
-          'patients',
-          'invoices',
-          'organisations',
-          'account',
-        ],
+        invalidatesTags: [],
       }),
       getDaySchedule: build.query<
         GetDayScheduleApiResponse,
@@ -1424,14 +1408,24 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['appointments', 'organisations', 'account'],
+        providesTags: [
+          'appointments',
+          'bookingRequests',
+          'organisations',
+          'account',
+        ],
       }),
       getMyAppointment: build.query<
         GetMyAppointmentApiResponse,
         GetMyAppointmentApiArg
       >({
         query: queryArg => ({ url: `/me/appointments/${queryArg.id}` }),
-        providesTags: ['appointments', 'organisations', 'account'],
+        providesTags: [
+          'appointments',
+          'bookingRequests',
+          'organisations',
+          'account',
+        ],
       }),
       confirmMyAppointment: build.mutation<
         ConfirmMyAppointmentApiResponse,
@@ -1468,6 +1462,13 @@ const injectedRtkApi = api
         query: () => ({ url: `/me/rebookable-clinics` }),
         providesTags: ['patientLinks', 'appointments', 'organisations'],
       }),
+      getBookableClinic: build.query<
+        GetBookableClinicApiResponse,
+        GetBookableClinicApiArg
+      >({
+        query: queryArg => ({ url: `/me/rebookable-clinics/${queryArg.id}` }),
+        providesTags: ['patientLinks', 'appointments', 'organisations'],
+      }),
       listClinicFreeTimes: build.query<
         ListClinicFreeTimesApiResponse,
         ListClinicFreeTimesApiArg
@@ -1476,6 +1477,9 @@ const injectedRtkApi = api
           url: `/me/rebookable-clinics/${queryArg.id}/free-times`,
           params: {
             date: queryArg.date,
+            dentistUserId: queryArg.dentistUserId,
+            durationMin: queryArg.durationMin,
+            personCount: queryArg.personCount,
           },
         }),
         providesTags: ['appointments'],
@@ -1512,6 +1516,20 @@ const injectedRtkApi = api
           },
         }),
         invalidatesTags: ['bookingRequests'],
+      }),
+      createMoveRequest: build.mutation<
+        CreateMoveRequestApiResponse,
+        CreateMoveRequestApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/appointments/${queryArg.id}/move-requests`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['appointments', 'bookingRequests'],
       }),
       getMyBookingRequest: build.query<
         GetMyBookingRequestApiResponse,
@@ -1561,11 +1579,13 @@ const injectedRtkApi = api
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
+            state: queryArg.state,
           },
         }),
         providesTags: [
           'bookingRequests',
           'patients',
+          'appointments',
           'availability',
           'workingHours',
           'members',
@@ -1581,6 +1601,7 @@ const injectedRtkApi = api
         providesTags: [
           'bookingRequests',
           'patients',
+          'appointments',
           'availability',
           'workingHours',
           'members',
@@ -1619,6 +1640,36 @@ const injectedRtkApi = api
           },
         }),
         invalidatesTags: ['bookingRequests'],
+      }),
+      unlinkAccount: build.mutation<
+        UnlinkAccountApiResponse,
+        UnlinkAccountApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/links/${queryArg.linkId}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['patientLinks', 'appointments', 'bookingRequests'],
+      }),
+      endPatientLink: build.mutation<
+        EndPatientLinkApiResponse,
+        EndPatientLinkApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/patient-links/${queryArg.id}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['patientLinks', 'appointments', 'bookingRequests'],
+      }),
+      getMyRecord: build.query<GetMyRecordApiResponse, GetMyRecordApiArg>({
+        query: queryArg => ({ url: `/me/patient-links/${queryArg.id}` }),
+        providesTags: [
+          'patientLinks',
+          'patients',
+          'invoices',
+          'organisations',
+          'account',
+        ],
       }),
       listInvoices: build.query<ListInvoicesApiResponse, ListInvoicesApiArg>({
         query: queryArg => ({
@@ -3132,7 +3183,7 @@ const injectedRtkApi = api
             lng: queryArg.lng,
           },
         }),
-        providesTags: ['organisations'],
+        providesTags: ['organisations', 'workingHours'],
       }),
       getExploreListing: build.query<
         GetExploreListingApiResponse,
@@ -3443,6 +3494,32 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ['enrolments'],
+      }),
+      addCourseParticipant: build.mutation<
+        AddCourseParticipantApiResponse,
+        AddCourseParticipantApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/courses/${queryArg.id}/enrolments`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['courses', 'enrolments'],
+      }),
+      downloadCourseParticipants: build.query<
+        DownloadCourseParticipantsApiResponse,
+        DownloadCourseParticipantsApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/courses/${queryArg.id}/enrolments/xlsx`,
+          params: {
+            locale: queryArg.locale,
+          },
+        }),
+        providesTags: [],
       }),
       updateCourseParticipant: build.mutation<
         UpdateCourseParticipantApiResponse,
@@ -4079,7 +4156,18 @@ const injectedRtkApi = api
         PreviewAccountDeletionApiArg
       >({
         query: () => ({ url: `/me/deletion` }),
-        providesTags: ['account', 'organisations', 'members'],
+        providesTags: [
+          'account',
+          'organisations',
+          'members',
+          'appointments',
+          'bookingRequests',
+          'labCases',
+          'priceRequests',
+          'orders',
+          'groupBuys',
+          'enrolments',
+        ],
       }),
       requestAccountDeletion: build.mutation<
         RequestAccountDeletionApiResponse,
@@ -4093,6 +4181,23 @@ const injectedRtkApi = api
           },
         }),
         invalidatesTags: ['account'],
+      }),
+      previewOrganisationDeletion: build.query<
+        PreviewOrganisationDeletionApiResponse,
+        PreviewOrganisationDeletionApiArg
+      >({
+        query: queryArg => ({
+          url: `/organisations/${queryArg.organisationId}/deletion`,
+        }),
+        providesTags: [
+          'appointments',
+          'bookingRequests',
+          'labCases',
+          'priceRequests',
+          'orders',
+          'groupBuys',
+          'enrolments',
+        ],
       }),
       requestOrganisationDeletion: build.mutation<
         RequestOrganisationDeletionApiResponse,
@@ -4978,12 +5083,6 @@ export type ListLinkedAccountsApiArg = {
   organisationId: string;
   id: string;
 };
-export type UnlinkAccountApiResponse = unknown;
-export type UnlinkAccountApiArg = {
-  organisationId: string;
-  id: string;
-  linkId: string;
-};
 export type ListPatientLinksApiResponse = /** status 200 Success */ {
   items: PatientLink[];
   nextCursor: string | null;
@@ -4997,15 +5096,18 @@ export type CreatePatientLinkApiArg = {
     code: string;
     birthDate: string;
     dependantId?: string | null;
+    /** Without dependantId: adds the record's patient as a dependant with this relation, and links that dependant. */
+    relation?: string;
   };
 };
-export type EndPatientLinkApiResponse = unknown;
-export type EndPatientLinkApiArg = {
-  id: string;
-};
-export type GetMyRecordApiResponse = /** status 200 Success */ MyRecord;
-export type GetMyRecordApiArg = {
-  id: string;
+export type PreviewPatientLinkApiResponse =
+  /** status 200 Success */ PatientLinkPreview;
+export type PreviewPatientLinkApiArg = {
+  'Idempotency-Key'?: string;
+  body: {
+    code: string;
+    birthDate: string;
+  };
 };
 export type GetDayScheduleApiResponse = /** status 200 Success */ DaySchedule;
 export type GetDayScheduleApiArg = {
@@ -5308,6 +5410,11 @@ export type ListRebookableClinicsApiResponse = /** status 200 Success */ {
   nextCursor: string | null;
 };
 export type ListRebookableClinicsApiArg = void;
+export type GetBookableClinicApiResponse =
+  /** status 200 Success */ BookableClinic;
+export type GetBookableClinicApiArg = {
+  id: string;
+};
 export type ListClinicFreeTimesApiResponse = /** status 200 Success */ {
   items: ClinicFreeTime[];
   nextCursor: string | null;
@@ -5315,6 +5422,10 @@ export type ListClinicFreeTimesApiResponse = /** status 200 Success */ {
 export type ListClinicFreeTimesApiArg = {
   id: string;
   date: string;
+  dentistUserId?: string;
+  /** The time for each person. */
+  durationMin?: number;
+  personCount?: number;
 };
 export type ListMyBookingRequestsApiResponse = /** status 200 Success */ {
   items: MyBookingRequest[];
@@ -5330,12 +5441,29 @@ export type CreateBookingRequestApiResponse =
 export type CreateBookingRequestApiArg = {
   'Idempotency-Key'?: string;
   body: {
-    reason: string;
     preferredDate: string;
     /** One of the free times of preferredDate. */
     preferredStart?: string | null;
+    reason: string;
+    dentistUserId?: string | null;
     clinicId: string;
+    /** The first person; the user by default. */
     dependantId?: string | null;
+    /** The further family members, who are booked in this order after the first. */
+    companionDependantIds?: string[];
+  };
+};
+export type CreateMoveRequestApiResponse =
+  /** status 201 Success */ MyBookingRequest;
+export type CreateMoveRequestApiArg = {
+  id: string;
+  'Idempotency-Key'?: string;
+  body: {
+    preferredDate: string;
+    /** One of the free times of preferredDate. */
+    preferredStart?: string | null;
+    /** The version of the appointment that the user saw. */
+    version?: number;
   };
 };
 export type GetMyBookingRequestApiResponse =
@@ -5349,10 +5477,11 @@ export type UpdateBookingRequestApiArg = {
   id: string;
   'Idempotency-Key'?: string;
   body: {
-    reason?: string;
     preferredDate?: string;
     /** One of the free times of preferredDate. */
     preferredStart?: string | null;
+    reason?: string;
+    dentistUserId?: string | null;
     /** The version that the user saw. A stale one gets 409 `stale_version`. */
     version?: number;
   };
@@ -5371,6 +5500,7 @@ export type ListBookingRequestsApiArg = {
   organisationId: string;
   cursor?: string;
   limit?: number;
+  state?: BookingRequestState;
 };
 export type GetBookingRequestApiResponse =
   /** status 200 Success */ BookingRequest;
@@ -5388,8 +5518,13 @@ export type AcceptBookingRequestApiArg = {
     dentistUserId: string;
     start: string;
     durationMin: number;
-    /** For a request without a link: the record to book, or null for a new one. The request's patientId by default. */
+    /** For a person without a link: the record to book, or null for a new one. The person's patientId by default. */
     patientId?: string | null;
+    companions?: {
+      id: string;
+      /** For a person without a link: the record to book, or null for a new one. The person's patientId by default. */
+      patientId?: string | null;
+    }[];
     /** The version that the user saw. A stale one gets 409 `stale_version`. */
     version?: number;
   };
@@ -5404,6 +5539,20 @@ export type DeclineBookingRequestApiArg = {
     /** The version that the user saw. A stale one gets 409 `stale_version`. */
     version?: number;
   };
+};
+export type UnlinkAccountApiResponse = unknown;
+export type UnlinkAccountApiArg = {
+  organisationId: string;
+  id: string;
+  linkId: string;
+};
+export type EndPatientLinkApiResponse = unknown;
+export type EndPatientLinkApiArg = {
+  id: string;
+};
+export type GetMyRecordApiResponse = /** status 200 Success */ MyRecord;
+export type GetMyRecordApiArg = {
+  id: string;
 };
 export type ListInvoicesApiResponse = /** status 200 Success */ {
   items: Invoice[];
@@ -6966,6 +7115,24 @@ export type ListCourseParticipantsApiArg = {
   limit?: number;
   status?: EnrolmentStatus;
 };
+export type AddCourseParticipantApiResponse =
+  /** status 201 Success */ CourseParticipant;
+export type AddCourseParticipantApiArg = {
+  organisationId: string;
+  id: string;
+  'Idempotency-Key'?: string;
+  body: {
+    name: string;
+    phone: string;
+  };
+};
+export type DownloadCourseParticipantsApiResponse =
+  /** status 200 Success */ Blob;
+export type DownloadCourseParticipantsApiArg = {
+  organisationId: string;
+  id: string;
+  locale?: Locale;
+};
 export type UpdateCourseParticipantApiResponse =
   /** status 200 Success */ CourseParticipant;
 export type UpdateCourseParticipantApiArg = {
@@ -7341,6 +7508,8 @@ export type UpdateOrganisationApiArg = {
     published?: boolean;
     /** A booking beyond this many visits at once gets the warning `no_free_chair`. */
     chairCount?: number | null;
+    /** Lets anyone ask a published clinic for a first visit. */
+    acceptsNewPatients?: boolean;
     description?: string;
     /** The version that the user saw. A stale one gets 409 `stale_version`. */
     version?: number;
@@ -7377,6 +7546,11 @@ export type RequestAccountDeletionApiResponse =
   /** status 200 Success */ ScheduledDeletion;
 export type RequestAccountDeletionApiArg = {
   'Idempotency-Key'?: string;
+};
+export type PreviewOrganisationDeletionApiResponse =
+  /** status 200 Success */ OrganisationDeletionPreview;
+export type PreviewOrganisationDeletionApiArg = {
+  organisationId: string;
 };
 export type RequestOrganisationDeletionApiResponse =
   /** status 200 Success */ ScheduledDeletion;
@@ -7495,6 +7669,7 @@ export type ErrorCode =
   | 'last_owner'
   | 'organisation_limit_reached'
   | 'sign_in_locked'
+  | 'dependant_exists'
   | 'estimate_invoiced'
   | 'estimate_outdated'
   | 'family_member_already_linked'
@@ -7505,6 +7680,9 @@ export type ErrorCode =
   | 'appointment_conflict'
   | 'booking_request_pending'
   | 'clinic_not_visited'
+  | 'new_patient_request_limit'
+  | 'patient_choice_required'
+  | 'patient_chosen_twice'
   | 'appointment_already_invoiced'
   | 'expense_has_source'
   | 'patient_has_credit'
@@ -7537,7 +7715,8 @@ export type ErrorCode =
   | 'import_running'
   | 'import_too_many_rows'
   | 'invalid_encoding'
-  | 'missing_column';
+  | 'missing_column'
+  | 'organisation_has_open_records';
 export type FieldErrorCode =
   | 'idempotency_key_reused'
   | 'in_future'
@@ -7560,6 +7739,7 @@ export type FieldErrorCode =
   | 'wrong_code'
   | 'already_listed'
   | 'birth_date_missing'
+  | 'dependant_linked'
   | 'link_code_ended'
   | 'plan_item_unavailable'
   | 'wrong_birth_date'
@@ -7581,6 +7761,7 @@ export type FieldErrorCode =
   | 'partner_unavailable'
   | 'product_unavailable'
   | 'sku_taken'
+  | 'already_participant'
   | 'below_enrolled_count'
   | 'course_ends_before_start'
   | 'invalid_slug'
@@ -7672,6 +7853,8 @@ export type Member = {
   displayName: string;
   role: Role;
   treatsPatients: boolean;
+  /** Whether the user has asked to delete their account. They are then offered for no new booking. */
+  isLeaving: boolean;
   /** Increases with each change to the record. */
   version: number;
 };
@@ -7686,11 +7869,17 @@ export type Invitation = {
 };
 export type NotificationCode =
   | 'invitation_received'
+  | 'member_leaving'
   | 'member_removed'
+  | 'member_staying'
+  | 'linked_account_leaving'
+  | 'appointment_booked'
   | 'appointment_cancelled'
   | 'appointment_cancelled_by_patient'
   | 'appointment_deleted'
   | 'appointment_moved'
+  | 'appointment_notes_changed'
+  | 'appointment_record_deleted'
   | 'appointment_reminder'
   | 'appointment_restored'
   | 'appointment_series_cancelled'
@@ -7701,6 +7890,10 @@ export type NotificationCode =
   | 'booking_request_declined'
   | 'booking_request_expired'
   | 'booking_request_received'
+  | 'booking_request_unlinked'
+  | 'move_request_declined'
+  | 'move_request_expired'
+  | 'move_request_received'
   | 'dentist_visit_booked'
   | 'dentist_visit_cancelled'
   | 'dentist_visit_moved'
@@ -8206,14 +8399,13 @@ export type PatientLink = {
   patientId: string;
   patientName: string;
 };
-export type MyRecord = {
-  dependantId: string | null;
-  dependantName: string | null;
-  id: string;
-  clinic: PatientClinic;
-  patientId: string;
+export type PatientLinkPreview = {
   patientName: string;
-  balance: string;
+  clinicName: string;
+  /** Whether the record has the user's first name. */
+  hasUserName: boolean;
+  /** The user's dependant who has the record's first name and birth date. */
+  dependantId: string | null;
 };
 export type AppointmentStatus =
   'confirmed' | 'attended' | 'no_show' | 'cancelled';
@@ -8431,10 +8623,11 @@ export type FollowUp = {
 export type FollowUpKind =
   'confirmation' | 'missed' | 'planned_work' | 'recall';
 export type FollowUpStatus = 'pending' | 'contacted';
-export type MyAppointmentAction = 'confirm' | 'cancel';
+export type MyAppointmentAction = 'confirm' | 'cancel' | 'requestMove';
 export type MyAppointment = {
   id: string;
   clinicId: string;
+  dentistUserId: string | null;
   dentistName: string | null;
   start: string;
   durationMin: number;
@@ -8447,8 +8640,28 @@ export type MyAppointment = {
   dependantId: string | null;
   dependantName: string | null;
   clinic: PatientClinic;
+  /** Whether the user's request to move it is pending. */
+  isMoveRequested: boolean;
   /** What the viewer can do now, given their role, their party and the record's status. */
   allowedActions: MyAppointmentAction[];
+};
+export type BookableClinic = {
+  id: string;
+  name: string;
+  city: string;
+  address: string;
+  lat: number | null;
+  lng: number | null;
+  phone: string | null;
+  timeZone: string;
+  currency: string;
+  fractionDigits: number;
+  isFirstVisit: boolean;
+  /** The dentists whom the user can name: before a first visit, those with a public page. Empty when the clinic has only one. */
+  dentists: {
+    userId: string;
+    displayName: string;
+  }[];
 };
 export type ClinicFreeTime = {
   start: string;
@@ -8460,51 +8673,134 @@ export type MyBookingRequest = {
   dependantId: string | null;
   dependantName: string | null;
   id: string;
+  appointmentId: string | null;
+  /** The current start of appointmentId, or else of movedAppointmentId. */
+  bookedStart: string | null;
   clinicId: string;
   reason: string;
   preferredDate: string;
   preferredStart: string | null;
+  /** The dentist whom the requester named, or that of the appointment to move. */
+  dentistUserId: string | null;
+  dentistName: string | null;
+  /** The time for each person. */
+  durationMin: number;
+  /** The appointment that the request asks to move. */
+  movedAppointmentId: string | null;
   status: BookingRequestStatus;
-  appointmentId: string | null;
   createdAt: string;
   expiresAt: string;
   /** Increases with each change to the record. */
   version: number;
+  /** The further family members, who are booked in this order after the first. */
+  companions: {
+    dependantId: string | null;
+    dependantName: string | null;
+    id: string;
+    appointmentId: string | null;
+    /** The current start of appointmentId, or else of movedAppointmentId. */
+    bookedStart: string | null;
+  }[];
   clinic: PatientClinic;
   /** What the viewer can do now, given their role, their party and the record's status. */
   allowedActions: MyBookingRequestAction[];
+};
+export type BookedVisit = {
+  id: string;
+  patientId: string;
+  start: string;
+  durationMin: number;
+};
+export type CandidatePatient = {
+  id: string;
+  name: string;
+  birthDate: string | null;
+  phone: string | null;
+  fileNumber: string | null;
+  archived: boolean;
+  bookedVisits: BookedVisit[];
+};
+export type BookingRequestPerson = {
+  dependantId: string | null;
+  dependantName: string | null;
+  id: string;
+  appointmentId: string | null;
+  /** The current start of appointmentId, or else of movedAppointmentId. */
+  bookedStart: string | null;
+  dependantBirthDate: string | null;
+  isLinked: boolean;
+  /** The linked record, the one picked for this person's previous request, or the one candidate with their first name and birth date and the requester's phone. */
+  patientId: string | null;
+  /** The name on the record, or else the name for a new one. */
+  patientName: string;
+  archived: boolean;
+  bookedVisits: BookedVisit[];
+  /** While pending and not linked: the records with this birth date and the requester's phone, or with a matching name. */
+  candidatePatients: CandidatePatient[];
+  /** Whether patientId is null although there are candidates. The acceptance must then give patientId. */
+  hasNamesake: boolean;
+  lastDentistUserId: string | null;
+  /** Null when no dentist has a free time, or the request is closed. */
+  proposedSlot: AvailableSlot | null;
 };
 export type BookingRequestAction = 'accept' | 'decline';
 export type BookingRequest = {
   dependantId: string | null;
   dependantName: string | null;
   id: string;
-  clinicId: string;
-  reason: string;
-  preferredDate: string;
-  preferredStart: string | null;
-  status: BookingRequestStatus;
   appointmentId: string | null;
-  createdAt: string;
-  expiresAt: string;
-  /** Increases with each change to the record. */
-  version: number;
-  requesterUserId: string;
-  requesterName: string;
-  requesterPhone: string | null;
+  /** The current start of appointmentId, or else of movedAppointmentId. */
+  bookedStart: string | null;
   dependantBirthDate: string | null;
   isLinked: boolean;
-  /** The linked record, or else the one picked for this person's previous request. */
+  /** The linked record, the one picked for this person's previous request, or the one candidate with their first name and birth date and the requester's phone. */
   patientId: string | null;
   /** The name on the record, or else the name for a new one. */
   patientName: string;
-  /** Whether patientId is null although a patient has this name. */
+  archived: boolean;
+  bookedVisits: BookedVisit[];
+  /** While pending and not linked: the records with this birth date and the requester's phone, or with a matching name. */
+  candidatePatients: CandidatePatient[];
+  /** Whether patientId is null although there are candidates. The acceptance must then give patientId. */
   hasNamesake: boolean;
   lastDentistUserId: string | null;
   /** Null when no dentist has a free time, or the request is closed. */
   proposedSlot: AvailableSlot | null;
+  clinicId: string;
+  reason: string;
+  preferredDate: string;
+  preferredStart: string | null;
+  /** The dentist whom the requester named, or that of the appointment to move. */
+  dentistUserId: string | null;
+  dentistName: string | null;
+  /** The time for each person. */
+  durationMin: number;
+  /** The appointment that the request asks to move. */
+  movedAppointmentId: string | null;
+  status: BookingRequestStatus;
+  createdAt: string;
+  expiresAt: string;
+  /** Increases with each change to the record. */
+  version: number;
+  /** The further family members, who are booked in this order after the first. */
+  companions: BookingRequestPerson[];
+  requesterUserId: string;
+  requesterName: string;
+  requesterPhone: string | null;
+  /** Whether the requester followed no past appointment at the clinic. */
+  isNewPatient: boolean;
   /** What the viewer can do now, given their role, their party and the record's status. */
   allowedActions: BookingRequestAction[];
+};
+export type BookingRequestState = 'pending' | 'closed';
+export type MyRecord = {
+  dependantId: string | null;
+  dependantName: string | null;
+  id: string;
+  clinic: PatientClinic;
+  patientId: string;
+  patientName: string;
+  balance: string;
 };
 export type InvoiceStatus =
   'draft' | 'issued' | 'partly_paid' | 'paid' | 'void';
@@ -9328,6 +9624,9 @@ export type Listing = {
   /** The cover photo comes first. */
   photoFileIds: string[];
   distanceKm: number | null;
+  /** Null until the organisation saves its hours. */
+  isOpen: boolean | null;
+  acceptsNewPatients: boolean;
 };
 export type ListingDentist = {
   name: string;
@@ -9347,7 +9646,11 @@ export type ListingDetail = {
   lng: number | null;
   phone: string | null;
   description: string;
+  /** Empty until the organisation saves its hours. */
   shifts: ShiftOutput[];
+  /** Null until the organisation saves its hours. */
+  isOpen: boolean | null;
+  acceptsNewPatients: boolean;
   /** The cover photo comes first. */
   photoFileIds: string[];
   dentists: ListingDentist[];
@@ -9392,6 +9695,8 @@ export type Course = {
   academyId: string;
   academyName: string;
   academyPhone: string | null;
+  academyAddress: string;
+  isAcademyPublished: boolean;
   city: string;
   timeZone: string;
   currency: string;
@@ -9416,8 +9721,10 @@ export type Enrolment = {
   courseId: string;
   userId: string;
   status: EnrolmentStatus;
-  /** Starts at 1; null unless waitlisted. */
+  /** Starts at 1; null unless waitlisted in a course that has not ended. */
   waitlistPosition: number | null;
+  /** The course's fee at the time of enrolment. */
+  fee: string;
   paid: boolean;
   requestedAt: string;
   /** Increases with each change to the record. */
@@ -9431,6 +9738,8 @@ export type CourseListing = {
   academyId: string;
   academyName: string;
   academyPhone: string | null;
+  academyAddress: string;
+  isAcademyPublished: boolean;
   city: string;
   timeZone: string;
   currency: string;
@@ -9453,10 +9762,13 @@ export type CourseListing = {
 export type CourseParticipant = {
   id: string;
   courseId: string;
-  userId: string;
+  /** Null for a participant whom the academy added. */
+  userId: string | null;
   status: EnrolmentStatus;
-  /** Starts at 1; null unless waitlisted. */
+  /** Starts at 1; null unless waitlisted in a course that has not ended. */
   waitlistPosition: number | null;
+  /** The course's fee at the time of enrolment. */
+  fee: string;
   paid: boolean;
   requestedAt: string;
   /** Increases with each change to the record. */
@@ -9472,8 +9784,10 @@ export type MyEnrolment = {
   courseId: string;
   userId: string;
   status: EnrolmentStatus;
-  /** Starts at 1; null unless waitlisted. */
+  /** Starts at 1; null unless waitlisted in a course that has not ended. */
   waitlistPosition: number | null;
+  /** The course's fee at the time of enrolment. */
+  fee: string;
   paid: boolean;
   requestedAt: string;
   /** Increases with each change to the record. */
@@ -9843,12 +10157,19 @@ export type OrganisationProfile = {
   fractionDigits: number;
   published: boolean;
   description: string;
+  acceptsNewPatients: boolean;
   /** The cover photo comes first. */
   photos: FileSummary[];
   chairCount: number | null;
   /** Increases with each change to the record. */
   version: number;
   isCurrencyFixed: boolean;
+};
+export type BlockingOrganisation = {
+  id: string;
+  type: OrganisationType;
+  name: string;
+  hasOtherMembers: boolean;
 };
 export type OwnedOrganisation = {
   id: string;
@@ -9858,14 +10179,30 @@ export type OwnedOrganisation = {
 export type AccountDeletionPreview = {
   /** From this instant on, the deletion cannot be undone. */
   completesAt: string;
-  /** They have other members but no other owner. */
-  blockingOrganisations: OwnedOrganisation[];
-  /** They have no other member, and are deleted with the account. */
+  /** They have no other owner, and either other members or records that a deletion would cancel. */
+  blockingOrganisations: BlockingOrganisation[];
+  /** They have no other member and nothing to cancel, and are deleted with the account. */
   includedOrganisations: OwnedOrganisation[];
 };
 export type ScheduledDeletion = {
   /** From this instant on, the deletion cannot be undone. */
   completesAt: string;
+};
+export type OrganisationDeletionPreview = {
+  /** From this instant on, the deletion cannot be undone. */
+  completesAt: string;
+  /** The records that the deletion cancels at once. Restoring does not bring them back. */
+  cancellations: {
+    kind:
+      | 'appointments'
+      | 'bookingRequests'
+      | 'labCases'
+      | 'priceRequests'
+      | 'orders'
+      | 'groupBuys'
+      | 'enrolments';
+    count: number;
+  }[];
 };
 export type DeletedOrganisation = {
   id: string;
@@ -10258,13 +10595,10 @@ export const {
   useRevokePatientLinkCodesMutation,
   useListLinkedAccountsQuery,
   useLazyListLinkedAccountsQuery,
-  useUnlinkAccountMutation,
   useListPatientLinksQuery,
   useLazyListPatientLinksQuery,
   useCreatePatientLinkMutation,
-  useEndPatientLinkMutation,
-  useGetMyRecordQuery,
-  useLazyGetMyRecordQuery,
+  usePreviewPatientLinkMutation,
   useGetDayScheduleQuery,
   useLazyGetDayScheduleQuery,
   useCreateAppointmentMutation,
@@ -10309,11 +10643,14 @@ export const {
   useCancelMyAppointmentMutation,
   useListRebookableClinicsQuery,
   useLazyListRebookableClinicsQuery,
+  useGetBookableClinicQuery,
+  useLazyGetBookableClinicQuery,
   useListClinicFreeTimesQuery,
   useLazyListClinicFreeTimesQuery,
   useListMyBookingRequestsQuery,
   useLazyListMyBookingRequestsQuery,
   useCreateBookingRequestMutation,
+  useCreateMoveRequestMutation,
   useGetMyBookingRequestQuery,
   useLazyGetMyBookingRequestQuery,
   useUpdateBookingRequestMutation,
@@ -10324,6 +10661,10 @@ export const {
   useLazyGetBookingRequestQuery,
   useAcceptBookingRequestMutation,
   useDeclineBookingRequestMutation,
+  useUnlinkAccountMutation,
+  useEndPatientLinkMutation,
+  useGetMyRecordQuery,
+  useLazyGetMyRecordQuery,
   useListInvoicesQuery,
   useLazyListInvoicesQuery,
   useCreateInvoiceMutation,
@@ -10549,6 +10890,9 @@ export const {
   useLazyGetCourseListingQuery,
   useListCourseParticipantsQuery,
   useLazyListCourseParticipantsQuery,
+  useAddCourseParticipantMutation,
+  useDownloadCourseParticipantsQuery,
+  useLazyDownloadCourseParticipantsQuery,
   useUpdateCourseParticipantMutation,
   useDeleteCourseParticipantMutation,
   useListMyEnrolmentsQuery,
@@ -10630,6 +10974,8 @@ export const {
   usePreviewAccountDeletionQuery,
   useLazyPreviewAccountDeletionQuery,
   useRequestAccountDeletionMutation,
+  usePreviewOrganisationDeletionQuery,
+  useLazyPreviewOrganisationDeletionQuery,
   useRequestOrganisationDeletionMutation,
   useListDeletedOrganisationsQuery,
   useLazyListDeletedOrganisationsQuery,

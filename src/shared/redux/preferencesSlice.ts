@@ -4,6 +4,8 @@ import type { Locale } from '../../services/api/generated';
 interface PreferencesState {
   /** Null until the first launch adopts the phone's language. */
   language: Locale | null;
+  /** Absent until the user chooses a country in Explore. */
+  exploreCountry?: string;
 }
 
 const initialState: PreferencesState = { language: null };
@@ -15,7 +17,11 @@ export const preferencesSlice = createSlice({
     languageSelected(state, action: PayloadAction<Locale>) {
       state.language = action.payload;
     },
+    exploreCountrySelected(state, action: PayloadAction<string>) {
+      state.exploreCountry = action.payload;
+    },
   },
 });
 
-export const { languageSelected } = preferencesSlice.actions;
+export const { exploreCountrySelected, languageSelected } =
+  preferencesSlice.actions;

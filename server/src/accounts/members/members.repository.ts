@@ -13,7 +13,8 @@ export function listMembers(
   return queryRows(
     db,
     sql`
-      SELECT user_id, display_name, role, treats_patients, memberships.version
+      SELECT user_id, display_name, role, treats_patients, memberships.version,
+        deletion_requested_at IS NOT NULL AS is_leaving
       FROM active_memberships memberships
       JOIN users ON users.id = memberships.user_id
       WHERE organisation_id = ${organisationId}

@@ -9,6 +9,10 @@ export const memberSchema = z
     displayName: z.string(),
     role: roleSchema,
     treatsPatients: z.boolean(),
+    isLeaving: z.boolean().meta({
+      description:
+        'Whether the user has asked to delete their account. They are then offered for no new booking.',
+    }),
     version: versionSchema,
   })
   .meta({ id: 'Member' });

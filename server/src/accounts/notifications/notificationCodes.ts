@@ -4,13 +4,20 @@ import { z } from 'zod';
 const NOTIFICATION_CODES = [
   // accounts
   'invitation_received',
+  'member_leaving',
   'member_removed',
+  'member_staying',
+  // records
+  'linked_account_leaving',
 
   // scheduling
+  'appointment_booked',
   'appointment_cancelled',
   'appointment_cancelled_by_patient',
   'appointment_deleted',
   'appointment_moved',
+  'appointment_notes_changed',
+  'appointment_record_deleted',
   'appointment_reminder',
   'appointment_restored',
   'appointment_series_cancelled',
@@ -21,6 +28,10 @@ const NOTIFICATION_CODES = [
   'booking_request_declined',
   'booking_request_expired',
   'booking_request_received',
+  'booking_request_unlinked',
+  'move_request_declined',
+  'move_request_expired',
+  'move_request_received',
   'dentist_visit_booked',
   'dentist_visit_cancelled',
   'dentist_visit_moved',

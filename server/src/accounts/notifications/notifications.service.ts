@@ -74,6 +74,21 @@ export async function notifyMember(
   }
 }
 
+/** Notifies the members who manage the organisation, except the user whom the notification is about. */
+export async function notifyOtherManagers(
+  context: Context,
+  organisationId: string,
+  notification: NewNotification,
+  excludedUserId: string,
+): Promise<void> {
+  const members = await repository.lockMemberRoles(context.db, organisationId);
+  const userIds = members
+    .filter(({ role, type }) => hasPermission(role, type, 'operations.manage'))
+    .map(member => member.userId)
+    .filter(userId => userId !== excludedUserId);
+  await notifyRecipients(context, { userIds, organisationId }, notification);
+}
+
 export async function markNotificationRead(
   context: UserContext,
   id: string,

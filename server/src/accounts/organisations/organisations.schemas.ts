@@ -70,6 +70,7 @@ export const newOrganisationSchema = z.object({
 export const organisationProfileSchema = z.object({
   ...organisationSchema.shape,
   description: z.string(),
+  acceptsNewPatients: z.boolean(),
   photos: z
     .array(fileSummarySchema)
     .meta({ description: 'The cover photo comes first.' }),
@@ -82,6 +83,9 @@ export const profileChangesSchema = createChangesSchema(
     chairCount: z.int().min(1).max(100).nullable().meta({
       description:
         'A booking beyond this many visits at once gets the warning `no_free_chair`.',
+    }),
+    acceptsNewPatients: z.boolean().meta({
+      description: 'Lets anyone ask a published clinic for a first visit.',
     }),
     description: createTextSchema(2000),
   }),

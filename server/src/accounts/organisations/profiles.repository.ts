@@ -22,7 +22,7 @@ export function getProfile(
           FROM organisation_photos JOIN files ON files.id = file_id
           WHERE organisation_photos.organisation_id = organisations.id
         ) AS photos,
-        chair_count
+        chair_count, accepts_new_patients
       FROM organisations
       WHERE id = ${organisationId}`,
   );
@@ -36,6 +36,7 @@ export async function updateProfile(
     db,
     sql`
       UPDATE organisations SET
+        accepts_new_patients = ${values.acceptsNewPatients} AND type = 'clinic',
         name = ${values.name}, description = ${values.description}, phone = ${values.phone},
         country = ${values.country}, city = ${values.city}, address = ${values.address}, chair_count = ${values.chairCount},
         lat = ${values.lat}, lng = ${values.lng}, time_zone = ${values.timeZone},

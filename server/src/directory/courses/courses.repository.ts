@@ -14,6 +14,7 @@ import type { Course, CourseValues, PeriodQuery } from './courses.schemas.js';
 
 export const COURSE_COLUMNS = sql`
   courses.id, courses.academy_id, academies.name AS academy_name, academies.phone AS academy_phone,
+  academies.address AS academy_address, academies.published AS is_academy_published,
   city, time_zone, currency, fraction_digits, title, courses.description, venue,
   starts_at AS start, ends_at AS end, seats, fee, enrolled_count, waitlisted_count, courses.version`;
 

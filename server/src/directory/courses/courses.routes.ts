@@ -63,7 +63,8 @@ export const courseRoutes = [
     method: 'patch',
     path: '/courses/{id}',
     operationId: 'updateCourse',
-    summary: 'Update a course; added seats go to the waitlist',
+    summary:
+      'Update a course; a start without an end keeps the length, and added seats go to the waitlist',
     changes: ['courses', 'enrolments'],
     permission: 'records.write',
     organisationTypes: ['academy'],

@@ -19,6 +19,8 @@ export const courseSchema = z
     academyId: idSchema,
     academyName: z.string(),
     academyPhone: z.string().nullable(),
+    academyAddress: z.string(),
+    isAcademyPublished: z.boolean(),
     city: z.string(),
     timeZone: z.string(),
     currency: z.string(),

@@ -2,16 +2,19 @@ import {
   deleteRecordNotifications,
   notifyUsers,
 } from '../../accounts/index.js';
+import { publishChange } from '../../changes/publishChange.js';
 import type { Context, MemberContext } from '../../context.js';
 import { InvalidFieldError, requireFound } from '../../http/errors.js';
 import { assertCurrentVersion } from '../../http/versions.js';
 import { parseAmountField } from '../../shared/money.js';
+import { addTime } from '../../shared/time.js';
 import {
   buildCourseNotification,
   type CourseNotificationCode,
 } from './courseNotification.js';
 import * as repository from './courses.repository.js';
 import type { Course, CourseChanges, NewCourse } from './courses.schemas.js';
+import { listUnfinishedUserCourses } from './enrolmentRemoval.repository.js';
 import {
   listActiveUserIds,
   promoteWaitlistedUsers,
@@ -105,6 +108,25 @@ export async function fillFreeSeats(
   await repository.updateEnrolmentCounts(context.db, course.id);
 }
 
+/** Gives a user whose account is restored the free seats that the waitlists skipped them for. */
+export async function fillUserCourseSeats(
+  context: Context,
+  userId: string,
+): Promise<void> {
+  const courses = await listUnfinishedUserCourses(
+    context.db,
+    userId,
+    context.now,
+  );
+  for (const { id, academyId } of courses) {
+    await fillFreeSeats(context, await lockCourse(context, academyId, id));
+    await publishChange(context, {
+      resources: ['courses', 'enrolments'],
+      recordId: id,
+    });
+  }
+}
+
 export async function createCourse(
   context: MemberContext,
   input: NewCourse,
@@ -129,7 +151,12 @@ export async function updateCourse(
   const { db, now, organisation } = context;
   const previous = await lockCourse(context, organisation.id, id);
   assertCurrentVersion(previous, changes.version);
-  const course = { ...previous, ...changes };
+  const offsetMs =
+    Date.parse(changes.start ?? previous.start) - Date.parse(previous.start);
+  const movedEnd = addTime(previous.end, {
+    milliseconds: offsetMs,
+  }).toISOString();
+  const course = { ...previous, end: movedEnd, ...changes };
   if (course.start !== previous.start) {
     assertFutureStart(course, now);
   }

@@ -9,13 +9,22 @@ import type {
 } from './enrolments.schemas.js';
 
 export function isEnrolmentActive(
-  enrolment: Enrolment | null | undefined,
+  enrolment: Pick<Enrolment, 'status'> | null | undefined,
 ): boolean {
   return enrolment?.status === 'enrolled' || enrolment?.status === 'waitlisted';
 }
 
+/** Nobody moves up once the course has ended. */
+function getWaitlistPosition(
+  { waitlistPosition }: Pick<Enrolment, 'waitlistPosition'>,
+  course: Course,
+  now: Date,
+): number | null {
+  return hasEnded(course, now) ? null : waitlistPosition;
+}
+
 function canCancelEnrolment(
-  enrolment: Enrolment,
+  enrolment: Pick<Enrolment, 'status'>,
   course: Course,
   now: Date,
 ): boolean {
@@ -31,7 +40,11 @@ export function addParticipantActions(
     cancel: canCancelEnrolment(participant, course, now),
     delete: !isEnrolmentActive(participant),
   });
-  return { ...participant, allowedActions };
+  return {
+    ...participant,
+    waitlistPosition: getWaitlistPosition(participant, course, now),
+    allowedActions,
+  };
 }
 
 function listOwnActions(enrolment: Enrolment, course: Course, now: Date) {
@@ -43,6 +56,7 @@ function listOwnActions(enrolment: Enrolment, course: Course, now: Date) {
 export function addMyEnrolmentActions(enrolment: MyEnrolment, now: Date) {
   return {
     ...enrolment,
+    waitlistPosition: getWaitlistPosition(enrolment, enrolment.course, now),
     allowedActions: listOwnActions(enrolment, enrolment.course, now),
   };
 }
@@ -55,6 +69,7 @@ export function addListingActions(
     ...course,
     enrolment: enrolment && {
       ...enrolment,
+      waitlistPosition: getWaitlistPosition(enrolment, course, now),
       allowedActions: listOwnActions(enrolment, course, now),
     },
     allowedActions: listAllowedActions({

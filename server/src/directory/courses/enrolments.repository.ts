@@ -2,8 +2,10 @@ import { z } from 'zod';
 import {
   empty,
   executeStatement,
+  executeStatements,
   queryOptionalRow,
   queryRow,
+  queryRows,
   sql,
   type Database,
 } from '../../db/query.js';
@@ -11,7 +13,11 @@ import { queryColumn } from '../../db/queryColumn.js';
 import { queryPage } from '../../db/queryPage.js';
 import type { Page } from '../../http/pagination.js';
 import type { Course } from './courses.schemas.js';
-import type { Participant, ParticipantQuery } from './enrolments.schemas.js';
+import type {
+  NewParticipant,
+  Participant,
+  ParticipantQuery,
+} from './enrolments.schemas.js';
 
 export const WAITLIST_POSITION = sql`
   CASE WHEN enrolments.status = 'waitlisted' THEN (
@@ -22,7 +28,10 @@ export const WAITLIST_POSITION = sql`
 
 const PARTICIPANT_COLUMNS = sql`
   enrolments.id, course_id, user_id, status, ${WAITLIST_POSITION} AS waitlist_position, paid, requested_at,
-  display_name, phone, email, enrolments.version`;
+  agreed_fee AS fee, coalesce(display_name, guest_name) AS display_name, coalesce(phone, guest_phone) AS phone, email,
+  enrolments.version`;
+
+const PARTICIPANT_TABLES = sql`active_enrolments enrolments LEFT JOIN users ON users.id = user_id`;
 
 export function listParticipants(
   db: Database,
@@ -33,7 +42,7 @@ export function listParticipants(
     db,
     {
       columns: PARTICIPANT_COLUMNS,
-      from: sql`active_enrolments enrolments JOIN users ON users.id = user_id`,
+      from: PARTICIPANT_TABLES,
       where: sql`course_id = ${courseId} ${status ? sql`AND status = ${status}` : empty}`,
       sortKey: sql`sequence_number`,
       sortKeySchema: z.coerce.number().int(),
@@ -52,9 +61,36 @@ export function findParticipant(
   return queryOptionalRow(
     db,
     sql`
-      SELECT ${PARTICIPANT_COLUMNS} FROM active_enrolments enrolments JOIN users ON users.id = user_id
+      SELECT ${PARTICIPANT_COLUMNS} FROM ${PARTICIPANT_TABLES}
       WHERE course_id = ${courseId} AND enrolments.id = ${enrolmentId}`,
   );
+}
+
+/** Lists the enrolled participants, then the waitlisted ones, then the cancelled ones. */
+export function listAllParticipants(
+  db: Database,
+  courseId: string,
+): Promise<Participant[]> {
+  return queryRows(
+    db,
+    sql`
+      SELECT ${PARTICIPANT_COLUMNS} FROM ${PARTICIPANT_TABLES} WHERE course_id = ${courseId}
+      ORDER BY array_position(ARRAY['enrolled', 'waitlisted', 'cancelled'], status), sequence_number`,
+  );
+}
+
+export async function hasActiveParticipant(
+  db: Database,
+  courseId: string,
+  phone: string,
+): Promise<boolean> {
+  const rowCount = await executeStatement(
+    db,
+    sql`
+      SELECT FROM ${PARTICIPANT_TABLES}
+      WHERE course_id = ${courseId} AND status <> 'cancelled' AND ${phone} IN (phone, guest_phone)`,
+  );
+  return rowCount > 0;
 }
 
 /** Lists the enrolled and the waitlisted users. */
@@ -64,26 +100,56 @@ export function listActiveUserIds(
 ): Promise<string[]> {
   return queryColumn(
     db,
-    sql`SELECT user_id FROM active_enrolments enrolments WHERE course_id = ${courseId} AND status <> 'cancelled'`,
+    sql`SELECT user_id FROM active_enrolments enrolments WHERE course_id = ${courseId} AND status <> 'cancelled' AND user_id IS NOT NULL`,
   );
 }
 
-/** Reuses the row of the user's cancelled enrolment, with a new `sequence_number` that sorts it last. */
+/**
+ * Reuses the row of the participant's cancelled enrolment, with a new `sequence_number` that sorts it last.
+ * A row that is still marked as paid keeps its fee, because the mark refers to that amount.
+ */
 export function upsertEnrolment(
   db: Database,
   course: Course,
-  { userId, status }: Pick<Participant, 'userId' | 'status'>,
-  now: Date,
+  participant: { userId: string } | NewParticipant,
+  { status, requestedAt }: { status: Participant['status']; requestedAt: Date },
 ): Promise<{ id: string }> {
+  const isUser = 'userId' in participant;
+  const identity = isUser
+    ? sql`${participant.userId}, NULL, NULL`
+    : sql`NULL, ${participant.name}, ${participant.phone}`;
   return queryRow(
     db,
     sql`
-      INSERT INTO enrolments (academy_id, course_id, user_id, status, requested_at)
-      VALUES (${course.academyId}, ${course.id}, ${userId}, ${status}, ${now})
-      ON CONFLICT (user_id, course_id) DO UPDATE
-        SET status = excluded.status, requested_at = excluded.requested_at, sequence_number = DEFAULT
+      INSERT INTO enrolments (academy_id, course_id, user_id, guest_name, guest_phone, status, requested_at, agreed_fee)
+      VALUES (${course.academyId}, ${course.id}, ${identity}, ${status}, ${requestedAt}, ${course.fee})
+      ON CONFLICT (course_id, ${isUser ? sql`user_id` : sql`guest_phone`}) DO UPDATE SET
+        status = excluded.status, requested_at = excluded.requested_at, sequence_number = DEFAULT,
+        guest_name = excluded.guest_name,
+        agreed_fee = CASE WHEN enrolments.paid THEN enrolments.agreed_fee ELSE excluded.agreed_fee END
       RETURNING id`,
   );
+}
+
+/** Gives the user the place that the academy holds under their phone number, and returns its id. */
+export async function claimGuestEnrolment(
+  db: Database,
+  courseId: string,
+  userId: string,
+): Promise<string | undefined> {
+  const guest = await queryOptionalRow<{ id: string }>(
+    db,
+    sql`
+      SELECT id FROM active_enrolments
+      WHERE course_id = ${courseId} AND status <> 'cancelled' AND guest_phone = (SELECT phone FROM users WHERE id = ${userId})`,
+  );
+  if (guest) {
+    await executeStatements(db, [
+      sql`DELETE FROM enrolments WHERE course_id = ${courseId} AND user_id = ${userId} AND status = 'cancelled'`,
+      sql`UPDATE enrolments SET user_id = ${userId}, guest_name = NULL, guest_phone = NULL WHERE id = ${guest.id}`,
+    ]);
+  }
+  return guest?.id;
 }
 
 export async function updateEnrolment(
@@ -99,7 +165,10 @@ export async function updateEnrolment(
   );
 }
 
-/** Gives the free seats to the earliest waitlisted users, and returns their ids. */
+/**
+ * Gives the free seats to the earliest waitlisted participants, and returns the ids of those who are users.
+ * A user who has asked to delete their account keeps their position and is skipped.
+ */
 export function promoteWaitlistedUsers(
   db: Database,
   { id: courseId, seats }: Course,
@@ -107,14 +176,17 @@ export function promoteWaitlistedUsers(
   return queryColumn(
     db,
     sql`
-      UPDATE enrolments SET status = 'enrolled'
-      WHERE id = ANY(ARRAY(
-        SELECT id FROM active_enrolments enrolments
-        WHERE course_id = ${courseId} AND status = 'waitlisted'
-        ORDER BY sequence_number
-        LIMIT ${seats} - (SELECT count(*) FROM active_enrolments enrolments WHERE course_id = ${courseId} AND status = 'enrolled')
-      ))
-      RETURNING user_id`,
+      WITH promoted AS (
+        UPDATE enrolments SET status = 'enrolled'
+        WHERE id = ANY(ARRAY(
+          SELECT enrolments.id FROM ${PARTICIPANT_TABLES}
+          WHERE course_id = ${courseId} AND status = 'waitlisted' AND deletion_requested_at IS NULL
+          ORDER BY sequence_number
+          LIMIT ${seats} - (SELECT count(*) FROM active_enrolments WHERE course_id = ${courseId} AND status = 'enrolled')
+        ))
+        RETURNING user_id
+      )
+      SELECT user_id FROM promoted WHERE user_id IS NOT NULL`,
   );
 }
 

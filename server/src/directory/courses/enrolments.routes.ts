@@ -1,18 +1,23 @@
+import { binaryResponseSchema } from '../../http/BinaryResponse.js';
 import { createPageSchema, mapPage } from '../../http/pagination.js';
 import { defineMemberRoute, defineUserRoute } from '../../http/route.js';
 import { decisionSchema } from '../../http/versions.js';
+import { WORKBOOK_CONTENT_TYPE } from '../../platform/index.js';
 import { idParamsSchema } from '../../shared/schemas.js';
 import { periodQuerySchema } from './courses.schemas.js';
 import { addMyEnrolmentActions } from './enrolmentRules.js';
 import {
   myEnrolmentSchema,
   newEnrolmentSchema,
+  newParticipantSchema,
   participantChangesSchema,
   participantParamsSchema,
   participantQuerySchema,
   participantSchema,
+  participantWorkbookQuerySchema,
 } from './enrolments.schemas.js';
 import {
+  addParticipant,
   cancelMyEnrolment,
   createEnrolment,
   deleteParticipant,
@@ -21,6 +26,7 @@ import {
   updateParticipant,
 } from './enrolments.service.js';
 import { listMyEnrolments } from './listings.repository.js';
+import { createParticipantWorkbook } from './participantWorkbook.js';
 
 export const enrolmentRoutes = [
   defineMemberRoute({
@@ -36,6 +42,38 @@ export const enrolmentRoutes = [
     response: createPageSchema(participantSchema),
     handle: (context, { params, query }) =>
       listParticipants(context, params.id, query),
+  }),
+  defineMemberRoute({
+    method: 'get',
+    path: '/courses/{id}/enrolments/xlsx',
+    operationId: 'downloadCourseParticipants',
+    summary: "Download a course's participants as a workbook",
+    reads: [],
+    permission: 'records.read',
+    organisationTypes: ['academy'],
+    params: idParamsSchema,
+    query: participantWorkbookQuerySchema,
+    response: binaryResponseSchema,
+    responseType: WORKBOOK_CONTENT_TYPE,
+    queue: 'reports',
+    handle: (context, { params, query }) =>
+      createParticipantWorkbook(context, params.id, query.locale),
+  }),
+  defineMemberRoute({
+    method: 'post',
+    path: '/courses/{id}/enrolments',
+    operationId: 'addCourseParticipant',
+    summary:
+      'Add a participant by name and phone, to the waitlist when the course is full',
+    changes: ['courses', 'enrolments'],
+    permission: 'records.write',
+    organisationTypes: ['academy'],
+    params: idParamsSchema,
+    body: newParticipantSchema,
+    response: participantSchema,
+    status: 201,
+    handle: (context, { params, body }) =>
+      addParticipant(context, params.id, body),
   }),
   defineMemberRoute({
     method: 'patch',

@@ -10,9 +10,13 @@ import {
   versionSchema,
 } from '../../http/versions.js';
 import {
+  amountSchema,
   idParamsSchema,
   idSchema,
   instantSchema,
+  localeSchema,
+  nameSchema,
+  phoneInputSchema,
 } from '../../shared/schemas.js';
 import { courseSchema, type Course } from './courses.schemas.js';
 
@@ -26,10 +30,13 @@ const enrolmentSchema = z
     courseId: idSchema,
     userId: idSchema,
     status: enrolmentStatusSchema,
-    waitlistPosition: z
-      .int()
-      .nullable()
-      .meta({ description: 'Starts at 1; null unless waitlisted.' }),
+    waitlistPosition: z.int().nullable().meta({
+      description:
+        'Starts at 1; null unless waitlisted in a course that has not ended.',
+    }),
+    fee: amountSchema.meta({
+      description: "The course's fee at the time of enrolment.",
+    }),
     paid: z.boolean(),
     requestedAt: instantSchema,
     version: versionSchema,
@@ -44,6 +51,9 @@ const enrolmentSchema = z
 export const participantSchema = z
   .object({
     ...enrolmentSchema.shape,
+    userId: idSchema
+      .nullable()
+      .meta({ description: 'Null for a participant whom the academy added.' }),
     displayName: z.string(),
     phone: z.string().nullable(),
     email: z.string().nullable(),
@@ -71,6 +81,15 @@ export const newEnrolmentSchema = z.object({
   }),
 });
 
+export const newParticipantSchema = z.object({
+  name: nameSchema,
+  phone: phoneInputSchema.min(1),
+});
+
+export const participantWorkbookQuerySchema = z.object({
+  locale: localeSchema.default('en'),
+});
+
 export const participantParamsSchema = idParamsSchema.extend({
   enrolmentId: idSchema,
 });
@@ -88,6 +107,7 @@ export type Participant = WithoutActions<typeof participantSchema>;
 export type MyEnrolment = Enrolment & { course: Course };
 export type CourseListing = Course & { enrolment: Enrolment | null };
 export type NewEnrolment = z.output<typeof newEnrolmentSchema>;
+export type NewParticipant = z.output<typeof newParticipantSchema>;
 export type ParticipantParams = z.output<typeof participantParamsSchema>;
 export type ParticipantQuery = z.output<typeof participantQuerySchema>;
 export type ParticipantChanges = z.output<typeof participantChangesSchema>;

@@ -1,8 +1,13 @@
 import { notifyMembers, notifyUsers } from '../../accounts/index.js';
 import type { Context, MemberContext, UserContext } from '../../context.js';
-import { ConflictError, requireFound } from '../../http/errors.js';
+import {
+  ConflictError,
+  InvalidFieldError,
+  requireFound,
+} from '../../http/errors.js';
 import { mapPage } from '../../http/pagination.js';
 import { assertCurrentVersion, type Decision } from '../../http/versions.js';
+import { normalizePhoneNumber } from '../../shared/phone.js';
 import {
   buildCourseNotification,
   type CourseNotificationCode,
@@ -21,6 +26,7 @@ import * as repository from './enrolments.repository.js';
 import type {
   MyEnrolment,
   NewEnrolment,
+  NewParticipant,
   Participant,
   ParticipantChanges,
   ParticipantParams,
@@ -64,16 +70,34 @@ export async function getMyEnrolment(
   return requireFound(await findMyEnrolment(db, userId, id), 'enrolment');
 }
 
-async function assertCanEnrol(
-  { db, now, userId }: UserContext,
-  course: Course,
-): Promise<void> {
+function assertEnrolmentOpen(course: Course, now: Date): void {
   if (hasStarted(course, now)) {
     throw new ConflictError(
       'course_started',
       `enrolment closed at ${course.start}`,
     );
   }
+}
+
+/** Takes a free seat of a locked course, or else the end of its waitlist. Returns the id of the enrolment. */
+async function takeNextPlace(
+  { db, now }: Context,
+  course: Course,
+  participant: { userId: string } | NewParticipant,
+): Promise<string> {
+  const { id } = await repository.upsertEnrolment(db, course, participant, {
+    status: course.enrolledCount < course.seats ? 'enrolled' : 'waitlisted',
+    requestedAt: now,
+  });
+  await updateEnrolmentCounts(db, course.id);
+  return id;
+}
+
+async function assertCanEnrol(
+  { db, now, userId }: UserContext,
+  course: Course,
+): Promise<void> {
+  assertEnrolmentOpen(course, now);
   const listing = await findCourseListing(db, userId, course.id);
   if (isEnrolmentActive(listing?.enrolment)) {
     throw new ConflictError(
@@ -87,7 +111,7 @@ export async function createEnrolment(
   context: UserContext,
   { courseId, version }: NewEnrolment,
 ): Promise<MyEnrolment> {
-  const { db, now, userId } = context;
+  const { db, userId } = context;
   const { academyId } = requireFound(
     await findPublishedCourse(db, courseId),
     'course',
@@ -96,21 +120,54 @@ export async function createEnrolment(
   await assertCanEnrol(context, course);
   assertCurrentVersion(course, version);
 
-  const hasFreeSeat = course.enrolledCount < course.seats;
-  const status = hasFreeSeat ? 'enrolled' : 'waitlisted';
-  const { id } = await repository.upsertEnrolment(
-    db,
-    course,
-    { userId, status },
-    now,
+  const claimedId = await repository.claimGuestEnrolment(db, course.id, userId);
+  if (claimedId) {
+    return getMyEnrolment(context, claimedId);
+  }
+  const enrolment = await getMyEnrolment(
+    context,
+    await takeNextPlace(context, course, { userId }),
   );
-  await updateEnrolmentCounts(db, course.id);
   await notifyAcademy(
     context,
-    hasFreeSeat ? 'enrolment_created' : 'enrolment_waitlisted',
+    enrolment.status === 'enrolled'
+      ? 'enrolment_created'
+      : 'enrolment_waitlisted',
     course,
   );
-  return getMyEnrolment(context, id);
+  return enrolment;
+}
+
+/** Adds a guest. The phone number is not looked up among the users, which would reveal who has an account. */
+export async function addParticipant(
+  context: MemberContext,
+  courseId: string,
+  input: NewParticipant,
+) {
+  const { db, now, organisation } = context;
+  const course = await lockCourse(context, organisation.id, courseId);
+  assertEnrolmentOpen(course, now);
+  const phone = normalizePhoneNumber(input.phone, organisation.country);
+  if (!phone) {
+    throw new InvalidFieldError(
+      'phone',
+      'invalid_phone',
+      `phone is not a valid phone number for country ${organisation.country}`,
+    );
+  }
+  if (await repository.hasActiveParticipant(db, course.id, phone)) {
+    throw new InvalidFieldError(
+      'phone',
+      'already_participant',
+      'phone belongs to an enrolled or waitlisted participant',
+    );
+  }
+  const id = await takeNextPlace(context, course, { name: input.name, phone });
+  return addParticipantActions(
+    await getParticipant(context, course, id),
+    course,
+    now,
+  );
 }
 
 /** `course` must be locked. */
@@ -180,7 +237,7 @@ export async function updateParticipant(
     await cancelEnrolment(context, course, enrolmentId);
     await notifyUsers(
       context,
-      [previous.userId],
+      previous.userId ? [previous.userId] : [],
       buildCourseNotification('enrolment_cancelled_by_academy', course),
     );
   }

@@ -28,7 +28,7 @@ const LISTING_COLUMNS = sql`
   ${COURSE_COLUMNS},
   CASE WHEN enrolments.id IS NOT NULL THEN json_build_object(
     'id', enrolments.id, 'courseId', course_id, 'userId', user_id, 'status', status, 'paid', paid,
-    'version', enrolments.version,
+    'fee', agreed_fee::text, 'version', enrolments.version,
     'waitlistPosition', ${WAITLIST_POSITION}, 'requestedAt', ${formatJsonInstant(sql`requested_at`)}
   ) END AS enrolment`;
 

@@ -4,6 +4,7 @@ import {
   sql,
   type Database,
 } from '../../db/query.js';
+import { queryColumn } from '../../db/queryColumn.js';
 import type { DentistProfileValues } from './dentistProfiles.schemas.js';
 
 export async function isTreatingPatients(
@@ -62,5 +63,31 @@ export function deleteDentistProfile(
   return queryOptionalRow(
     db,
     sql`DELETE FROM dentist_profiles WHERE user_id = ${userId} RETURNING photo_file_id`,
+  );
+}
+
+/** Lists the dentists of the clinic who treat patients at no other. */
+export function listSoleClinicDentistIds(
+  db: Database,
+  clinicId: string,
+): Promise<string[]> {
+  return queryColumn(
+    db,
+    sql`
+      SELECT user_id FROM active_memberships own
+      WHERE organisation_id = ${clinicId} AND treats_patients AND NOT EXISTS (
+        SELECT FROM active_memberships other
+        WHERE other.user_id = own.user_id AND other.treats_patients AND other.organisation_id <> ${clinicId}
+      )`,
+  );
+}
+
+export async function unpublishProfiles(
+  db: Database,
+  userIds: string[],
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`UPDATE dentist_profiles SET published = false WHERE user_id = ANY(${userIds}) AND published`,
   );
 }

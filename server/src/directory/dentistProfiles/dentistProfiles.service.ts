@@ -1,4 +1,5 @@
 import { getUser, lockSignedInUser } from '../../accounts/index.js';
+import { publishChange } from '../../changes/publishChange.js';
 import type { Context, UserContext } from '../../context.js';
 import { ForbiddenError, InvalidFieldError } from '../../http/errors.js';
 import { assertCurrentVersion } from '../../http/versions.js';
@@ -31,7 +32,7 @@ export function listCaseFileIds({
   return [beforeFileId, afterFileId];
 }
 
-export async function assertTreatsPatients({
+async function assertTreatsPatients({
   db,
   userId,
 }: UserContext): Promise<void> {
@@ -40,6 +41,44 @@ export async function assertTreatsPatients({
       'a public page requires a membership with treatsPatients',
     );
   }
+}
+
+/** A dentist who has left their last clinic can still edit the profile that they saved. */
+export async function assertCanEditProfile(
+  context: UserContext,
+): Promise<void> {
+  if (!(await repository.findDentistProfile(context.db, context.userId))) {
+    await assertTreatsPatients(context);
+  }
+}
+
+async function unpublishProfiles(
+  context: Context,
+  userIds: string[],
+): Promise<void> {
+  await repository.unpublishProfiles(context.db, userIds);
+  await publishChange(context, { resources: ['dentistProfile'], userIds });
+}
+
+/** Unpublishes the page of a user who treats patients nowhere, so that joining a clinic does not make it public again. */
+export async function unpublishFormerDentistProfile(
+  context: Context,
+  userId: string,
+): Promise<void> {
+  if (!(await repository.isTreatingPatients(context.db, userId))) {
+    await unpublishProfiles(context, [userId]);
+  }
+}
+
+/** Unpublishes the pages of the dentists whose only clinic is about to be deleted. */
+export async function unpublishSoleClinicProfiles(
+  context: Context,
+  clinicId: string,
+): Promise<void> {
+  await unpublishProfiles(
+    context,
+    await repository.listSoleClinicDentistIds(context.db, clinicId),
+  );
 }
 
 /** Converts "Dr. Chloé Adel" to `dr-chloe-adel`. Adds a suffix when the slug is in use or the name has no Latin letters. */
@@ -87,7 +126,11 @@ export async function saveDentistProfile(
   values: DentistProfileValues,
 ): Promise<DentistProfile> {
   const { db, userId } = context;
-  await assertTreatsPatients(context);
+  if (values.published) {
+    await assertTreatsPatients(context);
+  } else {
+    await assertCanEditProfile(context);
+  }
   await lockSignedInUser(context);
   const previousValues = await repository.findDentistProfile(db, userId);
   assertCurrentVersion(previousValues ?? { version: 0 }, values.version);

@@ -13,7 +13,7 @@ import type {
   ProfileCaseChanges,
 } from './dentistProfiles.schemas.js';
 import {
-  assertTreatsPatients,
+  assertCanEditProfile,
   listCaseFileIds,
 } from './dentistProfiles.service.js';
 import * as repository from './profileCases.repository.js';
@@ -56,7 +56,7 @@ export async function createProfileCase(
   input: NewProfileCase,
 ): Promise<ProfileCase> {
   const { db, userId, now } = context;
-  await assertTreatsPatients(context);
+  await assertCanEditProfile(context);
   await lockSignedInUser(context);
   const cases = await repository.listProfileCases(db, userId);
   assertBelowLimit(cases.length, MAX_CASE_COUNT, 'profile cases');

@@ -11,8 +11,7 @@ import {
   mapBoundsSchema,
   mapClusterSchema,
 } from './explore.schemas.js';
-import { listListings } from './listings.repository.js';
-import { getListing } from './listings.service.js';
+import { getListing, listExploreListings } from './listings.service.js';
 import { findMapBounds } from './map.repository.js';
 import { listMapClusters } from './map.service.js';
 
@@ -22,10 +21,10 @@ export const exploreRoutes = [
     path: '/explore/organisations',
     operationId: 'listExploreListings',
     summary: 'List or search published organisations, by name or by distance',
-    reads: ['organisations'],
+    reads: ['organisations', 'workingHours'],
     query: listingQuerySchema,
     response: createPageSchema(listingSchema),
-    handle: ({ db, userId }, { query }) => listListings(db, userId, query),
+    handle: (context, { query }) => listExploreListings(context, query),
   }),
   defineUserRoute({
     method: 'get',

@@ -94,10 +94,17 @@ const photoFileIdsSchema = z
   .array(idSchema)
   .meta({ description: 'The cover photo comes first.' });
 
+const isOpenSchema = z
+  .boolean()
+  .nullable()
+  .meta({ description: 'Null until the organisation saves its hours.' });
+
 export const listingSchema = publicFieldsSchema
   .extend({
     photoFileIds: photoFileIdsSchema,
     distanceKm: z.number().nullable(),
+    isOpen: isOpenSchema,
+    acceptsNewPatients: z.boolean(),
   })
   .meta({ id: 'Listing' });
 
@@ -114,7 +121,11 @@ const listingDentistSchema = z
 export const listingDetailSchema = publicFieldsSchema
   .extend({
     description: z.string(),
-    shifts: z.array(shiftSchema),
+    shifts: z
+      .array(shiftSchema)
+      .meta({ description: 'Empty until the organisation saves its hours.' }),
+    isOpen: isOpenSchema,
+    acceptsNewPatients: z.boolean(),
     photoFileIds: photoFileIdsSchema,
     dentists: z.array(listingDentistSchema),
   })

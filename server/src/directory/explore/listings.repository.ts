@@ -14,8 +14,10 @@ import {
   type Page,
   type PageRow,
 } from '../../http/pagination.js';
-import { selectOrganisationShifts } from '../../scheduling/index.js';
-import { buildExploreConditions } from './conditions.js';
+import {
+  buildExploreConditions,
+  buildListingSearchCondition,
+} from './conditions.js';
 import type {
   Listing,
   ListingDentist,
@@ -23,8 +25,10 @@ import type {
   ListingQuery,
 } from './explore.schemas.js';
 
+export type ListingRow = Omit<Listing, 'isOpen'>;
+
 const LISTING_COLUMNS = sql`
-  id, type, name, country, city, address, lat, lng, phone,
+  id, type, name, country, city, address, lat, lng, phone, accepts_new_patients,
   ARRAY(
     SELECT file_id FROM organisation_photos WHERE organisation_id = organisations.id ORDER BY photo_index
   ) AS photo_file_ids`;
@@ -36,16 +40,17 @@ function listByName(
   db: Database,
   userId: string,
   { query, cursor, limit, ...filters }: ListingQuery,
-): Promise<Page<Listing>> {
+): Promise<Page<ListingRow>> {
   const lists = buildSearchLists(
     {
       columns: sql`${LISTING_COLUMNS}, NULL AS distance_km`,
       from: sql`organisations`,
       where: buildExploreConditions(userId, filters),
+      matchCondition: buildListingSearchCondition(query),
     },
     query,
   );
-  return queryConcatenatedPage<Listing>(db, lists, { cursor, limit });
+  return queryConcatenatedPage<ListingRow>(db, lists, { cursor, limit });
 }
 
 /** Does not use `queryPage`, because a nearest-neighbour scan takes one sort key. The outer query breaks ties by id. */
@@ -53,11 +58,11 @@ async function listByDistance(
   db: Database,
   userId: string,
   { lat, lng, cursor, limit, ...filters }: ListingQuery,
-): Promise<Page<Listing>> {
+): Promise<Page<ListingRow>> {
   const position = decodeCursor(cursor, z.coerce.number());
   const chord = sql`sphere_point <-> (SELECT get_sphere_point(${lat}, ${lng}))`;
   const sortKey = sql`coalesce(${chord}, ${UNKNOWN_CHORD})`;
-  const rows = await queryRows<PageRow<Listing>>(
+  const rows = await queryRows<PageRow<ListingRow>>(
     db,
     sql`
       SELECT ${LISTING_COLUMNS}, distance_km, sort_key
@@ -80,7 +85,7 @@ export function listListings(
   db: Database,
   userId: string,
   query: ListingQuery,
-): Promise<Page<Listing>> {
+): Promise<Page<ListingRow>> {
   return query.lat === undefined
     ? listByName(db, userId, query)
     : listByDistance(db, userId, query);
@@ -89,11 +94,11 @@ export function listListings(
 export function findListing(
   db: Database,
   id: string,
-): Promise<Omit<ListingDetail, 'dentists'> | undefined> {
+): Promise<Omit<ListingDetail, 'dentists' | 'shifts' | 'isOpen'> | undefined> {
   return queryOptionalRow(
     db,
     sql`
-      SELECT ${LISTING_COLUMNS}, description, ${selectOrganisationShifts(id)} AS shifts
+      SELECT ${LISTING_COLUMNS}, description
       FROM organisations
       WHERE id = ${id} AND published`,
   );

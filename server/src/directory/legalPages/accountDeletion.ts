@@ -19,8 +19,8 @@ export const ACCOUNT_DELETION: Record<Locale, LegalDocument> = {
       {
         heading: 'What is deleted',
         items: [
-          'At once, you are signed out on every device and your public page is hidden.',
-          'After 30 days, your name and contact details, family members, public page, photos, devices and links to clinics are erased. Your enrolments and requests are cancelled.',
+          'At once, you are signed out on every device, your public page is hidden, your pending booking requests are withdrawn, and your clinics are told.',
+          'After 30 days, your name and contact details, family members, public page, photos, devices and links to clinics are erased. Your enrolments are cancelled.',
         ],
       },
       {
@@ -34,7 +34,7 @@ export const ACCOUNT_DELETION: Record<Locale, LegalDocument> = {
       {
         heading: 'If you own an organisation',
         items: [
-          'An organisation whose only member is you is deleted with your account.',
+          'An organisation whose only member is you is deleted with your account. If it has future bookings, enrolments or open work, delete it first.',
           'If you are the only owner of a team, first make someone else an owner, or choose Delete organisation in Settings.',
           'A deleted organisation is hidden at once, and its records and files are erased after 30 days. Its partners keep their side of past orders, cases and statements, without patient details.',
         ],
@@ -58,8 +58,8 @@ export const ACCOUNT_DELETION: Record<Locale, LegalDocument> = {
       {
         heading: 'ما يُحذف',
         items: [
-          'يُسجَّل خروجك فورًا من كل الأجهزة وتُخفى صفحتك العامة.',
-          'بعد 30 يومًا يُمحى اسمك وبيانات التواصل وأفراد العائلة وصفحتك العامة وصورك وأجهزتك وارتباطك بالعيادات، وتُلغى طلباتك وتسجيلاتك في الدورات.',
+          'يُسجَّل خروجك فورًا من كل الأجهزة وتُخفى صفحتك العامة، وتُسحب طلبات الحجز المعلّقة وتُبلَّغ عياداتك.',
+          'بعد 30 يومًا يُمحى اسمك وبيانات التواصل وأفراد العائلة وصفحتك العامة وصورك وأجهزتك وارتباطك بالعيادات، وتُلغى تسجيلاتك في الدورات.',
         ],
       },
       {
@@ -73,7 +73,7 @@ export const ACCOUNT_DELETION: Record<Locale, LegalDocument> = {
       {
         heading: 'إذا كنت تملك منشأة',
         items: [
-          'تُحذف مع حسابك كل منشأة أنت عضوها الوحيد.',
+          'تُحذف مع حسابك كل منشأة أنت عضوها الوحيد. وإن كانت لديها حجوزات أو تسجيلات قادمة أو أعمال مفتوحة فاحذفها أولًا.',
           'إذا كنت المالك الوحيد لمنشأة فيها أعضاء آخرون، فاجعل أحدهم مالكًا أولًا أو اختر «حذف المنشأة» من الإعدادات.',
           'تُخفى المنشأة المحذوفة فورًا، وتُمحى سجلاتها وملفاتها بعد 30 يومًا. ويحتفظ شركاؤها بما يخصهم من الطلبات والحالات وكشوف الحساب السابقة دون بيانات المرضى.',
         ],

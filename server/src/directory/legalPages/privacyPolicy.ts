@@ -41,7 +41,7 @@ export const PRIVACY_POLICY: Record<Locale, LegalDocument> = {
         items: [
           'An organisation’s team sees its records, as far as each member’s role allows.',
           'A patient or guardian whom the clinic has linked to a record sees its appointments, treatment, invoices and health file, but never visit notes.',
-          'A lab sees its own cases, their files, and the patient’s name and age. An imaging centre also sees the phone number. Stores see no patient records. An academy sees your name and contact details when you enrol.',
+          'A lab sees its own cases, their files, and the patient’s name and age. An imaging centre also sees the phone number. Stores see no patient records. An academy sees your name and contact details when you enrol, and can record a participant’s name and phone number itself. A clinic that you ask for a visit sees your name and phone number, and the name and birth date of each family member in the request.',
           'Signed-in users see published organisations and courses. Anyone can see a dentist’s published page.',
           'The operator of this service hosts the data. The service that delivers your sign-in codes receives your number or email address. Maps are loaded from Apple or Google.',
         ],
@@ -109,7 +109,7 @@ export const PRIVACY_POLICY: Record<Locale, LegalDocument> = {
         items: [
           'يرى فريق المنشأة سجلاتها بقدر ما يسمح به دور كل عضو.',
           'يرى المريض أو وليّ الأمر الذي ربطته العيادة بملف مواعيده وعلاجه وفواتيره وملفه الصحي، ولا يرى ملاحظات الزيارات.',
-          'يرى المعمل حالاته وملفاتها واسم المريض وعمره، ويرى مركز الأشعة رقم الهاتف أيضًا. لا ترى المتاجر ملفات المرضى. وترى الأكاديمية اسمك وبيانات التواصل معك عند تسجيلك.',
+          'يرى المعمل حالاته وملفاتها واسم المريض وعمره، ويرى مركز الأشعة رقم الهاتف أيضًا. لا ترى المتاجر ملفات المرضى. وترى الأكاديمية اسمك وبيانات التواصل معك عند تسجيلك، ويمكنها تسجيل اسم مشارك ورقم هاتفه بنفسها. وترى العيادة التي تطلب زيارتها اسمك ورقم هاتفك، واسم وتاريخ ميلاد كل فرد في الطلب.',
           'يرى المستخدمون المسجّلون المنشآت والدورات المنشورة، ويمكن لأي شخص رؤية صفحة الطبيب المنشورة.',
           'تستضيف الجهة المشغّلة لهذه الخدمة البيانات. وتتلقى الخدمة التي توصل رموز الدخول رقمك أو بريدك. وتُحمَّل الخرائط من Apple أو Google.',
         ],

@@ -15,6 +15,8 @@ const englishMessages = {
     "Shared with each patient's consent. Results differ from person to person.",
   clinics: 'Where to find me',
   bookVisit: 'Book a visit',
+  requestInApp:
+    'To request a visit, find this clinic under Explore in the Cuspline app.',
   call: 'Call',
   directions: 'Directions',
   previewNote: 'This is a preview of your page.',
@@ -39,6 +41,8 @@ export const PAGE_MESSAGES: Record<Locale, typeof englishMessages> = {
     casesNote: 'نُشرت الصور بموافقة أصحابها. تختلف النتائج من شخص لآخر.',
     clinics: 'أين تجدني',
     bookVisit: 'احجز زيارة',
+    requestInApp:
+      'لطلب زيارة، ابحث عن هذه العيادة في «استكشف» داخل تطبيق Cuspline.',
     call: 'اتصال',
     directions: 'الاتجاهات',
     previewNote: 'هذه معاينة لصفحتك.',

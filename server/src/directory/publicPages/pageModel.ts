@@ -92,6 +92,9 @@ export function buildPageModel(
         { label: messages.after, path: getPhotoPath(afterFileId) },
       ],
     })),
+    canBook: clinics.some(
+      clinic => clinic.phone !== null || clinic.acceptsNewPatients,
+    ),
     clinics: clinics.map(clinic => ({
       ...clinic,
       formattedPhone: clinic.phone && formatPhoneNumber(clinic.phone),

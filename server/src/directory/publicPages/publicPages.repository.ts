@@ -19,7 +19,7 @@ export interface PageDentist {
 export type PageClinic = Pick<
   Organisation,
   'name' | 'country' | 'city' | 'address' | 'lat' | 'lng' | 'phone'
->;
+> & { acceptsNewPatients: boolean };
 
 // The outer join lets a dentist preview the page before saving a profile.
 const SELECT_DENTISTS = sql`
@@ -55,7 +55,7 @@ export function listPageClinics(
   return queryRows(
     db,
     sql`
-      SELECT name, country, city, address, lat, lng, phone
+      SELECT name, country, city, address, lat, lng, phone, accepts_new_patients
       FROM active_memberships memberships
       JOIN organisations ON organisations.id = memberships.organisation_id
       WHERE user_id = ${userId} AND treats_patients AND published

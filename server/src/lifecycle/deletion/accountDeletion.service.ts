@@ -1,11 +1,15 @@
 import {
+  deleteRecordNotifications,
   listSoleOwnerships,
+  lockDeletableOrganisation,
   markAccountDeleted,
   markAccountRestored,
   type User,
 } from '../../accounts/index.js';
+import { publishChange } from '../../changes/publishChange.js';
 import type { Context, UserContext } from '../../context.js';
 import { ConflictError } from '../../http/errors.js';
+import { DOMAIN_MANIFESTS } from '../domainManifests.js';
 import type {
   AccountDeletionPreview,
   ScheduledDeletion,
@@ -15,41 +19,82 @@ import { getCompletionTime } from './gracePeriod.js';
 import { listDeletionsWithAccount } from './organisationDeletion.repository.js';
 import {
   deleteOrganisation,
+  previewOrganisationDeletion,
   restoreOrganisation,
 } from './organisationDeletion.service.js';
 
+/** A sign-in undoes an account's deletion, so that deletion includes only the organisations that lose nothing by it. */
 export async function previewAccountDeletion(
   context: UserContext,
 ): Promise<AccountDeletionPreview> {
-  const ownerships = await listSoleOwnerships(context, context.userId);
-  return {
+  const preview: AccountDeletionPreview = {
     completesAt: getCompletionTime(context.now).toISOString(),
-    blockingOrganisations: ownerships
-      .filter(ownership => ownership.hasOtherMembers)
-      .map(ownership => ownership.organisation),
-    includedOrganisations: ownerships
-      .filter(ownership => !ownership.hasOtherMembers)
-      .map(ownership => ownership.organisation),
+    blockingOrganisations: [],
+    includedOrganisations: [],
   };
+  const ownerships = await listSoleOwnerships(context, context.userId);
+  for (const { organisation, hasOtherMembers } of ownerships) {
+    const { cancellations } = await previewOrganisationDeletion(
+      context,
+      organisation.id,
+    );
+    if (hasOtherMembers || cancellations.length > 0) {
+      preview.blockingOrganisations.push({ ...organisation, hasOtherMembers });
+    } else {
+      preview.includedOrganisations.push(organisation);
+    }
+  }
+  return preview;
+}
+
+function assertNotBlocked({
+  blockingOrganisations: [organisation],
+}: AccountDeletionPreview): void {
+  if (organisation?.hasOtherMembers) {
+    throw new ConflictError(
+      'last_owner',
+      `organisation ${organisation.id} has other members and no other owner`,
+    );
+  }
+  if (organisation) {
+    throw new ConflictError(
+      'organisation_has_open_records',
+      `organisation ${organisation.id} has open records and must be deleted first`,
+      { name: organisation.name },
+    );
+  }
+}
+
+/** Makes the user's organisations refetch who can be booked. */
+function publishAvailabilityChange(
+  context: Context,
+  userId: string,
+): Promise<void> {
+  return publishChange(context, {
+    resources: ['account', 'members', 'availability', 'bookingRequests'],
+    recordId: userId,
+  });
 }
 
 export async function requestAccountDeletion(
   context: UserContext,
 ): Promise<ScheduledDeletion> {
+  const { userId } = context;
   await markAccountDeleted(context);
-  const { completesAt, blockingOrganisations, includedOrganisations } =
-    await previewAccountDeletion(context);
-  const [blockingOrganisation] = blockingOrganisations;
-  if (blockingOrganisation) {
-    throw new ConflictError(
-      'last_owner',
-      `organisation ${blockingOrganisation.id} has other members and no other owner`,
-    );
+  // The lock waits for concurrent bookings and orders, which the preview then counts.
+  for (const { organisation } of await listSoleOwnerships(context, userId)) {
+    await lockDeletableOrganisation(context, organisation.id);
   }
-  for (const { id } of includedOrganisations) {
+  const preview = await previewAccountDeletion(context);
+  assertNotBlocked(preview);
+  for (const { id } of preview.includedOrganisations) {
     await deleteOrganisation(context, id, { isWithAccount: true });
   }
-  return { completesAt };
+  for (const manifest of DOMAIN_MANIFESTS) {
+    await manifest.suspendUser?.(context, userId);
+  }
+  await publishAvailabilityChange(context, userId);
+  return { completesAt: preview.completesAt };
 }
 
 /**
@@ -72,5 +117,10 @@ export async function cancelOrCompleteAccountDeletion(
   for (const { organisationId } of deletions) {
     await restoreOrganisation({ ...context, userId }, organisationId);
   }
+  await deleteRecordNotifications(context, [userId]);
+  for (const manifest of DOMAIN_MANIFESTS) {
+    await manifest.restoreUser?.(context, userId);
+  }
+  await publishAvailabilityChange(context, userId);
   return 'cancelled';
 }

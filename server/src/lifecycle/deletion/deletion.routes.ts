@@ -1,4 +1,6 @@
 import { organisationSchema } from '../../accounts/index.js';
+import type { Resource } from '../../changes/resources.js';
+import { OPEN_RECORD_KINDS } from '../../domain.js';
 import { buildWholePage, createPageSchema } from '../../http/pagination.js';
 import { defineMemberRoute, defineUserRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../shared/schemas.js';
@@ -9,14 +11,19 @@ import {
 import {
   accountDeletionPreviewSchema,
   deletedOrganisationSchema,
+  organisationDeletionPreviewSchema,
   organisationDeletionRequestSchema,
   scheduledDeletionSchema,
 } from './deletion.schemas.js';
 import { listRestorableOrganisations } from './organisationDeletion.repository.js';
 import {
+  previewOrganisationDeletion,
   requestOrganisationDeletion,
   restoreOrganisation,
 } from './organisationDeletion.service.js';
+
+// Each kind of open record has the name of its resource.
+const OPEN_RECORD_RESOURCES: Resource[] = [...OPEN_RECORD_KINDS];
 
 export const deletionRoutes = [
   defineUserRoute({
@@ -24,7 +31,7 @@ export const deletionRoutes = [
     path: '/me/deletion',
     operationId: 'previewAccountDeletion',
     summary: 'Get what deleting the account now would involve',
-    reads: ['account', 'organisations', 'members'],
+    reads: ['account', 'organisations', 'members', ...OPEN_RECORD_RESOURCES],
     response: accountDeletionPreviewSchema,
     handle: context => previewAccountDeletion(context),
   }),
@@ -37,6 +44,18 @@ export const deletionRoutes = [
     changes: ['account'],
     response: scheduledDeletionSchema,
     handle: context => requestAccountDeletion(context),
+  }),
+  defineMemberRoute({
+    method: 'get',
+    path: '/deletion',
+    operationId: 'previewOrganisationDeletion',
+    summary:
+      'Count the records that deleting the organisation now would cancel',
+    reads: OPEN_RECORD_RESOURCES,
+    permission: 'organisation.administer',
+    response: organisationDeletionPreviewSchema,
+    handle: context =>
+      previewOrganisationDeletion(context, context.organisation.id),
   }),
   defineMemberRoute({
     method: 'post',

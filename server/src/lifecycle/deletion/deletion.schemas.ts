@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { organisationSchema } from '../../accounts/index.js';
+import { OPEN_RECORD_KINDS } from '../../domain.js';
 import { instantSchema, nameSchema } from '../../shared/schemas.js';
 
 const { id, type, name } = organisationSchema.shape;
@@ -7,6 +8,10 @@ const { id, type, name } = organisationSchema.shape;
 const ownedOrganisationSchema = z
   .object({ id, type, name })
   .meta({ id: 'OwnedOrganisation' });
+
+const blockingOrganisationSchema = z
+  .object({ id, type, name, hasOtherMembers: z.boolean() })
+  .meta({ id: 'BlockingOrganisation' });
 
 const completesAtSchema = instantSchema.meta({
   description: 'From this instant on, the deletion cannot be undone.',
@@ -19,15 +24,28 @@ export const scheduledDeletionSchema = z
 export const accountDeletionPreviewSchema = z
   .object({
     completesAt: completesAtSchema,
-    blockingOrganisations: z.array(ownedOrganisationSchema).meta({
-      description: 'They have other members but no other owner.',
+    blockingOrganisations: z.array(blockingOrganisationSchema).meta({
+      description:
+        'They have no other owner, and either other members or records that a deletion would cancel.',
     }),
     includedOrganisations: z.array(ownedOrganisationSchema).meta({
       description:
-        'They have no other member, and are deleted with the account.',
+        'They have no other member and nothing to cancel, and are deleted with the account.',
     }),
   })
   .meta({ id: 'AccountDeletionPreview' });
+
+export const organisationDeletionPreviewSchema = z
+  .object({
+    completesAt: completesAtSchema,
+    cancellations: z
+      .array(z.object({ kind: z.enum(OPEN_RECORD_KINDS), count: z.int() }))
+      .meta({
+        description:
+          'The records that the deletion cancels at once. Restoring does not bring them back.',
+      }),
+  })
+  .meta({ id: 'OrganisationDeletionPreview' });
 
 export const organisationDeletionRequestSchema = z.object({
   name: nameSchema.meta({
@@ -44,3 +62,7 @@ export type AccountDeletionPreview = z.output<
   typeof accountDeletionPreviewSchema
 >;
 export type DeletedOrganisation = z.output<typeof deletedOrganisationSchema>;
+
+export type OrganisationDeletionPreview = z.output<
+  typeof organisationDeletionPreviewSchema
+>;

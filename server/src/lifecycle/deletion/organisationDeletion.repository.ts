@@ -1,6 +1,7 @@
 import {
   executeStatement,
   queryOptionalRow,
+  queryRow,
   queryRows,
   sql,
   type Database,
@@ -126,4 +127,12 @@ export async function detachDeletionsFromAccount(
     db,
     sql`UPDATE organisation_deletions SET account_user_id = NULL WHERE account_user_id = ${userId}`,
   );
+}
+
+export async function countRows(db: Database, query: Sql): Promise<number> {
+  const { count } = await queryRow<{ count: number }>(
+    db,
+    sql`SELECT count(*)::integer FROM (${query}) records`,
+  );
+  return count;
 }

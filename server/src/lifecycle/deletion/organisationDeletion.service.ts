@@ -12,9 +12,14 @@ import { publishChange } from '../../changes/publishChange.js';
 import { RESOURCE_NAMES } from '../../changes/resources.js';
 import type { Context, MemberContext } from '../../context.js';
 import { join, sql } from '../../db/query.js';
+import { unpublishSoleClinicProfiles } from '../../directory/index.js';
+import { OPEN_RECORD_KINDS } from '../../domain.js';
 import { InvalidFieldError, requireFound } from '../../http/errors.js';
 import { DOMAIN_MANIFESTS } from '../domainManifests.js';
-import type { ScheduledDeletion } from './deletion.schemas.js';
+import type {
+  OrganisationDeletionPreview,
+  ScheduledDeletion,
+} from './deletion.schemas.js';
 import { getCompletionTime } from './gracePeriod.js';
 import * as repository from './organisationDeletion.repository.js';
 
@@ -69,6 +74,24 @@ export function deleteOrganisationNotifications(
   );
 }
 
+export async function previewOrganisationDeletion(
+  { db, now }: Context,
+  organisationId: string,
+): Promise<OrganisationDeletionPreview> {
+  const cancellations: OrganisationDeletionPreview['cancellations'] = [];
+  for (const manifest of DOMAIN_MANIFESTS) {
+    const queries = manifest.selectOpenRecords?.(organisationId, now) ?? {};
+    for (const kind of OPEN_RECORD_KINDS) {
+      const query = queries[kind];
+      const count = query ? await repository.countRows(db, query) : 0;
+      if (count > 0) {
+        cancellations.push({ kind, count });
+      }
+    }
+  }
+  return { completesAt: getCompletionTime(now).toISOString(), cancellations };
+}
+
 /** Hides the organisation, cancels its open records, and schedules its erasure. */
 export async function deleteOrganisation(
   context: ActorContext,
@@ -88,6 +111,10 @@ export async function deleteOrganisation(
     await manifest.cancelOpenRecords?.(context, organisation);
   }
   await notifyOrganisationUsers(context, organisation, 'organisation_deleted');
+  // The sign-in that cancels an account's deletion restores its page together with its clinic.
+  if (!isWithAccount) {
+    await unpublishSoleClinicProfiles(context, organisationId);
+  }
 
   // This comes last, because the active_* views then hide the recipients of the notifications above.
   const completesAt = getCompletionTime(now);

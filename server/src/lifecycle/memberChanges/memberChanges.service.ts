@@ -5,6 +5,7 @@ import {
   type MemberChanges,
 } from '../../accounts/index.js';
 import type { MemberContext } from '../../context.js';
+import { unpublishFormerDentistProfile } from '../../directory/index.js';
 import { unassignFutureAppointments } from '../../scheduling/index.js';
 
 export async function changeMembership(
@@ -15,6 +16,7 @@ export async function changeMembership(
   const member = await updateMember(context, userId, changes);
   if (!member.treatsPatients) {
     await unassignFutureAppointments(context, context.organisation.id, userId);
+    await unpublishFormerDentistProfile(context, userId);
   }
   return member;
 }
@@ -25,4 +27,5 @@ export async function endMembership(
 ): Promise<void> {
   await removeMember(context, userId);
   await unassignFutureAppointments(context, context.organisation.id, userId);
+  await unpublishFormerDentistProfile(context, userId);
 }

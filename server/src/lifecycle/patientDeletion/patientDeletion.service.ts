@@ -1,6 +1,7 @@
 import { recordAuditEntry } from '../../accounts/index.js';
 import type { MemberContext } from '../../context.js';
 import { lockPatientForDeletion } from '../../records/index.js';
+import { notifyPatientDeletion } from '../../scheduling/index.js';
 import { MANIFESTS_IN_ERASURE_ORDER } from '../domainManifests.js';
 import { deleteCompletedImports } from '../imports/imports.repository.js';
 
@@ -10,6 +11,7 @@ export async function erasePatient(
   patientId: string,
 ): Promise<void> {
   await lockPatientForDeletion(context, patientId);
+  await notifyPatientDeletion(context, patientId);
   for (const manifest of MANIFESTS_IN_ERASURE_ORDER) {
     await manifest.erasePatient?.(context, patientId);
   }

@@ -4,9 +4,10 @@ import { InvalidFieldError } from '../../http/errors.js';
 import { assertCurrentVersion } from '../../http/versions.js';
 import {
   combinePatientRows,
-  endUnretainedLinks,
+  listUnretainedLinks,
   lockPatientForDeletion,
 } from '../../records/index.js';
+import { endAccountLink } from '../../scheduling/index.js';
 import { DOMAIN_MANIFESTS } from '../domainManifests.js';
 import type { MergeInput } from './patientMerge.schemas.js';
 
@@ -34,7 +35,10 @@ export async function mergePatients(
   }
 
   const merge = { patientId, duplicateId };
-  await endUnretainedLinks(context, merge, retainedLinkIds);
+  const endedLinks = await listUnretainedLinks(context, merge, retainedLinkIds);
+  for (const link of endedLinks) {
+    await endAccountLink(context, link.patientId, link.id);
+  }
   for (const manifest of DOMAIN_MANIFESTS) {
     await manifest.mergePatients?.(context, merge);
   }

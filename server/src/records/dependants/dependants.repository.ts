@@ -77,21 +77,33 @@ export function deleteDependant(
   );
 }
 
+export interface FollowedPatient {
+  clinicId: string;
+  patientId: string;
+  isLinked: boolean;
+  name: string;
+  birthDate: string | null;
+}
+
 /** Returns the records that the user follows for this dependant, through a link or a grant. */
 export function listFollowedPatients(
   db: Database,
   userId: string,
   id: string,
-): Promise<{ clinicId: string; patientId: string; isLinked: boolean }[]> {
+): Promise<FollowedPatient[]> {
   return queryRows(
     db,
     sql`
-      SELECT clinic_id, patient_id, true AS is_linked FROM active_patient_links
-      WHERE user_id = ${userId} AND dependant_id = ${id}
-      UNION
-      SELECT clinic_id, patient_id, false FROM active_appointment_grants
-      JOIN appointments ON appointments.id = appointment_id
-      WHERE user_id = ${userId} AND dependant_id = ${id}`,
+      SELECT clinic_id, patient_id, is_linked, name, birth_date
+      FROM (
+        SELECT patient_id, true AS is_linked FROM active_patient_links
+        WHERE user_id = ${userId} AND dependant_id = ${id}
+        UNION
+        SELECT patient_id, false FROM active_appointment_grants
+        JOIN appointments ON appointments.id = appointment_id
+        WHERE user_id = ${userId} AND dependant_id = ${id}
+      ) followed
+      JOIN patients ON patients.id = patient_id`,
   );
 }
 

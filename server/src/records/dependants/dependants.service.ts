@@ -7,10 +7,12 @@ import {
 import type { UserContext } from '../../context.js';
 import {
   assertBelowLimit,
+  ConflictError,
   InvalidFieldError,
   requireFound,
 } from '../../http/errors.js';
 import { assertCurrentVersion } from '../../http/versions.js';
+import { haveSameFirstName, isSameName } from '../../shared/personNames.js';
 import { getLocalDate } from '../../shared/time.js';
 import * as repository from './dependants.repository.js';
 import type {
@@ -30,6 +32,60 @@ function assertBirthDate(birthDate: string | undefined, now: Date): void {
       'birthDate',
       'in_future',
       `birthDate must not be in the future, received ${birthDate}`,
+    );
+  }
+}
+
+function assertNotListed(
+  { name, birthDate }: NewDependant,
+  dependants: Dependant[],
+): void {
+  const duplicate = dependants.find(
+    dependant =>
+      dependant.birthDate === birthDate && isSameName(dependant.name, name),
+  );
+  if (duplicate) {
+    throw new ConflictError(
+      'dependant_exists',
+      `dependant ${duplicate.id} has this name and birthDate`,
+      { name: duplicate.name },
+    );
+  }
+}
+
+/**
+ * A dependant's requests go on the records that they follow, so their first name and birth date can change
+ * only to those of a linked record. A granted record is not compared, because that would reveal its values.
+ */
+async function assertSamePerson(
+  { db, userId }: UserContext,
+  previous: Dependant,
+  next: Dependant,
+): Promise<void> {
+  const patients = await repository.listFollowedPatients(
+    db,
+    userId,
+    previous.id,
+  );
+  if (patients.length === 0) {
+    return;
+  }
+  const identities = [
+    previous,
+    ...patients.filter(patient => patient.isLinked),
+  ];
+  if (!identities.some(({ name }) => haveSameFirstName(name, next.name))) {
+    throw new InvalidFieldError(
+      'name',
+      'dependant_linked',
+      "name must keep its first name, or take a linked record's",
+    );
+  }
+  if (!identities.some(({ birthDate }) => birthDate === next.birthDate)) {
+    throw new InvalidFieldError(
+      'birthDate',
+      'dependant_linked',
+      "birthDate must stay unchanged, or equal a linked record's",
     );
   }
 }
@@ -63,6 +119,7 @@ export async function createDependant(
   assertBirthDate(input.birthDate, now);
   await lockSignedInUser(context);
   const dependants = await repository.listDependants(db, userId);
+  assertNotListed(input, dependants);
   assertBelowLimit(dependants.length, MAX_DEPENDANT_COUNT, 'dependants');
   return repository.insertDependant(db, userId, input);
 }
@@ -75,7 +132,17 @@ export async function updateDependant(
   const { db, userId, now } = context;
   assertBirthDate(changes.birthDate, now);
   await lockSignedInUser(context);
-  assertCurrentVersion(await getDependant(context, id), changes.version);
+  const previous = await getDependant(context, id);
+  assertCurrentVersion(previous, changes.version);
+  const next = { ...previous, ...changes };
+  if (next.name !== previous.name || next.birthDate !== previous.birthDate) {
+    await assertSamePerson(context, previous, next);
+    const dependants = await repository.listDependants(db, userId);
+    assertNotListed(
+      next,
+      dependants.filter(dependant => dependant.id !== id),
+    );
+  }
   return requireFound(
     await repository.updateDependant(db, userId, id, changes),
     'dependant',

@@ -7,6 +7,7 @@ import {
   type Sql,
 } from '../../db/query.js';
 import type { PatientKey } from '../patients/patients.schemas.js';
+import type { LinkPreview } from './patientLinks.schemas.js';
 
 export const MAX_FAILURE_COUNT = 5;
 
@@ -64,11 +65,27 @@ export function recordWrongBirthDate(
   );
 }
 
+/** Returns undefined unless the code is usable and the birth date is right. */
+export function findCodePatient(
+  db: Database,
+  { codeHash, birthDate, now }: LinkAttempt,
+): Promise<Pick<LinkPreview, 'patientName' | 'clinicName'> | undefined> {
+  return queryOptionalRow(
+    db,
+    sql`
+      SELECT patients.name AS patient_name, clinics.name AS clinic_name
+      FROM patient_link_codes codes
+      JOIN patients ON patients.id = codes.patient_id
+      JOIN organisations clinics ON clinics.id = codes.clinic_id
+      WHERE codes.code_hash = ${codeHash} AND ${buildUsableCondition(now)} AND patients.birth_date = ${birthDate}`,
+  );
+}
+
 /** Deletes the code and returns its patient when the code is usable and the birth date is right. */
 export function consumeLinkCode(
   db: Database,
   { codeHash, birthDate, now }: LinkAttempt,
-): Promise<PatientKey | undefined> {
+): Promise<(PatientKey & { name: string }) | undefined> {
   return queryOptionalRow(
     db,
     sql`
@@ -76,7 +93,7 @@ export function consumeLinkCode(
       USING patients
       WHERE codes.code_hash = ${codeHash} AND ${buildUsableCondition(now)}
         AND patients.id = codes.patient_id AND patients.birth_date = ${birthDate}
-      RETURNING patients.id, patients.clinic_id`,
+      RETURNING patients.id, patients.clinic_id, patients.name`,
   );
 }
 

@@ -1,15 +1,24 @@
 import { randomInt } from 'node:crypto';
+import { getUser } from '../../accounts/index.js';
 import type { Context, MemberContext, UserContext } from '../../context.js';
 import { InvalidFieldError } from '../../http/errors.js';
 import { consumeSharedRateLimit } from '../../http/rateLimits.js';
 import { normalizeDigits } from '../../shared/digits.js';
 import { computeKeyedHash } from '../../shared/keyedHash.js';
+import { haveSameFirstName } from '../../shared/personNames.js';
 import { addTime } from '../../shared/time.js';
-import { getFamilyMember } from '../dependants/dependants.service.js';
+import { listDependants } from '../dependants/dependants.repository.js';
+import type { FamilyMember } from '../dependants/dependants.schemas.js';
+import {
+  createDependant,
+  getFamilyMember,
+} from '../dependants/dependants.service.js';
 import { getPatient } from '../patients/patients.service.js';
 import * as repository from './linkCodes.repository.js';
 import type {
   LinkCode,
+  LinkCredentials,
+  LinkPreview,
   NewPatientLink,
   PatientLink,
 } from './patientLinks.schemas.js';
@@ -42,7 +51,7 @@ function hashCode(context: Context, code: string): string {
 
 function buildAttempt(
   context: Context,
-  { code, birthDate }: NewPatientLink,
+  { code, birthDate }: LinkCredentials,
 ): repository.LinkAttempt {
   return { codeHash: hashCode(context, code), birthDate, now: context.now };
 }
@@ -84,10 +93,11 @@ export async function revokeLinkCodes(
  */
 export async function recordLinkAttempt(
   context: UserContext,
-  input: NewPatientLink,
+  input: LinkCredentials,
+  step: 'preview' | 'redeem',
 ): Promise<void> {
   await consumeSharedRateLimit(context, {
-    key: `link-code:${context.userId}`,
+    key: `link-code:${step}:${context.userId}`,
     ...ATTEMPT_RATE_LIMIT,
   });
   const failure = await repository.recordWrongBirthDate(
@@ -110,22 +120,69 @@ export async function recordLinkAttempt(
   }
 }
 
+function createWrongCodeError(): InvalidFieldError {
+  return new InvalidFieldError(
+    'code',
+    'wrong_link_code',
+    'code is wrong, expired or already used',
+  );
+}
+
+/** Returns whose record the code opens, and leaves the code usable. */
+export async function previewLinkCode(
+  context: UserContext,
+  input: LinkCredentials,
+): Promise<LinkPreview> {
+  const { db, userId } = context;
+  const record = await repository.findCodePatient(
+    db,
+    buildAttempt(context, input),
+  );
+  if (!record) {
+    throw createWrongCodeError();
+  }
+  const { displayName } = await getUser(context, userId);
+  const dependants = await listDependants(db, userId);
+  const dependant = dependants.find(
+    ({ name, birthDate }) =>
+      birthDate === input.birthDate &&
+      haveSameFirstName(name, record.patientName),
+  );
+  return {
+    ...record,
+    hasUserName: haveSameFirstName(displayName, record.patientName),
+    dependantId: dependant?.id ?? null,
+  };
+}
+
+async function resolveFamilyMember(
+  context: UserContext,
+  { dependantId, birthDate, relation }: NewPatientLink,
+  patientName: string,
+): Promise<FamilyMember> {
+  if (dependantId || !relation) {
+    return getFamilyMember(context, dependantId);
+  }
+  const { id } = await createDependant(context, {
+    name: patientName,
+    birthDate,
+    relation,
+  });
+  return { userId: context.userId, dependantId: id };
+}
+
 export async function redeemLinkCode(
   context: UserContext,
   input: NewPatientLink,
 ): Promise<PatientLink> {
-  const familyMember = await getFamilyMember(context, input.dependantId);
   const patient = await repository.consumeLinkCode(
     context.db,
     buildAttempt(context, input),
   );
   if (!patient) {
-    throw new InvalidFieldError(
-      'code',
-      'wrong_link_code',
-      'code is wrong, expired or already used',
-    );
+    throw createWrongCodeError();
   }
+  const familyMember = await resolveFamilyMember(context, input, patient.name);
   const { id } = await createPatientLink(context, patient, familyMember);
   return getPatientLink(context, id);
 }

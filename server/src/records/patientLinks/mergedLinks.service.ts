@@ -2,7 +2,7 @@ import type { MemberContext } from '../../context.js';
 import type { PatientMerge } from '../../domain.js';
 import { InvalidFieldError } from '../../http/errors.js';
 import { listMergedLinks, type MergedLink } from './mergedLinks.repository.js';
-import { MAX_GUARDIAN_COUNT, unlinkAccount } from './patientLinks.service.js';
+import { MAX_GUARDIAN_COUNT } from './patientLinks.service.js';
 
 function assertLinksCompatible(links: MergedLink[]): void {
   const guardianCount = links.filter(link => link.isGuardian).length;
@@ -21,11 +21,11 @@ function assertLinksCompatible(links: MergedLink[]): void {
 }
 
 /** Anyone can get a linked file by requesting a visit under a name, so a link survives a merge only by choice. */
-export async function endUnretainedLinks(
+export async function listUnretainedLinks(
   context: MemberContext,
   merge: PatientMerge,
   retainedLinkIds: string[],
-): Promise<void> {
+): Promise<MergedLink[]> {
   const links = await listMergedLinks(context.db, merge);
   const retainedIds = new Set(retainedLinkIds);
   const retainedLinks = links.filter(link => retainedIds.has(link.id));
@@ -37,7 +37,5 @@ export async function endUnretainedLinks(
     );
   }
   assertLinksCompatible(retainedLinks);
-  for (const link of links.filter(({ id }) => !retainedIds.has(id))) {
-    await unlinkAccount(context, link.patientId, link.id);
-  }
+  return links.filter(({ id }) => !retainedIds.has(id));
 }

@@ -3,6 +3,7 @@ import { defineMemberRoute, defineUserRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../shared/schemas.js';
 import {
   createLinkCode,
+  previewLinkCode,
   recordLinkAttempt,
   redeemLinkCode,
   revokeLinkCodes,
@@ -10,16 +11,13 @@ import {
 import { listPatientLinks } from './patientLinks.repository.js';
 import {
   linkCodeSchema,
+  linkCredentialsSchema,
   linkedAccountListSchema,
-  linkedAccountParamsSchema,
+  linkPreviewSchema,
   newPatientLinkSchema,
   patientLinkSchema,
 } from './patientLinks.schemas.js';
-import {
-  endPatientLink,
-  listLinkedAccounts,
-  unlinkAccount,
-} from './patientLinks.service.js';
+import { listLinkedAccounts } from './patientLinks.service.js';
 
 export const patientLinkRoutes = [
   defineMemberRoute({
@@ -58,18 +56,6 @@ export const patientLinkRoutes = [
     response: linkedAccountListSchema,
     handle: (context, { params }) => listLinkedAccounts(context, params.id),
   }),
-  defineMemberRoute({
-    method: 'delete',
-    path: '/patients/{id}/links/{linkId}',
-    operationId: 'unlinkAccount',
-    summary: "End an account's link, and revoke the patient's unused codes",
-    changes: ['patientLinks', 'appointments', 'bookingRequests'],
-    permission: 'operations.manage',
-    organisationTypes: ['clinic'],
-    params: linkedAccountParamsSchema,
-    handle: (context, { params }) =>
-      unlinkAccount(context, params.id, params.linkId),
-  }),
   defineUserRoute({
     method: 'get',
     path: '/me/patient-links',
@@ -82,6 +68,21 @@ export const patientLinkRoutes = [
   }),
   defineUserRoute({
     method: 'post',
+    path: '/me/patient-links/preview',
+    operationId: 'previewPatientLink',
+    summary:
+      "Get whose record a code opens, given the patient's birth date; the code stays usable",
+    changes: [],
+    body: linkCredentialsSchema,
+    response: linkPreviewSchema,
+    managesTransaction: true,
+    async handle(context, { body }) {
+      await recordLinkAttempt(context, body, 'preview');
+      return previewLinkCode(context, body);
+    },
+  }),
+  defineUserRoute({
+    method: 'post',
     path: '/me/patient-links',
     operationId: 'createPatientLink',
     summary: "Link a record with its code and the patient's birth date",
@@ -91,20 +92,11 @@ export const patientLinkRoutes = [
     status: 201,
     managesTransaction: true,
     async handle(context, { body, runWrite }) {
-      await recordLinkAttempt(context, body);
+      await recordLinkAttempt(context, body, 'redeem');
       const link = await runWrite(transaction =>
         redeemLinkCode(transaction, body),
       );
       return patientLinkSchema.parse(link);
     },
-  }),
-  defineUserRoute({
-    method: 'delete',
-    path: '/me/patient-links/{id}',
-    operationId: 'endPatientLink',
-    summary: 'End a link; the clinic keeps its record',
-    changes: ['patientLinks', 'appointments', 'bookingRequests'],
-    params: idParamsSchema,
-    handle: (context, { params }) => endPatientLink(context, params.id),
   }),
 ];

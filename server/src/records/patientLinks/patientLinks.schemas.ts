@@ -8,7 +8,10 @@ import {
   idSchema,
   instantSchema,
 } from '../../shared/schemas.js';
-import { familyMemberSchema } from '../dependants/dependants.schemas.js';
+import {
+  familyMemberSchema,
+  newDependantSchema,
+} from '../dependants/dependants.schemas.js';
 
 /** The fields of a clinic that its patients can read, whether or not it is published. */
 export const patientClinicSchema = organisationSchema
@@ -35,11 +38,32 @@ export const patientLinkSchema = familyMemberSchema
   })
   .meta({ id: 'PatientLink' });
 
-export const newPatientLinkSchema = z.object({
+export const linkCredentialsSchema = z.object({
   code: createRequiredTextSchema(40),
   birthDate: dateSchema,
-  dependantId: idSchema.nullish(),
 });
+
+export const newPatientLinkSchema = linkCredentialsSchema.extend({
+  dependantId: idSchema.nullish(),
+  relation: newDependantSchema.shape.relation.optional().meta({
+    description:
+      "Without dependantId: adds the record's patient as a dependant with this relation, and links that dependant.",
+  }),
+});
+
+export const linkPreviewSchema = z
+  .object({
+    patientName: z.string(),
+    clinicName: z.string(),
+    hasUserName: z
+      .boolean()
+      .meta({ description: "Whether the record has the user's first name." }),
+    dependantId: idSchema.nullable().meta({
+      description:
+        "The user's dependant who has the record's first name and birth date.",
+    }),
+  })
+  .meta({ id: 'PatientLinkPreview' });
 
 const linkedAccountSchema = z
   .object({
@@ -70,6 +94,8 @@ export const linkCodeSchema = z
 
 export type PatientClinic = z.output<typeof patientClinicSchema>;
 export type PatientLink = z.output<typeof patientLinkSchema>;
+export type LinkCredentials = z.output<typeof linkCredentialsSchema>;
+export type LinkPreview = z.output<typeof linkPreviewSchema>;
 export type NewPatientLink = z.output<typeof newPatientLinkSchema>;
 export type LinkedAccount = z.output<typeof linkedAccountSchema>;
 export type LinkedAccountList = z.output<typeof linkedAccountListSchema>;

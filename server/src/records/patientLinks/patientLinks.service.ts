@@ -1,11 +1,13 @@
 import {
   deleteLinkNotifications,
+  notifyOtherManagers,
   recordAuditEntry,
 } from '../../accounts/index.js';
 import { publishChange } from '../../changes/publishChange.js';
 import type { Context, MemberContext, UserContext } from '../../context.js';
 import { ConflictError, requireFound } from '../../http/errors.js';
 import { buildWholePage } from '../../http/pagination.js';
+import { indexByKey } from '../../shared/collections.js';
 import type { FamilyMember } from '../dependants/dependants.schemas.js';
 import { lockPatient } from '../patients/patients.repository.js';
 import type { PatientKey } from '../patients/patients.schemas.js';
@@ -158,4 +160,27 @@ export async function unlinkAccount(
     recordId: linkId,
   });
   await deletePatientLink(context, linkId);
+}
+
+/** Tells each clinic that the user is linked to, once, that the app no longer reaches them. */
+export async function notifyLinkedClinics(
+  context: Context,
+  userId: string,
+): Promise<void> {
+  const links = await repository.listPatientLinks(context.db, userId);
+  // The first link of each clinic is the user's own record, when they have one.
+  const firstLinks = indexByKey(links.toReversed(), link => link.clinic.id);
+  for (const [clinicId, { patientId, patientName }] of firstLinks) {
+    await notifyOtherManagers(
+      context,
+      clinicId,
+      {
+        code: 'linked_account_leaving',
+        recordId: userId,
+        patientId,
+        params: { patientId, patientName },
+      },
+      userId,
+    );
+  }
 }

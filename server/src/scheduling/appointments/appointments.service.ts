@@ -23,6 +23,7 @@ import type {
 } from './appointments.schemas.js';
 import { notifyDentists } from './dentistNotifications.service.js';
 import {
+  notifyBooking,
   notifyViewers,
   type ViewerNotificationCode,
 } from './viewers.service.js';
@@ -42,8 +43,8 @@ function needsReservation(previous: Appointment, next: Appointment): boolean {
 
 /** Returns undefined for a change that needs no notification, such as an edit of a past appointment. */
 function getViewerNotificationCode(
-  previous: Appointment,
-  next: Appointment,
+  previous: AppointmentDetail,
+  next: AppointmentDetail,
   now: Date,
 ): ViewerNotificationCode | undefined {
   if (next.status === 'cancelled') {
@@ -55,7 +56,12 @@ function getViewerNotificationCode(
   if (next.start !== previous.start) {
     return 'appointment_moved';
   }
-  return previous.status === 'cancelled' ? 'appointment_restored' : undefined;
+  if (previous.status === 'cancelled') {
+    return 'appointment_restored';
+  }
+  return next.prepNotes === previous.prepNotes
+    ? undefined
+    : 'appointment_notes_changed';
 }
 
 export async function getAppointment(
@@ -105,11 +111,13 @@ export async function bookSlot(
   return appointment;
 }
 
-export function createAppointment(
+export async function createAppointment(
   context: MemberContext,
   input: SlotBooking,
 ): Promise<AppointmentDetail> {
-  return bookSlot(context, input);
+  const appointment = await bookSlot(context, input);
+  await notifyBooking(context, appointment);
+  return appointment;
 }
 
 export async function updateAppointment(

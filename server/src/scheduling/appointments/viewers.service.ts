@@ -1,16 +1,21 @@
 // A viewer is a patient or guardian who follows an appointment in the app.
 import { notifyMembers, notifyUsers } from '../../accounts/index.js';
-import type { Context, UserContext } from '../../context.js';
+import type { Context, MemberContext, UserContext } from '../../context.js';
 import { ConflictError, requireFound } from '../../http/errors.js';
 import { assertCurrentVersion, type Decision } from '../../http/versions.js';
-import { canViewerChange } from './appointmentRules.js';
+import { groupByKey } from '../../shared/collections.js';
+import { canViewerChange, isUpcoming } from './appointmentRules.js';
 import {
   lockAppointment,
   updateAppointment,
 } from './appointments.repository.js';
+import type { Appointment } from './appointments.schemas.js';
+import { listBookedVisits } from './bookedVisits.repository.js';
 import { findViewedClinic, listViewers } from './viewers.repository.js';
 
 export type ViewerNotificationCode =
+  | 'appointment_booked'
+  | 'appointment_notes_changed'
   | 'appointment_moved'
   | 'appointment_cancelled'
   | 'appointment_restored'
@@ -37,7 +42,59 @@ export async function notifyViewers(
   }
 }
 
-async function lockUpcomingAppointment(
+/** Sends nothing for a visit that is entered after its start. */
+export async function notifyBooking(
+  context: Context,
+  appointment: Appointment,
+  excludedUserId?: string,
+): Promise<void> {
+  if (isUpcoming(appointment, context.now)) {
+    await notifyViewers(
+      context,
+      [appointment.id],
+      'appointment_booked',
+      excludedUserId,
+    );
+  }
+}
+
+/** Tells each viewer which booked visits are deleted with the record. The notification has no `patientId`, so that it outlasts the record. */
+export async function notifyRecordDeletion(
+  context: MemberContext,
+  patientId: string,
+): Promise<void> {
+  const { db, now, organisation } = context;
+  const visits = await listBookedVisits(db, [patientId], now);
+  const viewers = await listViewers(
+    db,
+    visits.map(visit => visit.id),
+  );
+  const viewersByUser = groupByKey(
+    viewers.toSorted((first, second) =>
+      first.start.localeCompare(second.start),
+    ),
+    viewer => viewer.userId,
+  );
+  for (const [userId, [firstVisit, ...laterVisits]] of viewersByUser) {
+    const { personName, clinicName, start, timeZone } = requireFound(
+      firstVisit,
+      'appointment',
+    );
+    await notifyUsers(context, [userId], {
+      code: 'appointment_record_deleted',
+      recordId: organisation.id,
+      params: {
+        personName,
+        clinicName,
+        start,
+        timeZone,
+        laterVisitCount: laterVisits.length,
+      },
+    });
+  }
+}
+
+export async function lockUpcomingAppointment(
   { db, now, userId }: UserContext,
   id: string,
   { version }: Decision,

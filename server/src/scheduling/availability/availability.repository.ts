@@ -69,7 +69,7 @@ export function listDentistCalendars(
     ${shifts} AS shifts, ${daysOff} AS days_off, ${busyIntervals} AS busy_intervals`;
   return queryRows(
     db,
-    sql`${selectFromDentists(clinicId, columns)} ORDER BY display_name, users.id`,
+    sql`${selectFromDentists(clinicId, columns)} AND deletion_requested_at IS NULL ORDER BY display_name, users.id`,
   );
 }
 

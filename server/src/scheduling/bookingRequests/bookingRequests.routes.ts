@@ -1,20 +1,17 @@
-import {
-  createPageSchema,
-  mapPage,
-  pageQuerySchema,
-} from '../../http/pagination.js';
+import { createPageSchema, mapPage } from '../../http/pagination.js';
 import { defineMemberRoute } from '../../http/route.js';
 import { decisionSchema } from '../../http/versions.js';
 import { idParamsSchema } from '../../shared/schemas.js';
 import { addAppointmentActions } from '../appointments/appointmentRules.js';
 import { appointmentDetailSchema } from '../appointments/appointments.schemas.js';
+import { acceptBookingRequest } from './acceptance.service.js';
 import { addBookingRequestActions } from './bookingRequestRules.js';
 import {
   acceptanceSchema,
+  bookingRequestQuerySchema,
   bookingRequestSchema,
 } from './bookingRequests.schemas.js';
 import {
-  acceptBookingRequest,
   declineBookingRequest,
   getBookingRequest,
   listBookingRequests,
@@ -25,17 +22,19 @@ export const bookingRequestRoutes = [
     method: 'get',
     path: '/booking-requests',
     operationId: 'listBookingRequests',
-    summary: 'List pending requests with their proposed slots, oldest first',
+    summary:
+      'List pending requests with their proposed slots by deadline, or closed ones newest first',
     reads: [
       'bookingRequests',
       'patients',
+      'appointments',
       'availability',
       'workingHours',
       'members',
     ],
     permission: 'records.read',
     organisationTypes: ['clinic'],
-    query: pageQuerySchema,
+    query: bookingRequestQuerySchema,
     response: createPageSchema(bookingRequestSchema),
     handle: async (context, { query }) =>
       mapPage(await listBookingRequests(context, query), request =>
@@ -50,6 +49,7 @@ export const bookingRequestRoutes = [
     reads: [
       'bookingRequests',
       'patients',
+      'appointments',
       'availability',
       'workingHours',
       'members',
@@ -68,7 +68,8 @@ export const bookingRequestRoutes = [
     method: 'post',
     path: '/booking-requests/{id}/accept',
     operationId: 'acceptBookingRequest',
-    summary: 'Book exactly the given slot, and notify the requester',
+    summary:
+      'Book the given slot, followed by one for each companion, or move the appointment to it',
     changes: [
       'bookingRequests',
       'appointments',

@@ -1,172 +1,104 @@
-import { publishChange } from '../../changes/publishChange.js';
 import type { MemberContext } from '../../context.js';
-import {
-  assertTransition,
-  InvalidFieldError,
-  requireFound,
-} from '../../http/errors.js';
-import type { Page, PageQuery } from '../../http/pagination.js';
+import { assertTransition, requireFound } from '../../http/errors.js';
+import type { Page } from '../../http/pagination.js';
 import { assertCurrentVersion, type Decision } from '../../http/versions.js';
-import {
-  createPatient,
-  createPatientLink,
-  type FamilyMember,
-} from '../../records/index.js';
-import type { AppointmentDetail } from '../appointments/appointments.schemas.js';
-import { createAppointment } from '../appointments/appointments.service.js';
-import type { Slot } from '../availability/slot.schemas.js';
+import { lockAppointment } from '../appointments/appointments.service.js';
 import * as repository from './bookingRequests.repository.js';
 import type {
-  Acceptance,
   BookingRequest,
+  BookingRequestQuery,
   BookingRequestStatus,
-  StoredBookingRequest,
 } from './bookingRequests.schemas.js';
+import { loadPatientFiles } from './patientFiles.js';
 import { addProposedSlots } from './proposals.js';
-import { notifyAcceptance, notifyClosure } from './requestNotifications.js';
+import { notifyRequester } from './requestNotifications.js';
 import { STATUS_TRANSITIONS } from './requestStatus.js';
+
+/** Adds each person's record, candidates and visits. `proposedSlot` stays null. */
+async function addPatientFiles(
+  context: MemberContext,
+  requests: repository.StoredBookingRequest[],
+): Promise<BookingRequest[]> {
+  const getFileFields = await loadPatientFiles(
+    context,
+    requests.filter(request => request.status === 'requested'),
+  );
+  return requests.map(request => ({
+    ...request,
+    ...getFileFields(request, request),
+    proposedSlot: null,
+    companions: request.companions.map(companion => ({
+      ...companion,
+      ...getFileFields(request, companion),
+      proposedSlot: null,
+    })),
+  }));
+}
+
+async function getStoredRequest(
+  { db, organisation, now }: MemberContext,
+  id: string,
+): Promise<repository.StoredBookingRequest> {
+  return requireFound(
+    await repository.findRequest(db, organisation.id, id, now),
+    'booking request',
+  );
+}
 
 export async function listBookingRequests(
   context: MemberContext,
-  query: PageQuery,
+  query: BookingRequestQuery,
 ): Promise<Page<BookingRequest>> {
   const { db, organisation, now } = context;
-  const page = await repository.listPendingRequests(
-    db,
-    organisation.id,
-    query,
-    now,
-  );
-  return { ...page, items: await addProposedSlots(context, page.items) };
+  const page = await repository.listRequests(db, organisation.id, query, now);
+  const requests = await addPatientFiles(context, page.items);
+  return { ...page, items: await addProposedSlots(context, requests) };
 }
 
 export async function getBookingRequest(
   context: MemberContext,
   id: string,
 ): Promise<BookingRequest> {
-  const { db, organisation, now } = context;
-  const stored = requireFound(
-    await repository.findRequest(db, organisation.id, id, now),
-    'booking request',
-  );
-  const [pending] =
-    stored.status === 'requested'
-      ? await addProposedSlots(context, [stored])
-      : [];
-  return pending ?? { ...stored, proposedSlot: null };
+  const requests = await addPatientFiles(context, [
+    await getStoredRequest(context, id),
+  ]);
+  const [request] = await addProposedSlots(context, requests);
+  return requireFound(request, 'booking request');
 }
 
-async function lockForTransition(
-  { db, organisation, now }: MemberContext,
+/** Locks the request, and checks that it can change to `status` and is still at `version`. */
+export async function lockRequestForAnswer(
+  context: MemberContext,
   id: string,
   status: BookingRequestStatus,
-): Promise<StoredBookingRequest> {
-  const request = requireFound(
-    await repository.lockRequest(db, organisation.id, id, now),
-    'booking request',
-  );
-  assertTransition(STATUS_TRANSITIONS, request.status, status);
-  return request;
-}
-
-function getRequestFamilyMember({
-  requesterUserId,
-  dependantId,
-}: StoredBookingRequest): FamilyMember {
-  return { userId: requesterUserId, dependantId };
-}
-
-/** A new patient record contains only data from the requester, so the requester is linked to it. */
-async function bookNewPatient(
-  context: MemberContext,
-  request: StoredBookingRequest,
-  slot: Slot,
-): Promise<AppointmentDetail> {
-  const patient = await createPatient(context, {
-    name: request.dependantName ?? request.requesterName,
-    phone: request.requesterPhone,
-    birthDate: request.dependantBirthDate,
-  });
-  await createPatientLink(context, patient, getRequestFamilyMember(request));
-  return createAppointment(context, {
-    ...slot,
-    patientId: patient.id,
-    reason: request.reason,
-  });
-}
-
-/**
- * The requester's name is unverified, so selecting an existing record grants access to one appointment
- * and creates no link.
- */
-async function bookExistingPatient(
-  context: MemberContext,
-  request: StoredBookingRequest,
-  slot: Slot,
-  patientId: string,
-): Promise<AppointmentDetail> {
-  const appointment = await createAppointment(context, {
-    ...slot,
-    patientId,
-    reason: request.reason,
-  });
-  if (!request.isLinked) {
-    await repository.insertAppointmentGrant(
-      context.db,
-      appointment.id,
-      getRequestFamilyMember(request),
-    );
+  { version }: Decision,
+): Promise<BookingRequest> {
+  const { movedAppointmentId } = await getStoredRequest(context, id);
+  // A change of the appointment updates its move requests, so the appointment is locked first.
+  if (movedAppointmentId) {
+    await lockAppointment(context, movedAppointmentId);
   }
-  return appointment;
-}
-
-export async function acceptBookingRequest(
-  context: MemberContext,
-  id: string,
-  acceptance: Acceptance,
-): Promise<AppointmentDetail> {
-  const request = await lockForTransition(context, id, 'confirmed');
-  const { patientId = request.patientId, version, ...slot } = acceptance;
-  assertCurrentVersion(request, version);
-  if (new Date(slot.start) < context.now) {
-    throw new InvalidFieldError(
-      'start',
-      'in_past',
-      `start must not be in the past, received ${slot.start}`,
-    );
-  }
-  if (request.isLinked && patientId !== request.patientId) {
-    throw new InvalidFieldError(
-      'patientId',
-      'invalid',
-      'patientId must be the record that the request is linked to',
-    );
-  }
-  const appointment =
-    patientId === null
-      ? await bookNewPatient(context, request, slot)
-      : await bookExistingPatient(context, request, slot, patientId);
-  await repository.confirmRequest(context.db, id, appointment.id);
-  await notifyAcceptance(context, request.requesterUserId, appointment);
-  await publishChange(context, {
-    resources: ['appointments', 'availability'],
-    recordId: appointment.id,
-  });
-  return appointment;
+  await repository.lockRequest(context.db, id);
+  const stored = await getStoredRequest(context, id);
+  assertTransition(STATUS_TRANSITIONS, stored.status, status);
+  assertCurrentVersion(stored, version);
+  const [request] = await addPatientFiles(context, [stored]);
+  return requireFound(request, 'booking request');
 }
 
 export async function declineBookingRequest(
   context: MemberContext,
   id: string,
-  { version }: Decision,
+  decision: Decision,
 ): Promise<BookingRequest> {
-  const request = await lockForTransition(context, id, 'declined');
-  assertCurrentVersion(request, version);
+  const request = await lockRequestForAnswer(context, id, 'declined', decision);
   await repository.setRequestStatus(context.db, id, 'declined');
-  await notifyClosure(context, 'booking_request_declined', {
-    ...request,
-    clinicId: context.organisation.id,
-    clinicName: context.organisation.name,
-  });
+  await notifyRequester(
+    context,
+    request.movedAppointmentId
+      ? 'move_request_declined'
+      : 'booking_request_declined',
+    request.id,
+  );
   return getBookingRequest(context, id);
 }

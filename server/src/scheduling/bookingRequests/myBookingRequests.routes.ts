@@ -6,24 +6,28 @@ import {
 import { defineUserRoute } from '../../http/route.js';
 import { patientClinicSchema } from '../../records/index.js';
 import { idParamsSchema } from '../../shared/schemas.js';
+import { listRebookableClinics } from './bookableClinics.repository.js';
+import {
+  getBookableClinic,
+  listClinicFreeTimes,
+} from './bookableClinics.service.js';
 import { addMyBookingRequestActions } from './bookingRequestRules.js';
 import {
+  bookableClinicSchema,
   bookingRequestChangesSchema,
   freeTimeQuerySchema,
   freeTimeSchema,
   myBookingRequestQuerySchema,
   myBookingRequestSchema,
   newBookingRequestSchema,
+  newMoveRequestSchema,
 } from './bookingRequests.schemas.js';
-import {
-  listMyRequests,
-  listRebookableClinics,
-} from './myBookingRequests.repository.js';
+import { listMyRequests } from './myBookingRequests.repository.js';
 import {
   cancelBookingRequest,
   createBookingRequest,
+  createMoveRequest,
   getMyBookingRequest,
-  listClinicFreeTimes,
   updateBookingRequest,
 } from './myBookingRequests.service.js';
 
@@ -41,16 +45,27 @@ export const myBookingRequestRoutes = [
   }),
   defineUserRoute({
     method: 'get',
+    path: '/me/rebookable-clinics/{id}',
+    operationId: 'getBookableClinic',
+    summary:
+      'Get a clinic that the family has visited or that accepts new patients, with its dentists',
+    reads: ['patientLinks', 'appointments', 'organisations'],
+    params: idParamsSchema,
+    response: bookableClinicSchema,
+    handle: (context, { params }) => getBookableClinic(context, params.id),
+  }),
+  defineUserRoute({
+    method: 'get',
     path: '/me/rebookable-clinics/{id}/free-times',
     operationId: 'listClinicFreeTimes',
     summary:
-      'List the times of a day at which some dentist of the clinic is free',
+      'List the times of a day from which a dentist of the clinic is free for personCount visits',
     reads: ['appointments'],
     params: idParamsSchema,
     query: freeTimeQuerySchema,
     response: createPageSchema(freeTimeSchema),
     handle: async (context, { params, query }) =>
-      buildWholePage(await listClinicFreeTimes(context, params.id, query.date)),
+      buildWholePage(await listClinicFreeTimes(context, params.id, query)),
   }),
   defineUserRoute({
     method: 'get',
@@ -78,6 +93,22 @@ export const myBookingRequestRoutes = [
     status: 201,
     handle: async (context, { body }) =>
       addMyBookingRequestActions(await createBookingRequest(context, body)),
+  }),
+  defineUserRoute({
+    method: 'post',
+    path: '/me/appointments/{id}/move-requests',
+    operationId: 'createMoveRequest',
+    summary:
+      'Ask to move an appointment, which stays booked until the clinic accepts',
+    changes: ['appointments', 'bookingRequests'],
+    params: idParamsSchema,
+    body: newMoveRequestSchema,
+    response: myBookingRequestSchema,
+    status: 201,
+    handle: async (context, { params, body }) =>
+      addMyBookingRequestActions(
+        await createMoveRequest(context, params.id, body),
+      ),
   }),
   defineUserRoute({
     method: 'get',

@@ -1,105 +1,37 @@
-import type { UserContext } from '../../context.js';
+import { lockSignedInUser } from '../../accounts/index.js';
+import type { Context, UserContext } from '../../context.js';
 import {
   assertTransition,
   ConflictError,
-  ForbiddenError,
-  InvalidFieldError,
   requireFound,
 } from '../../http/errors.js';
 import { assertCurrentVersion } from '../../http/versions.js';
-import { getFamilyMember, type PatientClinic } from '../../records/index.js';
-import { addTime, getLocalDate } from '../../shared/time.js';
-import { setRequestStatus } from './bookingRequests.repository.js';
+import { getFamilyMember } from '../../records/index.js';
+import { addTime } from '../../shared/time.js';
+import { lockUpcomingAppointment } from '../appointments/viewers.service.js';
+import { findMyAppointment } from '../myAppointments/myAppointments.repository.js';
+import {
+  assertDentistBookable,
+  assertPreferenceAvailable,
+  getClinicAccess,
+} from './bookableClinics.service.js';
+import { lockRequest, setRequestStatus } from './bookingRequests.repository.js';
 import type {
   BookingRequestChanges,
   BookingRequestStatus,
-  FreeTime,
   MyBookingRequest,
   NewBookingRequest,
-  Preference,
+  NewMoveRequest,
 } from './bookingRequests.schemas.js';
 import * as repository from './myBookingRequests.repository.js';
-import { listFreeStarts } from './proposals.js';
 import { expireBookingRequests } from './requestExpiry.js';
+import { DEFAULT_DURATION_MIN, listPeople } from './requestGroups.js';
 import { notifyClinic } from './requestNotifications.js';
+import { cancelUserRequests } from './requestRemoval.repository.js';
 import { STATUS_TRANSITIONS } from './requestStatus.js';
 
 const REQUEST_LIFETIME = { hours: 48 };
-const MAX_DAYS_AHEAD = 366;
-
-async function getRebookableClinic(
-  { db, userId, now }: UserContext,
-  clinicId: string,
-): Promise<PatientClinic> {
-  const clinics = await repository.listRebookableClinics(db, userId, now);
-  const clinic = clinics.find(({ id }) => id === clinicId);
-  if (!clinic) {
-    throw new ForbiddenError(
-      'the user or a dependant must have a past appointment at the clinic',
-      'clinic_not_visited',
-    );
-  }
-  return clinic;
-}
-
-async function assertPreferenceAvailable(
-  context: UserContext,
-  clinic: PatientClinic,
-  { preferredDate, preferredStart }: Preference,
-): Promise<void> {
-  if (preferredDate < getLocalDate(context.now, clinic.timeZone)) {
-    throw new InvalidFieldError(
-      'preferredDate',
-      'in_past',
-      `preferredDate must not be in the past, received ${preferredDate}`,
-    );
-  }
-  const latestDate = getLocalDate(
-    addTime(context.now, { days: MAX_DAYS_AHEAD }),
-    clinic.timeZone,
-  );
-  if (preferredDate > latestDate) {
-    throw new InvalidFieldError(
-      'preferredDate',
-      'over_a_year_ahead',
-      `preferredDate must not be after ${latestDate}, received ${preferredDate}`,
-    );
-  }
-  if (!preferredStart) {
-    return;
-  }
-  const freeStarts = await listFreeStarts(context, clinic, preferredDate);
-  if (!freeStarts.includes(preferredStart)) {
-    throw new InvalidFieldError(
-      'preferredStart',
-      'time_not_free',
-      `preferredStart must be a free time on ${preferredDate}, received ${preferredStart}`,
-    );
-  }
-}
-
-async function lockForTransition(
-  { db, userId, now }: UserContext,
-  id: string,
-  status: BookingRequestStatus,
-): Promise<MyBookingRequest> {
-  const request = requireFound(
-    await repository.lockMyRequest(db, userId, id, now),
-    'booking request',
-  );
-  assertTransition(STATUS_TRANSITIONS, request.status, status);
-  return request;
-}
-
-export async function listClinicFreeTimes(
-  context: UserContext,
-  clinicId: string,
-  date: string,
-): Promise<FreeTime[]> {
-  const clinic = await getRebookableClinic(context, clinicId);
-  const starts = await listFreeStarts(context, clinic, date);
-  return starts.map(start => ({ start }));
-}
+const MAX_NEW_PATIENT_REQUEST_COUNT = 3;
 
 export async function getMyBookingRequest(
   { db, userId, now }: UserContext,
@@ -111,30 +43,118 @@ export async function getMyBookingRequest(
   );
 }
 
-export async function createBookingRequest(
+async function lockForTransition(
   context: UserContext,
-  input: NewBookingRequest,
+  id: string,
+  status: BookingRequestStatus,
 ): Promise<MyBookingRequest> {
+  await getMyBookingRequest(context, id);
+  await lockRequest(context.db, id);
+  const request = await getMyBookingRequest(context, id);
+  assertTransition(STATUS_TRANSITIONS, request.status, status);
+  return request;
+}
+
+async function assertBelowNewPatientLimit(context: UserContext): Promise<void> {
   const { db, userId, now } = context;
-  const familyMember = await getFamilyMember(context, input.dependantId);
-  const clinic = await getRebookableClinic(context, input.clinicId);
-  await assertPreferenceAvailable(context, clinic, input);
-  // An overdue request would count as pending in the unique index until the job runs.
-  await expireBookingRequests(context, userId);
-  const inserted = await repository.insertRequest(db, {
-    ...input,
-    ...familyMember,
-    createdAt: now,
-    expiresAt: addTime(now, REQUEST_LIFETIME),
-  });
-  if (!inserted) {
+  const limit = MAX_NEW_PATIENT_REQUEST_COUNT;
+  await lockSignedInUser(context);
+  if ((await repository.countNewPatientRequests(db, userId, now)) >= limit) {
     throw new ConflictError(
-      'booking_request_pending',
-      'the family member already has a pending request at this clinic',
+      'new_patient_request_limit',
+      `a user can have at most ${limit} pending requests for a first visit`,
+      { limit },
     );
   }
-  const request = await getMyBookingRequest(context, inserted.id);
+}
+
+async function saveRequest(
+  context: UserContext,
+  values: Omit<repository.RequestValues, 'userId' | 'createdAt'>,
+): Promise<MyBookingRequest> {
+  const { db, userId, now } = context;
+  // An overdue request would count as pending in the unique index until the job runs.
+  await expireBookingRequests(context, userId);
+  const ids = await repository.insertRequest(db, {
+    ...values,
+    userId,
+    createdAt: now,
+  });
+  const [id] = ids;
+  if (!id || ids.length < values.dependantIds.length) {
+    throw new ConflictError(
+      'booking_request_pending',
+      'a family member already has a pending request at this clinic',
+    );
+  }
+  return getMyBookingRequest(context, id);
+}
+
+export async function createBookingRequest(
+  context: UserContext,
+  {
+    dependantId = null,
+    companionDependantIds = [],
+    ...input
+  }: NewBookingRequest,
+): Promise<MyBookingRequest> {
+  const dependantIds = [...new Set([dependantId, ...companionDependantIds])];
+  for (const id of dependantIds) {
+    await getFamilyMember(context, id);
+  }
+  const { clinic, hasPastVisit } = await getClinicAccess(
+    context,
+    input.clinicId,
+  );
+  if (input.dentistUserId) {
+    await assertDentistBookable(context, clinic.id, input.dentistUserId);
+  }
+  await assertPreferenceAvailable(context, clinic, input, {
+    durationMin: DEFAULT_DURATION_MIN,
+    personCount: dependantIds.length,
+  });
+  if (!hasPastVisit) {
+    await assertBelowNewPatientLimit(context);
+  }
+  const request = await saveRequest(context, {
+    ...input,
+    dependantIds,
+    movedAppointmentId: null,
+    isNewPatient: !hasPastVisit,
+    expiresAt: addTime(context.now, REQUEST_LIFETIME),
+  });
   await notifyClinic(context, 'booking_request_received', request);
+  return request;
+}
+
+/** Asks for another time with the same dentist. The appointment does not change until the clinic accepts. */
+export async function createMoveRequest(
+  context: UserContext,
+  appointmentId: string,
+  { version, ...preferredTime }: NewMoveRequest,
+): Promise<MyBookingRequest> {
+  const { db, userId, now } = context;
+  await lockUpcomingAppointment(context, appointmentId, { version });
+  const { clinic, dependantId, dentistUserId, reason, start, durationMin } =
+    requireFound(
+      await findMyAppointment(db, userId, appointmentId, now),
+      'appointment',
+    );
+  const preference = { ...preferredTime, reason, dentistUserId };
+  await assertPreferenceAvailable(context, clinic, preference, {
+    durationMin,
+    personCount: 1,
+  });
+  const deadlineMs = addTime(now, REQUEST_LIFETIME).getTime();
+  const request = await saveRequest(context, {
+    ...preference,
+    clinicId: clinic.id,
+    dependantIds: [dependantId],
+    movedAppointmentId: appointmentId,
+    isNewPatient: false,
+    expiresAt: new Date(Math.min(deadlineMs, Date.parse(start))),
+  });
+  await notifyClinic(context, 'move_request_received', request);
   return request;
 }
 
@@ -149,7 +169,20 @@ export async function updateBookingRequest(
   if (request.preferredDate !== previous.preferredDate) {
     request.preferredStart = changes.preferredStart ?? null;
   }
-  await assertPreferenceAvailable(context, request.clinic, request);
+  if (
+    request.dentistUserId &&
+    request.dentistUserId !== previous.dentistUserId
+  ) {
+    await assertDentistBookable(
+      context,
+      request.clinicId,
+      request.dentistUserId,
+    );
+  }
+  await assertPreferenceAvailable(context, request.clinic, request, {
+    durationMin: request.durationMin,
+    personCount: listPeople(request).length,
+  });
   await repository.updatePreference(context.db, id, request);
   await notifyClinic(context, 'booking_request_changed', request);
   return getMyBookingRequest(context, id);
@@ -163,4 +196,18 @@ export async function cancelBookingRequest(
   await setRequestStatus(context.db, id, 'cancelled');
   await notifyClinic(context, 'booking_request_cancelled', request);
   return getMyBookingRequest(context, id);
+}
+
+/** Withdraws the pending requests of a user who could no longer read the answers. */
+export async function withdrawUserRequests(
+  context: Context,
+  userId: string,
+): Promise<void> {
+  for (const request of await cancelUserRequests(
+    context.db,
+    userId,
+    context.now,
+  )) {
+    await notifyClinic(context, 'booking_request_cancelled', request);
+  }
 }

@@ -1,111 +1,194 @@
-import type { Context, MemberContext } from '../../context.js';
-import type { PatientClinic } from '../../records/index.js';
+import type { MemberContext } from '../../context.js';
 import { addTime, getDayRange, getLocalDate } from '../../shared/time.js';
-import type { AvailableSlot } from '../availability/availability.schemas.js';
 import {
-  listDaySlots,
-  loadAvailability,
-} from '../availability/availability.service.js';
+  listFollowedVisits,
+  type FollowedVisit,
+} from '../appointments/bookedVisits.repository.js';
+import type { BookedVisit } from '../appointments/bookedVisits.schemas.js';
+import type { AvailableSlot } from '../availability/availability.schemas.js';
+import { loadAvailability } from '../availability/availability.service.js';
 import {
   findAvailableSlots,
+  subtractIntervals,
   type Availability,
 } from '../availability/findAvailableSlots.js';
-import type {
-  BookingRequest,
-  StoredBookingRequest,
-} from './bookingRequests.schemas.js';
+import type { Slot } from '../availability/slot.schemas.js';
+import type { BookingRequest } from './bookingRequests.schemas.js';
+import { listPeople } from './requestGroups.js';
 
-const DURATION_MIN = 30;
 const SEARCH_HORIZON = { days: 30 };
 // The time that a patient needs to reach the clinic for a slot that they did not choose.
 const LEAD_TIME = { hours: 1 };
 
-/** Returns only the starts, because a patient has no need to know which dentist is free. */
-export async function listFreeStarts(
-  context: Context,
-  clinic: PatientClinic,
-  date: string,
-): Promise<string[]> {
-  const slots = await listDaySlots(context, clinic, {
-    date,
-    durationMin: DURATION_MIN,
-  });
-  return [...new Set(slots.map(slot => slot.start))];
+type Visit = Pick<BookedVisit, 'start' | 'durationMin'>;
+
+/**
+ * Returns the visits of the request's people: those on their records, and those that the requester follows for them
+ * at any clinic. While a person's record is undecided, the visits of every candidate count.
+ */
+function listOwnVisits(
+  request: BookingRequest,
+  followedVisits: FollowedVisit[],
+): Visit[] {
+  return listPeople(request).flatMap(person => [
+    ...person.bookedVisits,
+    ...(person.hasNamesake
+      ? person.candidatePatients.flatMap(patient => patient.bookedVisits)
+      : []),
+    ...followedVisits.filter(
+      visit =>
+        visit.userId === request.requesterUserId &&
+        visit.dependantId === person.dependantId,
+    ),
+  ]);
 }
 
-/** Returns the last dentist's first slot, followed by the first slot of any dentist. */
-function listCandidates(
+/** Removes the time of `ownVisits`, and every dentist but the named one if that dentist can still be booked. */
+function restrictAvailability(
+  { range, dentists }: Availability,
+  { dentistUserId }: BookingRequest,
+  ownVisits: Visit[],
+): Availability {
+  const busyIntervals = ownVisits
+    .map(({ start, durationMin }) => ({
+      startMs: Date.parse(start),
+      endMs: addTime(start, { minutes: durationMin }).getTime(),
+    }))
+    .sort((first, second) => first.startMs - second.startMs);
+  const namedDentist = dentists.find(
+    dentist => dentist.dentistUserId === dentistUserId,
+  );
+  return {
+    range,
+    dentists: (namedDentist ? [namedDentist] : dentists).map(dentist => ({
+      ...dentist,
+      freeIntervals: subtractIntervals(dentist.freeIntervals, busyIntervals),
+    })),
+  };
+}
+
+/** Returns the last dentist's first block with room for everyone, followed by the first such block of any dentist. */
+function listFirstBlocks(
   availability: Availability,
-  { lastDentistUserId }: StoredBookingRequest,
+  request: BookingRequest,
   from: Date,
 ): AvailableSlot[] {
-  const filter = { durationMin: DURATION_MIN, from, limit: 1 };
-  const lastDentistSlots = lastDentistUserId
+  const people = listPeople(request);
+  const filter = {
+    durationMin: request.durationMin * people.length,
+    from,
+    limit: 1,
+  };
+  const [lastDentistUserId] = people.flatMap(
+    person => person.lastDentistUserId ?? [],
+  );
+  const lastDentistBlocks = lastDentistUserId
     ? findAvailableSlots(availability, {
         ...filter,
         dentistUserId: lastDentistUserId,
       })
     : [];
-  return [...lastDentistSlots, ...findAvailableSlots(availability, filter)];
+  return [...lastDentistBlocks, ...findAvailableSlots(availability, filter)];
 }
 
-function findChosenSlot(
+function findChosenBlock(
   availability: Availability,
-  request: StoredBookingRequest,
+  request: BookingRequest,
 ): AvailableSlot | undefined {
   const { preferredStart } = request;
   if (preferredStart === null) {
     return undefined;
   }
-  return listCandidates(availability, request, new Date(preferredStart)).find(
-    slot => slot.start === preferredStart,
+  return listFirstBlocks(availability, request, new Date(preferredStart)).find(
+    block => block.start === preferredStart,
   );
 }
 
-/** Takes the first day with a free slot, and the last dentist if they are free on that day. */
-function findFirstSlot(
+/** Takes the first day with a free block, and the last dentist if they are free on that day. */
+function findFirstBlock(
   { now, organisation: { timeZone } }: MemberContext,
   availability: Availability,
-  request: StoredBookingRequest,
+  request: BookingRequest,
 ): AvailableSlot | undefined {
   const dayStart = getDayRange(request.preferredDate, timeZone).start;
   const earliestStart = addTime(now, LEAD_TIME);
-  const candidates = listCandidates(
+  const blocks = listFirstBlocks(
     availability,
     request,
     dayStart > earliestStart ? dayStart : earliestStart,
   );
-  const [firstDate] = candidates
-    .map(slot => getLocalDate(slot.start, timeZone))
+  const [firstDate] = blocks
+    .map(block => getLocalDate(block.start, timeZone))
     .sort();
-  return candidates.find(
-    slot => getLocalDate(slot.start, timeZone) === firstDate,
+  return blocks.find(
+    block => getLocalDate(block.start, timeZone) === firstDate,
   );
 }
 
+/** Returns the slot of the person at `index`, when the first person has `firstSlot`. */
+export function getConsecutiveSlot<FirstSlot extends Slot>(
+  firstSlot: FirstSlot,
+  index: number,
+): FirstSlot {
+  const start = addTime(firstSlot.start, {
+    minutes: index * firstSlot.durationMin,
+  });
+  return { ...firstSlot, start: start.toISOString() };
+}
+
+function assignSlots(
+  request: BookingRequest,
+  block: AvailableSlot,
+): BookingRequest {
+  const proposedSlot = { ...block, durationMin: request.durationMin };
+  return {
+    ...request,
+    proposedSlot,
+    companions: request.companions.map((companion, index) => ({
+      ...companion,
+      proposedSlot: getConsecutiveSlot(proposedSlot, index + 1),
+    })),
+  };
+}
+
+/** Proposes consecutive slots with one dentist for each pending request. */
 export async function addProposedSlots(
   context: MemberContext,
-  requests: StoredBookingRequest[],
+  requests: BookingRequest[],
 ): Promise<BookingRequest[]> {
-  const { organisation } = context;
-  const dates = requests.map(request => request.preferredDate).sort();
+  const { db, now, organisation } = context;
+  const dates = requests
+    .filter(request => request.status === 'requested')
+    .map(request => request.preferredDate)
+    .sort();
   const [firstDate] = dates;
   const lastDate = dates.at(-1);
   if (!firstDate || !lastDate) {
-    return [];
+    return requests;
   }
-  const availability = await loadAvailability(context, organisation, {
+  const clinicAvailability = await loadAvailability(context, organisation, {
     start: getDayRange(firstDate, organisation.timeZone).start,
     end: addTime(
       getDayRange(lastDate, organisation.timeZone).end,
       SEARCH_HORIZON,
     ),
   });
-  return requests.map(request => ({
-    ...request,
-    proposedSlot:
-      findChosenSlot(availability, request) ??
-      findFirstSlot(context, availability, request) ??
-      null,
-  }));
+  const followedVisits = await listFollowedVisits(
+    db,
+    requests.map(request => request.requesterUserId),
+    now,
+  );
+  return requests.map(request => {
+    const availability = restrictAvailability(
+      clinicAvailability,
+      request,
+      listOwnVisits(request, followedVisits),
+    );
+    const block =
+      findChosenBlock(availability, request) ??
+      findFirstBlock(context, availability, request);
+    return block && request.status === 'requested'
+      ? assignSlots(request, block)
+      : request;
+  });
 }

@@ -2,8 +2,8 @@ import { publishChange } from '../../changes/publishChange.js';
 import type { Context } from '../../context.js';
 import { runInTransaction } from '../../db/runInTransaction.js';
 import type { Job } from '../../jobs/job.js';
-import { expireOverdueRequests } from './bookingRequests.repository.js';
-import { notifyClosure } from './requestNotifications.js';
+import { notifyRequester } from './requestNotifications.js';
+import { expireOverdueRequests } from './requestRemoval.repository.js';
 
 /** With `userId`, expires only that user's requests. */
 export async function expireBookingRequests(
@@ -12,7 +12,13 @@ export async function expireBookingRequests(
 ): Promise<void> {
   const requests = await expireOverdueRequests(context.db, context.now, userId);
   for (const request of requests) {
-    await notifyClosure(context, 'booking_request_expired', request);
+    await notifyRequester(
+      context,
+      request.movedAppointmentId
+        ? 'move_request_expired'
+        : 'booking_request_expired',
+      request.id,
+    );
     await publishChange(context, {
       resources: ['bookingRequests'],
       recordId: request.id,

@@ -1,5 +1,6 @@
 import { sql, type Sql } from '../../db/query.js';
 import type { BookingRequestStatus } from './bookingRequests.schemas.js';
+import { IS_FIRST_MEMBER } from './requestGroups.js';
 
 export const STATUS_TRANSITIONS: Record<
   BookingRequestStatus,
@@ -16,10 +17,6 @@ export const STATUS_TRANSITIONS: Record<
 // These fragments read `booking_requests` joined as `requests`, and apply the
 // deadline themselves, so that no result depends on when the expiry job runs.
 
-export function buildPendingCondition(now: Date): Sql {
-  return sql`requests.status = 'requested' AND requests.expires_at > ${now}`;
-}
-
 export function buildCurrentStatus(now: Date): Sql {
   return sql`
     CASE WHEN requests.status = 'requested' AND requests.expires_at <= ${now} THEN 'expired' ELSE requests.status END`;
@@ -31,9 +28,14 @@ export function buildStatusCondition(
   now: Date,
 ): Sql {
   if (status === 'requested') {
-    return buildPendingCondition(now);
+    return sql`requests.status = 'requested' AND requests.expires_at > ${now}`;
   }
   return status === 'expired'
     ? sql`${buildCurrentStatus(now)} = 'expired'`
     : sql`requests.status = ${status}`;
+}
+
+/** Matches one row of each pending request. */
+export function buildPendingCondition(now: Date): Sql {
+  return sql`${buildStatusCondition('requested', now)} AND ${IS_FIRST_MEMBER}`;
 }

@@ -11,6 +11,7 @@ export function addMyAppointmentActions(
   const allowedActions = listAllowedActions({
     confirm: canChange && !appointment.patientConfirmed,
     cancel: canChange,
+    requestMove: canChange && !appointment.isMoveRequested,
   });
   return { ...appointment, allowedActions };
 }

@@ -20,7 +20,7 @@ import {
 import { myAppointmentSchema } from './myAppointments.schemas.js';
 
 async function getMyAppointment({ db, userId, now }: UserContext, id: string) {
-  const appointment = await findMyAppointment(db, userId, id);
+  const appointment = await findMyAppointment(db, userId, id, now);
   return addMyAppointmentActions(requireFound(appointment, 'appointment'), now);
 }
 
@@ -31,7 +31,7 @@ export const myAppointmentRoutes = [
     operationId: 'listMyAppointments',
     summary:
       "List the family's appointments that have not ended, earliest first",
-    reads: ['appointments', 'organisations', 'account'],
+    reads: ['appointments', 'bookingRequests', 'organisations', 'account'],
     query: pageQuerySchema,
     response: createPageSchema(myAppointmentSchema),
     handle: async ({ db, userId, now }, { query }) =>
@@ -45,7 +45,7 @@ export const myAppointmentRoutes = [
     path: '/me/appointments/{id}',
     operationId: 'getMyAppointment',
     summary: 'Get an appointment of the user or a dependant',
-    reads: ['appointments', 'organisations', 'account'],
+    reads: ['appointments', 'bookingRequests', 'organisations', 'account'],
     params: idParamsSchema,
     response: myAppointmentSchema,
     handle: (context, { params }) => getMyAppointment(context, params.id),

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import {
   createActionsSchema,
   type WithoutActions,
@@ -16,6 +17,7 @@ export const myAppointmentSchema = appointmentDetailSchema
   .pick({
     id: true,
     clinicId: true,
+    dentistUserId: true,
     dentistName: true,
     start: true,
     durationMin: true,
@@ -28,9 +30,13 @@ export const myAppointmentSchema = appointmentDetailSchema
   .extend({
     ...familyMemberSchema.shape,
     clinic: patientClinicSchema,
+    isMoveRequested: z.boolean().meta({
+      description: "Whether the user's request to move it is pending.",
+    }),
     allowedActions: createActionsSchema('MyAppointmentAction', [
       'confirm',
       'cancel',
+      'requestMove',
     ]),
   })
   .meta({ id: 'MyAppointment' });

@@ -30,7 +30,9 @@ export function buildWorkingTimeFields(
   { startDate, endDate }: DateRange,
 ) {
   return {
-    shifts: sql`coalesce(weekly_hours.shifts, ${selectOrganisationShifts(clinicId)})`,
+    // A dentist who has asked to delete their account has no working time.
+    shifts: sql`
+      CASE WHEN deletion_requested_at IS NULL THEN coalesce(weekly_hours.shifts, ${selectOrganisationShifts(clinicId)}) ELSE '[]' END`,
     // The day before counts, because its shifts can run past midnight.
     daysOff: sql`(
       SELECT coalesce(json_agg(json_build_object('startDate', start_date, 'endDate', end_date)), '[]')

@@ -14,9 +14,15 @@ async function createGuardian({ clinic, user }) {
   const guardian = await linkGuardian(clinic, { id: clinic.ids.patient });
   const { id: patientLink, dependantId } = guardian.link;
   const request = await createTestRequest(guardian, clinic, {
-    dependantId: (await createTestDependant(guardian)).id,
+    companionDependantIds: [
+      (await createTestDependant(guardian, { name: 'Omar Hassan' })).id,
+    ],
   });
-  Object.assign(clinic.ids, { link: patientLink, bookingRequest: request.id });
+  Object.assign(clinic.ids, {
+    link: patientLink,
+    bookingRequest: request.id,
+    companion: request.companions[0].id,
+  });
   const ids = {
     ...user.ids,
     patientLink,

@@ -26,6 +26,8 @@ const EXEMPT_READS = {
   previewLabCasePrice: PUBLIC_DATA,
   'clinic listGroupBuys': PUBLIC_DATA,
   'otherClinic listGroupBuys': PUBLIC_DATA,
+  getBookableClinic:
+    "A team change would wake all the clinic's patients. Sending the request checks its dentist.",
   listClinicFreeTimes:
     "Each booking would wake all the clinic's patients. The clinic confirms the time that is requested.",
   listAuditEntries: 'Reads add entries too, and a read publishes no change.',

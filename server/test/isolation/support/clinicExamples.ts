@@ -40,7 +40,13 @@ export function buildScheduleExamples(ids) {
       body: { ...slot, patientId: ids.patient, reason: 'Swollen gum' },
     },
     updateAppointment: { body: slot },
-    acceptBookingRequest: { body: { ...slot, patientId: ids.newPatient } },
+    acceptBookingRequest: {
+      body: {
+        ...slot,
+        patientId: ids.newPatient,
+        companions: [{ id: ids.companion, patientId: ids.patient }],
+      },
+    },
     listFollowUps: { query: { kind: 'recall' } },
     setFollowUpStatus: { body: { kind: 'recall', status: 'contacted' } },
     setOrganisationHours: { body: hours },

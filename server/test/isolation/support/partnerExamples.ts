@@ -160,6 +160,9 @@ export function buildAcademyExamples(ids) {
         fee: '0',
       },
     },
+    addCourseParticipant: {
+      body: { name: 'Dr. Rehab Fouad', phone: '+201005550077' },
+    },
     deleteCourseParticipant: {
       params: { enrolmentId: ids.cancelledEnrolment },
     },

@@ -30,7 +30,8 @@ const ROWS = [
       'clinic lab imaging': 'listLabCases getLabCase getLabCaseFile',
       'lab imaging': 'getLabCaseCounts listCaseSenders listCasePrices',
       'lab imaging store': 'listCustomers',
-      academy: 'listCourses getCourse listCourseParticipants',
+      academy:
+        'listCourses getCourse listCourseParticipants downloadCourseParticipants',
     },
   },
   {
@@ -55,7 +56,7 @@ const ROWS = [
       'lab imaging': 'addLabCaseResult removeLabCaseResult moveLabCases',
       'lab imaging store': 'createCustomer updateCustomer deleteCustomer',
       academy: `
-        createCourse updateCourse deleteCourse updateCourseParticipant deleteCourseParticipant`,
+        createCourse updateCourse deleteCourse addCourseParticipant updateCourseParticipant deleteCourseParticipant`,
     },
   },
   {
@@ -115,7 +116,7 @@ const ROWS = [
     operations: {
       'clinic lab imaging store academy': `
         updateMember removeMember listInvitations createInvitation revokeInvitation
-        listAuditEntries requestOrganisationDeletion
+        listAuditEntries previewOrganisationDeletion requestOrganisationDeletion
         getOrganisationExportSummary downloadOrganisationExport`,
       clinic: `createRefund updateRefund deleteRefund deletePatient mergePatients
         createPatientRefund updatePatientRefund deletePatientRefund deleteConsent

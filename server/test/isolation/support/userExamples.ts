@@ -24,21 +24,27 @@ export function buildAccountExamples(ids) {
 
 export function buildPatientViewExamples(ids) {
   const dependantId = ids.dependant;
+  const dentistUserId = ids.dentist;
   return {
     createDependant: {
       body: { name: 'Adam Saleh', birthDate: '2016-09-03', relation: 'son' },
     },
+    previewPatientLink: { body: { code: ids.linkCode, birthDate: BIRTH_DATE } },
     createPatientLink: {
       body: { code: ids.linkCode, birthDate: BIRTH_DATE, dependantId },
     },
     downloadMyHealthFileAttachment: {
       params: { fileId: ids.healthFileAttachment },
     },
-    listClinicFreeTimes: { query: { date: PREFERRED_DATE } },
+    listClinicFreeTimes: { query: { date: PREFERRED_DATE, dentistUserId } },
+    createMoveRequest: { body: { preferredDate: PREFERRED_DATE } },
+    updateBookingRequest: { body: { dentistUserId } },
     createBookingRequest: {
       body: {
         clinicId: ids.rebookableClinic,
         dependantId,
+        companionDependantIds: [dependantId],
+        dentistUserId,
         reason: 'Toothache',
         preferredDate: PREFERRED_DATE,
       },

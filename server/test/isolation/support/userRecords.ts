@@ -21,12 +21,20 @@ async function createPatientViewRecords({ clinic, user }) {
   );
   const request = await createTestRequest(user, clinic, {
     dependantId: (await createTestDependant(user)).id,
+    companionDependantIds: [
+      (await createTestDependant(user, { name: 'Omar Hassan' })).id,
+    ],
   });
-  Object.assign(clinic.ids, { link: link.id, bookingRequest: request.id });
+  Object.assign(clinic.ids, {
+    link: link.id,
+    bookingRequest: request.id,
+    companion: request.companions[0].id,
+  });
   Object.assign(user.ids, {
     patientLink: link.id,
     bookingRequest: request.id,
-    dependant: (await createTestDependant(user)).id,
+    dependant: (await createTestDependant(user, { name: 'Ali Hassan' })).id,
+    dentist: clinic.ids.dentist,
     linkCode: await createLinkCode(clinic, { id: clinic.ids.newPatient }),
     rebookableClinic: clinic.id,
     appointment: clinic.ids.appointment,

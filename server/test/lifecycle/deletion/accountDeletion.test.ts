@@ -100,7 +100,12 @@ describe('the only owner of an organisation with other members', () => {
     expect(await readBody(clinic.user.get('/me/deletion'))).toEqual({
       completesAt: COMPLETION_TIME,
       blockingOrganisations: [
-        { id: clinic.id, type: 'clinic', name: 'Nile Smile Clinic' },
+        {
+          id: clinic.id,
+          type: 'clinic',
+          name: 'Nile Smile Clinic',
+          hasOtherMembers: true,
+        },
       ],
       includedOrganisations: [],
     });

@@ -155,12 +155,12 @@ describe('a deleted clinic', () => {
     expect(visibility).toEqual(HIDDEN_UNTIL_RESTORED);
   });
 
-  it('hides the public page of a dentist who works nowhere else', async () => {
+  it('unpublishes the page of a dentist who works nowhere else', async () => {
     const page = await createTestPage();
 
     expect(
       await getReadabilityByStage(page.clinic, page.user, page.path),
-    ).toEqual(HIDDEN_UNTIL_RESTORED);
+    ).toEqual({ ...HIDDEN_UNTIL_RESTORED, afterRestore: false });
   });
 });
 

@@ -1,5 +1,5 @@
 import { expect, it, vi } from 'vitest';
-import { DOMAIN_MANIFESTS } from '../../../src/lifecycle/index.js';
+import { DOMAIN_MANIFESTS } from '../../../src/lifecycle/domainManifests.js';
 import { createTestClinic } from '../../support/accounts.js';
 import { readBody } from '../../support/client.js';
 import { createTestPatient } from '../../support/clinicRecords.js';

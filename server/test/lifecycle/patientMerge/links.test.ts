@@ -4,6 +4,8 @@ import { mergeTestPatients, postMerge } from '../../support/patientMerge.js';
 import {
   createLinkablePatient,
   createLinkCode,
+  createReturningUser,
+  createTestRequest,
   linkGuardian,
   linkOwnAccount,
   listItems,
@@ -80,5 +82,16 @@ it('revokes unused link codes', async () => {
 
   expect(response.body.errors).toEqual([
     { field: 'code', code: 'wrong_link_code' },
+  ]);
+});
+
+it('shows the pending request of an ended link as withdrawn', async () => {
+  const user = await createReturningUser(clinic);
+  await createTestRequest(user, clinic);
+
+  await mergeTestPatients(clinic, patient, { id: user.link.patientId });
+
+  expect(await listItems(user, '/me/booking-requests')).toMatchObject([
+    { status: 'cancelled' },
   ]);
 });

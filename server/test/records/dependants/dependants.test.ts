@@ -55,8 +55,11 @@ it('refuses a birth date in the future', async () => {
 });
 
 it('adds at most 20 dependants', async () => {
-  const responses = await sendConcurrently(22, () =>
-    user.post('/me/dependants', DEPENDANT_FIELDS),
+  const responses = await sendConcurrently(22, index =>
+    user.post('/me/dependants', {
+      ...DEPENDANT_FIELDS,
+      birthDate: `${2000 + index}-09-03`,
+    }),
   );
 
   expect(countStatuses(responses)).toEqual({ 201: 20, 409: 2 });

@@ -33,11 +33,11 @@ let appointment;
 beforeEach(async () => {
   clinic = await createTestClinic();
   patient = await createLinkablePatient(clinic);
-  user = await linkOwnAccount(clinic, patient);
   appointment = await createTestAppointment(clinic, {
     patientId: patient.id,
     start: START,
   });
+  user = await linkOwnAccount(clinic, patient);
 });
 
 function changeAppointment(changes) {

@@ -1,4 +1,4 @@
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { addTestMember, createTestClinic } from '../../support/accounts.js';
 import { readBody } from '../../support/client.js';
 import {
@@ -6,11 +6,16 @@ import {
   getCairoInstant,
 } from '../../support/clinicRecords.js';
 import {
+  createLinkablePatient,
+  createLinkCode,
   createReturningUser,
   createTestDependant,
   createTestRequest,
   getProposedSlot,
+  getRequest,
   listItems,
+  postLink,
+  postRequest,
   PREFERRED_DATE,
 } from '../../support/patientView.js';
 import { clock } from '../../support/server.js';
@@ -144,4 +149,75 @@ it('lists requests oldest first, each with a proposal for its own date', async (
     getCairoInstant('09:00', '2027-12-01'),
     getStart('09:00'),
   ]);
+});
+
+describe('a request that names a dentist', () => {
+  it('waits for that dentist after their day off', async () => {
+    await addDayOff(otherDentistId);
+
+    const request = await createTestRequest(user, clinic, {
+      dentistUserId: otherDentistId,
+    });
+
+    expect(await getProposedSlot(clinic, request)).toMatchObject({
+      dentistUserId: otherDentistId,
+      start: getCairoInstant('09:00', '2027-02-04'),
+    });
+  });
+
+  it('gets another dentist once that one has left', async () => {
+    const request = await createTestRequest(user, clinic, {
+      dentistUserId: lastDentistId,
+    });
+
+    await readBody(clinic.delete(`/members/${lastDentistId}`));
+
+    expect((await getProposedSlot(clinic, request)).dentistUserId).toBe(
+      otherDentistId,
+    );
+  });
+
+  it('is refused for a member who treats no patients', async () => {
+    const frontDesk = await addTestMember(clinic, 'frontdesk');
+
+    const response = await postRequest(user, clinic, {
+      dentistUserId: frontDesk.user.id,
+    });
+
+    expect(response.body.errors).toEqual([
+      { field: 'dentistUserId', code: 'not_a_dentist' },
+    ]);
+  });
+});
+
+describe("the patient's own visit", () => {
+  it('is not overlapped although another dentist is free', async () => {
+    await createTestAppointment(clinic, {
+      patientId: user.link.patientId,
+      start: getStart('09:00'),
+    });
+
+    const request = await createTestRequest(user, clinic);
+
+    expect((await getProposedSlot(clinic, request)).start).toBe(
+      getStart('09:30'),
+    );
+  });
+
+  it('is avoided but not shown when it is at another clinic', async () => {
+    const otherClinic = await createTestClinic();
+    const patient = await createLinkablePatient(otherClinic);
+    await readBody(postLink(user, await createLinkCode(otherClinic, patient)));
+    await createTestAppointment(otherClinic, {
+      patientId: patient.id,
+      start: getStart('09:00'),
+    });
+
+    const request = await createTestRequest(user, clinic);
+
+    expect(await getRequest(clinic, request)).toMatchObject({
+      proposedSlot: { start: getStart('09:30') },
+      bookedVisits: [],
+    });
+  });
 });

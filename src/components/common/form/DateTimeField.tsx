@@ -9,13 +9,16 @@ import { PickerBox } from './PickerBox';
 import { useField, type FieldProps } from './useField';
 
 type DateTimeFieldProps<Values extends FieldValues> = FieldProps<Values> &
-  Pick<DateTimePickerProps, 'mode' | 'minimumDate' | 'maximumDate'>;
+  Pick<DateTimePickerProps, 'mode' | 'minimumDate' | 'maximumDate'> & {
+    onSelect?(value: string): void;
+  };
 
 /** The form value is `YYYY-MM-DD` or `HH:mm`, by `mode`, or empty. */
 export function DateTimeField<Values extends FieldValues>({
   mode,
   minimumDate,
   maximumDate,
+  onSelect,
   ...props
 }: DateTimeFieldProps<Values>) {
   const { region } = useDevice();
@@ -30,6 +33,7 @@ export function DateTimeField<Values extends FieldValues>({
   function confirmValue(value: string) {
     picker.close();
     field.setValue(value);
+    onSelect?.(value);
   }
 
   return (

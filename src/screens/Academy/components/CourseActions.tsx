@@ -7,11 +7,13 @@ import {
   type Course,
 } from '../../../services/api/generated';
 import { useDeletion } from '../../../shared/hooks/useDeletion';
+import { useParticipantSharing } from './useParticipantSharing';
 
 export function CourseActions({ course }: { course: Course }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirmDeletion = useDeletion();
+  const shareParticipants = useParticipantSharing();
   const [deleteCourse] = useDeleteCourseMutation();
   const { id, academyId, title } = course;
 
@@ -45,6 +47,11 @@ export function CourseActions({ course }: { course: Course }) {
       <MenuButton
         title={title}
         items={[
+          {
+            icon: 'share-social-outline',
+            title: t('academy.shareParticipants'),
+            onPress: () => shareParticipants(course),
+          },
           {
             icon: 'copy-outline',
             title: t('academy.repeatCourse'),

@@ -8,7 +8,10 @@ import {
 import type { Course, EnrolmentStatus } from '../../../services/api/generated';
 import { enumValues } from '../../../services/api/generatedConstraints';
 import { useListCourseParticipantsPages } from '../../../services/api/generatedPages';
-import { ParticipantCard } from './ParticipantCard';
+import { useDisclosure } from '../../../shared/hooks/useDisclosure';
+import { useNow } from '../../../shared/hooks/useNow';
+import { AddParticipantSheet } from './AddParticipantSheet';
+import { ParticipantRow } from './ParticipantRow';
 
 interface ParticipantListProps {
   course: Course;
@@ -21,6 +24,8 @@ export function ParticipantList({
 }: ParticipantListProps) {
   const { t } = useTranslation();
   const [status, setStatus] = useState(initialStatus);
+  const addSheet = useDisclosure();
+  const isEnrolmentOpen = Date.parse(course.start) > useNow();
   const { id, academyId, enrolledCount, waitlistedCount } = course;
   const participantsQuery = useListCourseParticipantsPages({
     organisationId: academyId,
@@ -44,14 +49,28 @@ export function ParticipantList({
       </Toolbar>
       <PagedList
         query={participantsQuery}
+        isDense
+        mainAction={
+          isEnrolmentOpen && {
+            label: t('academy.addParticipant'),
+            onPress: addSheet.open,
+          }
+        }
         renderItem={participant => (
-          <ParticipantCard course={course} participant={participant} />
+          <ParticipantRow course={course} participant={participant} />
         )}
         emptyState={{
           icon: 'people-outline',
           message: t(`academy.noParticipants.${status}`),
         }}
       />
+      {addSheet.isOpen && (
+        <AddParticipantSheet
+          course={course}
+          onAdded={setStatus}
+          onClose={addSheet.close}
+        />
+      )}
     </>
   );
 }

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import { useToast } from '../../../contexts/ToastContext';
@@ -68,11 +67,14 @@ export function useCourseForm(course: Course | undefined, template = course) {
     fieldNames: { start: 'startTime', end: 'endTime' },
     async onSubmit(values, idempotency) {
       if (course) {
+        const changes = form.getChanges(getBody);
+        // Without `end`, the server would move the end with the start.
+        const end = changes.start ? getBody(values).end : changes.end;
         await updateCourse({
           organisationId,
           id: course.id,
           ...idempotency,
-          body: form.getChanges(getBody),
+          body: { ...changes, end },
         }).unwrap();
         navigation.goBack();
       } else {
@@ -86,15 +88,6 @@ export function useCourseForm(course: Course | undefined, template = course) {
       showToast(t('academy.courseSaved'));
     },
   });
-  const { getValues, setValue } = form;
-  const startDate = form.watch('startDate');
-
-  // Most courses last one day, so the end follows the start unless it is already later.
-  useEffect(() => {
-    if (getValues('endDate') < startDate) {
-      setValue('endDate', startDate, { shouldValidate: true });
-    }
-  }, [startDate, getValues, setValue]);
 
   return form;
 }

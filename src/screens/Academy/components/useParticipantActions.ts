@@ -35,7 +35,12 @@ export function useParticipantActions(
       runAction({
         confirmation: {
           title: t('academy.cancelEnrolment'),
-          message: t('academy.cancelParticipantMessage', { name }),
+          message: t(
+            participant.userId === null
+              ? 'academy.cancelGuestMessage'
+              : 'academy.cancelParticipantMessage',
+            { name },
+          ),
           confirmLabel: t('academy.cancelEnrolment'),
           isDestructive: true,
         },

@@ -2,10 +2,10 @@ import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PreferenceFields } from '../../../components/BookingRequest/PreferenceFields';
 import { Banner, Card, SelectField } from '../../../components/common';
-import { FamilyMemberField } from '../../../components/Family/FamilyMemberField';
 import type { PatientClinic } from '../../../services/api/generated';
 import type { ApiForm } from '../../../shared/hooks/useApiForm';
 import { useLinks } from '../../../shared/hooks/useLinks';
+import { FamilyMembersField } from './FamilyMembersField';
 import type { BookAgainValues } from './useBookAgainForm';
 
 interface BookAgainFieldsProps {
@@ -17,9 +17,17 @@ export function BookAgainFields({ form, clinics }: BookAgainFieldsProps) {
   const { t } = useTranslation();
   const { callPhone } = useLinks();
   const { control } = form;
-  const clinicId = useWatch({ control, name: 'clinicId' });
+  const [clinicId, familyMembers] = useWatch({
+    control,
+    name: ['clinicId', 'familyMembers'],
+  });
   const clinic = clinics.find(({ id }) => id === clinicId);
   const phone = clinic?.phone;
+
+  function clearClinicChoices() {
+    form.setValue('dentistUserId', '');
+    form.setValue('preferredStart', '');
+  }
 
   return (
     <FormProvider {...form}>
@@ -34,10 +42,15 @@ export function BookAgainFields({ form, clinics }: BookAgainFieldsProps) {
             description: address,
           }))}
           isRequired
-          onSelect={() => form.setValue('preferredStart', '')}
+          onSelect={clearClinicChoices}
         />
-        <FamilyMemberField control={control} name="familyMember" />
-        {clinic && <PreferenceFields clinic={clinic} />}
+        <FamilyMembersField control={control} />
+        {clinic && (
+          <PreferenceFields
+            clinic={clinic}
+            personCount={Math.max(familyMembers.length, 1)}
+          />
+        )}
       </Card>
       <Banner
         tone="info"

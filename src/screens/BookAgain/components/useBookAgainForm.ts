@@ -3,21 +3,19 @@ import {
   getPreferenceBody,
   type PreferenceValues,
 } from '../../../components/BookingRequest/preference';
-import {
-  getDependantId,
-  SELF,
-} from '../../../components/Family/FamilyMemberField';
+import { getDependantId, SELF } from '../../../components/Family/familyMembers';
 import { useToast } from '../../../contexts/ToastContext';
 import { useCreateBookingRequestMutation } from '../../../services/api/generated';
 import { useApiForm, type ApiForm } from '../../../shared/hooks/useApiForm';
 
 export interface BookAgainValues extends PreferenceValues {
   clinicId: string;
-  familyMember: string;
+  /** SELF and the ids of dependants, with SELF first. Empty stands for a user who has no dependants. */
+  familyMembers: string[];
 }
 
 export function useBookAgainForm(
-  initialClinicId: string,
+  initialValues: Pick<BookAgainValues, 'clinicId' | 'familyMembers'>,
   onSent: () => void,
 ): ApiForm<BookAgainValues> {
   const { t } = useTranslation();
@@ -26,16 +24,19 @@ export function useBookAgainForm(
 
   const form = useApiForm<BookAgainValues>({
     defaultValues: {
-      clinicId: initialClinicId,
-      familyMember: SELF,
+      ...initialValues,
       reason: '',
+      dentistUserId: '',
       preferredDate: '',
       preferredStart: '',
     },
     async onSubmit(values, idempotency) {
+      const [firstMember = SELF, ...companionDependantIds] =
+        values.familyMembers;
       const body = {
         clinicId: values.clinicId,
-        dependantId: getDependantId(values.familyMember),
+        dependantId: getDependantId(firstMember),
+        companionDependantIds,
         ...getPreferenceBody(values),
       };
       await createRequest({ ...idempotency, body }).unwrap();

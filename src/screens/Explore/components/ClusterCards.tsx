@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { InlineQueryView } from '../../../components/common';
+import { IconButton, InlineQueryView } from '../../../components/common';
 import type { MapBounds } from '../../../services/api/generated';
 import { useListExploreListingsPages } from '../../../services/api/generatedPages';
 import { colors, radii, shadows, spacing } from '../../../styles';
@@ -13,7 +13,8 @@ export function ClusterCards({
   filters,
   position,
   bounds,
-}: ListingSearch & { bounds: MapBounds }) {
+  onClose,
+}: ListingSearch & { bounds: MapBounds; onClose(): void }) {
   const { t } = useTranslation();
   const listings = useListExploreListingsPages({
     ...filters,
@@ -26,7 +27,10 @@ export function ClusterCards({
   }
 
   return (
-    <View style={styles.panel}>
+    <>
+      <View style={styles.closeButton}>
+        <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+      </View>
       <InlineQueryView
         query={{ ...listings, currentData: listings.items }}
         errorMessage={t('explore.placeNotLoaded')}
@@ -47,16 +51,21 @@ export function ClusterCards({
           />
         )}
       </InlineQueryView>
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: {
-    borderTopStartRadius: radii.sheet,
-    borderTopEndRadius: radii.sheet,
-    backgroundColor: colors.background,
+  closeButton: {
+    alignSelf: 'flex-end',
+    marginEnd: spacing.lg,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
-  cards: { gap: spacing.sm, padding: spacing.lg },
+  cards: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
 });

@@ -101,6 +101,7 @@ export function ClusterMap({ filters, position, bounds }: ClusterMapProps) {
             filters={filters}
             position={position}
             bounds={selectedCluster.bounds}
+            onClose={() => setSelectedCluster(undefined)}
           />
         )}
         {error && !selectedCluster && (
@@ -130,5 +131,11 @@ export function ClusterMap({ filters, position, bounds }: ClusterMapProps) {
 
 const styles = StyleSheet.create({
   map: { flex: 1, marginTop: spacing.md },
-  overlay: { position: 'absolute', start: 0, end: 0, bottom: 0 },
+  overlay: {
+    position: 'absolute',
+    start: 0,
+    end: 0,
+    bottom: 0,
+    pointerEvents: 'box-none',
+  },
 });

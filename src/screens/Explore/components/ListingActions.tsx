@@ -25,10 +25,16 @@ export function ListingActions({ listing }: { listing: ListingDetail }) {
   const isPartner =
     ownOrganisation?.type === 'clinic' && ownOrganisation.country === country;
   const takesCases = type === 'lab' || type === 'imaging';
+  const hasVisited = rebookableClinics?.items.some(clinic => clinic.id === id);
+  const isOpenToViewer =
+    listing.acceptsNewPatients && ownOrganisation?.id !== id;
+
   const actions = [
     {
-      isAvailable: rebookableClinics?.items.some(clinic => clinic.id === id),
-      label: t('navigation.tabs.BookAgain'),
+      isAvailable: hasVisited || isOpenToViewer,
+      label: hasVisited
+        ? t('navigation.tabs.BookAgain')
+        : t('patientView.requestVisit'),
       // The request and its answer are shown in the patient view.
       onPress: () =>
         openWorkspace(PATIENT_WORKSPACE_ID, {

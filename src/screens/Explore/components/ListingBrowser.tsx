@@ -9,6 +9,7 @@ import {
 } from '../../../components/common';
 import { ORGANISATION_TYPES } from '../../../components/Organisation/organisationTypes';
 import { useDevice } from '../../../contexts/DeviceContext';
+import { useMembership } from '../../../contexts/SessionContext';
 import type { OrganisationType } from '../../../services/api/generated';
 import { getCountryName } from '../../../utils/regions';
 import { ListingList } from './ListingList';
@@ -25,7 +26,10 @@ export function ListingBrowser({ view, location }: ListingBrowserProps) {
   const { t } = useTranslation();
   const { links } = useDevice();
   const [query, setQuery] = useState('');
-  const [type, setType] = useState<OrganisationType>();
+  const isPatientView = useMembership() === undefined;
+  const [type, setType] = useState<OrganisationType | undefined>(
+    isPatientView ? 'clinic' : undefined,
+  );
   const { country, position, failure } = location;
   const filters = { country, type, query: query || undefined };
 
@@ -64,6 +68,7 @@ export function ListingBrowser({ view, location }: ListingBrowserProps) {
               label: t('common.openSettings'),
               onPress: links.openSystemSettings,
             }}
+            onDismiss={location.dismissFailure}
           />
         )}
         {failure === 'unavailable' && (
@@ -74,6 +79,7 @@ export function ListingBrowser({ view, location }: ListingBrowserProps) {
               label: t('common.retry'),
               onPress: location.requestPosition,
             }}
+            onDismiss={location.dismissFailure}
           />
         )}
       </Toolbar>

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   AppText,
-  Avatar,
   Card,
+  Icon,
   Row,
   StatusBadge,
 } from '../../../components/common';
@@ -12,12 +12,13 @@ import { ApiImage } from '../../../components/File/ApiImage';
 import { getOrganisationPhotoPath } from '../../../components/Organisation/organisationPhotos';
 import { ORGANISATION_ICONS } from '../../../components/Organisation/organisationTypes';
 import type { Listing } from '../../../services/api/generated';
-import { layout, radii, spacing } from '../../../styles';
+import { colors, layout, radii, spacing } from '../../../styles';
 import { joinDetails } from '../../../utils/text';
+import { OpenBadge } from './OpenBadge';
 
 interface ListingCardProps {
   listing: Listing;
-  /** Shows the photo beside the name instead of above it. */
+  /** Leaves out the type and the city, so that the card covers little of a map. */
   isCompact?: boolean;
 }
 
@@ -30,54 +31,66 @@ export function ListingCard({ listing, isCompact }: ListingCardProps) {
   const navigation = useNavigation();
   const { id, name, type, city, address, distanceKm } = listing;
   const [coverPath] = listing.photoFileIds.map(getOrganisationPhotoPath);
+  const photoStyle = isCompact ? styles.compactPhoto : styles.photo;
+
   return (
-    <Card onPress={() => navigation.navigate('Listing', { id })}>
-      {coverPath && !isCompact ? (
-        <ApiImage path={coverPath} variant="thumbnail" style={styles.cover} />
-      ) : null}
-      <Row style={styles.summary}>
-        {coverPath && isCompact ? (
-          <ApiImage
-            path={coverPath}
-            variant="thumbnail"
-            style={styles.thumbnail}
-          />
-        ) : (
-          <Avatar icon={ORGANISATION_ICONS[type]} />
-        )}
-        <View style={layout.fill}>
-          <AppText variant="heading" numberOfLines={2}>
-            {name}
-          </AppText>
-          <AppText variant="badge" color="primary" numberOfLines={1}>
-            {joinDetails(t(`organisations.types.${type}`), city)}
-          </AppText>
-          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-            {address}
-          </AppText>
+    <Card
+      style={styles.card}
+      onPress={() => navigation.navigate('Listing', { id })}
+    >
+      {coverPath ? (
+        <ApiImage path={coverPath} variant="thumbnail" style={photoStyle} />
+      ) : (
+        <View aria-hidden style={[photoStyle, styles.placeholder]}>
+          <Icon name={ORGANISATION_ICONS[type]} size={32} />
         </View>
-        {distanceKm !== null && (
-          <StatusBadge
-            tone="info"
-            label={t('explore.distance', {
-              kilometres: formatKilometres(distanceKm),
-            })}
-          />
+      )}
+      <View style={layout.fill}>
+        <AppText variant="heading" numberOfLines={isCompact ? 1 : 2}>
+          {name}
+        </AppText>
+        {!isCompact && (
+          <AppText variant="badge" color="primary" numberOfLines={1}>
+            {joinDetails(
+              t(`organisations.types.${type}`),
+              city,
+              listing.acceptsNewPatients && t('explore.acceptsNewPatients'),
+            )}
+          </AppText>
         )}
-      </Row>
+        <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+          {address}
+        </AppText>
+        <Row style={styles.badges}>
+          <OpenBadge isOpen={listing.isOpen} />
+          {distanceKm !== null && (
+            <StatusBadge
+              tone="info"
+              label={t('explore.distance', {
+                kilometres: formatKilometres(distanceKm),
+              })}
+            />
+          )}
+        </Row>
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  // Extends over the card's padding.
-  cover: {
-    height: 144,
-    marginTop: -spacing.md,
-    marginHorizontal: -spacing.lg,
-    borderTopStartRadius: radii.card,
-    borderTopEndRadius: radii.card,
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.sm,
   },
-  thumbnail: { width: 64, height: 64, borderRadius: radii.control },
-  summary: { gap: spacing.md },
+  photo: { width: 96, height: 96, borderRadius: radii.control },
+  compactPhoto: { width: 64, height: 64, borderRadius: radii.control },
+  placeholder: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.surfaceTint,
+  },
+  badges: { flexWrap: 'wrap', paddingTop: 2 },
 });

@@ -14,8 +14,9 @@ import {
 import type { ListingDetail } from '../../../services/api/generated';
 import { useDirections } from '../../../shared/hooks/useDirections';
 import { useLinks } from '../../../shared/hooks/useLinks';
-import { spacing } from '../../../styles';
+import { layout, spacing } from '../../../styles';
 import { formatPhoneNumber, isHotline } from '../../../utils/phone';
+import { OpenBadge } from './OpenBadge';
 
 interface ContactButtonProps {
   icon: IconName;
@@ -41,9 +42,12 @@ export function ListingSummary({ listing }: { listing: ListingDetail }) {
   const { name, description, address, city, phone } = listing;
   return (
     <Card>
-      <AppText role="heading" variant="title">
-        {name}
-      </AppText>
+      <Row>
+        <AppText role="heading" variant="title" style={layout.fill}>
+          {name}
+        </AppText>
+        <OpenBadge isOpen={listing.isOpen} />
+      </Row>
       {description ? (
         <ExpandableText text={description} collapsedLineCount={4} />
       ) : null}

@@ -6,6 +6,8 @@ import type {
   Coordinates,
   LocationResult,
 } from '../../../services/device/location';
+import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
+import { exploreCountrySelected } from '../../../shared/redux/preferencesSlice';
 
 export interface ExploreLocation {
   country: string;
@@ -16,6 +18,7 @@ export interface ExploreLocation {
   selectCountry(country: string): void;
   requestPosition(): Promise<void>;
   clearPosition(): void;
+  dismissFailure(): void;
 }
 
 /** Rounds to about 100 m, so that the exact position never leaves the phone. */
@@ -26,7 +29,10 @@ function roundCoordinates({ lat, lng }: Coordinates): Coordinates {
 export function useExploreLocation(): ExploreLocation {
   const { location, region } = useDevice();
   const account = useAccount();
-  const [selectedCountry, setSelectedCountry] = useState<string>();
+  const dispatch = useAppDispatch();
+  const selectedCountry = useAppSelector(
+    state => state.preferences.exploreCountry,
+  );
   const [result, setResult] = useState<LocationResult>();
   const [failure, setFailure] = useState<ExploreLocation['failure']>();
   const [usesPosition, setUsesPosition] = useState(true);
@@ -60,8 +66,9 @@ export function useExploreLocation(): ExploreLocation {
     position,
     failure,
     clearPosition,
+    dismissFailure: () => setFailure(undefined),
     selectCountry(country) {
-      setSelectedCountry(country);
+      dispatch(exploreCountrySelected(country));
       clearPosition();
     },
     async requestPosition() {

@@ -17,7 +17,7 @@ export function TreatingDentistField({
 }) {
   const { t } = useTranslation();
   const { control } = useFormContext<{ dentistUserId: string }>();
-  const dentistsQuery = useDentists();
+  const dentistsQuery = useDentists({ includesLeaving: true });
   const namesById = new Map(
     dentistsQuery.currentData?.map(dentist => [
       dentist.userId,

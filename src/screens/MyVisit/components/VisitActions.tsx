@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button, Columns } from '../../../components/common';
+import { Banner, Button, Columns } from '../../../components/common';
 import {
   useCancelMyAppointmentMutation,
   useConfirmMyAppointmentMutation,
@@ -8,9 +8,11 @@ import {
 } from '../../../services/api/generated';
 import { useAction } from '../../../shared/hooks/useAction';
 import { useDirections } from '../../../shared/hooks/useDirections';
+import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { useLinks } from '../../../shared/hooks/useLinks';
 import { useNow } from '../../../shared/hooks/useNow';
 import { formatInstantDateTime } from '../../../utils/dates';
+import { MoveRequestSheet } from './MoveRequestSheet';
 
 export function VisitActions({ appointment }: { appointment: MyAppointment }) {
   const { t } = useTranslation();
@@ -20,6 +22,7 @@ export function VisitActions({ appointment }: { appointment: MyAppointment }) {
   const { callPhone } = useLinks();
   const [confirmAppointment] = useConfirmMyAppointmentMutation();
   const [cancelAppointment] = useCancelMyAppointmentMutation();
+  const moveSheet = useDisclosure();
   const { id, clinic, start, status, version } = appointment;
   const { phone } = clinic;
   // The visit can start while the screen is open.
@@ -52,6 +55,13 @@ export function VisitActions({ appointment }: { appointment: MyAppointment }) {
 
   return (
     <>
+      {appointment.isMoveRequested && (
+        <Banner
+          tone="warning"
+          icon="swap-horizontal-outline"
+          message={t('patientView.moveRequested')}
+        />
+      )}
       {allowedActions.includes('confirm') && (
         <Button
           icon="checkmark-circle-outline"
@@ -64,7 +74,10 @@ export function VisitActions({ appointment }: { appointment: MyAppointment }) {
           icon="calendar-outline"
           label={t('navigation.tabs.BookAgain')}
           onPress={() =>
-            navigation.navigate('BookAgainForm', { clinicId: clinic.id })
+            navigation.navigate('BookAgainForm', {
+              clinicId: clinic.id,
+              dependantIds: [appointment.dependantId],
+            })
           }
         />
       )}
@@ -85,11 +98,23 @@ export function VisitActions({ appointment }: { appointment: MyAppointment }) {
         )}
       </Columns>
       {allowedActions.includes('cancel') && (
-        <Button
-          variant="text"
-          label={t('patientView.cancelVisit')}
-          onPress={handleCancel}
-        />
+        <Columns>
+          {allowedActions.includes('requestMove') && (
+            <Button
+              variant="text"
+              label={t('patientView.askToMove')}
+              onPress={moveSheet.open}
+            />
+          )}
+          <Button
+            variant="text"
+            label={t('patientView.cancelVisit')}
+            onPress={handleCancel}
+          />
+        </Columns>
+      )}
+      {moveSheet.isOpen && (
+        <MoveRequestSheet appointment={appointment} onClose={moveSheet.close} />
       )}
     </>
   );

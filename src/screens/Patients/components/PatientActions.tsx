@@ -2,7 +2,6 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { MenuButton } from '../../../components/common';
 import { ContactIcons } from '../../../components/Contact/ContactIcons';
-import { useDeletionWithOpenCases } from '../../../components/LabCase/useDeletionWithOpenCases';
 import { EditPatientSheet } from '../../../components/Patient/EditPatientSheet';
 import { PatientLinksSheet } from '../../../components/PatientLink/PatientLinksSheet';
 import { usePermission } from '../../../contexts/SessionContext';
@@ -13,12 +12,13 @@ import {
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { DuplicatePickerSheet } from './DuplicatePickerSheet';
 import { usePatientArchiving } from './usePatientArchiving';
+import { usePatientDeletion } from './usePatientDeletion';
 
 /** The buttons in the header of Patient Detail. */
 export function PatientActions({ patient }: { patient: PatientDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirmDeletion = useDeletionWithOpenCases(patient.id);
+  const confirmDeletion = usePatientDeletion(patient.id);
   const canWrite = usePermission('records.write');
   const canInvite = usePermission('operations.manage');
   const canAdminister = usePermission('organisation.administer');

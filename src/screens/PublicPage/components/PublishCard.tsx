@@ -5,6 +5,7 @@ import {
   ListRow,
   SwitchRow,
 } from '../../../components/common';
+import { useTreatsPatients } from '../../../components/PublicPage/useTreatsPatients';
 import {
   useSaveDentistProfileMutation,
   type DentistProfile,
@@ -16,6 +17,7 @@ import { isolateLtr } from '../../../utils/text';
 export function PublishCard({ profile }: { profile: DentistProfile }) {
   const { t } = useTranslation();
   const runAction = useAction();
+  const treatsPatients = useTreatsPatients();
   const { shareText } = useLinks();
   const [saveProfile, { isLoading }] = useSaveDentistProfileMutation();
   const { slug, bio, skills, photoFileId, url, version } = profile;
@@ -35,9 +37,13 @@ export function PublishCard({ profile }: { profile: DentistProfile }) {
       <SwitchRow
         icon="globe-outline"
         title={t('publicPage.publish')}
-        subtitle={t('publicPage.publishHint')}
+        subtitle={
+          treatsPatients
+            ? t('publicPage.publishHint')
+            : t('publicPage.needsClinic')
+        }
         value={profile.published}
-        isDisabled={isLoading}
+        isDisabled={isLoading || !treatsPatients}
         onChange={setPublished}
       />
       <ListRow

@@ -18,6 +18,7 @@ import {
   useListAvailableSlotsQuery,
   type BookingRequest,
 } from '../../../services/api/generated';
+import { inputLimits } from '../../../services/api/generatedConstraints';
 import { useApiForm } from '../../../shared/hooks/useApiForm';
 import {
   formatInstantDateTime,
@@ -25,6 +26,7 @@ import {
   getToday,
 } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
+import type { FileChoices } from './fileChoices';
 import { useRequestAcceptance } from './useRequestAcceptance';
 
 type SlotValues = Record<
@@ -32,7 +34,15 @@ type SlotValues = Record<
   string
 >;
 
-function StartField({ control }: { control: Control<SlotValues> }) {
+const MAX_TOTAL_DURATION_MIN =
+  inputLimits.acceptBookingRequest.durationMin.maximum;
+
+interface StartFieldProps {
+  control: Control<SlotValues>;
+  personCount: number;
+}
+
+function StartField({ control, personCount }: StartFieldProps) {
   const { t } = useTranslation();
   const { id: organisationId, timeZone } = useOrganisation();
   const [dentistUserId, date, durationMin] = useWatch({
@@ -43,7 +53,7 @@ function StartField({ control }: { control: Control<SlotValues> }) {
     organisationId,
     date,
     dentistUserId: dentistUserId || undefined,
-    durationMin: Number(durationMin),
+    durationMin: Number(durationMin) * personCount,
   });
   // A start that was chosen for another day, dentist or duration may not be free for this one.
   const field = useField(
@@ -76,19 +86,22 @@ function StartField({ control }: { control: Control<SlotValues> }) {
 
 interface ChangeTimeSheetProps {
   request: BookingRequest;
-  /** The record to book; null creates one. */
-  patientId: string | null;
+  choices: FileChoices;
   onClose(): void;
 }
 
 export function ChangeTimeSheet({
   request,
-  patientId,
+  choices,
   onClose,
 }: ChangeTimeSheetProps) {
   const { t } = useTranslation();
   const { timeZone } = useOrganisation();
-  const acceptRequest = useRequestAcceptance(request, timeZone);
+  const { acceptSlot } = useRequestAcceptance(request, timeZone, onClose);
+  const personCount = request.companions.length + 1;
+  const durations = [
+    ...new Set([...COMMON_DURATIONS, String(request.durationMin)]),
+  ].filter(minutes => Number(minutes) * personCount <= MAX_TOTAL_DURATION_MIN);
   const slot = request.proposedSlot;
 
   const form = useApiForm<SlotValues>({
@@ -96,21 +109,20 @@ export function ChangeTimeSheet({
     defaultValues: {
       dentistUserId: slot?.dentistUserId ?? '',
       date: slot ? getLocalDate(slot.start, timeZone) : request.preferredDate,
-      durationMin: String(slot?.durationMin ?? 30),
+      durationMin: String(request.durationMin),
       start: slot?.start ?? '',
     },
     async onSubmit({ dentistUserId, start, durationMin }, idempotency) {
-      await acceptRequest(
+      await acceptSlot(
         {
           dentistUserId,
           start,
           durationMin: Number(durationMin),
-          patientId,
           version: form.loadedVersion,
         },
+        choices,
         idempotency,
       );
-      onClose();
     },
   });
   const { control } = form;
@@ -144,9 +156,10 @@ export function ChangeTimeSheet({
         control={control}
         name="durationMin"
         label={t('schedule.duration')}
-        options={COMMON_DURATIONS.map(value => ({ value, label: value }))}
+        hint={personCount > 1 ? t('requests.durationHint') : undefined}
+        options={durations.map(value => ({ value, label: value }))}
       />
-      <StartField control={control} />
+      <StartField control={control} personCount={personCount} />
     </FormSheet>
   );
 }

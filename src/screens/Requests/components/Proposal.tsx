@@ -13,10 +13,18 @@ interface ProposalProps {
 }
 
 function matchesPreference(
-  { proposedSlot, preferredDate, preferredStart }: BookingRequest,
+  {
+    proposedSlot,
+    preferredDate,
+    preferredStart,
+    dentistUserId,
+  }: BookingRequest,
   timeZone: string,
 ): boolean {
   if (proposedSlot === null) {
+    return false;
+  }
+  if (dentistUserId !== null && dentistUserId !== proposedSlot.dentistUserId) {
     return false;
   }
   return preferredStart === null
@@ -42,7 +50,12 @@ export function Proposal({ request, timeZone, onChangeTime }: ProposalProps) {
           </AppText>
           <AppText variant="caption" numberOfLines={2}>
             {joinDetails(
-              t('requests.duration', { minutes: slot.durationMin }),
+              t(
+                request.companions.length > 0
+                  ? 'requests.durationEach'
+                  : 'requests.duration',
+                { minutes: slot.durationMin },
+              ),
               slot.dentistName,
             )}
           </AppText>

@@ -1,32 +1,58 @@
 import { useState } from 'react';
 import { Card } from '../../../components/common';
-import type { PatientReference } from '../../../components/Patient/PatientField';
 import { useOrganisation } from '../../../contexts/SessionContext';
-import type { BookingRequest } from '../../../services/api/generated';
+import type {
+  BookingRequest,
+  BookingRequestPerson,
+} from '../../../services/api/generated';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { AnswerButtons } from './AnswerButtons';
 import { ChangeTimeSheet } from './ChangeTimeSheet';
-import { PatientFileChoice } from './PatientFileChoice';
+import {
+  findUndecidedPerson,
+  listRequestPeople,
+  type FileChoices,
+  type PatientFile,
+} from './fileChoices';
+import { FileChoiceSheet } from './FileChoiceSheet';
+import { PersonDetails } from './PersonDetails';
 import { Proposal } from './Proposal';
 import { RequestSummary } from './RequestSummary';
+import { useRequestAcceptance } from './useRequestAcceptance';
 
-function getDefaultPatient({
-  patientId,
-  patientName,
-}: BookingRequest): PatientReference | null {
-  return patientId === null ? null : { id: patientId, name: patientName };
+interface FileQuestion {
+  person: BookingRequestPerson;
+  /** The step that waits until every person has a file. */
+  onDecided?(choices: FileChoices): unknown;
 }
 
 export function RequestCard({ request }: { request: BookingRequest }) {
   const { timeZone } = useOrganisation();
-  const canAnswer = request.allowedActions.includes('accept');
+  const { acceptProposal } = useRequestAcceptance(request, timeZone);
   const timeSheet = useDisclosure();
-  const [chosenPatient, setChosenPatient] = useState(
-    getDefaultPatient(request),
-  );
-  const patientId = request.isLinked
-    ? request.patientId
-    : (chosenPatient?.id ?? null);
+  const [choices, setChoices] = useState<FileChoices>({});
+  const [question, setQuestion] = useState<FileQuestion>();
+  const canAnswer = request.allowedActions.includes('accept');
+
+  function askForFiles(
+    currentChoices: FileChoices,
+    onDecided: FileQuestion['onDecided'],
+  ) {
+    const person = findUndecidedPerson(request, currentChoices);
+    return person
+      ? setQuestion({ person, onDecided })
+      : onDecided?.(currentChoices);
+  }
+
+  function answerQuestion(
+    { person, onDecided }: FileQuestion,
+    file: PatientFile | null,
+  ) {
+    const nextChoices = { ...choices, [person.id]: file };
+    setChoices(nextChoices);
+    setQuestion(undefined);
+    return onDecided && askForFiles(nextChoices, onDecided);
+  }
 
   return (
     <Card>
@@ -34,26 +60,39 @@ export function RequestCard({ request }: { request: BookingRequest }) {
       <Proposal
         request={request}
         timeZone={timeZone}
-        onChangeTime={canAnswer ? timeSheet.open : undefined}
+        onChangeTime={
+          canAnswer ? () => askForFiles(choices, timeSheet.open) : undefined
+        }
       />
-      {canAnswer && !request.isLinked && (
-        <PatientFileChoice
+      {listRequestPeople(request).map(person => (
+        <PersonDetails
+          key={person.id}
           request={request}
-          patient={chosenPatient}
-          onChange={setChosenPatient}
+          person={person}
+          choices={choices}
+          timeZone={timeZone}
+          onChooseFile={canAnswer ? () => setQuestion({ person }) : undefined}
         />
-      )}
+      ))}
       {canAnswer && (
         <AnswerButtons
           request={request}
-          timeZone={timeZone}
-          patientId={patientId}
+          onAccept={() => askForFiles(choices, acceptProposal)}
+        />
+      )}
+      {question && (
+        <FileChoiceSheet
+          key={question.person.id}
+          request={request}
+          person={question.person}
+          onSelect={file => answerQuestion(question, file)}
+          onClose={() => setQuestion(undefined)}
         />
       )}
       {timeSheet.isOpen && (
         <ChangeTimeSheet
           request={request}
-          patientId={patientId}
+          choices={choices}
           onClose={timeSheet.close}
         />
       )}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatPreferredTime } from '../../../components/BookingRequest/preference';
 import {
   AppText,
@@ -9,49 +9,74 @@ import {
   IconButton,
   InfoRow,
   Row,
+  StatusBadge,
 } from '../../../components/common';
 import { CallIcon } from '../../../components/Contact/CallIcon';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import type { BookingRequest } from '../../../services/api/generated';
 import { useNow } from '../../../shared/hooks/useNow';
 import { layout } from '../../../styles';
-import { formatDate, formatRelativeTime } from '../../../utils/dates';
+import {
+  formatDate,
+  formatInstantDateTime,
+  formatRelativeTime,
+} from '../../../utils/dates';
+import { formatPatientNames } from './fileChoices';
 
 export function RequestSummary({ request }: { request: BookingRequest }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { timeZone } = useOrganisation();
   const now = useNow();
-  const { patientId, patientName, requesterPhone, dependantBirthDate } =
-    request;
+  const { patientId, dependantBirthDate, bookedStart } = request;
+  const isPending = request.status === 'requested';
+  const isFamily = request.companions.length > 0;
+  // Until a person is linked, the clinic compares the name that was sent with the one on the file.
+  const personName = request.isLinked
+    ? request.patientName
+    : (request.dependantName ?? request.requesterName);
 
   return (
     <>
       <Row>
-        <Avatar name={patientName} />
+        {isFamily ? (
+          <Avatar icon="people-outline" />
+        ) : (
+          <Avatar name={personName} />
+        )}
         <View style={layout.fill}>
-          {/* Without a file to open, this is the only place for the whole name. */}
-          <AppText
-            variant="heading"
-            numberOfLines={patientId === null ? undefined : 3}
-          >
-            {patientName}
+          <AppText variant="heading">
+            {isFamily ? formatPatientNames(request) : personName}
           </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {t('requests.expires', {
-              time: formatRelativeTime(request.expiresAt, now),
-            })}
-          </AppText>
+          <Row style={styles.details}>
+            {request.isNewPatient && (
+              <StatusBadge tone="success" label={t('requests.newPatient')} />
+            )}
+            {request.movedAppointmentId !== null && (
+              <StatusBadge tone="warning" label={t('requests.move')} />
+            )}
+            <AppText variant="caption" color="textSecondary">
+              {isPending
+                ? t('requests.expires', {
+                    time: formatRelativeTime(request.expiresAt, now),
+                  })
+                : t('requests.sentOn', {
+                    dateTime: formatInstantDateTime(
+                      request.createdAt,
+                      timeZone,
+                    ),
+                  })}
+            </AppText>
+          </Row>
         </View>
-        {patientId !== null && (
+        {patientId !== null && !isFamily && (
           <IconButton
             icon="folder-open-outline"
-            label={t('schedule.openFile')}
+            label={t('requests.openFile')}
             onPress={() => navigation.navigate('PatientDetail', { patientId })}
           />
         )}
-
-        <CallIcon phone={requesterPhone} />
+        {isPending && <CallIcon phone={request.requesterPhone} />}
       </Row>
       <Divider />
       <InfoRow
@@ -60,24 +85,38 @@ export function RequestSummary({ request }: { request: BookingRequest }) {
         value={request.reason}
       />
       <InfoRow
+        icon="checkmark-circle-outline"
+        label={t('requests.bookedFor')}
+        value={bookedStart && formatInstantDateTime(bookedStart, timeZone)}
+      />
+      <InfoRow
         icon="calendar-outline"
         label={t('requests.askedFor')}
         value={formatPreferredTime(request, timeZone)}
       />
+      <InfoRow
+        icon="person-outline"
+        label={t('requests.namedDentist')}
+        value={request.dentistName}
+      />
       {dependantBirthDate !== null && (
-        <>
-          <InfoRow
-            icon="people-outline"
-            label={t('requests.sentBy')}
-            value={request.requesterName}
-          />
-          <InfoRow
-            icon="gift-outline"
-            label={t('patients.birthDate')}
-            value={formatDate(dependantBirthDate)}
-          />
-        </>
+        <InfoRow
+          icon="people-outline"
+          label={t('requests.sentBy')}
+          value={request.requesterName}
+        />
+      )}
+      {dependantBirthDate !== null && !isFamily && (
+        <InfoRow
+          icon="gift-outline"
+          label={t('patients.birthDate')}
+          value={formatDate(dependantBirthDate)}
+        />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  details: { flexWrap: 'wrap', rowGap: 0 },
+});

@@ -1,54 +1,118 @@
-import type { NotificationDefinitions } from '../../../components/Notification/notificationDefinition';
+import type { IconName } from '../../../components/common';
+import type {
+  NotificationDefinition,
+  NotificationDefinitions,
+} from '../../../components/Notification/notificationDefinition';
 import type { RootRoute } from '../../../routes/types';
-import type { UserNotification } from '../../../services/api/generated';
+import { i18n } from '../../../utils/language/i18n';
 import { RequestBannerActions } from './RequestBannerActions';
 
-const MY_REQUESTS_ROUTE: RootRoute = { name: 'MyRequests', params: undefined };
+const MY_VISIT_ROUTE: RootRoute = {
+  name: 'Home',
+  params: { screen: 'MyVisit' },
+};
 
-function getRequestRoute({ recordId }: UserNotification): RootRoute {
-  return { name: 'Request', params: { id: recordId } };
+/** Words the parameter `nameParam` of a family's request as "Laila Hassan and 2 more". */
+function createFamilyFormatter(
+  nameParam: 'patientName' | 'personName',
+): NotificationDefinition['formatParams'] {
+  return ({ [nameParam]: name, companionCount }) =>
+    companionCount
+      ? {
+          [nameParam]: i18n.t('requests.nameAndCompanions', {
+            name,
+            count: Number(companionCount),
+          }),
+        }
+      : {};
+}
+
+function defineClinicNotification(
+  event: 'received' | 'changed' | 'cancelled' | 'moveReceived',
+): NotificationDefinition {
+  const needsAnswer = event !== 'cancelled';
+  return {
+    icon: needsAnswer ? 'mail-unread-outline' : 'mail-open-outline',
+    titleKey: `requests.notifications.${event}`,
+    bodyKey: `requests.notifications.${event}Body`,
+    formatParams: createFamilyFormatter('patientName'),
+    getRoute: ({ recordId }) => ({ name: 'Request', params: { id: recordId } }),
+    BannerActions: needsAnswer ? RequestBannerActions : undefined,
+  };
+}
+
+function defineClosureNotification(
+  event: 'declined' | 'expired' | 'unlinked' | 'moveDeclined' | 'moveExpired',
+  icon: IconName,
+): NotificationDefinition {
+  return {
+    icon,
+    titleKey: `patientView.notifications.${event}`,
+    bodyKey: `patientView.notifications.${event}Body`,
+    formatParams: createFamilyFormatter('personName'),
+    getRoute: () => ({ name: 'MyRequests', params: undefined }),
+  };
+}
+
+function defineVisitNotification(
+  event: 'accepted' | 'booked' | 'notesChanged',
+  icon: IconName,
+): NotificationDefinition {
+  return {
+    icon,
+    titleKey: `patientView.notifications.${event}`,
+    bodyKey: `patientView.notifications.${event}Body`,
+    formatParams: createFamilyFormatter('personName'),
+    getRoute: ({ recordId, params }) =>
+      params.companionCount
+        ? MY_VISIT_ROUTE
+        : { name: 'MyAppointment', params: { id: recordId } },
+  };
 }
 
 export const bookingRequestNotifications = {
-  booking_request_received: {
-    icon: 'mail-unread-outline',
-    titleKey: 'requests.notifications.received',
-    bodyKey: 'requests.notifications.receivedBody',
-    getRoute: getRequestRoute,
-    BannerActions: RequestBannerActions,
-  },
-  booking_request_changed: {
-    icon: 'mail-unread-outline',
-    titleKey: 'requests.notifications.changed',
-    bodyKey: 'requests.notifications.changedBody',
-    getRoute: getRequestRoute,
-    BannerActions: RequestBannerActions,
-  },
-  booking_request_cancelled: {
-    icon: 'mail-open-outline',
-    titleKey: 'requests.notifications.cancelled',
-    bodyKey: 'requests.notifications.cancelledBody',
-    getRoute: getRequestRoute,
-  },
-  booking_request_accepted: {
-    icon: 'checkmark-circle-outline',
-    titleKey: 'patientView.notifications.accepted',
-    bodyKey: 'patientView.notifications.acceptedBody',
-    getRoute: ({ recordId }) => ({
-      name: 'MyAppointment',
-      params: { id: recordId },
-    }),
-  },
-  booking_request_declined: {
+  booking_request_received: defineClinicNotification('received'),
+  booking_request_changed: defineClinicNotification('changed'),
+  booking_request_cancelled: defineClinicNotification('cancelled'),
+  move_request_received: defineClinicNotification('moveReceived'),
+  booking_request_declined: defineClosureNotification(
+    'declined',
+    'close-circle-outline',
+  ),
+  booking_request_expired: defineClosureNotification(
+    'expired',
+    'hourglass-outline',
+  ),
+  booking_request_unlinked: defineClosureNotification(
+    'unlinked',
+    'close-circle-outline',
+  ),
+  move_request_declined: defineClosureNotification(
+    'moveDeclined',
+    'close-circle-outline',
+  ),
+  move_request_expired: defineClosureNotification(
+    'moveExpired',
+    'hourglass-outline',
+  ),
+  booking_request_accepted: defineVisitNotification(
+    'accepted',
+    'checkmark-circle-outline',
+  ),
+  appointment_booked: defineVisitNotification('booked', 'calendar-outline'),
+  appointment_notes_changed: defineVisitNotification(
+    'notesChanged',
+    'document-text-outline',
+  ),
+  appointment_record_deleted: {
     icon: 'close-circle-outline',
-    titleKey: 'patientView.notifications.declined',
-    bodyKey: 'patientView.notifications.declinedBody',
-    getRoute: () => MY_REQUESTS_ROUTE,
-  },
-  booking_request_expired: {
-    icon: 'hourglass-outline',
-    titleKey: 'patientView.notifications.expired',
-    bodyKey: 'patientView.notifications.expiredBody',
-    getRoute: () => MY_REQUESTS_ROUTE,
+    titleKey: 'patientView.notifications.recordDeleted',
+    bodyKey: 'patientView.notifications.recordDeletedBody',
+    formatParams: ({ laterVisitCount }) => ({
+      laterVisits: laterVisitCount
+        ? ` ${i18n.t('patientView.notifications.laterVisits', { laterVisitCount })}`
+        : '',
+    }),
+    getRoute: () => MY_VISIT_ROUTE,
   },
 } satisfies NotificationDefinitions;

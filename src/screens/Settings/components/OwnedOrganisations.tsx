@@ -10,7 +10,10 @@ import {
 } from '../../../components/common';
 import { ORGANISATION_ICONS } from '../../../components/Organisation/organisationTypes';
 import { useOpenWorkspace } from '../../../contexts/WorkspaceContext';
-import type { OwnedOrganisation } from '../../../services/api/generated';
+import type {
+  BlockingOrganisation,
+  OwnedOrganisation,
+} from '../../../services/api/generated';
 
 interface OwnedOrganisationsProps {
   organisations: OwnedOrganisation[];
@@ -18,29 +21,40 @@ interface OwnedOrganisationsProps {
 
 export function BlockingOrganisations({
   organisations,
-}: OwnedOrganisationsProps) {
+}: {
+  organisations: BlockingOrganisation[];
+}) {
   const { t } = useTranslation();
   const openWorkspace = useOpenWorkspace();
 
   return (
     <>
-      <Banner tone="warning" message={t('deletion.account.blocked')} />
-      {organisations.map(({ id, type, name }) => (
+      {organisations.map(({ id, type, name, hasOtherMembers }) => (
         <Card key={id}>
           <ListRow
             leading={<Avatar icon={ORGANISATION_ICONS[type]} />}
             title={name}
             subtitle={t(`organisations.types.${type}`)}
           />
-          <Button
-            variant="outline"
-            label={t('deletion.account.chooseOwner')}
-            onPress={() =>
-              openWorkspace(id, { name: 'Team', params: undefined })
+          <Banner
+            tone="warning"
+            message={
+              hasOtherMembers
+                ? t('deletion.account.blocked')
+                : t('deletion.account.blockedByRecords')
             }
           />
+          {hasOtherMembers && (
+            <Button
+              variant="outline"
+              label={t('deletion.account.chooseOwner')}
+              onPress={() =>
+                openWorkspace(id, { name: 'Team', params: undefined })
+              }
+            />
+          )}
           <Button
-            variant="text"
+            variant={hasOtherMembers ? 'text' : 'outline'}
             label={t('deletion.organisation.title')}
             onPress={() =>
               openWorkspace(id, {

@@ -1,11 +1,11 @@
 import { newProductSchema } from '../../../partners/index.js';
+import { foldText } from '../../../shared/foldText.js';
 import type { Field, Mapping } from '../imports.schemas.js';
 import { checkLimits, getCellText, parseIdentifier } from './cells.js';
-import { foldText } from '../../../shared/foldText.js';
 import { generateSku } from './generateSku.js';
 import { parseAmount, parseCount } from './numbers.js';
 import { RowReader } from './RowReader.js';
-import type { Cell, ParsedValues, SheetRow, ValueFormat } from './types.js';
+import type { ParsedValues, SheetRow, ValueFormat } from './types.js';
 
 const OPTION_FIELDS: Field[] = ['option1', 'option2', 'option3'];
 /** A shop export gives these only in the first row of a handle. */
