@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OptionSheet, Row } from '../../../components/common';
+import { ScrollView, StyleSheet } from 'react-native';
+import { OptionSheet } from '../../../components/common';
 import { CaseSenderSheet } from '../../../components/LabCase/CaseSenderSheet';
 import { useOrganisation } from '../../../contexts/SessionContext';
-import {
-  useListMembersQuery,
-  type CaseSender,
-} from '../../../services/api/generated';
+import { useListMembersQuery, type CaseSender } from '../../../services/api/generated';
+import { spacing } from '../../../styles';
 import { addToDate } from '../../../utils/dates';
 import { FilterButton } from './FilterButton';
 
@@ -55,7 +54,8 @@ export function BoardFilters({ filter, onChange }: BoardFiltersProps) {
   }
 
   return (
-    <Row>
+    <>
+<ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scrollView} contentContainerStyle={styles.chips}>
       <FilterButton
         label={sender?.name ?? t('cases.board.allClinics')}
         isActive={sender !== undefined}
@@ -77,6 +77,7 @@ export function BoardFilters({ filter, onChange }: BoardFiltersProps) {
           onPress={() => setOpenSheet('technicianUserId')}
         />
       )}
+</ScrollView>
       {openSheet === 'sender' && (
         <CaseSenderSheet
           selectedId={sender?.id}
@@ -118,6 +119,12 @@ export function BoardFilters({ filter, onChange }: BoardFiltersProps) {
           onClose={closeSheet}
         />
       )}
-    </Row>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Extends over the screen's padding, so that chips scroll to the edge.
+  scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});

@@ -32,7 +32,7 @@ export function FilterButton({ label, isActive, onPress }: FilterButtonProps) {
 
 const styles = StyleSheet.create({
   chip: {
-    flexShrink: 1,
+    maxWidth: 180,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
