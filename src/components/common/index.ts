@@ -6,7 +6,6 @@ export * from './Banner';
 export * from './BottomSheet';
 export * from './Button';
 export * from './Card';
-export * from './CardLink';
 export * from './CheckboxRow';
 export * from './ChipGroup';
 export * from './Columns';
