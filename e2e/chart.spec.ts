@@ -101,6 +101,11 @@ test("sends an item to the clinic's usual lab in 2 taps", async ({ app }) => {
   await expect
     .poll(() => clinic.get(`${patientPath}/plan-items`))
     .toMatchObject({ items: [{ labCase: { status: 'received' } }] });
+  const { items } = await clinic.get('/lab-cases');
+  expect(items[0]).toMatchObject({
+    teeth: [47],
+    dentistUserId: clinic.user.id,
+  });
 });
 
 test('marks an existing filling with its surface', async ({ app }) => {

@@ -554,7 +554,7 @@ const injectedRtkApi = api
           url: `/organisations/${queryArg.organisationId}/patients/${queryArg.id}/plan-items/${queryArg.itemId}`,
           method: 'DELETE',
         }),
-        invalidatesTags: ['planItems', 'invoices'],
+        invalidatesTags: ['planItems', 'invoices', 'labCases'],
       }),
       getToothChart: build.query<GetToothChartApiResponse, GetToothChartApiArg>(
         {

@@ -95,7 +95,7 @@ export const planRoutes = [
     path: '/patients/{id}/plan-items/{itemId}',
     operationId: 'deletePlanItem',
     summary: 'Delete a plan item that is on no invoice',
-    changes: ['planItems', 'invoices'],
+    changes: ['planItems', 'invoices', 'labCases'],
     permission: 'records.write',
     organisationTypes: ['clinic'],
     params: planItemParamsSchema,

@@ -32,6 +32,7 @@ describe('the catalogue', () => {
         storeId: store.id,
         sku: 'GL-20',
         name: 'Nitrile gloves',
+        category: null,
         price: '100.00',
         photoFileId: null,
         isInStock: false,

@@ -4,7 +4,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { OptionSheet } from '../../../components/common';
 import { CaseSenderSheet } from '../../../components/LabCase/CaseSenderSheet';
 import { useOrganisation } from '../../../contexts/SessionContext';
-import { useListMembersQuery, type CaseSender } from '../../../services/api/generated';
+import {
+  useListMembersQuery,
+  type CaseSender,
+} from '../../../services/api/generated';
 import { spacing } from '../../../styles';
 import { addToDate } from '../../../utils/dates';
 import { FilterButton } from './FilterButton';
@@ -55,29 +58,34 @@ export function BoardFilters({ filter, onChange }: BoardFiltersProps) {
 
   return (
     <>
-<ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scrollView} contentContainerStyle={styles.chips}>
-      <FilterButton
-        label={sender?.name ?? t('cases.board.allClinics')}
-        isActive={sender !== undefined}
-        onPress={() => setOpenSheet('sender')}
-      />
-      <FilterButton
-        label={
-          duePeriod
-            ? t(`cases.board.duePeriods.${duePeriod}`)
-            : t('cases.dueDate')
-        }
-        isActive={duePeriod !== undefined}
-        onPress={() => setOpenSheet('duePeriod')}
-      />
-      {(members.length > 1 || technicianUserId !== undefined) && (
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.scrollView}
+        contentContainerStyle={styles.chips}
+      >
         <FilterButton
-          label={technician?.displayName ?? t('cases.technician')}
-          isActive={technicianUserId !== undefined}
-          onPress={() => setOpenSheet('technicianUserId')}
+          label={sender?.name ?? t('cases.board.allClinics')}
+          isActive={sender !== undefined}
+          onPress={() => setOpenSheet('sender')}
         />
-      )}
-</ScrollView>
+        <FilterButton
+          label={
+            duePeriod
+              ? t(`cases.board.duePeriods.${duePeriod}`)
+              : t('cases.dueDate')
+          }
+          isActive={duePeriod !== undefined}
+          onPress={() => setOpenSheet('duePeriod')}
+        />
+        {(members.length > 1 || technicianUserId !== undefined) && (
+          <FilterButton
+            label={technician?.displayName ?? t('cases.technician')}
+            isActive={technicianUserId !== undefined}
+            onPress={() => setOpenSheet('technicianUserId')}
+          />
+        )}
+      </ScrollView>
       {openSheet === 'sender' && (
         <CaseSenderSheet
           selectedId={sender?.id}
