@@ -1,7 +1,6 @@
 import { readBody } from './client.js';
 import { createIssuedInvoice } from './clinicRecords.js';
 import { createInvoiceWithPayment } from './money.js';
-import { queryDatabase } from './server.js';
 
 /** `dentist` is a member client. */
 export function putTerms(clinic, dentist, fields = {}) {
@@ -44,18 +43,12 @@ export function getCommission(clinic, dentist, month = '2027-02') {
 }
 
 /** Each of `shares` is `[dentist, unitPrice]`. A line without a dentist belongs to the invoice's. */
-export async function createSharedInvoice(clinic, shares, fields = {}) {
-  const invoice = await createIssuedInvoice(clinic, {
-    lines: shares.map(([, unitPrice], index) => ({
-      description: `Treatment ${index + 1}`,
-      qty: 1,
-      unitPrice,
-    })),
-    ...fields,
-  });
-  await queryDatabase(
-    `UPDATE invoice_lines SET dentist_user_id = ($2::uuid[])[substr(description, 11)::integer] WHERE invoice_id = $1`,
-    [invoice.id, shares.map(([dentist]) => dentist?.user.id ?? null)],
-  );
-  return invoice;
+export function createSharedInvoice(clinic, shares, fields = {}) {
+  const lines = shares.map(([dentist, unitPrice], index) => ({
+    description: `Treatment ${index + 1}`,
+    qty: 1,
+    unitPrice,
+    dentistUserId: dentist?.user.id,
+  }));
+  return createIssuedInvoice(clinic, { lines, ...fields });
 }

@@ -92,6 +92,14 @@ it.each([
       }),
   ],
   [
+    'another dentist on the line',
+    '-80.00',
+    () =>
+      clinic.patch(`/invoices/${invoice.id}`, {
+        lines: [{ ...invoice.lines[0], dentistUserId: clinic.user.id }],
+      }),
+  ],
+  [
     'a waived price',
     '400.00',
     () => lab.patch(`/lab-cases/${labCase.id}`, { price: '0' }),
