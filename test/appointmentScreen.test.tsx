@@ -65,7 +65,7 @@ it("records the patient's confirmation", async () => {
   });
 });
 
-it('ticks planned work as done', async () => {
+it("ticks planned work as done by the visit's dentist", async () => {
   server.setResponse('updatePlanItem', planItem);
   await openAppointment({ planItems: [planItem] });
 
@@ -76,6 +76,7 @@ it('ticks planned work as done', async () => {
 
   expect(await waitForRequestBody('updatePlanItem')).toMatchObject({
     status: 'done',
+    dentistUserId: 'user-1',
     version: 1,
   });
 });

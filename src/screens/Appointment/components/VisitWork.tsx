@@ -8,7 +8,10 @@ import {
 } from '../../../components/common';
 import { formatCaseTitle } from '../../../components/LabCase/caseText';
 import { formatTeeth } from '../../../components/Tooth/teeth';
-import { useOrganisation } from '../../../contexts/SessionContext';
+import {
+  useMembership,
+  useOrganisation,
+} from '../../../contexts/SessionContext';
 import type { AppointmentOverview } from '../../../services/api/generated';
 import { useToday } from '../../../shared/hooks/useToday';
 import { formatDate, getLocalDate } from '../../../utils/dates';
@@ -25,11 +28,14 @@ export function VisitWork({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { timeZone } = useOrganisation();
+  const today = useToday(timeZone);
+  const visitDate = getLocalDate(appointment.start, timeZone);
+  const isDentist = useMembership()?.role === 'dentist';
+  // A dentist ticks their own work. Any other member ticks that of the visit's dentist.
+  const performerUserId =
+    !isDentist && visitDate === today ? appointment.dentistUserId : null;
   // A ticked item stays in the list, so that it can be unticked.
-  const workDates = [
-    useToday(timeZone),
-    getLocalDate(appointment.start, timeZone),
-  ];
+  const workDates = [today, visitDate];
   const items = planItems.filter(
     ({ status, doneAt }) =>
       status === 'planned' ||
@@ -60,6 +66,7 @@ export function VisitWork({
               <WorkItemRow
                 key={item.id}
                 item={item}
+                performerUserId={performerUserId ?? undefined}
                 labCase={labCases?.find(
                   labCase => labCase.planItemId === item.id,
                 )}

@@ -1,4 +1,5 @@
 import { ActionTouchable, DenseRow } from '../../../components/common';
+import { getNetPrice } from '../../../components/Plan/planBilling';
 import { formatTeeth } from '../../../components/Tooth/teeth';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import {
@@ -8,14 +9,21 @@ import {
 } from '../../../services/api/generated';
 import { useAction } from '../../../shared/hooks/useAction';
 import { formatAmount } from '../../../utils/money';
+import { joinDetails } from '../../../utils/text';
 import { getLabCaseCaption } from './labCaseCaption';
 
 interface WorkItemRowProps {
   item: PlanItem;
   labCase: VisitLabCase | undefined;
+  /** Who did the item when it is ticked. Without it, the server infers that. */
+  performerUserId?: string;
 }
 
-export function WorkItemRow({ item, labCase }: WorkItemRowProps) {
+export function WorkItemRow({
+  item,
+  labCase,
+  performerUserId,
+}: WorkItemRowProps) {
   const runAction = useAction();
   const organisation = useOrganisation();
   const [updatePlanItem] = useUpdatePlanItemMutation();
@@ -28,7 +36,11 @@ export function WorkItemRow({ item, labCase }: WorkItemRowProps) {
           organisationId: organisation.id,
           id: item.patientId,
           itemId: item.id,
-          body: { status: isDone ? 'planned' : 'done', version: item.version },
+          body: {
+            status: isDone ? 'planned' : 'done',
+            dentistUserId: isDone ? undefined : performerUserId,
+            version: item.version,
+          },
         }).unwrap(),
     });
   }
@@ -43,8 +55,11 @@ export function WorkItemRow({ item, labCase }: WorkItemRowProps) {
       <DenseRow
         icon={isDone ? 'checkbox' : 'square-outline'}
         title={item.procedure}
-        subtitle={item.tooth === null ? undefined : formatTeeth([item.tooth])}
-        value={formatAmount(item.price, organisation)}
+        subtitle={joinDetails(
+          item.tooth !== null && formatTeeth([item.tooth]),
+          item.surfaces.join(''),
+        )}
+        value={formatAmount(getNetPrice(item), organisation)}
         {...(labCase && getLabCaseCaption(labCase))}
       />
     </ActionTouchable>
