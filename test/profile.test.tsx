@@ -26,7 +26,9 @@ describe('the profile', () => {
     await openProfile({ role: 'dentist' });
 
     expect(screen.queryByText(/Edit details|Add photos/)).toBeNull();
-    expect(screen.getByRole('switch')).toHaveProp('disabled', true);
+    expect(
+      screen.getAllByRole('switch').map(({ props }) => props.disabled),
+    ).toEqual([true, true]);
   });
 
   it('explains why the currency is fixed', async () => {

@@ -72,7 +72,7 @@ export function RequestSummary({ request }: { request: BookingRequest }) {
         {patientId !== null && !isFamily && (
           <IconButton
             icon="folder-open-outline"
-            label={t('requests.openFile')}
+            label={t('schedule.openFile')}
             onPress={() => navigation.navigate('PatientDetail', { patientId })}
           />
         )}
