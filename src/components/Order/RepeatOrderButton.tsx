@@ -57,7 +57,7 @@ export function RepeatOrderButton({
       const omittedLines = order.lines.filter(line => !line.productId);
       cart.setLines(lines);
       navigation.navigate('Cart', {
-        store,
+        storeId,
         omittedNames: omittedLines.map(line => line.name),
       });
     }

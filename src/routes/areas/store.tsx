@@ -11,7 +11,6 @@ import { OrderDetailScreen } from '../../screens/Orders/OrderDetailScreen';
 import { OrdersScreen } from '../../screens/Orders/OrdersScreen';
 import { ProductFormScreen } from '../../screens/Products/ProductFormScreen';
 import { ProductsScreen } from '../../screens/Products/ProductsScreen';
-import type { CartStore } from '../../shared/redux/cartsSlice';
 import { Stack } from '../Stack';
 import type { Area } from './area';
 
@@ -20,7 +19,7 @@ export type StoreRoutes = {
   ProductForm: { productId?: string };
   Catalogue: { storeId: string };
   /** `omittedNames` are the deleted products of a repeated order. */
-  Cart: { store: CartStore; omittedNames?: string[] };
+  Cart: { storeId: string; omittedNames?: string[] };
   OrderDetail: { orderId: string };
   CustomerOrder: undefined;
   GroupBuyDetail: { groupBuyId: string };

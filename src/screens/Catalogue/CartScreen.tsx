@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
@@ -14,6 +15,7 @@ import {
 } from '../../components/common';
 import { buildAcceptanceProps } from '../../components/Order/buildAcceptanceProps';
 import { sumLines } from '../../components/Order/cart';
+import { useCarts } from '../../components/Order/useCart';
 import { useCartOutcome } from '../../components/Order/useCartOutcome';
 import { useConfirmation } from '../../contexts/DialogContext';
 import { useOrganisation } from '../../contexts/SessionContext';
@@ -22,16 +24,21 @@ import type { RootScreenProps } from '../../routes/types';
 import { useCreateOrderMutation } from '../../services/api/generated';
 import { inputLimits } from '../../services/api/generatedConstraints';
 import { useApiForm } from '../../shared/hooks/useApiForm';
+import type { CartStore } from '../../shared/redux/cartsSlice';
 import { formatMoney } from '../../utils/money';
 import { CartLineRow } from './components/CartLineRow';
 import { useRepricedCart } from './components/useRepricedCart';
 
-export function CartScreen({ route, navigation }: RootScreenProps<'Cart'>) {
+interface StoreCartProps extends RootScreenProps<'Cart'> {
+  store: CartStore;
+}
+
+function StoreCart({ store, route, navigation }: StoreCartProps) {
   const { t } = useTranslation();
   const showToast = useToast();
   const requestConfirmation = useConfirmation();
   const clinic = useOrganisation();
-  const { store, omittedNames = [] } = route.params;
+  const { omittedNames = [] } = route.params;
   const cart = useRepricedCart(store);
   const [createOrder] = useCreateOrderMutation();
 
@@ -183,5 +190,21 @@ export function CartScreen({ route, navigation }: RootScreenProps<'Cart'>) {
         </AppText>
       </Card>
     </FormScreen>
+  );
+}
+
+export function CartScreen(props: RootScreenProps<'Cart'>) {
+  const { t } = useTranslation();
+  const { storeId } = props.route.params;
+  const storedCart = useCarts().find(cart => cart.store.id === storeId);
+  // An ordered or cleared cart is deleted, while the screen still names its store.
+  const [store] = useState(storedCart?.store);
+
+  return store ? (
+    <StoreCart {...props} store={store} />
+  ) : (
+    <Screen title={t('orders.cart.title')}>
+      <EmptyState icon="cart-outline" message={t('orders.cart.empty')} />
+    </Screen>
   );
 }

@@ -31,7 +31,7 @@ export function CartBar({ store }: { store: CartStore }) {
           icon="cart-outline"
           label={t('orders.cart.view')}
           style={styles.item}
-          onPress={() => navigation.navigate('Cart', { store })}
+          onPress={() => navigation.navigate('Cart', { storeId: store.id })}
         />
       </Row>
     </ActionBar>

@@ -22,7 +22,7 @@ function CartRow({ cart: { store, lines } }: { cart: Cart }) {
         formatMoney(sumLines(lines), store),
       )}
       hasChevron
-      onPress={() => navigation.navigate('Cart', { store })}
+      onPress={() => navigation.navigate('Cart', { storeId: store.id })}
     />
   );
 }
