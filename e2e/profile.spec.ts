@@ -2,7 +2,7 @@ import { addMember, createOrganisation, createUser } from './support/api';
 import { chooseFile, uploadFile } from './support/files';
 import { expect, test } from './support/test';
 
-async function openMoreTile(app, clinic, title) {
+async function openMoreEntry(app, clinic, title) {
   await app.signIn(clinic.user);
   await app.selectTab('More');
   await app.pressButton(title);
@@ -10,7 +10,7 @@ async function openMoreTile(app, clinic, title) {
 
 test('an owner completes and publishes the clinic profile', async ({ app }) => {
   const clinic = await createOrganisation();
-  await openMoreTile(app, clinic, 'Clinic Profile');
+  await openMoreEntry(app, clinic, 'Clinic Profile');
 
   await app.pressButton('Edit details');
   await app.fillField('Name', 'Zamalek Family Dentistry');
@@ -31,7 +31,7 @@ test('an owner completes and publishes the clinic profile', async ({ app }) => {
 test('an owner removes a photo', async ({ app }) => {
   const clinic = await createOrganisation();
   await clinic.post('/photos', { fileId: (await uploadFile(clinic)).id });
-  await openMoreTile(app, clinic, 'Clinic Profile');
+  await openMoreEntry(app, clinic, 'Clinic Profile');
 
   await app.pressButton('Photo 1');
   await app.pressButton('Remove photo');
@@ -49,7 +49,7 @@ test('an owner finds a role change in the audit log', async ({ app }) => {
   );
   await clinic.patch(`/members/${user.id}`, { role: 'frontdesk' });
 
-  await openMoreTile(app, clinic, 'Audit log');
+  await openMoreEntry(app, clinic, 'Audit log');
 
   await expect(app.getText('Membership changed')).toBeVisible();
   await expect(app.getText('Reem Fawzy')).toBeVisible();

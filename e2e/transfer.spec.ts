@@ -5,7 +5,7 @@ import { chooseFile } from './support/files';
 import { createStore } from './support/storeRecords';
 import { expect, test } from './support/test';
 
-async function openMoreTile(app, { user }, title) {
+async function openMoreEntry(app, { user }, title) {
   await app.signIn(user);
   await app.selectTab('More');
   await app.pressButton(title);
@@ -22,7 +22,7 @@ function chooseList(app, lines) {
 test('a clinic imports a patient list and books one of its patients', async ({
   app,
 }) => {
-  await openMoreTile(app, await createOrganisation(), 'Import patients');
+  await openMoreEntry(app, await createOrganisation(), 'Import patients');
 
   await chooseList(app, [
     'Name;Mobile',
@@ -45,7 +45,7 @@ test('a clinic imports a patient list and books one of its patients', async ({
 test('a store imports a Windows-1252 product list after choosing its encoding', async ({
   app,
 }) => {
-  await openMoreTile(app, await createStore(), 'Import products');
+  await openMoreEntry(app, await createStore(), 'Import products');
 
   await chooseList(app, [
     'Référence;Désignation;Prix',
@@ -61,7 +61,7 @@ test('a store imports a Windows-1252 product list after choosing its encoding', 
 test('an owner exports the clinic', async ({ app }) => {
   const clinic = await createOrganisation();
   await createPatient(clinic);
-  await openMoreTile(app, clinic, 'Export everything');
+  await openMoreEntry(app, clinic, 'Export everything');
   const download = app.page.waitForEvent('download');
 
   await app.pressButton('Export and share');

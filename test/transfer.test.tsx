@@ -179,7 +179,7 @@ describe('import', () => {
 it.each([
   ['dentist', 'Import patients'],
   ['frontdesk', 'Export everything'],
-])('hides from role %s the tile %s', async (role, title) => {
+])('hides from role %s the More entry %s', async (role, title) => {
   await renderSignedInApp({ account: buildAccount(buildMembership(role)) });
 
   await selectTab('More');

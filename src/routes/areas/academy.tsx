@@ -46,8 +46,9 @@ export const academyArea = {
       <Stack.Screen name="MyCourses" component={MyCoursesScreen} />
     </>
   ),
-  tiles: [
+  moreEntries: [
     {
+      group: 'dailyWork',
       titleKey: 'academy.myCourses',
       icon: 'school-outline',
       route: { name: 'MyCourses', params: undefined },

@@ -52,8 +52,9 @@ export const accountsArea = {
       <Stack.Screen name="ClinicEarnings" component={ClinicEarningsScreen} />
     </>
   ),
-  tiles: [
+  moreEntries: [
     {
+      group: 'dailyWork',
       titleKey: 'navigation.tabs.Accounts',
       icon: 'wallet-outline',
       route: { name: 'Accounts', params: undefined },
@@ -61,12 +62,14 @@ export const accountsArea = {
       isVisible: membership => membership?.organisation.type === 'store',
     },
     {
+      group: 'dailyWork',
       titleKey: 'commission.title',
       icon: 'pie-chart-outline',
       route: { name: 'Commission', params: undefined },
       isVisible: membership => membership?.paysCommission === true,
     },
     {
+      group: 'dailyWork',
       titleKey: 'navigation.tabs.Earnings',
       icon: 'cash-outline',
       route: { name: 'Earnings', params: undefined },

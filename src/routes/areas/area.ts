@@ -13,8 +13,10 @@ export interface Tab {
   Badge?: ComponentType;
 }
 
-/** An entry in the grid of the More tab. */
-interface MoreTile {
+/** An entry of the More tab. */
+export interface MoreEntry {
+  /** `dailyWork` is the grid of tiles; the other groups are the menus below it. */
+  group: 'dailyWork' | 'setup' | 'settings';
   titleKey: ParseKeys;
   icon: IconName;
   route: RootRoute;
@@ -28,7 +30,7 @@ export interface Area {
   tabs?: Partial<Record<TabName, Tab>>;
   /** Its screens in the root stack. */
   screens: ReactElement;
-  tiles?: MoreTile[];
+  moreEntries?: MoreEntry[];
   /** The definitions of its notification codes. */
   notifications?: NotificationDefinitions;
 }

@@ -93,8 +93,9 @@ export const casesArea = {
       <Stack.Screen name="PriceComparison" component={PriceComparisonScreen} />
     </>
   ),
-  tiles: [
+  moreEntries: [
     {
+      group: 'setup',
       titleKey: 'casePrices.title',
       icon: 'pricetags-outline',
       route: { name: 'CasePrices', params: undefined },
@@ -102,6 +103,7 @@ export const casesArea = {
         hasOrganisationType(membership, ['lab', 'imaging']),
     },
     {
+      group: 'dailyWork',
       titleKey: 'customers.title',
       icon: 'id-card-outline',
       route: { name: 'Customers', params: undefined },
@@ -109,6 +111,7 @@ export const casesArea = {
         hasOrganisationType(membership, ['lab', 'imaging', 'store']),
     },
     {
+      group: 'dailyWork',
       titleKey: 'partners.title',
       icon: 'flask-outline',
       route: { name: 'Suppliers', params: undefined },

@@ -42,8 +42,9 @@ export const exploreArea = {
       <Stack.Screen name="PagePreview" component={PagePreviewScreen} />
     </>
   ),
-  tiles: [
+  moreEntries: [
     {
+      group: 'setup',
       titleKey: 'navigation.tabs.PublicPage',
       icon: 'globe-outline',
       route: { name: 'PublicPage', params: undefined },
@@ -54,6 +55,7 @@ export const exploreArea = {
           : membership?.treatsPatients === true,
     },
     {
+      group: 'dailyWork',
       titleKey: 'navigation.tabs.Explore',
       icon: 'compass-outline',
       route: { name: 'Explore', params: undefined },

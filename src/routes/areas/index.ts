@@ -13,8 +13,9 @@ import { settingsArea } from './settings';
 import { storeArea } from './store';
 import { transferArea } from './transfer';
 
-/** In the order of their tiles on the More tab. */
+/** In the order of their entries within each group of the More tab. */
 export const areas: Area[] = [
+  organisationsArea,
   patientViewArea,
   scheduleArea,
   casesArea,
@@ -22,7 +23,6 @@ export const areas: Area[] = [
   moneyArea,
   accountsArea,
   recordsArea,
-  organisationsArea,
   exploreArea,
   academyArea,
   transferArea,

@@ -34,14 +34,16 @@ export const organisationsArea = {
       <Stack.Screen name="AuditLog" component={AuditLogScreen} />
     </>
   ),
-  tiles: [
+  moreEntries: [
     {
+      group: 'setup',
       titleKey: 'profile.clinicTitle',
       icon: 'business-outline',
       route: { name: 'OrganisationProfile', params: undefined },
       isVisible: membership => membership?.organisation.type === 'clinic',
     },
     {
+      group: 'setup',
       titleKey: 'profile.partnerTitle',
       icon: 'business-outline',
       route: { name: 'OrganisationProfile', params: undefined },
@@ -49,12 +51,14 @@ export const organisationsArea = {
         membership !== undefined && membership.organisation.type !== 'clinic',
     },
     {
+      group: 'setup',
       titleKey: 'team.title',
       icon: 'people-circle-outline',
       route: { name: 'Team', params: undefined },
       isVisible: membership => membership !== undefined,
     },
     {
+      group: 'settings',
       titleKey: 'auditLog.title',
       icon: 'shield-checkmark-outline',
       route: { name: 'AuditLog', params: undefined },

@@ -52,20 +52,23 @@ export const patientViewArea = {
       <Stack.Screen name="Request" component={RequestScreen} />
     </>
   ),
-  tiles: [
+  moreEntries: [
     {
+      group: 'dailyWork',
       titleKey: 'requests.title',
       icon: 'mail-unread-outline',
       route: { name: 'Requests', params: undefined },
       isVisible: membership => membership?.role === 'dentist',
     },
     {
+      group: 'dailyWork',
       titleKey: 'patientView.myRecords',
       icon: 'folder-open-outline',
       route: { name: 'MyRecords', params: undefined },
       isVisible: membership => membership === undefined,
     },
     {
+      group: 'dailyWork',
       titleKey: 'patientView.myRequests',
       icon: 'file-tray-outline',
       route: { name: 'MyRequests', params: undefined },

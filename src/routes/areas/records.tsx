@@ -46,14 +46,16 @@ export const recordsArea = {
       />
     </>
   ),
-  tiles: [
+  moreEntries: [
     {
+      group: 'setup',
       titleKey: 'plans.priceList.title',
       icon: 'pricetags-outline',
       route: { name: 'PriceList', params: undefined },
       isVisible: membership => membership?.organisation.type === 'clinic',
     },
     {
+      group: 'setup',
       titleKey: 'consents.templates.title',
       icon: 'document-text-outline',
       route: { name: 'ConsentTemplates', params: undefined },

@@ -51,8 +51,9 @@ export const scheduleArea = {
       <Stack.Screen name="WeeklyHoursForm" component={WeeklyHoursFormScreen} />
     </>
   ),
-  tiles: [
+  moreEntries: [
     {
+      group: 'dailyWork',
       titleKey: 'navigation.tabs.MyBookings',
       icon: 'time-outline',
       route: { name: 'MyBookings', params: undefined },
@@ -60,12 +61,14 @@ export const scheduleArea = {
         membership?.role === 'owner' && membership.treatsPatients,
     },
     {
+      group: 'dailyWork',
       titleKey: 'followUps.title',
       icon: 'call-outline',
       route: { name: 'FollowUps', params: undefined },
       isVisible: membership => membership?.organisation.type === 'clinic',
     },
     {
+      group: 'setup',
       titleKey: 'workingHours.title',
       icon: 'calendar-number-outline',
       route: { name: 'WorkingHours', params: undefined },

@@ -35,5 +35,14 @@ export const settingsArea = {
       />
     </>
   ),
+  moreEntries: [
+    {
+      group: 'settings',
+      titleKey: 'settings.title',
+      icon: 'settings-outline',
+      route: { name: 'Settings', params: undefined },
+      isVisible: () => true,
+    },
+  ],
   notifications: deletionNotifications,
 } satisfies Area;

@@ -22,8 +22,9 @@ export const transferArea = {
       <Stack.Screen name="MyExport" component={MyExportScreen} />
     </>
   ),
-  tiles: [
+  moreEntries: [
     {
+      group: 'settings',
       titleKey: 'imports.patients.title',
       icon: 'cloud-upload-outline',
       route: { name: 'Import', params: { kind: 'patients' } },
@@ -32,12 +33,14 @@ export const transferArea = {
         membership.permissions.includes('operations.manage'),
     },
     {
+      group: 'settings',
       titleKey: 'imports.products.title',
       icon: 'cloud-upload-outline',
       route: { name: 'Import', params: { kind: 'products' } },
       isVisible: membership => membership?.organisation.type === 'store',
     },
     {
+      group: 'settings',
       titleKey: 'dataExport.title',
       icon: 'cloud-download-outline',
       route: { name: 'Export', params: undefined },

@@ -21,7 +21,7 @@ export const TABS: Record<TabName, Tab> = {
   ...recordsArea.tabs,
   ...scheduleArea.tabs,
   ...storeArea.tabs,
-  // MoreScreen imports every area for its tiles, so no area can declare this tab.
+  // MoreScreen imports every area for its entries, so no area can declare this tab.
   More: {
     component: MoreScreen,
     icon: 'grid-outline',

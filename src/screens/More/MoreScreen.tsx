@@ -7,97 +7,85 @@ import {
   Card,
   ListCard,
   ListRow,
-  Row,
   ScrollContent,
-  StatusBadge,
+  SectionTitle,
 } from '../../components/common';
 import { PendingInvitations } from '../../components/Organisation/PendingInvitations';
 import { FormerDentistPageLink } from '../../components/PublicPage/FormerDentistPageLink';
 import { TabScreen } from '../../components/Workspace/TabScreen';
 import { useAccount, useMembership } from '../../contexts/SessionContext';
 import { areas } from '../../routes/areas';
-import { layout, spacing } from '../../styles';
-import { formatPhoneNumber } from '../../utils/phone';
+import type { MoreEntry } from '../../routes/areas/area';
+import { spacing } from '../../styles';
+import { UserCard } from './components/UserCard';
 
 export function MoreScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const account = useAccount();
-  const { displayName, phone, email } = account;
   const membership = useMembership();
-  const tiles = areas
-    .flatMap(area => area.tiles ?? [])
-    .filter(tile => tile.isVisible(membership, account));
+
+  function listEntries(group: MoreEntry['group']): MoreEntry[] {
+    return areas
+      .flatMap(area => area.moreEntries ?? [])
+      .filter(
+        entry => entry.group === group && entry.isVisible(membership, account),
+      );
+  }
+
+  function openEntry({ route }: MoreEntry) {
+    navigation.dispatch(CommonActions.navigate(route.name, route.params));
+  }
+
+  function renderMenu(group: 'setup' | 'settings') {
+    const entries = listEntries(group);
+    return (
+      entries.length > 0 && (
+        <>
+          <SectionTitle title={t(`navigation.moreMenus.${group}`)} />
+          <ListCard>
+            {entries.map(entry => (
+              <ListRow
+                key={entry.titleKey}
+                icon={entry.icon}
+                title={t(entry.titleKey)}
+                hasChevron
+                onPress={() => openEntry(entry)}
+              />
+            ))}
+          </ListCard>
+        </>
+      )
+    );
+  }
 
   return (
     <TabScreen title={t('navigation.tabs.More')}>
       <ScrollContent>
-        <Card>
-          <Row style={styles.profile}>
-            <Avatar name={displayName} size={56} />
-            <View style={layout.fill}>
-              <AppText variant="heading" numberOfLines={2}>
-                {displayName}
-              </AppText>
-              <Row style={styles.details}>
-                <AppText color="textSecondary" style={layout.shrink}>
-                  {phone ? formatPhoneNumber(phone) : email}
-                </AppText>
-                {membership && (
-                  <StatusBadge
-                    tone="info"
-                    label={t(`team.roles.${membership.role}`)}
-                  />
-                )}
-              </Row>
-            </View>
-          </Row>
-        </Card>
+        <UserCard />
         <PendingInvitations />
         <FormerDentistPageLink />
-        {tiles.length > 0 && (
-          <View style={styles.grid}>
-            {tiles.map(({ titleKey, icon, route }) => (
-              <Card
-                key={titleKey}
-                style={styles.tile}
-                onPress={() =>
-                  navigation.dispatch(
-                    CommonActions.navigate(route.name, route.params),
-                  )
-                }
-              >
-                <Avatar icon={icon} />
-                <AppText variant="value">{t(titleKey)}</AppText>
-              </Card>
-            ))}
-          </View>
-        )}
-        <ListCard>
-          <ListRow
-            icon="settings-outline"
-            title={t('settings.title')}
-            hasChevron
-            onPress={() => navigation.navigate('Settings')}
-          />
-        </ListCard>
+        <View style={styles.grid}>
+          {listEntries('dailyWork').map(entry => (
+            <Card
+              key={entry.titleKey}
+              style={styles.tile}
+              onPress={() => openEntry(entry)}
+            >
+              <Avatar icon={entry.icon} size={40} />
+              <AppText variant="value">{t(entry.titleKey)}</AppText>
+            </Card>
+          ))}
+        </View>
+        {renderMenu('setup')}
+        {renderMenu('settings')}
       </ScrollContent>
     </TabScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  profile: { gap: spacing.md },
-  details: {
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    rowGap: spacing.xs,
-  },
-  grid: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    rowGap: spacing.md,
-  },
-  tile: { width: '48.3%' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  // Two tiles share a line, and an unpaired last tile fills its own.
+  tile: { flexGrow: 1, flexBasis: '40%' },
 });
