@@ -1,5 +1,10 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createTestClinic } from '../../support/accounts.js';
+import {
+  createTestConsent,
+  createTestEstimate,
+  createTestFinding,
+} from '../../support/charts.js';
 import { readBody } from '../../support/client.js';
 import {
   createIssuedInvoice,
@@ -94,6 +99,13 @@ it.each([
 it.each([
   ['visits', () => createTestAppointment(clinic, { patientId: duplicate.id })],
   ['plan-items', () => createTestPlanItem(clinic, duplicate)],
+  ['tooth-findings', () => createTestFinding(clinic, duplicate)],
+  [
+    'estimates',
+    async () =>
+      createTestEstimate(clinic, [await createTestPlanItem(clinic, duplicate)]),
+  ],
+  ['consents', () => createTestConsent(clinic, duplicate)],
 ])('moves the %s', async (collection, createRecord) => {
   const { id } = await createRecord();
 
