@@ -7,7 +7,7 @@ import {
   clinicSlotsQuerySchema,
 } from './availability.schemas.js';
 import { listDaySlots } from './availability.service.js';
-import { checkBooking } from './bookingCheck.service.js';
+import { checkBookingStarts } from './bookingCheck.service.js';
 
 export const availabilityRoutes = [
   defineMemberRoute({
@@ -34,8 +34,8 @@ export const availabilityRoutes = [
     query: bookingQuerySchema,
     response: createPageSchema(bookingWarningSchema),
     async handle(context, { query }) {
-      const { warnings } = await checkBooking(context, query);
-      return buildWholePage(warnings);
+      const checks = await checkBookingStarts(context, query, [query.start]);
+      return buildWholePage(checks.flatMap(check => check.warnings));
     },
   }),
 ];

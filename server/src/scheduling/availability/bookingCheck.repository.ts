@@ -1,5 +1,6 @@
 import { formatJsonInstant } from '../../db/json.js';
-import { queryRow, sql, type Database } from '../../db/query.js';
+import { join, queryRows, sql, type Database } from '../../db/query.js';
+import type { TimeRange } from '../../shared/calendarRange.js';
 import type { DateRange } from '../workingHours/shifts.js';
 import {
   buildWorkingTimeFields,
@@ -11,6 +12,7 @@ import {
   type BusyQuery,
   type DentistTime,
 } from './availability.repository.js';
+import { buildOverlapCondition } from './overlapCondition.js';
 
 export interface BookedInterval {
   patientId: string;
@@ -18,27 +20,33 @@ export interface BookedInterval {
   end: string;
 }
 
-interface SlotOccupancy {
+export interface SlotOccupancy {
   chairCount: number | null;
-  /** The clinic's appointments that overlap the range. */
+  /** The clinic's appointments that overlap any of the ranges. */
   bookings: BookedInterval[];
   /** Null when the user does not treat patients at the clinic. */
   dentistTime: DentistTime | null;
 }
 
-export function getSlotOccupancy(
+/** `range` and `dates` enclose all of `slotRanges`, which must not be empty. */
+export async function findSlotOccupancy(
   db: Database,
   clinicId: string,
   dentistUserId: string,
   dates: DateRange,
-  { range, ignoredAppointmentId }: BusyQuery,
-): Promise<SlotOccupancy> {
+  {
+    range,
+    slotRanges,
+    ignoredAppointmentId,
+  }: BusyQuery & { slotRanges: TimeRange[] },
+): Promise<SlotOccupancy | undefined> {
   const { shifts, daysOff } = buildWorkingTimeFields(clinicId, dates);
-  const isOtherAppointment = sql`appointments.id IS DISTINCT FROM ${ignoredAppointmentId}`;
+  const isOtherInSlots = sql`appointments.id IS DISTINCT FROM ${ignoredAppointmentId}
+    AND (${join(slotRanges.map(buildOverlapCondition), ' OR ')})`;
   const dentistTime = sql`json_build_object(
-    'shifts', ${shifts}, 'daysOff', ${daysOff}, 'busyIntervals', ${selectBusyIntervals(range, isOtherAppointment)}
+    'shifts', ${shifts}, 'daysOff', ${daysOff}, 'busyIntervals', ${selectBusyIntervals(range, isOtherInSlots)}
   )`;
-  return queryRow(
+  const [occupancy] = await queryRows<SlotOccupancy>(
     db,
     sql`
       SELECT chair_count,
@@ -46,9 +54,10 @@ export function getSlotOccupancy(
           SELECT coalesce(json_agg(json_build_object(
             'patientId', patient_id, 'start', ${formatJsonInstant(sql`starts_at`)}, 'end', ${formatJsonInstant(sql`ends_at`)}
           )), '[]')
-          FROM appointments WHERE clinic_id = ${clinicId} AND ${buildBusyCondition(range)} AND ${isOtherAppointment}
+          FROM appointments WHERE clinic_id = ${clinicId} AND ${buildBusyCondition(range)} AND ${isOtherInSlots}
         ) AS bookings,
         (${selectFromDentists(clinicId, dentistTime)} AND users.id = ${dentistUserId}) AS dentist_time
       FROM organisations WHERE id = ${clinicId}`,
   );
+  return occupancy;
 }

@@ -105,10 +105,11 @@ export function listMissedVisits(
   db: Database,
   filter: FollowUpFilter,
 ): Promise<Page<FollowUp>> {
+  // With the comparison outside the subquery, the planner expects few matches and sorts every no-show.
   const condition = sql`
     NOT patients.archived AND appointments.status = 'no_show'
-    AND appointments.id = (
-      SELECT id FROM appointments visits
+    AND (
+      SELECT visits.id = appointments.id FROM appointments visits
       WHERE visits.patient_id = appointments.patient_id AND visits.status <> 'cancelled'
       ORDER BY visits.starts_at DESC, visits.status = 'no_show', visits.id DESC
       LIMIT 1

@@ -3,13 +3,13 @@ import type { MemberContext } from '../../context.js';
 import { addTime } from '../../shared/time.js';
 import type { BookingQuery } from '../availability/availability.schemas.js';
 import { loadAvailability } from '../availability/availability.service.js';
-import { checkBooking } from '../availability/bookingCheck.service.js';
+import { checkBookingStarts } from '../availability/bookingCheck.service.js';
 import { findAvailableSlots } from '../availability/findAvailableSlots.js';
 import type { SeriesQuery, SeriesVisit } from './series.schemas.js';
 
 const SEARCH_DAY_COUNT = 7;
-// A time at which the dentist is free can still have a warning, and each check of one is a query.
-const MAX_CANDIDATE_COUNT = 12;
+// A time at which the dentist is free can still have a warning, so this many of the nearest are checked.
+const MAX_CANDIDATE_COUNT = 32;
 
 /** Counts from the first visit, so that a series on the 31st returns to it after a shorter month. */
 function listSeriesStarts(
@@ -56,13 +56,12 @@ async function findNearestFreeStart(
         getDistanceMs(second, booking.start),
     );
 
-  for (const start of candidateStarts.slice(0, MAX_CANDIDATE_COUNT)) {
-    const { warnings } = await checkBooking(context, { ...booking, start });
-    if (warnings.length === 0) {
-      return start;
-    }
-  }
-  return null;
+  const checks = await checkBookingStarts(
+    context,
+    booking,
+    candidateStarts.slice(0, MAX_CANDIDATE_COUNT),
+  );
+  return checks.find(check => check.warnings.length === 0)?.start ?? null;
 }
 
 export async function previewAppointmentSeries(
@@ -71,9 +70,9 @@ export async function previewAppointmentSeries(
 ): Promise<SeriesVisit[]> {
   const starts = listSeriesStarts(query, context.organisation.timeZone);
   const visits: SeriesVisit[] = [];
-  for (const start of starts) {
+  const checks = await checkBookingStarts(context, query, starts);
+  for (const { start, hasConflict, warnings } of checks) {
     const booking = { ...query, start };
-    const { hasConflict, warnings } = await checkBooking(context, booking);
     const takenStarts = [
       ...starts.filter(otherStart => otherStart !== start),
       ...visits.flatMap(visit => visit.nearestFreeStart ?? []),
