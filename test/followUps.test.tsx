@@ -3,11 +3,13 @@ import { buildAccount, buildMembership } from './support/fixtures/accounts';
 import { followUp } from './support/fixtures/schedule';
 import {
   device,
+  dispatchEvent,
   pressButton,
   renderSignedInApp,
   selectTab,
   server,
 } from './support/renderApp';
+import { waitForRequestBody } from './support/waitForRequestBody';
 
 async function openFollowUps(role = 'frontdesk') {
   await renderSignedInApp({ account: buildAccount(buildMembership(role)) });
@@ -51,4 +53,21 @@ it('hides Contacted from staff', async () => {
   await screen.findByText('Omar Saleh');
 
   expect(screen.queryByRole('button', { name: 'Contacted' })).toBeNull();
+});
+
+it('books a patient who missed a visit, for the same reason', async () => {
+  await openFollowUps();
+  await dispatchEvent(
+    await screen.findByRole('tab', { name: 'Missed' }),
+    'press',
+  );
+  await pressButton('Book');
+  await screen.findByRole('radio', { name: 'Dr. Karim', checked: true });
+
+  await pressButton('Save');
+
+  expect(await waitForRequestBody('createAppointment')).toMatchObject({
+    patientId: followUp.patientId,
+    reason: 'Check-up',
+  });
 });

@@ -109,6 +109,34 @@ describe('the open app', () => {
     );
   });
 
+  it('opens an invitation, where it can be accepted', async () => {
+    server.setResponse('markNotificationRead', {
+      ...notification,
+      code: 'invitation_received',
+      organisationId: null,
+    });
+    server.setResponse('listMyInvitations', {
+      items: [
+        {
+          id: 'invitation-1',
+          organisationId: 'clinic-2',
+          organisationName: 'Maadi Dental',
+          organisationType: 'clinic',
+          destination: '+201001234567',
+          role: 'dentist',
+          expiresAt: '2027-02-08T07:00:00.000Z',
+        },
+      ],
+      nextCursor: null,
+    });
+    await renderSignedInApp();
+    await screen.findByText('Mona Hassan');
+
+    device.systemNotifications.pressNotification(notification.id);
+
+    expect(await screen.findByRole('button', { name: 'Accept' })).toBeVisible();
+  });
+
   it('opens the record of a pressed system notification', async () => {
     await renderSignedInApp();
     await screen.findByText('Mona Hassan');
