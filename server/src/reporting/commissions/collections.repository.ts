@@ -13,6 +13,7 @@ export function listCollections(
   dentistUserId: string,
   { start, end }: TimeRange,
 ): Promise<CommissionCollection[]> {
+  // LIMIT 1 keeps the invoice an index lookup, because the plan for a join can hash every invoice in the table.
   return queryRows(
     db,
     sql`
@@ -24,7 +25,7 @@ export function listCollections(
         FROM (${selectLineShares(clinic.fractionDigits)}) shares
         WHERE dentist_user_id = ${dentistUserId}
       ) own
-      JOIN invoices ON invoices.id = invoice_id
+      CROSS JOIN LATERAL (SELECT number, appointment_id, patient_id FROM invoices WHERE id = invoice_id LIMIT 1) invoice
       WHERE allocations.clinic_id = ${clinic.id} AND allocated_at >= ${start} AND allocated_at < ${end} AND own.amount <> 0
       ORDER BY allocated_at DESC, sequence_number DESC`,
   );
