@@ -34,7 +34,7 @@ test("an owner merges two files, and the duplicate's link is not ticked", async 
   await expect(app.getText('Allergies: Sulfa')).toBeVisible();
 });
 
-test('a colleague who has the duplicate open is led to the merged file', async ({
+test('a colleague who has the duplicate open gets a link to the merged file', async ({
   app,
 }) => {
   const clinic = await createOrganisation();

@@ -110,7 +110,7 @@ it("shows a colleague's move in a column that was not selected", async () => {
   expect(await screen.findByText(/Zirconia crown/)).toBeVisible();
 });
 
-it('asks for the cases that are due by the chosen day', async () => {
+it('requests the cases that are due by the chosen day', async () => {
   await renderBoard();
 
   await pressButton('Due date');

@@ -41,7 +41,7 @@ describe('10 seconds before a visit ends', () => {
     expect(await screen.findByText('Laila Hassan')).toBeVisible();
   });
 
-  it('Today asks again when the server still lists the visit after its end', async () => {
+  it('Today refetches again when the server still lists the visit after its end', async () => {
     await renderSignedInApp();
     await screen.findByText('Arrived');
     setNextAppointment({ ...ENDING_VISIT, patientName: 'Mona H. Ali' });

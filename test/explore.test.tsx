@@ -35,7 +35,7 @@ beforeEach(() => {
   });
 });
 
-it('starts a patient on clinics', async () => {
+it('selects clinics by default for a patient', async () => {
   await renderSignedInApp({
     account: buildAccount(),
     workspaceId: PATIENT_WORKSPACE_ID,

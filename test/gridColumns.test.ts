@@ -35,7 +35,7 @@ it("queues walk-ins outside their dentist's column", () => {
   expect(blocks[1].startMs).toBe(blocks[0].endMs);
 });
 
-it('stretches the day until a 5-minute visit has room before the next', () => {
+it('increases the scale until a 5-minute visit fits before the next', () => {
   const columns = buildColumns(
     { durationMin: 5 },
     { start: '2027-02-01T08:05:00.000Z' },
@@ -44,7 +44,7 @@ it('stretches the day until a 5-minute visit has room before the next', () => {
   expect(5 * getMinuteHeight(columns)).toBe(MIN_BLOCK_HEIGHT);
 });
 
-it('does not stretch the day for a short visit that nothing follows', () => {
+it('keeps the scale for a short visit that nothing follows', () => {
   expect(getMinuteHeight(buildColumns({ durationMin: 5 }))).toBe(
     DEFAULT_MINUTE_HEIGHT,
   );

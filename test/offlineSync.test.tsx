@@ -53,7 +53,7 @@ function listDirectoryRowKeys() {
 describe('after the first synchronisation', () => {
   beforeEach(renderSyncedApp);
 
-  it('asks only for changes at the next launch', async () => {
+  it('requests only the changes at the next launch', async () => {
     const launchTime = Date.now();
 
     await restartApp();

@@ -141,7 +141,7 @@ it('asks for consent when the server requires it for unchanged photos', async ()
   ).toBeVisible();
 });
 
-it('leads a dentist without a clinic to their saved page, which they cannot publish', async () => {
+it('opens the saved page of a dentist without a clinic, who cannot publish it', async () => {
   server.setResponse('getDentistProfile', dentistProfile);
   await renderSignedInApp({
     account: buildAccount(),

@@ -139,7 +139,7 @@ describe('deleting the account', () => {
   });
 });
 
-it('leads a sole owner with bookings to the counts of what deleting the clinic cancels', async () => {
+it('shows a sole owner with bookings the counts of what deleting the clinic cancels', async () => {
   server.setResponse('previewOrganisationDeletion', {
     completesAt: '2027-03-03T07:00:00.000Z',
     cancellations: [{ kind: 'appointments', count: 14 }],

@@ -31,7 +31,7 @@ it('moves to a newly selected page', () => {
   expect(setPage.mock.calls).toEqual([[3, { animation: 'direct' }]]);
 });
 
-it('does not report the page that it was told to show', () => {
+it('does not report a page that was selected through its props', () => {
   screen.rerender(buildPager(3));
 
   reportPage(3);

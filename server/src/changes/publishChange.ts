@@ -54,7 +54,7 @@ function listRowQueries(change: Change, relation: Relation): Sql[] {
   }
   const recordId =
     resources[0] === change.resources[0] ? change.recordId : null;
-  // A shared record outlives a partner that has been deleted.
+  // A shared record remains after its partner is deleted.
   const isRecipient =
     relation === 'partner'
       ? sql`(SELECT NOT deleted FROM organisations WHERE id = recipients.id)`

@@ -71,7 +71,7 @@ export async function consumeSharedRateLimit(
   }
 }
 
-/** Takes back one request that `consumeSharedRateLimit` accepted. */
+/** Subtracts one request that `consumeSharedRateLimit` accepted from the count. */
 export async function refundSharedRateLimit(
   context: Context,
   { key, limit }: RateLimit,

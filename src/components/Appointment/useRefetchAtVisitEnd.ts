@@ -10,7 +10,7 @@ const MAX_DELAY_MS = 2 ** 31 - 1;
 
 type Visit = Pick<Appointment, 'start' | 'durationMin'>;
 
-/** Refetches `query` when the first of its `visits` ends. No write happens then, so the change feed is silent. */
+/** Refetches `query` when the first of its `visits` ends. No write happens then, so the change feed reports nothing. */
 export function useRefetchAtVisitEnd(
   { refetch, fulfilledTimeStamp }: QueryStatus,
   visits: Visit[],

@@ -37,7 +37,7 @@ function getUndoChanges(visit: Appointment): Changes {
   };
 }
 
-/** Moves a visit on, and offers Undo. The caller renders `dentistSheet`, which asks who takes a walk-in. */
+/** Advances a visit to its next step, and offers Undo. The caller renders `dentistSheet`, which asks who takes a walk-in. */
 export function useVisitSteps() {
   const { t } = useTranslation();
   const runAction = useAction();

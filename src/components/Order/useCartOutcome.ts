@@ -8,7 +8,7 @@ import type { CartStore } from '../../shared/redux/cartsSlice';
 import { useCart } from './useCart';
 
 interface CartOutcome {
-  /** The order that the cart turned out to have become. */
+  /** The order that the server created from the cart. */
   placedOrder: Order | undefined;
   /** The cart was never sent, or the server has no order for it. */
   isKnownUnordered: boolean;

@@ -11,7 +11,7 @@ import { MainFigureCard } from '../common';
 interface AccountCardProps {
   account: PatientAccount;
   currencyFormat: CurrencyFormat;
-  /** Words the card for the patient instead of the clinic. */
+  /** Uses the patient's labels instead of the clinic's. */
   isOwnAccount?: boolean;
 }
 

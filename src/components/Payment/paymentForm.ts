@@ -61,7 +61,7 @@ export function getPaymentBody(
   };
 }
 
-/** A refund goes back the way that the latest payment came. */
+/** A refund defaults to the method of the latest payment. */
 export function getRefundMethod({ payments }: InvoiceDetail): PaymentMethod {
   return (
     payments.filter(payment => !isRefund(payment)).at(-1)?.method ?? 'cash'

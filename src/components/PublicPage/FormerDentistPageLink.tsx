@@ -4,7 +4,7 @@ import { useGetDentistProfileQuery } from '../../services/api/generated';
 import { ListCard, ListRow } from '../common';
 import { useTreatsPatients } from './useTreatsPatients';
 
-/** Leads a dentist who has left their last clinic to the page that they saved, since no tab or More entry does. */
+/** Links to the saved page of a dentist who has left their last clinic, because no tab or More entry does. */
 export function FormerDentistPageLink() {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -7,7 +7,7 @@ interface LoadingScreenProps {
   query: QueryStatus;
 }
 
-/** Takes the place of a form screen until its record has loaded. A failure shows with Retry. */
+/** Replaces a form screen until its record has loaded. A failure shows with Retry. */
 export function LoadingScreen({ title, query }: LoadingScreenProps) {
   return (
     <Screen title={title}>

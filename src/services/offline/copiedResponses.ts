@@ -83,7 +83,7 @@ function buildVisitPage({
       ...appointment,
       note: note.text,
     })),
-    // The request for the next page fails, which tells the user that the history goes on.
+    // The request for the next page fails, which shows the user that the history is incomplete.
     nextCursor: hasEarlierVisits ? buildOffsetCursor(visits.length) : null,
   };
 }

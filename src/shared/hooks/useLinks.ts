@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../contexts/DeviceContext';
 import { useToast } from '../../contexts/ToastContext';
 
-/** Hands a number, a page or a message to another app, and tells the user when none opens. */
+/** Opens a phone number, a URL or a message in another app, and shows an error when none opens. */
 export function useLinks() {
   const { t, i18n } = useTranslation();
   const { apiUrl, links } = useDevice();

@@ -21,7 +21,7 @@ function isSameRead(first: OfflineRead, second: OfflineRead): boolean {
   );
 }
 
-/** The reads outlive their session, so that signing out does not keep them from the audit log. */
+/** The reads persist after a sign-out, so that they still reach the audit log. */
 export const offlineReadsSlice = createSlice({
   name: 'offlineReads',
   initialState,

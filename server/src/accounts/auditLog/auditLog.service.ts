@@ -16,7 +16,7 @@ async function isRepeatedRead(
   if (action !== 'health_file_read' || !patientId) {
     return false;
   }
-  // An offline read is recorded late, so the same look can already have a later entry.
+  // An offline read is recorded late, so a later entry can already cover it.
   return hasReadHealthFile(db, userId, patientId, {
     start: addTime(now, { minutes: -READ_WINDOW_MINUTES }),
     end: addTime(now, { minutes: READ_WINDOW_MINUTES }),

@@ -136,7 +136,7 @@ async function coverDues(
       changed = addPayment(changed, payment, targets);
       paymentIds.push(payment.id);
     }
-    // Also without a change, so that a colleague's checkout of the same account becomes stale.
+    // Saves an unchanged ledger too, so that its new version makes a colleague's checkout stale.
     await saveLedger(context, ledger, changed);
   }
   return paymentIds;

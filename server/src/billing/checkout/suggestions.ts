@@ -14,7 +14,7 @@ interface VisitWork {
   dayStart: string;
   planItems: PlanItem[];
   fractionDigits: number;
-  /** Those of the patient alone. */
+  /** Excludes the dues of relatives. */
   dues: UnpaidDue[];
 }
 
@@ -40,7 +40,7 @@ function isInvoicedAndOpen(
   );
 }
 
-/** Returns the plan item that the appointment's reason stands for, so that the same work is not billed twice. */
+/** Returns the plan item that matches the appointment's reason, so that the same work is not billed twice. */
 function findReasonItem(
   items: PlanItem[],
   visit: VisitWork,
@@ -75,7 +75,7 @@ export function suggestLines(visit: VisitWork): SuggestedLine[] {
   if (reasonItem?.invoiceId === null) {
     return itemLines;
   }
-  // A reason without a price needs typing, so it is selected only when there is nothing else to pay.
+  // The user must enter the price of an unpriced reason, so it is selected only when there is nothing else to pay.
   const isOnlyCharge =
     visit.dues.length === 0 && !itemLines.some(line => line.isSelected);
   const reasonLine = {

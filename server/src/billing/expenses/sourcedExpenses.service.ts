@@ -31,7 +31,7 @@ export async function saveSourcedExpense(
   }
 }
 
-/** Deletes the expense of `source`, if it has one. A clinic's audit log holds no act of a partner. */
+/** Deletes the expense of `source`, if it has one. A partner's action is not recorded in the clinic's audit log. */
 export async function deleteSourcedExpense(
   context: MemberContext,
   source: ExpenseSourceKey,

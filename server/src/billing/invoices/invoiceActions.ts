@@ -12,7 +12,7 @@ import {
 interface ActionRule {
   statuses: InvoiceStatus[];
   isForOwners?: boolean;
-  /** Whether the invoice's amounts give the action anything to act on. */
+  /** Whether the action applies to the invoice's current amounts. */
   isApplicable?(invoice: StoredInvoice): boolean;
 }
 

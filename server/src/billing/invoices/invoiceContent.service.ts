@@ -77,7 +77,7 @@ async function lockBilledPlanItems(
   return items;
 }
 
-/** The dentist of an item that is only planned yields to the invoice's, who saw the patient. */
+/** The invoice's dentist, who saw the patient, takes precedence over the dentist of a planned item. */
 function getInheritedDentistId(
   item: repository.BilledPlanItem | undefined,
   invoiceDentistId: string | null,

@@ -102,7 +102,7 @@ export function addRefund(ledger: Ledger, refund: NewLedgerPayment): Ledger {
 }
 
 /**
- * Moves the refund's allocation and write-off by the difference alone. Recording it anew
+ * Moves the refund's allocation and write-off by the difference alone. Recreating the refund
  * would take credit that the patient gained later, or restore a write-off that was used up.
  */
 export function changeRefund(

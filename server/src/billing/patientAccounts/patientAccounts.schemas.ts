@@ -47,7 +47,7 @@ export const debtorQuerySchema = pageQuerySchema.extend({
   }),
 });
 
-/** What reading an account needs of its clinic, which a linked patient knows too. */
+/** The clinic settings that a read of an account requires. A linked patient can read them too. */
 export type AccountClinic = Pick<
   OrganisationSettings,
   'id' | 'fractionDigits' | 'timeZone'

@@ -165,7 +165,7 @@ export async function createRefund(
   return saveRefund(context, ledger, { ...input, invoiceId });
 }
 
-/** Returns credit, and then the deposit. */
+/** Refunds the credit first, and then the deposit. */
 export async function createPatientRefund(
   context: MemberContext,
   patientId: string,

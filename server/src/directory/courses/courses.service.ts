@@ -108,7 +108,7 @@ export async function fillFreeSeats(
   await repository.updateEnrolmentCounts(context.db, course.id);
 }
 
-/** Gives a user whose account is restored the free seats that the waitlists skipped them for. */
+/** Fills the free seats of a restored user's courses, because waitlists skipped that user during the deletion. */
 export async function fillUserCourseSeats(
   context: Context,
   userId: string,

@@ -14,7 +14,7 @@ export function isEnrolmentActive(
   return enrolment?.status === 'enrolled' || enrolment?.status === 'waitlisted';
 }
 
-/** Nobody moves up once the course has ended. */
+/** No waitlisted participant is promoted once the course has ended. */
 function getWaitlistPosition(
   { waitlistPosition }: Pick<Enrolment, 'waitlistPosition'>,
   course: Course,

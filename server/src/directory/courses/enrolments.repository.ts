@@ -131,7 +131,7 @@ export function upsertEnrolment(
   );
 }
 
-/** Gives the user the place that the academy holds under their phone number, and returns its id. */
+/** Assigns to the user the guest enrolment with their phone number, and returns its id. */
 export async function claimGuestEnrolment(
   db: Database,
   courseId: string,

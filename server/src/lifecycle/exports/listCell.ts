@@ -27,7 +27,7 @@ const EMPTY_LIST = buildAnswerPattern([
   '(م|ما ?)فيش( حساسي[ةه])?',
   'ما ?في',
 ]);
-/** The answers that affirm an entry without naming it, by the language in which to describe that entry. */
+/** The words for "yes", which report an entry without naming it, by the language of the placeholder entry. */
 const AFFIRMATIONS: [Locale, RegExp][] = [
   [
     'en',

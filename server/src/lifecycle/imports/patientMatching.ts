@@ -22,7 +22,7 @@ interface MatchState {
   additionsById: Map<string, PatientAdditions>;
   earlierRows: PatientIndex;
   newValues: Map<PatientIdentity, ImportedPatient>;
-  /** The rows that were skipped for a namesake. Their repetitions are skipped too. */
+  /** The rows that were skipped because only their name matched. Their repetitions are skipped too. */
   ambiguousRows: PatientIndex;
   /** The saved patients that a row refers to. */
   matchedPatients: Set<PatientIdentity | undefined>;

@@ -64,7 +64,7 @@ async function resolveOriginal(
   return original;
 }
 
-/** The lock makes concurrent cases of one quote see each other, so that only one is charged. */
+/** The lock serialises concurrent cases of one quote, so that only one is charged. */
 async function lockAcceptedQuote(
   context: MemberContext,
   input: NewLabCase,

@@ -137,7 +137,7 @@ async function applyListPrice(
   await savePrice(context, labCase, { price, hasListPrice: price !== null });
 }
 
-/** Prices changed work from the list again, unless its price was agreed or set by hand. */
+/** Prices changed work from the list again, unless its price comes from a quote or was set manually. */
 export async function repriceEditedCase(
   context: MemberContext,
   labCase: LabCase,

@@ -50,7 +50,7 @@ export async function moveLabCases(
   }
 }
 
-/** The technician is the provider's own business, so the clinic gets no event and no notification. */
+/** The technician is private to the provider, so the clinic gets no event and no notification. */
 export async function changeTechnician(
   { db, organisation }: MemberContext,
   labCase: LabCase,

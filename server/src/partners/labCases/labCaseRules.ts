@@ -37,7 +37,7 @@ function isCaseAuthor(
   return organisation.id === (labCase.clinicId ?? labCase.providerOrgId);
 }
 
-/** A case with a party that has not joined is its author's own log, which it can correct at any status. */
+/** Only its author reads a case whose other party has not joined, so the author can correct it at any status. */
 function isPrescriptionFixed({
   clinicId,
   providerOrgId,

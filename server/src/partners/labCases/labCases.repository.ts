@@ -132,7 +132,7 @@ export async function updateDentist(
   );
 }
 
-/** Returns whether the user is a member of the provider. The lock keeps them one until the transaction ends. */
+/** Returns whether the user is a member of the provider. Locks the membership until the transaction ends. */
 export async function lockTechnician(
   db: Database,
   providerId: string,

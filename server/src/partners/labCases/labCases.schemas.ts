@@ -302,7 +302,7 @@ export type Prescription = Pick<
   | 'dueDate'
 >;
 
-/** The typed names that stand in for a provider and a patient without a record. */
+/** The free-text names of a provider and a patient that have no record. */
 export interface TypedCaseNames {
   externalProviderName: string | null;
   customerPatientName: string | null;

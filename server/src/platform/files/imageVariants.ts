@@ -42,7 +42,7 @@ function resizeImage(input: string | Buffer, maxEdge: number): Promise<Buffer> {
     .toBuffer();
 }
 
-/** Returns undefined when the image is corrupt or has too many pixels. A timeout says nothing about the image, and throws a 429. */
+/** Returns undefined when the image is corrupt or has too many pixels. A timeout does not imply an invalid image, so it throws a 429. */
 async function createVariants(
   context: Context,
   fileId: string,

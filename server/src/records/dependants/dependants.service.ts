@@ -54,7 +54,7 @@ function assertNotListed(
 }
 
 /**
- * A dependant's requests go on the records that they follow, so their first name and birth date can change
+ * A dependant's requests are booked on the records that they follow, so their first name and birth date can change
  * only to those of a linked record. A granted record is not compared, because that would reveal its values.
  */
 async function assertSamePerson(

@@ -128,7 +128,7 @@ function createWrongCodeError(): InvalidFieldError {
   );
 }
 
-/** Returns whose record the code opens, and leaves the code usable. */
+/** Returns the record that the code would link, without consuming the code. */
 export async function previewLinkCode(
   context: UserContext,
   input: LinkCredentials,

@@ -162,7 +162,7 @@ export async function unlinkAccount(
   await deletePatientLink(context, linkId);
 }
 
-/** Tells each clinic that the user is linked to, once, that the app no longer reaches them. */
+/** Notifies each of the user's linked clinics once that the user no longer receives notifications. */
 export async function notifyLinkedClinics(
   context: Context,
   userId: string,

@@ -30,7 +30,7 @@ function listItemMarks({
   return [{ tooth, type, state: status, surfaces }];
 }
 
-/** At the same instant a missing tooth comes first, so that an implant or a bridge can stand in its place. */
+/** At the same instant a missing tooth comes first, so that it does not hide an implant or a bridge. */
 function compareDatedMarks(first: DatedMark, second: DatedMark): number {
   return (
     Date.parse(first.instant) - Date.parse(second.instant) ||

@@ -58,7 +58,7 @@ export async function notifyBooking(
   }
 }
 
-/** Tells each viewer which booked visits are deleted with the record. The notification has no `patientId`, so that it outlasts the record. */
+/** Notifies each viewer of the booked visits that are deleted with the record. The notification has no `patientId`, so that it is not deleted too. */
 export async function notifyRecordDeletion(
   context: MemberContext,
   patientId: string,

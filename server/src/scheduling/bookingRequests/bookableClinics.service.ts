@@ -31,7 +31,7 @@ export async function getClinicAccess(
   return access;
 }
 
-/** Someone who has never visited learns no name that the clinic's listing lacks. */
+/** A user without a visit gets only the dentists whom the clinic's listing names. */
 function canNameDentist(
   { hasPastVisit }: repository.ClinicAccess,
   { hasPublicPage }: { hasPublicPage: boolean },

@@ -41,7 +41,7 @@ function detachRequests(
   );
 }
 
-/** Withdraws the pending requests of a link so that they outlast it, and returns their ids. */
+/** Withdraws the pending requests of a link so that they remain after its deletion, and returns their ids. */
 export function detachPendingRequests(
   db: Database,
   clinicId: string,

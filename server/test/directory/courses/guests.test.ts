@@ -53,7 +53,7 @@ describe('a participant whom the academy adds', () => {
     });
   });
 
-  it('moves up when a seat is freed', async () => {
+  it('is promoted when a seat is freed', async () => {
     const [student] = await enrolNewUsers(course, 1);
     const { id } = await readBody(postGuest());
 
@@ -100,7 +100,7 @@ describe('a participant whom the academy adds', () => {
     });
   });
 
-  it('does not keep the others from being told of a new venue', async () => {
+  it('does not prevent the notification of a new venue to the others', async () => {
     await readBody(postGuest());
     const [student] = await enrolNewUsers(course, 1);
 

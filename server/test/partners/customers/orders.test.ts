@@ -43,7 +43,7 @@ it.each([
   expect(await getStock(store, product)).toBe(expectedStock);
 });
 
-it('keeps the customer from being deleted', async () => {
+it('prevents the deletion of its customer', async () => {
   const response = await store.delete(`/customers/${customer.id}`);
 
   expect(response.body.code).toBe('customer_in_use');

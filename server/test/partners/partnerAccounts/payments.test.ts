@@ -87,7 +87,7 @@ describe('a payment that the clinic records', () => {
     expect(response.status).toBe(403);
   });
 
-  it('takes its expense along when it is corrected', async () => {
+  it('updates its expense when it is corrected', async () => {
     await clinic.patch(getAccountPaymentPath(lab, payment), {
       amount: '900',
       date: '2027-01-30',

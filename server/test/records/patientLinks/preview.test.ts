@@ -52,7 +52,7 @@ it.each([{ code: 'AAAAAAAAAA' }, { birthDate: '2000-01-01' }])(
   },
 );
 
-it('ends the code after five wrong birth dates', async () => {
+it('invalidates the code after five wrong birth dates', async () => {
   await sendConcurrently(5, () => postPreview({ birthDate: '2000-01-01' }));
 
   expect((await postPreview()).body.errors).toEqual([

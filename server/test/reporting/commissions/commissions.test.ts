@@ -204,7 +204,7 @@ describe('a payout', () => {
     );
   });
 
-  it('takes its expense along when it is corrected', async () => {
+  it('updates its expense when it is corrected', async () => {
     await clinic.patch(path, { amount: '2500' });
 
     expect(await listClinicExpenses(clinic)).toMatchObject([

@@ -92,7 +92,7 @@ it('shows no collected money of a month before the first terms', async () => {
   });
 });
 
-it('tells the dentist and the owner in their accounts that commission is in use', async () => {
+it('sets hasEarnings for the dentist and paysCommission for the owner', async () => {
   expect(await readBody(dentist.user.get('/me'))).toMatchObject({
     hasEarnings: true,
     memberships: [{ paysCommission: false }],

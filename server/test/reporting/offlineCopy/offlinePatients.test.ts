@@ -139,7 +139,7 @@ it("includes a booked patient's later visits, latest first", async () => {
   ]);
 });
 
-it('stops at 30 earlier visits, and says so', async () => {
+it('returns 30 earlier visits, and reports that more exist', async () => {
   const patient = await createTestPatient(clinic);
   await bookPatient(patient, '2027-02-01');
   for (let day = 1; day <= 31; day += 1) {

@@ -48,7 +48,7 @@ describe.each([
     expect(await listHoldingLists()).toEqual([listName]);
   });
 
-  it('is in no list once it is set back', async () => {
+  it('is in no list once its steps are undone', async () => {
     await changeVisit({ status: 'confirmed', arrived: false });
 
     expect(await listHoldingLists()).toEqual([]);
@@ -110,7 +110,7 @@ it.each([
   ['a payment', { lines, payments: [{ method: 'cash', amount: '400' }] }],
   ['Pay later', { lines }],
   ['No charge', {}],
-])('releases a finished visit after %s', async (_name, checkout) => {
+])('removes a finished visit after %s', async (_name, checkout) => {
   await changeVisit({ status: 'attended' });
 
   await readBody(
@@ -123,7 +123,7 @@ it.each([
   expect(await listHoldingLists()).toEqual([]);
 });
 
-it('holds a visit again that is set back after No charge and then finished', async () => {
+it('lists a visit again that is restored after No charge and then finished', async () => {
   await readBody(
     clinic.post(`/patients/${appointment.patientId}/checkout`, {
       appointmentId: appointment.id,

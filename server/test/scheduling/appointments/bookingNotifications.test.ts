@@ -81,7 +81,7 @@ it('notifies of new preparation notes without their text', async () => {
   expect(JSON.stringify(notification)).not.toContain('Do not eat');
 });
 
-it('tells the second guardian of the visit that the first one requested', async () => {
+it('notifies the second guardian of the visit that the first one requested', async () => {
   await bookPatient(getCairoInstant('10:00', '2027-01-04'));
   const requester = await linkGuardian(clinic, patient);
   const request = await createTestRequest(requester, clinic, {

@@ -121,7 +121,7 @@ describe('a walk-in for any dentist', () => {
     });
   });
 
-  it('goes to the dentist who calls it in', async () => {
+  it('is assigned to the dentist who calls it in', async () => {
     const dentist = await addTestMember(clinic, 'dentist');
 
     const response = await dentist.patch(path, { seated: true });
@@ -129,7 +129,7 @@ describe('a walk-in for any dentist', () => {
     expect(response.body.dentistUserId).toBe(dentist.user.id);
   });
 
-  it('goes to the only dentist when the front desk calls it in', async () => {
+  it('is assigned to the only dentist when the front desk calls it in', async () => {
     const frontDesk = await addTestMember(clinic, 'frontdesk');
 
     const response = await frontDesk.patch(path, { seated: true });

@@ -134,7 +134,7 @@ describe("a twin's record", () => {
     });
   });
 
-  it('can be passed over for a new record', async () => {
+  it('is not used when the clinic chooses a new record', async () => {
     const response = await postAcceptance(clinic, request, { patientId: null });
 
     expect(response.body.patientName).toBe('Omar Hassan');

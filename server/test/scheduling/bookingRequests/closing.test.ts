@@ -62,7 +62,7 @@ describe('ending the link', () => {
     ]);
   });
 
-  it('tells the requester when the clinic ends it', async () => {
+  it('notifies the requester when the clinic ends it', async () => {
     await unlinkAccount(clinic, user.link);
 
     expect(await listNotificationCodes(user)).toEqual([
@@ -70,7 +70,7 @@ describe('ending the link', () => {
     ]);
   });
 
-  it('tells the requester when the clinic deletes the record', async () => {
+  it('notifies the requester when the clinic deletes the record', async () => {
     await readBody(clinic.delete(`/patients/${user.link.patientId}`));
 
     expect(await listNotificationCodes(user)).toEqual([
@@ -78,7 +78,7 @@ describe('ending the link', () => {
     ]);
   });
 
-  it('tells the clinic when the requester ends it', async () => {
+  it('notifies the clinic when the requester ends it', async () => {
     await readBody(user.delete(`/me/patient-links/${user.link.id}`));
 
     expect(await listNotificationCodes(clinic.user)).toContain(

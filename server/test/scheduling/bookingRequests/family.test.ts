@@ -143,7 +143,7 @@ describe('a request for three children', () => {
     expect(await listItems(mother, '/me/booking-requests')).toHaveLength(1);
   });
 
-  it('frees every member for a new request when it is declined', async () => {
+  it('allows a new request for every member once it is declined', async () => {
     await readBody(clinic.post(`/booking-requests/${request.id}/decline`));
 
     expect((await postFamilyRequest(childIds)).status).toBe(201);

@@ -71,7 +71,7 @@ describe('a request to move a visit', () => {
     expect(await listNotificationCodes(user)).toEqual(['appointment_moved']);
   });
 
-  it('keeps the visit and tells the patient when it is declined', async () => {
+  it('keeps the visit and notifies the patient when it is declined', async () => {
     await readBody(clinic.post(`/booking-requests/${request.id}/decline`));
 
     expect(await listItems(user, '/me/appointments')).toMatchObject([

@@ -14,7 +14,7 @@ interface FieldFrameProps extends PropsWithChildren {
   fieldRef?: RefCallBack;
   /** The name of a field whose value is a string, for its ConflictNote. */
   name?: string;
-  /** Words a value that is not shown as it is stored, such as a date or an id. */
+  /** Formats a value that is not shown as it is stored, such as a date or an id. */
   formatValue?(value: string): string;
 }
 

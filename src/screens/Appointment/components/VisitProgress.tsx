@@ -18,7 +18,7 @@ const STEP_STATES: AppointmentState[] = [
   'attended',
 ];
 
-/** Shows how far a visit has come that is neither missed nor cancelled. */
+/** Shows the current step of a visit that is neither missed nor cancelled. */
 export function VisitProgress({ appointment }: { appointment: Appointment }) {
   const { t } = useTranslation();
   const now = useNow();

@@ -6,7 +6,7 @@ import { inputLimits } from '../../../services/api/generatedConstraints';
 import type { ApiForm } from '../../../shared/hooks/useApiForm';
 import { describesWork, type CaseValues } from './caseForm';
 
-/** Required while no other field says what is to be made or taken. */
+/** Required unless another field specifies the work or the study. */
 export function InstructionsField({
   form: { control, clearErrors },
 }: {

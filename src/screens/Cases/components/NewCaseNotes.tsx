@@ -30,7 +30,7 @@ function QuoteNote({ quote }: { quote: PriceRequest }) {
   );
 }
 
-/** Says what a new case follows from. */
+/** Describes the source records of a new case. */
 export function NewCaseNotes({
   source: { quote, isTryIn, defaults },
 }: {

@@ -35,7 +35,7 @@ interface CheckoutSummaryProps {
   result: CheckoutResult;
 }
 
-/** The end of a checkout: what was taken, the receipt and the next visit. */
+/** The result of a checkout: the payments, the receipt and the next visit. */
 export function CheckoutSummary({
   offer: { appointment, patientName },
   result: { invoiceId, payments, account },

@@ -28,7 +28,7 @@ export interface CheckoutValues {
   discount: string;
   selectedDueKeys: string[];
   isDepositUsed: boolean;
-  /** A blank amount stands for whatever the other method leaves to pay. */
+  /** A blank amount means the remainder after the other method. */
   amount: string;
   method: PaymentMethod;
   secondAmount: string;

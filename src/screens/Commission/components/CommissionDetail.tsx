@@ -41,7 +41,7 @@ interface CommissionDetailProps extends CommissionRowHandlers {
   onRefresh(): Promise<unknown>;
 }
 
-/** One dentist's month at one clinic, down to the visit. */
+/** One dentist's month at one clinic, with a row for each visit. */
 export function CommissionDetail({
   viewer,
   detail,

@@ -11,7 +11,7 @@ import { useOrganisation } from '../../../contexts/SessionContext';
 import type { MonthlyReport } from '../../../services/api/generated';
 import { formatAmount } from '../../../utils/money';
 
-/** The month's totals, and the ways to the debtors and to a single day. */
+/** The month's totals, with links to the debtors and to a single day. */
 export function ReportFigures({ report }: { report: MonthlyReport }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -22,7 +22,7 @@ interface SourcedExpenseSheetProps {
   onClose(): void;
 }
 
-/** Shows an expense that changes only through its payment or payout, and leads there. */
+/** Shows an expense that changes only through its payment or payout, and links to that source. */
 export function SourcedExpenseSheet({
   expense: { category, amount, date },
   source,

@@ -21,7 +21,7 @@ import { formatMoney, isPositiveAmount } from '../../../utils/money';
 const OUTCOMES = ['credit', 'keep', 'refund'] as const;
 
 interface VoidValues {
-  /** What becomes of the money that was paid. Empty until the user chooses. */
+  /** The outcome for the invoice's payments. Empty until the user chooses. */
   outcome: (typeof OUTCOMES)[number] | '';
   method: PaymentMethod;
   reason: string;

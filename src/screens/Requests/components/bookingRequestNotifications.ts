@@ -12,7 +12,7 @@ const MY_VISIT_ROUTE: RootRoute = {
   params: { screen: 'MyVisit' },
 };
 
-/** Words the parameter `nameParam` of a family's request as "Laila Hassan and 2 more". */
+/** Formats the parameter `nameParam` of a family's request as "Laila Hassan and 2 more". */
 function createFamilyFormatter(
   nameParam: 'patientName' | 'personName',
 ): NotificationDefinition['formatParams'] {

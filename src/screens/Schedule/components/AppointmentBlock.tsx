@@ -22,7 +22,7 @@ import {
   type MinuteRange,
 } from './gridLayout';
 
-// A lower block has room for the name only.
+// A block below this height shows only the name.
 const MIN_TWO_LINE_HEIGHT = 40;
 
 interface AppointmentBlockProps extends MinuteRange {

@@ -108,7 +108,7 @@ export function buildGridColumns({
     : columns;
 }
 
-/** Stretches a day on which a short visit is closely followed by another, so that each has room for its name. */
+/** Increases the scale of a day on which a short visit is closely followed by another, so that each name fits. */
 export function getMinuteHeight(columns: GridColumn[]): number {
   const startGapsMs = columns.flatMap(({ blocks }) =>
     blocks.map(

@@ -10,7 +10,7 @@ const MIN_APPOINTMENT_MINUTES =
   inputLimits.createAppointment.durationMin.minimum;
 
 export const DEFAULT_MINUTE_HEIGHT = 1.6;
-/** The room that one line of text needs. */
+/** The height that one line of text needs. */
 export const MIN_BLOCK_HEIGHT = 22;
 /** Four columns fit a screen 360 points wide. */
 export const MIN_COLUMN_WIDTH = 76;

@@ -17,7 +17,7 @@ interface ToPaySectionProps {
   dentistNames: string[];
 }
 
-/** A long list shows its latest visits until it is expanded, so that the rest of the day stays in reach. */
+/** A long list shows its latest visits until it is expanded, so that the sections below it stay visible. */
 export function ToPaySection({
   today: { date, checkoutAppointments },
   dentistNames,

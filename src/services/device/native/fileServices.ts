@@ -5,7 +5,7 @@ import { NativeAuthorizedImage } from './NativeAuthorizedImage';
 import { removePhotoCopies } from './removePhotoCopies';
 
 export function createFileServices(): FileServices {
-  // An earlier run leaves photos behind when the system ends it during an upload.
+  // Photo copies remain when the system terminates the app during an upload.
   removePhotoCopies();
   return {
     pickFiles,
