@@ -1,12 +1,8 @@
-import type { LabCase, LabCaseStatus } from '../../services/api/generated';
+import type { LabCase } from '../../services/api/generated';
 import { enumValues } from '../../services/api/generatedConstraints';
 
 /** In the order in which a case passes through them. */
 export const CASE_STATUSES = enumValues.LabCaseStep;
-
-export function isCaseOpen(status: LabCaseStatus) {
-  return status !== 'delivered' && status !== 'cancelled';
-}
 
 const STEPS = [
   { action: 'startWork', status: 'in_work' },

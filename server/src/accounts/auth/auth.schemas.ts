@@ -53,5 +53,4 @@ export const destinationChangeSchema = signInRequestSchema.omit({
 export type Channel = z.output<typeof channelSchema>;
 export type CodeRequest = z.output<typeof codeRequestSchema>;
 export type SignInRequest = z.output<typeof signInRequestSchema>;
-export type DestinationChange = z.output<typeof destinationChangeSchema>;
 export type SignInResult = z.output<typeof signInResultSchema>;
