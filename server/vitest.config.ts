@@ -4,8 +4,7 @@ export default defineConfig({
   test: {
     include: ['test/**/*.test.ts'],
     globalSetup: 'test/support/createTemplateDatabase.ts',
-    // Child processes inherit this, and so can load TypeScript.
-    execArgv: ['--import', 'tsx'],
+    setupFiles: 'test/support/enableTypeScriptInChildren.ts',
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -27,12 +27,11 @@ import { priceComparisonRoutes } from './priceRequests/priceComparisons.routes.j
 import { priceRequestRoutes } from './priceRequests/priceRequests.routes.js';
 import { productRoutes } from './products/products.routes.js';
 
-export { labCaseSchema } from './labCases/labCases.schemas.js';
 export { updateUnpricedCaseCurrency } from './charges/charges.service.js';
+export { labCaseSchema } from './labCases/labCases.schemas.js';
 export { chargedCaseSchema } from './partnerAccounts/partnerStatements.schemas.js';
 export { CHARGED_CASE_JSON } from './partnerAccounts/partnerStatements.sql.js';
 export { saveImportedProducts } from './products/productImport.service.js';
-export { MAX_STOCK, newProductSchema } from './products/products.schemas.js';
 export { DEFAULT_LOW_STOCK_THRESHOLD } from './products/products.service.js';
 
 export const partnersManifest: DomainManifest = {

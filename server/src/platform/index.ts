@@ -41,7 +41,6 @@ export {
 } from './files/fileStorage.js';
 export { openIfExists } from './files/openIfExists.js';
 export { eraseQuarantinedFiles } from './files/quarantine.service.js';
-export { FileTooLargeError, MEGABYTE } from './files/sizeLimits.js';
 export { createPdfResponse, renderQueuedPdf } from './pdf/createPdfResponse.js';
 export { pdfQuerySchema } from './pdf/pdf.schemas.js';
 export type {

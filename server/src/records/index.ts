@@ -37,10 +37,7 @@ export {
   estimateSchema,
 } from './estimates/estimates.schemas.js';
 export { listEstimates } from './estimates/estimates.service.js';
-export {
-  healthFileChangesSchema,
-  healthFileSchema,
-} from './healthFiles/healthFiles.schemas.js';
+export { healthFileSchema } from './healthFiles/healthFiles.schemas.js';
 export {
   attachFileToHealthFile,
   listHealthFiles,
@@ -52,6 +49,7 @@ export {
   createImportedPatients,
   lockPatients,
 } from './healthFiles/patientImport.service.js';
+export { listUnretainedLinks } from './patientLinks/mergedLinks.service.js';
 export {
   linkedAccountParamsSchema,
   patientClinicSchema,
@@ -66,15 +64,11 @@ export {
   unlinkAccount,
 } from './patientLinks/patientLinks.service.js';
 export { PATIENT_CLINIC_JSON } from './patientLinks/patientLinks.sql.js';
-export { listUnretainedLinks } from './patientLinks/mergedLinks.service.js';
 export { combinePatientRows } from './patients/mergedPatients.service.js';
 export { buildPatientAge } from './patients/patientAge.js';
 export { buildPatientBalance } from './patients/patientBalance.js';
 export {
-  allergiesSchema,
-  newPatientSchema,
   patientDetailSchema,
-  sexSchema,
   type Patient,
   type PatientKey,
 } from './patients/patients.schemas.js';

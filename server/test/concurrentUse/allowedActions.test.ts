@@ -159,17 +159,19 @@ describe('a plan item', () => {
       'reprice',
       'cancel',
       'delete',
+      'estimate',
+      'sendToLab',
     ]);
   });
 
-  it('can only be edited once it is on an invoice', async () => {
+  it('can only be edited or sent to a lab once it is on an invoice', async () => {
     const patient = await createTestPatient(clinic);
 
     await invoicePlanItem(clinic, await createTestPlanItem(clinic, patient));
 
     expect(
       await listItems(clinic, `/patients/${patient.id}/plan-items`),
-    ).toMatchObject([{ allowedActions: ['edit'] }]);
+    ).toMatchObject([{ allowedActions: ['edit', 'sendToLab'] }]);
   });
 });
 

@@ -4,7 +4,7 @@ import {
   type WithoutActions,
 } from '../../http/allowedActions.js';
 import { createChangesSchema, versionSchema } from '../../http/versions.js';
-import { allergiesSchema, sexSchema } from '../../records/index.js';
+import { allergiesSchema, sexSchema } from './recordLimits.js';
 import {
   amountSchema,
   dateSchema,

@@ -1,4 +1,4 @@
-import { MEGABYTE } from '../../platform/index.js';
+import { MEGABYTE } from './recordLimits.js';
 
 export const MAX_IMPORT_FILE_SIZE = 20 * MEGABYTE;
 export const MAX_UNPACKED_SIZE = 100 * MEGABYTE;

@@ -7,11 +7,8 @@ import {
 } from '../../platform/index.js';
 import { idParamsSchema } from '../../shared/schemas.js';
 import { getPatientKey } from '../patients/patients.service.js';
-import {
-  healthFileChangesSchema,
-  healthFileSchema,
-  offlineReadSchema,
-} from './healthFiles.schemas.js';
+import { healthFileChangesSchema } from './healthFileChanges.schemas.js';
+import { healthFileSchema, offlineReadSchema } from './healthFiles.schemas.js';
 import {
   attachFileToHealthFile,
   deleteHealthFileAttachment,

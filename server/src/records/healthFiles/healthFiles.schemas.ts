@@ -1,12 +1,8 @@
 import { z } from 'zod';
 import { fileSummarySchema } from '../../platform/index.js';
-import {
-  createRequiredTextSchema,
-  idSchema,
-  instantSchema,
-} from '../../shared/schemas.js';
+import { idSchema, instantSchema } from '../../shared/schemas.js';
 import { allergiesSchema } from '../patients/patients.schemas.js';
-import { revisionSchema, versionInputSchema } from '../patients/revisions.js';
+import { revisionSchema } from '../patients/revisions.js';
 
 export const healthFileSchema = revisionSchema
   .extend({
@@ -18,19 +14,6 @@ export const healthFileSchema = revisionSchema
   })
   .meta({ id: 'HealthFile' });
 
-const entriesSchema = z
-  .array(createRequiredTextSchema(200))
-  .max(50)
-  .overwrite(entries => [...new Set(entries)]);
-
-export const healthFileChangesSchema = z.object({
-  version: versionInputSchema,
-  allergies: entriesSchema.nullish(),
-  conditions: entriesSchema.optional(),
-  medications: entriesSchema.optional(),
-});
-
 export const offlineReadSchema = z.object({ readAt: instantSchema });
 
 export type HealthFile = z.output<typeof healthFileSchema>;
-export type HealthFileChanges = z.output<typeof healthFileChangesSchema>;

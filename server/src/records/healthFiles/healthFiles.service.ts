@@ -19,8 +19,9 @@ import {
 } from '../patients/patients.repository.js';
 import type { PatientKey } from '../patients/patients.schemas.js';
 import { createNextRevision } from '../patients/revisions.js';
+import type { HealthFileChanges } from './healthFileChanges.schemas.js';
 import * as repository from './healthFiles.repository.js';
-import type { HealthFile, HealthFileChanges } from './healthFiles.schemas.js';
+import type { HealthFile } from './healthFiles.schemas.js';
 
 const MAX_FILE_COUNT = 200;
 

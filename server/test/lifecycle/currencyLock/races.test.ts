@@ -65,7 +65,10 @@ describe.each([
     return {
       member,
       writeAmount: context =>
-        createRecord({ ...context, organisation }, patient.id),
+        createRecord(
+          { ...context, organisation, role: 'owner', userId: member.user.id },
+          patient.id,
+        ),
     };
   }
 
@@ -89,7 +92,7 @@ describe.each([
   });
 });
 
-it('stores a currency with every amount that does not belong to an invoice or an order', async () => {
+it('stores a currency with every amount whose parent record has none', async () => {
   const tables = await queryDatabase(`
     SELECT table_name FROM information_schema.columns
     WHERE table_name IN (SELECT tablename FROM pg_tables WHERE schemaname = 'public')
@@ -100,8 +103,10 @@ it('stores a currency with every amount that does not belong to an invoice or an
   expect(tables.map(table => table.table_name)).toEqual([
     'allocations',
     'audit_entries',
+    'estimate_lines',
     'instalments',
     'invoice_lines',
+    'lab_case_events',
     'order_lines',
     'patient_accounts',
     'write_offs',

@@ -25,6 +25,8 @@ import {
 import { listItems } from '../../support/patientView.js';
 import { clock, START_TIME } from '../../support/server.js';
 
+// The property sends about 3,000 requests.
+const TIMEOUT_MS = 240_000;
 const LAST_MONTH = getCairoInstant('12:00', '2027-01-31');
 
 function sumValues(items, getValue) {
@@ -204,51 +206,61 @@ async function assertReportsAgree(clinic, invoices, payments) {
   });
 }
 
-it('keeps payments equal to allocations plus credit plus deposits, and the reports in agreement', async () => {
-  await fc.assert(
-    fc.asyncProperty(
-      fc.array(stepArbitrary, { minLength: 1, maxLength: 30, size: 'max' }),
-      async steps => {
-        clock.setTime(LAST_MONTH);
-        const clinic = await createTestClinic();
-        const invoices = await createInvoices(clinic);
-        const paymentsById = new Map();
-        clock.setTime(START_TIME);
+it(
+  'keeps payments equal to allocations plus credit plus deposits, and the reports in agreement',
+  async () => {
+    await fc.assert(
+      fc.asyncProperty(
+        fc.array(stepArbitrary, { minLength: 1, maxLength: 30, size: 'max' }),
+        async steps => {
+          clock.setTime(LAST_MONTH);
+          const clinic = await createTestClinic();
+          const invoices = await createInvoices(clinic);
+          const paymentsById = new Map();
+          clock.setTime(START_TIME);
 
-        for (const { action, index, ...input } of steps) {
-          const invoice = invoices[index % invoices.length];
-          const payment = [...paymentsById.values()][index % paymentsById.size];
-          const response = await ACTIONS[action](clinic, {
-            ...input,
-            invoice,
-            invoices,
-            payment,
-          });
-          expect([
-            undefined,
-            'validation_failed',
-            'illegal_transition',
-          ]).toContain(response?.body.code);
-          if (response?.status === 204) {
-            paymentsById.delete(payment.id);
-          } else if (response?.body.method) {
-            paymentsById.set(response.body.id, response.body);
-          } else if (action === 'checkOutFamily') {
-            const { invoiceId, payments } = response.body;
-            payments.forEach(created => paymentsById.set(created.id, created));
-            if (invoiceId) {
-              invoices.push({ id: invoiceId, patientId: invoice.patientId });
+          for (const { action, index, ...input } of steps) {
+            const invoice = invoices[index % invoices.length];
+            const payment = [...paymentsById.values()][
+              index % paymentsById.size
+            ];
+            const response = await ACTIONS[action](clinic, {
+              ...input,
+              invoice,
+              invoices,
+              payment,
+            });
+            expect([
+              undefined,
+              'validation_failed',
+              'illegal_transition',
+            ]).toContain(response?.body.code);
+            if (response?.status === 204) {
+              paymentsById.delete(payment.id);
+            } else if (response?.body.method) {
+              paymentsById.set(response.body.id, response.body);
+            } else if (action === 'checkOutFamily') {
+              const { invoiceId, payments } = response.body;
+              payments.forEach(created =>
+                paymentsById.set(created.id, created),
+              );
+              if (invoiceId) {
+                invoices.push({ id: invoiceId, patientId: invoice.patientId });
+              }
+            }
+            for (const patientId of listPatientIds(invoices)) {
+              await assertAccountBalances(clinic, patientId, invoices, [
+                ...paymentsById.values(),
+              ]);
             }
           }
-          for (const patientId of listPatientIds(invoices)) {
-            await assertAccountBalances(clinic, patientId, invoices, [
-              ...paymentsById.values(),
-            ]);
-          }
-        }
-        await assertReportsAgree(clinic, invoices, [...paymentsById.values()]);
-      },
-    ),
-    { seed: 20270201, numRuns: 20, endOnFailure: true },
-  );
-});
+          await assertReportsAgree(clinic, invoices, [
+            ...paymentsById.values(),
+          ]);
+        },
+      ),
+      { seed: 20270201, numRuns: 20, endOnFailure: true },
+    );
+  },
+  TIMEOUT_MS,
+);

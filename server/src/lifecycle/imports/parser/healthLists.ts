@@ -1,4 +1,4 @@
-import { healthFileChangesSchema } from '../../../records/index.js';
+import { healthFileChangesSchema } from '../recordLimits.js';
 import type { Locale } from '../../../shared/schemas.js';
 import {
   findAffirmationLocale,

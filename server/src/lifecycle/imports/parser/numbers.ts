@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { MAX_STOCK } from '../../../partners/index.js';
+import { MAX_STOCK } from '../recordLimits.js';
 import { amountInputSchema } from '../../../shared/schemas.js';
 import type { DecimalSeparator, Layout } from '../imports.schemas.js';
 import { getCellText, getNumericText, InvalidValue } from './cells.js';

@@ -1,5 +1,5 @@
 import { readFile, stat } from 'node:fs/promises';
-import { FileTooLargeError } from '../../../platform/index.js';
+import { FileTooLargeError } from '../recordLimits.js';
 import { MAX_IMPORT_FILE_SIZE } from '../limits.js';
 import { parseFile } from './parseFile.js';
 import type { ParsedFile, ParseRequest } from './types.js';

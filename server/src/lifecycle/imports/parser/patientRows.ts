@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { newPatientSchema } from '../../../records/index.js';
+import { newPatientSchema } from '../recordLimits.js';
 import { nameSchema } from '../../../shared/schemas.js';
 import type { ImportedPatient } from '../imports.schemas.js';
 import {

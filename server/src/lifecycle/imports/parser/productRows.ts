@@ -1,4 +1,4 @@
-import { newProductSchema } from '../../../partners/index.js';
+import { newProductSchema } from '../recordLimits.js';
 import { foldText } from '../../../shared/foldText.js';
 import type { Field, Mapping } from '../imports.schemas.js';
 import { checkLimits, getCellText, parseIdentifier } from './cells.js';
