@@ -1,4 +1,5 @@
 import { recordAuditEntry } from '../../accounts/index.js';
+import { publishChange } from '../../changes/publishChange.js';
 import type { MemberContext } from '../../context.js';
 import { InvalidFieldError } from '../../http/errors.js';
 import { assertCurrentVersion } from '../../http/versions.js';
@@ -33,6 +34,12 @@ export async function mergePatients(
       id === patientId ? input.version : input.duplicateVersion,
     );
   }
+
+  // An offline copy compares only the patients whom the change feed names, and the route names only `patientId`.
+  await publishChange(context, {
+    resources: ['patients'],
+    recordId: duplicateId,
+  });
 
   const merge = { patientId, duplicateId };
   const endedLinks = await listUnretainedLinks(context, merge, retainedLinkIds);

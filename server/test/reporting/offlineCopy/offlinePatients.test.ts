@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { routes } from '../../../src/domains.js';
 import { addTestMember, createTestClinic } from '../../support/accounts.js';
+import { collectChanges } from '../../support/changes.js';
 import { createTestFinding } from '../../support/charts.js';
 import { readBody } from '../../support/client.js';
 import {
@@ -10,6 +11,7 @@ import {
   createTestPatient,
   getCairoInstant,
 } from '../../support/clinicRecords.js';
+import { mergeTestPatients } from '../../support/patientMerge.js';
 import {
   attachTestFile,
   createTestPlanItem,
@@ -222,6 +224,18 @@ describe('with a stored copy', () => {
     });
 
     expect(changes).toEqual({ changedParts: [], removedKeys: ['aa'] });
+  });
+
+  it('removes the duplicate of a merge', async () => {
+    const { patients: changedIds } = await collectChanges(clinic.user, () =>
+      mergeTestPatients(clinic, patient, otherPatient),
+    );
+
+    const { removedKeys } = await comparePatients(storedParts, {
+      changedIds: changedIds.join(),
+    });
+
+    expect(removedKeys).toEqual(['bb']);
   });
 
   it('removes a deleted patient', async () => {
