@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { selectChip } from './support/appointments';
 import { patientDetail, planItem } from './support/fixtures/patients';
 import { openPatientDetail } from './support/patientDetail';
 import { fillField, pressButton, server } from './support/renderApp';
+import { waitForRequestBody } from './support/waitForRequestBody';
 
 function setPlanItems(...items) {
   server.setResponse('listPlanItems', {
@@ -92,6 +94,21 @@ it('adds a suggested procedure at its list price to the tapped tooth', async () 
       dentistUserId: 'user-1',
     },
   ]);
+});
+
+it('does not record done work under an assigned dentist who has left', async () => {
+  server.setResponse('updatePlanItem', planItem);
+  setPlanItems({ dentistUserId: 'user-9', dentistName: 'Dr. Salma Nour' });
+  await openPatientDetail('Plans');
+  await pressButton('Root canal');
+  await selectChip('Done');
+
+  await pressButton('Save');
+
+  expect(await waitForRequestBody('updatePlanItem')).toMatchObject({
+    status: 'done',
+    dentistUserId: 'user-1',
+  });
 });
 
 it('offers only planned and done items that are on no invoice for invoicing', async () => {

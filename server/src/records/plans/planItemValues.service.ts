@@ -13,7 +13,8 @@ import type {
 
 /**
  * Returns who did an item that is marked done without `dentistUserId`. A member with the role dentist marks
- * their own work. An owner or the front desk can mark anyone's, so the assigned dentist comes first.
+ * their own work. An owner or the front desk can mark anyone's, so the assigned dentist comes first,
+ * unless they have left the clinic.
  */
 async function inferPerformerId(
   { db, organisation, role, userId }: MemberContext,
@@ -22,10 +23,10 @@ async function inferPerformerId(
   if (role === 'dentist') {
     return userId;
   }
-  if (assignedUserId) {
+  const dentistIds = await listDentistUserIds(db, organisation.id);
+  if (assignedUserId && dentistIds.includes(assignedUserId)) {
     return assignedUserId;
   }
-  const dentistIds = await listDentistUserIds(db, organisation.id);
   return (
     dentistIds.find(id => id === userId || dentistIds.length === 1) ?? null
   );

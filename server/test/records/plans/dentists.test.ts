@@ -85,6 +85,15 @@ describe('with a second dentist', () => {
     expect(await markDone(clinic, item)).toMatchObject({ dentistUserId });
   });
 
+  it('records the owner in place of an assigned dentist who has left', async () => {
+    const item = await createTestPlanItem(clinic, patient, { dentistUserId });
+    await readBody(clinic.delete(`/members/${dentistUserId}`));
+
+    expect(await markDone(clinic, item)).toMatchObject({
+      dentistUserId: clinic.user.id,
+    });
+  });
+
   it('records the dentist whom the request names', async () => {
     const item = await createTestPlanItem(clinic, patient);
 

@@ -58,15 +58,15 @@ export function AssignmentFields({ item }: { item?: PlanItem }) {
       : [];
   const dentistOptions = getDentistOptions([...dentists, ...formerDentists]);
 
-  /** A member with the role dentist marks their own work. An owner can mark a colleague's. */
+  /** A member with the role dentist marks their own work. Others keep the assigned dentist, unless that one has left. */
   function proposePerformer(selectedStatus: string) {
     const isNewlyDone = selectedStatus === 'done' && item?.status !== 'done';
-    if (
-      isNewlyDone &&
-      isDentist(userId) &&
-      (role === 'dentist' || !dentistUserId)
-    ) {
-      setValue('dentistUserId', userId, { shouldDirty: true });
+    const keepsAssignment = role !== 'dentist' && isDentist(dentistUserId);
+    if (isNewlyDone && !keepsAssignment && dentists.length > 0) {
+      const performer = dentists.find(
+        dentist => dentist.userId === userId || dentists.length === 1,
+      );
+      setValue('dentistUserId', performer?.userId ?? '', { shouldDirty: true });
     }
   }
 
