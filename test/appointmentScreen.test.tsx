@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import {
+  addSecondDentist,
   openAppointment,
   pressMenuItem,
+  SECOND_DENTIST,
   setOverview,
 } from './support/appointments';
 import { invoice } from './support/fixtures/money';
@@ -78,6 +80,28 @@ it("ticks planned work as done by the visit's dentist", async () => {
     status: 'done',
     dentistUserId: 'user-1',
     version: 1,
+  });
+});
+
+it('asks who treated a walk-in for any dentist before its checkout', async () => {
+  addSecondDentist();
+  await openAppointment({
+    appointment: {
+      isWalkIn: true,
+      dentistUserId: null,
+      dentistName: null,
+      arrivedAt: START_TIME,
+      allowedActions: ['seat', 'checkOut'],
+    },
+  });
+  await pressButton('Checkout');
+
+  await pressButton('Dr. Salma Nour');
+
+  await screen.findByText('Pay later');
+  expect(await waitForRequestBody('updateAppointment')).toMatchObject({
+    status: 'attended',
+    dentistUserId: SECOND_DENTIST.userId,
   });
 });
 

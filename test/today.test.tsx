@@ -69,10 +69,11 @@ describe('calling in a walk-in for any dentist', () => {
     await pressButton('Dr. Salma Nour');
   });
 
-  it('sets the chosen dentist', async () => {
-    expect(await waitForRequestBody('updateAppointment')).toMatchObject({
+  it("sends the chosen dentist with the row's version", async () => {
+    expect(await waitForRequestBody('updateAppointment')).toEqual({
       seated: true,
       dentistUserId: SECOND_DENTIST.userId,
+      version: 1,
     });
   });
 

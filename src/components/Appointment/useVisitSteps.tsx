@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount, useMembership } from '../../contexts/SessionContext';
@@ -15,8 +16,12 @@ type Changes = UpdateAppointmentApiArg['body'];
 
 export type VisitStep = 'markArrived' | 'seat' | 'markAttended';
 
-/** A row of Today has no `version`. */
-type SteppedVisit = Appointment & { version?: number };
+type SteppedVisit = Appointment & { version: number };
+
+interface DentistQuestion {
+  patientName: string;
+  onAnswer(dentistUserId: string): Promise<void>;
+}
 
 const STEP_CHANGES: Record<VisitStep, Changes> = {
   markArrived: { arrived: true },
@@ -40,15 +45,13 @@ function getUndoChanges(visit: Appointment): Changes {
 /** Advances a visit to its next step, and offers Undo. The caller renders `dentistSheet`, which asks who takes a walk-in. */
 export function useVisitSteps() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const runAction = useAction();
   const showToast = useToast();
   const { id: userId } = useAccount();
   const isDentist = useMembership()?.role === 'dentist';
   const [updateAppointment] = useUpdateAppointmentMutation();
-  const [pendingStep, setPendingStep] = useState<{
-    visit: SteppedVisit;
-    step: VisitStep;
-  }>();
+  const [question, setQuestion] = useState<DentistQuestion>();
 
   function saveChanges({ clinicId, id }: Appointment, body: Changes) {
     return updateAppointment({ organisationId: clinicId, id, body }).unwrap();
@@ -66,7 +69,6 @@ export function useVisitSteps() {
     step: VisitStep,
     dentistUserId?: string,
   ) {
-    setPendingStep(undefined);
     return runAction({
       async run() {
         const { version } = await saveChanges(visit, {
@@ -86,26 +88,56 @@ export function useVisitSteps() {
     });
   }
 
+  /** A dentist takes the walk-in themselves, and any other member is asked. */
+  function chooseDentist(
+    { patientName }: Appointment,
+    onAnswer: DentistQuestion['onAnswer'],
+  ): Promise<void> | void {
+    return isDentist
+      ? onAnswer(userId)
+      : setQuestion({ patientName, onAnswer });
+  }
+
   function takeStep(
     visit: SteppedVisit,
     step: VisitStep,
   ): Promise<void> | void {
-    if (!isForAnyDentist(visit)) {
-      return saveStep(visit, step);
-    }
-    return isDentist
-      ? saveStep(visit, step, userId)
-      : setPendingStep({ visit, step });
+    return isForAnyDentist(visit)
+      ? chooseDentist(visit, dentistUserId =>
+          saveStep(visit, step, dentistUserId),
+        )
+      : saveStep(visit, step);
   }
 
-  const dentistSheet = pendingStep && (
+  /** Finishes a walk-in for any dentist first, so that its invoice names a dentist. */
+  function openCheckout(visit: SteppedVisit): Promise<void> | void {
+    const { id, status, version } = visit;
+    const navigateToCheckout = () =>
+      navigation.navigate('Checkout', { appointmentId: id });
+    if (status !== 'confirmed' || !isForAnyDentist(visit)) {
+      return navigateToCheckout();
+    }
+    return chooseDentist(visit, dentistUserId =>
+      runAction({
+        run: () =>
+          saveChanges(visit, {
+            status: 'attended',
+            dentistUserId,
+            version,
+          }).then(navigateToCheckout),
+      }),
+    );
+  }
+
+  const dentistSheet = question && (
     <WalkInDentistSheet
-      patientName={pendingStep.visit.patientName}
-      onSelect={dentistUserId =>
-        saveStep(pendingStep.visit, pendingStep.step, dentistUserId)
-      }
-      onClose={() => setPendingStep(undefined)}
+      patientName={question.patientName}
+      onSelect={dentistUserId => {
+        setQuestion(undefined);
+        return question.onAnswer(dentistUserId);
+      }}
+      onClose={() => setQuestion(undefined)}
     />
   );
-  return { takeStep, dentistSheet };
+  return { takeStep, openCheckout, dentistSheet };
 }

@@ -15,7 +15,8 @@ import type { Today, TodayVisit } from './today.schemas.js';
 // Bounds the response for a clinic that finishes visits and never checks them out.
 const MAX_CHECKOUT_COUNT = 100;
 
-const HEALTH_ALERT_COLUMN = sql`,
+const TODAY_VISIT_COLUMNS = sql`,
+  version,
   coalesce((
     SELECT cardinality(allergies || conditions || medications) > 0 FROM health_files
     WHERE health_files.patient_id = appointments.patient_id
@@ -38,7 +39,7 @@ function selectBookedVisits(clinicId: string, range: TimeRange): Sql {
     sql`
       WHERE clinic_id = ${clinicId} AND ${buildOverlapCondition(range)} AND status = 'confirmed' AND NOT is_walk_in
       ORDER BY starts_at, id`,
-    HEALTH_ALERT_COLUMN,
+    TODAY_VISIT_COLUMNS,
   );
 }
 
@@ -47,7 +48,7 @@ function selectPresentVisits(clinicId: string): Sql {
     sql`
       WHERE clinic_id = ${clinicId} AND status = 'confirmed' AND arrived_at IS NOT NULL AND NOT precedes_waiting_room
       ORDER BY arrived_at, created_at, id`,
-    HEALTH_ALERT_COLUMN,
+    TODAY_VISIT_COLUMNS,
   );
 }
 
@@ -56,7 +57,7 @@ function selectFinishedVisits(clinic: OrganisationSettings, date: string): Sql {
     sql`
       WHERE clinic_id = ${clinic.id} AND status = 'attended' AND checked_out_at IS NULL AND NOT precedes_waiting_room
       ORDER BY starts_at DESC, id DESC LIMIT ${MAX_CHECKOUT_COUNT}`,
-    sql`${HEALTH_ALERT_COLUMN}, (
+    sql`${TODAY_VISIT_COLUMNS}, (
       SELECT round(coalesce(sum(dues.amount), 0), ${clinic.fractionDigits})::text FROM dues
       WHERE dues.patient_id = appointments.patient_id AND due_date < ${date}
     ) AS "overdueAmount"`,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { versionSchema } from '../../http/versions.js';
 import { appointmentSchema } from '../../scheduling/index.js';
 import { amountSchema, dateSchema } from '../../shared/schemas.js';
 
@@ -12,6 +13,7 @@ const todayVisitSchema = appointmentSchema
       description:
         'Whether the patient has an allergy, a condition or a medication.',
     }),
+    version: versionSchema,
   })
   .meta({ id: 'TodayVisit' });
 

@@ -71,6 +71,18 @@ it('orders the waiting patients by arrival', async () => {
   ]);
 });
 
+it("refuses a step from a row that predates a colleague's change", async () => {
+  const { nextAppointment } = await readBody(clinic.get('/today'));
+  await changeVisit({ start: getCairoInstant('10:00', '2027-02-02') });
+
+  const response = await clinic.patch(`/appointments/${appointment.id}`, {
+    arrived: true,
+    version: nextAppointment.version,
+  });
+
+  expect(response.body.code).toBe('stale_version');
+});
+
 it('keeps the time of arrival when calling in is undone', async () => {
   await changeVisit({ arrived: true });
   clock.advanceTime({ minutes: 20 });

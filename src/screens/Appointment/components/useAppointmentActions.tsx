@@ -57,7 +57,7 @@ export function useAppointmentActions(overview: AppointmentOverview) {
     patientConfirmed,
     patientName: name,
   } = appointment;
-  const { takeStep, dentistSheet } = useVisitSteps();
+  const { takeStep, openCheckout, dentistSheet } = useVisitSteps();
   const updateAppointment = useAppointmentUpdate(appointment);
   const confirmDeletion = useDeletion();
   const [deleteAppointment] = useDeleteAppointmentMutation();
@@ -126,7 +126,7 @@ export function useAppointmentActions(overview: AppointmentOverview) {
       title: appointment.checkedOutAt
         ? t('checkout.again')
         : t('checkout.title'),
-      onPress: () => navigation.navigate('Checkout', { appointmentId: id }),
+      onPress: () => openCheckout(appointment),
     },
     cancel: {
       icon: 'close-circle-outline',

@@ -3,7 +3,7 @@ import { formatWaitingTime } from '../../../components/Appointment/appointmentTe
 import type { VisitStep } from '../../../components/Appointment/useVisitSteps';
 import type { ButtonProps } from '../../../components/common';
 import { useOrganisation } from '../../../contexts/SessionContext';
-import type { Appointment, Today } from '../../../services/api/generated';
+import type { Today, TodayVisit } from '../../../services/api/generated';
 import { useNow } from '../../../shared/hooks/useNow';
 import { formatInstantTime } from '../../../utils/dates';
 import { TodayRow } from './TodayRow';
@@ -13,7 +13,7 @@ interface WaitingRoomProps {
   today: Today;
   dentistNames: string[];
   walkInAction: ButtonProps;
-  onStep(visit: Appointment, step: VisitStep): unknown;
+  onStep(visit: TodayVisit, step: VisitStep): unknown;
 }
 
 /** The sections Waiting and In the chair, each only while someone is in it. */
