@@ -39,6 +39,11 @@ const cancellation = defineViewerNotification(
   'close-circle-outline',
 );
 
+const removal: NotificationDefinition = {
+  ...defineDentistNotification('removed', 'remove-circle-outline'),
+  getRoute: () => ({ name: 'Home', params: { screen: 'Schedule' } }),
+};
+
 export const appointmentNotifications = {
   appointment_moved: defineViewerNotification(
     'moved',
@@ -77,8 +82,9 @@ export const appointmentNotifications = {
     'cancelled',
     'close-circle-outline',
   ),
-  dentist_visit_removed: {
-    ...defineDentistNotification('removed', 'remove-circle-outline'),
-    getRoute: () => ({ name: 'Home', params: { screen: 'Schedule' } }),
+  dentist_visit_removed: removal,
+  dentist_visit_erased: {
+    ...removal,
+    bodyKey: 'schedule.dentistNotifications.erased.body',
   },
 } satisfies NotificationDefinitions;

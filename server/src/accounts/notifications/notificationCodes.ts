@@ -36,6 +36,7 @@ const NOTIFICATION_CODES = [
   'dentist_visit_cancelled',
   'dentist_visit_moved',
   'dentist_visit_removed',
+  'dentist_visit_erased',
   'patient_arrived',
 
   // partners

@@ -91,12 +91,10 @@ export async function lockAppointment(
   );
 }
 
-type SlotBooking = NewAppointment & { seriesId?: string };
-
 /** Books one appointment, and notifies only its dentist. */
 export async function bookSlot(
   context: MemberContext,
-  input: SlotBooking,
+  input: NewAppointment & { seriesId?: string },
 ): Promise<AppointmentDetail> {
   await reserveSlot(context, input);
   const appointment = requireFound(
@@ -113,7 +111,7 @@ export async function bookSlot(
 
 export async function createAppointment(
   context: MemberContext,
-  input: SlotBooking,
+  input: NewAppointment,
 ): Promise<AppointmentDetail> {
   const appointment = await bookSlot(context, input);
   await notifyBooking(context, appointment);

@@ -7,7 +7,9 @@ import type { MemberContext } from '../../context.js';
 import { getDayRange, getLocalDate } from '../../shared/time.js';
 import { addDays } from '../workingHours/shifts.js';
 import { isActiveVisit } from './appointmentRules.js';
+import { listAppointmentDetails } from './appointments.repository.js';
 import type { Appointment } from './appointments.schemas.js';
+import { listBookedVisits } from './bookedVisits.repository.js';
 
 /** One appointment before and after a write. A side is undefined when the appointment does not exist then. */
 interface AppointmentWrite {
@@ -94,5 +96,30 @@ export async function notifyDentists(
   } else {
     await notifyDentist(context, { previous });
     await notifyDentist(context, { next });
+  }
+}
+
+/** Call it before the patient is deleted. The notifications name no patient, so that they can outlast the record. */
+export async function notifyDentistsOfErasure(
+  context: MemberContext,
+  patientId: string,
+): Promise<void> {
+  const { db, now, userId } = context;
+  const { id: clinicId, name: clinicName, timeZone } = context.organisation;
+  const visits = await listBookedVisits(db, [patientId], now);
+  const ids = visits.map(visit => visit.id);
+  for (const appointment of await listAppointmentDetails(db, clinicId, ids)) {
+    const { dentistUserId, start } = appointment;
+    if (
+      dentistUserId !== null &&
+      dentistUserId !== userId &&
+      isBookedTodayOrTomorrow(context, appointment)
+    ) {
+      await notifyMember(context, clinicId, dentistUserId, {
+        code: 'dentist_visit_erased',
+        recordId: clinicId,
+        params: { clinicName, start, timeZone },
+      });
+    }
   }
 }

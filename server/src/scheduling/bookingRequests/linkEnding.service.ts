@@ -5,6 +5,7 @@ import {
   getPatientLink,
   unlinkAccount,
 } from '../../records/index.js';
+import { notifyDentistsOfErasure } from '../appointments/dentistNotifications.service.js';
 import { notifyRecordDeletion } from '../appointments/viewers.service.js';
 import { notifyClinic, notifyRequester } from './requestNotifications.js';
 import {
@@ -51,6 +52,7 @@ export async function notifyPatientDeletion(
   patientId: string,
 ): Promise<void> {
   await notifyRecordDeletion(context, patientId);
+  await notifyDentistsOfErasure(context, patientId);
   const requestIds = await detachPatientRequests(
     context.db,
     patientId,

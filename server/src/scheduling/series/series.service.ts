@@ -3,6 +3,7 @@ import { publishChange } from '../../changes/publishChange.js';
 import type { MemberContext } from '../../context.js';
 import type { Decision } from '../../http/versions.js';
 import { applyAppointmentChanges } from '../appointments/appointmentChanges.js';
+import { isUpcoming } from '../appointments/appointmentRules.js';
 import * as appointmentRepository from '../appointments/appointments.repository.js';
 import type {
   Appointment,
@@ -10,13 +11,15 @@ import type {
 } from '../appointments/appointments.schemas.js';
 import {
   bookSlot,
-  createAppointment,
   getAppointment,
   listAppointmentDetails,
   updateAppointment,
 } from '../appointments/appointments.service.js';
 import { notifyDentists } from '../appointments/dentistNotifications.service.js';
-import { notifyViewers } from '../appointments/viewers.service.js';
+import {
+  notifyBooking,
+  notifyViewers,
+} from '../appointments/viewers.service.js';
 import {
   listSeriesAppointments,
   lockLaterSeriesVisits,
@@ -33,18 +36,22 @@ function publishAppointmentChange(
   });
 }
 
-/** A conflict of any visit throws, so the transaction saves none. The patient is notified of the first visit only. */
+/** A conflict of any visit throws, so the transaction saves none. The patient is notified of the first upcoming visit only. */
 export async function createAppointmentSeries(
   context: MemberContext,
   { starts, ...input }: NewSeries,
 ): Promise<Appointment[]> {
   const seriesId = randomUUID();
-  for (const [index, start] of starts.toSorted().entries()) {
-    const bookVisit = index === 0 ? createAppointment : bookSlot;
-    const { id } = await bookVisit(context, { ...input, start, seriesId });
+  for (const start of starts.toSorted()) {
+    const { id } = await bookSlot(context, { ...input, start, seriesId });
     await publishAppointmentChange(context, id);
   }
-  return listSeriesAppointments(context.db, seriesId);
+  const visits = await listSeriesAppointments(context.db, seriesId);
+  const nextVisit = visits.find(visit => isUpcoming(visit, context.now));
+  if (nextVisit) {
+    await notifyBooking(context, nextVisit);
+  }
+  return visits;
 }
 
 async function cancelLaterVisit(

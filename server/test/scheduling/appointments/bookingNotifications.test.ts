@@ -44,17 +44,29 @@ it('notifies a linked user of a booking, with the name of the family member', as
   ]);
 });
 
-it('sends one notification for a series', async () => {
-  await readBody(
+function bookSeries(starts) {
+  return readBody(
     clinic.post('/appointment-series', {
       patientId: patient.id,
       dentistUserId: clinic.user.id,
       durationMin: 30,
-      starts: [START, getCairoInstant('10:00', '2027-02-10')],
+      starts,
     }),
   );
+}
+
+it('sends one notification for a series', async () => {
+  await bookSeries([START, getCairoInstant('10:00', '2027-02-10')]);
 
   expect(await listNotificationCodes(guardian)).toEqual(['appointment_booked']);
+});
+
+it('notifies of the next visit of a series that starts in the past', async () => {
+  await bookSeries([getCairoInstant('10:00', '2027-01-27'), START]);
+
+  expect(await listNotifications(guardian)).toMatchObject([
+    { code: 'appointment_booked', params: { start: START } },
+  ]);
 });
 
 it('sends nothing for a walk-in', async () => {

@@ -133,3 +133,15 @@ it('reports a deleted visit', async () => {
     'dentist_visit_removed',
   ]);
 });
+
+it("reports a deleted patient's visit without their name", async () => {
+  const { patientId, start } = await createTestAppointment(dentist);
+
+  await readBody(clinic.delete(`/patients/${patientId}`));
+
+  const notifications = await listNotifications(dentist.user);
+  expect(notifications).toMatchObject([
+    { code: 'dentist_visit_erased', params: { start } },
+  ]);
+  expect(JSON.stringify(notifications)).not.toContain('Mona');
+});
