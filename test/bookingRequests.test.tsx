@@ -82,6 +82,7 @@ it.each([
           id: 'patient-3',
           name: 'Ali Saleh',
           birthDate: '2014-06-01',
+          age: 12,
           phone: null,
           fileNumber: null,
           archived: false,

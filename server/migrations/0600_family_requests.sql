@@ -38,6 +38,18 @@ CREATE TRIGGER withdraw_move_requests AFTER UPDATE ON appointments
   FOR EACH ROW WHEN (NEW.starts_at <> OLD.starts_at OR NEW.status <> OLD.status)
   EXECUTE FUNCTION withdraw_move_requests();
 
+-- Otherwise, accepting the proposal would undo a reassignment that the clinic made after the request.
+CREATE FUNCTION copy_dentist_to_move_requests() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE booking_requests SET dentist_user_id = NEW.dentist_user_id WHERE moved_appointment_id = NEW.id AND status = 'requested';
+  RETURN NULL;
+END
+$$;
+
+CREATE TRIGGER copy_dentist_to_move_requests AFTER UPDATE ON appointments
+  FOR EACH ROW WHEN (NEW.dentist_user_id IS DISTINCT FROM OLD.dentist_user_id)
+  EXECUTE FUNCTION copy_dentist_to_move_requests();
+
 -- The messages of these codes now name the family member.
 UPDATE notifications
 SET params = params::jsonb || jsonb_build_object('personName', coalesce(

@@ -9,7 +9,7 @@ import { useLinks } from '../../shared/hooks/useLinks';
 import { formatDate, formatInstantDateTime } from '../../utils/dates';
 import { BottomSheet, Button, InfoRow } from '../common';
 import { formatFamilyNames } from '../Family/familyMembers';
-import { formatPreferredTime } from './preference';
+import { formatPreferredTime, getDentistLabel } from './preference';
 
 interface MyRequestSheetProps {
   request: MyBookingRequest;
@@ -89,7 +89,7 @@ export function MyRequestSheet({
       />
       <InfoRow
         icon="person-outline"
-        label={t('requests.namedDentist')}
+        label={getDentistLabel(request)}
         value={request.dentistName}
       />
       <InfoRow

@@ -1,5 +1,6 @@
 import type { MyBookingRequest } from '../../services/api/generated';
 import { formatDate, formatInstantDateTime } from '../../utils/dates';
+import { i18n } from '../../utils/language/i18n';
 
 type PreferredTime = Pick<MyBookingRequest, 'preferredDate' | 'preferredStart'>;
 type Preference = PreferredTime &
@@ -40,4 +41,13 @@ export function formatRequestTime(
   return request.status === 'confirmed' && request.bookedStart !== null
     ? formatInstantDateTime(request.bookedStart, timeZone)
     : formatPreferredTime(request, timeZone);
+}
+
+/** The dentist of a request to move a visit is that of the visit, whom the requester did not choose. */
+export function getDentistLabel({
+  movedAppointmentId,
+}: Pick<MyBookingRequest, 'movedAppointmentId'>): string {
+  return movedAppointmentId === null
+    ? i18n.t('requests.namedDentist')
+    : i18n.t('schedule.dentist');
 }

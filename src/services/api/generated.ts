@@ -7898,6 +7898,7 @@ export type NotificationCode =
   | 'dentist_visit_cancelled'
   | 'dentist_visit_moved'
   | 'dentist_visit_removed'
+  | 'dentist_visit_erased'
   | 'patient_arrived'
   | 'account_adjustment_corrected'
   | 'account_adjustment_deleted'
@@ -8715,6 +8716,8 @@ export type CandidatePatient = {
   id: string;
   name: string;
   birthDate: string | null;
+  /** Approximate when birthDate is null. */
+  age: number | null;
   phone: string | null;
   fileNumber: string | null;
   archived: boolean;
@@ -9814,6 +9817,8 @@ export type TodayVisit = {
   isWalkIn: boolean;
   /** Whether the patient has an allergy, a condition or a medication. */
   hasHealthAlert: boolean;
+  /** Increases with each change to the record. */
+  version: number;
 };
 export type Today = {
   date: string;
@@ -9842,6 +9847,8 @@ export type Today = {
     isWalkIn: boolean;
     /** Whether the patient has an allergy, a condition or a medication. */
     hasHealthAlert: boolean;
+    /** Increases with each change to the record. */
+    version: number;
     /** Null without the money.manage permission. */
     overdueAmount: string | null;
   }[];

@@ -88,6 +88,10 @@ const candidatePatientSchema = z
     id: idSchema,
     name: z.string(),
     birthDate: dateSchema.nullable(),
+    age: z
+      .int()
+      .nullable()
+      .meta({ description: 'Approximate when birthDate is null.' }),
     phone: z.string().nullable(),
     fileNumber: z.string().nullable(),
     archived: z.boolean(),

@@ -1,4 +1,5 @@
 import { queryRows, sql, type Database } from '../../db/query.js';
+import { buildPatientAge } from '../../records/index.js';
 import type { CandidatePatient } from './bookingRequests.schemas.js';
 
 const MAX_CANDIDATE_COUNT = 8;
@@ -32,6 +33,7 @@ export function listCandidateRows(
   db: Database,
   clinicId: string,
   people: SoughtPerson[],
+  today: string,
 ): Promise<CandidateRow[]> {
   const input = people.map(({ id, name, birthDate, phone }) => {
     const words = name.split(/\s+/);
@@ -43,6 +45,7 @@ export function listCandidateRows(
       forms: listNameForms(words),
     };
   });
+  const patientColumns = sql`id, name, name_key, birth_date, ${buildPatientAge(today)} AS age, phone, file_number, archived`;
   return queryRows(
     db,
     sql`
@@ -55,17 +58,17 @@ export function listCandidateRows(
           ) AS long_form_pattern
         FROM json_to_recordset(${JSON.stringify(input)}) AS input (id uuid, birth_date date, phone text, words text[], forms text[])
       )
-      SELECT people.id AS person_id, candidates.id, name, candidates.birth_date, candidates.phone, file_number, archived
+      SELECT people.id AS person_id, candidates.id, name, candidates.birth_date, age, candidates.phone, file_number, archived
       FROM people, LATERAL (
         SELECT *, row_number() OVER (
           ORDER BY (birth_date = people.birth_date) IS TRUE DESC, (phone = people.phone) IS TRUE DESC,
             name_key = ANY(form_keys) DESC, name_key, id
         ) AS rank
         FROM (
-          SELECT id, name, name_key, birth_date, phone, file_number, archived FROM patients
+          SELECT ${patientColumns} FROM patients
           WHERE clinic_id = ${clinicId} AND birth_date = people.birth_date AND phone = people.phone
           UNION
-          SELECT id, name, name_key, birth_date, phone, file_number, archived FROM patients
+          SELECT ${patientColumns} FROM patients
           WHERE clinic_id = ${clinicId} AND name_key BETWEEN first_key AND first_key || U&'\\+10FFFF'
             AND (name_key = ANY(form_keys) OR name_key LIKE long_form_pattern OR birth_date = people.birth_date OR phone = people.phone)
         ) matches

@@ -1,6 +1,7 @@
 // Finds the clinic's record of each person in a request.
 import type { MemberContext } from '../../context.js';
 import { haveSameFirstName } from '../../shared/personNames.js';
+import { getLocalDate } from '../../shared/time.js';
 import { listBookedVisits } from '../appointments/bookedVisits.repository.js';
 import type { BookedVisit } from '../appointments/bookedVisits.schemas.js';
 import type {
@@ -70,6 +71,7 @@ export async function loadPatientFiles(
     db,
     organisation.id,
     pendingRequests.flatMap(listSoughtPeople),
+    getLocalDate(now, organisation.timeZone),
   );
   const patientIds = [
     ...candidateRows.map(candidate => candidate.id),

@@ -160,6 +160,15 @@ it.each([
   },
 );
 
+it('lists a record with its approximate age, and does not choose it', async () => {
+  await createChildRecord('Omar Ahmed Hassan', { birthDate: null, age: 12 });
+
+  expect(await getRequest(clinic, request)).toMatchObject({
+    patientId: null,
+    candidatePatients: [{ birthDate: null, age: 12 }],
+  });
+});
+
 it('finds a record that has a shorter form of an Arabic name', async () => {
   const { id } = await createTestPatient(clinic, { name: 'احمد حسن' });
   const son = await createTestDependant(mother, { name: 'أحمد علي حسن' });

@@ -1,5 +1,9 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createTestClinic, signInUser } from '../../support/accounts.js';
+import {
+  addTestMember,
+  createTestClinic,
+  signInUser,
+} from '../../support/accounts.js';
 import { readBody } from '../../support/client.js';
 import {
   createTestAppointment,
@@ -93,6 +97,18 @@ describe('a request to move a visit', () => {
       expect((await getRequest(clinic, request)).status).toBe('cancelled');
     },
   );
+
+  it('is proposed with the dentist to whom the visit has been reassigned', async () => {
+    const dentistUserId = (await addTestMember(clinic, 'dentist')).user.id;
+
+    await readBody(
+      clinic.patch(`/appointments/${appointment.id}`, { dentistUserId }),
+    );
+
+    expect((await getRequest(clinic, request)).proposedSlot).toMatchObject({
+      dentistUserId,
+    });
+  });
 
   it('expires when the visit starts', async () => {
     clock.setTime(BOOKED_START);

@@ -40,9 +40,11 @@ const MAX_TOTAL_DURATION_MIN =
 interface StartFieldProps {
   control: Control<SlotValues>;
   personCount: number;
+  /** The appointment to move, whose own time counts as free. */
+  appointmentId: string | undefined;
 }
 
-function StartField({ control, personCount }: StartFieldProps) {
+function StartField({ control, personCount, appointmentId }: StartFieldProps) {
   const { t } = useTranslation();
   const { id: organisationId, timeZone } = useOrganisation();
   const [dentistUserId, date, durationMin] = useWatch({
@@ -54,6 +56,7 @@ function StartField({ control, personCount }: StartFieldProps) {
     date,
     dentistUserId: dentistUserId || undefined,
     durationMin: Number(durationMin) * personCount,
+    appointmentId,
   });
   // A start that was chosen for another day, dentist or duration may not be free for this one.
   const field = useField(
@@ -159,7 +162,11 @@ export function ChangeTimeSheet({
         hint={personCount > 1 ? t('requests.durationHint') : undefined}
         options={durations.map(value => ({ value, label: value }))}
       />
-      <StartField control={control} personCount={personCount} />
+      <StartField
+        control={control}
+        personCount={personCount}
+        appointmentId={request.movedAppointmentId ?? undefined}
+      />
     </FormSheet>
   );
 }

@@ -9,6 +9,7 @@ import {
   InfoRow,
   ListRow,
 } from '../../../components/common';
+import { formatAge } from '../../../components/Patient/formatAge';
 import { PatientSearch } from '../../../components/Patient/PatientSearch';
 import type {
   BookingRequest,
@@ -49,7 +50,7 @@ export function FileChoiceSheet({
         leading={<Avatar name={name} />}
         title={name}
         subtitle={joinDetails(
-          birthDate && formatDate(birthDate),
+          birthDate ? formatDate(birthDate) : formatAge(candidate),
           phone && formatPhoneNumber(phone),
           fileNumber && t('patients.fileNumberValue', { fileNumber }),
           archived && t('patients.statuses.archived'),

@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatPreferredTime } from '../../../components/BookingRequest/preference';
+import {
+  formatPreferredTime,
+  getDentistLabel,
+} from '../../../components/BookingRequest/preference';
 import {
   AppText,
   Avatar,
@@ -96,7 +99,7 @@ export function RequestSummary({ request }: { request: BookingRequest }) {
       />
       <InfoRow
         icon="person-outline"
-        label={t('requests.namedDentist')}
+        label={getDentistLabel(request)}
         value={request.dentistName}
       />
       {dependantBirthDate !== null && (
