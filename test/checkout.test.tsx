@@ -8,6 +8,7 @@ import {
 } from './support/fixtures/money';
 import { patientDetail } from './support/fixtures/patients';
 import { appointment, today, todayVisit } from './support/fixtures/schedule';
+import { holdLongPoll } from './support/longPoll';
 import {
   dispatchEvent,
   fillField,
@@ -195,4 +196,19 @@ it("keeps the typed amount when a colleague's payment makes the checkout stale",
     dues: [],
     payments: [{ amount: '300' }],
   });
+});
+
+it('offers the discounted price when a colleague accepts an estimate during the checkout', async () => {
+  const reportChange = holdLongPoll();
+  await openCheckout();
+  await fillField('Paid now', '300');
+  server.setResponse('getAppointmentCheckout', {
+    ...checkout,
+    suggestedLines: [{ ...suggestedLine, price: '360.00' }],
+  });
+  reportChange('planItems');
+
+  await pressButton('Start again');
+
+  expect(await screen.findByRole('button', { name: 'Take 360' })).toBeVisible();
 });

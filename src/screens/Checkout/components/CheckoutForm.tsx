@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import isEqual from 'fast-deep-equal';
 import { useEffect } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +32,7 @@ import { WorkSection } from './WorkSection';
 interface CheckoutFormProps {
   /** From a live query. */
   offer: Checkout;
-  /** Called when `offer` changes before the user has entered anything. */
+  /** Called when `offer` changes before the user has entered anything, or when they choose to start again. */
   onOutdated(): void;
   onDone(result: CheckoutResult): void;
 }
@@ -114,6 +115,11 @@ export function CheckoutForm({
   const values = form.watch();
   const totals = calculateCheckoutTotals(values, organisation);
   const { appointment, patientName, dues, draftInvoiceId } = values.offer;
+  // The account's version does not cover the plan, so the server would accept the old prices.
+  const hasWorkChanged =
+    !isOutdated &&
+    hasWorkToBill(latestOffer) &&
+    !isEqual(latestOffer.suggestedLines, values.offer.suggestedLines);
   const canPayLater =
     appointment !== null &&
     (totals.amountToPay.gt(0) ||
@@ -129,6 +135,13 @@ export function CheckoutForm({
         canPayLater && { label: t('checkout.payLater'), name: 'isPaidLater' }
       }
     >
+      {hasWorkChanged && (
+        <Banner
+          tone="warning"
+          message={t('checkout.workChanged')}
+          action={{ label: t('checkout.startAgain'), onPress: onOutdated }}
+        />
+      )}
       {appointment?.checkedOutAt && (
         <Banner
           tone="info"
