@@ -21,6 +21,21 @@ async function openProfile({ role = 'owner', ...profileFields } = {}) {
   await screen.findByText('Published in Explore');
 }
 
+it('says that working hours are defaults until they are saved', async () => {
+  server.setResponse('getWorkingHours', {
+    shifts: [{ weekday: 1, start: '09:00', end: '17:00' }],
+    version: 0,
+    dentists: [],
+    daysOff: [],
+  });
+  await renderSignedInApp();
+  await selectTab('More');
+
+  await pressButton('Working hours');
+
+  expect(await screen.findByText(/^These are default hours/)).toBeVisible();
+});
+
 describe('the profile', () => {
   it('offers a dentist no way to change it', async () => {
     await openProfile({ role: 'dentist' });

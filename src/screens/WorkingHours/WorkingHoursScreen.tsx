@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import {
+  AppText,
   Button,
   Card,
   QueryView,
@@ -27,6 +28,11 @@ export function WorkingHoursScreen() {
           <ScrollContent onRefresh={hoursQuery.refetch}>
             <SectionTitle title={t('workingHours.weeklyHours')} />
             <Card>
+              {hours.version === 0 && (
+                <AppText color="textSecondary">
+                  {t('workingHours.defaultHoursNote')}
+                </AppText>
+              )}
               <WeeklyHours shifts={hours.shifts} country={country} />
               {canEdit && (
                 <Button
