@@ -57,7 +57,10 @@ export function parseOrganisationPhoneField(
   text: string | null | undefined,
   country: string,
 ): string | null {
-  const digits = normalizeDigits(text ?? '').replace(/\s/g, '');
+  const digits = normalizeDigits(removeIgnorableCharacters(text ?? '')).replace(
+    /\s/g,
+    '',
+  );
   return HOTLINE.test(digits)
     ? digits
     : parseOptionalPhoneField(field, text, country);

@@ -14,6 +14,12 @@ it('keeps a hotline through an edit of another field', async () => {
   expect(response.body.phone).toBe('19123');
 });
 
+it('ignores an invisible character in a pasted hotline', async () => {
+  const response = await clinic.patch('', { phone: '\ufe0f16000' });
+
+  expect(response.body.phone).toBe('16000');
+});
+
 it('renders an invoice with a hotline in its letterhead', async () => {
   const { id } = await createIssuedInvoice(clinic);
 
