@@ -27,7 +27,7 @@ export const ACCOUNT_DELETION: Record<Locale, LegalDocument> = {
         heading: 'What is kept',
         items: [
           'Clinics keep their own records of your visits, treatment, consents and invoices. Ask the clinic to delete those.',
-          'What you recorded as a member of an organisation stays with that organisation.',
+          'What you recorded as a member of an organisation stays with that organisation, as do a dentist’s commission and payouts.',
           'Erased data stays in the operator’s backups until they expire.',
         ],
       },
@@ -36,7 +36,7 @@ export const ACCOUNT_DELETION: Record<Locale, LegalDocument> = {
         items: [
           'An organisation whose only member is you is deleted with your account. If it has future bookings, enrolments or open work, delete it first.',
           'If you are the only owner of a team, first make someone else an owner, or choose Delete organisation in Settings.',
-          'A deleted organisation is hidden at once, and its records and files are erased after 30 days. Its partners keep their side of past orders, cases and statements, without patient details.',
+          'A deleted organisation is hidden at once, and its records and files are erased after 30 days. Its partners keep their side of past orders, cases and statements. A lab keeps no details of a deleted clinic’s patients, and a clinic keeps the results that a deleted lab sent it.',
         ],
       },
     ],
@@ -66,7 +66,7 @@ export const ACCOUNT_DELETION: Record<Locale, LegalDocument> = {
         heading: 'ما يبقى',
         items: [
           'تحتفظ العيادات بسجلاتها عن زياراتك وعلاجك وإقراراتك وفواتيرك، ولحذفها تواصل مع العيادة.',
-          'ما سجّلته بصفتك عضوًا في منشأة يبقى لدى تلك المنشأة.',
+          'ما سجّلته بصفتك عضوًا في منشأة يبقى لدى تلك المنشأة، وكذلك نسبة الطبيب وما صُرف له.',
           'تبقى البيانات الممحوّة في النسخ الاحتياطية لدى الجهة المشغّلة حتى تنتهي مدتها.',
         ],
       },
@@ -75,7 +75,7 @@ export const ACCOUNT_DELETION: Record<Locale, LegalDocument> = {
         items: [
           'تُحذف مع حسابك كل منشأة أنت عضوها الوحيد. وإن كانت لديها حجوزات أو تسجيلات قادمة أو أعمال مفتوحة فاحذفها أولًا.',
           'إذا كنت المالك الوحيد لمنشأة فيها أعضاء آخرون، فاجعل أحدهم مالكًا أولًا أو اختر «حذف المنشأة» من الإعدادات.',
-          'تُخفى المنشأة المحذوفة فورًا، وتُمحى سجلاتها وملفاتها بعد 30 يومًا. ويحتفظ شركاؤها بما يخصهم من الطلبات والحالات وكشوف الحساب السابقة دون بيانات المرضى.',
+          'تُخفى المنشأة المحذوفة فورًا، وتُمحى سجلاتها وملفاتها بعد 30 يومًا. ويحتفظ شركاؤها بما يخصهم من الطلبات والحالات وكشوف الحساب السابقة. ولا يحتفظ المعمل ببيانات مرضى العيادة المحذوفة، وتحتفظ العيادة بالنتائج التي أرسلها إليها معمل محذوف.',
         ],
       },
     ],
