@@ -8,7 +8,6 @@ import {
 import { matchesSearch } from '../../utils/text';
 import {
   EmptyState,
-  ListCard,
   QueryView,
   SearchField,
   Toolbar,
@@ -53,12 +52,11 @@ export function PriceList({
               />
             </Toolbar>
             <VirtualList
+              isDense
               hasStatelessRows
               items={items.filter(item => matchesSearch(item.procedure, query))}
               renderItem={item => (
-                <ListCard>
                   <PriceListRow item={item} onPress={onPressItem} />
-                </ListCard>
               )}
               emptyState={{
                 icon: 'search-outline',

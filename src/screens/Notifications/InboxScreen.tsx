@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   Banner,
-  Card,
   IconButton,
   PagedList,
   Screen,
   Toolbar,
+  Touchable,
 } from '../../components/common';
 import { NotificationSummary } from '../../components/Notification/NotificationSummary';
 import { useNotificationPermission } from '../../components/Notification/useNotificationPermission';
@@ -29,7 +29,7 @@ export function InboxScreen() {
 
   function renderNotification(notification: UserNotification) {
     return (
-      <Card style={styles.card} onPress={() => openNotification(notification)}>
+      <Touchable style={styles.row} onPress={() => openNotification(notification)}>
         <NotificationSummary notification={notification} />
         {notification.readAt === null && (
           <View
@@ -38,7 +38,7 @@ export function InboxScreen() {
             style={styles.unreadDot}
           />
         )}
-      </Card>
+      </Touchable>
     );
   }
 
@@ -71,6 +71,7 @@ export function InboxScreen() {
       )}
       <PagedList
         query={inboxQuery}
+        isDense
         renderItem={renderNotification}
         emptyState={{
           icon: 'notifications-outline',
@@ -82,11 +83,11 @@ export function InboxScreen() {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingEnd: spacing.xl },
+  row: { paddingVertical: spacing.xs, paddingEnd: spacing.lg },
   unreadDot: {
     position: 'absolute',
-    top: spacing.lg,
-    end: spacing.md,
+    top: spacing.md,
+    end: 0,
     width: 10,
     height: 10,
     borderRadius: radii.pill,

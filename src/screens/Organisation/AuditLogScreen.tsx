@@ -11,7 +11,7 @@ import type { AuditCategory, AuditEntry } from '../../services/api/generated';
 import { enumValues } from '../../services/api/generatedConstraints';
 import { useListAuditEntriesPages } from '../../services/api/generatedPages';
 import { formatDate, getLocalDate, getToday } from '../../utils/dates';
-import { AuditEntryCard } from './components/AuditEntryCard';
+import { AuditEntryRow } from './components/AuditEntryRow';
 
 export function AuditLogScreen() {
   const { t } = useTranslation();
@@ -43,7 +43,8 @@ export function AuditLogScreen() {
       )}
       <PagedList
         query={entriesQuery}
-        renderItem={entry => <AuditEntryCard entry={entry} />}
+        isDense
+        renderItem={entry => <AuditEntryRow entry={entry} />}
         getSectionTitle={formatEntryDay}
         emptyState={{
           icon: 'shield-checkmark-outline',

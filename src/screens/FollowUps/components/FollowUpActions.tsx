@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useAppointmentUpdate } from '../../../components/Appointment/useAppointmentUpdate';
-import { AppText, Button, Columns } from '../../../components/common';
-import { ContactButtons } from '../../../components/Contact/ContactButtons';
+import { Button, Columns } from '../../../components/common';
 import {
   useOrganisation,
-  usePermission,
 } from '../../../contexts/SessionContext';
 import {
   useSetFollowUpStatusMutation,
@@ -12,7 +10,6 @@ import {
   type FollowUpKind,
 } from '../../../services/api/generated';
 import { useAction } from '../../../shared/hooks/useAction';
-import { formatInstantDate, formatInstantTime } from '../../../utils/dates';
 
 export interface FollowUpProps {
   kind: FollowUpKind;
@@ -23,18 +20,10 @@ export interface FollowUpProps {
 export function FollowUpActions({ kind, followUp, onBook }: FollowUpProps) {
   const { t } = useTranslation();
   const runAction = useAction();
-  const { id: clinicId, name: clinicName, timeZone } = useOrganisation();
-  const canWrite = usePermission('records.write');
-  const { id, patientName, patientPhone, start, contactedAt, version } =
-    followUp;
+  const clinicId = useOrganisation().id;
+  const { id, contactedAt, version } = followUp;
   const [setFollowUpStatus] = useSetFollowUpStatusMutation();
   const updateAppointment = useAppointmentUpdate({ id, clinicId, version });
-  const message = t(`followUps.messages.${kind}`, {
-    patientName,
-    clinicName,
-    date: formatInstantDate(start, timeZone, 'longDay'),
-    time: formatInstantTime(start, timeZone),
-  });
 
   function toggleContacted() {
     const status = contactedAt ? 'pending' : 'contacted';
@@ -50,13 +39,6 @@ export function FollowUpActions({ kind, followUp, onBook }: FollowUpProps) {
   }
 
   return (
-    <>
-      {patientPhone ? (
-        <ContactButtons phone={patientPhone} whatsAppMessage={message} />
-      ) : (
-        <AppText color="textSecondary">{t('followUps.noPhone')}</AppText>
-      )}
-      {canWrite && (
         <Columns>
           <Button
             variant="text"
@@ -84,7 +66,5 @@ export function FollowUpActions({ kind, followUp, onBook }: FollowUpProps) {
             />
           )}
         </Columns>
-      )}
-    </>
   );
 }

@@ -10,7 +10,7 @@ import type {
   FollowUpStatus,
 } from '../../../services/api/generated';
 import { useListFollowUpsPages } from '../../../services/api/generatedPages';
-import { FollowUpCard } from './FollowUpCard';
+import { FollowUpRow } from './FollowUpRow';
 
 interface FollowUpListProps {
   kind: FollowUpKind;
@@ -39,8 +39,9 @@ export function FollowUpList({ kind, status }: FollowUpListProps) {
     <>
       <PagedList
         query={followUpsQuery}
+        isDense
         renderItem={followUp => (
-          <FollowUpCard
+          <FollowUpRow
             kind={kind}
             followUp={followUp}
             onBook={() => openBookingSheet(followUp)}

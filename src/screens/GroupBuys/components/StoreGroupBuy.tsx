@@ -2,10 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  AppText,
   Avatar,
-  Card,
-  ListRow,
+  DenseRow,
   PagedList,
   SectionTitle,
 } from '../../../components/common';
@@ -18,30 +16,24 @@ import { formatInstantDate } from '../../../utils/dates';
 import { GroupBuyTerms } from './GroupBuyTerms';
 import { StoreGroupBuyActions } from './StoreGroupBuyActions';
 
-function JoinCard({ join }: { join: GroupBuyJoin }) {
+function JoinRow({ join }: { join: GroupBuyJoin }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { timeZone } = useOrganisation();
   const { qty, orderId } = join;
   const clinicName = formatPartnerName(join.clinicName);
   return (
-    <Card
+    <DenseRow
+      leading={<Avatar name={clinicName} size={38} />}
+      title={clinicName}
+      subtitle={formatInstantDate(join.joinedAt, timeZone)}
+      value={t('orders.times', { qty })}
       onPress={
         orderId
           ? () => navigation.navigate('OrderDetail', { orderId })
           : undefined
       }
-    >
-      <ListRow
-        leading={<Avatar name={clinicName} />}
-        title={clinicName}
-        subtitle={formatInstantDate(join.joinedAt, timeZone)}
-        trailing={
-          <AppText variant="heading">{t('orders.times', { qty })}</AppText>
-        }
-        hasChevron={orderId !== null}
-      />
-    </Card>
+    />
   );
 }
 
@@ -72,7 +64,8 @@ export function StoreGroupBuy({ groupBuy, onRefresh }: StoreGroupBuyProps) {
             )}
           </View>
         }
-        renderItem={join => <JoinCard join={join} />}
+        isDense
+        renderItem={join => <JoinRow join={join} />}
         emptyState={{
           icon: 'people-outline',
           message: t('groupBuys.empty.joins'),

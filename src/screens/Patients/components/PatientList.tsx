@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListCard, PagedList } from '../../../components/common';
+import { PagedList } from '../../../components/common';
 import { useImportAction } from '../../../components/Import/useImportAction';
 import { PatientRow } from '../../../components/Patient/PatientRow';
 import {
@@ -17,17 +17,15 @@ interface PatientListProps {
   onAdd(): void;
 }
 
-const PatientCard = memo(({ patient }: { patient: Patient }) => {
+const PatientListRow = memo(({ patient }: { patient: Patient }) => {
   const navigation = useNavigation();
   return (
-    <ListCard>
       <PatientRow
         patient={patient}
         onPress={() =>
           navigation.navigate('PatientDetail', { patientId: patient.id })
         }
       />
-    </ListCard>
   );
 });
 
@@ -51,8 +49,9 @@ export function PatientList({
   return (
     <PagedList
       query={patients}
+      isDense
       hasStatelessRows
-      renderItem={patient => <PatientCard patient={patient} />}
+      renderItem={patient => <PatientListRow patient={patient} />}
       mainAction={canAdd && { label: t('patients.new'), onPress: onAdd }}
       emptyState={{
         icon: 'people-outline',

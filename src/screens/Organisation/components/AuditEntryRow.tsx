@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import {
-  Avatar,
-  Card,
-  Divider,
-  InfoRow,
-  ListRow,
+  AppText,
+  Icon,
+  Row,
   type IconName,
 } from '../../../components/common';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import type { AuditAction, AuditEntry } from '../../../services/api/generated';
+import { layout, spacing } from '../../../styles';
 import { formatInstantTime } from '../../../utils/dates';
 import { i18n } from '../../../utils/language/i18n';
 import { formatMoney, type CurrencyFormat } from '../../../utils/money';
@@ -102,24 +102,36 @@ function listDetails(
   return details.filter(detail => detail.value);
 }
 
-export function AuditEntryCard({ entry }: { entry: AuditEntry }) {
+export function AuditEntryRow({ entry }: { entry: AuditEntry }) {
   const { t } = useTranslation();
   const organisation = useOrganisation();
   const details = listDetails(entry, organisation);
   return (
-    <Card>
-      <ListRow
-        leading={<Avatar icon={ACTION_ICONS[entry.action]} size={40} />}
-        title={t(`auditLog.actions.${entry.action}`)}
-        subtitle={joinDetails(
-          entry.actorName !== null && formatUserName(entry.actorName),
-          formatInstantTime(entry.createdAt, organisation.timeZone),
-        )}
-      />
-      {details.length > 0 && <Divider />}
-      {details.map(detail => (
-        <InfoRow key={detail.label} {...detail} />
-      ))}
-    </Card>
+    <Row accessible style={styles.row}>
+      <Icon name={ACTION_ICONS[entry.action]} size={24} />
+      <View style={layout.fill}>
+        <AppText variant="label">{t(`auditLog.actions.${entry.action}`)}</AppText>
+        <Row style={styles.details}>
+          <AppText variant="caption" color="textSecondary">
+            {joinDetails(
+              entry.actorName !== null && formatUserName(entry.actorName),
+              formatInstantTime(entry.createdAt, organisation.timeZone),
+            )}
+          </AppText>
+          {details.map(({ label, value }) => (
+            <Row key={label} style={styles.detail}>
+              <AppText variant="caption" color="textSecondary">{label}</AppText>
+              <AppText variant="badge" style={layout.shrink}>{value}</AppText>
+            </Row>
+          ))}
+        </Row>
+      </View>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.md, paddingVertical: spacing.xs },
+  details: { flexWrap: 'wrap', columnGap: spacing.md, rowGap: 0 },
+  detail: { flexShrink: 1, gap: spacing.xs },
+});

@@ -1,13 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import {
-  Avatar,
-  Card,
-  Divider,
-  InfoRow,
-  ListRow,
-} from '../../../components/common';
-import { useOrganisation } from '../../../contexts/SessionContext';
+import { StyleSheet, View } from 'react-native';
+import { DenseRow, InfoRow } from '../../../components/common';
+import { CallIcon } from '../../../components/Contact/CallIcon';
+import { WhatsAppIcon } from '../../../components/Contact/WhatsAppIcon';
+import { useOrganisation, usePermission } from '../../../contexts/SessionContext';
 import {
   formatInstantDate,
   formatInstantDateTime,
@@ -16,14 +13,16 @@ import {
 import { joinDetails } from '../../../utils/text';
 import { FollowUpActions, type FollowUpProps } from './FollowUpActions';
 
-export function FollowUpCard({ kind, followUp, onBook }: FollowUpProps) {
+export function FollowUpRow({ kind, followUp, onBook }: FollowUpProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { timeZone } = useOrganisation();
+  const { name: clinicName, timeZone } = useOrganisation();
+  const canWrite = usePermission('records.write');
   const {
     id,
     patientId,
     patientName,
+    patientPhone,
     dentistName,
     start,
     reason,
@@ -35,6 +34,12 @@ export function FollowUpCard({ kind, followUp, onBook }: FollowUpProps) {
       : t(`followUps.dates.${kind}`, {
           date: formatInstantDate(start, timeZone),
         });
+  const message = t(`followUps.messages.${kind}`, {
+    patientName,
+    clinicName,
+    date: formatInstantDate(start, timeZone, 'longDay'),
+    time: formatInstantTime(start, timeZone),
+  });
 
   function openRecord() {
     if (kind === 'recall') {
@@ -47,22 +52,29 @@ export function FollowUpCard({ kind, followUp, onBook }: FollowUpProps) {
   }
 
   return (
-    <Card>
-      <ListRow
-        leading={<Avatar name={patientName} />}
+    <>
+      <DenseRow
         title={patientName}
         subtitle={joinDetails(visitText, reason)}
-        maxLineCount={2}
-        hasChevron
+        alert={patientPhone ? undefined : t('followUps.noPhone')}
+        action={
+          <View style={styles.contactIcons}>
+            <CallIcon phone={patientPhone} />
+            <WhatsAppIcon phone={patientPhone} message={message} />
+          </View>
+        }
         onPress={openRecord}
       />
-      <Divider />
       <InfoRow
         icon="checkmark-circle-outline"
         label={t('followUps.statuses.contacted')}
         value={contactedAt && formatInstantDateTime(contactedAt, timeZone)}
       />
-      <FollowUpActions kind={kind} followUp={followUp} onBook={onBook} />
-    </Card>
+      {canWrite && <FollowUpActions kind={kind} followUp={followUp} onBook={onBook} />}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  contactIcons: { flexDirection: 'row' },
+});
