@@ -10,7 +10,7 @@ import { useListVisitsPages } from '../../../services/api/generatedPages';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { useNow } from '../../../shared/hooks/useNow';
 import { PatientFacts } from './PatientFacts';
-import { VisitCard } from './VisitCard';
+import { PatientVisitRow } from './PatientVisitRow';
 
 export function VisitsTab({ patient }: { patient: PatientDetail }) {
   const { t } = useTranslation();
@@ -35,7 +35,7 @@ export function VisitsTab({ patient }: { patient: PatientDetail }) {
       <PagedList
         query={visits}
         header={<PatientFacts patient={patient} />}
-        renderItem={visit => <VisitCard visit={visit} />}
+        renderItem={visit => <PatientVisitRow visit={visit} />}
         getSectionTitle={visit => t(`patients.periods.${getPeriod(visit)}`)}
         mainAction={bookAction}
         emptyState={{

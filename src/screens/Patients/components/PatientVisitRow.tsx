@@ -6,7 +6,7 @@ import type { Visit } from '../../../services/api/generated';
 import { formatInstantDate, formatInstantTime } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 
-export function VisitCard({ visit }: { visit: Visit }) {
+export function PatientVisitRow({ visit }: { visit: Visit }) {
   const navigation = useNavigation();
   const { timeZone } = useOrganisation();
   return (
