@@ -38,6 +38,7 @@ export function NotificationSummary({
           {t(definition.titleKey)}
         </AppText>
         <AppText
+          variant="caption"
           color={notification.readAt ? 'textSecondary' : 'text'}
           numberOfLines={maxLineCount}
         >

@@ -50,7 +50,7 @@ export function Banner({
           {message}
         </AppText>
         {detail ? (
-          <AppText color={color} numberOfLines={maxLineCount}>
+          <AppText variant="badge" color={color} numberOfLines={maxLineCount}>
             {detail}
           </AppText>
         ) : null}

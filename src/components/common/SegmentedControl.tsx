@@ -4,6 +4,8 @@ import { AppText } from './AppText';
 import type { SelectionProps } from './options';
 import { Touchable } from './Touchable';
 
+const MAX_FULL_SIZE_OPTION_COUNT = 4;
+
 interface SegmentedControlProps<Value> extends SelectionProps<Value> {
   /** For use on a white card or sheet. */
   isTinted?: boolean;
@@ -31,7 +33,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
           >
             <AppText
-              variant="label"
+              variant={options.length > MAX_FULL_SIZE_OPTION_COUNT ? 'badge' : 'label'}
               color={isSelected ? 'onPrimary' : 'textSecondary'}
               isCentered
               numberOfLines={1}

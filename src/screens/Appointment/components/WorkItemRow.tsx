@@ -54,6 +54,7 @@ export function WorkItemRow({
     >
       <DenseRow
         icon={isDone ? 'checkbox' : 'square-outline'}
+        iconColor="primary"
         title={item.procedure}
         subtitle={joinDetails(
           item.tooth !== null && formatTeeth([item.tooth]),

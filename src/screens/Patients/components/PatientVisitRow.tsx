@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { AppointmentBadge } from '../../../components/Appointment/AppointmentBadge';
-import { AppText, Card, Divider, ListRow } from '../../../components/common';
+import { AppText, ListRow, Touchable } from '../../../components/common';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import type { Visit } from '../../../services/api/generated';
+import { spacing } from '../../../styles';
 import { formatInstantDate, formatInstantTime } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 
@@ -10,7 +12,7 @@ export function PatientVisitRow({ visit }: { visit: Visit }) {
   const navigation = useNavigation();
   const { timeZone } = useOrganisation();
   return (
-    <Card
+    <Touchable
       onPress={() =>
         navigation.navigate('Appointment', { appointmentId: visit.id })
       }
@@ -25,11 +27,12 @@ export function PatientVisitRow({ visit }: { visit: Visit }) {
         trailing={<AppointmentBadge appointment={visit} />}
       />
       {visit.note !== '' && (
-        <>
-          <Divider />
-          <AppText numberOfLines={6}>{visit.note}</AppText>
-        </>
+<AppText numberOfLines={6} style={styles.note}>{visit.note}</AppText>
       )}
-    </Card>
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  note: { paddingBottom: spacing.sm },
+});

@@ -34,6 +34,7 @@ export function VisitsTab({ patient }: { patient: PatientDetail }) {
     <>
       <PagedList
         query={visits}
+        isDense
         header={<PatientFacts patient={patient} />}
         renderItem={visit => <PatientVisitRow visit={visit} />}
         getSectionTitle={visit => t(`patients.periods.${getPeriod(visit)}`)}
