@@ -31,6 +31,7 @@ export function ClinicResults({ labCase }: { labCase: LabCaseDetail }) {
       <CaseFileGrid caseId={id} files={results} />
       {hasUnsavedResults && canSave && (
         <Button
+          variant="outline"
           icon="download-outline"
           label={t('cases.results.save')}
           onPress={handleSave}

@@ -37,14 +37,14 @@ export function AnswerButtons({
 
   return (
     <Columns>
-      {proposedSlot && (
-        <Button label={acceptLabel ?? t('common.accept')} onPress={onAccept} />
-      )}
       <Button
         variant="outline"
         label={t('common.decline')}
         onPress={handleDecline}
       />
+      {proposedSlot && (
+        <Button label={acceptLabel ?? t('common.accept')} onPress={onAccept} />
+      )}
     </Columns>
   );
 }
