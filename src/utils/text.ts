@@ -22,15 +22,22 @@ export function isolateLtr(text: string): string {
   return isRtl() ? `\u2066${text}\u2069` : text;
 }
 
+/** Returns whether `text` has only the other language's script. A direction mark, as `joinDetails` adds, counts as a letter. */
+export function isForeignText(text: string): boolean {
+  const hasArabic = ARABIC_LETTER.test(text) || text.includes('\u200f');
+  const hasLatin = /[a-z]/i.test(text) || text.includes('\u200e');
+  return isRtl() ? hasLatin && !hasArabic : hasArabic && !hasLatin;
+}
+
 /**
  * Isolates text in the other language's script when a digit or punctuation at one
  * end would move to the wrong side, as in "12 El Nasr Street" on an Arabic screen.
+ * A line break ends an isolate, so each line gets its own.
  */
 export function isolateForeignText(text: string): string {
-  const hasArabic = ARABIC_LETTER.test(text);
-  const hasLatin = /[a-z]/i.test(text);
-  const isForeign = isRtl() ? hasLatin && !hasArabic : hasArabic && !hasLatin;
-  return isForeign && /^\d|[.!?]$/.test(text) ? `\u2068${text}\u2069` : text;
+  return text.replace(/.+/g, line =>
+    isForeignText(line) && /^\d|[.!?]$/.test(line) ? `\u2068${line}\u2069` : line,
+  );
 }
 
 /** Joins the non-empty parts with a dot, in the reading order of the app's language. */

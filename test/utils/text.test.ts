@@ -1,5 +1,8 @@
 import {
   getTextDirection,
+  isForeignText,
+  isolateForeignText,
+  joinDetails,
   matchesSearch,
   shortenName,
 } from '../../src/utils/text';
@@ -53,4 +56,16 @@ it.each([
   ['د. Karim', 'rtl'],
 ])('gives %s the direction %s', (name, expectedDirection) => {
   expect(getTextDirection(name)).toBe(expectedDirection);
+});
+
+describe('Arabic text on an English screen', () => {
+  it('is isolated line by line', () => {
+    expect(isolateForeignText('نعم.\nلا.')).toBe(
+      '\u2068نعم.\u2069\n\u2068لا.\u2069',
+    );
+  });
+
+  it('is not foreign once joined in English reading order', () => {
+    expect(isForeignText(joinDetails('أحمد', 'كشف'))).toBe(false);
+  });
 });

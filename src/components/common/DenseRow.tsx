@@ -1,8 +1,11 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout, spacing, type ColorName } from '../../styles';
+import { isForeignText } from '../../utils/text';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { NameText } from './NameText';
+import { Row } from './Row';
 import { Touchable } from './Touchable';
 
 export interface DenseRowProps {
@@ -22,6 +25,21 @@ export interface DenseRowProps {
   /** A button of its own, outside the area that `onPress` covers. */
   action?: ReactNode;
   onPress?(): unknown;
+}
+
+interface TruncatedTextProps extends Pick<ComponentProps<typeof AppText>, 'variant' | 'color'> {
+  text: string;
+}
+
+/** Truncates the end of `text` in either script, as for an English product name on an Arabic screen. */
+function TruncatedText({ text, ...props }: TruncatedTextProps) {
+  return isForeignText(text) ? (
+    <NameText name={text} {...props} />
+  ) : (
+    <AppText numberOfLines={1} style={layout.shrink} {...props}>
+      {text}
+    </AppText>
+  );
 }
 
 /** A two-line row for a list that can grow. Put it in a ListCard, or in a list with `isDense`. */
@@ -44,19 +62,12 @@ export function DenseRow({
       {icon && <Icon name={icon} size={24} color={iconColor} />}
       {leading}
       <View style={layout.fill}>
-        <AppText variant="label" numberOfLines={1}>
-          {title}
-        </AppText>
+<Row>
+<TruncatedText variant="label" text={title} />
+</Row>
         <View style={styles.details}>
           {subtitle ? (
-            <AppText
-              variant="caption"
-              color="textSecondary"
-              numberOfLines={1}
-              style={layout.shrink}
-            >
-              {subtitle}
-            </AppText>
+<TruncatedText variant="caption" color="textSecondary" text={subtitle} />
           ) : null}
           {alert ? (
             <AppText variant="badge" color="danger">
