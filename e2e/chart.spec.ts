@@ -24,20 +24,6 @@ function pressTooth(app, tooth) {
   return app.pressButton(new RegExp(`^Tooth ${tooth} · `));
 }
 
-/** Returns how many times the screen was touched while `work` ran. */
-async function countTaps({ page }, work) {
-  await page.evaluate(() => {
-    globalThis.tapCount = 0;
-    globalThis.addEventListener(
-      'pointerdown',
-      () => (globalThis.tapCount += 1),
-      true,
-    );
-  });
-  await work();
-  return page.evaluate(() => globalThis.tapCount);
-}
-
 async function createFillings() {
   const { items } = await clinic.post(`${patientPath}/plan-items/batch`, {
     items: [
@@ -60,7 +46,7 @@ test('plans five items in 11 taps', async ({ app }) => {
   }
   await openPatientTab(app, 'Plans');
 
-  const tapCount = await countTaps(app, async () => {
+  const tapCount = await app.countTaps(async () => {
     await app.pressButton('Add work');
     for (const { procedure, teeth } of work) {
       await app.selectChip(procedure);

@@ -47,6 +47,13 @@ it('sends only the changed amount when a payment is corrected from the statement
   });
 });
 
+it('shows no deposit figure for a patient without a deposit', async () => {
+  await openPatientDetail('Invoices');
+
+  await screen.findByLabelText(/^Paid so far: /);
+  expect(screen.queryByLabelText(/^Deposit: /)).toBeNull();
+});
+
 describe('a deposit that was paid by card', () => {
   beforeEach(() => {
     server.setResponse('getPatientAccount', {

@@ -39,7 +39,7 @@ export function AccountCard({
           label: t('patientAccount.overdue'),
           value: formatAmount(account.overdueAmount, currencyFormat),
         },
-        {
+        isPositiveAmount(account.deposit) && {
           label: t('patientAccount.deposit'),
           value: formatAmount(account.deposit, currencyFormat),
         },
@@ -47,7 +47,7 @@ export function AccountCard({
           label: t('money.paidTotal'),
           value: formatAmount(account.paidTotal, currencyFormat),
         },
-      ]}
+      ].filter(detail => detail !== false)}
     />
   );
 }
