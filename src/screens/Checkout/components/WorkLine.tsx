@@ -14,6 +14,7 @@ import type { CheckoutLine, CheckoutValues } from './checkoutForm';
 interface WorkLineProps {
   index: number;
   line: CheckoutLine;
+  /** The visit's dentist. A plan item's line omits it, because another dentist may have done the item. */
   dentistName: string | null | undefined;
   isFreeOfCharge: boolean;
 }
@@ -48,7 +49,7 @@ export function WorkLine({
         subtitle={
           line.isInvoiced
             ? t('checkout.alreadyInvoiced')
-            : joinDetails(dentistName)
+            : joinDetails(line.planItemId === null && dentistName)
         }
         value={isSelected ? undefined : amount}
         isSelected={isSelected}
