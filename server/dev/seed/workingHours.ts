@@ -1,4 +1,5 @@
 import type { MemberContext } from '../../src/context.js';
+import { markAppointmentCheckedOut } from '../../src/scheduling/appointments/appointmentCheckout.service.js';
 import {
   createAppointment,
   updateAppointment,
@@ -35,6 +36,7 @@ async function seedFollowUps(owner: MemberContext): Promise<void> {
       reason: 'Scaling',
     });
     await updateAppointment(owner, id, { status: 'attended' });
+    await markAppointmentCheckedOut(owner, id);
   }
   const { items } = await getDaySchedule(owner, { date: getDemoDate(1) });
   for (const { id } of items.slice(1, 4)) {
