@@ -20,7 +20,7 @@ import { useListMyInvoicesPages } from '../../../services/api/generatedPages';
 import { getToday } from '../../../utils/dates';
 import { getLanguage } from '../../../utils/language/i18n';
 import { MyInstalments } from './MyInstalments';
-import { MyInvoiceCard } from './MyInvoiceCard';
+import { MyInvoiceRow } from './MyInvoiceRow';
 
 function MyStatement({
   record: { id, clinic },
@@ -97,7 +97,7 @@ function MyInvoices({
       query={invoicesQuery}
       header={header}
       renderItem={invoice => (
-        <MyInvoiceCard record={record} invoice={invoice} />
+        <MyInvoiceRow record={record} invoice={invoice} />
       )}
       emptyState={{ icon: 'receipt-outline', message: t('money.noInvoices') }}
     />

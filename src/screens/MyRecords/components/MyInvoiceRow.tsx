@@ -8,12 +8,12 @@ import type { MyInvoice, MyRecord } from '../../../services/api/generated';
 import { formatInstantDate } from '../../../utils/dates';
 import { getLanguage } from '../../../utils/language/i18n';
 
-interface MyInvoiceCardProps {
+interface MyInvoiceRowProps {
   record: MyRecord;
   invoice: MyInvoice;
 }
 
-export function MyInvoiceCard({ record, invoice }: MyInvoiceCardProps) {
+export function MyInvoiceRow({ record, invoice }: MyInvoiceRowProps) {
   const { t } = useTranslation();
   const shareDownload = useShareDownload();
   const { clinic } = record;
