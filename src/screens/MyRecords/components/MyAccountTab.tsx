@@ -95,6 +95,7 @@ function MyInvoices({
   return (
     <PagedList
       query={invoicesQuery}
+      isDense
       header={header}
       renderItem={invoice => (
         <MyInvoiceRow record={record} invoice={invoice} />
