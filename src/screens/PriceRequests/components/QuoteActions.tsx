@@ -114,9 +114,9 @@ export function QuoteActions({ request, otherRequests }: QuoteActionsProps) {
       )}
       {allowedActions.includes('accept') && (
         <>
-          <Button label={t('common.accept')} onPress={handleAccept} />
+          <Button variant="outline" label={t('common.accept')} onPress={handleAccept} />
           <Button
-            variant="outline"
+            variant="text"
             label={t('common.decline')}
             onPress={handleDecline}
           />

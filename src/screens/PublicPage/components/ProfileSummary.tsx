@@ -73,15 +73,15 @@ export function ProfileSummary({ profile }: { profile: DentistProfile }) {
       </View>
       <Columns>
         <Button
-          icon="create-outline"
-          label={t('common.edit')}
-          onPress={() => navigation.navigate('DentistProfileForm')}
-        />
-        <Button
           variant="outline"
           icon="eye-outline"
           label={t('publicPage.preview')}
           onPress={() => navigation.navigate('PagePreview')}
+        />
+        <Button
+          icon="create-outline"
+          label={t('common.edit')}
+          onPress={() => navigation.navigate('DentistProfileForm')}
         />
       </Columns>
     </Card>
