@@ -4,6 +4,7 @@ import type { Appointment } from '../../services/api/generated';
 import type { ColorName } from '../../styles/colors';
 import { layout, spacing } from '../../styles/layout';
 import { formatInstantTime } from '../../utils/dates';
+import { getLanguage } from '../../utils/language/i18n';
 import { joinDetails } from '../../utils/text';
 import {
   AppText,
@@ -61,7 +62,7 @@ export function VisitRow({
         {hasAvatar ? (
           <Avatar name={visit.patientName} size={38} />
         ) : (
-          <AppText variant="value" color="primary">
+          <AppText variant="value" color="primary" style={getLanguage() === 'ar' && styles.arabicTime}>
             {formatInstantTime(visit.start, timeZone)}
           </AppText>
         )}
@@ -112,6 +113,8 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingVertical: spacing.xs,
   },
+  // Arabic times have no leading zero, so this keeps the names in one column.
+  arabicTime: { minWidth: 56 },
   line: { gap: spacing.xs },
   highlight: { flexShrink: 0 },
 });

@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { layout, spacing, type ColorName } from '../../styles';
 import { isForeignText } from '../../utils/text';
 import { AppText } from './AppText';
@@ -7,6 +7,9 @@ import { Icon, type IconName } from './Icon';
 import { NameText } from './NameText';
 import { Row } from './Row';
 import { Touchable } from './Touchable';
+
+/** From this system font scale on, a title or subtitle can wrap once. */
+const MIN_WRAPPING_FONT_SCALE = 1.2;
 
 export interface DenseRowProps {
   title: string;
@@ -33,10 +36,11 @@ interface TruncatedTextProps extends Pick<ComponentProps<typeof AppText>, 'varia
 
 /** Truncates the end of `text` in either script, as for an English product name on an Arabic screen. */
 function TruncatedText({ text, ...props }: TruncatedTextProps) {
+  const lineCount = PixelRatio.getFontScale() < MIN_WRAPPING_FONT_SCALE ? 1 : 2;
   return isForeignText(text) ? (
-    <NameText name={text} {...props} />
+    <NameText name={text} numberOfLines={lineCount} {...props} />
   ) : (
-    <AppText numberOfLines={1} style={layout.shrink} {...props}>
+    <AppText numberOfLines={lineCount} style={layout.shrink} {...props}>
       {text}
     </AppText>
   );
