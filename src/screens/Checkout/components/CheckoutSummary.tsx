@@ -83,11 +83,11 @@ export function CheckoutSummary({
               label: t('patientAccount.overdue'),
               value: formatAmount(account.overdueAmount, organisation),
             },
-            {
+            isPositiveAmount(account.deposit) && {
               label: t('patientAccount.deposit'),
               value: formatAmount(account.deposit, organisation),
             },
-          ]}
+          ].filter(detail => detail !== false)}
         />
         <ListCard>
           {payment && (
