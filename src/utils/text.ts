@@ -36,7 +36,9 @@ export function isForeignText(text: string): boolean {
  */
 export function isolateForeignText(text: string): string {
   return text.replace(/.+/g, line =>
-    isForeignText(line) && /^\d|[.!?]$/.test(line) ? `\u2068${line}\u2069` : line,
+    isForeignText(line) && /^\d|[.!?]$/.test(line)
+      ? `\u2068${line}\u2069`
+      : line,
   );
 }
 

@@ -62,7 +62,11 @@ export function VisitRow({
         {hasAvatar ? (
           <Avatar name={visit.patientName} size={38} />
         ) : (
-          <AppText variant="value" color="primary" style={getLanguage() === 'ar' && styles.arabicTime}>
+          <AppText
+            variant="value"
+            color="primary"
+            style={getLanguage() === 'ar' && styles.arabicTime}
+          >
             {formatInstantTime(visit.start, timeZone)}
           </AppText>
         )}

@@ -56,7 +56,7 @@ export function PriceList({
               hasStatelessRows
               items={items.filter(item => matchesSearch(item.procedure, query))}
               renderItem={item => (
-                  <PriceListRow item={item} onPress={onPressItem} />
+                <PriceListRow item={item} onPress={onPressItem} />
               )}
               emptyState={{
                 icon: 'search-outline',

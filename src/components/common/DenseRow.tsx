@@ -30,7 +30,10 @@ export interface DenseRowProps {
   onPress?(): unknown;
 }
 
-interface TruncatedTextProps extends Pick<ComponentProps<typeof AppText>, 'variant' | 'color'> {
+interface TruncatedTextProps extends Pick<
+  ComponentProps<typeof AppText>,
+  'variant' | 'color'
+> {
   text: string;
 }
 
@@ -66,12 +69,16 @@ export function DenseRow({
       {icon && <Icon name={icon} size={24} color={iconColor} />}
       {leading}
       <View style={layout.fill}>
-<Row>
-<TruncatedText variant="label" text={title} />
-</Row>
+        <Row>
+          <TruncatedText variant="label" text={title} />
+        </Row>
         <View style={styles.details}>
           {subtitle ? (
-<TruncatedText variant="caption" color="textSecondary" text={subtitle} />
+            <TruncatedText
+              variant="caption"
+              color="textSecondary"
+              text={subtitle}
+            />
           ) : null}
           {alert ? (
             <AppText variant="badge" color="danger">

@@ -33,7 +33,9 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
           >
             <AppText
-              variant={options.length > MAX_FULL_SIZE_OPTION_COUNT ? 'badge' : 'label'}
+              variant={
+                options.length > MAX_FULL_SIZE_OPTION_COUNT ? 'badge' : 'label'
+              }
               color={isSelected ? 'onPrimary' : 'textSecondary'}
               isCentered
               numberOfLines={1}

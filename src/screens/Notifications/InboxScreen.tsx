@@ -29,7 +29,10 @@ export function InboxScreen() {
 
   function renderNotification(notification: UserNotification) {
     return (
-      <Touchable style={styles.row} onPress={() => openNotification(notification)}>
+      <Touchable
+        style={styles.row}
+        onPress={() => openNotification(notification)}
+      >
         <NotificationSummary notification={notification} />
         {notification.readAt === null && (
           <View

@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAppointmentUpdate } from '../../../components/Appointment/useAppointmentUpdate';
 import { Button, Columns } from '../../../components/common';
-import {
-  useOrganisation,
-} from '../../../contexts/SessionContext';
+import { useOrganisation } from '../../../contexts/SessionContext';
 import {
   useSetFollowUpStatusMutation,
   type FollowUp,
@@ -39,32 +37,32 @@ export function FollowUpActions({ kind, followUp, onBook }: FollowUpProps) {
   }
 
   return (
-        <Columns>
-          <Button
-            variant="text"
-            icon={contactedAt ? 'arrow-undo-outline' : 'square-outline'}
-            label={
-              contactedAt
-                ? t('followUps.undoContacted')
-                : t('followUps.statuses.contacted')
-            }
-            onPress={toggleContacted}
-          />
-          {kind === 'confirmation' ? (
-            <Button
-              variant="text"
-              icon="square-outline"
-              label={t('followUps.willAttend')}
-              onPress={() => updateAppointment({ patientConfirmed: true })}
-            />
-          ) : (
-            <Button
-              variant="text"
-              icon="calendar-outline"
-              label={t('schedule.book')}
-              onPress={onBook}
-            />
-          )}
-        </Columns>
+    <Columns>
+      <Button
+        variant="text"
+        icon={contactedAt ? 'arrow-undo-outline' : 'square-outline'}
+        label={
+          contactedAt
+            ? t('followUps.undoContacted')
+            : t('followUps.statuses.contacted')
+        }
+        onPress={toggleContacted}
+      />
+      {kind === 'confirmation' ? (
+        <Button
+          variant="text"
+          icon="square-outline"
+          label={t('followUps.willAttend')}
+          onPress={() => updateAppointment({ patientConfirmed: true })}
+        />
+      ) : (
+        <Button
+          variant="text"
+          icon="calendar-outline"
+          label={t('schedule.book')}
+          onPress={onBook}
+        />
+      )}
+    </Columns>
   );
 }

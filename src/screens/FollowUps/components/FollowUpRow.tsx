@@ -4,7 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { DenseRow, InfoRow } from '../../../components/common';
 import { CallIcon } from '../../../components/Contact/CallIcon';
 import { WhatsAppIcon } from '../../../components/Contact/WhatsAppIcon';
-import { useOrganisation, usePermission } from '../../../contexts/SessionContext';
+import {
+  useOrganisation,
+  usePermission,
+} from '../../../contexts/SessionContext';
 import {
   formatInstantDate,
   formatInstantDateTime,
@@ -70,7 +73,9 @@ export function FollowUpRow({ kind, followUp, onBook }: FollowUpProps) {
         label={t('followUps.statuses.contacted')}
         value={contactedAt && formatInstantDateTime(contactedAt, timeZone)}
       />
-      {canWrite && <FollowUpActions kind={kind} followUp={followUp} onBook={onBook} />}
+      {canWrite && (
+        <FollowUpActions kind={kind} followUp={followUp} onBook={onBook} />
+      )}
     </>
   );
 }

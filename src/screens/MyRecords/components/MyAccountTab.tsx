@@ -97,9 +97,7 @@ function MyInvoices({
       query={invoicesQuery}
       isDense
       header={header}
-      renderItem={invoice => (
-        <MyInvoiceRow record={record} invoice={invoice} />
-      )}
+      renderItem={invoice => <MyInvoiceRow record={record} invoice={invoice} />}
       emptyState={{ icon: 'receipt-outline', message: t('money.noInvoices') }}
     />
   );

@@ -2,7 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { BottomSheet, DenseRow, IconButton } from '../../../components/common';
 import { useShareDownload } from '../../../components/File/useShareDownload';
 import { InvoiceBreakdown } from '../../../components/Invoice/InvoiceBreakdown';
-import { formatInvoiceStatus, getInvoiceTone } from '../../../components/Invoice/invoiceText';
+import {
+  formatInvoiceStatus,
+  getInvoiceTone,
+} from '../../../components/Invoice/invoiceText';
 import { buildApiPath } from '../../../services/api/buildApiPath';
 import type { MyInvoice, MyRecord } from '../../../services/api/generated';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
@@ -40,7 +43,10 @@ export function MyInvoiceRow({ record, invoice }: MyInvoiceRowProps) {
     <>
       <DenseRow
         title={joinDetails(...lines.map(line => line.description))}
-        subtitle={joinDetails(invoiceName, formatInstantDate(invoice.issuedAt, clinic.timeZone))}
+        subtitle={joinDetails(
+          invoiceName,
+          formatInstantDate(invoice.issuedAt, clinic.timeZone),
+        )}
         value={formatAmount(invoice.total, clinic)}
         caption={formatInvoiceStatus(invoice)}
         captionColor={tones[getInvoiceTone(invoice)].text}

@@ -1,11 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  AppText,
-  Icon,
-  Row,
-  type IconName,
-} from '../../../components/common';
+import { AppText, Icon, Row, type IconName } from '../../../components/common';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import type { AuditAction, AuditEntry } from '../../../services/api/generated';
 import { layout, spacing } from '../../../styles';
@@ -110,7 +105,9 @@ export function AuditEntryRow({ entry }: { entry: AuditEntry }) {
     <Row accessible style={styles.row}>
       <Icon name={ACTION_ICONS[entry.action]} size={24} />
       <View style={layout.fill}>
-        <AppText variant="label">{t(`auditLog.actions.${entry.action}`)}</AppText>
+        <AppText variant="label">
+          {t(`auditLog.actions.${entry.action}`)}
+        </AppText>
         <Row style={styles.details}>
           <AppText variant="caption" color="textSecondary">
             {joinDetails(
@@ -120,8 +117,12 @@ export function AuditEntryRow({ entry }: { entry: AuditEntry }) {
           </AppText>
           {details.map(({ label, value }) => (
             <Row key={label} style={styles.detail}>
-              <AppText variant="caption" color="textSecondary">{label}</AppText>
-              <AppText variant="badge" style={layout.shrink}>{value}</AppText>
+              <AppText variant="caption" color="textSecondary">
+                {label}
+              </AppText>
+              <AppText variant="badge" style={layout.shrink}>
+                {value}
+              </AppText>
             </Row>
           ))}
         </Row>

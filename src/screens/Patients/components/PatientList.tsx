@@ -20,12 +20,12 @@ interface PatientListProps {
 const PatientListRow = memo(({ patient }: { patient: Patient }) => {
   const navigation = useNavigation();
   return (
-      <PatientRow
-        patient={patient}
-        onPress={() =>
-          navigation.navigate('PatientDetail', { patientId: patient.id })
-        }
-      />
+    <PatientRow
+      patient={patient}
+      onPress={() =>
+        navigation.navigate('PatientDetail', { patientId: patient.id })
+      }
+    />
   );
 });
 

@@ -27,7 +27,9 @@ export function PatientVisitRow({ visit }: { visit: Visit }) {
         trailing={<AppointmentBadge appointment={visit} />}
       />
       {visit.note !== '' && (
-<AppText numberOfLines={6} style={styles.note}>{visit.note}</AppText>
+        <AppText numberOfLines={6} style={styles.note}>
+          {visit.note}
+        </AppText>
       )}
     </Touchable>
   );

@@ -114,7 +114,11 @@ export function QuoteActions({ request, otherRequests }: QuoteActionsProps) {
       )}
       {allowedActions.includes('accept') && (
         <>
-          <Button variant="outline" label={t('common.accept')} onPress={handleAccept} />
+          <Button
+            variant="outline"
+            label={t('common.accept')}
+            onPress={handleAccept}
+          />
           <Button
             variant="text"
             label={t('common.decline')}
