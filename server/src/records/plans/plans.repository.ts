@@ -83,6 +83,20 @@ export function insertPlanItem(
   );
 }
 
+/** Returns the dentist to whom the income of the item's invoice line belongs, if any. */
+export async function findBilledDentistId(
+  db: Database,
+  id: string,
+): Promise<string | null> {
+  const line = await queryOptionalRow<{ dentistUserId: string | null }>(
+    db,
+    sql`
+      SELECT coalesce(invoice_lines.dentist_user_id, invoices.dentist_user_id) AS dentist_user_id
+      FROM invoice_lines JOIN invoices ON invoices.id = invoice_id WHERE plan_item_id = ${id}`,
+  );
+  return line?.dentistUserId ?? null;
+}
+
 /** The trigger copy_dentist_to_invoice_line passes a new dentist on to the item's invoice line. */
 export function updatePlanItem(
   db: Database,

@@ -70,6 +70,26 @@ export async function createPlanItems(
   return items;
 }
 
+/** The invoice line follows the item, which moves its income away from the previous dentist. */
+async function auditDentistChange(
+  context: MemberContext,
+  { id, patientId, invoiceId }: PlanItem,
+  dentistUserId: string | null,
+): Promise<void> {
+  if (!invoiceId) {
+    return;
+  }
+  const billedDentistId = await repository.findBilledDentistId(context.db, id);
+  if (billedDentistId && billedDentistId !== dentistUserId) {
+    await recordAuditEntry(context, {
+      organisationId: context.organisation.id,
+      action: 'invoice_corrected',
+      patientId,
+      invoiceId,
+    });
+  }
+}
+
 export async function updatePlanItem(
   context: MemberContext,
   patientId: string,
@@ -82,18 +102,8 @@ export async function updatePlanItem(
   if (values.price !== item.price || values.status === 'cancelled') {
     assertNotInvoiced(item);
   }
-  // The invoice line follows the item, which moves its income away from the previous dentist.
-  if (
-    item.invoiceId &&
-    item.dentistUserId &&
-    values.dentistUserId !== item.dentistUserId
-  ) {
-    await recordAuditEntry(context, {
-      organisationId: context.organisation.id,
-      action: 'invoice_corrected',
-      patientId,
-      invoiceId: item.invoiceId,
-    });
+  if (values.dentistUserId !== item.dentistUserId) {
+    await auditDentistChange(context, item, values.dentistUserId);
   }
   return repository.updatePlanItem(context.db, id, values);
 }

@@ -150,6 +150,17 @@ describe('with a second dentist', () => {
     ]);
   });
 
+  it("audits the move of a line that belonged to the invoice's dentist", async () => {
+    const item = await createTestPlanItem(clinic, patient);
+    await createOwnerInvoice({ planItemId: item.id });
+
+    await readBody(patchPlanItem(dentist, item, { dentistUserId }));
+
+    expect(await listPatientAuditEntries(clinic, patient)).toMatchObject([
+      { action: 'invoice_corrected', actorUserId: dentistUserId },
+    ]);
+  });
+
   it('accepts a dentist on a line without an item', async () => {
     const invoice = await createOwnerInvoice({ dentistUserId });
 
