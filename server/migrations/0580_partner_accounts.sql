@@ -84,8 +84,20 @@ CREATE TRIGGER open_partner_account AFTER INSERT ON customers
   FOR EACH ROW EXECUTE FUNCTION open_partner_account();
 
 -- The existing partners start with empty accounts, because their delivered work was settled outside the app.
-INSERT INTO partner_accounts (provider_org_id, external_provider_name, clinic_id, customer_id)
-SELECT provider_org_id, external_provider_name, clinic_id, customer_id FROM lab_cases
-UNION SELECT store_id, NULL, clinic_id, customer_id FROM orders
-UNION SELECT provider_org_id, NULL, NULL, id FROM customers
+-- An external provider's account takes the spelling of its first case, as it does from the trigger.
+INSERT INTO partner_accounts (provider_org_id, external_provider_name, clinic_id)
+SELECT provider_org_id, external_provider_name, clinic_id FROM lab_cases
+GROUP BY provider_org_id, external_provider_name, clinic_id
+ORDER BY min(number)
 ON CONFLICT DO NOTHING;
+
+INSERT INTO partner_accounts (provider_org_id, clinic_id) SELECT DISTINCT store_id, clinic_id FROM orders;
+
+-- An account charges only in its provider's currency, so the work without a price now follows a change of that currency.
+UPDATE lab_cases SET currency = issuer.currency, fraction_digits = issuer.fraction_digits
+FROM organisations issuer
+WHERE issuer.id = coalesce(provider_org_id, clinic_id) AND price IS NULL AND lab_cases.currency <> issuer.currency;
+
+UPDATE price_requests SET currency = issuer.currency, fraction_digits = issuer.fraction_digits
+FROM organisations issuer
+WHERE issuer.id = to_org_id AND quote_price IS NULL AND price_requests.currency <> issuer.currency;

@@ -27,7 +27,7 @@ import { priceComparisonRoutes } from './priceRequests/priceComparisons.routes.j
 import { priceRequestRoutes } from './priceRequests/priceRequests.routes.js';
 import { productRoutes } from './products/products.routes.js';
 
-export { updateUnpricedCaseCurrency } from './charges/charges.service.js';
+export { updateUnpricedWorkCurrency } from './charges/charges.service.js';
 export { labCaseSchema } from './labCases/labCases.schemas.js';
 export { chargedCaseSchema } from './partnerAccounts/partnerStatements.schemas.js';
 export { CHARGED_CASE_JSON } from './partnerAccounts/partnerStatements.sql.js';

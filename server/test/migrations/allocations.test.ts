@@ -1,11 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import Big from 'big.js';
-import { runner } from 'node-pg-migrate';
 import { describe, expect, it } from 'vitest';
-import {
-  migrateDatabase,
-  MIGRATION_OPTIONS,
-} from '../../src/db/migrateDatabase.js';
+import { migrateDatabase } from '../../src/db/migrateDatabase.js';
 import { createMemberClient, signInUser } from '../support/accounts.js';
 import { readBody } from '../support/client.js';
 import { createTestPayment } from '../support/clinicRecords.js';
@@ -18,12 +14,6 @@ import { queryDatabase } from '../support/server.js';
 import { createReleasedDatabase, databaseUrl } from './releasedDatabase.js';
 
 await createReleasedDatabase();
-await runner({
-  ...MIGRATION_OPTIONS,
-  databaseUrl,
-  timestamp: true,
-  count: 330,
-});
 await queryDatabase(
   await readFile(new URL('moneyAt0330.sql', import.meta.url), 'utf8'),
 );

@@ -1,14 +1,9 @@
 import { expect, it } from 'vitest';
 import { migrateDatabase } from '../../src/db/migrateDatabase.js';
 import { queryDatabase } from '../support/server.js';
-import {
-  applyMigrationsUpTo,
-  createReleasedDatabase,
-  databaseUrl,
-} from './releasedDatabase.js';
+import { createReleasedDatabase, databaseUrl } from './releasedDatabase.js';
 
 await createReleasedDatabase();
-await applyMigrationsUpTo(330);
 await queryDatabase(`
   INSERT INTO price_requests (
     comparison_id, from_clinic_id, to_org_id, quote_price, lead_days, currency, fraction_digits, outcome, created_at

@@ -13,6 +13,10 @@ await createReleasedDatabase();
 const [labCase] = await queryDatabase(
   "UPDATE lab_cases SET status = 'delivered', delivered_at = created_at RETURNING id, clinic_id, provider_org_id",
 );
+await queryDatabase(`
+  INSERT INTO lab_cases (clinic_id, external_provider_name, patient_id, kind, number, teeth, instructions, due_date, currency, fraction_digits, created_at)
+  SELECT clinic_id, name, patient_id, kind, case_number, teeth, instructions, due_date, currency, fraction_digits, created_at
+  FROM lab_cases, unnest(ARRAY['El Amal Lab', 'EL AMAL LAB', 'elamal lab']) WITH ORDINALITY spellings (name, case_number)`);
 await migrateDatabase(databaseUrl);
 const owner = await signInUser({ destination: '+201000000001' });
 const clinic = createMemberClient(labCase.clinic_id, owner);
@@ -21,6 +25,7 @@ const lab = createMemberClient(labCase.provider_org_id, owner);
 it('opens an empty account for the parties of each case and order', async () => {
   expect(await listAccounts(clinic)).toMatchObject([
     { partnerType: 'lab', balance: '0.00' },
+    { partnerType: 'external_provider', partnerName: 'El Amal Lab', balance: '0.00' },
     { partnerType: 'store', balance: '0.000' },
   ]);
 });

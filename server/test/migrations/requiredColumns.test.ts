@@ -1,11 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { migrateDatabase } from '../../src/db/migrateDatabase.js';
 import { queryDatabase } from '../support/server.js';
-import {
-  applyMigrationsUpTo,
-  createReleasedDatabase,
-  databaseUrl,
-} from './releasedDatabase.js';
+import { createReleasedDatabase, databaseUrl } from './releasedDatabase.js';
 
 const NOT_NULL_VIOLATION = '23502';
 const FOREIGN_KEY_VIOLATION = '23503';
@@ -19,7 +15,6 @@ const CURRENCIES_BY_TABLE = {
 };
 
 await createReleasedDatabase();
-await applyMigrationsUpTo(330);
 // An instance of 0.1.0 inserted such rows while it ran on the schema of 0.2.0.
 for (const tableName of Object.keys(CURRENCIES_BY_TABLE)) {
   await queryDatabase(`UPDATE ${tableName} SET amount_currency = NULL`);

@@ -6,7 +6,7 @@ import { createIssuedInvoice } from '../support/clinicRecords.js';
 import { listTablesContaining, postRestore } from '../support/deletion.js';
 import { getMonthlyReport } from '../support/money.js';
 import { queryDatabase } from '../support/server.js';
-import { createReleasedDatabase, databaseUrl } from './releasedDatabase.js';
+import { createFirstReleaseDatabase, databaseUrl } from './releasedDatabase.js';
 
 // The columns whose values a migration changes or removes on purpose.
 const CHANGED_COLUMNS = {
@@ -31,7 +31,7 @@ async function readTables() {
   return rowsByTable;
 }
 
-await createReleasedDatabase();
+await createFirstReleaseDatabase();
 const releasedTables = await readTables();
 const appliedMigrations = await migrateDatabase(databaseUrl);
 const upgradedTables = await readTables();

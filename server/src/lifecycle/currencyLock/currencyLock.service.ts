@@ -6,7 +6,7 @@ import {
 } from '../../accounts/index.js';
 import type { Context, MemberContext } from '../../context.js';
 import { ConflictError } from '../../http/errors.js';
-import { updateUnpricedCaseCurrency } from '../../partners/index.js';
+import { updateUnpricedWorkCurrency } from '../../partners/index.js';
 import { hasAmounts } from './currencyLock.repository.js';
 import type { ProfileResponse } from './currencyLock.schemas.js';
 
@@ -31,7 +31,7 @@ export async function updateProfileAndCurrency(
   }
   const profile = await updateProfile(context, changes);
   if (profile.currency !== currency) {
-    await updateUnpricedCaseCurrency(context);
+    await updateUnpricedWorkCurrency(context);
   }
   return { ...profile, isCurrencyFixed };
 }

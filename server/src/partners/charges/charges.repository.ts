@@ -1,5 +1,6 @@
 import {
   executeStatement,
+  executeStatements,
   queryOptionalRow,
   queryRow,
   sql,
@@ -12,8 +13,9 @@ export interface ChargeableWork {
   accountId: string;
   timeZone: string;
   fractionDigits: number;
-  /** Null unless the work has a price in the account's currency. */
   price: string | null;
+  /** False for work that was priced or quoted, before accounts existed, in a former currency of its provider. */
+  hasAccountCurrency: boolean;
 }
 
 interface WorkEntry {
@@ -32,7 +34,7 @@ function getChargeableWork(db: Database, work: Sql): Promise<ChargeableWork> {
     db,
     sql`
       SELECT accounts.id AS account_id, time_zone, fraction_digits,
-        CASE WHEN work.currency = issuer.currency THEN price END AS price
+        price, work.currency = issuer.currency AS has_account_currency
       FROM (${work}) work (provider_org_id, external_provider_name, clinic_id, customer_id, price, currency)
       JOIN organisations issuer ON issuer.id = coalesce(work.provider_org_id, work.clinic_id)
       JOIN partner_accounts accounts ON accounts.customer_id = work.customer_id OR (
@@ -101,14 +103,13 @@ export async function updateCaseEntryAccount(
   );
 }
 
-export async function copyCurrencyToUnpricedCases(
+export function copyCurrencyToUnpricedWork(
   db: Database,
   organisationId: string,
 ): Promise<void> {
-  await executeStatement(
-    db,
-    sql`
-      UPDATE lab_cases SET (currency, fraction_digits) = (SELECT currency, fraction_digits FROM organisations WHERE id = ${organisationId})
-      WHERE coalesce(provider_org_id, clinic_id) = ${organisationId} AND price IS NULL`,
-  );
+  const assignment = sql`(currency, fraction_digits) = (SELECT currency, fraction_digits FROM organisations WHERE id = ${organisationId})`;
+  return executeStatements(db, [
+    sql`UPDATE lab_cases SET ${assignment} WHERE coalesce(provider_org_id, clinic_id) = ${organisationId} AND price IS NULL`,
+    sql`UPDATE price_requests SET ${assignment} WHERE to_org_id = ${organisationId} AND quote_price IS NULL`,
+  ]);
 }

@@ -3,7 +3,7 @@ import Big from 'big.js';
 import type { Context, MemberContext } from '../../context.js';
 import { getLocalDate } from '../../shared/time.js';
 import {
-  copyCurrencyToUnpricedCases,
+  copyCurrencyToUnpricedWork,
   findChargedTotal,
   getChargeableCase,
   getChargeableOrder,
@@ -29,11 +29,13 @@ export async function chargeDeliveredOrder(
   orderId: string,
 ): Promise<void> {
   const work = await getChargeableOrder(context.db, orderId);
-  await saveWorkEntry(context.db, {
-    ...getEntryFields(context, work),
-    type: 'order',
-    orderId,
-  });
+  if (work.hasAccountCurrency) {
+    await saveWorkEntry(context.db, {
+      ...getEntryFields(context, work),
+      type: 'order',
+      orderId,
+    });
+  }
 }
 
 /** A case without a price gets an entry without an amount, which `chargePriceChange` completes. */
@@ -42,11 +44,13 @@ export async function chargeDeliveredCase(
   caseId: string,
 ): Promise<void> {
   const work = await getChargeableCase(context.db, caseId);
-  await saveWorkEntry(context.db, {
-    ...getEntryFields(context, work),
-    type: 'case',
-    caseId,
-  });
+  if (work.hasAccountCurrency) {
+    await saveWorkEntry(context.db, {
+      ...getEntryFields(context, work),
+      type: 'case',
+      caseId,
+    });
+  }
 }
 
 /** Does nothing for a case without entries, which is undelivered or was delivered before accounts existed. */
@@ -83,10 +87,10 @@ export async function moveCaseCharges(
   await updateCaseEntryAccount(db, caseId, accountId);
 }
 
-/** Gives the organisation's new currency to the cases that it has yet to price, so that their accounts can charge them. */
-export function updateUnpricedCaseCurrency({
+/** Gives the organisation's new currency to the cases and requests that it has yet to price, so that its accounts can charge them. */
+export function updateUnpricedWorkCurrency({
   db,
   organisation,
 }: MemberContext): Promise<void> {
-  return copyCurrencyToUnpricedCases(db, organisation.id);
+  return copyCurrencyToUnpricedWork(db, organisation.id);
 }

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { lockTreatingDentist } from '../../accounts/index.js';
 import type { MemberContext } from '../../context.js';
 import { ConflictError, InvalidFieldError } from '../../http/errors.js';
 import { assertFieldsOmitted } from '../partners/partyFields.js';
@@ -62,6 +63,15 @@ async function resolveOriginal(
     );
   }
   return original;
+}
+
+/** A dentist who has left is not inherited, because the new case's cost would count against their commission. */
+async function findInheritedDentistId(
+  context: MemberContext,
+  original: LabCase | undefined,
+): Promise<string | null> {
+  const userId = original?.dentistUserId;
+  return userId && (await lockTreatingDentist(context, userId)) ? userId : null;
 }
 
 /** The lock serialises concurrent cases of one quote, so that only one is charged. */
@@ -148,7 +158,8 @@ export async function createLabCase(
     ...prescription,
     ...parties,
     kind: input.kind,
-    dentistUserId: input.dentistUserId ?? original?.dentistUserId ?? null,
+    dentistUserId:
+      input.dentistUserId ?? (await findInheritedDentistId(context, original)),
     planItemId: input.planItemId ?? original?.planItemId ?? null,
     tryInOfCaseId: input.tryInOfCaseId ?? null,
     remakeOfCaseId: input.remakeOfCaseId ?? null,

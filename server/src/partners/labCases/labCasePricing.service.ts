@@ -19,7 +19,11 @@ import {
   isQuoteCharged,
   markNextQuoteCase,
 } from './labCaseQuotes.repository.js';
-import { assertActsAsProvider, isFreeOfCharge } from './labCaseRules.js';
+import {
+  assertActsAsProvider,
+  assertCanChangeCharge,
+  isFreeOfCharge,
+} from './labCaseRules.js';
 import { updatePrice, updateRemakeCostBearer } from './labCases.repository.js';
 import type {
   LabCase,
@@ -160,6 +164,7 @@ export async function changePrice(
   amount: string | null,
 ): Promise<void> {
   assertActsAsProvider(context, labCase);
+  assertCanChangeCharge(context, labCase);
   const price =
     amount === null
       ? null
@@ -181,6 +186,7 @@ export async function changeRemakeCostBearer(
   amount: string | null | undefined,
 ): Promise<void> {
   assertActsAsProvider(context, labCase);
+  assertCanChangeCharge(context, labCase);
   if (labCase.remakeCostBearer === null) {
     throw new InvalidFieldError(
       'remakeCostBearer',

@@ -4,6 +4,7 @@ import {
   listAllowedActions,
 } from '../../http/allowedActions.js';
 import { ConflictError, ForbiddenError } from '../../http/errors.js';
+import { hasPermission } from '../../http/permissions.js';
 import type { LabCase, LabCaseStatus } from './labCases.schemas.js';
 
 export const CASE_TRANSITIONS: Record<LabCaseStatus, LabCaseStatus[]> = {
@@ -51,6 +52,15 @@ function isChargedToCustomer({ customerId, status }: LabCase): boolean {
   return customerId !== null && status === 'delivered';
 }
 
+/** A delivered case with a price is on an account and counts against its dentist's commission. */
+function canChangeCharge(
+  { role, organisation }: MemberContext,
+  { status, price }: LabCase,
+): boolean {
+  const isCharged = status === 'delivered' && price !== null;
+  return !isCharged || hasPermission(role, organisation.type, 'money.manage');
+}
+
 export function isWorkFinished({ status }: LabCase): boolean {
   return status === 'ready' || status === 'delivered';
 }
@@ -82,6 +92,17 @@ export function assertActsAsProvider(
   }
 }
 
+export function assertCanChangeCharge(
+  context: MemberContext,
+  labCase: LabCase,
+): void {
+  if (!canChangeCharge(context, labCase)) {
+    throw new ForbiddenError(
+      `role ${context.role} cannot reprice or delete a delivered case that has a price`,
+    );
+  }
+}
+
 export function assertAuthorCanChange(
   context: MemberContext,
   labCase: LabCase,
@@ -104,6 +125,7 @@ export function assertCanWithdrawCase(
   labCase: LabCase,
 ): void {
   assertAuthorCanChange(context, labCase);
+  assertCanChangeCharge(context, labCase);
   if (isChargedToCustomer(labCase)) {
     throw new ConflictError(
       'illegal_transition',
@@ -127,7 +149,8 @@ export function addCaseActions<Case extends LabCase>(
     withdraw:
       isAuthor &&
       !isPrescriptionFixed(labCase) &&
-      !isChargedToCustomer(labCase),
+      !isChargedToCustomer(labCase) &&
+      canChangeCharge(context, labCase),
     tryIn:
       isAuthor &&
       hasPatient &&
@@ -139,7 +162,8 @@ export function addCaseActions<Case extends LabCase>(
     startWork: nextStatuses.includes('in_work'),
     markReady: nextStatuses.includes('ready'),
     deliver: nextStatuses.includes('delivered'),
-    setPrice: isProvider && status !== 'cancelled',
+    setPrice:
+      isProvider && status !== 'cancelled' && canChangeCharge(context, labCase),
     returnResults: !isClinic && hasPatient && status !== 'cancelled',
     comment: hasPatient && status !== 'cancelled',
     setDentist: canSetCaseDentist(context, labCase),

@@ -53,13 +53,16 @@ export function isPaymentAuthor(
   return getAccountParty(viewer) === recordedBy;
 }
 
-/** The author answers only in place of an erased party. */
+/** The author never disputes a payment, and confirms it only in place of an erased party. */
 export function canAnswerPayment(
   viewer: OrganisationSettings,
   { isShared }: AccountSettings,
   payment: PartnerPayment,
+  status: PartnerPaymentStatus,
 ): boolean {
-  return !isPaymentAuthor(viewer, payment) || !isShared;
+  return (
+    !isPaymentAuthor(viewer, payment) || (status === 'confirmed' && !isShared)
+  );
 }
 
 export function addPartnerPaymentActions(
@@ -68,12 +71,12 @@ export function addPartnerPaymentActions(
   payment: PartnerPayment,
 ): PartnerPaymentView {
   const isAuthor = isPaymentAuthor(viewer, payment);
-  const nextStatuses = canAnswerPayment(viewer, account, payment)
-    ? PARTNER_PAYMENT_TRANSITIONS[payment.status]
-    : [];
+  const nextStatuses = PARTNER_PAYMENT_TRANSITIONS[payment.status].filter(
+    status => canAnswerPayment(viewer, account, payment, status),
+  );
   const allowedActions = listAllowedActions({
     confirm: nextStatuses.includes('confirmed'),
-    dispute: nextStatuses.includes('disputed') && !isAuthor,
+    dispute: nextStatuses.includes('disputed'),
     edit: isAuthor,
     delete: isAuthor,
     editExpense:

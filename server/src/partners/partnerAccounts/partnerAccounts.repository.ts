@@ -26,9 +26,10 @@ const SETTINGS_COLUMNS = sql`
   coalesce(partner.phone, customers.phone) AS partner_phone, ${buildNotErasedCondition(sql`partner.id`)} AS is_shared,
   issuer.currency, issuer.fraction_digits, issuer.time_zone`;
 
-/** Excludes the empty account that remains when the clinic corrects a provider's name or deletes its only case. */
+/** Excludes the empty account of an erased partner, and that of an external provider whom no case names any longer. */
 const IS_IN_USE = sql`(
-  accounts.external_provider_name IS NULL
+  accounts.customer_id IS NOT NULL
+  OR ${buildNotErasedCondition(sql`partner.id`)}
   OR EXISTS (SELECT FROM partner_entries WHERE account_id = accounts.id)
   OR EXISTS (SELECT FROM partner_payments WHERE account_id = accounts.id)
   OR EXISTS (

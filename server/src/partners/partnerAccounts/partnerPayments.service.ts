@@ -214,7 +214,7 @@ async function answerPayment(
   { version, reason = '' }: PaymentDispute,
 ) {
   const { account, payment } = await lockPayment(context, params);
-  if (!canAnswerPayment(context.organisation, account, payment)) {
+  if (!canAnswerPayment(context.organisation, account, payment, status)) {
     throw new ForbiddenError(
       'only the other party can confirm or dispute a payment',
     );

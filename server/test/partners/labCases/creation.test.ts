@@ -200,7 +200,7 @@ describe('a case from a quote', () => {
     expect(labCase.price).toBe('1200.00');
   });
 
-  it("takes the quote's currency when the lab has changed its own since the request", async () => {
+  it('takes the currency that the lab chose between the request and its quote', async () => {
     const newLab = await createTestPartner();
     const { id } = await createTestPriceRequest(clinic, newLab);
     await readBody(newLab.patch('', { currency: 'KWD' }));
@@ -212,9 +212,9 @@ describe('a case from a quote', () => {
     });
 
     expect(labCase).toMatchObject({
-      price: '1200.00',
-      currency: 'EGP',
-      fractionDigits: 2,
+      price: '1200.000',
+      currency: 'KWD',
+      fractionDigits: 3,
     });
   });
 

@@ -65,6 +65,26 @@ it('does not notify a dentist who has left', async () => {
   );
 });
 
+it("gives a remake the original's dentist", async () => {
+  const remake = await createTestLabCase(clinic, lab, {
+    patientId: labCase.patientId,
+    remakeOfCaseId: labCase.id,
+  });
+
+  expect(remake.dentistUserId).toBe(dentist.user.id);
+});
+
+it('does not give a remake a dentist who has left', async () => {
+  await readBody(clinic.delete(`/members/${dentist.user.id}`));
+
+  const remake = await createTestLabCase(clinic, lab, {
+    patientId: labCase.patientId,
+    remakeOfCaseId: labCase.id,
+  });
+
+  expect(remake.dentistUserId).toBeNull();
+});
+
 it('returns 422 for a member who treats no patients', async () => {
   const desk = await addTestMember(clinic, 'frontdesk');
 

@@ -17,6 +17,7 @@ import {
   postAdjustment,
   setCasePrice,
 } from '../../support/partnerAccounts.js';
+import { createTestPriceRequest, QUOTE } from '../../support/priceRequests.js';
 import { clock } from '../../support/server.js';
 import {
   createTestOrder,
@@ -118,6 +119,26 @@ describe('a case', () => {
 });
 
 describe('an order', () => {
+  it('is charged in the currency that its store chose before quoting', async () => {
+    const store = await createTestStore();
+    const { id } = await createTestPriceRequest(clinic, store);
+    await readBody(store.patch('', { currency: 'KWD' }));
+    await readBody(store.patch(`/price-requests/${id}`, QUOTE));
+    const { orderId } = await readBody(
+      clinic.post(`/price-requests/${id}/accept`),
+    );
+
+    await moveOrder(store, { id: orderId }, [
+      'confirmed',
+      'shipped',
+      'delivered',
+    ]);
+
+    expect(await listAccounts(clinic)).toMatchObject([
+      { currency: 'KWD', balance: '1200.000' },
+    ]);
+  });
+
   it.each([
     [['confirmed', 'shipped'], '0.00'],
     [['confirmed', 'shipped', 'delivered'], '200.00'],

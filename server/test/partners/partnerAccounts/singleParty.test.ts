@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createTestClinic } from '../../support/accounts.js';
+import { addTestMember, createTestClinic } from '../../support/accounts.js';
 import { readBody } from '../../support/client.js';
 import {
   createCustomerCase,
@@ -11,7 +11,11 @@ import {
   listTablesContaining,
   runErasureJobs,
 } from '../../support/deletion.js';
-import { createTestPartner, moveLabCase } from '../../support/labCases.js';
+import {
+  createTestLabCase,
+  createTestPartner,
+  moveLabCase,
+} from '../../support/labCases.js';
 import {
   createAccountPayment,
   createDeliveredCase,
@@ -89,6 +93,28 @@ describe('a lab that has not joined', () => {
     await readBody(clinic.delete(`/lab-cases/${labCase.id}`));
 
     expect(await listAccounts(clinic)).toEqual([]);
+  });
+
+  it.each(['patch', 'delete'])(
+    "keeps its charge against a dentist's %s of the case",
+    async method => {
+      const dentist = await addTestMember(clinic, 'dentist');
+
+      const { status } = await dentist[method](`/lab-cases/${labCase.id}`, {
+        price: '0',
+      });
+
+      expect(status).toBe(403);
+    },
+  );
+
+  it('is charged the first price that a dentist enters after delivery', async () => {
+    const dentist = await addTestMember(clinic, 'dentist');
+    const unpricedCase = await createDeliveredCase(dentist, undefined, null);
+
+    await setCasePrice(dentist, unpricedCase, '300');
+
+    expect(await getAccountBalance(clinic, externalLab)).toBe('3300.00');
   });
 
   it('is erased with the clinic', async () => {
@@ -201,6 +227,23 @@ describe('after the erasure of one party', () => {
 
     expect(await getAccountBalance(clinic, lab)).toBe('1500.00');
     expect(await listClinicExpenses(clinic)).toHaveLength(1);
+  });
+
+  it('the clinic cannot dispute its own payment', async () => {
+    await eraseParty(lab);
+
+    const { status } = await postPaymentAnswer(clinic, lab, payment, 'dispute');
+
+    expect(status).toBe(403);
+  });
+
+  it('an account without entries is no longer listed', async () => {
+    const otherLab = await createTestPartner();
+    await createTestLabCase(clinic, otherLab);
+
+    await eraseParty(otherLab);
+
+    expect(await listAccounts(clinic)).toMatchObject([{ partnerId: lab.id }]);
   });
 
   it("the other party's erasure deletes the account", async () => {

@@ -35,6 +35,7 @@ export function CaseHeaderActions({ labCase }: { labCase: LabCaseDetail }) {
     clinicId === null || labCase.providerOrgId === null
       ? 'deletion'
       : 'withdrawal';
+  const isCharged = labCase.status === 'delivered' && labCase.price !== null;
   const partnerName = isClinic ? providerName : clinicName;
   // A clinic finds the case by its number, so its patient's name stays out of WhatsApp.
   const reference = joinDetails(
@@ -47,7 +48,7 @@ export function CaseHeaderActions({ labCase }: { labCase: LabCaseDetail }) {
     return runAction({
       confirmation: {
         title: t(`cases.${removal}.title`),
-        message: t(`cases.${removal}.message`, { number, partnerName }),
+        message: t(isCharged ? 'cases.deletion.chargedMessage' : `cases.${removal}.message`, { number, partnerName }),
         confirmLabel: t(`cases.${removal}.title`),
         isDestructive: true,
       },
