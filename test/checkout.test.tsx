@@ -50,6 +50,14 @@ it('shows on the appointment what the patient owes', async () => {
   expect(await screen.findByText('Owes EGP 4,500')).toBeVisible();
 });
 
+it("names the dentist who did a line's work", async () => {
+  await openCheckout({
+    suggestedLines: [{ ...suggestedLine, performerName: 'Dr. Hany Fouad' }],
+  });
+
+  expect(await screen.findByText(/Dr. Hany Fouad/)).toBeVisible();
+});
+
 it("adds an overdue instalment to today's work", async () => {
   await openCheckout({ dues: [checkoutDue] });
 

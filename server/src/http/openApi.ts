@@ -55,7 +55,8 @@ function describeRequestBody({
   }
   return (
     body && {
-      required: true,
+      // A request without a body is read as an empty object.
+      required: !body.safeParse({}).success,
       content: { 'application/json': { schema: body } },
     }
   );

@@ -8985,6 +8985,8 @@ export type SuggestedLine = {
   planItemId: string | null;
   procedure: string;
   tooth: number | null;
+  /** The dentist who did the plan item. Without one, the line belongs to the appointment's dentist. */
+  performerName: string | null;
   /** A plan item's is net of its discount. Null for a reason that is not on the price list. */
   price: string | null;
   /** A plan item for this procedure is already on an invoice. */

@@ -66,6 +66,7 @@ export function suggestLines(visit: VisitWork): SuggestedLine[] {
       planItemId: item.id,
       procedure: item.procedure,
       tooth: item.tooth,
+      performerName: item.status === 'done' ? item.dentistName : null,
       price: new Big(item.price)
         .minus(item.discount)
         .toFixed(visit.fractionDigits),
@@ -82,6 +83,7 @@ export function suggestLines(visit: VisitWork): SuggestedLine[] {
     planItemId: null,
     procedure: visit.reason,
     tooth: null,
+    performerName: null,
     price: visit.listedPrice,
     isInvoiced: reasonItem !== undefined,
     isSelected: !reasonItem && (visit.listedPrice !== null || isOnlyCharge),

@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createTestClinic } from '../../support/accounts.js';
+import { addTestMember, createTestClinic } from '../../support/accounts.js';
 import { readBody } from '../../support/client.js';
 import {
   createIssuedInvoice,
@@ -88,6 +88,16 @@ describe('a done plan item', () => {
       planItemId: item.id,
       isSelected: false,
     });
+  });
+
+  it("names the dentist who did it, who need not be the visit's", async () => {
+    const dentist = await addTestMember(clinic, 'dentist');
+    await createTestPlanItem(dentist, patient, { status: 'done' });
+
+    expect((await getOffer('Toothache')).suggestedLines).toMatchObject([
+      { performerName: null },
+      { performerName: 'Dr. Salma Nour' },
+    ]);
   });
 
   it('is not offered once it is on an invoice', async () => {

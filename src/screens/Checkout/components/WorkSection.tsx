@@ -45,7 +45,7 @@ export function WorkSection({ values, totals }: WorkSectionProps) {
             key={index}
             index={index}
             line={line}
-            dentistName={offer.appointment?.dentistName}
+            dentistName={line.performerName ?? offer.appointment?.dentistName}
             isFreeOfCharge={isFreeOfCharge}
           />
         ))}

@@ -16,6 +16,8 @@ export type CheckoutLine = InvoiceContentValues['lines'][number] & {
   isExpanded: boolean;
   /** The same work is already on an invoice. */
   isInvoiced: boolean;
+  /** The dentist who did the line's plan item. */
+  performerName: string | null;
 };
 
 export interface CheckoutValues {
@@ -42,6 +44,7 @@ export const NEW_CHECKOUT_LINE: CheckoutLine = {
   isSelected: true,
   isExpanded: true,
   isInvoiced: false,
+  performerName: null,
 };
 
 export function getDueKey({
@@ -56,6 +59,7 @@ function getCheckoutLine({
   price,
   isSelected,
   isInvoiced,
+  performerName,
   ...work
 }: SuggestedLine): CheckoutLine {
   return {
@@ -67,6 +71,7 @@ function getCheckoutLine({
     isSelected,
     isExpanded: price === null,
     isInvoiced,
+    performerName,
   };
 }
 
