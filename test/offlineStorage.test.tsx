@@ -35,10 +35,20 @@ const { slices, items, responsesByKey } = releasedStorage;
 const SCHEDULE_KEY = '/organisations/clinic-1/appointments?2027-02-01';
 
 async function storeState(version, entries) {
-  const state = { ...slices, offlineCache: { entries }, _persist: { version, rehydrated: true } };
-  const serializedSlices = Object.entries(state).map(([name, slice]) => [name, JSON.stringify(slice)]);
+  const state = {
+    ...slices,
+    offlineCache: { entries },
+    _persist: { version, rehydrated: true },
+  };
+  const serializedSlices = Object.entries(state).map(([name, slice]) => [
+    name,
+    JSON.stringify(slice),
+  ]);
   await device.tokenStorage.writeSecret('token-1');
-  await device.storage.setItem('persist:root', JSON.stringify(Object.fromEntries(serializedSlices)));
+  await device.storage.setItem(
+    'persist:root',
+    JSON.stringify(Object.fromEntries(serializedSlices)),
+  );
 }
 
 async function storeVersion1State(key, response) {
@@ -61,7 +71,7 @@ async function storeVersion2State() {
 }
 
 it('opens the session and the cache that version 1 stored', async () => {
-  await storeVersion1State(SCHEDULE_KEY, responsesByKey[SCHEDULE_KEY]  );
+  await storeVersion1State(SCHEDULE_KEY, responsesByKey[SCHEDULE_KEY]);
   server.stop();
   device.network.setConnected(false);
 

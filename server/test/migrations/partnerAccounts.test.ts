@@ -25,7 +25,11 @@ const lab = createMemberClient(labCase.provider_org_id, owner);
 it('opens an empty account for the parties of each case and order', async () => {
   expect(await listAccounts(clinic)).toMatchObject([
     { partnerType: 'lab', balance: '0.00' },
-    { partnerType: 'external_provider', partnerName: 'El Amal Lab', balance: '0.00' },
+    {
+      partnerType: 'external_provider',
+      partnerName: 'El Amal Lab',
+      balance: '0.00',
+    },
     { partnerType: 'store', balance: '0.000' },
   ]);
 });

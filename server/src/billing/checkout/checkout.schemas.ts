@@ -29,13 +29,10 @@ const suggestedLineSchema = z
       .meta({ description: "Null for the appointment's reason." }),
     procedure: z.string(),
     tooth: toothSchema.nullable(),
-    performerName: z
-      .string()
-      .nullable()
-      .meta({
-        description:
-          "The dentist who did the plan item. Without one, the line belongs to the appointment's dentist.",
-      }),
+    performerName: z.string().nullable().meta({
+      description:
+        "The dentist who did the plan item. Without one, the line belongs to the appointment's dentist.",
+    }),
     price: amountSchema.nullable().meta({
       description:
         "A plan item's is net of its discount. Null for a reason that is not on the price list.",

@@ -48,7 +48,12 @@ export function CaseHeaderActions({ labCase }: { labCase: LabCaseDetail }) {
     return runAction({
       confirmation: {
         title: t(`cases.${removal}.title`),
-        message: t(isCharged ? 'cases.deletion.chargedMessage' : `cases.${removal}.message`, { number, partnerName }),
+        message: t(
+          isCharged
+            ? 'cases.deletion.chargedMessage'
+            : `cases.${removal}.message`,
+          { number, partnerName },
+        ),
         confirmLabel: t(`cases.${removal}.title`),
         isDestructive: true,
       },
