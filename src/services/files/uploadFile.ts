@@ -35,7 +35,7 @@ export function uploadFile(
       headers: {
         'Content-Type': 'application/octet-stream',
         'File-Name': encodeURIComponent(file.name),
-        'File-Size': file.size,
+        'File-Size': file.size?.toString(),
       },
       signal: options.signal,
     });
