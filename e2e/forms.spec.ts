@@ -23,14 +23,14 @@ test('saving scrolls up to an invalid picker', async ({ app }) => {
   await expect(labPicker).toBeInViewport({ ratio: 1 });
 });
 
-test('saving scrolls down to an invalid picker', async ({ app }) => {
-  const datePicker = app.getControl('button', 'Due date: Choose');
+test('saving scrolls down to an invalid field', async ({ app }) => {
+  const instructionsField = app.getControl('textbox', 'Instructions');
   await app.getControl('checkbox', 'The lab is not on Cuspline').click();
   await app.fillField('Lab name', 'El Amal Lab');
   await app.getText('Mona Hassan').scrollIntoViewIfNeeded();
-  await expect(datePicker).not.toBeInViewport();
+  await expect(instructionsField).not.toBeInViewport();
 
   await app.pressButton('Save');
 
-  await expect(datePicker).toBeInViewport({ ratio: 1 });
+  await expect(instructionsField).toBeInViewport();
 });

@@ -51,13 +51,13 @@ test.describe('a dentist', () => {
   });
 
   test('sees a new reason in My Bookings', async ({ app }) => {
-    await expect(app.getText('Check-up')).toBeVisible();
+    await expect(app.getText('Nile Smile Clinic · Check-up')).toBeVisible();
 
     await clinic.patch(`/appointments/${appointment.id}`, {
       reason: 'Root canal',
     });
 
-    await expect(app.getText('Root canal')).toBeVisible();
+    await expect(app.getText('Nile Smile Clinic · Root canal')).toBeVisible();
   });
 });
 

@@ -9,7 +9,7 @@ function buildRecentCaseTable(clinicId: string): Sql {
   return sql`(
     SELECT * FROM lab_cases
     WHERE clinic_id = ${clinicId} AND kind = 'lab_case' AND try_in_of_case_id IS NULL AND remake_cost_bearer IS NULL
-    ORDER BY created_at DESC LIMIT ${RECENT_CASE_COUNT}
+    ORDER BY created_at DESC, id DESC LIMIT ${RECENT_CASE_COUNT}
   ) recent_cases`;
 }
 
@@ -32,7 +32,7 @@ export async function findLastUsedLab(
       FROM ${buildRecentCaseTable(clinic.id)}
       LEFT JOIN organisations provider ON provider.id = provider_org_id
       WHERE provider_org_id IS NULL OR (provider.published AND provider.country = ${clinic.country})
-      ORDER BY recent_cases.created_at DESC LIMIT 1`,
+      ORDER BY recent_cases.created_at DESC, recent_cases.id DESC LIMIT 1`,
   );
   return lab;
 }
@@ -49,7 +49,7 @@ export async function findPlannedWork(
         array_remove(ARRAY[item.tooth], NULL) AS teeth, item.dentist_user_id, similar_case.work_type, similar_case.material,
         (
           SELECT number FROM lab_cases WHERE plan_item_id = item.id AND status <> 'cancelled'
-          ORDER BY created_at DESC LIMIT 1
+          ORDER BY created_at DESC, id DESC LIMIT 1
         ) AS sent_case_number
       FROM plan_items item
       JOIN patients ON patients.id = item.patient_id
@@ -57,7 +57,7 @@ export async function findPlannedWork(
         SELECT work_type, material FROM ${buildRecentCaseTable(clinicId)}
         JOIN plan_items sent_item ON sent_item.id = plan_item_id
         WHERE sent_item.procedure = item.procedure
-        ORDER BY recent_cases.created_at DESC LIMIT 1
+        ORDER BY recent_cases.created_at DESC, recent_cases.id DESC LIMIT 1
       ) similar_case ON true
       WHERE item.clinic_id = ${clinicId} AND item.id = ${planItemId}`,
   );

@@ -1,13 +1,14 @@
 import { expect, it, onTestFinished, vi } from 'vitest';
-import { createPool } from '../../../src/db/pool.js';
-import { notifyUsers } from '../../../src/accounts/notifications/notifications.service.js';
-import { PostgresPushGateway } from '../../../src/accounts/notifications/PostgresPushGateway.js';
-import { startServer } from '../../../src/server.js';
 import {
   createDatabaseIfMissing,
   dropDatabase,
   generateDatabaseUrl,
 } from '../../../dev/databases.js';
+import { notifyUsers } from '../../../src/accounts/notifications/notifications.service.js';
+import { PostgresPushGateway } from '../../../src/accounts/notifications/PostgresPushGateway.js';
+import { createGenericPlanPool } from '../../../src/db/genericPlanPool.js';
+import { createPool } from '../../../src/db/pool.js';
+import { startServer } from '../../../src/server.js';
 import { signInUser } from '../../support/accounts.js';
 import { createClient, readBody } from '../../support/client.js';
 import {
@@ -100,6 +101,7 @@ it(
       ...dependencies,
       config: { ...config, PORT: 0 },
       pool,
+      genericPlanPool: createGenericPlanPool(config.DATABASE_URL, logger),
       pushGateway,
     });
     const poll = await startPollOn(
