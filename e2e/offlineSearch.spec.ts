@@ -48,15 +48,14 @@ const QUERIES = [
   ...['%', '_', '-', 'nobody'],
 ];
 
-function omitPersonalDetails({
-  age,
-  sex,
-  address,
-  nationalId,
-  note,
-  ...patient
-}) {
-  return patient;
+const PERSONAL_DETAILS = ['age', 'sex', 'address', 'nationalId', 'note'];
+
+function omitPersonalDetails(patient) {
+  return Object.fromEntries(
+    Object.entries(patient).filter(
+      ([name]) => !PERSONAL_DETAILS.includes(name),
+    ),
+  );
 }
 
 test("the offline search gives the server's results, in its order", async () => {

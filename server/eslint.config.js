@@ -5,7 +5,13 @@ import tseslint from 'typescript-eslint';
 import { importZones } from './eslint.domains.js';
 
 const TABLES_WITH_ACTIVE_VIEW = [
-  'appointment_grants', 'booking_requests', 'days_off', 'enrolments', 'memberships', 'patient_links', 'weekly_hours',
+  'appointment_grants',
+  'booking_requests',
+  'days_off',
+  'enrolments',
+  'memberships',
+  'patient_links',
+  'weekly_hours',
 ];
 
 export default defineConfig(
@@ -35,16 +41,21 @@ export default defineConfig(
       '@typescript-eslint/no-unsafe-assignment': 'error',
       '@typescript-eslint/no-unsafe-member-access': 'error',
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
-      'import-x/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: importZones }],
+      'import-x/no-restricted-paths': [
+        'error',
+        { basePath: import.meta.dirname, zones: importZones },
+      ],
       'no-restricted-syntax': [
         'error',
         {
           selector: `TemplateElement[value.raw=/((?<!DELETE )FROM |JOIN |^\\s*)(${TABLES_WITH_ACTIVE_VIEW.join('|')})(\\s|[),]|$)/]`,
-          message: "Read the table's active_* view, which hides the rows of deleted organisations.",
+          message:
+            "Read the table's active_* view, which hides the rows of deleted organisations.",
         },
         {
           selector: 'ExportNamedDeclaration[source.value=/repository/]',
-          message: 'A repository is private to its domain. Export a service function, or a fragment from a .sql.ts file.',
+          message:
+            'A repository is private to its domain. Export a service function, or a fragment from a .sql.ts file.',
         },
       ],
       'no-restricted-imports': [

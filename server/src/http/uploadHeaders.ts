@@ -11,7 +11,11 @@ export const uploadHeaderSchema = z.object({
     .meta({
       description: `The percent-encoded name of an \`${RAW_UPLOAD_TYPE}\` body.`,
     }),
-  'File-Size': z.string().max(15).regex(/^\d+$/).transform(Number)
+  'File-Size': z
+    .string()
+    .max(15)
+    .regex(/^\d+$/)
+    .transform(Number)
     .optional()
     .meta({
       description:

@@ -6,10 +6,6 @@ import { CommissionScreen } from '../../screens/Commission/CommissionScreen';
 import { commissionNotifications } from '../../screens/Commission/components/commissionNotifications';
 import { DentistCommissionScreen } from '../../screens/Commission/DentistCommissionScreen';
 import { EarningsScreen } from '../../screens/Commission/EarningsScreen';
-import type {
-  ClinicEarnings,
-  DentistCommission,
-} from '../../services/api/generated';
 import { Stack } from '../Stack';
 import type { Area } from './area';
 

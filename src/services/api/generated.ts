@@ -4354,7 +4354,7 @@ export type UploadOrganisationFileApiArg = {
   /** The percent-encoded name of an `application/octet-stream` body. */
   'File-Name'?: string;
   /** The size in bytes, which a chunked body cannot declare otherwise. A shorter body is refused. */
-  'File-Size'?: number;
+  'File-Size'?: string;
   body: {
     file: Blob;
   };
@@ -4371,7 +4371,7 @@ export type UploadMyFileApiArg = {
   /** The percent-encoded name of an `application/octet-stream` body. */
   'File-Name'?: string;
   /** The size in bytes, which a chunked body cannot declare otherwise. A shorter body is refused. */
-  'File-Size'?: number;
+  'File-Size'?: string;
   body: {
     file: Blob;
   };

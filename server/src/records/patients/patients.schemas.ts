@@ -56,12 +56,9 @@ export const allergiesSchema = z.array(z.string()).nullable().meta({
     'Null until the patient has been asked; empty when none are known.',
 });
 
-export const formerFileNumbersSchema = z
-  .array(z.string())
-  .nullish()
-  .meta({
-    description: 'The numbers of the files that were merged into this one.',
-  });
+export const formerFileNumbersSchema = z.array(z.string()).nullish().meta({
+  description: 'The numbers of the files that were merged into this one.',
+});
 
 export const patientDetailSchema = patientRecordSchema
   .extend({

@@ -103,15 +103,17 @@ it('stores a currency with every amount whose parent record has none', async () 
   expect(tables.map(table => table.table_name)).toEqual([
     'allocations',
     'audit_entries',
-// Its number is a percentage.
-'commission_terms','enrolments',
+    // Its number is a percentage.
+    'commission_terms',
+    'enrolments',
     'estimate_lines',
     'instalments',
     'invoice_lines',
     'lab_case_events',
     'order_lines',
-// Their writes lock the organisation whose currency the account has.
-'partner_entries','partner_payments',
+    // Their writes lock the organisation whose currency the account has.
+    'partner_entries',
+    'partner_payments',
     'patient_accounts',
     'write_offs',
   ]);

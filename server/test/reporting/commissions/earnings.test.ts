@@ -105,7 +105,7 @@ it('sets hasEarnings for the dentist and paysCommission for the owner', async ()
 
 it("keeps the totals after leaving, without patients' names", async () => {
   await collectForDentist(clinic, dentist, '1000');
-  const labCase = await createDeliveredCase(clinic, undefined, '200', {
+  await createDeliveredCase(clinic, undefined, '200', {
     dentistUserId: dentist.user.id,
   });
 
