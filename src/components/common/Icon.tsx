@@ -1,13 +1,22 @@
+import { createIconSet } from '@react-native-vector-icons/common';
 import {
   Ionicons,
   type IoniconsIconName,
 } from '@react-native-vector-icons/ionicons/static';
-import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 import { StyleSheet } from 'react-native';
 import { colors, type ColorName } from '../../styles';
 import { getLayoutDirection } from '../../utils/language/i18n';
 
-/** Ionicons has no tooth, so that glyph comes from Material Design Icons. */
+// Ionicons has no tooth, so that glyph comes from the font of Material Design Icons. That
+// package's own component would add the names of its 7,000 other glyphs to the bundle.
+const MaterialDesignIcons = createIconSet(
+  { 'tooth-outline': 0xf0529 },
+  {
+    postScriptName: 'MaterialDesignIcons',
+    fontFileName: 'MaterialDesignIcons.ttf',
+  },
+);
+
 export type IconName = IoniconsIconName | 'tooth-outline';
 
 const DIRECTIONAL_ICON = /^(arrow|chevron)-(back|forward)|^(send|log-out|exit)/;
