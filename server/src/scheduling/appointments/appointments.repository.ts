@@ -93,12 +93,18 @@ export async function lockAppointment(
   return findAppointment(db, clinicId, id);
 }
 
+export interface InsertedAppointment {
+  appointment: AppointmentDetail;
+  /** Saves a booking the query for its viewers when the patient has none. */
+  isPatientLinked: boolean;
+}
+
 /** Returns undefined when `patientId` is not a patient of `clinicId`. */
-export function insertAppointment(
+export async function insertAppointment(
   db: Database,
   clinicId: string,
   input: AppointmentValues,
-): Promise<AppointmentDetail | undefined> {
+): Promise<InsertedAppointment | undefined> {
   const {
     patientId,
     dentistUserId,
@@ -109,7 +115,9 @@ export function insertAppointment(
     seriesId = null,
     isWalkIn = false,
   } = input;
-  return queryOptionalRow(
+  const row = await queryOptionalRow<
+    AppointmentDetail & { isPatientLinked: boolean }
+  >(
     db,
     sql`
       WITH inserted AS (
@@ -123,8 +131,15 @@ export function insertAppointment(
         FROM patients WHERE clinic_id = ${clinicId} AND id = ${patientId}
         RETURNING *
       )
-      SELECT ${DETAIL_COLUMNS} FROM inserted appointments ${APPOINTMENT_JOINS}`,
+      SELECT ${DETAIL_COLUMNS},
+        EXISTS (SELECT FROM active_patient_links WHERE patient_id = appointments.patient_id) AS is_patient_linked
+      FROM inserted appointments ${APPOINTMENT_JOINS}`,
   );
+  if (!row) {
+    return undefined;
+  }
+  const { isPatientLinked, ...appointment } = row;
+  return { appointment, isPatientLinked };
 }
 
 export function updateAppointment(

@@ -91,13 +91,12 @@ export async function lockAppointment(
   );
 }
 
-/** Books one appointment, and notifies only its dentist. */
-export async function bookSlot(
+async function insertBooking(
   context: MemberContext,
   input: NewAppointment & { seriesId?: string },
-): Promise<AppointmentDetail> {
+): Promise<repository.InsertedAppointment> {
   await reserveSlot(context, input);
-  const appointment = requireFound(
+  const booking = requireFound(
     await repository.insertAppointment(
       context.db,
       context.organisation.id,
@@ -105,7 +104,16 @@ export async function bookSlot(
     ),
     'patient',
   );
-  await notifyDentists(context, { next: appointment });
+  await notifyDentists(context, { next: booking.appointment });
+  return booking;
+}
+
+/** Books one appointment, and notifies only its dentist. */
+export async function bookSlot(
+  context: MemberContext,
+  input: NewAppointment & { seriesId?: string },
+): Promise<AppointmentDetail> {
+  const { appointment } = await insertBooking(context, input);
   return appointment;
 }
 
@@ -113,8 +121,10 @@ export async function createAppointment(
   context: MemberContext,
   input: NewAppointment,
 ): Promise<AppointmentDetail> {
-  const appointment = await bookSlot(context, input);
-  await notifyBooking(context, appointment);
+  const { appointment, isPatientLinked } = await insertBooking(context, input);
+  if (isPatientLinked) {
+    await notifyBooking(context, appointment);
+  }
   return appointment;
 }
 

@@ -1,6 +1,6 @@
 import {
   queryOptionalRow,
-  queryRows,
+  queryPreparedRows,
   sql,
   type Database,
 } from '../../db/query.js';
@@ -17,11 +17,11 @@ interface AppointmentViewer {
   timeZone: string;
 }
 
-export function listViewers(
+function listAppointmentViewers(
   db: Database,
-  appointmentIds: string[],
+  appointmentId: string,
 ): Promise<AppointmentViewer[]> {
-  return queryRows(
+  return queryPreparedRows(
     db,
     sql`
       SELECT viewers.user_id, viewers.appointment_id, appointments.patient_id,
@@ -32,8 +32,19 @@ export function listViewers(
       JOIN organisations clinics ON clinics.id = appointments.clinic_id
       JOIN users ON users.id = viewers.user_id
       LEFT JOIN dependants ON dependants.id = viewers.dependant_id
-      WHERE viewers.appointment_id = ANY(${appointmentIds})`,
+      WHERE viewers.appointment_id = ${appointmentId}`,
   );
+}
+
+export async function listViewers(
+  db: Database,
+  appointmentIds: string[],
+): Promise<AppointmentViewer[]> {
+  const viewers: AppointmentViewer[] = [];
+  for (const id of appointmentIds) {
+    viewers.push(...(await listAppointmentViewers(db, id)));
+  }
+  return viewers;
 }
 
 /** Returns the clinic of an appointment that `userId` follows. */

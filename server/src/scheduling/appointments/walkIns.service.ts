@@ -20,7 +20,7 @@ export async function createWalkIn(
   if (dentistUserId !== null) {
     await assertTreatingDentist(context, dentistUserId);
   }
-  const walkIn = requireFound(
+  const { appointment: walkIn } = requireFound(
     await insertAppointment(context.db, context.organisation.id, {
       ...input,
       dentistUserId,
