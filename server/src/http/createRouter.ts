@@ -10,6 +10,19 @@ import { createAccessLoader } from './sessionAccess.js';
 // Requests without a token share one tenant. Authentication replaces it.
 const ANONYMOUS_TENANT_ID = 'anonymous';
 
+// Express tries the routes in order, so these are registered first.
+const FREQUENT_OPERATION_IDS = [
+  'createAppointment',
+  'getDaySchedule',
+  'getToday',
+  'listPatients',
+  'pollNotifications',
+];
+
+function isFrequent({ operationId }: Route): boolean {
+  return FREQUENT_OPERATION_IDS.includes(operationId);
+}
+
 function createRequestContext(
   dependencies: Dependencies,
   response: Response,
@@ -59,7 +72,10 @@ export function createRouter(
   }
 
   const router = Router();
-  for (const route of routes) {
+  for (const route of [
+    ...routes.filter(isFrequent),
+    ...routes.filter(route => !isFrequent(route)),
+  ]) {
     router[route.method](
       route.path.replace(/\{(\w+)\}/g, ':$1'),
       createHandler(route),

@@ -24,9 +24,18 @@ export function shiftToWallClock(
   );
 }
 
-/** Returns the `YYYY-MM-DD` date of `instant` in `timeZone`. */
+function formatUtcDate(instant: Date): string {
+  return instant.toISOString().slice(0, 10);
+}
+
+/** Returns the `YYYY-MM-DD` date of `instant` in `timeZone`, which is its UTC date or an adjacent one. */
 export function getLocalDate(instant: Date | string, timeZone: string): string {
-  return shiftToWallClock(instant, timeZone).toISOString().slice(0, 10);
+  const time = new Date(instant);
+  const { start, end } = getDayRange(formatUtcDate(time), timeZone);
+  if (time < start) {
+    return formatUtcDate(addTime(time, { days: -1 }));
+  }
+  return formatUtcDate(time < end ? time : addTime(time, { days: 1 }));
 }
 
 export function getDayRange(date: string, timeZone: string): TimeRange {
