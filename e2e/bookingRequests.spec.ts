@@ -73,29 +73,42 @@ test('accepts a request with another time', async ({ app }) => {
   ).toBeVisible();
 });
 
-test('shows a new proposal when the proposed slot has been taken', async ({
-  app,
-}) => {
-  const otherClinic = await createOrganisation({ name: 'Maadi Dental' });
-  await addMember(otherClinic, 'dentist', clinic.user);
-  const frontDesk = await addMember(
-    clinic,
-    'frontdesk',
-    await createUser('Reem Fawzy'),
-  );
-  await createRequest(user, clinic);
-  await app.signIn(frontDesk.user);
-  await app.pressButton(/^Booking requests/);
-  await expect(app.getText(/, 09:00$/)).toBeVisible();
-  await createAppointment(otherClinic, {
-    dentistUserId: clinic.user.id,
-    start: getCairoInstant(3, '09:00'),
+test.describe('when another clinic books the proposed slot', () => {
+  async function takeProposedSlot(app) {
+    const otherClinic = await createOrganisation({ name: 'Maadi Dental' });
+    await addMember(otherClinic, 'dentist', clinic.user);
+    const frontDesk = await addMember(
+      clinic,
+      'frontdesk',
+      await createUser('Reem Fawzy'),
+    );
+    await createRequest(user, clinic);
+    await app.signIn(frontDesk.user);
+    await app.pressButton(/^Booking requests/);
+    await expect(app.getText(/, 09:00$/)).toBeVisible();
+    await createAppointment(otherClinic, {
+      dentistUserId: clinic.user.id,
+      start: getCairoInstant(3, '09:00'),
+    });
+  }
+
+  test('the open request shows a new proposal', async ({ app }) => {
+    await takeProposedSlot(app);
+
+    await expect(app.getText(/, 09:30$/)).toBeVisible();
   });
 
-  await app.pressButton('Accept');
+  test('Accept is refused with a new proposal if the change has not arrived', async ({
+    app,
+  }) => {
+    await app.suspendChangeFeed();
+    await takeProposedSlot(app);
 
-  await expect(app.getText(/^That time is no longer free/)).toBeVisible();
-  await expect(app.getText(/, 09:30$/)).toBeVisible();
+    await app.pressButton('Accept');
+
+    await expect(app.getText(/^That time is no longer free/)).toBeVisible();
+    await expect(app.getText(/, 09:30$/)).toBeVisible();
+  });
 });
 
 test("books a dependant's request on an existing record", async ({ app }) => {

@@ -68,6 +68,16 @@ export class AppPage {
     await expect(this.getText('Enter your code')).toBeHidden();
   }
 
+  /** Leaves each later long poll unanswered, so that screens keep the state that they have loaded. */
+  suspendChangeFeed() {
+    return this.page.route(
+      url =>
+        url.pathname === '/notifications' &&
+        url.searchParams.get('waitSeconds') !== '0',
+      () => undefined,
+    );
+  }
+
   /** Presses the button, and returns the name of the file that it shares. */
   async captureSharedFileName(buttonName) {
     const download = this.page.waitForEvent('download');
