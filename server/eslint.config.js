@@ -57,6 +57,12 @@ export default defineConfig(
           message:
             'A repository is private to its domain. Export a service function, or a fragment from a .sql.ts file.',
         },
+        {
+          selector:
+            "CallExpression[callee.object.name=/^(db|pool|transaction)$/][callee.property.name='query']",
+          message:
+            'Use a function of db/query.ts or sendStatement, which apply the query timeout.',
+        },
       ],
       'no-restricted-imports': [
         'error',

@@ -7,6 +7,7 @@ import { createLogger } from '../src/logger.js';
 import type { PdfContent } from '../src/platform/pdf/pdfContent.js';
 import { writeWorkbook } from '../src/platform/workbooks/writeWorkbook.js';
 import { createQueues } from '../src/queues/queues.js';
+import { deriveEncryptionKey } from '../src/shared/encryption.js';
 import { InMemoryPushGateway } from './InMemoryPushGateway.js';
 import { printingCodeSender } from './printingCodeSender.js';
 
@@ -32,5 +33,6 @@ export function createDevDependencies(config: Config): Dependencies {
     genericPlanPool: createGenericPlanPool(config.DATABASE_URL, logger),
     clock: { now: () => new Date() },
     secretKey: createSecretKey(config.TOKEN_SECRET, 'utf8'),
+    encryptionKey: deriveEncryptionKey(config.TOKEN_SECRET),
   };
 }

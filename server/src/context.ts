@@ -28,6 +28,8 @@ export interface Dependencies {
   logger: Logger;
   /** TOKEN_SECRET as a key object, which jsonwebtoken would otherwise rebuild on each call. */
   secretKey: KeyObject;
+  /** The result of `deriveEncryptionKey` for TOKEN_SECRET. */
+  encryptionKey: Buffer;
   codeSender: CodeSender;
   pushGateway: PushGateway;
   queues: Queues;
@@ -48,6 +50,8 @@ export interface Context {
   signal?: AbortSignal;
   /** Defers `callback` until the enclosing transaction has committed. */
   afterCommit(callback: () => Promise<void>): void;
+  /** Calls `callback` if the work of the enclosing transaction throws. */
+  onRollback(callback: () => Promise<void>): void;
 }
 
 export interface UserContext extends Context {
@@ -77,6 +81,9 @@ export function createContext(
     requestId,
     afterCommit() {
       throw new Error('afterCommit must be called inside runInTransaction');
+    },
+    onRollback() {
+      throw new Error('onRollback must be called inside runInTransaction');
     },
   };
 }

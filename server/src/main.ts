@@ -8,6 +8,7 @@ import { createLogger } from './logger.js';
 import { createWorkerRenderer } from './platform/index.js';
 import { createQueues } from './queues/queues.js';
 import { startServer, waitForStopSignal } from './server.js';
+import { deriveEncryptionKey } from './shared/encryption.js';
 
 await runEntryPoint(async () => {
   dotenv.config({ quiet: true });
@@ -32,6 +33,7 @@ await runEntryPoint(async () => {
     ),
     clock: { now: () => new Date() },
     secretKey: createSecretKey(config.TOKEN_SECRET, 'utf8'),
+    encryptionKey: deriveEncryptionKey(config.TOKEN_SECRET),
   });
   logger.info({ host: config.HOST, port: server.port }, 'listening');
 

@@ -1,5 +1,12 @@
 import pg from 'pg';
-import { executeStatement, sql, type Database, type Sql } from './query.js';
+import {
+  executeStatement,
+  queryRows,
+  sql,
+  type Database,
+  type Sql,
+} from './query.js';
+import { sendStatement } from './sendStatement.js';
 
 const BATCH_SIZE = 2000;
 
@@ -24,22 +31,24 @@ async function deleteThroughCursor(
   table: Sql,
   condition: Sql,
 ): Promise<number> {
-  await transaction.query(
+  await queryRows(
+    transaction,
     sql`DECLARE deleted_rows NO SCROLL CURSOR FOR SELECT ctid FROM ${table} WHERE ${condition}`,
   );
   let rowCount = 0;
-  let ctids: string[];
+  let ctids: unknown[];
   do {
-    const { rows } = await transaction.query<{ ctid: string }>(
-      `FETCH ${BATCH_SIZE} FROM deleted_rows`,
-    );
-    ctids = rows.map(row => row.ctid);
-    await transaction.query(
+    const { rows } = await sendStatement(transaction, {
+      text: `FETCH ${BATCH_SIZE} FROM deleted_rows`,
+    });
+    ctids = rows.flat();
+    await queryRows(
+      transaction,
       sql`DELETE FROM ${table} WHERE ctid = ANY(${ctids}::tid[])`,
     );
     rowCount += ctids.length;
   } while (ctids.length === BATCH_SIZE);
-  await transaction.query('CLOSE deleted_rows');
+  await sendStatement(transaction, { text: 'CLOSE deleted_rows' });
   return rowCount;
 }
 

@@ -5,15 +5,15 @@ const MAX_CONNECTION_COUNT = 16;
 // The transactions of a request use shorter ones; see runInTransaction.
 const LOCK_TIMEOUT_MS = 12_000;
 const STATEMENT_TIMEOUT_MS = 14_000;
-// A client-side timeout, for a database that has stopped responding.
-const QUERY_TIMEOUT_MS = 15_000;
 // Releases the locks of an instance that loses its connection during a transaction.
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 const CONNECTION_TIMEOUT_MS = 10_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 
 // formatJsonInstant relies on this time zone, and the type parsers on this date style.
-export const SESSION_OPTIONS = '-c timezone=UTC -c datestyle=ISO -c jit=off';
+// Compiling a statement, or starting a parallel worker, takes longer than a request's statement runs.
+export const SESSION_OPTIONS =
+  '-c timezone=UTC -c datestyle=ISO -c jit=off -c max_parallel_workers_per_gather=0';
 
 const parseTimestamp = pg.types.getTypeParser(
   pg.types.builtins.TIMESTAMPTZ,
@@ -37,7 +37,6 @@ export function createPool(
     max: MAX_CONNECTION_COUNT,
     lock_timeout: LOCK_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
-    query_timeout: QUERY_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,

@@ -1,5 +1,6 @@
 import type { Pool, PoolClient, QueryArrayResult } from 'pg';
 import type { Sql } from 'sql-template-tag';
+import { sendStatement } from './sendStatement.js';
 import { getStatementName } from './statementNames.js';
 
 export { default as sql, empty, join, type Sql } from 'sql-template-tag';
@@ -16,12 +17,7 @@ function runPreparedStatement(
   db: Database,
   { text, values }: Sql,
 ): Promise<QueryArrayResult<unknown[]>> {
-  return db.query<unknown[]>({
-    name: getStatementName(text),
-    text,
-    values,
-    rowMode: 'array',
-  });
+  return sendStatement(db, { name: getStatementName(text), text, values });
 }
 
 function convertRows<Row>({
@@ -46,9 +42,7 @@ export async function queryRows<Row>(
   db: Database,
   { text, values }: Sql,
 ): Promise<Row[]> {
-  return convertRows(
-    await db.query<unknown[]>({ text, values, rowMode: 'array' }),
-  );
+  return convertRows(await sendStatement(db, { text, values }));
 }
 
 /** `queryRows` for a frequent statement whose best plan is the same for all values. */

@@ -5,6 +5,7 @@
 import type { Context } from '../context.js';
 import { runInQueue } from '../queues/queues.js';
 import { isDeadlock, isLockTimeout } from './lockErrors.js';
+import { sendStatement } from './sendStatement.js';
 
 export const SHORT_LOCK_TIMEOUT_MS = 50;
 // Together with the wait timeout of `lockWaits`, this is below the app's request timeout of 15 seconds.
@@ -13,9 +14,22 @@ const MAX_DEADLOCK_RETRY_COUNT = 3;
 
 type Work<WorkContext, Result> = (context: WorkContext) => Promise<Result>;
 
+type Callback = () => Promise<void>;
+
 interface Commit<Result> {
   result: Result;
-  callbacks: (() => Promise<void>)[];
+  callbacks: Callback[];
+}
+
+async function runCallbacks(
+  { dependencies }: Context,
+  callbacks: Callback[],
+): Promise<void> {
+  for (const callback of callbacks) {
+    await callback().catch((error: unknown) =>
+      dependencies.logger.error({ err: error }, 'transaction callback failed'),
+    );
+  }
 }
 
 async function commitWork<WorkContext extends Context, Result>(
@@ -29,26 +43,32 @@ async function commitWork<WorkContext extends Context, Result>(
       'runInTransaction cannot be nested: context.db is already a transaction',
     );
   }
-  const callbacks: Commit<Result>['callbacks'] = [];
-  const afterCommit: Context['afterCommit'] = callback => {
-    callbacks.push(callback);
-  };
+  const commitCallbacks: Callback[] = [];
+  let rollbackCallbacks: Callback[] = [];
 
   const client = await pool.connect();
   let isConnectionBroken = false;
   try {
-    await client.query(
-      lockTimeoutMs
+    await sendStatement(client, {
+      text: lockTimeoutMs
         ? `BEGIN; SET LOCAL lock_timeout = ${lockTimeoutMs}`
         : 'BEGIN',
-    );
-    const result = await work({ ...context, db: client, afterCommit });
-    await client.query('COMMIT');
-    return { result, callbacks };
+    });
+    const result = await work({
+      ...context,
+      db: client,
+      afterCommit: callback => commitCallbacks.push(callback),
+      onRollback: callback => rollbackCallbacks.push(callback),
+    });
+    // A COMMIT whose response is lost may have succeeded.
+    rollbackCallbacks = [];
+    await sendStatement(client, { text: 'COMMIT' });
+    return { result, callbacks: commitCallbacks };
   } catch (error) {
-    await client.query('ROLLBACK').catch(() => {
+    await sendStatement(client, { text: 'ROLLBACK' }).catch(() => {
       isConnectionBroken = true;
     });
+    await runCallbacks(context, rollbackCallbacks);
     throw error;
   } finally {
     client.release(isConnectionBroken);
@@ -93,15 +113,11 @@ async function commitInQueues<WorkContext extends Context, Result>(
   }
 }
 
-async function runCallbacks<Result>(
-  { dependencies }: Context,
+async function finishCommit<Result>(
+  context: Context,
   { result, callbacks }: Commit<Result>,
 ): Promise<Result> {
-  for (const callback of callbacks) {
-    await callback().catch((error: unknown) =>
-      dependencies.logger.error({ err: error }, 'afterCommit callback failed'),
-    );
-  }
+  await runCallbacks(context, callbacks);
   return result;
 }
 
@@ -110,13 +126,13 @@ export async function runInLongTransaction<WorkContext extends Context, Result>(
   context: WorkContext,
   work: Work<WorkContext, Result>,
 ): Promise<Result> {
-  return runCallbacks(context, await commitWithRetries(context, work));
+  return finishCommit(context, await commitWithRetries(context, work));
 }
 
 /**
  * Calls `work` with a copy of `context` whose `db` is one transaction. After a deadlock or a lock
- * timeout `work` is called again, so any effect outside the database belongs in `afterCommit`.
- * Failures of those callbacks are only logged.
+ * timeout `work` is called again, so any effect outside the database belongs in `afterCommit`,
+ * or is undone in `onRollback`. Failures of those callbacks are only logged.
  */
 export async function runInTransaction<WorkContext extends Context, Result>(
   context: WorkContext,
@@ -124,5 +140,5 @@ export async function runInTransaction<WorkContext extends Context, Result>(
 ): Promise<Result> {
   return context.tenantId === undefined
     ? runInLongTransaction(context, work)
-    : runCallbacks(context, await commitInQueues(context, work));
+    : finishCommit(context, await commitInQueues(context, work));
 }

@@ -1,7 +1,9 @@
 import type { Request } from 'express';
 import { z } from 'zod';
 import type { Context, UserContext } from '../context.js';
-import { executeStatement, queryRow, sql } from '../db/query.js';
+import { isDatabaseUnavailable } from '../db/isDatabaseUnavailable.js';
+import { executeStatement, queryOptionalRow, sql } from '../db/query.js';
+import { runInTransaction } from '../db/runInTransaction.js';
 import {
   decryptText,
   encryptText,
@@ -27,92 +29,92 @@ function hashRequest(context: Context, key: string, request: Request): string {
   );
 }
 
-/** Returns false when the key is in use. A concurrent request with the same key waits here for the first one. */
-async function insertKey(
-  { db, userId, now }: UserContext,
-  key: string,
-  requestHash: string,
-): Promise<boolean> {
-  const rowCount = await executeStatement(
-    db,
-    sql`
-      INSERT INTO idempotency_keys (user_id, key, request_hash, expires_at)
-      VALUES (${userId}, ${key}, ${requestHash}, ${addTime(now, { hours: 24 })})
-      ON CONFLICT (user_id, key) DO UPDATE
-        SET request_hash = excluded.request_hash, expires_at = excluded.expires_at
-        WHERE idempotency_keys.expires_at <= ${now}`,
+function createKeyReusedError(): HttpError {
+  return new HttpError(
+    422,
+    'idempotency_key_reused',
+    'Idempotency-Key was already used for a different request',
+    { errors: [{ field: 'Idempotency-Key', code: 'idempotency_key_reused' }] },
   );
-  return rowCount === 1;
-}
-
-/** A response can hold a link code or health data, so it is stored encrypted. */
-async function storeResponse(
-  context: UserContext,
-  key: string,
-  url: string,
-  responseBody: unknown,
-): Promise<void> {
-  const { db, userId } = context;
-  const json = JSON.stringify(responseBody ?? null);
-  // The URL counts too, because a response such as a visit note holds no id.
-  const recordIds = `${url} ${json}`.match(RECORD_ID);
-  await executeStatement(
-    db,
-    sql`
-      UPDATE idempotency_keys SET response_body = ${encryptText(context, json)}, response_ids = ${recordIds}
-      WHERE user_id = ${userId} AND key = ${key}`,
-  );
-}
-
-async function getStoredResponse(
-  context: UserContext,
-  key: string,
-  requestHash: string,
-): Promise<unknown> {
-  const { db, userId } = context;
-  const stored = await queryRow<{
-    requestHash: string;
-    responseBody: EncryptedText;
-  }>(
-    db,
-    sql`SELECT request_hash, response_body FROM idempotency_keys WHERE user_id = ${userId} AND key = ${key}`,
-  );
-  if (stored.requestHash !== requestHash) {
-    throw new HttpError(
-      422,
-      'idempotency_key_reused',
-      'Idempotency-Key was already used for a different request',
-      {
-        errors: [{ field: 'Idempotency-Key', code: 'idempotency_key_reused' }],
-      },
-    );
-  }
-  return JSON.parse(decryptText(context, stored.responseBody));
 }
 
 /**
- * Calls `write` at most once per Idempotency-Key. It must run inside the
- * transaction of `write`, so that a failed write also discards its key.
+ * Throws when `key` is in use, after waiting for a concurrent request that has stored it.
+ * A response can hold a link code or health data, so it is stored encrypted.
  */
-export async function runIdempotently<Result>(
+async function storeResponse(
   context: UserContext,
+  key: string,
   request: Request,
-  write: () => Promise<Result>,
+  responseBody: unknown,
+): Promise<void> {
+  const { db, userId, now } = context;
+  const json = JSON.stringify(responseBody ?? null);
+  // The URL counts too, because a response such as a visit note holds no id.
+  const recordIds = `${request.originalUrl} ${json}`.match(RECORD_ID);
+  const rowCount = await executeStatement(
+    db,
+    sql`
+      INSERT INTO idempotency_keys (user_id, key, request_hash, response_body, response_ids, expires_at)
+      VALUES (
+        ${userId}, ${key}, ${hashRequest(context, key, request)},
+        ${encryptText(context, json)}, ${recordIds}, ${addTime(now, { hours: 24 })}
+      )
+      ON CONFLICT (user_id, key) DO UPDATE SET
+        request_hash = excluded.request_hash, response_body = excluded.response_body,
+        response_ids = excluded.response_ids, expires_at = excluded.expires_at
+      WHERE idempotency_keys.expires_at <= ${now}`,
+  );
+  if (rowCount === 0) {
+    throw createKeyReusedError();
+  }
+}
+
+function findStoredResponse(
+  { db, userId, now }: UserContext,
+  key: string,
+): Promise<{ requestHash: string; responseBody: EncryptedText } | undefined> {
+  return queryOptionalRow(
+    db,
+    sql`
+      SELECT request_hash, response_body FROM idempotency_keys
+      WHERE user_id = ${userId} AND key = ${key} AND expires_at > ${now}`,
+  );
+}
+
+/**
+ * Runs `write` in a transaction that commits at most once per Idempotency-Key. A repeated request fails,
+ * in `write` or on its key, and so rolls back. It then gets the response of the first request.
+ */
+export async function runIdempotently<WriteContext extends UserContext, Result>(
+  context: WriteContext,
+  request: Request,
+  write: (transaction: WriteContext) => Promise<Result>,
 ): Promise<Result> {
   const { 'Idempotency-Key': key } = parseInput(idempotencyHeaderSchema, {
     'Idempotency-Key': request.get('Idempotency-Key'),
   });
   if (key === undefined || request.method === 'DELETE') {
-    return write();
+    return runInTransaction(context, write);
   }
-  const requestHash = hashRequest(context, key, request);
-  if (!(await insertKey(context, key, requestHash))) {
+  try {
+    return await runInTransaction(context, async transaction => {
+      const responseBody = await write(transaction);
+      await storeResponse(transaction, key, request, responseBody);
+      return responseBody;
+    });
+  } catch (error) {
+    const stored =
+      !isDatabaseUnavailable(error) && (await findStoredResponse(context, key));
+    if (!stored) {
+      throw error;
+    }
+    if (stored.requestHash !== hashRequest(context, key, request)) {
+      throw createKeyReusedError();
+    }
     // An equal request hash means that the same `write` produced the stored response.
-    return (await getStoredResponse(context, key, requestHash)) as Result;
+    return JSON.parse(decryptText(context, stored.responseBody)) as Result;
   }
-  const responseBody = await write();
-  await storeResponse(context, key, request.originalUrl, responseBody);
-  return responseBody;
 }
 
 /**

@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { publishChange, type Change } from '../changes/publishChange.js';
 import type { Resource } from '../changes/resources.js';
 import type { MemberContext, UserContext } from '../context.js';
-import { runInTransaction } from '../db/runInTransaction.js';
 import { idSchema } from '../shared/schemas.js';
 import { runIdempotently } from './idempotency.js';
 
@@ -44,9 +43,7 @@ export function runDeclaredWrite<WriteContext extends UserContext, Result>(
   resources: Resource[],
   write: (transaction: WriteContext) => Promise<Result>,
 ): Promise<Result> {
-  return runInTransaction(context, transaction =>
-    runIdempotently(transaction, request, () =>
-      writeAndPublish(transaction, request, resources, write),
-    ),
+  return runIdempotently(context, request, transaction =>
+    writeAndPublish(transaction, request, resources, write),
   );
 }

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { createContext, type Dependencies } from '../context.js';
 import { isDatabaseUnavailable } from '../db/isDatabaseUnavailable.js';
 import { createPool } from '../db/pool.js';
+import { QUERY_TIMEOUT_MS } from '../db/sendStatement.js';
 import { createDatabaseClock } from './databaseClock.js';
 import type { Job } from './job.js';
 import { runScheduler } from './scheduler.js';
@@ -98,6 +99,7 @@ export async function startJobRunner(
     max: workerGroups.length + 2,
     // graphile-worker expects pg's default type parsers.
     types: undefined,
+    query_timeout: QUERY_TIMEOUT_MS,
   });
   const runners: Runner[] = [];
   for (const group of workerGroups) {

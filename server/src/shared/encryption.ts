@@ -18,16 +18,19 @@ export interface EncryptedText {
   tag: string;
 }
 
-function deriveKey({ dependencies }: Context): Buffer {
+export function deriveEncryptionKey(tokenSecret: string): Buffer {
   return Buffer.from(
-    hkdfSync('sha256', dependencies.secretKey, '', ALGORITHM, KEY_LENGTH),
+    hkdfSync('sha256', tokenSecret, '', ALGORITHM, KEY_LENGTH),
   );
 }
 
 /** The key is derived from TOKEN_SECRET, so that a copy of the database does not reveal `text`. */
-export function encryptText(context: Context, text: string): EncryptedText {
+export function encryptText(
+  { dependencies }: Context,
+  text: string,
+): EncryptedText {
   const nonce = randomBytes(NONCE_LENGTH);
-  const cipher = createCipheriv(ALGORITHM, deriveKey(context), nonce);
+  const cipher = createCipheriv(ALGORITHM, dependencies.encryptionKey, nonce);
   const ciphertext = Buffer.concat([cipher.update(text), cipher.final()]);
   return {
     nonce: nonce.toString('base64'),
@@ -38,12 +41,12 @@ export function encryptText(context: Context, text: string): EncryptedText {
 
 /** Throws when the value was changed, or was encrypted under another TOKEN_SECRET. */
 export function decryptText(
-  context: Context,
+  { dependencies }: Context,
   { nonce, ciphertext, tag }: EncryptedText,
 ): string {
   const decipher = createDecipheriv(
     ALGORITHM,
-    deriveKey(context),
+    dependencies.encryptionKey,
     Buffer.from(nonce, 'base64'),
     { authTagLength: TAG_LENGTH },
   );

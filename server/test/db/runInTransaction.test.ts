@@ -78,6 +78,24 @@ describe('a deadlocked transaction', () => {
   });
 });
 
+describe('an onRollback callback', () => {
+  it.each([
+    ['runs when the work fails', 'SELECT 1 / 0', 1],
+    ['does not run when the work succeeds', 'SELECT', 0],
+  ])('%s', async (_title, statement, expectedCallCount) => {
+    const callback = vi.fn(async () => undefined);
+
+    await Promise.allSettled([
+      runTestTransaction(transaction => {
+        transaction.onRollback(callback);
+        return transaction.db.query(statement);
+      }),
+    ]);
+
+    expect(callback).toHaveBeenCalledTimes(expectedCallCount);
+  });
+});
+
 describe('while a long transaction locks a product', () => {
   // More than the connections of the pool.
   const CLINIC_COUNT = 20;

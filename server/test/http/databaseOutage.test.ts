@@ -1,9 +1,10 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { generateDatabaseUrl } from '../../dev/databases.js';
 import { isDatabaseUnavailable } from '../../src/db/isDatabaseUnavailable.js';
 import { createPool } from '../../src/db/pool.js';
+import { QUERY_TIMEOUT_MS, sendStatement } from '../../src/db/sendStatement.js';
 import { createLogger } from '../../src/logger.js';
 import { createClient } from '../support/client.js';
 import { dependencies, startTestServer } from '../support/server.js';
@@ -72,7 +73,20 @@ it.each([
   expect(isDatabaseUnavailable(error)).toBe(true);
 });
 
-it('treats a query timeout as an outage', async () => {
+it('treats a statement without a response within the timeout as an outage', async () => {
+  const client = await createTestPool(DATABASE_URL).connect();
+  vi.useFakeTimers({ toFake: ['setTimeout'] });
+  const result = sendStatement(client, { text: 'SELECT pg_sleep(5)' });
+
+  vi.advanceTimersByTime(QUERY_TIMEOUT_MS);
+  vi.useRealTimers();
+
+  const error = await result.catch(rejection => rejection);
+  client.release();
+  expect(isDatabaseUnavailable(error)).toBe(true);
+});
+
+it("treats a query timeout of the job runner's pool as an outage", async () => {
   const error = await getQueryError('SELECT pg_sleep(5)', { query_timeout: 1 });
 
   expect(isDatabaseUnavailable(error)).toBe(true);

@@ -52,6 +52,16 @@ it('records one payment for concurrent requests with one key', async () => {
   expect(await getPaymentCount()).toBe(1);
 });
 
+it('returns the first response to concurrent repeats that the first write has made invalid', async () => {
+  const responses = await sendConcurrently(5, () =>
+    clinic.post('/patients', { name: 'Omar Saleh', fileNumber: '77' }, HEADERS),
+  );
+
+  expect(responses.map(({ status, body }) => [status, body])).toEqual(
+    Array(5).fill([201, responses[0].body]),
+  );
+});
+
 it('returns 422 for the same key with another body', async () => {
   await postPayment('100');
 

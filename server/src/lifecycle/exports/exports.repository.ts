@@ -7,6 +7,7 @@ import {
   type Database,
   type Sql,
 } from '../../db/query.js';
+import { sendStatement } from '../../db/sendStatement.js';
 import { escapeSpreadsheetText } from './csv.js';
 
 const FETCH_ROW_COUNT = 500;
@@ -32,7 +33,9 @@ export async function startSnapshot(
   db: Database,
   timeZone: string,
 ): Promise<void> {
-  await db.query('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY');
+  await sendStatement(db, {
+    text: 'SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY',
+  });
   await executeStatement(
     db,
     sql`SELECT set_config('timezone', ${timeZone}, true), set_config('cursor_tuple_fraction', '1', true)`,
@@ -45,21 +48,23 @@ export async function* readCellBatches(
   { text, values }: Sql,
 ): AsyncGenerator<unknown[][]> {
   function fetchBatch() {
-    return db.query<unknown[]>({
+    return sendStatement(db, {
       text: `FETCH ${FETCH_ROW_COUNT} FROM export_rows`,
-      rowMode: 'array',
       types: cellTypes,
     });
   }
 
-  await db.query(`DECLARE export_rows NO SCROLL CURSOR FOR ${text}`, values);
+  await sendStatement(db, {
+    text: `DECLARE export_rows NO SCROLL CURSOR FOR ${text}`,
+    values,
+  });
   let batch = await fetchBatch();
   yield [batch.fields.map(field => field.name)];
   while (batch.rows.length > 0) {
     yield batch.rows;
     batch = await fetchBatch();
   }
-  await db.query('CLOSE export_rows');
+  await sendStatement(db, { text: 'CLOSE export_rows' });
 }
 
 /** `path` is the file's path in the archive. */

@@ -113,6 +113,7 @@ export function storeFile(
   { name, content }: { name: string; content: Buffer },
 ): Promise<FileSummary> {
   return runWithNewDirectory(context, async id => {
+    context.onRollback(() => removeFileDirectory(context, id));
     await writeFile(getFilePath(context, id, 'original'), content);
     const file = await processOriginal(context, id, name);
     return insertWithinLimits(context, owner, file);
@@ -130,6 +131,7 @@ export async function copyFile(
 ): Promise<FileSummary> {
   const source = requireFound(await findFile(context.db, sourceFileId), 'file');
   return runWithNewDirectory(context, async id => {
+    context.onRollback(() => removeFileDirectory(context, id));
     await cp(
       getFileDirectory(context, source.id),
       getFileDirectory(context, id),

@@ -1,3 +1,4 @@
+import { readdir } from 'node:fs/promises';
 import { extractText } from 'unpdf';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createTestClinic } from '../../support/accounts.js';
@@ -15,7 +16,14 @@ import {
   linkOwnAccount,
   listItems,
 } from '../../support/patientView.js';
-import { queryDatabase } from '../../support/server.js';
+import { dependencies, queryDatabase } from '../../support/server.js';
+
+async function listOriginalPaths() {
+  const paths = await readdir(dependencies.config.FILE_DIRECTORY, {
+    recursive: true,
+  });
+  return paths.filter(path => path.endsWith('original')).sort();
+}
 
 let clinic;
 let patient;
@@ -70,6 +78,16 @@ it('stores one consent when a request is retried after the template has changed'
   await readBody(postConsent(clinic, patient, template, {}, headers));
 
   expect(await listConsents()).toHaveLength(1);
+});
+
+it('keeps no second PDF when a request is repeated', async () => {
+  const headers = { 'Idempotency-Key': 'key-1' };
+  await readBody(postConsent(clinic, patient, template, {}, headers));
+  const originalPaths = await listOriginalPaths();
+
+  await readBody(postConsent(clinic, patient, template, {}, headers));
+
+  expect(await listOriginalPaths()).toEqual(originalPaths);
 });
 
 describe('a signed consent', () => {
