@@ -5,6 +5,7 @@ import {
   queryRows,
   sql,
   type Database,
+  type Sql,
 } from '../../db/query.js';
 import { queryColumn } from '../../db/queryColumn.js';
 import { addTime, type TimeRange } from '../../shared/time.js';
@@ -99,11 +100,12 @@ export interface InsertedAppointment {
   isPatientLinked: boolean;
 }
 
-/** Returns undefined when `patientId` is not a patient of `clinicId`. */
+/** Returns undefined when `patientId` is not a patient of `clinicId`, or when `condition` is false. */
 export async function insertAppointment(
   db: Database,
   clinicId: string,
   input: AppointmentValues,
+  condition: Sql = sql`true`,
 ): Promise<InsertedAppointment | undefined> {
   const {
     patientId,
@@ -128,7 +130,7 @@ export async function insertAppointment(
         SELECT clinic_id, id, ${dentistUserId}, ${start}, ${durationMin},
           ${addTime(start, { minutes: durationMin })}, ${reason}, ${prepNotes},
           ${seriesId}, ${isWalkIn}, ${isWalkIn ? start : null}
-        FROM patients WHERE clinic_id = ${clinicId} AND id = ${patientId}
+        FROM patients WHERE clinic_id = ${clinicId} AND id = ${patientId} AND ${condition}
         RETURNING *
       )
       SELECT ${DETAIL_COLUMNS},

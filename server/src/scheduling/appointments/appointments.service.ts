@@ -3,10 +3,13 @@ import {
   recordAuditEntry,
 } from '../../accounts/index.js';
 import type { Context, MemberContext } from '../../context.js';
-import { requireFound } from '../../http/errors.js';
+import { NotFoundError, requireFound } from '../../http/errors.js';
 import { assertPermission } from '../../http/permissions.js';
 import { assertCurrentVersion } from '../../http/versions.js';
-import { lockDentistTime } from '../availability/availability.repository.js';
+import {
+  buildReservationCondition,
+  lockDentistTime,
+} from '../availability/availability.repository.js';
 import { reserveSlot } from '../availability/availability.service.js';
 import { applyAppointmentChanges } from './appointmentChanges.js';
 import {
@@ -95,15 +98,18 @@ async function insertBooking(
   context: MemberContext,
   input: NewAppointment & { seriesId?: string },
 ): Promise<repository.InsertedAppointment> {
-  await reserveSlot(context, input);
-  const booking = requireFound(
-    await repository.insertAppointment(
-      context.db,
-      context.organisation.id,
-      input,
-    ),
-    'patient',
+  const { db, organisation } = context;
+  const booking = await repository.insertAppointment(
+    db,
+    organisation.id,
+    input,
+    buildReservationCondition(organisation.id, input),
   );
+  if (!booking) {
+    // Throws when the slot or the dentist is the cause.
+    await reserveSlot(context, input);
+    throw new NotFoundError('patient');
+  }
   await notifyDentists(context, { next: booking.appointment });
   return booking;
 }

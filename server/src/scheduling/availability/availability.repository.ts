@@ -7,8 +7,9 @@ import {
   type Database,
   type Sql,
 } from '../../db/query.js';
-import type { TimeRange } from '../../shared/time.js';
+import { addTime, type TimeRange } from '../../shared/time.js';
 import { buildOverlapCondition } from './overlapCondition.js';
+import type { Slot } from './slot.schemas.js';
 import type { DateRange, WorkingTime } from '../workingHours/shifts.js';
 import {
   buildWorkingTimeFields,
@@ -73,17 +74,29 @@ export function listDentistCalendars(
   );
 }
 
-/** Takes the lock of `lockDentistTime`, and then reads the dentist's membership and appointments. */
+/** A row with `is_dentist` and `is_busy`, which are read after taking the lock of `lockDentistTime`. */
+function selectDentistState(
+  clinicId: string,
+  { dentistUserId, start, durationMin }: Slot,
+  ignoredAppointmentId: string | null,
+): Sql {
+  const end = addTime(start, { minutes: durationMin });
+  return sql`lock_dentist_state(${clinicId}, ${dentistUserId}, tstzrange(${start}, ${end}), ${ignoredAppointmentId})`;
+}
+
 export function lockDentistState(
   db: Database,
   clinicId: string,
-  dentistUserId: string,
-  { range, ignoredAppointmentId }: BusyQuery,
+  slot: Slot,
+  ignoredAppointmentId: string | null,
 ): Promise<{ isDentist: boolean; isBusy: boolean }> {
   return queryRow(
     db,
-    sql`
-      SELECT is_dentist, is_busy
-      FROM lock_dentist_state(${clinicId}, ${dentistUserId}, tstzrange(${range.start}, ${range.end}), ${ignoredAppointmentId})`,
+    sql`SELECT is_dentist, is_busy FROM ${selectDentistState(clinicId, slot, ignoredAppointmentId)}`,
   );
+}
+
+/** The check of `reserveSlot` as a condition, which lets one statement reserve a slot and book it. */
+export function buildReservationCondition(clinicId: string, slot: Slot): Sql {
+  return sql`(SELECT is_dentist AND NOT is_busy FROM ${selectDentistState(clinicId, slot, null)})`;
 }

@@ -131,18 +131,11 @@ export async function reserveSlot(
   ignoredAppointmentId: string | null = null,
 ): Promise<void> {
   const { db, organisation } = context;
-  const { dentistUserId, start, durationMin } = slot;
   const { isDentist, isBusy } = await repository.lockDentistState(
     db,
     organisation.id,
-    dentistUserId,
-    {
-      range: {
-        start: new Date(start),
-        end: addTime(start, { minutes: durationMin }),
-      },
-      ignoredAppointmentId,
-    },
+    slot,
+    ignoredAppointmentId,
   );
   if (!isDentist) {
     throw new InvalidFieldError(
