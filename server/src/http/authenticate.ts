@@ -40,7 +40,7 @@ export async function authenticateUser(
   input: AuthenticationInput,
 ): Promise<UserContext> {
   const { userId, sessionId } = await loadSessionAccess(context, input, null);
-  return { ...context, tenantId: userId, userId, sessionId };
+  return { userId, sessionId, ...context, tenantId: userId };
 }
 
 /** Reads the membership on each request, so that a removal or a role change takes effect at once. */
@@ -72,11 +72,11 @@ export async function authenticateMember(
   }
   assertPermission(role, organisation.type, rule.permission);
   return {
-    ...context,
-    tenantId: organisation.id,
     userId,
     sessionId,
     role,
     organisation,
+    ...context,
+    tenantId: organisation.id,
   };
 }

@@ -1,5 +1,6 @@
 import { Router, type RequestHandler, type Response } from 'express';
 import { createContext, type Context, type Dependencies } from '../context.js';
+import { groupByKey } from '../shared/collections.js';
 import { BinaryResponse } from './BinaryResponse.js';
 import { createUserRateLimiter } from './rateLimits.js';
 import { getRequestId } from './requestLogger.js';
@@ -10,17 +11,13 @@ import { createAccessLoader } from './sessionAccess.js';
 // Requests without a token share one tenant. Authentication replaces it.
 const ANONYMOUS_TENANT_ID = 'anonymous';
 
-// Express tries the routes in order, so these are registered first.
-const FREQUENT_OPERATION_IDS = [
-  'createAppointment',
-  'getDaySchedule',
-  'getToday',
-  'listPatients',
-  'pollNotifications',
-];
+/** Returns a path's first segment, or its first one under an organisation. */
+function getResourcePath({ path, access }: Route): string {
+  return path.split('/', access.kind === 'member' ? 4 : 2).join('/');
+}
 
-function isFrequent({ operationId }: Route): boolean {
-  return FREQUENT_OPERATION_IDS.includes(operationId);
+function convertToExpressPath(path: string): string {
+  return path.replace(/\{(\w+)\}/g, ':$1');
 }
 
 function createRequestContext(
@@ -34,9 +31,9 @@ function createRequestContext(
     }
   });
   return {
-    ...createContext(dependencies, getRequestId(response)),
     tenantId: ANONYMOUS_TENANT_ID,
     signal: controller.signal,
+    ...createContext(dependencies, getRequestId(response)),
   };
 }
 
@@ -72,14 +69,18 @@ export function createRouter(
   }
 
   const router = Router();
-  for (const route of [
-    ...routes.filter(isFrequent),
-    ...routes.filter(route => !isFrequent(route)),
-  ]) {
-    router[route.method](
-      route.path.replace(/\{(\w+)\}/g, ':$1'),
-      createHandler(route),
-    );
+  for (const [resourcePath, resourceRoutes] of groupByKey(
+    routes,
+    getResourcePath,
+  )) {
+    const resourceRouter = Router({ mergeParams: true });
+    for (const route of resourceRoutes) {
+      resourceRouter[route.method](
+        convertToExpressPath(route.path.slice(resourcePath.length)),
+        createHandler(route),
+      );
+    }
+    router.use(convertToExpressPath(resourcePath), resourceRouter);
   }
   return router;
 }

@@ -1,5 +1,7 @@
 import { DateTime } from 'luxon';
 
+export const DAY_MS = 86_400_000;
+
 /** A half-open range of instants. */
 export interface TimeRange {
   readonly start: Date;
@@ -39,4 +41,19 @@ export function getCalendarRange(
     memoizedRanges.get(key) ?? computeCalendarRange(date, unit, timeZone);
   memoizedRanges.set(key, range);
   return range;
+}
+
+function formatUtcDate(epochMs: number): string {
+  return new Date(epochMs).toISOString().slice(0, 10);
+}
+
+/** Returns the `YYYY-MM-DD` date of `instant` in `timeZone`, which is its UTC date or an adjacent one. */
+export function getLocalDate(instant: Date | string, timeZone: string): string {
+  const epochMs = new Date(instant).getTime();
+  const utcDate = formatUtcDate(epochMs);
+  const { start, end } = getCalendarRange(utcDate, 'day', timeZone);
+  if (epochMs < start.getTime()) {
+    return formatUtcDate(epochMs - DAY_MS);
+  }
+  return epochMs < end.getTime() ? utcDate : formatUtcDate(epochMs + DAY_MS);
 }

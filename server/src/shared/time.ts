@@ -1,9 +1,7 @@
 import { DateTime, Duration, Info, type DurationLike } from 'luxon';
-import { getCalendarRange, type TimeRange } from './calendarRange.js';
+import { DAY_MS, getCalendarRange, type TimeRange } from './calendarRange.js';
 
-export type { TimeRange };
-
-export const DAY_MS = 86_400_000;
+export { DAY_MS, getLocalDate, type TimeRange } from './calendarRange.js';
 
 /** Adds elapsed time: a day is always 24 hours. */
 export function addTime(instant: Date | string, duration: DurationLike): Date {
@@ -22,20 +20,6 @@ export function shiftToWallClock(
   return new Date(
     epochMs + Info.normalizeZone(timeZone).offset(epochMs) * 60_000,
   );
-}
-
-function formatUtcDate(instant: Date): string {
-  return instant.toISOString().slice(0, 10);
-}
-
-/** Returns the `YYYY-MM-DD` date of `instant` in `timeZone`, which is its UTC date or an adjacent one. */
-export function getLocalDate(instant: Date | string, timeZone: string): string {
-  const time = new Date(instant);
-  const { start, end } = getDayRange(formatUtcDate(time), timeZone);
-  if (time < start) {
-    return formatUtcDate(addTime(time, { days: -1 }));
-  }
-  return formatUtcDate(time < end ? time : addTime(time, { days: 1 }));
 }
 
 export function getDayRange(date: string, timeZone: string): TimeRange {
