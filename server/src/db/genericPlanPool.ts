@@ -3,7 +3,8 @@ import type { Logger } from 'pino';
 import type { Context } from '../context.js';
 import { createPool, SESSION_OPTIONS } from './pool.js';
 
-const MAX_CONNECTION_COUNT = 8;
+// Its statements take about a millisecond, so more connections would only compete for CPU time.
+const MAX_CONNECTION_COUNT = 4;
 
 /**
  * An optimisation, worth about 30% of the CPU time of the day schedule and 25% of Today's.

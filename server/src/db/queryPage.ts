@@ -1,3 +1,4 @@
+import type { Pool } from 'pg';
 import { z } from 'zod';
 import {
   buildPage,
@@ -6,7 +7,14 @@ import {
   type PageQuery,
   type PageRow,
 } from '../http/pagination.js';
-import { empty, queryRows, sql, type Database, type Sql } from './query.js';
+import {
+  empty,
+  queryPreparedRows,
+  queryRows,
+  sql,
+  type Database,
+  type Sql,
+} from './query.js';
 
 export interface PagedList {
   /** The fields of an item, including `id`. */
@@ -23,6 +31,8 @@ export interface PagedList {
   /** A unique column that orders the rows of equal `sortKey`, in place of `id`. */
   tieBreaker?: Sql;
   direction: 'ASC' | 'DESC';
+  /** Reads a frequent list whose best plan is the same for all values, in place of `db`. */
+  genericPlanPool?: Pool;
 }
 
 /** Returns an `AND` condition for the rows that follow the row in `cursor`. */
@@ -57,13 +67,13 @@ export async function queryPage<Item extends { id: string }>(
 ): Promise<Page<Omit<PageRow<Item>, 'sortKey'>>> {
   const { columns, from, where, sortKey, id = sql`id`, tieBreaker = id } = list;
   const order = list.direction === 'ASC' ? sql`ASC` : sql`DESC`;
-  const rows = await queryRows<PageRow<Item>>(
-    db,
-    sql`
-      SELECT ${columns}, ${sortKey} AS sort_key FROM ${from}
-      WHERE (${where}) ${buildPageCondition(list, cursor)}
-      ORDER BY ${sortKey} ${order}, ${tieBreaker} ${order}
-      LIMIT ${limit + 1}`,
-  );
+  const statement = sql`
+    SELECT ${columns}, ${sortKey} AS sort_key FROM ${from}
+    WHERE (${where}) ${buildPageCondition(list, cursor)}
+    ORDER BY ${sortKey} ${order}, ${tieBreaker} ${order}
+    LIMIT ${limit + 1}`;
+  const rows: PageRow<Item>[] = list.genericPlanPool
+    ? await queryPreparedRows(list.genericPlanPool, statement)
+    : await queryRows(db, statement);
   return buildPage(rows, limit);
 }

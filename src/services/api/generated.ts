@@ -8112,8 +8112,8 @@ export type ListedPatient = {
   address?: string | null;
   nationalId?: string | null;
   note?: string | null;
-  /** Omitted when nothing is due, and without the permission money.manage. */
-  amountDue?: string;
+  /** Null when nothing is due. Omitted without the permission money.manage. */
+  amountDue?: string | null;
 };
 export type PatientRecord = {
   id: string;

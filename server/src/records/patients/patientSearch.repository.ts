@@ -1,17 +1,16 @@
-import { sql, type Database, type Sql } from '../../db/query.js';
+import type { MemberContext } from '../../context.js';
+import { empty, sql, type Sql } from '../../db/query.js';
 import { queryConcatenatedPage } from '../../db/queryConcatenatedPage.js';
 import { buildSearchLists } from '../../db/search.js';
 import type { Page } from '../../http/pagination.js';
+import { hasPermission } from '../../http/permissions.js';
 import { normalizeDigits } from '../../shared/digits.js';
+import { getLocalDate } from '../../shared/time.js';
 import {
   buildFileNumberMatch,
   buildRecordColumns,
 } from './patients.repository.js';
-import type {
-  ListedPatient,
-  PatientQuery,
-  PatientRecord,
-} from './patients.schemas.js';
+import type { ListedPatient, PatientQuery } from './patients.schemas.js';
 
 /** A short file number also occurs in thousands of phone numbers, so its patient is listed first. */
 function buildFileNumberCondition(query = ''): Sql | undefined {
@@ -21,33 +20,24 @@ function buildFileNumberCondition(query = ''): Sql | undefined {
     : undefined;
 }
 
-export async function listPatients(
-  db: Database,
-  clinicId: string,
+export function listPatients(
+  { db, dependencies, now, organisation, role }: MemberContext,
   { query, status, ...page }: PatientQuery,
-  { today, isMoneyVisible }: { today: string; isMoneyVisible: boolean },
 ): Promise<Page<ListedPatient>> {
+  const today = getLocalDate(now, organisation.timeZone);
   // PostgreSQL evaluates this subquery after the sort, for the page's rows alone.
-  const amountDue = isMoneyVisible
-    ? sql`(SELECT nullif(amount_due, 0) FROM patient_balances WHERE patient_id = patients.id)`
-    : sql`NULL`;
+  const amountDueColumn = hasPermission(role, organisation.type, 'money.manage')
+    ? sql`, (SELECT nullif(amount_due, 0) FROM patient_balances WHERE patient_id = patients.id) AS amount_due`
+    : empty;
   const lists = buildSearchLists(
     {
-      columns: sql`${buildRecordColumns(today)}, ${amountDue} AS amount_due`,
+      columns: sql`${buildRecordColumns(today)} ${amountDueColumn}`,
       from: sql`patients`,
-      where: sql`clinic_id = ${clinicId} AND archived = ${status === 'archived'}`,
+      where: sql`clinic_id = ${organisation.id} AND archived = ${status === 'archived'}`,
       exactMatch: buildFileNumberCondition(query),
+      genericPlanPool: dependencies.genericPlanPool,
     },
     query,
   );
-  const { items, nextCursor } = await queryConcatenatedPage<
-    PatientRecord & { amountDue: string | null }
-  >(db, lists, page);
-  return {
-    items: items.map(item => ({
-      ...item,
-      amountDue: item.amountDue ?? undefined,
-    })),
-    nextCursor,
-  };
+  return queryConcatenatedPage<ListedPatient>(db, lists, page);
 }

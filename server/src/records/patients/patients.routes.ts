@@ -1,8 +1,6 @@
 import { buildWholePage, createPageSchema } from '../../http/pagination.js';
-import { hasPermission } from '../../http/permissions.js';
 import { defineMemberRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../shared/schemas.js';
-import { getLocalDate } from '../../shared/time.js';
 import {
   duplicateQuerySchema,
   listedPatientSchema,
@@ -35,11 +33,7 @@ export const patientRoutes = [
     organisationTypes: ['clinic'],
     query: patientQuerySchema,
     response: createPageSchema(listedPatientSchema),
-    handle: ({ db, organisation, role, now }, { query }) =>
-      listPatients(db, organisation.id, query, {
-        today: getLocalDate(now, organisation.timeZone),
-        isMoneyVisible: hasPermission(role, organisation.type, 'money.manage'),
-      }),
+    handle: (context, { query }) => listPatients(context, query),
   }),
   defineMemberRoute({
     method: 'post',

@@ -44,9 +44,9 @@ export const patientRecordSchema = patientSchema
 export const listedPatientSchema = patientSchema
   .extend({
     ...personalDetailsSchema.partial().shape,
-    amountDue: amountSchema.optional().meta({
+    amountDue: amountSchema.nullish().meta({
       description:
-        'Omitted when nothing is due, and without the permission money.manage.',
+        'Null when nothing is due. Omitted without the permission money.manage.',
     }),
   })
   .meta({ id: 'ListedPatient' });
