@@ -7,7 +7,6 @@ import { queryColumn } from '../../db/queryColumn.js';
 import type { ExportTables } from '../../domain.js';
 import {
   ACCOUNT_PARTNER_NAME,
-  buildAccountBalance,
   buildAccountTables,
   buildNotErasedCondition,
   buildOwnAccountCondition,
@@ -22,7 +21,7 @@ export function buildAccountExportTables(
   return {
     partner_accounts: sql`
       SELECT accounts.id, ${partnerColumn}, issuer.currency,
-        round(${buildAccountBalance(sql`accounts.id`)}, issuer.fraction_digits) AS balance
+        round(accounts.balance, issuer.fraction_digits) AS balance
       FROM ${tables} WHERE ${isOwnAccount} ORDER BY 2, accounts.id`,
     partner_entries: sql`
       SELECT entries.id, account_id, ${partnerColumn}, date, entries.type, case_id, order_id, issuer.currency, amount, reason

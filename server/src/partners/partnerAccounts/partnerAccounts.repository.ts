@@ -14,7 +14,6 @@ import type {
 import {
   ACCOUNT_PARTNER_ID,
   ACCOUNT_PARTNER_NAME,
-  buildAccountBalance,
   buildAccountTables,
   buildNotErasedCondition,
   buildOwnAccountCondition,
@@ -42,7 +41,7 @@ const IS_IN_USE = sql`(
 function selectAccounts(viewer: OrganisationSettings): Sql {
   return sql`
     SELECT ${SETTINGS_COLUMNS},
-      round(${buildAccountBalance(sql`accounts.id`)}, issuer.fraction_digits) AS balance,
+      round(accounts.balance, issuer.fraction_digits) AS balance,
       (
         SELECT count(*)::integer FROM partner_payments
         WHERE account_id = accounts.id AND status = 'unconfirmed' AND recorded_by <> ${getAccountParty(viewer)}
@@ -65,7 +64,7 @@ export function listPartnerAccounts(
 ): Promise<PartnerAccount[]> {
   return queryRows(
     db,
-    sql`${selectAccounts(viewer)} AND ${IS_IN_USE} ORDER BY issuer.currency, balance DESC, partner_name, accounts.id`,
+    sql`${selectAccounts(viewer)} AND ${IS_IN_USE} ORDER BY issuer.currency, accounts.balance DESC, partner_name, accounts.id`,
   );
 }
 

@@ -41,7 +41,7 @@ function addAdjustmentRule(
   viewer: OrganisationSettings,
   account: PartnerAccount,
 ) {
-  return { ...account, canAdjust: canAdjustAccount(viewer, account) };
+  return { canAdjust: canAdjustAccount(viewer, account), ...account };
 }
 
 export const partnerAccountRoutes = [

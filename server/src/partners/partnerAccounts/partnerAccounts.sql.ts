@@ -29,17 +29,14 @@ export const ACCOUNT_PARTNER_NAME = sql`coalesce(partner.name, customers.name, a
 
 /** Matches an organisation that has not been erased. A deleted one can still be restored. */
 export function buildNotErasedCondition(idColumn: Sql): Sql {
-  return sql`EXISTS (
-    SELECT FROM organisations party LEFT JOIN organisation_deletions deletions ON deletions.organisation_id = party.id
-    WHERE party.id = ${idColumn} AND (NOT party.deleted OR deletions.organisation_id IS NOT NULL)
-  )`;
+  return sql`coalesce((
+    SELECT NOT party.deleted OR party.id IN (SELECT organisation_id FROM organisation_deletions)
+    FROM organisations party WHERE party.id = ${idColumn}
+  ), false)`;
 }
 
 /** Sums the entries and payments of an account whose `date` satisfies `dateCondition`. */
-export function buildAccountBalance(
-  accountId: Sql,
-  dateCondition: Sql = sql`true`,
-): Sql {
+export function buildAccountBalance(accountId: Sql, dateCondition: Sql): Sql {
   return sql`
     (SELECT coalesce(sum(amount), 0) FROM partner_entries WHERE account_id = ${accountId} AND ${dateCondition})
     - (SELECT coalesce(sum(amount), 0) FROM partner_payments WHERE account_id = ${accountId} AND ${dateCondition} AND lowers_balance)`;
