@@ -14,9 +14,13 @@ import type { Invoice, InvoiceQuery } from './invoices.schemas.js';
 const MIN_PHONE_DIGIT_COUNT = 3;
 const MAX_PATIENT_ID_COUNT = 1000;
 
+function buildClinicCondition(clinicId: string): Sql {
+  return sql`invoices.clinic_id = ${clinicId}`;
+}
+
 /**
- * Matches the invoices whose patient matches `query`. When few patients match, it names their ids,
- * because a join would look up the patients of thousands of invoices to fill one page.
+ * Matches the clinic's invoices whose patient matches `query`. When few patients match, it names only
+ * their ids, because filtering the clinic's invoices by date would read thousands to fill one page.
  */
 async function buildPatientCondition(
   db: Database,
@@ -29,7 +33,7 @@ async function buildPatientCondition(
     sql`SELECT id FROM patients WHERE clinic_id = ${clinicId} AND ${isMatch} LIMIT ${MAX_PATIENT_ID_COUNT + 1}`,
   );
   return patientIds.length > MAX_PATIENT_ID_COUNT
-    ? isMatch
+    ? sql`${buildClinicCondition(clinicId)} AND ${isMatch}`
     : sql`invoices.patient_id = ANY(${patientIds})`;
 }
 
@@ -43,7 +47,7 @@ async function listMatchConditions(
   if (!number) {
     return [await buildPatientCondition(db, clinicId, query)];
   }
-  const hasNumber = sql`invoices.number = ${number}`;
+  const hasNumber = sql`${buildClinicCondition(clinicId)} AND invoices.number = ${number}`;
   if (query.startsWith('#') || number.length < MIN_PHONE_DIGIT_COUNT) {
     return [hasNumber];
   }
@@ -58,12 +62,12 @@ export async function listInvoices(
 ): Promise<Page<Invoice>> {
   const conditions = query
     ? await listMatchConditions(db, clinicId, query)
-    : [sql`true`];
+    : [buildClinicCondition(clinicId)];
   const lists = conditions.map((condition): PagedList => ({
     columns: INVOICE_COLUMNS,
     from: sql`invoices LEFT JOIN patients ON patients.id = invoices.patient_id`,
     where: sql`
-      invoices.clinic_id = ${clinicId} AND ${condition}
+      ${condition}
       ${status ? sql`AND invoices.status = ${status}` : empty}
       ${patientId ? sql`AND invoices.patient_id = ${patientId}` : empty}`,
     sortKey: sql`invoices.created_at`,

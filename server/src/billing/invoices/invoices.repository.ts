@@ -25,7 +25,8 @@ import {
 
 /** Needs `patients` joined to `invoices`. */
 export const INVOICE_COLUMNS = sql`
-  invoices.id, invoices.clinic_id, patient_id, patients.name AS patient_name, number::text, status, currency,
+  invoices.id, invoices.clinic_id, patient_id, number::text, status, currency,
+  (SELECT name FROM patients WHERE id = invoices.patient_id) AS patient_name,
   subtotal, discount, write_off_total, total, paid_total, total - least(paid_total, total) AS amount_due,
   ${IS_INVOICE_REFUNDED} AS is_refunded, ${selectInvoiceDescription(sql`invoices.id`)} AS description,
   invoices.created_at, issued_at`;
@@ -82,7 +83,6 @@ export async function findInvoice(
           FROM instalments WHERE invoice_id = invoices.id
         ) AS instalments
       FROM invoices
-      LEFT JOIN patients ON patients.id = invoices.patient_id
       LEFT JOIN patient_balances balances USING (patient_id)
       WHERE invoices.clinic_id = ${clinicId} AND invoices.id = ${id}`,
   );
