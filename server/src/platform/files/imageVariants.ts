@@ -1,5 +1,5 @@
 import { writeFile } from 'node:fs/promises';
-import sharp from 'sharp';
+import sharp, { type Metadata } from 'sharp';
 import type { Context } from '../../context.js';
 import { TooManyRequestsError } from '../../http/errors.js';
 import { runInQueue } from '../../queues/queues.js';
@@ -18,6 +18,7 @@ const DECODABLE_TYPES = [
 const MAX_PIXEL_COUNT = 120_000_000;
 // A progressive or interlaced image above this size can take hundreds of megabytes to decode.
 const LARGE_PIXEL_COUNT = 16_000_000;
+const MAX_DECODED_BYTE_COUNT = 330_000_000;
 const DECODE_TIMEOUT_SECONDS = 20;
 // sharp gives its errors no code.
 const TIMEOUT_MESSAGE = /timeout: \d+% complete/;
@@ -31,14 +32,29 @@ const INPUT_OPTIONS = {
 // Each image is decoded once, so the operation cache would only hold memory and open files.
 sharp.cache(false);
 
-/** sharp strips all metadata by default. */
+/** Returns 0 for an image that is decoded a few rows at a time. */
+function estimateDecodedByteCount({
+  format,
+  width,
+  height,
+  isProgressive,
+  chromaSubsampling,
+}: Metadata): number {
+  if (!isProgressive && ['jpeg', 'png', 'tiff'].includes(format)) {
+    return 0;
+  }
+  const bytesPerPixel = chromaSubsampling === '4:2:0' ? 3 : 8;
+  return width * height * bytesPerPixel;
+}
+
+/** sharp strips all metadata by default. `optimiseCoding` would hold the whole output in memory. */
 function resizeImage(input: string | Buffer, maxEdge: number): Promise<Buffer> {
   return sharp(input, INPUT_OPTIONS)
     .timeout({ seconds: DECODE_TIMEOUT_SECONDS })
     .autoOrient()
     .resize(maxEdge, maxEdge, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg({ quality: 82 })
+    .jpeg({ quality: 82, optimiseCoding: false })
     .toBuffer();
 }
 
@@ -70,7 +86,10 @@ async function createVariants(
   const metadata = await sharp(path, INPUT_OPTIONS)
     .metadata()
     .catch(handleDecodeError);
-  if (!metadata) {
+  if (
+    !metadata ||
+    estimateDecodedByteCount(metadata) > MAX_DECODED_BYTE_COUNT
+  ) {
     return undefined;
   }
   const isLarge = metadata.width * metadata.height > LARGE_PIXEL_COUNT;

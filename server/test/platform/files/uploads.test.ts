@@ -86,6 +86,16 @@ describe('content types', () => {
 
     expect(file).toMatchObject({ contentType: 'image/png', isImage: false });
   });
+
+  it('does not decode a progressive image that needs too much memory', async () => {
+    const content = await createImage({ width: 7000, height: 6000 })
+      .jpeg({ progressive: true, chromaSubsampling: '4:4:4' })
+      .toBuffer();
+
+    const file = await uploadTestFile(clinic, { content });
+
+    expect(file).toMatchObject({ contentType: 'image/jpeg', isImage: false });
+  });
 });
 
 describe('names', () => {
