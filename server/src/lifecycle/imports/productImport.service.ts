@@ -149,7 +149,9 @@ export async function planProductImport(
   file: ParsedFile<'products'>,
 ): Promise<ImportPlan> {
   const catalogue = await loadCatalogue(context, file.layout);
-  const parsedRows = file.rows.map(row => resolveGeneratedSku(row, catalogue));
+  const parsedRows = await mapInBatches(file.rows, row =>
+    resolveGeneratedSku(row, catalogue),
+  );
   const earlierSkus = new Set<string>();
   const rows = await mapInBatches(parsedRows, row =>
     matchRow(row, catalogue, earlierSkus),

@@ -62,7 +62,8 @@ function computeMonthResult(
   const ownTotals =
     totals.find(row => row.dentistUserId === dentistUserId) ?? NO_TOTALS;
   return {
-    ...ownTotals,
+    collected: ownTotals.collected,
+    labCost: ownTotals.labCost,
     month,
     terms,
     earned: terms
