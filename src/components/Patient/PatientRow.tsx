@@ -28,10 +28,11 @@ export function PatientRow({
       title={name}
       subtitle={details}
       value={
-        amountDue &&
-        t('patients.balance.owed', {
-          amount: formatAmount(amountDue, organisation),
-        })
+        amountDue
+          ? t('patients.balance.owed', {
+              amount: formatAmount(amountDue, organisation),
+            })
+          : undefined
       }
       valueColor="warning"
       maxLineCount={2}
