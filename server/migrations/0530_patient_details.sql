@@ -9,8 +9,6 @@ ALTER TABLE patients
   ADD COLUMN note text,
   ADD CHECK (birth_date IS NULL OR estimated_birth_date IS NULL);
 
-CREATE INDEX patients_duplicate_phone_index ON patients (clinic_id, phone) WHERE phone IS NOT NULL;
-
 -- Returns 93 for 93, 0093 and A-93. A longer number is a phone number or a national id, not part of a sequence.
 CREATE FUNCTION parse_file_sequence_number(file_number text) RETURNS integer
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
