@@ -9040,6 +9040,16 @@ export type DueInstalment = {
   patientName: string;
   patientPhone: string | null;
 };
+export type StandardExpenseCategory =
+  | 'supplies'
+  | 'lab'
+  | 'salaries'
+  | 'rent'
+  | 'utilities'
+  | 'equipment'
+  | 'marketing'
+  | 'taxes'
+  | 'other';
 export type ExpenseSource = {
   type: 'partner_payment' | 'payout';
   /** The account's partnerId, or the dentist's user id. */
@@ -9049,8 +9059,7 @@ export type ExpenseSource = {
 export type Expense = {
   id: string;
   clinicId: string;
-  /** One of supplies, lab, salaries, rent, utilities, equipment, marketing, taxes, other, which clients translate, or a name that the clinic chose. */
-  category: string;
+  category: StandardExpenseCategory | string;
   amount: string;
   date: string;
   note: string;

@@ -44,7 +44,10 @@ export const expenseSchema = z
   .object({
     id: idSchema,
     clinicId: idSchema,
-    category: categorySchema,
+    category: z.union([
+      z.enum(STANDARD_CATEGORIES).meta({ id: 'StandardExpenseCategory' }),
+      z.string(),
+    ]),
     amount: amountSchema,
     date: dateSchema,
     note: z.string(),

@@ -1,19 +1,10 @@
 import type { Option } from '../../../components/common';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import { useListExpenseCategoriesQuery } from '../../../services/api/generated';
+import { enumValues } from '../../../services/api/generatedConstraints';
 import { i18n } from '../../../utils/language/i18n';
 
-export const STANDARD_CATEGORIES = [
-  'supplies',
-  'lab',
-  'salaries',
-  'rent',
-  'utilities',
-  'equipment',
-  'marketing',
-  'taxes',
-  'other',
-] as const;
+export const STANDARD_CATEGORIES = enumValues.StandardExpenseCategory;
 
 /** A category that the clinic named is shown as it was typed. */
 export function getCategoryLabel(category: string): string {
