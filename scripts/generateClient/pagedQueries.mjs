@@ -38,7 +38,7 @@ function renderEndpoint(operation) {
 
 function renderHook({ operationId }) {
   const typeName = capitalizeName(operationId);
-  return `export function use${typeName}Pages(args: Omit<Api.${typeName}ApiArg, 'cursor'>) {
+  return `export function use${typeName}Pages(args: Omit<Api.${typeName}ApiArg, 'cursor'> | SkipToken) {
     return usePagedQuery(endpoints.${operationId}Pages.useInfiniteQuery(args));
   }`;
 }
@@ -47,6 +47,7 @@ function renderHook({ operationId }) {
 export function renderPagedQueries() {
   const pagedOperations = operations.filter(isPagedOperation);
   return `
+    import type { SkipToken } from '@reduxjs/toolkit/query';
     import type * as Api from './generated';
     import { api } from './generated';
     import { infiniteQueryOptions, usePagedQuery } from './usePagedQuery';

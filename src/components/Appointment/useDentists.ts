@@ -1,6 +1,6 @@
 import { useOrganisation } from '../../contexts/SessionContext';
 import { useListMembersQuery, type Member } from '../../services/api/generated';
-import type { QueryStatus } from '../../services/api/queryStatus';
+import type { QueryResult } from '../../services/api/queryStatus';
 import { shortenName } from '../../utils/text';
 import type { Option } from '../common';
 
@@ -15,12 +15,14 @@ export function getDentistOptions(dentists: Dentist[]): Option<string>[] {
 }
 
 /** Loads the members who can be booked. `includesLeaving` adds those who have asked to delete their account. */
-export function useDentists({ includesLeaving = false } = {}): QueryStatus & {
-  currentData?: Dentist[];
-} {
-  const { data, error, refetch } = useListMembersQuery({
-    organisationId: useOrganisation().id,
-  });
+export function useDentists({
+  includesLeaving = false,
+  skip = false,
+} = {}): QueryResult<Dentist[]> {
+  const { data, error, refetch } = useListMembersQuery(
+    { organisationId: useOrganisation().id },
+    { skip },
+  );
   return {
     currentData: data?.items.filter(
       member => member.treatsPatients && (includesLeaving || !member.isLeaving),

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { StatementEntry } from '../../services/api/generated';
-import type { QueryStatus } from '../../services/api/queryStatus';
+import type { QueryResult } from '../../services/api/queryStatus';
 import { formatInstantDate } from '../../utils/dates';
 import { QueryView, VirtualList, type VirtualListProps } from '../common';
 
@@ -8,7 +8,7 @@ interface StatementListProps extends Pick<
   VirtualListProps<StatementEntry>,
   'header' | 'renderItem'
 > {
-  query: QueryStatus & { currentData?: { items: StatementEntry[] } };
+  query: QueryResult<{ items: StatementEntry[] }>;
   timeZone: string;
   onShare(): unknown;
 }

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { QueryStatus } from '../../services/api/queryStatus';
+import type { QueryResult } from '../../services/api/queryStatus';
 import { Banner } from './Banner';
 
 interface InlineQueryViewProps<Data> {
-  query: QueryStatus & { currentData?: Data };
+  query: QueryResult<Data>;
   /** Identifies the data that failed to load, because the rest of the screen still renders. */
   errorMessage: string;
   children(data: Data): ReactNode;

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { createContext, useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getAccessibleData } from '../../services/api/getAccessibleData';
-import type { QueryStatus } from '../../services/api/queryStatus';
+import type { QueryResult } from '../../services/api/queryStatus';
 import { isNotFoundError } from '../../services/axios/apiError';
 import { getErrorMessage } from '../../services/axios/errorMessages';
 import {
@@ -23,7 +23,7 @@ const SAME_UPDATE_MS = 60_000;
 const OuterUpdatedAtContext = createContext(0);
 
 interface QueryViewProps<Data> {
-  query: QueryStatus & { currentData?: Data };
+  query: QueryResult<Data>;
   /** Navigates to a screen that works offline. Shown when this query has no cached response. */
   offlineAction?: ButtonProps;
   /** Replaces the general message of a 404. */

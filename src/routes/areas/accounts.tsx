@@ -9,10 +9,10 @@ import { EarningsScreen } from '../../screens/Commission/EarningsScreen';
 import { Stack } from '../Stack';
 import type { Area } from './area';
 
-/** Each `month` is `YYYY-MM`; the current one by default. */
+/** Each `month` is `YYYY-MM`. An optional one defaults to the current month. */
 export type AccountRoutes = {
   Accounts: undefined;
-  AccountStatement: { partnerId: string; month?: string };
+  AccountStatement: { partnerId: string; month: string };
   Commission: undefined;
   DentistCommission: { userId: string; month?: string };
   Earnings: undefined;

@@ -29,7 +29,8 @@ export type CaseRoutes = {
   CaseDetail: { caseId: string };
   /**
    * Each parameter fills part of the form. `originalCaseId` makes the case a remake, or with `isTryIn` a return
-   * after a try-in. `priceRequestId` sets its price, and `planItemId` its patient, teeth and dentist.
+   * after a try-in. `priceRequestId` sets its price, and requires the quote's `providerOrgId`. `planItemId` sets
+   * its patient, teeth and dentist.
    */
   CaseForm: {
     providerOrgId?: string;

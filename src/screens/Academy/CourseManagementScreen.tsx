@@ -13,6 +13,7 @@ import { useGetCourseQuery } from '../../services/api/generated';
 import { getAccessibleData } from '../../services/api/getAccessibleData';
 import { CourseActions } from './components/CourseActions';
 import { ParticipantList } from './components/ParticipantList';
+import { useParticipants } from './components/useParticipants';
 
 const TABS = ['details', 'enrolments'] as const;
 
@@ -25,6 +26,7 @@ export function CourseManagementScreen({
     organisationId: useOrganisation().id,
     id: courseId,
   });
+  const participants = useParticipants(courseId, enrolmentStatus);
   const [tab, setTab] = useState<(typeof TABS)[number]>(
     enrolmentStatus ? 'enrolments' : 'details',
   );
@@ -50,7 +52,7 @@ export function CourseManagementScreen({
               <CourseDetails course={course} />
             </ScrollContent>
           ) : (
-            <ParticipantList course={course} initialStatus={enrolmentStatus} />
+            <ParticipantList course={course} participants={participants} />
           )
         }
       </QueryView>

@@ -10,11 +10,18 @@ import {
 } from '../../components/common';
 import { TabScreen } from '../../components/Workspace/TabScreen';
 import { useOrganisation } from '../../contexts/SessionContext';
+import type { Course } from '../../services/api/generated';
 import { useListCoursesPages } from '../../services/api/generatedPages';
 import { useDisclosure } from '../../shared/hooks/useDisclosure';
 import { CourseSheet } from './components/CourseSheet';
 import { ParticipantList } from './components/ParticipantList';
+import { useParticipants } from './components/useParticipants';
 import { useParticipantSharing } from './components/useParticipantSharing';
+
+function CourseParticipants({ course }: { course: Course }) {
+  const participants = useParticipants(course.id);
+  return <ParticipantList course={course} participants={participants} />;
+}
 
 /** Selects the next upcoming course by default. CourseManagementScreen lists the participants of a past course. */
 export function EnrolmentsScreen() {
@@ -54,7 +61,7 @@ export function EnrolmentsScreen() {
             onPress={courseSheet.open}
           />
         </Toolbar>
-        <ParticipantList key={course.id} course={course} />
+        <CourseParticipants key={course.id} course={course} />
       </>
     );
   }

@@ -17,6 +17,7 @@ import { getMonth, getToday } from '../../utils/dates';
 import { MonthStatement } from './components/MonthStatement';
 import { NewPaymentSheet } from './components/NewPaymentSheet';
 import { StatementActions } from './components/StatementActions';
+import { useMonthQueries } from './components/useMonthQueries';
 
 export function AccountStatementScreen({
   route,
@@ -24,10 +25,12 @@ export function AccountStatementScreen({
 }: RootScreenProps<'AccountStatement'>) {
   const { t } = useTranslation();
   const paymentSheet = useDisclosure();
+  const { partnerId, month } = route.params;
   const accountQuery = useGetPartnerAccountQuery({
     organisationId: useOrganisation().id,
-    partnerId: route.params.partnerId,
+    partnerId,
   });
+  const monthQueries = useMonthQueries(partnerId, month);
   const account = getAccessibleData(accountQuery);
   if (!account) {
     return (
@@ -38,7 +41,6 @@ export function AccountStatementScreen({
     );
   }
   const currentMonth = getMonth(getToday(account.timeZone));
-  const { month = currentMonth } = route.params;
 
   function showMonthOf(date: string) {
     navigation.setParams({ month: getMonth(date) });
@@ -52,6 +54,7 @@ export function AccountStatementScreen({
         <StatementActions
           account={account}
           month={month}
+          statement={monthQueries.statementQuery.currentData}
           onAdjusted={showMonthOf}
         />
       }
@@ -65,7 +68,7 @@ export function AccountStatementScreen({
       </Toolbar>
       <MonthStatement
         account={account}
-        month={month}
+        queries={monthQueries}
         isCurrentMonth={month === currentMonth}
       />
       <ActionBar>

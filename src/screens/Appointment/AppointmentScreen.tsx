@@ -22,7 +22,7 @@ import {
   type AppointmentOverview,
 } from '../../services/api/generated';
 import { getAccessibleData } from '../../services/api/getAccessibleData';
-import type { QueryStatus } from '../../services/api/queryStatus';
+import type { QueryResult } from '../../services/api/queryStatus';
 import { joinDetails } from '../../utils/text';
 import { AfterVisitCard } from './components/AfterVisitCard';
 import { StatusCard } from './components/StatusCard';
@@ -32,7 +32,7 @@ import { VisitWork } from './components/VisitWork';
 
 interface AppointmentViewProps {
   overview: AppointmentOverview;
-  query: QueryStatus & { currentData?: AppointmentOverview };
+  query: QueryResult<AppointmentOverview>;
 }
 
 function AppointmentView({ overview, query }: AppointmentViewProps) {

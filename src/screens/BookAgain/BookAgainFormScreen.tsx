@@ -4,18 +4,27 @@ import { SELF } from '../../components/Family/familyMembers';
 import type { RootScreenProps } from '../../routes/types';
 import {
   useGetBookableClinicQuery,
+  useListDependantsQuery,
   type BookableClinic,
+  type Dependant,
 } from '../../services/api/generated';
+import type { QueryResult } from '../../services/api/queryStatus';
 import { BookAgainFields } from './components/BookAgainFields';
 import { useBookAgainForm } from './components/useBookAgainForm';
 
 type Props = RootScreenProps<'BookAgainForm'>;
 
+interface ClinicFormProps extends Props {
+  clinic: BookableClinic;
+  dependantsQuery: QueryResult<{ items: Dependant[] }>;
+}
+
 function ClinicForm({
   clinic,
+  dependantsQuery,
   navigation,
   route,
-}: Props & { clinic: BookableClinic }) {
+}: ClinicFormProps) {
   const { t } = useTranslation();
   const { dependantIds = [] } = route.params;
   const form = useBookAgainForm(
@@ -34,7 +43,11 @@ function ClinicForm({
       form={form}
       submitLabel={t('patientView.sendRequest')}
     >
-      <BookAgainFields form={form} clinics={[clinic]} />
+      <BookAgainFields
+        form={form}
+        clinics={[clinic]}
+        dependantsQuery={dependantsQuery}
+      />
       {clinic.isFirstVisit && (
         <AppText variant="caption" color="textSecondary">
           {t('patientView.firstVisitPrivacy', { clinicName: clinic.name })}
@@ -50,8 +63,13 @@ export function BookAgainFormScreen(props: Props) {
   const clinicQuery = useGetBookableClinicQuery({
     id: props.route.params.clinicId,
   });
+  const dependantsQuery = useListDependantsQuery();
   return clinicQuery.currentData ? (
-    <ClinicForm {...props} clinic={clinicQuery.currentData} />
+    <ClinicForm
+      {...props}
+      clinic={clinicQuery.currentData}
+      dependantsQuery={dependantsQuery}
+    />
   ) : (
     <LoadingScreen title={t('patientView.requestVisit')} query={clinicQuery} />
   );

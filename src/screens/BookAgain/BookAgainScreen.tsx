@@ -10,13 +10,21 @@ import {
 import { NoClinicState } from '../../components/PatientLink/NoClinicState';
 import { TabScreen } from '../../components/Workspace/TabScreen';
 import {
+  useListDependantsQuery,
   useListRebookableClinicsQuery,
+  type Dependant,
   type PatientClinic,
 } from '../../services/api/generated';
+import type { QueryResult } from '../../services/api/queryStatus';
 import { BookAgainFields } from './components/BookAgainFields';
 import { useBookAgainForm } from './components/useBookAgainForm';
 
-function BookAgainForm({ clinics }: { clinics: PatientClinic[] }) {
+interface BookAgainFormProps {
+  clinics: PatientClinic[];
+  dependantsQuery: QueryResult<{ items: Dependant[] }>;
+}
+
+function BookAgainForm({ clinics, dependantsQuery }: BookAgainFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const form = useBookAgainForm(
@@ -26,7 +34,11 @@ function BookAgainForm({ clinics }: { clinics: PatientClinic[] }) {
   return (
     <>
       <ScrollContent>
-        <BookAgainFields form={form} clinics={clinics} />
+        <BookAgainFields
+          form={form}
+          clinics={clinics}
+          dependantsQuery={dependantsQuery}
+        />
       </ScrollContent>
       <ActionBar>
         <FormActions
@@ -43,6 +55,7 @@ export function BookAgainScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const clinicsQuery = useListRebookableClinicsQuery();
+  const dependantsQuery = useListDependantsQuery();
   return (
     <TabScreen
       title={t('navigation.tabs.BookAgain')}
@@ -58,7 +71,7 @@ export function BookAgainScreen() {
       <QueryView query={clinicsQuery}>
         {({ items }) =>
           items.length > 0 ? (
-            <BookAgainForm clinics={items} />
+            <BookAgainForm clinics={items} dependantsQuery={dependantsQuery} />
           ) : (
             <NoClinicState message={t('patientView.notVisitedYet')} />
           )

@@ -4,7 +4,10 @@ import { formatCaseNumber } from '../../components/LabCase/caseText';
 import { formatPartnerName } from '../../components/Partner/partnerNames';
 import { useOrganisation } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
-import { useGetLabCaseQuery } from '../../services/api/generated';
+import {
+  useGetLabCaseQuery,
+  useListMembersQuery,
+} from '../../services/api/generated';
 import { getAccessibleData } from '../../services/api/getAccessibleData';
 import { CaseContent } from './components/CaseContent';
 import { CaseHeaderActions } from './components/CaseHeaderActions';
@@ -16,6 +19,7 @@ export function CaseDetailScreen({ route }: RootScreenProps<'CaseDetail'>) {
     organisationId: organisation.id,
     id: route.params.caseId,
   });
+  const membersQuery = useListMembersQuery({ organisationId: organisation.id });
   const loadedCase = getAccessibleData(caseQuery);
   return (
     <Screen
@@ -38,7 +42,11 @@ export function CaseDetailScreen({ route }: RootScreenProps<'CaseDetail'>) {
     >
       <QueryView query={caseQuery}>
         {labCase => (
-          <CaseContent labCase={labCase} onRefresh={caseQuery.refetch} />
+          <CaseContent
+            labCase={labCase}
+            members={membersQuery.currentData?.items ?? []}
+            onRefresh={caseQuery.refetch}
+          />
         )}
       </QueryView>
     </Screen>

@@ -53,9 +53,7 @@ export function CaseFormScreen({
     originalQuery,
     quoteQuery,
   ].find(isAwaitingData);
-  if (awaitedQuery) {
-    return <LoadingScreen title={title} query={awaitedQuery} />;
-  }
+
   const source = {
     defaults: defaultsQuery.currentData,
     dentists:
@@ -68,17 +66,18 @@ export function CaseFormScreen({
     quote: quoteQuery.currentData,
   };
   return (
-    <PartnerLoader
-      partnerId={providerOrgId ?? source.quote?.toOrgId}
-      title={title}
-    >
-      {provider => (
-        <NewCaseForm
-          source={{ ...source, provider }}
-          title={title}
-          onCreated={caseId => navigation.replace('CaseDetail', { caseId })}
-        />
-      )}
+    <PartnerLoader partnerId={providerOrgId} title={title}>
+      {provider =>
+        awaitedQuery ? (
+          <LoadingScreen title={title} query={awaitedQuery} />
+        ) : (
+          <NewCaseForm
+            source={{ ...source, provider }}
+            title={title}
+            onCreated={caseId => navigation.replace('CaseDetail', { caseId })}
+          />
+        )
+      }
     </PartnerLoader>
   );
 }

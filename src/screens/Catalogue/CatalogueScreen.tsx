@@ -6,6 +6,7 @@ import { useGetPartnerQuery } from '../../services/api/generated';
 import { getAccessibleData } from '../../services/api/getAccessibleData';
 import { CartBar } from './components/CartBar';
 import { CatalogueList } from './components/CatalogueList';
+import { useCatalogue } from './components/useCatalogue';
 
 export function CatalogueScreen({
   route,
@@ -17,6 +18,7 @@ export function CatalogueScreen({
     organisationId: useOrganisation().id,
     id: storeId,
   });
+  const catalogue = useCatalogue(storeId);
 
   return (
     <Screen
@@ -37,7 +39,7 @@ export function CatalogueScreen({
       <QueryView query={storeQuery} notFoundMessage={t('partners.unlisted')}>
         {store => (
           <>
-            <CatalogueList store={store} />
+            <CatalogueList store={store} catalogue={catalogue} />
             <CartBar store={store} />
           </>
         )}

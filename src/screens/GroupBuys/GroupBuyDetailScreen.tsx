@@ -1,8 +1,10 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 import { QueryView, Screen } from '../../components/common';
 import { useOrganisation } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
 import { useGetGroupBuyQuery } from '../../services/api/generated';
+import { useListGroupBuyJoinsPages } from '../../services/api/generatedPages';
 import { ClinicGroupBuy } from './components/ClinicGroupBuy';
 import { StoreGroupBuy } from './components/StoreGroupBuy';
 
@@ -11,19 +13,28 @@ export function GroupBuyDetailScreen({
 }: RootScreenProps<'GroupBuyDetail'>) {
   const { t } = useTranslation();
   const organisation = useOrganisation();
-  const groupBuyQuery = useGetGroupBuyQuery({
-    organisationId: organisation.id,
-    id: route.params.groupBuyId,
-  });
-  const Content =
-    organisation.type === 'store' ? StoreGroupBuy : ClinicGroupBuy;
+  const isStore = organisation.type === 'store';
+  const args = { organisationId: organisation.id, id: route.params.groupBuyId };
+  const groupBuyQuery = useGetGroupBuyQuery(args);
+  const joins = useListGroupBuyJoinsPages(isStore ? args : skipToken);
 
   return (
     <Screen title={t('groupBuys.title')}>
       <QueryView query={groupBuyQuery}>
-        {groupBuy => (
-          <Content groupBuy={groupBuy} onRefresh={groupBuyQuery.refetch} />
-        )}
+        {groupBuy =>
+          isStore ? (
+            <StoreGroupBuy
+              groupBuy={groupBuy}
+              joins={joins}
+              onRefresh={groupBuyQuery.refetch}
+            />
+          ) : (
+            <ClinicGroupBuy
+              groupBuy={groupBuy}
+              onRefresh={groupBuyQuery.refetch}
+            />
+          )
+        }
       </QueryView>
     </Screen>
   );

@@ -13,6 +13,7 @@ import { TabScreen } from '../../components/Workspace/TabScreen';
 import {
   useListMyAppointmentsQuery,
   useListMyBookingRequestsQuery,
+  useListPatientLinksQuery,
   type MyAppointment,
   type MyBookingRequest,
 } from '../../services/api/generated';
@@ -25,9 +26,10 @@ interface VisitsProps {
   appointments: MyAppointment[];
   /** Shown first while no visit is booked, and last otherwise. */
   pendingRequests: ReactNode;
+  noVisitCard: ReactNode;
 }
 
-function Visits({ appointments, pendingRequests }: VisitsProps) {
+function Visits({ appointments, pendingRequests, noVisitCard }: VisitsProps) {
   const { t } = useTranslation();
   const nextVisit = appointments.find(({ status }) => status === 'confirmed');
   return (
@@ -43,7 +45,7 @@ function Visits({ appointments, pendingRequests }: VisitsProps) {
           }
         />
       ) : (
-        <NoVisitCard />
+        noVisitCard
       )}
       <OtherVisits
         appointments={appointments.filter(
@@ -77,6 +79,7 @@ export function MyVisitScreen() {
   const requestsQuery = useListMyBookingRequestsQuery(
     MY_VISIT_QUERIES.requests,
   );
+  const linksQuery = useListPatientLinksQuery();
   useRefetchAtVisitEnd(
     appointmentsQuery,
     appointmentsQuery.currentData?.items ?? [],
@@ -96,6 +99,7 @@ export function MyVisitScreen() {
           >
             <Visits
               appointments={appointments.items}
+              noVisitCard={<NoVisitCard linksQuery={linksQuery} />}
               pendingRequests={
                 <InlineQueryView
                   query={requestsQuery}

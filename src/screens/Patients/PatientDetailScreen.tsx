@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryView, Screen } from '../../components/common';
 import { formatAge } from '../../components/Patient/formatAge';
@@ -13,16 +14,22 @@ import {
 } from './components/MergedFileNotice';
 import { PatientActions } from './components/PatientActions';
 import { PatientTabs } from './components/PatientTabs';
+import { useTabQueries, type PatientTab } from './components/useTabQueries';
 
-export function PatientDetailScreen({
-  route,
-}: RootScreenProps<'PatientDetail'>) {
+interface PatientFileProps {
+  patientId: string;
+  initialTab: PatientTab;
+}
+
+function PatientFile({ patientId, initialTab }: PatientFileProps) {
   const { t } = useTranslation();
   const organisation = useOrganisation();
   const patientQuery = useGetPatientQuery({
     organisationId: organisation.id,
-    id: route.params.patientId,
+    id: patientId,
   });
+  const [tab, setTab] = useState(initialTab);
+  const tabQueries = useTabQueries(patientId, tab);
   const patient = getAccessibleData(patientQuery);
   const mergedIntoId = getMergedIntoId(patientQuery.error);
 
@@ -41,12 +48,20 @@ export function PatientDetailScreen({
       <QueryView query={patientQuery} notFoundMessage={t('patients.notFound')}>
         {loadedPatient => (
           <PatientTabs
-            key={loadedPatient.id}
             patient={loadedPatient}
-            initialTab={route.params.tab}
+            tab={tab}
+            queries={tabQueries}
+            onSelectTab={setTab}
           />
         )}
       </QueryView>
     </Screen>
   );
+}
+
+export function PatientDetailScreen({
+  route,
+}: RootScreenProps<'PatientDetail'>) {
+  const { patientId, tab = 'visits' } = route.params;
+  return <PatientFile key={patientId} patientId={patientId} initialTab={tab} />;
 }

@@ -16,6 +16,7 @@ import {
 } from '../../contexts/SessionContext';
 import {
   useLeaveOrganisationMutation,
+  useListInvitationsQuery,
   useListMembersQuery,
   type Member,
 } from '../../services/api/generated';
@@ -35,6 +36,10 @@ export function TeamScreen() {
   const { id: organisationId, name } = useOrganisation();
   const canManage = usePermission('organisation.administer');
   const membersQuery = useListMembersQuery({ organisationId });
+  const invitationsQuery = useListInvitationsQuery(
+    { organisationId },
+    { skip: !canManage },
+  );
   const [leaveOrganisation] = useLeaveOrganisationMutation();
   const [editedMember, setEditedMember] = useSelectedItem(
     membersQuery.currentData?.items,
@@ -96,7 +101,9 @@ export function TeamScreen() {
                   />
                 </ListCard>
               )}
-            {canManage && <InvitationList />}
+            {canManage && (
+              <InvitationList invitationsQuery={invitationsQuery} />
+            )}
             {items.length > 1 && (
               <ListCard>
                 <ListRow

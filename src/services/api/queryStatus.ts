@@ -6,6 +6,10 @@ export interface QueryStatus {
   refetch(): Promise<unknown>;
 }
 
+export interface QueryResult<Data> extends QueryStatus {
+  currentData?: Data;
+}
+
 /** Returns whether a query has no data yet. A skipped query awaits none. */
 export function isAwaitingData(query: {
   isUninitialized: boolean;

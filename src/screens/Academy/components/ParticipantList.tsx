@@ -1,37 +1,31 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   PagedList,
   SegmentedControl,
   Toolbar,
 } from '../../../components/common';
-import type { Course, EnrolmentStatus } from '../../../services/api/generated';
+import type { Course } from '../../../services/api/generated';
 import { enumValues } from '../../../services/api/generatedConstraints';
-import { useListCourseParticipantsPages } from '../../../services/api/generatedPages';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { useNow } from '../../../shared/hooks/useNow';
 import { AddParticipantSheet } from './AddParticipantSheet';
 import { ParticipantRow } from './ParticipantRow';
+import type { Participants } from './useParticipants';
 
 interface ParticipantListProps {
   course: Course;
-  initialStatus?: EnrolmentStatus;
+  participants: Participants;
 }
 
 export function ParticipantList({
   course,
-  initialStatus = 'enrolled',
+  participants: { query, status, setStatus },
 }: ParticipantListProps) {
   const { t } = useTranslation();
-  const [status, setStatus] = useState(initialStatus);
   const addSheet = useDisclosure();
   const isEnrolmentOpen = Date.parse(course.start) > useNow();
-  const { id, academyId, enrolledCount, waitlistedCount } = course;
-  const participantsQuery = useListCourseParticipantsPages({
-    organisationId: academyId,
-    id,
-    status,
-  });
+  const { enrolledCount, waitlistedCount } = course;
+
   return (
     <>
       <Toolbar>
@@ -48,7 +42,7 @@ export function ParticipantList({
         />
       </Toolbar>
       <PagedList
-        query={participantsQuery}
+        query={query}
         isDense
         mainAction={
           isEnrolmentOpen && {

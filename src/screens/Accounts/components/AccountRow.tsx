@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { DenseRow } from '../../../components/common';
 import { formatPartnerName } from '../../../components/Partner/partnerNames';
 import type { PartnerAccount } from '../../../services/api/generated';
+import { getMonth, getToday } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
 import { joinDetails } from '../../../utils/text';
 
@@ -38,7 +39,12 @@ export function AccountRow({ account }: { account: PartnerAccount }) {
       }
       valueColor={balance.gt(0) ? 'text' : 'success'}
       caption={balance.lt(0) ? t('partnerAccounts.inCredit') : undefined}
-      onPress={() => navigation.navigate('AccountStatement', { partnerId })}
+      onPress={() =>
+        navigation.navigate('AccountStatement', {
+          partnerId,
+          month: getMonth(getToday(account.timeZone)),
+        })
+      }
     />
   );
 }

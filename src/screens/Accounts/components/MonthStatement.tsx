@@ -6,15 +6,11 @@ import {
   QueryView,
   VirtualList,
 } from '../../../components/common';
-import { useOrganisation } from '../../../contexts/SessionContext';
-import {
-  useGetPartnerStatementQuery,
-  useListAccountAdjustmentsQuery,
-  useListPartnerPaymentsQuery,
-  type AccountAdjustment,
-  type PartnerAccount,
-  type PartnerStatement,
-  type PartnerStatementEntry,
+import type {
+  AccountAdjustment,
+  PartnerAccount,
+  PartnerStatement,
+  PartnerStatementEntry,
 } from '../../../services/api/generated';
 import { useSelectedItem } from '../../../shared/hooks/useSelectedItem';
 import { layout, spacing } from '../../../styles';
@@ -25,28 +21,21 @@ import { PendingPaymentCard } from './PendingPaymentCard';
 import { StatementCard } from './StatementCard';
 import { StatementEntryRow } from './StatementEntryRow';
 import { UnpricedCases } from './UnpricedCases';
+import type { MonthQueries } from './useMonthQueries';
 
 interface MonthStatementProps {
   account: PartnerAccount;
-  month: string;
+  queries: MonthQueries;
   isCurrentMonth: boolean;
 }
 
 export function MonthStatement({
   account,
-  month,
+  queries: { statementQuery, paymentsQuery, adjustmentsQuery },
   isCurrentMonth,
 }: MonthStatementProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const args = {
-    organisationId: useOrganisation().id,
-    partnerId: account.partnerId,
-    month,
-  };
-  const statementQuery = useGetPartnerStatementQuery(args);
-  const paymentsQuery = useListPartnerPaymentsQuery(args);
-  const adjustmentsQuery = useListAccountAdjustmentsQuery(args);
   const payments = paymentsQuery.currentData?.items;
   const adjustments = adjustmentsQuery.currentData?.items;
   const [selectedPayment, selectPayment] = useSelectedItem(payments, 'id');

@@ -6,11 +6,10 @@ import { SharePdfSheet } from '../../../components/File/SharePdfSheet';
 import { formatPartnerName } from '../../../components/Partner/partnerNames';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import { buildApiPath } from '../../../services/api/buildApiPath';
-import {
-  useGetPartnerStatementQuery,
-  type AdjustmentType,
-  type PartnerAccount,
-  type PartnerStatement,
+import type {
+  AdjustmentType,
+  PartnerAccount,
+  PartnerStatement,
 } from '../../../services/api/generated';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { useLinks } from '../../../shared/hooks/useLinks';
@@ -22,6 +21,8 @@ import { AdjustmentSheet } from './AdjustmentSheet';
 interface StatementActionsProps {
   account: PartnerAccount;
   month: string;
+  /** Undefined while it loads. */
+  statement: PartnerStatement | undefined;
   onAdjusted(date: string): void;
 }
 
@@ -46,6 +47,7 @@ function formatStatementMessage(
 export function StatementActions({
   account,
   month,
+  statement,
   onAdjusted,
 }: StatementActionsProps) {
   const { t } = useTranslation();
@@ -55,7 +57,7 @@ export function StatementActions({
   const [adjustmentType, setAdjustmentType] = useState<AdjustmentType>();
   const { partnerId, partnerPhone, partnerType, canAdjust } = account;
   const args = { organisationId, partnerId, month };
-  const { currentData: statement } = useGetPartnerStatementQuery(args);
+
   return (
     <>
       <CallIcon phone={partnerPhone} />

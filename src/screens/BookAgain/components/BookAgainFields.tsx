@@ -2,7 +2,8 @@ import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PreferenceFields } from '../../../components/BookingRequest/PreferenceFields';
 import { Banner, Card, SelectField } from '../../../components/common';
-import type { PatientClinic } from '../../../services/api/generated';
+import type { Dependant, PatientClinic } from '../../../services/api/generated';
+import type { QueryResult } from '../../../services/api/queryStatus';
 import type { ApiForm } from '../../../shared/hooks/useApiForm';
 import { useLinks } from '../../../shared/hooks/useLinks';
 import { FamilyMembersField } from './FamilyMembersField';
@@ -11,9 +12,14 @@ import type { BookAgainValues } from './useBookAgainForm';
 interface BookAgainFieldsProps {
   form: ApiForm<BookAgainValues>;
   clinics: PatientClinic[];
+  dependantsQuery: QueryResult<{ items: Dependant[] }>;
 }
 
-export function BookAgainFields({ form, clinics }: BookAgainFieldsProps) {
+export function BookAgainFields({
+  form,
+  clinics,
+  dependantsQuery,
+}: BookAgainFieldsProps) {
   const { t } = useTranslation();
   const { callPhone } = useLinks();
   const { control } = form;
@@ -44,7 +50,10 @@ export function BookAgainFields({ form, clinics }: BookAgainFieldsProps) {
           isRequired
           onSelect={clearClinicChoices}
         />
-        <FamilyMembersField control={control} />
+        <FamilyMembersField
+          control={control}
+          dependantsQuery={dependantsQuery}
+        />
         {clinic && (
           <PreferenceFields
             clinic={clinic}

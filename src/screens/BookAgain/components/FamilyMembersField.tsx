@@ -4,8 +4,9 @@ import { Banner, ChipGroup, FieldFrame } from '../../../components/common';
 import { DependantSheet } from '../../../components/Family/DependantSheet';
 import { NEW_DEPENDANT, SELF } from '../../../components/Family/familyMembers';
 import { useToast } from '../../../contexts/ToastContext';
-import { useListDependantsQuery } from '../../../services/api/generated';
+import type { Dependant } from '../../../services/api/generated';
 import { inputLimits } from '../../../services/api/generatedConstraints';
+import type { QueryResult } from '../../../services/api/queryStatus';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { shortenName } from '../../../utils/text';
 import type { BookAgainValues } from './useBookAgainForm';
@@ -16,14 +17,15 @@ const MAX_PERSON_COUNT =
 /** Selects the people of a request. A user with dependants must choose, so that a child's visit is not requested for the parent. */
 export function FamilyMembersField({
   control,
+  dependantsQuery: { currentData, error, refetch },
 }: {
   control: Control<BookAgainValues>;
+  dependantsQuery: QueryResult<{ items: Dependant[] }>;
 }) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const { data, isError, refetch } = useListDependantsQuery();
   const dependantSheet = useDisclosure();
-  const dependants = data?.items ?? [];
+  const dependants = currentData?.items ?? [];
   const names = dependants.map(dependant => dependant.name);
   const options = [
     { value: SELF, label: t('patientView.me') },
@@ -85,7 +87,7 @@ export function FamilyMembersField({
           value === NEW_DEPENDANT ? dependantSheet.open() : toggleMember(value)
         }
       />
-      {isError && !data && (
+      {error !== undefined && !currentData && (
         <Banner
           tone="warning"
           message={t('patientView.familyNotLoaded')}

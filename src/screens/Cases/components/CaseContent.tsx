@@ -13,7 +13,7 @@ import {
   findNextCaseStatus,
 } from '../../../components/LabCase/caseStatuses';
 import { useOrganisation } from '../../../contexts/SessionContext';
-import type { LabCaseDetail } from '../../../services/api/generated';
+import type { LabCaseDetail, Member } from '../../../services/api/generated';
 import { useLinks } from '../../../shared/hooks/useLinks';
 import { CaseComments } from './CaseComments';
 import { CaseMembers } from './CaseMembers';
@@ -27,10 +27,11 @@ import { ProviderResults } from './ProviderResults';
 
 interface CaseContentProps {
   labCase: LabCaseDetail;
+  members: Member[];
   onRefresh(): Promise<unknown>;
 }
 
-export function CaseContent({ labCase, onRefresh }: CaseContentProps) {
+export function CaseContent({ labCase, members, onRefresh }: CaseContentProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { shareText } = useLinks();
@@ -81,7 +82,7 @@ export function CaseContent({ labCase, onRefresh }: CaseContentProps) {
           <Banner tone="neutral" message={t('cases.patientDeletedNotice')} />
         )}
         <CaseSummary labCase={labCase} />
-        <CaseMembers labCase={labCase} />
+        <CaseMembers labCase={labCase} members={members} />
         <LinkedCases labCase={labCase} />
         {isClinic ? (
           <ClinicResults labCase={labCase} />

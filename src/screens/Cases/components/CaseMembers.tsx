@@ -7,7 +7,6 @@ import {
 } from '../../../components/common';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import {
-  useListMembersQuery,
   useUpdateLabCaseMutation,
   type LabCase,
   type Member,
@@ -65,13 +64,17 @@ function MemberRow({
   );
 }
 
+interface CaseMembersProps {
+  labCase: LabCase;
+  /** Empty while they load. */
+  members: Member[];
+}
+
 /** The case's dentist and technician. A row is left out where the organisation has only one candidate. */
-export function CaseMembers({ labCase }: { labCase: LabCase }) {
+export function CaseMembers({ labCase, members }: CaseMembersProps) {
   const { t } = useTranslation();
   const runAction = useAction();
   const { id: organisationId, type } = useOrganisation();
-  const members =
-    useListMembersQuery({ organisationId }).currentData?.items ?? [];
   const [updateLabCase] = useUpdateLabCaseMutation();
   const {
     id,

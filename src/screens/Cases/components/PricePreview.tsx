@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Banner, InlineQueryView } from '../../../components/common';
 import type { CasePricePreview } from '../../../services/api/generated';
-import type { QueryStatus } from '../../../services/api/queryStatus';
+import type { QueryResult } from '../../../services/api/queryStatus';
 import { formatMoney } from '../../../utils/money';
 
 interface PricePreviewProps {
-  query: QueryStatus & { currentData?: CasePricePreview };
+  query: QueryResult<CasePricePreview>;
 }
 
 /** The price that the provider's list gives the work in a form. */

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   FilterChips,
@@ -6,23 +5,21 @@ import {
   SearchField,
   Toolbar,
 } from '../../../components/common';
-import { useOrganisation } from '../../../contexts/SessionContext';
-import { useListCatalogueCategoriesQuery } from '../../../services/api/generated';
-import { useListCatalogueProductsPages } from '../../../services/api/generatedPages';
-import { useRefetchOnFocus } from '../../../shared/hooks/useRefetchOnFocus';
 import type { CartStore } from '../../../shared/redux/cartsSlice';
 import { CatalogueRow } from './CatalogueRow';
+import type { Catalogue } from './useCatalogue';
 
-export function CatalogueList({ store }: { store: CartStore }) {
+interface CatalogueListProps {
+  store: CartStore;
+  catalogue: Catalogue;
+}
+
+export function CatalogueList({
+  store,
+  catalogue: { products, categories, query, category, setQuery, setCategory },
+}: CatalogueListProps) {
   const { t } = useTranslation();
-  const [query, setQuery] = useState('');
-  const [category, setCategory] = useState<string>();
-  const ids = { organisationId: useOrganisation().id, id: store.id };
-  const products = useListCatalogueProductsPages({ ...ids, query, category });
-  const categories =
-    useListCatalogueCategoriesQuery(ids).currentData?.items ?? [];
   const isFiltered = query !== '' || category !== undefined;
-  useRefetchOnFocus(products.refetch);
 
   return (
     <>

@@ -6,21 +6,26 @@ import {
   useOrganisation,
   usePermission,
 } from '../../../contexts/SessionContext';
-import {
-  useListConsentsQuery,
-  type Consent,
-} from '../../../services/api/generated';
+import type { Consent } from '../../../services/api/generated';
+import type { QueryResult } from '../../../services/api/queryStatus';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { ConsentSheet } from './ConsentSheet';
 import { TemplatePickerSheet } from './TemplatePickerSheet';
 
+interface PatientConsentsProps {
+  patientId: string;
+  consentsQuery: QueryResult<{ items: Consent[] }>;
+}
+
 /** The consents section of the Health File tab. */
-export function PatientConsents({ patientId }: { patientId: string }) {
+export function PatientConsents({
+  patientId,
+  consentsQuery,
+}: PatientConsentsProps) {
   const { t } = useTranslation();
-  const { id: organisationId, timeZone } = useOrganisation();
+  const { timeZone } = useOrganisation();
   const canWrite = usePermission('records.write');
   const pickerSheet = useDisclosure();
-  const consentsQuery = useListConsentsQuery({ organisationId, id: patientId });
   const [openConsent, setOpenConsent] = useState<Consent>();
 
   return (

@@ -15,6 +15,7 @@ import { getCountryName } from '../../../utils/regions';
 import { ListingList } from './ListingList';
 import { ListingMap } from './ListingMap';
 import type { ExploreLocation } from './useExploreLocation';
+import { useMapBounds } from './useMapBounds';
 
 interface ListingBrowserProps {
   view: 'list' | 'map';
@@ -32,6 +33,8 @@ export function ListingBrowser({ view, location }: ListingBrowserProps) {
   );
   const { country, position, failure } = location;
   const filters = { country, type, query: query || undefined };
+  // The request for the markers needs the bounds, so those load before the map opens.
+  const boundsQuery = useMapBounds(filters);
 
   return (
     <>
@@ -84,7 +87,11 @@ export function ListingBrowser({ view, location }: ListingBrowserProps) {
         )}
       </Toolbar>
       {view === 'map' ? (
-        <ListingMap filters={filters} position={position} />
+        <ListingMap
+          filters={filters}
+          position={position}
+          boundsQuery={boundsQuery}
+        />
       ) : (
         <ListingList
           filters={filters}

@@ -10,7 +10,7 @@ import {
 import { formatPartnerName } from '../../../components/Partner/partnerNames';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import type { GroupBuy, GroupBuyJoin } from '../../../services/api/generated';
-import { useListGroupBuyJoinsPages } from '../../../services/api/generatedPages';
+import type { PagedQuery } from '../../../services/api/usePagedQuery';
 import { spacing } from '../../../styles';
 import { formatInstantDate } from '../../../utils/dates';
 import { GroupBuyTerms } from './GroupBuyTerms';
@@ -39,15 +39,16 @@ function JoinRow({ join }: { join: GroupBuyJoin }) {
 
 interface StoreGroupBuyProps {
   groupBuy: GroupBuy;
+  joins: PagedQuery<GroupBuyJoin>;
   onRefresh(): Promise<unknown>;
 }
 
-export function StoreGroupBuy({ groupBuy, onRefresh }: StoreGroupBuyProps) {
+export function StoreGroupBuy({
+  groupBuy,
+  joins,
+  onRefresh,
+}: StoreGroupBuyProps) {
   const { t } = useTranslation();
-  const joins = useListGroupBuyJoinsPages({
-    organisationId: groupBuy.storeId,
-    id: groupBuy.id,
-  });
 
   return (
     <>

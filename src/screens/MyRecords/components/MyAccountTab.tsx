@@ -13,6 +13,7 @@ import { buildApiPath } from '../../../services/api/buildApiPath';
 import {
   useGetMyPatientAccountQuery,
   useGetMyStatementQuery,
+  type MyPatientAccount,
   type MyRecord,
   type StatementEntry,
 } from '../../../services/api/generated';
@@ -83,52 +84,50 @@ function MyStatement({
   );
 }
 
-function MyInvoices({
-  record,
-  header,
-}: {
-  record: MyRecord;
-  header: ReactElement;
-}) {
-  const { t } = useTranslation();
-  const invoicesQuery = useListMyInvoicesPages({ id: record.id });
-  return (
-    <PagedList
-      query={invoicesQuery}
-      isDense
-      header={header}
-      renderItem={invoice => <MyInvoiceRow record={record} invoice={invoice} />}
-      emptyState={{ icon: 'receipt-outline', message: t('money.noInvoices') }}
-    />
-  );
-}
-
 export function MyAccountTab({ record }: { record: MyRecord }) {
+  const { t } = useTranslation();
   const accountQuery = useGetMyPatientAccountQuery({ id: record.id });
+  const invoicesQuery = useListMyInvoicesPages({ id: record.id });
   const [view, setView] = useState<AccountView>('invoices');
-  const List = view === 'invoices' ? MyInvoices : MyStatement;
+
+  function renderHeader(account: MyPatientAccount) {
+    return (
+      <AccountHeader view={view} onChangeView={setView}>
+        <AccountCard
+          account={account}
+          currencyFormat={record.clinic}
+          isOwnAccount
+        />
+        {account.instalments.length > 0 && (
+          <MyInstalments
+            instalments={account.instalments}
+            clinic={record.clinic}
+          />
+        )}
+      </AccountHeader>
+    );
+  }
+
   return (
     <QueryView query={accountQuery}>
-      {account => (
-        <List
-          record={record}
-          header={
-            <AccountHeader view={view} onChangeView={setView}>
-              <AccountCard
-                account={account}
-                currencyFormat={record.clinic}
-                isOwnAccount
-              />
-              {account.instalments.length > 0 && (
-                <MyInstalments
-                  instalments={account.instalments}
-                  clinic={record.clinic}
-                />
-              )}
-            </AccountHeader>
-          }
-        />
-      )}
+      {account =>
+        view === 'invoices' ? (
+          <PagedList
+            query={invoicesQuery}
+            isDense
+            header={renderHeader(account)}
+            renderItem={invoice => (
+              <MyInvoiceRow record={record} invoice={invoice} />
+            )}
+            emptyState={{
+              icon: 'receipt-outline',
+              message: t('money.noInvoices'),
+            }}
+          />
+        ) : (
+          <MyStatement record={record} header={renderHeader(account)} />
+        )
+      }
     </QueryView>
   );
 }

@@ -6,17 +6,21 @@ import {
 } from '../../../components/Consent/ConsentsCard';
 import { useShareDownload } from '../../../components/File/useShareDownload';
 import { buildApiPath } from '../../../services/api/buildApiPath';
-import {
-  useListMyConsentsQuery,
-  type Consent,
-  type MyRecord,
-} from '../../../services/api/generated';
+import type { Consent, MyRecord } from '../../../services/api/generated';
+import type { QueryResult } from '../../../services/api/queryStatus';
+
+interface MyConsentsProps {
+  record: MyRecord;
+  consentsQuery: QueryResult<{ items: Consent[] }>;
+}
 
 /** Renders nothing until a consent has been signed. */
-export function MyConsents({ record: { id, clinic } }: { record: MyRecord }) {
+export function MyConsents({
+  record: { id, clinic },
+  consentsQuery,
+}: MyConsentsProps) {
   const { t } = useTranslation();
   const shareDownload = useShareDownload();
-  const consentsQuery = useListMyConsentsQuery({ id });
 
   function sharePdf(consent: Consent) {
     return shareDownload({

@@ -11,20 +11,20 @@ import { PlanChart } from '../../../components/Plan/PlanChart';
 import { PlanItemRow } from '../../../components/Plan/PlanItemRow';
 import { PlanList } from '../../../components/Plan/PlanList';
 import { buildApiPath } from '../../../services/api/buildApiPath';
-import {
-  useGetMyToothChartQuery,
-  useListMyEstimatesQuery,
-  useListMyPlanItemsQuery,
-  type Locale,
-  type MyRecord,
-} from '../../../services/api/generated';
+import type { Locale, MyRecord } from '../../../services/api/generated';
 import { useSelectedItem } from '../../../shared/hooks/useSelectedItem';
+import type { MyPlanQueries } from './useMyPlanQueries';
 
-export function MyPlanTab({ record: { id, clinic } }: { record: MyRecord }) {
+interface MyPlanTabProps {
+  record: MyRecord;
+  queries: MyPlanQueries;
+}
+
+export function MyPlanTab({
+  record: { id, clinic },
+  queries: { planQuery, chartQuery, estimatesQuery },
+}: MyPlanTabProps) {
   const { t } = useTranslation();
-  const planQuery = useListMyPlanItemsQuery({ id });
-  const chartQuery = useGetMyToothChartQuery({ id });
-  const estimatesQuery = useListMyEstimatesQuery({ id });
   const estimates = estimatesQuery.currentData?.items ?? [];
   const [openEstimate, setOpenEstimate] = useSelectedItem(estimates, 'id');
 

@@ -10,11 +10,13 @@ import { HealthFileView } from '../../../components/HealthFile/HealthFileView';
 import { buildApiPath } from '../../../services/api/buildApiPath';
 import {
   useGetMyHealthFileQuery,
+  useListMyConsentsQuery,
   type MyRecord,
 } from '../../../services/api/generated';
 import { MyAccountTab } from './MyAccountTab';
 import { MyConsents } from './MyConsents';
 import { MyPlanTab } from './MyPlanTab';
+import type { MyPlanQueries } from './useMyPlanQueries';
 
 const TAB_NAMES = ['plan', 'invoices', 'healthFile'] as const;
 
@@ -25,6 +27,7 @@ interface RecordProps {
 function HealthFileTab({ record }: RecordProps) {
   const { t } = useTranslation();
   const healthFileQuery = useGetMyHealthFileQuery({ id: record.id });
+  const consentsQuery = useListMyConsentsQuery({ id: record.id });
   return (
     <QueryView query={healthFileQuery}>
       {healthFile => (
@@ -38,7 +41,7 @@ function HealthFileTab({ record }: RecordProps) {
               })
             }
           />
-          <MyConsents record={record} />
+          <MyConsents record={record} consentsQuery={consentsQuery} />
           <AppText variant="caption" color="textSecondary" isCentered>
             {t('patientView.correctionHint')}
           </AppText>
@@ -48,7 +51,10 @@ function HealthFileTab({ record }: RecordProps) {
   );
 }
 
-export function RecordTabs({ record }: RecordProps) {
+export function RecordTabs({
+  record,
+  planQueries,
+}: RecordProps & { planQueries: MyPlanQueries }) {
   const { t } = useTranslation();
   const [tabName, setTabName] = useState<(typeof TAB_NAMES)[number]>('plan');
   return (
@@ -61,7 +67,9 @@ export function RecordTabs({ record }: RecordProps) {
         value={tabName}
         onChange={setTabName}
       />
-      {tabName === 'plan' && <MyPlanTab record={record} />}
+      {tabName === 'plan' && (
+        <MyPlanTab record={record} queries={planQueries} />
+      )}
       {tabName === 'invoices' && <MyAccountTab record={record} />}
       {tabName === 'healthFile' && <HealthFileTab record={record} />}
     </>

@@ -2,12 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Card, EmptyState, QueryView } from '../../../components/common';
 import { NoClinicState } from '../../../components/PatientLink/NoClinicState';
-import { useListPatientLinksQuery } from '../../../services/api/generated';
+import type { PatientLink } from '../../../services/api/generated';
+import type { QueryResult } from '../../../services/api/queryStatus';
 
-export function NoVisitCard() {
+export function NoVisitCard({
+  linksQuery,
+}: {
+  linksQuery: QueryResult<{ items: PatientLink[] }>;
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const linksQuery = useListPatientLinksQuery();
+
   return (
     <Card>
       <QueryView query={linksQuery}>

@@ -12,6 +12,7 @@ import {
   useCreateHealthFileAttachmentMutation,
   useDeleteHealthFileAttachmentMutation,
   useGetHealthFileQuery,
+  useListConsentsQuery,
   type FileSummary,
   type Patient,
 } from '../../../services/api/generated';
@@ -27,6 +28,7 @@ export function HealthFileTab({ patient }: { patient: Patient }) {
   const editSheet = useDisclosure();
   const patientKey = { organisationId: patient.clinicId, id: patient.id };
   const healthFileQuery = useGetHealthFileQuery(patientKey);
+  const consentsQuery = useListConsentsQuery(patientKey);
   const [createAttachment] = useCreateHealthFileAttachmentMutation();
   const [deleteAttachment] = useDeleteHealthFileAttachmentMutation();
 
@@ -82,7 +84,10 @@ export function HealthFileTab({ patient }: { patient: Patient }) {
             }
             onRemoveFile={canWrite ? removeFile : undefined}
           />
-          <PatientConsents patientId={patient.id} />
+          <PatientConsents
+            patientId={patient.id}
+            consentsQuery={consentsQuery}
+          />
           {editSheet.isOpen && (
             <HealthFileSheet
               patientKey={patientKey}

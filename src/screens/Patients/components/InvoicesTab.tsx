@@ -6,11 +6,12 @@ import {
   ActionBar,
   Button,
   Columns,
+  PagedList,
   QueryView,
   Row,
 } from '../../../components/common';
 import { SharePdfSheet } from '../../../components/File/SharePdfSheet';
-import { InvoiceList } from '../../../components/Invoice/InvoiceList';
+import { InvoiceRow } from '../../../components/Invoice/InvoiceRow';
 import { AccountCard } from '../../../components/PatientAccount/AccountCard';
 import {
   AccountHeader,
@@ -24,11 +25,9 @@ import {
   usePermission,
 } from '../../../contexts/SessionContext';
 import { buildApiPath } from '../../../services/api/buildApiPath';
-import {
-  useGetPatientAccountQuery,
-  useGetPatientStatementQuery,
-  type PatientAccount,
-  type StatementEntry,
+import type {
+  PatientAccount,
+  StatementEntry,
 } from '../../../services/api/generated';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { layout, spacing } from '../../../styles';
@@ -36,15 +35,22 @@ import { getToday } from '../../../utils/dates';
 import { isPositiveAmount, sumAmounts } from '../../../utils/money';
 import { AccountRefundSheet } from './AccountRefundSheet';
 import { DepositSheet } from './DepositSheet';
+import type { TabQueries } from './useTabQueries';
 
-function AccountContent({ account }: { account: PatientAccount }) {
+interface InvoicesTabProps {
+  queries: TabQueries['invoices'];
+}
+
+function AccountContent({
+  account,
+  queries: { statementQuery, invoicesQuery },
+}: InvoicesTabProps & { account: PatientAccount }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const organisation = useOrganisation();
   const isOwner = usePermission('organisation.administer');
   const { patientId } = account;
   const patientKey = { organisationId: organisation.id, id: patientId };
-  const statementQuery = useGetPatientStatementQuery(patientKey);
   const [view, setView] = useState<AccountView>('invoices');
   const [selectedPaymentId, setSelectedPaymentId] = useState<string>();
   const depositSheet = useDisclosure();
@@ -88,7 +94,19 @@ function AccountContent({ account }: { account: PatientAccount }) {
     <>
       <View style={layout.fill}>
         {view === 'invoices' ? (
-          <InvoiceList patientId={patientId} header={header} />
+          <PagedList
+            query={invoicesQuery}
+            isDense
+            hasStatelessRows
+            header={header}
+            renderItem={invoice => (
+              <InvoiceRow invoice={invoice} isPatientHidden />
+            )}
+            emptyState={{
+              icon: 'receipt-outline',
+              message: t('money.noInvoices'),
+            }}
+          />
         ) : (
           <StatementList
             query={statementQuery}
@@ -149,14 +167,10 @@ function AccountContent({ account }: { account: PatientAccount }) {
 }
 
 /** The patient's account: what they owe and hold, their invoices and their statement. */
-export function InvoicesTab({ patientId }: { patientId: string }) {
-  const accountQuery = useGetPatientAccountQuery({
-    organisationId: useOrganisation().id,
-    id: patientId,
-  });
+export function InvoicesTab({ queries }: InvoicesTabProps) {
   return (
-    <QueryView query={accountQuery}>
-      {account => <AccountContent account={account} />}
+    <QueryView query={queries.accountQuery}>
+      {account => <AccountContent account={account} queries={queries} />}
     </QueryView>
   );
 }

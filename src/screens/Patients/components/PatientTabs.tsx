@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, TabStrip } from '../../../components/common';
 import { HealthAlertBanner } from '../../../components/HealthFile/HealthAlertBanner';
@@ -9,25 +8,31 @@ import { HealthFileTab } from './HealthFileTab';
 import { InvoicesTab } from './InvoicesTab';
 import { PlansTab } from './PlansTab';
 import { usePatientArchiving } from './usePatientArchiving';
+import {
+  PATIENT_TABS,
+  type PatientTab,
+  type TabQueries,
+} from './useTabQueries';
 import { VisitsTab } from './VisitsTab';
-
-const TABS = ['visits', 'plans', 'invoices', 'healthFile', 'cases'] as const;
 
 interface PatientTabsProps {
   patient: PatientDetail;
-  initialTab?: (typeof TABS)[number];
+  tab: PatientTab;
+  queries: TabQueries;
+  onSelectTab(tab: PatientTab): void;
 }
 
 /** The tabs of Patient Detail, under the banners that apply to all of them. */
 export function PatientTabs({
   patient,
-  initialTab = 'visits',
+  tab,
+  queries,
+  onSelectTab,
 }: PatientTabsProps) {
   const { t } = useTranslation();
   const canWrite = usePermission('records.write');
   const canBill = usePermission('money.manage');
   const { restorePatient } = usePatientArchiving(patient);
-  const [tab, setTab] = useState(initialTab);
   const patientReference = { id: patient.id, name: patient.name };
 
   return (
@@ -46,15 +51,19 @@ export function PatientTabs({
       )}
       <HealthAlertBanner patient={patient} />
       <TabStrip
-        options={TABS.filter(value => value !== 'invoices' || canBill).map(
-          value => ({ value, label: t(`patients.tabs.${value}`) }),
-        )}
+        options={PATIENT_TABS.filter(
+          value => value !== 'invoices' || canBill,
+        ).map(value => ({ value, label: t(`patients.tabs.${value}`) }))}
         value={tab}
-        onChange={setTab}
+        onChange={onSelectTab}
       />
-      {tab === 'visits' && <VisitsTab patient={patient} />}
-      {tab === 'plans' && <PlansTab patient={patient} />}
-      {tab === 'invoices' && <InvoicesTab patientId={patient.id} />}
+      {tab === 'visits' && (
+        <VisitsTab patient={patient} visits={queries.visits} />
+      )}
+      {tab === 'plans' && (
+        <PlansTab patient={patient} queries={queries.plans} />
+      )}
+      {tab === 'invoices' && <InvoicesTab queries={queries.invoices} />}
       {tab === 'healthFile' && <HealthFileTab patient={patient} />}
       {tab === 'cases' && <ClinicCaseList patient={patientReference} />}
     </>

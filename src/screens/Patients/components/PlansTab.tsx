@@ -8,28 +8,24 @@ import {
 } from '../../../components/common';
 import { PlanChart } from '../../../components/Plan/PlanChart';
 import { usePermission } from '../../../contexts/SessionContext';
-import {
-  useGetToothChartQuery,
-  useListEstimatesQuery,
-  useListPlanItemsQuery,
-  useListToothFindingsQuery,
-  type PatientDetail,
-} from '../../../services/api/generated';
+import type { PatientDetail } from '../../../services/api/generated';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectIsOffline } from '../../../shared/redux/connectionSlice';
 import { PlanEditor } from '../../Plans/components/PlanEditor';
+import type { TabQueries } from './useTabQueries';
 
-export function PlansTab({ patient }: { patient: PatientDetail }) {
+interface PlansTabProps {
+  patient: PatientDetail;
+  queries: TabQueries['plans'];
+}
+
+export function PlansTab({ patient, queries }: PlansTabProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canWrite = usePermission('records.write');
   const isOffline = useAppSelector(selectIsOffline);
   const patientId = patient.id;
-  const patientKey = { organisationId: patient.clinicId, id: patientId };
-  const planQuery = useListPlanItemsQuery(patientKey);
-  const chartQuery = useGetToothChartQuery(patientKey);
-  const findingsQuery = useListToothFindingsQuery(patientKey);
-  const estimatesQuery = useListEstimatesQuery(patientKey);
+  const { planQuery, chartQuery, findingsQuery, estimatesQuery } = queries;
 
   function refetchQueries() {
     return Promise.all([
@@ -69,7 +65,7 @@ export function PlansTab({ patient }: { patient: PatientDetail }) {
   );
 
   // The chart would push the rows down if it arrived after them.
-  if (chartQuery.isLoading) {
+  if (chartQuery.isFetching && !chartQuery.currentData) {
     return <LoadingState />;
   }
   return (
@@ -81,6 +77,7 @@ export function PlansTab({ patient }: { patient: PatientDetail }) {
           items={items}
           findings={findingsQuery.currentData?.items ?? []}
           estimates={estimatesQuery.currentData?.items}
+          dentists={queries.dentistsQuery.currentData ?? []}
           onAddWork={() => openAddWork()}
           onRefresh={refetchQueries}
         />

@@ -1,25 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { AppointmentSheet } from '../../../components/Appointment/AppointmentSheet';
 import { PagedList } from '../../../components/common';
-import {
-  useOrganisation,
-  usePermission,
-} from '../../../contexts/SessionContext';
+import { usePermission } from '../../../contexts/SessionContext';
 import type { PatientDetail, Visit } from '../../../services/api/generated';
-import { useListVisitsPages } from '../../../services/api/generatedPages';
+import type { PagedQuery } from '../../../services/api/usePagedQuery';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { useNow } from '../../../shared/hooks/useNow';
 import { PatientFacts } from './PatientFacts';
 import { PatientVisitRow } from './PatientVisitRow';
 
-export function VisitsTab({ patient }: { patient: PatientDetail }) {
+interface VisitsTabProps {
+  patient: PatientDetail;
+  visits: PagedQuery<Visit>;
+}
+
+export function VisitsTab({ patient, visits }: VisitsTabProps) {
   const { t } = useTranslation();
   const now = useNow();
-  const { id: organisationId } = useOrganisation();
-  const visits = useListVisitsPages({
-    organisationId,
-    id: patient.id,
-  });
   const bookingSheet = useDisclosure();
   const bookAction = usePermission('records.write') && {
     label: t('schedule.book'),

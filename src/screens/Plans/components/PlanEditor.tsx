@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDentists } from '../../../components/Appointment/useDentists';
+import type { Dentist } from '../../../components/Appointment/useDentists';
 import {
   ActionBar,
   Button,
@@ -37,6 +37,7 @@ interface PlanEditorProps {
   findings: ToothFinding[];
   /** Undefined while they are not loaded. */
   estimates: Estimate[] | undefined;
+  dentists: Dentist[];
   onAddWork(): void;
   onRefresh(): Promise<unknown>;
 }
@@ -48,6 +49,7 @@ export function PlanEditor({
   items,
   findings,
   estimates,
+  dentists,
   onAddWork,
   onRefresh,
 }: PlanEditorProps) {
@@ -56,7 +58,6 @@ export function PlanEditor({
   const organisation = useOrganisation();
   const canWrite = usePermission('records.write');
   const canBill = usePermission('money.manage');
-  const dentists = useDentists().currentData ?? [];
   const { selectedItems, toggleItem, invoiceSelectedItems } = usePlanBilling(
     patient,
     items,

@@ -31,7 +31,10 @@ export function QuoteActions({ request, otherRequests }: QuoteActionsProps) {
   const canWithdraw = otherRequests.length > 0;
 
   function openCaseForm() {
-    navigation.navigate('CaseForm', { priceRequestId: request.id });
+    navigation.navigate('CaseForm', {
+      priceRequestId: request.id,
+      providerOrgId: request.toOrgId,
+    });
   }
 
   /** Returns undefined when accepting affects no other partner and places no order. */

@@ -8,10 +8,10 @@ import {
 } from '../../../components/common';
 import { useOrganisation } from '../../../contexts/SessionContext';
 import {
-  useListInvitationsQuery,
   useRevokeInvitationMutation,
   type Invitation,
 } from '../../../services/api/generated';
+import type { QueryResult } from '../../../services/api/queryStatus';
 import { useAction } from '../../../shared/hooks/useAction';
 import { formatInstantDate } from '../../../utils/dates';
 import { formatPhoneNumber } from '../../../utils/phone';
@@ -72,11 +72,13 @@ function InvitationRow({ invitation }: { invitation: Invitation }) {
   );
 }
 
-export function InvitationList() {
+export function InvitationList({
+  invitationsQuery,
+}: {
+  invitationsQuery: QueryResult<{ items: Invitation[] }>;
+}) {
   const { t } = useTranslation();
-  const invitationsQuery = useListInvitationsQuery({
-    organisationId: useOrganisation().id,
-  });
+
   return (
     <InlineQueryView
       query={invitationsQuery}

@@ -17,7 +17,7 @@ import {
 import { formatFileSize } from '../../../components/File/attachment';
 import { useShareDownload } from '../../../components/File/useShareDownload';
 import type { ExportSummary } from '../../../services/api/generated';
-import type { QueryStatus } from '../../../services/api/queryStatus';
+import type { QueryResult } from '../../../services/api/queryStatus';
 import { formatCount } from './formatCount';
 import { MissingFiles } from './MissingFiles';
 
@@ -40,7 +40,7 @@ const CONTENT_ICONS = {
 export type ExportContent = keyof typeof CONTENT_ICONS;
 
 interface ExportViewProps {
-  query: QueryStatus & { currentData?: ExportSummary };
+  query: QueryResult<ExportSummary>;
   contents: ExportContent[];
   notice: string;
   download: { path: string; fileName: string };
