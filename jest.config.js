@@ -18,6 +18,8 @@ const packagesToTransform = [
 module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['src', 'test'],
+  // test/toothShapes.test.ts loads server modules, which import a .ts file by its .js name.
+  moduleNameMapper: { '^(\\./toothShapes)\\.js$': '$1' },
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '@shopify/flash-list/jestSetup',
