@@ -4,7 +4,7 @@ import type { PatientMerge } from '../domain.js';
 import { COMBINE_ON_CONFLICT } from './healthFiles/healthFiles.sql.js';
 
 export async function mergePatients(
-  { db, now, userId }: MemberContext,
+  { db }: MemberContext,
   { patientId, duplicateId }: PatientMerge,
 ): Promise<void> {
   await executeStatements(db, [
@@ -18,8 +18,12 @@ export async function mergePatients(
       INSERT INTO health_files (
         patient_id, clinic_id, allergies, conditions, medications, version, updated_at, updated_by_user_id
       )
-      SELECT ${patientId}, clinic_id, allergies, conditions, medications, 1, ${now}, ${userId}
-      FROM health_files WHERE patient_id = ${duplicateId}
+      SELECT ${patientId}, clinic_id, allergies, conditions, medications, 1, last_edit.*
+      FROM health_files, (
+        SELECT updated_at, updated_by_user_id FROM health_files WHERE patient_id IN (${patientId}, ${duplicateId})
+        ORDER BY updated_at DESC NULLS LAST LIMIT 1
+      ) last_edit
+      WHERE patient_id = ${duplicateId}
       ${COMBINE_ON_CONFLICT}`,
     // Attachments are copied, because a lab case's saved result refers to the duplicate's row until it has moved too.
     sql`

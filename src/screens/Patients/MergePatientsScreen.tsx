@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   ActionBar,
   AppText,
+  Banner,
   Button,
   LoadingScreen,
   Screen,
@@ -19,6 +20,12 @@ import {
 } from '../../services/api/generated';
 import { getAccessibleData } from '../../services/api/getAccessibleData';
 import { useAction } from '../../shared/hooks/useAction';
+import {
+  formatMoney,
+  getLesserAmount,
+  getRemainder,
+  sumAmounts,
+} from '../../utils/money';
 import { MergeComparison } from './components/MergeComparison';
 import {
   getMergedIntoId,
@@ -39,12 +46,22 @@ function usePatientFile(id: string) {
   };
 }
 
+/** Returns the credit of one file that will cover amounts due on the other. */
+function calculateUsedCredit(patients: PatientDetail[]) {
+  const balances = patients.map(patient => patient.balance ?? 0);
+  return getLesserAmount(
+    sumAmounts(balances.map(balance => getRemainder(0, balance))),
+    sumAmounts(balances.map(balance => getRemainder(balance, 0))),
+  );
+}
+
 export function MergePatientsScreen({
   navigation,
   route,
 }: RootScreenProps<'MergePatients'>) {
   const { t } = useTranslation();
   const runAction = useAction();
+  const organisation = useOrganisation();
   const { patientId, duplicatePatientId } = route.params;
   const kept = usePatientFile(patientId);
   const duplicate = usePatientFile(duplicatePatientId);
@@ -103,6 +120,7 @@ export function MergePatientsScreen({
   }
   const { patient } = kept;
   const duplicateVersion = duplicate.patient.version;
+  const usedCredit = calculateUsedCredit([patient, duplicate.patient]);
   return (
     <Screen title={title}>
       <ScrollContent>
@@ -116,6 +134,14 @@ export function MergePatientsScreen({
             })
           }
         />
+        {usedCredit.gt(0) && (
+          <Banner
+            tone="info"
+            message={t('patients.merge.usedCredit', {
+              amount: formatMoney(usedCredit, organisation),
+            })}
+          />
+        )}
         <AppText color="textSecondary">
           {t('patients.merge.explanation')}
         </AppText>

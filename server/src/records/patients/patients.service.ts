@@ -28,11 +28,12 @@ function getClinicFormat({ now, organisation }: MemberContext) {
 async function assertFileNumberAvailable(
   { db, organisation }: MemberContext,
   fileNumber: string | null,
+  patientId?: string,
 ): Promise<void> {
-  if (
+  const holder =
     fileNumber &&
-    (await repository.findPatientByFileNumber(db, organisation.id, fileNumber))
-  ) {
+    (await repository.findPatientByFileNumber(db, organisation.id, fileNumber));
+  if (holder && holder.id !== patientId) {
     throw new InvalidFieldError(
       'fileNumber',
       'taken',
@@ -161,7 +162,7 @@ export async function updatePatient(
   const storedValues = await repository.getPatientValues(context.db, id);
   const values = parsePatientValues({ ...storedValues, ...changes }, format);
   if (values.fileNumber !== patient.fileNumber) {
-    await assertFileNumberAvailable(context, values.fileNumber);
+    await assertFileNumberAvailable(context, values.fileNumber, id);
   }
   return repository.updatePatient(context.db, id, values, format.today);
 }

@@ -72,6 +72,17 @@ describe("with last month's dues on one file and credit on the other", () => {
     });
   });
 
+  it("lowers this month's Outstanding by the credit, and changes nothing else in its report", async () => {
+    const report = await getMonthlyReport(clinic);
+
+    await mergeTestPatients(clinic, patient, duplicate);
+
+    expect(await getMonthlyReport(clinic)).toEqual({
+      ...report,
+      outstanding: '200.00',
+    });
+  });
+
   it("leaves last month's report unchanged", async () => {
     const expectedReport = await getMonthlyReport(clinic, '2027-01');
 

@@ -25,6 +25,7 @@ import {
   patchHealthFile,
 } from '../../support/patientRecords.js';
 import { listItems } from '../../support/patientView.js';
+import { clock } from '../../support/server.js';
 
 let clinic;
 let patient;
@@ -93,6 +94,28 @@ it.each([
     expect(await mergeTestPatients(clinic, patient, duplicate)).toMatchObject(
       expectedEntries,
     );
+  },
+);
+
+it.each([
+  ['only the duplicate', () => [duplicate]],
+  ['the duplicate and then the patient', () => [duplicate, patient]],
+])(
+  'dates the health file by its last edit after edits of %s',
+  async (_name, listEditedPatients) => {
+    let lastEdit;
+    for (const editedPatient of listEditedPatients()) {
+      lastEdit = await readBody(
+        patchHealthFile(clinic, editedPatient, { allergies: [] }),
+      );
+      clock.advanceTime({ days: 1 });
+    }
+
+    await mergeTestPatients(clinic, patient, duplicate);
+
+    expect(
+      await readBody(clinic.get(`/patients/${patient.id}/health-file`)),
+    ).toMatchObject({ updatedAt: lastEdit.updatedAt });
   },
 );
 
@@ -169,6 +192,14 @@ describe('after a merge', () => {
     expect(response.body.errors).toEqual([
       { field: 'fileNumber', code: 'taken' },
     ]);
+  });
+
+  it('the patient can take the old file number', async () => {
+    const response = await clinic.patch(`/patients/${patient.id}`, {
+      fileNumber: '870',
+    });
+
+    expect(response.body.fileNumber).toBe('870');
   });
 
   it('the next file number follows the old one', async () => {
