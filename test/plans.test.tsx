@@ -73,6 +73,16 @@ it("shows the status of an item's lab case", async () => {
   expect(await screen.findByText('Back from the lab')).toBeVisible();
 });
 
+it('says that deleting an item leaves its lab case open', async () => {
+  setPlanItems({ labCase: { id: 'case-1', status: 'in_work' } });
+  await openPatientDetail('Plans');
+  await pressButton('Root canal');
+
+  await pressButton('Delete item');
+
+  expect(await screen.findByText(/lab case stays open/)).toBeVisible();
+});
+
 it('adds a suggested procedure at its list price to the tapped tooth', async () => {
   setPlanItems();
   await openPatientDetail('Plans');

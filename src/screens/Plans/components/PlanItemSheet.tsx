@@ -152,7 +152,12 @@ export function PlanItemSheet({ item, onClose }: PlanItemSheetProps) {
       {allowedActions.includes('delete') && (
         <DeleteRow
           title={t('plans.deleteItem')}
-          message={t('plans.deleteItemMessage', { procedure: item.procedure })}
+          message={t(
+            item.labCase && item.labCase.status !== 'delivered'
+              ? 'plans.deleteItemWithCaseMessage'
+              : 'plans.deleteItemMessage',
+            { procedure: item.procedure },
+          )}
           successMessage={t('plans.itemDeleted')}
           onDelete={() => deleteItem(itemKey).unwrap().then(onClose)}
         />
