@@ -1,7 +1,18 @@
-import { screen } from '@testing-library/react-native';
-import { addSecondDentist, SECOND_DENTIST } from './support/appointments';
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  addSecondDentist,
+  SECOND_DENTIST,
+  selectChip,
+} from './support/appointments';
+import { accountResponses } from './support/fixtures/accounts';
 import { appointment, today, todayVisit } from './support/fixtures/schedule';
-import { pressButton, renderSignedInApp, server } from './support/renderApp';
+import { holdLongPoll } from './support/longPoll';
+import {
+  fillField,
+  pressButton,
+  renderSignedInApp,
+  server,
+} from './support/renderApp';
 import { waitForRequestBody } from './support/waitForRequestBody';
 
 const waitingVisit = { ...todayVisit, arrivedAt: '2027-02-01T06:25:30.000Z' };
@@ -26,6 +37,26 @@ it('offers a walk-in, and shows no empty section, while nobody waits', async () 
 
   expect(await screen.findByRole('button', { name: 'Walk-in' })).toBeVisible();
   expect(screen.queryByText(/^(Waiting|In the chair|To pay)/)).toBeNull();
+});
+
+it('gives a walk-in to the only dentist after the chosen one has left', async () => {
+  const reportChange = holdLongPoll();
+  addSecondDentist();
+  server.setResponse('createWalkIn', appointment);
+  await renderToday({});
+  await pressButton('Walk-in');
+  await fillField('Name, phone or file no.', 'Mona');
+  await pressButton(/^Mona Hassan/);
+  await selectChip(/Salma/);
+  server.setResponse('listMembers', accountResponses.listMembers);
+  reportChange('members');
+  await waitFor(() => expect(screen.queryByText('Any dentist')).toBeNull());
+
+  await pressButton('Add to Waiting');
+
+  expect((await waitForRequestBody('createWalkIn')).dentistUserId).toBe(
+    'user-1',
+  );
 });
 
 it('marks a patient who has a health alert', async () => {

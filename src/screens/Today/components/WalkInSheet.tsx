@@ -63,7 +63,7 @@ export function WalkInSheet({ today, onClose }: WalkInSheetProps) {
         ...idempotency,
         body: {
           patientId: patient.id,
-          dentistUserId: dentistUserId || onlyDentistId,
+          dentistUserId: onlyDentistId ?? (dentistUserId || undefined),
           reason,
         },
       }).unwrap();
