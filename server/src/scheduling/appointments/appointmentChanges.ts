@@ -85,8 +85,8 @@ export function applyAppointmentChanges(
   }
   // A visit has at most one invoice, so only one without an invoice can be billed again.
   const needsNewCheckout =
-    next.status === 'confirmed' &&
-    previous.status !== 'confirmed' &&
+    isActiveVisit(next) &&
+    next.status !== previous.status &&
     next.invoiceId === null;
   return {
     ...next,

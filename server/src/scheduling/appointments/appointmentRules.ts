@@ -59,9 +59,9 @@ export function canCheckOut(
 export function isClinicalRecord({
   status,
   checkedOutAt,
-  hasNoteHistory,
+  hasClinicalHistory,
 }: AppointmentDetail): boolean {
-  return status === 'attended' || checkedOutAt !== null || hasNoteHistory;
+  return status === 'attended' || checkedOutAt !== null || hasClinicalHistory;
 }
 
 function isArrivalTime(

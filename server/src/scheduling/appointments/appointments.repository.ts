@@ -30,7 +30,8 @@ const DETAIL_COLUMNS = sql`
   ${APPOINTMENT_COLUMNS}, appointments.prep_notes, appointments.version, appointments.checked_out_at,
   patients.phone AS patient_phone,
   (SELECT id FROM invoices WHERE appointment_id = appointments.id AND voided_at IS NULL) AS invoice_id,
-  (SELECT count(*) > 0 FROM visit_notes WHERE appointment_id = appointments.id) AS has_note_history,
+  appointments.was_attended OR (SELECT count(*) > 0 FROM visit_notes WHERE appointment_id = appointments.id)
+    AS has_clinical_history,
   (
     SELECT count(*)::integer FROM appointments later
     WHERE later.series_id = appointments.series_id AND later.starts_at > appointments.starts_at AND later.status = 'confirmed'
@@ -166,7 +167,8 @@ export function updateAppointment(
           seated_at = ${appointment.seatedAt},
           is_walk_in = ${appointment.isWalkIn},
           checked_out_at = ${appointment.checkedOutAt},
-          precedes_waiting_room = precedes_waiting_room AND starts_at = ${start}
+          precedes_waiting_room = precedes_waiting_room AND starts_at = ${start},
+          was_attended = was_attended OR 'attended' IN (status, ${appointment.status})
         WHERE id = ${appointment.id}
         RETURNING *
       )

@@ -44,9 +44,9 @@ export const appointmentDetailSchema = appointmentSchema
     invoiceId: idSchema
       .nullable()
       .meta({ description: "The appointment's invoice, unless it is void." }),
-    hasNoteHistory: z
-      .boolean()
-      .meta({ description: 'Whether a note was ever saved for the visit.' }),
+    hasClinicalHistory: z.boolean().meta({
+      description: 'Whether the visit was ever marked attended or had a note.',
+    }),
     laterSeriesCount: z.int().meta({
       description: 'The booked visits that follow this one in its series.',
     }),

@@ -148,6 +148,19 @@ it('lists a visit again that is restored after No charge and then finished', asy
   expect(await listHoldingLists()).toEqual(['checkout']);
 });
 
+it('lists a no-show that is finished after No charge', async () => {
+  await changeVisit({ status: 'no_show' });
+  await readBody(
+    clinic.post(`/patients/${appointment.patientId}/checkout`, {
+      appointmentId: appointment.id,
+    }),
+  );
+
+  await changeVisit({ status: 'attended' });
+
+  expect(await listHoldingLists()).toEqual(['checkout']);
+});
+
 it.each([
   ['frontdesk', '300.00'],
   ['dentist', null],

@@ -28,6 +28,12 @@ async function saveAndRemoveNote() {
   await readBody(putVisitNote(frontDesk, appointment, '', 1));
 }
 
+async function changeStatuses(...statuses) {
+  for (const status of statuses) {
+    await readBody(frontDesk.patch(path, { status }));
+  }
+}
+
 async function getLatestAuditEntry() {
   const [entry] = await listPatientAuditEntries(clinic, {
     id: appointment.patientId,
@@ -51,7 +57,15 @@ it('audits the removal of a note', async () => {
 describe.each([
   ['has a note', saveNote],
   ['had a note', saveAndRemoveNote],
-  ['was attended', () => readBody(clinic.patch(path, { status: 'attended' }))],
+  ['is attended', () => changeStatuses('attended')],
+  [
+    'was attended and then reopened',
+    () => changeStatuses('attended', 'confirmed'),
+  ],
+  [
+    'was attended, reopened and cancelled',
+    () => changeStatuses('attended', 'confirmed', 'cancelled'),
+  ],
 ])('a visit that %s', (_name, arrangeVisit) => {
   beforeEach(async () => {
     await arrangeVisit();
