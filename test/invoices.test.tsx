@@ -193,6 +193,17 @@ it("defaults a refund to the payment's method", async () => {
   expect(await screen.findByRole('radio', { name: 'Transfer' })).toBeChecked();
 });
 
+it('sends the credit that the user saw with a refund', async () => {
+  server.setResponse('getInvoice', { ...invoice, patientBalance: '-50.00' });
+  await openInvoice();
+  await selectMenuItem('Record refund');
+  await fillField('Reason', 'Overpaid');
+
+  await pressButton('Record refund');
+
+  expect((await waitForRequestBody('createRefund')).expectedCredit).toBe('50');
+});
+
 it('reads "Refunded" on a fully refunded invoice', async () => {
   server.setResponse('getInvoice', {
     ...invoice,

@@ -79,6 +79,20 @@ export function parseAmountWithinDue(
   return amount;
 }
 
+/** Throws a 409 when the credit differs from `expectedCredit`. An invoice's version does not cover the credit. */
+export function assertCurrentCredit(
+  ledger: Ledger,
+  expectedCredit: string | undefined,
+): void {
+  const credit = getCredit(ledger);
+  if (expectedCredit !== undefined && !credit.eq(expectedCredit)) {
+    throw new ConflictError(
+      'stale_version',
+      `expectedCredit must be ${credit.toFixed()}, received ${expectedCredit}`,
+    );
+  }
+}
+
 /** Throws a 409 when the ledger of deleted patients holds money that nobody could use or be refunded. */
 export function assertCreditHasPatient(ledger: Ledger): void {
   if (!ledger.patientId && getCredit(ledger).plus(getDeposit(ledger)).gt(0)) {

@@ -10,7 +10,7 @@ import {
   type LedgerPayment,
   type LedgerWriteOff,
 } from './ledger.js';
-import { getCredit, getPaidTotal } from './ledgerFigures.js';
+import { getCredit } from './ledgerFigures.js';
 import { removePayment, type NewLedgerPayment } from './paymentEntries.js';
 import { allocateToInvoice } from './settleLedger.js';
 import { addWriteOff } from './writeOffEntries.js';
@@ -21,15 +21,8 @@ interface RefundParts {
   writeOffAmount: Big;
 }
 
-/** A refund takes credit first, except on a void invoice, where it returns the money that was kept. */
-function getAmountBeyondCredit(
-  ledger: Ledger,
-  invoiceId: string | null,
-  amount: Big,
-): Big {
-  return invoiceId && getLedgerInvoice(ledger, invoiceId).isVoid
-    ? clampAmount(amount, getPaidTotal(ledger, invoiceId))
-    : clampAmount(amount.minus(getCredit(ledger)), amount);
+function getAmountBeyondCredit(ledger: Ledger, amount: Big): Big {
+  return clampAmount(amount.minus(getCredit(ledger)), amount);
 }
 
 function findRefundWriteOff(
@@ -86,13 +79,19 @@ function insertRefund(
   return allocateToInvoice(result, id, invoiceId, amountBeyondCredit.neg());
 }
 
-/** The part that comes from an invoice has an equal write-off, unless it is still owed. */
-export function addRefund(ledger: Ledger, refund: NewLedgerPayment): Ledger {
-  const amountBeyondCredit = getAmountBeyondCredit(
-    ledger,
-    refund.invoiceId,
-    refund.amount.abs(),
-  );
+/**
+ * A refund takes credit first, unless `keepsCredit` is set. The part that
+ * comes from an invoice has an equal write-off, unless it is still owed.
+ */
+export function addRefund(
+  ledger: Ledger,
+  refund: NewLedgerPayment,
+  { keepsCredit = false } = {},
+): Ledger {
+  const amount = refund.amount.abs();
+  const amountBeyondCredit = keepsCredit
+    ? amount
+    : getAmountBeyondCredit(ledger, amount);
   return insertRefund(ledger, refund, {
     amountBeyondCredit,
     writeOffAmount: needsWriteOff(ledger, refund)
@@ -117,7 +116,7 @@ export function changeRefund(
   }
   const refund = { ...previous, amount, stillOwed };
   const difference = increase.gt(0)
-    ? getAmountBeyondCredit(ledger, refund.invoiceId, increase)
+    ? getAmountBeyondCredit(ledger, increase)
     : increase;
   const amountBeyondCredit = clampAmount(
     sumEntries(previous.allocations)

@@ -17,8 +17,8 @@ import {
 import {
   appointmentPaymentSchema,
   depositApplicationSchema,
+  newInvoiceRefundSchema,
   newPaymentSchema,
-  newRefundSchema,
   paymentChangesSchema,
   paymentParamsSchema,
   refundChangesSchema,
@@ -102,7 +102,7 @@ export const paymentRoutes = [
     permission: 'organisation.administer',
     organisationTypes: ['clinic'],
     params: idParamsSchema,
-    body: newRefundSchema,
+    body: newInvoiceRefundSchema,
     response: paymentSchema,
     status: 201,
     handle: (context, { params, body }) =>

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { seenVersionSchema } from '../../http/versions.js';
 import {
+  amountInputSchema,
   createRequiredTextSchema,
   createTextSchema,
   idParamsSchema,
@@ -30,6 +31,13 @@ export const newRefundSchema = newPaymentSchema.extend({
   stillOwed: z.boolean().optional().meta({
     description:
       "Keeps the invoice's total. By default, the part of the refund that exceeds the credit is written off.",
+  }),
+});
+
+export const newInvoiceRefundSchema = newRefundSchema.extend({
+  expectedCredit: amountInputSchema.optional().meta({
+    description:
+      "The patient's credit that the user saw. Another credit gets 409 `stale_version`.",
   }),
 });
 
@@ -70,5 +78,6 @@ export type NewPayment = z.output<typeof newPaymentSchema>;
 export type NewPatientPayment = z.output<typeof newPatientPaymentSchema>;
 export type DepositApplication = z.output<typeof depositApplicationSchema>;
 export type NewRefund = z.output<typeof newRefundSchema>;
+export type NewInvoiceRefund = z.output<typeof newInvoiceRefundSchema>;
 export type RefundChanges = z.output<typeof refundChangesSchema>;
 export type AppointmentPayment = z.output<typeof appointmentPaymentSchema>;

@@ -9,6 +9,7 @@ import type { Ledger } from '../ledger/ledger.js';
 import { lockLedger, saveLedger } from '../ledger/ledger.service.js';
 import { getAmountDue } from '../ledger/ledgerFigures.js';
 import {
+  assertCurrentCredit,
   assertRefundsFollowPayments,
   parseAmountWithinDue,
 } from '../ledger/ledgerRules.js';
@@ -27,6 +28,7 @@ import {
 } from './paymentRules.js';
 import { getPayment } from './payments.repository.js';
 import type {
+  NewInvoiceRefund,
   NewPatientPayment,
   NewPayment,
   NewRefund,
@@ -136,11 +138,14 @@ export async function createPatientPayment(
 async function saveRefund(
   context: MemberContext,
   ledger: Ledger,
-  input: NewRefund & { invoiceId?: string },
+  {
+    keepsCredit,
+    ...input
+  }: NewRefund & { invoiceId?: string; keepsCredit?: boolean },
 ): Promise<Payment> {
   const { db, organisation } = context;
   const values = await buildPayment(context, ledger, 'refund', input);
-  const changedLedger = addRefund(ledger, values);
+  const changedLedger = addRefund(ledger, values, { keepsCredit });
   await saveLedger(context, ledger, changedLedger);
   assertRefundsFollowPayments(changedLedger, organisation.timeZone);
   const refund = await getPayment(db, values.id);
@@ -154,7 +159,7 @@ async function saveRefund(
 export async function createRefund(
   context: MemberContext,
   invoiceId: string,
-  input: NewRefund,
+  input: NewInvoiceRefund & { keepsCredit?: boolean },
 ): Promise<Payment> {
   const { ledger } = await lockInvoiceForAction(
     context,
@@ -162,6 +167,7 @@ export async function createRefund(
     'refund',
     input.version,
   );
+  assertCurrentCredit(ledger, input.expectedCredit);
   return saveRefund(context, ledger, { ...input, invoiceId });
 }
 

@@ -32,7 +32,11 @@ export async function voidInvoiceAndSettle(
   }
   const { paidTotal } = await voidInvoice(context, invoiceId, request);
   if (new Big(paidTotal).gt(0)) {
-    await createRefund(context, invoiceId, { ...refund, amount: paidTotal });
+    await createRefund(context, invoiceId, {
+      ...refund,
+      amount: paidTotal,
+      keepsCredit: true,
+    });
   }
   return getInvoice(context, invoiceId);
 }

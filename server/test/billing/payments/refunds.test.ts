@@ -1,6 +1,10 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { addTestMember, createTestClinic } from '../../support/accounts.js';
-import { countStatuses, sendConcurrently } from '../../support/client.js';
+import {
+  countStatuses,
+  readBody,
+  sendConcurrently,
+} from '../../support/client.js';
 import {
   createTestPayment,
   getCairoInstant,
@@ -9,6 +13,7 @@ import {
   createInvoiceWithPayment,
   createTestRefund,
   getInvoice,
+  getPatientAccount,
   listMoneyAuditEntries,
   postRefund,
 } from '../../support/money.js';
@@ -174,5 +179,51 @@ describe('a mistyped refund', () => {
     );
 
     expect(response.status).toBe(404);
+  });
+});
+
+describe('with a credit of 50', () => {
+  beforeEach(async () => {
+    await createTestPayment(clinic, invoice, { amount: '50' });
+  });
+
+  async function getHeldAmounts() {
+    const { paidTotal, patientId } = await getInvoice(clinic, invoice);
+    const { credit } = await getPatientAccount(clinic, patientId);
+    return { paidTotal, credit };
+  }
+
+  it('a refund on a void invoice takes the credit first', async () => {
+    await readBody(clinic.post(`/invoices/${invoice.id}/void`));
+
+    await createTestRefund(clinic, invoice, { amount: '80' });
+
+    expect(await getHeldAmounts()).toEqual({
+      paidTotal: '270.00',
+      credit: '0.00',
+    });
+  });
+
+  it("voiding with a refund returns only the invoice's payments", async () => {
+    await readBody(
+      clinic.post(`/invoices/${invoice.id}/void`, {
+        refund: { method: 'cash', reason: 'Wrong patient' },
+      }),
+    );
+
+    expect(await getHeldAmounts()).toEqual({
+      paidTotal: '0.00',
+      credit: '50.00',
+    });
+  });
+
+  it('a second refund of the same credit gets 409', async () => {
+    const { version } = await getInvoice(clinic, invoice);
+    const fields = { amount: '50', expectedCredit: '50', version };
+    await createTestRefund(clinic, invoice, fields);
+
+    const response = await postRefund(clinic, invoice, fields);
+
+    expect(response.body.code).toBe('stale_version');
   });
 });

@@ -32,20 +32,25 @@ export function RefundSheet({ invoice, onClose }: RefundSheetProps) {
   const [createRefund] = useCreateRefundMutation();
   const isVoid = invoice.status === 'void';
   const credit = getRemainder(0, invoice.patientBalance);
+  const refundableAmount = credit.plus(invoice.paidTotal);
 
   const form = useApiForm({
     record: invoice,
     defaultValues: {
       ...getNewPaymentValues(
-        isVoid ? invoice.paidTotal : credit,
+        isVoid ? refundableAmount : credit,
         organisation,
         getRefundMethod(invoice),
       ),
       reason: '',
       stillOwed: false,
+      expectedCredit: credit.toFixed(),
     },
     fieldNames: { paidAt: 'date' },
-    async onSubmit({ reason, stillOwed, ...values }, idempotency) {
+    async onSubmit(
+      { reason, stillOwed, expectedCredit, ...values },
+      idempotency,
+    ) {
       await createRefund({
         organisationId: organisation.id,
         id: invoice.id,
@@ -54,6 +59,7 @@ export function RefundSheet({ invoice, onClose }: RefundSheetProps) {
           ...getPaymentBody(values, form.loadedValues, organisation.timeZone),
           reason,
           stillOwed,
+          expectedCredit,
           version: form.loadedVersion,
         },
       }).unwrap();
@@ -71,9 +77,13 @@ export function RefundSheet({ invoice, onClose }: RefundSheetProps) {
     >
       <FormProvider {...form}>
         <PaymentFields
-          amountHint={t('money.refundHint', {
-            amount: formatMoney(credit.plus(invoice.paidTotal), organisation),
-          })}
+          amountHint={t(
+            credit.gt(0) ? 'money.refundCreditHint' : 'money.refundHint',
+            {
+              amount: formatMoney(refundableAmount, organisation),
+              credit: formatMoney(credit, organisation),
+            },
+          )}
           methodLabel={t('money.refundMethod')}
         />
       </FormProvider>
