@@ -28,6 +28,15 @@ async function pressControl(role, name) {
   await dispatchEvent(await screen.findByRole(role, { name }), 'press');
 }
 
+/** Presses a submit button after a colleague has changed the offer to one with `fields`. */
+async function submitStaleCheckout(buttonName, fields) {
+  server.setFailure('createCheckout', { status: 409, code: 'stale_version' });
+  server.setResponse('getAppointmentCheckout', { ...checkout, ...fields });
+  await pressButton(buttonName);
+  await screen.findByText(/^Not saved yet/);
+  server.clearFailure('createCheckout');
+}
+
 it("opens from a finished visit's row on Today", async () => {
   server.setResponse('getAppointmentCheckout', checkout);
   server.setResponse('getToday', {
@@ -173,6 +182,15 @@ it('asks before an excess becomes credit', async () => {
   expect(await screen.findByText(/credit of EGP\s50/)).toBeVisible();
 });
 
+it('does not offer Pay later once an amount is typed', async () => {
+  await openCheckout();
+
+  await fillField('Paid now', '300');
+
+  await screen.findByRole('button', { name: 'Take 300' });
+  expect(screen.queryByRole('button', { name: 'Pay later' })).toBeNull();
+});
+
 it('takes no payment when Pay later is retried', async () => {
   await openCheckout();
   server.setFailure('createCheckout', 'disconnect');
@@ -188,14 +206,9 @@ it('takes no payment when Pay later is retried', async () => {
 it("keeps the typed amount when a colleague's payment makes the checkout stale", async () => {
   await openCheckout({ dues: [checkoutDue] });
   await fillField('Paid now', '300');
-  server.setFailure('createCheckout', { status: 409, code: 'stale_version' });
-  server.setResponse('getAppointmentCheckout', {
-    ...checkout,
+  await submitStaleCheckout('Take 300', {
     account: { ...patientAccount, version: 5 },
   });
-  await pressButton('Take 300');
-  await screen.findByText(/^Not saved yet/);
-  server.clearFailure('createCheckout');
 
   await pressButton('Take 300');
 
@@ -219,4 +232,37 @@ it('offers the discounted price when a colleague accepts an estimate during the 
   await pressButton('Start again');
 
   expect(await screen.findByRole('button', { name: 'Take 360' })).toBeVisible();
+});
+
+it('records a payment after Pay later was refused as stale', async () => {
+  await openCheckout();
+  await screen.findByRole('button', { name: 'Take 400' });
+  await submitStaleCheckout('Pay later', {
+    account: { ...patientAccount, amountDue: '4500.00', version: 5 },
+    suggestedLines: [],
+    dues: [{ ...checkoutDue, isSelected: false }],
+  });
+  await fillField('Paid now', '300');
+
+  await pressButton('Take 300');
+
+  expect((await waitForRequestBody('createCheckout', 2)).payments).toEqual([
+    { method: 'cash', amount: '300' },
+  ]);
+});
+
+it("bills an edited line once, at an accepted estimate's price, after a stale checkout", async () => {
+  const line = { ...suggestedLine, planItemId: 'item-1', planItemVersion: 1 };
+  await openCheckout({ suggestedLines: [line] });
+  await pressButton(/^Change the price/);
+  await fillField('Treatment or item', 'Filling');
+  await submitStaleCheckout('Take 400', {
+    suggestedLines: [{ ...line, planItemVersion: 2, price: '360.00' }],
+  });
+
+  await pressButton('Take 360');
+
+  expect((await waitForRequestBody('createCheckout', 2)).lines).toMatchObject([
+    { description: 'Filling', unitPrice: '360.00', planItemVersion: 2 },
+  ]);
 });

@@ -31,6 +31,20 @@ it.each([
     [{ qty: 1 }, { qty: 2 }],
     [{ qty: 1 }, { qty: 2 }, { qty: 1 }],
   ],
+  [
+    'merges the fields of items with the same mergeKey',
+    [{ mergeKey: 'a', qty: 1, price: 400 }],
+    [{ mergeKey: 'a', qty: 2, price: 400 }],
+    [{ mergeKey: 'a', qty: 1, price: 360 }],
+    [{ mergeKey: 'a', qty: 2, price: 360 }],
+  ],
+  [
+    'drops an edited item whose mergeKey the latest list lacks',
+    [{ mergeKey: 'a', qty: 1 }],
+    [{ mergeKey: 'a', qty: 2 }, { qty: 3 }],
+    [],
+    [{ qty: 3 }],
+  ],
 ])('a merge %s', (_title, loaded, edited, latest, expected) => {
   const { values } = mergeFormValues({
     loaded: { field: loaded },

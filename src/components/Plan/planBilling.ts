@@ -24,6 +24,7 @@ export function getNetPrice({ price, discount }: PlanItem): string {
 export function getInvoiceLine(item: PlanItem) {
   return {
     planItemId: item.id,
+    planItemVersion: item.version,
     description: formatLineDescription(item),
     qty: 1,
     unitPrice: getNetPrice(item),

@@ -5577,6 +5577,8 @@ export type CreateInvoiceApiArg = {
       qty: number;
       unitPrice: string;
       planItemId?: string | null;
+      /** The version that the user saw. A stale one gets 409 `stale_version`. */
+      planItemVersion?: number;
       /** By default who did the plan item, and otherwise the invoice's dentist. */
       dentistUserId?: string | null;
     }[];
@@ -5603,6 +5605,8 @@ export type UpdateInvoiceApiArg = {
       qty: number;
       unitPrice: string;
       planItemId?: string | null;
+      /** The version that the user saw. A stale one gets 409 `stale_version`. */
+      planItemVersion?: number;
       /** By default who did the plan item, and otherwise the invoice's dentist. */
       dentistUserId?: string | null;
     }[];
@@ -5750,6 +5754,8 @@ export type CreateRefundApiArg = {
     reason: string;
     /** Keeps the invoice's total. By default, the part of the refund that exceeds the credit is written off. */
     stillOwed?: boolean;
+    /** The patient's credit that the user saw. Another credit gets 409 `stale_version`. */
+    expectedCredit?: string;
   };
 };
 export type UpdateRefundApiResponse = /** status 200 Success */ Payment;
@@ -5788,6 +5794,8 @@ export type TakeAppointmentPaymentApiArg = {
       qty: number;
       unitPrice: string;
       planItemId?: string | null;
+      /** The version that the user saw. A stale one gets 409 `stale_version`. */
+      planItemVersion?: number;
       /** By default who did the plan item, and otherwise the invoice's dentist. */
       dentistUserId?: string | null;
     }[];
@@ -5972,6 +5980,8 @@ export type CreateCheckoutApiArg = {
       qty: number;
       unitPrice: string;
       planItemId?: string | null;
+      /** The version that the user saw. A stale one gets 409 `stale_version`. */
+      planItemVersion?: number;
       /** By default who did the plan item, and otherwise the invoice's dentist. */
       dentistUserId?: string | null;
     }[];
@@ -8483,8 +8493,8 @@ export type AppointmentDetail = {
   checkedOutAt: string | null;
   /** The appointment's invoice, unless it is void. */
   invoiceId: string | null;
-  /** Whether a note was ever saved for the visit. */
-  hasNoteHistory: boolean;
+  /** Whether the visit was ever marked attended or had a note. */
+  hasClinicalHistory: boolean;
   /** The booked visits that follow this one in its series. */
   laterSeriesCount: number;
   /** Increases with each change to the record. */
@@ -8983,6 +8993,7 @@ export type StatementEntry = {
 export type SuggestedLine = {
   /** Null for the appointment's reason. */
   planItemId: string | null;
+  planItemVersion: number | null;
   procedure: string;
   tooth: number | null;
   /** The dentist who did the plan item. Without one, the line belongs to the appointment's dentist. */

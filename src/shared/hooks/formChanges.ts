@@ -37,7 +37,7 @@ function subtractItems(items: unknown[], removedItems: unknown[]): unknown[] {
 }
 
 /** Applies the user's removals and additions to `latest`, except those that it already has. */
-function mergeLists({
+function mergeItemsByValue({
   loaded,
   edited,
   latest,
@@ -51,6 +51,55 @@ function mergeLists({
     subtractItems(latest, loaded),
   );
   return [...subtractItems(latest, removedItems), ...addedItems];
+}
+
+/** A list item that keeps its identity when its other fields change. */
+type KeyedItem = FieldValues & { mergeKey: string };
+
+function isKeyedItem(item: unknown): item is KeyedItem {
+  return (
+    typeof item === 'object' &&
+    item !== null &&
+    'mergeKey' in item &&
+    typeof item.mergeKey === 'string'
+  );
+}
+
+/** Applies the user's edits to the items of `latest`. A form edits keyed items, but neither adds nor removes them. */
+function mergeItemsByKey({
+  loaded,
+  edited,
+  latest,
+}: MergeInput<KeyedItem[]>): FieldValues[] {
+  return latest.map(latestItem => {
+    const findItem = (items: KeyedItem[]) =>
+      items.find(item => item.mergeKey === latestItem.mergeKey) ?? latestItem;
+    return mergeFormValues({
+      loaded: findItem(loaded),
+      edited: findItem(edited),
+      latest: latestItem,
+    }).values;
+  });
+}
+
+function mergeLists({
+  loaded,
+  edited,
+  latest,
+}: MergeInput<unknown[]>): unknown[] {
+  const isUnkeyedItem = (item: unknown) => !isKeyedItem(item);
+  return [
+    ...mergeItemsByKey({
+      loaded: loaded.filter(isKeyedItem),
+      edited: edited.filter(isKeyedItem),
+      latest: latest.filter(isKeyedItem),
+    }),
+    ...mergeItemsByValue({
+      loaded: loaded.filter(isUnkeyedItem),
+      edited: edited.filter(isUnkeyedItem),
+      latest: latest.filter(isUnkeyedItem),
+    }),
+  ];
 }
 
 /**

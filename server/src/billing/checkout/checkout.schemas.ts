@@ -27,6 +27,7 @@ const suggestedLineSchema = z
     planItemId: idSchema
       .nullable()
       .meta({ description: "Null for the appointment's reason." }),
+    planItemVersion: versionSchema.nullable(),
     procedure: z.string(),
     tooth: toothSchema.nullable(),
     performerName: z.string().nullable().meta({

@@ -64,6 +64,7 @@ export function suggestLines(visit: VisitWork): SuggestedLine[] {
     )
     .map(item => ({
       planItemId: item.id,
+      planItemVersion: item.version,
       procedure: item.procedure,
       tooth: item.tooth,
       performerName: item.status === 'done' ? item.dentistName : null,
@@ -81,6 +82,7 @@ export function suggestLines(visit: VisitWork): SuggestedLine[] {
     visit.dues.length === 0 && !itemLines.some(line => line.isSelected);
   const reasonLine = {
     planItemId: null,
+    planItemVersion: null,
     procedure: visit.reason,
     tooth: null,
     performerName: null,

@@ -2,6 +2,7 @@ import Big from 'big.js';
 import { lockTreatingDentist } from '../../accounts/index.js';
 import type { MemberContext } from '../../context.js';
 import { ConflictError, InvalidFieldError } from '../../http/errors.js';
+import { assertCurrentVersion } from '../../http/versions.js';
 import { parseAmountField, sumAmounts } from '../../shared/money.js';
 import * as repository from './invoiceReferences.repository.js';
 import { replaceLines } from './invoices.repository.js';
@@ -11,6 +12,11 @@ import type {
   InvoiceDetail,
   InvoiceLine,
 } from './invoices.schemas.js';
+
+type NewInvoiceLine = InvoiceLine & { planItemVersion?: number };
+
+// Versions start at 1, so every `planItemVersion` of a cancelled or deleted item is stale.
+const UNBILLABLE_ITEM = { version: 0 };
 
 export function parseContent(content: InvoiceContent, fractionDigits: number) {
   const lines = content.lines.map((line, index) => ({
@@ -45,7 +51,7 @@ export function parseContent(content: InvoiceContent, fractionDigits: number) {
 async function lockBilledPlanItems(
   { db }: MemberContext,
   invoice: Pick<Invoice, 'id' | 'patientId'>,
-  lines: InvoiceLine[],
+  lines: NewInvoiceLine[],
 ): Promise<repository.BilledPlanItem[]> {
   const planItemIds = lines.flatMap(line => line.planItemId ?? []);
   if (planItemIds.length === 0) {
@@ -57,7 +63,11 @@ async function lockBilledPlanItems(
     planItemIds,
   );
   const unusedIds = new Set(items.map(item => item.id));
-  for (const [index, { planItemId }] of lines.entries()) {
+  for (const [index, { planItemId, planItemVersion }] of lines.entries()) {
+    assertCurrentVersion(
+      items.find(item => item.id === planItemId) ?? UNBILLABLE_ITEM,
+      planItemVersion,
+    );
     if (planItemId && !unusedIds.delete(planItemId)) {
       throw new InvalidFieldError(
         `lines.${index}.planItemId`,
@@ -91,7 +101,7 @@ function getInheritedDentistId(
 export async function saveInvoiceLines(
   context: MemberContext,
   invoice: Pick<InvoiceDetail, 'id' | 'patientId' | 'dentistUserId' | 'lines'>,
-  lines: InvoiceLine[],
+  lines: NewInvoiceLine[],
 ): Promise<void> {
   const items = await lockBilledPlanItems(context, invoice, lines);
   const namedDentistIds = [invoice, ...invoice.lines, ...items].map(

@@ -6,7 +6,10 @@ import {
 } from '../../db/query.js';
 import type { PlanItem } from '../../records/index.js';
 
-export type BilledPlanItem = Pick<PlanItem, 'id' | 'status' | 'dentistUserId'>;
+export type BilledPlanItem = Pick<
+  PlanItem,
+  'id' | 'status' | 'dentistUserId' | 'version'
+>;
 
 /** Locks the patient's items among `planItemIds` that are not cancelled. */
 export function lockBillablePlanItems(
@@ -18,7 +21,7 @@ export function lockBillablePlanItems(
   return queryRows(
     db,
     sql`
-      SELECT id, status, dentist_user_id FROM plan_items
+      SELECT id, status, dentist_user_id, version FROM plan_items
       WHERE patient_id = ${patientId} AND id = ANY(${planItemIds}) AND status <> 'cancelled'
       ORDER BY id
       FOR NO KEY UPDATE`,

@@ -153,6 +153,7 @@ export const invoiceContentSchema = z.object({
         qty: z.int().min(1).max(9999),
         unitPrice: amountInputSchema,
         planItemId: idSchema.nullish(),
+        planItemVersion: seenVersionSchema,
         dentistUserId: idSchema.nullish().meta({
           description:
             "By default who did the plan item, and otherwise the invoice's dentist.",

@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { addTestMember, createTestClinic } from '../../support/accounts.js';
+import { createAcceptedEstimate, patchPlanItem } from '../../support/charts.js';
 import { readBody } from '../../support/client.js';
 import {
   createIssuedInvoice,
@@ -16,6 +17,7 @@ import {
   postPatientPayment,
   putInstalments,
 } from '../../support/money.js';
+import { createTestPlanItem } from '../../support/patientRecords.js';
 import { clock, START_TIME } from '../../support/server.js';
 
 const lines = [{ description: 'Composite filling', qty: 1, unitPrice: '900' }];
@@ -115,6 +117,36 @@ it('returns 409 after a colleague has finished the visit with no charge', async 
   expect((await checkOut({ lines, version }, frontDesk)).body.code).toBe(
     'stale_version',
   );
+});
+
+describe('a line with the version of its plan item', () => {
+  let item;
+  let fields;
+
+  beforeEach(async () => {
+    item = await createTestPlanItem(clinic, { id: patientId });
+    fields = {
+      lines: [
+        { ...lines[0], planItemId: item.id, planItemVersion: item.version },
+      ],
+    };
+  });
+
+  it('is billed while the item is unchanged', async () => {
+    expect((await checkOut(fields)).status).toBe(201);
+  });
+
+  it('gets 409 after an estimate has discounted the item', async () => {
+    await createAcceptedEstimate(clinic, [item], { discountPercent: '10' });
+
+    expect((await checkOut(fields)).body.code).toBe('stale_version');
+  });
+
+  it('gets 409 after the item has been cancelled', async () => {
+    await readBody(patchPlanItem(clinic, item, { status: 'cancelled' }));
+
+    expect((await checkOut(fields)).body.code).toBe('stale_version');
+  });
 });
 
 it('writes nothing when a payment is invalid', async () => {

@@ -22,7 +22,9 @@ import {
 } from './checkoutForm';
 import {
   calculateCheckoutTotals,
+  canPayLater,
   getCheckoutBody,
+  isPaymentDeferred,
   type CheckoutTotals,
 } from './checkoutTotals';
 import { DuesSection } from './DuesSection';
@@ -80,7 +82,7 @@ export function CheckoutForm({
       );
       const { paidAmount, amountToPay, unselectedAmount } = submittedTotals;
       if (
-        !submittedValues.isPaidLater &&
+        !isPaymentDeferred(submittedValues, submittedTotals) &&
         !(await confirmOverpayment(
           paidAmount.toFixed(),
           amountToPay.plus(unselectedAmount),
@@ -115,15 +117,11 @@ export function CheckoutForm({
   const values = form.watch();
   const totals = calculateCheckoutTotals(values, organisation);
   const { appointment, patientName, dues, draftInvoiceId } = values.offer;
-  // The account's version does not cover the plan, so the server would accept the old prices.
+  // The server refuses only a changed line that is billed, not newly offered work.
   const hasWorkChanged =
     !isOutdated &&
     hasWorkToBill(latestOffer) &&
     !isEqual(latestOffer.suggestedLines, values.offer.suggestedLines);
-  const canPayLater =
-    appointment !== null &&
-    (totals.amountToPay.gt(0) ||
-      listBilledLines(values).some(line => line.unitPrice === ''));
 
   return (
     <FormScreen
@@ -132,7 +130,10 @@ export function CheckoutForm({
       form={form}
       submitLabel={getSubmitLabel(values, totals, organisation)}
       secondarySubmit={
-        canPayLater && { label: t('checkout.payLater'), name: 'isPaidLater' }
+        canPayLater(values, totals) && {
+          label: t('checkout.payLater'),
+          name: 'isPaidLater',
+        }
       }
     >
       {hasWorkChanged && (

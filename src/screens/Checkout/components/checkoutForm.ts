@@ -11,6 +11,9 @@ import type {
 } from '../../../services/api/generated';
 
 export type CheckoutLine = InvoiceContentValues['lines'][number] & {
+  /** Identifies a line that was offered with a price, when a stale save is merged. */
+  mergeKey: string | null;
+  planItemVersion: number | null;
   isSelected: boolean;
   /** Shows the line's fields. */
   isExpanded: boolean;
@@ -41,6 +44,8 @@ export interface CheckoutValues {
 
 export const NEW_CHECKOUT_LINE: CheckoutLine = {
   ...getLineValues({}),
+  mergeKey: null,
+  planItemVersion: null,
   isSelected: true,
   isExpanded: true,
   isInvoiced: false,
@@ -56,6 +61,7 @@ export function getDueKey({
 
 function getCheckoutLine({
   planItemId,
+  planItemVersion,
   price,
   isSelected,
   isInvoiced,
@@ -68,6 +74,8 @@ function getCheckoutLine({
       description: formatLineDescription(work),
       unitPrice: price ?? '',
     }),
+    mergeKey: planItemId ?? (price === null ? null : 'reason'),
+    planItemVersion,
     isSelected,
     isExpanded: price === null,
     isInvoiced,

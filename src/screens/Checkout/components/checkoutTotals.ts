@@ -108,15 +108,40 @@ export function calculateCheckoutTotals(
   };
 }
 
+/** Pay later records no payment, so it is not offered beside a typed amount. */
+export function canPayLater(
+  values: CheckoutValues,
+  { amountToPay }: CheckoutTotals,
+): boolean {
+  const hasCharge =
+    amountToPay.gt(0) ||
+    listBilledLines(values).some(line => line.unitPrice === '');
+  return (
+    values.offer.appointment !== null &&
+    hasCharge &&
+    !values.amount &&
+    !values.secondAmount
+  );
+}
+
+/** `isPaidLater` stays set when Pay later fails and its button is then removed. */
+export function isPaymentDeferred(
+  values: CheckoutValues,
+  totals: CheckoutTotals,
+): boolean {
+  return values.isPaidLater && canPayLater(values, totals);
+}
+
 function getInvoiceFields(
   values: CheckoutValues,
 ): CreateCheckoutApiArg['body'] {
   const lines = listBilledLines(values).map(
-    ({ description, qty, unitPrice, planItemId }) => ({
+    ({ description, qty, unitPrice, planItemId, planItemVersion }) => ({
       description,
       qty: Number(qty),
       unitPrice,
       planItemId,
+      planItemVersion: planItemVersion ?? undefined,
     }),
   );
   const discount = values.discount || undefined;
@@ -163,8 +188,8 @@ export function getCheckoutBody(
     depositAmount: values.isDepositUsed
       ? totals.usableDeposit.toFixed()
       : undefined,
-    payments: payments
-      .filter(({ amount }) => !values.isPaidLater && amount.gt(0))
+    payments: (isPaymentDeferred(values, totals) ? [] : payments)
+      .filter(({ amount }) => amount.gt(0))
       .map(({ method, amount }) => ({ method, amount: amount.toFixed() })),
   };
 }
