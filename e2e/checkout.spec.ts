@@ -115,6 +115,37 @@ test('bills a plan item that the dentist marks done while the checkout is open',
   ).toBeVisible();
 });
 
+test('bills the discounted price when an estimate is accepted unseen during the checkout', async ({
+  app,
+}) => {
+  const item = await clinic.post(`${patientPath}/plan-items`, {
+    procedure: 'Filling',
+    tooth: 36,
+    price: '900',
+    status: 'done',
+  });
+  const estimate = await clinic.post(`${patientPath}/estimates`, {
+    planItemIds: [item.id],
+    discount: '90',
+  });
+  await app.suspendChangeFeed();
+  await tapFromToday(app, [
+    /^Next patient/,
+    'Checkout',
+    /^Change the price of Filling/,
+  ]);
+  await clinic.post(`${patientPath}/estimates/${estimate.id}/accept`, {});
+  await app.pressButton('Take 900');
+
+  await app.pressButton('Take 810');
+
+  await expect(app.getText('Visit finished')).toBeVisible();
+  expect(await clinic.get(`${patientPath}/account`)).toMatchObject({
+    paidTotal: '810.00',
+    amountDue: '0.00',
+  });
+});
+
 test.describe("a debtor's account", () => {
   test.beforeEach(async ({ app }) => {
     await createIssuedInvoice(clinic, '14000', appointment.patientId);

@@ -1,5 +1,8 @@
 import { createOrganisation } from './support/api';
-import { createIssuedInvoice } from './support/clinicRecords';
+import {
+  createAppointment,
+  createIssuedInvoice,
+} from './support/clinicRecords';
 import {
   createOrder,
   createProduct,
@@ -37,6 +40,26 @@ test('Retry after a lost response records one payment', async ({ app }) => {
   expect((await clinic.get(`/invoices/${invoice.id}`)).payments).toHaveLength(
     1,
   );
+});
+
+test('Retry after a lost response checks a visit out once', async ({ app }) => {
+  const clinic = await createOrganisation();
+  const { patientId } = await createAppointment(clinic, {
+    start: new Date().toISOString(),
+  });
+  await app.signIn(clinic.user);
+  await app.pressButton(/^Next patient/);
+  await app.pressButton('Checkout');
+  await app.fillField('Price', '350');
+  await dropNextResponse(app, /\/patients\/[^/]+\/checkout$/);
+  await app.pressButton('Take 350');
+
+  await app.pressButton('Retry');
+
+  await expect(app.getText('Visit finished')).toBeVisible();
+  expect(await clinic.get(`/patients/${patientId}/account`)).toMatchObject({
+    paidTotal: '350.00',
+  });
 });
 
 test('Retry after a lost connection creates one patient', async ({ app }) => {
