@@ -2,6 +2,8 @@ import { createOrganisation } from './support/api';
 import {
   createAppointment,
   createIssuedInvoice,
+  createPatient,
+  getCairoInstant,
 } from './support/clinicRecords';
 import {
   createOrder,
@@ -60,6 +62,32 @@ test('Retry after a lost response checks a visit out once', async ({ app }) => {
   expect(await clinic.get(`/patients/${patientId}/account`)).toMatchObject({
     paidTotal: '350.00',
   });
+});
+
+test('Retry after a lost response books a series once', async ({ app }) => {
+  const clinic = await createOrganisation();
+  const patient = await createPatient(clinic, { name: 'Yara Adel' });
+  await createAppointment(clinic, { start: getCairoInstant(14, '11:00') });
+  await app.signIn(clinic.user);
+  await app.selectTab('Schedule');
+  await app.pressButton('Next week');
+  await app.pressButton('Book Dr. Karim Adel at 11:00');
+  await app.selectPatient('Yara Adel');
+  await app.selectChip('Every few weeks');
+  await app.pressButton('Use the nearest');
+  await dropNextResponse(app, /\/appointment-series$/);
+  const refetchedPreview = app.page.waitForResponse(
+    /\/appointment-series\/preview/,
+  );
+  await app.pressButton('Book 4 visits');
+  await refetchedPreview;
+
+  await app.pressButton('Retry');
+
+  await expect(app.getText('Visits booked')).toBeVisible();
+  expect(
+    (await clinic.get(`/patients/${patient.id}/visits`)).items,
+  ).toHaveLength(4);
 });
 
 test('Retry after a lost connection creates one patient', async ({ app }) => {

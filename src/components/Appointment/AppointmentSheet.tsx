@@ -38,6 +38,8 @@ export function AppointmentSheet({
   const { control, submitError } = form;
   const preview = useSeriesPreview(form);
   const isSeries = form.watch('repeat') !== 'none';
+  // A series whose response was lost would be previewed as conflicting with itself.
+  const isPreviewShown = isSeries && submitError?.status !== null;
   const visitCount = listBookedStarts(preview.visits).length;
 
   function renderBanner() {
@@ -74,7 +76,7 @@ export function AppointmentSheet({
       {!id && <PatientField control={control} name="patient" />}
       <AppointmentFields control={control} appointmentId={id} />
       {!id && <RepeatFields control={control} />}
-      {isSeries && <SeriesPreview preview={preview} />}
+      {isPreviewShown && <SeriesPreview preview={preview} />}
       <TextField
         control={control}
         name="prepNotes"

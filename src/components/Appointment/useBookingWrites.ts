@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+import { useRef } from 'react';
 import { useOrganisation } from '../../contexts/SessionContext';
 import {
   useCreateAppointmentMutation,
@@ -6,10 +8,12 @@ import {
   useLazyPreviewAppointmentSeriesQuery,
   useUpdateAppointmentMutation,
   type Appointment,
+  type CreateAppointmentSeriesApiArg,
   type SeriesUnit,
   type UpdateAppointmentApiArg,
 } from '../../services/api/generated';
 import type { IdempotencyHeader } from '../../services/api/idempotency';
+import { convertToApiError } from '../../services/axios/apiError';
 import {
   getAppointmentBody,
   getFormSlot,
@@ -22,6 +26,8 @@ import {
 } from './seriesForm';
 import { useWarningConfirmation } from './useWarningConfirmation';
 
+type SeriesBody = CreateAppointmentSeriesApiArg['body'];
+
 /** The writes of the appointment form. Each resolves to undefined when the user goes back from a warning. */
 export function useBookingWrites() {
   const organisation = useOrganisation();
@@ -31,6 +37,10 @@ export function useBookingWrites() {
   const [createAppointment] = useCreateAppointmentMutation();
   const [createSeries] = useCreateAppointmentSeriesMutation();
   const [updateAppointment] = useUpdateAppointmentMutation();
+  const unansweredSeries = useRef<{
+    values: AppointmentFormValues;
+    body: SeriesBody;
+  }>(undefined);
   const { id: organisationId, timeZone } = organisation;
 
   function confirmSlot(
@@ -63,12 +73,10 @@ export function useBookingWrites() {
     return createAppointment({ organisationId, ...idempotency, body }).unwrap();
   }
 
-  /** Resolves to the first visit. */
-  async function bookSeries(
+  async function confirmSeries(
     values: AppointmentFormValues,
     unit: SeriesUnit,
-    idempotency: IdempotencyHeader,
-  ): Promise<Appointment | undefined> {
+  ): Promise<SeriesBody | undefined> {
     const args = getSeriesArgs(values, unit, organisation);
     // The cached preview is the one that the user saw.
     const preview = await previewSeries(args, true).unwrap();
@@ -84,15 +92,40 @@ export function useBookingWrites() {
     const warnings = visits.flatMap(visit =>
       visit.isAdjusted ? [] : visit.warnings,
     );
-    if (!(await confirmWarnings(body, async () => warnings))) {
+    return (await confirmWarnings(body, async () => warnings))
+      ? body
+      : undefined;
+  }
+
+  /** Resolves to the first visit. */
+  async function bookSeries(
+    values: AppointmentFormValues,
+    unit: SeriesUnit,
+    idempotency: IdempotencyHeader,
+  ): Promise<Appointment | undefined> {
+    // After a lost response the preview conflicts with the saved visits, so Retry reuses the first body.
+    const unanswered = unansweredSeries.current;
+    const body =
+      unanswered && isEqual(unanswered.values, values)
+        ? unanswered.body
+        : await confirmSeries(values, unit);
+    if (!body) {
       return undefined;
     }
-    const series = await createSeries({
-      organisationId,
-      ...idempotency,
-      body,
-    }).unwrap();
-    return series.items[0];
+    unansweredSeries.current = undefined;
+    try {
+      const series = await createSeries({
+        organisationId,
+        ...idempotency,
+        body,
+      }).unwrap();
+      return series.items[0];
+    } catch (error) {
+      if (convertToApiError(error).status === null) {
+        unansweredSeries.current = { values, body };
+      }
+      throw error;
+    }
   }
 
   async function editVisit(
