@@ -1,5 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import {
+  DEFAULT_MINUTE_HEIGHT,
   getGridDay,
   listFreeRanges,
 } from '../src/screens/Schedule/components/gridLayout';
@@ -84,11 +86,37 @@ it('keeps the dentist filter in the list view', async () => {
   expect(screen.queryByText('Mona Hassan')).toBeNull();
 });
 
+describe('the current-time line', () => {
+  beforeEach(async () => {
+    await renderSignedInApp();
+    await selectTab('Schedule');
+    await screen.findByTestId('current-time-line');
+  });
+
+  it("moves to the current time in the clinic's time zone", async () => {
+    jest.setSystemTime(new Date('2027-02-01T13:00:00+02:00'));
+    await act(() => jest.advanceTimersByTimeAsync(30_000));
+
+    const { top } = StyleSheet.flatten(
+      screen.getByTestId('current-time-line').props.style,
+    );
+    expect(Math.floor(top / DEFAULT_MINUTE_HEIGHT)).toBe(13 * 60);
+  });
+
+  it('is absent on another day', async () => {
+    await pickDateTime('Go to date', '2027-02-02');
+
+    await screen.findByTestId('time-grid');
+    expect(screen.queryByTestId('current-time-line')).toBeNull();
+  });
+});
+
 describe('My Bookings', () => {
   const booking = {
     ...appointment,
     clinicName: 'Nile Smile Clinic',
     timeZone: 'Africa/Cairo',
+    hasHealthAlert: true,
   };
 
   beforeEach(async () => {
@@ -120,6 +148,12 @@ describe('My Bookings', () => {
     await pressButton('Show earlier visits (1)');
 
     expect(await screen.findByText('Omar Saleh')).toBeVisible();
+  });
+
+  it('marks a patient who has a health alert', () => {
+    expect(
+      screen.getByRole('button', { name: /^Mona Hassan · Has health alerts/ }),
+    ).toBeVisible();
   });
 
   it('books at the clinic that the dentist chooses', async () => {

@@ -47,10 +47,14 @@ export {
 export { buildPendingCondition } from './bookingRequests/requestStatus.js';
 export {
   dayScheduleSchema,
+  hasHealthAlertSchema,
   type DaySchedule,
 } from './schedule/schedule.schemas.js';
 export { getDaySchedule } from './schedule/schedule.service.js';
-export { selectAppointmentRows } from './schedule/schedule.sql.js';
+export {
+  HAS_HEALTH_ALERT,
+  selectAppointmentRows,
+} from './schedule/schedule.sql.js';
 export { visitNoteSchema } from './visits/visits.schemas.js';
 export { getVisitNote, listVisitNotes } from './visits/visits.service.js';
 export { loadOpeningHours } from './workingHours/openingHours.service.js';

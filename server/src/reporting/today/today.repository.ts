@@ -3,6 +3,7 @@ import { queryRow, sql, type Database, type Sql } from '../../db/query.js';
 import {
   buildOverlapCondition,
   buildPendingCondition,
+  HAS_HEALTH_ALERT,
   selectAppointmentRows,
 } from '../../scheduling/index.js';
 import {
@@ -15,12 +16,7 @@ import type { Today, TodayVisit } from './today.schemas.js';
 // Bounds the response for a clinic that finishes visits and never checks them out.
 const MAX_CHECKOUT_COUNT = 100;
 
-const TODAY_VISIT_COLUMNS = sql`,
-  version,
-  coalesce((
-    SELECT cardinality(allergies || conditions || medications) > 0 FROM health_files
-    WHERE health_files.patient_id = appointments.patient_id
-  ), false) AS "hasHealthAlert"`;
+const TODAY_VISIT_COLUMNS = sql`, version, ${HAS_HEALTH_ALERT} AS "hasHealthAlert"`;
 
 interface TodaySummary extends Pick<
   Today,

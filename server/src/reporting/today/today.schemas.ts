@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { versionSchema } from '../../http/versions.js';
-import { appointmentSchema } from '../../scheduling/index.js';
+import {
+  appointmentSchema,
+  hasHealthAlertSchema,
+} from '../../scheduling/index.js';
 import { amountSchema, dateSchema } from '../../shared/schemas.js';
 
 const restrictedAmountSchema = amountSchema
@@ -9,10 +12,7 @@ const restrictedAmountSchema = amountSchema
 
 const todayVisitSchema = appointmentSchema
   .extend({
-    hasHealthAlert: z.boolean().meta({
-      description:
-        'Whether the patient has an allergy, a condition or a medication.',
-    }),
+    hasHealthAlert: hasHealthAlertSchema,
     version: versionSchema,
   })
   .meta({ id: 'TodayVisit' });

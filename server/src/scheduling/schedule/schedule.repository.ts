@@ -20,7 +20,7 @@ import type {
   ScheduleDentist,
   ScheduleQuery,
 } from './schedule.schemas.js';
-import { selectAppointmentRows } from './schedule.sql.js';
+import { HAS_HEALTH_ALERT, selectAppointmentRows } from './schedule.sql.js';
 
 function buildUnassignedCondition(clinicId: string, now: Date) {
   return sql`
@@ -92,7 +92,8 @@ export function listDentistBookings(
   return queryPage<Booking>(
     db,
     {
-      columns: sql`${APPOINTMENT_COLUMNS}, clinics.name AS clinic_name, clinics.time_zone`,
+      columns: sql`
+        ${APPOINTMENT_COLUMNS}, clinics.name AS clinic_name, clinics.time_zone, ${HAS_HEALTH_ALERT} AS has_health_alert`,
       from: sql`
         appointments ${APPOINTMENT_JOINS}
         JOIN organisations clinics ON clinics.id = appointments.clinic_id

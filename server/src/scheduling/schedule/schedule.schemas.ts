@@ -33,8 +33,17 @@ export const dayScheduleSchema = createPageSchema(appointmentSchema)
   })
   .meta({ id: 'DaySchedule' });
 
+export const hasHealthAlertSchema = z.boolean().meta({
+  description:
+    'Whether the patient has an allergy, a condition or a medication.',
+});
+
 export const bookingSchema = appointmentSchema
-  .extend({ clinicName: z.string(), timeZone: z.string() })
+  .extend({
+    clinicName: z.string(),
+    timeZone: z.string(),
+    hasHealthAlert: hasHealthAlertSchema,
+  })
   .meta({ id: 'Booking' });
 
 export type ScheduleQuery = z.output<typeof scheduleQuerySchema>;

@@ -1,6 +1,12 @@
 import { formatJsonInstant } from '../../db/json.js';
 import { empty, sql, type Sql } from '../../db/query.js';
 
+/** Whether the patient of the row of `appointments` has an allergy, a condition or a medication. */
+export const HAS_HEALTH_ALERT = sql`coalesce((
+  SELECT cardinality(allergies || conditions || medications) > 0 FROM health_files
+  WHERE health_files.patient_id = appointments.patient_id
+), false)`;
+
 /**
  * A JSON array of `Appointment`. `clauses` follow `FROM appointments`, and each of `extraColumns`
  * starts with a comma.

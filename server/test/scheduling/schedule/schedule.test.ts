@@ -5,6 +5,7 @@ import {
   createTestAppointment,
   getCairoInstant,
 } from '../../support/clinicRecords.js';
+import { patchHealthFile } from '../../support/patientRecords.js';
 
 let clinic;
 
@@ -88,6 +89,21 @@ describe("a dentist's bookings", () => {
     const response = await clinic.user.get('/me/bookings');
 
     expect(response.body.items).toMatchObject([{ id }]);
+  });
+
+  it('sets hasHealthAlert only for a patient with an allergy', async () => {
+    const { patientId } = await createTestAppointment(clinic);
+    await createTestAppointment(clinic, { start: getCairoInstant('11:00') });
+    await readBody(
+      patchHealthFile(clinic, { id: patientId }, { allergies: ['Latex'] }),
+    );
+
+    const { items } = await readBody(clinic.user.get('/me/bookings'));
+
+    expect(items).toMatchObject([
+      { hasHealthAlert: true },
+      { hasHealthAlert: false },
+    ]);
   });
 
   it('omits a clinic that the dentist has left', async () => {

@@ -46,7 +46,10 @@ export function CurrentTimeLine({ day }: { day: GridDay }) {
     return null;
   }
   return (
-    <View style={[styles.currentTime, { top: minute * day.minuteHeight }]} />
+    <View
+      testID="current-time-line"
+      style={[styles.currentTime, { top: minute * day.minuteHeight }]}
+    />
   );
 }
 
