@@ -158,6 +158,7 @@ test.describe("a debtor's account", () => {
   test('takes a deposit, which then covers part of the invoice', async ({
     app,
   }) => {
+    await app.pressButton('More actions');
     await app.pressButton('Take a deposit');
     await app.fillField('Amount', '5000');
     await app.pressButton('Record deposit');

@@ -2,9 +2,16 @@ import { createOrganisation } from './support/api';
 import { createAppointment } from './support/clinicRecords';
 import { expect, test } from './support/test';
 
+const UNUSED_FEATURE_PATTERN = /deposit|commission|earnings|\blab\b/i;
+
+let clinic;
+let appointment;
+
 test.beforeEach(async ({ app }) => {
-  const clinic = await createOrganisation();
-  await createAppointment(clinic, { start: new Date().toISOString() });
+  clinic = await createOrganisation();
+  appointment = await createAppointment(clinic, {
+    start: new Date().toISOString(),
+  });
   await clinic.post('/price-list-items', {
     procedure: 'Check-up',
     price: '400',
@@ -47,12 +54,62 @@ test('each daily task of a dentist who works alone takes three or four taps', as
   });
 });
 
+test('taking payment for a visit takes three taps', async ({ app }) => {
+  const tapCount = await app.countTaps(async () => {
+    await app.pressButton(/^Next patient/);
+    await app.pressButton('Checkout');
+    await app.pressButton('Take 400');
+    await expect(app.getControl('button', 'Done')).toBeVisible();
+  });
+
+  expect(tapCount).toBe(3);
+});
+
 test('no screen from Today to the receipt mentions a deposit, commission or a lab', async ({
   app,
 }) => {
   for (const name of [/^Next patient/, 'Checkout', 'Take 400', 'Done']) {
     await expect(app.getControl('button', name)).toBeVisible();
-    await expect(app.getText(/deposit|commission|\blab\b/i)).toBeHidden();
+    await expect(app.getText(UNUSED_FEATURE_PATTERN)).toBeHidden();
     await app.pressButton(name);
   }
+});
+
+test("a patient's account mentions no deposit, commission or lab", async ({
+  app,
+}) => {
+  await app.selectTab('Patients');
+  await app.pressButton(/^Mona Hassan/);
+
+  await app.selectTab('Invoices');
+
+  await expect(app.getControl('button', 'Take payment')).toBeVisible();
+  await expect(app.getText(UNUSED_FEATURE_PATTERN)).toBeHidden();
+});
+
+test.describe('a planned crown', () => {
+  test.beforeEach(async ({ app }) => {
+    await clinic.post(`/patients/${appointment.patientId}/plan-items`, {
+      tooth: 47,
+      procedure: 'Zirconia crown',
+      mark: 'crown',
+      price: '4000',
+    });
+    await app.selectTab('Patients');
+    await app.pressButton(/^Mona Hassan/);
+    await app.selectTab('Plans');
+    await app.pressButton(/Zirconia crown/);
+    await expect(app.getControl('button', 'Save')).toBeVisible();
+  });
+
+  test('mentions no lab on its row or its sheet', async ({ app }) => {
+    await expect(app.getText(UNUSED_FEATURE_PATTERN)).toBeHidden();
+  });
+
+  test("opens the case form from its sheet's menu", async ({ app }) => {
+    await app.pressButton('More actions');
+    await app.pressButton('Send to a lab');
+
+    await expect(app.getControl('heading', 'Send a case')).toBeVisible();
+  });
 });

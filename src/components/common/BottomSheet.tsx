@@ -30,6 +30,8 @@ interface BottomSheetProps extends PropsWithChildren {
   role?: 'dialog' | 'alertdialog';
   /** Called for the close button, the backdrop, a swipe down and the Android back button. */
   onClose(): void;
+  /** Icon buttons before the close button. */
+  headerActions?: ReactNode;
   footer?: ReactNode;
   /** Gives the sheet a fixed height and no scrolling of its own, for a virtualised list. */
   hasList?: boolean;
@@ -41,6 +43,7 @@ function SheetPanel({
   title,
   role = 'dialog',
   onClose,
+  headerActions,
   footer,
   hasList,
   children,
@@ -73,6 +76,7 @@ function SheetPanel({
           >
             {title}
           </AppText>
+          {headerActions}
           <IconButton
             icon="close"
             label={t('common.close')}

@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { FormMergeContext } from '../../../contexts/FormMergeContext';
 import { BottomSheet } from '../BottomSheet';
@@ -8,12 +8,14 @@ import { useDiscardConfirmation } from './useDiscardConfirmation';
 interface FormSheetProps<Values extends FieldValues>
   extends FormActionsProps<Values>, PropsWithChildren {
   title: string;
+  headerActions?: ReactNode;
   onClose(): void;
 }
 
 /** A short form. Closing it with changes asks first. */
 export function FormSheet<Values extends FieldValues>({
   title,
+  headerActions,
   onClose,
   children,
   ...actionProps
@@ -30,6 +32,7 @@ export function FormSheet<Values extends FieldValues>({
   return (
     <BottomSheet
       title={title}
+      headerActions={headerActions}
       footer={<FormActions {...actionProps} />}
       onClose={handleClose}
     >

@@ -1,7 +1,13 @@
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormSheet, InfoRow, TextField } from '../../../components/common';
+import {
+  BottomSheet,
+  FormSheet,
+  InfoRow,
+  QueryView,
+  TextField,
+} from '../../../components/common';
 import { PaymentDetailSheet } from '../../../components/Payment/PaymentDetailSheet';
 import { PaymentFields } from '../../../components/Payment/PaymentFields';
 import {
@@ -12,6 +18,7 @@ import { useOrganisation } from '../../../contexts/SessionContext';
 import { useToast } from '../../../contexts/ToastContext';
 import {
   useCreatePatientPaymentMutation,
+  useGetPatientAccountQuery,
   type PatientAccount,
   type Payment,
 } from '../../../services/api/generated';
@@ -20,11 +27,16 @@ import { useApiForm } from '../../../shared/hooks/useApiForm';
 import { formatMoney, isPositiveAmount } from '../../../utils/money';
 
 interface DepositSheetProps {
+  patientId: string;
+  onClose(): void;
+}
+
+interface DepositFormProps {
   account: PatientAccount;
   onClose(): void;
 }
 
-export function DepositSheet({ account, onClose }: DepositSheetProps) {
+function DepositForm({ account, onClose }: DepositFormProps) {
   const { t } = useTranslation();
   const showToast = useToast();
   const organisation = useOrganisation();
@@ -88,5 +100,20 @@ export function DepositSheet({ account, onClose }: DepositSheetProps) {
         maxLength={inputLimits.createPatientPayment.note.maxLength}
       />
     </FormSheet>
+  );
+}
+
+export function DepositSheet({ patientId, onClose }: DepositSheetProps) {
+  const { t } = useTranslation();
+  const accountQuery = useGetPatientAccountQuery({
+    organisationId: useOrganisation().id,
+    id: patientId,
+  });
+  return accountQuery.currentData ? (
+    <DepositForm account={accountQuery.currentData} onClose={onClose} />
+  ) : (
+    <BottomSheet title={t('patientAccount.takeDeposit')} onClose={onClose}>
+      <QueryView query={accountQuery}>{() => null}</QueryView>
+    </BottomSheet>
   );
 }

@@ -8,7 +8,6 @@ import {
   Columns,
   PagedList,
   QueryView,
-  Row,
 } from '../../../components/common';
 import { SharePdfSheet } from '../../../components/File/SharePdfSheet';
 import { InvoiceRow } from '../../../components/Invoice/InvoiceRow';
@@ -34,7 +33,6 @@ import { layout, spacing } from '../../../styles';
 import { getToday } from '../../../utils/dates';
 import { isPositiveAmount, sumAmounts } from '../../../utils/money';
 import { AccountRefundSheet } from './AccountRefundSheet';
-import { DepositSheet } from './DepositSheet';
 import type { TabQueries } from './useTabQueries';
 
 interface InvoicesTabProps {
@@ -53,7 +51,6 @@ function AccountContent({
   const patientKey = { organisationId: organisation.id, id: patientId };
   const [view, setView] = useState<AccountView>('invoices');
   const [selectedPaymentId, setSelectedPaymentId] = useState<string>();
-  const depositSheet = useDisclosure();
   const refundSheet = useDisclosure();
   const shareSheet = useDisclosure();
   const entries = statementQuery.currentData?.items;
@@ -71,22 +68,15 @@ function AccountContent({
   const header = (
     <AccountHeader view={view} onChangeView={setView}>
       <AccountCard account={account} currencyFormat={organisation} />
-      <Row style={styles.links}>
+      {canRefund && (
         <Button
           variant="text"
-          icon="lock-closed-outline"
-          label={t('patientAccount.takeDeposit')}
-          onPress={depositSheet.open}
+          icon="arrow-undo-outline"
+          label={t('money.refund')}
+          style={styles.refundButton}
+          onPress={refundSheet.open}
         />
-        {canRefund && (
-          <Button
-            variant="text"
-            icon="arrow-undo-outline"
-            label={t('money.refund')}
-            onPress={refundSheet.open}
-          />
-        )}
-      </Row>
+      )}
     </AccountHeader>
   );
 
@@ -136,9 +126,6 @@ function AccountContent({
           />
         </Columns>
       </ActionBar>
-      {depositSheet.isOpen && (
-        <DepositSheet account={account} onClose={depositSheet.close} />
-      )}
       {refundSheet.isOpen && entries && (
         <AccountRefundSheet
           account={account}
@@ -176,9 +163,5 @@ export function InvoicesTab({ queries }: InvoicesTabProps) {
 }
 
 const styles = StyleSheet.create({
-  links: {
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    marginVertical: -spacing.sm,
-  },
+  refundButton: { alignSelf: 'flex-end', marginVertical: -spacing.sm },
 });

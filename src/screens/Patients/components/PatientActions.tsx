@@ -10,6 +10,7 @@ import {
   type PatientDetail,
 } from '../../../services/api/generated';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
+import { DepositSheet } from './DepositSheet';
 import { DuplicatePickerSheet } from './DuplicatePickerSheet';
 import { usePatientArchiving } from './usePatientArchiving';
 import { usePatientDeletion } from './usePatientDeletion';
@@ -20,12 +21,14 @@ export function PatientActions({ patient }: { patient: PatientDetail }) {
   const navigation = useNavigation();
   const confirmDeletion = usePatientDeletion(patient.id);
   const canWrite = usePermission('records.write');
+  const canBill = usePermission('money.manage');
   const canInvite = usePermission('operations.manage');
   const canAdminister = usePermission('organisation.administer');
   const { archivePatient } = usePatientArchiving(patient);
   const [deletePatient] = useDeletePatientMutation();
   const editSheet = useDisclosure();
   const linksSheet = useDisclosure();
+  const depositSheet = useDisclosure();
   const mergeSheet = useDisclosure();
   const { id, clinicId, name, phone, archived } = patient;
 
@@ -60,6 +63,11 @@ export function PatientActions({ patient }: { patient: PatientDetail }) {
               : t('patientLinks.linkedAccounts'),
             onPress: linksSheet.open,
           },
+          canBill && {
+            icon: 'lock-closed-outline',
+            title: t('patientAccount.takeDeposit'),
+            onPress: depositSheet.open,
+          },
           canWrite &&
             !archived && {
               icon: 'archive-outline',
@@ -81,6 +89,9 @@ export function PatientActions({ patient }: { patient: PatientDetail }) {
       />
       {editSheet.isOpen && (
         <EditPatientSheet patient={patient} onClose={editSheet.close} />
+      )}
+      {depositSheet.isOpen && (
+        <DepositSheet patientId={id} onClose={depositSheet.close} />
       )}
       {mergeSheet.isOpen && (
         <DuplicatePickerSheet patient={patient} onClose={mergeSheet.close} />

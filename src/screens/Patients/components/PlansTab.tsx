@@ -78,6 +78,7 @@ export function PlansTab({ patient, queries }: PlansTabProps) {
           findings={findingsQuery.currentData?.items ?? []}
           estimates={estimatesQuery.currentData?.items}
           dentists={queries.dentistsQuery.currentData ?? []}
+          hasLabCases={Boolean(queries.labCasesQuery.currentData?.items.length)}
           onAddWork={() => openAddWork()}
           onRefresh={refetchQueries}
         />

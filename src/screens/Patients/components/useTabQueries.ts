@@ -6,6 +6,7 @@ import {
   useGetPatientStatementQuery,
   useGetToothChartQuery,
   useListEstimatesQuery,
+  useListLabCasesQuery,
   useListPlanItemsQuery,
   useListToothFindingsQuery,
 } from '../../../services/api/generated';
@@ -40,6 +41,11 @@ export function useTabQueries(patientId: string, tab: PatientTab) {
       findingsQuery: useListToothFindingsQuery(planArgs),
       estimatesQuery: useListEstimatesQuery(planArgs),
       dentistsQuery: useDentists({ skip: tab !== 'plans' }),
+      labCasesQuery: useListLabCasesQuery(
+        tab === 'plans'
+          ? { organisationId, kind: 'lab_case', limit: 1 }
+          : skipToken,
+      ),
     },
     invoices: {
       accountQuery: useGetPatientAccountQuery(accountArgs),

@@ -14,6 +14,8 @@ const LAB_WORK_MARKS: PlanItem['mark'][] = ['crown', 'bridge', 'implant'];
 interface ClinicPlanItemRowProps {
   item: PlanItem;
   dentists: Dentist[];
+  /** Whether the clinic has sent a case to a lab. If not, the row offers none. */
+  hasLabCases: boolean;
   onPress?(): void;
 }
 
@@ -32,12 +34,14 @@ function formatDentistName(
 export function ClinicPlanItemRow({
   item,
   dentists,
+  hasLabCases,
   onPress,
 }: ClinicPlanItemRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, patientId, status, mark, labCase, allowedActions } = item;
   const isLabOffered =
+    hasLabCases &&
     allowedActions.includes('sendToLab') &&
     status === 'planned' &&
     LAB_WORK_MARKS.includes(mark);

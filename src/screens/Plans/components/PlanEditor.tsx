@@ -38,6 +38,7 @@ interface PlanEditorProps {
   /** Undefined while they are not loaded. */
   estimates: Estimate[] | undefined;
   dentists: Dentist[];
+  hasLabCases: boolean;
   onAddWork(): void;
   onRefresh(): Promise<unknown>;
 }
@@ -50,6 +51,7 @@ export function PlanEditor({
   findings,
   estimates,
   dentists,
+  hasLabCases,
   onAddWork,
   onRefresh,
 }: PlanEditorProps) {
@@ -75,6 +77,7 @@ export function PlanEditor({
       <ClinicPlanItemRow
         item={item}
         dentists={dentists}
+        hasLabCases={hasLabCases}
         onPress={canWrite ? () => setEditedItem(item) : undefined}
       />
     );
@@ -146,6 +149,7 @@ export function PlanEditor({
       {editedItem && (
         <PlanItemSheet
           item={editedItem}
+          hasLabCases={hasLabCases}
           onClose={() => setEditedItem(undefined)}
         />
       )}

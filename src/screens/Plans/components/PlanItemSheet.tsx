@@ -8,6 +8,7 @@ import {
   DeleteRow,
   FormSheet,
   ListRow,
+  MenuButton,
 } from '../../../components/common';
 import { ProcedureField } from '../../../components/PriceList/ProcedureField';
 import { hasSurfaces } from '../../../components/Tooth/surfaces';
@@ -26,6 +27,8 @@ import { AssignmentFields } from './AssignmentFields';
 
 interface PlanItemSheetProps {
   item: PlanItem;
+  /** Whether the clinic has sent a case to a lab. If not, Send to a lab is in the header's menu. */
+  hasLabCases: boolean;
   onClose(): void;
 }
 
@@ -51,7 +54,11 @@ function getBody(values: ReturnType<typeof getFormValues>) {
   };
 }
 
-export function PlanItemSheet({ item, onClose }: PlanItemSheetProps) {
+export function PlanItemSheet({
+  item,
+  hasLabCases,
+  onClose,
+}: PlanItemSheetProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();
@@ -61,6 +68,7 @@ export function PlanItemSheet({ item, onClose }: PlanItemSheetProps) {
   const { id: itemId, patientId, discount, allowedActions } = item;
   const itemKey = { organisationId: organisation.id, id: patientId, itemId };
   const canPrice = allowedActions.includes('reprice');
+  const canSendToLab = allowedActions.includes('sendToLab');
 
   const form = useApiForm({
     record: item,
@@ -87,8 +95,24 @@ export function PlanItemSheet({ item, onClose }: PlanItemSheetProps) {
     navigation.navigate('CaseForm', { patientId, planItemId: itemId });
   }
 
+  const labAction = {
+    icon: 'flask-outline',
+    title: t('plans.sendToLab'),
+    onPress: openCaseForm,
+  } as const;
+
   return (
-    <FormSheet title={t('plans.editItem')} form={form} onClose={onClose}>
+    <FormSheet
+      title={t('plans.editItem')}
+      headerActions={
+        <MenuButton
+          title={item.procedure}
+          items={[canSendToLab && !hasLabCases && labAction]}
+        />
+      }
+      form={form}
+      onClose={onClose}
+    >
       <ProcedureField
         control={form.control}
         name="procedure"
@@ -141,14 +165,7 @@ export function PlanItemSheet({ item, onClose }: PlanItemSheetProps) {
       <FormProvider {...form}>
         <AssignmentFields item={item} />
       </FormProvider>
-      {allowedActions.includes('sendToLab') && (
-        <ListRow
-          icon="flask-outline"
-          title={t('plans.sendToLab')}
-          hasChevron
-          onPress={openCaseForm}
-        />
-      )}
+      {canSendToLab && hasLabCases && <ListRow {...labAction} hasChevron />}
       {allowedActions.includes('delete') && (
         <DeleteRow
           title={t('plans.deleteItem')}
