@@ -15,6 +15,7 @@ async function openFollowUps(app, visitDayOffset) {
 test("records a phone confirmation of tomorrow's visit", async ({ app }) => {
   await openFollowUps(app, 1);
 
+  await app.pressButton('More actions');
   await app.pressButton('Will attend');
 
   await expect(app.getText(/^No unconfirmed visits/)).toBeVisible();
@@ -24,6 +25,7 @@ test('moves a recalled patient to the contacted list', async ({ app }) => {
   await openFollowUps(app, -200);
   await app.selectTab('Due for recall');
 
+  await app.pressButton('More actions');
   await app.pressButton('Contacted');
   await expect(app.getText(/^Nobody is due/)).toBeVisible();
   await app.selectChip('Contacted');

@@ -59,7 +59,7 @@ it('cannot decline the next booking request', async () => {
   expect(getButton('Decline')).toBeDisabled();
 });
 
-it('cannot confirm the next patient in Follow-ups', async () => {
+it('cannot call the next patient in Follow-ups', async () => {
   server.setResponse('updateAppointment', () => {
     setItems('listFollowUps', {
       ...followUp,
@@ -71,10 +71,11 @@ it('cannot confirm the next patient in Follow-ups', async () => {
   await renderSignedInApp();
   await selectTab('More');
   await pressButton(/Follow-ups/);
+  await pressButton('More actions');
 
   await startDoubleTap('Will attend', 'Laila Hassan');
 
-  expect(getButton('Will attend')).toBeDisabled();
+  expect(getButton('Call')).toBeDisabled();
 });
 
 describe('on Arrived', () => {

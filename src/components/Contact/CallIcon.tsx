@@ -7,9 +7,11 @@ interface CallIconProps {
   phone: string | null | undefined;
   /** Tells screen readers whose number it is, where the screen shows several parties. */
   name?: string;
+  /** Called before the other app opens. */
+  onOpen?(): void;
 }
 
-export function CallIcon({ phone, name }: CallIconProps) {
+export function CallIcon({ phone, name, onOpen }: CallIconProps) {
   const { t } = useTranslation();
   const { callPhone } = useLinks();
   if (!phone) {
@@ -19,7 +21,10 @@ export function CallIcon({ phone, name }: CallIconProps) {
     <IconButton
       icon="call-outline"
       label={name ? t('partners.call', { name }) : t('common.call')}
-      onPress={() => callPhone(phone)}
+      onPress={() => {
+        onOpen?.();
+        return callPhone(phone);
+      }}
     />
   );
 }

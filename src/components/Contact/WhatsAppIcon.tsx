@@ -7,9 +7,11 @@ interface WhatsAppIconProps {
   /** Nothing is rendered without it. */
   phone: string | null | undefined;
   message?: string;
+  /** Called before the other app opens. */
+  onOpen?(): void;
 }
 
-export function WhatsAppIcon({ phone, message }: WhatsAppIconProps) {
+export function WhatsAppIcon({ phone, message, onOpen }: WhatsAppIconProps) {
   const { t } = useTranslation();
   const { openWhatsApp } = useLinks();
   if (!phone || isHotline(phone)) {
@@ -19,7 +21,10 @@ export function WhatsAppIcon({ phone, message }: WhatsAppIconProps) {
     <IconButton
       icon="logo-whatsapp"
       label={t('common.whatsApp')}
-      onPress={() => openWhatsApp(phone, message)}
+      onPress={() => {
+        onOpen?.();
+        return openWhatsApp(phone, message);
+      }}
     />
   );
 }
