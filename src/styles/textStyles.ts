@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 
 export const fonts = {
   regular: 'Cairo-Regular',
@@ -41,3 +41,10 @@ export const textStyles = StyleSheet.create({
 });
 
 export type TextVariant = keyof typeof textStyles;
+
+const MIN_LARGE_FONT_SCALE = 1.2;
+
+/** Whether the system's text is so large that one-line layouts must wrap. */
+export function isTextLarge(): boolean {
+  return PixelRatio.getFontScale() >= MIN_LARGE_FONT_SCALE;
+}

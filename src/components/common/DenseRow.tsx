@@ -1,15 +1,12 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
-import { layout, spacing, type ColorName } from '../../styles';
+import { StyleSheet, View } from 'react-native';
+import { isTextLarge, layout, spacing, type ColorName } from '../../styles';
 import { isForeignText } from '../../utils/text';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { NameText } from './NameText';
 import { Row } from './Row';
 import { Touchable } from './Touchable';
-
-/** From this system font scale on, a title or subtitle can wrap once. */
-const MIN_WRAPPING_FONT_SCALE = 1.2;
 
 export interface DenseRowProps {
   title: string;
@@ -39,7 +36,7 @@ interface TruncatedTextProps extends Pick<
 
 /** Truncates the end of `text` in either script, as for an English product name on an Arabic screen. */
 function TruncatedText({ text, ...props }: TruncatedTextProps) {
-  const lineCount = PixelRatio.getFontScale() < MIN_WRAPPING_FONT_SCALE ? 1 : 2;
+  const lineCount = isTextLarge() ? 2 : 1;
   return isForeignText(text) ? (
     <NameText name={text} numberOfLines={lineCount} {...props} />
   ) : (

@@ -1,5 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, shadows, sizes, spacing } from '../../styles';
+import {
+  colors,
+  isTextLarge,
+  radii,
+  shadows,
+  sizes,
+  spacing,
+} from '../../styles';
 import { AppText } from './AppText';
 import type { SelectionProps } from './options';
 import { Touchable } from './Touchable';
@@ -20,7 +27,11 @@ export function SegmentedControl<Value extends string>({
   return (
     <View
       role="tablist"
-      style={[styles.track, isTinted ? styles.tintedTrack : styles.raisedTrack]}
+      style={[
+        styles.track,
+        isTinted ? styles.tintedTrack : styles.raisedTrack,
+        isTextLarge() && styles.wrappedTrack,
+      ]}
     >
       {options.map(option => {
         const isSelected = option.value === value;
@@ -29,7 +40,11 @@ export function SegmentedControl<Value extends string>({
             key={option.value}
             role="tab"
             aria-selected={isSelected}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[
+              styles.segment,
+              isTextLarge() && styles.wrappedSegment,
+              isSelected && styles.selectedSegment,
+            ]}
             onPress={() => onChange(option.value)}
           >
             <AppText
@@ -52,6 +67,7 @@ export function SegmentedControl<Value extends string>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', padding: 3, borderRadius: radii.pill },
+  wrappedTrack: { flexWrap: 'wrap', borderRadius: sizes.control / 2 },
   raisedTrack: { backgroundColor: colors.surface, boxShadow: shadows.card },
   tintedTrack: { backgroundColor: colors.surfaceTint },
   segment: {
@@ -62,5 +78,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
   },
+  wrappedSegment: { paddingHorizontal: spacing.md },
   selectedSegment: { backgroundColor: colors.primary },
 });

@@ -1101,7 +1101,13 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['appointments', 'patients', 'organisations', 'account'],
+        providesTags: [
+          'appointments',
+          'patients',
+          'healthFiles',
+          'organisations',
+          'account',
+        ],
       }),
       createWalkIn: build.mutation<CreateWalkInApiResponse, CreateWalkInApiArg>(
         {
@@ -8520,6 +8526,8 @@ export type Booking = {
   isWalkIn: boolean;
   clinicName: string;
   timeZone: string;
+  /** Whether the patient has an allergy, a condition or a medication. */
+  hasHealthAlert: boolean;
 };
 export type BookingWarningCode =
   'in_past' | 'closed_time' | 'patient_overlap' | 'no_free_chair';

@@ -4,7 +4,6 @@ import { useVisitSteps } from '../../../components/Appointment/useVisitSteps';
 import {
   Button,
   Card,
-  DenseRow,
   EmptyState,
   ListRow,
   type ButtonProps,
@@ -77,10 +76,10 @@ export function DayVisits({ today, onBook, onAddWalkIn }: DayVisitsProps) {
             }}
           />
         ) : (
-          <DenseRow
+          <ListRow
             icon="calendar-outline"
             title={t('today.noMoreAppointments')}
-            action={
+            trailing={
               <Button
                 variant="text"
                 label={t('schedule.book')}
