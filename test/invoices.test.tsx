@@ -24,6 +24,12 @@ async function selectMenuItem(name) {
   await pressButton(new RegExp(name));
 }
 
+it('opens an unpaid invoice with the amount due', async () => {
+  await openInvoice();
+
+  expect(screen.getByLabelText('To pay (EGP): 200')).toBeVisible();
+});
+
 describe('an overpayment', () => {
   it('is not sent when the user declines the credit', async () => {
     await openInvoice();

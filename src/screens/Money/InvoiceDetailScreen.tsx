@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import {
   Banner,
+  MainFigureCard,
   QueryView,
   Screen,
   ScrollContent,
@@ -9,7 +10,12 @@ import { useOrganisation } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
 import { useGetInvoiceQuery } from '../../services/api/generated';
 import { getAccessibleData } from '../../services/api/getAccessibleData';
-import { formatMoney, isPositiveAmount } from '../../utils/money';
+import {
+  formatAmount,
+  formatMoney,
+  getCurrencySymbol,
+  isPositiveAmount,
+} from '../../utils/money';
 import { DepositBanner } from './components/DepositBanner';
 import { InstalmentList } from './components/InstalmentList';
 import { InvoiceActionBar } from './components/InvoiceActionBar';
@@ -46,6 +52,15 @@ export function InvoiceDetailScreen({
         {invoice => (
           <>
             <ScrollContent onRefresh={invoiceQuery.refetch}>
+              {(invoice.status === 'issued' ||
+                invoice.status === 'partly_paid') && (
+                <MainFigureCard
+                  label={t('patientAccount.toPay', {
+                    currency: getCurrencySymbol(organisation.currency),
+                  })}
+                  value={formatAmount(invoice.amountDue, organisation)}
+                />
+              )}
               {invoice.status === 'void' &&
                 isPositiveAmount(invoice.paidTotal) && (
                   <Banner
