@@ -54,6 +54,15 @@ it('shows no deposit figure for a patient without a deposit', async () => {
   expect(screen.queryByLabelText(/^Deposit: /)).toBeNull();
 });
 
+it('hides Take a deposit from a dentist', async () => {
+  await openPatientDetail('Visits', 'dentist');
+
+  await pressButton('More actions');
+
+  await screen.findByRole('button', { name: /^Edit/ });
+  expect(screen.queryByText('Take a deposit')).toBeNull();
+});
+
 describe('a deposit that was paid by card', () => {
   beforeEach(() => {
     server.setResponse('getPatientAccount', {

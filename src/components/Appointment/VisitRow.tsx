@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Appointment } from '../../services/api/generated';
 import type { ColorName } from '../../styles/colors';
 import { layout, spacing } from '../../styles/layout';
+import { isTextLarge } from '../../styles/textStyles';
 import { formatInstantTime } from '../../utils/dates';
 import { getLanguage } from '../../utils/language/i18n';
 import { joinDetails } from '../../utils/text';
@@ -95,7 +96,7 @@ export function VisitRow({
             <AppText
               variant="caption"
               color="textSecondary"
-              numberOfLines={1}
+              numberOfLines={isTextLarge() ? 2 : 1}
               style={layout.shrink}
             >
               {details}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ToothMark } from '../../services/api/generated';
-import { colors, layout, spacing } from '../../styles';
+import { colors, spacing } from '../../styles';
 import { getLayoutDirection, i18n } from '../../utils/language/i18n';
 import { joinDetails } from '../../utils/text';
 import { AppText, ChipGroup, Divider, Row, Touchable } from '../common';
@@ -111,8 +111,8 @@ export function ToothChart({
 
   return (
     <View style={styles.chart}>
-      <Row>
-        <AppText role="heading" variant="value" style={layout.fill}>
+      <Row style={styles.heading}>
+        <AppText role="heading" variant="value">
           {t('plans.toothChart')}
         </AppText>
         <ChipGroup
@@ -139,6 +139,7 @@ export function ToothChart({
 }
 
 const styles = StyleSheet.create({
+  heading: { flexWrap: 'wrap', justifyContent: 'space-between' },
   chart: { gap: spacing.xs },
   // Sixteen teeth need some of the container's padding; ten would grow too tall at full width.
   permanent: { marginHorizontal: -spacing.sm },

@@ -26,6 +26,7 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>) {
   return (
     <View
+      testID="segmented-control"
       role="tablist"
       style={[
         styles.track,
@@ -75,6 +76,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
     paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
   },

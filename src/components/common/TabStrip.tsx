@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, isTextLarge, sizes, spacing } from '../../styles';
+import { colors, sizes, spacing } from '../../styles';
 import { AppText } from './AppText';
 import type { SelectionProps } from './options';
 import { Touchable } from './Touchable';
@@ -10,10 +10,7 @@ export function TabStrip<Value extends string>({
   onChange,
 }: SelectionProps<Value>) {
   return (
-    <View
-      role="tablist"
-      style={[styles.strip, isTextLarge() && styles.wrappedStrip]}
-    >
+    <View role="tablist" style={styles.strip}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -28,6 +25,8 @@ export function TabStrip<Value extends string>({
               variant={isSelected ? 'value' : 'label'}
               color="onPrimary"
               isCentered
+              numberOfLines={1}
+              adjustsFontSizeToFit
             >
               {option.label}
             </AppText>
@@ -40,7 +39,6 @@ export function TabStrip<Value extends string>({
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', backgroundColor: colors.primary },
-  wrappedStrip: { flexWrap: 'wrap' },
   tab: {
     flexGrow: 1,
     flexShrink: 1,

@@ -54,7 +54,12 @@ export function VisitProgress({ appointment }: { appointment: Appointment }) {
             <View
               style={[styles.bar, index < currentIndex && styles.reachedBar]}
             />
-            <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {index === 0 && appointment.isWalkIn
                 ? t('schedule.walkIn')
                 : t(`schedule.states.${stepState}`)}
