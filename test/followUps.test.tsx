@@ -72,6 +72,7 @@ it('books a patient who missed a visit, for the same reason', async () => {
     await screen.findByRole('tab', { name: 'Missed' }),
     'press',
   );
+  await pressButton('More actions');
   await pressButton('Book');
   await screen.findByRole('radio', { name: 'Dr. Karim', checked: true });
 
