@@ -27,6 +27,7 @@ export function TabStrip<Value extends string>({
               isCentered
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.2}
             >
               {option.label}
             </AppText>
