@@ -77,3 +77,8 @@ export function sendConcurrently(requestCount, sendRequest) {
     Array.from({ length: requestCount }, (_, index) => sendRequest(index)),
   );
 }
+
+export async function getAllowedActions(client, path) {
+  const { allowedActions } = await readBody(client.get(path));
+  return allowedActions;
+}

@@ -8,8 +8,8 @@ import {
 import {
   commentChangesSchema,
   commentInputSchema,
-  commentSchema,
-} from './labCases.schemas.js';
+} from './labCaseInputs.schemas.js';
+import { commentSchema } from './labCases.schemas.js';
 
 const commentParamsSchema = idParamsSchema.extend({ commentId: idSchema });
 

@@ -10,11 +10,8 @@ import { assertPatientExists, lockLabCase } from './labCaseAccess.js';
 import { notifyPartner } from './labCaseActivity.service.js';
 import * as repository from './labCaseComments.repository.js';
 import { replaceGroupFiles } from './labCaseFiles.service.js';
-import type {
-  CommentChanges,
-  CommentInput,
-  LabCaseComment,
-} from './labCases.schemas.js';
+import type { CommentChanges, CommentInput } from './labCaseInputs.schemas.js';
+import type { LabCaseComment } from './labCases.schemas.js';
 
 const MAX_COMMENT_COUNT = 200;
 

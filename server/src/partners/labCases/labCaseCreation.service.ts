@@ -8,6 +8,7 @@ import { lockPriceRequest } from '../priceRequests/priceRequests.service.js';
 import { getLabCase } from './labCaseAccess.js';
 import { recordEvent } from './labCaseActivity.service.js';
 import { replaceGroupFiles } from './labCaseFiles.service.js';
+import type { NewLabCase } from './labCaseInputs.schemas.js';
 import { resolveCaseParties } from './labCaseParties.service.js';
 import { formatZeroPrice, getListPrice } from './labCasePricing.service.js';
 import { isQuoteCharged } from './labCaseQuotes.repository.js';
@@ -18,7 +19,6 @@ import type {
   CasePricing,
   LabCase,
   LabCaseDetail,
-  NewLabCase,
   UnpricedCaseValues,
 } from './labCases.schemas.js';
 import { getLabCaseDetail } from './labCases.service.js';

@@ -7,11 +7,8 @@ import type { Partner, PartnerType } from '../partners/partners.schemas.js';
 import { resolvePartnerField } from '../partners/partners.service.js';
 import { assertFieldsOmitted, requireField } from '../partners/partyFields.js';
 import { findPlannedWork } from './labCaseDefaults.repository.js';
-import type {
-  CaseParties,
-  LabCaseKind,
-  NewLabCase,
-} from './labCases.schemas.js';
+import type { NewLabCase } from './labCaseInputs.schemas.js';
+import type { CaseParties, LabCaseKind } from './labCases.schemas.js';
 
 const PROVIDER_TYPES: Record<LabCaseKind, PartnerType> = {
   lab_case: 'lab',

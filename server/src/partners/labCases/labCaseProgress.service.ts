@@ -10,13 +10,14 @@ import { assertCurrentVersion } from '../../http/versions.js';
 import { chargeDeliveredCase } from '../charges/charges.service.js';
 import { lockLabCase } from './labCaseAccess.js';
 import { recordEvent } from './labCaseActivity.service.js';
+import type { LabCaseMove } from './labCaseInputs.schemas.js';
 import {
   assertActsAsProvider,
   canSetCaseDentist,
   CASE_TRANSITIONS,
 } from './labCaseRules.js';
 import * as repository from './labCases.repository.js';
-import type { LabCase, LabCaseMove, LabCaseStep } from './labCases.schemas.js';
+import type { LabCase, LabCaseStep } from './labCases.schemas.js';
 
 /** The request names its target status, so a repeated request fails instead of moving the case again. */
 export async function changeStatus(

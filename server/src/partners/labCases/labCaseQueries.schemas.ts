@@ -112,6 +112,23 @@ export const caseDefaultsSchema = z
   })
   .meta({ id: 'LabCaseDefaults' });
 
+export const externalProviderQuerySchema = z.object({
+  kind: labCaseKindSchema,
+});
+
+export const externalProviderSchema = z
+  .object({ name: z.string() })
+  .meta({ id: 'ExternalProvider' });
+
+export const labCaseCountsSchema = z
+  .object({
+    received: z.int(),
+    inWork: z.int(),
+    ready: z.int(),
+    deliveredThisMonth: z.int(),
+  })
+  .meta({ id: 'LabCaseCounts' });
+
 export type BoardFilter = z.output<typeof boardFilterSchema>;
 export type LabCaseQuery = z.output<typeof labCaseQuerySchema>;
 export type CasePricePreviewQuery = z.output<
@@ -120,3 +137,5 @@ export type CasePricePreviewQuery = z.output<
 export type CasePricePreview = z.output<typeof casePricePreviewSchema>;
 export type PlannedWork = z.output<typeof plannedWorkSchema>;
 export type LabCaseDefaults = z.output<typeof caseDefaultsSchema>;
+export type LabCaseCounts = z.output<typeof labCaseCountsSchema>;
+export type ExternalProvider = z.output<typeof externalProviderSchema>;

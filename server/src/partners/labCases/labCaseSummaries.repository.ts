@@ -1,13 +1,12 @@
 import type { OrganisationSettings } from '../../accounts/index.js';
 import { queryRows, sql, type Database } from '../../db/query.js';
 import { getLocalDate } from '../../shared/time.js';
-import type { BoardFilter } from './labCaseQueries.schemas.js';
 import type {
+  BoardFilter,
   ExternalProvider,
   LabCaseCounts,
-  LabCaseKind,
-  LabCaseStep,
-} from './labCases.schemas.js';
+} from './labCaseQueries.schemas.js';
+import type { LabCaseKind, LabCaseStep } from './labCases.schemas.js';
 import {
   buildBoardCondition,
   buildDeliveredInMonthCondition,

@@ -6,22 +6,21 @@ import {
 import { defineMemberRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../shared/schemas.js';
 import { createLabCase } from './labCaseCreation.service.js';
+import {
+  labCaseChangesSchema,
+  labCaseMoveSchema,
+  newLabCaseSchema,
+} from './labCaseInputs.schemas.js';
 import { moveLabCases } from './labCaseProgress.service.js';
 import {
   boardFilterSchema,
+  externalProviderQuerySchema,
+  externalProviderSchema,
+  labCaseCountsSchema,
   labCaseQuerySchema,
 } from './labCaseQueries.schemas.js';
 import { addCaseActions } from './labCaseRules.js';
-import {
-  externalProviderQuerySchema,
-  externalProviderSchema,
-  labCaseChangesSchema,
-  labCaseCountsSchema,
-  labCaseDetailSchema,
-  labCaseMoveSchema,
-  labCaseSchema,
-  newLabCaseSchema,
-} from './labCases.schemas.js';
+import { labCaseDetailSchema, labCaseSchema } from './labCases.schemas.js';
 import {
   getLabCaseDetail,
   updateLabCase,

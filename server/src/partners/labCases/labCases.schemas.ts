@@ -3,38 +3,30 @@ import {
   createActionsSchema,
   type WithoutActions,
 } from '../../http/allowedActions.js';
+import { versionSchema } from '../../http/versions.js';
+import { fileSummarySchema } from '../../platform/index.js';
 import {
-  createChangesSchema,
-  seenVersionSchema,
-  versionSchema,
-} from '../../http/versions.js';
-import { fileIdsSchema, fileSummarySchema } from '../../platform/index.js';
-import {
-  amountInputSchema,
   amountSchema,
-  createTextSchema,
   dateSchema,
   idSchema,
   instantSchema,
-  nameSchema,
 } from '../../shared/schemas.js';
 import {
   materialSchema,
   studyTypeSchema,
   workTypeSchema,
 } from '../casePrices/work.schemas.js';
-import { prescriptionSchema } from './prescription.schemas.js';
 
 export const labCaseKindSchema = z
   .enum(['lab_case', 'imaging_referral'])
   .meta({ id: 'LabCaseKind' });
 
-const stepSchema = z
+export const labCaseStepSchema = z
   .enum(['received', 'in_work', 'ready', 'delivered'])
   .meta({ id: 'LabCaseStep' });
 
 export const labCaseStatusSchema = z
-  .enum([...stepSchema.options, 'cancelled'])
+  .enum([...labCaseStepSchema.options, 'cancelled'])
   .meta({
     id: 'LabCaseStatus',
     description:
@@ -51,7 +43,7 @@ const eventTypeSchema = z
   ])
   .meta({ id: 'LabCaseEventType' });
 
-const remakeCostBearerSchema = z.enum(['provider', 'clinic']).meta({
+export const remakeCostBearerSchema = z.enum(['provider', 'clinic']).meta({
   id: 'RemakeCostBearer',
   description: '`clinic` also stands for a customer.',
 });
@@ -192,101 +184,14 @@ export const labCaseDetailSchema = labCaseSchema
   })
   .meta({ id: 'LabCaseDetail' });
 
-const customerPatientNameSchema = createTextSchema(120).meta({
-  description: "Only on a customer's case.",
-});
-
-export const newLabCaseSchema = prescriptionSchema.extend({
-  kind: labCaseKindSchema,
-  patientId: idSchema.optional().meta({ description: 'Required of a clinic.' }),
-  customerId: idSchema
-    .optional()
-    .meta({ description: 'Required of a lab or an imaging centre.' }),
-  patientName: customerPatientNameSchema.optional(),
-  dentistUserId: idSchema.optional().meta({
-    description:
-      'By default, that of the case which this one remakes or continues.',
-  }),
-  planItemId: idSchema.optional(),
-  providerOrgId: idSchema.optional(),
-  externalProviderName: nameSchema.optional().meta({
-    description: 'Replaces providerOrgId for a provider that has not joined.',
-  }),
-  tryInOfCaseId: idSchema.optional().meta({
-    description:
-      'The case that returns to its lab after a try-in, free of charge.',
-  }),
-  remakeOfCaseId: idSchema.optional(),
-  remakeCostBearer: remakeCostBearerSchema.optional(),
-  expectedPrice: amountInputSchema.nullish().meta({
-    description:
-      'The price that the user saw, or null for none. It never sets the price: the request gets 409 when the two differ.',
-  }),
-  priceRequestId: idSchema.optional().meta({
-    description:
-      'An accepted quote of the provider. Its first case is charged its price, and the others nothing.',
-  }),
-});
-
-export const labCaseChangesSchema = createChangesSchema(
-  prescriptionSchema.extend({
-    externalProviderName: nameSchema,
-    patientName: customerPatientNameSchema,
-    dentistUserId: idSchema.nullable(),
-    technicianUserId: idSchema.nullable(),
-    remakeCostBearer: remakeCostBearerSchema,
-    status: stepSchema,
-    price: amountInputSchema.nullable(),
-  }),
-);
-
-export const commentInputSchema = z.object({
-  text: createTextSchema(2000).optional(),
-  attachmentFileIds: fileIdsSchema.optional(),
-});
-
-export const commentChangesSchema = createChangesSchema(commentInputSchema);
-
-export const labCaseMoveSchema = z.object({
-  status: stepSchema,
-  cases: z
-    .array(z.object({ id: idSchema, version: seenVersionSchema }))
-    .min(1)
-    .max(100),
-});
-
-export const externalProviderQuerySchema = z.object({
-  kind: labCaseKindSchema,
-});
-
-export const externalProviderSchema = z
-  .object({ name: z.string() })
-  .meta({ id: 'ExternalProvider' });
-
-export const labCaseCountsSchema = z
-  .object({
-    received: z.int(),
-    inWork: z.int(),
-    ready: z.int(),
-    deliveredThisMonth: z.int(),
-  })
-  .meta({ id: 'LabCaseCounts' });
-
 export type LabCaseKind = z.output<typeof labCaseKindSchema>;
-export type LabCaseStep = z.output<typeof stepSchema>;
+export type LabCaseStep = z.output<typeof labCaseStepSchema>;
 export type LabCaseStatus = z.output<typeof labCaseStatusSchema>;
 export type LabCaseEventType = z.output<typeof eventTypeSchema>;
 export type LabCase = WithoutActions<typeof labCaseSchema>;
 export type LabCaseDetail = WithoutActions<typeof labCaseDetailSchema>;
 export type LabCaseEvent = z.output<typeof eventSchema>;
 export type LabCaseComment = z.output<typeof commentSchema>;
-export type LabCaseCounts = z.output<typeof labCaseCountsSchema>;
-export type ExternalProvider = z.output<typeof externalProviderSchema>;
-export type NewLabCase = z.output<typeof newLabCaseSchema>;
-export type LabCaseChanges = z.output<typeof labCaseChangesSchema>;
-export type CommentInput = z.output<typeof commentInputSchema>;
-export type CommentChanges = z.output<typeof commentChangesSchema>;
-export type LabCaseMove = z.output<typeof labCaseMoveSchema>;
 export type RemakeCostBearer = z.output<typeof remakeCostBearerSchema>;
 
 /** The fields of a case that the clinic prescribes. */

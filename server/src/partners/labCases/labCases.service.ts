@@ -17,6 +17,7 @@ import {
   listUnsavedResultIds,
 } from './labCaseFiles.repository.js';
 import { deleteCaseFiles, replaceGroupFiles } from './labCaseFiles.service.js';
+import type { LabCaseChanges } from './labCaseInputs.schemas.js';
 import {
   changePrice,
   changeRemakeCostBearer,
@@ -35,7 +36,6 @@ import {
 import * as repository from './labCases.repository.js';
 import type {
   LabCase,
-  LabCaseChanges,
   LabCaseDetail,
   TypedCaseNames,
 } from './labCases.schemas.js';
