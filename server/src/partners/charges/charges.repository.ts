@@ -28,6 +28,15 @@ interface WorkEntry {
   createdAt: Date;
 }
 
+/** Matches the row of `accounts` that belongs to the parties of `work`. */
+const IS_WORK_ACCOUNT = sql`
+  accounts.customer_id = work.customer_id OR (
+    accounts.clinic_id = work.clinic_id AND (
+      accounts.provider_org_id = work.provider_org_id
+      OR build_search_key(accounts.external_provider_name) = build_search_key(work.external_provider_name)
+    )
+  )`;
+
 /** `work` selects the parties, the price and the currency of one case or order. */
 function getChargeableWork(db: Database, work: Sql): Promise<ChargeableWork> {
   return queryRow(
@@ -37,12 +46,7 @@ function getChargeableWork(db: Database, work: Sql): Promise<ChargeableWork> {
         price, work.currency = issuer.currency AS has_account_currency
       FROM (${work}) work (provider_org_id, external_provider_name, clinic_id, customer_id, price, currency)
       JOIN organisations issuer ON issuer.id = coalesce(work.provider_org_id, work.clinic_id)
-      JOIN partner_accounts accounts ON accounts.customer_id = work.customer_id OR (
-        accounts.clinic_id = work.clinic_id AND (
-          accounts.provider_org_id = work.provider_org_id
-          OR build_search_key(accounts.external_provider_name) = build_search_key(work.external_provider_name)
-        )
-      )`,
+      JOIN partner_accounts accounts ON ${IS_WORK_ACCOUNT}`,
   );
 }
 
@@ -63,6 +67,26 @@ export function getChargeableOrder(
   return getChargeableWork(
     db,
     sql`SELECT store_id, NULL::text, clinic_id, customer_id, total, currency FROM orders WHERE id = ${id}`,
+  );
+}
+
+/** Locks the accounts of the cases' parties, and any other account that holds one of their entries. */
+export async function lockCaseAccountRows(
+  db: Database,
+  organisationId: string,
+  caseIds: string[],
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`
+      WITH work AS (SELECT * FROM lab_cases WHERE id = ANY(${caseIds}) AND ${organisationId} IN (clinic_id, provider_org_id))
+      SELECT FROM partner_accounts
+      WHERE id IN (
+        SELECT accounts.id FROM work JOIN partner_accounts accounts ON ${IS_WORK_ACCOUNT}
+        UNION ALL
+        SELECT account_id FROM work JOIN partner_entries ON case_id = work.id
+      )
+      ORDER BY id FOR NO KEY UPDATE`,
   );
 }
 

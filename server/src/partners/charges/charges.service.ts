@@ -7,6 +7,7 @@ import {
   findChargedTotal,
   getChargeableCase,
   getChargeableOrder,
+  lockCaseAccountRows,
   saveWorkEntry,
   updateCaseEntryAccount,
   type ChargeableWork,
@@ -78,11 +79,24 @@ export async function chargePriceChange(
   });
 }
 
+/**
+ * Writing an entry locks its account, whose balance a trigger updates. A transaction that writes to several accounts
+ * calls this first, with all its cases locked, so that it takes the accounts in id order.
+ */
+export function lockCaseAccounts(
+  { db, organisation }: MemberContext,
+  caseIds: string[],
+): Promise<void> {
+  return lockCaseAccountRows(db, organisation.id, caseIds);
+}
+
 /** Moves a case's entries to the account of its new `externalProviderName`. */
 export async function moveCaseCharges(
-  { db }: Context,
+  context: MemberContext,
   caseId: string,
 ): Promise<void> {
+  const { db } = context;
+  await lockCaseAccounts(context, [caseId]);
   const { accountId } = await getChargeableCase(db, caseId);
   await updateCaseEntryAccount(db, caseId, accountId);
 }

@@ -17,7 +17,7 @@ export async function lockLabCase(
   context: MemberContext,
   id: string,
 ): Promise<LabCase> {
-  await repository.lockLabCase(context.db, context.organisation.id, id);
+  await repository.lockLabCases(context.db, context.organisation.id, [id]);
   return getLabCase(context, id);
 }
 

@@ -7,8 +7,11 @@ import {
   InvalidFieldError,
 } from '../../http/errors.js';
 import { assertCurrentVersion } from '../../http/versions.js';
-import { chargeDeliveredCase } from '../charges/charges.service.js';
-import { lockLabCase } from './labCaseAccess.js';
+import {
+  chargeDeliveredCase,
+  lockCaseAccounts,
+} from '../charges/charges.service.js';
+import { getLabCase } from './labCaseAccess.js';
 import { recordEvent } from './labCaseActivity.service.js';
 import type { LabCaseMove } from './labCaseInputs.schemas.js';
 import {
@@ -39,12 +42,13 @@ export async function moveLabCases(
   context: MemberContext,
   { status, cases }: LabCaseMove,
 ): Promise<void> {
-  // Lock rows in id order so that concurrent moves cannot deadlock.
-  const sortedCases = cases.toSorted((first, second) =>
-    first.id.localeCompare(second.id),
-  );
-  for (const { id, version } of sortedCases) {
-    const labCase = await lockLabCase(context, id);
+  const ids = cases.map(({ id }) => id);
+  await repository.lockLabCases(context.db, context.organisation.id, ids);
+  if (status === 'delivered') {
+    await lockCaseAccounts(context, ids);
+  }
+  for (const { id, version } of cases) {
+    const labCase = await getLabCase(context, id);
     assertCurrentVersion(labCase, version);
     await changeStatus(context, labCase, status);
     await publishChange(context, { resources: ['labCases'], recordId: id });

@@ -50,23 +50,22 @@ export async function insertLabCase(
   return id;
 }
 
-export async function lockLabCase(
+export async function lockLabCases(
   db: Database,
   organisationId: string,
-  id: string,
+  ids: string[],
 ): Promise<void> {
-  // Lock the patient before the case, as deleting the patient does, so that the two cannot deadlock.
+  // Lock the patients before the cases, as deleting a patient does, so that the two cannot deadlock.
   await executeStatement(
     db,
     sql`
-      SELECT FROM patients
-      JOIN lab_cases ON lab_cases.patient_id = patients.id
-      WHERE lab_cases.id = ${id} AND ${organisationId} IN (lab_cases.clinic_id, provider_org_id)
-      FOR KEY SHARE OF patients`,
+      SELECT FROM patients JOIN lab_cases ON lab_cases.patient_id = patients.id
+      WHERE lab_cases.id = ANY(${ids}) AND ${organisationId} IN (lab_cases.clinic_id, provider_org_id)
+      ORDER BY patients.id FOR KEY SHARE OF patients`,
   );
   await executeStatement(
     db,
-    sql`SELECT FROM lab_cases WHERE id = ${id} AND ${organisationId} IN (clinic_id, provider_org_id) FOR NO KEY UPDATE`,
+    sql`SELECT FROM lab_cases WHERE id = ANY(${ids}) AND ${organisationId} IN (clinic_id, provider_org_id) ORDER BY id FOR NO KEY UPDATE`,
   );
 }
 
