@@ -50,6 +50,7 @@ export {
 export { removeMember, updateMember } from './members/members.service.js';
 export { listSoleOwnerships } from './members/owners.service.js';
 export {
+  assertBookableDentist,
   assertTreatingDentist,
   lockTreatingDentist,
 } from './members/treatingDentist.service.js';

@@ -1,7 +1,10 @@
-import { assertTreatingDentist } from '../../accounts/index.js';
+import {
+  assertBookableDentist,
+  assertTreatingDentist,
+} from '../../accounts/index.js';
 import type { MemberContext } from '../../context.js';
 import { InvalidFieldError, requireFound } from '../../http/errors.js';
-import { listDentistHours } from '../workingHours/workingHours.repository.js';
+import { listBookableDentistIds } from '../workingHours/workingHours.repository.js';
 import { insertAppointment } from './appointments.repository.js';
 import type {
   Appointment,
@@ -18,7 +21,7 @@ export async function createWalkIn(
   { dentistUserId = null, ...input }: NewWalkIn,
 ): Promise<AppointmentDetail> {
   if (dentistUserId !== null) {
-    await assertTreatingDentist(context, dentistUserId);
+    await assertBookableDentist(context, dentistUserId);
   }
   const { appointment: walkIn } = requireFound(
     await insertAppointment(context.db, context.organisation.id, {
@@ -34,38 +37,44 @@ export async function createWalkIn(
   return walkIn;
 }
 
-/** Returns the caller when they treat patients, or else the clinic's only dentist. */
+/** Returns the caller when they treat patients, or else the only dentist who can be booked. */
 async function getCallingDentistId({
   db,
   organisation,
   userId,
 }: MemberContext): Promise<string> {
-  const dentists = await listDentistHours(db, organisation.id);
-  const dentist =
-    dentists.length === 1
-      ? dentists[0]
-      : dentists.find(candidate => candidate.userId === userId);
-  if (!dentist) {
+  const dentistIds = await listBookableDentistIds(db, organisation.id);
+  const dentistId =
+    dentistIds.length === 1
+      ? dentistIds[0]
+      : dentistIds.find(id => id === userId);
+  if (!dentistId) {
     throw new InvalidFieldError(
       'dentistUserId',
       'required',
       'dentistUserId is required to seat a walk-in who waits for any dentist',
     );
   }
-  return dentist.userId;
+  return dentistId;
 }
 
 /** Validates a changed walk-in's dentist, and chooses one for a walk-in who is seated without one. */
 export async function resolveWalkInDentistId(
   context: MemberContext,
   previous: Appointment,
-  { dentistUserId, seatedAt }: Appointment,
+  { dentistUserId, seatedAt, status }: Appointment,
 ): Promise<string | null> {
   if (dentistUserId === null) {
     return seatedAt === null ? null : getCallingDentistId(context);
   }
-  if (dentistUserId !== previous.dentistUserId) {
+  if (dentistUserId === previous.dentistUserId) {
+    return dentistUserId;
+  }
+  // An attended walk-in records past work, which a dentist who can no longer be booked may have done.
+  if (status === 'attended') {
     await assertTreatingDentist(context, dentistUserId);
+  } else {
+    await assertBookableDentist(context, dentistUserId);
   }
   return dentistUserId;
 }

@@ -13,7 +13,7 @@ import type { Slot } from './slot.schemas.js';
 import type { DateRange, WorkingTime } from '../workingHours/shifts.js';
 import {
   buildWorkingTimeFields,
-  selectFromDentists,
+  selectFromBookableDentists,
 } from '../workingHours/workingHours.repository.js';
 
 export function buildBusyCondition(range: TimeRange): Sql {
@@ -70,7 +70,7 @@ export function listDentistCalendars(
     ${shifts} AS shifts, ${daysOff} AS days_off, ${busyIntervals} AS busy_intervals`;
   return queryRows(
     db,
-    sql`${selectFromDentists(clinicId, columns)} AND deletion_requested_at IS NULL ORDER BY display_name, users.id`,
+    sql`${selectFromBookableDentists(clinicId, columns)} ORDER BY display_name, users.id`,
   );
 }
 

@@ -9,7 +9,7 @@ import {
   PATIENT_CLINIC_JSON,
   type PatientClinic,
 } from '../../records/index.js';
-import { selectFromDentists } from '../workingHours/workingHours.repository.js';
+import { selectFromBookableDentists } from '../workingHours/workingHours.repository.js';
 import { buildPastAppointmentCondition } from './bookingRequests.repository.js';
 
 /** Returns the clinics where the user or a dependant has a past appointment, most recently visited first. */
@@ -66,6 +66,6 @@ export function listBookableDentists(
     EXISTS (SELECT FROM public_dentist_profiles profiles WHERE profiles.user_id = users.id) AS has_public_page`;
   return queryRows(
     db,
-    sql`${selectFromDentists(clinicId, columns)} AND deletion_requested_at IS NULL ORDER BY display_name, users.id`,
+    sql`${selectFromBookableDentists(clinicId, columns)} ORDER BY display_name, users.id`,
   );
 }

@@ -6,6 +6,7 @@ import {
   type Database,
   type Sql,
 } from '../../db/query.js';
+import { queryColumn } from '../../db/queryColumn.js';
 import { addDays, type DateRange } from './shifts.js';
 import type {
   DentistHours,
@@ -22,6 +23,21 @@ export function selectFromDentists(clinicId: string, columns: Sql): Sql {
     LEFT JOIN active_weekly_hours weekly_hours
       ON weekly_hours.organisation_id = memberships.organisation_id AND weekly_hours.dentist_user_id = users.id
     WHERE memberships.organisation_id = ${clinicId} AND treats_patients`;
+}
+
+/** `selectFromDentists` without those who have asked to delete their account. */
+export function selectFromBookableDentists(
+  clinicId: string,
+  columns: Sql,
+): Sql {
+  return sql`${selectFromDentists(clinicId, columns)} AND deletion_requested_at IS NULL`;
+}
+
+export function listBookableDentistIds(
+  db: Database,
+  clinicId: string,
+): Promise<string[]> {
+  return queryColumn(db, selectFromBookableDentists(clinicId, sql`users.id`));
 }
 
 /** The fields of `WorkingTime` during the dates, as expressions for `selectFromDentists`. */

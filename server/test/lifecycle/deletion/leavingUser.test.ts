@@ -1,7 +1,10 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { addTestMember, createTestClinic } from '../../support/accounts.js';
 import { readBody } from '../../support/client.js';
-import { postAppointment } from '../../support/clinicRecords.js';
+import {
+  createTestPatient,
+  postAppointment,
+} from '../../support/clinicRecords.js';
 import {
   createTestAcademy,
   createTestCourse,
@@ -77,6 +80,11 @@ describe('a dentist who asked for deletion', () => {
     });
   }
 
+  async function postWalkIn(fields = {}) {
+    const { id: patientId } = await createTestPatient(clinic);
+    return clinic.post('/walk-ins', { patientId, ...fields });
+  }
+
   it('has no free slots', async () => {
     expect(await listDentistSlots()).toEqual([]);
   });
@@ -99,6 +107,48 @@ describe('a dentist who asked for deletion', () => {
     expect(response.body.errors).toEqual([
       { field: 'dentistUserId', code: 'not_a_dentist' },
     ]);
+  });
+
+  it('takes no new walk-in', async () => {
+    const { body } = await postWalkIn({ dentistUserId: dentist.id });
+
+    expect(body.errors).toEqual([
+      { field: 'dentistUserId', code: 'not_a_dentist' },
+    ]);
+  });
+
+  it('cannot be assigned a waiting walk-in', async () => {
+    const { id } = await readBody(postWalkIn());
+
+    const { body } = await clinic.patch(`/appointments/${id}`, {
+      dentistUserId: dentist.id,
+    });
+
+    expect(body.errors).toEqual([
+      { field: 'dentistUserId', code: 'not_a_dentist' },
+    ]);
+  });
+
+  it('can be named on an attended walk-in', async () => {
+    const { id } = await readBody(postWalkIn());
+
+    const { body } = await clinic.patch(`/appointments/${id}`, {
+      status: 'attended',
+      dentistUserId: dentist.id,
+    });
+
+    expect(body.dentistUserId).toBe(dentist.id);
+  });
+
+  it('leaves a walk-in whom the front desk seats to the only other dentist', async () => {
+    const frontDesk = await addTestMember(clinic, 'frontdesk');
+    const { id } = await readBody(postWalkIn());
+
+    const { body } = await frontDesk.patch(`/appointments/${id}`, {
+      seated: true,
+    });
+
+    expect(body.dentistUserId).toBe(clinic.user.id);
   });
 
   it('is marked in the team', async () => {
