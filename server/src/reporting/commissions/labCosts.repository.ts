@@ -21,10 +21,11 @@ export function buildLabCostTables({ id, currency }: CommissionClinic): Sql {
     ) cost (amount, needs_amount)`;
 }
 
+/** `version` includes the case's, so that an amount entered for a former price is refused as stale. */
 function selectLabCosts(clinic: CommissionClinic): Sql {
   return sql`
     SELECT ${CHARGED_CASE_JSON} AS lab_case, delivered_at, price, currency, fraction_digits,
-      cost.amount, needs_amount, coalesce(case_costs.version, 0) AS version
+      cost.amount, needs_amount, lab_cases.version + coalesce(case_costs.version, 0) AS version
     FROM ${buildLabCostTables(clinic)}`;
 }
 

@@ -14,6 +14,7 @@ import { listNotificationCodes } from '../../support/notifications.js';
 import {
   createDeliveredCase,
   listClinicExpenses,
+  setCasePrice,
 } from '../../support/partnerAccounts.js';
 import { clock, START_TIME } from '../../support/server.js';
 
@@ -169,6 +170,22 @@ describe('a lab cost', () => {
       labCost: '4950.00',
       pendingCostMonth: null,
     });
+  });
+
+  it('in another currency refuses an amount for a price that has since changed', async () => {
+    const lab = await createTestPartner({ currency: 'USD' });
+    const labCase = await createDeliveredCase(clinic, lab, '100', {
+      dentistUserId: dentist.user.id,
+    });
+    const [{ version }] = (await getCommission(clinic, dentist)).labCosts;
+    await setCasePrice(lab, labCase, '150');
+
+    const { body } = await clinic.put(`/lab-cases/${labCase.id}/cost`, {
+      amount: '4950',
+      version,
+    });
+
+    expect(body.code).toBe('stale_version');
   });
 
   it("takes no amount in the clinic's own currency", async () => {

@@ -173,6 +173,18 @@ describe('a request for three children', () => {
     ]);
   });
 
+  it('refuses an acceptance from before a member was renamed', async () => {
+    await readBody(
+      mother.patch(`/me/dependants/${childIds[1]}`, { name: 'Youssef Hassan' }),
+    );
+
+    const { body } = await postAcceptance(clinic, request, {
+      version: request.version,
+    });
+
+    expect(body.code).toBe('stale_version');
+  });
+
   it('lists only the free times that hold everyone', async () => {
     const times = await listItems(
       mother,
