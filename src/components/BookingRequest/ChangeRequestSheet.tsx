@@ -62,6 +62,7 @@ export function ChangeRequestSheet({
             filter={{
               dentistUserId: request.dentistUserId ?? undefined,
               durationMin: request.durationMin,
+              movedAppointmentId: request.movedAppointmentId,
             }}
           />
         )}

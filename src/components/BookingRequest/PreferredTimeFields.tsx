@@ -27,7 +27,7 @@ interface PreferredTimeFieldsProps {
   /** Limits the times to those of one dentist, or to gaps that hold a longer visit or several people. */
   filter: Pick<
     ListClinicFreeTimesApiArg,
-    'dentistUserId' | 'durationMin' | 'personCount'
+    'dentistUserId' | 'durationMin' | 'personCount' | 'movedAppointmentId'
   >;
 }
 

@@ -3,7 +3,7 @@ import type { FamilyMember } from '../../records/index.js';
 import type { BookedVisit } from './bookedVisits.schemas.js';
 
 export type FollowedVisit = FamilyMember &
-  Pick<BookedVisit, 'start' | 'durationMin'>;
+  Pick<BookedVisit, 'id' | 'start' | 'durationMin'>;
 
 /** Lists the patients' booked visits, earliest first. */
 export function listBookedVisits(
@@ -29,7 +29,7 @@ export function listFollowedVisits(
   return queryRows(
     db,
     sql`
-      SELECT viewers.user_id, viewers.dependant_id, starts_at AS start, duration_min
+      SELECT appointments.id, viewers.user_id, viewers.dependant_id, starts_at AS start, duration_min
       FROM appointment_viewers viewers JOIN appointments ON appointments.id = viewers.appointment_id
       WHERE viewers.user_id = ANY(${userIds}) AND status = 'confirmed' AND ends_at > ${now}`,
   );

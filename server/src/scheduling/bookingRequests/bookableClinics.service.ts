@@ -1,8 +1,14 @@
-import type { Context, UserContext } from '../../context.js';
-import { ForbiddenError, InvalidFieldError } from '../../http/errors.js';
+import type { UserContext } from '../../context.js';
+import {
+  ForbiddenError,
+  InvalidFieldError,
+  requireFound,
+} from '../../http/errors.js';
 import type { PatientClinic } from '../../records/index.js';
-import { addTime, getLocalDate } from '../../shared/time.js';
-import { listDaySlots } from '../availability/availability.service.js';
+import { addTime, getDayRange, getLocalDate } from '../../shared/time.js';
+import { loadAvailability } from '../availability/availability.service.js';
+import { findAvailableSlots } from '../availability/findAvailableSlots.js';
+import { findMyAppointment } from '../myAppointments/myAppointments.repository.js';
 import * as repository from './bookableClinics.repository.js';
 import type {
   BookableClinic,
@@ -10,6 +16,7 @@ import type {
   FreeTimeQuery,
   Preference,
 } from './bookingRequests.schemas.js';
+import { restrictToNamedDentist } from './proposals.js';
 
 const MAX_DAYS_AHEAD = 366;
 
@@ -74,16 +81,35 @@ export async function assertDentistBookable(
 
 /** Returns only the starts, so that a query without `dentistUserId` names no dentist. */
 async function listFreeStarts(
-  context: Context,
+  context: UserContext,
   clinic: PatientClinic,
-  { date, dentistUserId, durationMin, personCount }: FreeTimeQuery,
-): Promise<string[]> {
-  const slots = await listDaySlots(context, clinic, {
+  {
     date,
     dentistUserId,
-    durationMin: durationMin * personCount,
-  });
-  return [...new Set(slots.map(slot => slot.start))];
+    durationMin,
+    personCount,
+    movedAppointmentId,
+  }: FreeTimeQuery,
+): Promise<string[]> {
+  const { db, userId, now } = context;
+  const movedVisit = movedAppointmentId
+    ? requireFound(
+        await findMyAppointment(db, userId, movedAppointmentId, now),
+        'appointment',
+      )
+    : undefined;
+  const availability = await loadAvailability(
+    context,
+    clinic,
+    getDayRange(date, clinic.timeZone),
+    movedVisit?.id,
+  );
+  const slots = findAvailableSlots(
+    restrictToNamedDentist(availability, dentistUserId),
+    { durationMin: durationMin * personCount },
+  );
+  const starts = new Set(slots.map(slot => slot.start));
+  return [...starts].filter(start => start !== movedVisit?.start);
 }
 
 /** A user whose first visit is still ahead can read the times too, in order to move that visit. */
@@ -109,7 +135,7 @@ export async function assertPreferenceAvailable(
   context: UserContext,
   clinic: PatientClinic,
   { preferredDate, preferredStart, dentistUserId }: Preference,
-  length: Pick<FreeTimeQuery, 'durationMin' | 'personCount'>,
+  visit: Omit<FreeTimeQuery, 'date' | 'dentistUserId'>,
 ): Promise<void> {
   if (preferredDate < getLocalDate(context.now, clinic.timeZone)) {
     throw new InvalidFieldError(
@@ -133,7 +159,7 @@ export async function assertPreferenceAvailable(
     return;
   }
   const freeStarts = await listFreeStarts(context, clinic, {
-    ...length,
+    ...visit,
     date: preferredDate,
     dentistUserId: dentistUserId ?? undefined,
   });

@@ -233,6 +233,10 @@ export const freeTimeQuerySchema = z.object({
     .default(DEFAULT_DURATION_MIN)
     .meta({ description: 'The time for each person.' }),
   personCount: z.coerce.number().int().min(1).max(MAX_PERSON_COUNT).default(1),
+  movedAppointmentId: idSchema.optional().meta({
+    description:
+      'A visit that the user asks to move. Its time counts as free, but its current start is not listed.',
+  }),
 });
 
 export const freeTimeSchema = z

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { lockSignedInUser } from '../../accounts/index.js';
 import type { Context, UserContext } from '../../context.js';
 import {
@@ -144,6 +145,7 @@ export async function createMoveRequest(
   await assertPreferenceAvailable(context, clinic, preference, {
     durationMin,
     personCount: 1,
+    movedAppointmentId: appointmentId,
   });
   const deadlineMs = addTime(now, REQUEST_LIFETIME).getTime();
   const request = await saveRequest(context, {
@@ -169,6 +171,9 @@ export async function updateBookingRequest(
   if (request.preferredDate !== previous.preferredDate) {
     request.preferredStart = changes.preferredStart ?? null;
   }
+  if (isDeepStrictEqual(request, previous)) {
+    return previous;
+  }
   if (
     request.dentistUserId &&
     request.dentistUserId !== previous.dentistUserId
@@ -182,6 +187,7 @@ export async function updateBookingRequest(
   await assertPreferenceAvailable(context, request.clinic, request, {
     durationMin: request.durationMin,
     personCount: listPeople(request).length,
+    movedAppointmentId: request.movedAppointmentId ?? undefined,
   });
   await repository.updatePreference(context.db, id, request);
   await notifyClinic(context, 'booking_request_changed', request);

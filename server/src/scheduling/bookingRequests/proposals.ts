@@ -20,7 +20,7 @@ const SEARCH_HORIZON = { days: 30 };
 // The time that a patient needs to reach the clinic for a slot that they did not choose.
 const LEAD_TIME = { hours: 1 };
 
-type Visit = Pick<BookedVisit, 'start' | 'durationMin'>;
+type Visit = Pick<BookedVisit, 'id' | 'start' | 'durationMin'>;
 
 /**
  * Returns the visits of the request's people: those on their records, and those that the requester follows for them
@@ -43,9 +43,20 @@ function listOwnVisits(
   ]);
 }
 
-/** Removes the time of `ownVisits`, and every dentist but the named one if that dentist can still be booked. */
-function restrictAvailability(
+/** Keeps every dentist when none is named, or when the named one can no longer be booked. */
+export function restrictToNamedDentist(
   { range, dentists }: Availability,
+  dentistUserId: string | null | undefined,
+): Availability {
+  const namedDentist = dentists.find(
+    dentist => dentist.dentistUserId === dentistUserId,
+  );
+  return { range, dentists: namedDentist ? [namedDentist] : dentists };
+}
+
+/** Applies `restrictToNamedDentist`, and removes the time of `ownVisits`. */
+function restrictAvailability(
+  availability: Availability,
   { dentistUserId }: BookingRequest,
   ownVisits: Visit[],
 ): Availability {
@@ -55,12 +66,13 @@ function restrictAvailability(
       endMs: addTime(start, { minutes: durationMin }).getTime(),
     }))
     .sort((first, second) => first.startMs - second.startMs);
-  const namedDentist = dentists.find(
-    dentist => dentist.dentistUserId === dentistUserId,
+  const { range, dentists } = restrictToNamedDentist(
+    availability,
+    dentistUserId,
   );
   return {
     range,
-    dentists: (namedDentist ? [namedDentist] : dentists).map(dentist => ({
+    dentists: dentists.map(dentist => ({
       ...dentist,
       freeIntervals: subtractIntervals(dentist.freeIntervals, busyIntervals),
     })),
@@ -101,6 +113,30 @@ function findChosenBlock(
   }
   return listFirstBlocks(availability, request, new Date(preferredStart)).find(
     block => block.start === preferredStart,
+  );
+}
+
+/** `findChosenBlock` for a request to move a visit, with the time of that visit counted as free. */
+async function findChosenMoveBlock(
+  context: MemberContext,
+  request: BookingRequest,
+  ownVisits: Visit[],
+): Promise<AvailableSlot | undefined> {
+  const { organisation } = context;
+  const { movedAppointmentId, preferredDate, preferredStart } = request;
+  if (movedAppointmentId === null || preferredStart === null) {
+    return undefined;
+  }
+  const availability = await loadAvailability(
+    context,
+    organisation,
+    getDayRange(preferredDate, organisation.timeZone),
+    movedAppointmentId,
+  );
+  const otherVisits = ownVisits.filter(({ id }) => id !== movedAppointmentId);
+  return findChosenBlock(
+    restrictAvailability(availability, request, otherVisits),
+    request,
   );
 }
 
@@ -151,6 +187,27 @@ function assignSlots(
   };
 }
 
+async function addProposal(
+  context: MemberContext,
+  clinicAvailability: Availability,
+  request: BookingRequest,
+  ownVisits: Visit[],
+): Promise<BookingRequest> {
+  if (request.status !== 'requested') {
+    return request;
+  }
+  const availability = restrictAvailability(
+    clinicAvailability,
+    request,
+    ownVisits,
+  );
+  const block =
+    findChosenBlock(availability, request) ??
+    (await findChosenMoveBlock(context, request, ownVisits)) ??
+    findFirstBlock(context, availability, request);
+  return block ? assignSlots(request, block) : request;
+}
+
 /** Proposes consecutive slots with one dentist for each pending request. */
 export async function addProposedSlots(
   context: MemberContext,
@@ -178,17 +235,14 @@ export async function addProposedSlots(
     requests.map(request => request.requesterUserId),
     now,
   );
-  return requests.map(request => {
-    const availability = restrictAvailability(
-      clinicAvailability,
-      request,
-      listOwnVisits(request, followedVisits),
-    );
-    const block =
-      findChosenBlock(availability, request) ??
-      findFirstBlock(context, availability, request);
-    return block && request.status === 'requested'
-      ? assignSlots(request, block)
-      : request;
-  });
+  return Promise.all(
+    requests.map(request =>
+      addProposal(
+        context,
+        clinicAvailability,
+        request,
+        listOwnVisits(request, followedVisits),
+      ),
+    ),
+  );
 }

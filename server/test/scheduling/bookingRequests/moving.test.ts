@@ -12,6 +12,7 @@ import {
 import { listNotificationCodes } from '../../support/notifications.js';
 import {
   createLinkablePatient,
+  createReturningUser,
   getRequest,
   linkOwnAccount,
   listItems,
@@ -131,5 +132,60 @@ describe('a request to move a visit', () => {
     );
 
     expect(response.status).toBe(200);
+  });
+});
+
+describe('a time that overlaps the visit to move', () => {
+  const preferredDate = '2027-02-02';
+  const preferredStart = getCairoInstant('10:30', preferredDate);
+
+  function getFreeTimes(client) {
+    return client.get(`/me/rebookable-clinics/${clinic.id}/free-times`, {
+      date: preferredDate,
+      durationMin: 60,
+      movedAppointmentId: appointment.id,
+    });
+  }
+
+  it('is listed as free', async () => {
+    const { items } = await readBody(getFreeTimes(user));
+
+    expect(items).toContainEqual({ start: preferredStart });
+  });
+
+  it("is not listed when it is the visit's own start", async () => {
+    const { items } = await readBody(getFreeTimes(user));
+
+    expect(items).not.toContainEqual({ start: BOOKED_START });
+  });
+
+  it('is not revealed to a user who does not follow the visit', async () => {
+    const otherUser = await createReturningUser(clinic);
+
+    expect((await getFreeTimes(otherUser)).status).toBe(404);
+  });
+
+  it('can be requested', async () => {
+    await readBody(user.post(`/me/booking-requests/${request.id}/cancel`));
+
+    const { status } = await user.post(
+      `/me/appointments/${appointment.id}/move-requests`,
+      { preferredDate, preferredStart },
+    );
+
+    expect(status).toBe(201);
+  });
+
+  it('is booked by accepting the proposal', async () => {
+    await readBody(
+      user.patch(`/me/booking-requests/${request.id}`, {
+        preferredDate,
+        preferredStart,
+      }),
+    );
+
+    const { start } = await readBody(postAcceptance(clinic, request));
+
+    expect(start).toBe(preferredStart);
   });
 });

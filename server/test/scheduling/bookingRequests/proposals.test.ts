@@ -177,6 +177,19 @@ describe('a request that names a dentist', () => {
     );
   });
 
+  it("can change to another dentist's free time once that one has left", async () => {
+    const { id } = await createTestRequest(user, clinic, {
+      dentistUserId: lastDentistId,
+    });
+    await readBody(clinic.delete(`/members/${lastDentistId}`));
+
+    const { body } = await user.patch(`/me/booking-requests/${id}`, {
+      preferredStart: getStart('11:00'),
+    });
+
+    expect(body.preferredStart).toBe(getStart('11:00'));
+  });
+
   it('is refused for a member who treats no patients', async () => {
     const frontDesk = await addTestMember(clinic, 'frontdesk');
 

@@ -207,6 +207,14 @@ describe('a pending request', () => {
     });
   });
 
+  it('does not notify the clinic of a save that changes nothing', async () => {
+    await readBody(user.patch(requestPath, { reason: 'Toothache' }));
+
+    expect(await listNotificationCodes(clinic.user)).not.toContain(
+      'booking_request_changed',
+    );
+  });
+
   it("is omitted from the clinic's list once it is withdrawn", async () => {
     await user.post(`${requestPath}/cancel`);
 

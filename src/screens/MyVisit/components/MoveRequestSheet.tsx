@@ -59,7 +59,11 @@ export function MoveRequestSheet({
       <FormProvider {...form}>
         <PreferredTimeFields
           clinic={clinic}
-          filter={{ dentistUserId: dentistUserId ?? undefined, durationMin }}
+          filter={{
+            dentistUserId: dentistUserId ?? undefined,
+            durationMin,
+            movedAppointmentId: id,
+          }}
         />
       </FormProvider>
     </FormSheet>
