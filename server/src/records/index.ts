@@ -30,7 +30,10 @@ export {
   familyMemberSchema,
   type FamilyMember,
 } from './dependants/dependants.schemas.js';
-export { getFamilyMember } from './dependants/dependants.service.js';
+export {
+  deleteDependant,
+  getFamilyMember,
+} from './dependants/dependants.service.js';
 export { createEstimatePdfResponse } from './estimates/estimatePdf.service.js';
 export {
   estimateParamsSchema,

@@ -63,6 +63,11 @@ export const courseNotifications: Record<Code, NotificationDefinition> = {
     'person-add-outline',
     'enrolled',
   ),
+  enrolment_guest_promoted: defineAcademyNotification(
+    'enrolment_guest_promoted',
+    'call-outline',
+    'enrolled',
+  ),
   enrolment_waitlisted: defineAcademyNotification(
     'enrolment_waitlisted',
     'hourglass-outline',

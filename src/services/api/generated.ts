@@ -15,6 +15,7 @@ export const addTagTypes = [
   'patients',
   'healthFiles',
   'invoices',
+  'expenses',
   'imports',
   'labCases',
   'planItems',
@@ -26,7 +27,6 @@ export const addTagTypes = [
   'workingHours',
   'followUps',
   'patientAccounts',
-  'expenses',
   'customers',
   'priceRequests',
   'casePrices',
@@ -389,6 +389,7 @@ const injectedRtkApi = api
           'healthFiles',
           'patientLinks',
           'invoices',
+          'expenses',
           'imports',
         ],
       }),
@@ -1486,6 +1487,7 @@ const injectedRtkApi = api
             dentistUserId: queryArg.dentistUserId,
             durationMin: queryArg.durationMin,
             personCount: queryArg.personCount,
+            movedAppointmentId: queryArg.movedAppointmentId,
           },
         }),
         providesTags: ['appointments'],
@@ -5432,6 +5434,8 @@ export type ListClinicFreeTimesApiArg = {
   /** The time for each person. */
   durationMin?: number;
   personCount?: number;
+  /** A visit that the user asks to move. Its time counts as free, but its current start is not listed. */
+  movedAppointmentId?: string;
 };
 export type ListMyBookingRequestsApiResponse = /** status 200 Success */ {
   items: MyBookingRequest[];
@@ -7904,6 +7908,7 @@ export type NotificationCode =
   | 'booking_request_cancelled_by_clinic'
   | 'booking_request_changed'
   | 'booking_request_declined'
+  | 'booking_request_dependant_removed'
   | 'booking_request_expired'
   | 'booking_request_received'
   | 'booking_request_unlinked'
@@ -7965,6 +7970,7 @@ export type NotificationCode =
   | 'enrolment_cancelled'
   | 'enrolment_cancelled_by_academy'
   | 'enrolment_created'
+  | 'enrolment_guest_promoted'
   | 'enrolment_promoted'
   | 'enrolment_waitlisted'
   | 'commission_terms_set'
@@ -8082,6 +8088,7 @@ export type AuditAction =
   | 'write_off_deleted'
   | 'expense_changed'
   | 'expense_deleted'
+  | 'expense_removed_by_partner'
   | 'member_invited'
   | 'invitation_revoked'
   | 'member_joined'

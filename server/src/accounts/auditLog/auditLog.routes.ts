@@ -16,6 +16,7 @@ export const auditLogRoutes = [
       'healthFiles',
       'patientLinks',
       'invoices',
+      'expenses',
       'imports',
     ],
     permission: 'organisation.administer',

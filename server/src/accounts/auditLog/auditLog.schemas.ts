@@ -31,6 +31,7 @@ export const ACTIONS_BY_CATEGORY = {
     'write_off_deleted',
     'expense_changed',
     'expense_deleted',
+    'expense_removed_by_partner',
   ],
   team: [
     'member_invited',

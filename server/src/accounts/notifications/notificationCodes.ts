@@ -26,6 +26,7 @@ const NOTIFICATION_CODES = [
   'booking_request_cancelled_by_clinic',
   'booking_request_changed',
   'booking_request_declined',
+  'booking_request_dependant_removed',
   'booking_request_expired',
   'booking_request_received',
   'booking_request_unlinked',
@@ -91,6 +92,7 @@ const NOTIFICATION_CODES = [
   'enrolment_cancelled',
   'enrolment_cancelled_by_academy',
   'enrolment_created',
+  'enrolment_guest_promoted',
   'enrolment_promoted',
   'enrolment_waitlisted',
 

@@ -31,7 +31,7 @@ export async function saveSourcedExpense(
   }
 }
 
-/** Deletes the expense of `source`, if it has one. A partner's action is not recorded in the clinic's audit log. */
+/** Deletes the expense of `source`, if it has one. The caller can be a member of the clinic or of its partner. */
 export async function deleteSourcedExpense(
   context: MemberContext,
   source: ExpenseSourceKey,
@@ -42,11 +42,12 @@ export async function deleteSourcedExpense(
     return;
   }
   await deleteExpense(db, expense.id);
-  if (expense.clinicId === organisation.id) {
-    await recordAuditEntry(context, {
-      organisationId: organisation.id,
-      action: 'expense_deleted',
-      oldAmount: expense.amount,
-    });
-  }
+  await recordAuditEntry(context, {
+    organisationId: expense.clinicId,
+    action:
+      expense.clinicId === organisation.id
+        ? 'expense_deleted'
+        : 'expense_removed_by_partner',
+    oldAmount: expense.amount,
+  });
 }

@@ -1,4 +1,5 @@
-import type { NewNotification } from '../../accounts/index.js';
+import { notifyMembers, type NewNotification } from '../../accounts/index.js';
+import type { Context } from '../../context.js';
 import type { Course } from './courses.schemas.js';
 
 export type CourseNotificationCode =
@@ -8,6 +9,7 @@ export type CourseNotificationCode =
   | 'enrolment_created'
   | 'enrolment_waitlisted'
   | 'enrolment_promoted'
+  | 'enrolment_guest_promoted'
   | 'enrolment_cancelled'
   | 'enrolment_cancelled_by_academy';
 
@@ -21,4 +23,18 @@ export function buildCourseNotification(
     recordId: id,
     params: { title, academyName, start, timeZone },
   };
+}
+
+export function notifyAcademy(
+  context: Context,
+  code: CourseNotificationCode,
+  course: Course,
+): Promise<void> {
+  const notification = buildCourseNotification(code, course);
+  return notifyMembers(
+    context,
+    course.academyId,
+    'records.write',
+    notification,
+  );
 }

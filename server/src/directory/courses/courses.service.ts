@@ -10,6 +10,7 @@ import { parseAmountField } from '../../shared/money.js';
 import { addTime } from '../../shared/time.js';
 import {
   buildCourseNotification,
+  notifyAcademy,
   type CourseNotificationCode,
 } from './courseNotification.js';
 import * as repository from './courses.repository.js';
@@ -17,7 +18,7 @@ import type { Course, CourseChanges, NewCourse } from './courses.schemas.js';
 import { listUnfinishedUserCourses } from './enrolmentRemoval.repository.js';
 import {
   listActiveUserIds,
-  promoteWaitlistedUsers,
+  promoteWaitlistedParticipants,
 } from './enrolments.repository.js';
 
 export function hasStarted(
@@ -99,11 +100,16 @@ export async function fillFreeSeats(
   course: Course,
 ): Promise<void> {
   if (!hasEnded(course, context.now)) {
+    const userIds = await promoteWaitlistedParticipants(context.db, course);
     await notifyUsers(
       context,
-      await promoteWaitlistedUsers(context.db, course),
+      userIds.filter(id => id !== null),
       buildCourseNotification('enrolment_promoted', course),
     );
+    // A guest has no account to notify, so the academy must contact them.
+    if (userIds.includes(null)) {
+      await notifyAcademy(context, 'enrolment_guest_promoted', course);
+    }
   }
   await repository.updateEnrolmentCounts(context.db, course.id);
 }

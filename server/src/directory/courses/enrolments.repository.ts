@@ -166,27 +166,24 @@ export async function updateEnrolment(
 }
 
 /**
- * Gives the free seats to the earliest waitlisted participants, and returns the ids of those who are users.
+ * Gives the free seats to the earliest waitlisted participants, and returns their user ids, with null for a guest.
  * A user who has asked to delete their account keeps their position and is skipped.
  */
-export function promoteWaitlistedUsers(
+export function promoteWaitlistedParticipants(
   db: Database,
   { id: courseId, seats }: Course,
-): Promise<string[]> {
+): Promise<(string | null)[]> {
   return queryColumn(
     db,
     sql`
-      WITH promoted AS (
-        UPDATE enrolments SET status = 'enrolled'
-        WHERE id = ANY(ARRAY(
-          SELECT enrolments.id FROM ${PARTICIPANT_TABLES}
-          WHERE course_id = ${courseId} AND status = 'waitlisted' AND deletion_requested_at IS NULL
-          ORDER BY sequence_number
-          LIMIT ${seats} - (SELECT count(*) FROM active_enrolments WHERE course_id = ${courseId} AND status = 'enrolled')
-        ))
-        RETURNING user_id
-      )
-      SELECT user_id FROM promoted WHERE user_id IS NOT NULL`,
+      UPDATE enrolments SET status = 'enrolled'
+      WHERE id = ANY(ARRAY(
+        SELECT enrolments.id FROM ${PARTICIPANT_TABLES}
+        WHERE course_id = ${courseId} AND status = 'waitlisted' AND deletion_requested_at IS NULL
+        ORDER BY sequence_number
+        LIMIT ${seats} - (SELECT count(*) FROM active_enrolments WHERE course_id = ${courseId} AND status = 'enrolled')
+      ))
+      RETURNING user_id`,
   );
 }
 

@@ -1,4 +1,4 @@
-import { notifyMembers, notifyUsers } from '../../accounts/index.js';
+import { notifyUsers } from '../../accounts/index.js';
 import type { Context, MemberContext, UserContext } from '../../context.js';
 import {
   ConflictError,
@@ -10,7 +10,7 @@ import { assertCurrentVersion, type Decision } from '../../http/versions.js';
 import { normalizePhoneNumber } from '../../shared/phone.js';
 import {
   buildCourseNotification,
-  type CourseNotificationCode,
+  notifyAcademy,
 } from './courseNotification.js';
 import { updateEnrolmentCounts } from './courses.repository.js';
 import type { Course } from './courses.schemas.js';
@@ -37,20 +37,6 @@ import {
   findMyEnrolment,
   findPublishedCourse,
 } from './listings.repository.js';
-
-function notifyAcademy(
-  context: Context,
-  code: CourseNotificationCode,
-  course: Course,
-): Promise<void> {
-  const notification = buildCourseNotification(code, course);
-  return notifyMembers(
-    context,
-    course.academyId,
-    'records.write',
-    notification,
-  );
-}
 
 async function getParticipant(
   { db }: Context,

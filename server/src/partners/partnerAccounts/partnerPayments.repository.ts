@@ -88,6 +88,17 @@ export async function updateAccountPayment(
   );
 }
 
+/** `expenseAmount` is stored on the expense, so changing it alone does not update the payment's row. */
+export async function advancePaymentVersion(
+  db: Database,
+  id: string,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`UPDATE partner_payments SET version = version + 1 WHERE id = ${id}`,
+  );
+}
+
 export async function deleteAccountPayment(
   db: Database,
   id: string,

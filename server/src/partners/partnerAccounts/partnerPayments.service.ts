@@ -162,17 +162,17 @@ async function correctPayment(
   payment: PartnerPayment,
 ): Promise<void> {
   assertPaymentAuthor(context, payment);
-  await repository.updateAccountPayment(context.db, {
-    ...payment,
-    status: getInitialPaymentStatus(account),
-    disputeReason: '',
-  });
   if (payment.recordedBy === 'provider') {
     await deleteSourcedExpense(context, {
       type: 'partner_payment',
       id: payment.id,
     });
   }
+  await repository.updateAccountPayment(context.db, {
+    ...payment,
+    status: getInitialPaymentStatus(account),
+    disputeReason: '',
+  });
   await notifyAccountPartner(
     context,
     account,
@@ -195,6 +195,8 @@ export async function updatePartnerPayment(
   });
   if (!isDeepStrictEqual(changedPayment, payment)) {
     await correctPayment(context, account, changedPayment);
+  } else if (expenseAmount !== undefined && payment.expenseAmount !== null) {
+    await repository.advancePaymentVersion(context.db, payment.id);
   }
   if (payment.expenseAmount !== null) {
     await saveOwnExpense(

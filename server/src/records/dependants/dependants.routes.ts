@@ -9,7 +9,6 @@ import {
 } from './dependants.schemas.js';
 import {
   createDependant,
-  deleteDependant,
   getDependant,
   updateDependant,
 } from './dependants.service.js';
@@ -57,14 +56,5 @@ export const dependantRoutes = [
     response: dependantSchema,
     handle: (context, { params, body }) =>
       updateDependant(context, params.id, body),
-  }),
-  defineUserRoute({
-    method: 'delete',
-    path: '/me/dependants/{id}',
-    operationId: 'deleteDependant',
-    summary: 'Remove a dependant, with their links and booking requests',
-    changes: ['dependants', 'patientLinks', 'bookingRequests', 'appointments'],
-    params: idParamsSchema,
-    handle: (context, { params }) => deleteDependant(context, params.id),
   }),
 ];

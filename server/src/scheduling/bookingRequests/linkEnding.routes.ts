@@ -1,7 +1,11 @@
 import { defineMemberRoute, defineUserRoute } from '../../http/route.js';
 import { linkedAccountParamsSchema } from '../../records/index.js';
 import { idParamsSchema } from '../../shared/schemas.js';
-import { endAccountLink, endOwnLink } from './linkEnding.service.js';
+import {
+  endAccountLink,
+  endOwnLink,
+  removeDependant,
+} from './linkEnding.service.js';
 
 export const linkEndingRoutes = [
   defineMemberRoute({
@@ -26,5 +30,14 @@ export const linkEndingRoutes = [
     changes: ['patientLinks', 'appointments', 'bookingRequests'],
     params: idParamsSchema,
     handle: (context, { params }) => endOwnLink(context, params.id),
+  }),
+  defineUserRoute({
+    method: 'delete',
+    path: '/me/dependants/{id}',
+    operationId: 'deleteDependant',
+    summary: 'Remove a dependant, with their links and booking requests',
+    changes: ['dependants', 'patientLinks', 'bookingRequests', 'appointments'],
+    params: idParamsSchema,
+    handle: (context, { params }) => removeDependant(context, params.id),
   }),
 ];

@@ -1,14 +1,20 @@
-// Deleting a link deletes the requests that were sent under it, so the pending ones are withdrawn first.
+// Deleting a link or a dependant deletes their requests, so the pending ones are withdrawn first.
 import type { MemberContext, UserContext } from '../../context.js';
 import {
+  deleteDependant,
   endPatientLink,
   getPatientLink,
   unlinkAccount,
 } from '../../records/index.js';
 import { notifyDentistsOfErasure } from '../appointments/dentistNotifications.service.js';
 import { notifyRecordDeletion } from '../appointments/viewers.service.js';
-import { notifyClinic, notifyRequester } from './requestNotifications.js';
 import {
+  notifyClinic,
+  notifyDependantRemoval,
+  notifyRequester,
+} from './requestNotifications.js';
+import {
+  cancelDependantRequests,
   deleteRequests,
   detachPatientRequests,
   detachPendingRequests,
@@ -44,6 +50,17 @@ export async function endOwnLink(
     });
   }
   await endPatientLink(context, linkId);
+}
+
+export async function removeDependant(
+  context: UserContext,
+  id: string,
+): Promise<void> {
+  const { db, userId, now } = context;
+  for (const request of await cancelDependantRequests(db, userId, id, now)) {
+    await notifyDependantRemoval(context, request);
+  }
+  await deleteDependant(context, id);
 }
 
 /** Notifies the users who lose a booked visit or a pending request. Call it before the patient is deleted. */

@@ -36,6 +36,22 @@ export async function notifyClinic(
   });
 }
 
+/** The request and the dependant's name are about to be deleted, so the notification refers to the requester. */
+export async function notifyDependantRemoval(
+  context: Context,
+  { id, clinicId }: Pick<MyBookingRequest, 'id' | 'clinicId'>,
+): Promise<void> {
+  const { requesterUserId, requesterName } = requireFound(
+    await findRequest(context.db, clinicId, id, context.now),
+    'booking request',
+  );
+  await notifyMembers(context, clinicId, 'records.write', {
+    code: 'booking_request_dependant_removed',
+    recordId: requesterUserId,
+    params: { requesterName },
+  });
+}
+
 /** `appointment` is that of the first person. */
 export async function notifyAcceptance(
   context: MemberContext,

@@ -117,3 +117,17 @@ export function cancelUserRequests(
     sql`user_id = ${userId} AND ${buildStatusCondition('requested', now)}`,
   );
 }
+
+/** Cancels only the dependant's row of a family's request, so delete that row in the same transaction. */
+export function cancelDependantRequests(
+  db: Database,
+  userId: string,
+  dependantId: string,
+  now: Date,
+): Promise<ClosedRequest[]> {
+  return closeRequests(
+    db,
+    'cancelled',
+    sql`user_id = ${userId} AND dependant_id = ${dependantId} AND ${buildStatusCondition('requested', now)}`,
+  );
+}

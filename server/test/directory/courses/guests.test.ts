@@ -64,6 +64,17 @@ describe('a participant whom the academy adds', () => {
     ).toMatchObject([{ id }]);
   });
 
+  it('is reported to the academy when promoted', async () => {
+    const [student] = await enrolNewUsers(course, 1);
+    await readBody(postGuest());
+
+    await readBody(postCancellation(student));
+
+    expect(await listNotificationCodes(academy.user)).toContain(
+      'enrolment_guest_promoted',
+    );
+  });
+
   it('cannot have the phone of another participant', async () => {
     const [student] = await enrolNewUsers(course, 1);
 

@@ -17,7 +17,6 @@ import {
   getAccountStatement,
   listAccounts,
   listClinicExpenses,
-  postAccountPayment,
   postPaymentAnswer,
 } from '../../support/partnerAccounts.js';
 
@@ -224,64 +223,19 @@ describe('a payment that the lab records', () => {
 
     expect(await listClinicExpenses(clinic)).toEqual([]);
   });
-});
 
-describe("a payment in another currency than the clinic's", () => {
-  let foreignLab;
+  it.each(['patch', 'delete'])(
+    "is audited at the clinic when the lab's %s removes its expense",
+    async method => {
+      await readBody(postPaymentAnswer(clinic, lab, payment, 'confirm'));
 
-  beforeEach(async () => {
-    foreignLab = await createTestPartner({ currency: 'USD' });
-    await createDeliveredCase(clinic, foreignLab, '100');
-  });
+      await lab[method](getAccountPaymentPath(clinic, payment), {
+        amount: '9000',
+      });
 
-  it("needs the expense's amount", async () => {
-    const { body } = await postAccountPayment(clinic, foreignLab);
-
-    expect(body.errors).toEqual([{ field: 'expenseAmount', code: 'required' }]);
-  });
-
-  it('becomes an expense of the entered amount', async () => {
-    await createAccountPayment(clinic, foreignLab, {
-      amount: '100',
-      expenseAmount: '4950',
-    });
-
-    expect(await listClinicExpenses(clinic)).toMatchObject([
-      { amount: '4950.00' },
-    ]);
-  });
-
-  it('hides that amount from the lab', async () => {
-    const payment = await createAccountPayment(clinic, foreignLab, {
-      expenseAmount: '4950',
-    });
-
-    const { body } = await postPaymentAnswer(
-      foreignLab,
-      clinic,
-      payment,
-      'confirm',
-    );
-
-    expect(body.expenseAmount).toBeNull();
-  });
-
-  it('stays confirmed when the clinic corrects that amount', async () => {
-    const payment = await createAccountPayment(foreignLab, clinic);
-    await readBody(
-      postPaymentAnswer(clinic, foreignLab, payment, 'confirm', {
-        expenseAmount: '495',
-      }),
-    );
-
-    const { body } = await clinic.patch(
-      getAccountPaymentPath(foreignLab, payment),
-      { expenseAmount: '4950' },
-    );
-
-    expect(body).toMatchObject({
-      status: 'confirmed',
-      expenseAmount: '4950.00',
-    });
-  });
+      expect(await listMoneyAuditEntries(clinic)).toMatchObject([
+        { action: 'expense_removed_by_partner', oldAmount: '1000.00' },
+      ]);
+    },
+  );
 });

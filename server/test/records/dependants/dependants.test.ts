@@ -113,8 +113,16 @@ describe('removing a dependant', () => {
     expect(await listNotifications(guardian)).toEqual([]);
   });
 
-  it("removes the clinic's notifications of their requests", async () => {
-    expect(await listNotifications(clinic.user)).toEqual([]);
+  it("replaces the clinic's notifications of their requests with one of the withdrawal", async () => {
+    expect(await listNotifications(clinic.user)).toMatchObject([
+      { code: 'booking_request_dependant_removed', recordId: guardian.id },
+    ]);
+  });
+
+  it('does not name them to the clinic', async () => {
+    const [{ params }] = await listNotifications(clinic.user);
+
+    expect(Object.keys(params)).toEqual(['requesterName']);
   });
 
   it('keeps their appointment at the clinic', async () => {

@@ -31,6 +31,7 @@ const ACTION_ICONS: Record<AuditAction, IconName> = {
   write_off_deleted: 'cash-outline',
   expense_changed: 'wallet-outline',
   expense_deleted: 'trash-outline',
+  expense_removed_by_partner: 'trash-outline',
   member_invited: 'mail-outline',
   invitation_revoked: 'close-circle-outline',
   member_joined: 'person-add-outline',

@@ -74,6 +74,12 @@ export const bookingRequestNotifications = {
   booking_request_received: defineClinicNotification('received'),
   booking_request_changed: defineClinicNotification('changed'),
   booking_request_cancelled: defineClinicNotification('cancelled'),
+  booking_request_dependant_removed: {
+    icon: 'mail-open-outline',
+    titleKey: 'requests.notifications.cancelled',
+    bodyKey: 'requests.notifications.dependantRemovedBody',
+    getRoute: () => ({ name: 'Requests', params: undefined }),
+  },
   move_request_received: defineClinicNotification('moveReceived'),
   booking_request_declined: defineClosureNotification(
     'declined',
