@@ -41,9 +41,11 @@ async function isLockedInOrder(
   [firstTable, firstId],
   [secondTable, secondId],
 ) {
+  // A case write takes only a key share lock on its patient, which a deletion's FOR UPDATE blocks.
+  const lockMode = firstTable === 'patients' ? 'UPDATE' : 'NO KEY UPDATE';
   let operation;
   const unlockedRows = await runTestTransaction(async ({ db }) => {
-    await db.query(`SELECT FROM ${firstTable} WHERE id = $1 FOR UPDATE`, [
+    await db.query(`SELECT FROM ${firstTable} WHERE id = $1 FOR ${lockMode}`, [
       firstId,
     ]);
     operation = startOperation();
@@ -58,73 +60,66 @@ async function isLockedInOrder(
 }
 
 describe('delivering the cases of two clinics at once', () => {
-  let firstAccount;
-  let secondAccount;
   let cases;
+  let accounts;
 
   beforeEach(async () => {
-    const labCases = [
+    cases = [
       await createTestLabCase(clinic, lab),
       await createTestLabCase(await createTestClinic(), lab),
-    ];
-    for (const labCase of labCases) {
+    ].sort((first, second) => first.id.localeCompare(second.id));
+    for (const labCase of cases) {
       await setCasePrice(lab, labCase, '1200');
       await moveLabCase(lab, labCase, 'ready');
     }
-    [firstAccount, secondAccount] = await listAccountRows(lab);
-    cases = [secondAccount, firstAccount].map(({ clinicId }) =>
-      labCases.find(labCase => labCase.clinicId === clinicId),
-    );
+    accounts = await listAccountRows(lab);
   });
 
-  function deliverCases() {
+  function deliverCases(orderedCases = cases) {
     return readBody(
       lab.post('/lab-case-moves', {
         status: 'delivered',
-        cases: cases.map(({ id }) => ({ id })),
+        cases: orderedCases.map(({ id }) => ({ id })),
       }),
     );
   }
 
-  it.each([
-    [0, 1],
-    [1, 0],
-  ])(
-    'locks the patient of case %i before case %i',
-    async (index, otherIndex) => {
-      expect(
-        await isLockedInOrder(
-          deliverCases,
-          ['patients', cases[index].patientId],
-          ['lab_cases', cases[otherIndex].id],
-        ),
-      ).toBe(true);
-    },
-  );
-
-  it.each([0, 1])(
-    "locks case %i before the other case's account",
-    async index => {
-      const otherAccount = [firstAccount, secondAccount].find(
-        ({ clinicId }) => clinicId !== cases[index].clinicId,
-      );
-
-      expect(
-        await isLockedInOrder(
-          deliverCases,
-          ['lab_cases', cases[index].id],
-          ['partner_accounts', otherAccount.id],
-        ),
-      ).toBe(true);
-    },
-  );
-
-  it('locks the accounts in id order', async () => {
+  it('locks every patient before any case', async () => {
     expect(
       await isLockedInOrder(
         deliverCases,
-        ['partner_accounts', firstAccount.id],
-        ['partner_accounts', secondAccount.id],
+        ['patients', cases[1].patientId],
+        ['lab_cases', cases[0].id],
+      ),
+    ).toBe(true);
+  });
+
+  it('locks every case before any account', async () => {
+    const account = accounts.find(
+      ({ clinicId }) => clinicId === cases[0].clinicId,
+    );
+
+    expect(
+      await isLockedInOrder(
+        deliverCases,
+        ['lab_cases', cases[1].id],
+        ['partner_accounts', account.id],
+      ),
+    ).toBe(true);
+  });
+
+  it('locks the accounts in id order', async () => {
+    const reversedCases = accounts
+      .toReversed()
+      .map(account =>
+        cases.find(({ clinicId }) => clinicId === account.clinicId),
+      );
+
+    expect(
+      await isLockedInOrder(
+        () => deliverCases(reversedCases),
+        ['partner_accounts', accounts[0].id],
+        ['partner_accounts', accounts[1].id],
       ),
     ).toBe(true);
   });
