@@ -39,6 +39,9 @@ function buildStatements(tables) {
           `INSERT INTO ${name} (${columns}) OVERRIDING SYSTEM VALUE SELECT ${columns} FROM ${copy}`,
       ),
     ),
+    // The triggers add each inserted entry and payment to a balance that already includes it.
+    restoreBalances:
+      'UPDATE partner_accounts SET balance = copy.balance FROM snapshot.public_partner_accounts copy WHERE copy.id = partner_accounts.id',
     selectDeletedFiles:
       'SELECT id FROM snapshot.public_files EXCEPT SELECT id FROM files',
     selectChangedTables: tables
@@ -86,6 +89,7 @@ export async function takeSnapshot() {
       await runStatement('deleteMemberships');
       await runStatement('deleteRows');
       await runStatement('insertRows');
+      await runStatement('restoreBalances');
     },
     async listChangedTables() {
       const rows = await runStatement('selectChangedTables');
