@@ -23,6 +23,7 @@ import {
   linkOwnAccount,
   listItems,
 } from '../support/patientView.js';
+import { createTestStore } from '../support/storeRecords.js';
 
 let clinic;
 

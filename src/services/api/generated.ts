@@ -5434,7 +5434,7 @@ export type ListClinicFreeTimesApiArg = {
   /** The time for each person. */
   durationMin?: number;
   personCount?: number;
-  /** A visit that the user asks to move. Its time counts as free, but its current start is not listed. */
+  /** A visit that the user asks to move. Its time counts as free, but its current start is not listed. Ignored unless the user follows it. */
   movedAppointmentId?: string;
 };
 export type ListMyBookingRequestsApiResponse = /** status 200 Success */ {

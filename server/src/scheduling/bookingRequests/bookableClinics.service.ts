@@ -1,9 +1,5 @@
 import type { UserContext } from '../../context.js';
-import {
-  ForbiddenError,
-  InvalidFieldError,
-  requireFound,
-} from '../../http/errors.js';
+import { ForbiddenError, InvalidFieldError } from '../../http/errors.js';
 import type { PatientClinic } from '../../records/index.js';
 import { addTime, getDayRange, getLocalDate } from '../../shared/time.js';
 import { loadAvailability } from '../availability/availability.service.js';
@@ -93,10 +89,7 @@ async function listFreeStarts(
 ): Promise<string[]> {
   const { db, userId, now } = context;
   const movedVisit = movedAppointmentId
-    ? requireFound(
-        await findMyAppointment(db, userId, movedAppointmentId, now),
-        'appointment',
-      )
+    ? await findMyAppointment(db, userId, movedAppointmentId, now)
     : undefined;
   const availability = await loadAvailability(
     context,

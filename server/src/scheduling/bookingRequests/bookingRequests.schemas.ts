@@ -235,7 +235,7 @@ export const freeTimeQuerySchema = z.object({
   personCount: z.coerce.number().int().min(1).max(MAX_PERSON_COUNT).default(1),
   movedAppointmentId: idSchema.optional().meta({
     description:
-      'A visit that the user asks to move. Its time counts as free, but its current start is not listed.',
+      'A visit that the user asks to move. Its time counts as free, but its current start is not listed. Ignored unless the user follows it.',
   }),
 });
 

@@ -36,7 +36,13 @@ export function buildPatientViewExamples(ids) {
     downloadMyHealthFileAttachment: {
       params: { fileId: ids.healthFileAttachment },
     },
-    listClinicFreeTimes: { query: { date: PREFERRED_DATE, dentistUserId } },
+    listClinicFreeTimes: {
+      query: {
+        date: PREFERRED_DATE,
+        dentistUserId,
+        movedAppointmentId: ids.appointment,
+      },
+    },
     createMoveRequest: { body: { preferredDate: PREFERRED_DATE } },
     updateBookingRequest: { body: { dentistUserId } },
     createBookingRequest: {
