@@ -16,7 +16,11 @@ import {
 } from './actors.js';
 import { drawPanoramicRadiograph, drawShadeGuide } from './caseImages.js';
 import type { DemoClinic, DemoClinics } from './clinics.js';
-import { seedCasePrices, seedLabCustomer } from './customers.js';
+import {
+  seedCasePrices,
+  seedImagingCustomer,
+  seedLabCustomer,
+} from './customers.js';
 import {
   DISCUSSED_CASE,
   EXTERNAL_CASE,
@@ -26,7 +30,7 @@ import {
 } from './demoCases.js';
 import { getDemoDate, getDemoInstant } from './demoTime.js';
 import { storeDemoImage } from './files.js';
-import { seedLabAccounts } from './partnerAccounts.js';
+import { seedConfirmedPayment, seedLabAccounts } from './partnerAccounts.js';
 import { seedPriceComparison, seedPriceRequests } from './priceRequests.js';
 
 const STEPS: LabCaseStep[] = ['in_work', 'ready', 'delivered'];
@@ -184,9 +188,14 @@ export async function seedCases(clinics: DemoClinics): Promise<void> {
   }
   await seedDiscussedCase(nileSmile, lab);
   await seedLabCustomer(lab);
+  await seedImagingCustomer(imagingCentre);
   await createDemoCase({ clinic: nileSmile, patientIndex: 3 }, EXTERNAL_CASE);
 
   await seedLabAccounts(clinics, lab);
+  await seedConfirmedPayment(nileSmile.owner, imagingCentre, {
+    amount: '200',
+    dayOffset: 0,
+  });
   await seedPriceRequests(clinics, lab);
   await seedPriceRequests(clinics, imagingCentre);
   await seedPriceComparison(nileSmile.owner, lab, secondLab);

@@ -101,6 +101,22 @@ export async function seedLabCustomer(lab: MemberContext): Promise<void> {
   });
 }
 
+export async function seedImagingCustomer(
+  centre: MemberContext,
+): Promise<void> {
+  const customer = await createCustomer(centre, {
+    name: 'Dr. Rasha Younes',
+    phone: '+201005550143',
+  });
+  await createLabCase(centre, {
+    kind: 'imaging_referral',
+    customerId: customer.id,
+    patientName: 'Karim Fathy',
+    studyType: 'cephalometric',
+    dueDate: getDemoDate(1),
+  });
+}
+
 export async function seedStoreCustomer(store: MemberContext): Promise<void> {
   const customer = await createCustomer(store, {
     name: 'Dr. Nabil Wahba',

@@ -20,12 +20,10 @@ export async function seedLabAccounts(
     date: getDemoDate(-45),
     reason: 'Opening balance',
   });
-  const { id } = await createPartnerPayment(nileSmile.owner, labId, {
+  await seedConfirmedPayment(nileSmile.owner, lab, {
     amount: '1800',
-    method: 'cash',
-    date: getDemoDate(-25),
+    dayOffset: -25,
   });
-  await confirmPartnerPayment(lab, { partnerId: clinicId, id }, {});
   await createAdjustment(lab, clinicId, {
     type: 'credit',
     amount: '600',
@@ -42,4 +40,22 @@ export async function seedLabAccounts(
     method: 'transfer',
     date: getDemoDate(0),
   });
+}
+
+/** Records a payment of `amount` by `clinic`, which `provider` confirms. */
+export async function seedConfirmedPayment(
+  clinic: MemberContext,
+  provider: MemberContext,
+  { amount, dayOffset }: { amount: string; dayOffset: number },
+): Promise<void> {
+  const { id } = await createPartnerPayment(clinic, provider.organisation.id, {
+    amount,
+    method: 'cash',
+    date: getDemoDate(dayOffset),
+  });
+  await confirmPartnerPayment(
+    provider,
+    { partnerId: clinic.organisation.id, id },
+    {},
+  );
 }

@@ -11,6 +11,7 @@ import { pickItem } from './actors.js';
 import type { DemoClinics } from './clinics.js';
 import { storeDemoImage } from './files.js';
 import { drawRooms, type Palette } from './roomDrawings.js';
+import { seedPartnerHours } from './workingHours.js';
 
 const DESCRIPTIONS: Record<OrganisationType, string> = {
   clinic:
@@ -56,6 +57,9 @@ export async function seedProfiles({ nileSmile }: DemoClinics): Promise<void> {
   for (const [index, owner] of owners.entries()) {
     const { id: organisationId, type } = owner.organisation;
     await updateProfile(owner, { description: DESCRIPTIONS[type] });
+    if (type !== 'clinic') {
+      await seedPartnerHours(owner);
+    }
     for (const drawing of drawRooms(type, pickItem(PALETTES, index))) {
       const file = await storeDemoImage(owner, { organisationId }, drawing);
       await addPhoto(owner, file.id);

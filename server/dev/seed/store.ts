@@ -16,6 +16,7 @@ import {
 import type { DemoClinics } from './clinics.js';
 import { seedStoreCustomer } from './customers.js';
 import { shiftClock } from './demoTime.js';
+import { seedConfirmedPayment } from './partnerAccounts.js';
 import { seedPriceRequests } from './priceRequests.js';
 import { getDemoProductId, seedProducts, type DemoSku } from './products.js';
 
@@ -194,4 +195,8 @@ export async function seedStore(clinics: DemoClinics): Promise<void> {
   }
   await seedPriceRequests(clinics, store);
   await seedStoreCustomer(store);
+  await seedConfirmedPayment(clinics.nileSmile.owner, store, {
+    amount: '2000',
+    dayOffset: -1,
+  });
 }

@@ -16,6 +16,7 @@ import { pickItem } from './actors.js';
 import type { DemoClinics } from './clinics.js';
 import { getDemoDate, getDemoInstant } from './demoTime.js';
 
+const SATURDAY_TO_THURSDAY = [6, 7, 1, 2, 3, 4];
 const RECALL_PATIENT_NAMES = ['Walid Gaber', 'Salwa Hegazy', 'عمرو الشناوي'];
 
 function buildShifts(weekdays: number[], start: string, end: string): Shift[] {
@@ -50,16 +51,15 @@ export async function seedWorkingHours({
 }: DemoClinics): Promise<void> {
   const { owner } = nileSmile;
   const dentistUserId = pickItem(nileSmile.dentists, 1).userId;
-  const saturdayToThursday = [6, 7, 1, 2, 3, 4];
   await setOrganisationHours(owner, {
     shifts: [
-      ...buildShifts(saturdayToThursday, '09:00', '17:00'),
+      ...buildShifts(SATURDAY_TO_THURSDAY, '09:00', '17:00'),
       ...buildShifts([1, 3], '19:00', '22:00'),
       ...buildShifts([5], '09:00', '16:30'),
     ],
   });
   await setDentistHours(owner, dentistUserId, {
-    shifts: buildShifts([...saturdayToThursday, 5], '10:00', '16:30'),
+    shifts: buildShifts([...SATURDAY_TO_THURSDAY, 5], '10:00', '16:30'),
   });
   await createDaysOff(owner, {
     dentistUserId,
@@ -69,9 +69,15 @@ export async function seedWorkingHours({
   });
   await setOrganisationHours(maadiDental.owner, {
     shifts: [
-      ...buildShifts(saturdayToThursday, '09:00', '13:00'),
-      ...buildShifts(saturdayToThursday, '17:00', '21:00'),
+      ...buildShifts(SATURDAY_TO_THURSDAY, '09:00', '13:00'),
+      ...buildShifts(SATURDAY_TO_THURSDAY, '17:00', '21:00'),
     ],
   });
   await seedFollowUps(owner);
+}
+
+export async function seedPartnerHours(partner: MemberContext): Promise<void> {
+  await setOrganisationHours(partner, {
+    shifts: buildShifts(SATURDAY_TO_THURSDAY, '09:00', '18:00'),
+  });
 }
