@@ -2,6 +2,7 @@ import { pick } from '@react-native-documents/picker';
 import RNFS from 'react-native-fs';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { pickFiles } from '../../src/services/device/native/filePicker';
+import { removePhotoCopies } from '../../src/services/device/native/removePhotoCopies';
 
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
@@ -14,7 +15,6 @@ jest.mock('@react-native-documents/picker', () => ({
 }));
 jest.mock('react-native-fs', () => ({
   TemporaryDirectoryPath: '/private/var/app/tmp/',
-  CachesDirectoryPath: '/data/app/cache',
   readDir: jest.fn().mockResolvedValue([]),
   exists: jest.fn().mockResolvedValue(true),
   unlink: jest.fn(),
@@ -103,6 +103,19 @@ it('deletes only the unreported copy of a photo on Android', async () => {
   await pickFiles('gallery', 1);
 
   expect(RNFS.unlink.mock.calls).toEqual([[secondCopy.path]]);
+});
+
+it('deletes the photo of an interrupted upload on iOS', async () => {
+  const [photo, otherFile] = [
+    '0B7C2E1A-5D3F-4C8B-9A6E-1F2D3C4B5A69.jpg',
+    'CFNetworkDownload_a1B2c3.tmp',
+  ].map(name => ({ name, path: `/private/var/app/tmp/${name}` }));
+  RNFS.readDir.mockResolvedValueOnce([photo, otherFile]);
+
+  await removePhotoCopies();
+
+  expect(RNFS.readDir).toHaveBeenCalledWith('/private/var/app/tmp/');
+  expect(RNFS.unlink.mock.calls).toEqual([[photo.path]]);
 });
 
 it("deletes the picker's copy on release", async () => {

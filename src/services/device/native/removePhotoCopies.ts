@@ -1,20 +1,23 @@
 import RNFS from 'react-native-fs';
 import { removeTemporaryPath } from './removeTemporaryPath';
 
-const COPY_NAME_PREFIX = 'rn_image_picker_lib_temp_';
+/** A copy's name has the library's prefix on Android, and is a UUID on iOS. */
+const COPY_NAME = /^(rn_image_picker_lib_temp_|[0-9A-F-]{36}\.)/;
 
-/** Removes the photos that the image picker has copied to Android's cache directory, except `keptUris`. */
+/** Removes the photos that the image picker has copied to the temporary directory, except `keptUris`. */
 export async function removePhotoCopies(
   keptUris: string[] = [],
 ): Promise<void> {
   try {
-    for (const { name, path } of await RNFS.readDir(RNFS.CachesDirectoryPath)) {
+    // On Android this is the cache directory.
+    const entries = await RNFS.readDir(RNFS.TemporaryDirectoryPath);
+    for (const { name, path } of entries) {
       const isKept = keptUris.some(uri => uri.endsWith(`/${name}`));
-      if (name.startsWith(COPY_NAME_PREFIX) && !isKept) {
+      if (COPY_NAME.test(name) && !isKept) {
         await removeTemporaryPath(path);
       }
     }
   } catch (error) {
-    console.warn('cannot list the cache directory', error);
+    console.warn('cannot list the temporary directory', error);
   }
 }
