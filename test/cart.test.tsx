@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import {
   catalogueProduct,
   deliveredOrder,
@@ -49,6 +50,16 @@ describe('a product added from the catalogue', () => {
     await fillField('Quantity of Nitrile gloves', '١٢');
 
     expect(await screen.findByText('EGP 1,200')).toBeVisible();
+  });
+
+  it("announces the cart's new total to VoiceOver", async () => {
+    await fillField('Quantity of Nitrile gloves', '3');
+
+    expect(
+      AccessibilityInfo.announceForAccessibilityWithOptions,
+    ).toHaveBeenLastCalledWith(expect.stringMatching(/EGP\s300/), {
+      queue: true,
+    });
   });
 
   it('stays in the cart while its quantity field is cleared', async () => {

@@ -5,6 +5,7 @@ import { ActionBar, AppText, Button, Row } from '../../../components/common';
 import { sumLines } from '../../../components/Order/cart';
 import { useCart } from '../../../components/Order/useCart';
 import { useCartOutcome } from '../../../components/Order/useCartOutcome';
+import { useVoiceOverAnnouncement } from '../../../shared/hooks/useVoiceOverAnnouncement';
 import type { CartStore } from '../../../shared/redux/cartsSlice';
 import { formatMoney } from '../../../utils/money';
 
@@ -13,6 +14,8 @@ export function CartBar({ store }: { store: CartStore }) {
   const navigation = useNavigation();
   const { lines } = useCart(store);
   useCartOutcome(store);
+  const total = formatMoney(sumLines(lines), store);
+  useVoiceOverAnnouncement(lines.length > 0 ? total : undefined);
   if (lines.length === 0) {
     return null;
   }
@@ -23,9 +26,7 @@ export function CartBar({ store }: { store: CartStore }) {
           <AppText variant="caption" color="textSecondary">
             {t('orders.cart.productCount', { count: lines.length })}
           </AppText>
-          <AppText variant="title">
-            {formatMoney(sumLines(lines), store)}
-          </AppText>
+          <AppText variant="title">{total}</AppText>
         </View>
         <Button
           icon="cart-outline"
