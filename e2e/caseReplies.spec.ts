@@ -3,6 +3,7 @@ import { chooseFile } from './support/files';
 import {
   createLabCase,
   createPartner,
+  createReferral,
   openSuppliers,
 } from './support/labCases';
 import { expect, test } from './support/test';
@@ -40,12 +41,7 @@ test("saves an imaging centre's result to the health file", async ({
     type: 'imaging',
     name: 'Horus Imaging',
   });
-  const { patientId } = await createLabCase(clinic, centre, {
-    kind: 'imaging_referral',
-    studyType: 'panoramic',
-    workType: null,
-    material: null,
-  });
+  const { patientId } = await createReferral(clinic, centre);
   const centreApp = await openApp();
   await centreApp.signIn(centre.user);
   await centreApp.pressButton(/Panoramic X-ray/);

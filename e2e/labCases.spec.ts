@@ -8,6 +8,7 @@ import { chooseFile, PNG_FILE, uploadFile } from './support/files';
 import {
   createLabCase,
   createPartner,
+  createReferral,
   deliverLabCase,
   openSuppliers,
 } from './support/labCases';
@@ -159,4 +160,22 @@ test('deleting a patient names their open case and cancels it', async ({
   await expect
     .poll(() => lab.get(`/lab-cases/${id}`))
     .toMatchObject({ status: 'cancelled' });
+});
+
+test('requests a retake of a delivered referral', async ({ app }) => {
+  const centre = await createPartner({
+    type: 'imaging',
+    name: 'Horus Imaging',
+  });
+  await deliverLabCase(centre, await createReferral(clinic, centre));
+  await openSuppliers(app, clinic);
+  await app.pressButton(/Panoramic X-ray/);
+
+  await app.pressButton('More actions');
+  await app.pressButton('Request a retake');
+  await app.selectChip('Horus Imaging');
+  await app.pickDateTime('Due date', getCairoDate(5));
+  await app.pressButton('Send');
+
+  await expect(app.getControl('button', 'Retake of #1001')).toBeVisible();
 });

@@ -5,7 +5,7 @@ import { patientClinic } from './support/fixtures/patientView';
 import { device, pressButton, server } from './support/renderApp';
 
 const ACTION_LABEL =
-  /^(Book Again|Send a case|Ask for a price|Browse products|Courses)$/;
+  /^(Book Again|Send a (case|referral)|Ask for a price|Browse products|Courses)$/;
 
 beforeEach(() => {
   server.setResponse('listRebookableClinics', { items: [], nextCursor: null });
@@ -23,10 +23,10 @@ async function openListing(fields = {}, role = 'staff') {
 }
 
 it.each([
-  ['frontdesk', { type: 'lab' }, ['Send a case', 'Ask for a price']],
-  ['frontdesk', { type: 'store' }, ['Browse products', 'Ask for a price']],
+  ['frontdesk', { type: 'lab' }, ['Ask for a price', 'Send a case']],
+  ['frontdesk', { type: 'store' }, ['Ask for a price', 'Browse products']],
   ['frontdesk', { type: 'lab', country: 'JO' }, []],
-  ['dentist', { type: 'imaging' }, ['Send a case']],
+  ['dentist', { type: 'imaging' }, ['Send a referral']],
   ['dentist', { type: 'store' }, []],
   ['staff', { type: 'lab' }, []],
   ['staff', { type: 'academy' }, ['Courses']],

@@ -24,6 +24,16 @@ export async function createLabCase(clinic, lab, fields = {}) {
   });
 }
 
+/** Refers a new patient for a panoramic X-ray. */
+export function createReferral(clinic, centre) {
+  return createLabCase(clinic, centre, {
+    kind: 'imaging_referral',
+    studyType: 'panoramic',
+    workType: null,
+    material: null,
+  });
+}
+
 export async function deliverLabCase(lab, labCase) {
   for (const status of ['in_work', 'ready', 'delivered']) {
     await lab.patch(`/lab-cases/${labCase.id}`, { status });

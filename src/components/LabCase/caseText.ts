@@ -33,6 +33,7 @@ export function formatCaseTitle({
 
 /** Examples: `14, 15, 16`, `Remake · 6 teeth`. */
 export function formatCaseSpecifics({
+  kind,
   teeth,
   region,
   tryInOfCaseId,
@@ -40,7 +41,7 @@ export function formatCaseSpecifics({
 }: LabCase): string {
   return joinDetails(
     tryInOfCaseId && i18n.t('cases.afterTryIn'),
-    remakeOfCaseId && i18n.t('cases.remake'),
+    remakeOfCaseId && i18n.t('cases.remake', { context: kind }),
     teeth.length > MAX_LISTED_TOOTH_COUNT
       ? i18n.t('cases.toothCount', { count: teeth.length })
       : teeth.length > 0 && isolateLtr(teeth.join(', ')),

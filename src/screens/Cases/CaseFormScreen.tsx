@@ -1,6 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 import { LoadingScreen } from '../../components/common';
+import { getCaseKind } from '../../components/LabCase/caseKind';
 import { PartnerLoader } from '../../components/Partner/PartnerLoader';
 import { useOrganisation } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
@@ -30,7 +31,9 @@ export function CaseFormScreen({
     priceRequestId,
   } = route.params;
   const isClinic = type === 'clinic';
-  const title = isClinic ? t('cases.send') : t('cases.new');
+  const title = isClinic
+    ? t('cases.send')
+    : t('cases.new', { context: getCaseKind(type) });
   const defaultsQuery = useGetLabCaseDefaultsQuery(
     isClinic ? { organisationId, planItemId } : skipToken,
   );
@@ -73,7 +76,6 @@ export function CaseFormScreen({
         ) : (
           <NewCaseForm
             source={{ ...source, provider }}
-            title={title}
             onCreated={caseId => navigation.replace('CaseDetail', { caseId })}
           />
         )

@@ -72,7 +72,7 @@ function EditCaseForm({ labCase }: { labCase: LabCaseDetail }) {
 
   return (
     <FormScreen
-      title={t('cases.edit')}
+      title={t('cases.edit', { context: labCase.kind })}
       subtitle={joinDetails(
         labCase.patientName,
         formatCaseNumber(labCase.number),

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList } from '../../../components/common';
+import { getCaseKind } from '../../../components/LabCase/caseKind';
 import { CaseRow } from '../../../components/LabCase/CaseRow';
 import { findNextCaseStatus } from '../../../components/LabCase/caseStatuses';
 import { useOrganisation } from '../../../contexts/SessionContext';
@@ -34,8 +35,10 @@ export function BoardColumn({
   const navigation = useNavigation();
   // Undefined unless the user is selecting.
   const [selectedIds, setSelectedIds] = useState<string[]>();
+  const { id: organisationId, type } = useOrganisation();
+  const kind = getCaseKind(type);
   const cases = useListLabCasesPages({
-    organisationId: useOrganisation().id,
+    organisationId,
     status,
     ...boardQuery,
   });
@@ -69,9 +72,13 @@ export function BoardColumn({
       }
     : { label: t('cases.board.select'), onPress: () => selectCases([]) };
   const newCaseAction = {
-    label: t('cases.new'),
+    label: t('cases.new', { context: kind }),
     onPress: () => navigation.navigate('CaseForm', {}),
   };
+  const emptyMessage =
+    status === 'received'
+      ? t('cases.emptyColumns.received', { context: kind })
+      : t(`cases.emptyColumns.${status}`);
 
   return (
     <>
@@ -100,9 +107,7 @@ export function BoardColumn({
         mainAction={status === 'received' && !selectedIds && newCaseAction}
         emptyState={{
           icon: 'file-tray-outline',
-          message: isFiltered
-            ? t('cases.board.noMatches')
-            : t(`cases.emptyColumns.${status}`),
+          message: isFiltered ? t('cases.board.noMatches') : emptyMessage,
         }}
       />
       {selectedIds && (

@@ -24,6 +24,7 @@ export function CaseHeaderActions({ labCase }: { labCase: LabCaseDetail }) {
   const [withdrawLabCase] = useWithdrawLabCaseMutation();
   const {
     id,
+    kind,
     clinicId,
     clinicName,
     providerName,
@@ -35,6 +36,7 @@ export function CaseHeaderActions({ labCase }: { labCase: LabCaseDetail }) {
     clinicId === null || labCase.providerOrgId === null
       ? 'deletion'
       : 'withdrawal';
+  const removalTitle = t(`cases.${removal}.title`, { context: kind });
   const isCharged = labCase.status === 'delivered' && labCase.price !== null;
   const partnerName = isClinic ? providerName : clinicName;
   // A clinic finds the case by its number, so its patient's name stays out of WhatsApp.
@@ -47,21 +49,21 @@ export function CaseHeaderActions({ labCase }: { labCase: LabCaseDetail }) {
   function handleWithdraw() {
     return runAction({
       confirmation: {
-        title: t(`cases.${removal}.title`),
+        title: removalTitle,
         message: t(
           isCharged
             ? 'cases.deletion.chargedMessage'
             : `cases.${removal}.message`,
           { number, partnerName },
         ),
-        confirmLabel: t(`cases.${removal}.title`),
+        confirmLabel: removalTitle,
         isDestructive: true,
       },
       run: () =>
         withdrawLabCase({ organisationId, id })
           .unwrap()
           .then(navigation.goBack),
-      successMessage: t(`cases.${removal}.done`),
+      successMessage: t(`cases.${removal}.done`, { context: kind }),
     });
   }
 
@@ -79,11 +81,11 @@ export function CaseHeaderActions({ labCase }: { labCase: LabCaseDetail }) {
         />
       )}
       <MenuButton
-        title={t(`cases.numberedTitles.${labCase.kind}`, { number })}
+        title={t(`cases.numberedTitles.${kind}`, { number })}
         items={[
           allowedActions.includes('edit') && {
             icon: 'create-outline',
-            title: t('cases.edit'),
+            title: t('cases.edit', { context: kind }),
             onPress: () => navigation.navigate('EditCase', { caseId: id }),
           },
           allowedActions.includes('tryIn') && {
@@ -97,13 +99,15 @@ export function CaseHeaderActions({ labCase }: { labCase: LabCaseDetail }) {
           },
           allowedActions.includes('remake') && {
             icon: 'repeat-outline',
-            title: isClinic ? t('cases.requestRemake') : t('cases.enterRemake'),
+            title: t(isClinic ? 'cases.requestRemake' : 'cases.enterRemake', {
+              context: kind,
+            }),
             onPress: () =>
               navigation.navigate('CaseForm', { originalCaseId: id }),
           },
           allowedActions.includes('withdraw') && {
             icon: 'trash-outline',
-            title: t(`cases.${removal}.title`),
+            title: removalTitle,
             isDestructive: true,
             onPress: handleWithdraw,
           },

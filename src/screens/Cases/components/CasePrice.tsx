@@ -16,7 +16,7 @@ function explainPrice(labCase: LabCase): string | undefined {
     const name = formatPartnerName(
       remakeCostBearer === 'provider' ? providerName : clinicName,
     );
-    return i18n.t('cases.price.borneBy', { name });
+    return i18n.t('cases.price.borneBy', { name, context: labCase.kind });
   }
   if (
     labCase.priceRequestId &&

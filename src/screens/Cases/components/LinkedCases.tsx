@@ -18,14 +18,19 @@ export function LinkedCases({ labCase }: { labCase: LabCaseDetail }) {
     return null;
   }
 
-  function getTitleKey({ id, isTryIn }: LabCaseDetail['linkedCases'][number]) {
-    if (id === labCase.remakeOfCaseId) {
-      return 'cases.remakeOf';
+  function formatTitle(
+    linkedCase: LabCaseDetail['linkedCases'][number],
+  ): string {
+    const number = formatCaseNumber(linkedCase.number);
+    if (linkedCase.id === labCase.remakeOfCaseId) {
+      return t('cases.remakeOf', { number, context: labCase.kind });
     }
-    if (id === labCase.tryInOfCaseId) {
-      return 'cases.tryInOf';
+    if (linkedCase.id === labCase.tryInOfCaseId) {
+      return t('cases.tryInOf', { number });
     }
-    return isTryIn ? 'cases.continuedAs' : 'cases.remadeAs';
+    return linkedCase.isTryIn
+      ? t('cases.continuedAs', { number })
+      : t('cases.remadeAs', { number, context: labCase.kind });
   }
 
   return (
@@ -34,9 +39,7 @@ export function LinkedCases({ labCase }: { labCase: LabCaseDetail }) {
         <ListRow
           key={linkedCase.id}
           icon="repeat-outline"
-          title={t(getTitleKey(linkedCase), {
-            number: formatCaseNumber(linkedCase.number),
-          })}
+          title={formatTitle(linkedCase)}
           hasChevron
           onPress={() =>
             navigation.dispatch(

@@ -31,12 +31,10 @@ import { ProviderFields } from './ProviderFields';
 
 interface NewCaseFormProps {
   source: CaseSource;
-  /** The title of a case without an original. */
-  title: string;
   onCreated(caseId: string): void;
 }
 
-export function NewCaseForm({ source, title, onCreated }: NewCaseFormProps) {
+export function NewCaseForm({ source, onCreated }: NewCaseFormProps) {
   const { t } = useTranslation();
   const showToast = useToast();
   const organisation = useOrganisation();
@@ -83,15 +81,20 @@ export function NewCaseForm({ source, title, onCreated }: NewCaseFormProps) {
     );
   }
 
+  function getTitle(): string {
+    const context = currentValues.kind;
+    if (!original) {
+      return t(isClinic ? 'cases.send' : 'cases.new', { context });
+    }
+    const number = formatCaseNumber(original.number);
+    return isTryIn
+      ? t('cases.tryInOf', { number })
+      : t('cases.remakeOf', { number, context });
+  }
+
   return (
     <FormScreen
-      title={
-        original
-          ? t(isTryIn ? 'cases.tryInOf' : 'cases.remakeOf', {
-              number: formatCaseNumber(original.number),
-            })
-          : title
-      }
+      title={getTitle()}
       subtitle={original?.patientName ?? defaults?.planItem?.procedure}
       form={form}
       submitLabel={joinDetails(

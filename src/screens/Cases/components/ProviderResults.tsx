@@ -21,7 +21,7 @@ export function ProviderResults({ labCase }: { labCase: LabCaseDetail }) {
   const [addResult] = useAddLabCaseResultMutation();
   const [removeResult] = useRemoveLabCaseResultMutation();
   const canReturnResults = labCase.allowedActions.includes('returnResults');
-  const { id, clinicId, results } = labCase;
+  const { id, kind, clinicId, results } = labCase;
   if (!canReturnResults && results.length === 0) {
     return null;
   }
@@ -44,8 +44,8 @@ export function ProviderResults({ labCase }: { labCase: LabCaseDetail }) {
       {results.length === 0 && (
         <AppText color="textSecondary">
           {clinicId
-            ? t('cases.results.empty')
-            : t('cases.results.emptyForCustomer')}
+            ? t('cases.results.empty', { context: kind })
+            : t('cases.results.emptyForCustomer', { context: kind })}
         </AppText>
       )}
       <CaseFileGrid

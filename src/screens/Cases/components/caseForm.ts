@@ -3,6 +3,7 @@ import {
   NO_PARTNER,
   type PartnerReference,
 } from '../../../components/Partner/PartnerField';
+import { getCaseKind } from '../../../components/LabCase/caseKind';
 import {
   NO_PATIENT,
   type PatientReference,
@@ -70,7 +71,7 @@ export function getProviderValues({
   type,
 }: Partner): Partial<CaseValues> {
   return {
-    kind: type === 'imaging' ? 'imaging_referral' : 'lab_case',
+    kind: getCaseKind(type),
     provider: { id, name },
   };
 }

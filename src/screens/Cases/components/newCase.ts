@@ -1,3 +1,4 @@
+import { getCaseKind } from '../../../components/LabCase/caseKind';
 import type { PatientReference } from '../../../components/Patient/PatientField';
 import type {
   LabCaseDefaults,
@@ -78,7 +79,7 @@ export function getNewCaseValues(
   const { defaults, provider, patient, original, isTryIn, quote } = source;
   return {
     ...EMPTY_CASE_VALUES,
-    kind: organisation.type === 'imaging' ? 'imaging_referral' : 'lab_case',
+    kind: getCaseKind(organisation.type),
     dentistUserId: chooseDentistId(source, userId),
     ...(defaults &&
       provider?.type !== 'imaging' && { dueDate: defaults.dueDate }),

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActionBar, Button, Columns } from '../../../components/common';
+import { getCaseKind } from '../../../components/LabCase/caseKind';
 import { useMembership, usePermission } from '../../../contexts/SessionContext';
 import { useOpenWorkspace } from '../../../contexts/WorkspaceContext';
 import {
@@ -29,7 +30,13 @@ export function ListingActions({ listing }: { listing: ListingDetail }) {
   const isOpenToViewer =
     listing.acceptsNewPatients && ownOrganisation?.id !== id;
 
+  // The last available action is the main one.
   const actions = [
+    {
+      isAvailable: isPartner && canPurchase && (takesCases || type === 'store'),
+      label: t('priceRequests.ask'),
+      onPress: () => navigation.navigate('PriceRequestForm', { toOrgId: id }),
+    },
     {
       isAvailable: hasVisited || isOpenToViewer,
       label: hasVisited
@@ -44,18 +51,13 @@ export function ListingActions({ listing }: { listing: ListingDetail }) {
     },
     {
       isAvailable: isPartner && canSendCases && takesCases,
-      label: t('cases.send'),
+      label: t('cases.send', { context: getCaseKind(type) }),
       onPress: () => navigation.navigate('CaseForm', { providerOrgId: id }),
     },
     {
       isAvailable: isPartner && canPurchase && type === 'store',
       label: t('products.browse'),
       onPress: () => navigation.navigate('Catalogue', { storeId: id }),
-    },
-    {
-      isAvailable: isPartner && canPurchase && (takesCases || type === 'store'),
-      label: t('priceRequests.ask'),
-      onPress: () => navigation.navigate('PriceRequestForm', { toOrgId: id }),
     },
     {
       isAvailable: type === 'academy',
@@ -73,7 +75,7 @@ export function ListingActions({ listing }: { listing: ListingDetail }) {
         {actions.map(({ label, onPress }, index) => (
           <Button
             key={label}
-            variant={index === 0 ? 'primary' : 'outline'}
+            variant={index === actions.length - 1 ? 'primary' : 'outline'}
             label={label}
             onPress={onPress}
           />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common';
+import { getCaseKind } from '../../../components/LabCase/caseKind';
 import { formatQuotePrice } from '../../../components/PriceRequest/quoteText';
 import {
   useAcceptPriceRequestMutation,
@@ -142,7 +143,7 @@ export function QuoteActions({ request, otherRequests }: QuoteActionsProps) {
       {allowedActions.includes('sendCase') && (
         <Button
           variant="outline"
-          label={t('cases.send')}
+          label={t('cases.send', { context: getCaseKind(request.partnerType) })}
           onPress={openCaseForm}
         />
       )}
