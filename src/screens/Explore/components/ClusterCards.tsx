@@ -41,7 +41,7 @@ export function ClusterCards({
             data={items}
             renderItem={({ item }) => (
               <View style={{ width }}>
-                <ListingCard listing={item} isCompact />
+                <ListingCard listing={item} isOnMap />
               </View>
             )}
             keyboardShouldPersistTaps="handled"
