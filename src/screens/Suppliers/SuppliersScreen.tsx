@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   Button,
   Screen,
@@ -9,6 +10,7 @@ import { GroupBuyList } from '../../components/GroupBuy/GroupBuyList';
 import { CaseSearchButton } from '../../components/LabCase/CaseSearchButton';
 import { usePermission } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
+import { spacing } from '../../styles';
 import { CasesSegment } from './components/CasesSegment';
 import { ClinicOrderList } from './components/ClinicOrderList';
 import { PriceComparisonList } from './components/PriceComparisonList';
@@ -35,6 +37,7 @@ export function SuppliersScreen({
               variant="text"
               icon="wallet-outline"
               label={t('navigation.tabs.Accounts')}
+              style={styles.accountsButton}
               onPress={() => navigation.navigate('Accounts')}
             />
           )}
@@ -63,3 +66,7 @@ export function SuppliersScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  accountsButton: { marginEnd: spacing.sm },
+});
