@@ -58,6 +58,7 @@ test('acceptance 9: a cancellation gives the seat to the waitlisted user', async
   await firstApp.selectTab('More');
   await firstApp.pressButton('My courses');
   await firstApp.pressButton(new RegExp(`^${TITLE}`));
+  await firstApp.pressButton('More actions');
   await firstApp.pressButton('Cancel enrolment');
   await firstApp.confirmDialog('Cancel enrolment');
 

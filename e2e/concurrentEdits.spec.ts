@@ -224,6 +224,7 @@ test('End without orders creates none when the minimum is reached under its dial
   await app.signIn(store.user);
   await app.selectTab(/^Group buys/i);
   await app.pressButton(/^Nitrile gloves/);
+  await app.pressButton('More actions');
   await app.pressButton('End without orders');
   await expect(app.page.getByRole('alertdialog')).toBeVisible();
   await clinic.post(`/group-buys/${id}/joins`, { qty: 10 });

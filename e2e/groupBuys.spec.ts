@@ -82,7 +82,7 @@ test('a clinic changes its quantity in an open group buy', async ({ app }) => {
   const { store, clinic } = await createJoinedGroupBuy(6);
   await openGroupBuy(app, clinic, store);
 
-  await app.pressButton('Change');
+  await app.pressButton('Change quantity');
   await app.fillField('Quantity', '8');
   await app.pressButton('Save');
 
@@ -93,6 +93,7 @@ test('a clinic withdraws from an open group buy', async ({ app }) => {
   const { store, clinic } = await createJoinedGroupBuy(6);
   await openGroupBuy(app, clinic, store);
 
+  await app.pressButton('More actions');
   await app.pressButton('Withdraw');
   await app.confirmDialog('Withdraw');
 
@@ -117,6 +118,7 @@ test.describe('a group buy that nobody has joined', () => {
   });
 
   test('can be deleted', async ({ app }) => {
+    await app.pressButton('More actions');
     await app.pressButton('Delete');
     await app.confirmDialog('Delete');
 

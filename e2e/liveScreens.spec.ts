@@ -160,7 +160,7 @@ test.describe('an open group buy', () => {
     await app.signIn(store.user);
     await app.selectTab('Group Buys');
     await app.pressButton(/^Nitrile gloves/);
-    await expect(app.getControl('button', 'Delete')).toBeVisible();
+    await expect(app.getControl('button', 'Edit')).toBeVisible();
 
     await clinic.post(joinsPath, { qty: 6 });
 

@@ -5,7 +5,9 @@ import { useOrganisation } from '../../contexts/SessionContext';
 import type { RootScreenProps } from '../../routes/types';
 import { useGetGroupBuyQuery } from '../../services/api/generated';
 import { useListGroupBuyJoinsPages } from '../../services/api/generatedPages';
+import { getAccessibleData } from '../../services/api/getAccessibleData';
 import { ClinicGroupBuy } from './components/ClinicGroupBuy';
+import { GroupBuyMenu } from './components/GroupBuyMenu';
 import { StoreGroupBuy } from './components/StoreGroupBuy';
 
 export function GroupBuyDetailScreen({
@@ -17,9 +19,13 @@ export function GroupBuyDetailScreen({
   const args = { organisationId: organisation.id, id: route.params.groupBuyId };
   const groupBuyQuery = useGetGroupBuyQuery(args);
   const joins = useListGroupBuyJoinsPages(isStore ? args : skipToken);
+  const loadedGroupBuy = getAccessibleData(groupBuyQuery);
 
   return (
-    <Screen title={t('groupBuys.title')}>
+    <Screen
+      title={t('groupBuys.title')}
+      actions={loadedGroupBuy && <GroupBuyMenu groupBuy={loadedGroupBuy} />}
+    >
       <QueryView query={groupBuyQuery}>
         {groupBuy =>
           isStore ? (

@@ -4,17 +4,11 @@ import {
   ActionBar,
   Button,
   Card,
-  Columns,
   InfoRow,
   ScrollContent,
 } from '../../../components/common';
 import { isGroupBuyActive } from '../../../components/GroupBuy/groupBuyState';
-import { useOrganisation } from '../../../contexts/SessionContext';
-import {
-  useWithdrawFromGroupBuyMutation,
-  type GroupBuy,
-} from '../../../services/api/generated';
-import { useAction } from '../../../shared/hooks/useAction';
+import type { GroupBuy } from '../../../services/api/generated';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { useNow } from '../../../shared/hooks/useNow';
 import { GroupBuyTerms } from './GroupBuyTerms';
@@ -29,28 +23,12 @@ interface ClinicGroupBuyProps {
 export function ClinicGroupBuy({ groupBuy, onRefresh }: ClinicGroupBuyProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const runAction = useAction();
-  const organisationId = useOrganisation().id;
   const joinSheet = useDisclosure();
-  const [withdraw] = useWithdrawFromGroupBuyMutation();
-  const { id, status, productName: name, ownQty, ownOrderId } = groupBuy;
+  const { status, ownQty, ownOrderId } = groupBuy;
   // The deadline can pass while the screen is open.
   const allowedActions = isGroupBuyActive(groupBuy, useNow())
     ? groupBuy.allowedActions
     : [];
-
-  function handleWithdraw() {
-    return runAction({
-      confirmation: {
-        title: t('groupBuys.withdrawTitle'),
-        message: t('groupBuys.withdrawMessage', { name }),
-        confirmLabel: t('groupBuys.withdraw'),
-        isDestructive: true,
-      },
-      run: () => withdraw({ organisationId, id }).unwrap(),
-      successMessage: t('groupBuys.withdrawn'),
-    });
-  }
 
   return (
     <>
@@ -66,33 +44,27 @@ export function ClinicGroupBuy({ groupBuy, onRefresh }: ClinicGroupBuyProps) {
             {status !== 'failed' && (
               <JoinTotals groupBuy={groupBuy} qty={ownQty} />
             )}
-            {allowedActions.includes('changeQty') && (
-              <Columns>
-                <Button
-                  variant="outline"
-                  label={t('groupBuys.withdraw')}
-                  onPress={handleWithdraw}
-                />
-                <Button
-                  label={t('groupBuys.changeQty')}
-                  onPress={joinSheet.open}
-                />
-              </Columns>
-            )}
-            {ownOrderId !== null && (
-              <Button
-                label={t('groupBuys.viewOrder')}
-                onPress={() =>
-                  navigation.navigate('OrderDetail', { orderId: ownOrderId })
-                }
-              />
-            )}
           </Card>
         )}
       </ScrollContent>
       {allowedActions.includes('join') && (
         <ActionBar>
           <Button label={t('groupBuys.join')} onPress={joinSheet.open} />
+        </ActionBar>
+      )}
+      {allowedActions.includes('changeQty') && (
+        <ActionBar>
+          <Button label={t('groupBuys.changeQty')} onPress={joinSheet.open} />
+        </ActionBar>
+      )}
+      {ownOrderId !== null && (
+        <ActionBar>
+          <Button
+            label={t('groupBuys.viewOrder')}
+            onPress={() =>
+              navigation.navigate('OrderDetail', { orderId: ownOrderId })
+            }
+          />
         </ActionBar>
       )}
       {joinSheet.isOpen && (
