@@ -72,7 +72,7 @@ export class AppPage {
   suspendChangeFeed() {
     return this.page.route(
       url =>
-        url.pathname === '/notifications' &&
+        url.pathname === '/api/notifications' &&
         url.searchParams.get('waitSeconds') !== '0',
       () => undefined,
     );
