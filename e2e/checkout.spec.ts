@@ -108,7 +108,8 @@ test('bills a plan item that the dentist marks done while the checkout is open',
   await app.pressButton('Take 900');
   await app.pressButton('Done');
 
-  await app.pressButton('Open file');
+  await app.selectTab('Patients');
+  await app.pressButton(/^Mona Hassan/);
   await app.selectTab('Plans');
   await expect(
     app.getControl('button', 'Open the invoice for Filling'),

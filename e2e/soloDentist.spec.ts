@@ -65,6 +65,16 @@ test('taking payment for a visit takes three taps', async ({ app }) => {
   expect(tapCount).toBe(3);
 });
 
+test('Done returns from a payment to Today', async ({ app }) => {
+  await app.pressButton(/^Next patient/);
+  await app.pressButton('Checkout');
+  await app.pressButton('Take 400');
+
+  await app.pressButton('Done');
+
+  await expect(app.getControl('tab', 'Today')).toBeVisible();
+});
+
 test('no screen from Today to the receipt mentions a deposit, commission or a lab', async ({
   app,
 }) => {

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { proposeNextVisit } from '../../../components/Appointment/appointmentForm';
@@ -51,6 +51,13 @@ export function CheckoutSummary({
   const outcome = payment
     ? t('money.paymentRecorded')
     : t('patientAccount.depositUsed');
+
+  /** Also closes the finished visit's screen, if the checkout was opened from it. */
+  function closeCheckout() {
+    const previousRoute = navigation.getState()?.routes.at(-2);
+    const screenCount = previousRoute?.name === 'Appointment' ? 2 : 1;
+    navigation.dispatch(StackActions.pop(screenCount));
+  }
 
   return (
     <Screen
@@ -127,7 +134,7 @@ export function CheckoutSummary({
         </ListCard>
       </ScrollContent>
       <ActionBar>
-        <Button label={t('common.done')} onPress={navigation.goBack} />
+        <Button label={t('common.done')} onPress={closeCheckout} />
       </ActionBar>
       {payment && receiptSheet.isOpen && (
         <ShareReceiptSheet payment={payment} onClose={receiptSheet.close} />
