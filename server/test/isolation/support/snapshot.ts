@@ -66,12 +66,6 @@ export async function takeSnapshot() {
   await queryDatabase(
     'ALTER TABLE patients DISABLE TRIGGER insert_deleted_patients',
   );
-  // The restored balances already include the restored entries and payments.
-  for (const table of ['partner_entries', 'partner_payments']) {
-    await queryDatabase(
-      `ALTER TABLE ${table} DISABLE TRIGGER update_partner_balance`,
-    );
-  }
   for (const { name, copy } of tables) {
     await queryDatabase(`CREATE TABLE ${copy} AS TABLE ${name}`);
   }
