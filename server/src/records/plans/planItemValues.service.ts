@@ -4,7 +4,7 @@ import type { MemberContext } from '../../context.js';
 import { InvalidFieldError } from '../../http/errors.js';
 import { clampAmount, parseAmountField } from '../../shared/money.js';
 import { findItemByProcedure } from '../priceList/priceList.repository.js';
-import { listDentistUserIds } from './plans.repository.js';
+import { hasTreatedAtClinic, listDentistUserIds } from './plans.repository.js';
 import type {
   NewPlanItem,
   PlanItemChanges,
@@ -42,8 +42,13 @@ async function resolveDentistUserId(
       ? inferPerformerId(context, previous.dentistUserId)
       : previous.dentistUserId;
   }
-  // The item's own dentist is accepted even after leaving the clinic.
-  if (dentistUserId && dentistUserId !== previous.dentistUserId) {
+  // The item's own dentist, and the dentist of a visit, are accepted even after leaving the clinic.
+  const { db, organisation } = context;
+  if (
+    dentistUserId &&
+    dentistUserId !== previous.dentistUserId &&
+    !(await hasTreatedAtClinic(db, organisation.id, dentistUserId))
+  ) {
     await assertTreatingDentist(context, dentistUserId);
   }
   return dentistUserId;

@@ -128,3 +128,15 @@ export function listDentistUserIds(
     sql`SELECT user_id FROM active_memberships WHERE organisation_id = ${clinicId} AND treats_patients`,
   );
 }
+
+export async function hasTreatedAtClinic(
+  db: Database,
+  clinicId: string,
+  dentistUserId: string,
+): Promise<boolean> {
+  const { exists } = await queryRow<{ exists: boolean }>(
+    db,
+    sql`SELECT EXISTS (SELECT FROM appointments WHERE clinic_id = ${clinicId} AND dentist_user_id = ${dentistUserId})`,
+  );
+  return exists;
+}

@@ -2,7 +2,10 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { addTestMember, createTestClinic } from '../../support/accounts.js';
 import { patchPlanItem } from '../../support/charts.js';
 import { readBody } from '../../support/client.js';
-import { createDraftInvoice } from '../../support/clinicRecords.js';
+import {
+  createTestAppointment,
+  createDraftInvoice,
+} from '../../support/clinicRecords.js';
 import {
   createTestPlanItem,
   invoicePlanItem,
@@ -50,6 +53,23 @@ it('returns 422 for a member who does not treat patients', async () => {
   expect(response.body.errors).toEqual([
     { field: 'dentistUserId', code: 'not_a_dentist' },
   ]);
+});
+
+it('accepts the dentist of a past visit who has left the clinic', async () => {
+  const { user } = await addTestMember(clinic, 'dentist');
+  await createTestAppointment(clinic, {
+    patientId: patient.id,
+    dentistUserId: user.id,
+    start: '2027-02-01T06:00:00.000Z',
+  });
+  await readBody(clinic.delete(`/members/${user.id}`));
+
+  const item = await createTestPlanItem(clinic, patient, {
+    status: 'done',
+    dentistUserId: user.id,
+  });
+
+  expect(item.dentistUserId).toBe(user.id);
 });
 
 describe('with a second dentist', () => {
