@@ -36,6 +36,7 @@ export interface ClinicAccess {
   acceptsNewPatients: boolean;
   hasPastVisit: boolean;
   hasBookedVisit: boolean;
+  hasPendingRequest: boolean;
 }
 
 export function findClinicAccess(
@@ -52,7 +53,10 @@ export function findClinicAccess(
     sql`
       SELECT ${PATIENT_CLINIC_JSON} AS clinic, published AND accepts_new_patients AS accepts_new_patients,
         EXISTS (${selectVisits} AND ${buildPastAppointmentCondition(now)}) AS has_past_visit,
-        EXISTS (${selectVisits} AND status = 'confirmed' AND starts_at > ${now}) AS has_booked_visit
+        EXISTS (${selectVisits} AND status = 'confirmed' AND starts_at > ${now}) AS has_booked_visit,
+        EXISTS (
+          SELECT FROM active_booking_requests WHERE user_id = ${userId} AND clinic_id = clinics.id AND status = 'requested'
+        ) AS has_pending_request
       FROM organisations clinics WHERE id = ${clinicId} AND type = 'clinic'`,
   );
 }

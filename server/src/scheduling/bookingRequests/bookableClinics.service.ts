@@ -105,7 +105,7 @@ async function listFreeStarts(
   return [...starts].filter(start => start !== movedVisit?.start);
 }
 
-/** A user whose first visit is still ahead can read the times too, in order to move that visit. */
+/** A user whose first visit is booked or requested can read the times too, in order to change it. */
 export async function listClinicFreeTimes(
   context: UserContext,
   clinicId: string,
@@ -116,6 +116,7 @@ export async function listClinicFreeTimes(
   if (
     !access?.hasPastVisit &&
     !access?.hasBookedVisit &&
+    !access?.hasPendingRequest &&
     !access?.acceptsNewPatients
   ) {
     throw createNotVisitedError();

@@ -44,6 +44,18 @@ describe('a request for a first visit', () => {
     expect((await postRequest(user, clinic)).status).toBe(403);
   });
 
+  it('keeps its free times after the clinic stops accepting new patients', async () => {
+    await createTestRequest(user, clinic);
+    await readBody(clinic.patch('', { acceptsNewPatients: false }));
+
+    const response = await user.get(
+      `/me/rebookable-clinics/${clinic.id}/free-times`,
+      { date: '2027-02-03' },
+    );
+
+    expect(response.status).toBe(200);
+  });
+
   it('is marked as new', async () => {
     await createTestRequest(user, clinic);
 
