@@ -1,5 +1,6 @@
 // Each test leaves a screen's main request unanswered, and expects its other requests regardless.
 import { screen, waitFor } from '@testing-library/react-native';
+import { openExplore } from './support/explore';
 import { labAccount } from './support/fixtures/cases';
 import { patient } from './support/fixtures/patients';
 import { openPatientDetail } from './support/patientDetail';
@@ -71,4 +72,12 @@ it('requests the invitations with the members', async () => {
   await pressButton('Team');
 
   await expectRequest('listInvitations');
+});
+
+it("requests the map's bounds with the Explore list", async () => {
+  server.setFailure('listExploreListings', 'timeout');
+
+  await openExplore();
+
+  await expectRequest('getExploreBounds');
 });
