@@ -1,7 +1,14 @@
 // The writing side of the change feed. The route helper calls it for each write's declared
 // `changes`. Jobs call it themselves, as does a service that changes a record with other readers.
 import type { Context } from '../context.js';
-import { join, queryPreparedRows, sql, type Sql } from '../db/query.js';
+import {
+  empty,
+  executeStatement,
+  join,
+  queryPreparedRows,
+  sql,
+  type Sql,
+} from '../db/query.js';
 import { RELATIONS, type Relation } from './audiences.js';
 import { getResourceDefinition, type Resource } from './resources.js';
 import { sendPush } from './sendPush.js';
@@ -65,21 +72,28 @@ function listRowQueries(change: Change, relation: Relation): Sql[] {
   );
 }
 
-/** Adds the change to the feed of each recipient. Call it in the transaction of the write, while the record exists. */
+/**
+ * Adds the change to the feed of each recipient. Call it in the transaction of the write, while the record exists.
+ * `attachedInsert` runs in the same round trip.
+ */
 export async function publishChange(
   context: Context,
   change: Change,
+  attachedInsert?: Sql,
 ): Promise<void> {
   const rowQueries = RELATIONS.flatMap(relation =>
     listRowQueries(change, relation),
   );
   if (rowQueries.length === 0) {
+    if (attachedInsert) {
+      await executeStatement(context.db, attachedInsert);
+    }
     return;
   }
   const readers = await queryPreparedRows<{ userId: string }>(
     context.db,
     sql`
-      WITH inserted AS (
+      WITH ${attachedInsert ? sql`attached AS (${attachedInsert}),` : empty} inserted AS (
         INSERT INTO changes (recipient_id, resources, record_id, created_at)
         SELECT *, ${context.now} FROM (${join(rowQueries, ' UNION ')}) rows
         RETURNING recipient_id

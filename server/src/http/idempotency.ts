@@ -1,9 +1,12 @@
 import type { Request } from 'express';
 import { z } from 'zod';
 import type { Context, UserContext } from '../context.js';
-import { isDatabaseUnavailable } from '../db/isDatabaseUnavailable.js';
-import { executeStatement, queryOptionalRow, sql } from '../db/query.js';
-import { runInTransaction } from '../db/runInTransaction.js';
+import {
+  executeStatement,
+  queryOptionalRow,
+  sql,
+  type Sql,
+} from '../db/query.js';
 import {
   decryptText,
   encryptText,
@@ -29,92 +32,75 @@ function hashRequest(context: Context, key: string, request: Request): string {
   );
 }
 
-function createKeyReusedError(): HttpError {
-  return new HttpError(
-    422,
-    'idempotency_key_reused',
-    'Idempotency-Key was already used for a different request',
-    { errors: [{ field: 'Idempotency-Key', code: 'idempotency_key_reused' }] },
-  );
+export function readIdempotencyKey(request: Request): string | undefined {
+  const { 'Idempotency-Key': key } = parseInput(idempotencyHeaderSchema, {
+    'Idempotency-Key': request.get('Idempotency-Key'),
+  });
+  return request.method === 'DELETE' ? undefined : key;
 }
 
 /**
- * Throws when `key` is in use, after waiting for a concurrent request that has stored it.
+ * The statement fails when `key` is in use, after waiting for a concurrent request that has inserted it.
  * A response can hold a link code or health data, so it is stored encrypted.
  */
-async function storeResponse(
+export function buildKeyInsert(
   context: UserContext,
   key: string,
   request: Request,
   responseBody: unknown,
-): Promise<void> {
-  const { db, userId, now } = context;
+): Sql {
   const json = JSON.stringify(responseBody ?? null);
   // The URL counts too, because a response such as a visit note holds no id.
   const recordIds = `${request.originalUrl} ${json}`.match(RECORD_ID);
-  const rowCount = await executeStatement(
-    db,
-    sql`
-      INSERT INTO idempotency_keys (user_id, key, request_hash, response_body, response_ids, expires_at)
-      VALUES (
-        ${userId}, ${key}, ${hashRequest(context, key, request)},
-        ${encryptText(context, json)}, ${recordIds}, ${addTime(now, { hours: 24 })}
-      )
-      ON CONFLICT (user_id, key) DO UPDATE SET
-        request_hash = excluded.request_hash, response_body = excluded.response_body,
-        response_ids = excluded.response_ids, expires_at = excluded.expires_at
-      WHERE idempotency_keys.expires_at <= ${now}`,
-  );
-  if (rowCount === 0) {
-    throw createKeyReusedError();
-  }
+  return sql`
+    INSERT INTO idempotency_keys (user_id, key, request_hash, response_body, response_ids, expires_at)
+    VALUES (
+      ${context.userId}, ${key}, ${hashRequest(context, key, request)},
+      ${encryptText(context, json)}, ${recordIds}, ${addTime(context.now, { hours: 24 })}
+    )`;
 }
 
-function findStoredResponse(
+/** Returns whether `key` had expired. */
+export async function deleteKeyIfExpired(
   { db, userId, now }: UserContext,
   key: string,
-): Promise<{ requestHash: string; responseBody: EncryptedText } | undefined> {
-  return queryOptionalRow(
+): Promise<boolean> {
+  const rowCount = await executeStatement(
     db,
-    sql`
-      SELECT request_hash, response_body FROM idempotency_keys
-      WHERE user_id = ${userId} AND key = ${key} AND expires_at > ${now}`,
+    sql`DELETE FROM idempotency_keys WHERE user_id = ${userId} AND key = ${key} AND expires_at <= ${now}`,
   );
+  return rowCount === 1;
 }
 
-/**
- * Runs `write` in a transaction that commits at most once per Idempotency-Key. A repeated request fails,
- * in `write` or on its key, and so rolls back. It then gets the response of the first request.
- */
-export async function runIdempotently<WriteContext extends UserContext, Result>(
-  context: WriteContext,
+/** Throws a 422 when `key` was used for another request. */
+export async function findStoredResponse(
+  context: UserContext,
+  key: string,
   request: Request,
-  write: (transaction: WriteContext) => Promise<Result>,
-): Promise<Result> {
-  const { 'Idempotency-Key': key } = parseInput(idempotencyHeaderSchema, {
-    'Idempotency-Key': request.get('Idempotency-Key'),
-  });
-  if (key === undefined || request.method === 'DELETE') {
-    return runInTransaction(context, write);
+): Promise<{ body: unknown } | undefined> {
+  const { db, userId } = context;
+  const stored = await queryOptionalRow<{
+    requestHash: string;
+    responseBody: EncryptedText;
+  }>(
+    db,
+    sql`SELECT request_hash, response_body FROM idempotency_keys WHERE user_id = ${userId} AND key = ${key}`,
+  );
+  if (!stored) {
+    return undefined;
   }
-  try {
-    return await runInTransaction(context, async transaction => {
-      const responseBody = await write(transaction);
-      await storeResponse(transaction, key, request, responseBody);
-      return responseBody;
-    });
-  } catch (error) {
-    const stored =
-      !isDatabaseUnavailable(error) && (await findStoredResponse(context, key));
-    if (!stored) {
-      throw error;
-    }
-    if (stored.requestHash !== hashRequest(context, key, request)) {
-      throw createKeyReusedError();
-    }
-    // An equal request hash means that the same `write` produced the stored response.
-    return JSON.parse(decryptText(context, stored.responseBody)) as Result;
+  if (stored.requestHash !== hashRequest(context, key, request)) {
+    throw new HttpError(
+      422,
+      'idempotency_key_reused',
+      'Idempotency-Key was already used for a different request',
+      {
+        errors: [{ field: 'Idempotency-Key', code: 'idempotency_key_reused' }],
+      },
+    );
   }
+  const body: unknown = JSON.parse(decryptText(context, stored.responseBody));
+  return { body };
 }
 
 /**

@@ -152,12 +152,11 @@ async function callAuthenticatedHandler<
     STORED_FILE_TYPES.includes(responseType) ? 'file' : 'other',
   );
   const runWrite: WriteRunner<HandlerContext> = write =>
-    runDeclaredWrite(
-      context,
-      exchange.request,
-      listResources(declaration),
+    runDeclaredWrite(context, {
+      request: exchange.request,
+      resources: listResources(declaration),
       write,
-    );
+    });
   const runHandler = () =>
     method === 'get' || managesTransaction
       ? callHandler(declaration, context, exchange, runWrite)
