@@ -1,5 +1,6 @@
 import type { Pool, PoolClient, QueryArrayResult } from 'pg';
 import type { Sql } from 'sql-template-tag';
+import { memoize } from '../shared/memoize.js';
 import { sendStatement } from './sendStatement.js';
 import { getStatementName } from './statementNames.js';
 
@@ -7,11 +8,11 @@ export { default as sql, empty, join, type Sql } from 'sql-template-tag';
 
 export type Database = Pool | PoolClient;
 
-function convertToCamelCase(columnName: string): string {
-  return columnName.replace(/_(\w)/g, (_match, letter: string) =>
+const convertToCamelCase = memoize((columnName: string) =>
+  columnName.replace(/_(\w)/g, (_match, letter: string) =>
     letter.toUpperCase(),
-  );
-}
+  ),
+);
 
 function runPreparedStatement(
   db: Database,

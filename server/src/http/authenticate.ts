@@ -5,7 +5,7 @@ import { idSchema } from '../shared/schemas.js';
 import { ForbiddenError, UnauthorizedError } from './errors.js';
 import { assertPermission } from './permissions.js';
 import type { AccessLoader } from './sessionAccess.js';
-import { readSessionId } from './tokens.js';
+import type { TokenReader } from './tokens.js';
 
 export interface MemberRule {
   permission: Permission;
@@ -15,16 +15,17 @@ export interface MemberRule {
 
 export interface AuthenticationInput {
   request: Request;
+  readToken: TokenReader;
   accessLoader: AccessLoader;
 }
 
 async function loadSessionAccess(
   context: Context,
-  { request, accessLoader }: AuthenticationInput,
+  { request, readToken, accessLoader }: AuthenticationInput,
   organisationId: string | null,
 ) {
   const token = request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
-  const sessionId = token && readSessionId(context, token);
+  const sessionId = token && readToken(token, context.now);
   if (!sessionId) {
     throw new UnauthorizedError();
   }
@@ -32,7 +33,7 @@ async function loadSessionAccess(
   if (access.userId === null) {
     throw new UnauthorizedError();
   }
-  return { ...access, userId: access.userId, sessionId };
+  return { sessionId, ...access, userId: access.userId };
 }
 
 export async function authenticateUser(

@@ -7,6 +7,7 @@ import { getRequestId } from './requestLogger.js';
 import { getSuccessStatus, type Route } from './route.js';
 import { sendJson } from './sendJson.js';
 import { createAccessLoader } from './sessionAccess.js';
+import { createTokenReader } from './tokens.js';
 
 // Requests without a token share one tenant. Authentication replaces it.
 const ANONYMOUS_TENANT_ID = 'anonymous';
@@ -41,6 +42,7 @@ export function createRouter(
   routes: Route[],
   dependencies: Dependencies,
 ): Router {
+  const readToken = createTokenReader(dependencies.secretKey);
   const accessLoader = createAccessLoader(dependencies.pool);
   const limitUserRate = createUserRateLimiter(
     dependencies.config.RATE_LIMIT_PER_MINUTE,
@@ -54,6 +56,7 @@ export function createRouter(
         {
           request,
           response,
+          readToken,
           accessLoader,
           limitUserRate,
         },

@@ -1,4 +1,5 @@
 import { DateTime } from 'luxon';
+import { memoize } from './memoize.js';
 
 export const DAY_MS = 86_400_000;
 
@@ -21,27 +22,8 @@ function computeCalendarRange(
   return { start: start.toJSDate(), end: end.toJSDate() };
 }
 
-const MAX_MEMOIZED_RANGE_COUNT = 10_000;
-const memoizedRanges = new Map<string, TimeRange>();
-
-/**
- * Memoised, because Luxon formats a date with Intl for each of the zone lookups that a range needs.
- * The optimisation is worth about 15% of the server's CPU time for the day schedule.
- */
-export function getCalendarRange(
-  date: string,
-  unit: CalendarUnit,
-  timeZone: string,
-): TimeRange {
-  if (memoizedRanges.size === MAX_MEMOIZED_RANGE_COUNT) {
-    memoizedRanges.clear();
-  }
-  const key = `${date} ${unit} ${timeZone}`;
-  const range =
-    memoizedRanges.get(key) ?? computeCalendarRange(date, unit, timeZone);
-  memoizedRanges.set(key, range);
-  return range;
-}
+/** Luxon formats a date with Intl for each of the zone lookups that a range needs. */
+export const getCalendarRange = memoize(computeCalendarRange);
 
 function formatUtcDate(epochMs: number): string {
   return new Date(epochMs).toISOString().slice(0, 10);
