@@ -7,7 +7,7 @@ type Statement = Omit<pg.QueryArrayConfig<unknown[]>, 'rowMode'>;
 type Result = pg.QueryArrayResult<unknown[]>;
 
 /**
- * An optimisation, worth about 15% of Today's throughput and 25 MB.
+ * An optimisation, worth about 16% of the server's CPU time for Today, and 17 MB.
  *
  * pg's `query_timeout` and the promise form of `client.query` each keep the result in memory until
  * a full garbage collection. This function uses the callback form and a timer of its own.

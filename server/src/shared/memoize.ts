@@ -1,7 +1,7 @@
 const MAX_ENTRY_COUNT = 10_000;
 
 /**
- * An optimisation, worth about 25% of the server's CPU time for the day schedule.
+ * An optimisation, worth about 23% of the server's CPU time for the day schedule.
  *
  * Keeps the results of a pure function that requests call with the same strings: a token's claims,
  * the bounds of a day in a time zone, or a column's property name. A call that throws keeps nothing.
