@@ -74,8 +74,10 @@ test('accepts a request with another time', async ({ app }) => {
 });
 
 test.describe('when another clinic books the proposed slot', () => {
-  async function takeProposedSlot(app) {
-    const otherClinic = await createOrganisation({ name: 'Maadi Dental' });
+  let otherClinic;
+
+  test.beforeEach(async ({ app }) => {
+    otherClinic = await createOrganisation({ name: 'Maadi Dental' });
     await addMember(otherClinic, 'dentist', clinic.user);
     const frontDesk = await addMember(
       clinic,
@@ -86,23 +88,28 @@ test.describe('when another clinic books the proposed slot', () => {
     await app.signIn(frontDesk.user);
     await app.pressButton(/^Booking requests/);
     await expect(app.getText(/, 09:00$/)).toBeVisible();
-    await createAppointment(otherClinic, {
+  });
+
+  function takeProposedSlot() {
+    return createAppointment(otherClinic, {
       dentistUserId: clinic.user.id,
       start: getCairoInstant(3, '09:00'),
     });
   }
 
   test('the open request shows a new proposal', async ({ app }) => {
-    await takeProposedSlot(app);
+    await takeProposedSlot();
 
     await expect(app.getText(/, 09:30$/)).toBeVisible();
   });
 
-  test('Accept is refused with a new proposal if the change has not arrived', async ({
+  test('a simultaneous Accept is refused with a new proposal', async ({
     app,
   }) => {
-    await app.suspendChangeFeed();
-    await takeProposedSlot(app);
+    await app.page.route('**/booking-requests/*/accept', async route => {
+      await takeProposedSlot();
+      await route.continue();
+    });
 
     await app.pressButton('Accept');
 

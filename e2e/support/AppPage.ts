@@ -68,12 +68,10 @@ export class AppPage {
     await expect(this.getText('Enter your code')).toBeHidden();
   }
 
-  /** Leaves each later long poll unanswered, so that screens keep the state that they have loaded. */
+  /** Call it before signing in. No poll is answered, so screens keep the state that they have loaded. */
   suspendChangeFeed() {
     return this.page.route(
-      url =>
-        url.pathname === '/api/notifications' &&
-        url.searchParams.get('waitSeconds') !== '0',
+      url => url.pathname === '/api/notifications',
       () => undefined,
     );
   }
