@@ -33,6 +33,7 @@ import { layout, spacing } from '../../../styles';
 import { getToday } from '../../../utils/dates';
 import { isPositiveAmount, sumAmounts } from '../../../utils/money';
 import { AccountRefundSheet } from './AccountRefundSheet';
+import { DepositSheet } from './DepositSheet';
 import type { TabQueries } from './useTabQueries';
 
 interface InvoicesTabProps {
@@ -51,9 +52,11 @@ function AccountContent({
   const patientKey = { organisationId: organisation.id, id: patientId };
   const [view, setView] = useState<AccountView>('invoices');
   const [selectedPaymentId, setSelectedPaymentId] = useState<string>();
+  const depositSheet = useDisclosure();
   const refundSheet = useDisclosure();
   const shareSheet = useDisclosure();
   const entries = statementQuery.currentData?.items;
+  const hasDeposit = isPositiveAmount(account.deposit);
   const canRefund =
     isOwner && isPositiveAmount(sumAmounts([account.credit, account.deposit]));
 
@@ -68,14 +71,26 @@ function AccountContent({
   const header = (
     <AccountHeader view={view} onChangeView={setView}>
       <AccountCard account={account} currencyFormat={organisation} />
-      {canRefund && (
-        <Button
-          variant="text"
-          icon="arrow-undo-outline"
-          label={t('money.refund')}
-          style={styles.refundButton}
-          onPress={refundSheet.open}
-        />
+      {(hasDeposit || canRefund) && (
+        <View style={styles.accountActions}>
+          {hasDeposit && (
+            <Button
+              variant="text"
+              icon="lock-closed-outline"
+              label={t('patientAccount.takeDeposit')}
+              onPress={depositSheet.open}
+            />
+          )}
+          {canRefund && (
+            <Button
+              variant="text"
+              icon="arrow-undo-outline"
+              label={t('money.refund')}
+              style={styles.refundButton}
+              onPress={refundSheet.open}
+            />
+          )}
+        </View>
       )}
     </AccountHeader>
   );
@@ -126,6 +141,9 @@ function AccountContent({
           />
         </Columns>
       </ActionBar>
+      {depositSheet.isOpen && (
+        <DepositSheet patientId={patientId} onClose={depositSheet.close} />
+      )}
       {refundSheet.isOpen && entries && (
         <AccountRefundSheet
           account={account}
@@ -163,5 +181,10 @@ export function InvoicesTab({ queries }: InvoicesTabProps) {
 }
 
 const styles = StyleSheet.create({
-  refundButton: { alignSelf: 'flex-end', marginVertical: -spacing.sm },
+  accountActions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginVertical: -spacing.sm,
+  },
+  refundButton: { marginStart: 'auto' },
 });
