@@ -48,13 +48,18 @@ const QUERIES = [
   ...['%', '_', '-', 'nobody'],
 ];
 
-const PERSONAL_DETAILS = ['age', 'sex', 'address', 'nationalId', 'note'];
+const ONLINE_FIELDS = [
+  'age',
+  'sex',
+  'address',
+  'nationalId',
+  'note',
+  'amountDue',
+];
 
-function omitPersonalDetails(patient) {
+function omitOnlineFields(patient) {
   return Object.fromEntries(
-    Object.entries(patient).filter(
-      ([name]) => !PERSONAL_DETAILS.includes(name),
-    ),
+    Object.entries(patient).filter(([name]) => !ONLINE_FIELDS.includes(name)),
   );
 }
 
@@ -78,6 +83,6 @@ test("the offline search gives the server's results, in its order", async () => 
 
     expect
       .soft(searchDirectory(directory, query), query)
-      .toMatchObject(items.map(omitPersonalDetails));
+      .toMatchObject(items.map(omitOnlineFields));
   }
 });

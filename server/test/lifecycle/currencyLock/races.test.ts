@@ -112,6 +112,7 @@ it('stores a currency with every amount whose parent record has none', async () 
     'lab_case_events',
     'order_lines',
     // Their writes lock the organisation whose currency the account has.
+    'partner_accounts',
     'partner_entries',
     'partner_payments',
     'patient_accounts',

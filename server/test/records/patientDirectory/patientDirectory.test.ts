@@ -31,13 +31,14 @@ function renamePatient({ id }, name) {
   return readBody(clinic.patch(`/patients/${id}`, { name }));
 }
 
-it('returns the fields of the patient list without the personal details, and the national phone number', async () => {
+it('returns the fields of the patient list without the personal details or the amount due, and the national phone number', async () => {
   await createTestPatient(clinic, { phone: '01001234567' });
   const { items } = await readBody(clinic.get('/patients'));
 
   const { patients } = await readPage();
 
-  const { age, sex, address, nationalId, note, ...expectedFields } = items[0];
+  const { age, sex, address, nationalId, note, amountDue, ...expectedFields } =
+    items[0];
   expect(patients).toEqual([
     {
       ...expectedFields,
