@@ -29,9 +29,12 @@ describe('the open app', () => {
 
     await act(async () => jest.advanceTimersByTime(6000));
 
-    await waitFor(() => expect(screen.queryByText(TITLE)).toBeNull(), {
-      timeout: 1000,
-    });
+    await waitFor(
+      () => expect(screen.queryByText(TITLE)).not.toBeOnTheScreen(),
+      {
+        timeout: 1000,
+      },
+    );
   });
 
   it("opens a banner's record in its own organisation", async () => {

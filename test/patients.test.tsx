@@ -136,7 +136,7 @@ describe('the form for a new patient', () => {
     await pressButton('Close');
 
     await waitFor(() =>
-      expect(screen.queryByLabelText('Full name')).toBeNull(),
+      expect(screen.queryByLabelText('Full name')).not.toBeOnTheScreen(),
     );
     expect(screen.queryByText('Discard your changes?')).toBeNull();
   });

@@ -50,7 +50,9 @@ it('gives a walk-in to the only dentist after the chosen one has left', async ()
   await selectChip(/Salma/);
   server.setResponse('listMembers', accountResponses.listMembers);
   reportChange('members');
-  await waitFor(() => expect(screen.queryByText('Any dentist')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('Any dentist')).not.toBeOnTheScreen(),
+  );
 
   await pressButton('Add to Waiting');
 
