@@ -1,5 +1,5 @@
+import { buildReferenceMatch } from '../../db/buildReferenceMatch.js';
 import { empty, sql, type Database, type Sql } from '../../db/query.js';
-import { queryColumn } from '../../db/queryColumn.js';
 import {
   queryConcatenatedPage,
   type PagedList,
@@ -12,29 +12,26 @@ import type { Invoice, InvoiceQuery } from './invoices.schemas.js';
 
 /** Fewer digits occur in too many phone numbers to identify a patient. */
 const MIN_PHONE_DIGIT_COUNT = 3;
-const MAX_PATIENT_ID_COUNT = 1000;
 
 function buildClinicCondition(clinicId: string): Sql {
   return sql`invoices.clinic_id = ${clinicId}`;
 }
 
-/**
- * Matches the clinic's invoices whose patient matches `query`. When few patients match, it names only
- * their ids, because filtering the clinic's invoices by date would read thousands to fill one page.
- */
+/** Matches the clinic's invoices whose patient matches `query`. */
 async function buildPatientCondition(
   db: Database,
   clinicId: string,
   query: string,
 ): Promise<Sql> {
-  const isMatch = buildSearchCondition(sql`patients.search_text`, query);
-  const patientIds = await queryColumn<string>(
-    db,
-    sql`SELECT id FROM patients WHERE clinic_id = ${clinicId} AND ${isMatch} LIMIT ${MAX_PATIENT_ID_COUNT + 1}`,
-  );
-  return patientIds.length > MAX_PATIENT_ID_COUNT
-    ? sql`${buildClinicCondition(clinicId)} AND ${isMatch}`
-    : sql`invoices.patient_id = ANY(${patientIds})`;
+  const { condition, isIdList } = await buildReferenceMatch(db, {
+    idColumn: sql`invoices.patient_id`,
+    table: sql`patients`,
+    isMatch: sql`patients.clinic_id = ${clinicId} AND ${buildSearchCondition(sql`search_text`, query)}`,
+  });
+  // The ids imply the clinic. With both, the planner would filter all of the clinic's invoices by date.
+  return isIdList
+    ? condition
+    : sql`${buildClinicCondition(clinicId)} AND ${condition}`;
 }
 
 /** Returns one condition for each group of matches: the invoice with the number in `query`, then those of matching patients. */
@@ -65,7 +62,7 @@ export async function listInvoices(
     : [buildClinicCondition(clinicId)];
   const lists = conditions.map((condition): PagedList => ({
     columns: INVOICE_COLUMNS,
-    from: sql`invoices LEFT JOIN patients ON patients.id = invoices.patient_id`,
+    from: sql`invoices`,
     where: sql`
       ${condition}
       ${status ? sql`AND invoices.status = ${status}` : empty}

@@ -1,10 +1,8 @@
 import type { OrganisationSettings } from '../../accounts/index.js';
-import { queryRows, sql, type Database, type Sql } from '../../db/query.js';
+import { buildReferenceMatch } from '../../db/buildReferenceMatch.js';
+import { sql, type Database, type Sql } from '../../db/query.js';
 import { buildSearchCondition, parseRecordNumber } from '../../db/search.js';
 import { listMatchingSenderIds } from '../caseSenders/caseSenders.repository.js';
-
-/** Above this number of matching patients, filtering the cases in their order fills a page sooner. */
-const MAX_LISTED_PATIENT_COUNT = 500;
 
 /**
  * Matches the case's number or the patient's name, but no phone or file number, which a provider must not probe.
@@ -24,14 +22,11 @@ export async function buildCaseSearchCondition(
     return hasPatientName;
   }
   const senderIds = await listMatchingSenderIds(db, viewer.id, query);
-  const patients = await queryRows<{ id: string }>(
-    db,
-    sql`SELECT id FROM patients WHERE ${hasPatientName} LIMIT ${MAX_LISTED_PATIENT_COUNT + 1}`,
-  );
-  const hasPatient =
-    patients.length > MAX_LISTED_PATIENT_COUNT
-      ? hasPatientName
-      : sql`patient_id = ANY(${patients.map(({ id }) => id)})`;
+  const { condition: hasPatient } = await buildReferenceMatch(db, {
+    idColumn: sql`lab_cases.patient_id`,
+    table: sql`patients`,
+    isMatch: hasPatientName,
+  });
   const hasCustomerPatient = buildSearchCondition(
     sql`(build_search_key(customer_patient_name) COLLATE "C")`,
     query,
